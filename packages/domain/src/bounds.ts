@@ -1,0 +1,22 @@
+/** Sizes past which any input is refused, for every account. Each lies well above what a pupil brings. */
+export const MAX = {
+  photoBytes: 10 * 2 ** 20,
+  pdfBytes: 100 * 2 ** 20,
+  photoPixels: 50_000_000,
+  pages: 100,
+  boxesPerPhoto: 50,
+  textLength: 10_000,
+  answerLength: 2_000,
+  titleLength: 100,
+  nameLength: 40,
+  brushStrokes: 500,
+  brushStrokePoints: 500,
+  batch: 200,
+} as const;
+
+export const PHOTO = { longestSidePx: 2000, jpegQuality: 80, minShortSidePx: 600, thumbnailSidePx: 480 } as const;
+
+/** For each photo, counted from when a worker first takes it. */
+export const PROCESSING = { deadlineMs: 60_000, tries: 3 } as const;
+
+export const SIGNED_URL_TTL_MS = 15 * 60_000;

@@ -1,0 +1,68 @@
+import { z } from 'zod';
+import { MAX } from '../bounds.ts';
+import { isTimeZone } from '../calendar.ts';
+import { daySchema, idSchema, instantSchema, textSchema } from '../primitives.ts';
+
+export const timeZoneSchema = z.string().max(64).refine(isTimeZone, 'Not an IANA time zone');
+
+export const signInMethodSchema = z.enum(['phone', 'apple', 'google']);
+export type SignInMethod = z.infer<typeof signInMethodSchema>;
+
+export const profileSchema = z.object({
+  displayName: textSchema(MAX.nameLength),
+  grade: z.int().min(1).max(12).nullable(),
+});
+export type Profile = z.infer<typeof profileSchema>;
+
+export const userSchema = profileSchema.extend({
+  id: idSchema,
+  signInMethod: signInMethodSchema,
+  /** Such as `138****5678`. */
+  maskedPhone: z.string().nullable(),
+  /** Taken from the phone at the first sign-in. It decides what "today" is. */
+  timeZone: z.string(),
+  createdAt: instantSchema,
+});
+export type User = z.infer<typeof userSchema>;
+
+export const PLANS = ['week', 'month', 'quarter', 'year'] as const;
+export type Plan = (typeof PLANS)[number];
+
+/** The subscriptions' ids in both stores. */
+export const PRODUCT_IDS: Record<Plan, string> = {
+  week: 'premium.week',
+  month: 'premium.month',
+  quarter: 'premium.quarter',
+  year: 'premium.year',
+};
+
+export const entitlementSchema = z.object({
+  plan: z.enum([...PLANS, 'none']),
+  status: z.enum(['trial', 'active', 'expired', 'grace']),
+  expiresAt: instantSchema.nullable(),
+  willRenew: z.boolean(),
+});
+export type Entitlement = z.infer<typeof entitlementSchema>;
+
+export const NO_ENTITLEMENT: Entitlement = { plan: 'none', status: 'expired', expiresAt: null, willRenew: false };
+
+/** A store's proof of purchase: Apple's signed transaction or Google's purchase token. */
+export const receiptSchema = z.object({ store: z.enum(['apple', 'google']), token: textSchema(20_000).min(1) });
+export type Receipt = z.infer<typeof receiptSchema>;
+
+export const usageSchema = z.object({
+  day: daySchema,
+  scansUsed: z.int(),
+  gradesUsed: z.int(),
+  restoresUsed: z.int(),
+});
+export type Usage = z.infer<typeof usageSchema>;
+
+export const accountSchema = z.object({
+  user: userSchema,
+  entitlement: entitlementSchema,
+  usage: usageSchema,
+  storageBytes: z.number(),
+  serverTime: instantSchema,
+});
+export type Account = z.infer<typeof accountSchema>;

@@ -1,0 +1,97 @@
+import { z } from 'zod';
+import { MAX } from '../bounds.ts';
+import { boxSchema, quadSchema, rotationSchema, sizeSchema } from '../geometry.ts';
+import { idSchema, instantSchema, languageSchema, mediaKeySchema, textSchema } from '../primitives.ts';
+import { subjectSchema } from './classification.ts';
+import { restoredPageSchema } from './paper.ts';
+import { questionContentSchema, questionImagesSchema } from './question.ts';
+
+export const CAPTURE_MODES = ['mistake', 'homework', 'paper'] as const;
+export const captureModeSchema = z.enum(CAPTURE_MODES);
+export type CaptureMode = z.infer<typeof captureModeSchema>;
+
+/** A box's id becomes the id of its draft and then of its question, so saving twice makes one question. */
+export const questionBoxSchema = z.object({ id: idSchema, box: boxSchema });
+export type QuestionBox = z.infer<typeof questionBoxSchema>;
+
+/** Corners and boxes are placed on the photo as stored; the rotation is applied after them. */
+export const cropSchema = z.object({
+  corners: quadSchema,
+  rotation: rotationSchema,
+  /** With none in Mistake mode, the server proposes a box for each question. */
+  boxes: z.array(questionBoxSchema).max(MAX.boxesPerPhoto),
+});
+export type Crop = z.infer<typeof cropSchema>;
+
+export const capturePhotoSchema = cropSchema.extend({ id: idSchema, imageKey: mediaKeySchema, size: sizeSchema });
+export type CapturePhoto = z.infer<typeof capturePhotoSchema>;
+
+export const captureRequestSchema = z.object({
+  mode: captureModeSchema,
+  photos: z.array(capturePhotoSchema).min(1).max(MAX.pages),
+  /** The paper that the pages belong to, in Paper mode. */
+  paperId: idSchema.nullable(),
+  /** Boxes drawn on pages that the server has already restored (`pageKey`s). This costs no scan. */
+  fromStoredPages: z.boolean(),
+  language: languageSchema,
+  createdAt: instantSchema,
+});
+export type CaptureRequest = z.infer<typeof captureRequestSchema>;
+
+/** A question as read from a photo, waiting for the user to review and save it. */
+export const draftSchema = z.object({
+  id: idSchema,
+  pageId: idSchema,
+  /** On the restored page. */
+  box: boxSchema,
+  /** Drawn by the user, or proposed and seen to be wrong. */
+  preselected: z.boolean(),
+  /** 1 as first read; higher once the tutor has added to it; 0 when cut on the phone and not read yet. */
+  revision: z.int().min(0),
+  content: questionContentSchema,
+  images: questionImagesSchema,
+});
+export type Draft = z.infer<typeof draftSchema>;
+
+export const stageSchema = z.enum(['flattening', 'erasing', 'reading', 'marking']);
+export type Stage = z.infer<typeof stageSchema>;
+
+export const captureFailureSchema = z.enum([
+  'not-an-image',
+  'truncated-image',
+  'heic-image',
+  'image-too-small',
+  'image-too-large',
+  'photo-missing',
+  'timed-out',
+  'processing-error',
+]);
+export type CaptureFailure = z.infer<typeof captureFailureSchema>;
+
+/** A fault in the photo itself, which trying again cannot mend. */
+export class PhotoError extends Error {
+  readonly failure: CaptureFailure;
+
+  constructor(failure: CaptureFailure, message: string) {
+    super(message);
+    this.failure = failure;
+  }
+}
+
+export const captureSchema = captureRequestSchema.extend({
+  id: idSchema,
+  status: z.enum(['pending', 'processing', 'done', 'failed']),
+  /** What is being done to the first photo that has no page yet. */
+  stage: stageSchema.nullable(),
+  failure: captureFailureSchema.nullable(),
+  errorMsg: z.string().nullable(),
+  /** Grows as photos finish. */
+  pages: z.array(restoredPageSchema),
+  drafts: z.array(draftSchema),
+  /** Read from the first page. */
+  suggestion: z.object({ title: textSchema(MAX.titleLength), subject: subjectSchema }).nullable(),
+  tutorPending: z.boolean(),
+  updatedAt: instantSchema,
+  deleted: z.boolean(),
+});
+export type Capture = z.infer<typeof captureSchema>;

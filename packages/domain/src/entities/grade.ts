@@ -1,0 +1,55 @@
+import { z } from 'zod';
+import { boxSchema } from '../geometry.ts';
+import { idSchema } from '../primitives.ts';
+import { classificationSchema } from './classification.ts';
+import { answerSourceSchema, slipSchema } from './question.ts';
+
+export const unscoredReasonSchema = z.enum(['not-recognised', 'not-answered', 'needs-checking']);
+export type UnscoredReason = z.infer<typeof unscoredReasonSchema>;
+
+export const markedItemSchema = classificationSchema.extend({
+  /** The item's printed number, such as `3` or `2(1)`, which an answer key refers to; empty if it has none. */
+  label: z.string(),
+  question: z.string(),
+  detected: z.string(),
+  expected: z.string(),
+  /** Null exactly when `unscored` gives a reason. */
+  correct: z.boolean().nullable(),
+  unscored: unscoredReasonSchema.nullable(),
+  explanation: z.string(),
+  answerSource: answerSourceSchema,
+  slip: slipSchema.nullable(),
+  /** Question and answer together, on the restored page. */
+  box: boxSchema,
+  answerBox: boxSchema.nullable(),
+});
+export type MarkedItem = z.infer<typeof markedItemSchema>;
+
+export const gradeItemSchema = markedItemSchema.extend({
+  /** From 0, across all pages. */
+  index: z.int().min(0),
+  pageId: idSchema,
+  /** The id that the item takes in the notebook, so it is added once. */
+  questionId: idSchema,
+  /** The user gave the verdict, so no key or tutor overrules it. */
+  markedByUser: z.boolean(),
+});
+export type GradeItem = z.infer<typeof gradeItemSchema>;
+
+export const gradeResultSchema = z.object({
+  id: idSchema,
+  captureId: idSchema,
+  items: z.array(gradeItemSchema),
+  score: z.int(),
+  total: z.int(),
+  answerKey: z.object({ status: z.enum(['reading', 'applied', 'unreadable']), text: z.string() }).nullable(),
+});
+export type GradeResult = z.infer<typeof gradeResultSchema>;
+
+/** Unscored items count toward neither figure. */
+export function scoreOf(items: readonly Pick<MarkedItem, 'correct'>[]): { score: number; total: number } {
+  return {
+    score: items.filter((item) => item.correct === true).length,
+    total: items.filter((item) => item.correct !== null).length,
+  };
+}

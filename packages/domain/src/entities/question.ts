@@ -1,0 +1,97 @@
+import { z } from 'zod';
+import { MAX } from '../bounds.ts';
+import { sizeSchema } from '../geometry.ts';
+import { daySchema, idSchema, instantSchema, mediaKeySchema, textSchema } from '../primitives.ts';
+import { brushStrokesSchema } from './brush.ts';
+import { classificationSchema } from './classification.ts';
+
+export const MASTERIES = ['new', 'learning', 'mastered'] as const;
+export const masterySchema = z.enum(MASTERIES);
+export type Mastery = z.infer<typeof masterySchema>;
+
+/** Where the correct answer came from. A tutor's is shown as a model's. */
+export const answerSourceSchema = z.enum(['none', 'calculation', 'key', 'tutor', 'user']);
+export type AnswerSource = z.infer<typeof answerSourceSchema>;
+
+/** The name of a slip that marking could show, such as `missed-carry`. */
+export const slipSchema = z.string().regex(/^[a-z-]{1,40}$/);
+
+export const questionContentSchema = classificationSchema.extend({
+  text: textSchema(MAX.textLength),
+  myAnswer: textSchema(MAX.answerLength),
+  correctAnswer: textSchema(MAX.answerLength),
+  explanation: textSchema(MAX.textLength),
+  answerSource: answerSourceSchema,
+  slip: slipSchema.nullable(),
+});
+export type QuestionContent = z.infer<typeof questionContentSchema>;
+
+/** The blank and the original share one size and line up to the pixel. */
+export const questionImagesSchema = z.object({
+  originalImageKey: mediaKeySchema,
+  /** Null until the server has removed the handwriting, as for a guest. */
+  blankImageKey: mediaKeySchema.nullable(),
+  /** Cut from the blank, so it never shows an answer. */
+  thumbnailKey: mediaKeySchema.nullable(),
+  imageSize: sizeSchema,
+  /** The height of a printed character in the images. */
+  textHeightPx: z.number().positive().nullable(),
+});
+export type QuestionImages = z.infer<typeof questionImagesSchema>;
+
+/** Folded from a question's attempts and never edited. */
+export const progressSchema = z.object({ mastery: masterySchema, streak: z.int().min(0), nextDue: daySchema });
+export type Progress = z.infer<typeof progressSchema>;
+
+export const questionSchema = z.object({
+  id: idSchema,
+  captureId: idSchema,
+  ...questionContentSchema.shape,
+  ...questionImagesSchema.shape,
+  ...progressSchema.shape,
+  strokes: brushStrokesSchema,
+  note: textSchema(MAX.textLength),
+  autoClassified: z.boolean(),
+  /** The revision of the capture's draft that this question has taken in; 0 for none. */
+  draftRevision: z.int().min(0).max(1000),
+  createdOn: daySchema,
+  createdAt: instantSchema,
+  updatedAt: instantSchema,
+  deleted: z.boolean(),
+});
+export type Question = z.infer<typeof questionSchema>;
+
+export const attemptSchema = z.object({
+  id: idSchema,
+  questionId: idSchema,
+  answeredAt: instantSchema,
+  /** Fixed when answered, so every phone folds the same schedule wherever it travels. */
+  answeredOn: daySchema,
+  correct: z.boolean(),
+  typedAnswer: textSchema(MAX.answerLength).nullable(),
+});
+export type Attempt = z.infer<typeof attemptSchema>;
+
+export const questionEditSchema = questionSchema
+  .pick({
+    subject: true,
+    difficulty: true,
+    errorType: true,
+    text: true,
+    myAnswer: true,
+    correctAnswer: true,
+    explanation: true,
+    note: true,
+    strokes: true,
+  })
+  .partial();
+export type QuestionEdit = z.infer<typeof questionEditSchema>;
+
+/** Applies what a user changed. The caller stamps `updatedAt`. */
+export function editQuestion(question: Question, edit: QuestionEdit): Question {
+  const edited = { ...question, ...edit };
+  const reclassified = classificationSchema.keyof().options.some((field) => edited[field] !== question[field]);
+  if (reclassified) edited.autoClassified = false;
+  if (edited.correctAnswer !== question.correctAnswer) edited.answerSource = edited.correctAnswer ? 'user' : 'none';
+  return edited;
+}
