@@ -1,0 +1,39 @@
+import type { Album, DocumentPicker, Pdf, Share } from '../../../src/ports/index.ts';
+
+function chooseFiles(accept: string, limit: number): Promise<string[]> {
+  return new Promise((resolve) => {
+    const input = Object.assign(document.createElement('input'), { type: 'file', accept, multiple: limit > 1 });
+    const finish = () => {
+      resolve(Array.from(input.files ?? [], (file) => URL.createObjectURL(file)).slice(0, limit));
+      input.remove();
+    };
+    input.addEventListener('change', finish);
+    input.addEventListener('cancel', finish);
+    // An input outside the page can be collected while its chooser is open.
+    input.hidden = true;
+    document.body.append(input);
+    input.click();
+  });
+}
+
+export const browserAlbum: Album = { pick: (limit) => chooseFiles('image/*,.heic,.heif', limit) };
+
+export const browserDocumentPicker: DocumentPicker = {
+  pickZip: async () => (await chooseFiles('.zip,application/zip', 1))[0] ?? null,
+};
+
+/** A page cannot print to a file, so the dev server does it with Chromium. */
+export const browserPdf: Pdf = {
+  async render(html) {
+    const headers = { 'content-type': 'text/html; charset=utf-8' };
+    const response = await fetch('/stand-ins/pdf', { method: 'POST', headers, body: html });
+    if (!response.ok) throw new Error(`The dev server could not print the PDF: ${await response.text()}`);
+    return URL.createObjectURL(await response.blob());
+  },
+};
+
+export const browserShare: Share = {
+  async file({ uri, name }) {
+    Object.assign(document.createElement('a'), { href: uri, download: name }).click();
+  },
+};
