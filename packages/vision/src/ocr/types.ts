@@ -1,0 +1,61 @@
+import type { Raster } from '../raster.ts';
+
+/** Pixels, from the image's top left. `right` and `bottom` lie just outside. */
+export interface Rect {
+  left: number;
+  top: number;
+  right: number;
+  bottom: number;
+}
+
+/** A strip that holds one line of text. `top` and `bottom` are measured halfway along it. */
+export interface Region extends Rect {
+  /** How far the line drops for each pixel to the right. */
+  slope?: number;
+}
+
+export interface Candidate {
+  text: string;
+  probability: number;
+}
+
+export interface Character extends Candidate {
+  /** Where the recogniser saw the character, in the image: within a third of the line's height of its middle. */
+  x: number;
+  /** What else it may be, likeliest first. */
+  alternatives: Candidate[];
+}
+
+export interface TextLine {
+  region: Region;
+  text: string;
+  /** The mean probability of the characters; 0 with none. */
+  confidence: number;
+  characters: Character[];
+}
+
+export interface RecogniseOptions {
+  /** Only these characters are read. Probabilities stay the model's own, so a forced reading has a low one. */
+  alphabet?: string;
+  /** Scales the line's width. Time falls with it, and wide Chinese characters read as well at 0.7. */
+  stretch?: number;
+  signal?: AbortSignal;
+}
+
+/** The recogniser's own output: for each even step along a region, the probability of every label. */
+export interface Steps {
+  count: number;
+  /** The first, which is empty, is the gap between characters. */
+  labels: readonly string[];
+  /** `count` rows of `labels.length`. */
+  probabilities: Float32Array;
+}
+
+export interface Ocr {
+  /** Finds the lines of text, top to bottom. `textHeightPx` sets the resolution, and so the time. */
+  detect(image: Raster, textHeightPx: number, signal?: AbortSignal): Promise<Region[]>;
+  /** Reads each region as one line. Time grows with width over height. Past the image's edge is white. */
+  recognise(image: Raster, regions: readonly Region[], options?: RecogniseOptions): Promise<TextLine[]>;
+  /** For callers that decode a region themselves. */
+  steps(image: Raster, region: Region, stretch?: number): Promise<Steps>;
+}
