@@ -52,6 +52,8 @@ export const questionSchema = z.object({
   strokes: brushStrokesSchema,
   note: textSchema(MAX.textLength),
   autoClassified: z.boolean(),
+  /** The fields that the user changed, which no later draft overwrites. */
+  editedFields: z.array(questionContentSchema.keyof()).max(20),
   /** The revision of the capture's draft that this question has taken in; 0 for none. */
   draftRevision: z.int().min(0).max(1000),
   createdOn: daySchema,
@@ -90,6 +92,9 @@ export type QuestionEdit = z.infer<typeof questionEditSchema>;
 /** Applies what a user changed. The caller stamps `updatedAt`. */
 export function editQuestion(question: Question, edit: QuestionEdit): Question {
   const edited = { ...question, ...edit };
+  edited.editedFields = questionContentSchema
+    .keyof()
+    .options.filter((field) => edited[field] !== question[field] || question.editedFields.includes(field));
   const reclassified = classificationSchema.keyof().options.some((field) => edited[field] !== question[field]);
   if (reclassified) edited.autoClassified = false;
   if (edited.correctAnswer !== question.correctAnswer) edited.answerSource = edited.correctAnswer ? 'user' : 'none';

@@ -1,0 +1,74 @@
+import type {
+  Capture,
+  CaptureFailure,
+  CaptureMode,
+  CapturePhoto,
+  Crop,
+  Draft,
+  Instant,
+  Language,
+  MediaKey,
+  RestoredPage,
+  Size,
+  Stage,
+} from '@notebook/domain';
+import type { Observable } from 'rxjs';
+import type { LocalImage } from '../../ports/images.ts';
+
+export interface NewCapture {
+  /** Made by the caller with `newId`, so submitting twice makes one capture. */
+  id: string;
+  mode: CaptureMode;
+  /** Compressed photos, or a stored paper's restored pages by their `pageKey`, which cost no scan. */
+  photos: readonly { image: LocalImage; crop: Crop }[] | readonly { pageKey: MediaKey; size: Size; crop: Crop }[];
+  /** In Paper mode, the paper to add the pages to. Without it, a new paper is made. */
+  paperId?: string;
+  language: Language;
+}
+
+/** `retrying`: an upload failed or the API is down, and the queue is backing off. */
+export type WaitReason = 'guest' | 'expired' | 'offline' | 'limit-scans' | 'limit-papers' | 'retrying' | 'uploading';
+
+/** A capture wherever it stands: in the phone's queue or on the server. */
+export interface CaptureView {
+  id: string;
+  mode: CaptureMode;
+  createdAt: Instant;
+  paperId: string | null;
+  photos: CapturePhoto[];
+  /** `pending` until the API has it; `processing` from then on, also while it waits for a worker. */
+  status: Capture['status'];
+  /** Set exactly when `pending`. */
+  waiting: WaitReason | null;
+  stage: Stage | null;
+  /** The photo being uploaded or processed, from 1 to `photos.length`. */
+  page: number;
+  /** Set exactly when `failed`. */
+  failure: CaptureFailure | null;
+  pages: RestoredPage[];
+  /** The first restored page's thumbnail, or else the first photo. */
+  thumbnailKey: MediaKey;
+  /** How many questions the server read. */
+  draftCount: number;
+  tutorPending: boolean;
+  /** `markReviewed` was called on this phone, or a question was saved from it on any. */
+  reviewed: boolean;
+}
+
+export interface CaptureService {
+  /** Resolves once the photos, the queue row and, in Paper mode, the paper's pending pages are on disk. */
+  submit(capture: NewCapture): Promise<CaptureView>;
+  observe(id: string): Observable<CaptureView | null>;
+  /** Newest first. */
+  observeRecent(limit: number): Observable<CaptureView[]>;
+  /**
+   * A Mistake capture's drafts: the server's once it is done. If it has to wait or has failed, drafts of revision 0
+   * are cut from the photos, one for each box or unboxed photo, and stay until then. Null while there are neither.
+   */
+  observeDrafts(id: string): Observable<Draft[] | null>;
+  markReviewed(id: string): Promise<void>;
+  /** Queues a failed capture again, offline too, or ends a waiting one's back-off. */
+  retry(id: string): Promise<void>;
+  /** Saved questions and restored pages stay. A paper's pages that still waited for it go. */
+  remove(id: string): Promise<void>;
+}

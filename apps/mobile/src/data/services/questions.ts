@@ -1,0 +1,92 @@
+import type {
+  Attempt,
+  Day,
+  Difficulty,
+  Draft,
+  ErrorType,
+  GradeItem,
+  Mastery,
+  Question,
+  QuestionEdit,
+  Subject,
+} from '@notebook/domain';
+import type { Observable } from 'rxjs';
+import type { Live, Undo } from './live.ts';
+
+/** What lists, filters and charts need of a question. All summaries are in memory; whole questions are read by id. */
+export interface QuestionSummary
+  extends Pick<
+    Question,
+    | 'id'
+    | 'captureId'
+    | 'subject'
+    | 'difficulty'
+    | 'errorType'
+    | 'slip'
+    | 'text'
+    | 'note'
+    | 'originalImageKey'
+    | 'blankImageKey'
+    | 'thumbnailKey'
+    | 'imageSize'
+    | 'mastery'
+    | 'streak'
+    | 'nextDue'
+    | 'createdOn'
+    | 'createdAt'
+  > {
+  /** It has brush strokes, which the thumbnail lacks. */
+  touchedUp: boolean;
+  /** Its attempts, packed. `outcomesOf` reads them. */
+  history: string;
+}
+
+export type Outcome = Pick<Attempt, 'answeredOn' | 'correct'>;
+
+/** Every given part must match. A list matches any of its values, and an empty one everything. */
+export interface QuestionFilter {
+  subject?: Subject;
+  difficulties?: readonly Difficulty[];
+  errorTypes?: readonly ErrorType[];
+  masteries?: readonly Mastery[];
+  slip?: string;
+  /** Inclusive. */
+  savedFrom?: Day;
+  savedTo?: Day;
+  /** Words that must all occur in the text or note, whatever their case, width or spacing. */
+  search?: string;
+}
+
+export interface NewAttempt {
+  /** Made when the question is shown, so a double tap counts once. */
+  id: string;
+  questionId: string;
+  correct: boolean;
+  typedAnswer: string | null;
+}
+
+export interface QuestionWithAttempts {
+  question: Question;
+  /** Oldest first. */
+  attempts: Attempt[];
+}
+
+/** No method refuses over a free limit: screens check `Standing.left` first. */
+export interface QuestionService {
+  /** Newest first. */
+  all: Live<readonly QuestionSummary[]>;
+  /** In the order asked, without those that are gone. */
+  get(ids: readonly string[]): Promise<Question[]>;
+  observe(id: string): Observable<QuestionWithAttempts | null>;
+  /** The question that a draft's id or a grade item's `questionId` was saved as. The two differ only after a delete. */
+  savedId(sourceId: string): string | null;
+  /** Saving again applies the edit to the same question. */
+  saveDraft(captureId: string, draft: Draft, edit?: QuestionEdit): Promise<Question>;
+  /** Cuts each item's images from the capture's pages. Items added before are left as they are. */
+  addGradeItems(captureId: string, items: readonly GradeItem[]): Promise<Question[]>;
+  edit(id: string, edit: QuestionEdit): Promise<void>;
+  move(ids: readonly string[], subject: Subject): Promise<void>;
+  remove(ids: readonly string[]): Promise<Undo>;
+  /** Resolves to the question with its new progress; null if it is gone. */
+  recordAttempt(attempt: NewAttempt): Promise<Question | null>;
+}

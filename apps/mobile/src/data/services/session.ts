@@ -1,0 +1,104 @@
+import type {
+  Account,
+  Day,
+  Entitlement,
+  Instant,
+  Language,
+  Limit,
+  RouteInput,
+  RouteName,
+  RouteOutput,
+  Routes,
+  SignedIn,
+} from '@notebook/domain';
+import type { Live } from './live.ts';
+
+export interface CallOptions {
+  signal?: AbortSignal;
+  timeoutMs?: number;
+}
+
+type CallArguments<Input> = keyof Input extends never ? [input?: CallOptions] : [input: Input & CallOptions];
+
+/**
+ * One method for each route: `api.note({ params: { id } })`, `api.account()`.
+ * A refusal rejects with an `ApiError`, and no answer with an `UnreachableError`.
+ */
+export type Api = {
+  [Name in RouteName]: (...input: CallArguments<RouteInput<Routes[Name]>>) => Promise<RouteOutput<Routes[Name]>>;
+};
+
+/** `first-launch` is `signed-out` before the intro was seen. Under `expired` all works from the phone, and nothing is sent. */
+export type SessionState = 'first-launch' | 'signed-out' | 'guest' | 'signed-in' | 'expired';
+
+export interface SessionService {
+  state: Live<SessionState>;
+  continueAsGuest(): Promise<void>;
+  /**
+   * A guest's work, or that of the same account's expired session, joins the account. When another account's expired
+   * session left unsent work, it rejects with an `UnsentWorkError`: ask the user, then repeat with `discardUnsent`.
+   */
+  completeSignIn(signedIn: SignedIn, options?: { discardUnsent?: boolean }): Promise<void>;
+  /** Ends the session, offline too, and wipes the phone. Warn first if `sync.now()` leaves anything unsent. */
+  signOut(): Promise<void>;
+  /** Wipes the phone without calling the API, as after the account was deleted. */
+  wipe(): Promise<void>;
+}
+
+/** These belong to the phone, and outlast a sign-out. */
+export interface Preferences {
+  introSeen: boolean;
+  /** Null follows the phone. */
+  language: Language | null;
+}
+
+export interface PreferencesService {
+  current: Live<Preferences>;
+  set(change: Partial<Preferences>): Promise<void>;
+}
+
+/** The phone's clock, corrected by the server's. */
+export interface Clock {
+  nowMs(): number;
+  now(): Instant;
+  /** In the account's time zone; for a guest, in the phone's. */
+  today: Live<Day>;
+}
+
+export interface Standing {
+  /** As last heard from the API; null for a guest. */
+  account: Account | null;
+  /** Holds until `expiresAt` plus three days unless the API says otherwise. */
+  premium: boolean;
+  /** Scans include today's captures that are still queued. */
+  used: Record<Limit, number>;
+  /** Infinite for a premium account. At 0, open the Paywall. */
+  left: Record<Limit, number>;
+}
+
+export interface AccountService {
+  standing: Live<Standing>;
+  refresh(): Promise<void>;
+  /** Takes in the reply of `updateProfile`. */
+  set(account: Account): void;
+  /** Takes in the reply of `redeemReceipt`. Whatever waited on a limit is then sent. */
+  setEntitlement(entitlement: Entitlement): void;
+}
+
+export interface SyncStatus {
+  /** `local`: nobody is signed in. `unreachable`: the phone is online, but the API does not answer. */
+  state: 'local' | 'offline' | 'unreachable' | 'syncing' | 'synced';
+  /** Questions, papers and captures with anything that only this phone holds. */
+  unsent: number;
+  /** Those among them that the API refused over a free limit. They are offered again when there is room. */
+  overLimit: number;
+  /** True until an account's records have been pulled once: an empty notebook may not be empty. */
+  firstSync: boolean;
+}
+
+export interface SyncService {
+  online: Live<boolean>;
+  status: Live<SyncStatus>;
+  /** Sync runs by itself. This tries everything at once, and never rejects. */
+  now(): Promise<SyncStatus>;
+}
