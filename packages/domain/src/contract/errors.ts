@@ -3,6 +3,7 @@ import { z } from 'zod';
 export const ERROR_STATUS = {
   'invalid-request': 400,
   'invalid-phone': 400,
+  'unsupported-phone': 400,
   'wrong-code': 400,
   'expired-code': 400,
   'invalid-token': 400,

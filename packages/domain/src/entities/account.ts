@@ -36,6 +36,10 @@ export const PRODUCT_IDS: Record<Plan, string> = {
   year: 'premium.year',
 };
 
+export function planOfProduct(productId: string | undefined): Plan | undefined {
+  return PLANS.find((plan) => PRODUCT_IDS[plan] === productId);
+}
+
 export const entitlementSchema = z.object({
   plan: z.enum([...PLANS, 'none']),
   status: z.enum(['trial', 'active', 'expired', 'grace']),
