@@ -3,7 +3,7 @@ import { MAX } from '../bounds.ts';
 import { captureSchema } from '../entities/capture.ts';
 import { paperSchema } from '../entities/paper.ts';
 import { attemptSchema, questionSchema } from '../entities/question.ts';
-import { idSchema, instantSchema } from '../primitives.ts';
+import { idSchema, instantSchema, mediaKeySchema } from '../primitives.ts';
 import { errorCodeSchema } from './errors.ts';
 import type { Route } from './route.ts';
 
@@ -32,6 +32,8 @@ const push = <Document extends z.ZodType>(collection: string, document: Document
       /** The server's version of each document that it now holds in another form than the one pushed. */
       conflicts: z.array(document),
       refused: z.array(z.object({ id: idSchema, code: errorCodeSchema })),
+      /** Files that the stored documents use and the server lacks. A phone that has one uploads it. */
+      missingKeys: z.array(mediaKeySchema),
     }),
   }) as const;
 

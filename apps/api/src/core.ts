@@ -1,0 +1,40 @@
+import type { Logger } from 'pino';
+import { type Database, openDatabase } from './db/database.ts';
+import { migrate } from './db/migrate.ts';
+import { type Jobs, startJobs } from './jobs/jobs.ts';
+import type { FileStore } from './ports/file-store.ts';
+
+/** What the API and the worker both stand on. A module takes only the parts that it uses. */
+export interface Core {
+  db: Database;
+  jobs: Jobs;
+  files: FileStore;
+  log: Logger;
+  /** Milliseconds since the epoch. */
+  now: () => number;
+}
+
+export interface CoreOptions extends Pick<Core, 'files' | 'log' | 'now'> {
+  databaseUrl: string;
+  maxConnections: number;
+  /** Whether this process runs jobs, or only sends them. */
+  runsJobs: boolean;
+}
+
+/** Connects and brings the schema up to date. Any number of processes may do so at once. */
+export async function openCore(options: CoreOptions): Promise<Core & { close(): Promise<void> }> {
+  const { databaseUrl, maxConnections, files, log, now } = options;
+  const db = openDatabase(databaseUrl, maxConnections, log);
+  try {
+    await migrate(db);
+    const jobs = await startJobs(options);
+    const close = async (): Promise<void> => {
+      await jobs.stop();
+      await db.destroy();
+    };
+    return { db, jobs, files, log, now, close };
+  } catch (error) {
+    await db.destroy();
+    throw error;
+  }
+}

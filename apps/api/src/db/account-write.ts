@@ -1,0 +1,67 @@
+import { ApiError, type Day, dayIn, type Instant, toInstant } from '@notebook/domain';
+import { sql } from 'kysely';
+import type { Database } from './database.ts';
+
+/** Carries `userId:revision` when a write commits. */
+export const REVISION_CHANNEL = 'account_revision';
+
+/** A transaction that holds its account's lock. */
+export interface AccountWrite {
+  db: Database;
+  userId: string;
+  grade: number | null;
+  nowMs: number;
+  now: Instant;
+  /** In the account's time zone. */
+  today: Day;
+  /** For a row that phones should pull. */
+  nextRevision(): number;
+}
+
+export class AccountGoneError extends ApiError {
+  constructor() {
+    super('signed-out', 'This account has been deleted');
+  }
+}
+
+/**
+ * An account's writes take turns. So revisions commit in order and a pull never skips one,
+ * and a limit that was checked still holds when its row is written.
+ */
+export function writeAccount<Result>(
+  { db, now }: { db: Database; now: () => number },
+  userId: string,
+  write: (account: AccountWrite) => Promise<Result>,
+): Promise<Result> {
+  return db.transaction().execute(async (transaction) => {
+    const user = await transaction
+      .selectFrom('users')
+      .select(['revision', 'timeZone', 'grade'])
+      .where('id', '=', userId)
+      .where('deletedAt', 'is', null)
+      .forNoKeyUpdate()
+      .executeTakeFirst();
+    if (!user) throw new AccountGoneError();
+
+    let { revision } = user;
+    const nowMs = now();
+    const result = await write({
+      db: transaction,
+      userId,
+      grade: user.grade,
+      nowMs,
+      now: toInstant(nowMs),
+      today: dayIn(user.timeZone, nowMs),
+      nextRevision: () => ++revision,
+    });
+    if (revision !== user.revision) {
+      await transaction
+        .updateTable('users')
+        .set({ revision })
+        .where('id', '=', userId)
+        .returning(sql`pg_notify(${REVISION_CHANNEL}, ${`${userId}:${revision}`})`.as('notified'))
+        .execute();
+    }
+    return result;
+  });
+}

@@ -1,0 +1,44 @@
+import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import type { Tables } from './tables.ts';
+
+/** The pool, or a transaction on it. Names are camelCase here and snake_case in SQL. */
+export type Database = Kysely<Tables>;
+
+const { builtins, getTypeParser } = pg.types;
+const parseTimestamp: (text: string) => Date = getTypeParser(builtins.TIMESTAMPTZ);
+
+/** Columns arrive in the domain's forms: `date` as a Day, `timestamptz` as an Instant, `bigint` as a number. */
+const types = new pg.TypeOverrides();
+types.setTypeParser(builtins.DATE, (text: string) => text);
+types.setTypeParser(builtins.TIMESTAMPTZ, (text: string) => parseTimestamp(text).toISOString());
+types.setTypeParser(builtins.INT8, Number);
+types.setTypeParser(builtins.NUMERIC, Number);
+
+export function openDatabase(url: string, maxConnections: number, log: Logger): Database {
+  const pool = new pg.Pool({
+    connectionString: url,
+    max: maxConnections,
+    connectionTimeoutMillis: 20_000,
+    // A process that hangs or is cut off must not keep an account locked.
+    idle_in_transaction_session_timeout: 60_000,
+    types,
+  });
+  // A lost connection fails its own query. Unheard, the event would end the process as well.
+  pool.on('connect', (client) => client.on('error', () => {}));
+  pool.on('error', (err) => log.warn({ err }, 'Lost an idle database connection'));
+  return new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+}
+
+/** Whether an error says that a server could not be reached, rather than that a request was at fault. */
+export function isConnectionError(error: unknown): boolean {
+  const { code = '', message = '' } = error as { code?: string; message?: string };
+  return (
+    /^(08...|57P0.|53300|ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN)$/.test(code) ||
+    /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection)/.test(message)
+  );
+}

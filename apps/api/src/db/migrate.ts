@@ -1,0 +1,14 @@
+import { type Migration, Migrator } from 'kysely';
+import type { Database } from './database.ts';
+import * as notebook from './migrations/0001-notebook.ts';
+
+/** Applied in the order of their names. A released migration is never edited. */
+const MIGRATIONS: Record<string, Migration> = {
+  '0001-notebook': notebook,
+};
+
+export async function migrate(db: Database): Promise<void> {
+  const migrator = new Migrator({ db: db.withoutPlugins(), provider: { getMigrations: async () => MIGRATIONS } });
+  const { error } = await migrator.migrateToLatest();
+  if (error) throw error;
+}

@@ -1,0 +1,45 @@
+import helmet from '@fastify/helmet';
+import swagger from '@fastify/swagger';
+import { ApiError, SIGNED_URL_TTL_MS } from '@notebook/domain';
+import { type FastifyBaseLogger, type FastifyInstance, fastify, LogController } from 'fastify';
+import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { sendError } from './errors.ts';
+
+export interface HttpOptions {
+  log: FastifyBaseLogger;
+  /** Addresses or ranges of the proxies whose `X-Forwarded-For` is believed. */
+  trustedProxies?: string[];
+}
+
+/** An HTTP server with validation, error bodies, security headers, a request log and `/openapi.json`. */
+export async function createApp({ log, trustedProxies }: HttpOptions): Promise<FastifyInstance> {
+  const app = fastify({
+    loggerInstance: log,
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: trustedProxies ?? false,
+    requestTimeout: SIGNED_URL_TTL_MS,
+    return503OnClosing: false,
+    frameworkErrors: sendError,
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler((request, reply) => sendError(new ApiError('not-found', 'No such route'), request, reply));
+  // The route's pattern, never the URL, which may be a signed one.
+  app.addHook('onResponse', async (request, { statusCode, elapsedTime }) => {
+    const { method, routeOptions } = request;
+    request.log.info({ method, route: routeOptions.url, statusCode, ms: Math.round(elapsedTime) }, 'Request');
+  });
+
+  await app.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
+  await app.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Scanned Mistake Notebook', version: '1' },
+      components: { securitySchemes: { session: { type: 'http', scheme: 'bearer', bearerFormat: 'JWT' } } },
+    },
+    transform: jsonSchemaTransform,
+  });
+  app.get('/openapi.json', { schema: { hide: true } }, async () => app.swagger());
+  return app;
+}

@@ -1,0 +1,14 @@
+import { type DestinationStream, type LevelWithSilent, type Logger, pino } from 'pino';
+
+/** Tokens, the queries of URLs, and runs of digits as long as a code or a phone number. */
+const SECRETS = /eyJ[\w-]+\.[\w.-]+|\?\S+=\S+|(?<![\w-])\d{6,}(?![\w-])/g;
+
+/** Only these fields: a driver's error also carries the row or the request that caused it. */
+function describeError(error: unknown): object {
+  const { name, code, stack, message = String(error) } = Object(error) as Partial<NodeJS.ErrnoException>;
+  return { name, code, message: message.replace(SECRETS, '…'), stack: stack?.replace(SECRETS, '…') };
+}
+
+export function createLog(level: LevelWithSilent, destination?: DestinationStream): Logger {
+  return pino({ level, serializers: { err: describeError, req: () => undefined } }, destination);
+}
