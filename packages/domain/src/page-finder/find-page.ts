@@ -1,0 +1,30 @@
+import { clamp, type Quad, type Size } from '../geometry.ts';
+import { findEdgePoints } from './edges.ts';
+import { type GreyGrid, withoutMarks } from './grid.ts';
+import { findEdges } from './lines.ts';
+import { findOutlines } from './outlines.ts';
+import { cutsOffWriting } from './writing.ts';
+
+const MAX_OUTLINES_CHECKED = 8;
+
+/** The page's corners, or null when it is safer to keep the whole frame. */
+export function findPage(grid: GreyGrid): Quad | null {
+  const surface = withoutMarks(grid);
+  const outline = findOutlines(findEdges(findEdgePoints(surface), grid), grid)
+    .slice(0, MAX_OUTLINES_CHECKED)
+    .find((candidate) => !cutsOffWriting(candidate, grid, surface));
+  return outline?.sides.some((side) => side.beyond !== 'frame') ? toShares(outline.corners, grid) : null;
+}
+
+/** Starts at the left end of the side that runs most nearly left to right. */
+function toShares(corners: Quad, { width, height }: Size): Quad {
+  const rightward = corners.map((from, index) => {
+    const to = corners[(index + 1) % 4]!;
+    return (to.x - from.x) / Math.hypot(to.x - from.x, to.y - from.y);
+  });
+  const first = rightward.indexOf(Math.max(...rightward));
+  return corners.map((_, index) => {
+    const { x, y } = corners[(first + index) % 4]!;
+    return { x: clamp(x / width), y: clamp(y / height) };
+  }) as Quad;
+}

@@ -1,0 +1,3 @@
+export { adviseOnFrame, type FrameAdvice } from './advice.ts';
+export { findPage } from './find-page.ts';
+export { GRID_SIDE_PX, type GreyGrid } from './grid.ts';
