@@ -1,0 +1,44 @@
+import type { CaptureMode, Limit } from '@notebook/domain';
+import {
+  type NavigationProp,
+  type NavigatorScreenParams,
+  type RouteProp,
+  type StackActionHelpers,
+  useNavigation,
+} from '@react-navigation/native';
+
+export type TabParams = {
+  Notebook: undefined;
+  Papers: undefined;
+  Notes: undefined;
+  Me: undefined;
+};
+
+/** Every screen that can be pushed, with what it is opened with. */
+export type ScreenParams = {
+  Home: NavigatorScreenParams<TabParams> | undefined;
+
+  Welcome: undefined;
+  SignIn: undefined;
+  Paywall: { reason?: Limit | 'note' } | undefined;
+  Note: { noteId: string };
+
+  Scanner: { mode?: CaptureMode; paperId?: string } | undefined;
+  Capture: { captureId: string };
+  Paper: { paperId: string };
+
+  Question: { questionId: string };
+  Redo: { questionIds?: string[] } | undefined;
+  Sheets: undefined;
+  WeakPoints: undefined;
+};
+
+export interface ScreenProps<Name extends keyof ScreenParams> {
+  route: RouteProp<ScreenParams, Name>;
+}
+
+export type Navigator = NavigationProp<ScreenParams> & StackActionHelpers<ScreenParams>;
+
+export function useNavigator(): Navigator {
+  return useNavigation<Navigator>();
+}

@@ -1,0 +1,99 @@
+import { createContext, type ReactElement, type ReactNode, use, useEffect, useMemo, useState } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from './button.tsx';
+import { Text } from './text.tsx';
+import { FLOATING_SHADOW, radius, SchemeContext, space, themedStyles } from './theme.ts';
+import { type Toast, ToastContext } from './toast-context.ts';
+
+const TOAST_MS = 4000;
+/** Clears the tab bar with its Scan button, and a screen's footer. */
+const BOTTOM_CLEARANCE = 2 * space.huge;
+
+interface Outlet {
+  toast: Toast | null;
+  dismiss(): void;
+  /** A sheet is a window of its own, so while one is open the toast is drawn inside it. */
+  sheetOpen: boolean;
+  setSheetOpen(open: boolean): void;
+}
+const OutletContext = createContext<Outlet | null>(null);
+
+export function ToastHost({ children }: { children: ReactNode }): ReactElement {
+  const [toast, setToast] = useState<Toast | null>(null);
+  const [sheetOpen, setSheetOpen] = useState(false);
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(() => setToast(null), toast.durationMs ?? TOAST_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+  const outlet = useMemo(() => ({ toast, dismiss: () => setToast(null), sheetOpen, setSheetOpen }), [toast, sheetOpen]);
+  return (
+    <ToastContext value={setToast}>
+      <OutletContext value={outlet}>
+        {children}
+        <ToastOutlet overSheet={false} />
+      </OutletContext>
+    </ToastContext>
+  );
+}
+
+export function ToastOutlet({ overSheet }: { overSheet: boolean }): ReactElement | null {
+  const { toast, dismiss, sheetOpen, setSheetOpen } = use(OutletContext)!;
+  const insets = useSafeAreaInsets();
+  useEffect(() => {
+    if (!overSheet) return;
+    setSheetOpen(true);
+    return () => setSheetOpen(false);
+  }, [overSheet, setSheetOpen]);
+  if (!toast || sheetOpen !== overSheet) return null;
+  const place = overSheet ? { top: insets.top + space.lg } : { bottom: insets.bottom + BOTTOM_CLEARANCE };
+  return (
+    <SchemeContext value="dark">
+      <Bar toast={toast} place={place} onDone={dismiss} />
+    </SchemeContext>
+  );
+}
+
+interface BarProps {
+  toast: Toast;
+  place: { top?: number; bottom?: number };
+  onDone(): void;
+}
+
+function Bar({ toast: { message, action }, place, onDone }: BarProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role="status" style={[styles.bar, place, !action && styles.passive]}>
+      <Text variant="small" style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <Button
+          kind="quiet"
+          label={action.label}
+          onPress={() => {
+            onDone();
+            return action.onPress();
+          }}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  bar: {
+    alignItems: 'center',
+    backgroundColor: colors.sunken,
+    borderRadius: radius.md,
+    boxShadow: FLOATING_SHADOW,
+    flexDirection: 'row',
+    left: space.lg,
+    position: 'absolute',
+    right: space.lg,
+  },
+  passive: { pointerEvents: 'none' },
+  message: { flex: 1, paddingHorizontal: space.lg, paddingVertical: space.md },
+}));
