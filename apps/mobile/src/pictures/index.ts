@@ -1,0 +1,3 @@
+export * from './picture.tsx';
+export * from './source.ts';
+export * from './svg.ts';

@@ -1,0 +1,57 @@
+import type { LiteElement } from 'mathjax-full/js/adaptors/lite/Element.js';
+import { liteAdaptor } from 'mathjax-full/js/adaptors/liteAdaptor.js';
+import { RegisterHTMLHandler } from 'mathjax-full/js/handlers/html.js';
+import { TeX } from 'mathjax-full/js/input/tex.js';
+import 'mathjax-full/js/input/tex/ams/AmsConfiguration.js';
+import { mathjax } from 'mathjax-full/js/mathjax.js';
+import { SVG } from 'mathjax-full/js/output/svg.js';
+
+/** Outlines in the current colour, measured in ems. */
+export interface Formula {
+  svg: string;
+  widthEm: number;
+  heightEm: number;
+  /** How far it hangs below the baseline. */
+  depthEm: number;
+}
+
+const MAX_TEX_LENGTH = 1000;
+const MAX_SIDE_EM = 200;
+const MAX_CACHED = 500;
+
+const adaptor = liteAdaptor();
+RegisterHTMLHandler(adaptor);
+// Only these two packages are loaded: the others can make links, styles and macros.
+const input = new TeX({
+  packages: ['base', 'ams'],
+  formatError: (_: unknown, error: Error) => {
+    throw error;
+  },
+});
+const page = mathjax.document('', { InputJax: input, OutputJax: new SVG({ fontCache: 'none' }) });
+const cache = new Map<string, Formula | null>();
+
+/** Null when the text is not a formula that can be set; it is then shown as typed. */
+export function typeset(tex: string): Formula | null {
+  if (!cache.has(tex)) {
+    if (cache.size >= MAX_CACHED) cache.clear();
+    // \mmlToken would let text put attributes of its choice into the drawing.
+    cache.set(tex, tex.length > MAX_TEX_LENGTH || tex.includes('\\mmlToken') ? null : draw(tex));
+  }
+  return cache.get(tex) ?? null;
+}
+
+function draw(tex: string): Formula | null {
+  try {
+    // In school text a percent sign is never the start of a TeX comment.
+    const container = page.convert(tex.replace(/\\?%/g, '\\%'), { display: false }) as LiteElement;
+    const drawing = adaptor.firstChild(container) as LiteElement;
+    const viewBox: string = adaptor.getAttribute(drawing, 'viewBox');
+    const [, top = 0, widthEm = 0, heightEm = 0] = viewBox.split(' ').map((thousandths) => Number(thousandths) / 1000);
+    if (Math.max(widthEm, heightEm) > MAX_SIDE_EM || widthEm <= 0) return null;
+    const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${viewBox}">${adaptor.innerHTML(drawing)}</svg>`;
+    return { svg, widthEm, heightEm, depthEm: top + heightEm };
+  } catch {
+    return null;
+  }
+}

@@ -1,0 +1,3 @@
+export * from './html.ts';
+export * from './math-text.tsx';
+export * from './segments.ts';
