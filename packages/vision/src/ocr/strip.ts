@@ -3,31 +3,31 @@ import type { Raster } from '../raster.ts';
 import { heightOf, middleAt, widthOf } from './region.ts';
 import type { Region } from './types.ts';
 
-const HEIGHT_PX = 48;
+const RECOGNISER_HEIGHT_PX = 48;
 /** The recogniser gives one guess for each step of this width. */
 const STEP_PX = 8;
 const MAX_STEPS = 600;
 
 /** Cuts a line out as the recogniser takes it: grey, level, a whole number of steps wide, and never padded. */
-export function cutStrip(image: Raster, region: Region, stretch: number): Raster {
-  const steps = Math.round((stretch * HEIGHT_PX * widthOf(region)) / heightOf(region) / STEP_PX);
+export function cutStrip(image: Raster, region: Region, stretch: number, heightPx = RECOGNISER_HEIGHT_PX): Raster {
+  const steps = Math.round((stretch * heightPx * widthOf(region)) / heightOf(region) / STEP_PX);
   const width = clamp(steps, 2, MAX_STEPS) * STEP_PX;
-  const [pitchX, pitchY] = [widthOf(region) / width, heightOf(region) / HEIGHT_PX];
+  const [pitchX, pitchY] = [widthOf(region) / width, heightOf(region) / heightPx];
   // Where the line shrinks, several samples make a pixel, so that a thin stroke cannot fall between two.
   const [tapsX, tapsY] = [Math.ceil(pitchX / 1.5), Math.ceil(pitchY / 1.5)];
-  const sums = new Float32Array(width * HEIGHT_PX);
+  const sums = new Float32Array(width * heightPx);
   for (let column = 0; column < width * tapsX; column++) {
     const x = region.left + ((column + 0.5) * pitchX) / tapsX;
     const top = middleAt(region, x) - heightOf(region) / 2;
     const target = Math.floor(column / tapsX);
-    for (let row = 0; row < HEIGHT_PX * tapsY; row++) {
+    for (let row = 0; row < heightPx * tapsY; row++) {
       const y = top + ((row + 0.5) * pitchY) / tapsY;
       sums[Math.floor(row / tapsY) * width + target]! += interpolate(image, x - 0.5, y - 0.5);
     }
   }
   const data = new Uint8Array(sums.length);
   for (let at = 0; at < data.length; at++) data[at] = sums[at]! / (tapsX * tapsY) + 0.5;
-  return { data, width, height: HEIGHT_PX, channels: 1 };
+  return { data, width, height: heightPx, channels: 1 };
 }
 
 function interpolate(image: Raster, x: number, y: number): number {
