@@ -1,17 +1,27 @@
 import type { FastifyInstance } from 'fastify';
 import type { Core } from './core.ts';
 import { createApp } from './http/create-app.ts';
-import { type Authenticate, createRouter } from './http/router.ts';
+import { createRouter } from './http/router.ts';
+import { type AccountDeps, serveAccount } from './modules/account/account-routes.ts';
+import { type AuthDeps, serveAuth } from './modules/auth/auth-routes.ts';
+import { createSessions } from './modules/auth/sessions.ts';
+import { serveBilling } from './modules/billing/billing-routes.ts';
+import type { BillingDeps } from './modules/billing/refresh.ts';
+import { serveNotes } from './modules/notes/note-routes.ts';
 
-export interface ServerDeps extends Core {
+export interface ServerDeps extends Core, AuthDeps, AccountDeps, BillingDeps {
   /** Signs tokens and URLs. The same on every API process. */
   secret: string;
   trustedProxies?: string[];
-  authenticate: Authenticate;
 }
 
 export async function buildServer(deps: ServerDeps): Promise<FastifyInstance> {
   const app = await createApp(deps);
-  const router = createRouter(app, deps.authenticate);
+  const sessions = createSessions(deps);
+  const router = createRouter(app, sessions.authenticate);
+  serveAuth(router, deps, sessions);
+  serveAccount(router, deps);
+  serveBilling(router, deps);
+  serveNotes(router, deps);
   return router.app;
 }

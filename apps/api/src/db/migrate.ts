@@ -1,10 +1,12 @@
 import { type Migration, Migrator } from 'kysely';
 import type { Database } from './database.ts';
 import * as notebook from './migrations/0001-notebook.ts';
+import * as accounts from './migrations/0002-accounts.ts';
 
 /** Applied in the order of their names. A released migration is never edited. */
 const MIGRATIONS: Record<string, Migration> = {
   '0001-notebook': notebook,
+  '0002-accounts': accounts,
 };
 
 export async function migrate(db: Database): Promise<void> {

@@ -16,10 +16,11 @@ import type {
   Usage,
 } from '@notebook/domain';
 import type { ColumnType, Generated } from 'kysely';
+import type { AccountTables } from './account-tables.ts';
 
 /** Read as a value and written as its JSON text, since the driver would take an array for a SQL array. */
 type Json<Value> = ColumnType<Value, string, string>;
-type OptionalJson<Value> = ColumnType<Value, string | undefined, string>;
+type OptionalJson<Value> = ColumnType<Value, string | undefined, string | Extract<Value, null>>;
 
 interface Owned {
   userId: string;
@@ -113,7 +114,7 @@ export interface PapersTable extends Editable, Omit<Paper, 'pages'> {
   pages: Json<Paper['pages']>;
 }
 
-export interface Tables {
+export interface Tables extends AccountTables {
   users: UsersTable;
   usage: Owned & Usage;
   media: MediaTable;

@@ -6,7 +6,9 @@ export interface JobData {
   tutor: { userId: string; captureId: string; position: number; questionId: string };
   'answer-key': { userId: string; captureId: string; imageKey: string };
   'sweep-media': Record<string, never>;
-  'wipe-account': { userId: string };
+  'wipe-account': { userId: string; appleToken: string | null };
+  'forget-account': { userId: string };
+  'tend-accounts': Record<string, never>;
 }
 export type QueueName = keyof JobData;
 
@@ -32,4 +34,6 @@ export const QUEUES: Record<QueueName, QueueOptions> = {
   'answer-key': UNTIL_HANDLED,
   'sweep-media': { ...UNTIL_HANDLED, retryLimit: 3 },
   'wipe-account': UNTIL_HANDLED,
+  'forget-account': UNTIL_HANDLED,
+  'tend-accounts': { ...UNTIL_HANDLED, retryLimit: 0 },
 };

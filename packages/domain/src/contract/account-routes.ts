@@ -5,6 +5,7 @@ import {
   profileSchema,
   receiptSchema,
   signInMethodSchema,
+  storeSchema,
   timeZoneSchema,
 } from '../entities/account.ts';
 import { noteSchema, noteSummarySchema } from '../entities/note.ts';
@@ -38,6 +39,13 @@ export const accountRoutes = {
     summary: 'The ways to sign in that this server has set up',
     open: true,
     response: z.object({ methods: z.array(signInMethodSchema) }),
+  },
+  policies: {
+    method: 'GET',
+    path: '/v1/policies',
+    summary: "Where the operator's privacy policy and terms of use are published",
+    open: true,
+    response: z.object({ privacyUrl: z.string().nullable(), termsUrl: z.string().nullable() }),
   },
   sendCode: {
     method: 'POST',
@@ -88,6 +96,13 @@ export const accountRoutes = {
     path: '/v1/account',
     summary: 'End every session and wipe the account',
     response: emptyResponse,
+  },
+  stores: {
+    method: 'GET',
+    path: '/v1/billing/stores',
+    summary: 'The stores whose receipts this server can validate',
+    open: true,
+    response: z.object({ stores: z.array(storeSchema) }),
   },
   redeemReceipt: {
     method: 'POST',

@@ -50,8 +50,10 @@ export type Entitlement = z.infer<typeof entitlementSchema>;
 
 export const NO_ENTITLEMENT: Entitlement = { plan: 'none', status: 'expired', expiresAt: null, willRenew: false };
 
+export const storeSchema = z.enum(['apple', 'google']);
+
 /** A store's proof of purchase: Apple's signed transaction or Google's purchase token. */
-export const receiptSchema = z.object({ store: z.enum(['apple', 'google']), token: textSchema(20_000).min(1) });
+export const receiptSchema = z.object({ store: storeSchema, token: textSchema(20_000).min(1) });
 export type Receipt = z.infer<typeof receiptSchema>;
 
 export const usageSchema = z.object({

@@ -1,0 +1,20 @@
+<p>光合作用<strong>制造</strong>有机物、储存能量；呼吸作用<strong>分解</strong>有机物、释放能量。</p>
+<table>
+  <tr><th>比较</th><th>光合作用</th><th>呼吸作用</th></tr>
+  <tr><th>场所</th><td>叶绿体</td><td>主要在线粒体</td></tr>
+  <tr><th>条件</th><td>需要光</td><td>有光无光都行</td></tr>
+  <tr><th>原料</th><td>二氧化碳、水</td><td>有机物、氧气</td></tr>
+  <tr><th>产物</th><td>有机物、氧气</td><td>二氧化碳、水</td></tr>
+</table>
+<h2>实验：绿叶在光下制造淀粉</h2>
+<ol>
+  <li><strong>暗处理一昼夜</strong>：运走或耗尽叶片里原有的淀粉。</li>
+  <li><strong>部分遮光后光照</strong>：形成对照，变量是光。</li>
+  <li><strong>放入酒精，隔水加热</strong>：溶解叶绿素。</li>
+  <li><strong>漂洗，滴碘液</strong>：见光部分变蓝，遮光部分不变蓝。</li>
+</ol>
+<h2>易错点</h2>
+<ul>
+  <li>植物<mark>白天也在呼吸</mark>，只是光合作用通常更强。</li>
+  <li>昼夜温差大，瓜果更甜：夜间低温减弱呼吸作用，有机物消耗少。</li>
+</ul>

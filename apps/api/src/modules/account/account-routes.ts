@@ -1,0 +1,29 @@
+import { routes } from '@notebook/domain';
+import type { Core } from '../../core.ts';
+import type { Router } from '../../http/router.ts';
+import { accountOf } from './account.ts';
+import { closeAccount } from './deletion.ts';
+
+export interface AccountDeps extends Pick<Core, 'db' | 'now' | 'jobs'> {
+  privacyUrl?: string;
+  termsUrl?: string;
+}
+
+export function serveAccount({ serve }: Router, deps: AccountDeps): void {
+  serve(routes.policies, async () => ({ privacyUrl: deps.privacyUrl ?? null, termsUrl: deps.termsUrl ?? null }));
+
+  serve(routes.account, ({ caller }) => accountOf(deps, caller.userId));
+
+  serve(routes.updateProfile, async ({ caller: { userId }, body: { displayName, grade } }) => {
+    if (displayName !== undefined || grade !== undefined) {
+      const profile = { displayName: displayName?.replace(/\s+/g, ' ').trim(), grade };
+      await deps.db.updateTable('users').set(profile).where('id', '=', userId).execute();
+    }
+    return accountOf(deps, userId);
+  });
+
+  serve(routes.deleteAccount, async ({ caller }) => {
+    await closeAccount(deps, caller.userId);
+    return {};
+  });
+}

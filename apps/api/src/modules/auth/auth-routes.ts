@@ -1,0 +1,61 @@
+import { ApiError, routes, type SignedIn, signInMethodSchema } from '@notebook/domain';
+import type { Router } from '../../http/router.ts';
+import type { AppleSignIn, GoogleSignIn } from '../../ports/platform-sign-in.ts';
+import type { SmsSender } from '../../ports/sms-sender.ts';
+import { accountOf } from '../account/account.ts';
+import { type CodeDeps, redeemCode, sendCode } from './codes.ts';
+import { type Identity, userIdOf } from './identities.ts';
+import { parsePhone } from './phone-number.ts';
+import type { Sessions } from './sessions.ts';
+
+/** A service that is left out is not offered. */
+export interface AuthDeps extends CodeDeps {
+  sms?: SmsSender;
+  appleSignIn?: AppleSignIn;
+  googleSignIn?: GoogleSignIn;
+}
+
+function offered<Service>(service: Service | undefined): Service {
+  if (!service) throw new ApiError('not-offered', 'This server does not offer that way to sign in');
+  return service;
+}
+
+export function serveAuth({ serve }: Router, deps: AuthDeps, sessions: Sessions): void {
+  const services = { phone: deps.sms, apple: deps.appleSignIn, google: deps.googleSignIn };
+
+  async function signIn(identity: Identity, timeZone: string): Promise<SignedIn> {
+    const userId = await userIdOf(deps, identity, timeZone);
+    return { token: await sessions.start(userId), account: await accountOf(deps, userId) };
+  }
+
+  serve(routes.signInMethods, async () => ({
+    methods: signInMethodSchema.options.filter((method) => services[method]),
+  }));
+
+  serve(routes.sendCode, async ({ body, request }) => {
+    const sms = offered(services.phone);
+    const phone = parsePhone(body.phone);
+    return { phone, resendAfterSeconds: await sendCode(deps, sms, { phone, address: request.ip }) };
+  });
+
+  serve(routes.signInWithCode, async ({ body, request }) => {
+    offered(services.phone);
+    const phone = parsePhone(body.phone);
+    await redeemCode(deps, { phone, address: request.ip }, body.code);
+    return signIn({ provider: 'phone', subject: phone }, body.timeZone);
+  });
+
+  serve(routes.signInWithPlatform, async ({ body: { credential, timeZone } }) => {
+    const identity = await (credential.provider === 'apple'
+      ? offered(services.apple).verify(credential)
+      : offered(services.google).verify(credential));
+    return signIn({ provider: credential.provider, ...identity }, timeZone);
+  });
+
+  serve(routes.renewSession, async ({ caller }) => ({ token: await sessions.renew(caller.sessionId) }));
+
+  serve(routes.signOut, async ({ caller }) => {
+    await sessions.end(caller.sessionId);
+    return {};
+  });
+}

@@ -1,0 +1,99 @@
+import { randomInt } from 'node:crypto';
+import { ApiError, CODE_LENGTH, DAY_MS, toInstant } from '@notebook/domain';
+import ipaddr from 'ipaddr.js';
+import type { Core } from '../../core.ts';
+import type { SmsSender } from '../../ports/sms-sender.ts';
+import { keyedHash } from './keyed-hash.ts';
+import { plainDigits } from './phone-number.ts';
+import { type Rate, refund, spend, type Throttle } from './throttle.ts';
+
+const MINUTE_MS = 60_000;
+const CODE_TTL_MS = 5 * MINUTE_MS;
+
+/** A school or a mobile carrier puts many people behind one address, so its limits are the looser ones. */
+export const SIGN_IN_LIMITS = {
+  resend: { max: 1, windowMs: MINUTE_MS },
+  dailySends: { max: 10, windowMs: DAY_MS },
+  addressSends: { max: 60, windowMs: 60 * MINUTE_MS },
+  guesses: { max: 5, windowMs: 10 * MINUTE_MS },
+  dailyGuesses: { max: 20, windowMs: DAY_MS },
+  addressGuesses: { max: 100, windowMs: 60 * MINUTE_MS },
+} satisfies Record<string, Rate>;
+export type SignInLimits = typeof SIGN_IN_LIMITS;
+
+export interface CodeDeps extends Pick<Core, 'db' | 'now'> {
+  secret: string;
+  signInLimits?: SignInLimits;
+}
+
+interface Requester {
+  /** In E.164 form. */
+  phone: string;
+  address: string;
+}
+
+/** One IPv6 subscriber holds a whole /64. */
+function subscriberOf(address: string): string {
+  return ipaddr.isValid(address) ? ipaddr.process(address).toByteArray().slice(0, 8).join('.') : address;
+}
+
+function throttle(
+  { secret, signInLimits = SIGN_IN_LIMITS }: CodeDeps,
+  limit: keyof SignInLimits,
+  of: string,
+): Throttle {
+  return { ...signInLimits[limit], key: keyedHash(secret, limit, of) };
+}
+
+/** A new code takes the place of the last. Resolves to the seconds until another may be sent. */
+export async function sendCode(deps: CodeDeps, sms: SmsSender, { phone, address }: Requester): Promise<number> {
+  const { db, secret, now } = deps;
+  const resend = throttle(deps, 'resend', phone);
+  const ofPhone = [resend, throttle(deps, 'dailySends', phone)];
+  await spend(db, [...ofPhone, throttle(deps, 'addressSends', subscriberOf(address))], now());
+
+  const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
+  try {
+    await sms.sendCode(phone, code);
+  } catch (error) {
+    await refund(db, ofPhone);
+    throw error;
+  }
+
+  const stored = { codeHash: keyedHash(secret, 'code', phone, code), expiresAt: toInstant(now() + CODE_TTL_MS) };
+  await db
+    .insertInto('signInCodes')
+    .values({ phoneHash: keyedHash(secret, 'phone', phone), ...stored })
+    .onConflict((conflict) => conflict.column('phoneHash').doUpdateSet(stored))
+    .execute();
+  return Math.ceil(resend.windowMs / 1000);
+}
+
+/** Uses the code up, or refuses. Guesses are counted for the number, so asking for a new code does not reset them. */
+export async function redeemCode(deps: CodeDeps, { phone, address }: Requester, typedCode: string): Promise<void> {
+  const { db, secret, now } = deps;
+  const phoneHash = keyedHash(secret, 'phone', phone);
+  const live = await db
+    .selectFrom('signInCodes')
+    .select('expiresAt')
+    .where('phoneHash', '=', phoneHash)
+    .where('expiresAt', '>', toInstant(now()))
+    .executeTakeFirst();
+  if (!live) throw new ApiError('expired-code', 'The code has expired or has been used. Ask for a new one');
+
+  // Counted before it is compared, so that guesses sent together cannot outrun the count.
+  const throttles = [
+    throttle(deps, 'guesses', phone),
+    throttle(deps, 'dailyGuesses', phone),
+    throttle(deps, 'addressGuesses', subscriberOf(address)),
+  ];
+  await spend(db, throttles, now());
+
+  const { numDeletedRows } = await db
+    .deleteFrom('signInCodes')
+    .where('phoneHash', '=', phoneHash)
+    .where('codeHash', '=', keyedHash(secret, 'code', phone, plainDigits(typedCode)))
+    .executeTakeFirstOrThrow();
+  if (numDeletedRows === 0n) throw new ApiError('wrong-code', 'That is not the code that was sent');
+  await refund(db, throttles);
+}

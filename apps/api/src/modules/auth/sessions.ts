@@ -1,0 +1,73 @@
+import { subtle } from 'node:crypto';
+import { ApiError, DAY_MS, toInstant } from '@notebook/domain';
+import { jwtVerify, SignJWT } from 'jose';
+import type { Core } from '../../core.ts';
+import type { Authenticate } from '../../http/router.ts';
+import { keyedHash } from './keyed-hash.ts';
+
+/** Longer than a summer holiday. Each renewal starts it again. */
+export const SESSION_TTL_MS = 90 * DAY_MS;
+
+/** A token is a JWT that names a session, and is worth nothing once that row is gone. */
+export interface Sessions {
+  start(userId: string): Promise<string>;
+  authenticate: Authenticate;
+  renew(sessionId: string): Promise<string>;
+  end(sessionId: string): Promise<void>;
+}
+
+export function createSessions({ db, now, secret }: Pick<Core, 'db' | 'now'> & { secret: string }): Sessions {
+  const keyBytes = Buffer.from(keyedHash(secret, 'session'), 'base64url');
+  const key = subtle.importKey('raw', keyBytes, { name: 'HMAC', hash: 'SHA-256' }, false, ['sign', 'verify']);
+  const nextExpiry = (): string => toInstant(now() + SESSION_TTL_MS);
+
+  const liveSession = (sessionId: string) =>
+    db
+      .selectFrom('sessions')
+      .innerJoin('users', 'users.id', 'sessions.userId')
+      .select(['userId', 'authId', 'expiresAt'])
+      .where('sessions.id', '=', sessionId)
+      .where('expiresAt', '>', toInstant(now()))
+      .where('deletedAt', 'is', null)
+      .executeTakeFirst();
+
+  async function tokenOf(sessionId: string): Promise<string> {
+    const session = await liveSession(sessionId);
+    if (!session) throw new ApiError('signed-out', 'The session has ended');
+    return new SignJWT({ sid: sessionId })
+      .setProtectedHeader({ alg: 'HS256' })
+      .setSubject(session.authId)
+      .setIssuedAt(new Date(now()))
+      .setExpirationTime(new Date(session.expiresAt))
+      .sign(await key);
+  }
+
+  return {
+    async start(userId) {
+      const { id } = await db
+        .insertInto('sessions')
+        .values({ userId, expiresAt: nextExpiry() })
+        .returning('id')
+        .executeTakeFirstOrThrow();
+      return tokenOf(id);
+    },
+
+    async authenticate(token) {
+      const options = { algorithms: ['HS256'], requiredClaims: ['exp', 'sub', 'sid'], currentDate: new Date(now()) };
+      const verified = await jwtVerify<{ sid: string }>(token, await key, options).catch(() => null);
+      if (!verified) return null;
+      const { sub, sid: sessionId } = verified.payload;
+      const session = await liveSession(sessionId);
+      return session && session.authId === sub ? { userId: session.userId, sessionId } : null;
+    },
+
+    async renew(sessionId) {
+      await db.updateTable('sessions').set({ expiresAt: nextExpiry() }).where('id', '=', sessionId).execute();
+      return tokenOf(sessionId);
+    },
+
+    async end(sessionId) {
+      await db.deleteFrom('sessions').where('id', '=', sessionId).execute();
+    },
+  };
+}
