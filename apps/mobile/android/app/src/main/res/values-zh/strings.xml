@@ -1,0 +1,3 @@
+<resources>
+    <string name="app_name">错题本</string>
+</resources>
