@@ -1,0 +1,81 @@
+"""What presses, pens and paper do to the synthesiser's clean layers."""
+
+import colorsys
+
+import cv2
+import numpy as np
+from imaging import Image, as_image, blur, dye, noise, ramp, strongest_channel, to_rgb
+from numpy.random import Generator
+
+PENS = ("black", "pencil", "blue", "red", "other")
+PUPIL_PEN_SHARES = (0.48, 0.29, 0.19, 0.03, 0.01)
+TEACHER_PEN_SHARES = (0.12, 0.06, 0.06, 0.74, 0.02)
+HIGHLIGHTER_COLOURS = ((1, 0.97, 0.35), (0.6, 1, 0.45), (1, 0.55, 0.72), (1, 0.75, 0.4), (0.55, 0.88, 1), (1, 0.6, 0.6))
+
+
+def press(random: Generator, darkness: Image, em_px: float) -> tuple[Image, Image]:
+    """Returns the RGB darkness of the print as a press or copier leaves it, and its coverage."""
+    side = len(darkness)
+    if random.random() < 0.6:
+        # Ink spreads or starves, and copying a copy makes strokes lumpy: such print looks half handwritten.
+        soft = blur(darkness, em_px * random.uniform(0.015, 0.04))
+        soft *= to_rgb(1 + random.uniform(0.02, 0.22) * noise(random, side, em_px * random.uniform(0.06, 0.16)))
+        low = random.uniform(0.02, 0.2)
+        darkness = ramp(soft, low, low + random.uniform(0.25, 0.7))
+    coverage = strongest_channel(darkness)
+    wear = 1 - random.uniform(0, 0.14) * np.abs(noise(random, side, em_px * random.uniform(1, 5)))
+    if random.random() < 0.4:
+        wear *= 1 - random.uniform(0.1, 0.7) * ramp(noise(random, side, random.uniform(1, 2.5)), 0, 2)
+    return as_image(darkness * to_rgb(wear)), coverage
+
+
+def pen(random: Generator, coverage: Image, shares: tuple[float, ...], print_strength: float) -> Image:
+    """The light returned under one pen's strokes. Black often matches the print, leaving only shape to go by."""
+    side = len(coverage)
+    kind = PENS[random.choice(len(PENS), p=shares)]
+    grain = random.uniform(0, 0.2) * random.integers(2)
+    if kind == "black":
+        strength = print_strength if random.random() < 0.5 else random.uniform(0.7, 1)
+        colour = colorsys.hsv_to_rgb(random.uniform(0.55, 1.1) % 1, random.uniform(0, 0.5) ** 2, 1 - strength)
+    elif kind == "pencil":
+        lightness = 1 - print_strength * random.uniform(0.25, 0.95)
+        colour = colorsys.hsv_to_rgb(random.random(), random.uniform(0, 0.06), lightness)
+        grain = random.uniform(0.05, 0.35)
+    elif kind == "blue":
+        colour = colorsys.hsv_to_rgb(random.uniform(0.56, 0.73), random.uniform(0.35, 0.95), random.uniform(0.2, 0.8))
+    elif kind == "red":
+        hue = random.normal(-0.015, 0.03) % 1
+        colour = colorsys.hsv_to_rgb(hue, random.uniform(0.35, 0.98), random.uniform(0.5, 1))
+    else:
+        colour = colorsys.hsv_to_rgb(random.random(), random.uniform(0.5, 0.9), random.uniform(0.4, 0.8))
+    flow = 1 + random.uniform(0, 0.2) * noise(random, side, random.uniform(5, 40))
+    flow *= 1 + float(grain) * noise(random, side, random.uniform(1, 2.5))
+    light = dye(as_image(np.clip(coverage * flow, 0, 1)), colour)
+    if kind in ("red", "blue") and random.random() < 0.4:
+        # Dye pools in the middle of a stroke and turns it nearly black.
+        light *= to_rgb(1 - random.uniform(0.1, 0.55) * ramp(coverage * flow, 0.5, 1.1))
+    return light
+
+
+def highlighter(random: Generator, coverage: Image) -> Image:
+    return dye(coverage * random.uniform(0.5, 1.1), HIGHLIGHTER_COLOURS[random.integers(len(HIGHLIGHTER_COLOURS))])
+
+
+def paper(random: Generator, reverse: Image, em_px: float) -> Image:
+    """Paper with printed tints, the reverse side showing through, eraser smudges and specks."""
+    side = len(reverse)
+    light = np.ones_like(reverse)
+    if random.random() < 0.35:
+        light -= random.uniform(0.03, 0.2) * blur(reverse, em_px * random.uniform(0.03, 0.09))
+    if random.random() < 0.16:
+        tint = np.zeros((side, side), np.float32)
+        top, left = np.maximum(0, random.integers(-side // 2, side - 8, 2))
+        tint[top : top + int(em_px * random.uniform(1.3, 9)), left : left + int(em_px * random.uniform(3, 20))] = 1
+        tint *= 1 + random.uniform(0, 0.6) ** 2 * noise(random, side, random.uniform(1, 2))
+        saturation = random.uniform(0.08, 0.3) * random.integers(2)
+        light *= dye(tint, colorsys.hsv_to_rgb(random.random(), saturation, random.uniform(0.75 + saturation / 2, 0.97)))
+    if random.random() < 0.25:
+        patches = ramp(noise(random, side, em_px * random.uniform(0.7, 3)), 0.3, 2)
+        specks = ramp(noise(random, side, random.uniform(1.2, 3)) + patches, random.uniform(2, 2.8), 3.6)
+        light *= to_rgb(1 - random.uniform(0, 0.15) * patches - random.uniform(0, 0.7) * specks)
+    return light

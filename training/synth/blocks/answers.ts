@@ -1,0 +1,142 @@
+import { type Box, centre, outline, type Point, path } from '../geometry.ts';
+import { isHanzi } from '../glyphs.ts';
+import type { Hand } from '../hand.ts';
+import { arrow, cross, ring, scribble, strike, tick, underline } from '../marks.ts';
+import { times } from '../random.ts';
+import type { Block, Sheet } from '../sheet.ts';
+
+export function writtenEms(text: string): number {
+  return [...text].reduce((sum, character) => sum + (isHanzi(character) ? 1 : 0.55), 0);
+}
+
+/** What happens to an answer afterwards: the pupil's second thoughts and the teacher's verdict. */
+export function review({ random, pupil, teacher, corpus, emPx, marked }: Sheet, box: Box): void {
+  if (box.width < 1) return;
+  if (random.chance(0.06)) random.pick([strike, scribble])(pupil, { ...box, width: Math.min(box.width, emPx * 3) });
+  if (!random.chance(marked)) return;
+  const at: Point = [box.x + box.width * random.between(0.3, 1.2), box.y + box.height * random.between(0.6, 1.5)];
+  if (random.chance(0.65)) {
+    tick(teacher, at, emPx * random.pick([0.9, 1.4, 2, 2.6, 4]));
+    return;
+  }
+  if (random.chance(0.5)) cross(teacher, at, emPx * random.between(0.7, 2.2));
+  else random.pick([ring, ring, strike, underline])(teacher, box);
+  if (random.chance(0.6)) teacher.write(corpus.shortAnswer(), [at[0], at[1] + random.jitter(emPx)]);
+}
+
+/** Perhaps writes `text` in an answer space. Pupils overrun such spaces freely. */
+export function answerIn(sheet: Sheet, space: Box, text: string): void {
+  const { random, pupil, emPx } = sheet;
+  if (!random.chance(sheet.answered)) return;
+  const ems = writtenEms(text);
+  const fitting = Math.min((space.width / ems) * random.between(0.9, 1.5), space.height * random.between(0.9, 1.4));
+  const sizePx = Math.max(emPx * 0.75, Math.min(pupil.style.sizePx * (text.length === 1 ? 1.15 : 1), fitting));
+  const [x, y] = centre(space);
+  const left = x - (ems * sizePx) / 2 + random.jitter(emPx * 0.13);
+  review(sheet, pupil.write(text, [left, y + sizePx * 0.38 + random.jitter(emPx * 0.09)], sizePx));
+}
+
+/** A reader's mark on printed words. */
+export function annotate(sheet: Sheet, box: Box): void {
+  const { random, corpus, emPx } = sheet;
+  if (box.width < 1 || !random.chance(sheet.answered)) return;
+  const hand = random.chance(0.7) ? sheet.pupil : sheet.teacher;
+  const [x, y] = centre(box);
+  random.weighted<() => unknown>([
+    [4, () => ring(hand, { ...box, width: Math.min(box.width, emPx * 5) })],
+    [box.width > emPx * 2 ? 6 : 1, () => underline(hand, box)],
+    [1.5, () => strike(hand, { ...box, width: Math.min(box.width, emPx * 4) })],
+    [2, () => tick(hand, [x, y + emPx * 0.5], emPx * random.between(0.7, 1.6))],
+    [1, () => cross(hand, [x, y], emPx * random.between(0.7, 1.4))],
+    [2, () => hand.write(corpus.shortAnswer(), [box.x, box.y + random.jitter(emPx * 0.2)], hand.style.sizePx * 0.75)],
+    [0.4, () => arrow(hand, [x, y], [x + random.jitter(emPx * 3), y + random.pick([-2, 2]) * emPx])],
+    [box.width > emPx * 2 ? 1.2 : 0, () => highlight(sheet, box)],
+  ])();
+}
+
+function highlight({ random, highlighter }: Sheet, box: Box): void {
+  const [drift, flow] = [random.wave(box.height * 7), random.wave(box.height * 3)];
+  const half = box.height * random.between(0.25, 0.55);
+  for (let x = box.x; x < box.x + box.width; x += 2) {
+    const y = box.y + box.height * (0.55 + 0.12 * drift(x));
+    highlighter.segment([x + 2, y - half], [x - 2, y + half], 3, 0.85 + 0.15 * flow(x));
+  }
+}
+
+export function writeFraction(hand: Hand, [x, baseline]: Point): number {
+  const sizePx = hand.style.sizePx * 0.85;
+  const bar = baseline - sizePx * 0.4;
+  hand.write(String(hand.random.integer(1, 19)), [x + sizePx * 0.1, bar - sizePx * 0.15], sizePx);
+  const { width } = hand.write(String(hand.random.integer(2, 40)), [x, bar + sizePx * 0.9], sizePx);
+  hand.sketch(path(x - 3, bar, x + width + 3, bar + hand.random.jitter(2)));
+  return width + sizePx * 0.2;
+}
+
+function columnWork(hand: Hand, [x, top]: Point): Box {
+  const { random } = hand;
+  const { sizePx } = hand.style;
+  const rows = random.pick([3, 3, 5]);
+  const dividing = random.chance(0.3);
+  const ruled = random.chance(0.4);
+  for (let row = 0; row < rows; row++) {
+    const y = top + (row + 1) * sizePx * 1.05;
+    const digits = String(random.integer(2, random.pick([99, 999, 9999])));
+    hand.write(digits, [x + sizePx * (3 - digits.length * 0.55), y]);
+    if (row === 1) hand.write(dividing ? `${random.integer(2, 40)})` : random.pick('+-×'), [x - sizePx * 0.2, y]);
+    if (row % 2 === Number(dividing) || row === rows - 1) continue;
+    const level = y + sizePx * 0.17;
+    const rule = path(x - sizePx * 0.3, level, x + sizePx * random.between(3, 4.2), level + random.jitter(3));
+    if (ruled) hand.draw(rule);
+    else hand.sketch(rule);
+  }
+  return { x, y: top, width: sizePx * 3.5, height: (rows + 0.3) * sizePx * 1.05 };
+}
+
+function fractionLine(hand: Hand, [left, baseline]: Point): void {
+  let x = left;
+  times(hand.random.integer(1, 3), (i) => {
+    x += hand.write(i ? hand.random.pick('+-×÷=') : '=', [x, baseline]).width;
+    x += writeFraction(hand, [x, baseline]);
+  });
+}
+
+/** Handwriting with no printed frame: lines of working, column sums, fractions or a rough drawing. */
+export function freeWriting(sheet: Sheet, hand: Hand, [x, y]: Point, rightPx: number): number {
+  const { random, corpus } = sheet;
+  const { sizePx } = hand.style;
+  const kind = random.pick(['lines', 'lines', 'lines', 'lines', 'lines', 'column', 'column', 'fractions', 'boxes']);
+  if (kind === 'column') {
+    const box = columnWork(hand, [x, y]);
+    review(sheet, box);
+    return box.height;
+  }
+  const pitchPx = sizePx * (kind === 'fractions' ? 2.1 : random.between(1, 1.5));
+  const lines = random.integer(1, 3);
+  for (let line = 0; line < lines; line++) {
+    const start: Point = [x + random.jitter(sizePx * 0.4), y + (line + 0.8) * pitchPx];
+    if (kind === 'fractions') fractionLine(hand, start);
+    else if (kind === 'lines') review(sheet, hand.write(corpus.workingLine(), start, sizePx, rightPx));
+    else {
+      const box = hand.write(corpus.shortAnswer(), start);
+      hand.sketch(outline({ x: box.x - 6, y: box.y - 4, width: box.width + sizePx, height: pitchPx * 1.1 }));
+    }
+  }
+  return (lines + 0.2) * pitchPx;
+}
+
+/** The open space under a question. */
+export const workingSpace: Block = (sheet, { x, y, width }) => {
+  const { random, emPx } = sheet;
+  if (!random.chance(sheet.answered)) return emPx;
+  const parts = random.integer(1, 3);
+  const heights = times(parts, (i) => {
+    const start: Point = [x + (i * width) / parts + random.between(0, emPx * 2), y - random.between(0, emPx * 0.5)];
+    return freeWriting(
+      sheet,
+      random.chance(0.8) ? sheet.pupil : sheet.teacher,
+      start,
+      x + ((i + 0.95) * width) / parts,
+    );
+  });
+  return Math.max(...heights) * random.between(0.75, 1.05);
+};

@@ -1,0 +1,226 @@
+import { arc, type Box, centre, mix, outline, type Point, path, type Stroke, within } from '../geometry.ts';
+import { join, ring, scribble } from '../marks.ts';
+import { times } from '../random.ts';
+import type { Block, Sheet } from '../sheet.ts';
+import { grid } from './grids.ts';
+import { cartoon, shade } from './pictures.ts';
+import { brackets } from './prose.ts';
+
+type Figure = (sheet: Sheet, box: Box) => void;
+
+const DASHED = { dash: [7, 5] };
+
+function axis({ press }: Sheet, from: Point, to: Point): void {
+  const heading = Math.atan2(to[1] - from[1], to[0] - from[0]);
+  const barb = (turn: number): Point => [to[0] - 12 * Math.cos(heading + turn), to[1] - 12 * Math.sin(heading + turn)];
+  press.line([from, to]);
+  press.fill([barb(-0.3), to, barb(0.3)], 'black');
+}
+
+const polygon: Figure = (sheet, box) => {
+  const { press, random, corpus, pupil, emPx } = sheet;
+  const middle = centre(box);
+  const inscribed = random.chance(0.3);
+  const circle = arc(middle, (inscribed ? box.height : box.width) * 0.42, box.height * 0.42);
+  const [count, start, peak] = [random.integer(3, 5), random.integer(0, 39), random.between(0.1, 0.6)];
+  const upper = random.pick([
+    [peak, 0.12],
+    [0.9, 0.12],
+    [0.9, 0.15, 0.1, 0.15],
+    [0.75, 0.15, peak / 2, 0.15],
+  ]);
+  const corners =
+    inscribed || random.chance(0.25)
+      ? times(count, (i) => circle[(start + Math.floor((i * 40) / count) + random.integer(0, 4)) % 40]!)
+      : within(box, path(0.1, 0.85, 0.9, 0.85, ...upper));
+  const onEdge = (): Point => mix(corners[0]!, random.pick([corners[1]!, corners.at(-1)!]), random.between(0.3, 1));
+  const widthPx = press.ruleWidthPx * random.between(1, 1.7);
+  if (random.chance(0.25)) shade(sheet, [corners[1]!, corners[2]!, onEdge()]);
+  if (inscribed) press.line(circle, { widthPx });
+  press.line([...corners, corners[0]!], { widthPx });
+  times(random.integer(0, 3), () =>
+    press.line([random.pick(corners), onEdge()], random.chance(0.3) ? DASHED : { widthPx }),
+  );
+  corners.forEach((corner, i) => {
+    press.centred('ABCDE'[i]!, mix(middle, corner, 1 + (emPx * 1.1) / box.height), { italic: true, emPx: emPx * 0.85 });
+  });
+  if (!random.chance(sheet.answered * 0.7)) return;
+  times(random.integer(0, 2), () => join(pupil, random.pick(corners), onEdge()));
+  times(random.integer(1, 3), () => {
+    const [corner, turn] = [random.pick(corners), random.between(0, 1)];
+    if (random.chance(0.5)) pupil.sketch(arc(corner, emPx * 0.6, emPx * 0.6, turn, turn + 0.25));
+    pupil.write(corpus.number().slice(0, 2) + random.pick(' °'), mix(corner, onEdge(), 0.4), emPx * 0.9);
+  });
+};
+
+const cubes: Figure = (sheet, box) => {
+  const { press, random } = sheet;
+  const side = box.height / random.between(3.4, 4.5);
+  const depth = random.pick([0, 0.35, 0.4]);
+  const faces = [path(0, 0, 1, 0, 1, 1, 0, 1, 0, 0), path(0, 0, depth, -depth, 1 + depth, -depth, 1, 0, 0, 0)];
+  faces.push(path(1, 0, 1 + depth, -depth, 1 + depth, 1 - depth, 1, 1, 1, 0));
+  const sideColour = random.pick(['white', 'white', '#999', '#555']);
+  const widthPx = press.ruleWidthPx * random.between(1, 1.8);
+  for (let across = 0; across < Math.min(4, box.width / side - 1); across++) {
+    times(random.integer(1, 3), (level) => {
+      const cell = { x: box.x + across * side, y: box.y + box.height - (level + 1) * side, width: side, height: side };
+      faces.forEach((face, i) => {
+        press.fill(within(cell, face), i === 2 ? sideColour : 'white');
+        press.line(within(cell, face), { widthPx });
+      });
+    });
+  }
+};
+
+const solid: Figure = ({ press, random, corpus, emPx }, box) => {
+  const base = (from: number, to: number): Stroke => arc([0.5, 0.8], 0.3, 0.1, from, to);
+  const [hidden, ...seen] = random.pick([
+    [base(0.5, 1), base(0, 0.5), arc([0.5, 0.15], 0.3, 0.1), path(0.2, 0.15, 0.2, 0.8), path(0.8, 0.15, 0.8, 0.8)],
+    [base(0.5, 1), base(0, 0.5), path(0.2, 0.8, 0.5, 0.05, 0.8, 0.8)],
+    [
+      path(0.1, 0.9, 0.3, 0.7, 0.3, 0.1, 0.3, 0.7, 0.9, 0.7),
+      path(0.7, 0.3, 0.1, 0.3, 0.1, 0.9, 0.7, 0.9, 0.7, 0.3, 0.9, 0.1),
+      path(0.1, 0.3, 0.3, 0.1, 0.9, 0.1, 0.9, 0.7, 0.7, 0.9),
+    ],
+  ]);
+  if (random.chance(0.6)) press.line(within(box, hidden!), DASHED);
+  for (const stroke of seen) press.line(within(box, stroke));
+  if (random.chance(0.5)) press.centred(`${corpus.number()}cm`, centre(box), { emPx: emPx * 0.75 });
+};
+
+const graph: Figure = (sheet, box) => {
+  const { press, random, pupil, emPx } = sheet;
+  const [left, right, bottom, top] = within(box, path(0, 0.6, 1, 0.6, 0.4, 1, 0.4, 0));
+  axis(sheet, left!, right!);
+  axis(sheet, bottom!, top!);
+  press.text('y', [top![0] + 8, top![1] + emPx / 2], { italic: true });
+  times(6, (i) => {
+    const [x, y] = mix(left!, right!, (i + 0.5) / 7);
+    press.line(path(x, y, x, y - 6));
+    press.centred(String(i - 2), [x, y + emPx * 0.5], { emPx: emPx * 0.65 });
+  });
+  const curve = (): Stroke => {
+    const [gain, shift] = [random.pick([-1, 1]) * random.between(0.25, 0.45), random.between(3, 9)];
+    const shape = random.pick([(x: number) => x, (x: number) => 2 * x * x - 1, (x: number) => Math.sin(x * shift)]);
+    const points = times(61, (i): Point => [0.1 + i / 75, 0.5 + gain * shape(i / 30 - 1)]);
+    return within(box, points);
+  };
+  press.line(curve(), { widthPx: press.ruleWidthPx * random.between(1, 1.8) });
+  if (random.chance(sheet.answered * 0.3)) pupil.sketch(curve());
+};
+
+/** A clock face or a pie chart. */
+const dial: Figure = (sheet, box) => {
+  const { press, random } = sheet;
+  const [middle, radius] = [centre(box), Math.min(box.width, box.height) * 0.46];
+  const rim = (turn: number, share = 1): Point => arc(middle, radius * share, radius * share, turn - 0.25)[0]!;
+  press.line(arc(middle, radius), { widthPx: press.ruleWidthPx * random.between(1, 2.5) });
+  if (random.chance(0.5)) {
+    const parts = random.integer(3, 8);
+    shade(sheet, [middle, ...arc(middle, radius, radius, -0.25, random.integer(1, parts) / parts - 0.25)]);
+    times(parts, (i) => press.line([middle, rim(i / parts)]));
+    return;
+  }
+  times(60, (i) => press.line([rim(i / 60), rim(i / 60, i % 5 ? 0.94 : 0.88)]));
+  times(12, (i) => press.centred(String(i + 1), rim((i + 1) / 12, 0.72), { emPx: radius * 0.26 }));
+  for (const share of [0.45, 0.7]) press.line([middle, rim(random.between(0, 1), share)], { widthPx: 1.8 / share });
+};
+
+/** Squared paper with printed and drawn shapes or bars, whose edges lie on its lines. */
+const squared: Figure = (sheet, box) => {
+  const { press, random, emPx } = sheet;
+  const side = emPx * random.between(0.8, 1.4);
+  const [across, down] = [Math.max(2, Math.floor(box.width / side)), Math.max(2, Math.floor(box.height / side))];
+  const rule = { widthPx: press.ruleWidthPx * random.between(0.7, 1.1), dash: random.pick([[], [], [5, 4]]) };
+  grid(press, { ...box, width: across * side, height: down * side }, across, down, rule);
+  const node = (): Point => [box.x + random.integer(0, across) * side, box.y + random.integer(0, down) * side];
+  const bar = (): Box => {
+    const height = random.integer(1, down) * side;
+    return { x: box.x + random.integer(0, across - 1) * side, y: box.y + down * side - height, width: side, height };
+  };
+  const first = node();
+  if (random.chance(0.4)) press.line([first, node(), node(), first], { widthPx: press.ruleWidthPx * 1.7 });
+  else if (random.chance(0.4)) times(3, () => shade(sheet, outline(bar())));
+  if (!random.chance(sheet.answered)) return;
+  const hand = random.chance(0.8) ? sheet.pupil : sheet.teacher;
+  times(random.integer(1, 2), () => {
+    const [drawn, start, barred] = [bar(), node(), random.chance(0.6)];
+    const corners = barred ? outline(drawn) : [start, node(), node(), start];
+    for (let i = 1; i < corners.length; i++) hand.sketch([corners[i - 1]!, corners[i]!]);
+    if (barred && random.chance(0.4)) scribble(hand, drawn);
+  });
+};
+
+/** A number line or a ruler. */
+const scale: Figure = (sheet, box) => {
+  const { press, random, emPx } = sheet;
+  const [y, stepPx] = [box.y + box.height / 2, random.between(5, 14)];
+  if (random.chance(0.5)) axis(sheet, [box.x, y], [box.x + box.width, y]);
+  else press.line(outline({ ...box, y: y - 1, height: emPx * 1.6 }));
+  times(box.width / stepPx - 2, (i) => {
+    const x = box.x + (i + 1) * stepPx;
+    press.line(path(x, y, x, y + (i % 5 ? 6 : 12)));
+    if (i % 5 === 0) press.centred(String(i / 5), [x, y + emPx * 0.9], { emPx: emPx * 0.7 });
+  });
+  if (random.chance(0.5)) press.line(arc([box.x + box.width / 2, y], box.width * 0.3, emPx, 0.5, 1));
+};
+
+/** A speech bubble or cloud: printed curves round printed words, easily mistaken for a pupil's ring. */
+const bubble: Figure = (sheet, box) => {
+  const { press, random, corpus, emPx, accent } = sheet;
+  const [x, y] = centre(box);
+  const [puff, squareness] = random.pick([
+    [0, 1],
+    [0, 0.3],
+    [0.12, 0.8],
+  ] as const);
+  const bulge = (value: number): number => Math.sign(value) * Math.abs(value) ** squareness;
+  const edge = times(161, (i): Point => {
+    const angle = (i * Math.PI) / 80;
+    const reach = 1 + puff * Math.abs(Math.sin(angle * 6)) + Math.max(0, 0.45 - Math.abs(i - 20) * 0.15);
+    return [x + bulge(Math.cos(angle)) * box.width * 0.46 * reach, y + bulge(Math.sin(angle)) * emPx * 1.5 * reach];
+  });
+  press.line(edge, { colour: accent });
+  for (const row of [-0.5, 0.5]) {
+    press.centred(corpus.chinese(Math.floor((box.width / emPx) * 0.8)), [x, y + row * emPx], { emPx: emPx * 0.85 });
+  }
+};
+
+const strip: Figure = (sheet, box) => {
+  const { press, random } = sheet;
+  const area = { ...box, y: box.y + box.height * 0.3, height: box.height * random.between(0.3, 0.6) };
+  const cells = grid(press, area, random.integer(1, 6), 1);
+  shade(sheet, outline({ ...area, width: cells[0]!.width * random.integer(1, cells.length) }));
+};
+
+const picture: Figure = (sheet, box) => {
+  cartoon(sheet, box);
+  if (sheet.random.chance(sheet.answered * 0.12)) ring(sheet.pupil, { ...box, width: box.height });
+};
+
+/** Each figure with its frequency and its width as a multiple of its height. */
+const FIGURES: [number, [Figure, number]][] = [
+  [4, [polygon, 1.3]],
+  [2, [cubes, 1.1]],
+  [1, [solid, 0.9]],
+  [1, [graph, 1.3]],
+  [1, [dial, 1]],
+  [2.5, [squared, 1.7]],
+  [0.6, [scale, 2]],
+  [1, [bubble, 1.5]],
+  [1, [strip, 1]],
+  [6, [picture, 0.9]],
+];
+
+export const figureRow: Block = (sheet, { x, y, width }) => {
+  const { random, emPx } = sheet;
+  const height = emPx * random.between(2.8, 7);
+  const captioned = random.chance(0.35);
+  for (let left = x + random.between(0, emPx * 2); left < x + width - height * 0.7;) {
+    const [figure, aspect] = random.weighted(FIGURES);
+    figure(sheet, { x: left, y: y + emPx * 0.4, width: height * aspect, height });
+    if (captioned) brackets(sheet, [left + emPx / 2, y + height + emPx * 1.7]);
+    left += height * aspect + emPx * random.between(0.6, 2.5);
+  }
+  return height + emPx * (captioned ? 2.4 : 1);
+};

@@ -1,0 +1,61 @@
+import { type Box, centre, outline, path, within } from '../geometry.ts';
+import type { Press, Rule } from '../press.ts';
+import { times } from '../random.ts';
+import type { Block } from '../sheet.ts';
+import { answerIn } from './answers.ts';
+
+/** Rules a grid, and returns its cells row by row. */
+export function grid(press: Press, box: Box, across: number, down: number, rule: Rule = {}): Box[] {
+  times(across + 1, (i) => press.line(within(box, path(i / across, 0, i / across, 1)), rule));
+  times(down + 1, (i) => press.line(within(box, path(0, i / down, 1, i / down)), rule));
+  const [width, height] = [box.width / across, box.height / down];
+  return times(across * down, (i) => ({
+    x: box.x + (i % across) * width,
+    y: box.y + Math.floor(i / across) * height,
+    width,
+    height,
+  }));
+}
+
+export const table: Block = (sheet, { x, y, width }) => {
+  const { press, random, corpus, emPx, accent } = sheet;
+  const [cellEms, down] = [random.between(2.2, 5.5), random.integer(2, 4)];
+  const across = Math.max(2, Math.floor((width * random.between(0.6, 1)) / emPx / cellEms));
+  const box = { x, y: y + emPx * 0.3, width: across * cellEms * emPx, height: down * emPx * random.between(1.35, 2.3) };
+  const emptyShare = random.pick([0, 0.5, 1, 1]);
+  const cells = grid(press, box, across, down, { colour: accent });
+  if (random.chance(0.3)) press.line(outline(box), { widthPx: press.ruleWidthPx * 2, colour: accent });
+  cells.forEach((cell, i) => {
+    const header = i < across || i % across === 0;
+    const text = random.chance(header ? 0.7 : 0.15) ? corpus.hanzi(random.integer(1, 2)) : corpus.number().slice(0, 4);
+    if (i === 0 && random.chance(0.3)) press.line(within(cell, path(0, 0, 1, 1)));
+    else if (header || !random.chance(emptyShare)) press.centred(text, centre(cell));
+    else answerIn(sheet, cell, text);
+  });
+  return box.height + emPx * 0.7;
+};
+
+/** 田字格 and 米字格 under pinyin, or the plain squares of a composition. */
+export const characterSquares: Block = (sheet, { x, y, width }) => {
+  const { press, random, corpus, emPx, accent } = sheet;
+  const side = emPx * random.between(1.4, 2.4);
+  const composition = random.chance(0.3);
+  const guides = [path(0, 0.5, 1, 0.5), path(0.5, 0, 0.5, 1), path(0, 0, 1, 1), path(1, 0, 0, 1)];
+  const guideCount = composition ? 0 : random.pick([0, 2, 2, 2, 4]);
+  const guide = { widthPx: press.ruleWidthPx * 0.7, dash: random.pick([[4, 3], [2, 2], []]), colour: accent };
+  const top = y + emPx * (composition ? 0.3 : 1.4);
+  const down = composition ? 2 : 1;
+  for (let left = x; left < x + width - side * 2;) {
+    const across = composition ? Math.floor(width / side) : random.integer(2, 4);
+    const box = { x: left, y: top, width: across * side, height: down * side };
+    for (const cell of grid(press, box, across, down, { colour: accent })) {
+      for (const line of guides.slice(0, guideCount)) press.line(within(cell, line), guide);
+      if (!composition) press.centred(corpus.pinyin(), [cell.x + side / 2, top - emPx * 0.7], { emPx: emPx * 0.85 });
+      if (random.chance(0.08))
+        press.centred(corpus.hanzi(1), centre(cell), { hanzi: 'AR PL KaitiM GB', emPx: side * 0.75 });
+      else answerIn({ ...sheet, marked: sheet.marked / 4 }, cell, corpus.hanzi(1));
+    }
+    left += box.width + emPx * random.between(0.6, 2);
+  }
+  return top - y + down * side + emPx * 0.3;
+};

@@ -1,0 +1,89 @@
+import { outline, type Point, path } from '../geometry.ts';
+import { join } from '../marks.ts';
+import { times } from '../random.ts';
+import type { Block } from '../sheet.ts';
+import { answerIn, review, writeFraction } from './answers.ts';
+import { cartoon } from './pictures.ts';
+import { answerLine, brackets, fraction, frame } from './prose.ts';
+
+/** Rows of mental arithmetic. The answer often touches the printed equals sign and is no larger than the print. */
+export const drills: Block = (sheet, column) => {
+  const { press, random, corpus, pupil, emPx } = sheet;
+  const kind = random.pick(['plain', 'plain', 'plain', 'plain', 'brackets', 'line', 'frame', 'frame', 'fractions']);
+  const pitchPx = kind === 'fractions' ? emPx * 2.7 : Math.max(sheet.linePitchPx, kind === 'frame' ? emPx * 1.9 : 0);
+  const [rows, across] = [random.integer(1, 3), Math.max(1, Math.floor(column.width / emPx / random.between(7.5, 10)))];
+  const spell = random.pick<(sign: string) => string>([
+    (sign) => sign,
+    (sign) => ` ${sign.replace('-', '–')} `,
+    (sign) => ({ '+': '＋', '-': '－', '=': '＝' })[sign] ?? sign,
+  ]);
+  const sizePx = random.chance(0.4) ? emPx * random.between(0.85, 1.15) : pupil.style.sizePx;
+  times(rows * across, (i) => {
+    const y = column.y + (Math.floor(i / across) + 0.5) * pitchPx + emPx * 0.35;
+    let x = column.x + ((i % across) * column.width) / across;
+    const print = (text: string): number => press.text(text.replace(/[-+×÷=]/g, spell), [x, y]).width;
+    if (kind === 'fractions') {
+      for (const sign of [random.pick('+-×÷'), '=']) {
+        x += fraction(sheet, [x, y]);
+        x += print(sign);
+      }
+      if (random.chance(sheet.answered)) writeFraction(pupil, [x + 4, y]);
+      return;
+    }
+    x += print(`${corpus.number()}${random.pick('+-×÷')}${random.integer(1, 99)}${kind === 'frame' ? '' : '='}`);
+    if (kind === 'frame') {
+      x += frame(sheet, [x, y]);
+      print(corpus.number());
+    } else if (kind === 'brackets') brackets(sheet, [x, y], corpus.number());
+    else if (kind === 'line') answerLine(sheet, [x, y], corpus.number());
+    else if (random.chance(0.06)) print(corpus.number());
+    else if (random.chance(sheet.answered)) {
+      const start: Point = [x + emPx * random.between(-0.25, 0.45), y + emPx * random.between(-0.08, 0.25)];
+      review(sheet, pupil.write(corpus.number(), start, sizePx));
+    }
+  });
+  return rows * pitchPx;
+};
+
+export const columnSums: Block = (sheet, { x, y, width }) => {
+  const { press, random, corpus, emPx } = sheet;
+  const [gap, boxed] = [random.pick(['', ' ', '  ']), random.chance(0.3)];
+  for (let left = x + emPx; left < x + width - emPx * 4; left += emPx * 6.5) {
+    const right = left + emPx * 3.8;
+    for (const row of [1.1, 2.3]) {
+      const digits = [...String(random.integer(2, 999))].join(gap);
+      press.text(digits, [right - press.measure(digits) - 4, y + row * emPx]);
+    }
+    press.text(random.pick('+–×'), [left, y + emPx * 2.3]);
+    const space = { x: left, y: y + emPx * 2.6, width: right - left, height: emPx * 1.4 };
+    press.line(boxed ? outline(space) : path(left, space.y, right, space.y));
+    answerIn(sheet, space, corpus.number());
+  }
+  return emPx * 4.4;
+};
+
+/** Two rows of items for the pupil to join. */
+export const matching: Block = (sheet, { x, y, width }) => {
+  const { press, random, corpus, pupil, emPx } = sheet;
+  const count = random.integer(3, 5);
+  const sideways = random.chance(0.4);
+  const height = sideways ? count * sheet.linePitchPx : emPx * random.between(5, 7);
+  const gapPx = emPx * random.between(8, 14);
+  const label = random.pick([() => corpus.hanzi(3), () => corpus.word(), () => corpus.number()]);
+  const [framed, pictured] = [random.chance(0.4), !sideways && random.chance(0.4)];
+  const item = (i: number, side: number): Point => {
+    const [midX, midY] = sideways
+      ? [x + emPx * 4 + side * gapPx, y + (i + 0.5) * sheet.linePitchPx]
+      : [x + ((i + 0.5) * width) / count, y + emPx + side * (height - 2 * emPx)];
+    if (pictured && side === 0) cartoon(sheet, { x: midX - emPx, y, width: emPx * 2, height: emPx * 2 });
+    else {
+      const box = press.centred(label(), [midX, midY]);
+      if (framed) press.line(outline({ x: box.x - 8, y: box.y - 4, width: box.width + 16, height: box.height + 8 }));
+    }
+    const inward = (side ? -1 : 1) * emPx;
+    return sideways ? [midX + inward * 1.6, midY] : [midX, midY + inward * 0.6];
+  };
+  const [from, to] = [times(count, (i) => item(i, 0)), times(count, (i) => item(i, 1))];
+  if (random.chance(sheet.answered)) for (const start of from) join(pupil, start, random.pick(to));
+  return height;
+};

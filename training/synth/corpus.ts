@@ -1,0 +1,115 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { type Random, times } from './random.ts';
+
+export interface Questions {
+  chinese: string[];
+  english: string[];
+}
+
+export function loadQuestions(dataFolder: string): Questions {
+  const folder = join(dataFolder, 'questions');
+  const texts = readdirSync(folder)
+    .filter((name) => name.endsWith('.jsonl'))
+    .sort()
+    .flatMap((name) => readFileSync(join(folder, name), 'utf8').trim().split('\n'))
+    .map((line) =>
+      (JSON.parse(line) as { text: string }).text
+        .replaceAll('\\times', '×')
+        .replaceAll('\\div', '÷')
+        .replace(/\\[a-zA-Z]+|[${}\\^_~]/g, '')
+        .replace(/\s+/g, ' '),
+    )
+    .filter((text) => text.length > 25);
+  return {
+    chinese: texts.filter((text) => /[一-鿿]{8}/.test(text)),
+    english: texts.filter((text) => /^[ -~]+$/.test(text) && /[a-z]{3,} [a-z]{3,}/.test(text)),
+  };
+}
+
+/** Random wording for print and handwriting. It has to look like schoolwork, not to make sense. */
+export class Corpus {
+  constructor(
+    private readonly random: Random,
+    private readonly questions: Questions,
+  ) {}
+
+  chinese(length: number): string {
+    return this.excerpt(this.random.pick(this.questions.chinese), length);
+  }
+
+  hanzi(length: number): string {
+    return this.excerpt(this.random.pick(this.questions.chinese).replace(/[^一-鿿]/g, ''), length);
+  }
+
+  english(length: number): string {
+    return this.excerpt(this.random.pick(this.questions.english), length);
+  }
+
+  word(): string {
+    return this.random.pick(this.random.pick(this.questions.english).match(/[A-Za-z]{2,9}/g)!);
+  }
+
+  pinyin(): string {
+    const { random } = this;
+    const initial = random.pick([...'bpmfdtnlgkhjqxrzcsyw', 'zh', 'ch', 'sh']);
+    return initial + random.pick('āáǎàōóǒòēéěèīíǐìūúǔù') + random.pick(['', '', 'n', 'ng', 'i', 'o']);
+  }
+
+  number(): string {
+    const { random } = this;
+    const whole = random.integer(0, random.pick([9, 20, 99, 99, 999, 9999]));
+    return String(random.pick([whole, whole, whole, whole, whole * 10, whole * 100, whole / 10]));
+  }
+
+  sum(): string {
+    const { random } = this;
+    const sum = this.number() + random.pick('+-×÷') + this.number();
+    if (random.chance(0.7)) return sum;
+    return (random.chance(0.5) ? `(${sum})` : sum) + random.pick('+-×÷') + this.number();
+  }
+
+  algebra(): string {
+    const { random } = this;
+    const points = (count: number): string => times(count, () => random.pick('ABCDABCDEFOPMN')).join('');
+    const term = (): string => (random.chance(0.6) ? random.integer(2, 12) : '') + random.pick('xxxxyyabcmnkvtπ');
+    return random.pick([
+      `${term()}${random.pick('+-')}${this.number()}${random.pick('===><≥≤')}${this.number()}`,
+      `(${term()}+${term()})(${term()}-${random.integer(1, 9)})`,
+      `${random.pick('∵∴ ')}∠${points(3)}=${random.integer(2, 36) * 5}°`,
+      `${random.pick('∵∴ ')}${points(2)}${random.pick('==⊥∥')}${points(2)}`,
+      `△${points(3)}≌△${points(3)}`,
+    ]);
+  }
+
+  /** What goes in a bracket or on a short line. */
+  shortAnswer(): string {
+    const { random } = this;
+    return random.weighted<() => string>([
+      [5, () => this.number()],
+      [4, () => random.pick('ABCDABCDABCDEFT')],
+      [2, () => random.pick('√√√××><=○△1一二')],
+      [5, () => this.hanzi(random.integer(1, 4))],
+      [1, () => this.word()],
+      [0.5, () => this.sum()],
+    ])();
+  }
+
+  /** One line of a pupil's working. */
+  workingLine(): string {
+    const { random } = this;
+    return random.weighted<() => string>([
+      [4, () => `${this.sum()}=${this.number()}${random.chance(0.5) ? `(${random.pick('元米个人克天本')})` : ''}`],
+      [2, () => `=${random.chance(0.5) ? this.sum() : this.number()}`],
+      [3, () => `${random.pick('答答解')}:${this.chinese(random.integer(5, 14))}。`],
+      [3, () => this.chinese(random.integer(4, 22))],
+      [2, () => this.algebra()],
+      [1, () => this.english(random.integer(10, 36))],
+    ])();
+  }
+
+  private excerpt(text: string, length: number): string {
+    const start = this.random.integer(0, Math.max(0, text.length - length));
+    return text.slice(start, start + length);
+  }
+}

@@ -1,0 +1,132 @@
+import type { Coverage } from './coverage.ts';
+import { type Box, distance, mix, type Point, resample, type Stroke, smooth } from './geometry.ts';
+import { type Glyph, isHanzi, type Script } from './glyphs.ts';
+import type { Random } from './random.ts';
+
+export interface HandStyle {
+  /** The height of a Chinese character. */
+  sizePx: number;
+  penWidthPx: number;
+  /** 0 copies each glyph exactly; 1 is a careless child. */
+  mess: number;
+  /** How often the pen stays down between two strokes of a character. */
+  joining: number;
+  /** Forward lean of upright strokes, and climb of level ones, as slopes. */
+  lean: number;
+  climb: number;
+  stretch: number;
+  gapEms: number;
+  /** How much a stroke thins and fades as the pen lifts, from 0 to 1. */
+  taper: number;
+}
+
+export function randomStyle(random: Random, printEmPx: number): HandStyle {
+  return {
+    sizePx: printEmPx * random.between(0.9, 1.3) * random.pick([1, 1, 1.2, 1.45]),
+    penWidthPx: printEmPx * 0.042 * 3 ** random.between(0, 1),
+    mess: random.between(0.25, 1.1),
+    joining: random.pick([0, 0, 0.1, 0.3, 0.6]),
+    lean: 0.07 + random.jitter(0.11),
+    climb: 0.06 + random.jitter(0.07),
+    stretch: random.between(0.75, 1.15),
+    gapEms: random.between(0, 0.17),
+    taper: random.between(0.05, 0.8),
+  };
+}
+
+/** One person with one pen. */
+export class Hand {
+  constructor(
+    readonly random: Random,
+    private readonly coverage: Coverage,
+    private readonly script: Script,
+    readonly style: HandStyle,
+  ) {}
+
+  /** Follows `stroke` exactly, as along a ruler, with the pressure of a real pen. */
+  draw(stroke: Stroke, taper = this.style.taper): void {
+    const { random, style } = this;
+    const points = resample(stroke, 2);
+    const sway = random.wave(style.sizePx * 0.6);
+    const weight = 1 + random.jitter(0.08);
+    const tail = Math.max(2, points.length * random.between(0.15, 0.5));
+    for (let i = 1; i < points.length; i++) {
+      const lift = taper * Math.max(0, 1 - (points.length - i) / tail);
+      const force = sway(i) * (0.06 + 0.2 * style.taper);
+      const radiusPx = (style.penWidthPx / 2) * weight * (1 + force) * (1 - 0.65 * lift);
+      this.coverage.segment(points[i - 1]!, points[i]!, radiusPx, Math.min(1, 0.95 + 0.7 * force - 0.4 * lift));
+    }
+  }
+
+  /** Follows `stroke` freehand. */
+  sketch(stroke: Stroke, taper = this.style.taper): void {
+    const { random, style } = this;
+    const points = smooth(resample(stroke, 3), random.integer(0, 3));
+    const reach = Math.min(points.length * 0.12, style.sizePx * 0.09) * style.mess;
+    const wavelength = style.sizePx * random.between(0.8, 2.5);
+    const [driftX, driftY] = [random.wave(wavelength), random.wave(wavelength)];
+    const drifted = points.map(([x, y], i): Point => [x + driftX(i) * reach, y + driftY(i) * reach]);
+    this.draw(drifted, taper);
+  }
+
+  /** Writes one line, skipping what the script lacks and stopping past `rightPx`. */
+  write(text: string, [left, baseline]: Point, sizePx = this.style.sizePx, rightPx = Infinity): Box {
+    const { random, style } = this;
+    const slope = random.jitter(0.025 * style.mess);
+    let x = left;
+    for (const character of text.replaceAll('…', '...').normalize('NFKC')) {
+      if (x > rightPx) break;
+      const glyph = this.script(character);
+      if (!glyph) {
+        x += sizePx * 0.3;
+        continue;
+      }
+      const height = sizePx * (1 + random.jitter(0.1 * style.mess));
+      const width = height * style.stretch * (1 + random.jitter(0.08 * style.mess));
+      const y = baseline + (x - left) * slope + random.jitter(0.05 * style.mess * sizePx);
+      const lean = style.lean + random.jitter(0.07 * style.mess);
+      const climb = style.climb + random.jitter(0.06 * style.mess);
+      for (const stroke of this.vary(glyph, isHanzi(character))) {
+        this.draw(stroke.map(([u, v]) => [x + (u - (v + 0.4) * lean) * width, y + (v - (u - 0.3) * climb) * height]));
+      }
+      x += Math.max(glyph.width, 0.12) * width + sizePx * (style.gapEms + 0.04 + random.jitter(0.04 * style.mess));
+    }
+    return { x: left, y: baseline - sizePx * 0.9, width: x - left, height: sizePx * 1.05 };
+  }
+
+  /** Nobody writes a character the same way twice. */
+  private vary(glyph: Glyph, hanzi: boolean): Stroke[] {
+    const { random } = this;
+    const { mess, joining } = this.style;
+    const strokes: Point[][] = [];
+    for (const stroke of glyph.strokes) {
+      const moved = glyph.ordered ? this.displace(stroke, hanzi ? mess : mess * 0.6) : [...stroke];
+      const last = strokes.at(-1);
+      const joins = glyph.ordered && random.chance(hanzi ? joining : joining / 4);
+      if (last && joins && distance(last.at(-1)!, moved[0]!) < 0.5) last.push(...moved);
+      else strokes.push(moved);
+    }
+    const [alongX, acrossX] = [random.wave(1.3), random.wave(1.1)];
+    const [alongY, acrossY] = [random.wave(1.3), random.wave(1.1)];
+    const bend = 0.032 * mess;
+    const rounding = glyph.ordered ? 1 + Math.round(joining * (hanzi ? 8 : 2)) : 0;
+    return strokes.map((stroke) =>
+      smooth(resample(stroke, 0.04), rounding).map(([x, y]) => [
+        x + bend * (alongX(x) + acrossX(y)),
+        y + bend * (alongY(y) + acrossY(x)),
+      ]),
+    );
+  }
+
+  private displace(stroke: Stroke, mess: number): Point[] {
+    const { random } = this;
+    const [midX, midY] = mix(stroke[0]!, stroke.at(-1)!, 0.5);
+    const [toX, toY] = [midX + random.jitter(0.025 * mess), midY + random.jitter(0.025 * mess)];
+    const scale = 1 + random.jitter(0.12 * mess);
+    const turn = random.jitter(0.09 * mess);
+    return stroke.map(([x, y]) => [
+      toX + (x - midX) * scale - (y - midY) * turn,
+      toY + (y - midY) * scale + (x - midX) * turn,
+    ]);
+  }
+}

@@ -1,0 +1,87 @@
+import { type Box, centre, type Point, path, resample, smooth, within } from './geometry.ts';
+import type { Hand } from './hand.ts';
+import { times } from './random.ts';
+
+/** A tick whose lowest point is `at`. Teachers end theirs in a long, fading sweep. */
+export function tick(hand: Hand, [x, y]: Point, sizePx: number): void {
+  const { random } = hand;
+  const [reach, rise] = [random.between(0.7, 1.7), random.between(0.6, 1.4)];
+  const [startX, startY] = [-random.between(0.15, 0.55), -random.between(0.1, 0.65)];
+  const bow = random.jitter(0.07);
+  const shape = path(startX, startY, 0, 0, reach / 2 + bow, bow - rise / 2, reach, -rise);
+  const rounded = smooth(resample(shape, 0.06), random.pick([1, 4, 12, 30]));
+  hand.draw(within({ x, y, width: sizePx, height: sizePx }, rounded), random.between(0.3, 1));
+}
+
+export function cross(hand: Hand, [x, y]: Point, sizePx: number): void {
+  const arm = (): number => (sizePx / 2) * hand.random.between(0.7, 1.3);
+  hand.sketch(path(x - arm(), y - arm(), x + arm(), y + arm()));
+  hand.sketch(path(x + arm(), y - arm(), x - arm(), y + arm()));
+}
+
+export function ring(hand: Hand, box: Box): void {
+  const { random } = hand;
+  const [x, y] = centre(box);
+  const [start, turns] = [random.between(0, 7), random.pick([0.92, 1, 1.1, 1.2, 1.3, 2.1])];
+  const [swell, tilt, margin] = [random.wave(5), random.jitter(0.08), box.height * random.between(0, 0.3)];
+  const squareness = box.width > 2 * box.height ? random.between(0.55, 1) : 1;
+  const bulge = (value: number): number => Math.sign(value) * Math.abs(value) ** squareness;
+  const loop = times(Math.round(48 * turns), (i): Point => {
+    const angle = start - (i * Math.PI) / 24;
+    const across = bulge(Math.cos(angle)) * (box.width / 2 + margin + swell(angle) * box.height * 0.12);
+    const down = bulge(Math.sin(angle)) * (box.height / 2 + margin) * (1 + 0.14 * swell(angle + 2));
+    return [x + across, y + down + (across * tilt * box.height) / box.width];
+  });
+  hand.sketch(loop);
+}
+
+export function underline(hand: Hand, box: Box): void {
+  const { random } = hand;
+  const y = box.y + box.height * random.between(0.95, 1.25);
+  if (random.chance(0.65)) {
+    hand.sketch(path(box.x, y, box.x + box.width, y + random.jitter(box.height * 0.12)));
+    return;
+  }
+  const [pace, swing] = [random.between(14, 30) / box.height, random.wave(30)];
+  const wavy = times(Math.ceil(box.width / 2) + 2, (i): Point => {
+    return [box.x + i * 2, y + Math.sin(i * pace + swing(i) * 1.5) * box.height * (0.1 + 0.04 * swing(i + 9))];
+  });
+  hand.sketch(wavy);
+}
+
+export function strike(hand: Hand, box: Box): void {
+  const { random } = hand;
+  const slant = random.pick([0, 0, 0.5, -0.5]);
+  times(random.integer(1, 3), () => {
+    hand.sketch(within(box, path(-0.05, 0.5 - slant + random.jitter(0.14), 1.05, 0.5 + slant + random.jitter(0.14))));
+  });
+}
+
+/** Blots a mistake out, or shades an area in. */
+export function scribble(hand: Hand, box: Box): void {
+  const { random } = hand;
+  const level = random.chance(0.35);
+  const turns = Math.ceil((level ? box.height : box.width) / hand.style.penWidthPx / random.between(0.6, 2.2)) + 2;
+  const lean = level ? 0 : (random.between(0, 0.4) * box.height) / Math.max(box.width, box.height);
+  const zigzag = times(turns, (i): Point => {
+    const [along, side] = [(i + random.jitter(0.8)) / turns + (i % 2 ? -lean : lean), (i % 2) + random.jitter(0.12)];
+    return level ? [side, along] : [along, side];
+  });
+  hand.sketch(within(box, zigzag));
+}
+
+/** A line between two items, ruled or freehand. */
+export function join(hand: Hand, from: Point, to: Point): void {
+  const near = ([x, y]: Point): Point => [x + hand.random.jitter(3), y + hand.random.jitter(3)];
+  if (hand.random.chance(0.35)) hand.draw([near(from), near(to)]);
+  else hand.sketch([near(from), near(to)]);
+}
+
+export function arrow(hand: Hand, from: Point, to: Point): void {
+  const bend: Point = [from[0] + (to[0] - from[0]) * hand.random.between(0.2, 0.9), (from[1] + to[1]) / 2];
+  hand.sketch(smooth(resample([from, bend, to], 8), 20));
+  const heading = Math.atan2(to[1] - bend[1], to[0] - bend[0]);
+  const length = hand.style.sizePx * 0.35;
+  const barb = (angle: number): Point => [to[0] - Math.cos(angle) * length, to[1] - Math.sin(angle) * length];
+  hand.sketch([barb(heading - 0.5), to, barb(heading + 0.5)]);
+}

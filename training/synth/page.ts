@@ -1,0 +1,115 @@
+import { freeWriting, workingSpace } from './blocks/answers.ts';
+import { figureRow } from './blocks/figures.ts';
+import { characterSquares, table } from './blocks/grids.ts';
+import { heading, options, paragraph, ruledLines } from './blocks/prose.ts';
+import { columnSums, drills, matching } from './blocks/sums.ts';
+import { Corpus, type Questions } from './corpus.ts';
+import { Coverage } from './coverage.ts';
+import { arc, type Point, path } from './geometry.ts';
+import type { Script } from './glyphs.ts';
+import { Hand, randomStyle } from './hand.ts';
+import { tick, underline } from './marks.ts';
+import { Press } from './press.ts';
+import { Random, times } from './random.ts';
+import type { Block, Sheet } from './sheet.ts';
+import { randomTypeface } from './typefaces.ts';
+
+/** The training loop (training/ink/pages.py) relies on both. */
+export const PAGE_SIDE_PX = 1024;
+const EM_PX = 32;
+
+export interface Sources {
+  questions: Questions;
+  newScript: (random: Random) => Script;
+}
+
+/** A page before paper, ink colour and camera, which the training loop draws afresh for every crop. */
+export interface PageLayers {
+  /** RGBA. */
+  print: Uint8Array;
+  pupil: Uint8Array;
+  teacher: Uint8Array;
+  highlighter: Uint8Array;
+}
+
+const BLOCKS: [number, Block][] = [
+  [10, paragraph],
+  [2.5, options],
+  [2.2, heading],
+  [2, ruledLines],
+  [4, workingSpace],
+  [3.5, drills],
+  [0.4, columnSums],
+  [0.7, matching],
+  [1.3, table],
+  [1.2, characterSquares],
+  [3.5, figureRow],
+];
+const ACCENTS = ['#d6246e', '#e0559a', '#0a8fd0', '#1f4fa8', '#2a9450', '#d8352a', '#e8791c', '#20a5a5'];
+
+/** Binding lines, frames and stamps, which ignore the flow of the text. */
+function furnish({ press, random, corpus, emPx, accent }: Sheet, marginPx: number): void {
+  if (marginPx > emPx * 2) {
+    const dash = random.pick([[], [], [10, 6], [2, 5]]);
+    for (const x of times(random.integer(1, 2), (i) => marginPx - emPx * 0.6 - i * random.between(5, 40))) {
+      press.line(path(x, 0, x, PAGE_SIDE_PX), { dash, widthPx: random.between(1, 4) });
+    }
+    press.context.save();
+    press.context.rotate(-Math.PI / 2);
+    press.text(times(5, () => corpus.hanzi(2)).join('________'), [-PAGE_SIDE_PX, marginPx - emPx * 2]);
+    press.context.restore();
+  }
+  if (random.chance(0.06)) {
+    const at: Point = [random.between(0, PAGE_SIDE_PX), random.between(0, PAGE_SIDE_PX)];
+    const [radiusPx, colour] = [emPx * random.between(2, 5), accent === 'black' ? '#777' : accent];
+    press.context.globalCompositeOperation = 'multiply';
+    press.line(arc(at, radiusPx), { widthPx: radiusPx * 0.1, colour });
+    press.centred(corpus.hanzi(2), at, { hanzi: 'Noto Sans CJK JP', emPx: radiusPx * 0.75, bold: true, colour });
+  }
+}
+
+/** Writing that lands anywhere, print or no print. */
+function scrawl(sheet: Sheet): void {
+  const { random, pupil, teacher, emPx } = sheet;
+  const anywhere = (): Point => [random.between(0, PAGE_SIDE_PX * 0.9), random.between(0, PAGE_SIDE_PX)];
+  times(random.integer(0, 3), () => freeWriting(sheet, random.pick([pupil, teacher]), anywhere(), PAGE_SIDE_PX));
+  if (!sheet.marked) return;
+  times(random.integer(0, 3), () => tick(teacher, anywhere(), emPx * random.between(3, 8)));
+  if (random.chance(0.5)) {
+    const score = teacher.write(String(random.integer(-9, 100)), anywhere(), emPx * random.between(2, 4.5));
+    times(random.integer(0, 2), () => underline(teacher, score));
+  }
+}
+
+export function synthesisePage(seed: number, { questions, newScript }: Sources): PageLayers {
+  const random = new Random(seed);
+  const layer = (): Coverage => new Coverage(PAGE_SIDE_PX, PAGE_SIDE_PX);
+  const [pupil, teacher, highlighter] = [layer(), layer(), layer()];
+  const newHand = (coverage: Coverage): Hand =>
+    new Hand(random, coverage, newScript(random), randomStyle(random, EM_PX));
+  const body = randomTypeface(random, EM_PX, 'body');
+  const press = new Press(PAGE_SIDE_PX, PAGE_SIDE_PX, body, random.between(1.1, 2.4));
+  const sheet: Sheet = {
+    random,
+    corpus: new Corpus(random, questions),
+    press,
+    pupil: newHand(pupil),
+    teacher: newHand(teacher),
+    highlighter,
+    emPx: EM_PX,
+    linePitchPx: EM_PX * random.between(1.3, 2.2),
+    accent: random.chance(0.22) ? random.pick(ACCENTS) : 'black',
+    answered: random.chance(0.08) ? 0 : random.between(0.75, 1),
+    marked: random.pick([0, 0.15, 0.35, 0.6]),
+  };
+
+  const marginPx = EM_PX * (random.chance(0.2) ? random.between(3, 6) : random.between(0, 1.5));
+  for (let y = random.between(-EM_PX, EM_PX); y < PAGE_SIDE_PX - EM_PX;) {
+    press.face = random.chance(0.2) ? randomTypeface(random, EM_PX * random.between(0.8, 1.1), 'body') : body;
+    if (random.chance(0.25)) sheet.pupil = newHand(pupil);
+    y += random.weighted(BLOCKS)(sheet, { x: marginPx, y, width: PAGE_SIDE_PX - marginPx - EM_PX / 2 });
+  }
+  furnish(sheet, marginPx);
+  if (sheet.answered) scrawl(sheet);
+  return { print: press.pixels(), pupil: pupil.data, teacher: teacher.data, highlighter: highlighter.data };
+}

@@ -1,0 +1,34 @@
+import { packagedFont, systemFont } from './fonts.ts';
+import type { Typeface } from './press.ts';
+import type { Random } from './random.ts';
+
+/** Song, Kai and Hei, about as often as school papers use them. Noto's collections go by their first face, JP. */
+const HANZI: [number, string][] = [
+  [4, 'Noto Serif CJK JP'],
+  [4, 'AR PL SungtiL GB'],
+  [1.5, 'AR PL UMing CN'],
+  [4, 'AR PL KaitiM GB'],
+  [0.8, 'LXGW WenKai'],
+  [1.5, 'Noto Sans CJK JP'],
+  [0.7, 'WenQuanYi Micro Hei'],
+];
+
+const LATIN: [number, string][] = [
+  [5, 'Liberation Serif'],
+  [2, 'STIX'],
+  [3, 'TeX Gyre Schola'],
+  [0.5, 'TeX Gyre Pagella'],
+  [1.5, 'Liberation Sans'],
+  [0.5, 'TeX Gyre Adventor'],
+  [0.4, 'Andika'],
+  [0.2, 'Liberation Mono'],
+];
+
+export function randomTypeface(random: Random, emPx: number, use: 'body' | 'heading'): Typeface {
+  const hanzi = systemFont(random.weighted(HANZI));
+  const latin = random.chance(0.25) ? hanzi : systemFont(random.weighted(LATIN));
+  if (use === 'body') return { hanzi, latin, emPx, bold: random.chance(0.12) };
+  const display = random.pick([packagedFont('ma-shan-zheng', 'chinese-simplified'), systemFont('Smiley Sans')]);
+  const heading = random.pick([hanzi, hanzi, hanzi, 'Noto Sans CJK JP', 'Noto Sans CJK JP', display]);
+  return { hanzi: heading, latin, emPx, bold: random.chance(0.7) };
+}
