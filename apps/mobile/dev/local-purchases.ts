@@ -29,7 +29,7 @@ interface Subscription {
 /** What a store knows of the phone's store account. It outlives the app's own accounts. */
 interface Ledger {
   subscription: Subscription | null;
-  unfinished: boolean;
+  state: 'awaiting-parent' | 'unfinished' | 'finished';
   hadTrial: boolean;
 }
 
@@ -55,26 +55,29 @@ export function createLocalPurchases({ secrets, nowMs, newId, showSheet }: Local
   async function readLedger(): Promise<Ledger> {
     if ((await secrets.get(UNAVAILABLE)) !== null) throw new Error('This phone has no store');
     const stored = await secrets.get(LEDGER);
-    return stored ? JSON.parse(stored) : { subscription: null, unfinished: false, hadTrial: false };
+    return stored ? JSON.parse(stored) : { subscription: null, state: 'finished', hadTrial: false };
   }
 
   const writeLedger = (ledger: Ledger) => secrets.set(LEDGER, JSON.stringify(ledger));
-  const isActive = ({ subscription }: Ledger) => subscription !== null && nowMs() < subscription.expiresAtMs;
+  const isActive = ({ subscription, state }: Ledger) =>
+    subscription !== null && state !== 'awaiting-parent' && nowMs() < subscription.expiresAtMs;
 
   function productOf(plan: Plan, { hadTrial }: Ledger): Product {
     return { plan, price: OFFERS[plan].price, trialDays: hadTrial ? null : OFFERS[plan].trialDays };
   }
 
   async function deliverAndFinish(ledger: Ledger): Promise<void> {
+    await writeLedger({ ...ledger, state: 'unfinished' });
     await started().deliver({ store: 'apple', token: JSON.stringify(ledger.subscription) });
-    await writeLedger({ ...ledger, unfinished: false });
+    await writeLedger({ ...ledger, state: 'finished' });
   }
 
   return {
     async start(userId, deliver) {
       session = { userId, deliver };
       const ledger = await readLedger();
-      if (ledger.unfinished) await deliverAndFinish(ledger);
+      // A parent who was asked has said yes by now.
+      if (ledger.state !== 'finished') await deliverAndFinish(ledger);
     },
 
     async listProducts() {
@@ -98,9 +101,8 @@ export function createLocalPurchases({ secrets, nowMs, newId, showSheet }: Local
 
       const expiresAtMs = nowMs() + (trialDays ?? OFFERS[plan].days) * DAY_MS;
       const subscription = { id: newId(), userId, plan, trial, expiresAtMs };
-      const ledger = { subscription, unfinished: true, hadTrial: before.hadTrial || trial };
+      const ledger: Ledger = { subscription, state: 'awaiting-parent', hadTrial: before.hadTrial || trial };
       await writeLedger(ledger);
-      // The parent has said yes by the next `start`.
       if (choice === 'ask') return { status: 'pending' };
       await deliverAndFinish(ledger);
       return { status: 'purchased' };
