@@ -140,7 +140,7 @@ const squared: Figure = (sheet, box) => {
   };
   const first = node();
   if (random.chance(0.4)) press.line([first, node(), node(), first], { widthPx: press.ruleWidthPx * 1.7 });
-  else if (random.chance(0.4)) times(3, () => shade(sheet, outline(bar())));
+  else if (random.chance(0.35)) times(3, () => shade(sheet, outline(bar())));
   if (!random.chance(sheet.answered)) return;
   const hand = random.chance(0.8) ? sheet.pupil : sheet.teacher;
   times(random.integer(1, 2), () => {
