@@ -27,12 +27,16 @@ interface ButtonProps extends Action {
   kind?: keyof typeof TONES;
   /** Shares a wrapping `Row` with its siblings, and takes a line of its own when its label needs one. */
   grow?: boolean;
+  /** Shows work that something else began, such as the keyboard's own key. */
+  busy?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Button({ label, icon, disabled, onPress, kind = 'primary', grow, style }: ButtonProps): ReactElement {
+export function Button(props: ButtonProps): ReactElement {
+  const { label, icon, disabled, onPress, kind = 'primary', grow, style } = props;
   const styles = useStyles();
-  const { run, busy } = useAction(onPress);
+  const { run, busy: running } = useAction(onPress);
+  const busy = running || Boolean(props.busy);
   const tone = TONES[kind];
   return (
     <Touchable

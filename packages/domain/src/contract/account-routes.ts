@@ -13,6 +13,8 @@ import { textSchema } from '../primitives.ts';
 import { emptyResponse, idParams, type Route } from './route.ts';
 
 export const CODE_LENGTH = 6;
+export const CODE_RESEND_SECONDS = 60;
+export const MAX_PHONE_LENGTH = 40;
 
 export const platformCredentialSchema = z.discriminatedUnion('provider', [
   z.object({
@@ -30,7 +32,7 @@ export type PlatformCredential = z.infer<typeof platformCredentialSchema>;
 const signedInSchema = z.object({ token: z.string(), account: accountSchema });
 export type SignedIn = z.infer<typeof signedInSchema>;
 
-const phone = textSchema(40);
+const phone = textSchema(MAX_PHONE_LENGTH);
 
 export const accountRoutes = {
   signInMethods: {

@@ -1,5 +1,5 @@
 import { randomInt } from 'node:crypto';
-import { ApiError, CODE_LENGTH, DAY_MS, toInstant } from '@notebook/domain';
+import { ApiError, CODE_LENGTH, CODE_RESEND_SECONDS, DAY_MS, toInstant } from '@notebook/domain';
 import ipaddr from 'ipaddr.js';
 import type { Core } from '../../core.ts';
 import type { SmsSender } from '../../ports/sms-sender.ts';
@@ -12,7 +12,7 @@ const CODE_TTL_MS = 5 * MINUTE_MS;
 
 /** A school or a mobile carrier puts many people behind one address, so its limits are the looser ones. */
 export const SIGN_IN_LIMITS = {
-  resend: { max: 1, windowMs: MINUTE_MS },
+  resend: { max: 1, windowMs: CODE_RESEND_SECONDS * 1000 },
   dailySends: { max: 10, windowMs: DAY_MS },
   addressSends: { max: 60, windowMs: 60 * MINUTE_MS },
   guesses: { max: 5, windowMs: 10 * MINUTE_MS },
