@@ -4,7 +4,7 @@ import { mkdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
-import { developmentSources } from './bundle-contents.mts';
+import { developmentSources, missingBuiltIns, type SourceMap } from './bundle-contents.mts';
 
 const APP = path.resolve(import.meta.dirname, '..');
 const REPOSITORY = path.resolve(APP, '../..');
@@ -63,10 +63,13 @@ for (const platform of options.platform) {
     'max-workers': options['max-workers'],
   });
 
-  const { sources } = JSON.parse(readFileSync(`${bundle}.map`, 'utf8')) as { sources: string[] };
+  const sourceMap = JSON.parse(readFileSync(`${bundle}.map`, 'utf8')) as SourceMap;
+  const { sources } = sourceMap;
   if (!sources.includes(path.join(APP, 'index.js'))) fail(`The ${platform} source map does not name the entry point`);
   const strays = developmentSources(sources, REPOSITORY);
   if (strays.length > 0) fail(`The ${platform} release holds development code:\n${strays.join('\n')}`);
+  const gaps = missingBuiltIns(sourceMap);
+  if (gaps.length > 0) fail(`These built-ins are missing on a phone:\n${gaps.join('\n')}`);
 
   const hermesc = path.join(packageFolder('hermes-compiler'), 'hermesc', HERMESC_BY_HOST[process.platform]!);
   run(hermesc, ['-O', '-w', '-emit-binary', '-out', `${bundle}.hbc`, bundle]);

@@ -8,7 +8,7 @@ import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 import { name as appName } from '../app.json';
 import { dependencies } from '../package.json';
-import { developmentSources } from '../scripts/bundle-contents.mts';
+import { developmentSources, missingBuiltIns } from '../scripts/bundle-contents.mts';
 
 const at = (...parts) => path.resolve(import.meta.dirname, '..', ...parts);
 const read = (...parts) => readFileSync(at(...parts), 'utf8');
@@ -53,6 +53,12 @@ test("the release check finds the project's development files, wherever the repo
       root,
     ),
   ).toEqual(strays);
+});
+
+test("the release check finds built-ins that phones lack, in the project's code but not in its comments", () => {
+  const sources = ['/app/list.ts', '/app/client.ts', '/node_modules/library/index.js'];
+  const sourcesContent = ['questions.toSorted()', '  // Hermes has no AbortSignal.timeout.', 'structuredClone(x)'];
+  expect(missingBuiltIns({ sources, sourcesContent })).toEqual(['/app/list.ts: .toSorted(']);
 });
 
 describe('the Android project', () => {
