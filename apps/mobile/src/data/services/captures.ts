@@ -7,6 +7,7 @@ import type {
   Draft,
   Instant,
   Language,
+  Limit,
   MediaKey,
   RestoredPage,
   Size,
@@ -27,7 +28,7 @@ export interface NewCapture {
 }
 
 /** `retrying`: an upload failed or the API is down, and the queue is backing off. */
-export type WaitReason = 'guest' | 'expired' | 'offline' | 'limit-scans' | 'limit-papers' | 'retrying' | 'uploading';
+export type WaitReason = 'guest' | 'expired' | 'offline' | `limit-${Limit}` | 'retrying' | 'uploading';
 
 /** A capture wherever it stands: in the phone's queue or on the server. */
 export interface CaptureView {

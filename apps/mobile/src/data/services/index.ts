@@ -15,10 +15,10 @@ export type * from './papers.ts';
 export type * from './questions.ts';
 export type * from './session.ts';
 
-export type DataPorts = Pick<
-  Ports,
-  'apiUrl' | 'fetch' | 'database' | 'device' | 'files' | 'images' | 'network' | 'secrets'
->;
+export interface DataPorts extends Pick<Ports, 'apiUrl' | 'fetch' | 'database' | 'files' | 'network' | 'secrets'> {
+  device: Pick<Ports['device'], 'nowMs' | 'timeZone'>;
+  images: Pick<Ports['images'], 'cut'>;
+}
 
 /** One user's data. It lasts from guest through sign-in and expiry, and is replaced when the phone is wiped. */
 export interface NotebookServices {

@@ -99,6 +99,6 @@ export interface SyncStatus {
 export interface SyncService {
   online: Live<boolean>;
   status: Live<SyncStatus>;
-  /** Sync runs by itself. This tries everything at once, and never rejects. */
-  now(): Promise<SyncStatus>;
+  /** Sync runs by itself. This tries everything at once, and never rejects. `endUndo` also sends the latest deletes. */
+  now(options?: { endUndo?: boolean }): Promise<SyncStatus>;
 }

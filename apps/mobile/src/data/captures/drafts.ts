@@ -1,0 +1,101 @@
+import {
+  boxAround,
+  type Capture,
+  type CapturePhoto,
+  type CaptureRequest,
+  type Draft,
+  MAX,
+  mediaKey,
+  type QuestionBox,
+  type QuestionContent,
+  type RestoredPage,
+  UNCLASSIFIED,
+  WHOLE_BOX,
+} from '@notebook/domain';
+import type { Images } from '../../ports/images.ts';
+import { derivedId } from '../ids.ts';
+import type { Media } from '../media/media.ts';
+
+/** Whether a draft with this id has been saved. */
+export type IsSaved = (draftId: string) => boolean;
+
+const UNREAD: QuestionContent = {
+  ...UNCLASSIFIED,
+  text: '',
+  myAnswer: '',
+  correctAnswer: '',
+  explanation: '',
+  answerSource: 'none',
+  slip: null,
+};
+
+function wholePage(photo: CapturePhoto): QuestionBox {
+  return { id: derivedId(photo.id, 'whole'), box: boxAround(photo.corners) };
+}
+
+/** Drafts of revision 0: one for each box, or for the whole page of a photo that has none. */
+export async function cutLocalDrafts(
+  images: Pick<Images, 'cut'>,
+  media: Media,
+  captureId: string,
+  photos: readonly CapturePhoto[],
+): Promise<Draft[]> {
+  const drafts: Draft[] = [];
+  for (const photo of photos) {
+    const uri = await media.uri(photo.imageKey);
+    for (const { id, box } of photo.boxes.length > 0 ? photo.boxes : [wholePage(photo)]) {
+      const cut = await images.cut(uri, { box, rotation: photo.rotation });
+      const originalImageKey = mediaKey(captureId, `cut-${id}`);
+      await media.add(cut.uri, originalImageKey);
+      drafts.push({
+        id,
+        pageId: photo.id,
+        box,
+        preselected: true,
+        revision: 0,
+        content: UNREAD,
+        images: { originalImageKey, blankImageKey: null, thumbnailKey: null, imageSize: cut.size, textHeightPx: null },
+      });
+    }
+  }
+  return drafts;
+}
+
+/** Boxes the photos that were saved whole, so that the server reads each as that one question. */
+export function withSavedWholePages(request: CaptureRequest, isSaved: IsSaved): CaptureRequest {
+  const photos = request.photos.map((photo) =>
+    photo.boxes.length === 0 && isSaved(wholePage(photo).id) ? { ...photo, boxes: [wholePage(photo)] } : photo,
+  );
+  return { ...request, photos };
+}
+
+function joinedDraft(id: string, page: RestoredPage, parts: readonly Draft[]): Draft {
+  const [first] = parts;
+  const text = parts.map(({ content }) => content.text).join('\n');
+  const joined = { ...UNREAD, subject: first?.content.subject ?? UNREAD.subject, text: text.slice(0, MAX.textLength) };
+  return {
+    id,
+    pageId: page.id,
+    box: WHOLE_BOX,
+    preselected: true,
+    revision: 1,
+    content: first && parts.length === 1 ? first.content : joined,
+    images: {
+      originalImageKey: page.pageKey,
+      blankImageKey: page.restoredPageKey,
+      thumbnailKey: page.thumbnailKey,
+      imageSize: page.size,
+      textHeightPx: page.textHeightPx,
+    },
+  };
+}
+
+/** The server's drafts. Where a photo was saved whole after the server had it, its proposals are joined into that one. */
+export function draftsOf({ photos, pages, drafts }: Capture, isSaved: IsSaved): Draft[] {
+  return photos.flatMap((photo) => {
+    const parts = drafts.filter(({ pageId }) => pageId === photo.id);
+    const page = pages.find(({ id }) => id === photo.id);
+    const { id } = wholePage(photo);
+    return page && isSaved(id) && !parts.some((part) => part.id === id) ? [joinedDraft(id, page, parts)] : parts;
+  });
+}

@@ -1,0 +1,94 @@
+import type { Capture, CaptureFailure, CaptureRequest, Draft, Instant, Limit, MediaKey } from '@notebook/domain';
+import type { Summariser } from '../store/table.ts';
+
+/** A capture's place in the queue and its state on the server. With neither `queued` nor `server`, it is a tombstone. */
+export interface CaptureRow {
+  id: string;
+  /** The request, until the API has it. */
+  queued: CaptureRequest | null;
+  server: Capture | null;
+  /** The call that the API is still owed. */
+  errand: 'submit' | 'retry' | 'delete' | null;
+  /** The limit that the errand waits on. */
+  refusal: Limit | null;
+  /** Why the API would not take the photos. */
+  failure: CaptureFailure | null;
+  /** Cut on the phone, until the server's drafts replace them. */
+  localDrafts: Draft[];
+  /** False between writing this row and adding its pages to their paper. */
+  filed: boolean;
+  reviewed: boolean;
+  /** Deleted by the user. It lasts while saved questions or pages depend on it. */
+  hidden: boolean;
+}
+
+export interface CaptureSummary extends Pick<CaptureRow, 'id' | 'errand' | 'refusal' | 'filed'> {
+  createdAt: Instant;
+  shown: boolean;
+  deleted: boolean;
+  status: Capture['status'];
+  onServer: boolean;
+  paperId: string | null;
+  costsScan: boolean;
+  restoredPages: number;
+  /** The revisions of the drafts that the tutor has added to. */
+  revised: Record<string, number>;
+  /** The stored pages that it has yet to be read from. All its other files are in the folder of its id. */
+  borrowedKeys: MediaKey[];
+}
+
+export function captureRow(id: string, fields: Partial<CaptureRow>): CaptureRow {
+  const idle = { queued: null, server: null, errand: null, refusal: null, failure: null };
+  return { id, ...idle, localDrafts: [], filed: true, reviewed: false, hidden: false, ...fields };
+}
+
+export function requestOf(row: CaptureRow): CaptureRequest | null {
+  return row.server ?? row.queued;
+}
+
+export function statusOf({ errand, failure, server }: CaptureRow): Capture['status'] {
+  if (failure) return 'failed';
+  if (errand || !server) return 'pending';
+  return server.status === 'pending' ? 'processing' : server.status;
+}
+
+export const captureSummariser: Summariser<CaptureRow, CaptureSummary> = {
+  version: 1,
+  summarise(row) {
+    const request = requestOf(row);
+    const status = statusOf(row);
+    const revised = row.server?.drafts.filter(({ revision }) => revision > 1) ?? [];
+    return {
+      id: row.id,
+      errand: row.errand,
+      refusal: row.refusal,
+      filed: row.filed,
+      createdAt: request?.createdAt ?? '',
+      shown: request !== null && !row.hidden,
+      deleted: request === null,
+      status,
+      onServer: row.server !== null,
+      paperId: request?.mode === 'paper' ? request.paperId : null,
+      costsScan: request?.fromStoredPages === false,
+      restoredPages: row.server?.pages.length ?? 0,
+      revised: Object.fromEntries(revised.map(({ id, revision }) => [id, revision])),
+      borrowedKeys: request?.fromStoredPages && status !== 'done' ? request.photos.map(({ imageKey }) => imageKey) : [],
+    };
+  },
+};
+
+/** Takes in a capture from a pull or a reply. The two can overtake each other, so an older state is ignored. */
+export function withServerCapture(row: CaptureRow | undefined, server: Capture): CaptureRow {
+  if (server.deleted) return captureRow(server.id, {});
+  if (!row) return captureRow(server.id, { server });
+  if (!requestOf(row)) return { ...row, errand: 'delete' };
+  if (row.server && row.server.updatedAt > server.updatedAt) return row;
+  const stillFailed = row.server?.status === 'failed' && server.updatedAt === row.server.updatedAt;
+  return {
+    ...row,
+    ...(stillFailed ? {} : { errand: null, refusal: null, failure: null }),
+    queued: null,
+    server,
+    localDrafts: server.status === 'done' ? [] : row.localDrafts,
+  };
+}

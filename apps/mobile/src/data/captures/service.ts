@@ -1,0 +1,165 @@
+import { type CaptureRequest, captureRequestSchema, type Draft, MAX, mediaKey } from '@notebook/domain';
+import { deepEqual } from 'rxdb';
+import { distinctUntilChanged, map, merge, type Observable, startWith, switchMap } from 'rxjs';
+import type { Context } from '../context.ts';
+import { derivedId } from '../ids.ts';
+import type { Media } from '../media/media.ts';
+import { PHOTO_PREFIX } from '../media/uploads.ts';
+import { filePages, withdrawPendingPages } from '../papers/service.ts';
+import type { CaptureService, CaptureView, NewCapture, WaitReason } from '../services/index.ts';
+import { listNewestFirst } from '../store/newest-first.ts';
+import { idsOf } from '../store/table.ts';
+import { cutLocalDrafts, draftsOf } from './drafts.ts';
+import type { CaptureQueue } from './queue.ts';
+import { type CaptureRow, captureRow, requestOf, statusOf } from './row.ts';
+import { savedIn } from './settle.ts';
+
+function requestFor({ id, mode, photos, paperId, language }: NewCapture, createdAt: string): CaptureRequest {
+  return captureRequestSchema.parse({
+    mode,
+    photos: photos.map((photo, index) => {
+      const photoId = derivedId(id, `photo ${index}`);
+      return 'image' in photo
+        ? { ...photo.crop, id: photoId, imageKey: mediaKey(id, PHOTO_PREFIX + photoId), size: photo.image.size }
+        : { ...photo.crop, id: photoId, imageKey: photo.pageKey, size: photo.size };
+    }),
+    paperId: mode === 'paper' ? (paperId ?? derivedId(id, 'paper')) : null,
+    fromStoredPages: photos.some((photo) => 'pageKey' in photo),
+    language,
+    createdAt,
+  } satisfies CaptureRequest);
+}
+
+export async function openCaptures(context: Context, media: Media, queue: CaptureQueue): Promise<CaptureService> {
+  const { store, clock, link, ports } = context;
+  const table = store.captures;
+  const newestFirst = listNewestFirst(table);
+
+  function waitReason({ id, refusal }: CaptureRow): WaitReason {
+    if (link.value !== 'connected') return link.value;
+    if (refusal) return `limit-${refusal}`;
+    return queue.progressOf(id)?.retrying ? 'retrying' : 'uploading';
+  }
+
+  function viewOf(row: CaptureRow | undefined): CaptureView | null {
+    const request = row && !row.hidden && requestOf(row);
+    if (!request) return null;
+    const { id, server } = row;
+    const { mode, createdAt, paperId, photos } = request;
+    const status = statusOf(row);
+    const pages = server?.pages ?? [];
+    const finished = status === 'pending' ? (queue.progressOf(id)?.uploaded.size ?? 0) : pages.length;
+    return {
+      id,
+      mode,
+      createdAt,
+      paperId,
+      photos,
+      status,
+      waiting: status === 'pending' ? waitReason(row) : null,
+      stage: status === 'processing' ? server!.stage : null,
+      page: Math.min(finished + 1, photos.length),
+      failure: status === 'failed' ? (row.failure ?? server?.failure ?? 'processing-error') : null,
+      pages,
+      thumbnailKey: pages[0]?.thumbnailKey ?? photos[0]!.imageKey,
+      draftCount: server ? draftsOf(server, savedIn(store)).length : 0,
+      tutorPending: server?.tutorPending ?? false,
+      reviewed: row.reviewed || store.questions.where(({ captureId }) => captureId === id).length > 0,
+    };
+  }
+
+  /** Repeats the rows whenever something else that their views show changes. */
+  function withViewChanges<Rows>(rows: Observable<Rows>): Observable<Rows> {
+    return rows.pipe(
+      switchMap((latest) => merge(link, queue.progressed, store.questions.changes).pipe(map(() => latest))),
+    );
+  }
+
+  /** A photo that the phone cannot cut, being damaged or on another phone, has no local drafts. */
+  function localDrafts(id: string): Promise<Draft[] | null> {
+    return media.whileAdding(async () => {
+      const row = (await table.row(id))!;
+      if (row.localDrafts.length > 0) return row.localDrafts;
+      const drafts = await cutLocalDrafts(ports.images, media, id, requestOf(row)?.photos ?? []).catch(() => null);
+      if (drafts) await table.update([id], (now) => (requestOf(now) ? { ...now, localDrafts: drafts } : now));
+      return drafts;
+    });
+  }
+
+  async function draftsToShow(row: CaptureRow | undefined): Promise<Draft[] | null> {
+    const view = viewOf(row);
+    if (!row || view?.mode !== 'mistake') return null;
+    if (view.status === 'done') return draftsOf(row.server!, savedIn(store));
+    if (row.localDrafts.length > 0) return row.localDrafts;
+    return view.status === 'processing' || view.waiting === 'uploading' ? null : localDrafts(row.id);
+  }
+
+  async function file(row: CaptureRow): Promise<void> {
+    if (row.filed) return;
+    await filePages(context, row.id, row.queued!);
+    await table.update([row.id], (now) => ({ ...now, filed: true }));
+  }
+
+  async function enqueue(capture: NewCapture): Promise<void> {
+    const queued = requestFor(capture, clock.now());
+    const paper = capture.paperId ? store.papers.summaries.get(capture.paperId) : undefined;
+    // The paper was deleted on another phone while the camera was open.
+    if (paper && !paper.shown) return enqueue({ ...capture, paperId: undefined });
+    if ((paper?.paper.pages.length ?? 0) + queued.photos.length > MAX.pages) {
+      throw new RangeError(`A paper holds at most ${MAX.pages} pages`);
+    }
+    for (const [index, photo] of capture.photos.entries()) {
+      if ('image' in photo) await media.add(photo.image.uri, queued.photos[index]!.imageKey);
+    }
+    await table.upsert([capture.id], () =>
+      captureRow(capture.id, { queued, errand: 'submit', filed: !queued.paperId }),
+    );
+  }
+
+  for (const row of await table.rows(idsOf(table.where(({ filed }) => !filed)))) await file(row).catch(console.error);
+
+  return {
+    submit: (capture) =>
+      media.whileAdding(async () => {
+        if (!table.summaries.has(capture.id)) await enqueue(capture);
+        await file((await table.row(capture.id))!);
+        const view = viewOf(await table.row(capture.id));
+        if (!view) throw new Error(`Capture ${capture.id} has been deleted`);
+        return view;
+      }),
+
+    observe: (id) => withViewChanges(table.observe(id)).pipe(map(viewOf), distinctUntilChanged(deepEqual)),
+
+    observeRecent(limit) {
+      const rows = merge(table.changes, store.papers.changes).pipe(
+        startWith(null),
+        map(() => newestFirst.value.filter(({ paperId }) => !paperId || store.papers.summaries.get(paperId)?.shown)),
+        switchMap((recent) => table.rows(idsOf(recent.slice(0, limit)))),
+      );
+      return withViewChanges(rows).pipe(
+        map((recent) => recent.flatMap((row) => viewOf(row) ?? [])),
+        distinctUntilChanged(deepEqual),
+      );
+    },
+
+    observeDrafts: (id) =>
+      withViewChanges(table.observe(id)).pipe(switchMap(draftsToShow), distinctUntilChanged(deepEqual)),
+
+    markReviewed: (id) => table.update([id], (row) => ({ ...row, reviewed: true })),
+
+    async retry(id) {
+      await table.update([id], (row) =>
+        statusOf(row) === 'failed'
+          ? { ...row, failure: null, errand: row.server ? 'retry' : 'submit' }
+          : { ...row, refusal: null },
+      );
+      void queue.run(id);
+    },
+
+    async remove(id) {
+      const paperId = table.summaries.get(id)?.paperId;
+      if (paperId) await withdrawPendingPages(context, id, paperId);
+      await table.update([id], (row) => ({ ...row, hidden: true }));
+    },
+  };
+}

@@ -1,0 +1,81 @@
+import type { Context } from '../context.ts';
+import type { Store } from '../store/store.ts';
+import { idsOf } from '../store/table.ts';
+import { usableId, withRecord } from '../sync/synced-row.ts';
+import { draftsOf, type IsSaved } from './drafts.ts';
+import { type CaptureSummary, captureRow } from './row.ts';
+import { takeInDraft, takeInPages } from './take-in.ts';
+
+export function savedIn({ questions }: Store): IsSaved {
+  return (draftId) => questions.summaries.has(usableId(questions.summaries, draftId));
+}
+
+function capturesWithNews({ questions, papers, captures }: Store): string[] {
+  const ids = new Set<string>();
+  for (const { captureId } of questions.where(({ draftRevision, deleted }) => draftRevision === 0 && !deleted)) {
+    if (captures.summaries.get(captureId)?.status === 'done') ids.add(captureId);
+  }
+  for (const { id, revised, paperId, restoredPages } of captures.summaries.values()) {
+    for (const draftId in revised) {
+      const question = questions.summaries.get(usableId(questions.summaries, draftId));
+      if (question && question.draftRevision < revised[draftId]!) ids.add(id);
+    }
+    const paper = paperId && restoredPages > 0 ? papers.summaries.get(paperId)?.paper : undefined;
+    if (paper?.pages.some((page) => page.captureId === id && !page.restoredPageKey)) ids.add(id);
+  }
+  return [...ids];
+}
+
+async function takeInNews(store: Store): Promise<void> {
+  for (const { server: capture } of await store.captures.rows(capturesWithNews(store))) {
+    if (!capture) continue;
+    const drafts = new Map(
+      draftsOf(capture, savedIn(store)).map((draft) => [usableId(store.questions.summaries, draft.id), draft]),
+    );
+    await store.questions.update(drafts.keys(), (row) => {
+      const record = takeInDraft(row.record, drafts.get(row.id)!);
+      return record === row.record ? row : withRecord(row, record);
+    });
+    await store.papers.update(capture.paperId ? [capture.paperId] : [], (row) => {
+      const record = takeInPages(row.record, capture);
+      return record === row.record ? row : withRecord(row, record);
+    });
+  }
+}
+
+/** The server keeps a deleted capture's files, and waives limits, only for the records that it has. */
+export function hasUnsentRecords({ questions, papers }: Store, { id, paperId }: CaptureSummary): boolean {
+  if (paperId && papers.summaries.get(paperId)?.unsent) return true;
+  return questions.where((question) => question.captureId === id && question.unsent && !question.deleted).length > 0;
+}
+
+/** A question saved from the photo still gets its blank image after the user has cleared the capture away. */
+function isStillNeeded(store: Store, capture: CaptureSummary): boolean {
+  if (capture.onServer && hasUnsentRecords(store, capture)) return true;
+  const unread = store.questions.where(
+    ({ captureId, draftRevision, deleted }) => captureId === capture.id && draftRevision === 0 && !deleted,
+  );
+  return unread.length > 0 && capture.status !== 'failed';
+}
+
+async function buryUnwanted({ store, link }: Context): Promise<void> {
+  const unwanted = store.captures.where(
+    (capture) =>
+      !capture.deleted &&
+      (!capture.shown || (capture.paperId && store.papers.summaries.get(capture.paperId)?.deleted)) &&
+      !isStillNeeded(store, capture),
+  );
+  // Even a capture that is still queued may have reached the API, its reply lost.
+  await store.captures.update(idsOf(unwanted), ({ id }) =>
+    captureRow(id, { errand: link.value === 'guest' ? null : 'delete' }),
+  );
+}
+
+/**
+ * Brings questions, papers and captures into agreement with each other. It works from what is stored, never from
+ * events, so it needs no network and makes up for whatever a crash interrupted.
+ */
+export async function settle(context: Context): Promise<void> {
+  await takeInNews(context.store);
+  await buryUnwanted(context);
+}

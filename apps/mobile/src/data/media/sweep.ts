@@ -1,0 +1,68 @@
+import { type MediaKey, mediaKeySchema } from '@notebook/domain';
+import { type Observable, timer } from 'rxjs';
+import type { Context } from '../context.ts';
+import { paperKeys } from '../papers/row.ts';
+import { questionKeys } from '../questions/row.ts';
+import type { SheetService } from '../services/index.ts';
+import type { Change } from '../store/table.ts';
+import { Chore } from '../support/chore.ts';
+import { keysOfRecords } from './keys-in-use.ts';
+import { folderOf, type Media } from './media.ts';
+
+const EVERY_FOLDER = '';
+const FULL_SWEEP_AFTER_MS = 30_000;
+
+/**
+ * Removes the local files that nothing uses: in a folder as soon as a record lets go of something there, and in all
+ * of them once after each start, for what a crash left.
+ */
+export function startSweep({ store, undoWindows, lifetime }: Context, media: Media, sheets: SheetService): void {
+  const folders = new Set<string>();
+
+  async function removeUnused(keys: readonly MediaKey[]): Promise<boolean> {
+    if (undoWindows.heldIds().size > 0) return false;
+    const inUse = keysOfRecords(store);
+    for (const { borrowedKeys } of store.captures.summaries.values()) for (const key of borrowedKeys) inUse.add(key);
+    for (const { pdfKey } of sheets.all.value) inUse.add(pdfKey);
+    for (const key of keys) {
+      const used =
+        inUse.has(key) || media.lent.has(key) || store.captures.summaries.get(folderOf(key))?.deleted === false;
+      if (!used && !lifetime.closed && mediaKeySchema.safeParse(key).success) await media.remove(key);
+    }
+    return true;
+  }
+
+  const sweep = new Chore(lifetime, async () => {
+    const taken = [...folders];
+    if (taken.length === 0) return;
+    folders.clear();
+    const keys = (await Promise.all(taken.map((folder) => media.list(folder)))).flat();
+    if (!(await media.whileAdding(() => removeUnused(keys)))) for (const folder of taken) folders.add(folder);
+  });
+
+  function watch<Summary>(changes: Observable<Change<Summary>[]>, keysOf: (summary: Summary) => MediaKey[]): void {
+    changes.subscribe((written) => {
+      for (const { before, after } of written) {
+        const kept = keysOf(after);
+        for (const key of before ? keysOf(before) : []) {
+          if (kept.includes(key)) continue;
+          media.lent.delete(key);
+          folders.add(folderOf(key));
+        }
+      }
+      if (folders.size > 0) void sweep.run();
+    });
+  }
+
+  watch(store.questions.changes, questionKeys);
+  watch(store.papers.changes, ({ paper }) => paperKeys(paper));
+  watch(store.captures.changes, ({ id, deleted, borrowedKeys }) => (deleted ? [] : [`${id}/`, ...borrowedKeys]));
+  undoWindows.closed.subscribe(() => sweep.run());
+  lifetime.add(
+    timer(FULL_SWEEP_AFTER_MS).subscribe(() => {
+      folders.add(EVERY_FOLDER);
+      void sweep.run();
+      store.entries.purgeRemoved().catch(console.error);
+    }),
+  );
+}

@@ -1,0 +1,69 @@
+import type { MediaKey } from '@notebook/domain';
+import { Subject } from 'rxjs';
+import type { Context } from '../context.ts';
+import { isRefusal } from '../session/api-client.ts';
+import { Chore } from '../support/chore.ts';
+import { keysOfRecords } from './keys-in-use.ts';
+import { folderOf, type Media } from './media.ts';
+
+export interface Uploads {
+  waiting: ReadonlySet<MediaKey>;
+  changed: Subject<void>;
+  /** Resolves once the keys are on disk, and uploads them in the background. */
+  enqueue(keys: readonly MediaKey[]): Promise<void>;
+  run(): Promise<void>;
+}
+
+/** Uploads a file if the phone has it. One that the API will never take is no error, since trying again cannot help. */
+export async function offerFile(media: Media, key: MediaKey): Promise<void> {
+  try {
+    if (await media.locate(key)) await media.upload(key);
+  } catch (error) {
+    if (!isRefusal(error, 'too-large', 'not-an-image', 'heic-image')) throw error;
+  }
+}
+
+export const PHOTO_PREFIX = 'photo-';
+
+/** The files that sent records use and the server lacks. */
+export async function openUploads({ store, link, lifetime }: Context, media: Media): Promise<Uploads> {
+  const waiting = new Set((await store.entries.all('upload')).keys());
+  const changed = new Subject<void>();
+
+  /** The capture queue uploads these itself. */
+  function isCapturePhoto(key: MediaKey): boolean {
+    return key.includes(`/${PHOTO_PREFIX}`) && store.captures.summaries.get(folderOf(key))?.shown === true;
+  }
+
+  const chore = new Chore(lifetime, async () => {
+    if (waiting.size === 0) return;
+    const inUse = keysOfRecords(store);
+    const errors: unknown[] = [];
+    for (const key of [...waiting]) {
+      if (link.value !== 'connected' || lifetime.closed) return;
+      try {
+        if (inUse.has(key)) await offerFile(media, key);
+        waiting.delete(key);
+        await store.entries.set('upload', key, undefined);
+        changed.next();
+      } catch (error) {
+        errors.push(error);
+      }
+    }
+    if (errors.length > 0) throw errors[0];
+  });
+
+  return {
+    waiting,
+    changed,
+    run: () => chore.run(),
+    async enqueue(keys) {
+      const added = keys.filter((key) => !isCapturePhoto(key));
+      if (added.length === 0) return;
+      await store.entries.setEach('upload', added, true);
+      for (const key of added) waiting.add(key);
+      changed.next();
+      void chore.run();
+    },
+  };
+}

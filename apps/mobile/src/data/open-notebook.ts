@@ -1,0 +1,89 @@
+import { Subscription } from 'rxjs';
+import { exportArchive, exportPath } from './archive/export.ts';
+import { importArchive } from './archive/import.ts';
+import { openCaptures } from './captures/service.ts';
+import type { Context } from './context.ts';
+import { openLocalState } from './local/local-state.ts';
+import { openSheets } from './local/sheets.ts';
+import { Media } from './media/media.ts';
+import { startSweep } from './media/sweep.ts';
+import { createPapers } from './papers/service.ts';
+import { createQuestions } from './questions/service.ts';
+import type { Live, NotebookServices } from './services/index.ts';
+import { openAccount } from './session/account.ts';
+import { type Credentials, createApi } from './session/api-client.ts';
+import { createKeptQueries } from './session/query-client.ts';
+import { openStore } from './store/store.ts';
+import { UndoWindows } from './support/undo-windows.ts';
+import { openSync } from './sync/sync.ts';
+import { ServerWatch } from './sync/watch-server.ts';
+
+/** What outlasts any one notebook. */
+export interface Surroundings extends Pick<Context, 'ports' | 'clock' | 'link'> {
+  credentials: Credentials;
+  online: Live<boolean>;
+}
+
+export interface Notebook {
+  context: Context;
+  services: NotebookServices;
+  close(): Promise<void>;
+}
+
+/** Resolves once the phone's own data can be shown. It waits for no network. */
+export async function openNotebook(notebookId: string, surroundings: Surroundings): Promise<Notebook> {
+  const { ports, clock, link, credentials, online } = surroundings;
+  const lifetime = new Subscription();
+  const server = new ServerWatch();
+  const store = await openStore(ports.database, notebookId, lifetime);
+  const context: Context = {
+    notebookId,
+    ports,
+    api: createApi(ports, credentials, lifetime),
+    clock,
+    store,
+    link,
+    reconnected: server.reconnected,
+    undoWindows: new UndoWindows(lifetime),
+    lifetime,
+  };
+
+  const media = new Media(context);
+  const queries = createKeptQueries(context);
+  const questions = createQuestions(context, media);
+  const papers = createPapers(context, media);
+  const [account, localState, sheets] = await Promise.all([
+    openAccount(context, queries),
+    openLocalState(store.entries),
+    openSheets(context, media, questions),
+    ports.files.remove(exportPath(notebookId)),
+  ]);
+  const sync = await openSync(context, server, media, account);
+  const captures = await openCaptures(context, media, sync.queue);
+  startSweep(context, media, sheets);
+  server.start(context);
+
+  return {
+    context,
+    services: {
+      notebookId,
+      queryClient: queries.client,
+      account,
+      sync: { online, status: sync.status, now: sync.now },
+      captures,
+      questions,
+      papers,
+      media,
+      localState,
+      sheets,
+      archive: {
+        export: (onProgress) => exportArchive(context, media, onProgress),
+        import: (uri, onProgress) => importArchive(context, media, uri, onProgress),
+      },
+    },
+    close() {
+      lifetime.unsubscribe();
+      return store.close();
+    },
+  };
+}

@@ -1,0 +1,141 @@
+import { type CaptureRequest, mediaKey, type Paper, type PaperPage, paperSchema } from '@notebook/domain';
+import { deepEqual } from 'rxdb';
+import { BehaviorSubject, map } from 'rxjs';
+import type { Context } from '../context.ts';
+import { newId } from '../ids.ts';
+import type { Media } from '../media/media.ts';
+import type { PaperService } from '../services/index.ts';
+import { listNewestFirst } from '../store/newest-first.ts';
+import { byId, idsOf } from '../store/table.ts';
+import { cleanEdit } from '../support/clean-edit.ts';
+import { createDeletion } from '../sync/deletion.ts';
+import { automaticStamp, editStamp, withRecord } from '../sync/synced-row.ts';
+import { type PaperRow, paperRow } from './row.ts';
+
+function printsTheSame(a: Paper, b: Paper): boolean {
+  return a.title === b.title && deepEqual(a.pages, b.pages);
+}
+
+function without(pages: readonly PaperPage[], others: readonly { id: string }[]): PaperPage[] {
+  const unwanted = byId(others);
+  return pages.filter(({ id }) => !unwanted.has(id));
+}
+
+function withPageAt(pages: readonly PaperPage[], page: PaperPage, index: number): PaperPage[] {
+  const placed = without(pages, [page]);
+  placed.splice(Math.max(0, index), 0, page);
+  return placed;
+}
+
+function emptied({ record }: PaperRow): PaperRow {
+  return paperRow({ ...record, title: '', pages: [], pdfKey: null }, true);
+}
+
+function edited(row: PaperRow, edit: Partial<Paper>, nowMs: number): PaperRow {
+  const before = row.record;
+  const after = paperSchema.parse({ ...before, ...edit });
+  if (before.deleted || deepEqual(after, before)) return row;
+  return withRecord(
+    {
+      ...row,
+      addedPageIds: [...row.addedPageIds, ...idsOf(without(after.pages, before.pages))],
+      removedPageIds: [...row.removedPageIds, ...idsOf(without(before.pages, after.pages))],
+    },
+    {
+      ...after,
+      pdfKey: printsTheSame(before, after) ? after.pdfKey : null,
+      updatedAt: editStamp(before.updatedAt, nowMs),
+    },
+  );
+}
+
+/** Appends a capture's photos to its paper as pending pages, making the paper if need be. It is safe to repeat. */
+export function filePages({ store, clock }: Context, captureId: string, request: CaptureRequest): Promise<void> {
+  const { paperId, photos, createdAt } = request;
+  const pending = photos.map(
+    ({ id, imageKey, size, rotation }): PaperPage => ({
+      id,
+      captureId,
+      pageKey: imageKey,
+      restoredPageKey: null,
+      thumbnailKey: imageKey,
+      size,
+      gutter: null,
+      rotation,
+      split: false,
+      strokes: [],
+    }),
+  );
+  return store.papers.upsert(paperId ? [paperId] : [], (stored, id) => {
+    const empty = { title: '', subject: 'other', pdfKey: null, deleted: false } as const;
+    const row = stored ?? paperRow({ ...empty, id, pages: [], createdAt, updatedAt: createdAt }, true);
+    return edited(row, { pages: [...row.record.pages, ...without(pending, row.record.pages)] }, clock.nowMs());
+  });
+}
+
+/** Takes out the pages that still wait for a capture. A paper that had no others is deleted. */
+export function withdrawPendingPages({ store, clock }: Context, captureId: string, paperId: string): Promise<void> {
+  return store.papers.update([paperId], (row) => {
+    const pages = row.record.pages.filter((page) => page.captureId !== captureId || page.restoredPageKey);
+    const left = edited(row, { pages }, clock.nowMs());
+    return left !== row && pages.length === 0 ? emptied({ ...left, record: { ...left.record, deleted: true } }) : left;
+  });
+}
+
+export function createPapers(context: Context, media: Media): PaperService {
+  const { clock, store, undoWindows } = context;
+  const table = store.papers;
+  const all = new BehaviorSubject<readonly Paper[]>([]);
+  listNewestFirst(table)
+    .pipe(map((summaries) => summaries.map(({ paper }) => paper)))
+    .subscribe(all);
+
+  const remove = createDeletion(context, table, emptied);
+
+  function editPages(id: string, change: (pages: PaperPage[]) => PaperPage[]): Promise<void> {
+    return table.update([id], (row) => edited(row, { pages: change(row.record.pages) }, clock.nowMs()));
+  }
+
+  return {
+    all,
+    remove: (id) => remove([id]),
+    edit: (id, edit) => table.update([id], (row) => edited(row, cleanEdit(edit), clock.nowMs())),
+
+    editPage: (id, pageId, edit) =>
+      editPages(id, (pages) => pages.map((page) => (page.id === pageId ? { ...page, ...cleanEdit(edit) } : page))),
+
+    movePage: (id, pageId, toIndex) =>
+      editPages(id, (pages) => {
+        const page = byId(pages).get(pageId);
+        return page ? withPageAt(pages, page, toIndex) : pages;
+      }),
+
+    async removePage(id, pageId) {
+      const before = table.summaries.get(id)?.paper.pages ?? [];
+      const page = byId(before).get(pageId);
+      if (!page) return async () => false;
+      const undo = undoWindows.open({
+        ids: [id],
+        async revert() {
+          await editPages(id, (pages) => withPageAt(pages, page, before.indexOf(page)));
+          return !table.summaries.get(id)?.deleted;
+        },
+      });
+      await editPages(id, (pages) => without(pages, [page]));
+      return undo;
+    },
+
+    storePdf: (paper, uri) =>
+      media.whileAdding(async () => {
+        const pdfKey = mediaKey(paper.id, `paper-${newId()}`, 'pdf');
+        await media.keep(uri, pdfKey);
+        // Exporting is no edit: it must not beat a change made on another phone.
+        await table.update([paper.id], (row) =>
+          row.record.deleted || !printsTheSame(row.record, paper)
+            ? row
+            : withRecord(row, { ...row.record, pdfKey, updatedAt: automaticStamp(row.record.updatedAt) }),
+        );
+        return pdfKey;
+      }),
+  };
+}

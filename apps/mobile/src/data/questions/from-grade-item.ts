@@ -1,0 +1,59 @@
+import {
+  type Draft,
+  type GradeItem,
+  MAX,
+  type MediaKey,
+  mediaKey,
+  PHOTO,
+  type RestoredPage,
+  type Size,
+} from '@notebook/domain';
+import type { Cut, Images } from '../../ports/images.ts';
+import { newId } from '../ids.ts';
+import type { Media } from '../media/media.ts';
+
+/** A homework item as a draft, with images of its own cut from the restored page. */
+export async function draftFromGradeItem(
+  images: Pick<Images, 'cut'>,
+  media: Media,
+  page: RestoredPage,
+  item: GradeItem,
+): Promise<Draft> {
+  // Two phones encode the same cut differently, and the bytes behind a key never change.
+  const cutId = newId();
+  async function cut(source: MediaKey, name: string, how: Cut): Promise<{ key: MediaKey; size: Size }> {
+    const { uri, size } = await images.cut(await media.uri(source), how);
+    const key = mediaKey(item.questionId, `${name}-${cutId}`);
+    await media.add(uri, key);
+    return { key, size };
+  }
+  const { box } = item;
+  const original = await cut(page.pageKey, 'original', { box });
+  const blank = await cut(page.restoredPageKey, 'blank', { box });
+  const thumbnail = await cut(blank.key, 'thumbnail', { longestSidePx: PHOTO.thumbnailSidePx });
+  return {
+    id: item.questionId,
+    pageId: page.id,
+    box,
+    preselected: true,
+    revision: 1,
+    content: {
+      subject: item.subject,
+      difficulty: item.difficulty,
+      errorType: item.errorType,
+      text: item.question.slice(0, MAX.textLength),
+      myAnswer: item.detected.slice(0, MAX.answerLength),
+      correctAnswer: item.expected.slice(0, MAX.answerLength),
+      explanation: item.explanation.slice(0, MAX.textLength),
+      answerSource: item.answerSource,
+      slip: item.slip,
+    },
+    images: {
+      originalImageKey: original.key,
+      blankImageKey: blank.key,
+      thumbnailKey: thumbnail.key,
+      imageSize: blank.size,
+      textHeightPx: page.textHeightPx,
+    },
+  };
+}

@@ -1,0 +1,84 @@
+import { type Attempt, foldProgress, inAnswerOrder, type MediaKey, type Question } from '@notebook/domain';
+import type { QuestionSummary } from '../services/index.ts';
+import { byId, idsOf, type Summariser } from '../store/table.ts';
+import { isShown, type SyncedRow, type SyncedSummary, syncedRow } from '../sync/synced-row.ts';
+import { packHistory } from './history.ts';
+
+/** A question's attempts live in its row, so a redo and the progress that it gives are one write. */
+export interface QuestionRow extends SyncedRow<Question> {
+  /** Oldest first. */
+  attempts: Attempt[];
+  unsentAttemptIds: string[];
+}
+
+export interface QuestionEntry extends QuestionSummary, SyncedSummary {
+  draftRevision: number;
+  unsentAttempts: number;
+}
+
+export const questionSummariser: Summariser<QuestionRow, QuestionEntry> = {
+  version: 1,
+  summarise(row) {
+    const { record } = row;
+    return {
+      id: row.id,
+      captureId: record.captureId,
+      subject: record.subject,
+      difficulty: record.difficulty,
+      errorType: record.errorType,
+      slip: record.slip,
+      text: record.text,
+      note: record.note,
+      originalImageKey: record.originalImageKey,
+      blankImageKey: record.blankImageKey,
+      thumbnailKey: record.thumbnailKey,
+      imageSize: record.imageSize,
+      mastery: record.mastery,
+      streak: record.streak,
+      nextDue: record.nextDue,
+      createdOn: record.createdOn,
+      createdAt: record.createdAt,
+      touchedUp: record.strokes.length > 0,
+      history: packHistory(row.attempts),
+      draftRevision: record.draftRevision,
+      shown: isShown(row),
+      deleted: record.deleted,
+      unsent: row.unsent,
+      unsentAttempts: row.unsentAttemptIds.length,
+      refusal: row.refusal,
+    };
+  },
+};
+
+export function questionRow(record: Question, unsent: boolean): QuestionRow {
+  return { ...syncedRow(record, unsent), attempts: [], unsentAttemptIds: [] };
+}
+
+/** Progress is always this phone's own fold, whatever a pulled record says. It is no edit, and is not stamped. */
+function withAttempts(row: QuestionRow, attempts: Attempt[], unsentAttemptIds: string[]): QuestionRow {
+  if (row.record.deleted) return { ...row, attempts: [], unsentAttemptIds: [] };
+  const record = { ...row.record, ...foldProgress(row.record.createdOn, attempts) };
+  return { ...row, record, attempts: inAnswerOrder(attempts), unsentAttemptIds };
+}
+
+/** Adds attempts made or imported here. Those that the row has are left out. */
+export function withNewAttempts(row: QuestionRow, attempts: readonly Attempt[]): QuestionRow {
+  const known = byId(row.attempts);
+  const added = [...byId(attempts).values()].filter(({ id }) => !known.has(id));
+  return withAttempts(row, [...row.attempts, ...added], [...row.unsentAttemptIds, ...idsOf(added)]);
+}
+
+/** Takes in attempts as the server holds them. */
+export function withServerAttempts(row: QuestionRow, attempts: readonly Attempt[]): QuestionRow {
+  const held = byId(attempts);
+  const all = [...row.attempts.filter(({ id }) => !held.has(id)), ...held.values()];
+  const unsent = row.unsentAttemptIds.filter((id) => !held.has(id));
+  return withAttempts(row, all, unsent);
+}
+
+export function questionKeys(
+  question: Pick<Question, 'thumbnailKey' | 'blankImageKey' | 'originalImageKey' | 'deleted'>,
+): MediaKey[] {
+  const { thumbnailKey, blankImageKey, originalImageKey, deleted } = question;
+  return deleted ? [] : [thumbnailKey, blankImageKey, originalImageKey].filter((key) => key !== null);
+}

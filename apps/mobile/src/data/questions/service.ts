@@ -1,0 +1,118 @@
+import {
+  attemptSchema,
+  type Draft,
+  editQuestion,
+  firstProgress,
+  type Question,
+  type QuestionEdit,
+  questionEditSchema,
+  questionSchema,
+  toInstant,
+} from '@notebook/domain';
+import { deepEqual } from 'rxdb';
+import { distinctUntilChanged, map } from 'rxjs';
+import type { Context } from '../context.ts';
+import type { Media } from '../media/media.ts';
+import { MediaUnavailableError, type QuestionService } from '../services/index.ts';
+import { listNewestFirst } from '../store/newest-first.ts';
+import { cleanEdit } from '../support/clean-edit.ts';
+import { createDeletion } from '../sync/deletion.ts';
+import { editStamp, isShown, usableId, withRecord } from '../sync/synced-row.ts';
+import { draftFromGradeItem } from './from-grade-item.ts';
+import { type QuestionRow, questionRow, withNewAttempts } from './row.ts';
+
+function emptied(row: QuestionRow): QuestionRow {
+  const blank = { text: '', myAnswer: '', correctAnswer: '', explanation: '', note: '', strokes: [] };
+  return { ...row, record: { ...row.record, ...blank }, attempts: [], unsentAttemptIds: [] };
+}
+
+export function createQuestions(context: Context, media: Media): QuestionService {
+  const { clock, store, ports } = context;
+  const table = store.questions;
+  let lastCreatedMs = 0;
+
+  function fromDraft(id: string, captureId: string, draft: Draft): Question {
+    // Questions saved in one go keep their order.
+    lastCreatedMs = Math.abs(clock.nowMs() - lastCreatedMs) > 1000 ? clock.nowMs() : lastCreatedMs + 1;
+    const createdAt = toInstant(lastCreatedMs);
+    const createdOn = clock.currentDay();
+    return questionSchema.parse({
+      id,
+      captureId,
+      ...draft.content,
+      ...draft.images,
+      ...firstProgress(createdOn),
+      strokes: [],
+      note: '',
+      autoClassified: true,
+      editedFields: [],
+      draftRevision: draft.revision,
+      createdOn,
+      createdAt,
+      updatedAt: createdAt,
+      deleted: false,
+    } satisfies Question);
+  }
+
+  function edited(row: QuestionRow, edit: QuestionEdit): QuestionRow {
+    const record = editQuestion(row.record, questionEditSchema.parse(cleanEdit(edit)));
+    if (row.record.deleted || deepEqual(record, row.record)) return row;
+    return withRecord(row, { ...record, updatedAt: editStamp(record.updatedAt, clock.nowMs()) });
+  }
+
+  async function get(ids: readonly string[]): Promise<Question[]> {
+    return (await table.rows(ids)).filter(isShown).map(({ record }) => record);
+  }
+
+  function savedId(sourceId: string): string | null {
+    const id = usableId(table.summaries, sourceId);
+    return table.summaries.get(id)?.shown ? id : null;
+  }
+
+  async function saveDraft(captureId: string, draft: Draft, edit: QuestionEdit = {}): Promise<Question> {
+    const id = usableId(table.summaries, draft.id);
+    await table.upsert([id], (row) =>
+      edited(row ? { ...row, hidden: false } : questionRow(fromDraft(id, captureId, draft), true), edit),
+    );
+    const { record } = (await table.row(id))!;
+    return record.deleted ? saveDraft(captureId, draft, edit) : record;
+  }
+
+  return {
+    all: listNewestFirst(table),
+    get,
+    savedId,
+    saveDraft,
+    edit: (id, edit) => table.update([id], (row) => edited(row, edit)),
+    move: (ids, subject) => table.update(ids, (row) => edited(row, { subject })),
+    remove: createDeletion(context, table, emptied),
+
+    observe: (id) =>
+      table.observe(id).pipe(
+        map((row) => (row && isShown(row) ? { question: row.record, attempts: row.attempts } : null)),
+        distinctUntilChanged(deepEqual),
+      ),
+
+    addGradeItems: (captureId, items) =>
+      media.whileAdding(async () => {
+        const pages = (await store.captures.row(captureId))?.server?.pages ?? [];
+        for (const item of items) {
+          if (savedId(item.questionId)) continue;
+          const page = pages.find(({ id }) => id === item.pageId);
+          if (!page) throw new MediaUnavailableError(`Capture ${captureId} has no page ${item.pageId}`);
+          await saveDraft(captureId, await draftFromGradeItem(ports.images, media, page, item));
+        }
+        return get(items.flatMap(({ questionId }) => savedId(questionId) ?? []));
+      }),
+
+    async recordAttempt(attempt) {
+      await table.update([attempt.questionId], (row) => {
+        // It follows every attempt that the pupil has seen, even if the clock has been set back since.
+        const lastMs = Date.parse(row.attempts.at(-1)?.answeredAt ?? toInstant(0));
+        const when = { answeredAt: toInstant(Math.max(clock.nowMs(), lastMs + 1)), answeredOn: clock.currentDay() };
+        return withNewAttempts(row, [attemptSchema.parse({ ...cleanEdit(attempt), ...when })]);
+      });
+      return (await get([attempt.questionId]))[0] ?? null;
+    },
+  };
+}

@@ -1,0 +1,74 @@
+import { idSchema, languageSchema } from '@notebook/domain';
+import { strFromU8, strToU8 } from 'fflate';
+import pLimit from 'p-limit';
+import { BehaviorSubject } from 'rxjs';
+import { z } from 'zod';
+import type { Files } from '../../ports/files.ts';
+import { newId } from '../ids.ts';
+
+const PATH = 'phone.json';
+
+const savedSchema = z.object({
+  version: z.literal(1),
+  introSeen: z.boolean(),
+  language: languageSchema.nullable(),
+  clockOffsetMs: z.number(),
+  session: z.enum(['signed-out', 'guest', 'signed-in']),
+  /** Names the database and the folder of files in use. */
+  notebookId: idSchema,
+  /** The account that the notebook belongs to. Setting it is all that a guest's merge writes. */
+  owner: z.object({ userId: idSchema, timeZone: z.string() }).nullable(),
+  tokenIssuedMs: z.number(),
+  /** Notebooks whose wipe has begun. The next start finishes it. */
+  discarded: z.array(idSchema),
+});
+export type SavedPhoneState = z.infer<typeof savedSchema>;
+
+/** What the phone knows before any notebook is open, in one file that is replaced atomically. */
+export class PhoneState {
+  /** Changes only once the change is on disk. */
+  readonly saved: BehaviorSubject<SavedPhoneState>;
+  private readonly files: Files;
+  private readonly inTurn = pLimit(1);
+
+  private constructor(files: Files, state: SavedPhoneState) {
+    this.files = files;
+    this.saved = new BehaviorSubject(state);
+  }
+
+  static async open(files: Files): Promise<PhoneState> {
+    const uri = await files.locate(PATH);
+    if (uri) {
+      let json = '';
+      await files.read(uri, async (chunk) => {
+        json += strFromU8(chunk, true);
+      });
+      return new PhoneState(files, savedSchema.parse(JSON.parse(json)));
+    }
+    const phone = new PhoneState(files, {
+      version: 1,
+      introSeen: false,
+      language: null,
+      clockOffsetMs: 0,
+      session: 'signed-out',
+      notebookId: newId(),
+      owner: null,
+      tokenIssuedMs: 0,
+      discarded: [],
+    });
+    await phone.save({});
+    return phone;
+  }
+
+  save(change: Partial<SavedPhoneState>): Promise<void> {
+    return this.inTurn(async () => {
+      const next = savedSchema.parse({ ...this.saved.value, ...change });
+      await this.files.write(PATH, (append) => append(strToU8(JSON.stringify(next))));
+      this.saved.next(next);
+    });
+  }
+
+  settled(): Promise<void> {
+    return this.inTurn(() => {});
+  }
+}

@@ -1,0 +1,167 @@
+import pLimit from 'p-limit';
+import { deepEqual, type RxCollection, type RxDocumentData } from 'rxdb';
+import { filter, type Observable, Subject, type Subscription, startWith, switchMap } from 'rxjs';
+import { type Entries, throwIfRefused } from './entries.ts';
+
+interface Identified {
+  id: string;
+}
+
+/** `seq` counts this table's writes. Unlike RxDB's write time, it does not follow a clock that is set back. */
+export type Stored<Row> = Row & { seq: number };
+
+export interface Change<Summary> {
+  before: Summary | undefined;
+  after: Summary;
+}
+
+export interface Summariser<Row, Summary> {
+  /** Raise it whenever `summarise` changes: snapshots of another version are ignored and made again. */
+  version: number;
+  /** Gives the same fields for every row. */
+  summarise(row: Row): Summary;
+}
+
+/** Field names are stored once, and not with each of ten thousand summaries. */
+interface Snapshot {
+  version: number;
+  seq: number;
+  fields: string[];
+  summaries: unknown[][];
+}
+
+/** With fewer writes than this since the snapshot, reading their rows at start is quicker than writing a new one. */
+const WRITES_PER_SNAPSHOT = 200;
+
+/**
+ * An RxDB collection, with a summary of every row in memory. At start the summaries come from a snapshot and the
+ * rows written since, so the snapshot is only ever a cache. Rows are never removed: a delete leaves a tombstone.
+ */
+export class Table<Row extends Identified, Summary extends Identified> {
+  readonly summaries = new Map<string, Summary>();
+  /** Emits once a write is on disk and `summaries` shows it. */
+  readonly changes = new Subject<Change<Summary>[]>();
+  private readonly collection: RxCollection<Stored<Identified>>;
+  private readonly entries: Entries;
+  private readonly summariser: Summariser<Row, Summary>;
+  private readonly lifetime: Subscription;
+  private readonly inTurn = pLimit(1);
+  private seq = 0;
+  private snapshotSeq = 0;
+
+  constructor(
+    collection: RxCollection,
+    entries: Entries,
+    summariser: Summariser<Row, Summary>,
+    lifetime: Subscription,
+  ) {
+    this.collection = collection;
+    this.entries = entries;
+    this.summariser = summariser;
+    this.lifetime = lifetime;
+  }
+
+  async load(): Promise<void> {
+    const snapshot = await this.entries.get<Snapshot>('snapshot', this.collection.name);
+    if (snapshot?.version === this.summariser.version) this.restore(snapshot);
+    const since = this.collection.find({ selector: { seq: { $gt: this.seq } }, sort: [{ seq: 'asc' }] });
+    for (const document of await since.exec()) {
+      this.summaries.set(document.id, this.summariser.summarise(this.rowOf(document.toJSON())));
+      this.seq = document.seq;
+    }
+  }
+
+  private restore({ seq, fields, summaries }: Snapshot): void {
+    const blank = Object.fromEntries<unknown>(fields.map((field) => [field, null]));
+    for (const values of summaries) {
+      const summary = { ...blank };
+      for (let index = 0; index < fields.length; index++) summary[fields[index]!] = values[index];
+      this.summaries.set(summary.id as string, summary as unknown as Summary);
+    }
+    this.seq = seq;
+    this.snapshotSeq = seq;
+  }
+
+  saveSnapshotIfStale(): Promise<void> {
+    return this.inTurn(async () => {
+      if (this.seq - this.snapshotSeq < WRITES_PER_SNAPSHOT) return;
+      const all = [...this.summaries.values()];
+      const fields = Object.keys(all[0] ?? {}) as (keyof Summary & string)[];
+      const summaries = all.map((summary) => fields.map((field) => summary[field]));
+      const snapshot: Snapshot = { version: this.summariser.version, seq: this.seq, fields, summaries };
+      await this.entries.set('snapshot', this.collection.name, snapshot);
+      this.snapshotSeq = this.seq;
+    });
+  }
+
+  private rowOf(document: Partial<RxDocumentData<Stored<Identified>>>): Row {
+    const { seq: _, _rev, _meta, _deleted, _attachments, ...row } = document;
+    return row as Row;
+  }
+
+  where(matches: (summary: Summary) => unknown): Summary[] {
+    const found: Summary[] = [];
+    this.summaries.forEach((summary) => {
+      if (matches(summary)) found.push(summary);
+    });
+    return found;
+  }
+
+  /** In the order asked, without unknown ids. */
+  async rows(ids: readonly string[]): Promise<Row[]> {
+    const known = ids.filter((id) => this.summaries.has(id));
+    if (known.length === 0) return [];
+    // Not `findByIds`, which caches its result and starts over whenever a write overlaps it.
+    const documents = byId(await this.collection.storageInstance.findDocumentsById([...new Set(known)], false));
+    return known.map((id) => this.rowOf(documents.get(id)!));
+  }
+
+  async row(id: string): Promise<Row | undefined> {
+    return (await this.rows([id]))[0];
+  }
+
+  observe(id: string): Observable<Row | undefined> {
+    return this.changes.pipe(
+      filter((changes) => changes.some(({ after }) => after.id === id)),
+      startWith(null),
+      switchMap(() => this.row(id)),
+    );
+  }
+
+  /** Reads, changes and writes rows with no other write in between. To leave one alone, `change` returns what it got. */
+  upsert(ids: Iterable<string>, change: (row: Row | undefined, id: string) => Row | undefined): Promise<void> {
+    if (this.lifetime.closed) return Promise.reject(new Error('The notebook is closed'));
+    const unique = [...new Set(ids)];
+    return this.inTurn(async () => {
+      const current = new Map((await this.rows(unique)).map((row) => [row.id, row]));
+      const changed = unique.flatMap((id) => {
+        const row = change(current.get(id), id);
+        return row && !deepEqual(row, current.get(id)) ? [{ ...row, seq: ++this.seq }] : [];
+      });
+      // RxDB inserts and updates in separate transactions, and `summaries` must show the first if the second fails.
+      await this.write(changed.filter(({ id }) => !current.has(id)));
+      await this.write(changed.filter(({ id }) => current.has(id)));
+    });
+  }
+
+  /** Like `upsert`, for the rows that exist. */
+  update(ids: Iterable<string>, change: (row: Row) => Row): Promise<void> {
+    return this.upsert(ids, (row) => row && change(row));
+  }
+
+  private async write(rows: Stored<Row>[]): Promise<void> {
+    if (rows.length === 0) return;
+    throwIfRefused(await this.collection.bulkUpsert(rows));
+    const changes = rows.map((row) => ({ before: this.summaries.get(row.id), after: this.summariser.summarise(row) }));
+    for (const { after } of changes) this.summaries.set(after.id, after);
+    this.changes.next(changes);
+  }
+}
+
+export function idsOf(items: readonly Identified[]): string[] {
+  return items.map(({ id }) => id);
+}
+
+export function byId<Item extends Identified>(items: readonly Item[]): Map<string, Item> {
+  return new Map(items.map((item) => [item.id, item]));
+}

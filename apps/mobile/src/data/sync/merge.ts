@@ -1,0 +1,50 @@
+import type { Paper, Question } from '@notebook/domain';
+import { type PaperRow, paperRow, rescuePages } from '../papers/row.ts';
+import { type QuestionRow, questionRow, withServerAttempts } from '../questions/row.ts';
+import type { SyncedRecord, SyncedRow } from './synced-row.ts';
+
+/** How one kind of record meets the server's version of it. */
+export interface MergeRules<Row extends SyncedRow<SyncedRecord>> {
+  /** The row once the server is known to hold `record` and the phone has nothing newer. */
+  adopt(row: Row | undefined, record: Row['record']): Row;
+  /** Combines an unsent row with a rival version; null leaves it to the last write. */
+  combine?(row: Row, rival: Row['record']): Row | null;
+}
+
+export const questionRules: MergeRules<QuestionRow> = {
+  adopt(row, record: Question) {
+    const { attempts = [], unsentAttemptIds = [], hidden = false } = row ?? {};
+    const adopted = { ...questionRow(record, false), attempts, unsentAttemptIds, hidden: hidden && !record.deleted };
+    return withServerAttempts(adopted, []);
+  },
+};
+
+export const paperRules: MergeRules<PaperRow> = {
+  adopt: (row, record: Paper) => ({ ...paperRow(record, false), hidden: (row?.hidden ?? false) && !record.deleted }),
+  combine: rescuePages,
+};
+
+/** An unsent change outlives a pull: only the server compares two writes, so all phones get one verdict. */
+export function afterPull<Row extends SyncedRow<SyncedRecord>>(
+  rules: MergeRules<Row>,
+  row: Row | undefined,
+  pulled: Row['record'],
+): Row {
+  if (!row || pulled.deleted) return rules.adopt(row, pulled);
+  if (row.record.deleted) return { ...row, unsent: true };
+  if (!row.unsent) return rules.adopt(row, pulled);
+  // The server has the record, so it no longer waits for room.
+  return { ...(rules.combine?.(row, pulled) ?? row), refusal: null };
+}
+
+/** `held` is the server's version, where it differs from the one pushed. */
+export function afterPush<Row extends SyncedRow<SyncedRecord>>(
+  rules: MergeRules<Row>,
+  row: Row,
+  pushed: Row['record'],
+  held: Row['record'] | undefined,
+): Row {
+  const changedSince = row.record.updatedAt !== pushed.updatedAt;
+  if (changedSince) return held ? afterPull(rules, row, held) : { ...row, refusal: null };
+  return (held && !held.deleted && rules.combine?.(row, held)) || rules.adopt(row, held ?? pushed);
+}

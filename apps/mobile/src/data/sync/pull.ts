@@ -1,0 +1,74 @@
+import { type Attempt, MAX_PULL } from '@notebook/domain';
+import { withServerCapture } from '../captures/row.ts';
+import type { Context } from '../context.ts';
+import { withServerAttempts } from '../questions/row.ts';
+import { byId } from '../store/table.ts';
+import { afterPull, paperRules, questionRules } from './merge.ts';
+
+/** Each page is at most about a megabyte. */
+const PAGE_SIZES = { attempts: MAX_PULL, questions: 500, papers: 50, captures: 100 };
+type Collection = keyof typeof PAGE_SIZES;
+
+export const BATCH_TIMEOUT_MS = 90_000;
+
+type Fetch<Doc> = (call: {
+  query: { after: number; limit: number };
+  timeoutMs: number;
+}) => Promise<{ documents: Doc[]; revision: number }>;
+
+/** `onPage` gets a function that moves the cursor past its page, to call once that page's rows are on disk. */
+async function pullPages<Doc>(
+  { store: { entries } }: Context,
+  collection: Collection,
+  fetchPage: Fetch<Doc>,
+  onPage: (documents: Doc[], saveCursor: () => Promise<void>) => Promise<void>,
+): Promise<void> {
+  const limit = PAGE_SIZES[collection];
+  let after = (await entries.get<number>('cursor', collection)) ?? 0;
+  for (let full = true; full;) {
+    const { documents, revision } = await fetchPage({ query: { after, limit }, timeoutMs: BATCH_TIMEOUT_MS });
+    if (documents.length > 0) await onPage(documents, () => entries.set('cursor', collection, revision));
+    after = revision;
+    full = documents.length === limit;
+  }
+}
+
+/**
+ * Attempts are fetched first and held. A phone sends an attempt only after its question, so the questions fetched
+ * next include every one that they belong to, and each row is written once, with its progress right.
+ */
+export async function pullQuestions(context: Context): Promise<void> {
+  const { api, store } = context;
+  const held = new Map<string, Attempt[]>();
+  let saveAttemptCursor: (() => Promise<void>) | undefined;
+  await pullPages(context, 'attempts', api.pullAttempts, async (attempts, saveCursor) => {
+    for (const attempt of attempts) held.set(attempt.questionId, [...(held.get(attempt.questionId) ?? []), attempt]);
+    saveAttemptCursor = saveCursor;
+  });
+  await pullPages(context, 'questions', api.pullQuestions, async (questions, saveCursor) => {
+    const pulled = byId(questions);
+    await store.questions.upsert(pulled.keys(), (row, id) =>
+      withServerAttempts(afterPull(questionRules, row, pulled.get(id)!), held.get(id) ?? []),
+    );
+    for (const id of pulled.keys()) held.delete(id);
+    await saveCursor();
+  });
+  await store.questions.update(held.keys(), (row) => withServerAttempts(row, held.get(row.id)!));
+  await saveAttemptCursor?.();
+}
+
+export function pullPapers(context: Context): Promise<void> {
+  return pullPages(context, 'papers', context.api.pullPapers, async (papers, saveCursor) => {
+    const pulled = byId(papers);
+    await context.store.papers.upsert(pulled.keys(), (row, id) => afterPull(paperRules, row, pulled.get(id)!));
+    await saveCursor();
+  });
+}
+
+export function pullCaptures(context: Context): Promise<void> {
+  return pullPages(context, 'captures', context.api.pullCaptures, async (captures, saveCursor) => {
+    const pulled = byId(captures);
+    await context.store.captures.upsert(pulled.keys(), (row, id) => withServerCapture(row, pulled.get(id)!));
+    await saveCursor();
+  });
+}

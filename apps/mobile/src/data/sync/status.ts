@@ -1,0 +1,23 @@
+import type { MediaKey } from '@notebook/domain';
+import { paperKeys } from '../papers/row.ts';
+import { questionKeys } from '../questions/row.ts';
+import type { SyncStatus } from '../services/index.ts';
+import type { Store } from '../store/store.ts';
+import { isOverLimit } from './synced-row.ts';
+
+export function countUnsent(store: Store, uploads: ReadonlySet<MediaKey>): Pick<SyncStatus, 'unsent' | 'overLimit'> {
+  const isWaiting = (key: MediaKey): boolean => uploads.has(key);
+  const records = [
+    ...store.questions.where(
+      (question) =>
+        question.unsent || question.unsentAttempts > 0 || (uploads.size > 0 && questionKeys(question).some(isWaiting)),
+    ),
+    ...store.papers.where(({ unsent, paper }) => unsent || (uploads.size > 0 && paperKeys(paper).some(isWaiting))),
+  ];
+  const captures = store.captures.where(({ errand, onServer, deleted }) => errand || !(onServer || deleted));
+  return {
+    unsent: records.length + captures.length,
+    overLimit:
+      records.filter(({ refusal }) => isOverLimit(refusal)).length + captures.filter(({ refusal }) => refusal).length,
+  };
+}
