@@ -73,6 +73,8 @@ export function createLocalPurchases({ secrets, nowMs, newId, showSheet }: Local
   }
 
   return {
+    store: 'apple',
+
     async start(userId, deliver) {
       session = { userId, deliver };
       const ledger = await readLedger();

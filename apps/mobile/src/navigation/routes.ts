@@ -20,6 +20,7 @@ export type ScreenParams = {
 
   Welcome: undefined;
   SignIn: undefined;
+  Profile: undefined;
   Paywall: { reason?: Limit | 'note' } | undefined;
   Note: { noteId: string };
 

@@ -19,6 +19,8 @@ export type PurchaseOutcome =
 export type DeliverReceipt = (receipt: Receipt) => Promise<void>;
 
 export interface PurchaseService {
+  /** The store whose receipts it delivers. */
+  store: Receipt['store'];
   /** Connects to the store and delivers unfinished purchases. It may be called again. Rejects if there is no store. */
   start(userId: string, deliver: DeliverReceipt): Promise<void>;
   listProducts(): Promise<Product[]>;

@@ -142,6 +142,8 @@ export function createStorePurchases(iap: StoreLibrary, store: Receipt['store'],
   }
 
   return {
+    store,
+
     async start(userId, deliverReceipt) {
       session = { userId, deliver: deliverReceipt };
       if (!listening) listen();

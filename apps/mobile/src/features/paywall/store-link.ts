@@ -1,0 +1,61 @@
+import { ApiError, ERROR_STATUS, type Receipt } from '@notebook/domain';
+import { BehaviorSubject, type Subscription } from 'rxjs';
+import { type Live, type Services, UnreachableError } from '../../data/services/index.ts';
+import { Chore } from '../../data/support/chore.ts';
+import type { PurchaseService } from '../../ports/index.ts';
+
+/** Carries purchases from the store to the API. The store keeps each until it has arrived, so a restart loses none. */
+export interface StoreLink {
+  /** Rejects only if there is no store. */
+  connect(): Promise<void>;
+  /** True while a paid purchase waits for the API. */
+  undelivered: Live<boolean>;
+  /** Delivers what is waiting, now and after any later failure, with back-off, until `lifetime` ends. */
+  keepDelivering(lifetime: Subscription): Pick<Chore, 'run'>;
+}
+
+/** Whether a failed delivery may succeed if it is simply repeated. */
+export function isPassing(error: unknown): boolean {
+  if (error instanceof ApiError) {
+    return ERROR_STATUS[error.code] >= 500 || error.code === 'too-many-requests' || error.code === 'purchase-pending';
+  }
+  return error instanceof UnreachableError;
+}
+
+export function linkStore(
+  purchases: PurchaseService,
+  { api, account }: Pick<Services, 'api' | 'account'>,
+  userId: string,
+): StoreLink {
+  const undelivered = new BehaviorSubject(false);
+
+  async function deliver(receipt: Receipt): Promise<void> {
+    try {
+      account.setEntitlement(await api.redeemReceipt({ body: receipt }));
+    } catch (error) {
+      if (isPassing(error) && !undelivered.value) undelivered.next(true);
+      throw error;
+    }
+  }
+
+  async function deliverWaiting(): Promise<void> {
+    await purchases.start(userId, deliver).catch((error: unknown) => {
+      if (isPassing(error)) throw error;
+    });
+    undelivered.next(false);
+  }
+
+  return {
+    undelivered,
+    connect: () =>
+      purchases.start(userId, deliver).catch((error: unknown) => {
+        if (!(error instanceof ApiError || error instanceof UnreachableError)) throw error;
+      }),
+    keepDelivering(lifetime) {
+      const delivery = new Chore(lifetime, deliverWaiting);
+      lifetime.add(undelivered.subscribe((waiting) => waiting && delivery.run()));
+      void delivery.run();
+      return delivery;
+    },
+  };
+}
