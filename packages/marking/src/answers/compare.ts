@@ -1,0 +1,132 @@
+import { unknownsOf } from '../maths/expression.ts';
+import { linksOf, printInterval, solveInequalities } from '../maths/interval.ts';
+import { parseStatement } from '../maths/parse.ts';
+import { attempt, giveUp } from '../maths/undecidable.ts';
+import { divide, equal } from '../maths/value.ts';
+import { compareMaths } from './compare-maths.ts';
+import { compareChoices, compareFormulas, compareSigns, compareTruths, compareWords } from './compare-text.ts';
+import { entriesOf, type Root, remainderIn, rootsIn, valueIn } from './read-answer.ts';
+import { allOf, anyOf, blanksIn, type Comparer, rightIf, type Setting, type Verdict } from './setting.ts';
+
+const MOST_ENTRIES = 30;
+const NO_SOLUTION =
+  /^(?:[原此该]?(?:方程|不等式)组?)?(?:无|没有)(?:实数?)?[解根]$|^no (?:real )?(?:solution|root)s?$|^∅$/i;
+
+const compareNoSolution: Comparer = (expected, given) => {
+  const others = [expected, given].filter((answer) => !NO_SOLUTION.test(answer));
+  if (others.length === 2) return null;
+  if (others.length === 0) return 'right';
+  return /^[^\u4e00-\u9fff]*\d$/.test(others[0]!) ? 'wrong' : 'unsure';
+};
+
+const compareRemainders: Comparer = (expected, given) => {
+  const wanted = remainderIn(expected);
+  if (!wanted) return null;
+  const stated = remainderIn(given) ?? remainderIn(entriesOf(given, 2)?.join('…') ?? `${given}…0`);
+  if (stated) return rightIf(stated.quotient === wanted.quotient && stated.remainder === wanted.remainder);
+  return /^\d+\.\d+$/.test(given) ? 'wrong' : 'unsure';
+};
+
+/** One spelling for `2<x`, `x>2` and `(2, +∞)`. */
+function solutionSetOf(answer: string, unknown: string): string {
+  const [, open, low, high, close] = /^(?:[a-z] ?∈ ?)?([([])([^,]+),([^,]+)([)\]])$/.exec(answer) ?? [];
+  const pieces = open
+    ? [`${unknown}${open === '[' ? '≥' : '>'}${low}`, `${unknown}${close === ']' ? '≤' : '<'}${high}`]
+    : answer
+        .toLowerCase()
+        .replace(/^\{[a-z] ?\|(.*)\}$/, '$1')
+        .split(/且|\band\b/);
+  const statements = pieces.filter((piece) => !piece.includes('∞')).map((piece) => parseStatement(piece));
+  const [letter, ...others] = unknownsOf(...statements.flatMap(({ sides }) => sides));
+  const isSolved = statements.flatMap(linksOf).every(({ sides }) => sides.some((side) => side.type === 'symbol'));
+  if (!letter || others.length > 0 || !isSolved) giveUp('not a solution set');
+  const interval = solveInequalities(statements, letter);
+  return interval ? printInterval(interval, letter) : '';
+}
+
+const compareInequalities: Comparer = (expected, given, { calculated }) => {
+  const unknown = /[<>≤≥]/.test(expected) && /[a-z]/.exec(expected.toLowerCase())?.[0];
+  const wanted = unknown && attempt(() => solutionSetOf(expected, unknown));
+  if (!unknown || !wanted) return null;
+  if (calculated && /^[a-z] ?= ?[-\d./]+$/i.test(given)) return 'wrong';
+  return rightIf(solutionSetOf(given, unknown) === wanted);
+};
+
+const compareRoots: Comparer = (expected, given, setting) => {
+  const wanted = /^\{? ?[a-z]_?\d? ?=|±|\d ?(或|or) ?-?\d/i.test(expected) && rootsIn(expected);
+  if (!wanted) return null;
+  // With one root wanted, a comma between digits belongs to the number.
+  const isOneNumber = wanted.length === 1 && /^[^,]*\d,\d+$/.test(given);
+  const stated = rootsIn(isOneNumber ? given.replace(',', '\0') : given) ?? giveUp('not solved');
+  const match = (root: Root, other: Root): Verdict => {
+    if (root.unknown && other.unknown && root.unknown !== other.unknown)
+      return /[a-z]/.test(root.amount) ? 'unsure' : 'wrong';
+    return root.amount === other.amount ? 'right' : compareMaths(root.amount, other.amount.replace('\0', ','), setting);
+  };
+  const isSystem = new Set(wanted.map((root) => root.unknown)).size > 1;
+  const named = stated.map((root, index) => ({
+    ...root,
+    unknown: root.unknown ?? ((isSystem && wanted[index]?.unknown) || null),
+  }));
+  return allOf([
+    ...wanted.map((root) => anyOf(named.map((other) => match(root, other)))),
+    ...named.map((other) => anyOf(wanted.map((root) => match(root, other)))),
+  ]);
+};
+
+const compareRatios: Comparer = (expected, given, { calculated }) => {
+  if (!/^[\d./ ]+(:[\d./ ]+)+$/.test(expected)) return null;
+  const termsOf = (ratio: string) =>
+    ratio.split(':').map((term) => valueIn(term.replace(/^ ?0(?=\d)/, '')) ?? giveUp('no term'));
+  const [wanted, stated] = [termsOf(expected), termsOf(given.split('=').at(-1)!)];
+  if (wanted.length !== stated.length) return 'unsure';
+  if (wanted.every((term, index) => equal(term, stated[index]!))) return 'right';
+  if (calculated) return 'wrong';
+  // It may be an equal ratio, or the same time on a 24-hour clock.
+  const isSameTime = Math.abs(Number.parseInt(expected, 10) - Number.parseInt(given, 10)) === 12;
+  return isSameTime || equal(divide(wanted[1]!, wanted[0]!), divide(stated[1]!, stated[0]!)) ? 'unsure' : 'wrong';
+};
+
+const compareLists: Comparer = (expected, given, setting) => {
+  const { question, calculated } = setting;
+  const isThousands = blanksIn(question.text) < 2 && /^-?\d{1,3}(,\d{3})+(?![\d,])/.test(expected);
+  const wanted = expected.split(/[,;、\n]/).flatMap((entry) => entry.trim() || []);
+  if (isThousands || wanted.length < 2 || wanted.length > MOST_ENTRIES) return null;
+  const stated = entriesOf(given, wanted.length);
+  if (!stated) return compareWords(expected, given, setting);
+  // A demand for a form or a unit belongs to one blank, and which one is not known here.
+  const each = { ...setting, question: { ...question, text: '', demands: { ...question.demands, form: null } } };
+  const verdict = allOf(wanted.map((entry, index) => compareAnswers(entry, stated[index]!, each)));
+  const isReordered = [...wanted].sort().join() === [...stated].sort().join();
+  return verdict === 'wrong' && isReordered && !calculated ? 'unsure' : verdict;
+};
+
+const compareSingle: Comparer = (expected, given, setting) => {
+  const isWords = !setting.calculated && /^[a-z' ]+$|^[a-z]*-[a-z]{3,}$/i.test(expected);
+  return (
+    (isWords ? null : attempt(() => compareMaths(expected, given, setting))) ?? compareWords(expected, given, setting)
+  );
+};
+
+const COMPARERS = [
+  compareFormulas,
+  compareTruths,
+  compareSigns,
+  compareChoices,
+  compareNoSolution,
+  compareRemainders,
+  compareInequalities,
+  compareRoots,
+  compareRatios,
+  compareLists,
+  compareSingle,
+];
+
+/** Compares two answers, as `cleanAnswer` gives them. The expected one decides how the given one is read. */
+export function compareAnswers(expected: string, given: string, setting: Setting): Verdict {
+  if (!expected || !given) return 'unsure';
+  if (expected === given) return 'right';
+  const firstVerdict = (): Verdict | null =>
+    COMPARERS.reduce<Verdict | null>((verdict, compare) => verdict ?? compare(expected, given, setting), null);
+  return attempt(firstVerdict) ?? 'unsure';
+}

@@ -1,0 +1,11 @@
+export { applyAnswerKey, type KeyEntry, parseAnswerKey } from './answer-key.ts';
+export { finalAnswerOf } from './answers/read-answer.ts';
+export type { Verdict } from './answers/setting.ts';
+export { type Attempted, judge } from './judge.ts';
+export { KINDS, type Kind } from './kinds/problem.ts';
+export { type Correction, type Marking, mark, remark, type Submission } from './mark.ts';
+export { isSameQuestion, sameQuestionAs } from './same-question.ts';
+export { type SimilarQuestion, similarQuestions } from './similar/similar-questions.ts';
+export { SLIPS, type Slip, slipName } from './slips/slips.ts';
+export { type Solution, solve } from './solve.ts';
+export { stemOf } from './text/numbering.ts';

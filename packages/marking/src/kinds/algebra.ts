@@ -1,0 +1,87 @@
+import { valueIn } from '../answers/read-answer.ts';
+import { evaluate } from '../maths/evaluate.ts';
+import { addendsOf, unknownsOf } from '../maths/expression.ts';
+import { factorise } from '../maths/factorise.ts';
+import { print, printValue, typeset } from '../maths/print.ts';
+import { collect, constant, degreeOf, divide, equal, multiply, type Term, type Value } from '../maths/value.ts';
+import { askedExpression, rewriting } from './arithmetic.ts';
+import type { Say, Solver } from './problem.ts';
+
+/** Multiplying out and collecting like terms. */
+export const expansion: Solver = (task) => {
+  const { demands } = task;
+  const expression = askedExpression(task);
+  if (!expression || demands.factor || demands.solve || unknownsOf(expression).length === 0) return null;
+  const text = print(expression);
+  const hasWork =
+    /[×÷]|\(.*\)./.test(text) || /.\(/.test(text) || addendsOf(expression).length > evaluate(expression).length;
+  const problem = rewriting(expression, task);
+  // f(x) is no product, and a few stray letters are no question.
+  if (!hasWork || problem.answer === text || /[fg]\(|^[a-z]+\([a-z\d]+\)$/.test(text)) return null;
+  return { ...problem, kind: 'expansion', vary: (variation) => [print(variation.expression(expression))] };
+};
+
+export function printFactors({ common, factors }: ReturnType<typeof factorise>): string {
+  const brackets = factors.map((factor) => `(${printValue(factor)})`);
+  const powers = [...new Set(brackets)].map((bracket) => {
+    const times = brackets.filter((other) => other === bracket).length;
+    return times > 1 ? `${bracket}^${times}` : bracket;
+  });
+  const letters = printValue(constant(1, common.powers)).replace(/^1$/, '');
+  return (
+    common.coefficient
+      .toFraction()
+      .replace(/^(-?)1$/, '$1')
+      .replace(/\d+\/\d+/, '($&)') +
+    letters +
+    powers.join('')
+  );
+}
+
+function methodFor(rest: Value, [first, second, ...others]: Value[], say: Say): string {
+  if (rest.length === 2 && degreeOf(rest[0]!) % 2 === 0) return say('平方差公式：', 'Difference of two squares: ');
+  if (rest.length !== 3 || others.length > 0) return say('分解：', 'Factorise: ');
+  return equal(first!, second!)
+    ? say('完全平方公式：', 'Perfect square: ')
+    : say('十字相乘：', 'Find the pair that gives the middle term: ');
+}
+
+export const factoring: Solver = (task) => {
+  const { say } = task;
+  const expression = task.demands.factor && askedExpression(task);
+  if (!expression || unknownsOf(expression).length === 0) return null;
+  const value = evaluate(expression);
+  const { common, factors } = factorise(value);
+  const hasCommon = degreeOf(common) > 0 || !common.coefficient.equals(1);
+  if (factors.length === 1 && !hasCommon) return null;
+  const answer = printFactors({ common, factors });
+  const rest = divide(value, [common]);
+  return {
+    ...rewriting(expression, task),
+    kind: 'factoring',
+    answer,
+    steps: () => [
+      typeset([...new Set([print(expression), printValue(value)])].join('=')),
+      ...(hasCommon
+        ? [say('提公因式：', 'Take out the common factor: ') + typeset(printFactors({ common, factors: [rest] }))]
+        : []),
+      ...(factors.length > 1 ? [methodFor(rest, factors, say) + typeset(answer)] : []),
+      say('把结果乘开，可以检验。', 'Multiply it out to check.'),
+    ],
+    slipIn: (given) => (equal(valueIn(given) ?? [], value) ? 'incomplete-factoring' : null),
+    vary(variation) {
+      // A leading 1 stays; any other 1 is drawn like a 2, so that x²-1 has relatives.
+      const like = (term: Term, index: number): Term => {
+        const size = term.coefficient.abs().toFraction();
+        if (size === '1' && index === 0) return term;
+        return {
+          ...term,
+          coefficient: term.coefficient
+            .div(size)
+            .mul(size === '1' ? variation.number('01').slice(1) : variation.number(size)),
+        };
+      };
+      return [printValue([[common], ...factors].map((factor) => collect(factor.map(like))).reduce(multiply))];
+    },
+  };
+};

@@ -1,0 +1,157 @@
+import {
+  type AnswerSource,
+  type ErrorType,
+  type Guess,
+  type Language,
+  type MarkedItem,
+  MIN_CONFIDENCE,
+  type Subject,
+} from '@notebook/domain';
+import { cleanAnswer, linesOf, remainderIn } from './answers/read-answer.ts';
+import type { Verdict } from './answers/setting.ts';
+import { judgeAgainst, judgeWritten } from './judge.ts';
+import { analyse, sayIn, verdictOn } from './kinds/analyse.ts';
+import { judgeByFilling } from './kinds/blanks.ts';
+import type { Problem } from './kinds/problem.ts';
+import { typeset } from './maths/print.ts';
+import { attempt } from './maths/undecidable.ts';
+import { errorTypeOf, type Slip, slipAdvice } from './slips/slips.ts';
+import { firstWrongLine } from './slips/wrong-line.ts';
+import { solutionOf } from './solve.ts';
+import { type Question, readQuestion } from './text/read-question.ts';
+
+export interface Submission {
+  question: string;
+  /** What the pupil wrote: the answer alone, or every line with the answer last. */
+  answer: string;
+  /** Lines of working that `answer` does not hold. */
+  working?: readonly string[] | undefined;
+  /** From a key, a tutor or the user. Calculation overrules it. */
+  expected?: string | undefined;
+  /** Where `expected` came from; a key unless stated. */
+  expectedSource?: AnswerSource | undefined;
+  subject?: Subject | undefined;
+  language: Language;
+}
+
+export interface Marking
+  extends Pick<MarkedItem, 'expected' | 'correct' | 'unscored' | 'explanation' | 'answerSource'> {
+  slip: Slip | null;
+  errorType: Guess<ErrorType>;
+}
+
+const NO_GUESS: Guess<ErrorType> = { value: 'unknown', confidence: 0 };
+const MISCALCULATED: Guess<ErrorType> = { value: 'calculation', confidence: 0.65 };
+
+/** In `3.36+27=` the 3 may be the item's number. An answer that is right on that reading is not marked wrong. */
+function isRightWithoutLabel({ question: text, answer, language }: Submission): boolean {
+  const unlabelled = text.replace(/^\s*[1-9]\d?[.．](?=\d)/m, '');
+  if (unlabelled === text) return false;
+  const question = readQuestion(unlabelled);
+  const problem = analyse(question, language);
+  return problem !== null && judgeWritten(answer, (given) => verdictOn(problem, question, given)).verdict === 'right';
+}
+
+interface Finding extends Pick<Marking, 'expected' | 'answerSource'> {
+  verdict: Verdict;
+  steps: string;
+  slip: Slip | null;
+}
+
+function byCalculation(problem: Problem, question: Question, submission: Submission): Finding {
+  const judged = judgeWritten(submission.answer, (given) => verdictOn(problem, question, given));
+  const verdict = judged.verdict === 'wrong' && isRightWithoutLabel(submission) ? 'unsure' : judged.verdict;
+  const { answer, explanation } = solutionOf(problem);
+  const slip = verdict === 'wrong' ? attempt(() => problem.slipIn?.(judged.given) ?? null) : null;
+  return { verdict, expected: answer, answerSource: 'calculation', steps: explanation, slip };
+}
+
+function byExpected(
+  question: Question,
+  { answer, expected = '', expectedSource = 'key', subject, language }: Submission,
+): Finding {
+  const filling = judgeByFilling(question.parts, cleanAnswer(answer));
+  return {
+    verdict: judgeAgainst(expected, answer, question, subject),
+    expected: expected.trim(),
+    answerSource: expected.trim() ? expectedSource : 'none',
+    steps: filling?.verdict === 'wrong' ? typeset(filling.line) + sayIn(language)(' 不成立。', ' is false.') : '',
+    slip: null,
+  };
+}
+
+/** The slip inside a sum that is false in itself, such as a missed carry in 36+27=53. */
+function slipInSum(sum: string): Slip | null {
+  const [asked, given = ''] = sum.split('=');
+  const question = readQuestion(`${asked}=`);
+  const problem = analyse(question, 'en');
+  return problem && verdictOn(problem, question, given) === 'wrong' && /^[\d./]+$/.test(given)
+    ? attempt(() => problem.slipIn?.(given) ?? null)
+    : null;
+}
+
+/** Marks one item: by calculation where that decides it, else against `expected`, else not at all. */
+export function mark(submission: Submission): Marking {
+  const { answer, working = [], language } = submission;
+  const read = readQuestion(submission.question);
+  // A pupil who writes a remainder is shown the division that way.
+  const question = remainderIn(cleanAnswer(answer)) ? { ...read, demands: { ...read.demands, remainder: true } } : read;
+  const problem = analyse(question, language);
+  const { verdict, steps, ...finding } = problem
+    ? byCalculation(problem, question, submission)
+    : byExpected(question, submission);
+
+  const line = verdict === 'right' ? null : firstWrongLine(linesOf([...working, answer].join('\n')), problem);
+  const slip = finding.slip ?? (line && ((line.standsAlone && slipInSum(line.text)) || 'wrong-line'));
+  const pointer =
+    line &&
+    sayIn(language)(`你的第 ${line.number} 行开始出错：`, `Your working first goes wrong on line ${line.number}: `) +
+      typeset(line.text);
+  const unscored = cleanAnswer(answer) ? 'needs-checking' : 'not-answered';
+  const unexplained = problem && verdict === 'wrong' ? MISCALCULATED : NO_GUESS;
+  return {
+    ...finding,
+    correct: verdict === 'unsure' ? null : verdict === 'right',
+    unscored: verdict === 'unsure' ? unscored : null,
+    explanation: [steps, pointer, slip && slipAdvice(slip, language)].filter(Boolean).join('\n'),
+    slip,
+    errorType: slip ? errorTypeOf(slip) : unexplained,
+  };
+}
+
+export interface Correction extends Pick<Submission, 'expected' | 'expectedSource'> {
+  question?: string | undefined;
+  detected?: string | undefined;
+}
+
+/** Marks an item again after its reading was corrected, or a key or tutor supplied its answer. */
+export function remark<Item extends MarkedItem>(item: Item, change: Correction, language: Language): Item {
+  const { question = item.question, detected = item.detected } = change;
+  // A calculated answer belongs to the old reading of the question, so it is never carried over.
+  const kept =
+    item.answerSource === 'calculation' ? {} : { expected: item.expected, expectedSource: item.answerSource };
+  const { expected, expectedSource } = change.expected === undefined ? kept : change;
+  // A doubtful reading stays unscored until someone says what was written.
+  const isUnread = item.unscored === 'not-recognised' && change.detected === undefined;
+  const marking = mark({
+    question,
+    answer: isUnread ? '' : detected,
+    expected,
+    expectedSource,
+    subject: item.subject,
+    language,
+  });
+  const keepsTutorsWords =
+    marking.answerSource !== 'calculation' && item.answerSource === 'tutor' && marking.expected === item.expected;
+  const earlierType =
+    marking.correct !== true && detected === item.detected && question === item.question ? item.errorType : 'unknown';
+  return {
+    ...item,
+    ...marking,
+    question,
+    detected,
+    unscored: isUnread ? 'not-recognised' : marking.unscored,
+    explanation: keepsTutorsWords ? item.explanation : marking.explanation,
+    errorType: marking.errorType.confidence >= MIN_CONFIDENCE ? marking.errorType.value : earlierType,
+  };
+}

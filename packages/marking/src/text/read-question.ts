@@ -1,0 +1,92 @@
+import { LIMITS } from '../maths/undecidable.ts';
+import { type Demands, demandsIn, withoutInstructions } from './instructions.ts';
+import { withoutNumbering } from './numbering.ts';
+import { phraseToMaths } from './phrases.ts';
+import { plainText } from './plain-text.ts';
+
+export interface Option {
+  letter: string;
+  text: string;
+}
+
+export interface Question {
+  /** All of it, as plain text. */
+  text: string;
+  /** What is left to calculate: one part, or the equations of a system, or several small questions. */
+  parts: string[];
+  demands: Demands;
+  options: Option[];
+}
+
+/** The source of a pattern for what stands between a quotient and its remainder. */
+export const REMAINDER_SIGN = ' ?(?:…[… .]*|[.·。]{2,}|,? ?余数?是?|(?:remainder|rem|r)\\.?) ?';
+const REMAINDER_BLANK = new RegExp(`([\\d□])${REMAINDER_SIGN}(?=[\\d□])`, 'gi');
+
+function splitOptions(text: string): { stem: string; options: Option[] } {
+  const [letters, mark] = /□[。.\s]*①/.test(text)
+    ? ['①②③④⑤', /([①-⑤])/]
+    : ['ABCDEF', /\(?(?<![A-Za-z])([A-F]) ?[.、):]/];
+  const [stem = '', ...pieces] = text.split(mark);
+  const options = pieces.flatMap((letter, index) => (index % 2 ? [] : [{ letter, text: pieces[index + 1]!.trim() }]));
+  const inOrder = options.length > 1 && options.every(({ letter }, index) => letter === letters[index]);
+  return inOrder ? { stem, options } : { stem: text, options: [] };
+}
+
+/** Undoes what recognition and keyboards do to signs: x for ×, 口 for a box, a power dropped to the line. */
+function mendSigns(part: string, demands: Demands): string {
+  const text = part
+    .replace(/[XY]/g, (letter) => letter.toLowerCase())
+    .replace(/[口〇]|(?<![a-z])_|(?<=[-+×÷=≈] ?)\?|\?(?= ?[-+×÷=])/g, '□')
+    .replace(REMAINDER_BLANK, '$1…');
+  const isAlgebra = demands.solve || demands.factor || demands.expand || demands.simplest;
+  const withTimes = text.replace(/(?<=[\d)□]) ?x ?(?=[\d(□])/g, '×');
+  const isEquation = /=./.test(text) && !text.includes('□');
+  if (!isAlgebra && !isEquation && !withTimes.includes('x')) return withTimes;
+  const isPolynomial = demands.factor || /= ?0$/.test(text);
+  return isPolynomial && !/[a-z][13-9]/.test(text) ? text.replace(/([a-z])2(?![\d.])/g, '$1^2') : text;
+}
+
+/** 1,5 and 0,125 can only be decimals, and then so is every comma beside them. 1,250 alone is thousands. */
+function withDecimalPoints(part: string): string {
+  const isDecimal = !part.includes('.') && /\d,(\d{1,2}|\d{4,})(?!\d)|(?<!\d)0,\d/.test(part);
+  return isDecimal ? part.replace(/(\d),(?=\d)/g, '$1.') : part;
+}
+
+function splitParts(text: string): string[] {
+  const unwrapped = text.replace(/([-+×÷(]) ?\n|\n ?(?=[=+×÷)]|□ ?$)/g, '$1');
+  return unwrapped
+    .split(/[\n;。]|, |且|\band\b| (?=\([2-9]\) ?[\da-z(])/)
+    .flatMap((line) => (/^[^,]*[=<>≤≥][^,]*(,[^,]*[=<>≤≥][^,]*)+$/.test(line) ? line.split(',') : [line]));
+}
+
+function tidy(part: string): string {
+  return withoutNumbering(part.replace(/\([ ,。.]*\)/g, '').replace(/^(?:[ :,!、]|\.(?!\d))+/, ''))
+    .replace(/^\{(?!.*\})|^(?:[ :]|其中|已知|如果|那么|[当若则]|(?:if|then|when|where)\b)+/gi, '')
+    .replace(/(?:[ .,:!①②]|(?<![-+×÷=≈] ?)\?)+$/, '')
+    .replace(/ ?(?:是|为|等于|得|\bis|\bequals)[ :]*(?:□|多少|几)?$/, '=□')
+    .replace(/多少|几(?!分)/, '□')
+    .replace(/ {2,}/g, ' ')
+    .trim();
+}
+
+function partsOf(stem: string, demands: Demands): string[] {
+  if (stem.length > LIMITS.characters * 2) return [];
+  const phrases = splitParts(stem)
+    .filter((clause) => clause.trim())
+    .map(phraseToMaths);
+  if (phrases.every((phrase) => phrase !== null)) return phrases;
+  const asked = stem.replace(/的(?:解集?|根) ?[是为] ?(?:[a-z] ?= ?)?□?/, ';');
+  const maths = withoutInstructions(asked).replace(/(当[^时]*)时|其中|\b(?:when|where)\b/g, '$1;');
+  return splitParts(maths)
+    .map(tidy)
+    .filter(Boolean)
+    .map((part) => phraseToMaths(part) ?? withDecimalPoints(mendSigns(part, demands)).replace(/([=≈])$/, '$1□'));
+}
+
+/** Sorts a question as recognition or a person gives it into its mathematics, its demands and its options. */
+export function readQuestion(raw: string): Question {
+  const text = withoutNumbering(plainText(raw));
+  const { stem, options } = splitOptions(text);
+  const demands = demandsIn(stem);
+  return { text, parts: partsOf(stem.trim(), demands), demands, options };
+}
