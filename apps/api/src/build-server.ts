@@ -7,7 +7,12 @@ import { type AuthDeps, serveAuth } from './modules/auth/auth-routes.ts';
 import { createSessions } from './modules/auth/sessions.ts';
 import { serveBilling } from './modules/billing/billing-routes.ts';
 import type { BillingDeps } from './modules/billing/refresh.ts';
+import { serveCaptures } from './modules/captures/routes.ts';
+import { serveGrades } from './modules/grades/routes.ts';
+import { serveMedia } from './modules/media/routes.ts';
 import { serveNotes } from './modules/notes/note-routes.ts';
+import { serveSync } from './modules/sync/routes.ts';
+import { serveHealth } from './operation/health.ts';
 
 export interface ServerDeps extends Core, AuthDeps, AccountDeps, BillingDeps {
   /** Signs tokens and URLs. The same on every API process. */
@@ -23,5 +28,10 @@ export async function buildServer(deps: ServerDeps): Promise<FastifyInstance> {
   serveAccount(router, deps);
   serveBilling(router, deps);
   serveNotes(router, deps);
-  return router.app;
+  serveMedia(router, deps);
+  serveCaptures(router, deps);
+  serveGrades(router, deps);
+  serveSync(router, deps);
+  serveHealth(app, deps);
+  return app;
 }

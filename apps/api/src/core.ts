@@ -7,6 +7,7 @@ import type { FileStore } from './ports/file-store.ts';
 /** What the API and the worker both stand on. A module takes only the parts that it uses. */
 export interface Core {
   db: Database;
+  databaseUrl: string;
   jobs: Jobs;
   files: FileStore;
   log: Logger;
@@ -14,8 +15,7 @@ export interface Core {
   now: () => number;
 }
 
-export interface CoreOptions extends Pick<Core, 'files' | 'log' | 'now'> {
-  databaseUrl: string;
+export interface CoreOptions extends Pick<Core, 'databaseUrl' | 'files' | 'log' | 'now'> {
   maxConnections: number;
   /** Whether this process runs jobs, or only sends them. */
   runsJobs: boolean;
@@ -32,7 +32,7 @@ export async function openCore(options: CoreOptions): Promise<Core & { close(): 
       await jobs.stop();
       await db.destroy();
     };
-    return { db, jobs, files, log, now, close };
+    return { db, databaseUrl, jobs, files, log, now, close };
   } catch (error) {
     await db.destroy();
     throw error;

@@ -29,6 +29,8 @@ interface Owned {
 interface Replicated extends Owned {
   /** The account's revision at the row's last write. No two rows of an account share one. */
   revision: number;
+  /** About the size of the parts that can be large, by which a pull bounds its memory. */
+  bytes: Generated<number>;
 }
 
 interface Editable extends Replicated {

@@ -2,7 +2,8 @@ import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
 import { ApiError, SIGNED_URL_TTL_MS } from '@notebook/domain';
 import { type FastifyBaseLogger, type FastifyInstance, fastify, LogController } from 'fastify';
-import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
+import { z } from 'zod';
 import { sendError } from './errors.ts';
 
 export interface HttpOptions {
@@ -22,13 +23,19 @@ export async function createApp({ log, trustedProxies }: HttpOptions): Promise<F
     frameworkErrors: sendError,
   });
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  // The provider's own serializer encodes, which zod cannot compile.
+  app.setSerializerCompiler<z.ZodType>(({ schema }) => {
+    const compiled = z.compile(schema);
+    return (data) => JSON.stringify(compiled.parse(data));
+  });
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((request, reply) => sendError(new ApiError('not-found', 'No such route'), request, reply));
   // The route's pattern, never the URL, which may be a signed one.
   app.addHook('onResponse', async (request, { statusCode, elapsedTime }) => {
     const { method, routeOptions } = request;
     request.log.info({ method, route: routeOptions.url, statusCode, ms: Math.round(elapsedTime) }, 'Request');
+    // Closing waits for connections, and a kept-alive one would linger after its last answer.
+    if (!app.server.listening) app.server.closeIdleConnections();
   });
 
   await app.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });

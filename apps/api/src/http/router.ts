@@ -1,5 +1,7 @@
+import { Readable } from 'node:stream';
 import { ApiError, errorBodySchema, type Route, type RouteInput, type RouteOutput } from '@notebook/domain';
 import type { FastifyInstance, FastifyReply, FastifyRequest, RouteShorthandOptions } from 'fastify';
+import { z } from 'zod';
 
 export interface Caller {
   userId: string;
@@ -17,15 +19,18 @@ export type Call<R extends Route> = RouteInput<R> & {
 };
 
 export interface Router {
-  /** Implements a route of the contract, which validates its input and its output. */
+  /** Implements a route of the contract, which validates its input and its output. A stream is sent as JSON text. */
   serve<R extends Route>(
     route: R,
-    handle: (call: Call<R>) => Promise<RouteOutput<R>>,
+    handle: (call: Call<R>) => Promise<RouteOutput<R> | Readable>,
     options?: Pick<RouteShorthandOptions, 'bodyLimit' | 'config'>,
   ): void;
   /** For the routes that the app does not call by contract, such as files and the stores' notifications. */
   app: FastifyInstance;
 }
+
+/** A larger body is checked only up to its first fault, since describing them all could take gigabytes. */
+const MAX_EXPLAINED_BYTES = 32_768;
 
 export function createRouter(app: FastifyInstance, authenticate: Authenticate): Router {
   app.decorateRequest('caller', null);
@@ -33,6 +38,7 @@ export function createRouter(app: FastifyInstance, authenticate: Authenticate): 
     app,
     serve(route, handle, options) {
       const { method, path, summary, open, params, query, body, response } = route;
+      const quickBody = body && z.compile(body);
       app.route({
         ...options,
         method,
@@ -53,10 +59,18 @@ export function createRouter(app: FastifyInstance, authenticate: Authenticate): 
           if (!caller && !open) throw new ApiError('signed-out', 'Sign in to do this');
           request.setDecorator('caller', caller);
         },
-        handler(request, reply) {
+        async preValidation({ headers, body: given }) {
+          const isSmall = Number(headers['content-length']) <= MAX_EXPLAINED_BYTES;
+          if (quickBody && !isSmall && !z.validate(quickBody, given)) {
+            throw new ApiError('invalid-request', 'The body does not have the form or the size that this route takes');
+          }
+        },
+        async handler(request, reply) {
           const input = { params: request.params, query: request.query, body: request.body };
           const call = { ...input, caller: request.getDecorator('caller'), request, reply };
-          return handle(call as unknown as Call<typeof route>);
+          const output = await handle(call as unknown as Call<typeof route>);
+          if (output instanceof Readable) reply.type('application/json; charset=utf-8');
+          return output;
         },
       });
     },

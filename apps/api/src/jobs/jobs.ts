@@ -1,10 +1,13 @@
-import { fromKysely, type Job, type JobInsert, PgBoss } from 'pg-boss';
+import { fromKysely, type JobInsert, type JobWithMetadata, PgBoss } from 'pg-boss';
 import type { Logger } from 'pino';
 import { AccountGoneError } from '../db/account-write.ts';
 import type { Database } from '../db/database.ts';
 import { type JobData, QUEUES, type QueueName } from './queues.ts';
 
-export type JobOf<Name extends QueueName> = Pick<Job<JobData[Name]>, 'id' | 'data' | 'signal' | 'retryCount'>;
+export type JobOf<Name extends QueueName> = Pick<
+  JobWithMetadata<JobData[Name]>,
+  'id' | 'name' | 'data' | 'signal' | 'retryCount' | 'startAfter' | 'startedOn'
+>;
 type NewJob<Name extends QueueName> = { data: JobData[Name] } & Pick<JobInsert, 'id' | 'priority' | 'startAfter'>;
 
 export interface Jobs {
@@ -17,6 +20,7 @@ export interface Jobs {
     concurrency?: number,
   ): Promise<void>;
   schedule(name: QueueName, cron: string): Promise<void>;
+  depths(): Promise<{ queue: string; waiting: number; running: number }[]>;
   /** Deletes every job that names the user, a running one included. */
   forgetUser(userId: string): Promise<void>;
   /** Lets running jobs finish, and hands back those that take too long. */
@@ -26,6 +30,14 @@ export interface Jobs {
 const QUEUE_NAMES = Object.keys(QUEUES) as QueueName[];
 const POLLING = { pollingIntervalSeconds: 1, notifyPollingIntervalSeconds: 1, burstWhenBatchFull: true };
 const FINISH_WITHIN_MS = 20_000;
+
+/** Counted here because the counts that pg-boss keeps stand still when no worker runs, just when they matter. */
+const DEPTHS = `
+  select queue,
+    count(*) filter (where state < 'active')::int as waiting,
+    count(*) filter (where state = 'active')::int as running
+  from unnest($1::text[]) as queue left join pgboss.job on name = queue and state <= 'active'
+  group by queue`;
 
 export async function startJobs(options: { databaseUrl: string; runsJobs: boolean; log: Logger }): Promise<Jobs> {
   const { databaseUrl, runsJobs, log } = options;
@@ -52,17 +64,22 @@ export async function startJobs(options: { databaseUrl: string; runsJobs: boolea
       if (jobs.length > 0) await boss.insert(name, jobs, { db: fromKysely(db.withoutPlugins()) });
     },
     async work<Name extends QueueName>(name: Name, handle: (job: JobOf<Name>) => Promise<void>, concurrency = 1) {
-      await boss.work<JobData[Name]>(name, { ...POLLING, localConcurrency: concurrency }, async ([job]) => {
-        try {
-          await handle(job!);
-        } catch (err) {
-          if (err instanceof AccountGoneError) return;
-          log.error({ err, queue: name, jobId: job!.id }, 'A job failed and will be tried again');
-          throw err;
-        }
-      });
+      await boss.work(
+        name,
+        { ...POLLING, localConcurrency: concurrency, includeMetadata: true },
+        async ([job]: JobWithMetadata<JobData[Name]>[]) => {
+          try {
+            await handle(job!);
+          } catch (err) {
+            if (err instanceof AccountGoneError) return;
+            log.error({ err, queue: name, jobId: job!.id }, 'A job failed and will be tried again');
+            throw err;
+          }
+        },
+      );
     },
     schedule: (name, cron) => boss.schedule(name, cron, {}),
+    depths: async () => (await boss.getDb().executeSql(DEPTHS, [QUEUE_NAMES])).rows,
     async forgetUser(userId) {
       for (const name of QUEUE_NAMES) {
         const found = await boss.findJobs(name, { where: { data: { userId } }, limit: 100_000 });

@@ -5,8 +5,14 @@ const SECRETS = /eyJ[\w-]+\.[\w.-]+|\?\S+=\S+|(?<![\w-])\d{6,}(?![\w-])/g;
 
 /** Only these fields: a driver's error also carries the row or the request that caused it. */
 function describeError(error: unknown): object {
-  const { name, code, stack, message = String(error) } = Object(error) as Partial<NodeJS.ErrnoException>;
-  return { name, code, message: message.replace(SECRETS, '…'), stack: stack?.replace(SECRETS, '…') };
+  const { name, code, stack, cause, message = String(error) } = Object(error) as Partial<NodeJS.ErrnoException>;
+  return {
+    name,
+    code,
+    message: message.replace(SECRETS, '…'),
+    stack: stack?.replace(SECRETS, '…'),
+    cause: cause ? describeError(cause) : undefined,
+  };
 }
 
 export function createLog(level: LevelWithSilent, destination?: DestinationStream): Logger {

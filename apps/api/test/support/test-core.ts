@@ -35,7 +35,6 @@ export async function openTestCore() {
   });
   return {
     ...core,
-    databaseUrl: database.url,
     mediaFolder,
     clock,
     async close() {

@@ -36,7 +36,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       primary key (user_id, key)
     );
     create index media_due on media (remove_after) where remove_after is not null;
-    create index media_unused on media (user_id) where remove_after is not null;
+    create index media_sizes on media (user_id, remove_after) include (bytes);
 
     create table media_uses (
       user_id uuid not null references users on delete cascade,
@@ -59,6 +59,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       failure text,
       error_msg text,
       charged_on date,
+      bytes integer not null,
       created_at timestamptz not null,
       updated_at timestamptz not null,
       deleted boolean not null default false,
@@ -132,6 +133,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       auto_classified boolean not null,
       edited_fields text[] not null,
       draft_revision integer not null,
+      bytes integer generated always as (octet_length(text || explanation || note || strokes::text)) stored,
       created_on date not null,
       created_at timestamptz not null,
       updated_at timestamptz not null,
@@ -151,6 +153,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       answered_on date not null,
       correct boolean not null,
       typed_answer text,
+      bytes integer generated always as (coalesce(octet_length(typed_answer), 0)) stored,
       primary key (user_id, id),
       unique (user_id, revision)
     );
@@ -164,6 +167,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       subject text not null,
       pages json not null,
       pdf_key text,
+      bytes integer generated always as (octet_length(pages::text)) stored,
       created_at timestamptz not null,
       updated_at timestamptz not null,
       clamped_from timestamptz,

@@ -1,0 +1,29 @@
+import { routes } from '@notebook/domain';
+import type { Core } from '../../core.ts';
+import { writeAccount } from '../../db/account-write.ts';
+import type { Router } from '../../http/router.ts';
+import { deleteCapture, retryCapture, submitCapture } from './lifecycle.ts';
+import { findCaptureRow, readCapture } from './records.ts';
+
+/** Holds the most pages, each with the most boxes. */
+const MAX_REQUEST_BYTES = 2 * 2 ** 20;
+
+export function serveCaptures(router: Router, core: Core): void {
+  router.serve(
+    routes.submitCapture,
+    ({ caller, params, body }) =>
+      writeAccount(core, caller.userId, (account) => submitCapture(account, core.jobs, params.id, body)),
+    { bodyLimit: MAX_REQUEST_BYTES },
+  );
+  router.serve(routes.capture, ({ caller, params }) => readCapture(core.db, caller.userId, params.id));
+  router.serve(routes.retryCapture, ({ caller, params }) =>
+    writeAccount(core, caller.userId, (account) => retryCapture(account, core.jobs, params.id)),
+  );
+  router.serve(routes.deleteCapture, ({ caller, params }) =>
+    writeAccount(core, caller.userId, async (account) => {
+      const capture = await findCaptureRow(account.db, account.userId, params.id);
+      if (capture && !capture.deleted) await deleteCapture(account, capture);
+      return {};
+    }),
+  );
+}

@@ -1,0 +1,99 @@
+import { DAY_MS, type Instant, type MediaKey, toInstant } from '@notebook/domain';
+import { sql } from 'kysely';
+import type { AccountWrite } from '../../db/account-write.ts';
+import { anyOf } from '../../db/database.ts';
+import type { MediaUsesTable } from '../../db/tables.ts';
+import type { Jobs } from '../../jobs/jobs.ts';
+
+/** A file that nothing here uses may belong to a record that an offline phone has yet to push. */
+export const KEEP_UNUSED_MS = 30 * DAY_MS;
+
+export function keepUnusedUntil({ nowMs }: AccountWrite): Instant {
+  return toInstant(nowMs + KEEP_UNUSED_MS);
+}
+
+export interface FileUser {
+  id: string;
+  keys: (MediaKey | null)[];
+}
+
+export function distinctKeys(records: FileUser[]): MediaKey[] {
+  return [...new Set(records.flatMap(({ keys }) => keys))].filter((key) => key !== null);
+}
+
+/** Notes which files each record uses from now on. Resolves to those that this left with no user at all. */
+export async function setUses(
+  account: AccountWrite,
+  recordKind: MediaUsesTable['recordKind'],
+  records: FileUser[],
+): Promise<MediaKey[]> {
+  if (records.length === 0) return [];
+  const { db, userId } = account;
+  const uses = records.flatMap((record) => distinctKeys([record]).map((key) => ({ key, id: record.id })));
+  const { rows: changed } = await sql<{ key: MediaKey }>`
+    with wanted as (
+      select * from json_to_recordset(${JSON.stringify(uses)}) as use (key text, id uuid)
+    ), dropped as (
+      delete from media_uses
+      where user_id = ${userId} and record_kind = ${recordKind} and record_id = ${anyOf(records.map(({ id }) => id))}
+        and (key, record_id) not in (select key, id from wanted)
+      returning key
+    ), added as (
+      insert into media_uses select ${userId}, key, ${recordKind}, id from wanted on conflict do nothing returning key
+    )
+    select key from dropped union select key from added`.execute(db);
+  if (changed.length === 0) return [];
+
+  const isUsed = sql`exists (select from media_uses where user_id = media.user_id and key = media.key)`;
+  const files = await db
+    .updateTable('media')
+    .set({ removeAfter: sql`case when not ${isUsed} then ${keepUnusedUntil(account)}::timestamptz end` })
+    .where('userId', '=', userId)
+    .where('key', '=', anyOf(changed.map(({ key }) => key)))
+    .returning(['key', 'removeAfter'])
+    .execute();
+  return files.filter(({ removeAfter }) => removeAfter !== null).map(({ key }) => key);
+}
+
+/** Starts the wait afresh for the files of a record that was refused and will be offered again. */
+export async function keepLonger(account: AccountWrite, keys: MediaKey[]): Promise<void> {
+  if (keys.length === 0) return;
+  await account.db
+    .updateTable('media')
+    .set({ removeAfter: keepUnusedUntil(account) })
+    .where('userId', '=', account.userId)
+    .where('key', '=', anyOf(keys))
+    .where('removeAfter', 'is not', null)
+    .execute();
+}
+
+/** Removes without the wait those of these files, and of the files in these folders, that nothing uses. */
+export async function discardUnused(
+  { db, userId, now }: AccountWrite,
+  jobs: Jobs,
+  keys: MediaKey[],
+  folders: string[] = [],
+): Promise<void> {
+  if (keys.length + folders.length === 0) return;
+  const { numUpdatedRows } = await db
+    .updateTable('media')
+    .set({ removeAfter: now })
+    .where('userId', '=', userId)
+    .where('removeAfter', 'is not', null)
+    .where((eb) => eb('key', '=', anyOf(keys)).or(sql`split_part(key, '/', 1)`, '=', anyOf(folders)))
+    .executeTakeFirstOrThrow();
+  if (numUpdatedRows > 0) await jobs.send(db, 'sweep-media', [{ data: {} }]);
+}
+
+export async function missingKeys({ db, userId }: AccountWrite, keys: MediaKey[]): Promise<MediaKey[]> {
+  if (keys.length === 0) return [];
+  const files = await db
+    .selectFrom('media')
+    .select('key')
+    .where('userId', '=', userId)
+    .where('key', '=', anyOf(keys))
+    .where('bytes', 'is not', null)
+    .execute();
+  const held = new Set(files.map(({ key }) => key));
+  return keys.filter((key) => !held.has(key));
+}

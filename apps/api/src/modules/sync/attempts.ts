@@ -1,0 +1,60 @@
+import { isDeepStrictEqual } from 'node:util';
+import { type Attempt, attemptSchema, inAnswerOrder, toInstant } from '@notebook/domain';
+import type { AccountWrite } from '../../db/account-write.ts';
+import { anyOf } from '../../db/database.ts';
+import type { Batch, PushResult } from './batch.ts';
+import { clampTime } from './clamp-time.ts';
+import { refoldProgress } from './questions.ts';
+
+/** Attempts from the future are brought back a millisecond apart, so that they keep their order. */
+function clampAttempts(attempts: Attempt[], { now, nowMs, today }: AccountWrite): Attempt[] {
+  let clamped = 0;
+  return inAnswerOrder(attempts).map((attempt) => ({
+    ...attempt,
+    answeredAt: attempt.answeredAt > now ? toInstant(nowMs + ++clamped) : clampTime(attempt.answeredAt, now),
+    answeredOn: clampTime(attempt.answeredOn, today),
+  }));
+}
+
+/** Append-only. An attempt may come before its question; one at a deleted question is dropped. */
+export async function pushAttempts(
+  account: AccountWrite,
+  { documents, refused }: Batch<Attempt>,
+): Promise<PushResult<Attempt>> {
+  const { db, userId } = account;
+  const rows = await db
+    .selectFrom('attempts')
+    .select(attemptSchema.keyof().options)
+    .where('userId', '=', userId)
+    .where('id', '=', anyOf(documents.map(({ id }) => id)))
+    .execute();
+  const questions = await db
+    .selectFrom('questions')
+    .select(['id', 'createdOn', 'deleted'])
+    .where('userId', '=', userId)
+    .where('id', '=', anyOf(documents.map(({ questionId }) => questionId)))
+    .execute();
+
+  const held = new Map(rows.map((attempt) => [attempt.id, attempt]));
+  const deletedIds = new Set(questions.filter(({ deleted }) => deleted).map(({ id }) => id));
+  const fresh: Attempt[] = [];
+  for (const attempt of clampAttempts(documents, account)) {
+    if (held.has(attempt.id) || deletedIds.has(attempt.questionId)) continue;
+    held.set(attempt.id, attempt);
+    fresh.push(attempt);
+  }
+  if (fresh.length > 0) {
+    const added = fresh.map((attempt) => ({ ...attempt, userId, revision: account.nextRevision() }));
+    await db.insertInto('attempts').values(added).execute();
+    await refoldProgress(
+      account,
+      questions.filter(({ deleted }) => !deleted),
+    );
+  }
+
+  const conflicts = documents.flatMap((pushed) => {
+    const attempt = held.get(pushed.id);
+    return attempt && !isDeepStrictEqual(attempt, pushed) ? [attempt] : [];
+  });
+  return { conflicts, refused, missingKeys: [] };
+}

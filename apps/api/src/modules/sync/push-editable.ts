@@ -1,0 +1,70 @@
+import type { Day, MediaKey } from '@notebook/domain';
+import type { AccountWrite } from '../../db/account-write.ts';
+import type { Jobs } from '../../jobs/jobs.ts';
+import { freeRoom, hasPremium } from '../limits/room.ts';
+import { discardUnused, distinctKeys, type FileUser, keepLonger, missingKeys, setUses } from '../media/uses.ts';
+import type { Batch, PushResult } from './batch.ts';
+import { type Editable, type MergeRules, merge, type Version } from './last-write-wins.ts';
+
+export interface EditableCollection<Document> extends MergeRules<Document> {
+  kind: 'question' | 'paper';
+  keysOf(document: Document): (MediaKey | null)[];
+  /** Brings days from a phone's clock into range. */
+  clampDays?(document: Document, today: Day): Document;
+  load(account: AccountWrite, ids: string[]): Promise<Version<Document>[]>;
+  save(account: AccountWrite, versions: Version<Document>[], jobs: Jobs): Promise<void>;
+}
+
+export async function pushEditable<Document extends Editable>(
+  account: AccountWrite,
+  jobs: Jobs,
+  collection: EditableCollection<Document>,
+  batch: Batch<Document>,
+): Promise<PushResult<Document>> {
+  const { kind, fingerprint } = collection;
+  const fileUsers = (documents: Document[]): FileUser[] =>
+    documents.map((document) => ({ id: document.id, keys: document.deleted ? [] : collection.keysOf(document) }));
+
+  const ids = batch.documents.map(({ id }) => id);
+  const versions = new Map((await collection.load(account, ids)).map((version) => [version.document.id, version]));
+  const written = new Map<string, Version<Document>>();
+  const overLimit: Document[] = [];
+  let room: number | undefined;
+
+  // Deletions go first, to make room for the rest.
+  for (const deleting of [true, false]) {
+    written.clear();
+    for (const pushed of batch.documents.filter(({ deleted }) => deleted === deleting)) {
+      if (!deleting && !versions.has(pushed.id)) {
+        room ??= (await hasPremium(account)) ? Number.POSITIVE_INFINITY : await freeRoom(account, `${kind}s`);
+        if (room-- <= 0) {
+          overLimit.push(pushed);
+          continue;
+        }
+      }
+      const clamped = collection.clampDays?.(pushed, account.today) ?? pushed;
+      const version = merge(collection, versions.get(pushed.id), clamped, account.nowMs);
+      if (!version) continue;
+      versions.set(pushed.id, version);
+      written.set(pushed.id, version);
+    }
+    if (written.size === 0) continue;
+    const freed = await setUses(account, kind, fileUsers([...written.values()].map(({ document }) => document)));
+    await collection.save(account, [...written.values()], jobs);
+    // A stale phone's edit may yet bring back an image that this edit dropped. A PDF can be made again.
+    await discardUnused(account, jobs, deleting ? freed : freed.filter((key) => key.endsWith('.pdf')));
+  }
+  await keepLonger(account, distinctKeys(fileUsers(overLimit)));
+
+  return {
+    conflicts: batch.documents.flatMap((pushed) => {
+      const held = versions.get(pushed.id)?.document;
+      return held && !pushed.deleted && fingerprint(held) !== fingerprint(pushed) ? [held] : [];
+    }),
+    refused: [...batch.refused, ...overLimit.map(({ id }) => ({ id, code: `limit-${kind}s` as const }))],
+    missingKeys: await missingKeys(
+      account,
+      distinctKeys(fileUsers([...versions.values()].map(({ document }) => document))),
+    ),
+  };
+}

@@ -1,0 +1,91 @@
+import { type Day, foldProgress, type Progress, type Question, questionSchema } from '@notebook/domain';
+import { sql } from 'kysely';
+import type { AccountWrite } from '../../db/account-write.ts';
+import { anyOf } from '../../db/database.ts';
+import { clampTime } from './clamp-time.ts';
+import type { EditableCollection } from './push-editable.ts';
+import { upsertRows } from './rows.ts';
+
+/** Progress is the server's to fold, so a phone's idea of it is neither stored nor a conflict. */
+const editedPart = questionSchema.omit({ mastery: true, streak: true, nextDue: true });
+
+async function progressOf(
+  { db, userId }: AccountWrite,
+  questions: { id: string; createdOn: Day }[],
+): Promise<Progress[]> {
+  const rows = await db
+    .selectFrom('attempts')
+    .selectAll()
+    .where('userId', '=', userId)
+    .where('questionId', '=', anyOf(questions.map(({ id }) => id)))
+    .execute();
+  const attempts = new Map(questions.map(({ id }) => [id, [] as typeof rows]));
+  for (const row of rows) attempts.get(row.questionId)!.push(row);
+  return questions.map(({ id, createdOn }) => foldProgress(createdOn, attempts.get(id)!));
+}
+
+/** Leaves revisions alone: every phone that pulls the attempts folds the same progress itself. */
+export async function refoldProgress(
+  account: AccountWrite,
+  questions: { id: string; createdOn: Day }[],
+): Promise<void> {
+  if (questions.length === 0) return;
+  const progress = await progressOf(account, questions);
+  const folded = questions.map(({ id }, index) => ({ id, ...progress[index] }));
+  await sql`
+    update questions set mastery = folded.mastery, streak = folded.streak, next_due = folded."nextDue"
+    from json_to_recordset(${JSON.stringify(folded)}) as folded (id uuid, mastery text, streak integer, "nextDue" date)
+    where user_id = ${account.userId} and questions.id = ${anyOf(questions.map(({ id }) => id))}
+      and questions.id = folded.id`.execute(account.db);
+}
+
+export const questions: EditableCollection<Question> = {
+  kind: 'question',
+  keysOf: (question) => [question.originalImageKey, question.blankImageKey, question.thumbnailKey],
+  clampDays: (question, today) => ({ ...question, createdOn: clampTime(question.createdOn, today) }),
+  completeness: (question) => question.draftRevision,
+  fingerprint: (question) => JSON.stringify(editedPart.parse(question)),
+  tombstone: (question) => ({
+    ...question,
+    text: '',
+    myAnswer: '',
+    correctAnswer: '',
+    explanation: '',
+    note: '',
+    strokes: [],
+  }),
+
+  async load({ db, userId }, ids) {
+    const rows = await db
+      .selectFrom('questions')
+      .selectAll()
+      .where('userId', '=', userId)
+      .where('id', '=', anyOf(ids))
+      .execute();
+    return rows.map(({ clampedFrom, ...document }) => ({ document, clampedFrom }));
+  },
+
+  async save(account, versions) {
+    const { db, userId } = account;
+    const documents = versions.map(({ document }) => document);
+    const deletedIds = documents.filter(({ deleted }) => deleted).map(({ id }) => id);
+    if (deletedIds.length > 0) {
+      await db
+        .deleteFrom('attempts')
+        .where('userId', '=', userId)
+        .where('questionId', '=', anyOf(deletedIds))
+        .execute();
+    }
+    const progress = await progressOf(account, documents);
+    const rows = versions.map(({ document, clampedFrom }, index) => ({
+      ...document,
+      ...progress[index]!,
+      imageSize: JSON.stringify(document.imageSize),
+      strokes: JSON.stringify(document.strokes),
+      userId,
+      revision: account.nextRevision(),
+      clampedFrom,
+    }));
+    await upsertRows(account, 'questions', rows);
+  },
+};

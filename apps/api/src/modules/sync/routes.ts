@@ -1,0 +1,59 @@
+import { attemptSchema, captureSchema, MAX, paperSchema, questionSchema, routes, toInstant } from '@notebook/domain';
+import type { z } from 'zod';
+import type { Core } from '../../core.ts';
+import { type AccountWrite, writeAccount } from '../../db/account-write.ts';
+import type { Caller, Router } from '../../http/router.ts';
+import { readCaptures } from '../captures/records.ts';
+import { pushAttempts } from './attempts.ts';
+import { type Batch, batchReader, type PushResult } from './batch.ts';
+import { papers } from './papers.ts';
+import { type Collection, type PullQuery, type PullSource, pull } from './pull.ts';
+import { pushEditable } from './push-editable.ts';
+import { questions } from './questions.ts';
+import { openRevisionFeed } from './revision-feed.ts';
+
+const PUSH_OPTIONS = { bodyLimit: MAX.pushBytes };
+
+export function serveSync({ serve, app }: Router, core: Core): void {
+  const { db, jobs } = core;
+
+  const feed = openRevisionFeed(core);
+  app.addHook('preClose', () => feed.close());
+  serve(routes.awaitChange, async ({ caller, query }) => ({
+    revision: await feed.waitPast(caller.userId, query.after, query.waitSeconds * 1000),
+    serverTime: toInstant(core.now()),
+  }));
+
+  function puller<Table extends Collection, Document>(source: PullSource<Table, Document>) {
+    return ({ caller, query }: { caller: Caller; query: PullQuery }) => pull(db, source, caller.userId, query);
+  }
+  serve(
+    routes.pullQuestions,
+    puller({ table: 'questions', schema: questionSchema, read: (rows) => rows.selectAll().execute() }),
+  );
+  serve(
+    routes.pullAttempts,
+    puller({ table: 'attempts', schema: attemptSchema, read: (rows) => rows.selectAll().execute() }),
+  );
+  serve(
+    routes.pullPapers,
+    puller({ table: 'papers', schema: paperSchema, read: (rows) => rows.selectAll().execute() }),
+  );
+  serve(routes.pullCaptures, puller({ table: 'captures', schema: captureSchema, read: readCaptures }));
+
+  function pusher<Document>(
+    schema: z.ZodType<Document>,
+    store: (account: AccountWrite, batch: Batch<Document>) => Promise<PushResult<Document>>,
+  ) {
+    const readBatch = batchReader(schema);
+    return ({ caller, body }: { caller: Caller; body: { documents: { id: string }[] } }) => {
+      const batch = readBatch(body.documents);
+      return writeAccount(core, caller.userId, (account) => store(account, batch));
+    };
+  }
+  const pushQuestions = pusher(questionSchema, (account, batch) => pushEditable(account, jobs, questions, batch));
+  const pushPapers = pusher(paperSchema, (account, batch) => pushEditable(account, jobs, papers, batch));
+  serve(routes.pushQuestions, pushQuestions, PUSH_OPTIONS);
+  serve(routes.pushAttempts, pusher(attemptSchema, pushAttempts), PUSH_OPTIONS);
+  serve(routes.pushPapers, pushPapers, PUSH_OPTIONS);
+}

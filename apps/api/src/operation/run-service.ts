@@ -1,0 +1,77 @@
+import { fastify } from 'fastify';
+import { collectDefaultMetrics, Registry } from 'prom-client';
+import { openDiskFileStore } from '../adapters/disk-file-store.ts';
+import { type Core, openCore } from '../core.ts';
+import type { FileStore } from '../ports/file-store.ts';
+import { type AccountServices, accountServices } from './account-settings.ts';
+import { serveHealth } from './health.ts';
+import { createLog } from './log.ts';
+import { StartError } from './read-settings.ts';
+import { loadSettings, type Settings } from './settings.ts';
+
+export interface Service {
+  settings: Settings;
+  deps: Core & AccountServices & { registry: Registry };
+}
+
+/** Under the 30 s that service managers usually allow. */
+const STOP_WITHIN_MS = 25_000;
+
+export function failingAs(remedy: string): (error: NodeJS.ErrnoException) => never {
+  return ({ message, code }) => {
+    throw new StartError(`${remedy} (${message || code})`);
+  };
+}
+
+async function openFileStore(store: Settings['store']): Promise<FileStore> {
+  const files =
+    'folder' in store
+      ? await openDiskFileStore(store.folder)
+      : (await import('../adapters/s3-file-store.ts')).createS3FileStore(store);
+  await files.check();
+  return files;
+}
+
+/**
+ * What the two production entries share: settings, real adapters, the metrics port and a graceful stop.
+ * `start` may resolve to something that is closed first, before running jobs are finished and the database closed.
+ */
+export async function runService(
+  role: 'api' | 'worker',
+  start: (service: Service) => Promise<{ close(): Promise<unknown> } | null>,
+): Promise<void> {
+  const settings = loadSettings(process.env);
+  const log = createLog(settings.LOG_LEVEL).child({ role });
+  const core = await openCore({
+    databaseUrl: settings.DATABASE_URL,
+    maxConnections: settings.DATABASE_CONNECTIONS,
+    runsJobs: role === 'worker',
+    files: await openFileStore(settings.store).catch(
+      failingAs('Cannot use the file store: check MEDIA_DIR or the S3_ settings'),
+    ),
+    log,
+    now: Date.now,
+  }).catch(failingAs('Cannot use PostgreSQL: check DATABASE_URL'));
+
+  const registry = new Registry();
+  collectDefaultMetrics({ register: registry });
+  const running = await start({ settings, deps: { ...core, ...accountServices(settings.accounts), registry } });
+
+  const monitor = fastify({ forceCloseConnections: true });
+  serveHealth(monitor, core);
+  monitor.get('/metrics', async (_request, reply) => reply.type(registry.contentType).send(await registry.metrics()));
+  const port = role === 'api' ? settings.METRICS_PORT : settings.WORKER_METRICS_PORT;
+  const metrics = await monitor
+    .listen({ host: settings.METRICS_HOST, port })
+    .catch(failingAs('Cannot serve metrics: check METRICS_HOST, METRICS_PORT and WORKER_METRICS_PORT'));
+
+  const signalled = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+  log.info({ metrics }, 'Started');
+  await signalled;
+  log.info('Stopping');
+  setTimeout(() => process.exit(1), STOP_WITHIN_MS);
+  await running?.close();
+  await core.close();
+  await monitor.close();
+  process.exit(0);
+}

@@ -1,0 +1,12 @@
+import { buildServer } from './build-server.ts';
+import { measureQueues, measureRequests } from './operation/metrics.ts';
+import { stopAtStart } from './operation/read-settings.ts';
+import { failingAs, runService } from './operation/run-service.ts';
+
+await runService('api', async ({ settings, deps }) => {
+  const app = await buildServer({ ...deps, secret: settings.SIGNING_SECRET, trustedProxies: settings.TRUSTED_PROXIES });
+  measureRequests(deps.registry, app);
+  measureQueues(deps.registry, deps.jobs);
+  await app.listen({ host: settings.HOST, port: settings.PORT }).catch(failingAs('Cannot listen: check HOST and PORT'));
+  return { close: () => app.close() };
+}).catch(stopAtStart);

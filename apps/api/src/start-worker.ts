@@ -1,0 +1,26 @@
+import type { Registry } from 'prom-client';
+import { type AccountJobDeps, workOnAccounts } from './modules/account/account-jobs.ts';
+import { processPhoto } from './modules/captures/photo-job.ts';
+import { askTutor } from './modules/captures/tutor-job.ts';
+import { readKeyPhoto } from './modules/grades/answer-keys.ts';
+import { sweepMedia } from './modules/media/sweep.ts';
+import { measurePhotos } from './operation/metrics.ts';
+import type { Tutor, VisionService } from './ports/vision-service.ts';
+
+export interface WorkerDeps extends AccountJobDeps {
+  vision: VisionService;
+  tutor?: Tutor;
+  registry: Registry;
+}
+
+/** Takes jobs until the core is closed, one photo at a time. */
+export async function startWorker(deps: WorkerDeps): Promise<void> {
+  const { jobs } = deps;
+  const metrics = measurePhotos(deps.registry);
+  await jobs.work('photo', (job) => processPhoto({ ...deps, metrics }, job));
+  await jobs.work('answer-key', (job) => readKeyPhoto(deps, job));
+  await jobs.work('tutor', (job) => askTutor(deps, job));
+  await jobs.work('sweep-media', () => sweepMedia(deps));
+  await jobs.schedule('sweep-media', '17 * * * *');
+  await workOnAccounts(deps);
+}
