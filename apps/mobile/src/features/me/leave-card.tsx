@@ -17,7 +17,7 @@ export function LeaveCard(): ReactElement {
   const renewing = useStanding().account?.entitlement.willRenew;
 
   async function signOut(): Promise<void> {
-    const { unsent } = sync.status.value.unsent > 0 ? await sync.now() : sync.status.value;
+    const { unsent } = sync.status.value.unsent > 0 ? await sync.now({ endUndo: true }) : sync.status.value;
     const question =
       unsent > 0
         ? { title: t('unsentTitle', { count: unsent }), body: t('unsentBody'), confirmLabel: t('signOutAnyway') }

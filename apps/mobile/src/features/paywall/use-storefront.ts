@@ -21,14 +21,14 @@ export function useStorefront(): Storefront {
       return { products: await purchases.listProducts(), alreadyOwned: await purchases.hasActiveSubscription() };
     },
     networkMode: 'always',
-    refetchOnMount: 'always',
     refetchOnWindowFocus: false,
     retry: false,
+    // A remembered price or trial may no longer be the one that the store would charge.
+    meta: { keep: false },
     gcTime: 0,
   });
 
-  // A remembered price or trial may no longer be the one that the store would charge.
-  if (!shelf.isFetchedAfterMount || shelf.isPending) return { status: 'loading' };
+  if (shelf.isPending) return { status: 'loading' };
   // An API that is merely down will take the receipt later; one that lacks this store never would.
   const refused = accepted.data && !accepted.data.stores.includes(purchases.store);
   if (refused || shelf.isError || shelf.data.products.length === 0) {
