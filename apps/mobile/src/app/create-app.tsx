@@ -1,0 +1,57 @@
+import { type ComponentType, type ReactElement, Suspense, use, useLayoutEffect } from 'react';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { type AppData, DataProvider, openAppData, usePreferences } from '../data/index.ts';
+import { StoreProvider } from '../features/paywall/store-provider.tsx';
+import { i18n, languageFor } from '../i18n/index.ts';
+import { PortsContext, usePorts } from '../ports/context.ts';
+import type { Ports } from '../ports/index.ts';
+import { ConfirmHost, ToastHost, useColors } from '../ui/index.ts';
+import { CrashGuard } from './crash-guard.tsx';
+import { Screens } from './screens.tsx';
+
+/** The root component, on the ports that an entry point built. */
+export function createApp(ports: Ports): ComponentType {
+  void i18n.changeLanguage(languageFor(ports.device.languages()));
+  let opening = openAppData(ports);
+  function reopenIfFailed(): void {
+    opening = opening.catch(() => openAppData(ports));
+  }
+  function Opened(): ReactElement {
+    return <Notebook data={use(opening)} />;
+  }
+  return function App() {
+    return (
+      <PortsContext value={ports}>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics} style={{ backgroundColor: useColors().canvas }}>
+          <ToastHost>
+            <CrashGuard onRetry={reopenIfFailed}>
+              <Suspense>
+                <Opened />
+              </Suspense>
+            </CrashGuard>
+          </ToastHost>
+        </SafeAreaProvider>
+      </PortsContext>
+    );
+  };
+}
+
+function Notebook({ data }: { data: AppData }): ReactElement {
+  return (
+    <DataProvider data={data}>
+      <ChosenLanguage />
+      <ConfirmHost>
+        <StoreProvider>
+          <Screens />
+        </StoreProvider>
+      </ConfirmHost>
+    </DataProvider>
+  );
+}
+
+function ChosenLanguage(): null {
+  const { device } = usePorts();
+  const language = usePreferences().language ?? languageFor(device.languages());
+  useLayoutEffect(() => void i18n.changeLanguage(language), [language]);
+  return null;
+}

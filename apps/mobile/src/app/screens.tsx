@@ -1,0 +1,56 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { type ReactElement, useMemo } from 'react';
+import { useSession } from '../data/index.ts';
+import { CaptureScreen } from '../features/captures/capture-screen.tsx';
+import { ProfileScreen } from '../features/me/profile-screen.tsx';
+import { QuestionScreen } from '../features/notebook/question-screen.tsx';
+import { NoteScreen } from '../features/notes/note-screen.tsx';
+import { PaperScreen } from '../features/papers/paper-screen.tsx';
+import { PaywallScreen } from '../features/paywall/paywall-screen.tsx';
+import { RedoScreen } from '../features/redo/redo-screen.tsx';
+import { ScannerScreen } from '../features/scanner/scanner-screen.tsx';
+import { SheetsScreen } from '../features/sheets/sheets-screen.tsx';
+import { SignInScreen } from '../features/sign-in/sign-in-screen.tsx';
+import { WeakPointsScreen } from '../features/weak-points/weak-points-screen.tsx';
+import { WelcomeScreen } from '../features/welcome/welcome-screen.tsx';
+import { Stack } from '../navigation/stack.tsx';
+import { useColors } from '../ui/index.ts';
+import { Home } from './home.tsx';
+
+/** The session decides which screens exist, so signing in or out needs no navigation. The first one listed opens. */
+export function Screens(): ReactElement {
+  const session = useSession();
+  const { canvas, accent, text, line } = useColors();
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      colors: { ...DefaultTheme.colors, background: canvas, card: canvas, primary: accent, text, border: line },
+    }),
+    [canvas, accent, text, line],
+  );
+  return (
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+      <Stack.Navigator>
+        {session !== 'first-launch' && session !== 'signed-out' && (
+          <Stack.Group>
+            <Stack.Screen name="Home" component={Home} />
+            <Stack.Screen name="Paywall" component={PaywallScreen} />
+            <Stack.Screen name="Profile" component={ProfileScreen} />
+            <Stack.Screen name="Note" component={NoteScreen} />
+            <Stack.Screen name="Scanner" component={ScannerScreen} />
+            <Stack.Screen name="Capture" component={CaptureScreen} />
+            <Stack.Screen name="Paper" component={PaperScreen} />
+            <Stack.Screen name="Question" component={QuestionScreen} />
+            <Stack.Screen name="Redo" component={RedoScreen} />
+            <Stack.Screen name="Sheets" component={SheetsScreen} />
+            <Stack.Screen name="WeakPoints" component={WeakPointsScreen} />
+          </Stack.Group>
+        )}
+        <Stack.Group navigationKey={session}>
+          {session !== 'first-launch' && <Stack.Screen name="SignIn" component={SignInScreen} />}
+          <Stack.Screen name="Welcome" component={WelcomeScreen} />
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

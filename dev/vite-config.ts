@@ -1,0 +1,24 @@
+import { join } from 'node:path';
+import react from '@vitejs/plugin-react';
+import type { InlineConfig } from 'vite';
+import { standInRoutes } from './stand-in-routes.ts';
+
+const root = join(import.meta.dirname, '../apps/mobile/dev/browser');
+const pages = ['index.html', 'app.html'];
+/** `.web.js` lets libraries use their own web builds. The app itself has no such files. */
+const extensions = ['.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];
+
+export function browserAppConfig({ apiUrl, development }: { apiUrl: string; development: boolean }): InlineConfig {
+  const define = { global: 'globalThis', __DEV__: String(development) };
+  return {
+    root,
+    configFile: false,
+    logLevel: 'error',
+    plugins: [react(), standInRoutes()],
+    define,
+    resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
+    optimizeDeps: { entries: pages, rolldownOptions: { resolve: { extensions }, transform: { define } } },
+    server: { host: '127.0.0.1', proxy: { '^/(v1/|dev/|openapi.json)': apiUrl } },
+    build: { target: 'esnext', rolldownOptions: { input: pages.map((page) => join(root, page)) } },
+  };
+}
