@@ -1,8 +1,10 @@
 """What a phone, a scanner app and the product's own light correction do to a page."""
 
+import colorsys
+
 import cv2
 import numpy as np
-from imaging import Image, as_image, blur, noise, ramp, resize, strongest_channel, to_rgb
+from imaging import Image, as_image, blur, dye, noise, ramp, resize, strongest_channel, to_rgb
 from numpy.random import Generator
 
 
@@ -14,16 +16,21 @@ def _shake(random: Generator, light: Image) -> Image:
     return as_image(cv2.filter2D(light, -1, kernel / kernel.sum()))
 
 
-def _surroundings(random: Generator, light: Image) -> Image:
-    """What light correction leaves of a shadow's edge, a fold or the desk beside the page."""
+def surround(random: Generator, light: Image) -> tuple[Image, Image]:
+    """Adds what light correction leaves of a shadow, a fold or the desk. Also returns where the page still shows."""
     side = len(light)
     steps = np.arange(side, dtype=np.float32) - side / 2
-    angle = random.integers(4) * np.pi / 2 + random.normal(0, 0.2)
+    angle = random.integers(4) * np.pi / 2 + random.normal(0, 0.12)
     depth = steps[:, None] * float(np.sin(angle)) + steps * float(np.cos(angle)) - side * random.uniform(0.1, 0.48)
-    depth += random.uniform(0, 3) * noise(random, side, 60)
-    shadow = ramp(depth, 0, random.uniform(1, 8)) * (1 - ramp(depth, 2, 4 * 50 ** random.random()))
-    shadow *= 1 + random.uniform(0, 0.2) * noise(random, side, random.uniform(2, 12))
-    return light * to_rgb(1 - random.uniform(0.1, 0.75) * shadow)
+    depth += random.uniform(0, 1.5) ** 2 * noise(random, side, 60)
+    beyond = ramp(depth, 0, random.uniform(1, 5))
+    shadow = beyond * (1 - ramp(depth, 2, 4 * 100 ** random.random()))
+    if random.random() < 0.4:
+        return light * to_rgb(1 - random.uniform(0.08, 0.45) * shadow), np.ones_like(beyond)
+    grain = resize(noise(random, side, random.uniform(1.5, 6))[:, : int(side / random.uniform(1, 14))], side)
+    desk = random.uniform(0.2, 1.1) * shadow + beyond * random.uniform(0, 0.2) * (grain if random.integers(2) else grain.T)
+    colour = colorsys.hsv_to_rgb(random.normal(0.07, 0.15) % 1, random.random(), random.uniform(0, 0.7) ** 2)
+    return (1 - (1 - light) * to_rgb(1 - beyond)) * dye(ramp(desk, 0, 1), colour), 1 - beyond
 
 
 def _saturate(light: Image, factor: float) -> Image:
@@ -44,18 +51,16 @@ def _ink_level(light: Image) -> float:
 
 def _whiten(random: Generator, light: Image, em_px: float) -> Image:
     """A scanner app sharpens, clips the paper to white, stretches the ink and boosts or drops colour."""
-    light = light + random.uniform(0, 1.4) * (light - blur(light, em_px * random.uniform(0.04, 0.12)))
-    black = max(0.0, 1 - max(_ink_level(light), 0.45) * random.uniform(0.7, 1.35))
-    light = ramp(light, black, random.uniform(0.87, 0.99))
+    light = light + random.uniform(0, 1.1) ** 2 * (light - blur(light, em_px * random.uniform(0.04, 0.12)))
+    black = max(0.0, 1 - max(_ink_level(light), 0.45) * random.uniform(0.65, 1.2))
+    light = ramp(light, black, random.uniform(0.82, 0.97))
     return _saturate(light, 0 if random.random() < 0.08 else random.uniform(0.8, 1.5))
 
 
 def photograph(random: Generator, light: Image, em_px: float, side: int) -> Image:
     """Returns the network's input: RGB darkness, `side` pixels square, with its contrast evened out."""
     size = len(light)
-    if random.random() < 0.1:
-        light = _surroundings(random, light)
-    light = blur(light, em_px * 0.012 * 4 ** random.random())
+    light = blur(light, em_px * 0.012 * 4.5 ** (random.random() ** 1.5))
     if em_px > 22 and random.random() < 0.08:
         light = _shake(random, light)
     grain = random.uniform(0, 0.025) * noise(random, size, random.uniform(1, 2.2))
@@ -74,9 +79,9 @@ def photograph(random: Generator, light: Image, em_px: float, side: int) -> Imag
     contrast, exposure = 1.0, 1.0
     if not whitened or random.random() < 0.25:
         contrast, exposure = random.uniform(0.45, 1), random.uniform(0.4, 0.9)
-        light = blur(light, em_px * random.uniform(0.01, 0.045))
+        light = blur(light, em_px * random.uniform(0.01, 0.038))
         light = (1 - (1 - light) * contrast) * exposure + to_rgb(random.uniform(0, 0.01) * noise(random, size))
     light = _jpeg(light, int(random.integers(45, 96))) * (random.uniform(0.985, 1.02) / exposure)
     light = resize(light, side, cv2.INTER_CUBIC)
-    gain = random.uniform(0.7, 1.05) / max(_ink_level(light), 0.45 * contrast)
+    gain = random.uniform(0.75, 1.05) / max(_ink_level(light), 0.45 * contrast)
     return as_image(np.clip((1 - light) * max(1.0, gain), 0, 1))

@@ -44,7 +44,7 @@ def pen(random: Generator, coverage: Image, shares: tuple[float, ...], print_str
     elif kind == "blue":
         colour = colorsys.hsv_to_rgb(random.uniform(0.56, 0.73), random.uniform(0.35, 0.95), random.uniform(0.2, 0.8))
     elif kind == "red":
-        hue = random.normal(-0.015, 0.03) % 1
+        hue = random.normal(-0.015, 0.038) % 1
         colour = colorsys.hsv_to_rgb(hue, random.uniform(0.35, 0.98), random.uniform(0.5, 1))
     else:
         colour = colorsys.hsv_to_rgb(random.random(), random.uniform(0.5, 0.9), random.uniform(0.4, 0.8))
@@ -58,7 +58,7 @@ def pen(random: Generator, coverage: Image, shares: tuple[float, ...], print_str
 
 
 def highlighter(random: Generator, coverage: Image) -> Image:
-    return dye(coverage * random.uniform(0.5, 1.1), HIGHLIGHTER_COLOURS[random.integers(len(HIGHLIGHTER_COLOURS))])
+    return dye(coverage * random.uniform(0.5, 1.4), HIGHLIGHTER_COLOURS[random.integers(len(HIGHLIGHTER_COLOURS))])
 
 
 def paper(random: Generator, reverse: Image, em_px: float) -> Image:
@@ -67,11 +67,11 @@ def paper(random: Generator, reverse: Image, em_px: float) -> Image:
     light = np.ones_like(reverse)
     if random.random() < 0.35:
         light -= random.uniform(0.03, 0.2) * blur(reverse, em_px * random.uniform(0.03, 0.09))
-    if random.random() < 0.16:
+    if random.random() < 0.12:
         tint = np.zeros((side, side), np.float32)
         top, left = np.maximum(0, random.integers(-side // 2, side - 8, 2))
         tint[top : top + int(em_px * random.uniform(1.3, 9)), left : left + int(em_px * random.uniform(3, 20))] = 1
-        tint *= 1 + random.uniform(0, 0.6) ** 2 * noise(random, side, random.uniform(1, 2))
+        tint *= 1 + random.uniform(0, 0.5) ** 2 * noise(random, side, random.uniform(1, 2))
         saturation = random.uniform(0.08, 0.3) * random.integers(2)
         light *= dye(tint, colorsys.hsv_to_rgb(random.random(), saturation, random.uniform(0.75 + saturation / 2, 0.97)))
     if random.random() < 0.25:

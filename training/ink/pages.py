@@ -6,7 +6,7 @@ import camera
 import cv2
 import inks
 import numpy as np
-from imaging import Image, as_image, blur, noise, ramp, strongest_channel
+from imaging import Image, as_image, blur, noise, ramp, resize, strongest_channel, to_rgb
 from numpy.random import Generator
 from numpy.typing import NDArray
 
@@ -19,9 +19,9 @@ WORKING_EM_PX = 24
 
 POOL_PAGES = 32
 CROPS_PER_PAGE = 10
-SHOWINGS = 3
-"""An example costs a third as much to make as to learn from, so each is shown a few times, far apart."""
-WAITING_EXAMPLES = 500
+WAITING_EXAMPLES = 1000
+STALENESS = 0.6
+"""Each showing scales an example's claim to another by this, so that none is learnt by heart."""
 
 
 def _cut(random: Generator, page: Bytes, side: int, em_px: float) -> tuple[Image, Image]:
@@ -50,15 +50,21 @@ def _cut(random: Generator, page: Bytes, side: int, em_px: float) -> tuple[Image
     return sample(~page[:PAGE_SIDE_PX][window]), sample(pens[window])
 
 
+def _weight(visible: Image, target: Image, other: Image) -> Image:
+    """Just where a stroke's edge lies matters only inside the other kind of ink; elsewhere it is noise."""
+    edge = ramp(blur(target, 0.9), 0.01, 0.06) * (1 - ramp(target, 0.8, 1))
+    return as_image((0.1 + 0.9 * visible) * (1 - 0.96 * edge * (1 - 0.6 * ramp(other, 0.5, 1))))
+
+
 def example(random: Generator, page: Bytes, side: int) -> Bytes:
-    """Seven channels: the input's three, the three targets, and how much each pixel matters."""
+    """Eight channels: the input's three, the three targets, and each pixel's weight for handwriting and print."""
     working_em_px = WORKING_EM_PX * float(np.exp(np.clip(random.normal(-0.03, 0.2), -0.5, 0.55)))
-    photo_side = int(side * max(random.uniform(0.65, 1.3), 14 / working_em_px))
+    photo_side = int(side * max(random.uniform(0.7, 1.35), 14 / working_em_px))
     em_px = working_em_px * photo_side / side
     darkness, pens = _cut(random, page, photo_side, em_px)
     pupil, teacher, highlighted = (as_image(channel) for channel in cv2.split(pens))
 
-    strength = random.uniform(0.4, 0.8) if random.random() < 0.25 else random.uniform(0.8, 0.98)
+    strength = random.uniform(0.4, 0.8) if random.random() < 0.2 else random.uniform(0.8, 0.98)
     darkness, printed = inks.press(random, darkness, em_px)
     light = (1 - darkness * strength) * inks.pen(random, pupil, inks.PUPIL_PEN_SHARES, strength)
     if teacher.any():
@@ -66,13 +72,21 @@ def example(random: Generator, page: Bytes, side: int) -> Bytes:
     if highlighted.any():
         light *= inks.highlighter(random, highlighted)
     light *= inks.paper(random, 1 - as_image(cv2.flip(light, -1)), em_px)
-    seen = camera.photograph(random, light, em_px, side)
+    coverage = as_image(cv2.merge([np.maximum(pupil, teacher), printed, highlighted]))
+    if random.random() < 0.11:
+        light, on_page = camera.surround(random, light)
+        coverage *= to_rgb(on_page)
+    seen, coverage = camera.photograph(random, light, em_px, side), resize(coverage, side)
+    if random.random() < 0.3:
+        # The product pads a photo with white, so its edge can cut through a character.
+        bottom, right = side - random.integers(0, 32, 2)
+        for image in (seen, coverage):
+            image[bottom:] = image[:, right:] = 0
 
-    coverage = as_image(cv2.resize(cv2.merge([np.maximum(pupil, teacher), printed, highlighted]), (side, side)))
     written, printed = ramp(coverage[..., 0], 0.04, 0.25), ramp(coverage[..., 1], 0.1, 0.32)
-    crossing = ramp(blur(written, 1.5) * blur(printed, 1.5), 0, 0.1)
-    weight = (0.1 + np.maximum(ramp(strongest_channel(seen), 0.05, 0.4), 0.7 * written)) * (1 + 0.5 * crossing)
-    channels = [seen, written, printed, ramp(coverage[..., 2], 0.1, 0.5), weight / 2]
+    visible = as_image(np.maximum(ramp(strongest_channel(seen), 0.05, 0.35), 0.5 * np.maximum(written, printed)))
+    channels = [seen, written, printed, ramp(coverage[..., 2], 0.1, 0.5)]
+    channels += [_weight(visible, written, printed), _weight(visible, printed, written)]
     return np.asarray(cv2.merge([cv2.convertScaleAbs(each, alpha=255) for each in channels]), dtype=np.uint8)
 
 
@@ -84,7 +98,8 @@ class Batches:
         self._random = random
         self._unread: list[Path] = []
         self._crops = 0
-        self._waiting: dict[tuple[int, int], list[Bytes]] = {}
+        self._waiting: list[tuple[Bytes, int]] = []
+        self._shown: list[tuple[Bytes, int]] = []
         self._pool = [self._read() for _ in range(POOL_PAGES)]
 
     def _read(self) -> Bytes:
@@ -104,14 +119,18 @@ class Batches:
             self._pool = [*self._pool[1:], self._read()]
         return example(self._random, self._pool[self._random.integers(POOL_PAGES)], side)
 
-    def _show(self, side: int, showing: int) -> Bytes:
-        waiting = self._waiting.get((side, showing), [])
-        ready = len(waiting) > WAITING_EXAMPLES
-        shown = waiting.pop(self._random.integers(len(waiting) // 2)) if ready else self._make(side)
-        if showing + 1 < SHOWINGS:
-            self._waiting.setdefault((side, showing + 1), []).append(shown)
-        return shown
-
     def take(self, count: int, side: int) -> Image:
-        """`count` is a multiple of `SHOWINGS`."""
-        return as_image(np.stack([self._show(side, i % SHOWINGS) for i in range(count)])) * (1 / 255)
+        """An example costs a third as much to make as to learn from, so two thirds of a batch are repeats."""
+        if self._shown and len(self._shown[0][0]) != side:
+            self._waiting = []
+        repeats = count * 2 // 3 if len(self._waiting) > WAITING_EXAMPLES else 0
+        self._shown = [self._waiting.pop(self._random.integers(WAITING_EXAMPLES // 2)) for _ in range(repeats)]
+        self._shown += [(self._make(side), 0) for _ in range(count - repeats)]
+        return as_image(np.stack([pixels for pixels, _ in self._shown])) * (1 / 255)
+
+    def repeat_hardest(self, errors: list[float]) -> None:
+        """Queues the examples of the last batch that the network got most wrong."""
+        claims = [error * STALENESS**showings for error, (_, showings) in zip(errors, self._shown, strict=True)]
+        for index in np.argsort(claims)[len(claims) // 3 :]:
+            pixels, showings = self._shown[index]
+            self._waiting.append((pixels, showings + 1))

@@ -32,14 +32,16 @@ class Settings:
     cores: int
 
 
-def loss_of(network: InkNetwork, batch: Tensor) -> Tensor:
-    """The loss of each output: handwriting, print and highlighter."""
+def loss_of(network: InkNetwork, batch: Tensor) -> tuple[Tensor, Tensor]:
+    """The loss of each output, and each example's error where only one kind of ink lies."""
     channels = batch.permute(0, 3, 1, 2)
     logits = network(channels[:, :3].contiguous(memory_format=torch.channels_last))
     logits = functional.pixel_shuffle(logits.contiguous(), 2)
-    targets, weight = channels[:, 3:6].contiguous(), channels[:, 6:].contiguous()
-    errors = functional.binary_cross_entropy_with_logits(logits, targets, reduction="none")
-    return (errors * weight).mean((0, 2, 3)) * torch.tensor([8.0, 10.0, 3.0])
+    targets, weights = channels[:, 3:6].contiguous(), channels[:, 6:].contiguous()
+    weights = torch.cat([weights, torch.full_like(weights[:, :1], 0.15)], 1)
+    errors = functional.binary_cross_entropy_with_logits(logits, targets, reduction="none") * weights
+    unmixed = (targets[:, 0] - targets[:, 1]).abs() > 0.9
+    return errors.mean((0, 2, 3)) * 8, (errors.detach()[:, 1] * unmixed).sum((1, 2))
 
 
 def share_gradients(parameters: list[Tensor]) -> None:
@@ -87,7 +89,8 @@ def work(rank: int, settings: Settings, meeting_file: str) -> None:
         wide = left < WIDE_CROP_SHARE
         network.train(not wide)
         network.zero_grad()
-        loss = loss_of(network, torch.from_numpy(batches.take(3, 288) if wide else batches.take(6, 192)))
+        loss, errors = loss_of(network, torch.from_numpy(batches.take(3, 288) if wide else batches.take(6, 192)))
+        batches.repeat_hardest(errors.tolist())
         torch.autograd.backward(loss.sum())
         share_gradients(parameters)
         adam.param_groups[0]["lr"] = rate

@@ -2,6 +2,9 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { type Random, times } from './random.ts';
 
+const SIMPLE =
+  '一二三十人入八几儿了个么也小少大天上下不之子女山水火心手日月父分公今什它的我你他们在多去来为可，，，。。、！？';
+
 export interface Questions {
   chinese: string[];
   english: string[];
@@ -36,6 +39,13 @@ export class Corpus {
 
   chinese(length: number): string {
     return this.excerpt(this.random.pick(this.questions.chinese), length);
+  }
+
+  /** Stories are full of simple characters, whose few strokes give a network little to go by. */
+  prose(length: number): string {
+    return this.hanzi(length).replace(/./g, (character) =>
+      this.random.chance(0.5) ? this.random.pick(SIMPLE) : character,
+    );
   }
 
   hanzi(length: number): string {
@@ -87,10 +97,12 @@ export class Corpus {
     const { random } = this;
     return random.weighted<() => string>([
       [5, () => this.number()],
+      [0.7, () => random.pick(['1', '11', '10', '1人', '100', '正', '7', '0', '三', '十'])],
       [4, () => random.pick('ABCDABCDABCDEFT')],
       [2, () => random.pick('√√√××><=○△1一二')],
       [5, () => this.hanzi(random.integer(1, 4))],
       [1, () => this.word()],
+      [0.6, () => random.pick(this.word())],
       [0.5, () => this.sum()],
     ])();
   }
@@ -104,6 +116,7 @@ export class Corpus {
       [3, () => `${random.pick('答答解')}:${this.chinese(random.integer(5, 14))}。`],
       [3, () => this.chinese(random.integer(4, 22))],
       [2, () => this.algebra()],
+      [0.5, () => `${this.number()}÷${random.integer(2, 40)}=${this.number()}……${random.integer(1, 20)}`],
       [1, () => this.english(random.integer(10, 36))],
     ])();
   }

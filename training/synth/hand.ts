@@ -22,14 +22,14 @@ export interface HandStyle {
 
 export function randomStyle(random: Random, printEmPx: number): HandStyle {
   return {
-    sizePx: printEmPx * random.between(0.9, 1.3) * random.pick([1, 1, 1.2, 1.45]),
-    penWidthPx: printEmPx * 0.042 * 3 ** random.between(0, 1),
-    mess: random.between(0.25, 1.1),
+    sizePx: printEmPx * random.between(0.9, 1.3) * random.pick([0.9, 1, 1.2, 1.35, 1.6]),
+    penWidthPx: printEmPx * 0.045 * 2.6 ** random.between(0, 1),
+    mess: random.between(0.25, 1.35),
     joining: random.pick([0, 0, 0.1, 0.3, 0.6]),
     lean: 0.07 + random.jitter(0.11),
     climb: 0.06 + random.jitter(0.07),
-    stretch: random.between(0.75, 1.15),
-    gapEms: random.between(0, 0.17),
+    stretch: random.between(0.65, 1.12),
+    gapEms: random.between(-0.03, 0.17),
     taper: random.between(0.05, 0.8),
   };
 }

@@ -1,4 +1,4 @@
-import { type Box, centre, type Point, path, resample, smooth, within } from './geometry.ts';
+import { type Box, centre, outline, type Point, path, resample, smooth, within } from './geometry.ts';
 import type { Hand } from './hand.ts';
 import { times } from './random.ts';
 
@@ -6,10 +6,10 @@ import { times } from './random.ts';
 export function tick(hand: Hand, [x, y]: Point, sizePx: number): void {
   const { random } = hand;
   const [reach, rise] = [random.between(0.7, 1.7), random.between(0.6, 1.4)];
-  const [startX, startY] = [-random.between(0.15, 0.55), -random.between(0.1, 0.65)];
+  const [startX, startY] = [-random.between(0.1, 0.6), -random.between(0.05, 0.9)];
   const bow = random.jitter(0.07);
   const shape = path(startX, startY, 0, 0, reach / 2 + bow, bow - rise / 2, reach, -rise);
-  const rounded = smooth(resample(shape, 0.06), random.pick([1, 4, 12, 30]));
+  const rounded = smooth(resample(shape, 0.06), random.pick([1, 4, 12, 30, 60]));
   hand.draw(within({ x, y, width: sizePx, height: sizePx }, rounded), random.between(0.3, 1));
 }
 
@@ -73,8 +73,25 @@ export function scribble(hand: Hand, box: Box): void {
 /** A line between two items, ruled or freehand. */
 export function join(hand: Hand, from: Point, to: Point): void {
   const near = ([x, y]: Point): Point => [x + hand.random.jitter(3), y + hand.random.jitter(3)];
-  if (hand.random.chance(0.35)) hand.draw([near(from), near(to)]);
-  else hand.sketch([near(from), near(to)]);
+  if (hand.random.chance(0.3)) hand.draw([near(from), near(to)]);
+  else times(hand.random.pick([1, 1, 1, 2, 4]), () => hand.sketch([near(from), near(to)]));
+}
+
+/** A rough drawing: a few touching squares, a row of counters or a triangle. */
+export function doodle(hand: Hand, [left, top]: Point): void {
+  const { random } = hand;
+  const side = hand.style.sizePx * random.between(0.45, 1.1);
+  const kind = random.pick(['squares', 'squares', 'counters', 'triangle']);
+  if (kind === 'triangle') {
+    const box = { x: left, y: top, width: side * 4, height: side * 2.5 };
+    hand.sketch(within(box, path(0, 1, random.between(0, 1), 0, 1, 1 + random.jitter(0.06), -0.03, 1)));
+    return;
+  }
+  times(random.integer(2, 5), (i) => {
+    const cell = { x: left + (i % 3) * side, y: top + (i < 3 ? side : 0), width: side, height: side };
+    if (kind === 'counters') ring(hand, { x: left + i * side * 1.4, y: top, width: side * 0.7, height: side * 0.7 });
+    else hand.sketch(outline(cell).map(([x, y]) => [x + random.jitter(side * 0.08), y + random.jitter(side * 0.08)]));
+  });
 }
 
 export function arrow(hand: Hand, from: Point, to: Point): void {

@@ -1,7 +1,7 @@
 import { freeWriting, workingSpace } from './blocks/answers.ts';
 import { figureRow } from './blocks/figures.ts';
-import { characterSquares, table } from './blocks/grids.ts';
-import { heading, options, paragraph, ruledLines } from './blocks/prose.ts';
+import { characterSquares, grid, table } from './blocks/grids.ts';
+import { heading, options, paragraph, passage, ruledLines, wordChoices } from './blocks/prose.ts';
 import { columnSums, drills, matching } from './blocks/sums.ts';
 import { Corpus, type Questions } from './corpus.ts';
 import { Coverage } from './coverage.ts';
@@ -33,7 +33,10 @@ export interface PageLayers {
 }
 
 const BLOCKS: [number, Block][] = [
-  [10, paragraph],
+  [9, paragraph],
+  [2.2, passage],
+  [1.2, wordChoices],
+  [1.2, ({ random, emPx }) => emPx * random.between(1, 5)],
   [2.5, options],
   [2.2, heading],
   [2, ruledLines],
@@ -42,8 +45,8 @@ const BLOCKS: [number, Block][] = [
   [0.4, columnSums],
   [0.7, matching],
   [1.3, table],
-  [1.2, characterSquares],
-  [3.5, figureRow],
+  [1.6, characterSquares],
+  [4.5, figureRow],
 ];
 const ACCENTS = ['#d6246e', '#e0559a', '#0a8fd0', '#1f4fa8', '#2a9450', '#d8352a', '#e8791c', '#20a5a5'];
 
@@ -72,13 +75,28 @@ function furnish({ press, random, corpus, emPx, accent }: Sheet, marginPx: numbe
 function scrawl(sheet: Sheet): void {
   const { random, pupil, teacher, emPx } = sheet;
   const anywhere = (): Point => [random.between(0, PAGE_SIDE_PX * 0.9), random.between(0, PAGE_SIDE_PX)];
-  times(random.integer(0, 3), () => freeWriting(sheet, random.pick([pupil, teacher]), anywhere(), PAGE_SIDE_PX));
+  times(random.integer(0, 2), () => freeWriting(sheet, random.pick([pupil, teacher]), anywhere(), PAGE_SIDE_PX));
   if (!sheet.marked) return;
   times(random.integer(0, 3), () => tick(teacher, anywhere(), emPx * random.between(3, 8)));
-  if (random.chance(0.5)) {
-    const score = teacher.write(String(random.integer(-9, 100)), anywhere(), emPx * random.between(2, 4.5));
-    times(random.integer(0, 2), () => underline(teacher, score));
+  times(random.integer(0, 2), () => {
+    const points = String(random.integer(-6, random.pick([12, 100])));
+    const score = teacher.write(points, anywhere(), emPx * random.between(2, 6));
+    if (random.chance(0.3)) times(2, () => underline(teacher, score));
+  });
+  if (random.chance(0.15)) {
+    teacher.style.penWidthPx = emPx * random.between(0.15, 0.33);
+    times(8, () => tick(teacher, anywhere(), emPx * random.between(0.9, 2)));
   }
+}
+
+/** A lined or squared exercise book, where all the text is the pupil's. */
+function exerciseBook(sheet: Sheet): void {
+  const { press, random, emPx } = sheet;
+  const squared = random.chance(0.4);
+  const down = Math.round(PAGE_SIDE_PX / emPx / (squared ? random.between(0.8, 1.6) : random.between(1.4, 2.2)));
+  const colour = random.pick(['#444', '#888', '#999', '#6a9fd0', '#5aa578', '#d87a80']);
+  grid(press, { x: 0, y: 0, width: PAGE_SIDE_PX, height: PAGE_SIDE_PX }, squared ? down : 1, down, { colour });
+  for (let y = 0; y < PAGE_SIDE_PX;) y += workingSpace(sheet, { x: emPx, y, width: PAGE_SIDE_PX - emPx }) + emPx;
 }
 
 export function synthesisePage(seed: number, { questions, newScript }: Sources): PageLayers {
@@ -98,10 +116,21 @@ export function synthesisePage(seed: number, { questions, newScript }: Sources):
     highlighter,
     emPx: EM_PX,
     linePitchPx: EM_PX * random.between(1.3, 2.2),
-    accent: random.chance(0.22) ? random.pick(ACCENTS) : 'black',
+    accent: random.chance(0.16) ? random.pick(ACCENTS) : 'black',
     answered: random.chance(0.08) ? 0 : random.between(0.75, 1),
     marked: random.pick([0, 0.15, 0.35, 0.6]),
   };
+
+  const layers = (): PageLayers => ({
+    print: press.pixels(),
+    pupil: pupil.data,
+    teacher: teacher.data,
+    highlighter: highlighter.data,
+  });
+  if (random.chance(0.035)) {
+    exerciseBook(sheet);
+    return layers();
+  }
 
   const marginPx = EM_PX * (random.chance(0.2) ? random.between(3, 6) : random.between(0, 1.5));
   for (let y = random.between(-EM_PX, EM_PX); y < PAGE_SIDE_PX - EM_PX;) {
@@ -111,5 +140,5 @@ export function synthesisePage(seed: number, { questions, newScript }: Sources):
   }
   furnish(sheet, marginPx);
   if (sheet.answered) scrawl(sheet);
-  return { print: press.pixels(), pupil: pupil.data, teacher: teacher.data, highlighter: highlighter.data };
+  return layers();
 }

@@ -26,5 +26,8 @@ export interface Sheet {
 /** The space left for a block: it starts at the top and takes the height that it needs. */
 export type Column = Omit<Box, 'height'>;
 
+/** Prints a drawing that fills `box`, and perhaps marks it. */
+export type Figure = (sheet: Sheet, box: Box) => void;
+
 /** Prints one exercise, answers it, and returns the height used. */
 export type Block = (sheet: Sheet, column: Column) => number;

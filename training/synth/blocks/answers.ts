@@ -1,7 +1,7 @@
 import { type Box, centre, outline, type Point, path } from '../geometry.ts';
 import { isHanzi } from '../glyphs.ts';
 import type { Hand } from '../hand.ts';
-import { arrow, cross, ring, scribble, strike, tick, underline } from '../marks.ts';
+import { arrow, cross, doodle, ring, scribble, strike, tick, underline } from '../marks.ts';
 import { times } from '../random.ts';
 import type { Block, Sheet } from '../sheet.ts';
 
@@ -29,10 +29,10 @@ export function answerIn(sheet: Sheet, space: Box, text: string): void {
   const { random, pupil, emPx } = sheet;
   if (!random.chance(sheet.answered)) return;
   const ems = writtenEms(text);
-  const fitting = Math.min((space.width / ems) * random.between(0.9, 1.5), space.height * random.between(0.9, 1.4));
+  const fitting = Math.min((space.width / ems) * random.between(0.75, 1.5), space.height * random.between(0.75, 1.5));
   const sizePx = Math.max(emPx * 0.75, Math.min(pupil.style.sizePx * (text.length === 1 ? 1.15 : 1), fitting));
   const [x, y] = centre(space);
-  const left = x - (ems * sizePx) / 2 + random.jitter(emPx * 0.13);
+  const left = x - (ems * sizePx * pupil.style.stretch) / 2 + random.jitter(emPx * 0.13);
   review(sheet, pupil.write(text, [left, y + sizePx * 0.38 + random.jitter(emPx * 0.09)], sizePx));
 }
 
@@ -54,7 +54,7 @@ export function annotate(sheet: Sheet, box: Box): void {
   ])();
 }
 
-function highlight({ random, highlighter }: Sheet, box: Box): void {
+export function highlight({ random, highlighter }: Sheet, box: Box): void {
   const [drift, flow] = [random.wave(box.height * 7), random.wave(box.height * 3)];
   const half = box.height * random.between(0.25, 0.55);
   for (let x = box.x; x < box.x + box.width; x += 2) {
@@ -104,7 +104,11 @@ function fractionLine(hand: Hand, [left, baseline]: Point): void {
 export function freeWriting(sheet: Sheet, hand: Hand, [x, y]: Point, rightPx: number): number {
   const { random, corpus } = sheet;
   const { sizePx } = hand.style;
-  const kind = random.pick(['lines', 'lines', 'lines', 'lines', 'lines', 'column', 'column', 'fractions', 'boxes']);
+  const kind = random.chance(0.5) ? 'lines' : random.pick(['column', 'column', 'fractions', 'framed', 'doodle']);
+  if (kind === 'doodle') {
+    doodle(hand, [x, y + 8]);
+    return sizePx * 2.4;
+  }
   if (kind === 'column') {
     const box = columnWork(hand, [x, y]);
     review(sheet, box);
@@ -118,7 +122,8 @@ export function freeWriting(sheet: Sheet, hand: Hand, [x, y]: Point, rightPx: nu
     else if (kind === 'lines') review(sheet, hand.write(corpus.workingLine(), start, sizePx, rightPx));
     else {
       const box = hand.write(corpus.shortAnswer(), start);
-      hand.sketch(outline({ x: box.x - 6, y: box.y - 4, width: box.width + sizePx, height: pitchPx * 1.1 }));
+      if (random.chance(0.5)) ring(hand, box);
+      else hand.sketch(outline({ x: box.x - 6, y: box.y - 4, width: box.width + sizePx, height: pitchPx * 1.1 }));
     }
   }
   return (lines + 0.2) * pitchPx;

@@ -1,12 +1,11 @@
 import { arc, type Box, centre, mix, outline, type Point, path, type Stroke, within } from '../geometry.ts';
 import { join, ring, scribble } from '../marks.ts';
 import { times } from '../random.ts';
-import type { Block, Sheet } from '../sheet.ts';
+import type { Block, Figure, Sheet } from '../sheet.ts';
 import { grid } from './grids.ts';
+import { brackets } from './inlines.ts';
+import { brace, bubble, ornateFrame, scene } from './ornaments.ts';
 import { cartoon, shade } from './pictures.ts';
-import { brackets } from './prose.ts';
-
-type Figure = (sheet: Sheet, box: Box) => void;
 
 const DASHED = { dash: [7, 5] };
 
@@ -35,9 +34,10 @@ const polygon: Figure = (sheet, box) => {
       : within(box, path(0.1, 0.85, 0.9, 0.85, ...upper));
   const onEdge = (): Point => mix(corners[0]!, random.pick([corners[1]!, corners.at(-1)!]), random.between(0.3, 1));
   const widthPx = press.ruleWidthPx * random.between(1, 1.7);
+  if (random.chance(0.2)) for (const corner of corners) press.fill(arc(corner, widthPx + 2), 'black');
   if (random.chance(0.25)) shade(sheet, [corners[1]!, corners[2]!, onEdge()]);
   if (inscribed) press.line(circle, { widthPx });
-  press.line([...corners, corners[0]!], { widthPx });
+  press.line(random.chance(0.8) ? [...corners, corners[0]!] : corners, { widthPx });
   times(random.integer(0, 3), () =>
     press.line([random.pick(corners), onEdge()], random.chance(0.3) ? DASHED : { widthPx }),
   );
@@ -165,27 +165,6 @@ const scale: Figure = (sheet, box) => {
   if (random.chance(0.5)) press.line(arc([box.x + box.width / 2, y], box.width * 0.3, emPx, 0.5, 1));
 };
 
-/** A speech bubble or cloud: printed curves round printed words, easily mistaken for a pupil's ring. */
-const bubble: Figure = (sheet, box) => {
-  const { press, random, corpus, emPx, accent } = sheet;
-  const [x, y] = centre(box);
-  const [puff, squareness] = random.pick([
-    [0, 1],
-    [0, 0.3],
-    [0.12, 0.8],
-  ] as const);
-  const bulge = (value: number): number => Math.sign(value) * Math.abs(value) ** squareness;
-  const edge = times(161, (i): Point => {
-    const angle = (i * Math.PI) / 80;
-    const reach = 1 + puff * Math.abs(Math.sin(angle * 6)) + Math.max(0, 0.45 - Math.abs(i - 20) * 0.15);
-    return [x + bulge(Math.cos(angle)) * box.width * 0.46 * reach, y + bulge(Math.sin(angle)) * emPx * 1.5 * reach];
-  });
-  press.line(edge, { colour: accent });
-  for (const row of [-0.5, 0.5]) {
-    press.centred(corpus.chinese(Math.floor((box.width / emPx) * 0.8)), [x, y + row * emPx], { emPx: emPx * 0.85 });
-  }
-};
-
 const strip: Figure = (sheet, box) => {
   const { press, random } = sheet;
   const area = { ...box, y: box.y + box.height * 0.3, height: box.height * random.between(0.3, 0.6) };
@@ -205,9 +184,12 @@ const FIGURES: [number, [Figure, number]][] = [
   [1, [solid, 0.9]],
   [1, [graph, 1.3]],
   [1, [dial, 1]],
-  [2.5, [squared, 1.7]],
+  [3, [squared, 1.7]],
   [0.6, [scale, 2]],
-  [1, [bubble, 1.5]],
+  [2, [bubble, 1.5]],
+  [2, [scene, 1.4]],
+  [0.6, [ornateFrame, 2]],
+  [0.7, [brace, 1.4]],
   [1, [strip, 1]],
   [6, [picture, 0.9]],
 ];
@@ -215,11 +197,13 @@ const FIGURES: [number, [Figure, number]][] = [
 export const figureRow: Block = (sheet, { x, y, width }) => {
   const { random, emPx } = sheet;
   const height = emPx * random.between(2.8, 7);
-  const captioned = random.chance(0.35);
+  const captioned = random.chance(0.5);
   for (let left = x + random.between(0, emPx * 2); left < x + width - height * 0.7;) {
     const [figure, aspect] = random.weighted(FIGURES);
     figure(sheet, { x: left, y: y + emPx * 0.4, width: height * aspect, height });
-    if (captioned) brackets(sheet, [left + emPx / 2, y + height + emPx * 1.7]);
+    const below: Point = [left + emPx, y + height + emPx * 1.7];
+    if (captioned && random.chance(0.5)) brackets(sheet, below);
+    else if (captioned) sheet.press.text(random.pick([random.pick('①②③④ABCD'), sheet.corpus.prose(2)]), below);
     left += height * aspect + emPx * random.between(0.6, 2.5);
   }
   return height + emPx * (captioned ? 2.4 : 1);

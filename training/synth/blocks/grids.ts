@@ -42,7 +42,7 @@ export const characterSquares: Block = (sheet, { x, y, width }) => {
   const composition = random.chance(0.3);
   const guides = [path(0, 0.5, 1, 0.5), path(0.5, 0, 0.5, 1), path(0, 0, 1, 1), path(1, 0, 0, 1)];
   const guideCount = composition ? 0 : random.pick([0, 2, 2, 2, 4]);
-  const guide = { widthPx: press.ruleWidthPx * 0.7, dash: random.pick([[4, 3], [2, 2], []]), colour: accent };
+  const guide = { widthPx: press.ruleWidthPx * 0.7, dash: random.pick([[4, 3], [6, 4], [2, 2], []]), colour: accent };
   const top = y + emPx * (composition ? 0.3 : 1.4);
   const down = composition ? 2 : 1;
   for (let left = x; left < x + width - side * 2;) {

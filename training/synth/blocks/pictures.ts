@@ -1,10 +1,11 @@
 import { createCanvas } from '@napi-rs/canvas';
 import { packagedFont, systemFont } from '../fonts.ts';
 import type { Box, Stroke } from '../geometry.ts';
+import { type Random, times } from '../random.ts';
 import type { Sheet } from '../sheet.ts';
 
 /** Plants and food, animals, people, objects, vehicles and buildings that all three picture fonts hold. */
-const PICTURE_RANGES = [
+const PICTURE_RANGES: [number, number][] = [
   [0x1f330, 0x1f393],
   [0x1f400, 0x1f43c],
   [0x1f400, 0x1f43c],
@@ -13,7 +14,13 @@ const PICTURE_RANGES = [
   [0x1f4ba, 0x1f4fc],
   [0x1f680, 0x1f6b6],
   [0x1f3a0, 0x1f3f0],
-] as const;
+];
+/** People, animals and birds in thin outline. */
+const HIEROGLYPH_RANGES: [number, number][] = [
+  [0x13000, 0x13075],
+  [0x130d2, 0x130fd],
+  [0x1313f, 0x1317e],
+];
 
 /** Turns a colour picture into what a one-colour press makes of it: outlines over screened greys. */
 function toOneColour(pixels: Uint8ClampedArray, side: number, shade: number, screen: number): void {
@@ -29,24 +36,51 @@ function toOneColour(pixels: Uint8ClampedArray, side: number, shade: number, scr
   }
 }
 
+/** Illustrators draw by hand too, so printed line art must not be told from handwriting by its smoothness. */
+function wobble(pixels: Uint8ClampedArray, side: number, random: Random): void {
+  const source = pixels.slice();
+  const reach = random.between(0.5, 1 + side / 70);
+  const [shiftsX, shiftsY] = times(2, () => times(side, random.wave(random.between(25, 60))));
+  for (let y = 0, to = 0; y < side; y++) {
+    for (let x = 0; x < side; x++) {
+      const [fromX, fromY] = [x + shiftsX![y]! * reach, y + shiftsY![x]! * reach];
+      const [across, down] = [fromX - Math.floor(fromX), fromY - Math.floor(fromY)];
+      const row = (at: number): number => (source[at] ?? 0) * (1 - across) + (source[at + 4] ?? 0) * across;
+      const from = (Math.floor(fromY) * side + Math.floor(fromX)) * 4;
+      for (let at = from; at < from + 4; at++) pixels[to++] = row(at) * (1 - down) + row(at + side * 4) * down;
+    }
+  }
+}
+
 export function cartoon({ press, random, accent }: Sheet, box: Box): void {
   const side = Math.round(Math.min(box.width, box.height));
   const context = createCanvas(side, side).getContext('2d');
-  const coloured = random.chance(0.55);
-  const lineArt = random.pick([
-    systemFont('Symbola'),
-    systemFont('Symbola'),
-    packagedFont('noto-emoji', 'emoji', '300-normal'),
+  const hieroglyphs = packagedFont('noto-sans-egyptian-hieroglyphs', 'egyptian-hieroglyphs');
+  const coloured = systemFont('Noto Color Emoji');
+  const family = random.weighted([
+    [5, coloured],
+    [3, systemFont('Symbola')],
+    [1.5, packagedFont('noto-emoji', 'emoji', '300-normal')],
+    [side > 70 ? 1.5 : 0, hieroglyphs],
   ]);
-  const [first, last] = random.pick(PICTURE_RANGES);
-  context.font = `${Math.round(side * 0.8)}px "${coloured ? systemFont('Noto Color Emoji') : lineArt}"`;
-  Object.assign(context, { fillStyle: accent, textAlign: 'center' });
-  context.fillText(String.fromCodePoint(random.integer(first, last)), side / 2, side * 0.77);
-  if (coloured && random.chance(accent === 'black' ? 0.85 : 0.1)) {
-    const image = context.getImageData(0, 0, side, side);
-    toOneColour(image.data, side, random.pick([0, 0, 0.7, 1.1]), random.pick([0, 0.8]));
-    context.putImageData(image, 0, 0);
+  const [first, last] = random.pick(family === hieroglyphs ? HIEROGLYPH_RANGES : PICTURE_RANGES);
+  const picture = String.fromCodePoint(random.integer(first, last));
+  context.font = `${Math.round(side * 0.8)}px "${family}"`;
+  Object.assign(context, { fillStyle: accent, strokeStyle: accent, textAlign: 'center' });
+  context.fillText(picture, side / 2, side * 0.77);
+  if (family !== coloured && side > 70 && random.chance(0.6)) {
+    // Brings heavy outlines down, and hairlines up, to the width of a pen.
+    const heavy = family.startsWith('noto-emoji');
+    context.lineWidth = heavy ? side * 0.026 - 1.8 : random.between(0.3, 1.2);
+    if (heavy) context.globalCompositeOperation = 'destination-out';
+    context.strokeText(picture, side / 2, side * 0.77);
   }
+  const image = context.getImageData(0, 0, side, side);
+  if (family === coloured && random.chance(accent === 'black' ? 0.9 : 0.1)) {
+    toOneColour(image.data, side, random.pick([0, 0, 0, 0.7, 1.1]), random.pick([0, 0.8]));
+  }
+  if (accent === 'black' && random.chance(0.6)) wobble(image.data, side, random);
+  context.putImageData(image, 0, 0);
   press.context.drawImage(context.canvas, box.x, box.y);
 }
 

@@ -1,86 +1,11 @@
-import { arc, type Box, centre, outline, type Point, path } from '../geometry.ts';
+import { arc, type Box, centre, type Point, path } from '../geometry.ts';
+import { ring, underline } from '../marks.ts';
 import { times } from '../random.ts';
 import type { Block, Sheet } from '../sheet.ts';
 import { randomTypeface } from '../typefaces.ts';
-import { annotate, answerIn, review, writtenEms } from './answers.ts';
+import { annotate, highlight, review } from './answers.ts';
+import { answerLine, brackets, counters, formula, fraction, frame, type Inline, lookalike } from './inlines.ts';
 import { cartoon } from './pictures.ts';
-
-/** Prints one piece of a line at a point on its baseline, and returns the width used. */
-export type Inline = (sheet: Sheet, at: Point) => number;
-
-export function brackets(sheet: Sheet, [x, y]: Point, answer = sheet.corpus.shortAnswer()): number {
-  const { press, random, emPx } = sheet;
-  const [open, close] = random.pick(['()', '()', '（）']);
-  const first = press.text(open!, [x, y]).width;
-  const width = emPx * Math.max(1.1, writtenEms(answer) * random.between(0.8, 1.4) + random.between(0, 1.2));
-  answerIn(sheet, { x: x + first, y: y - emPx * 1.1, width, height: emPx * 1.5 }, answer);
-  return first + width + press.text(close!, [x + first + width, y]).width;
-}
-
-export function answerLine(sheet: Sheet, [x, y]: Point, answer = sheet.corpus.shortAnswer()): number {
-  const { press, random, emPx } = sheet;
-  const width = emPx * (writtenEms(answer) * random.between(1, 1.4) + random.between(0.6, 3));
-  const level = y + emPx * random.between(0.08, 0.2);
-  press.line(path(x, level, x + width, level));
-  answerIn(sheet, { x, y: y - emPx * random.between(1, 1.3), width, height: emPx * 1.5 }, answer);
-  return width;
-}
-
-/** A box or circle that takes one sign or number, which is sometimes printed in it as an example. */
-export function frame(sheet: Sheet, [x, y]: Point): number {
-  const { press, random, emPx, accent } = sheet;
-  const side = emPx * random.between(1.05, 1.7);
-  const round = random.chance(0.5);
-  const width = round ? side : side * random.pick([1, 1, 1.5, 2.2]);
-  const box = { x: x + 3, y: y - emPx * 0.35 - side / 2, width, height: side };
-  press.line(round ? arc(centre(box), side / 2) : outline(box), { colour: accent });
-  const content = random.chance(round ? 0.8 : 0.2) ? random.pick('><=><=+-×÷') : String(random.integer(0, 30));
-  if (random.chance(0.12)) press.centred(content, centre(box));
-  else answerIn(sheet, box, content);
-  return width + 6;
-}
-
-export const fraction: Inline = ({ press, random, emPx }, [x, y]) => {
-  const part = (): string =>
-    random.chance(0.8) ? String(random.integer(1, 24)) : random.pick(['x', '2a', 'x+1', 'π']);
-  const [above, below] = [part(), part()];
-  const width = Math.max(press.measure(above), press.measure(below)) + emPx * 0.3;
-  const bar = y - emPx * 0.32;
-  press.centred(above, [x + 3 + width / 2, bar - emPx * 0.55], { italic: true });
-  press.centred(below, [x + 3 + width / 2, bar + emPx * 0.52], { italic: true });
-  press.line(path(x + 3, bar, x + 3 + width, bar));
-  return width + 6;
-};
-
-const formula: Inline = ({ press, random, corpus, emPx }, [x, y]) => {
-  if (random.chance(0.25)) {
-    const { width } = press.text(random.pick([corpus.number(), 'x-1', '3']), [x + emPx * 0.65, y], { italic: true });
-    const root = path(0, -0.3, 0.15, -0.4, 0.33, 0.08, 0.58, -0.88, 0.7 + width / emPx, -0.88);
-    press.line(root.map(([u, v]) => [x + u * emPx, y + v * emPx]));
-    return width + emPx * 0.8;
-  }
-  const body = random.chance(0.6) ? corpus.algebra() : random.pick(['x', 'cm', 'A', 'CO', 'y=ax', 'f(x)']);
-  const { width } = press.text(body, [x, y], { italic: true });
-  const level = y + emPx * random.pick([-0.4, 0.18]);
-  return width + press.text(random.pick('1223n'), [x + width, level], { emPx: emPx * 0.62 }).width;
-};
-
-/** Print that looks like an answer or a mark, and must stay. */
-const lookalike: Inline = ({ press, random, corpus, emPx }, [x, y]) => {
-  const text = random.pick([
-    `(${random.integer(1, 30)}分)`,
-    `(${random.integer(1, 9)})`,
-    `( ${random.pick('ABCD')} )`,
-    `(${corpus.pinyin()}  ${corpus.pinyin()})`,
-    `“${random.pick('√√××○△><=')}”`,
-    times(random.integer(1, 4), () => random.pick('①②③④○△□☆★●▲◇→…—～%℃≈≠?!《》')).join(''),
-    corpus.sum(),
-    ` ${corpus.number()} `,
-  ]);
-  const { width } = press.text(text, [x, y]);
-  if (random.chance(0.1)) press.line(path(x, y + emPx * 0.2, x + width, y + emPx * 0.2));
-  return width;
-};
 
 function emphasise({ press, random, emPx }: Sheet, box: Box): void {
   const y = box.y + emPx * 1.15;
@@ -119,7 +44,8 @@ export const paragraph: Block = (sheet, column) => {
         [4, brackets],
         [3, (_, at) => answerLine(sheet, at, english ? corpus.word() : undefined)],
         [0.4, frame],
-        [2, lookalike],
+        [2.5, lookalike],
+        [0.6, counters],
         [maths ? 4 : 0, fraction],
         [maths ? 5 : 0.3, formula],
         [1.5, () => 0],
@@ -127,6 +53,38 @@ export const paragraph: Block = (sheet, column) => {
     }
   }
   return lines * pitchPx;
+};
+
+/** A reading passage, closely set and most often in Kai, which looks more like handwriting than any other print. */
+export const passage: Block = (sheet, { x, y }) => {
+  const { press, random, corpus, emPx } = sheet;
+  const english = random.chance(0.25);
+  const face = random.chance(0.75) ? { hanzi: 'AR PL KaitiM GB', italic: random.chance(0.15) } : {};
+  const pitchPx = emPx * random.between(1.2, 1.7);
+  const [lines, ruled] = [random.integer(2, 4), random.chance(0.2)];
+  times(lines, (line) => {
+    const text = english ? corpus.english(70) : corpus.prose(random.pick([8, 30, 30, 30]));
+    const box = press.text(text, [x, y + (line + 0.8) * pitchPx], face);
+    const part = { ...box, x: x + box.width * random.between(0, 0.4), width: box.width * random.between(0.2, 0.6) };
+    if (ruled) emphasise(sheet, box);
+    else if (random.chance(sheet.answered * 0.35)) underline(sheet.pupil, part);
+    if (random.chance(sheet.answered * 0.2)) highlight(sheet, part);
+  });
+  return (lines + 0.15) * pitchPx;
+};
+
+/** Words or numbers set wide apart, for the pupil to ring. */
+export const wordChoices: Block = (sheet, { x, y, width }) => {
+  const { press, random, corpus, emPx } = sheet;
+  const word = random.pick([() => corpus.word(), () => corpus.prose(2), () => corpus.pinyin(), () => corpus.number()]);
+  const [across, down, pitchPx] = [random.integer(3, 6), random.integer(1, 3), emPx * random.between(1.8, 2.6)];
+  times(across * down, (i) => {
+    const at: Point = [x + emPx + ((i % across) * width) / across, y + (Math.floor(i / across) + 0.65) * pitchPx];
+    const box = press.text(word(), at);
+    if (random.chance(sheet.answered * 0.35)) ring(sheet.pupil, box);
+    else if (random.chance(0.2)) annotate(sheet, box);
+  });
+  return down * pitchPx;
 };
 
 export const options: Block = (sheet, { x, y, width }) => {
@@ -176,7 +134,10 @@ export const ruledLines: Block = (sheet, { x, y, width }) => {
   const { press, random, corpus, pupil, emPx, accent } = sheet;
   const staves = random.chance(0.2);
   const pitchPx = staves ? emPx * 2.4 : Math.max(sheet.linePitchPx, emPx * 1.5);
-  const rule = { dash: random.pick([[], [], [], [6, 4], [2, 3]]), colour: random.pick([accent, accent, '#777']) };
+  const rule = {
+    dash: random.pick([[], [], [], [6, 4], [2, 3]]),
+    colour: random.pick([accent, accent, '#666', '#999']),
+  };
   const lines = random.integer(1, 3);
   for (let line = 1; line <= lines; line++) {
     const level = y + line * pitchPx - (staves ? emPx * 0.7 : 2);

@@ -3,8 +3,8 @@ import { join } from '../marks.ts';
 import { times } from '../random.ts';
 import type { Block } from '../sheet.ts';
 import { answerIn, review, writeFraction } from './answers.ts';
+import { answerLine, brackets, fraction, frame } from './inlines.ts';
 import { cartoon } from './pictures.ts';
-import { answerLine, brackets, fraction, frame } from './prose.ts';
 
 /** Rows of mental arithmetic. The answer often touches the printed equals sign and is no larger than the print. */
 export const drills: Block = (sheet, column) => {

@@ -1,0 +1,112 @@
+import { arc, centre, outline, type Point, path, within } from '../geometry.ts';
+import { times } from '../random.ts';
+import type { Sheet } from '../sheet.ts';
+import { answerIn, writtenEms } from './answers.ts';
+import { cartoon, shade } from './pictures.ts';
+
+/** Prints one piece of a line at a point on its baseline, and returns the width used. */
+export type Inline = (sheet: Sheet, at: Point) => number;
+
+export function brackets(sheet: Sheet, [x, y]: Point, answer = sheet.corpus.shortAnswer()): number {
+  const { press, random, emPx } = sheet;
+  const [open, close] = random.pick(['()', '()', '（）']);
+  const first = press.text(open!, [x, y]).width;
+  const width = emPx * Math.max(1.1, writtenEms(answer) * random.between(0.8, 1.4) + random.between(0, 1.2));
+  answerIn(sheet, { x: x + first, y: y - emPx * 1.1, width, height: emPx * 1.5 }, answer);
+  return first + width + press.text(close!, [x + first + width, y]).width;
+}
+
+export function answerLine(sheet: Sheet, [x, y]: Point, answer = sheet.corpus.shortAnswer()): number {
+  const { press, random, emPx } = sheet;
+  const width = emPx * (writtenEms(answer) * random.between(1, 1.4) + random.between(0.6, 3));
+  const level = y + emPx * random.between(0.08, 0.2);
+  press.line(path(x, level, x + width, level));
+  answerIn(sheet, { x, y: y - emPx * random.between(1, 1.3), width, height: emPx * 1.5 }, answer);
+  return width;
+}
+
+/** A box or circle that takes one sign or number, which is sometimes printed in it as an example. */
+export function frame(sheet: Sheet, [x, y]: Point): number {
+  const { press, random, emPx, accent } = sheet;
+  const side = emPx * random.between(1.05, 1.7);
+  const round = random.chance(0.5);
+  const width = round ? side : side * random.pick([1, 1, 1.5, 2.2]);
+  const box = { x: x + 3, y: y - emPx * 0.35 - side / 2, width, height: side };
+  press.line(round ? arc(centre(box), side / 2) : outline(box), { colour: accent });
+  const content = random.chance(round ? 0.8 : 0.2) ? random.pick('><=><=+-×÷') : String(random.integer(0, 30));
+  if (random.chance(0.12)) press.centred(content, centre(box));
+  else answerIn(sheet, box, content);
+  return width + 6;
+}
+
+export const fraction: Inline = (sheet, [x, y]) => {
+  const { press, random, emPx } = sheet;
+  const part = (): string =>
+    random.chance(0.8) ? String(random.integer(1, 24)) : random.pick(['x', '2a', 'x+1', 'π']);
+  const [above, below] = [part(), part()];
+  const bar = y - emPx * 0.32;
+  const asked = random.chance(0.15) ? brackets(sheet, [x + 3, bar + emPx * 0.95], String(random.integer(2, 40))) : 0;
+  const width = asked || Math.max(press.measure(above), press.measure(below)) + emPx * 0.3;
+  press.centred(above, [x + 3 + width / 2, bar - emPx * 0.55], { italic: true });
+  if (!asked) press.centred(below, [x + 3 + width / 2, bar + emPx * 0.52], { italic: true });
+  press.line(path(x + 3, bar, x + 3 + width, bar));
+  return width + 6;
+};
+
+export const formula: Inline = ({ press, random, corpus, emPx }, [x, y]) => {
+  if (random.chance(0.25)) {
+    const { width } = press.text(random.pick([corpus.number(), 'x-1', '3']), [x + emPx * 0.65, y], { italic: true });
+    const root = path(0, -0.3, 0.15, -0.4, 0.33, 0.08, 0.58, -0.88, 0.7 + width / emPx, -0.88);
+    press.line(root.map(([u, v]) => [x + u * emPx, y + v * emPx]));
+    return width + emPx * 0.8;
+  }
+  const body = random.chance(0.6) ? corpus.algebra() : random.pick(['x', 'cm', 'A', 'CO', 'y=ax', 'f(x)']);
+  const { width } = press.text(body, [x, y], { italic: true });
+  const level = y + emPx * random.pick([-0.4, 0.18]);
+  return width + press.text(random.pick('1223n'), [x + width, level], { emPx: emPx * 0.62 }).width;
+};
+
+/** Print that looks like an answer or a mark, and must stay. */
+export const lookalike: Inline = ({ press, random, corpus, emPx }, [x, y]) => {
+  const text = random.pick([
+    `(${random.pick(['', '', '共 ', '每空 '])}${random.integer(1, 30)} 分)`,
+    `${corpus.number()}${random.pick('人个分元只么儿了小')}`,
+    `${random.pick('①②③④⑤⑥')} `,
+    `(${random.integer(1, 9)})`,
+    `( ${random.pick('ABCD')} )`,
+    `(${corpus.pinyin()}  ${corpus.pinyin()})`,
+    `“${random.pick('√√××○△><=')}”`,
+    times(random.integer(1, 4), () => random.pick('①②③④○△□☆★●▲◇→…—～%℃≈≠?!《》')).join(''),
+    corpus.sum(),
+    ` ${corpus.number()} `,
+  ]);
+  const { width } = press.text(text, [x, y], random.chance(0.25) ? { bold: true, hanzi: 'Noto Sans CJK JP' } : {});
+  if (random.chance(0.1)) press.line(path(x, y + emPx * 0.2, x + width, y + emPx * 0.2));
+  return width;
+};
+
+const SHAPES = [
+  arc([0.5, 0.5], 0.5),
+  path(0, 0, 1, 0, 1, 1, 0, 1, 0, 0),
+  path(0, 1, 0.5, 0, 1, 1, 0, 1),
+  path(0, 0, 0.5, 1, 1, 0, 0, 0),
+  path(0, 0.5, 0.5, 0, 1, 0.5, 0.5, 1, 0, 0.5),
+  path(0.7, 0.3, 0, 0.3, 0, 1, 0.7, 1, 0.7, 0.3, 1, 0, 0.3, 0, 0, 0.3, 0.3, 0, 1, 0, 1, 0.7, 0.7, 1),
+  times(11, (i) => arc([0.5, 0.5], i % 2 ? 0.22 : 0.55, i % 2 ? 0.22 : 0.55, i / 10 - 0.25)[0]!),
+];
+
+/** Small shapes or pictures to count, compare or continue. */
+export const counters: Inline = (sheet, [x, y]) => {
+  const { press, random, emPx, accent } = sheet;
+  const side = emPx * random.between(0.8, 1.45);
+  const [count, pictured] = [random.integer(1, 6), random.chance(0.35)];
+  const shapes = times(2, () => random.pick(SHAPES));
+  times(count, (i) => {
+    const box = { x: x + 4 + i * side * 1.25, y: y - emPx * 0.35 - side / 2, width: side, height: side };
+    const shape = within(box, random.pick(shapes));
+    if (pictured) return cartoon(sheet, { ...box, width: side * 1.25, height: side * 1.25 });
+    if (random.chance(0.25)) shade(sheet, shape);
+    press.line(shape, { colour: accent });
+  });
+  return count * side * 1.25 + 8;
+};
