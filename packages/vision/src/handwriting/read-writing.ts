@@ -1,0 +1,108 @@
+import type { Blob } from '../layout/blobs.ts';
+import { cheapest, sum } from '../layout/lists.ts';
+import { grow } from '../layout/rects.ts';
+import type { Readers } from '../layout/types.ts';
+import { type Candidate, heightOf, type Rect } from '../ocr/index.ts';
+import { transcripts } from './decode.ts';
+import { type Form, spell } from './forms.ts';
+import { type Patch, patchOf } from './patch.ts';
+import { secondOpinion } from './second-opinion.ts';
+import { WORD } from './symbol-strip.ts';
+
+/** A reading less likely than this is "not recognised", whether or not it is the right answer. */
+export const TRUSTED = 0.7;
+export const UNREAD: Candidate = { text: '', probability: 0 };
+
+export const HAS_FRACTION = /\{/;
+export const HAS_NO_WORDS = new RegExp(`^(?:${WORD}:)?(?:[^${WORD}]|\\(${WORD}+)*$`);
+
+/** Above this, asking the slower recogniser changes nothing. */
+const BEYOND_DOUBT = 0.995;
+/** No one look can rule a reading out altogether. */
+const FLOOR = 0.002;
+/** A reading of the wrong form counts this much against those of the right one. */
+const MISFIT_WEIGHT = 0.1;
+
+export interface Writing {
+  blobs: Blob[];
+  form: Form;
+  /** The height of the print beside it. */
+  textHeightPx: number;
+  /** The same place on the page itself, print and all, in case a stroke was given to the wrong layer. */
+  inPlace?: Patch;
+  /** Gives up unless the transcript of the first look matches this. */
+  onlyIf?: RegExp;
+}
+
+interface Look {
+  readings: Map<string, number>;
+  weight: number;
+}
+
+function lookOf(form: Form, candidates: readonly Candidate[], weight: number): Look {
+  const readings = new Map<string, number>();
+  for (const { text, probability } of candidates) {
+    const spelt = spell(form, text);
+    if (spelt) readings.set(spelt, (readings.get(spelt) ?? 0) + probability);
+  }
+  return { readings, weight };
+}
+
+/** The weighted geometric mean of the looks, so that a reading must be plausible to all of them. */
+function pool(looks: readonly Look[]): Candidate {
+  const mean = (probabilityIn: (look: Look) => number): number =>
+    Math.exp(
+      sum(looks, (look) => look.weight * Math.log(FLOOR + Math.max(0, probabilityIn(look)))) /
+        sum(looks, (look) => look.weight),
+    );
+  const texts = new Set(looks.flatMap((look) => [...look.readings.keys()]));
+  const scored = [...texts].map((text) => ({
+    text,
+    probability: mean((look) => look.readings.get(text) ?? 0) - FLOOR,
+  }));
+  const misfit = MISFIT_WEIGHT * mean((look) => 1 - sum([...look.readings.values()], (probability) => probability));
+  const best = cheapest(scored, (each) => -each.probability) ?? UNREAD;
+  return { text: best.text, probability: best.probability / (misfit + sum(scored, (each) => each.probability)) };
+}
+
+/** Reads a number, sign, letter or line of working. Nothing here knows what the answer should be. */
+export async function readWriting(
+  { blobs, form, textHeightPx, inPlace, onlyIf }: Writing,
+  { symbols, ocr }: Readers,
+): Promise<Candidate> {
+  const alone = patchOf(blobs);
+  const framed = (rect: Rect, room: number): Rect => {
+    const heightPx = Math.max(heightOf(rect), 0.75 * textHeightPx);
+    return grow(rect, 0.18 * heightPx, (heightPx * room - heightOf(rect)) / 2);
+  };
+  const see = async ({ image, rect }: Patch, room: number, stretch: number): Promise<Candidate[]> =>
+    transcripts((await symbols.read(image, framed(rect, room), stretch)).tracks);
+
+  const first = await see(alone, 1.15, 1.1);
+  const isStacked = HAS_FRACTION.test(first[0]?.text ?? '');
+  if (onlyIf && !onlyIf.test(first[0]?.text ?? '')) return UNREAD;
+  const looks = [
+    lookOf(form, first, 1),
+    lookOf(form, await (isStacked ? see(alone, 1.04, 1.4) : see(alone, 1.5, 1)), 1),
+  ];
+  if (inPlace) looks.push(lookOf(form, await (isStacked ? see(inPlace, 1.06, 1.25) : see(inPlace, 1.25, 1.05)), 1.5));
+  if (!isStacked && pool(looks).probability < BEYOND_DOUBT) {
+    const opinion = lookOf(form, await secondOpinion(ocr, alone.image, framed(alone.rect, 1.3)), 2);
+    // Where the recogniser sees nothing of the right form, it has no opinion.
+    looks.push({
+      ...opinion,
+      weight: opinion.weight * sum([...opinion.readings.values()], (probability) => probability),
+    });
+  }
+  return pool(looks);
+}
+
+/** Reads a line of words. It is as sure as its least sure letter. */
+export async function readWords(blobs: readonly Blob[], { ocr }: Readers): Promise<Candidate> {
+  const { image, rect } = patchOf(blobs);
+  const [line] = await ocr.recognise(image, [grow(rect, 0.15 * heightOf(rect), 0.08 * heightOf(rect))]);
+  const letters = line!.characters.filter(({ text }) => /[\p{L}\p{N}]/u.test(text));
+  return letters.length > 0
+    ? { text: line!.text.trim(), probability: Math.min(...letters.map((letter) => letter.probability)) }
+    : UNREAD;
+}

@@ -1,0 +1,86 @@
+import {
+  cutSymbolStrip,
+  STEP_PX,
+  STRIP_HEIGHT_PX,
+  SYMBOLS,
+  TRACKS,
+} from '../../packages/vision/src/handwriting/symbol-strip.ts';
+import type { Region } from '../../packages/vision/src/ocr/types.ts';
+import type { Raster } from '../../packages/vision/src/raster.ts';
+import type { Script } from '../synth/glyphs.ts';
+import { Hand, randomStyle } from '../synth/hand.ts';
+import { Random } from '../synth/random.ts';
+import { pupilScript } from './pupil-script.ts';
+import { clutter, SCENES } from './scenes.ts';
+import { type Label, Slate } from './slate.ts';
+import { penWriter, pressWriter } from './writers.ts';
+
+const WIDTH_STEP_PX = 8;
+const MAX_WIDTH_PX = 208;
+
+export interface TrainingLine {
+  strip: Raster;
+  /** For each track and step, the class of the symbol whose middle is there, or 0. */
+  targets: Uint8Array;
+}
+
+const slate = new Slate();
+
+/** Null where symbols crowd too closely for each to have a step. */
+function placeLabels(labels: readonly Label[], region: Region, steps: number): Uint8Array | null {
+  const targets = new Uint8Array(TRACKS.length * steps);
+  for (const [row, track] of TRACKS.entries()) {
+    let [step, previous] = [-1, ''];
+    for (const { symbol, x } of labels.filter((label) => label.track === track)) {
+      const wanted = Math.floor(((x - region.left) / (region.right - region.left)) * steps);
+      step = Math.max(wanted, step + (symbol === previous ? 2 : 1));
+      if (step >= steps || step > wanted + 2) return null;
+      targets[row * steps + step] = SYMBOLS.indexOf(symbol);
+      previous = symbol;
+    }
+  }
+  return targets;
+}
+
+/** One seed always gives the same line, or null for one that came out too long or too crowded. */
+export function synthesiseLine(seed: number, newScript: (random: Random) => Script): TrainingLine | null {
+  const random = new Random(seed);
+  slate.wipe();
+  const hand = new Hand(random, slate, pupilScript(newScript(random), random), {
+    ...randomStyle(random, 36),
+    sizePx: random.between(36, 50),
+    penWidthPx: 1.1 * 4 ** random.between(0, 1),
+    lean: 0.1 + random.jitter(0.17),
+    stretch: random.between(0.75, 1.25),
+    gapEms: random.pick([-0.1, -0.06, -0.02, 0.02, 0.06, 0.1, 0.16, 0.3]) + random.jitter(0.015),
+    mess: random.between(0.3, 1.25),
+  });
+  const desk = { random, slate, hand, pen: penWriter(hand), press: pressWriter(slate, random) };
+  random.weighted(SCENES)(desk);
+  clutter(desk);
+
+  const { left, top, right, bottom } = slate.inked;
+  const isStacked = slate.labels.some((label) => label.track !== 'line');
+  const height =
+    Math.max(bottom - top, 22) * (isStacked ? random.between(1, 1.25) : 1.05 * 2 ** (random.between(0, 1) ** 1.5));
+  const middle = (top + bottom) / 2 + random.jitter((height - (bottom - top)) / 6 + 0.4);
+  const pitch = height / STRIP_HEIGHT_PX / (isStacked ? random.between(1, 1.5) : random.between(0.85, 1.2));
+  const widthPx = Math.ceil(((right - left) / pitch + 8) / WIDTH_STEP_PX) * WIDTH_STEP_PX;
+  if (!(widthPx > 0 && widthPx <= MAX_WIDTH_PX)) return null;
+  const width = Math.max(widthPx, 3 * WIDTH_STEP_PX) * pitch;
+  const start = left - (width - (right - left)) * random.between(0.15, 0.85);
+  const region = {
+    left: start,
+    right: start + width,
+    top: middle - height / 2,
+    bottom: middle + height / 2,
+    slope: random.jitter(0.02),
+  };
+
+  const words = new Int32Array(slate.data.buffer);
+  for (let at = 0; at < words.length; at++) words[at] = ~words[at]!;
+  const paper: Raster = { data: slate.data, width: slate.width, height: slate.height, channels: 1 };
+  const strip = cutSymbolStrip(paper, region, height / STRIP_HEIGHT_PX / pitch);
+  const targets = placeLabels(slate.labels, region, strip.width / STEP_PX);
+  return targets && { strip, targets };
+}

@@ -1,0 +1,49 @@
+"""The symbol reader: convolutions over a strip, and one CTC output each for the line, numerators and denominators."""
+
+import torch
+from ink.network import convolution
+from torch import Tensor, nn
+from torch.nn import functional
+
+# These four agree with packages/vision/src/handwriting/symbol-strip.ts.
+HEIGHT_PX = 40
+STEP_PX = 4
+TRACKS = 3
+CLASSES = 38
+
+FEATURES = 160
+
+
+def along(inputs: int, kernel: tuple[int, int], dilation: int = 1) -> nn.Sequential:
+    padding = (0, kernel[1] // 2 * dilation)
+    return nn.Sequential(
+        nn.Conv2d(inputs, FEATURES, kernel, padding=padding, dilation=(1, dilation), bias=False),
+        nn.BatchNorm2d(FEATURES),
+    )
+
+
+class ReaderNetwork(nn.Module):
+    """Maps darkness (0 is paper, 1 is ink) to logits, as batch x track x step x class."""
+
+    def __init__(self) -> None:
+        super().__init__()
+        self.stem = nn.Sequential(convolution(1, 16, kernel=4, stride=2), nn.ReLU(), convolution(16, 48, stride=2))
+        self.strokes = convolution(48, 48)
+        self.shrink = nn.Sequential(nn.Conv2d(48, 80, 3, (2, 1), 1, bias=False), nn.BatchNorm2d(80))
+        self.shapes = convolution(80, 80)
+        self.collapse = along(80 * HEIGHT_PX // 8, (1, 1))
+        self.context = nn.ModuleList(along(FEATURES, (1, 3), dilation) for dilation in (1, 2, 1))
+        self.head = nn.Conv2d(FEATURES, TRACKS * CLASSES, 1)
+
+    def forward(self, darkness: Tensor, inside: Tensor | None = None) -> Tensor:
+        """Training packs many lines into a row. `inside` is 0 on the steps between them, and keeps them apart."""
+        features = functional.relu(self.stem(darkness))
+        features = functional.relu(features + self.strokes(features))
+        features = functional.relu(self.shrink(features))
+        features = functional.relu(features + self.shapes(features))
+        features = functional.relu(self.collapse(torch.cat(torch.split(features, 1, 2), 1)))
+        for layer in self.context:
+            features = features if inside is None else features * inside
+            features = functional.relu(features + layer(features))
+        logits: Tensor = self.head(features)
+        return logits.reshape(logits.shape[0], TRACKS, CLASSES, -1).transpose(2, 3)

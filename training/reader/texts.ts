@@ -1,0 +1,67 @@
+import { type Random, times } from '../synth/random.ts';
+
+// Every digit is drawn at random and no sum is true, so the reader cannot learn to expect an answer.
+
+const UNITS = '元角分时秒米厘毫千克吨升个只本人张棵朵页岁天万亿平方解答余';
+const COMMON =
+  '的是在有和了不这中大为上们到说要就出会可也你对生能而子那得于着下自之年过发后作里用道行所然家种事成多经么去法学如都同现当没动面起看定还进好小部其些主样理心她前开但因从想实日三四五六七八九百共买';
+
+export function digits(random: Random, count: number): string {
+  const roundness = random.pick([0, 0, 0, 0.55]);
+  return times(count, (place) => (place && random.chance(roundness) ? 0 : random.integer(0, 9))).join('');
+}
+
+export function wholeNumber(random: Random): string {
+  return digits(random, random.pick([1, 1, 2, 2, 2, 2, 3, 3, 3, 4, 4, 5, 6]));
+}
+
+const short = (random: Random): string => digits(random, random.pick([1, 1, 1, 2, 2, 2, 3]));
+
+function decimal(random: Random): string {
+  return `${random.chance(0.3) ? 0 : short(random)}.${short(random)}`;
+}
+
+export function fraction(random: Random): string {
+  const whole = random.chance(0.18) ? random.pick([1, 1, 2, random.integer(1, 19)]) : '';
+  const top = random.chance(0.2) ? '1' : short(random);
+  const more = random.chance(0.04) ? random.pick('+-×') + random.pick([digits(random, 1), 'x', 'a']) : '';
+  return `${whole}{${top}${more}|${short(random)}}`;
+}
+
+export function numberAnswer(random: Random): string {
+  return random.weighted<() => string>([
+    [76, () => wholeNumber(random)],
+    [14, () => decimal(random)],
+    [4, () => `${short(random)}${'…'.repeat(random.pick([3, 3, 4, 5, 6, 6]))}${short(random)}`],
+    [2, () => `${short(random)}%`],
+    [1.5, () => `-${short(random)}`],
+    [1.5, () => `${short(random)}:${short(random)}`],
+    [0.6, () => `${short(random)}/${short(random)}`],
+  ])();
+}
+
+export function expression(random: Random, fractionShare: number): string {
+  const term = (): string => {
+    if (random.chance(fractionShare)) return fraction(random);
+    if (random.chance(0.1)) return random.pick(['', digits(random, 1)]) + random.pick('xxxxXy');
+    return random.chance(0.15) ? decimal(random) : short(random);
+  };
+  const sign = (): string => random.pick('++--××÷÷=');
+  const pair = term() + sign() + term();
+  return random.weighted([
+    [6, pair],
+    [1, `(${pair})`],
+    [1, `${term()}${sign()}(${term()}`],
+    [1, `${term()})${sign()}${term()}`],
+    [1, sign() + pair],
+  ]);
+}
+
+export function unit(random: Random): string {
+  return random.pick(UNITS);
+}
+
+export function words(random: Random): string {
+  if (random.chance(0.25)) return times(random.integer(2, 5), () => random.pick('adefhkmmnprstuvwGHKMNRW')).join('');
+  return times(random.integer(1, 3), () => random.pick(random.chance(0.4) ? UNITS : COMMON)).join('');
+}

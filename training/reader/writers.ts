@@ -1,0 +1,164 @@
+import { createCanvas } from '@napi-rs/canvas';
+import { FRACTION, SYMBOLS, type Track, WORD } from '../../packages/vision/src/handwriting/symbol-strip.ts';
+import { systemFont } from '../synth/fonts.ts';
+import { type Point, path } from '../synth/geometry.ts';
+import type { Hand } from '../synth/hand.ts';
+import type { Random } from '../synth/random.ts';
+import { randomTypeface } from '../synth/typefaces.ts';
+import type { Slate, Stamp } from './slate.ts';
+
+/** A pen or a press. */
+export interface Writer {
+  /** The height of a digit. */
+  heightPx: number;
+  /** How far things stray from their place, as a share of that height. */
+  slack: number;
+  /** Puts a character with the middle of its left side at `at`, and returns its width and the gap after it. */
+  put(character: string, at: Point, scale: number): [width: number, gap: number];
+  rule(from: Point, to: Point): void;
+}
+
+export function penWriter(hand: Hand): Writer {
+  const { random, style } = hand;
+  const heightPx = style.sizePx * 0.76;
+  const zeroScale = random.pick([1, 1, 0.85, 0.7, 0.55]);
+  const tailScale = random.pick([1, 1, 1.15, 1.35]);
+  const linksZeros = random.chance(0.15);
+  const dotLift = random.pick([0, 0, 0.1, 0.35]);
+  let lastZeroTop: Point | null = null;
+  return {
+    heightPx,
+    slack: 0.09,
+    rule: (from, to) => hand.sketch([from, to]),
+    put(character, [x, middle], scale) {
+      const height = heightPx * scale;
+      let [own, drop] = [1, 0];
+      if (character === '0') [own, drop] = [zeroScale, random.jitter(0.25) * (1 - zeroScale)];
+      else if ('79'.includes(character)) [own, drop] = [tailScale, (tailScale - 1) * random.between(0.3, 0.9)];
+      else if ('146'.includes(character)) own = random.between(1, tailScale);
+      else if ('+-×÷=<>'.includes(character)) [own, drop] = [random.between(0.8, 1.45), random.jitter(0.07)];
+      else if (character === '.') [own, drop] = [1, -dotLift];
+      else if (character === '…') drop = -0.35;
+      else if (character === '/') own = 1.35;
+      const baseline = middle + (own / 2 + drop) * height;
+      const written = character === '…' ? '.' : character === '.' ? random.pick('....、,') : character;
+      const { width } = hand.write(written, [x, baseline], style.sizePx * scale * own);
+      const gap = style.sizePx * scale * own * (style.gapEms + 0.04);
+      const top: Point = [x + (width - gap) * 0.6, baseline - own * height];
+      const follows = lastZeroTop && Math.hypot(top[0] - lastZeroTop[0], top[1] - lastZeroTop[1]) < height * 0.9;
+      if (character === '0' && linksZeros && follows) hand.draw([lastZeroTop!, top]);
+      lastZeroTop = character === '0' ? top : null;
+      return [width - gap, '.…'.includes(character) ? Math.max(gap, height * 0.12) : gap];
+    },
+  };
+}
+
+const STAMP_SIDE_PX = 96;
+const STAMP_ORIGIN: Point = [16, 64];
+const context = createCanvas(STAMP_SIDE_PX, STAMP_SIDE_PX).getContext('2d');
+const stamps = new Map<string, Stamp>();
+
+function stampOf(character: string, font: string): Stamp {
+  let stamp = stamps.get(font + character);
+  if (!stamp) {
+    context.clearRect(0, 0, STAMP_SIDE_PX, STAMP_SIDE_PX);
+    context.font = font;
+    context.fillText(character, ...STAMP_ORIGIN);
+    const metrics = context.measureText(character);
+    const [left, top] = [-Math.ceil(metrics.actualBoundingBoxLeft), -Math.ceil(metrics.actualBoundingBoxAscent)];
+    const width = Math.max(1, Math.ceil(metrics.actualBoundingBoxRight) - left);
+    const height = Math.max(1, Math.ceil(metrics.actualBoundingBoxDescent) - top);
+    const { data } = context.getImageData(STAMP_ORIGIN[0] + left, STAMP_ORIGIN[1] + top, width, height);
+    const ink = Uint8Array.from({ length: width * height }, (_, at) => data[at * 4 + 3]!);
+    stamp = { ink, width, height, left, top, advance: metrics.width };
+    stamps.set(font + character, stamp);
+  }
+  return stamp;
+}
+
+export function pressWriter(slate: Slate, random: Random): Writer {
+  const face = randomTypeface(random, random.pick([30, 38, 46]), 'body');
+  const latin = random.chance(0.08) ? systemFont('DejaVu Sans') : face.latin;
+  const wideSigns = random.chance(0.4);
+  const signGap = face.emPx * random.pick([0, 0, 0.1, 0.25, 0.4]);
+  const tracking = face.emPx * random.pick([-0.03, 0, 0, 0, 0.04, 0.35]);
+  const minus = wideSigns ? '－' : random.pick('−−–-');
+  const ruleRadiusPx = random.between(0.5, 1.4);
+  const heightPx = face.emPx * 0.7;
+  return {
+    heightPx,
+    slack: 0.01,
+    rule: (from, to) => {
+      slate.segment(from, to, ruleRadiusPx, 1);
+      slate.segment(to, to, ruleRadiusPx, 1);
+    },
+    put(character, [x, middle], scale) {
+      const isSign = '+-×÷=≈<>'.includes(character);
+      const family = character > '⿿' || character === '…' || (isSign && wideSigns) ? face.hanzi : latin;
+      const cut = `${/[xy]/.test(character) && !wideSigns ? 'italic ' : ''}${face.bold ? 'bold ' : ''}`;
+      const wide = wideSigns && '+=<>'.includes(character) && String.fromCharCode(character.charCodeAt(0) + 0xfee0);
+      const shown = character === '-' ? minus : wide || character;
+      const stamp = stampOf(shown, `${cut}${Math.round(face.emPx * scale)}px "${family}"`);
+      const margin = isSign ? signGap : 0;
+      slate.stamp(stamp, [x + margin, middle + (heightPx * scale) / 2]);
+      return [stamp.advance + 2 * margin, tracking];
+    },
+  };
+}
+
+function writeRun(
+  slate: Slate,
+  writer: Writer,
+  text: string,
+  [left, middle]: Point,
+  scale: number,
+  track: Track,
+): number {
+  let x = left;
+  for (const character of text) {
+    if (character === ' ') {
+      x += writer.heightPx * 0.5;
+      continue;
+    }
+    const [width, gap] = writer.put(character, [x, middle], scale);
+    const symbol = character === 'X' ? 'x' : character;
+    slate.labels.push({ symbol: SYMBOLS.includes(symbol) ? symbol : WORD, track, x: x + width / 2 });
+    // However tightly others touch, a 1 written over its neighbour could be read by nobody.
+    x += Math.max(width + gap, writer.heightPx * scale * 0.24);
+  }
+  return x;
+}
+
+function writeFraction(slate: Slate, writer: Writer, parts: string[], [left, middle]: Point, random: Random): number {
+  const scale = random.pick([0.75, 1, 1]);
+  const height = writer.heightPx * scale;
+  const stray = (): number => random.jitter(writer.slack * height);
+  const longest = Math.max(...parts.map((part) => part.length));
+  const overhang = height * random.between(0.02, 0.3);
+  const bar = middle - Math.abs(stray()) * 3 + stray();
+  const spread = height * random.between(0.58, 0.88) + (writer.slack < 0.05 ? height * 0.1 : 0);
+  const ends = parts.map((part, index) => {
+    const x = left + overhang + (longest - part.length) * height * 0.35 + stray() * 1.5;
+    const at: Point = [
+      x + (part === '1' ? writer.slack * height * 3 : 0),
+      bar + (index ? spread : -spread) + stray() / 2,
+    ];
+    return writeRun(slate, writer, part, at, scale, index ? 'denominator' : 'numerator');
+  });
+  const right = Math.max(...ends, left + height * 0.6) + overhang;
+  const [from, to] = path(left + stray() * 1.5, bar + Math.abs(stray()), right + stray(), bar - Math.abs(stray()));
+  writer.rule(from!, to!);
+  slate.labels.push({ symbol: FRACTION, track: 'line', x: (left + right) / 2 });
+  return right + height * 0.1;
+}
+
+/** Writes `text`, in which `{3|4}` is a stacked fraction, and returns where it ends. */
+export function write(slate: Slate, writer: Writer, text: string, [left, middle]: Point, random: Random): number {
+  let x = left;
+  for (const piece of text.split(/(\{.*?\})/)) {
+    x = piece.startsWith('{')
+      ? writeFraction(slate, writer, piece.slice(1, -1).split('|'), [x, middle], random)
+      : writeRun(slate, writer, piece, [x, middle], 1, 'line');
+  }
+  return x;
+}
