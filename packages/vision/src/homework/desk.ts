@@ -1,0 +1,29 @@
+import type { Blob } from '../layout/blobs.ts';
+import type { Neighbours } from '../layout/neighbours.ts';
+import type { PageLayout, Readers } from '../layout/types.ts';
+import type { Candidate, Rect } from '../ocr/index.ts';
+
+/** What reading any item of a page needs. */
+export interface Desk {
+  layout: PageLayout;
+  readers: Readers;
+  /** Ink that may be an answer: the pupil's, and print that is part of no question, as neat writing can seem. */
+  looseNear: Neighbours<Blob>;
+}
+
+/** What the pupil wrote, and how sure the reading is. */
+export interface Answer extends Candidate {
+  blobs: Blob[];
+  /** The lines that lead up to it, if all of them could be read. */
+  working?: string[];
+}
+
+/** A question and its answer as they stand on the page, before any marking. */
+export interface ReadItem {
+  label: string;
+  /** The instruction that the question stands under. */
+  heading: string;
+  question: Candidate;
+  rect: Rect;
+  answer: Answer | undefined;
+}

@@ -1,0 +1,108 @@
+import { heightOf, type Rect } from '../ocr/index.ts';
+import { splitWhere, sum, without } from './lists.ts';
+import { type Numbering, numberingOf } from './numbering.ts';
+import { centredIn, centreY, overlapX, unite } from './rects.ts';
+import { isBlank, isFraction, joinTokens } from './tokens.ts';
+import type { Line, PageLayout, Token } from './types.ts';
+
+/** One of the things that stand side by side on a line: a sum, an option, or a stretch of running text. */
+export interface Cell extends Rect {
+  numbering: Numbering | undefined;
+  /** Without the numbering. */
+  tokens: Token[];
+  text: string;
+  line: Line;
+  /** A sum or equation, words, or what is too slight to be either, such as a page number or stray handwriting. */
+  kind: 'maths' | 'prose' | 'scrap';
+  /** The cell with the free paper to its right and below it. */
+  room: Rect;
+}
+
+const SIGN = /^[-+×÷=≈<>:/]$/;
+const UNITS = /[元角分时秒小钟千厘毫米克吨升平立方公顷斤里万亿年月日天周个°]|[kcdm]?[mgl][²³]?|min|[ths]/gi;
+
+/** A sum's text with each fraction as a digit and each blank as a box. */
+export function shapeOf(tokens: readonly Token[]): string {
+  return tokens.map((token) => (isFraction(token) ? '1' : isBlank(token) ? '□' : token.text)).join('');
+}
+
+function kindOf(tokens: readonly Token[], isNumbered: boolean): Cell['kind'] {
+  const shape = shapeOf(tokens);
+  const bare = shape.replace(UNITS, '').replace(/^[*※★☆△▲]|[。；;，,]$/g, '');
+  if (
+    /^[\d(□xy.-][-+×÷=≈<>:：/%.…·()[\]□\dxy]+$/i.test(bare) &&
+    /[\d□)xy%][-+×÷=≈<>□:：x]/i.test(bare) &&
+    /\d/.test(bare)
+  )
+    return 'maths';
+  const isSure = sum(tokens, (token) => token.probability) > 0.8 * tokens.length;
+  const isWordy = /\p{Script=Han}.*\p{Script=Han}|[a-z]{3}|^[A-F][.、]./iu.test(shape);
+  return (isSure && isWordy) || shape.includes('□') || (isNumbered && /\p{L}/u.test(shape)) ? 'prose' : 'scrap';
+}
+
+function splitLine({ tokens, heightPx }: Line, { ink }: PageLayout): Token[][] {
+  return splitWhere(tokens, (run, next, index) => {
+    const last = run.at(-1)!;
+    const gap = (next.left - last.right) / heightPx;
+    if (/^[=≈]$/.test(last.text) && !isBlank(next)) {
+      const between = { left: last.right, right: next.left, top: last.axis - heightPx, bottom: last.axis + heightPx };
+      return (
+        gap > 1.2 ||
+        (gap > 0.6 &&
+          centredIn(between, ink.pupil).some((blob) => heightOf(blob) > 0.7 * heightPx) &&
+          !/[□xy]/i.test(shapeOf(run)))
+      );
+    }
+    if (isBlank(next) && index === tokens.length - 1) return false;
+    const isJoined =
+      SIGN.test(last.text) ||
+      SIGN.test(next.text) ||
+      last.text === '(' ||
+      next.text === ')' ||
+      /^\(?\d+[.、)]$/.test(shapeOf(run));
+    return gap > (isJoined ? 2.6 : isBlank(last) || isBlank(next) ? 1.4 : 1.05);
+  });
+}
+
+/** Cuts a page's lines into cells, in reading order. */
+export function findCells(layout: PageLayout): Cell[] {
+  const cells = layout.lines.flatMap((line) =>
+    splitLine(line, layout).map((all): Cell => {
+      const numbering = numberingOf(all, line, layout.lines);
+      const tokens = without(all, numbering?.tokens ?? []);
+      const rect = unite(all);
+      return {
+        ...rect,
+        numbering,
+        tokens,
+        text: joinTokens(tokens),
+        line,
+        kind: kindOf(tokens, Boolean(numbering)),
+        room: rect,
+      };
+    }),
+  );
+  const solid = cells.filter((cell) => cell.kind !== 'scrap');
+  return cells.map((cell) => {
+    const { line } = cell;
+    const margin = 1.6 * line.heightPx;
+    const next = solid.find((other) => other.line === line && other.left > cell.left);
+    const across = { ...cell.room, left: cell.left - margin, right: next?.left ?? line.column.right };
+    const span = {
+      ...across,
+      left: cell.left,
+      right: Math.max(cell.right, Math.min(across.right - margin, cell.right + 3 * margin)),
+    };
+    const below = solid.filter(
+      (other) => other.line !== line && other.top > centreY(cell) && other.line.column === line.column,
+    );
+    const blocking = below.filter(
+      (other) =>
+        overlapX(other, span) > 0 || (other.numbering && other.numbering.level !== 'part' && other.kind === 'prose'),
+    );
+    return {
+      ...cell,
+      room: { ...across, bottom: Math.min(line.column.bottom, ...blocking.map((other) => other.top)) },
+    };
+  });
+}

@@ -1,0 +1,35 @@
+export function sum<T>(things: readonly T[], measure: (thing: T) => number): number {
+  return things.reduce((total, thing) => total + measure(thing), 0);
+}
+
+/** The thing with the lowest finite cost, if any has one. */
+export function cheapest<T>(things: Iterable<T>, cost: (thing: T) => number): T | undefined {
+  let best: T | undefined;
+  let least = Infinity;
+  for (const thing of things) {
+    const own = cost(thing);
+    if (own < least) [best, least] = [thing, own];
+  }
+  return best;
+}
+
+/** 0 for no values. */
+export function percentile(values: readonly number[], share: number): number {
+  return Float64Array.from(values).sort()[Math.round(share * (values.length - 1))] ?? 0;
+}
+
+/** Cuts a list wherever `isCut` holds for the run so far and the next thing. */
+export function splitWhere<T>(things: readonly T[], isCut: (run: T[], next: T, index: number) => boolean): T[][] {
+  const runs: T[][] = [];
+  for (const [index, thing] of things.entries()) {
+    const run = runs.at(-1);
+    if (run && !isCut(run, thing, index)) run.push(thing);
+    else runs.push([thing]);
+  }
+  return runs;
+}
+
+export function without<T>(things: readonly T[], unwanted: Iterable<T>): T[] {
+  const dropped = new Set(unwanted);
+  return things.filter((thing) => !dropped.has(thing));
+}
