@@ -1,0 +1,35 @@
+import { gunzipSync, gzipSync } from 'node:zlib';
+import { FEATURE_ROWS } from './features.ts';
+
+/** Softmax regression with no bias: `FEATURE_ROWS` rows of one weight a class, each to be multiplied by `scale`. */
+export interface LinearModel {
+  weights: Int8Array | Float32Array;
+  scale: number;
+}
+
+export function predict({ weights, scale }: LinearModel, features: readonly number[]): number[] {
+  const classes = weights.length / FEATURE_ROWS;
+  const sums = new Array<number>(classes).fill(0);
+  for (const row of features) {
+    for (let column = 0; column < classes; column++) sums[column]! += weights[row * classes + column]!;
+  }
+  const top = Math.max(...sums);
+  const odds = sums.map((sum) => Math.exp(((sum - top) * scale) / Math.sqrt(features.length || 1)));
+  const total = odds.reduce((sum, value) => sum + value);
+  return odds.map((value) => value / total);
+}
+
+/** The file is gzip round a little-endian float32 scale and a signed byte for each weight. */
+export function packModel({ weights, scale }: LinearModel): Buffer {
+  let largest = 0;
+  for (const weight of weights) largest = Math.max(largest, Math.abs(weight));
+  const bytes = Buffer.alloc(4 + weights.length);
+  bytes.writeFloatLE((scale * largest) / 127);
+  for (const [at, weight] of weights.entries()) bytes.writeInt8(Math.round((127 * weight) / largest), 4 + at);
+  return gzipSync(bytes, { level: 9 });
+}
+
+export function unpackModel(file: Uint8Array): LinearModel {
+  const bytes = gunzipSync(file);
+  return { scale: bytes.readFloatLE(), weights: new Int8Array(bytes.buffer, bytes.byteOffset + 4, bytes.length - 4) };
+}
