@@ -1,0 +1,95 @@
+import { boxAround, clamp, type Quad, type Size } from '@notebook/domain';
+import type { InkLayers } from '../ink/layers.ts';
+import { grow } from '../layout/rects.ts';
+import { heightOf, type Rect, widthOf } from '../ocr/index.ts';
+import type { Raster } from '../raster.ts';
+
+/** The green of a pixel that counts as ink on evenly lit paper. */
+export const INK_BELOW = 170;
+
+/** Whole pixels, at least one each way, inside the image. */
+export function wholeRect(rect: Rect, { width, height }: Size): Rect {
+  const [left, top] = [clamp(Math.round(rect.left), 0, width - 1), clamp(Math.round(rect.top), 0, height - 1)];
+  return {
+    left,
+    top,
+    right: clamp(Math.round(rect.right), left + 1, width),
+    bottom: clamp(Math.round(rect.bottom), top + 1, height),
+  };
+}
+
+export function cut(image: Raster, rect: Rect): Raster {
+  const [width, height, { channels }] = [widthOf(rect), heightOf(rect), image];
+  if (width === image.width && height === image.height) return image;
+  const data = new Uint8Array(width * height * channels);
+  for (let row = 0; row < height; row++) {
+    const from = ((rect.top + row) * image.width + rect.left) * channels;
+    data.set(image.data.subarray(from, from + width * channels), row * width * channels);
+  }
+  return { data, width, height, channels };
+}
+
+export function cutLayers(layers: InkLayers, rect: Rect): InkLayers {
+  const { even, blank, handwriting } = layers;
+  return { ...layers, even: cut(even, rect), blank: cut(blank, rect), handwriting: cut(handwriting, rect) };
+}
+
+/** Ink in each row or column, split by whether it lies within the drawn outline. */
+interface Profile {
+  inside: Uint32Array;
+  outside: Uint32Array;
+}
+
+/**
+ * The rectangle that a finger-drawn outline (in pixels, clockwise) was meant to be. Each side moves by up to a
+ * character, and by the outline's tilt, to where it cuts through the least ink.
+ */
+export function snapToPaper(outline: Quad, { even, textHeightPx }: InkLayers): Rect {
+  const bounds = boxAround(outline);
+  const drawn = { left: bounds.x, top: bounds.y, right: bounds.x + bounds.width, bottom: bounds.y + bounds.height };
+  const reach = Math.round(0.8 * textHeightPx);
+  const search = wholeRect(grow(drawn, reach), even);
+  const profile = (length: number): Profile => ({ inside: new Uint32Array(length), outside: new Uint32Array(length) });
+  const [rows, columns] = [profile(even.height), profile(even.width)];
+  for (let y = search.top; y < search.bottom; y++) {
+    for (let x = search.left; x < search.right; x++) {
+      if (even.data[(y * even.width + x) * 3 + 1]! >= INK_BELOW) continue;
+      const side = isWithin(outline, x + 0.5, y + 0.5) ? 'inside' : 'outside';
+      if (x >= drawn.left && x < drawn.right) rows[side][y]!++;
+      if (y >= drawn.top && y < drawn.bottom) columns[side][x]!++;
+    }
+  }
+
+  const [xs, ys] = [outline.map(({ x }) => x), outline.map(({ y }) => y)].map((values) => values.sort((a, b) => a - b));
+  const snap = ({ inside, outside }: Profile, outermost: number, places: number[], inward: 1 | -1): number => {
+    const [outer, inner, opposite] = (inward > 0 ? places : places.toReversed()) as [number, number, number];
+    const innermost = inner + inward * Math.min(reach, Math.abs(opposite - inner) / 3);
+    let [best, least, misplaced] = [outermost, Infinity, 0];
+    for (let at = outermost; inward * (innermost - at) >= 0 && at in inside; at += inward) {
+      const crossed =
+        inside[at]! + outside[at]! + (inside[at + 2 * inward] ?? 0) / 8 + (outside[at + 2 * inward] ?? 0) / 8;
+      // The page's own edge cuts nothing, whatever touches it.
+      const isEdge = !(at - inward in inside);
+      const cost = misplaced + (isEdge ? 0 : crossed * textHeightPx) + Math.abs(at - outer) / 2;
+      if (cost < least) [best, least] = [at, cost];
+      misplaced += 2 * inside[at]! - outside[at]!;
+    }
+    return best;
+  };
+  return wholeRect(
+    {
+      left: snap(columns, search.left, xs!, 1),
+      top: snap(rows, search.top, ys!, 1),
+      right: snap(columns, search.right - 1, xs!, -1) + 1,
+      bottom: snap(rows, search.bottom - 1, ys!, -1) + 1,
+    },
+    even,
+  );
+}
+
+function isWithin(outline: Quad, x: number, y: number): boolean {
+  return outline.every((from, index) => {
+    const to = outline[(index + 1) % 4]!;
+    return (to.x - from.x) * (y - from.y) >= (to.y - from.y) * (x - from.x);
+  });
+}

@@ -1,0 +1,82 @@
+import { type Language, MAX, MIN_CONFIDENCE, type QuestionContent, type TutorJob } from '@notebook/domain';
+import { mark } from '@notebook/marking';
+import { toRect } from '../layout/rects.ts';
+import { cut, wholeRect } from '../page/cut.ts';
+import { decodePhoto } from '../page/decode.ts';
+import { toSharp } from '../raster.ts';
+import { ask, type TutorOptions } from './chat.ts';
+import { diagnosing, type Solution, solving } from './prompts.ts';
+import { asStoredText } from './reply.ts';
+import { withSumsChecked } from './sums.ts';
+
+export { TutorError, type TutorOptions } from './chat.ts';
+
+export interface TutorClient {
+  /** Rejects with a `TutorError`, or with the signal's reason. A question that it cannot answer stays unanswered. */
+  explain(job: TutorJob, signal: AbortSignal): Promise<QuestionContent>;
+}
+
+/** A model's time grows with the pixels that it is shown. */
+const IMAGE_SIDE_PX = 1024;
+
+export function createTutor(options: TutorOptions): TutorClient {
+  return {
+    async explain(job, signal) {
+      const solution = await ask(options, solving(job, await questionJpeg(job)), signal);
+      const { content, isRight } = withSolution(job.content, solution, job.language);
+      if (isRight || !content.myAnswer || !content.correctAnswer || content.errorType !== 'unknown') return content;
+      // The answer is worth keeping even if the cause of the mistake cannot be had.
+      const diagnosis = await ask(options, diagnosing(content), signal).catch(() => null);
+      return diagnosis && diagnosis.confidence >= MIN_CONFIDENCE
+        ? { ...content, errorType: diagnosis.errorType }
+        : content;
+    },
+  };
+}
+
+async function questionJpeg({ image, box }: TutorJob): Promise<Buffer> {
+  const { pixels } = await decodePhoto(image);
+  return toSharp(cut(pixels, wholeRect(toRect(box, pixels), pixels)))
+    .resize(IMAGE_SIDE_PX, IMAGE_SIDE_PX, { fit: 'inside', withoutEnlargement: true })
+    .jpeg({ quality: 90 })
+    .toBuffer();
+}
+
+function withSolution(
+  read: QuestionContent,
+  solution: Solution,
+  language: Language,
+): { content: QuestionContent; isRight: boolean } {
+  if (solution.confidence < MIN_CONFIDENCE) return { content: read, isRight: false };
+  const { subject, difficulty } = solution;
+  const typeset = asStoredText(solution.text).slice(0, MAX.textLength);
+  const text = !read.text || lettersOf(typeset) === lettersOf(read.text) ? typeset || read.text : read.text;
+  const working = withSumsChecked(
+    {
+      explanation: asStoredText(solution.explanation).slice(0, MAX.textLength),
+      answer: asStoredText(solution.correctAnswer).slice(0, MAX.answerLength),
+    },
+    text,
+  );
+  const marking = mark({
+    question: text,
+    answer: read.myAnswer,
+    expected: working?.answer,
+    expectedSource: 'tutor',
+    subject,
+    language,
+  });
+  const content = { ...read, text, subject, difficulty };
+  if (marking.answerSource !== 'none') {
+    content.correctAnswer = marking.expected;
+    content.explanation = marking.answerSource === 'tutor' ? working!.explanation : marking.explanation;
+    content.answerSource = marking.answerSource;
+  }
+  return { content, isRight: marking.correct === true };
+}
+
+/** A model may typeset a question but not reword it: it could change a number, or fill in the answer. */
+function lettersOf(text: string): string {
+  const withoutCommands = text.normalize('NFKC').replace(/\\(?!sin|cos|tan|log|ln)[a-z]+/gi, '');
+  return (withoutCommands.match(/[a-z\d\p{Script=Han}]/giu) ?? []).join('');
+}
