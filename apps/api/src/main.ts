@@ -1,7 +1,7 @@
 import { type ChildProcess, spawn } from 'node:child_process';
 import { fileURLToPath } from 'node:url';
 import { stopAtStart } from './operation/read-settings.ts';
-import { loadSettings } from './operation/settings.ts';
+import { loadSettings } from './settings.ts';
 
 function run(entry: string, env: NodeJS.ProcessEnv = {}): ChildProcess {
   const script = fileURLToPath(new URL(entry, import.meta.url));

@@ -1,7 +1,7 @@
 import { buildServer } from './build-server.ts';
 import { measureQueues, measureRequests } from './operation/metrics.ts';
 import { stopAtStart } from './operation/read-settings.ts';
-import { failingAs, runService } from './operation/run-service.ts';
+import { failingAs, runService } from './run-service.ts';
 
 await runService('api', async ({ settings, deps }) => {
   const app = await buildServer({ ...deps, secret: settings.SIGNING_SECRET, trustedProxies: settings.TRUSTED_PROXIES });

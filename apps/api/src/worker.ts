@@ -1,7 +1,7 @@
 import { createTutor } from '@notebook/vision';
 import { forkVision } from './adapters/fork-vision.ts';
 import { stopAtStart } from './operation/read-settings.ts';
-import { failingAs, runService } from './operation/run-service.ts';
+import { failingAs, runService } from './run-service.ts';
 import { startWorker } from './start-worker.ts';
 
 await runService('worker', async ({ settings: { TUTOR_URL: url, TUTOR_MODEL: model, VISION_THREADS }, deps }) => {

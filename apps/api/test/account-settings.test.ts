@@ -2,7 +2,7 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, expect, test } from 'vitest';
-import { accountServices, accountSettingsSchema } from '../src/operation/account-settings.ts';
+import { accountServices, accountSettingsSchema } from '../src/account-settings.ts';
 import { readSettings } from '../src/operation/read-settings.ts';
 import { signingChain } from './outside/app-store.ts';
 import { ecKeys, pem, rsaKeys } from './outside/local-server.ts';

@@ -68,6 +68,7 @@ export function openRevisionFeed({ db, databaseUrl, log }: Pick<Core, 'db' | 'da
           const current = await revisionOf(userId);
           if (current > after || isOver || signal.aborted) return current;
           const heard = await woken;
+          if (signal.aborted) return current;
           if (heard !== undefined && heard > after) return heard;
         }
       } finally {

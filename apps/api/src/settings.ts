@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { accountSettingsSchema } from './account-settings.ts';
-import { readSettings } from './read-settings.ts';
+import { readSettings } from './operation/read-settings.ts';
 
 const count = z.coerce.number().int().min(1);
 const port = z.coerce.number().int().min(0).max(65_535);

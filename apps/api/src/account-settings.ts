@@ -1,15 +1,15 @@
 import { createPrivateKey, X509Certificate } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { z } from 'zod';
-import { createAppStore } from '../adapters/app-store.ts';
-import { createAppleSignIn } from '../adapters/apple-sign-in.ts';
-import { createGooglePlay } from '../adapters/google-play.ts';
-import { serviceAccountSchema } from '../adapters/google-service-account.ts';
-import { createGoogleSignIn } from '../adapters/google-sign-in.ts';
-import { createTencentSms } from '../adapters/tencent-sms.ts';
-import type { AccountDeps } from '../modules/account/account-routes.ts';
-import type { AuthDeps } from '../modules/auth/auth-routes.ts';
-import type { BillingDeps } from '../modules/billing/refresh.ts';
+import { createAppStore } from './adapters/app-store.ts';
+import { createAppleSignIn } from './adapters/apple-sign-in.ts';
+import { createGooglePlay } from './adapters/google-play.ts';
+import { serviceAccountSchema } from './adapters/google-service-account.ts';
+import { createGoogleSignIn } from './adapters/google-sign-in.ts';
+import { createTencentSms } from './adapters/tencent-sms.ts';
+import type { AccountDeps } from './modules/account/account-routes.ts';
+import type { AuthDeps } from './modules/auth/auth-routes.ts';
+import type { BillingDeps } from './modules/billing/refresh.ts';
 
 const text = z.string();
 const list = text.transform((value) => value.split(',').flatMap((item) => item.trim() || []));

@@ -1,12 +1,12 @@
 import { fastify } from 'fastify';
 import { collectDefaultMetrics, Registry } from 'prom-client';
-import { openDiskFileStore } from '../adapters/disk-file-store.ts';
-import { type Core, openCore } from '../core.ts';
-import type { FileStore } from '../ports/file-store.ts';
 import { type AccountServices, accountServices } from './account-settings.ts';
-import { serveHealth } from './health.ts';
-import { createLog } from './log.ts';
-import { StartError } from './read-settings.ts';
+import { openDiskFileStore } from './adapters/disk-file-store.ts';
+import { type Core, openCore } from './core.ts';
+import { serveHealth } from './operation/health.ts';
+import { createLog } from './operation/log.ts';
+import { StartError } from './operation/read-settings.ts';
+import type { FileStore } from './ports/file-store.ts';
 import { loadSettings, type Settings } from './settings.ts';
 
 export interface Service {
@@ -27,7 +27,7 @@ async function openFileStore(store: Settings['store']): Promise<FileStore> {
   const files =
     'folder' in store
       ? await openDiskFileStore(store.folder)
-      : (await import('../adapters/s3-file-store.ts')).createS3FileStore(store);
+      : (await import('./adapters/s3-file-store.ts')).createS3FileStore(store);
   await files.check();
   return files;
 }
