@@ -123,7 +123,10 @@ export async function openAppData(ports: DataPorts): Promise<AppData> {
     return { ...own, api, session, preferences, clock };
   }
 
-  let notebook = await open();
+  let notebook = await open().catch((error) => {
+    lifetime.unsubscribe();
+    throw error;
+  });
   const services = new BehaviorSubject(servicesOf(notebook));
   inTurn(() => removeDiscarded(ports, phone)).catch(console.error);
 

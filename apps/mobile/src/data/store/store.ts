@@ -1,4 +1,4 @@
-import { createRxDatabase, removeRxDatabase } from 'rxdb';
+import { createRxDatabase, type RxDatabase, removeRxDatabase } from 'rxdb';
 import { debounceTime, merge, of, type Subscription } from 'rxjs';
 import type { DatabaseEngine } from '../../ports/database.ts';
 import { type CaptureRow, type CaptureSummary, captureSummariser } from '../captures/row.ts';
@@ -24,6 +24,14 @@ const databaseName = (notebookId: string): string => `notebook-${notebookId}`;
 
 export async function openStore(engine: DatabaseEngine, notebookId: string, lifetime: Subscription): Promise<Store> {
   const database = await createRxDatabase({ ...engine, name: databaseName(notebookId), multiInstance: false });
+  return load(database, lifetime).catch(async (error) => {
+    // RxDB would refuse the next try while this one is open.
+    await database.close();
+    throw error;
+  });
+}
+
+async function load(database: RxDatabase, lifetime: Subscription): Promise<Store> {
   const opened = await database.addCollections(collections);
   const entries = new Entries(opened.entries);
   const questions = new Table(opened.questions, entries, questionSummariser, lifetime);

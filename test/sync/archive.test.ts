@@ -1,0 +1,134 @@
+import { randomUUID } from 'node:crypto';
+import fc from 'fast-check';
+import { strFromU8, strToU8, type Unzipped, unzipSync, zipSync } from 'fflate';
+import { expect, test } from 'vitest';
+import { ArchiveError } from '../../apps/mobile/src/data/services/index.ts';
+import { addQuestion, eventually, first, JPEG, notebookOf, redo, scan, syncAll } from './support/actions.ts';
+import type { Phone } from './support/phone.ts';
+import { createWorld } from './support/world.ts';
+
+const world = createWorld();
+
+async function exported(phone: Phone): Promise<Buffer> {
+  return phone.disk.bytesAt((await phone.data.archive.export()).file.uri);
+}
+
+function imported(phone: Phone, bytes: Uint8Array) {
+  return phone.data.archive.import(phone.disk.temporary(bytes));
+}
+
+async function smallNotebook(): Promise<Phone> {
+  const phone = await world.phone();
+  await redo(phone, (await addQuestion(phone, '解方程 $2x+3=11$ 𠮷\n"quoted"', { image: true })).id);
+  return phone;
+}
+
+test('export, then import on an empty account offline, gives the same notebook, on the server too', async () => {
+  const source = await world.phone(await world.user());
+  const { id } = await addQuestion(source, '解方程', { image: true });
+  await source.data.questions.edit(id, {
+    note: '注意',
+    strokes: [{ tool: 'erase', radius: 0.1, points: [{ x: 0, y: 1 }] }],
+  });
+  for (const correct of [false, true]) await redo(source, id, correct);
+  await scan(source, 'paper', { photos: 2 });
+  await first(source.data.papers.all, ([paper]) => paper!.pages.every((page) => page.restoredPageKey));
+  world.aheadMs += 60_000;
+  await syncAll(source);
+  const zip = await exported(source);
+  const userId = await world.user();
+  const target = await world.phone(userId, 'dexie');
+  target.setOnline(false);
+
+  expect(await imported(target, zip)).toEqual({ questions: 1, papers: 1, skipped: 0 });
+  expect(await imported(target, zip)).toEqual({ questions: 0, papers: 0, skipped: 2 });
+
+  expect(await notebookOf(target)).toEqual(await notebookOf(source));
+  expect(target.keys).toHaveLength(7);
+  for (const key of target.keys)
+    expect(await target.data.media.dataUri(key)).toBe(await source.data.media.dataUri(key));
+  target.setOnline(true);
+  await syncAll(target);
+  const third = await world.phone(userId);
+  expect(await notebookOf(third)).toEqual(await notebookOf(source));
+  await eventually(() => expect(third.keys.sort()).toEqual(target.keys.sort()));
+});
+
+test('import brings a deleted question back once, with its history, and overwrites no later edit', async () => {
+  const phone = await smallNotebook();
+  const deleted = phone.data.questions.all.value[0]!;
+  const { id } = await addQuestion(phone);
+  const zip = await exported(phone);
+  await phone.data.questions.edit(id, { note: 'later' });
+  await phone.data.questions.remove([deleted.id]);
+  await syncAll(phone);
+
+  expect(await imported(phone, zip)).toMatchObject({ questions: 1, skipped: 1 });
+  expect(await imported(phone, zip)).toMatchObject({ questions: 0, skipped: 2 });
+
+  expect(phone.data.questions.all.value).toMatchObject([{ note: 'later' }, { text: deleted.text, streak: 1 }]);
+  expect(phone.keys).toEqual([deleted.originalImageKey]);
+});
+
+test('an export counts the images that it could not get', async () => {
+  const phone = await smallNotebook();
+  await addQuestion(phone);
+  expect(await phone.data.archive.export()).toMatchObject({ questions: 2, missingFiles: 1 });
+});
+
+test('a file that holds zip signatures comes back whole', async () => {
+  const source = await world.phone();
+  const bytes = Buffer.concat([JPEG, Buffer.from('PK\x07\x08 PK\x03\x04 PK\x01\x02 PK\x05\x06'), JPEG]);
+  const { photos } = await scan(source, 'paper', { bytes });
+  const target = await world.phone();
+  await imported(target, await exported(source));
+  expect(target.disk.bytesAt(await target.data.media.uri(photos[0]!.imageKey))).toEqual(bytes);
+});
+
+test('an archive that was unpacked and zipped again imports, and its stray files go nowhere', async () => {
+  const source = await smallNotebook();
+  const strays = { '.DS_Store': JPEG, 'files/../../phone.json': JPEG, [`files/${randomUUID()}/unused.jpg`]: JPEG };
+  const entries = Object.entries({ ...unzipSync(await exported(source)), ...strays }).reverse();
+  const target = await world.phone();
+
+  await imported(target, zipSync(Object.fromEntries(entries.map(([name, bytes]) => [`错题本/${name}`, bytes]))));
+
+  await target.restart();
+  expect(await notebookOf(target)).toEqual(await notebookOf(source));
+  expect(target.keys).toEqual(source.keys);
+});
+
+const replaced = (name: string, from: string, to: string) => (files: Unzipped) =>
+  zipSync({ ...files, [name]: strToU8(strFromU8(files[name]!).replace(from, to)) });
+
+test.each<[string, string, (files: Unzipped, zip: Buffer) => Uint8Array]>([
+  ['an empty file', 'not-an-archive', () => new Uint8Array()],
+  ['a photo', 'not-an-archive', () => JPEG],
+  ['another zip', 'not-an-archive', () => zipSync({ 'a.jpg': JPEG })],
+  ["another app's manifest", 'not-an-archive', () => zipSync({ 'manifest.json': strToU8('{"version":1}') })],
+  ['a later version', 'newer-version', replaced('manifest.json', '"version": 1', '"version": 2')],
+  ['half a download', 'damaged', (_, zip) => zip.subarray(0, zip.length >> 1)],
+  ['an invalid record', 'damaged', replaced('questions.jsonl', '"other"', '"art"')],
+  ['a missing part', 'damaged', ({ 'attempts.jsonl': _, ...files }) => zipSync(files)],
+])('%s is refused as %s, and adds nothing', async (_, fault, spoil) => {
+  const zip = await exported(await smallNotebook());
+  const phone = await world.phone();
+  await expect(imported(phone, spoil(unzipSync(zip), zip))).rejects.toMatchObject({ fault });
+  expect([phone.data.questions.all.value, phone.keys]).toEqual([[], []]);
+});
+
+test('a changed byte anywhere either does no harm or is refused', async () => {
+  const source = await smallNotebook();
+  const zip = await exported(source);
+  const target = await world.phone();
+  const property = fc.asyncProperty(fc.nat(zip.length - 1), fc.integer({ min: 1, max: 255 }), async (at, flip) => {
+    const spoiled = zip.map((byte, index) => (index === at ? byte ^ flip : byte));
+    await imported(target, spoiled).then(
+      async () => expect(await notebookOf(target)).toEqual(await notebookOf(source)),
+      (error) => expect(error).toBeInstanceOf(ArchiveError),
+    );
+    for (const key of target.keys)
+      expect(await target.data.media.dataUri(key)).toBe(await source.data.media.dataUri(key));
+  });
+  await fc.assert(property, { seed: 7, numRuns: 200 });
+});

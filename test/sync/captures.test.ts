@@ -1,0 +1,315 @@
+import { randomUUID } from 'node:crypto';
+import { DAY_MS, WHOLE_FRAME } from '@notebook/domain';
+import { describe, expect, test } from 'vitest';
+import { makePremium } from '../../apps/api/dev/accounts.ts';
+import { SAMPLE_QUESTION, sampleVision } from '../../apps/api/dev/sample-vision.ts';
+import {
+  draftsOf,
+  eventually,
+  first,
+  JPEG,
+  newCapture,
+  reaches,
+  scan,
+  syncAll,
+} from './support/actions.ts';
+import { ENGINES } from './support/engines.ts';
+import { createWorld } from './support/world.ts';
+
+const script = { failing: false, unsolved: false, tutorMayAnswer: Promise.resolve() };
+
+const world = createWorld({
+  vision: {
+    ...sampleVision,
+    async readMistakes(job, signal) {
+      const reading = await sampleVision.readMistakes(
+        script.failing ? { ...job, photo: JPEG.subarray(0, 9) } : job,
+        signal,
+      );
+      const content = { ...SAMPLE_QUESTION, correctAnswer: '', explanation: '', answerSource: 'none' } as const;
+      return script.unsolved
+        ? { ...reading, questions: reading.questions.map((each) => ({ ...each, content })) }
+        : reading;
+    },
+  },
+  tutor: {
+    async explain({ content }) {
+      await script.tutorMayAnswer;
+      return { ...content, text: '$2x+3=11$', correctAnswer: 'x=4', explanation: '两边减 3', answerSource: 'tutor' };
+    },
+  },
+});
+
+describe.each(ENGINES)('on %s', (engine) => {
+  test('three boxes on one photo make three questions, however often Save is tapped', async () => {
+    const phone = await world.phone(await world.user(), engine);
+    const request = newCapture(phone, 'mistake', { boxes: 3 });
+    await Promise.all([phone.data.captures.submit(request), phone.data.captures.submit(request)]);
+    expect(await reaches(phone, request, 'done')).toMatchObject({ draftCount: 3, reviewed: false });
+
+    const drafts = await draftsOf(phone, request);
+    await Promise.all([...drafts, ...drafts].map((draft) => phone.data.questions.saveDraft(request.id, draft)));
+    await phone.restart();
+
+    expect(phone.data.questions.all.value.map(({ id }) => id).reverse()).toEqual(drafts.map(({ id }) => id));
+    expect(await first(phone.data.captures.observeRecent(5))).toMatchObject([{ id: request.id, reviewed: true }]);
+  });
+
+  test('ten captures made offline outlast a restart, and finish on reconnection with no tap', async () => {
+    const phone = await world.phone(await world.user(), engine);
+    phone.setOnline(false);
+    const captures = await Promise.all(Array.from({ length: 10 }, () => scan(phone, 'homework')));
+    expect(captures[0]).toMatchObject({ status: 'pending', waiting: 'offline' });
+    for (const uri of phone.disk.keys()) if (uri.startsWith('tmp:')) phone.disk.delete(uri);
+
+    await phone.restart();
+    phone.setOnline(true);
+
+    for (const capture of captures) await reaches(phone, capture, 'done');
+    await eventually(() => expect(phone.data.account.standing.value.used.scans).toBe(10));
+  });
+});
+
+test('a failed save leaves the draft, and saving again makes one question', async () => {
+  const phone = await world.phone();
+  const capture = await scan(phone, 'mistake', { boxes: 1 });
+  const [draft] = await draftsOf(phone, capture);
+  phone.writesLeft = 0;
+  await expect(phone.data.questions.saveDraft(capture.id, draft!)).rejects.toThrow();
+  expect(phone.data.questions.all.value).toEqual([]);
+
+  phone.writesLeft = Number.POSITIVE_INFINITY;
+  expect(await draftsOf(phone, capture)).toEqual([draft]);
+  await phone.data.questions.saveDraft(capture.id, draft!, { note: 'again' });
+  expect(phone.data.questions.all.value).toMatchObject([{ note: 'again' }]);
+});
+
+test('one upload that always fails holds up no other capture', async () => {
+  const phone = await world.phone(await world.user());
+  const bad = newCapture(phone, 'homework');
+  phone.fault = (request) => (request.startsWith('PUT') && request.includes(bad.id) ? 'lose-request' : undefined);
+  await phone.data.captures.submit(bad);
+
+  await reaches(phone, await scan(phone, 'homework'), 'done');
+  await first(phone.data.captures.observe(bad.id), ({ waiting }) => waiting === 'retrying');
+
+  phone.fault = () => undefined;
+  await reaches(phone, bad, 'done');
+});
+
+test('a submit whose reply is lost is charged once', async () => {
+  const phone = await world.phone(await world.user({ premium: false }));
+  phone.fault = (request) => (request.startsWith('PUT /v1/captures') ? 'lose-reply' : undefined);
+  await reaches(phone, await scan(phone, 'homework'), 'done');
+  await phone.data.sync.now();
+  expect(phone.data.account.standing.value.left.scans).toBe(4);
+});
+
+test('a truncated photo fails with its reason and stays on the phone until the capture is deleted', async () => {
+  const phone = await world.phone(await world.user());
+  const capture = await scan(phone, 'mistake', { bytes: JPEG.subarray(0, JPEG.length >> 1) });
+  expect(await reaches(phone, capture, 'failed')).toMatchObject({ failure: 'truncated-image' });
+  expect(phone.keys).toEqual([capture.photos[0]!.imageKey]);
+
+  await phone.data.captures.remove(capture.id);
+  await phone.data.sync.now();
+  await eventually(() => expect(phone.keys).toEqual([]));
+  expect((await phone.data.api.pullCaptures({ query: { after: 0, limit: 9 } })).documents).toMatchObject([
+    { deleted: true },
+  ]);
+});
+
+test('Retry tapped offline is sent later, and the scan counts once', async () => {
+  const phone = await world.phone(await world.user({ premium: false }));
+  script.failing = true;
+  const capture = await reaches(phone, await scan(phone, 'mistake'), 'failed');
+  script.failing = false;
+  await eventually(() => expect(phone.data.account.standing.value.left.scans).toBe(5));
+
+  phone.setOnline(false);
+  await phone.data.captures.retry(capture.id);
+  await phone.restart();
+  phone.setOnline(true);
+
+  await reaches(phone, capture, 'done');
+  await eventually(() => expect(phone.data.account.standing.value.left.scans).toBe(4));
+});
+
+test('a photo saved whole after the server had it still ends as that one question', async () => {
+  const phone = await world.phone(await world.user());
+  script.failing = true;
+  const capture = await reaches(phone, await scan(phone, 'mistake'), 'failed');
+  script.failing = false;
+  const [whole] = await draftsOf(phone, capture);
+  await phone.data.questions.saveDraft(capture.id, whole!);
+
+  await phone.data.captures.retry(capture.id);
+
+  await eventually(() => expect(phone.data.questions.all.value).toMatchObject([{ text: SAMPLE_QUESTION.text }]));
+  expect(await draftsOf(phone, capture)).toMatchObject([{ id: whole!.id, revision: 1 }]);
+});
+
+test.each(['the day turns', 'the user subscribes'])(
+  'a capture over the limit waits, and goes when %s',
+  async (event) => {
+    const userId = await world.user({ premium: false });
+    const phone = await world.phone(userId);
+    phone.setOnline(false);
+    const five = await Promise.all(Array.from({ length: 5 }, () => scan(phone, 'homework')));
+    expect(phone.data.account.standing.value.left.scans).toBe(0);
+    phone.setOnline(true);
+    for (const capture of five) await reaches(phone, capture, 'done');
+    const sixth = await scan(phone, 'homework');
+    await first(phone.data.captures.observe(sixth.id), ({ waiting }) => waiting === 'limit-scans');
+    expect(await phone.data.sync.now()).toMatchObject({ unsent: 1, overLimit: 1 });
+
+    if (event === 'the day turns') {
+      world.aheadMs += DAY_MS;
+      await phone.restart();
+    } else {
+      await makePremium(world.api.core, userId);
+      phone.data.account.setEntitlement((await phone.data.api.account()).entitlement);
+    }
+    await reaches(phone, sixth, 'done');
+  },
+);
+
+test("the tutor's later answer fills a saved question, except where the user typed", async () => {
+  const phone = await world.phone(await world.user());
+  let letTutorAnswer = () => {};
+  script.tutorMayAnswer = new Promise((resolve) => {
+    letTutorAnswer = resolve;
+  });
+  script.unsolved = true;
+  const capture = await scan(phone, 'mistake', { boxes: 1 });
+  const [draft] = await draftsOf(phone, capture);
+  script.unsolved = false;
+  await phone.data.questions.saveDraft(capture.id, draft!, { text: 'as I typed it', myAnswer: '' });
+
+  letTutorAnswer();
+
+  const { question } = await first(
+    phone.data.questions.observe(draft!.id),
+    (found) => found.question.draftRevision > 1,
+  );
+  expect(question).toMatchObject({ text: 'as I typed it', myAnswer: '', correctAnswer: 'x=4' });
+});
+
+test('wrong homework items become questions once, with images that reach another phone', async () => {
+  const userId = await world.user();
+  const phone = await world.phone(userId);
+  const { id } = await reaches(phone, await scan(phone, 'homework'), 'done');
+  const wrong = (await phone.data.api.gradeResult({ params: { id } })).items.filter(({ correct }) => !correct);
+
+  const [added] = await Promise.all([1, 2].map(() => phone.data.questions.addGradeItems(id, wrong)));
+  expect(await phone.data.sync.now()).toMatchObject({ unsent: 0 });
+
+  expect(added).toMatchObject(
+    wrong.map((item) => ({ id: item.questionId, text: item.question, myAnswer: item.detected })),
+  );
+  const other = await world.phone(userId);
+  expect(other.data.questions.all.value).toHaveLength(2);
+  await eventually(() => expect(other.keys).toHaveLength(6));
+});
+
+describe('papers', () => {
+  test('a paper exists at once, and takes in its restored pages without losing edits made meanwhile', async () => {
+    const phone = await world.phone(await world.user());
+    const { papers, captures } = phone.data;
+    phone.setOnline(false);
+    const request = newCapture(phone, 'paper', { photos: 3 });
+    request.photos[1]!.crop.rotation = 90;
+    const { paperId, photos } = await captures.submit(request);
+    const [one, two, three] = photos.map(({ id }) => id);
+    expect(papers.all.value).toMatchObject([
+      { title: '', pages: photos.map(({ id }) => ({ id, restoredPageKey: null })) },
+    ]);
+    await papers.movePage(paperId!, two!, 0);
+    await papers.editPage(paperId!, two!, { rotation: 180 });
+    await papers.removePage(paperId!, three!);
+
+    phone.setOnline(true);
+
+    const [paper] = await first(papers.all, ([each]) => each!.pages.every((page) => page.restoredPageKey));
+    expect(paper).toMatchObject({
+      title: '数学单元测试',
+      subject: 'math',
+      pages: [{ id: two, rotation: 90 }, { id: one }],
+    });
+  });
+
+  test('a stored PDF lasts until an edit, and is not stored for a paper that has changed', async () => {
+    const phone = await world.phone();
+    const { papers, media } = phone.data;
+    const { paperId, photos } = await scan(phone, 'paper');
+    const printed = papers.all.value[0]!;
+    const key = await papers.storePdf(printed, phone.disk.temporary(Buffer.from('%PDF-1.4')));
+    await papers.edit(paperId!, { subject: 'physics' });
+    expect(papers.all.value[0]!.pdfKey).toBe(key);
+    expect(await media.dataUri(key)).toBe('data:application/pdf;base64,JVBERi0xLjQ=');
+
+    await papers.editPage(paperId!, photos[0]!.id, { split: true });
+    await papers.storePdf(printed, phone.disk.temporary(Buffer.from('%PDF-1.4')));
+
+    expect(papers.all.value[0]!.pdfKey).toBeNull();
+    await eventually(() => expect(phone.keys).not.toContain(key));
+  });
+
+  test.each(['rename', 'scan'])(
+    'pages scanned on one phone survive a rename on another, the %s being later',
+    async (later) => {
+      const userId = await world.user();
+      const [renaming, scanning] = [await world.phone(userId), await world.phone(userId)];
+      const { paperId } = await reaches(scanning, await scan(scanning, 'paper'), 'done');
+      await syncAll(scanning, renaming);
+      for (const phone of [renaming, scanning]) phone.setOnline(false);
+      world.aheadMs += 60_000;
+      (later === 'rename' ? scanning : renaming).skewMs = -30_000;
+      await renaming.data.papers.edit(paperId!, { title: 'Renamed' });
+      const added = await scanning.data.captures.submit({ ...newCapture(scanning, 'paper'), paperId: paperId! });
+
+      scanning.setOnline(true);
+      await reaches(scanning, added, 'done');
+      renaming.setOnline(true);
+      await syncAll(scanning, renaming);
+
+      expect(renaming.data.papers.all.value[0]!.pages).toHaveLength(2);
+      expect(renaming.data.papers.all.value[0]!.title).toBe(later === 'rename' ? 'Renamed' : '数学单元测试');
+      expect(scanning.data.papers.all.value).toEqual(renaming.data.papers.all.value);
+    },
+  );
+
+  test('deleting a paper removes its files on phone and server, and spares a question boxed on it', async () => {
+    const phone = await world.phone(await world.user({ premium: false }));
+    const { papers, captures, questions, media, account } = phone.data;
+    await scan(phone, 'paper');
+    const [paper] = await first(papers.all, ([each]) => each!.pages[0]!.restoredPageKey);
+    const { pageKey, restoredPageKey, size } = paper!.pages[0]!;
+    await Promise.all([media.uri(pageKey), media.uri(restoredPageKey!)]);
+    await papers.storePdf(paper!, phone.disk.temporary(Buffer.from('%PDF-1.4')));
+    await phone.data.sync.now();
+    phone.setOnline(false);
+    const boxes = [{ id: randomUUID(), box: { x: 0, y: 0, width: 1, height: 0.5 } }];
+    const photos = [{ pageKey, size, crop: { corners: WHOLE_FRAME, rotation: 0 as const, boxes } }];
+    const boxed = await captures.submit({ id: randomUUID(), mode: 'mistake', language: 'en', photos });
+    await questions.saveDraft(boxed.id, (await draftsOf(phone, boxed))[0]!);
+
+    await papers.remove(paper!.id);
+    await phone.restart();
+    phone.setOnline(true);
+
+    const [question] = await first(phone.data.questions.all, ([each]) => each?.blankImageKey);
+    await syncAll(phone, phone);
+    await eventually(() => expect(phone.keys.filter((key) => !key.startsWith(boxed.id))).toEqual([]));
+    await eventually(() => expect(phone.data.media.uri(restoredPageKey!)).rejects.toThrow());
+    await phone.data.media.uri(question!.blankImageKey!);
+    expect([account, phone.data.account].map(({ standing }) => standing.value.used.scans)).toEqual([1, 1]);
+  });
+
+  test('deleting the only capture of a pending paper deletes the paper', async () => {
+    const phone = await world.phone();
+    await phone.data.captures.remove((await scan(phone, 'paper', { photos: 2 })).id);
+    expect(phone.data.papers.all.value).toEqual([]);
+    await eventually(() => expect(phone.keys).toEqual([]));
+  });
+});
