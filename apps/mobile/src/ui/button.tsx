@@ -47,7 +47,7 @@ export function Button(props: ButtonProps): ReactElement {
       style={[styles.button, styles[kind], grow && styles.grow, style]}
     >
       <Mark icon={icon} busy={busy} tone={tone} size={20} />
-      <Text strong centred tone={tone} style={layout.shrink}>
+      <Text strong centred tone={tone} maxFontSizeMultiplier={1.5} style={layout.shrink}>
         {label}
       </Text>
     </Touchable>
