@@ -11,9 +11,23 @@ export interface KeyEntry {
 const TITLE =
   /^(?:.{0,20}(?:参考答案|答案)|answers?(?: key)?|key) ?(?::|$)|^[一二三四五六七八九十]{1,2} ?[、.] ?(?:[\u4e00-\u9fff]{0,6}题|选择|填空|判断|计算)?:?/i;
 const RANGE = /(?<![\d.])(\d{1,3}) ?[-~]{1,2} ?(\d{1,3}) ?[.:、]? ?((?:[A-HTa-h√×✓✗对错][ ,、]{0,2})+)/g;
-/** A point between digits is a decimal point, unless the numbers of the key say otherwise: see `isLabel`. */
-const LABEL =
-  /(?<![^\s,;。A-Za-z√×✓✗\u4e00-\u9fff])(?:第?(\d{1,3}) ?(?:题[.:、]?|[.、:)]|(?=\(\d{1,2}\))|(?<= )(?=[A-H](?![A-Za-z]))|(?=[A-H]{1,4}(?:[\s,;\d]|$))) ?)?(?:\((\d{1,2})\)[.、:]?)?/g;
+const AFTER_NUMBER = / ?(?:题[.:、]?|[.、:)])|(?=\(\d{1,2}\))| ?(?=[A-H]{1,4}(?![A-Za-z]))/.source;
+const NUMBER = `(?<![^\\s,;。A-Za-z√×✓✗\\u4e00-\\u9fff])第?(\\d{1,3})(?:${AFTER_NUMBER})|^(\\d{1,3}) `;
+/** Everything that looks like a question's number, a part's, or both. `labelsIn` decides which are. */
+const LABEL = new RegExp(`(?:${NUMBER})?(?: ?\\((\\d{1,2})\\)[.、:]?)?`, 'gm');
+const TABLE = /^(?:题号|questions?|no\.?)?[ |:]*(\d{1,3}(?:[ |]+\d{1,3}){2,})[ |]*\n(?:答案|answers?)?[ |:]*(.+)$/gim;
+
+/** A row of numbers over a row of answers. */
+function spellOutTables(text: string): string {
+  return text.replace(TABLE, (whole, ...rows: string[]) => {
+    const [numbers, answers] = rows.slice(0, 2).map((row) => row.split(/[ |]+/).filter(Boolean)) as [
+      string[],
+      string[],
+    ];
+    const isTable = numbers.length === answers.length && numbers.every((number, at) => +number === +numbers[0]! + at);
+    return isTable ? numbers.map((number, at) => `${number}. ${answers[at]}`).join('\n') : whole;
+  });
+}
 
 function spellOutRanges(text: string): string {
   return text.replace(RANGE, (whole, first: string, last: string, run: string) => {
@@ -36,35 +50,46 @@ interface Candidate {
   end: number;
   /** As in `1.5`, `2:3` or `3A`, which could as well be an answer. */
   isDoubtful: boolean;
+  startsLine: boolean;
 }
 
-function labelsIn(text: string): Candidate[] {
-  const candidates = [...text.matchAll(LABEL)]
+function candidatesIn(text: string): Candidate[] {
+  return [...text.matchAll(LABEL)]
     .filter(([written]) => written)
-    .map(({ 0: written, 1: number, 2: part, index: start }): Candidate => {
-      const end = start + written.length;
-      return {
-        number: number ? Number(number) : null,
-        part,
-        start,
-        end,
-        isDoubtful: /^\d+(?:[.:]\d| ?[A-H])$/.test(text.slice(start, end + 1)),
-      };
-    });
+    .map(({ 0: written, 1: marked, 2: bare, 3: part, index: start }) => ({
+      number: Number(marked ?? bare) || null,
+      part,
+      start,
+      end: start + written.length,
+      isDoubtful:
+        !part && (bare !== undefined || /^\d+(?:[.:]\d| ?[A-H])$/.test(text.slice(start, start + written.length + 1))),
+      startsLine: start === 0 || text[start - 1] === '\n',
+    }))
+    .filter(({ number, part }) => number || part);
+}
+
+/** Labels count upward, which tells them from the numbers inside answers. */
+function labelsIn(text: string): Candidate[] {
+  const candidates = candidatesIn(text);
   const labels: Candidate[] = [];
-  let previous: number | null = null;
+  let previous = 0;
   for (const [index, candidate] of candidates.entries()) {
-    const { number, start, isDoubtful } = candidate;
-    // A doubtful number is a label only as part of a count, and never where an answer is still owed.
-    const isOwed = labels.length > 0 && !text.slice(labels.at(-1)!.end, start).replaceAll(' ', '');
-    const startsCount =
-      (previous === null || number === 1) &&
-      candidates.slice(index + 1, index + 4).some((next) => next.number === number! + 1);
-    if (isDoubtful && (isOwed || !(startsCount || (previous !== null && number === previous + 1)))) continue;
+    const { number, start, isDoubtful, startsLine } = candidate;
+    const answerSoFar = text.slice(labels.at(-1)?.end ?? start, start);
+    const later = candidates.slice(index + 1, index + 20);
+    const isInsideAnswer =
+      /\([^)]*$/.test(answerSoFar.slice(-40)) || later.find((next) => next.startsLine)?.number === previous + 1;
+    if (number && !startsLine && labels.length > 0 && isInsideAnswer) continue;
+    const isAnswerOwed = labels.length > 0 && /^ *$/.test(answerSoFar);
+    const counts =
+      previous > 0 && number !== 1 ? number === previous + 1 : later.some((next) => next.number === number! + 1);
+    if (isDoubtful && (isAnswerOwed || !counts)) continue;
     labels.push(candidate);
     previous = number ?? previous;
   }
-  return labels;
+  // Decimals, one a line, may start to count by chance.
+  const numbersEveryLine = labels.filter(({ startsLine }) => startsLine).length === text.split(/\n+/).length;
+  return numbersEveryLine || labels.some(({ isDoubtful }) => !isDoubtful) ? labels : [];
 }
 
 const tidy = (answer: string): string =>
@@ -76,7 +101,7 @@ const tidy = (answer: string): string =>
 
 /** Reads `1.A 2.B`, `1-5 ABCDA`, `2.(1) 3 (2) 4`, or answers with no numbers, one a line. */
 export function parseAnswerKey(written: string): KeyEntry[] {
-  const lines = halfWidth(written.slice(0, MAX.textLength)).split('\n');
+  const lines = spellOutTables(halfWidth(written.slice(0, MAX.textLength))).split('\n');
   const text = spellOutRanges(lines.map((line) => line.trim().replace(TITLE, '')).join('\n')).trim();
   const labels = labelsIn(text);
   if (labels.length === 0) {
@@ -109,16 +134,16 @@ function positionsByLabel(labelled: readonly { label: string }[]): Map<string, n
 /** The key's answer for each item. Where it is not clear which answer an item takes, it takes none. */
 function answersFor(items: readonly MarkedItem[], key: readonly KeyEntry[]): (string | undefined)[] {
   const [itemsAt, entriesAt] = [positionsByLabel(items), positionsByLabel(key)];
-  if (entriesAt.size === 0) {
-    // A key without numbers lists every item, or every item that calculation left open.
+  if (entriesAt.size === 0 || itemsAt.size === 0) {
+    // Without numbers to go by, the key must list every item, or every item that calculation left open.
     const open = items.filter((item) => item.answerSource !== 'calculation');
     const listed = [items, open].find((some) => some.length === key.length) ?? [];
     const answers = new Map(listed.map((item, position) => [item, key[position]!.answer]));
     return items.map((item) => answers.get(item));
   }
   return items.map((item, position) => {
-    const label = itemsAt.size > 0 ? labelKey(item.label) : `${position + 1}`;
-    const [alike = [position], entries] = [itemsAt.get(label), entriesAt.get(label)];
+    const label = labelKey(item.label);
+    const [alike = [], entries] = [itemsAt.get(label), entriesAt.get(label)];
     // Numbers start again in each section, so the second item 1 takes the second answer 1.
     if (entries) return entries.length === alike.length ? key[entries[alike.indexOf(position)]!]!.answer : undefined;
     const parts: string[] = [];

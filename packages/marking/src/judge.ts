@@ -26,7 +26,7 @@ export function judgeWritten(
   written: string,
   verdictFor: (given: string) => Verdict,
 ): { verdict: Verdict; given: string } {
-  const final = finalAnswerOf(written);
+  const final = cleanAnswer(finalAnswerOf(written));
   const isWorking = /[\r\n]/.test(written.trim()) && /[=＝<>≤≥].*\S/.test(written);
   for (const given of new Set([isWorking ? '' : cleanAnswer(written), final, numberInSentence(written)])) {
     const verdict = given ? verdictFor(given) : 'unsure';
@@ -36,18 +36,23 @@ export function judgeWritten(
 }
 
 /** The verdict against an answer that came from a key, a tutor or the user. */
-export function judgeAgainst(
+function judgeAgainst(expected: string, written: string, question: Question, subject: Subject | undefined): Verdict {
+  const wanted = cleanAnswer(expected);
+  if (wanted && wanted === cleanAnswer(written)) return 'right';
+
+  return judgeWritten(written, (given) => compareAnswers(wanted, given, { question, subject, calculated: false }))
+    .verdict;
+}
+
+/** For a question with no single calculated answer. Any numbers that make □+□=10 true are right. */
+export function judgeUnsolved(
   expected: string,
   written: string,
   question: Question,
   subject: Subject | undefined,
 ): Verdict {
-  const wanted = cleanAnswer(expected);
-  if (wanted && wanted === cleanAnswer(written)) return 'right';
-  const filling = judgeByFilling(question.parts, cleanAnswer(written));
-  if (filling && filling.verdict !== 'unsure') return filling.verdict;
-  return judgeWritten(written, (given) => compareAnswers(wanted, given, { question, subject, calculated: false }))
-    .verdict;
+  const verdict = judgeByFilling(question.parts, cleanAnswer(written))?.verdict ?? 'unsure';
+  return verdict === 'unsure' ? judgeAgainst(expected, written, question, subject) : verdict;
 }
 
 /**
@@ -57,10 +62,10 @@ export function judgeAgainst(
 export function judge({ question: text, expected, given, subject }: Attempted): Verdict {
   const question = readQuestion(text);
   const problem = analyse(question, 'en');
-  if (!problem) return judgeAgainst(expected, given, question, subject);
+  if (!problem) return judgeUnsolved(expected, given, question, subject);
   const calculate = (written: string): Verdict =>
     judgeWritten(written, (each) => verdictOn(problem, question, each)).verdict;
-  const [calculated, stored] = [calculate(given), judgeAgainst(expected, given, question, subject)];
+  const calculated = calculate(given);
   if (!expected.trim() || calculate(expected) === 'right') return calculated;
-  return calculated === stored ? calculated : 'unsure';
+  return calculated === judgeAgainst(expected, given, question, subject) ? calculated : 'unsure';
 }

@@ -9,7 +9,7 @@ import {
 } from '@notebook/domain';
 import { cleanAnswer, linesOf, remainderIn } from './answers/read-answer.ts';
 import type { Verdict } from './answers/setting.ts';
-import { judgeAgainst, judgeWritten } from './judge.ts';
+import { judgeUnsolved, judgeWritten } from './judge.ts';
 import { analyse, sayIn, verdictOn } from './kinds/analyse.ts';
 import { judgeByFilling } from './kinds/blanks.ts';
 import type { Problem } from './kinds/problem.ts';
@@ -43,11 +43,13 @@ export interface Marking
 const NO_GUESS: Guess<ErrorType> = { value: 'unknown', confidence: 0 };
 const MISCALCULATED: Guess<ErrorType> = { value: 'calculation', confidence: 0.65 };
 
-/** In `3.36+27=` the 3 may be the item's number. An answer that is right on that reading is not marked wrong. */
-function isRightWithoutLabel({ question: text, answer, language }: Submission): boolean {
-  const unlabelled = text.replace(/^\s*[1-9]\d?[.．](?=\d)/m, '');
-  if (unlabelled === text) return false;
-  const question = readQuestion(unlabelled);
+/** A leading 3 may be the item's number or part of the sum. What is right either way is not marked wrong. */
+function isRightOnOtherReading({ question: text, answer, language }: Submission): boolean {
+  const other = text.replace(/^ *([1-9]\d?)([.．] ?| )(?=\d)/m, (_, number, gap) =>
+    gap.length > 1 ? `${number}.` : '',
+  );
+  if (other === text) return false;
+  const question = readQuestion(other);
   const problem = analyse(question, language);
   return problem !== null && judgeWritten(answer, (given) => verdictOn(problem, question, given)).verdict === 'right';
 }
@@ -60,9 +62,13 @@ interface Finding extends Pick<Marking, 'expected' | 'answerSource'> {
 
 function byCalculation(problem: Problem, question: Question, submission: Submission): Finding {
   const judged = judgeWritten(submission.answer, (given) => verdictOn(problem, question, given));
-  const verdict = judged.verdict === 'wrong' && isRightWithoutLabel(submission) ? 'unsure' : judged.verdict;
   const { answer, explanation } = solutionOf(problem);
-  const slip = verdict === 'wrong' ? attempt(() => problem.slipIn?.(judged.given) ?? null) : null;
+  const found = judged.verdict === 'wrong' ? attempt(() => problem.slipIn?.(judged.given) ?? null) : null;
+  // Right working that stops short of a result may have lost its last line to the camera.
+  const stopsShort =
+    found === 'wrong-form' && /^[^a-z]+[-+×÷][^a-z]+$/.test(judged.given) && linesOf(submission.answer).length > 1;
+  const isDoubtful = judged.verdict === 'wrong' && (stopsShort || isRightOnOtherReading(submission));
+  const [verdict, slip] = isDoubtful ? (['unsure', null] as const) : [judged.verdict, found];
   return { verdict, expected: answer, answerSource: 'calculation', steps: explanation, slip };
 }
 
@@ -72,7 +78,7 @@ function byExpected(
 ): Finding {
   const filling = judgeByFilling(question.parts, cleanAnswer(answer));
   return {
-    verdict: judgeAgainst(expected, answer, question, subject),
+    verdict: judgeUnsolved(expected, answer, question, subject),
     expected: expected.trim(),
     answerSource: expected.trim() ? expectedSource : 'none',
     steps: filling?.verdict === 'wrong' ? typeset(filling.line) + sayIn(language)(' 不成立。', ' is false.') : '',
@@ -101,8 +107,13 @@ export function mark(submission: Submission): Marking {
     ? byCalculation(problem, question, submission)
     : byExpected(question, submission);
 
-  const line = verdict === 'right' ? null : firstWrongLine(linesOf([...working, answer].join('\n')), problem);
-  const slip = finding.slip ?? (line && ((line.standsAlone && slipInSum(line.text)) || 'wrong-line'));
+  const lines = linesOf([...working, answer].join('\n'));
+  const hasWorking = lines.length > (problem ? 1 : 0);
+  const line = verdict !== 'right' && hasWorking ? firstWrongLine(lines, problem) : null;
+  // A line that is seen to be wrong outweighs a near miss in the final number.
+  const isLineToBlame =
+    line && (!finding.slip || (errorTypeOf(finding.slip).value === 'careless' && line.number < lines.length));
+  const slip = isLineToBlame ? (line.standsAlone && slipInSum(line.text)) || 'wrong-line' : finding.slip;
   const pointer =
     line &&
     sayIn(language)(`你的第 ${line.number} 行开始出错：`, `Your working first goes wrong on line ${line.number}: `) +

@@ -3,15 +3,26 @@ import { plainText } from './text/plain-text.ts';
 
 /** Recognition gets about one character in this many wrong. */
 const CHARACTERS_PER_MISREADING = 12;
-const MOST_MISREADINGS = 24;
+/** Misreadings are scattered. Differences closer together than this are another word. */
+const CHARACTERS_BETWEEN_MISREADINGS = 3;
+/** Characters that normalising turns into digits or letters. */
+const DISGUISED = /[²³¼-¾⁴-₉⅐-⅞０-９Ａ-ｚ\u3380-\u33df]|\d['’]\d/;
 
 /** Everything of which one difference makes another question: numbers, signs, lone letters, units and opposites. */
 const DECISIVE =
   /\d+(?:\.\d+)?|[+×÷/^√<>≤≥≠%|π]|[-:(](?= ?[-\d(√]|[a-z]\b)|\)(?= ?[-+×÷^/(])|(?<![a-z])(?:[a-z]|[kcdm][mgl]|not|true|false|more|less|most|least|largest|smallest|one|two|three|four|five|six|seven|eight|nine|ten|twice|half)(?![a-z])|[一二两三四五六七八九十百千万亿半倍不没无非多少大小加减乘除和差积商厘毫吨奇偶]|正确|错误|周长|面积|体积/g;
 
+const SKIPS = [
+  [1, 1],
+  [1, 0],
+  [0, 1],
+] as const;
+
 interface Fingerprint {
   decisive: string;
   wording: string;
+  /** Its Chinese characters and longer words. */
+  words: string[];
 }
 
 function fingerprint(text: string): Fingerprint {
@@ -20,47 +31,59 @@ function fingerprint(text: string): Fingerprint {
     .replace(/(?<=\d)O|O(?=\d)/g, '0')
     .replace(/(?<![a-zA-Z])[lI](?=\d)/g, '1')
     .toLowerCase()
+    .replace(/(?<=[a-z])[01](?=[a-z]{2})|(?<=[a-z]{2})[01](?=[a-z])/g, (digit) => (digit === '0' ? 'o' : 'l'))
     .replace(/(?<=\d) ?[x·] ?(?=\d)/g, '×')
     .replace(/ ?([-+×÷=/^()]) ?/g, '$1');
   return {
+    words: plain.match(/[\u4e00-\u9fff]|[a-z]{4,}/g) ?? [],
     decisive: (plain.match(DECISIVE) ?? []).join(' '),
     wording: plain.replace(/=(?=[-\da-z(])/g, '等').replace(/[^\da-z\u00c0-\u1fff\u3040-\ud7ff]/g, ''),
   };
 }
 
-/** Levenshtein distance within a band, so the cost grows with the length times `most`. */
-function isWithinEdits(a: string, b: string, most: number): boolean {
-  if (Math.abs(a.length - b.length) > most) return false;
-  const row = Array.from({ length: b.length + 1 }, (_, column) => column);
-  for (let line = 1; line <= a.length; line++) {
-    const from = Math.max(1, line - most);
-    let diagonal = row[from - 1]!;
-    let best = line;
-    row[from - 1] = line;
-    for (let column = from; column <= Math.min(b.length, line + most); column++) {
-      const above = row[column]!;
-      row[column] = Math.min(above + 1, row[column - 1]! + 1, diagonal + Number(a[line - 1] !== b[column - 1]));
-      best = Math.min(best, row[column]!);
-      diagonal = above;
-    }
-    if (best > most) return false;
+/** In one pass: whether at most `most` lone characters were changed, lost or added. */
+function differsByMisreadings(a: string, b: string, most: number): boolean {
+  const ahead = (text: string, from: number): string => text.slice(from, from + CHARACTERS_BETWEEN_MISREADINGS);
+  let misreadings = 0;
+  for (let [inA, inB] = [0, 0]; inA < a.length || inB < b.length;) {
+    const isAlike = a[inA] === b[inB];
+    const skip = isAlike ? SKIPS[0] : SKIPS.find(([x, y]) => ahead(a, inA + x) === ahead(b, inB + y));
+    if (!skip || (!isAlike && ++misreadings > most)) return false;
+    inA += skip[0];
+    inB += skip[1];
   }
-  return row[b.length]! <= most;
+  return true;
 }
 
 /** A test for texts that are the same question as this one. Make it once to scan a whole notebook. */
 export function sameQuestionAs(text: string): (other: string) => boolean {
   const own = fingerprint(text);
   if (own.wording.length < 2) return () => false;
-  // 0 and 1 may have been read as letters. A text that lacks any other of these digits is passed over unread.
+  const allowanceOf = (wording: string): number =>
+    Math.floor(wording.replace(/[\d×÷]/g, '').length / CHARACTERS_PER_MISREADING);
+  const allowance = allowanceOf(own.wording);
+  // 0 and 1 may have been read as letters.
   const digits = [...new Set(own.decisive.match(/[2-9]+/g))];
+  const words = [...new Set(own.words)];
+  const mostMissing = 1 + Math.min(allowance, Math.ceil(words.length / 3));
+  // Numbering, spacing and LaTeX make a text longer, but not without end.
+  const longest = 60 + own.wording.length * 8;
+
+  /** Normalising is the costly part, and nearly every text is ruled out without it. */
+  function mayMatch(other: string): boolean {
+    if (other.length > longest) return false;
+    if (!digits.every((run) => other.includes(run))) return DISGUISED.test(other);
+    const lowerCase = other.toLowerCase();
+    let missing = 0;
+    return words.every((word) => lowerCase.includes(word) || ++missing <= mostMissing) || DISGUISED.test(other);
+  }
+
   return (other) => {
-    if (!digits.every((run) => other.includes(run)) && !/[²³¼-¾⁴-₉⅐-⅞０-９\u3380-\u33df]/.test(other)) return false;
+    if (!mayMatch(other)) return false;
     const { decisive, wording } = fingerprint(other);
-    if (decisive !== own.decisive) return false;
-    const [ownProse, prose] = [own.wording, wording].map((each) => each.replace(/[\d×÷]/g, '').length);
-    const allowed = Math.floor(Math.min(ownProse!, prose!) / CHARACTERS_PER_MISREADING);
-    return isWithinEdits(own.wording, wording, Math.min(MOST_MISREADINGS, allowed));
+    return (
+      decisive === own.decisive && differsByMisreadings(own.wording, wording, Math.min(allowance, allowanceOf(wording)))
+    );
   };
 }
 

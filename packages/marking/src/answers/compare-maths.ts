@@ -9,8 +9,9 @@ import { fromChineseNumeral } from '../text/chinese-numerals.ts';
 import { bracketCount, hasForm, isFinished, isSimplest } from './form.ts';
 import { rightIf, type Setting, type Verdict } from './setting.ts';
 
+/** A measure word, and the noun after it, as in 15朵花. */
 const COUNTER =
-  /(?<=[\d一二两三四五六七八九十]) ?(?:个(?![月十百千万亿一小半星季])|[只本朵棵条张人名支枝辆件块套次页道盒箱袋瓶台头匹间岁颗根把份组排行种双对面座艘架束筐桶包册层段杯盆片粒枚圈场题字])$/;
+  /(?<=[\d一二两三四五六七八九十]) ?(?:个(?![月十百千万亿一小半星季])|[只本朵棵条张人名支枝辆件块套次页道盒箱袋瓶台头匹间岁颗根把份组排行种双对面座艘架束筐桶包册层段杯盆片粒枚圈场题字])(?:(?![多半以左不一二两三四五六七八九十])[\u4e00-\u9fff]){0,3}$/;
 const ASKED_UNIT = new RegExp(`(?:□|多少|几|how many|\\bin) ?(${UNIT_PATTERN})(?!/)`, 'gi');
 const BRACKETED_UNIT = new RegExp(`(?<=\\d) ?\\((${UNIT_PATTERN}|[\\u4e00-\\u9fff])\\)$`, 'i');
 
@@ -24,7 +25,7 @@ function readAmount(answer: string, context: UnitContext): { amount: Expression;
     .replace(/^[¥￥] ?(.*)/, '$1元')
     .replace(/^-?[1-9]\d{0,2}(, \d{3})+$/, (thousands) => thousands.replaceAll(' ', ''))
     .replace(/^(-?\d+)(?:。|,(?!\d{3}(?!\d)))(?=\d)|^(-?0),(?=\d)/, '$1$2.');
-  return { amount: parseExpression(number, context), counter: COUNTER.exec(stated)?.[0].trim() };
+  return { amount: parseExpression(number, context), counter: COUNTER.exec(stated)?.[0].trim()[0] };
 }
 
 /** The values are equal; is this a way of writing it that the question accepts? */
@@ -100,7 +101,9 @@ export function compareMaths(expectedText: string, givenText: string, setting: S
   const [expected, given] = [readAmount(expectedText, context), readAmount(givenText, context)];
   if (expected.counter && given.counter && expected.counter !== given.counter) return 'unsure';
   // 1,250 is a thousand times 1.250, and which is meant depends on the country.
-  if (/^\d+,\d{3}$/.test(givenText) && Number(givenText.replace(',', '.')) === Number(expectedText)) return 'unsure';
+  const otherReading = /^[1-9]\d{0,2}[.,]\d{3}$/.test(givenText) && givenText.replace('.', '').replace(',', '.');
+  const mayBeGrouped = givenText.includes(',') || !/\d\.\d/.test(setting.question.text);
+  if (otherReading && mayBeGrouped && Number(otherReading) === Number(expectedText)) return 'unsure';
 
   const asked = [...new Set([...setting.question.text.matchAll(ASKED_UNIT)].map((match) => match[1]!))];
   const inAskedUnit = (amount: Expression): Expression => {

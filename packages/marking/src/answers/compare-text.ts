@@ -1,3 +1,4 @@
+import { UNIT_PATTERN, unitContextOf, unitNamed } from '../maths/units.ts';
 import { blanksIn, type Comparer, rightIf, type Setting, type Verdict } from './setting.ts';
 
 const withoutBrackets = (text: string): string => text.replace(/^[([] ?([^()]*?) ?[)\]]$/, '$1');
@@ -52,8 +53,8 @@ export const compareChoices: Comparer = (expected, given, { question, calculated
   const isChoice = question.options.length > 0 ? /^[A-H]{1,10}$|^[①-⑨]+$/i : /^[A-H]{1,10}$|^[①-⑨]+$/;
   if (!isChoice.test(optionsIn(expected)) || (calculated && question.options.length === 0)) return null;
   const wanted = optionsIn(expected).toUpperCase();
-  const spelledOut = question.options.find(
-    ({ text }) => text.replace(/[.。]$/, '').toLowerCase() === given.toLowerCase(),
+  const spelledOut = question.options.find(({ letter, text }) =>
+    [text, `${letter} ${text}`].map(wordsOf).includes(wordsOf(given.replace(/^([A-H])\./, '$1 '))),
   );
   const letters = optionsIn(spelledOut && !/^[A-H]$/i.test(given) ? spelledOut.letter : given).toUpperCase();
   const isCircled = wanted >= '①';
@@ -63,6 +64,16 @@ export const compareChoices: Comparer = (expected, given, { question, calculated
   const isSequence =
     wanted !== sorted(wanted) || blanksIn(question.text) > 1 || /顺序|排序|排列|order/i.test(question.text);
   return rightIf(wanted === (isSequence ? stated : sorted(stated)));
+};
+
+const UNIT_NAME = new RegExp(`^(?:${UNIT_PATTERN})$`, 'i');
+
+/** For "fill in a suitable unit": 米 and m are one answer, and 分米 is another. */
+export const compareUnitNames: Comparer = (expected, given, { question, subject, calculated }) => {
+  const asksForUnit = subject === 'math' || /[\u4e00-\u9fff]{2}/.test(expected);
+  if (calculated || !asksForUnit || !UNIT_NAME.test(expected) || !UNIT_NAME.test(given)) return null;
+  const [wanted, stated] = [expected, given].map((name) => unitNamed(name, unitContextOf(question.text)));
+  return rightIf(wanted!.dimension === stated!.dimension && wanted!.size.equals(stated!.size));
 };
 
 const FORMULA = /^\d?(?:[A-Z][a-z]?\d{0,2}|[()]\d?)+$/;
@@ -94,5 +105,5 @@ export function compareWords(expected: string, given: string, { subject }: Setti
     return caseMayMatter ? 'unsure' : 'right';
   }
   const areWords = [wanted, stated].every((text) => /^[a-z]+(['-][a-z]+)?$/.test(text));
-  return areWords && (subject === 'english' || subject === undefined) ? 'wrong' : 'unsure';
+  return areWords && ['english', 'other', undefined].includes(subject) ? 'wrong' : 'unsure';
 }

@@ -4,7 +4,14 @@ import { parseStatement } from '../maths/parse.ts';
 import { attempt, giveUp } from '../maths/undecidable.ts';
 import { divide, equal } from '../maths/value.ts';
 import { compareMaths } from './compare-maths.ts';
-import { compareChoices, compareFormulas, compareSigns, compareTruths, compareWords } from './compare-text.ts';
+import {
+  compareChoices,
+  compareFormulas,
+  compareSigns,
+  compareTruths,
+  compareUnitNames,
+  compareWords,
+} from './compare-text.ts';
 import { entriesOf, type Root, remainderIn, rootsIn, valueIn } from './read-answer.ts';
 import { allOf, anyOf, blanksIn, type Comparer, rightIf, type Setting, type Verdict } from './setting.ts';
 
@@ -57,11 +64,13 @@ const compareRoots: Comparer = (expected, given, setting) => {
   if (!wanted) return null;
   // With one root wanted, a comma between digits belongs to the number.
   const isOneNumber = wanted.length === 1 && /^[^,]*\d,\d+$/.test(given);
-  const stated = rootsIn(isOneNumber ? given.replace(',', '\0') : given) ?? giveUp('not solved');
+  const stated = isOneNumber
+    ? [{ unknown: rootsIn(given)?.[0]?.unknown ?? null, amount: given }]
+    : (rootsIn(given) ?? giveUp('not solved'));
   const match = (root: Root, other: Root): Verdict => {
     if (root.unknown && other.unknown && root.unknown !== other.unknown)
       return /[a-z]/.test(root.amount) ? 'unsure' : 'wrong';
-    return root.amount === other.amount ? 'right' : compareMaths(root.amount, other.amount.replace('\0', ','), setting);
+    return root.amount === other.amount ? 'right' : compareMaths(root.amount, other.amount, setting);
   };
   const isSystem = new Set(wanted.map((root) => root.unknown)).size > 1;
   const named = stated.map((root, index) => ({
@@ -87,6 +96,12 @@ const compareRatios: Comparer = (expected, given, { calculated }) => {
   return isSameTime || equal(divide(wanted[1]!, wanted[0]!), divide(stated[1]!, stated[0]!)) ? 'unsure' : 'wrong';
 };
 
+const comparePoints: Comparer = (expected, given, setting) => {
+  const [wanted, stated] = [expected, given].map((point) => /^[A-Z]?\(([^(),]+),([^(),]+)\)$/.exec(point)?.slice(1));
+  if (!wanted) return null;
+  return stated ? allOf(wanted.map((coordinate, axis) => compareMaths(coordinate, stated[axis]!, setting))) : 'unsure';
+};
+
 const compareLists: Comparer = (expected, given, setting) => {
   const { question, calculated } = setting;
   const isThousands = blanksIn(question.text) < 2 && /^-?\d{1,3}(,\d{3})+(?![\d,])/.test(expected);
@@ -102,6 +117,9 @@ const compareLists: Comparer = (expected, given, setting) => {
 };
 
 const compareSingle: Comparer = (expected, given, setting) => {
+  // In a unit's prefix, m and M differ a billionfold.
+  if (setting.subject === 'physics' && expected.toLowerCase() === given.toLowerCase() && /\d/.test(expected))
+    return 'unsure';
   const isWords = !setting.calculated && /^[a-z' ]+$|^[a-z]*-[a-z]{3,}$/i.test(expected);
   return (
     (isWords ? null : attempt(() => compareMaths(expected, given, setting))) ?? compareWords(expected, given, setting)
@@ -113,11 +131,13 @@ const COMPARERS = [
   compareTruths,
   compareSigns,
   compareChoices,
+  compareUnitNames,
   compareNoSolution,
   compareRemainders,
   compareInequalities,
   compareRoots,
   compareRatios,
+  comparePoints,
   compareLists,
   compareSingle,
 ];

@@ -1,6 +1,7 @@
 import { MAX } from '@notebook/domain';
 import { evaluate } from '../maths/evaluate.ts';
 import { parseExpression } from '../maths/parse.ts';
+import { withSuperscripts } from '../maths/print.ts';
 import { attempt } from '../maths/undecidable.ts';
 import { equal, type Value } from '../maths/value.ts';
 import { plainText } from '../text/plain-text.ts';
@@ -23,11 +24,15 @@ export function linesOf(text: string): string[] {
   return lines.slice(0, check < 0 ? undefined : check).filter((line) => cleanAnswer(line));
 }
 
+/** Working that was typed on one line, as in `2x=8, x=4`. */
+const splitSteps = (line: string): string[] =>
+  /^\{? ?[a-z]_?\d? ?=/i.test(line) ? [line] : line.split(/(?<=\d)[,; ]+(?=[a-z]_?\d? ?=)/i);
+
 const ASSIGNMENT = /^\{? ?([a-z])_?\d? ?= ?([-\d.,/ √()+]+)$/i;
 
 /** The answer that some lines of working end on: the last line, or the last few where each gives one unknown or root. */
 export function finalAnswerOf(text: string): string {
-  const lines = linesOf(text).map(cleanAnswer);
+  const lines = linesOf(text).map(cleanAnswer).flatMap(splitSteps);
   const answers = lines.splice(-1);
   for (const line of lines.reverse().slice(0, 2)) {
     const [, name, amount] = ASSIGNMENT.exec(line) ?? [];
@@ -40,7 +45,7 @@ export function finalAnswerOf(text: string): string {
     if (!name || answers.some(addsNothing)) break;
     answers.unshift(line);
   }
-  return answers.join(', ');
+  return withSuperscripts(answers.join(', ')).replace(/_(\d)/g, (_, digit: string) => '₀₁₂₃₄₅₆₇₈₉'[+digit]!);
 }
 
 /** The value that an answer such as `x=4` or `63` ends on. */

@@ -1,9 +1,10 @@
+import Fraction from 'fraction.js';
 import { valueIn } from '../answers/read-answer.ts';
 import { evaluate } from '../maths/evaluate.ts';
 import { addendsOf, unknownsOf } from '../maths/expression.ts';
 import { factorise } from '../maths/factorise.ts';
 import { print, printValue, typeset } from '../maths/print.ts';
-import { collect, constant, degreeOf, divide, equal, multiply, type Term, type Value } from '../maths/value.ts';
+import { collect, constant, degreeOf, divide, equal, multiply, raise, type Term, type Value } from '../maths/value.ts';
 import { askedExpression, rewriting } from './arithmetic.ts';
 import type { Say, Solver } from './problem.ts';
 
@@ -70,18 +71,21 @@ export const factoring: Solver = (task) => {
     ],
     slipIn: (given) => (equal(valueIn(given) ?? [], value) ? 'incomplete-factoring' : null),
     vary(variation) {
-      // A leading 1 stays; any other 1 is drawn like a 2, so that x²-1 has relatives.
-      const like = (term: Term, index: number): Term => {
-        const size = term.coefficient.abs().toFraction();
-        if (size === '1' && index === 0) return term;
-        return {
-          ...term,
-          coefficient: term.coefficient
-            .div(size)
-            .mul(size === '1' ? variation.number('01').slice(1) : variation.number(size)),
-        };
-      };
-      return [printValue([[common], ...factors].map((factor) => collect(factor.map(like))).reduce(multiply))];
+      const redrawn = (factor: Value): Term[] =>
+        factor.map((term, index) => {
+          const size = term.coefficient.abs().toFraction();
+          const fresh = size === '1' && index === 0 ? size : variation.number(size);
+          return { ...term, coefficient: term.coefficient.div(size).mul(fresh) };
+        });
+      // Scaling one letter keeps every identity, so x⁴-1 becomes x⁴-16.
+      const [letter, scale] = [unknownsOf(expression)[0]!, variation.random(2, 5)];
+      const scaled = (factor: Value): Term[] =>
+        factor.map((term) => {
+          const lacking = (factor[0]!.powers[letter] ?? 0) - (term.powers[letter] ?? 0);
+          return multiply([term], raise(constant(scale), new Fraction(lacking)))[0]!;
+        });
+      const fresh = [redrawn([common]), ...factors.map(variation.random(0, 3) ? redrawn : scaled)];
+      return [printValue(fresh.map(collect).reduce(multiply))];
     },
   };
 };

@@ -15,12 +15,14 @@ import { linear, quadratic } from './equations.ts';
 import { inequality } from './inequality.ts';
 import type { Problem, Say, Solver } from './problem.ts';
 import { ratio } from './ratio.ts';
-import { judgeAsRemainder, remainder } from './remainder.ts';
+import { remainder } from './remainder.ts';
 import { comparison, operators, trueOrFalse } from './signs.ts';
 import { substitution } from './substitution.ts';
 import { system } from './system.ts';
 
 const MOST_PARTS = 12;
+/** i and e may be constants and not unknowns, and two hyphens may be one dash. */
+const NOT_AS_IT_SEEMS = /(?<![a-z])(?:[a-z]?[ie]|[ie][a-z])(?![a-z])|--/;
 
 /** A kind that an instruction selects comes before the kind that the same symbols would be without it. */
 const SOLVERS: Solver[] = [
@@ -55,7 +57,6 @@ export function verdictOn(problem: Problem, question: Question, given: string): 
   const verdict = attempt(
     () =>
       problem.judge?.(given) ??
-      (problem.kind === 'arithmetic' ? judgeAsRemainder(question.parts[0]!, given) : null) ??
       compareAnswers(cleanAnswer(problem.answer), given, { question, subject: 'math', calculated: true }),
   );
   return verdict ?? 'unsure';
@@ -66,10 +67,11 @@ function single({ parts: all, demands }: Question, say: Say): Problem | null {
   const equations = all.filter((part) => !/^[a-z] ?= ?□$/.test(part));
   const namesItsUnknowns = all.every((part) => equations.includes(part) || equations.join().includes(part[0]!));
   const parts = namesItsUnknowns ? equations : all;
-  if (parts.length === 0 || parts.length > MOST_PARTS) return null;
+  if (parts.length === 0 || parts.length > MOST_PARTS || NOT_AS_IT_SEEMS.test(parts.join())) return null;
   const statements = attempt(() => parts.map((part) => parseStatement(part))) ?? [];
   if (statements.length === 0 && !parts.join().includes('□')) return null;
-  const task = { parts, statements, demands, notation: notationOf(parts.join()), say };
+  const asked = all.filter((part) => !parts.includes(part)).map((part) => part[0]!);
+  const task = { parts, statements, asked, demands, notation: notationOf(parts.join()), say };
   for (const solver of SOLVERS) {
     const problem = attempt(() => solver(task));
     if (problem?.answer) return problem;

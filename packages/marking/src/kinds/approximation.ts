@@ -13,7 +13,17 @@ import {
   typeset,
 } from '../maths/print.ts';
 import { unwind } from '../maths/unwind.ts';
-import { approximate, asRational, constant, divide, equal, powerOfTen, rationalOf, roundTo } from '../maths/value.ts';
+import {
+  approximate,
+  asRational,
+  constant,
+  dimensionOf,
+  divide,
+  equal,
+  powerOfTen,
+  rationalOf,
+  roundTo,
+} from '../maths/value.ts';
 import { askedNumber } from './arithmetic.ts';
 import { onlyStatement, type Solver } from './problem.ts';
 
@@ -35,7 +45,7 @@ export const rounding: Solver = (task) => {
   )
     return null;
   const exact = result && blank ? unwind(result, blank, evaluate(expression)).value : evaluate(expression);
-  if (/#/.test(Object.keys(exact[0]?.powers ?? {}).join())) return null;
+  if (exact.some((term) => dimensionOf(term.powers))) return null;
   const kept = unit ? Math.max(0, places) : places;
   const rounded = roundTo(exact, kept);
   const answer = printFixed(rounded, kept);
@@ -118,8 +128,10 @@ export const estimate: Solver = (task) => {
       const value = valueIn(given);
       const stated = value && asRational(value);
       if (!stated) return 'unsure';
+      // Teachers differ over an exact result where an estimate was asked for.
+      if (equal(value, exact) && !stated.equals(answer)) return 'unsure';
       if (methods.some((method) => resultOf(method).equals(stated))) return 'right';
-      const isRounded = roundTo(exact, Math.min(8, decimalPlaces(given))).equals(stated) && !equal(value, exact);
+      const isRounded = roundTo(exact, Math.min(8, decimalPlaces(given))).equals(stated);
       if (isRounded || (stated.divisible(10) && gapOf(stated) <= FAIR)) return 'right';
       if (gapOf(stated) > ARGUABLE) return 'wrong';
       return resultOf(eased(expression, toTens)).equals(stated) ? 'right' : 'unsure';

@@ -1,5 +1,6 @@
 import { isFinished } from '../answers/form.ts';
 import { valueIn } from '../answers/read-answer.ts';
+import type { Verdict } from '../answers/setting.ts';
 import { evaluate } from '../maths/evaluate.ts';
 import { BLANK, type Expression, isBlank, type Relation, unitsOf, unknownsOf } from '../maths/expression.ts';
 import { print, printNumber, printValue, terminates, typeset } from '../maths/print.ts';
@@ -7,6 +8,7 @@ import { equal, rationalOf } from '../maths/value.ts';
 import { expressionSlip } from '../slips/arithmetic-slips.ts';
 import { workingOut } from '../steps/working-out.ts';
 import { onlyStatement, type Problem, type Solver, type Task } from './problem.ts';
+import { judgeAsRemainder } from './remainder.ts';
 
 /** The expression of a task that is `E` or `E=□`, with no unit or blank of its own. */
 export function askedExpression(task: Task, accepted: readonly Relation[] = ['=']): Expression | null {
@@ -39,15 +41,17 @@ export function rewriting(expression: Expression, { notation, say }: Task): Omit
 const isLoneNumber = (expression: Expression): boolean =>
   /^-?[\d./ ]+%?$/.test(print(expression)) && isFinished(expression);
 
+const TIME_OR_DATE = /\d:[0-5]\d ?- ?\d+:[0-5]\d|^\d+:[0-5]\d$|^(19|20)\d\d-(\d\d?-\d\d?|20\d\d)$/;
+
 export const arithmetic: Solver = (task) => {
   const expression = askedNumber(task);
   if (!expression || isLoneNumber(expression)) return null;
-  const text = task.parts[0]!;
-  // Clock times, dates and page ranges look like sums.
-  if (/\d:[0-5]\d ?- ?\d+:[0-5]\d|^\d+:[0-5]\d$|^\d+-\d+-\d+$/.test(text) && /:|^(19|20)\d\d-\d\d?-\d\d?$/.test(text))
-    return null;
+  if (TIME_OR_DATE.test(task.parts[0]!)) return null;
   const problem = rewriting(expression, task);
-  return problem.answer === print(expression) ? null : { kind: 'arithmetic', ...problem };
+  // 12:18 may be a ratio to simplify under a heading that was not read.
+  const judge = (given: string): Verdict | null =>
+    /:[^=]*$/.test(given) ? 'unsure' : judgeAsRemainder(task.parts[0]!, given);
+  return problem.answer === print(expression) ? null : { kind: 'arithmetic', ...problem, judge };
 };
 
 /** Cancelling a fraction, or writing a number as a decimal, fraction, mixed number or percentage. */
@@ -58,7 +62,13 @@ export const numberForm: Solver = (task) => {
   const amount = rationalOf(evaluate(expression));
   const text = print(expression);
   const isCancelling = text.includes('/') && (demands.simplest || task.parts[0]!.endsWith(BLANK));
-  const form = demands.form ?? (isCancelling ? (text.includes(' ') ? 'mixed' : 'fraction') : null);
+  // With nothing to cancel, the stroke in 7/2= is a division sign.
+  const implied = text.includes(' ')
+    ? 'mixed'
+    : amount.toFraction() === text && !demands.simplest
+      ? 'decimal'
+      : 'fraction';
+  const form = demands.form ?? (isCancelling ? implied : null);
   if (!form || ((form === 'decimal' || form === 'percent') && !terminates(amount))) return null;
   const answer = {
     decimal: printNumber(amount),

@@ -1,7 +1,7 @@
 import { entriesOf, valueIn } from '../answers/read-answer.ts';
 import { blanksIn, type Verdict } from '../answers/setting.ts';
 import { apply, evaluate, holds } from '../maths/evaluate.ts';
-import { BLANK, type Expression, isBlank, nodesOf, unknownsOf } from '../maths/expression.ts';
+import { BLANK, type Expression, isBlank, nodesOf, unitsOf, unknownsOf, unwrap } from '../maths/expression.ts';
 import { solveInequalities } from '../maths/interval.ts';
 import { parseStatement } from '../maths/parse.ts';
 import { asOperand, print, printNumber, printStatement, printValue, typeset } from '../maths/print.ts';
@@ -10,6 +10,7 @@ import { unwind } from '../maths/unwind.ts';
 import { asRational, equal, rationalOf, type Value } from '../maths/value.ts';
 import type { Variation } from '../similar/vary.ts';
 import { numberSlip } from '../slips/arithmetic-slips.ts';
+import { printInUnit, ratesBetween, smallestOf } from './conversion.ts';
 import { filled, onlyStatement, type Solver } from './problem.ts';
 
 function solveSide(side: Expression, target: Value): ReturnType<typeof unwind> {
@@ -43,7 +44,9 @@ export const blank: Solver = (task) => {
   const mayBeRunning =
     asked.length > 1 && asked.some((side) => /^□[-+×]/.test(print(side))) && /^\d+[-+×÷]\d+$/.test(print(known));
   if (mayBeRunning || !alsoKnown.every((side) => equal(evaluate(side), target))) return null;
-  const show = (value: Value): string => printValue(value, task.notation);
+  const units = unitsOf(...statement.sides);
+  const show = (value: Value): string =>
+    printInUnit(value, asRational(value) ? undefined : smallestOf(units), task.notation);
   const solutions = asked.map((side) => solveSide(side, target));
   const entries = solutions.map(({ value }, index) => {
     const isLone = /^□%?$/.test(print(asked[index]!));
@@ -51,17 +54,20 @@ export const blank: Solver = (task) => {
       ? printValue(value, task.demands.form === 'fraction' && isBlank(asked[index]!) ? 'fraction' : 'decimal')
       : show(value);
   });
+  // A percentage that does not end is rounded by a rule that the question does not state.
+  if (entries.some((entry, index) => entry.includes('/') && print(asked[index]!) === '□%')) return null;
   return {
     kind: 'blank',
     answer: entries.join(', '),
     steps: () => [
-      ...(known.type === 'operation' && asRational(target) ? [typeset(`${print(known)}=${show(target)}`)] : []),
+      ...ratesBetween(units),
+      ...(known.type === 'operation' ? [typeset(`${print(known)}=${show(target)}`)] : []),
       task.say('用逆运算倒着推。', 'Work backwards with the inverse operation.'),
       ...solutions
         .flatMap(({ undoings }) => undoings)
-        .filter(({ left, right }) => asRational(left) && asRational(right))
+
         .map(({ part, left, operator, right, result }) =>
-          typeset(`${print(part)}=${show(left)}${operator}${asOperand(show(right))}=${show(result)}`),
+          typeset(`${print(unwrap(part))}=${show(left)}${operator}${asOperand(show(right))}=${show(result)}`),
         ),
       task.say('检验：', 'Check: ') + typeset(filled(printStatement(statement), entries.map(asOperand))),
     ],

@@ -1,8 +1,9 @@
+import Fraction from 'fraction.js';
 import { valueIn } from '../answers/read-answer.ts';
 import { rightIf } from '../answers/setting.ts';
 import { evaluate } from '../maths/evaluate.ts';
 import { type Expression, isBlank, isOperation, unitsOf, unknownsOf, withoutUnits } from '../maths/expression.ts';
-import { print, printNumber, printStatement, typeset } from '../maths/print.ts';
+import { type Notation, print, printNumber, printStatement, printValue, typeset } from '../maths/print.ts';
 import type { Unit } from '../maths/units.ts';
 import { asRational, constant, dimensionOf, divide, equal, rationalOf, type Value } from '../maths/value.ts';
 import type { Slip } from '../slips/slips.ts';
@@ -26,6 +27,16 @@ export function ratesBetween(units: readonly Unit[]): string[] {
 
 const sizeOf = (unit: Unit): Value => constant(unit.size, unit.dimension);
 
+/** Gives up on a value of another dimension than the unit's. */
+export function printInUnit(value: Value, unit: Unit | undefined, notation: Notation = 'decimal'): string {
+  return unit
+    ? printNumber(rationalOf(divide(value, sizeOf(unit))), notation) + unit.name
+    : printValue(value, notation);
+}
+
+/** The unit of a blank that takes a plain number, as in 3万=□. */
+const ONES: Unit = { name: '', size: new Fraction(1), dimension: {} };
+
 function isBlankMeasure(node: Expression): boolean {
   return isOperation(node, 'and')
     ? isBlankMeasure(node.left) && isBlankMeasure(node.right)
@@ -41,8 +52,7 @@ function inUnit(node: Expression, unit: Unit): string {
   ) {
     return inUnit(node.left, unit) + (node.operator === '-' ? '-' : '+') + inUnit(node.right, unit);
   }
-  const amountOf = (part: Expression): string =>
-    printNumber(rationalOf(divide(evaluate(part), sizeOf(unit)))) + unit.name;
+  const amountOf = (part: Expression): string => printInUnit(evaluate(part), unit);
   return isOperation(node, '-') ? `${amountOf(node.left)}-${amountOf(node.right)}` : amountOf(node);
 }
 
@@ -65,11 +75,7 @@ export const conversion: Solver = (task) => {
   const isPlainNumber = isBlank(asked) && asRational(total) !== null;
   // With no unit printed after the blank, the pupil writes one.
   const open = isBlank(asked) && !isPlainNumber && known.type === 'operation' && !isOperation(known, 'and');
-  const units = open
-    ? [smallestOf(given)]
-    : isPlainNumber && given.length > 0
-      ? [{ name: '', size: rationalOf(constant(1)), dimension: {} }]
-      : unitsOf(asked);
+  const units = open ? [smallestOf(given)] : isPlainNumber && given.length > 0 ? [ONES] : unitsOf(asked);
   const last = units.at(-1);
   if (!last) return null;
 
@@ -89,7 +95,7 @@ export const conversion: Solver = (task) => {
       const rate = known.type === 'measure' && known.unit.size.div(last.size);
       const scaling = rate && !rate.equals(1) && units.length === 1;
       const factor = rate && (rate.gt(1) ? `×${printNumber(rate)}` : `÷${printNumber(rate.inverse())}`);
-      const inSmallest = printNumber(rationalOf(divide(total, sizeOf(last))), task.notation) + last.name;
+      const inSmallest = printInUnit(total, last, task.notation);
       const chain = new Set([
         print(known),
         ...(known.type === 'operation' ? [inUnit(known, last)] : []),

@@ -1,8 +1,8 @@
 import { rootsIn, valueIn } from '../answers/read-answer.ts';
 import { evaluate, holds } from '../maths/evaluate.ts';
 import { BLANK, type Statement, unitsOf, unknownsOf } from '../maths/expression.ts';
-import { factorise } from '../maths/factorise.ts';
-import { asOperand, print, printStatement, printValue, typeset } from '../maths/print.ts';
+import { commonFactor, factorise } from '../maths/factorise.ts';
+import { asOperand, type Notation, print, printStatement, printValue, typeset } from '../maths/print.ts';
 import { giveUp } from '../maths/undecidable.ts';
 import {
   add,
@@ -103,6 +103,13 @@ function quadraticSteps(
   ];
 }
 
+/** A root with a surd stands over one denominator, as the formula leaves it. */
+function printRoot(root: Value, notation: Notation): string {
+  const denominator = root.length > 1 ? commonFactor(root).coefficient.d : 1n;
+  if (denominator === 1n) return printValue(root, notation);
+  return `(${printValue(root.map((term) => ({ ...term, coefficient: term.coefficient.mul(denominator) })))})/${denominator}`;
+}
+
 export const quadratic: Solver = (task) => {
   const equation = equationOf(onlyStatement(task));
   const { statement, cleared, unknown, polynomial, coefficients } = equation;
@@ -117,7 +124,7 @@ export const quadratic: Solver = (task) => {
   if (!roots.every((root) => holds(statement, { [unknown]: root }))) return null;
   const answerWith = (show: (plain: string) => string): string => {
     const [first, second] = roots.map((root) =>
-      show(printValue(root, task.parts[0]!.includes('.') ? 'decimal' : 'fraction')),
+      show(printRoot(root, task.parts[0]!.includes('.') ? 'decimal' : 'fraction')),
     );
     if (!first) return task.say('无实数根', 'no real roots');
     return second ? `${unknown}₁=${first}, ${unknown}₂=${second}` : `${unknown}₁=${unknown}₂=${first}`;

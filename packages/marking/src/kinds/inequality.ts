@@ -1,7 +1,8 @@
 import { valueIn } from '../answers/read-answer.ts';
+import { evaluate } from '../maths/evaluate.ts';
 import { BLANK, type Statement, unitsOf, unknownsOf } from '../maths/expression.ts';
 import { linksOf, printInterval, solveInequalities } from '../maths/interval.ts';
-import { print, printStatement, typeset } from '../maths/print.ts';
+import { print, printStatement, printValue, typeset } from '../maths/print.ts';
 import { equal, type Value } from '../maths/value.ts';
 import { linearSlip } from '../slips/equation-slips.ts';
 import { dividesByUnknown, linearSteps } from '../steps/equation-steps.ts';
@@ -47,7 +48,13 @@ export const inequality: Solver = ({ statements, parts, say }) => {
     follows: (line) => [answer, ...links.map((link) => setOf([link]))].includes(setOf([line])),
     vary: (variation) =>
       statements.map((statement) => {
-        if (statement.sides.length > 2) return printStatement(variation.statement(statement));
+        if (statement.sides.length > 2) {
+          const middle = variation.expression(statement.sides[1]!);
+          const [low, high] = linksOf(statement).map((link) =>
+            printValue(evaluate(middle, { [unknown]: variation.answer(boundaryOf(link), notation) }), notation),
+          );
+          return [low, statement.relations[0], print(middle), statement.relations[1], high].join('');
+        }
         return printStatement(
           variation.balanced(statement, { [unknown]: variation.answer(boundaryOf(statement), notation) }),
         );

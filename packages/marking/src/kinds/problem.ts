@@ -37,6 +37,8 @@ export interface Task {
   parts: string[];
   /** The parts, parsed; none when any part does not parse, as with a blank for a sign. */
   statements: Statement[];
+  /** The unknowns that have a blank of their own, as x has in `x=□`. */
+  asked: string[];
   demands: Demands;
   notation: Notation;
   say: Say;

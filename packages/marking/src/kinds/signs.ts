@@ -1,3 +1,4 @@
+import Fraction from 'fraction.js';
 import { signIn } from '../answers/compare-text.ts';
 import { blanksIn, rightIf } from '../answers/setting.ts';
 import { evaluate, holds, signBetween } from '../maths/evaluate.ts';
@@ -16,7 +17,7 @@ function sidesWorkedOut({ sides }: Statement, { notation }: Task): string[] {
   const unit = smallestOf(units);
   const values = sides.map((side) => divide(evaluate(side), constant(unit?.size ?? 1, unit?.dimension)));
   const amounts = values.flatMap((value) => asRational(value) ?? []);
-  const common = amounts.reduce((multiple, { d }) => multiple.lcm(d), constant(1)[0]!.coefficient);
+  const common = amounts.reduce((multiple, { d }) => multiple.lcm(d), new Fraction(1));
   const lines = sides.flatMap((side, index) => {
     const amount = asRational(values[index]!);
     if (!amount) return `${print(side)}≈${printNumber(roundTo(values[index]!, 4))}`;
@@ -48,7 +49,7 @@ export const comparison: Solver = (task) => {
       const rule = /^[\d. □]+$/.test(parts[0]!)
         ? [say('先比整数部分的位数，再从最高位起一位一位地比。', 'Compare place by place, from the highest.')]
         : [];
-      return [...rule, ...working, typeset(print(left!) + answer + print(right!))];
+      return [...new Set([...rule, ...working, typeset(print(left!) + answer + print(right!))])];
     },
     slipIn: (given) =>
       signBetween(evaluate(withoutUnits(left!)), evaluate(withoutUnits(right!))) === signIn(given)

@@ -23,7 +23,7 @@ function rowOf({ sides, relations }: Statement, x: string, y: string): Row {
 }
 
 /** Two linear equations in two unknowns with one solution, by elimination. */
-export const system: Solver = ({ statements, parts, say }) => {
+export const system: Solver = ({ statements, parts, asked, say }) => {
   const [x, y, ...others] = unknownsOf(...statements.flatMap(({ sides }) => sides));
   if (statements.length !== 2 || !x || !y || y === BLANK || others.length > 0) return null;
   const rows = statements.map((statement) => rowOf(statement, x, y));
@@ -55,7 +55,7 @@ export const system: Solver = ({ statements, parts, say }) => {
 
   return {
     kind: 'system',
-    answer: `${xAnswer}, ${yAnswer}`,
+    answer: (asked.length > 0 ? asked : [x, y]).map((unknown) => (unknown === x ? xAnswer : yAnswer)).join(', '),
     steps() {
       const used = first.b.equals(0) ? 1 : 0;
       const substituted = printRow(rows[used]!).replace(
@@ -78,7 +78,8 @@ export const system: Solver = ({ statements, parts, say }) => {
     follows: (line) => holds(line, solution),
     vary(variation) {
       const fresh = { [x]: variation.answer(solution[x]!, notation), [y]: variation.answer(solution[y]!, notation) };
-      return statements.map((statement) => printStatement(variation.balanced(statement, fresh)));
+      const equations = statements.map((statement) => printStatement(variation.balanced(statement, fresh)));
+      return [...equations, ...asked.map((unknown) => `${unknown}=□`)];
     },
   };
 };

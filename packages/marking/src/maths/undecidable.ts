@@ -8,7 +8,14 @@ export const LIMITS = {
   radicand: 1e9,
 } as const;
 
-class Undecidable extends Error {}
+/** Not an `Error`: giving up is routine, and recording a stack each time would cost more than the mathematics. */
+class Undecidable {
+  readonly reason: string;
+
+  constructor(reason: string) {
+    this.reason = reason;
+  }
+}
 
 /** Abandons the enclosing `attempt`: the text is not mathematics, is ambiguous or is past a limit. */
 export function giveUp(reason: string): never {

@@ -13,7 +13,9 @@ export type Value = readonly Term[];
 
 const LARGEST = BigInt('9'.repeat(LIMITS.digits));
 
-export function constant(amount: Fraction | number, powers: Term['powers'] = {}): Value {
+const NO_SYMBOLS = {};
+
+export function constant(amount: Fraction | number, powers: Term['powers'] = NO_SYMBOLS): Value {
   return collect([{ coefficient: new Fraction(amount), radicand: 1, powers }]);
 }
 
@@ -22,6 +24,7 @@ export function degreeOf(term: Term): number {
 }
 
 function compareTerms(a: Term, b: Term): number {
+  if (a.powers === b.powers) return a.radicand - b.radicand;
   const byDegree = degreeOf(b) - degreeOf(a);
   if (byDegree) return byDegree;
   for (const name of Object.keys({ ...a.powers, ...b.powers }).sort()) {
@@ -66,6 +69,7 @@ function extractSquares(whole: number): { outside: number; inside: number } {
 }
 
 function multiplyTerms(a: Term, b: Term): Term {
+  if (b.powers === NO_SYMBOLS && b.radicand === 1) return { ...a, coefficient: a.coefficient.mul(b.coefficient) };
   const powers = { ...a.powers };
   for (const [name, power] of Object.entries(b.powers)) {
     const sum = (powers[name] ?? 0) + power;

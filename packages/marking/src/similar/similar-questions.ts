@@ -1,9 +1,12 @@
 import type { Language } from '@notebook/domain';
 import { analyse, sayIn } from '../kinds/analyse.ts';
 import type { Kind, Problem, Say } from '../kinds/problem.ts';
+import { evaluate } from '../maths/evaluate.ts';
+import type { Expression } from '../maths/expression.ts';
 import { parseStatement } from '../maths/parse.ts';
 import { typeset } from '../maths/print.ts';
 import { attempt } from '../maths/undecidable.ts';
+import { approximate } from '../maths/value.ts';
 import { solve } from '../solve.ts';
 import type { Demands } from '../text/instructions.ts';
 import { readQuestion } from '../text/read-question.ts';
@@ -18,7 +21,8 @@ export interface SimilarQuestion {
 }
 
 const MOST_QUESTIONS = 50;
-const DRAWS_PER_QUESTION = 80;
+const DRAWS_PER_QUESTION = 60;
+const CANDIDATES_PER_QUESTION = 25;
 const LONGEST_ORIGINAL = 160;
 
 /** Kinds whose answer is one of a few, and must be free to differ from the original's. */
@@ -69,32 +73,36 @@ function written(parts: readonly string[], kind: Kind, demands: Demands, say: Sa
   return (instruction ? instruction + say('：', ': ') : '') + parts.map(show).join(say('，', ', '));
 }
 
+/** Whether the sides of a comparison are too close to tell apart without working them out. */
+function isCloseCall([left, right]: Expression[]): boolean {
+  return attempt(() => Math.abs(approximate(evaluate(left!)) / approximate(evaluate(right!)) - 1) < 0.2) === true;
+}
+
 /** `essence` must be the original's. The more of the `details` are too, the better the likeness. */
 function traitsOf(parts: readonly string[], { kind, answer }: Problem): { essence: string; details: string[] } {
-  const hurdles = parts.flatMap(
-    (part) =>
-      attempt(() => parseStatement(kind === 'comparison' ? part.replace('□', '=') : part).sides.flatMap(hurdlesOf)) ??
-      [],
+  const text = parts.join().replace(/ |[=≈]□$/g, '');
+  const isComparison = kind === 'comparison';
+  const sides = parts.flatMap(
+    (part) => attempt(() => parseStatement(isComparison ? part.replace('□', '=') : part).sides) ?? [],
   );
+  const hurdles = [...sides.flatMap(hurdlesOf), `${isComparison && isCloseCall(sides)}`];
+  const goesNegative = !/[a-z]/.test(text) && hurdles.some((step) => step.startsWith('-') && !step.includes('□'));
   const shape = CLOSED_KINDS.includes(kind) ? '' : shapeOf(answer);
-  const goesNegative =
-    !/[a-z□]/.test(
-      parts
-        .join()
-        .replace(/[=≈]□$/, '')
-        .replace(kind === 'comparison' ? '□' : '', ''),
-    ) && hurdles.some((step) => step.startsWith('-'));
-  const lengths = (text: string): string => text.replace(/\d/g, '#');
-  const zeros = (text: string): string => text.replace(/[1-9]+/g, '#');
+  // Decimals in a question allow any in its answer, and a polynomial may have any signs.
+  const tidiness = (text.includes('.') ? shape.replace(/\.d{0,2}(?!d)/g, '') : shape).replace(
+    kind === 'expansion' || kind === 'several' ? /[-+<=>]/g : /\+/g,
+    '',
+  );
+  const lengths = (numbers: string): string => numbers.replace(/\d/g, '#');
+  const zeros = answer.replace(/[1-9]+/g, '#');
   return {
-    essence: `${kind} ${goesNegative} ${kind === 'expansion' || kind === 'several' ? shape.replace(/[-+<=>]/g, '') : [...shape].sort().join('')}`,
+    essence: `${kind} ${goesNegative} ${[...tidiness].sort().join('')}`,
+    // Shapes and hurdles count twice.
     details: [
-      shape,
       shape && lengths(answer),
-      shape && zeros(answer),
-      lengths(parts.join().replace(/ |[=≈]□$/g, '')),
-      ...hurdles,
-      ...hurdles,
+      shape && zeros,
+      lengths(text),
+      ...[shape, shapeOf(text), ...hurdles].flatMap((each) => [each, each]),
     ],
   };
 }
@@ -121,15 +129,19 @@ export function similarQuestions(
       ?.sort()
       .join() ?? '';
   const seen = new Set([keyOf(question.parts)]);
+  const tried = new Set<string>();
   const candidates: { parts: string[]; misses: number }[] = [];
-  for (let draws = 0, perfect = 0; draws < (wanted + 2) * DRAWS_PER_QUESTION && perfect < wanted; draws++) {
+  for (let draws = 0, perfect = 0; draws < (wanted + 2) * DRAWS_PER_QUESTION; draws++) {
+    if (perfect >= wanted || candidates.length >= (wanted + 2) * CANDIDATES_PER_QUESTION) break;
     const parts = attempt(() => original.vary(new Variation(random)))?.map((part) =>
       part.replace(/(?<![\d./^])1(?=[xy(])/g, ''),
     );
-    if (!parts || seen.has(keyOf(parts))) continue;
+    if (!parts || tried.has(parts.join()) || seen.has(keyOf(parts))) continue;
+    tried.add(parts.join());
     const problem = analyse({ ...question, parts, options: [] }, language);
     const traits = problem && traitsOf(parts, problem);
     if (traits?.essence !== model.essence) continue;
+
     seen.add(keyOf(parts));
     const repeatsAnswer = problem!.answer === original.answer && /\d/.test(original.answer);
     const misses =

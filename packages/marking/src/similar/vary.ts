@@ -12,7 +12,16 @@ import {
   replaceNode,
   type Statement,
 } from '../maths/expression.ts';
-import { decimalPlaces, notationOf, numberNode, print, printNumber, printValue, terminates } from '../maths/print.ts';
+import {
+  decimalPlaces,
+  type Notation,
+  notationOf,
+  numberNode,
+  print,
+  printNumber,
+  printValue,
+  terminates,
+} from '../maths/print.ts';
 import { attempt, giveUp } from '../maths/undecidable.ts';
 import { unwind } from '../maths/unwind.ts';
 import { approximate, asRational, constant, multiply, raise, rationalOf, type Value } from '../maths/value.ts';
@@ -20,8 +29,9 @@ import { columnsOf } from '../steps/columns.ts';
 import { asSum } from '../steps/written-methods.ts';
 import type { Random } from './random.ts';
 
-/** Numbers that are the point of a question: powers of ten, π, and those that invite a short cut. */
-const LANDMARK = /^(0|10+|0\.0*1|3\.14|125|1\.25|12\.5|9{2,}|10+1)$/;
+/** Numbers that are the point of a question and mostly stay: 1, powers of ten, π, and factors that invite a short cut. */
+const LANDMARK = /^(10*|3\.14|9{2,})$/;
+const HANDY_FACTOR = /^(0\.0*1|(0\.)?1?\.?2\.?5|10+1)$/;
 const LARGER_DENOMINATORS = [10, 12, 14, 15, 16, 18, 20, 21, 24, 25, 30];
 
 /** As many digits, with the zeros and the point in the same places. A teen stays a teen. */
@@ -59,13 +69,12 @@ export class Variation {
     return this.once(text, () => {
       const [, whole, top, bottom] = /^(?:(\d+) )?(\d+)\/(\d+)$/.exec(text) ?? [];
       if (top) return (whole ? `${this.random(1, 4)} ` : '') + this.fractionLike(top, bottom!);
-      const isKept = LANDMARK.test(text) || text === '1' || text === '25';
-      return isKept && this.random(0, 7) > 0 ? text : digitsLike(text, this.random);
+      return LANDMARK.test(text) && this.random(0, 7) > 0 ? text : digitsLike(text, this.random);
     });
   }
 
   /** An answer of the same sign, size and tidiness. */
-  answer(value: Value, notation = notationOf('')): Value {
+  answer(value: Value, notation: Notation = 'decimal'): Value {
     const amount = rationalOf(value);
     const text = printNumber(amount.abs(), notation);
     const size = text.includes('/') ? new Variation(this.random).number(text) : digitsLike(text, this.random);
@@ -79,7 +88,9 @@ export class Variation {
     if ((node.type === 'root' || node.type === 'cube-root') && /^\d+$/.test(print(node.inner))) {
       return { ...node, inner: literal(this.radicand(node)) };
     }
-    const varied = mapChildren(node, (child) => this.expression(child));
+    const stays = (child: Expression): boolean =>
+      isOperation(node, '×') && HANDY_FACTOR.test(print(child)) && this.random(0, 3) > 0;
+    const varied = mapChildren(node, (child) => (stays(child) ? child : this.expression(child)));
     if (isOperation(varied, 'and') && varied.left.type === 'measure' && !print(varied).includes('□')) {
       if (approximate(evaluate(varied.right)) >= varied.left.unit.size.valueOf()) giveUp('as in 2 h 70 min');
     }
@@ -132,13 +143,13 @@ export function shapeOf(answer: string): string {
     .replace(/#(?=[a-z√π])/g, '');
 }
 
-/** What makes an expression hard: each carry and borrow, and the sign and kind of number at each step. */
+/** What makes an expression hard: each carry and borrow, unlike denominators, and the sign and kind of number at each step. */
 export function hurdlesOf(root: Expression): string[] {
   return nodesOf(root).flatMap((node) => {
     if (node.type !== 'operation') return [];
     const step = attempt(() => shapeOf(printValue(evaluate(node), notationOf(print(node))))) ?? '';
     const sum = asSum(node);
-    if (!sum) return [step, ''];
+    if (!sum) return [step, /\/(\d+)\D[^/]*\/\1$/.test(print(node)) ? 'like denominators' : ''];
     const { a, operator, b } = sum;
     if (operator === '+' || operator === '-')
       return [

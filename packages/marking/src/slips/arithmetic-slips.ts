@@ -55,8 +55,17 @@ function productSlips({ a, b }: Sum): Outcome<Fraction>[] {
   const [long, short] = b.text.length > a.text.length ? [b, a] : [a, b];
   const product = a.value.mul(b.value);
   if (long.text.length === 1) {
-    return [a, b].flatMap(({ value }) => [product.add(value), product.sub(value)]).map((near) => ['times-table', near]);
+    const neighbours = [
+      [0, 1],
+      [0, -1],
+      [1, 0],
+      [-1, 0],
+      [1, -1],
+      [-1, 1],
+    ] as const;
+    return neighbours.map(([down, across]) => ['times-table', a.value.add(down).mul(b.value.add(across))]);
   }
+  if (short.text.endsWith('0')) return [];
   if (short.text.length > 1)
     return [['misaligned-digits', long.value.mul(digitsOf(short.text).reduce((x, y) => x + y))]];
   const partials = digitsOf(long.text).map((digit) => digit * Number(short.text));
@@ -77,7 +86,12 @@ function sumSlips(node: Expression): Outcome[] {
   const sum =
     asSum(node) ??
     (a && b && !print(node).includes('/') ? asSum(operation(node.operator, numberNode(a), numberNode(b))) : null);
-  if (!sum || sum.operator === '÷') return [];
+  if (!sum) return [];
+  if (sum.operator === '÷') {
+    const quotient = sum.a.value.div(sum.b.value);
+    const isInTable = /^\d\d$/.test(sum.b.text + quotient.toFraction());
+    return isInTable ? [1, -1].map((step) => ['times-table', numberNode(quotient.add(step))]) : [];
+  }
   const outcomes = sum.operator === '×' ? productSlips(sum) : columnSlips(sum, sum.operator);
   return outcomes.map(([slip, amount]) => [slip, numberNode(amount)]);
 }

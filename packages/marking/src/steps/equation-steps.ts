@@ -11,7 +11,17 @@ import {
 } from '../maths/expression.ts';
 import { REVERSED } from '../maths/interval.ts';
 import { print, printStatement, printValue, typeset } from '../maths/print.ts';
-import { coefficientsOf, collect, constant, divide, multiply, negate, signOf, type Term } from '../maths/value.ts';
+import {
+  coefficientsOf,
+  collect,
+  constant,
+  divide,
+  multiply,
+  negate,
+  signOf,
+  subtract,
+  type Term,
+} from '../maths/value.ts';
 import { expandedTerms } from './working-out.ts';
 
 const isQuotient = (node: Expression) => isOperation(node, '÷', ':', '/');
@@ -40,7 +50,7 @@ export function linearSteps(
   unknown: string,
   { notation, say }: Pick<Task, 'notation' | 'say'>,
 ): string[] {
-  const relation = statement.relations[0]!;
+  let relation = statement.relations[0]!;
   const lines: string[] = [];
   let previous = printStatement(statement);
   const step = (action: string, left: readonly Term[], right: readonly Term[], sign = relation): void => {
@@ -59,6 +69,13 @@ export function linearSteps(
     if (multiple.n > 1n) step(say(`两边同乘 ${multiple.n}：`, `Multiply both sides by ${multiple.n}: `), left, right);
   }
   step(previous.includes('(') ? say('去括号：', 'Remove the brackets: ') : say('整理：', 'Tidy up: '), left, right);
+
+  // An equation is turned round to keep negative numbers out of it; an inequality, only to bring its unknown left.
+  const netSlope = coefficientsOf(subtract(left, right), unknown)[1]!;
+  if (relation === '=' ? signOf(netSlope) < 0 : !left.some(hasUnknown)) {
+    [left, right, relation] = [right, left, REVERSED[relation] ?? relation];
+    step(say('左右交换：', 'Swap the sides: '), left, right);
+  }
 
   const constants = (terms: readonly Term[]): Term[] => terms.filter((term) => !hasUnknown(term));
   [left, right] = [

@@ -62,8 +62,9 @@ export function expandedTerms(node: Expression): readonly Term[] {
   if (node.type === 'brackets' || isOperation(node, '+', '-')) return addendsOf(unwrap(node)).flatMap(expandedTerms);
   const isSquare = isOperation(node, '^') && print(node.right) === '2';
   if (!isSquare && !isOperation(node, '×', 'beside')) return evaluate(node);
-  const others = evaluate(isSquare ? node.left : node.right);
-  return evaluate(node.left).flatMap((term) => others.flatMap((other) => multiply([term], [other])));
+  const asWritten = (factor: Expression): Term[] => addendsOf(unwrap(factor)).flatMap((addend) => evaluate(addend));
+  const others = asWritten(isSquare ? node.left : node.right);
+  return asWritten(node.left).flatMap((term) => others.flatMap((other) => multiply([term], [other])));
 }
 
 /** The expression, then each equal expression on the way to its value, as plain text. */
@@ -97,6 +98,8 @@ function ruleFor(root: Expression, say: Say): string[] {
         ? say('去括号，再合并同类项。', 'Multiply out, then collect like terms.')
         : say('合并同类项。', 'Collect like terms.'),
     ];
+  if (/[√∛]/.test(text) && text.includes(')'))
+    return [say('先去括号，再化简、合并。', 'Multiply out, then simplify and combine.')];
   if (/[√∛]/.test(text)) return [say('先化简根式，再合并。', 'Simplify the roots, then combine.')];
   if (root.type === 'operation' && settled(root.left) && settled(root.right)) {
     return isOperation(root, '+', '-')
@@ -106,6 +109,7 @@ function ruleFor(root: Expression, say: Say): string[] {
   if (nodesOf(root).some((node) => node.type === 'brackets' && !settled(node)))
     return [say('先算括号里面的。', 'Brackets first.')];
   if (text.includes('^')) return [say('先算乘方，再乘除，最后加减。', 'Powers first, then × and ÷, then + and −.')];
+  if (/%/.test(text)) return [say('先把百分数化成小数或分数。', 'Write the percentage as a number first.')];
   const isMixed = isOperation(root, '+', '-') && /[×÷:]/.test(text);
   return [
     isMixed

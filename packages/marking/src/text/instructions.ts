@@ -95,9 +95,13 @@ const HEADING = /^[\u4e00-\u9fff, 、"]{2,30}[。!\n]/;
 const ASKS_FOR_MORE =
   /图|规[律定]|定义|进制|[倒反整余位倍因]数|[个十百]位|绝对值|平方|错|[的之][和差积商]|如果|假设|表示|当作|看[作成]/;
 
-/** Replaces each instruction with a space. */
+/** Replaces each instruction with a semicolon, so that what stood on either side is never read as one formula. */
 export function withoutInstructions(text: string): string {
   const heading = HEADING.exec(text)?.[0] ?? '';
   const isHarmless = /[算填]|比一比/.test(heading) && !ASKS_FOR_MORE.test(heading);
-  return text.slice(isHarmless ? heading.length : 0).replace(INSTRUCTIONS, ' ');
+  return text
+    .slice(isHarmless ? heading.length : 0)
+    .replace(INSTRUCTIONS, ';')
+    .replace(/\([ ;,。.]*\)/g, '')
+    .replace(/;[ ;]*(?=[是为得=≈]|等于|(?:is|equals)\b)/g, '');
 }

@@ -54,6 +54,10 @@ export function plainText(text: string): string {
   return halfWidth(typed)
     .replace(/\*\*?|[<>]=/g, (typed) => ({ '**': '^', '*': '×', '<=': '≤', '>=': '≥' })[typed]!)
     .replace(/[([] ?(?:_+|[□?])? ?[)\]]|_{2,}/g, '□')
+    .replace(/根号|(?<![a-z\\])sqrt/g, '√')
+    .replace(/(?<=\d) ?pi\b/g, 'π')
+    .replace(/(?<=\d)'(?=\d{3}(?!\d))/g, '')
+    .replace(/(?<!\d)(\d+)分之(\d+)/g, '$2/$1')
     .replace(/(\d) ?又 ?(?=\d+\/)/g, '$1 ')
     .trim();
 }

@@ -60,11 +60,12 @@ function splitParts(text: string): string[] {
 }
 
 function tidy(part: string): string {
-  return withoutNumbering(part.replace(/\([ ,。.]*\)/g, '').replace(/^(?:[ :,!、]|\.(?!\d))+/, ''))
+  return withoutNumbering(part.replace(/^(?:[ :,!、]|[×★☆※](?=\d+[-+×÷.])|\.(?!\d)|\?(?! ?[-+×÷=/]))+/, ''))
     .replace(/^\{(?!.*\})|^(?:[ :]|其中|已知|如果|那么|[当若则]|(?:if|then|when|where)\b)+/gi, '')
     .replace(/(?:[ .,:!①②]|(?<![-+×÷=≈] ?)\?)+$/, '')
     .replace(/ ?(?:是|为|等于|得|\bis|\bequals)[ :]*(?:□|多少|几)?$/, '=□')
     .replace(/多少|几(?!分)/, '□')
+    .replace(/□ ?\([个只本朵棵条张人支辆件块]\)$/, '□')
     .replace(/ {2,}/g, ' ')
     .trim();
 }
@@ -80,13 +81,22 @@ function partsOf(stem: string, demands: Demands): string[] {
   return splitParts(maths)
     .map(tidy)
     .filter(Boolean)
-    .map((part) => phraseToMaths(part) ?? withDecimalPoints(mendSigns(part, demands)).replace(/([=≈])$/, '$1□'));
+    .map(
+      (part) =>
+        phraseToMaths(part) ??
+        withDecimalPoints(mendSigns(part, demands))
+          .replace(/([=≈])$/, '$1□')
+          .replace(/^□ ?= ?([^=□]+)$/, '$1=□'),
+    );
 }
+
+/** √1/4 may be a root over either number or both, and 1,250 beside a European sign may be a decimal. */
+const AMBIGUOUS = /√\d+\/(?:4|9|16|25|36|49|64|81|100)\b|[1-9],\d{3} ?[:·]|\d ?[:·] ?[1-9]\d{0,2},\d{3}/;
 
 /** Sorts a question as recognition or a person gives it into its mathematics, its demands and its options. */
 export function readQuestion(raw: string): Question {
   const text = withoutNumbering(plainText(raw));
   const { stem, options } = splitOptions(text);
   const demands = demandsIn(stem);
-  return { text, parts: partsOf(stem.trim(), demands), demands, options };
+  return { text, parts: AMBIGUOUS.test(raw) ? [] : partsOf(stem.trim(), demands), demands, options };
 }
