@@ -3,16 +3,7 @@ import { DAY_MS, WHOLE_FRAME } from '@notebook/domain';
 import { describe, expect, test } from 'vitest';
 import { makePremium } from '../../apps/api/dev/accounts.ts';
 import { SAMPLE_QUESTION, sampleVision } from '../../apps/api/dev/sample-vision.ts';
-import {
-  draftsOf,
-  eventually,
-  first,
-  JPEG,
-  newCapture,
-  reaches,
-  scan,
-  syncAll,
-} from './support/actions.ts';
+import { draftsOf, eventually, first, JPEG, newCapture, reaches, scan, syncAll } from './support/actions.ts';
 import { ENGINES } from './support/engines.ts';
 import { createWorld } from './support/world.ts';
 

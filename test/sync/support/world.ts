@@ -1,6 +1,6 @@
 import { afterAll, afterEach, beforeAll, beforeEach, expect, vi } from 'vitest';
 import { createSignedInUser, makePremium } from '../../../apps/api/dev/accounts.ts';
-import { type DevApi, type DevApiOptions, startScratchApi } from '../../../apps/api/dev/start.ts';
+import { type DevApi, type DevApiOptions, startScratchApi } from '../../../apps/api/dev/start-dev-api.ts';
 import { createSessions } from '../../../apps/api/src/modules/auth/sessions.ts';
 import type { EngineName } from './engines.ts';
 import { DiskError, Phone } from './phone.ts';

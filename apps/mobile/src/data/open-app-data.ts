@@ -50,26 +50,33 @@ export async function openAppData(ports: DataPorts): Promise<AppData> {
     if (session === 'signed-in' && !token.current.value) return 'expired';
     return session === 'signed-out' && !introSeen ? 'first-launch' : session;
   });
-  const link = derive(lifetime, [state, online], (): Link => {
-    if (state.value === 'signed-in') return online.value ? 'connected' : 'offline';
-    return state.value === 'expired' ? 'expired' : 'guest';
-  });
 
-  async function open(): Promise<Notebook> {
-    const opened = await openNotebook(phone.saved.value.notebookId, { ports, clock, link, online, credentials: token });
+  async function open(notebookId: string): Promise<Notebook> {
+    const link = derive(lifetime, [state, online], (): Link => {
+      if (notebookId !== phone.saved.value.notebookId) return 'guest';
+      if (state.value === 'signed-in') return online.value ? 'connected' : 'offline';
+      return state.value === 'expired' ? 'expired' : 'guest';
+    });
+    const opened = await openNotebook(notebookId, { ports, clock, link, online, credentials: token });
     token.keepRenewing(opened.context);
     return opened;
   }
 
-  /** The first write settles it: from then on no start opens the old notebook, and each goes on removing it. */
+  /** One write settles it: from then on no start opens the old notebook, and each goes on removing it. */
   async function wipe(): Promise<void> {
-    const old = notebook;
+    const [old, empty] = [notebook, await open(newId())];
     const discarded = [...phone.saved.value.discarded, old.context.notebookId];
-    await phone.save({ session: 'signed-out', introSeen: true, owner: null, notebookId: newId(), discarded });
+    const { notebookId } = empty.context;
+    await phone
+      .save({ session: 'signed-out', introSeen: true, owner: null, notebookId, discarded })
+      .catch(async (error) => {
+        await empty.close();
+        throw error;
+      });
     token.current.next(null);
-    await old.close();
-    notebook = await open();
+    notebook = empty;
     services.next(servicesOf(notebook));
+    await old.close();
     await removeDiscarded(ports, phone);
   }
 
@@ -102,7 +109,7 @@ export async function openAppData(ports: DataPorts): Promise<AppData> {
 
     signOut: () =>
       inTurn(async () => {
-        if (link.value === 'connected') {
+        if (notebook.context.link.value === 'connected') {
           await firstValueFrom(race(notebook.services.sync.now({ endUndo: true }), timer(FAREWELL_MS)));
           // A session that cannot be ended now runs out by itself, and its token leaves the phone with the wipe.
           await notebook.context.api.signOut({ timeoutMs: FAREWELL_MS }).catch(() => {});
@@ -123,7 +130,7 @@ export async function openAppData(ports: DataPorts): Promise<AppData> {
     return { ...own, api, session, preferences, clock };
   }
 
-  let notebook = await open().catch((error) => {
+  let notebook = await open(phone.saved.value.notebookId).catch((error) => {
     lifetime.unsubscribe();
     throw error;
   });
