@@ -63,11 +63,11 @@ export function sameQuestionAs(text: string): (other: string) => boolean {
     Math.floor(wording.replace(/[\d×÷]/g, '').length / CHARACTERS_PER_MISREADING);
   const allowance = allowanceOf(own.wording);
   // 0 and 1 may have been read as letters.
-  const digits = [...new Set(own.decisive.match(/[2-9]+/g))];
-  const words = [...new Set(own.words)];
+  const digits = [...new Set(own.decisive.match(/[2-9]+/g))].filter((run) => text.includes(run));
+  const words = [...new Set(own.words)].filter((word) => text.toLowerCase().includes(word));
   const mostMissing = 1 + Math.min(allowance, Math.ceil(words.length / 3));
   // Numbering, spacing and LaTeX make a text longer, but not without end.
-  const longest = 60 + own.wording.length * 8;
+  const longest = 60 + text.length + own.wording.length * 7;
 
   /** Normalising is the costly part, and nearly every text is ruled out without it. */
   function mayMatch(other: string): boolean {

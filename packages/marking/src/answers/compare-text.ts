@@ -90,6 +90,7 @@ export const compareFormulas: Comparer = (expected, given, { subject, question }
 
 const wordsOf = (text: string): string =>
   text
+    .normalize('NFC')
     .toLowerCase()
     .replace(/[,;、。!?"《》\s]+|[.:](?!\d)/g, ' ')
     .replace(/ +/g, ' ')

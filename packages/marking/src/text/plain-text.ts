@@ -32,7 +32,7 @@ function plainCharacter(character: string): string {
   if (known !== undefined) return known;
   if (/[¼-¾⅐-⅞]/.test(character)) return ` ${character.normalize('NFKC').replace('⁄', '/')}`;
   if (COMPATIBLE.test(character)) return character.normalize('NFKC').replace(/m([23])/, 'm^$1');
-  return character;
+  return character < ' ' && !/\s/.test(character) ? '' : character;
 }
 
 /** One form for each sign, digit and space. LaTeX, powers and blanks stay as they are. */
