@@ -3,8 +3,8 @@ import type { Character, Region, Steps, TextLine } from './types.ts';
 
 /** The class that stands between characters. */
 export const GAP = 0;
-const LEAST_ALTERNATIVE = 0.005;
-const MAX_ALTERNATIVES = 4;
+const LEAST_ALTERNATIVE = 0.001;
+const MAX_ALTERNATIVES = 8;
 
 /** Collapses the recogniser's steps into characters, choosing only among `classes`, which start with `GAP`. */
 export function decodeLine(

@@ -1,6 +1,9 @@
+import { readFile } from 'node:fs/promises';
+import type { InferenceSession } from 'onnxruntime-node';
 import { openModel } from '../runtime.ts';
 import { decodeLine, GAP, lineOf } from './decode.ts';
 import { detectLines } from './detect.ts';
+import { fuseElementwiseSteps } from './fuse.ts';
 import { type OcrModels, readDictionary } from './models.ts';
 import { heightOf, widthOf } from './region.ts';
 import { runOnGrey } from './run.ts';
@@ -11,9 +14,12 @@ export * from './region.ts';
 export type * from './types.ts';
 
 export async function createOcr(models: OcrModels, threads: number): Promise<Ocr> {
-  const [detector, recogniser, dictionary] = await Promise.all([
-    openModel(models.detectionPath, threads),
-    openModel(models.recognitionPath, threads),
+  const open = async (path: string): Promise<InferenceSession> =>
+    openModel(fuseElementwiseSteps(await readFile(path)), threads);
+  // Most pages never need the detector.
+  let detector: Promise<InferenceSession> | undefined;
+  const [recogniser, dictionary] = await Promise.all([
+    open(models.recognitionPath),
     readDictionary(models.dictionaryPath),
   ]);
   const labels = ['', ...dictionary, ' '];
@@ -35,7 +41,8 @@ export async function createOcr(models: OcrModels, threads: number): Promise<Ocr
 
     async detect(image, textHeightPx, signal) {
       signal?.throwIfAborted();
-      return detectLines(detector, image, textHeightPx);
+      detector ??= open(models.detectionPath);
+      return detectLines(await detector, image, textHeightPx);
     },
 
     async recognise(image, regions, { alphabet, stretch, signal } = {}) {
