@@ -21,7 +21,7 @@ export type ScreenParams = {
   Welcome: undefined;
   SignIn: undefined;
   Profile: undefined;
-  Paywall: { reason?: Limit | 'note' } | undefined;
+  Paywall: { reason?: Limit | 'note'; next?: BlockedScreen } | undefined;
   Note: { noteId: string };
 
   Scanner: { mode?: CaptureMode; paperId?: string } | undefined;
@@ -33,6 +33,11 @@ export type ScreenParams = {
   Sheets: undefined;
   WeakPoints: undefined;
 };
+
+/** A screen that the Paywall stands in front of, and opens once the user has subscribed. */
+export type BlockedScreen =
+  | { name: 'Note'; params: ScreenParams['Note'] }
+  | { name: 'Scanner'; params: ScreenParams['Scanner'] };
 
 export interface ScreenProps<Name extends keyof ScreenParams> {
   route: RouteProp<ScreenParams, Name>;

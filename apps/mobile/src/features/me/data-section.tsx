@@ -69,12 +69,12 @@ function SyncRow(): ReactElement {
   const { state, unsent, overLimit } = useSyncStatus();
   if (state === 'local') return <ListRow icon={Cloud} label={t('sync')} value={t('sync.local')} />;
   const waiting = overLimit > 0 ? t('overLimit', { count: overLimit }) : t('unsent', { count: unsent });
+  const cause = state === 'synced' ? '' : `${t(`sync.${state}`)} · `;
   return (
     <ListRow
       icon={Cloud}
       label={t('sync')}
-      detail={unsent > 0 ? waiting : undefined}
-      value={t(`sync.${state === 'synced' && unsent > 0 ? 'waiting' : state}`)}
+      {...(unsent === 0 ? { value: t(`sync.${state}`) } : { detail: `${cause}${waiting}` })}
       trailing={null}
       onPress={() => sync.now()}
     />

@@ -26,7 +26,10 @@ export function LeaveCard(): ReactElement {
   }
 
   async function deleteAccount(): Promise<void> {
-    if (expired) return navigator.navigate('SignIn');
+    if (expired) {
+      toast({ message: t('deleteNeedsSignIn') });
+      return navigator.navigate('SignIn');
+    }
     const body = renewing ? `${t('deleteBody')}\n\n${t('deleteRenewing')}` : t('deleteBody');
     if (!(await confirm({ title: t('deleteTitle'), body, confirmLabel: t('deleteConfirm'), danger: true }))) return;
     await api.deleteAccount();

@@ -44,7 +44,6 @@ export const useStrings = defineStrings('me', {
     'sync.unreachable': 'Server unreachable',
     'sync.syncing': 'Syncing…',
     'sync.synced': 'Up to date',
-    'sync.waiting': 'Waiting',
     unsent: '{{count}} items not backed up yet',
     unsent_one: 'One item not backed up yet',
     overLimit: '{{count}} items are over the free limit',
@@ -85,6 +84,7 @@ export const useStrings = defineStrings('me', {
     deleteBody: 'Every question, paper and photo is erased from this phone and from the server. This cannot be undone.',
     deleteRenewing: 'Deleting does not stop your subscription. Cancel it first under Manage subscription.',
     deleteConfirm: 'Delete everything',
+    deleteNeedsSignIn: 'Sign in again first, to show that the account is yours.',
     deleted: 'Your account has been deleted.',
   },
   zh: {
@@ -130,7 +130,6 @@ export const useStrings = defineStrings('me', {
     'sync.unreachable': '连不上服务器',
     'sync.syncing': '同步中…',
     'sync.synced': '已全部备份',
-    'sync.waiting': '等待中',
     unsent: '{{count}} 项尚未备份',
     overLimit: '{{count}} 项超出免费额度',
     storage: '已用空间',
@@ -166,6 +165,7 @@ export const useStrings = defineStrings('me', {
     deleteBody: '所有错题、试卷和照片都会从这台手机和服务器上删除，无法恢复。',
     deleteRenewing: '注销不会停止自动续费，请先在“管理订阅”中取消。',
     deleteConfirm: '注销并删除全部内容',
+    deleteNeedsSignIn: '请先重新登录，以确认是你本人的账号。',
     deleted: '账号已注销。',
   },
 });

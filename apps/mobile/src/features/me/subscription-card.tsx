@@ -30,7 +30,7 @@ export function SubscriptionCard(): ReactElement {
   const navigator = useNavigator();
   const { purchases } = usePorts();
   const store = useStoreLink();
-  const { premium, used } = useStanding();
+  const { account, premium, used } = useStanding();
 
   async function manage(): Promise<void> {
     await store.connect().then(
@@ -47,10 +47,10 @@ export function SubscriptionCard(): ReactElement {
           <Meter key={limit} label={t(`used.${limit}`)} used={used[limit]} of={premium ? null : FREE_LIMITS[limit]} />
         ))}
       </Row>
-      {premium ? (
-        <Button kind="secondary" label={t('manage')} onPress={manage} />
-      ) : (
-        <Button kind="secondary" label={t('upgrade')} onPress={() => navigator.navigate('Paywall')} />
+      {!premium && <Button kind="secondary" label={t('upgrade')} onPress={() => navigator.navigate('Paywall')} />}
+      {/* Also after it has ended: the store may be holding it for a failed payment. */}
+      {account && account.entitlement.plan !== 'none' && (
+        <Button kind={premium ? 'secondary' : 'quiet'} label={t('manage')} onPress={manage} />
       )}
     </Card>
   );

@@ -3,7 +3,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useQuery } from '@tanstack/react-query';
 import BookOpen from 'lucide-react-native/icons/book-open';
-import { type ReactElement, useCallback, useMemo, useRef, useState } from 'react';
+import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useData, useStanding } from '../../data/index.ts';
 import { useCommonStrings } from '../../i18n/index.ts';
@@ -31,28 +31,11 @@ export function NotesScreen(): ReactElement {
   );
 }
 
-/** A locked note opens the Paywall, and then opens by itself if the user subscribed. */
-function useOpenNote(premium: boolean): (note: NoteSummary) => void {
-  const navigator = useNavigator();
-  const wantedId = useRef<string | null>(null);
-  useFocusEffect(
-    useCallback(() => {
-      if (wantedId.current && premium) navigator.navigate('Note', { noteId: wantedId.current });
-      wantedId.current = null;
-    }, [navigator, premium]),
-  );
-  return (note) => {
-    if (premium || !note.premium) return navigator.navigate('Note', { noteId: note.id });
-    wantedId.current = note.id;
-    navigator.navigate('Paywall', { reason: 'note' });
-  };
-}
-
 function NoteList({ notes }: { notes: NoteSummary[] }): ReactElement {
   const t = useStrings();
   const common = useCommonStrings();
   const { premium } = useStanding();
-  const open = useOpenNote(premium);
+  const navigator = useNavigator();
   const [chosen, setChosen] = useState<Subject | null>(null);
   const subjects = SUBJECTS.filter((subject) => notes.some((note) => note.subject === subject));
   const shown = subjects.find((subject) => subject === chosen) ?? null;
@@ -60,6 +43,13 @@ function NoteList({ notes }: { notes: NoteSummary[] }): ReactElement {
     () => (shown ? [shown] : SUBJECTS).flatMap((subject) => notes.filter((note) => note.subject === subject)),
     [notes, shown],
   );
+
+  function open(note: NoteSummary): void {
+    const params = { noteId: note.id };
+    if (premium || !note.premium) navigator.navigate('Note', params);
+    else navigator.navigate('Paywall', { reason: 'note', next: { name: 'Note', params } });
+  }
+
   return (
     <>
       <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.subjects}>

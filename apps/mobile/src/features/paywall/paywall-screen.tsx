@@ -1,5 +1,4 @@
-import { FREE_LIMITS, type Plan } from '@notebook/domain';
-import Check from 'lucide-react-native/icons/check';
+import type { Plan } from '@notebook/domain';
 import Info from 'lucide-react-native/icons/info';
 import Store from 'lucide-react-native/icons/store';
 import { type ReactElement, useState } from 'react';
@@ -7,14 +6,14 @@ import { useSession } from '../../data/index.ts';
 import { useCommonStrings } from '../../i18n/index.ts';
 import { type ScreenProps, useNavigator } from '../../navigation/routes.ts';
 import type { Product } from '../../ports/index.ts';
-import { Banner, Button, Column, Icon, LoadingState, layout, Row, Screen, Text } from '../../ui/index.ts';
+import { Banner, Button, Column, EmptyState, LoadingState, Screen, Text } from '../../ui/index.ts';
 import { PolicyLinks } from '../sign-in/policy-links.tsx';
+import { Benefits, Reason } from './pitch.tsx';
 import { PlanPicker } from './plan-picker.tsx';
 import { usePaywallStrings } from './strings.ts';
 import { type CheckoutNotice, useCheckout } from './use-checkout.ts';
+import { useLeaveWhenGranted } from './use-leave-when-granted.ts';
 import { useStorefront } from './use-storefront.ts';
-
-const BENEFITS = ['scans', 'storage', 'notes'] as const;
 
 export function PaywallScreen({ route }: ScreenProps<'Paywall'>): ReactElement {
   const t = usePaywallStrings();
@@ -23,9 +22,9 @@ export function PaywallScreen({ route }: ScreenProps<'Paywall'>): ReactElement {
   const signedIn = useSession() === 'signed-in';
   const storefront = useStorefront();
   const { notice, undelivered, subscribe, restore } = useCheckout();
+  useLeaveWhenGranted(route.params?.next);
   const [plan, setPlan] = useState<Plan>('month');
 
-  const reason = route.params?.reason ?? 'none';
   const products = storefront.status === 'open' ? storefront.products : [];
   const product = products.find((each) => each.plan === plan) ?? products[0];
   const signIn = (): void => navigator.navigate('SignIn');
@@ -44,30 +43,18 @@ export function PaywallScreen({ route }: ScreenProps<'Paywall'>): ReactElement {
   );
   return (
     <Screen kind="modal" title={t('title')} footer={footer}>
-      <Column gap="xs">
-        <Text role="heading" variant="title">
-          {t(`reason.${reason}`, FREE_LIMITS)}
-        </Text>
-        <Text variant="small" tone="muted">
-          {t(`otherwise.${reason}`)}
-        </Text>
-      </Column>
-      <Column gap="sm">
-        {BENEFITS.map((benefit) => (
-          <Row key={benefit}>
-            <Icon glyph={Check} tone="accent" size={20} strong />
-            <Text style={layout.grow}>{t(`benefit.${benefit}`)}</Text>
-          </Row>
-        ))}
-      </Column>
-      {storefront.status === 'loading' && <LoadingState />}
-      {storefront.status === 'unavailable' && (
-        <Banner
+      <Reason reason={route.params?.reason} />
+      {storefront.status === 'unavailable' ? (
+        <EmptyState
           icon={Store}
-          message={t('unavailable')}
+          title={t('unavailable')}
+          body={t('unavailableBody')}
           action={{ label: common('retry'), onPress: storefront.retry }}
         />
+      ) : (
+        <Benefits />
       )}
+      {storefront.status === 'loading' && <LoadingState />}
       {owned && <Banner icon={Info} tone="accent" message={t('alreadyOwned')} action={restoring} />}
       {product && (
         <Column gap="sm">

@@ -39,7 +39,8 @@ export const usePaywallStrings = defineStrings('paywall', {
     alreadyOwned: 'This store account already has a subscription. Restore it, and pay nothing more.',
     pending: 'The store is waiting for approval or payment. Premium starts by itself once that is done.',
     undelivered: 'The store has your purchase. Premium starts by itself as soon as the server can be reached.',
-    unavailable: 'The store is unavailable on this phone just now. Your free scans and all that you saved still work.',
+    unavailable: 'The store is unavailable on this phone just now.',
+    unavailableBody: 'Your free scans and all that you saved still work.',
   },
   zh: {
     title: '会员',
@@ -78,6 +79,7 @@ export const usePaywallStrings = defineStrings('paywall', {
     alreadyOwned: '这个应用商店账户已有订阅，恢复购买即可，不必再次付费。',
     pending: '应用商店正在等待批准或付款，完成后会员将自动开通。',
     undelivered: '应用商店已确认购买，连上服务器后会员将自动开通。',
-    unavailable: '这台手机暂时无法使用应用商店。免费次数和已保存的内容不受影响。',
+    unavailable: '这台手机暂时无法使用应用商店。',
+    unavailableBody: '免费次数和已保存的内容不受影响。',
   },
 });

@@ -1,12 +1,8 @@
 import type { Plan } from '@notebook/domain';
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useLive } from '../../data/hooks/use-observed.ts';
-import { useStanding } from '../../data/index.ts';
 import { useDescribeError } from '../../i18n/index.ts';
-import { useNavigator } from '../../navigation/routes.ts';
 import { usePorts } from '../../ports/context.ts';
-import { useToast } from '../../ui/index.ts';
 import { isPassing } from './store-link.ts';
 import { useStoreLink } from './store-provider.tsx';
 import { usePaywallStrings } from './strings.ts';
@@ -24,22 +20,6 @@ interface Checkout {
   restore(): Promise<void>;
 }
 
-/** Goes back to what the user was doing once the account gains Premium, however that came about. */
-function useLeaveWhenGranted(): void {
-  const t = usePaywallStrings();
-  const toast = useToast();
-  const navigator = useNavigator();
-  const { premium, account } = useStanding();
-  const premiumUntil = premium ? account?.entitlement.expiresAt : null;
-  const [untilAtOpening] = useState(premiumUntil);
-  const granted = useIsFocused() && premium && premiumUntil !== untilAtOpening;
-  useEffect(() => {
-    if (!granted) return;
-    toast({ message: t('granted') });
-    navigator.goBack();
-  }, [granted, navigator, t, toast]);
-}
-
 export function useCheckout(): Checkout {
   const t = usePaywallStrings();
   const describe = useDescribeError();
@@ -47,7 +27,6 @@ export function useCheckout(): Checkout {
   const link = useStoreLink();
   const undelivered = useLive(link.undelivered);
   const [notice, setNotice] = useState<CheckoutNotice | null>(null);
-  useLeaveWhenGranted();
 
   async function attempt(step: () => Promise<CheckoutNotice | null>): Promise<void> {
     setNotice(null);

@@ -47,7 +47,7 @@ export function PhoneForm({ form }: { form: PhoneSignIn }): ReactElement {
               {t('resendIn', { seconds: form.resendInSeconds })}
             </Text>
           ) : (
-            <Button kind="secondary" label={t('resend')} onPress={form.send} />
+            <Button kind="quiet" label={t('resend')} onPress={form.send} />
           )}
         </Column>
       )}

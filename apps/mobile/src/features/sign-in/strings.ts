@@ -3,7 +3,8 @@ import { defineStrings } from '../../i18n/index.ts';
 export const useStrings = defineStrings('sign-in', {
   en: {
     signIn: 'Sign in',
-    'why.signed-out': 'An account removes handwriting, grades homework and keeps your notebook safe on any phone.',
+    'why.signed-out':
+      'Sign in to remove handwriting, grade homework and keep your notebook on any phone. As a guest, nothing leaves this phone.',
     'why.guest': 'What you saved as a guest joins your account, and its handwriting is removed.',
     'why.expired': 'Your session has ended. Everything on this phone is kept, and is sent once you sign in again.',
     lastNumber: 'Last signed in as {{phone}}',
@@ -21,7 +22,6 @@ export const useStrings = defineStrings('sign-in', {
     waitMinutes: 'Too many tries. Try again in {{count}} minutes.',
     waitMinutes_one: 'Too many tries. Try again in a minute.',
     waitHours: 'Too many tries. Try again in {{count}} hours.',
-    or: 'or',
     noMethod: 'This server offers no way to sign in on this phone.',
     guest: 'Continue as guest',
     otherAccountTitle: 'Switch to another account?',
@@ -33,7 +33,7 @@ export const useStrings = defineStrings('sign-in', {
   },
   zh: {
     signIn: '登录',
-    'why.signed-out': '登录后可以擦除笔迹、批改作业，换手机也不丢错题。',
+    'why.signed-out': '登录后可以擦除笔迹、批改作业，换手机也不丢错题。游客的内容只保存在本机。',
     'why.guest': '游客期间保存的内容会并入账号，并自动擦除笔迹。',
     'why.expired': '登录已过期。手机上的内容都还在，重新登录后会继续同步。',
     lastNumber: '上次登录：{{phone}}',
@@ -50,7 +50,6 @@ export const useStrings = defineStrings('sign-in', {
     resendIn: '{{seconds}} 秒后可重新发送',
     waitMinutes: '尝试次数太多，请 {{count}} 分钟后再试。',
     waitHours: '尝试次数太多，请 {{count}} 小时后再试。',
-    or: '或',
     noMethod: '服务器没有开通这台手机可用的登录方式。',
     guest: '先以游客身份使用',
     otherAccountTitle: '切换到另一个账号？',
