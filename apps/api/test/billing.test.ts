@@ -169,6 +169,12 @@ test("the store's latest view wins, in whatever order the views are written", as
   await fc.assert(property, { seed: 6, numRuns: 40 });
 });
 
+test("one account cannot use up the stores' quota", async () => {
+  const user = await newUser();
+  const replies = await Promise.all(Array.from({ length: 32 }, () => redeem(user, 'google', 'made-up')));
+  expect(replies.filter(({ code }) => code === 'too-many-requests')).toHaveLength(2);
+});
+
 test('a store that is not set up is not offered', async () => {
   const call = await api.startServer({ stores: { apple: api.stores.apple } });
   expect(await call(routes.stores)).toEqual({ stores: ['apple'] });

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { columnWidths } from '../src/features/notes/column-widths.ts';
 import { parseNote } from '../src/features/notes/parse-note.ts';
 
 const textOf = (block) => block.spans.map(({ text }) => text).join('');
@@ -47,6 +48,14 @@ test('cells stay in their columns beside ones that span', () => {
     ['c', 'd', 'e'],
     ['', 'f', ''],
   ]);
+});
+
+test('a table fills its room, and outgrows it rather than cut a formula', () => {
+  const widthsOf = (cell) => columnWidths(parseNote(`<table><tr><td>a</td><td>${cell}</td></tr></table>`)[0], 288, 14);
+  const [short, wordy] = widthsOf('many more words than its neighbour');
+  expect(short + wordy).toBeCloseTo(288);
+  expect(wordy).toBeGreaterThan(short);
+  expect(widthsOf('$(a+b)^3=a^3+3a^2b+3ab^2+b^3$')[1]).toBeGreaterThan(250);
 });
 
 test('no nesting of text tags loses or reorders a word', () => {

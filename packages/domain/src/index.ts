@@ -14,6 +14,7 @@ export * from './entities/grade.ts';
 export * from './entities/note.ts';
 export * from './entities/paper.ts';
 export * from './entities/question.ts';
+export * from './formulas.ts';
 export * from './geometry.ts';
 export * from './limits.ts';
 export * from './primitives.ts';

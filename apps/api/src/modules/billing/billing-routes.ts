@@ -1,6 +1,8 @@
 import { ApiError, emptyResponse, type Route, routes, storeSchema } from '@notebook/domain';
 import { z } from 'zod';
 import type { Router } from '../../http/router.ts';
+import { keyedHash } from '../auth/keyed-hash.ts';
+import { spend } from '../auth/throttle.ts';
 import { entitlementOf } from './entitlement.ts';
 import { type BillingDeps, refreshPurchase, storeNamed } from './refresh.ts';
 
@@ -15,10 +17,14 @@ const notificationRoute = {
   response: emptyResponse,
 } as const satisfies Route;
 
-export function serveBilling({ serve }: Router, deps: BillingDeps): void {
+/** Each receipt costs a call to its store, whose quota all accounts share. */
+const RECEIPT_RATE = { max: 30, windowMs: 10 * 60_000 };
+
+export function serveBilling({ serve }: Router, deps: BillingDeps & { secret: string }): void {
   serve(routes.stores, async () => ({ stores: storeSchema.options.filter((name) => deps.stores?.[name]) }));
 
   serve(routes.redeemReceipt, async ({ caller: { userId }, body: { store, token } }) => {
+    await spend(deps.db, [{ ...RECEIPT_RATE, key: keyedHash(deps.secret, 'receipts', userId) }], deps.now());
     const purchaseId = await storeNamed(deps, store).purchaseIdOfReceipt(token);
     const outcome = await refreshPurchase(deps, { store, purchaseId }, userId);
     if (outcome === 'pending') throw new ApiError('purchase-pending', 'The store has not been paid yet');

@@ -1,7 +1,7 @@
 import { ApiError, type Receipt, toInstant } from '@notebook/domain';
 import type { Core } from '../../core.ts';
 import type { SubscriptionStore } from '../../ports/subscription-store.ts';
-import { type Purchase, recordSubscription } from './subscriptions.ts';
+import { MAY_COME_BACK_MS, type Purchase, recordSubscription } from './subscriptions.ts';
 
 export interface BillingDeps extends Pick<Core, 'db' | 'now' | 'log'> {
   /** A store that is left out is not offered. */
@@ -44,12 +44,10 @@ export async function refreshDueSubscriptions(deps: BillingDeps, signal?: AbortS
 
     const row = db.updateTable('subscriptions').where(({ and }) => and(purchase));
     await row.set({ checkAfter: toInstant(now() + RETRY_CHECK_MS) }).execute();
-    try {
-      if ((await refreshPurchase(deps, purchase)) === 'unknown') {
-        await row.where('expiresAt', '<=', toInstant(now())).set({ checkAfter: null }).execute();
-      }
-    } catch (err) {
+    const outcome = await refreshPurchase(deps, purchase).catch((err: unknown) => {
       log.warn({ err, store: purchase.store }, 'A subscription could not be checked with its store');
-    }
+    });
+    const givenUpBeforeMs = now() - (outcome === 'unknown' ? 0 : MAY_COME_BACK_MS);
+    await row.where('expiresAt', '<=', toInstant(givenUpBeforeMs)).set({ checkAfter: null }).execute();
   }
 }

@@ -11,7 +11,7 @@ export interface Purchase {
 
 const MIN_CHECK_INTERVAL_MS = 10 * 60_000;
 /** The stores retry a failed payment for up to 60 days, and a pause lasts up to three months. */
-const MAY_COME_BACK_MS = 100 * DAY_MS;
+export const MAY_COME_BACK_MS = 100 * DAY_MS;
 
 function nextCheck({ status, expiresAtMs, willRenew }: Subscription, nowMs: number): Instant | null {
   if (status !== 'expired') {

@@ -1,3 +1,4 @@
+import { splitFormulas } from '@notebook/domain';
 import sanitizeHtml from 'sanitize-html';
 
 /** What the app's reader draws. Any other tag is dropped and its text kept. */
@@ -15,11 +16,10 @@ const OPTIONS: sanitizeHtml.IOptions = {
     tag === 'img' && !/^(https:\/\/|data:image\/(png|jpeg|webp);base64,)/.test(attribs.src ?? ''),
 };
 
-/** `$$…$$`, `\(…\)`, or `$…$` that hugs its content and is not followed by a digit, as two prices would be. */
-const FORMULA = /\$\$[^$]+\$\$|\$[^\s$](?:[^$\n]*[^\s$])?\$(?!\d)|\\\(.{1,1000}?\\\)/g;
-
 export function sanitiseNote(html: string): string {
   // Editors write `$a<b$` as LaTeX has it, which HTML would take for the start of a tag.
-  const escaped = html.replace(FORMULA, (text) => (text.includes('</') ? text : text.replaceAll('<', '&lt;')));
-  return sanitizeHtml(escaped, OPTIONS);
+  const escaped = splitFormulas(html).map(({ source, tex }) =>
+    tex === null || tex.includes('</') ? source : source.replaceAll('<', '&lt;'),
+  );
+  return sanitizeHtml(escaped.join(''), OPTIONS);
 }

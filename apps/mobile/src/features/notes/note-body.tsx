@@ -2,9 +2,10 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { MathText } from '../../typeset/index.ts';
-import { Card, Column, Divider, radius, space, Text, type TextProps, themedStyles } from '../../ui/index.ts';
+import { Card, Column, Divider, radius, space, Text, type TextProps, themedStyles, typeScale } from '../../ui/index.ts';
+import { columnWidths } from './column-widths.ts';
 import { NoteImage } from './note-image.tsx';
-import { type Block, parseNote, type Span } from './parse-note.ts';
+import { type Block, type Cell, parseNote, type Span } from './parse-note.ts';
 
 type Look = Pick<TextProps, 'variant' | 'tone' | 'strong' | 'centred'>;
 type BlockProps<Kind = Block['kind']> = { block: Extract<Block, { kind: Kind }>; look: Look };
@@ -15,9 +16,6 @@ const LOOKS = {
   paragraph: {},
   caption: { variant: 'small', tone: 'muted', centred: true },
 } satisfies Record<string, Look>;
-
-/** Below this, a table scrolls sideways rather than break its words. */
-const MIN_COLUMN_WIDTH = 92;
 
 export function NoteBody({ html }: { html: string }): ReactElement {
   const blocks = useMemo(() => parseNote(html), [html]);
@@ -91,15 +89,16 @@ function List({ block: { start, items }, look }: BlockProps<'list'>): ReactEleme
   );
 }
 
-function Table({ block: { columns, rows } }: BlockProps<'table'>): ReactElement {
+function Table({ block }: BlockProps<'table'>): ReactElement {
   const styles = useStyles();
   const [room, setRoom] = useState(0);
-  const columnWidth = Math.max(room / (columns || 1), MIN_COLUMN_WIDTH * useWindowDimensions().fontScale);
+  const widths = columnWidths(block, room, typeScale.small.fontSize * useWindowDimensions().fontScale);
+  const widthOf = ({ column, columns }: Cell): number => widths.slice(column, column + columns).reduce((a, b) => a + b);
   return (
     <Card flush>
       <ScrollView horizontal tabIndex={0} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)}>
         <View role="table">
-          {rows.map((cells, y) => (
+          {block.rows.map((cells, y) => (
             <View key={y} role="row" style={styles.line}>
               {cells.map((cell, x) => (
                 <View
@@ -107,7 +106,7 @@ function Table({ block: { columns, rows } }: BlockProps<'table'>): ReactElement 
                   role={cell.header && y === 0 ? 'columnheader' : 'cell'}
                   style={[
                     styles.cell,
-                    { width: cell.columns * columnWidth },
+                    { width: widthOf(cell) },
                     cell.header && styles.header,
                     x > 0 && styles.ruledLeft,
                     y > 0 && !cell.continued && styles.ruledTop,

@@ -1,5 +1,5 @@
+import { splitFormulas } from '@notebook/domain';
 import { DomUtils, ElementType, parseDocument } from 'htmlparser2';
-import { splitFormulas } from '../../typeset/segments.ts';
 
 type HtmlNode = ReturnType<typeof parseDocument>['children'][number];
 type HtmlElement = Extract<HtmlNode, { attribs: unknown }>;
@@ -16,6 +16,8 @@ export interface Span {
 export interface Cell {
   blocks: Block[];
   header: boolean;
+  /** Its first column, and how many it spans. */
+  column: number;
   columns: number;
   /** It is the lower part of a cell that spans rows. */
   continued: boolean;
@@ -151,15 +153,21 @@ function tableOf(table: HtmlElement): Block {
       while (grid[y]![x]) x++;
       const columns = spanOf(attribs.colspan);
       for (const [below, places] of grid.slice(y, y + spanOf(attribs.rowspan)).entries()) {
-        const cell = { blocks: below ? [] : blocksOf(children), header: name === 'th', columns, continued: below > 0 };
+        const cell = {
+          blocks: below ? [] : blocksOf(children),
+          header: name === 'th',
+          column: x,
+          columns,
+          continued: below > 0,
+        };
         for (let place = x; place < x + columns; place++) places[place] = cell;
       }
     }
   }
   const columns = grid.reduce((widest, places) => Math.max(widest, places.length), 0);
-  const gap = (): Cell => ({ blocks: [], header: false, columns: 1, continued: false });
+  const gap = (column: number): Cell => ({ blocks: [], header: false, column, columns: 1, continued: false });
   const cellsOf = (places: Cell[]): Cell[] => [
-    ...new Set(Array.from({ length: columns }, (_, x) => places[x] ?? gap())),
+    ...new Set(Array.from({ length: columns }, (_, x) => places[x] ?? gap(x))),
   ];
   return { kind: 'table', columns, rows: grid.map(cellsOf) };
 }

@@ -24,12 +24,13 @@ export function isPassing(error: unknown): boolean {
 
 export function linkStore(
   purchases: PurchaseService,
-  { api, account }: Pick<Services, 'api' | 'account'>,
+  { api, account, session }: Pick<Services, 'api' | 'account' | 'session'>,
   userId: string,
 ): StoreLink {
   const undelivered = new BehaviorSubject(false);
 
   async function deliver(receipt: Receipt): Promise<void> {
+    if (session.state.value !== 'signed-in') throw new ApiError('signed-out', 'A receipt waits for an account');
     try {
       account.setEntitlement(await api.redeemReceipt({ body: receipt }));
     } catch (error) {

@@ -10,12 +10,15 @@ const StoreContext = createContext<StoreLink | null>(null);
 /** Delivers purchases on sign-in, on reconnection and on coming to the front, whichever screen is open. */
 export function StoreProvider({ children }: { children: ReactNode }): ReactElement {
   const { purchases } = usePorts();
-  const { api, account, notebookId } = useData();
-  // A guest may see the prices but cannot buy, so the store never records this stand-in id.
+  const { api, account, session, notebookId } = useData();
+  // A guest may see the prices but cannot buy, so the store never records the notebook's id.
   const userId = useStanding().account?.user.id ?? notebookId;
   const signedIn = useSession() === 'signed-in';
   const online = useOnline();
-  const link = useMemo(() => linkStore(purchases, { api, account }, userId), [purchases, api, account, userId]);
+  const link = useMemo(
+    () => linkStore(purchases, { api, account, session }, userId),
+    [purchases, api, account, session, userId],
+  );
 
   useEffect(() => {
     if (!signedIn || !online) return;

@@ -25,7 +25,9 @@ export function PhoneForm({ form }: { form: PhoneSignIn }): ReactElement {
           onSubmitEditing={form.sent ? undefined : form.send}
         />
         <Text role="status" variant="small" tone="muted">
-          {form.sent ? t('codeSent', { length: CODE_LENGTH, phone: form.phone.trim() }) : t('phoneHint')}
+          {form.sent
+            ? t('codeSent', { length: CODE_LENGTH, phone: form.phone.normalize('NFKC').trim() })
+            : t('phoneHint')}
         </Text>
       </Column>
       {form.sent && (

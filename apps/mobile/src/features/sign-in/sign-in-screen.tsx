@@ -33,7 +33,13 @@ export function SignInScreen(): ReactElement {
       {phone && <PhoneForm form={form} />}
       {!phone && platforms.length === 0 && <Banner icon={Info} message={t('noMethod')} />}
       {platforms.length > 0 && <PlatformButtons platforms={platforms} />}
-      {!hasNotebook && <Button kind="secondary" label={t('guest')} onPress={() => session.continueAsGuest()} />}
+      {!hasNotebook && (
+        <Button
+          kind={unreachable || !phone ? 'secondary' : 'quiet'}
+          label={t('guest')}
+          onPress={() => session.continueAsGuest()}
+        />
+      )}
       <Column style={[layout.centre, styles.why]}>
         <PageDoodle icon={PenLine} />
         <Text variant="small" tone="muted" centred>

@@ -35,7 +35,7 @@ export const useStrings = defineStrings('welcome', {
     'redo.title': '按时重做',
     'redo.body': '笔迹自动擦除，该复习的题每天排好。',
     'grade.title': '批改作业',
-    'grade.body': '对错一目了然，每道题都有解题步骤。',
+    'grade.body': '对错一目了然，附解题步骤。',
     'restore.title': '还原试卷',
     'restore.body': '写过的试卷变回空白 PDF，打印出来再做一遍。',
   },
