@@ -9,6 +9,12 @@ import type { Route } from './route.ts';
 
 export const MAX_PULL = 1000;
 
+/**
+ * Restoring a backup raises every account's revision by at least twice this. A phone that sees so large a step
+ * offers all that it has again, so the server regains what the backup lacked.
+ */
+export const RESTORE_REVISION_STEP = 1_000_000_000;
+
 /** Counts an account's writes. It is raised inside each writing transaction, so a pull never skips a row. */
 const revision = z.coerce.number().int().min(0);
 
