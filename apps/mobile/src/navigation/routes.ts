@@ -1,4 +1,4 @@
-import type { CaptureMode, Limit } from '@notebook/domain';
+import type { Box, CaptureMode, Limit, MediaKey, Rotation, Size } from '@notebook/domain';
 import {
   type NavigationProp,
   type NavigatorScreenParams,
@@ -26,11 +26,23 @@ export type ScreenParams = {
 
   Scanner: { mode?: CaptureMode; paperId?: string } | undefined;
   Capture: { captureId: string };
+  Captures: undefined;
+  BoxQuestions: {
+    pages: { pageKey: MediaKey; size: Size; rotation?: Rotation; boxes?: Box[] }[];
+    startAt?: number;
+    /** The capture whose review lies underneath, and gives way to the new one. */
+    replacesCaptureId?: string;
+  };
   Paper: { paperId: string };
+  TouchUp: { questionId: string } | { paperId: string; pageId: string } | { captureId: string; draftId: string };
 
   Question: { questionId: string };
   Redo: { questionIds?: string[] } | undefined;
+  EditQuestion: { questionId: string };
+  Similar: { questionId: string };
   Sheets: undefined;
+  NewSheet: { questionIds: string[] };
+  Sheet: { sheetId: string };
   WeakPoints: undefined;
 };
 

@@ -1,0 +1,29 @@
+import { MASTERY_STREAK, type Progress } from '@notebook/domain';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useCommonStrings } from '../../i18n/index.ts';
+import { Row, radius, space, Text, themedStyles } from '../../ui/index.ts';
+
+const STEPS = Array.from({ length: MASTERY_STREAK }, (_, step) => step + 1);
+
+/** The mastery state, with a dot for each right redo that mastering takes. */
+export function MasteryMark({ progress }: { progress: Pick<Progress, 'mastery' | 'streak'> }): ReactElement {
+  const styles = useStyles();
+  const common = useCommonStrings();
+  const mastered = progress.mastery === 'mastered';
+  return (
+    <Row gap="xs">
+      {STEPS.map((step) => (
+        <View key={step} style={[styles.dot, step <= progress.streak && styles.won]} />
+      ))}
+      <Text variant="caption" tone={mastered ? 'right' : 'muted'} strong={mastered}>
+        {common(`mastery.${progress.mastery}`)}
+      </Text>
+    </Row>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  dot: { borderColor: colors.outline, borderRadius: radius.round, borderWidth: 1, height: space.sm, width: space.sm },
+  won: { backgroundColor: colors.right, borderColor: colors.right },
+}));

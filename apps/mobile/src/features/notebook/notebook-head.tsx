@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Column, space } from '../../ui/index.ts';
+import { RecentCaptures } from '../captures/recent-captures.tsx';
+import type { SubjectTab } from './listing.ts';
+import { StandingBanner } from './standing-banner.tsx';
+import { TodayCard } from './today-card.tsx';
+
+/** A subject's tab is headed by what is due in that subject alone. */
+export function NotebookHead({ tab }: { tab: SubjectTab }): ReactElement {
+  return (
+    <Column style={styles.head}>
+      <Column gap="sm" style={styles.inset}>
+        <TodayCard tab={tab} />
+        {tab === 'all' && <StandingBanner />}
+      </Column>
+      {tab === 'all' && <RecentCaptures />}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  head: { paddingTop: space.md },
+  inset: { paddingHorizontal: space.lg },
+});

@@ -1,0 +1,133 @@
+import { useFocusEffect } from '@react-navigation/native';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Printer from 'lucide-react-native/icons/printer';
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import { type ReactElement, useCallback, useState } from 'react';
+import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { useQuestions, useToday } from '../../data/index.ts';
+import { useCommonStrings } from '../../i18n/index.ts';
+import { useNavigator } from '../../navigation/routes.ts';
+import { Field, IconButton, Screen, space } from '../../ui/index.ts';
+import { EmptyNotebook } from './empty-notebook.tsx';
+import { filterOf, NO_CHIPS, toggled } from './filters.ts';
+import { type Listing, ListingContext, type SubjectTab, underTab } from './listing.ts';
+import { SelectionBar } from './selection-bar.tsx';
+import { useStrings } from './strings.ts';
+import { SubjectTabs } from './subject-tabs.tsx';
+
+export function NotebookScreen(): ReactElement {
+  const common = useCommonStrings();
+  if (useQuestions().length > 0) return <FilledNotebook />;
+  return (
+    <Screen kind="tab" title={common('tab.Notebook')} actions={<StudyLinks />} scroll={false}>
+      <EmptyNotebook />
+    </Screen>
+  );
+}
+
+function FilledNotebook(): ReactElement {
+  const t = useStrings();
+  const common = useCommonStrings();
+  const [tab, setTab] = useState<SubjectTab>('all');
+  const [chips, setChips] = useState(NO_CHIPS);
+  const [search, setSearch] = useState<string | null>(null);
+  const [selected, setSelected] = useState<ReadonlySet<string> | null>(null);
+  const filter = filterOf(chips, search ?? '', useToday());
+  const matches = useQuestions(filter);
+  const toggle = useCallback((id: string) => setSelected((ids) => toggled(ids ?? [], id)), []);
+  const endSelecting = useCallback(() => setSelected(null), []);
+  const endSearch = useCallback(() => setSearch(null), []);
+  useBackKey((selected && endSelecting) ?? (search === null ? null : endSearch));
+
+  const listing: Listing = {
+    matches,
+    narrowed: Object.keys(filter).length > 0,
+    searching: search !== null,
+    chips,
+    setChips,
+    clear() {
+      setChips(NO_CHIPS);
+      endSearch();
+    },
+    selected,
+    toggle,
+  };
+
+  const shownIds = selected ? underTab(tab, matches).map(({ id }) => id) : [];
+  const allSelected = shownIds.length > 0 && shownIds.every((id) => selected?.has(id));
+  const selectionActions = selected && (
+    <>
+      <IconButton
+        icon={CheckCheck}
+        label={t('selectAll')}
+        on={allSelected}
+        onPress={() => setSelected(new Set(allSelected ? [] : [...selected, ...shownIds]))}
+      />
+      <IconButton icon={X} label={t('endSelecting')} onPress={endSelecting} />
+    </>
+  );
+
+  return (
+    <Screen
+      kind="tab"
+      scroll={false}
+      title={selected ? t('selected', { count: selected.size }) : common('tab.Notebook')}
+      actions={selectionActions ?? <StudyLinks />}
+      footer={selected && <SelectionBar selected={selected} onDone={endSelecting} />}
+    >
+      {search !== null && (
+        <View style={styles.search}>
+          <Field
+            autoFocus
+            labelHidden
+            label={t('search')}
+            placeholder={t('searchHint')}
+            icon={Search}
+            autoCapitalize="none"
+            autoCorrect={false}
+            enterKeyHint="search"
+            value={search}
+            onChangeText={setSearch}
+            trailing={<IconButton icon={X} tone="muted" label={t('endSearch')} onPress={endSearch} />}
+          />
+        </View>
+      )}
+      <ListingContext value={listing}>
+        <SubjectTabs onTab={setTab}>
+          {search === null && <IconButton icon={Search} label={t('search')} onPress={() => setSearch('')} />}
+          {!selected && <IconButton icon={ListChecks} label={t('select')} onPress={() => setSelected(new Set())} />}
+        </SubjectTabs>
+      </ListingContext>
+    </Screen>
+  );
+}
+
+function StudyLinks(): ReactElement {
+  const t = useStrings();
+  const navigator = useNavigator();
+  return (
+    <>
+      <IconButton icon={ChartColumn} label={t('weakPoints')} onPress={() => navigator.navigate('WeakPoints')} />
+      <IconButton icon={Printer} label={t('sheets')} onPress={() => navigator.navigate('Sheets')} />
+    </>
+  );
+}
+
+/** Android's back key ends selecting or searching before it leaves the app. */
+function useBackKey(onBack: (() => void) | null): void {
+  useFocusEffect(
+    useCallback(() => {
+      if (!onBack || Platform.OS !== 'android') return;
+      const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+        onBack();
+        return true;
+      });
+      return () => listener.remove();
+    }, [onBack]),
+  );
+}
+
+const styles = StyleSheet.create({ search: { paddingHorizontal: space.lg, paddingVertical: space.xs } });

@@ -1,0 +1,88 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import Camera from 'lucide-react-native/icons/camera';
+import Search from 'lucide-react-native/icons/search';
+import { memo, type ReactElement, useCallback, useEffect, useMemo, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { type QuestionSummary, useToday } from '../../data/index.ts';
+import { useNavigator } from '../../navigation/routes.ts';
+import { Button, EmptyState, Row, space, Text } from '../../ui/index.ts';
+import { useStartScan } from '../scanner/use-start-scan.ts';
+import { FilterChips } from './filter-chips.tsx';
+import { type SubjectTab, underTab, useListing } from './listing.ts';
+import { NotebookHead } from './notebook-head.tsx';
+import { QuestionRow } from './question-row.tsx';
+import { useStrings } from './strings.ts';
+
+const Head = memo(NotebookHead);
+const idOf = ({ id }: QuestionSummary): string => id;
+/** A question that was just saved appears at the top, where holding the old rows in place would hide it. */
+const ROWS_MAY_SHIFT = { disabled: true };
+
+/** The head scrolls away with the rows, so on a small phone the list has the screen. */
+export function QuestionList({ tab }: { tab: SubjectTab }): ReactElement {
+  const navigator = useNavigator();
+  const today = useToday();
+  const { matches, narrowed, searching, chips, setChips, selected, toggle } = useListing();
+  const questions = useMemo(() => underTab(tab, matches), [tab, matches]);
+  const open = useCallback((questionId: string) => navigator.navigate('Question', { questionId }), [navigator]);
+  const list = useRef<FlashListRef<QuestionSummary>>(null);
+  const found = searching && !selected ? questions.length : null;
+  useEffect(() => {
+    if (found !== null) list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [found]);
+
+  return (
+    <FlashList
+      ref={list}
+      data={questions}
+      keyExtractor={idOf}
+      renderItem={({ item }) => (
+        <QuestionRow question={item} today={today} selected={selected?.has(item.id)} onOpen={open} onToggle={toggle} />
+      )}
+      ListHeaderComponent={
+        <View>
+          {!searching && <Head tab={tab} />}
+          <FilterChips chips={chips} onChange={setChips} />
+          {narrowed && questions.length > 0 && <Matches questions={questions} />}
+        </View>
+      }
+      ListEmptyComponent={NoRows}
+      maintainVisibleContentPosition={ROWS_MAY_SHIFT}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+function Matches({ questions }: { questions: readonly QuestionSummary[] }): ReactElement {
+  const t = useStrings();
+  const navigator = useNavigator();
+  const openWith = (screen: 'Redo' | 'NewSheet') => () =>
+    navigator.navigate(screen, { questionIds: questions.map(idOf) });
+  return (
+    <Row wrap gap="xs" style={styles.matches}>
+      <Text role="status" variant="small" tone="muted" style={styles.count}>
+        {t('matches', { count: questions.length })}
+      </Text>
+      <Button kind="quiet" label={t('redoThese')} onPress={openWith('Redo')} />
+      <Button kind="quiet" label={t('makeSheet')} onPress={openWith('NewSheet')} />
+    </Row>
+  );
+}
+
+function NoRows(): ReactElement {
+  const t = useStrings();
+  const startScan = useStartScan();
+  const { narrowed, clear } = useListing();
+  return narrowed ? (
+    <EmptyState icon={Search} title={t('noMatch')} action={{ label: t('clearFilters'), onPress: clear }} />
+  ) : (
+    <EmptyState icon={Camera} title={t('emptySubject')} action={{ label: t('scanOne'), onPress: startScan }} />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: space.xxl },
+  matches: { paddingLeft: space.lg, paddingRight: space.xs },
+  count: { flexGrow: 1 },
+});

@@ -1,0 +1,111 @@
+import { SUBJECTS, type Subject } from '@notebook/domain';
+import { createMaterialTopTabNavigator, type MaterialTopTabBarProps } from '@react-navigation/material-top-tabs';
+import { useNavigationState } from '@react-navigation/native';
+import { type ReactElement, type ReactNode, useEffect, useMemo, useRef } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { countBySubject, useSubjectCounts } from '../../data/index.ts';
+import { useCommonStrings } from '../../i18n/index.ts';
+import { layout, radius, space, Text, Touchable, themedStyles } from '../../ui/index.ts';
+import { type SubjectTab, useListing } from './listing.ts';
+import { QuestionList } from './question-list.tsx';
+import { useStrings } from './strings.ts';
+
+const Tabs = createMaterialTopTabNavigator<Record<SubjectTab, undefined>>();
+
+/** Every pupil has these. The other subjects get a tab with their first question. */
+const CORE_SUBJECTS: readonly Subject[] = ['math', 'chinese', 'english'];
+
+interface SubjectTabsProps {
+  onTab(tab: SubjectTab): void;
+  /** Buttons at the end of the tab bar. */
+  children: ReactNode;
+}
+
+export function SubjectTabs({ onTab, children }: SubjectTabsProps): ReactElement {
+  const counts = useSubjectCounts();
+  const { width } = useWindowDimensions();
+  const subjects = SUBJECTS.filter((subject) => counts[subject] > 0 || CORE_SUBJECTS.includes(subject));
+  return (
+    <Tabs.Navigator
+      backBehavior="none"
+      initialLayout={{ width }}
+      tabBar={(props) => <TabBar {...props}>{children}</TabBar>}
+      screenOptions={{ lazy: true, animationEnabled: false }}
+      screenListeners={({ route }) => ({ focus: () => onTab(route.name) })}
+    >
+      {(['all', ...subjects] as const).map((name) => (
+        <Tabs.Screen key={name} name={name} component={Scene} />
+      ))}
+    </Tabs.Navigator>
+  );
+}
+
+/** Only a tab that one swipe can reach keeps its rows. */
+function Scene({ route }: { route: { name: SubjectTab } }): ReactElement | null {
+  const near = useNavigationState(({ routeNames, index }) => Math.abs(routeNames.indexOf(route.name) - index) <= 1);
+  return near ? <QuestionList tab={route.name} /> : null;
+}
+
+function TabBar({ state, navigation, children }: MaterialTopTabBarProps & { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  const t = useStrings();
+  const common = useCommonStrings();
+  const { matches } = useListing();
+  const counts = useMemo(() => ({ ...countBySubject(matches), all: matches.length }), [matches]);
+  const strip = useRef<ScrollView>(null);
+  const lefts = useRef(new Map<string, number>());
+  const current = state.routes[state.index]!.name;
+  useEffect(() => {
+    strip.current?.scrollTo({ x: Math.max(0, (lefts.current.get(current) ?? 0) - space.huge) });
+  }, [current]);
+
+  return (
+    <View style={[layout.row, styles.bar]}>
+      <ScrollView ref={strip} horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
+        <View role="tablist" aria-label={common('subject')} style={layout.row}>
+          {(state.routeNames as SubjectTab[]).map((tab) => {
+            const active = tab === current;
+            const tone = active ? 'accent' : 'muted';
+            const label = tab === 'all' ? t('all') : common(`subject.${tab}`);
+            return (
+              <Touchable
+                key={tab}
+                role="tab"
+                aria-label={`${label} ${counts[tab]}`}
+                aria-selected={active}
+                onLayout={({ nativeEvent }) => lefts.current.set(tab, nativeEvent.layout.x)}
+                onPress={() => navigation.navigate(tab)}
+                style={[layout.row, styles.tab]}
+              >
+                <Text tone={tone} strong={active} maxFontSizeMultiplier={1.3}>
+                  {label}
+                </Text>
+                <Text variant="caption" tone={tone} tabular maxFontSizeMultiplier={1.3}>
+                  {counts[tab]}
+                </Text>
+                {active && <View style={styles.indicator} />}
+              </Touchable>
+            );
+          })}
+        </View>
+      </ScrollView>
+      <View style={styles.stop} />
+      {children}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  bar: { borderBottomColor: colors.line, borderBottomWidth: StyleSheet.hairlineWidth, paddingHorizontal: space.xs },
+  tab: { gap: space.xs, paddingHorizontal: space.md },
+  stop: { backgroundColor: colors.line, height: space.xl, width: StyleSheet.hairlineWidth },
+  indicator: {
+    backgroundColor: colors.accent,
+    borderRadius: radius.round,
+    bottom: 0,
+    height: 3,
+    left: space.md,
+    position: 'absolute',
+    right: space.md,
+  },
+}));

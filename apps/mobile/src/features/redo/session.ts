@@ -1,0 +1,57 @@
+import { compareText, MAX_SESSION_QUESTIONS, type Question } from '@notebook/domain';
+
+/** One question's turn. It is `revealed` while the user judges it, and then `right` or `wrong`. */
+export interface Turn {
+  questionId: string;
+  /** Made with the session, so however often a verdict is sent it is one attempt. */
+  attemptId: string;
+  typed: string;
+  stage: 'asking' | 'revealed' | 'right' | 'wrong';
+}
+
+/** Plain JSON, kept on the phone until its last turn is over. */
+export interface RedoSession {
+  turns: Turn[];
+  /** The current turn; past the last one, the summary. */
+  at: number;
+}
+
+export const SESSION_KEY = 'redo-session.1';
+
+type Schedulable = Pick<Question, 'id' | 'nextDue' | 'createdAt'>;
+
+export function mostOverdueFirst<Item extends Schedulable>(questions: readonly Item[]): Item[] {
+  return [...questions].sort((a, b) => compareText(a.nextDue, b.nextDue) || compareText(a.createdAt, b.createdAt));
+}
+
+export function startSession(questions: readonly Schedulable[], newId: () => string): RedoSession {
+  const turns = mostOverdueFirst(questions)
+    .slice(0, MAX_SESSION_QUESTIONS)
+    .map(({ id }): Turn => ({ questionId: id, attemptId: newId(), typed: '', stage: 'asking' }));
+  return { turns, at: 0 };
+}
+
+export function isJudged({ stage }: Pick<Turn, 'stage'>): boolean {
+  return stage === 'right' || stage === 'wrong';
+}
+
+/** The turns from the current one on that still lack a verdict. */
+export function turnsLeft({ turns, at }: RedoSession): Turn[] {
+  return turns.slice(at).filter((turn) => !isJudged(turn));
+}
+
+/** A change that names an earlier turn, or comes after the verdict, is stale and does nothing. */
+export function changeTurn(
+  session: RedoSession,
+  attemptId: string,
+  change: Partial<Pick<Turn, 'typed' | 'stage'>>,
+): RedoSession {
+  const current = session.turns[session.at];
+  if (current?.attemptId !== attemptId || isJudged(current)) return session;
+  return { ...session, turns: session.turns.map((turn) => (turn === current ? { ...turn, ...change } : turn)) };
+}
+
+/** Leaving a turn without a verdict skips it. */
+export function leaveTurn(session: RedoSession, attemptId: string): RedoSession {
+  return session.turns[session.at]?.attemptId === attemptId ? { ...session, at: session.at + 1 } : session;
+}
