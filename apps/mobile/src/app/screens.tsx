@@ -2,6 +2,8 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { type ReactElement, useMemo } from 'react';
 import { useSession } from '../data/index.ts';
 import { CaptureScreen } from '../features/captures/capture-screen.tsx';
+import { CapturesScreen } from '../features/captures/captures-screen.tsx';
+import { BoxQuestionsScreen } from '../features/crop/box-questions-screen.tsx';
 import { ProfileScreen } from '../features/me/profile-screen.tsx';
 import { QuestionScreen } from '../features/notebook/question-screen.tsx';
 import { NoteScreen } from '../features/notes/note-screen.tsx';
@@ -11,6 +13,7 @@ import { RedoScreen } from '../features/redo/redo-screen.tsx';
 import { ScannerScreen } from '../features/scanner/scanner-screen.tsx';
 import { SheetsScreen } from '../features/sheets/sheets-screen.tsx';
 import { SignInScreen } from '../features/sign-in/sign-in-screen.tsx';
+import { TouchUpScreen } from '../features/touch-up/touch-up-screen.tsx';
 import { WeakPointsScreen } from '../features/weak-points/weak-points-screen.tsx';
 import { WelcomeScreen } from '../features/welcome/welcome-screen.tsx';
 import { Stack } from '../navigation/stack.tsx';
@@ -39,6 +42,9 @@ export function Screens(): ReactElement {
             <Stack.Screen name="Note" component={NoteScreen} />
             <Stack.Screen name="Scanner" component={ScannerScreen} />
             <Stack.Screen name="Capture" component={CaptureScreen} />
+            <Stack.Screen name="Captures" component={CapturesScreen} />
+            <Stack.Screen name="BoxQuestions" component={BoxQuestionsScreen} />
+            <Stack.Screen name="TouchUp" component={TouchUpScreen} />
             <Stack.Screen name="Paper" component={PaperScreen} />
             <Stack.Screen name="Question" component={QuestionScreen} />
             <Stack.Screen name="Redo" component={RedoScreen} />

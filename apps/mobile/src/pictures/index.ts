@@ -1,3 +1,4 @@
 export * from './picture.tsx';
+export * from './place.ts';
 export * from './source.ts';
 export * from './svg.ts';

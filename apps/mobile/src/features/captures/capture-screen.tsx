@@ -1,0 +1,85 @@
+import { type CapturePhoto, rotateSize } from '@notebook/domain';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { type CaptureView, useCapture, useDrafts } from '../../data/index.ts';
+import { Framed, frameOf, useLayoutSize } from '../../gestures/index.ts';
+import { useCommonStrings } from '../../i18n/index.ts';
+import { type ScreenProps, useNavigator } from '../../navigation/routes.ts';
+import { StoredImage } from '../../pictures/index.ts';
+import {
+  Button,
+  EmptyState,
+  IconButton,
+  LoadingState,
+  radius,
+  Screen,
+  space,
+  Text,
+  themedStyles,
+} from '../../ui/index.ts';
+import { MistakeReview } from '../review/mistake-review.tsx';
+import { useStartScan } from '../scanner/use-start-scan.ts';
+import { CaptureStatus } from './capture-status.tsx';
+import { progressOf } from './progress.ts';
+import { useCaptureStrings } from './strings.ts';
+import { useDeleteCapture } from './use-delete-capture.ts';
+
+/** A Mistake or Homework capture on its way, and then its result. A Paper capture shows as its paper. */
+export function CaptureScreen({ route }: ScreenProps<'Capture'>): ReactElement {
+  const t = useCaptureStrings();
+  const common = useCommonStrings();
+  const navigator = useNavigator();
+  const capture = useCapture(route.params.captureId);
+  const drafts = useDrafts(route.params.captureId);
+  if (!capture) {
+    const back = { label: common('back'), onPress: navigator.goBack };
+    return (
+      <Screen>
+        {capture === null ? <EmptyState icon={ImageOff} title={t('gone')} action={back} /> : <LoadingState />}
+      </Screen>
+    );
+  }
+  if (drafts) return <MistakeReview key={capture.id} capture={capture} drafts={drafts} />;
+  return <Unfinished capture={capture} />;
+}
+
+function Unfinished({ capture }: { capture: CaptureView }): ReactElement {
+  const t = useCaptureStrings();
+  const startScan = useStartScan();
+  const remove = useDeleteCapture(capture);
+  const { mode, failure, photos, page } = capture;
+  return (
+    <Screen
+      title={t(`title.${mode}`)}
+      actions={!failure && <IconButton icon={Trash} label={t('deleteCapture')} onPress={remove} />}
+      footer={<Button kind="secondary" label={t('scanAnother')} onPress={() => startScan({ mode }, 'replace')} />}
+    >
+      <Photo photo={photos[page - 1]!} />
+      <CaptureStatus capture={capture} />
+      {progressOf(capture) && (
+        <Text variant="small" tone="muted" centred>
+          {t('background')}
+        </Text>
+      )}
+    </Screen>
+  );
+}
+
+function Photo({ photo: { imageKey, size, rotation } }: { photo: CapturePhoto }): ReactElement {
+  const t = useCaptureStrings();
+  const styles = useStyles();
+  const [desk, onLayout] = useLayoutSize();
+  return (
+    <View style={styles.desk} onLayout={onLayout}>
+      <Framed frame={frameOf(desk, rotateSize(size, rotation), space.lg)} size={size} rotation={rotation}>
+        <StoredImage mediaKey={imageKey} label={t('photo')} style={StyleSheet.absoluteFill} />
+      </Framed>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  desk: { backgroundColor: colors.sunken, borderRadius: radius.md, flexGrow: 1, minHeight: 160, overflow: 'hidden' },
+}));

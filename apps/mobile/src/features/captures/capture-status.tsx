@@ -1,0 +1,73 @@
+import type { Limit } from '@notebook/domain';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Clock from 'lucide-react-native/icons/clock';
+import type { ReactElement } from 'react';
+import { type CaptureView, useData, type WaitReason } from '../../data/index.ts';
+import { useCommonStrings, useProblemStrings } from '../../i18n/index.ts';
+import { useNavigator } from '../../navigation/routes.ts';
+import { type Action, Banner, Button, Column, ProgressBar, Row, Text } from '../../ui/index.ts';
+import { ScanningTips } from '../scanner/tips.tsx';
+import { progressOf } from './progress.ts';
+import { useCaptureStrings } from './strings.ts';
+import { useDeleteCapture } from './use-delete-capture.ts';
+
+/** The stage that a capture is at, what it waits for, or why it failed. Nothing once it is done. */
+export function CaptureStatus({ capture }: { capture: CaptureView }): ReactElement | null {
+  const t = useCaptureStrings();
+  const { waiting, failure, page, photos } = capture;
+  if (failure) return <Failure capture={capture} />;
+  if (waiting && waiting !== 'uploading') return <Waiting capture={capture} reason={waiting} />;
+  const progress = progressOf(capture);
+  if (!progress) return null;
+  const step = t(`step.${progress.step}`);
+  const label = photos.length > 1 ? t('onPage', { step, page, pages: photos.length }) : step;
+  return (
+    <Column gap="sm">
+      <Text role="status" strong centred tabular maxFontSizeMultiplier={1.5}>
+        {label}
+      </Text>
+      <ProgressBar label={label} done={progress.share} total={1} />
+    </Column>
+  );
+}
+
+type Hindrance = Exclude<WaitReason, 'uploading'>;
+
+function Waiting({ capture, reason }: { capture: CaptureView; reason: Hindrance }): ReactElement {
+  const t = useCaptureStrings();
+  const navigator = useNavigator();
+  const { captures } = useData();
+  const signIn = { label: t('signIn'), onPress: () => navigator.navigate('SignIn') };
+  const plans = (limit: Limit): Action => ({
+    label: t('seePlans'),
+    onPress: () => navigator.navigate('Paywall', { reason: limit }),
+  });
+  const actions: Record<Hindrance, Action | undefined> = {
+    guest: signIn,
+    expired: signIn,
+    offline: undefined,
+    retrying: { label: t('tryNow'), onPress: () => captures.retry(capture.id) },
+    'limit-scans': plans('scans'),
+    'limit-questions': plans('questions'),
+    'limit-papers': plans('papers'),
+  };
+  const message = t(reason === 'guest' && capture.mode === 'homework' ? 'wait.guestHomework' : `wait.${reason}`);
+  return <Banner icon={Clock} message={message} action={actions[reason]} />;
+}
+
+function Failure({ capture }: { capture: CaptureView }): ReactElement {
+  const common = useCommonStrings();
+  const problem = useProblemStrings();
+  const { captures } = useData();
+  const remove = useDeleteCapture(capture);
+  return (
+    <Column gap="sm">
+      <Banner icon={CircleAlert} tone="wrong" message={problem(capture.failure!)} />
+      {capture.failure === 'image-too-small' && <ScanningTips />}
+      <Row wrap>
+        <Button grow kind="danger" label={common('delete')} onPress={remove} />
+        <Button grow kind="secondary" label={common('retry')} onPress={() => captures.retry(capture.id)} />
+      </Row>
+    </Column>
+  );
+}

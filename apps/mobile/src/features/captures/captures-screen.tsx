@@ -1,0 +1,47 @@
+import { FlashList } from '@shopify/flash-list';
+import Camera from 'lucide-react-native/icons/camera';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useRecentCaptures } from '../../data/index.ts';
+import { useCommonStrings } from '../../i18n/index.ts';
+import { EmptyState, LoadingState, Screen, space } from '../../ui/index.ts';
+import { useStartScan } from '../scanner/use-start-scan.ts';
+import { CaptureTile } from './capture-tile.tsx';
+import { useCaptureStrings } from './strings.ts';
+import { useFormatInstant } from './use-format-instant.ts';
+
+const FIRST_LOAD = 40;
+
+export function CapturesScreen(): ReactElement {
+  const t = useCaptureStrings();
+  const common = useCommonStrings();
+  const formatInstant = useFormatInstant();
+  const startScan = useStartScan();
+  const [limit, setLimit] = useState(FIRST_LOAD);
+  const loaded = useRecentCaptures(limit);
+  // The list keeps its rows, and so its place, while more load.
+  const [captures, setCaptures] = useState(loaded);
+  if (loaded && loaded !== captures) setCaptures(loaded);
+  return (
+    <Screen title={t('all')} scroll={false}>
+      {!captures && <LoadingState />}
+      {captures?.length === 0 && (
+        <EmptyState icon={Camera} title={t('none')} action={{ label: common('scan'), onPress: () => startScan() }} />
+      )}
+      {captures && captures.length > 0 && (
+        <FlashList
+          data={captures}
+          keyExtractor={({ id }) => id}
+          onEndReached={() => captures.length === limit && setLimit(2 * limit)}
+          renderItem={({ item }) => (
+            <View style={styles.row}>
+              <CaptureTile capture={item} when={formatInstant(item.createdAt)} />
+            </View>
+          )}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ row: { paddingBottom: space.sm, paddingHorizontal: space.lg } });

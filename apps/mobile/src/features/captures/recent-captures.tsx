@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useRecentCaptures } from '../../data/index.ts';
+import { useNavigator } from '../../navigation/routes.ts';
+import { layout, Row, space, Text, Touchable } from '../../ui/index.ts';
+import { CaptureTile } from './capture-tile.tsx';
+import { useCaptureStrings } from './strings.ts';
+
+const SHOWN = 10;
+
+/** A strip that runs from edge to edge, and brings its own side padding. */
+export function RecentCaptures(): ReactElement | null {
+  const t = useCaptureStrings();
+  const navigator = useNavigator();
+  const captures = useRecentCaptures(SHOWN);
+  if (!captures?.length) return null;
+  return (
+    <View>
+      <Row style={styles.heading}>
+        <Text role="heading" variant="small" tone="muted" strong style={layout.grow}>
+          {t('recent')}
+        </Text>
+        <Touchable onPress={() => navigator.navigate('Captures')} style={[layout.centre, styles.all]}>
+          <Text variant="small" tone="accent" strong>
+            {t('seeAll')}
+          </Text>
+        </Touchable>
+      </Row>
+      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.strip}>
+        {captures.map((capture) => (
+          <CaptureTile key={capture.id} capture={capture} />
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { marginVertical: -space.xs, paddingLeft: space.lg },
+  all: { paddingHorizontal: space.lg },
+  strip: { gap: space.sm, paddingHorizontal: space.lg },
+});

@@ -1,0 +1,139 @@
+import type { Draft, QuestionEdit } from '@notebook/domain';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import SquareDashed from 'lucide-react-native/icons/square-dashed';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+import { type CaptureView, useData } from '../../data/index.ts';
+import { useCommonStrings } from '../../i18n/index.ts';
+import { useNavigator } from '../../navigation/routes.ts';
+import { Banner, Button, Card, IconButton, ListRow, Screen, Text } from '../../ui/index.ts';
+import { CaptureStatus } from '../captures/capture-status.tsx';
+import { useCaptureStrings } from '../captures/strings.ts';
+import { useDeleteCapture } from '../captures/use-delete-capture.ts';
+import { DraftCard } from './draft-card.tsx';
+import { type Choice, PageChoices } from './page-choices.tsx';
+import { reviewOf, withChange, withoutSaved } from './review-state.ts';
+import { useReviewStrings } from './strings.ts';
+import { useAddToNotebook } from './use-add-to-notebook.tsx';
+import { useReviewState } from './use-review-state.ts';
+
+export function MistakeReview({ capture, drafts }: { capture: CaptureView; drafts: Draft[] }): ReactElement {
+  const t = useReviewStrings();
+  const common = useCommonStrings();
+  const captureText = useCaptureStrings();
+  const navigator = useNavigator();
+  const { questions, captures } = useData();
+  const remove = useDeleteCapture(capture);
+  const [state, update] = useReviewState(capture.id);
+  const { questionIds, add, offer } = useAddToNotebook(
+    capture.id,
+    drafts.map(({ id }) => id),
+  );
+
+  const choices = drafts.map(
+    (draft, index): Choice => ({
+      ...reviewOf(state, drafts, draft),
+      number: index + 1,
+      questionId: questionIds.get(draft.id),
+    }),
+  );
+  const unsaved = choices.filter(({ chosen, questionId }) => chosen && !questionId);
+  const onPage = (among: Choice[], pageId: string): Choice[] => among.filter(({ draft }) => draft.pageId === pageId);
+  const proposedPages = capture.pages.filter(
+    ({ id }) =>
+      onPage(choices, id).length > 1 && capture.photos.some((photo) => photo.id === id && photo.boxes.length === 0),
+  );
+  const listed = choices.filter(
+    ({ draft, chosen, questionId }) => chosen || questionId || !proposedPages.some(({ id }) => id === draft.pageId),
+  );
+
+  /** A change that cannot be written to disk still holds in memory, and is saved from there. */
+  function change(draft: Draft, what: { chosen?: boolean; edit?: QuestionEdit }): void {
+    update((before) => withChange(before, drafts, draft, what)).catch(console.warn);
+  }
+
+  async function save(): Promise<void> {
+    const candidates = unsaved.map(({ draft, edit }) => ({
+      ...draft.content,
+      ...edit,
+      id: draft.id,
+      save: () => questions.saveDraft(capture.id, draft, edit),
+    }));
+    if (!(await add(candidates))) return;
+    if (navigator.isFocused()) leave();
+    await captures.markReviewed(capture.id);
+    await update((before) => withoutSaved(before, drafts, (id) => questions.savedId(id) !== null));
+  }
+
+  function leave(): void {
+    if (navigator.getState().index === 1) navigator.popTo('Home', { screen: 'Notebook' });
+    else navigator.goBack();
+  }
+
+  function boxAgain(): void {
+    const pages = capture.pages.map(({ id, pageKey, size }) => ({
+      pageKey,
+      size,
+      boxes: onPage(unsaved, id).map(({ draft }) => draft.box),
+    }));
+    navigator.navigate('BoxQuestions', { pages, replacesCaptureId: capture.id });
+  }
+
+  const finished = unsaved.length === 0 && questionIds.size > 0;
+  const saveLabel = unsaved.length > 1 ? t('saveMany', { count: unsaved.length }) : common('save');
+  return (
+    <Screen
+      title={captureText('title.mistake')}
+      actions={!capture.failure && <IconButton icon={Trash} label={captureText('deleteCapture')} onPress={remove} />}
+      footer={
+        <Button
+          label={finished ? common('done') : saveLabel}
+          disabled={!finished && unsaved.length === 0}
+          onPress={save}
+        />
+      }
+    >
+      <CaptureStatus capture={capture} />
+      {capture.tutorPending && <Banner icon={Sparkles} tone="accent" message={t('tutorPending')} />}
+      {proposedPages.length > 0 && (
+        <Text variant="small" tone="muted">
+          {t(drafts.some(({ preselected }) => preselected) ? 'chooseCrossed' : 'choose')}
+        </Text>
+      )}
+      {proposedPages.map((page) => (
+        <PageChoices
+          key={page.id}
+          page={page}
+          choices={onPage(choices, page.id)}
+          onToggle={({ draft, chosen }) => change(draft, { chosen: !chosen })}
+        />
+      ))}
+      {listed.map((choice) => {
+        const { draft, number, questionId } = choice;
+        return questionId ? (
+          <Card key={draft.id} flush>
+            <ListRow
+              icon={CircleCheck}
+              label={t('question', { number })}
+              value={t('inNotebook')}
+              onPress={() => navigator.navigate('Question', { questionId })}
+            />
+          </Card>
+        ) : (
+          <DraftCard
+            key={draft.id}
+            review={choice}
+            number={drafts.length > 1 || !choice.chosen ? number : null}
+            onChange={(what) => change(draft, what)}
+            onTouchUp={() => navigator.navigate('TouchUp', { captureId: capture.id, draftId: draft.id })}
+          />
+        );
+      })}
+      {capture.status === 'done' && (
+        <Button kind="secondary" icon={SquareDashed} label={t('boxAgain')} onPress={boxAgain} />
+      )}
+      {offer}
+    </Screen>
+  );
+}

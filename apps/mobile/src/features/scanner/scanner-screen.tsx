@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+import type { ScreenProps } from '../../navigation/routes.ts';
+import { SchemeContext } from '../../ui/index.ts';
+import { CameraStep } from './camera-step.tsx';
+import { CropStep } from './crop-step.tsx';
+import { RefusedSheet } from './refused-sheet.tsx';
+import { useScan } from './use-scan.ts';
+
+/** The camera and the crop screen share one route, so shots and boxes last while the user goes between them. */
+export function ScannerScreen({ route }: ScreenProps<'Scanner'>): ReactElement {
+  const scan = useScan(route.params);
+  return (
+    <SchemeContext value="dark">
+      {scan.cropping === null ? <CameraStep scan={scan} /> : <CropStep scan={scan} index={scan.cropping} />}
+      {scan.refused && <RefusedSheet {...scan.refused} onClose={scan.dismissRefused} />}
+    </SchemeContext>
+  );
+}

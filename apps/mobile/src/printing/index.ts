@@ -1,0 +1,2 @@
+export * from './a4.ts';
+export * from './use-printer.ts';
