@@ -1,4 +1,4 @@
-import { createTutor } from '@notebook/vision';
+import { createTutor } from '@notebook/vision/tutor';
 import { forkVision } from './adapters/fork-vision.ts';
 import { stopAtStart } from './operation/read-settings.ts';
 import { failingAs, runService } from './run-service.ts';

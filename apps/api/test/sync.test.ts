@@ -211,10 +211,22 @@ describe('pulling', () => {
     expect(pulled.sort()).toEqual(written.map(({ id }) => id).sort());
   });
 
+  test('a phone is told which collections it needs to pull', async () => {
+    const phone = await newPhone();
+    const question = aQuestion();
+    await phone.push(question);
+    await phone.redo(anAttempt(question.id));
+    const changedAfter = async (after: number) =>
+      (await phone.call('awaitChange', { query: { after, waitSeconds: 0 } })).changed;
+    expect(await Promise.all([0, 1, 2].map(changedAfter))).toEqual([['questions', 'attempts'], ['attempts'], []]);
+  });
+
   test('a page too heavy to hold in memory still comes whole', async () => {
     const phone = await newPhone();
     const stroke: BrushStroke = { tool: 'erase', radius: 0.01, points: Array(500).fill({ x: 1 / 3, y: 1 / 7 }) };
-    const heavy = Array.from({ length: 5 }, (_, index) => aQuestion({ strokes: Array(index < 2 ? 90 : 1).fill(stroke) }));
+    const heavy = Array.from({ length: 5 }, (_, index) =>
+      aQuestion({ strokes: Array(index < 2 ? 90 : 1).fill(stroke) }),
+    );
     await phone.push(...heavy);
     for (const limit of [4, 9]) {
       const { documents, revision } = await phone.call('pullQuestions', { query: { after: 0, limit } });

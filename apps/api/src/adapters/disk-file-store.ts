@@ -23,6 +23,15 @@ async function removeAbandoned(incoming: string): Promise<void> {
   }
 }
 
+/** Makes a new name outlive a power cut. Windows has no such call. */
+async function flushFolder(path: string): Promise<void> {
+  const folder = await open(path);
+  await folder
+    .sync()
+    .catch(ignoring('EPERM'))
+    .finally(() => folder.close());
+}
+
 /** A file is written and flushed under `incoming/`, then linked into place, which never replaces another. */
 export async function openDiskFileStore(root: string): Promise<FileStore> {
   const incoming = join(root, 'incoming');
@@ -36,6 +45,7 @@ export async function openDiskFileStore(root: string): Promise<FileStore> {
         await writeFile(partial, content instanceof Uint8Array ? content : content.stream, { flush: true });
         await mkdir(dirname(join(root, path)), { recursive: true });
         await link(partial, join(root, path)).catch(ignoring('EEXIST'));
+        await flushFolder(dirname(join(root, path)));
       } catch (error) {
         throw hasCode(error, 'ENOSPC', 'EDQUOT') ? new ApiError('storage-full', 'The file store is full') : error;
       } finally {

@@ -21,5 +21,7 @@ export function sendError(error: FastifyError | ApiError, request: FastifyReques
   const status = ERROR_STATUS[code];
   if (status >= 500) request.log.error({ err: error }, 'A request failed');
   if (retryAfterSeconds !== undefined) reply.header('retry-after', Math.ceil(retryAfterSeconds));
+  // Closing on a client that is still sending would reach it as a lost connection, which it would only repeat.
+  if (code === 'too-large') reply.removeHeader('connection');
   reply.status(status).send({ code, message, retryAfterSeconds });
 }

@@ -26,14 +26,19 @@ export async function bodyOrRefusal(response: Response): Promise<unknown> {
 }
 
 export function captureRequest(keys: string[], { boxes = [], ...options }: ScanOptions = {}): CaptureRequest {
-  const crop = { corners: WHOLE_FRAME, rotation: 0, boxes, size: { width: 800, height: 600 } } as const;
+  const crop = { corners: WHOLE_FRAME, rotation: 0, size: { width: 800, height: 600 } } as const;
   return {
     mode: 'mistake',
     paperId: null,
     fromStoredPages: false,
     language: 'zh',
     createdAt: new Date().toISOString(),
-    photos: keys.map((imageKey) => ({ id: randomUUID(), imageKey, ...crop })),
+    photos: keys.map((imageKey, index) => ({
+      id: randomUUID(),
+      imageKey,
+      ...crop,
+      boxes: index === 0 ? boxes : boxes.map(({ box }) => ({ id: randomUUID(), box })),
+    })),
     ...options,
   };
 }

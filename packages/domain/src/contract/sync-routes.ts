@@ -7,6 +7,9 @@ import { idSchema, instantSchema, mediaKeySchema } from '../primitives.ts';
 import { errorCodeSchema } from './errors.ts';
 import type { Route } from './route.ts';
 
+export const SYNCED_COLLECTIONS = ['questions', 'attempts', 'papers', 'captures'] as const;
+export type SyncedCollection = (typeof SYNCED_COLLECTIONS)[number];
+
 export const MAX_PULL = 1000;
 
 /**
@@ -49,7 +52,12 @@ export const syncRoutes = {
     path: '/v1/sync/revision',
     summary: "The account's revision, as soon as it passes `after` or when `waitSeconds` are over",
     query: z.object({ after: revision, waitSeconds: z.coerce.number().min(0).max(25) }),
-    response: z.object({ revision: z.int(), serverTime: instantSchema }),
+    response: z.object({
+      revision: z.int(),
+      /** The collections that have a row written after `after`. */
+      changed: z.array(z.enum(SYNCED_COLLECTIONS)),
+      serverTime: instantSchema,
+    }),
   },
   pullQuestions: pull('questions', questionSchema),
   pushQuestions: push('questions', questionSchema),

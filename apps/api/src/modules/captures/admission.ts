@@ -1,4 +1,13 @@
-import { ApiError, type Capture, type CaptureFailure, type Day, FREE_LIMITS, type MediaKey } from '@notebook/domain';
+import {
+  ApiError,
+  type Capture,
+  type CaptureFailure,
+  DAY_MS,
+  type Day,
+  FREE_LIMITS,
+  type MediaKey,
+  toInstant,
+} from '@notebook/domain';
 import type { AccountWrite } from '../../db/account-write.ts';
 import { anyOf } from '../../db/database.ts';
 import { countedIds, freeRoom, hasPremium } from '../limits/room.ts';
@@ -56,13 +65,27 @@ async function hasRoomForPaper(account: AccountWrite, { id, paperId }: Capture):
   return papers.size < FREE_LIMITS.papers || papers.has(paperId);
 }
 
+/** Far more than a pupil does in a day. Past it each costs a scan, so that no account has unbounded free work. */
+const FREE_BOXINGS_A_DAY = 100;
+
+async function mayBoxForFree({ db, userId, nowMs }: AccountWrite): Promise<boolean> {
+  const { recent } = await db
+    .selectFrom('captures')
+    .select(({ fn }) => fn.countAll<number>().as('recent'))
+    .where(({ and }) => and({ userId, fromStoredPages: true }))
+    .where('updatedAt', '>', toInstant(nowMs - DAY_MS))
+    .executeTakeFirstOrThrow();
+  return recent <= FREE_BOXINGS_A_DAY;
+}
+
 /** Enforces the free limits and charges the scan. Resolves to the day that was charged, if any. */
 export async function admit(
   account: AccountWrite,
   capture: Capture,
   { areStoredPages }: Inspection,
 ): Promise<Day | null> {
-  const costsScan = !(capture.fromStoredPages && capture.mode === 'mistake' && areStoredPages);
+  const isBoxing = capture.fromStoredPages && capture.mode === 'mistake' && areStoredPages;
+  const costsScan = !(isBoxing && (await mayBoxForFree(account)));
   if (!(await hasPremium(account))) {
     if (costsScan && (await freeRoom(account, 'scans')) === 0) {
       throw new ApiError('limit-scans', `A free account has ${FREE_LIMITS.scans} scans a day`);

@@ -1,11 +1,12 @@
 import { type Box, type MediaKey, type QuestionContent, WHOLE_BOX } from '@notebook/domain';
+import { contentOfItem } from '@notebook/vision/tutor-items';
 import type { Core } from '../../core.ts';
 import { type AccountWrite, writeAccount } from '../../db/account-write.ts';
 import { withinLimits } from '../../jobs/deadline.ts';
 import type { JobOf } from '../../jobs/jobs.ts';
 import type { JobData } from '../../jobs/queues.ts';
 import type { Tutor } from '../../ports/vision-service.ts';
-import { contentOfItem, withTutorAnswer } from '../grades/item-changes.ts';
+import { tutorItem } from '../grades/item-changes.ts';
 import { readItems, saveItems } from '../grades/records.ts';
 import { readImage } from '../media/stored-files.ts';
 import { fitContent } from './photo-result.ts';
@@ -48,7 +49,7 @@ async function settle(
   const stored = (await readItems(db, userId, captureId, position)).find(({ item }) => item.questionId === questionId);
   // An answer to a question that the user has since corrected is an answer to another question.
   if (answer && stored?.item.question === asked.content.text) {
-    await saveItems(account, captureId, [{ ...stored, item: withTutorAnswer(stored.item, answer, asked.language) }]);
+    await saveItems(account, captureId, [{ ...stored, item: tutorItem(stored.item, answer, asked.language) }]);
   }
   const awaitingTutor = row.awaitingTutor.filter((id) => id !== questionId);
   await updatePhotos(account, data, { drafts: JSON.stringify(drafts), awaitingTutor });

@@ -1,5 +1,6 @@
 import type { ItemCorrection, Language, QuestionContent } from '@notebook/domain';
 import { remark } from '@notebook/marking';
+import { withTutorAnswer } from '@notebook/vision/tutor-items';
 import type { Item } from './records.ts';
 
 function withUserVerdict(item: Item, correct: boolean): Item {
@@ -16,20 +17,8 @@ export function correctItem(item: Item, { correct, ...reading }: ItemCorrection,
   return correct === undefined ? marked : withUserVerdict(marked, correct);
 }
 
-export function contentOfItem(item: Item): QuestionContent {
-  const { subject, difficulty, errorType, question, detected, expected, explanation, answerSource, slip } = item;
-  const answers = { myAnswer: detected, correctAnswer: expected, explanation, answerSource, slip };
-  return { subject, difficulty, errorType, text: question, ...answers };
-}
-
-/** The tutor supplies the expected answer and marking compares. It overrules neither a key nor the user. */
-export function withTutorAnswer(item: Item, answer: QuestionContent, language: Language): Item {
-  if (item.answerSource !== 'none' || !answer.correctAnswer) return item;
-  const classified = { ...item, subject: answer.subject, difficulty: answer.difficulty };
-  const marked = {
-    ...item,
-    ...remark(classified, { expected: answer.correctAnswer, expectedSource: 'tutor' }, language),
-  };
-  if (marked.answerSource === 'tutor' && answer.explanation) marked.explanation = answer.explanation;
+/** The tutor's answer is shown either way, but it does not overrule the user. */
+export function tutorItem(item: Item, answer: QuestionContent, language: Language): Item {
+  const marked = withTutorAnswer(item, answer, language);
   return item.markedByUser ? withUserVerdict(marked, item.correct === true) : marked;
 }

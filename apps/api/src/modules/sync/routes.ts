@@ -1,4 +1,13 @@
-import { attemptSchema, captureSchema, MAX, paperSchema, questionSchema, routes, toInstant } from '@notebook/domain';
+import {
+  attemptSchema,
+  captureSchema,
+  MAX,
+  paperSchema,
+  questionSchema,
+  routes,
+  type SyncedCollection,
+  toInstant,
+} from '@notebook/domain';
 import type { z } from 'zod';
 import type { Core } from '../../core.ts';
 import { type AccountWrite, writeAccount } from '../../db/account-write.ts';
@@ -7,7 +16,7 @@ import { readCaptures } from '../captures/records.ts';
 import { pushAttempts } from './attempts.ts';
 import { type Batch, batchReader, type PushResult } from './batch.ts';
 import { papers } from './papers.ts';
-import { type Collection, type PullQuery, type PullSource, pull } from './pull.ts';
+import { changedSince, type PullQuery, type PullSource, pull } from './pull.ts';
 import { pushEditable } from './push-editable.ts';
 import { questions } from './questions.ts';
 import { openRevisionFeed } from './revision-feed.ts';
@@ -19,12 +28,13 @@ export function serveSync({ serve, app }: Router, core: Core): void {
 
   const feed = openRevisionFeed(core);
   app.addHook('preClose', () => feed.close());
-  serve(routes.awaitChange, async ({ caller, query }) => ({
-    revision: await feed.waitPast(caller.userId, query.after, query.waitSeconds * 1000),
-    serverTime: toInstant(core.now()),
-  }));
+  serve(routes.awaitChange, async ({ caller, query }) => {
+    const revision = await feed.waitPast(caller.userId, query.after, query.waitSeconds * 1000);
+    const changed = revision > query.after ? await changedSince(db, caller.userId, query.after) : [];
+    return { revision, changed, serverTime: toInstant(core.now()) };
+  });
 
-  function puller<Table extends Collection, Document>(source: PullSource<Table, Document>) {
+  function puller<Table extends SyncedCollection, Document>(source: PullSource<Table, Document>) {
     return ({ caller, query }: { caller: Caller; query: PullQuery }) => pull(db, source, caller.userId, query);
   }
   serve(
