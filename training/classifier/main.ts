@@ -4,6 +4,7 @@ import { DIFFICULTIES, SUBJECTS } from '@notebook/domain';
 import { featuresOf } from '../../packages/vision/src/classifier/features.ts';
 import { DIFFICULTY_MODEL_URL, SUBJECT_MODEL_URL } from '../../packages/vision/src/classifier/index.ts';
 import { type LinearModel, packModel, unpackModel } from '../../packages/vision/src/classifier/linear-model.ts';
+import { CHARACTER_PAIRS_URL, packCharacterPairs } from '../../packages/vision/src/transcript/character-pairs.ts';
 import { Random } from '../synth/random.ts';
 import { calibrate, fit, type Group, type Recipe } from './fit.ts';
 import {
@@ -11,8 +12,10 @@ import {
   gapFills,
   type LabelledQuestion,
   publishedQuestions,
+  type Split,
   splitOf,
   syllabusTerms,
+  syllabusTopics,
   writtenQuestions,
 } from './questions.ts';
 import { difficultyFigures, subjectFigures } from './report.ts';
@@ -65,21 +68,27 @@ if (!values.questions) {
   process.exit(2);
 }
 const random = new Random(Number(values.seed));
-const splits = groupBy(publishedQuestions(values.questions), splitOf);
+const published = publishedQuestions(values.questions);
+const wording = [...published, ...writtenQuestions(), ...syllabusTopics()].map(({ text }) => text.replace(/\s/g, ''));
+writeFileSync(CHARACTER_PAIRS_URL, packCharacterPairs(wording));
+
+const splits = groupBy(published, splitOf);
 const training = splits.get('training')!;
 training.push(...gapFills(training, random), ...writtenQuestions(), ...syllabusTerms(random), ...drills(random, 600));
 
 for (const { file, recipe, labelOf, kindOf, rowOf, figures } of TASKS) {
-  const labelled = (split: string): LabelledQuestion[] => splits.get(split)!.filter((one) => labelOf(one) >= 0);
-  const groupsOf = (split: string): Group[] =>
-    [...groupBy(labelled(split), kindOf).values()].map((questions) => [
+  const labelled = (...names: Split[]): LabelledQuestion[] =>
+    names.flatMap((name) => splits.get(name)!).filter((question) => labelOf(question) >= 0);
+  const groupsOf = (...names: Split[]): Group[] =>
+    [...groupBy(labelled(...names), kindOf).values()].map((questions) => [
       questions.length ** 0.3 * (SCHOOL_WEIGHTS[questions[0]!.school] ?? 1),
       questions.map((question) => ({ features: featuresOf(question.text), label: labelOf(question) })),
     ]);
-  const packed = packModel(calibrate(fit(groupsOf('training'), recipe, random), groupsOf('calibration')));
-  writeFileSync(file, packed);
-  const model = unpackModel(packed);
-  console.log(`${file.pathname}: ${packed.length} bytes. On questions left out of training and calibration:`);
+  const model = calibrate(fit(groupsOf('training'), recipe, random), groupsOf('calibration'));
+  // The model that ships learns from every question, and keeps the scale of the one that is measured.
+  const { weights } = fit(groupsOf('training', 'calibration', 'test'), recipe, random);
+  writeFileSync(file, packModel({ weights, scale: model.scale }));
+  console.log(`${file.pathname}: the same recipe, on questions left out of training and calibration`);
   const rows = [...groupBy(labelled('test'), rowOf)].sort().concat([['all', labelled('test')]]);
   console.table(Object.fromEntries(rows.map(([row, questions]) => [row, figures(model, questions)])));
 }

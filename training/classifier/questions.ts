@@ -69,9 +69,14 @@ export function writtenQuestions(): LabelledQuestion[] {
   return subjectLines('written');
 }
 
-/** Handfuls of a syllabus's terms, from model-written lists: a few hundred questions miss most of them. */
+/** Model-written lists of a syllabus's terms, one topic a line: a few hundred questions miss most of them. */
+export function syllabusTopics(): LabelledQuestion[] {
+  return subjectLines('terms');
+}
+
+/** Each term with two others of its topic. */
 export function syllabusTerms(random: Random): LabelledQuestion[] {
-  return subjectLines('terms').flatMap((topic) => {
+  return syllabusTopics().flatMap((topic) => {
     const terms = topic.text.split(' ');
     return terms.map((term) => ({ ...topic, text: [term, random.pick(terms), random.pick(terms)].join('，') }));
   });

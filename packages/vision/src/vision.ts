@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import {
   addRotation,
   type Classification,
@@ -30,6 +31,9 @@ import { readAllText } from './page/read-text.ts';
 import { turn } from './page/upright.ts';
 import { contentOf } from './question-content.ts';
 import { drawnRect, proposedPlaces, type QuestionPlace } from './question-places.ts';
+import { CHARACTER_PAIRS_URL, unpackCharacterPairs } from './transcript/character-pairs.ts';
+import { transcribe } from './transcript/index.ts';
+import { proofreading, unhurried } from './transcript/proofread.ts';
 
 export interface VisionOptions {
   models: OcrModels;
@@ -56,23 +60,27 @@ export async function createVision({ models, threads }: VisionOptions): Promise<
   // No image is worked on twice, so libvips' cache would only hold memory.
   sharp.cache(false);
   sharp.concurrency(threads);
-  const [ink, ocr, symbols, classifier] = await Promise.all([
+  const [ink, ocr, symbols, classifier, pairs] = await Promise.all([
     createInkSeparator({ threads }),
     createOcr(models, threads),
     openSymbolReader(threads),
     loadClassifier(),
+    readFile(CHARACTER_PAIRS_URL).then(unpackCharacterPairs),
   ]);
   const readers = { ocr, symbols };
+  const printReaders = { ocr: proofreading(ocr, pairs), symbols };
+  const questionReaders = { ocr: unhurried(printReaders.ocr), symbols };
 
   async function read(
     { photo, crop, onStage }: PageJob,
     partsOf: PagePlan['partsOf'],
     signal: AbortSignal,
+    using = printReaders,
   ): Promise<ReadPage> {
     signal.throwIfAborted();
     onStage?.('flattening');
     const { pixels } = await decodePhoto(photo);
-    return readPage({ photo: pixels, quad: quadOfCrop(crop), tilt: 'level', partsOf, onStage }, ink, readers, signal);
+    return readPage({ photo: pixels, quad: quadOfCrop(crop), tilt: 'level', partsOf, onStage }, ink, using, signal);
   }
 
   function classifyText(text: string): Pick<Classification, 'subject' | 'difficulty'> {
@@ -111,6 +119,7 @@ export async function createVision({ models, threads }: VisionOptions): Promise<
         job,
         boxes.length ? (flat) => boxes.map(({ box }) => drawnRect(box, flat)) : wholePage,
         signal,
+        questionReaders,
       );
       job.onStage?.('marking');
       const places: QuestionPlace[] = boxes.length
@@ -124,7 +133,7 @@ export async function createVision({ models, threads }: VisionOptions): Promise<
           ...choice,
           box: toBox(rect, marked),
           content: contentOf(
-            textOf(layout, within),
+            await transcribe(layout, within, readers),
             await readAnswer(layout, within, readers),
             job.language,
             classifier,
@@ -140,7 +149,7 @@ export async function createVision({ models, threads }: VisionOptions): Promise<
       const page = await readPage(
         { photo: pixels, quad: WHOLE_FRAME, tilt: 'keep', partsOf: opening },
         ink,
-        readers,
+        printReaders,
         signal,
       );
       const turnedBack = await turn(page.layers.blank, addRotation(0, -page.turned));

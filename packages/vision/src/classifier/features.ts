@@ -4,6 +4,8 @@ export const FEATURE_ROWS = 2 ** 19;
 /** The opening of a question settles its subject, and a bound keeps the cost flat. */
 const MAX_CHARACTERS = 1200;
 
+const ASKING_TOKENS = 16;
+
 const PRINTED_AS: Record<string, string> = {
   times: '×',
   div: '÷',
@@ -34,7 +36,7 @@ export function asRecognised(text: string): string {
     .replace(/\\(?:begin|end)\{\w+\}|\\([a-z]+)/gi, (_, name: string) =>
       Object.hasOwn(PRINTED_AS, name) ? PRINTED_AS[name]! : '',
     )
-    .replace(/[①-⑳]/g, ' ')
+    .replace(/[①-⑳]/g, '∘')
     .normalize('NFKD')
     .replace(/(?<=[a-z])\p{Mark}+|[${}^\\~]|(?<!_)_(?!_)/giu, '')
     .normalize('NFC')
@@ -49,6 +51,10 @@ export function featuresOf(text: string): number[] {
     plain.match(/\p{Script=Han}|[a-z]+|_(?!_)|\d+(?:\.\d+)?|[\p{Sm}\p{Script=Greek}\-/%°△《》]/giu) ?? []
   ).map((token) => token.toLowerCase().replace(/\d+/g, (digits) => '0'.repeat(Math.min(digits.length, 4))));
   const names = tokens.flatMap((token, at) => (at ? [token, `${tokens[at - 1]} ${token}`] : [token]));
+  // What a question asks comes just before its options, whose wording would otherwise drown it.
+  const options = tokens.includes('|') ? tokens.indexOf('|') : tokens.length;
+  for (let at = Math.max(1, options - ASKING_TOKENS); at < options; at++)
+    names.push(`?${tokens[at - 1]} ${tokens[at]}`);
   // Runs of letters are taken across spaces, which the recogniser often drops.
   for (const run of plain
     .toLowerCase()

@@ -1,0 +1,42 @@
+import type { Box } from '@notebook/domain';
+import type { Line, PageLayout, Readers } from '../layout/index.ts';
+import { centredIn, toRect, unite } from '../layout/rects.ts';
+import { joinTokens } from '../layout/tokens.ts';
+import { withFormulas } from './formulas.ts';
+import { textLinesOf } from './runs.ts';
+import { tidyLine, withoutFalseAlphas } from './tidy.ts';
+
+const OPENS_A_LINE = /^([A-E][.、]|\d{1,2}[.、]|\(\d{1,2}\)|[①-⑨]|[-—]|\( \)\d|[一二三四五六七八九十]、|[A-Za-z]+:)/;
+const CLOSES_A_LINE = /([。？！：.?!:]["”]?|\( \)|____|\d分\))$/;
+/** A line of running text has at least this many letters. */
+const PROSE_LETTERS = 12;
+
+/** The text of the question in a box: its formulas in LaTeX, its drawings left out, its wrapped lines joined. */
+export async function transcribe(layout: PageLayout, box: Box, { ocr }: Readers): Promise<string> {
+  const area = toRect(box, layout.size);
+  const inBox = layout.lines
+    .map((line) => ({ ...line, tokens: centredIn(area, line.tokens) }))
+    .filter(({ tokens }) => tokens.length > 0);
+  const lines: Line[] = [];
+  for (const line of textLinesOf({ ...layout, lines: inBox })) {
+    const tokens = await withFormulas(line, layout.ink.print, ocr);
+    lines.push({ ...line, rect: unite(tokens), text: joinTokens(tokens) });
+  }
+
+  const texts = withoutFalseAlphas(lines.map(({ text }) => text).join('\n'))
+    .split('\n')
+    .map(tidyLine);
+  const margin = Math.max(...lines.map(({ rect }) => rect.right));
+  const breakAfter = ({ rect, heightPx }: Line, text: string, next: string): string => {
+    const isProse =
+      (text.match(/\p{Script=Han}|[a-z]{2}/giu)?.length ?? 0) >= PROSE_LETTERS && !/\p{Script=Han} /u.test(text);
+    if (!isProse || rect.right < margin - 1.5 * heightPx || CLOSES_A_LINE.test(text) || OPENS_A_LINE.test(next))
+      return '\n';
+    return /[a-z,$]$/i.test(text) ? ' ' : '';
+  };
+  return lines
+    .map((line, at) => texts[at] + breakAfter(line, texts[at]!, texts[at + 1] ?? ''))
+    .join('')
+    .replace(/\n{2,}/g, '\n')
+    .trim();
+}
