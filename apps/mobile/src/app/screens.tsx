@@ -4,13 +4,19 @@ import { useSession } from '../data/index.ts';
 import { CaptureScreen } from '../features/captures/capture-screen.tsx';
 import { CapturesScreen } from '../features/captures/captures-screen.tsx';
 import { BoxQuestionsScreen } from '../features/crop/box-questions-screen.tsx';
+import { AnswerKeyScreen } from '../features/homework/answer-key-screen.tsx';
 import { ProfileScreen } from '../features/me/profile-screen.tsx';
+import { EditQuestionScreen } from '../features/notebook/edit-question-screen.tsx';
 import { QuestionScreen } from '../features/notebook/question-screen.tsx';
+import { ZoomScreen } from '../features/notebook/zoom-screen.tsx';
 import { NoteScreen } from '../features/notes/note-screen.tsx';
 import { PaperScreen } from '../features/papers/paper-screen.tsx';
 import { PaywallScreen } from '../features/paywall/paywall-screen.tsx';
 import { RedoScreen } from '../features/redo/redo-screen.tsx';
+import { SimilarScreen } from '../features/redo/similar-screen.tsx';
 import { ScannerScreen } from '../features/scanner/scanner-screen.tsx';
+import { NewSheetScreen } from '../features/sheets/new-sheet-screen.tsx';
+import { SheetScreen } from '../features/sheets/sheet-screen.tsx';
 import { SheetsScreen } from '../features/sheets/sheets-screen.tsx';
 import { SignInScreen } from '../features/sign-in/sign-in-screen.tsx';
 import { TouchUpScreen } from '../features/touch-up/touch-up-screen.tsx';
@@ -44,10 +50,16 @@ export function Screens(): ReactElement {
             <Stack.Screen name="Capture" component={CaptureScreen} />
             <Stack.Screen name="Captures" component={CapturesScreen} />
             <Stack.Screen name="BoxQuestions" component={BoxQuestionsScreen} />
+            <Stack.Screen name="AnswerKey" component={AnswerKeyScreen} />
             <Stack.Screen name="TouchUp" component={TouchUpScreen} />
             <Stack.Screen name="Paper" component={PaperScreen} />
             <Stack.Screen name="Question" component={QuestionScreen} />
             <Stack.Screen name="Redo" component={RedoScreen} />
+            <Stack.Screen name="EditQuestion" component={EditQuestionScreen} />
+            <Stack.Screen name="Zoom" component={ZoomScreen} />
+            <Stack.Screen name="Similar" component={SimilarScreen} />
+            <Stack.Screen name="NewSheet" component={NewSheetScreen} />
+            <Stack.Screen name="Sheet" component={SheetScreen} />
             <Stack.Screen name="Sheets" component={SheetsScreen} />
             <Stack.Screen name="WeakPoints" component={WeakPointsScreen} />
           </Stack.Group>

@@ -3,3 +3,4 @@ export * from './stage.tsx';
 export * from './use-finger-drawing.ts';
 export * from './use-gesture.ts';
 export * from './use-viewport.ts';
+export * from './zoom-button.tsx';

@@ -6,7 +6,7 @@ import { distance } from './frame.ts';
 /** What one finger does from touching down. Points are on the touched view. */
 export interface Drag {
   move?(at: Point): void;
-  end?(at: Point, tapped: boolean): void;
+  end?(at: Point, tapped: boolean, timeMs: number): void;
   /** A second finger or the system took over. */
   cancel?(): void;
 }
@@ -63,10 +63,10 @@ export function useGesture(
       return true;
     },
     onResponderMove: follow,
-    onResponderRelease() {
+    onResponderRelease({ nativeEvent }) {
       const ended = touching.current;
       touching.current = null;
-      ended?.drag?.end?.(ended.last, !ended.moved);
+      ended?.drag?.end?.(ended.last, !ended.moved, nativeEvent.timestamp);
     },
     onResponderTerminate() {
       touching.current?.drag?.cancel?.();

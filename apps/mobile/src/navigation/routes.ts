@@ -6,6 +6,7 @@ import {
   type StackActionHelpers,
   useNavigation,
 } from '@react-navigation/native';
+import type { PictureSource } from '../pictures/source.ts';
 
 export type TabParams = {
   Notebook: undefined;
@@ -27,6 +28,7 @@ export type ScreenParams = {
   Scanner: { mode?: CaptureMode; paperId?: string } | undefined;
   Capture: { captureId: string };
   Captures: undefined;
+  AnswerKey: { captureId: string };
   BoxQuestions: {
     pages: { pageKey: MediaKey; size: Size; rotation?: Rotation; boxes?: Box[] }[];
     startAt?: number;
@@ -39,9 +41,10 @@ export type ScreenParams = {
   Question: { questionId: string };
   Redo: { questionIds?: string[] } | undefined;
   EditQuestion: { questionId: string };
+  Zoom: { source: PictureSource; label: string };
   Similar: { questionId: string };
   Sheets: undefined;
-  NewSheet: { questionIds: string[] };
+  NewSheet: { questionIds: string[] } | undefined;
   Sheet: { sheetId: string };
   WeakPoints: undefined;
 };

@@ -1,4 +1,4 @@
-import type { Box } from '@notebook/domain';
+import type { Box, Size } from '@notebook/domain';
 import type { ViewStyle } from 'react-native';
 
 /** Lays a child of a `Picture` over a part of its image. */
@@ -10,4 +10,12 @@ export function placeOn({ x, y, width, height }: Box): ViewStyle {
     width: `${100 * width}%`,
     height: `${100 * height}%`,
   };
+}
+
+const READING_TEXT_HEIGHT = 18;
+const MAX_READING_HEIGHT = 360;
+
+/** The widest that a cut from a page should be shown: a short sum is not blown up, nor a tall one past the screen. */
+export function readingWidth({ width, height }: Size, textHeightPx: number | null): number {
+  return width * Math.min(MAX_READING_HEIGHT / height, READING_TEXT_HEIGHT / (textHeightPx ?? 1));
 }

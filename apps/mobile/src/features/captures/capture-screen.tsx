@@ -1,13 +1,10 @@
-import { type CapturePhoto, rotateSize } from '@notebook/domain';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { type CaptureView, useCapture, useDrafts } from '../../data/index.ts';
-import { Framed, frameOf, useLayoutSize } from '../../gestures/index.ts';
 import { useCommonStrings } from '../../i18n/index.ts';
 import { type ScreenProps, useNavigator } from '../../navigation/routes.ts';
-import { StoredImage } from '../../pictures/index.ts';
+import { TurnedImage } from '../../pictures/index.ts';
 import {
   Button,
   EmptyState,
@@ -19,6 +16,7 @@ import {
   Text,
   themedStyles,
 } from '../../ui/index.ts';
+import { HomeworkResult } from '../homework/homework-result.tsx';
 import { MistakeReview } from '../review/mistake-review.tsx';
 import { useStartScan } from '../scanner/use-start-scan.ts';
 import { CaptureStatus } from './capture-status.tsx';
@@ -42,6 +40,7 @@ export function CaptureScreen({ route }: ScreenProps<'Capture'>): ReactElement {
     );
   }
   if (drafts) return <MistakeReview key={capture.id} capture={capture} drafts={drafts} />;
+  if (capture.mode === 'homework' && capture.status === 'done') return <HomeworkResult capture={capture} />;
   return <Unfinished capture={capture} />;
 }
 
@@ -49,14 +48,22 @@ function Unfinished({ capture }: { capture: CaptureView }): ReactElement {
   const t = useCaptureStrings();
   const startScan = useStartScan();
   const remove = useDeleteCapture(capture);
+  const styles = useStyles();
   const { mode, failure, photos, page } = capture;
+  const { imageKey, size, rotation } = photos[page - 1]!;
   return (
     <Screen
       title={t(`title.${mode}`)}
       actions={!failure && <IconButton icon={Trash} label={t('deleteCapture')} onPress={remove} />}
       footer={<Button kind="secondary" label={t('scanAnother')} onPress={() => startScan({ mode }, 'replace')} />}
     >
-      <Photo photo={photos[page - 1]!} />
+      <TurnedImage
+        {...{ size, rotation }}
+        mediaKey={imageKey}
+        label={t('photo')}
+        margin={space.lg}
+        style={styles.desk}
+      />
       <CaptureStatus capture={capture} />
       {progressOf(capture) && (
         <Text variant="small" tone="muted" centred>
@@ -64,19 +71,6 @@ function Unfinished({ capture }: { capture: CaptureView }): ReactElement {
         </Text>
       )}
     </Screen>
-  );
-}
-
-function Photo({ photo: { imageKey, size, rotation } }: { photo: CapturePhoto }): ReactElement {
-  const t = useCaptureStrings();
-  const styles = useStyles();
-  const [desk, onLayout] = useLayoutSize();
-  return (
-    <View style={styles.desk} onLayout={onLayout}>
-      <Framed frame={frameOf(desk, rotateSize(size, rotation), space.lg)} size={size} rotation={rotation}>
-        <StoredImage mediaKey={imageKey} label={t('photo')} style={StyleSheet.absoluteFill} />
-      </Framed>
-    </View>
   );
 }
 

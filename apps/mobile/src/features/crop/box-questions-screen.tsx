@@ -75,7 +75,7 @@ export function BoxQuestionsScreen({ route }: ScreenProps<'BoxQuestions'>): Reac
           }
           size={page.size}
           crop={crops[index]!}
-          can={{ corners: false, boxes: true }}
+          tasks={['boxes']}
           onChange={(crop) => setCrops((before) => before.map((each, at) => (at === index ? crop : each)))}
           pager={<Pager index={index} count={pages.length} onChange={setIndex} />}
         />

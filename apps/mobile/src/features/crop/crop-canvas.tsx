@@ -3,19 +3,24 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { newId } from '../../data/index.ts';
 import { type Drag, type Frame, Framed, Stage, shareAt, useViewport } from '../../gestures/index.ts';
 import { space } from '../../ui/index.ts';
-import { asShown, asStored, boxHandles, dragged, type Grip, gripAt, pageHandles } from './crop-edits.ts';
+import {
+  asShown,
+  asStored,
+  boxHandles,
+  type CropTask,
+  dragged,
+  type Grip,
+  gripAt,
+  isUncropped,
+  pageHandles,
+} from './crop-edits.ts';
 import { CropOverlay } from './crop-overlay.tsx';
 import { Magnifier } from './magnifier.tsx';
-
-export interface CropAbilities {
-  corners: boolean;
-  boxes: boolean;
-}
 
 interface CropCanvasProps {
   size: Size;
   crop: Crop;
-  can: CropAbilities;
+  task: CropTask;
   selectedId: string | null;
   onSelect(boxId: string | null): void;
   onChange(crop: Crop): void;
@@ -26,7 +31,7 @@ interface CropCanvasProps {
 export function CropCanvas({
   size,
   crop,
-  can,
+  task,
   selectedId,
   onSelect,
   onChange,
@@ -35,13 +40,14 @@ export function CropCanvas({
   const viewport = useViewport(rotateSize(size, crop.rotation), space.xl);
   const { frame, stage } = viewport;
   const [held, setHeld] = useState<{ grip: Grip; crop: Crop } | null>(null);
+  const boxing = task === 'boxes';
   const shown = held?.crop ?? asShown(crop);
-  const handles = [...boxHandles(shown, selectedId), ...(can.corners ? pageHandles(shown) : [])];
+  const handles = boxing ? boxHandles(shown, selectedId) : pageHandles(shown);
 
   function beginDrag(start: Point): Drag {
-    const canDraw = can.boxes && crop.boxes.length < MAX.boxesPerPhoto;
+    const canDraw = boxing && crop.boxes.length < MAX.boxesPerPhoto;
     const grip: Grip | null =
-      gripAt(start, frame, shown, handles) ?? (canDraw ? { kind: 'new-box', id: newId() } : null);
+      gripAt(start, frame, boxing ? shown.boxes : [], handles) ?? (canDraw ? { kind: 'new-box', id: newId() } : null);
     if (!grip) return { move: viewport.beginPan(start) };
     let latest = shown;
     setHeld({ grip, crop: latest });
@@ -68,7 +74,7 @@ export function CropCanvas({
   return (
     <Stage viewport={viewport} beginDrag={beginDrag}>
       {renderPhoto(frame)}
-      <CropOverlay {...{ stage, frame, handles, selectedId }} crop={shown} outlined={can.corners} />
+      <CropOverlay {...{ stage, frame, handles, selectedId }} crop={shown} outlined={!boxing || !isUncropped(crop)} />
       {held?.grip.kind === 'page-corner' && (
         <Magnifier {...{ stage, frame, renderPhoto }} corners={shown.corners} held={held.grip.corner} />
       )}

@@ -1,10 +1,13 @@
-import { addRotation, type Crop, MAX, type Size } from '@notebook/domain';
+import { addRotation, type Crop, MAX, type Quad, type Size, WHOLE_FRAME } from '@notebook/domain';
+import Maximize from 'lucide-react-native/icons/maximize';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import ScanText from 'lucide-react-native/icons/scan-text';
 import SquareX from 'lucide-react-native/icons/square-x';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { layout, space, Text, Tool, Toolbar } from '../../ui/index.ts';
-import { type CropAbilities, CropCanvas } from './crop-canvas.tsx';
+import { Column, layout, Segmented, space, Text, Tool, Toolbar } from '../../ui/index.ts';
+import { CropCanvas } from './crop-canvas.tsx';
+import { type CropTask, isUncropped } from './crop-edits.ts';
 import { useCropStrings } from './strings.ts';
 
 interface CropEditorProps {
@@ -13,53 +16,82 @@ interface CropEditorProps {
   photo: ReactNode;
   size: Size;
   crop: Crop;
-  can: CropAbilities;
+  /** Where the page finder saw the page. */
+  found?: Quad | null;
+  /** Done one at a time, since a box around the first question begins right at the page's corner. */
+  tasks: readonly [CropTask, ...CropTask[]];
   onChange(crop: Crop): void;
   pager: ReactNode;
   moreTools?: ReactNode;
 }
 
-function hintFor({ boxes }: Crop, can: CropAbilities): 'corners' | 'firstBox' | 'nextBox' | 'full' {
-  if (!can.boxes) return 'corners';
+function hintFor({ boxes }: Crop, task: CropTask): 'corners' | 'firstBox' | 'nextBox' | 'full' {
+  if (task === 'corners') return task;
   if (boxes.length >= MAX.boxesPerPhoto) return 'full';
   return boxes.length === 0 ? 'firstBox' : 'nextBox';
 }
 
-export function CropEditor({ photoId, photo, pager, moreTools, ...canvas }: CropEditorProps): ReactElement {
+export function CropEditor(props: CropEditorProps): ReactElement {
+  const { photoId, photo, size, crop, found, tasks, onChange, pager, moreTools } = props;
   const t = useCropStrings();
-  const { crop, can, onChange } = canvas;
+  const [task, setTask] = useState(tasks[0]);
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const doomed = crop.boxes.find(({ id }) => id === selectedId) ?? crop.boxes.at(-1);
+  const change = (part: Partial<Crop>) => () => onChange({ ...crop, ...part });
+  const tools = {
+    boxes: {
+      icon: SquareX,
+      label: t('deleteBox'),
+      disabled: !doomed,
+      onPress: change({ boxes: crop.boxes.filter((box) => box !== doomed) }),
+    },
+    corners:
+      isUncropped(crop) && found
+        ? { icon: ScanText, label: t('findEdges'), onPress: change({ corners: found }) }
+        : {
+            icon: Maximize,
+            label: t('wholePhoto'),
+            disabled: isUncropped(crop),
+            onPress: change({ corners: WHOLE_FRAME }),
+          },
+  };
   return (
     <>
-      <View style={[layout.centre, styles.hint]}>
-        <Text variant="small" tone="muted" centred aria-live="polite" maxFontSizeMultiplier={1.2}>
-          {t(`hint.${hintFor(crop, can)}`, { count: crop.boxes.length })}
-        </Text>
-      </View>
-      <CropCanvas key={`${photoId} ${crop.rotation}`} {...canvas} selectedId={selectedId} onSelect={setSelectedId}>
+      <Column gap="xs" style={styles.head}>
+        {tasks.length > 1 && (
+          <Segmented
+            label={t('task')}
+            options={tasks}
+            labelOf={(each) => t(`task.${each}`)}
+            value={task}
+            onChange={(each) => setTask(each)}
+          />
+        )}
+        <View style={[layout.centre, styles.hint]}>
+          <Text variant="small" tone="muted" centred aria-live="polite" maxFontSizeMultiplier={1.2}>
+            {t(`hint.${hintFor(crop, task)}`, { count: crop.boxes.length })}
+          </Text>
+        </View>
+      </Column>
+      <CropCanvas
+        key={`${photoId} ${crop.rotation}`}
+        {...{ size, crop, task, selectedId, onChange }}
+        onSelect={setSelectedId}
+      >
         {photo}
       </CropCanvas>
       {pager}
       <Toolbar>
-        <Tool
-          icon={RotateCw}
-          label={t('rotate')}
-          onPress={() => onChange({ ...crop, rotation: addRotation(crop.rotation, 90) })}
-        />
-        {can.boxes && (
-          <Tool
-            icon={SquareX}
-            label={t('deleteBox')}
-            disabled={!doomed}
-            onPress={() => onChange({ ...crop, boxes: crop.boxes.filter((box) => box !== doomed) })}
-          />
-        )}
+        <Tool icon={RotateCw} label={t('rotate')} onPress={change({ rotation: addRotation(crop.rotation, 90) })} />
+        <Tool {...tools[task]} />
         {moreTools}
       </Toolbar>
     </>
   );
 }
 
-// Room for two lines, so that the photo stays put when the hint changes.
-const styles = StyleSheet.create({ hint: { minHeight: 40, paddingHorizontal: space.lg } });
+const styles = StyleSheet.create({
+  head: { paddingHorizontal: space.lg },
+  // Room for two lines, so that the photo stays put when the hint changes.
+  hint: { minHeight: 40 },
+});

@@ -10,6 +10,7 @@ import {
   type Rotation,
   rotateBox,
   rotatePoint,
+  WHOLE_FRAME,
 } from '@notebook/domain';
 import { boxOn, clampPoint, distance, type Frame, pointOn } from '../../gestures/frame.ts';
 
@@ -20,6 +21,8 @@ const RIM = 6;
 /** Anything smaller, in points, was a slip of the finger. */
 const LEAST_BOX = { width: 16, height: 8 };
 const BOTTOM_RIGHT = 2;
+
+export type CropTask = 'boxes' | 'corners';
 
 /** What a finger has taken hold of. */
 export type Grip =
@@ -50,6 +53,10 @@ export function asStored(shown: Crop): Crop {
   return turned(shown, addRotation(0, -shown.rotation));
 }
 
+export function isUncropped({ corners }: Crop): boolean {
+  return corners.every((corner, at) => distance(corner, WHOLE_FRAME[at]!) === 0);
+}
+
 export function pageHandles({ corners }: Crop): Handle[] {
   return corners.map((point, corner) => ({ grip: { kind: 'page-corner', corner }, point }));
 }
@@ -64,7 +71,7 @@ export function boxHandles({ boxes }: Crop, selectedId: string | null): Handle[]
 }
 
 /** The nearest handle in reach, or else the smallest box under the finger. */
-export function gripAt(at: Point, frame: Frame, { boxes }: Crop, handles: readonly Handle[]): Grip | null {
+export function gripAt(at: Point, frame: Frame, boxes: Crop['boxes'], handles: readonly Handle[]): Grip | null {
   const [nearest] = handles
     .map(({ grip, point }) => ({ grip, gap: distance(at, pointOn(frame, point)) }))
     .sort((a, b) => a.gap - b.gap);

@@ -4,6 +4,9 @@ export const useCropStrings = defineStrings('crop', {
   en: {
     title: 'Crop & confirm',
     boxTitle: 'Box questions',
+    task: 'What to adjust',
+    'task.boxes': 'Box questions',
+    'task.corners': 'Page corners',
     photo: 'Photo {{number}}',
     'hint.corners': 'Drag the handles to the corners of the page.',
     'hint.firstBox': 'Drag across each wrong question to box it, or just confirm and choose afterwards.',
@@ -24,6 +27,9 @@ export const useCropStrings = defineStrings('crop', {
   zh: {
     title: '裁剪并确认',
     boxTitle: '框选题目',
+    task: '调整内容',
+    'task.boxes': '框选题目',
+    'task.corners': '调整边角',
     photo: '第 {{number}} 张照片',
     'hint.corners': '拖动圆点，对准页面的四个角。',
     'hint.firstBox': '在错题上拖动即可框选，也可以直接确认后再挑选。',

@@ -5,7 +5,7 @@ import Eraser from 'lucide-react-native/icons/eraser';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCommonStrings } from '../../i18n/index.ts';
-import { blankOf, Picture, plainPicture } from '../../pictures/index.ts';
+import { blankOf, Picture, plainPicture, readingWidth } from '../../pictures/index.ts';
 import { MathText } from '../../typeset/index.ts';
 import {
   Button,
@@ -19,6 +19,7 @@ import {
   space,
   Tag,
   Text,
+  Tool,
   Touchable,
 } from '../../ui/index.ts';
 import { AnswerLines } from './answer-lines.tsx';
@@ -29,19 +30,18 @@ import { useReviewStrings } from './strings.ts';
 import { Tick } from './tick.tsx';
 
 const VIEWS = ['blank', 'original'] as const;
-const MAX_PICTURE_HEIGHT = 320;
 
 interface DraftCardProps {
   review: ReviewedDraft;
   /** Null for a capture's only question, which needs no choosing and shows its form at once. */
-  number: number | null;
+  title: string | null;
   onChange(change: { chosen?: boolean; edit?: QuestionEdit }): void;
   onTouchUp(): void;
 }
 
 export function DraftCard({
   review: { draft, edit, chosen },
-  number,
+  title,
   onChange,
   onTouchUp,
 }: DraftCardProps): ReactElement {
@@ -50,7 +50,7 @@ export function DraftCard({
   const [view, setView] = useState<(typeof VIEWS)[number]>('blank');
   const [editing, setEditing] = useState(false);
   const { images, content } = draft;
-  const { width, height } = images.imageSize;
+
   const value = { ...content, note: '', ...edit };
   const source =
     view === 'blank'
@@ -58,7 +58,7 @@ export function DraftCard({
       : plainPicture(images.originalImageKey, images.imageSize);
   return (
     <Card flush>
-      {number !== null && (
+      {title !== null && (
         <>
           <Touchable
             role="checkbox"
@@ -67,7 +67,7 @@ export function DraftCard({
             style={[layout.row, styles.heading]}
           >
             <Tick on={chosen} />
-            <Text strong>{t('question', { number })}</Text>
+            <Text strong>{title}</Text>
           </Touchable>
           <Divider />
         </>
@@ -76,12 +76,12 @@ export function DraftCard({
         <Picture
           source={source}
           label={t(`image.${images.blankImageKey ? view : 'original'}`)}
-          style={{ maxWidth: (MAX_PICTURE_HEIGHT * width) / height }}
+          style={{ maxWidth: readingWidth(images.imageSize, images.textHeightPx) }}
         />
       </View>
       <Divider />
       <Column style={styles.body}>
-        <Row wrap>
+        <Row>
           {images.blankImageKey && (
             <View style={styles.views}>
               <Segmented
@@ -93,16 +93,16 @@ export function DraftCard({
               />
             </View>
           )}
-          <Button kind="quiet" icon={Eraser} label={t('touchUp')} onPress={onTouchUp} />
+          <Tool icon={Eraser} label={t('touchUp')} onPress={onTouchUp} />
         </Row>
         {edit.correctAnswer === undefined && <AnswerSourceTag source={content.answerSource} />}
-        {editing || number === null ? (
+        {editing || title === null ? (
           <QuestionForm value={value} onChange={(change) => onChange({ edit: change })} />
         ) : (
           <Summary value={value} />
         )}
       </Column>
-      {number !== null && (
+      {title !== null && (
         <>
           <Divider />
           <Button
@@ -143,5 +143,5 @@ const styles = StyleSheet.create({
   heading: { gap: space.md, paddingHorizontal: space.lg },
   paper: { alignItems: 'center', backgroundColor: onPaper.surface, padding: space.md },
   body: { padding: space.lg, paddingTop: space.md },
-  views: { flexGrow: 1, maxWidth: '100%' },
+  views: { flex: 3 },
 });

@@ -111,11 +111,12 @@ export function MistakeReview({ capture, drafts }: { capture: CaptureView; draft
       ))}
       {listed.map((choice) => {
         const { draft, number, questionId } = choice;
+        const title = t('question', { number, total: drafts.length });
         return questionId ? (
           <Card key={draft.id} flush>
             <ListRow
               icon={CircleCheck}
-              label={t('question', { number })}
+              label={title}
               value={t('inNotebook')}
               onPress={() => navigator.navigate('Question', { questionId })}
             />
@@ -124,7 +125,7 @@ export function MistakeReview({ capture, drafts }: { capture: CaptureView; draft
           <DraftCard
             key={draft.id}
             review={choice}
-            number={drafts.length > 1 || !choice.chosen ? number : null}
+            title={drafts.length > 1 || !choice.chosen ? title : null}
             onChange={(what) => change(draft, what)}
             onTouchUp={() => navigator.navigate('TouchUp', { captureId: capture.id, draftId: draft.id })}
           />

@@ -1,6 +1,6 @@
-import type { RestoredPage } from '@notebook/domain';
+import type { Box, RestoredPage } from '@notebook/domain';
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Picture, placeOn, plainPicture } from '../../pictures/index.ts';
 import { Card, onPaper, SchemeContext, space } from '../../ui/index.ts';
 import type { ReviewedDraft } from './review-state.ts';
@@ -17,6 +17,16 @@ interface PageChoicesProps {
   page: RestoredPage;
   choices: readonly Choice[];
   onToggle(choice: Choice): void;
+}
+
+const TICK_SIDE = 20;
+/** The share of a narrow phone's page that a tick needs. */
+const TICK_ROOM = 0.075;
+
+/** Beside the box wherever there is room, so that it hides no writing. */
+function tickPlace({ x, width }: Box): ViewStyle {
+  if (x >= TICK_ROOM) return { position: 'absolute', left: -TICK_SIDE - 2 };
+  return { position: 'absolute', right: x + width <= 1 - TICK_ROOM ? -TICK_SIDE - 2 : 2 };
 }
 
 /** The marked page, with a box to tick on each question that was found in it. */
@@ -36,6 +46,7 @@ export function PageChoices({ page, choices, onToggle }: PageChoicesProps): Reac
                 aria-label={t('onPage', { number: choice.number })}
                 aria-checked={on}
                 disabled={saved}
+                hitSlop={{ left: TICK_SIDE, right: TICK_SIDE }}
                 onPress={() => onToggle(choice)}
                 style={({ pressed }) => [
                   placeOn(choice.draft.box),
@@ -44,7 +55,9 @@ export function PageChoices({ page, choices, onToggle }: PageChoicesProps): Reac
                   (pressed || saved) && styles.dim,
                 ]}
               >
-                <Tick on={on} size={20} />
+                <View style={tickPlace(choice.draft.box)}>
+                  <Tick on={on} size={TICK_SIDE} />
+                </View>
               </Pressable>
             );
           })}
@@ -56,13 +69,11 @@ export function PageChoices({ page, choices, onToggle }: PageChoicesProps): Reac
 
 const styles = StyleSheet.create({
   box: {
-    alignItems: 'flex-end',
     borderColor: onPaper.outline,
     borderRadius: space.xs,
     borderStyle: 'dashed',
     borderWidth: 1,
     justifyContent: 'center',
-    paddingRight: 2,
   },
   on: { backgroundColor: `${onPaper.accent}1A`, borderColor: onPaper.accent, borderStyle: 'solid', borderWidth: 1.5 },
   dim: { opacity: 0.5 },

@@ -2,7 +2,7 @@ import { defineStrings } from '../../i18n/index.ts';
 
 export const useReviewStrings = defineStrings('review', {
   en: {
-    question: 'Question {{number}}',
+    question: 'Question {{number}} of {{total}}',
     onPage: 'Question {{number}} on the page',
     page: 'The page',
     choose: 'Tap the questions that you want to save.',
@@ -40,7 +40,7 @@ export const useReviewStrings = defineStrings('review', {
     counted: 'Counted as wrong again, and due tomorrow',
   },
   zh: {
-    question: '题目 {{number}}',
+    question: '题目 {{number}} / {{total}}',
     onPage: '页面上的题目 {{number}}',
     page: '整页照片',
     choose: '点选要保存的题目。',

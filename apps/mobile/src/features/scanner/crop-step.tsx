@@ -1,12 +1,8 @@
-import { WHOLE_FRAME } from '@notebook/domain';
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
-import Maximize from 'lucide-react-native/icons/maximize';
-import ScanText from 'lucide-react-native/icons/scan-text';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { Image, StyleSheet } from 'react-native';
-import { distance } from '../../gestures/index.ts';
+import { useStepBack } from '../../navigation/use-step-back.ts';
 import { Button, IconButton, Pager, Screen, Tool, useUndoToast } from '../../ui/index.ts';
 import { CropEditor } from '../crop/crop-editor.tsx';
 import { useCropStrings } from '../crop/strings.ts';
@@ -15,14 +11,11 @@ import type { Scan } from './use-scan.ts';
 
 export function CropStep({ scan, index }: { scan: Scan; index: number }): ReactElement {
   const t = useCropStrings();
-  const navigation = useNavigation();
+
   const undoToast = useUndoToast();
-  usePreventRemove(true, ({ data: { action } }) =>
-    action.type === 'GO_BACK' ? scan.showCrop(null) : navigation.dispatch(action),
-  );
+  useStepBack(() => scan.showCrop(null));
   const shot = scan.shots[index]!;
-  const { image, crop, found } = shot;
-  const uncropped = crop.corners.every((corner, at) => distance(corner, WHOLE_FRAME[at]!) === 0);
+  const { image, found } = shot;
   return (
     <Screen
       title={t('title')}
@@ -49,32 +42,12 @@ export function CropStep({ scan, index }: { scan: Scan; index: number }): ReactE
         }
         size={image.size}
         crop={cropIn(scan.mode, shot)}
-        can={{ corners: true, boxes: scan.mode === 'mistake' }}
+        found={found}
+        tasks={scan.mode === 'mistake' ? ['boxes', 'corners'] : ['corners']}
         onChange={(changed) => scan.recrop(index, changed)}
         pager={<Pager index={index} count={scan.shots.length} onChange={scan.showCrop} />}
         moreTools={
-          <>
-            {uncropped && found ? (
-              <Tool
-                icon={ScanText}
-                label={t('findEdges')}
-                onPress={() => scan.recrop(index, { ...crop, corners: found })}
-              />
-            ) : (
-              <Tool
-                icon={Maximize}
-                label={t('wholePhoto')}
-                disabled={uncropped}
-                onPress={() => scan.recrop(index, { ...crop, corners: WHOLE_FRAME })}
-              />
-            )}
-            <Tool
-              icon={ImagePlus}
-              label={t('addPhoto')}
-              disabled={scan.room <= 0}
-              onPress={() => scan.showCrop(null)}
-            />
-          </>
+          <Tool icon={ImagePlus} label={t('addPhoto')} disabled={scan.room <= 0} onPress={() => scan.showCrop(null)} />
         }
       />
     </Screen>

@@ -17,8 +17,6 @@ export const useStrings = defineStrings('touch-up', {
     'size.medium': 'Medium brush',
     'size.large': 'Large brush',
     redo: 'Redo stroke',
-    zoomIn: 'Zoom in',
-    zoomOut: 'Zoom out',
   },
   zh: {
     title: '手动修图',
@@ -36,7 +34,5 @@ export const useStrings = defineStrings('touch-up', {
     'size.medium': '中号笔刷',
     'size.large': '大号笔刷',
     redo: '取消撤销',
-    zoomIn: '放大',
-    zoomOut: '缩小',
   },
 });

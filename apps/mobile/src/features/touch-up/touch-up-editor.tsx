@@ -1,11 +1,9 @@
 import { type BrushStroke, MAX, type Point, type Rotation, rotateSize } from '@notebook/domain';
 import Redo2 from 'lucide-react-native/icons/redo-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import ZoomIn from 'lucide-react-native/icons/zoom-in';
-import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Framed, pointOn, Stage, useFingerDrawing, useViewport } from '../../gestures/index.ts';
+import { Framed, pointOn, Stage, useFingerDrawing, useViewport, ZoomButton } from '../../gestures/index.ts';
 import { useCommonStrings } from '../../i18n/index.ts';
 import { useNavigator } from '../../navigation/routes.ts';
 import { Picture, type PictureSource, StoredImage } from '../../pictures/index.ts';
@@ -46,7 +44,7 @@ export function TouchUpEditor({ source, rotation = 0, onSave }: TouchUpEditorPro
   const [{ strokes, redoable }, setHistory] = useState<History>({ strokes: saved, redoable: [] });
   const release = useDiscardGuard(strokes.length !== saved.length || strokes.at(-1) !== saved.at(-1));
   const viewport = useViewport(rotateSize(source.size, rotation), space.md);
-  const { frame, zoomed } = viewport;
+  const { frame } = viewport;
 
   const width = BRUSH_WIDTHS[size];
   const strokeOf = (line: Point[]): BrushStroke =>
@@ -108,11 +106,7 @@ export function TouchUpEditor({ source, rotation = 0, onSave }: TouchUpEditorPro
             disabled={redoable.length === 0}
             onPress={() => setHistory(redone)}
           />
-          <IconButton
-            icon={zoomed ? ZoomOut : ZoomIn}
-            label={t(zoomed ? 'zoomOut' : 'zoomIn')}
-            onPress={() => viewport.toggleZoom()}
-          />
+          <ZoomButton viewport={viewport} />
         </View>
         <Segmented
           label={t('tool')}

@@ -1,0 +1,21 @@
+import type { GradeItem } from '@notebook/domain';
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import type { ReactElement } from 'react';
+import { useCommonStrings } from '../../i18n/index.ts';
+import { Tag, Verdict } from '../../ui/index.ts';
+import { useStrings } from './strings.ts';
+
+export function useVerdictName(): (item: GradeItem) => string {
+  const t = useStrings();
+  const common = useCommonStrings();
+  return ({ correct, unscored }) => (unscored ? t(`unscored.${unscored}`) : common(correct ? 'right' : 'wrong'));
+}
+
+export function ItemVerdict({ item }: { item: GradeItem }): ReactElement {
+  const name = useVerdictName()(item);
+  return item.correct === null ? (
+    <Tag tone="notice" icon={CircleQuestionMark} label={name} />
+  ) : (
+    <Verdict correct={item.correct} />
+  );
+}
