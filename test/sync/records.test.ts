@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { addDays, DAY_MS, dayIn, dueQuestions, SIGNED_URL_TTL_MS } from '@notebook/domain';
+import { addDays, DAY_MS, dayIn, dueQuestions, RESTORE_REVISION_STEP, SIGNED_URL_TTL_MS } from '@notebook/domain';
 import { describe, expect, test } from 'vitest';
 import { makePremium } from '../../apps/api/dev/accounts.ts';
 import { outcomesOf } from '../../apps/mobile/src/data/questions/history.ts';
@@ -239,4 +239,37 @@ test('an image that is not there yet shows as unavailable, and then by itself', 
   await a.restart();
 
   expect(b.disk.has((await ready).uri!)).toBe(true);
+});
+
+test('after the server is restored from an older backup, a phone gives it back what it lacks', async () => {
+  const userId = await world.user();
+  const phone = await world.phone(userId);
+  const { id, originalImageKey } = await addQuestion(phone, 'x', { image: true });
+  await redo(phone, id);
+  await syncAll(phone);
+  const { db } = world.api.core;
+  for (const table of ['questions', 'attempts', 'media'] as const)
+    await db.deleteFrom(table).where('userId', '=', userId).execute();
+
+  await db
+    .updateTable('users')
+    .set({ revision: 2 * RESTORE_REVISION_STEP })
+    .where('id', '=', userId)
+    .execute();
+  await syncAll(phone);
+
+  const other = await world.phone(userId);
+  expect(await questionOn(other, id)).toMatchObject({ streak: 1 });
+  await other.data.media.uri(originalImageKey);
+});
+
+test('a start with no news pulls nothing', async () => {
+  const { a } = await twoPhones();
+  await a.stop();
+  a.requests.length = 0;
+  await a.start();
+  await a.data.sync.now();
+  expect(new Set(a.requests.filter((request) => request.includes('/sync/')))).toEqual(
+    new Set(['GET /v1/sync/revision']),
+  );
 });

@@ -1,4 +1,4 @@
-import { Subscription } from 'rxjs';
+import { Subject, Subscription } from 'rxjs';
 import { exportArchive, exportPath } from './archive/export.ts';
 import { importArchive } from './archive/import.ts';
 import { openCaptures } from './captures/service.ts';
@@ -16,7 +16,6 @@ import { createKeptQueries } from './session/query-client.ts';
 import { openStore } from './store/store.ts';
 import { UndoWindows } from './support/undo-windows.ts';
 import { openSync } from './sync/sync.ts';
-import { ServerWatch } from './sync/watch-server.ts';
 
 /** What outlasts any one notebook. */
 export interface Surroundings extends Pick<Context, 'ports' | 'clock' | 'link'> {
@@ -34,7 +33,7 @@ export interface Notebook {
 export async function openNotebook(notebookId: string, surroundings: Surroundings): Promise<Notebook> {
   const { ports, clock, link, credentials, online } = surroundings;
   const lifetime = new Subscription();
-  const server = new ServerWatch();
+  const reconnected = new Subject<void>();
   const store = await openStore(ports.database, notebookId, lifetime);
   const context: Context = {
     notebookId,
@@ -43,7 +42,7 @@ export async function openNotebook(notebookId: string, surroundings: Surrounding
     clock,
     store,
     link,
-    reconnected: server.reconnected,
+    reconnected,
     undoWindows: new UndoWindows(lifetime),
     lifetime,
   };
@@ -58,10 +57,9 @@ export async function openNotebook(notebookId: string, surroundings: Surrounding
     openSheets(context, media, questions),
     ports.files.remove(exportPath(notebookId)),
   ]);
-  const sync = await openSync(context, server, media, account);
+  const sync = await openSync(context, reconnected, media, account);
   const captures = await openCaptures(context, media, sync.queue);
   startSweep(context, media, sheets);
-  server.start(context);
 
   return {
     context,

@@ -1,13 +1,13 @@
-import { type Attempt, MAX_PULL } from '@notebook/domain';
+import { type Attempt, MAX_PULL, type SyncedCollection } from '@notebook/domain';
 import { withServerCapture } from '../captures/row.ts';
 import type { Context } from '../context.ts';
 import { withServerAttempts } from '../questions/row.ts';
 import { byId } from '../store/table.ts';
 import { afterPull, paperRules, questionRules } from './merge.ts';
+import type { News } from './news.ts';
 
 /** Each page is at most about a megabyte. */
-const PAGE_SIZES = { attempts: MAX_PULL, questions: 500, papers: 50, captures: 100 };
-type Collection = keyof typeof PAGE_SIZES;
+const PAGE_SIZES: Record<SyncedCollection, number> = { attempts: MAX_PULL, questions: 500, papers: 50, captures: 100 };
 
 export const BATCH_TIMEOUT_MS = 90_000;
 
@@ -19,7 +19,7 @@ type Fetch<Doc> = (call: {
 /** `onPage` gets a function that moves the cursor past its page, to call once that page's rows are on disk. */
 async function pullPages<Doc>(
   { store: { entries } }: Context,
-  collection: Collection,
+  collection: SyncedCollection,
   fetchPage: Fetch<Doc>,
   onPage: (documents: Doc[], saveCursor: () => Promise<void>) => Promise<void>,
 ): Promise<void> {
@@ -37,22 +37,26 @@ async function pullPages<Doc>(
  * Attempts are fetched first and held. A phone sends an attempt only after its question, so the questions fetched
  * next include every one that they belong to, and each row is written once, with its progress right.
  */
-export async function pullQuestions(context: Context): Promise<void> {
+export async function pullQuestions(context: Context, news: News): Promise<void> {
   const { api, store } = context;
   const held = new Map<string, Attempt[]>();
   let saveAttemptCursor: (() => Promise<void>) | undefined;
-  await pullPages(context, 'attempts', api.pullAttempts, async (attempts, saveCursor) => {
-    for (const attempt of attempts) held.set(attempt.questionId, [...(held.get(attempt.questionId) ?? []), attempt]);
-    saveAttemptCursor = saveCursor;
-  });
-  await pullPages(context, 'questions', api.pullQuestions, async (questions, saveCursor) => {
-    const pulled = byId(questions);
-    await store.questions.upsert(pulled.keys(), (row, id) =>
-      withServerAttempts(afterPull(questionRules, row, pulled.get(id)!), held.get(id) ?? []),
-    );
-    for (const id of pulled.keys()) held.delete(id);
-    await saveCursor();
-  });
+  if (news.has('attempts')) {
+    await pullPages(context, 'attempts', api.pullAttempts, async (attempts, saveCursor) => {
+      for (const attempt of attempts) held.set(attempt.questionId, [...(held.get(attempt.questionId) ?? []), attempt]);
+      saveAttemptCursor = saveCursor;
+    });
+  }
+  if (news.has('questions') || [...held.keys()].some((id) => !store.questions.summaries.has(id))) {
+    await pullPages(context, 'questions', api.pullQuestions, async (questions, saveCursor) => {
+      const pulled = byId(questions);
+      await store.questions.upsert(pulled.keys(), (row, id) =>
+        withServerAttempts(afterPull(questionRules, row, pulled.get(id)!), held.get(id) ?? []),
+      );
+      for (const id of pulled.keys()) held.delete(id);
+      await saveCursor();
+    });
+  }
   await store.questions.update(held.keys(), (row) => withServerAttempts(row, held.get(row.id)!));
   await saveAttemptCursor?.();
 }

@@ -1,4 +1,4 @@
-import { BehaviorSubject, debounceTime, filter, interval, merge, type Observable, skip } from 'rxjs';
+import { BehaviorSubject, debounceTime, filter, interval, merge, type Observable, type Subject, skip } from 'rxjs';
 import { CaptureQueue } from '../captures/queue.ts';
 import { settle } from '../captures/settle.ts';
 import type { Context } from '../context.ts';
@@ -9,10 +9,11 @@ import type { SyncService, SyncStatus } from '../services/index.ts';
 import type { CachedAccount } from '../session/account.ts';
 import { Chore } from '../support/chore.ts';
 import { derive } from '../support/derive.ts';
+import { News } from './news.ts';
 import { pullCaptures, pullPapers, pullQuestions } from './pull.ts';
 import { Pusher } from './push.ts';
 import { countUnsent } from './status.ts';
-import type { ServerWatch } from './watch-server.ts';
+import { watchServer } from './watch-server.ts';
 
 /** A purchase or a refund elsewhere is no record, and so wakes no sync. */
 const ACCOUNT_REFRESH_MS = 5 * 60_000;
@@ -25,61 +26,44 @@ export interface Sync extends Omit<SyncService, 'online'> {
 /** Decides when each part of sync runs. */
 export async function openSync(
   context: Context,
-  server: ServerWatch,
+  reconnected: Subject<void>,
   media: Media,
   account: CachedAccount,
 ): Promise<Sync> {
   const { store, link, clock, undoWindows, lifetime } = context;
-  const [uploads, pulledOnce] = await Promise.all([
-    openUploads(context, media),
-    store.entries.get('cursor', 'pulled-once'),
-  ]);
+  const [uploads, news] = await Promise.all([openUploads(context, media), News.open(store)]);
+  const server = watchServer(context, news, reconnected);
   const pusher = new Pusher(context, uploads, account);
-  const exchanging = new BehaviorSubject<'idle' | 'running' | 'failed'>('idle');
-  let firstSync = !pulledOnce;
-  let pullsWanted = 1;
-  let pullsDone = 0;
-
+  const exchangeFailed = new BehaviorSubject(false);
   const settling = new Chore(lifetime, () => settle(context));
   const prefetch = createPrefetch(context, media);
 
   /** On its own, so that a scan's result never waits behind a long exchange of records. */
   const captures = new Chore(lifetime, async () => {
-    if (link.value === 'connected') await pullCaptures(context);
+    if (link.value === 'connected') await news.take(['captures'], () => pullCaptures(context));
   });
 
   /** Pulls and pushes never overlap, so no reply is older than one already taken in. */
   const records = new Chore(lifetime, async () => {
     if (link.value !== 'connected') return;
     try {
-      const wanted = pullsWanted;
-      if (wanted !== pullsDone) {
-        exchanging.next('running');
-        await pullQuestions(context);
-        await pullPapers(context);
-        if (firstSync) await store.entries.set('cursor', 'pulled-once', true);
-        firstSync = false;
-        pullsDone = wanted;
-      }
+      await news.take(['attempts', 'questions'], () => pullQuestions(context, news));
+      await news.take(['papers'], () => pullPapers(context));
       await settling.run();
       await pusher.pushQuestions();
       await pusher.pushPapers();
-      exchanging.next('idle');
+      if (exchangeFailed.value) exchangeFailed.next(false);
     } catch (error) {
-      exchanging.next('failed');
+      exchangeFailed.next(true);
       throw error;
     }
   });
 
   const queue = new CaptureQueue(context, media, account, () => records.run());
-
-  async function pull(): Promise<void> {
-    pullsWanted += 1;
-    await Promise.all([captures.run(), records.run()]);
-  }
+  const isPulling = (): boolean => news.has('attempts', 'questions', 'papers');
 
   async function runEverything(): Promise<void> {
-    await Promise.all([account.refresh(), pull(), queue.runAll()]);
+    await Promise.all([account.refresh(), captures.run(), records.run(), queue.runAll()]);
     await settling.run();
     await records.run();
     await settling.run();
@@ -89,11 +73,11 @@ export async function openSync(
   function status(): SyncStatus {
     const counts = countUnsent(store, uploads.waiting);
     const signedIn = link.value === 'connected' || link.value === 'offline';
-    const busy = exchanging.value === 'running' || pullsDone === 0 || counts.unsent > counts.overLimit;
+    const busy = server.reachable.value === null || isPulling() || counts.unsent > counts.overLimit;
     let state: SyncStatus['state'] = busy ? 'syncing' : 'synced';
-    if (server.reachable.value === false || exchanging.value === 'failed') state = 'unreachable';
+    if (server.reachable.value === false || exchangeFailed.value) state = 'unreachable';
     if (link.value !== 'connected') state = signedIn ? 'offline' : 'local';
-    return { state, ...counts, firstSync: firstSync && signedIn };
+    return { state, ...counts, firstSync: signedIn && news.firstSync };
   }
 
   function on(event: Observable<unknown>, react: () => unknown): void {
@@ -114,17 +98,21 @@ export async function openSync(
       ),
     ),
   );
-  const live = derive(lifetime, [writes, link, exchanging, server.reachable, uploads.changed], status);
+  const live = derive(
+    lifetime,
+    [writes, link, news.changed, exchangeFailed, server.reachable, uploads.changed],
+    status,
+  );
 
-  on(server.reconnected, runEverything);
-  on(server.changed, pull);
+  on(reconnected, runEverything);
+  on(news.changed.pipe(filter((change) => change === 'more')), () => [captures.run(), records.run()]);
   on(writes, () => settling.run());
   on(merge(writes, mayHaveRoom), () => records.run());
   on(mayHaveRoom, () => queue.runAll(({ refusal }) => refusal));
   on(merge(scansChanged, interval(ACCOUNT_REFRESH_MS)), account.refresh);
   on(
-    exchanging.pipe(debounceTime(QUIET_BEFORE_PREFETCH_MS)),
-    () => exchanging.value === 'idle' && pullsDone > 0 && prefetch.run(),
+    merge(writes, news.changed, reconnected).pipe(debounceTime(QUIET_BEFORE_PREFETCH_MS)),
+    () => isPulling() || prefetch.run(),
   );
   void settling.run();
 
@@ -133,6 +121,7 @@ export async function openSync(
     status: live,
     async now({ endUndo = false } = {}) {
       if (endUndo) await undoWindows.commitAll().catch(console.error);
+      await server.check();
       await runEverything();
       return live.value;
     },

@@ -1,63 +1,71 @@
-import { BehaviorSubject, Subject } from 'rxjs';
+import { BehaviorSubject, type Subject } from 'rxjs';
 import type { Context } from '../context.ts';
+import type { Live } from '../services/index.ts';
 import { Chore } from '../support/chore.ts';
+import type { News } from './news.ts';
 
 const WAIT_SECONDS = 25;
 const REPLY_MARGIN_MS = 10_000;
 const LONGEST_RETRY_MS = 15_000;
 
-/** Keeps one request waiting at the API, which answers as soon as anything in the account changes. */
-export class ServerWatch {
+export interface ServerWatch {
   /** Null until the first answer or failure on this connection. */
-  readonly reachable = new BehaviorSubject<boolean | null>(null);
-  readonly reconnected = new Subject<void>();
-  readonly changed = new Subject<void>();
-  private revision = 0;
-  private request: AbortController | undefined;
+  reachable: Live<boolean | null>;
+  /** Asks for news without waiting for any. It never rejects. */
+  check(): Promise<void>;
+}
 
-  start({ api, clock, link, lifetime }: Context): void {
-    const poll: Chore = new Chore(
-      lifetime,
-      async () => {
-        if (link.value !== 'connected') return;
-        this.request = new AbortController();
-        const { signal } = this.request;
-        const waitSeconds = this.reachable.value ? WAIT_SECONDS : 0;
-        const query = { after: this.revision, waitSeconds };
-        const timeoutMs = waitSeconds * 1000 + REPLY_MARGIN_MS;
-        const askedMs = clock.nowMs();
-        try {
-          const { revision, serverTime } = await api.awaitChange({ query, signal, timeoutMs });
-          if (signal.aborted) return;
-          // A reply that lay unread while the app was suspended tells a time long past.
-          if (Math.abs(clock.nowMs() - askedMs) <= timeoutMs) clock.correct(serverTime);
-          this.heard(revision);
-          void poll.run();
-        } catch (error) {
-          if (signal.aborted) return;
-          this.reachable.next(false);
-          throw error;
-        }
-      },
-      LONGEST_RETRY_MS,
-    );
-    lifetime.add(
-      link.subscribe(() => {
-        this.request?.abort();
-        this.reachable.next(null);
-        void poll.run();
-      }),
-    );
-  }
+/** Keeps one request waiting at the API, which answers as soon as anything in the account changes. */
+export function watchServer(
+  { api, clock, link, lifetime }: Context,
+  news: News,
+  reconnected: Subject<void>,
+): ServerWatch {
+  const reachable = new BehaviorSubject<boolean | null>(null);
+  let connection = new AbortController();
 
-  private heard(revision: number): void {
-    const changed = revision !== this.revision;
-    this.revision = revision;
-    if (!this.reachable.value) {
-      this.reachable.next(true);
-      this.reconnected.next();
-    } else if (changed) {
-      this.changed.next();
+  async function ask(waitSeconds: number): Promise<void> {
+    const { signal } = connection;
+    const timeoutMs = waitSeconds * 1000 + REPLY_MARGIN_MS;
+    const askedMs = clock.nowMs();
+    try {
+      const report = await api.awaitChange({ query: { after: news.revision, waitSeconds }, signal, timeoutMs });
+      // A reply that lay unread while the app was suspended tells a time long past.
+      if (Math.abs(clock.nowMs() - askedMs) <= timeoutMs) clock.correct(report.serverTime);
+      await news.hear(report);
+      if (reachable.value || signal.aborted) return;
+      reachable.next(true);
+      reconnected.next();
+    } catch (error) {
+      if (signal.aborted) return;
+      reachable.next(false);
+      throw error;
     }
   }
+
+  const poll: Chore = new Chore(
+    lifetime,
+    async () => {
+      if (link.value !== 'connected') return;
+      await ask(reachable.value ? WAIT_SECONDS : 0);
+      void poll.run();
+    },
+    LONGEST_RETRY_MS,
+  );
+
+  /** A request left waiting on a dead connection would find that out only at its time-out. */
+  function startOver(): void {
+    connection.abort();
+    connection = new AbortController();
+    void poll.run();
+  }
+
+  lifetime.add(
+    link.subscribe(() => {
+      reachable.next(null);
+      startOver();
+    }),
+  );
+
+  return { reachable, check: async () => (link.value === 'connected' ? ask(0).catch(startOver) : undefined) };
 }
