@@ -36,7 +36,8 @@ export function takeInPages(paper: Paper, capture: Capture): Paper {
     if (!result) return page;
     const { textHeightPx: _, ...images } = result;
     // The server has applied the crop's rotation; any turn made since then remains.
-    return { ...page, ...images, rotation: addRotation(page.rotation, -photos.get(page.id)!.rotation), strokes: [] };
+    const rotation = addRotation(page.rotation, -photos.get(page.id)!.rotation);
+    return { ...page, ...images, rotation, split: page.split || images.gutter !== null, strokes: [] };
   });
   if (pages.every((page, index) => page === paper.pages[index])) return paper;
   // The suggestion is read from the first photo, and so is taken in once, with that page.
