@@ -11,6 +11,11 @@ export function firstProgress(createdOn: Day): Progress {
   return { mastery: 'new', streak: 0, nextDue: createdOn };
 }
 
+/** Of a question that has been redone at least once. */
+export function masteryAt(streak: number): Progress['mastery'] {
+  return streak >= MASTERY_STREAK ? 'mastered' : 'learning';
+}
+
 export function afterAttempt(
   before: Progress,
   { correct, answeredOn }: Pick<Attempt, 'correct' | 'answeredOn'>,
@@ -19,7 +24,7 @@ export function afterAttempt(
   const streak = before.streak + 1;
   const intervalDays = INTERVAL_DAYS[Math.min(streak, INTERVAL_DAYS.length) - 1]!;
   return {
-    mastery: streak >= MASTERY_STREAK ? 'mastered' : 'learning',
+    mastery: masteryAt(streak),
     streak,
     nextDue: addDays(answeredOn, intervalDays),
   };

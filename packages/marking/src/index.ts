@@ -8,4 +8,4 @@ export { isSameQuestion, sameQuestionAs } from './same-question.ts';
 export { type SimilarQuestion, similarQuestions } from './similar/similar-questions.ts';
 export { SLIPS, type Slip, slipName } from './slips/slips.ts';
 export { type Solution, solve } from './solve.ts';
-export { stemOf } from './text/numbering.ts';
+export { bodyOf, stemOf } from './text/numbering.ts';

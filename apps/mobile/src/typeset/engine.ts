@@ -6,7 +6,7 @@ import 'mathjax-full/js/input/tex/ams/AmsConfiguration.js';
 import { mathjax } from 'mathjax-full/js/mathjax.js';
 import { SVG } from 'mathjax-full/js/output/svg.js';
 
-/** Outlines in the current colour, measured in ems. */
+/** Outlines in the current colour, measured in ems of the text around them. */
 export interface Formula {
   svg: string;
   widthEm: number;
@@ -18,6 +18,9 @@ export interface Formula {
 const MAX_TEX_LENGTH = 1000;
 const MAX_SIDE_EM = 200;
 const MAX_CACHED = 500;
+/** TeX's letters are smaller and thinner than a system font's, so they are enlarged and outlined. */
+const UNITS_PER_EM = 920;
+const OUTLINE_UNITS = 14;
 
 const adaptor = liteAdaptor();
 RegisterHTMLHandler(adaptor);
@@ -47,9 +50,13 @@ function draw(tex: string): Formula | null {
     const container = page.convert(tex.replace(/\\?%/g, '\\%'), { display: false }) as LiteElement;
     const drawing = adaptor.firstChild(container) as LiteElement;
     const viewBox: string = adaptor.getAttribute(drawing, 'viewBox');
-    const [, top = 0, widthEm = 0, heightEm = 0] = viewBox.split(' ').map((thousandths) => Number(thousandths) / 1000);
+    const [, top = 0, widthEm = 0, heightEm = 0] = viewBox.split(' ').map((units) => Number(units) / UNITS_PER_EM);
     if (Math.max(widthEm, heightEm) > MAX_SIDE_EM || widthEm <= 0) return null;
-    const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${viewBox}">${adaptor.innerHTML(drawing)}</svg>`;
+    const shapes = adaptor
+      .innerHTML(drawing)
+      .replace(/ data-[\w-]+="[^"<>]*"/g, '')
+      .replace('stroke-width="0"', `stroke-width="${OUTLINE_UNITS}"`);
+    const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${viewBox}">${shapes}</svg>`;
     return { svg, widthEm, heightEm, depthEm: top + heightEm };
   } catch {
     return null;

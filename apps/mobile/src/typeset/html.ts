@@ -1,14 +1,28 @@
 import { escapeUTF8 } from 'entities';
-import { splitFormulas } from './segments.ts';
+import { FORMULA_GAP_EM, paragraphHeightEm } from './measure.ts';
+import type { Piece } from './paragraphs.ts';
+
+export interface TypesetHtml {
+  html: string;
+  /** At least the height that it takes in a column of this width. */
+  heightEm(widthEm: number, lineEm: number): number;
+}
+
+function pieceHtml(piece: Piece): string {
+  if (typeof piece === 'string') return escapeUTF8(piece);
+  const place = `vertical-align:${(-piece.depthEm).toFixed(3)}em;margin-top:${FORMULA_GAP_EM}em`;
+  return piece.svg.replace(
+    '<svg ',
+    `<svg style="width:${piece.widthEm.toFixed(3)}em;max-width:100%;overflow:visible;${place}" `,
+  );
+}
 
 /** Text as HTML for a PDF: formulas become drawings, and all else stays text. */
-export async function typesetHtml(text: string): Promise<string> {
-  const { typeset } = await import('./engine.ts');
-  const pieces = splitFormulas(text).map(({ source, tex }) => {
-    const formula = tex === null ? null : typeset(tex);
-    if (!formula) return escapeUTF8(source).replaceAll('\n', '<br>');
-    const style = `width:${formula.widthEm}em;max-width:100%;vertical-align:${-formula.depthEm}em`;
-    return formula.svg.replace('<svg ', `<svg style="${style}" `);
-  });
-  return pieces.join('');
+export async function typesetHtml(text: string, compact = false): Promise<TypesetHtml> {
+  const paragraphs = (await import('./paragraphs.ts')).paragraphsOf(text, compact);
+  return {
+    html: paragraphs.map((pieces) => pieces.map(pieceHtml).join('')).join('<br>'),
+    heightEm: (widthEm, lineEm) =>
+      paragraphs.reduce((height, paragraph) => height + paragraphHeightEm(paragraph, widthEm, lineEm), 0),
+  };
 }

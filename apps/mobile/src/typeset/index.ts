@@ -1,3 +1,3 @@
+export { splitFormulas } from '@notebook/domain';
 export * from './html.ts';
 export * from './math-text.tsx';
-export * from './segments.ts';

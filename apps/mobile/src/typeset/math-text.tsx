@@ -1,23 +1,26 @@
+import { splitFormulas } from '@notebook/domain';
 import { lazy, type ReactElement, Suspense } from 'react';
 import { Text, type TextProps } from '../ui/index.ts';
-import { splitFormulas } from './segments.ts';
 
 // The typesetter is large, so it loads with the first formula and not with the app.
-const InlineFormula = lazy(() => import('./inline-formula.tsx'));
+const TypesetText = lazy(() => import('./typeset-text.tsx'));
+
+export interface MathTextProps extends Omit<TextProps, 'children'> {
+  /** Keeps fractions within an ordinary line. Previews do so by default; set it when other text shares the line. */
+  compact?: boolean;
+  children: string;
+}
 
 /** Text whose `$…$` formulas are typeset. It may be nested in other text. */
-export function MathText({ children, ...text }: Omit<TextProps, 'children'> & { children: string }): ReactElement {
+export function MathText({ children, compact, ...text }: MathTextProps): ReactElement {
+  const segments = splitFormulas(children);
+  const plain = <Text {...text}>{segments.map(({ source, tex }) => (tex === null ? source : '…')).join('')}</Text>;
+  if (segments.every(({ tex }) => tex === null)) return plain;
   return (
-    <Text {...text}>
-      {splitFormulas(children).map(({ at, source, tex }) =>
-        tex === null ? (
-          source
-        ) : (
-          <Suspense key={at} fallback="…">
-            <InlineFormula tex={tex} source={source} variant={text.variant ?? 'body'} tone={text.tone ?? 'text'} />
-          </Suspense>
-        ),
-      )}
-    </Text>
+    <Suspense fallback={plain}>
+      <TypesetText {...text} compact={compact ?? text.numberOfLines !== undefined}>
+        {children}
+      </TypesetText>
+    </Suspense>
   );
 }

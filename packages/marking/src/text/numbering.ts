@@ -22,6 +22,13 @@ export function withoutNumbering(text: string): string {
   return rest.trim();
 }
 
+/** The question as it is asked anew: without its old number and points, but with the numbers of its parts. */
+export function bodyOf(text: string): string {
+  const rest = text.replace(POINTS, '').trim();
+  const opensWithPart = /^(?:[(（]1[)）]|[①⑴]|\(?a\) )[\s\S]*(?:[(（]2[)）]|[②⑵]|b\) )/.test(rest);
+  return (opensWithPart ? rest : rest.replace(LABEL, '').trim()) || text.trim();
+}
+
 /**
  * The first line worth showing in a list. A line that is only a number and points is passed over, and a short
  * instruction is shown with the line that it introduces. A formula is never cut at a line break.

@@ -1,13 +1,12 @@
 import type { Day } from '@notebook/domain';
 import { stemOf } from '@notebook/marking';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { QuestionSummary } from '../../data/index.ts';
 import { useCommonStrings } from '../../i18n/index.ts';
 import { MathText } from '../../typeset/index.ts';
-import { Column, Icon, layout, Row, radius, space, Text, Touchable, themedStyles } from '../../ui/index.ts';
+import { Column, layout, Row, radius, space, Text, Touchable, themedStyles } from '../../ui/index.ts';
+import { Tick } from '../review/tick.tsx';
 import { MasteryMark } from './mastery-mark.tsx';
 import { useStrings } from './strings.ts';
 import { Thumbnail } from './thumbnail.tsx';
@@ -56,7 +55,7 @@ export const QuestionRow = memo(function QuestionRow(props: QuestionRowProps): R
           )}
         </Row>
       </Column>
-      {selecting && <Icon glyph={selected ? CircleCheck : Circle} tone={selected ? 'accent' : 'muted'} />}
+      {selecting && <Tick on={selected} />}
     </Touchable>
   );
 });

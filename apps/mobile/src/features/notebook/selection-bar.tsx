@@ -4,25 +4,10 @@ import PenLine from 'lucide-react-native/icons/pen-line';
 import Printer from 'lucide-react-native/icons/printer';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { useData } from '../../data/index.ts';
 import { useCommonStrings } from '../../i18n/index.ts';
 import { useNavigator } from '../../navigation/routes.ts';
-import {
-  type Action,
-  type Glyph,
-  Icon,
-  layout,
-  Menu,
-  Row,
-  space,
-  Text,
-  type Tone,
-  Touchable,
-  useAction,
-  useToast,
-  useUndoToast,
-} from '../../ui/index.ts';
+import { Menu, Tool, Toolbar, useToast, useUndoToast } from '../../ui/index.ts';
 import { useStrings } from './strings.ts';
 
 interface SelectionBarProps {
@@ -59,31 +44,17 @@ export function SelectionBar({ selected, onDone }: SelectionBarProps): ReactElem
   }
 
   return (
-    <Row gap="xs" style={styles.bar}>
-      <Tool icon={PenLine} tone="accent" label={t('redo')} disabled={disabled} onPress={openWith('Redo')} />
-      <Tool icon={Printer} tone="accent" label={t('sheet')} disabled={disabled} onPress={openWith('NewSheet')} />
-      <Tool icon={FolderInput} tone="accent" label={t('move')} disabled={disabled} onPress={() => setMoving(true)} />
-      <Tool icon={Trash} tone="wrong" label={common('delete')} disabled={disabled} onPress={remove} />
+    <Toolbar>
+      <Tool icon={PenLine} label={t('redo')} disabled={disabled} onPress={openWith('Redo')} />
+      <Tool icon={Printer} label={t('sheet')} disabled={disabled} onPress={openWith('NewSheet')} />
+      <Tool icon={FolderInput} label={t('move')} disabled={disabled} onPress={() => setMoving(true)} />
+      <Tool icon={Trash} label={common('delete')} disabled={disabled} onPress={remove} />
       <Menu
         open={moving}
         title={t('moveTo')}
         onClose={() => setMoving(false)}
         items={SUBJECTS.map((subject) => ({ label: common(`subject.${subject}`), onPress: () => move(subject) }))}
       />
-    </Row>
+    </Toolbar>
   );
 }
-
-function Tool({ icon, tone, label, disabled, onPress }: Action & { icon: Glyph; tone: Tone }): ReactElement {
-  const { run, busy } = useAction(onPress);
-  return (
-    <Touchable disabled={disabled || busy} onPress={run} style={[layout.grow, layout.centre, styles.tool]}>
-      <Icon glyph={icon} tone={tone} />
-      <Text variant="caption" tone={tone} strong centred maxFontSizeMultiplier={1.3}>
-        {label}
-      </Text>
-    </Touchable>
-  );
-}
-
-const styles = StyleSheet.create({ bar: { marginTop: -space.xs }, tool: { gap: space.xs } });

@@ -1,0 +1,43 @@
+import type { Question, QuestionEdit } from '@notebook/domain';
+import { type ReactElement, useState } from 'react';
+import { useData } from '../../data/index.ts';
+import { useCommonStrings } from '../../i18n/index.ts';
+import { type ScreenProps, useNavigator } from '../../navigation/routes.ts';
+import { Button, Card, Screen, useDiscardGuard } from '../../ui/index.ts';
+import { QuestionForm } from '../review/question-form.tsx';
+import { useDetailStrings } from './detail-strings.ts';
+import { QuestionPicture } from './question-picture.tsx';
+import { WithQuestion } from './with-question.tsx';
+
+export function EditQuestionScreen({ route }: ScreenProps<'EditQuestion'>): ReactElement {
+  return <WithQuestion {...route.params}>{(question) => <Editor question={question} />}</WithQuestion>;
+}
+
+/** Only touched fields are saved, so what arrives meanwhile, such as a tutor's explanation, is kept. */
+function Editor({ question }: { question: Question }): ReactElement {
+  const t = useDetailStrings();
+  const common = useCommonStrings();
+  const navigator = useNavigator();
+  const { questions } = useData();
+  const [edit, setEdit] = useState<QuestionEdit>({});
+  const touched = Object.keys(edit) as (keyof QuestionEdit)[];
+  const release = useDiscardGuard(touched.some((field) => edit[field] !== question[field]));
+
+  async function save(): Promise<void> {
+    await questions.edit(question.id, edit);
+    release();
+    navigator.goBack();
+  }
+
+  return (
+    <Screen kind="modal" title={t('editTitle')} footer={<Button label={common('save')} onPress={save} />}>
+      <Card flush>
+        <QuestionPicture original question={question} />
+      </Card>
+      <QuestionForm
+        value={{ ...question, ...edit }}
+        onChange={(change) => setEdit((before) => ({ ...before, ...change }))}
+      />
+    </Screen>
+  );
+}

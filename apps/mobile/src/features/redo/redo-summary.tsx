@@ -1,0 +1,119 @@
+import { MAX_SESSION_QUESTIONS } from '@notebook/domain';
+import { Fragment, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { type QuestionSummary, useQuestions, useToday } from '../../data/index.ts';
+import { useCommonStrings, useFormatDay } from '../../i18n/index.ts';
+import { useNavigator } from '../../navigation/routes.ts';
+import {
+  type Action,
+  Button,
+  Card,
+  Divider,
+  layout,
+  Row,
+  RuledCard,
+  Screen,
+  space,
+  Text,
+  Touchable,
+  Verdict,
+} from '../../ui/index.ts';
+import { useDetailStrings } from '../notebook/detail-strings.ts';
+import { MasteryMark } from '../notebook/mastery-mark.tsx';
+import { Stem } from '../notebook/question-row.tsx';
+import { isJudged } from './session.ts';
+import { Settling } from './settling.tsx';
+import { useRedoStrings } from './strings.ts';
+import type { Redoing } from './use-redo-session.ts';
+
+export function RedoSummary({ session, unasked, startRound }: Redoing): ReactElement {
+  const t = useRedoStrings();
+  const common = useCommonStrings();
+  const navigator = useNavigator();
+  const all = useQuestions();
+  const results = session.turns.filter(isJudged).flatMap(({ questionId, stage }) => {
+    const question = all.find(({ id }) => id === questionId);
+    return question ? { question, correct: stage === 'right' } : [];
+  });
+  const wrong = results.filter(({ correct }) => !correct).map(({ question }) => question);
+  const skipped = session.turns.filter((turn) => !isJudged(turn)).length;
+
+  const remarks = [
+    wrong.length > 0 && t('wrongReturn', { count: wrong.length }),
+    wrong.length === 0 && results.length > 0 && t('allRight'),
+    skipped > 0 && t('skipped', { count: skipped }),
+  ].filter((remark) => remark !== false);
+  const steps: Action[] = [
+    wrong.length > 0 && { label: t('redoWrong', { count: wrong.length }), onPress: () => startRound(wrong) },
+    unasked.length > 0 && {
+      label: t('nextRound', { count: Math.min(unasked.length, MAX_SESSION_QUESTIONS) }),
+      onPress: () => startRound(unasked),
+    },
+    { label: common('done'), onPress: navigator.goBack },
+  ].filter((step) => step !== false);
+
+  return (
+    <Screen
+      kind="modal"
+      title={t('summary')}
+      footer={
+        <Settling>
+          <Row wrap>
+            {steps.map((step, order) => (
+              <Button
+                key={step.label}
+                grow
+                kind={order === 0 ? 'primary' : 'secondary'}
+                style={order === 0 && styles.first}
+                {...step}
+              />
+            ))}
+          </Row>
+        </Settling>
+      }
+    >
+      <RuledCard>
+        <Text variant="display" tone="accent" tabular maxFontSizeMultiplier={1.5}>
+          {results.length > 0
+            ? t('score', { right: results.length - wrong.length, total: results.length })
+            : t('noneAnswered')}
+        </Text>
+        <Text tone="muted">{remarks.join(' ')}</Text>
+      </RuledCard>
+      {results.length > 0 && (
+        <Card flush>
+          {results.map((result, order) => (
+            <Fragment key={result.question.id}>
+              {order > 0 && <Divider />}
+              <Result {...result} />
+            </Fragment>
+          ))}
+        </Card>
+      )}
+    </Screen>
+  );
+}
+
+function Result({ question, correct }: { question: QuestionSummary; correct: boolean }): ReactElement {
+  const detail = useDetailStrings();
+  const navigator = useNavigator();
+  const day = useFormatDay()(question.nextDue, useToday());
+  return (
+    <Touchable onPress={() => navigator.navigate('Question', { questionId: question.id })} style={styles.result}>
+      <Stem text={question.text} />
+      <Row wrap gap="md" style={styles.facts}>
+        <Verdict correct={correct} />
+        <MasteryMark progress={question} />
+        <Text variant="caption" tone="muted" style={layout.shrink}>
+          {detail('nextDue', { day })}
+        </Text>
+      </Row>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  first: { width: '100%' },
+  result: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
+  facts: { rowGap: space.xs },
+});

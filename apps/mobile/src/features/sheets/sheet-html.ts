@@ -1,0 +1,67 @@
+import { escapeUTF8 } from 'entities';
+import { type Block, BODY_MM, COLUMN_MM, FONT_MM, LINE_EM, PAGE_MM } from './page-layout.ts';
+
+const SANS = "'Helvetica Neue', Roboto, 'PingFang SC', 'Noto Sans CJK SC', sans-serif";
+
+export const SHEET_CSS = `
+body { font: ${FONT_MM}mm/${LINE_EM} 'Times New Roman', 'Songti SC', 'Noto Serif CJK SC', serif; -webkit-text-size-adjust: none; }
+.sheet { padding: ${PAGE_MM.margin}mm; }
+header, footer, h2, .number { font-family: ${SANS}; }
+header { display: flex; align-items: baseline; height: ${PAGE_MM.head - 5}mm; margin-bottom: 5mm; border-bottom: 0.4mm solid; white-space: nowrap; }
+h1 { flex: 1; margin: 0; font-size: 5.2mm; overflow: hidden; text-overflow: ellipsis; }
+header span { margin-left: 4mm; font-size: 3.2mm; }
+header span::after { content: ''; display: inline-block; width: 18mm; margin-left: 1mm; border-bottom: 0.2mm solid; }
+main { height: ${BODY_MM}mm; display: flex; flex-direction: column; }
+h2 { flex: none; height: ${PAGE_MM.heading}mm; margin: 0; font-size: 4.2mm; }
+article { flex: none; display: flex; align-items: baseline; padding-bottom: ${PAGE_MM.gap}mm; }
+article.pictured { align-items: flex-start; }
+article.answer { padding-bottom: ${PAGE_MM.gap / 4}mm; }
+.number { flex: none; width: ${PAGE_MM.gutter}mm; font-size: 3.1mm; }
+.number b { display: inline-block; min-width: 5.6mm; padding: 0 0.6mm; border: 0.25mm solid; border-radius: 3mm; line-height: 5.1mm; text-align: center; }
+.pictured .number { padding-top: 1mm; }
+.content { width: ${COLUMN_MM}mm; white-space: pre-wrap; overflow-wrap: break-word; }
+.pictured svg { display: block; }
+.aside { color: #444; }
+footer { height: ${PAGE_MM.foot}mm; padding-top: 2mm; font-size: 2.8mm; color: #444; text-align: center; }`;
+
+export type Content = Omit<Block, 'spaceMm'>;
+
+/** Its number is ringed, so it cannot be taken for the number that a scanned question had on its own paper. */
+export function numbered(label: string, kind: 'pictured' | 'typeset' | 'answer', content: Content): Content {
+  return {
+    html: async () =>
+      `<article class="${kind}"><div class="number"><b>${label}</b></div><div class="content">${await content.html()}</div></article>`,
+    heightMm: Math.max(content.heightMm, FONT_MM * LINE_EM) + PAGE_MM.gap / (kind === 'answer' ? 4 : 1),
+  };
+}
+
+export function heading(text: string): Content {
+  return { html: async () => `<h2>${escapeUTF8(text)}</h2>`, heightMm: PAGE_MM.heading };
+}
+
+export function stacked(parts: readonly Content[]): Content {
+  return {
+    html: async () => (await Promise.all(parts.map(({ html }) => html()))).join(''),
+    heightMm: parts.reduce((sum, { heightMm }) => sum + heightMm, 0),
+  };
+}
+
+export interface Page {
+  title: string;
+  /** Labels of the lines that the pupil fills in. */
+  fields: readonly string[];
+  blocks: readonly Block[];
+  foot: string;
+}
+
+/** Working spaces stretch to share what is left of the page, and give way if a font runs wider than estimated. */
+export async function pageHtml({ title, fields, blocks, foot }: Page): Promise<string> {
+  const head = `<h1>${escapeUTF8(title)}</h1>${fields.map((field) => `<span>${escapeUTF8(field)}</span>`).join('')}`;
+  const body = await Promise.all(
+    blocks.map(
+      async ({ html, spaceMm }) =>
+        `${await html()}<div style="flex:${spaceMm} 1 ${spaceMm}mm;max-height:${1.6 * spaceMm}mm"></div>`,
+    ),
+  );
+  return `<section class="sheet"><header>${head}</header><main>${body.join('')}</main><footer>${escapeUTF8(foot)}</footer></section>`;
+}

@@ -1,0 +1,38 @@
+import { newId, type OnProgress, type Sheet, useData } from '../../data/index.ts';
+import { useCommonStrings, useLanguage } from '../../i18n/index.ts';
+import { usePrinter } from '../../printing/index.ts';
+import { useReviewStrings } from '../review/strings.ts';
+import { composeSheet, type SheetWords } from './compose-sheet.ts';
+import { inSheetOrder, type SheetOptions } from './options.ts';
+import { useSheetStrings } from './strings.ts';
+
+interface SheetActions {
+  make(title: string, questionIds: readonly string[], options: SheetOptions, onProgress: OnProgress): Promise<Sheet>;
+  share(sheet: Sheet): Promise<void>;
+}
+
+export function useSheetActions(): SheetActions {
+  const t = useSheetStrings();
+  const common = useCommonStrings();
+  const review = useReviewStrings();
+  const language = useLanguage();
+  const printer = usePrinter();
+  const data = useData();
+  const words: SheetWords = {
+    fields: [t('print.name'), t('print.date'), t('print.score')],
+    answers: t('print.answers'),
+    noAnswer: t('noAnswer'),
+    fromModel: review('fromModel'),
+    subject: (subject) => common(`subject.${subject}`),
+    page: (page, pages) => t('print.page', { page, pages }),
+  };
+  return {
+    async make(title, questionIds, options, onProgress) {
+      const questions = inSheetOrder(await data.questions.get(questionIds));
+      const order = { title, questions, options, language, words, seed: data.clock.nowMs() };
+      const pdfUri = await printer.print(await composeSheet(order, data.media), onProgress);
+      return data.sheets.create({ id: newId(), title, questionIds: questions.map(({ id }) => id), options, pdfUri });
+    },
+    share: async ({ pdfKey, title }) => printer.share(await data.media.uri(pdfKey), title),
+  };
+}

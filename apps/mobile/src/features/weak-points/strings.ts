@@ -1,0 +1,37 @@
+import { defineStrings } from '../../i18n/index.ts';
+
+export const useWeakPointStrings = defineStrings('weakPoints', {
+  en: {
+    title: 'Weak points',
+    empty: 'Nothing to chart yet',
+    emptyBody: 'Once a few mistakes are saved, this shows what to work on first.',
+    mastered: '{{mastered}} of {{total}} mastered',
+    hint: 'Tap any bar to redo its questions.',
+    bySubject: 'By subject',
+    byErrorType: 'By error type',
+    slips: 'Slips that repeat',
+    noSlips: 'None so far. A slip such as a missed carry shows here once it has happened twice.',
+    overTime: 'Mastery over time',
+    comingUp: 'Redos coming up',
+    today: 'Today',
+    toMaster: '{{left}} of {{total}} to master',
+    spokenBar: 'Redo {{label}}: {{count}} questions, {{mastered}} mastered',
+    spokenBar_one: 'Redo {{label}}: 1 question, {{mastered}} mastered',
+  },
+  zh: {
+    title: '薄弱点',
+    empty: '还没有可分析的错题',
+    emptyBody: '录入几道错题后，这里会告诉你该先练什么。',
+    mastered: '共 {{total}} 道，已掌握 {{mastered}} 道',
+    hint: '点任意一项，直接重做这些题。',
+    bySubject: '按科目',
+    byErrorType: '按错因',
+    slips: '反复出现的失误',
+    noSlips: '暂时没有。同一种失误（如忘记进位）出现两次后会列在这里。',
+    overTime: '掌握情况变化',
+    comingUp: '近期重做安排',
+    today: '今天',
+    toMaster: '待掌握 {{left}}/{{total}}',
+    spokenBar: '重做“{{label}}”：共 {{count}} 道，已掌握 {{mastered}} 道',
+  },
+});

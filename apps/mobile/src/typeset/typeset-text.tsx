@@ -1,0 +1,47 @@
+import { type ReactElement, useMemo } from 'react';
+import { Text as NativeText, useWindowDimensions, View } from 'react-native';
+import { SvgXml } from 'react-native-svg';
+import { space, Text, typeScale, useColors } from '../ui/index.ts';
+import type { MathTextProps } from './math-text.tsx';
+import { lineNeededEm } from './measure.ts';
+import { type Piece, paragraphsOf } from './paragraphs.ts';
+
+const SCREEN_MARGINS = 2 * space.xxl;
+
+/** A phone never grows a line around a view, so each paragraph is given the line height of its tallest formula. */
+export default function TypesetText({ children, compact, ...text }: MathTextProps): ReactElement {
+  const { variant = 'body', tone = 'text', maxFontSizeMultiplier } = text;
+  const color = useColors()[tone];
+  const window = useWindowDimensions();
+  const paragraphs = useMemo(() => paragraphsOf(children, compact), [children, compact]);
+  const { fontSize, lineHeight } = typeScale[variant];
+  const textEm = fontSize * Math.min(window.fontScale, maxFontSizeMultiplier ?? 2);
+
+  function show(piece: Piece, order: number): ReactElement | string {
+    if (typeof piece === 'string') return piece;
+    const em = Math.min(textEm, (window.width - SCREEN_MARGINS) / piece.widthEm);
+    const width = piece.widthEm * em;
+    // Only a low box stands on the baseline, which every platform places alike. The drawing hangs from it.
+    return (
+      <View key={order} role="img" aria-label={piece.tex} style={{ width, height: em / 2 }}>
+        <View style={{ position: 'absolute', bottom: -piece.depthEm * em }}>
+          <SvgXml xml={piece.svg} color={color} width={width} height={piece.heightEm * em} />
+        </View>
+      </View>
+    );
+  }
+
+  return (
+    <Text {...text}>
+      {paragraphs.map((pieces, order) => (
+        <NativeText
+          key={order}
+          style={{ lineHeight: Math.max(lineHeight, Math.ceil(fontSize * Math.max(0, ...pieces.map(lineNeededEm)))) }}
+        >
+          {pieces.map(show)}
+          {order < paragraphs.length - 1 && '\n'}
+        </NativeText>
+      ))}
+    </Text>
+  );
+}
