@@ -8,8 +8,8 @@ from imaging import Image, as_image, blur, dye, noise, ramp, strongest_channel, 
 from numpy.random import Generator
 
 PENS = ("black", "pencil", "blue", "red", "other")
-PUPIL_PEN_SHARES = (0.48, 0.29, 0.19, 0.03, 0.01)
-TEACHER_PEN_SHARES = (0.12, 0.06, 0.06, 0.74, 0.02)
+PUPIL_PEN_SHARES = (0.52, 0.29, 0.17, 0.015, 0.005)
+TEACHER_PEN_SHARES = (0.17, 0.05, 0.06, 0.7, 0.02)
 HIGHLIGHTER_COLOURS = ((1, 0.97, 0.35), (0.6, 1, 0.45), (1, 0.55, 0.72), (1, 0.75, 0.4), (0.55, 0.88, 1), (1, 0.6, 0.6))
 
 

@@ -4,7 +4,7 @@ import torch
 from torch import Tensor
 
 MOMENTUM = 0.92
-WEIGHT_DECAY = 0.03
+WEIGHT_DECAY = 0.015
 
 
 def _orthogonalise(matrix: Tensor) -> Tensor:

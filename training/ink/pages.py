@@ -28,11 +28,16 @@ def _cut(random: Generator, page: Bytes, side: int, em_px: float) -> tuple[Image
     """A turned, sheared and curled crop of both layers: the print's darkness and the pens' coverage."""
     step = PAGE_EM_PX / em_px
     margin = min(side * step * 0.4, PAGE_SIDE_PX / 2)
-    centres = random.uniform(margin, PAGE_SIDE_PX - margin, (random.integers(1, 4), 2)).astype(int)
+    centres = random.uniform(margin, PAGE_SIDE_PX - margin, (random.integers(2, 4), 2)).astype(int)
     pens = page[PAGE_SIDE_PX:]
-    x, y = max(centres, key=lambda at: np.count_nonzero(pens[at[1] - 60 : at[1] + 60, at[0] - 60 : at[0] + 60]))
-    angle = random.normal(0, 0.1 if random.random() < 0.2 else 0.02)
-    if random.random() < 0.03:
+
+    def interest(at: NDArray[np.int64]) -> float:
+        near = np.s_[at[1] - 60 : at[1] + 60 : 2, at[0] - 60 : at[0] + 60 : 2]
+        return float(np.count_nonzero(pens[near]) ** 0.5 + 0.3 * min(2000, int(np.count_nonzero(~page[near]))) ** 0.5)
+
+    x, y = max(centres, key=interest)
+    angle = random.normal(0, 0.08 if random.random() < 0.15 else 0.018)
+    if random.random() < 0.02:
         angle += random.integers(1, 4) * np.pi / 2
     offsets = (np.arange(side, dtype=np.float32) - side / 2) * step
     across = offsets * random.uniform(0.9, 1.12) + offsets[:, None] * random.normal(0, 0.03)
@@ -58,22 +63,29 @@ def _weight(visible: Image, target: Image, other: Image) -> Image:
 
 def example(random: Generator, page: Bytes, side: int) -> Bytes:
     """Eight channels: the input's three, the three targets, and each pixel's weight for handwriting and print."""
-    working_em_px = WORKING_EM_PX * float(np.exp(np.clip(random.normal(-0.03, 0.2), -0.5, 0.55)))
+    working_em_px = WORKING_EM_PX * float(np.exp(np.clip(random.normal(-0.03, 0.16), -0.45, 0.5)))
     photo_side = int(side * max(random.uniform(0.7, 1.35), 14 / working_em_px))
     em_px = working_em_px * photo_side / side
     darkness, pens = _cut(random, page, photo_side, em_px)
     pupil, teacher, highlighted = (as_image(channel) for channel in cv2.split(pens))
 
     strength = random.uniform(0.4, 0.8) if random.random() < 0.2 else random.uniform(0.8, 0.98)
-    darkness, printed = inks.press(random, darkness, em_px)
-    light = (1 - darkness * strength) * inks.pen(random, pupil, inks.PUPIL_PEN_SHARES, strength)
+    if random.random() < 0.15:
+        # A photocopy gives both inks one texture, so that only shape tells them apart.
+        printed = strongest_channel(darkness)
+        darkness, both = inks.press(random, np.maximum(darkness, to_rgb(pupil)), em_px)
+        light = 1 - darkness * strength
+        printed, pupil = (both * ramp(blur(layer, em_px * 0.03), 0.05, 0.25) for layer in (printed, pupil))
+    else:
+        darkness, printed = inks.press(random, darkness, em_px)
+        light = (1 - darkness * strength) * inks.pen(random, pupil, inks.PUPIL_PEN_SHARES, strength)
     if teacher.any():
         light *= inks.pen(random, teacher, inks.TEACHER_PEN_SHARES, strength)
     if highlighted.any():
         light *= inks.highlighter(random, highlighted)
     light *= inks.paper(random, 1 - as_image(cv2.flip(light, -1)), em_px)
     coverage = as_image(cv2.merge([np.maximum(pupil, teacher), printed, highlighted]))
-    if random.random() < 0.11:
+    if random.random() < 0.08:
         light, on_page = camera.surround(random, light)
         coverage *= to_rgb(on_page)
     seen, coverage = camera.photograph(random, light, em_px, side), resize(coverage, side)

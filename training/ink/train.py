@@ -20,7 +20,9 @@ PEAK_RATE = 4e-3
 WARM_UP_STEPS = 100
 CHECKPOINT_STEPS = 250
 WIDE_CROP_SHARE = 0.15
-"""The last steps use larger crops and fixed batch statistics, as whole pages will."""
+"""The last steps use larger crops, which are more like whole pages."""
+BATCH_STATISTICS_SHARE = 0.2
+"""Statistics of so small a batch are noisy, so they are fixed after the first steps."""
 
 
 @dataclass(frozen=True)
@@ -41,7 +43,7 @@ def loss_of(network: InkNetwork, batch: Tensor) -> tuple[Tensor, Tensor]:
     weights = torch.cat([weights, torch.full_like(weights[:, :1], 0.15)], 1)
     errors = functional.binary_cross_entropy_with_logits(logits, targets, reduction="none") * weights
     unmixed = (targets[:, 0] - targets[:, 1]).abs() > 0.9
-    return errors.mean((0, 2, 3)) * 8, (errors.detach()[:, 1] * unmixed).sum((1, 2))
+    return errors.mean((0, 2, 3)) * torch.tensor([4.0, 8.0, 8.0]), (errors.detach()[:, 1] * unmixed).sum((1, 2))
 
 
 def share_gradients(parameters: list[Tensor]) -> None:
@@ -87,7 +89,7 @@ def work(rank: int, settings: Settings, meeting_file: str) -> None:
         left = 1 - step / settings.steps
         rate = PEAK_RATE * min(step / WARM_UP_STEPS, left)
         wide = left < WIDE_CROP_SHARE
-        network.train(not wide)
+        network.train(left > 1 - BATCH_STATISTICS_SHARE)
         network.zero_grad()
         loss, errors = loss_of(network, torch.from_numpy(batches.take(3, 288) if wide else batches.take(6, 192)))
         batches.repeat_hardest(errors.tolist())

@@ -5,6 +5,13 @@ import { type Random, times } from './random.ts';
 const SIMPLE =
   '一二三十人入八几儿了个么也小少大天上下不之子女山水火心手日月父分公今什它的我你他们在多去来为可，，，。。、！？';
 
+/** The stock phrases of school papers. */
+const INSTRUCTIONS =
+  `填一填。 选一选。 算一算。 连一连。 画一画。 比一比， 直接写出得数。 用竖式计算。 解决问题。 判断题。
+  把正确答案的序号填在括号里。 对的打“√”，错的打“×”。 在○里填上“>”“<”或“=”。 一共有多少人？ 还剩多少个？
+  看拼音，写词语。 用“√”选出正确的读音。 阅读短文，回答问题。 照样子，写句子。 如图， 下列说法正确的是 单项选择。
+  多少元？ 多少千克？ 平方厘米 保留两位小数 (一) (二) (三) 姓名： 班级： 得分 第1页 共4页 答： 解：`.split(/\s+/);
+
 export interface Questions {
   chinese: string[];
   english: string[];
@@ -48,6 +55,17 @@ export class Corpus {
     );
   }
 
+  instruction(): string {
+    return this.random.pick(INSTRUCTIONS);
+  }
+
+  points(): string {
+    const { random } = this;
+    const [open, close] = random.pick(['()', '()', '（）']);
+    const count = random.integer(1, random.pick([9, 30])) + random.pick(['', ' ', ' ']);
+    return `${open}${random.pick(['', '', '', '', '共', '每空', '每题2分，共'])}${count}分${close}`;
+  }
+
   hanzi(length: number): string {
     return this.excerpt(this.random.pick(this.questions.chinese).replace(/[^一-鿿]/g, ''), length);
   }
@@ -88,6 +106,7 @@ export class Corpus {
       `(${term()}+${term()})(${term()}-${random.integer(1, 9)})`,
       `${random.pick('∵∴ ')}∠${points(3)}=${random.integer(2, 36) * 5}°`,
       `${random.pick('∵∴ ')}${points(2)}${random.pick('==⊥∥')}${points(2)}`,
+      `${random.pick(['', '–'])}${term()}${random.pick('><＞＜')}${term()}`,
       `△${points(3)}≌△${points(3)}`,
     ]);
   }
@@ -104,6 +123,7 @@ export class Corpus {
       [1, () => this.word()],
       [0.6, () => random.pick(this.word())],
       [0.5, () => this.sum()],
+      [0.8, () => String(random.integer(1, 9999) * 10 ** random.integer(1, 5))],
     ])();
   }
 

@@ -21,14 +21,16 @@ export interface HandStyle {
 }
 
 export function randomStyle(random: Random, printEmPx: number): HandStyle {
+  // Young children write upright, which brings them nearest to print.
+  const slant = random.pick([0, 0.4, 1, 1.3]);
   return {
     sizePx: printEmPx * random.between(0.9, 1.3) * random.pick([0.9, 1, 1.2, 1.35, 1.6]),
     penWidthPx: printEmPx * 0.045 * 2.6 ** random.between(0, 1),
-    mess: random.between(0.25, 1.35),
+    mess: random.between(0.4, 1.35),
     joining: random.pick([0, 0, 0.1, 0.3, 0.6]),
-    lean: 0.07 + random.jitter(0.11),
-    climb: 0.06 + random.jitter(0.07),
-    stretch: random.between(0.65, 1.12),
+    lean: slant * (0.08 + random.jitter(0.11)),
+    climb: slant * (0.07 + random.jitter(0.07)),
+    stretch: random.between(0.58, 1.1),
     gapEms: random.between(-0.03, 0.17),
     taper: random.between(0.05, 0.8),
   };
@@ -73,6 +75,7 @@ export class Hand {
   write(text: string, [left, baseline]: Point, sizePx = this.style.sizePx, rightPx = Infinity): Box {
     const { random, style } = this;
     const slope = random.jitter(0.025 * style.mess);
+    const zeroSize = 1 - Math.min(0.45, Math.abs(slope) * 9);
     let x = left;
     for (const character of text.replaceAll('…', '...').normalize('NFKC')) {
       if (x > rightPx) break;
@@ -81,8 +84,9 @@ export class Hand {
         x += sizePx * 0.3;
         continue;
       }
-      const height = sizePx * (1 + random.jitter(0.1 * style.mess));
-      const width = height * style.stretch * (1 + random.jitter(0.08 * style.mess));
+      const size = sizePx * (1 + random.jitter(0.1 * style.mess));
+      const height = character === '0' ? size * zeroSize : size;
+      const width = size * style.stretch * (1 + random.jitter(0.08 * style.mess));
       const y = baseline + (x - left) * slope + random.jitter(0.05 * style.mess * sizePx);
       const lean = style.lean + random.jitter(0.07 * style.mess);
       const climb = style.climb + random.jitter(0.06 * style.mess);

@@ -23,12 +23,12 @@ export function ring(hand: Hand, box: Box): void {
   const { random } = hand;
   const [x, y] = centre(box);
   const [start, turns] = [random.between(0, 7), random.pick([0.92, 1, 1.1, 1.2, 1.3, 2.1])];
-  const [swell, tilt, margin] = [random.wave(5), random.jitter(0.08), box.height * random.between(0, 0.3)];
+  const [swell, tilt, margin] = [random.wave(5), random.jitter(0.08), box.height * random.between(0, 0.6)];
   const squareness = box.width > 2 * box.height ? random.between(0.55, 1) : 1;
   const bulge = (value: number): number => Math.sign(value) * Math.abs(value) ** squareness;
   const loop = times(Math.round(48 * turns), (i): Point => {
     const angle = start - (i * Math.PI) / 24;
-    const across = bulge(Math.cos(angle)) * (box.width / 2 + margin + swell(angle) * box.height * 0.12);
+    const across = bulge(Math.cos(angle)) * (box.width / 2 + margin * 0.7 + swell(angle) * box.height * 0.12);
     const down = bulge(Math.sin(angle)) * (box.height / 2 + margin) * (1 + 0.14 * swell(angle + 2));
     return [x + across, y + down + (across * tilt * box.height) / box.width];
   });

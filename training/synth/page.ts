@@ -40,10 +40,10 @@ const BLOCKS: [number, Block][] = [
   [2.5, options],
   [2.2, heading],
   [2, ruledLines],
-  [4, workingSpace],
+  [4.5, workingSpace],
   [3.5, drills],
   [0.4, columnSums],
-  [0.7, matching],
+  [1, matching],
   [1.3, table],
   [1.6, characterSquares],
   [4.5, figureRow],
@@ -62,7 +62,7 @@ function furnish({ press, random, corpus, emPx, accent }: Sheet, marginPx: numbe
     press.text(times(5, () => corpus.hanzi(2)).join('________'), [-PAGE_SIDE_PX, marginPx - emPx * 2]);
     press.context.restore();
   }
-  if (random.chance(0.06)) {
+  if (random.chance(0.04)) {
     const at: Point = [random.between(0, PAGE_SIDE_PX), random.between(0, PAGE_SIDE_PX)];
     const [radiusPx, colour] = [emPx * random.between(2, 5), accent === 'black' ? '#777' : accent];
     press.context.globalCompositeOperation = 'multiply';
@@ -75,7 +75,7 @@ function furnish({ press, random, corpus, emPx, accent }: Sheet, marginPx: numbe
 function scrawl(sheet: Sheet): void {
   const { random, pupil, teacher, emPx } = sheet;
   const anywhere = (): Point => [random.between(0, PAGE_SIDE_PX * 0.9), random.between(0, PAGE_SIDE_PX)];
-  times(random.integer(0, 2), () => freeWriting(sheet, random.pick([pupil, teacher]), anywhere(), PAGE_SIDE_PX));
+  times(random.pick([0, 0, 1, 1, 2]), () => freeWriting(sheet, random.pick([pupil, teacher]), anywhere(), PAGE_SIDE_PX));
   if (!sheet.marked) return;
   times(random.integer(0, 3), () => tick(teacher, anywhere(), emPx * random.between(3, 8)));
   times(random.integer(0, 2), () => {

@@ -8,7 +8,7 @@ const HANZI: [number, string][] = [
   [4, 'AR PL SungtiL GB'],
   [1.5, 'AR PL UMing CN'],
   [4, 'AR PL KaitiM GB'],
-  [0.8, 'LXGW WenKai'],
+  [0.35, 'LXGW WenKai'],
   [1.5, 'Noto Sans CJK JP'],
   [0.7, 'WenQuanYi Micro Hei'],
 ];
@@ -29,6 +29,6 @@ export function randomTypeface(random: Random, emPx: number, use: 'body' | 'head
   const latin = random.chance(0.25) ? hanzi : systemFont(random.weighted(LATIN));
   if (use === 'body') return { hanzi, latin, emPx, bold: random.chance(0.12) };
   const display = random.pick([packagedFont('ma-shan-zheng', 'chinese-simplified'), systemFont('Smiley Sans')]);
-  const heading = random.pick([hanzi, hanzi, hanzi, 'Noto Sans CJK JP', 'Noto Sans CJK JP', display]);
+  const heading = random.pick([hanzi, hanzi, hanzi, hanzi, hanzi, 'WenQuanYi Micro Hei', 'Noto Sans CJK JP', 'Noto Sans CJK JP', display]);
   return { hanzi: heading, latin, emPx, bold: random.chance(0.7) };
 }

@@ -104,10 +104,13 @@ function fractionLine(hand: Hand, [left, baseline]: Point): void {
 export function freeWriting(sheet: Sheet, hand: Hand, [x, y]: Point, rightPx: number): number {
   const { random, corpus } = sheet;
   const { sizePx } = hand.style;
-  const kind = random.chance(0.5) ? 'lines' : random.pick(['column', 'column', 'fractions', 'framed', 'doodle']);
+  const kind = random.chance(0.5)
+    ? 'lines'
+    : random.pick(['column', 'column', 'fractions', 'framed', 'doodle', 'doodle']);
   if (kind === 'doodle') {
     doodle(hand, [x, y + 8]);
-    return sizePx * 2.4;
+    hand.write(corpus.hanzi(2), [x, y + sizePx * 2.9]);
+    return sizePx * 3;
   }
   if (kind === 'column') {
     const box = columnWork(hand, [x, y]);

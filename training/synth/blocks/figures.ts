@@ -139,9 +139,12 @@ const squared: Figure = (sheet, box) => {
     return { x: box.x + random.integer(0, across - 1) * side, y: box.y + down * side - height, width: side, height };
   };
   const first = node();
-  if (random.chance(0.4)) press.line([first, node(), node(), first], { widthPx: press.ruleWidthPx * 1.7 });
-  else if (random.chance(0.35)) times(3, () => shade(sheet, outline(bar())));
-  if (!random.chance(sheet.answered)) return;
+  if (random.chance(0.5)) {
+    const corners = [first, node(), node()];
+    press.line([...corners, first], { widthPx: press.ruleWidthPx * random.between(1.2, 2) });
+    for (const [x, y] of corners) press.text(random.pick('ABCDEFGHO①②'), [x + 2, y - 2], { italic: true });
+  } else if (random.chance(0.35)) times(3, () => shade(sheet, outline(bar())));
+  if (!random.chance(sheet.answered * 0.8)) return;
   const hand = random.chance(0.8) ? sheet.pupil : sheet.teacher;
   times(random.integer(1, 2), () => {
     const [drawn, start, barred] = [bar(), node(), random.chance(0.6)];
@@ -187,11 +190,11 @@ const FIGURES: [number, [Figure, number]][] = [
   [3, [squared, 1.7]],
   [0.6, [scale, 2]],
   [2, [bubble, 1.5]],
-  [2, [scene, 1.4]],
+  [3, [scene, 1.4]],
   [0.6, [ornateFrame, 2]],
   [0.7, [brace, 1.4]],
   [1, [strip, 1]],
-  [6, [picture, 0.9]],
+  [7.5, [picture, 0.9]],
 ];
 
 export const figureRow: Block = (sheet, { x, y, width }) => {

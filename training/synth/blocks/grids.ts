@@ -3,6 +3,7 @@ import type { Press, Rule } from '../press.ts';
 import { times } from '../random.ts';
 import type { Block } from '../sheet.ts';
 import { answerIn } from './answers.ts';
+import { cartoon } from './pictures.ts';
 
 /** Rules a grid, and returns its cells row by row. */
 export function grid(press: Press, box: Box, across: number, down: number, rule: Rule = {}): Box[] {
@@ -22,13 +23,17 @@ export const table: Block = (sheet, { x, y, width }) => {
   const [cellEms, down] = [random.between(2.2, 5.5), random.integer(2, 4)];
   const across = Math.max(2, Math.floor((width * random.between(0.6, 1)) / emPx / cellEms));
   const box = { x, y: y + emPx * 0.3, width: across * cellEms * emPx, height: down * emPx * random.between(1.35, 2.3) };
-  const emptyShare = random.pick([0, 0.5, 1, 1]);
+  const emptyShare = random.pick([0, 0, 0.5, 1]);
+  const unit = random.chance(0.3) ? random.pick('个人月号元') : '';
   const cells = grid(press, box, across, down, { colour: accent });
   if (random.chance(0.3)) press.line(outline(box), { widthPx: press.ruleWidthPx * 2, colour: accent });
   cells.forEach((cell, i) => {
     const header = i < across || i % across === 0;
-    const text = random.chance(header ? 0.7 : 0.15) ? corpus.hanzi(random.integer(1, 2)) : corpus.number().slice(0, 4);
+    const text = random.chance(header ? 0.7 : 0.15)
+      ? corpus.prose(random.integer(1, 2))
+      : corpus.number().slice(0, 3) + unit;
     if (i === 0 && random.chance(0.3)) press.line(within(cell, path(0, 0, 1, 1)));
+    else if (header && random.chance(0.08)) cartoon(sheet, { ...cell, x: cell.x + (cell.width - cell.height) / 2 });
     else if (header || !random.chance(emptyShare)) press.centred(text, centre(cell));
     else answerIn(sheet, cell, text);
   });

@@ -13,7 +13,8 @@ export function brackets(sheet: Sheet, [x, y]: Point, answer = sheet.corpus.shor
   const first = press.text(open!, [x, y]).width;
   const width = emPx * Math.max(1.1, writtenEms(answer) * random.between(0.8, 1.4) + random.between(0, 1.2));
   answerIn(sheet, { x: x + first, y: y - emPx * 1.1, width, height: emPx * 1.5 }, answer);
-  return first + width + press.text(close!, [x + first + width, y]).width;
+  const after = random.chance(0.5) ? random.pick('。。。，，.°个人元米=<>+×') : '';
+  return first + width + press.text(close + after, [x + first + width, y]).width;
 }
 
 export function answerLine(sheet: Sheet, [x, y]: Point, answer = sheet.corpus.shortAnswer()): number {
@@ -69,7 +70,9 @@ export const formula: Inline = ({ press, random, corpus, emPx }, [x, y]) => {
 /** Print that looks like an answer or a mark, and must stay. */
 export const lookalike: Inline = ({ press, random, corpus, emPx }, [x, y]) => {
   const text = random.pick([
-    `(${random.pick(['', '', '共 ', '每空 '])}${random.integer(1, 30)} 分)`,
+    corpus.points(),
+    corpus.points(),
+    `(${random.pick([corpus.sum(), corpus.prose(2), corpus.pinyin(), `${corpus.number()},${corpus.number()}`])})`,
     `${corpus.number()}${random.pick('人个分元只么儿了小')}`,
     `${random.pick('①②③④⑤⑥')} `,
     `(${random.integer(1, 9)})`,
@@ -87,6 +90,8 @@ export const lookalike: Inline = ({ press, random, corpus, emPx }, [x, y]) => {
 
 const SHAPES = [
   arc([0.5, 0.5], 0.5),
+  arc([0.5, 0.5], 0.5),
+  [...arc([0.1, 0.5], 0.14, 0.35, 0.25, 1.75), ...arc([0.9, 0.5], 0.14, 0.35, -0.25, 0.25), ...path(0.1, 0.85)],
   path(0, 0, 1, 0, 1, 1, 0, 1, 0, 0),
   path(0, 1, 0.5, 0, 1, 1, 0, 1),
   path(0, 0, 0.5, 1, 1, 0, 0, 0),

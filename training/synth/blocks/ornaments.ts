@@ -6,7 +6,7 @@ import { cartoon } from './pictures.ts';
 /** A speech bubble, cloud or leaf: printed curves round printed words, easily mistaken for a pupil's ring. */
 export const bubble: Figure = ({ press, random, corpus, emPx, accent }, box) => {
   const [puff, squareness] = [random.pick([0, 0, 0.1, 0.2]), random.pick([0.3, 0.8, 1, 1, 1.3])];
-  const [lobes, tail, swell] = [random.integer(4, 9), random.pick([0, 0.45]), random.pick([0, 0.12])];
+  const [lobes, tail, swell] = [random.integer(4, 9), random.pick([0, 0.45]), puff && random.pick([0, 0.12])];
   const rows = random.pick([[0], [-0.5, 0.5]]);
   const bulge = (value: number): number => Math.sign(value) * Math.abs(value) ** squareness;
   const edge = times(161, (i): Point => {

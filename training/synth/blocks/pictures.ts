@@ -59,7 +59,7 @@ export function cartoon({ press, random, accent }: Sheet, box: Box): void {
   const coloured = systemFont('Noto Color Emoji');
   const family = random.weighted([
     [5, coloured],
-    [3, systemFont('Symbola')],
+    [4, systemFont('Symbola')],
     [1.5, packagedFont('noto-emoji', 'emoji', '300-normal')],
     [side > 70 ? 1.5 : 0, hieroglyphs],
   ]);

@@ -20,7 +20,8 @@ function emphasise({ press, random, emPx }: Sheet, box: Box): void {
 
 function words(sheet: Sheet, at: Point, english: boolean): number {
   const { press, random, corpus, accent, emPx } = sheet;
-  const text = english ? `${corpus.english(random.integer(8, 40))} ` : corpus.chinese(random.integer(2, 14));
+  const chinese = random.chance(0.25) ? corpus.instruction() : corpus.chinese(random.integer(2, 12));
+  const text = english ? `${corpus.english(random.integer(8, 40))} ` : chinese;
   const box = press.text(text, at, random.chance(0.08) ? { colour: accent, bold: random.chance(0.5) } : {});
   if (random.chance(0.07)) emphasise(sheet, box);
   if (random.chance(0.22)) annotate(sheet, { ...box, width: Math.min(box.width, emPx * random.pick([1, 2, 4, 14])) });
@@ -41,7 +42,7 @@ export const paragraph: Block = (sheet, column) => {
     while (x < right) {
       x += words(sheet, [x, y], english);
       x += random.weighted<Inline>([
-        [4, brackets],
+        [5, brackets],
         [3, (_, at) => answerLine(sheet, at, english ? corpus.word() : undefined)],
         [0.4, frame],
         [2.5, lookalike],
@@ -101,11 +102,13 @@ export const options: Block = (sheet, { x, y, width }) => {
 
 export const heading: Block = (sheet, { x, y, width }) => {
   const { press, random, corpus, accent } = sheet;
-  const emPx = sheet.emPx * random.pick([1, 1.1, 1.2, 1.5, 1.9, 2.5]);
+  const emPx = sheet.emPx * random.pick([1, 1, 1, 1.1, 1.2, 1.5, 1.9, 2.5]);
   const face = { ...randomTypeface(random, emPx, 'heading'), colour: accent };
   const title = corpus.hanzi(random.integer(3, 9));
   const text = random.pick([
-    `${random.pick('一二三四五六七八')}、${title}`,
+    `${random.pick('一二三四五六七八')}、${corpus.instruction()}${corpus.points()}`,
+    corpus.instruction() + corpus.points(),
+    [...corpus.prose(3)].join('　'),
     title,
     `${corpus.number()} ${title}`,
     corpus.english(16),
