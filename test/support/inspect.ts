@@ -15,7 +15,11 @@ const VARIANTS = [
 /** A browser has no system text size, so this does to each text what a phone would, its own cap included. */
 function scaleText(scale: number): void {
   const texts = [...document.querySelectorAll<HTMLElement>('[dir="auto"], [dir="auto"] span, input, textarea')];
-  for (const text of texts) Object.assign(text.style, { fontSize: '', lineHeight: '' });
+  for (const text of texts) {
+    if (text.dataset.ownStyle !== undefined) text.style.cssText = text.dataset.ownStyle;
+    if (scale === 1) delete text.dataset.ownStyle;
+    else text.dataset.ownStyle = text.style.cssText;
+  }
   if (scale === 1) return;
   const sizes = texts.map((text) => {
     let fiber = Object.entries(text).find(([key]) => key.startsWith('__reactFiber'))?.[1];

@@ -1,11 +1,12 @@
-import { type ComponentType, type ReactElement, Suspense, use, useLayoutEffect } from 'react';
+import { type ComponentType, type ReactElement, type ReactNode, Suspense, use, useLayoutEffect } from 'react';
+import { useColorScheme } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { type AppData, DataProvider, openAppData, usePreferences } from '../data/index.ts';
 import { StoreProvider } from '../features/paywall/store-provider.tsx';
 import { i18n, languageFor } from '../i18n/index.ts';
 import { PortsContext, usePorts } from '../ports/context.ts';
 import type { Ports } from '../ports/index.ts';
-import { ConfirmHost, ToastHost, useColors } from '../ui/index.ts';
+import { ConfirmHost, palettes, SchemeContext, ToastHost } from '../ui/index.ts';
 import { CrashGuard } from './crash-guard.tsx';
 import { Screens } from './screens.tsx';
 
@@ -22,7 +23,7 @@ export function createApp(ports: Ports): ComponentType {
   return function App() {
     return (
       <PortsContext value={ports}>
-        <SafeAreaProvider initialMetrics={initialWindowMetrics} style={{ backgroundColor: useColors().canvas }}>
+        <Canvas>
           <ToastHost>
             <CrashGuard onRetry={reopenIfFailed}>
               <Suspense>
@@ -30,10 +31,19 @@ export function createApp(ports: Ports): ComponentType {
               </Suspense>
             </CrashGuard>
           </ToastHost>
-        </SafeAreaProvider>
+        </Canvas>
       </PortsContext>
     );
   };
+}
+
+function Canvas({ children }: { children: ReactNode }): ReactElement {
+  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics} style={{ backgroundColor: palettes[scheme].canvas }}>
+      <SchemeContext value={scheme}>{children}</SchemeContext>
+    </SafeAreaProvider>
+  );
 }
 
 function Notebook({ data }: { data: AppData }): ReactElement {

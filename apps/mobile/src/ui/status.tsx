@@ -43,7 +43,7 @@ export function Banner({ message, icon, tone = 'notice', action }: BannerProps):
     <View role="status" style={[styles.banner, { backgroundColor: groundOf(tone, useColors()) }]}>
       <Row style={styles.message}>
         <Icon glyph={icon} tone={tone} size={20} />
-        <Text variant="small" style={layout.grow}>
+        <Text variant="small" maxFontSizeMultiplier={1.5} style={layout.grow}>
           {message}
         </Text>
       </Row>
@@ -78,7 +78,7 @@ const useStyles = themedStyles((colors) => ({
     justifyContent: 'flex-end',
     minHeight: TARGET_SIZE,
   },
-  message: { flexBasis: '60%', flexGrow: 1, padding: space.md },
+  message: { flexBasis: '70%', flexGrow: 1, padding: space.md },
   track: { backgroundColor: colors.line, borderRadius: radius.round, height: space.xs, overflow: 'hidden' },
   fill: { backgroundColor: colors.accent, height: '100%' },
 }));

@@ -1,5 +1,5 @@
 import { createContext, use } from 'react';
-import { StyleSheet, useColorScheme } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 const light = {
   canvas: '#F7F6F2',
@@ -63,14 +63,13 @@ export type TextVariant = keyof typeof typeScale;
 export type Tone = 'text' | 'muted' | 'accent' | 'onAccent' | 'right' | 'wrong' | 'notice';
 
 export type Scheme = 'light' | 'dark';
-const palettes: Record<Scheme, Colors> = { light, dark };
+export const palettes: Record<Scheme, Colors> = { light, dark };
 
-/** Fixes the scheme below it, as the scanner does. */
-export const SchemeContext = createContext<Scheme | null>(null);
+/** The app's root provides the phone's scheme. A screen may fix another below it, as the scanner does. */
+export const SchemeContext = createContext<Scheme>('light');
 
 export function useScheme(): Scheme {
-  const system = useColorScheme();
-  return use(SchemeContext) ?? (system === 'dark' ? 'dark' : 'light');
+  return use(SchemeContext);
 }
 
 export function useColors(): Colors {
