@@ -5,7 +5,7 @@ import { startDevApi } from '../apps/api/dev/start-dev-api.ts';
 import { StartError } from '../apps/api/src/operation/read-settings.ts';
 import { browserAppConfig } from './vite-config.ts';
 
-const { values: flags } = parseArgs({ options: { 'sample-vision': { type: 'boolean' } } });
+const { values: flags } = parseArgs({ options: { 'sample-vision': { type: 'boolean' }, host: { type: 'string' } } });
 const { TUTOR_URL: url, TUTOR_MODEL: model } = process.env;
 
 const api = await startDevApi({
@@ -16,7 +16,7 @@ const api = await startDevApi({
   console.error(error instanceof StartError ? error.message : error);
   process.exit(1);
 });
-const web = await createServer(browserAppConfig({ apiUrl: api.url, development: true }));
+const web = await createServer(browserAppConfig({ apiUrl: api.url, development: true, host: flags.host }));
 await web.listen();
 console.log(`\nMistake Notebook is running at ${web.resolvedUrls?.local[0]}\nCtrl-C stops it.`);
 

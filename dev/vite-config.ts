@@ -8,7 +8,13 @@ const pages = ['index.html', 'app.html'];
 /** `.web.js` lets libraries use their own web builds. The app itself has no such files. */
 const extensions = ['.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];
 
-export function browserAppConfig({ apiUrl, development }: { apiUrl: string; development: boolean }): InlineConfig {
+interface Serving {
+  apiUrl: string;
+  development: boolean;
+  host?: string;
+}
+
+export function browserAppConfig({ apiUrl, development, host = '127.0.0.1' }: Serving): InlineConfig {
   const define = { global: 'globalThis', __DEV__: String(development) };
   return {
     root,
@@ -18,7 +24,7 @@ export function browserAppConfig({ apiUrl, development }: { apiUrl: string; deve
     define,
     resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
     optimizeDeps: { entries: pages, rolldownOptions: { resolve: { extensions }, transform: { define } } },
-    server: { host: '127.0.0.1', proxy: { '^/(v1/|dev/|openapi.json)': apiUrl } },
+    server: { host, proxy: { '^/(v1/|dev/|openapi.json)': apiUrl } },
     build: { target: 'esnext', rolldownOptions: { input: pages.map((page) => join(root, page)) } },
   };
 }

@@ -8,3 +8,13 @@ i18n.on('languageChanged', (language) => {
   document.documentElement.lang = language;
 });
 createRoot(document.getElementById('root')!).render(createElement(createApp(await createBrowserPorts())));
+
+// A phone has the whole bundle on disk. So that going offline is the same here, the lazy parts are fetched early.
+const LAZY_PARTS_AFTER_MS = 3000;
+setTimeout(() => {
+  void Promise.allSettled([
+    import('../../src/typeset/typeset-text.tsx'),
+    import('../../src/typeset/paragraphs.ts'),
+    import('@cantoo/pdf-lib'),
+  ]);
+}, LAZY_PARTS_AFTER_MS);
