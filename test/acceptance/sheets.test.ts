@@ -54,7 +54,7 @@ test('seven of thirty questions are printed without the API, and their ticks cou
       .getByRole('radiogroup', { name: `第 ${number} 题` })
       .getByRole('radio', { name: verdict })
       .click();
-  await button(page, '显示答案').click();
+  await page.getByRole('checkbox', { name: '显示答案' }).click();
   await see(page, 'x=4');
   await tick(1, '正确');
   await tick(2, '正确');

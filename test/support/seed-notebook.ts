@@ -26,7 +26,8 @@ const HOUR_MS = DAY_MS / 24;
 const STYLE = `
 body { margin: 0; color: #111; font-family: 'Times New Roman', 'Noto Serif CJK SC', serif; line-height: 1.7; }
 section { position: relative; width: fit-content; min-width: 9em; max-width: 30em; padding: 0.5em 0.6em 1.2em; white-space: pre-wrap; }
-figure { margin: 0; width: 13em; font-size: 26px; }
+figure { margin: 0; width: 14em; }
+figure text { font-size: 26px; }
 mark { display: none; position: absolute; right: 0.6em; bottom: 0; background: none; color: #27408b; rotate: -3deg; font: 1.15em 'LXGW WenKai', cursive; }
 mark::after { content: ' ✗'; color: #d0302a; }
 .written mark { display: block; }`;
@@ -138,12 +139,12 @@ export async function seedNotebook(
   );
   const attempts = questions.flatMap((question, at) => attemptsAt(question, mistakes[at]!.redos ?? '', today));
   const pushes = [
-    await client.call('pushAttempts', { body: { documents: attempts } }),
     await client.call('pushQuestions', { body: { documents: questions } }),
+    await client.call('pushAttempts', { body: { documents: attempts } }),
   ];
   const refused = pushes.flatMap((push) => push.refused);
   if (refused.length > 0) throw new Error(`The API refused ${JSON.stringify(refused)}`);
-  return questions;
+  return (await serverNotebook(client)).questions.sort((a, b) => compareText(b.createdAt, a.createdAt));
 }
 
 /** The rows of the question list that the user sees. */

@@ -1,6 +1,7 @@
+import { dayIn, dueQuestions } from '@notebook/domain';
 import type { Page } from 'playwright-core';
 import { clientFor } from './account-client.ts';
-import { button, field, newPhoneNumber, openSignedIn } from './phone.ts';
+import { button, field, newPhoneNumber, openSignedIn, see } from './phone.ts';
 import type { SampleMistake } from './sample-mistakes.ts';
 import { questionRows, seedNotebook } from './seed-notebook.ts';
 
@@ -11,6 +12,8 @@ export async function openSeeded(mistakes?: readonly SampleMistake[], options?: 
   const client = await clientFor(page, phone);
   const questions = await seedNotebook(page, client, mistakes);
   await questionRows(page).first().waitFor();
+  const due = dueQuestions(questions, dayIn('Asia/Shanghai', Date.now()));
+  await see(page, new RegExp(`^${due.length} (due today|道今日待重做)`));
   return { page, client, questions };
 }
 

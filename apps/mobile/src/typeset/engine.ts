@@ -6,7 +6,7 @@ import 'mathjax-full/js/input/tex/ams/AmsConfiguration.js';
 import { mathjax } from 'mathjax-full/js/mathjax.js';
 import { SVG } from 'mathjax-full/js/output/svg.js';
 
-/** Outlines in the current colour, measured in ems of the text around them. */
+/** Outlines in the current colour, measured in ems of the text around them. The caller gives a stroke width. */
 export interface Formula {
   svg: string;
   widthEm: number;
@@ -18,9 +18,8 @@ export interface Formula {
 const MAX_TEX_LENGTH = 1000;
 const MAX_SIDE_EM = 200;
 const MAX_CACHED = 500;
-/** TeX's letters are smaller and thinner than a system font's, so they are enlarged and outlined. */
+/** TeX's letters are smaller than a text font's, so they are enlarged a little. */
 const UNITS_PER_EM = 920;
-const OUTLINE_UNITS = 14;
 
 const adaptor = liteAdaptor();
 RegisterHTMLHandler(adaptor);
@@ -55,7 +54,7 @@ function draw(tex: string): Formula | null {
     const shapes = adaptor
       .innerHTML(drawing)
       .replace(/ data-[\w-]+="[^"<>]*"/g, '')
-      .replace('stroke-width="0"', `stroke-width="${OUTLINE_UNITS}"`);
+      .replace(' stroke-width="0"', '');
     const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${viewBox}">${shapes}</svg>`;
     return { svg, widthEm, heightEm, depthEm: top + heightEm };
   } catch {

@@ -41,12 +41,17 @@ function formulaPieces(tex: string, source: string, compact: boolean): Piece[] {
 /** Fractions have full-size figures, as in a schoolbook. `compact` shrinks them to fit an ordinary line. */
 export function paragraphsOf(text: string, compact = false): Paragraph[] {
   const paragraphs: Paragraph[] = [[]];
-  for (const { source, tex } of splitFormulas(text)) {
+  const segments = splitFormulas(text);
+  let taken = 0;
+  for (const [order, { source, tex }] of segments.entries()) {
     if (tex !== null) {
-      paragraphs.at(-1)!.push(...formulaPieces(tex, source, compact));
+      // An equals sign just after a formula is drawn with it, so that the two match in size and height.
+      const equals = segments[order + 1]?.source.startsWith('=') ? '=' : '';
+      paragraphs.at(-1)!.push(...formulaPieces(tex + (equals && '={}'), source + equals, compact));
+      taken = equals.length;
       continue;
     }
-    const [first, ...later] = source.split(/\r?\n/);
+    const [first, ...later] = source.slice(taken).split(/\r?\n/);
     paragraphs.at(-1)!.push(first!);
     for (const line of later) paragraphs.push([line]);
   }

@@ -7,10 +7,12 @@ import { lineNeededEm } from './measure.ts';
 import { type Piece, paragraphsOf } from './paragraphs.ts';
 
 const SCREEN_MARGINS = 2 * space.xxl;
+/** In the drawing's units. TeX's hairlines look faint beside the system font without it. */
+const OUTLINE = { regular: 12, strong: 36 };
 
 /** A phone never grows a line around a view, so each paragraph is given the line height of its tallest formula. */
 export default function TypesetText({ children, compact, ...text }: MathTextProps): ReactElement {
-  const { variant = 'body', tone = 'text', maxFontSizeMultiplier } = text;
+  const { variant = 'body', tone = 'text', strong, maxFontSizeMultiplier } = text;
   const color = useColors()[tone];
   const window = useWindowDimensions();
   const paragraphs = useMemo(() => paragraphsOf(children, compact), [children, compact]);
@@ -25,7 +27,13 @@ export default function TypesetText({ children, compact, ...text }: MathTextProp
     return (
       <View key={order} role="img" aria-label={piece.tex} style={{ width, height: em / 2 }}>
         <View style={{ position: 'absolute', bottom: -piece.depthEm * em }}>
-          <SvgXml xml={piece.svg} color={color} width={width} height={piece.heightEm * em} />
+          <SvgXml
+            xml={piece.svg}
+            color={color}
+            strokeWidth={OUTLINE[strong ? 'strong' : 'regular']}
+            width={width}
+            height={piece.heightEm * em}
+          />
         </View>
       </View>
     );

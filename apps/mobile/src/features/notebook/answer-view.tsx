@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { MathText } from '../../typeset/index.ts';
-import { Text } from '../../ui/index.ts';
+import { Column, Text } from '../../ui/index.ts';
 import { AnswerLines } from '../review/answer-lines.tsx';
 import { AnswerSourceTag } from '../review/answer-source.tsx';
 import { useReviewStrings } from '../review/strings.ts';
 import type { Answer } from './answer.ts';
 import { useDetailStrings } from './detail-strings.ts';
+
+/** A `$$…$$` formula may hold line breaks of its own. */
+const LINE = /(?:\$\$[^$]+\$\$|[^\r\n])+/g;
 
 interface AnswerViewProps {
   answer: Answer;
@@ -32,15 +34,19 @@ export function AnswerView({ answer, given }: AnswerViewProps): ReactElement {
   );
 }
 
-/** Text under its label; nothing when it is empty. */
+/** Text under its label, with its lines apart like steps of working; nothing when it is empty. */
 export function Passage({ label, text }: { label: string; text: string | null }): ReactElement | null {
   if (!text) return null;
   return (
-    <View>
+    <Column gap="xs">
       <Text variant="caption" tone="muted">
         {label}
       </Text>
-      <MathText>{text}</MathText>
-    </View>
+      <Column gap="sm">
+        {text.match(LINE)?.map((line, order) => (
+          <MathText key={order}>{line}</MathText>
+        ))}
+      </Column>
+    </Column>
   );
 }

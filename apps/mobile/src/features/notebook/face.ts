@@ -4,7 +4,7 @@ import type { Question } from '@notebook/domain';
 export type Face = 'image' | 'text';
 
 const POINTS_AT_A_FIGURE =
-  /[如下右左上看读附]图|图[中示像象形甲乙\d]|[如下右上]表|表[中格]|\b(?:figure|fig|diagram|graph|chart|picture|map|table|shown|shaded)\b/i;
+  /[如下右左上看读附]图|图[中示像象形甲乙\d]|阴影|统计[图表]|[如下右上]表|表[中格]|\b(?:figure|fig|diagram|graph|chart|picture|map|table|shown|shaded)\b/i;
 
 /** Whether the text is the whole question. */
 export function textSuffices({ text }: Pick<Question, 'text'>): boolean {

@@ -134,7 +134,7 @@ function QuestionCard({ question }: { question: Question }): ReactElement {
             <Segmented
               label={review('view')}
               options={VIEWS}
-              labelOf={(each) => review(`view.${each}`)}
+              labelOf={(each: typeof view) => review(`view.${each}`)}
               value={view}
               onChange={setView}
             />

@@ -24,7 +24,7 @@ export const useStrings = defineStrings('notebook', {
     clearFilters: 'Clear filters',
     signIn: 'Sign in',
     seePlans: 'See plans',
-    guest: 'With an account, handwriting is removed and all is backed up.',
+    guest: 'Sign in to get blank copies and a backup.',
     expired: 'You were signed out. Your work is safe on this phone.',
     full: 'Your free notebook is full.',
     overLimit: '{{count}} over the free limit, kept on this phone only.',

@@ -1,4 +1,4 @@
-import type { BrushStroke } from '@notebook/domain';
+import { type BrushStroke, clamp } from '@notebook/domain';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -10,6 +10,8 @@ import { useStrings } from './strings.ts';
 const FRAME = { width: 84, height: 68 };
 /** A one-line question is a long strip. It is cropped at this width, and not blown up to fill the frame. */
 const MAX_DRAWN_WIDTH = 180;
+/** A question of so few characters can be read whole in the frame, and is not cropped. */
+const SHORT_TEXT = 20;
 
 /** A photo that still has its handwriting is never shown in a list. */
 export function Thumbnail({ question }: { question: QuestionSummary }): ReactElement {
@@ -38,7 +40,8 @@ function Clipping({ question, strokes }: { question: QuestionSummary; strokes: B
   const t = useStrings();
   const size = question.imageSize;
   const key = question.thumbnailKey ?? question.originalImageKey;
-  const width = Math.min(MAX_DRAWN_WIDTH, Math.max(FRAME.width, (FRAME.height * size.width) / size.height));
+  const isShort = question.text.replace(/\\[a-z]+|[\s${}]/g, '').length <= SHORT_TEXT;
+  const width = clamp((FRAME.height * size.width) / size.height, FRAME.width, isShort ? FRAME.width : MAX_DRAWN_WIDTH);
   const marginTop = Math.max(0, (FRAME.height - (width * size.height) / size.width) / 2);
   return (
     <Picture label={t('thumbnail')} source={{ key, originalKey: key, size, strokes }} style={{ width, marginTop }} />

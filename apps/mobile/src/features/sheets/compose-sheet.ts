@@ -16,8 +16,9 @@ import { type Content, heading, numbered, type Page, pageHtml, SHEET_CSS, stacke
 
 const WORKING_SPACE_MM = { small: 10, medium: 26, large: 52 } as const;
 const SPACE_BY_DIFFICULTY = { 1: 0.75, 2: 1, 3: 1.5 } as const;
-const SPACE_FOR_A_CHOICE = 0.4;
-const ASIDE_FONT_MM = 3.2;
+const SPACE_IN_PLACE = 0.3;
+const CALCULATING: readonly Subject[] = ['math', 'physics', 'chemistry', 'other'];
+const ANSWER_FONT_MM = 3.4;
 
 export interface SheetWords {
   fields: readonly string[];
@@ -46,10 +47,17 @@ interface Item {
   answer: Answer;
 }
 
-async function textContent(text: string, kind: 'text' | 'aside' = 'text'): Promise<Content> {
-  const typeset = await typesetHtml(text, kind === 'aside');
-  const { fontMm, heightMm } = fitText(typeset, kind === 'aside' ? ASIDE_FONT_MM : FONT_MM);
-  return { heightMm, html: async () => `<div class="${kind}" style="font-size:${fontMm}mm">${typeset.html}</div>` };
+async function textContent(text: string): Promise<Content> {
+  const typeset = await typesetHtml(text);
+  const { fontMm, heightMm } = fitText(typeset, FONT_MM);
+  return { heightMm, html: async () => `<div style="font-size:${fontMm}mm">${typeset.html}</div>` };
+}
+
+/** A choice, or a word to fill in, is answered in place. */
+function spaceFor({ text, subject, difficulty }: Question, { workingSpace }: SheetOptions): number {
+  const fillsIn = /_{2}|[(（]\s+[)）]/.test(text) && !CALCULATING.includes(subject);
+  const share = fillsIn || optionsIn(text).length > 0 ? SPACE_IN_PLACE : SPACE_BY_DIFFICULTY[difficulty];
+  return share * WORKING_SPACE_MM[workingSpace];
 }
 
 function imageContent(question: Question, media: Media): Content {
@@ -79,11 +87,9 @@ async function itemsOf({ questions, options, language, seed, words }: SheetOrder
   const faces = await Promise.all(questions.map((question) => printableFace(question, options.face, media)));
   const items: Item[] = [];
   for (const [at, question] of questions.entries()) {
-    const { text, subject, difficulty } = question;
+    const { text, subject } = question;
     const label = String(at + 1);
-    const spaceMm =
-      WORKING_SPACE_MM[options.workingSpace] *
-      (optionsIn(text).length > 0 ? SPACE_FOR_A_CHOICE : SPACE_BY_DIFFICULTY[difficulty]);
+    const spaceMm = spaceFor(question, options);
     const asked =
       faces[at] === 'image'
         ? numbered(label, 'pictured', imageContent(question, media))
@@ -106,13 +112,20 @@ async function itemsOf({ questions, options, language, seed, words }: SheetOrder
 }
 
 async function answerContent({ label, answer }: Item, words: SheetWords, explained: boolean): Promise<Content> {
-  const source = answer.answerSource === 'tutor' ? `  (${words.fromModel})` : '';
-  const parts = [
-    answer.correctAnswer ? textContent(answer.correctAnswer + source) : textContent(words.noAnswer, 'aside'),
+  const remarks = [
+    !answer.correctAnswer && words.noAnswer,
+    answer.answerSource === 'tutor' && `(${words.fromModel})`,
+    explained && answer.explanation.replace(/\s*\n\s*(=?)/g, (_, equals) => (equals ? ' =' : '  ›  ')),
   ];
-  if (explained && answer.explanation)
-    parts.push(textContent(answer.explanation.replace(/\s*\n\s*/g, '  ▸ '), 'aside'));
-  return numbered(label, 'answer', stacked(await Promise.all(parts)));
+  const aside = remarks.filter(Boolean).join('  ');
+  const [main, rest, whole] = await Promise.all([
+    typesetHtml(answer.correctAnswer, true),
+    typesetHtml(aside, true),
+    typesetHtml(`${answer.correctAnswer}　　${aside}`, true),
+  ]);
+  const { fontMm, heightMm } = fitText(whole, ANSWER_FONT_MM);
+  const html = `<div style="font-size:${fontMm}mm"><strong>${main.html}</strong> <small>${rest.html}</small></div>`;
+  return numbered(label, 'answer', { heightMm, html: async () => html });
 }
 
 /** The answers are one page to tear off, so the working is printed only when it fits there too. */

@@ -10,9 +10,9 @@ import { useCommonStrings } from '../../i18n/index.ts';
 import { type ScreenProps, useNavigator } from '../../navigation/routes.ts';
 import {
   Button,
+  Chip,
   Column,
   IconButton,
-  Row,
   RuledCard,
   Screen,
   space,
@@ -67,7 +67,7 @@ function Marking({ sheet }: { sheet: Sheet }): ReactElement {
   }
 
   const head = (
-    <Column gap="xs" style={styles.head}>
+    <Column style={styles.head}>
       <RuledCard>
         <View>
           <Text variant="title" tone="accent" tabular>
@@ -78,17 +78,18 @@ function Marking({ sheet }: { sheet: Sheet }): ReactElement {
           </Text>
         </View>
       </RuledCard>
-      <Row wrap style={styles.guide}>
-        <Text variant="small" tone="muted" style={styles.hint}>
+      <View style={styles.guide}>
+        <Text variant="small" tone="muted">
           {t('tickHint')}
         </Text>
-        <Button
-          kind="quiet"
-          icon={withAnswers ? EyeOff : Eye}
-          label={t(withAnswers ? 'hideAnswers' : 'showAnswers')}
+        <Chip
+          role="checkbox"
+          label={t('showAnswers')}
+          trailingIcon={withAnswers ? Eye : EyeOff}
+          selected={withAnswers}
           onPress={() => setWithAnswers(!withAnswers)}
         />
-      </Row>
+      </View>
     </Column>
   );
 
@@ -126,6 +127,5 @@ function Marking({ sheet }: { sheet: Sheet }): ReactElement {
 
 const styles = StyleSheet.create({
   head: { paddingHorizontal: space.lg, paddingVertical: space.xs },
-  guide: { paddingTop: space.xs, rowGap: 0 },
-  hint: { flexBasis: '45%', flexGrow: 1 },
+  guide: { alignItems: 'flex-start' },
 });

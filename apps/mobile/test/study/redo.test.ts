@@ -1,0 +1,69 @@
+import { addDays } from '@notebook/domain';
+import { expect, test } from 'vitest';
+import { answerOf } from '../../src/features/notebook/answer.ts';
+import { faceOf } from '../../src/features/notebook/face.ts';
+import { keysFor, withKey } from '../../src/features/redo/answer-keys.ts';
+import { changeTurn, leaveTurn, startSession, turnsLeft } from '../../src/features/redo/session.ts';
+
+function sessionOf(count: number) {
+  let attempts = 0;
+  const questions = Array.from({ length: count }, (_, late) => ({
+    id: `late-${late}`,
+    nextDue: addDays('2027-03-01', -late),
+    createdAt: '',
+  }));
+  return startSession(questions, () => `attempt-${attempts++}`);
+}
+
+test('a session takes the twenty most overdue questions', () => {
+  const ids = sessionOf(25).turns.map(({ questionId }) => questionId);
+  expect([ids.length, ids[0], ids.at(-1)]).toEqual([20, 'late-24', 'late-5']);
+});
+
+test('a second verdict, or a tap meant for an earlier turn, changes nothing', () => {
+  const judged = changeTurn(sessionOf(3), 'attempt-0', { stage: 'right' });
+  expect(changeTurn(judged, 'attempt-0', { stage: 'wrong' })).toBe(judged);
+  const second = leaveTurn(judged, 'attempt-0');
+  expect(leaveTurn(second, 'attempt-0')).toBe(second);
+  expect(changeTurn(second, 'attempt-0', { stage: 'wrong' })).toBe(second);
+  expect([turnsLeft(judged).length, turnsLeft(leaveTurn(second, 'attempt-1')).length]).toEqual([2, 1]);
+});
+
+test('the keys lead with what the question needs', () => {
+  expect(keysFor('Pick one.\nA. lives B. lived C. has lived', 'english')).toEqual(['A', 'B', 'C']);
+  expect(keysFor('2时○120分', 'math').slice(0, 4)).toEqual(['>', '<', '=', '/']);
+  expect(keysFor('求∠A、∠B、∠C的度数', 'math')[0]).toBe('/');
+  expect(keysFor('补写诗句', 'chinese')).toEqual([]);
+});
+
+test('a key replaces the selection, or else goes at the end', () => {
+  expect(withKey('1234', { start: 1, end: 3 }, '/')).toEqual({ text: '1/4', caret: { start: 2, end: 2 } });
+  expect(withKey('7', null, '……').text).toBe('7……');
+});
+
+test('calculation fills in a missing answer, but neither overrules nor explains one that it disagrees with', () => {
+  const typedByGuest = { text: '解方程 2x+3=11', correctAnswer: '', explanation: '', answerSource: 'none' } as const;
+  expect(answerOf(typedByGuest, 'zh')).toMatchObject({
+    correctAnswer: 'x=4',
+    explanation: expect.stringContaining('2x=8'),
+  });
+  expect(answerOf({ ...typedByGuest, correctAnswer: '4' }, 'zh').explanation).toContain('2x=8');
+  expect(answerOf({ ...typedByGuest, correctAnswer: 'x=7' }, 'zh')).toMatchObject({
+    correctAnswer: 'x=7',
+    explanation: '',
+  });
+  expect(answerOf({ ...typedByGuest, text: '谁写了《静夜思》？' }, 'zh').correctAnswer).toBe('');
+});
+
+test.each([
+  ['36+27=', 'blank', 'image', 'image'],
+  ['36+27=', 'blank', 'text', 'text'],
+  ['图书馆有 120 本书', 'blank', 'text', 'text'],
+  ['如图，求∠A', 'blank', 'text', 'image'],
+  ['求阴影部分的面积', 'blank', 'text', 'image'],
+  ['Use the graph to find x', 'blank', 'text', 'image'],
+  ['36+27=', null, 'image', 'text'],
+  ['', null, 'text', 'image'],
+] as const)('"%s" with the blank image %s, wanted as %s, is asked as %s', (text, blankImageKey, wanted, face) => {
+  expect(faceOf({ text, blankImageKey, strokes: [] }, wanted)).toBe(face);
+});

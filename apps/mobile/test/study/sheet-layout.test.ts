@@ -1,0 +1,86 @@
+import fc from 'fast-check';
+import { expect, onTestFinished, test } from 'vitest';
+import { launchChromium } from '../../../../dev/chromium.ts';
+import { aKey, aQuestion } from '../../../api/test/support/records.ts';
+import { MediaUnavailableError } from '../../src/data/services/errors.ts';
+import { composeSheet, type SheetOrder } from '../../src/features/sheets/compose-sheet.ts';
+
+const words = {
+  fields: ['Name'],
+  answers: 'Answers',
+  noAnswer: 'None',
+  fromModel: 'Model',
+  subject: String,
+  page: String,
+};
+const present = { uri: async () => 'file', dataUri: async () => 'data:,' };
+
+async function htmlOf(questions: SheetOrder['questions'], options: Partial<SheetOrder['options']>, media = present) {
+  const order = { title: 'Sheet', questions, words, seed: 1, language: 'en' as const };
+  const documents = await composeSheet(
+    { ...order, options: { face: 'image', workingSpace: 'small', similar: 0, ...options } },
+    media,
+  );
+  return Promise.all(documents.map((document) => document()));
+}
+
+const phrases = [
+  '外婆家门前有一棵老槐树，',
+  'The quick brown fox jumps. ',
+  'WORDS IN CAPITALS ',
+  '$\\frac{12}{35}+\\sqrt{x^2+1}$，',
+  '\n',
+  '________',
+  '1234567890',
+  '“好！”',
+];
+const text = (most: number) =>
+  fc.array(fc.constantFrom(...phrases), { maxLength: most, size: 'max' }).map((parts) => parts.join(''));
+
+test('whatever their length or shape, questions and answers stay whole inside their pages', async () => {
+  const side = fc.integer({ min: 40, max: 2000 });
+  const drawn = fc.record({
+    text: fc.oneof(text(8), text(80), text(500), fc.constant('如图')),
+    correctAnswer: text(30),
+    imageSize: fc.record({ width: side, height: side }),
+    textHeightPx: fc.option(fc.integer({ min: 8, max: 120 })),
+    subject: fc.constantFrom('math', 'english'),
+  });
+  const questions = fc
+    .sample(drawn, { seed: 3, numRuns: 40 })
+    .map((fields) => aQuestion({ ...fields, blankImageKey: aKey() }));
+  const browser = await launchChromium();
+  onTestFinished(() => browser.close());
+  const page = await browser.newPage();
+  const overflowsPx: number[] = [];
+  for (const html of await htmlOf(questions, { face: 'text' })) {
+    await page.setContent(html);
+    const measured = await page.$$eval('article', (articles) =>
+      articles.map((article) =>
+        Math.max(
+          article.getBoundingClientRect().bottom - article.parentElement!.getBoundingClientRect().bottom,
+          article.scrollWidth - article.clientWidth,
+        ),
+      ),
+    );
+    overflowsPx.push(...measured);
+  }
+  expect(overflowsPx).toHaveLength(2 * questions.length);
+  expect(Math.max(...overflowsPx)).toBeLessThanOrEqual(1);
+});
+
+test('a question whose image is not on the phone is typeset, unless it has a figure', async () => {
+  const absent = { ...present, uri: () => Promise.reject(new MediaUnavailableError()) };
+  const sheetOf = (text: string) => htmlOf([aQuestion({ text, blankImageKey: aKey() })], {}, absent);
+  expect((await sheetOf('36+27='))[0]).toContain('>36+27=<');
+  await expect(sheetOf('如图，求∠A')).rejects.toThrow(MediaUnavailableError);
+});
+
+test('a typeset question loses its old number and points, and keeps the numbers of its parts', async () => {
+  const texts = ['7.（6分）(1) 求和 (2) 求差', '(1) 求积 (2) 求商', '(3) 1.5+2='];
+  const [html] = await htmlOf(
+    texts.map((text) => aQuestion({ text })),
+    { face: 'text' },
+  );
+  for (const printed of ['>(1) 求和 (2) 求差<', '>(1) 求积 (2) 求商<', '>1.5+2=<']) expect(html).toContain(printed);
+});
