@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { PHOTO } from '../../apps/api/test/support/records.ts';
 import { inspect } from '../support/inspect.ts';
 import { button, openAsGuest, openSignedIn, see, tab } from '../support/phone.ts';
 
@@ -24,6 +25,14 @@ test('a premium note opens the Paywall for a free user, and opens itself once th
 
 test('a free note shows its headings, lists, table, figure and formulas, and reads again offline', async () => {
   const page = await openAsGuest();
+  const linked = 'https://images.test/linked.jpg';
+  await page.context().route(linked, (route) => route.abort());
+  await page.route(linked, (route) => route.fulfill({ body: PHOTO, contentType: 'image/jpeg' }), { times: 1 });
+  await page.route('**/v1/notes/*', async (route) => {
+    const note = await (await route.fetch()).json();
+    await route.fulfill({ json: { ...note, bodyHtml: `${note.bodyHtml}<img src="${linked}" alt="Linked" />` } });
+  });
+  const keptPicture = (name) => page.getByRole('img', { name }).locator('img[src^="data:"]');
   async function readNote() {
     await tab(page, 'Notes').click();
     await button(page, /Fractions without slips/).click();
@@ -31,10 +40,7 @@ test('a free note shows its headings, lists, table, figure and formulas, and rea
     await page.getByRole('cell', { name: 'Multiply', exact: true }).waitFor();
     await page.getByRole('listitem').filter({ hasText: 'Stopping early.' }).waitFor();
     await page.getByRole('img', { name: '\\frac{6}{8}' }).locator('path').first().waitFor();
-    await page
-      .getByRole('img', { name: /three sixths shaded/ })
-      .locator('img')
-      .waitFor({ state: 'attached' });
+    for (const name of ['three sixths shaded', 'Linked']) await keptPicture(name).waitFor({ state: 'attached' });
   }
   await readNote();
   await inspect(page, 'note');

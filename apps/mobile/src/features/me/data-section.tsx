@@ -3,7 +3,7 @@ import Download from 'lucide-react-native/icons/download';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import Upload from 'lucide-react-native/icons/upload';
 import { type ReactElement, useState } from 'react';
-import { ArchiveError, type OnProgress, useData, useStanding, useSyncStatus } from '../../data/index.ts';
+import { ArchiveError, type OnProgress, useData, useSession, useStanding, useSyncStatus } from '../../data/index.ts';
 import { usePorts } from '../../ports/context.ts';
 import { Card, Divider, type Glyph, ListRow, Section, useConfirm, useToast } from '../../ui/index.ts';
 import { useStrings } from './strings.ts';
@@ -66,8 +66,10 @@ export function DataSection(): ReactElement {
 function SyncRow(): ReactElement {
   const t = useStrings();
   const { sync } = useData();
+  const expired = useSession() === 'expired';
   const { state, unsent, overLimit } = useSyncStatus();
-  if (state === 'local') return <ListRow icon={Cloud} label={t('sync')} value={t('sync.local')} />;
+  if (state === 'local')
+    return <ListRow icon={Cloud} label={t('sync')} value={t(expired ? 'sync.paused' : 'sync.local')} />;
   const waiting = overLimit > 0 ? t('overLimit', { count: overLimit }) : t('unsent', { count: unsent });
   const cause = state === 'synced' ? '' : `${t(`sync.${state}`)} · `;
   return (

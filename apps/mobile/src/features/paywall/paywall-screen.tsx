@@ -11,9 +11,12 @@ import { PolicyLinks } from '../sign-in/policy-links.tsx';
 import { Benefits, Reason } from './pitch.tsx';
 import { PlanPicker } from './plan-picker.tsx';
 import { usePaywallStrings } from './strings.ts';
-import { type CheckoutNotice, useCheckout } from './use-checkout.ts';
+import { useCheckout } from './use-checkout.ts';
 import { useLeaveWhenGranted } from './use-leave-when-granted.ts';
 import { useStorefront } from './use-storefront.ts';
+
+/** The footer does not scroll, so its text grows less. */
+const FOOTER_TEXT = { centred: true, maxFontSizeMultiplier: 1.4 } as const;
 
 export function PaywallScreen({ route }: ScreenProps<'Paywall'>): ReactElement {
   const t = usePaywallStrings();
@@ -33,7 +36,12 @@ export function PaywallScreen({ route }: ScreenProps<'Paywall'>): ReactElement {
 
   const footer = product && (
     <>
-      <SmallPrint product={product} notice={notice} />
+      {notice && (
+        <Text {...FOOTER_TEXT} role="alert" aria-live="polite" variant="small" tone={notice.tone} strong>
+          {notice.message}
+        </Text>
+      )}
+      {!undelivered && <Cost product={product} />}
       {signedIn ? (
         <Button label={t('subscribe')} disabled={undelivered} onPress={() => subscribe(product.plan)} />
       ) : (
@@ -70,22 +78,12 @@ export function PaywallScreen({ route }: ScreenProps<'Paywall'>): ReactElement {
   );
 }
 
-/** Beside the button: what a tap will cost, or what became of the last one. */
-function SmallPrint({ product, notice }: { product: Product; notice: CheckoutNotice | null }): ReactElement {
+function Cost({ product: { plan, price: amount, trialDays } }: { product: Product }): ReactElement {
   const t = usePaywallStrings();
-  const price = t(`price.${product.plan}`, { price: product.price });
-  const cost = product.trialDays ? t('trialSummary', { count: product.trialDays, price }) : t('summary', { price });
+  const price = t(`price.${plan}`, { price: amount });
   return (
-    <Text
-      role="status"
-      aria-live="polite"
-      centred
-      strong={notice !== null}
-      variant={notice ? 'small' : 'caption'}
-      tone={notice?.tone ?? 'muted'}
-      maxFontSizeMultiplier={1.4}
-    >
-      {notice?.message ?? cost}
+    <Text {...FOOTER_TEXT} variant="caption" tone="muted">
+      {trialDays ? t('trialSummary', { count: trialDays, price }) : t('summary', { price })}
     </Text>
   );
 }

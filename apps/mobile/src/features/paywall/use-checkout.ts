@@ -7,7 +7,7 @@ import { isPassing } from './store-link.ts';
 import { useStoreLink } from './store-provider.tsx';
 import { usePaywallStrings } from './strings.ts';
 
-export interface CheckoutNotice {
+interface CheckoutNotice {
   tone: 'notice' | 'wrong';
   message: string;
 }
