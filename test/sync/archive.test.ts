@@ -87,7 +87,11 @@ test('a file that holds zip signatures comes back whole', async () => {
 
 test('an archive that was unpacked and zipped again imports, and its stray files go nowhere', async () => {
   const source = await smallNotebook();
-  const strays = { '.DS_Store': JPEG, 'files/../../phone.json': JPEG, [`files/${randomUUID()}/unused.jpg`]: JPEG };
+  const strays = {
+    '.DS_Store': JPEG,
+    'files/../../../phone/99.json': JPEG,
+    [`files/${randomUUID()}/unused.jpg`]: JPEG,
+  };
   const entries = Object.entries({ ...unzipSync(await exported(source)), ...strays }).reverse();
   const target = await world.phone();
 

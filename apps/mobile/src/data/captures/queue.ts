@@ -1,4 +1,5 @@
 import { ApiError, type Capture, FREE_LIMITS, type Limit, type MediaKey } from '@notebook/domain';
+import { deepEqual } from 'rxdb';
 import { Subject, Subscription } from 'rxjs';
 import type { Context } from '../context.ts';
 import type { Media } from '../media/media.ts';
@@ -105,9 +106,11 @@ export class CaptureQueue {
       await this.uploadPhotos(row, progress);
       return this.call(row);
     });
-    await store.captures.update([row.id], (now) =>
-      withServerCapture(now.errand === row.errand ? { ...now, errand: null, refusal: null } : now, capture),
-    );
+    await store.captures.update([row.id], (now) => {
+      const sent = now.errand === row.errand ? { ...now, errand: null, refusal: null } : now;
+      // A pull that overtook the reply knows better.
+      return deepEqual(now.server, row.server) ? withServerCapture(sent, capture) : sent;
+    });
     if (capture.status !== 'failed' && !capture.fromStoredPages) this.account.countScan();
   }
 

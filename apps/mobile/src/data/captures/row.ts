@@ -77,12 +77,11 @@ export const captureSummariser: Summariser<CaptureRow, CaptureSummary> = {
   },
 };
 
-/** Takes in a capture from a pull or a reply. The two can overtake each other, so an older state is ignored. */
+/** Takes in a capture as the server holds it. A Retry stays owed for as long as the failure is the same one. */
 export function withServerCapture(row: CaptureRow | undefined, server: Capture): CaptureRow {
   if (server.deleted) return captureRow(server.id, {});
   if (!row) return captureRow(server.id, { server });
   if (!requestOf(row)) return { ...row, errand: 'delete' };
-  if (row.server && row.server.updatedAt > server.updatedAt) return row;
   const stillFailed = row.server?.status === 'failed' && server.updatedAt === row.server.updatedAt;
   return {
     ...row,

@@ -75,13 +75,13 @@ export async function openCaptures(context: Context, media: Media, queue: Captur
     );
   }
 
-  /** A photo that the phone cannot cut, being damaged or on another phone, has no local drafts. */
-  function localDrafts(id: string): Promise<Draft[] | null> {
+  async function localDrafts({ id, photos }: CaptureView): Promise<Draft[]> {
+    await Promise.all(photos.map(({ imageKey }) => media.uri(imageKey)));
     return media.whileAdding(async () => {
       const row = (await table.row(id))!;
       if (row.localDrafts.length > 0) return row.localDrafts;
-      const drafts = await cutLocalDrafts(ports.images, media, id, requestOf(row)?.photos ?? []).catch(() => null);
-      if (drafts) await table.update([id], (now) => (requestOf(now) ? { ...now, localDrafts: drafts } : now));
+      const drafts = await cutLocalDrafts(ports.images, media, id, photos);
+      await table.update([id], (now) => (requestOf(now) ? { ...now, localDrafts: drafts } : now));
       return drafts;
     });
   }
@@ -91,7 +91,9 @@ export async function openCaptures(context: Context, media: Media, queue: Captur
     if (!row || view?.mode !== 'mistake') return null;
     if (view.status === 'done') return draftsOf(row.server!, savedIn(store));
     if (row.localDrafts.length > 0) return row.localDrafts;
-    return view.status === 'processing' || view.waiting === 'uploading' ? null : localDrafts(row.id);
+    if (view.status === 'processing' || view.waiting === 'uploading') return null;
+    // A photo that the phone cannot cut, being damaged or on another phone, has no local drafts.
+    return localDrafts(view).catch(() => null);
   }
 
   async function file(row: CaptureRow): Promise<void> {

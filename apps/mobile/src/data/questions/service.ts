@@ -93,17 +93,20 @@ export function createQuestions(context: Context, media: Media): QuestionService
         distinctUntilChanged(deepEqual),
       ),
 
-    addGradeItems: (captureId, items) =>
-      media.whileAdding(async () => {
-        const pages = (await store.captures.row(captureId))?.server?.pages ?? [];
-        for (const item of items) {
-          if (savedId(item.questionId)) continue;
-          const page = pages.find(({ id }) => id === item.pageId);
-          if (!page) throw new MediaUnavailableError(`Capture ${captureId} has no page ${item.pageId}`);
+    async addGradeItems(captureId, items) {
+      const pages = (await store.captures.row(captureId))?.server?.pages ?? [];
+      for (const item of items.filter(({ questionId }) => !savedId(questionId))) {
+        const page = pages.find(({ id }) => id === item.pageId);
+        if (!page) throw new MediaUnavailableError(`Capture ${captureId} has no page ${item.pageId}`);
+        // Fetched first, so that a slow download keeps no new photo from being saved.
+        await Promise.all([media.uri(page.pageKey), media.uri(page.restoredPageKey)]);
+        await media.whileAdding(async () => {
+          if (savedId(item.questionId)) return;
           await saveDraft(captureId, await draftFromGradeItem(ports.images, media, page, item));
-        }
-        return get(items.flatMap(({ questionId }) => savedId(questionId) ?? []));
-      }),
+        });
+      }
+      return get(items.flatMap(({ questionId }) => savedId(questionId) ?? []));
+    },
 
     async recordAttempt(attempt) {
       await table.update([attempt.questionId], (row) => {

@@ -6,7 +6,8 @@ import { z } from 'zod';
 import type { Files } from '../../ports/files.ts';
 import { newId } from '../ids.ts';
 
-const PATH = 'phone.json';
+const FOLDER = 'phone';
+const pathOf = (generation: number): string => `${FOLDER}/${generation}.json`;
 
 const savedSchema = z.object({
   version: z.literal(1),
@@ -24,28 +25,37 @@ const savedSchema = z.object({
 });
 export type SavedPhoneState = z.infer<typeof savedSchema>;
 
-/** What the phone knows before any notebook is open, in one file that is replaced atomically. */
+/**
+ * What the phone knows before any notebook is open. iOS cannot replace a file in one step, so each save writes a file
+ * with the next number and only then removes the last.
+ */
 export class PhoneState {
   /** Changes only once the change is on disk. */
   readonly saved: BehaviorSubject<SavedPhoneState>;
   private readonly files: Files;
   private readonly inTurn = pLimit(1);
+  private generation: number;
 
-  private constructor(files: Files, state: SavedPhoneState) {
+  private constructor(files: Files, generation: number, state: SavedPhoneState) {
+    this.generation = generation;
     this.files = files;
     this.saved = new BehaviorSubject(state);
   }
 
   static async open(files: Files): Promise<PhoneState> {
-    const uri = await files.locate(PATH);
+    const numbers = (await files.list(FOLDER)).map(
+      ({ path }) => Number.parseInt(path.slice(FOLDER.length + 1), 10) || 0,
+    );
+    const generation = Math.max(0, ...numbers);
+    const uri = await files.locate(pathOf(generation));
     if (uri) {
       let json = '';
       await files.read(uri, async (chunk) => {
         json += strFromU8(chunk, true);
       });
-      return new PhoneState(files, savedSchema.parse(JSON.parse(json)));
+      return new PhoneState(files, generation, savedSchema.parse(JSON.parse(json)));
     }
-    const phone = new PhoneState(files, {
+    const phone = new PhoneState(files, generation, {
       version: 1,
       introSeen: false,
       language: null,
@@ -63,7 +73,8 @@ export class PhoneState {
   save(change: Partial<SavedPhoneState>): Promise<void> {
     return this.inTurn(async () => {
       const next = savedSchema.parse({ ...this.saved.value, ...change });
-      await this.files.write(PATH, (append) => append(strToU8(JSON.stringify(next))));
+      await this.files.write(pathOf(this.generation + 1), (append) => append(strToU8(JSON.stringify(next))));
+      await this.files.remove(pathOf(this.generation++)).catch(console.error);
       this.saved.next(next);
     });
   }

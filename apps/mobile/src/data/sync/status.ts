@@ -5,7 +5,10 @@ import type { SyncStatus } from '../services/index.ts';
 import type { Store } from '../store/store.ts';
 import { isOverLimit } from './synced-row.ts';
 
-export function countUnsent(store: Store, uploads: ReadonlySet<MediaKey>): Pick<SyncStatus, 'unsent' | 'overLimit'> {
+export function countUnsent(
+  store: Store,
+  uploads: ReadonlySet<MediaKey>,
+): Pick<SyncStatus, 'unsent' | 'overLimit'> & { sendable: number } {
   const isWaiting = (key: MediaKey): boolean => uploads.has(key);
   const records = [
     ...store.questions.where(
@@ -17,6 +20,7 @@ export function countUnsent(store: Store, uploads: ReadonlySet<MediaKey>): Pick<
   const captures = store.captures.where(({ errand, onServer, deleted }) => errand || !(onServer || deleted));
   return {
     unsent: records.length + captures.length,
+    sendable: [...records, ...captures.filter(({ errand }) => errand)].filter(({ refusal }) => !refusal).length,
     overLimit:
       records.filter(({ refusal }) => isOverLimit(refusal)).length + captures.filter(({ refusal }) => refusal).length,
   };

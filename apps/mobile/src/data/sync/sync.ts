@@ -71,9 +71,9 @@ export async function openSync(
   }
 
   function status(): SyncStatus {
-    const counts = countUnsent(store, uploads.waiting);
+    const { sendable, ...counts } = countUnsent(store, uploads.waiting);
     const signedIn = link.value === 'connected' || link.value === 'offline';
-    const busy = server.reachable.value === null || isPulling() || counts.unsent > counts.overLimit;
+    const busy = server.reachable.value === null || isPulling() || sendable > 0;
     let state: SyncStatus['state'] = busy ? 'syncing' : 'synced';
     if (server.reachable.value === false || exchangeFailed.value) state = 'unreachable';
     if (link.value !== 'connected') state = signedIn ? 'offline' : 'local';
@@ -94,7 +94,8 @@ export async function openSync(
   const scansChanged = store.captures.changes.pipe(
     filter((changes) =>
       changes.some(
-        ({ before, after }) => after.onServer && (!before || (after.status === 'failed' && before.status !== 'failed')),
+        ({ before, after }) =>
+          after.onServer && (!before?.onServer || (after.status === 'failed' && before.status !== 'failed')),
       ),
     ),
   );
