@@ -40,7 +40,7 @@ function NoteBlock({ block, look }: BlockProps): ReactElement {
     case 'caption':
       return <Words spans={block.spans} look={{ ...look, ...LOOKS[block.kind] }} />;
     case 'formula':
-      return <MathText centred style={styles.formula}>{`$\\displaystyle ${block.tex}$`}</MathText>;
+      return <MathText centred>{`$\\displaystyle ${block.tex}$`}</MathText>;
     case 'list':
       return <List block={block} look={look} />;
     case 'quote':
@@ -63,7 +63,7 @@ function Words({ spans, look, heading }: { spans: Span[]; look: Look; heading?: 
   return (
     <Text {...look} role={heading ? 'heading' : undefined} style={heading && styles.heading}>
       {spans.map(({ text, marks }, index) => (
-        <MathText key={index} {...look} style={marks.map((mark) => styles[mark])}>
+        <MathText key={index} {...look} compact={spans.length > 1} style={marks.map((mark) => styles[mark])}>
           {text}
         </MathText>
       ))}
@@ -130,7 +130,6 @@ const useStyles = themedStyles((colors) => ({
   s: { color: colors.wrong, textDecorationLine: 'line-through' },
   mark: { backgroundColor: colors.noticeSoft, color: colors.notice, fontWeight: '600' },
   heading: { marginTop: space.sm },
-  formula: { paddingBottom: space.sm },
   quote: { backgroundColor: colors.accentSoft, borderRadius: radius.md, padding: space.lg },
   line: { flexDirection: 'row' },
   marker: { minWidth: space.xl, paddingRight: space.sm },
