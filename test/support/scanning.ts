@@ -1,7 +1,9 @@
 import type { Box, CaptureMode, Point } from '@notebook/domain';
 import { renderSample } from '@notebook/training/samples';
 import type { Locator, Page } from 'playwright-core';
-import { button, pickFiles } from './phone.ts';
+import type { Client } from '../../apps/api/test/support/client.ts';
+import { clientFor } from './account-client.ts';
+import { button, newPhoneNumber, openSignedIn, pickFiles } from './phone.ts';
 
 type SampleName = Parameters<typeof renderSample>[0];
 
@@ -90,4 +92,28 @@ export async function saveSample(
   );
   await saveButton(page).click();
   await page.getByRole('tab', { name: /^(Notebook|错题本)$/ }).waitFor();
+}
+
+export function radio(page: Page, name: string | RegExp): Locator {
+  return page.getByRole('radio', { name, exact: true });
+}
+
+export function picture(page: Page, name: string): Locator {
+  return page.getByRole('img', { name, exact: true });
+}
+
+/** The account's captures and papers as the server holds them. */
+export async function serverScans(client: Client) {
+  const query = { after: 0, limit: 100 };
+  return {
+    captures: (await client.call('pullCaptures', { query })).documents,
+    papers: (await client.call('pullPapers', { query })).documents,
+  };
+}
+
+/** A signed-in phone, and the API as its account sees it. */
+export async function openWithClient(options?: Parameters<typeof openSignedIn>[0]) {
+  const phone = newPhoneNumber();
+  const page = await openSignedIn({ phone, ...options });
+  return { page, client: await clientFor(page, phone) };
 }
