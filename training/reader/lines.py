@@ -36,7 +36,7 @@ def wear(strip: Image, random: np.random.Generator) -> Image:
     width = strip.shape[1]
     if random.random() < 0.35:  # Pencil grain and uneven pressure.
         strip = strip * (1 - random.uniform(0.3, 0.8) * patches(random, width, int(random.choice([1, 2, 8, 16]))))
-    if random.random() < 0.2:  # Pieces lost to the other layer.
+    if random.random() < 0.15:  # Pieces lost to the other layer.
         strip = strip * np.clip((patches(random, width, 3) - random.uniform(0.1, 0.26)) * 10, 0, 1)
     if random.random() < 0.55:
         strip = np.asarray(cv2.GaussianBlur(strip, (5, 5), random.uniform(0.35, 0.95)), np.float32)

@@ -1,7 +1,6 @@
 """The symbol reader: convolutions over a strip, and one CTC output each for the line, numerators and denominators."""
 
 import torch
-from ink.network import convolution
 from torch import Tensor, nn
 from torch.nn import functional
 
@@ -12,6 +11,10 @@ TRACKS = 3
 CLASSES = 38
 
 FEATURES = 160
+
+
+def convolution(inputs: int, outputs: int, kernel: int = 3, stride: int | tuple[int, int] = 1) -> nn.Sequential:
+    return nn.Sequential(nn.Conv2d(inputs, outputs, kernel, stride, 1, bias=False), nn.BatchNorm2d(outputs))
 
 
 def along(inputs: int, kernel: tuple[int, int], dilation: int = 1) -> nn.Sequential:
@@ -29,7 +32,7 @@ class ReaderNetwork(nn.Module):
         super().__init__()
         self.stem = nn.Sequential(convolution(1, 16, kernel=4, stride=2), nn.ReLU(), convolution(16, 48, stride=2))
         self.strokes = convolution(48, 48)
-        self.shrink = nn.Sequential(nn.Conv2d(48, 80, 3, (2, 1), 1, bias=False), nn.BatchNorm2d(80))
+        self.shrink = convolution(48, 80, stride=(2, 1))
         self.shapes = convolution(80, 80)
         self.collapse = along(80 * HEIGHT_PX // 8, (1, 1))
         self.context = nn.ModuleList(along(FEATURES, (1, 3), dilation) for dilation in (1, 2, 1))

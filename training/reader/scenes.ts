@@ -61,8 +61,14 @@ function crossedOut(desk: Desk, left: number, text: string): number {
 function lead(desk: Desk): number {
   const { random } = desk;
   return random.weighted<() => number>([
-    [45, () => LEFT_PX],
-    [27, () => print(desk, random.chance(0.05) ? '≈' : '=', LEFT_PX) + random.between(-11, 16)],
+    [40, () => LEFT_PX],
+    [
+      7,
+      () =>
+        handwrite(desk, '=', print(desk, digits(random, random.integer(1, 2)), LEFT_PX) + random.between(-12, 8)) +
+        random.between(-8, 8),
+    ],
+    [27, () => print(desk, random.chance(0.05) ? '≈' : '=', LEFT_PX) + random.between(-16, 14)],
     [22, () => handwrite(desk, random.chance(0.07) ? '≈' : '=', LEFT_PX) + random.between(-6, 8)],
     [6, () => handwrite(desk, `${random.pick('xxxxXy')}=`, LEFT_PX) + random.between(-4, 8)],
   ])();
@@ -124,6 +130,12 @@ function printed(desk: Desk): void {
     [1, () => numberAnswer(random).replace(/…+/, '÷')],
   ])();
   print(desk, text, LEFT_PX);
+  if (!random.chance(0.3)) return;
+  // Working and notes run into the print.
+  const { left, top, bottom } = desk.slate.inked;
+  const reach = desk.pen.heightPx * random.between(0.2, 0.5);
+  const at: Point = [left + random.between(-20, 50), random.chance(0.7) ? bottom + reach : top - reach];
+  around(desk, () => write(desk.slate, desk.pen, `${wholeNumber(random)}  ${digits(random, 2)}`, at, random));
 }
 
 export const SCENES: readonly (readonly [weight: number, Scene])[] = [
@@ -132,15 +144,15 @@ export const SCENES: readonly (readonly [weight: number, Scene])[] = [
   [7, (desk) => bracketed(desk, digits(desk.random, desk.random.pick([1, 1, 2, 2, 3, 4])))],
   [3, (desk) => framed(desk, digits(desk.random, desk.random.integer(1, 3)), 'box')],
   [0.7, (desk) => framed(desk, desk.random.pick('1234'), 'ring')],
-  [9, sign],
-  [5, choice],
+  [7, sign],
+  [4, choice],
   [5, (desk) => handwrite(desk, desk.random.pick(['', '=']) + expression(desk.random, 0), LEFT_PX)],
   [2.5, (desk) => handwrite(desk, desk.random.pick(['', '=']) + expression(desk.random, 0.7), LEFT_PX)],
   [
     3,
     (desk) => handwrite(desk, words(desk.random) + desk.random.pick(['', '', ':', wholeNumber(desk.random)]), LEFT_PX),
   ],
-  [11, printed],
+  [12, printed],
 ];
 
 /** What a real crop also holds: the edges of neighbouring lines, rules, a teacher's stroke and specks. */

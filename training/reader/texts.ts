@@ -22,7 +22,7 @@ function decimal(random: Random): string {
 }
 
 export function fraction(random: Random): string {
-  const whole = random.chance(0.18) ? random.pick([1, 1, 2, random.integer(1, 19)]) : '';
+  const whole = random.chance(0.24) ? random.pick([1, 1, 2, random.integer(1, 19)]) : '';
   const top = random.chance(0.2) ? '1' : short(random);
   const more = random.chance(0.04) ? random.pick('+-×') + random.pick([digits(random, 1), 'x', 'a']) : '';
   return `${whole}{${top}${more}|${short(random)}}`;
@@ -34,8 +34,8 @@ export function numberAnswer(random: Random): string {
     [14, () => decimal(random)],
     [4, () => `${short(random)}${'…'.repeat(random.pick([3, 3, 4, 5, 6, 6]))}${short(random)}`],
     [2, () => `${short(random)}%`],
-    [1.5, () => `-${short(random)}`],
-    [1.5, () => `${short(random)}:${short(random)}`],
+    [1, () => `-${short(random)}`],
+    [0.8, () => `${short(random)}:${short(random)}`],
     [0.6, () => `${short(random)}/${short(random)}`],
   ])();
 }

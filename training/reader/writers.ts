@@ -18,6 +18,8 @@ export interface Writer {
   rule(from: Point, to: Point): void;
 }
 
+const THIN = '1.…:()-/';
+
 export function penWriter(hand: Hand): Writer {
   const { random, style } = hand;
   const heightPx = style.sizePx * 0.76;
@@ -26,12 +28,18 @@ export function penWriter(hand: Hand): Writer {
   const linksZeros = random.chance(0.15);
   const dotLift = random.pick([0, 0, 0.1, 0.35]);
   let lastZeroTop: Point | null = null;
+  let lastGap = Infinity;
   return {
     heightPx,
     slack: 0.09,
     rule: (from, to) => hand.sketch([from, to]),
-    put(character, [x, middle], scale) {
+    put(character, [left, middle], scale) {
       const height = heightPx * scale;
+      // Digits may run into each other, but a thin sign that vanished in its neighbour could be read by nobody.
+      const leastGap = THIN.includes(character)
+        ? style.penWidthPx + height * random.between(0.04, 0.14)
+        : -0.11 * height;
+      const x = left + Math.max(0, leastGap - lastGap);
       let [own, drop] = [1, 0];
       if (character === '0') [own, drop] = [zeroScale, random.jitter(0.25) * (1 - zeroScale)];
       else if ('79'.includes(character)) [own, drop] = [tailScale, (tailScale - 1) * random.between(0.3, 0.9)];
@@ -48,7 +56,8 @@ export function penWriter(hand: Hand): Writer {
       const follows = lastZeroTop && Math.hypot(top[0] - lastZeroTop[0], top[1] - lastZeroTop[1]) < height * 0.9;
       if (character === '0' && linksZeros && follows) hand.draw([lastZeroTop!, top]);
       lastZeroTop = character === '0' ? top : null;
-      return [width - gap, '.…'.includes(character) ? Math.max(gap, height * 0.12) : gap];
+      lastGap = Math.max(gap, leastGap);
+      return [width - gap + 2 * (x - left), lastGap - (x - left)];
     },
   };
 }
@@ -123,8 +132,7 @@ function writeRun(
     const [width, gap] = writer.put(character, [x, middle], scale);
     const symbol = character === 'X' ? 'x' : character;
     slate.labels.push({ symbol: SYMBOLS.includes(symbol) ? symbol : WORD, track, x: x + width / 2 });
-    // However tightly others touch, a 1 written over its neighbour could be read by nobody.
-    x += Math.max(width + gap, writer.heightPx * scale * 0.24);
+    x += width + gap;
   }
   return x;
 }
@@ -135,13 +143,14 @@ function writeFraction(slate: Slate, writer: Writer, parts: string[], [left, mid
   const stray = (): number => random.jitter(writer.slack * height);
   const longest = Math.max(...parts.map((part) => part.length));
   const overhang = height * random.between(0.02, 0.3);
-  const bar = middle - Math.abs(stray()) * 3 + stray();
+  const bar = middle - Math.abs(stray()) * 4.5 + stray();
   const spread = height * random.between(0.58, 0.88) + (writer.slack < 0.05 ? height * 0.1 : 0);
+  const lift = Math.abs(stray()) * 1.5;
   const ends = parts.map((part, index) => {
     const x = left + overhang + (longest - part.length) * height * 0.35 + stray() * 1.5;
     const at: Point = [
       x + (part === '1' ? writer.slack * height * 3 : 0),
-      bar + (index ? spread : -spread) + stray() / 2,
+      bar + (index ? spread : -spread - lift) + stray() / 2,
     ];
     return writeRun(slate, writer, part, at, scale, index ? 'denominator' : 'numerator');
   });

@@ -1,13 +1,13 @@
 import { STRUCK, WORD } from './symbol-strip.ts';
 
 /** What a place on the page asks for. It follows from the print around the place, and never from the answer. */
-export type Form = 'number' | 'result' | 'comparison' | 'operator' | 'short' | 'working';
+export type Form = 'digits' | 'number' | 'lead' | 'result' | 'comparison' | 'operator' | 'short' | 'working';
 
 const WHOLE = '(?:0|[1-9]\\d*)';
 const PLAIN = `${WHOLE}(?:\\.\\d+)?`;
 const NUMBER = new RegExp(`^-?(?:${PLAIN}%?|(?:[1-9]\\d* )?${PLAIN}/${PLAIN}|${WHOLE}……${WHOLE}|${PLAIN}:${PLAIN})$`);
 const TERM = `\\(*-?(?:(?:[1-9]\\d* )?${PLAIN}(?:/${PLAIN}|……${WHOLE})?[xy%]?|[xy])\\)*`;
-const WORKING = new RegExp(`^[=≈]?${TERM}(?:(?:[-+×÷=≈<>:]|(?=\\())${TERM})*=?$`);
+const WORKING = new RegExp(`^(?:[=≈]|\\(\\d+\\)|\\d+\\.)?${TERM}(?:(?:[-+×÷=≈<>:]|(?=\\())${TERM})*=?$`);
 const UNIT = new RegExp(`\\(${WORD}+\\)?`, 'g');
 
 /** What stands when the crossed-out part is left out: the correction after it or, failing that, before it. */
@@ -32,7 +32,10 @@ const when = (pattern: RegExp, text: string): string | undefined => (pattern.tes
 const unwrapped = (text: string): string => text.replace(/^\(|\)$/g, '');
 
 const SPELLINGS: Record<Form, (text: string) => string | undefined> = {
-  number: (text) => when(NUMBER, unwrapped(text.replace(/^[=≈]+/, ''))),
+  number: (text) => when(NUMBER, unwrapped(text.replace(/^.*[=≈]/, ''))),
+  digits: (text) => when(/^[1-9]\d*$/, text),
+  /** What stands before a fraction, as an equals sign and the whole part, if there is one. */
+  lead: (text) => when(/^=(?:[1-9]\d*)?$/, `=${text.replace(/^.*[=≈]/, '')}`),
   /** The last line of working. */
   result: (text) => when(NUMBER, /[=≈]([^=≈]*)$/.exec(text)?.[1] ?? ''),
   comparison: (text) => when(/^[<>=]$/, unwrapped(text).replace(/^7$/, '>')),

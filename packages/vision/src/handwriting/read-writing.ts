@@ -10,14 +10,14 @@ import { secondOpinion } from './second-opinion.ts';
 import { WORD } from './symbol-strip.ts';
 
 /** A reading less likely than this is "not recognised", whether or not it is the right answer. */
-export const TRUSTED = 0.7;
+export const TRUSTED = 0.55;
 export const UNREAD: Candidate = { text: '', probability: 0 };
 
 export const HAS_FRACTION = /\{/;
 export const HAS_NO_WORDS = new RegExp(`^(?:${WORD}:)?(?:[^${WORD}]|\\(${WORD}+)*$`);
 
 /** Above this, asking the slower recogniser changes nothing. */
-const BEYOND_DOUBT = 0.995;
+const BEYOND_DOUBT = 0.98;
 /** No one look can rule a reading out altogether. */
 const FLOOR = 0.002;
 /** A reading of the wrong form counts this much against those of the right one. */
@@ -29,7 +29,7 @@ export interface Writing {
   /** The height of the print beside it. */
   textHeightPx: number;
   /** The same place on the page itself, print and all, in case a stroke was given to the wrong layer. */
-  inPlace?: Patch;
+  inPlace?: Patch & { form: Form };
   /** Gives up unless the transcript of the first look matches this. */
   onlyIf?: RegExp;
 }
@@ -85,9 +85,11 @@ export async function readWriting(
     lookOf(form, first, 1),
     lookOf(form, await (isStacked ? see(alone, 1.04, 1.4) : see(alone, 1.5, 1)), 1),
   ];
-  if (inPlace) looks.push(lookOf(form, await (isStacked ? see(inPlace, 1.06, 1.25) : see(inPlace, 1.25, 1.05)), 1.5));
+  if (inPlace)
+    looks.push(lookOf(inPlace.form, await (isStacked ? see(inPlace, 1.06, 1.25) : see(inPlace, 1.25, 1.05)), 1.5));
   if (!isStacked && pool(looks).probability < BEYOND_DOUBT) {
-    const opinion = lookOf(form, await secondOpinion(ocr, alone.image, framed(alone.rect, 1.3)), 2);
+    const place = inPlace ?? { ...alone, form };
+    const opinion = lookOf(place.form, await secondOpinion(ocr, place.image, framed(place.rect, 1.2)), 2);
     // Where the recogniser sees nothing of the right form, it has no opinion.
     looks.push({
       ...opinion,

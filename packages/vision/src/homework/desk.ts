@@ -9,6 +9,8 @@ export interface Desk {
   readers: Readers;
   /** Ink that may be an answer: the pupil's, and print that is part of no question, as neat writing can seem. */
   looseNear: Neighbours<Blob>;
+  /** The places for answers, which compete for the ink between them. */
+  slotsNear: Neighbours<Rect>;
 }
 
 /** What the pupil wrote, and how sure the reading is. */

@@ -1,6 +1,5 @@
-import { type Cell, findCells, shapeOf } from '../layout/cells.ts';
-import { unite } from '../layout/rects.ts';
-import { isBlank, joinTokens } from '../layout/tokens.ts';
+import { type Cell, findCells } from '../layout/cells.ts';
+import { isBlank } from '../layout/tokens.ts';
 import type { PageLayout, Token } from '../layout/types.ts';
 import { type ColumnSum, findColumnSums } from './column-work.ts';
 
@@ -11,31 +10,15 @@ export type Exercise = { label: string; heading: string; tokens: Token[] } & (
   | { kind: 'prose'; cells: Cell[] }
 );
 
-/** A neat answer passes for print. What follows the equals sign of a plain sum is no part of the question. */
-function withoutAnswer(cell: Cell): Cell {
-  const end = cell.tokens.findIndex((token) => /[=≈]/.test(token.text)) + 1;
-  const tokens = cell.tokens.slice(0, end);
-  const isPlainSum = /^\(*[\d.]+%?(?:\)*[-+×÷]\(*[\d.]+%?)+\)*[=≈]$/.test(shapeOf(tokens));
-  const rest = shapeOf(cell.tokens.slice(end));
-  if (!isPlainSum || rest.length > 7 || /□|[xy]|\d[-+×÷]\d|\p{Script=Han}{2}/u.test(rest)) return cell;
-  return {
-    ...cell,
-    ...unite([...(cell.numbering?.tokens ?? []), ...tokens]),
-    tokens,
-    text: joinTokens(tokens),
-    kind: 'maths',
-  };
-}
-
 /** Sorts a page's print into exercises, in reading order, each with its number and the instruction above it. */
 export function findExercises(layout: PageLayout): Exercise[] {
-  const columnSums = findColumnSums(layout.lines);
-  const inColumns = new Set(columnSums.flatMap(({ tokens, box }) => [...tokens, box]));
+  const columnSums = findColumnSums(layout);
+  const inColumns = new Set(columnSums.flatMap(({ rows, box }) => [...rows.flat(), box]));
   const exercises: Exercise[] = [];
   let [section, instruction, number, waiting] = ['', '', '', ''];
   let prose: (Exercise & { kind: 'prose' }) | undefined;
 
-  for (const cell of findCells(layout).map(withoutAnswer)) {
+  for (const cell of findCells(layout)) {
     const { numbering, tokens } = cell;
     if (numbering?.level === 'section') [section, instruction, number] = [cell.text, '', ''];
     if (numbering?.level === 'question')
@@ -44,14 +27,14 @@ export function findExercises(layout: PageLayout): Exercise[] {
       [waiting, prose] = [numbering.level === 'part' ? `${number}(${numbering.number})` : number, undefined];
     const common = { label: waiting, heading: instruction || section, tokens };
     const previous = exercises.at(-1);
-    const sum = columnSums.find((each) => tokens.includes(each.tokens[0]!));
+    const sum = columnSums.find((each) => tokens.includes(each.rows[0]![0]!));
     const continuesProse =
       prose &&
       /[^。？?！!：:).]$/.test(prose.cells.at(-1)!.text) &&
       prose.tokens.some(isBlank) &&
       /。$/.test(cell.text);
 
-    if (sum) exercises.push({ ...common, tokens: sum.tokens, kind: 'columns', sum });
+    if (sum) exercises.push({ ...common, tokens: sum.rows.flat(), kind: 'columns', sum });
     else if (tokens.some((token) => inColumns.has(token))) continue;
     else if (cell.kind === 'maths' && !continuesProse) exercises.push({ ...common, kind: 'sum', cell });
     else if (cell.text === '=' && previous?.kind === 'sum' && isWrapped(previous.cell, cell)) {

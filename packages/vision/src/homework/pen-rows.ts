@@ -1,9 +1,12 @@
 import { type Blob, darknessOf } from '../layout/blobs.ts';
+import { findFractions } from '../layout/fractions.ts';
 import { stackBlobs } from '../layout/glyphs.ts';
-import { percentile } from '../layout/lists.ts';
-import { centreY } from '../layout/rects.ts';
-import { alignRows, findRows, joinRows, type Row } from '../layout/rows.ts';
-import { heightOf } from '../ocr/index.ts';
+import { percentile, splitWhere, without } from '../layout/lists.ts';
+import { centreY, unite } from '../layout/rects.ts';
+import { alignRows, findRows, joinRows, type Row, rowOf } from '../layout/rows.ts';
+import { isRule, withoutRule } from '../layout/rules.ts';
+import type { Glyph } from '../layout/types.ts';
+import { heightOf, widthOf } from '../ocr/index.ts';
 
 export interface PenRow extends Row {
   blobs: Blob[];
@@ -28,11 +31,30 @@ export function penHeightOf(blobs: readonly Blob[], textHeightPx: number): numbe
   );
 }
 
+/** Parts two sums that stand side by side. A gap next to a sign is within a sum, however wide. */
+function splitAtGaps(row: Row): Row[] {
+  const isTall = (glyph: Glyph): boolean => heightOf(glyph) > Math.max(0.6 * row.sizePx, 0.5 * widthOf(glyph));
+  return splitWhere(row.glyphs, (run, next, index) => {
+    const isInside = run.length < 3 || row.glyphs.length - index < 3 || !isTall(run.at(-1)!) || !isTall(next);
+    return next.left - unite(run).right > (isInside ? 2.2 : 1.1) * row.sizePx;
+  }).flatMap((glyphs) => {
+    const anchors = glyphs.filter((glyph) => row.anchors.includes(glyph));
+    return anchors.length > 0 ? [rowOf(anchors, glyphs)] : [];
+  });
+}
+
 /** Groups handwriting into rows, in reading order. */
 export function findPenRows(blobs: readonly Blob[], textHeightPx: number): PenRow[] {
-  const firm = firmInk(blobs, textHeightPx);
+  const firm = firmInk(blobs, textHeightPx).flatMap((blob) => withoutRule(blob, 4 * textHeightPx));
   const heightPx = penHeightOf(firm, textHeightPx);
-  const rows = joinRows(findRows(stackBlobs(firm, heightPx), heightPx, SLACK).rows, 1.2);
+  const fractions = findFractions(firm, [], heightPx);
+  const rest = without(
+    firm,
+    fractions.flatMap((fraction) => fraction.blobs),
+  ).filter((blob) => !isRule(blob, heightPx) && heightOf(blob) < (widthOf(blob) > 0.3 * heightPx ? 3 : 1.9) * heightPx);
+  const rows = joinRows(findRows([...stackBlobs(rest, heightPx), ...fractions], heightPx, SLACK).rows, 1.5).flatMap(
+    splitAtGaps,
+  );
   return alignRows(rows, Infinity, Infinity)
     .sort(([a], [b]) => centreY(a!) - centreY(b!))
     .flat()

@@ -1,58 +1,80 @@
 import { readWriting, TRUSTED } from '../handwriting/read-writing.ts';
 import type { Blob } from '../layout/blobs.ts';
-import type { Cell } from '../layout/cells.ts';
 import { cheapest, splitWhere, without } from '../layout/lists.ts';
-import { byLeft, centredIn, centreY, overlapY, unite } from '../layout/rects.ts';
-import { isRule } from '../layout/rules.ts';
-import { heightOf, widthOf } from '../ocr/index.ts';
+import { byLeft, centredIn, centreY, grow, overlapX, overlapY, unite } from '../layout/rects.ts';
+import { separateRules } from '../layout/rules.ts';
+import { heightOf, type Rect, widthOf } from '../ocr/index.ts';
 import type { Answer, Desk } from './desk.ts';
 import { findPenRows, firmInk, penHeightOf } from './pen-rows.ts';
 import { readStacked } from './stacked.ts';
 
+/** A printed question and the paper under it. */
+export interface Workspace {
+  question: Rect;
+  room: Rect;
+  textHeightPx: number;
+}
+
 /** The writing that starts under a question and goes on without a break. */
-function inkUnder(cell: Cell, { looseNear }: Desk): Blob[] {
-  const { heightPx, column } = cell.line;
-  const right = cell.room.right < column.right ? cell.room.right - 1.6 * heightPx : column.right;
-  const room = { ...cell.room, right, top: cell.bottom - 0.2 * heightPx, bottom: cell.room.bottom + 0.3 * heightPx };
-  const blobs = firmInk(centredIn(room, looseNear(room)), heightPx);
-  const strokes = blobs
-    .filter((blob) => Math.max(heightOf(blob), widthOf(blob)) > 0.4 * heightPx)
-    .sort((a, b) => a.top - b.top);
-  const [block = []] = splitWhere(strokes, (run, next) => next.top - unite(run).bottom > 2.2 * heightPx);
-  return block[0] && block[0].top - cell.bottom < 3 * heightPx ? centredIn(unite(block), blobs) : [];
+function inkUnder({ question, room, textHeightPx }: Workspace, { looseNear, layout }: Desk): Blob[] {
+  const below = { ...room, top: question.bottom - 0.2 * textHeightPx, bottom: room.bottom + 0.5 * textHeightPx };
+  const blobs = firmInk(centredIn(below, looseNear(below)), textHeightPx).filter(
+    (blob) => heightOf(blob) < 6 * textHeightPx,
+  );
+  let strokes = blobs.filter((blob) => Math.max(heightOf(blob), widthOf(blob)) > 0.4 * textHeightPx);
+  const block: Rect[] = [grow(question, -textHeightPx, textHeightPx)];
+  for (const member of block) {
+    const next = strokes.filter(
+      (blob) => overlapX(blob, member) > -1.8 * textHeightPx && overlapY(blob, member) > -2 * textHeightPx,
+    );
+    strokes = without(strokes, next);
+    block.push(...next);
+  }
+  const written = new Set<Rect>(layout.ink.pupil);
+  return block.some((member) => written.has(member)) ? centredIn(unite(block.slice(1)), without(blobs, strokes)) : [];
 }
 
 function lastLine(blobs: readonly Blob[], penHeightPx: number): Blob[] {
   const lowest = cheapest(blobs, (blob) => (heightOf(blob) > 0.5 * penHeightPx ? -blob.bottom : Infinity));
   if (!lowest) return [];
-  const band = { ...lowest, top: Math.min(lowest.top, lowest.bottom - penHeightPx), bottom: Infinity };
-  const level = blobs.filter((blob) => overlapY(blob, band) > 0.4 * heightOf(blob)).sort(byLeft);
+  const band = { ...lowest, top: Math.min(lowest.top, lowest.bottom - 0.8 * penHeightPx), bottom: Infinity };
+  const level = blobs.filter((blob) => overlapY(blob, band) > 0.45 * heightOf(blob)).sort(byLeft);
   return splitWhere(level, (run, next) => next.left - unite(run).right > 2 * penHeightPx).find((run) =>
     run.includes(lowest),
   )!;
 }
 
-/** Reads the working under a question, step by step (脱式), of an equation, or in columns: its last line answers. */
-export async function readWorking(cell: Cell, desk: Desk): Promise<Answer | undefined> {
-  const blobs = inkUnder(cell, desk);
-  const textHeightPx = penHeightOf(blobs, cell.line.heightPx);
-  const last = lastLine(blobs, textHeightPx);
-  if (!blobs.some((blob) => desk.layout.ink.pupil.includes(blob)) || last.length === 0) return undefined;
-
+/** The number under the last rule of some column work. Undefined if the pupil drew no rule. */
+export async function readColumnResult(workspace: Workspace, desk: Desk): Promise<Answer | undefined> {
+  const blobs = inkUnder(workspace, desk);
+  const textHeightPx = penHeightOf(blobs, workspace.textHeightPx);
+  const { marks, rules } = separateRules(blobs, 0.8 * textHeightPx);
+  const last = lastLine(marks, textHeightPx);
   const line = unite(last);
-  const isColumnWork =
-    /^[\d.]+[-+×][\d.]+=?$/.test(cell.text) &&
-    blobs.some((blob) => isRule(blob, textHeightPx) && Math.abs(centreY(blob) - line.top) < 0.8 * textHeightPx);
-  const place = { form: isColumnWork ? 'number' : 'result', textHeightPx } as const;
-  const result = (isColumnWork ? undefined : await readStacked(last, place, desk)) ?? {
+  const isUnderRule = rules.some(
+    (rule) => overlapX(rule, line) > 0.7 * widthOf(line) && Math.abs(centreY(rule) - line.top) < 0.8 * textHeightPx,
+  );
+  const hasOperands = line.top - unite(blobs).top > 1.7 * textHeightPx;
+  return isUnderRule && hasOperands
+    ? { ...(await readWriting({ blobs: last, form: 'number', textHeightPx }, desk.readers)), blobs }
+    : undefined;
+}
+
+/** Reads the working of an equation, or of a sum done step by step (脱式). Its last line is the answer. */
+export async function readWorking(workspace: Workspace, desk: Desk): Promise<Answer | undefined> {
+  const blobs = inkUnder(workspace, desk);
+  const place = { form: 'result', textHeightPx: penHeightOf(blobs, workspace.textHeightPx) } as const;
+  const last = lastLine(blobs, place.textHeightPx);
+  if (last.length === 0) return undefined;
+  const result = (await readStacked(last, place, desk)) ?? {
     ...(await readWriting({ blobs: last, ...place }, desk.readers)),
     blobs: last,
   };
-  if (isColumnWork || result.probability < TRUSTED) return { ...result, blobs };
+  if (result.probability < TRUSTED) return { ...result, blobs };
 
   const working: string[] = [];
-  for (const row of findPenRows(without(blobs, result.blobs), textHeightPx)) {
-    const step = await readWriting({ blobs: row.blobs, form: 'working', textHeightPx }, desk.readers);
+  for (const row of findPenRows(without(blobs, result.blobs), place.textHeightPx)) {
+    const step = await readWriting({ ...place, blobs: row.blobs, form: 'working' }, desk.readers);
     if (step.probability < TRUSTED || !step.text.includes('=')) return { ...result, blobs };
     working.push(step.text);
   }

@@ -2,8 +2,9 @@ import { heightOf, type Rect } from '../ocr/index.ts';
 import { splitWhere, sum, without } from './lists.ts';
 import { type Numbering, numberingOf } from './numbering.ts';
 import { centredIn, centreY, overlapX, unite } from './rects.ts';
-import { isBlank, isFraction, joinTokens } from './tokens.ts';
-import type { Line, PageLayout, Token } from './types.ts';
+import { shapeOf, sumIn } from './sums.ts';
+import { isBlank, joinTokens } from './tokens.ts';
+import { BLANKS, type Line, type PageLayout, type Token } from './types.ts';
 
 /** One of the things that stand side by side on a line: a sum, an option, or a stretch of running text. */
 export interface Cell extends Rect {
@@ -19,25 +20,16 @@ export interface Cell extends Rect {
 }
 
 const SIGN = /^[-+×÷=≈<>:/]$/;
-const UNITS = /[元角分时秒小钟千厘毫米克吨升平立方公顷斤里万亿年月日天周个°]|[kcdm]?[mgl][²³]?|min|[ths]/gi;
-
-/** A sum's text with each fraction as a digit and each blank as a box. */
-export function shapeOf(tokens: readonly Token[]): string {
-  return tokens.map((token) => (isFraction(token) ? '1' : isBlank(token) ? '□' : token.text)).join('');
-}
 
 function kindOf(tokens: readonly Token[], isNumbered: boolean): Cell['kind'] {
   const shape = shapeOf(tokens);
-  const bare = shape.replace(UNITS, '').replace(/^[*※★☆△▲]|[。；;，,]$/g, '');
-  if (
-    /^[\d(□xy.-][-+×÷=≈<>:：/%.…·()[\]□\dxy]+$/i.test(bare) &&
-    /[\d□)xy%][-+×÷=≈<>□:：x]/i.test(bare) &&
-    /\d/.test(bare)
-  )
-    return 'maths';
   const isSure = sum(tokens, (token) => token.probability) > 0.8 * tokens.length;
   const isWordy = /\p{Script=Han}.*\p{Script=Han}|[a-z]{3}|^[A-F][.、]./iu.test(shape);
-  return (isSure && isWordy) || shape.includes('□') || (isNumbered && /\p{L}/u.test(shape)) ? 'prose' : 'scrap';
+  return (isSure && isWordy) ||
+    tokens.some((token) => isBlank(token) && (token.text !== BLANKS.underline || /[\p{L}。，]/u.test(shape))) ||
+    (isNumbered && /\p{L}/u.test(shape))
+    ? 'prose'
+    : 'scrap';
 }
 
 function splitLine({ tokens, heightPx }: Line, { ink }: PageLayout): Token[][] {
@@ -69,15 +61,17 @@ export function findCells(layout: PageLayout): Cell[] {
   const cells = layout.lines.flatMap((line) =>
     splitLine(line, layout).map((all): Cell => {
       const numbering = numberingOf(all, line, layout.lines);
-      const tokens = without(all, numbering?.tokens ?? []);
-      const rect = unite(all);
+      const unnumbered = without(all, numbering?.tokens ?? []);
+      const maths = sumIn(unnumbered);
+      const tokens = maths ?? unnumbered;
+      const rect = unite([...(numbering?.tokens ?? []), ...tokens]);
       return {
         ...rect,
         numbering,
         tokens,
         text: joinTokens(tokens),
         line,
-        kind: kindOf(tokens, Boolean(numbering)),
+        kind: maths ? 'maths' : kindOf(tokens, Boolean(numbering)),
         room: rect,
       };
     }),

@@ -41,7 +41,8 @@ function isDecimalPoint(
     .map((token) => token.text)
     .join('');
   const space = (next.left - point.right - (point.left - digit.right)) / line.heightPx;
-  if (/^\d+\.\d/.test(rest) || space > 0.3) return false;
+  // Some fonts leave a space after every point, which the line's other decimals then show.
+  if (/^\d+\.\d/.test(rest) || (space > 0.3 && !/\d\.\d/.test(rest)) || space > 0.7) return false;
   const isInSequence = lines.some((other) => {
     const numbering =
       other !== line && Math.abs(other.rect.left - tokens[0]!.left) < line.heightPx && numberingAt(other.tokens);

@@ -1,38 +1,51 @@
 import type { InkLayers } from '../ink/layers.ts';
 import { forEachBlob } from '../ink/plane.ts';
+import { heightOf, widthOf } from '../ocr/index.ts';
 import type { Raster } from '../raster.ts';
 import { type Blob, blobOf, piecesOf, whitePaper } from './blobs.ts';
+import { percentile } from './lists.ts';
+import { indexByPlace } from './neighbours.ts';
+import { reclaimPrint } from './reclaim.ts';
+import { grow } from './rects.ts';
+import { splitByPen } from './red-ink.ts';
 
 /** A page's ink, sorted by who put it there. */
 export interface PageInk {
   /** Grey: all but the teacher's ink. It does not depend on how well print was told from handwriting. */
   page: Raster;
+  /** Every blob as it lies on the page, before those that are part print and part handwriting were split. */
+  whole: Blob[];
   print: Blob[];
   pupil: Blob[];
   /** Handwriting in red. */
   teacher: Blob[];
+  /** The measure of lengths on this page: about the height of a printed character. */
+  textHeightPx: number;
 }
 
-const PRINT_BELOW = 185;
+const PRINT_BELOW = 190;
 const PEN_BELOW = 212;
-/** How much less of the red light than of the green a red pen absorbs, as a share of the green. */
-const REDNESS = 0.33;
-/** A blob goes whole to the side that has this share of it: the rest is the ink network's error. */
-const MAJORITY = 0.86;
 const SPECK_PIXELS = 3;
 
-function isRed({ data, width }: Raster, at: number): boolean {
-  // JPEG keeps colour at half size, so a thin stroke's colour is partly in its neighbours.
-  let [red, green] = [0, 0];
-  for (let step = 0; step < 5; step++) {
-    const near = 3 * (at + (step < 3 ? step - 1 : step === 3 ? -width : width));
-    red += 255 - (data[near] ?? 255);
-    green += 255 - (data[near + 1] ?? 255);
-  }
-  return green - red > REDNESS * green + 25;
+const sideOf = (blob: Blob): number => Math.max(widthOf(blob), heightOf(blob));
+
+/** Where large sums stand among small text, a height between the two, so that neither is taken for something else. */
+function measurePrint(print: readonly Blob[], guessPx: number): number {
+  const tall = print.filter(
+    (blob) => heightOf(blob) > Math.max(7, 0.3 * guessPx, 0.5 * widthOf(blob)) && heightOf(blob) < 4 * widthOf(blob),
+  );
+  const near = indexByPlace(tall, 3 * guessPx);
+  const isLevel = (a: Blob, b: Blob): boolean =>
+    Math.abs(a.top - b.top) + Math.abs(a.bottom - b.bottom) < 0.25 * heightOf(a);
+  const heights = tall
+    .filter((blob) => near(grow(blob, heightOf(blob), 0)).some((other) => other !== blob && isLevel(blob, other)))
+    .map(heightOf);
+  return heights.length < 12
+    ? guessPx
+    : Math.max(percentile(heights, 0.75), percentile(heights, 1 - 8 / heights.length) / 1.7);
 }
 
-export function sortInk({ even, blank, handwriting }: InkLayers): PageInk {
+export function sortInk({ even, blank, handwriting, ...layers }: InkLayers): PageInk {
   const { width, height } = even;
   const [page, printed, written] = [whitePaper(width, height), whitePaper(width, height), whitePaper(width, height)];
   const inked = new Uint8Array(width * height);
@@ -45,44 +58,47 @@ export function sortInk({ even, blank, handwriting }: InkLayers): PageInk {
     if (printed.data[at]! < PRINT_BELOW || written.data[at]! < PEN_BELOW) inked[at] = 1;
   }
 
-  const ink: PageInk = { page, print: [], pupil: [], teacher: [] };
-  const add = (side: Blob[], blobs: Blob[]): void => {
-    for (const blob of blobs) if (blob.pixels.length >= SPECK_PIXELS) side.push(blob);
-  };
-  const addWritten = (blob: Blob): void => {
-    const red = new Set(blob.pixels.filter((at) => isRed(even, at)));
-    if (red.size > MAJORITY * blob.pixels.length) add(ink.teacher, [{ ...blob, source: written }]);
-    else if (red.size < (1 - MAJORITY) * blob.pixels.length) add(ink.pupil, [blob]);
-    else {
-      add(
-        ink.teacher,
-        piecesOf(blob, (_x, _y, at) => red.has(at), written),
-      );
-      add(
-        ink.pupil,
-        piecesOf(blob, (_x, _y, at) => !red.has(at)),
-      );
-    }
-  };
+  const penShares = new Map<Blob, number>();
   forEachBlob(inked, width, (pixels) => {
     if (pixels.length < SPECK_PIXELS) return;
-    const blob = blobOf(pixels.slice(), page);
     let [pen, press] = [0, 0];
     for (let i = 0; i < pixels.length; i++) {
       pen += 255 - written.data[pixels[i]!]!;
       press += 255 - printed.data[pixels[i]!]!;
     }
-    if (pen > MAJORITY * (pen + press)) addWritten(blob);
-    else if (press > MAJORITY * (pen + press) && pen < 255 * 40) ink.print.push(blob);
-    else {
-      add(
-        ink.print,
-        piecesOf(blob, (_x, _y, at) => printed.data[at]! < PRINT_BELOW, printed),
-      );
-      piecesOf(blob, (_x, _y, at) => written.data[at]! < PEN_BELOW, written).forEach(addWritten);
-    }
+    penShares.set(blobOf(pixels.slice(), page), pen / (pen + press));
   });
+  const whole = [...penShares.keys()];
+  const mostlyPrint = whole.filter((blob) => penShares.get(blob)! < 0.25);
+  const textHeightPx = measurePrint(mostlyPrint, layers.textHeightPx);
+  const reclaimed = reclaimPrint(
+    mostlyPrint,
+    whole.filter((blob) => penShares.get(blob)! >= 0.25),
+    textHeightPx,
+  );
 
-  for (const { pixels } of ink.teacher) for (const at of pixels) page.data[at] = printed.data[at]!;
-  return ink;
+  const [print, pen]: [Blob[], Blob[]] = [[], []];
+  for (const [blob, share] of penShares) {
+    const isPrint = share < 0.5 || reclaimed.has(blob);
+    const printedPieces = (): Blob[] => piecesOf(blob, (_x, _y, at) => printed.data[at]! < PRINT_BELOW, printed);
+    const writtenPieces = (): Blob[] => piecesOf(blob, (_x, _y, at) => written.data[at]! < PEN_BELOW, written);
+    // Only a blob with room for two characters can be both, and slivers of the lesser kind are the network's error.
+    const isBoth =
+      !reclaimed.has(blob) &&
+      share > 0.005 &&
+      share < 0.995 &&
+      sideOf(blob) > 1.1 * textHeightPx &&
+      (isPrint ? writtenPieces() : printedPieces()).some(
+        (piece) => sideOf(piece) > 0.4 * textHeightPx && piece.pixels.length > textHeightPx,
+      );
+    if (!isBoth) (isPrint ? print : pen).push(blob);
+    else {
+      for (const piece of printedPieces()) if (piece.pixels.length > textHeightPx / 4) print.push(piece);
+      for (const piece of writtenPieces()) if (piece.pixels.length > textHeightPx / 4) pen.push(piece);
+    }
+  }
+
+  const { pupil, teacher } = splitByPen(pen, even);
+  for (const { pixels } of teacher) for (const at of pixels) page.data[at] = printed.data[at]!;
+  return { page, whole, print, pupil, teacher, textHeightPx };
 }

@@ -1,7 +1,7 @@
 import type { Box } from '@notebook/domain';
 import type { InkLayers } from '../ink/layers.ts';
 import { heightOf, widthOf } from '../ocr/index.ts';
-import { findUnderlines, withBracketBlanks } from './blanks.ts';
+import { bracketOf, findUnderlines, withBracketBlanks } from './blanks.ts';
 import { findColumns } from './columns.ts';
 import { findFractions } from './fractions.ts';
 import { takeFrames } from './frames.ts';
@@ -9,7 +9,7 @@ import { stackBlobs } from './glyphs.ts';
 import { cheapest, percentile, without } from './lists.ts';
 import { sortInk } from './page-ink.ts';
 import { readRow } from './read-row.ts';
-import { byLeft, centredIn, toRect, unite } from './rects.ts';
+import { byLeft, centredIn, distanceBetween, toRect, unite } from './rects.ts';
 import { alignRows, axisAt, findRows, joinRows, type Row, rowOf } from './rows.ts';
 import { separateRules } from './rules.ts';
 import { joinTokens, withSpaces } from './tokens.ts';
@@ -31,6 +31,14 @@ function printedRows(glyphs: readonly Glyph[], textHeightPx: number): Row[] {
   return [...rows, ...smallPrint, ...alone.map((glyph) => rowOf([{ ...glyph, sizePx: textHeightPx }]))];
 }
 
+/** A dashed margin, a fold or the edge of the sheet leaves upright strokes, which would be read as ones. */
+function isText(row: Row, rows: readonly Row[]): boolean {
+  if (row.glyphs.some((glyph) => widthOf(glyph) > 0.33 * row.sizePx || bracketOf(glyph, row.sizePx))) return true;
+  return rows.some(
+    (other) => other !== row && other.anchors.length > 1 && distanceBetween(other, row) < 1.2 * other.sizePx,
+  );
+}
+
 /** How far the page's lines drop for each pixel to the right. */
 function slopeOf(rows: readonly Row[]): number {
   const long = rows.filter((row) => widthOf(row) > 6 * row.sizePx);
@@ -42,9 +50,9 @@ function slopeOf(rows: readonly Row[]): number {
 
 /** Finds the lines of print from the ink itself, with no detection model, and reads each of them once. */
 export async function readLayout(layers: InkLayers, readers: Readers, signal?: AbortSignal): Promise<PageLayout> {
-  const { textHeightPx } = layers;
   const size = { width: layers.even.width, height: layers.even.height };
-  const { frames, ink } = takeFrames(sortInk(layers), textHeightPx);
+  const { frames, ink } = takeFrames(sortInk(layers));
+  const { textHeightPx } = ink;
   const { marks, rules, figures } = separateRules(ink.print, textHeightPx);
   const fractions = findFractions(marks, rules, textHeightPx);
   const stacked = fractions.flatMap((fraction) => fraction.blobs);
@@ -54,7 +62,10 @@ export async function readLayout(layers: InkLayers, readers: Readers, signal?: A
   const lines: Line[] = [];
   for (const column of findColumns(rows, size, textHeightPx)) {
     const read: (Row & { tokens: Token[] })[] = [];
-    for (const row of joinRows(centredIn(column, rows), 5)) {
+    for (const row of joinRows(
+      centredIn(column, rows).filter((row) => isText(row, rows)),
+      5,
+    )) {
       signal?.throwIfAborted();
       const tokens = await readRow(row, readers);
       if (tokens.length > 0) read.push({ ...row, tokens });

@@ -1,34 +1,26 @@
 import { likeliestSymbols, STACKED } from '../handwriting/decode.ts';
-import { STRUCK, WORD } from '../handwriting/symbol-strip.ts';
-import { heightOf, widthOf } from '../ocr/index.ts';
+import { WORD } from '../handwriting/symbol-strip.ts';
+import { type Candidate, heightOf, widthOf } from '../ocr/index.ts';
 import { bracketOf } from './blanks.ts';
 import type { Blob } from './blobs.ts';
 import { glyphOf } from './glyphs.ts';
-import { sum } from './lists.ts';
-import { byLeft, centreX, grow, overlapX } from './rects.ts';
+import { splitWhere, sum } from './lists.ts';
+import { byLeft, centreX, grow, overlapX, unite } from './rects.ts';
 import { stripOf, toTokens } from './row-strip.ts';
 import { axisAt, type Row, rowOf } from './rows.ts';
 import { fractionText, isFraction, joinTokens } from './tokens.ts';
+import { MATHS, mendWords, SURE, weigh } from './two-readings.ts';
 import { BLANKS, type Glyph, type Readers, type Token } from './types.ts';
 
-const SURE = 0.9;
+/** A misread question makes a right answer wrong, so anything less sure gets the recogniser's opinion too. */
+const BEYOND_DOUBT = 0.995;
 /** How much of a long row, in character heights, shows whether it is running text. */
 const GLANCE = 7;
 const PRINT_STRETCH = 0.75;
-const MATHS = /^[\d+\-×÷=≈<>().%x]$/;
-const PLAIN: Readonly<Record<string, string>> = {
-  '（': '(',
-  '）': ')',
-  '＝': '=',
-  '＋': '+',
-  '－': '-',
-  '−': '-',
-  '–': '-',
-  '＞': '>',
-  '＜': '<',
-  '％': '%',
-  '．': '.',
-};
+
+const FULL_WIDTH = /[０-９Ａ-Ｚａ-ｚ（）＝＋－＞＜％．]/;
+
+const plain = (text: string): string => (FULL_WIDTH.test(text) ? text.normalize('NFKC') : text.replace(/[−–]/, '-'));
 
 async function readWords(row: Row, glyphs: readonly Glyph[], { ocr }: Readers): Promise<Token[]> {
   if (glyphs.length === 0) return [];
@@ -37,7 +29,7 @@ async function readWords(row: Row, glyphs: readonly Glyph[], { ocr }: Readers): 
   const [line] = await ocr.recognise(strip.image, [region], { stretch: isNarrow(row) ? 1 : PRINT_STRETCH });
   return toTokens(
     strip,
-    line!.characters.map((each) => ({ ...each, text: PLAIN[each.text] ?? each.text })),
+    line!.characters.map((each) => ({ ...each, text: plain(each.text) })),
   );
 }
 
@@ -72,12 +64,8 @@ async function readSymbols(row: Row, glyphs: readonly Glyph[], { symbols }: Read
   );
 }
 
-async function readFraction(
-  glyph: Glyph,
-  seen: Token | undefined,
-  readers: Readers,
-): Promise<Pick<Token, 'text' | 'probability'>> {
-  if (seen && seen.probability > SURE && /^\$\\frac\{\d+\}\{\d+\}\$$/.test(seen.text)) return seen;
+async function readFraction(glyph: Glyph, seen: Token | undefined, readers: Readers): Promise<Candidate> {
+  if (seen && seen.probability > SURE) return seen;
   const readPart = (blobs: Blob[]): Promise<Token[]> => {
     const row = rowOf([glyphOf(blobs)]);
     return readWords(row, row.glyphs, readers);
@@ -86,46 +74,20 @@ async function readFraction(
   const text = fractionText(joinTokens(above), joinTokens(below));
   const probability =
     above.length && below.length ? Math.min(...[...above, ...below].map((token) => token.probability)) : 0;
-  if (!seen || seen.text.includes(WORD)) return { text, probability };
-  return weigh<Pick<Token, 'text' | 'probability'>>({ text, probability }, seen);
+  return seen ? weigh({ text, probability }, seen) : { text, probability };
 }
 
-/** Two readers that agree are surer than either; where they differ, the surer wins and keeps the other's doubt. */
-function weigh<T extends Pick<Token, 'text' | 'probability'>>(a: T, b: T): T {
-  const [winner, loser] = a.probability >= b.probability ? [a, b] : [b, a];
-  if (a.text === b.text) return { ...a, probability: 1 - (1 - a.probability) * (1 - b.probability) };
-  const [odds, against] = [
-    winner.probability * (1.01 - loser.probability),
-    loser.probability * (1.01 - winner.probability),
-  ];
-  return { ...winner, probability: Math.min(winner.probability, odds / (odds + against)) };
-}
+const isMaths = ({ text }: Token): boolean => MATHS.test(text) || /^\$\\frac\{\d+\}\{\d+\}\$$/.test(text);
 
-/** The recogniser takes ÷ for +, and signs for the Chinese characters that they resemble, or drops them. */
-const MISTAKEN_FOR: Readonly<Record<string, string>> = {
-  '÷': '+-:十',
-  '×': 'xX',
-  '-': '一—',
-  '+': '十',
-  '=': '二-',
-  '≈': '~=',
-};
-
-function withSecondOpinion(words: readonly Token[], symbols: readonly Token[]): Token[] {
-  const tokens = [...words];
-  for (const [index, symbol] of symbols.entries()) {
-    if (!MATHS.test(symbol.text)) continue;
-    const rivals = tokens.filter((token) => overlapX(token, symbol) > 0.5 * Math.min(widthOf(token), widthOf(symbol)));
-    const isInSum = [symbols[index - 1], symbols[index + 1]].some((other) => /^[\d$]/.test(other?.text ?? ''));
-    const [rival] = rivals;
-    if (!rival && symbol.probability > SURE && (isInSum || symbol.text === '=')) tokens.push(symbol);
-    if (!rival || rivals.length > 1) continue;
-    if (isInSum && symbol.probability > SURE && MISTAKEN_FOR[symbol.text]?.includes(rival.text))
-      tokens[tokens.indexOf(rival)] = symbol;
-    else if (MATHS.test(rival.text) && rival.left === symbol.left && rival.right === symbol.right)
-      tokens[tokens.indexOf(rival)] = weigh(rival, symbol);
-  }
-  return tokens;
+/** Small print blurs ÷ into +, but its three pieces tell. */
+function withDivision(token: Token): Token {
+  const [top, bar, bottom, ...more] = token.blobs.toSorted((a, b) => a.top - b.top);
+  if (!/^[-+÷]$/.test(token.text) || !top || !bar || !bottom || more.length > 0) return token;
+  const isDivision =
+    top.bottom <= bar.top &&
+    bar.bottom <= bottom.top &&
+    widthOf(bar) > 2 * Math.max(widthOf(top), widthOf(bottom), heightOf(top), heightOf(bottom));
+  return isDivision ? { ...token, text: '÷', probability: 1 } : token;
 }
 
 /**
@@ -143,27 +105,30 @@ export async function readRow(row: Row, readers: Readers): Promise<Token[]> {
   );
   if (inked.length === 0) return blanks;
 
-  const symbols = await readSymbols(row, inked, readers);
-  const isSure = (token: Token): boolean =>
-    token.probability > SURE &&
-    (MATHS.test(token.text) || isFraction(token)) &&
-    !token.text.includes(WORD) &&
-    !token.text.includes(STRUCK);
-  let tokens = symbols;
-  if (symbols.length === 0 || !symbols.every(isSure)) {
-    const fractions: Token[] = [];
-    for (const glyph of inked.filter(({ kind }) => kind === 'fraction')) {
-      const seen = symbols.find((token) => isFraction(token) && overlapX(token, glyph) > 0);
-      const { text, probability } = await readFraction(glyph, seen, readers);
-      fractions.push(tokenOf(glyph, text, probability));
-    }
-    const words = await readWords(
-      row,
-      inked.filter(({ kind }) => kind === 'mark'),
-      readers,
+  const symbols = (await readSymbols(row, inked, readers)).map(withDivision);
+  let tokens: Token[] = [];
+  const unread: Glyph[] = [];
+  for (const phrase of splitWhere(inked, (run, next) => next.left - unite(run).right > 1.2 * row.sizePx)) {
+    const seen = symbols.filter((token) => overlapX(token, unite(phrase)) > 0);
+    const isWhole = phrase.every(
+      (glyph) => widthOf(glyph) < 0.4 * row.sizePx || seen.some((token) => overlapX(token, glyph) > 0),
     );
-    tokens = [...withSecondOpinion(words, symbols), ...fractions];
+    if (seen.length > 0 && isWhole && seen.every((token) => token.probability > BEYOND_DOUBT && isMaths(token))) {
+      tokens.push(...seen);
+      continue;
+    }
+    // A fraction whose bar is broken or run into was not found by its shape, but the symbol reader still sees it.
+    let fractions = seen.filter((token) => isFraction(token) && isMaths(token) && token.probability > 0.5);
+    for (const glyph of phrase.filter(({ kind }) => kind === 'fraction')) {
+      const own = fractions.find((token) => overlapX(token, glyph) > 0);
+      const { text, probability } = await readFraction(glyph, own, readers);
+      fractions = [...fractions.filter((token) => token !== own), tokenOf(glyph, text, probability)];
+    }
+    tokens.push(...fractions);
+    unread.push(...phrase.filter((glyph) => !fractions.some((token) => overlapX(token, glyph) > 0.6 * widthOf(glyph))));
   }
+  const doubted = symbols.filter((symbol) => !tokens.some((token) => overlapX(token, symbol) > 0.6 * widthOf(symbol)));
+  tokens.push(...mendWords(await readWords(row, unread, readers), doubted).map(withDivision));
 
   for (const [index, glyph] of inked.entries()) {
     const bracket = bracketOf(glyph, row.sizePx);

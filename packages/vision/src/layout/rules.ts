@@ -35,6 +35,18 @@ export function isRule(blob: Blob, textHeightPx: number): boolean {
   return width > RULE_LENGTH * textHeightPx && isThin && heightOf(blob) < 0.2 * textHeightPx + 0.09 * width;
 }
 
+/** What is left of a blob without the level line that runs through it. */
+export function withoutRule(blob: Blob, leastPx: number): Blob[] {
+  const width = widthOf(blob);
+  if (width < leastPx) return [blob];
+  const mask = maskOf(blob);
+  markRuns(mask, heightOf(blob), width, [1, width], leastPx);
+  if (!mask.includes(2)) return [blob];
+  return piecesOf(blob, (x, y) => mask[(y - blob.top) * width + x - blob.left] === 1).filter(
+    (piece) => heightOf(piece) > 0.07 * leastPx,
+  );
+}
+
 /** Frees text from the underlines and table borders that it touches, and sets drawings aside. */
 export function separateRules(blobs: readonly Blob[], textHeightPx: number): RuledPrint {
   const found: RuledPrint = { marks: [], rules: [], figures: [] };
