@@ -1,15 +1,18 @@
 import { boxAround, type Quad } from '../geometry.ts';
-import { brightnessQuantile, type GreyGrid } from './grid.ts';
+import { type GreyGrid, quantileOf } from './grid.ts';
 
 export type FrameAdvice = 'too-dark' | 'shaking' | 'too-far';
 
 /** The page is the brightest thing in view, so a dark desk does not make a frame dark. */
 const LEAST_PAPER_BRIGHTNESS = 80;
 /** How far the picture may move from one grid to the next. */
-const MAX_SHIFT_CELLS = 1.5;
+const MAX_SHIFT_CELLS = 2;
 const NOISE_LEVELS = 6;
 /** A page fills the frame once it spans this share of its width or of its height. */
 const LEAST_SPAN = 0.65;
+
+const brightnessQuantile = ({ data }: GreyGrid, share: number): number =>
+  quantileOf(data.length, share, (at) => data[at]!);
 
 /** The one thing that would most improve the shot, if any. */
 export function adviseOnFrame(grid: GreyGrid, previousGrid: GreyGrid | null, quad: Quad | null): FrameAdvice | null {

@@ -1,4 +1,4 @@
-import type { GreyGrid } from './grid.ts';
+import { type GreyGrid, quantileOf } from './grid.ts';
 
 /** A point on a step in brightness, in cells. The unit vector (`nx`, `ny`) points to the brighter side. */
 export interface EdgePoint {
@@ -11,10 +11,18 @@ export interface EdgePoint {
 }
 
 /** In Sobel units: a sharp step of one grey level is 4. */
-const LEAST_GRADIENT = 11;
-const HALF_WEIGHT_GRADIENT = 14;
+const LEAST_GRADIENT = 9;
+const HALF_WEIGHT_GRADIENT = 10;
+/** On a grainy desk or in a noisy frame, an edge must be this many times steeper than the grain. */
+const OVER_GRAIN = 3;
+
+/** The usual difference between neighbouring cells, in Sobel units. */
+function grainOf({ data, width }: GreyGrid): number {
+  return 3 * quantileOf(data.length - width - 1, 0.5, (at) => Math.abs(data[at]! - data[at + width + 1]!));
+}
 
 export function findEdgePoints({ data, width, height }: GreyGrid): EdgePoint[] {
+  const least = Math.max(LEAST_GRADIENT, OVER_GRAIN * grainOf({ data, width, height }));
   const across = new Int16Array(data.length);
   const down = new Int16Array(data.length);
   const strength = new Float32Array(data.length);
@@ -25,7 +33,7 @@ export function findEdgePoints({ data, width, height }: GreyGrid): EdgePoint[] {
       const rising = data[at - width + 1]! - data[at + width - 1]!;
       const gx = falling + rising + 2 * (data[at + 1]! - data[at - 1]!);
       const gy = falling - rising + 2 * (data[at + width]! - data[at - width]!);
-      if (gx * gx + gy * gy < LEAST_GRADIENT * LEAST_GRADIENT) continue;
+      if (gx * gx + gy * gy < least * least) continue;
       across[at] = gx;
       down[at] = gy;
       strength[at] = Math.sqrt(gx * gx + gy * gy);

@@ -3,7 +3,7 @@ import { findEdgePoints } from './edges.ts';
 import { type GreyGrid, withoutMarks } from './grid.ts';
 import { findEdges } from './lines.ts';
 import { findOutlines } from './outlines.ts';
-import { cutsOffWriting } from './writing.ts';
+import { cutsOffWriting, cutsWritingWhenFramed } from './writing.ts';
 
 const MAX_OUTLINES_CHECKED = 8;
 
@@ -12,7 +12,7 @@ export function findPage(grid: GreyGrid): Quad | null {
   const surface = withoutMarks(grid);
   const outline = findOutlines(findEdges(findEdgePoints(surface), grid), grid)
     .slice(0, MAX_OUTLINES_CHECKED)
-    .find((candidate) => !cutsOffWriting(candidate, grid, surface));
+    .find((candidate) => !cutsOffWriting(candidate, grid, surface) && !cutsWritingWhenFramed(candidate, grid, surface));
   return outline?.sides.some((side) => side.beyond !== 'frame') ? toShares(outline.corners, grid) : null;
 }
 

@@ -41,13 +41,15 @@ function closeRun(cells: Uint8Array, start: number, stride: number, count: numbe
   }
 }
 
-/** The brightness that `share` of the cells do not exceed. */
-export function brightnessQuantile({ data }: GreyGrid, share: number): number {
-  const counts = new Uint32Array(256);
-  for (let at = 0; at < data.length; at += 5) counts[data[at]!]! += 5;
+const SAMPLE_STRIDE = 7;
+
+/** The value that `share` of `count` bytes do not exceed, from a sample of them. */
+export function quantileOf(count: number, share: number, byteAt: (at: number) => number): number {
+  const tallies = new Uint32Array(256);
+  for (let at = 0; at < count; at += SAMPLE_STRIDE) tallies[byteAt(at)]! += SAMPLE_STRIDE;
   let below = 0;
-  return counts.findIndex((count) => {
-    below += count;
-    return below >= share * data.length;
+  return tallies.findIndex((tally) => {
+    below += tally;
+    return below >= share * count;
   });
 }

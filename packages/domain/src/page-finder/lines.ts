@@ -16,7 +16,8 @@ export interface Edge extends Line {
 const DIRECTIONS = 120;
 const DIRECTION_SPREAD = 2;
 const OFFSET_STEP = 2;
-const MAX_EDGES = 20;
+const MAX_EDGES = 26;
+const MAX_PEAKS = 150;
 const LEAST_VOTES = 6;
 const LEAST_ALIGNMENT = Math.cos(Math.PI / 7);
 const COSINES = Array.from({ length: DIRECTIONS }, (_, bin) => Math.cos((2 * Math.PI * bin) / DIRECTIONS));
@@ -24,7 +25,7 @@ const SINES = Array.from({ length: DIRECTIONS }, (_, bin) => Math.sin((2 * Math.
 
 /** A Hough transform in which each point votes only near its own direction. The strongest edges come first. */
 export function findEdges(points: readonly EdgePoint[], { width, height }: Size): Edge[] {
-  const zero = Math.ceil(Math.hypot(width, height) / OFFSET_STEP) + 1;
+  const zero = Math.ceil(Math.hypot(width, height) / OFFSET_STEP) + 4;
   const offsets = 2 * zero + 2;
   const votes = new Float32Array(DIRECTIONS * offsets);
   const facing: EdgePoint[][] = COSINES.map(() => []);
@@ -41,10 +42,15 @@ export function findEdges(points: readonly EdgePoint[], { width, height }: Size)
     }
   }
 
+  // Grain and texture vote for every line alike, so a peak counts by how far it stands above its neighbours.
+  const peaks = strong
+    .filter((at) => votes[at]! >= votes[at - 1]! && votes[at]! >= votes[at + 1]!)
+    .map((at) => ({ at, height: votes[at]! - (votes[at - 3]! + votes[at - 2]! + votes[at + 2]! + votes[at + 3]!) / 3 }))
+    .sort((a, b) => b.height - a.height)
+    .slice(0, MAX_PEAKS);
   const edges: Edge[] = [];
   const taken = new Set<EdgePoint>();
-  for (const at of strong.sort((a, b) => votes[b]! - votes[a]!)) {
-    if (votes[at - 1]! > votes[at]! || votes[at + 1]! > votes[at]!) continue;
+  for (const { at } of peaks) {
     const bin = Math.floor(at / offsets);
     const rough = { nx: COSINES[bin]!, ny: SINES[bin]!, offset: ((at % offsets) - zero) * OFFSET_STEP };
     const voters = pointsNear(rough, facing, bin, DIRECTION_SPREAD, 1.5).filter((point) => !taken.has(point));

@@ -11,10 +11,8 @@ export interface Side extends Line {
 
 export interface Outline {
   /** In cells. Side `n` runs from corner `n` to the next. */
-  corners: Quad;
+  corners: [Corner, Corner, Corner, Corner];
   sides: Side[];
-  /** How much of it is plain to see, up to 1. */
-  clarity: number;
   score: number;
 }
 
@@ -23,13 +21,17 @@ interface Corner extends Point {
   /** `seen` here, on the side that arrives and on the side that leaves. */
   arriving: number;
   leaving: number;
-  /** How plainly the two edges run on past it, up to 2. A page's own edges end at its corners. */
-  overrun: number;
+  /** How plainly the two edges run on past it, each up to 1. A page's own edges end at its corners. */
+  arrivingOverrun: number;
+  leavingOverrun: number;
 }
 
 const BRIGHTER_DESK_WEIGHT = 0.8;
 const FRAME_CLARITY = 0.4;
 const LEAST_SIDE_CLARITY = 0.2;
+/** Faint edges make a page only if they close round it: one or two of them may be no more than shading. */
+const LEAST_OPEN_CLARITY = 0.72;
+const CLOSED_BONUS = 0.06;
 const LEAST_AREA = 0.05;
 const OVERRUN_CELLS = 10;
 const MAX_CORNER_COSINE = Math.cos((50 * Math.PI) / 180);
@@ -49,6 +51,21 @@ export function findOutlines(edges: readonly Edge[], size: Size): Outline[] {
     return side.beyond === 'frame' ? FRAME_CLARITY : (to.arriving - from.leaving) / length;
   };
 
+  const outlineOf = (quad: Outline['corners']): Outline | null => {
+    let [clarity, overrun, framed] = [0, 0, 0];
+    for (let index = 0; index < 4; index++) {
+      const corner = quad[index]!;
+      clarity += clarityOf(corner, quad[(index + 1) % 4]!) / 4;
+      overrun += corner.arrivingOverrun + corner.leavingOverrun;
+      if (sides[corner.to]!.beyond === 'frame') framed++;
+    }
+    const area = areaOf(quad) / (size.width * size.height);
+    const isVague = framed > 0 && 4 * clarity + 1e-6 < framed * FRAME_CLARITY + (4 - framed) * LEAST_OPEN_CLARITY;
+    if (area < LEAST_AREA || isVague) return null;
+    const score = clarity - 0.1 * overrun + 0.03 * Math.log(area) + (framed ? 0 : CLOSED_BONUS);
+    return { corners: quad, sides: quad.map((corner) => sides[corner.to]!), score };
+  };
+
   const outlines: Outline[] = [];
   for (let first = 0; first < sides.length; first++) {
     for (const a of onward[first]!) {
@@ -59,16 +76,8 @@ export function findOutlines(edges: readonly Edge[], size: Size): Outline[] {
           const d = corners[c.to]![first];
           if (!d || c.to < first || clarityOf(b, c) < LEAST_SIDE_CLARITY) continue;
           if (clarityOf(c, d) < LEAST_SIDE_CLARITY || clarityOf(d, a) < LEAST_SIDE_CLARITY) continue;
-          const area = areaOf([a, b, c, d]) / (size.width * size.height);
-          if (area < LEAST_AREA) continue;
-          const clarity = (clarityOf(a, b) + clarityOf(b, c) + clarityOf(c, d) + clarityOf(d, a)) / 4;
-          const overrun = a.overrun + b.overrun + c.overrun + d.overrun;
-          outlines.push({
-            corners: [a, b, c, d],
-            sides: [a, b, c, d].map((corner) => sides[corner.to]!),
-            clarity,
-            score: clarity - 0.1 * overrun + 0.03 * Math.log(area),
-          });
+          const outline = outlineOf([a, b, c, d]);
+          if (outline) outlines.push(outline);
         }
       }
     }
@@ -76,7 +85,7 @@ export function findOutlines(edges: readonly Edge[], size: Size): Outline[] {
   return outlines.sort((a, b) => b.score - a.score);
 }
 
-export function areaOf([a, b, c, d]: Quad): number {
+function areaOf([a, b, c, d]: Quad): number {
   return ((c.x - a.x) * (d.y - b.y) - (c.y - a.y) * (d.x - b.x)) / 2;
 }
 
@@ -114,6 +123,13 @@ function cornerOf(from: Side, to: Side, index: number, { width, height }: Size):
   if (Math.max(Math.abs(x / width - 0.5), Math.abs(y / height - 0.5)) > 0.5 + MAX_OVERHANG) return null;
   const seenAt = ({ nx, ny, seen }: Side, past: number): number =>
     seen[clamp(Math.round(x * ny - y * nx + (seen.length - 1) / 2 + past), 0, seen.length - 1)]!;
-  const overrun = seenAt(from, 2 + OVERRUN_CELLS) - seenAt(from, 2) + seenAt(to, -2) - seenAt(to, -2 - OVERRUN_CELLS);
-  return { x, y, to: index, arriving: seenAt(from, 0), leaving: seenAt(to, 0), overrun: overrun / OVERRUN_CELLS };
+  return {
+    x,
+    y,
+    to: index,
+    arriving: seenAt(from, 0),
+    leaving: seenAt(to, 0),
+    arrivingOverrun: (seenAt(from, 2 + OVERRUN_CELLS) - seenAt(from, 2)) / OVERRUN_CELLS,
+    leavingOverrun: (seenAt(to, -2) - seenAt(to, -2 - OVERRUN_CELLS)) / OVERRUN_CELLS,
+  };
 }

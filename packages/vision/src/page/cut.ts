@@ -47,7 +47,7 @@ interface Profile {
 export function snapToPaper(outline: Quad, { even, textHeightPx }: InkLayers): Rect {
   const bounds = boxAround(outline);
   const drawn = { left: bounds.x, top: bounds.y, right: bounds.x + bounds.width, bottom: bounds.y + bounds.height };
-  const reach = Math.round(0.8 * textHeightPx);
+  const [reach, margin] = [Math.round(0.8 * textHeightPx), Math.round(0.25 * textHeightPx)];
   const search = wholeRect(grow(drawn, reach), even);
   const profile = (length: number): Profile => ({ inside: new Uint32Array(length), outside: new Uint32Array(length) });
   const [rows, columns] = [profile(even.height), profile(even.width)];
@@ -66,8 +66,10 @@ export function snapToPaper(outline: Quad, { even, textHeightPx }: InkLayers): R
     const innermost = inner + inward * Math.min(reach, Math.abs(opposite - inner) / 3);
     let [best, least, misplaced] = [outermost, Infinity, 0];
     for (let at = outermost; inward * (innermost - at) >= 0 && at in inside; at += inward) {
-      const crossed =
-        inside[at]! + outside[at]! + (inside[at + 2 * inward] ?? 0) / 8 + (outside[at + 2 * inward] ?? 0) / 8;
+      let crossed = inside[at]! + outside[at]!;
+      // Ink that is only near the edge counts a little, which leaves a margin round the text.
+      for (let near = at - margin; near <= at + margin; near++)
+        crossed += ((inside[near] ?? 0) + (outside[near] ?? 0)) / 200;
       // The page's own edge cuts nothing, whatever touches it.
       const isEdge = !(at - inward in inside);
       const cost = misplaced + (isEdge ? 0 : crossed * textHeightPx) + Math.abs(at - outer) / 2;

@@ -6,7 +6,7 @@ const LEAST_ASPECT = 1.2;
 const LEAST_HEIGHT_IN_CHARACTERS = 36;
 const MAX_OFF_CENTRE = 0.09;
 /** The share of a usual column's ink that the gutter may hold: a footer or a title may cross it. */
-const MAX_CROSSING = 0.2;
+const MAX_CROSSING = 0.12;
 
 /** Where a spread of two pages folds, as a share of its width, or null if it is one page. */
 export function findGutter({ blank: { data, width, height }, textHeightPx }: InkLayers): number | null {

@@ -91,8 +91,8 @@ async function withPowers(line: Line, print: readonly Blob[], ocr: Ocr): Promise
   for (const [index, token] of line.tokens.entries()) {
     // An apostrophe or a quotation mark is raised too.
     if (
-      !/^[a-z\d)]$/i.test(token.text) ||
-      /^['"’”′°℃]$/.test(line.tokens[index + 1]?.text ?? '') ||
+      !/^[a-z\d)×]$/i.test(token.text) ||
+      /^['"’”′℃]$/.test(line.tokens[index + 1]?.text ?? '') ||
       !tokens.includes(token)
     )
       continue;
@@ -120,6 +120,13 @@ function withSubscripts({ tokens, heightPx }: Line): Token[] {
       ? { ...token, text: '₀₁₂₃₄₅₆₇₈₉'[Number(token.text)]! }
       : token;
   });
+}
+
+/** Whether a token is the bar of one of these roots, mistaken for a line to write on. */
+export function isBarOfRoot(token: Token, tokens: readonly Token[]): boolean {
+  const isOver = (root: Token): boolean =>
+    overlapX(token, root) > 0.7 * widthOf(token) && Math.abs(token.bottom - root.top) < 0.4 * heightOf(root);
+  return token.text === '____' && tokens.some((other) => /^(√|\$\\sqrt)/.test(other.text) && isOver(other));
 }
 
 /** A line's tokens with the roots, powers and subscripts that the recogniser flattens or drops. */

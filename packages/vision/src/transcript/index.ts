@@ -2,7 +2,7 @@ import type { Box } from '@notebook/domain';
 import type { Line, PageLayout, Readers } from '../layout/index.ts';
 import { centredIn, toRect, unite } from '../layout/rects.ts';
 import { joinTokens } from '../layout/tokens.ts';
-import { withFormulas } from './formulas.ts';
+import { isBarOfRoot, withFormulas } from './formulas.ts';
 import { textLinesOf } from './runs.ts';
 import { tidyLine, withoutFalseAlphas } from './tidy.ts';
 
@@ -17,11 +17,15 @@ export async function transcribe(layout: PageLayout, box: Box, { ocr }: Readers)
   const inBox = layout.lines
     .map((line) => ({ ...line, tokens: centredIn(area, line.tokens) }))
     .filter(({ tokens }) => tokens.length > 0);
-  const lines: Line[] = [];
+  const read: Line[] = [];
   for (const line of textLinesOf({ ...layout, lines: inBox })) {
-    const tokens = await withFormulas(line, layout.ink.print, ocr);
-    lines.push({ ...line, rect: unite(tokens), text: joinTokens(tokens) });
+    read.push({ ...line, tokens: await withFormulas(line, layout.ink.print, ocr) });
   }
+  const all = read.flatMap(({ tokens }) => tokens);
+  const lines = read.flatMap((line) => {
+    const tokens = line.tokens.filter((token) => !isBarOfRoot(token, all));
+    return tokens.length ? [{ ...line, rect: unite(tokens), text: joinTokens(tokens) }] : [];
+  });
 
   const texts = withoutFalseAlphas(lines.map(({ text }) => text).join('\n'))
     .split('\n')

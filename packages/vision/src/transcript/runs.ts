@@ -100,7 +100,7 @@ export function textLinesOf(layout: PageLayout): Line[] {
   const pictures = drawings
     .filter((drawing) => !drawing.holdsText)
     .map((picture) => grow(picture, 0, layout.textHeightPx / 2));
-  return layout.lines.flatMap((line, index) => {
+  return layout.lines.flatMap((line) => {
     // A stroke of a picture is taken for a blank, and would join the picture to the sentence beside it.
     const isStroke = (token: Token): boolean =>
       isBlank(token) && token.text !== '( )' && pictures.some((picture) => centredIn(picture, [token]).length > 0);
