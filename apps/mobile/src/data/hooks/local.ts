@@ -8,7 +8,10 @@ import { useLive, useObserved } from './use-observed.ts';
 /** A local address for an image view. A null key is `unavailable`. */
 export function useMedia(key: MediaKey | null): MediaState {
   const { media } = useData();
-  const state = useObserved(useMemo(() => (key ? media.observe(key) : EMPTY), [media, key]));
+  // A recycled row shows a known image in its first render.
+  const uri = useMemo(() => key && media.known(key), [media, key]);
+  const state = useObserved(useMemo(() => (key && !uri ? media.observe(key) : EMPTY), [media, key, uri]));
+  if (uri) return { status: 'ready', uri };
   return state ?? { status: key ? 'loading' : 'unavailable', uri: null };
 }
 

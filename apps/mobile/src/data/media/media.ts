@@ -87,11 +87,11 @@ export class Media implements MediaService {
     return `data:${kindOf(key).mimeType};base64,${await this.context.ports.files.readBase64(this.pathOf(key))}`;
   };
 
+  known = (key: MediaKey): string | undefined => this.uris.get(key);
+
   observe(key: MediaKey): Observable<MediaState> {
     return new Observable<MediaState>((subscriber) => {
       const show = (uri: string): void => subscriber.next({ status: 'ready', uri });
-      const known = this.uris.get(key);
-      if (known) return show(known);
       this.obtain(key, () => !subscriber.closed).then(show, (error) => {
         subscriber.next({ status: 'unavailable', uri: null });
         subscriber.error(error);

@@ -12,6 +12,8 @@ export interface MediaService {
   uri(key: MediaKey): Promise<string>;
   /** For embedding in a PDF's HTML. */
   dataUri(key: MediaKey): Promise<string>;
+  /** The address, if it has been looked up before. */
+  known(key: MediaKey): string | undefined;
   observe(key: MediaKey): Observable<MediaState>;
   /** Copies a temporary file in under a new key. It is uploaded once a record uses it, and removed if none does. */
   keep(uri: string, key: MediaKey): Promise<void>;
