@@ -61,7 +61,7 @@ export function ItemCard({ item, page, inNotebook, onMark, onFix }: ItemCardProp
         <IconButton icon={Pencil} tone="muted" label={t('fixReading')} onPress={onFix} />
       </Row>
       <Column gap="sm" style={styles.body}>
-        {!item.correct && <Excerpt page={page} box={item.box} />}
+        {!item.correct && <Excerpt page={page} item={item} />}
         {item.question ? <MathText>{item.question}</MathText> : null}
         <Solution item={item} />
         {(inNotebook || item.markedByUser) && (

@@ -44,7 +44,7 @@ export function ItemSheet({ item, page, typed, onType, onCorrect, onClose }: Ite
       <Row>
         <ItemVerdict item={item} />
       </Row>
-      <Excerpt page={page} box={item.box} />
+      <Excerpt page={page} item={item} />
       <Text variant="small" tone="muted">
         {t('fixHint')}
       </Text>

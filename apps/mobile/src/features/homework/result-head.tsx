@@ -25,12 +25,18 @@ export function ResultHead({ capture, result, filter, onFilter, onOpen }: Result
   const [index, setIndex] = useState(0);
   const page = capture.pages[index]!;
   const onPage = result.items.filter(({ pageId }) => pageId === page.id);
+  const barren = capture.pages.flatMap(({ id }, at) =>
+    result.items.some(({ pageId }) => pageId === id) ? [] : at + 1,
+  );
   const news = keyNews(result);
   const countIn = (each: Filter): number => itemsIn(each, result.items).length;
   const filters = FILTERS.filter((each) => each === filter || countIn(each) > 0);
   return (
     <Column>
       <ScoreCard result={result} />
+      {barren.length > 0 && (
+        <Banner icon={SearchX} message={t('nothingOnPages', { count: barren.length, pages: barren.join(', ') })} />
+      )}
       {capture.tutorPending && <Banner icon={Sparkles} tone="accent" message={t('tutorPending')} />}
       {news && (
         <Banner
@@ -41,7 +47,7 @@ export function ResultHead({ capture, result, filter, onFilter, onOpen }: Result
         />
       )}
       <Pager index={index} count={capture.pages.length} onChange={setIndex} />
-      {onPage.length === 0 && <Banner icon={SearchX} message={t('nothingOnPage')} />}
+
       <MarkedPage page={page} number={index + 1} items={onPage} onOpen={onOpen} />
       {filters.length > 1 && (
         <Segmented

@@ -13,7 +13,7 @@ import {
   ZoomButton,
 } from '../../gestures/index.ts';
 import { Picture, restoredOf, StoredImage } from '../../pictures/index.ts';
-import { layout, onPaper, space, TARGET_SIZE, themedStyles } from '../../ui/index.ts';
+import { layout, onPaper, space, TARGET_SIZE, Tag, themedStyles } from '../../ui/index.ts';
 import { CompareSlider } from './compare-slider.tsx';
 import { halvesOf } from './printed-parts.ts';
 import { useStrings } from './strings.ts';
@@ -71,6 +71,19 @@ export function PageViewer({ page, number, onSwipe }: PageViewerProps): ReactEle
             {restored > 0 && <View style={[styles.divide, { height: frame.height, top: frame.y }]} />}
           </View>
         )}
+        {restored > 0 && restored < 1 && (
+          <View
+            aria-hidden
+            style={[layout.row, styles.sides, { left: divide - stage.width / 2, top: Math.max(0, frame.y) + space.sm }]}
+          >
+            <View style={[layout.grow, styles.leftSide]}>
+              <Tag tone="accent" label={t('after')} />
+            </View>
+            <View style={[layout.grow, layout.row]}>
+              <Tag label={t('before')} />
+            </View>
+          </View>
+        )}
         {page.split && <CutLine page={page} viewport={viewport} />}
       </Stage>
       <View style={[layout.row, styles.controls]}>
@@ -87,9 +100,11 @@ function CutLine({ page, viewport: { stage, frame } }: { page: PaperPage; viewpo
   const { x, y, width, height } = boxOn(frame, half);
   const end = half.x > half.y ? { x2: x, y2: y + height } : { x2: x + width, y2: y };
   return (
-    <Svg {...stage} style={StyleSheet.absoluteFill}>
-      <Line x1={x} y1={y} {...end} stroke={onPaper.accent} strokeWidth={1.5} strokeDasharray="6 4" />
-    </Svg>
+    <View aria-hidden style={StyleSheet.absoluteFill}>
+      <Svg {...stage}>
+        <Line x1={x} y1={y} {...end} stroke={onPaper.accent} strokeWidth={1.5} strokeDasharray="6 4" />
+      </Svg>
+    </View>
   );
 }
 
@@ -97,5 +112,7 @@ const useStyles = themedStyles((colors) => ({
   desk: { backgroundColor: colors.sunken, flex: 1, minHeight: 2 * TARGET_SIZE },
   before: { bottom: 0, overflow: 'hidden', position: 'absolute', right: 0, top: 0 },
   divide: { backgroundColor: onPaper.accent, position: 'absolute', width: 2 },
+  sides: { gap: space.lg, position: 'absolute', width: '100%' },
+  leftSide: { alignItems: 'flex-end' },
   controls: { justifyContent: 'flex-end', paddingHorizontal: space.xs },
 }));

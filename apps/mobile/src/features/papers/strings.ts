@@ -5,7 +5,7 @@ export const useStrings = defineStrings('papers', {
     untitled: 'Untitled paper',
     pageCount: '{{count}} pages',
     pageCount_one: '1 page',
-    stored: '{{used}} of {{limit}} free',
+    stored: '{{used}} of {{limit}} stored',
     allSubjects: 'All',
     emptyTitle: 'No papers yet',
     emptyBody: 'Scan a marked test to keep it here, and print it blank to sit again.',
@@ -46,7 +46,7 @@ export const useStrings = defineStrings('papers', {
   zh: {
     untitled: '未命名试卷',
     pageCount: '{{count}} 页',
-    stored: '免费 {{used}} / {{limit}} 份',
+    stored: '已存 {{used}} / {{limit}} 份',
     allSubjects: '全部',
     emptyTitle: '还没有试卷',
     emptyBody: '拍下做过的试卷，就能存在这里，还能打印成空白卷再做一遍。',

@@ -56,6 +56,7 @@ export function DraftCard({
     view === 'blank'
       ? blankOf({ ...images, strokes: edit.strokes })
       : plainPicture(images.originalImageKey, images.imageSize);
+  const touchUp = { icon: Eraser, label: t('touchUp'), onPress: onTouchUp };
   return (
     <Card flush>
       {title !== null && (
@@ -81,8 +82,8 @@ export function DraftCard({
       </View>
       <Divider />
       <Column style={styles.body}>
-        <Row>
-          {images.blankImageKey && (
+        {images.blankImageKey ? (
+          <Row>
             <View style={styles.views}>
               <Segmented
                 label={t('view')}
@@ -92,9 +93,11 @@ export function DraftCard({
                 onChange={(each) => setView(each)}
               />
             </View>
-          )}
-          <Tool icon={Eraser} label={t('touchUp')} onPress={onTouchUp} />
-        </Row>
+            <Tool {...touchUp} />
+          </Row>
+        ) : (
+          <Button kind="secondary" {...touchUp} />
+        )}
         {edit.correctAnswer === undefined && <AnswerSourceTag source={content.answerSource} />}
         {editing || title === null ? (
           <QuestionForm value={value} onChange={(change) => onChange({ edit: change })} />

@@ -4,10 +4,12 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import SquareDashed from 'lucide-react-native/icons/square-dashed';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { type CaptureView, useData } from '../../data/index.ts';
 import { useCommonStrings } from '../../i18n/index.ts';
 import { useNavigator } from '../../navigation/routes.ts';
-import { Banner, Button, Card, IconButton, ListRow, Screen, Text } from '../../ui/index.ts';
+import { StoredImage } from '../../pictures/index.ts';
+import { Banner, Button, Card, IconButton, ListRow, radius, Screen, Text } from '../../ui/index.ts';
 import { CaptureStatus } from '../captures/capture-status.tsx';
 import { useCaptureStrings } from '../captures/strings.ts';
 import { useDeleteCapture } from '../captures/use-delete-capture.ts';
@@ -117,7 +119,14 @@ export function MistakeReview({ capture, drafts }: { capture: CaptureView; draft
             <ListRow
               icon={CircleCheck}
               label={title}
-              value={t('inNotebook')}
+              detail={t('inNotebook')}
+              trailing={
+                <StoredImage
+                  mediaKey={draft.images.thumbnailKey ?? draft.images.originalImageKey}
+                  label={t('field.text')}
+                  style={styles.thumbnail}
+                />
+              }
               onPress={() => navigator.navigate('Question', { questionId })}
             />
           </Card>
@@ -138,3 +147,5 @@ export function MistakeReview({ capture, drafts }: { capture: CaptureView; draft
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ thumbnail: { borderRadius: radius.sm, height: 56, width: '36%' } });
