@@ -147,7 +147,7 @@ export async function seedNotebook(
   return (await serverNotebook(client)).questions.sort((a, b) => compareText(b.createdAt, a.createdAt));
 }
 
-/** The rows of the question list that the user sees. */
+/** The rows of the question list that the user sees. Rows are recycled, so they come in no fixed order. */
 export function questionRows(page: Page, hasText?: string | RegExp): Locator {
   return page.locator('[data-testid="question-row"]:not([aria-hidden="true"] *)', { hasText });
 }

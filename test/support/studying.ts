@@ -1,15 +1,13 @@
 import { dayIn, dueQuestions } from '@notebook/domain';
 import type { Page } from 'playwright-core';
-import { clientFor } from './account-client.ts';
-import { button, field, newPhoneNumber, openSignedIn, see } from './phone.ts';
+import { button, field, see } from './phone.ts';
 import type { SampleMistake } from './sample-mistakes.ts';
+import { openWithClient } from './scanning.ts';
 import { questionRows, seedNotebook } from './seed-notebook.ts';
 
 /** A signed-in phone on the Notebook, which holds these mistakes; by default all thirty samples. */
-export async function openSeeded(mistakes?: readonly SampleMistake[], options?: Parameters<typeof openSignedIn>[0]) {
-  const phone = newPhoneNumber();
-  const page = await openSignedIn({ phone, ...options });
-  const client = await clientFor(page, phone);
+export async function openSeeded(mistakes?: readonly SampleMistake[], options?: Parameters<typeof openWithClient>[0]) {
+  const { page, client } = await openWithClient(options);
   const questions = await seedNotebook(page, client, mistakes);
   await questionRows(page).first().waitFor();
   const due = dueQuestions(questions, dayIn('Asia/Shanghai', Date.now()));

@@ -30,7 +30,10 @@ export function paragraphHeightEm(paragraph: Paragraph, widthEm: number, lineEm:
           width: [...word].reduce((sum, character) => sum + characterWidthEm(character), 0),
           height: lineEm,
         }))
-      : { width: Math.min(piece.widthEm, widthEm), height: Math.max(lineEm, lineNeededEm(piece) + FORMULA_GAP_EM) },
+      : {
+          width: Math.min(piece.widthEm + piece.closing.length, widthEm),
+          height: Math.max(lineEm, lineNeededEm(piece) + FORMULA_GAP_EM),
+        },
   );
   let above = 0;
   let line = { width: 0, height: lineEm };

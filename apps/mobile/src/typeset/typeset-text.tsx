@@ -1,11 +1,13 @@
 import { type ReactElement, useMemo } from 'react';
-import { Text as NativeText, useWindowDimensions, View } from 'react-native';
+import { Text as NativeText, type TextStyle, useWindowDimensions, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 import { space, Text, typeScale, useColors } from '../ui/index.ts';
 import type { MathTextProps } from './math-text.tsx';
 import { lineNeededEm } from './measure.ts';
 import { type Piece, paragraphsOf } from './paragraphs.ts';
 
+/** A browser has to be told what a phone does by itself. */
+const UNBROKEN = { whiteSpace: 'nowrap' } as TextStyle;
 const SCREEN_MARGINS = 2 * space.xxl;
 /** In the drawing's units. TeX's hairlines look faint beside the system font without it. */
 const OUTLINE = { regular: 12, strong: 36 };
@@ -25,17 +27,20 @@ export default function TypesetText({ children, compact, ...text }: MathTextProp
     const width = piece.widthEm * em;
     // Only a low box stands on the baseline, which every platform places alike. The drawing hangs from it.
     return (
-      <View key={order} role="img" aria-label={piece.tex} style={{ width, height: em / 2 }}>
-        <View style={{ position: 'absolute', bottom: -piece.depthEm * em }}>
-          <SvgXml
-            xml={piece.svg}
-            color={color}
-            strokeWidth={OUTLINE[strong ? 'strong' : 'regular']}
-            width={width}
-            height={piece.heightEm * em}
-          />
+      <NativeText key={order} style={UNBROKEN}>
+        <View role="img" aria-label={piece.tex} style={{ width, height: em / 2 }}>
+          <View style={{ position: 'absolute', bottom: -piece.depthEm * em }}>
+            <SvgXml
+              xml={piece.svg}
+              color={color}
+              strokeWidth={OUTLINE[strong ? 'strong' : 'regular']}
+              width={width}
+              height={piece.heightEm * em}
+            />
+          </View>
         </View>
-      </View>
+        {piece.closing}
+      </NativeText>
     );
   }
 

@@ -1,7 +1,7 @@
 import { addDays } from '@notebook/domain';
 import { expect, test } from 'vitest';
 import { answerOf } from '../../src/features/notebook/answer.ts';
-import { faceOf } from '../../src/features/notebook/face.ts';
+import { faceOf, withBlanksEmptied } from '../../src/features/notebook/face.ts';
 import { keysFor, withKey } from '../../src/features/redo/answer-keys.ts';
 import { changeTurn, leaveTurn, startSession, turnsLeft } from '../../src/features/redo/session.ts';
 
@@ -65,5 +65,24 @@ test.each([
   ['36+27=', null, 'image', 'text'],
   ['', null, 'text', 'image'],
 ] as const)('"%s" with the blank image %s, wanted as %s, is asked as %s', (text, blankImageKey, wanted, face) => {
-  expect(faceOf({ text, blankImageKey, strokes: [] }, wanted)).toBe(face);
+  expect(faceOf({ text, blankImageKey, strokes: [], editedFields: [] }, wanted)).toBe(face);
+});
+
+test('text read before a touch-up is not used to ask the question until the user has edited it', () => {
+  const touchedUp = {
+    text: '36+27=63',
+    blankImageKey: 'blank',
+    strokes: [{ tool: 'erase' as const, radius: 0.1, points: [] }],
+  };
+  expect(faceOf({ ...touchedUp, editedFields: [] }, 'text')).toBe('image');
+  expect(faceOf({ ...touchedUp, editedFields: ['text'] }, 'text')).toBe('text');
+});
+
+test.each([
+  ['下列说法正确的是（ B ）', '下列说法正确的是(  )'],
+  ['She __has__ a cat.', 'She ______ a cat.'],
+  ['(3+4)×2=14', '(3+4)×2='],
+  ['解方程 2x+3=11', '解方程 2x+3=11'],
+])('a touched-up "%s" is previewed as "%s"', (text, preview) => {
+  expect(withBlanksEmptied(text)).toBe(preview);
 });

@@ -4,6 +4,7 @@ import { launchChromium } from '../../../../dev/chromium.ts';
 import { aKey, aQuestion } from '../../../api/test/support/records.ts';
 import { MediaUnavailableError } from '../../src/data/services/errors.ts';
 import { composeSheet, type SheetOrder } from '../../src/features/sheets/compose-sheet.ts';
+import { COLUMN_MM, printedSizeMm } from '../../src/features/sheets/page-layout.ts';
 
 const words = {
   fields: ['Name'],
@@ -83,4 +84,12 @@ test('a typeset question loses its old number and points, and keeps the numbers 
     { face: 'text' },
   );
   for (const printed of ['>(1) 求和 (2) 求差<', '>(1) 求积 (2) 求商<', '>1.5+2=<']) expect(html).toContain(printed);
+});
+
+test('a close-up and a distant photo print at one size, and only an overlong line is shrunk', () => {
+  const widthMm = (width: number, textHeightPx: number) =>
+    printedSizeMm({ imageSize: { width, height: 100 }, textHeightPx }).width;
+  expect(widthMm(1500, 75)).toBeCloseTo(widthMm(500, 25));
+  expect(widthMm(500, 25)).toBeCloseTo(70, 0);
+  expect(widthMm(2000, 25)).toBeCloseTo(COLUMN_MM);
 });

@@ -2,6 +2,7 @@ import type { Question } from '@notebook/domain';
 
 /** How a question is put to the pupil. */
 export type Face = 'image' | 'text';
+type Asked = Pick<Question, 'text' | 'blankImageKey' | 'strokes' | 'editedFields'>;
 
 const POINTS_AT_A_FIGURE =
   /[如下右左上看读附]图|图[中示像象形甲乙\d]|阴影|统计[图表]|[如下右上]表|表[中格]|\b(?:figure|fig|diagram|graph|chart|picture|map|table|shown|shaded)\b/i;
@@ -16,8 +17,21 @@ export function hasHandwriting({ blankImageKey, strokes }: Pick<Question, 'blank
   return blankImageKey === null && !strokes.some(({ tool }) => tool === 'erase');
 }
 
+/** The text was read before the user erased what the model had missed, so it may still hold that answer. */
+export function textMayTell({ blankImageKey, strokes, editedFields }: Asked): boolean {
+  return blankImageKey !== null && strokes.some(({ tool }) => tool === 'erase') && !editedFields.includes('text');
+}
+
+/** For previews of such a text: empties the places where an answer is written, at the risk of emptying too much. */
+export function withBlanksEmptied(text: string): string {
+  return text
+    .replace(/[(（][^()（）$+×÷]{1,8}[)）]/g, '(  )')
+    .replace(/_{2,}[^_$]{1,12}_{2,}/g, '______')
+    .replace(/^([^a-z=＝$]*[=＝])[^$]*$/i, '$1');
+}
+
 /** A figure is never dropped, and a photo with handwriting is used only when nothing else asks the question. */
-export function faceOf(question: Pick<Question, 'text' | 'blankImageKey' | 'strokes'>, wanted: Face): Face {
-  if (!textSuffices(question)) return 'image';
+export function faceOf(question: Asked, wanted: Face): Face {
+  if (!textSuffices(question) || textMayTell(question)) return 'image';
   return hasHandwriting(question) ? 'text' : wanted;
 }

@@ -6,12 +6,18 @@ import type { SubjectTab } from './listing.ts';
 import { StandingBanner } from './standing-banner.tsx';
 import { TodayCard } from './today-card.tsx';
 
+interface NotebookHeadProps {
+  tab: SubjectTab;
+  /** False while nobody knows how many are due. */
+  counted?: boolean;
+}
+
 /** A subject's tab is headed by what is due in that subject alone. */
-export function NotebookHead({ tab }: { tab: SubjectTab }): ReactElement {
+export function NotebookHead({ tab, counted = true }: NotebookHeadProps): ReactElement {
   return (
     <Column style={styles.head}>
       <Column gap="sm" style={styles.inset}>
-        <TodayCard tab={tab} />
+        {counted && <TodayCard tab={tab} />}
         {tab === 'all' && <StandingBanner />}
       </Column>
       {tab === 'all' && <RecentCaptures />}

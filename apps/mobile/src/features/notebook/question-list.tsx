@@ -1,11 +1,12 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import Camera from 'lucide-react-native/icons/camera';
 import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
 import { memo, type ReactElement, useCallback, useEffect, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { type QuestionSummary, useToday } from '../../data/index.ts';
 import { useNavigator } from '../../navigation/routes.ts';
-import { Button, EmptyState, Row, space, Text } from '../../ui/index.ts';
+import { Button, Chip, EmptyState, Row, space } from '../../ui/index.ts';
 import { useStartScan } from '../scanner/use-start-scan.ts';
 import { FilterChips } from './filter-chips.tsx';
 import { type SubjectTab, underTab, useListing } from './listing.ts';
@@ -54,18 +55,24 @@ export function QuestionList({ tab }: { tab: SubjectTab }): ReactElement {
   );
 }
 
+/** Shows that the list is narrowed even when the chip that narrows it has scrolled out of sight. */
 function Matches({ questions }: { questions: readonly QuestionSummary[] }): ReactElement {
   const t = useStrings();
   const navigator = useNavigator();
+  const { selected, clear } = useListing();
   const openWith = (screen: 'Redo' | 'NewSheet') => () =>
     navigator.navigate(screen, { questionIds: questions.map(idOf) });
   return (
     <Row wrap gap="xs" style={styles.matches}>
-      <Text role="status" variant="small" tone="muted" style={styles.count}>
-        {t('matches', { count: questions.length })}
-      </Text>
-      <Button kind="quiet" label={t('redoThese')} onPress={openWith('Redo')} />
-      <Button kind="quiet" label={t('makeSheet')} onPress={openWith('NewSheet')} />
+      <View style={styles.count}>
+        <Chip selected label={t('matches', { count: questions.length })} trailingIcon={X} onPress={clear} />
+      </View>
+      {!selected && (
+        <Row gap="xs">
+          <Button kind="quiet" label={t('redo')} onPress={openWith('Redo')} />
+          <Button kind="quiet" label={t('makeSheet')} onPress={openWith('NewSheet')} />
+        </Row>
+      )}
     </Row>
   );
 }
@@ -84,5 +91,5 @@ function NoRows(): ReactElement {
 const styles = StyleSheet.create({
   content: { paddingBottom: space.xxl },
   matches: { paddingLeft: space.lg, paddingRight: space.xs },
-  count: { flexGrow: 1 },
+  count: { alignItems: 'flex-start', flexGrow: 1 },
 });

@@ -7,6 +7,7 @@ import { useCommonStrings } from '../../i18n/index.ts';
 import { MathText } from '../../typeset/index.ts';
 import { Column, layout, Row, radius, space, Text, Touchable, themedStyles } from '../../ui/index.ts';
 import { Tick } from '../review/tick.tsx';
+import { withBlanksEmptied } from './face.ts';
 import { MasteryMark } from './mastery-mark.tsx';
 import { useStrings } from './strings.ts';
 import { Thumbnail } from './thumbnail.tsx';
@@ -42,7 +43,7 @@ export const QuestionRow = memo(function QuestionRow(props: QuestionRowProps): R
     >
       <Thumbnail question={question} />
       <Column grow gap="xs">
-        <Stem text={question.text} />
+        <Stem question={question} />
         <Text variant="caption" tone="muted">
           {kinds.join(' · ')}
         </Text>
@@ -60,9 +61,9 @@ export const QuestionRow = memo(function QuestionRow(props: QuestionRowProps): R
   );
 });
 
-export function Stem({ text }: { text: string }): ReactElement {
+export function Stem({ question: { text, touchedUp } }: { question: QuestionSummary }): ReactElement {
   const t = useStrings();
-  const stem = stemOf(text);
+  const stem = touchedUp ? withBlanksEmptied(stemOf(text)) : stemOf(text);
   return (
     <MathText numberOfLines={2} tone={stem ? 'text' : 'muted'}>
       {stem || t('photoQuestion')}

@@ -31,7 +31,7 @@ import { useReviewStrings } from '../review/strings.ts';
 import { answerOf } from './answer.ts';
 import { AnswerView, Passage } from './answer-view.tsx';
 import { useDetailStrings } from './detail-strings.ts';
-import { hasHandwriting } from './face.ts';
+import { hasHandwriting, textMayTell } from './face.ts';
 import { QuestionPicture } from './question-picture.tsx';
 import { RedoHistory } from './redo-history.tsx';
 import { useStrings } from './strings.ts';
@@ -81,7 +81,7 @@ function Detail({ question }: { question: Question }): ReactElement {
       }
     >
       <Classification question={question} />
-      <QuestionCard question={question} />
+      <QuestionCard question={question} withText={revealed || !textMayTell(question)} />
       {revealed && <AnswerCard question={question} />}
       {(!revealed || hasSimilar) && (
         <Card flush>
@@ -116,7 +116,7 @@ function Classification({ question }: { question: Question }): ReactElement {
   );
 }
 
-function QuestionCard({ question }: { question: Question }): ReactElement {
+function QuestionCard({ question, withText }: { question: Question; withText: boolean }): ReactElement {
   const t = useDetailStrings();
   const review = useReviewStrings();
   const navigator = useNavigator();
@@ -144,7 +144,7 @@ function QuestionCard({ question }: { question: Question }): ReactElement {
       </Row>
       <Divider />
       <QuestionPicture question={question} original={view === 'original'} />
-      {question.text ? (
+      {withText && question.text ? (
         <>
           <Divider />
           <Column style={styles.text}>
@@ -163,8 +163,12 @@ function AnswerCard({ question }: { question: Question }): ReactElement {
   const answer = useMemo(() => answerOf(question, language), [question, language]);
   return (
     <Card>
+      {question.slip && (
+        <Row>
+          <Tag tone="wrong" label={t('slip', { slip: slipName(question.slip, language) })} />
+        </Row>
+      )}
       <AnswerView answer={answer} given={question.myAnswer} />
-      <Passage label={t('slip')} text={question.slip && slipName(question.slip, language)} />
       <Passage label={review('field.note')} text={question.note} />
     </Card>
   );

@@ -26,7 +26,11 @@ export function TodayCard({ tab }: { tab: SubjectTab }): ReactElement {
     return questions.length > 0 ? t('nextRedo', { day: formatDay(soonestDue(questions), today) }) : t('nothingToRedo');
   }
 
-  const start = (): void => navigator.navigate('Redo', { questionIds: due.map(({ id }) => id) });
+  const start = {
+    label: t('startRedo'),
+    onPress: () => navigator.navigate('Redo', { questionIds: due.map(({ id }) => id) }),
+  };
+  const resume = { label: t('continueRedo'), onPress: () => navigator.navigate('Redo') };
   return (
     <RuledCard>
       <Row wrap>
@@ -41,11 +45,7 @@ export function TodayCard({ tab }: { tab: SubjectTab }): ReactElement {
             {hint()}
           </Text>
         </View>
-        {interrupted ? (
-          <Button label={t('continueRedo')} onPress={() => navigator.navigate('Redo')} />
-        ) : (
-          due.length > 0 && <Button label={t('startRedo')} onPress={start} />
-        )}
+        {(interrupted || due.length > 0) && <Button {...(interrupted ? resume : start)} style={styles.button} />}
       </Row>
     </RuledCard>
   );
@@ -55,4 +55,8 @@ function soonestDue(questions: readonly QuestionSummary[]): Day {
   return questions.reduce((a, b) => (compareText(a.nextDue, b.nextDue) <= 0 ? a : b)).nextDue;
 }
 
-const styles = StyleSheet.create({ words: { flexGrow: 1, maxWidth: '100%' } });
+const styles = StyleSheet.create({
+  // The button stretches only when it has a line to itself.
+  words: { flexGrow: 1000, maxWidth: '100%' },
+  button: { flexGrow: 1 },
+});

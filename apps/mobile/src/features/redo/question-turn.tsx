@@ -15,7 +15,7 @@ import { Banner, Button, Divider, IconButton, Menu, space, useDiscardGuard } fro
 import { answerOf } from '../notebook/answer.ts';
 import { Passage } from '../notebook/answer-view.tsx';
 import { useDetailStrings } from '../notebook/detail-strings.ts';
-import { faceOf, hasHandwriting } from '../notebook/face.ts';
+import { faceOf, hasHandwriting, textMayTell } from '../notebook/face.ts';
 import { QuestionPicture } from '../notebook/question-picture.tsx';
 import { useReviewStrings } from '../review/strings.ts';
 import { QuestionText } from './question-text.tsx';
@@ -118,7 +118,7 @@ function BlankQuestion({ question }: { question: Question }): ReactElement {
   const navigator = useNavigator();
   const [photoWanted, setPhotoWanted] = useState(false);
   const pictured = photoWanted || faceOf(question, 'image') === 'image';
-  const text = bodyOf(question.text);
+  const text = textMayTell(question) ? '' : bodyOf(question.text);
   const touchUp = {
     label: review('touchUp'),
     onPress: () => navigator.navigate('TouchUp', { questionId: question.id }),

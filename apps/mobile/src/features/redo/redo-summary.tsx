@@ -100,7 +100,7 @@ function Result({ question, correct }: { question: QuestionSummary; correct: boo
   const day = useFormatDay()(question.nextDue, useToday());
   return (
     <Touchable onPress={() => navigator.navigate('Question', { questionId: question.id })} style={styles.result}>
-      <Stem text={question.text} />
+      <Stem question={question} />
       <Row wrap gap="md" style={styles.facts}>
         <Verdict correct={correct} />
         <MasteryMark progress={question} />

@@ -7,7 +7,7 @@ import { useInterruptedRedo } from './use-interrupted-redo.ts';
 
 export interface Redoing {
   session: RedoSession;
-  /** False for one question redone while a session waits: it must not take that session's place. */
+  /** False for a single question, which must not take the place of an interrupted session. */
   resumable: boolean;
   /** What was asked for, or is due, and has had no turn since the screen opened. */
   unasked: readonly QuestionSummary[];
@@ -28,7 +28,7 @@ export function useRedoSession(questionIds: readonly string[] | undefined): Redo
     return all.filter(({ id, nextDue }) => (wanted ? wanted.has(id) : nextDue <= today));
   }, [all, questionIds, today]);
 
-  const [resumable] = useState(!interrupted || questionIds?.length !== 1);
+  const resumable = questionIds?.length !== 1;
   const [session, setSession] = useState(() =>
     interrupted && !questionIds ? localState.get<RedoSession>(SESSION_KEY)! : startSession(pool, newId),
   );

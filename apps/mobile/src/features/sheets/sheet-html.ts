@@ -21,7 +21,7 @@ article.answer { padding-bottom: ${PAGE_MM.gap / 4}mm; }
 .pictured .number { padding-top: 1mm; }
 .content { width: ${COLUMN_MM}mm; white-space: pre-wrap; overflow-wrap: break-word; }
 .pictured svg { display: block; }
-strong { margin-right: 1em; }
+strong:not(:empty) { margin-right: 1em; }
 small { font-size: 0.94em; color: #444; }
 footer { height: ${PAGE_MM.foot}mm; padding-top: 2mm; font-size: 2.8mm; color: #444; text-align: center; }`;
 

@@ -43,7 +43,7 @@ export function TickRow({ number, question, withAnswer, correct, saved, onTick }
         {number}
       </Text>
       <Column grow gap="xs">
-        {question ? <Stem text={question.text} /> : <Text tone="muted">{t('questionGone')}</Text>}
+        {question ? <Stem question={question} /> : <Text tone="muted">{t('questionGone')}</Text>}
         {question && withAnswer && <CorrectAnswer questionId={question.id} />}
       </Column>
       {saved && <Verdict correct={correct === true} />}

@@ -40,15 +40,20 @@ export function BarChart<Key extends string>({ title, tallies, labelOf }: ChartP
     <Section title={title}>
       <Card flush role="group" aria-label={title} style={styles.bars}>
         {tallies.map((tally) => (
-          <RedoTarget key={tally.key} tally={tally} label={labelOf(tally.key)} style={[layout.row, styles.barRow]}>
+          <RedoTarget key={tally.key} tally={tally} style={[layout.row, styles.barRow]}>
             <Column grow gap="xs">
               <Row wrap style={styles.words}>
                 <Text style={layout.shrink}>{labelOf(tally.key)}</Text>
-                <Text variant="small" tone="muted" tabular>
-                  {t('toMaster', { left: unmastered(tally), total: tally.total })}
+                <Text variant="small" tone={unmastered(tally) > 0 ? 'muted' : 'right'} tabular>
+                  {t(unmastered(tally) > 0 ? 'toMaster' : 'allMastered', {
+                    left: unmastered(tally),
+                    total: tally.total,
+                  })}
                 </Text>
               </Row>
-              <Stack tally={tally} style={[styles.bar, { width: `${(100 * tally.total) / largest}%` }]} />
+              <View style={styles.track}>
+                <Stack tally={tally} style={[styles.bar, { width: `${(100 * tally.total) / largest}%` }]} />
+              </View>
             </Column>
             <Icon glyph={ChevronRight} tone="muted" size={18} />
           </RedoTarget>
@@ -60,12 +65,27 @@ export function BarChart<Key extends string>({ title, tallies, labelOf }: ChartP
 
 export function ColumnChart<Key extends string>({ title, tallies, labelOf }: ChartProps<Key>): ReactElement {
   const styles = useStyles();
+  const t = useWeakPointStrings();
   const largest = largestOf(tallies);
   return (
     <Section title={title}>
       <Card flush role="group" aria-label={title} style={styles.columns}>
         {tallies.map((tally) => (
-          <RedoTarget key={tally.key} tally={tally} label={labelOf(tally.key)} style={styles.slot}>
+          <RedoTarget
+            key={tally.key}
+            tally={tally}
+            label={t('spokenColumn', {
+              label: labelOf(tally.key),
+              count: tally.total,
+              mastered: tally.counts.mastered,
+            })}
+            style={styles.slot}
+          >
+            <Text variant="caption" tone="muted" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+              {labelOf(tally.key)}
+            </Text>
+            <View style={styles.axis} />
+            <Stack tally={tally} style={[styles.column, { height: (COLUMN_HEIGHT * tally.total) / largest }]} />
             <Text
               variant="small"
               strong={tally.total > 0}
@@ -74,11 +94,6 @@ export function ColumnChart<Key extends string>({ title, tallies, labelOf }: Cha
               maxFontSizeMultiplier={1.2}
             >
               {tally.total}
-            </Text>
-            <Stack tally={tally} style={[styles.column, { height: (COLUMN_HEIGHT * tally.total) / largest }]} />
-            <View style={styles.axis} />
-            <Text variant="caption" tone="muted" numberOfLines={1} maxFontSizeMultiplier={1.2}>
-              {labelOf(tally.key)}
             </Text>
           </RedoTarget>
         ))}
@@ -125,13 +140,14 @@ function RedoTarget({
   label,
   style,
   children,
-}: BarProps & { label: string; children: ReactNode }): ReactElement {
+}: BarProps & { label?: string; children: ReactNode }): ReactElement {
   const t = useWeakPointStrings();
   const navigator = useNavigator();
   if (tally.total === 0) return <View style={style}>{children}</View>;
   return (
     <Touchable
-      aria-label={t('spokenBar', { label, count: tally.total, mastered: tally.counts.mastered })}
+      aria-label={label}
+      accessibilityHint={t('startsRedo')}
       onPress={() => navigator.navigate('Redo', { questionIds: tally.redoIds })}
       style={style}
     >
@@ -145,9 +161,10 @@ const useStyles = themedStyles((colors) => ({
   barRow: { gap: space.sm, paddingLeft: space.lg, paddingRight: space.sm, paddingVertical: space.sm },
   words: { justifyContent: 'space-between', rowGap: 0 },
   stack: { gap: 1, overflow: 'hidden' },
+  track: { backgroundColor: colors.sunken, borderRadius: radius.round },
   bar: { borderRadius: radius.round, flexDirection: 'row', height: space.sm, minWidth: space.sm },
   columns: { flexDirection: 'row', paddingHorizontal: space.sm, paddingVertical: space.md },
-  slot: { alignItems: 'center', flex: 1, justifyContent: 'flex-end', minWidth: 0 },
+  slot: { alignItems: 'center', flex: 1, flexDirection: 'column-reverse', minWidth: 0 },
   column: { borderTopLeftRadius: space.xs, borderTopRightRadius: space.xs, width: space.xl },
   axis: { alignSelf: 'stretch', backgroundColor: colors.line, height: 1, marginBottom: space.xs },
   legend: { rowGap: 0 },

@@ -15,8 +15,10 @@ export const useWeakPointStrings = defineStrings('weakPoints', {
     comingUp: 'Redos coming up',
     today: 'Today',
     toMaster: '{{left}} of {{total}} to master',
-    spokenBar: 'Redo {{label}}: {{count}} questions, {{mastered}} mastered',
-    spokenBar_one: 'Redo {{label}}: 1 question, {{mastered}} mastered',
+    allMastered: '{{total}} of {{total}} mastered',
+    startsRedo: 'Starts a redo of these questions',
+    spokenColumn: '{{label}}: {{count}} questions, {{mastered}} mastered',
+    spokenColumn_one: '{{label}}: 1 question, {{mastered}} mastered',
   },
   zh: {
     title: '薄弱点',
@@ -32,6 +34,8 @@ export const useWeakPointStrings = defineStrings('weakPoints', {
     comingUp: '近期重做安排',
     today: '今天',
     toMaster: '待掌握 {{left}}/{{total}}',
-    spokenBar: '重做“{{label}}”：共 {{count}} 道，已掌握 {{mastered}} 道',
+    allMastered: '{{total}} 道已掌握',
+    startsRedo: '重做这些题',
+    spokenColumn: '{{label}} {{count}} 道，已掌握 {{mastered}} 道',
   },
 });
