@@ -8,7 +8,7 @@ import { browserAppConfig } from './vite-config.ts';
 export async function serveBuiltApp(apiUrl: string): Promise<{ url: string; stop(): Promise<void> }> {
   const outDir = await mkdtemp(join(tmpdir(), 'notebook-app-'));
   const config = mergeConfig(browserAppConfig({ apiUrl, development: false }), {
-    build: { outDir, minify: false, reportCompressedSize: false },
+    build: { outDir, reportCompressedSize: false },
     preview: { port: 0 },
   });
   // Vite picks React's build by NODE_ENV, which a test runner has set to "test".

@@ -81,7 +81,13 @@ export function Segmented<Value>({ label, options, labelOf, value, onChange }: C
             style={styles.segment}
           >
             <View style={[layout.centre, styles.thumb, selected && styles.raised]}>
-              <Text variant="small" centred strong={selected} tone={selected ? 'accent' : 'muted'}>
+              <Text
+                variant="small"
+                centred
+                strong={selected}
+                tone={selected ? 'accent' : 'muted'}
+                maxFontSizeMultiplier={1.3}
+              >
                 {labelOf(option)}
               </Text>
             </View>
