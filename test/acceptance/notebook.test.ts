@@ -58,7 +58,7 @@ test('thirty mistakes are sorted, filtered and searched, and many are moved or d
   await page.getByRole('group', { name: 'Redos coming up' }).scrollIntoViewIfNeeded();
   await inspect(page, 'weak-points-days');
   const sessions = [
-    ['By subject', 'English 2 of 3 to master', '1 of 2'],
+    ['By subject', 'English 2 of 3 left', '1 of 2'],
     ['By error type', 'Misread', '1 of 1'],
     ['Slips that repeat', 'Denominators added', '1 of 2'],
     ['Mastery over time', 'Today: 30 questions', '1 of 16'],

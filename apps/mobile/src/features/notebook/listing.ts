@@ -14,6 +14,8 @@ export interface Listing {
   chips: Chips;
   setChips(chips: Chips): void;
   clear(): void;
+  startSearch(): void;
+  startSelecting(): void;
   /** Null unless the user is selecting. */
   selected: ReadonlySet<string> | null;
   /** Starts selecting if need be. Its identity never changes. */

@@ -1,11 +1,10 @@
 import { useFocusEffect } from '@react-navigation/native';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import CheckCheck from 'lucide-react-native/icons/check-check';
-import ListChecks from 'lucide-react-native/icons/list-checks';
 import Printer from 'lucide-react-native/icons/printer';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { type ReactElement, useCallback, useState } from 'react';
+import { memo, type ReactElement, useCallback, useState } from 'react';
 import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import { useQuestions, useToday } from '../../data/index.ts';
 import { useCommonStrings } from '../../i18n/index.ts';
@@ -38,7 +37,9 @@ function FilledNotebook(): ReactElement {
   const filter = filterOf(chips, search ?? '', useToday());
   const matches = useQuestions(filter);
   const toggle = useCallback((id: string) => setSelected((ids) => toggled(ids ?? [], id)), []);
+  const startSelecting = useCallback(() => setSelected(new Set()), []);
   const endSelecting = useCallback(() => setSelected(null), []);
+  const startSearch = useCallback(() => setSearch(''), []);
   const endSearch = useCallback(() => setSearch(null), []);
   useBackKey((selected && endSelecting) ?? (search === null ? null : endSearch));
 
@@ -52,6 +53,8 @@ function FilledNotebook(): ReactElement {
       setChips(NO_CHIPS);
       endSearch();
     },
+    startSearch,
+    startSelecting,
     selected,
     toggle,
   };
@@ -96,16 +99,13 @@ function FilledNotebook(): ReactElement {
         </View>
       )}
       <ListingContext value={listing}>
-        <SubjectTabs onTab={setTab}>
-          {search === null && <IconButton icon={Search} label={t('search')} onPress={() => setSearch('')} />}
-          {!selected && <IconButton icon={ListChecks} label={t('select')} onPress={() => setSelected(new Set())} />}
-        </SubjectTabs>
+        <SubjectTabs onTab={setTab} />
       </ListingContext>
     </Screen>
   );
 }
 
-function StudyLinks(): ReactElement {
+const StudyLinks = memo(function StudyLinks(): ReactElement {
   const t = useStrings();
   const navigator = useNavigator();
   return (
@@ -114,7 +114,7 @@ function StudyLinks(): ReactElement {
       <IconButton icon={Printer} label={t('sheets')} onPress={() => navigator.navigate('Sheets')} />
     </>
   );
-}
+});
 
 /** Android's back key ends selecting or searching before it leaves the app. */
 function useBackKey(onBack: (() => void) | null): void {

@@ -11,18 +11,17 @@ import { useStartScan } from '../scanner/use-start-scan.ts';
 import { FilterChips } from './filter-chips.tsx';
 import { type SubjectTab, underTab, useListing } from './listing.ts';
 import { NotebookHead } from './notebook-head.tsx';
-import { QuestionRow } from './question-row.tsx';
+import { QuestionRow, ROW_LIST } from './question-row.tsx';
 import { useStrings } from './strings.ts';
+import { useRowWords } from './use-row-words.ts';
 
 const Head = memo(NotebookHead);
-const idOf = ({ id }: QuestionSummary): string => id;
-/** A question that was just saved appears at the top, where holding the old rows in place would hide it. */
-const ROWS_MAY_SHIFT = { disabled: true };
 
 /** The head scrolls away with the rows, so on a small phone the list has the screen. */
 export function QuestionList({ tab }: { tab: SubjectTab }): ReactElement {
   const navigator = useNavigator();
   const today = useToday();
+  const words = useRowWords();
   const { matches, narrowed, searching, chips, setChips, selected, toggle } = useListing();
   const questions = useMemo(() => underTab(tab, matches), [tab, matches]);
   const open = useCallback((questionId: string) => navigator.navigate('Question', { questionId }), [navigator]);
@@ -34,11 +33,18 @@ export function QuestionList({ tab }: { tab: SubjectTab }): ReactElement {
 
   return (
     <FlashList
+      {...ROW_LIST}
       ref={list}
       data={questions}
-      keyExtractor={idOf}
       renderItem={({ item }) => (
-        <QuestionRow question={item} today={today} selected={selected?.has(item.id)} onOpen={open} onToggle={toggle} />
+        <QuestionRow
+          question={item}
+          today={today}
+          words={words}
+          selected={selected?.has(item.id)}
+          onOpen={open}
+          onToggle={toggle}
+        />
       )}
       ListHeaderComponent={
         <View>
@@ -48,8 +54,6 @@ export function QuestionList({ tab }: { tab: SubjectTab }): ReactElement {
         </View>
       }
       ListEmptyComponent={NoRows}
-      maintainVisibleContentPosition={ROWS_MAY_SHIFT}
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />
   );
@@ -61,7 +65,7 @@ function Matches({ questions }: { questions: readonly QuestionSummary[] }): Reac
   const navigator = useNavigator();
   const { selected, clear } = useListing();
   const openWith = (screen: 'Redo' | 'NewSheet') => () =>
-    navigator.navigate(screen, { questionIds: questions.map(idOf) });
+    navigator.navigate(screen, { questionIds: questions.map(({ id }) => id) });
   return (
     <Row wrap gap="xs" style={styles.matches}>
       <View style={styles.count}>

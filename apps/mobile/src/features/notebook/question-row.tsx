@@ -3,7 +3,6 @@ import { stemOf } from '@notebook/marking';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { QuestionSummary } from '../../data/index.ts';
-import { useCommonStrings } from '../../i18n/index.ts';
 import { MathText } from '../../typeset/index.ts';
 import { Column, layout, Row, radius, space, Text, Touchable, themedStyles } from '../../ui/index.ts';
 import { Tick } from '../review/tick.tsx';
@@ -11,10 +10,21 @@ import { withBlanksEmptied } from './face.ts';
 import { MasteryMark } from './mastery-mark.tsx';
 import { useStrings } from './strings.ts';
 import { Thumbnail } from './thumbnail.tsx';
+import type { RowWords } from './use-row-words.ts';
+
+/** For a list of these rows. Few are drawn ahead or kept spare, and a new first row pushes the others down. */
+export const ROW_LIST = {
+  drawDistance: 120,
+  maxItemsInRecyclePool: 4,
+  maintainVisibleContentPosition: { disabled: true },
+  keyboardShouldPersistTaps: 'handled',
+  keyExtractor: ({ id }: QuestionSummary): string => id,
+} as const;
 
 interface QuestionRowProps {
   question: QuestionSummary;
   today: Day;
+  words: RowWords;
   /** Undefined unless the user is selecting. */
   selected: boolean | undefined;
   onOpen(questionId: string): void;
@@ -22,16 +32,9 @@ interface QuestionRowProps {
 }
 
 export const QuestionRow = memo(function QuestionRow(props: QuestionRowProps): ReactElement {
-  const { question, today, selected, onOpen, onToggle } = props;
+  const { question, today, words, selected, onOpen, onToggle } = props;
   const styles = useStyles();
-  const t = useStrings();
-  const common = useCommonStrings();
   const selecting = selected !== undefined;
-  const kinds = [
-    common(`subject.${question.subject}`),
-    common(`difficulty.${question.difficulty}`),
-    common(`errorType.${question.errorType}`),
-  ];
   return (
     <Touchable
       testID="question-row"
@@ -41,17 +44,17 @@ export const QuestionRow = memo(function QuestionRow(props: QuestionRowProps): R
       onLongPress={() => onToggle(question.id)}
       style={[layout.row, styles.row, selected && styles.selected]}
     >
-      <Thumbnail question={question} />
+      <Thumbnail question={question} label={words.thumbnail} />
       <Column grow gap="xs">
         <Stem question={question} />
         <Text variant="caption" tone="muted">
-          {kinds.join(' · ')}
+          {words.kindsOf(question)}
         </Text>
         <Row wrap style={styles.progress}>
-          <MasteryMark progress={question} />
+          <MasteryMark mastery={question.mastery} streak={question.streak} />
           {question.nextDue <= today && (
             <Text variant="caption" tone="notice" strong>
-              {t('due')}
+              {words.due}
             </Text>
           )}
         </Row>
@@ -62,13 +65,12 @@ export const QuestionRow = memo(function QuestionRow(props: QuestionRowProps): R
 });
 
 export function Stem({ question: { text, touchedUp } }: { question: QuestionSummary }): ReactElement {
-  const t = useStrings();
   const stem = touchedUp ? withBlanksEmptied(stemOf(text)) : stemOf(text);
-  return (
-    <MathText numberOfLines={2} tone={stem ? 'text' : 'muted'}>
-      {stem || t('photoQuestion')}
-    </MathText>
-  );
+  return stem ? <MathText numberOfLines={2}>{stem}</MathText> : <NoText />;
+}
+
+function NoText(): ReactElement {
+  return <Text tone="muted">{useStrings()('photoQuestion')}</Text>;
 }
 
 const useStyles = themedStyles((colors) => ({

@@ -18,7 +18,7 @@ export function RedoHistory({ question, withAnswers }: { question: Question; wit
   const shown = expanded ? attempts : attempts.slice(0, FIRST_SHOWN);
   const daysLate = daysBetween(question.nextDue, today);
   return (
-    <Section title={t('history')} aside={<MasteryMark progress={question} />}>
+    <Section title={t('history')} aside={<MasteryMark mastery={question.mastery} streak={question.streak} />}>
       <Card flush>
         <ListRow
           label={

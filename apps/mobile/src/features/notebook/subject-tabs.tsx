@@ -1,27 +1,25 @@
 import { SUBJECTS, type Subject } from '@notebook/domain';
 import { createMaterialTopTabNavigator, type MaterialTopTabBarProps } from '@react-navigation/material-top-tabs';
 import { useNavigationState } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, useEffect, useMemo, useRef } from 'react';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Search from 'lucide-react-native/icons/search';
+import { memo, type ReactElement, useEffect, useMemo, useRef } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { countBySubject, useSubjectCounts } from '../../data/index.ts';
 import { useCommonStrings } from '../../i18n/index.ts';
-import { layout, radius, space, Text, Touchable, themedStyles } from '../../ui/index.ts';
+import { IconButton, layout, radius, space, Text, Touchable, themedStyles } from '../../ui/index.ts';
 import { type SubjectTab, useListing } from './listing.ts';
 import { QuestionList } from './question-list.tsx';
 import { useStrings } from './strings.ts';
 
 const Tabs = createMaterialTopTabNavigator<Record<SubjectTab, undefined>>();
+const BarButton = memo(IconButton);
 
 /** Every pupil has these. The other subjects get a tab with their first question. */
 const CORE_SUBJECTS: readonly Subject[] = ['math', 'chinese', 'english'];
 
-interface SubjectTabsProps {
-  onTab(tab: SubjectTab): void;
-  /** Buttons at the end of the tab bar. */
-  children: ReactNode;
-}
-
-export function SubjectTabs({ onTab, children }: SubjectTabsProps): ReactElement {
+/** Its bar and lists read the `Listing` themselves, so a filter does not render the navigator again. */
+export const SubjectTabs = memo(function SubjectTabs({ onTab }: { onTab(tab: SubjectTab): void }): ReactElement {
   const counts = useSubjectCounts();
   const { width } = useWindowDimensions();
   const subjects = SUBJECTS.filter((subject) => counts[subject] > 0 || CORE_SUBJECTS.includes(subject));
@@ -29,7 +27,7 @@ export function SubjectTabs({ onTab, children }: SubjectTabsProps): ReactElement
     <Tabs.Navigator
       backBehavior="none"
       initialLayout={{ width }}
-      tabBar={(props) => <TabBar {...props}>{children}</TabBar>}
+      tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ lazy: true, animationEnabled: false }}
       screenListeners={({ route }) => ({ focus: () => onTab(route.name) })}
     >
@@ -38,7 +36,7 @@ export function SubjectTabs({ onTab, children }: SubjectTabsProps): ReactElement
       ))}
     </Tabs.Navigator>
   );
-}
+});
 
 /** Only a tab that one swipe can reach keeps its rows. */
 function Scene({ route }: { route: { name: SubjectTab } }): ReactElement | null {
@@ -46,11 +44,11 @@ function Scene({ route }: { route: { name: SubjectTab } }): ReactElement | null 
   return near ? <QuestionList tab={route.name} /> : null;
 }
 
-function TabBar({ state, navigation, children }: MaterialTopTabBarProps & { children: ReactNode }): ReactElement {
+function TabBar({ state, navigation }: MaterialTopTabBarProps): ReactElement {
   const styles = useStyles();
   const t = useStrings();
   const common = useCommonStrings();
-  const { matches } = useListing();
+  const { matches, searching, selected, startSearch, startSelecting } = useListing();
   const counts = useMemo(() => ({ ...countBySubject(matches), all: matches.length }), [matches]);
   const strip = useRef<ScrollView>(null);
   const lefts = useRef(new Map<string, number>());
@@ -90,7 +88,8 @@ function TabBar({ state, navigation, children }: MaterialTopTabBarProps & { chil
         </View>
       </ScrollView>
       <View style={styles.stop} />
-      {children}
+      {!searching && <BarButton icon={Search} label={t('search')} onPress={startSearch} />}
+      {!selected && <BarButton icon={ListChecks} label={t('select')} onPress={startSelecting} />}
     </View>
   );
 }

@@ -1,11 +1,10 @@
-import { type BrushStroke, clamp } from '@notebook/domain';
+import { clamp } from '@notebook/domain';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { type QuestionSummary, useQuestion } from '../../data/index.ts';
-import { Picture } from '../../pictures/index.ts';
+import { Picture, plainPicture, StoredImage } from '../../pictures/index.ts';
 import { Icon, layout, onPaper, radius, themedStyles } from '../../ui/index.ts';
-import { useStrings } from './strings.ts';
 
 const FRAME = { width: 84, height: 68 };
 /** A one-line question is a long strip. It is cropped at this width, and not blown up to fill the frame. */
@@ -13,8 +12,14 @@ const MAX_DRAWN_WIDTH = 180;
 /** A question of so few characters can be read whole in the frame, and is not cropped. */
 const SHORT_TEXT = 20;
 
+interface ThumbnailProps {
+  question: QuestionSummary;
+  label: string;
+}
+
 /** A photo that still has its handwriting is never shown in a list. */
-export function Thumbnail({ question }: { question: QuestionSummary }): ReactElement {
+export function Thumbnail(props: ThumbnailProps): ReactElement {
+  const { question } = props;
   const styles = useStyles();
   if (!question.thumbnailKey && !question.touchedUp) {
     return (
@@ -25,27 +30,28 @@ export function Thumbnail({ question }: { question: QuestionSummary }): ReactEle
   }
   return (
     <View style={styles.frame}>
-      {question.touchedUp ? <TouchedUp question={question} /> : <Clipping question={question} strokes={[]} />}
+      {question.touchedUp ? (
+        <TouchedUp {...props} />
+      ) : (
+        <StoredImage mediaKey={question.thumbnailKey} label={props.label} style={placeOf(question)} />
+      )}
     </View>
   );
 }
 
 /** What the user erased may be an answer, so the image waits for the strokes. Restoring would need the full photo. */
-function TouchedUp({ question }: { question: QuestionSummary }): ReactElement | null {
-  const strokes = useQuestion(question.id)?.strokes;
-  return strokes ? <Clipping question={question} strokes={strokes.filter(({ tool }) => tool === 'erase')} /> : null;
+function TouchedUp({ question, label }: ThumbnailProps): ReactElement | null {
+  const strokes = useQuestion(question.id)?.strokes.filter(({ tool }) => tool === 'erase');
+  if (!strokes) return null;
+  const source = { ...plainPicture(question.thumbnailKey ?? question.originalImageKey, question.imageSize), strokes };
+  return <Picture label={label} source={source} style={placeOf(question)} />;
 }
 
-function Clipping({ question, strokes }: { question: QuestionSummary; strokes: BrushStroke[] }): ReactElement {
-  const t = useStrings();
-  const size = question.imageSize;
-  const key = question.thumbnailKey ?? question.originalImageKey;
-  const isShort = question.text.replace(/\\[a-z]+|[\s${}]/g, '').length <= SHORT_TEXT;
-  const width = clamp((FRAME.height * size.width) / size.height, FRAME.width, isShort ? FRAME.width : MAX_DRAWN_WIDTH);
-  const marginTop = Math.max(0, (FRAME.height - (width * size.height) / size.width) / 2);
-  return (
-    <Picture label={t('thumbnail')} source={{ key, originalKey: key, size, strokes }} style={{ width, marginTop }} />
-  );
+function placeOf({ text, imageSize }: QuestionSummary): ViewStyle {
+  const aspectRatio = imageSize.width / imageSize.height;
+  const isShort = text.replace(/\\[a-z]+|[\s${}]/g, '').length <= SHORT_TEXT;
+  const width = clamp(FRAME.height * aspectRatio, FRAME.width, isShort ? FRAME.width : MAX_DRAWN_WIDTH);
+  return { width, aspectRatio, marginTop: Math.max(0, (FRAME.height - width / aspectRatio) / 2) };
 }
 
 const useStyles = themedStyles((colors) => ({

@@ -103,7 +103,7 @@ function Result({ question, correct }: { question: QuestionSummary; correct: boo
       <Stem question={question} />
       <Row wrap gap="md" style={styles.facts}>
         <Verdict correct={correct} />
-        <MasteryMark progress={question} />
+        <MasteryMark mastery={question.mastery} streak={question.streak} />
         <Text variant="caption" tone="muted" style={layout.shrink}>
           {detail('nextDue', { day })}
         </Text>

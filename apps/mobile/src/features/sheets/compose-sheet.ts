@@ -111,11 +111,16 @@ async function itemsOf({ questions, options, language, seed, words }: SheetOrder
   return items;
 }
 
+/** A semicolon parts two steps, unless the first ends a sentence or the second carries on its sum. */
+function onOneLine(steps: string): string {
+  return steps.replace(/([^\s。.：:])\s*\n\s*(?=[^\s=])/g, '$1;  ').replace(/\s*\n\s*/g, ' ');
+}
+
 async function answerContent({ label, answer }: Item, words: SheetWords, explained: boolean): Promise<Content> {
   const remarks = [
     !answer.correctAnswer && words.noAnswer,
     answer.answerSource === 'tutor' && `(${words.fromModel})`,
-    explained && answer.explanation.replace(/\s*\n\s*(=?)/g, (_, equals) => (equals ? ' =' : '  ›  ')),
+    explained && onOneLine(answer.explanation),
   ];
   const aside = remarks.filter(Boolean).join('  ');
   const [main, rest, whole] = await Promise.all([

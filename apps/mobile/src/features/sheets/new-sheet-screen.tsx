@@ -19,7 +19,8 @@ import {
 } from '../../ui/index.ts';
 import { textSuffices } from '../notebook/face.ts';
 import { toggled } from '../notebook/filters.ts';
-import { QuestionRow } from '../notebook/question-row.tsx';
+import { QuestionRow, ROW_LIST } from '../notebook/question-row.tsx';
+import { useRowWords } from '../notebook/use-row-words.ts';
 import { mostOverdueFirst } from '../redo/session.ts';
 import {
   DEFAULT_OPTIONS,
@@ -37,6 +38,7 @@ export function NewSheetScreen({ route }: ScreenProps<'NewSheet'>): ReactElement
   const t = useSheetStrings();
   const navigator = useNavigator();
   const today = useToday();
+  const words = useRowWords();
   const all = useQuestions();
   const { make, share } = useSheetActions();
   const questionIds = route.params?.questionIds;
@@ -104,14 +106,19 @@ export function NewSheetScreen({ route }: ScreenProps<'NewSheet'>): ReactElement
       }
     >
       <FlashList
+        {...ROW_LIST}
         data={offered}
-        keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
-          <QuestionRow question={item} today={today} selected={ticked.has(item.id)} onOpen={toggle} onToggle={toggle} />
+          <QuestionRow
+            question={item}
+            today={today}
+            words={words}
+            selected={ticked.has(item.id)}
+            onOpen={toggle}
+            onToggle={toggle}
+          />
         )}
         ListHeaderComponent={form}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
       />
     </Screen>
   );
