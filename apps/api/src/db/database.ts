@@ -1,6 +1,7 @@
 import { CamelCasePlugin, Kysely, PostgresDialect, type RawBuilder, sql } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { withPreparedStatements } from './prepared.ts';
 import type { Tables } from './tables.ts';
 
 /** The pool, or a transaction on it. Names are camelCase here and snake_case in SQL. */
@@ -29,7 +30,7 @@ export function openDatabase(url: string, maxConnections: number, log: Logger): 
   pool.on('connect', (client) => client.on('error', () => {}));
   pool.on('error', (err) => log.warn({ err }, 'Lost an idle database connection'));
   return new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({ pool: withPreparedStatements(pool) }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
 }

@@ -1,7 +1,9 @@
 import { subtle } from 'node:crypto';
 import { ApiError, DAY_MS, toInstant } from '@notebook/domain';
 import { jwtVerify, SignJWT } from 'jose';
+import type { Expression } from 'kysely';
 import type { Core } from '../../core.ts';
+import { precompile } from '../../db/prepared.ts';
 import type { Authenticate } from '../../http/router.ts';
 import { keyedHash } from './keyed-hash.ts';
 
@@ -21,15 +23,16 @@ export function createSessions({ db, now, secret }: Pick<Core, 'db' | 'now'> & {
   const key = subtle.importKey('raw', keyBytes, { name: 'HMAC', hash: 'SHA-256' }, false, ['sign', 'verify']);
   const nextExpiry = (): string => toInstant(now() + SESSION_TTL_MS);
 
-  const liveSession = (sessionId: string) =>
+  const readLive = precompile(db, (sessionId: Expression<string>, at: Expression<string>) =>
     db
       .selectFrom('sessions')
       .innerJoin('users', 'users.id', 'sessions.userId')
       .select(['userId', 'authId', 'expiresAt'])
       .where('sessions.id', '=', sessionId)
-      .where('expiresAt', '>', toInstant(now()))
-      .where('deletedAt', 'is', null)
-      .executeTakeFirst();
+      .where('expiresAt', '>', at)
+      .where('deletedAt', 'is', null),
+  );
+  const liveSession = async (sessionId: string) => (await readLive(sessionId, toInstant(now())))[0];
 
   async function tokenOf(sessionId: string): Promise<string> {
     const session = await liveSession(sessionId);

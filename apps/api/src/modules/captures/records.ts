@@ -9,11 +9,14 @@ export type CaptureRow = Selectable<CapturesTable>;
 export type PhotoRow = Selectable<CapturePhotosTable>;
 export type PhotoAddress = Pick<PhotoRow, 'captureId' | 'position'>;
 type StoredCapture = Capture & Pick<CaptureRow, 'revision' | 'bytes'>;
-type CapturesQuery = SelectQueryBuilder<Tables, 'captures', object>;
+type CapturesQuery<Row> = SelectQueryBuilder<Tables, 'captures', Row>;
+type CaptureWithPhotos = CaptureRow & {
+  parts: (Pick<PhotoRow, 'photo' | 'stage' | 'page' | 'suggestion' | 'drafts'> & { tutoring: string[] })[];
+};
 
 /** One statement, so each capture is seen as one write left it. */
-export async function readCaptures(query: CapturesQuery): Promise<StoredCapture[]> {
-  const rows = await query
+export function withPhotos(query: CapturesQuery<object>): CapturesQuery<CaptureWithPhotos> {
+  return query
     .selectAll('captures')
     .select(({ selectFrom }) =>
       jsonArrayFrom(
@@ -23,9 +26,11 @@ export async function readCaptures(query: CapturesQuery): Promise<StoredCapture[
           .whereRef('captureId', '=', 'captures.id')
           .orderBy('position'),
       ).as('parts'),
-    )
-    .execute();
-  return rows.map(({ parts, ...capture }) => ({
+    );
+}
+
+export function toCapture({ parts, ...capture }: CaptureWithPhotos): StoredCapture {
+  return {
     ...capture,
     photos: parts.map(({ photo }) => photo),
     stage: capture.status === 'processing' ? (parts.find(({ page }) => !page)?.stage ?? null) : null,
@@ -33,16 +38,12 @@ export async function readCaptures(query: CapturesQuery): Promise<StoredCapture[
     drafts: parts.flatMap(({ drafts }) => drafts),
     suggestion: parts[0]!.suggestion,
     tutorPending: parts.some(({ tutoring }) => tutoring.length > 0),
-  }));
-}
-
-export function noSuchCapture(): never {
-  throw new ApiError('not-found', 'No such capture');
+  };
 }
 
 export async function readCapture(db: Database, userId: string, id: string): Promise<StoredCapture> {
-  const [capture] = await readCaptures(db.selectFrom('captures').where(({ and }) => and({ userId, id })));
-  return capture ?? noSuchCapture();
+  const query = withPhotos(db.selectFrom('captures').where(({ and }) => and({ userId, id })));
+  return toCapture(await query.executeTakeFirstOrThrow(() => new ApiError('not-found', 'No such capture')));
 }
 
 export function findCaptureRow(db: Database, userId: string, id: string): Promise<CaptureRow | undefined> {

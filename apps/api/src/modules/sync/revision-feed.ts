@@ -1,8 +1,10 @@
 import { EventEmitter, once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
+import type { Expression } from 'kysely';
 import pg from 'pg';
 import type { Core } from '../../core.ts';
 import { AccountGoneError, REVISION_CHANNEL } from '../../db/account-write.ts';
+import { precompile } from '../../db/prepared.ts';
 
 export interface RevisionFeed {
   /** The account's revision, as soon as it passes `after`, the wait is over or the feed closes. */
@@ -44,9 +46,13 @@ export function openRevisionFeed({ db, databaseUrl, log }: Pick<Core, 'db' | 'da
   }
   const listening = listenUntilClosed();
 
+  const readUser = precompile(db, (id: Expression<string>) =>
+    db.selectFrom('users').select('revision').where('id', '=', id),
+  );
   async function revisionOf(userId: string): Promise<number> {
-    const query = db.selectFrom('users').select('revision').where('id', '=', userId);
-    return (await query.executeTakeFirstOrThrow(() => new AccountGoneError())).revision;
+    const [user] = await readUser(userId);
+    if (!user) throw new AccountGoneError();
+    return user.revision;
   }
 
   return {

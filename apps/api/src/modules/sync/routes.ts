@@ -1,22 +1,13 @@
-import {
-  attemptSchema,
-  captureSchema,
-  MAX,
-  paperSchema,
-  questionSchema,
-  routes,
-  type SyncedCollection,
-  toInstant,
-} from '@notebook/domain';
+import { attemptSchema, captureSchema, MAX, paperSchema, questionSchema, routes, toInstant } from '@notebook/domain';
 import type { z } from 'zod';
 import type { Core } from '../../core.ts';
 import { type AccountWrite, writeAccount } from '../../db/account-write.ts';
 import type { Caller, Router } from '../../http/router.ts';
-import { readCaptures } from '../captures/records.ts';
+import { toCapture, withPhotos } from '../captures/records.ts';
 import { pushAttempts } from './attempts.ts';
 import { type Batch, batchReader, type PushResult } from './batch.ts';
 import { papers } from './papers.ts';
-import { changedSince, type PullQuery, type PullSource, pull } from './pull.ts';
+import { changedSince, partReader, puller } from './pull.ts';
 import { pushEditable } from './push-editable.ts';
 import { questions } from './questions.ts';
 import { openRevisionFeed } from './revision-feed.ts';
@@ -34,22 +25,17 @@ export function serveSync({ serve, app }: Router, core: Core): void {
     return { revision, changed, serverTime: toInstant(core.now()) };
   });
 
-  function puller<Table extends SyncedCollection, Document>(source: PullSource<Table, Document>) {
-    return ({ caller, query }: { caller: Caller; query: PullQuery }) => pull(db, source, caller.userId, query);
-  }
+  const readQuestions = partReader(db, 'questions', (rows) => rows.selectAll());
+  const readAttempts = partReader(db, 'attempts', (rows) => rows.selectAll());
+  const readPapers = partReader(db, 'papers', (rows) => rows.selectAll());
+  const readCaptures = partReader(db, 'captures', withPhotos);
+  serve(routes.pullQuestions, puller(questionSchema, readQuestions));
+  serve(routes.pullAttempts, puller(attemptSchema, readAttempts));
+  serve(routes.pullPapers, puller(paperSchema, readPapers));
   serve(
-    routes.pullQuestions,
-    puller({ table: 'questions', schema: questionSchema, read: (rows) => rows.selectAll().execute() }),
+    routes.pullCaptures,
+    puller(captureSchema, async (...part) => (await readCaptures(...part)).map(toCapture)),
   );
-  serve(
-    routes.pullAttempts,
-    puller({ table: 'attempts', schema: attemptSchema, read: (rows) => rows.selectAll().execute() }),
-  );
-  serve(
-    routes.pullPapers,
-    puller({ table: 'papers', schema: paperSchema, read: (rows) => rows.selectAll().execute() }),
-  );
-  serve(routes.pullCaptures, puller({ table: 'captures', schema: captureSchema, read: readCaptures }));
 
   function pusher<Document>(
     schema: z.ZodType<Document>,

@@ -1,0 +1,44 @@
+import { type Compilable, type Expression, type PostgresPool, type PostgresPoolClient, sql } from 'kysely';
+import type pg from 'pg';
+import type { Database } from './database.ts';
+
+/** A statement with more holds a batch, whose text differs with its length. */
+const MAX_PARAMETERS = 40;
+const STALE_PLAN = '0A000';
+
+/** Names each statement, so that a connection parses and plans it once. */
+export function withPreparedStatements(pool: pg.Pool): PostgresPool {
+  const names = new Map<string, string>();
+  let named = 0;
+
+  async function query(client: pg.PoolClient, text: string, values: unknown[]): Promise<pg.QueryResult> {
+    if (values.length > 0 && values.length <= MAX_PARAMETERS && !names.has(text))
+      names.set(text, `statement${++named}`);
+    try {
+      return await client.query({ name: names.get(text), text, values });
+    } catch (error) {
+      // A newer process has migrated a table that it reads. Under a new name it is prepared afresh.
+      if ((error as pg.DatabaseError).code === STALE_PLAN) names.delete(text);
+      throw error;
+    }
+  }
+
+  return {
+    async connect() {
+      const client = await pool.connect();
+      const prepared = { query: query.bind(null, client), release: () => client.release() };
+      return prepared as unknown as PostgresPoolClient;
+    },
+    end: () => pool.end(),
+  };
+}
+
+/** For a query that most requests run: builds its SQL once. Any other value in it must be a `sql.lit`. */
+export function precompile<Values extends Expression<unknown>[], Row>(
+  db: Database,
+  build: (...values: Values) => Compilable<Row>,
+): (...values: { [Index in keyof Values]: NonNullable<Values[Index]['expressionType']> }) => Promise<Row[]> {
+  const placeholders = Array.from({ length: build.length }, (_, index) => sql.raw(`$${index + 1}`));
+  const query = build(...(placeholders as unknown as Values)).compile();
+  return async (...parameters) => (await db.executeQuery<Row>({ ...query, parameters })).rows;
+}
