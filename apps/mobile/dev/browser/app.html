@@ -16,6 +16,8 @@
       }
       #root {
         display: flex;
+        /* Questions are Chinese in either language, and get the system's Chinese face. */
+        -webkit-locale: "zh-CN";
       }
       * {
         scrollbar-width: none;
