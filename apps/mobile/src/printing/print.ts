@@ -5,6 +5,8 @@ import type { Files, Ports } from '../ports/index.ts';
 /** Makes self-contained HTML. It is asked only when its turn comes, so one batch of pictures is in memory at a time. */
 export type Document = () => Promise<string>;
 
+const CHUNK_BYTES = 2 ** 20;
+
 async function readBytes(files: Files, uri: string): Promise<Uint8Array> {
   const chunks: Uint8Array[] = [];
   await files.read(uri, async (chunk) => void chunks.push(chunk));
@@ -33,8 +35,6 @@ async function join(files: Files, folder: string, uris: readonly string[]): Prom
   });
   return (await files.locate(path))!;
 }
-
-const CHUNK_BYTES = 2 ** 20;
 
 /** Resolves to the address of one PDF. A joined one lies in `folder` until the next takes its place. */
 export async function printDocuments(

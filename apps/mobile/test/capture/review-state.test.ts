@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { reviewOf, withChange, withoutSaved } from '../../src/features/review/review-state.ts';
+import { carriedOver, reviewOf, withChange, withoutSaved } from '../../src/features/review/review-state.ts';
 
 const draft = (id, more = {}) => ({
   id,
@@ -33,4 +33,10 @@ test('saving some drafts keeps what was typed on the others, and saving all leav
   const left = withoutSaved(state, drafts, (id) => id === 'a');
   expect(drafts.map((each) => reviewOf(left, drafts, each).edit)).toEqual([{}, { note: 'b' }]);
   expect(withoutSaved(left, drafts, () => true)).toBeUndefined();
+});
+
+test('a repeated question takes the typed answer, and gains the note once', () => {
+  const edit = { correctAnswer: 'B', explanation: '', note: 'Again' };
+  expect(carriedOver(edit, 'First')).toEqual({ correctAnswer: 'B', note: 'First\nAgain' });
+  expect(carriedOver(edit, 'First\nAgain')).toEqual({ correctAnswer: 'B' });
 });

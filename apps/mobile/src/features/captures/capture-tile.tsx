@@ -25,7 +25,7 @@ function stateOf(capture: CaptureView): keyof typeof LOOKS {
   return capture.status === 'done' && !capture.reviewed && !capture.paperId ? 'toReview' : capture.status;
 }
 
-export function CaptureTile({ capture, when }: { capture: CaptureView; when?: string }): ReactElement {
+export function CaptureTile({ capture, detail }: { capture: CaptureView; detail?: string }): ReactElement {
   const t = useCaptureStrings();
   const common = useCommonStrings();
   const styles = useStyles();
@@ -35,7 +35,7 @@ export function CaptureTile({ capture, when }: { capture: CaptureView; when?: st
   const { icon, tone } = LOOKS[state];
   return (
     <Touchable
-      aria-label={[common(`mode.${mode}`), t(state), when].filter(Boolean).join(', ')}
+      aria-label={[common(`mode.${mode}`), t(state), detail].filter(Boolean).join(', ')}
       onPress={() =>
         paperId ? navigator.navigate('Paper', { paperId }) : navigator.navigate('Capture', { captureId: id })
       }
@@ -45,9 +45,9 @@ export function CaptureTile({ capture, when }: { capture: CaptureView; when?: st
         mediaKey={thumbnailKey}
         label={t('photo')}
         fit="cover"
-        style={[styles.thumbnail, when ? styles.large : null]}
+        style={[styles.thumbnail, detail ? styles.large : null]}
       />
-      <View style={when ? layout.grow : null}>
+      <View style={detail ? layout.grow : null}>
         <Text variant="small" strong>
           {common(`mode.${mode}`)}
         </Text>
@@ -57,9 +57,9 @@ export function CaptureTile({ capture, when }: { capture: CaptureView; when?: st
             {t(state)}
           </Text>
         </Row>
-        {when ? (
+        {detail ? (
           <Text variant="caption" tone="muted">
-            {when}
+            {detail}
           </Text>
         ) : null}
       </View>

@@ -16,8 +16,8 @@ const MARKS = {
   notice: 'M7 8c0-6 10-6 10 0 0 4-5 4-5 8M12 21v.1',
 } as const;
 const MARK_UNITS = 24;
-/** The share of the page's width below which a mark could not be made out on a phone. */
-const LEAST_MARK = 0.035;
+/** As shares of the page's width: large enough to make out on a phone, and small enough to spare the next column. */
+const MARK_SIDE = { least: 0.035, most: 0.05 };
 
 interface MarkedPageProps {
   page: RestoredPage;
@@ -62,10 +62,10 @@ function Mark({
   page: RestoredPage;
 }): ReactElement {
   const tone = correct === null ? 'notice' : correct ? 'right' : 'wrong';
-  const side = Math.max(1.3 * textHeightPx, LEAST_MARK * size.width);
+  const side = clamp(1.3 * textHeightPx, MARK_SIDE.least * size.width, MARK_SIDE.most * size.width);
   const gap = side / 6;
   const { x, y, width, height } = boxOn({ x: 0, y: 0, ...size }, answerBox ?? box);
-  const left = Math.min(x + width + 1.5 * gap, size.width - side);
+  const left = Math.min(x + width + (correct ? 0 : 1.5 * gap), size.width - side);
   const top = clamp(y + (height - side) / 2, 0, size.height - side);
   return (
     <G fill="none" stroke={onPaper[tone]} strokeLinecap="round" strokeLinejoin="round">

@@ -90,7 +90,7 @@ export const useStrings = defineStrings('homework', {
     scanAgain: '重新拍摄',
     tutorPending: 'AI 模型还在处理无法直接计算的题目。',
     key: '参考答案',
-    'key.offer': '有 {{count}} 题待核对，可以录入答案来批改。',
+    'key.offer': '有 {{count}} 题需要核对答案。',
     'key.reading': '正在识别参考答案…',
     'key.unreadable': '没能从中读出答案。请手动输入，或重新拍摄。',
     'key.unmatched': '参考答案没有对上任何题目，请检查题号是否一致。',

@@ -31,14 +31,16 @@ export function PaperScreen({ route }: ScreenProps<'Paper'>): ReactElement | nul
   return paper && <OpenPaper paper={paper} />;
 }
 
-/** The shown page stays in view when it is moved, and gives way to its neighbour when it is removed. */
+/** The shown page stays in view when it is moved. It gives way to a new page, or to its neighbour when it is removed. */
 function useShownPage({ pages }: Paper): [number, (index: number) => void] {
-  const [shown, setShown] = useState({ id: pages[0]?.id, index: 0 });
+  const [shown, setShown] = useState({ pages, index: 0 });
   const within = (index: number): number => clamp(index, 0, Math.max(0, pages.length - 1));
-  const show = (index: number): void => setShown({ id: pages[within(index)]?.id, index: within(index) });
-  const found = pages.findIndex(({ id }) => id === shown.id);
-  const index = found >= 0 ? found : within(shown.index);
-  if (index !== shown.index || pages[index]?.id !== shown.id) show(index);
+  const show = (index: number): void => setShown({ pages, index: within(index) });
+  if (pages === shown.pages) return [shown.index, show];
+  const added = pages.findIndex(({ id }) => !shown.pages.some((before) => before.id === id));
+  const moved = pages.findIndex(({ id }) => id === shown.pages[shown.index]?.id);
+  const index = within([added, moved].find((found) => found >= 0) ?? shown.index);
+  show(index);
   return [index, show];
 }
 

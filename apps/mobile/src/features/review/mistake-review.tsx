@@ -14,7 +14,7 @@ import { CaptureStatus } from '../captures/capture-status.tsx';
 import { useCaptureStrings } from '../captures/strings.ts';
 import { useDeleteCapture } from '../captures/use-delete-capture.ts';
 import { DraftCard } from './draft-card.tsx';
-import { type Choice, PageChoices } from './page-choices.tsx';
+import { type Choice, OtherChoices, PageChoices } from './page-choices.tsx';
 import { reviewOf, withChange, withoutSaved } from './review-state.ts';
 import { useReviewStrings } from './strings.ts';
 import { useAddToNotebook } from './use-add-to-notebook.tsx';
@@ -46,9 +46,11 @@ export function MistakeReview({ capture, drafts }: { capture: CaptureView; draft
     ({ id }) =>
       onPage(choices, id).length > 1 && capture.photos.some((photo) => photo.id === id && photo.boxes.length === 0),
   );
-  const listed = choices.filter(
-    ({ draft, chosen, questionId }) => chosen || questionId || !proposedPages.some(({ id }) => id === draft.pageId),
-  );
+  const others = proposedPages
+    .flatMap(({ id }) => onPage(choices, id))
+    .filter(({ chosen, questionId }) => !chosen && !questionId);
+  const listed = choices.filter((choice) => !others.includes(choice));
+  const toggle = ({ draft, chosen }: Choice): void => change(draft, { chosen: !chosen });
 
   /** A change that cannot be written to disk still holds in memory, and is saved from there. */
   function change(draft: Draft, what: { chosen?: boolean; edit?: QuestionEdit }): void {
@@ -60,6 +62,7 @@ export function MistakeReview({ capture, drafts }: { capture: CaptureView; draft
       ...draft.content,
       ...edit,
       id: draft.id,
+      edit,
       save: () => questions.saveDraft(capture.id, draft, edit),
     }));
     if (!(await add(candidates))) return;
@@ -104,12 +107,7 @@ export function MistakeReview({ capture, drafts }: { capture: CaptureView; draft
         </Text>
       )}
       {proposedPages.map((page) => (
-        <PageChoices
-          key={page.id}
-          page={page}
-          choices={onPage(choices, page.id)}
-          onToggle={({ draft, chosen }) => change(draft, { chosen: !chosen })}
-        />
+        <PageChoices key={page.id} page={page} choices={onPage(choices, page.id)} onToggle={toggle} />
       ))}
       {listed.map((choice) => {
         const { draft, number, questionId } = choice;
@@ -140,6 +138,7 @@ export function MistakeReview({ capture, drafts }: { capture: CaptureView; draft
           />
         );
       })}
+      {others.length > 0 && <OtherChoices choices={others} onToggle={toggle} />}
       {capture.status === 'done' && (
         <Button kind="secondary" icon={SquareDashed} label={t('boxAgain')} onPress={boxAgain} />
       )}

@@ -1,8 +1,9 @@
-import type { Box, RestoredPage } from '@notebook/domain';
+import type { RestoredPage } from '@notebook/domain';
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Picture, placeOn, plainPicture } from '../../pictures/index.ts';
-import { Card, onPaper, SchemeContext, space } from '../../ui/index.ts';
+import { MathText } from '../../typeset/index.ts';
+import { Card, layout, onPaper, SchemeContext, Section, space, Touchable } from '../../ui/index.ts';
 import type { ReviewedDraft } from './review-state.ts';
 import { useReviewStrings } from './strings.ts';
 import { Tick } from './tick.tsx';
@@ -19,15 +20,7 @@ interface PageChoicesProps {
   onToggle(choice: Choice): void;
 }
 
-const TICK_SIDE = 20;
-/** The share of a narrow phone's page that a tick needs. */
-const TICK_ROOM = 0.075;
-
-/** Beside the box wherever there is room, so that it hides no writing. */
-function tickPlace({ x, width }: Box): ViewStyle {
-  if (x >= TICK_ROOM) return { position: 'absolute', left: -TICK_SIDE - 2 };
-  return { position: 'absolute', right: x + width <= 1 - TICK_ROOM ? -TICK_SIDE - 2 : 2 };
-}
+const TICK_SIDE = 18;
 
 /** The marked page, with a box to tick on each question that was found in it. */
 export function PageChoices({ page, choices, onToggle }: PageChoicesProps): ReactElement {
@@ -46,7 +39,6 @@ export function PageChoices({ page, choices, onToggle }: PageChoicesProps): Reac
                 aria-label={t('onPage', { number: choice.number })}
                 aria-checked={on}
                 disabled={saved}
-                hitSlop={{ left: TICK_SIDE, right: TICK_SIDE }}
                 onPress={() => onToggle(choice)}
                 style={({ pressed }) => [
                   placeOn(choice.draft.box),
@@ -55,9 +47,11 @@ export function PageChoices({ page, choices, onToggle }: PageChoicesProps): Reac
                   (pressed || saved) && styles.dim,
                 ]}
               >
-                <View style={tickPlace(choice.draft.box)}>
-                  <Tick on={on} size={TICK_SIDE} />
-                </View>
+                {on && (
+                  <View style={styles.tick}>
+                    <Tick on size={TICK_SIDE} />
+                  </View>
+                )}
               </Pressable>
             );
           })}
@@ -67,14 +61,40 @@ export function PageChoices({ page, choices, onToggle }: PageChoicesProps): Reac
   );
 }
 
+/** The same choices at a thumb's size, since a line of a dense page is too thin to tap with confidence. */
+export function OtherChoices({ choices, onToggle }: Omit<PageChoicesProps, 'page'>): ReactElement {
+  const t = useReviewStrings();
+  return (
+    <Section title={t('others')}>
+      <Card flush>
+        {choices.map((choice) => (
+          <Touchable
+            key={choice.draft.id}
+            role="checkbox"
+            aria-checked={false}
+            onPress={() => onToggle(choice)}
+            style={[layout.row, styles.other]}
+          >
+            <Tick on={false} />
+            <MathText variant="small" numberOfLines={2} style={layout.grow}>
+              {choice.draft.content.text.replaceAll('\n', ' ') || t('onPage', { number: choice.number })}
+            </MathText>
+          </Touchable>
+        ))}
+      </Card>
+    </Section>
+  );
+}
+
 const styles = StyleSheet.create({
   box: {
-    borderColor: onPaper.outline,
+    backgroundColor: `${onPaper.surface}33`,
+    borderColor: `${onPaper.accent}99`,
     borderRadius: space.xs,
-    borderStyle: 'dashed',
     borderWidth: 1,
-    justifyContent: 'center',
   },
-  on: { backgroundColor: `${onPaper.accent}1A`, borderColor: onPaper.accent, borderStyle: 'solid', borderWidth: 1.5 },
+  on: { backgroundColor: `${onPaper.accent}26`, borderColor: onPaper.accent, borderWidth: 2, zIndex: 1 },
+  tick: { position: 'absolute', right: -TICK_SIDE / 3, top: -TICK_SIDE / 2 },
   dim: { opacity: 0.5 },
+  other: { gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.sm },
 });

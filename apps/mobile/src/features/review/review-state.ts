@@ -1,4 +1,4 @@
-import type { Draft, MediaKey, QuestionEdit } from '@notebook/domain';
+import { type Draft, MAX, type MediaKey, type QuestionEdit } from '@notebook/domain';
 
 /** What the user has done to one draft. Only changed fields are kept, so a later reading fills in the rest. */
 interface DraftChanges {
@@ -77,4 +77,13 @@ export function withoutSaved(
     return changes && !isSaved(draft.id) ? [[draft.id, changes] as const] : [];
   });
   return kept.length > 0 || state.repeats ? { ...state, drafts: Object.fromEntries(kept) } : undefined;
+}
+
+/** What a stored question takes from a draft that repeats it, so that nothing typed is lost. */
+export function carriedOver({ correctAnswer, explanation, note }: QuestionEdit, storedNote: string): QuestionEdit {
+  return {
+    ...(correctAnswer && { correctAnswer }),
+    ...(explanation && { explanation }),
+    ...(note && !storedNote.includes(note) && { note: `${storedNote}\n${note}`.trim().slice(0, MAX.textLength) }),
+  };
 }

@@ -1,9 +1,10 @@
-import { MAX } from '@notebook/domain';
+import { MAX, type QuestionEdit } from '@notebook/domain';
 import { sameQuestionAs } from '@notebook/marking';
 import { type ReactElement, useState } from 'react';
 import { derivedId, useData, useSavedIds } from '../../data/index.ts';
 import { useNavigator } from '../../navigation/routes.ts';
 import { useToast } from '../../ui/index.ts';
+import { carriedOver } from './review-state.ts';
 import { useReviewStrings } from './strings.ts';
 import { useReviewState } from './use-review-state.ts';
 import { type Repeat, WrongAgainSheet } from './wrong-again-sheet.tsx';
@@ -13,7 +14,7 @@ export interface Candidate {
   id: string;
   text: string;
   myAnswer: string;
-  note?: string;
+  edit?: QuestionEdit;
   save(): Promise<unknown>;
 }
 
@@ -47,7 +48,7 @@ export function useAddToNotebook(captureId: string, ids: readonly string[]): Add
     return new Promise<Repeat[] | null>((onAnswer) => setAsked({ repeats, onAnswer })).finally(() => setAsked(null));
   }
 
-  async function countAgain({ id, myAnswer, note }: Candidate, { question }: Repeat): Promise<void> {
+  async function countAgain({ id, myAnswer, edit = {} }: Candidate, { question }: Repeat): Promise<void> {
     const typedAnswer = myAnswer.slice(0, MAX.answerLength) || null;
     await questions.recordAttempt({
       id: derivedId(id, 'wrong again'),
@@ -55,9 +56,7 @@ export function useAddToNotebook(captureId: string, ids: readonly string[]): Add
       correct: false,
       typedAnswer,
     });
-    if (note && !question.note.includes(note)) {
-      await questions.edit(question.id, { note: `${question.note}\n${note}`.trim().slice(0, MAX.textLength) });
-    }
+    await questions.edit(question.id, carriedOver(edit, question.note));
     await update((before) => ({ ...before, repeats: { ...before.repeats, [id]: question.id } }));
   }
 

@@ -58,12 +58,13 @@ export function CameraStep({ scan }: { scan: Scan }): ReactElement {
   );
 }
 
-function NextButton({ scan: { shots, showCrop } }: { scan: Scan }): ReactElement {
+function NextButton({ scan: { shots, adding, showCrop } }: { scan: Scan }): ReactElement {
   const t = useStrings();
   const styles = useStyles();
   return (
     <Touchable
       aria-label={t('next', { count: shots.length })}
+      disabled={adding}
       onPress={() => showCrop(0)}
       style={[layout.row, styles.next]}
     >

@@ -21,6 +21,8 @@ export interface Scan {
   /** How many more photos it can take. */
   room: number;
   limit: Limit | null;
+  /** Photos are still coming in, and confirming now would leave them out. */
+  adding: boolean;
   /** The shot on the crop screen; null at the camera. */
   cropping: number | null;
   showCrop(index: number | null): void;
@@ -41,6 +43,7 @@ export function useScan({ mode: firstMode = 'mistake', paperId }: ScreenParams['
   const [mode, setMode] = useState(paperId ? 'paper' : firstMode);
   const [shots, setShots] = useState<Shot[]>([]);
   const [cropping, showCrop] = useState<number | null>(null);
+  const [adding, setAdding] = useState(false);
   const [refused, setRefused] = useState<Refused | null>(null);
   const storedPages = usePaper(paperId ?? '')?.pages.length ?? 0;
   const limit = blockingLimit(useStanding().left, mode, paperId);
@@ -51,6 +54,7 @@ export function useScan({ mode: firstMode = 'mistake', paperId }: ScreenParams['
     shots,
     room: MAX.pages - storedPages - shots.length,
     limit,
+    adding,
     cropping: cropping === null || shots.length === 0 ? null : Math.min(cropping, shots.length - 1),
     showCrop,
     refused,
@@ -58,7 +62,9 @@ export function useScan({ mode: firstMode = 'mistake', paperId }: ScreenParams['
 
     async add(uris, next) {
       showCrop(null);
+      setAdding(true);
       const refusals = await prepareShots(images, uris, (shot) => setShots((before) => [...before, shot]));
+      setAdding(false);
       if (refusals.length > 0) setRefused({ refusals, among: uris.length });
       if (next === 'crop' && refusals.length < uris.length) showCrop(shots.length);
     },
