@@ -2,7 +2,6 @@
 
 import colorsys
 
-import cv2
 import numpy as np
 from imaging import Image, as_image, blur, dye, noise, ramp, strongest_channel, to_rgb
 from numpy.random import Generator
@@ -10,7 +9,7 @@ from numpy.random import Generator
 PENS = ("black", "pencil", "blue", "red", "other")
 PUPIL_PEN_SHARES = (0.52, 0.29, 0.17, 0.015, 0.005)
 TEACHER_PEN_SHARES = (0.17, 0.05, 0.06, 0.7, 0.02)
-HIGHLIGHTER_COLOURS = ((1, 0.97, 0.35), (0.6, 1, 0.45), (1, 0.55, 0.72), (1, 0.75, 0.4), (0.55, 0.88, 1), (1, 0.6, 0.6))
+HIGHLIGHTER_HUES = (0.15, 0.16, 0.27, 0.92, 0.98, 0.09, 0.52, 0.72)
 
 
 def press(random: Generator, darkness: Image, em_px: float) -> tuple[Image, Image]:
@@ -58,7 +57,9 @@ def pen(random: Generator, coverage: Image, shares: tuple[float, ...], print_str
 
 
 def highlighter(random: Generator, coverage: Image) -> Image:
-    return dye(coverage * random.uniform(0.5, 1.4), HIGHLIGHTER_COLOURS[random.integers(len(HIGHLIGHTER_COLOURS))])
+    hue = random.normal(random.choice(HIGHLIGHTER_HUES), 0.015) % 1
+    streaks = 1 + random.uniform(0, 0.15) * noise(random, len(coverage), random.uniform(1, 12))
+    return dye(coverage * streaks, colorsys.hsv_to_rgb(hue, random.uniform(0.15, 0.7), random.uniform(0.9, 1)))
 
 
 def paper(random: Generator, reverse: Image, em_px: float) -> Image:
@@ -73,7 +74,9 @@ def paper(random: Generator, reverse: Image, em_px: float) -> Image:
         tint[top : top + int(em_px * random.uniform(1.3, 9)), left : left + int(em_px * random.uniform(3, 20))] = 1
         tint *= 1 + random.uniform(0, 0.5) ** 2 * noise(random, side, random.uniform(1, 2))
         saturation = random.uniform(0.08, 0.3) * random.integers(2)
-        light *= dye(tint, colorsys.hsv_to_rgb(random.random(), saturation, random.uniform(0.75 + saturation / 2, 0.97)))
+        light *= dye(
+            tint, colorsys.hsv_to_rgb(random.random(), saturation, random.uniform(0.75 + saturation / 2, 0.97))
+        )
     if random.random() < 0.25:
         patches = ramp(noise(random, side, em_px * random.uniform(0.7, 3)), 0.3, 2)
         specks = ramp(noise(random, side, random.uniform(1.2, 3)) + patches, random.uniform(2, 2.8), 3.6)

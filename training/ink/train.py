@@ -40,7 +40,7 @@ def loss_of(network: InkNetwork, batch: Tensor) -> tuple[Tensor, Tensor]:
     logits = network(channels[:, :3].contiguous(memory_format=torch.channels_last))
     logits = functional.pixel_shuffle(logits.contiguous(), 2)
     targets, weights = channels[:, 3:6].contiguous(), channels[:, 6:].contiguous()
-    weights = torch.cat([weights, torch.full_like(weights[:, :1], 0.15)], 1)
+    weights = torch.cat([weights, torch.full_like(weights[:, :1], 0.3)], 1)
     errors = functional.binary_cross_entropy_with_logits(logits, targets, reduction="none") * weights
     unmixed = (targets[:, 0] - targets[:, 1]).abs() > 0.9
     return errors.mean((0, 2, 3)) * torch.tensor([4.0, 8.0, 8.0]), (errors.detach()[:, 1] * unmixed).sum((1, 2))

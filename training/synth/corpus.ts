@@ -119,11 +119,12 @@ export class Corpus {
       [0.7, () => random.pick(['1', '11', '10', '1人', '100', '正', '7', '0', '三', '十'])],
       [4, () => random.pick('ABCDABCDABCDEFT')],
       [2, () => random.pick('√√√××><=○△1一二')],
-      [5, () => this.hanzi(random.integer(1, 4))],
+      [3.5, () => this.hanzi(random.integer(1, 4))],
+      [1.5, () => this.prose(random.integer(1, 3))],
       [1, () => this.word()],
       [0.6, () => random.pick(this.word())],
       [0.5, () => this.sum()],
-      [0.8, () => String(random.integer(1, 9999) * 10 ** random.integer(1, 5))],
+      [1.5, () => String(random.integer(1, 9999) * 10 ** random.integer(1, 5))],
     ])();
   }
 

@@ -90,7 +90,7 @@ export function loadScripts(dataFolder: string): (random: Random) => Script {
   return (random) => {
     const hanziFont = random.chance(0.4) && random.pick(hanziFonts);
     const latinFont = random.chance(0.2) && random.pick(latinFonts);
-    const schooled = random.pick([0, 0.15, 0.3, 0.9]);
+    const schooled = random.pick([0, 0.2, 0.5, 0.9]);
     return (character) => {
       const recordings = recorded.get(character);
       if (!recordings || (character in SCHOOL_SCRIPT && random.chance(character === '1' ? 0.85 : schooled))) {

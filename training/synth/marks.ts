@@ -22,15 +22,19 @@ export function cross(hand: Hand, [x, y]: Point, sizePx: number): void {
 export function ring(hand: Hand, box: Box): void {
   const { random } = hand;
   const [x, y] = centre(box);
-  const [start, turns] = [random.between(0, 7), random.pick([0.92, 1, 1.1, 1.2, 1.3, 2.1])];
-  const [swell, tilt, margin] = [random.wave(5), random.jitter(0.08), box.height * random.between(0, 0.6)];
+  const [start, turns] = [random.between(0, 7), random.pick([0.95, 1.02, 1.04, 1.1, 1.1, 1.25, 2.1])];
+  const [swell, tilt, margin] = [random.wave(5), random.jitter(0.2), box.height * random.between(0, 0.6)];
   const squareness = box.width > 2 * box.height ? random.between(0.55, 1) : 1;
   const bulge = (value: number): number => Math.sign(value) * Math.abs(value) ** squareness;
+  // A ring drawn in haste is lopsided, spirals a little and misses its centre.
+  const [lumps, lumpiness, spiral] = [random.wave(3), random.between(0, 0.14), random.jitter(0.1)];
+  const [offX, offY] = [random.jitter(margin * 0.4), random.jitter(margin * 0.3)];
   const loop = times(Math.round(48 * turns), (i): Point => {
     const angle = start - (i * Math.PI) / 24;
     const across = bulge(Math.cos(angle)) * (box.width / 2 + margin * 0.7 + swell(angle) * box.height * 0.12);
     const down = bulge(Math.sin(angle)) * (box.height / 2 + margin) * (1 + 0.14 * swell(angle + 2));
-    return [x + across, y + down + (across * tilt * box.height) / box.width];
+    const reach = 1 + lumpiness * lumps(angle) + spiral * (i / 48 - 0.5);
+    return [x + offX + across * reach, y + offY + down * reach + (across * tilt * box.height) / box.width];
   });
   hand.sketch(loop);
 }
@@ -80,7 +84,7 @@ export function join(hand: Hand, from: Point, to: Point): void {
 /** A rough drawing: a few touching squares, a row of counters or a triangle. */
 export function doodle(hand: Hand, [left, top]: Point): void {
   const { random } = hand;
-  const side = hand.style.sizePx * random.between(0.45, 1.1);
+  const side = hand.style.sizePx * random.between(0.35, 0.95);
   const kind = random.pick(['squares', 'squares', 'counters', 'triangle']);
   if (kind === 'triangle') {
     const box = { x: left, y: top, width: side * 4, height: side * 2.5 };

@@ -1,6 +1,7 @@
 import { freeWriting, workingSpace } from './blocks/answers.ts';
 import { figureRow } from './blocks/figures.ts';
 import { characterSquares, grid, table } from './blocks/grids.ts';
+import { pictureRow } from './blocks/ornaments.ts';
 import { heading, options, paragraph, passage, ruledLines, wordChoices } from './blocks/prose.ts';
 import { columnSums, drills, matching } from './blocks/sums.ts';
 import { Corpus, type Questions } from './corpus.ts';
@@ -35,7 +36,7 @@ export interface PageLayers {
 const BLOCKS: [number, Block][] = [
   [9, paragraph],
   [2.2, passage],
-  [1.2, wordChoices],
+  [1.8, wordChoices],
   [1.2, ({ random, emPx }) => emPx * random.between(1, 5)],
   [2.5, options],
   [2.2, heading],
@@ -46,7 +47,8 @@ const BLOCKS: [number, Block][] = [
   [1, matching],
   [1.3, table],
   [1.6, characterSquares],
-  [4.5, figureRow],
+  [4, figureRow],
+  [2.6, pictureRow],
 ];
 const ACCENTS = ['#d6246e', '#e0559a', '#0a8fd0', '#1f4fa8', '#2a9450', '#d8352a', '#e8791c', '#20a5a5'];
 
@@ -62,9 +64,12 @@ function furnish({ press, random, corpus, emPx, accent }: Sheet, marginPx: numbe
     press.text(times(5, () => corpus.hanzi(2)).join('________'), [-PAGE_SIDE_PX, marginPx - emPx * 2]);
     press.context.restore();
   }
-  if (random.chance(0.04)) {
+  if (random.chance(0.06)) {
     const at: Point = [random.between(0, PAGE_SIDE_PX), random.between(0, PAGE_SIDE_PX)];
-    const [radiusPx, colour] = [emPx * random.between(2, 5), accent === 'black' ? '#777' : accent];
+    const [radiusPx, colour] = [
+      emPx * random.between(2, 5),
+      accent === 'black' ? random.pick(['#777', '#8a7458']) : accent,
+    ];
     press.context.globalCompositeOperation = 'multiply';
     press.line(arc(at, radiusPx), { widthPx: radiusPx * 0.1, colour });
     press.centred(corpus.hanzi(2), at, { hanzi: 'Noto Sans CJK JP', emPx: radiusPx * 0.75, bold: true, colour });
@@ -75,7 +80,9 @@ function furnish({ press, random, corpus, emPx, accent }: Sheet, marginPx: numbe
 function scrawl(sheet: Sheet): void {
   const { random, pupil, teacher, emPx } = sheet;
   const anywhere = (): Point => [random.between(0, PAGE_SIDE_PX * 0.9), random.between(0, PAGE_SIDE_PX)];
-  times(random.pick([0, 0, 1, 1, 2]), () => freeWriting(sheet, random.pick([pupil, teacher]), anywhere(), PAGE_SIDE_PX));
+  times(random.pick([0, 0, 1, 1, 2]), () =>
+    freeWriting(sheet, random.pick([pupil, teacher]), anywhere(), PAGE_SIDE_PX),
+  );
   if (!sheet.marked) return;
   times(random.integer(0, 3), () => tick(teacher, anywhere(), emPx * random.between(3, 8)));
   times(random.integer(0, 2), () => {
@@ -136,6 +143,8 @@ export function synthesisePage(seed: number, { questions, newScript }: Sources):
   for (let y = random.between(-EM_PX, EM_PX); y < PAGE_SIDE_PX - EM_PX;) {
     press.face = random.chance(0.2) ? randomTypeface(random, EM_PX * random.between(0.8, 1.1), 'body') : body;
     if (random.chance(0.25)) sheet.pupil = newHand(pupil);
+    // Pasted-in figures and tables come out paler than the text around them, as pencil does.
+    press.context.globalAlpha = random.chance(0.15) ? random.between(0.5, 0.8) : 1;
     y += random.weighted(BLOCKS)(sheet, { x: marginPx, y, width: PAGE_SIDE_PX - marginPx - EM_PX / 2 });
   }
   furnish(sheet, marginPx);

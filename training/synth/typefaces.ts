@@ -29,6 +29,16 @@ export function randomTypeface(random: Random, emPx: number, use: 'body' | 'head
   const latin = random.chance(0.25) ? hanzi : systemFont(random.weighted(LATIN));
   if (use === 'body') return { hanzi, latin, emPx, bold: random.chance(0.12) };
   const display = random.pick([packagedFont('ma-shan-zheng', 'chinese-simplified'), systemFont('Smiley Sans')]);
-  const heading = random.pick([hanzi, hanzi, hanzi, hanzi, hanzi, 'WenQuanYi Micro Hei', 'Noto Sans CJK JP', 'Noto Sans CJK JP', display]);
+  const heading = random.pick([
+    hanzi,
+    hanzi,
+    hanzi,
+    hanzi,
+    hanzi,
+    'WenQuanYi Micro Hei',
+    'Noto Sans CJK JP',
+    'Noto Sans CJK JP',
+    display,
+  ]);
   return { hanzi: heading, latin, emPx, bold: random.chance(0.7) };
 }

@@ -49,6 +49,7 @@ export function annotate(sheet: Sheet, box: Box): void {
     [2, () => tick(hand, [x, y + emPx * 0.5], emPx * random.between(0.7, 1.6))],
     [1, () => cross(hand, [x, y], emPx * random.between(0.7, 1.4))],
     [2, () => hand.write(corpus.shortAnswer(), [box.x, box.y + random.jitter(emPx * 0.2)], hand.style.sizePx * 0.75)],
+    [0.6, () => doodle(hand, [box.x + box.width, y])],
     [0.4, () => arrow(hand, [x, y], [x + random.jitter(emPx * 3), y + random.pick([-2, 2]) * emPx])],
     [box.width > emPx * 2 ? 1.2 : 0, () => highlight(sheet, box)],
   ])();

@@ -19,7 +19,7 @@ function axis({ press }: Sheet, from: Point, to: Point): void {
 const polygon: Figure = (sheet, box) => {
   const { press, random, corpus, pupil, emPx } = sheet;
   const middle = centre(box);
-  const inscribed = random.chance(0.3);
+  const inscribed = random.chance(0.45);
   const circle = arc(middle, (inscribed ? box.height : box.width) * 0.42, box.height * 0.42);
   const [count, start, peak] = [random.integer(3, 5), random.integer(0, 39), random.between(0.1, 0.6)];
   const upper = random.pick([
@@ -135,7 +135,7 @@ const squared: Figure = (sheet, box) => {
   grid(press, { ...box, width: across * side, height: down * side }, across, down, rule);
   const node = (): Point => [box.x + random.integer(0, across) * side, box.y + random.integer(0, down) * side];
   const bar = (): Box => {
-    const height = random.integer(1, down) * side;
+    const height = random.integer(1, random.pick([2, down])) * side;
     return { x: box.x + random.integer(0, across - 1) * side, y: box.y + down * side - height, width: side, height };
   };
   const first = node();
@@ -149,7 +149,7 @@ const squared: Figure = (sheet, box) => {
   times(random.integer(1, 2), () => {
     const [drawn, start, barred] = [bar(), node(), random.chance(0.6)];
     const corners = barred ? outline(drawn) : [start, node(), node(), start];
-    for (let i = 1; i < corners.length; i++) hand.sketch([corners[i - 1]!, corners[i]!]);
+    for (let i = 1; i < corners.length; i++) join(hand, corners[i - 1]!, corners[i]!);
     if (barred && random.chance(0.4)) scribble(hand, drawn);
   });
 };
@@ -182,24 +182,24 @@ const picture: Figure = (sheet, box) => {
 
 /** Each figure with its frequency and its width as a multiple of its height. */
 const FIGURES: [number, [Figure, number]][] = [
-  [4, [polygon, 1.3]],
+  [5, [polygon, 1.3]],
   [2, [cubes, 1.1]],
   [1, [solid, 0.9]],
   [1, [graph, 1.3]],
   [1, [dial, 1]],
-  [3, [squared, 1.7]],
+  [4.5, [squared, 1.7]],
   [0.6, [scale, 2]],
   [2, [bubble, 1.5]],
-  [3, [scene, 1.4]],
+  [2, [scene, 1.4]],
   [0.6, [ornateFrame, 2]],
   [0.7, [brace, 1.4]],
   [1, [strip, 1]],
-  [7.5, [picture, 0.9]],
+  [3, [picture, 0.9]],
 ];
 
 export const figureRow: Block = (sheet, { x, y, width }) => {
   const { random, emPx } = sheet;
-  const height = emPx * random.between(2.8, 7);
+  const height = emPx * random.between(2.8, random.chance(0.25) ? 13 : 7);
   const captioned = random.chance(0.5);
   for (let left = x + random.between(0, emPx * 2); left < x + width - height * 0.7;) {
     const [figure, aspect] = random.weighted(FIGURES);

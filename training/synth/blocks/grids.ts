@@ -56,9 +56,9 @@ export const characterSquares: Block = (sheet, { x, y, width }) => {
     for (const cell of grid(press, box, across, down, { colour: accent })) {
       for (const line of guides.slice(0, guideCount)) press.line(within(cell, line), guide);
       if (!composition) press.centred(corpus.pinyin(), [cell.x + side / 2, top - emPx * 0.7], { emPx: emPx * 0.85 });
-      if (random.chance(0.08))
+      if (random.chance(0.03))
         press.centred(corpus.hanzi(1), centre(cell), { hanzi: 'AR PL KaitiM GB', emPx: side * 0.75 });
-      else answerIn({ ...sheet, marked: sheet.marked / 4 }, cell, corpus.hanzi(1));
+      else answerIn({ ...sheet, marked: sheet.marked / 4 }, cell, corpus.prose(1));
     }
     left += box.width + emPx * random.between(0.6, 2);
   }

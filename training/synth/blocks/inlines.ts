@@ -26,6 +26,20 @@ export function answerLine(sheet: Sheet, [x, y]: Point, answer = sheet.corpus.sh
   return width;
 }
 
+export const missingLetters: Inline = (sheet, [x, y]) => {
+  const { press, random, emPx } = sheet;
+  const [count, width] = [random.integer(1, 3), emPx * random.between(0.8, 1.2)];
+  times(count, (i) => {
+    press.line(path(x + i * width + 3, y + 4, x + (i + 1) * width - 3, y + 4));
+    answerIn(
+      sheet,
+      { x: x + i * width, y: y - emPx * 1.25, width, height: emPx * 1.4 },
+      random.pick('aeiouaeiouclnrst'),
+    );
+  });
+  return count * width;
+};
+
 /** A box or circle that takes one sign or number, which is sometimes printed in it as an example. */
 export function frame(sheet: Sheet, [x, y]: Point): number {
   const { press, random, emPx, accent } = sheet;
@@ -35,8 +49,10 @@ export function frame(sheet: Sheet, [x, y]: Point): number {
   const box = { x: x + 3, y: y - emPx * 0.35 - side / 2, width, height: side };
   press.line(round ? arc(centre(box), side / 2) : outline(box), { colour: accent });
   const content = random.chance(round ? 0.8 : 0.2) ? random.pick('><=><=+-×÷') : String(random.integer(0, 30));
-  if (random.chance(0.12)) press.centred(content, centre(box));
-  else answerIn(sheet, box, content);
+  if (random.chance(round ? 0.03 : 0.08)) press.centred(content, centre(box));
+  else if (content === '=' && random.chance(sheet.answered * 0.6)) {
+    for (const level of [0.38, 0.63]) sheet.pupil.sketch(within(box, path(0.12, level, random.between(0.8, 1), level)));
+  } else answerIn(sheet, box, content);
   return width + 6;
 }
 

@@ -1,13 +1,14 @@
 import { centre, outline, type Point, path, resample, smooth, within } from '../geometry.ts';
 import { times } from '../random.ts';
-import type { Figure } from '../sheet.ts';
+import type { Block, Figure } from '../sheet.ts';
+import { brackets } from './inlines.ts';
 import { cartoon } from './pictures.ts';
 
 /** A speech bubble, cloud or leaf: printed curves round printed words, easily mistaken for a pupil's ring. */
 export const bubble: Figure = ({ press, random, corpus, emPx, accent }, box) => {
   const [puff, squareness] = [random.pick([0, 0, 0.1, 0.2]), random.pick([0.3, 0.8, 1, 1, 1.3])];
   const [lobes, tail, swell] = [random.integer(4, 9), random.pick([0, 0.45]), puff && random.pick([0, 0.12])];
-  const rows = random.pick([[0], [-0.5, 0.5]]);
+  const rows = random.chance(puff ? 0.7 : 0.25) ? [0] : [-0.5, 0.5];
   const bulge = (value: number): number => Math.sign(value) * Math.abs(value) ** squareness;
   const edge = times(161, (i): Point => {
     const angle = (i * Math.PI) / 80;
@@ -42,6 +43,21 @@ export const scene: Figure = (sheet, box) => {
     press.fill(outline(press.centred(label, centre(box))), 'white');
     press.centred(label, centre(box));
   }
+};
+
+/** A row of pictures to name, count or choose between. */
+export const pictureRow: Block = (sheet, { x, y, width }) => {
+  const { press, random, corpus, emPx } = sheet;
+  const side = emPx * random.between(2.8, 6);
+  for (let left = x; left < x + width - side / 2; left += emPx * random.between(0, 1.5)) {
+    const beside: Point = [left, y + side * 0.7];
+    if (random.chance(0.4)) left += brackets(sheet, beside, random.pick('ABCD1234√×'));
+    else if (random.chance(0.3)) left += press.text(corpus.word(), beside).width;
+    const stretched = side * random.pick([1, 1, 1.2, 1.6]);
+    cartoon(sheet, { x: left, y, width: stretched, height: side }, stretched / side);
+    left += stretched;
+  }
+  return side;
 };
 
 /** A word bank in a wavy or zigzag border. */

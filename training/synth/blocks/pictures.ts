@@ -23,7 +23,9 @@ const HIEROGLYPH_RANGES: [number, number][] = [
 ];
 
 /** Turns a colour picture into what a one-colour press makes of it: outlines over screened greys. */
-function toOneColour(pixels: Uint8ClampedArray, side: number, shade: number, screen: number): void {
+function toOneColour(pixels: Uint8ClampedArray, side: number, random: Random): void {
+  const [shade, screen, black] = [random.pick([0, 0, 0, 0, 0.7, 1.1]), random.pick([0, 0.8]), random.pick([0.8, 2])];
+  const [hatched, pace, sway] = [!shade && random.chance(0.3), random.between(0.5, 1), random.wave(14)];
   const darkness = Float32Array.from(
     { length: side * side },
     (_, i) => ((1.15 - (pixels[i * 4]! + pixels[i * 4 + 1]! + pixels[i * 4 + 2]!) / 765) * pixels[i * 4 + 3]!) / 255,
@@ -32,7 +34,10 @@ function toOneColour(pixels: Uint8ClampedArray, side: number, shade: number, scr
   for (let i = side; i < darkness.length - side; i++) {
     const edge = Math.abs(darkness[i + 1]! - darkness[i - 1]!) + Math.abs(darkness[i + side]! - darkness[i - side]!);
     const dots = 1 + screen * Math.sin((i % side) * 1.4) * Math.sin((i / side) * 1.4);
-    pixels[i * 4 + 3] = 255 * Math.max(edge * 4 - 0.2, darkness[i]! > 0.8 ? 1 : darkness[i]! * shade * dots);
+    const dashes = hatched && darkness[i]! > 0.55 && sway((i % side) + i / side) > -0.3;
+    const hatching = dashes ? 2.5 * Math.sin((i / side) * pace + 1.5 * sway(i % side)) - 1.1 : 0;
+    pixels[i * 4 + 3] =
+      255 * Math.max(edge * 5 - 0.3, hatching, darkness[i]! > black ? 1 : darkness[i]! * shade * dots);
   }
 }
 
@@ -52,7 +57,7 @@ function wobble(pixels: Uint8ClampedArray, side: number, random: Random): void {
   }
 }
 
-export function cartoon({ press, random, accent }: Sheet, box: Box): void {
+export function cartoon({ press, random, accent }: Sheet, box: Box, stretch = 1): void {
   const side = Math.round(Math.min(box.width, box.height));
   const context = createCanvas(side, side).getContext('2d');
   const hieroglyphs = packagedFont('noto-sans-egyptian-hieroglyphs', 'egyptian-hieroglyphs');
@@ -61,7 +66,7 @@ export function cartoon({ press, random, accent }: Sheet, box: Box): void {
     [5, coloured],
     [4, systemFont('Symbola')],
     [1.5, packagedFont('noto-emoji', 'emoji', '300-normal')],
-    [side > 70 ? 1.5 : 0, hieroglyphs],
+    [side > 70 ? 2.2 : 0, hieroglyphs],
   ]);
   const [first, last] = random.pick(family === hieroglyphs ? HIEROGLYPH_RANGES : PICTURE_RANGES);
   const picture = String.fromCodePoint(random.integer(first, last));
@@ -77,11 +82,11 @@ export function cartoon({ press, random, accent }: Sheet, box: Box): void {
   }
   const image = context.getImageData(0, 0, side, side);
   if (family === coloured && random.chance(accent === 'black' ? 0.9 : 0.1)) {
-    toOneColour(image.data, side, random.pick([0, 0, 0, 0.7, 1.1]), random.pick([0, 0.8]));
+    toOneColour(image.data, side, random);
   }
-  if (accent === 'black' && random.chance(0.6)) wobble(image.data, side, random);
+  if (accent === 'black' && random.chance(0.75)) wobble(image.data, side, random);
   context.putImageData(image, 0, 0);
-  press.context.drawImage(context.canvas, box.x, box.y);
+  press.context.drawImage(context.canvas, box.x, box.y, side * stretch, side);
 }
 
 /** Fills a shape in one of the ways that figures are shaded. */

@@ -4,7 +4,17 @@ import { times } from '../random.ts';
 import type { Block, Sheet } from '../sheet.ts';
 import { randomTypeface } from '../typefaces.ts';
 import { annotate, highlight, review } from './answers.ts';
-import { answerLine, brackets, counters, formula, fraction, frame, type Inline, lookalike } from './inlines.ts';
+import {
+  answerLine,
+  brackets,
+  counters,
+  formula,
+  fraction,
+  frame,
+  type Inline,
+  lookalike,
+  missingLetters,
+} from './inlines.ts';
 import { cartoon } from './pictures.ts';
 
 function emphasise({ press, random, emPx }: Sheet, box: Box): void {
@@ -44,6 +54,7 @@ export const paragraph: Block = (sheet, column) => {
       x += random.weighted<Inline>([
         [5, brackets],
         [3, (_, at) => answerLine(sheet, at, english ? corpus.word() : undefined)],
+        [english ? 4 : 0, missingLetters],
         [0.4, frame],
         [2.5, lookalike],
         [0.6, counters],
