@@ -60,11 +60,11 @@ export function synthesiseLine(seed: number, newScript: (random: Random) => Scri
   clutter(desk);
 
   const { left, top, right, bottom } = slate.inked;
-  const isStacked = slate.labels.some((label) => label.track !== 'line');
+  const isStacked = slate.labels.some((label) => label.track !== 'line') || bottom - top > 2 * desk.pen.heightPx;
   const height =
     Math.max(bottom - top, 22) * (isStacked ? random.between(1, 1.25) : 1.05 * 2 ** (random.between(0, 1) ** 1.5));
   const middle = (top + bottom) / 2 + random.jitter((height - (bottom - top)) / 6 + 0.4);
-  const pitch = height / STRIP_HEIGHT_PX / (isStacked ? random.between(1, 1.5) : random.between(0.85, 1.2));
+  const pitch = height / STRIP_HEIGHT_PX / (isStacked ? random.between(1, 1.5) : random.between(0.85, 1.3));
   const widthPx = Math.ceil(((right - left) / pitch + 8) / WIDTH_STEP_PX) * WIDTH_STEP_PX;
   if (!(widthPx > 0 && widthPx <= MAX_WIDTH_PX)) return null;
   const width = Math.max(widthPx, 3 * WIDTH_STEP_PX) * pitch;

@@ -4,7 +4,7 @@ import type { Hand } from '../synth/hand.ts';
 import { scribble, strike } from '../synth/marks.ts';
 import { type Random, times } from '../synth/random.ts';
 import { SLATE_HEIGHT_PX, type Slate } from './slate.ts';
-import { digits, expression, fraction, numberAnswer, unit, wholeNumber, words } from './texts.ts';
+import { digits, expression, fraction, numberAnswer, opening, unit, wholeNumber, words } from './texts.ts';
 import { type Writer, write } from './writers.ts';
 
 export const MIDDLE_PX = SLATE_HEIGHT_PX / 2 + 10;
@@ -85,6 +85,15 @@ function answer(desk: Desk, make: (random: Random) => string): void {
   if (random.chance(0.04)) handwrite(desk, random.chance(0.6) ? `(${unit(random)})` : unit(random), x);
 }
 
+/** Two lines of working have no bar between them and are no fraction: the lower one is read. */
+function twoLines({ slate, pen, random }: Desk): void {
+  const spread = pen.heightPx * random.between(0.55, 0.85);
+  const upper = random.pick(['=', '']) + (random.chance(0.5) ? expression(random, 0) : wholeNumber(random));
+  write(slate, pen, upper, [LEFT_PX + random.jitter(8), MIDDLE_PX - spread], random);
+  slate.labels = [];
+  write(slate, pen, `=${wholeNumber(random)}`, [LEFT_PX, MIDDLE_PX + spread], random);
+}
+
 function bracketed(desk: Desk, text: string): void {
   const { random } = desk;
   const start = random.chance(0.8) ? print(desk, '(', LEFT_PX) + random.between(-8, 26) : LEFT_PX;
@@ -143,10 +152,11 @@ export const SCENES: readonly (readonly [weight: number, Scene])[] = [
   [13, (desk) => answer(desk, fraction)],
   [7, (desk) => bracketed(desk, digits(desk.random, desk.random.pick([1, 1, 2, 2, 3, 4])))],
   [3, (desk) => framed(desk, digits(desk.random, desk.random.integer(1, 3)), 'box')],
-  [0.7, (desk) => framed(desk, desk.random.pick('1234'), 'ring')],
-  [7, sign],
+  [0.5, (desk) => framed(desk, desk.random.pick('1234'), 'ring')],
+  [1.5, twoLines],
+  [6, sign],
   [4, choice],
-  [5, (desk) => handwrite(desk, desk.random.pick(['', '=']) + expression(desk.random, 0), LEFT_PX)],
+  [8, (desk) => handwrite(desk, opening(desk.random) + expression(desk.random, 0), LEFT_PX)],
   [2.5, (desk) => handwrite(desk, desk.random.pick(['', '=']) + expression(desk.random, 0.7), LEFT_PX)],
   [
     3,

@@ -7,8 +7,13 @@ const COMMON =
   '的是在有和了不这中大为上们到说要就出会可也你对生能而子那得于着下自之年过发后作里用道行所然家种事成多经么去法学如都同现当没动面起看定还进好小部其些主样理心她前开但因从想实日三四五六七八九百共买';
 
 export function digits(random: Random, count: number): string {
-  const roundness = random.pick([0, 0, 0, 0.55]);
-  return times(count, (place) => (place && random.chance(roundness) ? 0 : random.integer(0, 9))).join('');
+  const zerosFrom = random.chance(0.25) ? random.integer(1, count) : count;
+  let digit = 0;
+  return times(count, (place) => {
+    // Round numbers and doubled digits are the hardest to count.
+    if (place === 0 || random.chance(0.9)) digit = random.integer(0, 9);
+    return place >= zerosFrom ? 0 : digit;
+  }).join('');
 }
 
 export function wholeNumber(random: Random): string {
@@ -55,6 +60,12 @@ export function expression(random: Random, fractionShare: number): string {
     [1, `${term()})${sign()}${term()}`],
     [1, sign() + pair],
   ]);
+}
+
+/** What a line in an exercise book starts with. */
+export function opening(random: Random): string {
+  const number = random.integer(1, 9);
+  return random.pick(['', '', '', '=', '=', '=', `${number}.`, `${number}. `, `(${number}) `]);
 }
 
 export function unit(random: Random): string {

@@ -25,7 +25,7 @@ export function penWriter(hand: Hand): Writer {
   const heightPx = style.sizePx * 0.76;
   const zeroScale = random.pick([1, 1, 0.85, 0.7, 0.55]);
   const tailScale = random.pick([1, 1, 1.15, 1.35]);
-  const linksZeros = random.chance(0.15);
+  const linksZeros = random.chance(0.3);
   const dotLift = random.pick([0, 0, 0.1, 0.35]);
   let lastZeroTop: Point | null = null;
   let lastGap = Infinity;
@@ -54,9 +54,9 @@ export function penWriter(hand: Hand): Writer {
       const gap = style.sizePx * scale * own * (style.gapEms + 0.04);
       const top: Point = [x + (width - gap) * 0.6, baseline - own * height];
       const follows = lastZeroTop && Math.hypot(top[0] - lastZeroTop[0], top[1] - lastZeroTop[1]) < height * 0.9;
-      if (character === '0' && linksZeros && follows) hand.draw([lastZeroTop!, top]);
+      if (character === '0' && linksZeros && follows && random.chance(0.5)) hand.draw([lastZeroTop!, top]);
       lastZeroTop = character === '0' ? top : null;
-      lastGap = Math.max(gap, leastGap);
+      lastGap = Math.max(character === '0' && linksZeros ? Math.min(gap, random.jitter(2)) : gap, leastGap);
       return [width - gap + 2 * (x - left), lastGap - (x - left)];
     },
   };

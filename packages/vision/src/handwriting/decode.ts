@@ -45,7 +45,12 @@ function search(track: Float32Array, width: number): Path[] {
             (repeats ? path.afterGap : probabilityOf(path)) * spike.probability;
       }
     }
-    paths = new Map([...next].sort(([, a], [, b]) => probabilityOf(b) - probabilityOf(a)).slice(0, width));
+    paths = new Map(
+      [...next]
+        .filter(([, path]) => probabilityOf(path) > 0)
+        .sort(([, a], [, b]) => probabilityOf(b) - probabilityOf(a))
+        .slice(0, width),
+    );
   }
   return [...paths.values()];
 }

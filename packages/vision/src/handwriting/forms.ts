@@ -1,7 +1,8 @@
 import { STRUCK, WORD } from './symbol-strip.ts';
 
 /** What a place on the page asks for. It follows from the print around the place, and never from the answer. */
-export type Form = 'digits' | 'number' | 'lead' | 'result' | 'comparison' | 'operator' | 'short' | 'working';
+export type Form =
+  'digits' | 'number' | 'bracketed' | 'lead' | 'result' | 'comparison' | 'operator' | 'short' | 'working';
 
 const WHOLE = '(?:0|[1-9]\\d*)';
 const PLAIN = `${WHOLE}(?:\\.\\d+)?`;
@@ -32,12 +33,13 @@ const when = (pattern: RegExp, text: string): string | undefined => (pattern.tes
 const unwrapped = (text: string): string => text.replace(/^\(|\)$/g, '');
 
 const SPELLINGS: Record<Form, (text: string) => string | undefined> = {
-  number: (text) => when(NUMBER, unwrapped(text.replace(/^.*[=≈]/, ''))),
+  number: (text) => when(NUMBER, text.replace(/^(?:.*\d[-+×÷]\d+)?[=≈]/, '')),
+  bracketed: (text) => when(NUMBER, unwrapped(text)),
   digits: (text) => when(/^[1-9]\d*$/, text),
   /** What stands before a fraction, as an equals sign and the whole part, if there is one. */
   lead: (text) => when(/^=(?:[1-9]\d*)?$/, `=${text.replace(/^.*[=≈]/, '')}`),
   /** The last line of working. */
-  result: (text) => when(NUMBER, /[=≈]([^=≈]*)$/.exec(text)?.[1] ?? ''),
+  result: (text) => when(NUMBER, /(?<![=≈])[=≈]([^=≈]*)$/.exec(text)?.[1] ?? ''),
   comparison: (text) => when(/^[<>=]$/, unwrapped(text).replace(/^7$/, '>')),
   operator: (text) => when(/^[-+×÷]$/, unwrapped(text).replace('x', '×')),
   short: (text) =>

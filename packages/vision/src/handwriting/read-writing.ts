@@ -7,7 +7,7 @@ import { transcripts } from './decode.ts';
 import { type Form, spell } from './forms.ts';
 import { type Patch, patchOf } from './patch.ts';
 import { secondOpinion } from './second-opinion.ts';
-import { WORD } from './symbol-strip.ts';
+import { STRUCK, WORD } from './symbol-strip.ts';
 
 /** A reading less likely than this is "not recognised", whether or not it is the right answer. */
 export const TRUSTED = 0.55;
@@ -16,12 +16,14 @@ export const UNREAD: Candidate = { text: '', probability: 0 };
 export const HAS_FRACTION = /\{/;
 export const HAS_NO_WORDS = new RegExp(`^(?:${WORD}:)?(?:[^${WORD}]|\\(${WORD}+)*$`);
 
+const DROPS_INK = new RegExp(`[()${STRUCK}]`);
+
 /** Above this, asking the slower recogniser changes nothing. */
 const BEYOND_DOUBT = 0.98;
 /** No one look can rule a reading out altogether. */
 const FLOOR = 0.002;
 /** A reading of the wrong form counts this much against those of the right one. */
-const MISFIT_WEIGHT = 0.1;
+const MISFIT_WEIGHT = 0.05;
 
 export interface Writing {
   blobs: Blob[];
@@ -43,10 +45,18 @@ function lookOf(form: Form, candidates: readonly Candidate[], weight: number): L
   const readings = new Map<string, number>();
   for (const { text, probability } of candidates) {
     const spelt = spell(form, text);
-    if (spelt) readings.set(spelt, (readings.get(spelt) ?? 0) + probability);
+    // A digit that is taken for a bracket or a blot would vanish, so such a reading has to be clear to count.
+    if (spelt)
+      readings.set(
+        spelt,
+        (readings.get(spelt) ?? 0) + probability ** (form !== 'working' && DROPS_INK.test(text) ? 2.5 : 1),
+      );
   }
   return { readings, weight };
 }
+
+/** How likely a look finds it that the writing has the wanted form at all. */
+const fitOf = (look: Look): number => sum([...look.readings.values()], (probability) => probability);
 
 /** The weighted geometric mean of the looks, so that a reading must be plausible to all of them. */
 function pool(looks: readonly Look[]): Candidate {
@@ -60,7 +70,7 @@ function pool(looks: readonly Look[]): Candidate {
     text,
     probability: mean((look) => look.readings.get(text) ?? 0) - FLOOR,
   }));
-  const misfit = MISFIT_WEIGHT * mean((look) => 1 - sum([...look.readings.values()], (probability) => probability));
+  const misfit = MISFIT_WEIGHT * mean((look) => 1 - fitOf(look));
   const best = cheapest(scored, (each) => -each.probability) ?? UNREAD;
   return { text: best.text, probability: best.probability / (misfit + sum(scored, (each) => each.probability)) };
 }
@@ -93,10 +103,11 @@ export async function readWriting(
     // Where the recogniser sees nothing of the right form, it has no opinion.
     looks.push({
       ...opinion,
-      weight: opinion.weight * sum([...opinion.readings.values()], (probability) => probability),
+      weight: opinion.weight * fitOf(opinion),
     });
   }
-  return pool(looks);
+  const isOutOfPlace = inPlace && inPlace.form !== form && looks.slice(2).every((look) => fitOf(look) < 0.05);
+  return isOutOfPlace ? UNREAD : pool(looks);
 }
 
 /** Reads a line of words. It is as sure as its least sure letter. */

@@ -3,9 +3,9 @@ import type { Cell } from '../layout/cells.ts';
 import { centredIn, grow, overlapX, unite } from '../layout/rects.ts';
 import type { Rect } from '../ocr/index.ts';
 import type { ColumnSum } from './column-work.ts';
-import type { Answer, Desk } from './desk.ts';
+import { type Answer, type Desk, joinAnswers } from './desk.ts';
 import type { Exercise } from './exercises.ts';
-import { readFreeRows } from './free-answer.ts';
+import { readFreeAnswer } from './free-answer.ts';
 import { blankSlots, openSlot, readSlot, type Slot } from './slots.ts';
 import { readColumnResult, readWorking } from './working.ts';
 
@@ -23,14 +23,6 @@ export function roomOf(cells: readonly Cell[]): Rect {
   return { ...cells[0]!.line.column, top: cells[0]!.top, bottom: cells.at(-1)!.room.bottom };
 }
 
-function joinAnswers(parts: readonly Answer[], separator: string): Answer {
-  return {
-    text: parts.map((part) => part.text).join(separator),
-    probability: Math.min(...parts.map((part) => part.probability)),
-    blobs: parts.flatMap((part) => part.blobs),
-  };
-}
-
 /** A blank that seems empty beside filled ones may have been missed, so the whole answer is in doubt. */
 async function readSlots(slots: readonly Slot[], desk: Desk): Promise<Answer | undefined> {
   const parts: Answer[] = [];
@@ -39,17 +31,29 @@ async function readSlots(slots: readonly Slot[], desk: Desk): Promise<Answer | u
 }
 
 /** A sum printed without a place for its answer is answered beside it or worked out under it. */
-async function answerToSum(cell: Cell, slots: readonly Slot[], desk: Desk): Promise<Answer | undefined> {
+async function answerToSum(
+  cell: Cell,
+  question: string,
+  slots: readonly Slot[],
+  desk: Desk,
+): Promise<Answer | undefined> {
   const { heightPx, column } = cell.line;
   const right = cell.room.right < column.right ? cell.room.right - 1.6 * heightPx : column.right;
-  const workspace = { question: cell, room: { ...cell.room, right }, textHeightPx: heightPx };
+  const workspace = {
+    question: cell,
+    room: { ...cell.room, left: cell.left - 2.6 * heightPx, right },
+    textHeightPx: heightPx,
+  };
   if (slots.some((slot) => slot.bounds !== 'open')) return readSlots(slots, desk);
-  if (slots.length === 0 && /[=<>]/.test(cell.text))
-    return /[xy]/i.test(cell.text) ? readWorking(workspace, desk) : undefined;
+  if (slots.length === 0 && /[=<>]/.test(question)) {
+    const unknown = /[xy]/i.exec(question)?.[0];
+    const root = unknown && (await readWorking(workspace, desk));
+    return root ? { ...root, text: `${unknown.toLowerCase()}=${root.text}` } : undefined;
+  }
 
-  const beside = await readSlot(openSlot(cell), desk);
+  const beside = /[-+×÷]$/.test(cell.text) ? undefined : await readSlot(openSlot(cell), desk);
   if (beside && beside.probability >= TRUSTED) return beside;
-  const inColumns = /^[\d.]+[-+×][\d.]+=?$/.test(cell.text) ? await readColumnResult(workspace, desk) : undefined;
+  const inColumns = /^[\d.]+[-+×][\d.]+=?$/.test(question) ? await readColumnResult(workspace, desk) : undefined;
   // What is written beside the sum is the answer. The column work can only confirm how it was read.
   if (beside?.text && inColumns)
     return inColumns.text === beside.text
@@ -82,17 +86,13 @@ async function answerToColumns(
   );
 }
 
-async function answerToProse(cells: readonly Cell[], { layout, readers }: Desk): Promise<Answer | undefined> {
-  const rows = await readFreeRows(centredIn(roomOf(cells), layout.ink.pupil), layout.textHeightPx, readers);
-  if (rows.length === 0) return undefined;
-  // The last row holds the answer. The others are working, and are left out where they cannot be read.
-  const kept = rows.filter((row) => row.probability >= TRUSTED || row === rows.at(-1));
-  return { ...joinAnswers(kept, '\n'), blobs: rows.flatMap((row) => row.blobs) };
-}
-
 /** Undefined where the pupil wrote nothing. */
 export async function answerTo(exercise: Exercise, question: string, desk: Desk): Promise<Answer | undefined> {
   if (exercise.kind === 'columns') return answerToColumns(exercise.sum, question, desk);
-  if (exercise.kind === 'sum') return answerToSum(exercise.cell, slotsOf(exercise), desk);
-  return (await readSlots(slotsOf(exercise), desk)) ?? answerToProse(exercise.cells, desk);
+  if (exercise.kind === 'sum') return answerToSum(exercise.cell, question, slotsOf(exercise), desk);
+  const { ink, textHeightPx } = desk.layout;
+  return (
+    (await readSlots(slotsOf(exercise), desk)) ??
+    readFreeAnswer(centredIn(roomOf(exercise.cells), ink.pupil), textHeightPx, desk.readers)
+  );
 }

@@ -29,3 +29,11 @@ export interface ReadItem {
   rect: Rect;
   answer: Answer | undefined;
 }
+
+export function joinAnswers(parts: readonly Answer[], separator: string): Answer {
+  return {
+    text: parts.map((part) => part.text).join(separator),
+    probability: Math.min(...parts.map((part) => part.probability)),
+    blobs: parts.flatMap((part) => part.blobs),
+  };
+}

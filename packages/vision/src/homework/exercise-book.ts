@@ -33,14 +33,14 @@ function withLabel(line: WrittenLine, lines: readonly WrittenLine[]): WrittenLin
   if (bracketed) return { ...line, label: bracketed[0], text: line.text.slice(bracketed[0].length) };
   const numberOf = ({ text }: WrittenLine): number => Number(/^([1-9]\d?)\./.exec(text)?.[1]);
   const number = numberOf(line);
-  const isAmongNumbered =
-    lines.filter((other) => numberOf(other) && distanceBetween(other, line) < 2 * line.sizePx).length > 1;
-  if (!number)
-    return isAmongNumbered && !line.text.includes('.') && /^\d/.test(line.text) ? { ...line, probability: 0 } : line;
+  const numbered = lines.filter(numberOf);
+  const isNumbered = numbered.length > 2 && new Set(numbered.map(numberOf)).size === numbered.length;
+  if (!number) {
+    const hasLostItsPoint =
+      isNumbered && /^\d/.test(line.text) && numbered.some((other) => distanceBetween(other, line) < line.sizePx);
+    return hasLostItsPoint ? { ...line, probability: 0 } : line;
+  }
   const text = line.text.slice(`${number}.`.length);
-  const numbers = lines.map(numberOf).filter(Boolean);
-  const isNumbered =
-    new Set(numbers).size === numbers.length && numbers.filter((other) => Math.abs(other - number) <= 3).length > 2;
   const hasDecimals = text.includes('.');
   if (/^\d+\.|^\D/.test(text) || (isNumbered && !hasDecimals)) return { ...line, label: String(number), text };
   return hasDecimals && !isNumbered ? line : { ...line, probability: 0 };
@@ -53,7 +53,7 @@ function stepsUnder(first: WrittenLine, lines: readonly WrittenLine[], continues
     return isUnder && overlapX(line, first) > 0 ? line.top : Infinity;
   });
   if (!next || (next.probability >= TRUSTED && !continues.test(next.text))) return [];
-  return /^[xy]=[\d./ ]+$/.test(next.text) ? [next] : [next, ...stepsUnder(next, lines, continues)];
+  return /^[xy]?=[\d.]+$/.test(next.text) ? [next] : [next, ...stepsUnder(next, lines, continues)];
 }
 
 /** Reads sums and equations that the pupil copied out as well as answered. */

@@ -47,7 +47,14 @@ export function findExercises(layout: PageLayout): Exercise[] {
       prose = { ...common, kind: 'prose', cells: [cell] };
       exercises.push(prose);
     }
-    waiting = '';
+    // An instruction and the sum beside it share their number.
+    waiting =
+      cell.kind === 'prose' &&
+      tokens.length < 7 &&
+      cell.right < cell.line.rect.right &&
+      /[算程例数:：]$/.test(cell.text)
+        ? waiting
+        : '';
   }
   return exercises;
 }

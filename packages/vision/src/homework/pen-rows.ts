@@ -31,12 +31,14 @@ export function penHeightOf(blobs: readonly Blob[], textHeightPx: number): numbe
   );
 }
 
-/** Parts two sums that stand side by side. A gap next to a sign is within a sum, however wide. */
+/** Parts two sums that stand side by side. Where each has its equals sign, a narrower gap parts them. */
 function splitAtGaps(row: Row): Row[] {
-  const isTall = (glyph: Glyph): boolean => heightOf(glyph) > Math.max(0.6 * row.sizePx, 0.5 * widthOf(glyph));
+  const isEquals = ({ blobs }: Glyph): boolean =>
+    blobs.filter((blob) => widthOf(blob) > 2 * heightOf(blob)).length === 2;
   return splitWhere(row.glyphs, (run, next, index) => {
-    const isInside = run.length < 3 || row.glyphs.length - index < 3 || !isTall(run.at(-1)!) || !isTall(next);
-    return next.left - unite(run).right > (isInside ? 2.2 : 1.1) * row.sizePx;
+    const isBetweenSums =
+      run.slice(0, -1).some(isEquals) && !isEquals(run.at(-1)!) && row.glyphs.slice(index + 3).some(isEquals);
+    return next.left - unite(run).right > (isBetweenSums ? 1.1 : 2.2) * row.sizePx;
   }).flatMap((glyphs) => {
     const anchors = glyphs.filter((glyph) => row.anchors.includes(glyph));
     return anchors.length > 0 ? [rowOf(anchors, glyphs)] : [];
@@ -47,7 +49,7 @@ function splitAtGaps(row: Row): Row[] {
 export function findPenRows(blobs: readonly Blob[], textHeightPx: number): PenRow[] {
   const firm = firmInk(blobs, textHeightPx).flatMap((blob) => withoutRule(blob, 4 * textHeightPx));
   const heightPx = penHeightOf(firm, textHeightPx);
-  const fractions = findFractions(firm, [], heightPx);
+  const fractions = findFractions(firm, [], [], heightPx);
   const rest = without(
     firm,
     fractions.flatMap((fraction) => fraction.blobs),

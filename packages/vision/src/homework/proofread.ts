@@ -5,7 +5,7 @@ import { splitWhere } from '../layout/lists.ts';
 import { centreX, grow, overlapX, overlapY, unite } from '../layout/rects.ts';
 import { fractionText, isBlank, isFraction, joinTokens } from '../layout/tokens.ts';
 import type { Token } from '../layout/types.ts';
-import { type Candidate, heightOf, type Rect, widthOf } from '../ocr/index.ts';
+import { type Candidate, heightOf, type Rect, type Region, widthOf } from '../ocr/index.ts';
 import type { Desk } from './desk.ts';
 
 const AGREED = 0.95;
@@ -13,96 +13,102 @@ const DISPUTED = 0.4;
 const TERM = String.raw`\(*(?:(?:\d+(?:\.\d+)?|\d*\$\\frac\{\d+\}\{\d+\}\$)[x%]?|x)\)*`;
 const EXPRESSION = new RegExp(`^${TERM}(?:(?:[-+×÷=]|(?=\\())${TERM})*$`);
 
-/** Where a stretch of print may really extend to, if other ink stands in it or hard against it. */
-function disturbedExtent(tokens: readonly Token[], cell: Cell, { looseNear }: Desk): Rect | undefined {
-  const { heightPx } = cell.line;
-  const rect = unite(tokens);
-  const before = cell.tokens[cell.tokens.indexOf(tokens[0]!) - 1] ?? cell.numbering?.tokens.at(-1);
-  const after = cell.tokens[cell.tokens.indexOf(tokens.at(-1)!) + 1];
-  const reachOf = (end: Token): number => (/[-+×÷=]/.test(end.text) ? 1.2 : 0.45) * heightPx;
-  const reach = {
-    ...rect,
-    left: before?.right ?? rect.left - reachOf(tokens[0]!),
-    right: after?.left ?? rect.right + reachOf(tokens.at(-1)!),
-  };
-  const intruders = looseNear(reach).filter(
-    (blob) =>
-      Math.max(widthOf(blob), heightOf(blob)) > 0.4 * heightPx &&
-      overlapY(blob, rect) > 0.25 * Math.min(heightPx, heightOf(blob)) &&
-      overlapX(blob, reach) > 0.15 * heightPx,
-  );
-  if (intruders.length === 0) return undefined;
-  const inLine = intruders.filter(
-    (blob) => overlapY(blob, rect) > 0.85 * heightOf(blob) && widthOf(blob) < 2 * heightPx,
-  );
-  const { left, right } = grow(unite([rect, ...inLine]), 0.15 * heightPx);
-  return { ...rect, left: before ? reach.left + 2 : left, right: after ? reach.right - 2 : right };
+/** Tokens of a sum that run from one blank or equals sign to the next. */
+interface Stretch {
+  tokens: Token[];
+  before: Token | undefined;
+  after: Token | undefined;
+  heightPx: number;
 }
 
-async function proofreadStretch(tokens: readonly Token[], cell: Cell, desk: Desk): Promise<Candidate> {
-  const printed = {
-    text: tokens
-      .map(({ text }) => text)
-      .join('')
-      .replaceAll('X', 'x'),
-    probability: Math.min(...tokens.map((token) => token.probability)),
+function joined(parts: readonly Candidate[]): Candidate {
+  return {
+    text: parts.map(({ text }) => text).join(''),
+    probability: Math.min(...parts.map((part) => part.probability)),
   };
-  const extent =
-    /\d/.test(printed.text) && !/\p{Script=Han}/u.test(printed.text) && disturbedExtent(tokens, cell, desk);
+}
+
+/** Where a stretch may really extend to, if other ink stands in it or hard against it. */
+function disturbedExtent({ tokens, before, after, heightPx }: Stretch, { looseNear }: Desk): Rect | undefined {
+  const reachOf = (end: Token): number => (/[-+×÷=(]/.test(end.text) ? 1.2 : 0.45) * heightPx;
+  const intrudersAt = (rect: Rect, leftPx: number, rightPx: number): Rect[] => {
+    const reach = { ...rect, left: before?.right ?? rect.left - leftPx, right: after?.left ?? rect.right + rightPx };
+    return looseNear(reach).filter(
+      (blob) =>
+        Math.max(widthOf(blob), heightOf(blob)) > 0.4 * heightPx &&
+        overlapY(blob, rect) > 0.25 * Math.min(heightPx, heightOf(blob)) &&
+        overlapX(blob, reach) > 0.15 * heightPx,
+    );
+  };
+  const rect = unite(tokens);
+  const isInLine = (blob: Rect): boolean =>
+    overlapY(blob, rect) > 0.85 * heightOf(blob) && widthOf(blob) < 2 * heightPx;
+  const intruders = intrudersAt(rect, reachOf(tokens[0]!), reachOf(tokens.at(-1)!));
+  if (intruders.length === 0) return undefined;
+  let extent = unite([rect, ...intruders.filter(isInLine)]);
+  for (let digit = 0; digit < 3; digit++)
+    extent = unite([extent, ...intrudersAt(extent, 0.5 * heightPx, 0).filter(isInLine)]);
+  const { left, right } = grow(extent, 0.15 * heightPx);
+  return { ...rect, left: before ? before.right + 2 : left, right: after ? after.left - 2 : right };
+}
+
+/** Which of the page's readings to believe over the print layer's, which differs from both. */
+function settle(printed: Candidate, readings: readonly Candidate[], { before, after }: Stretch): Candidate {
+  const isWhole = (text: string): boolean =>
+    EXPRESSION.test(
+      text.replace(isBlank(before) ? /^[-+×÷]/ : /^/, '').replace(isBlank(after) ? /[-+×÷]$/ : /$/, ''),
+    ) &&
+    (isBlank(before) || isBlank(after) || text.split('(').length === text.split(')').length);
+  const rivals = readings.filter(({ text, probability }) => isWhole(text) && probability > 0);
+  if (rivals.length === 2 && rivals[0]!.text === rivals[1]!.text) return { text: rivals[0]!.text, probability: AGREED };
+  const rival = rivals.find(({ probability }) => probability > (isWhole(printed.text) ? 0.75 : 0.6));
+  if (!rival) return printed;
+  const isFuller = rival.probability > 0.9 && rival.text.length > printed.text.length;
+  return !isWhole(printed.text) || printed.probability < 0.8 || isFuller
+    ? rival
+    : { ...printed, probability: DISPUTED };
+}
+
+async function proofreadStretch(stretch: Stretch, desk: Desk): Promise<Candidate> {
+  const { tokens, before, after, heightPx } = stretch;
+  const hasEquals = tokens.some(({ text }) => text === '=');
+  const isStacked = tokens.some(isFraction);
+  // Without a printed equals sign, the pupil's own shows where the question ends.
+  const runsOn = !after && !isBlank(before) && before?.text !== '=' && !hasEquals && !isStacked;
+  const tidy = ({ text, probability }: Candidate): Candidate => ({
+    text: text
+      .replaceAll('X', 'x')
+      .replace(STACKED, (_, above, below) => fractionText(above, below))
+      .replace(/(?<=\d)x(?=\d)/g, '×'),
+    probability,
+  });
+  const upToEquals = (parts: readonly Candidate[]): Candidate => {
+    const end = hasEquals ? -1 : parts.findIndex(({ text }) => text === '=');
+    const reading = tidy(joined(end < 0 ? parts : parts.slice(0, end)));
+    return runsOn && end < 0 ? { ...reading, probability: 0 } : reading;
+  };
+  const printed = tidy(joined(tokens));
+  const extent = /\d/.test(printed.text) && !/\p{Script=Han}/u.test(printed.text) && disturbedExtent(stretch, desk);
   if (!extent) return printed;
 
   const [first, last] = [tokens[0]!, tokens.at(-1)!];
-  const slope = (last.axis - first.axis) / Math.max(1, centreX(last) - centreX(first));
-  const isStacked = tokens.some(isFraction);
-  const region = { ...grow(extent, 0, (isStacked ? 0.03 : 0.17) * heightOf(extent)), slope };
-  // Without a printed equals sign, the pupil's own shows where the question ends.
-  const runsOn = tokens.length === cell.tokens.length && !printed.text.includes('=') && !isStacked;
-  if (runsOn) region.right += 2.5 * cell.line.heightPx;
-  const tidy = (text: string): string =>
-    text
-      .replace(printed.text.includes('=') ? /$^/ : /=.*/, '')
-      .replace(STACKED, (_, above, below) => fractionText(above, below))
-      .replace(/(?<=\d)x(?=\d)/g, '×');
+  const region: Region = {
+    ...grow(extent, 0, (isStacked ? 0.03 : 0.17) * heightOf(extent)),
+    right: extent.right + (runsOn ? 2.5 * heightPx : 0),
+    slope: (last.axis - first.axis) / Math.max(1, centreX(last) - centreX(first)),
+  };
+  const { readers, layout } = desk;
+  const seen = upToEquals(likeliestSymbols(await readers.symbols.read(layout.ink.page, region, isStacked ? 1.25 : 1)));
+  const confirmed = { ...printed, probability: Math.max(printed.probability, AGREED) };
+  if (seen.text === printed.text && !runsOn) return confirmed;
+  const [opinion] = isStacked ? [] : await secondOpinion(readers.ocr, layout.ink.page, region);
+  const other = upToEquals([...(opinion?.text ?? '')].map((text) => ({ text, probability: opinion!.probability })));
 
-  const { page } = desk.layout.ink;
-  const symbols = likeliestSymbols(await desk.readers.symbols.read(page, region, isStacked ? 1.25 : 1));
-  const seen = tidy(symbols.map(({ text }) => text).join(''));
-  const confirmed = { text: seen, probability: Math.max(printed.probability, AGREED) };
-  if (seen === tidy(printed.text) && !runsOn) return confirmed;
-  const second = isStacked ? undefined : (await secondOpinion(desk.readers.ocr, page, region))[0];
-  const other = tidy(second?.text ?? '');
   // The last digit is the one that a handwritten equals sign hides.
-  const longer = [seen, other].filter((text) => runsOn && text.slice(0, -1) === printed.text && EXPRESSION.test(text));
-  if (longer.length > 0) return { text: longer[0]!, probability: seen === other ? AGREED : DISPUTED };
-  if (seen === tidy(printed.text)) return confirmed;
-  if (other === tidy(printed.text)) return printed;
-
-  const endsWell = (text: string): boolean => !runsOn || text.includes('=');
-  const own = runsOn
-    ? symbols.slice(
-        0,
-        symbols.findIndex(({ text }) => text === '='),
-      )
-    : symbols;
-  const rivals = [
-    {
-      text: seen,
-      probability: endsWell(symbols.map(({ text }) => text).join(''))
-        ? Math.min(...own.map((symbol) => symbol.probability))
-        : 0,
-    },
-    { text: other, probability: second && endsWell(second.text) ? second.probability : 0 },
-  ].filter(({ text, probability }) => EXPRESSION.test(text) && probability > 0);
-  if (rivals.length === 2 && seen === other) return { text: seen, probability: AGREED };
-  const rival = rivals.find(({ probability }) => probability > 0.75);
-  if (!rival) return printed;
-  const wasDamaged =
-    !EXPRESSION.test(printed.text) ||
-    printed.probability < 0.8 ||
-    (rival.probability > 0.9 && rival.text.length > printed.text.length);
-  return wasDamaged && !/^[-+×÷]|[-+×÷]$/.test(tokens.length === cell.tokens.length ? '' : printed.text)
-    ? rival
-    : { ...printed, probability: DISPUTED };
+  const longer = [seen, other].find(({ text }) => runsOn && text.slice(0, -1) === printed.text && /\d$/.test(text));
+  if (longer) return { text: longer.text, probability: seen.text === other.text ? AGREED : DISPUTED };
+  if (seen.text === printed.text) return confirmed;
+  return other.text === printed.text ? printed : settle(printed, [seen, other], stretch);
 }
 
 /**
@@ -110,11 +116,17 @@ async function proofreadStretch(tokens: readonly Token[], cell: Cell, desk: Desk
  * 309×12 read as 309×1 would make a right answer wrong. Such stretches are read again from the page itself.
  */
 export async function proofread(cell: Cell, desk: Desk): Promise<Candidate> {
-  const isEquation = /[xy]/i.test(cell.text.replace(/\dx\d/g, ''));
-  const standsAlone = (token: Token): boolean => isBlank(token) || (!isEquation && /[=≈]/.test(token.text));
-  const stretches: Token[] = [];
-  for (const tokens of splitWhere(cell.tokens, (run, next) => standsAlone(run[0]!) || standsAlone(next))) {
-    stretches.push({ ...tokens[0]!, spaced: false, ...(await proofreadStretch(tokens, cell, desk)) });
+  const isEquation = /[xy]|[-+×÷]=|^=/i.test(cell.text.replace(/\dx\d/g, ''));
+  const standsAlone = (token: Token): boolean =>
+    isBlank(token) || (/[=≈]/.test(token.text) && (!isEquation || token === cell.tokens.at(-1)));
+  const runs = splitWhere(cell.tokens, (run, next) => standsAlone(run[0]!) || standsAlone(next));
+  const read: Token[] = [];
+  for (const [index, tokens] of runs.entries()) {
+    const before = (runs[index - 1] ?? cell.numbering?.tokens)?.at(-1);
+    const stretch = { tokens, before, after: runs[index + 1]?.[0], heightPx: cell.line.heightPx };
+    read.push({ ...tokens[0]!, spaced: false, ...(await proofreadStretch(stretch, desk)) });
   }
-  return { text: joinTokens(stretches), probability: Math.min(...stretches.map((stretch) => stretch.probability)) };
+  const text = joinTokens(read);
+  const lacksFirstNumber = /^[-+×÷][\d.]+=$/.test(text);
+  return { text, probability: lacksFirstNumber ? 0 : joined(read).probability };
 }

@@ -4,7 +4,7 @@ import { centredIn, toRect, unite } from '../layout/rects.ts';
 import { joinTokens } from '../layout/tokens.ts';
 import type { PageLayout, Readers } from '../layout/types.ts';
 import type { Rect } from '../ocr/index.ts';
-import { readFreeRows } from './free-answer.ts';
+import { readFreeAnswer } from './free-answer.ts';
 import { readItems } from './read-items.ts';
 
 function within(layout: PageLayout, area: Rect): PageLayout {
@@ -24,6 +24,13 @@ function within(layout: PageLayout, area: Rect): PageLayout {
 export async function readAnswer(page: PageLayout, box: Box, readers: Readers): Promise<string> {
   const layout = within(page, toRect(box, page.size));
   const placed = (await readItems(layout, readers)).flatMap((item) => item.answer ?? []);
-  const answers = placed.length > 0 ? placed : await readFreeRows(layout.ink.pupil, layout.textHeightPx, readers);
-  return answers.flatMap((answer) => (answer.probability >= TRUSTED ? [answer.text] : [])).join('\n');
+  const answers =
+    placed.length > 0 ? placed : [(await readFreeAnswer(layout.ink.pupil, layout.textHeightPx, readers)) ?? []].flat();
+  return answers
+    .flatMap((answer) =>
+      answer.probability >= TRUSTED
+        ? [...(answer.working ?? []), (answer.working?.[0]?.startsWith('=') ? '=' : '') + answer.text]
+        : [],
+    )
+    .join('\n');
 }

@@ -1,9 +1,10 @@
+import { type Blob, toneOf } from '../layout/blobs.ts';
 import { without } from '../layout/lists.ts';
 import { indexByPlace } from '../layout/neighbours.ts';
 import { centredIn, unite } from '../layout/rects.ts';
 import { joinTokens } from '../layout/tokens.ts';
-import type { PageLayout, Readers } from '../layout/types.ts';
-import type { Candidate } from '../ocr/index.ts';
+import type { PageLayout, Readers, Token } from '../layout/types.ts';
+import { type Candidate, heightOf, widthOf } from '../ocr/index.ts';
 import { answerTo, roomOf, slotsOf } from './answers.ts';
 import type { Desk, ReadItem } from './desk.ts';
 import { readCopiedSums } from './exercise-book.ts';
@@ -41,9 +42,25 @@ async function questionOf(exercise: Exercise, desk: Desk): Promise<Candidate> {
 
 /** Titles, instructions and passages ask nothing themselves. */
 function asks(exercise: Exercise, next: Exercise | undefined): boolean {
-  if (exercise.kind !== 'prose' || /\( \)|[?？]|A[.、].*B[.、]/.test(joinTokens(exercise.tokens))) return true;
-  const introduces = next && (next.label === '' ? next.kind !== 'prose' : next.label.startsWith(`${exercise.label}(`));
+  if (exercise.kind !== 'prose' || /\( \)|[?？]|\d=|A[.、].*B[.、]/.test(joinTokens(exercise.tokens))) return true;
+  const introduces =
+    next && (next.label === '' ? next.kind !== 'prose' : next.label.replace(/\(.*/, '') === exercise.label);
   return exercise.label !== '' && !introduces;
+}
+
+/** An answer that is all in the print layer, and whose digits have just the height, level and tone of the question's. */
+function isWorkedExample(tokens: readonly Token[], answer: readonly Blob[], { ink }: PageLayout): boolean {
+  const digit = tokens.findLast(({ text }) => /^\d$/.test(text));
+  if (!digit || answer.some((blob) => !ink.print.includes(blob) || ink.reclaimed.has(blob))) return false;
+  const slackPx = 1 + 0.05 * heightOf(digit);
+  return answer
+    .filter((blob) => heightOf(blob) > 0.5 * heightOf(digit))
+    .every(
+      (blob) =>
+        Math.abs(heightOf(blob) - heightOf(digit)) <= slackPx &&
+        Math.abs(blob.bottom - digit.bottom) <= slackPx &&
+        Math.abs(toneOf(blob) / toneOf(digit.blobs[0]!) - 1) < 0.12,
+    );
 }
 
 /** Finds every question on a page and reads its answer. */
@@ -69,18 +86,19 @@ export async function readItems(layout: PageLayout, readers: Readers, signal?: A
     signal?.throwIfAborted();
     const { label, heading, tokens } = exercise;
     const question = await questionOf(exercise, desk);
-    items.push({
-      label,
-      heading,
-      question,
-      rect: unite(tokens),
-      answer: await answerTo(exercise, question.text, desk),
-    });
+    const answer = await answerTo(exercise, question.text, desk);
+    const opensItsGroup = items.at(-1)?.heading !== heading;
+    if (!(opensItsGroup && answer && isWorkedExample(tokens, answer.blobs, layout)))
+      items.push({ label, heading, question, rect: unite(tokens), answer });
   }
   if (items.filter((item) => item.answer).length > MOST_PRINTED_IN_EXERCISE_BOOK) return items;
   const claimed = [
     ...items.flatMap((item) => item.answer?.blobs ?? []),
     ...exercises.flatMap((exercise) => (exercise.kind === 'prose' ? centredIn(roomOf(exercise.cells), loose) : [])),
   ];
-  return [...items, ...(await readCopiedSums(without(loose, claimed), desk, signal))];
+  // Small loose print is what remains of the book's ruled lines.
+  const crumbs = layout.marks.filter(
+    (blob) => heightOf(blob) < 0.4 * layout.textHeightPx || widthOf(blob) > 2 * heightOf(blob),
+  );
+  return [...items, ...(await readCopiedSums(without(loose, [...claimed, ...crumbs]), desk, signal))];
 }

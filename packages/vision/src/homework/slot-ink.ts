@@ -1,5 +1,5 @@
 import { type Blob, darknessOf, forEachPixel, piecesOf } from '../layout/blobs.ts';
-import { cheapest, splitWhere, without } from '../layout/lists.ts';
+import { cheapest, splitWhere, sum, without } from '../layout/lists.ts';
 import { byLeft, centredIn, centreX, centreY, grow, overlapX, overlapY, unite } from '../layout/rects.ts';
 import { isRule, withoutRule } from '../layout/rules.ts';
 import { heightOf, type Rect, widthOf } from '../ocr/index.ts';
@@ -34,7 +34,12 @@ function inkAbout(slot: Slot, { looseNear, slotsNear }: Desk): Blob[] {
   const rivals = slotsNear(grow(slot, 0, 2.5 * textHeightPx)).filter(
     (other) => Math.abs(centreY(other) - centreY(slot)) > textHeightPx,
   );
-  let blobs = looseNear(grow(slot, textHeightPx, 1.5 * textHeightPx));
+  // A third bar on an equals sign is the top of a 7 or a 5.
+  const bars =
+    slot.lead?.text === '='
+      ? slot.lead.blobs.toSorted((a, b) => Math.abs(centreY(a) - centreY(slot)) - Math.abs(centreY(b) - centreY(slot)))
+      : [];
+  let blobs = [...looseNear(grow(slot, textHeightPx, 1.5 * textHeightPx)), ...bars.slice(2)];
   for (const rival of rivals) {
     const isRivals = (blob: Blob): boolean =>
       Math.abs(centreY(blob) - centreY(rival)) < Math.abs(centreY(blob) - centreY(slot));
@@ -61,17 +66,24 @@ export function inkIn(slot: Slot, desk: Desk): Blob[] {
       isLevel && overlapX(blob, slot) > (slot.bounds === 'open' ? 0.5 : 0.3) * Math.min(widthOf(blob), widthOf(slot))
     );
   });
+  const heaviest = Math.max(...strokes.map(({ pixels }) => pixels.length));
   const darkest = Math.max(...strokes.map(darknessOf));
-  let main = strokes.filter((blob) => darknessOf(blob) > 0.36 * darkest).sort(byLeft);
+  let main = strokes
+    .filter((blob) => darknessOf(blob) > 0.36 * darkest && blob.pixels.length > 0.012 * heaviest)
+    .sort(byLeft);
   if (slot.bounds === 'open') {
-    main =
-      splitWhere(
-        main,
-        (run, next) => next.left - unite(run).right > 1.3 * Math.max(textHeightPx, heightOf(unite(run))),
-      )[0] ?? [];
+    const isApart = (run: Blob[], next: Blob): boolean => {
+      const gap = { ...unite([...run, next]), left: unite(run).right, right: next.left };
+      // The dots before a remainder.
+      const dots = centredIn(gap, near).filter((blob) => darknessOf(blob) > 0.5 * darkest).length;
+      return widthOf(gap) > (dots > 1 ? 1.3 + 0.6 * dots : 1.3) * Math.max(textHeightPx, heightOf(unite(run)));
+    };
+    main = splitWhere(main, isApart)[0] ?? [];
     if (main[0] && main[0].left - slot.lead!.right > (slot.lead!.text === '=' ? 4 : 2) * textHeightPx) return [];
   }
   if (main.length === 0) return [];
+  const thicknessPx =
+    sum(main, ({ pixels }) => pixels.length) / sum(main, (blob) => 1.5 * (widthOf(blob) + heightOf(blob)));
   // Dots, the bar of a 5, and small zeros that climb off the line.
   const reach = grow(unite(main), 0.7 * textHeightPx, 0.2 * textHeightPx);
   const crumbs = centredIn(reach, without(near, main)).filter(
@@ -79,7 +91,8 @@ export function inkIn(slot: Slot, desk: Desk): Blob[] {
       overlapY(blob, reach) > 0.75 * heightOf(blob) &&
       centreX(blob) > slot.left &&
       centreX(blob) < slot.right &&
-      darknessOf(blob) > 0.3 * darkest,
+      darknessOf(blob) > 0.3 * darkest &&
+      blob.pixels.length > 0.25 * thicknessPx ** 2,
   );
   return [...main, ...crumbs];
 }

@@ -37,12 +37,13 @@ export function blankSlots(cell: Cell): Slot[] {
   const textHeightPx = cell.line.heightPx;
   return cell.tokens.flatMap((token, index): Slot[] => {
     if (!isBlank(token)) return [];
+    const form = formOfBlank(cell, index);
     const isFrame = token.text === BLANKS.ring || token.text === BLANKS.box;
     return [
       {
         ...unite([token]),
         bounds: isFrame ? 'frame' : 'blank',
-        form: formOfBlank(cell, index),
+        form: form === 'number' && token.text === BLANKS.brackets ? 'bracketed' : form,
         textHeightPx,
         takesFraction: takesFraction(cell),
       },
@@ -93,5 +94,7 @@ export async function readSlot(slot: Slot, desk: Desk): Promise<Answer | undefin
     desk.readers,
   );
   if (form !== 'short' || reading.probability >= TRUSTED) return { ...reading, blobs };
-  return { ...(await readWords(blobs, desk.readers)), blobs };
+  // A number that the two readers could not settle does not become sure by asking one of them again.
+  const words = await readWords(blobs, desk.readers);
+  return { ...(/\p{Script=Han}|[a-z]{2}|^[TF]$/iu.test(words.text) ? words : reading), blobs };
 }

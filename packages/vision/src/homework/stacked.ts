@@ -9,7 +9,7 @@ import type { Answer, Desk } from './desk.ts';
 import { penHeightOf } from './pen-rows.ts';
 
 /** A fraction that is this likely keeps its denominator from being taken for the answer. */
-const PLAUSIBLE = 0.5;
+const PLAUSIBLE = 0.45;
 const BEYOND_DOUBT = 0.97;
 
 /** The ink that continues some writing upwards or downwards, one level at a time. */
@@ -20,7 +20,7 @@ function levelsBeyond(blobs: Blob[], side: -1 | 1, textHeightPx: number, desk: D
     .slotsNear(grow(base, 0, 3 * textHeightPx))
     .filter((slot) => overlapY(slot, base) < 0.3 * heightOf(slot));
   const looseNear = (area: Rect): Blob[] =>
-    desk.looseNear(area).filter((blob) => !others.some((slot) => overlapY(slot, blob) > 0.45 * heightOf(blob)));
+    desk.looseNear(area).filter((blob) => !others.some((slot) => overlapY(slot, blob) > 0.2 * heightOf(blob)));
   while (levels.length < 3) {
     const held = [...blobs, ...levels.at(-1)!];
     const beyond = without(looseNear(grow(unite(held), 0.5 * textHeightPx, 0.8 * textHeightPx)), held).filter(

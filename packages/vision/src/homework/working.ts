@@ -1,12 +1,16 @@
-import { readWriting, TRUSTED } from '../handwriting/read-writing.ts';
-import type { Blob } from '../layout/blobs.ts';
+import { clamp } from '@notebook/domain';
+import { HAS_FRACTION, readWriting, TRUSTED, type Writing } from '../handwriting/read-writing.ts';
+import { type Blob, piecesOf } from '../layout/blobs.ts';
 import { cheapest, splitWhere, without } from '../layout/lists.ts';
-import { byLeft, centredIn, centreY, grow, overlapX, overlapY, unite } from '../layout/rects.ts';
+import { byLeft, centredIn, centreY, contains, grow, overlapX, overlapY, unite } from '../layout/rects.ts';
 import { separateRules } from '../layout/rules.ts';
-import { heightOf, type Rect, widthOf } from '../ocr/index.ts';
+import { type Candidate, heightOf, type Rect, widthOf } from '../ocr/index.ts';
 import type { Answer, Desk } from './desk.ts';
 import { findPenRows, firmInk, penHeightOf } from './pen-rows.ts';
 import { readStacked } from './stacked.ts';
+
+/** In heights of the pupil's digits: first those of a fraction, then those of a plain number. */
+const CUT_HEIGHTS = [3, 2.7, 2.4, 2.1, 1.8, 1.15, 1, 0.85];
 
 /** A printed question and the paper under it. */
 export interface Workspace {
@@ -37,8 +41,12 @@ function inkUnder({ question, room, textHeightPx }: Workspace, { looseNear, layo
 function lastLine(blobs: readonly Blob[], penHeightPx: number): Blob[] {
   const lowest = cheapest(blobs, (blob) => (heightOf(blob) > 0.5 * penHeightPx ? -blob.bottom : Infinity));
   if (!lowest) return [];
-  const band = { ...lowest, top: Math.min(lowest.top, lowest.bottom - 0.8 * penHeightPx), bottom: Infinity };
-  const level = blobs.filter((blob) => overlapY(blob, band) > 0.45 * heightOf(blob)).sort(byLeft);
+  const band = {
+    ...lowest,
+    top: lowest.bottom - clamp(heightOf(lowest), 0.8 * penHeightPx, 1.2 * penHeightPx),
+    bottom: Infinity,
+  };
+  const level = blobs.filter((blob) => blob === lowest || overlapY(blob, band) > 0.45 * heightOf(blob)).sort(byLeft);
   return splitWhere(level, (run, next) => next.left - unite(run).right > 2 * penHeightPx).find((run) =>
     run.includes(lowest),
   )!;
@@ -60,6 +68,28 @@ export async function readColumnResult(workspace: Workspace, desk: Desk): Promis
     : undefined;
 }
 
+/** A last line that has run into the line above is cut free at each likely height. Two cuts must read the same. */
+async function readParted(
+  last: readonly Blob[],
+  place: Omit<Writing, 'blobs'>,
+  { looseNear, readers }: Desk,
+): Promise<Candidate | undefined> {
+  const line = grow(unite(last), 0.8 * place.textHeightPx, 0);
+  const readings: Candidate[] = [];
+  for (const lines of CUT_HEIGHTS) {
+    const kept = { ...line, top: line.bottom - lines * place.textHeightPx };
+    const blobs = looseNear(kept)
+      .flatMap((blob) => piecesOf(blob, (x, y) => contains(kept, x, y)))
+      .filter((blob) => blob.bottom > kept.top + 0.4 * place.textHeightPx);
+    if (blobs.length === 0) continue;
+    const reading = await readWriting({ ...place, blobs, onlyIf: lines > 1.5 ? HAS_FRACTION : undefined }, readers);
+    if (lines < 1.5 && readings.some(({ text }) => text.includes('/'))) break;
+    if (reading.probability >= TRUSTED && readings.some(({ text }) => text === reading.text)) return reading;
+    readings.push(reading);
+  }
+  return undefined;
+}
+
 /** Reads the working of an equation, or of a sum done step by step (脱式). Its last line is the answer. */
 export async function readWorking(workspace: Workspace, desk: Desk): Promise<Answer | undefined> {
   const blobs = inkUnder(workspace, desk);
@@ -70,7 +100,7 @@ export async function readWorking(workspace: Workspace, desk: Desk): Promise<Ans
     ...(await readWriting({ blobs: last, ...place }, desk.readers)),
     blobs: last,
   };
-  if (result.probability < TRUSTED) return { ...result, blobs };
+  if (result.probability < TRUSTED) return { ...((await readParted(last, place, desk)) ?? result), blobs };
 
   const working: string[] = [];
   for (const row of findPenRows(without(blobs, result.blobs), place.textHeightPx)) {

@@ -56,7 +56,10 @@ export function withBracketBlanks(tokens: readonly Token[], heightPx: number): T
       const roomPx = closes(tokens[end])
         ? tokens[end]!.left - token.right - (inner.length ? widthOf(unite(inner)) : 0)
         : 0;
-      const isShort = inner.length <= 5 && !/\d[-+×÷,，]\d|\d分|\$/.test(inner.map(({ text }) => text).join(''));
+      const isShort =
+        inner.length <= 5 &&
+        inner.filter(({ text }) => /[-+×÷]/.test(text)).length < 2 &&
+        !/\d[-+×÷,，]\d|\d分|\$/.test(inner.map(({ text }) => text).join(''));
       const next = tokens[at + 1];
       if (isShort && roomPx > (inner.length ? 1.1 : 0.45) * heightPx) {
         blank([token, tokens[end]!], token.left, tokens[end]!.right);

@@ -90,3 +90,8 @@ export function darknessOf({ pixels, source }: Blob): number {
   for (let i = 0; i < pixels.length; i++) darkest = Math.min(darkest, source.data[pixels[i]!]!);
   return 255 - darkest;
 }
+
+/** How dark a blob is on average, from 0 to 255. */
+export function toneOf({ pixels, source }: Blob): number {
+  return 255 - pixels.reduce((total, at) => total + source.data[at]!, 0) / pixels.length;
+}

@@ -21,6 +21,8 @@ export interface Cell extends Rect {
 
 const SIGN = /^[-+×÷=≈<>:/]$/;
 
+const INSTRUCTION = /^[\d().、]*(?:解方程|解比例|[计口估简]算|求未知数|solve|calculate|workout)[:：。]?$/i;
+
 function kindOf(tokens: readonly Token[], isNumbered: boolean): Cell['kind'] {
   const shape = shapeOf(tokens);
   const isSure = sum(tokens, (token) => token.probability) > 0.8 * tokens.length;
@@ -46,6 +48,7 @@ function splitLine({ tokens, heightPx }: Line, { ink }: PageLayout): Token[][] {
       );
     }
     if (isBlank(next) && index === tokens.length - 1) return false;
+    if (run.length < 16 && INSTRUCTION.test(shapeOf(run)) && /^[\d($xy]/i.test(next.text)) return true;
     const isJoined =
       SIGN.test(last.text) ||
       SIGN.test(next.text) ||

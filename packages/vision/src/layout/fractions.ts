@@ -2,8 +2,10 @@ import { heightOf, type Rect, widthOf } from '../ocr/index.ts';
 import { type Blob, forEachPixel, piecesOf } from './blobs.ts';
 import { without } from './lists.ts';
 import { indexByPlace, type Neighbours } from './neighbours.ts';
-import { centredIn, centreX, centreY, grow, overlapY, unite } from './rects.ts';
+import { centredIn, centreX, centreY, contains, grow, overlapY, unite } from './rects.ts';
 import type { Glyph } from './types.ts';
+
+type Side = -1 | 1;
 
 /** The band of a blob that spans its whole width: all of a lone bar, or the bar that a digit has run into. */
 function barOf(blob: Blob, textHeightPx: number): Rect | undefined {
@@ -20,7 +22,7 @@ function barOf(blob: Blob, textHeightPx: number): Rect | undefined {
 }
 
 /** What stands on one side of a bar, provided that it is centred on the bar and is no part of a longer line. */
-function partOf(bar: Rect, side: -1 | 1, near: Neighbours<Blob>, textHeightPx: number): Blob[] | undefined {
+function partOf(bar: Rect, side: Side, near: Neighbours<Blob>, textHeightPx: number): Blob[] | undefined {
   const edge = side < 0 ? bar.top : bar.bottom;
   const reach = edge + side * 0.62 * textHeightPx;
   const zone = { left: bar.left, right: bar.right, top: Math.min(edge, reach), bottom: Math.max(edge, reach) };
@@ -28,8 +30,7 @@ function partOf(bar: Rect, side: -1 | 1, near: Neighbours<Blob>, textHeightPx: n
     (blob) =>
       side * (centreY(blob) - edge) > 0 &&
       heightOf(blob) > 0.33 * textHeightPx &&
-      centreX(blob) > bar.left &&
-      centreX(blob) < bar.right,
+      contains(zone, centreX(blob), zone.top),
   );
   if (seeds.length === 0) return undefined;
   const band = { ...unite(seeds), left: bar.left, right: bar.right };
@@ -44,9 +45,39 @@ function partOf(bar: Rect, side: -1 | 1, near: Neighbours<Blob>, textHeightPx: n
   return continues ? undefined : blobs;
 }
 
-/** Finds printed stacked fractions by their bars. */
-export function findFractions(marks: readonly Blob[], rules: readonly Blob[], textHeightPx: number): Glyph[] {
+/**
+ * Working often starts on top of a denominator, which then goes into the handwriting layer with it. A short bar
+ * in a sum, with a numerator, has its denominator in the mirrored place, whatever layer that ink is in.
+ */
+function mirrored(
+  bar: Rect,
+  above: readonly Blob[],
+  marksNear: Neighbours<Blob>,
+  pageNear: Neighbours<Blob>,
+): Blob[] | undefined {
+  const numerator = unite(above);
+  const height = heightOf(numerator);
+  const isInSum = marksNear(grow(bar, 1.3 * height, 0.2 * height)).some(
+    (other) =>
+      (other.left >= bar.right || other.right <= bar.left) && Math.abs(centreY(other) - centreY(bar)) < 0.25 * height,
+  );
+  if (!isInSum || widthOf(bar) > 2.4 * height || bar.top - numerator.bottom < 0.08 * height) return undefined;
+  const top = 2 * centreY(bar) - numerator.bottom;
+  const place = { left: bar.left, right: bar.right, top: top - 0.1 * height, bottom: top + 1.15 * height };
+  const blobs = pageNear(place).flatMap((blob) => piecesOf(blob, (x, y) => contains(place, x, y)));
+  return heightOf(unite(blobs)) > 0.8 * height ? blobs : undefined;
+}
+
+/** Finds stacked fractions by their bars. `page` is all the ink, of either layer, for finding covered denominators. */
+export function findFractions(
+  marks: readonly Blob[],
+  rules: readonly Blob[],
+  page: readonly Blob[],
+  textHeightPx: number,
+): Glyph[] {
   const marksNear = indexByPlace(marks, 2 * textHeightPx);
+  const pageNear = indexByPlace(page, 2 * textHeightPx);
+  const printed = new Set(marks);
   const taken = new Set<Blob>();
   const fractions: Glyph[] = [];
   for (const blob of [...marks, ...rules].sort((a, b) => heightOf(a) - heightOf(b))) {
@@ -59,25 +90,21 @@ export function findFractions(marks: readonly Blob[], rules: readonly Blob[], te
       ...joinedNear(area),
     ];
     const above = partOf(bar, -1, near, textHeightPx);
-    const below = above && partOf(bar, 1, near, textHeightPx);
-    if (!above || !below) continue;
+    if (!above) continue;
+    const under = { ...unite([bar]), top: bar.bottom, bottom: bar.bottom + heightOf(unite(above)) };
+    const isCovered =
+      bar === blob && pageNear(under).some((other) => !printed.has(other) && heightOf(other) > 0.5 * heightOf(under));
+    const below = (isCovered && mirrored(bar, above, near, pageNear)) || partOf(bar, 1, near, textHeightPx);
+    if (!below) continue;
+
     const rect = unite([bar, ...above, ...below]);
     const [upper, lower] = [heightOf(unite(above)), heightOf(unite(below))];
-    if (
-      heightOf(rect) < 1.4 * textHeightPx ||
-      Math.max(upper, lower) > (bar === blob ? 2 : 1.35) * Math.min(upper, lower)
-    )
-      continue;
-    const blobs = [blob, ...without([...above, ...below], joined)];
+    const isBalanced = Math.max(upper, lower) <= (bar === blob ? 2 : 1.35) * Math.min(upper, lower);
+    const isSnug = widthOf(bar) <= widthOf(unite([...above, ...below])) + textHeightPx;
+    if (heightOf(rect) < 1.4 * textHeightPx || !isBalanced || !isSnug) continue;
+    const blobs = [...new Set([blob, ...without([...above, ...below, ...centredIn(rect, near(rect))], joined)])];
     for (const each of blobs) taken.add(each);
-    fractions.push({
-      ...rect,
-      kind: 'fraction',
-      blobs,
-      parts: [above, below],
-      axis: centreY(bar),
-      sizePx: Math.max(upper, lower),
-    });
+    fractions.push({ ...rect, kind: 'fraction', blobs, parts: [above, below], axis: centreY(bar), sizePx: upper });
   }
   return fractions;
 }

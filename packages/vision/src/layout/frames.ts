@@ -28,7 +28,7 @@ export function takeFrames(ink: PageInk): { frames: Glyph[]; ink: PageInk } {
   for (const place of new Set([...ink.whole, ...ink.print, ...aroundSigns])) {
     const [width, height] = [widthOf(place), heightOf(place)];
     const isSized =
-      Math.min(width, height) > 0.85 * textHeightPx &&
+      Math.min(width, height) > 0.68 * textHeightPx &&
       height < 4 * textHeightPx &&
       width < 4 * height &&
       width > 0.7 * height;
@@ -42,9 +42,16 @@ export function takeFrames(ink: PageInk): { frames: Glyph[]; ink: PageInk } {
         .filter(({ pixels }) => pixels.length > 0.2 * side);
     const content = inner(wholeNear!(outline));
     const beside = printNear!(grow(outline, 3 * side, 0)).filter(
-      (blob) => heightOf(blob) > 0.3 * side && (centreX(blob) < outline.left || centreX(blob) > outline.right),
+      (blob) =>
+        heightOf(blob) > 0.3 * side &&
+        (centreX(blob) < outline.left || centreX(blob) > outline.right) &&
+        !(Math.min(widthOf(blob), heightOf(blob)) > 0.9 * side && outlineIn(blob, ink.page)),
     );
-    const neighbourPx = percentile(beside.map(heightOf), 0.75) || textHeightPx;
+    const neighbourPx =
+      percentile(
+        beside.map(heightOf).filter((px) => px > 0.6 * textHeightPx),
+        0.75,
+      ) || textHeightPx;
     const close = beside.filter((blob) => overlapX(blob, outline) > -side);
     const [isLed, isFollowed] = [
       close.some((blob) => blob.left < outline.left),
@@ -56,7 +63,7 @@ export function takeFrames(ink: PageInk): { frames: Glyph[]; ink: PageInk } {
       content.length > 0 &&
       (isLed || outline.kind === 'box') &&
       close.length > 0 &&
-      close.every((blob) => widthOf(blob) < 0.75 * side && heightOf(blob) < 0.96 * side);
+      close.every((blob) => widthOf(blob) < 0.75 * side && heightOf(blob) < 1.08 * side);
     const isCapital = close.some(
       (blob) =>
         blob.left > outline.left &&
@@ -66,7 +73,7 @@ export function takeFrames(ink: PageInk): { frames: Glyph[]; ink: PageInk } {
     );
     const isLarge =
       !isCapital &&
-      side > (isInSum ? 0.95 : 1.17) * neighbourPx &&
+      side > (isInSum ? { ring: 0.92, box: 1.1 }[outline.kind] : 1.17) * neighbourPx &&
       (isLed || content.length === 0 || widthOf(outline) > 1.3 * side);
     const isPicture = massOf(content) > 0.3 * widthOf(outline) * side;
     // A handwritten 0 is round too, but is empty, and has no print close on both sides.

@@ -42,14 +42,14 @@ function isDecimalPoint(
     .join('');
   const space = (next.left - point.right - (point.left - digit.right)) / line.heightPx;
   // Some fonts leave a space after every point, which the line's other decimals then show.
-  if (/^\d+\.\d/.test(rest) || (space > 0.3 && !/\d\.\d/.test(rest)) || space > 0.7) return false;
+  if (/^\d+\.\d/.test(rest) || (space > 0.3 && !/\d\.\d/.test(rest)) || space > 0.9) return false;
   const isInSequence = lines.some((other) => {
     const numbering =
       other !== line && Math.abs(other.rect.left - tokens[0]!.left) < line.heightPx && numberingAt(other.tokens);
     return (
       numbering &&
       numbering.level === 'question' &&
-      Math.abs(Number(numbering.number) - Number(number)) === 1 &&
+      Number(numbering.number) - Number(number) === Math.sign(other.rect.top - line.rect.top) &&
       /\p{Script=Han}{4}/u.test(other.text)
     );
   });

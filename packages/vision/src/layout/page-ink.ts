@@ -16,6 +16,8 @@ export interface PageInk {
   /** Every blob as it lies on the page, before those that are part print and part handwriting were split. */
   whole: Blob[];
   print: Blob[];
+  /** The print that the ink network had taken for handwriting. */
+  reclaimed: ReadonlySet<Blob>;
   pupil: Blob[];
   /** Handwriting in red. */
   teacher: Blob[];
@@ -24,6 +26,7 @@ export interface PageInk {
 }
 
 const PRINT_BELOW = 190;
+const INK_BELOW = 200;
 const PEN_BELOW = 212;
 const SPECK_PIXELS = 3;
 
@@ -55,7 +58,7 @@ export function sortInk({ even, blank, handwriting, ...layers }: InkLayers): Pag
     page.data[at] = grey;
     printed.data[at] = Math.min(blank.data[rgb]!, blank.data[rgb + 1]!);
     written.data[at] = Math.min(handwriting.data[rgb]!, handwriting.data[rgb + 1]!);
-    if (printed.data[at]! < PRINT_BELOW || written.data[at]! < PEN_BELOW) inked[at] = 1;
+    if (grey < INK_BELOW || written.data[at]! < PEN_BELOW) inked[at] = 1;
   }
 
   const penShares = new Map<Blob, number>();
@@ -66,7 +69,8 @@ export function sortInk({ even, blank, handwriting, ...layers }: InkLayers): Pag
       pen += 255 - written.data[pixels[i]!]!;
       press += 255 - printed.data[pixels[i]!]!;
     }
-    penShares.set(blobOf(pixels.slice(), page), pen / (pen + press));
+    // What the network left in neither layer shows through from the other side of the sheet.
+    if (pen + press > 25 * pixels.length) penShares.set(blobOf(pixels.slice(), page), pen / (pen + press));
   });
   const whole = [...penShares.keys()];
   const mostlyPrint = whole.filter((blob) => penShares.get(blob)! < 0.25);
@@ -93,6 +97,7 @@ export function sortInk({ even, blank, handwriting, ...layers }: InkLayers): Pag
       );
     if (!isBoth) (isPrint ? print : pen).push(blob);
     else {
+      for (const at of blob.pixels) if (printed.data[at]! > INK_BELOW) written.data[at] = page.data[at]!;
       for (const piece of printedPieces()) if (piece.pixels.length > textHeightPx / 4) print.push(piece);
       for (const piece of writtenPieces()) if (piece.pixels.length > textHeightPx / 4) pen.push(piece);
     }
@@ -100,5 +105,5 @@ export function sortInk({ even, blank, handwriting, ...layers }: InkLayers): Pag
 
   const { pupil, teacher } = splitByPen(pen, even);
   for (const { pixels } of teacher) for (const at of pixels) page.data[at] = printed.data[at]!;
-  return { page, whole, print, pupil, teacher, textHeightPx };
+  return { page, whole, print, reclaimed, pupil, teacher, textHeightPx };
 }

@@ -4,12 +4,14 @@ import { type Cell, findCells } from './cells.ts';
 import { findCrosses } from './crosses.ts';
 import { cheapest, splitWhere } from './lists.ts';
 import { centredIn, centreX, centreY, distanceBetween, grow, toBox, unite } from './rects.ts';
-import type { PageLayout } from './types.ts';
+import type { PageLayout, Token } from './types.ts';
 
 export interface ProposedQuestion {
   box: Box;
   /** The teacher put a cross on it. */
   crossed: boolean;
+  /** Its own print. Boxes may overlap, so what lies in one can belong to a neighbour. */
+  tokens: Token[];
 }
 
 const opensQuestion = (cell: Cell): boolean =>
@@ -51,10 +53,11 @@ export function proposeQuestions(layout: PageLayout): ProposedQuestion[] {
     (thing) =>
       heightOf(thing) > 0.5 * textHeightPx && heightOf(thing) < 0.6 * size.height && widthOf(thing) < 0.95 * size.width,
   );
-  const rects = claims(
+  const claimed = claims(
     all.filter((cell) => cell.kind !== 'scrap' || opensQuestion(cell)),
     textHeightPx,
-  ).map(({ cells, room }) =>
+  );
+  const rects = claimed.map(({ cells, room }) =>
     grow(unite([...cells, ...centredIn(room, extras)]), 0.5 * textHeightPx, 0.2 * textHeightPx),
   );
   const crossed = new Set(
@@ -69,5 +72,12 @@ export function proposeQuestions(layout: PageLayout): ProposedQuestion[] {
       });
     }),
   );
-  return rects.map((rect) => ({ box: toBox(rect, size), crossed: crossed.has(rect) }));
+  return claimed.map(({ cells, room }, index) => {
+    const isSum = cells.length === 1 && room === cells[0]!.room;
+    const own = all.filter(
+      (cell) => cells.includes(cell) || (!isSum && cell.kind === 'scrap' && centredIn(room, [cell]).length > 0),
+    );
+    const tokens = own.flatMap((cell) => [...(cell.numbering?.tokens ?? []), ...cell.tokens]);
+    return { box: toBox(rects[index]!, size), crossed: crossed.has(rects[index]), tokens };
+  });
 }

@@ -54,7 +54,7 @@ export async function readLayout(layers: InkLayers, readers: Readers, signal?: A
   const { frames, ink } = takeFrames(sortInk(layers));
   const { textHeightPx } = ink;
   const { marks, rules, figures } = separateRules(ink.print, textHeightPx);
-  const fractions = findFractions(marks, rules, textHeightPx);
+  const fractions = findFractions(marks, rules, ink.whole, textHeightPx);
   const stacked = fractions.flatMap((fraction) => fraction.blobs);
   const glyphs = [...stackBlobs(without(marks, stacked), textHeightPx), ...fractions, ...frames];
   const rows = printedRows([...glyphs, ...findUnderlines(without(rules, stacked), glyphs, textHeightPx)], textHeightPx);

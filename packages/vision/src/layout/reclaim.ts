@@ -1,17 +1,12 @@
 import { heightOf, widthOf } from '../ocr/index.ts';
-import { type Blob, forEachPixel } from './blobs.ts';
+import { type Blob, forEachPixel, toneOf } from './blobs.ts';
 import { indexByPlace } from './neighbours.ts';
 import { grow } from './rects.ts';
 
 const GRID = 4;
 
-/** How a blob's darkness is spread over its bounds, and how much there is. */
-interface Imprint {
-  shares: Float32Array;
-  mass: number;
-}
-
-function imprintOf(blob: Blob): Imprint {
+/** How a blob's darkness is spread over its bounds. */
+function imprintOf(blob: Blob): Float32Array {
   const shares = new Float32Array(GRID * GRID);
   const [width, height] = [widthOf(blob), heightOf(blob)];
   let mass = 0;
@@ -26,7 +21,7 @@ function imprintOf(blob: Blob): Imprint {
     shares[cell + GRID + 1]! += darkness * right * below;
     mass += darkness;
   });
-  return { shares: shares.map((share) => share / mass), mass };
+  return shares.map((share) => share / mass);
 }
 
 /**
@@ -34,18 +29,17 @@ function imprintOf(blob: Blob): Imprint {
  * twin of a printed character, or stand in a printed word with exactly its height, level and weight of line.
  */
 export function reclaimPrint(print: readonly Blob[], written: readonly Blob[], textHeightPx: number): Set<Blob> {
-  const imprints = new Map<Blob, Imprint>();
-  const imprint = (blob: Blob): Imprint => imprints.get(blob) ?? imprints.set(blob, imprintOf(blob)).get(blob)!;
+  const imprints = new Map<Blob, Float32Array>();
+  const imprint = (blob: Blob): Float32Array => imprints.get(blob) ?? imprints.set(blob, imprintOf(blob)).get(blob)!;
   const isClose = (a: number, b: number, share: number): boolean => Math.abs(a - b) <= Math.max(1, share * a);
-  const isSameInk = (a: Blob, b: Blob): boolean =>
-    isClose(imprint(a).mass / a.pixels.length, imprint(b).mass / b.pixels.length, 0.12);
+  const isSameInk = (a: Blob, b: Blob): boolean => isClose(toneOf(a), toneOf(b), 0.12);
 
   const isTwin = (a: Blob, b: Blob): boolean =>
     isClose(widthOf(a), widthOf(b), 0.06) &&
     isClose(heightOf(a), heightOf(b), 0.04) &&
     isClose(a.pixels.length, b.pixels.length, 0.15) &&
     isSameInk(a, b) &&
-    imprint(a).shares.reduce((total, share, cell) => total + Math.abs(share - imprint(b).shares[cell]!), 0) < 0.09;
+    imprint(a).reduce((total, share, cell) => total + Math.abs(share - imprint(b)[cell]!), 0) < 0.09;
   const isInStep = (a: Blob, b: Blob): boolean =>
     isClose(heightOf(a), heightOf(b), 0.05) &&
     Math.abs(a.bottom - b.bottom) <= Math.max(1, 0.07 * heightOf(a)) &&

@@ -42,7 +42,8 @@ export function withoutRule(blob: Blob, leastPx: number): Blob[] {
   const mask = maskOf(blob);
   markRuns(mask, heightOf(blob), width, [1, width], leastPx);
   if (!mask.includes(2)) return [blob];
-  return piecesOf(blob, (x, y) => mask[(y - blob.top) * width + x - blob.left] === 1).filter(
+  const isClear = (at: number): boolean => mask[at] === 1 && mask[at - width] !== 2 && mask[at + width] !== 2;
+  return piecesOf(blob, (x, y) => isClear((y - blob.top) * width + x - blob.left)).filter(
     (piece) => heightOf(piece) > 0.07 * leastPx,
   );
 }

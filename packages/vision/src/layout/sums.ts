@@ -3,8 +3,10 @@ import { isBlank, isFraction } from './tokens.ts';
 import { BLANKS, type Token } from './types.ts';
 
 const UNIT = '元角分时秒小钟千厘毫米克吨升平立方公顷斤里万亿年月日天周°kcdmglLths²³';
-const SUM = new RegExp(`[\\d(□xyXY[-][-+×÷=≈<>:：/%.…·()[\\]□\\dxyXY${UNIT}]+`, 'g');
-const ASKS = new RegExp(`[\\d)xy%${UNIT}][-+×÷:：].|\\dx\\d|\\d.*□|□.*\\d|[xy%]=|≈`, 'i');
+const SUM = new RegExp(`[-+×÷\\d(□xyXY[][-+×÷=≈<>:：/%.…·()[\\]□\\dxyXY${UNIT}]+`, 'g');
+const ASKS = new RegExp(`[\\d)xy%${UNIT}][-+×÷:：].|\\dx\\d|\\d.*□|□.*\\d|[xy%]=|≈|^[-+×÷][\\d.]+=$`, 'i');
+/** What an equals sign or an answer leaves in the print when a pen runs over it. */
+const CRUMBS = /(?<=[\d)□=\p{L}])[-:：/.…·(<>[]+$|(?<=\d[+×÷]\d+):.*$|(?<=^[\d.]+[-+×÷][\d.]+)[-/]?□$/u;
 const SURE = 0.85;
 
 /** Some tokens as one character each: a fraction is a digit, and a blank a box. */
@@ -35,11 +37,11 @@ export function sumIn(all: readonly Token[]): Token[] | undefined {
   const plain = /^\(*[\d.]+%?(?:\)*[-+×÷]\(*[\d.]+%?)+\)*[=≈](?!.*(?:□|[xy]|\d[-+×÷]\d|\p{Script=Han}{2}))/u.exec(
     shape.slice(match.index),
   );
-  const core = plain?.[0] ?? match[0].replace(/(?<=[\d)□=\p{L}])[-:：/.…·(<>[]+$|(?<=\d[+×÷]\d+):.*$/u, '');
+  const core = plain?.[0] ?? match[0].replace(tokens.some(isFraction) ? /[:.·]+$/ : CRUMBS, '');
   const [start, end] = [match.index, match.index + core.length];
   const rest = [...tokens.slice(0, start), ...(plain ? [] : tokens.slice(end))];
-  const isWord = ({ text, probability }: Token): boolean => probability > SURE && /^[\p{L}\d$]/u.test(text);
-  if (rest.some(isBlank) || rest.some(isWord) || !ASKS.test(core)) return undefined;
-  const isCutShort = /^[+×÷]$/.test(tokens[start - 1]?.text ?? '');
-  return tokens.slice(isCutShort ? start - 1 : start, end);
+  const isWord = ({ text, probability }: Token): boolean =>
+    probability > SURE && /^[\p{Script=Han}a-z\d$]/iu.test(text);
+  if (shape.replace(match[0], '').includes('□') || rest.some(isWord) || !ASKS.test(core)) return undefined;
+  return tokens.slice(start, end);
 }
