@@ -13,7 +13,7 @@ export async function locateDevOcrModels(
   say: (message: string) => void,
 ): Promise<OcrModels> {
   try {
-    return await locateOcrModels(settings);
+    return await locateOcrModels(settings, { firstReplyMs: 3_000 });
   } catch (error) {
     if (!(error instanceof HubUnavailableError)) throw error;
     say(`PP-OCRv6 could not be downloaded (${(error.cause as Error).message}): reading with the bundled PP-OCRv4.`);

@@ -7,21 +7,21 @@ import {
   type MistakeReading,
   type PageJob,
   type PageReading,
-  type QuestionReading,
   WHOLE_BOX,
   WHOLE_FRAME,
 } from '@notebook/domain';
 import sharp from 'sharp';
 import { loadClassifier } from './classifier/index.ts';
 import { openSymbolReader } from './handwriting/symbol-reader.ts';
-import { gradePage, readAnswer } from './homework/index.ts';
+import { gradePage } from './homework/index.ts';
 import { createInkSeparator } from './ink/index.ts';
 import { resize } from './ink/plane.ts';
-import { textOf } from './layout/index.ts';
-import { toBox, toRect } from './layout/rects.ts';
+import { toRect } from './layout/rects.ts';
+import { joinTokens } from './layout/tokens.ts';
+import { drawnRect } from './mistakes/places.ts';
+import { readQuestions } from './mistakes/read-questions.ts';
 import { createOcr, type Rect } from './ocr/index.ts';
 import type { OcrModels } from './ocr/models.ts';
-import { cut } from './page/cut.ts';
 import { decodePhoto } from './page/decode.ts';
 import { namedSubject, openingOf, titleOf } from './page/heading.ts';
 import { quadOfCrop } from './page/perspective.ts';
@@ -29,11 +29,9 @@ import { encodeBlank, encodePictures } from './page/pictures.ts';
 import { type Page, type PagePlan, type ReadPage, readPage } from './page/read-page.ts';
 import { readAllText } from './page/read-text.ts';
 import { turn } from './page/upright.ts';
-import { contentOf } from './question-content.ts';
-import { drawnRect, proposedPlaces, type QuestionPlace } from './question-places.ts';
 import { CHARACTER_PAIRS_URL, unpackCharacterPairs } from './transcript/character-pairs.ts';
-import { transcribe } from './transcript/index.ts';
 import { proofreading, unhurried } from './transcript/proofread.ts';
+import { textLinesOf } from './transcript/runs.ts';
 
 export interface VisionOptions {
   models: OcrModels;
@@ -53,7 +51,7 @@ export interface Vision {
   readText(photo: Uint8Array, signal: AbortSignal): Promise<string>;
 }
 
-const wholePage = ({ marked }: Page): Rect[] => [toRect(WHOLE_BOX, marked)];
+const wholePage = ({ layers }: Page): Rect[] => [toRect(WHOLE_BOX, layers.even)];
 const opening = ({ layers, gutter }: Page): Rect[] => [openingOf(layers, gutter)];
 
 export async function createVision({ models, threads }: VisionOptions): Promise<Vision> {
@@ -90,13 +88,16 @@ export async function createVision({ models, threads }: VisionOptions): Promise<
 
   function headingOf({ parts, gutter }: ReadPage): Omit<PageReading, 'pictures'> {
     const { layout } = parts[0]!;
-    return { gutter, title: titleOf(layout), subject: namedSubject(layout) ?? classifyText(textOf(layout)).subject };
+    const text = textLinesOf(layout)
+      .map(({ tokens }) => joinTokens(tokens))
+      .join('\n');
+    return { gutter, title: titleOf(layout), subject: namedSubject(layout) ?? classifyText(text).subject };
   }
 
   async function describe(page: ReadPage): Promise<PageReading> {
     return {
       ...headingOf(page),
-      pictures: await encodePictures(page.marked, page.layers.blank, page.layers.textHeightPx),
+      pictures: await encodePictures(page.layers),
     };
   }
 
@@ -114,33 +115,10 @@ export async function createVision({ models, threads }: VisionOptions): Promise<
     },
 
     async readMistakes(job, signal) {
-      const { boxes } = job.crop;
-      const page = await read(
-        job,
-        boxes.length ? (flat) => boxes.map(({ box }) => drawnRect(box, flat)) : wholePage,
-        signal,
-        questionReaders,
-      );
+      const drawn = (page: Page): Rect[] => job.crop.boxes.map(({ box }) => drawnRect(box, page));
+      const page = await read(job, job.crop.boxes.length ? drawn : wholePage, signal, questionReaders);
       job.onStage?.('marking');
-      const places: QuestionPlace[] = boxes.length
-        ? page.parts.map((part, index) => ({ ...part, within: WHOLE_BOX, boxId: boxes[index]!.id, preselected: true }))
-        : proposedPlaces(page.parts[0]!.layout);
-      const { marked, layers } = page;
-      const questions: QuestionReading[] = [];
-      for (const { rect, layout, within, ...choice } of places) {
-        signal.throwIfAborted();
-        questions.push({
-          ...choice,
-          box: toBox(rect, marked),
-          content: contentOf(
-            await transcribe(layout, within, readers),
-            await readAnswer(layout, within, readers),
-            job.language,
-            classifier,
-          ),
-          pictures: await encodePictures(cut(marked, rect), cut(layers.blank, rect), layers.textHeightPx),
-        });
-      }
+      const questions = await readQuestions(page, job, readers, classifier, signal);
       return { ...(await describe(page)), questions };
     },
 

@@ -2,7 +2,7 @@ import { MAX, questionContentSchema, UNCLASSIFIED } from '@notebook/domain';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { loadClassifier } from '../src/classifier/index.ts';
-import { contentOf } from '../src/question-content.ts';
+import { contentOf } from '../src/mistakes/content.ts';
 
 const classifier = await loadClassifier();
 const sorted = (text, answer = '') => contentOf(text, answer, 'zh', classifier);

@@ -14,7 +14,7 @@ const FILES = {
     "PostProcess:\n  name: CTCLabelDecode\n  character_dict:\n  - '0'\n  - n\n  - ''''\n  - 题\n",
 };
 const sha256 = (text) => createHash('sha256').update(text).digest('hex');
-const RELEASE = {
+const release = {
   detection: { repository: 'maker/small_det', sha256: sha256('detector') },
   recognition: { repository: 'maker/small_rec', sha256: sha256('recogniser') },
 };
@@ -35,27 +35,27 @@ async function startHub(files = FILES) {
 
 test('downloads the models once, and again only a file that was damaged', async () => {
   const { settings, downloads } = await startHub();
-  const models = await locateOcrModels(settings, RELEASE);
+  const models = await locateOcrModels(settings, { release });
   expect(await readDictionary(models.dictionaryPath)).toEqual(['0', 'n', "'", '题']);
-  expect(await locateOcrModels(settings, RELEASE)).toEqual(models);
+  expect(await locateOcrModels(settings, { release })).toEqual(models);
   expect(downloads).toHaveLength(3);
 
   await writeFile(models.detectionPath, 'detec');
-  await locateOcrModels(settings, RELEASE);
+  await locateOcrModels(settings, { release });
   expect(await readFile(models.detectionPath, 'utf8')).toBe('detector');
   expect(downloads).toHaveLength(4);
 });
 
 test('refuses a model whose hash differs', async () => {
   const { settings } = await startHub({ ...FILES, '/maker/small_rec/resolve/main/inference.onnx': 'another' });
-  await expect(locateOcrModels(settings, RELEASE)).rejects.toThrow(/small_rec.*not the file/);
+  await expect(locateOcrModels(settings, { release })).rejects.toThrow(/small_rec.*not the file/);
 });
 
 test("a copy of the cache serves as an operator's folder, with no download", async () => {
   const { settings, downloads } = await startHub();
   const named = { ...settings, OCR_MODEL_DIR: settings.OCR_CACHE_DIR };
   await expect(locateOcrModels(named)).rejects.toThrow(/OCR_MODEL_DIR.*detection model/);
-  const models = await locateOcrModels(settings, RELEASE);
+  const models = await locateOcrModels(settings, { release });
   expect(await locateOcrModels(named)).toEqual(models);
   expect(downloads).toHaveLength(3);
 });

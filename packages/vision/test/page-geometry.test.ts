@@ -63,9 +63,9 @@ test('corners that are crossed, or that leave a boxed question out, give way to 
 
 test.each([0.06, -0.1])('lines with a slope of %d are levelled', async (slope) => {
   const page = await prose(slope);
-  const found = await findSlope(page);
+  const found = findSlope(page);
   expect(Math.abs(found - slope)).toBeLessThan(0.008);
-  expect(await findSlope(flatten(page, levelQuad(WHOLE_FRAME, page, found)))).toBe(0);
+  expect(findSlope(flatten(page, levelQuad(WHOLE_FRAME, page, found)))).toBe(0);
 });
 
 test('a box drawn carelessly takes in the line that it clips and lets go of the one that it grazes', async () => {

@@ -71,6 +71,7 @@ test.each([
   ["a JPEG's first bytes", 'truncated-image', () => jpeg.subarray(0, 20)],
   ['half a PNG', 'truncated-image', async () => (await toSharp(page).png().toBuffer()).subarray(0, 2000)],
   ['too many pixels', 'image-too-large', () => claimingSize(30_000, 30_000)],
+  ['too long a strip', 'image-too-large', () => claimingSize(100, 65_000)],
   ['too many bytes', 'image-too-large', () => Buffer.concat([jpeg], MAX.photoBytes + 1)],
   ['a few pixels', 'image-too-small', () => plain(900, 3)],
 ])('%s is refused as %s', async (_, failure, make) => {

@@ -1,5 +1,4 @@
 import { readFile } from 'node:fs/promises';
-import { WHOLE_BOX } from '@notebook/domain';
 import { expect, test } from 'vitest';
 import { path } from '../../../training/synth/geometry.ts';
 import { BUNDLED_OCR_MODELS } from '../dev/index.ts';
@@ -17,7 +16,7 @@ const readers = { ocr: unhurried(await createOcr(BUNDLED_OCR_MODELS, 1)), symbol
 
 async function textOfPrint(height, draw) {
   const layout = await readLayout(layersOfPrint(await printed(900, height, draw)), readers);
-  return transcribe(layout, WHOLE_BOX, readers);
+  return transcribe(layout, readers);
 }
 
 /** Sets one line, in which ^{…} is a power, _{…} a subscript and √{…} a root. */
@@ -47,6 +46,8 @@ test.each([
   ['计算√{12}+√{3}的值', '计算√12+√3的值'],
   ['若式子√{x+2}有意义', '若式子$\\sqrt{x+2}$有意义'],
   ['实验室制取CO_{2}的方法', '实验室制取CO₂的方法'],
+  ['your young parents go up', 'your young parents go up'],
+  ['已知y^{2}=9，求值', '已知$y^{2}=9$，求值'],
   ['顶角是40°的等腰三角形', '顶角是40°的等腰三角形'],
   ["It's Tom's bag, isn't it?", "It's Tom's bag, isn't it?"],
 ])('print of %s is transcribed as %s', async (source, text) => {

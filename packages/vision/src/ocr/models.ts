@@ -23,7 +23,7 @@ interface HubModel {
   sha256: string;
 }
 
-export interface OcrRelease {
+interface OcrRelease {
   detection: HubModel;
   recognition: HubModel;
 }
@@ -39,19 +39,22 @@ const PP_OCR_V6_SMALL: OcrRelease = {
   },
 };
 
-const FIRST_REPLY_MS = 4_000;
+const FIRST_REPLY_MS = 30_000;
 const DOWNLOAD_MS = 10 * 60_000;
 
 /** The hub could not be reached, or would not hand a file over. */
 export class HubUnavailableError extends Error {}
 
 /** The operator's folder if one is named, else PP-OCRv6 small from the cache or from its makers' repositories. */
-export async function locateOcrModels(settings: OcrModelSettings, release = PP_OCR_V6_SMALL): Promise<OcrModels> {
+export async function locateOcrModels(
+  settings: OcrModelSettings,
+  { release = PP_OCR_V6_SMALL, firstReplyMs = FIRST_REPLY_MS } = {},
+): Promise<OcrModels> {
   if (settings.OCR_MODEL_DIR) return modelsInFolder(settings.OCR_MODEL_DIR);
   const endpoint = (settings.HF_ENDPOINT || 'https://huggingface.co').replace(/\/+$/, '');
   const cache = settings.OCR_CACHE_DIR || join(homedir(), '.cache', 'mistake-notebook');
   const get = (repository: string, file: string, isIntact: Check): Promise<string> =>
-    cached(`${endpoint}/${repository}/resolve/main/${file}`, join(cache, repository, file), isIntact);
+    cached(`${endpoint}/${repository}/resolve/main/${file}`, firstReplyMs, join(cache, repository, file), isIntact);
   const { detection, recognition } = release;
   const [detectionPath, recognitionPath, dictionaryPath] = await Promise.all([
     get(detection.repository, 'inference.onnx', hasHash(detection.sha256)),
@@ -96,10 +99,10 @@ const hasHash =
   (bytes) =>
     createHash('sha256').update(bytes).digest('hex') === sha256;
 
-async function cached(url: string, path: string, isIntact: Check): Promise<string> {
+async function cached(url: string, firstReplyMs: number, path: string, isIntact: Check): Promise<string> {
   const kept = await readFile(path).catch(() => null);
   if (kept && (await isIntact(kept))) return path;
-  const bytes = await download(url);
+  const bytes = await download(url, firstReplyMs);
   if (!(await isIntact(bytes))) throw new Error(`${url} is not the file that this version expects; it was not kept.`);
   // Workers may start together, so a file appears under its name only once it is whole.
   const partial = `${path}.${randomUUID()}`;
@@ -109,9 +112,9 @@ async function cached(url: string, path: string, isIntact: Check): Promise<strin
   return path;
 }
 
-async function download(url: string): Promise<Buffer> {
+async function download(url: string, firstReplyMs: number): Promise<Buffer> {
   const silence = new AbortController();
-  const timer = setTimeout(() => silence.abort(new Error('no reply')), FIRST_REPLY_MS);
+  const timer = setTimeout(() => silence.abort(new Error('no reply')), firstReplyMs);
   try {
     const response = await fetch(url, { signal: AbortSignal.any([silence.signal, AbortSignal.timeout(DOWNLOAD_MS)]) });
     clearTimeout(timer);

@@ -6,6 +6,8 @@ import { type Raster, toRaster } from '../raster.ts';
 const PHOTO_SIGNATURE = /^(\xff\xd8\xff|\x89PNG|GIF8|RIFF.{4}WEBP|.{4}ftypavi[fs])/s;
 const HEIC_SIGNATURE = /^.{4}ftyp(hei[cmsx]|hev[cmsx]|m[is]f1)/s;
 const LEAST_SIDE_PX = 16;
+/** The results are JPEGs, which cannot be much longer. */
+const MAX_SIDE_PX = 60_000;
 const WORKING_PIXELS = PHOTO.longestSidePx ** 2;
 /** A long screenshot keeps this width, or its text could not be read, up to a bound on memory. */
 const LEGIBLE_SIDE_PX = 1080;
@@ -30,6 +32,8 @@ export async function decodePhoto(bytes: Uint8Array): Promise<DecodedPhoto> {
   if (area > MAX.photoPixels) {
     throw new PhotoError('image-too-large', `The photo has more than ${MAX.photoPixels / 1e6} million pixels.`);
   }
+  if (area / shortSide > MAX_SIDE_PX)
+    throw new PhotoError('image-too-large', `The image is over ${MAX_SIDE_PX} pixels long.`);
   if (shortSide < LEAST_SIDE_PX) throw new PhotoError('image-too-small', 'The photo is too small to hold any text.');
 
   const wanted = Math.max(Math.sqrt(WORKING_PIXELS / area), LEGIBLE_SIDE_PX / shortSide);

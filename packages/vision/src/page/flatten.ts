@@ -1,51 +1,75 @@
-import { type Quad, WHOLE_FRAME } from '@notebook/domain';
+import { clamp, type Quad, type Size, WHOLE_FRAME } from '@notebook/domain';
 import type { Raster } from '../raster.ts';
-import { flatSize, perspectiveOf } from './perspective.ts';
+import { flatSize, type Perspective, perspectiveOf } from './perspective.ts';
 
 /** The part of an RGB photo inside `quad`, seen square on. Past the photo's edge, the edge's colour goes on. */
 export function flatten(photo: Raster, quad: Quad): Raster {
   if (quad.every(({ x, y }, index) => x === WHOLE_FRAME[index]!.x && y === WHOLE_FRAME[index]!.y)) return photo;
   const { width, height } = flatSize(quad, photo);
-  const [a, b, c, d, e, f, g, h] = perspectiveOf(quad);
-  const { data: source, width: photoWidth, height: photoHeight } = photo;
+  const perspective = perspectiveOf(quad);
   const data = new Uint8Array(width * height * 3);
+  const source = new DataView(photo.data.buffer, photo.data.byteOffset, photo.data.length);
   const margin = marginColours(photo);
-  for (let row = 0, to = 0; row < height; row++) {
-    const v = (row + 0.5) / height;
-    for (let column = 0; column < width; column++, to += 3) {
-      const u = (column + 0.5) / width;
-      const nearness = 1 / (g * u + h * v + 1);
-      const x = (a * u + b * v + c) * nearness * photoWidth - 0.5;
-      const y = (d * u + e * v + f) * nearness * photoHeight - 0.5;
-      // In 256ths of a pixel.
-      const fineX = (Math.min(Math.max(x, 0), photoWidth - 1) * 256 + 0.5) | 0;
-      const fineY = (Math.min(Math.max(y, 0), photoHeight - 1) * 256 + 0.5) | 0;
-      if (x < -1 || y < -1 || x > photoWidth || y > photoHeight) {
-        const from = margin(fineX >> 8, fineY >> 8);
-        for (let channel = 0; channel < 3; channel++) data[to + channel] = source[from + channel]!;
-        continue;
-      }
-      const across = fineX & 255;
-      const down = fineY & 255;
-      const right = across ? 3 : 0;
-      const below = down ? photoWidth * 3 : 0;
-      for (let channel = 0, at = ((fineY >> 8) * photoWidth + (fineX >> 8)) * 3; channel < 3; channel++, at++) {
-        const upper = source[at]! * (256 - across) + source[at + right]! * across;
-        const lower = source[at + below]! * (256 - across) + source[at + below + right]! * across;
-        data[to + channel] = (upper * (256 - down) + lower * down + 32768) >> 16;
-      }
-    }
+  for (let row = 0; row < height; row++) {
+    const target = data.subarray(row * width * 3, (row + 1) * width * 3);
+    sampleRow(source, photo, perspective, (row + 0.5) / height, target, margin);
   }
   return { data, width, height, channels: 3 };
 }
 
+/** Mixes two pixels packed as 0xBBGGRR, taking `share` 256ths of the second. Red and blue share one multiplication. */
+function mix(first: number, second: number, share: number): number {
+  const redAndBlue = Math.imul(first & 0xff00ff, 256 - share) + Math.imul(second & 0xff00ff, share) + 0x800080;
+  const green = (first & 0xff00) * (256 - share) + (second & 0xff00) * share + 0x8000;
+  return ((redAndBlue >>> 8) & 0xff00ff) | ((green >>> 8) & 0xff00);
+}
+
+function sampleRow(
+  source: DataView,
+  { width, height }: Size,
+  perspective: Perspective,
+  v: number,
+  target: Uint8Array,
+  margin: Margin,
+): void {
+  const [a, b, c, d, e, f, g, h] = perspective;
+  const step = 3 / target.length;
+  for (let to = 0, u = step / 2; to < target.length; to += 3, u += step) {
+    const nearness = 256 / (g * u + h * v + 1);
+    // In 256ths of a pixel, from the middle of the first one.
+    const fineX = ((a * u + b * v + c) * nearness * width - 127.5) | 0;
+    const fineY = ((d * u + e * v + f) * nearness * height - 127.5) | 0;
+    const x = fineX >> 8;
+    const y = fineY >> 8;
+    let pixel: number;
+    if (x >= 0 && y >= 0 && x < width - 2 && y < height - 1) {
+      const at = (y * width + x) * 3;
+      const upper = mix(source.getInt32(at, true), source.getInt32(at + 3, true), fineX & 255);
+      const lower = mix(source.getInt32(at + width * 3, true), source.getInt32(at + width * 3 + 3, true), fineX & 255);
+      pixel = mix(upper, lower, fineY & 255);
+    } else {
+      const at = margin(x, y);
+      pixel = source.getUint16(at, true) | (source.getUint8(at + 2) << 16);
+    }
+    target[to] = pixel;
+    target[to + 1] = pixel >> 8;
+    target[to + 2] = pixel >> 16;
+  }
+}
+
+/** The offset of the pixel to show for a place on or past the photo's edge. */
+type Margin = (x: number, y: number) => number;
+
 const MARGIN_CELL_PX = 16;
 
-/** For a place on the photo's edge, a bright pixel near it: paper rather than ink, which would run out in streaks. */
-function marginColours({ data, width, height }: Raster): (x: number, y: number) => number {
+/** Past the edge it picks a bright pixel nearby: paper rather than ink, which would run out in streaks. */
+function marginColours({ data, width, height }: Raster): Margin {
   const columns = Math.ceil(width / MARGIN_CELL_PX);
   const chosen = new Int32Array(columns * Math.ceil(height / MARGIN_CELL_PX)).fill(-1);
-  return (x, y) => {
+  return (anyX, anyY) => {
+    const x = clamp(anyX, 0, width - 1);
+    const y = clamp(anyY, 0, height - 1);
+    if (x === anyX && y === anyY) return (y * width + x) * 3;
     const cell = Math.floor(y / MARGIN_CELL_PX) * columns + Math.floor(x / MARGIN_CELL_PX);
     if (chosen[cell]! >= 0) return chosen[cell]!;
     const near: number[] = [];

@@ -6,7 +6,7 @@ import type { Rect } from '../ocr/index.ts';
 import { INK_BELOW, wholeRect } from './cut.ts';
 
 /** About this many characters, from the top, are enough to name a page and its subject. */
-const OPENING_CHARACTERS = 110;
+const OPENING_CHARACTERS = 70;
 /** The share of its square that a character inks. */
 const INK_OF_A_CHARACTER = 0.3;
 const TITLE_WITHIN_LINES = 5;

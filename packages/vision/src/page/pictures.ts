@@ -1,4 +1,5 @@
 import { PHOTO, type Pictures } from '@notebook/domain';
+import type { InkLayers } from '../ink/layers.ts';
 import { type Raster, toSharp } from '../raster.ts';
 
 /** A blank is printed, where the ringing round its letters would show. */
@@ -8,7 +9,8 @@ export function encodeBlank(blank: Raster): Promise<Buffer> {
   return toSharp(blank).jpeg({ quality: BLANK_QUALITY }).toBuffer();
 }
 
-export async function encodePictures(marked: Raster, restored: Raster, textHeightPx: number): Promise<Pictures> {
+/** The original has its lighting evened out, so that what the restore brush brings back lies on white paper too. */
+export async function encodePictures({ even: marked, blank: restored, textHeightPx }: InkLayers): Promise<Pictures> {
   const [original, blank, thumbnail] = await Promise.all([
     toSharp(marked).jpeg({ quality: PHOTO.jpegQuality }).toBuffer(),
     encodeBlank(restored),

@@ -6,15 +6,13 @@ import type { Raster } from '../raster.ts';
 import { cutLayers } from './cut.ts';
 import { flatten } from './flatten.ts';
 import { findGutter } from './gutter.ts';
-import { levelQuad, turnQuad } from './perspective.ts';
+import { flatSize, levelQuad, turnQuad } from './perspective.ts';
 import { findSlope } from './skew.ts';
 import { findUprightTurn, readsUpright } from './upright.ts';
 
 export interface Page {
   /** The page's corners on the photo. */
   quad: Quad;
-  /** The photo flattened, in its own colours. */
-  marked: Raster;
   layers: InkLayers;
   gutter: number | null;
 }
@@ -46,17 +44,14 @@ export async function readPage(
   signal: AbortSignal,
 ): Promise<ReadPage> {
   const readTurned = async (turned: Rotation): Promise<ReadPage> => {
-    let quad = turnQuad(plan.quad, turned);
-    let marked = flatten(plan.photo, quad);
-    const slope = plan.tilt === 'level' ? await findSlope(marked) : 0;
-    if (slope) {
-      quad = levelQuad(quad, marked, slope);
-      marked = flatten(plan.photo, quad);
-    }
+    const tilted = turnQuad(plan.quad, turned);
+    const slope = plan.tilt === 'level' ? findSlope(plan.photo, tilted) : 0;
+    const quad = slope ? levelQuad(tilted, flatSize(tilted, plan.photo), slope) : tilted;
+    const flat = flatten(plan.photo, quad);
     plan.onStage?.('erasing');
-    const layers = await ink.separate(marked, signal);
+    const layers = await ink.separate(flat, signal);
     plan.onStage?.('reading');
-    const page: ReadPage = { quad, marked, layers, gutter: findGutter(layers), turned, parts: [] };
+    const page: ReadPage = { quad, layers, gutter: findGutter(layers), turned, parts: [] };
     for (const rect of plan.partsOf(page)) {
       page.parts.push({ rect, layout: await readLayout(cutLayers(layers, rect), readers, signal) });
     }

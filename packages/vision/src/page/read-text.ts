@@ -23,7 +23,7 @@ export async function readAllText(photo: Raster, ocr: Ocr, signal: AbortSignal):
     lines = await read(page);
   }
 
-  const slope = await findSlope(page);
+  const slope = findSlope(page);
   const levelOf = ({ region }: TextLine): number => middleAt({ ...region, slope }, 0);
   const legible = lines.filter((line) => line.confidence >= LEAST_CONFIDENCE).sort((a, b) => levelOf(a) - levelOf(b));
   return splitWhere(legible, (row, next) => levelOf(next) - levelOf(row.at(-1)!) > heightOf(next.region) / 2)

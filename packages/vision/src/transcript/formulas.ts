@@ -1,7 +1,7 @@
 import { type Blob, forEachPixel, paint, piecesOf, whitePaper } from '../layout/blobs.ts';
 import type { Line, Token } from '../layout/index.ts';
 import { byLeft, centredIn, centreX, centreY, grow, overlapX, unite } from '../layout/rects.ts';
-import { isFraction } from '../layout/tokens.ts';
+import { isFraction, joinTokens } from '../layout/tokens.ts';
 import { heightOf, type Ocr, type Rect, widthOf } from '../ocr/index.ts';
 
 const IN_A_ROOT = '0123456789.+-×()²abcmnxy';
@@ -86,6 +86,10 @@ function raisedAfter(base: Blob, print: readonly Blob[], heightPx: number): Blob
   return raised.slice(0, last + 1);
 }
 
+function isInAWord(tokens: readonly Token[], index: number): boolean {
+  return /[a-z]{4}/i.test(joinTokens(tokens.slice(Math.max(0, index - 3), index + 4)));
+}
+
 async function withPowers(line: Line, print: readonly Blob[], ocr: Ocr): Promise<Token[]> {
   let { tokens } = line;
   for (const [index, token] of line.tokens.entries()) {
@@ -96,8 +100,11 @@ async function withPowers(line: Line, print: readonly Blob[], ocr: Ocr): Promise
       !tokens.includes(token)
     )
       continue;
+    if (isInAWord(line.tokens, index)) continue;
     const base = token.blobs.toSorted((a, b) => b.bottom - a.bottom)[0];
-    const raised = base ? raisedAfter(base, print, line.heightPx) : [];
+    // Beside a letter with a tail, an ordinary small letter looks raised.
+    const tailPx = base && /[gjpqy]/.test(token.text) ? 0.3 * heightOf(base) : 0;
+    const raised = base ? raisedAfter({ ...base, bottom: base.bottom - tailPx }, print, line.heightPx) : [];
     const power = raised.length ? await readAlone(raised, IN_A_POWER, ocr) : '';
     if (/^-?[1-9mnx][\dmnx]*([+-]\d)?$/.test(power)) {
       tokens = replace(

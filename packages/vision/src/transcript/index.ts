@@ -1,7 +1,6 @@
-import type { Box } from '@notebook/domain';
 import type { Line, PageLayout, Readers } from '../layout/index.ts';
-import { centredIn, toRect, unite } from '../layout/rects.ts';
-import { joinTokens } from '../layout/tokens.ts';
+import { unite } from '../layout/rects.ts';
+import { isBlank, joinTokens } from '../layout/tokens.ts';
 import { isBarOfRoot, withFormulas } from './formulas.ts';
 import { textLinesOf } from './runs.ts';
 import { tidyLine, withoutFalseAlphas } from './tidy.ts';
@@ -11,20 +10,19 @@ const CLOSES_A_LINE = /([。？！：.?!:]["”]?|\( \)|____|\d分\))$/;
 /** A line of running text has at least this many letters. */
 const PROSE_LETTERS = 12;
 
-/** The text of the question in a box: its formulas in LaTeX, its drawings left out, its wrapped lines joined. */
-export async function transcribe(layout: PageLayout, box: Box, { ocr }: Readers): Promise<string> {
-  const area = toRect(box, layout.size);
-  const inBox = layout.lines
-    .map((line) => ({ ...line, tokens: centredIn(area, line.tokens) }))
-    .filter(({ tokens }) => tokens.length > 0);
+/** The text of a question: its formulas in LaTeX, its drawings left out, its wrapped lines joined. */
+export async function transcribe(layout: PageLayout, { ocr }: Readers): Promise<string> {
   const read: Line[] = [];
-  for (const line of textLinesOf({ ...layout, lines: inBox })) {
+  for (const line of textLinesOf(layout)) {
     read.push({ ...line, tokens: await withFormulas(line, layout.ink.print, ocr) });
   }
   const all = read.flatMap(({ tokens }) => tokens);
-  const lines = read.flatMap((line) => {
+  const lines = read.flatMap((line, at) => {
     const tokens = line.tokens.filter((token) => !isBarOfRoot(token, all));
-    return tokens.length ? [{ ...line, rect: unite(tokens), text: joinTokens(tokens) }] : [];
+    const isBare = !tokens.some(({ text }) => /[\p{Letter}\p{Number}]|\( \)/u.test(text));
+    // Lines to write on add nothing once the question has a blank, and before it they are part of a picture.
+    const isIdle = isBare && (at === 0 || read.slice(0, at).some((above) => above.tokens.some(isBlank)));
+    return tokens.length && !isIdle ? [{ ...line, rect: unite(tokens), text: joinTokens(tokens) }] : [];
   });
 
   const texts = withoutFalseAlphas(lines.map(({ text }) => text).join('\n'))

@@ -85,13 +85,20 @@ function isText(run: Run, beside: readonly Run[], drawings: readonly Drawing[], 
   if (LABELLED.test(run.text) || ENDS_A_QUESTION.test(run.text)) return true;
   if (near.length && !around.length)
     return run.sure >= 6 || /\p{Script=Han}.*\p{Script=Han}.*\p{Script=Han}|\d.*=/u.test(run.text);
-  if (run.tokens.some(isBlank)) return true;
+  if (run.tokens.some(isBlank)) return run.sure === run.letters || !/^[\p{Punctuation}\p{Symbol}1lI]+$/u.test(run.text);
   if (run.letters > 2 || run.tokens.some(isFraction) || /\p{Script=Han}{2}/u.test(run.text)) return true;
   // One or two characters on their own are a speck, unless they are plain to read or stand in a row of their like.
   const hasCompany =
     beside.filter((other) => other !== run && /\d|\( \)|[□○]/.test(other.text) && other.letters < 5).length > 1;
   if (run.letters === 0) return /^[=+×÷]$/.test(run.text) && hasCompany;
   return run.sure === run.letters && (hasCompany || /[2-9]/.test(run.text) || !STROKES.test(run.text));
+}
+
+/** Specks after the end of a line are read as more punctuation. */
+function withoutTrailingSpecks({ tokens }: Run): Token[] {
+  const isSpeck = (token: Token): boolean => token.probability < SURE && /^[.,·'`:：，。“‘…!]$/.test(token.text);
+  const last = tokens.findLastIndex((token) => !isSpeck(token));
+  return tokens.slice(0, /^[.,，。：]$/.test(tokens[last + 1]?.text ?? '') ? last + 2 : last + 1);
 }
 
 /** The page's lines without what was read in drawings, specks and the remains of handwriting. */
@@ -105,7 +112,9 @@ export function textLinesOf(layout: PageLayout): Line[] {
     const isStroke = (token: Token): boolean =>
       isBlank(token) && token.text !== '( )' && pictures.some((picture) => centredIn(picture, [token]).length > 0);
     const runs = runsOf({ ...line, tokens: line.tokens.filter((token) => !isStroke(token)) });
-    const tokens = runs.filter((run) => isText(run, runs, drawings, layout.textHeightPx)).flatMap((run) => run.tokens);
+    const tokens = runs
+      .filter((run) => isText(run, runs, drawings, layout.textHeightPx))
+      .flatMap(withoutTrailingSpecks);
     return tokens.length ? [{ ...line, tokens, rect: unite(tokens) }] : [];
   });
 }

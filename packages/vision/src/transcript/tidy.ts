@@ -5,11 +5,18 @@ const pattern = (source: string): RegExp => new RegExp(source, 'gu');
 /** Signs and characters that look alike, told apart by their neighbours. */
 const LOOK_ALIKES: readonly (readonly [RegExp, string])[] = [
   [/[.·…]*…[.·…]*|[.·]{4,}/g, '……'],
-  [pattern(`(?<=${HAN})-{1,2}(?=${HAN})`), '一'],
+  [pattern(`(?<=${HAN})[-～]{1,2}(?=${HAN})`), '一'],
+  [pattern(`(?<=${HAN}{2})\\.(?=${HAN})`), '，'],
+  [
+    /(?<=^|[-— ])[1l](?='(m|d|ll|ve)| (am|have|had|was|can|will|do|don't|think|like|want)\b)|(?<=[a-z], )1(?= ?_)/g,
+    'I',
+  ],
   [/(?<=[a-z\d)])[一—](?=[a-z\d√])(?![a-z]{2})|(?<=[=<>≤≥≠])[一—](?=[a-z\d√])/g, '-'],
   [/(?<=[a-z\d)])十(?=[a-z\d(√])/g, '+'],
   [/(?<=(?<![a-z])[a-z]) ?[*#丰≠]{1,2} ?(?=[-一]{0,2}\d)/g, '≠'],
   [/(?<!-)[-一]{2}(?=[\d√]|[a-z](?![a-z]))/g, '-'],
+  [/(?<![\d.])1(?=[stnf] [a-z]{2})/g, 'i'],
+  [/(?<=月\d{1,2})□/g, '日'],
   [/×(?=[+²]|\$\^)/g, 'x'],
   [/(?<=^| )([A-D])[,，．]/g, '$1.'],
   [/(?<=\d)[口]|口(?=[\d×÷+=])/g, '□'],
@@ -20,6 +27,8 @@ const SPECKS: readonly (readonly [RegExp, string])[] = [
   [/^[.,·'`: ]+(?=[^\d]|$)/g, ''],
   [/([。？！?：，])[ .,·'`:，：。…]+$/g, '$1'],
   [/ [.,·'`:，：]{1,2}(?= [^ ]|[A-D]\.)/g, ' '],
+  [/^\((?=\d{1,2}[.、]\D)/g, ''],
+  [/\($/g, '( )'],
   [/ {2,}/g, ' '],
 ];
 
@@ -44,6 +53,7 @@ export function tidyLine(line: string): string {
   const mended = [...LOOK_ALIKES, ...SPECKS].reduce((text, [wrong, right]) => text.replace(wrong, right), line);
   return withWholeFormulas(mended)
     .replace(pattern(`(?<=${HAN})[,?!:;]|[,?!;](?=${HAN})`), (mark) => FULL_WIDTH[mark]!)
+    .replace(/(?<=[a-z]{2}|I)(?=____)|(?<=____)(?=[a-z]{2})/g, ' ')
     .replaceAll('$$', '$ $')
     .trim();
 }

@@ -1,6 +1,6 @@
 import { classify, type Language, MAX, type QuestionContent } from '@notebook/domain';
 import { mark } from '@notebook/marking';
-import type { Classifier } from './classifier/index.ts';
+import type { Classifier } from '../classifier/index.ts';
 
 /** A question and its answer as read, with all that calculation and the classifier can add. */
 export function contentOf(
