@@ -22,7 +22,7 @@ test('three right redos master a question, a wrong one starts it over, and a rel
   await button(page, 'x').click();
   await button(page, '=').click();
   expect(await field(page, 'Your answer').inputValue()).toBe('x=4');
-  await button(page, 'Check').click();
+  await page.keyboard.press('Enter');
   await see(page, 'Right! Next redo: Tomorrow');
   await expect.poll(stored).toMatchObject({ streak: 1, mastery: 'learning', nextDue: tomorrow });
   await button(page, 'Close').click();
@@ -30,7 +30,10 @@ test('three right redos master a question, a wrong one starts it over, and a rel
   for (const streak of [2, 3]) {
     await button(page, 'Redo').click();
     await button(page, 'Reveal answer').click();
-    await button(page, 'Right').dblclick();
+    await button(page, 'Right').evaluate((right: HTMLElement) => {
+      right.click();
+      right.click();
+    });
     await see(page, '1 of 1 right');
     await button(page, 'Done').click();
     await see(page, `Streak: ${streak}`);

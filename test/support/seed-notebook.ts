@@ -94,7 +94,7 @@ function attemptsAt({ id, createdOn }: Question, redos: string, today: string): 
   return attempts;
 }
 
-/** Fills an account as another of its phones would, with no scan. The first mistake is the newest. */
+/** Fills an account as another of its phones would, with no scan. The questions come back in the order given. */
 export async function seedNotebook(
   page: Page,
   client: Client,
@@ -144,7 +144,8 @@ export async function seedNotebook(
   ];
   const refused = pushes.flatMap((push) => push.refused);
   if (refused.length > 0) throw new Error(`The API refused ${JSON.stringify(refused)}`);
-  return (await serverNotebook(client)).questions.sort((a, b) => compareText(b.createdAt, a.createdAt));
+  const stored = (await serverNotebook(client)).questions;
+  return questions.map(({ id }) => stored.find((question) => question.id === id)!);
 }
 
 /** The rows of the question list that the user sees. Rows are recycled, so they come in no fixed order. */

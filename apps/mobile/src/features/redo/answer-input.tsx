@@ -1,6 +1,6 @@
 import { MAX } from '@notebook/domain';
 import { type ReactElement, useRef, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, type TextInput, View } from 'react-native';
 import {
   Button,
   Column,
@@ -27,6 +27,7 @@ interface AnswerInputProps {
 export function AnswerInput({ value, keys, onChange, onCheck }: AnswerInputProps): ReactElement {
   const styles = useStyles();
   const t = useRedoStrings();
+  const input = useRef<TextInput>(null);
   const selection = useRef<Selection | null>(null);
   // The caret is set only after one of our keys: holding it would break composing in a Chinese keyboard.
   const [caret, setCaret] = useState<Selection>();
@@ -39,6 +40,8 @@ export function AnswerInput({ value, keys, onChange, onCheck }: AnswerInputProps
     selection.current = next.caret;
     setCaret(next.caret);
     onChange(next.text);
+    // A sign is followed by figures from the keyboard; an option is the whole answer.
+    if (!/^[A-F✓]$/.test(key)) input.current?.focus();
   }
 
   return (
@@ -65,6 +68,7 @@ export function AnswerInput({ value, keys, onChange, onCheck }: AnswerInputProps
       <Row>
         <View style={layout.grow}>
           <Field
+            ref={input}
             labelHidden
             label={t('yourAnswer')}
             placeholder={t('yourAnswer')}

@@ -172,8 +172,8 @@ function Controls({ question, answer, turn, onChange, onVerdict, onward }: TurnS
 }
 
 const styles = StyleSheet.create({
-  progress: { paddingHorizontal: space.lg },
-  content: { flexGrow: 1, gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.md },
+  progress: { paddingBottom: space.sm, paddingHorizontal: space.lg },
+  content: { flexGrow: 1, gap: space.md, paddingBottom: space.md, paddingHorizontal: space.lg, paddingTop: space.xs },
   filling: { flexGrow: 1 },
   workingSpace: { height: MIN_WORKING_SPACE },
 });
