@@ -1,4 +1,4 @@
-import type { ComponentType, ReactElement } from 'react';
+import { type ComponentType, memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { type Tone, useColors } from './theme.ts';
 
@@ -12,11 +12,11 @@ interface IconProps {
   strong?: boolean;
 }
 
-export function Icon({ glyph: Shape, tone = 'text', size = 22, strong }: IconProps): ReactElement {
+export const Icon = memo(function Icon({ glyph: Shape, tone = 'text', size = 22, strong }: IconProps): ReactElement {
   const color = useColors()[tone];
   return (
     <View aria-hidden>
       <Shape color={color} size={size} strokeWidth={strong ? 2.4 : 1.8} />
     </View>
   );
-}
+});
