@@ -48,6 +48,7 @@ test.each([
   ['实验室制取CO_{2}的方法', '实验室制取CO₂的方法'],
   ['your young parents go up', 'your young parents go up'],
   ['已知y^{2}=9，求值', '已知$y^{2}=9$，求值'],
+  ['选择读音(cháng shèng yín)', '选择读音(cháng shèng yín)'],
   ['顶角是40°的等腰三角形', '顶角是40°的等腰三角形'],
   ["It's Tom's bag, isn't it?", "It's Tom's bag, isn't it?"],
 ])('print of %s is transcribed as %s', async (source, text) => {

@@ -21,7 +21,7 @@ export function withSpaces(tokens: readonly Token[], heightPx: number): Token[] 
     const before = tokens[index - 1];
     if (!before) return token;
     const gap = (token.left - before.right) / heightPx;
-    const pair = before.text.slice(-1) + token.text[0];
+    const pair = (before.text.slice(-1) + token.text[0]).normalize('NFD').replace(/\p{Mark}/gu, '');
     const isLatin = /^[a-z.,?!:;_\d][a-z]$|^[a-z,][_\d(]$/i.test(pair);
     return { ...token, spaced: gap > 1.1 || (isLatin && gap > (token.spaced ? 0.2 : 0.42)) };
   });

@@ -4,6 +4,7 @@ import { isBlank, joinTokens } from '../layout/tokens.ts';
 import { isBarOfRoot, withFormulas } from './formulas.ts';
 import { textLinesOf } from './runs.ts';
 import { tidyLine, withoutFalseAlphas } from './tidy.ts';
+import { ABOUT_PINYIN, withTones } from './tones.ts';
 
 const OPENS_A_LINE = /^([A-E][.、]|\d{1,2}[.、]|\(\d{1,2}\)|[①-⑨]|[-—]|\( \)\d|[一二三四五六七八九十]、|[A-Za-z]+:)/;
 const CLOSES_A_LINE = /([。？！：.?!:]["”]?|\( \)|____|\d分\))$/;
@@ -12,9 +13,10 @@ const PROSE_LETTERS = 12;
 
 /** The text of a question: its formulas in LaTeX, its drawings left out, its wrapped lines joined. */
 export async function transcribe(layout: PageLayout, { ocr }: Readers): Promise<string> {
+  const hasPinyin = layout.lines.some(({ tokens }) => ABOUT_PINYIN.test(joinTokens(tokens)));
   const read: Line[] = [];
   for (const line of textLinesOf(layout)) {
-    read.push({ ...line, tokens: await withFormulas(line, layout.ink.print, ocr) });
+    read.push({ ...line, tokens: hasPinyin ? withTones(line) : await withFormulas(line, layout.ink.print, ocr) });
   }
   const all = read.flatMap(({ tokens }) => tokens);
   const lines = read.flatMap((line, at) => {

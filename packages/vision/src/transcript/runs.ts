@@ -94,9 +94,28 @@ function isText(run: Run, beside: readonly Run[], drawings: readonly Drawing[], 
   return run.sure === run.letters && (hasCompany || /[2-9]/.test(run.text) || !STROKES.test(run.text));
 }
 
+/**
+ * Loose parts of a picture are read as doubtful characters and blanks, which bridge the gap to the sentence beside it.
+ * Near a picture, such a stretch goes, and so do the blanks that touch it.
+ */
+function withoutScraps({ tokens, heightPx }: Line, pictures: readonly Rect[]): Token[] {
+  const parts = splitWhere(
+    tokens,
+    (part, next) => isBlank(next) || isBlank(part.at(-1)) || next.left - part.at(-1)!.right > 0.6 * heightPx,
+  ).map(runOf);
+  const isScrap = parts.map(
+    (part) =>
+      part.sure < 0.3 * part.letters && pictures.some((picture) => distanceBetween(picture, part) < 3 * heightPx),
+  );
+  const isStroke = (part: Run, at: number): boolean =>
+    /^(____|□|○)$/.test(part.text) &&
+    (isScrap[at - 1] || isScrap[at + 1] || pictures.some((picture) => centredIn(picture, [part]).length > 0));
+  return parts.flatMap((part, at) => (isScrap[at] || isStroke(part, at) ? [] : part.tokens));
+}
+
 /** Specks after the end of a line are read as more punctuation. */
 function withoutTrailingSpecks({ tokens }: Run): Token[] {
-  const isSpeck = (token: Token): boolean => token.probability < SURE && /^[.,·'`:：，。“‘…!]$/.test(token.text);
+  const isSpeck = (token: Token): boolean => token.probability < SURE && /^[.,·'`:：，。“‘![\]「」|]$/.test(token.text);
   const last = tokens.findLastIndex((token) => !isSpeck(token));
   return tokens.slice(0, /^[.,，。：]$/.test(tokens[last + 1]?.text ?? '') ? last + 2 : last + 1);
 }
@@ -108,10 +127,7 @@ export function textLinesOf(layout: PageLayout): Line[] {
     .filter((drawing) => !drawing.holdsText)
     .map((picture) => grow(picture, 0, layout.textHeightPx / 2));
   return layout.lines.flatMap((line) => {
-    // A stroke of a picture is taken for a blank, and would join the picture to the sentence beside it.
-    const isStroke = (token: Token): boolean =>
-      isBlank(token) && token.text !== '( )' && pictures.some((picture) => centredIn(picture, [token]).length > 0);
-    const runs = runsOf({ ...line, tokens: line.tokens.filter((token) => !isStroke(token)) });
+    const runs = runsOf({ ...line, tokens: withoutScraps(line, pictures) });
     const tokens = runs
       .filter((run) => isText(run, runs, drawings, layout.textHeightPx))
       .flatMap(withoutTrailingSpecks);

@@ -4,7 +4,7 @@ const pattern = (source: string): RegExp => new RegExp(source, 'gu');
 
 /** Signs and characters that look alike, told apart by their neighbours. */
 const LOOK_ALIKES: readonly (readonly [RegExp, string])[] = [
-  [/[.·…]*…[.·…]*|[.·]{4,}/g, '……'],
+  [/[.·…]*…[.·…]*|[.·]{4,}|·{2,}/g, '……'],
   [pattern(`(?<=${HAN})[-～]{1,2}(?=${HAN})`), '一'],
   [pattern(`(?<=${HAN}{2})\\.(?=${HAN})`), '，'],
   [
@@ -18,7 +18,7 @@ const LOOK_ALIKES: readonly (readonly [RegExp, string])[] = [
   [/(?<![\d.])1(?=[stnf] [a-z]{2})/g, 'i'],
   [/(?<=月\d{1,2})□/g, '日'],
   [/×(?=[+²]|\$\^)/g, 'x'],
-  [/(?<=^| )([A-D])[,，．]/g, '$1.'],
+  [/(?<=^| )([A-D])[.,，．]+/g, '$1.'],
   [/(?<=\d)[口]|口(?=[\d×÷+=])/g, '□'],
 ];
 
