@@ -43,6 +43,20 @@ export function typeset(tex: string): Formula | null {
   return cache.get(tex) ?? null;
 }
 
+/** A stretched bar, arrow or brace comes as a nested `<svg>` at scale 1, whose place and colour a phone ignores. */
+function asClippedGroup(nested: string, shapes: string): string {
+  const attribute = (name: string): string => new RegExp(` ${name}="([^"]*)"`).exec(nested)![1]!;
+  const viewBox = attribute('viewBox');
+  const [x = 0, y = 0, width, height] = viewBox.split(' ').map(Number);
+  // Drawings in one document share their ids, so one id must mean one rectangle.
+  const id = `clip_${viewBox.replaceAll(' ', '_')}`;
+  return (
+    `<defs><clipPath id="${id}"><rect x="${x}" y="${y}" width="${width}" height="${height}"/></clipPath></defs>` +
+    `<g transform="translate(${(Number(attribute('x')) - x).toFixed(1)},${(Number(attribute('y')) - y).toFixed(1)})">` +
+    `<g clip-path="url(#${id})">${shapes}</g></g>`
+  );
+}
+
 function draw(tex: string): Formula | null {
   try {
     // In school text a percent sign is never the start of a TeX comment.
@@ -54,6 +68,7 @@ function draw(tex: string): Formula | null {
     const shapes = adaptor
       .innerHTML(drawing)
       .replace(/ data-[\w-]+="[^"<>]*"/g, '')
+      .replace(/<svg [^>]*>(.*?)<\/svg>/g, asClippedGroup)
       .replace(' stroke-width="0"', '');
     const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${viewBox}">${shapes}</svg>`;
     return { svg, widthEm, heightEm, depthEm: top + heightEm };

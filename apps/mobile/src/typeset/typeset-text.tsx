@@ -1,5 +1,6 @@
+import type { Size } from '@notebook/domain';
 import { type ReactElement, useMemo } from 'react';
-import { Text as NativeText, type TextStyle, useWindowDimensions, View } from 'react-native';
+import { Text as NativeText, Platform, type TextStyle, useWindowDimensions, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 import { space, Text, typeScale, useColors } from '../ui/index.ts';
 import type { MathTextProps } from './math-text.tsx';
@@ -11,6 +12,20 @@ const UNBROKEN = { whiteSpace: 'nowrap' } as TextStyle;
 const SCREEN_MARGINS = 2 * space.xxl;
 /** In the drawing's units. TeX's hairlines look faint beside the system font without it. */
 const OUTLINE = { regular: 12, strong: 36 };
+
+const ANDROID_14 = 34;
+
+/**
+ * Android scales the room for a view in a line as if it were a font size, which this undoes. Android 14 enlarges a long
+ * length less than a short one, so there a width is never reduced: a gap is better than an overlap.
+ */
+function inlineSize({ width, height }: Size, fontScale: number): Size {
+  if (Platform.OS !== 'android') return { width, height };
+  const widthScale = Platform.Version < ANDROID_14 ? fontScale : Math.min(1, fontScale);
+  return { width: width / widthScale, height: height / fontScale };
+}
+
+const wordsOf = (piece: Piece): string => (typeof piece === 'string' ? piece : piece.tex + piece.closing);
 
 /** A phone never grows a line around a view, so each paragraph is given the line height of its tallest formula. */
 export default function TypesetText({ children, compact, ...text }: MathTextProps): ReactElement {
@@ -28,14 +43,15 @@ export default function TypesetText({ children, compact, ...text }: MathTextProp
     // Only a low box stands on the baseline, which every platform places alike. The drawing hangs from it.
     return (
       <NativeText key={order} style={UNBROKEN}>
-        <View role="img" aria-label={piece.tex} style={{ width, height: em / 2 }}>
-          <View style={{ position: 'absolute', bottom: -piece.depthEm * em }}>
+        <View role="img" aria-label={piece.tex} style={inlineSize({ width, height: em / 2 }, window.fontScale)}>
+          {/* This view holds the size, which an Svg on a phone would round down to whole points. */}
+          <View style={{ position: 'absolute', bottom: -piece.depthEm * em, width, height: piece.heightEm * em }}>
             <SvgXml
               xml={piece.svg}
               color={color}
               strokeWidth={OUTLINE[strong ? 'strong' : 'regular']}
-              width={width}
-              height={piece.heightEm * em}
+              width="100%"
+              height="100%"
             />
           </View>
         </View>
@@ -44,8 +60,10 @@ export default function TypesetText({ children, compact, ...text }: MathTextProp
     );
   }
 
+  // A phone's screen reader passes over the views within a text.
+  const spoken = Platform.OS === 'web' ? undefined : paragraphs.flat().map(wordsOf).join(' ');
   return (
-    <Text {...text}>
+    <Text aria-label={spoken} {...text}>
       {paragraphs.map((pieces, order) => (
         <NativeText
           key={order}
