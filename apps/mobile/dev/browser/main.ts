@@ -15,6 +15,6 @@ setTimeout(() => {
   void Promise.allSettled([
     import('../../src/typeset/typeset-text.tsx'),
     import('../../src/typeset/paragraphs.ts'),
-    import('@cantoo/pdf-lib'),
+    import('../../src/printing/join-pdfs.ts'),
   ]);
 }, LAZY_PARTS_AFTER_MS);

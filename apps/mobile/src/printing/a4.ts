@@ -2,7 +2,7 @@
 export const SHEET_MM = { width: 210, height: 296 } as const;
 
 /** Android's printer gives up after 30 seconds, so no document is given more pictures than this. */
-export const PAGES_PER_BATCH = 8;
+const PAGES_PER_BATCH = 8;
 
 const BASE_CSS = `
 @page { size: A4; margin: 0; }
