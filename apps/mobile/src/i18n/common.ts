@@ -2,7 +2,7 @@ import { defineStrings } from './i18n.ts';
 
 export const useCommonStrings = defineStrings('common', {
   en: {
-    appName: 'Mistake Notebook',
+    all: 'All',
     back: 'Back',
     cancel: 'Cancel',
     close: 'Close',
@@ -17,6 +17,8 @@ export const useCommonStrings = defineStrings('common', {
     retry: 'Retry',
     save: 'Save',
     scan: 'Scan',
+    seePlans: 'See plans',
+    signIn: 'Sign in',
     undo: 'Undo',
     'tab.Notebook': 'Notebook',
     'tab.Papers': 'Papers',
@@ -56,7 +58,7 @@ export const useCommonStrings = defineStrings('common', {
     crashBody: 'Your notebook is safe on this phone.',
   },
   zh: {
-    appName: '错题本',
+    all: '全部',
     back: '返回',
     cancel: '取消',
     close: '关闭',
@@ -71,6 +73,8 @@ export const useCommonStrings = defineStrings('common', {
     retry: '重试',
     save: '保存',
     scan: '拍照',
+    seePlans: '了解会员',
+    signIn: '登录',
     undo: '撤销',
     'tab.Notebook': '错题本',
     'tab.Papers': '试卷',

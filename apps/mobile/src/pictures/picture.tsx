@@ -5,7 +5,7 @@ import { Image, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-n
 import Svg, { Defs, G, Mask, Path, Image as SvgImage } from 'react-native-svg';
 import { useMedia } from '../data/index.ts';
 import { defineStrings } from '../i18n/index.ts';
-import { Icon, layout, onPaper, SchemeContext } from '../ui/index.ts';
+import { AspectBox, Icon, layout, onPaper, SchemeContext } from '../ui/index.ts';
 import { MASK_COLOR, type PictureSource, strokeShape } from './source.ts';
 
 const useStrings = defineStrings('pictures', {
@@ -63,11 +63,11 @@ interface PictureProps {
 /** As wide as its parent, unless its style says otherwise. */
 export function Picture({ source, label, style, children }: PictureProps): ReactElement {
   return (
-    <View style={[{ aspectRatio: source.size.width / source.size.height, width: '100%' }, style]}>
+    <AspectBox size={source.size} style={style}>
       <StoredImage mediaKey={source.key} label={label} style={StyleSheet.absoluteFill} />
       {source.strokes.length > 0 && <TouchUps source={source} />}
       {children}
-    </View>
+    </AspectBox>
   );
 }
 

@@ -1,12 +1,13 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { Animated, KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import { Animated, KeyboardAvoidingView, Modal, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCommonStrings } from '../i18n/index.ts';
 import { type Action, IconButton } from './button.tsx';
 import { layout, Row } from './layout.tsx';
 import { ListRow } from './list-row.tsx';
 import { useEntrance } from './motion.ts';
+import { Scroller } from './scroller.tsx';
 import { Text } from './text.tsx';
 import { MOTION_MS, radius, space, themedStyles } from './theme.ts';
 import { ToastOutlet } from './toast.tsx';
@@ -53,9 +54,7 @@ function Panel({ title, onClose, footer, flush, children }: BottomSheetProps): R
           </Text>
           <IconButton icon={X} tone="muted" label={t('close')} onPress={onClose} />
         </Row>
-        <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={!flush && styles.content}>
-          {children}
-        </ScrollView>
+        <Scroller contentStyle={!flush && styles.content}>{children}</Scroller>
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </Animated.View>
       <ToastOutlet overSheet />

@@ -12,6 +12,7 @@ export * from './ruled-card.tsx';
 export * from './screen.tsx';
 export * from './states.tsx';
 export * from './status.tsx';
+export * from './subject-chips.tsx';
 export * from './text.tsx';
 export * from './theme.ts';
 export * from './toast.tsx';

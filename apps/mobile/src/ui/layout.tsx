@@ -1,3 +1,4 @@
+import type { Size } from '@notebook/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { Text } from './text.tsx';
@@ -21,6 +22,15 @@ export function Row({ gap = 'sm', wrap, style, ...rest }: StackProps & { wrap?: 
 export function Card({ flush, style, ...rest }: ViewProps & { flush?: boolean }): ReactElement {
   const styles = useStyles();
   return <View {...rest} style={[styles.card, !flush && styles.padded, style]} />;
+}
+
+/** As wide as its parent, in the shape of `size`. It is two views because Yoga applies a ratio before a `maxWidth`. */
+export function AspectBox({ size, style, children, ...rest }: ViewProps & { size: Size }): ReactElement {
+  return (
+    <View {...rest} style={[layout.wide, style]}>
+      <View style={[layout.wide, { aspectRatio: size.width / size.height }]}>{children}</View>
+    </View>
+  );
 }
 
 export function Divider(): ReactElement {
@@ -51,6 +61,7 @@ export function Section({ title, aside, children }: SectionProps): ReactElement 
 export const layout = StyleSheet.create({
   grow: { flex: 1 },
   shrink: { flexShrink: 1 },
+  wide: { width: '100%' },
   row: { flexDirection: 'row', alignItems: 'center' },
   wrap: { flexWrap: 'wrap' },
   centre: { alignItems: 'center', justifyContent: 'center' },

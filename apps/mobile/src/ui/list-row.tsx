@@ -1,6 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Platform, StyleSheet, View } from 'react-native';
 import { type Glyph, Icon } from './icon.tsx';
 import { Text } from './text.tsx';
 import { space, TARGET_SIZE, useColors } from './theme.ts';
@@ -54,8 +54,10 @@ export function ListRow({
     </>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
+  // Android would go on reading "busy" in place of the row's own text.
+  const saysBusy = busy && Platform.OS !== 'android';
   return (
-    <Touchable disabled={disabled} aria-busy={busy} onPress={run} style={styles.row}>
+    <Touchable disabled={disabled} aria-busy={saysBusy} onPress={run} style={styles.row}>
       {content}
     </Touchable>
   );

@@ -1,13 +1,14 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement, ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, StatusBar, StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCommonStrings } from '../i18n/index.ts';
 import { IconButton } from './button.tsx';
 import { PenStroke } from './doodles.tsx';
 import { layout } from './layout.tsx';
+import { Scroller } from './scroller.tsx';
 import { Text } from './text.tsx';
 import { space, TARGET_SIZE, themedStyles, useScheme } from './theme.ts';
 
@@ -21,7 +22,6 @@ interface ScreenProps {
   footer?: ReactNode;
   /** False for content that scrolls or fills the screen by itself. It then gets no padding. */
   scroll?: boolean;
-  scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 }
 
@@ -31,7 +31,6 @@ export function Screen({
   actions,
   footer,
   scroll = true,
-  scrollRef,
   children,
 }: ScreenProps): ReactElement {
   const styles = useStyles();
@@ -50,14 +49,7 @@ export function Screen({
       <KeyboardAvoidingView behavior="padding" style={layout.grow}>
         <Header title={title} kind={kind} actions={actions} />
         {scroll ? (
-          <ScrollView
-            ref={scrollRef}
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
+          <Scroller contentStyle={styles.content}>{children}</Scroller>
         ) : (
           <View style={layout.grow}>{children}</View>
         )}

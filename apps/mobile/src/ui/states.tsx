@@ -48,7 +48,7 @@ export function LoadingState({ label }: { label?: string }): ReactElement {
   const t = useCommonStrings();
   return (
     <Column style={[layout.centre, styles.state]}>
-      <ActivityIndicator aria-label={label ?? t('loading')} color={useColors().accent} />
+      <ActivityIndicator accessible aria-label={label ?? t('loading')} color={useColors().accent} />
       {label ? (
         <Text variant="small" tone="muted" centred>
           {label}

@@ -56,6 +56,7 @@ export function ProgressBar({ label, done, total }: { label: string; done: numbe
   const styles = useStyles();
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

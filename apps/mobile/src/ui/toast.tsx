@@ -1,5 +1,14 @@
-import { createContext, type ReactElement, type ReactNode, use, useEffect, useMemo, useState } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  use,
+  useEffect,
+  useMemo,
+  useState,
+  useSyncExternalStore,
+} from 'react';
+import { AccessibilityInfo, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from './button.tsx';
 import { Text } from './text.tsx';
@@ -39,16 +48,27 @@ export function ToastHost({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
+function watchKeyboard(onChange: () => void): () => void {
+  const shown = Keyboard.addListener('keyboardDidShow', onChange);
+  const hidden = Keyboard.addListener('keyboardDidHide', onChange);
+  return () => {
+    shown.remove();
+    hidden.remove();
+  };
+}
+
+/** The toast moves to the top while a sheet or the keyboard holds the bottom. */
 export function ToastOutlet({ overSheet }: { overSheet: boolean }): ReactElement | null {
   const { toast, dismiss, sheetOpen, setSheetOpen } = use(OutletContext)!;
   const insets = useSafeAreaInsets();
+  const typing = useSyncExternalStore(watchKeyboard, () => Keyboard.isVisible());
   useEffect(() => {
     if (!overSheet) return;
     setSheetOpen(true);
     return () => setSheetOpen(false);
   }, [overSheet, setSheetOpen]);
   if (!toast || sheetOpen !== overSheet) return null;
-  const place = overSheet ? { top: insets.top + space.lg } : { bottom: insets.bottom + BOTTOM_CLEARANCE };
+  const place = overSheet || typing ? { top: insets.top + space.lg } : { bottom: insets.bottom + BOTTOM_CLEARANCE };
   return (
     <SchemeContext value="dark">
       <Bar toast={toast} place={place} onDone={dismiss} />

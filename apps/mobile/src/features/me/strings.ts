@@ -85,7 +85,7 @@ export const useStrings = defineStrings('me', {
     deleteBody: 'Every question, paper and photo is erased from this phone and from the server. This cannot be undone.',
     deleteRenewing: 'Deleting does not stop your subscription. Cancel it first under Manage subscription.',
     deleteConfirm: 'Delete everything',
-    deleteNeedsSignIn: 'Sign in again first, to show that the account is yours.',
+    deleteNeedsSignIn: 'Sign in again first, to confirm that the account is yours.',
     deleted: 'Your account has been deleted.',
   },
   zh: {

@@ -18,8 +18,8 @@ export function StandingBanner(): ReactElement | null {
   const session = useSession();
   const { left } = useStanding();
   const { state, overLimit, firstSync } = useSyncStatus();
-  const signIn = { label: t('signIn'), onPress: () => navigator.navigate('SignIn') };
-  const plans = { label: t('seePlans'), onPress: () => navigator.navigate('Paywall', { reason: 'questions' }) };
+  const signIn = { label: common('signIn'), onPress: () => navigator.navigate('SignIn') };
+  const plans = { label: common('seePlans'), onPress: () => navigator.navigate('Paywall', { reason: 'questions' }) };
   const retry = { label: common('retry'), onPress: () => sync.now() };
 
   if (session === 'expired') return <Banner icon={KeyRound} message={t('expired')} action={signIn} />;

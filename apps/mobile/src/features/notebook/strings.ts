@@ -2,7 +2,6 @@ import { defineStrings } from '../../i18n/index.ts';
 
 export const useStrings = defineStrings('notebook', {
   en: {
-    all: 'All',
     weakPoints: 'Weak points',
     sheets: 'Practice sheets',
     dueToday: 'due today',
@@ -22,8 +21,6 @@ export const useStrings = defineStrings('notebook', {
     notFetchedBody: 'It arrives as soon as there is a connection. You can scan meanwhile.',
     noMatch: 'No questions match',
     clearFilters: 'Clear filters',
-    signIn: 'Sign in',
-    seePlans: 'See plans',
     guest: 'Sign in to get blank copies and a backup.',
     expired: 'You were signed out. Your work is safe on this phone.',
     full: 'Your free notebook is full.',
@@ -61,7 +58,6 @@ export const useStrings = defineStrings('notebook', {
     deleted_one: 'Question deleted',
   },
   zh: {
-    all: '全部',
     weakPoints: '薄弱点',
     sheets: '练习卷',
     dueToday: '道今日待重做',
@@ -73,7 +69,7 @@ export const useStrings = defineStrings('notebook', {
     nextRedo: '下次重做：{{day}}',
     nothingToRedo: '暂时没有要重做的题',
     empty: '还没有错题，点“拍照”录入吧。',
-    emptyBody: '拍下做错的题，自动擦去笔迹，随时可以再做一遍。',
+    emptyBody: '拍下做错的题，自动擦除笔迹，随时可以再做一遍。',
     emptySubject: '这个科目还没有错题',
     scanOne: '拍一道错题',
     firstSync: '正在同步错题本…',
@@ -81,11 +77,9 @@ export const useStrings = defineStrings('notebook', {
     notFetchedBody: '联网后会自动同步，现在也可以先拍题。',
     noMatch: '没有符合条件的错题',
     clearFilters: '清除筛选',
-    signIn: '登录',
-    seePlans: '查看会员',
-    guest: '登录后可自动去笔迹，并备份错题。',
-    expired: '登录已失效，错题仍保存在这台手机上。',
-    full: '免费版的错题本已存满。',
+    guest: '登录后可自动擦除笔迹，并备份错题。',
+    expired: '登录已过期，错题仍保存在这台手机上。',
+    full: '免费错题本已存满。',
     overLimit: '有 {{count}} 项超出免费额度，只保存在本机。',
     offline: '当前离线，可照常重做，联网后自动同步。',
     unreachable: '暂时连不上服务器，内容已保存在本机。',

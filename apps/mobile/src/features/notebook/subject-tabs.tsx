@@ -64,7 +64,7 @@ function TabBar({ state, navigation }: MaterialTopTabBarProps): ReactElement {
           {(state.routeNames as SubjectTab[]).map((tab) => {
             const active = tab === current;
             const tone = active ? 'accent' : 'muted';
-            const label = tab === 'all' ? t('all') : common(`subject.${tab}`);
+            const label = common(tab === 'all' ? tab : `subject.${tab}`);
             return (
               <Touchable
                 key={tab}

@@ -1,8 +1,7 @@
 import { type Rotation, rotateSize } from '@notebook/domain';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import { type ReactElement, useState } from 'react';
-import { Framed, Stage, useViewport } from '../../gestures/index.ts';
+import { Framed, Stage, useViewport, ZoomButton } from '../../gestures/index.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
 import { Picture } from '../../pictures/index.ts';
 import { IconButton, Screen, space } from '../../ui/index.ts';
@@ -27,7 +26,7 @@ export function ZoomScreen({ route }: ScreenProps<'Zoom'>): ReactElement {
             on={rotation > 0}
             onPress={() => setRotation(rotation ? 0 : 90)}
           />
-          <IconButton icon={ZoomIn} label={t('zoom')} on={viewport.zoomed} onPress={() => viewport.toggleZoom()} />
+          <ZoomButton viewport={viewport} />
         </>
       }
     >

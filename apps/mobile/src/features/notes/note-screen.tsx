@@ -1,13 +1,13 @@
-import { ApiError, dayIn, type Note } from '@notebook/domain';
+import { ApiError, type Note } from '@notebook/domain';
 import { useQuery } from '@tanstack/react-query';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Lock from 'lucide-react-native/icons/lock';
 import { type ReactElement, useEffect } from 'react';
-import { useData, useStanding, useToday } from '../../data/index.ts';
-import { useCommonStrings, useFormatDay } from '../../i18n/index.ts';
+import { useData, useStanding } from '../../data/index.ts';
+import { useCommonStrings } from '../../i18n/index.ts';
 import { type ScreenProps, useNavigator } from '../../navigation/routes.ts';
-import { usePorts } from '../../ports/context.ts';
 import { Column, EmptyState, PenStroke, Screen, Text } from '../../ui/index.ts';
+import { useFormatInstant } from '../captures/use-format-instant.ts';
 import { NotLoaded } from './not-loaded.tsx';
 import { NoteBody } from './note-body.tsx';
 import { useStrings } from './strings.ts';
@@ -22,6 +22,7 @@ export function NoteScreen({ route }: ScreenProps<'Note'>): ReactElement {
 
 function Reader({ noteId }: { noteId: string }): ReactElement {
   const t = useStrings();
+  const common = useCommonStrings();
   const navigator = useNavigator();
   const { api, account } = useData();
   const { premium } = useStanding();
@@ -36,7 +37,7 @@ function Reader({ noteId }: { noteId: string }): ReactElement {
   useEffect(() => navigator.addListener('focus', () => refusal && refetch()), [navigator, refusal, refetch]);
 
   if (refusal === 'premium-only' || (note?.premium && !premium)) {
-    const seePlans = { label: t('seePlans'), onPress: () => navigator.navigate('Paywall', { reason: 'note' }) };
+    const seePlans = { label: common('seePlans'), onPress: () => navigator.navigate('Paywall', { reason: 'note' }) };
     return <EmptyState icon={Lock} title={t('locked')} action={seePlans} />;
   }
   if (refusal === 'not-found') {
@@ -54,8 +55,7 @@ function Reader({ noteId }: { noteId: string }): ReactElement {
 
 function Heading({ note }: { note: Note }): ReactElement {
   const common = useCommonStrings();
-  const publishedOn = dayIn(usePorts().device.timeZone(), Date.parse(note.publishedAt));
-  const date = useFormatDay()(publishedOn, useToday());
+  const date = useFormatInstant()(note.publishedAt);
   return (
     <Column gap="sm">
       <Text variant="small" tone="muted">

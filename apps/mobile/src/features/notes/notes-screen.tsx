@@ -1,14 +1,14 @@
-import { type NoteSummary, SUBJECTS, type Subject } from '@notebook/domain';
+import { type NoteSummary, SUBJECTS } from '@notebook/domain';
 import { useFocusEffect } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useQuery } from '@tanstack/react-query';
 import BookOpen from 'lucide-react-native/icons/book-open';
-import { type ReactElement, useCallback, useMemo, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { type ReactElement, useCallback, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
 import { useData, useStanding } from '../../data/index.ts';
 import { useCommonStrings } from '../../i18n/index.ts';
 import { useNavigator } from '../../navigation/routes.ts';
-import { Chip, EmptyState, Row, Screen, space } from '../../ui/index.ts';
+import { EmptyState, Screen, SubjectChips, space, useSubjectChoice } from '../../ui/index.ts';
 import { NotLoaded } from './not-loaded.tsx';
 import { NoteRow } from './note-row.tsx';
 import { useStrings } from './strings.ts';
@@ -32,13 +32,10 @@ export function NotesScreen(): ReactElement {
 }
 
 function NoteList({ notes }: { notes: NoteSummary[] }): ReactElement {
-  const t = useStrings();
-  const common = useCommonStrings();
   const { premium } = useStanding();
   const navigator = useNavigator();
-  const [chosen, setChosen] = useState<Subject | null>(null);
-  const subjects = SUBJECTS.filter((subject) => notes.some((note) => note.subject === subject));
-  const shown = subjects.find((subject) => subject === chosen) ?? null;
+  const choice = useSubjectChoice(notes);
+  const shown = choice.chosen;
   const rows = useMemo(
     () => (shown ? [shown] : SUBJECTS).flatMap((subject) => notes.filter((note) => note.subject === subject)),
     [notes, shown],
@@ -52,19 +49,7 @@ function NoteList({ notes }: { notes: NoteSummary[] }): ReactElement {
 
   return (
     <>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.subjects}>
-        <Row role="radiogroup" aria-label={common('subject')} style={styles.gutters}>
-          {[null, ...subjects].map((subject) => (
-            <Chip
-              key={subject ?? 'all'}
-              role="radio"
-              label={subject ? common(`subject.${subject}`) : t('all')}
-              selected={subject === shown}
-              onPress={() => setChosen(subject)}
-            />
-          ))}
-        </Row>
-      </ScrollView>
+      <SubjectChips {...choice} />
       <FlashList
         key={shown}
         data={rows}
@@ -77,7 +62,5 @@ function NoteList({ notes }: { notes: NoteSummary[] }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  subjects: { flexGrow: 0, flexShrink: 0 },
-  gutters: { paddingHorizontal: space.lg },
   list: { paddingHorizontal: space.lg, paddingVertical: space.sm },
 });

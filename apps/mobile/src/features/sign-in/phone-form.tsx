@@ -20,7 +20,6 @@ export function PhoneForm({ form }: { form: PhoneSignIn }): ReactElement {
           maxLength={MAX_PHONE_LENGTH}
           inputMode="tel"
           autoComplete="tel"
-          enterKeyHint="send"
           onChangeText={form.typePhone}
           onSubmitEditing={form.sent ? undefined : form.send}
         />
