@@ -82,6 +82,14 @@ describe('pushing', () => {
     expect((await phone.push(fast)).conflicts).toEqual([honest]);
   });
 
+  test('the next millisecond is taken even when it is the time that was last clamped', () => {
+    const nowMs = Date.now();
+    const ahead = aQuestion({ draftRevision: 0, updatedAt: toInstant(nowMs + 1) });
+    const stored = merge(questions, undefined, ahead, nowMs)!;
+    const read = { ...ahead, draftRevision: 1 };
+    expect(merge(questions, stored, read, nowMs + 5000)?.document).toEqual(read);
+  });
+
   test('a delete stays a delete, keeps no text and takes the attempts with it', async () => {
     const phone = await newPhone();
     const question = aQuestion({ note: 'private', updatedAt: minute(5) });
@@ -139,6 +147,20 @@ describe('attempts', () => {
     expect(await phone.questions()).toMatchObject([
       { note: 'edited elsewhere', mastery: 'mastered', streak: 3, nextDue: '2025-03-08' },
     ]);
+  });
+
+  test('an attempt that came before its question is pulled again with it, and not after an edit', async () => {
+    const phone = await newPhone();
+    const question = aQuestion();
+    const attempt = anAttempt(question.id);
+    await phone.redo(attempt);
+    async function pulledAfter(pushed: Question) {
+      const after = await phone.revision();
+      await phone.push(pushed);
+      return (await phone.call('pullAttempts', { query: { after, limit: 9 } })).documents;
+    }
+    expect(await pulledAfter(question)).toEqual([attempt]);
+    expect(await pulledAfter({ ...question, note: 'edited', updatedAt: minute(9) })).toEqual([]);
   });
 
   test('an attempt cannot be changed', async () => {

@@ -31,15 +31,17 @@ export function merge<Document extends Editable>(
 ): Version<Document> | null {
   if (stored?.document.deleted) return null;
 
+  const nextMs = stored ? Date.parse(stored.document.updatedAt) + 1 : 0;
   // A fast clock wins now, but gains no lead over the edits that others make later.
-  const latest = toInstant(Math.max(nowMs, stored ? Date.parse(stored.document.updatedAt) + 1 : 0));
+  const latest = toInstant(Math.max(nowMs, nextMs));
   const updatedAt = clampTime(pushed.updatedAt, latest);
   const document = { ...pushed, updatedAt, createdAt: clampTime(pushed.createdAt, latest) };
   const clampedFrom = pushed.updatedAt > latest ? pushed.updatedAt : (stored?.clampedFrom ?? null);
   if (document.deleted) return { document: rules.tombstone(document), clampedFrom };
   if (!stored) return { document, clampedFrom };
-  // Clamped a second time, a repeated push would overtake whatever was written in between.
-  if (pushed.updatedAt === stored.clampedFrom) return null;
+  // Clamped a second time, a repeated push would overtake whatever was written in between. The next millisecond is
+  // never clamped, and must pass: a phone stamps it on each reading that it takes in, however often it is turned down.
+  if (pushed.updatedAt === stored.clampedFrom && Date.parse(pushed.updatedAt) !== nextMs) return null;
 
   const order =
     compareText(updatedAt, stored.document.updatedAt) ||

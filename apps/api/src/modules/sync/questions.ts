@@ -39,6 +39,20 @@ export async function refoldProgress(
       and questions.id = folded.id`.execute(account.db);
 }
 
+/** A phone drops an attempt whose question it lacks, so those that came first are pulled again with the question. */
+async function reissueEarlyAttempts({ db, userId, nextRevision }: AccountWrite, questionIds: string[]): Promise<void> {
+  const { rows } = await sql<{ id: string }>`
+    select id from attempts
+    where user_id = ${userId} and question_id = ${anyOf(questionIds)}
+      and not exists (select from questions where user_id = ${userId} and id = question_id)`.execute(db);
+  if (rows.length === 0) return;
+  const reissued = rows.map(({ id }) => ({ id, revision: nextRevision() }));
+  await sql`
+    update attempts set revision = reissued.revision
+    from json_to_recordset(${JSON.stringify(reissued)}) as reissued (id uuid, revision bigint)
+    where user_id = ${userId} and attempts.id = reissued.id`.execute(db);
+}
+
 export const questions: EditableCollection<Question> = {
   kind: 'question',
   keysOf: (question) => [question.originalImageKey, question.blankImageKey, question.thumbnailKey],
@@ -77,6 +91,8 @@ export const questions: EditableCollection<Question> = {
         .execute();
     }
     const progress = await progressOf(account, documents);
+    const redoneIds = documents.filter((_, index) => progress[index]!.mastery !== 'new').map(({ id }) => id);
+    if (redoneIds.length > 0) await reissueEarlyAttempts(account, redoneIds);
     const rows = versions.map(({ document, clampedFrom }, index) => ({
       ...document,
       ...progress[index]!,
