@@ -36,11 +36,12 @@ def _cut(random: Generator, page: Bytes, side: int, em_px: float) -> tuple[Image
         return float(np.count_nonzero(pens[near]) ** 0.5 + 0.3 * min(2000, int(np.count_nonzero(~page[near]))) ** 0.5)
 
     x, y = max(centres, key=interest)
-    angle = random.normal(0, 0.08 if random.random() < 0.15 else 0.018)
+    askew = 0.08 if random.random() < 0.2 else 0.018
+    angle = random.normal(0, askew)
     if random.random() < 0.02:
         angle += random.integers(1, 4) * np.pi / 2
     offsets = (np.arange(side, dtype=np.float32) - side / 2) * step
-    across = offsets * random.uniform(0.9, 1.12) + offsets[:, None] * random.normal(0, 0.03)
+    across = offsets * random.uniform(0.9, 1.12) + offsets[:, None] * random.normal(0, 0.02 + askew)
     down = offsets[:, None] + random.uniform(0, 1.5) ** 2 * noise(random, side, em_px * 6)
     cos, sin = float(np.cos(angle)), float(np.sin(angle))
     columns, rows = float(x) + across * cos - down * sin, float(y) + across * sin + down * cos

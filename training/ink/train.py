@@ -19,7 +19,7 @@ from torch.nn import functional
 PEAK_RATE = 4e-3
 WARM_UP_STEPS = 100
 CHECKPOINT_STEPS = 250
-WIDE_CROP_SHARE = 0.15
+WIDE_CROP_SHARE = 0.08
 """The last steps use larger crops, which are more like whole pages."""
 BATCH_STATISTICS_SHARE = 0.2
 """Statistics of so small a batch are noisy, so they are fixed after the first steps."""

@@ -111,6 +111,13 @@ export class Corpus {
     ]);
   }
 
+  /** A few italic letters and signs, which stand alone on the page just as an answer does. */
+  relation(): string {
+    const { random } = this;
+    const term = (): string => random.pick(['', '', '－', '–', '2', '3']) + random.pick('aabbcxxymnk10');
+    return random.chance(0.2) ? term() : term() + random.pick('><＞＜＞＜=＝≠≥≤+') + term();
+  }
+
   /** What goes in a bracket or on a short line. */
   shortAnswer(): string {
     const { random } = this;

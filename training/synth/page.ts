@@ -3,7 +3,7 @@ import { figureRow } from './blocks/figures.ts';
 import { characterSquares, grid, table } from './blocks/grids.ts';
 import { pictureRow } from './blocks/ornaments.ts';
 import { heading, options, paragraph, passage, ruledLines, wordChoices } from './blocks/prose.ts';
-import { columnSums, drills, matching } from './blocks/sums.ts';
+import { columnSums, drills, matching, workedSums } from './blocks/sums.ts';
 import { Corpus, type Questions } from './corpus.ts';
 import { Coverage } from './coverage.ts';
 import { arc, type Point, path } from './geometry.ts';
@@ -33,22 +33,31 @@ export interface PageLayers {
   highlighter: Uint8Array;
 }
 
+/** Worksheets for young children set their sums far larger than the text around them. */
+const largeDrills: Block = (sheet, column) => {
+  const emPx = sheet.emPx * sheet.random.between(1.4, 2.6);
+  sheet.press.face = { ...sheet.press.face, emPx };
+  return drills({ ...sheet, emPx, linePitchPx: emPx * 1.4 }, column);
+};
+
 const BLOCKS: [number, Block][] = [
   [9, paragraph],
   [2.2, passage],
   [1.8, wordChoices],
   [1.2, ({ random, emPx }) => emPx * random.between(1, 5)],
-  [2.5, options],
+  [6, options],
   [2.2, heading],
   [2, ruledLines],
-  [4.5, workingSpace],
-  [3.5, drills],
-  [0.4, columnSums],
+  [3.5, workingSpace],
+  [5, drills],
+  [3, workedSums],
+  [0.9, columnSums],
   [1, matching],
+  [0.8, largeDrills],
   [1.3, table],
   [1.6, characterSquares],
   [4, figureRow],
-  [2.6, pictureRow],
+  [2.2, pictureRow],
 ];
 const ACCENTS = ['#d6246e', '#e0559a', '#0a8fd0', '#1f4fa8', '#2a9450', '#d8352a', '#e8791c', '#20a5a5'];
 

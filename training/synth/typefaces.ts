@@ -18,7 +18,7 @@ const LATIN: [number, string][] = [
   [2, 'STIX'],
   [3, 'TeX Gyre Schola'],
   [0.5, 'TeX Gyre Pagella'],
-  [1.5, 'Liberation Sans'],
+  [2.5, 'Liberation Sans'],
   [0.5, 'TeX Gyre Adventor'],
   [0.4, 'Andika'],
   [0.2, 'Liberation Mono'],

@@ -73,7 +73,7 @@ export function writeFraction(hand: Hand, [x, baseline]: Point): number {
   return width + sizePx * 0.2;
 }
 
-function columnWork(hand: Hand, [x, top]: Point): Box {
+export function columnWork(hand: Hand, [x, top]: Point): Box {
   const { random } = hand;
   const { sizePx } = hand.style;
   const rows = random.pick([3, 3, 5]);
@@ -93,7 +93,7 @@ function columnWork(hand: Hand, [x, top]: Point): Box {
   return { x, y: top, width: sizePx * 3.5, height: (rows + 0.3) * sizePx * 1.05 };
 }
 
-function fractionLine(hand: Hand, [left, baseline]: Point): void {
+export function fractionLine(hand: Hand, [left, baseline]: Point): void {
   let x = left;
   times(hand.random.integer(1, 3), (i) => {
     x += hand.write(i ? hand.random.pick('+-×÷=') : '=', [x, baseline]).width;

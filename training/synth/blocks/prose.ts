@@ -101,11 +101,14 @@ export const wordChoices: Block = (sheet, { x, y, width }) => {
 
 export const options: Block = (sheet, { x, y, width }) => {
   const { press, random, corpus, emPx, linePitchPx } = sheet;
+  const italic = random.chance(0.4);
   const option = random.pick([() => corpus.hanzi(4), () => corpus.number(), () => corpus.word(), () => corpus.sum()]);
   const baseline = y + linePitchPx / 2 + emPx * 0.35;
   const indent = random.chance(0.5) ? brackets(sheet, [x, baseline], random.pick('ABCDABCDTF√×')) : emPx;
   times(4, (i) => {
-    const box = press.text(`${'ABCD'[i]}. ${option()}`, [x + indent + (i * (width - indent)) / 4, baseline]);
+    const label = press.text(`${'ABCD'[i]}.  `, [x + indent + (i * (width - indent)) / 4, baseline]);
+    const body = press.text(italic ? corpus.relation() : option(), [label.x + label.width, baseline], { italic });
+    const box = { ...label, width: label.width + body.width };
     if (random.chance(0.22)) annotate(sheet, random.chance(0.6) ? { ...box, width: emPx * 0.8 } : box);
   });
   return linePitchPx;

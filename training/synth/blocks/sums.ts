@@ -2,14 +2,26 @@ import { outline, type Point, path } from '../geometry.ts';
 import { join } from '../marks.ts';
 import { times } from '../random.ts';
 import type { Block } from '../sheet.ts';
-import { answerIn, review, writeFraction } from './answers.ts';
+import { answerIn, columnWork, fractionLine, review, writeFraction } from './answers.ts';
 import { answerLine, brackets, fraction, frame } from './inlines.ts';
 import { cartoon } from './pictures.ts';
 
 /** Rows of mental arithmetic. The answer often touches the printed equals sign and is no larger than the print. */
 export const drills: Block = (sheet, column) => {
   const { press, random, corpus, pupil, emPx } = sheet;
-  const kind = random.pick(['plain', 'plain', 'plain', 'plain', 'brackets', 'line', 'frame', 'frame', 'fractions']);
+  const kind = random.pick([
+    'plain',
+    'plain',
+    'plain',
+    'plain',
+    'brackets',
+    'line',
+    'frame',
+    'frame',
+    'frame',
+    'frame',
+    'fractions',
+  ]);
   const pitchPx = kind === 'fractions' ? emPx * 2.7 : Math.max(sheet.linePitchPx, kind === 'frame' ? emPx * 1.9 : 0);
   const [rows, across] = [random.integer(1, 3), Math.max(1, Math.floor(column.width / emPx / random.between(7.5, 10)))];
   const spell = random.pick<(sign: string) => string>([
@@ -43,6 +55,36 @@ export const drills: Block = (sheet, column) => {
     }
   });
   return rows * pitchPx;
+};
+
+/** Sums and equations with the pupil's working crowded right up against them. */
+export const workedSums: Block = (sheet, column) => {
+  const { press, random, corpus, pupil, emPx } = sheet;
+  const kind = random.pick(['steps', 'column', 'fractions']);
+  const { sizePx } = pupil.style;
+  const y = column.y + emPx * 1.6;
+  const below = y + emPx * (kind === 'fractions' ? 0.7 : 0.1) + random.between(0, emPx * 0.3);
+  for (let left = column.x; left < column.x + column.width - emPx * 5; left += emPx * random.between(8.5, 11)) {
+    let x = left;
+    if (kind === 'fractions') {
+      x += press.text(random.pick(['', '', 'x – ', '2x + ', '3 – ']), [x, y], { italic: true }).width;
+      times(random.integer(2, 3), (i) => {
+        if (i) x += press.text(random.pick('+–×÷='), [x, y]).width;
+        x += fraction(sheet, [x, y]);
+      });
+    } else x += press.text(corpus.sum().slice(0, 11) + (kind === 'column' ? '=' : ''), [x, y]).width;
+    if (!random.chance(sheet.answered)) continue;
+    if (kind === 'column') {
+      pupil.write(corpus.number(), [x + random.jitter(5), y + 3]);
+      review(sheet, columnWork(pupil, [left, below - sizePx * 0.2]));
+      continue;
+    }
+    times(2, (line) => {
+      if (kind === 'fractions') fractionLine(pupil, [left - emPx * 0.6, below + sizePx * (1.3 + line * 1.9)]);
+      else pupil.write(`=${line ? corpus.number() : corpus.sum()}`, [left - emPx * 0.6, below + sizePx * (0.9 + line)]);
+    });
+  }
+  return below - column.y + sizePx * (kind === 'steps' ? 2 : 3.4);
 };
 
 export const columnSums: Block = (sheet, { x, y, width }) => {
