@@ -35,11 +35,12 @@ type Hindrance = Exclude<WaitReason, 'uploading'>;
 
 function Waiting({ capture, reason }: { capture: CaptureView; reason: Hindrance }): ReactElement {
   const t = useCaptureStrings();
+  const common = useCommonStrings();
   const navigator = useNavigator();
   const { captures } = useData();
-  const signIn = { label: t('signIn'), onPress: () => navigator.navigate('SignIn') };
+  const signIn = { label: common('signIn'), onPress: () => navigator.navigate('SignIn') };
   const plans = (limit: Limit): Action => ({
-    label: t('seePlans'),
+    label: common('seePlans'),
     onPress: () => navigator.navigate('Paywall', { reason: limit }),
   });
   const actions: Record<Hindrance, Action | undefined> = {

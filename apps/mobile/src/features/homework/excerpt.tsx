@@ -1,9 +1,9 @@
 import { type Box, boxAround, type GradeItem, type RestoredPage } from '@notebook/domain';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { boxOn, clampPoint, Framed, useLayoutSize } from '../../gestures/index.ts';
 import { readingWidth, StoredImage } from '../../pictures/index.ts';
-import { radius } from '../../ui/index.ts';
+import { AspectBox, radius } from '../../ui/index.ts';
 import { useStrings } from './strings.ts';
 
 /** The box with a little of the paper around it. */
@@ -25,14 +25,18 @@ export function Excerpt({ page, item }: { page: RestoredPage; item: GradeItem })
   const part = boxOn({ x: 0, y: 0, ...page.size }, box);
   const width = window.width / box.width;
   const height = (width * page.size.height) / page.size.width;
-  const shape = { aspectRatio: part.width / part.height, maxWidth: readingWidth(part, page.textHeightPx) };
+
   return (
-    <View onLayout={onLayout} style={[styles.window, shape]}>
+    <AspectBox
+      size={part}
+      onLayout={onLayout}
+      style={[styles.window, { maxWidth: readingWidth(part, page.textHeightPx) }]}
+    >
       <Framed frame={{ x: -box.x * width, y: -box.y * height, width, height }} size={page.size}>
         <StoredImage mediaKey={page.pageKey} label={t('excerpt')} style={StyleSheet.absoluteFill} />
       </Framed>
-    </View>
+    </AspectBox>
   );
 }
 
-const styles = StyleSheet.create({ window: { borderRadius: radius.sm, overflow: 'hidden', width: '100%' } });
+const styles = StyleSheet.create({ window: { borderRadius: radius.sm, overflow: 'hidden' } });

@@ -1,11 +1,11 @@
-import { FREE_LIMITS, SUBJECTS, type Subject } from '@notebook/domain';
+import { FREE_LIMITS } from '@notebook/domain';
 import { FlashList } from '@shopify/flash-list';
 import FileText from 'lucide-react-native/icons/file-text';
-import { type ReactElement, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { usePapers, useStanding, useSyncStatus } from '../../data/index.ts';
 import { useCommonStrings } from '../../i18n/index.ts';
-import { Chip, EmptyState, LoadingState, Screen, space, Text } from '../../ui/index.ts';
+import { EmptyState, LoadingState, Screen, SubjectChips, space, Text, useSubjectChoice } from '../../ui/index.ts';
 import { useStartScan } from '../scanner/use-start-scan.ts';
 import { PaperTile } from './paper-tile.tsx';
 import { useStrings } from './strings.ts';
@@ -15,9 +15,7 @@ export function PapersScreen(): ReactElement {
   const common = useCommonStrings();
   const { premium } = useStanding();
   const papers = usePapers();
-  const [chosen, setChosen] = useState<Subject | null>(null);
-  const subjects = SUBJECTS.filter((each) => papers.some((paper) => paper.subject === each));
-  const subject = subjects.find((each) => each === chosen) ?? null;
+  const choice = useSubjectChoice(papers);
   return (
     <Screen
       kind="tab"
@@ -32,31 +30,12 @@ export function PapersScreen(): ReactElement {
         )
       }
     >
-      {subjects.length > 1 && (
-        <ScrollView
-          horizontal
-          role="radiogroup"
-          aria-label={common('subject')}
-          showsHorizontalScrollIndicator={false}
-          style={styles.subjects}
-          contentContainerStyle={styles.chips}
-        >
-          {[null, ...subjects].map((each) => (
-            <Chip
-              key={each}
-              role="radio"
-              label={each ? common(`subject.${each}`) : t('allSubjects')}
-              selected={each === subject}
-              onPress={() => setChosen(each)}
-            />
-          ))}
-        </ScrollView>
-      )}
+      {choice.subjects.length > 1 && <SubjectChips {...choice} />}
       {papers.length === 0 ? (
         <NoPapers />
       ) : (
         <FlashList
-          data={papers.filter((paper) => !subject || paper.subject === subject)}
+          data={papers.filter(({ subject }) => !choice.chosen || subject === choice.chosen)}
           keyExtractor={({ id }) => id}
           maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={styles.list}
@@ -78,7 +57,5 @@ function NoPapers(): ReactElement {
 
 const styles = StyleSheet.create({
   allowance: { paddingRight: space.md },
-  subjects: { flexGrow: 0, flexShrink: 0 },
-  chips: { gap: space.sm, paddingHorizontal: space.lg },
   list: { paddingBottom: space.xxl, paddingTop: space.sm },
 });

@@ -68,7 +68,9 @@ export function DraftCard({
             style={[layout.row, styles.heading]}
           >
             <Tick on={chosen} />
-            <Text strong>{title}</Text>
+            <Text strong style={layout.shrink}>
+              {title}
+            </Text>
           </Touchable>
           <Divider />
         </>
