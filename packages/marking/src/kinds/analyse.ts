@@ -5,13 +5,14 @@ import { allOf, blanksIn, type Verdict } from '../answers/setting.ts';
 import { parseStatement } from '../maths/parse.ts';
 import { notationOf } from '../maths/print.ts';
 import { attempt } from '../maths/undecidable.ts';
-import type { Question } from '../text/read-question.ts';
+import { type Question, readQuestion } from '../text/read-question.ts';
 import { expansion, factoring } from './algebra.ts';
 import { estimate, rounding } from './approximation.ts';
 import { arithmetic, numberForm } from './arithmetic.ts';
 import { blank, extreme } from './blanks.ts';
 import { conversion } from './conversion.ts';
 import { linear, quadratic } from './equations.ts';
+import { facts } from './facts.ts';
 import { inequality } from './inequality.ts';
 import type { Problem, Say, Solver } from './problem.ts';
 import { ratio } from './ratio.ts';
@@ -106,13 +107,17 @@ function several(question: Question, say: Say): Problem | null {
   };
 }
 
+function sentence(stem: string, say: Say): Problem | null {
+  return facts(stem, (clause) => single(readQuestion(clause), say), say);
+}
+
 /** Solved only when exactly one option is the stem's answer. */
 function choice(question: Question, say: Say): Problem | null {
   const parts = question.parts
     .map((part) => part.replace(/^([^=≈]*[^-+×÷=≈ ]|.*=.*[\da-z]) ?□$/, '$1'))
     .filter((part) => part !== '□');
   const stem = { ...question, parts, options: [] };
-  const problem = single(stem, say);
+  const problem = single(stem, say) ?? sentence(question.text.replace(/\(?A ?[.、):][\s\S]*/, ''), say);
   if (!problem) return null;
   const [right, ...alsoRight] = question.options.filter(
     ({ text }) => verdictOn(problem, stem, cleanAnswer(text)) === 'right',
@@ -134,5 +139,7 @@ function choice(question: Question, say: Say): Problem | null {
 /** What calculation makes of a question; null unless every word and symbol of it is understood. */
 export function analyse(question: Question, language: Language): Problem | null {
   const say = sayIn(language);
-  return question.options.length > 0 ? choice(question, say) : (single(question, say) ?? several(question, say));
+  return question.options.length > 0
+    ? choice(question, say)
+    : (single(question, say) ?? several(question, say) ?? sentence(question.text, say));
 }

@@ -27,6 +27,7 @@ export const KINDS = [
   'true-false',
   'choice',
   'several',
+  'facts',
 ] as const;
 export type Kind = (typeof KINDS)[number];
 

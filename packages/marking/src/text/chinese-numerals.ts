@@ -1,4 +1,4 @@
-const DIGITS = '零一二三四五六七八九';
+export const DIGITS = '零一二三四五六七八九';
 const SMALL_PLACES: Record<string, number> = { 十: 10, 百: 100, 千: 1000 };
 const WHOLE = '[零一二三四五六七八九十百千万亿]{1,24}';
 const DECIMAL = `${WHOLE}(?:点[${DIGITS}]{1,12})?`;

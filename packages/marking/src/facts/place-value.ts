@@ -1,0 +1,139 @@
+import { giveUp } from '../maths/undecidable.ts';
+import { DIGITS } from '../text/chinese-numerals.ts';
+import { countOf, type Fact, type Topic } from './fact.ts';
+
+const UNITS = ['一', '十', '百', '千', '万', '十万', '百万', '千万', '亿'];
+const UNIT = '(?:[十百千]万|[一十百千万亿])';
+const AND = '[、和与 ]*';
+const placeName = (power: number): string => (power === 0 ? '个' : (UNITS[power] ?? giveUp('too large')));
+
+function subject(named: string | undefined, topic: Topic): string {
+  topic.number = named ?? topic.number;
+  return /^[1-9]\d{0,8}$/.test(topic.number ?? '') ? topic.number! : giveUp('no whole number');
+}
+
+function locate(value: string, topic: Topic): number {
+  const number = subject(undefined, topic);
+  if (number.split(value).length !== 2) giveUp('not one such digit');
+  topic.digit = { value, power: number.length - 1 - number.indexOf(value) };
+  return topic.digit.power;
+}
+
+const termsOf = (text: string): [count: string, size: number][] =>
+  [...text.matchAll(new RegExp(`(\\d+|.) ?个(${UNIT})`, 'g'))].map(([, count, unit]) => [
+    count!,
+    10 ** UNITS.indexOf(unit!),
+  ]);
+
+export const PLACE_VALUE: Fact[] = [
+  [
+    `(\\d+)?(?:它|这个数)?(?:里面?有|是?由)((?:□个${UNIT}${AND}){2,})(?:组成的?)?`,
+    ([named, list], topic) => {
+      const number = Number(subject(named, topic));
+      const sizes = termsOf(list!).map(([, size]) => size);
+      const entries = sizes.map((size) =>
+        Math.floor((number % Math.min(...sizes.filter((other) => other > size))) / size),
+      );
+      const terms = entries.map((count, index) => `${count}×${sizes[index]}`);
+      return number % Math.min(...sizes) === 0 ? { entries, step: `${number}=${terms.join('+')}` } : null;
+    },
+  ],
+  [
+    `由?((?:(?:\\d+|[${DIGITS}两])个${UNIT}${AND}){2,})(?:合起来是|组成的数是|组成|是)□`,
+    ([list], topic) => {
+      const terms = termsOf(list!).map(([count, size]) => countOf(count) * size);
+      topic.number = String(terms.reduce((a, b) => a + b));
+      return { entries: [topic.number], step: `${terms.join('+')}=${topic.number}` };
+    },
+  ],
+  [
+    '(\\d+)?(?:它|这个数|这)?是(?:一个)?□位数',
+    ([named], topic, say) => {
+      const { length } = subject(named, topic);
+      return {
+        entries: [length === 2 ? '两' : DIGITS[length]!],
+        step: say(`${topic.number} 有 ${length} 个数位。`, `${topic.number} has ${length} digits.`),
+      };
+    },
+  ],
+  [
+    '(?:(\\d+)的|它的)?最高位[是在]□位上?',
+    ([named], topic, say) => {
+      const number = subject(named, topic);
+      const worth = Number(number[0]) * 10 ** (number.length - 1);
+      return {
+        entries: [placeName(number.length - 1)],
+        step: say(`最左边的 ${number[0]} 表示 ${worth}。`, `The first digit stands for ${worth}.`),
+      };
+    },
+  ],
+  [
+    '(?:(\\d+)[中里]的?|其中的?)?(\\d)在□位上?',
+    ([named, digit], topic, say) => {
+      subject(named, topic);
+      const power = locate(digit!, topic);
+      return {
+        entries: [placeName(power)],
+        step: say(`${digit} 在从右数第 ${power + 1} 位。`, `${digit} is in place ${power + 1} from the right.`),
+      };
+    },
+  ],
+  [
+    '(\\d)?表示(\\d|□)个□',
+    ([digit, count], topic) => {
+      if (digit) locate(digit, topic);
+      const { value, power } = topic.digit ?? giveUp('no digit');
+      if (count !== '□' && count !== value) return null;
+      return {
+        entries: [...(count === '□' ? [value] : []), UNITS[power]!],
+        step: `${value}×${10 ** power}=${Number(value) * 10 ** power}`,
+      };
+    },
+  ],
+  [
+    '最([大小])的([两二三四五六七八九])位数是□',
+    ([end, count], topic, say) => {
+      const length = countOf(count!);
+      topic.number = String(end === '大' ? 10 ** length - 1 : 10 ** (length - 1));
+      const next = Number(topic.number) + (end === '大' ? 1 : -1);
+      return {
+        entries: [topic.number],
+        step: say(`${next} 就不是 ${length} 位数了。`, `${next} no longer has ${length} digits.`),
+      };
+    },
+  ],
+  [
+    '(\\d+)?它?的?([前后])面?的?(?:一个|第一个)数是□',
+    ([named, side], topic) => {
+      const neighbour = Number(subject(named, topic)) + (side === '前' ? -1 : 1);
+      return { entries: [neighbour], step: `${topic.number}${side === '前' ? '-' : '+'}1=${neighbour}` };
+    },
+  ],
+  [
+    '(?:要使|如果)?(\\d*□\\d*)([×÷])([1-9]\\d*)的[积商]是([一两二三四五])位数',
+    ([boxed, sign, other, count], topic) => {
+      const resultWith = (digit: number): number => {
+        const number = Number(boxed!.replace('□', String(digit)));
+        return sign === '×' ? number * Number(other) : Math.floor(number / Number(other));
+      };
+      const digits = [...Array(10).keys()].slice(boxed![0] === '□' ? 1 : 0);
+      topic.fitting = digits.filter(
+        (digit) => resultWith(digit) > 0 && String(resultWith(digit)).length === countOf(count!),
+      );
+      const turn = digits.filter((digit) =>
+        [digit - 1, digit + 1].some(
+          (next) => digits.includes(next) && topic.fitting!.includes(next) !== topic.fitting!.includes(digit),
+        ),
+      );
+      const tries = turn.map(
+        (digit) =>
+          `${boxed!.replace('□', String(digit))}${sign}${other}${sign === '×' ? '=' : '≈'}${resultWith(digit)}`,
+      );
+      return { entries: [], step: tries.join(', ') };
+    },
+  ],
+  [
+    '(?:那么)?□[里中内]最([大小])[可能应要]?以?该?填□',
+    ([end], { fitting }) => (fitting?.length ? { entries: [fitting.at(end === '大' ? -1 : 0)!] } : null),
+  ],
+];
