@@ -26,6 +26,10 @@ const probabilityOf = (path: Path): number => path.afterGap + path.afterSymbol;
 function search(track: Float32Array, width: number): Path[] {
   let paths = new Map<string, Path>([['', { spikes: [], afterGap: 1, afterSymbol: 0 }]]);
   for (let step = 0; step * SYMBOLS.length < track.length; step++) {
+    if (track[step * SYMBOLS.length]! > 1 - LEAST_PROBABILITY) {
+      for (const path of paths.values()) [path.afterGap, path.afterSymbol] = [probabilityOf(path), 0];
+      continue;
+    }
     const next = new Map<string, Path>();
     const extend = (key: string, spikes: Spike[]): Path => {
       if (!next.has(key)) next.set(key, { spikes, afterGap: 0, afterSymbol: 0 });

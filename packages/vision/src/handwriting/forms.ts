@@ -43,7 +43,9 @@ const SPELLINGS: Record<Form, (text: string) => string | undefined> = {
   comparison: (text) => when(/^[<>=]$/, unwrapped(text).replace(/^7$/, '>')),
   operator: (text) => when(/^[-+×÷]$/, unwrapped(text).replace('x', '×')),
   short: (text) =>
-    when(/^(?:A?B?C?D?E?F?|[-+×÷<>=√])$/, unwrapped(text).replace('x', '×')) || when(NUMBER, unwrapped(text)),
+    when(/^(?:A?B?C?D?E?F?|[-+×÷<>=√])$/, unwrapped(text).replace('x', '×')) ||
+    when(NUMBER, unwrapped(text)) ||
+    when(/^\d+(?:[-+×÷]\d+)+$/, unwrapped(text)),
   working: (text) =>
     when(
       WORKING,

@@ -20,6 +20,8 @@ const DROPS_INK = new RegExp(`[()${STRUCK}]`);
 
 /** Above this, asking the slower recogniser changes nothing. */
 const BEYOND_DOUBT = 0.98;
+/** Above this, asking it a second time changes nothing. */
+const SETTLED = 0.8;
 /** No one look can rule a reading out altogether. */
 const FLOOR = 0.002;
 /** A reading of the wrong form counts this much against those of the right one. */
@@ -88,26 +90,25 @@ export async function readWriting(
   const see = async ({ image, rect }: Patch, room: number, stretch: number): Promise<Candidate[]> =>
     transcripts((await symbols.read(image, framed(rect, room), stretch)).tracks);
 
+  // Where the recogniser sees nothing of the right form, it has no opinion.
+  const ask = async (place: Patch & { form: Form }, weight: number): Promise<Look> => {
+    const look = lookOf(place.form, await secondOpinion(ocr, place.image, framed(place.rect, 1.2)), weight);
+    return { ...look, weight: weight * fitOf(look) };
+  };
+
   const first = await see(alone, 1.15, 1.1);
-  const isStacked = HAS_FRACTION.test(first[0]?.text ?? '');
   if (onlyIf && !onlyIf.test(first[0]?.text ?? '')) return UNREAD;
-  const looks = [
-    lookOf(form, first, 1),
-    lookOf(form, await (isStacked ? see(alone, 1.04, 1.4) : see(alone, 1.5, 1)), 1),
-  ];
-  if (inPlace)
+  const isStacked = HAS_FRACTION.test(first[0]?.text ?? '');
+  const second = await (isStacked ? see(alone, 1.04, 1.4) : see(alone, 1.5, 1));
+  const looks = [lookOf(form, first, 1), lookOf(form, second, 1)];
+  const isBelow = (probability: number): boolean => !isStacked && pool(looks).probability < probability;
+  if (inPlace) {
     looks.push(lookOf(inPlace.form, await (isStacked ? see(inPlace, 1.06, 1.25) : see(inPlace, 1.25, 1.05)), 1.5));
-  if (!isStacked && pool(looks).probability < BEYOND_DOUBT) {
-    const place = inPlace ?? { ...alone, form };
-    const opinion = lookOf(place.form, await secondOpinion(ocr, place.image, framed(place.rect, 1.2)), 2);
-    // Where the recogniser sees nothing of the right form, it has no opinion.
-    looks.push({
-      ...opinion,
-      weight: opinion.weight * fitOf(opinion),
-    });
+    if (isBelow(BEYOND_DOUBT)) looks.push(await ask(inPlace, 2));
+    if (inPlace.form !== form && looks.slice(2).every((look) => fitOf(look) < 0.05)) return UNREAD;
   }
-  const isOutOfPlace = inPlace && inPlace.form !== form && looks.slice(2).every((look) => fitOf(look) < 0.05);
-  return isOutOfPlace ? UNREAD : pool(looks);
+  if (isBelow(inPlace ? SETTLED : BEYOND_DOUBT)) looks.push(await ask({ ...alone, form }, inPlace ? 1 : 2));
+  return pool(looks);
 }
 
 /** Reads a line of words. It is as sure as its least sure letter. */

@@ -11,7 +11,11 @@ import { readColumnResult, readWorking } from './working.ts';
 
 export function slotsOf(exercise: Exercise): Slot[] {
   if (exercise.kind === 'columns') return [exercise.sum.slot];
-  if (exercise.kind === 'prose') return exercise.cells.flatMap(blankSlots);
+  if (exercise.kind === 'prose') {
+    // Beside brackets or an underline, a box is something that the question talks about.
+    const slots = exercise.cells.flatMap(blankSlots);
+    return slots.some((slot) => slot.bounds === 'blank') ? slots.filter((slot) => slot.bounds === 'blank') : slots;
+  }
   const { cell } = exercise;
   return /^[^xy]*[=≈]$/i.test(cell.text.replace(/\dx\d/g, ''))
     ? [...blankSlots(cell), openSlot(cell)]

@@ -28,15 +28,10 @@ export function findExercises(layout: PageLayout): Exercise[] {
     const common = { label: waiting, heading: instruction || section, tokens };
     const previous = exercises.at(-1);
     const sum = columnSums.find((each) => tokens.includes(each.rows[0]![0]!));
-    const continuesProse =
-      prose &&
-      /[^。？?！!：:).]$/.test(prose.cells.at(-1)!.text) &&
-      prose.tokens.some(isBlank) &&
-      /。$/.test(cell.text);
-
     if (sum) exercises.push({ ...common, tokens: sum.rows.flat(), kind: 'columns', sum });
     else if (tokens.some((token) => inColumns.has(token))) continue;
-    else if (cell.kind === 'maths' && !continuesProse) exercises.push({ ...common, kind: 'sum', cell });
+    else if (cell.kind === 'maths' && !(prose === previous && prose && belongsTo(prose.cells, cell)))
+      exercises.push({ ...common, kind: 'sum', cell });
     else if (cell.text === '=' && previous?.kind === 'sum' && isWrapped(previous.cell, cell)) {
       Object.assign(previous, { tokens: [...previous.tokens, ...tokens], cell });
     } else if (cell.kind === 'scrap' && prose?.cells.at(-1)?.line !== cell.line) continue;
@@ -57,6 +52,13 @@ export function findExercises(layout: PageLayout): Exercise[] {
         : '';
   }
   return exercises;
+}
+
+/** A sum that ends a sentence with blanks, or that stands in a figure beside running text. */
+function belongsTo(prose: readonly Cell[], sum: Cell): boolean {
+  const last = prose.at(-1)!;
+  if (last.line === sum.line) return last.tokens.length > 12 && !sum.tokens.some(isBlank);
+  return /[^。？?！!：:).]$/.test(last.text) && last.tokens.some(isBlank) && /。$/.test(sum.line.text);
 }
 
 /** The last sum of a full line, whose equals sign starts the next. */

@@ -2,7 +2,7 @@ import { type Blob, darknessOf } from '../layout/blobs.ts';
 import { findFractions } from '../layout/fractions.ts';
 import { stackBlobs } from '../layout/glyphs.ts';
 import { percentile, splitWhere, without } from '../layout/lists.ts';
-import { centreY, unite } from '../layout/rects.ts';
+import { centreY, overlapX, unite } from '../layout/rects.ts';
 import { alignRows, findRows, joinRows, type Row, rowOf } from '../layout/rows.ts';
 import { isRule, withoutRule } from '../layout/rules.ts';
 import type { Glyph } from '../layout/types.ts';
@@ -33,8 +33,9 @@ export function penHeightOf(blobs: readonly Blob[], textHeightPx: number): numbe
 
 /** Parts two sums that stand side by side. Where each has its equals sign, a narrower gap parts them. */
 function splitAtGaps(row: Row): Row[] {
-  const isEquals = ({ blobs }: Glyph): boolean =>
-    blobs.filter((blob) => widthOf(blob) > 2 * heightOf(blob)).length === 2;
+  const bars = row.glyphs.flatMap(({ blobs }) => blobs).filter((blob) => widthOf(blob) > 1.8 * heightOf(blob));
+  const isEquals = (glyph: Glyph): boolean =>
+    bars.filter((bar) => overlapX(bar, glyph) > 0.5 * widthOf(glyph)).length === 2;
   return splitWhere(row.glyphs, (run, next, index) => {
     const isBetweenSums =
       run.slice(0, -1).some(isEquals) && !isEquals(run.at(-1)!) && row.glyphs.slice(index + 3).some(isEquals);
@@ -53,7 +54,7 @@ export function findPenRows(blobs: readonly Blob[], textHeightPx: number): PenRo
   const rest = without(
     firm,
     fractions.flatMap((fraction) => fraction.blobs),
-  ).filter((blob) => !isRule(blob, heightPx) && heightOf(blob) < (widthOf(blob) > 0.3 * heightPx ? 3 : 1.9) * heightPx);
+  ).filter((blob) => !isRule(blob, heightPx) && heightOf(blob) < (widthOf(blob) > 0.3 * heightPx ? 3 : 1.6) * heightPx);
   const rows = joinRows(findRows([...stackBlobs(rest, heightPx), ...fractions], heightPx, SLACK).rows, 1.5).flatMap(
     splitAtGaps,
   );

@@ -106,7 +106,7 @@ async function proofreadStretch(stretch: Stretch, desk: Desk): Promise<Candidate
 
   // The last digit is the one that a handwritten equals sign hides.
   const longer = [seen, other].find(({ text }) => runsOn && text.slice(0, -1) === printed.text && /\d$/.test(text));
-  if (longer) return { text: longer.text, probability: seen.text === other.text ? AGREED : DISPUTED };
+  if (longer) return { text: longer.text, probability: seen.text === other.text ? AGREED : 0.8 * longer.probability };
   if (seen.text === printed.text) return confirmed;
   return other.text === printed.text ? printed : settle(printed, [seen, other], stretch);
 }
@@ -116,9 +116,8 @@ async function proofreadStretch(stretch: Stretch, desk: Desk): Promise<Candidate
  * 309×12 read as 309×1 would make a right answer wrong. Such stretches are read again from the page itself.
  */
 export async function proofread(cell: Cell, desk: Desk): Promise<Candidate> {
-  const isEquation = /[xy]|[-+×÷]=|^=/i.test(cell.text.replace(/\dx\d/g, ''));
-  const standsAlone = (token: Token): boolean =>
-    isBlank(token) || (/[=≈]/.test(token.text) && (!isEquation || token === cell.tokens.at(-1)));
+  const isEquation = /[xy]|[-+×÷]=./i.test(cell.text.replace(/\dx\d/g, ''));
+  const standsAlone = (token: Token): boolean => isBlank(token) || (/[=≈]/.test(token.text) && !isEquation);
   const runs = splitWhere(cell.tokens, (run, next) => standsAlone(run[0]!) || standsAlone(next));
   const read: Token[] = [];
   for (const [index, tokens] of runs.entries()) {

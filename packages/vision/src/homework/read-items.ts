@@ -1,11 +1,11 @@
-import { type Blob, toneOf } from '../layout/blobs.ts';
 import { without } from '../layout/lists.ts';
 import { indexByPlace } from '../layout/neighbours.ts';
 import { centredIn, unite } from '../layout/rects.ts';
 import { joinTokens } from '../layout/tokens.ts';
-import type { PageLayout, Readers, Token } from '../layout/types.ts';
+import type { PageLayout, Readers } from '../layout/types.ts';
 import { type Candidate, heightOf, widthOf } from '../ocr/index.ts';
 import { answerTo, roomOf, slotsOf } from './answers.ts';
+import { isCutOff, isMidSum, isPrinted } from './checks.ts';
 import type { Desk, ReadItem } from './desk.ts';
 import { readCopiedSums } from './exercise-book.ts';
 import { type Exercise, findExercises } from './exercises.ts';
@@ -48,21 +48,6 @@ function asks(exercise: Exercise, next: Exercise | undefined): boolean {
   return exercise.label !== '' && !introduces;
 }
 
-/** An answer that is all in the print layer, and whose digits have just the height, level and tone of the question's. */
-function isWorkedExample(tokens: readonly Token[], answer: readonly Blob[], { ink }: PageLayout): boolean {
-  const digit = tokens.findLast(({ text }) => /^\d$/.test(text));
-  if (!digit || answer.some((blob) => !ink.print.includes(blob) || ink.reclaimed.has(blob))) return false;
-  const slackPx = 1 + 0.05 * heightOf(digit);
-  return answer
-    .filter((blob) => heightOf(blob) > 0.5 * heightOf(digit))
-    .every(
-      (blob) =>
-        Math.abs(heightOf(blob) - heightOf(digit)) <= slackPx &&
-        Math.abs(blob.bottom - digit.bottom) <= slackPx &&
-        Math.abs(toneOf(blob) / toneOf(digit.blobs[0]!) - 1) < 0.12,
-    );
-}
-
 /** Finds every question on a page and reads its answer. */
 export async function readItems(layout: PageLayout, readers: Readers, signal?: AbortSignal): Promise<ReadItem[]> {
   const all = findExercises(layout);
@@ -87,9 +72,14 @@ export async function readItems(layout: PageLayout, readers: Readers, signal?: A
     const { label, heading, tokens } = exercise;
     const question = await questionOf(exercise, desk);
     const answer = await answerTo(exercise, question.text, desk);
-    const opensItsGroup = items.at(-1)?.heading !== heading;
-    if (!(opensItsGroup && answer && isWorkedExample(tokens, answer.blobs, layout)))
-      items.push({ label, heading, question, rect: unite(tokens), answer });
+    if (answer && isPrinted(answer.blobs, tokens, layout)) continue;
+    const rect = unite(tokens);
+    if (exercise.kind !== 'prose') {
+      const isPartial = isCutOff(unite([rect, ...(answer?.blobs ?? [])]), layout) && slotsOf(exercise).length > 0;
+      if (isPartial || isCutOff(rect, layout) || (answer && isMidSum(answer.blobs, tokens, layout)))
+        question.probability = 0;
+    }
+    items.push({ label, heading, question, rect, answer });
   }
   if (items.filter((item) => item.answer).length > MOST_PRINTED_IN_EXERCISE_BOOK) return items;
   const claimed = [

@@ -40,6 +40,8 @@ function inkAbout(slot: Slot, { looseNear, slotsNear }: Desk): Blob[] {
       ? slot.lead.blobs.toSorted((a, b) => Math.abs(centreY(a) - centreY(slot)) - Math.abs(centreY(b) - centreY(slot)))
       : [];
   let blobs = [...looseNear(grow(slot, textHeightPx, 1.5 * textHeightPx)), ...bars.slice(2)];
+  // A ring drawn round a sum ends where an answer would start.
+  if (slot.lead && bars.length === 0) blobs = blobs.filter((blob) => blob.left > slot.left - 1.5 * textHeightPx);
   for (const rival of rivals) {
     const isRivals = (blob: Blob): boolean =>
       Math.abs(centreY(blob) - centreY(rival)) < Math.abs(centreY(blob) - centreY(slot));

@@ -1,7 +1,7 @@
 import type { Form } from '../handwriting/forms.ts';
 import { HAS_NO_WORDS, readWords, readWriting, TRUSTED } from '../handwriting/read-writing.ts';
 import type { Cell } from '../layout/cells.ts';
-import { unite } from '../layout/rects.ts';
+import { grow, unite } from '../layout/rects.ts';
 import { shapeOf } from '../layout/sums.ts';
 import { isBlank } from '../layout/tokens.ts';
 import { BLANKS, type Token } from '../layout/types.ts';
@@ -86,7 +86,7 @@ export async function readSlot(slot: Slot, desk: Desk): Promise<Answer | undefin
   const isBare = lead && !/[=≈]/.test(lead.text);
   const inPlace = {
     image: desk.layout.ink.page,
-    rect: unite([rect, ...(isBare ? [lead] : context)]),
+    rect: unite([grow(rect, 0, 0.05 * textHeightPx), ...(isBare ? [lead] : context)]),
     form: isBare ? 'result' : form,
   };
   const reading = await readWriting(

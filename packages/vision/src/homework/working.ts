@@ -21,6 +21,7 @@ export interface Workspace {
 
 /** The writing that starts under a question and goes on without a break. */
 function inkUnder({ question, room, textHeightPx }: Workspace, { looseNear, layout }: Desk): Blob[] {
+  if (room.bottom - question.bottom < 1.2 * textHeightPx) return [];
   const below = { ...room, top: question.bottom - 0.2 * textHeightPx, bottom: room.bottom + 0.5 * textHeightPx };
   const blobs = firmInk(centredIn(below, looseNear(below)), textHeightPx).filter(
     (blob) => heightOf(blob) < 6 * textHeightPx,

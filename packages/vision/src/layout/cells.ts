@@ -19,7 +19,7 @@ export interface Cell extends Rect {
   room: Rect;
 }
 
-const SIGN = /^[-+×÷=≈<>:/]$/;
+const SIGN = /^[-+×÷=≈<>]$/;
 
 const INSTRUCTION = /^[\d().、]*(?:解方程|解比例|[计口估简]算|求未知数|solve|calculate|workout)[:：。]?$/i;
 

@@ -25,6 +25,7 @@ function isCross(blobs: readonly Blob[]): boolean {
   const rect = unite(blobs);
   const points: Point[] = [];
   for (const blob of blobs) forEachPixel(blob, (x, y) => points.push([x, y]));
+  if (points.length > 0.35 * widthOf(rect) * heightOf(rect)) return false;
   const corner = (right: number, down: number): Point =>
     cheapest(points, ([x, y]) => -(right * x) / widthOf(rect) - (down * y) / heightOf(rect))!;
   const [a, b, c, d] = [corner(-1, -1), corner(1, 1), corner(1, -1), corner(-1, 1)];
@@ -47,7 +48,7 @@ export function findCrosses(teacher: readonly Blob[], textHeightPx: number): Rec
     const touching = marks.filter((mark) => mark.some((other) => distanceBetween(other, blob) < 0.2 * textHeightPx));
     marks = [...marks.filter((mark) => !touching.includes(mark)), [blob, ...touching.flat()]];
   }
-  const isLarge = (rect: Rect): boolean => Math.min(widthOf(rect), heightOf(rect)) > 0.6 * textHeightPx;
+  const isLarge = (rect: Rect): boolean => Math.min(widthOf(rect), heightOf(rect)) > 0.75 * textHeightPx;
   return marks.flatMap((mark) => {
     const cross = [mark, ...mark.map((blob) => [blob])].find((blobs) => isLarge(unite(blobs)) && isCross(blobs));
     return cross ? [unite(cross)] : [];

@@ -100,8 +100,12 @@ export function findFractions(
     const rect = unite([bar, ...above, ...below]);
     const [upper, lower] = [heightOf(unite(above)), heightOf(unite(below))];
     const isBalanced = Math.max(upper, lower) <= (bar === blob ? 2 : 1.35) * Math.min(upper, lower);
+    // A large 卷 or 亲 has a bar too, but is no taller than the characters beside it.
+    const isCharacter = without(near(grow(rect, 0.6 * heightOf(rect), 0)), joined).some(
+      (other) => overlapY(other, rect) > 0.8 * heightOf(rect) && widthOf(other) > 0.55 * heightOf(rect),
+    );
     const isSnug = widthOf(bar) <= widthOf(unite([...above, ...below])) + textHeightPx;
-    if (heightOf(rect) < 1.4 * textHeightPx || !isBalanced || !isSnug) continue;
+    if (heightOf(rect) < 1.4 * textHeightPx || !isBalanced || !isSnug || isCharacter) continue;
     const blobs = [...new Set([blob, ...without([...above, ...below, ...centredIn(rect, near(rect))], joined)])];
     for (const each of blobs) taken.add(each);
     fractions.push({ ...rect, kind: 'fraction', blobs, parts: [above, below], axis: centreY(bar), sizePx: upper });

@@ -7,6 +7,9 @@ import type { PageInk } from './page-ink.ts';
 import { centredIn, centreX, centreY, grow, overlapX, overlapY, unite } from './rects.ts';
 import type { Glyph } from './types.ts';
 
+/** Below this, the rays cannot tell a ring from a 6 or an 8. */
+const SMALLEST_PX = 20;
+
 const massOf = (blobs: readonly Blob[]): number => sum(blobs, ({ pixels }) => pixels.length);
 
 /**
@@ -49,7 +52,7 @@ export function takeFrames(ink: PageInk): { frames: Glyph[]; ink: PageInk } {
     );
     const neighbourPx =
       percentile(
-        beside.map(heightOf).filter((px) => px > 0.6 * textHeightPx),
+        beside.map(heightOf).filter((px) => px > 0.66 * textHeightPx),
         0.75,
       ) || textHeightPx;
     const close = beside.filter((blob) => overlapX(blob, outline) > -side);
@@ -73,12 +76,15 @@ export function takeFrames(ink: PageInk): { frames: Glyph[]; ink: PageInk } {
     );
     const isLarge =
       !isCapital &&
-      side > (isInSum ? { ring: 0.92, box: 1.1 }[outline.kind] : 1.17) * neighbourPx &&
+      side > (isInSum ? 1.05 : 1.17) * neighbourPx &&
       (isLed || content.length === 0 || widthOf(outline) > 1.3 * side);
-    const isPicture = massOf(content) > 0.3 * widthOf(outline) * side;
+    const isTable =
+      side > 2 * textHeightPx && content.some((blob) => widthOf(blob) > widthOf(outline) - 3 * outline.depthPx);
+    const isPicture = isTable || massOf(content) > (side > 1.5 * textHeightPx ? 0.22 : 0.32) * widthOf(outline) * side;
     // A handwritten 0 is round too, but is empty, and has no print close on both sides.
     const isDrawn = isPrinted || (content.length > 0 && (outline.kind === 'box' ? isLarge : isLed && isFollowed));
-    if (!isDrawn || isPicture || !(isWrittenIn || isLarge)) continue;
+    const mayBeDigit = side < SMALLEST_PX || (side < 1.35 * neighbourPx && widthOf(outline) < 0.92 * side);
+    if (!isDrawn || isPicture || mayBeDigit || !(isWrittenIn || isLarge)) continue;
 
     const [isCovered, isOnRim] = [isInside(outline, 2), isInside(outline, 2 + 0.12 * side)];
     const cleared = (blobs: Blob[]): Blob[] => {

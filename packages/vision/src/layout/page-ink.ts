@@ -13,6 +13,8 @@ import { splitByPen } from './red-ink.ts';
 export interface PageInk {
   /** Grey: all but the teacher's ink. It does not depend on how well print was told from handwriting. */
   page: Raster;
+  /** RGB: the page in its own colours. */
+  colours: Raster;
   /** Every blob as it lies on the page, before those that are part print and part handwriting were split. */
   whole: Blob[];
   print: Blob[];
@@ -27,7 +29,10 @@ export interface PageInk {
 
 const PRINT_BELOW = 190;
 const INK_BELOW = 200;
+const FIRM_PEN_BELOW = 125;
 const PEN_BELOW = 212;
+const FAINT_PEN_BELOW = 231;
+const CELL_PX = 6;
 const SPECK_PIXELS = 3;
 
 const sideOf = (blob: Blob): number => Math.max(widthOf(blob), heightOf(blob));
@@ -52,6 +57,10 @@ export function sortInk({ even, blank, handwriting, ...layers }: InkLayers): Pag
   const { width, height } = even;
   const [page, printed, written] = [whitePaper(width, height), whitePaper(width, height), whitePaper(width, height)];
   const inked = new Uint8Array(width * height);
+  const cellsAcross = Math.ceil(width / CELL_PX);
+  const cellOf = (at: number): number => ((at / width / CELL_PX) | 0) * cellsAcross + (((at % width) / CELL_PX) | 0);
+  const firm = new Uint8Array(cellsAcross * Math.ceil(height / CELL_PX));
+  const faint: number[] = [];
   for (let at = 0, rgb = 0; at < inked.length; at++, rgb += 3) {
     const grey = Math.min(even.data[rgb]!, even.data[rgb + 1]!);
     if (grey > 245) continue;
@@ -59,6 +68,14 @@ export function sortInk({ even, blank, handwriting, ...layers }: InkLayers): Pag
     printed.data[at] = Math.min(blank.data[rgb]!, blank.data[rgb + 1]!);
     written.data[at] = Math.min(handwriting.data[rgb]!, handwriting.data[rgb + 1]!);
     if (grey < INK_BELOW || written.data[at]! < PEN_BELOW) inked[at] = 1;
+    else if (written.data[at]! < FAINT_PEN_BELOW) faint.push(at);
+    if (written.data[at]! < FIRM_PEN_BELOW) firm[cellOf(at)] = 1;
+  }
+  // The faintest shades are the stroke itself in light pencil, and only a halo round anything darker.
+  for (const at of faint) {
+    const cell = cellOf(at);
+    if (!(firm[cell] || firm[cell - 1] || firm[cell + 1] || firm[cell - cellsAcross] || firm[cell + cellsAcross]))
+      inked[at] = 1;
   }
 
   const penShares = new Map<Blob, number>();
@@ -85,7 +102,12 @@ export function sortInk({ even, blank, handwriting, ...layers }: InkLayers): Pag
   for (const [blob, share] of penShares) {
     const isPrint = share < 0.5 || reclaimed.has(blob);
     const printedPieces = (): Blob[] => piecesOf(blob, (_x, _y, at) => printed.data[at]! < PRINT_BELOW, printed);
-    const writtenPieces = (): Blob[] => piecesOf(blob, (_x, _y, at) => written.data[at]! < PEN_BELOW, written);
+    const writtenPieces = (): Blob[] =>
+      piecesOf(
+        blob,
+        (_x, _y, at) => written.data[at]! < (printed.data[at]! > INK_BELOW ? FAINT_PEN_BELOW : PEN_BELOW),
+        written,
+      );
     // Only a blob with room for two characters can be both, and slivers of the lesser kind are the network's error.
     const isBoth =
       !reclaimed.has(blob) &&
@@ -105,5 +127,5 @@ export function sortInk({ even, blank, handwriting, ...layers }: InkLayers): Pag
 
   const { pupil, teacher } = splitByPen(pen, even);
   for (const { pixels } of teacher) for (const at of pixels) page.data[at] = printed.data[at]!;
-  return { page, whole, print, reclaimed, pupil, teacher, textHeightPx };
+  return { page, colours: even, whole, print, reclaimed, pupil, teacher, textHeightPx };
 }

@@ -33,7 +33,8 @@ function printedRows(glyphs: readonly Glyph[], textHeightPx: number): Row[] {
 
 /** A dashed margin, a fold or the edge of the sheet leaves upright strokes, which would be read as ones. */
 function isText(row: Row, rows: readonly Row[]): boolean {
-  if (row.glyphs.some((glyph) => widthOf(glyph) > 0.33 * row.sizePx || bracketOf(glyph, row.sizePx))) return true;
+  const telling = row.glyphs.some(({ kind }) => kind === 'underline') ? row.anchors : row.glyphs;
+  if (telling.some((glyph) => widthOf(glyph) > 0.33 * row.sizePx || bracketOf(glyph, row.sizePx))) return true;
   return rows.some(
     (other) => other !== row && other.anchors.length > 1 && distanceBetween(other, row) < 1.2 * other.sizePx,
   );

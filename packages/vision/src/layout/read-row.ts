@@ -122,6 +122,7 @@ export async function readRow(row: Row, readers: Readers): Promise<Token[]> {
     for (const glyph of phrase.filter(({ kind }) => kind === 'fraction')) {
       const own = fractions.find((token) => overlapX(token, glyph) > 0);
       const { text, probability } = await readFraction(glyph, own, readers);
+      if (/\{\p{Script=Han}\}/u.test(text)) continue;
       fractions = [...fractions.filter((token) => token !== own), tokenOf(glyph, text, probability)];
     }
     tokens.push(...fractions);

@@ -4,7 +4,10 @@ import { BLANKS, type Token } from './types.ts';
 
 const UNIT = '元角分时秒小钟千厘毫米克吨升平立方公顷斤里万亿年月日天周°kcdmglLths²³';
 const SUM = new RegExp(`[-+×÷\\d(□xyXY[][-+×÷=≈<>:：/%.…·()[\\]□\\dxyXY${UNIT}]+`, 'g');
-const ASKS = new RegExp(`[\\d)xy%${UNIT}][-+×÷:：].|\\dx\\d|\\d.*□|□.*\\d|[xy%]=|≈|^[-+×÷][\\d.]+=$`, 'i');
+const ASKS = new RegExp(
+  `[\\d)xy%${UNIT}][-+×÷:：].|\\dx\\d|[^□]□[\\d(]|[-+×÷=<>].*□|□.*[-+×÷=<>]|[xy%]=|≈|^[-+×÷][\\d.]+=$`,
+  'i',
+);
 /** What an equals sign or an answer leaves in the print when a pen runs over it. */
 const CRUMBS = /(?<=[\d)□=\p{L}])[-:：/.…·(<>[]+$|(?<=\d[+×÷]\d+):.*$|(?<=^[\d.]+[-+×÷][\d.]+)[-/]?□$/u;
 const SURE = 0.85;

@@ -43,7 +43,10 @@ export function mendWords(words: readonly Token[], symbols: readonly Token[]): T
     if (!rival && isInSum && symbol.probability > SURE) tokens.push(symbol);
     if (!rival || rivals.length > 1) continue;
     if (isInSum && symbol.probability > 0.6 && MISTAKEN_FOR[symbol.text]?.includes(rival.text)) {
-      tokens[tokens.indexOf(rival)] = symbol;
+      tokens[tokens.indexOf(rival)] =
+        MATHS.test(rival.text) && rival.text !== 'x'
+          ? symbol
+          : { ...symbol, ...weigh(symbol, { ...rival, text: symbol.text }) };
     } else if (MATHS.test(rival.text) && rival.left === symbol.left && rival.right === symbol.right) {
       // The recogniser has seen far more real print, so the symbol reader cannot overrule it where it is sure.
       tokens[tokens.indexOf(rival)] = {
