@@ -1,9 +1,19 @@
 import { randomUUID } from 'node:crypto';
-import { DAY_MS, WHOLE_FRAME } from '@notebook/domain';
+import { DAY_MS, FREE_LIMITS, WHOLE_FRAME } from '@notebook/domain';
 import { describe, expect, test } from 'vitest';
 import { makePremium } from '../../apps/api/dev/accounts.ts';
 import { SAMPLE_QUESTION, sampleVision } from '../../apps/api/dev/sample-vision.ts';
-import { draftsOf, eventually, first, JPEG, newCapture, reaches, scan, syncAll } from './support/actions.ts';
+import {
+  addQuestion,
+  draftsOf,
+  eventually,
+  first,
+  JPEG,
+  newCapture,
+  reaches,
+  scan,
+  syncAll,
+} from './support/actions.ts';
 import { ENGINES } from './support/engines.ts';
 import { createWorld } from './support/world.ts';
 
@@ -165,7 +175,74 @@ test.each(['the day turns', 'the user subscribes'])(
   },
 );
 
-test("the tutor's later answer fills a saved question, except where the user typed", async () => {
+test('a refused capture goes on once its own question has taken the last free place', async () => {
+  const phone = await world.phone();
+  const [old] = await Promise.all(Array.from({ length: FREE_LIMITS.questions }, () => addQuestion(phone)));
+  const capture = await scan(phone, 'mistake', { boxes: 1 });
+  await phone.data.questions.saveDraft(capture.id, (await draftsOf(phone, capture))[0]!);
+  await world.signIn(phone, await world.user({ premium: false }));
+  expect(await phone.data.sync.now()).toMatchObject({ overLimit: 2 });
+
+  phone.fault = (request) => (request.startsWith('PUT /v1/captures') ? 'lose-request' : undefined);
+  await phone.data.questions.remove([old!.id]);
+  expect(await phone.data.sync.now({ endUndo: true })).toMatchObject({ overLimit: 1 });
+  phone.fault = () => undefined;
+
+  expect(await phone.data.sync.now()).toMatchObject({ overLimit: 0 });
+});
+
+test('correcting a misread text drops the answer that was calculated from it, and nothing typed', async () => {
+  const phone = await world.phone(await world.user());
+  const capture = await reaches(phone, await scan(phone, 'mistake', { boxes: 3 }), 'done');
+  const [misread, respaced, explained] = await draftsOf(phone, capture);
+  const { saveDraft } = phone.data.questions;
+  const text = '解方程 2x+3=17';
+
+  expect(await saveDraft(capture.id, misread!, { text })).toMatchObject({
+    correctAnswer: '',
+    explanation: '',
+    answerSource: 'none',
+    editedFields: ['text'],
+  });
+  expect(await saveDraft(capture.id, respaced!, { text: '解方程 2x + 3 = 11' })).toMatchObject({
+    correctAnswer: 'x=4',
+  });
+  await saveDraft(capture.id, explained!, { explanation: 'mine' });
+  expect(await saveDraft(capture.id, explained!, { text })).toMatchObject({ correctAnswer: '', explanation: 'mine' });
+});
+
+test('a typed question gets no answer that was calculated from another reading of its photo', async () => {
+  const phone = await world.phone();
+  const capture = await scan(phone, 'mistake', { boxes: 2 });
+  const [typed, labelled] = await draftsOf(phone, capture);
+  await phone.data.questions.saveDraft(capture.id, typed!, { text: '解方程 2x+3=17' });
+  await phone.data.questions.saveDraft(capture.id, labelled!, { text: '期中第五题' });
+
+  await world.signIn(phone, await world.user());
+
+  await first(phone.data.questions.all, (all) => all.every(({ blankImageKey }) => blankImageKey));
+  expect(await phone.data.questions.get([typed!.id, labelled!.id])).toMatchObject([
+    { correctAnswer: '', explanation: '' },
+    { correctAnswer: 'x=4' },
+  ]);
+});
+
+test("a guest's questions and pages are processed after an import on another phone", async () => {
+  const guest = await world.phone();
+  const capture = await scan(guest, 'mistake');
+  await guest.data.questions.saveDraft(capture.id, (await draftsOf(guest, capture))[0]!);
+  await scan(guest, 'paper');
+  const zip = guest.disk.bytesAt((await guest.data.archive.export()).file.uri);
+  const phone = await world.phone(await world.user());
+
+  for (const _ of [1, 2]) await phone.data.archive.import(phone.disk.temporary(zip));
+
+  expect(await first(phone.data.captures.observeRecent(9))).toHaveLength(2);
+  await first(phone.data.questions.all, ([each]) => each!.blankImageKey);
+  await first(phone.data.papers.all, ([each]) => each!.pages[0]!.restoredPageKey);
+});
+
+test("the tutor's later answer fills a saved question where nothing was typed, even if its capture is deleted", async () => {
   const phone = await world.phone(await world.user());
   let letTutorAnswer = () => {};
   script.tutorMayAnswer = new Promise((resolve) => {
@@ -176,6 +253,9 @@ test("the tutor's later answer fills a saved question, except where the user typ
   const [draft] = await draftsOf(phone, capture);
   script.unsolved = false;
   await phone.data.questions.saveDraft(capture.id, draft!, { text: 'as I typed it', myAnswer: '' });
+  await phone.data.captures.remove(capture.id);
+  await phone.data.sync.now();
+  expect(await phone.data.api.capture({ params: { id: capture.id } })).toMatchObject({ tutorPending: true });
 
   letTutorAnswer();
 
@@ -269,6 +349,24 @@ describe('papers', () => {
       expect(scanning.data.papers.all.value).toEqual(renaming.data.papers.all.value);
     },
   );
+
+  test('scanned pages survive a rename on a phone that has not heard of them', async () => {
+    const userId = await world.user();
+    const [renaming, scanning] = [await world.phone(userId), await world.phone(userId)];
+    const { paperId } = await reaches(scanning, await scan(scanning, 'paper'), 'done');
+    await syncAll(scanning, renaming);
+    renaming.fault = (request) => (request === 'GET /v1/sync/revision' ? 'lose-request' : undefined);
+    await renaming.restart();
+    const added = await scanning.data.captures.submit({ ...newCapture(scanning, 'paper'), paperId: paperId! });
+    await reaches(scanning, added, 'done');
+    await syncAll(scanning);
+
+    world.aheadMs += 60_000;
+    await renaming.data.papers.edit(paperId!, { title: 'Renamed' });
+    await syncAll(renaming, scanning);
+
+    expect(scanning.data.papers.all.value).toMatchObject([{ title: 'Renamed', pages: [{}, {}] }]);
+  });
 
   test('deleting a paper removes its files on phone and server, and spares a question boxed on it', async () => {
     const phone = await world.phone(await world.user({ premium: false }));

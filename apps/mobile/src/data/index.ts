@@ -6,6 +6,7 @@ export * from './hooks/questions.ts';
 export * from './hooks/session.ts';
 export { derivedId, newId } from './ids.ts';
 export { openAppData } from './open-app-data.ts';
+export { withoutStaleAnswer } from './questions/corrected-text.ts';
 export { countBySubject, filterQuestions } from './questions/filter.ts';
 export { outcomesOf } from './questions/history.ts';
 export * from './services/index.ts';

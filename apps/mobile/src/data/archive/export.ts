@@ -1,11 +1,13 @@
 import { MAX } from '@notebook/domain';
 import { strToU8 } from 'fflate';
 import { batchArray } from 'rxdb';
+import { requestOf } from '../captures/row.ts';
 import { type Context, notebookFolder } from '../context.ts';
 import type { Media } from '../media/media.ts';
 import { paperKeys } from '../papers/row.ts';
 import { questionKeys } from '../questions/row.ts';
 import { type ExportedArchive, MediaUnavailableError, type OnProgress } from '../services/index.ts';
+import type { Store } from '../store/store.ts';
 import { idsOf } from '../store/table.ts';
 import { isShown } from '../sync/synced-row.ts';
 import {
@@ -14,6 +16,7 @@ import {
   MANIFEST,
   type Manifest,
   RECORD_KINDS,
+  RECORD_SCHEMAS,
   type Records,
   recordFile,
   VERSION,
@@ -25,15 +28,32 @@ export function exportPath(notebookId: string): string {
   return `${notebookFolder(notebookId)}/export.zip`;
 }
 
+/** The captures that questions and pages still wait for, as all of a guest's do. */
+async function awaitedCaptures(
+  store: Store,
+  { questions, papers }: Omit<Records, 'captures'>,
+): Promise<Records['captures']> {
+  const waiting = [
+    ...questions.filter(({ draftRevision }) => draftRevision === 0),
+    ...papers.flatMap(({ pages }) => pages.filter(({ restoredPageKey }) => !restoredPageKey)),
+  ];
+  const rows = await store.captures.rows([...new Set(waiting.map(({ captureId }) => captureId))]);
+  return rows.filter(requestOf).map((row) => RECORD_SCHEMAS.captures.parse({ ...requestOf(row), id: row.id }));
+}
+
 export async function exportArchive(context: Context, media: Media, onProgress?: OnProgress): Promise<ExportedArchive> {
   const { store, clock, ports, notebookId } = context;
   const rows = (await store.questions.rows(idsOf(store.questions.where(({ shown }) => shown)))).filter(isShown);
-  const records: Records = {
+  const saved = {
     questions: rows.map(({ record }) => record),
     attempts: rows.flatMap(({ attempts }) => attempts),
     papers: store.papers.where(({ shown }) => shown).map(({ paper }) => paper),
   };
-  const keys = [...new Set([...records.questions.flatMap(questionKeys), ...records.papers.flatMap(paperKeys)])];
+  const records: Records = { ...saved, captures: await awaitedCaptures(store, saved) };
+  const photoKeys = records.captures.flatMap(({ photos }) => photos.map(({ imageKey }) => imageKey));
+  const keys = [
+    ...new Set([...saved.questions.flatMap(questionKeys), ...saved.papers.flatMap(paperKeys), ...photoKeys]),
+  ];
   const manifest: Manifest = { format: FORMAT, version: VERSION, exportedAt: clock.now() };
   const path = exportPath(notebookId);
   let missingFiles = 0;

@@ -1,4 +1,11 @@
-import { attemptSchema, instantSchema, paperSchema, questionSchema } from '@notebook/domain';
+import {
+  attemptSchema,
+  captureRequestSchema,
+  idSchema,
+  instantSchema,
+  paperSchema,
+  questionSchema,
+} from '@notebook/domain';
 import { z } from 'zod';
 
 export const FORMAT = 'scanned-mistake-notebook';
@@ -15,7 +22,12 @@ export const manifestSchema = z.object({
 export type Manifest = z.infer<typeof manifestSchema>;
 
 /** Each is a file `{name}.jsonl`, with one record a line. */
-export const RECORD_SCHEMAS = { questions: questionSchema, attempts: attemptSchema, papers: paperSchema };
+export const RECORD_SCHEMAS = {
+  questions: questionSchema,
+  attempts: attemptSchema,
+  papers: paperSchema,
+  captures: captureRequestSchema.extend({ id: idSchema }),
+};
 export type RecordKind = keyof typeof RECORD_SCHEMAS;
 export type Records = { [Kind in RecordKind]: z.infer<(typeof RECORD_SCHEMAS)[Kind]>[] };
 

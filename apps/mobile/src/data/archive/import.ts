@@ -2,9 +2,10 @@ import { type Attempt, MAX, type MediaKey, mediaKeySchema } from '@notebook/doma
 import { strFromU8 } from 'fflate';
 import { batchArray } from 'rxdb';
 import type { z } from 'zod';
+import { captureRow } from '../captures/row.ts';
 import type { Context } from '../context.ts';
 import { derivedId } from '../ids.ts';
-import { keysOfRecords } from '../media/keys-in-use.ts';
+import { usedIn } from '../media/keys-in-use.ts';
 import type { Media } from '../media/media.ts';
 import { paperRow } from '../papers/row.ts';
 import { questionRow, withNewAttempts } from '../questions/row.ts';
@@ -105,7 +106,7 @@ async function unpack(
 }
 
 /** A record that the notebook has is left as it is, and gains only the attempts that it lacks. */
-async function addRecords({ questions, papers }: Store, records: Records): Promise<ImportedArchive> {
+async function addRecords({ questions, papers, captures }: Store, records: Records): Promise<ImportedArchive> {
   const counts = { questions: 0, papers: 0, skipped: 0 };
   const attemptsOf = new Map<string, Attempt[]>(records.questions.map(({ id }) => [id, []]));
   for (const attempt of records.attempts) attemptsOf.get(attempt.questionId)?.push(attempt);
@@ -136,6 +137,13 @@ async function addRecords({ questions, papers }: Store, records: Records): Promi
     counts[row && !row.hidden ? 'skipped' : 'papers'] += 1;
     return row ? { ...row, hidden: false } : paperRow(incoming.get(id)!, true);
   });
+
+  const requests = new Map(records.captures.map(({ id, ...request }) => [id, request]));
+  await captures.upsert(requests.keys(), (row, id) => {
+    const request = requests.get(id)!;
+    const queued = { ...request, paperId: request.paperId && usableId(papers.summaries, request.paperId) };
+    return row ?? captureRow(id, { queued, errand: 'submit' });
+  });
   return counts;
 }
 
@@ -150,8 +158,8 @@ export function importArchive(
     try {
       return await addRecords(context.store, await unpack(context, media, uri, copied, onProgress));
     } finally {
-      const inUse = keysOfRecords(context.store);
-      for (const key of copied) if (!inUse.has(key)) await media.remove(key);
+      const isUsed = usedIn(context.store);
+      for (const key of copied) if (!isUsed(key)) await media.remove(key);
     }
   });
 }

@@ -9,7 +9,7 @@ import { isRefusal } from '../session/api-client.ts';
 import { Chore } from '../support/chore.ts';
 import { withSavedWholePages } from './drafts.ts';
 import { type CaptureRow, type CaptureSummary, requestOf, withServerCapture } from './row.ts';
-import { hasUnsentRecords, savedIn } from './settle.ts';
+import { hasUnsentRecords, holdsItsPlace, savedIn } from './settle.ts';
 
 export interface Progress {
   uploaded: Set<MediaKey>;
@@ -64,7 +64,8 @@ export class CaptureQueue {
   private isDue(id: string): boolean {
     const capture = this.context.store.captures.summaries.get(id);
     if (!capture?.errand || !capture.filed || this.context.link.value !== 'connected') return false;
-    return !capture.refusal || this.account.roomOnServer(capture.refusal) > 0;
+    const { refusal } = capture;
+    return !refusal || this.account.roomOnServer(refusal) > 0 || holdsItsPlace(this.context.store, capture);
   }
 
   private async attempt(id: string, progress: Progress): Promise<void> {

@@ -31,6 +31,7 @@ export interface CaptureSummary extends Pick<CaptureRow, 'id' | 'errand' | 'refu
   paperId: string | null;
   costsScan: boolean;
   restoredPages: number;
+  tutorPending: boolean;
   /** The revisions of the drafts that the tutor has added to. */
   revised: Record<string, number>;
   /** The stored pages that it has yet to be read from. All its other files are in the folder of its id. */
@@ -53,7 +54,7 @@ export function statusOf({ errand, failure, server }: CaptureRow): Capture['stat
 }
 
 export const captureSummariser: Summariser<CaptureRow, CaptureSummary> = {
-  version: 1,
+  version: 2,
   summarise(row) {
     const request = requestOf(row);
     const status = statusOf(row);
@@ -71,6 +72,7 @@ export const captureSummariser: Summariser<CaptureRow, CaptureSummary> = {
       paperId: request?.mode === 'paper' ? request.paperId : null,
       costsScan: request?.fromStoredPages === false,
       restoredPages: row.server?.pages.length ?? 0,
+      tutorPending: row.server?.tutorPending ?? false,
       revised: Object.fromEntries(revised.map(({ id, revision }) => [id, revision])),
       borrowedKeys: request?.fromStoredPages && status !== 'done' ? request.photos.map(({ imageKey }) => imageKey) : [],
     };

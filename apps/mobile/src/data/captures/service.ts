@@ -35,6 +35,17 @@ export async function openCaptures(context: Context, media: Media, queue: Captur
   const table = store.captures;
   const newestFirst = listNewestFirst(table);
 
+  /** One pass over the questions serves every capture in a list. */
+  let savedFrom: Set<string> | undefined;
+  store.questions.changes.subscribe(() => {
+    savedFrom = undefined;
+  });
+
+  function hasSavedQuestion(id: string): boolean {
+    savedFrom ??= new Set([...store.questions.summaries.values()].map(({ captureId }) => captureId));
+    return savedFrom.has(id);
+  }
+
   function waitReason({ id, refusal }: CaptureRow): WaitReason {
     if (link.value !== 'connected') return link.value;
     if (refusal) return `limit-${refusal}`;
@@ -64,7 +75,7 @@ export async function openCaptures(context: Context, media: Media, queue: Captur
       thumbnailKey: pages[0]?.thumbnailKey ?? photos[0]!.imageKey,
       draftCount: server ? draftsOf(server, savedIn(store)).length : 0,
       tutorPending: server?.tutorPending ?? false,
-      reviewed: row.reviewed || store.questions.where(({ captureId }) => captureId === id).length > 0,
+      reviewed: row.reviewed || hasSavedQuestion(id),
     };
   }
 

@@ -1,7 +1,7 @@
 import type { Context } from '../context.ts';
 import type { Store } from '../store/store.ts';
 import { idsOf } from '../store/table.ts';
-import { usableId, withRecord } from '../sync/synced-row.ts';
+import { type SyncedSummary, usableId, withRecord } from '../sync/synced-row.ts';
 import { draftsOf, type IsSaved } from './drafts.ts';
 import { type CaptureSummary, captureRow } from './row.ts';
 import { takeInDraft, takeInPages } from './take-in.ts';
@@ -49,13 +49,18 @@ export function hasUnsentRecords({ questions, papers }: Store, { id, paperId }: 
   return questions.where((question) => question.captureId === id && question.unsent && !question.deleted).length > 0;
 }
 
-/** A question saved from the photo still gets its blank image after the user has cleared the capture away. */
+/** The API asks no room of a capture whose question or paper it holds, though that may have taken the last place. */
+export function holdsItsPlace({ questions, papers }: Store, { id, paperId, refusal }: CaptureSummary): boolean {
+  const isSent = ({ unsent, deleted }: SyncedSummary): boolean => !unsent && !deleted;
+  if (refusal === 'papers') return papers.where((paper) => paper.id === paperId).some(isSent);
+  return refusal === 'questions' && questions.where(({ captureId }) => captureId === id).some(isSent);
+}
+
+/** A saved question still gets its blank image and the tutor's answer after the user has cleared the capture away. */
 function isStillNeeded(store: Store, capture: CaptureSummary): boolean {
   if (capture.onServer && hasUnsentRecords(store, capture)) return true;
-  const unread = store.questions.where(
-    ({ captureId, draftRevision, deleted }) => captureId === capture.id && draftRevision === 0 && !deleted,
-  );
-  return unread.length > 0 && capture.status !== 'failed';
+  const saved = store.questions.where(({ captureId, deleted }) => captureId === capture.id && !deleted);
+  return capture.status !== 'failed' && saved.some(({ draftRevision }) => draftRevision === 0 || capture.tutorPending);
 }
 
 async function buryUnwanted({ store, link }: Context): Promise<void> {

@@ -1,5 +1,6 @@
 import { addRotation, type Capture, type Draft, type Paper, type PaperPage, type Question } from '@notebook/domain';
-import { judge } from '@notebook/marking';
+import { judge, solve } from '@notebook/marking';
+import { withoutStaleAnswer } from '../questions/corrected-text.ts';
 import { byId } from '../store/table.ts';
 import { automaticStamp } from '../sync/synced-row.ts';
 
@@ -7,7 +8,9 @@ import { automaticStamp } from '../sync/synced-row.ts';
 export function takeInDraft(question: Question, { revision, content, images }: Draft): Question {
   if (question.deleted || revision <= question.draftRevision) return question;
   const typed = Object.fromEntries(question.editedFields.map((field) => [field, question[field]]));
-  const read = { ...content };
+  // A typed text that calculation cannot answer may be only a name for the question, which the reading then answers.
+  const isRetyped = 'text' in typed && solve(question.text, 'en') !== null;
+  const read = { ...(isRetyped ? withoutStaleAnswer(content, question.text) : content) };
   if ('correctAnswer' in typed) {
     read.answerSource = question.answerSource;
     const { text, correctAnswer, subject } = content;

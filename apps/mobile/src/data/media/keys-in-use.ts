@@ -2,10 +2,18 @@ import type { MediaKey } from '@notebook/domain';
 import { paperKeys } from '../papers/row.ts';
 import { questionKeys } from '../questions/row.ts';
 import type { Store } from '../store/store.ts';
+import { folderOf } from './media.ts';
 
 export function keysOfRecords({ questions, papers }: Store): Set<MediaKey> {
   const keys = new Set<MediaKey>();
   for (const question of questions.summaries.values()) for (const key of questionKeys(question)) keys.add(key);
   for (const { paper } of papers.summaries.values()) for (const key of paperKeys(paper)) keys.add(key);
   return keys;
+}
+
+/** Tells whether a question, paper or capture uses a file. A capture uses all that is in its folder. */
+export function usedIn(store: Store): (key: MediaKey) => boolean {
+  const keys = keysOfRecords(store);
+  for (const { borrowedKeys } of store.captures.summaries.values()) for (const key of borrowedKeys) keys.add(key);
+  return (key) => keys.has(key) || store.captures.summaries.get(folderOf(key))?.deleted === false;
 }

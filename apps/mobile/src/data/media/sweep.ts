@@ -6,7 +6,7 @@ import { questionKeys } from '../questions/row.ts';
 import type { SheetService } from '../services/index.ts';
 import type { Change } from '../store/table.ts';
 import { Chore } from '../support/chore.ts';
-import { keysOfRecords } from './keys-in-use.ts';
+import { usedIn } from './keys-in-use.ts';
 import { folderOf, type Media } from './media.ts';
 
 const EVERY_FOLDER = '';
@@ -21,12 +21,10 @@ export function startSweep({ store, undoWindows, lifetime }: Context, media: Med
 
   async function removeUnused(keys: readonly MediaKey[]): Promise<boolean> {
     if (undoWindows.heldIds().size > 0) return false;
-    const inUse = keysOfRecords(store);
-    for (const { borrowedKeys } of store.captures.summaries.values()) for (const key of borrowedKeys) inUse.add(key);
-    for (const { pdfKey } of sheets.all.value) inUse.add(pdfKey);
+    const isUsed = usedIn(store);
+    const sheetKeys = new Set(sheets.all.value.map(({ pdfKey }) => pdfKey));
     for (const key of keys) {
-      const used =
-        inUse.has(key) || media.lent.has(key) || store.captures.summaries.get(folderOf(key))?.deleted === false;
+      const used = isUsed(key) || sheetKeys.has(key) || media.lent.has(key);
       if (!used && !lifetime.closed && mediaKeySchema.safeParse(key).success) await media.remove(key);
     }
     return true;

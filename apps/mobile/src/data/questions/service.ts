@@ -18,6 +18,7 @@ import { listNewestFirst } from '../store/newest-first.ts';
 import { cleanEdit } from '../support/clean-edit.ts';
 import { createDeletion } from '../sync/deletion.ts';
 import { editStamp, isShown, usableId, withRecord } from '../sync/synced-row.ts';
+import { withoutStaleAnswer } from './corrected-text.ts';
 import { draftFromGradeItem } from './from-grade-item.ts';
 import { type QuestionRow, questionRow, withNewAttempts } from './row.ts';
 
@@ -55,7 +56,8 @@ export function createQuestions(context: Context, media: Media): QuestionService
   }
 
   function edited(row: QuestionRow, edit: QuestionEdit): QuestionRow {
-    const record = editQuestion(row.record, questionEditSchema.parse(cleanEdit(edit)));
+    const typed = questionEditSchema.parse(cleanEdit(edit));
+    const record = editQuestion(withoutStaleAnswer(row.record, typed.text), typed);
     if (row.record.deleted || deepEqual(record, row.record)) return row;
     return withRecord(row, { ...record, updatedAt: editStamp(record.updatedAt, clock.nowMs()) });
   }
