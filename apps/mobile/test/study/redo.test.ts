@@ -1,6 +1,6 @@
-import { addDays } from '@notebook/domain';
+import { addDays, UNCLASSIFIED } from '@notebook/domain';
 import { expect, test } from 'vitest';
-import { answerOf } from '../../src/features/notebook/answer.ts';
+import { answerOf, withUnsavedEdit } from '../../src/features/notebook/answer.ts';
 import { faceOf, withBlanksEmptied } from '../../src/features/notebook/face.ts';
 import { keysFor, withKey } from '../../src/features/redo/answer-keys.ts';
 import { changeTurn, leaveTurn, startSession, turnsLeft } from '../../src/features/redo/session.ts';
@@ -53,6 +53,17 @@ test('calculation fills in a missing answer, but neither overrules nor explains 
     explanation: '',
   });
   expect(answerOf({ ...typedByGuest, text: '谁写了《静夜思》？' }, 'zh').correctAnswer).toBe('');
+});
+
+test('in a form, a calculated answer follows the corrected text unless the user types another', () => {
+  const answer = { correctAnswer: '57', explanation: '36+21=57', answerSource: 'calculation' } as const;
+  const misread = { ...UNCLASSIFIED, ...answer, text: '36+21=', myAnswer: '53', slip: null };
+  expect(withUnsavedEdit(misread, { text: '36+27=' }, 'zh')).toMatchObject({
+    correctAnswer: '63',
+    explanation: expect.stringContaining('63'),
+  });
+  expect(withUnsavedEdit(misread, { text: '36+27=', correctAnswer: '' }, 'zh').correctAnswer).toBe('');
+  expect(withUnsavedEdit(misread, { note: 'carry' }, 'zh')).toMatchObject(answer);
 });
 
 test.each([

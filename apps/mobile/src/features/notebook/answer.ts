@@ -1,5 +1,6 @@
-import type { Language, Question } from '@notebook/domain';
+import type { Language, Question, QuestionContent, QuestionEdit } from '@notebook/domain';
 import { judge, solve } from '@notebook/marking';
+import { withoutStaleAnswer } from '../../data/index.ts';
 
 export type Answer = Pick<Question, 'correctAnswer' | 'explanation' | 'answerSource'>;
 
@@ -12,4 +13,15 @@ export function answerOf(question: Answer & Pick<Question, 'text'>, language: La
   const worked = { ...stored, explanation: stored.explanation || solution.explanation };
   if (!stored.correctAnswer) return { ...worked, correctAnswer: solution.answer };
   return judge({ question: text, expected: '', given: correctAnswer }) === 'right' ? worked : stored;
+}
+
+/** What a form shows while `edit` is unsaved. A calculated answer follows the text as it is corrected. */
+export function withUnsavedEdit(
+  content: QuestionContent,
+  edit: QuestionEdit,
+  language: Language,
+): QuestionContent & Pick<Question, 'note'> {
+  const kept = withoutStaleAnswer(content, edit.text);
+  const shown = { note: '', ...kept, ...edit };
+  return kept === content ? shown : { ...shown, ...answerOf(shown, language), ...edit };
 }
