@@ -1,10 +1,11 @@
 import type { Question, QuestionEdit } from '@notebook/domain';
 import { type ReactElement, useState } from 'react';
 import { useData } from '../../data/index.ts';
-import { useCommonStrings } from '../../i18n/index.ts';
+import { useCommonStrings, useLanguage } from '../../i18n/index.ts';
 import { type ScreenProps, useNavigator } from '../../navigation/routes.ts';
 import { Button, Card, Screen, useDiscardGuard } from '../../ui/index.ts';
 import { QuestionForm } from '../review/question-form.tsx';
+import { withUnsavedEdit } from './answer.ts';
 import { useDetailStrings } from './detail-strings.ts';
 import { QuestionPicture } from './question-picture.tsx';
 import { WithQuestion } from './with-question.tsx';
@@ -17,6 +18,7 @@ export function EditQuestionScreen({ route }: ScreenProps<'EditQuestion'>): Reac
 function Editor({ question }: { question: Question }): ReactElement {
   const t = useDetailStrings();
   const common = useCommonStrings();
+  const language = useLanguage();
   const navigator = useNavigator();
   const { questions } = useData();
   const [edit, setEdit] = useState<QuestionEdit>({});
@@ -35,7 +37,7 @@ function Editor({ question }: { question: Question }): ReactElement {
         <QuestionPicture original question={question} />
       </Card>
       <QuestionForm
-        value={{ ...question, ...edit }}
+        value={withUnsavedEdit(question, edit, language)}
         onChange={(change) => setEdit((before) => ({ ...before, ...change }))}
       />
     </Screen>

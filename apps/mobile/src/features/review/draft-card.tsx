@@ -4,7 +4,7 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Eraser from 'lucide-react-native/icons/eraser';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useCommonStrings } from '../../i18n/index.ts';
+import { useCommonStrings, useLanguage } from '../../i18n/index.ts';
 import { blankOf, Picture, plainPicture, readingWidth } from '../../pictures/index.ts';
 import { MathText } from '../../typeset/index.ts';
 import {
@@ -22,6 +22,7 @@ import {
   Tool,
   Touchable,
 } from '../../ui/index.ts';
+import { withUnsavedEdit } from '../notebook/answer.ts';
 import { AnswerLines } from './answer-lines.tsx';
 import { AnswerSourceTag } from './answer-source.tsx';
 import { QuestionForm, type QuestionFormValue } from './question-form.tsx';
@@ -51,7 +52,7 @@ export function DraftCard({
   const [editing, setEditing] = useState(false);
   const { images, content } = draft;
 
-  const value = { ...content, note: '', ...edit };
+  const value = withUnsavedEdit(content, edit, useLanguage());
   const source =
     view === 'blank'
       ? blankOf({ ...images, strokes: edit.strokes })
