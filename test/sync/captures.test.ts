@@ -395,6 +395,22 @@ describe('papers', () => {
     expect([account, phone.data.account].map(({ standing }) => standing.value.used.scans)).toEqual([1, 1]);
   });
 
+  test('removing the last page that waits for a capture ends the capture, unless it is undone', async () => {
+    const phone = await world.phone();
+    const { papers, captures, account, sync } = phone.data;
+    const { paperId } = await scan(phone, 'paper');
+    const { photos } = await captures.submit({ ...newCapture(phone, 'paper'), paperId: paperId! });
+    const undo = await papers.removePage(paperId!, photos[0]!.id);
+    await undo();
+    await sync.now({ endUndo: true });
+    expect(account.standing.value.used.scans).toBe(2);
+
+    await papers.removePage(paperId!, photos[0]!.id);
+    await sync.now({ endUndo: true });
+
+    expect(account.standing.value.used.scans).toBe(1);
+  });
+
   test('deleting the only capture of a pending paper deletes the paper', async () => {
     const phone = await world.phone();
     await phone.data.captures.remove((await scan(phone, 'paper', { photos: 2 })).id);

@@ -114,8 +114,15 @@ export function createPapers(context: Context, media: Media): PaperService {
       const before = table.summaries.get(id)?.paper.pages ?? [];
       const page = byId(before).get(pageId);
       if (!page) return async () => false;
+      const awaitsItsCapture = (each: PaperPage): boolean => each.captureId === page.captureId && !each.restoredPageKey;
+      const wasLastWaiting = awaitsItsCapture(page) && before.filter(awaitsItsCapture).length === 1;
       const undo = undoWindows.open({
         ids: [id],
+        // A capture that no page waits for would cost a scan for nothing, and no screen would offer to delete it.
+        async commit() {
+          if (!wasLastWaiting || table.summaries.get(id)?.paper.pages.some(awaitsItsCapture)) return;
+          await store.captures.update([page.captureId], (row) => ({ ...row, hidden: true }));
+        },
         async revert() {
           await editPages(id, (pages) => withPageAt(pages, page, before.indexOf(page)));
           return !table.summaries.get(id)?.deleted;
