@@ -30,7 +30,7 @@ export const useCaptureStrings = defineStrings('captures', {
     'wait.guestHomework': 'Sign in to have this graded. Until then, nothing leaves this phone.',
     'wait.expired': 'Your session has ended. The photo is safe, and is sent once you sign in again.',
     'wait.offline': 'Pending: you are offline. The photo is safe, and is processed as soon as you reconnect.',
-    'wait.retrying': 'Pending: the server cannot be reached. The photo is safe, and sending is tried again shortly.',
+    'wait.retrying': 'Pending: the server cannot be reached. The photo is safe, and will be sent again shortly.',
     'wait.limit-scans': 'Pending: today’s free scans are used up. This goes ahead tomorrow, or now with Premium.',
     'wait.limit-questions': 'Pending: the free notebook is full. Delete some questions, or get Premium.',
     'wait.limit-papers': 'Pending: the free plan has no room for another paper. Delete one, or get Premium.',

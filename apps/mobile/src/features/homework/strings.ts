@@ -3,7 +3,7 @@ import { defineStrings } from '../../i18n/index.ts';
 export const useStrings = defineStrings('homework', {
   en: {
     score: 'Score: {{score}} out of {{total}}',
-    allRight: 'All right. Well done!',
+    allRight: 'All correct. Well done!',
     share: '{{percent}}% right',
     wrongCount: '{{count}} wrong',
     unscoredCount: '{{count}} left out of the score',

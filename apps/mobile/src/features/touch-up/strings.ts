@@ -11,7 +11,7 @@ export const useStrings = defineStrings('touch-up', {
     'hint.erase': 'Brush over any handwriting that is left. Two fingers zoom.',
     'hint.restore': 'The original shows faintly. Brush over what you want back.',
     'hint.move': 'Drag to move the picture.',
-    full: 'This picture holds no more strokes. Undo some to go on.',
+    full: 'This picture holds no more strokes. Undo some to continue.',
     size: 'Brush size',
     'size.small': 'Small brush',
     'size.medium': 'Medium brush',
