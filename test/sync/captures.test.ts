@@ -284,7 +284,7 @@ test('wrong homework items become questions once, with images that reach another
 });
 
 describe('papers', () => {
-  test('a paper exists at once, and takes in its restored pages without losing edits made meanwhile', async () => {
+  test('a paper exists at once, and takes in its restored pages upright and as they were arranged meanwhile', async () => {
     const phone = await world.phone(await world.user());
     const { papers, captures } = phone.data;
     phone.setOnline(false);
@@ -305,7 +305,7 @@ describe('papers', () => {
     expect(paper).toMatchObject({
       title: '数学单元测试',
       subject: 'math',
-      pages: [{ id: two, rotation: 90 }, { id: one }],
+      pages: [{ id: two, rotation: 0 }, { id: one }],
     });
   });
 

@@ -1,4 +1,4 @@
-import { addRotation, type Capture, type Draft, type Paper, type PaperPage, type Question } from '@notebook/domain';
+import type { Capture, Draft, Paper, PaperPage, Question } from '@notebook/domain';
 import { judge, solve } from '@notebook/marking';
 import { withoutStaleAnswer } from '../questions/corrected-text.ts';
 import { byId } from '../store/table.ts';
@@ -33,14 +33,12 @@ export function takeInDraft(question: Question, { revision, content, images }: D
 /** A paper with those of its pending pages that the capture has restored, and a title and subject if it has none. */
 export function takeInPages(paper: Paper, capture: Capture): Paper {
   const restored = byId(capture.pages);
-  const photos = byId(capture.photos);
   const pages = paper.pages.map((page): PaperPage => {
     const result = page.restoredPageKey === null && restored.get(page.id);
     if (!result) return page;
     const { textHeightPx: _, ...images } = result;
-    // The server has applied the crop's rotation; any turn made since then remains.
-    const rotation = addRotation(page.rotation, -photos.get(page.id)!.rotation);
-    return { ...page, ...images, rotation, split: page.split || images.gutter !== null, strokes: [] };
+    // The server turns a page upright by its text, so a turn that set the photo upright would now tip it over.
+    return { ...page, ...images, rotation: 0, split: page.split || images.gutter !== null, strokes: [] };
   });
   if (pages.every((page, index) => page === paper.pages[index])) return paper;
   // The suggestion is read from the first photo, and so is taken in once, with that page.
