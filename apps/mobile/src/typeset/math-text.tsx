@@ -2,8 +2,13 @@ import { splitFormulas } from '@notebook/domain';
 import { lazy, type ReactElement, Suspense } from 'react';
 import { Text, type TextProps } from '../ui/index.ts';
 
-// The typesetter is large, so it loads with the first formula and not with the app.
-const TypesetText = lazy(() => import('./typeset-text.tsx'));
+const LONGEST_WAIT_MS = 1000;
+
+// The typesetter is large, so it loads once the screen that holds the first formula has been drawn.
+const TypesetText = lazy(async () => {
+  await new Promise((resolve) => requestIdleCallback(resolve, { timeout: LONGEST_WAIT_MS }));
+  return import('./typeset-text.tsx');
+});
 
 export interface MathTextProps extends Omit<TextProps, 'children'> {
   /** Keeps fractions within an ordinary line. Previews do so by default; set it when other text shares the line. */
