@@ -5,6 +5,8 @@ import { type CharacterPairs, isHan } from './character-pairs.ts';
 
 const PAIR_WEIGHT = 0.9;
 const COMMONNESS_WEIGHT = 0.2;
+/** A spelling question prints wrong characters on purpose, so a plain one is never changed. */
+const BEYOND_DOUBT = 0.9;
 
 /**
  * A recogniser for print, which settles doubts between Chinese characters by their neighbours. It must never read
@@ -37,9 +39,10 @@ interface Path {
 export function withLikeliestWords({ region, characters }: TextLine, pairs: CharacterPairs): TextLine {
   let paths: Path[] = [];
   for (const character of characters) {
-    const choices = isHan(character.text)
-      ? [character, ...character.alternatives.filter(({ text }) => isHan(text))]
-      : [character];
+    const choices =
+      isHan(character.text) && character.probability < BEYOND_DOUBT
+        ? [character, ...character.alternatives.filter(({ text }) => isHan(text))]
+        : [character];
     paths = choices.map((choice) => {
       const through = (path: Path): number => path.score + PAIR_WEIGHT * pairs.affinity(path.choice.text, choice.text);
       const before = cheapest(paths, (path) => -through(path));

@@ -21,7 +21,7 @@ interface Drawing extends Rect {
 
 const WIDE_GAP = 1.3;
 const SURE = 0.8;
-const LABELLED = /^([A-E][.、,，]|\d{1,2}[.、](?!\d)|\(\d\)|[①-⑨]|\( \))./;
+const LABELLED = /^([A-E][.、,，]|\d{1,2}[.、](?!\d)|\(\d\)|[①-⑨]|\( \)).|^[A-E][.、]$/;
 const ENDS_A_QUESTION = /\( \)|(\p{Script=Han}|____|[a-z]{2})[。？?.]$/u;
 /** What the recogniser makes of a stray stroke. */
 const STROKES = /^[1lIi|一丨丿卜人()\P{Letter}]+$/u;
