@@ -368,6 +368,25 @@ describe('papers', () => {
     expect(scanning.data.papers.all.value).toMatchObject([{ title: 'Renamed', pages: [{}, {}] }]);
   });
 
+  test('a removed page stays removed after a later rename on another phone, unless that was undone', async () => {
+    const userId = await world.user();
+    const [renaming, removing] = [await world.phone(userId), await world.phone(userId)];
+    const { paperId, photos } = await reaches(removing, await scan(removing, 'paper', { photos: 2 }), 'done');
+    await syncAll(removing, renaming);
+    renaming.setOnline(false);
+    await (await removing.data.papers.removePage(paperId!, photos[0]!.id))();
+    await removing.data.papers.removePage(paperId!, photos[1]!.id);
+    await syncAll(removing);
+
+    world.aheadMs += 60_000;
+    await renaming.data.papers.edit(paperId!, { title: 'Renamed' });
+    renaming.setOnline(true);
+    await syncAll(renaming, removing);
+
+    for (const { data } of [renaming, removing])
+      expect(data.papers.all.value).toMatchObject([{ title: 'Renamed', pages: [{ id: photos[0]!.id }] }]);
+  });
+
   test('deleting a paper removes its files on phone and server, and spares a question boxed on it', async () => {
     const phone = await world.phone(await world.user({ premium: false }));
     const { papers, captures, questions, media, account } = phone.data;

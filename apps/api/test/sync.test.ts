@@ -1,11 +1,12 @@
-import { type BrushStroke, DAY_MS, dayIn, MAX, type Question, toInstant } from '@notebook/domain';
+import { randomUUID } from 'node:crypto';
+import { type BrushStroke, DAY_MS, dayIn, MAX, type PaperPage, type Question, toInstant } from '@notebook/domain';
 import fc from 'fast-check';
 import { sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
 import { makePremium } from '../dev/accounts.ts';
 import { merge, type Version } from '../src/modules/sync/last-write-wins.ts';
 import { questions } from '../src/modules/sync/questions.ts';
-import { anAttempt, aPaper, aQuestion, minute } from './support/records.ts';
+import { aKey, anAttempt, aPaper, aQuestion, minute } from './support/records.ts';
 import { EVERYTHING, PATIENTLY, useTestApi } from './support/test-api.ts';
 
 const api = await useTestApi();
@@ -210,6 +211,45 @@ describe('free limits', () => {
     const [renamed, extra] = [{ ...papers[0]!, title: '期末', updatedAt: minute(1) }, aPaper()];
     expect((await push(renamed, extra)).refused).toEqual([{ id: extra.id, code: 'limit-papers' }]);
     expect((await phone.call('pullPapers', EVERYTHING)).documents).toEqual([...papers.slice(1), renamed]);
+  });
+});
+
+describe("a paper's pages", () => {
+  const newPage = (): PaperPage => ({
+    id: randomUUID(),
+    captureId: randomUUID(),
+    pageKey: aKey(),
+    restoredPageKey: null,
+    thumbnailKey: aKey(),
+    size: { width: 600, height: 800 },
+    gutter: null,
+    rotation: 0,
+    split: false,
+    strokes: [],
+  });
+
+  test.each(['012', '021', '102', '120', '201', '210'])('go only when removed, pushed in order %s', async (order) => {
+    const phone = await newPhone();
+    const [kept, removed, added] = [newPage(), newPage(), newPage()];
+    const paper = aPaper({ pages: [kept, removed] });
+    const versions = [
+      { ...paper, pages: [kept, removed, added], updatedAt: minute(1) },
+      { ...paper, pages: [kept], removedPageIds: [removed.id], updatedAt: minute(2) },
+      { ...paper, title: '期末', pdfKey: aKey('pdf'), updatedAt: minute(3) },
+    ];
+    for (const at of order.repeat(2)) await phone.call('pushPapers', { body: { documents: [versions[Number(at)]!] } });
+    expect((await phone.call('pullPapers', EVERYTHING)).documents).toMatchObject([
+      { title: '期末', pages: [kept, added], pdfKey: null },
+    ]);
+  });
+
+  test('are never cut to fit: the push that would make too many is refused', async () => {
+    const phone = await newPhone();
+    const full = aPaper({ pages: Array.from({ length: MAX.pages }, newPage) });
+    const documents = [full, { ...full, pages: [newPage()], updatedAt: minute(1) }];
+    const { refused } = await phone.call('pushPapers', { body: { documents } });
+    expect(refused).toEqual([{ id: full.id, code: 'too-large' }]);
+    expect((await phone.call('pullPapers', EVERYTHING)).documents).toEqual([full]);
   });
 });
 

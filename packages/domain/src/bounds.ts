@@ -4,6 +4,7 @@ export const MAX = {
   pdfBytes: 100 * 2 ** 20,
   photoPixels: 50_000_000,
   pages: 100,
+  removedPages: 1000,
   boxesPerPhoto: 50,
   textLength: 10_000,
   answerLength: 2_000,

@@ -2,11 +2,13 @@ import { type Migration, Migrator } from 'kysely';
 import type { Database } from './database.ts';
 import * as notebook from './migrations/0001-notebook.ts';
 import * as accounts from './migrations/0002-accounts.ts';
+import * as pages from './migrations/0003-pages.ts';
 
 /** Applied in the order of their names. A released migration is never edited. */
 const MIGRATIONS: Record<string, Migration> = {
   '0001-notebook': notebook,
   '0002-accounts': accounts,
+  '0003-pages': pages,
 };
 
 export async function migrate(db: Database): Promise<void> {

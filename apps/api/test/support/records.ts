@@ -42,7 +42,8 @@ export function anAttempt(questionId: string, fields: Partial<Attempt> = {}): At
 }
 
 export function aPaper(fields: Partial<Paper> = {}): Paper {
-  return { id: randomUUID(), title: '期中试卷', subject: 'math', pages: [], pdfKey: null, ...STAMPS, ...fields };
+  const empty = { pages: [], removedPageIds: [], pdfKey: null };
+  return { id: randomUUID(), title: '期中试卷', subject: 'math', ...empty, ...STAMPS, ...fields };
 }
 
 export function pagesOf({ id, pages }: Capture): PaperPage[] {

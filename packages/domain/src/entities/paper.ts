@@ -37,6 +37,8 @@ export const paperSchema = z.object({
   title: textSchema(MAX.titleLength),
   subject: subjectSchema,
   pages: z.array(paperPageSchema).max(MAX.pages),
+  /** Oldest first. It tells a page that the user removed from one that this version has not heard of. */
+  removedPageIds: z.array(idSchema).max(MAX.removedPages),
   /** Cleared by every edit that changes what would be printed. */
   pdfKey: mediaKeySchema.nullable(),
   createdAt: instantSchema,

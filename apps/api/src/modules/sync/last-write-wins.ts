@@ -20,6 +20,8 @@ export interface MergeRules<Document> {
   fingerprint(document: Document): string;
   /** What stays of a deleted record. */
   tombstone(document: Document): Document;
+  /** The winner with what must outlive the loser; the winner itself if it lacks nothing. */
+  absorb?(winner: Document, loser: Document): Document;
 }
 
 /** The version to store, or null when the stored one stands. */
@@ -41,11 +43,14 @@ export function merge<Document extends Editable>(
   if (!stored) return { document, clampedFrom };
   // Clamped a second time, a repeated push would overtake whatever was written in between. The next millisecond is
   // never clamped, and must pass: a phone stamps it on each reading that it takes in, however often it is turned down.
-  if (pushed.updatedAt === stored.clampedFrom && Date.parse(pushed.updatedAt) !== nextMs) return null;
+  const isRepeat = pushed.updatedAt === stored.clampedFrom && Date.parse(pushed.updatedAt) !== nextMs;
 
   const order =
     compareText(updatedAt, stored.document.updatedAt) ||
     rules.completeness(document) - rules.completeness(stored.document) ||
     compareText(rules.fingerprint(document), rules.fingerprint(stored.document));
-  return order > 0 ? { document, clampedFrom } : null;
+  const { absorb = (winner) => winner } = rules;
+  if (order > 0 && !isRepeat) return { document: absorb(document, stored.document), clampedFrom };
+  const standing = absorb(stored.document, document);
+  return standing === stored.document ? null : { ...stored, document: standing };
 }

@@ -3,7 +3,7 @@ import type { AccountWrite } from '../../db/account-write.ts';
 import type { Jobs } from '../../jobs/jobs.ts';
 import { freeRoom, hasPremium } from '../limits/room.ts';
 import { discardUnused, distinctKeys, type FileUser, keepLonger, missingKeys, setUses } from '../media/uses.ts';
-import type { Batch, PushResult } from './batch.ts';
+import type { Batch, PushResult, Refusal } from './batch.ts';
 import { type Editable, type MergeRules, merge, type Version } from './last-write-wins.ts';
 
 export interface EditableCollection<Document> extends MergeRules<Document> {
@@ -11,6 +11,8 @@ export interface EditableCollection<Document> extends MergeRules<Document> {
   keysOf(document: Document): (MediaKey | null)[];
   /** Brings days from a phone's clock into range. */
   clampDays?(document: Document, today: Day): Document;
+  /** Two versions that are each within bounds may not be once merged. */
+  isTooLarge?(merged: Document): boolean;
   load(account: AccountWrite, ids: string[]): Promise<Version<Document>[]>;
   save(account: AccountWrite, versions: Version<Document>[], jobs: Jobs): Promise<void>;
 }
@@ -29,6 +31,7 @@ export async function pushEditable<Document extends Editable>(
   const versions = new Map((await collection.load(account, ids)).map((version) => [version.document.id, version]));
   const written = new Map<string, Version<Document>>();
   const overLimit: Document[] = [];
+  const tooLarge: Refusal[] = [];
   let room: number | undefined;
 
   // Deletions go first, to make room for the rest.
@@ -45,6 +48,10 @@ export async function pushEditable<Document extends Editable>(
       const clamped = collection.clampDays?.(pushed, account.today) ?? pushed;
       const version = merge(collection, versions.get(pushed.id), clamped, account.nowMs);
       if (!version) continue;
+      if (collection.isTooLarge?.(version.document)) {
+        tooLarge.push({ id: pushed.id, code: 'too-large' });
+        continue;
+      }
       versions.set(pushed.id, version);
       written.set(pushed.id, version);
     }
@@ -61,7 +68,7 @@ export async function pushEditable<Document extends Editable>(
       const held = versions.get(pushed.id)?.document;
       return held && !pushed.deleted && fingerprint(held) !== fingerprint(pushed) ? [held] : [];
     }),
-    refused: [...batch.refused, ...overLimit.map(({ id }) => ({ id, code: `limit-${kind}s` as const }))],
+    refused: [...batch.refused, ...tooLarge, ...overLimit.map(({ id }) => ({ id, code: `limit-${kind}s` as const }))],
     missingKeys: await missingKeys(
       account,
       distinctKeys(fileUsers([...versions.values()].map(({ document }) => document))),

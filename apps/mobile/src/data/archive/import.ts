@@ -7,13 +7,12 @@ import type { Context } from '../context.ts';
 import { derivedId } from '../ids.ts';
 import { usedIn } from '../media/keys-in-use.ts';
 import type { Media } from '../media/media.ts';
-import { paperRow } from '../papers/row.ts';
 import { questionRow, withNewAttempts } from '../questions/row.ts';
 import { ArchiveError, type ImportedArchive, type OnProgress } from '../services/index.ts';
 import type { Store } from '../store/store.ts';
 import { byId } from '../store/table.ts';
 import { parseJson } from '../support/parse-json.ts';
-import { usableId } from '../sync/synced-row.ts';
+import { syncedRow, usableId } from '../sync/synced-row.ts';
 import {
   FILES_FOLDER,
   MANIFEST,
@@ -135,7 +134,7 @@ async function addRecords({ questions, papers, captures }: Store, records: Recor
   );
   await papers.upsert(incoming.keys(), (row, id) => {
     counts[row && !row.hidden ? 'skipped' : 'papers'] += 1;
-    return row ? { ...row, hidden: false } : paperRow(incoming.get(id)!, true);
+    return row ? { ...row, hidden: false } : syncedRow(incoming.get(id)!, true);
   });
 
   const requests = new Map(records.captures.map(({ id, ...request }) => [id, request]));

@@ -1,4 +1,4 @@
-import { type CaptureRequest, mediaKey, type Paper, type PaperPage, paperSchema } from '@notebook/domain';
+import { type CaptureRequest, MAX, mediaKey, type Paper, type PaperPage, paperSchema } from '@notebook/domain';
 import { deepEqual } from 'rxdb';
 import { BehaviorSubject, map } from 'rxjs';
 import type { Context } from '../context.ts';
@@ -9,8 +9,8 @@ import { listNewestFirst } from '../store/newest-first.ts';
 import { byId, idsOf } from '../store/table.ts';
 import { cleanEdit } from '../support/clean-edit.ts';
 import { createDeletion } from '../sync/deletion.ts';
-import { automaticStamp, editStamp, withRecord } from '../sync/synced-row.ts';
-import { type PaperRow, paperRow } from './row.ts';
+import { automaticStamp, editStamp, syncedRow, withRecord } from '../sync/synced-row.ts';
+import type { PaperRow } from './row.ts';
 
 function printsTheSame(a: Paper, b: Paper): boolean {
   return a.title === b.title && deepEqual(a.pages, b.pages);
@@ -28,25 +28,21 @@ function withPageAt(pages: readonly PaperPage[], page: PaperPage, index: number)
 }
 
 function emptied({ record }: PaperRow): PaperRow {
-  return paperRow({ ...record, title: '', pages: [], pdfKey: null }, true);
+  return syncedRow({ ...record, title: '', pages: [], removedPageIds: [], pdfKey: null }, true);
 }
 
 function edited(row: PaperRow, edit: Partial<Paper>, nowMs: number): PaperRow {
   const before = row.record;
   const after = paperSchema.parse({ ...before, ...edit });
   if (before.deleted || deepEqual(after, before)) return row;
-  return withRecord(
-    {
-      ...row,
-      addedPageIds: [...row.addedPageIds, ...idsOf(without(after.pages, before.pages))],
-      removedPageIds: [...row.removedPageIds, ...idsOf(without(before.pages, after.pages))],
-    },
-    {
-      ...after,
-      pdfKey: printsTheSame(before, after) ? after.pdfKey : null,
-      updatedAt: editStamp(before.updatedAt, nowMs),
-    },
-  );
+  const present = byId(after.pages);
+  const removed = [...before.removedPageIds, ...idsOf(before.pages)].filter((id) => !present.has(id));
+  return withRecord(row, {
+    ...after,
+    removedPageIds: removed.slice(-MAX.removedPages),
+    pdfKey: printsTheSame(before, after) ? after.pdfKey : null,
+    updatedAt: editStamp(before.updatedAt, nowMs),
+  });
 }
 
 /** Appends a capture's photos to its paper as pending pages, making the paper if need be. It is safe to repeat. */
@@ -68,7 +64,9 @@ export function filePages({ store, clock }: Context, captureId: string, request:
   );
   return store.papers.upsert(paperId ? [paperId] : [], (stored, id) => {
     const empty = { title: '', subject: 'other', pdfKey: null, deleted: false } as const;
-    const row = stored ?? paperRow({ ...empty, id, pages: [], createdAt, updatedAt: createdAt }, true);
+    const row =
+      stored ??
+      syncedRow<Paper>({ ...empty, id, pages: [], removedPageIds: [], createdAt, updatedAt: createdAt }, true);
     return edited(row, { pages: [...row.record.pages, ...without(pending, row.record.pages)] }, clock.nowMs());
   });
 }

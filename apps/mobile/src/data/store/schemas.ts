@@ -37,7 +37,7 @@ const entrySchema: Schema = {
 /** Released formats: any change to one needs a higher `version` and a migration strategy. */
 export const collections = {
   questions: { schema: tableSchema({ ...synced, attempts: list, unsentAttemptIds: list }) },
-  papers: { schema: tableSchema({ ...synced, addedPageIds: list, removedPageIds: list }) },
+  papers: { schema: tableSchema(synced) },
   captures: {
     schema: tableSchema({
       queued: optionalObject,

@@ -1,14 +1,12 @@
 import type { Paper, Question } from '@notebook/domain';
-import { type PaperRow, paperRow, rescuePages } from '../papers/row.ts';
+import type { PaperRow } from '../papers/row.ts';
 import { type QuestionRow, questionRow, withServerAttempts } from '../questions/row.ts';
-import type { SyncedRecord, SyncedRow } from './synced-row.ts';
+import { type SyncedRecord, type SyncedRow, syncedRow } from './synced-row.ts';
 
 /** How one kind of record meets the server's version of it. */
 export interface MergeRules<Row extends SyncedRow<SyncedRecord>> {
   /** The row once the server is known to hold `record` and the phone has nothing newer. */
   adopt(row: Row | undefined, record: Row['record']): Row;
-  /** Combines an unsent row with a rival version; null leaves it to the last write. */
-  combine?(row: Row, rival: Row['record']): Row | null;
 }
 
 export const questionRules: MergeRules<QuestionRow> = {
@@ -20,8 +18,7 @@ export const questionRules: MergeRules<QuestionRow> = {
 };
 
 export const paperRules: MergeRules<PaperRow> = {
-  adopt: (row, record: Paper) => ({ ...paperRow(record, false), hidden: (row?.hidden ?? false) && !record.deleted }),
-  combine: rescuePages,
+  adopt: (row, record: Paper) => ({ ...syncedRow(record, false), hidden: (row?.hidden ?? false) && !record.deleted }),
 };
 
 /** An unsent change outlives a pull: only the server compares two writes, so all phones get one verdict. */
@@ -34,7 +31,7 @@ export function afterPull<Row extends SyncedRow<SyncedRecord>>(
   if (row.record.deleted) return { ...row, unsent: true };
   if (!row.unsent) return rules.adopt(row, pulled);
   // The server has the record, so it no longer waits for room.
-  return { ...(rules.combine?.(row, pulled) ?? row), refusal: null };
+  return { ...row, refusal: null };
 }
 
 /** `held` is the server's version, where it differs from the one pushed. */
@@ -46,5 +43,5 @@ export function afterPush<Row extends SyncedRow<SyncedRecord>>(
 ): Row {
   const changedSince = row.record.updatedAt !== pushed.updatedAt;
   if (changedSince) return held ? afterPull(rules, row, held) : { ...row, refusal: null };
-  return (held && !held.deleted && rules.combine?.(row, held)) || rules.adopt(row, held ?? pushed);
+  return rules.adopt(row, held ?? pushed);
 }

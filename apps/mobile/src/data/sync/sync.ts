@@ -51,10 +51,6 @@ export async function openSync(
       await news.take(['papers'], () => pullPapers(context));
       await settling.run();
       await pusher.pushQuestions();
-      // News can be late, and a paper sent without the pages that another phone has added would remove them.
-      if (store.papers.where(({ unsent, shown, refusal }) => unsent && shown && !refusal).length > 0) {
-        await pullPapers(context);
-      }
       await pusher.pushPapers();
       if (exchangeFailed.value) exchangeFailed.next(false);
     } catch (error) {
