@@ -51,23 +51,25 @@ async function paperColour(page: Raster, textHeightPx: number): Promise<Raster> 
   return resize(paper, page.width, page.height, 'linear');
 }
 
-/** Maps the usual paper to white and the page's darker ink to nearly black. */
-function contrastCurve(data: Uint8Array): Uint8ClampedArray {
+const GAINS = Float32Array.from({ length: 256 }, (_, paper) => 255.5 / Math.max(paper, DARKEST_PAPER));
+const BRIGHTEST_RATIO = Math.ceil(255 * GAINS[0]!);
+
+/** For light divided by the paper's: maps the usual paper to white and the page's darker ink to nearly black. */
+function contrastCurve(photo: Uint8Array, bare: Uint8Array): Uint8ClampedArray {
   const darkness = new Uint32Array(256);
-  for (let i = 0; i < data.length; i += 9) darkness[255 - Math.min(data[i]!, data[i + 1]!, data[i + 2]!)]!++;
+  const ratio = (at: number): number => (photo[at]! * GAINS[bare[at]!]!) | 0;
+  for (let i = 0; i < photo.length; i += 21) darkness[255 - Math.min(255, ratio(i), ratio(i + 1), ratio(i + 2))]!++;
   const paper = quantile(darkness.subarray(0, 32), 0.5);
   const ink = quantile(darkness.fill(0, 0, paper * 2 + 30), 0.9);
   const gain = ink ? Math.min(LARGEST_GAIN, Math.max(1, (255 * INK_DARKNESS) / (ink - paper))) : 1;
-  return Uint8ClampedArray.from({ length: 256 }, (_, light) => 255 - (255 - light - paper) * gain);
+  return Uint8ClampedArray.from({ length: BRIGHTEST_RATIO + 1 }, (_, light) => 255 - (255 - light - paper) * gain);
 }
 
 /** Takes out shadows and the colour of the lamp and paper, and restores the contrast of a dim photo. */
 export async function evenLighting(page: Raster, textHeightPx: number): Promise<Raster> {
   const even = await paperColour(page, textHeightPx);
   const [photo, data] = [page.data, even.data];
-  const gains = Float32Array.from({ length: 256 }, (_, paper) => 255.5 / Math.max(paper, DARKEST_PAPER));
-  for (let i = 0; i < data.length; i++) data[i] = Math.min(255, (photo[i]! * gains[data[i]!]!) | 0);
-  const curve = contrastCurve(data);
-  for (let i = 0; i < data.length; i++) data[i] = curve[data[i]!]!;
+  const curve = contrastCurve(photo, data);
+  for (let i = 0; i < data.length; i++) data[i] = curve[(photo[i]! * GAINS[data[i]!]!) | 0]!;
   return even;
 }

@@ -6,6 +6,15 @@ import { ort } from '../runtime.ts';
 export const HANDWRITING = 0;
 export const PRINT = 1;
 export const HIGHLIGHTER = 2;
+export const LIKELY = 128;
+
+/** A page and the network's answer, at the network's scale. */
+export interface Reading {
+  page: Raster;
+  /** One channel: how dark the page is in its darkest colour. */
+  darkness: Raster;
+  ink: Raster;
+}
 
 const SIDE_MULTIPLE_PX = 32;
 /** Tiles bound the memory that a long page takes. */

@@ -11,6 +11,13 @@ export function resize(raster: Raster, width: number, height: number, kernel: 'l
   return toRaster(toSharp(raster).resize(whole(width), whole(height), { fit: 'fill', kernel }), raster.channels);
 }
 
+export function darknessOf({ data, width, height }: Raster): Raster {
+  const darkness = new Uint8Array(width * height);
+  for (let i = 0; i < darkness.length; i++)
+    darkness[i] = 255 - Math.min(data[i * 3]!, data[i * 3 + 1]!, data[i * 3 + 2]!);
+  return { data: darkness, width, height, channels: 1 };
+}
+
 /** The smallest value with at least `share` of the histogram at or below it. */
 export function quantile(histogram: Uint32Array | Float64Array, share: number): number {
   let total = 0;
@@ -26,7 +33,7 @@ export function quantile(histogram: Uint32Array | Float64Array, share: number): 
 export function dilate(raster: Raster, radius: number): Raster {
   const { width, height, channels } = raster;
   const row = width * channels;
-  const data = Uint8Array.from(raster.data);
+  const data = new Uint8Array(raster.data);
   const across = new Uint8Array(data.length);
   for (let reached = 0; reached < radius;) {
     const step = Math.min(2 * reached + 1, radius - reached);

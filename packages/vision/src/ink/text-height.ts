@@ -29,7 +29,7 @@ export function characterHeightPx(darkness: Uint8Array, width: number): number |
     heights[blob.height]! += Math.min(blob.width, blob.height * 1.5);
     characters++;
   });
-  return characters < FEWEST_CHARACTERS ? undefined : quantile(heights, 0.6);
+  return characters < FEWEST_CHARACTERS ? undefined : quantile(heights, 0.68);
 }
 
 /** The usual height of the characters on a photo, whether printed or written. */
