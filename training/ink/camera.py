@@ -84,7 +84,9 @@ def photograph(random: Generator, light: Image, em_px: float, side: int) -> Imag
     if not whitened or random.random() < 0.25:
         contrast, exposure = random.uniform(0.45, 1), random.uniform(0.4, 0.9)
         light = blur(light, em_px * random.uniform(0.01, 0.038))
-        light = (1 - (1 - light) * contrast) * exposure + to_rgb(random.uniform(0, 0.01) * noise(random, size))
+        light = as_image(
+            (1 - (1 - light) * contrast) * exposure + to_rgb(random.uniform(0, 0.01) * noise(random, size))
+        )
     light = _jpeg(light, int(random.integers(45, 96))) * (random.uniform(0.985, 1.02) / exposure)
     light = resize(light, side, cv2.INTER_CUBIC)
     gain = random.uniform(0.75, 1.05) / max(_ink_level(light), 0.45 * contrast)

@@ -8,7 +8,7 @@ from numpy.random import Generator
 
 PENS = ("black", "pencil", "blue", "red", "other")
 PUPIL_PEN_SHARES = (0.52, 0.29, 0.17, 0.015, 0.005)
-TEACHER_PEN_SHARES = (0.17, 0.05, 0.06, 0.7, 0.02)
+TEACHER_PEN_SHARES = (0.09, 0.05, 0.06, 0.78, 0.02)
 HIGHLIGHTER_HUES = (0.15, 0.16, 0.27, 0.92, 0.98, 0.09, 0.52, 0.72)
 
 
@@ -18,21 +18,21 @@ def press(random: Generator, darkness: Image, em_px: float) -> tuple[Image, Imag
     if random.random() < 0.6:
         # Ink spreads or starves, and copying a copy makes strokes lumpy: such print looks half handwritten.
         soft = blur(darkness, em_px * random.uniform(0.015, 0.04))
-        soft *= to_rgb(1 + random.uniform(0.02, 0.22) * noise(random, side, em_px * random.uniform(0.06, 0.16)))
+        lumps = as_image(1 + random.uniform(0.02, 0.22) * noise(random, side, em_px * random.uniform(0.06, 0.16)))
         low = random.uniform(0.02, 0.2)
-        darkness = ramp(soft, low, low + random.uniform(0.25, 0.7))
+        darkness = ramp(soft * to_rgb(lumps), low, low + random.uniform(0.25, 0.7))
     coverage = strongest_channel(darkness)
     wear = 1 - random.uniform(0, 0.14) * np.abs(noise(random, side, em_px * random.uniform(1, 5)))
     if random.random() < 0.4:
         wear *= 1 - random.uniform(0.1, 0.7) * ramp(noise(random, side, random.uniform(1, 2.5)), 0, 2)
-    return as_image(darkness * to_rgb(wear)), coverage
+    return as_image(darkness * to_rgb(as_image(wear))), coverage
 
 
 def pen(random: Generator, coverage: Image, shares: tuple[float, ...], print_strength: float) -> Image:
     """The light returned under one pen's strokes. Black often matches the print, leaving only shape to go by."""
     side = len(coverage)
     kind = PENS[random.choice(len(PENS), p=shares)]
-    grain = random.uniform(0, 0.2) * random.integers(2)
+    grain = random.uniform(0, 0.2) * int(random.integers(2))
     if kind == "black":
         strength = print_strength if random.random() < 0.5 else random.uniform(0.7, 1)
         colour = colorsys.hsv_to_rgb(random.uniform(0.55, 1.1) % 1, random.uniform(0, 0.5) ** 2, 1 - strength)
@@ -48,7 +48,7 @@ def pen(random: Generator, coverage: Image, shares: tuple[float, ...], print_str
     else:
         colour = colorsys.hsv_to_rgb(random.random(), random.uniform(0.5, 0.9), random.uniform(0.4, 0.8))
     flow = 1 + random.uniform(0, 0.2) * noise(random, side, random.uniform(5, 40))
-    flow *= 1 + float(grain) * noise(random, side, random.uniform(1, 2.5))
+    flow *= 1 + grain * noise(random, side, random.uniform(1, 2.5))
     light = dye(as_image(np.clip(coverage * flow, 0, 1)), colour)
     if kind in ("red", "blue") and random.random() < 0.4:
         # Dye pools in the middle of a stroke and turns it nearly black.

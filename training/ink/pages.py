@@ -28,7 +28,7 @@ def _cut(random: Generator, page: Bytes, side: int, em_px: float) -> tuple[Image
     """A turned, sheared and curled crop of both layers: the print's darkness and the pens' coverage."""
     step = PAGE_EM_PX / em_px
     margin = min(side * step * 0.4, PAGE_SIDE_PX / 2)
-    centres = random.uniform(margin, PAGE_SIDE_PX - margin, (random.integers(2, 4), 2)).astype(int)
+    centres = random.uniform(margin, PAGE_SIDE_PX - margin, (random.integers(1, 4), 2)).astype(int)
     pens = page[PAGE_SIDE_PX:]
 
     def interest(at: NDArray[np.int64]) -> float:

@@ -14,5 +14,5 @@ if [ ! -e "$work/checkpoint.pt" ]; then
 fi
 # Without these, glibc hands every large tensor back to the kernel and has to fault it in again.
 MALLOC_TRIM_THRESHOLD_=2000000000 MALLOC_MMAP_THRESHOLD_=1000000000 "$python" "$root/training/ink/train.py" \
-  --pages "$work/pages" --checkpoint "$work/checkpoint.pt" --seed "$seed" --steps "${STEPS:-28000}"
+  --pages "$work/pages" --checkpoint "$work/checkpoint.pt" --seed "$seed" --steps "${STEPS:-30000}"
 "$python" "$root/training/ink/export.py" "$work/checkpoint.pt" "${MODEL:-$root/packages/vision/models/ink.onnx}"

@@ -14,6 +14,7 @@ from network import InkNetwork
 from optimiser import Muon
 from pages import Batches
 from torch import Tensor, distributed
+from torch.multiprocessing.spawn import spawn
 from torch.nn import functional
 
 PEAK_RATE = 4e-3
@@ -51,7 +52,7 @@ def share_gradients(parameters: list[Tensor]) -> None:
     flat = torch.cat([gradient.flatten() for gradient in gradients])
     distributed.all_reduce(flat)
     flat /= max(1.0, float(flat.norm()))
-    for gradient, shared in zip(gradients, flat.split([each.numel() for each in gradients]), strict=True):
+    for gradient, shared in zip(gradients, torch.split(flat, [each.numel() for each in gradients]), strict=True):
         gradient.copy_(shared.view(gradient.shape))
 
 
@@ -122,4 +123,4 @@ if __name__ == "__main__":
     parser.add_argument("--cores", type=int, default=2)
     chosen = Settings(**vars(parser.parse_args()))
     with tempfile.TemporaryDirectory() as folder:
-        torch.multiprocessing.spawn(work, (chosen, f"{folder}/meeting"), chosen.cores)
+        spawn(work, (chosen, f"{folder}/meeting"), chosen.cores)  # type: ignore[no-untyped-call]

@@ -77,7 +77,7 @@ export function scribble(hand: Hand, box: Box): void {
 /** A line between two items, ruled or freehand. */
 export function join(hand: Hand, from: Point, to: Point): void {
   const near = ([x, y]: Point): Point => [x + hand.random.jitter(3), y + hand.random.jitter(3)];
-  if (hand.random.chance(0.3)) hand.draw([near(from), near(to)]);
+  if (hand.random.chance(0.08)) hand.draw([near(from), near(to)]);
   else times(hand.random.pick([1, 1, 1, 2, 4]), () => hand.sketch([near(from), near(to)]));
 }
 

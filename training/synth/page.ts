@@ -1,5 +1,5 @@
 import { freeWriting, workingSpace } from './blocks/answers.ts';
-import { figureRow } from './blocks/figures.ts';
+import { figureRow, largeFigures } from './blocks/figures.ts';
 import { characterSquares, grid, table } from './blocks/grids.ts';
 import { pictureRow } from './blocks/ornaments.ts';
 import { heading, options, paragraph, passage, ruledLines, wordChoices } from './blocks/prose.ts';
@@ -45,7 +45,7 @@ const BLOCKS: [number, Block][] = [
   [2.2, passage],
   [1.8, wordChoices],
   [1.2, ({ random, emPx }) => emPx * random.between(1, 5)],
-  [6, options],
+  [4.5, options],
   [2.2, heading],
   [2, ruledLines],
   [3.5, workingSpace],
@@ -57,6 +57,7 @@ const BLOCKS: [number, Block][] = [
   [1.3, table],
   [1.6, characterSquares],
   [4, figureRow],
+  [2.5, largeFigures],
   [2.2, pictureRow],
 ];
 const ACCENTS = ['#d6246e', '#e0559a', '#0a8fd0', '#1f4fa8', '#2a9450', '#d8352a', '#e8791c', '#20a5a5'];

@@ -45,7 +45,8 @@ const polygon: Figure = (sheet, box) => {
     press.centred('ABCDE'[i]!, mix(middle, corner, 1 + (emPx * 1.1) / box.height), { italic: true, emPx: emPx * 0.85 });
   });
   if (!random.chance(sheet.answered * 0.7)) return;
-  times(random.integer(0, 2), () => join(pupil, random.pick(corners), onEdge()));
+  times(random.integer(0, 1), () => join(pupil, random.pick(corners), onEdge()));
+  if (random.chance(0.5)) pupil.sketch([corners[2]!, [corners[2]![0] + random.jitter(5), corners[0]![1]]]);
   times(random.integer(1, 3), () => {
     const [corner, turn] = [random.pick(corners), random.between(0, 1)];
     if (random.chance(0.5)) pupil.sketch(arc(corner, emPx * 0.6, emPx * 0.6, turn, turn + 0.25));
@@ -83,8 +84,15 @@ const solid: Figure = ({ press, random, corpus, emPx }, box) => {
       path(0.1, 0.3, 0.3, 0.1, 0.9, 0.1, 0.9, 0.7, 0.7, 0.9),
     ],
   ]);
-  if (random.chance(0.6)) press.line(within(box, hidden!), DASHED);
-  for (const stroke of seen) press.line(within(box, stroke));
+  const [lying, size] = [random.chance(0.35), random.pick([0.3, 0.5, 1])];
+  const placed = (stroke: Stroke): Stroke =>
+    within(
+      box,
+      stroke.map(([x, y]) => [(lying ? y : x) * size, (lying ? x : y) * size]),
+    );
+  if (random.chance(0.5)) press.line(placed(hidden!), DASHED);
+  for (const stroke of seen) press.line(placed(stroke));
+  if (size < 1) press.line(arc([box.x + box.width * 0.75, box.y + box.height * 0.8], emPx * random.between(0.5, 1)));
   if (random.chance(0.5)) press.centred(`${corpus.number()}cm`, centre(box), { emPx: emPx * 0.75 });
 };
 
@@ -182,9 +190,9 @@ const picture: Figure = (sheet, box) => {
 
 /** Each figure with its frequency and its width as a multiple of its height. */
 const FIGURES: [number, [Figure, number]][] = [
-  [5, [polygon, 1.3]],
+  [6, [polygon, 1.3]],
   [2, [cubes, 1.1]],
-  [1, [solid, 0.9]],
+  [2.5, [solid, 0.9]],
   [1, [graph, 1.3]],
   [1, [dial, 1]],
   [4.5, [squared, 1.7]],
@@ -196,6 +204,13 @@ const FIGURES: [number, [Figure, number]][] = [
   [1, [strip, 1]],
   [3, [picture, 0.9]],
 ];
+
+/** Far from its corners, a side of a large figure has only its straightness to tell it from a pencilled line. */
+export const largeFigures: Block = (sheet, { x, y, width }) => {
+  const height = sheet.emPx * sheet.random.between(9, 15);
+  times(2, (i) => polygon(sheet, { x: x + (i * width) / 2, y, width: width / 2, height }));
+  return height;
+};
 
 export const figureRow: Block = (sheet, { x, y, width }) => {
   const { random, emPx } = sheet;

@@ -1,4 +1,5 @@
 import { arc, centre, outline, type Point, path, within } from '../geometry.ts';
+import { strike, tick } from '../marks.ts';
 import { times } from '../random.ts';
 import type { Sheet } from '../sheet.ts';
 import { answerIn, writtenEms } from './answers.ts';
@@ -38,6 +39,29 @@ export const missingLetters: Inline = (sheet, [x, y]) => {
     );
   });
   return count * width;
+};
+
+/** Two printed choices in brackets, one of them ticked or struck through. Both must survive. */
+export const choices: Inline = (sheet, [left, y]) => {
+  const { press, random, corpus, pupil, emPx } = sheet;
+  const choice = random.pick([() => corpus.pinyin(), () => corpus.hanzi(1), () => corpus.hanzi(2)]);
+  const first = press.text(choice(), [left + press.text('(', [left, y]).width, y]);
+  const second = press.text(choice(), [first.x + first.width + emPx, y]);
+  const chosen = random.pick([first, second]);
+  const at: Point = [chosen.x + chosen.width * random.between(0.3, 0.8), y + emPx * random.between(-0.1, 0.35)];
+  if (random.chance(sheet.answered * 0.7)) tick(pupil, at, emPx * random.between(0.7, 1.3));
+  else if (random.chance(sheet.answered)) strike(pupil, chosen);
+  return second.x + second.width + press.text(')', [second.x + second.width, y]).width - left;
+};
+
+/** Numbers to continue, in boxes too small for a child's digits. */
+export const sequence: Inline = (sheet, [left, y]) => {
+  let x = left;
+  times(sheet.random.integer(2, 4), () => {
+    x += frame({ ...sheet, emPx: sheet.emPx * 0.75, marked: 0 }, [x, y - 2]);
+    if (sheet.random.chance(0.5)) x += sheet.press.text(String(sheet.random.integer(1, 20)), [x, y]).width;
+  });
+  return x - left;
 };
 
 /** A box or circle that takes one sign or number, which is sometimes printed in it as an example. */
@@ -119,7 +143,7 @@ const SHAPES = [
 /** Small shapes or pictures to count, compare or continue. */
 export const counters: Inline = (sheet, [x, y]) => {
   const { press, random, emPx, accent } = sheet;
-  const side = emPx * random.between(0.8, 1.45);
+  const side = emPx * random.between(0.8, 1.7);
   const [count, pictured] = [random.integer(1, 6), random.chance(0.35)];
   const shapes = times(2, () => random.pick(SHAPES));
   times(count, (i) => {

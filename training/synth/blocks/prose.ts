@@ -7,6 +7,7 @@ import { annotate, highlight, review } from './answers.ts';
 import {
   answerLine,
   brackets,
+  choices,
   counters,
   formula,
   fraction,
@@ -14,6 +15,7 @@ import {
   type Inline,
   lookalike,
   missingLetters,
+  sequence,
 } from './inlines.ts';
 import { cartoon } from './pictures.ts';
 
@@ -57,6 +59,8 @@ export const paragraph: Block = (sheet, column) => {
         [english ? 4 : 0, missingLetters],
         [0.4, frame],
         [2.5, lookalike],
+        [2.5, choices],
+        [0.8, sequence],
         [0.6, counters],
         [maths ? 4 : 0, fraction],
         [maths ? 5 : 0.3, formula],
