@@ -158,7 +158,10 @@ function answersFor(items: readonly MarkedItem[], key: readonly KeyEntry[]): (st
   });
 }
 
-/** Marks items against a key, by label or else by order. Calculation and the user's own verdicts are left alone. */
+/**
+ * Marks items against a key, by label or else by order, and takes back an earlier key's answers.
+ * Calculation and the user's own verdicts are left alone.
+ */
 export function applyAnswerKey<Item extends MarkedItem & { markedByUser?: boolean }>(
   items: readonly Item[],
   key: readonly KeyEntry[],
@@ -166,14 +169,12 @@ export function applyAnswerKey<Item extends MarkedItem & { markedByUser?: boolea
 ): Item[] {
   const answers = answersFor(items, key);
   return items.map((item, position) => {
-    const expected = answers[position];
-    if (
-      !expected ||
-      /^(略|答案不唯一|见解析)/.test(expected) ||
-      item.markedByUser ||
-      item.answerSource === 'calculation'
-    )
-      return item;
-    return remark(item, { expected, expectedSource: 'key' }, language);
+    const answer = answers[position] ?? '';
+    const expected = /^(略|答案不唯一|见解析)/.test(answer) ? '' : answer;
+    const takesAnswer = expected && !item.markedByUser && item.answerSource !== 'calculation';
+    if (!takesAnswer && item.answerSource !== 'key') return item;
+    const marked = remark(item, { expected, expectedSource: 'key' }, language);
+    const { correct, unscored, slip, errorType } = item;
+    return item.markedByUser ? { ...marked, correct, unscored, slip, errorType } : marked;
   });
 }

@@ -60,6 +60,18 @@ describe('applyAnswerKey', () => {
     });
   });
 
+  it("replaces an earlier key, and keeps only the user's verdicts", () => {
+    const items = ['1', '2', '3', '4'].map((label) => item({ label }));
+    const first = applyAnswerKey(items, parseAnswerKey('1.B 2.B 3.B 4.B'), 'en');
+    const overruled = first.map((each, at) => (at < 2 ? each : { ...each, correct: true, markedByUser: true }));
+    expect(applyAnswerKey(overruled, parseAnswerKey('1.A 3.C'), 'en')).toMatchObject([
+      { expected: 'A', correct: true },
+      items[1]!,
+      { expected: 'C', correct: true },
+      { expected: '', answerSource: 'none', correct: true, unscored: null },
+    ]);
+  });
+
   it('pairs numbers that start again section by section', () => {
     expect(verdicts([{ label: '1' }, { label: '1', detected: '√' }], '一、1.A\n二、1.×')).toEqual([true, false]);
   });

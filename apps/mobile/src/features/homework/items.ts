@@ -37,7 +37,9 @@ interface KeyFit {
 /** What a typed key would do, by the same rules as the server's. */
 export function keyFit(text: string, items: readonly GradeItem[], language: Language): KeyFit {
   const key = parseAnswerKey(text);
-  const marked = applyAnswerKey(items, key, language).filter((item, at) => item !== items[at]);
+  const marked = applyAnswerKey(items, key, language).filter(
+    (item) => item.answerSource === 'key' && !item.markedByUser,
+  );
   const fit = { answers: key.length, marked };
   if (key.length === 0) return { ...fit, kind: 'unreadable' };
   if (marked.length > 0) return { ...fit, kind: 'fits' };
