@@ -279,6 +279,20 @@ describe('free limits', () => {
     }
   });
 
+  test('boxing a page from another account is free, for a bounded number of pages', async () => {
+    const [giver, user] = [await api.newUser(), await api.newUser()];
+    const { pages } = await giver.scan([PHOTO, PHOTO], { mode: 'paper' });
+    await api.core.db.updateTable('users').set({ importedPages: 299 }).where('id', '=', user.userId).execute();
+    const scansUsed = [];
+    for (const { pageKey } of [pages[0]!, pages[0]!, pages[1]!]) {
+      const body = captureRequest([await user.upload(pageKey, PHOTO)], { fromStoredPages: true, boxes: [aBox()] });
+      const boxed = await user.until(await user.call('submitCapture', { params: { id: randomUUID() }, body }));
+      expect(boxed.status).toBe('done');
+      scansUsed.push((await user.usage()).scansUsed);
+    }
+    expect(scansUsed).toEqual([0, 0, 1]);
+  });
+
   test('a full notebook takes no new mistakes, but its own questions are still read', async () => {
     const user = await api.newUser();
     const box = aBox();

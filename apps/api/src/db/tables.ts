@@ -45,6 +45,8 @@ export interface UsersTable {
   grade: number | null;
   timeZone: string;
   revision: Generated<number>;
+  /** How many uploads have ever been taken for pages that a worker made. */
+  importedPages: Generated<number>;
   createdAt: Generated<Instant>;
   /** Once set, nothing more is written for the account. */
   deletedAt: Instant | null;

@@ -5,6 +5,7 @@ import {
   DAY_MS,
   type Day,
   FREE_LIMITS,
+  MAX,
   type MediaKey,
   toInstant,
 } from '@notebook/domain';
@@ -12,12 +13,13 @@ import type { AccountWrite } from '../../db/account-write.ts';
 import { anyOf } from '../../db/database.ts';
 import { countedIds, freeRoom, hasPremium } from '../limits/room.ts';
 import { countScan } from '../limits/usage.ts';
+import { isNamedAsPage } from './photo-result.ts';
 
 export interface Inspection {
   /** For each key, why it cannot be read, or null. */
   faults: (CaptureFailure | null)[];
-  /** Every one is a page that the worker flattened, and so was paid for already. */
-  areStoredPages: boolean;
+  /** Those that are not pages flattened by the worker, which were paid for already. */
+  unpaidKeys: MediaKey[];
 }
 
 /** Refuses a photo that was never uploaded, so that the phone sends it. */
@@ -34,7 +36,7 @@ export async function inspectPhotos({ db, userId }: AccountWrite, keys: MediaKey
     if (!file?.bytes && !file?.fault) throw new ApiError('photo-missing', `${key} has not been uploaded`);
     return key.endsWith('.pdf') ? 'not-an-image' : file.fault;
   });
-  return { faults, areStoredPages: rows.every(({ kind }) => kind === 'page') };
+  return { faults, unpaidKeys: rows.filter(({ kind }) => kind !== 'page').map(({ key }) => key) };
 }
 
 async function storesAny({ db, userId }: AccountWrite, table: 'questions' | 'papers', ids: string[]): Promise<boolean> {
@@ -78,14 +80,33 @@ async function mayBoxForFree({ db, userId, nowMs }: AccountWrite): Promise<boole
   return recent <= FREE_BOXINGS_A_DAY;
 }
 
+/** In an account's whole life. It is all the pages that a free one holds, and fewer than one day's scans can read. */
+const FREE_IMPORTED_PAGES = FREE_LIMITS.papers * MAX.pages;
+
+/** A page from an archive arrives as an upload, which anyone can forge, so only so many are taken on trust. */
+async function adoptAsPages({ db, userId }: AccountWrite, keys: MediaKey[]): Promise<boolean> {
+  if (keys.length === 0) return true;
+  if (!keys.every(isNamedAsPage)) return false;
+  const { numUpdatedRows } = await db
+    .updateTable('users')
+    .set((eb) => ({ importedPages: eb('importedPages', '+', keys.length) }))
+    .where('id', '=', userId)
+    .where('importedPages', '<=', FREE_IMPORTED_PAGES - keys.length)
+    .executeTakeFirstOrThrow();
+  if (!numUpdatedRows) return false;
+  await db
+    .updateTable('media')
+    .set({ kind: 'page' })
+    .where('userId', '=', userId)
+    .where('key', '=', anyOf(keys))
+    .execute();
+  return true;
+}
+
 /** Enforces the free limits and charges the scan. Resolves to the day that was charged, if any. */
-export async function admit(
-  account: AccountWrite,
-  capture: Capture,
-  { areStoredPages }: Inspection,
-): Promise<Day | null> {
-  const isBoxing = capture.fromStoredPages && capture.mode === 'mistake' && areStoredPages;
-  const costsScan = !(isBoxing && (await mayBoxForFree(account)));
+export async function admit(account: AccountWrite, capture: Capture, { unpaidKeys }: Inspection): Promise<Day | null> {
+  const isBoxing = capture.fromStoredPages && capture.mode === 'mistake';
+  const costsScan = !(isBoxing && (await mayBoxForFree(account)) && (await adoptAsPages(account, unpaidKeys)));
   if (!(await hasPremium(account))) {
     if (costsScan && (await freeRoom(account, 'scans')) === 0) {
       throw new ApiError('limit-scans', `A free account has ${FREE_LIMITS.scans} scans a day`);

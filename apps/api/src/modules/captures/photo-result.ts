@@ -9,6 +9,7 @@ import {
   type GradeItem,
   type HomeworkReading,
   MAX,
+  type MediaKey,
   type MistakeReading,
   markedItemSchema,
   mediaKey,
@@ -62,6 +63,11 @@ const MIN_BOX_SIDE = 0.0001;
 
 function fitBox({ x, y, width, height }: Box): Box {
   return { x: clamp(x), y: clamp(y), width: clamp(width, MIN_BOX_SIDE), height: clamp(height, MIN_BOX_SIDE) };
+}
+
+/** Whether a key has the name that `resultOf` gives to a flattened image. */
+export function isNamedAsPage(key: MediaKey): boolean {
+  return key.endsWith('-original.jpg');
 }
 
 /** Turns a reading into records and the files that they name. Each try makes keys of its own. */
