@@ -51,11 +51,13 @@ export function synthesiseLine(seed: number, newScript: (random: Random) => Scri
     sizePx: random.between(36, 50),
     penWidthPx: 1.1 * 4.4 ** random.between(0, 1),
     lean: 0.1 + random.jitter(0.17),
-    stretch: random.between(0.7, 1.25),
+    stretch: random.between(0.7, 1.4),
     gapEms: random.pick([-0.11, -0.07, -0.04, -0.01, 0.02, 0.05, 0.09, 0.14, 0.22, 0.45]) + random.jitter(0.015),
     mess: random.between(0.3, 1.25),
   });
   const desk = { random, slate, hand, pen: penWriter(hand), press: pressWriter(slate, random) };
+  // Pencil is often much fainter than the print beside it.
+  slate.strength = random.pick([1, 1, random.between(0.3, 1)]);
   random.weighted(SCENES)(desk);
   clutter(desk);
 

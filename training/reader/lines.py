@@ -58,7 +58,7 @@ class Batches:
         width = self._records.read(1)[0]
         strip = np.frombuffer(self._records.read(HEIGHT_PX * width), np.uint8).reshape(HEIGHT_PX, width)
         targets = np.frombuffer(self._records.read(TRACKS * width // STEP_PX), np.uint8).reshape(TRACKS, -1)
-        return wear(strip.astype(np.float32) / 255, self._random), targets
+        return wear(strip.astype(np.float32) / np.float32(255), self._random), targets
 
     def take(self) -> Batch:
         darkness = np.zeros((ROWS, 1, HEIGHT_PX, ROW_STEPS * STEP_PX), np.float32)

@@ -8,11 +8,11 @@ from pathlib import Path
 import cv2
 import numpy as np
 import torch
-from ink.optimiser import Muon
 from torch import Tensor
 from torch.nn import functional
 from torch.optim import swa_utils
 
+from ink.optimiser import Muon
 from reader.lines import Batches
 from reader.network import ReaderNetwork
 

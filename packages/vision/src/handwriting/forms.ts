@@ -44,7 +44,7 @@ const SPELLINGS: Record<Form, (text: string) => string | undefined> = {
   operator: (text) => when(/^[-+×÷]$/, unwrapped(text).replace('x', '×')),
   short: (text) =>
     when(/^(?:A?B?C?D?E?F?|[-+×÷<>=√])$/, unwrapped(text).replace('x', '×')) ||
-    when(NUMBER, unwrapped(text)) ||
+    when(NUMBER, unwrapped(text).replace(/^=/, '')) ||
     when(/^\d+(?:[-+×÷]\d+)+$/, unwrapped(text)),
   working: (text) =>
     when(

@@ -10,7 +10,7 @@ import { secondOpinion } from './second-opinion.ts';
 import { STRUCK, WORD } from './symbol-strip.ts';
 
 /** A reading less likely than this is "not recognised", whether or not it is the right answer. */
-export const TRUSTED = 0.55;
+export const TRUSTED = 0.6;
 export const UNREAD: Candidate = { text: '', probability: 0 };
 
 export const HAS_FRACTION = /\{/;
@@ -22,6 +22,8 @@ const DROPS_INK = new RegExp(`[()${STRUCK}]`);
 const BEYOND_DOUBT = 0.98;
 /** Above this, asking it a second time changes nothing. */
 const SETTLED = 0.8;
+/** The recogniser errs in other ways than the symbol reader, whose looks err together. */
+const RECOGNISER_WEIGHT = 1.7;
 /** No one look can rule a reading out altogether. */
 const FLOOR = 0.002;
 /** A reading of the wrong form counts this much against those of the right one. */
@@ -91,9 +93,9 @@ export async function readWriting(
     transcripts((await symbols.read(image, framed(rect, room), stretch)).tracks);
 
   // Where the recogniser sees nothing of the right form, it has no opinion.
-  const ask = async (place: Patch & { form: Form }, weight: number): Promise<Look> => {
-    const look = lookOf(place.form, await secondOpinion(ocr, place.image, framed(place.rect, 1.2)), weight);
-    return { ...look, weight: weight * fitOf(look) };
+  const ask = async (place: Patch & { form: Form }, room: number): Promise<Look> => {
+    const look = lookOf(place.form, await secondOpinion(ocr, place.image, framed(place.rect, room)), RECOGNISER_WEIGHT);
+    return { ...look, weight: look.weight * fitOf(look) };
   };
 
   const first = await see(alone, 1.15, 1.1);
@@ -103,11 +105,12 @@ export async function readWriting(
   const looks = [lookOf(form, first, 1), lookOf(form, second, 1)];
   const isBelow = (probability: number): boolean => !isStacked && pool(looks).probability < probability;
   if (inPlace) {
-    looks.push(lookOf(inPlace.form, await (isStacked ? see(inPlace, 1.06, 1.25) : see(inPlace, 1.25, 1.05)), 1.5));
-    if (isBelow(BEYOND_DOUBT)) looks.push(await ask(inPlace, 2));
+    looks.push(lookOf(inPlace.form, await (isStacked ? see(inPlace, 1.06, 1.25) : see(inPlace, 1.25, 1.05)), 1.2));
+    if (isBelow(BEYOND_DOUBT)) looks.push(await ask(inPlace, 1.2));
     if (inPlace.form !== form && looks.slice(2).every((look) => fitOf(look) < 0.05)) return UNREAD;
   }
-  if (isBelow(inPlace ? SETTLED : BEYOND_DOUBT)) looks.push(await ask({ ...alone, form }, inPlace ? 1 : 2));
+  if (isBelow(inPlace ? SETTLED : BEYOND_DOUBT))
+    looks.push(await ask(inPlace ?? { ...alone, form }, inPlace ? 1.5 : 1.3));
   return pool(looks);
 }
 

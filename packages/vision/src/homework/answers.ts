@@ -31,7 +31,10 @@ export function roomOf(cells: readonly Cell[]): Rect {
 async function readSlots(slots: readonly Slot[], desk: Desk): Promise<Answer | undefined> {
   const parts: Answer[] = [];
   for (const slot of slots) parts.push((await readSlot(slot, desk)) ?? { text: '', probability: 0, blobs: [] });
-  return parts.some((part) => part.blobs.length > 0) ? joinAnswers(parts, ', ') : undefined;
+  const filled = parts.filter((part) => part.blobs.length > 0);
+  // The other blanks of a choice are filled by the option, and not by the pupil.
+  const isChoice = filled.length === 1 && /^[A-F]+$/.test(filled[0]!.text);
+  return filled.length === 0 || isChoice ? filled[0] : joinAnswers(parts, ', ');
 }
 
 /** A sum printed without a place for its answer is answered beside it or worked out under it. */
@@ -45,7 +48,7 @@ async function answerToSum(
   const right = cell.room.right < column.right ? cell.room.right - 1.6 * heightPx : column.right;
   const workspace = {
     question: cell,
-    room: { ...cell.room, left: cell.left - 2.6 * heightPx, right },
+    room: { ...cell.room, left: cell.room.left - heightPx, right },
     textHeightPx: heightPx,
   };
   if (slots.some((slot) => slot.bounds !== 'open')) return readSlots(slots, desk);
@@ -63,7 +66,9 @@ async function answerToSum(
     return inColumns.text === beside.text
       ? { ...beside, probability: 1 - (1 - beside.probability) * (1 - inColumns.probability) }
       : beside;
-  return inColumns ?? (slots.length === 0 ? await readWorking(workspace, desk) : undefined) ?? beside;
+  const hasRoom = slots.length === 0 || cell.room.bottom - cell.bottom > 3 * heightPx;
+  const below = inColumns ?? (hasRoom ? await readWorking(workspace, desk) : undefined);
+  return below && (below.probability >= TRUSTED || slots.length === 0) ? below : beside;
 }
 
 /** Long multiplication has its partial products under the printed rule, and the result under the pupil's own. */

@@ -22,7 +22,7 @@ export interface Slot extends Rect {
   lead?: Token;
 }
 
-const takesFraction = (cell: Cell): boolean => /[^-+×=\d()□○_ ]/.test(cell.text);
+const takesFraction = (cell: Cell): boolean => /[÷/:$.%\p{Script=Han}]|[a-z].*=/u.test(cell.text);
 
 function formOfBlank(cell: Cell, index: number): Form {
   if (cell.kind !== 'maths') return 'short';
@@ -63,7 +63,8 @@ export function openSlot(cell: Cell): Slot {
     top,
     bottom,
     bounds: 'open',
-    form: 'number',
+    // A sum of measures is answered with its unit.
+    form: /\p{Script=Han}/u.test(cell.text) ? 'short' : 'number',
     textHeightPx,
     takesFraction: takesFraction(cell),
     lead: last,
@@ -77,7 +78,8 @@ export async function readSlot(slot: Slot, desk: Desk): Promise<Answer | undefin
   const { form, textHeightPx, lead } = slot;
   const rect = unite(blobs);
   const isSign = form === 'comparison' || form === 'operator';
-  if (!isSign && form !== 'short' && heightOf(rect) < 0.45 * textHeightPx) return undefined;
+  const mayBeFlat = isSign || (form === 'short' && blobs.some((blob) => desk.layout.ink.pupil.includes(blob)));
+  if (!mayBeFlat && heightOf(rect) < 0.45 * textHeightPx) return undefined;
 
   const stacked = slot.takesFraction && !isSign ? await readStacked(blobs, slot, desk) : undefined;
   if (stacked) return stacked;

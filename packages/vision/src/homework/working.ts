@@ -20,11 +20,13 @@ export interface Workspace {
 }
 
 /** The writing that starts under a question and goes on without a break. */
-function inkUnder({ question, room, textHeightPx }: Workspace, { looseNear, layout }: Desk): Blob[] {
+function inkUnder({ question, room, textHeightPx }: Workspace, { looseNear, slotsNear, layout }: Desk): Blob[] {
   if (room.bottom - question.bottom < 1.2 * textHeightPx) return [];
   const below = { ...room, top: question.bottom - 0.2 * textHeightPx, bottom: room.bottom + 0.5 * textHeightPx };
   const blobs = firmInk(centredIn(below, looseNear(below)), textHeightPx).filter(
-    (blob) => heightOf(blob) < 6 * textHeightPx,
+    (blob) =>
+      heightOf(blob) < 6 * textHeightPx &&
+      !slotsNear(blob).some((slot) => slot.top > question.bottom && overlapY(slot, blob) > 0.4 * heightOf(blob)),
   );
   let strokes = blobs.filter((blob) => Math.max(heightOf(blob), widthOf(blob)) > 0.4 * textHeightPx);
   const block: Rect[] = [grow(question, -textHeightPx, textHeightPx)];

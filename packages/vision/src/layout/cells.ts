@@ -27,7 +27,7 @@ function kindOf(tokens: readonly Token[], isNumbered: boolean): Cell['kind'] {
   const shape = shapeOf(tokens);
   const isSure = sum(tokens, (token) => token.probability) > 0.8 * tokens.length;
   const isWordy = /\p{Script=Han}.*\p{Script=Han}|[a-z]{3}|^[A-F][.、]./iu.test(shape);
-  return (isSure && isWordy) ||
+  return ((isSure || /^[A-F][.、]/.test(shape)) && isWordy) ||
     tokens.some((token) => isBlank(token) && (token.text !== BLANKS.underline || /[\p{L}。，]/u.test(shape))) ||
     (isNumbered && /\p{L}/u.test(shape))
     ? 'prose'
@@ -84,7 +84,13 @@ export function findCells(layout: PageLayout): Cell[] {
     const { line } = cell;
     const margin = 1.6 * line.heightPx;
     const next = solid.find((other) => other.line === line && other.left > cell.left);
-    const across = { ...cell.room, left: cell.left - margin, right: next?.left ?? line.column.right };
+    const across = {
+      ...cell.room,
+      left: solid.some((other) => other.line === line && other.kind === 'maths' && other.left < cell.left)
+        ? cell.left - margin
+        : line.rect.left - margin,
+      right: next?.left ?? line.column.right,
+    };
     const span = {
       ...across,
       left: cell.left,

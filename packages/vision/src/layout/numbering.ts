@@ -56,9 +56,9 @@ function isDecimalPoint(
   return !(isInSequence && (space > 0.08 || /\p{Script=Han}{3}/u.test(rest)));
 }
 
-/** The number that some tokens of a line start with. The blank of a choice may stand before it. */
+/** The number that some tokens of a line start with. The blank of a choice, or a speck, may stand before it. */
 export function numberingOf(tokens: readonly Token[], line: Line, lines: readonly Line[]): Numbering | undefined {
-  const text = tokens[0]?.text === '( )' ? tokens.slice(1) : tokens;
+  const text = /^(?:\( \)|[/|·.'`*!])$/.test(tokens[0]?.text ?? '') ? tokens.slice(1) : tokens;
   const numbering = numberingAt(text);
   return numbering?.level === 'question' && isDecimalPoint(numbering, text, line, lines) ? undefined : numbering;
 }

@@ -36,7 +36,7 @@ function fit({ data, width }: Raster, place: Rect, kind: Outline['kind']): (Outl
     } else if (ray - starts.length >= MOST_MISSES) return undefined;
   }
   const thickness = percentile(thicknesses, 0.65);
-  if (thickness > 1.5 + 0.13 * side) return undefined;
+  if (thickness > 1.5 + 0.065 * (widthOf(place) + heightOf(place))) return undefined;
   return { ...place, kind, depthPx: percentile(starts, 0.9) + thickness + 0.5, misses: RAYS - starts.length };
 }
 

@@ -35,16 +35,20 @@ export function isRule(blob: Blob, textHeightPx: number): boolean {
   return width > RULE_LENGTH * textHeightPx && isThin && heightOf(blob) < 0.2 * textHeightPx + 0.09 * width;
 }
 
-/** What is left of a blob without the level line that runs through it. */
+/** What is left of a blob without the level line that runs through it, or the box round it. */
 export function withoutRule(blob: Blob, leastPx: number): Blob[] {
   const width = widthOf(blob);
   if (width < leastPx) return [blob];
   const mask = maskOf(blob);
   markRuns(mask, heightOf(blob), width, [1, width], leastPx);
   if (!mask.includes(2)) return [blob];
+  const isSideOfBox = (piece: Blob): boolean =>
+    Math.min(piece.right - blob.left, blob.right - piece.left) < 0.2 * leastPx &&
+    piece.top > blob.top &&
+    piece.bottom < blob.bottom;
   const isClear = (at: number): boolean => mask[at] === 1 && mask[at - width] !== 2 && mask[at + width] !== 2;
   return piecesOf(blob, (x, y) => isClear((y - blob.top) * width + x - blob.left)).filter(
-    (piece) => heightOf(piece) > 0.07 * leastPx,
+    (piece) => heightOf(piece) > 0.07 * leastPx && !isSideOfBox(piece),
   );
 }
 

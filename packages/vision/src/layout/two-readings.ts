@@ -10,11 +10,13 @@ const MISTAKEN_FOR: Readonly<Record<string, string>> = {
   '÷': '+-:十',
   '×': 'xX*',
   '-': '一—',
-  '+': '十→',
+  '+': '十',
   '=': '二-:',
   '≈': '~=',
   x: 'r',
 };
+
+const ARROW_OR_DASH = /[→←↑↓~～_·]/;
 
 /** Two readers that agree are surer than either; where they differ, the surer wins and keeps the other's doubt. */
 export function weigh(a: Candidate, b: Candidate): Candidate {
@@ -42,7 +44,11 @@ export function mendWords(words: readonly Token[], symbols: readonly Token[]): T
     const [rival] = rivals;
     if (!rival && isInSum && symbol.probability > SURE) tokens.push(symbol);
     if (!rival || rivals.length > 1) continue;
-    if (isInSum && symbol.probability > 0.6 && MISTAKEN_FOR[symbol.text]?.includes(rival.text)) {
+    const isOdd =
+      /[-+×÷=]/.test(symbol.text) &&
+      /^[\d)$]/.test(before) &&
+      (ARROW_OR_DASH.test(rival.text) || (!MATHS.test(rival.text) && rival.probability < 0.7));
+    if (isInSum && symbol.probability > 0.6 && (isOdd || MISTAKEN_FOR[symbol.text]?.includes(rival.text))) {
       tokens[tokens.indexOf(rival)] =
         MATHS.test(rival.text) && rival.text !== 'x'
           ? symbol

@@ -1,0 +1,71 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { transcripts } from '../src/handwriting/decode.ts';
+import { spell } from '../src/handwriting/forms.ts';
+import { SYMBOLS } from '../src/handwriting/symbol-strip.ts';
+
+/** One step for each entry: a symbol that is certain, or symbols with their probabilities. */
+const track = (...steps) =>
+  Float32Array.from(
+    steps.flatMap((step) =>
+      SYMBOLS.map((symbol) => (step === symbol ? 1 : typeof step === 'object' ? (step[symbol] ?? 0) : 0)),
+    ),
+  );
+
+describe('transcripts', () => {
+  it('doubles a digit only across a gap', () => {
+    expect(transcripts([track('1', '1', '', '1', '0', '0')])).toEqual([{ text: '110', probability: 1 }]);
+  });
+
+  it('adds up every way of reading the same digits', () => {
+    const [best] = transcripts([track({ '': 0.6, 7: 0.4 }, { '': 0.6, 7: 0.4 })]);
+    expect(best).toEqual({ text: '7', probability: expect.closeTo(0.64) });
+  });
+
+  it('gives each numerator and denominator to the nearest bar', () => {
+    const tracks = [track('⁄', '', '+', '', '⁄'), track('1', '', '', '', '3'), track('2', '', '', '1', '0')];
+    expect(transcripts(tracks)[0].text).toBe('{1|2}+{3|10}');
+  });
+
+  it('never claims more than certainty for its readings together', () => {
+    const step = fc.double({ min: 0, max: 0.5, noNaN: true }).map((share) => ({ '': 0.5, 1: share, 7: 0.5 - share }));
+    const property = fc.property(fc.array(step, { maxLength: 12 }), (steps) => {
+      const total = transcripts([track(...steps)]).reduce((sum, { probability }) => sum + probability, 0);
+      expect(total).toBeLessThan(1.0001);
+    });
+    fc.assert(property, { seed: 1 });
+  });
+});
+
+describe('spell', () => {
+  it.each([
+    ['number', '=0.25', '0.25'],
+    ['bracketed', '(48)', '48'],
+    ['number', '1{2|3}', '1 2/3'],
+    ['number', '7.……2', '7……2'],
+    ['number', '15(字)', '15'],
+    ['number', '=▓42', '42'],
+    ['result', 'x=▓{17|24}', '17/24'],
+    ['comparison', '7', '>'],
+    ['operator', 'x', '×'],
+    ['short', '(AC)', 'AC'],
+    ['working', '字:2×=8', '2x=8'],
+    ['working', '=3x4+1', '=3×4+1'],
+  ])('takes a %s written %s as %s', (form, transcript, spelt) => {
+    expect(spell(form, transcript)).toBe(spelt);
+  });
+
+  it.each([
+    ['number', '▓'],
+    ['number', '3▓5'],
+    ['number', '05'],
+    ['number', '(3'],
+    ['number', '4字'],
+    ['result', '=18+8'],
+    ['result', '26'],
+    ['comparison', '+'],
+    ['short', 'CA'],
+  ])('refuses a %s written %s', (form, transcript) => {
+    expect(spell(form, transcript)).toBeUndefined();
+  });
+});
