@@ -69,17 +69,45 @@ export function withSavedWholePages(request: CaptureRequest, isSaved: IsSaved): 
   return { ...request, photos };
 }
 
+/** Several answers go in the explanation: as one answer, they could get a right redo marked wrong. */
+function joinedContent(parts: readonly QuestionContent[]): QuestionContent {
+  const [first = UNREAD] = parts;
+  if (parts.length < 2) return first;
+  const join = (lines: string[]): string => lines.filter(Boolean).join('\n').slice(0, MAX.textLength);
+  const answered = parts.filter(({ correctAnswer }) => correctAnswer);
+  return {
+    ...UNREAD,
+    subject: first.subject,
+    text: join(parts.map(({ text }) => text)),
+    explanation: join(answered.flatMap(({ text, correctAnswer, explanation }) => [text, correctAnswer, explanation])),
+    answerSource: (answered.find(({ answerSource }) => answerSource === 'tutor') ?? answered[0] ?? UNREAD).answerSource,
+  };
+}
+
+/** It rises whenever that of a part does. */
+function joinedRevision(parts: readonly Draft[]): number {
+  return parts.reduce((sum, { revision }) => sum + revision - 1, 1);
+}
+
+/** The revisions that the tutor has raised: of drafts, and of the questions that their photos may be saved whole as. */
+export function raisedRevisions({ photos, drafts }: Capture): Record<string, number> {
+  const raised = drafts.filter(({ revision }) => revision > 1);
+  const revisions = Object.fromEntries(raised.map(({ id, revision }) => [id, revision]));
+  for (const photo of photos.filter(({ boxes }) => boxes.length === 0)) {
+    const parts = raised.filter(({ pageId }) => pageId === photo.id);
+    if (parts.length > 0) revisions[wholePage(photo).id] = joinedRevision(parts);
+  }
+  return revisions;
+}
+
 function joinedDraft(id: string, page: RestoredPage, parts: readonly Draft[]): Draft {
-  const [first] = parts;
-  const text = parts.map(({ content }) => content.text).join('\n');
-  const joined = { ...UNREAD, subject: first?.content.subject ?? UNREAD.subject, text: text.slice(0, MAX.textLength) };
   return {
     id,
     pageId: page.id,
     box: WHOLE_BOX,
     preselected: true,
-    revision: 1,
-    content: first && parts.length === 1 ? first.content : joined,
+    revision: joinedRevision(parts),
+    content: joinedContent(parts.map(({ content }) => content)),
     images: {
       originalImageKey: page.pageKey,
       blankImageKey: page.restoredPageKey,

@@ -1,5 +1,6 @@
 import type { Capture, CaptureFailure, CaptureRequest, Draft, Instant, Limit, MediaKey } from '@notebook/domain';
 import type { Summariser } from '../store/table.ts';
+import { raisedRevisions } from './drafts.ts';
 
 /** A capture's place in the queue and its state on the server. With neither `queued` nor `server`, it is a tombstone. */
 export interface CaptureRow {
@@ -54,11 +55,10 @@ export function statusOf({ errand, failure, server }: CaptureRow): Capture['stat
 }
 
 export const captureSummariser: Summariser<CaptureRow, CaptureSummary> = {
-  version: 2,
+  version: 3,
   summarise(row) {
     const request = requestOf(row);
     const status = statusOf(row);
-    const revised = row.server?.drafts.filter(({ revision }) => revision > 1) ?? [];
     return {
       id: row.id,
       errand: row.errand,
@@ -73,7 +73,7 @@ export const captureSummariser: Summariser<CaptureRow, CaptureSummary> = {
       costsScan: request?.fromStoredPages === false,
       restoredPages: row.server?.pages.length ?? 0,
       tutorPending: row.server?.tutorPending ?? false,
-      revised: Object.fromEntries(revised.map(({ id, revision }) => [id, revision])),
+      revised: row.server ? raisedRevisions(row.server) : {},
       borrowedKeys: request?.fromStoredPages && status !== 'done' ? request.photos.map(({ imageKey }) => imageKey) : [],
     };
   },
