@@ -17,7 +17,7 @@ import {
 import { ENGINES } from './support/engines.ts';
 import { createWorld } from './support/world.ts';
 
-const script = { failing: false, unsolved: false, tutorMayAnswer: Promise.resolve() };
+const script = { failing: false, unsolved: 0, tutorMayAnswer: Promise.resolve() };
 
 const world = createWorld({
   vision: {
@@ -29,7 +29,7 @@ const world = createWorld({
       );
       const content = { ...SAMPLE_QUESTION, correctAnswer: '', explanation: '', answerSource: 'none' } as const;
       return script.unsolved
-        ? { ...reading, questions: reading.questions.map((each) => ({ ...each, content })) }
+        ? { ...reading, questions: Array(script.unsolved).fill({ ...reading.questions[0], content }) }
         : reading;
     },
   },
@@ -150,6 +150,27 @@ test('a photo saved whole after the server had it still ends as that one questio
   expect(await draftsOf(phone, capture)).toMatchObject([{ id: whole!.id, revision: 1 }]);
 });
 
+test.each([
+  ['one question', 1, { correctAnswer: 'x=4' }],
+  ['two questions', 2, { correctAnswer: '', explanation: '$2x+3=11$\nx=4\n两边减 3\n'.repeat(2).trim() }],
+])("a photo of %s saved whole gets the tutor's later answers", async (_, count, told) => {
+  const phone = await world.phone(await world.user());
+  script.failing = true;
+  const capture = await reaches(phone, await scan(phone, 'mistake'), 'failed');
+  const [whole] = await draftsOf(phone, capture);
+  await phone.data.questions.saveDraft(capture.id, whole!);
+  const read = first(phone.data.questions.all, ([each]) => each!.blankImageKey);
+  Object.assign(script, { failing: false, unsolved: count, tutorMayAnswer: read });
+
+  await phone.data.captures.retry(capture.id);
+  await read;
+  script.unsolved = 0;
+
+  const saved = phone.data.questions.observe(whole!.id);
+  const { question } = await first(saved, (found) => found.question.draftRevision > count);
+  expect(question).toMatchObject({ ...told, answerSource: 'tutor' });
+});
+
 test.each(['the day turns', 'the user subscribes'])(
   'a capture over the limit waits, and goes when %s',
   async (event) => {
@@ -248,10 +269,10 @@ test("the tutor's later answer fills a saved question where nothing was typed, e
   script.tutorMayAnswer = new Promise((resolve) => {
     letTutorAnswer = resolve;
   });
-  script.unsolved = true;
+  script.unsolved = 1;
   const capture = await scan(phone, 'mistake', { boxes: 1 });
   const [draft] = await draftsOf(phone, capture);
-  script.unsolved = false;
+  script.unsolved = 0;
   await phone.data.questions.saveDraft(capture.id, draft!, { text: 'as I typed it', myAnswer: '' });
   await phone.data.captures.remove(capture.id);
   await phone.data.sync.now();
@@ -427,6 +448,27 @@ describe('papers', () => {
     await papers.removePage(paperId!, photos[0]!.id);
     await sync.now({ endUndo: true });
 
+    expect(account.standing.value.used.scans).toBe(1);
+  });
+
+  test('Retry restores the other pages for one scan, once those with damaged photos are removed', async () => {
+    const phone = await world.phone(await world.user({ premium: false }));
+    const { papers, captures, account } = phone.data;
+    const request = newCapture(phone, 'paper', { photos: 4 });
+    request.photos[0]!.image.uri = phone.disk.temporary(JPEG.subarray(0, JPEG.length >> 1));
+    request.photos[2]!.image.uri = phone.disk.temporary(Buffer.from('not an image'));
+    const { id, paperId, photos } = await captures.submit(request);
+
+    for (const damaged of [photos[0]!, photos[2]!]) {
+      await first(captures.observe(id), ({ failedPhotoId }) => failedPhotoId === damaged.id);
+      await papers.removePage(paperId!, damaged.id);
+      await captures.retry(id);
+    }
+
+    const [paper] = await first(papers.all, ([each]) => each!.pages.every((page) => page.restoredPageKey));
+    expect(paper).toMatchObject({ title: '数学单元测试', pages: [{ id: photos[1]!.id }, { id: photos[3]!.id }] });
+    await reaches(phone, request, 'done');
+    await phone.data.sync.now();
     expect(account.standing.value.used.scans).toBe(1);
   });
 

@@ -84,6 +84,7 @@ export const captureSchema = captureRequestSchema.extend({
   /** What is being done to the first photo that has no page yet. */
   stage: stageSchema.nullable(),
   failure: captureFailureSchema.nullable(),
+  failedPhotoId: idSchema.nullable(),
   errorMsg: z.string().nullable(),
   /** Grows as photos finish. */
   pages: z.array(restoredPageSchema),

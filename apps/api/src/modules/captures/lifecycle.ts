@@ -17,7 +17,9 @@ import { admit, inspectPhotos } from './admission.ts';
 import {
   type CaptureRow,
   findCaptureRow,
+  findPhotoRow,
   type PhotoAddress,
+  type PhotoRow,
   readCapture,
   updateCapture,
   updatePhotos,
@@ -56,9 +58,10 @@ export async function failCapture(
   failure: CaptureFailure,
 ): Promise<void> {
   const errorMsg = `Photo ${position + 1} ${FAILURE_MESSAGES[failure]}`;
+  const failedPhotoId = (await findPhotoRow(account.db, account.userId, { captureId, position }))!.photo.id;
   await refund(account, (await findCaptureRow(account.db, account.userId, captureId))!);
   await updatePhotos(account, { captureId }, { jobId: null, stage: null });
-  await updateCapture(account, captureId, { status: 'failed', failure, errorMsg, chargedOn: null });
+  await updateCapture(account, captureId, { status: 'failed', failure, failedPhotoId, errorMsg, chargedOn: null });
 }
 
 /**
@@ -93,16 +96,46 @@ async function queuePhotos(account: AccountWrite, jobs: Jobs, captureId: string)
   await jobs.send(db, 'photo', queued);
 }
 
+/** Drops the unread photos whose pages the user has removed from the paper, if others are unread. Resolves to the rest. */
+async function dropRemovedPhotos(
+  { db, userId }: AccountWrite,
+  { id: captureId, paperId }: Capture,
+): Promise<Pick<PhotoRow, 'position' | 'photo'>[]> {
+  const rows = await db
+    .selectFrom('capturePhotos')
+    .select(['position', 'photo', 'page'])
+    .where(({ and }) => and({ userId, captureId }))
+    .orderBy('position')
+    .execute();
+  if (!paperId) return rows;
+  const paper = await db
+    .selectFrom('papers')
+    .select('removedPageIds')
+    .where(({ and }) => and({ userId, id: paperId }))
+    .executeTakeFirst();
+  const unread = rows.filter(({ page }) => !page);
+  const removed = unread.filter(({ photo }) => paper?.removedPageIds.includes(photo.id)).map((row) => row.position);
+  if (removed.length === 0 || removed.length === unread.length) return rows;
+  await db
+    .deleteFrom('capturePhotos')
+    .where(({ and }) => and({ userId, captureId }))
+    .where('position', 'in', removed)
+    .execute();
+  return rows.filter(({ position }) => !removed.includes(position));
+}
+
 /** A photo that was refused on upload fails the capture at once, at no charge. */
 async function start(account: AccountWrite, jobs: Jobs, capture: Capture): Promise<Capture> {
-  const keys = capture.photos.map(({ imageKey }) => imageKey);
+  const photos = await dropRemovedPhotos(account, capture);
+  const keys = photos.map(({ photo }) => photo.imageKey);
   const inspection = await inspectPhotos(account, keys);
-  const position = inspection.faults.findIndex((fault) => fault !== null);
-  if (position >= 0) {
-    await failCapture(account, { captureId: capture.id, position }, inspection.faults[position]!);
+  const at = inspection.faults.findIndex((fault) => fault !== null);
+  if (at >= 0) {
+    await failCapture(account, { captureId: capture.id, position: photos[at]!.position }, inspection.faults[at]!);
   } else {
     const chargedOn = await admit(account, capture, inspection);
-    await updateCapture(account, capture.id, { status: 'pending', failure: null, errorMsg: null, chargedOn });
+    const cleared = { failure: null, failedPhotoId: null, errorMsg: null };
+    await updateCapture(account, capture.id, { status: 'pending', ...cleared, chargedOn });
     await queuePhotos(account, jobs, capture.id);
   }
   return readCapture(account.db, account.userId, capture.id);

@@ -31,7 +31,7 @@ function requestFor({ id, mode, photos, paperId, language }: NewCapture, created
 }
 
 export async function openCaptures(context: Context, media: Media, queue: CaptureQueue): Promise<CaptureService> {
-  const { store, clock, link, ports } = context;
+  const { store, clock, link, ports, undoWindows } = context;
   const table = store.captures;
   const newestFirst = listNewestFirst(table);
 
@@ -71,6 +71,7 @@ export async function openCaptures(context: Context, media: Media, queue: Captur
       stage: status === 'processing' ? server!.stage : null,
       page: Math.min(finished + 1, photos.length),
       failure: status === 'failed' ? (row.failure ?? server?.failure ?? 'processing-error') : null,
+      failedPhotoId: status === 'failed' ? (server?.failedPhotoId ?? null) : null,
       pages,
       thumbnailKey: pages[0]?.thumbnailKey ?? photos[0]!.imageKey,
       draftCount: server ? draftsOf(server, savedIn(store)).length : 0,
@@ -161,8 +162,11 @@ export async function openCaptures(context: Context, media: Media, queue: Captur
     markReviewed: (id) => table.update([id], (row) => ({ ...row, reviewed: true })),
 
     async retry(id) {
+      // A paper is not sent while a removal can be undone, and the server must hear of that removal first.
+      const paperId = table.summaries.get(id)?.paperId;
+      if (paperId && undoWindows.heldIds().has(paperId)) await undoWindows.commitAll();
       await table.update([id], (row) =>
-        statusOf(row) === 'failed'
+        statusOf(row) === 'failed' && !row.hidden
           ? { ...row, failure: null, errand: row.server ? 'retry' : 'submit' }
           : { ...row, refusal: null },
       );

@@ -46,6 +46,8 @@ export interface CaptureView {
   page: number;
   /** Set exactly when `failed`. */
   failure: CaptureFailure | null;
+  /** The photo that it failed on, where the server has named one. */
+  failedPhotoId: string | null;
   pages: RestoredPage[];
   /** The first restored page's thumbnail, or else the first photo. */
   thumbnailKey: MediaKey;
@@ -68,7 +70,10 @@ export interface CaptureService {
    */
   observeDrafts(id: string): Observable<Draft[] | null>;
   markReviewed(id: string): Promise<void>;
-  /** Queues a failed capture again, offline too, or ends a waiting one's back-off. */
+  /**
+   * Queues a failed capture again, offline too, or ends a waiting one's back-off.
+   * Pages that were removed from its paper are left out, and their removal can no longer be undone.
+   */
   retry(id: string): Promise<void>;
   /** Saved questions and restored pages stay. A paper's pages that still waited for it go. */
   remove(id: string): Promise<void>;

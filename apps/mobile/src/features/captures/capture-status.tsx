@@ -2,10 +2,10 @@ import type { Limit } from '@notebook/domain';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
-import { type CaptureView, useData, type WaitReason } from '../../data/index.ts';
+import { type CaptureView, useData, usePaper, type WaitReason } from '../../data/index.ts';
 import { useCommonStrings, useProblemStrings } from '../../i18n/index.ts';
 import { useNavigator } from '../../navigation/routes.ts';
-import { type Action, Banner, Button, Column, ProgressBar, Row, Text } from '../../ui/index.ts';
+import { type Action, Banner, Button, Column, ProgressBar, Row, Text, useConfirm } from '../../ui/index.ts';
 import { ScanningTips } from '../scanner/tips.tsx';
 import { progressOf } from './progress.ts';
 import { useCaptureStrings } from './strings.ts';
@@ -64,6 +64,7 @@ function Failure({ capture }: { capture: CaptureView }): ReactElement {
   return (
     <Column gap="sm">
       <Banner icon={CircleAlert} tone="wrong" message={problem(capture.failure!)} />
+      {capture.paperId && <SkipPage capture={capture} paperId={capture.paperId} />}
       {capture.failure === 'image-too-small' && <ScanningTips />}
       <Row wrap>
         <Button grow kind="danger" label={common('delete')} onPress={remove} />
@@ -71,4 +72,23 @@ function Failure({ capture }: { capture: CaptureView }): ReactElement {
       </Row>
     </Column>
   );
+}
+
+/** Offered where the failed photo holds up other pages of its paper. */
+function SkipPage({ capture, paperId }: { capture: CaptureView; paperId: string }): ReactElement | null {
+  const t = useCaptureStrings();
+  const confirm = useConfirm();
+  const { captures, papers } = useData();
+  const pages = usePaper(paperId)?.pages ?? [];
+  const failed = pages.find(({ id }) => id === capture.failedPhotoId);
+  const holdsUpOthers = pages.some((page) => page !== failed && page.captureId === capture.id && !page.restoredPageKey);
+  if (!failed || !holdsUpOthers) return null;
+  const number = pages.indexOf(failed) + 1;
+  const skip = async (): Promise<void> => {
+    const question = { title: t('skipTitle', { number }), body: t('skipBody'), confirmLabel: t('skipConfirm') };
+    if (!(await confirm({ ...question, danger: true }))) return;
+    await papers.removePage(paperId, failed.id);
+    await captures.retry(capture.id);
+  };
+  return <Button kind="secondary" label={t('skipPage', { number })} onPress={skip} />;
 }
