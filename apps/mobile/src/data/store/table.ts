@@ -1,5 +1,5 @@
 import pLimit from 'p-limit';
-import { deepEqual, type RxCollection, type RxDocumentData } from 'rxdb';
+import { deepEqual, getDefaultRevision, getDefaultRxDocumentMeta, type RxCollection, type RxDocumentData } from 'rxdb';
 import { filter, type Observable, Subject, type Subscription, startWith, switchMap } from 'rxjs';
 import { type Entries, throwIfRefused } from './entries.ts';
 
@@ -9,6 +9,8 @@ interface Identified {
 
 /** `seq` counts this table's writes. Unlike RxDB's write time, it does not follow a clock that is set back. */
 export type Stored<Row> = Row & { seq: number };
+
+type Document = RxDocumentData<Stored<Identified>>;
 
 export interface Change<Summary> {
   before: Summary | undefined;
@@ -94,7 +96,7 @@ export class Table<Row extends Identified, Summary extends Identified> {
     });
   }
 
-  private rowOf(document: Partial<RxDocumentData<Stored<Identified>>>): Row {
+  private rowOf(document: Partial<Document>): Row {
     const { seq: _, _rev, _meta, _deleted, _attachments, ...row } = document;
     return row as Row;
   }
@@ -107,13 +109,16 @@ export class Table<Row extends Identified, Summary extends Identified> {
     return found;
   }
 
+  private async documents(ids: readonly string[]): Promise<Map<string, Document>> {
+    const known = [...new Set(ids)].filter((id) => this.summaries.has(id));
+    // Not `findByIds`, which caches its result and starts over whenever a write overlaps it.
+    return byId(known.length > 0 ? await this.collection.storageInstance.findDocumentsById(known, false) : []);
+  }
+
   /** In the order asked, without unknown ids. */
   async rows(ids: readonly string[]): Promise<Row[]> {
-    const known = ids.filter((id) => this.summaries.has(id));
-    if (known.length === 0) return [];
-    // Not `findByIds`, which caches its result and starts over whenever a write overlaps it.
-    const documents = byId(await this.collection.storageInstance.findDocumentsById([...new Set(known)], false));
-    return known.map((id) => this.rowOf(documents.get(id)!));
+    const documents = await this.documents(ids);
+    return ids.filter((id) => documents.has(id)).map((id) => this.rowOf(documents.get(id)!));
   }
 
   async row(id: string): Promise<Row | undefined> {
@@ -133,14 +138,14 @@ export class Table<Row extends Identified, Summary extends Identified> {
     if (this.lifetime.closed) return Promise.reject(new Error('The notebook is closed'));
     const unique = [...new Set(ids)];
     return this.inTurn(async () => {
-      const current = new Map((await this.rows(unique)).map((row) => [row.id, row]));
+      const previous = await this.documents(unique);
       const changed = unique.flatMap((id) => {
-        const row = change(current.get(id), id);
-        return row && !deepEqual(row, current.get(id)) ? [{ ...row, seq: ++this.seq }] : [];
+        const document = previous.get(id);
+        const current = document && this.rowOf(document);
+        const row = change(current, id);
+        return row && !deepEqual(row, current) ? [{ ...row, seq: ++this.seq }] : [];
       });
-      // RxDB inserts and updates in separate transactions, and `summaries` must show the first if the second fails.
-      await this.write(changed.filter(({ id }) => !current.has(id)));
-      await this.write(changed.filter(({ id }) => current.has(id)));
+      if (changed.length > 0) await this.write(changed, previous);
     });
   }
 
@@ -149,9 +154,19 @@ export class Table<Row extends Identified, Summary extends Identified> {
     return this.upsert(ids, (row) => row && change(row));
   }
 
-  private async write(rows: Stored<Row>[]): Promise<void> {
-    if (rows.length === 0) return;
-    throwIfRefused(await this.collection.bulkUpsert(rows));
+  /** One transaction, where `bulkUpsert` would use several. RxDB fills in the revision and the write time. */
+  private async write(rows: Stored<Row>[], previous: Map<string, Document>): Promise<void> {
+    const writes = rows.map((row) => ({
+      previous: previous.get(row.id),
+      document: {
+        ...row,
+        _deleted: false,
+        _attachments: {},
+        _rev: getDefaultRevision(),
+        _meta: getDefaultRxDocumentMeta(),
+      },
+    }));
+    throwIfRefused(await this.collection.storageInstance.bulkWrite(writes, 'table-write'));
     const changes = rows.map((row) => ({ before: this.summaries.get(row.id), after: this.summariser.summarise(row) }));
     for (const { after } of changes) this.summaries.set(after.id, after);
     this.changes.next(changes);
