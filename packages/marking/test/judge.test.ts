@@ -164,3 +164,11 @@ describe('judge', () => {
     expect(['63', '57', '10'].map(verdictOn)).toEqual(['unsure', 'unsure', 'wrong']);
   });
 });
+
+it('answers typed behind their numbers are never marked wrong as decimals', () => {
+  expect(judge({ question: '', expected: '63; B', given: '1.63 2.B' })).toBe('unsure');
+});
+
+it("takes a number that runs into a count for the question's own", () => {
+  expect(judge({ question: '1.12个30的和是( )。', expected: '', given: '360' })).toBe('right');
+});

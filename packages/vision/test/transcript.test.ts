@@ -101,3 +101,11 @@ test.each([
 ])('%s is tidied to %s', (line, tidy) => {
   expect(tidyLine(line)).toBe(tidy);
 });
+
+test.each([
+  ['1. 16的25倍是多少', '1. 16的25倍是多少'],
+  ['3. 36+27=', '3. 36+27='],
+  ['1.16的25倍是多少', '1.16的25倍是多少'],
+])("in %s, a question's number is told from a decimal by the space after it", async (source, text) => {
+  expect(await textOfPrint(150, (press) => setFormula(press, source))).toBe(text);
+});

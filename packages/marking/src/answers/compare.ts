@@ -113,7 +113,9 @@ const compareLists: Comparer = (expected, given, setting) => {
   const each = { ...setting, question: { ...question, text: '', demands: { ...question.demands, form: null } } };
   const verdict = allOf(wanted.map((entry, index) => compareAnswers(entry, stated[index]!, each)));
   const isReordered = [...wanted].sort().join() === [...stated].sort().join();
-  return verdict === 'wrong' && isReordered && !calculated ? 'unsure' : verdict;
+  // `1.63 2.5` may be two decimals, or two answers behind their numbers.
+  const mayBeNumbered = stated.every((entry, index) => entry.startsWith(`${index + 1}.`));
+  return verdict === 'wrong' && (isReordered || mayBeNumbered) && !calculated ? 'unsure' : verdict;
 };
 
 const compareSingle: Comparer = (expected, given, setting) => {

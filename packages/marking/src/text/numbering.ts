@@ -8,6 +8,8 @@ const LABEL = new RegExp(
     '[一二三四五六七八九十]{1,2} ?[、.．]',
     // In 1.5+2 the point is a decimal point; in 1.2.5+2 the first one cannot be.
     '[1-9]\\d{0,2} ?(?:、|[.．](?![\\d０-９.])|[.．](?=\\d+\\.\\d)|[)）])',
+    // Things are counted in whole numbers, so 1.12个30 is question 1.
+    '[1-9]\\d?[.．](?=[1-9]\\d* ?(?:个\\d|[人名本只棵张辆]))',
     '[(（][1-9]\\d?[)）](?! ?[×÷+*/^=＋＝])[.．、]?',
     '\\(?[a-h]\\) ',
     '[①-⑳⑴-⒇]',

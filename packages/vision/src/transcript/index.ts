@@ -1,6 +1,8 @@
 import type { Line, PageLayout, Readers } from '../layout/index.ts';
+import { numberingOf } from '../layout/numbering.ts';
 import { unite } from '../layout/rects.ts';
 import { isBlank, joinTokens } from '../layout/tokens.ts';
+import type { Token } from '../layout/types.ts';
 import { isBarOfRoot, withFormulas } from './formulas.ts';
 import { textLinesOf } from './runs.ts';
 import { tidyLine, withoutFalseAlphas } from './tidy.ts';
@@ -11,6 +13,14 @@ const CLOSES_A_LINE = /([。？！：.?!:]["”]?|\( \)|____|\d分\))$/;
 /** A line of running text has at least this many letters. */
 const PROSE_LETTERS = 12;
 
+/** Without a space after it, the number of question `1. 12×3` would become part of a decimal. */
+function withNumberSetOff(line: Line, lines: readonly Line[]): Token[] {
+  const last = numberingOf(line.tokens, line, lines)?.tokens.at(-1);
+  return line.tokens.map((token, at) =>
+    last && line.tokens[at - 1] === last && /^\d/.test(token.text) ? { ...token, spaced: true } : token,
+  );
+}
+
 /** The text of a question: its formulas in LaTeX, its drawings left out, its wrapped lines joined. */
 export async function transcribe(layout: PageLayout, { ocr }: Readers): Promise<string> {
   const hasPinyin = layout.lines.some(({ tokens }) => ABOUT_PINYIN.test(joinTokens(tokens)));
@@ -20,7 +30,7 @@ export async function transcribe(layout: PageLayout, { ocr }: Readers): Promise<
   }
   const all = read.flatMap(({ tokens }) => tokens);
   const lines = read.flatMap((line, at) => {
-    const tokens = line.tokens.filter((token) => !isBarOfRoot(token, all));
+    const tokens = withNumberSetOff(line, read).filter((token) => !isBarOfRoot(token, all));
     const isBare = !tokens.some(({ text }) => /[\p{Letter}\p{Number}]|\( \)/u.test(text));
     // Lines to write on add nothing once the question has a blank, and before it they are part of a picture.
     const isIdle = isBare && (at === 0 || read.slice(0, at).some((above) => above.tokens.some(isBlank)));
