@@ -1,3 +1,4 @@
+import type { Socket } from 'node:net';
 import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
 import { ApiError, SIGNED_URL_TTL_MS } from '@notebook/domain';
@@ -36,6 +37,12 @@ export async function createApp({ log, trustedProxies }: HttpOptions): Promise<F
     request.log.info({ method, route: routeOptions.url, statusCode, ms: Math.round(elapsedTime) }, 'Request');
     // Closing waits for connections, and a kept-alive one would linger after its last answer.
     if (!app.server.listening) app.server.closeIdleConnections();
+  });
+  // So would one that was opened ahead of need, which Node does not count as idle.
+  const sockets = new Set<Socket>();
+  app.server.on('connection', (socket) => sockets.add(socket.once('close', () => sockets.delete(socket))));
+  app.addHook('preClose', async () => {
+    for (const socket of sockets) if (socket.bytesRead === 0) socket.destroy();
   });
 
   await app.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
