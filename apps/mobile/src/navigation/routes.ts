@@ -51,8 +51,7 @@ export type ScreenParams = {
 
 /** A screen that the Paywall stands in front of, and opens once the user has subscribed. */
 export type BlockedScreen =
-  | { name: 'Note'; params: ScreenParams['Note'] }
-  | { name: 'Scanner'; params: ScreenParams['Scanner'] };
+  { name: 'Note'; params: ScreenParams['Note'] } | { name: 'Scanner'; params: ScreenParams['Scanner'] };
 
 export interface ScreenProps<Name extends keyof ScreenParams> {
   route: RouteProp<ScreenParams, Name>;
