@@ -48,7 +48,8 @@ describe('spell', () => {
     ['result', 'x=▓{17|24}', '17/24'],
     ['comparison', '7', '>'],
     ['operator', 'x', '×'],
-    ['short', '(AC)', 'AC'],
+    ['letter', '(AC)', 'AC'],
+    ['ringed', '2', '②'],
     ['working', '字:2×=8', '2x=8'],
     ['working', '=3x4+1', '=3×4+1'],
   ])('takes a %s written %s as %s', (form, transcript, spelt) => {

@@ -105,12 +105,15 @@ describe('grading a page', () => {
         '2. 正方形有四条对称轴。( [√] )',
         '3. 每盒有8支笔，5盒一共有多少支？',
         '[8×5=40]',
+        '4. 25×8=( [C] )',
+        'A. 100        B. 200        C. 400',
       ]),
     );
     expect(items.map(({ label, detected, correct, unscored }) => [label, detected, unscored ?? correct])).toEqual([
       ['1', 'B', true],
       ['2', '√', 'needs-checking'],
       ['3', '8×5=40', 'needs-checking'],
+      ['4', 'C', false],
     ]);
   });
 

@@ -77,6 +77,17 @@ function peaks(track: Float32Array): Spike[] {
       if (best !== previous) spikes.push(spike);
       else if (probability > spikes.at(-1)!.probability) spikes[spikes.length - 1] = spike;
     }
+    // A symbol that was nearly seen after the last one may have been missed.
+    if (best === 0 && spikes.length > 0) {
+      const last = spikes.at(-1)!;
+      const coming = track.subarray((step + 1) * SYMBOLS.length, (step + 2) * SYMBOLS.length);
+      const missed = probabilities.reduce(
+        (total, probability, index) =>
+          index === 0 || index === previous || coming[index]! > 0.5 ? total : total + probability,
+        0,
+      );
+      last.probability = Math.min(last.probability, 1 - missed);
+    }
     previous = best;
   }
   return spikes;

@@ -2,7 +2,18 @@ import { STRUCK, WORD } from './symbol-strip.ts';
 
 /** What a place on the page asks for. It follows from the print around the place, and never from the answer. */
 export type Form =
-  'digits' | 'number' | 'bracketed' | 'lead' | 'result' | 'comparison' | 'operator' | 'short' | 'working';
+  | 'digits'
+  | 'number'
+  | 'bracketed'
+  | 'lead'
+  | 'result'
+  | 'comparison'
+  | 'operator'
+  | 'amid-words'
+  | 'letter'
+  | 'ringed'
+  | 'short'
+  | 'working';
 
 const WHOLE = '(?:0|[1-9]\\d*)';
 const PLAIN = `${WHOLE}(?:\\.\\d+)?`;
@@ -35,6 +46,7 @@ const unwrapped = (text: string): string => text.replace(/^\(|\)$/g, '');
 const SPELLINGS: Record<Form, (text: string) => string | undefined> = {
   number: (text) => when(NUMBER, text.replace(/^(?:.*\d[-+×÷]\d+)?[=≈]/, '')),
   bracketed: (text) => when(NUMBER, unwrapped(text)),
+  'amid-words': (text) => when(NUMBER, unwrapped(text)),
   digits: (text) => when(/^[1-9]\d*$/, text),
   /** What stands before a fraction, as an equals sign and the whole part, if there is one. */
   lead: (text) => when(/^=(?:[1-9]\d*)?$/, `=${text.replace(/^.*[=≈]/, '')}`),
@@ -42,8 +54,10 @@ const SPELLINGS: Record<Form, (text: string) => string | undefined> = {
   result: (text) => when(NUMBER, /(?<![=≈])[=≈]([^=≈]*)$/.exec(text)?.[1] ?? ''),
   comparison: (text) => when(/^[<>=]$/, unwrapped(text).replace(/^7$/, '>')),
   operator: (text) => when(/^[-+×÷]$/, unwrapped(text).replace('x', '×')),
+  letter: (text) => when(/^A?B?C?D?E?F?$/, text === '(' ? 'C' : unwrapped(text)),
+  ringed: (text) => when(/^[1-5]$/, unwrapped(text)) && '①②③④⑤'[Number(unwrapped(text)) - 1],
   short: (text) =>
-    when(/^(?:A?B?C?D?E?F?|[-+×÷<>=√])$/, unwrapped(text).replace('x', '×')) ||
+    when(/^(?:A?B?C?D?E?F?|[×<>√])$/, unwrapped(text).replace('x', '×')) ||
     when(NUMBER, unwrapped(text).replace(/^=/, '')) ||
     when(/^\d+(?:[-+×÷]\d+)+$/, unwrapped(text)),
   working: (text) =>

@@ -2,7 +2,7 @@ import type { Blob } from '../layout/blobs.ts';
 import { cheapest, sum } from '../layout/lists.ts';
 import { grow } from '../layout/rects.ts';
 import type { Readers } from '../layout/types.ts';
-import { type Candidate, heightOf, type Rect } from '../ocr/index.ts';
+import { type Candidate, heightOf, type Rect, widthOf } from '../ocr/index.ts';
 import { transcripts } from './decode.ts';
 import { type Form, spell } from './forms.ts';
 import { type Patch, patchOf } from './patch.ts';
@@ -101,8 +101,9 @@ export async function readWriting(
   const first = await see(alone, 1.15, 1.1);
   if (onlyIf && !onlyIf.test(first[0]?.text ?? '')) return UNREAD;
   const isStacked = HAS_FRACTION.test(first[0]?.text ?? '');
-  const second = await (isStacked ? see(alone, 1.04, 1.4) : see(alone, 1.5, 1));
-  const looks = [lookOf(form, first, 1), lookOf(form, second, 1)];
+  const looks = [lookOf(form, first, 1)];
+  if (!inPlace || pool(looks).probability < BEYOND_DOUBT)
+    looks.push(lookOf(form, await (isStacked ? see(alone, 1.04, 1.3) : see(alone, 1.5, 1)), 1));
   const isBelow = (probability: number): boolean => !isStacked && pool(looks).probability < probability;
   if (inPlace) {
     looks.push(lookOf(inPlace.form, await (isStacked ? see(inPlace, 1.06, 1.25) : see(inPlace, 1.25, 1.05)), 1.2));
@@ -114,12 +115,16 @@ export async function readWriting(
   return pool(looks);
 }
 
-/** Reads a line of words. It is as sure as its least sure letter. */
+/** Reads a line of words. It is as sure as its least sure letter; of a sum, only the figures are kept and count. */
 export async function readWords(blobs: readonly Blob[], { ocr }: Readers): Promise<Candidate> {
   const { image, rect } = patchOf(blobs);
   const [line] = await ocr.recognise(image, [grow(rect, 0.15 * heightOf(rect), 0.08 * heightOf(rect))]);
-  const letters = line!.characters.filter(({ text }) => /[\p{L}\p{N}]/u.test(text));
-  return letters.length > 0
-    ? { text: line!.text.trim(), probability: Math.min(...letters.map((letter) => letter.probability)) }
-    : UNREAD;
+  const figures = /^[\d(][-+×x÷().\d]+=\d+(?:\.\d+)?(?=[(（]\D*$)/i.exec(line!.text)?.[0];
+  const letters = line!.characters.slice(0, figures?.length).filter(({ text }) => /[\p{L}\p{N}]/u.test(text));
+  // The recogniser passes over what it cannot read, and is then sure of the little that is left.
+  if (letters.length < Math.max(1, (0.5 * widthOf(rect)) / heightOf(rect)) && line!.text !== '一') return UNREAD;
+  return {
+    text: figures?.replace(/(?<=\d)x(?=\d)/gi, '×') ?? line!.text.trim(),
+    probability: Math.min(...letters.map((letter) => letter.probability)),
+  };
 }

@@ -1,6 +1,7 @@
 import { TRUSTED } from '../handwriting/read-writing.ts';
 import type { Cell } from '../layout/cells.ts';
 import { centredIn, grow, overlapX, unite } from '../layout/rects.ts';
+import { joinTokens } from '../layout/tokens.ts';
 import type { Rect } from '../ocr/index.ts';
 import type { ColumnSum } from './column-work.ts';
 import { type Answer, type Desk, joinAnswers } from './desk.ts';
@@ -12,8 +13,12 @@ import { readColumnResult, readWorking } from './working.ts';
 export function slotsOf(exercise: Exercise): Slot[] {
   if (exercise.kind === 'columns') return [exercise.sum.slot];
   if (exercise.kind === 'prose') {
+    const text = joinTokens(exercise.tokens);
+    const form = /A[.、].*B[.、]/.test(text) ? 'letter' : /①.*[②③]/.test(text) ? 'ringed' : undefined;
+    const slots = exercise.cells
+      .flatMap(blankSlots)
+      .map((slot): Slot => (form ? { ...slot, form, takesFraction: false } : slot));
     // Beside brackets or an underline, a box is something that the question talks about.
-    const slots = exercise.cells.flatMap(blankSlots);
     return slots.some((slot) => slot.bounds === 'blank') ? slots.filter((slot) => slot.bounds === 'blank') : slots;
   }
   const { cell } = exercise;
@@ -60,7 +65,7 @@ async function answerToSum(
 
   const beside = /[-+×÷]$/.test(cell.text) ? undefined : await readSlot(openSlot(cell), desk);
   if (beside && beside.probability >= TRUSTED) return beside;
-  const inColumns = /^[\d.]+[-+×][\d.]+=?$/.test(question) ? await readColumnResult(workspace, desk) : undefined;
+  const inColumns = /^[\d.]+[-+×][\d.]+\D?$/.test(question) ? await readColumnResult(workspace, desk) : undefined;
   // What is written beside the sum is the answer. The column work can only confirm how it was read.
   if (beside?.text && inColumns)
     return inColumns.text === beside.text

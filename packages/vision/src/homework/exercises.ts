@@ -10,6 +10,8 @@ export type Exercise = { label: string; heading: string; tokens: Token[] } & (
   | { kind: 'prose'; cells: Cell[] }
 );
 
+const SCORE_TABLE = /^(?:得分|[评阅]卷人|题号|总分| )+$/;
+
 /** Sorts a page's print into exercises, in reading order, each with its number and the instruction above it. */
 export function findExercises(layout: PageLayout): Exercise[] {
   const columnSums = findColumnSums(layout);
@@ -18,7 +20,9 @@ export function findExercises(layout: PageLayout): Exercise[] {
   let [section, instruction, number, waiting] = ['', '', '', ''];
   let prose: (Exercise & { kind: 'prose' }) | undefined;
 
-  for (const cell of findCells(layout)) {
+  const cells = findCells(layout).filter(({ text }) => !SCORE_TABLE.test(text));
+  for (const [index, cell] of cells.entries()) {
+    const hasOptions = /^A[.、]/.test(cells[index + 1]?.text ?? '');
     const { numbering, tokens } = cell;
     if (numbering?.level === 'section') [section, instruction, number] = [cell.text, '', ''];
     if (numbering?.level === 'question')
@@ -30,11 +34,12 @@ export function findExercises(layout: PageLayout): Exercise[] {
     const sum = columnSums.find((each) => tokens.includes(each.rows[0]![0]!));
     if (sum) exercises.push({ ...common, tokens: sum.rows.flat(), kind: 'columns', sum });
     else if (tokens.some((token) => inColumns.has(token))) continue;
-    else if (cell.kind === 'maths' && !(prose === previous && prose && belongsTo(prose.cells, cell)))
+    else if (cell.kind === 'maths' && !hasOptions && !(prose === previous && prose && belongsTo(prose.cells, cell)))
       exercises.push({ ...common, kind: 'sum', cell });
     else if (cell.text === '=' && previous?.kind === 'sum' && isWrapped(previous.cell, cell)) {
       Object.assign(previous, { tokens: [...previous.tokens, ...tokens], cell });
     } else if (cell.kind === 'scrap' && prose?.cells.at(-1)?.line !== cell.line) continue;
+    else if (isPinyin(cell, cells[index + 1])) continue;
     else if (prose && prose === previous) {
       prose.cells.push(cell);
       prose.tokens = [...prose.tokens, ...tokens];
@@ -59,6 +64,18 @@ function belongsTo(prose: readonly Cell[], sum: Cell): boolean {
   const last = prose.at(-1)!;
   if (last.line === sum.line) return last.tokens.length > 12 && !sum.tokens.some(isBlank);
   return /[^。？?！!：:).]$/.test(last.text) && last.tokens.some(isBlank) && /。$/.test(sum.line.text);
+}
+
+/** The small letters over a heading for young pupils. */
+function isPinyin(cell: Cell, next: Cell | undefined): boolean {
+  return (
+    next !== undefined &&
+    !/[\p{Script=Han}\d]/u.test(cell.line.text) &&
+    /\p{Script=Han}/u.test(next.text) &&
+    next.top - cell.bottom < 0.5 * next.line.heightPx &&
+    cell.line.heightPx < 0.75 * next.line.heightPx &&
+    !/^[A-F]/.test(cell.text)
+  );
 }
 
 /** The last sum of a full line, whose equals sign starts the next. */

@@ -47,9 +47,9 @@ function splitAtGaps(row: Row): Row[] {
 }
 
 /** Groups handwriting into rows, in reading order. */
-export function findPenRows(blobs: readonly Blob[], textHeightPx: number): PenRow[] {
+export function findPenRows(blobs: readonly Blob[], textHeightPx: number, penHeightPx?: number): PenRow[] {
   const firm = firmInk(blobs, textHeightPx).flatMap((blob) => withoutRule(blob, 4 * textHeightPx));
-  const heightPx = penHeightOf(firm, textHeightPx);
+  const heightPx = penHeightPx ?? penHeightOf(firm, textHeightPx);
   const fractions = findFractions(firm, [], [], heightPx);
   const rest = without(
     firm,

@@ -44,7 +44,18 @@ function disturbedExtent({ tokens, before, after, heightPx }: Stretch, { looseNe
   const isInLine = (blob: Rect): boolean =>
     overlapY(blob, rect) > 0.85 * heightOf(blob) && widthOf(blob) < 2 * heightPx;
   const intruders = intrudersAt(rect, reachOf(tokens[0]!), reachOf(tokens.at(-1)!));
-  if (intruders.length === 0) return undefined;
+  const hasLostPoint = tokens.some((token, index) => {
+    const gap = {
+      left: token.right,
+      right: tokens[index + 1]?.left ?? 0,
+      top: token.bottom - 0.3 * heightPx,
+      bottom: token.bottom + 1,
+    };
+    return (
+      /^\d\d$/.test(token.text + tokens[index + 1]?.text) && widthOf(gap) > 0.2 * heightPx && looseNear(gap).length > 0
+    );
+  });
+  if (intruders.length === 0 && !hasLostPoint) return undefined;
   let extent = unite([rect, ...intruders.filter(isInLine)]);
   for (let digit = 0; digit < 3; digit++)
     extent = unite([extent, ...intrudersAt(extent, 0.5 * heightPx, 0).filter(isInLine)]);

@@ -22,11 +22,13 @@ export interface Slot extends Rect {
   lead?: Token;
 }
 
-const takesFraction = (cell: Cell): boolean => /[÷/:$.%\p{Script=Han}]|[a-z].*=/u.test(cell.text);
+const takesFraction = (cell: Cell): boolean =>
+  (cell.kind === 'maths' ? /[÷/:$.%\p{Script=Han}]|[a-z].*=/u : /[$/]|分数|分之|平均|倒数|占|fraction/).test(cell.text);
 
 function formOfBlank(cell: Cell, index: number): Form {
-  if (cell.kind !== 'maths') return 'short';
   const [before, after] = [shapeOf(cell.tokens.slice(0, index)), shapeOf(cell.tokens.slice(index + 1))];
+  if (cell.kind !== 'maths' && !(/\d$/.test(before) && /^\d/.test(after)))
+    return /\p{Script=Han}$/u.test(before) && /^\p{Script=Han}/u.test(after) ? 'amid-words' : 'short';
   if (!/[^-+×÷=≈<>(:：….·]$/.test(before) || /^[\p{L}%]/u.test(after)) return 'number';
   if (!/^[\d(□]/.test(after)) return /[=<>]/.test(before) && after === '' ? 'short' : 'number';
   if ((before.endsWith('□') || after.startsWith('□')) && cell.tokens[index]!.text !== BLANKS.ring) return 'number';
@@ -78,7 +80,8 @@ export async function readSlot(slot: Slot, desk: Desk): Promise<Answer | undefin
   const { form, textHeightPx, lead } = slot;
   const rect = unite(blobs);
   const isSign = form === 'comparison' || form === 'operator';
-  const mayBeFlat = isSign || (form === 'short' && blobs.some((blob) => desk.layout.ink.pupil.includes(blob)));
+  const mayBeWords = form === 'short' || form === 'amid-words';
+  const mayBeFlat = isSign || (mayBeWords && blobs.some((blob) => desk.layout.ink.pupil.includes(blob)));
   if (!mayBeFlat && heightOf(rect) < 0.45 * textHeightPx) return undefined;
 
   const stacked = slot.takesFraction && !isSign ? await readStacked(blobs, slot, desk) : undefined;
@@ -92,11 +95,17 @@ export async function readSlot(slot: Slot, desk: Desk): Promise<Answer | undefin
     form: isBare ? 'result' : form,
   };
   const reading = await readWriting(
-    { blobs, form, textHeightPx, inPlace, onlyIf: form === 'short' ? HAS_NO_WORDS : undefined },
+    { blobs, form, textHeightPx, inPlace, onlyIf: mayBeWords ? HAS_NO_WORDS : undefined },
     desk.readers,
   );
-  if (form !== 'short' || reading.probability >= TRUSTED) return { ...reading, blobs };
+  // A lone letter in running text is more often a hurried character or number.
+  if (!mayBeWords || reading.probability >= (/^[A-F]/.test(reading.text) ? 0.9 : TRUSTED)) return { ...reading, blobs };
   // A number that the two readers could not settle does not become sure by asking one of them again.
   const words = await readWords(blobs, desk.readers);
-  return { ...(/\p{Script=Han}|[a-z]{2}|^[TF]$/iu.test(words.text) ? words : reading), blobs };
+  return {
+    ...((form === 'short' ? /\p{Script=Han}|[a-z]{2}|^[TF]$/iu : /\p{Script=Han}/u).test(words.text)
+      ? words
+      : { ...reading, probability: Math.min(reading.probability, TRUSTED / 2) }),
+    blobs,
+  };
 }

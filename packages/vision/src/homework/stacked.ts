@@ -96,6 +96,7 @@ export async function readStacked(
       const parts = partsOf(all, blobs, textHeightPx);
       if (reading.text.includes('/') && reading.probability > (parts ? BEYOND_DOUBT : PLAUSIBLE))
         readings.push({ ...reading, blobs: all });
+      else if (parts && form === 'result' && parts[0].length === 0) readings.push({ ...reading, blobs: all });
       else if (parts) readings.push({ ...weigh(await readParts(parts, textHeightPx, desk), reading), blobs: all });
     }
   }

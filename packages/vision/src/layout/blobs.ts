@@ -95,3 +95,6 @@ export function darknessOf({ pixels, source }: Blob): number {
 export function toneOf({ pixels, source }: Blob): number {
   return 255 - pixels.reduce((total, at) => total + source.data[at]!, 0) / pixels.length;
 }
+
+/** The number of inked pixels. */
+export const massOf = (blobs: readonly Blob[]): number => blobs.reduce((total, { pixels }) => total + pixels.length, 0);

@@ -1,6 +1,6 @@
 import { heightOf, widthOf } from '../ocr/index.ts';
-import { type Blob, piecesOf } from './blobs.ts';
-import { percentile, sum, without } from './lists.ts';
+import { type Blob, massOf, piecesOf } from './blobs.ts';
+import { percentile, without } from './lists.ts';
 import { indexByPlace } from './neighbours.ts';
 import { isInside, outlineIn } from './outlines.ts';
 import type { PageInk } from './page-ink.ts';
@@ -9,8 +9,6 @@ import type { Glyph } from './types.ts';
 
 /** Below this, the rays cannot tell a ring from a 6 or an 8. */
 const SMALLEST_PX = 20;
-
-const massOf = (blobs: readonly Blob[]): number => sum(blobs, ({ pixels }) => pixels.length);
 
 /**
  * Finds the rings and boxes that are there to be filled in, in either layer, and gives what they hold to the pupil.

@@ -14,6 +14,8 @@ const PATTERNS: readonly [Numbering['level'], RegExp][] = [
   ['question', /^([1-9]\d?)[.、,，)]/],
 ];
 
+const WORDY = /(?:\p{Script=Han}\P{Script=Han}*){4}[。，,？?]/u;
+
 function numberingAt(tokens: readonly Token[]): Numbering | undefined {
   const text = tokens
     .slice(0, 6)
@@ -50,10 +52,10 @@ function isDecimalPoint(
       numbering &&
       numbering.level === 'question' &&
       Number(numbering.number) - Number(number) === Math.sign(other.rect.top - line.rect.top) &&
-      /\p{Script=Han}{4}/u.test(other.text)
+      WORDY.test(other.text)
     );
   });
-  return !(isInSequence && (space > 0.08 || /\p{Script=Han}{3}/u.test(rest)));
+  return !(isInSequence && (space > 0.08 || WORDY.test(rest)));
 }
 
 /** The number that some tokens of a line start with. The blank of a choice, or a speck, may stand before it. */

@@ -10,6 +10,11 @@ export interface Outline extends Rect {
 }
 
 const RAYS = 32;
+/** In strides round the circle, so that what is no outline soon shows it. */
+const DIRECTIONS = Array.from({ length: RAYS }, (_, ray) => (2 * Math.PI * 13 * ray) / RAYS).map((angle) => ({
+  cos: Math.cos(angle),
+  sin: Math.sin(angle),
+}));
 const MOST_MISSES = 3;
 const INK_BELOW = 215;
 
@@ -19,7 +24,7 @@ function fit({ data, width }: Raster, place: Rect, kind: Outline['kind']): (Outl
   const reachPx = 1 + (kind === 'ring' ? 0.05 * side : 0.04 * (widthOf(place) + heightOf(place)));
   const [starts, thicknesses]: [number[], number[]] = [[], []];
   for (let ray = 0; ray < RAYS; ray++) {
-    const [cos, sin] = [Math.cos((2 * Math.PI * ray) / RAYS), Math.sin((2 * Math.PI * ray) / RAYS)];
+    const { cos, sin } = DIRECTIONS[ray]!;
     const length = kind === 'ring' ? 1 : Math.max(Math.abs(cos), Math.abs(sin));
     const isInk = (depth: number): boolean => {
       const x = Math.floor(centreX(place) + (cos / length) * (widthOf(place) / 2 - depth));

@@ -2,7 +2,8 @@ import type { InkLayers } from '../ink/layers.ts';
 import { forEachBlob } from '../ink/plane.ts';
 import { heightOf, widthOf } from '../ocr/index.ts';
 import type { Raster } from '../raster.ts';
-import { type Blob, blobOf, piecesOf, whitePaper } from './blobs.ts';
+import { type Blob, blobOf, piecesOf } from './blobs.ts';
+import { FAINT_PEN_BELOW, greyPlanesOf, INK_BELOW, PEN_BELOW, PRINT_BELOW } from './grey-planes.ts';
 import { percentile } from './lists.ts';
 import { indexByPlace } from './neighbours.ts';
 import { reclaimPrint } from './reclaim.ts';
@@ -27,12 +28,6 @@ export interface PageInk {
   textHeightPx: number;
 }
 
-const PRINT_BELOW = 190;
-const INK_BELOW = 200;
-const FIRM_PEN_BELOW = 125;
-const PEN_BELOW = 212;
-const FAINT_PEN_BELOW = 231;
-const CELL_PX = 6;
 const SPECK_PIXELS = 3;
 
 const sideOf = (blob: Blob): number => Math.max(widthOf(blob), heightOf(blob));
@@ -53,33 +48,10 @@ function measurePrint(print: readonly Blob[], guessPx: number): number {
     : Math.max(percentile(heights, 0.75), percentile(heights, 1 - 8 / heights.length) / 1.7);
 }
 
-export function sortInk({ even, blank, handwriting, ...layers }: InkLayers): PageInk {
-  const { width, height } = even;
-  const [page, printed, written] = [whitePaper(width, height), whitePaper(width, height), whitePaper(width, height)];
-  const inked = new Uint8Array(width * height);
-  const cellsAcross = Math.ceil(width / CELL_PX);
-  const cellOf = (at: number): number => ((at / width / CELL_PX) | 0) * cellsAcross + (((at % width) / CELL_PX) | 0);
-  const firm = new Uint8Array(cellsAcross * Math.ceil(height / CELL_PX));
-  const faint: number[] = [];
-  for (let at = 0, rgb = 0; at < inked.length; at++, rgb += 3) {
-    const grey = Math.min(even.data[rgb]!, even.data[rgb + 1]!);
-    if (grey > 245) continue;
-    page.data[at] = grey;
-    printed.data[at] = Math.min(blank.data[rgb]!, blank.data[rgb + 1]!);
-    written.data[at] = Math.min(handwriting.data[rgb]!, handwriting.data[rgb + 1]!);
-    if (grey < INK_BELOW || written.data[at]! < PEN_BELOW) inked[at] = 1;
-    else if (written.data[at]! < FAINT_PEN_BELOW) faint.push(at);
-    if (written.data[at]! < FIRM_PEN_BELOW) firm[cellOf(at)] = 1;
-  }
-  // The faintest shades are the stroke itself in light pencil, and only a halo round anything darker.
-  for (const at of faint) {
-    const cell = cellOf(at);
-    if (!(firm[cell] || firm[cell - 1] || firm[cell + 1] || firm[cell - cellsAcross] || firm[cell + cellsAcross]))
-      inked[at] = 1;
-  }
-
+export function sortInk(layers: InkLayers): PageInk {
+  const { page, printed, written, inked } = greyPlanesOf(layers);
   const penShares = new Map<Blob, number>();
-  forEachBlob(inked, width, (pixels) => {
+  forEachBlob(inked, page.width, (pixels) => {
     if (pixels.length < SPECK_PIXELS) return;
     let [pen, press] = [0, 0];
     for (let i = 0; i < pixels.length; i++) {
@@ -111,8 +83,7 @@ export function sortInk({ even, blank, handwriting, ...layers }: InkLayers): Pag
     // Only a blob with room for two characters can be both, and slivers of the lesser kind are the network's error.
     const isBoth =
       !reclaimed.has(blob) &&
-      share > 0.005 &&
-      share < 0.995 &&
+      Math.min(share, 1 - share) * blob.pixels.length > 0.4 * textHeightPx &&
       sideOf(blob) > 1.1 * textHeightPx &&
       (isPrint ? writtenPieces() : printedPieces()).some(
         (piece) => sideOf(piece) > 0.4 * textHeightPx && piece.pixels.length > textHeightPx,
@@ -125,7 +96,7 @@ export function sortInk({ even, blank, handwriting, ...layers }: InkLayers): Pag
     }
   }
 
-  const { pupil, teacher } = splitByPen(pen, even);
+  const { pupil, teacher } = splitByPen(pen, layers.even);
   for (const { pixels } of teacher) for (const at of pixels) page.data[at] = printed.data[at]!;
-  return { page, colours: even, whole, print, reclaimed, pupil, teacher, textHeightPx };
+  return { page, colours: layers.even, whole, print, reclaimed, pupil, teacher, textHeightPx };
 }

@@ -1,10 +1,9 @@
 import { likeliestSymbols, STACKED } from '../handwriting/decode.ts';
-import { WORD } from '../handwriting/symbol-strip.ts';
 import { type Candidate, heightOf, widthOf } from '../ocr/index.ts';
 import { bracketOf } from './blanks.ts';
 import type { Blob } from './blobs.ts';
 import { glyphOf } from './glyphs.ts';
-import { splitWhere, sum } from './lists.ts';
+import { percentile, splitWhere, sum } from './lists.ts';
 import { byLeft, centreX, grow, overlapX, unite } from './rects.ts';
 import { stripOf, toTokens } from './row-strip.ts';
 import { axisAt, type Row, rowOf } from './rows.ts';
@@ -13,9 +12,7 @@ import { MATHS, mendWords, SURE, weigh } from './two-readings.ts';
 import { BLANKS, type Glyph, type Readers, type Token } from './types.ts';
 
 /** A misread question makes a right answer wrong, so anything less sure gets the recogniser's opinion too. */
-const BEYOND_DOUBT = 0.995;
-/** How much of a long row, in character heights, shows whether it is running text. */
-const GLANCE = 7;
+const BEYOND_DOUBT = 0.985;
 const PRINT_STRETCH = 0.75;
 
 const FULL_WIDTH = /[０-９Ａ-Ｚａ-ｚ（）＝＋－＞＜％．]/;
@@ -26,35 +23,49 @@ async function readWords(row: Row, glyphs: readonly Glyph[], { ocr }: Readers): 
   if (glyphs.length === 0) return [];
   const strip = stripOf(row, glyphs);
   const region = grow(strip.body, 0, 0.17 * heightOf(strip.body));
-  const [line] = await ocr.recognise(strip.image, [region], { stretch: isNarrow(row) ? 1 : PRINT_STRETCH });
+  // Latin letters and digits are too narrow to be squeezed as Chinese characters can be.
+  const stretch = squareShare(row) < 0.2 ? 1 : PRINT_STRETCH;
+  const [line] = await ocr.recognise(strip.image, [region], { stretch });
   return toTokens(
     strip,
     line!.characters.map((each) => ({ ...each, text: plain(each.text) })),
   );
 }
 
-/** Latin letters and digits are too narrow to be squeezed as Chinese characters can be. */
-function isNarrow({ anchors, sizePx }: Row): boolean {
-  return (
-    anchors.filter((glyph) => widthOf(glyph) > 0.8 * sizePx && heightOf(glyph) > 0.85 * sizePx).length <
-    0.2 * anchors.length
+function shareOf({ anchors }: Row, isCounted: (glyph: Glyph) => boolean): number {
+  return anchors.filter(isCounted).length / anchors.length;
+}
+
+/** The share of a row that has the shape of Chinese characters. */
+function squareShare(row: Row): number {
+  return shareOf(
+    row,
+    (glyph) => glyph.kind === 'mark' && widthOf(glyph) > 0.8 * row.sizePx && heightOf(glyph) > 0.85 * row.sizePx,
   );
 }
 
-/** Empty for running text, which the symbol reader cannot read. */
+/** A row of Chinese characters or small letters, with no minus, equals sign, fraction or frame. */
+function isRunningText(row: Row): boolean {
+  const bars = row.glyphs.filter(
+    (glyph) => glyph.kind !== 'mark' || widthOf(glyph) > Math.max(0.5 * row.sizePx, 1.6 * heightOf(glyph)),
+  );
+  const inPieces = shareOf(row, (glyph) => glyph.blobs.length > 1);
+  const tallPx = percentile(row.anchors.map(heightOf), 0.9);
+  const isLowerCase = shareOf(row, (glyph) => heightOf(glyph) < 0.8 * tallPx) > 0.5;
+  return (
+    row.anchors.length > 5 &&
+    bars.length === 0 &&
+    ((squareShare(row) > 0.45 && inPieces > 0.15) || (isLowerCase && row.anchors.length > 20))
+  );
+}
+
 async function readSymbols(row: Row, glyphs: readonly Glyph[], { symbols }: Readers): Promise<Token[]> {
   const strip = stripOf(row, glyphs);
   const isStacked = heightOf(strip.whole) > 1.9 * row.sizePx;
   const region = isStacked
     ? grow(strip.whole, 0, 0.04 * heightOf(strip.whole))
     : grow(strip.body, 0, 0.3 * heightOf(strip.body));
-  const read = async (right: number): Promise<ReturnType<typeof likeliestSymbols>> =>
-    likeliestSymbols(await symbols.read(strip.image, { ...region, right }, isStacked ? 1.25 : 1));
-  if (region.right > 2 * GLANCE * row.sizePx && !isStacked) {
-    const start = await read(GLANCE * row.sizePx);
-    if (start.filter(({ text }) => text === WORD).length > 0.6 * start.length) return [];
-  }
-  const seen = await read(region.right);
+  const seen = likeliestSymbols(await symbols.read(strip.image, region, isStacked ? 1.25 : 1));
   return toTokens(
     strip,
     seen.map((each) => ({
@@ -105,13 +116,15 @@ export async function readRow(row: Row, readers: Readers): Promise<Token[]> {
   );
   if (inked.length === 0) return blanks;
 
-  const symbols = (await readSymbols(row, inked, readers)).map(withDivision);
+  const symbols = isRunningText(row) ? [] : (await readSymbols(row, inked, readers)).map(withDivision);
   let tokens: Token[] = [];
   const unread: Glyph[] = [];
   for (const phrase of splitWhere(inked, (run, next) => next.left - unite(run).right > 1.2 * row.sizePx)) {
     const seen = symbols.filter((token) => overlapX(token, unite(phrase)) > 0);
     const isWhole = phrase.every(
-      (glyph) => widthOf(glyph) < 0.4 * row.sizePx || seen.some((token) => overlapX(token, glyph) > 0),
+      (glyph) =>
+        widthOf(glyph) < (glyph === phrase[0] || glyph === phrase.at(-1) ? 0.4 : 0.1) * row.sizePx ||
+        seen.some((token) => overlapX(token, glyph) > 0),
     );
     if (seen.length > 0 && isWhole && seen.every((token) => token.probability > BEYOND_DOUBT && isMaths(token))) {
       tokens.push(...seen);

@@ -28,7 +28,11 @@ export function tintOf({ pixels }: Blob, { data }: Raster): { red: number; blue:
 
 /** Tells the teacher's red from the pupil's writing. Where the two cross, the darker pen shows. */
 export function splitByPen(written: readonly Blob[], colours: Raster): { pupil: Blob[]; teacher: Blob[] } {
-  const rednesses = written.map(({ pixels }) => Float32Array.from(pixels, (at) => rednessAt(colours, at)));
+  const rednesses = written.map(({ pixels }) => {
+    const redness = new Float32Array(pixels.length);
+    for (let i = 0; i < pixels.length; i++) redness[i] = rednessAt(colours, pixels[i]!);
+    return redness;
+  });
   const means = rednesses.filter(({ length }) => length > 30).map((each) => each.reduce((a, b) => a + b) / each.length);
   const limit = REDDER + Math.min(REDDEST_PENCIL, Math.max(0, percentile(means, 0.4)));
   const [pupil, teacher]: [Blob[], Blob[]] = [[], []];

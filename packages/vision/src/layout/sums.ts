@@ -9,7 +9,7 @@ const ASKS = new RegExp(
   'i',
 );
 /** What an equals sign or an answer leaves in the print when a pen runs over it. */
-const CRUMBS = /(?<=[\d)□=\p{L}])[-:：/.…·(<>[]+$|(?<=\d[+×÷]\d+):.*$|(?<=^[\d.]+[-+×÷][\d.]+)[-/]?□$/u;
+const CRUMBS = /(?<=[\d)□=\p{L}])[-:：/.…·(<>[]+$|(?<=\d[+×÷]\d+):.*$|(?<=^[\d.]+[-+×÷][\d.]+)[-/]?[□a-wz]$/u;
 const SURE = 0.85;
 
 /** Some tokens as one character each: a fraction is a digit, and a blank a box. */

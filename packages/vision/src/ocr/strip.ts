@@ -34,6 +34,13 @@ function interpolate(image: Raster, x: number, y: number): number {
   const left = Math.floor(x);
   const top = Math.floor(y);
   const across = x - left;
+  const { data, width } = image;
+  if (image.channels === 1 && left >= 0 && top >= 0 && left + 1 < width && top + 1 < image.height) {
+    const at = top * width + left;
+    const above = data[at]! + (data[at + 1]! - data[at]!) * across;
+    const below = data[at + width]! + (data[at + width + 1]! - data[at + width]!) * across;
+    return above + (below - above) * (y - top);
+  }
   const upper = greyAt(image, left, top) * (1 - across) + greyAt(image, left + 1, top) * across;
   const lower = greyAt(image, left, top + 1) * (1 - across) + greyAt(image, left + 1, top + 1) * across;
   return upper + (lower - upper) * (y - top);
