@@ -1,13 +1,16 @@
 import { entriesOf } from '../answers/read-answer.ts';
 import { allOf, blanksIn, type Verdict } from '../answers/setting.ts';
 import { countOf, type Filling, type Topic } from '../facts/fact.ts';
+import { LAWS } from '../facts/laws.ts';
 import { PLACE_VALUE } from '../facts/place-value.ts';
 import { QUANTITIES } from '../facts/quantities.ts';
 import { attempt, giveUp } from '../maths/undecidable.ts';
 import type { Problem, Say } from './problem.ts';
 
 const LONGEST_SENTENCE = 120;
-const FACTS = [...PLACE_VALUE, ...QUANTITIES].map(([pattern, fill]) => [new RegExp(`^(?:${pattern})$`), fill] as const);
+const FACTS = [...PLACE_VALUE, ...QUANTITIES, ...LAWS].map(
+  ([pattern, fill]) => [new RegExp(`^(?:${pattern})$`), fill] as const,
+);
 
 /** A count may be written as a digit or a character. A place is wrong only if another place is named. */
 function verdictOnEntry(expected: string, given: string): Verdict {
@@ -16,6 +19,7 @@ function verdictOnEntry(expected: string, given: string): Verdict {
   const isSameKind = [
     /^(?:\d+(?:\.\d+)?|[两二三四五六七八九])$/,
     /^[个十百千万亿]+$/,
+    /^[加乘]法(?:交换|结合|分配)律$/,
     /^[两二三四五六七八九百千万]$/,
   ].some((kind) => kind.test(expected) && kind.test(written));
   return isSameKind ? 'wrong' : 'unsure';
@@ -37,7 +41,9 @@ export function facts(stem: string, calculate: (clause: string) => Problem | nul
   const fillings: Filling[] = [];
   for (const clause of stem
     .replace(/["\s]/g, '')
+    .replaceAll('口', '□')
     .replace(/([^,])或/g, '$1,或')
+    .replace(/,(?=这?里?[运应]用)/, '')
     .split(/[,;。]|\.(?!\d)/)
     .filter(Boolean)) {
     const [pattern, fill] = FACTS.find(([each]) => each.test(clause)) ?? [];
