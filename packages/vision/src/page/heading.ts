@@ -14,6 +14,8 @@ const TITLE_WORDS =
   /试[卷题]|[测考]试|[检监]测|测[评验]|评价|练习|训练|单元|期[中末]|月考|作业|题卡|\b(test|exam|quiz|worksheet|unit|homework)/i;
 const NO_TITLE =
   /^[(（]?[\d一二三四五六七八九十]{1,2}[.、,，)）]|姓名|班级|学号|得分|[满总]分|\d分钟?[)）]|[=_。？?]|\bname\b/i;
+/** A row of ornaments reads as one character repeated, and the next column may open on the title's line. */
+const BESIDE_A_TITLE = /([^\w\s])\1{2,}| [一二三四五六七八九十]、.*/g;
 
 const SUBJECT_NAMES: readonly (readonly [Subject, RegExp])[] = [
   ['math', /数学|口算|\bmath/i],
@@ -49,7 +51,7 @@ export function titleOf({ lines, textHeightPx }: PageLayout): string {
     const prominence = heightPx / textHeightPx + (TITLE_WORDS.test(text) ? 0.6 : 0) + (subjectNamedIn(text) ? 0.2 : 0);
     return prominence > 1.35 ? -prominence : Infinity;
   });
-  return title?.text.slice(0, MAX.titleLength) ?? '';
+  return title?.text.replace(BESIDE_A_TITLE, '').trim().slice(0, MAX.titleLength) ?? '';
 }
 
 /** The subject that the page's heading or running head names. */
