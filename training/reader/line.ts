@@ -51,7 +51,7 @@ export function synthesiseLine(seed: number, newScript: (random: Random) => Scri
     sizePx: random.between(36, 50),
     penWidthPx: 1.1 * 4.4 ** random.between(0, 1),
     lean: 0.1 + random.jitter(0.17),
-    stretch: random.between(0.7, 1.4),
+    stretch: random.between(0.7, 1.25),
     gapEms: random.pick([-0.11, -0.07, -0.04, -0.01, 0.02, 0.05, 0.09, 0.14, 0.22, 0.45]) + random.jitter(0.015),
     mess: random.between(0.3, 1.25),
   });

@@ -148,7 +148,7 @@ function printed(desk: Desk): void {
 }
 
 export const SCENES: readonly (readonly [weight: number, Scene])[] = [
-  [52, (desk) => answer(desk, numberAnswer)],
+  [41, (desk) => answer(desk, numberAnswer)],
   [13, (desk) => answer(desk, fraction)],
   [7, (desk) => bracketed(desk, digits(desk.random, desk.random.pick([1, 1, 2, 2, 3, 4])))],
   [3, (desk) => framed(desk, digits(desk.random, desk.random.integer(1, 3)), 'box')],
@@ -179,7 +179,7 @@ export function clutter(desk: Desk): void {
       write(slate, writer, expression(random, 0), [left + random.between(-30, 30), y], random);
     }
     if (random.chance(0.14)) {
-      const y = random.pick([top - 2, top + 1, bottom, bottom + 2]) + random.jitter(2);
+      const y = random.pick([top - 2, bottom, bottom + 2]) + random.jitter(2);
       ruled(desk, [
         [left - 30, y + random.jitter(1.5)],
         [right + 30, y + random.jitter(1.5)],

@@ -28,7 +28,7 @@ export function penWriter(hand: Hand): Writer {
   const linksZeros = random.chance(0.3);
   const dotLift = random.pick([0, 0, 0.1, 0.35]);
   let lastZeroTop: Point | null = null;
-  let [last, lastGap] = [' ', Infinity];
+  let lastGap = Infinity;
   return {
     heightPx,
     slack: 0.09,
@@ -39,10 +39,7 @@ export function penWriter(hand: Hand): Writer {
       const leastGap = THIN.includes(character)
         ? style.penWidthPx + height * random.between(0.04, 0.14)
         : -0.11 * height;
-      // A level stroke can touch a 1 without hiding it.
-      const mayTouch = character === '1' && '+-=245'.includes(last);
-      const x = left + Math.max(0, (mayTouch ? -0.03 * height : leastGap) - lastGap);
-      last = character;
+      const x = left + Math.max(0, leastGap - lastGap);
       let [own, drop] = [1, 0];
       if (character === '0') [own, drop] = [zeroScale, random.jitter(0.25) * (1 - zeroScale)];
       else if ('79'.includes(character)) [own, drop] = [tailScale, (tailScale - 1) * random.between(0.3, 0.9)];

@@ -1,11 +1,11 @@
-import { markedItemSchema, WHOLE_BOX } from '@notebook/domain';
+import { markedItemSchema } from '@notebook/domain';
 import { renderSample } from '@notebook/training/samples';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { path } from '../../../training/synth/geometry.ts';
+import { arc, path } from '../../../training/synth/geometry.ts';
 import { BUNDLED_OCR_MODELS } from '../dev/index.ts';
 import { openSymbolReader } from '../src/handwriting/symbol-reader.ts';
-import { gradePage, readAnswer } from '../src/homework/index.ts';
+import { gradePage, readAnswers } from '../src/homework/index.ts';
 import { proposeQuestions, readLayout, textOf } from '../src/layout/index.ts';
 import { createOcr } from '../src/ocr/index.ts';
 import { createVision } from '../src/vision.ts';
@@ -214,17 +214,26 @@ describe('the layout of a page', () => {
     const layout = await layoutOf(sheet);
     const questions = proposeQuestions(layout);
     expect(questions.map(({ crossed }) => crossed)).toEqual([false, true, true, false]);
-    expect(await Promise.all(questions.map(({ box }) => readAnswer(layout, box, readers)))).toEqual([
-      '12',
-      '5',
-      '54',
-      '15',
-    ]);
+    const answerTo = await readAnswers(layout, readers);
+    expect(questions.map(({ tokens }) => answerTo(tokens))).toEqual(['12', '5', '54', '15']);
+  });
+
+  it('keeps the answers of a close-set drill apart', async () => {
+    const layout = await layoutOf(new Worksheet(['21-6=[15]', '74-6=[68]', '43-6=[37]'], { rowEms: 1.15 }));
+    const answerTo = await readAnswers(layout, readers);
+    expect(proposeQuestions(layout).map(({ tokens }) => answerTo(tokens))).toEqual(['15', '68', '37']);
+  });
+
+  it('does not take a ring as small as a digit for a 0', async () => {
+    const sheet = new Worksheet(['2+5    8']);
+    sheet.press.line(arc([3.56 * EM_PX, 1.87 * EM_PX], 0.33 * EM_PX));
+    expect(textOf(await layoutOf(sheet))).toBe('2+5○8');
   });
 
   it('gives all the working in a box as the answer, without the teacher’s marks', async () => {
     const layout = await layoutOf(new Worksheet(['计算：36+24÷4', '[=60÷4]', '[=15]«✗»'], { rowEms: 1.7 }));
-    expect(await readAnswer(layout, WHOLE_BOX, readers)).toBe('=60÷4\n=15');
+    const answerTo = await readAnswers(layout, readers);
+    expect(answerTo(layout.lines.flatMap((line) => line.tokens))).toBe('=60÷4\n=15');
   });
 });
 

@@ -1,6 +1,6 @@
 import type { Blob } from '../layout/blobs.ts';
 import type { Neighbours } from '../layout/neighbours.ts';
-import type { PageLayout, Readers } from '../layout/types.ts';
+import type { PageLayout, Readers, Token } from '../layout/types.ts';
 import type { Candidate, Rect } from '../ocr/index.ts';
 
 /** What reading any item of a page needs. */
@@ -26,6 +26,8 @@ export interface ReadItem {
   /** The instruction that the question stands under. */
   heading: string;
   question: Candidate;
+  /** The question's print; none where it is handwritten. */
+  tokens: Token[];
   rect: Rect;
   answer: Answer | undefined;
 }

@@ -10,6 +10,7 @@ interface WrittenLine extends PenRow, Answer {
   label: string;
 }
 
+const MOST_LINES = 120;
 const RESULT = /[=≈](-?\d[\d./ …%]*)$/;
 const SUM = /^[^=≈]*[\dxy%)][-+×÷][^=≈]+/;
 
@@ -63,7 +64,9 @@ export async function readCopiedSums(
   signal?: AbortSignal,
 ): Promise<ReadItem[]> {
   const read: WrittenLine[] = [];
-  for (const row of findPenRows(ink, layout.textHeightPx).filter(({ glyphs }) => glyphs.length > 1)) {
+  for (const row of findPenRows(ink, layout.textHeightPx)
+    .filter(({ glyphs }) => glyphs.length > 1)
+    .slice(0, MOST_LINES)) {
     signal?.throwIfAborted();
     const writing = {
       blobs: withoutRingedNumber(row),
@@ -98,6 +101,7 @@ export async function readCopiedSums(
           text: isEquation ? question : question + (line.text[question.length] ?? '='),
           probability: line.probability,
         },
+        tokens: [],
         rect: unite(line.blobs),
         answer: isAnswered ? { text, probability: text ? last.probability : 0, blobs, working } : undefined,
       },

@@ -1,2 +1,2 @@
 export { type GradeOptions, gradePage } from './grade-page.ts';
-export { readAnswer } from './read-answer.ts';
+export { type AnswerLookup, readAnswers } from './read-answer.ts';

@@ -2,7 +2,7 @@ import { type Blob, darknessOf } from '../layout/blobs.ts';
 import { findFractions } from '../layout/fractions.ts';
 import { stackBlobs } from '../layout/glyphs.ts';
 import { percentile, splitWhere, without } from '../layout/lists.ts';
-import { centreY, overlapX, unite } from '../layout/rects.ts';
+import { centreY, overlapX, overlapY, unite } from '../layout/rects.ts';
 import { alignRows, findRows, joinRows, type Row, rowOf } from '../layout/rows.ts';
 import { isRule, withoutRule } from '../layout/rules.ts';
 import type { Glyph } from '../layout/types.ts';
@@ -50,11 +50,15 @@ function splitAtGaps(row: Row): Row[] {
 export function findPenRows(blobs: readonly Blob[], textHeightPx: number, penHeightPx?: number): PenRow[] {
   const firm = firmInk(blobs, textHeightPx).flatMap((blob) => withoutRule(blob, 4 * textHeightPx));
   const heightPx = penHeightPx ?? penHeightOf(firm, textHeightPx);
+  // A line drawn down the page falls into ones where it crosses the book's own rules.
+  const uprights = firm.filter((blob) => widthOf(blob) < 0.3 * heightOf(blob) && heightOf(blob) > 0.4 * heightPx);
+  const dashes = uprights.filter((blob) =>
+    uprights.some((other) => overlapX(blob, other) > -3 && Math.abs(overlapY(blob, other)) < 0.22 * heightPx),
+  );
   const fractions = findFractions(firm, [], [], heightPx);
-  const rest = without(
-    firm,
-    fractions.flatMap((fraction) => fraction.blobs),
-  ).filter((blob) => !isRule(blob, heightPx) && heightOf(blob) < (widthOf(blob) > 0.3 * heightPx ? 3 : 1.6) * heightPx);
+  const rest = without(firm, [...dashes, ...fractions.flatMap((fraction) => fraction.blobs)]).filter(
+    (blob) => !isRule(blob, heightPx) && heightOf(blob) < (widthOf(blob) > 0.3 * heightPx ? 3 : 1.6) * heightPx,
+  );
   const rows = joinRows(findRows([...stackBlobs(rest, heightPx), ...fractions], heightPx, SLACK).rows, 1.5).flatMap(
     splitAtGaps,
   );

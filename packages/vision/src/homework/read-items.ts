@@ -79,7 +79,7 @@ export async function readItems(layout: PageLayout, readers: Readers, signal?: A
       if (isPartial || isCutOff(rect, layout) || (answer && isMidSum(answer.blobs, tokens, layout)))
         question.probability = 0;
     }
-    items.push({ label, heading, question, rect, answer });
+    items.push({ label, heading, question, tokens, rect, answer });
   }
   if (items.filter((item) => item.answer).length > MOST_PRINTED_IN_EXERCISE_BOOK) return items;
   const claimed = [

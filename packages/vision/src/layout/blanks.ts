@@ -1,6 +1,6 @@
 import { heightOf, widthOf } from '../ocr/index.ts';
 import { type Blob, forEachPixel } from './blobs.ts';
-import { sum } from './lists.ts';
+import { percentile, sum } from './lists.ts';
 import { indexByPlace } from './neighbours.ts';
 import { centredIn, unite } from './rects.ts';
 import { BLANKS, type Glyph, type Token } from './types.ts';
@@ -32,6 +32,19 @@ export function bracketOf(glyph: Glyph, textHeightPx: number): '(' | ')' | undef
   if (top! * bottom! <= 0 || Math.min(Math.abs(top!), Math.abs(bottom!)) < 0.12 || Math.abs(top! + bottom!) < 0.5)
     return undefined;
   return top! > 0 ? '(' : ')';
+}
+
+/** A ring no taller than the digits is read as one of them, but no digit is round when its neighbours are narrow. */
+export function withSmallRings(tokens: readonly Token[]): Token[] {
+  const digitPx = percentile(tokens.filter(({ text }) => /^[02-9]$/.test(text)).map(widthOf), 0.3);
+  return tokens.map((token, index) => {
+    const [before, after] = [tokens[index - 1], tokens[index + 1]];
+    if (!/^[0689OQGDe@©①-⑨]$/.test(token.text) || !/^\d\d$/.test(`${before?.text}${after?.text}`)) return token;
+    const ink = unite(token.blobs);
+    const isOwnInk = !token.blobs.some((blob) => before!.blobs.includes(blob) || after!.blobs.includes(blob));
+    const isRound = Math.abs(Math.log(widthOf(ink) / heightOf(ink))) < 0.15 && widthOf(ink) > 1.3 * digitPx;
+    return isOwnInk && isRound ? { ...token, text: BLANKS.ring, probability: 1, blobs: [] } : token;
+  });
 }
 
 const opens = (token: Token | undefined): boolean => token?.text === '(';

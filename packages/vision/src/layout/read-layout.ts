@@ -1,7 +1,7 @@
 import type { Box } from '@notebook/domain';
 import type { InkLayers } from '../ink/layers.ts';
 import { heightOf, widthOf } from '../ocr/index.ts';
-import { bracketOf, findUnderlines, withBracketBlanks } from './blanks.ts';
+import { bracketOf, findUnderlines, withBracketBlanks, withSmallRings } from './blanks.ts';
 import { findColumns } from './columns.ts';
 import { findFractions } from './fractions.ts';
 import { takeFrames } from './frames.ts';
@@ -14,6 +14,9 @@ import { alignRows, axisAt, findRows, joinRows, type Row, rowOf } from './rows.t
 import { separateRules } from './rules.ts';
 import { joinTokens, withSpaces } from './tokens.ts';
 import type { Glyph, Line, PageLayout, Readers, Token } from './types.ts';
+
+/** How many more glyphs may prove illegible than legible before the rest is taken for carpet or gravel. */
+const PATIENCE = 1500;
 
 function printedRows(glyphs: readonly Glyph[], textHeightPx: number): Row[] {
   const { rows, loose } = findRows(glyphs, textHeightPx);
@@ -61,6 +64,7 @@ export async function readLayout(layers: InkLayers, readers: Readers, signal?: A
   const rows = printedRows([...glyphs, ...findUnderlines(without(rules, stacked), glyphs, textHeightPx)], textHeightPx);
 
   const lines: Line[] = [];
+  let patience = PATIENCE;
   for (const column of findColumns(rows, size, textHeightPx)) {
     const read: (Row & { tokens: Token[] })[] = [];
     for (const row of joinRows(
@@ -68,13 +72,17 @@ export async function readLayout(layers: InkLayers, readers: Readers, signal?: A
       5,
     )) {
       signal?.throwIfAborted();
+      if (patience < 0) break;
       const tokens = await readRow(row, readers);
+      patience +=
+        3 * tokens.filter(({ text, probability }) => probability > 0.9 && /[\p{L}2-9]/u.test(text)).length -
+        Math.max(4, row.anchors.length);
       if (tokens.length > 0) read.push({ ...row, tokens });
     }
     const found = alignRows(read, Infinity, 2).map((parts): Line => {
       const heightPx = cheapest(parts, (part) => -part.tokens.length)!.sizePx;
       const tokens = withSpaces(
-        withBracketBlanks(parts.flatMap((part) => part.tokens).sort(byLeft), heightPx),
+        withBracketBlanks(withSmallRings(parts.flatMap((part) => part.tokens).sort(byLeft)), heightPx),
         heightPx,
       );
       return { tokens, text: joinTokens(tokens), rect: unite(tokens), heightPx, column };

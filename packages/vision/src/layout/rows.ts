@@ -1,6 +1,7 @@
 import { heightOf, type Rect, widthOf } from '../ocr/index.ts';
 import { cheapest, percentile, sum } from './lists.ts';
-import { byLeft, centreX, centreY, overlapX, unite } from './rects.ts';
+import { indexByPlace } from './neighbours.ts';
+import { byLeft, centreX, centreY, grow, overlapX, unite } from './rects.ts';
 import type { Glyph } from './types.ts';
 
 /** Glyphs that follow one another. A row may tilt and bend with the paper. */
@@ -64,19 +65,32 @@ function chain(anchors: readonly Glyph[], slack: number): Row[] {
 
 /** Gives dots, dashes and other small glyphs to the rows that they stand in, and returns the others. */
 function attach(rows: Row[], small: readonly Glyph[]): Glyph[] {
+  const reaches = rows.map((row) => ({ ...grow(row, 8 * row.sizePx, row.sizePx), row }));
+  const near = indexByPlace(
+    reaches,
+    4 *
+      percentile(
+        rows.map((row) => row.sizePx),
+        0.5,
+      ) +
+      8,
+  );
   return small.filter((glyph) => {
-    const row = cheapest(rows, (row) => {
-      const gap = Math.max(0, -overlapX(row, glyph)) / row.sizePx;
-      if (
-        gap > (glyph.kind === 'underline' ? 8 : 1.6) ||
-        glyph.axis < row.top - row.sizePx ||
-        glyph.axis > row.bottom + row.sizePx
-      )
-        return Infinity;
-      const drift =
-        Math.abs(glyph.axis - axisAt(row, glyph.kind === 'underline' ? glyph.left : centreX(glyph))) / row.sizePx;
-      return drift < 0.68 ? drift + 0.2 * gap : Infinity;
-    });
+    const row = cheapest(
+      near(glyph).map((reach) => reach.row),
+      (row) => {
+        const gap = Math.max(0, -overlapX(row, glyph)) / row.sizePx;
+        if (
+          gap > (glyph.kind === 'underline' ? 8 : 1.6) ||
+          glyph.axis < row.top - row.sizePx ||
+          glyph.axis > row.bottom + row.sizePx
+        )
+          return Infinity;
+        const drift =
+          Math.abs(glyph.axis - axisAt(row, glyph.kind === 'underline' ? glyph.left : centreX(glyph))) / row.sizePx;
+        return drift < 0.68 ? drift + 0.2 * gap : Infinity;
+      },
+    );
     if (row) Object.assign(row, unite([row, glyph])).glyphs.push(glyph);
     return !row;
   });

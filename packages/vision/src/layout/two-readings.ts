@@ -51,7 +51,7 @@ export function mendWords(words: readonly Token[], symbols: readonly Token[]): T
     if (isInSum && symbol.probability > 0.6 && (isOdd || MISTAKEN_FOR[symbol.text]?.includes(rival.text))) {
       tokens[tokens.indexOf(rival)] =
         MATHS.test(rival.text) && rival.text !== 'x'
-          ? symbol
+          ? { ...symbol, probability: symbol.probability ** 2 }
           : { ...symbol, ...weigh(symbol, { ...rival, text: symbol.text }) };
     } else if (MATHS.test(rival.text) && rival.left === symbol.left && rival.right === symbol.right) {
       // The recogniser has seen far more real print, so the symbol reader cannot overrule it where it is sure.

@@ -1,7 +1,7 @@
 import { type PageJob, type QuestionReading, UNCLASSIFIED } from '@notebook/domain';
 import type { Classifier } from '../classifier/index.ts';
-import { gradePage, readAnswer } from '../homework/index.ts';
-import type { Readers } from '../layout/index.ts';
+import { type AnswerLookup, gradePage, readAnswers } from '../homework/index.ts';
+import type { PageLayout, Readers } from '../layout/index.ts';
 import { centredIn, toBox, toRect } from '../layout/rects.ts';
 import { cutLayers } from '../page/cut.ts';
 import { encodePictures } from '../page/pictures.ts';
@@ -15,11 +15,12 @@ const SURE_ON_ITS_OWN = 0.97;
 
 async function wordsAt(
   { layout, within, print }: QuestionPlace,
+  answerTo: AnswerLookup,
   readers: Readers,
   signal: AbortSignal,
 ): Promise<{ text: string; answer: string }> {
   const text = await transcribe(print, readers);
-  if (text) return { text, answer: await readAnswer(layout, within, readers) };
+  if (text) return { text, answer: answerTo(print.lines.flatMap((line) => line.tokens)) };
   // In an exercise book the question is handwritten too, and grading can tell it from its answer.
   const items = (await gradePage(layout, readers, { language: 'en', classify: () => UNCLASSIFIED }, signal)).filter(
     ({ box }) => centredIn(toRect(within, layout.size), [toRect(box, layout.size)]).length > 0,
@@ -41,9 +42,11 @@ export async function readQuestions(
   signal: AbortSignal,
 ): Promise<QuestionReading[]> {
   const read = [];
+  const answers = new Map<PageLayout, AnswerLookup>();
   for (const place of placesOn(page, crop.boxes)) {
     signal.throwIfAborted();
-    read.push({ ...place, ...(await wordsAt(place, readers, signal)) });
+    if (!answers.has(place.layout)) answers.set(place.layout, await readAnswers(place.layout, readers, signal));
+    read.push({ ...place, ...(await wordsAt(place, answers.get(place.layout)!, readers, signal)) });
   }
 
   const ofPage = classifier(read.map(({ text }) => text).join('\n')).subject;
