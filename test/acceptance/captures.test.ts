@@ -78,3 +78,19 @@ test('ten captures in a row all finish after the app is closed, and the Paywall 
     .waitFor();
   await inspect(page, 'captures');
 });
+
+test('a paper with one damaged photo goes on without it', async () => {
+  const page = await openSignedIn();
+  const { jpeg, title } = await samplePhoto('paper-page-1');
+  let uploads = 0;
+  await page.route('**/*.jpg?*', (route) =>
+    route.continue(route.request().method() === 'PUT' && uploads++ === 0 ? { postData: jpeg.subarray(0, 9000) } : {}),
+  );
+  await scan(page, 'paper', [jpeg, jpeg]);
+  await see(page, 'Go on without page');
+  await inspect(page, 'paper-page-failed');
+  await button(page, /^Go on without page/).click();
+  await button(page.getByRole('dialog'), 'Remove page').click();
+  await see(page, title);
+  expect(await page.getByRole('radio', { name: /^Page \d/ }).count()).toBe(1);
+});
