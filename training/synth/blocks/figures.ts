@@ -207,8 +207,17 @@ const FIGURES: [number, [Figure, number]][] = [
 
 /** Far from its corners, a side of a large figure has only its straightness to tell it from a pencilled line. */
 export const largeFigures: Block = (sheet, { x, y, width }) => {
-  const height = sheet.emPx * sheet.random.between(9, 15);
-  times(2, (i) => polygon(sheet, { x: x + (i * width) / 2, y, width: width / 2, height }));
+  const { random, emPx } = sheet;
+  const height = emPx * random.between(9, 15);
+  times(2, (i) => {
+    const box = { x: x + (i * width) / 2, y, width: width / 2, height };
+    polygon(sheet, box);
+    times(random.chance(sheet.answered * 0.7) ? random.integer(1, 2) : 0, () => {
+      const at = random.between(0.25, 0.75);
+      const upright = path(at, 0.15, at + random.jitter(0.015), 0.5, at + random.jitter(0.012), 0.87);
+      sheet.pupil.sketch(within(box, random.chance(0.7) ? upright : upright.map(([u, v]) => [v, u])));
+    });
+  });
   return height;
 };
 

@@ -1,6 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { toRaster, toSharp } from '../raster.ts';
 import { openModel } from '../runtime.ts';
+import { markFreehandUprights } from './freehand.ts';
 import type { InkSeparator } from './layers.ts';
 import { evenLighting } from './lighting.ts';
 import { completeHighlights, mendRules, sweepCrumbs } from './mend.ts';
@@ -25,7 +26,8 @@ export async function createInkSeparator({ threads }: { threads: number }): Prom
       const roughHeightPx = (await estimateTextHeightPx(photo)) ?? USUAL_TEXT_HEIGHT_PX;
       const even = await evenLighting(photo, roughHeightPx);
       const { textHeightPx, ...reading } = await readInk(session, even, roughHeightPx, signal);
-      for (const refine of [settleDoubts, mendRules, sweepCrumbs, completeHighlights]) refine(reading);
+      for (const refine of [settleDoubts, mendRules, markFreehandUprights, sweepCrumbs, completeHighlights])
+        refine(reading);
       const { blank, handwriting } = await splitLayers(even, reading);
       clearSlivers(blank, textHeightPx);
       return { even, blank, handwriting, textHeightPx };

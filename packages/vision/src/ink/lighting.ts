@@ -1,5 +1,5 @@
 import type { Raster } from '../raster.ts';
-import { close, quantile, resize } from './plane.ts';
+import { close, erode, quantile, resize } from './plane.ts';
 
 const CELLS_PER_CHARACTER = 2.5;
 const SAMPLES_PER_CELL = 3;
@@ -48,6 +48,9 @@ function drain(flooded: Raster, ground: Raster): Raster {
 async function paperColour(page: Raster, textHeightPx: number): Promise<Raster> {
   const cells = await brightestCells(page, Math.max(6, textHeightPx / CELLS_PER_CHARACTER));
   const paper = drain(close(cells, FIGURE_RADIUS_CELLS), close(cells, INK_RADIUS_CELLS));
+  // On the slope of a shadow, a cell's brightest sample is brighter than its middle.
+  const dimmer = erode(paper, 1).data;
+  for (let i = 0; i < dimmer.length; i++) paper.data[i]! -= Math.min(12, (paper.data[i]! - dimmer[i]!) >> 1);
   return resize(paper, page.width, page.height, 'linear');
 }
 

@@ -3,6 +3,7 @@ import { forEachBlob } from './plane.ts';
 
 /** Longer than any stroke of a printed character. */
 const SHORTEST_RULE_PX = 30;
+const SURE = 220;
 const LARGEST_CRUMB_PIXELS = 80;
 const HIGHLIGHTER_BLEED_PX = 7;
 
@@ -11,7 +12,7 @@ export function mendRules({ darkness: { data, width, height }, ink }: Reading): 
   const mendRun = (from: number, to: number, step: number): void => {
     let [first, last, printed] = [to, from, 0];
     for (let pixel = from; pixel < to; pixel += step) {
-      if (ink.data[pixel * 3 + PRINT]! < LIKELY) continue;
+      if (ink.data[pixel * 3 + PRINT]! < SURE) continue;
       first = Math.min(first, pixel);
       last = pixel;
       printed += step;

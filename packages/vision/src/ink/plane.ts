@@ -1,4 +1,5 @@
 import { type Raster, toRaster, toSharp } from '../raster.ts';
+import { enlarge } from './enlarge.ts';
 
 /** 0 up to `low`, 1 from `high`, and a straight line between. */
 export function ramp(value: number, low: number, high: number): number {
@@ -6,8 +7,15 @@ export function ramp(value: number, low: number, high: number): number {
   return value >= high ? 1 : (value - low) / (high - low);
 }
 
-export function resize(raster: Raster, width: number, height: number, kernel: 'linear' | 'cubic'): Promise<Raster> {
+export async function resize(
+  raster: Raster,
+  width: number,
+  height: number,
+  kernel: 'linear' | 'cubic',
+): Promise<Raster> {
   const whole = (side: number): number => Math.max(1, Math.round(side));
+  if (kernel === 'linear' && width >= raster.width && height >= raster.height)
+    return enlarge(raster, whole(width), whole(height));
   return toRaster(toSharp(raster).resize(whole(width), whole(height), { fit: 'fill', kernel }), raster.channels);
 }
 
@@ -62,9 +70,13 @@ function invert(raster: Raster): Raster {
   return raster;
 }
 
+export function erode(raster: Raster, radius: number): Raster {
+  return invert(dilate(invert({ ...raster, data: new Uint8Array(raster.data) }), radius));
+}
+
 /** Fills in whatever is dark and narrower than twice `radius`, and leaves the edges of wider things in place. */
 export function close(raster: Raster, radius: number): Raster {
-  return invert(dilate(invert(dilate(raster, radius)), radius));
+  return erode(dilate(raster, radius), radius);
 }
 
 /** Visits each group of touching non-zero pixels, clearing `mask` as it goes. `pixels` is valid only in the call. */

@@ -7,7 +7,6 @@ const UNLIKELY = 40;
 /** Blur, sharpening and JPEG spread a pen stroke this far, at the network's scale. */
 const HALO_PX = 2;
 const PAPER_CELL_PX = 8;
-const BORDER_CELLS = 6;
 const PRINT_CELL_PX = 16;
 const USUAL_PRINT_DARKNESS = 170;
 const NEARLY_WHITE = 243;
@@ -51,15 +50,12 @@ function surroundings({ data, width, height }: Raster, ink: Uint8Array): { paper
 }
 
 /** For each cell, how far its paper is a printed tint to keep rather than shadow and grime to whiten. */
-function tintShares({ cells, columns, rows }: LocalColour): Float32Array {
+function tintShares({ cells }: LocalColour): Float32Array {
   const shares = new Float32Array(cells.length / 4);
   for (let i = 0; i < cells.length; i += 4) {
     const darkest = Math.max(cells[i]!, cells[i + 1]!, cells[i + 2]!);
     const colourfulness = darkest - Math.min(cells[i]!, cells[i + 1]!, cells[i + 2]!);
-    const [x, y] = [(i / 4) % columns, Math.floor(i / 4 / columns)];
-    // Light correction sees only one side of the border, and leaves some of a shadow there.
-    const isNearBorder = Math.min(x, y, columns - 1 - x, rows - 1 - y) < BORDER_CELLS;
-    shares[i / 4] = ramp((isNearBorder ? colourfulness : darkest) + colourfulness, 36, 60);
+    shares[i / 4] = ramp(darkest + colourfulness, 36, 60);
   }
   return shares;
 }

@@ -4,6 +4,7 @@ import { dilate, forEachBlob } from './plane.ts';
 const VISIBLE = 28;
 const SOLID = 80;
 const HUE_STEPS = 7;
+const GREY_HUE = (HUE_STEPS ** 2 - 1) / 2;
 const DARKNESS_STEPS = 6;
 /** A colour seen on fewer pixels than this says little. */
 const FEW_PIXELS = 60;
@@ -13,7 +14,7 @@ const USUAL_ODDS = 0.3;
 const COLOUR_WEIGHT = 0.33;
 const STROKE_WEIGHT = 0.4;
 /** Real handwriting is a little further from the training pages than real print is. */
-const LEAN_TO_HANDWRITING = 1.25;
+const LEAN_TO_HANDWRITING = 1.5;
 
 /** How much of a group of pixels the network took for handwriting alone, and how much for print. */
 class Tally {
@@ -66,7 +67,8 @@ function voteByColour({ page: { data }, darkness, ink }: Reading, visible: Int32
   for (let i = 0; i < visible.length; i++) tally.add(colours[i]!, visible[i]!);
   const factors = Float32Array.from({ length }, (_, colour) => {
     const surprise = tally.odds(colour, FEW_PIXELS * USUAL_ODDS, FEW_PIXELS) / USUAL_ODDS;
-    return surprise ** COLOUR_WEIGHT * LEAN_TO_HANDWRITING;
+    const isColouredPen = surprise > 1 && Math.floor(colour / DARKNESS_STEPS) !== GREY_HUE;
+    return surprise ** (COLOUR_WEIGHT * (isColouredPen ? 2 : 1)) * LEAN_TO_HANDWRITING;
   });
   for (let i = 0; i < visible.length; i++) sway(ink.data, visible[i]!, factors[colours[i]!]!);
 }

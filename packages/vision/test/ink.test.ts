@@ -1,0 +1,163 @@
+import { renderSample } from '@notebook/training/samples';
+import fc from 'fast-check';
+import sharp from 'sharp';
+import { expect, test } from 'vitest';
+import { createInkSeparator } from '../src/ink/index.ts';
+import { darknessOf, dilate } from '../src/ink/plane.ts';
+import { toRaster, toSharp } from '../src/raster.ts';
+
+const separator = await createInkSeparator({ threads: 1 });
+const decode = (image) => toRaster(sharp(image).removeAlpha(), 3);
+
+async function pair(name) {
+  const { jpeg, blankJpeg, questions } = await renderSample(name);
+  return { marked: await decode(jpeg), unmarked: await decode(blankJpeg), questions };
+}
+const [geometry, english, paper] = await Promise.all(['geometry', 'english', 'paper-page-1'].map(pair));
+
+async function alter({ marked, unmarked }, change) {
+  return { marked: await toRaster(change(toSharp(marked)), 3), unmarked: await toRaster(change(toSharp(unmarked)), 3) };
+}
+
+function overlay(page, shapes) {
+  const input = Buffer.from(`<svg width="${page.width}" height="${page.height}">${shapes}</svg>`);
+  return toSharp(page)
+    .composite([{ input, blend: 'multiply' }])
+    .png()
+    .toBuffer()
+    .then(decode);
+}
+
+/** The shares of the page's handwriting and of its print that show in `layer`. */
+function shown(layer, { marked, unmarked }) {
+  const [seen, before, after] = [layer, unmarked, marked].map(darknessOf);
+  const nearPrint = dilate(before, 2).data;
+  const share = (belongs, least) => {
+    let [total, showing] = [0, 0];
+    for (let i = 0; i < seen.data.length; i++) {
+      if (!belongs(i)) continue;
+      total++;
+      if (seen.data[i] > least) showing++;
+    }
+    return showing / total;
+  };
+  return {
+    handwriting: share((i) => after.data[i] - before.data[i] > 60 && nearPrint[i] < 100, 30),
+    print: share((i) => before.data[i] > 140, 60),
+  };
+}
+
+const colourAt = ({ data, width }, x, y) => [...data.subarray((y * width + x) * 3, (y * width + x + 1) * 3)];
+
+function expectClean(blank, truth) {
+  const { handwriting, print } = shown(blank, truth);
+  expect(handwriting).toBeLessThan(0.03);
+  expect(print).toBeGreaterThan(0.98);
+}
+
+test('a marked paper is split into its print and its handwriting', async () => {
+  const { blank, handwriting, even, textHeightPx } = await separator.separate(paper.marked);
+  expectClean(blank, paper);
+  expect(shown(handwriting, paper).handwriting).toBeGreaterThan(0.97);
+  expect(shown(handwriting, paper).print).toBeLessThan(0.02);
+  expect(shown(even, paper)).toEqual({ handwriting: 1, print: 1 });
+  expect(textHeightPx).toBeGreaterThan(26);
+  expect(textHeightPx).toBeLessThan(36);
+});
+
+test('a geometry figure stays whole while the pencilled lines and answer on it go', async () => {
+  expectClean((await separator.separate(geometry.marked)).blank, geometry);
+});
+
+test('a neat letter in brackets goes, even from a crop of one line', async () => {
+  const line = await alter(english, (image) => image.extract({ left: 80, top: 212, width: 620, height: 72 }));
+  expectClean((await separator.separate(line.marked)).blank, line);
+});
+
+test('a grey photo is cleaned without colour to go by', async () => {
+  expectClean((await separator.separate(await toRaster(toSharp(english.marked), 1))).blank, english);
+});
+
+test('a page that nobody wrote on keeps all its print', async () => {
+  expect(shown((await separator.separate(geometry.unmarked)).blank, geometry).print).toBeGreaterThan(0.995);
+});
+
+test('a faint photo under a warm lamp, half in shadow, comes out on white paper', async () => {
+  const faint = await toRaster(toSharp(english.marked).linear([0.5, 0.45, 0.38], [70, 65, 55]), 3);
+  const shadow =
+    '<filter id="f"><feGaussianBlur stdDeviation="25"/></filter><path d="M700 -200H1500V900H400z" fill="#999" filter="url(#f)"/>';
+  const { blank } = await separator.separate(await overlay(faint, shadow));
+  expectClean(blank, english);
+  expect(blank.data.subarray(400 * blank.width * 3).every((light) => light === 255)).toBe(true);
+});
+
+test('printed shading keeps its colour', async () => {
+  const shaded = await overlay(geometry.unmarked, '<path d="M400 300L130 680H680z" fill="#8cf"/>');
+  const [red, , blue] = colourAt((await separator.separate(shaded)).blank, 400, 560);
+  expect(red).toBeLessThan(170);
+  expect(blue).toBeGreaterThan(235);
+});
+
+test('a black strip of desk along the border is whitened', async () => {
+  const loose = await overlay(english.marked, '<path d="M0 640V630L1200 615V640z" fill="#111"/>');
+  expect(colourAt((await separator.separate(loose)).blank, 900, 634)).toEqual([255, 255, 255]);
+});
+
+test('a long screenshot is cleaned from top to bottom', async () => {
+  const strip = await alter(english, (image) =>
+    image.extract({ left: 60, top: 200, width: 1000, height: 170 }).resize(600),
+  );
+  const long = await alter(strip, (image) => image.extend({ bottom: strip.marked.height * 19, extendWith: 'repeat' }));
+  expectClean((await separator.separate(long.marked)).blank, long);
+});
+
+test('an empty page of any shape and shade gives white layers of its own size', async () => {
+  const side = fc.integer({ min: 1, max: 150 });
+  await fc.assert(
+    fc.asyncProperty(side, side, fc.integer({ min: 60, max: 255 }), async (width, height, shade) => {
+      const data = new Uint8Array(width * height * 3).fill(shade);
+      const { blank, handwriting } = await separator.separate({ data, width, height, channels: 3 });
+      for (const layer of [blank, handwriting]) {
+        expect([layer.width, layer.height, layer.data.length]).toEqual([width, height, data.length]);
+        expect(layer.data.every((light) => light === 255)).toBe(true);
+      }
+      expect(data.every((light) => light === shade)).toBe(true);
+    }),
+    {
+      seed: 1,
+      numRuns: 15,
+      examples: [
+        [1, 1, 200],
+        [1, 150, 200],
+        [150, 1, 200],
+      ],
+    },
+  );
+});
+
+test('dilation gives each pixel the largest value in its square', () => {
+  const small = fc.integer({ min: 1, max: 12 });
+  fc.assert(
+    fc.property(
+      small,
+      small,
+      small,
+      fc.uint8Array({ minLength: 144, maxLength: 144 }),
+      (width, height, radius, bytes) => {
+        const data = bytes.subarray(0, width * height);
+        const apart = (a, b) =>
+          Math.max(Math.abs((a % width) - (b % width)), Math.abs(Math.floor(a / width) - Math.floor(b / width)));
+        const expected = data.map((_, at) => Math.max(...data.filter((_, other) => apart(at, other) <= radius)));
+        expect(dilate({ data, width, height, channels: 1 }, radius).data).toEqual(expected);
+      },
+    ),
+    { seed: 1, numRuns: 50 },
+  );
+});
+
+test('separation stops when it is cancelled part-way', async () => {
+  const controller = new AbortController();
+  const separating = separator.separate(english.marked, controller.signal);
+  controller.abort(new Error('out of time'));
+  await expect(separating).rejects.toThrow('out of time');
+});
