@@ -13,11 +13,11 @@
         height: 100%;
         margin: 0;
         overflow: hidden;
+        /* Questions are Chinese in either language, and get the system's Chinese face. */
+        -webkit-locale: "zh-CN";
       }
       #root {
         display: flex;
-        /* Questions are Chinese in either language, and get the system's Chinese face. */
-        -webkit-locale: "zh-CN";
       }
       * {
         scrollbar-width: none;

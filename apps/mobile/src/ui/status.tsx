@@ -79,7 +79,7 @@ const useStyles = themedStyles((colors) => ({
     justifyContent: 'flex-end',
     minHeight: TARGET_SIZE,
   },
-  message: { flexBasis: '70%', flexGrow: 1, padding: space.md },
+  message: { flexBasis: '66%', flexGrow: 1, padding: space.md },
   track: { backgroundColor: colors.line, borderRadius: radius.round, height: space.xs, overflow: 'hidden' },
   fill: { backgroundColor: colors.accent, height: '100%' },
 }));
