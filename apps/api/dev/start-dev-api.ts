@@ -77,8 +77,6 @@ export async function startDevApi(options: DevApiOptions): Promise<DevApi> {
     await startWorker({ ...deps, vision, tutor, registry: new Registry() });
     const app = await buildServer(deps);
     opened.push(app);
-    // A connection that a stopped client left open would hold up `stop` for over a minute.
-    app.addHook('preClose', async () => app.server.closeAllConnections());
     inbox.serve(app);
     return { url: await app.listen({ host, port }), inbox, core, mediaFolder, stop };
   } catch (error) {
