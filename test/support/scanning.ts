@@ -77,23 +77,6 @@ export async function scan(
   await confirmCrop(page);
 }
 
-/** Scans a sample, saves it and ends on the Notebook. With no questions named to box, the crossed ones are saved. */
-export async function saveSample(
-  page: Page,
-  name: SampleName = 'equation',
-  boxed: readonly number[] = [],
-): Promise<void> {
-  const { jpeg, boxes } = await samplePhoto(name);
-  await scan(
-    page,
-    'mistake',
-    [jpeg],
-    boxed.map((index) => boxes[index]!),
-  );
-  await saveButton(page).click();
-  await page.getByRole('tab', { name: /^(Notebook|错题本)$/ }).waitFor();
-}
-
 export function radio(page: Page, name: string | RegExp): Locator {
   return page.getByRole('radio', { name, exact: true });
 }

@@ -5,7 +5,6 @@ import { classificationSchema } from './classification.ts';
 import { answerSourceSchema, slipSchema } from './question.ts';
 
 export const unscoredReasonSchema = z.enum(['not-recognised', 'not-answered', 'needs-checking']);
-export type UnscoredReason = z.infer<typeof unscoredReasonSchema>;
 
 export const markedItemSchema = classificationSchema.extend({
   /** The item's printed number, such as `3` or `2(1)`, which an answer key refers to; empty if it has none. */
