@@ -106,7 +106,9 @@ export const sampleVision: VisionService = {
       box: rotateBox(box, job.crop.rotation),
       preselected: true,
       content: SAMPLE_QUESTION,
+      correction: '',
       pictures: await cut(job, box),
+      pieces: [],
     }));
     return { ...page, questions: await Promise.all(questions) };
   },

@@ -31,13 +31,26 @@ export interface PageReading {
   subject: Subject;
 }
 
+/** Something that a question needs and that lies outside its own box. */
+export interface PieceReading {
+  role: 'passage' | 'figure' | 'continuation';
+  /** Questions that share a passage or a figure give it the same box. */
+  box: Box;
+  /** A passage's words. A continuation's are in the question's own text. */
+  text: string;
+  pictures: Pictures;
+}
+
 export interface QuestionReading {
   /** The id of the box that the user drew; null for a proposed question. */
   boxId: string | null;
   box: Box;
   preselected: boolean;
   content: QuestionContent;
+  /** What the marker wrote beside a wrong answer; empty if nothing could be read. */
+  correction: string;
   pictures: Pictures;
+  pieces: PieceReading[];
 }
 
 export interface MistakeReading extends PageReading {

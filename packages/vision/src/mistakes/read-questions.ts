@@ -63,7 +63,9 @@ export async function readQuestions(
       preselected,
       box: toBox(rect, page.layers.even),
       content: contentOf(text, answer, language, onThisPage),
+      correction: '',
       pictures,
+      pieces: [],
     });
   }
   return questions;
