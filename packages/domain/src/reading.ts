@@ -36,7 +36,7 @@ export interface PieceReading {
   role: 'passage' | 'figure' | 'continuation';
   /** Questions that share a passage or a figure give it the same box. */
   box: Box;
-  /** A passage's words. A continuation's are in the question's own text. */
+  /** Its words. A continuation's also end the question's own text. */
   text: string;
   pictures: Pictures;
 }
@@ -51,6 +51,10 @@ export interface QuestionReading {
   correction: string;
   pictures: Pictures;
   pieces: PieceReading[];
+  /** Where its printed number lies within `pictures`, so that a practice sheet can leave it out. */
+  numberBox?: Box | null;
+  /** Whether a figure or table lies within `pictures`. */
+  holdsFigure?: boolean;
 }
 
 export interface MistakeReading extends PageReading {
