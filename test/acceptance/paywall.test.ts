@@ -25,7 +25,7 @@ test('a sixth scan opens the Paywall; after buying the trial, scanning works and
   await inspect(page, 'me');
 
   await button(page, 'Scan').click();
-  await see(page, 'You have used today’s 5 free scans');
+  await see(page, 'You have used today’s free scans');
   await expect
     .poll(() => page.getByRole('radio').allTextContents())
     .toEqual(['Weekly¥8.00', 'Monthly3-day free trial¥25.00', 'Quarterly¥60.00', 'Yearly7-day free trial¥168.00']);

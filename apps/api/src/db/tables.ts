@@ -45,8 +45,6 @@ export interface UsersTable {
   grade: number | null;
   timeZone: string;
   revision: Generated<number>;
-  /** How many uploads have ever been taken for pages that a worker made. */
-  importedPages: Generated<number>;
   createdAt: Generated<Instant>;
   /** Once set, nothing more is written for the account. */
   deletedAt: Instant | null;
@@ -54,8 +52,6 @@ export interface UsersTable {
 
 export interface MediaTable extends Owned {
   key: MediaKey;
-  /** Sent by a phone, or made by the worker: a flattened page, or any other picture. */
-  kind: 'upload' | 'page' | 'picture';
   /** Null until the file is whole in the store. The row comes first, so no file is ever unknown to the sweep. */
   bytes: number | null;
   /** Why the last upload cannot be a capture's photo. */
@@ -120,7 +116,7 @@ export interface PapersTable extends Editable, Omit<Paper, 'pages'> {
 
 export interface Tables extends AccountTables {
   users: UsersTable;
-  usage: Owned & Usage;
+  usage: Owned & Usage & { photosUsed: Generated<number> };
   media: MediaTable;
   mediaUses: MediaUsesTable;
   captures: CapturesTable;

@@ -1,29 +1,13 @@
-import {
-  ApiError,
-  type Capture,
-  type CaptureFailure,
-  DAY_MS,
-  type Day,
-  FREE_LIMITS,
-  MAX,
-  type MediaKey,
-  toInstant,
-} from '@notebook/domain';
+import { ApiError, type Capture, type CaptureFailure, type Day, FREE_LIMITS, type MediaKey } from '@notebook/domain';
 import type { AccountWrite } from '../../db/account-write.ts';
 import { anyOf } from '../../db/database.ts';
+import { requirePhotoBudget } from '../limits/photo-budget.ts';
 import { countedIds, freeRoom, hasPremium } from '../limits/room.ts';
 import { countScan } from '../limits/usage.ts';
-import { isNamedAsPage } from './photo-result.ts';
+import type { StoredCapture } from './records.ts';
 
-export interface Inspection {
-  /** For each key, why it cannot be read, or null. */
-  faults: (CaptureFailure | null)[];
-  /** Those that are not pages flattened by the worker, which were paid for already. */
-  unpaidKeys: MediaKey[];
-}
-
-/** Refuses a photo that was never uploaded, so that the phone sends it. */
-export async function inspectPhotos({ db, userId }: AccountWrite, keys: MediaKey[]): Promise<Inspection> {
+/** For each key, why it cannot be read, or null. Refuses a photo that was never uploaded, so that the phone sends it. */
+export async function photoFaults({ db, userId }: AccountWrite, keys: MediaKey[]): Promise<(CaptureFailure | null)[]> {
   const rows = await db
     .selectFrom('media')
     .selectAll()
@@ -31,12 +15,11 @@ export async function inspectPhotos({ db, userId }: AccountWrite, keys: MediaKey
     .where('key', '=', anyOf(keys))
     .execute();
   const files = new Map(rows.map((row) => [row.key, row]));
-  const faults = keys.map((key) => {
+  return keys.map((key) => {
     const file = files.get(key);
     if (!file?.bytes && !file?.fault) throw new ApiError('photo-missing', `${key} has not been uploaded`);
     return key.endsWith('.pdf') ? 'not-an-image' : file.fault;
   });
-  return { faults, unpaidKeys: rows.filter(({ kind }) => kind !== 'page').map(({ key }) => key) };
 }
 
 async function storesAny({ db, userId }: AccountWrite, table: 'questions' | 'papers', ids: string[]): Promise<boolean> {
@@ -67,46 +50,11 @@ async function hasRoomForPaper(account: AccountWrite, { id, paperId }: Capture):
   return papers.size < FREE_LIMITS.papers || papers.has(paperId);
 }
 
-/** Far more than a pupil does in a day. Past it each costs a scan, so that no account has unbounded free work. */
-const FREE_BOXINGS_A_DAY = 100;
-
-async function mayBoxForFree({ db, userId, nowMs }: AccountWrite): Promise<boolean> {
-  const { recent } = await db
-    .selectFrom('captures')
-    .select(({ fn }) => fn.countAll<number>().as('recent'))
-    .where(({ and }) => and({ userId, fromStoredPages: true }))
-    .where('updatedAt', '>', toInstant(nowMs - DAY_MS))
-    .executeTakeFirstOrThrow();
-  return recent <= FREE_BOXINGS_A_DAY;
-}
-
-/** In an account's whole life. It is all the pages that a free one holds, and fewer than one day's scans can read. */
-const FREE_IMPORTED_PAGES = FREE_LIMITS.papers * MAX.pages;
-
-/** A page from an archive arrives as an upload, which anyone can forge, so only so many are taken on trust. */
-async function adoptAsPages({ db, userId }: AccountWrite, keys: MediaKey[]): Promise<boolean> {
-  if (keys.length === 0) return true;
-  if (!keys.every(isNamedAsPage)) return false;
-  const { numUpdatedRows } = await db
-    .updateTable('users')
-    .set((eb) => ({ importedPages: eb('importedPages', '+', keys.length) }))
-    .where('id', '=', userId)
-    .where('importedPages', '<=', FREE_IMPORTED_PAGES - keys.length)
-    .executeTakeFirstOrThrow();
-  if (!numUpdatedRows) return false;
-  await db
-    .updateTable('media')
-    .set({ kind: 'page' })
-    .where('userId', '=', userId)
-    .where('key', '=', anyOf(keys))
-    .execute();
-  return true;
-}
-
-/** Enforces the free limits and charges the scan. Resolves to the day that was charged, if any. */
-export async function admit(account: AccountWrite, capture: Capture, { unpaidKeys }: Inspection): Promise<Day | null> {
+/** Enforces the free limits and charges the scan, once. Resolves to the day that holds the charge, if any. */
+export async function admit(account: AccountWrite, capture: StoredCapture, unreadPhotos: number): Promise<Day | null> {
   const isBoxing = capture.fromStoredPages && capture.mode === 'mistake';
-  const costsScan = !(isBoxing && (await mayBoxForFree(account)) && (await adoptAsPages(account, unpaidKeys)));
+  const costsScan = !isBoxing && !capture.chargedOn;
+  await requirePhotoBudget(account, unreadPhotos);
   if (!(await hasPremium(account))) {
     if (costsScan && (await freeRoom(account, 'scans')) === 0) {
       throw new ApiError('limit-scans', `A free account has ${FREE_LIMITS.scans} scans a day`);
@@ -118,7 +66,7 @@ export async function admit(account: AccountWrite, capture: Capture, { unpaidKey
       throw new ApiError('limit-papers', `A free account stores ${FREE_LIMITS.papers} papers`);
     }
   }
-  if (!costsScan) return null;
+  if (!costsScan) return capture.chargedOn;
   await countScan(account, account.today, capture.mode, 1);
   return account.today;
 }

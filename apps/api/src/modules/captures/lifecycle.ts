@@ -10,10 +10,11 @@ import {
 } from '@notebook/domain';
 import type { AccountWrite } from '../../db/account-write.ts';
 import type { Jobs } from '../../jobs/jobs.ts';
+import { countPhotos, PHOTOS_IN_A_TIME_OUT } from '../limits/photo-budget.ts';
 import { countScan } from '../limits/usage.ts';
 import { discardUnused, setUses } from '../media/uses.ts';
 import { clampTime } from '../sync/clamp-time.ts';
-import { admit, inspectPhotos } from './admission.ts';
+import { admit, photoFaults } from './admission.ts';
 import {
   type CaptureRow,
   findCaptureRow,
@@ -21,6 +22,7 @@ import {
   type PhotoAddress,
   type PhotoRow,
   readCapture,
+  type StoredCapture,
   updateCapture,
   updatePhotos,
 } from './records.ts';
@@ -47,11 +49,15 @@ export async function claimFiles(account: AccountWrite, capture: Capture): Promi
   await setUses(account, 'capture', [{ id, keys }]);
 }
 
-async function refund(account: AccountWrite, { chargedOn, mode }: CaptureRow): Promise<void> {
-  if (chargedOn) await countScan(account, chargedOn, mode, -1);
+/** Gives the scan back if it has delivered nothing. */
+async function refund(account: AccountWrite, captureId: string): Promise<void> {
+  const { chargedOn, mode, pages } = await readCapture(account.db, account.userId, captureId);
+  if (!chargedOn || pages.length > 0) return;
+  await countScan(account, chargedOn, mode, -1);
+  await updateCapture(account, captureId, { chargedOn: null });
 }
 
-/** Gives the scan back and calls off the other photos' jobs. The pages that are done stay. */
+/** Calls off the other photos' jobs. The pages that are done stay. */
 export async function failCapture(
   account: AccountWrite,
   { captureId, position }: PhotoAddress,
@@ -59,9 +65,10 @@ export async function failCapture(
 ): Promise<void> {
   const errorMsg = `Photo ${position + 1} ${FAILURE_MESSAGES[failure]}`;
   const failedPhotoId = (await findPhotoRow(account.db, account.userId, { captureId, position }))!.photo.id;
-  await refund(account, (await findCaptureRow(account.db, account.userId, captureId))!);
+  await refund(account, captureId);
+  if (failure === 'timed-out') await countPhotos(account, PHOTOS_IN_A_TIME_OUT - 1);
   await updatePhotos(account, { captureId }, { jobId: null, stage: null });
-  await updateCapture(account, captureId, { status: 'failed', failure, failedPhotoId, errorMsg, chargedOn: null });
+  await updateCapture(account, captureId, { status: 'failed', failure, failedPhotoId, errorMsg });
 }
 
 /**
@@ -124,16 +131,17 @@ async function dropRemovedPhotos(
   return rows.filter(({ position }) => !removed.includes(position));
 }
 
-/** A photo that was refused on upload fails the capture at once, at no charge. */
-async function start(account: AccountWrite, jobs: Jobs, capture: Capture): Promise<Capture> {
+/** A photo that was refused on upload fails the capture at once. That takes no scan, and so keeps no file. */
+async function start(account: AccountWrite, jobs: Jobs, capture: StoredCapture): Promise<Capture> {
   const photos = await dropRemovedPhotos(account, capture);
   const keys = photos.map(({ photo }) => photo.imageKey);
-  const inspection = await inspectPhotos(account, keys);
-  const at = inspection.faults.findIndex((fault) => fault !== null);
+  const faults = await photoFaults(account, keys);
+  const at = faults.findIndex((fault) => fault !== null);
   if (at >= 0) {
-    await failCapture(account, { captureId: capture.id, position: photos[at]!.position }, inspection.faults[at]!);
+    await failCapture(account, { captureId: capture.id, position: photos[at]!.position }, faults[at]!);
   } else {
-    const chargedOn = await admit(account, capture, inspection);
+    const chargedOn = await admit(account, capture, photos.length - capture.pages.length);
+    await claimFiles(account, capture);
     const cleared = { failure: null, failedPhotoId: null, errorMsg: null };
     await updateCapture(account, capture.id, { status: 'pending', ...cleared, chargedOn });
     await queuePhotos(account, jobs, capture.id);
@@ -175,9 +183,7 @@ export async function submitCapture(
     await deleteCapturesOfPapers(account, jobs, [request.paperId]);
     return readCapture(db, userId, id);
   }
-  const capture = await readCapture(db, userId, id);
-  await claimFiles(account, capture);
-  return start(account, jobs, capture);
+  return start(account, jobs, await readCapture(db, userId, id));
 }
 
 /** Does nothing to a capture that has not failed, so a repeated Retry counts once. */
@@ -191,10 +197,10 @@ export async function deleteCapture(account: AccountWrite, capture: CaptureRow):
   const { db, userId } = account;
   const captureId = capture.id;
   // No worker has touched it, so it has cost nothing.
-  if (capture.status === 'pending') await refund(account, capture);
+  if (capture.status === 'pending') await refund(account, captureId);
   const emptied = { jobId: null, stage: null, page: null, suggestion: null, drafts: '[]', awaitingTutor: [] };
   await updatePhotos(account, { captureId }, emptied);
-  await updateCapture(account, captureId, { deleted: true, ...(capture.status === 'pending' && { chargedOn: null }) });
+  await updateCapture(account, captureId, { deleted: true });
   await db
     .deleteFrom('gradeResults')
     .where(({ and }) => and({ userId, captureId }))

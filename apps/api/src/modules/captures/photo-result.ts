@@ -9,7 +9,6 @@ import {
   type GradeItem,
   type HomeworkReading,
   MAX,
-  type MediaKey,
   type MistakeReading,
   markedItemSchema,
   mediaKey,
@@ -65,25 +64,20 @@ function fitBox({ x, y, width, height }: Box): Box {
   return { x: clamp(x), y: clamp(y), width: clamp(width, MIN_BOX_SIDE), height: clamp(height, MIN_BOX_SIDE) };
 }
 
-/** Whether a key has the name that `resultOf` gives to a flattened image. */
-export function isNamedAsPage(key: MediaKey): boolean {
-  return key.endsWith('-original.jpg');
-}
-
 /** Turns a reading into records and the files that they name. Each try makes keys of its own. */
 export function resultOf(captureId: string, pageId: string, reading: Reading): PhotoResult {
   const files: NewFile[] = [];
-  function keep(pictures: Pictures, kind: NewFile['kind']): Record<'original' | 'blank' | 'thumbnail', string> {
+  function keep(pictures: Pictures): Record<'original' | 'blank' | 'thumbnail', string> {
     const name = randomBytes(8).toString('hex');
     const add = (part: 'original' | 'blank' | 'thumbnail'): string => {
       const key = mediaKey(captureId, `${name}-${part}`);
-      files.push({ key, kind: part === 'original' ? kind : 'picture', fault: null, content: pictures[part] });
+      files.push({ key, fault: null, content: pictures[part] });
       return key;
     };
     return { original: add('original'), blank: add('blank'), thumbnail: add('thumbnail') };
   }
 
-  const pageKeys = keep(reading.pictures, 'page');
+  const pageKeys = keep(reading.pictures);
   const page = restoredPageSchema.parse({
     id: pageId,
     pageKey: pageKeys.original,
@@ -94,7 +88,7 @@ export function resultOf(captureId: string, pageId: string, reading: Reading): P
     gutter: reading.gutter,
   });
   const drafts = (reading.questions ?? []).map(({ boxId, box, preselected, content, pictures }) => {
-    const { original, blank, thumbnail } = keep(pictures, 'picture');
+    const { original, blank, thumbnail } = keep(pictures);
     return draftSchema.parse({
       id: boxId ?? randomUUID(),
       pageId,

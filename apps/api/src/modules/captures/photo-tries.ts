@@ -1,6 +1,7 @@
 import { type CaptureFailure, type CapturePhoto, PROCESSING, type Stage } from '@notebook/domain';
 import type { AccountWrite } from '../../db/account-write.ts';
 import type { JobOf, Jobs } from '../../jobs/jobs.ts';
+import { countPhotos } from '../limits/photo-budget.ts';
 import { discardUnused } from '../media/uses.ts';
 import { claimFiles, failCapture } from './lifecycle.ts';
 import type { PhotoResult } from './photo-result.ts';
@@ -41,6 +42,7 @@ export async function beginTry(
     return null;
   }
   const capture = (await findCaptureRow(db, userId, captureId))!;
+  await countPhotos(account, 1);
   await updatePhotos(account, data, { tries: row.tries + 1, firstTakenAt, stage: 'flattening' });
   await updateCapture(account, captureId, { status: 'processing' });
   return { captureId, position, jobId: id, number: row.tries + 1, timeLeftMs, capture, photo: row.photo, grade };

@@ -8,7 +8,7 @@ import type { CapturePhotosTable, CapturesTable, Tables } from '../../db/tables.
 export type CaptureRow = Selectable<CapturesTable>;
 export type PhotoRow = Selectable<CapturePhotosTable>;
 export type PhotoAddress = Pick<PhotoRow, 'captureId' | 'position'>;
-type StoredCapture = Capture & Pick<CaptureRow, 'revision' | 'bytes'>;
+export type StoredCapture = Capture & Pick<CaptureRow, 'revision' | 'bytes' | 'chargedOn'>;
 type CapturesQuery<Row> = SelectQueryBuilder<Tables, 'captures', Row>;
 type CaptureWithPhotos = CaptureRow & {
   parts: (Pick<PhotoRow, 'photo' | 'stage' | 'page' | 'suggestion' | 'drafts'> & { tutoring: string[] })[];

@@ -6,9 +6,10 @@ import { type AccountWrite, writeAccount } from '../../db/account-write.ts';
 import { withinLimits } from '../../jobs/deadline.ts';
 import type { JobOf, Jobs } from '../../jobs/jobs.ts';
 import type { VisionService } from '../../ports/vision-service.ts';
-import { inspectPhotos } from '../captures/admission.ts';
+import { photoFaults } from '../captures/admission.ts';
 import { fitText } from '../captures/photo-result.ts';
 import { updateCapture } from '../captures/records.ts';
+import { spendPhotos } from '../limits/photo-budget.ts';
 import { readImage } from '../media/stored-files.ts';
 import { findGrade, type Grade, saveItems } from './records.ts';
 
@@ -45,9 +46,10 @@ export async function queueKeyPhoto(
   imageKey: MediaKey,
 ): Promise<void> {
   const { captureId } = grade;
-  const [fault] = (await inspectPhotos(account, [imageKey])).faults;
+  const [fault] = await photoFaults(account, [imageKey]);
   // A key is often a narrow strip of a page, so its size is no fault.
   if (fault && fault !== 'image-too-small') return applyKeyText(account, grade, '');
+  await spendPhotos(account, 1);
   const id = randomUUID();
   await setKey(account, captureId, { status: 'reading', text: '' }, id);
   await jobs.send(account.db, 'answer-key', [{ id, data: { userId: account.userId, captureId, imageKey } }]);

@@ -7,16 +7,16 @@ import type { MediaTable } from '../../db/tables.ts';
 import { type FileStore, type FileStream, filePath, userFolder } from '../../ports/file-store.ts';
 import { keepUnusedUntil } from './uses.ts';
 
-type FileRow = Pick<MediaTable, 'key' | 'kind' | 'fault'>;
+type FileRow = Pick<MediaTable, 'key' | 'fault'>;
 export type NewFile = FileRow & { content: Uint8Array | FileStream };
 
 /** Gives each file a row, and resolves to the keys that have no bytes behind them yet. */
 export async function announceFiles(account: AccountWrite, files: FileRow[]): Promise<Set<MediaKey>> {
   const { db, userId } = account;
-  const rows = files.map(({ key, kind, fault }) => {
+  const rows = files.map(({ key, fault }) => {
     const isUsed = sql`exists (select from media_uses where user_id = ${userId} and key = ${key})`;
     const removeAfter = sql<string | null>`case when not ${isUsed} then ${keepUnusedUntil(account)}::timestamptz end`;
-    return { userId, key, kind, fault, removeAfter };
+    return { userId, key, fault, removeAfter };
   });
   const announced = await db
     .insertInto('media')
@@ -25,7 +25,6 @@ export async function announceFiles(account: AccountWrite, files: FileRow[]): Pr
       conflict
         .columns(['userId', 'key'])
         .doUpdateSet(({ ref }) => ({
-          kind: ref('excluded.kind'),
           fault: ref('excluded.fault'),
           removeAfter: ref('excluded.removeAfter'),
         }))

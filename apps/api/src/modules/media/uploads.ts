@@ -55,7 +55,7 @@ export async function receiveUpload(
   const isPdf = key.endsWith('.pdf');
   const maxBytes = isPdf ? MAX.pdfBytes : MAX.photoBytes;
   const bytes = Number(request.headers['content-length']);
-  const file = { key, kind: 'upload', fault: null } as const;
+  const file = { key, fault: null } as const;
   if ((await storageBytes(core.db, userId, 'unused')) > MAX_UNUSED_BYTES) {
     throw new ApiError('storage-full', 'This account has too many uploads that nothing uses');
   }

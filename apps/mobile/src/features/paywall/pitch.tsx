@@ -1,4 +1,4 @@
-import { FREE_LIMITS, type Limit } from '@notebook/domain';
+import { FREE_LIMITS, FREE_PHOTOS_A_DAY, type Limit } from '@notebook/domain';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Camera from 'lucide-react-native/icons/camera';
 import Files from 'lucide-react-native/icons/files';
@@ -22,7 +22,7 @@ export function Reason({ reason = 'none' }: { reason?: Limit | 'note' | 'none' }
       </Text>
       <PenStroke />
       <Text variant="small" tone="muted">
-        {t(`otherwise.${reason}`)}
+        {t(`otherwise.${reason}`, { ...FREE_LIMITS, photos: FREE_PHOTOS_A_DAY })}
       </Text>
     </Column>
   );
