@@ -15,6 +15,7 @@ export * from './status.tsx';
 export * from './subject-chips.tsx';
 export * from './text.tsx';
 export * from './theme.ts';
+export * from './tick.tsx';
 export * from './toast.tsx';
 export * from './toast-context.ts';
 export * from './toolbar.tsx';

@@ -3,8 +3,8 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { memo, type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useCommonStrings } from '../../i18n/index.ts';
-import { BottomSheet, Button, Chip, Row, space } from '../../ui/index.ts';
-import { type Chips, PERIODS, toggled } from './filters.ts';
+import { BottomSheet, Button, Chip, Row, space, toggled } from '../../ui/index.ts';
+import { type Chips, PERIODS } from './filters.ts';
 import { useStrings } from './strings.ts';
 
 interface FilterChipsProps {

@@ -27,9 +27,3 @@ export function filterOf({ period, ...lists }: Chips, search: string, today: Day
   const given = Object.entries({ ...lists, search: search.trim() }).filter(([, value]) => value.length > 0);
   return { ...Object.fromEntries(given), ...savedWithin(period, today) };
 }
-
-export function toggled<Value>(values: Iterable<Value>, value: Value): Set<Value> {
-  const next = new Set(values);
-  if (!next.delete(value)) next.add(value);
-  return next;
-}

@@ -19,6 +19,7 @@ import {
   space,
   Tag,
   Text,
+  Tick,
   Tool,
   Touchable,
 } from '../../ui/index.ts';
@@ -28,7 +29,6 @@ import { AnswerSourceTag } from './answer-source.tsx';
 import { QuestionForm, type QuestionFormValue } from './question-form.tsx';
 import type { ReviewedDraft } from './review-state.ts';
 import { useReviewStrings } from './strings.ts';
-import { Tick } from './tick.tsx';
 
 const VIEWS = ['blank', 'original'] as const;
 

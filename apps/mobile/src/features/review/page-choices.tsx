@@ -3,10 +3,9 @@ import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Picture, placeOn, plainPicture } from '../../pictures/index.ts';
 import { MathText } from '../../typeset/index.ts';
-import { Card, layout, onPaper, SchemeContext, Section, space, Touchable } from '../../ui/index.ts';
+import { Card, layout, onPaper, SchemeContext, Section, space, Tick, Touchable } from '../../ui/index.ts';
 import type { ReviewedDraft } from './review-state.ts';
 import { useReviewStrings } from './strings.ts';
-import { Tick } from './tick.tsx';
 
 export interface Choice extends ReviewedDraft {
   number: number;

@@ -5,9 +5,8 @@ import { type QuestionSummary, useToday } from '../../data/index.ts';
 import { useFormatDay } from '../../i18n/index.ts';
 import { StoredImage } from '../../pictures/index.ts';
 import { MathText } from '../../typeset/index.ts';
-import { BottomSheet, Button, Card, Column, layout, Row, space, Text, Touchable } from '../../ui/index.ts';
+import { BottomSheet, Button, Card, Column, layout, Row, space, Text, Tick, Touchable } from '../../ui/index.ts';
 import { useReviewStrings } from './strings.ts';
-import { Tick } from './tick.tsx';
 
 /** A draft or homework item, and the question in the notebook that reads the same. */
 export interface Repeat {

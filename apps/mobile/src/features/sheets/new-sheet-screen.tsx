@@ -15,10 +15,10 @@ import {
   Segmented,
   space,
   Text,
+  toggled,
   useDiscardGuard,
 } from '../../ui/index.ts';
 import { textSuffices } from '../notebook/face.ts';
-import { toggled } from '../notebook/filters.ts';
 import { QuestionRow, ROW_LIST } from '../notebook/question-row.tsx';
 import { useRowWords } from '../notebook/use-row-words.ts';
 import { mostOverdueFirst } from '../redo/session.ts';

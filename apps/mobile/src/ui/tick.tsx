@@ -1,7 +1,9 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Icon, layout, radius, themedStyles } from '../../ui/index.ts';
+import { Icon } from './icon.tsx';
+import { layout } from './layout.tsx';
+import { radius, themedStyles } from './theme.ts';
 
 /** The face of a checkbox. */
 export function Tick({ on, size = 22 }: { on: boolean; size?: number }): ReactElement {
@@ -17,3 +19,9 @@ const useStyles = themedStyles((colors) => ({
   ring: { backgroundColor: colors.surface, borderColor: colors.outline, borderRadius: radius.round, borderWidth: 1.5 },
   on: { backgroundColor: colors.accent, borderColor: colors.accent },
 }));
+
+export function toggled<Value>(values: Iterable<Value>, value: Value): Set<Value> {
+  const next = new Set(values);
+  if (!next.delete(value)) next.add(value);
+  return next;
+}
