@@ -27,7 +27,13 @@ export function CropStep({ scan, index }: { scan: Scan; index: number }): ReactE
           onPress={() => undoToast(t('photoRemoved'), scan.remove(index))}
         />
       }
-      footer={<Button label={t('confirm')} onPress={scan.confirm} />}
+      footer={
+        <Button
+          label={scan.room < 0 ? t('tooMany', { count: -scan.room }) : t('confirm')}
+          disabled={scan.room < 0}
+          onPress={scan.confirm}
+        />
+      }
     >
       <CropEditor
         photoId={image.uri}

@@ -63,7 +63,7 @@ export function useScan({ mode: firstMode = 'mistake', paperId }: ScreenParams['
     async add(uris, next) {
       showCrop(null);
       setAdding(true);
-      const refusals = await prepareShots(images, uris, (shot) => setShots((before) => [...before, shot]));
+      const refusals = await prepareShots(images, uris, (added) => setShots((before) => [...before, ...added]));
       setAdding(false);
       if (refusals.length > 0) setRefused({ refusals, among: uris.length });
       if (next === 'crop' && refusals.length < uris.length) showCrop(shots.length);
