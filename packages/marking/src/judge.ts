@@ -8,6 +8,7 @@ import { type Question, readQuestion } from './text/read-question.ts';
 
 export interface Attempted {
   question: string;
+  instruction?: string | undefined;
   /** The stored answer; may be empty. */
   expected: string;
   given: string;
@@ -59,8 +60,8 @@ export function judgeUnsolved(
  * Judges a typed answer. Where the stored answer disagrees with calculation, either it or the question's text is
  * at fault, so a verdict stands only when both give it.
  */
-export function judge({ question: text, expected, given, subject }: Attempted): Verdict {
-  const question = readQuestion(text);
+export function judge({ question: text, instruction, expected, given, subject }: Attempted): Verdict {
+  const question = readQuestion(text, instruction);
   const problem = analyse(question, 'en');
   if (!problem) return judgeUnsolved(expected, given, question, subject);
   const calculate = (written: string): Verdict =>

@@ -22,6 +22,8 @@ import { type Question, readQuestion } from './text/read-question.ts';
 
 export interface Submission {
   question: string;
+  /** The heading that the question stands under. One that is not understood leaves the item unscored. */
+  instruction?: string | undefined;
   /** What the pupil wrote: the answer alone, or every line with the answer last. */
   answer: string;
   /** Lines of working that `answer` does not hold. */
@@ -36,6 +38,7 @@ export interface Submission {
 
 export interface Marking
   extends Pick<MarkedItem, 'expected' | 'correct' | 'unscored' | 'explanation' | 'answerSource'> {
+  suspect: boolean;
   slip: Slip | null;
   errorType: Guess<ErrorType>;
 }
@@ -44,12 +47,12 @@ const NO_GUESS: Guess<ErrorType> = { value: 'unknown', confidence: 0 };
 const MISCALCULATED: Guess<ErrorType> = { value: 'calculation', confidence: 0.65 };
 
 /** A leading 3 may be the item's number or part of the sum. What is right either way is not marked wrong. */
-function isRightOnOtherReading({ question: text, answer, language }: Submission): boolean {
+function isRightOnOtherReading({ question: text, instruction, answer, language }: Submission): boolean {
   const other = text.replace(/^ *([1-9]\d?)([.．] ?| )(?=\d)/m, (_, number, gap) =>
     gap.length > 1 ? `${number}.` : '',
   );
   if (other === text) return false;
-  const question = readQuestion(other);
+  const question = readQuestion(other, instruction);
   const problem = analyse(question, language);
   return problem !== null && judgeWritten(answer, (given) => verdictOn(problem, question, given)).verdict === 'right';
 }
@@ -99,7 +102,7 @@ function slipInSum(sum: string): Slip | null {
 /** Marks one item: by calculation where that decides it, else against `expected`, else not at all. */
 export function mark(submission: Submission): Marking {
   const { answer, working = [], language } = submission;
-  const read = readQuestion(submission.question);
+  const read = readQuestion(submission.question, submission.instruction);
   // A pupil who writes a remainder is shown the division that way.
   const question = remainderIn(cleanAnswer(answer)) ? { ...read, demands: { ...read.demands, remainder: true } } : read;
   const problem = analyse(question, language);
@@ -124,6 +127,7 @@ export function mark(submission: Submission): Marking {
     ...finding,
     correct: verdict === 'unsure' ? null : verdict === 'right',
     unscored: verdict === 'unsure' ? unscored : null,
+    suspect: verdict === 'unsure' && line !== null,
     explanation: [steps, pointer, slip && slipAdvice(slip, language)].filter(Boolean).join('\n'),
     slip,
     errorType: slip ? errorTypeOf(slip) : unexplained,
@@ -146,6 +150,7 @@ export function remark<Item extends MarkedItem>(item: Item, change: Correction, 
   const isUnread = item.unscored === 'not-recognised' && change.detected === undefined;
   const marking = mark({
     question,
+    instruction: item.instruction,
     answer: isUnread ? '' : detected,
     expected,
     expectedSource,
@@ -162,6 +167,7 @@ export function remark<Item extends MarkedItem>(item: Item, change: Correction, 
     question,
     detected,
     unscored: isUnread ? 'not-recognised' : marking.unscored,
+    suspect: isUnread ? item.suspect === true : marking.suspect,
     explanation: keepsTutorsWords ? item.explanation : marking.explanation,
     errorType: marking.errorType.confidence >= MIN_CONFIDENCE ? marking.errorType.value : earlierType,
   };

@@ -25,7 +25,7 @@ export function solutionOf(problem: Problem): Solution {
 }
 
 /** The exact answer with its working, or null for a question that calculation alone does not decide. */
-export function solve(question: string, language: Language): Solution | null {
-  const problem = analyse(readQuestion(question), language);
+export function solve(question: string, language: Language, instruction?: string): Solution | null {
+  const problem = analyse(readQuestion(question, instruction), language);
   return problem && solutionOf(problem);
 }

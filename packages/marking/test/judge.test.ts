@@ -169,6 +169,6 @@ it('answers typed behind their numbers are never marked wrong as decimals', () =
   expect(judge({ question: '', expected: '63; B', given: '1.63 2.B' })).toBe('unsure');
 });
 
-it("takes a number that runs into a count for the question's own", () => {
-  expect(judge({ question: '1.12个30的和是( )。', expected: '', given: '360' })).toBe('right');
+it("does not guess whether a count begins with the question's number", () => {
+  expect(judge({ question: '1.12个30的和是( )。', expected: '', given: '360' })).toBe('unsure');
 });

@@ -6,15 +6,22 @@ import { answerSourceSchema, slipSchema } from './question.ts';
 
 export const unscoredReasonSchema = z.enum(['not-recognised', 'not-answered', 'needs-checking']);
 
+/** Results stored before items had a `section`, an `instruction` and `suspect` lack them. */
 export const markedItemSchema = classificationSchema.extend({
   /** The item's printed number, such as `3` or `2(1)`, which an answer key refers to; empty if it has none. */
   label: z.string(),
+  /** The printed number of its section, such as `二`, which an answer key refers to. */
+  section: z.string().optional(),
+  /** The heading that it stands under, such as `得数保留一位小数`. */
+  instruction: z.string().optional(),
   question: z.string(),
   detected: z.string(),
   expected: z.string(),
   /** Null exactly when `unscored` gives a reason. */
   correct: z.boolean().nullable(),
   unscored: unscoredReasonSchema.nullable(),
+  /** Unscored, but probably a mistake. */
+  suspect: z.boolean().optional(),
   explanation: z.string(),
   answerSource: answerSourceSchema,
   slip: slipSchema.nullable(),

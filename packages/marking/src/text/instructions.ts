@@ -1,4 +1,6 @@
 import { fromChineseNumeral } from './chinese-numerals.ts';
+import { withoutNumbering } from './numbering.ts';
+import { plainText } from './plain-text.ts';
 
 export type NumberForm = 'decimal' | 'fraction' | 'mixed' | 'percent';
 
@@ -104,4 +106,17 @@ export function withoutInstructions(text: string): string {
     .replace(INSTRUCTIONS, ';')
     .replace(/\([ ;,。.]*\)/g, '')
     .replace(/;[ ;]*(?=[是为得=≈]|等于|(?:is|equals)\b)/g, '');
+}
+
+/** Whether a question needs this instruction to be answered or marked: 保留一位小数 does, 填空题 does not. */
+export function bearsOnAnswer(instruction: string): boolean {
+  const text = withoutNumbering(plainText(instruction));
+  const demandsSomething = Object.values(demandsIn(text)).some((demand) => demand !== null && demand !== false);
+  return demandsSomething || /[\p{L}\d]/u.test(withoutInstructions(`${text}\n`));
+}
+
+/** A question as it is stored: its instruction, if it has one, is the first line. */
+export function withInstruction(question: string, instruction = ''): string {
+  const line = instruction.replace(/\s+/g, ' ').trim();
+  return line ? `${line}\n${question}` : question;
 }

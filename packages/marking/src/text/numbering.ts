@@ -1,34 +1,26 @@
+import { LEVELS, labelAt } from './labels.ts';
+
 const POINTS =
   /[(（[【] ?(?:(?:[本每小大题空共计满分各个道 ,，;；]|\d{1,2} ?小?题){0,12}\d{1,3}(?:\.\d)? ?(?:分|points?|pts?|marks?)){1,3}[。. ]?[)）\]】]/gi;
 
-const LABEL = new RegExp(
-  `^\\s*(?:${[
-    '第 ?[\\d一二三四五六七八九十]{1,3} ?题[.．、:：]?',
-    '(?:例|Q|Question|Problem|Exercise|No\\.) ?\\d{1,3}(?:[.．、:：)]|(?=\\s|$))',
-    '[一二三四五六七八九十]{1,2} ?[、.．]',
-    // In 1.5+2 the point is a decimal point; in 1.2.5+2 the first one cannot be.
-    '[1-9]\\d{0,2} ?(?:、|[.．](?![\\d０-９.])|[.．](?=\\d+\\.\\d)|[)）])',
-    // Things are counted in whole numbers, so 1.12个30 is question 1.
-    '[1-9]\\d?[.．](?=[1-9]\\d* ?(?:个\\d|[人名本只棵张辆]))',
-    '[(（][1-9]\\d?[)）](?! ?[×÷+*/^=＋＝])[.．、]?',
-    '\\(?[a-h]\\) ',
-    '[①-⑳⑴-⒇]',
-  ].join('|')})`,
-  'i',
-);
+/** Without at most `most` labels, each of a lower level than the last. What only may be a label stays. */
+function withoutLabels(text: string, most: number, outermost = 0): string {
+  const label = most > 0 ? labelAt(text) : null;
+  const depth = label?.isSure && label.level !== 'option' ? LEVELS.indexOf(label.level) : -1;
+  return label && depth >= outermost ? withoutLabels(text.slice(label.length), most - 1, depth + 1) : text.trim();
+}
 
 /** The text without its leading numbers, such as `3.` and `(1)`, and without the points that it is worth. */
 export function withoutNumbering(text: string): string {
-  let rest = text.replace(POINTS, '').replace(/^\s*(?:[(（]\s*[)）]|□) ?(?=\d{1,3}[.．、](?!\d))/, '');
-  for (let level = 0; level < 3 && LABEL.test(rest); level++) rest = rest.replace(LABEL, '');
-  return rest.trim();
+  const rest = text.replace(POINTS, '').replace(/^\s*(?:[(（]\s*[)）]|□) ?(?=\d{1,3}[.．、](?!\d))/, '');
+  return withoutLabels(rest, LEVELS.length);
 }
 
 /** The question as it is asked anew: without its old number and points, but with the numbers of its parts. */
 export function bodyOf(text: string): string {
   const rest = text.replace(POINTS, '').trim();
   const opensWithPart = /^(?:[(（]1[)）]|[①⑴]|\(?a\) )[\s\S]*(?:[(（]2[)）]|[②⑵]|b\) )/.test(rest);
-  return (opensWithPart ? rest : rest.replace(LABEL, '').trim()) || text.trim();
+  return withoutLabels(rest, opensWithPart ? 0 : 1) || text.trim();
 }
 
 /**

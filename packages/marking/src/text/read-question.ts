@@ -1,5 +1,5 @@
 import { LIMITS } from '../maths/undecidable.ts';
-import { type Demands, demandsIn, withoutInstructions } from './instructions.ts';
+import { type Demands, demandsIn, withInstruction, withoutInstructions } from './instructions.ts';
 import { withoutNumbering } from './numbering.ts';
 import { phraseToMaths } from './phrases.ts';
 import { plainText } from './plain-text.ts';
@@ -94,8 +94,8 @@ function partsOf(stem: string, demands: Demands): string[] {
 const AMBIGUOUS = /√\d+\/(?:4|9|16|25|36|49|64|81|100)\b|[1-9],\d{3} ?[:·]|\d ?[:·] ?[1-9]\d{0,2},\d{3}/;
 
 /** Sorts a question as recognition or a person gives it into its mathematics, its demands and its options. */
-export function readQuestion(raw: string): Question {
-  const text = withoutNumbering(plainText(raw));
+export function readQuestion(raw: string, instruction?: string): Question {
+  const text = withoutNumbering(plainText(withInstruction(raw, instruction)));
   const { stem, options } = splitOptions(text);
   const demands = demandsIn(stem);
   return { text, parts: AMBIGUOUS.test(raw) ? [] : partsOf(stem.trim(), demands), demands, options };
