@@ -5,10 +5,12 @@ import { join } from 'node:path';
 import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { beforeAll, describe, expect, test } from 'vitest';
+import { beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { openDiskFileStore } from '../src/adapters/disk-file-store.ts';
 import { createS3FileStore } from '../src/adapters/s3-file-store.ts';
+import { tryFileStore } from '../src/operation/try-file-store.ts';
 import type { FileStore } from '../src/ports/file-store.ts';
+import { COS, OSS, startObjectStore } from './outside/object-store.ts';
 import { hasSeaweedFs, startSeaweedFs } from './support/seaweedfs.ts';
 
 const CONTENT = randomBytes(3_000_000);
@@ -36,6 +38,7 @@ function behavesAsFileStore(open: (folder: string) => Promise<{ store: FileStore
 
   test('gives back what it was given, as bytes or as a stream', async () => {
     await store.check();
+    await tryFileStore(store);
     await store.put('users/a/1/photo.jpg', CONTENT);
     await store.put('users/a/1/paper.pdf', streamOf([CONTENT.subarray(0, 9), CONTENT.subarray(9)]));
     expect(
@@ -77,3 +80,18 @@ describe.skipIf(!hasSeaweedFs)('SeaweedFS, when `weed` is on PATH', () =>
     return { store: createS3FileStore(options), stop };
   }),
 );
+
+describe.each([OSS, COS])('a bucket that refuses as $host does', (vendor) =>
+  behavesAsFileStore(async () => {
+    const { options, stop } = await startObjectStore(vendor);
+    return { store: createS3FileStore(options), stop };
+  }),
+);
+
+test('the trial at start names what a bucket refuses, though the bucket can be reached', async () => {
+  const { options, stop } = await startObjectStore({ ...COS, isReadOnly: true });
+  onTestFinished(stop);
+  await createS3FileStore(options).check();
+  await expect(tryFileStore(createS3FileStore(options))).rejects.toThrow('AccessDenied');
+  await expect(tryFileStore(createS3FileStore({ ...options, pathStyle: true }))).rejects.toThrow(COS.onPathStyle);
+});

@@ -10,11 +10,12 @@ export interface S3Options {
   bucket: string;
   accessKeyId: string;
   secretAccessKey: string;
-  /** Names the bucket in the path rather than in the host. */
-  pathStyle: boolean;
+  /** Names the bucket in the path rather than in the host. By default, wherever that is accepted. */
+  pathStyle?: boolean;
 }
 
-const ALREADY_THERE = 412;
+/** Alibaba OSS and Tencent COS. */
+const REFUSES_PATH_STYLE = /\.(aliyuncs\.com|myqcloud\.com|tencentcos\.cn)\b/;
 const NO_ROOM = 507;
 const REMOVALS_AT_ONCE = 16;
 
@@ -26,7 +27,7 @@ export function createS3FileStore(options: S3Options): FileStore {
     region,
     credentials: { accessKeyId, secretAccessKey },
     defaultsMode: 'standard',
-    forcePathStyle: pathStyle,
+    forcePathStyle: pathStyle ?? !REFUSES_PATH_STYLE.test(new URL(endpoint).hostname),
     // Trailing checksums are Amazon's own, and other stores refuse them.
     requestChecksumCalculation: 'WHEN_REQUIRED',
     responseChecksumValidation: 'WHEN_REQUIRED',
@@ -42,18 +43,19 @@ export function createS3FileStore(options: S3Options): FileStore {
 
   return {
     async put(Key, content) {
+      // Not every store has conditional writes. Whatever else is wrong, the write reports it, and with a reason.
+      if (await s3.headObject({ Bucket, Key }).catch(() => null)) return;
       const body =
         content instanceof Uint8Array ? { Body: content } : { Body: content.stream, ContentLength: content.bytes };
       // The client does not notice when its body fails.
       const source = new AbortController();
       if (!(content instanceof Uint8Array)) content.stream.on('error', (error) => source.abort(error));
       try {
-        await s3.putObject({ Bucket, Key, ...body, IfNoneMatch: '*' }, { abortSignal: source.signal });
+        await s3.putObject({ Bucket, Key, ...body }, { abortSignal: source.signal });
       } catch (error) {
         source.signal.throwIfAborted();
         const status = error instanceof S3ServiceException ? error.$metadata.httpStatusCode : undefined;
-        if (status === NO_ROOM) throw new ApiError('storage-full', 'The file store is full');
-        if (status !== ALREADY_THERE) throw error;
+        throw status === NO_ROOM ? new ApiError('storage-full', 'The file store is full') : error;
       }
     },
     async get(Key) {

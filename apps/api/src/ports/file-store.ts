@@ -8,7 +8,8 @@ export interface FileStream {
 /** Holds photos, restored pages and PDFs. Paths are relative and use `/`. */
 export interface FileStore {
   /**
-   * Stores the whole file or nothing. A file that is already there is kept as it is.
+   * Stores the whole file or nothing. A file that is already there is kept as it is;
+   * of two that are written at the same time, either may stay.
    * Rejects with the `storage-full` ApiError when there is no room.
    */
   put(path: string, content: Uint8Array | FileStream): Promise<void>;

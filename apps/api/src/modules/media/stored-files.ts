@@ -39,7 +39,7 @@ export async function announceFiles(account: AccountWrite, files: FileRow[]): Pr
 async function confirmFiles({ db, userId }: AccountWrite, files: NewFile[]): Promise<NewFile[]> {
   const sizes = files.map(({ key, content }) => ({ key, bytes: 'bytes' in content ? content.bytes : content.length }));
   const { rows } = await sql<{ key: MediaKey }>`
-    update media set bytes = coalesce(media.bytes, file.bytes)
+    update media set bytes = greatest(media.bytes, file.bytes)
     from json_to_recordset(${JSON.stringify(sizes)}) as file (key text, bytes integer)
     where user_id = ${userId} and media.key = file.key
     returning media.key`.execute(db);
