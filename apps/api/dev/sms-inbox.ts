@@ -29,9 +29,9 @@ export function createSmsInbox(now: () => number): SmsInbox {
 const UNLIMITED = { ...SIGN_IN_LIMITS.resend, max: Number.POSITIVE_INFINITY };
 
 /** Here everyone shares one address, and one number signs several phones in within a minute. Guesses stay limited. */
-export const LOCAL_SIGN_IN_LIMITS: SignInLimits = {
-  ...SIGN_IN_LIMITS,
+export const LOCAL_SIGN_IN_LIMITS: Partial<SignInLimits> = {
   resend: UNLIMITED,
   dailySends: UNLIMITED,
   addressSends: UNLIMITED,
+  networkSends: UNLIMITED,
 };

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { accountSettingsSchema } from './account-settings.ts';
+import { SIGN_IN_LIMITS } from './modules/auth/codes.ts';
 import { readSettings } from './operation/read-settings.ts';
 
 const count = z.coerce.number().int().min(1);
@@ -21,6 +22,7 @@ const general = z.object({
   METRICS_PORT: port.default(9464),
   WORKER_METRICS_PORT: port.default(9465),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error']).default('info'),
+  SMS_DAILY_LIMIT: count.default(SIGN_IN_LIMITS.allSends.max),
   WORKERS: count.default(1),
   VISION_THREADS: count.default(2),
   TUTOR_URL: webAddress.optional(),
@@ -37,7 +39,7 @@ const s3Store = z
     S3_ACCESS_KEY_ID: z.string(),
     S3_SECRET_ACCESS_KEY: z.string(),
     S3_REGION: z.string().default('us-east-1'),
-    S3_PATH_STYLE: z.stringbool().default(true),
+    S3_PATH_STYLE: z.stringbool().optional(),
   })
   .transform((env) => ({
     endpoint: env.S3_ENDPOINT,

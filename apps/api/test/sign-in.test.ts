@@ -2,7 +2,6 @@ import { ApiError, DAY_MS, routes } from '@notebook/domain';
 import { decodeJwt } from 'jose';
 import { afterAll, describe, expect, test } from 'vitest';
 import { createGoogleSignIn } from '../src/adapters/google-sign-in.ts';
-import { SIGN_IN_LIMITS } from '../src/modules/auth/codes.ts';
 import { maskPhone, parsePhone } from '../src/modules/auth/phone-number.ts';
 import { startGoogle } from './outside/google.ts';
 import { newPhone, openAccountsApi } from './support/accounts-api.ts';
@@ -102,13 +101,28 @@ describe('codes', () => {
     }
   });
 
-  test('an address has its own limit, and an IPv6 subscriber counts as one address', async () => {
+  test.each([
+    ['addressSends', '2001:db8:1:1N::1', '2001:db8:1:100::1'],
+    ['networkSends', '2001:db8:2:N00::1', '2001:db8:3::1'],
+    ['networkSends', '198.51.100.N', '203.0.113.1'],
+  ])('%s counts every %s together, and not %s', async (limit, addresses, outsider) => {
+    const outcomes = [];
     const server = await api.startServer({
-      signInLimits: { ...SIGN_IN_LIMITS, addressSends: { max: 2, windowMs: DAY_MS } },
+      signInLimits: { [limit]: { max: 2, windowMs: DAY_MS } },
+      countCode: (outcome) => outcomes.push(outcome),
     });
-    const replies = await together(5, (_, n) => send(newPhone(), server, `2001:db8:1:1::${n}`));
-    expect(countOf(replies, 'too-many-requests')).toBe(3);
-    expect(await send(newPhone(), server, '2001:db8:1:2::1')).toHaveProperty('resendAfterSeconds');
+    await together(4, (_, n) => send(newPhone(), server, addresses.replace('N', n)));
+    expect(outcomes.sort()).toEqual([limit, limit, 'sent', 'sent']);
+    expect(await send(newPhone(), server, outsider)).toHaveProperty('resendAfterSeconds');
+  });
+
+  test('the whole service has a ceiling, which lifts after a day', async () => {
+    const server = await api.startServer({ signInLimits: { allSends: { max: 2, windowMs: DAY_MS } } });
+    for (let day = 0; day < 2; day++) {
+      clock.advance(DAY_MS);
+      const replies = await together(5, (_, n) => send(newPhone(), server, `2001:db8:1${n}::1`));
+      expect(countOf(replies, 'too-many-requests')).toBe(3);
+    }
   });
 
   test('a failed send can be repeated at once, and leaves the last code working', async () => {

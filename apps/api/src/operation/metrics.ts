@@ -75,3 +75,13 @@ export function measureQueues(registry: Registry, jobs: Jobs): void {
     },
   });
 }
+
+export function measureCodes(registry: Registry): (outcome: string) => void {
+  const codes = new Counter({
+    name: 'notebook_sign_in_codes_total',
+    help: 'Codes that were asked for: sent, failed, or refused by the limit that is named',
+    labelNames: ['outcome'],
+    registers: [registry],
+  });
+  return (outcome) => codes.inc({ outcome });
+}

@@ -5,7 +5,7 @@ import type { Core } from '../../core.ts';
 import type { SmsSender } from '../../ports/sms-sender.ts';
 import { keyedHash } from './keyed-hash.ts';
 import { plainDigits } from './phone-number.ts';
-import { type Rate, refund, spend, type Throttle } from './throttle.ts';
+import { type Rate, refund, spend, type Throttle, ThrottledError } from './throttle.ts';
 
 const MINUTE_MS = 60_000;
 const CODE_TTL_MS = 5 * MINUTE_MS;
@@ -15,6 +15,8 @@ export const SIGN_IN_LIMITS = {
   resend: { max: 1, windowMs: CODE_RESEND_SECONDS * 1000 },
   dailySends: { max: 10, windowMs: DAY_MS },
   addressSends: { max: 60, windowMs: 60 * MINUTE_MS },
+  networkSends: { max: 500, windowMs: DAY_MS },
+  allSends: { max: 10_000, windowMs: DAY_MS },
   guesses: { max: 5, windowMs: 10 * MINUTE_MS },
   dailyGuesses: { max: 20, windowMs: DAY_MS },
   addressGuesses: { max: 100, windowMs: 60 * MINUTE_MS },
@@ -23,7 +25,9 @@ export type SignInLimits = typeof SIGN_IN_LIMITS;
 
 export interface CodeDeps extends Pick<Core, 'db' | 'now'> {
   secret: string;
-  signInLimits?: SignInLimits;
+  signInLimits?: Partial<SignInLimits>;
+  /** Hears `sent`, `failed`, or the name of the limit that refused. */
+  countCode?(outcome: string): void;
 }
 
 interface Requester {
@@ -32,33 +36,42 @@ interface Requester {
   address: string;
 }
 
-/** One IPv6 subscriber holds a whole /64. */
-function subscriberOf(address: string): string {
-  return ipaddr.isValid(address) ? ipaddr.process(address).toByteArray().slice(0, 8).join('.') : address;
+/** An IPv6 home is given a /56, and a site a /48. */
+function prefixesOf(address: string): { subscriber: string; network: string } {
+  if (!ipaddr.isValid(address)) return { subscriber: address, network: address };
+  const bytes = ipaddr.process(address).toByteArray().slice(0, 7);
+  return { subscriber: bytes.join('.'), network: bytes.slice(0, -1).join('.') };
 }
 
-function throttle(
-  { secret, signInLimits = SIGN_IN_LIMITS }: CodeDeps,
-  limit: keyof SignInLimits,
-  of: string,
-): Throttle {
-  return { ...signInLimits[limit], key: keyedHash(secret, limit, of) };
+function throttle({ secret, signInLimits }: CodeDeps, name: keyof SignInLimits, of = ''): Throttle {
+  return { ...(signInLimits?.[name] ?? SIGN_IN_LIMITS[name]), name, key: keyedHash(secret, name, of) };
 }
 
 /** A new code takes the place of the last. Resolves to the seconds until another may be sent. */
 export async function sendCode(deps: CodeDeps, sms: SmsSender, { phone, address }: Requester): Promise<number> {
-  const { db, secret, now } = deps;
+  const { db, secret, now, countCode } = deps;
+  const { subscriber, network } = prefixesOf(address);
   const resend = throttle(deps, 'resend', phone);
-  const ofPhone = [resend, throttle(deps, 'dailySends', phone)];
-  await spend(db, [...ofPhone, throttle(deps, 'addressSends', subscriberOf(address))], now());
+  const ofSends = [
+    resend,
+    throttle(deps, 'dailySends', phone),
+    throttle(deps, 'networkSends', network),
+    throttle(deps, 'allSends'),
+  ];
+  await spend(db, [throttle(deps, 'addressSends', subscriber), ...ofSends], now()).catch((error: unknown) => {
+    if (error instanceof ThrottledError) countCode?.(error.throttle);
+    throw error;
+  });
 
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
   try {
     await sms.sendCode(phone, code);
   } catch (error) {
-    await refund(db, ofPhone);
+    countCode?.('failed');
+    await refund(db, ofSends);
     throw error;
   }
+  countCode?.('sent');
 
   const stored = { codeHash: keyedHash(secret, 'code', phone, code), expiresAt: toInstant(now() + CODE_TTL_MS) };
   await db
@@ -85,7 +98,7 @@ export async function redeemCode(deps: CodeDeps, { phone, address }: Requester, 
   const throttles = [
     throttle(deps, 'guesses', phone),
     throttle(deps, 'dailyGuesses', phone),
-    throttle(deps, 'addressGuesses', subscriberOf(address)),
+    throttle(deps, 'addressGuesses', prefixesOf(address).subscriber),
   ];
   await spend(db, throttles, now());
 

@@ -1,4 +1,4 @@
-import { ApiError, toInstant } from '@notebook/domain';
+import { ApiError, compareText, toInstant } from '@notebook/domain';
 import { sql } from 'kysely';
 import type { Database } from '../../db/database.ts';
 
@@ -8,7 +8,17 @@ export interface Rate {
 }
 
 export interface Throttle extends Rate {
+  name: string;
   key: string;
+}
+
+export class ThrottledError extends ApiError {
+  readonly throttle: string;
+
+  constructor(throttle: string, waitMs: number) {
+    super('too-many-requests', 'Too many tries', Math.ceil(waitMs / 1000));
+    this.throttle = throttle;
+  }
 }
 
 /** Counts one use against every throttle, or refuses and counts none. The counts are shared by all processes. */
@@ -27,11 +37,9 @@ export function spend(db: Database, throttles: Throttle[], nowMs: number): Promi
       .returningAll()
       .execute();
 
-    const waitsMs = counted
-      .filter(({ key, count }) => throttles.some((throttle) => throttle.key === key && count > throttle.max))
-      .map(({ expiresAt }) => Date.parse(expiresAt) - nowMs);
-    if (waitsMs.length > 0) {
-      throw new ApiError('too-many-requests', 'Too many tries', Math.ceil(Math.max(...waitsMs) / 1000));
+    for (const { key, count, expiresAt } of counted.sort((a, b) => compareText(b.expiresAt, a.expiresAt))) {
+      const { name, max } = throttles.find((throttle) => throttle.key === key)!;
+      if (count > max) throw new ThrottledError(name, Date.parse(expiresAt) - nowMs);
     }
   });
 }

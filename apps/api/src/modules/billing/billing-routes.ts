@@ -24,7 +24,11 @@ export function serveBilling({ serve }: Router, deps: BillingDeps & { secret: st
   serve(routes.stores, async () => ({ stores: storeSchema.options.filter((name) => deps.stores?.[name]) }));
 
   serve(routes.redeemReceipt, async ({ caller: { userId }, body: { store, token } }) => {
-    await spend(deps.db, [{ ...RECEIPT_RATE, key: keyedHash(deps.secret, 'receipts', userId) }], deps.now());
+    await spend(
+      deps.db,
+      [{ ...RECEIPT_RATE, name: 'receipts', key: keyedHash(deps.secret, 'receipts', userId) }],
+      deps.now(),
+    );
     const purchaseId = await storeNamed(deps, store).purchaseIdOfReceipt(token);
     const outcome = await refreshPurchase(deps, { store, purchaseId }, userId);
     if (outcome === 'pending') throw new ApiError('purchase-pending', 'The store has not been paid yet');
