@@ -1,5 +1,5 @@
 import type { Logger } from 'pino';
-import { type Database, openDatabase } from './db/database.ts';
+import { DATABASE_SILENCE_MS, type Database, openDatabase } from './db/database.ts';
 import { migrate } from './db/migrate.ts';
 import { type Jobs, startJobs } from './jobs/jobs.ts';
 import type { FileStore } from './ports/file-store.ts';
@@ -19,22 +19,20 @@ export interface CoreOptions extends Pick<Core, 'databaseUrl' | 'files' | 'log' 
   maxConnections: number;
   /** Whether this process runs jobs, or only sends them. */
   runsJobs: boolean;
+  /** How long a query may go unanswered, as after a failover, before its connection is given up. */
+  silenceMs?: number;
 }
 
 /** Connects and brings the schema up to date. Any number of processes may do so at once. */
 export async function openCore(options: CoreOptions): Promise<Core & { close(): Promise<void> }> {
-  const { databaseUrl, maxConnections, files, log, now } = options;
-  const db = openDatabase(databaseUrl, maxConnections, log);
-  try {
-    await migrate(db);
-    const jobs = await startJobs(options);
-    const close = async (): Promise<void> => {
-      await jobs.stop();
-      await db.destroy();
-    };
-    return { db, databaseUrl, jobs, files, log, now, close };
-  } catch (error) {
+  const { databaseUrl, maxConnections, files, log, now, silenceMs = DATABASE_SILENCE_MS } = options;
+  const patient = openDatabase(databaseUrl, 1, log);
+  await migrate(patient).finally(() => patient.destroy());
+  const jobs = await startJobs({ ...options, silenceMs });
+  const db = openDatabase(databaseUrl, maxConnections, log, silenceMs);
+  const close = async (): Promise<void> => {
+    await jobs.stop();
     await db.destroy();
-    throw error;
-  }
+  };
+  return { db, databaseUrl, jobs, files, log, now, close };
 }

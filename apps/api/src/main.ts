@@ -1,11 +1,9 @@
-import { type ChildProcess, spawn } from 'node:child_process';
-import { fileURLToPath } from 'node:url';
+import { type ChildProcess, fork } from 'node:child_process';
 import { stopAtStart } from './operation/read-settings.ts';
 import { loadSettings } from './settings.ts';
 
 function run(entry: string, env: NodeJS.ProcessEnv = {}): ChildProcess {
-  const script = fileURLToPath(new URL(entry, import.meta.url));
-  return spawn(process.execPath, [script], { stdio: 'inherit', env: { ...process.env, ...env } });
+  return fork(new URL(entry, import.meta.url), { env: { ...process.env, ...env } });
 }
 
 /** The API and its workers on one machine. When one ends all do, for the service manager to start again. */

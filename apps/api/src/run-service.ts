@@ -3,15 +3,22 @@ import { collectDefaultMetrics, Registry } from 'prom-client';
 import { type AccountServices, accountServices } from './account-settings.ts';
 import { openDiskFileStore } from './adapters/disk-file-store.ts';
 import { type Core, openCore } from './core.ts';
-import { serveHealth } from './operation/health.ts';
+import { type Checks, serveHealth } from './operation/health.ts';
 import { createLog } from './operation/log.ts';
 import { StartError } from './operation/read-settings.ts';
+import { tryFileStore } from './operation/try-file-store.ts';
 import type { FileStore } from './ports/file-store.ts';
 import { loadSettings, type Settings } from './settings.ts';
 
 export interface Service {
   settings: Settings;
   deps: Core & AccountServices & { registry: Registry };
+}
+
+interface Running {
+  checks?: Checks;
+  /** Called first, before running jobs are finished and the database closed. */
+  close?(): Promise<unknown>;
 }
 
 /** Under the 30 s that service managers usually allow. */
@@ -28,18 +35,20 @@ async function openFileStore(store: Settings['store']): Promise<FileStore> {
     'folder' in store
       ? await openDiskFileStore(store.folder)
       : (await import('./adapters/s3-file-store.ts')).createS3FileStore(store);
-  await files.check();
+  await tryFileStore(files);
   return files;
 }
 
-/**
- * What the two production entries share: settings, real adapters, the metrics port and a graceful stop.
- * `start` may resolve to something that is closed first, before running jobs are finished and the database closed.
- */
-export async function runService(
-  role: 'api' | 'worker',
-  start: (service: Service) => Promise<{ close(): Promise<unknown> } | null>,
-): Promise<void> {
+/** `main.ts` holds a channel to each of its children, which closes however it ends. */
+function stopWithParent(): void {
+  const stop = (): true => process.kill(process.pid, 'SIGTERM');
+  if (process.connected === false) stop();
+  process.on('disconnect', stop);
+}
+
+/** What the two production entries share: settings, real adapters, the metrics port and a graceful stop. */
+export async function runService(role: 'api' | 'worker', start: (service: Service) => Promise<Running>): Promise<void> {
+  stopWithParent();
   const settings = loadSettings(process.env);
   const log = createLog(settings.LOG_LEVEL).child({ role });
   const core = await openCore({
@@ -58,7 +67,7 @@ export async function runService(
   const running = await start({ settings, deps: { ...core, ...accountServices(settings.accounts), registry } });
 
   const monitor = fastify({ forceCloseConnections: true });
-  serveHealth(monitor, core);
+  serveHealth(monitor, core, running.checks);
   monitor.get('/metrics', async (_request, reply) => reply.type(registry.contentType).send(await registry.metrics()));
   const port = role === 'api' ? settings.METRICS_PORT : settings.WORKER_METRICS_PORT;
   const metrics = await monitor
@@ -70,7 +79,7 @@ export async function runService(
   await signalled;
   log.info('Stopping');
   setTimeout(() => process.exit(1), STOP_WITHIN_MS);
-  await running?.close();
+  await running.close?.();
   await core.close();
   await monitor.close();
   process.exit(0);

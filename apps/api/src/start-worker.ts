@@ -8,7 +8,8 @@ import { measurePhotos } from './operation/metrics.ts';
 import type { Tutor, VisionService } from './ports/vision-service.ts';
 
 export interface WorkerDeps extends AccountJobDeps {
-  vision: VisionService;
+  /** While it is still loading, only the jobs that need no model are taken. */
+  vision: VisionService | Promise<VisionService>;
   tutor?: Tutor;
   registry: Registry;
 }
@@ -17,10 +18,12 @@ export interface WorkerDeps extends AccountJobDeps {
 export async function startWorker(deps: WorkerDeps): Promise<void> {
   const { jobs } = deps;
   const metrics = measurePhotos(deps.registry);
-  await jobs.work('photo', (job) => processPhoto({ ...deps, metrics }, job));
-  await jobs.work('answer-key', (job) => readKeyPhoto(deps, job));
   await jobs.work('tutor', (job) => askTutor(deps, job));
   await jobs.work('sweep-media', () => sweepMedia(deps));
   await jobs.schedule('sweep-media', '17 * * * *');
   await workOnAccounts(deps);
+
+  const vision = await deps.vision;
+  await jobs.work('photo', (job) => processPhoto({ ...deps, vision, metrics }, job));
+  await jobs.work('answer-key', (job) => readKeyPhoto({ ...deps, vision }, job));
 }

@@ -1,18 +1,24 @@
 import { randomUUID } from 'node:crypto';
-import { dirname } from 'node:path';
+import { dirname, join } from 'node:path';
 import { Readable } from 'node:stream';
 import { crc32 } from 'node:zlib';
 import { MAX } from '@notebook/domain';
 import { BUNDLED_OCR_MODELS } from '@notebook/vision/dev';
 import sharp from 'sharp';
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { createSignedInUser } from '../dev/accounts.ts';
 import { ensureDatabase } from '../dev/database.ts';
 import { forkVision } from '../src/adapters/fork-vision.ts';
+import { openCore } from '../src/core.ts';
+import { isConnectionError } from '../src/db/database.ts';
+import { createLog } from '../src/operation/log.ts';
+import { localServer } from './outside/local-server.ts';
 import { bodyOrRefusal, captureRequest, createClient } from './support/client.ts';
 import { freePorts } from './support/free-port.ts';
 import { buildProduction, productionSettings, runEntry, scrape } from './support/production.ts';
 import { aKey, aPage, aQuestion, PHOTO } from './support/records.ts';
+import { startStickyProxy } from './support/sticky-proxy.ts';
+import { createGate } from './support/test-api.ts';
 import { openTestCore } from './support/test-core.ts';
 
 const core = await openTestCore();
@@ -39,6 +45,42 @@ describe('starting', () => {
   test('with no PostgreSQL, development says what to do in one line', async () => {
     const url = `postgres://nobody@127.0.0.1:${(await freePorts(1))[0]}/notebook`;
     await expect(ensureDatabase(url)).rejects.toThrow(/^Cannot use PostgreSQL .*DATABASE_URL.*$/);
+  });
+});
+
+describe('outages', () => {
+  test('while the models cannot be had the API serves and the worker retries; killing their parent ends both', async () => {
+    const hub = await localServer(() => [403, {}]);
+    onTestFinished(hub.close);
+    const settings = productionSettings(core.databaseUrl, core.mediaFolder);
+    const run = runEntry('main', { ...settings, HF_ENDPOINT: hub.url, OCR_CACHE_DIR: join(core.mediaFolder, 'ocr') });
+    onTestFinished(run.stop);
+    const { url, metrics } = await run.started;
+    for (let tries = 0; tries < 2; tries++) expect(await run.logs('Cannot load')).toMatch(/HF_ENDPOINT.*OCR_MODEL_DIR/);
+    expect((await fetch(`${url}/readyz`)).status).toBe(200);
+    const worker = await fetch(`${metrics.worker}/readyz`);
+    expect([worker.status, await worker.json()]).toMatchObject([503, { models: false, queue: true }]);
+
+    process.kill(run.pid, 'SIGKILL');
+    await run.exitCode;
+    for (const address of [url, metrics.worker]) await expect(fetch(`${address}/healthz`)).rejects.toThrow();
+  });
+
+  test('connections to the database that go silent are replaced', async () => {
+    const proxy = await startStickyProxy(core.databaseUrl);
+    const options = { databaseUrl: proxy.url, maxConnections: 1, runsJobs: true, silenceMs: 3000 };
+    const worker = await openCore({ ...core, ...options, log: createLog('silent') });
+    onTestFinished(() => Promise.all([proxy.close(), worker.close()]));
+    const ask = () => worker.db.transaction().execute((db) => db.selectFrom('notes').selectAll().execute());
+    const handled = createGate();
+    await worker.jobs.work('forget-account', async () => handled.open());
+    await ask();
+
+    proxy.goSilent();
+    await core.jobs.send(core.db, 'forget-account', [{ data: { userId: randomUUID() } }]);
+    expect(await ask().catch(isConnectionError)).toBe(true);
+    expect(await ask()).toEqual([]);
+    await handled.passed;
   });
 });
 

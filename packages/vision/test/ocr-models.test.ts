@@ -8,15 +8,15 @@ import { locateOcrModels, readDictionary } from '../src/ocr/models.ts';
 import { serve } from './support/local-server.ts';
 
 const FILES = {
-  '/maker/small_det/resolve/main/inference.onnx': 'detector',
-  '/maker/small_rec/resolve/main/inference.onnx': 'recogniser',
-  '/maker/small_rec/resolve/main/inference.yml':
+  '/maker/small_det/resolve/d37/inference.onnx': 'detector',
+  '/maker/small_rec/resolve/4ec/inference.onnx': 'recogniser',
+  '/maker/small_rec/resolve/4ec/inference.yml':
     "PostProcess:\n  name: CTCLabelDecode\n  character_dict:\n  - '0'\n  - n\n  - ''''\n  - 题\n",
 };
 const sha256 = (text) => createHash('sha256').update(text).digest('hex');
 const release = {
-  detection: { repository: 'maker/small_det', sha256: sha256('detector') },
-  recognition: { repository: 'maker/small_rec', sha256: sha256('recogniser') },
+  detection: { repository: 'maker/small_det', revision: 'd37', sha256: sha256('detector') },
+  recognition: { repository: 'maker/small_rec', revision: '4ec', sha256: sha256('recogniser') },
 };
 
 /** Like the real hub, it answers with a redirect to where the file is kept. */
@@ -47,8 +47,8 @@ test('downloads the models once, and again only a file that was damaged', async 
 });
 
 test('refuses a model whose hash differs', async () => {
-  const { settings } = await startHub({ ...FILES, '/maker/small_rec/resolve/main/inference.onnx': 'another' });
-  await expect(locateOcrModels(settings, { release })).rejects.toThrow(/small_rec.*not the file/);
+  const { settings } = await startHub({ ...FILES, '/maker/small_rec/resolve/4ec/inference.onnx': 'another' });
+  await expect(locateOcrModels(settings, { release })).rejects.toThrow(/small_rec.*not the file.*HF_ENDPOINT/);
 });
 
 test("a copy of the cache serves as an operator's folder, with no download", async () => {
@@ -60,7 +60,7 @@ test("a copy of the cache serves as an operator's folder, with no download", asy
   expect(downloads).toHaveLength(3);
 });
 
-test('a hub that refuses stops production with the remedy, and makes development use the bundled models', async () => {
+test('a hub that refuses is reported with the remedy, and makes development use the bundled models', async () => {
   const { settings } = await startHub({});
   await expect(locateOcrModels(settings)).rejects.toThrow(/HTTP 403.*HF_ENDPOINT.*OCR_MODEL_DIR/);
   const said = [];

@@ -7,6 +7,8 @@ import type { Tables } from './tables.ts';
 /** The pool, or a transaction on it. Names are camelCase here and snake_case in SQL. */
 export type Database = Kysely<Tables>;
 
+export const DATABASE_SILENCE_MS = 20_000;
+
 const { builtins, getTypeParser } = pg.types;
 const parseTimestamp: (text: string) => Date = getTypeParser(builtins.TIMESTAMPTZ);
 
@@ -17,11 +19,13 @@ types.setTypeParser(builtins.TIMESTAMPTZ, (text: string) => parseTimestamp(text)
 types.setTypeParser(builtins.INT8, Number);
 types.setTypeParser(builtins.NUMERIC, Number);
 
-export function openDatabase(url: string, maxConnections: number, log: Logger): Database {
+/** A query that has no answer after `silenceMs` fails, and its connection is replaced. */
+export function openDatabase(url: string, maxConnections: number, log: Logger, silenceMs?: number): Database {
   const pool = new pg.Pool({
     connectionString: url,
     max: maxConnections,
     connectionTimeoutMillis: 20_000,
+    query_timeout: silenceMs,
     // A process that hangs or is cut off must not keep an account locked.
     idle_in_transaction_session_timeout: 60_000,
     types,
@@ -45,6 +49,8 @@ export function isConnectionError(error: unknown): boolean {
   const { code = '', message = '' } = error as { code?: string; message?: string };
   return (
     /^(08...|57P0.|53300|ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN)$/.test(code) ||
-    /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection)/.test(message)
+    /^(Connection terminated|timeout exceeded when|Query read timeout|Client (has encountered|was closed))/.test(
+      message,
+    )
   );
 }

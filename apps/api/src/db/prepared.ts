@@ -19,6 +19,8 @@ export function withPreparedStatements(pool: pg.Pool): PostgresPool {
     } catch (error) {
       // A newer process has migrated a table that it reads. Under a new name it is prepared afresh.
       if ((error as pg.DatabaseError).code === STALE_PLAN) names.delete(text);
+      // The driver leaves it waiting for the answer, and every later query would queue behind that.
+      if ((error as Error).message === 'Query read timeout') await client.end();
       throw error;
     }
   }

@@ -1,3 +1,4 @@
+import type { PoolConfig } from 'pg';
 import { fromKysely, type JobInsert, type JobWithMetadata, PgBoss } from 'pg-boss';
 import type { Logger } from 'pino';
 import { AccountGoneError } from '../db/account-write.ts';
@@ -39,11 +40,17 @@ const DEPTHS = `
   from unnest($1::text[]) as queue left join pgboss.job on name = queue and state <= 'active'
   group by queue`;
 
-export async function startJobs(options: { databaseUrl: string; runsJobs: boolean; log: Logger }): Promise<Jobs> {
-  const { databaseUrl, runsJobs, log } = options;
+interface JobsOptions {
+  databaseUrl: string;
+  silenceMs: number;
+  runsJobs: boolean;
+  log: Logger;
+}
+
+export async function startJobs({ databaseUrl, silenceMs, runsJobs, log }: JobsOptions): Promise<Jobs> {
+  const pool = { connectionString: databaseUrl, max: 2, query_timeout: silenceMs } satisfies PoolConfig;
   const boss = new PgBoss({
-    connectionString: databaseUrl,
-    max: 2,
+    ...pool,
     useListenNotify: runsJobs,
     supervise: runsJobs,
     schedule: runsJobs,

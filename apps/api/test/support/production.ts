@@ -1,6 +1,6 @@
 import { execFile, spawn } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
-import { once } from 'node:events';
+import { on, once } from 'node:events';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { promisify } from 'node:util';
@@ -33,14 +33,15 @@ export function runEntry(entry: 'main' | 'server' | 'worker', settings: Record<s
     errors += text;
   });
 
+  const lines = createInterface(child.stdout);
   const started = new Promise<{ url: string; metrics: Record<string, string> }>((resolve, reject) => {
     const found = { url: '', metrics: {} as Record<string, string> };
-    const lines = createInterface(child.stdout).on('line', (line) => {
+    lines.on('line', function read(line) {
       const { msg, role, metrics } = JSON.parse(line);
       found.url = msg.match(/listening at (\S+)/)?.[1] ?? found.url;
       if (msg === 'Started') found.metrics[role] = metrics;
       if (Object.keys(found.metrics).length < (entry === 'main' ? 2 : 1)) return;
-      lines.removeAllListeners('line');
+      lines.off('line', read);
       resolve(found);
     });
     exitCode.then(() => reject(new Error(errors)));
@@ -49,6 +50,10 @@ export function runEntry(entry: 'main' | 'server' | 'worker', settings: Record<s
     started,
     exitCode,
     pid: child.pid!,
+    /** The next line of the log that has this text. */
+    async logs(text: string) {
+      for await (const [line] of on(lines, 'line')) if (line.includes(text)) return line as string;
+    },
     stop() {
       child.kill();
       return exitCode;

@@ -4,6 +4,7 @@ import type { Expression } from 'kysely';
 import pg from 'pg';
 import type { Core } from '../../core.ts';
 import { AccountGoneError, REVISION_CHANNEL } from '../../db/account-write.ts';
+import { DATABASE_SILENCE_MS } from '../../db/database.ts';
 import { precompile } from '../../db/prepared.ts';
 
 export interface RevisionFeed {
@@ -13,6 +14,7 @@ export interface RevisionFeed {
 }
 
 const RECONNECT_MS = 1000;
+const PATIENCE = { connectionTimeoutMillis: 10_000, query_timeout: DATABASE_SILENCE_MS };
 
 /** One connection listens for the whole process, so a waiting phone holds none. */
 export function openRevisionFeed({ db, databaseUrl, log }: Pick<Core, 'db' | 'databaseUrl' | 'log'>): RevisionFeed {
@@ -25,12 +27,14 @@ export function openRevisionFeed({ db, databaseUrl, log }: Pick<Core, 'db' | 'da
 
   async function listenUntilClosed(): Promise<void> {
     while (!signal.aborted) {
-      const client = new pg.Client({ connectionString: databaseUrl, keepAlive: true, connectionTimeoutMillis: 10_000 });
+      const client = new pg.Client({ connectionString: databaseUrl, ...PATIENCE });
       client.on('error', (err) => log.warn({ err }, 'Lost the connection that listens for changes'));
       client.on('notification', ({ payload = '' }) => {
         const [userId, revision] = payload.split(':');
         accounts.emit(userId!, Number(revision));
       });
+      // Only asking tells a connection that has gone silent from one with no news.
+      const asking = setInterval(() => client.query('select').catch(() => client.end()), DATABASE_SILENCE_MS);
       try {
         await client.connect();
         await client.query(`listen ${REVISION_CHANNEL}`);
@@ -40,6 +44,7 @@ export function openRevisionFeed({ db, databaseUrl, log }: Pick<Core, 'db' | 'da
       } catch {
         await sleep(RECONNECT_MS, null, { signal }).catch(() => {});
       } finally {
+        clearInterval(asking);
         await client.end();
       }
     }
