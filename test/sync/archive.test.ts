@@ -83,7 +83,7 @@ test.each<[string, string, (files: Unzipped, zip: Buffer) => Uint8Array]>([
   ['a photo', 'not-an-archive', () => JPEG],
   ['another zip', 'not-an-archive', () => zipSync({ 'a.jpg': JPEG })],
   ["another app's manifest", 'not-an-archive', () => zipSync({ 'manifest.json': strToU8('{"version":1}') })],
-  ['a later version', 'newer-version', replaced('manifest.json', '"version": 1', '"version": 2')],
+  ['a later version', 'newer-version', replaced('manifest.json', '"version": 2', '"version": 3')],
   ['half a download', 'damaged', (_, zip) => zip.subarray(0, zip.length >> 1)],
   ['an invalid record', 'damaged', replaced('questions.jsonl', '"other"', '"art"')],
   ['a missing part', 'damaged', ({ 'attempts.jsonl': _, ...files }) => zipSync(files)],

@@ -3,6 +3,7 @@ import type { Subject } from './entities/classification.ts';
 import type { MarkedItem } from './entities/grade.ts';
 import type { QuestionContent } from './entities/question.ts';
 import type { Box, Size } from './geometry.ts';
+import type { Place } from './places.ts';
 import type { Language } from './primitives.ts';
 
 export interface PageJob {
@@ -24,6 +25,8 @@ export interface Pictures {
 
 export interface PageReading {
   pictures: Pictures;
+  /** Left out, the pictures show the crop as it was asked for. */
+  place?: Place;
   /** Where a two-page spread folds, as a share of the width. */
   gutter: number | null;
   /** Empty when the page has no heading. */

@@ -82,7 +82,14 @@ export async function addQuestion(phone: Phone, text = '36+27=', { image = false
       answerSource: 'none',
       slip: null,
     },
-    images: { originalImageKey: key, blankImageKey: key, thumbnailKey: key, imageSize: SIZE, textHeightPx: 28 },
+    images: {
+      originalImageKey: key,
+      blankImageKey: key,
+      thumbnailKey: key,
+      imageSize: SIZE,
+      textHeightPx: 28,
+      place: null,
+    },
   });
 }
 

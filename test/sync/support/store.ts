@@ -1,4 +1,4 @@
-import { firstProgress, mediaKey, UNCLASSIFIED } from '@notebook/domain';
+import { firstProgress, mediaKey, questionSchema, UNCLASSIFIED } from '@notebook/domain';
 import Database from 'libsql';
 import { Subscription } from 'rxjs';
 import { type QuestionRow, questionRow } from '../../../apps/mobile/src/data/questions/row.ts';
@@ -13,7 +13,10 @@ export function aRow(id: string, note: string): QuestionRow {
   const stamps = { createdOn: '2027-01-01', createdAt: at, updatedAt: at, ...firstProgress('2027-01-01') };
   const untouched = { strokes: [], autoClassified: true, editedFields: [], draftRevision: 0, deleted: false };
   const own = { id, captureId: id, note, answerSource: 'none', imageSize: { width: 9, height: 9 } } as const;
-  return questionRow({ ...UNCLASSIFIED, ...content, ...images, ...stamps, ...untouched, ...own }, true);
+  return questionRow(
+    questionSchema.parse({ ...UNCLASSIFIED, ...content, ...images, ...stamps, ...untouched, ...own }),
+    true,
+  );
 }
 
 export async function openStoreAt(path: string): Promise<Store & { database: Database.Database }> {

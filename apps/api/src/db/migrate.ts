@@ -3,6 +3,7 @@ import type { Database } from './database.ts';
 import * as notebook from './migrations/0001-notebook.ts';
 import * as accounts from './migrations/0002-accounts.ts';
 import * as pages from './migrations/0003-pages.ts';
+import * as addedFields from './migrations/0004-added-fields.ts';
 import * as photoBudget from './migrations/0005-photo-budget.ts';
 
 /** Applied in the order of their names. A released migration is never edited. */
@@ -10,6 +11,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '0001-notebook': notebook,
   '0002-accounts': accounts,
   '0003-pages': pages,
+  '0004-added-fields': addedFields,
   '0005-photo-budget': photoBudget,
 };
 

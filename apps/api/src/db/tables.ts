@@ -36,6 +36,8 @@ interface Replicated extends Owned {
 interface Editable extends Replicated {
   /** The last future `updatedAt` that was clamped, by which a repeat of that push is known. */
   clampedFrom: Instant | null;
+  /** The fields that have a default, which have no columns of their own. `recordTable` reads and writes them. */
+  added: Json<object | null>;
 }
 
 export interface UsersTable {

@@ -1,5 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { type Attempt, type Capture, mediaKey, type Paper, type PaperPage, type Question } from '@notebook/domain';
+import {
+  type Attempt,
+  type Capture,
+  mediaKey,
+  type Paper,
+  type PaperPage,
+  paperSchema,
+  type Question,
+  questionSchema,
+} from '@notebook/domain';
 import sharp from 'sharp';
 import { SAMPLE_QUESTION } from '../../dev/sample-vision.ts';
 
@@ -13,7 +22,7 @@ export const aKey = (extension?: 'pdf') => mediaKey(randomUUID(), 'file', extens
 export const aBox = (y = 0.1) => ({ id: randomUUID(), box: { x: 0.1, y, width: 0.8, height: 0.2 } });
 
 export function aQuestion(fields: Partial<Question> = {}): Question {
-  return {
+  const question = questionSchema.parse({
     id: randomUUID(),
     captureId: randomUUID(),
     ...SAMPLE_QUESTION,
@@ -32,8 +41,8 @@ export function aQuestion(fields: Partial<Question> = {}): Question {
     draftRevision: 1,
     createdOn: '2025-03-01',
     ...STAMPS,
-    ...fields,
-  };
+  });
+  return { ...question, ...fields };
 }
 
 export function anAttempt(questionId: string, fields: Partial<Attempt> = {}): Attempt {
@@ -43,7 +52,10 @@ export function anAttempt(questionId: string, fields: Partial<Attempt> = {}): At
 
 export function aPaper(fields: Partial<Paper> = {}): Paper {
   const empty = { pages: [], removedPageIds: [], pdfKey: null };
-  return { id: randomUUID(), title: '期中试卷', subject: 'math', ...empty, ...STAMPS, ...fields };
+  return {
+    ...paperSchema.parse({ id: randomUUID(), title: '期中试卷', subject: 'math', ...empty, ...STAMPS }),
+    ...fields,
+  };
 }
 
 export function pagesOf({ id, pages }: Capture): PaperPage[] {
@@ -53,6 +65,7 @@ export function pagesOf({ id, pages }: Capture): PaperPage[] {
     rotation: 0,
     split: false,
     strokes: [],
+    editedAt: {},
   }));
 }
 

@@ -36,7 +36,11 @@ const push = <Document extends z.ZodType>(collection: string, document: Document
     method: 'POST',
     path: `/v1/sync/${collection}`,
     summary: `Store ${collection}, each shaped as a pull returns it. Repeating a push changes nothing.`,
-    body: z.object({ documents: z.array(z.looseObject({ id: idSchema })).max(MAX.batch) }),
+    body: z.object({
+      documents: z.array(z.looseObject({ id: idSchema })).max(MAX.batch),
+      /** Every edit has its time in `editedAt`. Without it, as from the first release, a record counts as written whole. */
+      stamped: z.boolean().optional(),
+    }),
     response: z.object({
       /** The server's version of each document that it now holds in another form than the one pushed. */
       conflicts: z.array(document),

@@ -63,6 +63,7 @@ export const captureFailureSchema = z.enum([
   'image-too-small',
   'image-too-large',
   'photo-missing',
+  'nothing-readable',
   'timed-out',
   'processing-error',
 ]);

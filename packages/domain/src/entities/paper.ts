@@ -1,9 +1,11 @@
 import { z } from 'zod';
 import { MAX } from '../bounds.ts';
 import { rotationSchema, sizeSchema } from '../geometry.ts';
+import { placeSchema } from '../places.ts';
 import { idSchema, instantSchema, mediaKeySchema, textSchema } from '../primitives.ts';
 import { brushStrokesSchema } from './brush.ts';
 import { subjectSchema } from './classification.ts';
+import { editedAtSchema } from './record.ts';
 
 /** A photo cropped, flattened and turned upright, with and without its handwriting. The two line up to the pixel. */
 export const restoredPageSchema = z.object({
@@ -16,6 +18,7 @@ export const restoredPageSchema = z.object({
   textHeightPx: z.number().positive(),
   /** Where a two-page spread folds, as a share of the width. */
   gutter: z.number().gt(0).lt(1).nullable(),
+  place: placeSchema.nullable().default(null),
 });
 export type RestoredPage = z.infer<typeof restoredPageSchema>;
 
@@ -28,6 +31,7 @@ export const paperPageSchema = restoredPageSchema.omit({ textHeightPx: true }).e
   /** Printed as two sheets, cut at the gutter or else in the middle. */
   split: z.boolean(),
   strokes: brushStrokesSchema,
+  editedAt: editedAtSchema,
 });
 export type PaperPage = z.infer<typeof paperPageSchema>;
 
@@ -41,6 +45,7 @@ export const paperSchema = z.object({
   removedPageIds: z.array(idSchema).max(MAX.removedPages),
   /** Cleared by every edit that changes what would be printed. */
   pdfKey: mediaKeySchema.nullable(),
+  editedAt: editedAtSchema,
   createdAt: instantSchema,
   updatedAt: instantSchema,
   deleted: z.boolean(),

@@ -1,9 +1,11 @@
 import { z } from 'zod';
 import { MAX } from '../bounds.ts';
 import { sizeSchema } from '../geometry.ts';
+import { placeSchema } from '../places.ts';
 import { daySchema, idSchema, instantSchema, mediaKeySchema, textSchema } from '../primitives.ts';
 import { brushStrokesSchema } from './brush.ts';
 import { classificationSchema } from './classification.ts';
+import { editedAtSchema } from './record.ts';
 
 export const MASTERIES = ['new', 'learning', 'mastered'] as const;
 export const masterySchema = z.enum(MASTERIES);
@@ -36,6 +38,7 @@ export const questionImagesSchema = z.object({
   imageSize: sizeSchema,
   /** The height of a printed character in the images. */
   textHeightPx: z.number().positive().nullable(),
+  place: placeSchema.nullable().default(null),
 });
 export type QuestionImages = z.infer<typeof questionImagesSchema>;
 
@@ -43,6 +46,7 @@ export type QuestionImages = z.infer<typeof questionImagesSchema>;
 export const progressSchema = z.object({ mastery: masterySchema, streak: z.int().min(0), nextDue: daySchema });
 export type Progress = z.infer<typeof progressSchema>;
 
+/** A new field needs only a `.default`: it is then stored, merged, synced and archived. */
 export const questionSchema = z.object({
   id: idSchema,
   captureId: idSchema,
@@ -52,8 +56,9 @@ export const questionSchema = z.object({
   strokes: brushStrokesSchema,
   note: textSchema(MAX.textLength),
   autoClassified: z.boolean(),
-  /** The fields that the user changed, which no later draft overwrites. */
+  /** The fields of the reading that the user changed. */
   editedFields: z.array(questionContentSchema.keyof()).max(20),
+  editedAt: editedAtSchema,
   /** The revision of the capture's draft that this question has taken in; 0 for none. */
   draftRevision: z.int().min(0).max(1000),
   createdOn: daySchema,
@@ -89,7 +94,7 @@ export const questionEditSchema = questionSchema
   .partial();
 export type QuestionEdit = z.infer<typeof questionEditSchema>;
 
-/** Applies what a user changed. The caller stamps `updatedAt`. */
+/** Applies what a user changed. The caller stamps the times. */
 export function editQuestion(question: Question, edit: QuestionEdit): Question {
   const edited = { ...question, ...edit };
   edited.editedFields = questionContentSchema

@@ -5,6 +5,7 @@ import {
   type CaptureFailure,
   type CaptureRequest,
   MAX,
+  mediaKeysOf,
   PHOTO,
   PROCESSING,
 } from '@notebook/domain';
@@ -34,6 +35,7 @@ const FAILURE_MESSAGES: Record<CaptureFailure, string> = {
   'image-too-small': `is under ${PHOTO.minShortSidePx} px on its short side`,
   'image-too-large': `is over ${MAX.photoBytes / 2 ** 20} MB or ${MAX.photoPixels / 1e6} million pixels`,
   'photo-missing': 'is not on the server',
+  'nothing-readable': 'shows nothing that can be read',
   'timed-out': `was not processed within ${PROCESSING.deadlineMs / 1000} s`,
   'processing-error': `could not be processed in ${PROCESSING.tries} tries`,
 };
@@ -41,11 +43,7 @@ const FAILURE_MESSAGES: Record<CaptureFailure, string> = {
 /** Notes the files that a capture uses. Boxing a stored page borrows it only until the boxes are read. */
 export async function claimFiles(account: AccountWrite, capture: Capture): Promise<void> {
   const { id, photos, pages, drafts, fromStoredPages, status } = capture;
-  const keys = [
-    ...(fromStoredPages && status === 'done' ? [] : photos.map(({ imageKey }) => imageKey)),
-    ...pages.flatMap((page) => [page.pageKey, page.restoredPageKey, page.thumbnailKey]),
-    ...drafts.flatMap(({ images }) => [images.originalImageKey, images.blankImageKey, images.thumbnailKey]),
-  ];
+  const keys = mediaKeysOf([fromStoredPages && status === 'done' ? [] : photos, pages, drafts]);
   await setUses(account, 'capture', [{ id, keys }]);
 }
 

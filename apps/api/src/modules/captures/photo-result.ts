@@ -3,6 +3,7 @@ import {
   type Box,
   type Capture,
   type CaptureMode,
+  type CapturePhoto,
   clamp,
   type Draft,
   draftSchema,
@@ -15,10 +16,14 @@ import {
   type PageJob,
   type PageReading,
   type Pictures,
+  type Place,
+  placeOfBox,
+  placeSchema,
   type QuestionContent,
   questionContentSchema,
   type RestoredPage,
   restoredPageSchema,
+  turnPlace,
 } from '@notebook/domain';
 import type { VisionService } from '../../ports/vision-service.ts';
 import type { NewFile } from '../media/stored-files.ts';
@@ -64,8 +69,15 @@ function fitBox({ x, y, width, height }: Box): Box {
   return { x: clamp(x), y: clamp(y), width: clamp(width, MIN_BOX_SIDE), height: clamp(height, MIN_BOX_SIDE) };
 }
 
+/** Corners that enclose nothing, or cross over, give no place. */
+function fitPlace(place: Place): Place | null {
+  return placeSchema.safeParse(place).data ?? null;
+}
+
 /** Turns a reading into records and the files that they name. Each try makes keys of its own. */
-export function resultOf(captureId: string, pageId: string, reading: Reading): PhotoResult {
+export function resultOf(captureId: string, photo: CapturePhoto, reading: Reading): PhotoResult {
+  const pageId = photo.id;
+  const place = reading.place ?? turnPlace(photo.corners, photo.rotation);
   const files: NewFile[] = [];
   function keep(pictures: Pictures): Record<'original' | 'blank' | 'thumbnail', string> {
     const name = randomBytes(8).toString('hex');
@@ -86,6 +98,7 @@ export function resultOf(captureId: string, pageId: string, reading: Reading): P
     size: reading.pictures.size,
     textHeightPx: reading.pictures.textHeightPx,
     gutter: reading.gutter,
+    place: fitPlace(place),
   });
   const drafts = (reading.questions ?? []).map(({ boxId, box, preselected, content, pictures }) => {
     const { original, blank, thumbnail } = keep(pictures);
@@ -102,6 +115,7 @@ export function resultOf(captureId: string, pageId: string, reading: Reading): P
         thumbnailKey: thumbnail,
         imageSize: pictures.size,
         textHeightPx: pictures.textHeightPx,
+        place: fitPlace(placeOfBox(place, fitBox(box))),
       },
     });
   });

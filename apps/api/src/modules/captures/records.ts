@@ -1,4 +1,4 @@
-import { ApiError, type Capture } from '@notebook/domain';
+import { ApiError, type Capture, captureSchema } from '@notebook/domain';
 import type { Selectable, SelectQueryBuilder, Updateable } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { AccountWrite } from '../../db/account-write.ts';
@@ -30,7 +30,8 @@ export function withPhotos(query: CapturesQuery<object>): CapturesQuery<CaptureW
 }
 
 export function toCapture({ parts, ...capture }: CaptureWithPhotos): StoredCapture {
-  return {
+  // Parsing gives what an earlier release stored the defaults of the fields added since.
+  const parsed = captureSchema.parse({
     ...capture,
     photos: parts.map(({ photo }) => photo),
     stage: capture.status === 'processing' ? (parts.find(({ page }) => !page)?.stage ?? null) : null,
@@ -38,7 +39,8 @@ export function toCapture({ parts, ...capture }: CaptureWithPhotos): StoredCaptu
     drafts: parts.flatMap(({ drafts }) => drafts),
     suggestion: parts[0]!.suggestion,
     tutorPending: parts.some(({ tutoring }) => tutoring.length > 0),
-  };
+  });
+  return { ...parsed, revision: capture.revision, bytes: capture.bytes };
 }
 
 export async function readCapture(db: Database, userId: string, id: string): Promise<StoredCapture> {

@@ -14,17 +14,23 @@ export interface PushResult<Document> {
 
 export interface Batch<Document> {
   documents: Document[];
+  stamped: boolean;
   refused: Refusal[];
+}
+
+export interface PushBody {
+  documents: { id: string }[];
+  stamped?: boolean;
 }
 
 /**
  * Sorts pushed documents into valid and refused. The compiled check stops at the first fault,
  * whereas parsing would describe each of a million bad brush points.
  */
-export function batchReader<Document>(schema: z.ZodType<Document>): (pushed: { id: string }[]) => Batch<Document> {
+export function batchReader<Document>(schema: z.ZodType<Document>): (body: PushBody) => Batch<Document> {
   const compiled = z.compile(schema);
-  return (pushed) => {
-    const batch: Batch<Document> = { documents: [], refused: [] };
+  return ({ documents: pushed, stamped = false }) => {
+    const batch: Batch<Document> = { documents: [], stamped, refused: [] };
     for (const document of pushed) {
       const { id } = document;
       if (z.validate(compiled, document)) batch.documents.push(compiled.parse(document));

@@ -1,56 +1,37 @@
-import { compareText, type Instant, toInstant } from '@notebook/domain';
+import { type EditableRecord, type Instant, type RecordRules, toInstant } from '@notebook/domain';
 import { clampTime } from './clamp-time.ts';
-
-export interface Editable {
-  id: string;
-  createdAt: Instant;
-  updatedAt: Instant;
-  deleted: boolean;
-}
 
 export interface Version<Document> {
   document: Document;
   clampedFrom: Instant | null;
 }
 
-export interface MergeRules<Document> {
-  /** How much of the worker's results a version has taken in. It decides between writes of the same instant. */
-  completeness(document: Document): number;
-  /** Equal exactly when two versions say the same. */
-  fingerprint(document: Document): string;
-  /** What stays of a deleted record. */
-  tombstone(document: Document): Document;
-  /** The winner with what must outlive the loser; the winner itself if it lacks nothing. */
-  absorb?(winner: Document, loser: Document): Document;
-}
+/** A corrected clock is off by up to a second, and quick edits are stamped a little apart. */
+const TOLERATED_LEAD_MS = 5000;
 
-/** The version to store, or null when the stored one stands. */
-export function merge<Document extends Editable>(
-  rules: MergeRules<Document>,
+/** The version to hold after a push. A delete beats every edit. */
+export function merge<Document extends EditableRecord>(
+  rules: RecordRules<Document>,
   stored: Version<Document> | undefined,
   pushed: Document,
   nowMs: number,
-): Version<Document> | null {
-  if (stored?.document.deleted) return null;
+): Version<Document> {
+  if (stored?.document.deleted) return stored;
 
   const nextMs = stored ? Date.parse(stored.document.updatedAt) + 1 : 0;
-  // A fast clock wins now, but gains no lead over the edits that others make later.
   const latest = toInstant(Math.max(nowMs, nextMs));
-  const updatedAt = clampTime(pushed.updatedAt, latest);
-  const document = { ...pushed, updatedAt, createdAt: clampTime(pushed.createdAt, latest) };
-  const clampedFrom = pushed.updatedAt > latest ? pushed.updatedAt : (stored?.clampedFrom ?? null);
-  if (document.deleted) return { document: rules.tombstone(document), clampedFrom };
+  const tolerated = toInstant(Math.max(nowMs + TOLERATED_LEAD_MS, nextMs));
+  // A fast clock wins now, but gains no lead over the edits that others make later.
+  const clamp = (at: Instant): Instant => clampTime(at, at > tolerated ? latest : tolerated);
+  // Clamped a second time, a repeated push would overtake whatever was written in between.
+  const settle = (at: Instant): Instant => (pushed.updatedAt === stored?.clampedFrom ? toInstant(0) : clamp(at));
+  const document = {
+    ...rules.restamp(pushed, settle),
+    createdAt: clamp(pushed.createdAt),
+    updatedAt: settle(pushed.updatedAt),
+  };
+  const clampedFrom = pushed.updatedAt > tolerated ? pushed.updatedAt : (stored?.clampedFrom ?? null);
+  if (document.deleted) return { document: rules.emptied(document), clampedFrom };
   if (!stored) return { document, clampedFrom };
-  // Clamped a second time, a repeated push would overtake whatever was written in between. The next millisecond is
-  // never clamped, and must pass: a phone stamps it on each reading that it takes in, however often it is turned down.
-  const isRepeat = pushed.updatedAt === stored.clampedFrom && Date.parse(pushed.updatedAt) !== nextMs;
-
-  const order =
-    compareText(updatedAt, stored.document.updatedAt) ||
-    rules.completeness(document) - rules.completeness(stored.document) ||
-    compareText(rules.fingerprint(document), rules.fingerprint(stored.document));
-  const { absorb = (winner) => winner } = rules;
-  if (order > 0 && !isRepeat) return { document: absorb(document, stored.document), clampedFrom };
-  const standing = absorb(stored.document, document);
-  return standing === stored.document ? null : { ...stored, document: standing };
+  return { document: { ...rules.merge(stored.document, document), createdAt: stored.document.createdAt }, clampedFrom };
 }

@@ -1,14 +1,17 @@
-import type { Day, MediaKey } from '@notebook/domain';
+import { isDeepStrictEqual } from 'node:util';
+import { type Day, type EditableRecord, mediaKeysOf, type RecordRules } from '@notebook/domain';
 import type { AccountWrite } from '../../db/account-write.ts';
 import type { Jobs } from '../../jobs/jobs.ts';
 import { freeRoom, hasPremium } from '../limits/room.ts';
 import { discardUnused, distinctKeys, type FileUser, keepLonger, missingKeys, setUses } from '../media/uses.ts';
 import type { Batch, PushResult, Refusal } from './batch.ts';
-import { type Editable, type MergeRules, merge, type Version } from './last-write-wins.ts';
+import { merge, type Version } from './last-write-wins.ts';
 
-export interface EditableCollection<Document> extends MergeRules<Document> {
+export interface EditableCollection<Document extends EditableRecord> {
   kind: 'question' | 'paper';
-  keysOf(document: Document): (MediaKey | null)[];
+  rules: RecordRules<Document>;
+  /** What counts when two versions are compared, if not all. */
+  editedPart?(document: Document): object;
   /** Brings days from a phone's clock into range. */
   clampDays?(document: Document, today: Day): Document;
   /** Two versions that are each within bounds may not be once merged. */
@@ -17,15 +20,16 @@ export interface EditableCollection<Document> extends MergeRules<Document> {
   save(account: AccountWrite, versions: Version<Document>[], jobs: Jobs): Promise<void>;
 }
 
-export async function pushEditable<Document extends Editable>(
+export async function pushEditable<Document extends EditableRecord>(
   account: AccountWrite,
   jobs: Jobs,
   collection: EditableCollection<Document>,
   batch: Batch<Document>,
 ): Promise<PushResult<Document>> {
-  const { kind, fingerprint } = collection;
+  const { kind, rules, editedPart = (document) => document } = collection;
+  const differ = (a: Document, b: Document): boolean => !isDeepStrictEqual(editedPart(a), editedPart(b));
   const fileUsers = (documents: Document[]): FileUser[] =>
-    documents.map((document) => ({ id: document.id, keys: document.deleted ? [] : collection.keysOf(document) }));
+    documents.map((document) => ({ id: document.id, keys: document.deleted ? [] : mediaKeysOf(document) }));
 
   const ids = batch.documents.map(({ id }) => id);
   const versions = new Map((await collection.load(account, ids)).map((version) => [version.document.id, version]));
@@ -45,9 +49,10 @@ export async function pushEditable<Document extends Editable>(
           continue;
         }
       }
-      const clamped = collection.clampDays?.(pushed, account.today) ?? pushed;
-      const version = merge(collection, versions.get(pushed.id), clamped, account.nowMs);
-      if (!version) continue;
+      const stored = versions.get(pushed.id);
+      const stamped = batch.stamped ? pushed : rules.fromWhole(pushed, stored?.document);
+      const version = merge(rules, stored, collection.clampDays?.(stamped, account.today) ?? stamped, account.nowMs);
+      if (stored && !differ(stored.document, version.document)) continue;
       if (collection.isTooLarge?.(version.document)) {
         tooLarge.push({ id: pushed.id, code: 'too-large' });
         continue;
@@ -66,7 +71,7 @@ export async function pushEditable<Document extends Editable>(
   return {
     conflicts: batch.documents.flatMap((pushed) => {
       const held = versions.get(pushed.id)?.document;
-      return held && !pushed.deleted && fingerprint(held) !== fingerprint(pushed) ? [held] : [];
+      return held && !pushed.deleted && differ(held, pushed) ? [held] : [];
     }),
     refused: [...batch.refused, ...tooLarge, ...overLimit.map(({ id }) => ({ id, code: `limit-${kind}s` as const }))],
     missingKeys: await missingKeys(

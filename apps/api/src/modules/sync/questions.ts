@@ -1,13 +1,12 @@
-import { type Day, foldProgress, type Progress, type Question, questionSchema } from '@notebook/domain';
+import { type Day, foldProgress, type Progress, type Question, questionRules, questionSchema } from '@notebook/domain';
 import { sql } from 'kysely';
 import type { AccountWrite } from '../../db/account-write.ts';
 import { anyOf } from '../../db/database.ts';
 import { clampTime } from './clamp-time.ts';
 import type { EditableCollection } from './push-editable.ts';
-import { upsertRows } from './rows.ts';
+import { recordTable } from './rows.ts';
 
-/** Progress is the server's to fold, so a phone's idea of it is neither stored nor a conflict. */
-const editedPart = questionSchema.omit({ mastery: true, streak: true, nextDue: true });
+export const questionTable = recordTable('questions', questionSchema, questionRules, ['imageSize', 'strokes']);
 
 async function progressOf(
   { db, userId }: AccountWrite,
@@ -55,29 +54,11 @@ async function reissueEarlyAttempts({ db, userId, nextRevision }: AccountWrite, 
 
 export const questions: EditableCollection<Question> = {
   kind: 'question',
-  keysOf: (question) => [question.originalImageKey, question.blankImageKey, question.thumbnailKey],
+  rules: questionRules,
+  load: questionTable.load,
   clampDays: (question, today) => ({ ...question, createdOn: clampTime(question.createdOn, today) }),
-  completeness: (question) => question.draftRevision,
-  fingerprint: (question) => JSON.stringify(editedPart.parse(question)),
-  tombstone: (question) => ({
-    ...question,
-    text: '',
-    myAnswer: '',
-    correctAnswer: '',
-    explanation: '',
-    note: '',
-    strokes: [],
-  }),
-
-  async load({ db, userId }, ids) {
-    const rows = await db
-      .selectFrom('questions')
-      .selectAll()
-      .where('userId', '=', userId)
-      .where('id', '=', anyOf(ids))
-      .execute();
-    return rows.map(({ clampedFrom, ...document }) => ({ document, clampedFrom }));
-  },
+  // Progress is the server's to fold, so a phone's idea of it is neither stored nor a conflict.
+  editedPart: ({ mastery: _mastery, streak: _streak, nextDue: _nextDue, ...edited }) => edited,
 
   async save(account, versions) {
     const { db, userId } = account;
@@ -93,15 +74,9 @@ export const questions: EditableCollection<Question> = {
     const progress = await progressOf(account, documents);
     const redoneIds = documents.filter((_, index) => progress[index]!.mastery !== 'new').map(({ id }) => id);
     if (redoneIds.length > 0) await reissueEarlyAttempts(account, redoneIds);
-    const rows = versions.map(({ document, clampedFrom }, index) => ({
-      ...document,
-      ...progress[index]!,
-      imageSize: JSON.stringify(document.imageSize),
-      strokes: JSON.stringify(document.strokes),
-      userId,
-      revision: account.nextRevision(),
-      clampedFrom,
-    }));
-    await upsertRows(account, 'questions', rows);
+    await questionTable.save(
+      account,
+      versions.map((version, index) => ({ ...version, document: { ...version.document, ...progress[index]! } })),
+    );
   },
 };

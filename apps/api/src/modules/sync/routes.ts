@@ -5,11 +5,11 @@ import { type AccountWrite, writeAccount } from '../../db/account-write.ts';
 import type { Caller, Router } from '../../http/router.ts';
 import { toCapture, withPhotos } from '../captures/records.ts';
 import { pushAttempts } from './attempts.ts';
-import { type Batch, batchReader, type PushResult } from './batch.ts';
-import { papers } from './papers.ts';
+import { type Batch, batchReader, type PushBody, type PushResult } from './batch.ts';
+import { papers, paperTable } from './papers.ts';
 import { changedSince, partReader, puller } from './pull.ts';
 import { pushEditable } from './push-editable.ts';
-import { questions } from './questions.ts';
+import { questions, questionTable } from './questions.ts';
 import { openRevisionFeed } from './revision-feed.ts';
 
 const PUSH_OPTIONS = { bodyLimit: MAX.pushBytes };
@@ -29,9 +29,15 @@ export function serveSync({ serve, app }: Router, core: Core): void {
   const readAttempts = partReader(db, 'attempts', (rows) => rows.selectAll());
   const readPapers = partReader(db, 'papers', (rows) => rows.selectAll());
   const readCaptures = partReader(db, 'captures', withPhotos);
-  serve(routes.pullQuestions, puller(questionSchema, readQuestions));
+  serve(
+    routes.pullQuestions,
+    puller(questionSchema, async (...part) => (await readQuestions(...part)).map(questionTable.toDocument)),
+  );
   serve(routes.pullAttempts, puller(attemptSchema, readAttempts));
-  serve(routes.pullPapers, puller(paperSchema, readPapers));
+  serve(
+    routes.pullPapers,
+    puller(paperSchema, async (...part) => (await readPapers(...part)).map(paperTable.toDocument)),
+  );
   serve(
     routes.pullCaptures,
     puller(captureSchema, async (...part) => (await readCaptures(...part)).map(toCapture)),
@@ -42,8 +48,8 @@ export function serveSync({ serve, app }: Router, core: Core): void {
     store: (account: AccountWrite, batch: Batch<Document>) => Promise<PushResult<Document>>,
   ) {
     const readBatch = batchReader(schema);
-    return ({ caller, body }: { caller: Caller; body: { documents: { id: string }[] } }) => {
-      const batch = readBatch(body.documents);
+    return ({ caller, body }: { caller: Caller; body: PushBody }) => {
+      const batch = readBatch(body);
       return writeAccount(core, caller.userId, (account) => store(account, batch));
     };
   }

@@ -1,17 +1,80 @@
-import { type Insertable, sql } from 'kysely';
+import { defaultsOf, type EditableRecord, type RecordRules } from '@notebook/domain';
+import { sql } from 'kysely';
+import type { z } from 'zod';
 import type { AccountWrite } from '../../db/account-write.ts';
-import type { PapersTable, QuestionsTable } from '../../db/tables.ts';
+import { anyOf } from '../../db/database.ts';
+import type { Version } from './last-write-wins.ts';
 
-/** Inserts the rows, or overwrites those that are there. */
-export async function upsertRows(
-  { db }: AccountWrite,
+interface StoredRow {
+  added: object | null;
+}
+
+export interface RecordTable<Document> {
+  toDocument<Row extends StoredRow>(row: Row): Row & Document;
+  load(account: AccountWrite, ids: string[]): Promise<Version<Document>[]>;
+  /** Inserts the rows, or overwrites those that are there. */
+  save(account: AccountWrite, versions: Version<Document>[]): Promise<void>;
+}
+
+/** A field of the first release has a column. Those that have a default share `added`, which is null in older rows. */
+export function recordTable<Document extends EditableRecord>(
   table: 'questions' | 'papers',
-  rows: Insertable<QuestionsTable>[] | Insertable<PapersTable>[],
-): Promise<void> {
-  const overwrite = Object.fromEntries(Object.keys(rows[0]!).map((name) => [name, sql.ref(`excluded.${name}`)]));
-  await db
-    .insertInto(table)
-    .values(rows)
-    .onConflict((conflict) => conflict.columns(['userId', 'id']).doUpdateSet(overwrite))
-    .execute();
+  schema: z.ZodObject,
+  rules: RecordRules<Document>,
+  jsonColumns: (keyof Document)[],
+): RecordTable<Document> {
+  const defaults: object = defaultsOf(schema);
+  const fields = Object.keys(schema.shape) as (keyof Document & string)[];
+  const pick = (document: Document, names: typeof fields): object =>
+    Object.fromEntries(names.map((name) => [name, document[name]]));
+
+  function toDocument<Row extends StoredRow>(row: Row): Row & Document {
+    const document = { ...defaults, ...row, ...row.added } as Row & Document;
+    return row.added ? document : { ...document, ...rules.fromWhole(document) };
+  }
+
+  function toColumns(document: Document): object {
+    return {
+      ...pick(
+        document,
+        fields.filter((name) => !(name in defaults)),
+      ),
+      ...Object.fromEntries(jsonColumns.map((name) => [name, JSON.stringify(document[name])])),
+      added: JSON.stringify(
+        pick(
+          document,
+          fields.filter((name) => name in defaults),
+        ),
+      ),
+    };
+  }
+
+  return {
+    toDocument,
+
+    async load({ db, userId }, ids) {
+      const rows = await db
+        .selectFrom(table)
+        .selectAll()
+        .where('userId', '=', userId)
+        .where('id', '=', anyOf(ids))
+        .execute();
+      return rows.map((row) => ({ document: pick(toDocument(row), fields) as Document, clampedFrom: row.clampedFrom }));
+    },
+
+    async save({ db, userId, nextRevision }, versions) {
+      const rows = versions.map(({ document, clampedFrom }) => ({
+        ...toColumns(document),
+        userId,
+        revision: nextRevision(),
+        clampedFrom,
+      }));
+      const overwrite = Object.fromEntries(Object.keys(rows[0]!).map((name) => [name, sql.ref(`excluded.${name}`)]));
+      await db
+        .insertInto(table)
+        .values(rows as never)
+        .onConflict((conflict) => conflict.columns(['userId', 'id']).doUpdateSet(overwrite))
+        .execute();
+    },
+  };
 }

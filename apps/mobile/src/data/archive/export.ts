@@ -1,11 +1,9 @@
-import { MAX } from '@notebook/domain';
+import { MAX, mediaKeysOf } from '@notebook/domain';
 import { strToU8 } from 'fflate';
 import { batchArray } from 'rxdb';
 import { requestOf } from '../captures/row.ts';
 import { type Context, notebookFolder } from '../context.ts';
 import type { Media } from '../media/media.ts';
-import { paperKeys } from '../papers/row.ts';
-import { questionKeys } from '../questions/row.ts';
 import { type ExportedArchive, MediaUnavailableError, type OnProgress } from '../services/index.ts';
 import type { Store } from '../store/store.ts';
 import { idsOf } from '../store/table.ts';
@@ -50,10 +48,7 @@ export async function exportArchive(context: Context, media: Media, onProgress?:
     papers: store.papers.where(({ shown }) => shown).map(({ paper }) => paper),
   };
   const records: Records = { ...saved, captures: await awaitedCaptures(store, saved) };
-  const photoKeys = records.captures.flatMap(({ photos }) => photos.map(({ imageKey }) => imageKey));
-  const keys = [
-    ...new Set([...saved.questions.flatMap(questionKeys), ...saved.papers.flatMap(paperKeys), ...photoKeys]),
-  ];
+  const keys = [...new Set(mediaKeysOf(records))];
   const manifest: Manifest = { format: FORMAT, version: VERSION, exportedAt: clock.now() };
   const path = exportPath(notebookId);
   let missingFiles = 0;

@@ -9,7 +9,7 @@ import {
 import { z } from 'zod';
 
 export const FORMAT = 'scanned-mistake-notebook';
-export const VERSION = 1;
+export const VERSION = 2;
 
 export const MANIFEST = 'manifest.json';
 export const FILES_FOLDER = 'files/';

@@ -1,4 +1,4 @@
-import { type Attempt, MAX, type MediaKey, mediaKeySchema } from '@notebook/domain';
+import { type Attempt, MAX, type MediaKey, mediaKeySchema, paperRules, questionRules } from '@notebook/domain';
 import { strFromU8 } from 'fflate';
 import { batchArray } from 'rxdb';
 import type { z } from 'zod';
@@ -27,7 +27,7 @@ import { listZip, readZip } from './zip.ts';
 
 const NEWLINE = 10;
 
-function checkManifest(bytes: Uint8Array): void {
+function versionIn(bytes: Uint8Array): number {
   const manifest = manifestSchema
     .pick({ format: true, version: true })
     .safeParse(parseJson(strFromU8(bytes, true))).data;
@@ -38,6 +38,7 @@ function checkManifest(bytes: Uint8Array): void {
       `The archive has version ${manifest.version}; this app reads up to ${VERSION}`,
     );
   }
+  return manifest.version;
 }
 
 function parseLines(name: string, schema: z.ZodType, bytes: Uint8Array): unknown[] {
@@ -56,6 +57,14 @@ function parseLines(name: string, schema: z.ZodType, bytes: Uint8Array): unknown
     records.push(data);
   }
   return records;
+}
+
+function fromVersion1(records: Records): Records {
+  return {
+    ...records,
+    questions: records.questions.map((question) => questionRules.fromWhole(question)),
+    papers: records.papers.map((paper) => paperRules.fromWhole(paper)),
+  };
 }
 
 /** Checks the whole archive and copies in the files that the phone lacks, noting each in `copied`. */
@@ -84,9 +93,13 @@ async function unpack(
   if (oversized) throw new ArchiveError('too-large', `${oversized.name} is larger than ${MAX.pdfBytes} bytes`);
 
   const records: Record<string, unknown[]> = {};
+  let version = VERSION;
   let done = 0;
   await readZip(files, uri, wanted, async ({ name }, bytes) => {
-    if (name === MANIFEST) return checkManifest(bytes);
+    if (name === MANIFEST) {
+      version = versionIn(bytes);
+      return;
+    }
     const kind = RECORD_KINDS.find((each) => recordFile(each) === name);
     if (kind) {
       records[kind] = parseLines(name, RECORD_SCHEMAS[kind], bytes);
@@ -101,7 +114,7 @@ async function unpack(
   });
   const lacking = RECORD_KINDS.find((kind) => !records[kind]);
   if (lacking) throw new ArchiveError('damaged', `The archive has no ${recordFile(lacking)}`);
-  return records as Records;
+  return version === 1 ? fromVersion1(records as Records) : (records as Records);
 }
 
 /** A record that the notebook has is left as it is, and gains only the attempts that it lacks. */

@@ -3,12 +3,14 @@ import {
   type Capture,
   type CapturePhoto,
   type CaptureRequest,
+  cornersOf,
   type Draft,
   MAX,
   mediaKey,
   type QuestionBox,
   type QuestionContent,
   type RestoredPage,
+  turnPlace,
   UNCLASSIFIED,
   WHOLE_BOX,
 } from '@notebook/domain';
@@ -54,7 +56,14 @@ export async function cutLocalDrafts(
         preselected: true,
         revision: 0,
         content: UNREAD,
-        images: { originalImageKey, blankImageKey: null, thumbnailKey: null, imageSize: cut.size, textHeightPx: null },
+        images: {
+          originalImageKey,
+          blankImageKey: null,
+          thumbnailKey: null,
+          imageSize: cut.size,
+          textHeightPx: null,
+          place: turnPlace(cornersOf(box), photo.rotation),
+        },
       });
     }
   }
@@ -114,6 +123,7 @@ function joinedDraft(id: string, page: RestoredPage, parts: readonly Draft[]): D
       thumbnailKey: page.thumbnailKey,
       imageSize: page.size,
       textHeightPx: page.textHeightPx,
+      place: page.place,
     },
   };
 }

@@ -1,4 +1,13 @@
-import type { Capture, Draft, Paper, PaperPage, Question } from '@notebook/domain';
+import {
+  type Capture,
+  canvasOf,
+  type Draft,
+  moveStrokes,
+  type Paper,
+  type PaperPage,
+  type Question,
+  restorePage,
+} from '@notebook/domain';
 import { judge, solve } from '@notebook/marking';
 import { withoutStaleAnswer } from '../questions/corrected-text.ts';
 import { byId } from '../store/table.ts';
@@ -7,7 +16,7 @@ import { automaticStamp } from '../sync/synced-row.ts';
 /** A saved question with a later reading of it, in every field that the user has not edited. */
 export function takeInDraft(question: Question, { revision, content, images }: Draft): Question {
   if (question.deleted || revision <= question.draftRevision) return question;
-  const typed = Object.fromEntries(question.editedFields.map((field) => [field, question[field]]));
+  const typed = Object.fromEntries(Object.entries(question).filter(([field]) => field in question.editedAt));
   // A typed text that calculation cannot answer may be only a name for the question, which the reading then answers.
   const isRetyped = 'text' in typed && solve(question.text, 'en') !== null;
   const read = { ...(isRetyped ? withoutStaleAnswer(content, question.text) : content) };
@@ -21,10 +30,9 @@ export function takeInDraft(question: Question, { revision, content, images }: D
   return {
     ...question,
     ...read,
-    ...typed,
     ...images,
-    // Strokes that covered handwriting on the photo would land on print in the flattened image.
-    strokes: images.originalImageKey === question.originalImageKey ? question.strokes : [],
+    ...typed,
+    strokes: moveStrokes(question.strokes, canvasOf(question), canvasOf(images)),
     draftRevision: revision,
     updatedAt: automaticStamp(question.updatedAt),
   };
@@ -37,8 +45,7 @@ export function takeInPages(paper: Paper, capture: Capture): Paper {
     const result = page.restoredPageKey === null && restored.get(page.id);
     if (!result) return page;
     const { textHeightPx: _, ...images } = result;
-    // The server turns a page upright by its text, so a turn that set the photo upright would now tip it over.
-    return { ...page, ...images, rotation: 0, split: page.split || images.gutter !== null, strokes: [] };
+    return restorePage(page, images);
   });
   if (pages.every((page, index) => page === paper.pages[index])) return paper;
   // The suggestion is read from the first photo, and so is taken in once, with that page.

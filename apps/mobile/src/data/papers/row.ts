@@ -1,4 +1,4 @@
-import type { MediaKey, Paper } from '@notebook/domain';
+import { type MediaKey, mediaKeysOf, type Paper } from '@notebook/domain';
 import type { Summariser } from '../store/table.ts';
 import { isShown, type SyncedRow, type SyncedSummary } from '../sync/synced-row.ts';
 
@@ -10,7 +10,7 @@ export interface PaperSummary extends SyncedSummary {
 }
 
 export const paperSummariser: Summariser<PaperRow, PaperSummary> = {
-  version: 1,
+  version: 2,
   summarise: (row) => ({
     id: row.id,
     createdAt: row.record.createdAt,
@@ -22,7 +22,6 @@ export const paperSummariser: Summariser<PaperRow, PaperSummary> = {
   }),
 };
 
-export function paperKeys({ pages, pdfKey, deleted }: Paper): MediaKey[] {
-  const keys = pages.flatMap((page) => [page.thumbnailKey, page.restoredPageKey, page.pageKey]);
-  return deleted ? [] : [...keys, pdfKey].filter((key) => key !== null);
+export function paperKeys(paper: Paper): MediaKey[] {
+  return paper.deleted ? [] : mediaKeysOf(paper);
 }

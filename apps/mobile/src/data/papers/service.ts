@@ -1,4 +1,16 @@
-import { type CaptureRequest, MAX, mediaKey, type Paper, type PaperPage, paperSchema } from '@notebook/domain';
+import {
+  type CaptureRequest,
+  differingFields,
+  MAX,
+  mediaKey,
+  type Paper,
+  type PaperPage,
+  paperRules,
+  paperSchema,
+  printsTheSame,
+  stamp,
+  WHOLE_FRAME,
+} from '@notebook/domain';
 import { deepEqual } from 'rxdb';
 import { BehaviorSubject, map } from 'rxjs';
 import type { Context } from '../context.ts';
@@ -12,10 +24,6 @@ import { createDeletion } from '../sync/deletion.ts';
 import { automaticStamp, editStamp, syncedRow, withRecord } from '../sync/synced-row.ts';
 import type { PaperRow } from './row.ts';
 
-function printsTheSame(a: Paper, b: Paper): boolean {
-  return a.title === b.title && deepEqual(a.pages, b.pages);
-}
-
 function without(pages: readonly PaperPage[], others: readonly { id: string }[]): PaperPage[] {
   const unwanted = byId(others);
   return pages.filter(({ id }) => !unwanted.has(id));
@@ -28,7 +36,7 @@ function withPageAt(pages: readonly PaperPage[], page: PaperPage, index: number)
 }
 
 function emptied({ record }: PaperRow): PaperRow {
-  return syncedRow({ ...record, title: '', pages: [], removedPageIds: [], pdfKey: null }, true);
+  return syncedRow(paperRules.emptied(record), true);
 }
 
 function edited(row: PaperRow, edit: Partial<Paper>, nowMs: number): PaperRow {
@@ -37,11 +45,18 @@ function edited(row: PaperRow, edit: Partial<Paper>, nowMs: number): PaperRow {
   if (before.deleted || deepEqual(after, before)) return row;
   const present = byId(after.pages);
   const removed = [...before.removedPageIds, ...idsOf(before.pages)].filter((id) => !present.has(id));
+  const updatedAt = editStamp(before.updatedAt, nowMs);
+  const earlier = byId(before.pages);
+  // Each page has stamps of its own, so that of `pages` is for their order alone.
+  const outline = (paper: Paper) => ({ ...paper, pages: idsOf(paper.pages) });
   return withRecord(row, {
-    ...after,
+    ...stamp(after, differingFields(outline(after), outline(before), Object.keys(edit)), updatedAt),
+    pages: after.pages.map((page) =>
+      stamp(page, differingFields(page, earlier.get(page.id) ?? page, Object.keys(page)), updatedAt),
+    ),
     removedPageIds: removed.slice(-MAX.removedPages),
     pdfKey: printsTheSame(before, after) ? after.pdfKey : null,
-    updatedAt: editStamp(before.updatedAt, nowMs),
+    updatedAt,
   });
 }
 
@@ -57,16 +72,21 @@ export function filePages({ store, clock }: Context, captureId: string, request:
       thumbnailKey: imageKey,
       size,
       gutter: null,
+      place: WHOLE_FRAME,
       rotation,
       split: false,
       strokes: [],
+      editedAt: {},
     }),
   );
   return store.papers.upsert(paperId ? [paperId] : [], (stored, id) => {
     const empty = { title: '', subject: 'other', pdfKey: null, deleted: false } as const;
     const row =
       stored ??
-      syncedRow<Paper>({ ...empty, id, pages: [], removedPageIds: [], createdAt, updatedAt: createdAt }, true);
+      syncedRow(
+        paperSchema.parse({ ...empty, id, pages: [], removedPageIds: [], createdAt, updatedAt: createdAt }),
+        true,
+      );
     return edited(row, { pages: [...row.record.pages, ...without(pending, row.record.pages)] }, clock.nowMs());
   });
 }

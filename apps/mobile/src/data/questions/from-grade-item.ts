@@ -5,6 +5,7 @@ import {
   type MediaKey,
   mediaKey,
   PHOTO,
+  placeOfBox,
   type RestoredPage,
   type Size,
 } from '@notebook/domain';
@@ -54,6 +55,7 @@ export async function draftFromGradeItem(
       thumbnailKey: thumbnail.key,
       imageSize: blank.size,
       textHeightPx: page.textHeightPx,
+      place: page.place && placeOfBox(page.place, box),
     },
   };
 }

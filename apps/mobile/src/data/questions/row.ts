@@ -1,4 +1,4 @@
-import { type Attempt, foldProgress, inAnswerOrder, type MediaKey, type Question } from '@notebook/domain';
+import { type Attempt, foldProgress, inAnswerOrder, type MediaKey, mediaKeysOf, type Question } from '@notebook/domain';
 import type { QuestionSummary } from '../services/index.ts';
 import { byId, idsOf, type Summariser } from '../store/table.ts';
 import { isShown, type SyncedRow, type SyncedSummary, syncedRow } from '../sync/synced-row.ts';
@@ -14,12 +14,15 @@ export interface QuestionRow extends SyncedRow<Question> {
 export interface QuestionEntry extends QuestionSummary, SyncedSummary {
   draftRevision: number;
   unsentAttempts: number;
+  /** The files that it uses beside its own three images. */
+  otherKeys: MediaKey[];
 }
 
 export const questionSummariser: Summariser<QuestionRow, QuestionEntry> = {
-  version: 1,
+  version: 2,
   summarise(row) {
     const { record } = row;
+    const { originalImageKey, blankImageKey, thumbnailKey, ...others } = record;
     return {
       id: row.id,
       captureId: record.captureId,
@@ -29,9 +32,10 @@ export const questionSummariser: Summariser<QuestionRow, QuestionEntry> = {
       slip: record.slip,
       text: record.text,
       note: record.note,
-      originalImageKey: record.originalImageKey,
-      blankImageKey: record.blankImageKey,
-      thumbnailKey: record.thumbnailKey,
+      originalImageKey,
+      blankImageKey,
+      thumbnailKey,
+      otherKeys: mediaKeysOf(others),
       imageSize: record.imageSize,
       mastery: record.mastery,
       streak: record.streak,
@@ -76,9 +80,7 @@ export function withServerAttempts(row: QuestionRow, attempts: readonly Attempt[
   return withAttempts(row, all, unsent);
 }
 
-export function questionKeys(
-  question: Pick<Question, 'thumbnailKey' | 'blankImageKey' | 'originalImageKey' | 'deleted'>,
-): MediaKey[] {
-  const { thumbnailKey, blankImageKey, originalImageKey, deleted } = question;
-  return deleted ? [] : [thumbnailKey, blankImageKey, originalImageKey].filter((key) => key !== null);
+export function questionKeys(question: QuestionEntry): MediaKey[] {
+  const { thumbnailKey, blankImageKey, originalImageKey, otherKeys, deleted } = question;
+  return deleted ? [] : [thumbnailKey, blankImageKey, originalImageKey, ...otherKeys].filter((key) => key !== null);
 }

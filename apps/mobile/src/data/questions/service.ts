@@ -1,16 +1,20 @@
 import {
   attemptSchema,
   type Draft,
+  differingFields,
   editQuestion,
   firstProgress,
   type Question,
   type QuestionEdit,
   questionEditSchema,
+  questionRules,
   questionSchema,
+  stamp,
   toInstant,
 } from '@notebook/domain';
 import { deepEqual } from 'rxdb';
 import { distinctUntilChanged, map } from 'rxjs';
+import type { z } from 'zod';
 import type { Context } from '../context.ts';
 import type { Media } from '../media/media.ts';
 import { MediaUnavailableError, type QuestionService } from '../services/index.ts';
@@ -23,8 +27,7 @@ import { draftFromGradeItem } from './from-grade-item.ts';
 import { type QuestionRow, questionRow, withNewAttempts } from './row.ts';
 
 function emptied(row: QuestionRow): QuestionRow {
-  const blank = { text: '', myAnswer: '', correctAnswer: '', explanation: '', note: '', strokes: [] };
-  return { ...row, record: { ...row.record, ...blank }, attempts: [], unsentAttemptIds: [] };
+  return { ...row, record: questionRules.emptied(row.record), attempts: [], unsentAttemptIds: [] };
 }
 
 export function createQuestions(context: Context, media: Media): QuestionService {
@@ -52,14 +55,16 @@ export function createQuestions(context: Context, media: Media): QuestionService
       createdAt,
       updatedAt: createdAt,
       deleted: false,
-    } satisfies Question);
+    } satisfies z.input<typeof questionSchema>);
   }
 
   function edited(row: QuestionRow, edit: QuestionEdit): QuestionRow {
     const typed = questionEditSchema.parse(cleanEdit(edit));
+    const changed = differingFields<QuestionEdit>(typed, row.record, Object.keys(typed));
+    if (row.record.deleted || changed.length === 0) return row;
+    const updatedAt = editStamp(row.record.updatedAt, clock.nowMs());
     const record = editQuestion(withoutStaleAnswer(row.record, typed.text), typed);
-    if (row.record.deleted || deepEqual(record, row.record)) return row;
-    return withRecord(row, { ...record, updatedAt: editStamp(record.updatedAt, clock.nowMs()) });
+    return withRecord(row, stamp({ ...record, updatedAt }, changed, updatedAt));
   }
 
   async function get(ids: readonly string[]): Promise<Question[]> {

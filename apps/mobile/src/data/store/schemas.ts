@@ -1,4 +1,5 @@
-import type { RxJsonSchema } from 'rxdb';
+import type { RxCollectionCreator, RxJsonSchema } from 'rxdb';
+import { migrations } from './migrations.ts';
 
 type Schema = RxJsonSchema<Record<string, unknown>>;
 
@@ -15,7 +16,7 @@ function tableSchema(fields: Schema['properties']): Schema {
     ...fields,
   };
   return {
-    version: 0,
+    version: 1,
     type: 'object',
     primaryKey: 'id',
     properties,
@@ -34,22 +35,25 @@ const entrySchema: Schema = {
   required: ['id', 'json'],
 };
 
-/** Released formats: any change to one needs a higher `version` and a migration strategy. */
+/** `openStore` runs the migrations, in larger batches than RxDB would. */
+function table(name: keyof typeof migrations, fields: Schema['properties']): RxCollectionCreator {
+  return { schema: tableSchema(fields), migrationStrategies: migrations[name], autoMigrate: false };
+}
+
+/** Released formats: any change to one needs a higher `version` and a migration. */
 export const collections = {
-  questions: { schema: tableSchema({ ...synced, attempts: list, unsentAttemptIds: list }) },
-  papers: { schema: tableSchema(synced) },
-  captures: {
-    schema: tableSchema({
-      queued: optionalObject,
-      server: optionalObject,
-      errand: optionalText,
-      refusal: optionalText,
-      failure: optionalText,
-      localDrafts: list,
-      filed: flag,
-      reviewed: flag,
-      hidden: flag,
-    }),
-  },
+  questions: table('questions', { ...synced, attempts: list, unsentAttemptIds: list }),
+  papers: table('papers', synced),
+  captures: table('captures', {
+    queued: optionalObject,
+    server: optionalObject,
+    errand: optionalText,
+    refusal: optionalText,
+    failure: optionalText,
+    localDrafts: list,
+    filed: flag,
+    reviewed: flag,
+    hidden: flag,
+  }),
   entries: { schema: entrySchema },
 };

@@ -1,4 +1,5 @@
-import { createRxDatabase, type RxDatabase, removeRxDatabase } from 'rxdb';
+import { addRxPlugin, createRxDatabase, type RxDatabase, removeRxDatabase } from 'rxdb';
+import { RxDBMigrationSchemaPlugin } from 'rxdb/plugins/migration-schema';
 import { debounceTime, merge, of, type Subscription } from 'rxjs';
 import type { DatabaseEngine } from '../../ports/database.ts';
 import { type CaptureRow, type CaptureSummary, captureSummariser } from '../captures/row.ts';
@@ -18,7 +19,10 @@ export interface Store {
   close(): Promise<void>;
 }
 
+addRxPlugin(RxDBMigrationSchemaPlugin);
+
 const QUIET_BEFORE_SNAPSHOT_MS = 1000;
+const ROWS_PER_MIGRATION_STEP = 2000;
 
 const databaseName = (notebookId: string): string => `notebook-${notebookId}`;
 
@@ -33,6 +37,9 @@ export async function openStore(engine: DatabaseEngine, notebookId: string, life
 
 async function load(database: RxDatabase, lifetime: Subscription): Promise<Store> {
   const opened = await database.addCollections(collections);
+  for (const name of ['questions', 'papers', 'captures'] as const) {
+    if (await opened[name].migrationNeeded()) await opened[name].migratePromise(ROWS_PER_MIGRATION_STEP);
+  }
   const entries = new Entries(opened.entries);
   const questions = new Table(opened.questions, entries, questionSummariser, lifetime);
   const papers = new Table(opened.papers, entries, paperSummariser, lifetime);

@@ -9,7 +9,7 @@ export interface MergeRules<Row extends SyncedRow<SyncedRecord>> {
   adopt(row: Row | undefined, record: Row['record']): Row;
 }
 
-export const questionRules: MergeRules<QuestionRow> = {
+export const questionRows: MergeRules<QuestionRow> = {
   adopt(row, record: Question) {
     const { attempts = [], unsentAttemptIds = [], hidden = false } = row ?? {};
     const adopted = { ...questionRow(record, false), attempts, unsentAttemptIds, hidden: hidden && !record.deleted };
@@ -17,7 +17,7 @@ export const questionRules: MergeRules<QuestionRow> = {
   },
 };
 
-export const paperRules: MergeRules<PaperRow> = {
+export const paperRows: MergeRules<PaperRow> = {
   adopt: (row, record: Paper) => ({ ...syncedRow(record, false), hidden: (row?.hidden ?? false) && !record.deleted }),
 };
 

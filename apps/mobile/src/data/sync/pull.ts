@@ -3,7 +3,7 @@ import { withServerCapture } from '../captures/row.ts';
 import type { Context } from '../context.ts';
 import { withServerAttempts } from '../questions/row.ts';
 import { byId } from '../store/table.ts';
-import { afterPull, paperRules, questionRules } from './merge.ts';
+import { afterPull, paperRows, questionRows } from './merge.ts';
 import type { News } from './news.ts';
 
 /** Each page is at most about a megabyte. */
@@ -51,7 +51,7 @@ export async function pullQuestions(context: Context, news: News): Promise<void>
     await pullPages(context, 'questions', api.pullQuestions, async (questions, saveCursor) => {
       const pulled = byId(questions);
       await store.questions.upsert(pulled.keys(), (row, id) =>
-        withServerAttempts(afterPull(questionRules, row, pulled.get(id)!), held.get(id) ?? []),
+        withServerAttempts(afterPull(questionRows, row, pulled.get(id)!), held.get(id) ?? []),
       );
       for (const id of pulled.keys()) held.delete(id);
       await saveCursor();
@@ -64,7 +64,7 @@ export async function pullQuestions(context: Context, news: News): Promise<void>
 export function pullPapers(context: Context): Promise<void> {
   return pullPages(context, 'papers', context.api.pullPapers, async (papers, saveCursor) => {
     const pulled = byId(papers);
-    await context.store.papers.upsert(pulled.keys(), (row, id) => afterPull(paperRules, row, pulled.get(id)!));
+    await context.store.papers.upsert(pulled.keys(), (row, id) => afterPull(paperRows, row, pulled.get(id)!));
     await saveCursor();
   });
 }

@@ -6,7 +6,7 @@ import { withServerAttempts } from '../questions/row.ts';
 import type { CachedAccount } from '../session/account.ts';
 import { isRefusal } from '../session/api-client.ts';
 import { byId, idsOf, type Table } from '../store/table.ts';
-import { afterPush, type MergeRules, paperRules, questionRules } from './merge.ts';
+import { afterPush, type MergeRules, paperRows, questionRows } from './merge.ts';
 import { BATCH_TIMEOUT_MS } from './pull.ts';
 import { isOverLimit, type SyncedRecord, type SyncedRow, type SyncedSummary } from './synced-row.ts';
 
@@ -16,7 +16,10 @@ interface Reply<Doc> {
   missingKeys: MediaKey[];
 }
 
-type Send<Doc> = (call: { body: { documents: { id: string }[] }; timeoutMs: number }) => Promise<Reply<Doc>>;
+type Send<Doc> = (call: {
+  body: { documents: { id: string }[]; stamped: true };
+  timeoutMs: number;
+}) => Promise<Reply<Doc>>;
 
 /** Brush strokes can make one record weigh as much as a thousand others. */
 const BATCH_CHARACTERS = 300_000;
@@ -32,7 +35,7 @@ async function sendBatch<Doc extends { id: string }>(send: Send<Doc>, documents:
       missingKeys: [...first.missingKeys, ...second.missingKeys],
     };
   }
-  return send({ body: { documents }, timeoutMs: BATCH_TIMEOUT_MS }).catch((error) => {
+  return send({ body: { documents, stamped: true }, timeoutMs: BATCH_TIMEOUT_MS }).catch((error) => {
     if (!isRefusal(error, 'too-large')) throw error;
     return { conflicts: [], refused: documents.map(({ id }) => ({ id, code: error.code })), missingKeys: [] };
   });
@@ -59,7 +62,7 @@ export class Pusher {
 
   async pushQuestions(): Promise<void> {
     const { store, api } = this.context;
-    await this.pushRecords(store.questions, questionRules, api.pushQuestions, this.due('questions'));
+    await this.pushRecords(store.questions, questionRows, api.pushQuestions, this.due('questions'));
     const redone = store.questions.where(({ unsentAttempts, unsent }) => unsentAttempts > 0 && !unsent);
     for (const ids of batchArray(idsOf(redone), MAX.batch)) await this.pushAttempts(ids);
   }
@@ -71,7 +74,7 @@ export class Pusher {
       ({ errand, refusal, borrowedKeys }) => errand && !refusal && borrowedKeys.length,
     );
     const due = this.due('papers').filter(({ deleted }) => !deleted || boxing.length === 0);
-    return this.pushRecords(store.papers, paperRules, api.pushPapers, due);
+    return this.pushRecords(store.papers, paperRows, api.pushPapers, due);
   }
 
   private due(limit: 'questions' | 'papers'): SyncedSummary[] {

@@ -1,12 +1,7 @@
-import { type ErrorCode, type Instant, toInstant } from '@notebook/domain';
+import { type EditableRecord, type ErrorCode, type Instant, toInstant } from '@notebook/domain';
 import { derivedId } from '../ids.ts';
 
-export interface SyncedRecord {
-  id: string;
-  createdAt: Instant;
-  updatedAt: Instant;
-  deleted: boolean;
-}
+export type SyncedRecord = EditableRecord;
 
 /** A record with its sync state. The two are written together, so no crash leaves an edit that looks sent. */
 export interface SyncedRow<Doc extends SyncedRecord> {

@@ -1,0 +1,60 @@
+import { type Canvas, moveStrokes } from '../entities/brush.ts';
+import { type Question, type QuestionImages, questionContentSchema, questionSchema } from '../entities/question.ts';
+import { defaultsOf, stamp } from '../entities/record.ts';
+import { compareText } from '../schedule.ts';
+import { differingFields, mergeFields, type RecordRules, restampFields, withAddedFields } from './fields.ts';
+
+const DEFAULTS = defaultsOf(questionSchema);
+const CONTENT_FIELDS = questionContentSchema.keyof().options;
+
+export function canvasOf({ place, imageSize }: QuestionImages): Canvas {
+  return { place, size: imageSize };
+}
+
+/** What nobody typed follows from the reading and from the text, so the version with the later of those gives it. */
+function compareReadings(a: Question, b: Question): number {
+  return (
+    a.draftRevision - b.draftRevision ||
+    compareText(a.editedAt.text ?? '', b.editedAt.text ?? '') ||
+    compareText(a.updatedAt, b.updatedAt)
+  );
+}
+
+export const questionRules: RecordRules<Question> = {
+  merge(held, offered) {
+    const [base, other] = compareReadings(offered, held) > 0 ? [offered, held] : [held, offered];
+    const merged = mergeFields(base, {
+      ...other,
+      strokes: moveStrokes(other.strokes, canvasOf(other), canvasOf(base)),
+    });
+    const edited = [...base.editedFields, ...other.editedFields];
+    return {
+      ...merged,
+      answerSource: (merged.editedAt.correctAnswer === base.editedAt.correctAnswer ? base : other).answerSource,
+      autoClassified: base.autoClassified && other.autoClassified,
+      editedFields: CONTENT_FIELDS.filter((field) => edited.includes(field)),
+      updatedAt: (offered.updatedAt > held.updatedAt ? offered : held).updatedAt,
+    };
+  },
+
+  emptied: (question) => ({
+    ...question,
+    ...DEFAULTS,
+    text: '',
+    myAnswer: '',
+    correctAnswer: '',
+    explanation: '',
+    note: '',
+    strokes: [],
+  }),
+
+  fromWhole(record, held) {
+    const question = withAddedFields(DEFAULTS, record, held);
+    const own = (['note', 'strokes'] as const).filter(
+      (field) => question[field].length > 0 || question.editedAt[field],
+    );
+    return stamp(question, differingFields(question, held, [...question.editedFields, ...own]), question.updatedAt);
+  },
+
+  restamp: restampFields,
+};
