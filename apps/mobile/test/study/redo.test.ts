@@ -1,7 +1,7 @@
 import { addDays, UNCLASSIFIED } from '@notebook/domain';
 import { expect, test } from 'vitest';
-import { answerOf, withUnsavedEdit } from '../../src/features/notebook/answer.ts';
-import { faceOf, withBlanksEmptied } from '../../src/features/notebook/face.ts';
+import { answerOf, withUnsavedEdit } from '../../src/features/question/answer.ts';
+import { faceOf, withBlanksEmptied } from '../../src/features/question/face.ts';
 import { keysFor, withKey } from '../../src/features/redo/answer-keys.ts';
 import { changeTurn, leaveTurn, startSession, turnsLeft } from '../../src/features/redo/session.ts';
 

@@ -20,9 +20,9 @@ import {
   themedStyles,
   useAction,
 } from '../../ui/index.ts';
-import { AnswerLines } from '../review/answer-lines.tsx';
-import { AnswerSourceTag } from '../review/answer-source.tsx';
-import { useReviewStrings } from '../review/strings.ts';
+import { AnswerLines } from '../question/answer-lines.tsx';
+import { AnswerSourceTag } from '../question/answer-source.tsx';
+import { useQuestionStrings } from '../question/strings.ts';
 import { Excerpt } from './excerpt.tsx';
 import { ItemVerdict } from './item-verdict.tsx';
 import { numberOf } from './items.ts';
@@ -38,7 +38,7 @@ interface ItemCardProps {
 
 export function ItemCard({ item, page, inNotebook, onMark, onFix }: ItemCardProps): ReactElement {
   const t = useStrings();
-  const review = useReviewStrings();
+  const questionText = useQuestionStrings();
   const styles = useStyles();
   const { run: overrule, busy } = useAction(() => onMark(!item.correct));
   const name = t('item', { number: numberOf(item) });
@@ -66,7 +66,7 @@ export function ItemCard({ item, page, inNotebook, onMark, onFix }: ItemCardProp
         <Solution item={item} />
         {(inNotebook || item.markedByUser) && (
           <Row wrap gap="xs">
-            {inNotebook && <Tag tone="accent" icon={NotebookPen} label={review('inNotebook')} />}
+            {inNotebook && <Tag tone="accent" icon={NotebookPen} label={questionText('inNotebook')} />}
             {item.markedByUser && <Tag label={t('byYou')} />}
           </Row>
         )}

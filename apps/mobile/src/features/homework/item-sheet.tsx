@@ -1,8 +1,8 @@
 import { type GradeItem, type ItemCorrection, MAX, type RestoredPage } from '@notebook/domain';
 import type { ReactElement } from 'react';
 import { BottomSheet, Button, Row, Text } from '../../ui/index.ts';
-import { FormulaField } from '../review/formula-field.tsx';
-import { useReviewStrings } from '../review/strings.ts';
+import { FormulaField } from '../question/formula-field.tsx';
+import { useQuestionStrings } from '../question/strings.ts';
 import { Excerpt } from './excerpt.tsx';
 import { Solution, VerdictButtons } from './item-card.tsx';
 import { ItemVerdict } from './item-verdict.tsx';
@@ -23,7 +23,7 @@ interface ItemSheetProps {
 
 export function ItemSheet({ item, page, typed, onType, onCorrect, onClose }: ItemSheetProps): ReactElement {
   const t = useStrings();
-  const review = useReviewStrings();
+  const questionText = useQuestionStrings();
   const { question, detected } = typed ?? item;
   const changed = question !== item.question || detected !== item.detected;
   const doubtful = item.unscored === 'not-recognised' && detected !== '';
@@ -49,7 +49,7 @@ export function ItemSheet({ item, page, typed, onType, onCorrect, onClose }: Ite
         {t('fixHint')}
       </Text>
       <FormulaField
-        label={review('field.text')}
+        label={questionText('field.text')}
         value={question}
         maxLength={MAX.textLength}
         onChangeText={(text) => onType({ question: text, detected })}

@@ -4,11 +4,11 @@ import { useData } from '../../data/index.ts';
 import { useCommonStrings, useLanguage } from '../../i18n/index.ts';
 import { type ScreenProps, useNavigator } from '../../navigation/routes.ts';
 import { Button, Card, Screen, useDiscardGuard } from '../../ui/index.ts';
-import { QuestionForm } from '../review/question-form.tsx';
-import { withUnsavedEdit } from './answer.ts';
-import { useDetailStrings } from './detail-strings.ts';
-import { QuestionPicture } from './question-picture.tsx';
-import { WithQuestion } from './with-question.tsx';
+import { withUnsavedEdit } from '../question/answer.ts';
+import { QuestionForm } from '../question/question-form.tsx';
+import { QuestionPicture } from '../question/question-picture.tsx';
+import { useQuestionStrings } from '../question/strings.ts';
+import { WithQuestion } from '../question/with-question.tsx';
 
 export function EditQuestionScreen({ route }: ScreenProps<'EditQuestion'>): ReactElement {
   return <WithQuestion {...route.params}>{(question) => <Editor question={question} />}</WithQuestion>;
@@ -16,7 +16,7 @@ export function EditQuestionScreen({ route }: ScreenProps<'EditQuestion'>): Reac
 
 /** Only touched fields are saved, so what arrives meanwhile, such as a tutor's explanation, is kept. */
 function Editor({ question }: { question: Question }): ReactElement {
-  const t = useDetailStrings();
+  const t = useQuestionStrings();
   const common = useCommonStrings();
   const language = useLanguage();
   const navigator = useNavigator();

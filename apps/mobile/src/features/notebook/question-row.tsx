@@ -1,13 +1,10 @@
 import type { Day } from '@notebook/domain';
-import { stemOf } from '@notebook/marking';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { QuestionSummary } from '../../data/index.ts';
-import { MathText } from '../../typeset/index.ts';
 import { Column, layout, Row, radius, space, Text, Tick, Touchable, themedStyles } from '../../ui/index.ts';
-import { withBlanksEmptied } from './face.ts';
-import { MasteryMark } from './mastery-mark.tsx';
-import { useStrings } from './strings.ts';
+import { MasteryMark } from '../question/mastery-mark.tsx';
+import { Stem } from '../question/stem.tsx';
 import { Thumbnail } from './thumbnail.tsx';
 import type { RowWords } from './use-row-words.ts';
 
@@ -62,15 +59,6 @@ export const QuestionRow = memo(function QuestionRow(props: QuestionRowProps): R
     </Touchable>
   );
 });
-
-export function Stem({ question: { text, touchedUp } }: { question: QuestionSummary }): ReactElement {
-  const stem = touchedUp ? withBlanksEmptied(stemOf(text)) : stemOf(text);
-  return stem ? <MathText numberOfLines={2}>{stem}</MathText> : <NoText />;
-}
-
-function NoText(): ReactElement {
-  return <Text tone="muted">{useStrings()('photoQuestion')}</Text>;
-}
 
 const useStyles = themedStyles((colors) => ({
   row: {

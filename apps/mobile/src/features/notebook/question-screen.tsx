@@ -26,16 +26,15 @@ import {
   Text,
   useUndoToast,
 } from '../../ui/index.ts';
+import { answerOf } from '../question/answer.ts';
+import { AnswerView, Passage } from '../question/answer-view.tsx';
+import { hasHandwriting, textMayTell } from '../question/face.ts';
+import { QuestionPicture } from '../question/question-picture.tsx';
+import { useQuestionStrings } from '../question/strings.ts';
+import { WithQuestion } from '../question/with-question.tsx';
 import { useHasSimilar } from '../redo/use-has-similar.ts';
-import { useReviewStrings } from '../review/strings.ts';
-import { answerOf } from './answer.ts';
-import { AnswerView, Passage } from './answer-view.tsx';
-import { useDetailStrings } from './detail-strings.ts';
-import { hasHandwriting, textMayTell } from './face.ts';
-import { QuestionPicture } from './question-picture.tsx';
 import { RedoHistory } from './redo-history.tsx';
 import { useStrings } from './strings.ts';
-import { WithQuestion } from './with-question.tsx';
 
 const VIEWS = ['blank', 'original'] as const;
 
@@ -47,7 +46,7 @@ export function QuestionScreen({ route }: ScreenProps<'Question'>): ReactElement
 
 /** A pupil passes through here on the way to a redo, so all that gives the answer away waits for a tap. */
 function Detail({ question }: { question: Question }): ReactElement {
-  const t = useDetailStrings();
+  const t = useQuestionStrings();
   const notebook = useStrings();
   const common = useCommonStrings();
   const navigator = useNavigator();
@@ -102,7 +101,7 @@ function Detail({ question }: { question: Question }): ReactElement {
 }
 
 function Classification({ question }: { question: Question }): ReactElement {
-  const t = useDetailStrings();
+  const t = useQuestionStrings();
   const common = useCommonStrings();
   return (
     <Row wrap>
@@ -117,8 +116,7 @@ function Classification({ question }: { question: Question }): ReactElement {
 }
 
 function QuestionCard({ question, withText }: { question: Question; withText: boolean }): ReactElement {
-  const t = useDetailStrings();
-  const review = useReviewStrings();
+  const t = useQuestionStrings();
   const navigator = useNavigator();
   const [view, setView] = useState<(typeof VIEWS)[number]>('blank');
   const touchUp = (): void => navigator.navigate('TouchUp', { questionId: question.id });
@@ -132,15 +130,15 @@ function QuestionCard({ question, withText }: { question: Question; withText: bo
             </Text>
           ) : (
             <Segmented
-              label={review('view')}
+              label={t('view')}
               options={VIEWS}
-              labelOf={(each: typeof view) => review(`view.${each}`)}
+              labelOf={(each: typeof view) => t(`view.${each}`)}
               value={view}
               onChange={setView}
             />
           )}
         </View>
-        <Button kind="quiet" icon={Eraser} label={review('touchUp')} onPress={touchUp} />
+        <Button kind="quiet" icon={Eraser} label={t('touchUp')} onPress={touchUp} />
       </Row>
       <Divider />
       <QuestionPicture question={question} original={view === 'original'} />
@@ -157,8 +155,7 @@ function QuestionCard({ question, withText }: { question: Question; withText: bo
 }
 
 function AnswerCard({ question }: { question: Question }): ReactElement {
-  const t = useDetailStrings();
-  const review = useReviewStrings();
+  const t = useQuestionStrings();
   const language = useLanguage();
   const answer = useMemo(() => answerOf(question, language), [question, language]);
   return (
@@ -169,7 +166,7 @@ function AnswerCard({ question }: { question: Question }): ReactElement {
         </Row>
       )}
       <AnswerView answer={answer} given={question.myAnswer} />
-      <Passage label={review('field.note')} text={question.note} />
+      <Passage label={t('field.note')} text={question.note} />
     </Card>
   );
 }

@@ -3,14 +3,14 @@ import { type ReactElement, useState } from 'react';
 import { useAttempts, useToday } from '../../data/index.ts';
 import { useFormatDay } from '../../i18n/index.ts';
 import { Button, Card, Divider, ListRow, Section, Verdict } from '../../ui/index.ts';
-import { useDetailStrings } from './detail-strings.ts';
-import { MasteryMark } from './mastery-mark.tsx';
+import { MasteryMark } from '../question/mastery-mark.tsx';
+import { useQuestionStrings } from '../question/strings.ts';
 
 const FIRST_SHOWN = 5;
 
 /** What the pupil typed may be the right answer, so it shows only `withAnswers`. */
 export function RedoHistory({ question, withAnswers }: { question: Question; withAnswers: boolean }): ReactElement {
-  const t = useDetailStrings();
+  const t = useQuestionStrings();
   const formatDay = useFormatDay();
   const today = useToday();
   const attempts = [...(useAttempts(question.id) ?? [])].reverse();

@@ -12,7 +12,7 @@ import { useData } from '../../data/index.ts';
 import { useNavigator } from '../../navigation/routes.ts';
 import { Tool, Toolbar, useUndoToast } from '../../ui/index.ts';
 import { useCropStrings } from '../crop/strings.ts';
-import { useReviewStrings } from '../review/strings.ts';
+import { useQuestionStrings } from '../question/strings.ts';
 import { useStrings } from './strings.ts';
 
 interface ToolsProps {
@@ -23,7 +23,7 @@ interface ToolsProps {
 export function PageTools({ paper, index, onArrange }: ToolsProps & { onArrange(): void }): ReactElement {
   const t = useStrings();
   const crop = useCropStrings();
-  const review = useReviewStrings();
+  const questionText = useQuestionStrings();
   const navigator = useNavigator();
   const { papers } = useData();
   const page = paper.pages[index]!;
@@ -38,7 +38,7 @@ export function PageTools({ paper, index, onArrange }: ToolsProps & { onArrange(
     <Toolbar>
       <Tool
         icon={Eraser}
-        label={review('touchUp')}
+        label={questionText('touchUp')}
         disabled={!page.restoredPageKey}
         onPress={() => navigator.navigate('TouchUp', { paperId: paper.id, pageId: page.id })}
       />

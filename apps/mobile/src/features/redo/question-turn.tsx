@@ -12,12 +12,11 @@ import { useData, useToday } from '../../data/index.ts';
 import { useCommonStrings, useFormatDay, useLanguage } from '../../i18n/index.ts';
 import { useNavigator } from '../../navigation/routes.ts';
 import { Banner, Button, Divider, IconButton, Menu, space, useDiscardGuard } from '../../ui/index.ts';
-import { answerOf } from '../notebook/answer.ts';
-import { Passage } from '../notebook/answer-view.tsx';
-import { useDetailStrings } from '../notebook/detail-strings.ts';
-import { faceOf, hasHandwriting, textMayTell } from '../notebook/face.ts';
-import { QuestionPicture } from '../notebook/question-picture.tsx';
-import { useReviewStrings } from '../review/strings.ts';
+import { answerOf } from '../question/answer.ts';
+import { Passage } from '../question/answer-view.tsx';
+import { faceOf, hasHandwriting, textMayTell } from '../question/face.ts';
+import { QuestionPicture } from '../question/question-picture.tsx';
+import { useQuestionStrings } from '../question/strings.ts';
 import { QuestionText } from './question-text.tsx';
 import { changeTurn, isJudged, leaveTurn, type Turn } from './session.ts';
 import { useRedoStrings } from './strings.ts';
@@ -34,8 +33,7 @@ interface QuestionTurnProps {
 
 export function QuestionTurn({ title, question, turn, redoing }: QuestionTurnProps): ReactElement {
   const t = useRedoStrings();
-  const detail = useDetailStrings();
-  const review = useReviewStrings();
+  const detail = useQuestionStrings();
   const common = useCommonStrings();
   const language = useLanguage();
   const formatDay = useFormatDay();
@@ -62,7 +60,7 @@ export function QuestionTurn({ title, question, turn, redoing }: QuestionTurnPro
   const menu = [
     ...(isJudged(turn) ? [] : [{ icon: SkipForward, label: t('skip'), onPress: leave }]),
     turn.stage === 'asking'
-      ? { icon: Eraser, label: review('touchUp'), onPress: open('TouchUp') }
+      ? { icon: Eraser, label: detail('touchUp'), onPress: open('TouchUp') }
       : { icon: Pencil, label: t('editAnswer'), onPress: open('EditQuestion') },
     { icon: Flag, label: t('end'), onPress: () => update(({ turns }) => ({ turns, at: turns.length })) },
   ];
@@ -87,7 +85,7 @@ export function QuestionTurn({ title, question, turn, redoing }: QuestionTurnPro
       }
       afterAnswer={
         <>
-          <Passage label={review('field.note')} text={question.note} />
+          <Passage label={detail('field.note')} text={question.note} />
           {answer.correctAnswer ? null : (
             <>
               <QuestionPicture original question={question} />
@@ -113,14 +111,13 @@ export function QuestionTurn({ title, question, turn, redoing }: QuestionTurnPro
 /** The text follows the image, since a full-width line of print is small on a phone. */
 function BlankQuestion({ question }: { question: Question }): ReactElement {
   const t = useRedoStrings();
-  const detail = useDetailStrings();
-  const review = useReviewStrings();
+  const detail = useQuestionStrings();
   const navigator = useNavigator();
   const [photoWanted, setPhotoWanted] = useState(false);
   const pictured = photoWanted || faceOf(question, 'image') === 'image';
   const text = textMayTell(question) ? '' : bodyOf(question.text);
   const touchUp = {
-    label: review('touchUp'),
+    label: detail('touchUp'),
     onPress: () => navigator.navigate('TouchUp', { questionId: question.id }),
   };
   const showPhoto = { label: t('showPhoto'), onPress: () => setPhotoWanted(true) };

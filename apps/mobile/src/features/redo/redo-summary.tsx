@@ -18,9 +18,9 @@ import {
   Touchable,
   Verdict,
 } from '../../ui/index.ts';
-import { useDetailStrings } from '../notebook/detail-strings.ts';
-import { MasteryMark } from '../notebook/mastery-mark.tsx';
-import { Stem } from '../notebook/question-row.tsx';
+import { MasteryMark } from '../question/mastery-mark.tsx';
+import { Stem } from '../question/stem.tsx';
+import { useQuestionStrings } from '../question/strings.ts';
 import { isJudged } from './session.ts';
 import { Settling } from './settling.tsx';
 import { useRedoStrings } from './strings.ts';
@@ -95,7 +95,7 @@ export function RedoSummary({ session, unasked, startRound }: Redoing): ReactEle
 }
 
 function Result({ question, correct }: { question: QuestionSummary; correct: boolean }): ReactElement {
-  const detail = useDetailStrings();
+  const detail = useQuestionStrings();
   const navigator = useNavigator();
   const day = useFormatDay()(question.nextDue, useToday());
   return (

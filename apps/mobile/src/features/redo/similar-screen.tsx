@@ -6,7 +6,7 @@ import { useData } from '../../data/index.ts';
 import { useCommonStrings, useLanguage } from '../../i18n/index.ts';
 import { type ScreenProps, useNavigator } from '../../navigation/routes.ts';
 import { Button, EmptyState, Screen } from '../../ui/index.ts';
-import { WithQuestion } from '../notebook/with-question.tsx';
+import { WithQuestion } from '../question/with-question.tsx';
 import { QuestionText } from './question-text.tsx';
 import { isJudged, type Turn } from './session.ts';
 import { useRedoStrings } from './strings.ts';

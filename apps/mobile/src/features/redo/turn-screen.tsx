@@ -22,8 +22,8 @@ import {
   Screen,
   space,
 } from '../../ui/index.ts';
-import type { Answer } from '../notebook/answer.ts';
-import { AnswerView } from '../notebook/answer-view.tsx';
+import type { Answer } from '../question/answer.ts';
+import { AnswerView } from '../question/answer-view.tsx';
 import { AnswerInput } from './answer-input.tsx';
 import { keysFor } from './answer-keys.ts';
 import { ScratchPad } from './scratch-pad.tsx';

@@ -23,10 +23,11 @@ import {
   Tool,
   Touchable,
 } from '../../ui/index.ts';
-import { withUnsavedEdit } from '../notebook/answer.ts';
-import { AnswerLines } from './answer-lines.tsx';
-import { AnswerSourceTag } from './answer-source.tsx';
-import { QuestionForm, type QuestionFormValue } from './question-form.tsx';
+import { withUnsavedEdit } from '../question/answer.ts';
+import { AnswerLines } from '../question/answer-lines.tsx';
+import { AnswerSourceTag } from '../question/answer-source.tsx';
+import { QuestionForm, type QuestionFormValue } from '../question/question-form.tsx';
+import { useQuestionStrings } from '../question/strings.ts';
 import type { ReviewedDraft } from './review-state.ts';
 import { useReviewStrings } from './strings.ts';
 
@@ -47,6 +48,7 @@ export function DraftCard({
   onTouchUp,
 }: DraftCardProps): ReactElement {
   const t = useReviewStrings();
+  const words = useQuestionStrings();
   const common = useCommonStrings();
   const [view, setView] = useState<(typeof VIEWS)[number]>('blank');
   const [editing, setEditing] = useState(false);
@@ -57,7 +59,7 @@ export function DraftCard({
     view === 'blank'
       ? blankOf({ ...images, strokes: edit.strokes })
       : plainPicture(images.originalImageKey, images.imageSize);
-  const touchUp = { icon: Eraser, label: t('touchUp'), onPress: onTouchUp };
+  const touchUp = { icon: Eraser, label: words('touchUp'), onPress: onTouchUp };
   return (
     <Card flush>
       {title !== null && (
@@ -79,7 +81,7 @@ export function DraftCard({
       <View style={styles.paper}>
         <Picture
           source={source}
-          label={t(`image.${images.blankImageKey ? view : 'original'}`)}
+          label={words(`image.${images.blankImageKey ? view : 'original'}`)}
           style={{ maxWidth: readingWidth(images.imageSize, images.textHeightPx) }}
         />
       </View>
@@ -89,9 +91,9 @@ export function DraftCard({
           <Row>
             <View style={styles.views}>
               <Segmented
-                label={t('view')}
+                label={words('view')}
                 options={VIEWS}
-                labelOf={(each) => t(`view.${each}`)}
+                labelOf={(each) => words(`view.${each}`)}
                 value={view}
                 onChange={(each) => setView(each)}
               />
@@ -124,16 +126,16 @@ export function DraftCard({
 }
 
 function Summary({ value }: { value: QuestionFormValue }): ReactElement {
-  const t = useReviewStrings();
+  const words = useQuestionStrings();
   const common = useCommonStrings();
   return (
     <>
       {value.text ? <MathText>{value.text}</MathText> : null}
       <AnswerLines
         answers={[
-          { label: t('field.myAnswer'), text: value.myAnswer, tone: 'text' },
-          { label: t('field.correctAnswer'), text: value.correctAnswer, tone: 'right' },
-          { label: t('field.note'), text: value.note, tone: 'muted' },
+          { label: words('field.myAnswer'), text: value.myAnswer, tone: 'text' },
+          { label: words('field.correctAnswer'), text: value.correctAnswer, tone: 'right' },
+          { label: words('field.note'), text: value.note, tone: 'muted' },
         ]}
       />
       <Row wrap gap="xs">

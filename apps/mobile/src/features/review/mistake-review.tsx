@@ -13,6 +13,7 @@ import { Banner, Button, Card, IconButton, ListRow, radius, Screen, Text } from 
 import { CaptureStatus } from '../captures/capture-status.tsx';
 import { useCaptureStrings } from '../captures/strings.ts';
 import { useDeleteCapture } from '../captures/use-delete-capture.ts';
+import { useQuestionStrings } from '../question/strings.ts';
 import { DraftCard } from './draft-card.tsx';
 import { type Choice, OtherChoices, PageChoices } from './page-choices.tsx';
 import { reviewOf, withChange, withoutSaved } from './review-state.ts';
@@ -22,6 +23,7 @@ import { useReviewState } from './use-review-state.ts';
 
 export function MistakeReview({ capture, drafts }: { capture: CaptureView; drafts: Draft[] }): ReactElement {
   const t = useReviewStrings();
+  const words = useQuestionStrings();
   const common = useCommonStrings();
   const captureText = useCaptureStrings();
   const navigator = useNavigator();
@@ -117,11 +119,11 @@ export function MistakeReview({ capture, drafts }: { capture: CaptureView; draft
             <ListRow
               icon={CircleCheck}
               label={title}
-              detail={t('inNotebook')}
+              detail={words('inNotebook')}
               trailing={
                 <StoredImage
                   mediaKey={draft.images.thumbnailKey ?? draft.images.originalImageKey}
-                  label={t('field.text')}
+                  label={words('field.text')}
                   style={styles.thumbnail}
                 />
               }

@@ -6,6 +6,7 @@ import { useFormatDay } from '../../i18n/index.ts';
 import { StoredImage } from '../../pictures/index.ts';
 import { MathText } from '../../typeset/index.ts';
 import { BottomSheet, Button, Card, Column, layout, Row, space, Text, Tick, Touchable } from '../../ui/index.ts';
+import { useQuestionStrings } from '../question/strings.ts';
 import { useReviewStrings } from './strings.ts';
 
 /** A draft or homework item, and the question in the notebook that reads the same. */
@@ -22,6 +23,7 @@ interface WrongAgainSheetProps {
 
 export function WrongAgainSheet({ repeats, onAnswer }: WrongAgainSheetProps): ReactElement {
   const t = useReviewStrings();
+  const words = useQuestionStrings();
   const formatDay = useFormatDay();
   const today = useToday();
   const [agreed, setAgreed] = useState(repeats);
@@ -43,7 +45,9 @@ export function WrongAgainSheet({ repeats, onAnswer }: WrongAgainSheetProps): Re
         const on = agreed.includes(repeat);
         const card = (
           <Card key={repeat.id}>
-            {thumbnailKey && <StoredImage mediaKey={thumbnailKey} label={t('image.blank')} style={styles.picture} />}
+            {thumbnailKey && (
+              <StoredImage mediaKey={thumbnailKey} label={words('image.blank')} style={styles.picture} />
+            )}
             <Row gap="md">
               {repeats.length > 1 && <Tick on={on} />}
               <Column gap="xs" style={layout.grow}>

@@ -18,9 +18,9 @@ import {
   toggled,
   useDiscardGuard,
 } from '../../ui/index.ts';
-import { textSuffices } from '../notebook/face.ts';
 import { QuestionRow, ROW_LIST } from '../notebook/question-row.tsx';
 import { useRowWords } from '../notebook/use-row-words.ts';
+import { textSuffices } from '../question/face.ts';
 import { mostOverdueFirst } from '../redo/session.ts';
 import {
   DEFAULT_OPTIONS,

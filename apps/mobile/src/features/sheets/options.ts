@@ -1,5 +1,5 @@
 import { compareText, type Question, SUBJECTS } from '@notebook/domain';
-import type { Face } from '../notebook/face.ts';
+import type { Face } from '../question/face.ts';
 
 export const MAX_SHEET_QUESTIONS = 100;
 

@@ -18,9 +18,9 @@ import {
   themedStyles,
   Verdict,
 } from '../../ui/index.ts';
-import { answerOf } from '../notebook/answer.ts';
-import { Stem } from '../notebook/question-row.tsx';
-import { AnswerSourceTag } from '../review/answer-source.tsx';
+import { answerOf } from '../question/answer.ts';
+import { AnswerSourceTag } from '../question/answer-source.tsx';
+import { Stem } from '../question/stem.tsx';
 import { useSheetStrings } from './strings.ts';
 
 interface TickRowProps {

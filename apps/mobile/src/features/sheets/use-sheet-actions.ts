@@ -1,7 +1,7 @@
 import { newId, type OnProgress, type Sheet, useData } from '../../data/index.ts';
 import { useCommonStrings, useLanguage } from '../../i18n/index.ts';
 import { usePrinter } from '../../printing/index.ts';
-import { useReviewStrings } from '../review/strings.ts';
+import { useQuestionStrings } from '../question/strings.ts';
 import { composeSheet, type SheetWords } from './compose-sheet.ts';
 import { inSheetOrder, type SheetOptions } from './options.ts';
 import { useSheetStrings } from './strings.ts';
@@ -14,7 +14,7 @@ interface SheetActions {
 export function useSheetActions(): SheetActions {
   const t = useSheetStrings();
   const common = useCommonStrings();
-  const review = useReviewStrings();
+  const questionText = useQuestionStrings();
   const language = useLanguage();
   const printer = usePrinter();
   const data = useData();
@@ -22,7 +22,7 @@ export function useSheetActions(): SheetActions {
     fields: [t('print.name'), t('print.date'), t('print.score')],
     answers: t('print.answers'),
     noAnswer: t('noAnswer'),
-    fromModel: review('fromModel'),
+    fromModel: questionText('fromModel'),
     subject: (subject) => common(`subject.${subject}`),
     page: (page, pages) => t('print.page', { page, pages }),
   };

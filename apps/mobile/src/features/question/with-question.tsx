@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useQuestion } from '../../data/index.ts';
 import { useNavigator } from '../../navigation/routes.ts';
 import { EmptyState, LoadingState, Screen } from '../../ui/index.ts';
-import { useDetailStrings } from './detail-strings.ts';
+import { useQuestionStrings } from './strings.ts';
 
 interface WithQuestionProps {
   questionId: string;
@@ -13,7 +13,7 @@ interface WithQuestionProps {
 
 /** Stands in for a screen while its question loads, or once it has been deleted, perhaps on another phone. */
 export function WithQuestion({ questionId, children }: WithQuestionProps): ReactElement {
-  const t = useDetailStrings();
+  const t = useQuestionStrings();
   const navigator = useNavigator();
   const question = useQuestion(questionId);
   if (question) return children(question);

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { MathText } from '../../typeset/index.ts';
 import { Column, Text } from '../../ui/index.ts';
-import { AnswerLines } from '../review/answer-lines.tsx';
-import { AnswerSourceTag } from '../review/answer-source.tsx';
-import { useReviewStrings } from '../review/strings.ts';
 import type { Answer } from './answer.ts';
-import { useDetailStrings } from './detail-strings.ts';
+import { AnswerLines } from './answer-lines.tsx';
+import { AnswerSourceTag } from './answer-source.tsx';
+import { useQuestionStrings } from './strings.ts';
 
 /** A `$$…$$` formula may hold line breaks of its own. */
 const LINE = /(?:\$\$[^$]+\$\$|[^\r\n])+/g;
@@ -17,19 +16,18 @@ interface AnswerViewProps {
 }
 
 export function AnswerView({ answer, given }: AnswerViewProps): ReactElement {
-  const t = useDetailStrings();
-  const review = useReviewStrings();
+  const t = useQuestionStrings();
   return (
     <>
       <AnswerSourceTag source={answer.answerSource} />
       <AnswerLines
         answers={[
-          { label: review('field.correctAnswer'), text: answer.correctAnswer, tone: 'right' },
-          { label: review('field.myAnswer'), text: given.trim(), tone: 'text' },
+          { label: t('field.correctAnswer'), text: answer.correctAnswer, tone: 'right' },
+          { label: t('field.myAnswer'), text: given.trim(), tone: 'text' },
         ]}
       />
       {answer.correctAnswer ? null : <Text tone="muted">{t('noAnswer')}</Text>}
-      <Passage label={review('field.explanation')} text={answer.explanation} />
+      <Passage label={t('field.explanation')} text={answer.explanation} />
     </>
   );
 }

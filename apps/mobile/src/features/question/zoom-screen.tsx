@@ -5,11 +5,11 @@ import { Framed, Stage, useViewport, ZoomButton } from '../../gestures/index.ts'
 import type { ScreenProps } from '../../navigation/routes.ts';
 import { Picture } from '../../pictures/index.ts';
 import { IconButton, Screen, space } from '../../ui/index.ts';
-import { useDetailStrings } from './detail-strings.ts';
+import { useQuestionStrings } from './strings.ts';
 
 /** Most questions are wide strips, so turning one sideways gives it the length of the screen. */
 export function ZoomScreen({ route }: ScreenProps<'Zoom'>): ReactElement {
-  const t = useDetailStrings();
+  const t = useQuestionStrings();
   const { source, label } = route.params;
   const [rotation, setRotation] = useState<Rotation>(0);
   const viewport = useViewport(rotateSize(source.size, rotation), space.sm);

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useCommonStrings } from '../../i18n/index.ts';
 import { ChoiceChips, Column } from '../../ui/index.ts';
 import { FormulaField } from './formula-field.tsx';
-import { useReviewStrings } from './strings.ts';
+import { useQuestionStrings } from './strings.ts';
 
 export type QuestionFormValue = Required<Omit<QuestionEdit, 'strokes'>>;
 
@@ -14,7 +14,7 @@ interface QuestionFormProps {
 }
 
 export function QuestionForm({ value, onChange }: QuestionFormProps): ReactElement {
-  const t = useReviewStrings();
+  const t = useQuestionStrings();
   const common = useCommonStrings();
   const field = (name: 'text' | 'myAnswer' | 'correctAnswer' | 'explanation' | 'note', maxLength: number) => ({
     label: t(`field.${name}`),

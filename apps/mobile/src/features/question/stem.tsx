@@ -1,0 +1,16 @@
+import { stemOf } from '@notebook/marking';
+import type { ReactElement } from 'react';
+import type { QuestionSummary } from '../../data/index.ts';
+import { MathText } from '../../typeset/index.ts';
+import { Text } from '../../ui/index.ts';
+import { withBlanksEmptied } from './face.ts';
+import { useQuestionStrings } from './strings.ts';
+
+export function Stem({ question: { text, touchedUp } }: { question: QuestionSummary }): ReactElement {
+  const stem = touchedUp ? withBlanksEmptied(stemOf(text)) : stemOf(text);
+  return stem ? <MathText numberOfLines={2}>{stem}</MathText> : <NoText />;
+}
+
+function NoText(): ReactElement {
+  return <Text tone="muted">{useQuestionStrings()('photoQuestion')}</Text>;
+}
