@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { addDays, DAY_MS, dayIn, dueQuestions, RESTORE_REVISION_STEP, SIGNED_URL_TTL_MS } from '@notebook/domain';
 import { describe, expect, test } from 'vitest';
 import { makePremium } from '../../apps/api/dev/accounts.ts';
-import { outcomesOf } from '../../apps/mobile/src/data/questions/history.ts';
+import { outcomesOf } from '../../apps/mobile/src/data/store/history.ts';
 import {
   addQuestion,
   draftsOf,

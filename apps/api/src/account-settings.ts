@@ -8,7 +8,7 @@ import { serviceAccountSchema } from './adapters/google-service-account.ts';
 import { createGoogleSignIn } from './adapters/google-sign-in.ts';
 import { createTencentSms } from './adapters/tencent-sms.ts';
 import type { AccountDeps } from './modules/account/account-routes.ts';
-import type { AuthDeps } from './modules/auth/auth-routes.ts';
+import type { AuthDeps } from './modules/account/auth-routes.ts';
 import type { BillingDeps } from './modules/billing/refresh.ts';
 
 const text = z.string();

@@ -3,7 +3,7 @@ import type { Core } from './core.ts';
 import { createApp } from './http/create-app.ts';
 import { createRouter } from './http/router.ts';
 import { type AccountDeps, serveAccount } from './modules/account/account-routes.ts';
-import { type AuthDeps, serveAuth } from './modules/auth/auth-routes.ts';
+import { type AuthDeps, serveAuth } from './modules/account/auth-routes.ts';
 import { createSessions } from './modules/auth/sessions.ts';
 import { serveBilling } from './modules/billing/billing-routes.ts';
 import type { BillingDeps } from './modules/billing/refresh.ts';

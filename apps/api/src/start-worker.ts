@@ -1,9 +1,9 @@
 import type { Registry } from 'prom-client';
 import { type AccountJobDeps, workOnAccounts } from './modules/account/account-jobs.ts';
 import { processPhoto } from './modules/captures/photo-job.ts';
-import { askTutor } from './modules/captures/tutor-job.ts';
 import { readKeyPhoto } from './modules/grades/answer-keys.ts';
 import { sweepMedia } from './modules/media/sweep.ts';
+import { askTutor } from './modules/tutor/tutor-job.ts';
 import { measurePhotos } from './operation/metrics.ts';
 import type { Tutor, VisionService } from './ports/vision-service.ts';
 

@@ -1,8 +1,8 @@
 import { firstProgress, mediaKey, questionSchema, UNCLASSIFIED } from '@notebook/domain';
 import Database from 'libsql';
 import { Subscription } from 'rxjs';
-import { type QuestionRow, questionRow } from '../../../apps/mobile/src/data/questions/row.ts';
 import { sqliteEngine } from '../../../apps/mobile/src/data/sqlite/engine.ts';
+import { type QuestionRow, questionRow } from '../../../apps/mobile/src/data/store/question-row.ts';
 import { openStore, type Store } from '../../../apps/mobile/src/data/store/store.ts';
 import { libsqlDriver } from './libsql-driver.ts';
 

@@ -1,7 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { type ReactElement, useMemo } from 'react';
 import { useSession } from '../data/index.ts';
-import { CaptureScreen } from '../features/captures/capture-screen.tsx';
 import { CapturesScreen } from '../features/captures/captures-screen.tsx';
 import { BoxQuestionsScreen } from '../features/crop/box-questions-screen.tsx';
 import { AnswerKeyScreen } from '../features/homework/answer-key-screen.tsx';
@@ -14,6 +13,7 @@ import { PaywallScreen } from '../features/paywall/paywall-screen.tsx';
 import { ZoomScreen } from '../features/question/zoom-screen.tsx';
 import { RedoScreen } from '../features/redo/redo-screen.tsx';
 import { SimilarScreen } from '../features/redo/similar-screen.tsx';
+import { CaptureScreen } from '../features/result/capture-screen.tsx';
 import { ScannerScreen } from '../features/scanner/scanner-screen.tsx';
 import { NewSheetScreen } from '../features/sheets/new-sheet-screen.tsx';
 import { SheetScreen } from '../features/sheets/sheet-screen.tsx';

@@ -8,5 +8,5 @@ export { derivedId, newId } from './ids.ts';
 export { openAppData } from './open-app-data.ts';
 export { withoutStaleAnswer } from './questions/corrected-text.ts';
 export { countBySubject, filterQuestions } from './questions/filter.ts';
-export { outcomesOf } from './questions/history.ts';
 export * from './services/index.ts';
+export { outcomesOf } from './store/history.ts';

@@ -1,7 +1,7 @@
 import { addDays, foldProgress } from '@notebook/domain';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { packHistory } from '../../src/data/questions/history.ts';
+import { packHistory } from '../../src/data/store/history.ts';
 import { filterOf, NO_CHIPS } from '../../src/features/notebook/filters.ts';
 import { comingUp, masteryOverTime, repeatedSlips } from '../../src/features/weak-points/tallies.ts';
 

@@ -10,11 +10,11 @@ import {
   PROCESSING,
 } from '@notebook/domain';
 import type { AccountWrite } from '../../db/account-write.ts';
+import { clampTime } from '../../db/clamp-time.ts';
 import type { Jobs } from '../../jobs/jobs.ts';
 import { countPhotos, PHOTOS_IN_A_TIME_OUT } from '../limits/photo-budget.ts';
 import { countScan } from '../limits/usage.ts';
 import { discardUnused, setUses } from '../media/uses.ts';
-import { clampTime } from '../sync/clamp-time.ts';
 import { admit, photoFaults } from './admission.ts';
 import {
   type CaptureRow,

@@ -1,9 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
 import { type Attempt, attemptSchema, inAnswerOrder, toInstant } from '@notebook/domain';
 import type { AccountWrite } from '../../db/account-write.ts';
+import { clampTime } from '../../db/clamp-time.ts';
 import { anyOf } from '../../db/database.ts';
 import type { Batch, PushResult } from './batch.ts';
-import { clampTime } from './clamp-time.ts';
 import { refoldProgress } from './questions.ts';
 
 /** Attempts from the future are brought back a millisecond apart, so that they keep their order. */

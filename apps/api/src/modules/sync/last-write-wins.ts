@@ -1,5 +1,5 @@
 import { type EditableRecord, type Instant, type RecordRules, toInstant } from '@notebook/domain';
-import { clampTime } from './clamp-time.ts';
+import { clampTime } from '../../db/clamp-time.ts';
 
 export interface Version<Document> {
   document: Document;

@@ -1,8 +1,8 @@
 import { type Day, foldProgress, type Progress, type Question, questionRules, questionSchema } from '@notebook/domain';
 import { sql } from 'kysely';
 import type { AccountWrite } from '../../db/account-write.ts';
+import { clampTime } from '../../db/clamp-time.ts';
 import { anyOf } from '../../db/database.ts';
-import { clampTime } from './clamp-time.ts';
 import type { EditableCollection } from './push-editable.ts';
 import { recordTable } from './rows.ts';
 

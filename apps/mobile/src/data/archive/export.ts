@@ -1,13 +1,13 @@
 import { MAX, mediaKeysOf } from '@notebook/domain';
 import { strToU8 } from 'fflate';
 import { batchArray } from 'rxdb';
-import { requestOf } from '../captures/row.ts';
 import { type Context, notebookFolder } from '../context.ts';
 import type { Media } from '../media/media.ts';
 import { type ExportedArchive, MediaUnavailableError, type OnProgress } from '../services/index.ts';
+import { requestOf } from '../store/capture-row.ts';
 import type { Store } from '../store/store.ts';
+import { isShown } from '../store/synced-row.ts';
 import { idsOf } from '../store/table.ts';
-import { isShown } from '../sync/synced-row.ts';
 import {
   FILES_FOLDER,
   FORMAT,

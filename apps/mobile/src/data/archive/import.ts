@@ -2,17 +2,17 @@ import { type Attempt, MAX, type MediaKey, mediaKeySchema, paperRules, questionR
 import { strFromU8 } from 'fflate';
 import { batchArray } from 'rxdb';
 import type { z } from 'zod';
-import { captureRow } from '../captures/row.ts';
 import type { Context } from '../context.ts';
 import { derivedId } from '../ids.ts';
 import { usedIn } from '../media/keys-in-use.ts';
 import type { Media } from '../media/media.ts';
-import { questionRow, withNewAttempts } from '../questions/row.ts';
 import { ArchiveError, type ImportedArchive, type OnProgress } from '../services/index.ts';
+import { captureRow } from '../store/capture-row.ts';
+import { questionRow, withNewAttempts } from '../store/question-row.ts';
 import type { Store } from '../store/store.ts';
+import { syncedRow, usableId } from '../store/synced-row.ts';
 import { byId } from '../store/table.ts';
 import { parseJson } from '../support/parse-json.ts';
-import { syncedRow, usableId } from '../sync/synced-row.ts';
 import {
   FILES_FOLDER,
   MANIFEST,

@@ -6,9 +6,9 @@ import type { Media } from '../media/media.ts';
 import { offerFile } from '../media/uploads.ts';
 import type { CachedAccount } from '../session/account.ts';
 import { isRefusal } from '../session/api-client.ts';
+import { withSavedWholePages } from '../store/capture-drafts.ts';
+import { type CaptureRow, type CaptureSummary, requestOf, withServerCapture } from '../store/capture-row.ts';
 import { Chore } from '../support/chore.ts';
-import { withSavedWholePages } from './drafts.ts';
-import { type CaptureRow, type CaptureSummary, requestOf, withServerCapture } from './row.ts';
 import { hasUnsentRecords, holdsItsPlace, savedIn } from './settle.ts';
 
 export interface Progress {

@@ -7,11 +7,11 @@ import type { Media } from '../media/media.ts';
 import { PHOTO_PREFIX } from '../media/uploads.ts';
 import { filePages, withdrawPendingPages } from '../papers/service.ts';
 import type { CaptureService, CaptureView, NewCapture, WaitReason } from '../services/index.ts';
+import { draftsOf, unreadDrafts } from '../store/capture-drafts.ts';
+import { type CaptureRow, captureRow, requestOf, statusOf } from '../store/capture-row.ts';
 import { listNewestFirst } from '../store/newest-first.ts';
 import { idsOf } from '../store/table.ts';
-import { cutLocalDrafts, draftsOf } from './drafts.ts';
 import type { CaptureQueue } from './queue.ts';
-import { type CaptureRow, captureRow, requestOf, statusOf } from './row.ts';
 import { savedIn } from './settle.ts';
 
 function requestFor({ id, mode, photos, paperId, language }: NewCapture, createdAt: string): CaptureRequest {
@@ -92,7 +92,17 @@ export async function openCaptures(context: Context, media: Media, queue: Captur
     return media.whileAdding(async () => {
       const row = (await table.row(id))!;
       if (row.localDrafts.length > 0) return row.localDrafts;
-      const drafts = await cutLocalDrafts(ports.images, media, id, photos);
+      const drafts: Draft[] = [];
+      for (const photo of photos) {
+        for (const draft of unreadDrafts(id, photo)) {
+          const cut = await ports.images.cut(await media.uri(photo.imageKey), {
+            box: draft.box,
+            rotation: photo.rotation,
+          });
+          await media.add(cut.uri, draft.images.originalImageKey);
+          drafts.push({ ...draft, images: { ...draft.images, imageSize: cut.size } });
+        }
+      }
       await table.update([id], (now) => (requestOf(now) ? { ...now, localDrafts: drafts } : now));
       return drafts;
     });

@@ -1,9 +1,9 @@
 import type { Context } from '../context.ts';
+import { draftsOf, type IsSaved } from '../store/capture-drafts.ts';
+import { type CaptureSummary, captureRow } from '../store/capture-row.ts';
 import type { Store } from '../store/store.ts';
+import { type SyncedSummary, usableId, withRecord } from '../store/synced-row.ts';
 import { idsOf } from '../store/table.ts';
-import { type SyncedSummary, usableId, withRecord } from '../sync/synced-row.ts';
-import { draftsOf, type IsSaved } from './drafts.ts';
-import { type CaptureSummary, captureRow } from './row.ts';
 import { takeInDraft, takeInPages } from './take-in.ts';
 
 export function savedIn({ questions }: Store): IsSaved {

@@ -10,8 +10,8 @@ import {
 } from '@notebook/domain';
 import { judge, solve } from '@notebook/marking';
 import { withoutStaleAnswer } from '../questions/corrected-text.ts';
+import { automaticStamp } from '../store/synced-row.ts';
 import { byId } from '../store/table.ts';
-import { automaticStamp } from '../sync/synced-row.ts';
 
 /** A saved question with a later reading of it, in every field that the user has not edited. */
 export function takeInDraft(question: Question, { revision, content, images }: Draft): Question {

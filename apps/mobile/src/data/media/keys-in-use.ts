@@ -1,6 +1,6 @@
 import type { MediaKey } from '@notebook/domain';
-import { paperKeys } from '../papers/row.ts';
-import { questionKeys } from '../questions/row.ts';
+import { paperKeys } from '../store/paper-row.ts';
+import { questionKeys } from '../store/question-row.ts';
 import type { Store } from '../store/store.ts';
 import { folderOf } from './media.ts';
 

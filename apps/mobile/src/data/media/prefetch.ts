@@ -2,8 +2,8 @@ import { compareText, type MediaKey } from '@notebook/domain';
 import pLimit from 'p-limit';
 import { batchArray } from 'rxdb';
 import type { Context } from '../context.ts';
-import { paperKeys } from '../papers/row.ts';
-import { questionKeys } from '../questions/row.ts';
+import { paperKeys } from '../store/paper-row.ts';
+import { questionKeys } from '../store/question-row.ts';
 import { Chore } from '../support/chore.ts';
 import type { Media } from './media.ts';
 

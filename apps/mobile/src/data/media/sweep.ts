@@ -1,9 +1,9 @@
 import { type MediaKey, mediaKeySchema } from '@notebook/domain';
 import { type Observable, timer } from 'rxjs';
 import type { Context } from '../context.ts';
-import { paperKeys } from '../papers/row.ts';
-import { questionKeys } from '../questions/row.ts';
 import type { SheetService } from '../services/index.ts';
+import { paperKeys } from '../store/paper-row.ts';
+import { questionKeys } from '../store/question-row.ts';
 import type { Change } from '../store/table.ts';
 import { Chore } from '../support/chore.ts';
 import { usedIn } from './keys-in-use.ts';

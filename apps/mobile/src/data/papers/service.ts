@@ -17,12 +17,12 @@ import type { Context } from '../context.ts';
 import { newId } from '../ids.ts';
 import type { Media } from '../media/media.ts';
 import type { PaperService } from '../services/index.ts';
+import { createDeletion } from '../store/deletion.ts';
 import { listNewestFirst } from '../store/newest-first.ts';
+import type { PaperRow } from '../store/paper-row.ts';
+import { automaticStamp, editStamp, syncedRow, withRecord } from '../store/synced-row.ts';
 import { byId, idsOf } from '../store/table.ts';
 import { cleanEdit } from '../support/clean-edit.ts';
-import { createDeletion } from '../sync/deletion.ts';
-import { automaticStamp, editStamp, syncedRow, withRecord } from '../sync/synced-row.ts';
-import type { PaperRow } from './row.ts';
 
 function without(pages: readonly PaperPage[], others: readonly { id: string }[]): PaperPage[] {
   const unwanted = byId(others);

@@ -18,13 +18,13 @@ import type { z } from 'zod';
 import type { Context } from '../context.ts';
 import type { Media } from '../media/media.ts';
 import { MediaUnavailableError, type QuestionService } from '../services/index.ts';
+import { createDeletion } from '../store/deletion.ts';
 import { listNewestFirst } from '../store/newest-first.ts';
+import { type QuestionRow, questionRow, withNewAttempts } from '../store/question-row.ts';
+import { editStamp, isShown, usableId, withRecord } from '../store/synced-row.ts';
 import { cleanEdit } from '../support/clean-edit.ts';
-import { createDeletion } from '../sync/deletion.ts';
-import { editStamp, isShown, usableId, withRecord } from '../sync/synced-row.ts';
 import { withoutStaleAnswer } from './corrected-text.ts';
 import { draftFromGradeItem } from './from-grade-item.ts';
-import { type QuestionRow, questionRow, withNewAttempts } from './row.ts';
 
 function emptied(row: QuestionRow): QuestionRow {
   return { ...row, record: questionRules.emptied(row.record), attempts: [], unsentAttemptIds: [] };

@@ -2,9 +2,9 @@ import { type Account, allowanceLeft, isPremium, type Limit, OFFLINE_GRACE_MS } 
 import { Subject } from 'rxjs';
 import type { Context } from '../context.ts';
 import type { AccountService, Standing } from '../services/index.ts';
+import { isOverLimit, type SyncedSummary } from '../store/synced-row.ts';
 import { Chore } from '../support/chore.ts';
 import { derive } from '../support/derive.ts';
-import { isOverLimit, type SyncedSummary } from '../sync/synced-row.ts';
 import type { KeptQueries } from './query-client.ts';
 
 const ACCOUNT_KEY = ['signed-in-account'];

@@ -2,11 +2,11 @@ import { addRxPlugin, createRxDatabase, type RxDatabase, removeRxDatabase } from
 import { RxDBMigrationSchemaPlugin } from 'rxdb/plugins/migration-schema';
 import { debounceTime, merge, of, type Subscription } from 'rxjs';
 import type { DatabaseEngine } from '../../ports/database.ts';
-import { type CaptureRow, type CaptureSummary, captureSummariser } from '../captures/row.ts';
-import { type PaperRow, type PaperSummary, paperSummariser } from '../papers/row.ts';
-import { type QuestionEntry, type QuestionRow, questionSummariser } from '../questions/row.ts';
 import { Chore } from '../support/chore.ts';
+import { type CaptureRow, type CaptureSummary, captureSummariser } from './capture-row.ts';
 import { Entries } from './entries.ts';
+import { type PaperRow, type PaperSummary, paperSummariser } from './paper-row.ts';
+import { type QuestionEntry, type QuestionRow, questionSummariser } from './question-row.ts';
 import { collections } from './schemas.ts';
 import { Table } from './table.ts';
 

@@ -1,7 +1,7 @@
 import type { Paper, Question } from '@notebook/domain';
-import type { PaperRow } from '../papers/row.ts';
-import { type QuestionRow, questionRow, withServerAttempts } from '../questions/row.ts';
-import { type SyncedRecord, type SyncedRow, syncedRow } from './synced-row.ts';
+import type { PaperRow } from '../store/paper-row.ts';
+import { type QuestionRow, questionRow, withServerAttempts } from '../store/question-row.ts';
+import { type SyncedRecord, type SyncedRow, syncedRow } from '../store/synced-row.ts';
 
 /** How one kind of record meets the server's version of it. */
 export interface MergeRules<Row extends SyncedRow<SyncedRecord>> {

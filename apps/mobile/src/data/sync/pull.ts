@@ -1,7 +1,7 @@
 import { type Attempt, MAX_PULL, type SyncedCollection } from '@notebook/domain';
-import { withServerCapture } from '../captures/row.ts';
 import type { Context } from '../context.ts';
-import { withServerAttempts } from '../questions/row.ts';
+import { withServerCapture } from '../store/capture-row.ts';
+import { withServerAttempts } from '../store/question-row.ts';
 import { byId } from '../store/table.ts';
 import { afterPull, paperRows, questionRows } from './merge.ts';
 import type { News } from './news.ts';

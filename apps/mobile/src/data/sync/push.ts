@@ -2,13 +2,13 @@ import { compareText, type ErrorCode, MAX, type MediaKey } from '@notebook/domai
 import { batchArray } from 'rxdb';
 import type { Context } from '../context.ts';
 import type { Uploads } from '../media/uploads.ts';
-import { withServerAttempts } from '../questions/row.ts';
 import type { CachedAccount } from '../session/account.ts';
 import { isRefusal } from '../session/api-client.ts';
+import { withServerAttempts } from '../store/question-row.ts';
+import { isOverLimit, type SyncedRecord, type SyncedRow, type SyncedSummary } from '../store/synced-row.ts';
 import { byId, idsOf, type Table } from '../store/table.ts';
 import { afterPush, type MergeRules, paperRows, questionRows } from './merge.ts';
 import { BATCH_TIMEOUT_MS } from './pull.ts';
-import { isOverLimit, type SyncedRecord, type SyncedRow, type SyncedSummary } from './synced-row.ts';
 
 interface Reply<Doc> {
   conflicts: Doc[];

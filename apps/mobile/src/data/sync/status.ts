@@ -1,9 +1,9 @@
 import type { MediaKey } from '@notebook/domain';
-import { paperKeys } from '../papers/row.ts';
-import { questionKeys } from '../questions/row.ts';
 import type { SyncStatus } from '../services/index.ts';
+import { paperKeys } from '../store/paper-row.ts';
+import { questionKeys } from '../store/question-row.ts';
 import type { Store } from '../store/store.ts';
-import { isOverLimit } from './synced-row.ts';
+import { isOverLimit } from '../store/synced-row.ts';
 
 export function countUnsent(
   store: Store,

@@ -1,6 +1,6 @@
 import { addDays, clamp, type Day, daysBetween, type Mastery, masteryAt } from '@notebook/domain';
-import { outcomesOf } from '../../data/questions/history.ts';
 import type { QuestionSummary } from '../../data/services/index.ts';
+import { outcomesOf } from '../../data/store/history.ts';
 
 export type Tallied = Pick<QuestionSummary, 'id' | 'mastery' | 'nextDue' | 'createdOn' | 'history' | 'slip'>;
 

@@ -6,11 +6,11 @@ import { withinLimits } from '../../jobs/deadline.ts';
 import type { JobOf } from '../../jobs/jobs.ts';
 import type { JobData } from '../../jobs/queues.ts';
 import type { Tutor } from '../../ports/vision-service.ts';
+import { fitContent } from '../captures/photo-result.ts';
+import { type CaptureRow, findCaptureRow, findPhotoRow, updateCapture, updatePhotos } from '../captures/records.ts';
 import { tutorItem } from '../grades/item-changes.ts';
 import { readItems, saveItems } from '../grades/records.ts';
 import { readImage } from '../media/stored-files.ts';
-import { fitContent } from './photo-result.ts';
-import { type CaptureRow, findCaptureRow, findPhotoRow, updateCapture, updatePhotos } from './records.ts';
 
 interface OpenQuestion extends Pick<CaptureRow, 'language'> {
   imageKey: MediaKey;

@@ -2,11 +2,11 @@ import { ApiError, routes, type SignedIn, signInMethodSchema } from '@notebook/d
 import type { Router } from '../../http/router.ts';
 import type { AppleSignIn, GoogleSignIn } from '../../ports/platform-sign-in.ts';
 import type { SmsSender } from '../../ports/sms-sender.ts';
-import { accountOf } from '../account/account.ts';
-import { type CodeDeps, redeemCode, sendCode } from './codes.ts';
-import { type Identity, userIdOf } from './identities.ts';
-import { parsePhone } from './phone-number.ts';
-import type { Sessions } from './sessions.ts';
+import { type CodeDeps, redeemCode, sendCode } from '../auth/codes.ts';
+import { type Identity, userIdOf } from '../auth/identities.ts';
+import { parsePhone } from '../auth/phone-number.ts';
+import type { Sessions } from '../auth/sessions.ts';
+import { accountOf } from './account.ts';
 
 /** A service that is left out is not offered. */
 export interface AuthDeps extends CodeDeps {

@@ -1,8 +1,8 @@
 import { type Attempt, foldProgress, inAnswerOrder, type MediaKey, mediaKeysOf, type Question } from '@notebook/domain';
 import type { QuestionSummary } from '../services/index.ts';
-import { byId, idsOf, type Summariser } from '../store/table.ts';
-import { isShown, type SyncedRow, type SyncedSummary, syncedRow } from '../sync/synced-row.ts';
 import { packHistory } from './history.ts';
+import { isShown, type SyncedRow, type SyncedSummary, syncedRow } from './synced-row.ts';
+import { byId, idsOf, type Summariser } from './table.ts';
 
 /** A question's attempts live in its row, so a redo and the progress that it gives are one write. */
 export interface QuestionRow extends SyncedRow<Question> {

@@ -16,13 +16,13 @@ import {
   Text,
   themedStyles,
 } from '../../ui/index.ts';
+import { CaptureStatus } from '../captures/capture-status.tsx';
+import { progressOf } from '../captures/progress.ts';
+import { useCaptureStrings } from '../captures/strings.ts';
+import { useDeleteCapture } from '../captures/use-delete-capture.ts';
 import { HomeworkResult } from '../homework/homework-result.tsx';
 import { MistakeReview } from '../review/mistake-review.tsx';
 import { useStartScan } from '../scanner/use-start-scan.ts';
-import { CaptureStatus } from './capture-status.tsx';
-import { progressOf } from './progress.ts';
-import { useCaptureStrings } from './strings.ts';
-import { useDeleteCapture } from './use-delete-capture.ts';
 
 /** A Mistake or Homework capture on its way, and then its result. A Paper capture shows as its paper. */
 export function CaptureScreen({ route }: ScreenProps<'Capture'>): ReactElement {

@@ -1,6 +1,6 @@
 import { type MediaKey, mediaKeysOf, type Paper } from '@notebook/domain';
-import type { Summariser } from '../store/table.ts';
-import { isShown, type SyncedRow, type SyncedSummary } from '../sync/synced-row.ts';
+import { isShown, type SyncedRow, type SyncedSummary } from './synced-row.ts';
+import type { Summariser } from './table.ts';
 
 export type PaperRow = SyncedRow<Paper>;
 

@@ -1,6 +1,6 @@
 import { filter, map, Subject, startWith } from 'rxjs';
 import type { LocalStateService } from '../services/index.ts';
-import type { Entries } from '../store/entries.ts';
+import type { Entries } from './entries.ts';
 
 export async function openLocalState(entries: Entries): Promise<LocalStateService> {
   const values = await entries.all('state');

@@ -1,7 +1,7 @@
 import type { Context } from '../context.ts';
 import type { Undo } from '../services/index.ts';
-import { idsOf, type Table } from '../store/table.ts';
 import { editStamp, type SyncedRecord, type SyncedRow, type SyncedSummary, withRecord } from './synced-row.ts';
+import { idsOf, type Table } from './table.ts';
 
 /**
  * Gives a table its delete. A row is hidden at once, and becomes a tombstone when its undo runs out or the app next

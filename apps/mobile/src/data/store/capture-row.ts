@@ -1,6 +1,6 @@
 import type { Capture, CaptureFailure, CaptureRequest, Draft, Instant, Limit, MediaKey } from '@notebook/domain';
-import type { Summariser } from '../store/table.ts';
-import { raisedRevisions } from './drafts.ts';
+import { raisedRevisions } from './capture-drafts.ts';
+import type { Summariser } from './table.ts';
 
 /** A capture's place in the queue and its state on the server. With neither `queued` nor `server`, it is a tombstone. */
 export interface CaptureRow {

@@ -10,13 +10,12 @@ import {
   type QuestionBox,
   type QuestionContent,
   type RestoredPage,
+  rotateSize,
   turnPlace,
   UNCLASSIFIED,
   WHOLE_BOX,
 } from '@notebook/domain';
-import type { Images } from '../../ports/images.ts';
 import { derivedId } from '../ids.ts';
-import type { Media } from '../media/media.ts';
 
 /** Whether a draft with this id has been saved. */
 export type IsSaved = (draftId: string) => boolean;
@@ -35,39 +34,28 @@ function wholePage(photo: CapturePhoto): QuestionBox {
   return { id: derivedId(photo.id, 'whole'), box: boxAround(photo.corners) };
 }
 
-/** Drafts of revision 0: one for each box, or for the whole page of a photo that has none. */
-export async function cutLocalDrafts(
-  images: Pick<Images, 'cut'>,
-  media: Media,
-  captureId: string,
-  photos: readonly CapturePhoto[],
-): Promise<Draft[]> {
-  const drafts: Draft[] = [];
-  for (const photo of photos) {
-    const uri = await media.uri(photo.imageKey);
-    for (const { id, box } of photo.boxes.length > 0 ? photo.boxes : [wholePage(photo)]) {
-      const cut = await images.cut(uri, { box, rotation: photo.rotation });
-      const originalImageKey = mediaKey(captureId, `cut-${id}`);
-      await media.add(cut.uri, originalImageKey);
-      drafts.push({
-        id,
-        pageId: photo.id,
-        box,
-        preselected: true,
-        revision: 0,
-        content: UNREAD,
-        images: {
-          originalImageKey,
-          blankImageKey: null,
-          thumbnailKey: null,
-          imageSize: cut.size,
-          textHeightPx: null,
-          place: turnPlace(cornersOf(box), photo.rotation),
-        },
-      });
-    }
-  }
-  return drafts;
+/** Drafts of revision 0: one for each box, or for the whole page of a photo that has none. The phone cuts their images. */
+export function unreadDrafts(captureId: string, photo: CapturePhoto): Draft[] {
+  const { size, rotation } = photo;
+  return (photo.boxes.length > 0 ? photo.boxes : [wholePage(photo)]).map(({ id, box }) => ({
+    id,
+    pageId: photo.id,
+    box,
+    preselected: true,
+    revision: 0,
+    content: UNREAD,
+    images: {
+      originalImageKey: mediaKey(captureId, `cut-${id}`),
+      blankImageKey: null,
+      thumbnailKey: null,
+      imageSize: rotateSize(
+        { width: Math.ceil(box.width * size.width), height: Math.ceil(box.height * size.height) },
+        rotation,
+      ),
+      textHeightPx: null,
+      place: turnPlace(cornersOf(box), rotation),
+    },
+  }));
 }
 
 /** Boxes the photos that were saved whole, so that the server reads each as that one question. */
