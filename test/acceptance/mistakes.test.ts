@@ -1,3 +1,4 @@
+import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { inspect } from '../support/inspect.ts';
 import { button, enterCode, field, newPhoneNumber, openAsGuest, see, tab } from '../support/phone.ts';
@@ -13,6 +14,7 @@ import {
   samplePhoto,
   saveButton,
   scan,
+  serverScans,
 } from '../support/scanning.ts';
 import { questionRows, serverNotebook } from '../support/seed-notebook.ts';
 
@@ -110,6 +112,57 @@ test('crossed questions are proposed; three boxes make three questions, and one 
   await button(page, '录错题, 已完成').first().click();
   await expect.poll(() => button(page, /已加入错题本/).count()).toBe(3);
   await inspect(page, 'review-saved');
+});
+
+test('shots outlast a restart, a blank photo costs nothing, and boxing again keeps typing and strokes', async () => {
+  const { page, client } = await openWithClient();
+  const { jpeg, boxes } = await samplePhoto('three-questions', { onDesk: true });
+  await openScanner(page);
+  await importPhotos(page, [await sharp(jpeg).linear(0, 250).toBuffer()]);
+  await see(page, 'No writing can be seen');
+  await inspect(page, 'scanner-blank');
+  await button(page, 'Retake').click();
+  await importPhotos(page, [jpeg, jpeg]);
+  await drawBox(page, boxes[0]);
+  await button(page, 'Next page').click();
+
+  await page.reload();
+  await see(page, '2 photos have not been confirmed');
+  await inspect(page, 'notebook-unfinished');
+  await button(page, 'Resume').click();
+  await button(page, 'Next page').click();
+  await button(page, 'Remove this photo').click();
+  await button(page, 'Undo').waitFor();
+  await confirmCrop(page);
+  expect(await button(page, 'Undo').count()).toBe(0);
+
+  await field(page, 'Note').fill('Ask on Monday');
+  await button(page, 'Touch up').click();
+  await drag(picture(page, 'The picture to touch up'), { x: 0.3, y: 0.4 }, { x: 0.6, y: 0.4 });
+  await button(page, 'Done').click();
+  await button(page, 'Box again').click();
+  await drawBox(page, boxes[2]);
+  await confirmCrop(page);
+  await button(page, 'Save 2 questions').click();
+  await tab(page, 'All 2').waitFor();
+  const points = [{ x: expect.closeTo(0.3, 1), y: expect.closeTo(0.4, 1) }];
+  await expect
+    .poll(async () => (await serverNotebook(client)).questions.find(({ note }) => note))
+    .toMatchObject({ note: 'Ask on Monday', strokes: [{ points: expect.arrayContaining(points) }] });
+  await expect.poll(async () => (await serverScans(client)).captures.filter(({ deleted }) => !deleted)).toHaveLength(1);
+  expect(await button(page, /^Mistake, /).count()).toBe(1);
+  expect((await client.usage()).scansUsed).toBe(1);
+
+  await page.context().setOffline(true);
+  await scan(page, 'mistake', [jpeg], [boxes[0]]);
+  await saveButton(page).click();
+  await tab(page, 'All 3').waitFor();
+  await page.context().setOffline(false);
+  await button(page, 'Compare').click();
+  await inspect(page, 'wrong-again-late');
+  await button(page, 'Count as wrong again').click();
+  await tab(page, 'All 2').waitFor();
+  await expect.poll(async () => (await serverNotebook(client)).attempts).toMatchObject([{ correct: false }]);
 });
 
 test('a guest reviews the photo itself, and signing in fills in all that was not typed', async () => {

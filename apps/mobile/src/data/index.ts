@@ -1,4 +1,14 @@
 /** All that screens use of the data layer. `services/` documents the actions, and `hooks/` shows their data. */
+export {
+  isEdited,
+  type ReviewedDraft,
+  type ReviewState,
+  reviewKey,
+  reviewOf,
+  withChange,
+  withoutSaved,
+} from './captures/review.ts';
+export { type Shot, scanKey, type UnfinishedScan } from './captures/unfinished-scan.ts';
 export * from './hooks/captures.ts';
 export * from './hooks/local.ts';
 export * from './hooks/provider.tsx';
@@ -8,5 +18,6 @@ export { derivedId, newId } from './ids.ts';
 export { openAppData } from './open-app-data.ts';
 export { withoutStaleAnswer } from './questions/corrected-text.ts';
 export { countBySubject, filterQuestions } from './questions/filter.ts';
+export { carriedOver, UNCOMPARED_KEY } from './questions/repeats.ts';
 export * from './services/index.ts';
 export { outcomesOf } from './store/history.ts';

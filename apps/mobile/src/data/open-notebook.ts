@@ -12,7 +12,6 @@ import { openAccount } from './session/account.ts';
 import { type Credentials, createApi } from './session/api-client.ts';
 import { createKeptQueries } from './session/query-client.ts';
 import { openSheets } from './sheets/service.ts';
-import { openLocalState } from './store/local-state.ts';
 import { openStore } from './store/store.ts';
 import { UndoWindows } from './support/undo-windows.ts';
 import { openSync } from './sync/sync.ts';
@@ -51,9 +50,8 @@ export async function openNotebook(notebookId: string, surroundings: Surrounding
   const queries = createKeptQueries(context);
   const questions = createQuestions(context, media);
   const papers = createPapers(context, media);
-  const [account, localState, sheets] = await Promise.all([
+  const [account, sheets] = await Promise.all([
     openAccount(context, queries),
-    openLocalState(store.entries),
     openSheets(context, media, questions),
     ports.files.remove(exportPath(notebookId)),
   ]);
@@ -72,7 +70,7 @@ export async function openNotebook(notebookId: string, surroundings: Surrounding
       questions,
       papers,
       media,
-      localState,
+      localState: store.state,
       sheets,
       archive: {
         export: (onProgress) => exportArchive(context, media, onProgress),

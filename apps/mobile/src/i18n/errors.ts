@@ -1,9 +1,10 @@
 import { ApiError, type CaptureFailure, type ErrorCode, PhotoError } from '@notebook/domain';
+import type { PhotoFlaw } from '@notebook/domain/page-finder';
 import { useCallback } from 'react';
 import { MediaUnavailableError, UnreachableError } from '../data/services/errors.ts';
 import { defineStrings } from './i18n.ts';
 
-type Problem = ErrorCode | CaptureFailure | 'unreachable' | 'unknown';
+type Problem = ErrorCode | CaptureFailure | PhotoFlaw | 'unreachable' | 'unknown';
 
 /** Each names the cause and what to do next. */
 export const useProblemStrings = defineStrings<Record<Problem, string>>('problems', {
@@ -38,7 +39,10 @@ export const useProblemStrings = defineStrings<Record<Problem, string>>('problem
     'heic-image': 'This photo is in HEIC format. Save it as a JPEG and try again.',
     'image-too-small': 'This photo is too small / blurry. Move closer and take it again.',
     'image-too-large': 'This photo is too large. Choose a smaller one.',
-    'nothing-readable': 'Nothing could be read on this photo, so no scan was used. Take it again.',
+    'too-dark': 'It is too dark to read. No scan was used.',
+    blank: 'No writing can be seen on it. No scan was used.',
+    blurred: 'It is too blurred to read. No scan was used.',
+    'nothing-readable': 'Nothing could be read on this photo.',
     'timed-out': 'Reading this photo took too long. It is safe, so you can retry.',
     'processing-error': 'This photo could not be read. It is safe, so you can retry.',
   },
@@ -73,7 +77,10 @@ export const useProblemStrings = defineStrings<Record<Problem, string>>('problem
     'heic-image': '这张照片是 HEIC 格式，请存为 JPEG 后重试。',
     'image-too-small': '照片太小或太模糊，请靠近一些重拍。',
     'image-too-large': '照片太大，请换一张小一些的。',
-    'nothing-readable': '这张照片上没有可识别的内容，未扣扫描次数。请重拍。',
+    'too-dark': '照片太暗，看不清文字。未扣扫描次数。',
+    blank: '照片上看不到文字。未扣扫描次数。',
+    blurred: '照片太模糊，看不清文字。未扣扫描次数。',
+    'nothing-readable': '这张照片上没有可识别的内容。',
     'timed-out': '识别用时过长。照片还在，可以重试。',
     'processing-error': '没能识别这张照片。照片还在，可以重试。',
   },

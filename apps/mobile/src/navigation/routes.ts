@@ -39,7 +39,7 @@ export type ScreenParams = {
   TouchUp: { questionId: string } | { paperId: string; pageId: string } | { captureId: string; draftId: string };
 
   Question: { questionId: string };
-  Redo: { questionIds?: string[] } | undefined;
+  Redo: { questionIds?: string[]; resumeId?: string } | undefined;
   EditQuestion: { questionId: string };
   Zoom: { source: PictureSource; label: string };
   Similar: { questionId: string };

@@ -61,14 +61,18 @@ export function ConfirmHost({ children }: { children: ReactNode }): ReactElement
 }
 
 /** Asks before a screen with unsaved work is left. Call the result just before leaving on purpose, as after a save. */
-export function useDiscardGuard(unsaved: boolean, title?: string): () => void {
+export function useDiscardGuard(unsaved: boolean, title?: string, onDiscard?: () => void): () => void {
   const t = useCommonStrings();
   const confirm = useConfirm();
   const navigation = useNavigation();
   const released = useRef(false);
   usePreventRemove(unsaved, async ({ data }) => {
     const question = { title: title ?? t('discardTitle'), confirmLabel: t('discard'), cancelLabel: t('keepEditing') };
-    if (released.current || (await confirm({ ...question, danger: true }))) navigation.dispatch(data.action);
+    if (!released.current) {
+      if (!(await confirm({ ...question, danger: true }))) return;
+      onDiscard?.();
+    }
+    navigation.dispatch(data.action);
   });
   return () => {
     released.current = true;

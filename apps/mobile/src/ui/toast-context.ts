@@ -4,6 +4,8 @@ export interface Toast {
   message: string;
   action?: { label: string; onPress(): unknown };
   durationMs?: number;
+  /** Ends it early, as when its action can no longer work. */
+  until?: AbortSignal;
 }
 
 export const ToastContext = createContext<(toast: Toast) => void>(() => {

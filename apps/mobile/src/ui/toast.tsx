@@ -34,7 +34,9 @@ export function ToastHost({ children }: { children: ReactNode }): ReactElement {
   useEffect(() => {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(() => setToast(null), toast.durationMs ?? TOAST_MS);
+    const end = (): void => setToast((shown) => (shown === toast ? null : shown));
+    const timer = setTimeout(end, toast.durationMs ?? TOAST_MS);
+    toast.until?.addEventListener('abort', end);
     return () => clearTimeout(timer);
   }, [toast]);
   const outlet = useMemo(() => ({ toast, dismiss: () => setToast(null), sheetOpen, setSheetOpen }), [toast, sheetOpen]);

@@ -6,8 +6,9 @@ import { useToast } from './toast-context.ts';
 const OFFER_MS = UNDO_MS * 0.7;
 
 /** Reports a delete and offers to take it back. */
-export function useUndoToast(): (message: string, undo: Undo) => void {
+export function useUndoToast(): (message: string, undo: Undo, until?: AbortSignal) => void {
   const t = useCommonStrings();
   const toast = useToast();
-  return (message, undo) => toast({ message, action: { label: t('undo'), onPress: undo }, durationMs: OFFER_MS });
+  return (message, undo, until) =>
+    toast({ message, action: { label: t('undo'), onPress: undo }, durationMs: OFFER_MS, until });
 }

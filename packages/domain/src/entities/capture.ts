@@ -29,7 +29,7 @@ export type CapturePhoto = z.infer<typeof capturePhotoSchema>;
 export const captureRequestSchema = z.object({
   mode: captureModeSchema,
   photos: z.array(capturePhotoSchema).min(1).max(MAX.pages),
-  /** The paper that the pages belong to, in Paper mode. */
+  /** The paper that the pages belong to, in Paper mode; in Mistake mode, the one whose pages are boxed. */
   paperId: idSchema.nullable(),
   /** Boxes drawn on pages that the server has already restored (`pageKey`s). This costs no scan. */
   fromStoredPages: z.boolean(),
@@ -97,3 +97,8 @@ export const captureSchema = captureRequestSchema.extend({
   deleted: z.boolean(),
 });
 export type Capture = z.infer<typeof captureSchema>;
+
+/** How many of a capture's questions must have been saved and deleted, with none left, for it to go with them. */
+export function deletionsToSpend({ mode, photos }: Pick<CaptureRequest, 'mode' | 'photos'>): number | null {
+  return mode === 'mistake' ? Math.max(1, photos.flatMap(({ boxes }) => boxes).length) : null;
+}

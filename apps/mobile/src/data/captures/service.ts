@@ -1,34 +1,20 @@
-import { type CaptureRequest, captureRequestSchema, type Draft, MAX, mediaKey } from '@notebook/domain';
+import { type CaptureRequest, type Draft, MAX, stamp } from '@notebook/domain';
 import { deepEqual } from 'rxdb';
 import { distinctUntilChanged, map, merge, type Observable, startWith, switchMap } from 'rxjs';
 import type { Context } from '../context.ts';
-import { derivedId } from '../ids.ts';
+import { newId } from '../ids.ts';
 import type { Media } from '../media/media.ts';
-import { PHOTO_PREFIX } from '../media/uploads.ts';
 import { filePages, withdrawPendingPages } from '../papers/service.ts';
 import type { CaptureService, CaptureView, NewCapture, WaitReason } from '../services/index.ts';
 import { draftsOf, unreadDrafts } from '../store/capture-drafts.ts';
 import { type CaptureRow, captureRow, requestOf, statusOf } from '../store/capture-row.ts';
 import { listNewestFirst } from '../store/newest-first.ts';
+import { editStamp, withRecord } from '../store/synced-row.ts';
 import { idsOf } from '../store/table.ts';
+import { handOnReview, upgradeReviews } from './kept-reviews.ts';
 import type { CaptureQueue } from './queue.ts';
+import { requestFor, requestForPages, requestForQuestion } from './requests.ts';
 import { savedIn } from './settle.ts';
-
-function requestFor({ id, mode, photos, paperId, language }: NewCapture, createdAt: string): CaptureRequest {
-  return captureRequestSchema.parse({
-    mode,
-    photos: photos.map((photo, index) => {
-      const photoId = derivedId(id, `photo ${index}`);
-      return 'image' in photo
-        ? { ...photo.crop, id: photoId, imageKey: mediaKey(id, PHOTO_PREFIX + photoId), size: photo.image.size }
-        : { ...photo.crop, id: photoId, imageKey: photo.pageKey, size: photo.size };
-    }),
-    paperId: mode === 'paper' ? (paperId ?? derivedId(id, 'paper')) : null,
-    fromStoredPages: photos.some((photo) => 'pageKey' in photo),
-    language,
-    createdAt,
-  } satisfies CaptureRequest);
-}
 
 export async function openCaptures(context: Context, media: Media, queue: CaptureQueue): Promise<CaptureService> {
   const { store, clock, link, ports, undoWindows } = context;
@@ -56,7 +42,7 @@ export async function openCaptures(context: Context, media: Media, queue: Captur
     const request = row && !row.hidden && requestOf(row);
     if (!request) return null;
     const { id, server } = row;
-    const { mode, createdAt, paperId, photos } = request;
+    const { mode, createdAt, photos } = request;
     const status = statusOf(row);
     const pages = server?.pages ?? [];
     const finished = status === 'pending' ? (queue.progressOf(id)?.uploaded.size ?? 0) : pages.length;
@@ -64,7 +50,7 @@ export async function openCaptures(context: Context, media: Media, queue: Captur
       id,
       mode,
       createdAt,
-      paperId,
+      paperId: mode === 'paper' ? request.paperId : null,
       photos,
       status,
       waiting: status === 'pending' ? waitReason(row) : null,
@@ -125,7 +111,7 @@ export async function openCaptures(context: Context, media: Media, queue: Captur
   }
 
   async function enqueue(capture: NewCapture): Promise<void> {
-    const queued = requestFor(capture, clock.now());
+    const queued = requestFor(store, capture, clock.now());
     const paper = capture.paperId ? store.papers.summaries.get(capture.paperId) : undefined;
     // The paper was deleted on another phone while the camera was open.
     if (paper && !paper.shown) return enqueue({ ...capture, paperId: undefined });
@@ -135,11 +121,24 @@ export async function openCaptures(context: Context, media: Media, queue: Captur
     for (const [index, photo] of capture.photos.entries()) {
       if ('image' in photo) await media.add(photo.image.uri, queued.photos[index]!.imageKey);
     }
-    await table.upsert([capture.id], () =>
-      captureRow(capture.id, { queued, errand: 'submit', filed: !queued.paperId }),
-    );
+    if (capture.replaces) await handOnReview(store, capture.replaces, capture.id, queued);
+    await add(capture.id, queued);
   }
 
+  async function add(id: string, queued: CaptureRequest): Promise<void> {
+    const row = captureRow(id, { queued, errand: 'submit', filed: queued.mode !== 'paper' });
+    await table.upsert([id], () => row);
+    await file(row);
+  }
+
+  const hide = (id: string): Promise<void> => table.update([id], (row) => ({ ...row, hidden: true }));
+
+  function isStranded(id: string): boolean {
+    const capture = table.summaries.get(id);
+    return !capture || capture.deleted || capture.status === 'done';
+  }
+
+  await upgradeReviews(store).catch(console.error);
   for (const row of await table.rows(idsOf(table.where(({ filed }) => !filed)))) await file(row).catch(console.error);
 
   return {
@@ -147,6 +146,7 @@ export async function openCaptures(context: Context, media: Media, queue: Captur
       media.whileAdding(async () => {
         if (!table.summaries.has(capture.id)) await enqueue(capture);
         await file((await table.row(capture.id))!);
+        if (capture.replaces) await hide(capture.replaces);
         const view = viewOf(await table.row(capture.id));
         if (!view) throw new Error(`Capture ${capture.id} has been deleted`);
         return view;
@@ -169,6 +169,32 @@ export async function openCaptures(context: Context, media: Media, queue: Captur
     observeDrafts: (id) =>
       withViewChanges(table.observe(id)).pipe(switchMap(draftsToShow), distinctUntilChanged(deepEqual)),
 
+    observeStranded: (id) =>
+      table.changes.pipe(
+        startWith(null),
+        map(() => isStranded(id)),
+        distinctUntilChanged(),
+      ),
+
+    processQuestion: (questionId, language) =>
+      media.whileAdding(async () => {
+        const question = store.questions.summaries.get(questionId);
+        if (!question?.shown || question.draftRevision > 0 || !isStranded(question.captureId)) return;
+        const captureId = newId();
+        await store.questions.update([questionId], (row) => {
+          const updatedAt = editStamp(row.record.updatedAt, clock.nowMs());
+          return withRecord(row, stamp({ ...row.record, captureId, updatedAt }, ['captureId'], updatedAt));
+        });
+        await add(captureId, requestForQuestion(question, language, clock.now()));
+      }),
+
+    processPages: (paperId, language) =>
+      media.whileAdding(async () => {
+        const all = store.papers.summaries.get(paperId)?.paper.pages ?? [];
+        const pages = all.filter(({ restoredPageKey, captureId }) => !restoredPageKey && isStranded(captureId));
+        if (pages.length > 0) await add(newId(), requestForPages({ id: paperId, pages }, language, clock.now()));
+      }),
+
     markReviewed: (id) => table.update([id], (row) => ({ ...row, reviewed: true })),
 
     async retry(id) {
@@ -186,7 +212,7 @@ export async function openCaptures(context: Context, media: Media, queue: Captur
     async remove(id) {
       const paperId = table.summaries.get(id)?.paperId;
       if (paperId) await withdrawPendingPages(context, id, paperId);
-      await table.update([id], (row) => ({ ...row, hidden: true }));
+      await hide(id);
     },
   };
 }

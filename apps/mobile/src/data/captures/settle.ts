@@ -1,10 +1,13 @@
 import type { Context } from '../context.ts';
+import { folderOf } from '../media/media.ts';
 import { draftsOf, type IsSaved } from '../store/capture-drafts.ts';
 import { type CaptureSummary, captureRow } from '../store/capture-row.ts';
 import type { Store } from '../store/store.ts';
 import { type SyncedSummary, usableId, withRecord } from '../store/synced-row.ts';
 import { idsOf } from '../store/table.ts';
+import { REVIEW_PREFIX, reviewKey } from './review.ts';
 import { takeInDraft, takeInPages } from './take-in.ts';
+import { SCAN_PREFIX, scanKey, type UnfinishedScan } from './unfinished-scan.ts';
 
 export function savedIn({ questions }: Store): IsSaved {
   return (draftId) => questions.summaries.has(usableId(questions.summaries, draftId));
@@ -33,7 +36,7 @@ async function takeInNews(store: Store): Promise<void> {
       draftsOf(capture, savedIn(store)).map((draft) => [usableId(store.questions.summaries, draft.id), draft]),
     );
     await store.questions.update(drafts.keys(), (row) => {
-      const record = takeInDraft(row.record, drafts.get(row.id)!);
+      const record = takeInDraft(row.record, drafts.get(row.id)!, capture);
       return record === row.record ? row : withRecord(row, record);
     });
     await store.papers.update(capture.paperId ? [capture.paperId] : [], (row) => {
@@ -59,21 +62,51 @@ export function holdsItsPlace({ questions, papers }: Store, { id, paperId, refus
 /** A saved question still gets its blank image and the tutor's answer after the user has cleared the capture away. */
 function isStillNeeded(store: Store, capture: CaptureSummary): boolean {
   if (capture.onServer && hasUnsentRecords(store, capture)) return true;
+  if (store.captures.where(({ borrowedKeys }) => borrowedKeys.map(folderOf).includes(capture.id)).length > 0)
+    return true;
   const saved = store.questions.where(({ captureId, deleted }) => captureId === capture.id && !deleted);
   return capture.status !== 'failed' && saved.some(({ draftRevision }) => draftRevision === 0 || capture.tutorPending);
 }
 
+/** Tells the captures that the user has deleted: themselves, with their paper, or with their last question. */
+function unwantedIn({ questions, papers }: Store): (capture: CaptureSummary) => boolean {
+  const kept = new Set<string>();
+  const deletions = new Map<string, number>();
+  for (const { captureId, deleted } of questions.summaries.values()) {
+    if (deleted) deletions.set(captureId, (deletions.get(captureId) ?? 0) + 1);
+    else kept.add(captureId);
+  }
+  const isGone = (paperId: string | null): boolean =>
+    paperId !== null && papers.summaries.get(paperId)?.deleted === true;
+  return ({ id, shown, paperId, boxedPaperId, deletionsToSpend, onServer }) => {
+    if (!shown || isGone(paperId)) return true;
+    if (kept.has(id)) return isGone(boxedPaperId);
+    // For those that it has the server decides, since another phone may have saved more.
+    return !onServer && deletionsToSpend !== null && (deletions.get(id) ?? 0) >= deletionsToSpend;
+  };
+}
+
 async function buryUnwanted({ store, link }: Context): Promise<void> {
+  const isUnwanted = unwantedIn(store);
   const unwanted = store.captures.where(
-    (capture) =>
-      !capture.deleted &&
-      (!capture.shown || (capture.paperId && store.papers.summaries.get(capture.paperId)?.deleted)) &&
-      !isStillNeeded(store, capture),
+    (capture) => !capture.deleted && isUnwanted(capture) && !isStillNeeded(store, capture),
   );
   // Even a capture that is still queued may have reached the API, its reply lost.
   await store.captures.update(idsOf(unwanted), ({ id }) =>
     captureRow(id, { errand: link.value === 'guest' ? null : 'delete' }),
   );
+}
+
+async function forgetFinishedWork({ state, captures, papers }: Store): Promise<void> {
+  for (const id of state.under(REVIEW_PREFIX).keys()) {
+    if (captures.summaries.get(id)?.deleted) await state.set(reviewKey(id), undefined);
+  }
+  for (const [paperId, scan] of state.under<UnfinishedScan>(SCAN_PREFIX)) {
+    // Photos for a paper that has been deleted since can still make a new one.
+    const isHomeless = papers.summaries.get(paperId)?.deleted && !state.get(scanKey());
+    if (isHomeless) await state.set(scanKey(), scan);
+    if (isHomeless || captures.summaries.has(scan.id)) await state.set(scanKey(paperId), undefined);
+  }
 }
 
 /**
@@ -83,4 +116,5 @@ async function buryUnwanted({ store, link }: Context): Promise<void> {
 export async function settle(context: Context): Promise<void> {
   await takeInNews(context.store);
   await buryUnwanted(context);
+  await forgetFinishedWork(context.store);
 }

@@ -14,8 +14,11 @@ import { automaticStamp } from '../store/synced-row.ts';
 import { byId } from '../store/table.ts';
 
 /** A saved question with a later reading of it, in every field that the user has not edited. */
-export function takeInDraft(question: Question, { revision, content, images }: Draft): Question {
+export function takeInDraft(question: Question, draft: Draft, { photos }: Capture): Question {
+  const { revision, content } = draft;
   if (question.deleted || revision <= question.draftRevision) return question;
+  const isFromOwnPicture = photos.some(({ imageKey }) => imageKey === question.originalImageKey);
+  const images = isFromOwnPicture ? { ...draft.images, place: question.place } : draft.images;
   const typed = Object.fromEntries(Object.entries(question).filter(([field]) => field in question.editedAt));
   // A typed text that calculation cannot answer may be only a name for the question, which the reading then answers.
   const isRetyped = 'text' in typed && solve(question.text, 'en') !== null;

@@ -10,6 +10,11 @@ export function useCapture(id: string): CaptureView | null | undefined {
   return useObserved(useMemo(() => captures.observe(id), [captures, id]));
 }
 
+export function useIsStranded(captureId: string): boolean {
+  const { captures } = useData();
+  return useObserved(useMemo(() => captures.observeStranded(captureId), [captures, captureId])) ?? false;
+}
+
 /** Newest first; undefined while they load. */
 export function useRecentCaptures(limit: number): CaptureView[] | undefined {
   const { captures } = useData();

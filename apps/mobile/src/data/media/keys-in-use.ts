@@ -1,4 +1,4 @@
-import type { MediaKey } from '@notebook/domain';
+import { type MediaKey, mediaKeysOf } from '@notebook/domain';
 import { paperKeys } from '../store/paper-row.ts';
 import { questionKeys } from '../store/question-row.ts';
 import type { Store } from '../store/store.ts';
@@ -11,9 +11,10 @@ export function keysOfRecords({ questions, papers }: Store): Set<MediaKey> {
   return keys;
 }
 
-/** Tells whether a question, paper or capture uses a file. A capture uses all that is in its folder. */
+/** Tells whether a question, paper, capture or unfinished work uses a file. A capture uses all that is in its folder. */
 export function usedIn(store: Store): (key: MediaKey) => boolean {
   const keys = keysOfRecords(store);
   for (const { borrowedKeys } of store.captures.summaries.values()) for (const key of borrowedKeys) keys.add(key);
+  for (const key of mediaKeysOf([...store.state.under('').values()])) keys.add(key);
   return (key) => keys.has(key) || store.captures.summaries.get(folderOf(key))?.deleted === false;
 }

@@ -1,5 +1,5 @@
-import { type MediaKey, mediaKeySchema } from '@notebook/domain';
-import { type Observable, timer } from 'rxjs';
+import { type MediaKey, mediaKeySchema, mediaKeysOf } from '@notebook/domain';
+import { map, type Observable, timer } from 'rxjs';
 import type { Context } from '../context.ts';
 import type { SheetService } from '../services/index.ts';
 import { paperKeys } from '../store/paper-row.ts';
@@ -20,6 +20,8 @@ export function startSweep({ store, undoWindows, lifetime }: Context, media: Med
   const folders = new Set<string>();
 
   async function removeUnused(keys: readonly MediaKey[]): Promise<boolean> {
+    // Unfinished work lets go of its files before that is on disk.
+    await store.entries.settled();
     if (undoWindows.heldIds().size > 0) return false;
     const isUsed = usedIn(store);
     const sheetKeys = new Set(sheets.all.value.map(({ pdfKey }) => pdfKey));
@@ -55,6 +57,7 @@ export function startSweep({ store, undoWindows, lifetime }: Context, media: Med
   watch(store.questions.changes, questionKeys);
   watch(store.papers.changes, ({ paper }) => paperKeys(paper));
   watch(store.captures.changes, ({ id, deleted, borrowedKeys }) => (deleted ? [] : [`${id}/`, ...borrowedKeys]));
+  watch(store.state.changes.pipe(map((change) => [change])), (value) => mediaKeysOf([value]));
   undoWindows.closed.subscribe(() => sweep.run());
   lifetime.add(
     timer(FULL_SWEEP_AFTER_MS).subscribe(() => {

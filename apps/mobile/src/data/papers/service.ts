@@ -60,7 +60,7 @@ function edited(row: PaperRow, edit: Partial<Paper>, nowMs: number): PaperRow {
   });
 }
 
-/** Appends a capture's photos to its paper as pending pages, making the paper if need be. It is safe to repeat. */
+/** Gives each of a capture's photos a page that waits for it, making the paper if need be. It is safe to repeat. */
 export function filePages({ store, clock }: Context, captureId: string, request: CaptureRequest): Promise<void> {
   const { paperId, photos, createdAt } = request;
   const pending = photos.map(
@@ -87,7 +87,9 @@ export function filePages({ store, clock }: Context, captureId: string, request:
         paperSchema.parse({ ...empty, id, pages: [], removedPageIds: [], createdAt, updatedAt: createdAt }),
         true,
       );
-    return edited(row, { pages: [...row.record.pages, ...without(pending, row.record.pages)] }, clock.nowMs());
+    const filed = byId(pending);
+    const held = row.record.pages.map((page) => (filed.has(page.id) ? { ...page, captureId } : page));
+    return edited(row, { pages: [...held, ...without(pending, held)] }, clock.nowMs());
   });
 }
 

@@ -16,6 +16,7 @@ import { deepEqual } from 'rxdb';
 import { distinctUntilChanged, map } from 'rxjs';
 import type { z } from 'zod';
 import type { Context } from '../context.ts';
+import { derivedId } from '../ids.ts';
 import type { Media } from '../media/media.ts';
 import { MediaUnavailableError, type QuestionService } from '../services/index.ts';
 import { createDeletion } from '../store/deletion.ts';
@@ -25,6 +26,7 @@ import { editStamp, isShown, usableId, withRecord } from '../store/synced-row.ts
 import { cleanEdit } from '../support/clean-edit.ts';
 import { withoutStaleAnswer } from './corrected-text.ts';
 import { draftFromGradeItem } from './from-grade-item.ts';
+import { carriedOver, UNCOMPARED_KEY } from './repeats.ts';
 
 function emptied(row: QuestionRow): QuestionRow {
   return { ...row, record: questionRules.emptied(row.record), attempts: [], unsentAttemptIds: [] };
@@ -33,6 +35,7 @@ function emptied(row: QuestionRow): QuestionRow {
 export function createQuestions(context: Context, media: Media): QuestionService {
   const { clock, store, ports } = context;
   const table = store.questions;
+  const remove = createDeletion(context, table, emptied);
   let lastCreatedMs = 0;
 
   function fromDraft(id: string, captureId: string, draft: Draft): Question {
@@ -82,6 +85,9 @@ export function createQuestions(context: Context, media: Media): QuestionService
       edited(row ? { ...row, hidden: false } : questionRow(fromDraft(id, captureId, draft), true), edit),
     );
     const { record } = (await table.row(id))!;
+    if (draft.revision === 0 && !edit.text) {
+      await store.state.set(UNCOMPARED_KEY, [...(store.state.get<string[]>(UNCOMPARED_KEY) ?? []), id]);
+    }
     return record.deleted ? saveDraft(captureId, draft, edit) : record;
   }
 
@@ -92,7 +98,7 @@ export function createQuestions(context: Context, media: Media): QuestionService
     saveDraft,
     edit: (id, edit) => table.update([id], (row) => edited(row, edit)),
     move: (ids, subject) => table.update(ids, (row) => edited(row, { subject })),
-    remove: createDeletion(context, table, emptied),
+    remove,
 
     observe: (id) =>
       table.observe(id).pipe(
@@ -113,6 +119,20 @@ export function createQuestions(context: Context, media: Media): QuestionService
         });
       }
       return get(items.flatMap(({ questionId }) => savedId(questionId) ?? []));
+    },
+
+    async countAsRepeat(copyId, questionId) {
+      const copy = await table.row(copyId);
+      if (!copy || !isShown(copy) || !table.summaries.get(questionId)?.shown) return;
+      const { record } = copy;
+      const typed = Object.fromEntries(Object.entries(record).filter(([field]) => field in record.editedAt));
+      const mistake = { answeredAt: record.createdAt, answeredOn: record.createdOn, correct: false };
+      const attempts = [{ ...mistake, id: copyId, typedAnswer: record.myAnswer || null }, ...copy.attempts];
+      const moved = attempts.map((attempt) => ({ ...attempt, id: derivedId(attempt.id, 'wrong again'), questionId }));
+      await table.update([questionId], (row) =>
+        withNewAttempts(edited(row, carriedOver(typed, row.record.note)), moved),
+      );
+      await remove([copyId]);
     },
 
     async recordAttempt(attempt) {

@@ -24,6 +24,8 @@ export interface NewCapture {
   photos: readonly { image: LocalImage; crop: Crop }[] | readonly { pageKey: MediaKey; size: Size; crop: Crop }[];
   /** In Paper mode, the paper to add the pages to. Without it, a new paper is made. */
   paperId?: string;
+  /** The capture whose pages these are. This one takes over its unsaved review, and it is removed. */
+  replaces?: string;
   language: Language;
 }
 
@@ -69,6 +71,12 @@ export interface CaptureService {
    * are cut from the photos, one for each box or unboxed photo, and stay until then. Null while there are neither.
    */
   observeDrafts(id: string): Observable<Draft[] | null>;
+  /** Whether a question or page that still waits for this capture waits in vain. */
+  observeStranded(id: string): Observable<boolean>;
+  /** Reads a stranded question from its own picture, which costs no scan. */
+  processQuestion(questionId: string, language: Language): Promise<void>;
+  /** Restores a paper's stranded pages from their photos, for one scan. */
+  processPages(paperId: string, language: Language): Promise<void>;
   markReviewed(id: string): Promise<void>;
   /**
    * Queues a failed capture again, offline too, or ends a waiting one's back-off.

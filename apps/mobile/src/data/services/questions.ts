@@ -87,6 +87,8 @@ export interface QuestionService {
   edit(id: string, edit: QuestionEdit): Promise<void>;
   move(ids: readonly string[], subject: Subject): Promise<void>;
   remove(ids: readonly string[]): Promise<Undo>;
+  /** Turns a copy into a wrong attempt at the question that it repeats, which also takes its redos and its typing. */
+  countAsRepeat(copyId: string, questionId: string): Promise<void>;
   /** Resolves to the question with its new progress; null if it is gone. */
   recordAttempt(attempt: NewAttempt): Promise<Question | null>;
 }

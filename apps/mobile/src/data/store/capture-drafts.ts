@@ -122,6 +122,7 @@ export function draftsOf({ photos, pages, drafts }: Capture, isSaved: IsSaved): 
     const parts = drafts.filter(({ pageId }) => pageId === photo.id);
     const page = pages.find(({ id }) => id === photo.id);
     const { id } = wholePage(photo);
-    return page && isSaved(id) && !parts.some((part) => part.id === id) ? [joinedDraft(id, page, parts)] : parts;
+    if (!page || !isSaved(id) || parts.some((part) => part.id === id)) return parts;
+    return [joinedDraft(id, page, parts), ...(parts.some((part) => isSaved(part.id)) ? parts : [])];
   });
 }

@@ -1,4 +1,13 @@
-import type { Capture, CaptureFailure, CaptureRequest, Draft, Instant, Limit, MediaKey } from '@notebook/domain';
+import {
+  type Capture,
+  type CaptureFailure,
+  type CaptureRequest,
+  type Draft,
+  deletionsToSpend,
+  type Instant,
+  type Limit,
+  type MediaKey,
+} from '@notebook/domain';
 import { raisedRevisions } from './capture-drafts.ts';
 import type { Summariser } from './table.ts';
 
@@ -30,6 +39,9 @@ export interface CaptureSummary extends Pick<CaptureRow, 'id' | 'errand' | 'refu
   status: Capture['status'];
   onServer: boolean;
   paperId: string | null;
+  /** The paper whose pages it boxes. */
+  boxedPaperId: string | null;
+  deletionsToSpend: number | null;
   costsScan: boolean;
   restoredPages: number;
   tutorPending: boolean;
@@ -55,7 +67,7 @@ export function statusOf({ errand, failure, server }: CaptureRow): Capture['stat
 }
 
 export const captureSummariser: Summariser<CaptureRow, CaptureSummary> = {
-  version: 3,
+  version: 4,
   summarise(row) {
     const request = requestOf(row);
     const status = statusOf(row);
@@ -70,7 +82,9 @@ export const captureSummariser: Summariser<CaptureRow, CaptureSummary> = {
       status,
       onServer: row.server !== null,
       paperId: request?.mode === 'paper' ? request.paperId : null,
-      costsScan: request?.fromStoredPages === false,
+      boxedPaperId: request?.mode === 'mistake' ? request.paperId : null,
+      deletionsToSpend: request && deletionsToSpend(request),
+      costsScan: request !== null && !(request.fromStoredPages && request.mode === 'mistake'),
       restoredPages: row.server?.pages.length ?? 0,
       tutorPending: row.server?.tutorPending ?? false,
       revised: row.server ? raisedRevisions(row.server) : {},

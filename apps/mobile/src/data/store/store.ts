@@ -5,6 +5,7 @@ import type { DatabaseEngine } from '../../ports/database.ts';
 import { Chore } from '../support/chore.ts';
 import { type CaptureRow, type CaptureSummary, captureSummariser } from './capture-row.ts';
 import { Entries } from './entries.ts';
+import { type LocalState, openLocalState } from './local-state.ts';
 import { type PaperRow, type PaperSummary, paperSummariser } from './paper-row.ts';
 import { type QuestionEntry, type QuestionRow, questionSummariser } from './question-row.ts';
 import { collections } from './schemas.ts';
@@ -15,6 +16,7 @@ export interface Store {
   papers: Table<PaperRow, PaperSummary>;
   captures: Table<CaptureRow, CaptureSummary>;
   entries: Entries;
+  state: LocalState;
   /** Lets the writes in hand end first. */
   close(): Promise<void>;
 }
@@ -57,6 +59,7 @@ async function load(database: RxDatabase, lifetime: Subscription): Promise<Store
     papers,
     captures,
     entries,
+    state: await openLocalState(entries),
     async close() {
       await Promise.allSettled(saveSnapshots());
       await entries.settled();

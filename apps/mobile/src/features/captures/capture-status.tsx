@@ -7,6 +7,7 @@ import { useCommonStrings, useProblemStrings } from '../../i18n/index.ts';
 import { useNavigator } from '../../navigation/routes.ts';
 import { type Action, Banner, Button, Column, ProgressBar, Row, Text, useConfirm } from '../../ui/index.ts';
 import { ScanningTips } from '../scanner/tips.tsx';
+import { useStartScan } from '../scanner/use-start-scan.ts';
 import { progressOf } from './progress.ts';
 import { useCaptureStrings } from './strings.ts';
 import { useDeleteCapture } from './use-delete-capture.ts';
@@ -61,17 +62,43 @@ function Failure({ capture }: { capture: CaptureView }): ReactElement {
   const problem = useProblemStrings();
   const { captures } = useData();
   const remove = useDeleteCapture(capture);
+  // A paper of several photos has `SkipPage`.
+  const isUnreadable = capture.failure === 'nothing-readable' && !(capture.paperId && capture.photos.length > 1);
   return (
     <Column gap="sm">
       <Banner icon={CircleAlert} tone="wrong" message={problem(capture.failure!)} />
       {capture.paperId && <SkipPage capture={capture} paperId={capture.paperId} />}
-      {capture.failure === 'image-too-small' && <ScanningTips />}
+      {(isUnreadable || capture.failure === 'image-too-small') && <ScanningTips />}
       <Row wrap>
         <Button grow kind="danger" label={common('delete')} onPress={remove} />
-        <Button grow kind="secondary" label={common('retry')} onPress={() => captures.retry(capture.id)} />
+        {isUnreadable ? (
+          <PastUnreadable capture={capture} />
+        ) : (
+          <Button grow kind="secondary" label={common('retry')} onPress={() => captures.retry(capture.id)} />
+        )}
       </Row>
     </Column>
   );
+}
+
+/** Trying again cannot help: an only photo is taken anew, and one among several is left out. */
+function PastUnreadable({
+  capture: { id, mode, paperId, photos, failedPhotoId },
+}: {
+  capture: CaptureView;
+}): ReactElement {
+  const t = useCaptureStrings();
+  const startScan = useStartScan();
+  const { captures, papers } = useData();
+  async function retake(): Promise<void> {
+    const paper = papers.all.value.find((each) => each.id === paperId);
+    if (paper?.pages.some(({ captureId }) => captureId !== id)) startScan({ paperId: paper.id });
+    else startScan({ mode }, 'replace');
+    await captures.remove(id);
+  }
+  const number = photos.findIndex((photo) => photo.id === failedPhotoId) + 1;
+  const skip = { label: t('skipPhoto', { number }), onPress: () => captures.retry(id) };
+  return <Button grow kind="secondary" {...(photos.length > 1 ? skip : { label: t('retake'), onPress: retake })} />;
 }
 
 /** Offered where the failed photo holds up other pages of its paper. */

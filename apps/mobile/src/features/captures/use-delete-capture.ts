@@ -2,7 +2,6 @@ import { type CaptureView, useData } from '../../data/index.ts';
 import { useCommonStrings } from '../../i18n/index.ts';
 import { useNavigator } from '../../navigation/routes.ts';
 import { useConfirm } from '../../ui/index.ts';
-import { reviewKey } from '../review/review-state.ts';
 import { useCaptureStrings } from './strings.ts';
 
 /** Asks first, since this cannot be undone. It leaves the screen, unless that shows the capture's paper. */
@@ -11,12 +10,11 @@ export function useDeleteCapture({ id, paperId }: CaptureView): () => Promise<vo
   const common = useCommonStrings();
   const confirm = useConfirm();
   const navigator = useNavigator();
-  const { captures, localState } = useData();
+  const { captures } = useData();
   return async () => {
     const body = t(paperId ? 'deletePagesBody' : 'deleteBody');
     if (!(await confirm({ title: t('deleteTitle'), body, confirmLabel: common('delete'), danger: true }))) return;
     await captures.remove(id);
     if (!paperId) navigator.goBack();
-    await localState.set(reviewKey(id), undefined);
   };
 }

@@ -36,16 +36,18 @@ export function BoxQuestionsScreen({ route }: ScreenProps<'BoxQuestions'>): Reac
     if (left.questions === 0) return navigator.navigate('Paywall', { reason: 'questions' });
     const all = pages.map(({ pageKey, size }, at) => ({ pageKey, size, crop: crops[at]! }));
     const boxed = all.filter(({ crop }) => crop.boxes.length > 0);
+    const chosen = boxed.length > 0 ? boxed : [all[index]!];
     await captures.submit({
       id: captureId,
       mode: 'mistake',
       language,
-      photos: boxed.length > 0 ? boxed : [all[index]!],
+      // The capture that is replaced goes, so none of its pages may be left behind.
+      photos: replacesCaptureId ? all : chosen,
+      replaces: replacesCaptureId,
     });
     release();
-    if (!replacesCaptureId) return navigator.replace('Capture', { captureId });
-    await captures.markReviewed(replacesCaptureId);
-    navigator.popTo('Capture', { captureId });
+    if (replacesCaptureId) navigator.popTo('Capture', { captureId });
+    else navigator.replace('Capture', { captureId });
   }
 
   return (

@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column, space } from '../../ui/index.ts';
 import { RecentCaptures } from '../captures/recent-captures.tsx';
+import { LateRepeats } from '../review/late-repeats.tsx';
+import { UnfinishedBanner } from '../scanner/unfinished-banner.tsx';
 import type { SubjectTab } from './listing.ts';
 import { StandingBanner } from './standing-banner.tsx';
 import { TodayCard } from './today-card.tsx';
@@ -19,6 +21,8 @@ export function NotebookHead({ tab, counted = true }: NotebookHeadProps): ReactE
       <Column gap="sm" style={styles.inset}>
         {counted && <TodayCard tab={tab} />}
         {tab === 'all' && <StandingBanner />}
+        {tab === 'all' && <UnfinishedBanner />}
+        {tab === 'all' && <LateRepeats />}
       </Column>
       {tab === 'all' && <RecentCaptures />}
     </Column>

@@ -26,6 +26,7 @@ import {
   Text,
   useUndoToast,
 } from '../../ui/index.ts';
+import { AwaitedCapture } from '../captures/awaited-capture.tsx';
 import { answerOf } from '../question/answer.ts';
 import { AnswerView, Passage } from '../question/answer-view.tsx';
 import { hasHandwriting, textMayTell } from '../question/face.ts';
@@ -51,7 +52,8 @@ function Detail({ question }: { question: Question }): ReactElement {
   const common = useCommonStrings();
   const navigator = useNavigator();
   const offerUndo = useUndoToast();
-  const { questions } = useData();
+  const language = useLanguage();
+  const { questions, captures } = useData();
   const [revealed, setRevealed] = useState(false);
   const hasSimilar = useHasSimilar(question.text);
   const questionId = question.id;
@@ -79,6 +81,9 @@ function Detail({ question }: { question: Question }): ReactElement {
         <Button label={notebook('redo')} onPress={() => navigator.navigate('Redo', { questionIds: [questionId] })} />
       }
     >
+      {question.draftRevision === 0 && (
+        <AwaitedCapture id={question.captureId} onProcess={() => captures.processQuestion(questionId, language)} />
+      )}
       <Classification question={question} />
       <QuestionCard question={question} withText={revealed || !textMayTell(question)} />
       {revealed && <AnswerCard question={question} />}

@@ -5,6 +5,7 @@ import { type QuestionSummary, useQuestions, useToday } from '../../data/index.t
 import { useFormatDay } from '../../i18n/index.ts';
 import { useNavigator } from '../../navigation/routes.ts';
 import { Button, Row, RuledCard, Text } from '../../ui/index.ts';
+import { sessionId } from '../redo/session.ts';
 import { useInterruptedRedo } from '../redo/use-interrupted-redo.ts';
 import { type SubjectTab, underTab } from './listing.ts';
 import { useStrings } from './strings.ts';
@@ -20,7 +21,7 @@ export function TodayCard({ tab }: { tab: SubjectTab }): ReactElement {
   const interrupted = useInterruptedRedo(questions);
 
   function hint(): string {
-    if (interrupted) return t('stoppedAt', interrupted);
+    if (interrupted) return t('stoppedAt', { number: interrupted.at + 1, total: interrupted.turns.length });
     if (due.length > MAX_SESSION_QUESTIONS) return t('inRounds', { count: MAX_SESSION_QUESTIONS });
     if (due.length > 0) return t('overdueFirst');
     return questions.length > 0 ? t('nextRedo', { day: formatDay(soonestDue(questions), today) }) : t('nothingToRedo');
@@ -30,7 +31,10 @@ export function TodayCard({ tab }: { tab: SubjectTab }): ReactElement {
     label: t('startRedo'),
     onPress: () => navigator.navigate('Redo', { questionIds: due.map(({ id }) => id) }),
   };
-  const resume = { label: t('continueRedo'), onPress: () => navigator.navigate('Redo') };
+  const resume = interrupted && {
+    label: t('continueRedo'),
+    onPress: () => navigator.navigate('Redo', { resumeId: sessionId(interrupted) }),
+  };
   return (
     <RuledCard>
       <Row wrap>
@@ -45,7 +49,7 @@ export function TodayCard({ tab }: { tab: SubjectTab }): ReactElement {
             {hint()}
           </Text>
         </View>
-        {(interrupted || due.length > 0) && <Button {...(interrupted ? resume : start)} style={styles.button} />}
+        {(interrupted || due.length > 0) && <Button {...(resume ?? start)} style={styles.button} />}
       </Row>
     </RuledCard>
   );

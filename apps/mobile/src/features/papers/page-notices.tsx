@@ -2,24 +2,27 @@ import type { Paper, PaperPage } from '@notebook/domain';
 import Columns2 from 'lucide-react-native/icons/columns-2';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useCapture, useData } from '../../data/index.ts';
+import { scanKey, useData, useLocalState } from '../../data/index.ts';
+import { useLanguage } from '../../i18n/index.ts';
 import { Banner, space } from '../../ui/index.ts';
-import { CaptureStatus } from '../captures/capture-status.tsx';
+import { AwaitedCapture } from '../captures/awaited-capture.tsx';
+import { UnfinishedBanner } from '../scanner/unfinished-banner.tsx';
 import { useStrings } from './strings.ts';
 
 /** How the pages that are still to be restored are getting on, or else how the shown spread will be printed. */
 export function PageNotices({ paper, page }: { paper: Paper; page: PaperPage }): ReactElement | null {
   const t = useStrings();
-  const { papers } = useData();
+  const language = useLanguage();
+  const { papers, captures } = useData();
   const waiting = [page, ...paper.pages].find(({ restoredPageKey }) => !restoredPageKey);
-  const capture = useCapture((waiting ?? page).captureId);
+  const [unfinished] = useLocalState(scanKey(paper.id));
   const { id, split, gutter } = page;
-  if (!(waiting ? capture : gutter)) return null;
+  if (!waiting && !gutter && !unfinished) return null;
   return (
     <ScrollView tabIndex={0} style={styles.notices} contentContainerStyle={styles.content}>
-      {waiting && capture ? (
-        <CaptureStatus capture={capture} />
-      ) : (
+      <UnfinishedBanner paperId={paper.id} />
+      {waiting && <AwaitedCapture id={waiting.captureId} onProcess={() => captures.processPages(paper.id, language)} />}
+      {!waiting && gutter !== null && (
         <Banner
           icon={Columns2}
           tone="accent"

@@ -14,7 +14,7 @@ export function RedoScreen({ route }: ScreenProps<'Redo'>): ReactElement {
   const t = useRedoStrings();
   const common = useCommonStrings();
   const navigator = useNavigator();
-  const redoing = useRedoSession(route.params?.questionIds);
+  const redoing = useRedoSession(route.params);
   const { turns, at } = redoing.session;
   const turn = turns[at];
   if (turn) return <CurrentTurn key={turn.attemptId} turn={turn} redoing={redoing} />;

@@ -18,6 +18,33 @@ export interface RedoSession {
 
 export const SESSION_KEY = 'redo-session.1';
 
+/** The session that was interrupted last, with those before it. */
+export interface KeptSessions extends RedoSession {
+  earlier?: RedoSession[];
+}
+
+export function sessionId({ turns }: RedoSession): string | undefined {
+  return turns[0]?.attemptId;
+}
+
+/** Latest first. */
+export function sessionsIn(kept: KeptSessions | undefined): RedoSession[] {
+  return kept ? [{ turns: kept.turns, at: kept.at }, ...(kept.earlier ?? [])] : [];
+}
+
+/** A session is kept until each question that it has left has been judged, there or in another. */
+export function withSession(kept: KeptSessions | undefined, session: RedoSession): KeptSessions | undefined {
+  const judged = new Set(session.turns.filter(isJudged).map(({ questionId }) => questionId));
+  const others = sessionsIn(kept)
+    .filter((other) => sessionId(other) !== sessionId(session))
+    .map(({ turns, at }) => ({
+      at,
+      turns: turns.filter((turn, index) => index < at || isJudged(turn) || !judged.has(turn.questionId)),
+    }));
+  const [latest, ...earlier] = [session, ...others].filter((each) => turnsLeft(each).length > 0);
+  return latest && { ...latest, earlier };
+}
+
 type Schedulable = Pick<Question, 'id' | 'nextDue' | 'createdAt'>;
 
 export function mostOverdueFirst<Item extends Schedulable>(questions: readonly Item[]): Item[] {

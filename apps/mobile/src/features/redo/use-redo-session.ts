@@ -1,13 +1,13 @@
 import { useMemo, useRef, useState } from 'react';
 import { newId, type QuestionSummary, useData, useQuestions, useToday } from '../../data/index.ts';
 import { useDescribeError } from '../../i18n/index.ts';
+import type { ScreenParams } from '../../navigation/routes.ts';
 import { useToast } from '../../ui/index.ts';
-import { type RedoSession, SESSION_KEY, startSession, turnsLeft } from './session.ts';
-import { useInterruptedRedo } from './use-interrupted-redo.ts';
+import { type RedoSession, SESSION_KEY, sessionId, sessionsIn, startSession, withSession } from './session.ts';
 
 export interface Redoing {
   session: RedoSession;
-  /** False for a single question, which must not take the place of an interrupted session. */
+  /** False for a single question, which leaves nothing to come back to. */
   resumable: boolean;
   /** What was asked for, or is due, and has had no turn since the screen opened. */
   unasked: readonly QuestionSummary[];
@@ -15,22 +15,22 @@ export interface Redoing {
   startRound(questions: readonly QuestionSummary[]): void;
 }
 
-/** With no ids it takes up the interrupted session, or else what is due. */
-export function useRedoSession(questionIds: readonly string[] | undefined): Redoing {
+/** Takes up an interrupted session, or starts one on the questions named, or else on those that are due. */
+export function useRedoSession({ questionIds, resumeId }: ScreenParams['Redo'] = {}): Redoing {
   const { localState } = useData();
   const toast = useToast();
   const describe = useDescribeError();
   const today = useToday();
   const all = useQuestions();
-  const interrupted = useInterruptedRedo(all) !== null;
   const pool = useMemo(() => {
     const wanted = questionIds && new Set(questionIds);
     return all.filter(({ id, nextDue }) => (wanted ? wanted.has(id) : nextDue <= today));
   }, [all, questionIds, today]);
 
   const resumable = questionIds?.length !== 1;
-  const [session, setSession] = useState(() =>
-    interrupted && !questionIds ? localState.get<RedoSession>(SESSION_KEY)! : startSession(pool, newId),
+  const [session, setSession] = useState(
+    () =>
+      sessionsIn(localState.get(SESSION_KEY)).find((kept) => sessionId(kept) === resumeId) ?? startSession(pool, newId),
   );
   const [earlier, setEarlier] = useState<RedoSession[]>([]);
   const latest = useRef(session);
@@ -50,7 +50,7 @@ export function useRedoSession(questionIds: readonly string[] | undefined): Redo
       show(next);
       if (!resumable) return;
       localState
-        .set(SESSION_KEY, turnsLeft(next).length > 0 ? next : undefined)
+        .set(SESSION_KEY, withSession(localState.get(SESSION_KEY), next))
         .catch((error: unknown) => toast({ message: describe(error) }));
     },
     startRound(questions) {

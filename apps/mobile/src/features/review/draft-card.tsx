@@ -4,6 +4,7 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Eraser from 'lucide-react-native/icons/eraser';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { ReviewedDraft } from '../../data/index.ts';
 import { useCommonStrings, useLanguage } from '../../i18n/index.ts';
 import { blankOf, Picture, plainPicture, readingWidth } from '../../pictures/index.ts';
 import { MathText } from '../../typeset/index.ts';
@@ -28,7 +29,6 @@ import { AnswerLines } from '../question/answer-lines.tsx';
 import { AnswerSourceTag } from '../question/answer-source.tsx';
 import { QuestionForm, type QuestionFormValue } from '../question/question-form.tsx';
 import { useQuestionStrings } from '../question/strings.ts';
-import type { ReviewedDraft } from './review-state.ts';
 import { useReviewStrings } from './strings.ts';
 
 const VIEWS = ['blank', 'original'] as const;

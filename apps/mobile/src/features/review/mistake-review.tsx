@@ -5,7 +5,7 @@ import SquareDashed from 'lucide-react-native/icons/square-dashed';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { type CaptureView, useData } from '../../data/index.ts';
+import { type CaptureView, isEdited, reviewOf, useData, withChange, withoutSaved } from '../../data/index.ts';
 import { useCommonStrings } from '../../i18n/index.ts';
 import { useNavigator } from '../../navigation/routes.ts';
 import { StoredImage } from '../../pictures/index.ts';
@@ -16,7 +16,6 @@ import { useDeleteCapture } from '../captures/use-delete-capture.ts';
 import { useQuestionStrings } from '../question/strings.ts';
 import { DraftCard } from './draft-card.tsx';
 import { type Choice, OtherChoices, PageChoices } from './page-choices.tsx';
-import { reviewOf, withChange, withoutSaved } from './review-state.ts';
 import { useReviewStrings } from './strings.ts';
 import { useAddToNotebook } from './use-add-to-notebook.tsx';
 import { useReviewState } from './use-review-state.ts';
@@ -30,20 +29,18 @@ export function MistakeReview({ capture, drafts }: { capture: CaptureView; draft
   const { questions, captures } = useData();
   const remove = useDeleteCapture(capture);
   const [state, update] = useReviewState(capture.id);
+  const reviewed = reviewOf(state, drafts);
   const { questionIds, add, offer } = useAddToNotebook(
     capture.id,
-    drafts.map(({ id }) => id),
+    reviewed.map(({ draft }) => draft.id),
   );
 
-  const choices = drafts.map(
-    (draft, index): Choice => ({
-      ...reviewOf(state, drafts, draft),
-      number: index + 1,
-      questionId: questionIds.get(draft.id),
-    }),
+  const choices = reviewed.map(
+    (each, index): Choice => ({ ...each, number: index + 1, questionId: questionIds.get(each.draft.id) }),
   );
   const unsaved = choices.filter(({ chosen, questionId }) => chosen && !questionId);
-  const onPage = (among: Choice[], pageId: string): Choice[] => among.filter(({ draft }) => draft.pageId === pageId);
+  const onPage = (among: Choice[], pageId: string): Choice[] =>
+    among.filter(({ draft }) => draft.pageId === pageId && drafts.includes(draft));
   const proposedPages = capture.pages.filter(
     ({ id }) =>
       onPage(choices, id).length > 1 && capture.photos.some((photo) => photo.id === id && photo.boxes.length === 0),
@@ -79,10 +76,11 @@ export function MistakeReview({ capture, drafts }: { capture: CaptureView; draft
   }
 
   function boxAgain(): void {
+    const wanted = choices.filter((choice) => !choice.questionId && (choice.chosen || isEdited(choice)));
     const pages = capture.pages.map(({ id, pageKey, size }) => ({
       pageKey,
       size,
-      boxes: onPage(unsaved, id).map(({ draft }) => draft.box),
+      boxes: onPage(wanted, id).map(({ draft }) => draft.box),
     }));
     navigator.navigate('BoxQuestions', { pages, replacesCaptureId: capture.id });
   }
@@ -113,7 +111,7 @@ export function MistakeReview({ capture, drafts }: { capture: CaptureView; draft
       ))}
       {listed.map((choice) => {
         const { draft, number, questionId } = choice;
-        const title = t('question', { number, total: drafts.length });
+        const title = t('question', { number, total: choices.length });
         return questionId ? (
           <Card key={draft.id} flush>
             <ListRow
@@ -134,7 +132,7 @@ export function MistakeReview({ capture, drafts }: { capture: CaptureView; draft
           <DraftCard
             key={draft.id}
             review={choice}
-            title={drafts.length > 1 || !choice.chosen ? title : null}
+            title={choices.length > 1 || !choice.chosen ? title : null}
             onChange={(what) => change(draft, what)}
             onTouchUp={() => navigator.navigate('TouchUp', { captureId: capture.id, draftId: draft.id })}
           />

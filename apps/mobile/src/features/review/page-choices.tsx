@@ -1,10 +1,10 @@
 import type { RestoredPage } from '@notebook/domain';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
+import type { ReviewedDraft } from '../../data/index.ts';
 import { Picture, placeOn, plainPicture } from '../../pictures/index.ts';
 import { MathText } from '../../typeset/index.ts';
 import { Card, layout, onPaper, SchemeContext, Section, space, Tick, Touchable } from '../../ui/index.ts';
-import type { ReviewedDraft } from './review-state.ts';
 import { useReviewStrings } from './strings.ts';
 
 export interface Choice extends ReviewedDraft {

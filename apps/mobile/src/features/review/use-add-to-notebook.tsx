@@ -1,10 +1,9 @@
 import { MAX, type QuestionEdit } from '@notebook/domain';
 import { sameQuestionAs } from '@notebook/marking';
 import { type ReactElement, useState } from 'react';
-import { derivedId, useData, useSavedIds } from '../../data/index.ts';
+import { carriedOver, derivedId, useData, useSavedIds } from '../../data/index.ts';
 import { useNavigator } from '../../navigation/routes.ts';
 import { useToast } from '../../ui/index.ts';
-import { carriedOver } from './review-state.ts';
 import { useReviewStrings } from './strings.ts';
 import { useReviewState } from './use-review-state.ts';
 import { type Repeat, WrongAgainSheet } from './wrong-again-sheet.tsx';

@@ -1,5 +1,4 @@
-import { useData, useLocalState } from '../../data/index.ts';
-import { type ReviewState, reviewKey } from './review-state.ts';
+import { type ReviewState, reviewKey, useData, useLocalState } from '../../data/index.ts';
 
 type Update = (change: (state: ReviewState) => ReviewState | undefined) => Promise<void>;
 

@@ -1,9 +1,10 @@
 import { CAPTURE_MODES, MAX } from '@notebook/domain';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
-import { Image } from 'react-native';
+import { View } from 'react-native';
 import { useStanding } from '../../data/index.ts';
 import { useCommonStrings, useProblemStrings } from '../../i18n/index.ts';
+import { StoredImage } from '../../pictures/index.ts';
 import {
   Icon,
   layout,
@@ -25,7 +26,7 @@ export function CameraStep({ scan }: { scan: Scan }): ReactElement {
   const problem = useProblemStrings();
   const { premium, left } = useStanding();
   const { mode, setMode, shots, limit, room } = scan;
-  useDiscardGuard(shots.length > 0, t('discard', { count: shots.length }));
+  useDiscardGuard(shots.length > 0, t('discard', { count: shots.length }), scan.discard);
   const warning = limit ? problem(`limit-${limit}`) : room <= 0 && t('full', { count: MAX.pages });
   return (
     <CameraScreen
@@ -68,7 +69,9 @@ function NextButton({ scan: { shots, adding, showCrop } }: { scan: Scan }): Reac
       onPress={() => showCrop(0)}
       style={[layout.row, styles.next]}
     >
-      <Image aria-hidden source={{ uri: shots.at(-1)!.image.uri }} style={styles.thumbnail} />
+      <View aria-hidden>
+        <StoredImage mediaKey={shots.at(-1)!.imageKey} label="" fit="cover" style={styles.thumbnail} />
+      </View>
       <Text strong tabular tone="onAccent" maxFontSizeMultiplier={1.2} style={styles.count}>
         {shots.length}
       </Text>

@@ -1,8 +1,9 @@
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
-import { Image, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useStepBack } from '../../navigation/use-step-back.ts';
+import { StoredImage } from '../../pictures/index.ts';
 import { Button, IconButton, Pager, Screen, Tool, useUndoToast } from '../../ui/index.ts';
 import { CropEditor } from '../crop/crop-editor.tsx';
 import { useCropStrings } from '../crop/strings.ts';
@@ -15,7 +16,7 @@ export function CropStep({ scan, index }: { scan: Scan; index: number }): ReactE
   const undoToast = useUndoToast();
   useStepBack(() => scan.showCrop(null));
   const shot = scan.shots[index]!;
-  const { image, found } = shot;
+  const { imageKey, size, found } = shot;
   return (
     <Screen
       title={t('title')}
@@ -24,7 +25,7 @@ export function CropStep({ scan, index }: { scan: Scan; index: number }): ReactE
         <IconButton
           icon={Trash}
           label={t('removePhoto')}
-          onPress={() => undoToast(t('photoRemoved'), scan.remove(index))}
+          onPress={() => undoToast(t('photoRemoved'), ...scan.remove(index))}
         />
       }
       footer={
@@ -36,17 +37,11 @@ export function CropStep({ scan, index }: { scan: Scan; index: number }): ReactE
       }
     >
       <CropEditor
-        photoId={image.uri}
+        photoId={imageKey}
         photo={
-          <Image
-            accessible
-            aria-label={t('photo', { number: index + 1 })}
-            source={{ uri: image.uri }}
-            fadeDuration={0}
-            style={StyleSheet.absoluteFill}
-          />
+          <StoredImage mediaKey={imageKey} label={t('photo', { number: index + 1 })} style={StyleSheet.absoluteFill} />
         }
-        size={image.size}
+        size={size}
         crop={cropIn(scan.mode, shot)}
         found={found}
         tasks={scan.mode === 'mistake' ? ['boxes', 'corners'] : ['corners']}

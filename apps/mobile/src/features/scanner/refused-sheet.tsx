@@ -5,16 +5,29 @@ import { useStrings } from './strings.ts';
 import { ScanningTips } from './tips.tsx';
 import type { Refused } from './use-scan.ts';
 
-export function RefusedSheet({ refusals, among, onClose }: Refused & { onClose(): void }): ReactElement {
+interface RefusedSheetProps extends Refused {
+  onClose(): void;
+  onKeep(): void;
+}
+
+export function RefusedSheet({ refusals, among, onClose, onKeep }: RefusedSheetProps): ReactElement {
   const t = useStrings();
   const problem = useProblemStrings();
   const failures = [...new Set(refusals.map(({ failure }) => failure))];
+  const flawed = refusals.some(({ shot }) => shot);
   return (
     <BottomSheet
       open
-      title={among === 1 ? t('refusedOnly') : t('refusedSome', { refused: refusals.length, among })}
+      title={
+        among === 1 ? t(flawed ? 'flawedOnly' : 'refusedOnly') : t('refusedSome', { refused: refusals.length, among })
+      }
       onClose={onClose}
-      footer={<Button label={t('understood')} onPress={onClose} />}
+      footer={
+        <>
+          <Button label={t(flawed ? 'retake' : 'understood')} onPress={onClose} />
+          {flawed && <Button kind="quiet" label={t('useAnyway')} onPress={onKeep} />}
+        </>
+      }
     >
       {failures.map((failure) => {
         const positions = refusals.filter((refusal) => refusal.failure === failure).map(({ position }) => position);
@@ -29,7 +42,7 @@ export function RefusedSheet({ refusals, among, onClose }: Refused & { onClose()
           </Column>
         );
       })}
-      {failures.includes('image-too-small') && <ScanningTips />}
+      {(flawed || failures.includes('image-too-small')) && <ScanningTips />}
     </BottomSheet>
   );
 }

@@ -12,7 +12,7 @@ export function ScannerScreen({ route }: ScreenProps<'Scanner'>): ReactElement {
   return (
     <SchemeContext value="dark">
       {scan.cropping === null ? <CameraStep scan={scan} /> : <CropStep scan={scan} index={scan.cropping} />}
-      {scan.refused && <RefusedSheet {...scan.refused} onClose={scan.dismissRefused} />}
+      {scan.refused && <RefusedSheet {...scan.refused} onClose={scan.dismissRefused} onKeep={scan.keepFlawed} />}
     </SchemeContext>
   );
 }

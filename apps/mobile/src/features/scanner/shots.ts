@@ -8,37 +8,35 @@ import {
   PhotoError,
   type Quad,
   type Size,
-  WHOLE_FRAME,
 } from '@notebook/domain';
-import { findPage, isLongScreenshot, pagesOfScreenshot } from '@notebook/domain/page-finder';
+import { findPage, flawOf, isLongScreenshot, type PhotoFlaw, pagesOfScreenshot } from '@notebook/domain/page-finder';
+import type { Shot } from '../../data/index.ts';
 import type { Images, LocalImage } from '../../ports/index.ts';
 
-export interface Shot {
-  image: LocalImage;
-  crop: Crop;
+export interface Photo extends LocalImage {
   /** Where the page finder saw the page. */
   found: Quad | null;
+  flaw: PhotoFlaw | null;
 }
 
 export interface Refusal {
   /** From 1, in the order chosen. */
   position: number;
-  failure: CaptureFailure;
-}
-
-function shotOf(image: LocalImage, found: Quad | null): Shot {
-  return { image, found, crop: { corners: found ?? WHOLE_FRAME, rotation: 0, boxes: [] } };
+  failure: CaptureFailure | PhotoFlaw;
+  /** Set for a flaw, which the user may overrule. */
+  shot?: Shot;
 }
 
 /** Shrunk whole, a long screenshot would be too narrow to read. */
-async function slicesOf(images: Images, uri: string, size: Size): Promise<Shot[]> {
+async function slicesOf(images: Images, uri: string, size: Size): Promise<Photo[]> {
   const pages = await pagesOfScreenshot(size, async (box) => images.greyGrid((await images.cut(uri, { box })).uri));
-  const shots: Shot[] = [];
-  for (const box of pages) shots.push(shotOf(await images.cut(uri, { box, longestSidePx: PHOTO.longestSidePx }), null));
-  return shots;
+  const photos: Photo[] = [];
+  for (const box of pages)
+    photos.push({ ...(await images.cut(uri, { box, longestSidePx: PHOTO.longestSidePx })), found: null, flaw: null });
+  return photos;
 }
 
-async function shotsOf(images: Images, uri: string): Promise<Shot[]> {
+async function photosOf(images: Images, uri: string): Promise<Photo[]> {
   const size = await images.measure(uri);
   const { width, height } = size;
   if (Math.min(width, height) < PHOTO.minShortSidePx) {
@@ -49,20 +47,28 @@ async function shotsOf(images: Images, uri: string): Promise<Shot[]> {
     return slicesOf(images, uri, size);
   }
   const image = await images.compress(uri);
-  return [shotOf(image, findPage(await images.greyGrid(image.uri)))];
+  const grid = await images.greyGrid(image.uri);
+  const flaw = await flawOf(grid, async (box) => images.greyGrid((await images.cut(image.uri, { box })).uri));
+  return [{ ...image, found: findPage(grid), flaw }];
 }
 
 /** One at a time, since a decoded photo is large. A photo that is refused costs none of the others. */
 export async function prepareShots(
   images: Images,
   uris: readonly string[],
-  onShots: (shots: Shot[]) => void,
+  keep: (photo: Photo) => Promise<Shot>,
 ): Promise<Refusal[]> {
   const refusals: Refusal[] = [];
   for (const [index, uri] of uris.entries()) {
-    await shotsOf(images, uri).then(onShots, (error: unknown) => {
-      refusals.push({ position: index + 1, failure: error instanceof PhotoError ? error.failure : 'not-an-image' });
+    const position = index + 1;
+    const photos = await photosOf(images, uri).catch((error: unknown) => {
+      refusals.push({ position, failure: error instanceof PhotoError ? error.failure : 'not-an-image' });
+      return [];
     });
+    for (const photo of photos) {
+      const shot = await keep(photo);
+      if (photo.flaw) refusals.push({ position, failure: photo.flaw, shot });
+    }
   }
   return refusals;
 }

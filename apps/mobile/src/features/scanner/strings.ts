@@ -37,6 +37,12 @@ export const useStrings = defineStrings('scanner', {
     positions_one: 'Photo {{positions}}',
     separator: ', ',
     understood: 'OK',
+    flawedOnly: 'This photo looks unreadable',
+    retake: 'Retake',
+    useAnyway: 'Use anyway',
+    unfinished: '{{count}} photos have not been confirmed yet.',
+    unfinished_one: 'A photo has not been confirmed yet.',
+    resume: 'Resume',
   },
   zh: {
     addPages: '添加页面',
@@ -70,5 +76,10 @@ export const useStrings = defineStrings('scanner', {
     positions: '第 {{positions}} 张',
     separator: '、',
     understood: '知道了',
+    flawedOnly: '这张照片可能无法识别',
+    retake: '重拍',
+    useAnyway: '仍然使用',
+    unfinished: '还有 {{count}} 张照片没有确认。',
+    resume: '去确认',
   },
 });

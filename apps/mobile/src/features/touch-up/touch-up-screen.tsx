@@ -1,41 +1,52 @@
+import { canvasOf, moveStrokes } from '@notebook/domain';
 import ImageOff from 'lucide-react-native/icons/image-off';
-import type { ReactElement } from 'react';
-import { useData, useDrafts, usePaper, useQuestion } from '../../data/index.ts';
+import { type ReactElement, useState } from 'react';
+import { reviewOf, useData, useDrafts, usePaper, useQuestion, withChange } from '../../data/index.ts';
 import { useProblemStrings } from '../../i18n/index.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
 import { blankOf, restoredOf } from '../../pictures/index.ts';
 import { EmptyState, LoadingState, Screen } from '../../ui/index.ts';
-import { reviewOf, withChange } from '../review/review-state.ts';
 import { useReviewState } from '../review/use-review-state.ts';
 import { useStrings } from './strings.ts';
 import { TouchUpEditor } from './touch-up-editor.tsx';
 
-/** Each editor is keyed by its image: strokes drawn on a photo do not fit the flattened page that replaces it. */
 export function TouchUpScreen({ route: { params } }: ScreenProps<'TouchUp'>): ReactElement {
   if ('questionId' in params) return <OnQuestion {...params} />;
   return 'paperId' in params ? <OnPage {...params} /> : <OnDraft {...params} />;
 }
 
+/** The editor stays on the picture that it opened with, though the server's may arrive meanwhile. */
+function useFirst<Value>(value: Value | null | undefined): Value | undefined {
+  const [first, setFirst] = useState(value ?? undefined);
+  if (value && !first) setFirst(value);
+  return first;
+}
+
 function OnQuestion({ questionId }: { questionId: string }): ReactElement {
   const { questions } = useData();
   const question = useQuestion(questionId);
-  if (!question) return <Absent loading={question === undefined} />;
-  const source = blankOf(question);
+  const shown = useFirst(question);
+  if (!question || !shown) return <Absent loading={question !== null} />;
   return (
-    <TouchUpEditor key={source.key} source={source} onSave={(strokes) => questions.edit(questionId, { strokes })} />
+    <TouchUpEditor
+      source={blankOf(shown)}
+      onSave={(drawn) =>
+        questions.edit(questionId, { strokes: moveStrokes(drawn, canvasOf(shown), canvasOf(question)) })
+      }
+    />
   );
 }
 
 function OnPage({ paperId, pageId }: { paperId: string; pageId: string }): ReactElement {
   const { papers } = useData();
   const page = usePaper(paperId)?.pages.find(({ id }) => id === pageId);
-  if (!page) return <Absent loading={false} />;
+  const shown = useFirst(page);
+  if (!page || !shown) return <Absent loading={false} />;
   return (
     <TouchUpEditor
-      key={page.pageKey}
-      source={restoredOf(page)}
-      rotation={page.rotation}
-      onSave={(strokes) => papers.editPage(paperId, pageId, { strokes })}
+      source={restoredOf(shown)}
+      rotation={shown.rotation}
+      onSave={(drawn) => papers.editPage(paperId, pageId, { strokes: moveStrokes(drawn, shown, page) })}
     />
   );
 }
@@ -43,14 +54,12 @@ function OnPage({ paperId, pageId }: { paperId: string; pageId: string }): React
 function OnDraft({ captureId, draftId }: { captureId: string; draftId: string }): ReactElement {
   const drafts = useDrafts(captureId);
   const [state, update] = useReviewState(captureId);
-  const draft = drafts?.find(({ id }) => id === draftId);
-  if (!drafts || !draft) return <Absent loading={!drafts} />;
-  const source = blankOf({ ...draft.images, strokes: reviewOf(state, drafts, draft).edit.strokes });
+  const shown = useFirst(drafts && reviewOf(state, drafts).find(({ draft }) => draft.id === draftId));
+  if (!shown) return <Absent loading={!drafts} />;
   return (
     <TouchUpEditor
-      key={source.key}
-      source={source}
-      onSave={(strokes) => update((before) => withChange(before, drafts, draft, { edit: { strokes } }))}
+      source={blankOf({ ...shown.draft.images, strokes: shown.edit.strokes })}
+      onSave={(strokes) => update((before) => withChange(before, drafts ?? [], shown.draft, { edit: { strokes } }))}
     />
   );
 }

@@ -1,0 +1,61 @@
+import { cornersOf } from '@notebook/domain';
+import { expect, test } from 'vitest';
+import { reviewOf, withChange, withoutSaved } from '../../src/data/captures/review.ts';
+import { carriedOver } from '../../src/data/questions/repeats.ts';
+
+/** A band across a square photo. */
+const draft = (id, y = 0, height = 0.25, more = {}) => ({
+  id,
+  pageId: 'page',
+  preselected: false,
+  revision: 1,
+  images: { place: cornersOf({ x: 0, y, width: 1, height }), imageSize: { width: 800, height: 800 * height } },
+  ...more,
+});
+const whole = draft('whole', 0, 1, { preselected: true, revision: 0 });
+const dab = (y) => [{ tool: 'erase', radius: 0.01, points: [{ x: 0.5, y }] }];
+const editsOf = (state, drafts) => reviewOf(state, drafts).map(({ draft: { id }, edit }) => [id, edit]);
+
+test('only what was changed is kept, so a tutor’s later text fills the other fields', () => {
+  const first = draft('a');
+  const typed = withChange({}, [first], first, { edit: { correctAnswer: 'B' } });
+  const state = withChange(typed, [first], first, { edit: { strokes: dab(0.5) } });
+  expect(editsOf(JSON.parse(JSON.stringify(state)), [{ ...first, revision: 2 }])).toEqual([
+    ['a', { correctAnswer: 'B', strokes: dab(0.5) }],
+  ]);
+});
+
+test('what was typed on a waiting photo stays a draft of its own when several questions are found on it', () => {
+  const found = [draft('a'), draft('b', 0.5, 0.25, { preselected: true })];
+  const typed = withChange({}, [whole], whole, { edit: { text: '第11题' } });
+  const state = withChange(typed, found, found[1], { edit: { note: 'b' } });
+  expect(editsOf(state, found)).toEqual([
+    ['whole', { text: '第11题' }],
+    ['a', {}],
+    ['b', { note: 'b' }],
+  ]);
+});
+
+test('it passes to the only question found, with strokes that were being drawn as the reading came', () => {
+  const found = [draft('a', 0.5)];
+  const typed = withChange({}, [whole], whole, { edit: { note: 'Ask on Monday' } });
+  const state = withChange(typed, found, whole, { edit: { strokes: dab(0.625) } });
+  expect(editsOf(state, found)).toEqual([['a', { note: 'Ask on Monday', strokes: dab(0.5) }]]);
+});
+
+test('saving some drafts keeps what was typed on the others, and saving all leaves nothing', () => {
+  const drafts = [draft('a'), draft('b', 0.5)];
+  const state = drafts.reduce((before, each) => withChange(before, drafts, each, { edit: { note: each.id } }), {});
+  const left = withoutSaved(state, drafts, (id) => id === 'a');
+  expect(editsOf(left, drafts)).toEqual([
+    ['a', {}],
+    ['b', { note: 'b' }],
+  ]);
+  expect(withoutSaved(left, drafts, () => true)).toBeUndefined();
+});
+
+test('a repeated question takes the typed answer, and gains the note once', () => {
+  const edit = { correctAnswer: 'B', explanation: '', note: 'Again' };
+  expect(carriedOver(edit, 'First')).toEqual({ correctAnswer: 'B', note: 'First\nAgain' });
+  expect(carriedOver(edit, 'First\nAgain')).toEqual({ correctAnswer: 'B' });
+});
