@@ -361,3 +361,18 @@ describe('pulling', () => {
     }
   });
 });
+
+test("a redo counts after one that was stored while the server's clock was weeks ahead", async () => {
+  const user = await api.newUser();
+  const question = aQuestion();
+  await user.call('pushQuestions', { body: { documents: [question] } });
+  for (const [days, correct] of [
+    [20, true],
+    [-20, false],
+  ] as const) {
+    api.clock.advance(days * DAY_MS);
+    const answeredAt = new Date(api.clock.now()).toISOString();
+    await user.call('pushAttempts', { body: { documents: [anAttempt(question.id, { answeredAt, correct })] } });
+  }
+  expect((await user.call('pullQuestions', EVERYTHING)).documents).toMatchObject([{ streak: 0 }]);
+});

@@ -6,14 +6,33 @@ import { anyOf } from '../../db/database.ts';
 import type { Batch, PushResult } from './batch.ts';
 import { refoldProgress } from './questions.ts';
 
-/** Attempts from the future are brought back a millisecond apart, so that they keep their order. */
-function clampAttempts(attempts: Attempt[], { now, nowMs, today }: AccountWrite): Attempt[] {
+/** Clamping leaves times a little ahead. One further ahead was stored while the server's own clock was wrong. */
+const CLAMPED_WITHIN_MS = 60_000;
+
+/**
+ * Attempts from the future are brought back a millisecond apart, so that they keep their order. Stored attempts never
+ * change, so where one of those is still in the future, the new ones at its question are placed after it.
+ */
+async function clampAttempts(attempts: Attempt[], { db, userId, now, nowMs, today }: AccountWrite): Promise<Attempt[]> {
+  const ahead = await db
+    .selectFrom('attempts')
+    .select(({ fn }) => ['questionId', fn.max('answeredAt').as('latest')])
+    .where('userId', '=', userId)
+    .where('questionId', '=', anyOf(attempts.map(({ questionId }) => questionId)))
+    .where('answeredAt', '>', now)
+    .groupBy('questionId')
+    .execute();
+  const latestMs = new Map(ahead.map(({ questionId, latest }) => [questionId, Date.parse(latest)]));
   let clamped = 0;
-  return inAnswerOrder(attempts).map((attempt) => ({
-    ...attempt,
-    answeredAt: attempt.answeredAt > now ? toInstant(nowMs + ++clamped) : clampTime(attempt.answeredAt, now),
-    answeredOn: clampTime(attempt.answeredOn, today),
-  }));
+  return inAnswerOrder(attempts).map((attempt) => {
+    const afterMs = latestMs.get(attempt.questionId) ?? nowMs;
+    const isMoved = attempt.answeredAt > now || afterMs > nowMs + CLAMPED_WITHIN_MS;
+    return {
+      ...attempt,
+      answeredAt: isMoved ? toInstant(afterMs + ++clamped) : clampTime(attempt.answeredAt, now),
+      answeredOn: clampTime(attempt.answeredOn, today),
+    };
+  });
 }
 
 /** Append-only. An attempt may come before its question; one at a deleted question is dropped. */
@@ -38,7 +57,7 @@ export async function pushAttempts(
   const held = new Map(rows.map((attempt) => [attempt.id, attempt]));
   const deletedIds = new Set(questions.filter(({ deleted }) => deleted).map(({ id }) => id));
   const fresh: Attempt[] = [];
-  for (const attempt of clampAttempts(documents, account)) {
+  for (const attempt of await clampAttempts(documents, account)) {
     if (held.has(attempt.id) || deletedIds.has(attempt.questionId)) continue;
     held.set(attempt.id, attempt);
     fresh.push(attempt);
