@@ -1,5 +1,6 @@
 import { ApiError, type Day, dayIn, type Instant, toInstant } from '@notebook/domain';
 import { sql } from 'kysely';
+import { Turns } from '../turns.ts';
 import type { Database } from './database.ts';
 
 /** Carries `userId:revision` when a write commits. */
@@ -24,16 +25,20 @@ export class AccountGoneError extends ApiError {
   }
 }
 
+/** Within a process an account's writes wait here, where waiting holds no connection that another account could use. */
+const writers = new Turns(1);
+
 /**
  * An account's writes take turns. So revisions commit in order and a pull never skips one,
  * and a limit that was checked still holds when its row is written.
  */
-export function writeAccount<Result>(
+export async function writeAccount<Result>(
   { db, now }: { db: Database; now: () => number },
   userId: string,
   write: (account: AccountWrite) => Promise<Result>,
 ): Promise<Result> {
-  return db.transaction().execute(async (transaction) => {
+  const endTurn = await writers.take(userId);
+  const written = db.transaction().execute(async (transaction) => {
     const user = await transaction
       .selectFrom('users')
       .select(['revision', 'timeZone', 'grade'])
@@ -64,4 +69,5 @@ export function writeAccount<Result>(
     }
     return result;
   });
+  return written.finally(endTurn);
 }

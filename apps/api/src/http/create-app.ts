@@ -20,6 +20,8 @@ export async function createApp({ log, trustedProxies }: HttpOptions): Promise<F
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: trustedProxies ?? false,
     requestTimeout: SIGNED_URL_TTL_MS,
+    // A phone that has lost its signal must not keep its account's room.
+    connectionTimeout: 60_000,
     return503OnClosing: false,
     frameworkErrors: sendError,
   });

@@ -1,7 +1,8 @@
 import { Readable } from 'node:stream';
 import { ApiError, errorBodySchema, type Route, type RouteInput, type RouteOutput } from '@notebook/domain';
-import type { FastifyInstance, FastifyReply, FastifyRequest, RouteShorthandOptions } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
+import { type AwaitRoom, bodyBytes, limitLoad } from './load-limits.ts';
 
 export interface Caller {
   userId: string;
@@ -18,29 +19,39 @@ export type Call<R extends Route> = RouteInput<R> & {
   reply: FastifyReply;
 };
 
+interface RouteSizes {
+  bodyLimit?: number;
+  /** About the most of its reply that the route holds in memory, where that is large. */
+  replyBytes?: number;
+}
+
 export interface Router {
   /** Implements a route of the contract, which validates its input and its output. A stream is sent as JSON text. */
   serve<R extends Route>(
     route: R,
     handle: (call: Call<R>) => Promise<RouteOutput<R> | Readable>,
-    options?: Pick<RouteShorthandOptions, 'bodyLimit' | 'config'>,
+    sizes?: RouteSizes,
   ): void;
   /** For the routes that the app does not call by contract, such as files and the stores' notifications. */
   app: FastifyInstance;
+  awaitRoom: AwaitRoom;
 }
 
 /** A larger body is checked only up to its first fault, since describing them all could take gigabytes. */
 const MAX_EXPLAINED_BYTES = 32_768;
+const USUAL_BODY_LIMIT = 262_144;
 
 export function createRouter(app: FastifyInstance, authenticate: Authenticate): Router {
   app.decorateRequest('caller', null);
+  const awaitRoom = limitLoad(app);
   return {
     app,
-    serve(route, handle, options) {
+    awaitRoom,
+    serve(route, handle, { bodyLimit = USUAL_BODY_LIMIT, replyBytes = 0 } = {}) {
       const { method, path, summary, open, params, query, body, response } = route;
       const quickBody = body && z.compile(body);
       app.route({
-        ...options,
+        bodyLimit,
         method,
         url: path,
         schema: {
@@ -53,11 +64,12 @@ export function createRouter(app: FastifyInstance, authenticate: Authenticate): 
           response: { 200: response, default: errorBodySchema },
         },
         // Runs before the body is read, so a stranger cannot make the server parse one.
-        async onRequest(request) {
+        async onRequest(request, reply) {
           const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
           const caller = token ? await authenticate(token) : null;
           if (!caller && !open) throw new ApiError('signed-out', 'Sign in to do this');
           request.setDecorator('caller', caller);
+          if (caller) await awaitRoom(caller.userId, bodyBytes(request, bodyLimit) + replyBytes, reply);
         },
         async preValidation({ headers, body: given }) {
           const isSmall = Number(headers['content-length']) <= MAX_EXPLAINED_BYTES;

@@ -40,7 +40,7 @@ export function toCapture({ parts, ...capture }: CaptureWithPhotos): StoredCaptu
     suggestion: parts[0]!.suggestion,
     tutorPending: parts.some(({ tutoring }) => tutoring.length > 0),
   });
-  return { ...parsed, revision: capture.revision, bytes: capture.bytes };
+  return { ...parsed, revision: capture.revision, bytes: capture.bytes, chargedOn: capture.chargedOn };
 }
 
 export async function readCapture(db: Database, userId: string, id: string): Promise<StoredCapture> {

@@ -2,6 +2,7 @@ import { routes } from '@notebook/domain';
 import type { Core } from '../../core.ts';
 import { writeAccount } from '../../db/account-write.ts';
 import type { Router } from '../../http/router.ts';
+import { writeRecords } from '../limits/storage.ts';
 import { deleteCapture, retryCapture, submitCapture } from './lifecycle.ts';
 import { findCaptureRow, readCapture } from './records.ts';
 
@@ -12,7 +13,7 @@ export function serveCaptures(router: Router, core: Core): void {
   router.serve(
     routes.submitCapture,
     ({ caller, params, body }) =>
-      writeAccount(core, caller.userId, (account) => submitCapture(account, core.jobs, params.id, body)),
+      writeRecords(core, caller.userId, (account) => submitCapture(account, core.jobs, params.id, body)),
     { bodyLimit: MAX_REQUEST_BYTES },
   );
   router.serve(routes.capture, ({ caller, params }) => readCapture(core.db, caller.userId, params.id));

@@ -1,7 +1,16 @@
-import { ApiError, emptyResponse, errorBodySchema, type MediaKey, routes, SIGNED_URL_TTL_MS } from '@notebook/domain';
+import {
+  ApiError,
+  emptyResponse,
+  errorBodySchema,
+  MAX,
+  type MediaKey,
+  routes,
+  SIGNED_URL_TTL_MS,
+} from '@notebook/domain';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import type { Core } from '../../core.ts';
+import { bodyBytes } from '../../http/load-limits.ts';
 import type { Router } from '../../http/router.ts';
 import { filePath } from '../../ports/file-store.ts';
 import { FILES_PATH, type FileGrant, signUrl, verifyUrl } from './signed-urls.ts';
@@ -43,14 +52,16 @@ export function serveMedia(router: Router, deps: Core & { secret: string }): voi
       summary: 'Store a photo or a PDF at a signed URL. Repeating it changes nothing.',
       response: { 200: emptyResponse, default: errorBodySchema },
     };
-    app.put(url, { schema: upload }, async (request) => {
+    app.put(url, { schema: upload }, async (request, reply) => {
       const { userId, key } = grantOf('PUT', request);
+      await router.awaitRoom(userId, bodyBytes(request, MAX.photoBytes), reply);
       await receiveUpload(deps, userId, key, request.raw);
       return {};
     });
 
     app.get(url, { schema: { ...fileRoute, summary: 'The JPEG or PDF at a signed URL' } }, async (request, reply) => {
       const { userId, key } = grantOf('GET', request);
+      await router.awaitRoom(userId, 0, reply);
       const owner = db.selectFrom('users').select('id').where('id', '=', userId).where('deletedAt', 'is', null);
       const file = (await owner.executeTakeFirst()) && (await files.get(filePath(userId, key)));
       if (!file) throw new ApiError('not-found', 'No such file');

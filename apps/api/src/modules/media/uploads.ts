@@ -3,12 +3,9 @@ import { Readable } from 'node:stream';
 import { ApiError, type CaptureFailure, type ErrorCode, MAX, type MediaKey, PhotoError } from '@notebook/domain';
 import type { Core } from '../../core.ts';
 import { writeAccount } from '../../db/account-write.ts';
+import { requireRoomForFile } from '../limits/storage.ts';
 import { cleanPhoto, isTooSmall } from './clean-photo.ts';
-import { storageBytes } from './storage-used.ts';
 import { announceFiles, storeFiles } from './stored-files.ts';
-
-/** Thousands of photos: room for any backlog, and no use as free hosting. */
-export const MAX_UNUSED_BYTES = 4 * 2 ** 30;
 
 const PDF_SIGNATURE = '%PDF-';
 const REFUSALS: Partial<Record<CaptureFailure, ErrorCode>> = {
@@ -56,9 +53,7 @@ export async function receiveUpload(
   const maxBytes = isPdf ? MAX.pdfBytes : MAX.photoBytes;
   const bytes = Number(request.headers['content-length']);
   const file = { key, fault: null } as const;
-  if ((await storageBytes(core.db, userId, 'unused')) > MAX_UNUSED_BYTES) {
-    throw new ApiError('storage-full', 'This account has too many uploads that nothing uses');
-  }
+  await requireRoomForFile(core, userId);
   try {
     if (bytes > maxBytes) throw tooLarge(maxBytes);
     if (isPdf) {

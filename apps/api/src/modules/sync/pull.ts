@@ -8,7 +8,7 @@ import type { Tables } from '../../db/tables.ts';
 import type { Caller } from '../../http/router.ts';
 
 /** About the most that is read from the database at once. A usual page of a thousand questions is far below it. */
-const PART_BYTES = 4 * 2 ** 20;
+export const PART_BYTES = 4 * 2 ** 20;
 
 type ReadPart<Row> = (userId: string, after: number, limit: number) => Promise<Row[]>;
 type PullHandler<Document> = (call: {

@@ -1,17 +1,19 @@
 import { attemptSchema, captureSchema, MAX, paperSchema, questionSchema, routes, toInstant } from '@notebook/domain';
 import type { z } from 'zod';
 import type { Core } from '../../core.ts';
-import { type AccountWrite, writeAccount } from '../../db/account-write.ts';
+import type { AccountWrite } from '../../db/account-write.ts';
 import type { Caller, Router } from '../../http/router.ts';
 import { toCapture, withPhotos } from '../captures/records.ts';
+import { writeRecords } from '../limits/storage.ts';
 import { pushAttempts } from './attempts.ts';
 import { type Batch, batchReader, type PushBody, type PushResult } from './batch.ts';
 import { papers, paperTable } from './papers.ts';
-import { changedSince, partReader, puller } from './pull.ts';
+import { changedSince, PART_BYTES, partReader, puller } from './pull.ts';
 import { pushEditable } from './push-editable.ts';
 import { questions, questionTable } from './questions.ts';
 import { openRevisionFeed } from './revision-feed.ts';
 
+const PULL_OPTIONS = { replyBytes: PART_BYTES };
 const PUSH_OPTIONS = { bodyLimit: MAX.pushBytes };
 
 export function serveSync({ serve, app }: Router, core: Core): void {
@@ -32,15 +34,18 @@ export function serveSync({ serve, app }: Router, core: Core): void {
   serve(
     routes.pullQuestions,
     puller(questionSchema, async (...part) => (await readQuestions(...part)).map(questionTable.toDocument)),
+    PULL_OPTIONS,
   );
-  serve(routes.pullAttempts, puller(attemptSchema, readAttempts));
+  serve(routes.pullAttempts, puller(attemptSchema, readAttempts), PULL_OPTIONS);
   serve(
     routes.pullPapers,
     puller(paperSchema, async (...part) => (await readPapers(...part)).map(paperTable.toDocument)),
+    PULL_OPTIONS,
   );
   serve(
     routes.pullCaptures,
     puller(captureSchema, async (...part) => (await readCaptures(...part)).map(toCapture)),
+    PULL_OPTIONS,
   );
 
   function pusher<Document>(
@@ -50,7 +55,7 @@ export function serveSync({ serve, app }: Router, core: Core): void {
     const readBatch = batchReader(schema);
     return ({ caller, body }: { caller: Caller; body: PushBody }) => {
       const batch = readBatch(body);
-      return writeAccount(core, caller.userId, (account) => store(account, batch));
+      return writeRecords(core, caller.userId, (account) => store(account, batch));
     };
   }
   const pushQuestions = pusher(questionSchema, (account, batch) => pushEditable(account, jobs, questions, batch));
