@@ -7,10 +7,12 @@ import { brushStroke, drawn, redone, undone } from '../../src/features/touch-up/
 const a4 = { size: { width: 1414, height: 2000 }, gutter: null, rotation: 0, split: false };
 const a3 = { size: { width: 2000, height: 1414 }, gutter: 0.45, rotation: 0, split: true };
 
-test('a page that was turned on its side is printed along its sheet', () => {
-  expect([0, 90, 180, 270].flatMap((rotation) => printedParts({ ...a4, rotation }))).toEqual(
-    [0, 0, 180, 180].map((rotation) => ({ box: WHOLE_BOX, rotation })),
-  );
+test.each([0, 90, 180, 270])('a page that the user turned by %i° is printed as it is shown', (rotation) => {
+  expect(printedParts({ ...a4, rotation })).toEqual([{ box: WHOLE_BOX, rotation }]);
+});
+
+test('a wide page that nobody turned is printed along its sheet', () => {
+  expect(printedParts({ ...a3, split: false })).toEqual([{ box: WHOLE_BOX, rotation: 270 }]);
 });
 
 test('a spread is cut at its fold, and the half that is shown first is printed first', () => {

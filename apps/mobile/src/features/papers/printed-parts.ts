@@ -1,12 +1,4 @@
-import {
-  addRotation,
-  type Box,
-  type PaperPage,
-  type Rotation,
-  rotateBox,
-  rotateSize,
-  WHOLE_BOX,
-} from '@notebook/domain';
+import { type Box, type PaperPage, type Rotation, rotateBox, WHOLE_BOX } from '@notebook/domain';
 
 type Layout = Pick<PaperPage, 'size' | 'gutter' | 'rotation' | 'split'>;
 
@@ -36,11 +28,13 @@ export function halvesOf({ size, gutter, rotation }: Layout): Box[] {
   return x + y === 0 ? halves : halves.reverse();
 }
 
-/** A wide part lies along its sheet, top to the left as in a bound book, so that it fills the sheet. */
+/**
+ * A page that the user turned prints as it is shown. Otherwise a wide part lies along its sheet, top to the left as in
+ * a bound book, so that it fills the sheet.
+ */
 export function printedParts(page: Layout): PrintedPart[] {
   return (page.split ? halvesOf(page) : [WHOLE_BOX]).map((box) => {
-    const part = { width: box.width * page.size.width, height: box.height * page.size.height };
-    const { width, height } = rotateSize(part, page.rotation);
-    return { box, rotation: width > MAX_UPRIGHT_ASPECT * height ? addRotation(page.rotation, -90) : page.rotation };
+    const isWide = box.width * page.size.width > MAX_UPRIGHT_ASPECT * box.height * page.size.height;
+    return { box, rotation: isWide && page.rotation === 0 ? 270 : page.rotation };
   });
 }
