@@ -13,7 +13,7 @@ export const MAX = {
   brushStrokes: 500,
   brushStrokePoints: 500,
   batch: 200,
-  pushBytes: 6 * 2 ** 20,
+  pushBytes: 8 * 2 ** 20,
 } as const;
 
 export const PHOTO = { longestSidePx: 2000, jpegQuality: 80, minShortSidePx: 600, thumbnailSidePx: 480 } as const;
