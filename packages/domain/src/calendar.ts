@@ -6,16 +6,29 @@ export function toInstant(timeMs: number): Instant {
   return new Date(timeMs).toISOString();
 }
 
-const dayFormats = new Map<string, Intl.DateTimeFormat>();
+const MINUTE_MS = 60_000;
+
+/** Phones also report zones such as `GMT+08:00`, and may not know an account's. There the device's own stands in. */
+function calendarOf(timeZone: string): (timeMs: number) => Day {
+  const dayAt = (timeMs: number, minutesEast: number): Day => toInstant(timeMs + minutesEast * MINUTE_MS).slice(0, 10);
+  const [, sign, hours, minutes = 0] = /^(?:GMT|UTC)?([+-])(\d\d?):?(\d\d)?$/.exec(timeZone) ?? [];
+  if (sign) return (timeMs) => dayAt(timeMs, Number(`${sign}1`) * (Number(hours) * 60 + Number(minutes)));
+  try {
+    const format = new Intl.DateTimeFormat('en-US', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' });
+    return (timeMs) => {
+      const [month, day, year] = format.format(timeMs).split('/');
+      return `${year}-${month}-${day}`;
+    };
+  } catch {
+    return (timeMs) => dayAt(timeMs, -new Date(timeMs).getTimezoneOffset());
+  }
+}
+
+const calendars = new Map<string, (timeMs: number) => Day>();
 
 export function dayIn(timeZone: string, timeMs: number): Day {
-  let format = dayFormats.get(timeZone);
-  if (!format) {
-    format = new Intl.DateTimeFormat('en-US', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' });
-    dayFormats.set(timeZone, format);
-  }
-  const [month, day, year] = format.format(timeMs).split('/');
-  return `${year}-${month}-${day}`;
+  if (!calendars.has(timeZone)) calendars.set(timeZone, calendarOf(timeZone));
+  return calendars.get(timeZone)!(timeMs);
 }
 
 export function addDays(day: Day, days: number): Day {
@@ -24,13 +37,4 @@ export function addDays(day: Day, days: number): Day {
 
 export function daysBetween(from: Day, to: Day): number {
   return (Date.parse(to) - Date.parse(from)) / DAY_MS;
-}
-
-export function isTimeZone(timeZone: string): boolean {
-  try {
-    new Intl.DateTimeFormat('en-US', { timeZone });
-    return true;
-  } catch {
-    return false;
-  }
 }

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { MAX } from '../bounds.ts';
-import { isTimeZone } from '../calendar.ts';
 import { daySchema, idSchema, instantSchema, textSchema } from '../primitives.ts';
 
-export const timeZoneSchema = z.string().max(64).refine(isTimeZone, 'Not an IANA time zone');
+/** As the phone names it. No name keeps a user out: see `dayIn`. */
+export const timeZoneSchema = textSchema(64);
 
 export const signInMethodSchema = z.enum(['phone', 'apple', 'google']);
 export type SignInMethod = z.infer<typeof signInMethodSchema>;
