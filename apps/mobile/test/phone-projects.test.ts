@@ -70,6 +70,10 @@ describe('the Android project', () => {
     expect(missing('android/app', pathsIn('android/app/build.gradle'))).toEqual([]);
   });
 
+  test("its refusal of backups overrides a library's wish for them", () => {
+    expect(read(ANDROID, 'AndroidManifest.xml')).toMatch(/allowBackup="false"[^>]*tools:replace="[^"]*allowBackup/);
+  });
+
   test('its XML is well formed and names only resources that it has', () => {
     const defined = [];
     const used = [];
@@ -119,6 +123,15 @@ describe('the iOS project', () => {
     expect(shown).toContain('NSCameraUsageDescription');
     expect(captures(read(IOS, 'en.lproj/InfoPlist.strings'), /^"(\w+)" = "[^"]+";$/gm)).toEqual(shown);
     expect(captures(read(IOS, 'zh-Hans.lproj/InfoPlist.strings'), /^"(\w+)" = "\p{sc=Han}[^"]+";$/gmu)).toEqual(shown);
+  });
+
+  test('it gives a purpose for each capture device that the camera library can ask for', () => {
+    const library = '../../node_modules/react-native-vision-camera/ios';
+    const source = filesIn(library, /\.swift$/).map((file) => read(library, file));
+    const keys = { video: 'NSCameraUsageDescription', audio: 'NSMicrophoneUsageDescription' };
+    const needed = captures(source.join(''), /requestAccess\(for: \.(\w+)/g).map((device) => keys[device]);
+    expect(needed).toContain(keys.video);
+    expect(Object.keys(parsePlist(read(IOS, 'Info.plist')))).toEqual(expect.arrayContaining(needed));
   });
 
   test('it may sign in with Apple, and declares no tracking', () => {

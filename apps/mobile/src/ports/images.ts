@@ -16,7 +16,7 @@ export interface Cut {
 }
 
 export interface Album {
-  /** Addresses of temporary copies, in the order chosen; none if the user cancels. */
+  /** Addresses of temporary copies; none if the user cancels. Older Android systems heed neither order nor limit. */
   pick(limit: number): Promise<string[]>;
 }
 

@@ -12,6 +12,8 @@ export type PurchaseOutcome =
   | { status: 'purchased' }
   /** Waiting for a parent's approval or a payment; nothing is granted yet. */
   | { status: 'pending' }
+  /** A change of plan that starts when the present period ends. */
+  | { status: 'scheduled' }
   | { status: 'cancelled' }
   | { status: 'refused'; message: string };
 

@@ -16,6 +16,8 @@ export interface Formula {
 }
 
 const MAX_TEX_LENGTH = 1000;
+/** The first would put attributes into the drawing. The others leave definitions behind for every later formula. */
+const REFUSED = /\\(mmlToken|DeclareMathOperator|label)/;
 const MAX_SIDE_EM = 200;
 const MAX_CACHED = 500;
 /** TeX's letters are smaller than a text font's, so they are enlarged a little. */
@@ -37,8 +39,7 @@ const cache = new Map<string, Formula | null>();
 export function typeset(tex: string): Formula | null {
   if (!cache.has(tex)) {
     if (cache.size >= MAX_CACHED) cache.clear();
-    // \mmlToken would let text put attributes of its choice into the drawing.
-    cache.set(tex, tex.length > MAX_TEX_LENGTH || tex.includes('\\mmlToken') ? null : draw(tex));
+    cache.set(tex, tex.length > MAX_TEX_LENGTH || REFUSED.test(tex) ? null : draw(tex));
   }
   return cache.get(tex) ?? null;
 }

@@ -76,7 +76,8 @@ export function fakeStore(store) {
       async requestPurchase({ request }) {
         fake.requests.push(request[store]);
         setImmediate(() => {
-          if (typeof fake.answer === 'string')
+          if (fake.answer === 'downgraded') fake.announce(fake.purchases.at(-1));
+          else if (typeof fake.answer === 'string')
             fake.announce(fake.add(request.apple?.sku ?? request.google.skus[0], fake.answer));
           else for (const listener of onError) listener(fake.answer);
         });

@@ -116,3 +116,10 @@ test('on Google Play a purchase quotes the offer that was shown and replaces the
     subscriptionProductReplacementParams: { oldProductId: PRODUCT_IDS.week },
   });
 });
+
+test('on the App Store a downgrade, which is answered with the old plan, ends as scheduled', async () => {
+  const { shop, service } = await open('apple');
+  await service.purchase('year');
+  shop.answer = 'downgraded';
+  expect(await service.purchase('week')).toEqual({ status: 'scheduled' });
+});

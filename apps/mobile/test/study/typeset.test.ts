@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { typeset } from '../../src/typeset/engine.ts';
 import { typesetHtml } from '../../src/typeset/html.ts';
 import { lineNeededEm } from '../../src/typeset/measure.ts';
 import { paragraphsOf } from '../../src/typeset/paragraphs.ts';
@@ -34,4 +35,10 @@ test('markup stays text in a PDF, inside a formula too', async () => {
   expect(html).toContain('&lt;img src=x&gt;');
   expect(html).not.toMatch(/<img|<script/);
   expect(html.match(/<svg|，|<br>/g)).toEqual(['<svg', '，', '<br>', '<svg']);
+});
+
+test('no formula changes how a later one is set', () => {
+  const before = typeset('\\sin x');
+  typeset('\\DeclareMathOperator{\\sin}{cos}1');
+  expect(typeset('\\sin  x')).toEqual(before);
 });

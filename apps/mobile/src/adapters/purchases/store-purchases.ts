@@ -25,6 +25,9 @@ interface StoreError {
 
 const SKUS = Object.values(PRODUCT_IDS);
 
+/** How long after Apple's sheet has closed a listener may still be about to answer. */
+const LATE_ANSWER_MS = 1500;
+
 const isPaid = (purchase: Iap.Purchase) => purchase.purchaseState === 'purchased' && SKUS.includes(purchase.productId);
 
 export function createStorePurchases(iap: StoreLibrary, store: Receipt['store'], appId: string): PurchaseService {
@@ -126,6 +129,12 @@ export function createStorePurchases(iap: StoreLibrary, store: Receipt['store'],
     return { status: 'refused', message };
   }
 
+  /** Apple answers a change that starts at the next renewal with the plan in force, which looks like its renewal. */
+  async function outcomeOfSilence(): Promise<PurchaseOutcome> {
+    await new Promise<void>((resolve) => setTimeout(resolve, LATE_ANSWER_MS));
+    return { status: (await owned()).length > 0 ? 'scheduled' : 'pending' };
+  }
+
   function listen(): void {
     iap.purchaseErrorListener((error) => sheet?.close(outcomeOfError(error)));
     iap.purchaseUpdatedListener(
@@ -162,6 +171,8 @@ export function createStorePurchases(iap: StoreLibrary, store: Receipt['store'],
           sheet = { sku: PRODUCT_IDS[plan], close };
           requestFor(plan)
             .then((request) => iap.requestPurchase({ type: 'subs', request }))
+            // Apple's request lasts as long as its sheet. Google's ends as the sheet opens.
+            .then(async () => store === 'apple' && close(await outcomeOfSilence()))
             .catch((error: StoreError) => close(outcomeOfError(error)));
         });
       } finally {

@@ -43,7 +43,8 @@ export function useCheckout(): Checkout {
     try {
       const outcome = await purchases.purchase(plan);
       if (outcome.status === 'refused') return { tone: 'wrong', message: outcome.message };
-      return outcome.status === 'pending' ? { tone: 'notice', message: t('pending') } : null;
+      const { status } = outcome;
+      return status === 'pending' || status === 'scheduled' ? { tone: 'notice', message: t(status) } : null;
     } catch (error) {
       if (isPassing(error)) return null;
       throw error;

@@ -18,6 +18,7 @@ import {
   themedStyles,
   useAction,
   useColors,
+  useToast,
 } from '../../ui/index.ts';
 import { useStrings } from './strings.ts';
 import { useCameraAccess } from './use-camera-access.ts';
@@ -43,6 +44,7 @@ export function CameraScreen({ title, room, onPhotos, badge, trailing, children 
   const t = useStrings();
   const styles = useStyles();
   const colors = useColors();
+  const toast = useToast();
   const { album } = usePorts();
   const access = useCameraAccess();
   const camera = useRef<CameraHandle>(null);
@@ -50,7 +52,8 @@ export function CameraScreen({ title, room, onPhotos, badge, trailing, children 
   const live = access.state === 'granted';
   const { run: obtain, busy } = useAction(async (source: PhotoSource) => {
     const uris = source === 'album' ? await album.pick(room) : [await camera.current!.takePhoto()];
-    if (uris.length > 0) await onPhotos(uris, source);
+    if (uris.length > room) toast({ message: t('leftOut', { count: uris.length - room }) });
+    if (uris.length > 0) await onPhotos(uris.slice(0, room), source);
   });
   return (
     <Screen

@@ -11,6 +11,7 @@
     <uses-feature android:name="android.hardware.camera" android:required="false" />
     <uses-feature android:name="android.hardware.camera.autofocus" android:required="false" />
 
+    <!-- TAndroidLame, which the compressor brings, asks for backups. -->
     <application
       android:name=".MainApplication"
       android:label="@string/app_name"
@@ -18,7 +19,8 @@
       android:allowBackup="false"
       android:largeHeap="true"
       android:theme="@style/AppTheme"
-      android:usesCleartextTraffic="${usesCleartextTraffic}">
+      android:usesCleartextTraffic="${usesCleartextTraffic}"
+      tools:replace="android:allowBackup">
       <activity
         android:name=".MainActivity"
         android:theme="@style/LaunchTheme"
