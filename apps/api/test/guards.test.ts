@@ -45,6 +45,7 @@ const BODIES: Record<string, object> = {
   'PUT /v1/captures/{id}/grade/key': { text: '1. 0' },
   'POST /v1/sync/questions': { documents: [question, { ...question, deleted: true }] },
   'POST /v1/sync/attempts': { documents: [attempt, anAttempt(question.id)] },
+  'POST /v1/sync/captures': { documents: [{ ...graded, mode: 'mistake', grade: null }] },
   'POST /v1/sync/papers': { documents: [paper, { ...paper, deleted: true }] },
 };
 

@@ -10,6 +10,7 @@ export * from './entities/account.ts';
 export * from './entities/brush.ts';
 export * from './entities/capture.ts';
 export * from './entities/classification.ts';
+export * from './entities/finished-capture.ts';
 export * from './entities/grade.ts';
 export * from './entities/note.ts';
 export * from './entities/paper.ts';

@@ -40,6 +40,8 @@ export interface NotesTable {
 export interface AccountTables {
   identities: IdentitiesTable;
   sessions: { id: Generated<string>; userId: string; expiresAt: Instant };
+  /** All that stays of a deleted account, by which its other phones learn to clear themselves. */
+  deletedAccounts: { idHash: string };
   signInCodes: { phoneHash: string; codeHash: string; expiresAt: Instant };
   throttles: { key: string; count: number; expiresAt: Instant };
   subscriptions: SubscriptionsTable;

@@ -1,4 +1,6 @@
 /** All that screens use of the data layer. `services/` documents the actions, and `hooks/` shows their data. */
+
+export { gradeKey } from './captures/results.ts';
 export {
   isEdited,
   type ReviewedDraft,

@@ -1,26 +1,15 @@
 import { onlineManager } from '@tanstack/react-query';
 import pLimit from 'p-limit';
-import { BehaviorSubject, firstValueFrom, race, Subscription, timer } from 'rxjs';
+import { BehaviorSubject, Subscription } from 'rxjs';
 import { type Link, notebookFolder } from './context.ts';
-import { newId } from './ids.ts';
+import { createSession } from './create-session.ts';
 import { type Notebook, openNotebook } from './open-notebook.ts';
-import {
-  type AppData,
-  type DataPorts,
-  type PreferencesService,
-  type Services,
-  type SessionService,
-  type SessionState,
-  UnsentWorkError,
-} from './services/index.ts';
+import type { AppData, DataPorts, PreferencesService, Services, SessionState } from './services/index.ts';
 import { CorrectedClock } from './session/clock.ts';
-import { PhoneState } from './session/phone-state.ts';
+import { PhoneState, type SavedPhoneState } from './session/phone-state.ts';
 import { Token, tokenName } from './session/token.ts';
 import { removeStore } from './store/store.ts';
 import { derive } from './support/derive.ts';
-
-/** How long signing out waits for each of its last calls. */
-const FAREWELL_MS = 3000;
 
 async function removeDiscarded(ports: DataPorts, phone: PhoneState): Promise<void> {
   for (const notebookId of phone.saved.value.discarded) {
@@ -62,61 +51,21 @@ export async function openAppData(ports: DataPorts): Promise<AppData> {
     return opened;
   }
 
-  /** One write settles it: from then on no start opens the old notebook, and each goes on removing it. */
-  async function wipe(): Promise<void> {
-    const [old, empty] = [notebook, await open(newId())];
-    const discarded = [...phone.saved.value.discarded, old.context.notebookId];
-    const { notebookId } = empty.context;
+  /** From that write on, no start opens a discarded notebook, and each goes on removing it. */
+  async function switchTo(notebookId: string, change: Partial<SavedPhoneState>): Promise<void> {
+    const [old, next] = [notebook, await open(notebookId)];
     await phone
-      .save({ session: 'signed-out', introSeen: true, owner: null, notebookId, discarded })
+      .save({ session: 'signed-out', introSeen: true, owner: null, notebookId, ...change })
       .catch(async (error) => {
-        await empty.close();
+        await next.close();
         throw error;
       });
     token.current.next(null);
-    notebook = empty;
+    notebook = next;
     services.next(servicesOf(notebook));
     await old.close();
     await removeDiscarded(ports, phone);
   }
-
-  const session: SessionService = {
-    state,
-    wipe: () => inTurn(wipe),
-
-    continueAsGuest: () =>
-      inTurn(async () => {
-        if (phone.saved.value.session === 'signed-out') await phone.save({ session: 'guest' });
-      }),
-
-    completeSignIn: (signedIn, { discardUnsent = false } = {}) =>
-      inTurn(async () => {
-        const { user, serverTime } = signedIn.account;
-        const { owner } = phone.saved.value;
-        if (owner && owner.userId !== user.id) {
-          const { unsent } = notebook.services.sync.status.value;
-          if (unsent > 0 && !discardUnsent) throw new UnsentWorkError(unsent);
-          await wipe();
-        }
-        clock.correct(serverTime);
-        notebook.services.account.set(signedIn.account);
-        await notebook.context.store.entries.settled();
-        await token.store(notebook.context.notebookId, signedIn.token);
-        const tokenIssuedMs = clock.nowMs();
-        token.current.next(signedIn.token);
-        await phone.save({ session: 'signed-in', owner: { userId: user.id, timeZone: user.timeZone }, tokenIssuedMs });
-      }),
-
-    signOut: () =>
-      inTurn(async () => {
-        if (notebook.context.link.value === 'connected') {
-          await firstValueFrom(race(notebook.services.sync.now({ endUndo: true }), timer(FAREWELL_MS)));
-          // A session that cannot be ended now runs out by itself, and its token leaves the phone with the wipe.
-          await notebook.context.api.signOut({ timeoutMs: FAREWELL_MS }).catch(() => {});
-        }
-        await wipe();
-      }),
-  };
 
   const preferences: PreferencesService = {
     current: derive(lifetime, [phone.saved], () => {
@@ -134,6 +83,7 @@ export async function openAppData(ports: DataPorts): Promise<AppData> {
     lifetime.unsubscribe();
     throw error;
   });
+  const session = createSession({ state, phone, token, online, inTurn, lifetime, switchTo, notebook: () => notebook });
   const services = new BehaviorSubject(servicesOf(notebook));
   inTurn(() => removeDiscarded(ports, phone)).catch(console.error);
 

@@ -25,6 +25,8 @@ export interface Surroundings extends Pick<Context, 'ports' | 'clock' | 'link'> 
 export interface Notebook {
   context: Context;
   services: NotebookServices;
+  /** Makes all of it unsent, for an account that has none of it. */
+  offerAgain(): Promise<void>;
   close(): Promise<void>;
 }
 
@@ -55,7 +57,7 @@ export async function openNotebook(notebookId: string, surroundings: Surrounding
     openSheets(context, media, questions),
     ports.files.remove(exportPath(notebookId)),
   ]);
-  const sync = await openSync(context, reconnected, media, account);
+  const sync = await openSync(context, reconnected, { media, account, queries, sheets });
   const captures = await openCaptures(context, media, sync.queue);
   startSweep(context, media, sheets);
 
@@ -73,10 +75,11 @@ export async function openNotebook(notebookId: string, surroundings: Surrounding
       localState: store.state,
       sheets,
       archive: {
-        export: (onProgress) => exportArchive(context, media, onProgress),
-        import: (uri, onProgress) => importArchive(context, media, uri, onProgress),
+        export: (onProgress) => exportArchive({ context, media, queries, sheets }, onProgress),
+        import: (uri, onProgress) => importArchive({ context, media, queries, sheets }, uri, onProgress),
       },
     },
+    offerAgain: sync.startOver,
     close() {
       lifetime.unsubscribe();
       return store.close();

@@ -9,30 +9,38 @@ interface Confirmation {
   title: string;
   body?: string;
   confirmLabel: string;
+  /** A second way to go on. */
+  otherLabel?: string;
   cancelLabel?: string;
   danger?: boolean;
 }
-type Confirm = (confirmation: Confirmation) => Promise<boolean>;
+type Choice = 'confirm' | 'other' | null;
+type Choose = (confirmation: Confirmation) => Promise<Choice>;
 
-const ConfirmContext = createContext<Confirm>(() =>
+const ConfirmContext = createContext<Choose>(() =>
   Promise.reject(new Error('useConfirm needs a ConfirmHost above it')),
 );
 
-export function useConfirm(): Confirm {
+export function useChoice(): Choose {
   return use(ConfirmContext);
+}
+
+export function useConfirm(): (confirmation: Omit<Confirmation, 'otherLabel'>) => Promise<boolean> {
+  const choose = useChoice();
+  return useCallback(async (confirmation) => (await choose(confirmation)) === 'confirm', [choose]);
 }
 
 export function ConfirmHost({ children }: { children: ReactNode }): ReactElement {
   const t = useCommonStrings();
-  const [asked, setAsked] = useState<(Confirmation & { resolve(agreed: boolean): void }) | null>(null);
-  const confirm = useCallback<Confirm>(
+  const [asked, setAsked] = useState<(Confirmation & { resolve(choice: Choice): void }) | null>(null);
+  const confirm = useCallback<Choose>(
     (confirmation) => new Promise((resolve) => setAsked({ ...confirmation, resolve })),
     [],
   );
-  async function answer(agreed: boolean): Promise<void> {
+  async function answer(choice: Choice): Promise<void> {
     setAsked(null);
     await afterSheetCloses();
-    asked?.resolve(agreed);
+    asked?.resolve(choice);
   }
   return (
     <ConfirmContext value={confirm}>
@@ -41,15 +49,18 @@ export function ConfirmHost({ children }: { children: ReactNode }): ReactElement
         <BottomSheet
           open
           title={asked.title}
-          onClose={() => answer(false)}
+          onClose={() => answer(null)}
           footer={
             <>
               <Button
                 kind={asked.danger ? 'danger' : 'primary'}
                 label={asked.confirmLabel}
-                onPress={() => answer(true)}
+                onPress={() => answer('confirm')}
               />
-              <Button kind="quiet" label={asked.cancelLabel ?? t('cancel')} onPress={() => answer(false)} />
+              {asked.otherLabel ? (
+                <Button kind="secondary" label={asked.otherLabel} onPress={() => answer('other')} />
+              ) : null}
+              <Button kind="quiet" label={asked.cancelLabel ?? t('cancel')} onPress={() => answer(null)} />
             </>
           }
         >

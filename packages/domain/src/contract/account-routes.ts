@@ -99,6 +99,14 @@ export const accountRoutes = {
     summary: 'End every session and wipe the account',
     response: emptyResponse,
   },
+  accountFate: {
+    method: 'GET',
+    path: '/v1/accounts/:id/fate',
+    summary: 'For a phone whose session has ended: whether its account exists, was deleted, or is not known here',
+    open: true,
+    params: idParams,
+    response: z.object({ fate: z.enum(['active', 'deleted', 'unknown']) }),
+  },
   stores: {
     method: 'GET',
     path: '/v1/billing/stores',

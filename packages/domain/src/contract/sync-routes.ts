@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { MAX } from '../bounds.ts';
 import { captureSchema } from '../entities/capture.ts';
+import { finishedCaptureSchema } from '../entities/finished-capture.ts';
 import { paperSchema } from '../entities/paper.ts';
 import { attemptSchema, questionSchema } from '../entities/question.ts';
 import { idSchema, instantSchema, mediaKeySchema } from '../primitives.ts';
@@ -70,4 +71,5 @@ export const syncRoutes = {
   pullPapers: pull('papers', paperSchema),
   pushPapers: push('papers', paperSchema),
   pullCaptures: pull('captures', captureSchema),
+  pushCaptures: push('captures', finishedCaptureSchema),
 } as const satisfies Record<string, Route>;

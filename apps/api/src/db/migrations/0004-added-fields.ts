@@ -10,5 +10,8 @@ export async function up(db: Kysely<unknown>): Promise<void> {
         octet_length(text || explanation || note || strokes::text || coalesce(added::text, ''))
       ) stored;
     alter table papers add added json;
+    create index questions_capture on questions (user_id, capture_id);
+
+    create table deleted_accounts (id_hash text primary key);
   `.execute(db);
 }

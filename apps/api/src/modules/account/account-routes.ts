@@ -2,7 +2,7 @@ import { routes } from '@notebook/domain';
 import type { Core } from '../../core.ts';
 import type { Router } from '../../http/router.ts';
 import { accountOf } from './account.ts';
-import { closeAccount } from './deletion.ts';
+import { closeAccount, fateOf } from './deletion.ts';
 
 export interface AccountDeps extends Pick<Core, 'db' | 'now' | 'jobs'> {
   privacyUrl?: string;
@@ -21,6 +21,8 @@ export function serveAccount({ serve }: Router, deps: AccountDeps): void {
     }
     return accountOf(deps, userId);
   });
+
+  serve(routes.accountFate, async ({ params }) => ({ fate: await fateOf(deps, params.id) }));
 
   serve(routes.deleteAccount, async ({ caller }) => {
     await closeAccount(deps, caller.userId);

@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { SIGNED_URL_TTL_MS } from '@notebook/domain';
 import type { Core } from '../../core.ts';
 import { writeAccount } from '../../db/account-write.ts';
@@ -8,9 +9,27 @@ import type { AppleSignIn } from '../../ports/platform-sign-in.ts';
 /** By then every upload and job that began before the deletion has ended. */
 const STRAGGLERS_END_SECONDS = (4 * SIGNED_URL_TTL_MS) / 1000;
 
+const hashOf = (userId: string): string => createHash('sha256').update(userId).digest('base64url');
+
+/** An account is `unknown` when the server was restored from a backup older than it. */
+export async function fateOf({ db }: Pick<Core, 'db'>, userId: string): Promise<'active' | 'deleted' | 'unknown'> {
+  if (
+    await db.selectFrom('users').select('id').where('id', '=', userId).where('deletedAt', 'is', null).executeTakeFirst()
+  )
+    return 'active';
+  const deleted = db.selectFrom('deletedAccounts').selectAll().where('idHash', '=', hashOf(userId));
+  return (await deleted.executeTakeFirst()) ? 'deleted' : 'unknown';
+}
+
 /** From this commit on, nobody can act as the account, nothing is written for it, and its identity is free again. */
 export function closeAccount(core: Pick<Core, 'db' | 'now' | 'jobs'>, userId: string): Promise<void> {
-  return writeAccount(core, userId, async ({ db, now }) => {
+  return writeAccount(core, userId, async ({ db, now, nextRevision }) => {
+    // It wakes the account's other phones.
+    nextRevision();
+    await db
+      .insertInto('deletedAccounts')
+      .values({ idHash: hashOf(userId) })
+      .execute();
     await db.updateTable('users').set({ deletedAt: now }).where('id', '=', userId).execute();
     await db.deleteFrom('sessions').where('userId', '=', userId).execute();
     const identity = await db

@@ -4,7 +4,7 @@ import { anyOf } from '../../db/database.ts';
 import { requirePhotoBudget } from '../limits/photo-budget.ts';
 import { countedIds, freeRoom, hasPremium } from '../limits/room.ts';
 import { countScan } from '../limits/usage.ts';
-import type { StoredCapture } from './records.ts';
+import { readCapture, type StoredCapture, updateCapture } from './records.ts';
 
 /** For each key, why it cannot be read, or null. Refuses a photo that was never uploaded, so that the phone sends it. */
 export async function photoFaults({ db, userId }: AccountWrite, keys: MediaKey[]): Promise<(CaptureFailure | null)[]> {
@@ -48,6 +48,14 @@ async function hasRoomForPaper(account: AccountWrite, { id, paperId }: Capture):
     .execute();
   const papers = new Set([...(await countedIds(account, 'papers')), ...captured.map((capture) => capture.paperId)]);
   return papers.size < FREE_LIMITS.papers || papers.has(paperId);
+}
+
+/** Gives the scan back if it has delivered nothing. */
+export async function refund(account: AccountWrite, captureId: string): Promise<void> {
+  const { chargedOn, mode, pages } = await readCapture(account.db, account.userId, captureId);
+  if (!chargedOn || pages.length > 0) return;
+  await countScan(account, chargedOn, mode, -1);
+  await updateCapture(account, captureId, { chargedOn: null });
 }
 
 /** Enforces the free limits and charges the scan, once. Resolves to the day that holds the charge, if any. */

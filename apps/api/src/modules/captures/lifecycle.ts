@@ -9,15 +9,15 @@ import {
   PHOTO,
   PROCESSING,
 } from '@notebook/domain';
+import { sql } from 'kysely';
 import type { AccountWrite } from '../../db/account-write.ts';
 import { clampTime } from '../../db/clamp-time.ts';
 import type { Jobs } from '../../jobs/jobs.ts';
 import { countPhotos, PHOTOS_IN_A_TIME_OUT } from '../limits/photo-budget.ts';
-import { countScan } from '../limits/usage.ts';
-import { discardUnused, setUses } from '../media/uses.ts';
-import { admit, photoFaults } from './admission.ts';
+import { setUses } from '../media/uses.ts';
+import { admit, photoFaults, refund } from './admission.ts';
+import { deleteCapturesOfPapers } from './deletion.ts';
 import {
-  type CaptureRow,
   findCaptureRow,
   findPhotoRow,
   type PhotoAddress,
@@ -45,14 +45,6 @@ export async function claimFiles(account: AccountWrite, capture: Capture): Promi
   const { id, photos, pages, drafts, fromStoredPages, status } = capture;
   const keys = mediaKeysOf([fromStoredPages && status === 'done' ? [] : photos, pages, drafts]);
   await setUses(account, 'capture', [{ id, keys }]);
-}
-
-/** Gives the scan back if it has delivered nothing. */
-async function refund(account: AccountWrite, captureId: string): Promise<void> {
-  const { chargedOn, mode, pages } = await readCapture(account.db, account.userId, captureId);
-  if (!chargedOn || pages.length > 0) return;
-  await countScan(account, chargedOn, mode, -1);
-  await updateCapture(account, captureId, { chargedOn: null });
 }
 
 /** Calls off the other photos' jobs. The pages that are done stay. */
@@ -134,15 +126,18 @@ async function start(account: AccountWrite, jobs: Jobs, capture: StoredCapture):
   const photos = await dropRemovedPhotos(account, capture);
   const keys = photos.map(({ photo }) => photo.imageKey);
   const faults = await photoFaults(account, keys);
-  const at = faults.findIndex((fault) => fault !== null);
+  // The least size is asked of a photo, and not of a question's picture.
+  const at = faults.findIndex((fault) => fault && !(capture.fromStoredPages && fault === 'image-too-small'));
   if (at >= 0) {
     await failCapture(account, { captureId: capture.id, position: photos[at]!.position }, faults[at]!);
   } else {
-    const chargedOn = await admit(account, capture, photos.length - capture.pages.length);
-    await claimFiles(account, capture);
+    const unread = photos.length - capture.pages.length;
+    const status = unread > 0 ? 'pending' : 'done';
+    const chargedOn = await admit(account, capture, unread);
+    await claimFiles(account, { ...capture, status });
     const cleared = { failure: null, failedPhotoId: null, errorMsg: null };
-    await updateCapture(account, capture.id, { status: 'pending', ...cleared, chargedOn });
-    await queuePhotos(account, jobs, capture.id);
+    await updateCapture(account, capture.id, { status, ...cleared, chargedOn });
+    if (unread > 0) await queuePhotos(account, jobs, capture.id);
   }
   return readCapture(account.db, account.userId, capture.id);
 }
@@ -184,38 +179,22 @@ export async function submitCapture(
   return start(account, jobs, await readCapture(db, userId, id));
 }
 
+/** Trying an unreadable photo again cannot help, so the others go on without it. */
+async function leaveOutUnreadable(account: AccountWrite, capture: StoredCapture): Promise<StoredCapture> {
+  const { db, userId } = account;
+  const { id: captureId, mode, failure, failedPhotoId, photos } = capture;
+  if (failure !== 'nothing-readable' || mode === 'paper' || photos.length === 1) return capture;
+  await db
+    .deleteFrom('capturePhotos')
+    .where(({ and }) => and({ userId, captureId }))
+    .where(sql`photo ->> 'id'`, '=', failedPhotoId)
+    .execute();
+  return readCapture(db, userId, captureId);
+}
+
 /** Does nothing to a capture that has not failed, so a repeated Retry counts once. */
 export async function retryCapture(account: AccountWrite, jobs: Jobs, id: string): Promise<Capture> {
   const capture = await readCapture(account.db, account.userId, id);
-  return capture.status === 'failed' && !capture.deleted ? start(account, jobs, capture) : capture;
-}
-
-/** Leaves a tombstone with nothing that was read. Resolves to the files that this left with no user. */
-export async function deleteCapture(account: AccountWrite, capture: CaptureRow): Promise<string[]> {
-  const { db, userId } = account;
-  const captureId = capture.id;
-  // No worker has touched it, so it has cost nothing.
-  if (capture.status === 'pending') await refund(account, captureId);
-  const emptied = { jobId: null, stage: null, page: null, suggestion: null, drafts: '[]', awaitingTutor: [] };
-  await updatePhotos(account, { captureId }, emptied);
-  await updateCapture(account, captureId, { deleted: true });
-  await db
-    .deleteFrom('gradeResults')
-    .where(({ and }) => and({ userId, captureId }))
-    .execute();
-  return setUses(account, 'capture', [{ id: captureId, keys: [] }]);
-}
-
-/** A paper's deletion is final, so no late push can need its captures' files and they go at once. */
-export async function deleteCapturesOfPapers(account: AccountWrite, jobs: Jobs, paperIds: string[]): Promise<void> {
-  const captures = await account.db
-    .selectFrom('captures')
-    .selectAll()
-    .where('userId', '=', account.userId)
-    .where('paperId', 'in', paperIds)
-    .where('mode', '=', 'paper')
-    .execute();
-  const freed = [];
-  for (const capture of captures) if (!capture.deleted) freed.push(...(await deleteCapture(account, capture)));
-  await discardUnused(account, jobs, freed, [...paperIds, ...captures.map(({ id }) => id)]);
+  if (capture.status !== 'failed' || capture.deleted) return capture;
+  return start(account, jobs, await leaveOutUnreadable(account, capture));
 }

@@ -3,8 +3,9 @@ import type { Core } from '../../core.ts';
 import { writeAccount } from '../../db/account-write.ts';
 import type { Router } from '../../http/router.ts';
 import { writeRecords } from '../limits/storage.ts';
-import { deleteCapture, retryCapture, submitCapture } from './lifecycle.ts';
-import { findCaptureRow, readCapture } from './records.ts';
+import { deleteCapture } from './deletion.ts';
+import { retryCapture, submitCapture } from './lifecycle.ts';
+import { readCapture } from './records.ts';
 
 /** Holds the most pages, each with the most boxes. */
 const MAX_REQUEST_BYTES = 2 * 2 ** 20;
@@ -22,8 +23,7 @@ export function serveCaptures(router: Router, core: Core): void {
   );
   router.serve(routes.deleteCapture, ({ caller, params }) =>
     writeAccount(core, caller.userId, async (account) => {
-      const capture = await findCaptureRow(account.db, account.userId, params.id);
-      if (capture && !capture.deleted) await deleteCapture(account, capture);
+      await deleteCapture(account, core.jobs, params.id);
       return {};
     }),
   );

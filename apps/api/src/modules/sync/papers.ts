@@ -1,5 +1,5 @@
 import { MAX, type Paper, paperRules, paperSchema } from '@notebook/domain';
-import { deleteCapturesOfPapers } from '../captures/lifecycle.ts';
+import { deleteCapturesOfPapers } from '../captures/deletion.ts';
 import type { EditableCollection } from './push-editable.ts';
 import { recordTable } from './rows.ts';
 
@@ -10,10 +10,11 @@ export const papers: EditableCollection<Paper> = {
   rules: paperRules,
   isTooLarge: ({ pages }) => pages.length > MAX.pages,
   load: paperTable.load,
-
-  async save(account, versions, jobs) {
-    await paperTable.save(account, versions);
-    const deletedIds = versions.flatMap(({ document }) => (document.deleted ? [document.id] : []));
-    if (deletedIds.length > 0) await deleteCapturesOfPapers(account, jobs, deletedIds);
-  },
+  save: paperTable.save,
+  afterDeleting: (account, jobs, deleted) =>
+    deleteCapturesOfPapers(
+      account,
+      jobs,
+      deleted.map(({ id }) => id),
+    ),
 };

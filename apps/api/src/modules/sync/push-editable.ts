@@ -17,7 +17,9 @@ export interface EditableCollection<Document extends EditableRecord> {
   /** Two versions that are each within bounds may not be once merged. */
   isTooLarge?(merged: Document): boolean;
   load(account: AccountWrite, ids: string[]): Promise<Version<Document>[]>;
-  save(account: AccountWrite, versions: Version<Document>[], jobs: Jobs): Promise<void>;
+  save(account: AccountWrite, versions: Version<Document>[]): Promise<void>;
+  /** Frees what only these records kept, once their whole batch is stored. */
+  afterDeleting(account: AccountWrite, jobs: Jobs, deleted: Document[]): Promise<void>;
 }
 
 export async function pushEditable<Document extends EditableRecord>(
@@ -62,10 +64,12 @@ export async function pushEditable<Document extends EditableRecord>(
     }
     if (written.size === 0) continue;
     const freed = await setUses(account, kind, fileUsers([...written.values()].map(({ document }) => document)));
-    await collection.save(account, [...written.values()], jobs);
+    await collection.save(account, [...written.values()]);
     // A stale phone's edit may yet bring back an image that this edit dropped. A PDF can be made again.
     await discardUnused(account, jobs, deleting ? freed : freed.filter((key) => key.endsWith('.pdf')));
   }
+  const deleted = batch.documents.filter((pushed) => pushed.deleted);
+  if (deleted.length > 0) await collection.afterDeleting(account, jobs, deleted);
   await keepLonger(account, distinctKeys(fileUsers(overLimit)));
 
   return {

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import type { AccountWrite } from '../../db/account-write.ts';
 import { clampTime } from '../../db/clamp-time.ts';
 import { anyOf } from '../../db/database.ts';
+import { deleteSpentCaptures } from '../captures/deletion.ts';
 import type { EditableCollection } from './push-editable.ts';
 import { recordTable } from './rows.ts';
 
@@ -56,6 +57,12 @@ export const questions: EditableCollection<Question> = {
   kind: 'question',
   rules: questionRules,
   load: questionTable.load,
+  afterDeleting: (account, jobs, deleted) =>
+    deleteSpentCaptures(
+      account,
+      jobs,
+      deleted.map(({ captureId }) => captureId),
+    ),
   clampDays: (question, today) => ({ ...question, createdOn: clampTime(question.createdOn, today) }),
   // Progress is the server's to fold, so a phone's idea of it is neither stored nor a conflict.
   editedPart: ({ mastery: _mastery, streak: _streak, nextDue: _nextDue, ...edited }) => edited,

@@ -1,4 +1,13 @@
-import { attemptSchema, captureSchema, MAX, paperSchema, questionSchema, routes, toInstant } from '@notebook/domain';
+import {
+  attemptSchema,
+  captureSchema,
+  finishedCaptureSchema,
+  MAX,
+  paperSchema,
+  questionSchema,
+  routes,
+  toInstant,
+} from '@notebook/domain';
 import type { z } from 'zod';
 import type { Core } from '../../core.ts';
 import type { AccountWrite } from '../../db/account-write.ts';
@@ -7,6 +16,7 @@ import { toCapture, withPhotos } from '../captures/records.ts';
 import { writeRecords } from '../limits/storage.ts';
 import { pushAttempts } from './attempts.ts';
 import { type Batch, batchReader, type PushBody, type PushResult } from './batch.ts';
+import { pushCaptures } from './captures.ts';
 import { papers, paperTable } from './papers.ts';
 import { changedSince, PART_BYTES, partReader, puller } from './pull.ts';
 import { pushEditable } from './push-editable.ts';
@@ -62,5 +72,6 @@ export function serveSync({ serve, app }: Router, core: Core): void {
   const pushPapers = pusher(paperSchema, (account, batch) => pushEditable(account, jobs, papers, batch));
   serve(routes.pushQuestions, pushQuestions, PUSH_OPTIONS);
   serve(routes.pushAttempts, pusher(attemptSchema, pushAttempts), PUSH_OPTIONS);
+  serve(routes.pushCaptures, pusher(finishedCaptureSchema, pushCaptures), PUSH_OPTIONS);
   serve(routes.pushPapers, pushPapers, PUSH_OPTIONS);
 }

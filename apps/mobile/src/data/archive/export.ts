@@ -1,24 +1,11 @@
-import { MAX, mediaKeysOf } from '@notebook/domain';
+import { MAX } from '@notebook/domain';
 import { strToU8 } from 'fflate';
 import { batchArray } from 'rxdb';
-import { type Context, notebookFolder } from '../context.ts';
-import type { Media } from '../media/media.ts';
+import { notebookFolder } from '../context.ts';
 import { type ExportedArchive, MediaUnavailableError, type OnProgress } from '../services/index.ts';
-import { requestOf } from '../store/capture-row.ts';
-import type { Store } from '../store/store.ts';
-import { isShown } from '../store/synced-row.ts';
-import { idsOf } from '../store/table.ts';
-import {
-  FILES_FOLDER,
-  FORMAT,
-  MANIFEST,
-  type Manifest,
-  RECORD_KINDS,
-  RECORD_SCHEMAS,
-  type Records,
-  recordFile,
-  VERSION,
-} from './format.ts';
+import { collectRecords, filesOf } from './collect.ts';
+import { FILES_FOLDER, FORMAT, MANIFEST, type Manifest, RECORD_KINDS, recordFile, VERSION } from './format.ts';
+import type { Archived } from './notebook.ts';
 import { writeZip } from './zip.ts';
 
 /** The last export stays until the next start, since the share sheet does not say when its receiver has read it. */
@@ -26,29 +13,11 @@ export function exportPath(notebookId: string): string {
   return `${notebookFolder(notebookId)}/export.zip`;
 }
 
-/** The captures that questions and pages still wait for, as all of a guest's do. */
-async function awaitedCaptures(
-  store: Store,
-  { questions, papers }: Omit<Records, 'captures'>,
-): Promise<Records['captures']> {
-  const waiting = [
-    ...questions.filter(({ draftRevision }) => draftRevision === 0),
-    ...papers.flatMap(({ pages }) => pages.filter(({ restoredPageKey }) => !restoredPageKey)),
-  ];
-  const rows = await store.captures.rows([...new Set(waiting.map(({ captureId }) => captureId))]);
-  return rows.filter(requestOf).map((row) => RECORD_SCHEMAS.captures.parse({ ...requestOf(row), id: row.id }));
-}
-
-export async function exportArchive(context: Context, media: Media, onProgress?: OnProgress): Promise<ExportedArchive> {
-  const { store, clock, ports, notebookId } = context;
-  const rows = (await store.questions.rows(idsOf(store.questions.where(({ shown }) => shown)))).filter(isShown);
-  const saved = {
-    questions: rows.map(({ record }) => record),
-    attempts: rows.flatMap(({ attempts }) => attempts),
-    papers: store.papers.where(({ shown }) => shown).map(({ paper }) => paper),
-  };
-  const records: Records = { ...saved, captures: await awaitedCaptures(store, saved) };
-  const keys = [...new Set(mediaKeysOf(records))];
+export async function exportArchive(notebook: Archived, onProgress?: OnProgress): Promise<ExportedArchive> {
+  const { media, context } = notebook;
+  const { clock, ports, notebookId } = context;
+  const records = await collectRecords(notebook);
+  const keys = filesOf(records);
   const manifest: Manifest = { format: FORMAT, version: VERSION, exportedAt: clock.now() };
   const path = exportPath(notebookId);
   let missingFiles = 0;
@@ -81,6 +50,7 @@ export async function exportArchive(context: Context, media: Media, onProgress?:
     file: { uri, name: `mistake-notebook-${clock.currentDay()}.zip`, mimeType: 'application/zip' },
     questions: records.questions.length,
     papers: records.papers.length,
+    others: records.captures.length + records.results.length + records.scans.length + records.sheets.length,
     missingFiles,
   };
 }

@@ -1,18 +1,12 @@
-import { type Attempt, MAX, type MediaKey, mediaKeySchema, paperRules, questionRules } from '@notebook/domain';
+import { MAX, type MediaKey, mediaKeySchema, paperRules, questionRules } from '@notebook/domain';
 import { strFromU8 } from 'fflate';
-import { batchArray } from 'rxdb';
 import type { z } from 'zod';
 import type { Context } from '../context.ts';
-import { derivedId } from '../ids.ts';
 import { usedIn } from '../media/keys-in-use.ts';
 import type { Media } from '../media/media.ts';
 import { ArchiveError, type ImportedArchive, type OnProgress } from '../services/index.ts';
-import { captureRow } from '../store/capture-row.ts';
-import { questionRow, withNewAttempts } from '../store/question-row.ts';
-import type { Store } from '../store/store.ts';
-import { syncedRow, usableId } from '../store/synced-row.ts';
-import { byId } from '../store/table.ts';
 import { parseJson } from '../support/parse-json.ts';
+import { addRecords } from './add-records.ts';
 import {
   FILES_FOLDER,
   MANIFEST,
@@ -23,6 +17,7 @@ import {
   recordFile,
   VERSION,
 } from './format.ts';
+import type { Archived } from './notebook.ts';
 import { listZip, readZip } from './zip.ts';
 
 const NEWLINE = 10;
@@ -112,65 +107,20 @@ async function unpack(
     }
     onProgress?.(++done, images.length);
   });
+  if (version === 1) Object.assign(records, { results: [], reviews: [], scans: [], sheets: [] });
   const lacking = RECORD_KINDS.find((kind) => !records[kind]);
   if (lacking) throw new ArchiveError('damaged', `The archive has no ${recordFile(lacking)}`);
   return version === 1 ? fromVersion1(records as Records) : (records as Records);
 }
 
-/** A record that the notebook has is left as it is, and gains only the attempts that it lacks. */
-async function addRecords({ questions, papers, captures }: Store, records: Records): Promise<ImportedArchive> {
-  const counts = { questions: 0, papers: 0, skipped: 0 };
-  const attemptsOf = new Map<string, Attempt[]>(records.questions.map(({ id }) => [id, []]));
-  for (const attempt of records.attempts) attemptsOf.get(attempt.questionId)?.push(attempt);
-
-  for (const batch of batchArray(
-    records.questions.filter(({ deleted }) => !deleted),
-    MAX.batch,
-  )) {
-    const incoming = new Map(batch.map((question) => [usableId(questions.summaries, question.id), question]));
-    await questions.upsert(incoming.keys(), (row, id) => {
-      const question = incoming.get(id)!;
-      const attempts = attemptsOf
-        .get(question.id)!
-        .map((attempt) =>
-          id === question.id ? attempt : { ...attempt, id: derivedId(id, attempt.id), questionId: id },
-        );
-      counts[row && !row.hidden ? 'skipped' : 'questions'] += 1;
-      return withNewAttempts(row ? { ...row, hidden: false } : questionRow({ ...question, id }, true), attempts);
-    });
-  }
-
-  const incoming = byId(
-    records.papers
-      .filter(({ deleted }) => !deleted)
-      .map((paper) => ({ ...paper, id: usableId(papers.summaries, paper.id) })),
-  );
-  await papers.upsert(incoming.keys(), (row, id) => {
-    counts[row && !row.hidden ? 'skipped' : 'papers'] += 1;
-    return row ? { ...row, hidden: false } : syncedRow(incoming.get(id)!, true);
-  });
-
-  const requests = new Map(records.captures.map(({ id, ...request }) => [id, request]));
-  await captures.upsert(requests.keys(), (row, id) => {
-    const request = requests.get(id)!;
-    const queued = { ...request, paperId: request.paperId && usableId(papers.summaries, request.paperId) };
-    return row ?? captureRow(id, { queued, errand: 'submit' });
-  });
-  return counts;
-}
-
-export function importArchive(
-  context: Context,
-  media: Media,
-  uri: string,
-  onProgress?: OnProgress,
-): Promise<ImportedArchive> {
+export function importArchive(notebook: Archived, uri: string, onProgress?: OnProgress): Promise<ImportedArchive> {
+  const { context, media, sheets } = notebook;
   return media.whileAdding(async () => {
     const copied: MediaKey[] = [];
     try {
-      return await addRecords(context.store, await unpack(context, media, uri, copied, onProgress));
+      return await addRecords(notebook, await unpack(context, media, uri, copied, onProgress));
     } finally {
-      const isUsed = usedIn(context.store);
+      const isUsed = usedIn(context.store, sheets.all.value);
       for (const key of copied) if (!isUsed(key)) await media.remove(key);
     }
   });

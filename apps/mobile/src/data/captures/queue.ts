@@ -1,4 +1,5 @@
 import { ApiError, type Capture, FREE_LIMITS, type Limit, type MediaKey } from '@notebook/domain';
+import pLimit from 'p-limit';
 import { deepEqual } from 'rxdb';
 import { Subject, Subscription } from 'rxjs';
 import type { Context } from '../context.ts';
@@ -24,6 +25,8 @@ export class CaptureQueue {
   private readonly media: Media;
   private readonly account: CachedAccount;
   private readonly sendRecords: () => Promise<void>;
+  /** After a restore, every delete is owed again at once. */
+  private readonly deleteInTurn = pLimit(2);
   private readonly errands = new Map<string, Progress & { chore: Chore }>();
 
   constructor(context: Context, media: Media, account: CachedAccount, sendRecords: () => Promise<void>) {
@@ -88,7 +91,7 @@ export class CaptureQueue {
   }
 
   private async delete(row: CaptureRow): Promise<void> {
-    await this.context.api.deleteCapture({ params: { id: row.id } }).catch((error) => {
+    await this.deleteInTurn(() => this.context.api.deleteCapture({ params: { id: row.id } })).catch((error) => {
       if (!isRefusal(error, 'not-found')) throw error;
     });
     await this.amend(row, { errand: null });

@@ -23,10 +23,9 @@ export function startSweep({ store, undoWindows, lifetime }: Context, media: Med
     // Unfinished work lets go of its files before that is on disk.
     await store.entries.settled();
     if (undoWindows.heldIds().size > 0) return false;
-    const isUsed = usedIn(store);
-    const sheetKeys = new Set(sheets.all.value.map(({ pdfKey }) => pdfKey));
+    const isUsed = usedIn(store, sheets.all.value);
     for (const key of keys) {
-      const used = isUsed(key) || sheetKeys.has(key) || media.lent.has(key);
+      const used = isUsed(key) || media.lent.has(key);
       if (!used && !lifetime.closed && mediaKeySchema.safeParse(key).success) await media.remove(key);
     }
     return true;

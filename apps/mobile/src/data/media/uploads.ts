@@ -3,7 +3,7 @@ import { Subject } from 'rxjs';
 import type { Context } from '../context.ts';
 import { isRefusal } from '../session/api-client.ts';
 import { Chore } from '../support/chore.ts';
-import { keysOfRecords } from './keys-in-use.ts';
+import { usedIn } from './keys-in-use.ts';
 import { folderOf, type Media } from './media.ts';
 
 export interface Uploads {
@@ -37,12 +37,12 @@ export async function openUploads({ store, link, lifetime }: Context, media: Med
 
   const chore = new Chore(lifetime, async () => {
     if (waiting.size === 0) return;
-    const inUse = keysOfRecords(store);
+    const isUsed = usedIn(store);
     const errors: unknown[] = [];
     for (const key of [...waiting]) {
       if (link.value !== 'connected' || lifetime.closed) return;
       try {
-        if (inUse.has(key)) await offerFile(media, key);
+        if (isUsed(key)) await offerFile(media, key);
         waiting.delete(key);
         await store.entries.set('upload', key, undefined);
         changed.next();

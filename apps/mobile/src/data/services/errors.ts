@@ -1,13 +1,15 @@
 /** The API gave no usable answer: no network, a time-out, or a proxy's or hotspot's page in its place. */
 export class UnreachableError extends Error {}
 
-/** Signing in would wipe work that another account has not sent. */
-export class UnsentWorkError extends Error {
-  readonly unsent: number;
+/** Signing in has met work that only this phone holds. A `lost-account` is one that the server no longer knows. */
+export class LeftWorkError extends Error {
+  readonly by: 'guest' | 'other-account' | 'lost-account';
+  readonly count: number;
 
-  constructor(unsent: number) {
-    super(`Another account has ${unsent} unsent records on this phone`);
-    this.unsent = unsent;
+  constructor(by: LeftWorkError['by'], count: number) {
+    super(`Only this phone holds ${count} items (${by})`);
+    this.by = by;
+    this.count = count;
   }
 }
 

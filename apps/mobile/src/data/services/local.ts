@@ -59,16 +59,14 @@ export interface ExportedArchive {
   file: SharedFile;
   questions: number;
   papers: number;
+  /** Captures, unconfirmed scans and sheets. */
+  others: number;
   /** Images that are not on the phone and could not be fetched. */
   missingFiles: number;
 }
 
-export interface ImportedArchive {
-  questions: number;
-  papers: number;
-  /** Questions and papers that were in the notebook already. */
-  skipped: number;
-}
+/** Those that were new to the notebook. */
+export type ImportedArchive = Pick<ExportedArchive, 'questions' | 'papers' | 'others'>;
 
 /** Progress counts files. */
 export interface ArchiveService {

@@ -34,15 +34,19 @@ export type SessionState = 'first-launch' | 'signed-out' | 'guest' | 'signed-in'
 export interface SessionService {
   state: Live<SessionState>;
   continueAsGuest(): Promise<void>;
+  /** Whether the last session ended with its account's deletion, here or on another phone. */
+  accountDeleted(): boolean;
   /**
-   * A guest's work, or that of the same account's expired session, joins the account. When another account's expired
-   * session left unsent work, it rejects with an `UnsentWorkError`: ask the user, then repeat with `discardUnsent`.
+   * If somebody else left work that only this phone holds, it rejects with a `LeftWorkError`: ask, and repeat with
+   * `keepWork`. True adds a guest's or a lost account's work to this account. False sets a guest's aside until the
+   * next sign-out, and wipes an account's.
    */
-  completeSignIn(signedIn: SignedIn, options?: { discardUnsent?: boolean }): Promise<void>;
-  /** Ends the session, offline too, and wipes the phone. Warn first if `sync.now()` leaves anything unsent. */
+  completeSignIn(signedIn: SignedIn, options?: { keepWork?: boolean }): Promise<void>;
+  /** How many items signing out would lose, after a few seconds' try at sending them. */
+  atStake(): Promise<number>;
+  /** Ends the session, a guest's too, with or without a connection, and wipes the phone. */
   signOut(): Promise<void>;
-  /** Wipes the phone without calling the API, as after the account was deleted. */
-  wipe(): Promise<void>;
+  deleteAccount(): Promise<void>;
 }
 
 /** These belong to the phone, and outlast a sign-out. */
@@ -92,6 +96,8 @@ export interface SyncStatus {
   unsent: number;
   /** Those among them that the API refused over a free limit. They are offered again when there is room. */
   overLimit: number;
+  /** What is never sent: unsaved reviews, unconfirmed scans and practice sheets. */
+  local: number;
   /** True until an account's records have been pulled once: an empty notebook may not be empty. */
   firstSync: boolean;
 }
@@ -100,5 +106,5 @@ export interface SyncService {
   online: Live<boolean>;
   status: Live<SyncStatus>;
   /** Sync runs by itself. This tries everything at once, and never rejects. `endUndo` also sends the latest deletes. */
-  now(options?: { endUndo?: boolean }): Promise<SyncStatus>;
+  now(options?: { endUndo?: boolean; withinMs?: number }): Promise<SyncStatus>;
 }

@@ -22,6 +22,9 @@ const savedSchema = z.object({
   tokenIssuedMs: z.number(),
   /** Notebooks whose wipe has begun. The next start finishes it. */
   discarded: z.array(idSchema),
+  /** A guest's notebook that did not join the account. Signing out returns to it. */
+  guestNotebookId: idSchema.nullable().default(null),
+  accountDeleted: z.boolean().default(false),
 });
 export type SavedPhoneState = z.infer<typeof savedSchema>;
 
@@ -65,6 +68,8 @@ export class PhoneState {
       owner: null,
       tokenIssuedMs: 0,
       discarded: [],
+      guestNotebookId: null,
+      accountDeleted: false,
     });
     await phone.save({});
     return phone;

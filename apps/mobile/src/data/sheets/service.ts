@@ -7,7 +7,12 @@ import type { Media } from '../media/media.ts';
 import type { QuestionService, Sheet, SheetService } from '../services/index.ts';
 import { newestFirst } from '../store/newest-first.ts';
 
-export async function openSheets(context: Context, media: Media, questions: QuestionService): Promise<SheetService> {
+export interface Sheets extends SheetService {
+  /** Takes in sheets from an archive. Resolves to how many were new. */
+  add(sheets: readonly Sheet[]): Promise<number>;
+}
+
+export async function openSheets(context: Context, media: Media, questions: QuestionService): Promise<Sheets> {
   const { store, clock, undoWindows } = context;
   const stored = await store.entries.all<Sheet>('sheet');
   const all = new BehaviorSubject<readonly Sheet[]>([...stored.values()].sort(newestFirst));
@@ -22,6 +27,12 @@ export async function openSheets(context: Context, media: Media, questions: Ques
 
   return {
     all,
+
+    async add(sheets) {
+      const lacking = sheets.filter(({ id }) => !stored.has(id));
+      for (const sheet of lacking) await save(sheet.id, sheet);
+      return lacking.length;
+    },
 
     create: ({ id, title, questionIds, options, pdfUri }) =>
       media.whileAdding(async () => {

@@ -4,6 +4,7 @@ import {
   type CaptureRequest,
   type Draft,
   deletionsToSpend,
+  type GradeResult,
   type Instant,
   type Limit,
   type MediaKey,
@@ -23,6 +24,8 @@ export interface CaptureRow {
   refusal: Limit | null;
   /** Why the API would not take the photos. */
   failure: CaptureFailure | null;
+  /** Set while the API may lack this finished capture, as after an import or a restore. */
+  owed: { grade: GradeResult | null } | null;
   /** Cut on the phone, until the server's drafts replace them. */
   localDrafts: Draft[];
   /** False between writing this row and adding its pages to their paper. */
@@ -38,6 +41,7 @@ export interface CaptureSummary extends Pick<CaptureRow, 'id' | 'errand' | 'refu
   deleted: boolean;
   status: Capture['status'];
   onServer: boolean;
+  owed: boolean;
   paperId: string | null;
   /** The paper whose pages it boxes. */
   boxedPaperId: string | null;
@@ -52,7 +56,7 @@ export interface CaptureSummary extends Pick<CaptureRow, 'id' | 'errand' | 'refu
 }
 
 export function captureRow(id: string, fields: Partial<CaptureRow>): CaptureRow {
-  const idle = { queued: null, server: null, errand: null, refusal: null, failure: null };
+  const idle = { queued: null, server: null, errand: null, refusal: null, failure: null, owed: null };
   return { id, ...idle, localDrafts: [], filed: true, reviewed: false, hidden: false, ...fields };
 }
 
@@ -81,6 +85,7 @@ export const captureSummariser: Summariser<CaptureRow, CaptureSummary> = {
       deleted: request === null,
       status,
       onServer: row.server !== null,
+      owed: row.owed !== null,
       paperId: request?.mode === 'paper' ? request.paperId : null,
       boxedPaperId: request?.mode === 'mistake' ? request.paperId : null,
       deletionsToSpend: request && deletionsToSpend(request),

@@ -16,6 +16,7 @@ export const migrations = {
       ...row,
       queued: withDefaults(captureRequestSchema, row.queued),
       server: withDefaults(captureSchema, row.server),
+      owed: null,
       localDrafts: withDefaults(draftSchema.array(), row.localDrafts),
     }),
   },

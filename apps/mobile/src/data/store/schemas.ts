@@ -50,6 +50,7 @@ export const collections = {
     errand: optionalText,
     refusal: optionalText,
     failure: optionalText,
+    owed: optionalObject,
     localDrafts: list,
     filed: flag,
     reviewed: flag,

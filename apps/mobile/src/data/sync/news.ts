@@ -1,44 +1,38 @@
-import { RESTORE_REVISION_STEP, type RouteOutput, type Routes, type SyncedCollection } from '@notebook/domain';
+import {
+  RESTORE_REVISION_STEP,
+  type RouteOutput,
+  type Routes,
+  SYNCED_COLLECTIONS,
+  type SyncedCollection,
+} from '@notebook/domain';
 import pLimit from 'p-limit';
 import { Subject } from 'rxjs';
 import type { Store } from '../store/store.ts';
-import { idsOf } from '../store/table.ts';
 
 type Report = RouteOutput<Routes['awaitChange']>;
-
-/** Pushing is safe to repeat, and its replies name the files that the server lacks. */
-async function offerEverythingAgain({ questions, papers, captures }: Store): Promise<void> {
-  await questions.update(questions.summaries.keys(), (row) => ({
-    ...row,
-    unsent: true,
-    unsentAttemptIds: idsOf(row.attempts),
-  }));
-  await papers.update(papers.summaries.keys(), (row) => ({ ...row, unsent: true }));
-  const unfinished = captures.where(({ onServer, status }) => onServer && status !== 'done');
-  await captures.update(idsOf(unfinished), (row) =>
-    row.server ? { ...row, queued: row.server, server: null, errand: 'submit' } : row,
-  );
-}
 
 /** Which collections the server has changed since this phone last pulled them. */
 export class News {
   /** Emits when there is more to pull, and when some has been pulled. */
   readonly changed = new Subject<'more' | 'less'>();
   private readonly store: Store;
+  private readonly offerAgain: () => Promise<void>;
   private readonly inTurn = pLimit(1);
   /** For each collection, the revision at which it was last reported. */
   private readonly unpulled = new Map<SyncedCollection, number>();
   private heardRevision: number | undefined;
   private pulledRevision: number | undefined;
 
-  private constructor(store: Store, pulledRevision: number | undefined) {
+  private constructor(store: Store, offerAgain: () => Promise<void>, pulledRevision: number | undefined) {
+    this.offerAgain = offerAgain;
     this.store = store;
     this.heardRevision = pulledRevision;
     this.pulledRevision = pulledRevision;
   }
 
-  static async open(store: Store): Promise<News> {
-    return new News(store, await store.entries.get('cursor', 'account'));
+  /** `offerAgain` is run when the server turns out to have lost data. */
+  static async open(store: Store, offerAgain: () => Promise<void>): Promise<News> {
+    return new News(store, offerAgain, await store.entries.get('cursor', 'account'));
   }
 
   get revision(): number {
@@ -59,11 +53,22 @@ export class News {
     return this.inTurn(async () => {
       const step = revision - (this.heardRevision ?? revision - 1);
       if (step <= 0) return;
-      if (step >= RESTORE_REVISION_STEP) await offerEverythingAgain(this.store);
+      if (step >= RESTORE_REVISION_STEP) await this.offerAgain();
       for (const collection of changed) this.unpulled.set(collection, revision);
       this.heardRevision = revision;
       this.changed.next('more');
       await this.saveIfAllPulled();
+    });
+  }
+
+  /** For a notebook that passes to another account, whose revisions are its own. */
+  startOver(): Promise<void> {
+    return this.inTurn(async () => {
+      await this.offerAgain();
+      await this.store.entries.setEach('cursor', ['account', ...SYNCED_COLLECTIONS], undefined);
+      this.unpulled.clear();
+      this.heardRevision = undefined;
+      this.pulledRevision = undefined;
     });
   }
 

@@ -1,5 +1,6 @@
 import { compareText, type ErrorCode, MAX, type MediaKey } from '@notebook/domain';
 import { batchArray } from 'rxdb';
+import { finishedOf } from '../captures/results.ts';
 import type { Context } from '../context.ts';
 import type { Uploads } from '../media/uploads.ts';
 import type { CachedAccount } from '../session/account.ts';
@@ -75,6 +76,21 @@ export class Pusher {
     );
     const due = this.due('papers').filter(({ deleted }) => !deleted || boxing.length === 0);
     return this.pushRecords(store.papers, paperRows, api.pushPapers, due);
+  }
+
+  async pushCaptures(): Promise<void> {
+    const { store, api } = this.context;
+    const owed = store.captures.where((capture) => capture.owed && !this.turnedDown.has(capture.id));
+    for (const ids of batchArray(idsOf(owed), MAX.batch)) {
+      const rows = await store.captures.rows(ids);
+      const reply = await sendBatch(
+        api.pushCaptures,
+        rows.flatMap((row) => finishedOf(row, row.owed?.grade ?? null) ?? []),
+      );
+      await this.uploads.enqueue(reply.missingKeys);
+      for (const { id } of reply.refused) this.turnedDown.add(id);
+      await store.captures.update(ids, (row) => (this.turnedDown.has(row.id) ? row : { ...row, owed: null }));
+    }
   }
 
   private due(limit: 'questions' | 'papers'): SyncedSummary[] {

@@ -1,18 +1,32 @@
-import { BehaviorSubject, debounceTime, filter, interval, merge, type Observable, type Subject, skip } from 'rxjs';
+import {
+  BehaviorSubject,
+  debounceTime,
+  filter,
+  firstValueFrom,
+  interval,
+  merge,
+  type Observable,
+  race,
+  type Subject,
+  skip,
+  timer,
+} from 'rxjs';
 import { CaptureQueue } from '../captures/queue.ts';
 import { settle } from '../captures/settle.ts';
 import type { Context } from '../context.ts';
 import type { Media } from '../media/media.ts';
 import { createPrefetch } from '../media/prefetch.ts';
 import { openUploads } from '../media/uploads.ts';
-import type { SyncService, SyncStatus } from '../services/index.ts';
+import type { SheetService, SyncService, SyncStatus } from '../services/index.ts';
 import type { CachedAccount } from '../session/account.ts';
+import type { KeptQueries } from '../session/query-client.ts';
 import { Chore } from '../support/chore.ts';
 import { derive } from '../support/derive.ts';
 import { News } from './news.ts';
+import { offerEverythingAgain } from './offer-again.ts';
 import { pullCaptures, pullPapers, pullQuestions } from './pull.ts';
 import { Pusher } from './push.ts';
-import { countUnsent } from './status.ts';
+import { countOnlyHere } from './status.ts';
 import { watchServer } from './watch-server.ts';
 
 /** A purchase or a refund elsewhere is no record, and so wakes no sync. */
@@ -21,17 +35,27 @@ const QUIET_BEFORE_PREFETCH_MS = 500;
 
 export interface Sync extends Omit<SyncService, 'online'> {
   queue: CaptureQueue;
+  startOver(): Promise<void>;
+}
+
+interface SyncedParts {
+  media: Media;
+  account: CachedAccount;
+  queries: KeptQueries;
+  sheets: SheetService;
 }
 
 /** Decides when each part of sync runs. */
 export async function openSync(
   context: Context,
   reconnected: Subject<void>,
-  media: Media,
-  account: CachedAccount,
+  { media, account, queries, sheets }: SyncedParts,
 ): Promise<Sync> {
   const { store, link, clock, undoWindows, lifetime } = context;
-  const [uploads, news] = await Promise.all([openUploads(context, media), News.open(store)]);
+  const [uploads, news] = await Promise.all([
+    openUploads(context, media),
+    News.open(store, () => offerEverythingAgain(store, queries)),
+  ]);
   const server = watchServer(context, news, reconnected);
   const pusher = new Pusher(context, uploads, account);
   const exchangeFailed = new BehaviorSubject(false);
@@ -50,6 +74,7 @@ export async function openSync(
       await news.take(['attempts', 'questions'], () => pullQuestions(context, news));
       await news.take(['papers'], () => pullPapers(context));
       await settling.run();
+      await pusher.pushCaptures();
       await pusher.pushQuestions();
       await pusher.pushPapers();
       if (exchangeFailed.value) exchangeFailed.next(false);
@@ -71,7 +96,7 @@ export async function openSync(
   }
 
   function status(): SyncStatus {
-    const { sendable, ...counts } = countUnsent(store, uploads.waiting);
+    const { sendable, ...counts } = countOnlyHere(store, uploads.waiting, sheets.all.value);
     const signedIn = link.value === 'connected' || link.value === 'offline';
     const busy = server.reachable.value === null || isPulling() || sendable > 0;
     let state: SyncStatus['state'] = busy ? 'syncing' : 'synced';
@@ -101,7 +126,7 @@ export async function openSync(
   );
   const live = derive(
     lifetime,
-    [writes, link, news.changed, exchangeFailed, server.reachable, uploads.changed],
+    [writes, link, news.changed, exchangeFailed, server.reachable, uploads.changed, store.state.changes, sheets.all],
     status,
   );
 
@@ -120,10 +145,11 @@ export async function openSync(
   return {
     queue,
     status: live,
-    async now({ endUndo = false } = {}) {
+    startOver: () => news.startOver(),
+    async now({ endUndo = false, withinMs } = {}) {
       if (endUndo) await undoWindows.commitAll().catch(console.error);
-      await server.check();
-      await runEverything();
+      const running = server.check().then(runEverything);
+      await (withinMs ? firstValueFrom(race(running, timer(withinMs))) : running);
       return live.value;
     },
   };

@@ -1,7 +1,7 @@
 import type { GradeResult, ItemCorrection, MediaKey } from '@notebook/domain';
 import { type UseQueryResult, useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { useData } from '../../data/index.ts';
+import { gradeKey, useData } from '../../data/index.ts';
 
 const POLL_MS = 1500;
 
@@ -14,7 +14,7 @@ interface Grade {
 /** A homework's marks, followed while the tutor or the key's reader may still change them. */
 export function useGrade(id: string, tutorPending = false): Grade {
   const { api, queryClient } = useData();
-  const queryKey = ['grade', id];
+  const queryKey = gradeKey(id);
   const query = useQuery({
     queryKey,
     queryFn: ({ signal }) => api.gradeResult({ params: { id }, signal }),

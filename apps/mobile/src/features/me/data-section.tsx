@@ -22,8 +22,8 @@ export function DataSection(): ReactElement {
   const { account } = useStanding();
 
   async function exportNotebook(onProgress: OnProgress): Promise<void> {
-    const { file, questions, papers, missingFiles } = await archive.export(onProgress);
-    if (questions + papers === 0) return toast({ message: t('nothingToExport') });
+    const { file, questions, papers, others, missingFiles } = await archive.export(onProgress);
+    if (questions + papers + others === 0) return toast({ message: t('nothingToExport') });
     const incomplete = {
       title: t('missingTitle', { count: missingFiles }),
       body: t('missingBody'),
@@ -36,8 +36,10 @@ export function DataSection(): ReactElement {
     const uri = await documentPicker.pickZip();
     if (!uri) return;
     try {
-      const { questions, papers } = await archive.import(uri, onProgress);
-      toast({ message: questions + papers > 0 ? t('imported', { questions, papers }) : t('nothingNew') });
+      const { questions, papers, others } = await archive.import(uri, onProgress);
+      toast({
+        message: questions + papers + others > 0 ? t('imported', { questions, papers, others }) : t('nothingNew'),
+      });
     } catch (error) {
       if (!(error instanceof ArchiveError)) throw error;
       toast({ message: t(`archive.${error.fault}`) });
@@ -67,7 +69,7 @@ function SyncRow(): ReactElement {
   const t = useStrings();
   const { sync } = useData();
   const expired = useSession() === 'expired';
-  const { state, unsent, overLimit } = useSyncStatus();
+  const { state, unsent, overLimit, local } = useSyncStatus();
   if (state === 'local')
     return <ListRow icon={Cloud} label={t('sync')} value={t(expired ? 'sync.paused' : 'sync.local')} />;
   const waiting = overLimit > 0 ? t('overLimit', { count: overLimit }) : t('unsent', { count: unsent });
@@ -76,7 +78,9 @@ function SyncRow(): ReactElement {
     <ListRow
       icon={Cloud}
       label={t('sync')}
-      {...(unsent === 0 ? { value: t(`sync.${state}`) } : { detail: `${cause}${waiting}` })}
+      {...(unsent === 0
+        ? { value: t(`sync.${state}`), detail: local > 0 ? t('local', { count: local }) : undefined }
+        : { detail: `${cause}${waiting}` })}
       trailing={null}
       onPress={() => sync.now()}
     />

@@ -11,7 +11,7 @@ import { Banner, Card, Divider, ListRow, Screen, Section } from '../../ui/index.
 import { PolicyLinks } from '../sign-in/policy-links.tsx';
 import { DataSection } from './data-section.tsx';
 import { LanguageRow } from './language-row.tsx';
-import { LeaveCard } from './leave-card.tsx';
+import { ClearGuestCard, LeaveCard } from './leave-card.tsx';
 import { GuestCard, ProfileCard } from './profile-card.tsx';
 import { useStrings } from './strings.ts';
 import { SubscriptionCard } from './subscription-card.tsx';
@@ -50,7 +50,7 @@ export function MeScreen(): ReactElement {
           <ListRow icon={CirclePlay} label={t('intro')} onPress={() => navigator.navigate('Welcome')} />
         </Card>
       </Section>
-      {user && <LeaveCard />}
+      {session === 'guest' ? <ClearGuestCard /> : <LeaveCard />}
       <PolicyLinks />
     </Screen>
   );

@@ -28,6 +28,7 @@ export function SignInScreen(): ReactElement {
       title={t('signIn')}
       footer={phone && <Button {...next} busy={form.busy} />}
     >
+      {session.accountDeleted() && <Banner icon={Info} message={t('deleted')} />}
       {unreachable && <Banner icon={CloudOff} message={t(hasNotebook ? 'unreachable' : 'unreachableGuest')} />}
       {state === 'expired' && lastPhone ? <Text>{t('lastNumber', { phone: lastPhone })}</Text> : null}
       {phone && <PhoneForm form={form} />}

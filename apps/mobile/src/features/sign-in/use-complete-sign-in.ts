@@ -1,27 +1,30 @@
 import type { SignedIn } from '@notebook/domain';
-import { UnsentWorkError, useData } from '../../data/index.ts';
-import { useConfirm } from '../../ui/index.ts';
+import { LeftWorkError, useData } from '../../data/index.ts';
+import { useChoice } from '../../ui/index.ts';
 import { useStrings } from './strings.ts';
 
-/** Takes up a new session, asking first if that would drop another account's work. False if the user declines. */
+/** Takes up a new session, asking first what becomes of work that only this phone holds. False if the user backs out. */
 export function useCompleteSignIn(): (signedIn: SignedIn) => Promise<boolean> {
   const t = useStrings();
-  const confirm = useConfirm();
+  const choose = useChoice();
   const { session } = useData();
   return async (signedIn) => {
     try {
       await session.completeSignIn(signedIn);
       return true;
     } catch (error) {
-      if (!(error instanceof UnsentWorkError)) throw error;
-      const agreed = await confirm({
-        title: t('otherAccountTitle'),
-        body: t('otherAccountBody', { count: error.unsent }),
-        confirmLabel: t('otherAccountConfirm'),
-        danger: true,
+      if (!(error instanceof LeftWorkError)) throw error;
+      const { by, count } = error;
+      const mayKeep = by !== 'other-account';
+      const choice = await choose({
+        title: t(`${by}.title`),
+        body: t(`${by}.body`, { count }),
+        confirmLabel: t(`${by}.confirm`),
+        otherLabel: mayKeep ? t(`${by}.other`) : undefined,
+        danger: !mayKeep,
       });
-      if (agreed) await session.completeSignIn(signedIn, { discardUnsent: true });
-      return agreed;
+      if (choice) await session.completeSignIn(signedIn, { keepWork: mayKeep && choice === 'confirm' });
+      return choice !== null;
     }
   };
 }

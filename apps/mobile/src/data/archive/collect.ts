@@ -1,0 +1,66 @@
+import { type MediaKey, mediaKeysOf } from '@notebook/domain';
+import { finishedOf, keptGrade } from '../captures/results.ts';
+import { unsavedWork } from '../captures/unsaved-work.ts';
+import { UnreachableError } from '../services/index.ts';
+import { requestOf } from '../store/capture-row.ts';
+import { isShown } from '../store/synced-row.ts';
+import { idsOf } from '../store/table.ts';
+import { RECORD_SCHEMAS, type Records } from './format.ts';
+import type { Archived } from './notebook.ts';
+
+type Saved = Pick<Records, 'questions' | 'papers' | 'reviews'>;
+
+/** Every capture but those whose work is done: a paper holds its pages, and saved questions their cut-outs. */
+async function collectCaptures(
+  { context, queries }: Archived,
+  saved: Saved,
+): Promise<Pick<Records, 'captures' | 'results'>> {
+  const { store, api, link } = context;
+  const capturesOf = (records: { captureId: string }[]): Set<string> =>
+    new Set(records.map(({ captureId }) => captureId));
+  const savedFrom = capturesOf(saved.questions);
+  const needed = capturesOf([
+    ...saved.questions.filter(({ draftRevision }) => draftRevision === 0),
+    ...saved.papers.flatMap(({ pages }) => pages.filter(({ restoredPageKey }) => !restoredPageKey)),
+    ...saved.reviews,
+  ]);
+  const collected: Pick<Records, 'captures' | 'results'> = { captures: [], results: [] };
+  let answers = link.value === 'connected';
+  for (const row of await store.captures.rows(
+    idsOf(store.captures.where(({ id, shown, deleted }) => shown || (needed.has(id) && !deleted))),
+  )) {
+    const { id, server, owed } = row;
+    const doneMode = server?.status === 'done' && server.mode;
+    if (!needed.has(id) && !owed && (doneMode === 'paper' || (doneMode === 'mistake' && savedFrom.has(id)))) continue;
+    let grade = await keptGrade(queries, row);
+    try {
+      if (doneMode === 'homework' && answers) grade = await api.gradeResult({ params: { id } });
+    } catch (error) {
+      answers = !(error instanceof UnreachableError);
+    }
+    const finished = finishedOf(row, grade);
+    if (finished) collected.results.push(finished);
+    else collected.captures.push(RECORD_SCHEMAS.captures.parse({ ...requestOf(row), id }));
+  }
+  return collected;
+}
+
+export async function collectRecords(notebook: Archived): Promise<Records> {
+  const { store } = notebook.context;
+  const rows = (await store.questions.rows(idsOf(store.questions.where(({ shown }) => shown)))).filter(isShown);
+  const { reviews, scans } = unsavedWork(store);
+  const saved = {
+    questions: rows.map(({ record }) => record),
+    attempts: rows.flatMap(({ attempts }) => attempts),
+    papers: store.papers.where(({ shown }) => shown).map(({ paper }) => paper),
+    sheets: [...notebook.sheets.all.value],
+    reviews,
+    scans: scans.map(({ id, mode, shots }) => ({ id, mode, shots })),
+  };
+  return { ...saved, ...(await collectCaptures(notebook, saved)) };
+}
+
+/** A finished capture's pages show all that its photos did. */
+export function filesOf({ results, ...others }: Records): MediaKey[] {
+  return [...new Set(mediaKeysOf([others, results.map(({ pages, drafts }) => [pages, drafts])]))];
+}
