@@ -109,7 +109,7 @@ test('a removed page stays removed after a later rename on another phone, unless
     expect(data.papers.all.value).toMatchObject([{ title: 'Renamed', pages: [{ id: photos[0]!.id }] }]);
 });
 
-test('deleting a paper removes its files on phone and server, and spares a question boxed on it', async () => {
+test('deleting a paper removes its files on phone and server, and spares only the cut-outs of a question boxed on it', async () => {
   const phone = await world.phone(await world.user({ premium: false }));
   const { papers, captures, questions, media, account } = phone.data;
   await scan(phone, 'paper');
@@ -130,7 +130,11 @@ test('deleting a paper removes its files on phone and server, and spares a quest
 
   const [question] = await first(phone.data.questions.all, ([each]) => each?.blankImageKey);
   await syncAll(phone, phone);
-  await eventually(() => expect(phone.keys.filter((key) => !key.startsWith(boxed.id))).toEqual([]));
+  const cutOuts = [question!.originalImageKey, question!.blankImageKey, question!.thumbnailKey].sort();
+  const stored = world.api.core.db.selectFrom('media').select('key').where('key', 'like', `${boxed.id}/%-original.jpg`);
+  await eventually(() => expect(phone.keys.sort()).toEqual(cutOuts));
+  await eventually(async () => expect(await stored.execute()).toEqual([{ key: question!.originalImageKey }]));
+  expect(await first(phone.data.captures.observeRecent(9))).toEqual([]);
   await eventually(() => expect(phone.data.media.uri(restoredPageKey!)).rejects.toThrow());
   await phone.data.media.uri(question!.blankImageKey!);
   expect([account, phone.data.account].map(({ standing }) => standing.value.used.scans)).toEqual([1, 1]);

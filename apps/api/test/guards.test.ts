@@ -92,6 +92,7 @@ test('with no token, a forged one or that of an ended session, only public infor
       else expect(operation.isOpen ? [400, 403, 404] : [401], operation.name).toContain(status);
     }
     expect(answered.sort()).toEqual([
+      'GET /v1/accounts/{id}/fate',
       'GET /v1/auth/methods',
       'GET /v1/billing/stores',
       'GET /v1/notes',

@@ -4,6 +4,7 @@ import {
   type Draft,
   mediaKey,
   type Question,
+  type QuestionEdit,
   UNCLASSIFIED,
   WHOLE_BOX,
   WHOLE_FRAME,
@@ -11,6 +12,7 @@ import {
 import { filter, firstValueFrom, type Observable, timeout } from 'rxjs';
 import sharp from 'sharp';
 import { vi } from 'vitest';
+import { type ReviewedDraft, reviewKey, reviewOf, withChange } from '../../../apps/mobile/src/data/captures/review.ts';
 import type { CaptureView, NewCapture } from '../../../apps/mobile/src/data/services/index.ts';
 import type { Phone } from './phone.ts';
 
@@ -34,7 +36,11 @@ export function first<Value>(
   return firstValueFrom(source.pipe(filter(isWanted), timeout(WAIT_MS)));
 }
 
-export function newCapture(phone: Phone, mode: CaptureMode, { photos = 1, boxes = 0, bytes = JPEG } = {}) {
+export function newCapture(
+  phone: Phone,
+  mode: CaptureMode,
+  { photos = 1, boxes = 0, bytes = JPEG, rotation = 0 as 0 | 90 } = {},
+) {
   const box = (index: number) => ({
     id: randomUUID(),
     box: { x: 0.1, y: 0.1 + index * 0.2, width: 0.8, height: 0.15 },
@@ -43,7 +49,7 @@ export function newCapture(phone: Phone, mode: CaptureMode, { photos = 1, boxes 
     image: { uri: phone.disk.temporary(bytes), size: SIZE },
     crop: {
       corners: WHOLE_FRAME,
-      rotation: 0 as 0 | 90,
+      rotation,
       boxes: Array.from({ length: boxes }, (_, index) => box(index)),
     },
   });
@@ -60,6 +66,30 @@ export function reaches(phone: Phone, { id }: { id: string }, status: CaptureVie
 
 export function draftsOf(phone: Phone, { id }: { id: string }): Promise<Draft[]> {
   return first(phone.data.captures.observeDrafts(id));
+}
+
+export async function reviewOn(phone: Phone, capture: { id: string }): Promise<ReviewedDraft[]> {
+  const drafts = await draftsOf(phone, capture);
+  return reviewOf(phone.data.localState.get(reviewKey(capture.id)) ?? {}, drafts);
+}
+
+export async function typeOnDraft(
+  phone: Phone,
+  capture: { id: string },
+  at: number,
+  edit: QuestionEdit,
+): Promise<void> {
+  const [key, drafts] = [reviewKey(capture.id), await draftsOf(phone, capture)];
+  const { localState } = phone.data;
+  await localState.set(key, withChange(localState.get(key) ?? {}, drafts, drafts[at]!, { edit }));
+}
+
+export async function exported(phone: Phone): Promise<Buffer> {
+  return phone.disk.bytesAt((await phone.data.archive.export()).file.uri);
+}
+
+export function imported(phone: Phone, bytes: Uint8Array) {
+  return phone.data.archive.import(phone.disk.temporary(bytes));
 }
 
 /** Saves a question without a scan. Its image is a real file only if asked for. */

@@ -6,7 +6,8 @@ import type { DatabaseEngine } from '../../../apps/mobile/src/ports/database.ts'
 import { libsqlDriver } from './libsql-driver.ts';
 
 export const ENGINES = ['sqlite', 'dexie'] as const;
-export type EngineName = (typeof ENGINES)[number];
+/** A path names a SQLite file. */
+export type EngineName = (typeof ENGINES)[number] | { path: string };
 
 /** Storage that outlasts the app. Each start of the app gets an engine of its own on it. */
 export function createDisk(name: EngineName): (beforeStatement?: (sql: string) => void) => DatabaseEngine {
@@ -14,7 +15,7 @@ export function createDisk(name: EngineName): (beforeStatement?: (sql: string) =
     const indexedDB = new IDBFactory();
     return () => ({ storage: getRxStorageDexie({ indexedDB, IDBKeyRange }) });
   }
-  const database = new Database(':memory:');
+  const database = new Database(name === 'sqlite' ? ':memory:' : name.path);
   return (beforeStatement) => {
     if (database.inTransaction) database.exec('ROLLBACK');
     return sqliteEngine(libsqlDriver(database, beforeStatement));

@@ -3,7 +3,7 @@ import type { AppData, DataPorts, Services } from '../../../apps/mobile/src/data
 import { createDisk, type EngineName } from './engines.ts';
 import { MemoryDisk, memoryFiles, sharpImages } from './stand-ins.ts';
 
-export type Fault = 'lose-request' | 'lose-reply' | undefined;
+export type Fault = 'lose-request' | 'lose-reply' | 'hang' | undefined;
 
 export class DiskError extends Error {}
 
@@ -45,8 +45,8 @@ export class Phone {
     this.onNetwork?.(online);
   }
 
-  async start(): Promise<void> {
-    this.writesLeft = Number.POSITIVE_INFINITY;
+  async start(writesLeft = Number.POSITIVE_INFINITY): Promise<void> {
+    this.writesLeft = writesLeft;
     this.app = await openAppData(this.ports());
   }
 
@@ -64,6 +64,7 @@ export class Phone {
     const request = `${init.method} ${new URL(url).pathname}`;
     const fault = this.online && this.writesLeft >= 0 ? this.fault(request) : 'lose-request';
     if (fault === 'lose-request') throw new TypeError('Network request failed');
+    if (fault === 'hang') return new Promise(() => {});
     this.requests.push(request);
     const response = await fetch(url, init);
     if (fault !== 'lose-reply') return response;

@@ -21,7 +21,7 @@ export function createWorld(options: Partial<Pick<DevApiOptions, 'vision' | 'tut
       return userId;
     },
 
-    async signIn(phone: Phone, userId: string, how?: { discardUnsent: boolean }): Promise<string> {
+    async signIn(phone: Phone, userId: string, how: { keepWork?: boolean } = { keepWork: true }): Promise<string> {
       const token = await createSessions(world.api.core).start(userId);
       const reply = await fetch(`${world.api.url}/v1/account`, { headers: { authorization: `Bearer ${token}` } });
       await phone.data.session.completeSignIn({ token, account: await reply.json() }, how);

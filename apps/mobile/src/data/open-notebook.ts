@@ -50,16 +50,14 @@ export async function openNotebook(notebookId: string, surroundings: Surrounding
 
   const media = new Media(context);
   const queries = createKeptQueries(context);
+  const sheets = await openSheets(context, media, (attempt) => questions.recordAttempt(attempt));
+  // It must be watching when the services finish the deletes that the last run left open.
+  startSweep(context, media, sheets);
   const questions = createQuestions(context, media);
   const papers = createPapers(context, media);
-  const [account, sheets] = await Promise.all([
-    openAccount(context, queries),
-    openSheets(context, media, questions),
-    ports.files.remove(exportPath(notebookId)),
-  ]);
+  const [account] = await Promise.all([openAccount(context, queries), ports.files.remove(exportPath(notebookId))]);
   const sync = await openSync(context, reconnected, { media, account, queries, sheets });
   const captures = await openCaptures(context, media, sync.queue);
-  startSweep(context, media, sheets);
 
   return {
     context,

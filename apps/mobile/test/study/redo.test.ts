@@ -3,7 +3,14 @@ import { expect, test } from 'vitest';
 import { answerOf, withUnsavedEdit } from '../../src/features/question/answer.ts';
 import { faceOf, withBlanksEmptied } from '../../src/features/question/face.ts';
 import { keysFor, withKey } from '../../src/features/redo/answer-keys.ts';
-import { changeTurn, leaveTurn, startSession, turnsLeft } from '../../src/features/redo/session.ts';
+import {
+  changeTurn,
+  leaveTurn,
+  sessionsIn,
+  startSession,
+  turnsLeft,
+  withSession,
+} from '../../src/features/redo/session.ts';
 
 function sessionOf(count: number) {
   let attempts = 0;
@@ -27,6 +34,15 @@ test('a second verdict, or a tap meant for an earlier turn, changes nothing', ()
   expect(leaveTurn(second, 'attempt-0')).toBe(second);
   expect(changeTurn(second, 'attempt-0', { stage: 'wrong' })).toBe(second);
   expect([turnsLeft(judged).length, turnsLeft(leaveTurn(second, 'attempt-1')).length]).toEqual([2, 1]);
+});
+
+test('an interrupted session outlasts a short one, less the question that this has asked', () => {
+  const stopped = { ...sessionOf(20), at: 8 };
+  const started = startSession([{ id: 'late-0', nextDue: '', createdAt: '' }], () => 'short');
+  const both = withSession(withSession(undefined, stopped), started);
+  expect(sessionsIn(both)).toEqual([started, stopped]);
+  const left = withSession(both, changeTurn(started, 'short', { stage: 'right' }));
+  expect(sessionsIn(left)).toEqual([{ at: 8, turns: stopped.turns.slice(0, -1) }]);
 });
 
 test('the keys lead with what the question needs', () => {

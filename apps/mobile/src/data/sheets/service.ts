@@ -12,7 +12,11 @@ export interface Sheets extends SheetService {
   add(sheets: readonly Sheet[]): Promise<number>;
 }
 
-export async function openSheets(context: Context, media: Media, questions: QuestionService): Promise<Sheets> {
+export async function openSheets(
+  context: Context,
+  media: Media,
+  recordAttempt: QuestionService['recordAttempt'],
+): Promise<Sheets> {
   const { store, clock, undoWindows } = context;
   const stored = await store.entries.all<Sheet>('sheet');
   const all = new BehaviorSubject<readonly Sheet[]>([...stored.values()].sort(newestFirst));
@@ -50,7 +54,7 @@ export async function openSheets(context: Context, media: Media, questions: Ques
         if (!sheet) return;
         const onSheet = Object.entries(ticks).filter(([questionId]) => sheet.questionIds.includes(questionId));
         for (const [questionId, correct] of onSheet) {
-          await questions.recordAttempt({ id: derivedId(id, questionId), questionId, correct, typedAnswer: null });
+          await recordAttempt({ id: derivedId(id, questionId), questionId, correct, typedAnswer: null });
         }
         if (stored.has(id)) await save(id, { ...sheet, ticks: { ...Object.fromEntries(onSheet), ...sheet.ticks } });
       }),

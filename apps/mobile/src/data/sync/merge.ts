@@ -1,15 +1,18 @@
-import type { Paper, Question } from '@notebook/domain';
+import { type Paper, paperRules, type Question, questionRules } from '@notebook/domain';
+import { deepEqual } from 'rxdb';
 import type { PaperRow } from '../store/paper-row.ts';
 import { type QuestionRow, questionRow, withServerAttempts } from '../store/question-row.ts';
 import { type SyncedRecord, type SyncedRow, syncedRow } from '../store/synced-row.ts';
 
 /** How one kind of record meets the server's version of it. */
 export interface MergeRules<Row extends SyncedRow<SyncedRecord>> {
+  merge(held: Row['record'], offered: Row['record']): Row['record'];
   /** The row once the server is known to hold `record` and the phone has nothing newer. */
   adopt(row: Row | undefined, record: Row['record']): Row;
 }
 
 export const questionRows: MergeRules<QuestionRow> = {
+  merge: questionRules.merge,
   adopt(row, record: Question) {
     const { attempts = [], unsentAttemptIds = [], hidden = false } = row ?? {};
     const adopted = { ...questionRow(record, false), attempts, unsentAttemptIds, hidden: hidden && !record.deleted };
@@ -18,6 +21,7 @@ export const questionRows: MergeRules<QuestionRow> = {
 };
 
 export const paperRows: MergeRules<PaperRow> = {
+  merge: paperRules.merge,
   adopt: (row, record: Paper) => ({ ...syncedRow(record, false), hidden: (row?.hidden ?? false) && !record.deleted }),
 };
 
@@ -29,9 +33,11 @@ export function afterPull<Row extends SyncedRow<SyncedRecord>>(
 ): Row {
   if (!row || pulled.deleted) return rules.adopt(row, pulled);
   if (row.record.deleted) return { ...row, unsent: true };
-  if (!row.unsent) return rules.adopt(row, pulled);
+  // What was sent is in every later version, unless the server has been restored from a backup.
+  if (!row.unsent && deepEqual(rules.merge(pulled, row.record), rules.merge(pulled, pulled)))
+    return rules.adopt(row, pulled);
   // The server has the record, so it no longer waits for room.
-  return { ...row, refusal: null };
+  return { ...row, unsent: true, refusal: null };
 }
 
 /** `held` is the server's version, where it differs from the one pushed. */
