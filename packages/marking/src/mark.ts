@@ -13,10 +13,11 @@ import { judgeUnsolved, judgeWritten } from './judge.ts';
 import { analyse, sayIn, verdictOn } from './kinds/analyse.ts';
 import { judgeByFilling } from './kinds/blanks.ts';
 import type { Problem } from './kinds/problem.ts';
+import { withRemainderBelow } from './kinds/remainder.ts';
 import { typeset } from './maths/print.ts';
 import { attempt } from './maths/undecidable.ts';
 import { errorTypeOf, type Slip, slipAdvice } from './slips/slips.ts';
-import { firstWrongLine } from './slips/wrong-line.ts';
+import { firstWrongLine, type WrongLine } from './slips/wrong-line.ts';
 import { solutionOf } from './solve.ts';
 import { type Question, readQuestion } from './text/read-question.ts';
 
@@ -48,7 +49,7 @@ const MISCALCULATED: Guess<ErrorType> = { value: 'calculation', confidence: 0.65
 
 /** A leading 3 may be the item's number or part of the sum. What is right either way is not marked wrong. */
 function isRightOnOtherReading({ question: text, instruction, answer, language }: Submission): boolean {
-  const other = text.replace(/^ *([1-9]\d?)([.．] ?| )(?=\d)/m, (_, number, gap) =>
+  const other = text.replace(/^ *([1-9]\d?)([.．] ?|[ 、])(?=\d)/m, (_, number, gap) =>
     gap.length > 1 ? `${number}.` : '',
   );
   if (other === text) return false;
@@ -99,20 +100,41 @@ function slipInSum(sum: string): Slip | null {
     : null;
 }
 
-/** Marks one item: by calculation where that decides it, else against `expected`, else not at all. */
-export function mark(submission: Submission): Marking {
-  const { answer, working = [], language } = submission;
-  const read = readQuestion(submission.question, submission.instruction);
+/** Questions under which a sum may be false on purpose, or its signs may mean something else. */
+const BENDS_ARITHMETIC =
+  /定义|规定|进制|[错误]|改正|对吗|马虎|粗心|反例|火柴|密码|define|\bbase\b|mistake|wrong|error/i;
+
+/** 308×25=7600 is wrong whatever the question, unless the pupil went on to another answer without it. */
+function decidesAlone(line: WrongLine, lines: readonly string[], question: Question, { subject }: Submission): boolean {
+  const { heading, text, options, demands } = question;
+  const isScratch = options.length > 0 || demands.trueOrFalse || subject === 'chinese' || subject === 'english';
+  if (!line.isCertain || isScratch || BENDS_ARITHMETIC.test(heading + text) || text.includes(line.text)) return false;
+  const numbersIn = (written: string): string[] => written.match(/\d+(?:\.\d+)?/g) ?? [];
+  const later = lines.slice(line.number);
+  const result = numbersIn(line.text.split('=').at(-1)!)[0]!;
+  return later.every((each) => /^(?:=|答\D*$)/.test(each)) || numbersIn(later.join('\n')).includes(result);
+}
+
+/** Marks one item: by calculation where that decides it, else against `expected`, else by the pupil's own sums. */
+export function mark(written: Submission): Marking {
+  const { working = [], language } = written;
+  const read = readQuestion(written.question, written.instruction);
+  const answer = withRemainderBelow(read.parts, written.answer, working);
+  const submission = { ...written, answer };
   // A pupil who writes a remainder is shown the division that way.
   const question = remainderIn(cleanAnswer(answer)) ? { ...read, demands: { ...read.demands, remainder: true } } : read;
   const problem = analyse(question, language);
-  const { verdict, steps, ...finding } = problem
-    ? byCalculation(problem, question, submission)
-    : byExpected(question, submission);
+  const {
+    verdict: found,
+    steps,
+    ...finding
+  } = problem ? byCalculation(problem, question, submission) : byExpected(question, submission);
 
   const lines = linesOf([...working, answer].join('\n'));
   const hasWorking = lines.length > (problem ? 1 : 0);
-  const line = verdict !== 'right' && hasWorking ? firstWrongLine(lines, problem) : null;
+  const line = found !== 'right' && hasWorking ? firstWrongLine(lines, problem) : null;
+  const isAnswered = cleanAnswer(answer) !== '';
+  const verdict = !problem && isAnswered && line && decidesAlone(line, lines, question, submission) ? 'wrong' : found;
   // A line that is seen to be wrong outweighs a near miss in the final number.
   const isLineToBlame =
     line && (!finding.slip || (errorTypeOf(finding.slip).value === 'careless' && line.number < lines.length));
@@ -121,7 +143,7 @@ export function mark(submission: Submission): Marking {
     line &&
     sayIn(language)(`你的第 ${line.number} 行开始出错：`, `Your working first goes wrong on line ${line.number}: `) +
       typeset(line.text);
-  const unscored = cleanAnswer(answer) ? 'needs-checking' : 'not-answered';
+  const unscored = isAnswered ? 'needs-checking' : 'not-answered';
   const unexplained = problem && verdict === 'wrong' ? MISCALCULATED : NO_GUESS;
   return {
     ...finding,

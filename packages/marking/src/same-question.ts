@@ -1,3 +1,4 @@
+import { isOnlyHeading } from './text/heading.ts';
 import { withoutNumbering } from './text/numbering.ts';
 import { plainText } from './text/plain-text.ts';
 
@@ -10,7 +11,11 @@ const DISGUISED = /[²³¼-¾⁴-₉⅐-⅞０-９Ａ-ｚ\u3380-\u33df]|\d['’]
 
 /** Everything of which one difference makes another question: numbers, signs, lone letters, units and opposites. */
 const DECISIVE =
-  /\d+(?:\.\d+)?|[+×÷/^√<>≤≥≠%|π]|[-:(](?= ?[-\d(√]|[a-z]\b)|\)(?= ?[-+×÷^/(])|(?<![a-z])(?:[a-z]|[kcdm][mgl]|not|true|false|more|less|most|least|largest|smallest|one|two|three|four|five|six|seven|eight|nine|ten|twice|half)(?![a-z])|[一二两三四五六七八九十百千万亿半倍不没无非多少大小加减乘除和差积商厘毫吨奇偶]|正确|错误|周长|面积|体积/g;
+  /\d+(?:\.\d+)?|[+×÷/^√<>≤≥≠%|π]|[-:(](?= ?[-\d(√]|[a-z]\b)|\)(?= ?[-+×÷^/(])|(?<![a-z])(?:[a-z]|[kcdm][mgl]|not|true|false|more|less|most|least|largest|smallest|one|two|three|four|five|six|seven|eight|nine|ten|twice|half)(?![a-z])|[一二两三四五六七八九十百千万亿半倍不没无非多少大小加减乘除和差积商厘毫吨奇偶柱锥锐钝]|正确|错误|周长|[表侧底]?面积|[体容]积|[长正](?=方[形体])|[直半]径|[因约]数|[内外](?=[角切接])|[顺逆](?=[时水流])|最[高低长短快慢]|[串并]联|[凸凹]/g;
+
+/** Words that leave the question itself to a picture, unless there are numbers or much else beside them. */
+const POINTS_AT_A_PICTURE = /[看如下右左上据]图|图[中形]|钟面|下表|picture|figure|diagram|shown|graph/i;
+const SHORTEST_WITH_PICTURE = 20;
 
 const SKIPS = [
   [1, 1],
@@ -58,7 +63,10 @@ function differsByMisreadings(a: string, b: string, most: number): boolean {
 /** A test for texts that are the same question as this one. Make it once to scan a whole notebook. */
 export function sameQuestionAs(text: string): (other: string) => boolean {
   const own = fingerprint(text);
-  if (own.wording.length < 2) return () => false;
+  const ownNumbers = own.decisive.match(/[\d.]+/g) ?? [];
+  const isInPicture =
+    POINTS_AT_A_PICTURE.test(text) && ownNumbers.length < 2 && own.words.length < SHORTEST_WITH_PICTURE;
+  if (own.wording.length < 2 || isInPicture || isOnlyHeading(text)) return () => false;
   const allowanceOf = (wording: string): number =>
     Math.floor(wording.replace(/[\d×÷]/g, '').length / CHARACTERS_PER_MISREADING);
   const allowance = allowanceOf(own.wording);

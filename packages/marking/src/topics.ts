@@ -101,6 +101,9 @@ export function topicsOf(text: string, language: Language): string[] {
   const problem = analyse(question, language);
   const formula = question.parts.join(' ');
   const ofKind = problem && BY_KIND[(problem.stem ?? problem).kind]?.find(([, , sign]) => sign?.test(formula) ?? true);
-  const topics = [...(ofKind ? [ofKind] : []), ...BY_TERM.filter(([, , terms]) => terms.test(question.text))];
+  const topics = [
+    ...(ofKind ? [ofKind] : []),
+    ...BY_TERM.filter(([, , terms]) => terms.test(question.heading + question.text)),
+  ];
   return [...new Set(topics.map(([zh, en]) => sayIn(language)(zh, en)))].slice(0, MOST_TOPICS);
 }

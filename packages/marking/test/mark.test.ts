@@ -142,13 +142,40 @@ describe('mark', () => {
     expect(marked('一共多少？', '3×4=12+5=17').slip).toBeNull();
   });
 
-  it('shows a false sum in a word problem and leaves the verdict to the parent', () => {
+  it("marks a word problem wrong by the pupil's own false sum", () => {
     expect(marked('两班一共有多少人？', '36+27=53(人)\n答：一共有53人。')).toMatchObject({
-      correct: null,
-      unscored: 'needs-checking',
+      correct: false,
       expected: '',
       slip: 'missed-carry',
     });
+  });
+
+  it.each([
+    ['308×25=7600', false, false],
+    ['(1) 桌子：308x25=7600元', false, false],
+    ['65+35=100(元)，100×32=3300(元)', false, false],
+    ['(65+35)×32\n=110×32\n=3520(元)', false, false],
+    ['38÷5=7(组)……2(人)', false, false],
+    ['308×25=7700(元)', null, false],
+    ['38÷5=7(条)……3(人)\n7+1=8(条)', null, false],
+    ['38÷5=8(条)', null, false],
+    ['3.14×2.5=7.9(米)', null, false],
+    ['1÷3=33.3%', null, false],
+    ['250×4=1(千米)', null, true],
+    ['8:30+20=8:50', null, true],
+    ['308×25=7600\n答：一共7700元。', null, true],
+  ])('calls the working %j of a word problem %s, and suspects it: %s', (working, correct, suspect) => {
+    expect(marked('一共要多少？', working)).toMatchObject({ correct, suspect });
+  });
+
+  it('does not blame a false sum that the question invites', () => {
+    expect(marked('规定一种新运算，照样子写一个算式。', '3×4=19').correct).toBeNull();
+  });
+
+  it('takes the remainder of a long division from the foot of its working', () => {
+    const verdictWith = (working: string[]) =>
+      mark({ question: '85÷4', answer: '21', working, language: 'zh' }).correct;
+    expect([verdictWith(['8', '5', '4', '1']), verdictWith([])]).toEqual([true, false]);
   });
 
   it('leaves out an unanswered item but gives its answer', () => {

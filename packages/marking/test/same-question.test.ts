@@ -30,6 +30,11 @@ describe('isSameQuestion', () => {
     ['下列关于光合作用的各种说法中，正确的是哪一项', '下列关于光合作用的各种说法中，不正确的是哪一项'],
     ['He ____ to school by bus every day.', 'They ____ to school by bus every day.'],
     ['What is the capital city of France, and where is it?', 'What is the capital city of Greece, and where is it?'],
+    ['一个圆柱的底面半径是3厘米，高是5厘米，求它的体积。', '一个圆锥的底面半径是3厘米，高是5厘米，求它的体积。'],
+    ['12、18的最大公因数是( )', '24、18的最大公因数是( )'],
+    ['看图列式计算', '看图列式计算'],
+    ['求下图中阴影部分的面积。(单位：厘米)', '求下图中阴影部分的面积。(单位：厘米)'],
+    ['用竖式计算。', '用竖式计算。'],
     ['', ''],
     ['1. (5分)', '2. (5分)'],
   ])('tells %j from %j', (a, b) => {

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { solve } from '../src/index.ts';
+import { mark, solve } from '../src/index.ts';
 import { ALL_EXAMPLES } from './examples.ts';
 
 const stepsOf = (question: string, language: 'zh' | 'en') => solve(question, language)?.explanation.split('\n');
@@ -65,6 +65,18 @@ describe('solve', () => {
     '1/4+1/4=( ) A.1/2 B.0.5',
     'I ____ a pupil.',
     'It is 3-2.',
+    '3x+2x=5x',
+    '3x+2x=6x',
+    '+27-5=',
+    '×27+3=',
+    '.5+2=',
+    '3o×5=',
+    '2l×4=',
+    '36+27 100-5=',
+    '5×6(2)',
+    '解方程组 3c+c=11',
+    '{3x+x=11',
+    `${'a=b=c,'.repeat(40)}求a`,
   ])('gives no answer to %j', (question) => {
     expect(solve(question, 'zh')).toBeNull();
   });
@@ -95,6 +107,34 @@ describe('solve', () => {
 
   it('shows each carry of a column sum', () => {
     expect(stepsOf('36+27=', 'en')).toEqual(['Ones: 6+7=13, write 3 and carry 1', 'Tens: 3+2+1=6', '36+27=63']);
+  });
+
+  it.each([...'abcdefghijkmnpqrstuvwxyz'])('collects like terms in %s', (letter) => {
+    expect(mark({ question: `3${letter}+2${letter}=`, answer: `5${letter}`, language: 'zh' }).correct).toBe(true);
+    expect(mark({ question: `3${letter}+2${letter}=`, answer: `6${letter}`, language: 'zh' }).correct).toBe(false);
+  });
+
+  it.each([
+    ['(-3)×(+4)=', '-12'],
+    ['+5-(-3)=', '8'],
+    ['$(-2)^{3}=$( )', '-8'],
+    ['$2^{-2}$=____', '1/4'],
+    ['$\\sqrt{49}-\\sqrt[3]{-8}=$', '9'],
+    ['$\\frac{3}{4}$○$\\frac{5}{8}$', '>'],
+    ['解方程组 $\\begin{cases}3x+y=11,\\\\x-y=1.\\end{cases}$', 'x=3, y=2'],
+    ['$\\begin{cases}3x+y=11 & ①\\\\x-y=1 & ②\\end{cases}$', 'x=3, y=2'],
+    ['$\\begin{cases}2x-1>3\\\\\\frac{x}{2}\\le 4\\end{cases}$', '2<x≤8'],
+  ])('answers %s as recognition writes it', (question, answer) => {
+    expect(solve(question, 'zh')?.answer).toBe(answer);
+  });
+
+  it('works long division digit by digit, zeros included', () => {
+    expect(stepsOf('624÷6=', 'en')?.slice(0, 3)).toEqual([
+      '6÷6 gives 1; 6×1=6, 6-6=0',
+      'Bring down 2: 2 is less than 6, so write 0',
+      'Bring down 4: 24÷6 gives 4; 6×4=24, 24-24=0',
+    ]);
+    expect(stepsOf('1÷0.7≈ 保留一位小数', 'en')).toContain('Bring down 0: 20÷7 gives 2; 7×2=14, 20-14=6');
   });
 
   it('typesets the common denominator of fractions', () => {

@@ -6,7 +6,7 @@ import { giveUp } from '../maths/undecidable.ts';
 import { UNIT_PATTERN, type UnitContext, unitContextOf, unitNamed } from '../maths/units.ts';
 import { approximate, constant, dimensionOf, equal, roundTo, symbolsOf } from '../maths/value.ts';
 import { fromChineseNumeral } from '../text/chinese-numerals.ts';
-import { bracketCount, hasForm, isFinished, isSimplest } from './form.ts';
+import { bracketCount, hasForm, isFinished, isScientific, isSimplest } from './form.ts';
 import { rightIf, type Setting, type Verdict } from './setting.ts';
 
 /** A measure word, and the noun after it, as in 15朵花. */
@@ -30,15 +30,21 @@ function readAmount(answer: string, context: UnitContext): { amount: Expression;
 
 /** The values are equal; is this a way of writing it that the question accepts? */
 function compareForms(expected: Expression, given: Expression, { question, calculated }: Setting): Verdict {
-  const { demands, parts } = question;
+  const { demands, parts, heading, text } = question;
   if (print(expected) === print(given)) return 'right';
   if (parts.some((part) => part.replace(/ |=□$/g, '') === print(given))) return 'wrong';
   const isAlgebra = unknownsOf(expected).length > 0;
   if (demands.factor && isAlgebra) return rightIf(bracketCount(given) >= Math.max(1, bracketCount(expected)));
+  if (/科学[记计]数|scientific notation|standard form/i.test(heading + text) && isScientific(print(expected)))
+    return rightIf(isScientific(print(given)));
+  const asksForFormula = /算式|列式|分解|写成|形式|product of|as a power|expression/i.test(heading + text);
+  if (asksForFormula && !isFinished(expected) && isFinished(given)) return isAlgebra ? 'unsure' : 'wrong';
   if (!isFinished(expected)) return isFinished(given) || isAlgebra ? 'right' : 'unsure';
   if (!isFinished(given)) return calculated && (demands.expand || bracketCount(given) === 0) ? 'wrong' : 'unsure';
   if (demands.simplest && isSimplest(expected) && !isSimplest(given)) return 'wrong';
   if (demands.form && hasForm(expected, demands.form) && !hasForm(given, demands.form)) return 'wrong';
+  // The question's own number, copied, may lack whatever form was asked for.
+  if (!calculated && !/^\d$/.test(print(given)) && text.split(/[^\d./%万亿]/).includes(print(given))) return 'unsure';
   // Teachers differ over 2.5 for 2.50.
   const dropsZeros =
     decimalPlaces(print(expected)) === demands.places && decimalPlaces(print(given)) !== demands.places;

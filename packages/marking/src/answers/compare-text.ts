@@ -1,17 +1,20 @@
-import { UNIT_PATTERN, unitContextOf, unitNamed } from '../maths/units.ts';
-import { blanksIn, type Comparer, rightIf, type Setting, type Verdict } from './setting.ts';
+import { isUnitName, unitContextOf, unitNamed } from '../maths/units.ts';
+import { fromChineseNumeral } from '../text/chinese-numerals.ts';
+import { wordsOf } from './compare-words.ts';
+import { asksForOrder, blanksIn, type Comparer, rightIf, type Verdict } from './setting.ts';
 
 const withoutBrackets = (text: string): string => text.replace(/^[([] ?([^()]*?) ?[)\]]$/, '$1');
 
-function truthOf(answer: string): boolean | null {
+export function truthOf(answer: string): boolean | null {
   const word = withoutBrackets(answer);
-  if (/^(对的?|正确|[√✓✔☑✅]|t|true)$/i.test(word)) return true;
+  if (/^(对的?|正确|[√✓✔☑✅v∨]|t|true)$/i.test(word)) return true;
   return /^(错[误的]?|不对|不正确|[×✗✘❌x]|f|false)$/i.test(word) ? false : null;
 }
 
 export const compareTruths: Comparer = (expected, given) => {
   const [wanted, stated] = [truthOf(expected), truthOf(given)];
-  if (wanted === null || /^[a-z]$/.test(expected)) return null;
+  // A lone x or V is a cross or a tick only beside another.
+  if (wanted === null || (/^[a-zV]$/.test(expected) && stated === null)) return null;
   if (stated !== null) return rightIf(wanted === stated);
   if (/^(是|yes|right|correct)$/i.test(given)) return rightIf(wanted);
   return /^(否|不是|no|wrong|incorrect)$/i.test(given) ? rightIf(!wanted) : null;
@@ -61,17 +64,16 @@ export const compareChoices: Comparer = (expected, given, { question, calculated
   const stated = isCircled ? letters.replace(/[1-9]/g, (digit) => '①②③④⑤⑥⑦⑧⑨'[Number(digit) - 1]!) : letters;
   if (!(isCircled ? /^[①-⑨]+$/ : /^[A-H]{1,10}$/).test(stated)) return 'unsure';
   // Letters that fill several blanks, or put things in order, are a sequence; otherwise they are a set.
-  const isSequence =
-    wanted !== sorted(wanted) || blanksIn(question.text) > 1 || /顺序|排序|排列|order/i.test(question.text);
-  return rightIf(wanted === (isSequence ? stated : sorted(stated)));
+  if (wanted === stated || sorted(wanted) !== sorted(stated)) return rightIf(wanted === stated);
+  if (blanksIn(question.text) > 1 || asksForOrder(question)) return 'wrong';
+  const mayBeOrder = wanted !== sorted(wanted) && (isCircled || wanted.length > 3);
+  return mayBeOrder || new Set(wanted).size < wanted.length ? 'unsure' : 'right';
 };
-
-const UNIT_NAME = new RegExp(`^(?:${UNIT_PATTERN})$`, 'i');
 
 /** For "fill in a suitable unit": 米 and m are one answer, and 分米 is another. */
 export const compareUnitNames: Comparer = (expected, given, { question, subject, calculated }) => {
   const asksForUnit = subject === 'math' || /[\u4e00-\u9fff]{2}/.test(expected);
-  if (calculated || !asksForUnit || !UNIT_NAME.test(expected) || !UNIT_NAME.test(given)) return null;
+  if (calculated || !asksForUnit || !isUnitName(expected) || !isUnitName(given)) return null;
   const [wanted, stated] = [expected, given].map((name) => unitNamed(name, unitContextOf(question.text)));
   return rightIf(wanted!.dimension === stated!.dimension && wanted!.size.equals(stated!.size));
 };
@@ -88,23 +90,31 @@ export const compareFormulas: Comparer = (expected, given, { subject, question }
   return isAnother || wanted.toLowerCase() === stated.toLowerCase() ? 'wrong' : 'unsure';
 };
 
-const wordsOf = (text: string): string =>
-  text
-    .normalize('NFC')
-    .toLowerCase()
-    .replace(/[,;、。!?"《》\s]+|[.:](?!\d)/g, ' ')
-    .replace(/ +/g, ' ')
-    .replace(/ (?![a-z\d])|(?<![a-z\d]) /g, '');
+const ALLELES = /^(?:([a-z])\1){1,4}$/i;
 
-/** Only one English word against another can be called wrong. Other prose may say the same in other words. */
-export function compareWords(expected: string, given: string, { subject }: Setting): Verdict {
-  const [wanted, stated] = [wordsOf(expected), wordsOf(given)];
-  const alternatives = /^[a-z' ]{2,}(\/[a-z' ]{2,})+$/.test(wanted) && subject === 'english' ? wanted.split('/') : [];
-  if (stated && [wanted, ...alternatives].includes(stated)) {
-    const capitals = (text: string): string => text.slice(1).replace(/[^A-Z]/g, '');
-    const caseMayMatter = subject !== 'english' && !/[a-z]{4}/.test(expected) && capitals(expected) !== capitals(given);
-    return caseMayMatter ? 'unsure' : 'right';
-  }
-  const areWords = [wanted, stated].every((text) => /^[a-z]+(['-][a-z]+)?$/.test(text));
-  return areWords && ['english', 'other', undefined].includes(subject) ? 'wrong' : 'unsure';
+/** In a genotype the case of a letter is the answer, and the order within a pair is not. */
+export const compareGenotypes: Comparer = (expected, given, { subject, question }) => {
+  const isGenetics = subject === 'biology' || /基因型|genotype/i.test(question.text);
+  if (!isGenetics || !ALLELES.test(expected) || question.options.length > 0) return null;
+  const usesSameLetters = ALLELES.test(given) && sorted(expected.toLowerCase()) === sorted(given.toLowerCase());
+  return usesSameLetters ? rightIf(sorted(expected) === sorted(given)) : 'unsure';
+};
+
+/** A number is read in one way only, but for 两 and 一十. */
+export function verdictOnReading(reading: string, given: string): Verdict {
+  const spelling = (text: string): string =>
+    text
+      .replace(/ |^一(?=十)/g, '')
+      .replace(/两(?=[百千万亿])/g, '二')
+      .replaceAll('〇', '零');
+  const isNumber = /^[-\d. 负零〇一二两三四五六七八九十百千万亿点分之又/%]+$/.test(given);
+  return isNumber ? rightIf(spelling(reading) === spelling(given)) : 'unsure';
 }
+
+/** Under 读作 the answer is the words, and under 写作 it is the digits. */
+export const compareNumerals: Comparer = (expected, given, { question: { heading, text } }) => {
+  if (!/[读写]作|[读写]数|读出|读一读/.test(heading + text)) return null;
+  const isReading = (answer: string): boolean => answer.length > 1 && fromChineseNumeral(answer) !== null;
+  if (isReading(expected)) return verdictOnReading(expected, given);
+  return isReading(given) && text.includes(given) ? 'wrong' : null;
+};

@@ -3,19 +3,25 @@ import { linksOf, printInterval, solveInequalities } from '../maths/interval.ts'
 import { parseStatement } from '../maths/parse.ts';
 import { attempt, giveUp } from '../maths/undecidable.ts';
 import { divide, equal } from '../maths/value.ts';
+import { compareEquations } from './compare-equations.ts';
 import { compareMaths } from './compare-maths.ts';
+import { compareQuantities } from './compare-quantities.ts';
 import {
   compareChoices,
   compareFormulas,
+  compareGenotypes,
+  compareNumerals,
   compareSigns,
   compareTruths,
   compareUnitNames,
-  compareWords,
 } from './compare-text.ts';
+import { compareTimes } from './compare-times.ts';
+import { comparePinyin, compareWords } from './compare-words.ts';
 import { entriesOf, type Root, remainderIn, rootsIn, valueIn } from './read-answer.ts';
-import { allOf, anyOf, blanksIn, type Comparer, rightIf, type Setting, type Verdict } from './setting.ts';
+import { allOf, anyOf, asksForOrder, blanksIn, type Comparer, rightIf, type Setting, type Verdict } from './setting.ts';
 
 const MOST_ENTRIES = 30;
+const THOUSANDS = /^-?\d{1,3}(,\d{3})+(?![\d,])/;
 const NO_SOLUTION =
   /^(?:[原此该]?(?:方程|不等式)组?)?(?:无|没有)(?:实数?)?[解根]$|^no (?:real )?(?:solution|root)s?$|^∅$/i;
 
@@ -59,6 +65,16 @@ const compareInequalities: Comparer = (expected, given, { calculated }) => {
   return rightIf(solutionSetOf(given, unknown) === wanted);
 };
 
+/** Each member of either has its match in the other. */
+function compareUnordered<Member>(
+  wanted: readonly Member[],
+  stated: readonly Member[],
+  match: (wanted: Member, stated: Member) => Verdict,
+): Verdict {
+  const verdicts = wanted.map((member) => stated.map((other) => match(member, other)));
+  return allOf([...verdicts.map(anyOf), ...stated.map((_, index) => anyOf(verdicts.map((row) => row[index]!)))]);
+}
+
 const compareRoots: Comparer = (expected, given, setting) => {
   const wanted = /^\{? ?[a-z]_?\d? ?=|±|\d ?(或|or) ?-?\d/i.test(expected) && rootsIn(expected);
   if (!wanted) return null;
@@ -77,10 +93,7 @@ const compareRoots: Comparer = (expected, given, setting) => {
     ...root,
     unknown: root.unknown ?? ((isSystem && wanted[index]?.unknown) || null),
   }));
-  return allOf([
-    ...wanted.map((root) => anyOf(named.map((other) => match(root, other)))),
-    ...named.map((other) => anyOf(wanted.map((root) => match(root, other)))),
-  ]);
+  return compareUnordered(wanted, named, match);
 };
 
 const compareRatios: Comparer = (expected, given, { calculated }) => {
@@ -102,9 +115,29 @@ const comparePoints: Comparer = (expected, given, setting) => {
   return stated ? allOf(wanted.map((coordinate, axis) => compareMaths(coordinate, stated[axis]!, setting))) : 'unsure';
 };
 
+const BRACED = /^(?:[^={]{1,8}= ?)?\{([^{}|()]*)\}$/;
+
+/** A set in braces, or all the numbers of some kind in one blank, as for 6的因数有□. */
+const compareSets: Comparer = (expected, given, setting) => {
+  const { question } = setting;
+  const listsAll =
+    /有 ?:? ?□ ?[。.]?$|哪些|所有|\ball the\b/.test(question.text) &&
+    blanksIn(question.text) < 2 &&
+    !asksForOrder(question) &&
+    /^[-\d./]+(?:[,、] ?[-\d./]+)+$/.test(expected) &&
+    !THOUSANDS.test(expected);
+  if (!listsAll && !BRACED.test(expected)) return null;
+  const membersOf = (answer: string): string[] =>
+    (BRACED.exec(answer)?.[1] ?? answer).trim().split(/[,、;和]/.test(answer) ? / ?[,、;和] ?/ : ' ');
+  const [wanted, stated] = [membersOf(expected), membersOf(given)];
+  if (Math.max(wanted.length, stated.length) > MOST_ENTRIES) return 'unsure';
+  const verdict = compareUnordered(wanted, stated, (a, b) => (a === b ? 'right' : compareMaths(a, b, setting)));
+  return verdict === 'right' && !listsAll && !BRACED.test(given) ? 'unsure' : verdict;
+};
+
 const compareLists: Comparer = (expected, given, setting) => {
   const { question, calculated } = setting;
-  const isThousands = blanksIn(question.text) < 2 && /^-?\d{1,3}(,\d{3})+(?![\d,])/.test(expected);
+  const isThousands = blanksIn(question.text) < 2 && THOUSANDS.test(expected);
   const wanted = expected.split(/[,;、\n]/).flatMap((entry) => entry.trim() || []);
   if (isThousands || wanted.length < 2 || wanted.length > MOST_ENTRIES) return null;
   const stated = entriesOf(given, wanted.length);
@@ -130,6 +163,9 @@ const compareSingle: Comparer = (expected, given, setting) => {
 
 const COMPARERS = [
   compareFormulas,
+  compareGenotypes,
+  comparePinyin,
+  compareNumerals,
   compareTruths,
   compareSigns,
   compareChoices,
@@ -137,9 +173,13 @@ const COMPARERS = [
   compareNoSolution,
   compareRemainders,
   compareInequalities,
+  compareQuantities,
+  compareEquations,
   compareRoots,
+  compareTimes,
   compareRatios,
   comparePoints,
+  compareSets,
   compareLists,
   compareSingle,
 ];

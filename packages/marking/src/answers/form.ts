@@ -3,9 +3,9 @@ import { addendsOf, type Expression, isOperation, nodesOf, unknownsOf, unwrap } 
 import { commonFactor } from '../maths/factorise.ts';
 import { print } from '../maths/print.ts';
 import { asRational, degreeOf } from '../maths/value.ts';
-import type { NumberForm } from '../text/instructions.ts';
+import type { NumberForm } from '../text/demands.ts';
 
-const SCIENTIFIC = /^-?\d(\.\d+)?×10\^\(?-?\d+\)?$/;
+export const isScientific = (text: string): boolean => /^-?[1-9](\.\d+)? ?× ?10\^\(?-?\d+\)?$/.test(text.trim());
 
 function factorsOf(node: Expression): Expression[] {
   if (node.type === 'negative' || node.type === 'brackets') return factorsOf(node.inner);
@@ -29,7 +29,7 @@ function isSingleTerm(node: Expression): boolean {
 
 /** Whether nothing is left to work out: 2x+1 and (1+√5)/2 are finished, 36+27 and 2(x+1) are not. */
 export function isFinished(node: Expression): boolean {
-  if (SCIENTIFIC.test(print(node))) return true;
+  if (isScientific(print(node))) return true;
   const addends = addendsOf(unwrap(node));
   return addends.length <= Math.max(1, evaluate(node).length) && addends.every(isSingleTerm);
 }

@@ -14,6 +14,10 @@ const LEAD_IN =
 export function cleanAnswer(raw: string): string {
   return plainText(raw.slice(0, MAX.answerLength))
     .replace(LEAD_IN, '')
+    .replace(/(?<=^|= ?)\+\/?-/g, '±')
+    .replace(/(?<=\d) ?[xX] ?(?=10\^)/g, '×')
+    .replace(/(?<=\d\.\d{1,9})[eE]\+?(?=-?\d)|(?<=\d)[eE](?=\d)/g, '×10^')
+    .replace(/^(-?\d+) and (?=\d+\/\d+$)/, '$1 ')
     .replace(/(?:[。!,; ]{1,4}|(?<!\.)\.)$/, '')
     .replace(/^"([^"]*)"$/, '$1');
 }

@@ -25,3 +25,6 @@ export function anyOf(verdicts: readonly Verdict[]): Verdict {
 }
 
 export const blanksIn = (text: string): number => text.split('□').length - 1;
+
+export const asksForOrder = ({ heading, text }: Question): boolean =>
+  /顺序|排序|排列|排一排|依次|分别|[从由][大小]到[大小]|order|respectively/i.test(heading + text);

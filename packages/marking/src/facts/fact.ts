@@ -1,3 +1,4 @@
+import type { Verdict } from '../answers/setting.ts';
 import type { Say } from '../kinds/problem.ts';
 import { fromChineseNumeral } from '../text/chinese-numerals.ts';
 
@@ -6,18 +7,17 @@ export interface Topic {
   /** The number being talked about. */
   number?: string;
   digit?: { value: string; power: number };
-  pair?: [number, number];
-  /** Money, in fen. */
-  fen?: number;
-  /** The digits that may stand in a box. */
-  fitting?: number[];
-  shape?: { length: number; width?: number; unit: string };
+  list?: number[];
+  /** The piles named so far, and whether a blank has asked for their worth. */
+  money?: { piles: string[]; isCounted: boolean };
 }
 
 /** What a clause's blanks hold, and why. */
 export interface Filling {
   entries: (string | number)[];
   step?: string;
+  /** For an entry that is more than a count or the name of a place. */
+  judge?(given: string): Verdict;
 }
 
 /** Null, or giving up, means that the clause only looks like this fact. */

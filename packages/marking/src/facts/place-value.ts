@@ -109,31 +109,4 @@ export const PLACE_VALUE: Fact[] = [
       return { entries: [neighbour], step: `${topic.number}${side === '前' ? '-' : '+'}1=${neighbour}` };
     },
   ],
-  [
-    '(?:要使|如果)?(\\d*□\\d*)([×÷])([1-9]\\d*)的[积商]是([一两二三四五])位数',
-    ([boxed, sign, other, count], topic) => {
-      const resultWith = (digit: number): number => {
-        const number = Number(boxed!.replace('□', String(digit)));
-        return sign === '×' ? number * Number(other) : Math.floor(number / Number(other));
-      };
-      const digits = [...Array(10).keys()].slice(boxed![0] === '□' ? 1 : 0);
-      topic.fitting = digits.filter(
-        (digit) => resultWith(digit) > 0 && String(resultWith(digit)).length === countOf(count!),
-      );
-      const turn = digits.filter((digit) =>
-        [digit - 1, digit + 1].some(
-          (next) => digits.includes(next) && topic.fitting!.includes(next) !== topic.fitting!.includes(digit),
-        ),
-      );
-      const tries = turn.map(
-        (digit) =>
-          `${boxed!.replace('□', String(digit))}${sign}${other}${sign === '×' ? '=' : '≈'}${resultWith(digit)}`,
-      );
-      return { entries: [], step: tries.join(', ') };
-    },
-  ],
-  [
-    '(?:那么)?□[里中内]最([大小])[可能应要]?以?该?填□',
-    ([end], { fitting }) => (fitting?.length ? { entries: [fitting.at(end === '大' ? -1 : 0)!] } : null),
-  ],
 ];

@@ -1,10 +1,12 @@
 import Fraction from 'fraction.js';
 import { valueIn } from '../answers/read-answer.ts';
+import type { Verdict } from '../answers/setting.ts';
 import { evaluate } from '../maths/evaluate.ts';
 import { addendsOf, unknownsOf } from '../maths/expression.ts';
 import { factorise } from '../maths/factorise.ts';
 import { print, printValue, typeset } from '../maths/print.ts';
 import { collect, constant, degreeOf, divide, equal, multiply, raise, type Term, type Value } from '../maths/value.ts';
+import { asksForAlgebra } from '../text/demands.ts';
 import { askedExpression, rewriting } from './arithmetic.ts';
 import type { Say, Solver } from './problem.ts';
 
@@ -19,7 +21,10 @@ export const expansion: Solver = (task) => {
   const problem = rewriting(expression, task);
   // f(x) is no product, and a few stray letters are no question.
   if (!hasWork || problem.answer === text || /[fg]\(|^[a-z]+\([a-z\d]+\)$/.test(text)) return null;
-  return { ...problem, kind: 'expansion', vary: (variation) => [print(variation.expression(expression))] };
+  // Unless algebra was asked for, a bare number answers a sum of which a digit was read as a letter.
+  const judge = (given: string): Verdict | null =>
+    !asksForAlgebra(demands) && /[a-z]/.test(problem.answer) && !/[a-z]/i.test(given) ? 'unsure' : null;
+  return { ...problem, kind: 'expansion', judge, vary: (variation) => [print(variation.expression(expression))] };
 };
 
 export function printFactors({ common, factors }: ReturnType<typeof factorise>): string {

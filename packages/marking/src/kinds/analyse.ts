@@ -5,6 +5,7 @@ import { allOf, blanksIn, type Verdict } from '../answers/setting.ts';
 import { parseStatement } from '../maths/parse.ts';
 import { notationOf } from '../maths/print.ts';
 import { attempt } from '../maths/undecidable.ts';
+import { isMalformed } from '../text/malformed.ts';
 import { type Question, readQuestion } from '../text/read-question.ts';
 import { expansion, factoring } from './algebra.ts';
 import { estimate, rounding } from './approximation.ts';
@@ -22,8 +23,6 @@ import { substitution } from './substitution.ts';
 import { system } from './system.ts';
 
 const MOST_PARTS = 12;
-/** i and e may be constants and not unknowns, and two hyphens may be one dash. */
-const NOT_AS_IT_SEEMS = /(?<![a-z])(?:[a-z]?[ie]|[ie][a-z])(?![a-z])|--/;
 
 /** A kind that an instruction selects comes before the kind that the same symbols would be without it. */
 const SOLVERS: Solver[] = [
@@ -54,7 +53,10 @@ export const sayIn =
     language === 'zh' ? zh : en;
 
 /** The verdict of calculation on an answer, as `cleanAnswer` gives it. */
-export function verdictOn(problem: Problem, question: Question, given: string): Verdict {
+export function verdictOn(problem: Problem, question: Question, written: string): Verdict {
+  // An expression in another form may follow the expression itself, as in 3x+2x=5x.
+  const given =
+    problem.kind === 'expansion' || problem.kind === 'factoring' ? written.split('=').at(-1)!.trim() : written;
   const verdict = attempt(
     () =>
       problem.judge?.(given) ??
@@ -68,7 +70,7 @@ function single({ parts: all, demands }: Question, say: Say): Problem | null {
   const equations = all.filter((part) => !/^[a-z] ?= ?□$/.test(part));
   const namesItsUnknowns = all.every((part) => equations.includes(part) || equations.join().includes(part[0]!));
   const parts = namesItsUnknowns ? equations : all;
-  if (parts.length === 0 || parts.length > MOST_PARTS || NOT_AS_IT_SEEMS.test(parts.join())) return null;
+  if (parts.length === 0 || parts.length > MOST_PARTS || isMalformed(parts, demands)) return null;
   const statements = attempt(() => parts.map((part) => parseStatement(part))) ?? [];
   if (statements.length === 0 && !parts.join().includes('□')) return null;
   const asked = all.filter((part) => !parts.includes(part)).map((part) => part[0]!);

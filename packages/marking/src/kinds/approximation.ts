@@ -12,6 +12,7 @@ import {
   terminates,
   typeset,
 } from '../maths/print.ts';
+import { giveUp } from '../maths/undecidable.ts';
 import { unwind } from '../maths/unwind.ts';
 import {
   approximate,
@@ -23,13 +24,31 @@ import {
   powerOfTen,
   rationalOf,
   roundTo,
+  type Value,
 } from '../maths/value.ts';
-import { askedNumber } from './arithmetic.ts';
-import { onlyStatement, type Solver } from './problem.ts';
+import { divisionTo } from '../steps/long-division.ts';
+import { asSum } from '../steps/written-methods.ts';
+import { arithmetic, askedNumber } from './arithmetic.ts';
+import { onlyStatement, type Problem, type Solver, type Task } from './problem.ts';
+import { remainder } from './remainder.ts';
 
 /** How far, as a share of the exact value, an estimate is surely fair, and how far it may still be. */
 const FAIR = 0.12;
 const ARGUABLE = 0.5;
+
+/** The exact calculation, under a heading that also speaks of approximating: those approximations go unmarked. */
+function exactly(task: Task, exact: Value, approximations: readonly Fraction[]): Problem {
+  const problem = remainder(task) ?? arithmetic(task) ?? giveUp('nothing to calculate');
+  return {
+    ...problem,
+    judge(given) {
+      const stated = valueIn(given);
+      const isApproximation =
+        stated && !equal(stated, exact) && approximations.some((each) => equal(constant(each), stated));
+      return isApproximation ? 'unsure' : (problem.judge?.(given) ?? null);
+    },
+  };
+}
 
 /** To stated places, or to whole 万 or 亿. */
 export const rounding: Solver = (task) => {
@@ -48,7 +67,11 @@ export const rounding: Solver = (task) => {
   if (exact.some((term) => dimensionOf(term.powers))) return null;
   const kept = unit ? Math.max(0, places) : places;
   const rounded = roundTo(exact, kept);
+  const amount = asRational(exact);
+  if (task.demands.onlySome && relations[0] !== '≈' && amount && terminates(amount))
+    return exactly(task, exact, [rounded]);
   const answer = printFixed(rounded, kept);
+  const sum = asSum(expression);
   return {
     kind: 'rounding',
     answer,
@@ -62,6 +85,7 @@ export const rounding: Solver = (task) => {
         .mod(10)
         .valueOf();
       return [
+        ...(sum?.operator === '÷' && !unit ? divisionTo(sum, Math.max(0, kept + 1), task.say) : []),
         ...(print(expression) === printNumber(longer)
           ? []
           : [typeset(print(expression) + sign + printNumber(longer) + unit)]),
@@ -113,6 +137,7 @@ export const estimate: Solver = (task) => {
     : [easy, eased(expression, (amount) => toFigures(amount, 2))];
   const gapOf = (amount: Fraction): number => Math.abs(amount.valueOf() / approximate(exact) - 1);
   const resultOf = (method: Expression): Fraction => rationalOf(evaluate(method));
+  if (task.demands.exactToo && !task.parts[0]!.includes('≈')) return exactly(task, exact, methods.map(resultOf));
   const shown = methods.find((method) => gapOf(resultOf(method)) <= FAIR) ?? methods.at(-1)!;
   if (!terminates(resultOf(shown))) return null;
   const answer = printNumber(resultOf(shown));

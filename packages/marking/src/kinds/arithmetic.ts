@@ -48,9 +48,12 @@ export const arithmetic: Solver = (task) => {
   if (!expression || isLoneNumber(expression)) return null;
   if (TIME_OR_DATE.test(task.parts[0]!)) return null;
   const problem = rewriting(expression, task);
-  // 12:18 may be a ratio to simplify under a heading that was not read.
-  const judge = (given: string): Verdict | null =>
-    /:[^=]*$/.test(given) ? 'unsure' : judgeAsRemainder(task.parts[0]!, given);
+  const goesBelowZero = /^[\d.]+ ?- ?[\d.]+$/.test(print(expression)) && problem.answer.startsWith('-');
+  function judge(given: string): Verdict | null {
+    // 12:18 may be a ratio to simplify under a heading that was not read, and 23-131 may have lost its first digit.
+    const mayBeMisread = goesBelowZero && /^[\d.]+$/.test(given) && `-${given}` !== problem.answer;
+    return mayBeMisread || /:[^=]*$/.test(given) ? 'unsure' : judgeAsRemainder(task.parts[0]!, given);
+  }
   return problem.answer === print(expression) ? null : { kind: 'arithmetic', ...problem, judge };
 };
 

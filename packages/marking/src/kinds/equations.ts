@@ -59,6 +59,9 @@ export const linear: Solver = (task) => {
   const { statement, cleared, unknown } = equation;
   const root = linearRoot(equation);
   if (statement.sides.every((side) => /^([a-z]|-?[\d./ ]+)$/.test(print(side)))) return null;
+  // 3x+2x=6x is a simplification that went wrong.
+  const hasOnlyLikeTerms = statement.sides.every((side) => evaluate(side).every((term) => unknown in term.powers));
+  if (hasOnlyLikeTerms && !task.demands.solve && task.asked.length === 0) return null;
   const isLongDecimal = !task.parts[0]!.includes('.') && /\.\d{3}/.test(printValue(root, 'decimal'));
   const notation = isLongDecimal ? 'fraction' : task.notation;
   return {

@@ -1,14 +1,15 @@
 import { entriesOf } from '../answers/read-answer.ts';
 import { allOf, blanksIn, type Verdict } from '../answers/setting.ts';
 import { countOf, type Filling, type Topic } from '../facts/fact.ts';
-import { LAWS } from '../facts/laws.ts';
+import { FACTORS } from '../facts/factors.ts';
+import { MONEY } from '../facts/money.ts';
+import { NOTATIONS } from '../facts/notations.ts';
 import { PLACE_VALUE } from '../facts/place-value.ts';
-import { QUANTITIES } from '../facts/quantities.ts';
 import { attempt, giveUp } from '../maths/undecidable.ts';
 import type { Problem, Say } from './problem.ts';
 
 const LONGEST_SENTENCE = 120;
-const FACTS = [...PLACE_VALUE, ...QUANTITIES, ...LAWS].map(
+const FACTS = [...PLACE_VALUE, ...NOTATIONS, ...FACTORS, ...MONEY].map(
   ([pattern, fill]) => [new RegExp(`^(?:${pattern})$`), fill] as const,
 );
 
@@ -25,45 +26,42 @@ function verdictOnEntry(expected: string, given: string): Verdict {
   return isSameKind ? 'wrong' : 'unsure';
 }
 
+type Calculate = (clause: string) => Problem | null;
+
+function byFact(clause: string, topic: Topic, say: Say): Filling | null {
+  const [pattern, fill] = FACTS.find(([each]) => each.test(clause)) ?? [];
+  return pattern ? attempt(() => fill!(pattern.exec(clause)!.slice(1), topic, say)) : null;
+}
+
+function byCalculation(clause: string, topic: Topic, calculate: Calculate): Filling | null {
+  const question = clause
+    .replace(/^再(?=[加减乘除])/, topic.number ?? '?')
+    .replace(/^(\d+[^\d□]{1,2})(?:是|等于)(?=□[^\d□]{1,2}$)/, '$1=');
+  const problem = blanksIn(clause) === 1 ? calculate(question) : null;
+  if (!problem || !/^[\d.]+$/.test(problem.answer)) return null;
+  topic.number = problem.answer;
+  return { entries: [problem.answer], step: attempt(problem.steps)?.join('\n') };
+}
+
 /**
- * A fill-in sentence about numbers, money, the clock or a rectangle. It is solved only if every clause is a known
- * fact or a calculation, which `calculate` is given as a question of its own.
+ * A sentence about numbers or money. It is solved only if every clause is a known fact or a calculation, which
+ * `calculate` is given as a question of its own.
  */
-export function facts(stem: string, calculate: (clause: string) => Problem | null, say: Say): Problem | null {
-  if (
-    stem.length > LONGEST_SENTENCE ||
-    /\d{10}|\d \d/.test(stem) ||
-    !/[\u4e00-\u9fff]/.test(stem) ||
-    !stem.includes('□')
-  )
-    return null;
+export function facts(stem: string, calculate: Calculate, say: Say): Problem | null {
+  if (stem.length > LONGEST_SENTENCE || /\d{13}|\d[ ,]\d/.test(stem) || !/[\u4e00-\u9fff]/.test(stem)) return null;
   const topic: Topic = {};
-  const fillings: Filling[] = [];
-  for (const clause of stem
+  const fillings = stem
     .replace(/["\s]/g, '')
-    .replaceAll('口', '□')
+    .replace(/口|多少\??/g, '□')
     .replace(/([^,])或/g, '$1,或')
-    .replace(/,(?=这?里?[运应]用)/, '')
     .split(/[,;。]|\.(?!\d)/)
-    .filter(Boolean)) {
-    const [pattern, fill] = FACTS.find(([each]) => each.test(clause)) ?? [];
-    let filling = pattern && attempt(() => fill!(pattern.exec(clause)!.slice(1), topic, say));
-    if (!pattern && blanksIn(clause) === 1) {
-      const problem = calculate(
-        clause
-          .replace(/^再(?=[加减乘除])/, topic.number ?? '?')
-          .replace(/^(\d+[^\d□]{1,2})(?:是|等于)(?=□[^\d□]{1,2}$)/, '$1='),
-      );
-      topic.number = problem?.answer;
-      filling =
-        problem && /^[\d.]+$/.test(problem.answer)
-          ? { entries: [problem.answer], step: attempt(problem.steps)?.join('\n') }
-          : null;
-    }
-    if (!filling) return null;
-    fillings.push(filling);
-  }
+    .filter(Boolean)
+    .map((clause) => byFact(clause, topic, say) ?? byCalculation(clause, topic, calculate));
+  if (!fillings.every((filling) => filling !== null)) return null;
   const entries = fillings.flatMap((filling) => filling.entries.map(String));
+  const judges = fillings.flatMap(({ entries, judge }) =>
+    entries.map((entry) => judge ?? ((given: string) => verdictOnEntry(String(entry), given))),
+  );
   if (entries.length === 0) return null;
   return {
     kind: 'facts',
@@ -72,10 +70,10 @@ export function facts(stem: string, calculate: (clause: string) => Problem | nul
       ...new Set(fillings.flatMap(({ step }) => step || [])),
       say(`所以填：${entries.join('，')}`, `So the answer is ${entries.join(', ')}.`),
     ],
-    judge: (given) =>
-      allOf(
-        entriesOf(given, entries.length)?.map((entry, index) => verdictOnEntry(entries[index]!, entry)) ?? ['unsure'],
-      ),
+    judge(given) {
+      const stated = entries.length === 1 ? [given] : entriesOf(given, entries.length);
+      return stated ? allOf(stated.map((entry, index) => judges[index]!(entry))) : 'unsure';
+    },
     vary: () => giveUp('a fact has no variants'),
   };
 }

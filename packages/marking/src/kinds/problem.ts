@@ -3,7 +3,7 @@ import type { Statement } from '../maths/expression.ts';
 import type { Notation } from '../maths/print.ts';
 import type { Variation } from '../similar/vary.ts';
 import type { Slip } from '../slips/slips.ts';
-import type { Demands } from '../text/instructions.ts';
+import type { Demands } from '../text/demands.ts';
 
 export const KINDS = [
   'arithmetic',

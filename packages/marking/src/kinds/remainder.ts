@@ -3,10 +3,11 @@ import { rightIf, type Verdict } from '../answers/setting.ts';
 import { literal } from '../maths/expression.ts';
 import { terminates } from '../maths/print.ts';
 import { constant, equal } from '../maths/value.ts';
-import { longDivision } from '../steps/written-methods.ts';
+import { longDivision } from '../steps/long-division.ts';
 import type { Say, Solver } from './problem.ts';
 
 const DIVISION = /^(\d{1,12}|□) ?[÷:] ?(\d{1,12}|□)(?: ?= ?(\d{1,12}|□)(?:…(\d{1,12}|□))?)?$/;
+const PLAIN_DIVISION = /^(\d+) ?[÷:] ?(\d+)(?: ?= ?□)?$/;
 
 /** Dividend, divisor, quotient and remainder. */
 type Division = [bigint, bigint, bigint, bigint];
@@ -34,10 +35,16 @@ function complete([a, b, q, r]: (bigint | undefined)[], say: Say): { division: D
 
 /** The verdict on 7……2 for a plain 23÷3; null when the answer has no remainder or the question is no such division. */
 export function judgeAsRemainder(part: string, given: string): Verdict | null {
-  const [, a, b] = /^(\d+) ?[÷:] ?(\d+)(?: ?= ?□)?$/.exec(part) ?? [];
+  const [, a, b] = PLAIN_DIVISION.exec(part) ?? [];
   const stated = remainderIn(given);
   if (!a || !b || !stated) return null;
   return rightIf(stated.remainder < BigInt(b) && stated.quotient * BigInt(b) + stated.remainder === BigInt(a));
+}
+
+/** In long division the quotient stands on top and the remainder at the foot of the working. */
+export function withRemainderBelow(parts: readonly string[], answer: string, working: readonly string[]): string {
+  const joined = `${answer.trim()}…${working.at(-1)?.trim()}`;
+  return /^\d+…[1-9]\d*$/.test(joined) && judgeAsRemainder(parts.join(), joined) === 'right' ? joined : answer;
 }
 
 export const remainder: Solver = ({ parts, demands, say }) => {

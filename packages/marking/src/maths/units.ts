@@ -86,6 +86,9 @@ const anyOf = (units: readonly Unit[]): string =>
 /** The source of a case-insensitive pattern for any unit. */
 export const UNIT_PATTERN = anyOf(UNITS);
 
+const UNIT_NAME = new RegExp(`^(?:${UNIT_PATTERN})$`, 'i');
+export const isUnitName = (text: string): boolean => UNIT_NAME.test(text);
+
 const NO_LETTER_FITS = UNITS.filter(({ name }) => !/^([a-z](\^\d)?|%|mg)$/.test(name));
 const CLEAR_UNIT = new RegExp(`[\\d□] ?(?:${anyOf(NO_LETTER_FITS)})`, 'i');
 

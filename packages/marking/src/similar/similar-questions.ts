@@ -8,7 +8,7 @@ import { typeset } from '../maths/print.ts';
 import { attempt } from '../maths/undecidable.ts';
 import { approximate } from '../maths/value.ts';
 import { solve } from '../solve.ts';
-import type { Demands } from '../text/instructions.ts';
+import type { Demands } from '../text/demands.ts';
 import { readQuestion } from '../text/read-question.ts';
 import { seededRandom } from './random.ts';
 import { hurdlesOf, shapeOf, Variation } from './vary.ts';

@@ -1,8 +1,8 @@
 import type { Say } from '../kinds/problem.ts';
 import { type Expression, isOperation, type Literal } from '../maths/expression.ts';
 import { decimalPlaces, printNumber, terminates, typeset } from '../maths/print.ts';
-import { powerOfTen } from '../maths/value.ts';
 import { aligned, columnsOf, digitsOf } from './columns.ts';
+import { divisionTo } from './long-division.ts';
 
 /** One operation on two whole numbers or decimals: what primary school has a written method for. */
 export interface Sum {
@@ -96,38 +96,12 @@ function longMultiplication({ a, b }: Sum, say: Say): string[] {
   ];
 }
 
-/** A line for each digit of the quotient, going on past the point while `digits` has any. */
-export function longDivision(dividend: string, divisor: bigint, say: Say): string[] {
-  const lines: string[] = [];
-  let rest = 0n;
-  for (const digit of dividend.replace('.', '')) {
-    rest = rest * 10n + BigInt(digit);
-    if (lines.length === 0 && rest < divisor) continue;
-    const [times, left] = [rest / divisor, rest % divisor];
-    const brought = lines.length > 0 ? say(`落下 ${digit}：`, `Bring down ${digit}: `) : '';
-    lines.push(
-      brought + say(`${rest}÷${divisor} 商 ${times}，余 ${left}`, `${rest}÷${divisor} is ${times}, with ${left} left`),
-    );
-    rest = left;
-  }
-  return lines;
-}
-
-function division({ a, b }: Sum, say: Say): string[] {
-  const quotient = a.value.div(b.value);
+function division(sum: Sum, say: Say): string[] {
+  const quotient = sum.a.value.div(sum.b.value);
   if (!terminates(quotient)) return [say('除不尽，用分数表示。', 'The decimal does not end, so write a fraction.')];
-  const scale = powerOfTen(decimalPlaces(b.text));
-  const [dividend, divisor] = [a.value.mul(scale), b.value.mul(scale)];
-  const shift = say(`被除数和除数同时乘 ${scale.toString()}：`, `Multiply both by ${scale.toString()}: `);
-  const zeros = Math.max(0, decimalPlaces(quotient.toString()) - decimalPlaces(dividend.toString()));
-  const lines = longDivision(dividend.toString() + '0'.repeat(zeros), divisor.n, say);
   return [
-    ...(scale.equals(1) ? [] : [`${shift}${dividend.toString()}÷${divisor.toString()}`]),
-    ...(lines.length > 1 ? lines : []),
-    ...(quotient.d > 1n
-      ? [say('商的小数点要和被除数的小数点对齐。', "The quotient's point goes above the dividend's.")]
-      : []),
-    say('用乘法验算：', 'Check by multiplying: ') + typeset(`${printNumber(quotient)}×${b.text}=${a.text}`),
+    ...divisionTo(sum, decimalPlaces(quotient.toString()), say),
+    say('用乘法验算：', 'Check by multiplying: ') + typeset(`${printNumber(quotient)}×${sum.b.text}=${sum.a.text}`),
   ];
 }
 

@@ -30,3 +30,19 @@ export function fromChineseNumeral(text: string): string | null {
     return null;
   return `${minus ? '-' : ''}${whole ? `${wholeOf(whole)} ` : ''}${decimalOf(top)}${bottom ? `/${wholeOf(bottom)}` : ''}`;
 }
+
+const PLACES = Object.entries({ 亿: 1e8, 万: 1e4, 千: 1000, 百: 100, 十: 10 });
+
+function readingOf(whole: number): string {
+  const [place, size] = PLACES.find(([, each]) => whole >= each) ?? [];
+  if (!size) return DIGITS[whole]!;
+  const rest = whole % size;
+  return readingOf(Math.floor(whole / size)) + place + (rest ? (rest < size / 10 ? '零' : '') + readingOf(rest) : '');
+}
+
+/** How a decimal number is read: 3020 as 三千零二十. */
+export function toChineseNumeral(number: string): string {
+  const [whole, decimals] = number.replace('-', '').split('.');
+  const tail = decimals ? `点${[...decimals].map((digit) => DIGITS[Number(digit)]).join('')}` : '';
+  return (number.startsWith('-') ? '负' : '') + readingOf(Number(whole)).replace(/^一十/, '十') + tail;
+}

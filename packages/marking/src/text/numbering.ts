@@ -1,7 +1,14 @@
 import { LEVELS, labelAt } from './labels.ts';
 
-const POINTS =
-  /[(（[【] ?(?:(?:[本每小大题空共计满分各个道 ,，;；]|\d{1,2} ?小?题){0,12}\d{1,3}(?:\.\d)? ?(?:分|points?|pts?|marks?)){1,3}[。. ]?[)）\]】]/gi;
+const BRACKETED = /[(（[【]([^()（）[\]【】]{2,60})[)）\]】]/g;
+const POINTS = /\d ?(?:分|points?|pts?|marks?)[。. ]*$/i;
+const ABOUT_POINTS = /points?|pts?|marks?|其[余他它中]|[\d本每小大题空共计满分各个道第前后验算 .,，;；:：、。~-]/gi;
+
+function withoutPoints(text: string): string {
+  return text.replace(BRACKETED, (whole, inside: string) =>
+    POINTS.test(inside) && !inside.replace(ABOUT_POINTS, '') ? '' : whole,
+  );
+}
 
 /** Without at most `most` labels, each of a lower level than the last. What only may be a label stays. */
 function withoutLabels(text: string, most: number, outermost = 0): string {
@@ -12,13 +19,13 @@ function withoutLabels(text: string, most: number, outermost = 0): string {
 
 /** The text without its leading numbers, such as `3.` and `(1)`, and without the points that it is worth. */
 export function withoutNumbering(text: string): string {
-  const rest = text.replace(POINTS, '').replace(/^\s*(?:[(（]\s*[)）]|□) ?(?=\d{1,3}[.．、](?!\d))/, '');
+  const rest = withoutPoints(text).replace(/^\s*(?:[(（]\s*[)）]|□) ?(?=\d{1,3}[.．、](?!\d))/, '');
   return withoutLabels(rest, LEVELS.length);
 }
 
 /** The question as it is asked anew: without its old number and points, but with the numbers of its parts. */
 export function bodyOf(text: string): string {
-  const rest = text.replace(POINTS, '').trim();
+  const rest = withoutPoints(text).trim();
   const opensWithPart = /^(?:[(（]1[)）]|[①⑴]|\(?a\) )[\s\S]*(?:[(（]2[)）]|[②⑵]|b\) )/.test(rest);
   return withoutLabels(rest, opensWithPart ? 0 : 1) || text.trim();
 }

@@ -25,6 +25,7 @@ const SENTENCES: [string, string][] = [
   ['N的绝对值ISN', '|$1|=$2'],
   ['N的平方ISN', '($1)^2=$2'],
   ['N的算术平方根ISN', '√($1)=$2'],
+  ['N的立方ISN', '($1)^3=$2'],
   ['N的立方根ISN', '∛($1)=$2'],
 ];
 const PATTERNS = SENTENCES.map(

@@ -1,5 +1,7 @@
 import { LIMITS } from '../maths/undecidable.ts';
-import { type Demands, demandsIn, withInstruction, withoutInstructions } from './instructions.ts';
+import { asksForAlgebra, type Demands, demandsIn } from './demands.ts';
+import { splitHeading, withInstruction } from './heading.ts';
+import { withoutInstructions } from './instructions.ts';
 import { withoutNumbering } from './numbering.ts';
 import { phraseToMaths } from './phrases.ts';
 import { plainText } from './plain-text.ts';
@@ -10,7 +12,9 @@ export interface Option {
 }
 
 export interface Question {
-  /** All of it, as plain text. */
+  /** The instruction that opens it, as far as that is understood. */
+  heading: string;
+  /** All the rest, as plain text. */
   text: string;
   /** What is left to calculate: one part, or the equations of a system, or several small questions. */
   parts: string[];
@@ -34,11 +38,11 @@ function splitOptions(text: string): { stem: string; options: Option[] } {
 
 /** Undoes what recognition and keyboards do to signs: x for ×, 口 for a box, a power dropped to the line. */
 function mendSigns(part: string, demands: Demands): string {
+  const isAlgebra = asksForAlgebra(demands);
   const text = part
-    .replace(/[XY]/g, (letter) => letter.toLowerCase())
+    .replace(isAlgebra && !/[a-z]/.test(part) ? /[A-Z]/g : /[XY]/g, (letter) => letter.toLowerCase())
     .replace(/[口〇]|(?<![a-z])_|(?<=[-+×÷=≈] ?)\?|\?(?= ?[-+×÷=])/g, '□')
     .replace(REMAINDER_BLANK, '$1…');
-  const isAlgebra = demands.solve || demands.factor || demands.expand || demands.simplest;
   const withTimes = text.replace(/(?<=[\d)□]) ?x ?(?=[\d(□])/g, '×');
   const isEquation = /=./.test(text) && !text.includes('□');
   if (!isAlgebra && !isEquation && !withTimes.includes('x')) return withTimes;
@@ -56,11 +60,11 @@ function splitParts(text: string): string[] {
   const unwrapped = text.replace(/([-+×÷(]) ?\n|\n ?(?=[=+×÷)]|□ ?$)/g, '$1');
   return unwrapped
     .split(/[\n;。]|, |且|\band\b| (?=\([2-9]\) ?[\da-z(])/)
-    .flatMap((line) => (/^[^,]*[=<>≤≥][^,]*(,[^,]*[=<>≤≥][^,]*)+$/.test(line) ? line.split(',') : [line]));
+    .flatMap((line) => (line.split(',').every((piece) => /[=<>≤≥]/.test(piece)) ? line.split(',') : [line]));
 }
 
 function tidy(part: string): string {
-  return withoutNumbering(part.replace(/^(?:[ :,!、]|[×★☆※](?=\d+[-+×÷.])|\.(?!\d)|\?(?! ?[-+×÷=/]))+/, ''))
+  return withoutNumbering(part.replace(/^(?:[ :,!、]|[★☆※△▲](?= ?[\d(])|\.(?!\d)|\?(?! ?[-+×÷=/]))+/, ''))
     .replace(/^\{(?!.*\})|^(?:[ :]|其中|已知|如果|那么|[当若则]|(?:if|then|when|where)\b)+/gi, '')
     .replace(/(?:[ .,:!①②]|(?<![-+×÷=≈] ?)\?)+$/, '')
     .replace(/ ?(?:是|为|等于|得|\bis|\bequals)[ :]*(?:□|多少|几)?$/, '=□')
@@ -95,8 +99,11 @@ const AMBIGUOUS = /√\d+\/(?:4|9|16|25|36|49|64|81|100)\b|[1-9],\d{3} ?[:·]|\d
 
 /** Sorts a question as recognition or a person gives it into its mathematics, its demands and its options. */
 export function readQuestion(raw: string, instruction?: string): Question {
-  const text = withoutNumbering(plainText(withInstruction(raw, instruction)));
+  // A star that marks an item is no multiplication sign.
+  const whole = withInstruction(raw, instruction).replace(/^[*＊](?= ?[\d(])/gm, '');
+  const { heading, body: text } = splitHeading(withoutNumbering(plainText(whole)));
   const { stem, options } = splitOptions(text);
-  const demands = demandsIn(stem);
-  return { text, parts: AMBIGUOUS.test(raw) ? [] : partsOf(stem.trim(), demands), demands, options };
+  const demands = demandsIn(heading + stem);
+  const parts = demands.conflict || AMBIGUOUS.test(raw) ? [] : partsOf(stem.trim(), demands);
+  return { heading, text, parts, demands, options };
 }

@@ -1,0 +1,57 @@
+import Fraction from 'fraction.js';
+import { rightIf, type Verdict } from '../answers/setting.ts';
+import { giveUp } from '../maths/undecidable.ts';
+import type { Fact } from './fact.ts';
+
+const WHOLE = '[1-9]\\d{0,5}';
+
+function primesOf(whole: number): number[] {
+  for (let prime = 2; prime * prime <= whole; prime++) {
+    if (whole % prime === 0) return [prime, ...primesOf(whole / prime)];
+  }
+  return [whole];
+}
+
+const asPrimes = (whole: number): string => `${whole}=${primesOf(whole).join('×')}`;
+const ascending = (numbers: readonly number[]): number[] => [...numbers].sort((a, b) => a - b);
+
+/** Right when the same numbers are listed, in any order. */
+function listing(numbers: readonly number[], separator: RegExp): (given: string) => Verdict {
+  return (given) => {
+    const stated = given
+      .replace(/^\d+ ?=/, '')
+      .split(separator)
+      .map(Number);
+    return stated.every(Boolean) ? rightIf(ascending(stated).join() === numbers.join()) : 'unsure';
+  };
+}
+
+export const FACTORS: Fact[] = [
+  [
+    `(?:求出?|写出)?(?:(${WHOLE}(?:[、和与]${WHOLE}){1,3})的|它们的)?(最大公[因约]数|最小公倍数)(?:[是为]□)?`,
+    ([list, wanted], topic) => {
+      topic.list = list?.split(/\D/).map(Number) ?? topic.list ?? giveUp('no numbers');
+      const result = topic.list
+        .map((whole) => new Fraction(whole))
+        .reduce((a, b) => (wanted!.includes('倍') ? a.lcm(b) : a.gcd(b)));
+      return { entries: [result.toString()], step: topic.list.map(asPrimes).join(', ') };
+    },
+  ],
+  [
+    `[把将]?(${WHOLE})分解(?:质|素)因数(?:[是为得:]?□)?`,
+    ([whole]) => {
+      const primes = primesOf(Number(whole));
+      if (primes.length === 1) return null;
+      return { entries: [primes.join('×')], step: asPrimes(Number(whole)), judge: listing(primes, /[×x·]/) };
+    },
+  ],
+  [
+    '([1-9]\\d{0,2})的(?:所有|全部)?[因约]数有:?□',
+    ([written]) => {
+      const whole = Number(written);
+      const factors = [...Array(whole + 1).keys()].filter((factor) => whole % factor === 0);
+      const pairs = factors.filter((factor) => factor * factor <= whole).map((factor) => `${factor}×${whole / factor}`);
+      return { entries: [factors.join('、')], step: [whole, ...pairs].join('='), judge: listing(factors, /[,、 ]+/) };
+    },
+  ],
+];

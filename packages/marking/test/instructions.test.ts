@@ -1,0 +1,102 @@
+import { describe, expect, it } from 'vitest';
+import { bearsOnAnswer, judge, mark, remark, solve, withInstruction } from '../src/index.ts';
+import { item } from './item.ts';
+
+/** The verdict, which is the same whether the instruction comes apart or as a stored question's first line. */
+function verdict(instruction: string, question: string, answer: string) {
+  const { correct } = mark({ instruction, question, answer, language: 'zh' });
+  expect(mark({ question: withInstruction(question, instruction), answer, language: 'zh' }).correct).toBe(correct);
+  return correct;
+}
+
+describe('an instruction', () => {
+  it.each([
+    '',
+    '填空题',
+    '一、我会算。',
+    'wǒ huì suàn 三、我会算。(16分)',
+    '六、细心算一算。（共 20 分）',
+    '直接写出得数(每题1分)',
+    '直按写出得数(每题0.5分,共4分',
+    '直接写出得教。',
+    '接写出答案。',
+    '怎样简便就怎样算',
+    '四、计算。你认为怎样简便就怎样算。（18分）',
+    '四、计算广场。(共26分) 1.口算。(每小题1分，共8分)',
+    '四、我是计算小能手\n2.用坚式计算',
+    '列竖式计算，带*的要验算。',
+    '用竖式计算并验算',
+    '脱式计算，写出主要计算过程，能用简便算法的要用简便算法。',
+    '脱式计算。(能简算的要简算)(8分)',
+    '计算下面各题，能简便的用简便方法计算。',
+    '一、认真填空。(第5题2分，第6题6分，其余每空1分，共26分)',
+    '想一想，填一填。',
+    '注意审题，细心计算，相信你是最棒的！',
+    '比一比，看谁算得又对又快',
+    '夺红旗',
+    '按要求完成下面各题',
+    '用计算器计算',
+    '在( )里填上合适的数',
+    '100以内的进位加法',
+    '第三单元 小数除法',
+    '两位数乘两位数口算练习',
+    '分数混合运算',
+    '三年级数学',
+    '二、我会选。(将正确答案的序号填在括号里)(10分)',
+    '在○里填上“>”“<”或“=”。',
+    'Part A: Find each sum or difference. Show your work.',
+    '2-digit addition with regrouping',
+  ])('that asks only for the result, as %j does, leaves a drill its verdicts', (instruction) => {
+    expect([verdict(instruction, '36+27=', '63'), verdict(instruction, '36+27=', '53')]).toEqual([true, false]);
+    expect(bearsOnAnswer(instruction)).toBe(false);
+  });
+
+  it.each([
+    '用二进制计算',
+    '写出下列各式结果的相反数',
+    '直接写出倒数',
+    '把得数倒过来写',
+    '每个得数再加5',
+    '得数加上一',
+    '用汉字写出得数',
+    '答案翻一番',
+    '只列式，不计算',
+    '计算。(结果用科学记数法表示)',
+    '定义新运算',
+    '下面的计算对吗？把不对的改正过来',
+    '得数保留一位小教',
+    '得数保留两个有效数字',
+    '前两题保留一位小数，后两题保留两位小数',
+    'Write the answers in Roman numerals.',
+    'Add 5 to each answer.',
+    'Zaokrouhli na desítky.',
+  ])('that is not understood, as %j is not, leaves the item unscored', (instruction) => {
+    expect([verdict(instruction, '36+27=', '63'), verdict(instruction, '36+27=', '53')]).toEqual([null, null]);
+    expect(bearsOnAnswer(instruction)).toBe(true);
+  });
+
+  it.each([
+    ['先估算，再计算', '398×5=', '1990', '1980', '2000'],
+    ['先估一估商是几位数，再计算。', '432÷4=', '108', '110', '100'],
+    ['口算与估算', '398×5≈', '2000', '200', '1500'],
+    ['得数保留一位小数', '3.14×2=', '6.3', '6.2', '?'],
+    ['用竖式计算。(除不尽的保留两位小数)', '1÷8=', '0.125', '0.12', '0.13'],
+    ['用竖式计算。(除不尽的保留两位小数)', '10÷7=', '1.43', '1.42', '?'],
+    ['列竖式计算，带★的得数保留一位小数', '2.35×1.7=', '3.995', '3.895', '4.0'],
+    ['求商的近似数，保留两位小数', '10÷7≈', '1.43', '1.42', '?'],
+    ['计算，能约分的要约分', '1/4+1/4=', '1/2', '2/4', '?'],
+    ['把下面的假分数化成带分数或整数', '17/5=', '3 2/5', '17/5', '?'],
+    ['三、我会判。(对的打“√”，错的打“×”。)(10分)', '3千克=300克 ( )', '×', '√', '?'],
+    ['Give your answer to 1 decimal place.', '3.14×2=', '6.3', '6.2', '?'],
+  ])('%j decides the answer to %s', (instruction, question, ...answers) => {
+    expect(answers.map((answer) => verdict(instruction, question, answer))).toEqual([true, false, null]);
+    expect(bearsOnAnswer(instruction)).toBe(true);
+  });
+
+  it('is heeded in solving, judging and marking again', () => {
+    const instruction = '保留一位小数';
+    expect(solve('3.14×2=', 'zh', instruction)?.answer).toBe('6.3');
+    expect(judge({ instruction, question: '3.14×2=', expected: '', given: '6.3' })).toBe('right');
+    expect(remark(item({ instruction, question: '3.14×2=' }), { detected: '6.3' }, 'zh').correct).toBe(true);
+  });
+});
