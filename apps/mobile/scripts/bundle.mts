@@ -1,18 +1,12 @@
 // All of a release build that needs neither Xcode nor the Android SDK.
 import { execFileSync } from 'node:child_process';
 import { mkdirSync, readFileSync, rmSync, statSync } from 'node:fs';
-import { createRequire } from 'node:module';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { developmentSources, missingBuiltIns, type SourceMap } from './bundle-contents.mts';
+import { APP, fail, hermesTool, packageFolder } from './tools.mts';
 
-const APP = path.resolve(import.meta.dirname, '..');
 const REPOSITORY = path.resolve(APP, '../..');
-const HERMESC_BY_HOST: Record<string, string> = {
-  darwin: 'osx-bin/hermesc',
-  linux: 'linux64-bin/hermesc',
-  win32: 'win64-bin/hermesc.exe',
-};
 
 const { values: options } = parseArgs({
   options: {
@@ -20,13 +14,6 @@ const { values: options } = parseArgs({
     'max-workers': { type: 'string', default: '2' },
   },
 });
-
-const packageFolder = (name: string) => path.dirname(createRequire(import.meta.url).resolve(`${name}/package.json`));
-
-function fail(message: string): never {
-  console.error(message);
-  process.exit(1);
-}
 
 /** Quiet unless the tool fails. */
 function run(tool: string, args: string[]): void {
@@ -71,8 +58,7 @@ for (const platform of options.platform) {
   const gaps = missingBuiltIns(sourceMap);
   if (gaps.length > 0) fail(`These built-ins are missing on a phone:\n${gaps.join('\n')}`);
 
-  const hermesc = path.join(packageFolder('hermes-compiler'), 'hermesc', HERMESC_BY_HOST[process.platform]!);
-  run(hermesc, ['-O', '-w', '-emit-binary', '-out', `${bundle}.hbc`, bundle]);
+  run(hermesTool('hermes-compiler', 'hermesc'), ['-O', '-w', '-emit-binary', '-out', `${bundle}.hbc`, bundle]);
   reactNative('codegen', { platform, outputPath: path.join(output, 'codegen') });
 
   const megabytes = (statSync(`${bundle}.hbc`).size / 1e6).toFixed(1);
