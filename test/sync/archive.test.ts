@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { crc32 as referenceCrc32 } from 'node:zlib';
 import fc from 'fast-check';
 import { strFromU8, strToU8, type Unzipped, unzipSync, zipSync } from 'fflate';
 import { expect, onTestFinished, test } from 'vitest';
+import { crc32 } from '../../apps/mobile/src/data/archive/crc32.ts';
 import { ArchiveError } from '../../apps/mobile/src/data/services/index.ts';
 import { addQuestion, exported, imported, JPEG, notebookOf, redo, scan, syncAll } from './support/actions.ts';
 import { Phone } from './support/phone.ts';
@@ -78,6 +80,7 @@ test.each<[string, string, (files: Unzipped, zip: Buffer) => Uint8Array]>([
   ['a later version', 'newer-version', replaced('manifest.json', '"version": 2', '"version": 3')],
   ['half a download', 'damaged', (_, zip) => zip.subarray(0, zip.length >> 1)],
   ['an invalid record', 'damaged', replaced('questions.jsonl', '"other"', '"art"')],
+  ['a bomb', 'too-large', (files) => zipSync({ ...files, [`files/${randomUUID()}/x.jpg`]: new Uint8Array(2 ** 22) })],
   ['a missing part', 'damaged', ({ 'attempts.jsonl': _, ...files }) => zipSync(files)],
 ])('%s is refused as %s, and adds nothing', async (_, fault, spoil) => {
   const zip = await exported(await smallNotebook());
@@ -100,4 +103,11 @@ test('a changed byte anywhere either does no harm or is refused', async () => {
       expect(await target.data.media.dataUri(key)).toBe(await source.data.media.dataUri(key));
   });
   await fc.assert(property, { seed: 7, numRuns: 200 });
+});
+
+test("the checksum is zlib's, wherever the bytes are cut", () => {
+  const property = fc.property(fc.uint8Array({ maxLength: 300, size: 'max' }), fc.nat(300), (bytes, cut) => {
+    expect(crc32(bytes.subarray(cut), crc32(bytes.subarray(0, cut)))).toBe(referenceCrc32(bytes));
+  });
+  fc.assert(property, { seed: 7 });
 });

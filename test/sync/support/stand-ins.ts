@@ -4,9 +4,6 @@ import sharp from 'sharp';
 import type { Files } from '../../../apps/mobile/src/ports/files.ts';
 import type { Images } from '../../../apps/mobile/src/ports/images.ts';
 
-/** Odd and small, so that whatever reads files meets every kind of boundary. */
-const CHUNK_BYTES = 1237;
-
 /** A phone's files. A lasting file's address is its path; a temporary one's begins with `tmp:`. */
 export class MemoryDisk extends Map<string, Buffer> {
   temporary(bytes: Uint8Array): string {
@@ -40,9 +37,9 @@ export function memoryFiles(
     locate: async (path) => (disk.has(path) ? path : null),
     readBase64: async (path) => disk.bytesAt(path).toString('base64'),
     list: async (folder) => disk.under(folder).map((path) => ({ path, bytes: disk.bytesAt(path).length })),
-    async read(uri, onChunk) {
+    async open(uri) {
       const bytes = disk.bytesAt(uri);
-      for (let at = 0; at < bytes.length; at += CHUNK_BYTES) await onChunk(bytes.subarray(at, at + CHUNK_BYTES));
+      return { bytes: bytes.length, read: async (start, end) => bytes.subarray(start, end) };
     },
     async write(path, produce) {
       const chunks: Buffer[] = [];

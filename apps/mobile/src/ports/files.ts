@@ -1,3 +1,9 @@
+export interface OpenFile {
+  bytes: number;
+  /** Like `slice`: the whole by default, and nothing past the end. */
+  read(start?: number, end?: number): Promise<Uint8Array>;
+}
+
 /** The app's own lasting files. Paths are relative, since iOS moves the app's folder on an update. Writes are atomic. */
 export interface Files {
   /** Copies a temporary file in. */
@@ -5,8 +11,8 @@ export interface Files {
   /** An address that an image view, `Images` or the share sheet can open; null if there is no such file. */
   locate(path: string): Promise<string | null>;
   readBase64(path: string): Promise<string>;
-  /** Reads a file of any size, by its address, piece by piece. */
-  read(uri: string, onChunk: (chunk: Uint8Array) => Promise<void>): Promise<void>;
+  /** Any file, by its address. It needs no closing. */
+  open(uri: string): Promise<OpenFile>;
   /** The file appears only once `produce` has resolved. */
   write(path: string, produce: (append: (chunk: Uint8Array) => Promise<void>) => Promise<void>): Promise<void>;
   /** Every file under a folder. */

@@ -49,9 +49,12 @@ export function createBrowserFiles(): Files {
       });
     },
 
-    async read(uri, onChunk) {
-      const reader = (await blobAt(uri)).stream().getReader();
-      for (let next = await reader.read(); !next.done; next = await reader.read()) await onChunk(next.value);
+    async open(uri) {
+      const blob = await blobAt(uri);
+      return {
+        bytes: blob.size,
+        read: async (start, end) => new Uint8Array(await blob.slice(start, end).arrayBuffer()),
+      };
     },
 
     async write(path, produce) {

@@ -1,13 +1,14 @@
 import * as fs from '@dr.pogodin/react-native-fs';
-import { fromByteArray, toByteArray } from 'base64-js';
 import pLimit from 'p-limit';
 import { Platform } from 'react-native';
+import { fromByteArray, toByteArray } from 'react-native-quick-base64';
 import type { Files } from '../../ports/index.ts';
 import { pathOf, uriOf } from './addresses.ts';
 import { openStaging } from './scratch.ts';
 import { getFile, putFile } from './transfers.ts';
 
-const CHUNK_BYTES = 256 * 1024;
+/** Bytes cross to the library as base64, of which there are several copies at once. */
+const CHUNK_BYTES = 2 ** 20;
 /** The library holds a position in a 32-bit integer, and past it would read the wrong bytes. */
 const ANDROID_MAX_READ_BYTES = 2 ** 31;
 
@@ -75,7 +76,11 @@ export function createPhoneFiles(): Files {
     write: (path, produce) =>
       staged(path, async (draft, publish) => {
         await fs.writeFile(draft, '');
-        await produce((chunk) => fs.appendFile(draft, fromByteArray(chunk), 'base64'));
+        await produce(async (bytes) => {
+          for (let at = 0; at < bytes.length; at += CHUNK_BYTES) {
+            await fs.appendFile(draft, fromByteArray(bytes.subarray(at, at + CHUNK_BYTES)), 'base64');
+          }
+        });
         await publish();
       }),
 
@@ -86,13 +91,18 @@ export function createPhoneFiles(): Files {
         return { status };
       }),
 
-    async read(uri, onChunk) {
+    async open(uri) {
       const { size } = await fs.stat(pathOf(uri));
       if (Platform.OS === 'android' && size > ANDROID_MAX_READ_BYTES)
         throw new Error('Android cannot read a file over 2 GB');
-      for (let position = 0; position < size; position += CHUNK_BYTES) {
-        await onChunk(await readBytes(uri, Math.min(CHUNK_BYTES, size - position), position));
+      async function read(start = 0, end = size): Promise<Uint8Array> {
+        const bytes = new Uint8Array(Math.max(0, Math.min(end, size) - start));
+        for (let at = 0; at < bytes.length; at += CHUNK_BYTES) {
+          bytes.set(await readBytes(uri, Math.min(CHUNK_BYTES, bytes.length - at), start + at), at);
+        }
+        return bytes;
       }
+      return { bytes: size, read };
     },
 
     locate: async (path) => ((await fs.exists(absolute(path))) ? uriOf(absolute(path)) : null),

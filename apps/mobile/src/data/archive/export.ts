@@ -16,6 +16,7 @@ export function exportPath(notebookId: string): string {
 export async function exportArchive(notebook: Archived, onProgress?: OnProgress): Promise<ExportedArchive> {
   const { media, context } = notebook;
   const { clock, ports, notebookId } = context;
+  onProgress?.(0, 0);
   const records = await collectRecords(notebook);
   const keys = filesOf(records);
   const manifest: Manifest = { format: FORMAT, version: VERSION, exportedAt: clock.now() };
@@ -24,9 +25,9 @@ export async function exportArchive(notebook: Archived, onProgress?: OnProgress)
 
   await ports.files.write(path, (appendToFile) =>
     writeZip(appendToFile, async (add) => {
-      await add(MANIFEST, 'deflate', (append) => append(strToU8(JSON.stringify(manifest, null, 2))));
+      await add(MANIFEST, (append) => append(strToU8(JSON.stringify(manifest, null, 2))));
       for (const kind of RECORD_KINDS) {
-        await add(recordFile(kind), 'deflate', async (append) => {
+        await add(recordFile(kind), async (append) => {
           for (const batch of batchArray<object>(records[kind], MAX.batch)) {
             await append(strToU8(batch.map((record) => `${JSON.stringify(record)}\n`).join('')));
           }
@@ -34,8 +35,8 @@ export async function exportArchive(notebook: Archived, onProgress?: OnProgress)
       }
       for (const [index, key] of keys.entries()) {
         try {
-          const uri = await media.uri(key);
-          await add(FILES_FOLDER + key, 'store', (append) => ports.files.read(uri, append));
+          const file = await ports.files.open(await media.uri(key));
+          await add(FILES_FOLDER + key, async (append) => append(await file.read()));
         } catch (error) {
           if (!(error instanceof MediaUnavailableError)) throw error;
           missingFiles += 1;

@@ -1,12 +1,14 @@
-import { MAX, type MediaKey, mediaKeySchema, paperRules, questionRules } from '@notebook/domain';
+import { MAX, type MediaKey, paperRules, questionRules } from '@notebook/domain';
 import { strFromU8 } from 'fflate';
 import type { z } from 'zod';
+import type { OpenFile } from '../../ports/files.ts';
 import type { Context } from '../context.ts';
 import { usedIn } from '../media/keys-in-use.ts';
 import type { Media } from '../media/media.ts';
 import { ArchiveError, type ImportedArchive, type OnProgress } from '../services/index.ts';
 import { parseJson } from '../support/parse-json.ts';
 import { addRecords } from './add-records.ts';
+import { filesOf } from './collect.ts';
 import {
   FILES_FOLDER,
   MANIFEST,
@@ -18,9 +20,11 @@ import {
   VERSION,
 } from './format.ts';
 import type { Archived } from './notebook.ts';
-import { listZip, readZip } from './zip.ts';
+import { listZip, readEntry, type ZipEntry } from './zip.ts';
 
 const NEWLINE = 10;
+/** Zipping shrinks pictures little, and records to about a tenth. */
+const MAX_GROWTH = 30;
 
 function versionIn(bytes: Uint8Array): number {
   const manifest = manifestSchema
@@ -62,7 +66,37 @@ function fromVersion1(records: Records): Records {
   };
 }
 
-/** Checks the whole archive and copies in the files that the phone lacks, noting each in `copied`. */
+/** The entries that an archive may have, by their names within it. */
+async function entriesOf(file: OpenFile): Promise<Map<string, ZipEntry>> {
+  const listed = await listZip(file);
+  // Unpacked and zipped again by a file manager, an archive gains a folder around it.
+  const root = listed.find(({ name }) => `/${name}`.endsWith(`/${MANIFEST}`))?.name.slice(0, -MANIFEST.length);
+  if (root === undefined) throw new ArchiveError('not-an-archive', `The zip has no ${MANIFEST}`);
+  const parts = [MANIFEST, FILES_FOLDER, ...RECORD_KINDS.map(recordFile)];
+  const entries = listed.filter(({ name }) => parts.some((part) => name.startsWith(root + part)));
+  let total = 0;
+  for (const { bytes, packedBytes } of entries) {
+    const size = Math.max(bytes, packedBytes);
+    total += size;
+    if (size > MAX.pdfBytes || total > MAX_GROWTH * file.bytes + 2 ** 20) {
+      throw new ArchiveError('too-large', 'The archive unpacks to more than a notebook of its size could');
+    }
+  }
+  return new Map(entries.map((entry) => [entry.name.slice(root.length), entry]));
+}
+
+async function readRecords(file: OpenFile, entries: Map<string, ZipEntry>): Promise<Records> {
+  const version = versionIn(await readEntry(file, entries.get(MANIFEST)!));
+  const records: Record<string, unknown[]> = version === 1 ? { results: [], reviews: [], scans: [], sheets: [] } : {};
+  for (const kind of RECORD_KINDS.filter((each) => !records[each])) {
+    const entry = entries.get(recordFile(kind));
+    if (!entry) throw new ArchiveError('damaged', `The archive has no ${recordFile(kind)}`);
+    records[kind] = parseLines(recordFile(kind), RECORD_SCHEMAS[kind], await readEntry(file, entry));
+  }
+  return version === 1 ? fromVersion1(records as Records) : (records as Records);
+}
+
+/** Checks the records, then copies in those of their files that the phone lacks, noting each in `copied`. */
 async function unpack(
   { ports: { files } }: Context,
   media: Media,
@@ -70,47 +104,20 @@ async function unpack(
   copied: MediaKey[],
   onProgress?: OnProgress,
 ): Promise<Records> {
-  const listed = await listZip(files, uri);
-  // Unpacked and zipped again by a file manager, an archive gains a folder around it.
-  const root = listed.find(({ name }) => `/${name}`.endsWith(`/${MANIFEST}`))?.name.slice(0, -MANIFEST.length);
-  if (root === undefined) throw new ArchiveError('not-an-archive', `The zip has no ${MANIFEST}`);
-  const entries = listed
-    .filter(({ name }) => name.startsWith(root))
-    .map((entry) => ({ ...entry, name: entry.name.slice(root.length) }));
-  const texts = entries.filter(
-    ({ name }) => name === MANIFEST || RECORD_KINDS.some((kind) => recordFile(kind) === name),
-  );
-  const images = entries.filter(
-    ({ name }) => name.startsWith(FILES_FOLDER) && mediaKeySchema.safeParse(name.slice(FILES_FOLDER.length)).success,
-  );
-  const wanted = [...texts, ...images];
-  const oversized = wanted.find(({ bytes, packedBytes }) => Math.max(bytes, packedBytes) > MAX.pdfBytes);
-  if (oversized) throw new ArchiveError('too-large', `${oversized.name} is larger than ${MAX.pdfBytes} bytes`);
-
-  const records: Record<string, unknown[]> = {};
-  let version = VERSION;
-  let done = 0;
-  await readZip(files, uri, wanted, async ({ name }, bytes) => {
-    if (name === MANIFEST) {
-      version = versionIn(bytes);
-      return;
-    }
-    const kind = RECORD_KINDS.find((each) => recordFile(each) === name);
-    if (kind) {
-      records[kind] = parseLines(name, RECORD_SCHEMAS[kind], bytes);
-      return;
-    }
-    const key = name.slice(FILES_FOLDER.length);
-    if (!(await files.locate(media.pathOf(key)))) {
-      await files.write(media.pathOf(key), (append) => append(bytes));
+  onProgress?.(0, 0);
+  const file = await files.open(uri);
+  const entries = await entriesOf(file);
+  const records = await readRecords(file, entries);
+  const keys = filesOf(records);
+  for (const [index, key] of keys.entries()) {
+    const entry = entries.get(FILES_FOLDER + key);
+    if (entry && !(await files.locate(media.pathOf(key)))) {
+      await files.write(media.pathOf(key), async (append) => append(await readEntry(file, entry)));
       copied.push(key);
     }
-    onProgress?.(++done, images.length);
-  });
-  if (version === 1) Object.assign(records, { results: [], reviews: [], scans: [], sheets: [] });
-  const lacking = RECORD_KINDS.find((kind) => !records[kind]);
-  if (lacking) throw new ArchiveError('damaged', `The archive has no ${recordFile(lacking)}`);
-  return version === 1 ? fromVersion1(records as Records) : (records as Records);
+    onProgress?.(index + 1, keys.length);
+  }
+  return records;
 }
 
 export function importArchive(notebook: Archived, uri: string, onProgress?: OnProgress): Promise<ImportedArchive> {

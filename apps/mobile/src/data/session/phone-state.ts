@@ -52,10 +52,7 @@ export class PhoneState {
     const generation = Math.max(0, ...numbers);
     const uri = await files.locate(pathOf(generation));
     if (uri) {
-      let json = '';
-      await files.read(uri, async (chunk) => {
-        json += strFromU8(chunk, true);
-      });
+      const json = strFromU8(await (await files.open(uri)).read(), true);
       return new PhoneState(files, generation, savedSchema.parse(JSON.parse(json)));
     }
     const phone = new PhoneState(files, generation, {

@@ -97,6 +97,8 @@ function TransferRow({ icon, label, transfer }: TransferRowProps): ReactElement 
   const t = useStrings();
   const [progress, setProgress] = useState<string>();
   const start = (): Promise<void> =>
-    transfer((done, total) => setProgress(t('progress', { done, total }))).finally(() => setProgress(undefined));
+    transfer((done, total) => setProgress(t(total > 0 ? 'progress' : 'preparing', { done, total }))).finally(() =>
+      setProgress(undefined),
+    );
   return <ListRow icon={icon} label={label} detail={progress} onPress={start} />;
 }
