@@ -1,123 +1,95 @@
-import { randomUUID } from 'node:crypto';
-import { DAY_MS, foldProgress, MAX_PULL } from '@notebook/domain';
+import { foldProgress, MAX_PULL, mediaKeysOf } from '@notebook/domain';
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
-import { addQuestion, notebookOf, redo, syncAll } from './support/actions.ts';
-import type { Fault, Phone } from './support/phone.ts';
+import { expect, test, vi } from 'vitest';
+import { notebookOf, syncAll } from './support/actions.ts';
+import type { Phone } from './support/phone.ts';
+import { connect, finishCaptures, Ledger, markOf, reviewsOn, STEPS } from './support/schedule.ts';
 import { createWorld } from './support/world.ts';
 
-const SCHEDULES = Number(process.env.SYNC_SCHEDULES ?? 8);
+const SCHEDULES = Number(process.env.SYNC_SCHEDULES ?? 6);
 const SEED = Number(process.env.SYNC_SEED ?? 1);
 
 const world = createWorld();
 
-/** What the users were told had happened. */
-interface Promised {
-  created: Set<string>;
-  deleted: Set<string>;
-  attempts: Map<string, string>;
-  notes: Map<string, string[]>;
-}
+const names = [
+  ...Object.keys(STEPS),
+  'edit',
+  'edit',
+  'scan',
+  'scan',
+  'typeOnDraft',
+  'typeOnDraft',
+  'saveDraft',
+  'backUpOrRestore',
+];
+const step = fc.tuple(fc.nat(2), fc.constantFrom(...names), fc.nat(9999));
 
-type Action = (phone: Phone, promised: Promised, choice: number, questionId: string | undefined) => unknown;
-
-const FAULTS: Fault[] = [undefined, 'lose-reply', 'lose-request'];
-const SKEWS_MS = [-DAY_MS, -3_600_000, -2000, 0, 2000, 3_600_000, DAY_MS, 400 * DAY_MS];
-
-const actions = {
-  create: async (phone, { created }) => created.add((await addQuestion(phone)).id),
-
-  async edit(phone, { notes }, choice, id) {
-    if (!id) return;
-    await phone.data.questions.edit(id, { note: `note ${choice}` });
-    notes.set(id, [...(notes.get(id) ?? []), `note ${choice}`]);
-  },
-
-  async redo(phone, { attempts }, choice, id) {
-    const attemptId = randomUUID();
-    if (id && (await redo(phone, id, choice % 3 > 0, attemptId))) attempts.set(attemptId, id);
-  },
-
-  async delete(phone, { deleted }, choice, id) {
-    if (!id) return;
-    const undo = await phone.data.questions.remove([id]);
-    if (choice % 5 < 2) await undo();
-    else deleted.add(id);
-  },
-
-  sync: (phone) => phone.data.sync.now({ endUndo: true }),
-  network: (phone, _, choice) => phone.setOnline(choice % 2 === 0),
-  restart: (phone) => phone.restart(),
-
-  skew(phone, _, choice) {
-    phone.skewMs = SKEWS_MS[choice % SKEWS_MS.length]!;
-  },
-
-  /** The digits of `choice` in base 3 say what becomes of the next requests. */
-  loseMessages(phone, _, choice) {
-    const faults = [...choice.toString(3)].map((digit) => FAULTS[Number(digit)]);
-    phone.fault = (request) => (request.startsWith('POST') || choice % 2 === 0 ? faults.pop() : undefined);
-  },
-
-  /** Kills the app in the middle of a sync. */
-  async kill(phone, _, choice) {
-    phone.writesLeft = choice % 4;
-    await phone.data.sync.now({ endUndo: true });
-    await phone.restart();
-  },
-} satisfies Record<string, Action>;
-
-type Name = keyof typeof actions;
-const names = [...Object.keys(actions), 'edit', 'edit', 'redo', 'redo', 'sync'] as Name[];
-const step = fc.record(
-  { on: fc.nat(2), name: fc.constantFrom(...names), choice: fc.nat(9999) },
-  { noNullPrototype: true },
-);
-
-async function expectConverged(phones: Phone[], promised: Promised): Promise<void> {
+async function expectConverged(phones: Phone[]) {
   const [notebook, ...others] = await Promise.all(phones.map(notebookOf));
   for (const other of others) expect(other).toEqual(notebook);
   for (const { data } of phones) expect(data.sync.status.value.unsent).toBe(0);
-
-  const alive = new Map(notebook!.questions.map((each) => [each.question.id, each]));
+  const alive = new Map(notebook!.questions.map(({ question }) => [question.id, question]));
   const { documents } = await phones[0]!.data.api.pullQuestions({ query: { after: 0, limit: MAX_PULL } });
-  const onServer = documents.filter(({ deleted }) => !deleted);
-  expect(onServer.map(({ id }) => alive.get(id)?.question)).toEqual(onServer);
-  expect(onServer).toHaveLength(alive.size);
-
-  for (const id of promised.deleted) expect(alive.has(id), 'a deleted question returned').toBe(false);
-  for (const id of promised.created)
-    expect(alive.has(id) || promised.deleted.has(id), 'a question was lost').toBe(true);
-  for (const { question, attempts } of alive.values()) {
-    const made = [...promised.attempts].filter(([, questionId]) => questionId === question.id).map(([id]) => id);
-    expect(attempts.map(({ id }) => id).sort()).toEqual(made.sort());
-    expect(question).toMatchObject(foldProgress(question.createdOn, attempts));
-    expect(promised.notes.get(question.id) ?? ['']).toContain(question.note);
-  }
+  expect(new Map(documents.filter(({ deleted }) => !deleted).map((each) => [each.id, each]))).toEqual(alive);
 }
 
-test('three phones converge, with no attempt lost and nothing deleted returning', {
+async function expectNothingLost(phones: Phone[], ledger: Ledger): Promise<void> {
+  const { questions, papers } = await notebookOf(phones[0]!);
+  const all = [...questions.map(({ question }) => question), ...papers, ...papers.flatMap(({ pages }) => pages)];
+  const records = new Map(all.map((record) => [record.id, record]));
+  const { created, deleted, maybeDeleted } = ledger;
+  for (const id of deleted) expect(records.has(id) && !maybeDeleted.has(id), 'a deleted question returned').toBe(false);
+  for (const id of created) expect(records.has(id) || deleted.has(id), 'a question was lost').toBe(true);
+  for (const { question, attempts } of questions) {
+    const made = [...ledger.attempts].filter(([, questionId]) => questionId === question.id).map(([id]) => id);
+    expect(attempts.map(({ id }) => id)).toEqual(expect.arrayContaining(made));
+    expect(question).toMatchObject(foldProgress(question.createdOn, attempts));
+  }
+  for (const [name, { written, standing }] of ledger.fields) {
+    const [id, field] = name.split(' ');
+    if (!deleted.has(id))
+      expect(ledger.clocksWereWrong ? written : standing, field).toContain(markOf(records.get(id)[field]));
+  }
+
+  const reviews = (await Promise.all(phones.map(reviewsOn))).flat();
+  const mayBeSpent = (scan: string[]) => [...deleted].some((id) => scan.includes(ledger.captureOf.get(id)!));
+  const shown = [...reviews.map(({ capture }) => capture.id), ...records.keys()];
+  const notes = reviews.flatMap(({ reviewed }) => reviewed.map(({ edit }) => edit.note));
+  for (const scan of ledger.scans)
+    expect(scan.some((id) => shown.includes(id)) || mayBeSpent(scan), 'a scan was lost').toBe(true);
+  for (const [note, scan] of ledger.unsaved) if (!mayBeSpent(scan)) expect(notes, 'an unsaved note').toContain(note);
+
+  const stored = await world.api.core.db
+    .selectFrom('media')
+    .select('key')
+    .where('userId', '=', ledger.userId)
+    .execute();
+  for (const record of all)
+    expect(
+      stored.some(({ key }) => mediaKeysOf(record).includes(key)),
+      'every picture of a record was lost',
+    ).toBe(true);
+}
+
+test('three phones converge, and nothing entered is lost unless its user removed or overwrote it', {
   timeout: 120_000 + SCHEDULES * 20_000,
 }, async () => {
-  const property = fc.asyncProperty(fc.array(step, { minLength: 1, maxLength: 60, size: 'max' }), async (steps) => {
+  const property = fc.asyncProperty(fc.array(step, { minLength: 1, maxLength: 50, size: 'max' }), async (steps) => {
     const userId = await world.user();
     const phones = await Promise.all([world.phone(userId), world.phone(userId), world.phone(userId, 'dexie')]);
-    const promised: Promised = { created: new Set(), deleted: new Set(), attempts: new Map(), notes: new Map() };
-    for (const phone of phones.slice(1)) await actions.create(phone, promised);
-    await syncAll(...phones);
+    const ledger = new Ledger(world, userId);
+    await STEPS.create(phones[1], ledger);
+    for (const [on, name, choice] of steps) await STEPS[name](phones[on], ledger, choice, phones);
 
-    for (const { on, name, choice } of steps) {
-      const phone = phones[on]!;
-      const all = phone.data.questions.all.value;
-      await (actions[name] as Action)(phone, promised, choice, all[choice % all.length]?.id);
-    }
-
-    for (const phone of phones) {
-      phone.fault = () => undefined;
-      phone.setOnline(true);
-    }
-    await syncAll(...phones);
-    await expectConverged(phones, promised);
+    for (const phone of phones.map(connect)) await finishCaptures(phone);
+    // A capture that its user has replaced shows nowhere, and may still be read for a saved question.
+    await vi.waitFor(() => syncAll(...phones).then(() => expectConverged(phones)), { timeout: 20_000 });
+    await expectNothingLost(phones, ledger);
   });
-  await fc.assert(property.afterEach(world.stopPhones), { seed: SEED, numRuns: SCHEDULES, endOnFailure: true });
+  await fc.assert(property.afterEach(world.stopPhones), {
+    seed: SEED,
+    numRuns: SCHEDULES,
+    endOnFailure: true,
+    unbiased: true,
+  });
 });

@@ -51,7 +51,7 @@ async function updatedServer() {
 }
 
 test("the first release's phone database opens whole, even if its migration is killed at any write", async () => {
-  for (let writes = 0, killed = true; killed; writes += 3) {
+  for (let writes = 0, killed = true; killed; writes += 1) {
     const phone = updatedPhone();
     killed = await phone.start(writes).then(
       () => false,

@@ -8,7 +8,7 @@ export interface Entry {
   json: string;
 }
 
-type Kind = 'cursor' | 'query' | 'sheet' | 'snapshot' | 'state' | 'upload';
+type Kind = 'cursor' | 'query' | 'sheet' | 'snapshot' | 'state' | 'upload' | 'version';
 
 export function throwIfRefused<Doc>({ error: [refusal] }: { error: RxStorageWriteError<Doc>[] }): void {
   if (refusal) throw new Error(`The database refused ${refusal.documentId} with status ${refusal.status}`);

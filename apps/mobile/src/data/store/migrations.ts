@@ -1,23 +1,46 @@
-import { captureRequestSchema, captureSchema, draftSchema, paperRules, questionRules } from '@notebook/domain';
-import type { MigrationStrategies } from 'rxdb';
+import { captureRequestSchema, captureSchema, draftSchema, MAX, paperRules, questionRules } from '@notebook/domain';
+import { batchArray } from 'rxdb';
 import type { z } from 'zod';
+import type { CaptureRow } from './capture-row.ts';
+import type { Entries } from './entries.ts';
+import type { PaperRow } from './paper-row.ts';
+import type { QuestionRow } from './question-row.ts';
+
+const VERSION = 1;
+
+interface Rows<Row> {
+  summaries: ReadonlyMap<string, unknown>;
+  update(ids: string[], change: (row: Row) => Row): Promise<void>;
+}
+
+async function rewrite<Row>(table: Rows<Row>, change: (row: Row) => Row): Promise<void> {
+  for (const ids of batchArray([...table.summaries.keys()], MAX.batch)) await table.update(ids, change);
+}
 
 /** Parsing fills in the defaults of added fields, at any depth. What does not parse is kept as it is. */
-function withDefaults(schema: z.ZodType, value: unknown): unknown {
+function withDefaults<Value>(schema: z.ZodType<Value>, value: Value): Value {
   return schema.safeParse(value).data ?? value;
 }
 
-/** For each collection, how a row of the version before becomes one of the version named. */
-export const migrations = {
-  questions: { 1: (row) => ({ ...row, record: questionRules.fromWhole(row.record) }) },
-  papers: { 1: (row) => ({ ...row, record: paperRules.fromWhole(row.record) }) },
-  captures: {
-    1: (row) => ({
-      ...row,
-      queued: withDefaults(captureRequestSchema, row.queued),
-      server: withDefaults(captureSchema, row.server),
-      owed: null,
-      localDrafts: withDefaults(draftSchema.array(), row.localDrafts),
-    }),
-  },
-} satisfies Record<string, MigrationStrategies>;
+/**
+ * Brings the rows of an earlier release to `VERSION`, in place. It is safe to repeat, so one that is cut short is run
+ * again by the next start. RxDB's own migration never settles once a write fails, as on a full disk.
+ */
+export async function migrate(
+  entries: Entries,
+  questions: Rows<QuestionRow>,
+  papers: Rows<PaperRow>,
+  captures: Rows<CaptureRow>,
+): Promise<void> {
+  if (((await entries.get<number>('version', 'rows')) ?? 0) >= VERSION) return;
+  await rewrite(questions, (row) => ({ ...row, record: questionRules.fromWhole(row.record) }));
+  await rewrite(papers, (row) => ({ ...row, record: paperRules.fromWhole(row.record) }));
+  await rewrite(captures, (row) => ({
+    ...row,
+    queued: withDefaults(captureRequestSchema.nullable(), row.queued),
+    server: withDefaults(captureSchema.nullable(), row.server),
+    owed: null,
+    localDrafts: withDefaults(draftSchema.array(), row.localDrafts),
+  }));
+  await entries.set('version', 'rows', VERSION);
+}

@@ -1,5 +1,4 @@
-import type { RxCollectionCreator, RxJsonSchema } from 'rxdb';
-import { migrations } from './migrations.ts';
+import type { RxJsonSchema } from 'rxdb';
 
 type Schema = RxJsonSchema<Record<string, unknown>>;
 
@@ -16,7 +15,7 @@ function tableSchema(fields: Schema['properties']): Schema {
     ...fields,
   };
   return {
-    version: 1,
+    version: 0,
     type: 'object',
     primaryKey: 'id',
     properties,
@@ -35,26 +34,22 @@ const entrySchema: Schema = {
   required: ['id', 'json'],
 };
 
-/** `openStore` runs the migrations, in larger batches than RxDB would. */
-function table(name: keyof typeof migrations, fields: Schema['properties']): RxCollectionCreator {
-  return { schema: tableSchema(fields), migrationStrategies: migrations[name], autoMigrate: false };
-}
-
-/** Released formats: any change to one needs a higher `version` and a migration. */
+/** RxDB refuses a schema that has changed, and checks no row against one. So these stay, and `migrate` changes rows. */
 export const collections = {
-  questions: table('questions', { ...synced, attempts: list, unsentAttemptIds: list }),
-  papers: table('papers', synced),
-  captures: table('captures', {
-    queued: optionalObject,
-    server: optionalObject,
-    errand: optionalText,
-    refusal: optionalText,
-    failure: optionalText,
-    owed: optionalObject,
-    localDrafts: list,
-    filed: flag,
-    reviewed: flag,
-    hidden: flag,
-  }),
+  questions: { schema: tableSchema({ ...synced, attempts: list, unsentAttemptIds: list }) },
+  papers: { schema: tableSchema(synced) },
+  captures: {
+    schema: tableSchema({
+      queued: optionalObject,
+      server: optionalObject,
+      errand: optionalText,
+      refusal: optionalText,
+      failure: optionalText,
+      localDrafts: list,
+      filed: flag,
+      reviewed: flag,
+      hidden: flag,
+    }),
+  },
   entries: { schema: entrySchema },
 };

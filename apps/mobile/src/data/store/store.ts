@@ -1,11 +1,11 @@
-import { addRxPlugin, createRxDatabase, type RxDatabase, removeRxDatabase } from 'rxdb';
-import { RxDBMigrationSchemaPlugin } from 'rxdb/plugins/migration-schema';
+import { createRxDatabase, type RxDatabase, removeRxDatabase } from 'rxdb';
 import { debounceTime, merge, of, type Subscription } from 'rxjs';
 import type { DatabaseEngine } from '../../ports/database.ts';
 import { Chore } from '../support/chore.ts';
 import { type CaptureRow, type CaptureSummary, captureSummariser } from './capture-row.ts';
 import { Entries } from './entries.ts';
 import { type LocalState, openLocalState } from './local-state.ts';
+import { migrate } from './migrations.ts';
 import { type PaperRow, type PaperSummary, paperSummariser } from './paper-row.ts';
 import { type QuestionEntry, type QuestionRow, questionSummariser } from './question-row.ts';
 import { collections } from './schemas.ts';
@@ -21,10 +21,7 @@ export interface Store {
   close(): Promise<void>;
 }
 
-addRxPlugin(RxDBMigrationSchemaPlugin);
-
 const QUIET_BEFORE_SNAPSHOT_MS = 1000;
-const ROWS_PER_MIGRATION_STEP = 2000;
 
 const databaseName = (notebookId: string): string => `notebook-${notebookId}`;
 
@@ -39,15 +36,13 @@ export async function openStore(engine: DatabaseEngine, notebookId: string, life
 
 async function load(database: RxDatabase, lifetime: Subscription): Promise<Store> {
   const opened = await database.addCollections(collections);
-  for (const name of ['questions', 'papers', 'captures'] as const) {
-    if (await opened[name].migrationNeeded()) await opened[name].migratePromise(ROWS_PER_MIGRATION_STEP);
-  }
   const entries = new Entries(opened.entries);
   const questions = new Table(opened.questions, entries, questionSummariser, lifetime);
   const papers = new Table(opened.papers, entries, paperSummariser, lifetime);
   const captures = new Table(opened.captures, entries, captureSummariser, lifetime);
   const tables = [questions, papers, captures];
   await Promise.all(tables.map((table) => table.load()));
+  await migrate(entries, questions, papers, captures);
 
   const saveSnapshots = (): Promise<void>[] => tables.map((table) => table.saveSnapshotIfStale());
   const snapshots = new Chore(lifetime, async () => void (await Promise.all(saveSnapshots())));

@@ -1,0 +1,232 @@
+import { randomUUID } from 'node:crypto';
+import { DAY_MS, type Draft, WHOLE_FRAME } from '@notebook/domain';
+import { firstValueFrom } from 'rxjs';
+import { reviewKey, reviewOf, withChange, withoutSaved } from '../../../apps/mobile/src/data/captures/review.ts';
+import { addQuestion, exported, first, imported, redo, scan } from './actions.ts';
+import { backUp } from './backup.ts';
+import type { Fault, Phone } from './phone.ts';
+import type { createWorld } from './world.ts';
+
+/** What the users have entered, and were told had happened. */
+export class Ledger {
+  readonly created = new Set<string>();
+  readonly deleted = new Set<string>();
+  /** Deleted on a phone that then signed out with unsent work, which it was warned of. */
+  readonly maybeDeleted = new Set<string>();
+  readonly attempts = new Map<string, string>();
+  /** For each scan, what may stand for it: its paper, or it and the captures that boxed it again. */
+  readonly scans: string[][] = [];
+  /** The capture that each saved question came from. */
+  readonly captureOf = new Map<string, string>();
+  /** For each `record field`, all that was written there, and what nobody has knowingly overwritten. */
+  readonly fields = new Map<string, { written: unknown[]; standing: unknown[] }>();
+  /** Notes typed on drafts that are not saved yet, each with its scan. */
+  readonly unsaved = new Map<string, string[]>();
+  clocksWereWrong = false;
+  count = 0;
+  archive: Uint8Array | undefined;
+  restore: (() => Promise<void>) | undefined;
+
+  constructor(
+    readonly world: ReturnType<typeof createWorld>,
+    readonly userId: string,
+  ) {}
+
+  write(recordId: string, field: string, seen: unknown, value: unknown): void {
+    const { written = [], standing = [] } = this.fields.get(`${recordId} ${field}`) ?? {};
+    const kept = standing.filter((each) => each !== markOf(seen));
+    this.fields.set(`${recordId} ${field}`, {
+      written: [...written, markOf(value)],
+      standing: [...kept, markOf(value)],
+    });
+  }
+
+  /** Each value is new. Strokes move with their picture, so they are known by their number of points. */
+  valueFor(field: string) {
+    const points = Array(++this.count).fill({ x: 0.5, y: 0.2 });
+    return field === 'strokes' ? [{ tool: 'erase', radius: 0.01, points }] : `typed ${this.count}`;
+  }
+}
+
+export const markOf = (value) => (Array.isArray(value) ? value[0]?.points.length : value);
+const pick = <Item>(items: readonly Item[], choice: number): Item | undefined => items[choice % items.length];
+const aQuestion = (phone: Phone, choice: number) => pick(phone.data.questions.all.value, choice)?.id;
+
+export async function reviewsOn({ data: { captures, localState } }: Phone) {
+  const recent = await firstValueFrom(captures.observeRecent(99));
+  return Promise.all(
+    recent.map(async (capture) => {
+      const drafts: Draft[] = (await firstValueFrom(captures.observeDrafts(capture.id))) ?? [];
+      const state = localState.get(reviewKey(capture.id)) ?? {};
+      return { capture, drafts, state, reviewed: reviewOf(state, drafts) };
+    }),
+  );
+}
+
+async function aDraft(phone: Phone, choice: number) {
+  const all = (await reviewsOn(phone)).flatMap((review) => review.reviewed.map((each) => ({ ...review, ...each })));
+  return pick(
+    all.filter(({ draft }) => !phone.data.questions.savedId(draft.id)),
+    choice,
+  );
+}
+
+const FAULTS: Fault[] = [undefined, 'lose-reply', 'lose-request'];
+const SKEWS_MS = [-DAY_MS, -3_600_000, -2000, 0, 2000, 3_600_000, DAY_MS, 400 * DAY_MS];
+
+export const STEPS = {
+  create: async (phone, { created }) => created.add((await addQuestion(phone, '36+27=', { image: true })).id),
+
+  async edit({ data: { questions } }, ledger, choice) {
+    const [question] = await questions.get([pick(questions.all.value, choice)?.id ?? '']);
+    if (!question) return;
+    const field = pick(['note', 'myAnswer', 'strokes'], choice >> 4)!;
+    const value = ledger.valueFor(field);
+    await questions.edit(question.id, { [field]: value });
+    ledger.write(question.id, field, question[field], value);
+  },
+
+  async redo(phone, { attempts }, choice) {
+    const [id, attemptId] = [aQuestion(phone, choice), randomUUID()];
+    if (id && (await redo(phone, id, choice % 3 > 0, attemptId))) attempts.set(attemptId, id);
+  },
+
+  async delete(phone, { deleted }, choice) {
+    const id = aQuestion(phone, choice);
+    if (!id) return;
+    const undo = await phone.data.questions.remove([id]);
+    if (choice % 5 < 2) await undo();
+    else deleted.add(id);
+  },
+
+  async scan(phone, { scans }, choice) {
+    const { id, paperId } = await scan(phone, choice % 4 === 0 ? 'paper' : 'mistake', { boxes: (choice % 4) % 3 });
+    scans.push([paperId ?? id]);
+  },
+
+  async typeOnDraft(phone, ledger, choice) {
+    const found = await aDraft(phone, choice);
+    if (!found) return;
+    const { capture, state, drafts, draft, edit } = found;
+    const typed = { note: ledger.valueFor('note'), strokes: ledger.valueFor('strokes') };
+    await phone.data.localState.set(reviewKey(capture.id), withChange(state, drafts, draft, { edit: typed }));
+    ledger.unsaved.delete(edit.note);
+    ledger.unsaved.set(typed.note, ledger.scans.find((ids) => ids.includes(capture.id))!);
+  },
+
+  async saveDraft(phone, ledger, choice) {
+    const found = await aDraft(phone, choice);
+    if (!found) return;
+    const { capture, state, drafts, draft, edit } = found;
+    const { id } = await phone.data.questions.saveDraft(capture.id, draft, edit);
+    await phone.data.localState.set(
+      reviewKey(capture.id),
+      withoutSaved(state, drafts, (each) => each === draft.id),
+    );
+    ledger.created.add(id);
+    ledger.captureOf.set(id, capture.id);
+    ledger.unsaved.delete(edit.note);
+    for (const [field, value] of Object.entries(edit)) ledger.write(id, field, undefined, value);
+  },
+
+  async boxAgain(phone, { scans }, choice) {
+    const found = pick(
+      (await reviewsOn(phone)).filter(({ capture, drafts }) => drafts[0] && capture.status === 'done'),
+      choice,
+    );
+    if (!found) return;
+    const { capture, drafts } = found;
+    const boxes = [...drafts, { box: { x: 0.1, y: 0.8, width: 0.8, height: 0.1 } }]
+      .slice(0, 3)
+      .map(({ box }) => ({ id: randomUUID(), box }));
+    const photos = capture.pages.map(({ pageKey, size }) => ({
+      pageKey,
+      size,
+      crop: { corners: WHOLE_FRAME, rotation: 0, boxes },
+    }));
+    const { id } = await phone.data.captures.submit({
+      id: randomUUID(),
+      mode: 'mistake',
+      language: 'zh',
+      photos,
+      replaces: capture.id,
+    });
+    scans.find((ids) => ids.includes(capture.id))!.push(id);
+  },
+
+  async editPaper({ data: { papers } }, ledger, choice) {
+    const paper = pick(papers.all.value, choice);
+    if (!paper) return;
+    const [record, field] = choice & 16 ? [paper, 'title'] : [paper.pages[0]!, 'strokes'];
+    const edit = { [field]: ledger.valueFor(field) };
+    await (record === paper ? papers.edit(paper.id, edit) : papers.editPage(paper.id, record.id, edit));
+    ledger.write(record.id, field, record[field], edit[field]);
+  },
+
+  async export(phone, ledger) {
+    ledger.archive = await exported(phone);
+  },
+
+  async import(phone, { archive }) {
+    await phone.data.sync.now({ endUndo: true });
+    if (archive) await imported(phone, archive);
+  },
+
+  /** Follows the warning's advice. The server is then the only holder of the rest, so no older backup is restored. */
+  async signOut(phone, ledger, _, phones) {
+    await phone.data.sync.now({ endUndo: true });
+    const archive = (await phone.data.session.atStake()) > 0 && (await exported(phone));
+    if (archive) for (const id of ledger.deleted) ledger.maybeDeleted.add(id);
+    // RxDB opens three notebooks in one process, and signing out has two open for a moment.
+    const neighbour = phones.find((other) => other !== phone)!;
+    await neighbour.stop();
+    await phone.data.session.signOut();
+    await neighbour.start();
+    await ledger.world.signIn(phone, ledger.userId);
+    if (archive) await imported(phone, archive);
+    ledger.restore = undefined;
+  },
+
+  async backUpOrRestore(_, ledger, __, phones) {
+    const { restore, world, userId } = ledger;
+    ledger.restore = restore ? undefined : await backUp(world.api, userId);
+    if (!restore) return;
+    await restore();
+    // A phone that signed out before hearing of it would take the only copy along, through no fault of its own.
+    for (const phone of phones) await connect(phone).data.sync.now();
+  },
+
+  sync: (phone) => phone.data.sync.now({ endUndo: true }),
+  awaitReadings: (phone) => finishCaptures(connect(phone)),
+  network: (phone, _, choice) => phone.setOnline(choice % 2 === 0),
+  restart: (phone) => phone.restart(),
+
+  skew(phone, ledger, choice) {
+    phone.skewMs = pick(SKEWS_MS, choice)!;
+    ledger.clocksWereWrong = true;
+  },
+
+  /** The digits of `choice` in base 3 say what becomes of the next requests. */
+  loseMessages(phone, _, choice) {
+    const faults = [...choice.toString(3)].map((digit) => FAULTS[Number(digit)]);
+    phone.fault = (request) => (request.startsWith('POST') || choice % 2 === 0 ? faults.pop() : undefined);
+  },
+
+  /** Kills the app in the middle of a sync. */
+  async kill(phone, _, choice) {
+    phone.writesLeft = choice % 4;
+    await phone.data.sync.now({ endUndo: true });
+    await phone.restart();
+  },
+} satisfies Record<string, (phone: Phone, ledger: Ledger, choice: number, phones: Phone[]) => unknown>;
+
+export function connect(phone: Phone): Phone {
+  phone.fault = () => undefined;
+  phone.setOnline(true);
+  return phone;
+}
+
+export async function finishCaptures({ data: { sync, captures } }: Phone): Promise<void> {
+  await sync.now({ endUndo: true });
+  await first(captures.observeRecent(99), (all) => all.every(({ status }) => status === 'done' || status === 'failed'));
+}
