@@ -1,7 +1,8 @@
-export { applyAnswerKey, type KeyEntry, parseAnswerKey } from './answer-key.ts';
 export { finalAnswerOf } from './answers/read-answer.ts';
 export type { Verdict } from './answers/setting.ts';
 export { type Attempted, judge } from './judge.ts';
+export { applyAnswerKey, keyChoices } from './keys/apply-key.ts';
+export { type KeyEntry, parseAnswerKey } from './keys/parse-key.ts';
 export { KINDS, type Kind } from './kinds/problem.ts';
 export { type Correction, type Marking, mark, remark, type Submission } from './mark.ts';
 export { isSameQuestion, sameQuestionAs } from './same-question.ts';

@@ -1,10 +1,10 @@
 import { describe, expect, it } from 'vitest';
-import { applyAnswerKey, parseAnswerKey } from '../src/index.ts';
+import { applyAnswerKey, keyChoices, parseAnswerKey } from '../src/index.ts';
 import { item } from './item.ts';
 
 const read = (text: string) =>
   parseAnswerKey(text)
-    .map(({ label, answer }) => `${label}→${answer}`)
+    .map(({ section, label, answer }) => `${section}${label}→${answer}`)
     .join(' | ');
 
 describe('parseAnswerKey', () => {
@@ -25,7 +25,26 @@ describe('parseAnswerKey', () => {
     ['1. (3, 4) 2. (x+1)(x-2) 3. CO2', '1→(3, 4) | 2→(x+1)(x-2) | 3→CO2'],
     ['1. He is 12. He likes tea.\n2. No', '1→He is 12. He likes tea. | 2→No'],
     ['2.(1) 3 (2) $\\frac{1}{2}$\n3. B', '2(1)→3 | 2(2)→$\\frac{1}{2}$ | 3→B'],
-    ['一、选择题\n1.A 2.B\n二、判断题\n1.×', '1→A | 2→B | 1→×'],
+    ['一、选择题\n1.A 2.B\n二、判断题\n1.×', '一1→A | 一2→B | 二1→×'],
+    ['一、1.A 2.B 二、1.√ 2.×', '一1→A | 一2→B | 二1→√ | 二2→×'],
+    ['第三单元测试\n二 我会选 1-2 CB\n三：√×√', '二1→C | 二2→B | 三→√ | 三→× | 三→√'],
+    ['Part B: Cloze\n1. went\nIII. 1. a 2. c', 'B1→went | III1→A | III2→C'],
+    ['选择题\n1.A 2.B\n火眼金睛(5分)\n1.×\n填空题：\n2. 7', '1→A | 2→B | 1→× | 2→7'],
+    ['1. 三 2. 四、五 3. 问题', '1→三 | 2→四、五 | 3→问题'],
+    ['1-A 2-B 3-C', '1→A | 2→B | 3→C'],
+    ['1 - 12\n2 - 35\n3 - -48', '1→12 | 2→35 | 3→-48'],
+    ['1 -12\n2 -35', '1→-12 | 2→-35'],
+    ['1—12 2—35', '1→12 | 2→35'],
+    ['1。12\n2。35', '1→12 | 2→35'],
+    ['1=A, 2=B', '1→A | 2→B'],
+    ['1,A\n2,"3, 4"', '1→A | 2→3, 4'],
+    ['1√ 2× 3√', '1→√ | 2→× | 3→√'],
+    ['1-3 VxV', '1→V | 2→X | 3→V'],
+    ['1. 1-x 2. y=3-x 3. 4-1=3', '1→1-x | 2→y=3-x | 3→4-1=3'],
+    ['1.B【解析】见课本。\n2.C', '1→B | 2→C'],
+    ['1#12\n2#35', ''],
+    ['1-5 ABCD', ''],
+    ['1,2,3', '→1 | →2 | →3'],
     ['题号 1 2 3\n答案 B A D', '1→B | 2→A | 3→D'],
     ['7.C', '7→C'],
     ['1. A\0\n2. B', '1→A | 2→B'],
@@ -44,9 +63,9 @@ describe('applyAnswerKey', () => {
     applyAnswerKey(items.map(item), parseAnswerKey(key), 'en').map(({ correct }) => correct);
 
   it('marks by label, in any order, and leaves what the key lacks', () => {
-    expect(verdicts([{ label: '3' }, { label: '1' }, { label: '9' }, { label: '2（1）' }], '1.A 2.(1)A 3.C')).toEqual([
-      false,
+    expect(verdicts([{ label: '1' }, { label: '3' }, { label: '9' }, { label: '2（1）' }], '3.C 1.A 2.(1)A')).toEqual([
       true,
+      false,
       null,
       true,
     ]);
@@ -102,5 +121,66 @@ describe('applyAnswerKey', () => {
         'B\nB',
       ),
     ).toEqual([true, true]);
+  });
+});
+
+describe('a key on a page whose numbers start again', () => {
+  const section = (section: string, answers: string, first = 1) =>
+    answers.split(' ').map((detected, at) => item({ section, label: `${first + at}`, detected }));
+  const page = [
+    ...section('', 'A A B', 3),
+    ...section('二', 'E D B C A'),
+    ...section('三', '√ × × × √'),
+    ...section('四', 'C A'),
+  ];
+  const marks = (key: string, items = page) =>
+    applyAnswerKey(items, parseAnswerKey(key), 'zh')
+      .map(({ correct }) => (correct === null ? '.' : correct ? '√' : '×'))
+      .join('');
+
+  it.each([
+    ['二、1-5 EDBAC', '...√√√××.......'],
+    ['1-5 EDBAC', '...√√√××.......'],
+    ['EDBAC', '...√√√××.......'],
+    ['1.V 2.x 3.x 4.V 5.x', '........√√√××..'],
+    ['一、1-5 CCAAC', '√√×............'],
+    ['四、1.C 2.B 三、√××√×', '........√√√××√×'],
+    ['1-5 EDBCA\n1-5 √×××√\n1.C 2.B', '...√√√√√√√√√√√×'],
+    ['五、1-5 EDBAC', '...............'],
+    ['1.C 2.B', '...............'],
+  ])('applies %j where it fits', (key, expected) => {
+    expect(marks(key)).toBe(expected);
+  });
+
+  it('finds the section in results that were stored without any', () => {
+    expect(
+      marks(
+        '二、1-5 EDBAC',
+        page.map(({ section: _, ...stored }) => stored),
+      ),
+    ).toBe('...√√√××.......');
+  });
+
+  it('offers the sections that a key fits equally well', () => {
+    const choices = keyChoices(page, '1.C 2.B');
+    expect(choices.map(({ section, text }) => [section, marks(text)])).toEqual([
+      ['二', '...××..........'],
+      ['四', '.............√×'],
+    ]);
+    expect(keyChoices(page, '1-5 EDBAC')).toEqual([]);
+  });
+
+  it('changes nothing when it matches nothing', () => {
+    const marked = applyAnswerKey(page, parseAnswerKey('1-5 EDBAC'), 'zh');
+    expect(applyAnswerKey(marked, parseAnswerKey('21.A 22.B'), 'zh')).toEqual(marked);
+  });
+
+  it('follows numbers that run on through the sections', () => {
+    expect(marks('1.A 2.B 3.12', [...section('一', 'A A'), ...section('二', '12', 3)])).toBe('√×√');
+  });
+
+  it.each(['1. 米, 吨', '1. ①米 ②吨', '1.(1)米 (2)吨'])('shares %j among the items under its number', (key) => {
+    const parts = ['米', '克'].map((detected, at) => item({ label: `1${'①②'[at]}`, detected, subject: 'math' }));
+    expect(marks(key, parts)).toBe('√×');
   });
 });

@@ -47,7 +47,8 @@ const RUNS_ON = [
   /^[①-⑳]{2}/,
 ];
 
-function countedBy(numeral: string): number {
+/** The value of a label's `text`. */
+export function countedBy(numeral: string): number {
   const plain = numeral.normalize('NFKC').replace(/[()]/g, '').toUpperCase();
   if (/^[A-H]$/.test(plain)) return 'ABCDEFGH'.indexOf(plain) + 1;
   return ROMAN_NUMERALS.indexOf(plain) + 1 || Number(fromChineseNumeral(plain) ?? plain);
