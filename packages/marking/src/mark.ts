@@ -70,7 +70,7 @@ function byCalculation(problem: Problem, question: Question, submission: Submiss
   const found = judged.verdict === 'wrong' ? attempt(() => problem.slipIn?.(judged.given) ?? null) : null;
   // Right working that stops short of a result may have lost its last line to the camera.
   const stopsShort =
-    found === 'wrong-form' && /^[^a-z]+[-+×÷][^a-z]+$/.test(judged.given) && linesOf(submission.answer).length > 1;
+    found === 'wrong-form' && /^(?!.*[a-z]).+[-+×÷]./.test(judged.given) && linesOf(submission.answer).length > 1;
   const isDoubtful = judged.verdict === 'wrong' && (stopsShort || isRightOnOtherReading(submission));
   const [verdict, slip] = isDoubtful ? (['unsure', null] as const) : [judged.verdict, found];
   return { verdict, expected: answer, answerSource: 'calculation', steps: explanation, slip };

@@ -10,7 +10,7 @@ const MOST_TOPICS = 3;
 const CALCULATIONS: Topic[] = [
   ['实数与根式', 'Roots and surds', /[√∛]/],
   ['有理数运算', 'Signed numbers and powers', /(?:^|[(=])-|[|^]/],
-  ['比和比例', 'Ratio and proportion', /:.*=.*[:%]/],
+  ['比和比例', 'Ratio and proportion', /:[^:=]*=[^=]*[:%]/],
   ['百分数', 'Percentages', /%/],
   ['分数运算', 'Calculating with fractions', /\//],
   ['小数运算', 'Calculating with decimals', /\./],

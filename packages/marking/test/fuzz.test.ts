@@ -1,8 +1,19 @@
 import { MAX } from '@notebook/domain';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { isSameQuestion, judge, mark, parseAnswerKey, similarQuestions, solve, stemOf } from '../src/index.ts';
+import {
+  applyAnswerKey,
+  isSameQuestion,
+  judge,
+  mark,
+  parseAnswerKey,
+  similarQuestions,
+  solve,
+  stemOf,
+  topicsOf,
+} from '../src/index.ts';
 import { ALL_EXAMPLES } from './examples.ts';
+import { item } from './item.ts';
 import { isClose, isTrue, numerically } from './oracle.ts';
 
 const RUNS = { seed: 2027, numRuns: 1500 };
@@ -26,6 +37,10 @@ const PIECES = [
     ' B.',
     '或',
     'constructor',
+    '一、',
+    '读作',
+    'a=b',
+    'kJ',
   ],
 ];
 const piece = fc.constantFrom(...PIECES);
@@ -68,7 +83,9 @@ function survives(question: string, answer: string) {
   if (marking.expected) expect(mark({ question, answer: marking.expected, language: 'en' }).correct).toBe(true);
   judge({ question: '', expected: question, given: answer });
   judge({ question, expected: answer, given: question });
-  parseAnswerKey(question);
+  judge({ instruction: answer, question: '1+1=', expected: answer, given: question, subject: 'physics' });
+  applyAnswerKey([item({ label: '1' })], parseAnswerKey(question), 'zh');
+  topicsOf(question, 'zh');
   stemOf(question);
   expect(isSameQuestion(question, answer)).toBe(isSameQuestion(answer, question));
 }
@@ -94,6 +111,15 @@ describe('any text', () => {
       for (const times of [40, 20_000]) survives(`${unit.repeat(times)}1`, `${unit.repeat(times)}2`);
     },
   );
+
+  it('is marked when a few pieces repeat and then break off, which is what makes a pattern backtrack', () => {
+    const unit = fc.array(piece, { minLength: 1, maxLength: 4 }).map((pieces) => pieces.join(''));
+    const pumped = fc.tuple(soup, unit, piece).map(([start, each, end]) => start + each.repeat(40) + end);
+    fc.assert(
+      fc.property(pumped, (text) => survives(text, `${text}2`)),
+      { ...RUNS, numRuns: RUNS.numRuns / 3 },
+    );
+  });
 
   it.each(['9^9^9', '(a+b+c+d)^99', '√99999999999999999999', '2^0.0000001', '99999999^99'])(
     'gives up on %s',

@@ -17,7 +17,7 @@ const googleClientId = z.string().endsWith('.apps.googleusercontent.com', 'is no
 
 const buildSettingsSchema = z
   .object({
-    API_URL: z.string(required).regex(/^https?:\/\/[^\s/?#]+[^\s?#]*$/, 'is not an http(s) address'),
+    API_URL: z.string(required).regex(/^https?:\/\/[^\s/?#][^\s?#]*$/, 'is not an http(s) address'),
     APP_ID: z.string(required).regex(/^[a-z][a-z0-9]*(\.[a-z][a-z0-9]*)+$/i, 'is not an id like org.example.notebook'),
     GOOGLE_WEB_CLIENT_ID: googleClientId,
     GOOGLE_IOS_CLIENT_ID: googleClientId,

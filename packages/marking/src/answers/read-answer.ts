@@ -84,7 +84,7 @@ export function rootsIn(answer: string): Root[] | null {
   const pieces = answer
     .toLowerCase()
     .replace(/^\([a-z], ?[a-z]\) ?= ?|[{}]/g, '')
-    .replace(/^\(([^()]*,[^()]*)\)$/, '$1')
+    .replace(/^\(([^(),]*,[^()]*)\)$/, '$1')
     .split(/[,;、\n和]|或者?|\b(?:or|and)\b|(?<=[\d)]) (?=[a-z]_?\d? ?=)/)
     .filter((piece) => piece.trim());
   const roots: Root[] = [];

@@ -116,7 +116,7 @@ function sentence(stem: string, say: Say): Problem | null {
 /** Solved only when exactly one option is the stem's answer. */
 function choice(question: Question, say: Say): Problem | null {
   const parts = question.parts
-    .map((part) => part.replace(/^([^=≈]*[^-+×÷=≈ ]|.*=.*[\da-z]) ?□$/, '$1'))
+    .map((part) => part.replace(/^([^=≈]*[^-+×÷=≈ ]|[^=]*=.*[\da-z]) ?□$/, '$1'))
     .filter((part) => part !== '□');
   const stem = { ...question, parts, options: [] };
   const problem = single(stem, say) ?? sentence(question.text.replace(/\(?A ?[.、):][\s\S]*/, ''), say);

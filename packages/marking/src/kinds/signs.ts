@@ -106,8 +106,8 @@ export const operators: Solver = ({ parts: [text = '', ...others], say }) => {
 
 /** A finished sum to be called true or false. A blank that touches a digit may stand for a digit, so it does not count. */
 export const trueOrFalse: Solver = (task) => {
-  const [, claim, blank] = /^([^□;]*[=<>≤≥][^□;]*?)([ ;.]*□)?$/.exec(task.parts.join(';')) ?? [];
-  if (!claim || !(task.demands.trueOrFalse || (blank && blank !== '□'))) return null;
+  const [, claim = '', blank] = /^([^□;]*[^□; .])([ ;.]*□)?$/.exec(task.parts.join(';')) ?? [];
+  if (!/[=<>≤≥]/.test(claim) || !(task.demands.trueOrFalse || (blank && blank !== '□'))) return null;
   const statement = parseStatement(claim);
   // 0.5米=50%米 is false by convention, not by calculation.
   if (statement.sides.length > 2 || unknownsOf(...statement.sides).length > 0 || /%[^-+×÷=<> )]/.test(claim))

@@ -29,7 +29,7 @@ export const substitution: Solver = (task) => {
       if (isOperation(node, '÷', ':') && isOperation(node.right, '×'))
         return { ...node, right: { type: 'brackets', inner: node.right } };
       const value = node.type === 'symbol' && values[node.name];
-      return value ? parseExpression(printValue(value, notation).replace(/^.*[^\d.].*$/, '($&)')) : node;
+      return value ? parseExpression(printValue(value, notation).replace(/^[\d.]*[^\d.].*$/, '($&)')) : node;
     });
   const assignments = (each: typeof values): string[] =>
     Object.entries(each).map(([name, value]) => `${name}=${printValue(value, notation)}`);

@@ -5,10 +5,11 @@ export interface Working {
   answer: string;
 }
 
-const NUMBER = String.raw`\\[dt]?frac\{\d+\}\{\d+\}|\d+/\d+|\d+(?:\.\d+)?`;
+const FRACTION = String.raw`\\[dt]?frac\{\d+\}\{\d+\}`;
+const NUMBER = String.raw`${FRACTION}|\d+(?:[/.]\d+)?`;
 const SIGN = String.raw`[-+×÷*]|\\(?:times|div|cdot)(?![a-z])`;
 /** A stretch of text that holds nothing but arithmetic. */
-const ARITHMETIC = new RegExp(`(?:${NUMBER}|${SIGN}|[()= ])+`, 'g');
+const ARITHMETIC = new RegExp(String.raw`(?:${FRACTION}|(?<=\d)[/.](?=\d)|${SIGN}|[\d()= ])+`, 'g');
 const STATED_RESULT = new RegExp(String.raw`^ ?(?=[\d(\\])([^=]+)=(?:[^=]+=)* ?(${NUMBER})( ?\(? ?)$`);
 /** Algebra, a power, a remainder, a ratio or a longer number makes the arithmetic only part of a statement. */
 const RUNS_INTO = /(?:(?<![a-z])[a-z]|\\[a-z]+|\bof|[的又^_{}√%°|π]|\d[,:.])$/i;
