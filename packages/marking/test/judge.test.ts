@@ -106,6 +106,8 @@ const ROWS: Row[] = [
   { expected: '', question: '3x+2x=', right: ['5x', '3x+2x=5x'], wrong: ['6x', '5x²', '3x+2x=6x'] },
   { expected: '', question: '2b×3=', right: ['6b'], unsure: ['78'] },
   { expected: '', question: '化简 7A-2A', right: ['5A'], wrong: ['5'] },
+  { expected: '', question: '5.6÷3=', wrong: ['1.78'], unsure: ['1.87'] },
+  { expected: '', question: '49的平方根是____', right: ['±7', '7或-7'], wrong: ['7'] },
   { expected: '', question: '23-131=', right: ['-108'], wrong: ['108', '-118'], unsure: ['392'] },
   { expected: '', question: '1 1/4+2 1/3=', right: ['3 and 7/12'] },
   {

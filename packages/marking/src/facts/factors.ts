@@ -1,6 +1,11 @@
 import Fraction from 'fraction.js';
+import { compareAnswers } from '../answers/compare.ts';
+import { valueIn } from '../answers/read-answer.ts';
 import { rightIf, type Verdict } from '../answers/setting.ts';
+import { notationOf, printValue, typeset } from '../maths/print.ts';
 import { giveUp } from '../maths/undecidable.ts';
+import { squareRoot } from '../maths/value.ts';
+import { readQuestion } from '../text/read-question.ts';
 import type { Fact } from './fact.ts';
 
 const WHOLE = '[1-9]\\d{0,5}';
@@ -43,6 +48,17 @@ export const FACTORS: Fact[] = [
       const primes = primesOf(Number(whole));
       if (primes.length === 1) return null;
       return { entries: [primes.join('×')], step: asPrimes(Number(whole)), judge: listing(primes, /[×x·]/) };
+    },
+  ],
+  [
+    '(\\d{1,6}(?:[./]\\d{1,4})?)的平方根[是为]□',
+    ([square]) => {
+      const root = printValue(squareRoot(valueIn(square!) ?? giveUp('no number')), notationOf(square!));
+      const setting = { question: readQuestion(''), calculated: true };
+      const judge = (given: string): Verdict => compareAnswers(`±${root}`, given, setting);
+      return root === '0'
+        ? null
+        : { entries: [`±${root}`], step: typeset(`(${root})^2=(-${root})^2=${square}`), judge };
     },
   ],
   [

@@ -10,7 +10,8 @@ export interface KeyEntry {
   answer: string;
 }
 
-const TITLE = /^(?:[^:]{0,20}答案|answers?(?: key)?|key) ?(?::|$)/i;
+/** A title, or a rule drawn across the page. */
+const TITLE = /^(?:[^:]{0,20}答案|answers?(?: key)?|key) ?(?::|$)|^[-=_*`]{3,}$/i;
 const NAME =
   /(?:[\u4e00-\u9fff]{0,6}(?:题|选择|填空|判断|计算|理解)|我会.|multiple choice|true or false)(?: ?\([^()]{0,30}\))?[:。]?/
     .source;
@@ -27,7 +28,8 @@ const AFTER_NUMBER =
 const NUMBER = `(?<![^\\s,;。A-Za-z√×✓✗\\u4e00-\\u9fff])第?(\\d{1,3})(?:${AFTER_NUMBER})|^(\\d{1,3})(?: ?[,;|]| )`;
 /** Everything that looks like a question's number, a part's, or both. `labelsIn` decides which are. */
 const LABEL = new RegExp(`(?:${NUMBER})?(?: ?\\((\\d{1,2})\\)[.、:]?)?`, 'gm');
-const TABLE = /^(?:题号|questions?|no\.?)?[ |:]*(\d{1,3}(?:[ |]+\d{1,3}){2,})[ |]*\n(?:答案|answers?)?[ |:]*(.+)$/gim;
+const TABLE =
+  /^(?:题号|questions?|no\.?)?[ |:]*(\d{1,3}(?:[ |]+\d{1,3}){2,})[ |]*\n(?:答案|answers?)?[ |:]*([^ |:\n].*)$/gim;
 
 /** A row of numbers over a row of answers. */
 function spellOutTables(text: string): string {
@@ -102,7 +104,13 @@ function labelsIn(text: string): Candidate[] {
     previous = number ?? previous;
   }
   // Decimals, one a line, may start to count by chance.
-  const numbersEveryLine = labels.filter(({ startsLine }) => startsLine).length === text.split(/\n+/).length;
+  const isTitled = /[\u4e00-\u9fff]{2}|[a-z]{3}/i.test(text.slice(0, labels[0]?.start));
+  const lines = text
+    .slice(isTitled ? labels[0]?.start : 0)
+    .split('\n')
+    .filter((line) => /[\dA-Z√×]/i.test(line));
+  const numbersEveryLine =
+    labels.filter(({ startsLine }, index) => startsLine || (isTitled && index === 0)).length === lines.length;
   return numbersEveryLine || labels.some(({ isDoubtful }) => !isDoubtful) ? labels : [];
 }
 

@@ -8,7 +8,7 @@ import { equal, rationalOf } from '../maths/value.ts';
 import { expressionSlip } from '../slips/arithmetic-slips.ts';
 import { workingOut } from '../steps/working-out.ts';
 import { onlyStatement, type Problem, type Solver, type Task } from './problem.ts';
-import { judgeAsRemainder } from './remainder.ts';
+import { isRoundedQuotient, judgeAsRemainder } from './remainder.ts';
 
 /** The expression of a task that is `E` or `E=□`, with no unit or blank of its own. */
 export function askedExpression(task: Task, accepted: readonly Relation[] = ['=']): Expression | null {
@@ -52,7 +52,9 @@ export const arithmetic: Solver = (task) => {
   function judge(given: string): Verdict | null {
     // 12:18 may be a ratio to simplify under a heading that was not read, and 23-131 may have lost its first digit.
     const mayBeMisread = goesBelowZero && /^[\d.]+$/.test(given) && `-${given}` !== problem.answer;
-    return mayBeMisread || /:[^=]*$/.test(given) ? 'unsure' : judgeAsRemainder(task.parts[0]!, given);
+    return mayBeMisread || isRoundedQuotient(task.parts[0]!, evaluate(expression!), given) || /:[^=]*$/.test(given)
+      ? 'unsure'
+      : judgeAsRemainder(task.parts[0]!, given);
   }
   return problem.answer === print(expression) ? null : { kind: 'arithmetic', ...problem, judge };
 };

@@ -1,8 +1,8 @@
 import { entriesOf, remainderIn, valueIn } from '../answers/read-answer.ts';
 import { rightIf, type Verdict } from '../answers/setting.ts';
 import { literal } from '../maths/expression.ts';
-import { terminates } from '../maths/print.ts';
-import { constant, equal } from '../maths/value.ts';
+import { decimalPlaces, terminates } from '../maths/print.ts';
+import { asRational, constant, equal, roundTo, type Value } from '../maths/value.ts';
 import { longDivision } from '../steps/long-division.ts';
 import type { Say, Solver } from './problem.ts';
 
@@ -39,6 +39,12 @@ export function judgeAsRemainder(part: string, given: string): Verdict | null {
   const stated = remainderIn(given);
   if (!a || !b || !stated) return null;
   return rightIf(stated.remainder < BigInt(b) && stated.quotient * BigInt(b) + stated.remainder === BigInt(a));
+}
+
+/** A division that does not end, rightly rounded: the heading that asked for that may not have been read. */
+export function isRoundedQuotient(part: string, exact: Value, given: string): boolean {
+  const quotient = /^[^/]*[÷:][^/÷:]*$/.test(part) && /^\d+\.\d{1,8}$/.test(given) && asRational(exact);
+  return !!quotient && !terminates(quotient) && roundTo(exact, decimalPlaces(given)).equals(given);
 }
 
 /** In long division the quotient stands on top and the remainder at the foot of the working. */
@@ -78,10 +84,7 @@ export const remainder: Solver = ({ parts, demands, say }) => {
     judge(given) {
       const stated = isPrinted || demands.remainder ? null : valueIn(given);
       if (stated && equal(stated, constant(exact))) return 'right';
-      // The heading that asked for a rounded decimal may not have been read.
-      return stated && /\.\d/.test(given) && exact.round(given.split('.')[1]!.length).valueOf() === Number(given)
-        ? 'unsure'
-        : null;
+      return stated && isRoundedQuotient(parts[0]!, constant(exact), given) ? 'unsure' : null;
     },
     slipIn(given) {
       const stated = remainderIn(given) ?? remainderIn(entriesOf(given, 2)?.join('…') ?? '');

@@ -12,13 +12,14 @@ const SHORTEST_WITH_SLIP = 5;
 const ROUTINE = new RegExp(
   [
     '(?:正确|错误|[对错])的(?:在.{1,8}[里内中])?[打画写]上? ?"?[√✓✔×✗xv]?"?',
-    '(?:正确|合适)的?(?:答案|选项)前?面?的?(?:序号|字母|编号)?|(?:在|到|入)(?:题后的?)?(?:□|括号|横线) ?[里内中上]',
-    '(?:估一估|估计|判断|说一说|想一想|说出)[商积]是几位数|(?:注意|说一说|说出|想一想)运算顺序|用[加减乘除]法(?=验算)',
-    '(?:运?用)?(?:[加乘]法)?(?:运算定?|交换|结合|分配)律|用?(?:计算器|[凑破平]十法|等式的性质)|(?:合适|适当)的数',
+    '(?:正确|合适)的?(?:答案|选项)前?面?的?(?:序号|字母|编号)?|(?:在|到|入)(?:题[后中]的?)?(?:□|括号|横线) ?[里内中上]',
+    '(?:估一估|估计|判断|说一说|想一想|说出)[商积]是几位数|(?:注意|说一?说|说出|想一?想)运算顺序|用[加减乘除]法(?=验算)',
+    '(?:运?用)?(?:[加乘]法)?(?:运算定?|交换|结合|分配)律|用?(?:计算器|乘法口诀|[凑破平]十法|等式的性质)|(?:合适|适当)的数',
     '(?<=[把将的列])[真假带百]?[分小]数|或整数|(?:[商积]的)?近似[数值]|[商积](?=保留|精确)|四舍五入|最简|能约分',
     '第 ?[\\d一二三四五六七八九十]{1,3} ?(?:单元|课时|[课周天关页组])|[一二三四五六七八九]年级|[上下]册',
     '\\d{1,3}(?:\\.\\d)? ?(?:分钟?|小?题|道)',
-    '数学|作业|单元|单项|知识|一定|完成|操作|解决|应用|运用|综合|合理|过程|步骤|方法|按要求|其余|不要|每天|小题|满分|认为',
+    '解答应?|文字说明|证明|演算|必要|本大?题|给出的四个选项|只有一[项个](?:选项)?是?|符合题目要求|(?:姓名|班级|学号|得分|日期|用时) ?:? ?□?',
+    '数学|作业|单元|单项|知识|一定|完成|操作|解决|应用|运用|综合|合理|过程|步骤|方法|按要求|其余|不要|每天|小题|满分|认为|一丝不苟|用心|思考|正确',
   ].join('|'),
   'gi',
 );
@@ -35,7 +36,7 @@ const MATHEMATICAL =
 const SPEAKS_OF_THE_ANSWER = /[数值把将求用写成为以按作答]|结果|的./;
 
 const ENGLISH =
-  /\b(?:(?:add|subtract|multiply|divide|addition|subtraction|multiplication|division|sum|difference|product|quotient|answer|problem|question|exercise|calculation|number|fraction|decimal|integer|fact|table|blank|sentence|method|column|operation|sign|symbol|unit|point|mark|minute|drill|worksheet|test|math|time)s?|(?:grade|year|level|lesson|unit|week|page|within) \d+|\d-digit|box(?:es)?|a|an|the|these|each|all|and|or|of|in|with|without|using|use|then|first|your|below|please|complete|fill|missing|check|show|work|working|out|do|try|can|you|mental|mentally|mixed|long|short|order|practice|review|quiz|homework|arithmetic|regrouping|carefully|correct|exact|choose|best|multiple|choice|name|date|class|score|warm|up)\b/gi;
+  /\b(?:(?:add|subtract|multiply|divide|addition|subtraction|multiplication|division|sum|difference|product|quotient|answer|problem|question|exercise|calculation|calculator|number|fraction|decimal|integer|fact|table|blank|sentence|method|column|operation|sign|symbol|unit|point|mark|minute|drill|worksheet|test|math|time)s?|(?:grade|year|level|lesson|unit|week|page|within|(?<=tion )(?:up )?to) \d+|\d-digit|box(?:es)?|a|an|the|these|each|all|and|or|of|in|with|without|using|use|then|first|your|below|please|complete|fill|missing|check|show|work|working|out|do|try|can|you|mental|mentally|mixed|long|short|order|practice|review|quiz|homework|arithmetic|regrouping|carefully|correct|exact|choose|best|multiple|choice|name|date|class|score|warm|up)\b/gi;
 /** A comma, or the number of a heading under a heading. */
 const CLAUSE_END = /[,;] ?(?![ "<>=])| \(?\d{1,2}[.、)](?!\d)/;
 const PINYIN = /(?<![a-zà-ǜ])(?:[zcs]h|[b-df-hj-np-tw-z])[aeiouà-ǜ]{1,3}(?:ng?)?(?![a-zà-ǜ])/g;
