@@ -1,8 +1,8 @@
 import { type Language, MAX } from '@notebook/domain';
 import { analyse } from './kinds/analyse.ts';
-import type { Kind, Problem } from './kinds/problem.ts';
 import { withSuperscripts } from './maths/print.ts';
 import { attempt } from './maths/undecidable.ts';
+import type { Kind, Problem } from './problem.ts';
 import { readQuestion } from './text/read-question.ts';
 
 export interface Solution {

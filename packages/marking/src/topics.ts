@@ -1,6 +1,6 @@
 import type { Language } from '@notebook/domain';
 import { analyse, sayIn } from './kinds/analyse.ts';
-import type { Kind } from './kinds/problem.ts';
+import type { Kind } from './problem.ts';
 import { readQuestion } from './text/read-question.ts';
 
 type Topic = [zh: string, en: string, sign?: RegExp];

@@ -1,5 +1,5 @@
 import type { Verdict } from '../answers/setting.ts';
-import type { Say } from '../kinds/problem.ts';
+import type { Say } from '../problem.ts';
 import { fromChineseNumeral } from '../text/chinese-numerals.ts';
 
 /** What the earlier clauses of a sentence have named, for "its" and "also" to refer to. */

@@ -6,9 +6,9 @@ import { addendsOf, unknownsOf } from '../maths/expression.ts';
 import { factorise } from '../maths/factorise.ts';
 import { print, printValue, typeset } from '../maths/print.ts';
 import { collect, constant, degreeOf, divide, equal, multiply, raise, type Term, type Value } from '../maths/value.ts';
+import type { Say, Solver } from '../problem.ts';
 import { asksForAlgebra } from '../text/demands.ts';
 import { askedExpression, rewriting } from './arithmetic.ts';
-import type { Say, Solver } from './problem.ts';
 
 /** Multiplying out and collecting like terms. */
 export const expansion: Solver = (task) => {

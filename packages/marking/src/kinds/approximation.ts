@@ -26,10 +26,10 @@ import {
   roundTo,
   type Value,
 } from '../maths/value.ts';
+import { onlyStatement, type Problem, type Solver, type Task } from '../problem.ts';
 import { divisionTo } from '../steps/long-division.ts';
 import { asSum } from '../steps/written-methods.ts';
 import { arithmetic, askedNumber } from './arithmetic.ts';
-import { onlyStatement, type Problem, type Solver, type Task } from './problem.ts';
 import { remainder } from './remainder.ts';
 
 /** How far, as a share of the exact value, an estimate is surely fair, and how far it may still be. */

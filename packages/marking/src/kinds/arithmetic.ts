@@ -5,9 +5,9 @@ import { evaluate } from '../maths/evaluate.ts';
 import { BLANK, type Expression, isBlank, type Relation, unitsOf, unknownsOf } from '../maths/expression.ts';
 import { print, printNumber, printValue, terminates, typeset } from '../maths/print.ts';
 import { equal, rationalOf } from '../maths/value.ts';
+import { onlyStatement, type Problem, type Solver, type Task } from '../problem.ts';
 import { expressionSlip } from '../slips/arithmetic-slips.ts';
 import { workingOut } from '../steps/working-out.ts';
-import { onlyStatement, type Problem, type Solver, type Task } from './problem.ts';
 import { isRoundedQuotient, judgeAsRemainder } from './remainder.ts';
 
 /** The expression of a task that is `E` or `E=□`, with no unit or blank of its own. */

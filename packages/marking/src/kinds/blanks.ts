@@ -8,10 +8,10 @@ import { asOperand, print, printNumber, printStatement, printValue, typeset } fr
 import { attempt, giveUp } from '../maths/undecidable.ts';
 import { unwind } from '../maths/unwind.ts';
 import { asRational, equal, rationalOf, type Value } from '../maths/value.ts';
+import { filled, onlyStatement, type Solver } from '../problem.ts';
 import type { Variation } from '../similar/vary.ts';
 import { numberSlip } from '../slips/arithmetic-slips.ts';
 import { printInUnit, ratesBetween, smallestOf } from './conversion.ts';
-import { filled, onlyStatement, type Solver } from './problem.ts';
 
 function solveSide(side: Expression, target: Value): ReturnType<typeof unwind> {
   const [blank, ...others] = nodesOf(side).filter(isBlank);

@@ -6,8 +6,8 @@ import { type Expression, isBlank, isOperation, unitsOf, unknownsOf, withoutUnit
 import { type Notation, print, printNumber, printStatement, printValue, typeset } from '../maths/print.ts';
 import type { Unit } from '../maths/units.ts';
 import { asRational, constant, dimensionOf, divide, equal, rationalOf, type Value } from '../maths/value.ts';
+import { filled, onlyStatement, type Solver } from '../problem.ts';
 import type { Slip } from '../slips/slips.ts';
-import { filled, onlyStatement, type Solver } from './problem.ts';
 
 export function smallestOf(units: readonly Unit[]): Unit | undefined {
   return [...units].sort((a, b) => a.size.compare(b.size))[0];

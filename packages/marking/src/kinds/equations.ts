@@ -18,10 +18,10 @@ import {
   subtract,
   type Value,
 } from '../maths/value.ts';
+import { onlyStatement, type Solver, type Task } from '../problem.ts';
 import { linearSlip } from '../slips/equation-slips.ts';
 import { crossMultiplied, linearSteps } from '../steps/equation-steps.ts';
 import { printFactors } from './algebra.ts';
-import { onlyStatement, type Solver, type Task } from './problem.ts';
 
 export interface Equation {
   statement: Statement;

@@ -6,7 +6,7 @@ import { MONEY } from '../facts/money.ts';
 import { NOTATIONS } from '../facts/notations.ts';
 import { PLACE_VALUE } from '../facts/place-value.ts';
 import { attempt, giveUp } from '../maths/undecidable.ts';
-import type { Problem, Say } from './problem.ts';
+import type { Problem, Say } from '../problem.ts';
 
 const LONGEST_SENTENCE = 120;
 const FACTS = [...PLACE_VALUE, ...NOTATIONS, ...FACTORS, ...MONEY].map(

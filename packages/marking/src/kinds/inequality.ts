@@ -4,9 +4,9 @@ import { BLANK, type Statement, unitsOf, unknownsOf } from '../maths/expression.
 import { linksOf, printInterval, solveInequalities } from '../maths/interval.ts';
 import { print, printStatement, printValue, typeset } from '../maths/print.ts';
 import { equal, type Value } from '../maths/value.ts';
+import type { Solver } from '../problem.ts';
 import { linearSlip } from '../slips/equation-slips.ts';
 import { dividesByUnknown, linearSteps } from '../steps/equation-steps.ts';
-import type { Solver } from './problem.ts';
 
 /** One linear inequality, a chain such as 1<2x+1<5, or several that must all hold. */
 export const inequality: Solver = ({ statements, parts, say }) => {

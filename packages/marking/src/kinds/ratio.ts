@@ -3,7 +3,7 @@ import { evaluate } from '../maths/evaluate.ts';
 import { type Expression, isBlank, isOperation } from '../maths/expression.ts';
 import { print, printNumber, typeset } from '../maths/print.ts';
 import { divide, equal, rationalOf } from '../maths/value.ts';
-import { onlyStatement, type Solver } from './problem.ts';
+import { onlyStatement, type Solver } from '../problem.ts';
 
 const termsOf = (node: Expression): Expression[] =>
   isOperation(node, ':') ? [...termsOf(node.left), node.right] : [node];

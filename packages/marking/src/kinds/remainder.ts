@@ -3,8 +3,8 @@ import { rightIf, type Verdict } from '../answers/setting.ts';
 import { literal } from '../maths/expression.ts';
 import { decimalPlaces, terminates } from '../maths/print.ts';
 import { asRational, constant, equal, roundTo, type Value } from '../maths/value.ts';
+import type { Say, Solver } from '../problem.ts';
 import { longDivision } from '../steps/long-division.ts';
-import type { Say, Solver } from './problem.ts';
 
 const DIVISION = /^(\d{1,12}|□) ?[÷:] ?(\d{1,12}|□)(?: ?= ?(\d{1,12}|□)(?:…(\d{1,12}|□))?)?$/;
 const PLAIN_DIVISION = /^(\d+) ?[÷:] ?(\d+)(?: ?= ?□)?$/;

@@ -7,9 +7,9 @@ import { parseStatement } from '../maths/parse.ts';
 import { print, printNumber, printStatement, printValue, typeset } from '../maths/print.ts';
 import { attempt } from '../maths/undecidable.ts';
 import { asRational, constant, divide, roundTo } from '../maths/value.ts';
+import { filled, type Solver, type Task } from '../problem.ts';
 import type { Variation } from '../similar/vary.ts';
 import { ratesBetween, smallestOf } from './conversion.ts';
-import { filled, type Solver, type Task } from './problem.ts';
 
 /** Works out each side in one unit, or over one denominator, so that they can be compared at a glance. */
 function sidesWorkedOut({ sides }: Statement, { notation }: Task): string[] {

@@ -3,10 +3,10 @@ import { type Expression, isOperation, rewrite, unknownsOf } from '../maths/expr
 import { parseExpression } from '../maths/parse.ts';
 import { print, printValue, typeset } from '../maths/print.ts';
 import { attempt } from '../maths/undecidable.ts';
+import type { Solver } from '../problem.ts';
 import { workingOut } from '../steps/working-out.ts';
 import { askedExpression, rewriting } from './arithmetic.ts';
 import { equationOf, linearRoot } from './equations.ts';
-import type { Solver } from './problem.ts';
 
 /** The value of an expression for given values of its letters, with 先化简，再求值. */
 export const substitution: Solver = (task) => {

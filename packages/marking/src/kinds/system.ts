@@ -5,7 +5,7 @@ import { BLANK, type Statement, unknownsOf } from '../maths/expression.ts';
 import { asOperand, printNumber, printStatement, printValue, typeset } from '../maths/print.ts';
 import { giveUp } from '../maths/undecidable.ts';
 import { coefficientsOf, constant, equal, rationalOf, subtract } from '../maths/value.ts';
-import type { Solver } from './problem.ts';
+import type { Solver } from '../problem.ts';
 
 /** ax+by=c */
 interface Row {

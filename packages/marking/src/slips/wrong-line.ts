@@ -1,5 +1,4 @@
 import { cleanAnswer, remainderIn } from '../answers/read-answer.ts';
-import type { Problem } from '../kinds/problem.ts';
 import { evaluate, holds } from '../maths/evaluate.ts';
 import { isOperation, nodesOf, type Statement, unitsOf, unknownsOf } from '../maths/expression.ts';
 import { linksOf } from '../maths/interval.ts';
@@ -7,6 +6,7 @@ import { parseExpression, parseStatement } from '../maths/parse.ts';
 import { decimalPlaces, print, printStatement } from '../maths/print.ts';
 import { attempt } from '../maths/undecidable.ts';
 import { approximate, rationalOf } from '../maths/value.ts';
+import type { Problem } from '../problem.ts';
 import { withoutNumbering } from '../text/numbering.ts';
 
 const MOST_LINES = 30;

@@ -1,4 +1,3 @@
-import type { Task } from '../kinds/problem.ts';
 import {
   type Expression,
   isOperation,
@@ -22,6 +21,7 @@ import {
   subtract,
   type Term,
 } from '../maths/value.ts';
+import type { Task } from '../problem.ts';
 import { expandedTerms } from './working-out.ts';
 
 const isQuotient = (node: Expression) => isOperation(node, '÷', ':', '/');

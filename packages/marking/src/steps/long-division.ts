@@ -1,7 +1,7 @@
-import type { Say } from '../kinds/problem.ts';
 import type { Literal } from '../maths/expression.ts';
 import { decimalPlaces, terminates } from '../maths/print.ts';
 import { powerOfTen } from '../maths/value.ts';
+import type { Say } from '../problem.ts';
 
 /** Bring down, divide, multiply, subtract: a line for each digit of the quotient, its zeros included. */
 export function longDivision(dividend: string, divisor: bigint, say: Say): string[] {

@@ -1,4 +1,3 @@
-import type { Say } from '../kinds/problem.ts';
 import { evaluate } from '../maths/evaluate.ts';
 import {
   addendsOf,
@@ -13,6 +12,7 @@ import {
 } from '../maths/expression.ts';
 import { type Notation, numberNode, print, printValue, typeset } from '../maths/print.ts';
 import { asRational, multiply, negate, rationalOf, type Term } from '../maths/value.ts';
+import type { Say } from '../problem.ts';
 import { asSum, writtenMethod } from './written-methods.ts';
 
 /** The number that a node is, looking through its sign and brackets; null while it needs working out. */

@@ -1,6 +1,6 @@
-import type { Say } from '../kinds/problem.ts';
 import { type Expression, isOperation, type Literal } from '../maths/expression.ts';
 import { decimalPlaces, printNumber, terminates, typeset } from '../maths/print.ts';
+import type { Say } from '../problem.ts';
 import { aligned, columnsOf, digitsOf } from './columns.ts';
 import { divisionTo } from './long-division.ts';
 

@@ -1,9 +1,9 @@
-import type { Verdict } from '../answers/setting.ts';
-import type { Statement } from '../maths/expression.ts';
-import type { Notation } from '../maths/print.ts';
-import type { Variation } from '../similar/vary.ts';
-import type { Slip } from '../slips/slips.ts';
-import type { Demands } from '../text/demands.ts';
+import type { Verdict } from './answers/setting.ts';
+import type { Statement } from './maths/expression.ts';
+import type { Notation } from './maths/print.ts';
+import type { Variation } from './similar/vary.ts';
+import type { Slip } from './slips/slips.ts';
+import type { Demands } from './text/demands.ts';
 
 export const KINDS = [
   'arithmetic',

@@ -1,17 +1,17 @@
 import type { Language } from '@notebook/domain';
-import { analyse, sayIn } from '../kinds/analyse.ts';
-import type { Kind, Problem, Say } from '../kinds/problem.ts';
-import { evaluate } from '../maths/evaluate.ts';
-import type { Expression } from '../maths/expression.ts';
-import { parseStatement } from '../maths/parse.ts';
-import { typeset } from '../maths/print.ts';
-import { attempt } from '../maths/undecidable.ts';
-import { approximate } from '../maths/value.ts';
-import { solve } from '../solve.ts';
-import type { Demands } from '../text/demands.ts';
-import { readQuestion } from '../text/read-question.ts';
-import { seededRandom } from './random.ts';
-import { hurdlesOf, shapeOf, Variation } from './vary.ts';
+import { analyse, sayIn } from './kinds/analyse.ts';
+import { evaluate } from './maths/evaluate.ts';
+import type { Expression } from './maths/expression.ts';
+import { parseStatement } from './maths/parse.ts';
+import { typeset } from './maths/print.ts';
+import { attempt } from './maths/undecidable.ts';
+import { approximate } from './maths/value.ts';
+import type { Kind, Problem, Say } from './problem.ts';
+import { seededRandom } from './similar/random.ts';
+import { hurdlesOf, shapeOf, Variation } from './similar/vary.ts';
+import { solve } from './solve.ts';
+import type { Demands } from './text/demands.ts';
+import { readQuestion } from './text/read-question.ts';
 
 export interface SimilarQuestion {
   /** With its instruction; `$…$` holds LaTeX. `judge` marks an answer to it. */
