@@ -43,6 +43,7 @@ test('in Chinese: slides replace a failed video, and a bad number or code is exp
 
   await field(page, '手机号').fill('138 1234');
   await button(page, '获取验证码').click();
+  await button(page, '我已满 14 周岁，同意').click();
   await see(page, '这不是有效的手机号');
 
   const phone = newPhoneNumber();
@@ -91,4 +92,32 @@ test('an ended session asks for sign-in, and goes on where it was', async () => 
   await see(page, `Last signed in as 138****${phone.slice(-4)}`);
   await enterCode(page, phone);
   await see(page, 'Up to date');
+});
+
+test('no number is sent before consent, and Sign-in shows the ICP number and the deletion page', async () => {
+  const page = await openPhone();
+  const [privacyUrl, termsUrl, deletionUrl] = ['privacy', 'terms', 'delete'].map(
+    (name) => `https://notebook.test/${name}`,
+  );
+  const json = { privacyUrl, termsUrl, deletionUrl, icpNumber: '京ICP备00000000号-1A' };
+  await page.route('**/v1/policies', (route) => route.fulfill({ json }));
+  const sent = [];
+  page.on('request', (request) => request.method() === 'POST' && sent.push(request.postDataJSON()));
+  await button(page, 'Skip').click();
+  await see(page, json.icpNumber);
+  await see(page, 'Delete an account on the web');
+  await inspect(page, 'sign-in-notices');
+
+  const phone = newPhoneNumber();
+  await field(page, 'Phone number').fill(phone);
+  await button(page, 'Send code').click();
+  await see(page, 'For a child under 14');
+  await inspect(page, 'consent');
+  await button(page, 'Do not agree').click();
+  await expect.poll(() => button(page, 'Send code').getAttribute('aria-busy')).not.toBe('true');
+  expect(sent).toEqual([]);
+
+  await enterCode(page, phone);
+  await tab(page, 'Notebook').waitFor();
+  expect(sent.slice(0, 2)).toMatchObject([{ phone }, { phone, consent: 'guardian' }]);
 });

@@ -10,11 +10,20 @@ const WORDS = {
     skip: 'Skip',
     phone: 'Phone number',
     send: 'Send code',
+    agree: 'Agree as parent or guardian',
     code: 'Code',
     guest: 'Continue as guest',
     home: 'Notebook',
   },
-  zh: { skip: '跳过', phone: '手机号', send: '获取验证码', code: '验证码', guest: '先以游客身份使用', home: '错题本' },
+  zh: {
+    skip: '跳过',
+    phone: '手机号',
+    send: '获取验证码',
+    agree: '我是监护人，同意',
+    code: '验证码',
+    guest: '先以游客身份使用',
+    home: '错题本',
+  },
 };
 
 interface PhoneOptions extends BrowserContextOptions {
@@ -93,6 +102,7 @@ export async function enterCode(page: Page, phone: string): Promise<void> {
   const words = await wordsOf(page);
   await field(page, words.phone).fill(phone);
   await button(page, words.send).click();
+  await button(page, words.agree).click();
   await field(page, words.code).waitFor();
   await field(page, words.code).fill(await deliveredCode(page, phone));
 }

@@ -7,13 +7,11 @@ import { createGooglePlay } from './adapters/google-play.ts';
 import { serviceAccountSchema } from './adapters/google-service-account.ts';
 import { createGoogleSignIn } from './adapters/google-sign-in.ts';
 import { createTencentSms } from './adapters/tencent-sms.ts';
-import type { AccountDeps } from './modules/account/account-routes.ts';
 import type { AuthDeps } from './modules/account/auth-routes.ts';
 import type { BillingDeps } from './modules/billing/refresh.ts';
 
 const text = z.string();
 const list = text.transform((value) => value.split(',').flatMap((item) => item.trim() || []));
-const webAddress = z.url({ protocol: /^https?$/ });
 
 /** The fault never quotes the file, which holds a key. */
 function fileOf<Content>(kind: string, read: (bytes: Buffer) => Content): z.ZodType<Content, string> {
@@ -103,36 +101,28 @@ const googlePlay = z
   }));
 
 /** A service is off while none of its settings is given; once one is, all are needed. */
-export const accountSettingsSchema = z
-  .looseObject({ PRIVACY_URL: webAddress.optional(), TERMS_URL: webAddress.optional() })
-  .transform((env, context) => {
-    const isGiven = (prefix: string): boolean => Object.keys(env).some((name) => name.startsWith(prefix));
-    function service<Options>(prefix: string, schema: z.ZodType<Options>): Options | undefined {
-      if (!isGiven(prefix)) return undefined;
-      const { data, error } = schema.safeParse(env);
-      for (const issue of error?.issues ?? []) context.addIssue({ ...issue });
-      return data;
-    }
+export const accountSettingsSchema = z.looseObject({}).transform((env, context) => {
+  const isGiven = (prefix: string): boolean => Object.keys(env).some((name) => name.startsWith(prefix));
+  function service<Options>(prefix: string, schema: z.ZodType<Options>): Options | undefined {
+    if (!isGiven(prefix)) return undefined;
+    const { data, error } = schema.safeParse(env);
+    for (const issue of error?.issues ?? []) context.addIssue({ ...issue });
+    return data;
+  }
 
-    if (!['TENCENT_SMS_', 'APPLE_SIGN_IN_', 'GOOGLE_SIGN_IN_'].some(isGiven)) {
-      context.addIssue(
-        'No way to sign in is set up: give the TENCENT_SMS_, APPLE_SIGN_IN_ or GOOGLE_SIGN_IN_ settings',
-      );
-    }
-    return {
-      tencentSms: service('TENCENT_SMS_', tencentSms),
-      appleSignIn: service('APPLE_SIGN_IN_', appleSignIn),
-      googleSignIn: service('GOOGLE_SIGN_IN_', googleSignIn),
-      appStore: service('APP_STORE_', appStore),
-      googlePlay: service('GOOGLE_PLAY_', googlePlay),
-      privacyUrl: env.PRIVACY_URL,
-      termsUrl: env.TERMS_URL,
-    };
-  });
+  if (!['TENCENT_SMS_', 'APPLE_SIGN_IN_', 'GOOGLE_SIGN_IN_'].some(isGiven)) {
+    context.addIssue('No way to sign in is set up: give the TENCENT_SMS_, APPLE_SIGN_IN_ or GOOGLE_SIGN_IN_ settings');
+  }
+  return {
+    tencentSms: service('TENCENT_SMS_', tencentSms),
+    appleSignIn: service('APPLE_SIGN_IN_', appleSignIn),
+    googleSignIn: service('GOOGLE_SIGN_IN_', googleSignIn),
+    appStore: service('APP_STORE_', appStore),
+    googlePlay: service('GOOGLE_PLAY_', googlePlay),
+  };
+});
 
-export type AccountServices = Pick<AuthDeps, 'sms' | 'appleSignIn' | 'googleSignIn'> &
-  Pick<BillingDeps, 'stores'> &
-  Pick<AccountDeps, 'privacyUrl' | 'termsUrl'>;
+export type AccountServices = Pick<AuthDeps, 'sms' | 'appleSignIn' | 'googleSignIn'> & Pick<BillingDeps, 'stores'>;
 
 /** For the production entries, the API's and the worker's alike. */
 export function accountServices(settings: z.output<typeof accountSettingsSchema>): AccountServices {
@@ -144,7 +134,5 @@ export function accountServices(settings: z.output<typeof accountSettingsSchema>
       apple: settings.appStore && createAppStore(settings.appStore),
       google: settings.googlePlay && createGooglePlay(settings.googlePlay),
     },
-    privacyUrl: settings.privacyUrl,
-    termsUrl: settings.termsUrl,
   };
 }

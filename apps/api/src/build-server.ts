@@ -2,7 +2,7 @@ import type { FastifyInstance } from 'fastify';
 import type { Core } from './core.ts';
 import { createApp } from './http/create-app.ts';
 import { createRouter } from './http/router.ts';
-import { type AccountDeps, serveAccount } from './modules/account/account-routes.ts';
+import { serveAccount } from './modules/account/account-routes.ts';
 import { type AuthDeps, serveAuth } from './modules/account/auth-routes.ts';
 import { createSessions } from './modules/auth/sessions.ts';
 import { serveBilling } from './modules/billing/billing-routes.ts';
@@ -11,10 +11,11 @@ import { serveCaptures } from './modules/captures/routes.ts';
 import { serveGrades } from './modules/grades/routes.ts';
 import { serveMedia } from './modules/media/routes.ts';
 import { serveNotes } from './modules/notes/note-routes.ts';
+import { serveReports } from './modules/reports/answer-reports.ts';
 import { serveSync } from './modules/sync/routes.ts';
 import { serveHealth } from './operation/health.ts';
 
-export interface ServerDeps extends Core, AuthDeps, AccountDeps, BillingDeps {
+export interface ServerDeps extends Core, AuthDeps, BillingDeps {
   /** Signs tokens and URLs. The same on every API process. */
   secret: string;
   trustedProxies?: string[];
@@ -28,6 +29,7 @@ export async function buildServer(deps: ServerDeps): Promise<FastifyInstance> {
   serveAccount(router, deps);
   serveBilling(router, deps);
   serveNotes(router, deps);
+  serveReports(router, deps);
   serveMedia(router, deps);
   serveCaptures(router, deps);
   serveGrades(router, deps);

@@ -14,6 +14,12 @@ await runService('api', async ({ settings, deps }) => {
     secret: settings.SIGNING_SECRET,
     trustedProxies: settings.TRUSTED_PROXIES,
     signInLimits: { allSends: { ...SIGN_IN_LIMITS.allSends, max: settings.SMS_DAILY_LIMIT } },
+    policies: {
+      privacyUrl: settings.PRIVACY_URL,
+      termsUrl: settings.TERMS_URL,
+      deletionUrl: settings.ACCOUNT_DELETION_URL ?? null,
+      icpNumber: settings.ICP_NUMBER ?? null,
+    },
     countCode: measureCodes(deps.registry),
   });
   measureRequests(deps.registry, app);

@@ -60,7 +60,7 @@ async function placesAfterLastPass(...texts) {
 
 async function signInByPhone(phone) {
   await nobody.call('sendCode', { body: { phone } });
-  return nobody.call('signInWithCode', { body: { phone, code: deps.sms.messages[0].code, timeZone } });
+  return nobody.call('signInWithCode', { body: { phone, code: deps.sms.messages[0].code, timeZone, consent: 'self' } });
 }
 
 test('nothing of a deleted account is left in any table or file, with a capture in flight too', async () => {
@@ -75,6 +75,7 @@ test('nothing of a deleted account is left in any table or file, with a capture 
   await makePremium(core, userId);
   await user.call('updateProfile', { body: { displayName: words } });
   await user.scan([PHOTO], { mode: 'homework' });
+  await user.call('reportAnswer', { body: { reason: 'wrong', question: words, answer: '', explanation: '' } });
   const question = aQuestion({ note: words, originalImageKey: await user.upload(aKey(), PHOTO) });
   const paper = aPaper({ title: words, pdfKey: await user.upload(aKey('pdf'), PDF) });
   await user.call('pushQuestions', { body: { documents: [question] } });

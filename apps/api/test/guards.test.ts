@@ -38,6 +38,7 @@ const PARAMS: Record<string, unknown> = { id: graded.id, index: 0, userId: owner
 const BODIES: Record<string, object> = {
   'PATCH /v1/account': { displayName: 'someone else' },
   'POST /v1/billing/receipts': { store: 'apple', token: 'not a receipt' },
+  'POST /v1/answer-reports': { reason: 'wrong', question: '', answer: '', explanation: '' },
   'POST /v1/media/upload-urls': { keys: [photoKey] },
   'POST /v1/media/download-urls': { keys: [photoKey] },
   'PUT /v1/captures/{id}': captureRequest([photoKey]),

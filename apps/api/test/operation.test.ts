@@ -34,6 +34,8 @@ describe('starting', () => {
       'SIGNING_SECRET: ',
       'PORT: ',
       'S3_ENDPOINT is not set',
+      'PRIVACY_URL is not set',
+      'TERMS_URL is not set',
       'sign in',
     ]) {
       expect(message).toContain(fault);

@@ -3,6 +3,7 @@ import { decodeJwt } from 'jose';
 import { afterAll, describe, expect, test } from 'vitest';
 import { createGoogleSignIn } from '../src/adapters/google-sign-in.ts';
 import { maskPhone, parsePhone } from '../src/modules/auth/phone-number.ts';
+import { sweepReports } from '../src/modules/reports/answer-reports.ts';
 import { startGoogle } from './outside/google.ts';
 import { newPhone, openAccountsApi } from './support/accounts-api.ts';
 
@@ -192,4 +193,30 @@ describe('sessions', () => {
     expect(await update({ grade: 13 })).toMatchObject({ code: 'invalid-request' });
     expect((await update({ grade: null })).user.grade).toBeNull();
   });
+});
+
+test('consent is recorded with who gave it, once for each version of the policies', async () => {
+  const credential = { provider: 'google', idToken: await google.idToken({ sub: 'child' }) };
+  for (const privacyUrl of ['privacy-1', 'privacy-1', 'privacy-2']) {
+    const policies = { privacyUrl, termsUrl: 'terms', deletionUrl: null, icpNumber: '京ICP备00000000号-1A' };
+    const server = await api.startServer({ policies });
+    expect(await server(routes.policies)).toEqual(policies);
+    await server(routes.signInWithPlatform, { body: { credential, timeZone, consent: 'guardian' } });
+  }
+  expect(await api.db.selectFrom('consents').selectAll().orderBy('privacyUrl').execute()).toMatchObject([
+    { givenBy: 'guardian', privacyUrl: 'privacy-1', termsUrl: 'terms' },
+    { givenBy: 'guardian', privacyUrl: 'privacy-2' },
+  ]);
+});
+
+test("a user can report twenty of the tutor's answers a day, which are kept for half a year", async () => {
+  const { token } = await signIn();
+  const body = { reason: 'wrong', question: '1+1=', answer: '3', explanation: '' };
+  const replies = await together(21, (server) => server(routes.reportAnswer, { token, body }));
+  expect(countOf(replies, 'too-many-requests')).toBe(1);
+  for (const kept of [20, 0]) {
+    clock.advance(100 * DAY_MS);
+    await sweepReports(api);
+    expect(await api.db.selectFrom('answerReports').selectAll().execute()).toMatchObject(Array(kept).fill(body));
+  }
 });

@@ -1,4 +1,14 @@
-import type { Entitlement, Instant, Plan, Receipt, SignInMethod, Subject } from '@notebook/domain';
+import type {
+  Consent,
+  Entitlement,
+  Instant,
+  Plan,
+  Receipt,
+  RouteInput,
+  Routes,
+  SignInMethod,
+  Subject,
+} from '@notebook/domain';
 import type { Generated } from 'kysely';
 
 export interface IdentitiesTable {
@@ -44,6 +54,8 @@ export interface AccountTables {
   deletedAccounts: { idHash: string };
   signInCodes: { phoneHash: string; codeHash: string; expiresAt: Instant };
   throttles: { key: string; count: number; expiresAt: Instant };
+  consents: { userId: string; givenBy: Consent; privacyUrl: string; termsUrl: string; givenAt: Instant };
+  answerReports: RouteInput<Routes['reportAnswer']>['body'] & { userId: string; reportedAt: Instant };
   subscriptions: SubscriptionsTable;
   notes: NotesTable;
 }

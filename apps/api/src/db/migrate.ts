@@ -5,6 +5,7 @@ import * as accounts from './migrations/0002-accounts.ts';
 import * as pages from './migrations/0003-pages.ts';
 import * as addedFields from './migrations/0004-added-fields.ts';
 import * as photoBudget from './migrations/0005-photo-budget.ts';
+import * as consents from './migrations/0007-consents.ts';
 
 /** Applied in the order of their names. A released migration is never edited. */
 const MIGRATIONS: Record<string, Migration> = {
@@ -13,6 +14,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '0003-pages': pages,
   '0004-added-fields': addedFields,
   '0005-photo-budget': photoBudget,
+  '0007-consents': consents,
 };
 
 export async function migrate(db: Database): Promise<void> {

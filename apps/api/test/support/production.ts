@@ -18,6 +18,8 @@ export function productionSettings(databaseUrl: string, mediaFolder: string) {
     MEDIA_DIR: mediaFolder,
     SIGNING_SECRET: randomBytes(32).toString('hex'),
     GOOGLE_SIGN_IN_CLIENT_IDS: 'unused',
+    PRIVACY_URL: 'https://notebook.test/privacy',
+    TERMS_URL: 'https://notebook.test/terms',
     PORT: '0',
     METRICS_PORT: '0',
     WORKER_METRICS_PORT: '0',

@@ -1,7 +1,9 @@
 import { z } from 'zod';
 import {
   accountSchema,
+  consentSchema,
   entitlementSchema,
+  policiesSchema,
   profileSchema,
   receiptSchema,
   signInMethodSchema,
@@ -33,6 +35,8 @@ const signedInSchema = z.object({ token: z.string(), account: accountSchema });
 export type SignedIn = z.infer<typeof signedInSchema>;
 
 const phone = textSchema(MAX_PHONE_LENGTH);
+/** The app's first release sends no consent. */
+const signingIn = { timeZone: timeZoneSchema, consent: consentSchema.optional() };
 
 export const accountRoutes = {
   signInMethods: {
@@ -45,9 +49,9 @@ export const accountRoutes = {
   policies: {
     method: 'GET',
     path: '/v1/policies',
-    summary: "Where the operator's privacy policy and terms of use are published",
+    summary: "Where the operator's policies are published, and the app's ICP number",
     open: true,
-    response: z.object({ privacyUrl: z.string().nullable(), termsUrl: z.string().nullable() }),
+    response: policiesSchema,
   },
   sendCode: {
     method: 'POST',
@@ -62,7 +66,7 @@ export const accountRoutes = {
     path: '/v1/auth/phone',
     summary: 'Trade a one-time code for a session',
     open: true,
-    body: z.object({ phone, code: textSchema(20), timeZone: timeZoneSchema }),
+    body: z.object({ phone, code: textSchema(20), ...signingIn }),
     response: signedInSchema,
   },
   signInWithPlatform: {
@@ -70,7 +74,7 @@ export const accountRoutes = {
     path: '/v1/auth/platform',
     summary: 'Trade an Apple or Google identity token for a session',
     open: true,
-    body: z.object({ credential: platformCredentialSchema, timeZone: timeZoneSchema }),
+    body: z.object({ credential: platformCredentialSchema, ...signingIn }),
     response: signedInSchema,
   },
   renewSession: {

@@ -15,6 +15,8 @@ export const itemCorrectionSchema = z
   .partial();
 export type ItemCorrection = z.infer<typeof itemCorrectionSchema>;
 
+export const REPORT_REASONS = ['wrong', 'unsuitable'] as const;
+
 export const captureRoutes = {
   uploadUrls: {
     method: 'POST',
@@ -81,5 +83,17 @@ export const captureRoutes = {
     params: idParams,
     body: z.union([z.object({ text: textSchema(MAX.textLength) }), z.object({ imageKey: mediaKeySchema })]),
     response: gradeResultSchema,
+  },
+  reportAnswer: {
+    method: 'POST',
+    path: '/v1/answer-reports',
+    summary: "Tell the operator about a tutor's answer",
+    body: z.object({
+      reason: z.enum(REPORT_REASONS),
+      question: textSchema(MAX.textLength),
+      answer: textSchema(MAX.answerLength),
+      explanation: textSchema(MAX.textLength),
+    }),
+    response: emptyResponse,
   },
 } as const satisfies Record<string, Route>;

@@ -8,6 +8,19 @@ export const timeZoneSchema = textSchema(64);
 export const signInMethodSchema = z.enum(['phone', 'apple', 'google']);
 export type SignInMethod = z.infer<typeof signInMethodSchema>;
 
+/** Who agreed to the policies: a user of 14 or more, or a younger one's guardian. */
+export const consentSchema = z.enum(['self', 'guardian']);
+export type Consent = z.infer<typeof consentSchema>;
+
+export const policiesSchema = z.object({
+  privacyUrl: z.string().nullable(),
+  termsUrl: z.string().nullable(),
+  /** Where an account's deletion can be asked for without the app. */
+  deletionUrl: z.string().nullable(),
+  icpNumber: z.string().nullable(),
+});
+export type Policies = z.infer<typeof policiesSchema>;
+
 export const profileSchema = z.object({
   displayName: textSchema(MAX.nameLength),
   grade: z.int().min(1).max(12).nullable(),

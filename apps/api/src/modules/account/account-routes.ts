@@ -4,14 +4,7 @@ import type { Router } from '../../http/router.ts';
 import { accountOf } from './account.ts';
 import { closeAccount, fateOf } from './deletion.ts';
 
-export interface AccountDeps extends Pick<Core, 'db' | 'now' | 'jobs'> {
-  privacyUrl?: string;
-  termsUrl?: string;
-}
-
-export function serveAccount({ serve }: Router, deps: AccountDeps): void {
-  serve(routes.policies, async () => ({ privacyUrl: deps.privacyUrl ?? null, termsUrl: deps.termsUrl ?? null }));
-
+export function serveAccount({ serve }: Router, deps: Pick<Core, 'db' | 'now' | 'jobs'>): void {
   serve(routes.account, ({ caller }) => accountOf(deps, caller.userId));
 
   serve(routes.updateProfile, async ({ caller: { userId }, body: { displayName, grade } }) => {

@@ -51,7 +51,7 @@ export function MeScreen(): ReactElement {
         </Card>
       </Section>
       {session === 'guest' ? <ClearGuestCard /> : <LeaveCard />}
-      <PolicyLinks />
+      <PolicyLinks withNotices />
     </Screen>
   );
 }

@@ -9,6 +9,7 @@ import { PhoneForm } from './phone-form.tsx';
 import { PlatformButtons } from './platform-buttons.tsx';
 import { PolicyLinks } from './policy-links.tsx';
 import { useStrings } from './strings.ts';
+import { useConsent } from './use-consent.tsx';
 import { usePhoneSignIn } from './use-phone-sign-in.ts';
 import { useSignInMethods } from './use-sign-in-methods.ts';
 
@@ -19,7 +20,8 @@ export function SignInScreen(): ReactElement {
   const state = useSession();
   const lastPhone = useStanding().account?.user.maskedPhone;
   const { phone, platforms, unreachable } = useSignInMethods();
-  const form = usePhoneSignIn();
+  const { askConsent, consentSheet } = useConsent();
+  const form = usePhoneSignIn(askConsent);
   const hasNotebook = state === 'guest' || state === 'expired';
   const next = form.sent ? { label: t('signIn'), onPress: form.submit } : { label: t('sendCode'), onPress: form.send };
   return (
@@ -33,7 +35,7 @@ export function SignInScreen(): ReactElement {
       {state === 'expired' && lastPhone ? <Text>{t('lastNumber', { phone: lastPhone })}</Text> : null}
       {phone && <PhoneForm form={form} />}
       {!phone && platforms.length === 0 && <Banner icon={Info} message={t('noMethod')} />}
-      {platforms.length > 0 && <PlatformButtons platforms={platforms} />}
+      {platforms.length > 0 && <PlatformButtons platforms={platforms} askConsent={askConsent} />}
       {!hasNotebook && (
         <Button
           kind={unreachable || !phone ? 'secondary' : 'quiet'}
@@ -47,7 +49,8 @@ export function SignInScreen(): ReactElement {
           {t(`why.${hasNotebook ? state : 'signed-out'}`)}
         </Text>
       </Column>
-      <PolicyLinks />
+      <PolicyLinks withNotices />
+      {consentSheet}
     </Screen>
   );
 }

@@ -43,6 +43,14 @@ export const useStrings = defineStrings('sign-in', {
     deleted: 'Your account has been deleted. Nothing of it is left on this phone.',
     privacy: 'Privacy policy',
     terms: 'Terms of use',
+    deletion: 'Delete an account on the web',
+    consentTitle: 'Before you sign in',
+    consentBody:
+      'We store your phone number or sign-in ID, your photos and your notebook, to read your pages and keep them for you, under our terms and privacy policy. You can withdraw by deleting the account.',
+    consentChild: 'For a child under 14, a parent or guardian must agree.',
+    'consent.guardian': 'Agree as parent or guardian',
+    'consent.self': 'Agree, I am 14 or older',
+    decline: 'Do not agree',
   },
   zh: {
     signIn: '登录',
@@ -79,5 +87,13 @@ export const useStrings = defineStrings('sign-in', {
     deleted: '账号已注销，这台手机上的相关内容也已清除。',
     privacy: '隐私政策',
     terms: '使用条款',
+    deletion: '在网页上注销账号',
+    consentTitle: '登录前请确认',
+    consentBody:
+      '为了识别和保存题目，我们会按照《使用条款》和《隐私政策》存储你的手机号或登录标识、照片和错题本。注销账号即可撤回同意。',
+    consentChild: '未满 14 周岁的孩子，须由父母或其他监护人同意。',
+    'consent.guardian': '我是监护人，同意',
+    'consent.self': '我已满 14 周岁，同意',
+    decline: '不同意',
   },
 });

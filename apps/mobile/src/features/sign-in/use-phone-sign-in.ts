@@ -6,6 +6,7 @@ import { usePorts } from '../../ports/context.ts';
 import { useAction } from '../../ui/index.ts';
 import { useStrings } from './strings.ts';
 import { useCompleteSignIn } from './use-complete-sign-in.ts';
+import type { AskConsent } from './use-consent.tsx';
 import { useCountdown } from './use-countdown.ts';
 
 type FieldName = 'phone' | 'code';
@@ -33,7 +34,7 @@ function waitSecondsOf(error: unknown): number | undefined {
   return error instanceof ApiError && error.code === 'too-many-requests' ? error.retryAfterSeconds : undefined;
 }
 
-export function usePhoneSignIn(): PhoneSignIn {
+export function usePhoneSignIn(askConsent: AskConsent): PhoneSignIn {
   const t = useStrings();
   const describe = useDescribeError();
   const { api } = useData();
@@ -58,6 +59,7 @@ export function usePhoneSignIn(): PhoneSignIn {
 
   async function requestCode(): Promise<void> {
     if (!phone.trim()) return setErrors({ phone: t('phoneMissing') });
+    if (!(await askConsent())) return;
     try {
       startCountdown((await api.sendCode({ body: { phone } })).resendAfterSeconds);
     } catch (error) {
@@ -72,7 +74,9 @@ export function usePhoneSignIn(): PhoneSignIn {
 
   async function signInWith(digits: string): Promise<void> {
     if (digits.length < CODE_LENGTH) return setErrors({ code: t('codeShort', { length: CODE_LENGTH }) });
-    const signedIn = await api.signInWithCode({ body: { phone, code: digits, timeZone: device.timeZone() } });
+    const consent = await askConsent();
+    if (!consent) return;
+    const signedIn = await api.signInWithCode({ body: { phone, code: digits, timeZone: device.timeZone(), consent } });
     if (!(await complete(signedIn))) setSentTo(null);
   }
 
