@@ -8,7 +8,9 @@ const root = join(import.meta.dirname, '../..');
  * There it finds its dependencies and its model files just as its source does.
  */
 export default defineConfig({
-  input: ['main', 'server', 'worker', 'vision-process'].map((name) => join(root, `apps/api/src/${name}.ts`)),
+  input: ['main', 'server', 'worker', 'vision-process', 'pdf-process'].map((name) =>
+    join(root, `apps/api/src/${name}.ts`),
+  ),
   platform: 'node',
   external: (id, importer, isResolved) => Boolean(importer) && !isResolved && !/^(\.|@notebook\/)/.test(id),
   output: {

@@ -39,12 +39,26 @@ async function draw(page: Page, mistakes: readonly SampleMistake[]) {
       ? `<figure><svg viewBox="0 0 420 260" fill="none" stroke="#111" stroke-width="2">${figure}</svg></figure>`
       : '';
     const [print, writing] = await Promise.all([typesetHtml(text), typesetHtml(myAnswer)]);
-    return `<section style="font-size:${FONT_SIZES_PX[at % 3]}px">${print.html}${drawing}<mark>${writing.html}</mark></section>`;
+    return `<section style="font-size:${FONT_SIZES_PX[at % 3]}px">${print.html.replace(/^\d+\. /, '<data>$&</data>')}${drawing}<mark>${writing.html}</mark></section>`;
   });
   const press = await page.context().browser()!.newPage();
   await press.setContent(`<style>${STYLE}</style>${(await Promise.all(sections)).join('')}`);
   const boxes = await press.$$eval('section', (all) =>
     all.map((each) => ({ left: 0, top: each.offsetTop, width: each.offsetWidth, height: each.offsetHeight - 1 })),
+  );
+  const numberBoxes = await press.$$eval('section', (all) =>
+    all.map((each) => {
+      const number = each.querySelector('data');
+      const [width, height] = [each.offsetWidth, each.offsetHeight];
+      return (
+        number && {
+          x: number.offsetLeft / width,
+          y: number.offsetTop / height,
+          width: number.offsetWidth / width,
+          height: number.offsetHeight / height,
+        }
+      );
+    }),
   );
   const shoot = async () =>
     sharp(await press.screenshot({ fullPage: true, type: 'jpeg' }))
@@ -64,6 +78,7 @@ async function draw(page: Page, mistakes: readonly SampleMistake[]) {
         thumbnail: cut(blank).resize(side, side, { fit: 'inside' }),
       },
       imageSize: { width: box.width, height: box.height },
+      numberBox: numberBoxes[at],
       textHeightPx: 0.9 * FONT_SIZES_PX[at % 3]!,
     };
   });

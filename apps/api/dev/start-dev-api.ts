@@ -6,6 +6,7 @@ import { join } from 'node:path';
 import type { Logger } from 'pino';
 import { Registry } from 'prom-client';
 import { openDiskFileStore } from '../src/adapters/disk-file-store.ts';
+import { forkPdf } from '../src/adapters/fork-pdf.ts';
 import { forkVision } from '../src/adapters/fork-vision.ts';
 import { buildServer } from '../src/build-server.ts';
 import { type Core, openCore } from '../src/core.ts';
@@ -74,7 +75,8 @@ export async function startDevApi(options: DevApiOptions): Promise<DevApi> {
     const inbox = createSmsInbox(now);
     const store = createLocalStore(now);
     const deps = { ...core, sms: inbox, signInLimits: LOCAL_SIGN_IN_LIMITS, stores: { apple: store, google: store } };
-    await startWorker({ ...deps, vision, tutor, registry: new Registry() });
+    const renderPdf = forkPdf(new URL('../src/pdf-process.ts', import.meta.url), ['--import', 'tsx']);
+    await startWorker({ ...deps, vision, renderPdf, tutor, registry: new Registry() });
     const app = await buildServer(deps);
     opened.push(app);
     inbox.serve(app);

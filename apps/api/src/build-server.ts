@@ -8,6 +8,7 @@ import { createSessions } from './modules/auth/sessions.ts';
 import { serveBilling } from './modules/billing/billing-routes.ts';
 import type { BillingDeps } from './modules/billing/refresh.ts';
 import { serveCaptures } from './modules/captures/routes.ts';
+import { serveDocuments } from './modules/documents/routes.ts';
 import { serveGrades } from './modules/grades/routes.ts';
 import { serveMedia } from './modules/media/routes.ts';
 import { serveNotes } from './modules/notes/note-routes.ts';
@@ -32,6 +33,7 @@ export async function buildServer(deps: ServerDeps): Promise<FastifyInstance> {
   serveReports(router, deps);
   serveMedia(router, deps);
   serveCaptures(router, deps);
+  serveDocuments(router, deps);
   serveGrades(router, deps);
   serveSync(router, deps);
   serveHealth(app, deps);

@@ -2,6 +2,7 @@ import assert from 'node:assert';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { createTutor } from '@notebook/vision/tutor';
 import type { Logger } from 'pino';
+import { forkPdf } from './adapters/fork-pdf.ts';
 import { forkVision } from './adapters/fork-vision.ts';
 import { stopAtStart } from './operation/read-settings.ts';
 import type { VisionService } from './ports/vision-service.ts';
@@ -25,7 +26,8 @@ async function loadVision(threads: number, log: Logger): Promise<VisionService> 
 await runService('worker', async ({ settings: { TUTOR_URL: url, TUTOR_MODEL: model, VISION_THREADS }, deps }) => {
   let takesPhotos = false;
   const vision = loadVision(VISION_THREADS, deps.log);
-  startWorker({ ...deps, vision, tutor: url ? createTutor({ url, model }) : undefined }).then(() => {
+  const renderPdf = forkPdf(new URL('./pdf-process.js', import.meta.url));
+  startWorker({ ...deps, vision, renderPdf, tutor: url ? createTutor({ url, model }) : undefined }).then(() => {
     takesPhotos = true;
     deps.log.info('Taking photos');
   }, stopAtStart);

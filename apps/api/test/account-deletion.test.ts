@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
 import { DAY_MS } from '@notebook/domain';
+import { renderPdf } from '@notebook/vision/documents';
 import { decodeJwt } from 'jose';
 import { sql } from 'kysely';
 import { Registry } from 'prom-client';
@@ -30,7 +31,7 @@ const deps = {
   sms: createSmsInbox(core.now),
   appleSignIn: createAppleSignIn(appleId.options, appleId.url),
 };
-await startWorker({ ...deps, vision, registry: new Registry() });
+await startWorker({ ...deps, vision, renderPdf, registry: new Registry() });
 const app = await buildServer(deps);
 const url = await app.listen({ host: '127.0.0.1', port: 0 });
 const nobody = createClient(url, '');

@@ -6,6 +6,8 @@ export const MAX = {
   pages: 100,
   removedPages: 1000,
   boxesPerPhoto: 50,
+  pieces: 8,
+  tags: 10,
   textLength: 10_000,
   answerLength: 2_000,
   titleLength: 100,

@@ -1,7 +1,7 @@
 import type { Crop, Stage } from './entities/capture.ts';
 import type { Subject } from './entities/classification.ts';
 import type { MarkedItem } from './entities/grade.ts';
-import type { QuestionContent } from './entities/question.ts';
+import type { PieceRole, QuestionContent } from './entities/question.ts';
 import type { Box, Size } from './geometry.ts';
 import type { Place } from './places.ts';
 import type { Language } from './primitives.ts';
@@ -36,7 +36,7 @@ export interface PageReading {
 
 /** Something that a question needs and that lies outside its own box. */
 export interface PieceReading {
-  role: 'passage' | 'figure' | 'continuation';
+  role: PieceRole;
   /** Questions that share a passage or a figure give it the same box. */
   box: Box;
   /** Its words. A continuation's also end the question's own text. */

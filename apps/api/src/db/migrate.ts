@@ -5,6 +5,7 @@ import * as accounts from './migrations/0002-accounts.ts';
 import * as pages from './migrations/0003-pages.ts';
 import * as addedFields from './migrations/0004-added-fields.ts';
 import * as photoBudget from './migrations/0005-photo-budget.ts';
+import * as documents from './migrations/0006-documents.ts';
 import * as consents from './migrations/0007-consents.ts';
 
 /** Applied in the order of their names. A released migration is never edited. */
@@ -14,6 +15,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '0003-pages': pages,
   '0004-added-fields': addedFields,
   '0005-photo-budget': photoBudget,
+  '0006-documents': documents,
   '0007-consents': consents,
 };
 

@@ -7,6 +7,7 @@ import type {
   Draft,
   GradeItem,
   GradeResult,
+  ImportedDocument,
   Instant,
   MediaKey,
   Paper,
@@ -128,4 +129,5 @@ export interface Tables extends AccountTables {
   questions: QuestionsTable;
   attempts: Replicated & Attempt;
   papers: PapersTable;
+  documents: Owned & { id: string; document: Json<ImportedDocument> };
 }

@@ -5,6 +5,7 @@ export interface JobData {
   photo: { userId: string; captureId: string; position: number };
   tutor: { userId: string; captureId: string; position: number; questionId: string };
   'answer-key': { userId: string; captureId: string; imageKey: string };
+  document: { userId: string; documentId: string };
   'sweep-media': Record<string, never>;
   'wipe-account': { userId: string; appleToken: string | null };
   'forget-account': { userId: string };
@@ -32,6 +33,7 @@ export const QUEUES: Record<QueueName, QueueOptions> = {
   photo: UNTIL_HANDLED,
   tutor: UNTIL_HANDLED,
   'answer-key': UNTIL_HANDLED,
+  document: UNTIL_HANDLED,
   'sweep-media': { ...UNTIL_HANDLED, retryLimit: 3 },
   'wipe-account': UNTIL_HANDLED,
   'forget-account': UNTIL_HANDLED,

@@ -5,7 +5,9 @@ import {
   mediaKey,
   type Paper,
   type PaperPage,
+  type Piece,
   paperSchema,
+  pieceSchema,
   type Question,
   questionSchema,
 } from '@notebook/domain';
@@ -43,6 +45,10 @@ export function aQuestion(fields: Partial<Question> = {}): Question {
     ...STAMPS,
   });
   return { ...question, ...fields };
+}
+
+export function aPiece(fields: Partial<Piece> = {}): Piece {
+  return pieceSchema.parse({ ...aQuestion({ text: '', blankImageKey: aKey() }), role: 'figure', ...fields });
 }
 
 export function anAttempt(questionId: string, fields: Partial<Attempt> = {}): Attempt {

@@ -44,11 +44,11 @@ const ZIP_TYPES =
 
 export function createPhoneDocumentPicker(cache: Scratch): DocumentPicker {
   return {
-    async pickZip() {
+    async pick(kind) {
       try {
-        const [{ uri }] = await pick({ type: ZIP_TYPES });
+        const [{ uri }] = await pick({ type: kind === 'zip' ? ZIP_TYPES : [types.pdf] });
         const [copy] = await keepLocalCopy({
-          files: [{ uri, fileName: 'picked.zip' }],
+          files: [{ uri, fileName: `picked.${kind}` }],
           destination: 'cachesDirectory',
         });
         if (copy.status === 'error') throw new Error(copy.copyError);

@@ -14,11 +14,13 @@ import { ZoomScreen } from '../features/question/zoom-screen.tsx';
 import { RedoScreen } from '../features/redo/redo-screen.tsx';
 import { SimilarScreen } from '../features/redo/similar-screen.tsx';
 import { CaptureScreen } from '../features/result/capture-screen.tsx';
+import { AddPictureScreen } from '../features/review/add-picture-screen.tsx';
 import { ScannerScreen } from '../features/scanner/scanner-screen.tsx';
 import { NewSheetScreen } from '../features/sheets/new-sheet-screen.tsx';
 import { SheetScreen } from '../features/sheets/sheet-screen.tsx';
 import { SheetsScreen } from '../features/sheets/sheets-screen.tsx';
 import { SignInScreen } from '../features/sign-in/sign-in-screen.tsx';
+import { TouchUpPieceScreen } from '../features/touch-up/touch-up-piece-screen.tsx';
 import { TouchUpScreen } from '../features/touch-up/touch-up-screen.tsx';
 import { WeakPointsScreen } from '../features/weak-points/weak-points-screen.tsx';
 import { WelcomeScreen } from '../features/welcome/welcome-screen.tsx';
@@ -52,6 +54,8 @@ export function Screens(): ReactElement {
             <Stack.Screen name="BoxQuestions" component={BoxQuestionsScreen} />
             <Stack.Screen name="AnswerKey" component={AnswerKeyScreen} />
             <Stack.Screen name="TouchUp" component={TouchUpScreen} />
+            <Stack.Screen name="TouchUpPiece" component={TouchUpPieceScreen} />
+            <Stack.Screen name="AddPicture" component={AddPictureScreen} />
             <Stack.Screen name="Paper" component={PaperScreen} />
             <Stack.Screen name="Question" component={QuestionScreen} />
             <Stack.Screen name="Redo" component={RedoScreen} />

@@ -1,4 +1,4 @@
-import type { Box, CaptureMode, Limit, MediaKey, Rotation, Size } from '@notebook/domain';
+import type { Box, CaptureMode, Limit, MediaKey, PieceRole, Rotation, Size } from '@notebook/domain';
 import {
   type NavigationProp,
   type NavigatorScreenParams,
@@ -14,6 +14,9 @@ export type TabParams = {
   Notes: undefined;
   Me: undefined;
 };
+
+/** A saved question, or a draft under review. */
+export type QuestionTarget = { questionId: string } | { captureId: string; draftId: string };
 
 /** Every screen that can be pushed, with what it is opened with. */
 export type ScreenParams = {
@@ -36,7 +39,9 @@ export type ScreenParams = {
     replacesCaptureId?: string;
   };
   Paper: { paperId: string };
-  TouchUp: { questionId: string } | { paperId: string; pageId: string } | { captureId: string; draftId: string };
+  TouchUp: QuestionTarget | { paperId: string; pageId: string };
+  TouchUpPiece: { target: QuestionTarget; pieceId: string };
+  AddPicture: { target: QuestionTarget; role: PieceRole | 'answer' };
 
   Question: { questionId: string };
   Redo: { questionIds?: string[]; resumeId?: string } | undefined;
@@ -44,7 +49,7 @@ export type ScreenParams = {
   Zoom: { source: PictureSource; label: string };
   Similar: { questionId: string };
   Sheets: undefined;
-  NewSheet: { questionIds: string[] } | undefined;
+  NewSheet: { questionIds: string[]; title?: string } | undefined;
   Sheet: { sheetId: string };
   WeakPoints: undefined;
 };

@@ -6,13 +6,15 @@ interface Framing {
   /** Taken first, on the image as stored. */
   box?: Box;
   rotation?: Rotation;
+  /** Painted white. */
+  covered?: Box | null;
 }
 
 /** A picture as self-contained SVG for a PDF. It scales to whatever box CSS gives it. */
 export async function pictureSvg(
   media: Pick<MediaService, 'dataUri'>,
   { key, originalKey, size, strokes }: PictureSource,
-  { box = WHOLE_BOX, rotation = 0 }: Framing = {},
+  { box = WHOLE_BOX, rotation = 0, covered }: Framing = {},
 ): Promise<string> {
   const image = async (imageKey: string, more = ''): Promise<string> =>
     `<image width="${size.width}" height="${size.height}" ${more} href="${await media.dataUri(imageKey)}"/>`;
@@ -29,6 +31,12 @@ export async function pictureSvg(
     const maskId = `mask-${key.replace(/\W/g, '')}`;
     const mask = strokes.map((stroke) => path(stroke, MASK_COLOR[stroke.tool])).join('');
     layers.push(`<mask id="${maskId}">${mask}</mask>`, await image(originalKey, `mask="url(#${maskId})"`));
+  }
+  if (covered) {
+    const corner = `x="${covered.x * size.width}" y="${covered.y * size.height}"`;
+    layers.push(
+      `<rect ${corner} width="${covered.width * size.width}" height="${covered.height * size.height}" fill="white"/>`,
+    );
   }
 
   const part = { width: box.width * size.width, height: box.height * size.height };

@@ -17,5 +17,5 @@ export interface Share {
 
 export interface DocumentPicker {
   /** The address of a temporary copy; null if the user cancels. */
-  pickZip(): Promise<string | null>;
+  pick(kind: 'zip' | 'pdf'): Promise<string | null>;
 }

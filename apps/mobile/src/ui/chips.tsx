@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { type Role, View } from 'react-native';
 import { type Glyph, Icon } from './icon.tsx';
 import { layout, Row } from './layout.tsx';
@@ -42,26 +42,42 @@ interface ChoiceProps<Value> {
   onChange(value: Value): void;
 }
 
-/** One choice among many, under its label. */
-export function ChoiceChips<Value>({ label, options, labelOf, value, onChange }: ChoiceProps<Value>): ReactElement {
+interface ChipGroupProps {
+  role: Extract<Role, 'group' | 'radiogroup'>;
+  label: string;
+  /** The label is then only spoken. */
+  labelHidden?: boolean;
+  children: ReactNode;
+}
+
+export function ChipGroup({ role, label, labelHidden, children }: ChipGroupProps): ReactElement {
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={label}>
-      <Text variant="small" tone="muted" strong>
-        {label}
-      </Text>
-      <View style={styles.choices}>
-        {options.map((option) => (
-          <Chip
-            key={String(option)}
-            role="radio"
-            label={labelOf(option)}
-            selected={option === value}
-            onPress={() => onChange(option)}
-          />
-        ))}
-      </View>
+    <View role={role} aria-label={label}>
+      {!labelHidden && (
+        <Text variant="small" tone="muted" strong>
+          {label}
+        </Text>
+      )}
+      <View style={styles.choices}>{children}</View>
     </View>
+  );
+}
+
+/** One choice among many, under its label. */
+export function ChoiceChips<Value>({ label, options, labelOf, value, onChange }: ChoiceProps<Value>): ReactElement {
+  return (
+    <ChipGroup role="radiogroup" label={label}>
+      {options.map((option) => (
+        <Chip
+          key={String(option)}
+          role="radio"
+          label={labelOf(option)}
+          selected={option === value}
+          onPress={() => onChange(option)}
+        />
+      ))}
+    </ChipGroup>
   );
 }
 

@@ -1,5 +1,6 @@
 import { cornersOf } from '@notebook/domain';
 import { expect, test } from 'vitest';
+import { aQuestion } from '../../../api/test/support/records.ts';
 import { reviewOf, withChange, withoutSaved } from '../../src/data/captures/review.ts';
 import { carriedOver } from '../../src/data/questions/repeats.ts';
 
@@ -56,6 +57,6 @@ test('saving some drafts keeps what was typed on the others, and saving all leav
 
 test('a repeated question takes the typed answer, and gains the note once', () => {
   const edit = { correctAnswer: 'B', explanation: '', note: 'Again' };
-  expect(carriedOver(edit, 'First')).toEqual({ correctAnswer: 'B', note: 'First\nAgain' });
-  expect(carriedOver(edit, 'First\nAgain')).toEqual({ correctAnswer: 'B' });
+  expect(carriedOver(edit, aQuestion({ note: 'First' }))).toEqual({ correctAnswer: 'B', note: 'First\nAgain' });
+  expect(carriedOver(edit, aQuestion({ note: 'First\nAgain' }))).toEqual({ correctAnswer: 'B' });
 });

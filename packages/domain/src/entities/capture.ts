@@ -4,7 +4,7 @@ import { boxSchema, quadSchema, rotationSchema, sizeSchema } from '../geometry.t
 import { idSchema, instantSchema, languageSchema, mediaKeySchema, textSchema } from '../primitives.ts';
 import { subjectSchema } from './classification.ts';
 import { restoredPageSchema } from './paper.ts';
-import { questionContentSchema, questionImagesSchema } from './question.ts';
+import { NO_EXTRAS, questionContentSchema, questionExtrasSchema, questionImagesSchema } from './question.ts';
 
 export const CAPTURE_MODES = ['mistake', 'homework', 'paper'] as const;
 export const captureModeSchema = z.enum(CAPTURE_MODES);
@@ -50,6 +50,7 @@ export const draftSchema = z.object({
   revision: z.int().min(0),
   content: questionContentSchema,
   images: questionImagesSchema,
+  extras: questionExtrasSchema.default(NO_EXTRAS),
 });
 export type Draft = z.infer<typeof draftSchema>;
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { MAX } from '../bounds.ts';
-import { sizeSchema } from '../geometry.ts';
+import { boxSchema, sizeSchema } from '../geometry.ts';
 import { placeSchema } from '../places.ts';
 import { daySchema, idSchema, instantSchema, mediaKeySchema, textSchema } from '../primitives.ts';
 import { brushStrokesSchema } from './brush.ts';
@@ -39,8 +39,49 @@ export const questionImagesSchema = z.object({
   /** The height of a printed character in the images. */
   textHeightPx: z.number().positive().nullable(),
   place: placeSchema.nullable().default(null),
+  /** Where the number that it had on its paper is printed. */
+  numberBox: boxSchema.nullable().default(null),
+  /** Whether the images show a figure or table; null if nothing has looked. */
+  holdsFigure: z.boolean().nullable().default(null),
 });
 export type QuestionImages = z.infer<typeof questionImagesSchema>;
+/** For images that no model has looked at as one question. */
+export const UNEXAMINED = { numberBox: null, holdsFigure: null } as const;
+
+export const PIECE_ROLES = ['continuation', 'figure', 'passage'] as const;
+export type PieceRole = (typeof PIECE_ROLES)[number];
+
+/** Something that a question needs and that lies outside its own box. */
+export const pieceSchema = questionImagesSchema.extend({
+  /** The same in every question that shares it. A draft that was joined keeps its id. */
+  id: idSchema,
+  /** The capture that it was a draft of, if any. */
+  captureId: idSchema.nullable(),
+  role: z.enum(PIECE_ROLES),
+  text: textSchema(MAX.textLength),
+  strokes: brushStrokesSchema,
+});
+export type Piece = z.infer<typeof pieceSchema>;
+
+export const answerPictureSchema = z.object({
+  imageKey: mediaKeySchema,
+  size: sizeSchema,
+  textHeightPx: z.number().positive().nullable(),
+});
+export type AnswerPicture = z.infer<typeof answerPictureSchema>;
+
+/** What a reading suggests beside the content, whose field names the first release's `editedFields` fixes. */
+export const questionExtrasSchema = z.object({
+  pieces: z.array(pieceSchema).max(MAX.pieces).default([]),
+  /** What the marker wrote beside the wrong answer. */
+  correction: textSchema(MAX.answerLength).default(''),
+  /** The exam or homework that it comes from. */
+  source: textSchema(MAX.titleLength).trim().default(''),
+  /** Its knowledge points. */
+  tags: z.array(textSchema(MAX.nameLength).min(1)).max(MAX.tags).default([]),
+});
+export type QuestionExtras = z.infer<typeof questionExtrasSchema>;
+export const NO_EXTRAS = questionExtrasSchema.parse({});
 
 /** Folded from a question's attempts and never edited. */
 export const progressSchema = z.object({ mastery: masterySchema, streak: z.int().min(0), nextDue: daySchema });
@@ -52,7 +93,10 @@ export const questionSchema = z.object({
   captureId: idSchema,
   ...questionContentSchema.shape,
   ...questionImagesSchema.shape,
+  ...questionExtrasSchema.shape,
   ...progressSchema.shape,
+  /** A worked answer that the user boxed or photographed. */
+  answerPictures: z.array(answerPictureSchema).max(MAX.pieces).default([]),
   strokes: brushStrokesSchema,
   note: textSchema(MAX.textLength),
   autoClassified: z.boolean(),
@@ -90,6 +134,13 @@ export const questionEditSchema = questionSchema
     explanation: true,
     note: true,
     strokes: true,
+  })
+  // Without their defaults, which an edit that leaves them out would otherwise write.
+  .extend({
+    pieces: questionSchema.shape.pieces.unwrap(),
+    source: questionSchema.shape.source.unwrap(),
+    tags: questionSchema.shape.tags.unwrap(),
+    answerPictures: questionSchema.shape.answerPictures.unwrap(),
   })
   .partial();
 export type QuestionEdit = z.infer<typeof questionEditSchema>;

@@ -48,7 +48,7 @@ export async function processPhoto(deps: PhotoJobDeps, job: JobOf<'photo'>): Pro
       const { corners, rotation, boxes } = photo;
       const image = await readImage(files, userId, photo.imageKey);
       const page = { photo: image, crop: { corners, rotation, boxes }, language: capture.language, grade, onStage };
-      const read = resultOf(captureId, photo, await readPhoto(vision, capture.mode, page, signal));
+      const read = resultOf(captureId, photo, await readPhoto(vision, capture.mode, page, signal), capture.language);
       signal.throwIfAborted();
       timer.enter('storing');
       await storeFiles(deps, userId, read.files);

@@ -9,6 +9,7 @@ import {
   draftSchema,
   type GradeItem,
   type HomeworkReading,
+  type Language,
   MAX,
   type MistakeReading,
   markedItemSchema,
@@ -16,15 +17,19 @@ import {
   type PageJob,
   type PageReading,
   type Pictures,
+  type Piece,
+  type PieceReading,
   type Place,
   placeOfBox,
   placeSchema,
   type QuestionContent,
+  type QuestionImages,
   questionContentSchema,
   type RestoredPage,
   restoredPageSchema,
   turnPlace,
 } from '@notebook/domain';
+import { topicsOf } from '@notebook/marking';
 import type { VisionService } from '../../ports/vision-service.ts';
 import type { NewFile } from '../media/stored-files.ts';
 
@@ -75,7 +80,7 @@ function fitPlace(place: Place): Place | null {
 }
 
 /** Turns a reading into records and the files that they name. Each try makes keys of its own. */
-export function resultOf(captureId: string, photo: CapturePhoto, reading: Reading): PhotoResult {
+export function resultOf(captureId: string, photo: CapturePhoto, reading: Reading, language: Language): PhotoResult {
   const pageId = photo.id;
   const place = reading.place ?? turnPlace(photo.corners, photo.rotation);
   const files: NewFile[] = [];
@@ -100,22 +105,41 @@ export function resultOf(captureId: string, photo: CapturePhoto, reading: Readin
     gutter: reading.gutter,
     place: fitPlace(place),
   });
-  const drafts = (reading.questions ?? []).map(({ boxId, box, preselected, content, pictures }) => {
+  function imagesOf({ pictures, box }: Pick<PieceReading, 'pictures' | 'box'>): Partial<QuestionImages> {
     const { original, blank, thumbnail } = keep(pictures);
+    return {
+      originalImageKey: original,
+      blankImageKey: blank,
+      thumbnailKey: thumbnail,
+      imageSize: pictures.size,
+      textHeightPx: pictures.textHeightPx,
+      place: fitPlace(placeOfBox(place, fitBox(box))),
+    };
+  }
+
+  /** A piece that questions share is stored once. */
+  const pieces = new Map<string, Partial<Piece>>();
+  function pieceOf(read: PieceReading): Partial<Piece> {
+    const where = JSON.stringify(fitBox(read.box));
+    if (!pieces.has(where)) pieces.set(where, { id: randomUUID(), captureId, strokes: [], ...imagesOf(read) });
+    return { ...pieces.get(where), role: read.role, text: fitText(read.text, MAX.textLength) };
+  }
+
+  const drafts = (reading.questions ?? []).map((question) => {
+    const { boxId, box, preselected, numberBox, holdsFigure } = question;
+    const content = fitContent(question.content);
     return draftSchema.parse({
       id: boxId ?? randomUUID(),
       pageId,
       box: fitBox(box),
       preselected,
       revision: 1,
-      content: fitContent(content),
-      images: {
-        originalImageKey: original,
-        blankImageKey: blank,
-        thumbnailKey: thumbnail,
-        imageSize: pictures.size,
-        textHeightPx: pictures.textHeightPx,
-        place: fitPlace(placeOfBox(place, fitBox(box))),
+      content,
+      images: { ...imagesOf(question), numberBox: numberBox && fitBox(numberBox), holdsFigure },
+      extras: {
+        pieces: question.pieces.slice(0, MAX.pieces).map(pieceOf),
+        correction: fitText(question.correction, MAX.answerLength),
+        tags: content.subject === 'math' ? topicsOf(content.text, language) : [],
       },
     });
   });

@@ -30,13 +30,14 @@ export function withPhotos(query: CapturesQuery<object>): CapturesQuery<CaptureW
 }
 
 export function toCapture({ parts, ...capture }: CaptureWithPhotos): StoredCapture {
+  const source = parts[0]!.suggestion?.title;
   // Parsing gives what an earlier release stored the defaults of the fields added since.
   const parsed = captureSchema.parse({
     ...capture,
     photos: parts.map(({ photo }) => photo),
     stage: capture.status === 'processing' ? (parts.find(({ page }) => !page)?.stage ?? null) : null,
     pages: parts.flatMap(({ page }) => page ?? []),
-    drafts: parts.flatMap(({ drafts }) => drafts),
+    drafts: parts.flatMap(({ drafts }) => drafts).map((draft) => ({ ...draft, extras: { ...draft.extras, source } })),
     suggestion: parts[0]!.suggestion,
     tutorPending: parts.some(({ tutoring }) => tutoring.length > 0),
   });

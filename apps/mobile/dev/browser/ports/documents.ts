@@ -19,7 +19,7 @@ function chooseFiles(accept: string, limit: number): Promise<string[]> {
 export const browserAlbum: Album = { pick: (limit) => chooseFiles('image/*,.heic,.heif', limit) };
 
 export const browserDocumentPicker: DocumentPicker = {
-  pickZip: async () => (await chooseFiles('.zip,application/zip', 1))[0] ?? null,
+  pick: async (kind) => (await chooseFiles(`.${kind},application/${kind}`, 1))[0] ?? null,
 };
 
 /** A page cannot print to a file, so the dev server does it with Chromium. */

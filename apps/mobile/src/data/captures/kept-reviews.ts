@@ -38,7 +38,7 @@ export async function handOnReview(
       ? []
       : [{ draft: { ...moved, preselected: true }, chosen: false, edit: {} }];
   });
-  await store.state.set(reviewKey(toId), withReviewed({}, handed));
+  await store.state.set(reviewKey(toId), withReviewed({ source: state.source }, handed));
 }
 
 const FIRST_PREFIX = 'review/1/';

@@ -10,7 +10,7 @@ import { isRefusal } from '../session/api-client.ts';
 import { withSavedWholePages } from '../store/capture-drafts.ts';
 import { type CaptureRow, type CaptureSummary, requestOf, withServerCapture } from '../store/capture-row.ts';
 import { Chore } from '../support/chore.ts';
-import { hasUnsentRecords, holdsItsPlace, savedIn } from './settle.ts';
+import { hasUnsentRecords, holdsItsPlace, savedOrJoinedIn } from './settle.ts';
 
 export interface Progress {
   uploaded: Set<MediaKey>;
@@ -121,7 +121,7 @@ export class CaptureQueue {
   private call({ id, queued }: CaptureRow): Promise<Capture> {
     const { api, store } = this.context;
     return queued
-      ? api.submitCapture({ params: { id }, body: withSavedWholePages(queued, savedIn(store)) })
+      ? api.submitCapture({ params: { id }, body: withSavedWholePages(queued, savedOrJoinedIn(store)) })
       : api.retryCapture({ params: { id } });
   }
 

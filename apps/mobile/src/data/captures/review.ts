@@ -13,6 +13,8 @@ export interface ReviewState {
   drafts?: Record<string, ReviewedDraft>;
   /** For each draft or homework item that was counted as wrong again, the question that it repeats. */
   repeats?: Record<string, string>;
+  /** The source of all its questions, once the user has named one. */
+  source?: string;
 }
 
 export const REVIEW_PREFIX = 'review/2/';
@@ -87,5 +89,5 @@ export function withoutSaved(
 ): ReviewState | undefined {
   const unsaved = reviewOf(state, drafts).filter(({ draft }) => !isSaved(draft.id) && !state.repeats?.[draft.id]);
   const left = withReviewed(state, unsaved);
-  return Object.keys(left.drafts!).length > 0 || left.repeats ? left : undefined;
+  return Object.keys(left.drafts!).length > 0 || left.repeats || left.source !== undefined ? left : undefined;
 }

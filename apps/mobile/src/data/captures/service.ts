@@ -14,7 +14,7 @@ import { idsOf } from '../store/table.ts';
 import { handOnReview, upgradeReviews } from './kept-reviews.ts';
 import type { CaptureQueue } from './queue.ts';
 import { requestFor, requestForPages, requestForQuestion } from './requests.ts';
-import { savedIn } from './settle.ts';
+import { savedIn, savedOrJoinedIn } from './settle.ts';
 
 export async function openCaptures(context: Context, media: Media, queue: CaptureQueue): Promise<CaptureService> {
   const { store, clock, link, ports, undoWindows } = context;
@@ -51,6 +51,7 @@ export async function openCaptures(context: Context, media: Media, queue: Captur
       mode,
       createdAt,
       paperId: mode === 'paper' ? request.paperId : null,
+      boxedPaperId: mode === 'mistake' ? request.paperId : null,
       photos,
       status,
       waiting: status === 'pending' ? waitReason(row) : null,
@@ -97,7 +98,7 @@ export async function openCaptures(context: Context, media: Media, queue: Captur
   async function draftsToShow(row: CaptureRow | undefined): Promise<Draft[] | null> {
     const view = viewOf(row);
     if (!row || view?.mode !== 'mistake') return null;
-    if (view.status === 'done') return draftsOf(row.server!, savedIn(store));
+    if (view.status === 'done') return draftsOf(row.server!, savedOrJoinedIn(store));
     if (row.localDrafts.length > 0) return row.localDrafts;
     if (view.status === 'processing' || view.waiting === 'uploading') return null;
     // A photo that the phone cannot cut, being damaged or on another phone, has no local drafts.

@@ -6,17 +6,32 @@ import type { Store } from '../store/store.ts';
 import { type SyncedSummary, usableId, withRecord } from '../store/synced-row.ts';
 import { idsOf } from '../store/table.ts';
 import { REVIEW_PREFIX, reviewKey } from './review.ts';
-import { takeInDraft, takeInPages } from './take-in.ts';
+import { takeInDraft, takeInPages, takeInPieces } from './take-in.ts';
 import { SCAN_PREFIX, scanKey, type UnfinishedScan } from './unfinished-scan.ts';
 
 export function savedIn({ questions }: Store): IsSaved {
   return (draftId) => questions.summaries.has(usableId(questions.summaries, draftId));
 }
 
+/** Also counts a draft that is a piece of a saved question, at the cost of a pass over the notebook. */
+export function savedOrJoinedIn(store: Store): IsSaved {
+  const joined = new Set(
+    store.questions.where(({ pieceIds }) => pieceIds.length > 0).flatMap(({ pieceIds }) => pieceIds),
+  );
+  return (draftId) => joined.has(draftId) || savedIn(store)(draftId);
+}
+
+function awaitingPieces({ questions }: Store, captureId: string): string[] {
+  return idsOf(questions.where(({ awaitedCaptureIds }) => awaitedCaptureIds.includes(captureId)));
+}
+
 function capturesWithNews({ questions, papers, captures }: Store): string[] {
   const ids = new Set<string>();
   for (const { captureId } of questions.where(({ draftRevision, deleted }) => draftRevision === 0 && !deleted)) {
     if (captures.summaries.get(captureId)?.status === 'done') ids.add(captureId);
+  }
+  for (const { awaitedCaptureIds } of questions.summaries.values()) {
+    for (const id of awaitedCaptureIds) if (captures.summaries.get(id)?.status === 'done') ids.add(id);
   }
   for (const { id, revised, paperId, restoredPages } of captures.summaries.values()) {
     for (const draftId in revised) {
@@ -32,11 +47,14 @@ function capturesWithNews({ questions, papers, captures }: Store): string[] {
 async function takeInNews(store: Store): Promise<void> {
   for (const { server: capture } of await store.captures.rows(capturesWithNews(store))) {
     if (!capture) continue;
-    const drafts = new Map(
-      draftsOf(capture, savedIn(store)).map((draft) => [usableId(store.questions.summaries, draft.id), draft]),
-    );
+    const read = draftsOf(capture, savedOrJoinedIn(store));
+    const drafts = new Map(read.map((draft) => [usableId(store.questions.summaries, draft.id), draft]));
     await store.questions.update(drafts.keys(), (row) => {
       const record = takeInDraft(row.record, drafts.get(row.id)!, capture);
+      return record === row.record ? row : withRecord(row, record);
+    });
+    await store.questions.update(awaitingPieces(store, capture.id), (row) => {
+      const record = takeInPieces(row.record, read);
       return record === row.record ? row : withRecord(row, record);
     });
     await store.papers.update(capture.paperId ? [capture.paperId] : [], (row) => {
@@ -64,6 +82,8 @@ function isStillNeeded(store: Store, capture: CaptureSummary): boolean {
   if (capture.onServer && hasUnsentRecords(store, capture)) return true;
   if (store.captures.where(({ borrowedKeys }) => borrowedKeys.map(folderOf).includes(capture.id)).length > 0)
     return true;
+  const isAtWork = capture.status === 'pending' || capture.status === 'processing';
+  if (isAtWork && awaitingPieces(store, capture.id).length > 0) return true;
   const saved = store.questions.where(({ captureId, deleted }) => captureId === capture.id && !deleted);
   return capture.status !== 'failed' && saved.some(({ draftRevision }) => draftRevision === 0 || capture.tutorPending);
 }

@@ -7,6 +7,8 @@ import {
   type PaperPage,
   type Question,
   restorePage,
+  textWith,
+  withReadings,
 } from '@notebook/domain';
 import { judge, solve } from '@notebook/marking';
 import { withoutStaleAnswer } from '../questions/corrected-text.ts';
@@ -15,8 +17,11 @@ import { byId } from '../store/table.ts';
 
 /** A saved question with a later reading of it, in every field that the user has not edited. */
 export function takeInDraft(question: Question, draft: Draft, { photos }: Capture): Question {
-  const { revision, content } = draft;
+  const { revision, extras } = draft;
   if (question.deleted || revision <= question.draftRevision) return question;
+  const { pieces } = 'pieces' in question.editedAt ? question : extras;
+  const wholeText = textWith({ ...draft.content, ...extras }, pieces);
+  const content = { ...withoutStaleAnswer(draft.content, wholeText), text: wholeText };
   const isFromOwnPicture = photos.some(({ imageKey }) => imageKey === question.originalImageKey);
   const images = isFromOwnPicture ? { ...draft.images, place: question.place } : draft.images;
   const typed = Object.fromEntries(Object.entries(question).filter(([field]) => field in question.editedAt));
@@ -34,11 +39,21 @@ export function takeInDraft(question: Question, draft: Draft, { photos }: Captur
     ...question,
     ...read,
     ...images,
+    ...extras,
+    source: question.source || extras.source,
     ...typed,
     strokes: moveStrokes(question.strokes, canvasOf(question), canvasOf(images)),
     draftRevision: revision,
     updatedAt: automaticStamp(question.updatedAt),
   };
+}
+
+/** A question with the readings of the drafts that were joined to it before they had been read. */
+export function takeInPieces(question: Question, drafts: readonly Draft[]): Question {
+  const pieces = withReadings(question.pieces, drafts);
+  if (pieces.every((piece, index) => piece === question.pieces[index])) return question;
+  const text = textWith(question, pieces);
+  return { ...withoutStaleAnswer(question, text), text, pieces, updatedAt: automaticStamp(question.updatedAt) };
 }
 
 /** A paper with those of its pending pages that the capture has restored, and a title and subject if it has none. */

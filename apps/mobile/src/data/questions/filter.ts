@@ -40,7 +40,7 @@ function allows<Value>(values: readonly Value[] | undefined, value: Value): bool
 }
 
 export function filterQuestions(questions: readonly QuestionSummary[], filter: QuestionFilter): QuestionSummary[] {
-  const { subject, difficulties, errorTypes, masteries, slip, savedFrom, savedTo } = filter;
+  const { subject, difficulties, errorTypes, masteries, sources, tags, slip, savedFrom, savedTo } = filter;
   const words = wordPatterns(filter.search ?? '');
   return questions.filter(
     (question) =>
@@ -48,10 +48,18 @@ export function filterQuestions(questions: readonly QuestionSummary[], filter: Q
       allows(difficulties, question.difficulty) &&
       allows(errorTypes, question.errorType) &&
       allows(masteries, question.mastery) &&
+      allows(sources, question.source) &&
+      (!tags?.length || question.tags.some((tag) => tags.includes(tag))) &&
       (!slip || question.slip === slip) &&
       (!savedFrom || question.createdOn >= savedFrom) &&
       (!savedTo || question.createdOn <= savedTo) &&
-      words.every((word) => word.test(question.text) || word.test(question.note)),
+      words.every(
+        (word) =>
+          word.test(question.text) ||
+          word.test(question.note) ||
+          word.test(question.source) ||
+          question.tags.some((tag) => word.test(tag)),
+      ),
   );
 }
 

@@ -1,14 +1,18 @@
 import {
+  type Capture,
   type Draft,
   type GradeItem,
   MAX,
   type MediaKey,
   mediaKey,
+  NO_EXTRAS,
   PHOTO,
   placeOfBox,
   type RestoredPage,
   type Size,
+  UNEXAMINED,
 } from '@notebook/domain';
+import { topicsOf } from '@notebook/marking';
 import type { Cut, Images } from '../../ports/images.ts';
 import { newId } from '../ids.ts';
 import type { Media } from '../media/media.ts';
@@ -19,6 +23,7 @@ export async function draftFromGradeItem(
   media: Media,
   page: RestoredPage,
   item: GradeItem,
+  { suggestion, language }: Capture,
 ): Promise<Draft> {
   // Two phones encode the same cut differently, and the bytes behind a key never change.
   const cutId = newId();
@@ -49,7 +54,13 @@ export async function draftFromGradeItem(
       answerSource: item.answerSource,
       slip: item.slip,
     },
+    extras: {
+      ...NO_EXTRAS,
+      source: suggestion?.title ?? '',
+      tags: item.subject === 'math' ? topicsOf(item.question, language) : [],
+    },
     images: {
+      ...UNEXAMINED,
       originalImageKey: original.key,
       blankImageKey: blank.key,
       thumbnailKey: thumbnail.key,

@@ -1,13 +1,18 @@
-import { MAX, type QuestionEdit } from '@notebook/domain';
+import { MAX, type Question, type QuestionEdit } from '@notebook/domain';
 
 /** In the local state: the ids of questions that were saved unread, and so could not be compared with the notebook. */
 export const UNCOMPARED_KEY = 'uncompared/1';
 
 /** What a stored question takes from one that repeats it, so that nothing typed is lost. */
-export function carriedOver({ correctAnswer, explanation, note }: QuestionEdit, storedNote: string): QuestionEdit {
+export function carriedOver(edit: QuestionEdit, stored: Question): QuestionEdit {
+  const { correctAnswer, explanation, note, source, tags, pieces, answerPictures } = edit;
   return {
+    ...(source && !stored.source && { source }),
+    ...(tags && { tags: [...new Set([...stored.tags, ...tags])].slice(0, MAX.tags) }),
+    ...(pieces && stored.pieces.length === 0 && { pieces }),
+    ...(answerPictures && { answerPictures: [...stored.answerPictures, ...answerPictures].slice(0, MAX.pieces) }),
     ...(correctAnswer && { correctAnswer }),
     ...(explanation && { explanation }),
-    ...(note && !storedNote.includes(note) && { note: `${storedNote}\n${note}`.trim().slice(0, MAX.textLength) }),
+    ...(note && !stored.note.includes(note) && { note: `${stored.note}\n${note}`.trim().slice(0, MAX.textLength) }),
   };
 }

@@ -48,6 +48,7 @@ export function createQuestions(context: Context, media: Media): QuestionService
       captureId,
       ...draft.content,
       ...draft.images,
+      ...draft.extras,
       ...firstProgress(createdOn),
       strokes: [],
       note: '',
@@ -97,7 +98,7 @@ export function createQuestions(context: Context, media: Media): QuestionService
     savedId,
     saveDraft,
     edit: (id, edit) => table.update([id], (row) => edited(row, edit)),
-    move: (ids, subject) => table.update(ids, (row) => edited(row, { subject })),
+    editEach: (ids, editOf) => table.update(ids, (row) => edited(row, editOf(row.record))),
     remove,
 
     observe: (id) =>
@@ -107,15 +108,15 @@ export function createQuestions(context: Context, media: Media): QuestionService
       ),
 
     async addGradeItems(captureId, items) {
-      const pages = (await store.captures.row(captureId))?.server?.pages ?? [];
+      const capture = (await store.captures.row(captureId))?.server;
       for (const item of items.filter(({ questionId }) => !savedId(questionId))) {
-        const page = pages.find(({ id }) => id === item.pageId);
-        if (!page) throw new MediaUnavailableError(`Capture ${captureId} has no page ${item.pageId}`);
+        const page = capture?.pages.find(({ id }) => id === item.pageId);
+        if (!capture || !page) throw new MediaUnavailableError(`Capture ${captureId} has no page ${item.pageId}`);
         // Fetched first, so that a slow download keeps no new photo from being saved.
         await Promise.all([media.uri(page.pageKey), media.uri(page.restoredPageKey)]);
         await media.whileAdding(async () => {
           if (savedId(item.questionId)) return;
-          await saveDraft(captureId, await draftFromGradeItem(ports.images, media, page, item));
+          await saveDraft(captureId, await draftFromGradeItem(ports.images, media, page, item, capture));
         });
       }
       return get(items.flatMap(({ questionId }) => savedId(questionId) ?? []));
@@ -129,9 +130,7 @@ export function createQuestions(context: Context, media: Media): QuestionService
       const mistake = { answeredAt: record.createdAt, answeredOn: record.createdOn, correct: false };
       const attempts = [{ ...mistake, id: copyId, typedAnswer: record.myAnswer || null }, ...copy.attempts];
       const moved = attempts.map((attempt) => ({ ...attempt, id: derivedId(attempt.id, 'wrong again'), questionId }));
-      await table.update([questionId], (row) =>
-        withNewAttempts(edited(row, carriedOver(typed, row.record.note)), moved),
-      );
+      await table.update([questionId], (row) => withNewAttempts(edited(row, carriedOver(typed, row.record)), moved));
       await remove([copyId]);
     },
 

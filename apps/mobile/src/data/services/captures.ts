@@ -38,6 +38,8 @@ export interface CaptureView {
   mode: CaptureMode;
   createdAt: Instant;
   paperId: string | null;
+  /** The paper on whose pages its questions were boxed. */
+  boxedPaperId: string | null;
   photos: CapturePhoto[];
   /** `pending` until the API has it; `processing` from then on, also while it waits for a worker. */
   status: Capture['status'];

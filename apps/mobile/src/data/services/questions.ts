@@ -25,6 +25,8 @@ export interface QuestionSummary
     | 'slip'
     | 'text'
     | 'note'
+    | 'source'
+    | 'tags'
     | 'originalImageKey'
     | 'blankImageKey'
     | 'thumbnailKey'
@@ -37,6 +39,7 @@ export interface QuestionSummary
   > {
   /** It has brush strokes, which the thumbnail lacks. */
   touchedUp: boolean;
+  pieceIds: string[];
   /** Its attempts, packed. `outcomesOf` reads them. */
   history: string;
 }
@@ -49,11 +52,13 @@ export interface QuestionFilter {
   difficulties?: readonly Difficulty[];
   errorTypes?: readonly ErrorType[];
   masteries?: readonly Mastery[];
+  sources?: readonly string[];
+  tags?: readonly string[];
   slip?: string;
   /** Inclusive. */
   savedFrom?: Day;
   savedTo?: Day;
-  /** Words that must all occur in the text or note, whatever their case, width or spacing. */
+  /** Words that must all occur in the text, note, source or tags, whatever their case, width or spacing. */
   search?: string;
 }
 
@@ -85,7 +90,7 @@ export interface QuestionService {
   /** Cuts each item's images from the capture's pages. Items added before are left as they are. */
   addGradeItems(captureId: string, items: readonly GradeItem[]): Promise<Question[]>;
   edit(id: string, edit: QuestionEdit): Promise<void>;
-  move(ids: readonly string[], subject: Subject): Promise<void>;
+  editEach(ids: readonly string[], editOf: (question: Question) => QuestionEdit): Promise<void>;
   remove(ids: readonly string[]): Promise<Undo>;
   /** Turns a copy into a wrong attempt at the question that it repeats, which also takes its redos and its typing. */
   countAsRepeat(copyId: string, questionId: string): Promise<void>;

@@ -7,12 +7,14 @@ import {
   type Draft,
   MAX,
   mediaKey,
+  NO_EXTRAS,
   type QuestionBox,
   type QuestionContent,
   type RestoredPage,
   rotateSize,
   turnPlace,
   UNCLASSIFIED,
+  UNEXAMINED,
   WHOLE_BOX,
 } from '@notebook/domain';
 import { derivedId } from '../ids.ts';
@@ -44,7 +46,9 @@ export function unreadDrafts(captureId: string, photo: CapturePhoto): Draft[] {
     preselected: true,
     revision: 0,
     content: UNREAD,
+    extras: NO_EXTRAS,
     images: {
+      ...UNEXAMINED,
       originalImageKey: mediaKey(captureId, `cut-${id}`),
       blankImageKey: null,
       thumbnailKey: null,
@@ -105,7 +109,9 @@ function joinedDraft(id: string, page: RestoredPage, parts: readonly Draft[]): D
     preselected: true,
     revision: joinedRevision(parts),
     content: joinedContent(parts.map(({ content }) => content)),
+    extras: NO_EXTRAS,
     images: {
+      ...UNEXAMINED,
       originalImageKey: page.pageKey,
       blankImageKey: page.restoredPageKey,
       thumbnailKey: page.thumbnailKey,

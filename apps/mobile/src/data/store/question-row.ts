@@ -14,12 +14,14 @@ export interface QuestionRow extends SyncedRow<Question> {
 export interface QuestionEntry extends QuestionSummary, SyncedSummary {
   draftRevision: number;
   unsentAttempts: number;
+  /** The captures that have yet to read one of its pieces. */
+  awaitedCaptureIds: string[];
   /** The files that it uses beside its own three images. */
   otherKeys: MediaKey[];
 }
 
 export const questionSummariser: Summariser<QuestionRow, QuestionEntry> = {
-  version: 2,
+  version: 3,
   summarise(row) {
     const { record } = row;
     const { originalImageKey, blankImageKey, thumbnailKey, ...others } = record;
@@ -32,6 +34,10 @@ export const questionSummariser: Summariser<QuestionRow, QuestionEntry> = {
       slip: record.slip,
       text: record.text,
       note: record.note,
+      source: record.source,
+      tags: record.tags,
+      pieceIds: idsOf(record.pieces),
+      awaitedCaptureIds: record.pieces.flatMap((piece) => (piece.blankImageKey ? [] : (piece.captureId ?? []))),
       originalImageKey,
       blankImageKey,
       thumbnailKey,

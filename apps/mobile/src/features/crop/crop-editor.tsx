@@ -20,6 +20,8 @@ interface CropEditorProps {
   found?: Quad | null;
   /** Done one at a time, since a box around the first question begins right at the page's corner. */
   tasks: readonly [CropTask, ...CropTask[]];
+  /** In place of the hints about questions. */
+  hint?: string;
   onChange(crop: Crop): void;
   pager: ReactNode;
   moreTools?: ReactNode;
@@ -32,7 +34,7 @@ function hintFor({ boxes }: Crop, task: CropTask): 'corners' | 'firstBox' | 'nex
 }
 
 export function CropEditor(props: CropEditorProps): ReactElement {
-  const { photoId, photo, size, crop, found, tasks, onChange, pager, moreTools } = props;
+  const { photoId, photo, size, crop, found, tasks, hint, onChange, pager, moreTools } = props;
   const t = useCropStrings();
   const [task, setTask] = useState(tasks[0]);
   const [selectedId, setSelectedId] = useState<string | null>(null);
@@ -69,7 +71,7 @@ export function CropEditor(props: CropEditorProps): ReactElement {
         )}
         <View style={[layout.centre, styles.hint]}>
           <Text variant="small" tone="muted" centred aria-live="polite" maxFontSizeMultiplier={1.2}>
-            {t(`hint.${hintFor(crop, task)}`, { count: crop.boxes.length })}
+            {hint ?? t(`hint.${hintFor(crop, task)}`, { count: crop.boxes.length })}
           </Text>
         </View>
       </Column>

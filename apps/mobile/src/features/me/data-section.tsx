@@ -33,7 +33,7 @@ export function DataSection(): ReactElement {
   }
 
   async function importNotebook(onProgress: OnProgress): Promise<void> {
-    const uri = await documentPicker.pickZip();
+    const uri = await documentPicker.pick('zip');
     if (!uri) return;
     try {
       const { questions, papers, others } = await archive.import(uri, onProgress);

@@ -1,4 +1,4 @@
-import type { Question, QuestionEdit } from '@notebook/domain';
+import { differingFields, type Question, type QuestionEdit } from '@notebook/domain';
 import { type ReactElement, useState } from 'react';
 import { useData } from '../../data/index.ts';
 import { useCommonStrings, useLanguage } from '../../i18n/index.ts';
@@ -22,8 +22,15 @@ function Editor({ question }: { question: Question }): ReactElement {
   const navigator = useNavigator();
   const { questions } = useData();
   const [edit, setEdit] = useState<QuestionEdit>({});
-  const touched = Object.keys(edit) as (keyof QuestionEdit)[];
-  const release = useDiscardGuard(touched.some((field) => edit[field] !== question[field]));
+  const release = useDiscardGuard(differingFields<QuestionEdit>(edit, question, Object.keys(edit)).length > 0);
+
+  // A picture is added on a screen of its own, which stores it at once, so here only removals wait for Save.
+  const [pictures, setPictures] = useState(question.answerPictures);
+  if (pictures !== question.answerPictures) {
+    const added = question.answerPictures.filter(({ imageKey }) => !pictures.some((had) => had.imageKey === imageKey));
+    setPictures(question.answerPictures);
+    if (edit.answerPictures) setEdit({ ...edit, answerPictures: [...edit.answerPictures, ...added] });
+  }
 
   async function save(): Promise<void> {
     await questions.edit(question.id, edit);
@@ -37,6 +44,7 @@ function Editor({ question }: { question: Question }): ReactElement {
         <QuestionPicture original question={question} />
       </Card>
       <QuestionForm
+        target={{ questionId: question.id }}
         value={withUnsavedEdit(question, edit, language)}
         onChange={(change) => setEdit((before) => ({ ...before, ...change }))}
       />

@@ -1,20 +1,36 @@
 import { DIFFICULTIES, ERROR_TYPES, MASTERIES } from '@notebook/domain';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { memo, type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useMemo, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useQuestions } from '../../data/index.ts';
 import { useCommonStrings } from '../../i18n/index.ts';
 import { BottomSheet, Button, Chip, Row, space, toggled } from '../../ui/index.ts';
+import { sourcesIn, tagsIn } from '../question/labels.ts';
+import { useQuestionStrings } from '../question/strings.ts';
 import { type Chips, PERIODS } from './filters.ts';
+import { type SubjectTab, underTab } from './listing.ts';
 import { useStrings } from './strings.ts';
 
+const LABELS = [
+  ['sources', 'source'],
+  ['tags', 'tags'],
+] as const;
+
 interface FilterChipsProps {
+  tab: SubjectTab;
   chips: Chips;
   onChange(chips: Chips): void;
 }
 
-export const FilterChips = memo(function FilterChips({ chips, onChange }: FilterChipsProps): ReactElement {
+export const FilterChips = memo(function FilterChips({ tab, chips, onChange }: FilterChipsProps): ReactElement {
   const t = useStrings();
   const common = useCommonStrings();
+  const words = useQuestionStrings();
+  const all = useQuestions();
+  const labels = useMemo(() => {
+    const questions = underTab(tab, all);
+    return { sources: sourcesIn(questions), tags: tagsIn(questions) };
+  }, [tab, all]);
   return (
     <ScrollView
       horizontal
@@ -22,6 +38,21 @@ export const FilterChips = memo(function FilterChips({ chips, onChange }: Filter
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.chips}
     >
+      {LABELS.map(([kind, name]) => {
+        const options = [...new Set([...labels[kind], ...chips[kind]])];
+        return (
+          options.length > 0 && (
+            <Filter
+              key={kind}
+              name={words(name)}
+              options={options}
+              labelOf={String}
+              chosen={chips[kind]}
+              onChange={(chosen) => onChange({ ...chips, [kind]: chosen })}
+            />
+          )
+        );
+      })}
       <Filter
         name={common('difficulty')}
         options={DIFFICULTIES}

@@ -9,10 +9,19 @@ export interface Chips {
   difficulties: readonly Difficulty[];
   errorTypes: readonly ErrorType[];
   masteries: readonly Mastery[];
+  sources: readonly string[];
+  tags: readonly string[];
   period: Period;
 }
 
-export const NO_CHIPS: Chips = { difficulties: [], errorTypes: [], masteries: [], period: 'any' };
+export const NO_CHIPS: Chips = {
+  difficulties: [],
+  errorTypes: [],
+  masteries: [],
+  sources: [],
+  tags: [],
+  period: 'any',
+};
 
 const PERIOD_DAYS = { today: 1, week: 7, month: 30, term: 183 } as const;
 

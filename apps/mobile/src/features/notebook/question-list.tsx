@@ -49,7 +49,7 @@ export function QuestionList({ tab }: { tab: SubjectTab }): ReactElement {
       ListHeaderComponent={
         <View>
           {!searching && <Head tab={tab} />}
-          <FilterChips chips={chips} onChange={setChips} />
+          <FilterChips tab={tab} chips={chips} onChange={setChips} />
           {narrowed && questions.length > 0 && <Matches questions={questions} />}
         </View>
       }
@@ -63,9 +63,9 @@ export function QuestionList({ tab }: { tab: SubjectTab }): ReactElement {
 function Matches({ questions }: { questions: readonly QuestionSummary[] }): ReactElement {
   const t = useStrings();
   const navigator = useNavigator();
-  const { selected, clear } = useListing();
-  const openWith = (screen: 'Redo' | 'NewSheet') => () =>
-    navigator.navigate(screen, { questionIds: questions.map(({ id }) => id) });
+  const { selected, clear, chips } = useListing();
+  const ids = (): string[] => questions.map(({ id }) => id);
+  const title = [...chips.sources, ...chips.tags].join(t('comma'));
   return (
     <Row wrap gap="xs" style={styles.matches}>
       <View style={styles.count}>
@@ -73,8 +73,12 @@ function Matches({ questions }: { questions: readonly QuestionSummary[] }): Reac
       </View>
       {!selected && (
         <Row gap="xs">
-          <Button kind="quiet" label={t('redo')} onPress={openWith('Redo')} />
-          <Button kind="quiet" label={t('makeSheet')} onPress={openWith('NewSheet')} />
+          <Button kind="quiet" label={t('redo')} onPress={() => navigator.navigate('Redo', { questionIds: ids() })} />
+          <Button
+            kind="quiet"
+            label={t('makeSheet')}
+            onPress={() => navigator.navigate('NewSheet', { questionIds: ids(), title })}
+          />
         </Row>
       )}
     </Row>

@@ -30,6 +30,7 @@ interface QuestionRowProps {
 export const QuestionRow = memo(function QuestionRow(props: QuestionRowProps): ReactElement {
   const { question, today, words, selected, onOpen, onToggle } = props;
   const styles = useStyles();
+  const labels = [...question.tags, question.source].filter(Boolean).join(' · ');
   const selecting = selected !== undefined;
   return (
     <Touchable
@@ -46,6 +47,11 @@ export const QuestionRow = memo(function QuestionRow(props: QuestionRowProps): R
         <Text variant="caption" tone="muted">
           {words.kindsOf(question)}
         </Text>
+        {labels ? (
+          <Text variant="caption" tone="muted" numberOfLines={1}>
+            {labels}
+          </Text>
+        ) : null}
         <Row wrap style={styles.progress}>
           <MasteryMark mastery={question.mastery} streak={question.streak} />
           {question.nextDue <= today && (

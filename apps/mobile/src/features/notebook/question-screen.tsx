@@ -1,11 +1,14 @@
 import type { Question } from '@notebook/domain';
 import { slipName } from '@notebook/marking';
+import Combine from 'lucide-react-native/icons/combine';
 import Eraser from 'lucide-react-native/icons/eraser';
 import Eye from 'lucide-react-native/icons/eye';
+import FileText from 'lucide-react-native/icons/file-text';
+import Hash from 'lucide-react-native/icons/hash';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Shuffle from 'lucide-react-native/icons/shuffle';
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ComponentProps, type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useData } from '../../data/index.ts';
 import { useCommonStrings, useLanguage } from '../../i18n/index.ts';
@@ -29,13 +32,19 @@ import {
 import { AwaitedCapture } from '../captures/awaited-capture.tsx';
 import { answerOf } from '../question/answer.ts';
 import { AnswerView, Passage } from '../question/answer-view.tsx';
-import { hasHandwriting, textMayTell } from '../question/face.ts';
+import { hasHandwriting, lacksFigure, textMayTell } from '../question/face.ts';
+import { NoFigureNotice } from '../question/join-sheet.tsx';
+import { usePieceStrings } from '../question/piece-strings.ts';
 import { QuestionPicture } from '../question/question-picture.tsx';
+import { AddWorkedAnswer, QuickAnswer } from '../question/quick-answers.tsx';
 import { useQuestionStrings } from '../question/strings.ts';
+import { useQuickEdit } from '../question/use-quick-edit.ts';
+import { WithPieces } from '../question/with-pieces.tsx';
 import { WithQuestion } from '../question/with-question.tsx';
 import { useHasSimilar } from '../redo/use-has-similar.ts';
 import { RedoHistory } from './redo-history.tsx';
 import { useStrings } from './strings.ts';
+import { usePieces } from './use-pieces.tsx';
 
 const VIEWS = ['blank', 'original'] as const;
 
@@ -57,6 +66,8 @@ function Detail({ question }: { question: Question }): ReactElement {
   const [revealed, setRevealed] = useState(false);
   const hasSimilar = useHasSimilar(question.text);
   const questionId = question.id;
+  const pieceText = usePieceStrings();
+  const { menuOf, startJoining, sheet } = usePieces(question);
 
   async function remove(): Promise<void> {
     const undo = await questions.remove([questionId]);
@@ -85,22 +96,30 @@ function Detail({ question }: { question: Question }): ReactElement {
         <AwaitedCapture id={question.captureId} onProcess={() => captures.processQuestion(questionId, language)} />
       )}
       <Classification question={question} />
-      <QuestionCard question={question} withText={revealed || !textMayTell(question)} />
+      <QuestionCard question={question} withText={revealed || !textMayTell(question)} menuOf={menuOf} />
+      {lacksFigure(question) && <NoFigureNotice onAdd={() => startJoining('figure')} />}
       {revealed && <AnswerCard question={question} />}
-      {(!revealed || hasSimilar) && (
-        <Card flush>
-          {!revealed && <ListRow icon={Eye} label={t('showAnswer')} onPress={() => setRevealed(true)} />}
-          {!revealed && hasSimilar && <Divider />}
-          {hasSimilar && (
+      <Card flush>
+        {!revealed && (
+          <>
+            <ListRow icon={Eye} label={t('showAnswer')} onPress={() => setRevealed(true)} />
+            <Divider />
+          </>
+        )}
+        {hasSimilar && (
+          <>
             <ListRow
               icon={Shuffle}
               label={t('similar')}
               onPress={() => navigator.navigate('Similar', { questionId })}
             />
-          )}
-        </Card>
-      )}
+            <Divider />
+          </>
+        )}
+        <ListRow icon={Combine} label={pieceText('title')} onPress={() => startJoining('continuation')} />
+      </Card>
       <RedoHistory question={question} withAnswers={revealed} />
+      {sheet}
     </Screen>
   );
 }
@@ -113,6 +132,10 @@ function Classification({ question }: { question: Question }): ReactElement {
       <Tag tone="accent" label={common(`subject.${question.subject}`)} />
       <Tag label={common(`difficulty.${question.difficulty}`)} />
       <Tag label={common(`errorType.${question.errorType}`)} />
+      {question.tags.map((tag) => (
+        <Tag key={tag} icon={Hash} label={tag} />
+      ))}
+      {question.source ? <Tag icon={FileText} label={question.source} /> : null}
       <Text variant="caption" tone="muted">
         {t(question.autoClassified ? 'autoClassified' : 'userClassified')}
       </Text>
@@ -120,7 +143,12 @@ function Classification({ question }: { question: Question }): ReactElement {
   );
 }
 
-function QuestionCard({ question, withText }: { question: Question; withText: boolean }): ReactElement {
+interface QuestionCardProps extends Pick<ComponentProps<typeof WithPieces>, 'menuOf'> {
+  question: Question;
+  withText: boolean;
+}
+
+function QuestionCard({ question, withText, menuOf }: QuestionCardProps): ReactElement {
   const t = useQuestionStrings();
   const navigator = useNavigator();
   const [view, setView] = useState<(typeof VIEWS)[number]>('blank');
@@ -146,7 +174,9 @@ function QuestionCard({ question, withText }: { question: Question; withText: bo
         <Button kind="quiet" icon={Eraser} label={t('touchUp')} onPress={touchUp} />
       </Row>
       <Divider />
-      <QuestionPicture question={question} original={view === 'original'} />
+      <WithPieces pieces={question.pieces} original={view === 'original'} menuOf={menuOf}>
+        <QuestionPicture question={question} original={view === 'original'} />
+      </WithPieces>
       {withText && question.text ? (
         <>
           <Divider />
@@ -163,6 +193,8 @@ function AnswerCard({ question }: { question: Question }): ReactElement {
   const t = useQuestionStrings();
   const language = useLanguage();
   const answer = useMemo(() => answerOf(question, language), [question, language]);
+  const [unanswered] = useState(!answer.correctAnswer);
+  const edit = useQuickEdit(question.id);
   return (
     <Card>
       {question.slip && (
@@ -170,7 +202,11 @@ function AnswerCard({ question }: { question: Question }): ReactElement {
           <Tag tone="wrong" label={t('slip', { slip: slipName(question.slip, language) })} />
         </Row>
       )}
-      <AnswerView answer={answer} given={question.myAnswer} />
+      <AnswerView answer={answer} given={question.myAnswer} pictures={question.answerPictures} />
+      {unanswered && <QuickAnswer question={question} onAnswer={(correctAnswer) => edit({ correctAnswer })} />}
+      {!answer.correctAnswer && question.answerPictures.length === 0 && (
+        <AddWorkedAnswer target={{ questionId: question.id }} />
+      )}
       <Passage label={t('field.note')} text={question.note} />
     </Card>
   );

@@ -1,9 +1,11 @@
+import type { AnswerPicture } from '@notebook/domain';
 import type { ReactElement } from 'react';
 import { MathText } from '../../typeset/index.ts';
 import { Column, Text } from '../../ui/index.ts';
 import type { Answer } from './answer.ts';
 import { AnswerLines } from './answer-lines.tsx';
 import { AnswerSourceTag } from './answer-source.tsx';
+import { WorkedAnswer } from './question-picture.tsx';
 import { useQuestionStrings } from './strings.ts';
 
 /** A `$$…$$` formula may hold line breaks of its own. */
@@ -13,9 +15,10 @@ interface AnswerViewProps {
   answer: Answer;
   /** The pupil's answer, shown beside the correct one. */
   given: string;
+  pictures?: readonly AnswerPicture[];
 }
 
-export function AnswerView({ answer, given }: AnswerViewProps): ReactElement {
+export function AnswerView({ answer, given, pictures = [] }: AnswerViewProps): ReactElement {
   const t = useQuestionStrings();
   return (
     <>
@@ -26,7 +29,8 @@ export function AnswerView({ answer, given }: AnswerViewProps): ReactElement {
           { label: t('field.myAnswer'), text: given.trim(), tone: 'text' },
         ]}
       />
-      {answer.correctAnswer ? null : <Text tone="muted">{t('noAnswer')}</Text>}
+      <WorkedAnswer pictures={pictures} />
+      {answer.correctAnswer || pictures.length > 0 ? null : <Text tone="muted">{t('noAnswer')}</Text>}
       <Passage label={t('field.explanation')} text={answer.explanation} />
     </>
   );

@@ -16,12 +16,17 @@ export function answerOf(question: Answer & Pick<Question, 'text'>, language: La
 }
 
 /** What a form shows while `edit` is unsaved. A calculated answer follows the text as it is corrected. */
-export function withUnsavedEdit(
-  content: QuestionContent,
+export function withUnsavedEdit<Content extends QuestionContent>(
+  content: Content,
   edit: QuestionEdit,
   language: Language,
-): QuestionContent & Pick<Question, 'note'> {
+): Content & Pick<Question, 'note' | 'strokes' | 'answerPictures'> {
   const kept = withoutStaleAnswer(content, edit.text);
-  const shown = { note: '', ...kept, ...edit };
+  const shown = { note: '', strokes: [], answerPictures: [], ...kept, ...edit };
   return kept === content ? shown : { ...shown, ...answerOf(shown, language), ...edit };
+}
+
+/** Whether a redo gives the very answer that put the question in the notebook. */
+export function repeatsMistake({ myAnswer, subject }: Pick<Question, 'myAnswer' | 'subject'>, given: string): boolean {
+  return judge({ question: '', expected: myAnswer, given, subject }) === 'right';
 }

@@ -1,15 +1,33 @@
-import type { Question } from '@notebook/domain';
+import type { Question, QuestionImages } from '@notebook/domain';
 
 /** How a question is put to the pupil. */
 export type Face = 'image' | 'text';
-type Asked = Pick<Question, 'text' | 'blankImageKey' | 'strokes' | 'editedFields'>;
+/** A question, or one of its pieces. */
+type Asked = Pick<Question, 'text' | 'blankImageKey' | 'strokes'> &
+  Partial<Pick<Question, 'editedFields' | 'holdsFigure'>>;
 
 const POINTS_AT_A_FIGURE =
   /[如下右左上看读附]图|图[中示像象形甲乙\d]|阴影|统计[图表]|[如下右上]表|表[中格]|\b(?:figure|fig|diagram|graph|chart|picture|map|table|shown|shaded)\b/i;
+const NEEDS_A_FIGURE =
+  /[如下右左上看读附]图|图[中甲乙]|[如下右]表|\b(?:figure|diagram|graph|chart|picture|table) (?:below|above)\b|\bas shown\b/i;
+/** A picture lower than this many characters has no room for a figure. */
+const LEAST_FIGURE_CHARACTERS = 4.5;
 
 /** Whether the text is the whole question. */
-export function textSuffices({ text }: Pick<Question, 'text'>): boolean {
-  return text.trim() !== '' && !POINTS_AT_A_FIGURE.test(text);
+export function textSuffices({ text, holdsFigure }: Pick<Asked, 'text' | 'holdsFigure'>): boolean {
+  return text.trim() !== '' && !holdsFigure && !POINTS_AT_A_FIGURE.test(text);
+}
+
+/** The text sends the pupil to a figure or table, and none of the question's pictures can be holding one. */
+export function lacksFigure(question: QuestionImages & Pick<Question, 'text' | 'pieces'>): boolean {
+  const mayHoldOne = ({ holdsFigure, imageSize, textHeightPx }: QuestionImages): boolean =>
+    holdsFigure ?? imageSize.height >= LEAST_FIGURE_CHARACTERS * (textHeightPx ?? 0);
+  const { text, pieces } = question;
+  return (
+    NEEDS_A_FIGURE.test(text) &&
+    !pieces.some(({ role }) => role === 'figure') &&
+    ![question, ...pieces].some(mayHoldOne)
+  );
 }
 
 /** Neither the server nor the user has erased anything, as in a guest's photo. */
@@ -18,7 +36,7 @@ export function hasHandwriting({ blankImageKey, strokes }: Pick<Question, 'blank
 }
 
 /** The text was read before the user erased what the model had missed, so it may still hold that answer. */
-export function textMayTell({ blankImageKey, strokes, editedFields }: Asked): boolean {
+export function textMayTell({ blankImageKey, strokes, editedFields = [] }: Asked): boolean {
   return blankImageKey !== null && strokes.some(({ tool }) => tool === 'erase') && !editedFields.includes('text');
 }
 

@@ -1,19 +1,24 @@
-import { DIFFICULTIES, ERROR_TYPES, MAX, type QuestionEdit, SUBJECTS } from '@notebook/domain';
+import { DIFFICULTIES, ERROR_TYPES, MAX, type Question, type QuestionEdit, SUBJECTS } from '@notebook/domain';
 import type { ReactElement } from 'react';
 import { useCommonStrings } from '../../i18n/index.ts';
+import type { QuestionTarget } from '../../navigation/routes.ts';
 import { ChoiceChips, Column } from '../../ui/index.ts';
 import { FormulaField } from './formula-field.tsx';
+import { SourceField, TagField } from './label-fields.tsx';
+import { WorkedAnswer } from './question-picture.tsx';
+import { AddWorkedAnswer, QuickAnswer } from './quick-answers.tsx';
 import { useQuestionStrings } from './strings.ts';
 
-export type QuestionFormValue = Required<Omit<QuestionEdit, 'strokes'>>;
+export type QuestionFormValue = Required<QuestionEdit> & Pick<Question, 'correction'>;
 
 interface QuestionFormProps {
+  target: QuestionTarget;
   value: QuestionFormValue;
   /** With only the field that changed. */
   onChange(edit: QuestionEdit): void;
 }
 
-export function QuestionForm({ value, onChange }: QuestionFormProps): ReactElement {
+export function QuestionForm({ target, value, onChange }: QuestionFormProps): ReactElement {
   const t = useQuestionStrings();
   const common = useCommonStrings();
   const field = (name: 'text' | 'myAnswer' | 'correctAnswer' | 'explanation' | 'note', maxLength: number) => ({
@@ -28,6 +33,9 @@ export function QuestionForm({ value, onChange }: QuestionFormProps): ReactEleme
       <FormulaField {...field('text', MAX.textLength)} />
       <FormulaField {...field('myAnswer', MAX.answerLength)} />
       <FormulaField {...field('correctAnswer', MAX.answerLength)} />
+      <QuickAnswer question={value} onAnswer={(correctAnswer) => onChange({ correctAnswer })} />
+      <WorkedAnswer pictures={value.answerPictures} onChange={(answerPictures) => onChange({ answerPictures })} />
+      <AddWorkedAnswer target={target} />
       <ChoiceChips
         label={common('subject')}
         options={SUBJECTS}
@@ -49,6 +57,8 @@ export function QuestionForm({ value, onChange }: QuestionFormProps): ReactEleme
         value={value.errorType}
         onChange={(errorType) => onChange({ errorType })}
       />
+      <TagField value={value.tags} subject={value.subject} onChange={(tags) => onChange({ tags })} />
+      {'questionId' in target && <SourceField value={value.source} onChange={(source) => onChange({ source })} />}
       <FormulaField {...field('explanation', MAX.textLength)} />
       <FormulaField {...field('note', MAX.textLength)} autoCapitalize="sentences" autoCorrect />
     </Column>

@@ -1,9 +1,10 @@
-import type { Question } from '@notebook/domain';
+import type { AnswerPicture, Question, QuestionImages } from '@notebook/domain';
+import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useNavigator } from '../../navigation/routes.ts';
-import { blankOf, Picture, plainPicture } from '../../pictures/index.ts';
-import { onPaper, space, Touchable } from '../../ui/index.ts';
+import { blankOf, Picture, type PictureSource, plainPicture } from '../../pictures/index.ts';
+import { Card, Column, IconButton, layout, onPaper, Row, space, Text, Touchable } from '../../ui/index.ts';
 import { hasHandwriting } from './face.ts';
 import { useQuestionStrings } from './strings.ts';
 
@@ -11,22 +12,76 @@ import { useQuestionStrings } from './strings.ts';
 const MAX_CHARACTER_HEIGHT = 20;
 const MAX_HEIGHT = 480;
 
-/** A question's blank or original image on white paper. A tap opens it to be zoomed. */
-export function QuestionPicture({ question, original }: { question: Question; original?: boolean }): ReactElement {
+interface PaperPictureProps {
+  source: PictureSource;
+  textHeightPx: number | null;
+  label: string;
+}
+
+/** An image on white paper. A tap opens it to be zoomed. */
+function PaperPicture({ source, textHeightPx, label }: PaperPictureProps): ReactElement {
   const t = useQuestionStrings();
   const navigator = useNavigator();
-  const { imageSize, textHeightPx } = question;
-  const source = original ? plainPicture(question.originalImageKey, imageSize) : blankOf(question);
-  const label = t(original || hasHandwriting(question) ? 'image.original' : 'image.blank');
-  const scale = textHeightPx ? MAX_CHARACTER_HEIGHT / textHeightPx : MAX_HEIGHT / imageSize.height;
+  const scale = textHeightPx ? MAX_CHARACTER_HEIGHT / textHeightPx : MAX_HEIGHT / source.size.height;
   return (
     <Touchable
       aria-label={t('enlarge', { label })}
       onPress={() => navigator.navigate('Zoom', { source, label })}
       style={styles.paper}
     >
-      <Picture source={source} label={label} style={{ maxWidth: scale * imageSize.width }} />
+      <Picture source={source} label={label} style={{ maxWidth: scale * source.size.width }} />
     </Touchable>
+  );
+}
+
+interface QuestionPictureProps {
+  /** Or one of its pieces. */
+  question: QuestionImages & Pick<Question, 'strokes'>;
+  original?: boolean;
+  label?: string;
+}
+
+export function QuestionPicture({ question, original, label }: QuestionPictureProps): ReactElement {
+  const t = useQuestionStrings();
+  return (
+    <PaperPicture
+      source={original ? plainPicture(question.originalImageKey, question.imageSize) : blankOf(question)}
+      textHeightPx={question.textHeightPx}
+      label={label ?? t(original || hasHandwriting(question) ? 'image.original' : 'image.blank')}
+    />
+  );
+}
+
+interface WorkedAnswerProps {
+  pictures: readonly AnswerPicture[];
+  /** Given in a form, where a picture can be removed. */
+  onChange?(pictures: AnswerPicture[]): void;
+}
+
+export function WorkedAnswer({ pictures, onChange }: WorkedAnswerProps): ReactElement | null {
+  const t = useQuestionStrings();
+  if (pictures.length === 0) return null;
+  return (
+    <Column gap="xs">
+      <Text variant={onChange ? 'small' : 'caption'} tone="muted" strong={Boolean(onChange)}>
+        {t('workedAnswer')}
+      </Text>
+      {pictures.map(({ imageKey, size, textHeightPx }) => (
+        <Row key={imageKey} gap="xs">
+          <Card flush style={layout.grow}>
+            <PaperPicture source={plainPicture(imageKey, size)} textHeightPx={textHeightPx} label={t('workedAnswer')} />
+          </Card>
+          {onChange && (
+            <IconButton
+              icon={X}
+              tone="muted"
+              label={t('removeWorkedAnswer')}
+              onPress={() => onChange(pictures.filter((other) => other.imageKey !== imageKey))}
+            />
+          )}
+        </Row>
+      ))}
+    </Column>
   );
 }
 

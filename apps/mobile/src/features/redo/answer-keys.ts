@@ -1,4 +1,5 @@
 import type { Subject } from '@notebook/domain';
+import { asksTrueOrFalse, optionsIn, TRUE_OR_FALSE } from '../question/choices.ts';
 
 const MATHS = [
   '/',
@@ -30,18 +31,12 @@ const BY_SUBJECT: Partial<Record<Subject, readonly string[]>> = {
   chemistry: ['₂', '₃', '₄', '+', '=', '(', ')', '↑', '↓', '-', '.', '%', ','],
 };
 
-/** The letters of a multiple-choice question's options; none for any other question. */
-export function optionsIn(text: string): string[] {
-  const letters = [...'ABCDEF'].filter((letter) => new RegExp(`(?:^|[\\s()（）])${letter} ?[.．、)）]`).test(text));
-  return letters[0] === 'A' && letters[1] === 'B' ? letters : [];
-}
-
 /** The signs that a phone's keyboard hides, led by those that this question is sure to need. */
 export function keysFor(text: string, subject: Subject): string[] {
   const leading = [
     ...optionsIn(text),
     ...(/[○〇]/.test(text) ? ['>', '<', '='] : []),
-    ...(/判断|true or false/i.test(text) ? ['✓', '×'] : []),
+    ...(asksTrueOrFalse(text) ? TRUE_OR_FALSE : []),
   ];
   return [...new Set([...leading, ...(BY_SUBJECT[subject] ?? [])])];
 }

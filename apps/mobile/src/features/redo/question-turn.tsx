@@ -14,9 +14,12 @@ import { useNavigator } from '../../navigation/routes.ts';
 import { Banner, Button, Divider, IconButton, Menu, space, useDiscardGuard } from '../../ui/index.ts';
 import { answerOf } from '../question/answer.ts';
 import { Passage } from '../question/answer-view.tsx';
-import { faceOf, hasHandwriting, textMayTell } from '../question/face.ts';
+import { faceOf, hasHandwriting, textMayTell, textSuffices } from '../question/face.ts';
 import { QuestionPicture } from '../question/question-picture.tsx';
+import { QuickAnswer, QuickErrorType } from '../question/quick-answers.tsx';
 import { useQuestionStrings } from '../question/strings.ts';
+import { useQuickEdit } from '../question/use-quick-edit.ts';
+import { WithPieces } from '../question/with-pieces.tsx';
 import { QuestionText } from './question-text.tsx';
 import { changeTurn, isJudged, leaveTurn, type Turn } from './session.ts';
 import { useRedoStrings } from './strings.ts';
@@ -84,15 +87,7 @@ export function QuestionTurn({ title, question, turn, redoing }: QuestionTurnPro
         </>
       }
       afterAnswer={
-        <>
-          <Passage label={detail('field.note')} text={question.note} />
-          {answer.correctAnswer ? null : (
-            <>
-              <QuestionPicture original question={question} />
-              <Button kind="secondary" icon={Pencil} label={t('addAnswer')} onPress={open('EditQuestion')} />
-            </>
-          )}
-        </>
+        <AfterAnswer question={question} answered={answer.correctAnswer !== ''} onEdit={open('EditQuestion')} />
       }
       onward={
         <>
@@ -105,6 +100,30 @@ export function QuestionTurn({ title, question, turn, redoing }: QuestionTurnPro
     >
       <BlankQuestion question={question} />
     </TurnScreen>
+  );
+}
+
+interface AfterAnswerProps {
+  question: Question;
+  answered: boolean;
+  onEdit(): void;
+}
+
+/** Asks for what the question still lacks. A choice stays in sight once it is made, so that a slip can be mended. */
+function AfterAnswer({ question, answered, onEdit }: AfterAnswerProps): ReactElement {
+  const t = useRedoStrings();
+  const detail = useQuestionStrings();
+  const edit = useQuickEdit(question.id);
+  const [lacked] = useState({ answer: !answered, errorType: question.errorType === 'unknown' });
+  const unshown = lacked.answer && question.answerPictures.length === 0;
+  return (
+    <>
+      <Passage label={detail('field.note')} text={question.note} />
+      {unshown && <QuestionPicture original question={question} />}
+      {lacked.answer && <QuickAnswer question={question} onAnswer={(correctAnswer) => edit({ correctAnswer })} />}
+      {unshown && !answered && <Button kind="secondary" icon={Pencil} label={t('addAnswer')} onPress={onEdit} />}
+      {lacked.errorType && <QuickErrorType value={question.errorType} onChange={(errorType) => edit({ errorType })} />}
+    </>
   );
 }
 
@@ -123,9 +142,17 @@ function BlankQuestion({ question }: { question: Question }): ReactElement {
   const showPhoto = { label: t('showPhoto'), onPress: () => setPhotoWanted(true) };
   return (
     <>
-      {pictured && <QuestionPicture question={question} />}
-      {pictured && text ? <Divider /> : null}
-      {text ? <QuestionText text={text} alone={!pictured} /> : null}
+      <WithPieces
+        pieces={question.pieces.filter((piece) => pictured || piece.role !== 'continuation' || !textSuffices(piece))}
+      >
+        {pictured ? <QuestionPicture question={question} /> : <QuestionText text={text} alone />}
+      </WithPieces>
+      {pictured && text ? (
+        <>
+          <Divider />
+          <QuestionText text={text} alone={false} />
+        </>
+      ) : null}
       {hasHandwriting(question) && (
         <View style={styles.notice}>
           <Banner icon={Image} tone="muted" message={detail('handwriting')} action={pictured ? touchUp : showPhoto} />

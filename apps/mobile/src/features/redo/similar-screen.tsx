@@ -43,7 +43,7 @@ function Practice({ original }: { original: Question }): ReactElement {
       key={turn.at}
       title={t('similarPlace', { number: turn.at + 1, total: questions.length })}
       progress={{ done: turn.at + Number(isJudged(turn)), total: questions.length }}
-      question={{ text: similar.question, subject: 'math' }}
+      question={{ text: similar.question, subject: 'math', myAnswer: '', answerPictures: [] }}
       answer={{ correctAnswer: similar.answer, explanation: similar.explanation, answerSource: 'calculation' }}
       turn={turn}
       onChange={(change) => setTurn({ ...turn, ...change })}

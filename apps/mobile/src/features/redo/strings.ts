@@ -38,6 +38,7 @@ export const useRedoStrings = defineStrings('redo', {
     similarPlace: 'Similar {{number}} of {{total}}',
     onlyPractice: 'This is practice: your redo schedule stays as it is.',
     noSimilar: 'No similar question could be made from this one',
+    sameMistake: 'That is the same answer that was marked wrong the first time.',
   },
   zh: {
     place: '第 {{number}}/{{total}} 题',
@@ -74,5 +75,6 @@ export const useRedoStrings = defineStrings('redo', {
     similarPlace: '举一反三 {{number}}/{{total}}',
     onlyPractice: '这是额外练习，不影响重做计划。',
     noSimilar: '这道题暂时出不了同类题',
+    sameMistake: '和当初做错时的答案一样。',
   },
 });

@@ -1,9 +1,10 @@
-import type { Point, Subject } from '@notebook/domain';
+import type { Point, Question } from '@notebook/domain';
 import { judge } from '@notebook/marking';
 import Check from 'lucide-react-native/icons/check';
 import Eraser from 'lucide-react-native/icons/eraser';
 import Eye from 'lucide-react-native/icons/eye';
 import PenLine from 'lucide-react-native/icons/pen-line';
+import Repeat from 'lucide-react-native/icons/repeat';
 import Scale from 'lucide-react-native/icons/scale';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import X from 'lucide-react-native/icons/x';
@@ -22,7 +23,7 @@ import {
   Screen,
   space,
 } from '../../ui/index.ts';
-import type { Answer } from '../question/answer.ts';
+import { type Answer, repeatsMistake } from '../question/answer.ts';
 import { AnswerView } from '../question/answer-view.tsx';
 import { AnswerInput } from './answer-input.tsx';
 import { keysFor } from './answer-keys.ts';
@@ -40,7 +41,7 @@ type TurnState = Pick<Turn, 'typed' | 'stage'>;
 interface TurnScreenProps {
   title: string;
   progress: { done: number; total: number };
-  question: { text: string; subject: Subject };
+  question: Pick<Question, 'text' | 'subject' | 'myAnswer' | 'answerPictures'>;
   answer: Answer;
   turn: TurnState;
   onChange(change: Partial<TurnState>): void;
@@ -58,7 +59,7 @@ interface TurnScreenProps {
 
 /** Asks one question. Give it a key, so that each question starts with a clean scratch pad. */
 export function TurnScreen(props: TurnScreenProps): ReactElement {
-  const { title, progress, answer, turn, onChange, outcome, actions, afterAnswer, children } = props;
+  const { title, progress, question, answer, turn, onChange, actions, afterAnswer, children } = props;
   const t = useRedoStrings();
   const scroller = useRef<ScrollView>(null);
   const [penOn, setPenOn] = useState(false);
@@ -121,9 +122,9 @@ export function TurnScreen(props: TurnScreenProps): ReactElement {
               scroller.current?.scrollTo({ y: Math.max(0, nativeEvent.layout.y - QUESTION_TAIL) })
             }
           >
-            <VerdictBanner turn={turn} answer={answer} outcome={outcome} />
+            <VerdictBanner {...props} />
             <Card>
-              <AnswerView answer={answer} given={turn.typed} />
+              <AnswerView answer={answer} given={turn.typed} pictures={question.answerPictures} />
               {afterAnswer}
             </Card>
           </Column>
@@ -133,12 +134,16 @@ export function TurnScreen(props: TurnScreenProps): ReactElement {
   );
 }
 
-function VerdictBanner({ turn, answer, outcome }: Pick<TurnScreenProps, 'turn' | 'answer' | 'outcome'>): ReactElement {
+function VerdictBanner({ question, turn, answer, outcome }: TurnScreenProps): ReactElement {
   const t = useRedoStrings();
   if (turn.stage === 'right') return <Banner tone="right" icon={Check} message={t('wasRight', { outcome })} />;
   if (turn.stage === 'wrong') return <Banner tone="wrong" icon={X} message={t('wasWrong', { outcome })} />;
+  if (!answer.correctAnswer && repeatsMistake(question, turn.typed)) {
+    return <Banner icon={Repeat} message={t('sameMistake')} />;
+  }
+  const hasAnswer = answer.correctAnswer || question.answerPictures.length > 0;
   const comparing = turn.typed.trim() ? 'compare' : 'markYourself';
-  return <Banner tone="accent" icon={Scale} message={t(answer.correctAnswer ? comparing : 'checkElsewhere')} />;
+  return <Banner tone="accent" icon={Scale} message={t(hasAnswer ? comparing : 'checkElsewhere')} />;
 }
 
 function Controls({ question, answer, turn, onChange, onVerdict, onward }: TurnScreenProps): ReactElement {

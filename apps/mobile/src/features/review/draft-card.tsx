@@ -1,14 +1,19 @@
-import type { QuestionEdit } from '@notebook/domain';
+import { changePieces, type Draft, type Piece, type PieceRole, type QuestionEdit } from '@notebook/domain';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import Combine from 'lucide-react-native/icons/combine';
 import Eraser from 'lucide-react-native/icons/eraser';
+import Hash from 'lucide-react-native/icons/hash';
+import Scissors from 'lucide-react-native/icons/scissors';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ReviewedDraft } from '../../data/index.ts';
 import { useCommonStrings, useLanguage } from '../../i18n/index.ts';
+import { useNavigator } from '../../navigation/routes.ts';
 import { blankOf, Picture, plainPicture, readingWidth } from '../../pictures/index.ts';
 import { MathText } from '../../typeset/index.ts';
 import {
+  type Action,
   Button,
   Card,
   Column,
@@ -24,42 +29,66 @@ import {
   Tool,
   Touchable,
 } from '../../ui/index.ts';
-import { withUnsavedEdit } from '../question/answer.ts';
 import { AnswerLines } from '../question/answer-lines.tsx';
 import { AnswerSourceTag } from '../question/answer-source.tsx';
+import { lacksFigure } from '../question/face.ts';
+import { NoFigureNotice } from '../question/join-sheet.tsx';
+import { usePieceStrings } from '../question/piece-strings.ts';
 import { QuestionForm, type QuestionFormValue } from '../question/question-form.tsx';
+import { WorkedAnswer } from '../question/question-picture.tsx';
+import { QuickAnswer, QuickErrorType } from '../question/quick-answers.tsx';
 import { useQuestionStrings } from '../question/strings.ts';
+import { WithPieces } from '../question/with-pieces.tsx';
+import { shownOf } from './joins.ts';
 import { useReviewStrings } from './strings.ts';
 
 const VIEWS = ['blank', 'original'] as const;
 
 interface DraftCardProps {
+  captureId: string;
   review: ReviewedDraft;
+  /** All of the capture's. */
+  drafts: readonly Draft[];
   /** Null for a capture's only question, which needs no choosing and shows its form at once. */
   title: string | null;
   onChange(change: { chosen?: boolean; edit?: QuestionEdit }): void;
-  onTouchUp(): void;
+  onJoin(role: PieceRole): void;
 }
 
-export function DraftCard({
-  review: { draft, edit, chosen },
-  title,
-  onChange,
-  onTouchUp,
-}: DraftCardProps): ReactElement {
+export function DraftCard({ captureId, review, drafts, title, onChange, onJoin }: DraftCardProps): ReactElement {
   const t = useReviewStrings();
   const words = useQuestionStrings();
+  const pieceText = usePieceStrings();
+  const navigator = useNavigator();
   const common = useCommonStrings();
   const [view, setView] = useState<(typeof VIEWS)[number]>('blank');
   const [editing, setEditing] = useState(false);
+  const { draft, edit, chosen } = review;
   const { images, content } = draft;
+  const target = { captureId, draftId: draft.id };
 
-  const value = withUnsavedEdit(content, edit, useLanguage());
+  const value = shownOf(review, drafts, useLanguage());
   const source =
     view === 'blank'
       ? blankOf({ ...images, strokes: edit.strokes })
       : plainPicture(images.originalImageKey, images.imageSize);
-  const touchUp = { icon: Eraser, label: words('touchUp'), onPress: onTouchUp };
+  const touchUp = { icon: Eraser, label: words('touchUp'), onPress: () => navigator.navigate('TouchUp', target) };
+  const onEdit = (change: QuestionEdit): void => onChange({ edit: change });
+  const menuOf = (piece: Piece): Action[] => [
+    { ...touchUp, onPress: () => navigator.navigate('TouchUpPiece', { target, pieceId: piece.id }) },
+    {
+      icon: Scissors,
+      label: pieceText('split'),
+      onPress: () =>
+        onEdit(
+          changePieces(
+            value,
+            value.pieces.filter(({ id }) => id !== piece.id),
+          ),
+        ),
+    },
+  ];
+  const join = { icon: Combine, label: pieceText('join'), onPress: () => onJoin('continuation') };
   return (
     <Card flush>
       {title !== null && (
@@ -78,13 +107,15 @@ export function DraftCard({
           <Divider />
         </>
       )}
-      <View style={styles.paper}>
-        <Picture
-          source={source}
-          label={words(`image.${images.blankImageKey ? view : 'original'}`)}
-          style={{ maxWidth: readingWidth(images.imageSize, images.textHeightPx) }}
-        />
-      </View>
+      <WithPieces pieces={value.pieces} original={view === 'original'} menuOf={menuOf}>
+        <View style={styles.paper}>
+          <Picture
+            source={source}
+            label={words(`image.${images.blankImageKey ? view : 'original'}`)}
+            style={{ maxWidth: readingWidth(images.imageSize, images.textHeightPx) }}
+          />
+        </View>
+      </WithPieces>
       <Divider />
       <Column style={styles.body}>
         {images.blankImageKey ? (
@@ -99,15 +130,28 @@ export function DraftCard({
               />
             </View>
             <Tool {...touchUp} />
+            <Tool {...join} />
           </Row>
         ) : (
-          <Button kind="secondary" {...touchUp} />
+          <Row wrap>
+            <Button grow kind="secondary" {...touchUp} />
+            <Button grow kind="secondary" {...join} />
+          </Row>
         )}
+        {lacksFigure(value) && <NoFigureNotice onAdd={() => onJoin('figure')} />}
         {edit.correctAnswer === undefined && <AnswerSourceTag source={content.answerSource} />}
         {editing || title === null ? (
-          <QuestionForm value={value} onChange={(change) => onChange({ edit: change })} />
+          <QuestionForm target={target} value={value} onChange={onEdit} />
         ) : (
-          <Summary value={value} />
+          <>
+            <Summary value={value} />
+            {!content.correctAnswer && (
+              <QuickAnswer question={value} onAnswer={(correctAnswer) => onEdit({ correctAnswer })} />
+            )}
+            {content.errorType === 'unknown' && (
+              <QuickErrorType value={value.errorType} onChange={(errorType) => onEdit({ errorType })} />
+            )}
+          </>
         )}
       </Column>
       {title !== null && (
@@ -138,10 +182,14 @@ function Summary({ value }: { value: QuestionFormValue }): ReactElement {
           { label: words('field.note'), text: value.note, tone: 'muted' },
         ]}
       />
+      <WorkedAnswer pictures={value.answerPictures} />
       <Row wrap gap="xs">
         <Tag tone="accent" label={common(`subject.${value.subject}`)} />
         <Tag label={common(`difficulty.${value.difficulty}`)} />
-        <Tag label={common(`errorType.${value.errorType}`)} />
+        {value.errorType !== 'unknown' && <Tag label={common(`errorType.${value.errorType}`)} />}
+        {value.tags.map((tag) => (
+          <Tag key={tag} icon={Hash} label={tag} />
+        ))}
       </Row>
     </>
   );

@@ -1,11 +1,20 @@
-import type { Draft, QuestionEdit } from '@notebook/domain';
+import { type Draft, mediaKeysOf, type PieceRole, type QuestionEdit } from '@notebook/domain';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import SquareDashed from 'lucide-react-native/icons/square-dashed';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { type CaptureView, isEdited, reviewOf, useData, withChange, withoutSaved } from '../../data/index.ts';
+import {
+  type CaptureView,
+  isEdited,
+  reviewOf,
+  useData,
+  usePaper,
+  useQuestions,
+  withChange,
+  withoutSaved,
+} from '../../data/index.ts';
 import { useCommonStrings } from '../../i18n/index.ts';
 import { useNavigator } from '../../navigation/routes.ts';
 import { StoredImage } from '../../pictures/index.ts';
@@ -15,7 +24,10 @@ import { useCaptureStrings } from '../captures/strings.ts';
 import { useDeleteCapture } from '../captures/use-delete-capture.ts';
 import { useQuestionStrings } from '../question/strings.ts';
 import { DraftCard } from './draft-card.tsx';
+import { JoinDrafts } from './join-drafts.tsx';
+import { editOf, withoutJoined } from './joins.ts';
 import { type Choice, OtherChoices, PageChoices } from './page-choices.tsx';
+import { SourceRow } from './source-row.tsx';
 import { useReviewStrings } from './strings.ts';
 import { useAddToNotebook } from './use-add-to-notebook.tsx';
 import { useReviewState } from './use-review-state.ts';
@@ -26,10 +38,14 @@ export function MistakeReview({ capture, drafts }: { capture: CaptureView; draft
   const common = useCommonStrings();
   const captureText = useCaptureStrings();
   const navigator = useNavigator();
-  const { questions, captures } = useData();
+  const { questions, captures, media } = useData();
   const remove = useDeleteCapture(capture);
   const [state, update] = useReviewState(capture.id);
-  const reviewed = reviewOf(state, drafts);
+  const [joining, setJoining] = useState<{ draftId: string; role: PieceRole } | null>(null);
+  const saved = useQuestions().filter(({ captureId }) => captureId === capture.id);
+  const reviewed = withoutJoined(reviewOf(state, drafts), saved);
+  const paper = usePaper(capture.boxedPaperId ?? '');
+  const source = state.source ?? (paper?.title || drafts[0]?.extras.source || '');
   const { questionIds, add, offer } = useAddToNotebook(
     capture.id,
     reviewed.map(({ draft }) => draft.id),
@@ -56,14 +72,24 @@ export function MistakeReview({ capture, drafts }: { capture: CaptureView; draft
     update((before) => withChange(before, drafts, draft, what)).catch(console.warn);
   }
 
+  async function changeSource(changed: string): Promise<void> {
+    await update((before) => ({ ...before, source: changed }));
+    const heirs = saved.filter((question) => question.source === source).map(({ id }) => id);
+    await questions.editEach(heirs, () => ({ source: changed }));
+  }
+
   async function save(): Promise<void> {
-    const candidates = unsaved.map(({ draft, edit }) => ({
-      ...draft.content,
-      ...edit,
-      id: draft.id,
-      edit,
-      save: () => questions.saveDraft(capture.id, draft, edit),
-    }));
+    const candidates = unsaved.map((choice) => {
+      const { draft } = choice;
+      const edit = { ...editOf(choice, drafts), source };
+      return {
+        ...draft.content,
+        ...edit,
+        id: draft.id,
+        edit,
+        save: () => questions.saveDraft(capture.id, draft, edit),
+      };
+    });
     if (!(await add(candidates))) return;
     if (navigator.isFocused()) leave();
     await captures.markReviewed(capture.id);
@@ -75,7 +101,9 @@ export function MistakeReview({ capture, drafts }: { capture: CaptureView; draft
     else navigator.goBack();
   }
 
-  function boxAgain(): void {
+  async function boxAgain(): Promise<void> {
+    // Joined pieces outlive this capture, whose files the server then deletes.
+    await Promise.all(mediaKeysOf(choices.map(({ edit }) => edit)).map((key) => media.uri(key)));
     const wanted = choices.filter((choice) => !choice.questionId && (choice.chosen || isEdited(choice)));
     const pages = capture.pages.map(({ id, pageKey, size }) => ({
       pageKey,
@@ -101,6 +129,7 @@ export function MistakeReview({ capture, drafts }: { capture: CaptureView; draft
     >
       <CaptureStatus capture={capture} />
       {capture.tutorPending && <Banner icon={Sparkles} tone="accent" message={t('tutorPending')} />}
+      <SourceRow source={source} onChange={changeSource} />
       {proposedPages.length > 0 && (
         <Text variant="small" tone="muted">
           {t(drafts.some(({ preselected }) => preselected) ? 'chooseCrossed' : 'choose')}
@@ -131,16 +160,28 @@ export function MistakeReview({ capture, drafts }: { capture: CaptureView; draft
         ) : (
           <DraftCard
             key={draft.id}
+            captureId={capture.id}
             review={choice}
+            drafts={drafts}
             title={choices.length > 1 || !choice.chosen ? title : null}
             onChange={(what) => change(draft, what)}
-            onTouchUp={() => navigator.navigate('TouchUp', { captureId: capture.id, draftId: draft.id })}
+            onJoin={(role) => setJoining({ draftId: draft.id, role })}
           />
         );
       })}
       {others.length > 0 && <OtherChoices choices={others} onToggle={toggle} />}
       {capture.status === 'done' && (
         <Button kind="secondary" icon={SquareDashed} label={t('boxAgain')} onPress={boxAgain} />
+      )}
+      {joining && (
+        <JoinDrafts
+          {...joining}
+          captureId={capture.id}
+          unsaved={choices.filter(({ questionId }) => !questionId)}
+          drafts={drafts}
+          onEdit={(draft, edit) => change(draft, { edit })}
+          onClose={() => setJoining(null)}
+        />
       )}
       {offer}
     </Screen>

@@ -55,7 +55,7 @@ export function useAddToNotebook(captureId: string, ids: readonly string[]): Add
       correct: false,
       typedAnswer,
     });
-    await questions.edit(question.id, carriedOver(edit, question.note));
+    await questions.editEach([question.id], (stored) => carriedOver(edit, stored));
     await update((before) => ({ ...before, repeats: { ...before.repeats, [id]: question.id } }));
   }
 

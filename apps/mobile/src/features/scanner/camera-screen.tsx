@@ -33,6 +33,8 @@ interface CameraScreenProps {
   onPhotos(uris: string[], source: PhotoSource): Promise<void>;
   /** In the header, before the torch. */
   badge?: ReactNode;
+  /** Beside the album. */
+  leading?: ReactNode;
   /** Beside the shutter, across from the album. */
   trailing?: ReactNode;
   /** Between the viewfinder and the shutter. */
@@ -40,7 +42,15 @@ interface CameraScreenProps {
 }
 
 /** A viewfinder with its torch, shutter and album. The album works whatever becomes of the camera. */
-export function CameraScreen({ title, room, onPhotos, badge, trailing, children }: CameraScreenProps): ReactElement {
+export function CameraScreen({
+  title,
+  room,
+  onPhotos,
+  badge,
+  leading,
+  trailing,
+  children,
+}: CameraScreenProps): ReactElement {
   const t = useStrings();
   const styles = useStyles();
   const colors = useColors();
@@ -73,8 +83,9 @@ export function CameraScreen({ title, room, onPhotos, badge, trailing, children 
       <Column style={styles.controls}>
         {children}
         <Row>
-          <Row grow style={layout.centre}>
+          <Row grow gap="xs" style={layout.centre}>
             <Tool icon={Images} label={t('album')} disabled={room <= 0} onPress={() => obtain('album')} />
+            {leading}
           </Row>
           <Touchable
             aria-label={t('shutter')}

@@ -17,10 +17,11 @@ import {
   useDiscardGuard,
 } from '../../ui/index.ts';
 import { CameraScreen } from './camera-screen.tsx';
+import { PdfTool } from './pdf-tool.tsx';
 import { useStrings } from './strings.ts';
 import type { Scan } from './use-scan.ts';
 
-export function CameraStep({ scan }: { scan: Scan }): ReactElement {
+export function CameraStep({ scan, onPdf }: { scan: Scan; onPdf(uri: string): void }): ReactElement {
   const t = useStrings();
   const common = useCommonStrings();
   const problem = useProblemStrings();
@@ -41,6 +42,7 @@ export function CameraStep({ scan }: { scan: Scan }): ReactElement {
           </Text>
         )
       }
+      leading={<PdfTool disabled={room <= 0} onPicked={onPdf} />}
       trailing={shots.length > 0 && <NextButton scan={scan} />}
     >
       <Text variant="small" tone={warning ? 'notice' : 'muted'} centred maxFontSizeMultiplier={1.2}>

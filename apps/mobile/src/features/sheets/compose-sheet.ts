@@ -1,32 +1,20 @@
-import type { Language, Question, Subject } from '@notebook/domain';
-import { bodyOf, similarQuestions } from '@notebook/marking';
-import { MediaUnavailableError } from '../../data/services/errors.ts';
-import type { MediaService } from '../../data/services/index.ts';
-import { blankOf } from '../../pictures/source.ts';
-import { pictureSvg } from '../../pictures/svg.ts';
+import { compareText, type Language, type Piece, type Question, SUBJECTS, type Subject } from '@notebook/domain';
 import { a4Html, inBatches } from '../../printing/a4.ts';
 import type { Document } from '../../printing/print.ts';
-import { typesetHtml } from '../../typeset/html.ts';
-import { type Answer, answerOf } from '../question/answer.ts';
-import { type Face, faceOf, textSuffices } from '../question/face.ts';
-import { optionsIn } from '../redo/answer-keys.ts';
+import { type AnswerWords, answerPages } from './answer-pages.ts';
+import { type Item, itemsOf, partOfPiece, type Setting } from './items.ts';
 import type { SheetOptions } from './options.ts';
-import { type Block, BODY_MM, FONT_MM, fitText, paginate, printedSizeMm } from './page-layout.ts';
-import { type Content, heading, numbered, type Page, pageHtml, SHEET_CSS, stacked } from './sheet-html.ts';
+import { type Block, type Content, columnMm, inRows, keptTogether, paginate, stacked } from './page-layout.ts';
+import type { Media, Part } from './parts.ts';
+import { caption, heading, numbered, type Page, pageHtml, SHEET_CSS, sideBySide } from './sheet-html.ts';
 
-const WORKING_SPACE_MM = { small: 10, medium: 26, large: 52 } as const;
-const SPACE_BY_DIFFICULTY = { 1: 0.75, 2: 1, 3: 1.5 } as const;
-const SPACE_IN_PLACE = 0.3;
-const CALCULATING: readonly Subject[] = ['math', 'physics', 'chemistry', 'other'];
-const ANSWER_FONT_MM = 3.4;
-
-export interface SheetWords {
+export interface SheetWords extends AnswerWords {
   fields: readonly string[];
   answers: string;
-  noAnswer: string;
-  fromModel: string;
   subject(subject: Subject): string;
   page(page: number, pages: number): string;
+  /** Over the passage or figure that these questions share. */
+  shared(first: number, last: number): string;
 }
 
 export interface SheetOrder {
@@ -39,125 +27,107 @@ export interface SheetOrder {
   words: SheetWords;
 }
 
-type Media = Pick<MediaService, 'uri' | 'dataUri'>;
-
-interface Item {
-  label: string;
-  block: Block;
-  answer: Answer;
+export interface ComposedSheet {
+  /** For the printer. */
+  documents: Document[];
+  /** In the order of their numbers. */
+  questionIds: string[];
 }
 
-async function textContent(text: string): Promise<Content> {
-  const typeset = await typesetHtml(text);
-  const { fontMm, heightMm } = fitText(typeset, FONT_MM);
-  return { heightMm, html: async () => `<div style="font-size:${fontMm}mm">${typeset.html}</div>` };
+interface Entry {
+  question: Question;
+  items: Item[];
 }
 
-/** A choice, or a word to fill in, is answered in place. */
-function spaceFor({ text, subject, difficulty }: Question, { workingSpace }: SheetOptions): number {
-  const fillsIn = /_{2}|[(（]\s+[)）]/.test(text) && !CALCULATING.includes(subject);
-  const share = fillsIn || optionsIn(text).length > 0 ? SPACE_IN_PLACE : SPACE_BY_DIFFICULTY[difficulty];
-  return share * WORKING_SPACE_MM[workingSpace];
+/** Questions of one subject, under the pieces that they share; or all those that share none. */
+interface Group {
+  shared: Map<string, Piece>;
+  entries: Entry[];
 }
 
-function imageContent(question: Question, media: Media): Content {
-  const { width, height } = printedSizeMm(question);
-  return {
-    heightMm: height,
-    html: async () =>
-      `<div style="width:${width}mm;height:${height}mm">${await pictureSvg(media, blankOf(question))}</div>`,
-  };
+/** A passage is the same one also when it was scanned twice. */
+function identityOf({ role, text, originalImageKey }: Piece): string {
+  return (role === 'passage' && text) || originalImageKey;
 }
 
-/** Offline, a question whose image has not reached this phone is typeset, if its text is all of it. */
-async function printableFace(question: Question, wanted: Face, media: Media): Promise<Face> {
-  if (faceOf(question, wanted) === 'text') return 'text';
-  try {
-    await media.uri(blankOf(question).key);
-    return 'image';
-  } catch (error) {
-    if (error instanceof MediaUnavailableError && textSuffices(question)) return 'text';
-    throw error;
+async function groupsOf(questions: readonly Question[], seed: number, setting: Setting): Promise<Group[]> {
+  const identities = questions.flatMap(({ pieces }) => pieces.map(identityOf));
+  const isShared = (piece: Piece): boolean =>
+    piece.role === 'passage' ||
+    (piece.role === 'figure' && identities.indexOf(identityOf(piece)) < identities.lastIndexOf(identityOf(piece)));
+
+  const loose: Group = { shared: new Map(), entries: [] };
+  const groups = [loose];
+  for (const [at, question] of [...questions].sort((a, b) => compareText(a.createdAt, b.createdAt)).entries()) {
+    const shared = question.pieces.filter(isShared);
+    const isHome = (group: Group): boolean => shared.some((piece) => group.shared.has(identityOf(piece)));
+    const group: Group = shared.length > 0 ? (groups.find(isHome) ?? { shared: new Map(), entries: [] }) : loose;
+    if (!groups.includes(group)) groups.push(group);
+    for (const piece of shared) group.shared.set(identityOf(piece), piece);
+    const own = question.pieces.filter((piece) => !isShared(piece));
+    group.entries.push({ question, items: await itemsOf(question, own, seed + at, setting) });
   }
+  // Short ones first, so that they fill rows; then from easy to hard, as a teacher sets a paper.
+  loose.entries.sort(
+    (a, b) => b.items[0]!.columns - a.items[0]!.columns || a.question.difficulty - b.question.difficulty,
+  );
+  return groups.filter(({ entries }) => entries.length > 0);
 }
 
-/** Question 3's similar ones are 3a and 3b, so the sheet's numbers are those that the app ticks. */
-async function itemsOf({ questions, options, language, seed, words }: SheetOrder, media: Media): Promise<Item[]> {
-  const mixed = new Set(questions.map(({ subject }) => subject)).size > 1;
-  const faces = await Promise.all(questions.map((question) => printableFace(question, options.face, media)));
-  const items: Item[] = [];
-  for (const [at, question] of questions.entries()) {
-    const { text, subject } = question;
-    const label = String(at + 1);
-    const spaceMm = spaceFor(question, options);
-    const asked =
-      faces[at] === 'image'
-        ? numbered(label, 'pictured', imageContent(question, media))
-        : numbered(label, 'typeset', await textContent(bodyOf(text)));
-    const opening = mixed && subject !== questions[at - 1]?.subject ? [heading(words.subject(subject))] : [];
-    items.push({ label, block: { ...stacked([...opening, asked]), spaceMm }, answer: answerOf(question, language) });
+function setParts(parts: readonly Part[], label: string, columns: number): Content[] {
+  return parts.map((part, at) => numbered(at === 0 ? label : '', part.kind, part.setIn(columnMm(columns))));
+}
 
-    const similar =
-      options.similar > 0 ? similarQuestions(text, { count: options.similar, seed: seed + at, language }) : [];
-    for (const [order, { question: fresh, answer, explanation }] of similar.entries()) {
-      const sublabel = `${label}${'ab'[order]}`;
-      items.push({
-        label: sublabel,
-        block: { ...numbered(sublabel, 'typeset', await textContent(fresh)), spaceMm },
-        answer: { correctAnswer: answer, explanation, answerSource: 'calculation' },
-      });
+/** The `opening` stays with the first row. */
+function blocksOf(opening: readonly Content[], items: readonly (Item & { label: string })[]): Block[] {
+  return inRows(items).flatMap(({ columns, items: row }, at) => {
+    const cells = row.map(({ parts, label }) => setParts(parts, label, columns));
+    const contents = columns === 1 ? cells.flat() : [sideBySide(cells.map(stacked), columns)];
+    return keptTogether([...(at === 0 ? opening : []), ...contents], Math.max(...row.map(({ spaceMm }) => spaceMm)));
+  });
+}
+
+/** The questions by subject, and then the answers on a page of their own. */
+export async function composeSheet(order: SheetOrder, media: Media): Promise<ComposedSheet> {
+  const { title, questions, options, language, seed, words } = order;
+  const setting = { options, language, media };
+  const subjects = SUBJECTS.filter((subject) => questions.some((question) => question.subject === subject));
+  const questionIds: string[] = [];
+  const labelled: (Item & { label: string })[] = [];
+  const blocks: Block[] = [];
+  for (const subject of subjects) {
+    const ofSubject = questions.filter((question) => question.subject === subject);
+    for (const [at, { shared, entries }] of (await groupsOf(ofSubject, seed + questionIds.length, setting)).entries()) {
+      const first = questionIds.length + 1;
+      questionIds.push(...entries.map(({ question }) => question.id));
+      // Question 3's similar ones are 3a and 3b, so the sheet's numbers are those that the app ticks.
+      const items = entries.flatMap((entry, place) =>
+        entry.items.map((item, nth) => ({ ...item, label: `${first + place}${['', 'a', 'b'][nth]}` })),
+      );
+      const sharedParts = await Promise.all([...shared.values()].map((piece) => partOfPiece(piece, setting)));
+      const opening = [
+        ...(at === 0 && subjects.length > 1 ? [heading(words.subject(subject))] : []),
+        ...(shared.size > 0 ? [caption(words.shared(first, questionIds.length))] : []),
+        ...setParts(sharedParts, '', 1),
+      ];
+      labelled.push(...items);
+      blocks.push(...blocksOf(opening, items));
     }
   }
-  return items;
-}
 
-/** A semicolon parts two steps, unless the first ends a sentence or the second carries on its sum. */
-function onOneLine(steps: string): string {
-  return steps.replace(/([^\s。.：:])\s*\n\s*(?=[^\s=])/g, '$1;  ').replace(/\s*\n\s*/g, ' ');
-}
-
-async function answerContent({ label, answer }: Item, words: SheetWords, explained: boolean): Promise<Content> {
-  const remarks = [
-    !answer.correctAnswer && words.noAnswer,
-    answer.answerSource === 'tutor' && `(${words.fromModel})`,
-    explained && onOneLine(answer.explanation),
-  ];
-  const aside = remarks.filter(Boolean).join('  ');
-  const [main, rest, whole] = await Promise.all([
-    typesetHtml(answer.correctAnswer, true),
-    typesetHtml(aside, true),
-    typesetHtml(`${answer.correctAnswer}　　${aside}`, true),
-  ]);
-  const { fontMm, heightMm } = fitText(whole, ANSWER_FONT_MM);
-  const html = `<div style="font-size:${fontMm}mm"><strong>${main.html}</strong> <small>${rest.html}</small></div>`;
-  return numbered(label, 'answer', { heightMm, html: async () => html });
-}
-
-/** The answers are one page to tear off, so the working is printed only when it fits there too. */
-async function answerBlocks(items: readonly Item[], words: SheetWords): Promise<Block[]> {
-  const set = (explained: boolean): Promise<Content[]> =>
-    Promise.all(items.map((item) => answerContent(item, words, explained)));
-  const explained = await set(true);
-  const answers = stacked(explained).heightMm <= BODY_MM ? explained : await set(false);
-  return answers.map((content) => ({ ...content, spaceMm: 0 }));
-}
-
-/** The sheet as documents for the printer: its questions, then its answers on a page of their own. */
-export async function composeSheet(order: SheetOrder, media: Media): Promise<Document[]> {
-  const { title, words } = order;
-  const items = await itemsOf(order, media);
-  const asking = paginate(items.map(({ block }) => block));
-  const answering = paginate(await answerBlocks(items, words));
+  const asking = paginate(blocks);
+  const answering = options.answers ? await answerPages(labelled, words, media) : [];
   const pages: Page[] = [
-    ...asking.map((blocks, at) => ({
+    ...asking.map((onPage, at) => ({
       title,
       fields: at === 0 ? words.fields : [],
-      blocks,
+      blocks: onPage,
       foot: words.page(at + 1, asking.length),
     })),
-    ...answering.map((blocks) => ({ title: words.answers, fields: [], blocks, foot: title })),
+    ...answering.map((block) => ({ title: words.answers, fields: [], blocks: [block], foot: title })),
   ];
-  return inBatches(pages).map(
+  const documents = inBatches(pages).map(
     (batch) => async () => a4Html((await Promise.all(batch.map(pageHtml))).join(''), SHEET_CSS),
   );
+  return { documents, questionIds };
 }

@@ -56,8 +56,8 @@ export function NewSheetScreen({ route }: ScreenProps<'NewSheet'>): ReactElement
   const tooMany = chosen.length > MAX_SHEET_QUESTIONS;
 
   const [lastOptions, keepOptions] = useLocalState<SheetOptions>('sheet-options.1');
-  const [options, setOptions] = useState(lastOptions ?? DEFAULT_OPTIONS);
-  const usualTitle = t('usualTitle', { day: today });
+  const [options, setOptions] = useState({ ...DEFAULT_OPTIONS, ...lastOptions });
+  const usualTitle = route.params?.title?.slice(0, MAX.titleLength) || t('usualTitle', { day: today });
   const [title, setTitle] = useState(usualTitle);
   const [progress, setProgress] = useState<{ done: number; total: number } | null>(null);
   const release = useDiscardGuard(title !== usualTitle);
@@ -155,6 +155,13 @@ function OptionsForm({ options, onChange }: OptionsFormProps): ReactElement {
         labelOf={(count) => t(count ? 'similarEach' : 'noSimilar', { count })}
         value={options.similar}
         onChange={(similar) => onChange({ similar })}
+      />
+      <Choice
+        label={t('key')}
+        options={[true, false]}
+        labelOf={(answers) => t(`key.${answers}`)}
+        value={options.answers}
+        onChange={(answers) => onChange({ answers })}
       />
     </>
   );

@@ -1,4 +1,3 @@
-import { compareText, type Question, SUBJECTS } from '@notebook/domain';
 import type { Face } from '../question/face.ts';
 
 export const MAX_SHEET_QUESTIONS = 100;
@@ -12,18 +11,8 @@ export interface SheetOptions {
   workingSpace: (typeof WORKING_SPACES)[number];
   /** How many follow each question that has any. */
   similar: (typeof SIMILAR_COUNTS)[number];
+  /** Whether the key follows the questions. */
+  answers: boolean;
 }
 
-export const DEFAULT_OPTIONS: SheetOptions = { face: 'image', workingSpace: 'medium', similar: 0 };
-
-/** By subject, and within one from easy to hard, as a teacher sets a paper. */
-export function inSheetOrder<Item extends Pick<Question, 'subject' | 'difficulty' | 'createdAt'>>(
-  questions: readonly Item[],
-): Item[] {
-  return [...questions].sort(
-    (a, b) =>
-      SUBJECTS.indexOf(a.subject) - SUBJECTS.indexOf(b.subject) ||
-      a.difficulty - b.difficulty ||
-      compareText(a.createdAt, b.createdAt),
-  );
-}
+export const DEFAULT_OPTIONS: SheetOptions = { face: 'image', workingSpace: 'medium', similar: 0, answers: true };

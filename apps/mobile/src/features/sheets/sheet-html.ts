@@ -1,38 +1,44 @@
 import { escapeUTF8 } from 'entities';
-import { type Block, BODY_MM, COLUMN_MM, FONT_MM, LINE_EM, PAGE_MM } from './page-layout.ts';
+import { type Block, BODY_MM, type Content, FONT_MM, LINE_EM, PAGE_MM } from './page-layout.ts';
 
 const SANS = "'Helvetica Neue', Roboto, 'PingFang SC', 'Noto Sans CJK SC', sans-serif";
+const NUMBER_MM = 6;
+/** A picture has a margin of its own. */
+const GAP_MM = { typeset: PAGE_MM.gap, pictured: 1, answer: 1 } as const;
 
 export const SHEET_CSS = `
 body { font: ${FONT_MM}mm/${LINE_EM} 'Times New Roman', 'Songti SC', 'Noto Serif CJK SC', serif; -webkit-text-size-adjust: none; }
 .sheet { padding: ${PAGE_MM.margin}mm; }
-header, footer, h2, .number { font-family: ${SANS}; }
+header, footer, h2, h3, .number { font-family: ${SANS}; }
 header { display: flex; align-items: baseline; height: ${PAGE_MM.head - 5}mm; margin-bottom: 5mm; border-bottom: 0.4mm solid; white-space: nowrap; }
 h1 { flex: 1; margin: 0; font-size: 5.2mm; overflow: hidden; text-overflow: ellipsis; }
 header span { margin-left: 4mm; font-size: 3.2mm; }
 header span::after { content: ''; display: inline-block; width: 18mm; margin-left: 1mm; border-bottom: 0.2mm solid; }
 main { height: ${BODY_MM}mm; display: flex; flex-direction: column; }
 h2 { flex: none; height: ${PAGE_MM.heading}mm; margin: 0; font-size: 4.2mm; }
+h3 { flex: none; height: ${PAGE_MM.caption}mm; margin: 0; font-size: 3.1mm; }
 article { flex: none; display: flex; align-items: baseline; padding-bottom: ${PAGE_MM.gap}mm; }
-article.pictured { align-items: flex-start; }
-article.answer { padding-bottom: ${PAGE_MM.gap / 4}mm; }
+article.pictured { align-items: flex-start; padding-bottom: ${GAP_MM.pictured}mm; }
+article.answer { padding-bottom: ${GAP_MM.answer}mm; }
 .number { flex: none; width: ${PAGE_MM.gutter}mm; font-size: 3.1mm; }
 .number b { display: inline-block; min-width: 5.6mm; padding: 0 0.6mm; border: 0.25mm solid; border-radius: 3mm; line-height: 5.1mm; text-align: center; }
 .pictured .number { padding-top: 1mm; }
-.content { width: ${COLUMN_MM}mm; white-space: pre-wrap; overflow-wrap: break-word; }
-.pictured svg { display: block; }
+.content { flex: 1; min-width: 0; white-space: pre-wrap; overflow-wrap: break-word; }
+figure { margin: 0; }
+figure svg { display: block; }
+.row { flex: none; display: flex; align-items: flex-start; }
+.row > div { flex: 1; min-width: 0; }
+.row > div + div { margin-left: ${PAGE_MM.alley}mm; }
 strong:not(:empty) { margin-right: 1em; }
 small { font-size: 0.94em; color: #444; }
 footer { height: ${PAGE_MM.foot}mm; padding-top: 2mm; font-size: 2.8mm; color: #444; text-align: center; }`;
 
-export type Content = Omit<Block, 'spaceMm'>;
-
-/** Its number is ringed, so it cannot be taken for the number that a scanned question had on its own paper. */
-export function numbered(label: string, kind: 'pictured' | 'typeset' | 'answer', content: Content): Content {
+/** Its number is ringed, so it cannot be taken for one that a scanned question had. Without a label, it is indented. */
+export function numbered(label: string, kind: keyof typeof GAP_MM, content: Content): Content {
+  const number = `<div class="number">${label && `<b>${label}</b>`}</div>`;
   return {
-    html: async () =>
-      `<article class="${kind}"><div class="number"><b>${label}</b></div><div class="content">${await content.html()}</div></article>`,
-    heightMm: Math.max(content.heightMm, FONT_MM * LINE_EM) + PAGE_MM.gap / (kind === 'answer' ? 4 : 1),
+    html: async () => `<article class="${kind}">${number}<div class="content">${await content.html()}</div></article>`,
+    heightMm: Math.max(content.heightMm, NUMBER_MM) + GAP_MM[kind],
   };
 }
 
@@ -40,10 +46,16 @@ export function heading(text: string): Content {
   return { html: async () => `<h2>${escapeUTF8(text)}</h2>`, heightMm: PAGE_MM.heading };
 }
 
-export function stacked(parts: readonly Content[]): Content {
+export function caption(text: string): Content {
+  return { html: async () => `<h3>${escapeUTF8(text)}</h3>`, heightMm: PAGE_MM.caption };
+}
+
+export function sideBySide(cells: readonly Content[], columns: number): Content {
+  const cellHtml = async (_: unknown, at: number): Promise<string> => `<div>${(await cells[at]?.html()) ?? ''}</div>`;
   return {
-    html: async () => (await Promise.all(parts.map(({ html }) => html()))).join(''),
-    heightMm: parts.reduce((sum, { heightMm }) => sum + heightMm, 0),
+    html: async () =>
+      `<div class="row">${(await Promise.all(Array.from({ length: columns }, cellHtml))).join('')}</div>`,
+    heightMm: Math.max(...cells.map(({ heightMm }) => heightMm)),
   };
 }
 

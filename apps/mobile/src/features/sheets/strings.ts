@@ -50,6 +50,11 @@ export const useSheetStrings = defineStrings('sheets', {
     'print.score': 'Score',
     'print.answers': 'Answers',
     'print.page': 'Page {{page}} of {{pages}}',
+    'print.shared': 'Questions {{first}}–{{last}}',
+    'print.fromMarker': 'as read from the marker’s correction',
+    key: 'Answer key',
+    'key.true': 'On its own page',
+    'key.false': 'Leave out',
   },
   zh: {
     title: '练习卷',
@@ -96,5 +101,10 @@ export const useSheetStrings = defineStrings('sheets', {
     'print.score': '得分',
     'print.answers': '参考答案',
     'print.page': '第 {{page}} 页，共 {{pages}} 页',
+    'print.shared': '第 {{first}}–{{last}} 题',
+    'print.fromMarker': '识别自批改，请核对',
+    key: '参考答案',
+    'key.true': '单独附一页',
+    'key.false': '不打印',
   },
 });

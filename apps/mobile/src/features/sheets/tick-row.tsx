@@ -20,6 +20,7 @@ import {
 } from '../../ui/index.ts';
 import { answerOf } from '../question/answer.ts';
 import { AnswerSourceTag } from '../question/answer-source.tsx';
+import { WorkedAnswer } from '../question/question-picture.tsx';
 import { Stem } from '../question/stem.tsx';
 import { useSheetStrings } from './strings.ts';
 
@@ -78,7 +79,9 @@ function CorrectAnswer({ questionId }: { questionId: string }): ReactElement | n
   const language = useLanguage();
   const question = useQuestion(questionId);
   const answer = useMemo(() => question && answerOf(question, language), [question, language]);
-  if (!answer) return null;
+  if (!question || !answer) return null;
+  if (!answer.correctAnswer && question.answerPictures.length > 0)
+    return <WorkedAnswer pictures={question.answerPictures} />;
   return (
     <View>
       <MathText variant="small" strong tone={answer.correctAnswer ? 'right' : 'muted'}>

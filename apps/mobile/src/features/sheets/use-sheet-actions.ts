@@ -3,7 +3,7 @@ import { useCommonStrings, useLanguage } from '../../i18n/index.ts';
 import { usePrinter } from '../../printing/index.ts';
 import { useQuestionStrings } from '../question/strings.ts';
 import { composeSheet, type SheetWords } from './compose-sheet.ts';
-import { inSheetOrder, type SheetOptions } from './options.ts';
+import type { SheetOptions } from './options.ts';
 import { useSheetStrings } from './strings.ts';
 
 interface SheetActions {
@@ -23,15 +23,18 @@ export function useSheetActions(): SheetActions {
     answers: t('print.answers'),
     noAnswer: t('noAnswer'),
     fromModel: questionText('fromModel'),
+    fromMarker: t('print.fromMarker'),
+    shared: (first, last) => (first === last ? t('question', { number: first }) : t('print.shared', { first, last })),
     subject: (subject) => common(`subject.${subject}`),
     page: (page, pages) => t('print.page', { page, pages }),
   };
   return {
-    async make(title, questionIds, options, onProgress) {
-      const questions = inSheetOrder(await data.questions.get(questionIds));
+    async make(title, ids, options, onProgress) {
+      const questions = await data.questions.get(ids);
       const order = { title, questions, options, language, words, seed: data.clock.nowMs() };
-      const pdfUri = await printer.print(await composeSheet(order, data.media), onProgress);
-      return data.sheets.create({ id: newId(), title, questionIds: questions.map(({ id }) => id), options, pdfUri });
+      const { documents, questionIds } = await composeSheet(order, data.media);
+      const pdfUri = await printer.print(documents, onProgress);
+      return data.sheets.create({ id: newId(), title, questionIds, options, pdfUri });
     },
     share: async ({ pdfKey, title }) => printer.share(await data.media.uri(pdfKey), title),
   };

@@ -64,7 +64,7 @@ function OnDraft({ captureId, draftId }: { captureId: string; draftId: string })
   );
 }
 
-function Absent({ loading }: { loading: boolean }): ReactElement {
+export function Absent({ loading }: { loading: boolean }): ReactElement {
   const t = useStrings();
   const problem = useProblemStrings();
   return (

@@ -1,10 +1,11 @@
 import { MASTERIES } from '@notebook/domain';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { useCommonStrings } from '../../i18n/index.ts';
 import { useNavigator } from '../../navigation/routes.ts';
 import {
+  Button,
   Card,
   Column,
   Icon,
@@ -20,6 +21,7 @@ import {
 import { useWeakPointStrings } from './strings.ts';
 import { type Tally, unmastered } from './tallies.ts';
 
+const FIRST_BARS = 6;
 const COLUMN_HEIGHT = 2 * space.huge;
 
 interface ChartProps<Key> {
@@ -32,14 +34,28 @@ function largestOf(tallies: readonly Tally<unknown>[]): number {
   return Math.max(1, ...tallies.map(({ total }) => total));
 }
 
-export function BarChart<Key extends string>({ title, tallies, labelOf }: ChartProps<Key>): ReactElement {
+/** With no bars it shows the words in `empty`, or nothing. */
+export function BarChart<Key extends string>(props: ChartProps<Key> & { empty?: string }): ReactElement | null {
+  const { title, tallies, labelOf, empty } = props;
   const styles = useStyles();
   const t = useWeakPointStrings();
+  const [shown, setShown] = useState(FIRST_BARS);
   const largest = largestOf(tallies);
+  if (tallies.length === 0) {
+    return empty ? (
+      <Section title={title}>
+        <Card>
+          <Text variant="small" tone="muted">
+            {empty}
+          </Text>
+        </Card>
+      </Section>
+    ) : null;
+  }
   return (
     <Section title={title}>
       <Card flush role="group" aria-label={title} style={styles.bars}>
-        {tallies.map((tally) => (
+        {tallies.slice(0, shown).map((tally) => (
           <RedoTarget key={tally.key} tally={tally} style={[layout.row, styles.barRow]}>
             <Column grow gap="xs">
               <Row wrap style={styles.words}>
@@ -58,6 +74,13 @@ export function BarChart<Key extends string>({ title, tallies, labelOf }: ChartP
             <Icon glyph={ChevronRight} tone="muted" size={18} />
           </RedoTarget>
         ))}
+        {tallies.length > shown && (
+          <Button
+            kind="quiet"
+            label={t('showAll', { count: tallies.length })}
+            onPress={() => setShown(Number.POSITIVE_INFINITY)}
+          />
+        )}
       </Card>
     </Section>
   );

@@ -19,6 +19,10 @@ export const useWeakPointStrings = defineStrings('weakPoints', {
     startsRedo: 'Starts a redo of these questions',
     spokenColumn: '{{label}}: {{count}} questions, {{mastered}} mastered',
     spokenColumn_one: '{{label}}: 1 question, {{mastered}} mastered',
+    byTag: 'By knowledge point',
+    noTags: 'None yet. Select questions in the Notebook and tap Label to give them some.',
+    bySource: 'By source',
+    showAll: 'Show all {{count}}',
   },
   zh: {
     title: '薄弱点',
@@ -37,5 +41,9 @@ export const useWeakPointStrings = defineStrings('weakPoints', {
     allMastered: '{{total}} 道已掌握',
     startsRedo: '重做这些题',
     spokenColumn: '{{label}} {{count}} 道，已掌握 {{mastered}} 道',
+    byTag: '按知识点',
+    noTags: '还没有知识点。在错题本中多选题目，点“标签”即可添加。',
+    bySource: '按来源',
+    showAll: '查看全部 {{count}} 项',
   },
 });

@@ -32,17 +32,17 @@ export function unmastered({ total, counts }: Tally<unknown>): number {
   return total - counts.mastered;
 }
 
-/** The group with the most left to master comes first. A null key leaves its question out. */
+/** The group with the most left to master comes first. A question counts under each of its keys. */
 export function tallyBy<Item extends Tallied, Key>(
   questions: readonly Item[],
-  keyOf: (question: Item) => Key | null,
+  keysOf: (question: Item) => readonly Key[],
 ): Tally<Key>[] {
   const groups = new Map<Key, Item[]>();
   for (const question of questions) {
-    const key = keyOf(question);
-    if (key === null) continue;
-    if (!groups.has(key)) groups.set(key, []);
-    groups.get(key)!.push(question);
+    for (const key of keysOf(question)) {
+      if (!groups.has(key)) groups.set(key, []);
+      groups.get(key)!.push(question);
+    }
   }
   return [...groups]
     .map(([key, group]) => tally(key, group))
@@ -50,7 +50,7 @@ export function tallyBy<Item extends Tallied, Key>(
 }
 
 export function repeatedSlips(questions: readonly Tallied[]): Tally<string>[] {
-  return tallyBy(questions, ({ slip }) => slip).filter(({ total }) => total > 1);
+  return tallyBy(questions, ({ slip }) => (slip ? [slip] : [])).filter(({ total }) => total > 1);
 }
 
 /** Today, with all that is overdue, and the days after it. A mastered question that falls due is redone too. */

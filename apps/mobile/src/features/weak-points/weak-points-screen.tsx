@@ -6,7 +6,7 @@ import { memo, type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { type QuestionSummary, useQuestions, useToday } from '../../data/index.ts';
 import { useCommonStrings, useLanguage } from '../../i18n/index.ts';
-import { Card, EmptyState, RuledCard, Screen, Section, Text } from '../../ui/index.ts';
+import { EmptyState, RuledCard, Screen, Text } from '../../ui/index.ts';
 import { useStartScan } from '../scanner/use-start-scan.ts';
 import { BarChart, ColumnChart, Legend } from './charts.tsx';
 import { useWeakPointStrings } from './strings.ts';
@@ -42,7 +42,6 @@ const Charts = memo(function Charts({ questions }: { questions: readonly Questio
   const language = useLanguage();
   const today = useToday();
   const { total, counts } = tally(null, questions);
-  const slips = repeatedSlips(questions);
   const dayLabel = (day: Day): string =>
     day === today ? t('today') : `${Number(day.slice(5, 7))}/${Number(day.slice(8))}`;
   return (
@@ -59,26 +58,32 @@ const Charts = memo(function Charts({ questions }: { questions: readonly Questio
         <Legend />
       </RuledCard>
       <BarChart
+        title={t('byTag')}
+        empty={t('noTags')}
+        tallies={tallyBy(questions, ({ tags }) => tags)}
+        labelOf={String}
+      />
+      <BarChart
+        title={t('bySource')}
+        tallies={tallyBy(questions, ({ source }) => (source ? [source] : []))}
+        labelOf={String}
+      />
+      <BarChart
         title={t('bySubject')}
-        tallies={tallyBy(questions, ({ subject }) => subject)}
+        tallies={tallyBy(questions, ({ subject }) => [subject])}
         labelOf={(subject) => common(`subject.${subject}`)}
       />
       <BarChart
         title={t('byErrorType')}
-        tallies={tallyBy(questions, ({ errorType }) => errorType)}
+        tallies={tallyBy(questions, ({ errorType }) => [errorType])}
         labelOf={(errorType) => common(`errorType.${errorType}`)}
       />
-      {slips.length > 0 ? (
-        <BarChart title={t('slips')} tallies={slips} labelOf={(slip) => slipName(slip, language)} />
-      ) : (
-        <Section title={t('slips')}>
-          <Card>
-            <Text variant="small" tone="muted">
-              {t('noSlips')}
-            </Text>
-          </Card>
-        </Section>
-      )}
+      <BarChart
+        title={t('slips')}
+        empty={t('noSlips')}
+        tallies={repeatedSlips(questions)}
+        labelOf={(slip) => slipName(slip, language)}
+      />
       <ColumnChart title={t('overTime')} tallies={masteryOverTime(questions, today)} labelOf={dayLabel} />
       <ColumnChart title={t('comingUp')} tallies={comingUp(questions, today)} labelOf={dayLabel} />
     </>

@@ -1,0 +1,60 @@
+import {
+  changePieces,
+  type Draft,
+  MAX,
+  NO_EXTRAS,
+  type Piece,
+  pieceSchema,
+  type Question,
+  type QuestionEdit,
+  questionImagesSchema,
+  textWith,
+  WHOLE_BOX,
+} from '@notebook/domain';
+
+const NEIGHBOURS_EACH_WAY = 6;
+
+/** The nearest first, and the next before the last: that is where the rest of a question lies. */
+export function neighboursOf<Item>(items: readonly Item[], at: number): Item[] {
+  const pairs = Array.from({ length: NEIGHBOURS_EACH_WAY }, (_, far) => [items[at + far + 1], items[at - far - 1]]);
+  return pairs.flat().filter((item) => item !== undefined);
+}
+
+/** A draft or question without its own pieces, ready to be joined to another. */
+export function asPiece(whole: Omit<Piece, 'role'> & Pick<Question, 'pieces'>): Piece {
+  return pieceSchema.parse({ ...whole, role: 'continuation', text: textWith(whole, []) });
+}
+
+/** Two saved questions as one. What was typed on either is kept. */
+export function joinedWith(question: Question, other: Question, piece: Piece): QuestionEdit {
+  const both = (field: 'myAnswer' | 'correctAnswer' | 'explanation' | 'note', maxLength: number): QuestionEdit => {
+    const isTyped = field === 'note' || field === 'myAnswer' || other.editedFields.includes(field);
+    if (!isTyped || question[field].includes(other[field])) return {};
+    return { [field]: `${question[field]}\n${other[field]}`.trim().slice(0, maxLength) };
+  };
+  return {
+    ...changePieces(question, [...question.pieces, piece, ...other.pieces]),
+    ...both('myAnswer', MAX.answerLength),
+    ...both('correctAnswer', MAX.answerLength),
+    ...both('explanation', MAX.textLength),
+    ...both('note', MAX.textLength),
+    answerPictures: [...question.answerPictures, ...other.answerPictures].slice(0, MAX.pieces),
+    source: question.source || other.source,
+    tags: [...new Set([...question.tags, ...other.tags])].slice(0, MAX.tags),
+  };
+}
+
+/** A piece that was joined wrongly, to be saved as a question of its own. */
+export function draftOfPiece(piece: Piece, { subject, difficulty, source }: Question): Draft {
+  const unanswered = { myAnswer: '', correctAnswer: '', explanation: '', answerSource: 'none', slip: null } as const;
+  return {
+    id: piece.id,
+    pageId: piece.id,
+    box: WHOLE_BOX,
+    preselected: true,
+    revision: piece.blankImageKey ? 1 : 0,
+    content: { subject, difficulty, errorType: 'unknown', text: piece.text, ...unanswered },
+    images: questionImagesSchema.parse(piece),
+    extras: { ...NO_EXTRAS, source },
+  };
+}

@@ -1,0 +1,37 @@
+import { type Draft, type Language, type Question, type QuestionEdit, textWith, withReadings } from '@notebook/domain';
+import type { QuestionSummary, ReviewedDraft } from '../../data/index.ts';
+import { withUnsavedEdit } from '../question/answer.ts';
+
+type Edited = Pick<ReviewedDraft, 'draft' | 'edit'>;
+
+/** A draft with its edit. */
+export type Shown = Draft['content'] &
+  Draft['images'] &
+  Draft['extras'] &
+  Pick<Question, 'note' | 'strokes' | 'answerPictures'>;
+
+/** The edit to save. Drafts that were joined before they were read bring their blanks and their words now. */
+export function editOf({ draft, edit }: Edited, drafts: readonly Draft[]): QuestionEdit {
+  if (!edit.pieces) return edit;
+  const pieces = withReadings(edit.pieces, drafts);
+  const read = { text: draft.content.text, pieces: draft.extras.pieces };
+  const text = textWith(edit.text === undefined ? read : { text: edit.text, pieces: edit.pieces }, pieces);
+  return { ...edit, pieces, ...(text !== read.text && { text }) };
+}
+
+export function shownOf(edited: Edited, drafts: readonly Draft[], language: Language): Shown {
+  const { content, images, extras } = edited.draft;
+  return withUnsavedEdit({ ...content, ...images, ...extras }, editOf(edited, drafts), language);
+}
+
+/** A draft that is a piece of another, or of a saved question, is no question of its own until it is split off. */
+export function withoutJoined(
+  reviewed: ReviewedDraft[],
+  saved: readonly Pick<QuestionSummary, 'pieceIds'>[],
+): ReviewedDraft[] {
+  const joined = new Set([
+    ...reviewed.flatMap(({ edit }) => edit.pieces ?? []).map(({ id }) => id),
+    ...saved.flatMap(({ pieceIds }) => pieceIds),
+  ]);
+  return reviewed.filter(({ draft }) => !joined.has(draft.id));
+}

@@ -1,0 +1,104 @@
+import type { AnswerPicture, Language, Piece, Question, Subject } from '@notebook/domain';
+import { bodyOf, similarQuestions } from '@notebook/marking';
+import { MediaUnavailableError } from '../../data/services/errors.ts';
+import { blankOf } from '../../pictures/source.ts';
+import { type Answer, answerOf } from '../question/answer.ts';
+import { optionsIn } from '../question/choices.ts';
+import { type Face, faceOf, textSuffices } from '../question/face.ts';
+import type { SheetOptions } from './options.ts';
+import { columnMm } from './page-layout.ts';
+import { type Media, type Part, picturePart, textPart } from './parts.ts';
+
+const COLUMN_COUNTS = [4, 3, 2];
+const WORKING_SPACE_MM = { small: 10, medium: 26, large: 52 } as const;
+/** Under a short sum. The largest holds column working. */
+const SUM_SPACE_MM = { small: 0, medium: 4, large: 26 } as const;
+const SPACE_BY_DIFFICULTY = { 1: 0.75, 2: 1, 3: 1.5 } as const;
+const SPACE_IN_PLACE = 0.15;
+const CALCULATING: readonly Subject[] = ['math', 'physics', 'chemistry', 'other'];
+/** Four options to a line, or else two. */
+const OPTION_BREAKS = [/\n(?=[B-F][.．、])/g, /\n(?=[BDF][.．、])/g];
+
+/** What gets a number: a question, or one of its similar ones. */
+export interface Item {
+  parts: Part[];
+  /** The most that a row with it may have. */
+  columns: number;
+  spaceMm: number;
+  answer: Answer & { correction?: string; answerPictures?: AnswerPicture[] };
+}
+
+export interface Setting {
+  options: SheetOptions;
+  language: Language;
+  media: Media;
+}
+
+/** A choice, a word to fill in and a short sum are answered in place. */
+function spaceFor({ text, subject, difficulty }: Question, columns: number, { workingSpace }: SheetOptions): number {
+  const hasWords = /[a-z\u4e00-\u9fff]/i.test(bodyOf(text).replace(/\\[a-z]+/g, ''));
+  if (columns > 2 && !hasWords) return SUM_SPACE_MM[workingSpace];
+  const fillsIn = /_{2}|[(（]\s+[)）]/.test(text) && !CALCULATING.includes(subject);
+  const share = fillsIn || optionsIn(text).length > 0 ? SPACE_IN_PLACE : SPACE_BY_DIFFICULTY[difficulty];
+  return share * WORKING_SPACE_MM[workingSpace];
+}
+
+/** Offline, an image that has not reached this phone is typeset, if its text is all of it. */
+async function printableFace(printed: Question | Piece, { options, media }: Setting): Promise<Face> {
+  if (faceOf(printed, options.face) === 'text') return 'text';
+  try {
+    await media.uri(blankOf(printed).key);
+    return 'image';
+  } catch (error) {
+    if (error instanceof MediaUnavailableError && textSuffices(printed)) return 'text';
+    throw error;
+  }
+}
+
+async function withOptionsInRows(text: string): Promise<Part> {
+  for (const breaks of optionsIn(text).length > 0 ? OPTION_BREAKS : []) {
+    const rows = text.replace(breaks, '　　');
+    const options = await textPart(rows.slice(Math.max(0, rows.search(/^A[.．、]/m))));
+    if (options.fits(columnMm(1))) return textPart(rows);
+  }
+  return textPart(text);
+}
+
+export async function partOfPiece(piece: Piece, setting: Setting): Promise<Part> {
+  const face = piece.role === 'passage' ? await printableFace(piece, setting) : 'image';
+  return face === 'text'
+    ? textPart(piece.text)
+    : picturePart(setting.media, blankOf(piece), { ...piece, numberBox: null });
+}
+
+/** Under a passage a question keeps its old number, since the passage's blanks carry it. */
+async function partsOf(question: Question, own: readonly Piece[], setting: Setting): Promise<Part[]> {
+  const { text, textHeightPx, numberBox, pieces } = question;
+  const numbered = pieces.some(({ role }) => role === 'passage');
+  const continuations = own.filter(({ role }) => role === 'continuation');
+  const faces = await Promise.all([question, ...continuations].map((each) => printableFace(each, setting)));
+  const typeset = faces.every((face) => face === 'text');
+  const rest = typeset ? own.filter((piece) => !continuations.includes(piece)) : own;
+  return Promise.all([
+    typeset
+      ? withOptionsInRows(numbered ? text : bodyOf(text))
+      : picturePart(setting.media, blankOf(question), { textHeightPx, numberBox: numbered ? null : numberBox }),
+    ...rest.map((piece) => partOfPiece(piece, setting)),
+  ]);
+}
+
+/** The question with the pieces that are its `own`, and then its similar ones, which `seed` draws. */
+export async function itemsOf(question: Question, own: Piece[], seed: number, setting: Setting): Promise<Item[]> {
+  const { options, language } = setting;
+  function item(parts: Part[], answer: Item['answer']): Item {
+    const columns = COLUMN_COUNTS.find((count) => parts.length === 1 && parts[0]!.fits(columnMm(count))) ?? 1;
+    return { parts, columns, spaceMm: spaceFor(question, columns, options), answer };
+  }
+  const items = [item(await partsOf(question, own, setting), { ...question, ...answerOf(question, language) })];
+  const count = options.similar;
+  for (const similar of count > 0 ? similarQuestions(question.text, { count, seed, language }) : []) {
+    const { answer: correctAnswer, explanation } = similar;
+    items.push(item([await textPart(similar.question)], { correctAnswer, explanation, answerSource: 'calculation' }));
+  }
+  return items;
+}

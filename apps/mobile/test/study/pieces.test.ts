@@ -1,0 +1,92 @@
+import { changePieces, draftSchema, questionEditSchema, WHOLE_BOX } from '@notebook/domain';
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { aKey, aPiece, aQuestion } from '../../../api/test/support/records.ts';
+import { repeatsMistake } from '../../src/features/question/answer.ts';
+import { choicesOf } from '../../src/features/question/choices.ts';
+import { lacksFigure } from '../../src/features/question/face.ts';
+import { asPiece, joinedWith } from '../../src/features/question/pieces.ts';
+import { editOf } from '../../src/features/review/joins.ts';
+
+function aDraft(text: string) {
+  const question = aQuestion({ text, blankImageKey: aKey() });
+  const { id } = question;
+  return draftSchema.parse({
+    id,
+    pageId: id,
+    box: WHOLE_BOX,
+    preselected: true,
+    revision: 1,
+    content: question,
+    images: question,
+  });
+}
+
+test('splitting off what was joined gives the text back', () => {
+  const words = fc.stringMatching(/^[a-c求]{1,6}$/);
+  const property = fc.property(words, fc.uniqueArray(words, { maxLength: 4 }), (text, parts) => {
+    const alone = { text, pieces: [] };
+    const pieces = parts.map((part, at) => aPiece({ role: 'continuation', text: `(${at})${part}` }));
+    const joined = { ...alone, ...changePieces(alone, pieces) };
+    expect(joined.text.split('\n')).toHaveLength(parts.length + 1);
+    expect({ ...joined, ...changePieces(joined, []) }).toEqual(alone);
+  });
+  fc.assert(property, { seed: 15, numRuns: 50 });
+});
+
+test('a draft that was joined before it was read brings its blank and its words afterwards', () => {
+  const [head, rest] = [aDraft('(1) 求周长'), aDraft('(2) 求面积')];
+  const pieces = [aPiece({ id: rest.id, role: 'continuation', blankImageKey: null })];
+  expect(editOf({ draft: head, edit: { pieces } }, [head, rest])).toMatchObject({
+    text: '(1) 求周长\n(2) 求面积',
+    pieces: [{ blankImageKey: rest.images.blankImageKey }],
+  });
+});
+
+test('joining two saved questions keeps what was typed on either', () => {
+  const first = aQuestion({ text: '甲', correctAnswer: '12', note: '看清单位', tags: ['周长'] });
+  const second = aQuestion({
+    text: '乙',
+    correctAnswer: '9',
+    editedFields: ['correctAnswer'],
+    note: '画图',
+    tags: ['面积'],
+    source: '期中',
+  });
+  expect(joinedWith(first, second, asPiece(second))).toMatchObject({
+    text: '甲\n乙',
+    correctAnswer: '12\n9',
+    note: '看清单位\n画图',
+    tags: ['周长', '面积'],
+    source: '期中',
+  });
+});
+
+test('an edit of one field empties no other', () => {
+  expect(questionEditSchema.parse({ note: '画图' })).toEqual({ note: '画图' });
+});
+
+test('a figure is missed only where the text needs one and no picture can hold it', () => {
+  const line = { text: '如图，求∠A', imageSize: { width: 800, height: 60 } };
+  expect(lacksFigure(aQuestion(line))).toBe(true);
+  expect(lacksFigure(aQuestion({ text: line.text, holdsFigure: false }))).toBe(true);
+  expect(lacksFigure(aQuestion({ text: line.text }))).toBe(false);
+  expect(lacksFigure(aQuestion({ ...line, pieces: [aPiece()] }))).toBe(false);
+  expect(lacksFigure(aQuestion({ ...line, text: '函数的图象经过点 (1, 2)' }))).toBe(false);
+});
+
+test.each([
+  ['She ____ here.\nA. live\nB. lives\nC. living', '', 'ABC', false],
+  ['（多选）正确的是（ ）\nA. 甲\nB. 乙\nC. 丙\nD. 丁', '', 'ABCD', true],
+  ['下列图形中，是轴对称图形的是（ ）', 'C', 'ABCD', false],
+  ['0 是最小的整数。（ ）', '√', '✓×', false],
+  ['判断△ABC的形状，并说明理由。', '等腰', '', false],
+])('%s answered with "%s" offers "%s"', (text, myAnswer, options, several) => {
+  expect(choicesOf({ text, myAnswer })).toEqual({ options: [...options], several });
+});
+
+test('a redo repeats the mistake however it is typed, and never when nothing was written', () => {
+  const repeats = (myAnswer: string, given: string) => repeatsMistake({ myAnswer, subject: 'math' }, given);
+  expect([repeats('B', 'b'), repeats('x=7', 'x = 7'), repeats('3/7', '３/７')]).toEqual([true, true, true]);
+  expect([repeats('B', 'C'), repeats('', ''), repeats('', '7'), repeats('7', '')]).not.toContain(true);
+});

@@ -1,0 +1,2 @@
+export { pagesOf } from './pages-of.ts';
+export { renderPdf } from './render-pdf.ts';

@@ -1,0 +1,79 @@
+import sharp from 'sharp';
+import { expect, test } from 'vitest';
+import { typedPdf } from '../../packages/vision/test/support/pdfs.ts';
+import { inspect } from '../support/inspect.ts';
+import { button, pickFiles, see } from '../support/phone.ts';
+import { confirmCrop, drawBox, importPhotos, openScanner, openWithClient, radio } from '../support/scanning.ts';
+import { serverNotebook } from '../support/seed-notebook.ts';
+
+const PAGES = [
+  ['八年级数学期中试卷', '1. 解方程 2x+3=11', '2. 一个直角三角形的两条直角边分别是 3 和 4，'],
+  ['这一页不需要'],
+  ['用勾股定理求斜边的长。', '3. 计算 36+27=', '4. 计算 45+38='],
+];
+const lineBox = (line: number) => ({ x: 0.07, y: (56 + 40 * line) / 842, width: 0.7, height: 40 / 842 });
+
+test('a question that runs over two pages of a PDF is joined offline, and read whole afterwards', async () => {
+  const { page, client } = await openWithClient();
+  const importPdf = async (password?: string) =>
+    pickFiles(page, button(page, 'PDF'), {
+      name: '试卷.pdf',
+      mimeType: 'application/pdf',
+      buffer: Buffer.from(await typedPdf(PAGES, password)),
+    });
+  await openScanner(page);
+  await inspect(page, 'scanner-pdf');
+  await importPdf('secret');
+  await see(page, 'It is locked with a password');
+  await button(page, 'Back').last().click();
+
+  await importPdf();
+  for (const name of ['Page 1', 'Page 3']) await page.getByRole('checkbox', { name }).click();
+  await inspect(page, 'pdf-pages');
+  await button(page, 'Add 2 pages').click();
+  await drawBox(page, lineBox(2));
+  await button(page, 'Next page').click();
+  await drawBox(page, lineBox(0));
+  await page.context().setOffline(true);
+  await confirmCrop(page);
+
+  async function joinTheOther(): Promise<void> {
+    await see(page, 'Save 2 questions');
+    await button(page, 'Join').first().click();
+    await inspect(page, 'join');
+    await button(page.getByRole('dialog'), 'Photo 1').click();
+  }
+  await joinTheOther();
+  await button(page, 'Change: Continued').click();
+  await button(page, 'Split off').click();
+  await joinTheOther();
+  await inspect(page, 'review-joined');
+  await radio(page, 'B').click();
+  await button(page, 'Save').click();
+  await page.context().setOffline(false);
+
+  await expect
+    .poll(async () => (await serverNotebook(client)).questions)
+    .toMatchObject([
+      {
+        text: expect.stringMatching(/直角三角形.*\n.*斜边的长/),
+        correctAnswer: 'B',
+        pieces: [{ role: 'continuation', blankImageKey: expect.any(String) }],
+      },
+    ]);
+
+  await openScanner(page, 'paper');
+  const line = await sharp({ text: { text: '36 + 27 = ____      45 + 38 = ____', dpi: 300 } })
+    .negate()
+    .extend({ bottom: 60, background: 'white' })
+    .png()
+    .toBuffer();
+  const screenshot = sharp({ create: { width: 1080, height: 4420, channels: 3, background: 'white' } });
+  await importPhotos(page, [
+    await screenshot
+      .composite([{ input: line, tile: true }])
+      .png()
+      .toBuffer(),
+  ]);
+  await see(page, /1 (of|\/) 3/);
+});
