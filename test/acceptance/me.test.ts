@@ -52,6 +52,9 @@ test('a notebook is exported, imported by a guest without duplicates, and joins 
   await page.route('**/v1/sync/**', (route) => route.abort());
   await button(page, 'Sign in').click();
   await enterCode(page, phone);
+  await see(page, '2 items were made here as a guest');
+  await inspect(page, 'sign-in-guest-work');
+  await dialogButton(page, 'Add to this account').click();
   await button(page, 'Sign out').click();
   await see(page, '2 items are not backed up');
   await inspect(page, 'sign-out-unsent');
@@ -89,6 +92,7 @@ test('name, grade and language are kept; deleting the account clears the phone a
   await inspect(page, 'delete-account');
   await dialogButton(page, 'Delete everything').click();
   await see(page, 'Your account has been deleted.');
+  await inspect(page, 'account-deleted');
   await expect(client.call('account', {})).rejects.toMatchObject({ code: 'signed-out' });
   await enterCode(page, phone);
   await tab(page, 'Me').click();

@@ -173,6 +173,7 @@ test('a guest reviews the photo itself, and signing in fills in all that was not
 
   await button(page, 'Sign in').click();
   await enterCode(page, newPhoneNumber());
+  await button(page, 'Add to this account').click();
   await picture(page, 'Blank image').waitFor();
   expect(await field(page, 'Correct answer').inputValue()).toBe('x=4');
   expect(await field(page, 'My answer').inputValue()).toBe('seven');

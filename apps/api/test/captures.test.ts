@@ -214,9 +214,23 @@ describe('failing', () => {
 
       await (await api.newUser()).scan([PHOTO]);
       expect(await user.call('capture', { params })).toMatchObject({ pages: [], drafts: [] });
-      await expect.poll(user.storedKeys, PATIENTLY).toEqual([params.photos[0]!.imageKey]);
+      await expect.poll(user.storedKeys, PATIENTLY).toEqual(fate === 'deleted' ? [] : [params.photos[0]!.imageKey]);
     },
   );
+
+  test('a photo with nothing readable costs no scan, and among others is left out by Retry', async () => {
+    const user = await api.newUser();
+    const blank = await aPage(900, 900).jpeg().toBuffer();
+    beforeReading(({ photo }) => {
+      if (photo.length > PHOTO.length) throw new PhotoError('nothing-readable', 'Blank');
+    });
+    expect(await user.scan([blank])).toMatchObject({ status: 'failed', failure: 'nothing-readable' });
+    expect((await user.usage()).scansUsed).toBe(0);
+    const params = await user.scan([PHOTO, blank]);
+    const retried = await user.until(await user.call('retryCapture', { params }));
+    expect(retried).toMatchObject({ status: 'done', photos: [params.photos[0]] });
+    expect((await user.usage()).scansUsed).toBe(1);
+  });
 });
 
 describe('free limits', () => {

@@ -3,7 +3,7 @@ import { MAX } from '@notebook/domain';
 import { expect, test } from 'vitest';
 import { makePremium } from '../dev/accounts.ts';
 import { STORAGE } from '../src/modules/limits/storage.ts';
-import { storageBytes } from '../src/modules/media/storage-used.ts';
+import { storageBytes } from '../src/modules/limits/storage-used.ts';
 import { sweepMedia } from '../src/modules/media/sweep.ts';
 import { KEEP_UNUSED_MS } from '../src/modules/media/uses.ts';
 import { captureRequest } from './support/client.ts';

@@ -20,8 +20,8 @@ export class Ledger {
   readonly captureOf = new Map<string, string>();
   /** For each `record field`, all that was written there, and what nobody has knowingly overwritten. */
   readonly fields = new Map<string, { written: unknown[]; standing: unknown[] }>();
-  /** Notes typed on drafts that are not saved yet, each with its scan. */
-  readonly unsaved = new Map<string, string[]>();
+  /** Notes typed on drafts that are not saved yet, each with its draft and its scan. */
+  readonly unsaved = new Map<string, { draftId: string; scan: string[] }>();
   clocksWereWrong = false;
   count = 0;
   archive: Uint8Array | undefined;
@@ -83,6 +83,7 @@ export const STEPS = {
     const field = pick(['note', 'myAnswer', 'strokes'], choice >> 4)!;
     const value = ledger.valueFor(field);
     await questions.edit(question.id, { [field]: value });
+    ledger.captureOf.set(question.id, question.captureId);
     ledger.write(question.id, field, question[field], value);
   },
 
@@ -91,9 +92,10 @@ export const STEPS = {
     if (id && (await redo(phone, id, choice % 3 > 0, attemptId))) attempts.set(attemptId, id);
   },
 
-  async delete(phone, { deleted }, choice) {
-    const id = aQuestion(phone, choice);
+  async delete(phone, { deleted, captureOf }, choice) {
+    const { id, captureId } = pick(phone.data.questions.all.value, choice) ?? {};
     if (!id) return;
+    captureOf.set(id, captureId);
     const undo = await phone.data.questions.remove([id]);
     if (choice % 5 < 2) await undo();
     else deleted.add(id);
@@ -111,7 +113,7 @@ export const STEPS = {
     const typed = { note: ledger.valueFor('note'), strokes: ledger.valueFor('strokes') };
     await phone.data.localState.set(reviewKey(capture.id), withChange(state, drafts, draft, { edit: typed }));
     ledger.unsaved.delete(edit.note);
-    ledger.unsaved.set(typed.note, ledger.scans.find((ids) => ids.includes(capture.id))!);
+    ledger.unsaved.set(typed.note, { draftId: draft.id, scan: ledger.scans.find((ids) => ids.includes(capture.id))! });
   },
 
   async saveDraft(phone, ledger, choice) {

@@ -56,7 +56,7 @@ export async function openNotebook(notebookId: string, surroundings: Surrounding
   const questions = createQuestions(context, media);
   const papers = createPapers(context, media);
   const [account] = await Promise.all([openAccount(context, queries), ports.files.remove(exportPath(notebookId))]);
-  const sync = await openSync(context, reconnected, { media, account, queries, sheets });
+  const sync = await openSync(context, reconnected, { media, account, queries, questions, sheets });
   const captures = await openCaptures(context, media, sync.queue);
 
   return {

@@ -3,8 +3,8 @@ import type { Core } from '../../core.ts';
 import { AccountGoneError } from '../../db/account-write.ts';
 import { maskPhone } from '../auth/phone-number.ts';
 import { entitlementOf } from '../billing/entitlement.ts';
+import { storageBytes } from '../limits/storage-used.ts';
 import { usageOn } from '../limits/usage.ts';
-import { storageBytes } from '../media/storage-used.ts';
 
 export async function accountOf({ db, now }: Pick<Core, 'db' | 'now'>, userId: string): Promise<Account> {
   const { provider, subject, ...user } = await db

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Core } from '../../core.ts';
 import { type AccountWrite, writeAccount } from '../../db/account-write.ts';
 import { entitlementOf } from '../billing/entitlement.ts';
-import { storageBytes } from '../media/storage-used.ts';
+import { storageBytes } from './storage-used.ts';
 
 const GIGABYTE = 2 ** 30;
 

@@ -111,16 +111,15 @@ async function buryUnwanted({ store, link }: Context): Promise<void> {
   const unwanted = store.captures.where(
     (capture) => !capture.deleted && isUnwanted(capture) && !isStillNeeded(store, capture),
   );
+  const reviews = store.state.under(REVIEW_PREFIX);
+  for (const { id, shown } of unwanted) if (!shown && reviews.has(id)) await store.state.set(reviewKey(id), undefined);
   // Even a capture that is still queued may have reached the API, its reply lost.
   await store.captures.update(idsOf(unwanted), ({ id }) =>
     captureRow(id, { errand: link.value === 'guest' ? null : 'delete' }),
   );
 }
 
-async function forgetFinishedWork({ state, captures, papers }: Store): Promise<void> {
-  for (const id of state.under(REVIEW_PREFIX).keys()) {
-    if (captures.summaries.get(id)?.deleted) await state.set(reviewKey(id), undefined);
-  }
+async function forgetFinishedScans({ state, captures, papers }: Store): Promise<void> {
   for (const [paperId, scan] of state.under<UnfinishedScan>(SCAN_PREFIX)) {
     // Photos for a paper that has been deleted since can still make a new one.
     const isHomeless = papers.summaries.get(paperId)?.deleted && !state.get(scanKey());
@@ -136,5 +135,5 @@ async function forgetFinishedWork({ state, captures, papers }: Store): Promise<v
 export async function settle(context: Context): Promise<void> {
   await takeInNews(context.store);
   await buryUnwanted(context);
-  await forgetFinishedWork(context.store);
+  await forgetFinishedScans(context.store);
 }

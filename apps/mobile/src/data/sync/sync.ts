@@ -11,13 +11,14 @@ import {
   skip,
   timer,
 } from 'rxjs';
+import { saveOvertakenReviews } from '../captures/overtaken-reviews.ts';
 import { CaptureQueue } from '../captures/queue.ts';
 import { settle } from '../captures/settle.ts';
 import type { Context } from '../context.ts';
 import type { Media } from '../media/media.ts';
 import { createPrefetch } from '../media/prefetch.ts';
 import { openUploads } from '../media/uploads.ts';
-import type { SheetService, SyncService, SyncStatus } from '../services/index.ts';
+import type { QuestionService, SheetService, SyncService, SyncStatus } from '../services/index.ts';
 import type { CachedAccount } from '../session/account.ts';
 import type { KeptQueries } from '../session/query-client.ts';
 import { Chore } from '../support/chore.ts';
@@ -42,6 +43,7 @@ interface SyncedParts {
   media: Media;
   account: CachedAccount;
   queries: KeptQueries;
+  questions: QuestionService;
   sheets: SheetService;
 }
 
@@ -49,7 +51,7 @@ interface SyncedParts {
 export async function openSync(
   context: Context,
   reconnected: Subject<void>,
-  { media, account, queries, sheets }: SyncedParts,
+  { media, account, queries, questions, sheets }: SyncedParts,
 ): Promise<Sync> {
   const { store, link, clock, undoWindows, lifetime } = context;
   const [uploads, news] = await Promise.all([
@@ -59,7 +61,10 @@ export async function openSync(
   const server = watchServer(context, news, reconnected);
   const pusher = new Pusher(context, uploads, account);
   const exchangeFailed = new BehaviorSubject(false);
-  const settling = new Chore(lifetime, () => settle(context));
+  const settling = new Chore(lifetime, async () => {
+    await settle(context);
+    await saveOvertakenReviews(store, questions);
+  });
   const prefetch = createPrefetch(context, media);
 
   /** On its own, so that a scan's result never waits behind a long exchange of records. */

@@ -1,0 +1,38 @@
+import type { QuestionService } from '../services/index.ts';
+import { draftsOf } from '../store/capture-drafts.ts';
+import type { Store } from '../store/store.ts';
+import { isEdited, REVIEW_PREFIX, type ReviewState, reviewKey, reviewOf, withoutSaved } from './review.ts';
+import { savedIn } from './settle.ts';
+
+/**
+ * Saves what was typed on a draft that can no longer be reviewed, because its capture is gone or another phone has saved
+ * it. A field that the question's user has written stands.
+ */
+export async function saveOvertakenReviews(
+  store: Store,
+  questions: Pick<QuestionService, 'get' | 'saveDraft' | 'savedId'>,
+): Promise<void> {
+  const isSaved = savedIn(store);
+  for (const [id, state] of store.state.under<ReviewState>(REVIEW_PREFIX)) {
+    const isGone = store.captures.summaries.get(id)?.deleted;
+    if (!isGone && !Object.values(state.drafts ?? {}).some(isEdited)) continue;
+    const capture = (await store.captures.row(id))?.server;
+    const drafts = capture ? draftsOf(capture, isSaved) : [];
+    const overtaken = reviewOf(state, drafts).filter((each) => isEdited(each) && (isGone || isSaved(each.draft.id)));
+    for (const { draft, edit } of overtaken) {
+      const [question] = await questions.get([questions.savedId(draft.id) ?? draft.id]);
+      const wasDealtWith = state.repeats?.[draft.id] || (!question && store.questions.summaries.has(draft.id));
+      const unwritten = Object.entries(edit).filter(([field]) => !question?.editedAt[field]);
+      if (!wasDealtWith) await questions.saveDraft(id, draft, Object.fromEntries(unwritten));
+    }
+    const key = reviewKey(id);
+    if (isGone) await store.state.set(key, undefined);
+    else if (overtaken.length > 0)
+      await store.state.set(
+        key,
+        withoutSaved(store.state.get(key) ?? {}, drafts, (draftId) =>
+          overtaken.some(({ draft }) => draft.id === draftId),
+        ),
+      );
+  }
+}
