@@ -121,6 +121,8 @@ export async function openCaptures(context: Context, media: Media, queue: Captur
     }
     for (const [index, photo] of capture.photos.entries()) {
       if ('image' in photo) await media.add(photo.image.uri, queued.photos[index]!.imageKey);
+      // The capture that holds the page is about to go.
+      else if (capture.replaces) await media.uri(photo.pageKey);
     }
     if (capture.replaces) await handOnReview(store, capture.replaces, capture.id, queued);
     await add(capture.id, queued);
