@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { bearsOnAnswer, judge, mark, remark, solve, withInstruction } from '../src/index.ts';
+import { bearsOnAnswer, judge, mark, mayBeInstruction, remark, solve, withInstruction } from '../src/index.ts';
 import { item } from './item.ts';
 
 /** The verdict, which is the same whether the instruction comes apart or as a stored question's first line. */
@@ -34,6 +34,12 @@ describe('an instruction', () => {
     '注意审题，细心计算，相信你是最棒的！',
     '比一比，看谁算得又对又快',
     '夺红旗',
+    '____ 直接写出答案。',
+    '星期三 完成时间____分钟 做对____题',
+    '|义务教育教材 |数学作业本/四年级上 填一填。',
+    '在O里填上“>”“<”或“=”',
+    '在里填上“>”“<”或“=”',
+    'Space-Robot Addition',
     '一丝不苟，细心计算',
     '三、解答题：本题共5小题，共77分。解答应写出必要的文字说明、证明过程或演算步骤。',
     '一、选择题(本大题共10小题，每小题3分，共30分。在每小题给出的四个选项中，只有一项是符合题目要求的)',
@@ -75,6 +81,7 @@ describe('an instruction', () => {
     '前两题保留一位小数，后两题保留两位小数',
     'Write the answers in Roman numerals.',
     'Add 5 to each answer.',
+    'Binary Addition',
     'Zaokrouhli na desítky.',
   ])('that is not understood, as %j is not, leaves the item unscored', (instruction) => {
     expect([verdict(instruction, '36+27=', '63'), verdict(instruction, '36+27=', '53')]).toEqual([null, null]);
@@ -84,6 +91,7 @@ describe('an instruction', () => {
   it.each([
     ['先估算，再计算', '398×5=', '1990', '1980', '2000'],
     ['先估一估商是几位数，再计算。', '432÷4=', '108', '110', '100'],
+    ['在( )里填上合适的单位', '4分米=( )厘米', '40', '400', '?'],
     ['口算与估算', '398×5≈', '2000', '200', '1500'],
     ['得数保留一位小数', '3.14×2=', '6.3', '6.2', '?'],
     ['用竖式计算。(除不尽的保留两位小数)', '1÷8=', '0.125', '0.12', '0.13'],
@@ -97,6 +105,11 @@ describe('an instruction', () => {
   ])('%j decides the answer to %s', (instruction, question, ...answers) => {
     expect(answers.map((answer) => verdict(instruction, question, answer))).toEqual([true, false, null]);
     expect(bearsOnAnswer(instruction)).toBe(true);
+  });
+
+  it('is told from print that has no word of one', () => {
+    const texts = ['口算', 'Round to tens', 'Use Roman numerals', 'Nam feugiat massa a volutpat in urna.'];
+    expect(texts.map(mayBeInstruction)).toEqual([true, true, true, false]);
   });
 
   it('is heeded in solving, judging and marking again', () => {

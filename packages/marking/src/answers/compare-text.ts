@@ -72,7 +72,7 @@ export const compareChoices: Comparer = (expected, given, { question, calculated
 
 /** For "fill in a suitable unit": 米 and m are one answer, and 分米 is another. */
 export const compareUnitNames: Comparer = (expected, given, { question, subject, calculated }) => {
-  const asksForUnit = subject === 'math' || /[\u4e00-\u9fff]{2}/.test(expected);
+  const asksForUnit = question.demands.unitName || subject === 'math' || /[\u4e00-\u9fff]{2}/.test(expected);
   if (calculated || !asksForUnit || !isUnitName(expected) || !isUnitName(given)) return null;
   const [wanted, stated] = [expected, given].map((name) => unitNamed(name, unitContextOf(question.text)));
   return rightIf(wanted!.dimension === stated!.dimension && wanted!.size.equals(stated!.size));

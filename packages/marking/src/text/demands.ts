@@ -16,6 +16,7 @@ const CUES = {
   estimate: /估算|估一估|估计|近似|四舍五入|≈|estimat|approximat|\bround(?:ed)?\b/i,
   /** The exact result is wanted beside any estimate, as under 先估算，再计算. */
   exactToo: /[计口笔]算|算一算|再算|竖式|写出?得数|[准精]确的?(?:值|结果)|calculate|work out|exact/i,
+  unitName: /(?:合适|适当)的单位/,
   ratioValue: /比值|value of the ratio/i,
   remainder: /有余数|with (?:a )?remainder/i,
   trueOrFalse: /判断|我会判|[判辨]一[判辨]|[对错确误]的.{0,6}[打画]|true or false/i,

@@ -18,15 +18,16 @@ const ROUTINE = new RegExp(
     '(?<=[把将的列])[真假带百]?[分小]数|或整数|(?:[商积]的)?近似[数值]|[商积](?=保留|精确)|四舍五入|最简|能约分',
     '第 ?[\\d一二三四五六七八九十]{1,3} ?(?:单元|课时|[课周天关页组])|[一二三四五六七八九]年级|[上下]册',
     '\\d{1,3}(?:\\.\\d)? ?(?:分钟?|小?题|道)',
-    '解答应?|文字说明|证明|演算|必要|本大?题|给出的四个选项|只有一[项个](?:选项)?是?|符合题目要求|(?:姓名|班级|学号|得分|日期|用时) ?:? ?□?',
-    '数学|作业|单元|单项|知识|一定|完成|操作|解决|应用|运用|综合|合理|过程|步骤|方法|按要求|其余|不要|每天|小题|满分|认为|一丝不苟|用心|思考|正确',
+    '解答应?|文字说明|证明|演算|必要|本大?题|给出的四个选项|只有一[项个](?:选项)?是?|符合题目要求',
+    '(?:姓名|班级|学号|得分|日期|用时|时间|做[对错]) ?:? ?□? ?(?:分钟?)?|□ ?[年月日秒]|^ ?□ |义务教育|(?:合适|适当)的单位(?:名称)?|[□o0] ?[里内中](?=填)',
+    '数学|作业本?|练习[册本]?|教材|教科书|单元|单项|知识|一定|完成|操作|解决|应用|运用|综合|合理|过程|步骤|方法|按要求|其余|不要|每天|小题|满分|认为|一丝不苟|用心|思考|正确',
   ].join('|'),
   'gi',
 );
 
 /** A title that names what is practised, as 100以内的进位加法 does. */
 const SUBJECT_MATTER =
-  /[\d百千万]{1,5}以内|[一两二三四多]位|整[十百千]|[整小分]数|[有实]理?数|[同异]分母|不?[进退]位|表内|连[加减乘除]|四则|混合|[加减乘除]法?|[运计口笔]算|练习|训练|专项|[数以的和与、题卡 ]/g;
+  /[\d百千万]{1,5}以内|[一两二三四多]位|整[十百千]|[整小分]数|[有实]理?数|[同异]分母|不?[进退]位|表内|连[加减乘除]|四则|混合|[加减乘除]法?|[运计口笔]算|训练|专项|[数以的和与、题卡 ]/g;
 
 /** Characters of ordinary instructions, which no other instruction can be made of. */
 const FILLER = /[直接写出得数答案下面列各的题目用竖脱递等式计算简便要就再并且或填空在里中上内每共你我会能主]/g;
@@ -37,6 +38,10 @@ const SPEAKS_OF_THE_ANSWER = /[数值把将求用写成为以按作答]|结果|�
 
 const ENGLISH =
   /\b(?:(?:add|subtract|multiply|divide|addition|subtraction|multiplication|division|sum|difference|product|quotient|answer|problem|question|exercise|calculation|calculator|number|fraction|decimal|integer|fact|table|blank|sentence|method|column|operation|sign|symbol|unit|point|mark|minute|drill|worksheet|test|math|time)s?|(?:grade|year|level|lesson|unit|week|page|within|(?<=tion )(?:up )?to) \d+|\d-digit|box(?:es)?|a|an|the|these|each|all|and|or|of|in|with|without|using|use|then|first|your|below|please|complete|fill|missing|check|show|work|working|out|do|try|can|you|mental|mentally|mixed|long|short|order|practice|review|quiz|homework|arithmetic|regrouping|carefully|correct|exact|choose|best|multiple|choice|name|date|class|score|warm|up)\b/gi;
+/** Other capitalised words in such a title, as in Space Robot Addition, are decoration. */
+const DRILL_TITLE = /\b(?:Addition|Subtraction|Multiplication|Division|Sums|Maths?)\b/;
+const CHANGES_A_DRILL =
+  /^(?:Bin|Oct|Hex|Base|Mod|Clock|Roman|Round|Estim|Approx|Near|Inver|Rever|Doubl|Hal|Err|Mistak|Word)/;
 /** A comma, or the number of a heading under a heading. */
 const CLAUSE_END = /[,;] ?(?![ "<>=])| \(?\d{1,2}[.、)](?!\d)/;
 const PINYIN = /(?<![a-zà-ǜ])(?:[zcs]h|[b-df-hj-np-tw-z])[aeiouà-ǜ]{1,3}(?:ng?)?(?![a-zà-ǜ])/g;
@@ -50,7 +55,8 @@ function isUnderstood(clause: string): boolean {
   const rest = worded
     .replace(INSTRUCTIONS, ';')
     .replace(ENGLISH, '')
-    .replace(/[\s;:.。!?、"'()[\]~·…★☆●◆-]/g, '');
+    .replace(/\b[A-Z][a-z]{2,}\b/g, (word) => (DRILL_TITLE.test(clause) && !CHANGES_A_DRILL.test(word) ? '' : word))
+    .replace(/[\s;:.。!?、"'()[\]~·…★☆●◆|/-]/g, '');
   if (/[加减乘除]/.test(rest) && !/得数|结果|[把将再]/.test(clause)) return !rest.replace(SUBJECT_MATTER, '');
   const unknown = rest.replace(/^[整小分]数的?(?:四则)?(?:混合)?$/, (kind) => (/算/.test(clause) ? '' : kind));
   const strange = unknown.replace(FILLER, '');
@@ -83,4 +89,13 @@ export function isOnlyHeading(text: string): boolean {
 export function bearsOnAnswer(instruction: string): boolean {
   const demands = Object.values(demandsIn(plainText(instruction)));
   return !isOnlyHeading(instruction) || demands.some((demand) => demand !== null && demand !== false);
+}
+
+/** Whether print that has no number could be an instruction: it has a word of one in Chinese or English. */
+export function mayBeInstruction(text: string): boolean {
+  return (
+    /[\u4e00-\u9fff]/.test(text) ||
+    text.search(INSTRUCTIONS) >= 0 ||
+    !!text.match(ENGLISH)?.some((word) => word.length > 2)
+  );
 }
