@@ -90,6 +90,9 @@ test('a question keeps its answer until asked, and changing its error type chang
   await seeFormula(page, '=8\\times\\frac{1}{4}');
   await page.getByText('Explanation').scrollIntoViewIfNeeded();
   await inspect(page, 'question-answer');
+  await button(page, 'Report this answer').click();
+  await button(page, 'It is wrong').click();
+  await see(page, 'this answer were sent to us');
 
   await button(page, 'Edit').click();
   await page.getByRole('radio', { name: 'Careless' }).click();

@@ -105,7 +105,7 @@ export function Solution({ item }: { item: GradeItem }): ReactElement {
           </MathText>
         </View>
       ) : null}
-      <AnswerSourceTag source={answerSource} />
+      <AnswerSourceTag source={answerSource} question={item.question} answer={expected} explanation={explanation} />
     </>
   );
 }

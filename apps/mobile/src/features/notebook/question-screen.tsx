@@ -202,7 +202,12 @@ function AnswerCard({ question }: { question: Question }): ReactElement {
           <Tag tone="wrong" label={t('slip', { slip: slipName(question.slip, language) })} />
         </Row>
       )}
-      <AnswerView answer={answer} given={question.myAnswer} pictures={question.answerPictures} />
+      <AnswerView
+        question={question.text}
+        answer={answer}
+        given={question.myAnswer}
+        pictures={question.answerPictures}
+      />
       {unanswered && <QuickAnswer question={question} onAnswer={(correctAnswer) => edit({ correctAnswer })} />}
       {!answer.correctAnswer && question.answerPictures.length === 0 && (
         <AddWorkedAnswer target={{ questionId: question.id }} />

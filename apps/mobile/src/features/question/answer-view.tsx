@@ -12,17 +12,23 @@ import { useQuestionStrings } from './strings.ts';
 const LINE = /(?:\$\$[^$]+\$\$|[^\r\n])+/g;
 
 interface AnswerViewProps {
+  question: string;
   answer: Answer;
   /** The pupil's answer, shown beside the correct one. */
   given: string;
   pictures?: readonly AnswerPicture[];
 }
 
-export function AnswerView({ answer, given, pictures = [] }: AnswerViewProps): ReactElement {
+export function AnswerView({ question, answer, given, pictures = [] }: AnswerViewProps): ReactElement {
   const t = useQuestionStrings();
   return (
     <>
-      <AnswerSourceTag source={answer.answerSource} />
+      <AnswerSourceTag
+        source={answer.answerSource}
+        question={question}
+        answer={answer.correctAnswer}
+        explanation={answer.explanation}
+      />
       <AnswerLines
         answers={[
           { label: t('field.correctAnswer'), text: answer.correctAnswer, tone: 'right' },

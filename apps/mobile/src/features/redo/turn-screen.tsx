@@ -124,7 +124,12 @@ export function TurnScreen(props: TurnScreenProps): ReactElement {
           >
             <VerdictBanner {...props} />
             <Card>
-              <AnswerView answer={answer} given={turn.typed} pictures={question.answerPictures} />
+              <AnswerView
+                question={question.text}
+                answer={answer}
+                given={turn.typed}
+                pictures={question.answerPictures}
+              />
               {afterAnswer}
             </Card>
           </Column>

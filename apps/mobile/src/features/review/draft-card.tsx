@@ -139,7 +139,14 @@ export function DraftCard({ captureId, review, drafts, title, onChange, onJoin }
           </Row>
         )}
         {lacksFigure(value) && <NoFigureNotice onAdd={() => onJoin('figure')} />}
-        {edit.correctAnswer === undefined && <AnswerSourceTag source={content.answerSource} />}
+        {edit.correctAnswer === undefined && (
+          <AnswerSourceTag
+            source={content.answerSource}
+            question={content.text}
+            answer={content.correctAnswer}
+            explanation={content.explanation}
+          />
+        )}
         {editing || title === null ? (
           <QuestionForm target={target} value={value} onChange={onEdit} />
         ) : (

@@ -87,7 +87,12 @@ function CorrectAnswer({ questionId }: { questionId: string }): ReactElement | n
       <MathText variant="small" strong tone={answer.correctAnswer ? 'right' : 'muted'}>
         {answer.correctAnswer || t('noAnswer')}
       </MathText>
-      <AnswerSourceTag source={answer.answerSource} />
+      <AnswerSourceTag
+        source={answer.answerSource}
+        question={question.text}
+        answer={answer.correctAnswer}
+        explanation={answer.explanation}
+      />
     </View>
   );
 }
