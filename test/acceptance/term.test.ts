@@ -73,6 +73,7 @@ test('questions are joined, answered by tap or photo, labelled, and printed on l
     await picture(page, '阅读材料').first().waitFor();
     if (word !== 'proud') await back();
   }
+  await page.context().setOffline(true);
   await button(page, '重做').click();
   await field(page, '输入答案').fill('a');
   await picture(page, '阅读材料').first().waitFor();
@@ -98,6 +99,7 @@ test('questions are joined, answered by tap or photo, labelled, and printed on l
   await filterBy(page, '来源', '期中考试');
   await see(page, '找到 2 道');
   await inspect(page, 'notebook-labelled-zh');
+  await page.context().setOffline(false);
 
   await button(page, '练习卷').click();
   await button(page, '新建练习卷').click();

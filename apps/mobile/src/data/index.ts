@@ -9,6 +9,7 @@ export {
   reviewOf,
   withChange,
   withoutSaved,
+  withReviewed,
 } from './captures/review.ts';
 export { type Shot, scanKey, type UnfinishedScan } from './captures/unfinished-scan.ts';
 export * from './hooks/captures.ts';

@@ -1,11 +1,15 @@
 import { PIECE_ROLES } from '@notebook/domain';
 import fc from 'fast-check';
-import { expect, onTestFinished, test } from 'vitest';
+import { afterAll, expect, test } from 'vitest';
 import { launchChromium } from '../../../../dev/chromium.ts';
 import { aKey, aPiece, aQuestion } from '../../../api/test/support/records.ts';
 import { MediaUnavailableError } from '../../src/data/services/errors.ts';
 import { composeSheet, type SheetOrder } from '../../src/features/sheets/compose-sheet.ts';
 import { columnMm, printedSizeMm } from '../../src/features/sheets/page-layout.ts';
+
+const browser = await launchChromium();
+afterAll(() => browser.close());
+const page = await browser.newPage();
 
 const words = {
   fields: ['Name'],
@@ -62,9 +66,6 @@ test('whatever their length or shape, questions and answers stay whole inside th
   const questions = fc
     .sample(drawn, { seed: 3, numRuns: 40 })
     .map((fields) => aQuestion({ ...fields, blankImageKey: aKey() }));
-  const browser = await launchChromium();
-  onTestFinished(() => browser.close());
-  const page = await browser.newPage();
   const overflowsPx: number[] = [];
   for (const html of await htmlOf(questions, { face: 'text' })) {
     await page.setContent(html);
@@ -119,4 +120,18 @@ test('a passage prints once, over its questions, which keep the numbers that its
 test('the answers to a hundred questions fit on one page', async () => {
   const sums = Array.from({ length: 100 }, (_, at) => aQuestion({ text: `${at}+27=`, correctAnswer: '' }));
   expect((await htmlOf(sums, { face: 'text' })).join().split('<h1>Answers')).toHaveLength(2);
+});
+
+test.each(['image', 'text'] as const)('twenty short sums as %s end in the upper half of a page', async (face) => {
+  const pictured = { blankImageKey: aKey(), imageSize: { width: 420, height: 64 }, textHeightPx: 30 };
+  const numberBox = { x: 0.03, y: 0.25, width: 0.12, height: 0.5 };
+  const sums = Array.from({ length: 20 }, (_, at) =>
+    aQuestion({ text: `${at + 1}. 368+457=`, ...pictured, numberBox }),
+  );
+  await page.setContent((await htmlOf(sums, { face, workingSpace: 'medium', answers: false }))[0]);
+  const [sheet, last] = await Promise.all([
+    page.locator('.sheet').boundingBox(),
+    page.locator('article').nth(19).boundingBox(),
+  ]);
+  expect(last.y + last.height).toBeLessThan(sheet.height / 2);
 });

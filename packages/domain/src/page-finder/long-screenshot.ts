@@ -4,6 +4,8 @@ import type { GreyGrid } from './grid.ts';
 /** Lengths are in widths of the image. The tallest phone screens are 2.33 long, and A4 is 1.41. */
 const LONGEST_PAGE = 2.5;
 const PAGE = Math.SQRT2;
+/** So a page's short side is its screenshot's, and it is never refused as too small. */
+const SHORTEST_PAGE = 1;
 /** How far from an even division a cut may move to reach a gap. */
 const REACH = 0.25;
 /** A smaller step in brightness between neighbouring cells is paper, shading or noise. */
@@ -38,15 +40,22 @@ function widestGap(grid: GreyGrid): number {
 
 /** Divides a long screenshot into pages of about A4's shape, between its lines. `gridOf` shows a part of it. */
 export async function pagesOfScreenshot(size: Size, gridOf: (band: Box) => Promise<GreyGrid>): Promise<Box[]> {
-  const across = (y: number, height: number): Box => ({ x: 0, y, width: 1, height });
-  const reach = (REACH * size.width) / size.height;
+  const length = size.height / size.width;
+  const between = (top: number, bottom: number): Box => ({
+    x: 0,
+    y: top / length,
+    width: 1,
+    height: (bottom - top) / length,
+  });
   const pages: Box[] = [];
   let top = 0;
-  for (let left = Math.round(size.height / size.width / PAGE); left > 1; left--) {
-    const band = across(top + (1 - top) / left - reach, 2 * reach);
-    const cut = band.y + band.height * widestGap(await gridOf(band));
-    pages.push(across(top, cut - top));
+  while (length - top > 2 * SHORTEST_PAGE + REACH) {
+    const even = top + (length - top) / Math.round((length - top) / PAGE);
+    const from = Math.max(even - REACH, top + SHORTEST_PAGE);
+    const to = Math.min(even + REACH, length - SHORTEST_PAGE);
+    const cut = from + (to - from) * widestGap(await gridOf(between(from, to)));
+    pages.push(between(top, cut));
     top = cut;
   }
-  return [...pages, across(top, 1 - top)];
+  return [...pages, between(top, length)];
 }

@@ -8,6 +8,7 @@ import { withUnsavedEdit } from '../question/answer.ts';
 import { QuestionForm } from '../question/question-form.tsx';
 import { QuestionPicture } from '../question/question-picture.tsx';
 import { useQuestionStrings } from '../question/strings.ts';
+import { WithPieces } from '../question/with-pieces.tsx';
 import { WithQuestion } from '../question/with-question.tsx';
 
 export function EditQuestionScreen({ route }: ScreenProps<'EditQuestion'>): ReactElement {
@@ -41,7 +42,9 @@ function Editor({ question }: { question: Question }): ReactElement {
   return (
     <Screen kind="modal" title={t('editTitle')} footer={<Button label={common('save')} onPress={save} />}>
       <Card flush>
-        <QuestionPicture original question={question} />
+        <WithPieces original pieces={question.pieces}>
+          <QuestionPicture original question={question} />
+        </WithPieces>
       </Card>
       <QuestionForm
         target={{ questionId: question.id }}

@@ -1,8 +1,10 @@
 import { MAX, type Subject } from '@notebook/domain';
+import { topicsOf } from '@notebook/marking';
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { useQuestions } from '../../data/index.ts';
+import { useLanguage } from '../../i18n/index.ts';
 import { Chip, ChipGroup, Field, IconButton, toggled } from '../../ui/index.ts';
 import { sourcesIn, tagsIn } from './labels.ts';
 import { useQuestionStrings } from './strings.ts';
@@ -45,14 +47,19 @@ interface TagFieldProps {
   value: readonly string[];
   /** Its tags are offered first. */
   subject: Subject | undefined;
+  /** The question's, whose own topics are offered before those. */
+  text?: string;
   onChange(tags: string[]): void;
 }
 
 /** What is being typed counts as a tag already, so Save cannot lose it. */
-export function TagField({ value, subject, onChange }: TagFieldProps): ReactElement {
+export function TagField({ value, subject, text: question = '', onChange }: TagFieldProps): ReactElement {
   const t = useQuestionStrings();
   const questions = useQuestions();
-  const known = useMemo(() => tagsIn(questions, subject), [questions, subject]);
+  const language = useLanguage();
+  const asked = useDeferredValue(subject === 'math' ? question : '');
+  const topics = useMemo(() => topicsOf(asked, language), [asked, language]);
+  const known = [...topics, ...useMemo(() => tagsIn(questions, subject), [questions, subject])];
   const [first] = useState(value);
   const [typing, setTyping] = useState({ text: '', tag: '' });
   const settled = value.filter((tag) => tag !== typing.tag);

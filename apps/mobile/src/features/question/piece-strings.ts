@@ -29,6 +29,7 @@ export const usePieceStrings = defineStrings('pieces', {
     joinAsk: 'Make these one question?',
     joinBody: 'The other’s answer, note and tags come along. Its redo history does not.',
     full: 'A question holds up to {{count}} of these.',
+    asAbove: '{{name}}: as above',
   },
   zh: {
     join: '拼题',
@@ -58,5 +59,6 @@ export const usePieceStrings = defineStrings('pieces', {
     joinAsk: '合并成一道题？',
     joinBody: '另一道题的答案、备注和知识点会一并带来，重做记录不会保留。',
     full: '一道题最多添加 {{count}} 项。',
+    asAbove: '{{name}}：同上一题',
   },
 });

@@ -57,7 +57,7 @@ export function QuestionForm({ target, value, onChange }: QuestionFormProps): Re
         value={value.errorType}
         onChange={(errorType) => onChange({ errorType })}
       />
-      <TagField value={value.tags} subject={value.subject} onChange={(tags) => onChange({ tags })} />
+      <TagField value={value.tags} subject={value.subject} text={value.text} onChange={(tags) => onChange({ tags })} />
       {'questionId' in target && <SourceField value={value.source} onChange={(source) => onChange({ source })} />}
       <FormulaField {...field('explanation', MAX.textLength)} />
       <FormulaField {...field('note', MAX.textLength)} autoCapitalize="sentences" autoCorrect />

@@ -7,7 +7,9 @@ import { withBlanksEmptied } from './face.ts';
 import { useQuestionStrings } from './strings.ts';
 
 export function Stem({ question: { text, touchedUp } }: { question: QuestionSummary }): ReactElement {
-  const stem = touchedUp ? withBlanksEmptied(stemOf(text)) : stemOf(text);
+  // A cloze item's first line is only the number of its blank.
+  const line = stemOf(/^__\d+__\n/.test(text) ? text.replaceAll('\n', ' ') : text);
+  const stem = touchedUp ? withBlanksEmptied(line) : line;
   return stem ? <MathText numberOfLines={2}>{stem}</MathText> : <NoText />;
 }
 

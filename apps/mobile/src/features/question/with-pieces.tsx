@@ -9,6 +9,8 @@ import { QuestionPicture } from './question-picture.tsx';
 interface WithPiecesProps {
   pieces: readonly Piece[];
   original?: boolean;
+  /** Those that the question just above shows too, and that are here only named. */
+  repeated?: readonly Piece[];
   menuOf?(piece: Piece): ComponentProps<typeof Menu>['items'];
   /** The question's own picture or text. */
   children: ReactNode;
@@ -38,24 +40,25 @@ export function WithPieces({ pieces, children, ...shown }: WithPiecesProps): Rea
   );
 }
 
-type PieceViewProps = Pick<WithPiecesProps, 'original' | 'menuOf'> & { piece: Piece };
+type PieceViewProps = Pick<WithPiecesProps, 'original' | 'repeated' | 'menuOf'> & { piece: Piece };
 
-function PieceView({ piece, original, menuOf }: PieceViewProps): ReactElement {
+function PieceView({ piece, original, repeated, menuOf }: PieceViewProps): ReactElement {
   const t = usePieceStrings();
   const [open, setOpen] = useState(false);
   const name = t(`role.${piece.role}`);
+  const isRepeated = repeated?.some(({ id }) => id === piece.id);
   return (
     <>
       {menuOf && (
         <Row style={styles.heading}>
           <Text variant="small" tone="muted" strong style={layout.grow}>
-            {name}
+            {isRepeated ? t('asAbove', { name }) : name}
           </Text>
           <IconButton icon={Ellipsis} tone="muted" label={t('change', { name })} onPress={() => setOpen(true)} />
           <Menu open={open} title={name} items={menuOf(piece)} onClose={() => setOpen(false)} />
         </Row>
       )}
-      <QuestionPicture question={piece} original={original} label={name} />
+      {!isRepeated && <QuestionPicture question={piece} original={original} label={name} />}
     </>
   );
 }

@@ -39,7 +39,7 @@ import { WorkedAnswer } from '../question/question-picture.tsx';
 import { QuickAnswer, QuickErrorType } from '../question/quick-answers.tsx';
 import { useQuestionStrings } from '../question/strings.ts';
 import { WithPieces } from '../question/with-pieces.tsx';
-import { shownOf } from './joins.ts';
+import { piecesOf, shownOf } from './joins.ts';
 import { useReviewStrings } from './strings.ts';
 
 const VIEWS = ['blank', 'original'] as const;
@@ -49,13 +49,23 @@ interface DraftCardProps {
   review: ReviewedDraft;
   /** All of the capture's. */
   drafts: readonly Draft[];
+  /** The card above it. */
+  previous: ReviewedDraft | undefined;
   /** Null for a capture's only question, which needs no choosing and shows its form at once. */
   title: string | null;
   onChange(change: { chosen?: boolean; edit?: QuestionEdit }): void;
   onJoin(role: PieceRole): void;
 }
 
-export function DraftCard({ captureId, review, drafts, title, onChange, onJoin }: DraftCardProps): ReactElement {
+export function DraftCard({
+  captureId,
+  review,
+  drafts,
+  previous,
+  title,
+  onChange,
+  onJoin,
+}: DraftCardProps): ReactElement {
   const t = useReviewStrings();
   const words = useQuestionStrings();
   const pieceText = usePieceStrings();
@@ -107,7 +117,12 @@ export function DraftCard({ captureId, review, drafts, title, onChange, onJoin }
           <Divider />
         </>
       )}
-      <WithPieces pieces={value.pieces} original={view === 'original'} menuOf={menuOf}>
+      <WithPieces
+        pieces={value.pieces}
+        original={view === 'original'}
+        repeated={previous && piecesOf(previous)}
+        menuOf={menuOf}
+      >
         <View style={styles.paper}>
           <Picture
             source={source}

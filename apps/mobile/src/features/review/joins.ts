@@ -1,4 +1,12 @@
-import { type Draft, type Language, type Question, type QuestionEdit, textWith, withReadings } from '@notebook/domain';
+import {
+  type Draft,
+  type Language,
+  type Piece,
+  type Question,
+  type QuestionEdit,
+  textWith,
+  withReadings,
+} from '@notebook/domain';
 import type { QuestionSummary, ReviewedDraft } from '../../data/index.ts';
 import { withUnsavedEdit } from '../question/answer.ts';
 
@@ -17,6 +25,10 @@ export function editOf({ draft, edit }: Edited, drafts: readonly Draft[]): Quest
   const read = { text: draft.content.text, pieces: draft.extras.pieces };
   const text = textWith(edit.text === undefined ? read : { text: edit.text, pieces: edit.pieces }, pieces);
   return { ...edit, pieces, ...(text !== read.text && { text }) };
+}
+
+export function piecesOf({ draft, edit }: Edited): Piece[] {
+  return edit.pieces ?? draft.extras.pieces;
 }
 
 export function shownOf(edited: Edited, drafts: readonly Draft[], language: Language): Shown {

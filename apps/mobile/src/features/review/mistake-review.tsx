@@ -138,7 +138,7 @@ export function MistakeReview({ capture, drafts }: { capture: CaptureView; draft
       {proposedPages.map((page) => (
         <PageChoices key={page.id} page={page} choices={onPage(choices, page.id)} onToggle={toggle} />
       ))}
-      {listed.map((choice) => {
+      {listed.map((choice, at) => {
         const { draft, number, questionId } = choice;
         const title = t('question', { number, total: choices.length });
         return questionId ? (
@@ -163,6 +163,7 @@ export function MistakeReview({ capture, drafts }: { capture: CaptureView; draft
             captureId={capture.id}
             review={choice}
             drafts={drafts}
+            previous={listed[at - 1]?.questionId ? undefined : listed[at - 1]}
             title={choices.length > 1 || !choice.chosen ? title : null}
             onChange={(what) => change(draft, what)}
             onJoin={(role) => setJoining({ draftId: draft.id, role })}

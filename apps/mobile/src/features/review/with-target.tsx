@@ -1,16 +1,18 @@
-import type { Question, QuestionEdit } from '@notebook/domain';
+import type { Piece, Question, QuestionEdit } from '@notebook/domain';
 import { type ReactElement, useState } from 'react';
-import { reviewOf, useData, useDrafts, withChange } from '../../data/index.ts';
+import { reviewOf, useData, useDrafts, withChange, withReviewed } from '../../data/index.ts';
 import { useLanguage } from '../../i18n/index.ts';
 import type { QuestionTarget } from '../../navigation/routes.ts';
 import { LoadingState, Screen } from '../../ui/index.ts';
 import { WithQuestion } from '../question/with-question.tsx';
-import { shownOf } from './joins.ts';
+import { piecesOf, shownOf } from './joins.ts';
 import { useReviewState } from './use-review-state.ts';
 
 export interface Editable {
   question: Pick<Question, 'id' | 'captureId' | 'text' | 'pieces' | 'answerPictures'>;
   edit(edit: QuestionEdit): Promise<void>;
+  /** In every question that shares the piece. */
+  changePiece(piece: Piece): Promise<void>;
 }
 
 interface WithTargetProps<Target = QuestionTarget> {
@@ -18,13 +20,21 @@ interface WithTargetProps<Target = QuestionTarget> {
   children(editable: Editable): ReactElement;
 }
 
+function withPiece(pieces: readonly Piece[], changed: Piece): QuestionEdit {
+  return { pieces: pieces.map((piece) => (piece.id === changed.id ? { ...changed, role: piece.role } : piece)) };
+}
+
 /** Lets one screen work on a saved question and on a draft alike. */
 export function WithTarget({ target, children }: WithTargetProps): ReactElement {
   const { questions } = useData();
   if ('draftId' in target) return <WithDraft target={target}>{children}</WithDraft>;
+  function changePiece(piece: Piece): Promise<void> {
+    const ids = questions.all.value.filter(({ pieceIds }) => pieceIds.includes(piece.id)).map(({ id }) => id);
+    return questions.editEach(ids, ({ pieces }) => withPiece(pieces, piece));
+  }
   return (
     <WithQuestion {...target}>
-      {(question) => children({ question, edit: (edit) => questions.edit(question.id, edit) })}
+      {(question) => children({ question, edit: (edit) => questions.edit(question.id, edit), changePiece })}
     </WithQuestion>
   );
 }
@@ -49,5 +59,16 @@ function WithDraft({ target, children }: WithTargetProps<{ captureId: string; dr
   return children({
     question: { ...shownOf(shown, drafts ?? [], language), id, captureId },
     edit: (edit) => update((before) => withChange(before, drafts ?? [], shown.draft, { edit })),
+    changePiece: (piece) =>
+      update((before) =>
+        withReviewed(
+          before,
+          reviewOf(before, drafts ?? []).map((each) =>
+            piecesOf(each).some((own) => own.id === piece.id)
+              ? { ...each, edit: { ...each.edit, ...withPiece(piecesOf(each), piece) } }
+              : each,
+          ),
+        ),
+      ),
   });
 }

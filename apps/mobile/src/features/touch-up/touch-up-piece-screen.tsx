@@ -9,16 +9,14 @@ export function TouchUpPieceScreen({ route }: ScreenProps<'TouchUpPiece'>): Reac
   const { target, pieceId } = route.params;
   return (
     <WithTarget target={target}>
-      {({ question: { pieces }, edit }) => {
+      {({ question: { pieces }, changePiece }) => {
         const piece = pieces.find(({ id }) => id === pieceId);
         if (!piece) return <Absent loading={false} />;
         return (
           <TouchUpEditor
             key={piece.originalImageKey}
             source={blankOf(piece)}
-            onSave={(strokes) =>
-              edit({ pieces: pieces.map((each) => (each === piece ? { ...piece, strokes } : each)) })
-            }
+            onSave={(strokes) => changePiece({ ...piece, strokes })}
           />
         );
       }}

@@ -1,0 +1,85 @@
+import { changePieces, mediaKey, mediaKeysOf } from '@notebook/domain';
+import { expect, test } from 'vitest';
+import { sampleVision } from '../../apps/api/dev/sample-vision.ts';
+import { asPiece, joinedWith } from '../../apps/mobile/src/features/question/pieces.ts';
+import {
+  draftsOf,
+  eventually,
+  exported,
+  imported,
+  JPEG,
+  questionOn,
+  reaches,
+  scan,
+  syncAll,
+} from './support/actions.ts';
+import { createWorld } from './support/world.ts';
+
+const world = createWorld({
+  vision: {
+    ...sampleVision,
+    async readMistakes(job, signal) {
+      const { questions, ...page } = await sampleVision.readMistakes(job, signal);
+      const passage = {
+        role: 'passage',
+        box: { x: 0, y: 0, width: 1, height: 0.1 },
+        text: '短文',
+        pictures: page.pictures,
+      } as const;
+      return {
+        ...page,
+        questions: questions.map((question) => ({ ...question, correction: 'x=4', pieces: [passage] })),
+      };
+    },
+  },
+});
+
+test('pieces, a worked answer, source and tags reach another phone and an archive, with their pictures', async () => {
+  const userId = await world.user();
+  const [phone, other, guest] = await Promise.all([world.phone(userId), world.phone(userId), world.phone()]);
+  const capture = await reaches(phone, await scan(phone, 'mistake', { boxes: 2 }), 'done');
+  const [first, second] = await draftsOf(phone, capture);
+  const imageKey = mediaKey(capture.id, 'added-answer');
+  await phone.data.media.keep(phone.disk.temporary(JPEG), imageKey);
+  const answerPictures = [{ imageKey, size: { width: 640, height: 800 }, textHeightPx: null }];
+  const saved = await phone.data.questions.saveDraft(capture.id, first, { answerPictures });
+  const { source, tags, correction, pieces } = saved;
+  expect({ source, tags, correction }).toEqual({
+    source: '数学单元测试',
+    tags: [expect.stringContaining('方程')],
+    correction: 'x=4',
+  });
+  expect(pieces).toEqual([second.extras.pieces[0]]);
+
+  await phone.data.captures.remove(capture.id);
+  await syncAll(phone, other);
+  await eventually(() => other.data.media.uri(imageKey));
+  await imported(guest, await exported(other));
+  expect(await questionOn(guest, saved.id)).toMatchObject({ source, tags, correction, pieces, answerPictures });
+  expect(guest.keys).toEqual(expect.arrayContaining(mediaKeysOf(saved)));
+});
+
+test('photos that a guest joined, from one capture or two, are read after sign-in', async () => {
+  const phone = await world.phone();
+  const { questions } = phone.data;
+  const [twoPages, third] = [await scan(phone, 'mistake', { photos: 2 }), await scan(phone, 'mistake', { boxes: 1 })];
+  const [head, { id, images }] = await draftsOf(phone, twoPages);
+  const unread = { text: '', strokes: [], pieces: [] };
+  const rest = asPiece({ ...unread, ...images, id, captureId: twoPages.id });
+  const question = await questions.saveDraft(twoPages.id, head, changePieces(unread, [rest]));
+  const apart = await questions.saveDraft(third.id, (await draftsOf(phone, third))[0]);
+  await questions.edit(question.id, joinedWith(question, apart, { ...asPiece(apart), role: 'figure' }));
+  await questions.remove([apart.id]);
+  await syncAll(phone);
+
+  await world.signIn(phone, await world.user());
+
+  const read = { blankImageKey: expect.any(String), text: '解方程 2x+3=11' };
+  await eventually(async () =>
+    expect(await questionOn(phone, question.id)).toMatchObject({
+      text: `${read.text}\n${read.text}`,
+      source: '数学单元测试',
+      pieces: [read, read],
+    }),
+  );
+});
