@@ -1,5 +1,6 @@
 import { cruise, format } from 'dependency-cruiser';
 import extractOptions from 'dependency-cruiser/config-utl/extract-depcruise-options';
+import { folderCycles } from './folder-cycles.ts';
 
 const FOLDERS = ['apps', 'packages', 'dev', 'bench', 'training', 'test'];
 
@@ -11,4 +12,6 @@ if (!result.modules.some(({ source, dependencies }) => source.endsWith('.tsx') &
 }
 const report = await format(result, { outputType: 'err-long' });
 console.log(report.output);
-process.exitCode = report.exitCode > 0 ? 1 : 0;
+const cycles = folderCycles(result.modules);
+if (cycles.length > 0) console.log(`Folders import each other:\n${cycles.join('\n')}`);
+process.exitCode = report.exitCode + cycles.length > 0 ? 1 : 0;

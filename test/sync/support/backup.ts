@@ -1,4 +1,4 @@
-import { existsSync, mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { RESTORE_REVISION_STEP } from '@notebook/domain';
 import { sql } from 'kysely';
@@ -60,6 +60,7 @@ export async function backUp({ core, mediaFolder }: DevApi, userId: string): Pro
           db,
         );
       }
+      rmSync(folder, { recursive: true, force: true, maxRetries: 3 });
       for (const [path, bytes] of files) {
         mkdirSync(dirname(path), { recursive: true });
         writeFileSync(path, bytes);

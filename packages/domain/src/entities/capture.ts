@@ -101,5 +101,5 @@ export type Capture = z.infer<typeof captureSchema>;
 
 /** How many of a capture's questions must have been saved and deleted, with none left, for it to go with them. */
 export function deletionsToSpend({ mode, photos }: Pick<CaptureRequest, 'mode' | 'photos'>): number | null {
-  return mode === 'mistake' ? Math.max(1, photos.flatMap(({ boxes }) => boxes).length) : null;
+  return mode === 'mistake' ? photos.reduce((sum, { boxes }) => sum + Math.max(1, boxes.length), 0) : null;
 }

@@ -39,7 +39,7 @@ export async function deleteCapturesOfPapers(account: AccountWrite, jobs: Jobs, 
   await discardUnused(account, jobs, [], [...paperIds, ...captures.map(({ id }) => id)]);
 }
 
-/** Deletes those of these Mistake captures whose last question has been deleted, unless a box was never saved. */
+/** Deletes those of these Mistake captures whose last question has been deleted, unless a box or photo is still unsaved. */
 export async function deleteSpentCaptures(account: AccountWrite, jobs: Jobs, captureIds: string[]): Promise<void> {
   const { db, userId } = account;
   const emptied = await db
