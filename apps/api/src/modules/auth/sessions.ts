@@ -2,6 +2,7 @@ import { subtle } from 'node:crypto';
 import { ApiError, DAY_MS, toInstant } from '@notebook/domain';
 import { jwtVerify, SignJWT } from 'jose';
 import type { Expression } from 'kysely';
+import { LruMap } from 'toad-cache';
 import type { Core } from '../../core.ts';
 import { precompile } from '../../db/prepared.ts';
 import type { Authenticate } from '../../http/router.ts';
@@ -9,6 +10,14 @@ import { keyedHash } from './keyed-hash.ts';
 
 /** Longer than a summer holiday. Each renewal starts it again. */
 export const SESSION_TTL_MS = 90 * DAY_MS;
+
+const REMEMBERED_TOKENS = 20_000;
+
+interface Claims {
+  sub: string;
+  sid: string;
+  exp: number;
+}
 
 /** A token is a JWT that names a session, and is worth nothing once that row is gone. */
 export interface Sessions {
@@ -45,6 +54,15 @@ export function createSessions({ db, now, secret }: Pick<Core, 'db' | 'now'> & {
       .sign(await key);
   }
 
+  // Checking a signature is among the dearest steps of a request. The session's row is still read every time.
+  const verified = new LruMap<Claims>(REMEMBERED_TOKENS);
+  async function verify(token: string): Promise<Claims | undefined> {
+    const options = { algorithms: ['HS256'], requiredClaims: ['exp', 'sub', 'sid'], currentDate: new Date(now()) };
+    const claims = (await jwtVerify<Claims>(token, await key, options).catch(() => null))?.payload;
+    if (claims) verified.set(token, claims);
+    return claims;
+  }
+
   return {
     async start(userId) {
       const { id } = await db
@@ -56,10 +74,9 @@ export function createSessions({ db, now, secret }: Pick<Core, 'db' | 'now'> & {
     },
 
     async authenticate(token) {
-      const options = { algorithms: ['HS256'], requiredClaims: ['exp', 'sub', 'sid'], currentDate: new Date(now()) };
-      const verified = await jwtVerify<{ sid: string }>(token, await key, options).catch(() => null);
-      if (!verified) return null;
-      const { sub, sid: sessionId } = verified.payload;
+      const claims = verified.get(token) ?? (await verify(token));
+      if (!claims || claims.exp * 1000 <= now()) return null;
+      const { sub, sid: sessionId } = claims;
       const session = await liveSession(sessionId);
       return session && session.authId === sub ? { userId: session.userId, sessionId } : null;
     },

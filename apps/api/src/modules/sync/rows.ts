@@ -10,6 +10,7 @@ interface StoredRow {
 }
 
 export interface RecordTable<Document> {
+  /** Fills the row in, since copying each was the dearest part of a pull. */
   toDocument<Row extends StoredRow>(row: Row): Row & Document;
   load(account: AccountWrite, ids: string[]): Promise<Version<Document>[]>;
   /** Inserts the rows, or overwrites those that are there. */
@@ -29,8 +30,8 @@ export function recordTable<Document extends EditableRecord>(
     Object.fromEntries(names.map((name) => [name, document[name]]));
 
   function toDocument<Row extends StoredRow>(row: Row): Row & Document {
-    const document = { ...defaults, ...row, ...row.added } as Row & Document;
-    return row.added ? document : { ...document, ...rules.fromWhole(document) };
+    const document = Object.assign(row, defaults, row.added) as Row & Document;
+    return row.added ? document : Object.assign(document, rules.fromWhole(document));
   }
 
   function toColumns(document: Document): object {
