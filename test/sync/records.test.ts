@@ -1,7 +1,19 @@
 import { randomUUID } from 'node:crypto';
-import { addDays, DAY_MS, dayIn, dueQuestions, RESTORE_REVISION_STEP, SIGNED_URL_TTL_MS } from '@notebook/domain';
+import {
+  addDays,
+  DAY_MS,
+  dayIn,
+  dueQuestions,
+  MAX,
+  MAX_PULL,
+  RESTORE_REVISION_STEP,
+  SIGNED_URL_TTL_MS,
+} from '@notebook/domain';
 import { describe, expect, test } from 'vitest';
 import { makePremium } from '../../apps/api/dev/accounts.ts';
+import { createSessions } from '../../apps/api/src/modules/auth/sessions.ts';
+import { createClient } from '../../apps/api/test/support/client.ts';
+import { anAttempt, aQuestion } from '../../apps/api/test/support/records.ts';
 import { outcomesOf } from '../../apps/mobile/src/data/store/history.ts';
 import {
   addQuestion,
@@ -272,4 +284,24 @@ test('a start with no news pulls nothing', async () => {
   expect(new Set(a.requests.filter((request) => request.includes('/sync/')))).toEqual(
     new Set(['GET /v1/sync/revision']),
   );
+});
+
+test('a new phone shows rows before a long history has arrived, and ends with all of it', async () => {
+  const [userId, phone] = [await world.user(), await world.phone()];
+  const client = createClient(world.api.url, await createSessions(world.api.core).start(userId));
+  const question = aQuestion();
+  await client.call('pushQuestions', { body: { documents: [question] } });
+  for (let sent = 0; sent <= MAX_PULL; sent += MAX.batch) {
+    await client.call('pushAttempts', {
+      body: { documents: Array.from({ length: MAX.batch }, () => anAttempt(question.id)) },
+    });
+  }
+  const rowsAtEachPage = [];
+  phone.fault = (request) => {
+    if (request === 'GET /v1/sync/attempts') rowsAtEachPage.push(phone.data.questions.all.value.length);
+  };
+  await world.signIn(phone, userId);
+  await phone.data.sync.now();
+  expect(rowsAtEachPage.slice(0, 2)).toEqual([0, 1]);
+  expect(phone.data.questions.all.value).toMatchObject([{ streak: MAX_PULL + MAX.batch }]);
 });

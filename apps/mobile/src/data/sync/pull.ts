@@ -1,4 +1,4 @@
-import { type Attempt, MAX_PULL, type SyncedCollection } from '@notebook/domain';
+import { type Attempt, MAX_PULL, type Question, type SyncedCollection } from '@notebook/domain';
 import type { Context } from '../context.ts';
 import { withServerCapture } from '../store/capture-row.ts';
 import { withServerAttempts } from '../store/question-row.ts';
@@ -8,6 +8,7 @@ import type { News } from './news.ts';
 
 /** Each page is at most about a megabyte. */
 const PAGE_SIZES: Record<SyncedCollection, number> = { attempts: MAX_PULL, questions: 500, papers: 50, captures: 100 };
+const FIRST_ROWS = 20;
 
 export const BATCH_TIMEOUT_MS = 90_000;
 
@@ -41,19 +42,27 @@ export async function pullQuestions(context: Context, news: News): Promise<void>
   const { api, store } = context;
   const held = new Map<string, Attempt[]>();
   let saveAttemptCursor: (() => Promise<void>) | undefined;
+  function keep(questions: Question[]): Promise<void> {
+    const pulled = byId(questions);
+    return store.questions.upsert(pulled.keys(), (row, id) =>
+      withServerAttempts(afterPull(questionRows, row, pulled.get(id)!), held.get(id) ?? []),
+    );
+  }
+
   if (news.has('attempts')) {
     await pullPages(context, 'attempts', api.pullAttempts, async (attempts, saveCursor) => {
       for (const attempt of attempts) held.set(attempt.questionId, [...(held.get(attempt.questionId) ?? []), attempt]);
       saveAttemptCursor = saveCursor;
+      // A long history must not keep a new phone's screen empty. These rows come again, with the rest of theirs.
+      if (attempts.length === PAGE_SIZES.attempts && store.questions.summaries.size === 0) {
+        await keep((await api.pullQuestions({ query: { after: 0, limit: FIRST_ROWS } })).documents);
+      }
     });
   }
   if (news.has('questions') || [...held.keys()].some((id) => !store.questions.summaries.has(id))) {
     await pullPages(context, 'questions', api.pullQuestions, async (questions, saveCursor) => {
-      const pulled = byId(questions);
-      await store.questions.upsert(pulled.keys(), (row, id) =>
-        withServerAttempts(afterPull(questionRows, row, pulled.get(id)!), held.get(id) ?? []),
-      );
-      for (const id of pulled.keys()) held.delete(id);
+      await keep(questions);
+      for (const { id } of questions) held.delete(id);
       await saveCursor();
     });
   }
