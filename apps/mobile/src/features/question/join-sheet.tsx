@@ -45,7 +45,7 @@ export function JoinSheet(props: JoinSheetProps): ReactElement {
     onClose();
     return onJoin(piece);
   });
-  const shareable = theirPieces.filter((piece) => piece.role !== 'continuation');
+  const shareable = theirPieces.filter((piece) => piece.role === role && role !== 'continuation');
   const offers = [...shareable, ...wholes.map((whole) => ({ ...whole, role }))].filter(
     ({ id }, at, all) => all.findIndex((other) => other.id === id) === at && !pieces.some((own) => own.id === id),
   );

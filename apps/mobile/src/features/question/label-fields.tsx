@@ -49,17 +49,20 @@ interface TagFieldProps {
   subject: Subject | undefined;
   /** The question's, whose own topics are offered before those. */
   text?: string;
+  /** Those of the unsaved questions beside it, which the notebook does not know yet. */
+  nearby?: readonly string[];
   onChange(tags: string[]): void;
 }
 
 /** What is being typed counts as a tag already, so Save cannot lose it. */
-export function TagField({ value, subject, text: question = '', onChange }: TagFieldProps): ReactElement {
+export function TagField({ value, subject, text: question = '', nearby = [], onChange }: TagFieldProps): ReactElement {
   const t = useQuestionStrings();
   const questions = useQuestions();
   const language = useLanguage();
   const asked = useDeferredValue(subject === 'math' ? question : '');
   const topics = useMemo(() => topicsOf(asked, language), [asked, language]);
-  const known = [...topics, ...useMemo(() => tagsIn(questions, subject), [questions, subject])];
+  const used = useMemo(() => tagsIn(questions, subject), [questions, subject]);
+  const known = [...new Set([...topics, ...nearby, ...used])];
   const [first] = useState(value);
   const [typing, setTyping] = useState({ text: '', tag: '' });
   const settled = value.filter((tag) => tag !== typing.tag);

@@ -30,6 +30,7 @@ export const usePieceStrings = defineStrings('pieces', {
     joinBody: 'The other’s answer, note and tags come along. Its redo history does not.',
     full: 'A question holds up to {{count}} of these.',
     asAbove: '{{name}}: as above',
+    splitFromAll: 'Split off from all {{count}} questions',
   },
   zh: {
     join: '拼题',
@@ -60,5 +61,6 @@ export const usePieceStrings = defineStrings('pieces', {
     joinBody: '另一道题的答案、备注和知识点会一并带来，重做记录不会保留。',
     full: '一道题最多添加 {{count}} 项。',
     asAbove: '{{name}}：同上一题',
+    splitFromAll: '从这 {{count}} 道题中全部拆出',
   },
 });

@@ -14,11 +14,12 @@ export type QuestionFormValue = Required<QuestionEdit> & Pick<Question, 'correct
 interface QuestionFormProps {
   target: QuestionTarget;
   value: QuestionFormValue;
+  nearbyTags?: readonly string[];
   /** With only the field that changed. */
   onChange(edit: QuestionEdit): void;
 }
 
-export function QuestionForm({ target, value, onChange }: QuestionFormProps): ReactElement {
+export function QuestionForm({ target, value, nearbyTags, onChange }: QuestionFormProps): ReactElement {
   const t = useQuestionStrings();
   const common = useCommonStrings();
   const field = (name: 'text' | 'myAnswer' | 'correctAnswer' | 'explanation' | 'note', maxLength: number) => ({
@@ -57,7 +58,13 @@ export function QuestionForm({ target, value, onChange }: QuestionFormProps): Re
         value={value.errorType}
         onChange={(errorType) => onChange({ errorType })}
       />
-      <TagField value={value.tags} subject={value.subject} text={value.text} onChange={(tags) => onChange({ tags })} />
+      <TagField
+        value={value.tags}
+        subject={value.subject}
+        text={value.text}
+        nearby={nearbyTags}
+        onChange={(tags) => onChange({ tags })}
+      />
       {'questionId' in target && <SourceField value={value.source} onChange={(source) => onChange({ source })} />}
       <FormulaField {...field('explanation', MAX.textLength)} />
       <FormulaField {...field('note', MAX.textLength)} autoCapitalize="sentences" autoCorrect />

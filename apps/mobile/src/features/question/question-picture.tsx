@@ -16,13 +16,17 @@ interface PaperPictureProps {
   source: PictureSource;
   textHeightPx: number | null;
   label: string;
+  /** Whatever the size of its text. */
+  low?: boolean;
 }
 
 /** An image on white paper. A tap opens it to be zoomed. */
-function PaperPicture({ source, textHeightPx, label }: PaperPictureProps): ReactElement {
+function PaperPicture({ source, textHeightPx, label, low }: PaperPictureProps): ReactElement {
   const t = useQuestionStrings();
   const navigator = useNavigator();
-  const scale = textHeightPx ? MAX_CHARACTER_HEIGHT / textHeightPx : MAX_HEIGHT / source.size.height;
+  const fitting = MAX_HEIGHT / source.size.height;
+  const legible = textHeightPx ? MAX_CHARACTER_HEIGHT / textHeightPx : fitting;
+  const scale = low ? Math.min(fitting, legible) : legible;
   return (
     <Touchable
       aria-label={t('enlarge', { label })}
@@ -34,19 +38,20 @@ function PaperPicture({ source, textHeightPx, label }: PaperPictureProps): React
   );
 }
 
-interface QuestionPictureProps {
+interface QuestionPictureProps extends Pick<PaperPictureProps, 'low'> {
   /** Or one of its pieces. */
   question: QuestionImages & Pick<Question, 'strokes'>;
   original?: boolean;
   label?: string;
 }
 
-export function QuestionPicture({ question, original, label }: QuestionPictureProps): ReactElement {
+export function QuestionPicture({ question, original, label, low }: QuestionPictureProps): ReactElement {
   const t = useQuestionStrings();
   return (
     <PaperPicture
       source={original ? plainPicture(question.originalImageKey, question.imageSize) : blankOf(question)}
       textHeightPx={question.textHeightPx}
+      low={low}
       label={label ?? t(original || hasHandwriting(question) ? 'image.original' : 'image.blank')}
     />
   );

@@ -58,7 +58,7 @@ function PieceView({ piece, original, repeated, menuOf }: PieceViewProps): React
           <Menu open={open} title={name} items={menuOf(piece)} onClose={() => setOpen(false)} />
         </Row>
       )}
-      {!isRepeated && <QuestionPicture question={piece} original={original} label={name} />}
+      {!isRepeated && <QuestionPicture low question={piece} original={original} label={name} />}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { changePieces, type Draft, type Piece, type PieceRole, type QuestionEdit } from '@notebook/domain';
+import type { Draft, Piece, PieceRole, QuestionEdit } from '@notebook/domain';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Combine from 'lucide-react-native/icons/combine';
@@ -49,23 +49,18 @@ interface DraftCardProps {
   review: ReviewedDraft;
   /** All of the capture's. */
   drafts: readonly Draft[];
+  unsaved: readonly ReviewedDraft[];
   /** The card above it. */
   previous: ReviewedDraft | undefined;
   /** Null for a capture's only question, which needs no choosing and shows its form at once. */
   title: string | null;
   onChange(change: { chosen?: boolean; edit?: QuestionEdit }): void;
   onJoin(role: PieceRole): void;
+  onSplit(piece: Piece, from: readonly ReviewedDraft[]): void;
 }
 
-export function DraftCard({
-  captureId,
-  review,
-  drafts,
-  previous,
-  title,
-  onChange,
-  onJoin,
-}: DraftCardProps): ReactElement {
+export function DraftCard(props: DraftCardProps): ReactElement {
+  const { captureId, review, drafts, unsaved, previous, title, onChange, onJoin, onSplit } = props;
   const t = useReviewStrings();
   const words = useQuestionStrings();
   const pieceText = usePieceStrings();
@@ -84,20 +79,19 @@ export function DraftCard({
       : plainPicture(images.originalImageKey, images.imageSize);
   const touchUp = { icon: Eraser, label: words('touchUp'), onPress: () => navigator.navigate('TouchUp', target) };
   const onEdit = (change: QuestionEdit): void => onChange({ edit: change });
-  const menuOf = (piece: Piece): Action[] => [
-    { ...touchUp, onPress: () => navigator.navigate('TouchUpPiece', { target, pieceId: piece.id }) },
-    {
+  function menuOf(piece: Piece): Action[] {
+    const sharers = unsaved.filter((each) => piecesOf(each).some(({ id }) => id === piece.id));
+    const split = (label: string, from: readonly ReviewedDraft[]): Action => ({
       icon: Scissors,
-      label: pieceText('split'),
-      onPress: () =>
-        onEdit(
-          changePieces(
-            value,
-            value.pieces.filter(({ id }) => id !== piece.id),
-          ),
-        ),
-    },
-  ];
+      label,
+      onPress: () => onSplit(piece, from),
+    });
+    return [
+      { ...touchUp, onPress: () => navigator.navigate('TouchUpPiece', { target, pieceId: piece.id }) },
+      split(pieceText('split'), [review]),
+      ...(sharers.length > 1 ? [split(pieceText('splitFromAll', { count: sharers.length }), sharers)] : []),
+    ];
+  }
   const join = { icon: Combine, label: pieceText('join'), onPress: () => onJoin('continuation') };
   return (
     <Card flush>
@@ -163,7 +157,12 @@ export function DraftCard({
           />
         )}
         {editing || title === null ? (
-          <QuestionForm target={target} value={value} onChange={onEdit} />
+          <QuestionForm
+            target={target}
+            value={value}
+            nearbyTags={unsaved.flatMap((each) => each.edit.tags ?? [])}
+            onChange={onEdit}
+          />
         ) : (
           <>
             <Summary value={value} />

@@ -1,4 +1,5 @@
 import {
+  changePieces,
   type Draft,
   type Language,
   type Piece,
@@ -29,6 +30,14 @@ export function editOf({ draft, edit }: Edited, drafts: readonly Draft[]): Quest
 
 export function piecesOf({ draft, edit }: Edited): Piece[] {
   return edit.pieces ?? draft.extras.pieces;
+}
+
+export function splitOff(edited: Edited, piece: Piece, drafts: readonly Draft[]): QuestionEdit {
+  const { text = edited.draft.content.text, pieces = piecesOf(edited) } = editOf(edited, drafts);
+  return changePieces(
+    { text, pieces },
+    pieces.filter(({ id }) => id !== piece.id),
+  );
 }
 
 export function shownOf(edited: Edited, drafts: readonly Draft[], language: Language): Shown {

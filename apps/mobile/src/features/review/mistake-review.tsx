@@ -25,7 +25,7 @@ import { useDeleteCapture } from '../captures/use-delete-capture.ts';
 import { useQuestionStrings } from '../question/strings.ts';
 import { DraftCard } from './draft-card.tsx';
 import { JoinDrafts } from './join-drafts.tsx';
-import { editOf, withoutJoined } from './joins.ts';
+import { editOf, splitOff, withoutJoined } from './joins.ts';
 import { type Choice, OtherChoices, PageChoices } from './page-choices.tsx';
 import { SourceRow } from './source-row.tsx';
 import { useReviewStrings } from './strings.ts';
@@ -54,7 +54,8 @@ export function MistakeReview({ capture, drafts }: { capture: CaptureView; draft
   const choices = reviewed.map(
     (each, index): Choice => ({ ...each, number: index + 1, questionId: questionIds.get(each.draft.id) }),
   );
-  const unsaved = choices.filter(({ chosen, questionId }) => chosen && !questionId);
+  const open = choices.filter(({ questionId }) => !questionId);
+  const unsaved = open.filter(({ chosen }) => chosen);
   const onPage = (among: Choice[], pageId: string): Choice[] =>
     among.filter(({ draft }) => draft.pageId === pageId && drafts.includes(draft));
   const proposedPages = capture.pages.filter(
@@ -163,9 +164,13 @@ export function MistakeReview({ capture, drafts }: { capture: CaptureView; draft
             captureId={capture.id}
             review={choice}
             drafts={drafts}
+            unsaved={open}
             previous={listed[at - 1]?.questionId ? undefined : listed[at - 1]}
             title={choices.length > 1 || !choice.chosen ? title : null}
             onChange={(what) => change(draft, what)}
+            onSplit={(piece, from) => {
+              for (const each of from) change(each.draft, { edit: splitOff(each, piece, drafts) });
+            }}
             onJoin={(role) => setJoining({ draftId: draft.id, role })}
           />
         );
@@ -178,7 +183,7 @@ export function MistakeReview({ capture, drafts }: { capture: CaptureView; draft
         <JoinDrafts
           {...joining}
           captureId={capture.id}
-          unsaved={choices.filter(({ questionId }) => !questionId)}
+          unsaved={open}
           drafts={drafts}
           onEdit={(draft, edit) => change(draft, { edit })}
           onClose={() => setJoining(null)}

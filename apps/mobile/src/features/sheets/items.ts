@@ -3,7 +3,7 @@ import { bodyOf, similarQuestions } from '@notebook/marking';
 import { MediaUnavailableError } from '../../data/services/errors.ts';
 import { blankOf } from '../../pictures/source.ts';
 import { type Answer, answerOf } from '../question/answer.ts';
-import { optionsIn } from '../question/choices.ts';
+import { choicesOf, optionsIn } from '../question/choices.ts';
 import { type Face, faceOf, textSuffices } from '../question/face.ts';
 import type { SheetOptions } from './options.ts';
 import { columnMm } from './page-layout.ts';
@@ -35,11 +35,13 @@ export interface Setting {
 }
 
 /** A choice, a word to fill in and a short sum are answered in place. */
-function spaceFor({ text, subject, difficulty }: Question, columns: number, { workingSpace }: SheetOptions): number {
+function spaceFor(question: Question, columns: number, { workingSpace }: SheetOptions): number {
+  const { text, subject, difficulty } = question;
   const hasWords = /[a-z\u4e00-\u9fff]/i.test(bodyOf(text).replace(/\\[a-z]+/g, ''));
   if (columns > 2 && !hasWords) return SUM_SPACE_MM[workingSpace];
   const fillsIn = /_{2}|[(（]\s+[)）]/.test(text) && !CALCULATING.includes(subject);
-  const share = fillsIn || optionsIn(text).length > 0 ? SPACE_IN_PLACE : SPACE_BY_DIFFICULTY[difficulty];
+  const share =
+    fillsIn || (text && choicesOf(question).options.length > 0) ? SPACE_IN_PLACE : SPACE_BY_DIFFICULTY[difficulty];
   return share * WORKING_SPACE_MM[workingSpace];
 }
 
@@ -71,10 +73,10 @@ export async function partOfPiece(piece: Piece, setting: Setting): Promise<Part>
     : picturePart(setting.media, blankOf(piece), { ...piece, numberBox: null });
 }
 
-/** Under a passage a question keeps its old number, since the passage's blanks carry it. */
+/** A question keeps its old number under a passage that may carry it, in a blank. */
 async function partsOf(question: Question, own: readonly Piece[], setting: Setting): Promise<Part[]> {
   const { text, textHeightPx, numberBox, pieces } = question;
-  const numbered = pieces.some(({ role }) => role === 'passage');
+  const numbered = pieces.some((piece) => piece.role === 'passage' && /^$|\d/.test(piece.text));
   const continuations = own.filter(({ role }) => role === 'continuation');
   const faces = await Promise.all([question, ...continuations].map((each) => printableFace(each, setting)));
   const typeset = faces.every((face) => face === 'text');
