@@ -22,7 +22,6 @@ test('a question that runs over two pages of a PDF is joined offline, and read w
       buffer: Buffer.from(await typedPdf(PAGES, password)),
     });
   await openScanner(page);
-  await inspect(page, 'scanner-pdf');
   await importPdf('secret');
   await see(page, 'It is locked with a password');
   await button(page, 'Back').last().click();
@@ -40,7 +39,6 @@ test('a question that runs over two pages of a PDF is joined offline, and read w
   async function joinTheOther(): Promise<void> {
     await see(page, 'Save 2 questions');
     await button(page, 'Join').first().click();
-    await inspect(page, 'join');
     await button(page.getByRole('dialog'), 'Photo 1').click();
   }
   await joinTheOther();

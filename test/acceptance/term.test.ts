@@ -60,7 +60,6 @@ test('questions are joined, answered by tap or photo, labelled, and printed on l
   const { jpeg, boxes } = await samplePhoto('three-questions');
   await importPhotos(page, [jpeg]);
   await drawBox(page, boxes.at(-1)!);
-  await inspect(page, 'add-answer-zh');
   await button(page, '添加').click();
   await picture(page, '答案图片').first().waitFor();
   await inspect(page, 'question-joined-zh');
@@ -98,7 +97,6 @@ test('questions are joined, answered by tap or photo, labelled, and printed on l
   await back();
   await filterBy(page, '来源', '期中考试');
   await see(page, '找到 2 道');
-  await inspect(page, 'notebook-labelled-zh');
   await page.context().setOffline(false);
 
   await button(page, '练习卷').click();
