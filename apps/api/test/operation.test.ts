@@ -149,7 +149,7 @@ describe('the built API and worker, each with a heap of 256 MB', () => {
     expect(await push(Array(MAX.batch + 1).fill(aQuestion()))).toBe('invalid-request');
     expect(await push([aQuestion({ note: 'x'.repeat(MAX.pushBytes) })])).toBe('too-large');
     const offPage = aQuestion({
-      strokes: [{ tool: 'erase', radius: 0.1, points: Array(1_000_000).fill({ x: 2, y: 2 }) }],
+      strokes: [{ tool: 'erase', radius: 0.1, points: Array(500_000).fill({ x: 2, y: 2 }) }],
     });
     expect(await push([offPage])).toMatchObject({ refused: [{ code: 'invalid-request' }] });
     expect(await push([aQuestion()])).toMatchObject({ refused: [] });

@@ -4,8 +4,8 @@ import type { Entitlement } from './entities/account.ts';
 export const FREE_LIMITS = { scans: 5, questions: 100, papers: 3 } as const;
 export type Limit = keyof typeof FREE_LIMITS;
 
-/** All the work that a free account gets in a day, with or without a scan. It holds the longest paper twice. */
-export const FREE_PHOTOS_A_DAY = 200;
+/** All the work that a free account gets in a day, with or without a scan. It holds the longest paper. */
+export const FREE_PHOTOS_A_DAY = 150;
 
 /** How long a cached entitlement outlives `expiresAt` while the API cannot be asked. */
 export const OFFLINE_GRACE_MS = 3 * DAY_MS;
