@@ -1,0 +1,57 @@
+import type { Rect } from '../image/rects.ts';
+import type { Reading, TextLine } from '../read/types.ts';
+
+export interface Page {
+  /** Empty when the page has none. */
+  title: string;
+  sections: Section[];
+}
+
+/** Questions under one heading. What stands before the first heading is a section with no number or instruction. */
+export interface Section {
+  number: string;
+  instruction: string;
+  passage: { text: string; rects: Rect[] } | null;
+  questions: Question[];
+}
+
+export interface QuestionRect extends Rect {
+  role: 'stem' | 'figure' | 'continuation';
+}
+
+/** What the marker made of a question or a part. */
+export interface Feedback {
+  verdict: 'right' | 'wrong' | null;
+  correction: string;
+}
+
+export interface Question {
+  /** As printed, without its punctuation; empty if it has none. */
+  number: string;
+  /** With its options and parts, and without its number. */
+  text: string;
+  /** The stem's comes first, and covers the room for answering. */
+  rects: QuestionRect[];
+  /** At least one. */
+  parts: Part[];
+  feedback: Feedback;
+}
+
+/** The smallest thing that is answered and marked: a sum of a drill, a sub-question, or a whole plain question. */
+export interface Part extends Reading {
+  /** `(2)`; empty if it has none. */
+  number: string;
+  /** The words of its question that say what to do with it, such as 用竖式计算. */
+  instruction: string;
+  /** Its print, or the pupil's own copy of it. */
+  rect: Rect;
+  answer: Answer | null;
+  feedback: Feedback;
+}
+
+export interface Answer extends Reading {
+  rect: Rect;
+  working: string[];
+  /** Every stroke of the question and the answer went into their readings. */
+  isAccountedFor: boolean;
+}

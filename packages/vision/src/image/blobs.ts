@@ -1,0 +1,100 @@
+import { forEachBlob } from './plane.ts';
+import { heightOf, type Rect, widthOf } from './rects.ts';
+import type { Raster } from './raster.ts';
+
+/** Touching pixels of ink. */
+export interface Blob extends Rect {
+  /** Offsets into `source`, a grey image of the whole page. */
+  pixels: Int32Array;
+  source: Raster;
+}
+
+export function blobOf(pixels: Int32Array, source: Raster): Blob {
+  const { width } = source;
+  let [left, right, first, last] = [width, 0, Infinity, 0];
+  for (let i = 0; i < pixels.length; i++) {
+    const at = pixels[i]!;
+    const x = at % width;
+    if (x < left) left = x;
+    if (x > right) right = x;
+    if (at < first) first = at;
+    if (at > last) last = at;
+  }
+  return {
+    left,
+    top: Math.floor(first / width),
+    right: right + 1,
+    bottom: Math.floor(last / width) + 1,
+    pixels,
+    source,
+  };
+}
+
+export function forEachPixel(
+  { pixels, source: { width } }: Blob,
+  visit: (x: number, y: number, at: number) => void,
+): void {
+  for (let i = 0; i < pixels.length; i++) {
+    const at = pixels[i]!;
+    const y = (at / width) | 0;
+    visit(at - y * width, y, at);
+  }
+}
+
+type PixelTest = (x: number, y: number, at: number) => boolean;
+
+/** A blob's bounds, row by row, with 1 where it has ink that passes the test. */
+export function maskOf(blob: Blob, isKept: PixelTest = () => true): Uint8Array {
+  const width = widthOf(blob);
+  const mask = new Uint8Array(width * heightOf(blob));
+  forEachPixel(blob, (x, y, at) => {
+    if (isKept(x, y, at)) mask[(y - blob.top) * width + x - blob.left] = 1;
+  });
+  return mask;
+}
+
+/** The pieces that a blob falls into when only some of its pixels are kept. */
+export function piecesOf(blob: Blob, isKept: PixelTest, source = blob.source): Blob[] {
+  const width = widthOf(blob);
+  const pieces: Blob[] = [];
+  forEachBlob(maskOf(blob, isKept), width, (pixels) => {
+    const onPage = pixels.map((at) => (blob.top + ((at / width) | 0)) * source.width + blob.left + (at % width));
+    pieces.push(blobOf(onPage, source));
+  });
+  return pieces;
+}
+
+export function whitePaper(width: number, height: number): Raster {
+  return { data: new Uint8Array(width * height).fill(255), width, height, channels: 1 };
+}
+
+/** Copies a blob and its soft edge onto `paper`, moved by whole pixels. */
+export function paint(paper: Raster, blob: Blob, acrossPx: number, downPx: number): void {
+  const { data, width } = blob.source;
+  forEachPixel(blob, (pageX, pageY, at) => {
+    const x = pageX + acrossPx;
+    const y = pageY + downPx;
+    if (x < 1 || y < 1 || x >= paper.width - 1 || y >= paper.height - 1) return;
+    const to = y * paper.width + x;
+    paper.data[to] = data[at]!;
+    paper.data[to - 1] = Math.min(paper.data[to - 1]!, data[at - 1] ?? 255);
+    paper.data[to + 1] = Math.min(paper.data[to + 1]!, data[at + 1] ?? 255);
+    paper.data[to - paper.width] = Math.min(paper.data[to - paper.width]!, data[at - width] ?? 255);
+    paper.data[to + paper.width] = Math.min(paper.data[to + paper.width]!, data[at + width] ?? 255);
+  });
+}
+
+/** How dark a blob's darkest pixel is, from 0 to 255. */
+export function darknessOf({ pixels, source }: Blob): number {
+  let darkest = 255;
+  for (let i = 0; i < pixels.length; i++) darkest = Math.min(darkest, source.data[pixels[i]!]!);
+  return 255 - darkest;
+}
+
+/** How dark a blob is on average, from 0 to 255. */
+export function toneOf({ pixels, source }: Blob): number {
+  return 255 - pixels.reduce((total, at) => total + source.data[at]!, 0) / pixels.length;
+}
+
+/** The number of inked pixels. */
+export const massOf = (blobs: readonly Blob[]): number => blobs.reduce((total, { pixels }) => total + pixels.length, 0);
