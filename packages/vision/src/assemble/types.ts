@@ -55,3 +55,11 @@ export interface Answer extends Reading {
   /** Every stroke of the question and the answer went into their readings. */
   isAccountedFor: boolean;
 }
+
+/** The print of a plain question or of one sub-question, before any writing is given to it. */
+export interface Prompt extends Pick<Part, 'number' | 'instruction'> {
+  /** In reading order, without the number. A row holds the lines that stand side by side, as options and sums do. */
+  rows: TextLine[][];
+  /** Where its answer may be: as wide as its column, or its share of a row, and down to whatever comes next. */
+  room: Rect[];
+}
