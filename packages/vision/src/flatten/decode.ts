@@ -1,6 +1,6 @@
 import { MAX, PHOTO, PhotoError, type Size } from '@notebook/domain';
 import sharp from 'sharp';
-import { type Raster, toRaster } from '../raster.ts';
+import { type Raster, toRaster } from '../image/raster.ts';
 
 /** By their first bytes, so that no other decoder (SVG, PDF, TIFF) ever sees an upload. */
 const PHOTO_SIGNATURE = /^(\xff\xd8\xff|\x89PNG|GIF8|RIFF.{4}WEBP|.{4}ftypavi[fs])/s;

@@ -1,5 +1,5 @@
-import type { Raster } from '../raster.ts';
-import { close, erode, quantile, resize } from './plane.ts';
+import type { Raster } from '../image/raster.ts';
+import { close, erode, quantile, resize } from '../image/plane.ts';
 
 const CELLS_PER_CHARACTER = 2.5;
 const SAMPLES_PER_CELL = 3;

@@ -32,7 +32,7 @@ export function project([a, b, c, d, e, f, g, h, i]: Perspective, { x, y }: Poin
   return { x: (a * x + b * y + c) / depth, y: (d * x + e * y + f) / depth };
 }
 
-function inverseOf([a, b, c, d, e, f, g, h, i]: Perspective): Perspective {
+export function inverseOf([a, b, c, d, e, f, g, h, i]: Perspective): Perspective {
   // biome-ignore format: a matrix
   return [
     e * i - f * h, c * h - b * i, b * f - c * e,

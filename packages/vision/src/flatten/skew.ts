@@ -1,6 +1,6 @@
 import { clamp, type Quad, WHOLE_FRAME } from '@notebook/domain';
-import { dilate, quantile } from '../ink/plane.ts';
-import type { Raster } from '../raster.ts';
+import { dilate, quantile } from '../image/plane.ts';
+import type { Raster } from '../image/raster.ts';
 import { flatSize, perspectiveOf } from './perspective.ts';
 
 /** Enough to show the shape of a page's lines. */

@@ -1,5 +1,5 @@
-import { type Raster, toRaster, toSharp } from '../raster.ts';
-import { blobSize, close, forEachBlob, quantile, resize } from './plane.ts';
+import { type Raster, toRaster, toSharp } from '../image/raster.ts';
+import { blobSize, close, forEachBlob, quantile, resize } from '../image/plane.ts';
 
 const MEASURED_SHORT_SIDE_PX = 1000;
 const PAPER_CELL_PX = 6;

@@ -1,3 +1,4 @@
+import type { Rotation } from '@notebook/domain';
 import sharp, { type Sharp } from 'sharp';
 
 /** Interleaved 8-bit pixels, row by row. */
@@ -18,4 +19,8 @@ export async function toRaster(image: Sharp, channels: 1 | 3): Promise<Raster> {
     .raw()
     .toBuffer({ resolveWithObject: true });
   return { data, width: info.width, height: info.height, channels };
+}
+
+export async function turn(image: Raster, rotation: Rotation): Promise<Raster> {
+  return rotation ? toRaster(toSharp(image).rotate(rotation), image.channels) : image;
 }

@@ -1,6 +1,7 @@
-import type { InferenceSession } from 'onnxruntime-node';
-import type { Raster } from '../raster.ts';
+import type { InferenceSession, Tensor } from 'onnxruntime-node';
+import type { Raster } from '../image/raster.ts';
 import { ort } from '../runtime.ts';
+import { MAP_NAMES, type Maps } from './types.ts';
 
 /** Channels of the network's answer: how likely each kind of ink is at a pixel, from 0 to 255. They can overlap. */
 export const HANDWRITING = 0;
@@ -11,11 +12,12 @@ export const LIKELY = 128;
 /** A page and the network's answer, at the network's scale. */
 export interface Reading {
   page: Raster;
-  /** One channel: how dark the page is in its darkest colour. */
-  darkness: Raster;
   ink: Raster;
+  byMarker: Raster;
+  maps: Maps;
 }
 
+export const MAP_CELL_PX = 4;
 const SIDE_MULTIPLE_PX = 32;
 /** Tiles bound the memory that a long page takes. */
 const TILE_PX = 1536;
@@ -54,31 +56,39 @@ function tileDarkness({ data, width, height }: Raster, rows: Span, columns: Span
   return darkness;
 }
 
-/** The network answers at half size, with one plane for each kind of ink and each pixel of a 2×2 block. */
-function pasteTile({ data, width }: Raster, planes: Float32Array, rows: Span, columns: Span): void {
-  const area = (rows.length * columns.length) / 4;
-  for (let y = rows.from - rows.start; y < rows.to - rows.start; y++) {
-    const row = (y & 1) * 2 * area + (y >> 1) * (columns.length >> 1);
-    let to = ((rows.start + y) * width + columns.from) * 3;
-    for (let x = columns.from - columns.start; x < columns.to - columns.start; x++) {
-      const from = row + (x & 1) * area + (x >> 1);
-      data[to++] = planes[from]! * 255 + 0.5;
-      data[to++] = planes[from + 4 * area]! * 255 + 0.5;
-      data[to++] = planes[from + 8 * area]! * 255 + 0.5;
+/** Copies one plane of a tile's answer into one channel of the page's, which is `shrink` times coarser than the page. */
+function paste(target: Raster, channel: number, planes: Tensor, plane: number, rows: Span, columns: Span): void {
+  const [, , height, width] = planes.dims as [number, number, number, number];
+  const shrink = rows.length / height;
+  const source = planes.data as Float32Array;
+  const { data, channels } = target;
+  for (let y = rows.from / shrink; y < rows.to / shrink; y++) {
+    let from = (plane * height + y - rows.start / shrink) * width + (columns.from - columns.start) / shrink;
+    const end = (y * target.width + columns.to / shrink) * channels;
+    for (let to = (y * target.width + columns.from / shrink) * channels + channel; to < end; to += channels) {
+      data[to] = source[from++]! * 255 + 0.5;
     }
   }
 }
 
 /** Runs the network over an evenly lit page whose print has the size that it was trained on. */
-export async function findInk(session: InferenceSession, page: Raster, signal?: AbortSignal): Promise<Raster> {
+export async function findInk(session: InferenceSession, page: Raster, signal: AbortSignal): Promise<Reading> {
+  const plane = (shrink: number): Raster => {
+    const [width, height] = [page.width / shrink, page.height / shrink];
+    return { data: new Uint8Array(width * height), width, height, channels: 1 };
+  };
   const ink: Raster = { ...page, data: new Uint8Array(page.data.length) };
+  const byMarker = plane(1);
+  const maps = Object.fromEntries(MAP_NAMES.map((name) => [name, plane(MAP_CELL_PX)])) as Maps;
   for (const rows of spans(page.height)) {
     for (const columns of spans(page.width)) {
-      signal?.throwIfAborted();
+      signal.throwIfAborted();
       const darkness = new ort.Tensor(tileDarkness(page, rows, columns), [1, 3, rows.length, columns.length]);
       const answer = await session.run({ darkness });
-      pasteTile(ink, answer.ink!.data as Float32Array, rows, columns);
+      for (const kind of [HANDWRITING, PRINT, HIGHLIGHTER]) paste(ink, kind, answer.ink!, kind, rows, columns);
+      paste(byMarker, 0, answer.ink!, 3, rows, columns);
+      for (const [index, name] of MAP_NAMES.entries()) paste(maps[name], 0, answer.maps!, index, rows, columns);
     }
   }
-  return ink;
+  return { page, ink, byMarker, maps };
 }

@@ -1,7 +1,7 @@
-import type { Raster } from '../raster.ts';
+import type { Raster } from '../image/raster.ts';
 import { LocalColour } from './local-colour.ts';
 import { HANDWRITING, HIGHLIGHTER, LIKELY, PRINT, type Reading } from './network.ts';
-import { ramp, resize } from './plane.ts';
+import { ramp, resize } from '../image/plane.ts';
 
 const UNLIKELY = 40;
 /** Blur, sharpening and JPEG spread a pen stroke this far, at the network's scale. */

@@ -1,4 +1,4 @@
-import type { Raster } from '../raster.ts';
+import type { Raster } from '../image/raster.ts';
 
 const BLACK = 170;
 const VISIBLE = 30;

@@ -1,6 +1,7 @@
 import { addRotation, type Rotation } from '@notebook/domain';
-import { type Candidate, heightOf, type Ocr, type Region, sliceRegion, widthOf } from '../ocr/index.ts';
-import { type Raster, toRaster, toSharp } from '../raster.ts';
+import { type Raster, turn } from '../image/raster.ts';
+import { heightOf, widthOf } from '../image/rects.ts';
+import { type Candidate, type Ocr, type Region, sliceRegion } from './ocr/index.ts';
 
 const SAMPLE_LINES = 8;
 /** How much of a line is read, in line heights. */
@@ -60,8 +61,4 @@ export async function findUprightTurn(
 
 function upsideDown({ left, top, right, bottom, slope }: Region, { width, height }: Raster): Region {
   return { left: width - right, top: height - bottom, right: width - left, bottom: height - top, slope };
-}
-
-export async function turn(image: Raster, rotation: Rotation): Promise<Raster> {
-  return rotation ? toRaster(toSharp(image).rotate(rotation), image.channels) : image;
 }

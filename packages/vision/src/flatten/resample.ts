@@ -1,9 +1,9 @@
 import { clamp, type Quad, type Size, WHOLE_FRAME } from '@notebook/domain';
-import type { Raster } from '../raster.ts';
+import type { Raster } from '../image/raster.ts';
 import { flatSize, type Perspective, perspectiveOf } from './perspective.ts';
 
 /** The part of an RGB photo inside `quad`, seen square on. Past the photo's edge, the edge's colour goes on. */
-export function flatten(photo: Raster, quad: Quad): Raster {
+export function resample(photo: Raster, quad: Quad): Raster {
   if (quad.every(({ x, y }, index) => x === WHOLE_FRAME[index]!.x && y === WHOLE_FRAME[index]!.y)) return photo;
   const { width, height } = flatSize(quad, photo);
   const perspective = perspectiveOf(quad);
