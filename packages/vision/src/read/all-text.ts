@@ -1,10 +1,11 @@
-import { evenLighting } from '../ink/lighting.ts';
-import { estimateTextHeightPx } from '../ink/text-height.ts';
-import { splitWhere } from '../layout/lists.ts';
-import { heightOf, middleAt, type Ocr, type TextLine } from '../ocr/index.ts';
-import type { Raster } from '../raster.ts';
-import { findSlope } from './skew.ts';
-import { findUprightTurn, readsUpright, turn } from './upright.ts';
+import { evenLighting } from '../flatten/lighting.ts';
+import { findSlope } from '../flatten/skew.ts';
+import { estimateTextHeightPx } from '../flatten/text-height.ts';
+import { type Raster, turn } from '../image/raster.ts';
+import { heightOf } from '../image/rects.ts';
+import { splitWhere } from '../lists.ts';
+import { middleAt, type Ocr, type OcrLine } from './ocr/index.ts';
+import { findUprightTurn, readsUpright } from './upright.ts';
 
 const USUAL_TEXT_HEIGHT_PX = 28;
 const LEAST_CONFIDENCE = 0.5;
@@ -12,7 +13,7 @@ const LEAST_CONFIDENCE = 0.5;
 /** All the text on a photo, printed or written, row by row. Handwriting keeps no tidy rows, so the detector finds them. */
 export async function readAllText(photo: Raster, ocr: Ocr, signal: AbortSignal): Promise<string> {
   const textHeightPx = (await estimateTextHeightPx(photo)) ?? USUAL_TEXT_HEIGHT_PX;
-  const read = async (image: Raster): Promise<TextLine[]> =>
+  const read = async (image: Raster): Promise<OcrLine[]> =>
     ocr.recognise(image, await ocr.detect(image, 0.8 * textHeightPx, signal), { signal });
   let page = await evenLighting(photo, textHeightPx);
   let lines = await read(page);
@@ -24,7 +25,7 @@ export async function readAllText(photo: Raster, ocr: Ocr, signal: AbortSignal):
   }
 
   const slope = findSlope(page);
-  const levelOf = ({ region }: TextLine): number => middleAt({ ...region, slope }, 0);
+  const levelOf = ({ region }: OcrLine): number => middleAt({ ...region, slope }, 0);
   const legible = lines.filter((line) => line.confidence >= LEAST_CONFIDENCE).sort((a, b) => levelOf(a) - levelOf(b));
   return splitWhere(legible, (row, next) => levelOf(next) - levelOf(row.at(-1)!) > heightOf(next.region) / 2)
     .map((row) =>

@@ -1,5 +1,5 @@
-import { widthOf } from './region.ts';
-import type { Character, Region, Steps, TextLine } from './types.ts';
+import { widthOf } from '../../image/rects.ts';
+import type { Character, OcrLine, Region, Steps } from './types.ts';
 
 /** The class that stands between characters. */
 export const GAP = 0;
@@ -11,7 +11,7 @@ export function decodeLine(
   { count: steps, labels, probabilities }: Steps,
   region: Region,
   classes: Int32Array,
-): TextLine {
+): OcrLine {
   const stepAt = (step: number): Float32Array =>
     probabilities.subarray(step * labels.length, (step + 1) * labels.length);
   const best = Array.from({ length: steps }, (_, step) => likeliest(stepAt(step), classes));
@@ -34,7 +34,7 @@ export function decodeLine(
   return lineOf(region, characters);
 }
 
-export function lineOf(region: Region, characters: Character[]): TextLine {
+export function lineOf(region: Region, characters: Character[]): OcrLine {
   const total = characters.reduce((sum, { probability }) => sum + probability, 0);
   const text = characters.map((character) => character.text).join('');
   return { region, text, confidence: total / Math.max(1, characters.length), characters };

@@ -1,6 +1,6 @@
 import type { InferenceSession } from 'onnxruntime-node';
-import { type Raster, toRaster, toSharp } from '../raster.ts';
-import { runOnGrey } from './run.ts';
+import { type Raster, toRaster, toSharp } from '../../image/raster.ts';
+import { type Normalisation, runOnGrey } from './run.ts';
 import type { Region } from './types.ts';
 
 /** The least character height at which the detector still parts close lines and finds lone digits. */
@@ -11,12 +11,18 @@ const TEXT_PROBABILITY = 0.25;
 const LINE_PROBABILITY = 0.5;
 /** The detector marks a line's core. This grows it back, as a multiple of the core's area over its perimeter. */
 const UNCLIP = 1.6;
+/** From PaddleOCR's configuration of the detector. */
+const NORMALISATION: Normalisation = [
+  { mean: 0.485, deviation: 0.229 },
+  { mean: 0.456, deviation: 0.224 },
+  { mean: 0.406, deviation: 0.225 },
+];
 
 export async function detectLines(session: InferenceSession, image: Raster, textHeightPx: number): Promise<Region[]> {
   const scale = Math.min(TEXT_HEIGHT_PX / textHeightPx, 2, Math.sqrt(MAX_PIXELS / (image.width * image.height)));
   const side = (px: number): number => Math.max(1, Math.ceil((px * scale) / STRIDE_PX - 0.25)) * STRIDE_PX;
   const small = await toRaster(toSharp(image).resize(side(image.width), side(image.height), { fit: 'fill' }), 1);
-  const { data } = await runOnGrey(session, small);
+  const { data } = await runOnGrey(session, small, NORMALISATION);
   const [scaleX, scaleY] = [image.width / small.width, image.height / small.height];
   return findCores(data, small.width)
     .map((core) => fitLine(core, small.width))

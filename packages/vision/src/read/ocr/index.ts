@@ -1,25 +1,23 @@
-import { readFile } from 'node:fs/promises';
 import type { InferenceSession } from 'onnxruntime-node';
-import { openModel } from '../runtime.ts';
+import { heightOf, widthOf } from '../../image/rects.ts';
+import { openModel } from '../../runtime.ts';
 import { decodeLine, GAP, lineOf } from './decode.ts';
 import { detectLines } from './detect.ts';
-import { fuseElementwiseSteps } from './fuse.ts';
 import { type OcrModels, readDictionary } from './models.ts';
-import { heightOf, widthOf } from './region.ts';
-import { runOnGrey } from './run.ts';
+import { type Normalisation, runOnGrey } from './run.ts';
 import { cutStrip } from './strip.ts';
-import type { Ocr, TextLine } from './types.ts';
+import type { Ocr, OcrLine } from './types.ts';
 
 export * from './region.ts';
 export type * from './types.ts';
 
+const NORMALISATION: Normalisation = Array(3).fill({ mean: 0.5, deviation: 0.5 });
+
 export async function createOcr(models: OcrModels, threads: number): Promise<Ocr> {
-  const open = async (path: string): Promise<InferenceSession> =>
-    openModel(fuseElementwiseSteps(await readFile(path)), threads);
   // Most pages never need the detector.
   let detector: Promise<InferenceSession> | undefined;
   const [recogniser, dictionary] = await Promise.all([
-    open(models.recognitionPath),
+    openModel(models.recognitionPath, threads),
     readDictionary(models.dictionaryPath),
   ]);
   const labels = ['', ...dictionary, ' '];
@@ -29,7 +27,7 @@ export async function createOcr(models: OcrModels, threads: number): Promise<Ocr
     Int32Array.of(GAP, ...[...new Set(alphabet)].flatMap((character) => classOf.get(character) ?? []));
 
   const steps: Ocr['steps'] = async (image, region, stretch = 1) => {
-    const { data, dims } = await runOnGrey(recogniser, cutStrip(image, region, stretch));
+    const { data, dims } = await runOnGrey(recogniser, cutStrip(image, region, stretch), NORMALISATION);
     if (dims[2] !== labels.length) {
       throw new Error(`${models.dictionaryPath} is not the dictionary of ${models.recognitionPath}.`);
     }
@@ -41,13 +39,13 @@ export async function createOcr(models: OcrModels, threads: number): Promise<Ocr
 
     async detect(image, textHeightPx, signal) {
       signal?.throwIfAborted();
-      detector ??= open(models.detectionPath);
+      detector ??= openModel(models.detectionPath, threads);
       return detectLines(await detector, image, textHeightPx);
     },
 
     async recognise(image, regions, { alphabet, stretch, signal } = {}) {
       const classes = alphabet === undefined ? everyClass : classesOf(alphabet);
-      const lines: TextLine[] = [];
+      const lines: OcrLine[] = [];
       for (const region of regions) {
         signal?.throwIfAborted();
         const isEmpty = !(widthOf(region) >= 1 && heightOf(region) >= 1);

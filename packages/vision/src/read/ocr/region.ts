@@ -1,7 +1,5 @@
-import type { Rect, Region } from './types.ts';
-
-export const widthOf = (rect: Rect): number => rect.right - rect.left;
-export const heightOf = (rect: Rect): number => rect.bottom - rect.top;
+import { heightOf } from '../../image/rects.ts';
+import type { Region } from './types.ts';
 
 /** Where the middle of a line lies at `x`. */
 export function middleAt(region: Region, x: number): number {

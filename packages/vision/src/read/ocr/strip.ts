@@ -1,6 +1,7 @@
 import { clamp } from '@notebook/domain';
-import type { Raster } from '../raster.ts';
-import { heightOf, middleAt, widthOf } from './region.ts';
+import type { Raster } from '../../image/raster.ts';
+import { heightOf, widthOf } from '../../image/rects.ts';
+import { middleAt } from './region.ts';
 import type { Region } from './types.ts';
 
 const RECOGNISER_HEIGHT_PX = 48;

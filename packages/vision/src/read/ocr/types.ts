@@ -1,12 +1,6 @@
-import type { Raster } from '../raster.ts';
-
-/** Pixels, from the image's top left. `right` and `bottom` lie just outside. */
-export interface Rect {
-  left: number;
-  top: number;
-  right: number;
-  bottom: number;
-}
+import type { Raster } from '../../image/raster.ts';
+import type { Rect } from '../../image/rects.ts';
+import type { Reading } from '../types.ts';
 
 /** A strip that holds one line of text. `top` and `bottom` are measured halfway along it. */
 export interface Region extends Rect {
@@ -14,19 +8,14 @@ export interface Region extends Rect {
   slope?: number;
 }
 
-export interface Candidate {
-  text: string;
-  probability: number;
-}
-
-export interface Character extends Candidate {
+export interface Character extends Reading {
   /** Where the recogniser saw the character, in the image: within a third of the line's height of its middle. */
   x: number;
   /** What else it may be, likeliest first. */
-  alternatives: Candidate[];
+  alternatives: Reading[];
 }
 
-export interface TextLine {
+export interface OcrLine {
   region: Region;
   text: string;
   /** The mean probability of the characters; 0 with none. */
@@ -55,7 +44,7 @@ export interface Ocr {
   /** Finds the lines of text, top to bottom. `textHeightPx` sets the resolution, and so the time. */
   detect(image: Raster, textHeightPx: number, signal?: AbortSignal): Promise<Region[]>;
   /** Reads each region as one line. Time grows with width over height. Past the image's edge is white. */
-  recognise(image: Raster, regions: readonly Region[], options?: RecogniseOptions): Promise<TextLine[]>;
+  recognise(image: Raster, regions: readonly Region[], options?: RecogniseOptions): Promise<OcrLine[]>;
   /** For callers that decode a region themselves. */
   steps(image: Raster, region: Region, stretch?: number): Promise<Steps>;
 }

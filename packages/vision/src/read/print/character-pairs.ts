@@ -1,6 +1,6 @@
 import { gunzipSync, gzipSync } from 'node:zlib';
 
-export const CHARACTER_PAIRS_URL = new URL('../../models/character-pairs.bin.gz', import.meta.url);
+export const CHARACTER_PAIRS_URL = new URL('../../../models/character-pairs.bin.gz', import.meta.url);
 
 /** How often Chinese characters follow one another in school questions. */
 export interface CharacterPairs {

@@ -1,0 +1,5 @@
+export type MathsReader = Record<string, never>;
+
+export async function openMathsReader(_threads: number): Promise<MathsReader> {
+  return {};
+}
