@@ -1,5 +1,5 @@
-import { FEATURE_ROWS } from '../../packages/vision/src/classifier/features.ts';
-import { type LinearModel, predict } from '../../packages/vision/src/classifier/linear-model.ts';
+import { FEATURE_ROWS } from '../../packages/vision/src/use/classifier/features.ts';
+import { type LinearModel, predict } from '../../packages/vision/src/use/classifier/linear-model.ts';
 import { type Random, times } from '../synth/random.ts';
 
 export interface Example {

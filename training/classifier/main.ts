@@ -1,10 +1,10 @@
 import { writeFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 import { DIFFICULTIES, SUBJECTS } from '@notebook/domain';
-import { featuresOf } from '../../packages/vision/src/classifier/features.ts';
-import { DIFFICULTY_MODEL_URL, SUBJECT_MODEL_URL } from '../../packages/vision/src/classifier/index.ts';
-import { type LinearModel, packModel } from '../../packages/vision/src/classifier/linear-model.ts';
-import { CHARACTER_PAIRS_URL, packCharacterPairs } from '../../packages/vision/src/transcript/character-pairs.ts';
+import { featuresOf } from '../../packages/vision/src/use/classifier/features.ts';
+import { DIFFICULTY_MODEL_URL, SUBJECT_MODEL_URL } from '../../packages/vision/src/use/classifier/index.ts';
+import { type LinearModel, packModel } from '../../packages/vision/src/use/classifier/linear-model.ts';
+import { CHARACTER_PAIRS_URL, packCharacterPairs } from '../../packages/vision/src/read/print/character-pairs.ts';
 import { Random } from '../synth/random.ts';
 import { calibrate, fit, type Group, type Recipe } from './fit.ts';
 import {

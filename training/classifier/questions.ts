@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { type Difficulty, type Subject, subjectSchema } from '@notebook/domain';
-import { asRecognised } from '../../packages/vision/src/classifier/features.ts';
+import { asRecognised } from '../../packages/vision/src/use/classifier/features.ts';
 import { type Random, times } from '../synth/random.ts';
 
 export interface LabelledQuestion {

@@ -3,8 +3,8 @@ import { DIFFICULTIES, type Difficulty, type Guess, SUBJECTS, type Subject, UNCL
 import { featuresOf } from './features.ts';
 import { predict, unpackModel } from './linear-model.ts';
 
-export const SUBJECT_MODEL_URL = new URL('../../models/subject.bin.gz', import.meta.url);
-export const DIFFICULTY_MODEL_URL = new URL('../../models/difficulty.bin.gz', import.meta.url);
+export const SUBJECT_MODEL_URL = new URL('../../../models/subject.bin.gz', import.meta.url);
+export const DIFFICULTY_MODEL_URL = new URL('../../../models/difficulty.bin.gz', import.meta.url);
 
 export type Classifier = (text: string) => { subject: Guess<Subject>; difficulty: Guess<Difficulty> };
 
