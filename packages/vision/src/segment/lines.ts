@@ -1,0 +1,108 @@
+import { clamp, type Size } from '@notebook/domain';
+import { type Blob, forEachPixel, piecesOf } from '../image/blobs.ts';
+import { distanceBetween, heightOf, unite } from '../image/rects.ts';
+import { cheapest } from '../lists.ts';
+import { type Band, spineAt } from './spines.ts';
+import type { Line } from './types.ts';
+
+/** Distances from a spine, in line heights: ink on the line, any part of a character, and a stacked formula. */
+const CORE = 0.35;
+const BODY = 0.8;
+const REACH = 2.2;
+/** Ink off the line joins it through a chain of gaps no wider than this, as a numerator does through its bar. */
+const GAP = 0.45;
+
+/** For each cell of a grid over the page, the nearest band and its distance. */
+interface Territories {
+  cellAt(x: number, y: number): number;
+  owners: Int32Array;
+  distances: Float32Array;
+}
+
+function territoriesOf(bands: readonly Band[], page: Size, cellPx: number): Territories {
+  const [columns, rows] = [Math.ceil(page.width / cellPx), Math.ceil(page.height / cellPx)];
+  const owners = new Int32Array(columns * rows).fill(-1);
+  const distances = new Float32Array(columns * rows).fill(Infinity);
+  const cell = (px: number, count: number): number => clamp(Math.floor(px / cellPx), 0, count - 1);
+  for (const [owner, { spine, heightPx }] of bands.entries()) {
+    const [left, right] = [spine[0]!.x, spine.at(-1)!.x];
+    for (let column = cell(left - heightPx, columns); column <= cell(right + heightPx, columns); column++) {
+      const x = (column + 0.5) * cellPx;
+      const [middle, beyond] = [spineAt(spine, x), Math.max(0, left - x, x - right)];
+      const last = cell(middle + REACH * heightPx, rows);
+      for (let row = cell(middle - REACH * heightPx, rows); row <= last; row++) {
+        const at = row * columns + column;
+        const distance = Math.max(Math.abs((row + 0.5) * cellPx - middle), beyond) / heightPx;
+        if (distance >= distances[at]!) continue;
+        owners[at] = owner;
+        distances[at] = distance;
+      }
+    }
+  }
+  return { owners, distances, cellAt: (x, y) => ((y / cellPx) | 0) * columns + ((x / cellPx) | 0) };
+}
+
+/** How near a blob comes to each band in whose territory it lies. */
+function approachesOf(blob: Blob, { cellAt, owners, distances }: Territories): Map<number, number> {
+  const nearest = new Map<number, number>();
+  let last = -1;
+  forEachPixel(blob, (x, y) => {
+    const at = cellAt(x, y);
+    if (at !== last && distances[at]! < (nearest.get(owners[at]!) ?? Infinity)) nearest.set(owners[at]!, distances[at]!);
+    last = at;
+  });
+  return nearest;
+}
+
+/** Moves from `loose` to `held` whatever a chain of small gaps joins to it. */
+function gather(held: Blob[], loose: Set<Blob>, gapPx: number): void {
+  for (const blob of held) {
+    for (const other of loose) if (distanceBetween(blob, other) <= gapPx && loose.delete(other)) held.push(other);
+  }
+}
+
+/** Gives each blob to the band that runs through it. One that joins two lines, or a line and a drawing, is cut. */
+export function gatherLines(
+  bands: readonly Band[],
+  blobs: readonly Blob[],
+  page: Size,
+  textHeightPx: number,
+): { lines: Line[]; strays: Blob[] } {
+  const territories = territoriesOf(bands, page, Math.max(2, Math.round(textHeightPx / 6)));
+  const { cellAt, owners, distances } = territories;
+  const claims = bands.map(() => ({ held: [] as Blob[], loose: new Set<Blob>() }));
+  const strays: Blob[] = [];
+  for (const blob of blobs) {
+    const approaches = [...approachesOf(blob, territories)];
+    const crossed = approaches.filter(([, distance]) => distance <= CORE).map(([owner]) => owner);
+    const [nearest] = cheapest(approaches, ([, distance]) => distance) ?? [];
+    if (nearest === undefined) {
+      strays.push(blob);
+      continue;
+    }
+    const { spine, heightPx } = bands[nearest]!;
+    const overhangPx = Math.max(spine[0]!.x - blob.left, blob.right - spine.at(-1)!.x);
+    const fits = heightOf(blob) <= 2 * REACH * heightPx && overhangPx <= REACH * heightPx;
+    if (fits && crossed.length === 0) claims[nearest]!.loose.add(blob);
+    else if (fits && crossed.length === 1) claims[nearest]!.held.push(blob);
+    else {
+      const ownerAt = (x: number, y: number): number => {
+        const at = cellAt(x, y);
+        return distances[at]! <= BODY && crossed.includes(owners[at]!) ? owners[at]! : -1;
+      };
+      for (const owner of [...crossed, -1])
+        (claims[owner]?.held ?? strays).push(...piecesOf(blob, (x, y) => ownerAt(x, y) === owner));
+    }
+  }
+  const lines = claims.flatMap(({ held, loose }, at) => {
+    const { spine, heightPx } = bands[at]!;
+    gather(held, loose, GAP * heightPx);
+    strays.push(...loose);
+    if (held.length === 0) return [];
+    const rect = unite(held);
+    const inner = spine.filter(({ x }) => x > rect.left && x < rect.right);
+    const [first, last] = [rect.left, rect.right].map((x) => ({ x, y: spineAt(spine, x) }));
+    return [{ ...rect, blobs: held, spine: [first!, ...inner, last!] }];
+  });
+  return { lines, strays };
+}

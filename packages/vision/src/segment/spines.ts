@@ -1,0 +1,83 @@
+import type { Point, Size } from '@notebook/domain';
+import type { Raster } from '../image/raster.ts';
+import { cheapest, percentile, sum } from '../lists.ts';
+
+/** The middle of one band of a line map, in the page's pixels. */
+export interface Band {
+  spine: Point[];
+  /** The height of the writing that it runs through. */
+  heightPx: number;
+}
+
+/** A band is followed while it is this likely, and kept if it is somewhere more likely than not. */
+const FAINT = 70;
+const PLAIN = 128;
+/** A band is this share of its writing's height. */
+const THICKNESS = 0.42;
+
+interface Crest extends Point {
+  thickness: number;
+  peak: number;
+}
+
+/** Where a spine lies at `x`. Past its ends it is level. */
+export function spineAt(spine: readonly Point[], x: number): number {
+  const after = spine.findIndex((point) => point.x >= x);
+  if (after <= 0) return spine.at(after)!.y;
+  const [from, to] = [spine[after - 1]!, spine[after]!];
+  return from.y + ((to.y - from.y) * (x - from.x)) / (to.x - from.x);
+}
+
+/** The bands that one column of the map crosses. Two that touch are parted at the dip between them. */
+function crestsAt({ data, width, height }: Raster, x: number): Crest[] {
+  const crests: Crest[] = [];
+  let [mass, moment, peak] = [0, 0, 0];
+  for (let y = 0; y <= height; y++) {
+    const value = data[y * width + x] ?? 0;
+    const isDip = value < 0.75 * peak && value < data[(y + 1) * width + x]!;
+    if (value >= FAINT && !isDip) {
+      mass += value;
+      moment += value * (y + 0.5);
+      peak = Math.max(peak, value);
+    } else if (mass > 0) {
+      crests.push({ x, y: moment / mass, thickness: mass / peak, peak });
+      mass = moment = peak = 0;
+    }
+  }
+  return crests;
+}
+
+const middleOf = (crests: readonly Crest[]): number => sum(crests, ({ y }) => y) / crests.length;
+
+/** Follows each band from left to right, over gaps narrower than half a character. */
+export function findBands(map: Raster, page: Size, textHeightPx: number): Band[] {
+  const [across, down] = [page.width / map.width, page.height / map.height];
+  const em = Math.max(2, Math.round(textHeightPx / down));
+  const tracks: Crest[][] = [];
+  let open: Crest[][] = [];
+  for (let x = 0; x < map.width; x++) {
+    open = open.filter((track) => x - track.at(-1)!.x <= 1 + 0.4 * em);
+    for (const crest of crestsAt(map, x)) {
+      const followed = cheapest(open, (track) => {
+        const last = track.at(-1)!;
+        const step = Math.abs(last.y - crest.y);
+        return last.x < x && step < Math.max(0.4 * em, crest.thickness / 2) ? step : Infinity;
+      });
+      if (followed) followed.push(crest);
+      else open.push(tracks[tracks.push([crest]) - 1]!);
+    }
+  }
+  return tracks
+    .filter((track) => track.some(({ peak }) => peak >= PLAIN))
+    .map((track) => {
+      const [left, right] = [track[0]!.x, track.at(-1)!.x + 1];
+      const steps = Math.ceil((right - left) / (2 * em));
+      const spine = Array.from({ length: steps + 1 }, (_, step) => {
+        const at = Math.round((step / steps) * (track.length - 1));
+        const y = middleOf(track.slice(Math.max(0, at - em), at + em + 1));
+        return { x: (left + ((right - left) * step) / steps) * across, y: y * down };
+      });
+      const thicknesses = track.map(({ thickness }) => thickness);
+      return { spine, heightPx: Math.max(0.7 * textHeightPx, (percentile(thicknesses, 0.5) * down) / THICKNESS) };
+    });
+}
