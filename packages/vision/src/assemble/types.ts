@@ -1,10 +1,30 @@
 import type { Rect } from '../image/rects.ts';
-import type { Reading, TextLine } from '../read/types.ts';
+import type { Reading, TextLine, Token } from '../read/types.ts';
+
+/** The lines that stand side by side in a column. */
+export interface Row extends Rect {
+  lines: TextLine[];
+  /** Of all its lines, with a gap between each two. */
+  tokens: Token[];
+  emPx: number;
+  column: number;
+}
+
+/** Paper within one column. */
+export interface Room extends Rect {
+  column: number;
+}
 
 export interface Page {
   /** Empty when the page has none. */
   title: string;
+  /** The title, running heads and footers. */
+  heads: string[];
   sections: Section[];
+  /** The print of the sections, in reading order. */
+  rows: Row[];
+  /** Tables too. */
+  figures: Rect[];
 }
 
 /** Questions under one heading. What stands before the first heading is a section with no number or instruction. */
@@ -28,10 +48,13 @@ export interface Feedback {
 export interface Question {
   /** As printed, without its punctuation; empty if it has none. */
   number: string;
+  numberRect: Rect | null;
   /** With its options and parts, and without its number. */
   text: string;
   /** The stem's comes first, and covers the room for answering. */
   rects: QuestionRect[];
+  /** The pupil copied it by hand. */
+  isCopied: boolean;
   /** At least one. */
   parts: Part[];
   feedback: Feedback;

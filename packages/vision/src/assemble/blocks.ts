@@ -1,0 +1,65 @@
+import { splitWhere, without } from '../lists.ts';
+import type { TextLine } from '../read/types.ts';
+import type { Opening } from './numbering.ts';
+import { rowOf } from './rows.ts';
+import type { Room, Row } from './types.ts';
+import { withTokens } from './words.ts';
+
+/** A stretch of the page: its print without its own number, and the paper that belongs to it. */
+export interface Block {
+  opening?: Opening;
+  rows: Row[];
+  room: Room[];
+}
+
+function roomBetween(room: readonly Room[], from: Row | undefined, to: Row | undefined): Room[] {
+  return room
+    .filter(({ column }) => column >= (from?.column ?? 0) && column <= (to?.column ?? column))
+    .map((rect) => ({
+      ...rect,
+      top: rect.column === from?.column ? from.top : rect.top,
+      bottom: rect.column === to?.column ? Math.max(to.top, from?.column === to.column ? from.bottom : 0) : rect.bottom,
+    }));
+}
+
+/** A line in the pieces that its openings cut it into, each without its number. */
+function piecesOf(line: TextLine, openings: readonly Opening[]): { line: TextLine; opening?: Opening }[] {
+  const own = openings.filter((opening) => opening.line === line);
+  const pieces = own.map((opening, at) => ({
+    line: withTokens(line, without(line.tokens.slice(opening.from, own[at + 1]?.from), opening.spelt)),
+    opening,
+  }));
+  return own[0]?.from === 0 ? pieces : [{ line: withTokens(line, line.tokens.slice(0, own[0]?.from)) }, ...pieces];
+}
+
+/** Cuts a block at its openings. Those that stand side by side share the paper below them. */
+export function divide({ rows, room }: Block, openings: readonly Opening[]): { lead: Block; blocks: Block[] } {
+  const lead: Block = { rows: [], room: roomBetween(room, undefined, openings[0]?.row) };
+  const tiers = splitWhere(openings, (tier, { row }) => tier[0]!.row !== row).map((tier, at, all) => {
+    const edges = tier.map(({ line, from }) => line.tokens[from]!.left - line.emPx / 2);
+    return tier.map((opening, across) => ({
+      opening,
+      rows: [] as Row[],
+      room: roomBetween(room, opening.row, all[at + 1]?.[0]!.row)
+        .slice(0, tier.length > 1 ? 1 : undefined)
+        .map((rect) => ({ ...rect, left: across ? edges[across]! : rect.left, right: edges[across + 1] ?? rect.right })),
+    }));
+  });
+
+  let above: Block[] = [lead];
+  for (const row of rows) {
+    const tier = tiers.find(([first]) => first!.opening.row === row);
+    const shares = new Map<Block, TextLine[]>();
+    let open: Block | undefined;
+    for (const { line, opening } of row.lines.flatMap((whole) => piecesOf(whole, openings))) {
+      if (opening) open = tier!.find((block) => block.opening === opening);
+      const isChoiceBeforeNumber = line.tokens.every(({ shape, text }) => shape || !/[\p{L}\p{N}]/u.test(text));
+      const under = above.findLast((block, at) => at === 0 || block.room[0]!.left <= line.left)!;
+      const block = open ?? (tier && isChoiceBeforeNumber ? tier[0]! : under);
+      shares.set(block, [...(shares.get(block) ?? []), line]);
+    }
+    for (const [block, lines] of shares) block.rows.push(rowOf(lines, row.column));
+    above = tier ?? above;
+  }
+  return { lead, blocks: tiers.flat() };
+}

@@ -1,0 +1,142 @@
+import { labelAt } from '@notebook/marking';
+import { type Rect, unite } from '../image/rects.ts';
+import { cheapest } from '../lists.ts';
+import type { TextLine, Token } from '../read/types.ts';
+import { wraps } from './rows.ts';
+import type { Row } from './types.ts';
+import { isOption, isProse, lettersIn, spell } from './words.ts';
+
+export type Level = 'section' | 'subsection' | 'question' | 'part';
+
+/** Where a numbered thing begins. */
+export interface Opening {
+  row: Row;
+  line: TextLine;
+  /** The index of its first token, which may be an answer space before the number. */
+  from: number;
+  value: number;
+  /** As printed, without punctuation. */
+  number: string;
+  /** The tokens that spell the number. None if it was lost under ink. */
+  spelt: Token[];
+}
+
+interface Candidate extends Opening {
+  isFirst: boolean;
+  /** False where, as in `1.44÷9`, the number could as well be part of the text. */
+  isSure: boolean;
+}
+
+export function unnumbered(row: Row): Opening {
+  return { row, line: row.lines[0]!, from: 0, value: 0, number: '', spelt: [] };
+}
+
+/** A heading says how its questions are scored, or what kind they are. */
+const HEADING = /每小?[题空]\d|共\d{1,2}[个道]?小题|^.{0,6}(?:选择|填空|判断|解答|计算|应用|简答|实验|作图)题(?:$|[(（。.:：])/;
+
+const leftOf = ({ line, from }: Opening): number => line.tokens[from]!.left;
+export const rectOfNumber = ({ spelt }: Opening): Rect | null => (spelt.length > 0 ? unite(spelt) : null);
+
+function candidateAt(row: Row, line: TextLine, from: number, level: Level): Candidate | undefined {
+  const { tokens } = line;
+  // A choice's brackets, a star or a speck may stand before the number.
+  for (let at = from; at < Math.min(tokens.length, from + 4); at++) {
+    const label = labelAt(spell({ tokens: tokens.slice(at, at + 12) }));
+    if (label && !tokens[at]!.shape) {
+      if (label.level !== level) return undefined;
+      const spelt = tokens.slice(at, at + label.length);
+      return {
+        ...{ row, line, from, spelt, value: label.value, number: label.text, isSure: label.isSure },
+        isFirst: from === 0 && row.lines.every((other) => other.left >= line.left || other.tokens.length <= 2),
+      };
+    }
+    if (/[\p{L}\p{N}]/u.test(tokens[at]!.text)) break;
+  }
+  return undefined;
+}
+
+/** A number may open a line, or follow a full stop or a wide gap within one. */
+function candidatesIn(row: Row, level: Level): Candidate[] {
+  const all = row.lines.flatMap((line) =>
+    line.tokens.flatMap((token, from) => {
+      const before = line.tokens[from - 1];
+      const isBreak = !before || /^[;；:：。?？ ]$/.test(before.text) || token.left - before.right > line.emPx;
+      return (isBreak && candidateAt(row, line, from, level)) || [];
+    }),
+  );
+  return all.filter(({ spelt }, at) => spelt.at(-1) !== all[at - 1]?.spelt.at(-1));
+}
+
+const areAligned = (a: Opening, b: Opening): boolean =>
+  a.row.column === b.row.column && Math.abs(leftOf(a) - leftOf(b)) < 1.2 * a.row.emPx;
+
+/** The other candidates that count on from this one or up to it, across the page or down it. */
+function neighboursOf(candidate: Candidate, all: readonly Candidate[]): Candidate[] {
+  const stacked = all.filter((other) => areAligned(other, candidate));
+  const leading = all.filter((other) => other.isFirst || other === candidate);
+  const found = [all, stacked, leading].flatMap((run) =>
+    [-1, 1].flatMap((step) => {
+      const other = run[run.indexOf(candidate) + step];
+      return other?.value === candidate.value + step ? [other] : [];
+    }),
+  );
+  return [...new Set(found)];
+}
+
+function isNumber(candidate: Candidate, all: readonly Candidate[], rows: readonly Row[], level: Level): boolean {
+  const { row, line, isFirst, isSure, spelt } = candidate;
+  const neighbours = neighboursOf(candidate, all);
+  const [before, after] = [rows[rows.indexOf(row) - 1], rows[rows.indexOf(row) + 1]];
+  const isIndented = before !== undefined && wraps(before, row) && row.left > before.left + 0.6 * row.emPx;
+  if (level === 'section' || level === 'subsection') return isFirst && !isIndented && (isSure || neighbours.length > 0);
+  if (!isSure) {
+    const next = line.tokens[line.tokens.indexOf(spelt.at(-1)!) + 1]!;
+    const hangs = after !== undefined && wraps(row, after) && Math.abs(after.left - next.left) < 0.5 * row.emPx;
+    const isVouchedFor = neighbours.some((other) => other.isSure || isProse(line));
+    return isFirst && !isIndented && (isVouchedFor || hangs);
+  }
+  if (!isFirst) return neighbours.length > 0 && (level === 'part' ? !row.lines.some(isOption) : candidate.from === 0);
+  const standsAlone = line.tokens.length === spelt.length && row.lines.length === 1;
+  return neighbours.length > 0 || (!isIndented && !standsAlone);
+}
+
+/** Rows that must open the questions that the sequence skips: their numbers were ringed, cut off or misread. */
+function skipped(before: Opening | undefined, next: Opening | undefined, rows: readonly Row[]): Opening[] {
+  const known = (before ?? next)!;
+  const value = before ? before.value + 1 : known.value - 1;
+  if (value < 1 || value === next?.value) return [];
+  const between = rows.slice(before ? rows.indexOf(before.row) + 1 : 0, next && rows.indexOf(next.row));
+  const isMissing = next !== undefined && (before ? next.value > value && next.value <= value + 2 : value === 1);
+  const digits = new RegExp(`^\\P{L}{0,2}?0?${value}[.,，:：·]?(?![\\d.])`, 'u');
+  const row = cheapest(between, (each) => {
+    const margin = [before, next].find((other) => other?.row.column === each.column);
+    const indent = margin ? (each.left - leftOf(margin)) / each.emPx : Infinity;
+    if (indent > 2.5 || labelAt(spell(each))?.level === 'part' || isOption(each) || each.tokens.length < 4)
+      return Infinity;
+    if (digits.test(spell(each)) && (isMissing || (Math.abs(indent) < 0.6 && isProse(each)))) return -Infinity;
+    const above = rows[rows.indexOf(each) - 1];
+    const isMidSentence = above && wraps(above, each) && !isOption(above) && /[\p{L}\d,，、]$/u.test(spell(above));
+    return isMissing && !isMidSentence ? Math.round(indent) - Number(!above || isOption(above)) / 2 : Infinity;
+  });
+  if (!row) return [];
+  const line = row.lines[0]!;
+  const spelt = line.tokens.slice(0, (digits.exec(spell(line)) ?? /^[^\p{L}(_]?[.、]/u.exec(spell(line)))?.[0].length ?? 0);
+  const found = { ...unnumbered(row), value, number: String(value), spelt };
+  return [found, ...(before ? skipped(found, next, rows) : [])];
+}
+
+/** The openings of one level, in reading order. A number counts if its place or the sequence around it says so. */
+export function findOpenings(rows: readonly Row[], level: Level): Opening[] {
+  const candidates = rows.flatMap((row) => candidatesIn(row, level));
+  const sure: Opening[] = candidates.filter((candidate) => isNumber(candidate, candidates, rows, level));
+  if (level === 'section') {
+    return rows.flatMap((row, at) => {
+      const numbered = sure.filter((opening) => opening.row === row);
+      const continues = sure.some((opening) => opening.row === rows[at - 1]);
+      const isHeading = lettersIn(row) > 2 && HEADING.test(spell(row)) && !labelAt(spell(row)) && !continues;
+      return numbered.length === 0 && isHeading ? [unnumbered(row)] : numbered;
+    });
+  }
+  if (level !== 'question' || sure.length === 0) return sure;
+  return [undefined, ...sure].flatMap((opening, at) => [opening ?? [], skipped(opening, sure[at], rows)].flat());
+}

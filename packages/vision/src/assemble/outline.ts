@@ -1,0 +1,99 @@
+import { sum } from '../lists.ts';
+import { type Block, divide } from './blocks.ts';
+import { findOpenings, type Opening, unnumbered } from './numbering.ts';
+import { textOfRows, wraps } from './rows.ts';
+import type { Row } from './types.ts';
+import { asksSomething, isOption, isProse, lettersIn, spell } from './words.ts';
+
+/** A section's print, cut into its questions. */
+export interface Outline {
+  number: string;
+  instruction: string;
+  /** What stands between the heading and the first question. */
+  preamble: Block;
+  questions: Block[];
+}
+
+/** Fewer letters than this are a note or a further instruction. */
+const PASSAGE_LETTERS = 40;
+
+export const isPassage = (rows: readonly Row[]): boolean => rows.length > 1 && sum(rows, lettersIn) >= PASSAGE_LETTERS;
+
+/** How many rows the sentence that begins at `from` takes. */
+function sentenceLength(rows: readonly Row[], from: number): number {
+  const end = rows.findIndex(
+    (row, at) => at > from && (!wraps(rows[at - 1]!, row) || /[。.?？)）]$/.test(spell(rows[at - 1]!))),
+  );
+  return (end < 0 ? rows.length : end) - from;
+}
+
+/** A question ends with its last option. Prose after that is the passage of the questions to come. */
+function passageAfter(question: Block): Opening[] {
+  const last = question.rows.findLastIndex(isOption);
+  const after = question.rows.slice(last + sentenceLength(question.rows, last));
+  return last >= 0 && isPassage(after) && findOpenings(after, 'part').length === 0 ? [unnumbered(after[0]!)] : [];
+}
+
+/** With no numbers, a new question begins where prose follows a finished sentence and room to answer it. */
+function paragraphsOf(rows: readonly Row[]): Opening[] {
+  return rows
+    .filter((row, at) => {
+      const before = rows[at - 1];
+      return !before || (row.top - before.bottom > 2.5 * row.emPx && /[?？]$/.test(spell(before)) && isProse(row));
+    })
+    .map(unnumbered);
+}
+
+function outlinesOf(body: Block, heading: Pick<Outline, 'number' | 'instruction'>): Outline[] {
+  let openings = findOpenings(body.rows, 'question');
+  if (openings.length === 0) {
+    // Straight under a heading, or under its passage, (1) and (2) are the questions themselves.
+    const parts = findOpenings(body.rows, 'part');
+    const lead = body.rows.slice(0, parts[0] && body.rows.indexOf(parts[0].row));
+    const areQuestions = parts.length > 1 && (lead.length === 0 || (heading.instruction && !lead.some(asksSomething)));
+    openings = areQuestions ? parts : paragraphsOf(body.rows);
+  }
+  const { lead, blocks } = divide(body, openings);
+  const outlines: Outline[] = [{ ...heading, preamble: lead, questions: [] }];
+  for (const block of blocks) {
+    const { lead: question, blocks: passages } = divide(block, passageAfter(block));
+    outlines.at(-1)!.questions.push({ ...block, ...question });
+    for (const preamble of passages) outlines.push({ ...heading, preamble, questions: [] });
+  }
+  return outlines;
+}
+
+function under(heading: Block, outer: Pick<Outline, 'number' | 'instruction'>): Outline[] {
+  const length = heading.opening ? sentenceLength(heading.rows, 0) : 0;
+  const own = {
+    number: outer.number || (heading.opening?.number ?? ''),
+    instruction: [outer.instruction, textOfRows(heading.rows.slice(0, length))].join(' ').trim(),
+  };
+  const rows = heading.rows.slice(length);
+  const top = heading.rows[length - 1]?.bottom;
+  const body = { rows, room: heading.room.map((rect, at) => (at === 0 && top ? { ...rect, top } : rect)) };
+  const { lead, blocks } = divide(body, findOpenings(rows, 'subsection'));
+  return [...outlinesOf(lead, own), ...blocks.flatMap((block) => under(block, own))];
+}
+
+/** The sections and questions of a page's print. */
+export function outlineOf(page: Block): Outline[] {
+  const { lead, blocks } = divide(page, findOpenings(page.rows, 'section'));
+  const top = { number: '', instruction: '' };
+  // Before 一 stand the rules of the exam, which may be numbered too.
+  const isFrontMatter = blocks[0]?.opening?.value === 1 && !lead.rows.some((row) => /[=?？]|\( \)/.test(spell(row)));
+  const outlines = [...(isFrontMatter ? [] : [lead]), ...blocks].flatMap((block) => under(block, top));
+  const isAlone = blocks.length === 0 && outlines.every(({ questions }) => !questions[0]?.opening?.number);
+  return outlines.flatMap((outline) => {
+    const { preamble, instruction } = outline;
+    // Unnumbered print above everything is the end of the page before, and counts only if it can be answered.
+    const questions = outline.questions.filter(
+      ({ opening, rows }) => opening?.number || instruction || isAlone || rows.some(isSum),
+    );
+    if (preamble.rows.some(isSum) && !isPassage(preamble.rows))
+      return [{ ...outline, preamble: { rows: [], room: [] }, questions: [preamble, ...questions] }];
+    return questions.length > 0 ? [{ ...outline, questions }] : [];
+  });
+}
+
+const isSum = (row: Row): boolean => !isOption(row) && row.lines.some((line) => asksSomething(line) && /\d/.test(spell(line)) && !isProse(line));
