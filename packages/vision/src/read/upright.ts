@@ -1,28 +1,29 @@
 import { addRotation, type Rotation } from '@notebook/domain';
 import { type Raster, turn } from '../image/raster.ts';
 import { heightOf, widthOf } from '../image/rects.ts';
-import { type Candidate, type Ocr, type Region, sliceRegion } from './ocr/index.ts';
+import { type Ocr, type Region, sliceRegion } from './ocr/index.ts';
+import type { Reading } from './types.ts';
 
 const SAMPLE_LINES = 8;
 /** How much of a line is read, in line heights. */
 const SAMPLE_LENGTH = 7;
-const SURE = 0.85;
+const LEGIBLE = 0.85;
 /** A legibility that text never reaches the wrong way up. */
 const PLAINLY_LEGIBLE = 5;
 /** These are still characters when upside down, or are what a stray stroke is read as. */
 const AMBIGUOUS = /[015689EHILNOSTXZbdilnopqsuxz一二三十口日田中]/;
 
-function legibilityOf(characters: readonly Candidate[]): number {
+function legibilityOf(characters: readonly Reading[]): number {
   let total = 0;
   for (const { text, probability } of characters) {
-    if (probability < SURE) total -= 0.2;
+    if (probability < LEGIBLE) total -= 0.2;
     else if (/^[\p{Letter}\d]$/u.test(text)) total += AMBIGUOUS.test(text) ? 0.1 : 1;
   }
   return total;
 }
 
 /** Whether so much was read with confidence that the page must be the right way up. */
-export function readsUpright(characters: readonly Candidate[]): boolean {
+export function readsUpright(characters: readonly Reading[]): boolean {
   return legibilityOf(characters) >= Math.max(PLAINLY_LEGIBLE, 0.25 * characters.length);
 }
 
@@ -46,7 +47,7 @@ export async function findUprightTurn(
         image = await turn(image, 180);
         regions = regions.map((region) => upsideDown(region, image));
       }
-      const characters: Candidate[] = [];
+      const characters: Reading[] = [];
       for (const region of regions) {
         characters.push(...(await ocr.recognise(image, [region], { signal }))[0]!.characters);
         if (rotation === 0 && readsUpright(characters)) return 0;

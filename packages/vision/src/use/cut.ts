@@ -1,11 +1,10 @@
 import { boxAround, clamp, type Quad, type Size } from '@notebook/domain';
-import type { InkLayers } from '../ink/layers.ts';
-import { grow } from '../layout/rects.ts';
-import { heightOf, type Rect, widthOf } from '../ocr/index.ts';
-import type { Raster } from '../raster.ts';
+import type { Raster } from '../image/raster.ts';
+import { grow, heightOf, type Rect, widthOf } from '../image/rects.ts';
+import type { Layers } from '../segment/types.ts';
 
 /** The green of a pixel that counts as ink on evenly lit paper. */
-export const INK_BELOW = 170;
+const INK_BELOW = 170;
 
 /** Whole pixels, at least one each way, inside the image. */
 export function wholeRect(rect: Rect, { width, height }: Size): Rect {
@@ -29,11 +28,6 @@ export function cut(image: Raster, rect: Rect): Raster {
   return { data, width, height, channels };
 }
 
-export function cutLayers(layers: InkLayers, rect: Rect): InkLayers {
-  const { even, blank, handwriting } = layers;
-  return { ...layers, even: cut(even, rect), blank: cut(blank, rect), handwriting: cut(handwriting, rect) };
-}
-
 /** Ink in each row or column, split by whether it lies within the drawn outline. */
 interface Profile {
   inside: Uint32Array;
@@ -44,7 +38,7 @@ interface Profile {
  * The rectangle that a finger-drawn outline (in pixels, clockwise) was meant to be. Each side moves by up to a
  * character, and by the outline's tilt, to where it cuts through the least ink.
  */
-export function snapToPaper(outline: Quad, { even, textHeightPx }: InkLayers): Rect {
+export function snapToPaper(outline: Quad, { even, textHeightPx }: Layers): Rect {
   const bounds = boxAround(outline);
   const drawn = { left: bounds.x, top: bounds.y, right: bounds.x + bounds.width, bottom: bounds.y + bounds.height };
   const [reach, margin] = [Math.round(0.8 * textHeightPx), Math.round(0.25 * textHeightPx)];

@@ -1,6 +1,8 @@
 import { PHOTO, type Pictures } from '@notebook/domain';
-import type { InkLayers } from '../ink/layers.ts';
-import { type Raster, toSharp } from '../raster.ts';
+import { type Raster, toSharp } from '../image/raster.ts';
+import type { Rect } from '../image/rects.ts';
+import type { Layers } from '../segment/types.ts';
+import { cut } from './cut.ts';
 
 /** A blank is printed, where the ringing round its letters would show. */
 const BLANK_QUALITY = 88;
@@ -10,7 +12,8 @@ export function encodeBlank(blank: Raster): Promise<Buffer> {
 }
 
 /** The original has its lighting evened out, so that what the restore brush brings back lies on white paper too. */
-export async function encodePictures({ even: marked, blank: restored, textHeightPx }: InkLayers): Promise<Pictures> {
+export async function encodePictures({ even, blank: whole, textHeightPx }: Layers, rect?: Rect): Promise<Pictures> {
+  const [marked, restored] = rect ? [cut(even, rect), cut(whole, rect)] : [even, whole];
   const [original, blank, thumbnail] = await Promise.all([
     toSharp(marked).jpeg({ quality: PHOTO.jpegQuality }).toBuffer(),
     encodeBlank(restored),

@@ -1,0 +1,121 @@
+import {
+  type Classification,
+  cornersOf,
+  MAX,
+  type MarkedItem,
+  type Pictures,
+  type Quad,
+  type QuestionBox,
+  type QuestionContent,
+  type QuestionReading,
+  WHOLE_BOX,
+} from '@notebook/domain';
+import { withInstruction } from '@notebook/marking';
+import type { Page, Part } from '../assemble/types.ts';
+import type { FlatPage } from '../flatten/types.ts';
+import { centredIn, grow, type Rect, toBox, toRect, unite } from '../image/rects.ts';
+import type { Layers } from '../segment/types.ts';
+import { snapToPaper, wholeRect } from './cut.ts';
+import { boxedExcerpt, type Excerpt, proposedExcerpts, textIn } from './excerpts.ts';
+import { encodePictures } from './pictures.ts';
+
+export interface DraftSource {
+  flat: FlatPage;
+  layers: Layers;
+  tree: Page;
+  /** The same marks that Homework mode gives. */
+  items: ReadonlyMap<Part, MarkedItem>;
+  classify(text: string): Pick<Classification, 'subject' | 'difficulty'>;
+}
+
+function contentOf({ instruction, text: words, parts }: Excerpt, { items, classify }: DraftSource): QuestionContent {
+  const text = withInstruction(words, instruction).slice(0, MAX.textLength);
+  const marked = parts.flatMap((part) => (items.has(part) ? { ...items.get(part)!, number: part.number } : []));
+  const ofEach = (field: 'detected' | 'expected' | 'explanation', between: string): string =>
+    marked
+      .flatMap((item) => (item[field] ? `${marked.length > 1 ? item.number : ''}${item[field]}` : []))
+      .join(between);
+  const isSolved = marked.length > 0 && marked.every(({ answerSource }) => answerSource === 'calculation');
+  const firstWrong = marked.find(({ correct }) => correct === false);
+  return {
+    ...classify(text),
+    ...(isSolved && { subject: 'math' }),
+    text,
+    myAnswer: ofEach('detected', '；').slice(0, MAX.answerLength),
+    correctAnswer: isSolved ? ofEach('expected', '；').slice(0, MAX.answerLength) : '',
+    explanation: ofEach('explanation', '\n').slice(0, MAX.textLength),
+    answerSource: isSolved ? 'calculation' : 'none',
+    errorType: firstWrong?.errorType ?? 'unknown',
+    slip: firstWrong?.slip ?? null,
+  };
+}
+
+/** A figure goes in the question's own picture, unless that would bring other questions' print in with it. */
+function framed({ rects: [stem, ...others] }: Excerpt, { rows }: Page): { frame: Rect; apart: Excerpt['rects'] } {
+  const tokens = rows.flatMap((row) => row.tokens);
+  let frame: Rect = stem!;
+  const apart = others.filter((rect) => {
+    const joined = unite([frame, rect]);
+    const own = new Set([...centredIn(frame, tokens), ...centredIn(rect, tokens)]);
+    if (rect.role !== 'figure' || centredIn(joined, tokens).length > own.size) return true;
+    frame = joined;
+    return false;
+  });
+  return { frame, apart };
+}
+
+/** With no box drawn there is always at least one, so that a photo in which no question is found can be saved. */
+function proposals({ tree, layers }: DraftSource): Excerpt[] {
+  const found = proposedExcerpts(tree);
+  if (found.length === 0) return [boxedExcerpt(tree, toRect(WHOLE_BOX, layers.even))];
+  const isRight = ({ feedback }: Excerpt): number => Number(feedback.verdict !== 'wrong');
+  const kept = new Set(found.toSorted((a, b) => isRight(a) - isRight(b)).slice(0, MAX.boxesPerPhoto));
+  return found.filter((excerpt) => kept.has(excerpt));
+}
+
+/** A draft for each box that the user drew or, with none, for each question of the page. */
+export async function draftsOf(source: DraftSource, boxes: readonly QuestionBox[], signal: AbortSignal): Promise<QuestionReading[]> {
+  const { flat, layers, tree } = source;
+  const drawn = boxes.map(({ box }) => boxedExcerpt(tree, snapToPaper(cornersOf(box).map(flat.fromPhoto) as Quad, layers)));
+  const excerpts = drawn.length > 0 ? drawn : proposals(source);
+  const withMargin = (rect: Rect): Rect =>
+    wholeRect(grow(rect, 0.5 * layers.textHeightPx, 0.2 * layers.textHeightPx), layers.even);
+  const shared = new Map<string, Promise<Pictures>>();
+  const picturesOf = (rect: Rect): Promise<Pictures> => {
+    const key = JSON.stringify(rect);
+    return shared.get(key) ?? shared.set(key, encodePictures(layers, rect)).get(key)!;
+  };
+
+  const drafts: QuestionReading[] = [];
+  for (const [at, excerpt] of excerpts.entries()) {
+    signal.throwIfAborted();
+    const { rects, passage, feedback, numberRect } = excerpt;
+    const { frame, apart } = boxes[at] ? { frame: rects[0]!, apart: rects.slice(1) } : framed(excerpt, tree);
+    const rect = boxes[at] ? frame : withMargin(frame);
+    const pictures = await picturesOf(rect);
+    const pieces = [...(passage?.rects ?? []).map((each) => ({ ...each, role: 'passage' as const })), ...apart];
+    drafts.push({
+      boxId: boxes[at]?.id ?? null,
+      box: toBox(rect, layers.even),
+      preselected: drawn.length > 0 || excerpts.length === 1 || feedback.verdict === 'wrong',
+      content: contentOf(excerpt, source),
+      correction: feedback.correction,
+      pictures,
+      pieces: await Promise.all(
+        pieces.map(async (piece) => ({
+          role: piece.role,
+          box: toBox(withMargin(piece), layers.even),
+          text: piece.role === 'figure' ? '' : textIn(tree, piece),
+          pictures: await picturesOf(withMargin(piece)),
+        })),
+      ),
+      numberBox: numberRect && centredIn(rect, [numberRect]).length > 0 ? toBox(within(rect, numberRect), pictures.size) : null,
+      holdsFigure: centredIn(rect, tree.figures).length > 0,
+    });
+  }
+  return drafts;
+}
+
+function within(outer: Rect, { left, top, right, bottom }: Rect): Rect {
+  return { left: left - outer.left, top: top - outer.top, right: right - outer.left, bottom: bottom - outer.top };
+}

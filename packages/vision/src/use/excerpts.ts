@@ -1,0 +1,76 @@
+import { rowOf, textOfRows } from '../assemble/rows.ts';
+import type { Page, Part, Question, Section } from '../assemble/types.ts';
+import { feedbackOfAll } from '../assemble/feedback.ts';
+import { withTokens } from '../assemble/words.ts';
+import { centredIn, type Rect, unite } from '../image/rects.ts';
+import { cheapest, without } from '../lists.ts';
+
+/** What becomes one draft: a question of the tree, a sum of a drill, or whatever the user boxed. */
+export type Excerpt = Question & Pick<Section, 'instruction' | 'passage'>;
+
+/** The print inside a rectangle, less that inside another. */
+export function textIn({ rows }: Page, rect: Rect, leftOut: Rect | null = null): string {
+  return textOfRows(
+    rows.flatMap(({ lines, column }) => {
+      const within = lines
+        .map((line) => withTokens(line, without(centredIn(rect, line.tokens), leftOut ? centredIn(leftOut, line.tokens) : [])))
+        .filter(({ tokens }) => tokens.length > 0);
+      return within.length > 0 ? [rowOf(within, column)] : [];
+    }),
+  );
+}
+
+function questionsOf({ sections }: Page): Excerpt[] {
+  return sections.flatMap(({ instruction, passage, questions }) =>
+    questions.map((question) => ({ ...question, instruction, passage })),
+  );
+}
+
+function alone(part: Part, question: Excerpt): Excerpt {
+  return {
+    ...question,
+    numberRect: null,
+    instruction: `${question.instruction} ${part.instruction}`.trim(),
+    text: part.text,
+    rects: [{ ...unite([part.rect, part.answer?.rect ?? part.rect]), role: 'stem' }],
+    parts: [part],
+    feedback: part.feedback,
+  };
+}
+
+/** Each numbered question whole, and each sum of a drill that has no number. */
+export function proposedExcerpts(page: Page): Excerpt[] {
+  return questionsOf(page).flatMap((question) => {
+    const isDrill = !question.number && question.parts.length > 1 && question.parts.every(({ number }) => !number);
+    return isDrill ? question.parts.map((part) => alone(part, question)) : [question];
+  });
+}
+
+/** What a box holds, with the instruction, passage and figure that the page gives to the question in it. */
+export function boxedExcerpt(page: Page, rect: Rect): Excerpt {
+  const questions = questionsOf(page);
+  const partsOf = ({ parts }: Question): Part[] => parts.filter((part) => centredIn(rect, [part.rect]).length > 0);
+  const boxed = questions.filter((question) => partsOf(question).length > 0);
+  const parts = boxed.flatMap(partsOf);
+  const main = cheapest(boxed, (question) => -partsOf(question).map(({ text }) => text).join('').length);
+  const isWhole = boxed.length === 1 && parts.length === main!.parts.length;
+  const numberRect = boxed.length === 1 ? main!.numberRect : null;
+  const beyond = isWhole ? without(main!.rects.slice(1), centredIn(rect, main!.rects)) : [];
+  const words = main?.isCopied
+    ? parts.map(({ text }) => text).join('\n')
+    : beyond.some(({ role }) => role === 'continuation')
+      ? main!.text
+      : textIn(page, rect, numberRect);
+  const instructions = [main?.instruction, parts[0]?.instruction].filter((each) => each && !words.includes(each));
+  return {
+    number: main?.number ?? '',
+    numberRect,
+    instruction: instructions.join(' '),
+    passage: main?.passage && centredIn(rect, main.passage.rects).length === 0 ? main.passage : null,
+    text: words,
+    rects: [{ ...rect, role: 'stem' }, ...beyond],
+    isCopied: main?.isCopied ?? false,
+    parts,
+    feedback: feedbackOfAll(parts),
+  };
+}

@@ -1,0 +1,31 @@
+import { MIN_CONFIDENCE, type Subject, UNCLASSIFIED } from '@notebook/domain';
+import { textOfRows } from '../assemble/rows.ts';
+import type { Page } from '../assemble/types.ts';
+import type { Classifier } from './classifier/index.ts';
+
+const NAMES: readonly (readonly [Subject, RegExp])[] = [
+  ['math', /数学|口算|math/i],
+  ['chinese', /语文/],
+  ['english', /英语|english/i],
+  ['physics', /物理|physics/i],
+  ['chemistry', /化学|chemistry/i],
+  ['biology', /生物|biology/i],
+  ['history', /历史|history/i],
+  ['geography', /地理|geography/i],
+  ['politics', /政治|道德与法治|品德|civics/i],
+  ['other', /科学/],
+];
+
+/** Primary schools teach these as one subject, science, which the notebook files under `other`. */
+const SCIENCES: readonly Subject[] = ['physics', 'chemistry', 'biology', 'geography'];
+const LAST_PRIMARY_GRADE = 6;
+
+/** A page has one subject: the one that its title or running head names, or else the one that its words suggest. */
+export function subjectOf({ heads, rows, sections }: Page, grade: number | null, classifier: Classifier): Subject {
+  const head = heads.join('\n').replaceAll(' ', '');
+  const copied = sections.flatMap(({ questions }) => questions.flatMap(({ text, isCopied }) => (isCopied ? text : [])));
+  const { value, confidence } = classifier([textOfRows(rows), ...copied].join('\n')).subject;
+  const subject = NAMES.find(([, name]) => name.test(head))?.[0] ?? (confidence >= MIN_CONFIDENCE ? value : UNCLASSIFIED.subject);
+  const isPrimary = /小学|(?<![高初中])[一二三四五六]年级/.test(head) || (grade !== null && grade <= LAST_PRIMARY_GRADE);
+  return isPrimary && SCIENCES.includes(subject) ? 'other' : subject;
+}
