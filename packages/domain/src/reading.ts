@@ -3,6 +3,7 @@ import type { Subject } from './entities/classification.ts';
 import type { MarkedItem } from './entities/grade.ts';
 import type { QuestionContent } from './entities/question.ts';
 import type { Box, Size } from './geometry.ts';
+import type { Place } from './places.ts';
 import type { Language } from './primitives.ts';
 
 export interface PageJob {
@@ -24,6 +25,8 @@ export interface Pictures {
 
 export interface PageReading {
   pictures: Pictures;
+  /** Left out, the pictures show the crop as it was asked for. */
+  place?: Place;
   /** Where a two-page spread folds, as a share of the width. */
   gutter: number | null;
   /** Empty when the page has no heading. */
@@ -36,7 +39,7 @@ export interface PieceReading {
   role: 'passage' | 'figure' | 'continuation';
   /** Questions that share a passage or a figure give it the same box. */
   box: Box;
-  /** A passage's words. A continuation's are in the question's own text. */
+  /** Its words. A continuation's also end the question's own text. */
   text: string;
   pictures: Pictures;
 }
@@ -51,6 +54,10 @@ export interface QuestionReading {
   correction: string;
   pictures: Pictures;
   pieces: PieceReading[];
+  /** Where its printed number lies within `pictures`, so that a practice sheet can leave it out. */
+  numberBox?: Box | null;
+  /** Whether a figure or table lies within `pictures`. */
+  holdsFigure?: boolean;
 }
 
 export interface MistakeReading extends PageReading {

@@ -3,23 +3,27 @@ import {
   type Box,
   type Capture,
   type CaptureMode,
+  type CapturePhoto,
   clamp,
   type Draft,
   draftSchema,
   type GradeItem,
   type HomeworkReading,
   MAX,
-  type MediaKey,
   type MistakeReading,
   markedItemSchema,
   mediaKey,
   type PageJob,
   type PageReading,
   type Pictures,
+  type Place,
+  placeOfBox,
+  placeSchema,
   type QuestionContent,
   questionContentSchema,
   type RestoredPage,
   restoredPageSchema,
+  turnPlace,
 } from '@notebook/domain';
 import type { VisionService } from '../../ports/vision-service.ts';
 import type { NewFile } from '../media/stored-files.ts';
@@ -65,25 +69,27 @@ function fitBox({ x, y, width, height }: Box): Box {
   return { x: clamp(x), y: clamp(y), width: clamp(width, MIN_BOX_SIDE), height: clamp(height, MIN_BOX_SIDE) };
 }
 
-/** Whether a key has the name that `resultOf` gives to a flattened image. */
-export function isNamedAsPage(key: MediaKey): boolean {
-  return key.endsWith('-original.jpg');
+/** Corners that enclose nothing, or cross over, give no place. */
+function fitPlace(place: Place): Place | null {
+  return placeSchema.safeParse(place).data ?? null;
 }
 
 /** Turns a reading into records and the files that they name. Each try makes keys of its own. */
-export function resultOf(captureId: string, pageId: string, reading: Reading): PhotoResult {
+export function resultOf(captureId: string, photo: CapturePhoto, reading: Reading): PhotoResult {
+  const pageId = photo.id;
+  const place = reading.place ?? turnPlace(photo.corners, photo.rotation);
   const files: NewFile[] = [];
-  function keep(pictures: Pictures, kind: NewFile['kind']): Record<'original' | 'blank' | 'thumbnail', string> {
+  function keep(pictures: Pictures): Record<'original' | 'blank' | 'thumbnail', string> {
     const name = randomBytes(8).toString('hex');
     const add = (part: 'original' | 'blank' | 'thumbnail'): string => {
       const key = mediaKey(captureId, `${name}-${part}`);
-      files.push({ key, kind: part === 'original' ? kind : 'picture', fault: null, content: pictures[part] });
+      files.push({ key, fault: null, content: pictures[part] });
       return key;
     };
     return { original: add('original'), blank: add('blank'), thumbnail: add('thumbnail') };
   }
 
-  const pageKeys = keep(reading.pictures, 'page');
+  const pageKeys = keep(reading.pictures);
   const page = restoredPageSchema.parse({
     id: pageId,
     pageKey: pageKeys.original,
@@ -92,9 +98,10 @@ export function resultOf(captureId: string, pageId: string, reading: Reading): P
     size: reading.pictures.size,
     textHeightPx: reading.pictures.textHeightPx,
     gutter: reading.gutter,
+    place: fitPlace(place),
   });
   const drafts = (reading.questions ?? []).map(({ boxId, box, preselected, content, pictures }) => {
-    const { original, blank, thumbnail } = keep(pictures, 'picture');
+    const { original, blank, thumbnail } = keep(pictures);
     return draftSchema.parse({
       id: boxId ?? randomUUID(),
       pageId,
@@ -108,6 +115,7 @@ export function resultOf(captureId: string, pageId: string, reading: Reading): P
         thumbnailKey: thumbnail,
         imageSize: pictures.size,
         textHeightPx: pictures.textHeightPx,
+        place: fitPlace(placeOfBox(place, fitBox(box))),
       },
     });
   });
