@@ -1,1 +1,1 @@
-"""Training of the symbol reader. Run its modules from the `training` folder, with `python -m`."""
+"""Training of the line readers. Run its modules from the `training` folder, with `python -m`."""

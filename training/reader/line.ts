@@ -4,25 +4,20 @@ import {
   STRIP_HEIGHT_PX,
   SYMBOLS,
   TRACKS,
-} from '../../packages/vision/src/handwriting/symbol-strip.ts';
-import type { Region } from '../../packages/vision/src/ocr/types.ts';
-import type { Raster } from '../../packages/vision/src/raster.ts';
+} from '../../packages/vision/src/read/writing/symbol-strip.ts';
+import type { Region } from '../../packages/vision/src/read/ocr/types.ts';
+import type { Raster } from '../../packages/vision/src/image/raster.ts';
 import type { Script } from '../synth/glyphs.ts';
 import { Hand, randomStyle } from '../synth/hand.ts';
 import { Random } from '../synth/random.ts';
-import { pupilScript } from './pupil-script.ts';
-import { clutter, SCENES } from './scenes.ts';
+import { clutter } from './clutter.ts';
+import { SCENES } from './scenes.ts';
 import { type Label, Slate } from './slate.ts';
+import type { TrainingLine } from './stream.ts';
 import { penWriter, pressWriter } from './writers.ts';
 
 const WIDTH_STEP_PX = 8;
-const MAX_WIDTH_PX = 208;
-
-export interface TrainingLine {
-  strip: Raster;
-  /** For each track and step, the class of the symbol whose middle is there, or 0. */
-  targets: Uint8Array;
-}
+const MAX_WIDTH_PX = 256;
 
 const slate = new Slate();
 
@@ -43,10 +38,10 @@ function placeLabels(labels: readonly Label[], region: Region, steps: number): U
 }
 
 /** One seed always gives the same line, or null for one that came out too long or too crowded. */
-export function synthesiseLine(seed: number, newScript: (random: Random) => Script): TrainingLine | null {
+export function synthesiseLine(seed: number, newScript: (random: Random) => Script, scenes = SCENES): TrainingLine | null {
   const random = new Random(seed);
   slate.wipe();
-  const hand = new Hand(random, slate, pupilScript(newScript(random), random), {
+  const hand = new Hand(random, slate, newScript(random), {
     ...randomStyle(random, 36),
     sizePx: random.between(36, 50),
     penWidthPx: 1.1 * 4.4 ** random.between(0, 1),
@@ -55,10 +50,10 @@ export function synthesiseLine(seed: number, newScript: (random: Random) => Scri
     gapEms: random.pick([-0.11, -0.07, -0.04, -0.01, 0.02, 0.05, 0.09, 0.14, 0.22, 0.45]) + random.jitter(0.015),
     mess: random.between(0.3, 1.25),
   });
-  const desk = { random, slate, hand, pen: penWriter(hand), press: pressWriter(slate, random) };
+  const desk = { random, slate, hand, pen: penWriter(slate, hand), press: pressWriter(slate, random) };
   // Pencil is often much fainter than the print beside it.
   slate.strength = random.pick([1, 1, random.between(0.3, 1)]);
-  random.weighted(SCENES)(desk);
+  random.weighted(scenes)(desk);
   clutter(desk);
 
   const { left, top, right, bottom } = slate.inked;

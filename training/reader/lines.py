@@ -1,5 +1,6 @@
 """Packs the synthesiser's lines into batches, and wears them as a camera and the ink network do."""
 
+import json
 from dataclasses import dataclass
 from typing import BinaryIO
 
@@ -9,7 +10,7 @@ import torch
 from numpy.typing import NDArray
 from torch import Tensor
 
-from reader.network import HEIGHT_PX, STEP_PX, TRACKS
+from reader.network import HEIGHT_PX, STEP_PX, Alphabet
 
 ROWS = 4
 ROW_STEPS = 160
@@ -49,21 +50,27 @@ def wear(strip: Image, random: np.random.Generator) -> Image:
 
 
 class Batches:
-    def __init__(self, records: BinaryIO, random: np.random.Generator) -> None:
+    """Reads what `streamLines` in stream.ts writes."""
+
+    def __init__(self, records: BinaryIO, random: np.random.Generator, worn_share: float) -> None:
+        self.alphabet = Alphabet(**json.loads(records.readline()))
+        self._worn_share = worn_share
         self._records = records
         self._random = random
         self._waiting = [self._read() for _ in range(8)]
 
     def _read(self) -> tuple[Image, NDArray[np.uint8]]:
-        width = self._records.read(1)[0]
+        steps = self._records.read(1)[0]
+        width = steps * STEP_PX
         strip = np.frombuffer(self._records.read(HEIGHT_PX * width), np.uint8).reshape(HEIGHT_PX, width)
-        targets = np.frombuffer(self._records.read(TRACKS * width // STEP_PX), np.uint8).reshape(TRACKS, -1)
-        return wear(strip.astype(np.float32) / np.float32(255), self._random), targets
+        targets = np.frombuffer(self._records.read(len(self.alphabet.tracks) * steps), np.uint8).reshape(-1, steps)
+        darkness = strip.astype(np.float32) / np.float32(255)
+        return wear(darkness, self._random) if self._random.random() < self._worn_share else darkness, targets
 
     def take(self) -> Batch:
         darkness = np.zeros((ROWS, 1, HEIGHT_PX, ROW_STEPS * STEP_PX), np.float32)
         inside = np.zeros((ROWS, 1, 1, ROW_STEPS), np.float32)
-        targets = np.zeros((ROWS, TRACKS, ROW_STEPS), np.int64)
+        targets = np.zeros((ROWS, len(self.alphabet.tracks), ROW_STEPS), np.int64)
         lines = 0
         for row in range(ROWS):
             start = 0

@@ -38,6 +38,8 @@ const FORMS: Readonly<Record<string, readonly string[]>> = {
   '>': ['0 2 6.5 4.5^1 9.5', '0 2.5 6.5 3^1.5 9', '0 2 7 4.5 6 6 0 9', '1 1 6 6^0 8.5', '0 2.5 4 2.3 5.5 3.3 1.5 9'],
   '=': ['0 4.5 4.5 3.5|0 7.5 7 6.5', '0 4 6 4|1 6.5 6 6.5', '0 4 4 3.6|0.5 7.3 2 7.5 6 6.6'],
   x: ['0 4.5 2.5 3 3.5 7 1.5 10.3 0 9.5|7 4 4.5 3.3 3 7 4.5 10.3 7 9.5', '0 4 2.5 2.5 3 9.5 5 10.3 7 9|6.5 2.5 0 10.5'],
+  '[': ['3 -1 0 -0.8^0 11^3 10.8', '3.5 -0.5 0.8 0^0 10.5^3 10.5'],
+  ']': ['0 -0.8 3 -1^3 10.8^0 11', '0.5 0 3.5 -0.5^2.8 10.5^0 10.5'],
   E: ['6 0 0.5 0.2^0.2 10^6 9.8|0.4 5 5 4.7'],
 };
 const UNITS_PER_EM = 13;
@@ -77,15 +79,17 @@ function glyphOf(strokes: readonly Stroke[], ordered: boolean): Glyph {
   return { strokes: strokes.map((stroke) => stroke.map(([x, y]) => [x - box.x, y])), width: box.width, ordered };
 }
 
-/** A writer who mixes recorded strokes with hurried forms and hand-like fonts. */
-export function pupilScript(recorded: Script, random: Random): Script {
+/** A writer who mixes one real person's digits with recorded strokes, hurried forms and hand-like fonts. */
+export function pupilScript(recorded: Script, scanned: Script, random: Random): Script {
   const hurry = random.pick([0.05, 0.3, 0.55, 0.8]);
+  const scannedShare = random.pick([0, 0.3, 0.6, 0.9, 1]);
   const widestShare = random.between(0.4, 1.15);
   return (character) => {
     const forms = FORMS[character];
     const isDigit = /\d/.test(character);
     let glyph: Glyph | undefined;
-    if (forms && random.chance('179'.includes(character) ? hurry * 1.4 : hurry)) {
+    if (isDigit && random.chance(scannedShare)) glyph = scanned(character);
+    else if (forms && ('[]'.includes(character) || random.chance('179'.includes(character) ? hurry * 1.4 : hurry))) {
       glyph = glyphOf(drawForm(random.pick(forms), random), true);
     } else if (isDigit && random.chance(0.06)) glyph = tracedGlyph(character, packagedFont(random.pick(FONTS)));
     // Many of the recorded ÷ have lost their dots.

@@ -1,22 +1,13 @@
-import { STRUCK } from '../../packages/vision/src/handwriting/symbol-strip.ts';
-import { arc, outline, type Point, resample, type Stroke } from '../synth/geometry.ts';
-import type { Hand } from '../synth/hand.ts';
+import { STRUCK } from '../../packages/vision/src/read/writing/symbol-strip.ts';
+import { arc, outline, type Point } from '../synth/geometry.ts';
 import { scribble, strike } from '../synth/marks.ts';
 import { type Random, times } from '../synth/random.ts';
-import { SLATE_HEIGHT_PX, type Slate } from './slate.ts';
-import { digits, expression, fraction, numberAnswer, opening, unit, wholeNumber, words } from './texts.ts';
-import { type Writer, write } from './writers.ts';
+import { around, ruled } from './clutter.ts';
+import { MIDDLE_PX } from './slate.ts';
+import { algebra, digits, expression, fraction, numberAnswer, opening, unit, wholeNumber, words } from './texts.ts';
+import { type Desk, write } from './writers.ts';
 
-export const MIDDLE_PX = SLATE_HEIGHT_PX / 2 + 10;
 const LEFT_PX = 60;
-
-export interface Desk {
-  random: Random;
-  slate: Slate;
-  hand: Hand;
-  pen: Writer;
-  press: Writer;
-}
 
 type Scene = (desk: Desk) => void;
 
@@ -26,23 +17,6 @@ function print({ slate, press, random }: Desk, text: string, x: number): number 
 
 function handwrite({ slate, pen, random }: Desk, text: string, x: number): number {
   return write(slate, pen, text, [x, MIDDLE_PX + random.jitter(3)], random);
-}
-
-/** Draws without widening the crop. */
-function around({ slate }: Desk, draw: () => void): void {
-  const [inked, labels] = [{ ...slate.inked }, [...slate.labels]];
-  draw();
-  Object.assign(slate, { inked, labels });
-}
-
-/** A printed line, whole or in the pieces that separating print from handwriting leaves of it. */
-function ruled({ slate, random }: Desk, stroke: Stroke): void {
-  const [survives, least] = [random.wave(random.between(8, 40)), random.pick([-2, -2, 0, 0.5])];
-  const [radiusPx, pressure] = [random.between(0.5, 1.4), random.between(0.4, 1)];
-  const points = resample(stroke, 3);
-  for (let i = 1; i < points.length; i++) {
-    if (survives(i) > least) slate.segment(points[i - 1]!, points[i]!, radiusPx, pressure);
-  }
 }
 
 function crossedOut(desk: Desk, left: number, text: string): number {
@@ -70,7 +44,7 @@ function lead(desk: Desk): number {
     ],
     [27, () => print(desk, random.chance(0.05) ? '≈' : '=', LEFT_PX) + random.between(-16, 14)],
     [22, () => handwrite(desk, random.chance(0.07) ? '≈' : '=', LEFT_PX) + random.between(-6, 8)],
-    [6, () => handwrite(desk, `${random.pick('xxxxXy')}=`, LEFT_PX) + random.between(-4, 8)],
+    [7, () => handwrite(desk, `${random.pick(['', '', '', '解:'])}${random.pick('xxxxxxXXyyamn')}=`, LEFT_PX) + random.between(-4, 8)],
   ])();
 }
 
@@ -82,7 +56,7 @@ function answer(desk: Desk, make: (random: Random) => string): void {
     if (random.chance(0.3)) return;
   }
   x = handwrite(desk, make(random), x);
-  if (random.chance(0.04)) handwrite(desk, random.chance(0.6) ? `(${unit(random)})` : unit(random), x);
+  if (random.chance(0.07)) handwrite(desk, random.chance(0.6) ? `(${unit(random)})` : unit(random), x);
 }
 
 /** Two lines of working have no bar between them and are no fraction: the lower one is read. */
@@ -96,9 +70,9 @@ function twoLines({ slate, pen, random }: Desk): void {
 
 function bracketed(desk: Desk, text: string): void {
   const { random } = desk;
-  const start = random.chance(0.8) ? print(desk, '(', LEFT_PX) + random.between(-8, 26) : LEFT_PX;
+  const start = random.chance(0.8) ? print(desk, '(', LEFT_PX) + random.between(-12, 26) : LEFT_PX;
   const end = handwrite(desk, text, start);
-  if (random.chance(0.8)) print(desk, ')', end + random.between(-8, 26));
+  if (random.chance(0.8)) print(desk, ')', end + random.between(-20, 26));
 }
 
 function framed(desk: Desk, text: string, shape: 'ring' | 'box'): void {
@@ -124,7 +98,7 @@ function sign(desk: Desk): void {
 function choice(desk: Desk): void {
   const { random } = desk;
   const several = [...'ABCD'].filter(() => random.chance(0.6)).join('') || 'E';
-  const text = random.chance(0.15) ? several : random.pick('AAABBBCCCDDDEF√√√××');
+  const text = random.chance(0.15) ? several : random.pick('AAABBBCCCDDDEFFGTT√√√××');
   if (random.chance(0.4)) bracketed(desk, text);
   else handwrite(desk, text, LEFT_PX);
 }
@@ -134,6 +108,7 @@ function printed(desk: Desk): void {
   const text = random.weighted<() => string>([
     [5, () => expression(random, 0) + random.pick(['', '='])],
     [5, () => expression(random, 0.75) + random.pick(['', '', '='])],
+    [1, () => algebra(random)],
     [1, () => wholeNumber(random) + unit(random) + random.pick(['', '=', '+', '-', '=(', '<', '>'])],
     [1, () => random.pick(['', `${digits(random, 1)}.`, `${random.pick('ABCD')}.`, ')']) + words(random)],
     [1, () => numberAnswer(random).replace(/…+/, '÷')],
@@ -148,56 +123,20 @@ function printed(desk: Desk): void {
 }
 
 export const SCENES: readonly (readonly [weight: number, Scene])[] = [
-  [41, (desk) => answer(desk, numberAnswer)],
+  [36, (desk) => answer(desk, numberAnswer)],
   [13, (desk) => answer(desk, fraction)],
-  [7, (desk) => bracketed(desk, digits(desk.random, desk.random.pick([1, 1, 2, 2, 3, 4])))],
+  [9, (desk) => bracketed(desk, digits(desk.random, desk.random.pick([1, 1, 2, 2, 3, 4])))],
   [3, (desk) => framed(desk, digits(desk.random, desk.random.integer(1, 3)), 'box')],
   [0.5, (desk) => framed(desk, desk.random.pick('1234'), 'ring')],
   [1.5, twoLines],
   [6, sign],
-  [4, choice],
-  [8, (desk) => handwrite(desk, opening(desk.random) + expression(desk.random, 0), LEFT_PX)],
-  [2.5, (desk) => handwrite(desk, desk.random.pick(['', '=']) + expression(desk.random, 0.7), LEFT_PX)],
+  [5, choice],
+  [7, (desk) => handwrite(desk, desk.random.pick(['', '=']) + algebra(desk.random), LEFT_PX)],
+  [10, (desk) => handwrite(desk, opening(desk.random) + expression(desk.random, 0), LEFT_PX)],
+  [5, (desk) => handwrite(desk, desk.random.pick(['', '=']) + expression(desk.random, 0.7), LEFT_PX)],
   [
     3,
     (desk) => handwrite(desk, words(desk.random) + desk.random.pick(['', '', ':', wholeNumber(desk.random)]), LEFT_PX),
   ],
-  [12, printed],
+  [9, printed],
 ];
-
-/** What a real crop also holds: the edges of neighbouring lines, rules, a teacher's stroke and specks. */
-export function clutter(desk: Desk): void {
-  const { slate, random, hand, pen, press } = desk;
-  const { left, right } = slate.inked;
-  const [top, bottom] = [Math.min(slate.inked.top, MIDDLE_PX - 14), Math.max(slate.inked.bottom, MIDDLE_PX + 14)];
-  const anywhere = (): Point => [random.between(left - 10, right + 10), random.between(top - 8, bottom + 8)];
-  around(desk, () => {
-    for (const side of [-1, 1]) {
-      if (!random.chance(side < 0 ? 0.16 : 0.08)) continue;
-      const writer = random.chance(0.75) ? pen : press;
-      const y = (side < 0 ? top : bottom) + side * writer.heightPx * random.between(0.42, 0.75);
-      write(slate, writer, expression(random, 0), [left + random.between(-30, 30), y], random);
-    }
-    if (random.chance(0.14)) {
-      const y = random.pick([top - 2, bottom, bottom + 2]) + random.jitter(2);
-      ruled(desk, [
-        [left - 30, y + random.jitter(1.5)],
-        [right + 30, y + random.jitter(1.5)],
-      ]);
-    }
-    if (random.chance(0.03)) {
-      const [[x, y], lean] = [anywhere(), random.between(40, 110)];
-      slate.segment([x - lean, y + 60], [x + lean, y - 60], random.between(0.4, 1), random.between(0.15, 0.55));
-    }
-    times(random.pick([0, 0, 0, 0, 1, 2, 5]), () => {
-      const [x, y] = anywhere();
-      const to: Point = [x + random.jitter(2), y + random.jitter(2)];
-      slate.segment([x, y], to, hand.style.penWidthPx * random.between(0.1, 0.4), random.between(0.2, 0.7));
-    });
-    // Rubbed-out pencil, or the other side of the sheet showing through.
-    if (random.chance(0.06)) {
-      slate.strength *= random.between(0.08, 0.3);
-      write(slate, pen, wholeNumber(random), anywhere(), random);
-    }
-  });
-}

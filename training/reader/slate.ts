@@ -1,9 +1,10 @@
-import type { Track } from '../../packages/vision/src/handwriting/symbol-strip.ts';
+import type { Track } from '../../packages/vision/src/read/writing/symbol-strip.ts';
 import { Coverage } from '../synth/coverage.ts';
 import type { Point } from '../synth/geometry.ts';
 
 export const SLATE_WIDTH_PX = 640;
 export const SLATE_HEIGHT_PX = 200;
+export const MIDDLE_PX = SLATE_HEIGHT_PX / 2 + 10;
 
 export interface Label {
   symbol: string;
@@ -26,6 +27,8 @@ export class Slate extends Coverage {
   labels: Label[] = [];
   /** Scales the darkness of pen strokes. */
   strength = 1;
+  /** Scales their width. */
+  boldness = 1;
   inked = { left: Infinity, top: Infinity, right: -Infinity, bottom: -Infinity };
 
   constructor() {
@@ -39,7 +42,7 @@ export class Slate extends Coverage {
   }
 
   override segment(from: Point, to: Point, radiusPx: number, pressure: number): void {
-    super.segment(from, to, radiusPx, pressure * this.strength);
+    super.segment(from, to, radiusPx * this.boldness, pressure * this.strength);
     this.reach(from[0] - radiusPx, from[1] - radiusPx, from[0] + radiusPx, from[1] + radiusPx);
   }
 

@@ -1,3 +1,4 @@
+import { LETTERS, POWERS } from '../../packages/vision/src/read/writing/symbol-strip.ts';
 import { type Random, times } from '../synth/random.ts';
 
 // Every digit is drawn at random and no sum is true, so the reader cannot learn to expect an answer.
@@ -39,7 +40,8 @@ export function numberAnswer(random: Random): string {
     [14, () => decimal(random)],
     [4, () => `${short(random)}${'…'.repeat(random.pick([3, 3, 4, 5, 6, 6]))}${short(random)}`],
     [2, () => `${short(random)}%`],
-    [1, () => `-${short(random)}`],
+    [3, () => `-${random.chance(0.8) ? short(random) : decimal(random)}`],
+    [1, () => short(random) + random.pick('°°π')],
     [0.8, () => `${short(random)}:${short(random)}`],
     [0.6, () => `${short(random)}/${short(random)}`],
   ])();
@@ -55,11 +57,35 @@ export function expression(random: Random, fractionShare: number): string {
   const pair = term() + sign() + term();
   return random.weighted([
     [6, pair],
-    [1, `(${pair})`],
+    [1.5, `(${pair})`],
+    [2, pair + sign() + term()],
+    [1, `${term()}${sign()}(${pair})`],
+    [0.3, `[${pair}`],
+    [0.3, `${pair}${random.pick(['', ')'])}]`],
     [1, `${term()}${sign()}(${term()}`],
     [1, `${term()})${sign()}${term()}`],
     [1, sign() + pair],
   ]);
+}
+
+/** Terms with any letter, powers and roots. */
+export function algebra(random: Random): string {
+  const power = (): string => random.pick(['²', '²', '²', '³', random.pick(POWERS), random.pick(POWERS), `⁻${random.pick(POWERS)}`]);
+  const letter = (): string => random.pick(random.chance(0.6) ? 'aaabbcmnxxxyy' : LETTERS) + (random.chance(0.25) ? power() : '');
+  const factor = (): string => random.pick(['', digits(random, 1), short(random)]);
+  const term = (): string =>
+    random.weighted<() => string>([
+      [8, () => factor() + letter() + (random.chance(0.25) ? letter() : '')],
+      [3, () => short(random)],
+      [2, () => `${factor()}√${short(random)}`],
+      [1, () => short(random) + power()],
+      [0.7, () => `(-${short(random)})${random.pick(['', power()])}`],
+      [0.6, () => `${decimal(random)}×10${power()}`],
+      [0.7, () => `{${factor()}${letter()}|${short(random)}}`],
+      [0.7, () => fraction(random)],
+    ])();
+  const more = times(random.integer(0, 2), () => random.pick('++++----==×<>≤≥') + term());
+  return random.pick(['', '', '', '', '-', '-', random.pick('-±')]) + term() + more.join('');
 }
 
 /** What a line in an exercise book starts with. */
@@ -69,10 +95,11 @@ export function opening(random: Random): string {
 }
 
 export function unit(random: Random): string {
-  return random.pick(UNITS);
+  if (random.chance(0.75)) return random.pick(UNITS) + random.pick(['', '', random.pick(UNITS)]);
+  return random.pick(['m', 'cm', 'dm', 'km', 'mm', 'kg', 'g', 't', 'h', 's', 'm²', 'cm²', 'cm³']);
 }
 
 export function words(random: Random): string {
-  if (random.chance(0.25)) return times(random.integer(2, 5), () => random.pick('adefhkmmnprstuvwGHKMNRW')).join('');
+  if (random.chance(0.25)) return times(random.integer(2, 5), () => random.pick(`${LETTERS}aeiiHKMNRW`)).join('');
   return times(random.integer(1, 3), () => random.pick(random.chance(0.4) ? UNITS : COMMON)).join('');
 }

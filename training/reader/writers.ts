@@ -1,7 +1,7 @@
 import { createCanvas } from '@napi-rs/canvas';
-import { FRACTION, SYMBOLS, type Track, WORD } from '../../packages/vision/src/handwriting/symbol-strip.ts';
+import { FRACTION, POWERS, SYMBOLS, type Track, WORD } from '../../packages/vision/src/read/writing/symbol-strip.ts';
 import { systemFont } from '../synth/fonts.ts';
-import { type Point, path } from '../synth/geometry.ts';
+import { type Box, type Point, path } from '../synth/geometry.ts';
 import type { Hand } from '../synth/hand.ts';
 import type { Random } from '../synth/random.ts';
 import { randomTypeface } from '../synth/typefaces.ts';
@@ -18,15 +18,36 @@ export interface Writer {
   rule(from: Point, to: Point): void;
 }
 
-const THIN = '1.…:()-/';
+/** What one line is made with. */
+export interface Desk {
+  random: Random;
+  slate: Slate;
+  hand: Hand;
+  pen: Writer;
+  press: Writer;
+}
 
-export function penWriter(hand: Hand): Writer {
+const THIN = '1.…:()[]-/';
+
+/** Writes a digit heavily over another, which may have been half rubbed out. */
+function overwrite(slate: Slate, random: Random, digit: string, put: (text: string) => Box): Box {
+  const { strength } = slate;
+  slate.strength *= random.between(0.25, 0.8);
+  put(String(random.integer(0, 9)));
+  Object.assign(slate, { strength, boldness: random.between(1.2, 1.9) });
+  const box = put(digit);
+  slate.boldness = 1;
+  return box;
+}
+
+export function penWriter(slate: Slate, hand: Hand): Writer {
   const { random, style } = hand;
   const heightPx = style.sizePx * 0.76;
   const zeroScale = random.pick([1, 1, 0.85, 0.7, 0.55]);
   const tailScale = random.pick([1, 1, 1.15, 1.35]);
   const linksZeros = random.chance(0.3);
   const dotLift = random.pick([0, 0, 0.1, 0.35]);
+  const hesitation = random.pick([0, 0, 0, 0, 0.2]);
   let lastZeroTop: Point | null = null;
   let lastGap = Infinity;
   return {
@@ -50,7 +71,9 @@ export function penWriter(hand: Hand): Writer {
       else if (character === '/') own = 1.35;
       const baseline = middle + (own / 2 + drop) * height;
       const written = character === '…' ? '.' : character === '.' ? random.pick('....、,') : character;
-      const { width } = hand.write(written, [x, baseline], style.sizePx * scale * own);
+      const put = (text: string): Box => hand.write(text, [x, baseline], style.sizePx * scale * own);
+      const isMended = /\d/.test(character) && random.chance(hesitation);
+      const { width } = isMended ? overwrite(slate, random, written, put) : put(written);
       const gap = style.sizePx * scale * own * (style.gapEms + 0.04);
       const top: Point = [x + (width - gap) * 0.6, baseline - own * height];
       const follows = lastZeroTop && Math.hypot(top[0] - lastZeroTop[0], top[1] - lastZeroTop[1]) < height * 0.9;
@@ -104,7 +127,7 @@ export function pressWriter(slate: Slate, random: Random): Writer {
     put(character, [x, middle], scale) {
       const isSign = '+-×÷=≈<>'.includes(character);
       const family = character > '⿿' || character === '…' || (isSign && wideSigns) ? face.hanzi : latin;
-      const cut = `${/[xy]/.test(character) && !wideSigns ? 'italic ' : ''}${face.bold ? 'bold ' : ''}`;
+      const cut = `${/[a-z]/.test(character) && !wideSigns ? 'italic ' : ''}${face.bold ? 'bold ' : ''}`;
       const wide = wideSigns && '+=<>'.includes(character) && String.fromCharCode(character.charCodeAt(0) + 0xfee0);
       const shown = character === '-' ? minus : wide || character;
       const stamp = stampOf(shown, `${cut}${Math.round(face.emPx * scale)}px "${family}"`);
@@ -129,7 +152,9 @@ function writeRun(
       x += writer.heightPx * 0.5;
       continue;
     }
-    const [width, gap] = writer.put(character, [x, middle], scale);
+    const [width, gap] = `${POWERS}⁻`.includes(character)
+      ? writer.put(character.normalize('NFKC').replace('−', '-'), [x, middle - writer.heightPx * scale * 0.5], scale * 0.55)
+      : writer.put(character, [x, middle], scale);
     const symbol = character === 'X' ? 'x' : character;
     slate.labels.push({ symbol: SYMBOLS.includes(symbol) ? symbol : WORD, track, x: x + width / 2 });
     x += width + gap;
@@ -161,13 +186,23 @@ function writeFraction(slate: Slate, writer: Writer, parts: string[], [left, mid
   return right + height * 0.1;
 }
 
-/** Writes `text`, in which `{3|4}` is a stacked fraction, and returns where it ends. */
+function writeRoot(slate: Slate, writer: Writer, radicand: string, [left, middle]: Point, random: Random): number {
+  const height = writer.heightPx;
+  const [width, top] = [height * random.between(0.35, 0.7), middle - height * random.between(0.65, 0.85)];
+  slate.labels.push({ symbol: '√', track: 'line', x: left + width / 2 });
+  const right = writeRun(slate, writer, radicand, [left + width + height * 0.1, middle], 0.9, 'line');
+  const corners = path(left, middle + height * random.between(0, 0.35), left + width / 2, middle + height * 0.6, left + width, top, right, top);
+  for (let at = 1; at < corners.length; at++) writer.rule(corners[at - 1]!, corners[at]!);
+  return right + height * 0.1;
+}
+
+/** Writes `text`, in which `{3|4}` is a stacked fraction and `√12` a root, and returns where it ends. */
 export function write(slate: Slate, writer: Writer, text: string, [left, middle]: Point, random: Random): number {
   let x = left;
-  for (const piece of text.split(/(\{.*?\})/)) {
-    x = piece.startsWith('{')
-      ? writeFraction(slate, writer, piece.slice(1, -1).split('|'), [x, middle], random)
-      : writeRun(slate, writer, piece, [x, middle], 1, 'line');
+  for (const piece of text.split(/(\{.*?\}|√\d+)/)) {
+    if (piece.startsWith('{')) x = writeFraction(slate, writer, piece.slice(1, -1).split('|'), [x, middle], random);
+    else if (/^√\d/.test(piece)) x = writeRoot(slate, writer, piece.slice(1), [x, middle], random);
+    else x = writeRun(slate, writer, piece, [x, middle], 1, 'line');
   }
   return x;
 }

@@ -61,10 +61,19 @@ export function traceCharacter(character: string, family: string): Stroke[] {
   context.font = `${EM_PX}px "${family}"`;
   context.fillText(character, 12, BASELINE_PX);
   const { data } = context.getImageData(0, 0, SIDE_PX, SIDE_PX);
+  return trace((at) => data[at * 4 + 3]! >= 90);
+}
+
+/** The centre lines of a scanned character. `isInk` is asked about points of the unit square. */
+export function traceScan(isInk: (x: number, y: number) => boolean): Stroke[] {
+  return trace((at) => isInk((at % SIDE_PX) / SIDE_PX, Math.floor(at / SIDE_PX) / SIDE_PX));
+}
+
+function trace(isInk: (at: number) => boolean): Stroke[] {
   const ink = new Uint8Array(SIDE_PX * SIDE_PX);
   const inked: number[] = [];
   for (let at = SIDE_PX + 1; at < ink.length - SIDE_PX - 1; at++) {
-    if (data[at * 4 + 3]! < 90) continue;
+    if (!isInk(at)) continue;
     ink[at] = 1;
     inked.push(at);
   }

@@ -1,6 +1,6 @@
+import type { Raster } from '../../image/raster.ts';
 import { cutStrip } from '../ocr/strip.ts';
 import type { Region } from '../ocr/types.ts';
-import type { Raster } from '../raster.ts';
 
 /** Stands on the line where a stacked fraction is; its two parts are read on tracks of their own. */
 export const FRACTION = '⁄';
@@ -9,8 +9,13 @@ export const WORD = '字';
 /** Something crossed out. */
 export const STRUCK = '▓';
 
+/** Raised digits, in the order of their values. */
+export const POWERS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
+/** `i`, `j`, `l` and `o` are missing: by hand they are a 1 or a 0, so algebra avoids them. */
+export const LETTERS = 'abcdefghkmnpqrstuvwxyz';
+
 /** The symbol reader's classes, in the order that its weights were trained with. The first is the gap. */
-export const SYMBOLS = ['', ...'0123456789+-×÷=≈<>().…/:%xyABCDEF√', FRACTION, WORD, STRUCK];
+export const SYMBOLS = ['', ...`0123456789+-×÷=≈<>≤≥±()[].…/:%°π√ABCDEFGT${LETTERS}${POWERS}⁻${FRACTION}${WORD}${STRUCK}`];
 export const TRACKS = ['line', 'numerator', 'denominator'] as const;
 export type Track = (typeof TRACKS)[number];
 
