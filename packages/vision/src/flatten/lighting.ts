@@ -1,25 +1,46 @@
-import type { Raster } from '../image/raster.ts';
 import { close, erode, quantile, resize } from '../image/plane.ts';
+import type { Raster } from '../image/raster.ts';
 
+const SAMPLES_ACROSS = 420;
 const CELLS_PER_CHARACTER = 2.5;
-const SAMPLES_PER_CELL = 3;
 /** Anything dark and narrower than this is ink; it can be wider only where paper surrounds it. */
 const INK_RADIUS_CELLS = 3;
 const FIGURE_RADIUS_CELLS = 13;
 const DARKEST_PAPER = 40;
+/** A desk is taken to have less than this share of the paper's light. */
+export const DIMMEST_PAPER = 0.65;
 const INK_DARKNESS = 0.88;
 const LARGEST_GAIN = 3;
 
-/** The brightest sample of each cell. Samples are averages, so that sensor noise does not pass for paper. */
-async function brightestCells(page: Raster, cellPx: number): Promise<Raster> {
-  const [width, height] = [Math.ceil(page.width / cellPx), Math.ceil(page.height / cellPx)];
-  const samples = await resize(page, width * SAMPLES_PER_CELL, height * SAMPLES_PER_CELL, 'linear');
+/** How a photo was lit. Each raster is RGB, coarser than the photo, and covers it exactly. */
+export interface Lighting {
+  samples: Raster;
+  /** What the ink lies on, with its shadows, folds and edges. */
+  ground: Raster;
+  /** The colour that bare paper would have. */
+  paper: Raster;
+  /** A pixel's share of the paper's light, times `gain`, less `black`, gives white paper and nearly black ink. */
+  gain: number;
+  black: number;
+}
+
+/** Averages of a few pixels each, so that sensor noise passes for neither paper nor ink. */
+export function sampleLight(photo: Raster): Promise<Raster> {
+  const scale = Math.min(0.5, SAMPLES_ACROSS / Math.min(photo.width, photo.height));
+  return resize(photo, photo.width * scale, photo.height * scale, 'linear');
+}
+
+function brightestCells(samples: Raster, width: number, height: number): Raster {
   const data = new Uint8Array(width * height * 3);
+  const light = samples.data;
+  const columns = Int32Array.from({ length: samples.width }, (_, x) => Math.floor((x * width) / samples.width) * 3);
   for (let y = 0, at = 0; y < samples.height; y++) {
-    const row = Math.floor(y / SAMPLES_PER_CELL) * width;
-    for (let x = 0; x < samples.width; x++) {
-      const cell = (row + Math.floor(x / SAMPLES_PER_CELL)) * 3;
-      for (let i = cell; i < cell + 3; i++) data[i] = Math.max(data[i]!, samples.data[at++]!);
+    const row = Math.floor((y * height) / samples.height) * width * 3;
+    for (let x = 0; x < columns.length; x++, at += 3) {
+      const cell = row + columns[x]!;
+      if (light[at]! > data[cell]!) data[cell] = light[at]!;
+      if (light[at + 1]! > data[cell + 1]!) data[cell + 1] = light[at + 1]!;
+      if (light[at + 2]! > data[cell + 2]!) data[cell + 2] = light[at + 2]!;
     }
   }
   return { data, width, height, channels: 3 };
@@ -44,35 +65,39 @@ function drain(flooded: Raster, ground: Raster): Raster {
   return flooded;
 }
 
-/** The colour that bare paper would have at each pixel. */
-async function paperColour(page: Raster, textHeightPx: number): Promise<Raster> {
-  const cells = await brightestCells(page, Math.max(6, textHeightPx / CELLS_PER_CHARACTER));
-  const paper = drain(close(cells, FIGURE_RADIUS_CELLS), close(cells, INK_RADIUS_CELLS));
+/** Judged on strokes, which have bare paper beside them, and not on shaded figures or the things on a desk. */
+function contrastOf(photo: Raster, ground: Raster, paper: Raster): Pick<Lighting, 'gain' | 'black'> {
+  const levels = new Uint32Array(256);
+  for (let i = 1; i < paper.data.length; i += 3) levels[paper.data[i]!]!++;
+  const dimmest = DIMMEST_PAPER * quantile(levels, 0.8);
+  const darkness = new Uint32Array(256);
+  for (let y = 0; y < photo.height; y += 5) {
+    const row = Math.floor((y * paper.height) / photo.height) * paper.width;
+    for (let x = y % 7; x < photo.width; x += 7) {
+      const at = (y * photo.width + x) * 3;
+      const cell = (row + Math.floor((x * paper.width) / photo.width)) * 3;
+      if (ground.data[cell + 1]! < Math.max(dimmest, 0.85 * paper.data[cell + 1]!)) continue;
+      let light = 1;
+      for (let c = 0; c < 3; c++) light = Math.min(light, photo.data[at + c]! / paper.data[cell + c]!);
+      darkness[(255.5 - 255 * light) | 0]!++;
+    }
+  }
+  const bare = quantile(darkness.subarray(0, 32), 0.5);
+  const ink = quantile(darkness.fill(0, 0, bare * 2 + 30), 0.9);
+  const stretch = ink ? Math.min(LARGEST_GAIN, Math.max(1, (255 * INK_DARKNESS) / (ink - bare))) : 1;
+  return { gain: 255 * stretch, black: (255 - bare) * stretch - 255 };
+}
+
+/** Finds the shadows, the colour of lamp and paper, and how faint the ink is. */
+export function findLighting(photo: Raster, samples: Raster, textHeightPx: number): Lighting {
+  const cell = Math.max(2, (textHeightPx / CELLS_PER_CHARACTER) * (samples.width / photo.width));
+  const ground = brightestCells(samples, Math.ceil(samples.width / cell), Math.ceil(samples.height / cell));
+  const paper = drain(close(ground, FIGURE_RADIUS_CELLS), close(ground, INK_RADIUS_CELLS));
+  const { data } = paper;
   // On the slope of a shadow, a cell's brightest sample is brighter than its middle.
   const dimmer = erode(paper, 1).data;
-  for (let i = 0; i < dimmer.length; i++) paper.data[i]! -= Math.min(12, (paper.data[i]! - dimmer[i]!) >> 1);
-  return resize(paper, page.width, page.height, 'linear');
-}
-
-const GAINS = Float32Array.from({ length: 256 }, (_, paper) => 255.5 / Math.max(paper, DARKEST_PAPER));
-const BRIGHTEST_RATIO = Math.ceil(255 * GAINS[0]!);
-
-/** For light divided by the paper's: maps the usual paper to white and the page's darker ink to nearly black. */
-function contrastCurve(photo: Uint8Array, bare: Uint8Array): Uint8ClampedArray {
-  const darkness = new Uint32Array(256);
-  const ratio = (at: number): number => (photo[at]! * GAINS[bare[at]!]!) | 0;
-  for (let i = 0; i < photo.length; i += 21) darkness[255 - Math.min(255, ratio(i), ratio(i + 1), ratio(i + 2))]!++;
-  const paper = quantile(darkness.subarray(0, 32), 0.5);
-  const ink = quantile(darkness.fill(0, 0, paper * 2 + 30), 0.9);
-  const gain = ink ? Math.min(LARGEST_GAIN, Math.max(1, (255 * INK_DARKNESS) / (ink - paper))) : 1;
-  return Uint8ClampedArray.from({ length: BRIGHTEST_RATIO + 1 }, (_, light) => 255 - (255 - light - paper) * gain);
-}
-
-/** Takes out shadows and the colour of the lamp and paper, and restores the contrast of a dim photo. */
-export async function evenLighting(page: Raster, textHeightPx: number): Promise<Raster> {
-  const even = await paperColour(page, textHeightPx);
-  const [photo, data] = [page.data, even.data];
-  const curve = contrastCurve(photo, data);
-  for (let i = 0; i < data.length; i++) data[i] = curve[(photo[i]! * GAINS[data[i]!]!) | 0]!;
-  return even;
+  for (let i = 0; i < data.length; i++) {
+    data[i] = Math.max(DARKEST_PAPER, data[i]! - Math.min(12, (data[i]! - dimmer[i]!) >> 1));
+  }
+  return { samples, ground, paper, ...contrastOf(photo, ground, paper) };
 }

@@ -1,45 +1,43 @@
-import { type Raster, toRaster, toSharp } from '../image/raster.ts';
-import { blobSize, close, forEachBlob, quantile, resize } from '../image/plane.ts';
+import { type Blob, blobOf } from '../image/blobs.ts';
+import { forEachBlob, quantile } from '../image/plane.ts';
+import type { Raster } from '../image/raster.ts';
+import { heightOf, widthOf } from '../image/rects.ts';
 
-const MEASURED_SHORT_SIDE_PX = 1000;
-const PAPER_CELL_PX = 6;
+const INK_BELOW = 170;
 const SMALLEST_CHARACTER_PX = 6;
 const LARGEST_CHARACTER_PX = 200;
 const FEWEST_CHARACTERS = 4;
 
-/**
- * The usual height of the characters in a plane of darkness, or undefined if it holds too few.
- * Chinese characters fall apart into smaller pieces, so an upper quantile is nearer the truth than the median.
- */
-export function characterHeightPx(darkness: Uint8Array, width: number): number | undefined {
-  const levels = new Uint32Array(256);
-  for (let i = 0; i < darkness.length; i++) levels[darkness[i]!]!++;
-  const threshold = Math.max(20, quantile(levels.fill(0, 0, 24), 0.85) * 0.42);
-  const mask = new Uint8Array(darkness.length);
-  for (let i = 0; i < darkness.length; i++) mask[i] = darkness[i]! > threshold ? 1 : 0;
+/** Blue is left out, where a highlighter is darkest. */
+export const isInk = (rgb: Uint8Array, at: number): boolean => rgb[at * 3]! < INK_BELOW || rgb[at * 3 + 1]! < INK_BELOW;
 
-  const heights = new Float64Array(LARGEST_CHARACTER_PX);
-  let characters = 0;
-  forEachBlob(mask, width, (pixels) => {
-    const blob = blobSize(pixels, width);
-    if (blob.height < SMALLEST_CHARACTER_PX || blob.height >= LARGEST_CHARACTER_PX) return;
-    const density = pixels.length / (blob.width * blob.height);
-    // Rules, frames and ticks are too thin or too empty to be characters, and specks are too solid.
-    if (blob.width < blob.height * 0.3 || blob.width > blob.height * 6 || density < 0.17 || density > 0.8) return;
-    heights[blob.height]! += Math.min(blob.width, blob.height * 1.5);
-    characters++;
+/** The marks on an evenly lit RGB page, without its specks. */
+export function findBlots(even: Raster): Blob[] {
+  const { data } = even;
+  const mask = new Uint8Array(even.width * even.height);
+  for (let i = 0; i < mask.length; i++) if (isInk(data, i)) mask[i] = 1;
+  const blobs: Blob[] = [];
+  forEachBlob(mask, even.width, (pixels) => {
+    if (pixels.length >= SMALLEST_CHARACTER_PX) blobs.push(blobOf(pixels.slice(), even));
   });
-  return characters < FEWEST_CHARACTERS ? undefined : quantile(heights, 0.68);
+  return blobs;
 }
 
-/** The usual height of the characters on a photo, whether printed or written. */
-export async function estimateTextHeightPx(page: Raster): Promise<number | undefined> {
-  const scale = Math.min(1, MEASURED_SHORT_SIDE_PX / Math.min(page.width, page.height));
-  const grey = await toRaster(toSharp(page).resize(Math.round(page.width * scale)), 1);
-  const { data, width, height } = grey;
-  const cells = await resize(grey, width / PAPER_CELL_PX, height / PAPER_CELL_PX, 'linear');
-  const paper = (await resize(close(cells, 3), width, height, 'linear')).data;
-  for (let i = 0; i < data.length; i++) data[i] = (255 * Math.max(0, paper[i]! - data[i]!)) / Math.max(paper[i]!, 70);
-  const heightPx = characterHeightPx(data, width);
-  return heightPx && heightPx / scale;
+/** Rules, frames and ticks are too thin or too empty to be characters, and specks are too solid. */
+export function isLikeCharacter(blob: Blob): boolean {
+  const [width, height] = [widthOf(blob), heightOf(blob)];
+  const density = blob.pixels.length / (width * height);
+  if (height < SMALLEST_CHARACTER_PX || height >= LARGEST_CHARACTER_PX) return false;
+  return width >= height * 0.3 && width <= height * 6 && density >= 0.17 && density <= 0.8;
+}
+
+/**
+ * The usual height of the characters among some blobs, or undefined if there are too few.
+ * Chinese characters fall apart into smaller pieces, so an upper quantile is nearer the truth than the median.
+ */
+export function characterHeightPx(blobs: readonly Blob[]): number | undefined {
+  const characters = blobs.filter(isLikeCharacter);
+  const heights = new Float64Array(LARGEST_CHARACTER_PX);
+  for (const blob of characters) heights[heightOf(blob)]! += Math.min(widthOf(blob), heightOf(blob) * 1.5);
+  return characters.length < FEWEST_CHARACTERS ? undefined : quantile(heights, 0.68);
 }

@@ -1,5 +1,4 @@
 import { type Raster, toRaster, toSharp } from './raster.ts';
-import { enlarge } from './enlarge.ts';
 
 /** 0 up to `low`, 1 from `high`, and a straight line between. */
 export function ramp(value: number, low: number, high: number): number {
@@ -14,8 +13,6 @@ export async function resize(
   kernel: 'linear' | 'cubic',
 ): Promise<Raster> {
   const whole = (side: number): number => Math.max(1, Math.round(side));
-  if (kernel === 'linear' && width >= raster.width && height >= raster.height)
-    return enlarge(raster, whole(width), whole(height));
   return toRaster(toSharp(raster).resize(whole(width), whole(height), { fit: 'fill', kernel }), raster.channels);
 }
 
@@ -79,10 +76,19 @@ export function close(raster: Raster, radius: number): Raster {
   return erode(dilate(raster, radius), radius);
 }
 
-/** Visits each group of touching non-zero pixels, clearing `mask` as it goes. `pixels` is valid only in the call. */
-export function forEachBlob(mask: Uint8Array, width: number, visit: (pixels: Int32Array) => void): void {
+/**
+ * Visits each group of touching non-zero pixels, clearing `mask` as it goes. `pixels` is valid only in the call.
+ * With `seeds`, it visits only the groups that hold one, and is spared searching the mask.
+ */
+export function forEachBlob(
+  mask: Uint8Array,
+  width: number,
+  visit: (pixels: Int32Array) => void,
+  seeds?: Int32Array,
+): void {
   const queue = new Int32Array(mask.length);
-  for (let seed = 0; seed < mask.length; seed++) {
+  for (let i = 0, count = (seeds ?? mask).length; i < count; i++) {
+    const seed = seeds ? seeds[i]! : i;
     if (!mask[seed]) continue;
     mask[seed] = 0;
     queue[0] = seed;
@@ -102,16 +108,4 @@ export function forEachBlob(mask: Uint8Array, width: number, visit: (pixels: Int
     }
     visit(queue.subarray(0, size));
   }
-}
-
-export function blobSize(pixels: Int32Array, rowWidth: number): { width: number; height: number } {
-  let [left, right, first, last] = [rowWidth, 0, pixels[0]!, 0];
-  for (const at of pixels) {
-    const x = at % rowWidth;
-    if (x < left) left = x;
-    if (x > right) right = x;
-    if (at < first) first = at;
-    if (at > last) last = at;
-  }
-  return { width: right - left + 1, height: Math.floor(last / rowWidth) - Math.floor(first / rowWidth) + 1 };
 }

@@ -1,0 +1,92 @@
+import type { Point, Size } from '@notebook/domain';
+import type { Blob } from '../image/blobs.ts';
+import { type Drop, fitDrop } from './drop.ts';
+import { Rows } from './rows.ts';
+import { isInk } from './text-height.ts';
+
+const MOST_DOTS = 12_000;
+/** A stretch of line this long is nearly straight even on a curled page. */
+const STRIP_CHARACTERS = 4;
+const MOST_STRIPS = 16;
+/** A correction must make the rows this much sharper, and move something this many characters, to be worth its blur. */
+const LEAST_GAIN = 1.15;
+const LEAST_SHIFT = 0.15;
+/** Uprights are few, and often line up by chance. */
+const LEAST_UPRIGHT_GAIN = 1.6;
+
+/** From a place on the straightened page to where it lay before. */
+export type Bend = (point: Point) => Point;
+
+/** The way back through a bend, which is always slight enough for this to converge. */
+export function unbend(bend: Bend, point: Point, rounds = 8): Point {
+  const guess = { x: point.x, y: point.y };
+  for (let round = 0; round < rounds; round++) {
+    const { x, y } = bend(guess);
+    guess.x += point.x - x;
+    guess.y += point.y - y;
+  }
+  return guess;
+}
+
+/**
+ * An even sample of the lower edges of the ink, or of its left edges with x and y swapped.
+ * Each dot is moved within its pixel, so that the pixels' own rows count for nothing.
+ */
+function edgeDots(blobs: readonly Blob[], edge: 'lower' | 'left'): Point[] {
+  const found: number[] = [];
+  const width = blobs[0]?.source.width ?? 1;
+  const step = edge === 'lower' ? width : -1;
+  for (const { pixels, source } of blobs) {
+    for (let i = 0; i < pixels.length; i++) if (!isInk(source.data, pixels[i]! + step)) found.push(pixels[i]!);
+  }
+  const count = Math.min(found.length, MOST_DOTS);
+  return Array.from({ length: count }, (_, i) => {
+    const at = found[Math.floor((i * found.length) / count)]!;
+    const x = (at % width) + ((i * Math.SQRT2) % 1);
+    const y = Math.floor(at / width) + (x % 1);
+    return edge === 'lower' ? { x, y } : { x: y, y: x };
+  });
+}
+
+/** The simplest bend that straightens a page's lines: none, a tilt, or the curl of an open book. */
+export function findBend(blobs: readonly Blob[], size: Size, characterPx: number): Bend | undefined {
+  const { width, height } = size;
+  const lifted = (dots: readonly Point[], drop: Drop): Point[] =>
+    dots.map(({ x, y }) => ({ x, y: y - drop(x, y - drop(x, y)) }));
+
+  /** Each drop has to beat those before it clearly. */
+  function simplest(dots: readonly Point[], leastGain: number, drops: Drop[]): Drop {
+    const tried = drops.map((drop) => {
+      const level = lifted(dots, drop);
+      return { drop, level, sharpness: new Rows(level, characterPx).sharpness(0) };
+    });
+    return tried.reduce((best, next) => {
+      const isNoticeable = next.level.some(({ y }, i) => Math.abs(y - best.level[i]!.y) > LEAST_SHIFT * characterPx);
+      return isNoticeable && next.sharpness > leastGain * best.sharpness ? next : best;
+    }).drop;
+  }
+
+  const dots = edgeDots(blobs, 'lower');
+  const level: Drop = () => 0;
+  const curl = fitDrop(dots, size, characterPx, Math.min(MOST_STRIPS, Math.ceil(width / characterPx / STRIP_CHARACTERS)));
+  // The strokes of Chinese type rise a little, which misleads a narrow strip but not a whole line.
+  const rest = fitDrop(lifted(dots, curl), size, characterPx, 1);
+  const drop = simplest(dots, LEAST_GAIN, [level, fitDrop(dots, size, characterPx, 1), (x, y) => curl(x, y) + rest(x, y)]);
+  if (drop === level) return undefined;
+
+  const slope = (drop(width, height / 2) - drop(0, height / 2)) / width;
+  const uprights = edgeDots(blobs, 'left');
+  const lean = simplest(uprights, LEAST_UPRIGHT_GAIN, [
+    (y) => -slope * (y - height / 2),
+    fitDrop(uprights, { width: height, height: width }, characterPx, 1),
+  ]);
+  // Where lines draw together with distance, what runs along them is foreshortened twice as much.
+  const fanOf = (of: Drop, along: number, across: number): number =>
+    (of(along, across) - of(0, across) - of(along, 0) + of(0, 0)) / (along * across);
+  const [fanX, fanY] = [fanOf(drop, width, height), fanOf(lean, height, width)];
+  return (point) => {
+    const y = point.y + fanY * (point.y - height / 2) ** 2;
+    const x = point.x + fanX * (point.x - width / 2) ** 2 + lean(y, point.x);
+    return { x, y: y + drop(x, y) };
+  };
+}

@@ -1,0 +1,33 @@
+import { type Raster, toRaster, toSharp } from '../image/raster.ts';
+import { percentile } from '../lists.ts';
+
+const PATCHES_ACROSS = 24;
+const PATCH_PX = 6;
+/** Paper that varies by more than this share of its light would pass for faint ink. */
+const TOLERABLE_GRAIN = 0.1;
+const BLUR_SIGMA_PX = 1;
+const MOST_BLURS = 3;
+
+/** How far the light varies within the smoother patches of a photo, which are its bare paper. */
+function grainOf({ data, width, height }: Raster): number {
+  const ranges: number[] = [];
+  for (let top = 0; top + PATCH_PX <= height; top += Math.ceil(height / PATCHES_ACROSS)) {
+    for (let left = 0; left + PATCH_PX <= width; left += Math.ceil(width / PATCHES_ACROSS)) {
+      const greens = Array.from(
+        { length: PATCH_PX ** 2 },
+        (_, i) => data[((top + Math.floor(i / PATCH_PX)) * width + left + (i % PATCH_PX)) * 3 + 1]!,
+      );
+      ranges.push(1 - (Math.min(...greens) + 1) / (Math.max(...greens) + 1));
+    }
+  }
+  return percentile(ranges, 0.15);
+}
+
+/** Blurs away the pixel grid of a photographed screen, or the noise of a dark room. Other photos stay as they are. */
+export async function withoutGrain(photo: Raster): Promise<Raster> {
+  let smooth = photo;
+  for (let blurs = 0; blurs < MOST_BLURS && grainOf(smooth) > TOLERABLE_GRAIN; blurs++) {
+    smooth = await toRaster(toSharp(smooth).blur({ sigma: BLUR_SIGMA_PX, minAmplitude: 0.1 }), 3);
+  }
+  return smooth;
+}
