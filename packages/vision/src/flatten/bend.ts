@@ -68,10 +68,19 @@ export function findBend(blobs: readonly Blob[], size: Size, characterPx: number
 
   const dots = edgeDots(blobs, 'lower');
   const level: Drop = () => 0;
-  const curl = fitDrop(dots, size, characterPx, Math.min(MOST_STRIPS, Math.ceil(width / characterPx / STRIP_CHARACTERS)));
+  const curl = fitDrop(
+    dots,
+    size,
+    characterPx,
+    Math.min(MOST_STRIPS, Math.ceil(width / characterPx / STRIP_CHARACTERS)),
+  );
   // The strokes of Chinese type rise a little, which misleads a narrow strip but not a whole line.
   const rest = fitDrop(lifted(dots, curl), size, characterPx, 1);
-  const drop = simplest(dots, LEAST_GAIN, [level, fitDrop(dots, size, characterPx, 1), (x, y) => curl(x, y) + rest(x, y)]);
+  const drop = simplest(dots, LEAST_GAIN, [
+    level,
+    fitDrop(dots, size, characterPx, 1),
+    (x, y) => curl(x, y) + rest(x, y),
+  ]);
   if (drop === level) return undefined;
 
   const slope = (drop(width, height / 2) - drop(0, height / 2)) / width;

@@ -36,7 +36,10 @@ function marksOnPaper(photo: Raster, lighting: Lighting, view: View): Blob[] {
     const { x, y } = view.toPhoto({ x: centreX(blob), y: centreY(blob) });
     return (colourAt(paper, x * paper.width - 0.5, y * paper.height - 0.5) >> 8) & 255;
   });
-  const usual = percentile(lights.filter((_, i) => isLikeCharacter(blobs[i]!)), 0.7);
+  const usual = percentile(
+    lights.filter((_, i) => isLikeCharacter(blobs[i]!)),
+    0.7,
+  );
   return blobs.filter((_, i) => lights[i]! >= DIMMEST_PAPER * usual);
 }
 
@@ -74,7 +77,8 @@ export async function flattenPage(original: Raster, quad: Quad, { inPlace = fals
   };
   const lighting = findLighting(photo, samples, characterPx / scale);
   const sharpZoom = Math.min(zoom, Math.sqrt(MOST_ENLARGED_PIXELS / (photo.width * photo.height)));
-  const source = sharpZoom > 1 ? await resize(photo, photo.width * sharpZoom, photo.height * sharpZoom, 'cubic') : photo;
+  const source =
+    sharpZoom > 1 ? await resize(photo, photo.width * sharpZoom, photo.height * sharpZoom, 'cubic') : photo;
   return {
     even: resample(source, lighting, page),
     ground: resampleCells(lighting.ground, page, (zoom * photo.width) / lighting.ground.width),

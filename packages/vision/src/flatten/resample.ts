@@ -120,7 +120,10 @@ export function resampleCells(cells: Raster, view: View, cellPx: number): Raster
   const data = new Uint8Array(width * height * 3);
   for (let row = 0, to = 0; row < height; row++) {
     for (let column = 0; column < width; column++) {
-      const { x, y } = view.toPhoto({ x: ((column + 0.5) * view.width) / width, y: ((row + 0.5) * view.height) / height });
+      const { x, y } = view.toPhoto({
+        x: ((column + 0.5) * view.width) / width,
+        y: ((row + 0.5) * view.height) / height,
+      });
       const colour = colourAt(cells, x * cells.width - 0.5, y * cells.height - 0.5);
       for (let c = 0; c < 3; c++) data[to++] = colour >> (8 * c);
     }
