@@ -8,7 +8,7 @@ from numpy.random import Generator
 
 PENS = ("black", "pencil", "blue", "red", "other")
 PUPIL_PEN_SHARES = (0.52, 0.29, 0.17, 0.015, 0.005)
-TEACHER_PEN_SHARES = (0.09, 0.05, 0.06, 0.78, 0.02)
+TEACHER_PEN_SHARES = (0.03, 0.015, 0.035, 0.9, 0.02)
 HIGHLIGHTER_HUES = (0.15, 0.16, 0.27, 0.92, 0.98, 0.09, 0.52, 0.72)
 
 

@@ -8,51 +8,37 @@ from torch.nn import functional
 WIDTHS = (16, 32, 64, 96, 128)
 """Channels at 1/2 to 1/32 of the input's size."""
 
-OUTPUTS = 3
-"""Handwriting, print and highlighter. They are independent, so that print under a pen stroke survives."""
+INKS = ("handwriting", "print", "highlighter", "byMarker")
+"""They are independent, so that print under a pen stroke survives. The last means something only on handwriting."""
+
+MAPS = ("printLine", "writtenLine", "figure", "table", "bracket", "rule", "box", "ring", "tick", "cross", "loop")
+MAP_STEP_PX = 4
 
 
-class Convolution(nn.Sequential):
-    """A convolution with batch normalisation, which is folded into the kernel once its statistics are fixed."""
-
-    def __init__(self, inputs: int, outputs: int, kernel: int = 3, stride: int = 1) -> None:
-        super().__init__(
-            nn.Conv2d(inputs, outputs, kernel, stride, (kernel - 1) // 2, bias=False),
-            nn.BatchNorm2d(outputs),
-        )
-
-    def forward(self, features: Tensor) -> Tensor:
-        convolve, norm = self
-        assert isinstance(convolve, nn.Conv2d) and isinstance(norm, nn.BatchNorm2d)
-        if self.training:
-            normalised: Tensor = norm(convolve(features))
-            return normalised
-        assert norm.running_mean is not None and norm.running_var is not None
-        scale = norm.weight / (norm.running_var + norm.eps).sqrt()
-        kernel, bias = convolve.weight * scale.view(-1, 1, 1, 1), norm.bias - norm.running_mean * scale
-        return functional.conv2d(features, kernel, bias, convolve.stride, convolve.padding)
+def _convolution(inputs: int, outputs: int, kernel: int = 3, stride: int = 1) -> nn.Conv2d:
+    convolution = nn.Conv2d(inputs, outputs, kernel, stride, (kernel - 1) // 2)
+    nn.init.kaiming_normal_(convolution.weight, nonlinearity="linear")
+    return convolution
 
 
-class Down(nn.Module):
-    def __init__(self, inputs: int, outputs: int) -> None:
+class Residual(nn.Module):
+    def __init__(self, width: int) -> None:
         super().__init__()
-        self.shrink = Convolution(inputs, outputs, stride=2)
-        self.residual = nn.Sequential(Convolution(outputs, outputs), nn.ReLU(True), Convolution(outputs, outputs))
+        self.change = nn.Sequential(_convolution(width, width), nn.ReLU(True), _convolution(width, width))
 
     def forward(self, features: Tensor) -> Tensor:
-        features = functional.relu_(self.shrink(features))
-        return functional.relu_(features + self.residual(features))
+        return functional.relu_(self.change(features).add_(features))
 
 
 class Up(nn.Module):
-    def __init__(self, inputs: int, outputs: int) -> None:
+    def __init__(self, inputs: int, outputs: int, kernel: int = 1) -> None:
         super().__init__()
-        self.narrow = Convolution(inputs, outputs, kernel=1)
-        self.merge = Convolution(outputs, outputs)
+        self.narrow = _convolution(inputs, outputs, kernel)
+        self.merge = _convolution(outputs, outputs)
 
     def forward(self, features: Tensor, skip: Tensor) -> Tensor:
         context = functional.interpolate(self.narrow(features), scale_factor=2.0)
-        return functional.relu_(self.merge(functional.relu_(skip + context)))
+        return functional.relu_(self.merge(functional.relu_(context.add_(skip))))
 
 
 class InkNetwork(nn.Module):
@@ -60,19 +46,29 @@ class InkNetwork(nn.Module):
 
     def __init__(self) -> None:
         super().__init__()
-        self.stem = Convolution(3, WIDTHS[0], kernel=4, stride=2)
-        self.down = nn.ModuleList(Down(narrow, wide) for narrow, wide in pairwise(WIDTHS))
+        half, quarter, eighth, sixteenth, deepest = WIDTHS
+        self.stem = _convolution(3, half, kernel=4, stride=2)
+        self.down = nn.ModuleList(
+            nn.Sequential(_convolution(narrow, wide, stride=2), nn.ReLU(True), Residual(wide))
+            for narrow, wide in pairwise(WIDTHS)
+        )
+        self.context = nn.ModuleList([Residual(deepest), Residual(sixteenth), nn.Identity(), nn.Identity()])
         self.up = nn.ModuleList(Up(wide, narrow) for wide, narrow in pairwise(reversed(WIDTHS)))
-        self.head = nn.Conv2d(WIDTHS[0], OUTPUTS * 4, 3, padding=1)
+        self.ink_head = _convolution(half, len(INKS) * 4)
+        self.map_skip = _convolution(quarter, quarter, kernel=1)
+        self.map_up = Up(eighth, quarter, kernel=3)
+        self.map_head = _convolution(quarter, len(MAPS), kernel=1)
 
-    def forward(self, darkness: Tensor) -> Tensor:
-        """Returns each 2x2 block of an output as four channels, which `pixel_shuffle` spreads out."""
+    def forward(self, darkness: Tensor) -> tuple[Tensor, Tensor]:
+        """Returns the inks at full size and the maps at a quarter of it."""
         features = functional.relu_(self.stem(darkness))
-        skips = []
+        skips, decoded = [], []
         for down in self.down:
             skips.append(features)
             features = down(features)
-        for up in self.up:
-            features = up(features, skips.pop())
-        logits: Tensor = self.head(features)
-        return logits
+        for context, up in zip(self.context, self.up, strict=True):
+            features = up(context(features), skips.pop())
+            decoded.append(features)
+        _, eighth, quarter, half = decoded
+        maps = self.map_head(self.map_up(eighth, self.map_skip(quarter)))
+        return functional.pixel_shuffle(self.ink_head(half), 2), maps

@@ -1,8 +1,7 @@
-"""Trains the ink network on synthesised pages, one process a core. An existing checkpoint is resumed."""
+"""Trains the ink network on synthesised pages, going on from a model. A checkpoint in the work folder is resumed."""
 
 import argparse
 import copy
-import tempfile
 import time
 from dataclasses import dataclass
 from pathlib import Path
@@ -10,117 +9,89 @@ from pathlib import Path
 import cv2
 import numpy as np
 import torch
-from network import InkNetwork
-from optimiser import Muon
-from pages import Batches
-from torch import Tensor, distributed
-from torch.multiprocessing.spawn import spawn
-from torch.nn import functional
+from batches import Batches
+from examples import example, read_page
+from loss import losses_of, validate
+from model_file import read_model, write_model
+from optimiser import Optimiser
 
-PEAK_RATE = 4e-3
-WARM_UP_STEPS = 100
-CHECKPOINT_STEPS = 250
-WIDE_CROP_SHARE = 0.08
-"""The last steps use larger crops, which are more like whole pages."""
-BATCH_STATISTICS_SHARE = 0.2
-"""Statistics of so small a batch are noisy, so they are fixed after the first steps."""
+WARM_UP_STEPS = 40
+ANNEALED_SHARE = 0.7
+"""The rate falls to nothing over this last share of the time."""
+AVERAGED_STEPS = 200
+CHECKPOINT_S = 30
+VALIDATION_CROP_PX = 640
 
 
 @dataclass(frozen=True)
 class Settings:
-    pages: Path
-    checkpoint: Path
-    steps: int
-    seed: int
-    cores: int
+    work: Path
+    start: Path
+    minutes: float
+    validation_minutes: float
+    rate: float
+    batch: int
+    threads: int
+    makers: int
+    device: str
 
 
-def loss_of(network: InkNetwork, batch: Tensor) -> tuple[Tensor, Tensor]:
-    """The loss of each output, and each example's error where only one kind of ink lies."""
-    channels = batch.permute(0, 3, 1, 2)
-    logits = network(channels[:, :3].contiguous(memory_format=torch.channels_last))
-    logits = functional.pixel_shuffle(logits.contiguous(), 2)
-    targets, weights = channels[:, 3:6].contiguous(), channels[:, 6:].contiguous()
-    weights = torch.cat([weights, torch.full_like(weights[:, :1], 0.3)], 1)
-    errors = functional.binary_cross_entropy_with_logits(logits, targets, reduction="none") * weights
-    unmixed = (targets[:, 0] - targets[:, 1]).abs() > 0.9
-    return errors.mean((0, 2, 3)) * torch.tensor([4.0, 8.0, 8.0]), (errors.detach()[:, 1] * unmixed).sum((1, 2))
-
-
-def share_gradients(parameters: list[Tensor]) -> None:
-    gradients = [parameter.grad for parameter in parameters if parameter.grad is not None]
-    flat = torch.cat([gradient.flatten() for gradient in gradients])
-    distributed.all_reduce(flat)
-    flat /= max(1.0, float(flat.norm()))
-    for gradient, shared in zip(gradients, torch.split(flat, [each.numel() for each in gradients]), strict=True):
-        gradient.copy_(shared.view(gradient.shape))
-
-
-def follow(average: InkNetwork, network: InkNetwork, share: float) -> None:
-    for old, new in zip(average.state_dict().values(), network.state_dict().values(), strict=True):
-        if old.is_floating_point():
-            old.lerp_(new, share)
-
-
-def work(rank: int, settings: Settings, meeting_file: str) -> None:
-    torch.set_num_threads(1)
+def train(settings: Settings) -> None:
+    torch.set_num_threads(settings.threads)
     torch.set_flush_denormal(True)
     cv2.setNumThreads(0)
-    distributed.init_process_group("gloo", f"file://{meeting_file}", rank=rank, world_size=settings.cores)
-    torch.manual_seed(settings.seed)
-    network = torch.nn.utils.convert_conv2d_weight_memory_format(InkNetwork(), torch.channels_last)
+    network = read_model(settings.start).to(settings.device)
+    torch.nn.utils.convert_conv2d_weight_memory_format(network, torch.channels_last)
     average = copy.deepcopy(network)
-    parameters: list[Tensor] = list(network.parameters())
-    kernels = [each for each in parameters if each.ndim == 4][1:-1]
-    muon = Muon(kernels)
-    others = [each for each in parameters if not any(each is kernel for kernel in kernels)]
-    adam = torch.optim.AdamW(others, betas=(0.9, 0.99), weight_decay=0, fused=True)
+    optimiser = Optimiser(network)
 
-    done = 0
-    if settings.checkpoint.exists():
-        saved = torch.load(settings.checkpoint)
+    step, spent_s, validated_s, least_fault = 0, 0.0, 0.0, float("inf")
+    checkpoint = settings.work / "checkpoint.pt"
+    if checkpoint.exists():
+        saved = torch.load(checkpoint)
         network.load_state_dict(saved["network"])
         average.load_state_dict(saved["average"])
-        adam.load_state_dict(saved["adam"])
-        done = saved["step"]
+        step, spent_s, validated_s, least_fault = saved["progress"]
 
-    batches = Batches(settings.pages, np.random.default_rng([settings.seed, rank, done]))
-    losses, started = torch.zeros(3), time.monotonic()
-    for step in range(done + 1, settings.steps + 1):
-        left = 1 - step / settings.steps
-        rate = PEAK_RATE * min(step / WARM_UP_STEPS, left)
-        wide = left < WIDE_CROP_SHARE
-        network.train(left > 1 - BATCH_STATISTICS_SHARE)
-        network.zero_grad()
-        loss, errors = loss_of(network, torch.from_numpy(batches.take(3, 288) if wide else batches.take(6, 192)))
-        batches.repeat_hardest(errors.tolist())
-        torch.autograd.backward(loss.sum())
-        share_gradients(parameters)
-        adam.param_groups[0]["lr"] = rate
-        adam.step()
-        muon.step(rate)
-        losses += loss.detach()
+    batches = Batches(settings.work / "pages", np.random.default_rng(step), settings.makers)
+    unseen = [
+        example(np.random.default_rng(seed), read_page(file), VALIDATION_CROP_PX)
+        for seed, file in enumerate(sorted((settings.work / "validation").glob("*.png")))
+    ]
+    first_step, started, saved_s, total_s = step, time.monotonic() - spent_s, spent_s, settings.minutes * 60
+    while spent_s < total_s:
+        step += 1
+        ink_losses, map_loss = losses_of(network, batches.take(settings.batch))
+        batches.repeat_hardest(ink_losses.tolist())
+        share = min(1, (step - first_step) / WARM_UP_STEPS, (1 - spent_s / total_s) / ANNEALED_SHARE)
+        optimiser.step(ink_losses.mean() + map_loss, settings.rate * share)
+        for old, new in zip(average.state_dict().values(), network.state_dict().values(), strict=True):
+            old.lerp_(new, 1 / min(AVERAGED_STEPS, 1 + step / 10))
 
-        if rank == 0 and step % 5 == 0:
-            follow(average, network, min(1, max(0.01, 40 / step)))
-        if rank == 0 and (step % CHECKPOINT_STEPS == 0 or step == settings.steps):
-            state = {"network": network.state_dict(), "average": average.state_dict(), "adam": adam.state_dict()}
-            partial = settings.checkpoint.with_suffix(".part")
-            torch.save({**state, "step": step}, partial)
-            partial.replace(settings.checkpoint)
-            means = " ".join(f"{total / CHECKPOINT_STEPS:.4f}" for total in losses.tolist())
-            print(f"step {step} of {settings.steps}: loss {means}, {time.monotonic() - started:.0f} s", flush=True)
-            losses, started = torch.zeros(3), time.monotonic()
-    distributed.destroy_process_group()
+        spent_s = time.monotonic() - started
+        if spent_s >= min(total_s, validated_s + settings.validation_minutes * 60):
+            validated_s, figures = spent_s, validate(average, unseen)
+            report = " ".join(f"{name} {figure:.4f}" for name, figure in figures.items())
+            print(f"{spent_s / 60:.0f} min, step {step}: {report}", flush=True)
+            if figures["fault"] < least_fault:
+                least_fault = figures["fault"]
+                write_model(average, settings.work / "best.onnx")
+        if spent_s >= min(total_s, saved_s + CHECKPOINT_S):
+            saved_s, partial = spent_s, checkpoint.with_suffix(".part")
+            weights = {"network": network.state_dict(), "average": average.state_dict()}
+            torch.save({**weights, "progress": (step, spent_s, validated_s, least_fault)}, partial)
+            partial.replace(checkpoint)
 
 
 if __name__ == "__main__":
     parser = argparse.ArgumentParser(description=__doc__)
-    parser.add_argument("--pages", type=Path, required=True)
-    parser.add_argument("--checkpoint", type=Path, required=True)
-    parser.add_argument("--steps", type=int, required=True)
-    parser.add_argument("--seed", type=int, default=0)
-    parser.add_argument("--cores", type=int, default=2)
-    chosen = Settings(**vars(parser.parse_args()))
-    with tempfile.TemporaryDirectory() as folder:
-        spawn(work, (chosen, f"{folder}/meeting"), chosen.cores)  # type: ignore[no-untyped-call]
+    parser.add_argument("--work", type=Path, required=True, help="holds pages/ and validation/, and gets best.onnx")
+    parser.add_argument("--start", type=Path, required=True, help="the ONNX model to go on from")
+    parser.add_argument("--minutes", type=float, required=True)
+    parser.add_argument("--validation-minutes", type=float, default=8)
+    parser.add_argument("--rate", type=float, default=3e-3, help="a step's size, as a share of its kernel's")
+    parser.add_argument("--batch", type=int, default=3)
+    parser.add_argument("--threads", type=int, default=2)
+    parser.add_argument("--makers", type=int, default=1, help="processes that make examples on idle cores")
+    parser.add_argument("--device", default="cpu")
+    train(Settings(**vars(parser.parse_args())))

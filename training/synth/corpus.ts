@@ -12,6 +12,15 @@ const INSTRUCTIONS =
   看拼音，写词语。 用“√”选出正确的读音。 阅读短文，回答问题。 照样子，写句子。 如图， 下列说法正确的是 单项选择。
   多少元？ 多少千克？ 平方厘米 保留两位小数 (一) (二) (三) 姓名： 班级： 得分 第1页 共4页 答： 解：`.split(/\s+/);
 
+const FULL_WIDTH: Readonly<Record<string, string>> = { '+': '＋', '-': '－', '=': '＝', '<': '＜', '>': '＞' };
+const SPELLINGS: ((sign: string) => string)[] = [
+  (sign) => sign,
+  (sign) => sign.replace('-', '−'),
+  (sign) => ` ${sign.replace('-', '−')} `,
+  (sign) => ` ${sign.replace('-', '–')} `,
+  (sign) => FULL_WIDTH[sign] ?? sign,
+];
+
 export interface Questions {
   chinese: string[];
   english: string[];
@@ -39,10 +48,19 @@ export function loadQuestions(dataFolder: string): Questions {
 
 /** Random wording for print and handwriting. It has to look like schoolwork, not to make sense. */
 export class Corpus {
+  private readonly spelling: (sign: string) => string;
+
   constructor(
     private readonly random: Random,
     private readonly questions: Questions,
-  ) {}
+  ) {
+    this.spelling = random.pick(SPELLINGS);
+  }
+
+  /** Sets the signs of a sum as this page's printer does. */
+  spell(text: string): string {
+    return text.replace(/[-+×÷=<>≤≥]/g, this.spelling);
+  }
 
   chinese(length: number): string {
     return this.excerpt(this.random.pick(this.questions.chinese), length);
@@ -57,6 +75,11 @@ export class Corpus {
 
   instruction(): string {
     return this.random.pick(INSTRUCTIONS);
+  }
+
+  caption(): string {
+    const number = this.random.integer(1, 24);
+    return this.random.pick([`第${number}题图`, `(第 ${number} 题)`, `图${number}`, `图${this.random.pick('甲乙①②')}`]);
   }
 
   points(): string {
@@ -97,10 +120,19 @@ export class Corpus {
     return (random.chance(0.5) ? `(${sum})` : sum) + random.pick('+-×÷') + this.number();
   }
 
+  term(): string {
+    return (this.random.chance(0.5) ? this.random.integer(2, 12) : '') + this.random.pick('xxxxyyaabbcmnkvtπ');
+  }
+
+  polynomial(): string {
+    const { random } = this;
+    return this.term() + (random.chance(0.6) ? this.spell(random.pick('+-')) + random.pick('1123xyb') : '');
+  }
+
   algebra(): string {
     const { random } = this;
     const points = (count: number): string => times(count, () => random.pick('ABCDABCDEFOPMN')).join('');
-    const term = (): string => (random.chance(0.6) ? random.integer(2, 12) : '') + random.pick('xxxxyyabcmnkvtπ');
+    const term = (): string => this.term();
     return random.pick([
       `${term()}${random.pick('+-')}${this.number()}${random.pick('===><≥≤')}${this.number()}`,
       `(${term()}+${term()})(${term()}-${random.integer(1, 9)})`,
@@ -114,8 +146,8 @@ export class Corpus {
   /** A few italic letters and signs, which stand alone on the page just as an answer does. */
   relation(): string {
     const { random } = this;
-    const term = (): string => random.pick(['', '', '－', '–', '2', '3']) + random.pick('aabbcxxymnk10');
-    return random.chance(0.2) ? term() : term() + random.pick('><＞＜＞＜=＝≠≥≤+') + term();
+    const term = (): string => random.pick(['', '', '-', '-', '2', '3']) + random.pick('aabbcxxymnk10');
+    return this.spell(random.chance(0.15) ? term() : term() + random.pick('><><==≠≥≤≥≤+') + term());
   }
 
   /** What goes in a bracket or on a short line. */

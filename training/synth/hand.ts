@@ -1,6 +1,7 @@
 import type { Coverage } from './coverage.ts';
 import { type Box, distance, mix, type Point, resample, type Stroke, smooth } from './geometry.ts';
 import { type Glyph, isHanzi, type Script } from './glyphs.ts';
+import type { Labels, MarkName } from './labels.ts';
 import type { Random } from './random.ts';
 
 export interface HandStyle {
@@ -36,19 +37,40 @@ export function randomStyle(random: Random, printEmPx: number): HandStyle {
   };
 }
 
+const MARK_LABEL_PX = 12;
+
 /** One person with one pen. */
 export class Hand {
+  private marking?: MarkName;
+
   constructor(
     readonly random: Random,
     private readonly coverage: Coverage,
     private readonly script: Script,
     readonly style: HandStyle,
+    private readonly labels?: Labels,
+    private readonly isMarker = false,
   ) {}
+
+  /** Labels the strokes that `draw` makes as a verdict, if this is the marker's hand. */
+  mark(name: MarkName, draw: () => void): void {
+    const outer = this.marking;
+    if (this.isMarker) this.marking ??= name;
+    draw();
+    this.marking = outer;
+  }
+
+  /** Labels all that `draw` writes as one line on `baseline`. */
+  line<T>(baseline: number, draw: () => T): T {
+    const { sizePx } = this.style;
+    return this.labels ? this.labels.line('writtenLine', baseline - sizePx * 0.36, sizePx, draw) : draw();
+  }
 
   /** Follows `stroke` exactly, as along a ruler, with the pressure of a real pen. */
   draw(stroke: Stroke, taper = this.style.taper): void {
     const { random, style } = this;
     const points = resample(stroke, 2);
+    if (this.marking) this.labels?.stroke(this.marking, points, MARK_LABEL_PX);
     const sway = random.wave(style.sizePx * 0.6);
     const weight = 1 + random.jitter(0.08);
     const tail = Math.max(2, points.length * random.between(0.15, 0.5));
@@ -77,6 +99,7 @@ export class Hand {
     const slope = random.jitter(0.025 * style.mess);
     const zeroSize = 1 - Math.min(0.45, Math.abs(slope) * 9);
     let x = left;
+    const ends: number[] = [];
     for (const character of text.replaceAll('…', '...').normalize('NFKC')) {
       if (x > rightPx) break;
       const glyph = this.script(character);
@@ -93,8 +116,11 @@ export class Hand {
       for (const stroke of this.vary(glyph, isHanzi(character))) {
         this.draw(stroke.map(([u, v]) => [x + (u - (v + 0.4) * lean) * width, y + (v - (u - 0.3) * climb) * height]));
       }
+      ends.push(x, x + Math.max(glyph.width * width, sizePx * 0.2));
       x += Math.max(glyph.width, 0.12) * width + sizePx * (style.gapEms + 0.04 + random.jitter(0.04 * style.mess));
     }
+    const onAxis = (at: number): Point => [at, baseline - sizePx * 0.38 + (at - left) * slope];
+    if (ends.length) this.labels?.text('writtenLine', onAxis(ends[0]! - sizePx * 0.1), onAxis(ends.at(-1)!), sizePx);
     return { x: left, y: baseline - sizePx * 0.9, width: x - left, height: sizePx * 1.05 };
   }
 

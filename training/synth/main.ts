@@ -8,19 +8,21 @@ import { PAGE_SIDE_PX, type PageLayers, synthesisePage } from './page.ts';
 
 const USAGE = 'Usage: tsx training/synth/main.ts --data FOLDER --out FOLDER [--seed FIRST] [--pages COUNT]';
 
-/** One RGB image: the print above, and below it the pupil's, the teacher's and the highlighter's coverage. */
-async function save({ print, pupil, teacher, highlighter }: PageLayers, file: string): Promise<void> {
+/** One RGB image: the print; below it the pupil's, the teacher's and the highlighter's coverage; then the labels. */
+async function save({ print, pupil, teacher, highlighter, labels }: PageLayers, file: string): Promise<void> {
   const area = pupil.length;
-  const pixels = new Uint8Array(area * 6);
+  const pixels = new Uint8Array(area * 9);
   for (let i = 0; i < area; i++) {
     for (let channel = 0; channel < 3; channel++) pixels[i * 3 + channel] = print[i * 4 + channel]!;
     pixels[(area + i) * 3] = pupil[i]!;
     pixels[(area + i) * 3 + 1] = teacher[i]!;
     pixels[(area + i) * 3 + 2] = highlighter[i]!;
+    pixels[(2 * area + i) * 3] = labels[i]! & 255;
+    pixels[(2 * area + i) * 3 + 1] = labels[i]! >> 8;
   }
   // A running training loop lists this folder, and must never see half a file.
-  await sharp(pixels, { raw: { width: PAGE_SIDE_PX, height: PAGE_SIDE_PX * 2, channels: 3 } })
-    .png({ compressionLevel: 2 })
+  await sharp(pixels, { raw: { width: PAGE_SIDE_PX, height: PAGE_SIDE_PX * 3, channels: 3 } })
+    .png({ compressionLevel: 1 })
     .toFile(`${file}.part`);
   await rename(`${file}.part`, file);
 }

@@ -1,22 +1,51 @@
-import { type Box, centre, outline, type Point, path, resample, smooth, within } from './geometry.ts';
+import { type Box, centre, outline, type Point, path, resample, type Stroke, smooth, within } from './geometry.ts';
 import type { Hand } from './hand.ts';
 import { times } from './random.ts';
 
-/** A tick whose lowest point is `at`. Teachers end theirs in a long, fading sweep. */
-export function tick(hand: Hand, [x, y]: Point, sizePx: number): void {
-  const { random } = hand;
-  const [reach, rise] = [random.between(0.7, 1.7), random.between(0.6, 1.4)];
-  const [startX, startY] = [-random.between(0.1, 0.6), -random.between(0.05, 0.9)];
+function tickShape({ random }: Hand, [x, y]: Point, sizePx: number): Stroke {
+  const [reach, rise] = [random.between(0.6, 1.8), random.between(0.5, 1.4)];
+  const [startX, startY] = [-random.between(0.1, 0.6), -random.between(0.05, random.pick([0.3, 0.8]))];
   const bow = random.jitter(0.07);
   const shape = path(startX, startY, 0, 0, reach / 2 + bow, bow - rise / 2, reach, -rise);
-  const rounded = smooth(resample(shape, 0.06), random.pick([1, 4, 12, 30, 60]));
-  hand.draw(within({ x, y, width: sizePx, height: sizePx }, rounded), random.between(0.3, 1));
+  const rounded = smooth(resample(shape, 0.06), random.pick([0, 1, 4, 12, 30, 50]));
+  return within({ x, y, width: sizePx, height: sizePx }, rounded);
+}
+
+/** A tick whose lowest point is `at`. Teachers end theirs in a long, fading sweep. */
+export function tick(hand: Hand, at: Point, sizePx: number): void {
+  hand.mark('tick', () => hand.draw(tickShape(hand, at, sizePx), hand.random.between(0.3, 1)));
+}
+
+/** A tick with a short stroke across its tail: partly right. */
+export function halfTick(hand: Hand, at: Point, sizePx: number): void {
+  const shape = tickShape(hand, at, sizePx);
+  const [x, y] = shape[Math.floor(shape.length * hand.random.between(0.55, 0.8))]!;
+  const arm = (): number => sizePx * hand.random.between(0.12, 0.3);
+  hand.mark('cross', () => {
+    hand.draw(shape);
+    hand.sketch(path(x - arm(), y - arm(), x + arm(), y + arm()));
+  });
 }
 
 export function cross(hand: Hand, [x, y]: Point, sizePx: number): void {
-  const arm = (): number => (sizePx / 2) * hand.random.between(0.7, 1.3);
-  hand.sketch(path(x - arm(), y - arm(), x + arm(), y + arm()));
-  hand.sketch(path(x + arm(), y - arm(), x - arm(), y + arm()));
+  const arm = (): number => (sizePx / 2) * hand.random.between(0.6, 1.4);
+  const [first, second] = [1, -1].map((side) => path(x + side * arm(), y - arm(), x - side * arm(), y + arm()));
+  // In haste the pen stays down between the two strokes.
+  const strokes = hand.random.chance(0.12) ? [smooth(resample([...first!, ...second!], 4), 8)] : [first!, second!];
+  hand.mark('cross', () => {
+    for (const stroke of strokes) hand.sketch(stroke);
+  });
+}
+
+/** One stroke through a wrong answer, most often falling to the right. */
+export function slash(hand: Hand, [x, y]: Point, sizePx: number): void {
+  const { random } = hand;
+  const [across, down] = [
+    sizePx * random.between(0.3, 0.8) * random.pick([1, 1, 1, -1]),
+    sizePx * random.between(0.3, 0.6),
+  ];
+  const shape = path(x - across, y - down, x + random.jitter(sizePx * 0.05), y, x + across, y + down);
+  hand.mark('cross', () => hand.draw(smooth(resample(shape, 4), 30), random.between(0.3, 1)));
 }
 
 export function ring(hand: Hand, box: Box): void {
@@ -36,28 +65,29 @@ export function ring(hand: Hand, box: Box): void {
     const reach = 1 + lumpiness * lumps(angle) + spiral * (i / 48 - 0.5);
     return [x + offX + across * reach, y + offY + down * reach + (across * tilt * box.height) / box.width];
   });
-  hand.sketch(loop);
+  hand.mark('loop', () => hand.sketch(loop));
 }
 
 export function underline(hand: Hand, box: Box): void {
   const { random } = hand;
   const y = box.y + box.height * random.between(0.95, 1.25);
   if (random.chance(0.65)) {
-    hand.sketch(path(box.x, y, box.x + box.width, y + random.jitter(box.height * 0.12)));
+    hand.mark('loop', () => hand.sketch(path(box.x, y, box.x + box.width, y + random.jitter(box.height * 0.12))));
     return;
   }
   const [pace, swing] = [random.between(14, 30) / box.height, random.wave(30)];
   const wavy = times(Math.ceil(box.width / 2) + 2, (i): Point => {
     return [box.x + i * 2, y + Math.sin(i * pace + swing(i) * 1.5) * box.height * (0.1 + 0.04 * swing(i + 9))];
   });
-  hand.sketch(wavy);
+  hand.mark('loop', () => hand.sketch(wavy));
 }
 
 export function strike(hand: Hand, box: Box): void {
   const { random } = hand;
   const slant = random.pick([0, 0, 0.5, -0.5]);
   times(random.integer(1, 3), () => {
-    hand.sketch(within(box, path(-0.05, 0.5 - slant + random.jitter(0.14), 1.05, 0.5 + slant + random.jitter(0.14))));
+    const line = path(-0.05, 0.5 - slant + random.jitter(0.14), 1.05, 0.5 + slant + random.jitter(0.14));
+    hand.mark('cross', () => hand.sketch(within(box, line)));
   });
 }
 

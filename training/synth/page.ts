@@ -2,17 +2,19 @@ import { freeWriting, workingSpace } from './blocks/answers.ts';
 import { figureRow, largeFigures } from './blocks/figures.ts';
 import { characterSquares, grid, table } from './blocks/grids.ts';
 import { pictureRow } from './blocks/ornaments.ts';
-import { heading, options, paragraph, passage, ruledLines, wordChoices } from './blocks/prose.ts';
+import { heading, paragraph, passage, ruledLines, wordChoices } from './blocks/prose.ts';
+import { choiceQuestion, illustrated, trueOrFalse, wordProblem } from './blocks/questions.ts';
 import { columnSums, drills, matching, workedSums } from './blocks/sums.ts';
 import { Corpus, type Questions } from './corpus.ts';
 import { Coverage } from './coverage.ts';
 import { arc, type Point, path } from './geometry.ts';
 import type { Script } from './glyphs.ts';
 import { Hand, randomStyle } from './hand.ts';
+import { Labels } from './labels.ts';
 import { tick, underline } from './marks.ts';
 import { Press } from './press.ts';
 import { Random, times } from './random.ts';
-import type { Block, Sheet } from './sheet.ts';
+import type { Block, Column, Sheet } from './sheet.ts';
 import { randomTypeface } from './typefaces.ts';
 
 /** The training loop (training/ink/pages.py) relies on both. */
@@ -31,6 +33,7 @@ export interface PageLayers {
   pupil: Uint8Array;
   teacher: Uint8Array;
   highlighter: Uint8Array;
+  labels: Uint16Array;
 }
 
 /** Worksheets for young children set their sums far larger than the text around them. */
@@ -41,24 +44,27 @@ const largeDrills: Block = (sheet, column) => {
 };
 
 const BLOCKS: [number, Block][] = [
-  [9, paragraph],
+  [8, paragraph],
   [2.2, passage],
   [1.8, wordChoices],
   [1.2, ({ random, emPx }) => emPx * random.between(1, 5)],
-  [4.5, options],
+  [5, choiceQuestion],
+  [2, trueOrFalse],
+  [2, wordProblem],
+  [3, illustrated],
   [2.2, heading],
   [2, ruledLines],
-  [3.5, workingSpace],
+  [2, workingSpace],
   [5, drills],
   [3, workedSums],
   [0.9, columnSums],
   [1, matching],
   [0.8, largeDrills],
-  [1.3, table],
+  [1.8, table],
   [1.6, characterSquares],
-  [4, figureRow],
-  [2.5, largeFigures],
-  [2.2, pictureRow],
+  [3, figureRow],
+  [1, largeFigures],
+  [1.5, pictureRow],
 ];
 const ACCENTS = ['#d6246e', '#e0559a', '#0a8fd0', '#1f4fa8', '#2a9450', '#d8352a', '#e8791c', '#20a5a5'];
 
@@ -94,7 +100,7 @@ function scrawl(sheet: Sheet): void {
     freeWriting(sheet, random.pick([pupil, teacher]), anywhere(), PAGE_SIDE_PX),
   );
   if (!sheet.marked) return;
-  times(random.integer(0, 3), () => tick(teacher, anywhere(), emPx * random.between(3, 8)));
+  times(random.integer(0, 3), () => tick(teacher, anywhere(), emPx * random.between(2.5, 8)));
   times(random.integer(0, 2), () => {
     const points = String(random.integer(-6, random.pick([12, 100])));
     const score = teacher.write(points, anywhere(), emPx * random.between(2, 6));
@@ -116,14 +122,27 @@ function exerciseBook(sheet: Sheet): void {
   for (let y = 0; y < PAGE_SIDE_PX;) y += workingSpace(sheet, { x: emPx, y, width: PAGE_SIDE_PX - emPx }) + emPx;
 }
 
+function fillColumn(sheet: Sheet, column: Column, newPupil: () => Hand): void {
+  const { press, random } = sheet;
+  const body = press.face;
+  for (let { y } = column; y < PAGE_SIDE_PX - EM_PX; press.face = body) {
+    if (random.chance(0.2)) press.face = randomTypeface(random, EM_PX * random.between(0.8, 1.1), 'body');
+    if (random.chance(0.25)) sheet.pupil = newPupil();
+    // Pasted-in figures and tables come out paler than the text around them, as pencil does.
+    press.context.globalAlpha = random.chance(0.15) ? random.between(0.5, 0.8) : 1;
+    y += random.weighted(BLOCKS)(sheet, { ...column, y });
+  }
+}
+
 export function synthesisePage(seed: number, { questions, newScript }: Sources): PageLayers {
   const random = new Random(seed);
   const layer = (): Coverage => new Coverage(PAGE_SIDE_PX, PAGE_SIDE_PX);
   const [pupil, teacher, highlighter] = [layer(), layer(), layer()];
+  const labels = new Labels(PAGE_SIDE_PX);
   const newHand = (coverage: Coverage): Hand =>
-    new Hand(random, coverage, newScript(random), randomStyle(random, EM_PX));
+    new Hand(random, coverage, newScript(random), randomStyle(random, EM_PX), labels, coverage === teacher);
   const body = randomTypeface(random, EM_PX, 'body');
-  const press = new Press(PAGE_SIDE_PX, PAGE_SIDE_PX, body, random.between(1.1, 2.4));
+  const press = new Press(PAGE_SIDE_PX, PAGE_SIDE_PX, body, random.between(1.1, 2.4), labels);
   const sheet: Sheet = {
     random,
     corpus: new Corpus(random, questions),
@@ -131,8 +150,9 @@ export function synthesisePage(seed: number, { questions, newScript }: Sources):
     pupil: newHand(pupil),
     teacher: newHand(teacher),
     highlighter,
+    labels,
     emPx: EM_PX,
-    linePitchPx: EM_PX * random.between(1.3, 2.2),
+    linePitchPx: EM_PX * random.between(1.2, 2.2),
     accent: random.chance(0.16) ? random.pick(ACCENTS) : 'black',
     answered: random.chance(0.08) ? 0 : random.between(0.75, 1),
     marked: random.pick([0, 0.15, 0.35, 0.6]),
@@ -143,6 +163,7 @@ export function synthesisePage(seed: number, { questions, newScript }: Sources):
     pupil: pupil.data,
     teacher: teacher.data,
     highlighter: highlighter.data,
+    labels: labels.data,
   });
   if (random.chance(0.035)) {
     exerciseBook(sheet);
@@ -150,13 +171,16 @@ export function synthesisePage(seed: number, { questions, newScript }: Sources):
   }
 
   const marginPx = EM_PX * (random.chance(0.2) ? random.between(3, 6) : random.between(0, 1.5));
-  for (let y = random.between(-EM_PX, EM_PX); y < PAGE_SIDE_PX - EM_PX;) {
-    press.face = random.chance(0.2) ? randomTypeface(random, EM_PX * random.between(0.8, 1.1), 'body') : body;
-    if (random.chance(0.25)) sheet.pupil = newHand(pupil);
-    // Pasted-in figures and tables come out paler than the text around them, as pencil does.
-    press.context.globalAlpha = random.chance(0.15) ? random.between(0.5, 0.8) : 1;
-    y += random.weighted(BLOCKS)(sheet, { x: marginPx, y, width: PAGE_SIDE_PX - marginPx - EM_PX / 2 });
-  }
+  const fill = (x: number, width: number): void =>
+    fillColumn(sheet, { x, y: random.between(-EM_PX, EM_PX), width }, () => newHand(pupil));
+  if (marginPx < EM_PX * 2 && random.chance(0.2)) {
+    const width = EM_PX * random.between(15, 19);
+    fill(marginPx, width);
+    const [edge, gutter] = [Math.max(marginPx + width, labels.reachPx), EM_PX * random.between(1.4, 3.5)];
+    if (random.chance(0.4))
+      press.line(path(edge + gutter / 2, 0, edge + gutter / 2, PAGE_SIDE_PX), { dash: random.pick([[], [6, 5]]) });
+    fill(edge + gutter, width);
+  } else fill(marginPx, PAGE_SIDE_PX - marginPx - EM_PX * random.between(0.5, 2.5));
   furnish(sheet, marginPx);
   if (sheet.answered) scrawl(sheet);
   return layers();

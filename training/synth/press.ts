@@ -1,5 +1,6 @@
-import { createCanvas, type SKRSContext2D } from '@napi-rs/canvas';
-import { type Box, bounds, type Point, path, type Stroke } from './geometry.ts';
+import { type Canvas, createCanvas, type SKRSContext2D } from '@napi-rs/canvas';
+import { type Box, bounds, outline, type Point, path, type Stroke } from './geometry.ts';
+import type { Labels } from './labels.ts';
 
 export interface Typeface {
   hanzi: string;
@@ -17,17 +18,22 @@ export interface Rule {
   colour?: string;
 }
 
-const RUNS = /[A-Za-z]+|[ -@[-~]+|[^ -~]+/gu;
+const RUNS = /[A-Za-z]+|[ -@[-~−]+|[^ -~−]+/gu;
+
+/** The middle of a line of print, where fraction bars lie, is this far above its baseline. */
+export const AXIS_EMS = 0.34;
 
 /** The printed layer of a page. */
 export class Press {
   readonly context: SKRSContext2D;
+  private figureInk?: Stroke[];
 
   constructor(
     readonly width: number,
     readonly height: number,
     public face: Typeface,
     readonly ruleWidthPx: number,
+    private readonly labels?: Labels,
   ) {
     this.context = createCanvas(width, height).getContext('2d');
     this.context.fillStyle = 'white';
@@ -47,7 +53,10 @@ export class Press {
       this.context.fillText(run, x, baseline);
       x += width;
     }
-    return { x: left, y: baseline - emPx * 0.86, width: x - left, height: emPx };
+    const box = { x: left, y: baseline - emPx * 0.86, width: x - left, height: emPx };
+    this.label(text, [left, baseline], x, face);
+    this.figureInk?.push(this.onPage(outline(box)));
+    return box;
   }
 
   centred(text: string, [x, y]: Point, face: Partial<Typeface> = {}): Box {
@@ -74,10 +83,28 @@ export class Press {
     this.context.save();
     this.trace(shape);
     this.context.clip();
+    const traced = this.figureInk?.length ?? 0;
     for (let at = x - height; at < x + width + height; at += gapPx) {
       this.line(path(at, y, at + slant * height, y + height), { widthPx: this.ruleWidthPx * 0.8, ...rule });
     }
+    this.figureInk?.splice(traced);
     this.context.restore();
+  }
+
+  /** A picture, whose ink leaves a tenth of `box` free on each side. */
+  picture(image: Canvas, { x, y, width, height }: Box): void {
+    this.context.drawImage(image, x, y, width, height);
+    this.figure(() => this.figureInk?.push(path(x + width * 0.1, y + height * 0.1, x + width * 0.9, y + height * 0.9)));
+  }
+
+  /** Labels the box round all that `draw` prints as one figure. */
+  figure(draw: () => void): void {
+    const outermost = !this.figureInk;
+    this.figureInk ??= [];
+    draw();
+    if (!outermost) return;
+    this.labels?.area('figure', bounds(this.figureInk));
+    this.figureInk = undefined;
   }
 
   /** RGBA, row by row. */
@@ -85,7 +112,24 @@ export class Press {
     return this.context.canvas.data();
   }
 
+  /** Spaces, and the empty half of a full-width stop or bracket, are no part of a line. */
+  private label(text: string, [left, baseline]: Point, right: number, face: Partial<Typeface>): void {
+    if (!this.labels || !text.trim()) return;
+    const emPx = face.emPx ?? this.face.emPx;
+    const before = this.measure(/^\s*/.exec(text)![0], face) + (/^\s*[（《]/.test(text) ? emPx / 2 : 0);
+    const after = this.measure(/\s*$/.exec(text)![0], face) + (/[，。、；：？！）》．]\s*$/.test(text) ? emPx / 2 : 0);
+    const y = baseline - emPx * AXIS_EMS;
+    const [from, to] = this.onPage(path(left + before, y, right - after, y)) as [Point, Point];
+    if (to[0] - from[0] > Math.abs(to[1] - from[1])) this.labels.text('printLine', from, to, emPx);
+  }
+
+  private onPage(stroke: Stroke): Stroke {
+    const { a, b, c, d, e, f } = this.context.getTransform();
+    return stroke.map(([x, y]) => [a * x + c * y + e, b * x + d * y + f]);
+  }
+
   private trace(stroke: Stroke): void {
+    this.figureInk?.push(this.onPage(stroke));
     this.context.beginPath();
     for (const [x, y] of stroke) this.context.lineTo(x, y);
   }
@@ -93,7 +137,7 @@ export class Press {
   /** Selects the font for a run of one script, and returns the run's width. */
   private load(run: string, face: Partial<Typeface>): number {
     const { hanzi, latin, emPx, bold, italic } = { ...this.face, ...face };
-    const families = /^[ -ɏ]/.test(run) ? `"${latin}", "${hanzi}"` : `"${hanzi}", "${latin}"`;
+    const families = /^[ -ɏ−]/.test(run) ? `"${latin}", "${hanzi}"` : `"${hanzi}", "${latin}"`;
     const slope = italic && /^[a-z]/i.test(run) ? 'italic' : '';
     this.context.font = `${slope} ${bold ? 'bold' : ''} ${Math.round(emPx)}px ${families}, "Noto Serif CJK JP"`.trim();
     return this.context.measureText(run).width;

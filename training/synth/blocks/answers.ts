@@ -1,7 +1,7 @@
 import { type Box, centre, outline, type Point, path } from '../geometry.ts';
 import { isHanzi } from '../glyphs.ts';
 import type { Hand } from '../hand.ts';
-import { arrow, cross, doodle, ring, scribble, strike, tick, underline } from '../marks.ts';
+import { arrow, cross, doodle, halfTick, ring, scribble, slash, strike, tick, underline } from '../marks.ts';
 import { times } from '../random.ts';
 import type { Block, Sheet } from '../sheet.ts';
 
@@ -15,13 +15,21 @@ export function review({ random, pupil, teacher, corpus, emPx, marked }: Sheet, 
   if (random.chance(0.06)) random.pick([strike, scribble])(pupil, { ...box, width: Math.min(box.width, emPx * 3) });
   if (!random.chance(marked)) return;
   const at: Point = [box.x + box.width * random.between(0.3, 1.2), box.y + box.height * random.between(0.6, 1.5)];
-  if (random.chance(0.65)) {
-    tick(teacher, at, emPx * random.pick([0.9, 1.4, 2, 2.6, 4]));
+  if (random.chance(0.5)) {
+    tick(teacher, at, emPx * random.pick([0.7, 1, 1.4, 2, 2.6, 4]));
     return;
   }
-  if (random.chance(0.5)) cross(teacher, at, emPx * random.between(0.7, 2.2));
-  else random.pick([ring, ring, strike, underline])(teacher, box);
-  if (random.chance(0.6)) teacher.write(corpus.shortAnswer(), [at[0], at[1] + random.jitter(emPx)]);
+  random.weighted<() => void>([
+    [4, () => cross(teacher, at, emPx * random.between(0.7, 2.2))],
+    [2, () => slash(teacher, centre(box), emPx * random.between(1.2, 3))],
+    [1, () => halfTick(teacher, at, emPx * random.between(1.2, 3))],
+    [3.5, () => random.pick([ring, ring, ring, strike, underline])(teacher, box)],
+  ])();
+  const beside: Point = [box.x + box.width + emPx * random.between(0.6, 2), at[1] + random.jitter(emPx * 0.6)];
+  const stacked: Point = [box.x + random.jitter(emPx), box.y + box.height * random.pick([0, 1.9])];
+  if (random.chance(0.5)) teacher.write(corpus.shortAnswer(), random.pick([beside, stacked]));
+  else if (random.chance(0.4))
+    teacher.write(`-${random.pick([1, 1, 2, 2, 3, 4, 5, 0.5])}`, beside, emPx * random.between(1.2, 2.6));
 }
 
 /** Perhaps writes `text` in an answer space. Pupils overrun such spaces freely. */
@@ -67,8 +75,10 @@ export function highlight({ random, highlighter }: Sheet, box: Box): void {
 export function writeFraction(hand: Hand, [x, baseline]: Point): number {
   const sizePx = hand.style.sizePx * 0.85;
   const bar = baseline - sizePx * 0.4;
-  hand.write(String(hand.random.integer(1, 19)), [x + sizePx * 0.1, bar - sizePx * 0.15], sizePx);
-  const { width } = hand.write(String(hand.random.integer(2, 40)), [x, bar + sizePx * 0.9], sizePx);
+  const { width } = hand.line(baseline, () => {
+    hand.write(String(hand.random.integer(1, 19)), [x + sizePx * 0.1, bar - sizePx * 0.15], sizePx);
+    return hand.write(String(hand.random.integer(2, 40)), [x, bar + sizePx * 0.9], sizePx);
+  });
   hand.sketch(path(x - 3, bar, x + width + 3, bar + hand.random.jitter(2)));
   return width + sizePx * 0.2;
 }
@@ -95,10 +105,12 @@ export function columnWork(hand: Hand, [x, top]: Point): Box {
 
 export function fractionLine(hand: Hand, [left, baseline]: Point): void {
   let x = left;
-  times(hand.random.integer(1, 3), (i) => {
-    x += hand.write(i ? hand.random.pick('+-×÷=') : '=', [x, baseline]).width;
-    x += writeFraction(hand, [x, baseline]);
-  });
+  hand.line(baseline, () =>
+    times(hand.random.integer(1, 3), (i) => {
+      x += hand.write(i ? hand.random.pick('+-×÷=') : '=', [x, baseline]).width;
+      x += writeFraction(hand, [x, baseline]);
+    }),
+  );
 }
 
 /** Handwriting with no printed frame: lines of working, column sums, fractions or a rough drawing. */

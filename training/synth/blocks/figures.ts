@@ -188,30 +188,35 @@ const picture: Figure = (sheet, box) => {
   if (sheet.random.chance(sheet.answered * 0.12)) ring(sheet.pupil, { ...box, width: box.height });
 };
 
+/** Frames round words are drawn in the same places as figures, but are not labelled as such. */
+function labelled(draw: Figure): Figure {
+  return (sheet, box) => sheet.press.figure(() => draw(sheet, box));
+}
+
 /** Each figure with its frequency and its width as a multiple of its height. */
-const FIGURES: [number, [Figure, number]][] = [
-  [6, [polygon, 1.3]],
-  [2, [cubes, 1.1]],
-  [2.5, [solid, 0.9]],
-  [1, [graph, 1.3]],
-  [1, [dial, 1]],
-  [4.5, [squared, 1.7]],
-  [0.6, [scale, 2]],
-  [2, [bubble, 1.5]],
-  [2, [scene, 1.4]],
-  [0.6, [ornateFrame, 2]],
+export const FIGURES: [number, [Figure, number]][] = [
+  [7, [labelled(polygon), 1.3]],
+  [2, [labelled(cubes), 1.1]],
+  [2.5, [labelled(solid), 0.9]],
+  [2, [labelled(graph), 1.3]],
+  [1, [labelled(dial), 1]],
+  [3.5, [labelled(squared), 1.7]],
+  [1, [labelled(scale), 2]],
+  [1.2, [bubble, 1.5]],
+  [2, [labelled(scene), 1.4]],
+  [0.5, [ornateFrame, 2]],
   [0.7, [brace, 1.4]],
-  [1, [strip, 1]],
-  [3, [picture, 0.9]],
+  [1, [labelled(strip), 1]],
+  [2, [picture, 0.9]],
 ];
 
 /** Far from its corners, a side of a large figure has only its straightness to tell it from a pencilled line. */
 export const largeFigures: Block = (sheet, { x, y, width }) => {
   const { random, emPx } = sheet;
-  const height = emPx * random.between(9, 15);
+  const height = Math.min(width / 2, emPx * random.between(9, 14));
   times(2, (i) => {
     const box = { x: x + (i * width) / 2, y, width: width / 2, height };
-    polygon(sheet, box);
+    labelled(polygon)(sheet, box);
     times(random.chance(sheet.answered * 0.7) ? random.integer(1, 2) : 0, () => {
       const at = random.between(0.25, 0.75);
       const upright = path(at, 0.15, at + random.jitter(0.015), 0.5, at + random.jitter(0.012), 0.87);
@@ -223,15 +228,17 @@ export const largeFigures: Block = (sheet, { x, y, width }) => {
 
 export const figureRow: Block = (sheet, { x, y, width }) => {
   const { random, emPx } = sheet;
-  const height = emPx * random.between(2.8, random.chance(0.25) ? 13 : 7);
+  const height = Math.min(width / 2.2, emPx * random.between(2.8, random.chance(0.25) ? 12 : 7));
   const captioned = random.chance(0.5);
   for (let left = x + random.between(0, emPx * 2); left < x + width - height * 0.7;) {
     const [figure, aspect] = random.weighted(FIGURES);
+    if (left + height * aspect > x + width + emPx) break;
     figure(sheet, { x: left, y: y + emPx * 0.4, width: height * aspect, height });
     const below: Point = [left + emPx, y + height + emPx * 1.7];
     if (captioned && random.chance(0.5)) brackets(sheet, below);
-    else if (captioned) sheet.press.text(random.pick([random.pick('①②③④ABCD'), sheet.corpus.prose(2)]), below);
-    left += height * aspect + emPx * random.between(0.6, 2.5);
+    else if (captioned)
+      sheet.press.text(random.pick([random.pick('①②③④ABCD'), sheet.corpus.prose(2), sheet.corpus.caption()]), below);
+    left += height * aspect + emPx * random.between(1.2, 3.5);
   }
   return height + emPx * (captioned ? 2.4 : 1);
 };

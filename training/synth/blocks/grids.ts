@@ -1,7 +1,7 @@
 import { type Box, centre, outline, path, within } from '../geometry.ts';
 import type { Press, Rule } from '../press.ts';
 import { times } from '../random.ts';
-import type { Block } from '../sheet.ts';
+import { type Block, printLine } from '../sheet.ts';
 import { answerIn } from './answers.ts';
 import { cartoon } from './pictures.ts';
 
@@ -26,11 +26,12 @@ export const table: Block = (sheet, { x, y, width }) => {
   const emptyShare = random.pick([0, 0, 0.5, 1]);
   const unit = random.chance(0.3) ? random.pick('个人月号元') : '';
   const cells = grid(press, box, across, down, { colour: accent });
+  sheet.labels.area('table', box);
   if (random.chance(0.3)) press.line(outline(box), { widthPx: press.ruleWidthPx * 2, colour: accent });
   cells.forEach((cell, i) => {
     const header = i < across || i % across === 0;
     const text = random.chance(header ? 0.7 : 0.15)
-      ? corpus.prose(random.integer(1, 2))
+      ? corpus.prose(random.integer(1, Math.floor(cellEms - 0.2)))
       : corpus.number().slice(0, 3) + unit;
     if (i === 0 && random.chance(0.3)) press.line(within(cell, path(0, 0, 1, 1)));
     else if (header && random.chance(0.08)) cartoon(sheet, { ...cell, x: cell.x + (cell.width - cell.height) / 2 });
@@ -51,14 +52,22 @@ export const characterSquares: Block = (sheet, { x, y, width }) => {
   const top = y + emPx * (composition ? 0.3 : 1.4);
   const down = composition ? 2 : 1;
   for (let left = x; left < x + width - side * 2;) {
-    const across = composition ? Math.floor(width / side) : random.integer(2, 4);
+    const across = Math.min(Math.floor((x + width - left) / side), composition ? Infinity : random.integer(2, 4));
     const box = { x: left, y: top, width: across * side, height: down * side };
-    for (const cell of grid(press, box, across, down, { colour: accent })) {
+    const cells = grid(press, box, across, down, { colour: accent });
+    printLine(sheet, top - emPx * 0.35, () => {
+      if (composition) return;
+      for (const cell of cells)
+        press.centred(corpus.pinyin(), [cell.x + side / 2, top - emPx * 0.7], { emPx: emPx * 0.85 });
+    });
+    for (const cell of cells) {
       for (const line of guides.slice(0, guideCount)) press.line(within(cell, line), guide);
-      if (!composition) press.centred(corpus.pinyin(), [cell.x + side / 2, top - emPx * 0.7], { emPx: emPx * 0.85 });
-      if (random.chance(0.03))
+      if (random.chance(0.03)) {
         press.centred(corpus.hanzi(1), centre(cell), { hanzi: 'AR PL KaitiM GB', emPx: side * 0.75 });
-      else answerIn({ ...sheet, marked: sheet.marked / 4 }, cell, corpus.prose(1));
+        continue;
+      }
+      sheet.labels.space('box', cell, emPx);
+      answerIn({ ...sheet, marked: sheet.marked / 4 }, cell, corpus.prose(1));
     }
     left += box.width + emPx * random.between(0.6, 2);
   }

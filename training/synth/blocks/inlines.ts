@@ -1,29 +1,35 @@
 import { arc, centre, outline, type Point, path, within } from '../geometry.ts';
 import { strike, tick } from '../marks.ts';
 import { times } from '../random.ts';
-import type { Sheet } from '../sheet.ts';
+import { printLine, type Sheet } from '../sheet.ts';
 import { answerIn, writtenEms } from './answers.ts';
 import { cartoon, shade } from './pictures.ts';
 
 /** Prints one piece of a line at a point on its baseline, and returns the width used. */
 export type Inline = (sheet: Sheet, at: Point) => number;
 
-export function brackets(sheet: Sheet, [x, y]: Point, answer = sheet.corpus.shortAnswer()): number {
-  const { press, random, emPx } = sheet;
+export function brackets(sheet: Sheet, [x, y]: Point, answer = sheet.corpus.shortAnswer(), after = ''): number {
+  const { press, labels, random, emPx } = sheet;
   const [open, close] = random.pick(['()', '()', '（）']);
-  const first = press.text(open!, [x, y]).width;
-  const width = emPx * Math.max(1.1, writtenEms(answer) * random.between(0.8, 1.4) + random.between(0, 1.2));
-  answerIn(sheet, { x: x + first, y: y - emPx * 1.1, width, height: emPx * 1.5 }, answer);
-  const after = random.chance(0.5) ? random.pick('。。。，，.°个人元米=<>+×') : '';
-  return first + width + press.text(close + after, [x + first + width, y]).width;
+  const width = emPx * Math.max(1.1, writtenEms(answer) * random.between(0.8, 1.3) + random.between(0, 1.6));
+  return printLine(sheet, y, () => {
+    const first = press.text(open!, [x, y]).width;
+    const space = { x: x + first, y: y - emPx * 1.1, width, height: emPx * 1.5 };
+    labels.space('bracket', { ...space, x: space.x - emPx * 0.35, width: width + emPx * 0.7 }, emPx);
+    answerIn(sheet, space, answer);
+    return first + width + press.text(close + after, [x + first + width, y]).width;
+  });
 }
 
 export function answerLine(sheet: Sheet, [x, y]: Point, answer = sheet.corpus.shortAnswer()): number {
-  const { press, random, emPx } = sheet;
-  const width = emPx * (writtenEms(answer) * random.between(1, 1.4) + random.between(0.6, 3));
-  const level = y + emPx * random.between(0.08, 0.2);
+  const { press, labels, random, emPx } = sheet;
+  const width = emPx * (writtenEms(answer) * random.between(1, 1.3) + random.between(0.8, 3));
+  const level = y + emPx * random.between(0.05, 0.2);
   press.line(path(x, level, x + width, level));
-  answerIn(sheet, { x, y: y - emPx * random.between(1, 1.3), width, height: emPx * 1.5 }, answer);
+  labels.space('rule', { x, y: level - emPx * 0.8, width, height: emPx * 0.8 }, emPx);
+  // A cloze prints each gap's number on its rule.
+  if (random.chance(0.08)) press.centred(String(random.integer(1, 60)), [x + width / 2, y - emPx * 0.4]);
+  else answerIn(sheet, { x, y: y - emPx * random.between(1, 1.3), width, height: emPx * 1.5 }, answer);
   return width;
 }
 
@@ -32,6 +38,11 @@ export const missingLetters: Inline = (sheet, [x, y]) => {
   const [count, width] = [random.integer(1, 3), emPx * random.between(0.8, 1.2)];
   times(count, (i) => {
     press.line(path(x + i * width + 3, y + 4, x + (i + 1) * width - 3, y + 4));
+    sheet.labels.space(
+      'rule',
+      { x: x + i * width + 2, y: y + 4 - emPx * 0.8, width: width - 4, height: emPx * 0.8 },
+      emPx,
+    );
     answerIn(
       sheet,
       { x: x + i * width, y: y - emPx * 1.25, width, height: emPx * 1.4 },
@@ -73,39 +84,16 @@ export function frame(sheet: Sheet, [x, y]: Point): number {
   const box = { x: x + 3, y: y - emPx * 0.35 - side / 2, width, height: side };
   press.line(round ? arc(centre(box), side / 2) : outline(box), { colour: accent });
   const content = random.chance(round ? 0.8 : 0.2) ? random.pick('><=><=+-×÷') : String(random.integer(0, 30));
-  if (random.chance(round ? 0.03 : 0.08)) press.centred(content, centre(box));
-  else if (content === '=' && random.chance(sheet.answered * 0.6)) {
+  if (random.chance(round ? 0.03 : 0.08)) {
+    press.centred(content, centre(box));
+    return width + 6;
+  }
+  sheet.labels.space(round ? 'ring' : 'box', box, emPx);
+  if (content === '=' && random.chance(sheet.answered * 0.6)) {
     for (const level of [0.38, 0.63]) sheet.pupil.sketch(within(box, path(0.12, level, random.between(0.8, 1), level)));
   } else answerIn(sheet, box, content);
   return width + 6;
 }
-
-export const fraction: Inline = (sheet, [x, y]) => {
-  const { press, random, emPx } = sheet;
-  const part = (): string =>
-    random.chance(0.8) ? String(random.integer(1, 24)) : random.pick(['x', '2a', 'x+1', 'π']);
-  const [above, below] = [part(), part()];
-  const bar = y - emPx * 0.32;
-  const asked = random.chance(0.15) ? brackets(sheet, [x + 3, bar + emPx * 0.95], String(random.integer(2, 40))) : 0;
-  const width = asked || Math.max(press.measure(above), press.measure(below)) + emPx * 0.3;
-  press.centred(above, [x + 3 + width / 2, bar - emPx * 0.55], { italic: true });
-  if (!asked) press.centred(below, [x + 3 + width / 2, bar + emPx * 0.52], { italic: true });
-  press.line(path(x + 3, bar, x + 3 + width, bar));
-  return width + 6;
-};
-
-export const formula: Inline = ({ press, random, corpus, emPx }, [x, y]) => {
-  if (random.chance(0.25)) {
-    const { width } = press.text(random.pick([corpus.number(), 'x-1', '3']), [x + emPx * 0.65, y], { italic: true });
-    const root = path(0, -0.3, 0.15, -0.4, 0.33, 0.08, 0.58, -0.88, 0.7 + width / emPx, -0.88);
-    press.line(root.map(([u, v]) => [x + u * emPx, y + v * emPx]));
-    return width + emPx * 0.8;
-  }
-  const body = random.chance(0.6) ? corpus.algebra() : random.pick(['x', 'cm', 'A', 'CO', 'y=ax', 'f(x)']);
-  const { width } = press.text(body, [x, y], { italic: true });
-  const level = y + emPx * random.pick([-0.4, 0.18]);
-  return width + press.text(random.pick('1223n'), [x + width, level], { emPx: emPx * 0.62 }).width;
-};
 
 /** Print that looks like an answer or a mark, and must stay. */
 export const lookalike: Inline = ({ press, random, corpus, emPx }, [x, y]) => {

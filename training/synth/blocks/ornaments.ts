@@ -1,7 +1,8 @@
-import { centre, outline, type Point, path, resample, smooth, within } from '../geometry.ts';
+import { centre, outline, type Point, path, resample, within } from '../geometry.ts';
 import { times } from '../random.ts';
 import type { Block, Figure } from '../sheet.ts';
 import { brackets } from './inlines.ts';
+import { LEFT_BRACE, UNDER_BRACE } from './maths.ts';
 import { cartoon } from './pictures.ts';
 
 /** A speech bubble, cloud or leaf: printed curves round printed words, easily mistaken for a pupil's ring. */
@@ -74,15 +75,12 @@ export const ornateFrame: Figure = ({ press, random, corpus, emPx, accent }, box
 
 /** A brace with a quantity under it, or beside two lines of text. */
 export const brace: Figure = ({ press, random, corpus, emPx }, box) => {
-  const half = smooth(resample(path(0, 0, 0.03, 0.5, 0.47, 0.5, 0.5, 1), 0.04), 6);
-  const whole = [...half, ...half.map(([x, y]): Point => [1 - x, y]).reverse()];
   if (random.chance(0.5)) {
-    press.line(within({ ...box, y: box.y + emPx, height: emPx * 0.7 }, whole));
+    press.line(within({ ...box, y: box.y + emPx, height: emPx * 0.7 }, UNDER_BRACE));
     press.line(within({ ...box, height: emPx * 0.5 }, path(0, 0, 0, 1, 0.4, 1, 0.4, 0, 0.4, 1, 1, 1, 1, 0)));
     press.centred(`?${corpus.prose(1)}`, [box.x + box.width / 2, box.y + emPx * 2.4]);
     return;
   }
-  const upright = whole.map(([x, y]): Point => [1 - y, x]);
-  press.line(within({ ...box, width: emPx * 0.5, height: emPx * 2.7 }, upright));
+  press.line(within({ ...box, width: emPx * 0.5, height: emPx * 2.7 }, LEFT_BRACE));
   for (const row of [1, 2.4]) press.text(corpus.hanzi(3), [box.x + emPx * 0.6, box.y + row * emPx]);
 };

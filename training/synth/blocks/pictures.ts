@@ -86,7 +86,7 @@ export function cartoon({ press, random, accent }: Sheet, box: Box, stretch = 1)
   }
   if (accent === 'black' && random.chance(0.75)) wobble(image.data, side, random);
   context.putImageData(image, 0, 0);
-  press.context.drawImage(context.canvas, box.x, box.y, side * stretch, side);
+  press.picture(context.canvas, { ...box, width: side * stretch, height: side });
 }
 
 /** Fills a shape in one of the ways that figures are shaded. */

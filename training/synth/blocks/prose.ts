@@ -1,7 +1,7 @@
 import { arc, type Box, centre, type Point, path } from '../geometry.ts';
 import { ring, underline } from '../marks.ts';
 import { times } from '../random.ts';
-import type { Block, Sheet } from '../sheet.ts';
+import { type Block, type Column, printLine, type Sheet } from '../sheet.ts';
 import { randomTypeface } from '../typefaces.ts';
 import { annotate, highlight, review } from './answers.ts';
 import {
@@ -9,14 +9,13 @@ import {
   brackets,
   choices,
   counters,
-  formula,
-  fraction,
   frame,
   type Inline,
   lookalike,
   missingLetters,
   sequence,
 } from './inlines.ts';
+import { expression, fraction, system } from './maths.ts';
 import { cartoon } from './pictures.ts';
 
 function emphasise({ press, random, emPx }: Sheet, box: Box): void {
@@ -30,49 +29,119 @@ function emphasise({ press, random, emPx }: Sheet, box: Box): void {
   ])();
 }
 
-function words(sheet: Sheet, at: Point, english: boolean): number {
+/** As much of `text` as fits. */
+export function clip({ press }: Sheet, text: string, roomPx: number): string {
+  const width = press.measure(text);
+  return width > roomPx ? text.slice(0, Math.max(0, Math.floor((text.length * roomPx) / width))) : text;
+}
+
+function words(sheet: Sheet, at: Point, topic: Topic, roomPx: number): number {
   const { press, random, corpus, accent, emPx } = sheet;
-  const chinese = random.chance(0.25) ? corpus.instruction() : corpus.chinese(random.integer(2, 12));
-  const text = english ? `${corpus.english(random.integer(8, 40))} ` : chinese;
-  const box = press.text(text, at, random.chance(0.08) ? { colour: accent, bold: random.chance(0.5) } : {});
+  const chinese = random.chance(0.2)
+    ? corpus.instruction()
+    : corpus.chinese(random.integer(2, topic === 'maths' ? 7 : 14));
+  const text = clip(sheet, topic === 'english' ? `${corpus.english(random.integer(8, 40))} ` : chinese, roomPx);
+  const box = press.text(text || '.', at, random.chance(0.08) ? { colour: accent, bold: random.chance(0.5) } : {});
   if (random.chance(0.07)) emphasise(sheet, box);
-  if (random.chance(0.22)) annotate(sheet, { ...box, width: Math.min(box.width, emPx * random.pick([1, 2, 4, 14])) });
+  if (random.chance(0.18)) annotate(sheet, { ...box, width: Math.min(box.width, emPx * random.pick([1, 2, 4, 14])) });
   return box.width;
+}
+
+export type Topic = 'chinese' | 'english' | 'maths';
+
+export function randomTopic({ random }: Sheet): Topic {
+  return random.weighted([
+    [5, 'chinese'],
+    [2, 'english'],
+    [3.5, 'maths'],
+  ]);
+}
+
+function numbering({ random }: Sheet): string {
+  const number = random.integer(1, random.pick([9, 9, 30]));
+  return random.pick([
+    `${number}. `,
+    `${number}. `,
+    `${number}.`,
+    `${number}．`,
+    `${number}、`,
+    `${number}.   `,
+    `(${number})`,
+    `（${number}）`,
+    random.pick('①②③④'),
+  ]);
+}
+
+interface Flow {
+  topic: Topic;
+  lines: number;
+  /** How often the text stops for an answer space, where 1 is a fill-in exercise. */
+  gaps: number;
+  /** Printed before the question's number, and after its last word. */
+  opening?: Inline;
+  ending?: Inline;
+}
+
+/** Sets a numbered question's running text, and returns its height. */
+export function flow(sheet: Sheet, column: Column, { topic, lines, gaps, opening, ending }: Flow): number {
+  const { press, random, corpus, emPx } = sheet;
+  const [english, maths] = [topic === 'english', topic === 'maths'];
+  const indent = emPx * random.pick([0, 1, 1.3]);
+  let top = column.y;
+  times(lines, (line) => {
+    const tall = maths && random.chance(0.5);
+    const pitchPx = tall ? Math.max(sheet.linePitchPx, emPx * random.between(2.1, 2.7)) : sheet.linePitchPx;
+    const y = top + pitchPx / 2 + emPx * 0.35;
+    const last = line === lines - 1;
+    const right =
+      column.x + (last ? (column.width - emPx * (ending ? 4 : 0)) * random.between(line ? 0.1 : 0.4, 1) : column.width);
+    const inlines: [number, Inline][] = [
+      [
+        5 * gaps,
+        (_, at) => brackets(sheet, at, undefined, random.chance(0.5) ? random.pick('。。。，，.°个人元米=<>+×') : ''),
+      ],
+      [4 * gaps, (_, at) => answerLine(sheet, at, english ? corpus.word() : undefined)],
+      [english ? 1.5 * gaps : 0, missingLetters],
+      [0.5 * gaps, frame],
+      [0.6 * gaps, sequence],
+      [maths ? 0 : 2 * gaps, choices],
+      [2.5, lookalike],
+      [0.4, counters],
+      [tall ? 4 : 0, fraction],
+      [tall ? 1 : 0, system],
+      [maths ? 8 : 0.3, (_, at) => expression(sheet, at, tall)],
+      [2, () => 0],
+    ];
+    printLine(sheet, y, () => {
+      let x = column.x + (line ? indent : (opening?.(sheet, [column.x, y]) ?? 0));
+      if (!line) {
+        const number = press.text(numbering(sheet), [x, y], random.chance(0.2) ? { bold: true } : {});
+        if (random.chance(0.12)) annotate(sheet, number);
+        x += number.width;
+      }
+      do {
+        x += words(sheet, [x, y], topic, Math.max(emPx * 1.2, right - x));
+        if (right - x > emPx * 4) x += random.weighted(inlines)(sheet, [x, y]);
+      } while (x < right - emPx);
+      if (last) ending?.(sheet, [x, y]);
+    });
+    top += pitchPx;
+  });
+  return top - column.y;
 }
 
 /** Running text with answer spaces in it. */
 export const paragraph: Block = (sheet, column) => {
-  const { press, random, corpus, emPx } = sheet;
-  const english = random.chance(0.18);
-  const maths = !english && random.chance(0.25);
-  const pitchPx = maths ? Math.max(sheet.linePitchPx, emPx * 2.2) : sheet.linePitchPx;
-  const lines = random.integer(1, 3);
-  for (let line = 0; line < lines; line++) {
-    const y = column.y + (line + 0.5) * pitchPx + emPx * 0.35;
-    const right = column.x + column.width * (line === lines - 1 ? random.between(0.5, 0.9) : 0.9);
-    let x = column.x + (line ? emPx : press.text(`${random.integer(1, 20)}. `, [column.x, y]).width);
-    while (x < right) {
-      x += words(sheet, [x, y], english);
-      x += random.weighted<Inline>([
-        [5, brackets],
-        [3, (_, at) => answerLine(sheet, at, english ? corpus.word() : undefined)],
-        [english ? 4 : 0, missingLetters],
-        [0.4, frame],
-        [2.5, lookalike],
-        [2.5, choices],
-        [0.8, sequence],
-        [0.6, counters],
-        [maths ? 4 : 0, fraction],
-        [maths ? 5 : 0.3, formula],
-        [1.5, () => 0],
-      ])(sheet, [x, y]);
-    }
-  }
-  return lines * pitchPx;
+  const { press, random } = sheet;
+  const ending: Inline = (_, [x, y]) => {
+    const width = random.pick<Inline>([brackets, answerLine, () => 0])(sheet, [x, y]);
+    return width + press.text(random.pick(['。', '。', '.', '；', '']), [x + width, y]).width;
+  };
+  return flow(sheet, column, { topic: randomTopic(sheet), lines: random.integer(1, 3), gaps: 1, ending });
 };
 
 /** A reading passage, closely set and most often in Kai, which looks more like handwriting than any other print. */
-export const passage: Block = (sheet, { x, y }) => {
+export const passage: Block = (sheet, { x, y, width }) => {
   const { press, random, corpus, emPx } = sheet;
   const english = random.chance(0.25);
   const face = random.chance(0.75) ? { hanzi: 'AR PL KaitiM GB', italic: random.chance(0.15) } : {};
@@ -80,7 +149,7 @@ export const passage: Block = (sheet, { x, y }) => {
   const [lines, ruled] = [random.integer(2, 4), random.chance(0.2)];
   times(lines, (line) => {
     const text = english ? corpus.english(70) : corpus.prose(random.pick([8, 30, 30, 30]));
-    const box = press.text(text, [x, y + (line + 0.8) * pitchPx], face);
+    const box = press.text(clip(sheet, text, width), [x, y + (line + 0.8) * pitchPx], face);
     const part = { ...box, x: x + box.width * random.between(0, 0.4), width: box.width * random.between(0.2, 0.6) };
     if (ruled) emphasise(sheet, box);
     else if (random.chance(sheet.answered * 0.35)) underline(sheet.pupil, part);
@@ -93,7 +162,11 @@ export const passage: Block = (sheet, { x, y }) => {
 export const wordChoices: Block = (sheet, { x, y, width }) => {
   const { press, random, corpus, emPx } = sheet;
   const word = random.pick([() => corpus.word(), () => corpus.prose(2), () => corpus.pinyin(), () => corpus.number()]);
-  const [across, down, pitchPx] = [random.integer(3, 6), random.integer(1, 3), emPx * random.between(1.8, 2.6)];
+  const [across, down, pitchPx] = [
+    Math.ceil(width / emPx / random.between(6.5, 10)),
+    random.integer(1, 3),
+    emPx * random.between(1.8, 2.6),
+  ];
   times(across * down, (i) => {
     const at: Point = [x + emPx + ((i % across) * width) / across, y + (Math.floor(i / across) + 0.65) * pitchPx];
     const box = press.text(word(), at);
@@ -101,21 +174,6 @@ export const wordChoices: Block = (sheet, { x, y, width }) => {
     else if (random.chance(0.2)) annotate(sheet, box);
   });
   return down * pitchPx;
-};
-
-export const options: Block = (sheet, { x, y, width }) => {
-  const { press, random, corpus, emPx, linePitchPx } = sheet;
-  const italic = random.chance(0.4);
-  const option = random.pick([() => corpus.hanzi(4), () => corpus.number(), () => corpus.word(), () => corpus.sum()]);
-  const baseline = y + linePitchPx / 2 + emPx * 0.35;
-  const indent = random.chance(0.5) ? brackets(sheet, [x, baseline], random.pick('ABCDABCDTF√×')) : emPx;
-  times(4, (i) => {
-    const label = press.text(`${'ABCD'[i]}.  `, [x + indent + (i * (width - indent)) / 4, baseline]);
-    const body = press.text(italic ? corpus.relation() : option(), [label.x + label.width, baseline], { italic });
-    const box = { ...label, width: label.width + body.width };
-    if (random.chance(0.22)) annotate(sheet, random.chance(0.6) ? { ...box, width: emPx * 0.8 } : box);
-  });
-  return linePitchPx;
 };
 
 export const heading: Block = (sheet, { x, y, width }) => {
@@ -165,6 +223,11 @@ export const ruledLines: Block = (sheet, { x, y, width }) => {
     for (const step of staves ? [-2, -1, 0, 1] : [0]) {
       press.line(path(x, level + step * emPx * 0.55, x + width, level + step * emPx * 0.55), rule);
     }
+    sheet.labels.space(
+      staves ? 'box' : 'rule',
+      { x, y: level - emPx * 0.8, width, height: emPx * (staves ? 1.05 : 0.8) },
+      emPx,
+    );
     if (!random.chance(sheet.answered)) continue;
     const text = staves || random.chance(0.15) ? corpus.english(50) : corpus.chinese(random.integer(8, 30));
     const start: Point = [x + random.between(0, emPx * 2), level - emPx * random.between(-0.1, 0.25)];

@@ -1,9 +1,10 @@
 import { outline, type Point, path } from '../geometry.ts';
 import { join } from '../marks.ts';
 import { times } from '../random.ts';
-import type { Block } from '../sheet.ts';
+import { type Block, printLine } from '../sheet.ts';
 import { answerIn, columnWork, fractionLine, review, writeFraction } from './answers.ts';
-import { answerLine, brackets, fraction, frame } from './inlines.ts';
+import { answerLine, brackets, frame } from './inlines.ts';
+import { fraction } from './maths.ts';
 import { cartoon } from './pictures.ts';
 
 /** Rows of mental arithmetic. The answer often touches the printed equals sign and is no larger than the print. */
@@ -23,35 +24,40 @@ export const drills: Block = (sheet, column) => {
     'fractions',
   ]);
   const pitchPx = kind === 'fractions' ? emPx * 2.7 : Math.max(sheet.linePitchPx, kind === 'frame' ? emPx * 1.9 : 0);
-  const [rows, across] = [random.integer(1, 3), Math.max(1, Math.floor(column.width / emPx / random.between(7.5, 10)))];
-  const spell = random.pick<(sign: string) => string>([
-    (sign) => sign,
-    (sign) => ` ${sign.replace('-', '–')} `,
-    (sign) => ({ '+': '＋', '-': '－', '=': '＝' })[sign] ?? sign,
-  ]);
+  const [rows, across] = [random.integer(1, 3), Math.max(1, Math.floor(column.width / emPx / random.between(7, 10)))];
   const sizePx = random.chance(0.4) ? emPx * random.between(0.85, 1.15) : pupil.style.sizePx;
-  times(rows * across, (i) => {
-    const y = column.y + (Math.floor(i / across) + 0.5) * pitchPx + emPx * 0.35;
-    let x = column.x + ((i % across) * column.width) / across;
-    const print = (text: string): number => press.text(text.replace(/[-+×÷=]/g, spell), [x, y]).width;
+  const sum = (left: number, y: number): number => {
+    let x = left;
+    const print = (text: string): number => press.text(corpus.spell(text), [x, y]).width;
     if (kind === 'fractions') {
       for (const sign of [random.pick('+-×÷'), '=']) {
         x += fraction(sheet, [x, y]);
         x += print(sign);
       }
-      if (random.chance(sheet.answered)) writeFraction(pupil, [x + 4, y]);
-      return;
+      if (random.chance(sheet.answered)) x += writeFraction(pupil, [x + 4, y]);
+      return x;
     }
     x += print(`${corpus.number()}${random.pick('+-×÷')}${random.integer(1, 99)}${kind === 'frame' ? '' : '='}`);
     if (kind === 'frame') {
       x += frame(sheet, [x, y]);
-      print(corpus.number());
-    } else if (kind === 'brackets') brackets(sheet, [x, y], corpus.number());
-    else if (kind === 'line') answerLine(sheet, [x, y], corpus.number());
-    else if (random.chance(0.06)) print(corpus.number());
-    else if (random.chance(sheet.answered)) {
-      const start: Point = [x + emPx * random.between(-0.25, 0.45), y + emPx * random.between(-0.08, 0.25)];
-      review(sheet, pupil.write(corpus.number(), start, sizePx));
+      return x + print(random.chance(0.3) ? corpus.sum().slice(0, 6) : corpus.number());
+    }
+    if (kind === 'brackets')
+      return x + brackets(sheet, [x, y], corpus.number(), random.pick(['', '', '米', '分', 'cm']));
+    if (kind === 'line') return x + answerLine(sheet, [x, y], corpus.number());
+    if (random.chance(0.06)) return x + print(corpus.number());
+    if (!random.chance(sheet.answered)) return x + emPx;
+    const start: Point = [x + emPx * random.between(-0.45, 0.45), y + emPx * random.between(-0.08, 0.25)];
+    const answer = pupil.write(corpus.number(), start, sizePx);
+    review(sheet, answer);
+    return Math.max(x, answer.x + answer.width - emPx * 1.4);
+  };
+  times(rows, (row) => {
+    const y = column.y + (row + 0.5) * pitchPx + emPx * 0.35;
+    let free = column.x;
+    for (let i = 0; i < across && free < column.x + column.width - emPx * 5; i++) {
+      const left = Math.max(free, column.x + (i * column.width) / across);
+      free = printLine(sheet, y, () => sum(left, y)) + emPx * 1.5;
     }
   });
   return rows * pitchPx;
@@ -64,15 +70,19 @@ export const workedSums: Block = (sheet, column) => {
   const { sizePx } = pupil.style;
   const y = column.y + emPx * 1.6;
   const below = y + emPx * (kind === 'fractions' ? 0.7 : 0.1) + random.between(0, emPx * 0.3);
-  for (let left = column.x; left < column.x + column.width - emPx * 5; left += emPx * random.between(8.5, 11)) {
+  for (let left = column.x; left < column.x + column.width - emPx * 5; left += emPx * random.between(9.5, 12)) {
     let x = left;
-    if (kind === 'fractions') {
+    printLine(sheet, y, () => {
+      if (kind !== 'fractions') {
+        x += press.text(corpus.spell(corpus.sum().slice(0, 10) + (kind === 'column' ? '=' : '')), [x, y]).width;
+        return;
+      }
       x += press.text(random.pick(['', '', 'x – ', '2x + ', '3 – ']), [x, y], { italic: true }).width;
       times(random.integer(2, 3), (i) => {
         if (i) x += press.text(random.pick('+–×÷='), [x, y]).width;
         x += fraction(sheet, [x, y]);
       });
-    } else x += press.text(corpus.sum().slice(0, 11) + (kind === 'column' ? '=' : ''), [x, y]).width;
+    });
     if (!random.chance(sheet.answered)) continue;
     if (kind === 'column') {
       pupil.write(corpus.number(), [x + random.jitter(5), y + 3]);
@@ -94,11 +104,14 @@ export const columnSums: Block = (sheet, { x, y, width }) => {
     const right = left + emPx * 3.8;
     for (const row of [1.1, 2.3]) {
       const digits = [...String(random.integer(2, 999))].join(gap);
-      press.text(digits, [right - press.measure(digits) - 4, y + row * emPx]);
+      printLine(sheet, y + row * emPx, () => {
+        press.text(digits, [right - press.measure(digits) - 4, y + row * emPx]);
+        if (row > 2) press.text(random.pick('+–×'), [left, y + row * emPx]);
+      });
     }
-    press.text(random.pick('+–×'), [left, y + emPx * 2.3]);
     const space = { x: left, y: y + emPx * 2.6, width: right - left, height: emPx * 1.4 };
     press.line(boxed ? outline(space) : path(left, space.y, right, space.y));
+    if (boxed) sheet.labels.space('box', space, emPx);
     answerIn(sheet, space, corpus.number());
   }
   return emPx * 4.4;
@@ -107,10 +120,10 @@ export const columnSums: Block = (sheet, { x, y, width }) => {
 /** Two rows of items for the pupil to join. */
 export const matching: Block = (sheet, { x, y, width }) => {
   const { press, random, corpus, pupil, emPx } = sheet;
-  const count = random.integer(3, 5);
+  const count = random.integer(3, Math.max(3, Math.min(5, Math.floor(width / emPx / 5.5))));
   const sideways = random.chance(0.4);
   const height = sideways ? count * sheet.linePitchPx : emPx * random.between(5, 7);
-  const gapPx = emPx * random.between(8, 14);
+  const gapPx = Math.min(width - emPx * 7, emPx * random.between(8, 14));
   const label = random.pick([() => corpus.hanzi(3), () => corpus.word(), () => corpus.number()]);
   const [framed, pictured] = [random.chance(0.4), !sideways && random.chance(0.4)];
   const item = (i: number, side: number): Point => {

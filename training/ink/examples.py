@@ -1,12 +1,14 @@
 """Cuts training examples from the synthesiser's pages, each with its own paper, pens and camera."""
 
 from pathlib import Path
+from typing import NamedTuple
 
 import camera
 import cv2
 import inks
 import numpy as np
 from imaging import Image, as_image, blur, noise, ramp, resize, strongest_channel, to_rgb
+from network import MAP_STEP_PX, MAPS
 from numpy.random import Generator
 from numpy.typing import NDArray
 
@@ -14,22 +16,39 @@ Bytes = NDArray[np.uint8]
 
 PAGE_SIDE_PX = 1024
 PAGE_EM_PX = 32
-WORKING_EM_PX = 24
+WORKING_EM_PX = 23
 """The size that the product scales print to. Examples vary widely round it, since that size is an estimate."""
 
-POOL_PAGES = 32
-CROPS_PER_PAGE = 10
-WAITING_EXAMPLES = 1000
-STALENESS = 0.6
-"""Each showing scales an example's claim to another by this, so that none is learnt by heart."""
+HEAVIEST = 6
 
 
-def _cut(random: Generator, page: Bytes, side: int, em_px: float) -> tuple[Image, Image]:
-    """A turned, sheared and curled crop of both layers: the print's darkness and the pens' coverage."""
+class Example(NamedTuple):
+    """Images of bytes, each with its channels last."""
+
+    seen: Bytes
+    inks: Bytes
+    weights: Bytes
+    """For each pixel of each ink, the root of its weight as a share of `HEAVIEST`."""
+    maps: Bytes
+
+
+def read_page(file: Path) -> Bytes:
+    return np.asarray(cv2.imread(str(file), cv2.IMREAD_COLOR_RGB), dtype=np.uint8)
+
+
+def _labels(bits: Bytes, columns: Image, rows: Image, side: int) -> Image:
+    """Samples the synthesiser's one bit for each map four times in each of the `side` by `side` cells."""
+    sampled = cv2.remap(bits, resize(columns, side * 2), resize(rows, side * 2), cv2.INTER_NEAREST)
+    planes = np.unpackbits(np.asarray(sampled, np.uint8).ravel(), bitorder="little").reshape(side, 2, side, 2, -1)
+    return as_image((planes[:, 0, :, 0] + planes[:, 0, :, 1] + planes[:, 1, :, 0] + planes[:, 1, :, 1])[..., : len(MAPS)]) / 4
+
+
+def _cut(random: Generator, page: Bytes, side: int, em_px: float, map_side: int) -> tuple[Image, Image, Image]:
+    """A turned, sheared and curled crop of the print's darkness, the pens' coverage and the labels."""
     step = PAGE_EM_PX / em_px
     margin = min(side * step * 0.4, PAGE_SIDE_PX / 2)
-    centres = random.uniform(margin, PAGE_SIDE_PX - margin, (random.integers(1, 4), 2)).astype(int)
-    pens = page[PAGE_SIDE_PX:]
+    centres = random.uniform(margin, PAGE_SIDE_PX - margin, (random.integers(1, 3), 2)).astype(int)
+    pens = page[PAGE_SIDE_PX : 2 * PAGE_SIDE_PX]
 
     def interest(at: NDArray[np.int64]) -> float:
         near = np.s_[at[1] - 60 : at[1] + 60 : 2, at[0] - 60 : at[0] + 60 : 2]
@@ -38,8 +57,6 @@ def _cut(random: Generator, page: Bytes, side: int, em_px: float) -> tuple[Image
     x, y = max(centres, key=interest)
     askew = 0.08 if random.random() < 0.2 else 0.018
     angle = random.normal(0, askew)
-    if random.random() < 0.02:
-        angle += random.integers(1, 4) * np.pi / 2
     offsets = (np.arange(side, dtype=np.float32) - side / 2) * step
     across = offsets * random.uniform(0.9, 1.12) + offsets[:, None] * random.normal(0, 0.02 + askew)
     down = offsets[:, None] + random.uniform(0, 1.5) ** 2 * noise(random, side, em_px * 6)
@@ -53,7 +70,8 @@ def _cut(random: Generator, page: Bytes, side: int, em_px: float) -> tuple[Image
         source = cv2.GaussianBlur(layer, (3, 3), step * 0.35) if step > 1.25 else layer
         return as_image(cv2.remap(source, columns - left, rows - top, cv2.INTER_LINEAR)) * (1 / 255)
 
-    return sample(~page[:PAGE_SIDE_PX][window]), sample(pens[window])
+    maps = _labels(page[2 * PAGE_SIDE_PX :], columns, rows, map_side)
+    return sample(~page[:PAGE_SIDE_PX][window]), sample(pens[window]), maps
 
 
 def _weight(visible: Image, target: Image, other: Image) -> Image:
@@ -62,12 +80,19 @@ def _weight(visible: Image, target: Image, other: Image) -> Image:
     return as_image((0.1 + 0.9 * visible) * (1 - 0.96 * edge * (1 - 0.6 * ramp(other, 0.5, 1))))
 
 
-def example(random: Generator, page: Bytes, side: int) -> Bytes:
-    """Eight channels: the input's three, the three targets, and each pixel's weight for handwriting and print."""
-    working_em_px = WORKING_EM_PX * float(np.exp(np.clip(random.normal(-0.03, 0.16), -0.45, 0.5)))
+def _glyph_weight(written: Image, printed: Image, em_px: float) -> Image:
+    """A minus sign matters as much as a dense character, so sparse ink weighs more, and so does ink near the other kind."""
+    side = len(written)
+    writing, printing = (blur(resize(each, side // 4, cv2.INTER_AREA), em_px * 0.07) for each in (written, printed))
+    sparse = np.clip(0.36 / (np.maximum(writing, printing) + 0.04), 0.7, 2.6)
+    return resize(as_image(sparse * (1 + 0.4 * ramp(np.minimum(writing, printing), 0, 0.05))), side)
+
+
+def example(random: Generator, page: Bytes, side: int) -> Example:
+    working_em_px = WORKING_EM_PX * float(np.exp(np.clip(random.normal(0, 0.16), -0.45, 0.5)))
     photo_side = int(side * max(random.uniform(0.7, 1.35), 14 / working_em_px))
     em_px = working_em_px * photo_side / side
-    darkness, pens = _cut(random, page, photo_side, em_px)
+    darkness, pens, maps = _cut(random, page, photo_side, em_px, side // MAP_STEP_PX)
     pupil, teacher, highlighted = (as_image(channel) for channel in cv2.split(pens))
 
     strength = random.uniform(0.4, 0.8) if random.random() < 0.2 else random.uniform(0.8, 0.98)
@@ -85,65 +110,25 @@ def example(random: Generator, page: Bytes, side: int) -> Bytes:
     if highlighted.any():
         light *= inks.highlighter(random, highlighted)
     light *= inks.paper(random, 1 - as_image(cv2.flip(light, -1)), em_px)
-    coverage = as_image(cv2.merge([np.maximum(pupil, teacher), printed, highlighted]))
+    coverage = as_image(cv2.merge([np.maximum(pupil, teacher), printed, highlighted, teacher]))
     if random.random() < 0.08:
         light, on_page = camera.surround(random, light)
-        coverage *= to_rgb(on_page)
+        coverage *= on_page[..., None]
+        maps *= resize(on_page, len(maps))[..., None]
     seen, coverage = camera.photograph(random, light, em_px, side), resize(coverage, side)
     if random.random() < 0.3:
         # The product pads a photo with white, so its edge can cut through a character.
         bottom, right = side - random.integers(0, 32, 2)
         for image in (seen, coverage):
             image[bottom:] = image[:, right:] = 0
+        maps[bottom // MAP_STEP_PX :] = maps[:, right // MAP_STEP_PX :] = 0
 
     written, printed = ramp(coverage[..., 0], 0.04, 0.25), ramp(coverage[..., 1], 0.1, 0.32)
     visible = as_image(np.maximum(ramp(strongest_channel(seen), 0.05, 0.35), 0.5 * np.maximum(written, printed)))
-    channels = [seen, written, printed, ramp(coverage[..., 2], 0.1, 0.5)]
-    channels += [_weight(visible, written, printed), _weight(visible, printed, written)]
-    return np.asarray(cv2.merge([cv2.convertScaleAbs(each, alpha=255) for each in channels]), dtype=np.uint8)
-
-
-class Batches:
-    """Draws on a rotating pool of pages. The folder is listed again after each pass, so it may grow meanwhile."""
-
-    def __init__(self, folder: Path, random: Generator) -> None:
-        self._folder = folder
-        self._random = random
-        self._unread: list[Path] = []
-        self._crops = 0
-        self._waiting: list[tuple[Bytes, int]] = []
-        self._shown: list[tuple[Bytes, int]] = []
-        self._pool = [self._read() for _ in range(POOL_PAGES)]
-
-    def _read(self) -> Bytes:
-        while True:
-            if not self._unread:
-                files = sorted(self._folder.glob("*.png"))
-                if not files:
-                    raise FileNotFoundError(f"{self._folder} holds no pages")
-                self._unread = [files[i] for i in self._random.permutation(len(files))[:500]]
-            file = self._unread.pop()
-            if file.exists():
-                return np.asarray(cv2.imread(str(file), cv2.IMREAD_COLOR_RGB), dtype=np.uint8)
-
-    def _make(self, side: int) -> Bytes:
-        self._crops += 1
-        if self._crops % CROPS_PER_PAGE == 0:
-            self._pool = [*self._pool[1:], self._read()]
-        return example(self._random, self._pool[self._random.integers(POOL_PAGES)], side)
-
-    def take(self, count: int, side: int) -> Image:
-        """An example costs a third as much to make as to learn from, so two thirds of a batch are repeats."""
-        if self._shown and len(self._shown[0][0]) != side:
-            self._waiting = []
-        repeats = count * 2 // 3 if len(self._waiting) > WAITING_EXAMPLES else 0
-        self._shown = [self._waiting.pop(self._random.integers(WAITING_EXAMPLES // 2)) for _ in range(repeats)]
-        self._shown += [(self._make(side), 0) for _ in range(count - repeats)]
-        return as_image(np.stack([pixels for pixels, _ in self._shown])) * (1 / 255)
-
-    def repeat_hardest(self, errors: list[float]) -> None:
-        """Queues the examples of the last batch that the network got most wrong."""
-        claims = [error * STALENESS**showings for error, (_, showings) in zip(errors, self._shown, strict=True)]
-        for index in np.argsort(claims)[len(claims) // 3 :]:
-            pixels, showings = self._shown[index]
-            self._waiting.append((pixels, showings + 1))
+    by_marker = as_image(coverage[..., 3] > 0.7 * coverage[..., 0])
+    by_glyph = _glyph_weight(written, printed, working_em_px)
+    targets = [written, printed, ramp(coverage[..., 2], 0.1, 0.5), by_marker]
+    weights = [by_glyph * _weight(visible, written, printed), by_glyph * _weight(visible, printed, written)]
+    roots = cv2.sqrt(cv2.merge([*weights, np.ones_like(written), written]) * (1 / HEAVIEST))
+    images = (seen, cv2.merge(targets), roots, maps)
+    return Example(*(np.asarray(cv2.convertScaleAbs(image, alpha=255), dtype=np.uint8) for image in images))
