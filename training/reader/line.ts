@@ -1,3 +1,5 @@
+import type { Raster } from '../../packages/vision/src/image/raster.ts';
+import type { Region } from '../../packages/vision/src/read/ocr/types.ts';
 import {
   cutSymbolStrip,
   STEP_PX,
@@ -5,8 +7,6 @@ import {
   SYMBOLS,
   TRACKS,
 } from '../../packages/vision/src/read/writing/symbol-strip.ts';
-import type { Region } from '../../packages/vision/src/read/ocr/types.ts';
-import type { Raster } from '../../packages/vision/src/image/raster.ts';
 import type { Script } from '../synth/glyphs.ts';
 import { Hand, randomStyle } from '../synth/hand.ts';
 import { Random } from '../synth/random.ts';
@@ -38,7 +38,11 @@ function placeLabels(labels: readonly Label[], region: Region, steps: number): U
 }
 
 /** One seed always gives the same line, or null for one that came out too long or too crowded. */
-export function synthesiseLine(seed: number, newScript: (random: Random) => Script, scenes = SCENES): TrainingLine | null {
+export function synthesiseLine(
+  seed: number,
+  newScript: (random: Random) => Script,
+  scenes = SCENES,
+): TrainingLine | null {
   const random = new Random(seed);
   slate.wipe();
   const hand = new Hand(random, slate, newScript(random), {

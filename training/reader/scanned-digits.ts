@@ -37,7 +37,8 @@ function glyphOf(scan: Uint8Array): Glyph {
 export function loadScannedDigits(dataFolder: string, side: 'training' | 'left-out'): (random: Random) => Script {
   const byWriter = new Map<number, Uint8Array[][]>();
   for (const half of ['train', 'test']) {
-    const unpack = (name: string): Buffer => gunzipSync(readFileSync(join(dataFolder, 'ink/qmnist', `${half}-${name}.gz`)));
+    const unpack = (name: string): Buffer =>
+      gunzipSync(readFileSync(join(dataFolder, 'ink/qmnist', `${half}-${name}.gz`)));
     const scans = new Uint8Array(unpack('images-idx3-ubyte').subarray(HEADER_BYTES));
     for (const [index, row] of unpack('labels.tsv').toString().trim().split('\n').entries()) {
       const [digit = 0, , writer = 0] = row.split('\t').map(Number);

@@ -44,7 +44,12 @@ function lead(desk: Desk): number {
     ],
     [27, () => print(desk, random.chance(0.05) ? '≈' : '=', LEFT_PX) + random.between(-16, 14)],
     [22, () => handwrite(desk, random.chance(0.07) ? '≈' : '=', LEFT_PX) + random.between(-6, 8)],
-    [7, () => handwrite(desk, `${random.pick(['', '', '', '解:'])}${random.pick('xxxxxxXXyyamn')}=`, LEFT_PX) + random.between(-4, 8)],
+    [
+      7,
+      () =>
+        handwrite(desk, `${random.pick(['', '', '', '解:'])}${random.pick('xxxxxxXXyyamn')}=`, LEFT_PX) +
+        random.between(-4, 8),
+    ],
   ])();
 }
 

@@ -70,8 +70,10 @@ export function expression(random: Random, fractionShare: number): string {
 
 /** Terms with any letter, powers and roots. */
 export function algebra(random: Random): string {
-  const power = (): string => random.pick(['²', '²', '²', '³', random.pick(POWERS), random.pick(POWERS), `⁻${random.pick(POWERS)}`]);
-  const letter = (): string => random.pick(random.chance(0.6) ? 'aaabbcmnxxxyy' : LETTERS) + (random.chance(0.25) ? power() : '');
+  const power = (): string =>
+    random.pick(['²', '²', '²', '³', random.pick(POWERS), random.pick(POWERS), `⁻${random.pick(POWERS)}`]);
+  const letter = (): string =>
+    random.pick(random.chance(0.6) ? 'aaabbcmnxxxyy' : LETTERS) + (random.chance(0.25) ? power() : '');
   const factor = (): string => random.pick(['', digits(random, 1), short(random)]);
   const term = (): string =>
     random.weighted<() => string>([

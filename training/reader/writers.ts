@@ -153,7 +153,11 @@ function writeRun(
       continue;
     }
     const [width, gap] = `${POWERS}⁻`.includes(character)
-      ? writer.put(character.normalize('NFKC').replace('−', '-'), [x, middle - writer.heightPx * scale * 0.5], scale * 0.55)
+      ? writer.put(
+          character.normalize('NFKC').replace('−', '-'),
+          [x, middle - writer.heightPx * scale * 0.5],
+          scale * 0.55,
+        )
       : writer.put(character, [x, middle], scale);
     const symbol = character === 'X' ? 'x' : character;
     slate.labels.push({ symbol: SYMBOLS.includes(symbol) ? symbol : WORD, track, x: x + width / 2 });
@@ -191,7 +195,16 @@ function writeRoot(slate: Slate, writer: Writer, radicand: string, [left, middle
   const [width, top] = [height * random.between(0.35, 0.7), middle - height * random.between(0.65, 0.85)];
   slate.labels.push({ symbol: '√', track: 'line', x: left + width / 2 });
   const right = writeRun(slate, writer, radicand, [left + width + height * 0.1, middle], 0.9, 'line');
-  const corners = path(left, middle + height * random.between(0, 0.35), left + width / 2, middle + height * 0.6, left + width, top, right, top);
+  const corners = path(
+    left,
+    middle + height * random.between(0, 0.35),
+    left + width / 2,
+    middle + height * 0.6,
+    left + width,
+    top,
+    right,
+    top,
+  );
   for (let at = 1; at < corners.length; at++) writer.rule(corners[at - 1]!, corners[at]!);
   return right + height * 0.1;
 }

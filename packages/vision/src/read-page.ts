@@ -1,18 +1,17 @@
-import { type Quad, type Rotation, type Stage } from '@notebook/domain';
+import type { Quad, Rotation, Stage } from '@notebook/domain';
 import { assemble, type Contents } from './assemble/index.ts';
 import type { Page } from './assemble/types.ts';
 import { flattenPage, turnQuad } from './flatten/index.ts';
 import type { FlatPage } from './flatten/types.ts';
 import type { Raster } from './image/raster.ts';
-import { readPrint } from './read/print/index.ts';
-import type { Readers } from './read/readers.ts';
+import { type PrintReaders, readPrint } from './read/print/index.ts';
 import { findUprightTurn, readsUpright } from './read/upright.ts';
-import { readWriting } from './read/writing/index.ts';
+import { readWriting, type WritingReaders } from './read/writing/index.ts';
 import { findRegions } from './segment/regions.ts';
 import type { Separator } from './segment/separate.ts';
 import type { Layers, Regions } from './segment/types.ts';
 
-export interface Models extends Readers {
+export interface Models extends PrintReaders, WritingReaders {
   separate: Separator;
 }
 
@@ -39,7 +38,11 @@ export interface ReadPage {
  * The one reading of a page that every mode uses. It takes the page to be upright, as most are, and looks for
  * another way up only if its print makes no sense.
  */
-export async function readPage({ photo, quad, inPlace, onStage }: Shot, models: Models, signal: AbortSignal): Promise<ReadPage> {
+export async function readPage(
+  { photo, quad, inPlace, onStage }: Shot,
+  models: Models,
+  signal: AbortSignal,
+): Promise<ReadPage> {
   const readTurned = async (turned: Rotation) => {
     const flat = await flattenPage(photo, turnQuad(quad, turned), { inPlace });
     onStage?.('erasing');
@@ -60,7 +63,7 @@ export async function readPage({ photo, quad, inPlace, onStage }: Shot, models: 
     size: { width: layers.even.width, height: layers.even.height },
     textHeightPx: layers.textHeightPx,
     lines,
-    writing: await readWriting(regions, layers, models, signal),
+    writing: await readWriting(regions, lines, layers, models, signal),
     figures: regions.figures,
     tables: regions.tables,
     marks: regions.marks,

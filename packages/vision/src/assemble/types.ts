@@ -73,6 +73,8 @@ export interface Part extends Reading {
 }
 
 export interface Answer extends Reading {
+  /** What else it may say. */
+  alternatives: Reading[];
   rect: Rect;
   working: string[];
   /** Every stroke of the question and the answer went into their readings. */

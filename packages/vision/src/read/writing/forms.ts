@@ -1,30 +1,31 @@
-import { STRUCK, WORD } from './symbol-strip.ts';
+import { POWERS, STRUCK, WORD } from './symbol-strip.ts';
 
-/** What a place on the page asks for. It follows from the print around the place, and never from the answer. */
-export type Form =
-  | 'digits'
-  | 'number'
-  | 'bracketed'
-  | 'lead'
-  | 'result'
-  | 'comparison'
-  | 'operator'
-  | 'amid-words'
-  | 'letter'
-  | 'ringed'
-  | 'short'
-  | 'working';
+/**
+ * What a place on the page asks for. It follows from the print around the place, and never from the answer.
+ * It spells a transcript as marking takes it, or gives undefined if the transcript is nothing of the kind.
+ */
+export type Form = (transcript: string) => string | undefined;
 
 const WHOLE = '(?:0|[1-9]\\d*)';
 const PLAIN = `${WHOLE}(?:\\.\\d+)?`;
-const NUMBER = new RegExp(`^-?(?:${PLAIN}%?|(?:[1-9]\\d* )?${PLAIN}/${PLAIN}|${WHOLE}……${WHOLE}|${PLAIN}:${PLAIN})$`);
-const TERM = `\\(*-?(?:(?:[1-9]\\d* )?${PLAIN}(?:/${PLAIN}|……${WHOLE})?[xy%]?|[xy])\\)*`;
-const WORKING = new RegExp(`^(?:[=≈]|\\(\\d+\\)|\\d+\\.)?${TERM}(?:(?:[-+×÷=≈<>:]|(?=\\())${TERM})*=?$`);
-const UNIT = new RegExp(`\\(${WORD}+\\)?`, 'g');
+const NUMBER = new RegExp(
+  `^-?(?:${PLAIN}%?|(?:[1-9]\\d* )?${PLAIN}/${PLAIN}|${WHOLE}……${WHOLE}|${PLAIN}:(?:${PLAIN}|0\\d))$`,
+);
+const POWER = `(?:⁻?[${POWERS}]+)?`;
+const UNIT = new RegExp(`(?<=[\\d}])\\((?:${WORD}+|[cdkm]?m[²³]?|k?g|[ths])\\)?$`);
+
+/** What the reader may call a digit or a sign where no letter or power can stand. */
+// biome-ignore format: a table
+const PLAIN_LOOKALIKES: Readonly<Record<string, string>> = {
+  b: '6', G: '6', q: '9', g: '9', z: '2', s: '5', B: '8', D: '0', '°': '0', T: '7', t: '+', x: '×', c: '(', C: '(', '⁻': '-',
+  ...Object.fromEntries([...POWERS].map((power, digit) => [power, String(digit)])),
+};
+
+const when = (pattern: RegExp, text: string): string | undefined => (pattern.test(text) ? text : undefined);
 
 /** What stands when the crossed-out part is left out: the correction after it or, failing that, before it. */
 function standing(transcript: string): string {
-  const lead = /^\(?[xy×]?[=≈]?/.exec(transcript)![0];
+  const lead = /^\(?[a-z×]?[=≈]?/.exec(transcript)![0];
   const parts = transcript
     .slice(lead.length)
     .split(STRUCK)
@@ -33,44 +34,99 @@ function standing(transcript: string): string {
 }
 
 function tidy(transcript: string): string {
+  const wrapped = (part: string): string => (/^[\d.]*$|^[a-z]$/.test(part) ? part : `(${part})`);
   return standing(transcript)
     .replace(UNIT, '')
-    .replace(/(\d?)\{([^|]*)\|([^}]*)\}/g, (_, whole, above, below) => `${whole && `${whole} `}${above}/${below}`)
+    .replace(
+      /(\d?)\{([^|]*)\|([^}]*)\}/g,
+      (_, whole, above, below) => `${whole && `${whole} `}${wrapped(above)}/${wrapped(below)}`,
+    )
     .replace(/[.…]*…[.…]*|\.{2,}/g, '……')
     .replace(/\.(?=\)?$)/, '');
 }
 
-const when = (pattern: RegExp, text: string): string | undefined => (pattern.test(text) ? text : undefined);
-const unwrapped = (text: string): string => text.replace(/^\(|\)$/g, '');
-
-const SPELLINGS: Record<Form, (text: string) => string | undefined> = {
-  number: (text) => when(NUMBER, text.replace(/^(?:.*\d[-+×÷]\d+)?[=≈]/, '')),
-  bracketed: (text) => when(NUMBER, unwrapped(text)),
-  'amid-words': (text) => when(NUMBER, unwrapped(text)),
-  digits: (text) => when(/^[1-9]\d*$/, text),
-  /** What stands before a fraction, as an equals sign and the whole part, if there is one. */
-  lead: (text) => when(/^=(?:[1-9]\d*)?$/, `=${text.replace(/^.*[=≈]/, '')}`),
-  /** The last line of working. */
-  result: (text) => when(NUMBER, /(?<![=≈])[=≈]([^=≈]*)$/.exec(text)?.[1] ?? ''),
-  comparison: (text) => when(/^[<>=]$/, unwrapped(text).replace(/^7$/, '>')),
-  operator: (text) => when(/^[-+×÷]$/, unwrapped(text).replace('x', '×')),
-  letter: (text) => when(/^A?B?C?D?E?F?$/, text === '(' ? 'C' : unwrapped(text)),
-  ringed: (text) => when(/^[1-5]$/, unwrapped(text)) && '①②③④⑤'[Number(unwrapped(text)) - 1],
-  short: (text) =>
-    when(/^(?:A?B?C?D?E?F?|[×<>√])$/, unwrapped(text).replace('x', '×')) ||
-    when(NUMBER, unwrapped(text).replace(/^=/, '')) ||
-    when(/^\d+(?:[-+×÷]\d+)+$/, unwrapped(text)),
-  working: (text) =>
-    when(
-      WORKING,
-      text
-        .replace(new RegExp(`^${WORD}+:?`), '')
-        .replace(/(?<=[\d)])x(?=[\d(])/g, '×')
-        .replace(/(?<![\d)xy])×|×(?![\d(xy])/g, 'x'),
-    ),
-};
-
-/** A transcript as marking takes it, or undefined if it is nothing of this form. */
-export function spell(form: Form, transcript: string): string | undefined {
-  return SPELLINGS[form](tidy(transcript));
+/** Tidies a transcript in which only the symbols in `known` are what they seem. */
+function plain(transcript: string, known = ''): string {
+  const symbols = [...transcript.replace(UNIT, '')];
+  return tidy(symbols.map((each) => (known.includes(each) ? each : (PLAIN_LOOKALIKES[each] ?? each))).join(''));
 }
+
+const unwrapped = (text: string): string => text.replace(/^=?\(|\)[字.]?$/g, '');
+const afterEquals = (text: string): string => text.replace(/^.*[=≈]/, '');
+
+/** Terms and signs take turns, and every bracket closes. */
+export function isExpression(text: string): boolean {
+  let rest = text
+    .replace(/(?:[1-9]\d* (?=\d+\/))?(?:0|[1-9]\d*)(?:\.\d+)?[%°]?/g, 'N')
+    .replace(/NN/, '?')
+    .replace(new RegExp(`√?[Na-zπ]${POWER}`, 'g'), 'N');
+  const bracketed = new RegExp(`√?[([][-+]?N+(?:[-+×÷/:]N+)*[)\\]]${POWER}`);
+  while (bracketed.test(rest)) rest = rest.replace(bracketed, 'N');
+  return /^[-±]?N+(?:(?:[-+×÷/:±]|……)N+)*$/.test(rest);
+}
+
+/** By hand, `x` and `×` differ only in where they stand. */
+function algebraic(transcript: string, letters: string): string {
+  const text = plain(transcript, letters);
+  return letters.includes('x')
+    ? text.replace(/(?<=[\d)])x(?=[\d(])/g, '×').replace(/(?<![\d)a-z²³])×|×(?![\d(a-z√])/g, 'x')
+    : text;
+}
+
+/** The letters and powers that the answer to a question may hold. */
+export function lettersOf(question: string): string {
+  const letters =
+    question
+      .replace(/\\[a-z]+/g, '')
+      .toLowerCase()
+      .match(/[a-z°]/g) ?? [];
+  return letters.length > 0 || new RegExp(`[√^π${POWERS}]|sqrt`).test(question) ? `${letters.join('')}${POWERS}⁻` : '';
+}
+
+export const number: Form = (transcript) => when(NUMBER, afterEquals(plain(transcript)));
+
+export const bracketedNumber: Form = (transcript) => when(NUMBER, unwrapped(plain(transcript)));
+
+/** What follows an equals sign: a number or, where the question has `letters`, any expression. */
+export function value(letters: string): Form {
+  if (!letters) return number;
+  return (transcript) => [afterEquals(algebraic(transcript, letters))].find(isExpression);
+}
+
+/** The last line of working, with the pupil's own equals sign. */
+export function result(letters: string): Form {
+  return (transcript) => (/[=≈]/.test(transcript) ? value(letters)(transcript) : undefined);
+}
+
+export function working(letters: string): Form {
+  return (transcript) => {
+    const text = algebraic(transcript.replace(new RegExp(`^${WORD}+:?|(?<=\\d)${WORD}+$`, 'g'), ''), letters);
+    const sides = text.replace(/^[=≈]|[=≈]$/g, '').split(/[=≈<>≤≥]/);
+    return sides.every(isExpression) ? text : undefined;
+  };
+}
+
+export const comparison: Form = (transcript) =>
+  when(
+    /^[<>=]$/,
+    unwrapped(tidy(transcript))
+      .replace(/^7$/, '>')
+      .replace(/^[cC]$/, '<'),
+  );
+
+export const operator: Form = (transcript) => when(/^[-+×÷]$/, unwrapped(plain(transcript)));
+
+export const option: Form = (transcript) =>
+  when(/^A?B?C?D?E?F?G?$/, transcript === '(' ? 'C' : unwrapped(tidy(transcript)).replace('c', 'C'));
+
+export const ringedOption: Form = (transcript) => '①②③④⑤'[Number(bracketedNumber(transcript)) - 1];
+
+export const trueOrFalse: Form = (transcript) =>
+  when(/^[√×TF]$/, unwrapped(tidy(transcript)).replace('x', '×').replace('v', '√'));
+
+/** Whatever a blank in a sentence may take, other than words. */
+export const short: Form = (transcript) =>
+  trueOrFalse(transcript) ||
+  when(/^(?:A?B?C?D?E?F?|[<>]|\d+°)$/, unwrapped(tidy(transcript))) ||
+  bracketedNumber(transcript.replace(/^=/, '')) ||
+  [unwrapped(algebraic(transcript, `abcmnxy${POWERS}`))].find((text) => /\d/.test(text) && isExpression(text));

@@ -1,13 +1,13 @@
-import type { Candidate, Ocr, Region } from '../ocr/index.ts';
-import type { Raster } from '../raster.ts';
-import { transcripts } from './decode.ts';
+import type { Raster } from '../../image/raster.ts';
+import type { Ocr, Region } from '../ocr/index.ts';
+import { type Transcript, transcripts } from './symbol-reader.ts';
 import { SYMBOLS, WORD } from './symbol-strip.ts';
 
 /** What the text recogniser calls each symbol when a pupil writes it. */
 // biome-ignore format: a table
 const LOOKALIKES: Readonly<Record<string, string>> = {
-  '': ' ', '0': 'oO〇。°', '1': 'lI|/丨!', '2': 'zZ', '5': 'sS', '6': 'b', '9': 'qg', '+': '十＋t', '-': '一—－',
-  '×': '*', x: 'X', '=': '二＝', '<': '＜', '>': '＞', '(': '（', ')': '）', '.': '·,，、', ':': '：', C: 'c', '√': 'vV',
+  '': ' ', '0': 'oO〇。°', '1': 'lI|/丨!', z: 'Z', s: 'S', '+': '十＋', '-': '一—－',
+  '×': '*', x: 'X', '=': '二＝', '<': '＜', '>': '＞', '(': '（', ')': '）', '.': '·,，、', ':': '：', '√': 'V✓',
 };
 
 const foldings = new WeakMap<readonly string[], [label: number, symbol: number][]>();
@@ -26,7 +26,7 @@ function foldingOf(labels: readonly string[]): [label: number, symbol: number][]
 }
 
 /** The text recogniser's likely readings of a region, in the symbol reader's alphabet. */
-export async function secondOpinion(ocr: Ocr, image: Raster, region: Region): Promise<Candidate[]> {
+export async function secondOpinion(ocr: Ocr, image: Raster, region: Region): Promise<Transcript[]> {
   const { count, labels, probabilities } = await ocr.steps(image, region, 1.15);
   const track = new Float32Array(count * SYMBOLS.length);
   for (let step = 0; step < count; step++) {
@@ -37,5 +37,5 @@ export async function secondOpinion(ocr: Ocr, image: Raster, region: Region): Pr
     }
     track[step * SYMBOLS.length + SYMBOLS.indexOf(WORD)]! += rest;
   }
-  return transcripts([track]);
+  return transcripts([{ count, labels: SYMBOLS, probabilities: track }]);
 }

@@ -1,33 +1,43 @@
-import { fileURLToPath } from 'node:url';
-import type { Region } from '../ocr/index.ts';
-import type { Raster } from '../raster.ts';
-import { openModel, ort } from '../runtime.ts';
-import { cutSymbolStrip, TRACKS } from './symbol-strip.ts';
+import { cheapest } from '../../lists.ts';
+import { type Sequence, type Spike, search } from '../ctc.ts';
+import { type LineReader, openLineReader } from '../line-reader.ts';
+import type { Steps } from '../ocr/types.ts';
+import type { Reading } from '../types.ts';
+import { FRACTION, SYMBOLS } from './symbol-strip.ts';
 
-const MODEL = fileURLToPath(new URL('../../models/reader.onnx', import.meta.url));
+const BEAM_WIDTH = 12;
+const FRACTION_BEAM_WIDTH = 4;
+const NOTHING: Sequence = { spikes: [], probability: 1 };
 
-export interface SymbolSteps {
-  region: Region;
-  /** For each of `TRACKS`, and each even step along the region, the probability of every one of `SYMBOLS`. */
-  tracks: Float32Array[];
+/** Our own small model: digits, signs, letters and stacked fractions, handwritten or printed. */
+export function openSymbolReader(threads: number): Promise<LineReader> {
+  return openLineReader(new URL('../../../models/reader.onnx', import.meta.url), SYMBOLS, threads);
 }
 
-/** Our own small model: digits, signs, option letters and stacked fractions, handwritten or printed. */
-export interface SymbolReader {
-  read(image: Raster, region: Region, stretch?: number): Promise<SymbolSteps>;
+/** Symbols just as they stand, with `{3|4}` for a stacked fraction. */
+export interface Transcript extends Reading, Sequence {}
+
+const join = (spikes: readonly Spike[]): string => spikes.map(({ text }) => text).join('');
+
+/** Gives each numerator and denominator symbol to the nearest fraction bar. */
+function withFractions(line: Sequence, above: Sequence, below: Sequence): Transcript {
+  const bars = line.spikes.filter(({ text }) => text === FRACTION);
+  const shareOf = (bar: Spike, { spikes }: Sequence): string =>
+    join(spikes.filter(({ step }) => cheapest(bars, (each) => Math.abs(each.step - step)) === bar));
+  const spikes = line.spikes.map((spike) =>
+    spike.text === FRACTION ? { ...spike, text: `{${shareOf(spike, above)}|${shareOf(spike, below)}}` } : spike,
+  );
+  return { spikes, text: join(spikes), probability: line.probability * above.probability * below.probability };
 }
 
-export async function openSymbolReader(threads: number): Promise<SymbolReader> {
-  const session = await openModel(MODEL, threads);
-  return {
-    async read(image, region, stretch) {
-      const { data, width, height } = cutSymbolStrip(image, region, stretch);
-      const darkness = new Float32Array(data.length);
-      for (let at = 0; at < data.length; at++) darkness[at] = data[at]! / 255;
-      const answer = await session.run({ darkness: new ort.Tensor(darkness, [1, 1, height, width]) });
-      const all = answer.symbols!.data as Float32Array;
-      const length = all.length / TRACKS.length;
-      return { region, tracks: TRACKS.map((_, track) => all.subarray(track * length, (track + 1) * length)) };
-    },
-  };
+/** The likely transcripts of a strip, likeliest first. A reader without fraction tracks leaves them out. */
+export function transcripts([line, ...fractionTracks]: readonly Steps[]): Transcript[] {
+  const [numerators = [], denominators = []] = fractionTracks.map((track) => search(track, FRACTION_BEAM_WIDTH));
+  return search(line!, BEAM_WIDTH)
+    .flatMap((sequence) =>
+      sequence.spikes.some(({ text }) => text === FRACTION)
+        ? numerators.flatMap((above) => denominators.map((below) => withFractions(sequence, above, below)))
+        : withFractions(sequence, NOTHING, NOTHING),
+    )
+    .sort((a, b) => b.probability - a.probability);
 }

@@ -15,7 +15,10 @@ export const POWERS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
 export const LETTERS = 'abcdefghkmnpqrstuvwxyz';
 
 /** The symbol reader's classes, in the order that its weights were trained with. The first is the gap. */
-export const SYMBOLS = ['', ...`0123456789+-×÷=≈<>≤≥±()[].…/:%°π√ABCDEFGT${LETTERS}${POWERS}⁻${FRACTION}${WORD}${STRUCK}`];
+export const SYMBOLS = [
+  '',
+  ...`0123456789+-×÷=≈<>≤≥±()[].…/:%°π√ABCDEFGT${LETTERS}${POWERS}⁻${FRACTION}${WORD}${STRUCK}`,
+];
 export const TRACKS = ['line', 'numerator', 'denominator'] as const;
 export type Track = (typeof TRACKS)[number];
 

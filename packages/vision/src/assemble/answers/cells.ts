@@ -1,0 +1,62 @@
+import { overlapX, overlapY, type Rect, unite, widthOf } from '../../image/rects.ts';
+import { splitWhere } from '../../lists.ts';
+import type { TextLine, Token } from '../../read/types.ts';
+
+/** One of the things that stand side by side in a row: a sum, or a stretch of words. */
+export interface Cell extends Rect {
+  tokens: Token[];
+  emPx: number;
+  row: number;
+  isSum: boolean;
+  /** Print after a sum's end: an example's answer, or handwriting that passed for print. */
+  tail: Token[];
+}
+
+const UNITS = '元角分时秒小钟千厘毫米克吨升平立方公顷斤里万亿年个月日天周世纪';
+const SUM = new RegExp(`^[-+×÷=≈<>≤≥:/%°.…·()[\\]{}|□\\dπa-zA-Z${UNITS}]+$`);
+const ASKS = /[^(][-+×÷:·][^=]|[^□]□[\d(]|[=<>≈].*□|□.*[=<>]|[\da-z%)][=≈]|\)[(\d]/i;
+const SIGN = /^[-+×÷=≈<>]$/;
+
+/** Tokens as one character each: a fraction, root or power is a digit, and an answer space a box. */
+export function shapeOf(tokens: readonly Token[]): string {
+  return tokens
+    .map(({ shape, text }) => (shape ? '□' : /^[\\^√]/.test(text) ? '1' : text.normalize('NFKC')[0]))
+    .join('');
+}
+
+/** Whether one thing ends and the next begins between two tokens. */
+function isBreak(run: readonly Token[], next: Token, emPx: number, written: readonly Rect[]): boolean {
+  const last = run.at(-1)!;
+  const gap = { ...last, left: last.right, right: next.left };
+  if (/^[=≈]$/.test(last.text) && !next.shape) {
+    const isWrittenIn = written.some((line) => overlapX(line, gap) > 0.5 * emPx && overlapY(line, gap) > 0.5 * emPx);
+    return widthOf(gap) > 1.2 * emPx || (isWrittenIn && !/[□a-z]/i.test(shapeOf(run)));
+  }
+  if (/^\p{L}{2,9}[:。]$/u.test(shapeOf(run)) && /^[-\d(a-z]/i.test(shapeOf([next]))) return true;
+  const isJoined = SIGN.test(last.text) || SIGN.test(next.text) || last.text === '(' || next.text === ')';
+  return widthOf(gap) > (isJoined ? 2.6 : last.shape || next.shape ? 1.4 : 1.05) * emPx;
+}
+
+/** How many of some tokens are a sum, an equation, a comparison or a conversion; 0 if they are words. */
+function sumLength(tokens: readonly Token[]): number {
+  const shape = shapeOf(tokens);
+  const plain =
+    /^[-([]*[\d.]+%?(?:[)\]]*[-+×÷][-([]*[\d.]+%?)+[)\]]*[=≈](?!.*(?:□|[xy]|\d[-+×÷]\d|\p{Script=Han}{2}))/u;
+  const core = plain.exec(shape)?.[0] ?? shape.replace(/[-:/.,;。·(<>[]+$/, '');
+  return SUM.test(core) && ASKS.test(core) && /\d|[-+×÷].*[=(]/.test(core) && !/[a-z]{4}/i.test(core) ? core.length : 0;
+}
+
+export function cellsOf(rows: readonly TextLine[][], written: readonly Rect[]): Cell[] {
+  return rows.flatMap((lines, row) => {
+    const all = lines.flatMap(({ tokens }) => tokens);
+    const emPx = Math.max(...lines.map((line) => line.emPx));
+    const inked = all.filter(({ text }) => text !== ' ');
+    // The brackets of a choice or of true-or-false often stand far off, at the end of the row.
+    const isAtEnd = (token: Token): boolean => token === inked.at(-1) && token.shape === 'bracket';
+    return splitWhere(inked, (run, next) => !isAtEnd(next) && isBreak(run, next, emPx, written)).map((run) => {
+      const length = sumLength(run);
+      const tokens = length ? run.slice(0, length) : all.slice(all.indexOf(run[0]!), all.indexOf(run.at(-1)!) + 1);
+      return { ...unite(tokens), tokens, emPx, row, isSum: length > 0, tail: length ? run.slice(length) : [] };
+    });
+  });
+}

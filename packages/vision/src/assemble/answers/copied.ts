@@ -1,0 +1,101 @@
+import { centreY, distanceBetween, heightOf, overlapX, unite } from '../../image/rects.ts';
+import { cheapest, sum } from '../../lists.ts';
+import type { Reading } from '../../read/types.ts';
+import { type Form, lettersOf, result, working } from '../../read/writing/forms.ts';
+import type { Writing, WrittenLine } from '../../read/writing/index.ts';
+import { pool } from '../../read/writing/pool.ts';
+import { POWERS } from '../../read/writing/symbol-strip.ts';
+import type { Part } from '../types.ts';
+import { answerOf, bestOf, LEGIBLE } from './answer.ts';
+import { answerOfSteps } from './working.ts';
+
+/** A line of an exercise book, with its number taken off its text. */
+interface Entry extends WrittenLine, Reading {
+  number: string;
+}
+
+const SUM = /^[^=≈]*[\da-z%)²³][-+×÷][^=≈]+/;
+const NUMBERING = /^\(\d+\)(?![-+×÷])|^[1-9]\d?\.(?=\d+\.|\D)/;
+
+const entryForm: Form = (transcript) => {
+  const numbering = NUMBERING.exec(transcript)?.[0] ?? '';
+  const rest = working(`acmnxy${POWERS.slice(2, 4)}`)(transcript.slice(numbering.length));
+  return rest && numbering + rest;
+};
+
+/** `2.360÷90` is sum 2 if its neighbours are sums 1 and 3, and a decimal if the sum has others. Else it is unclear. */
+function withNumber(entry: Entry, entries: readonly Entry[]): Entry {
+  const sure = NUMBERING.exec(entry.text)?.[0];
+  if (sure) return { ...entry, number: sure.replace('.', ''), text: entry.text.slice(sure.length) };
+  const numberOf = ({ text }: Entry): number => Number(/^([1-9]\d?)\./.exec(text)?.[1]);
+  const number = numberOf(entry);
+  const numbered = entries.filter(numberOf);
+  const isNumbered = numbered.length > 2 && new Set(numbered.map(numberOf)).size === numbered.length;
+  if (!number) {
+    const hasLostItsPoint =
+      isNumbered && /^\d/.test(entry.text) && numbered.some((other) => distanceBetween(other, entry) < heightOf(entry));
+    return hasLostItsPoint ? { ...entry, probability: 0 } : entry;
+  }
+  const text = entry.text.slice(`${number}.`.length);
+  const hasDecimals = text.includes('.');
+  if (isNumbered && !hasDecimals) return { ...entry, number: String(number), text };
+  return hasDecimals && !isNumbered ? entry : { ...entry, probability: 0 };
+}
+
+/** The lines that carry a question on, each close under the one before. An unreadable one might, so it counts. */
+function stepsUnder(first: Entry, entries: readonly Entry[], continues: RegExp): Entry[] {
+  const next = cheapest(entries, (entry) => {
+    const isUnder = centreY(entry) > first.bottom && entry.top - first.bottom < 1.8 * heightOf(first);
+    return isUnder && overlapX(entry, first) > 0 ? entry.top : Infinity;
+  });
+  if (!next || next.words || (next.probability >= LEGIBLE && !continues.test(next.text))) return [];
+  return /^[a-z]?=-?[\d.]+$/.test(next.text) ? [next] : [next, ...stepsUnder(next, entries, continues)];
+}
+
+/** Sums and equations that the pupil copied out as well as answered. */
+export function copiedParts({ pupil }: Pick<Writing, 'pupil'>): Part[] {
+  const read = pupil
+    .toSorted((a, b) =>
+      Math.abs(centreY(a) - centreY(b)) < Math.min(heightOf(a), heightOf(b)) / 2 ? a.left - b.left : a.top - b.top,
+    )
+    .map((line): Entry => ({ ...line, ...bestOf(line, entryForm), number: '' }));
+  const entries = read.map((entry) => withNumber(entry, read));
+  const used = new Set<Entry>();
+
+  return entries.flatMap((entry, at): Part[] => {
+    if (used.has(entry)) return [];
+    const solving = /^(?![a-z]=)(?=.*[a-z])[^=]+=[^=]+$/.test(entry.text)
+      ? stepsUnder(entry, entries, /[a-z].*=/)
+      : null;
+    // With a letter on each side and nothing under it, as in 3x+2x=5x, it was simplified and is no equation.
+    const isEquation =
+      solving !== null && (/^[a-z]=/.test(solving.at(-1)?.text ?? '') || !/[a-z].*=.*[a-z]/.test(entry.text));
+    const question = isEquation ? entry.text : SUM.exec(entry.text)?.[0];
+    if (!question) return [];
+    const equals = isEquation ? undefined : entry.symbols.find(({ text }) => /[=≈]/.test(text));
+    const steps = isEquation
+      ? solving
+      : /[=≈]-?[\d./ …%]+$/.test(entry.text)
+        ? []
+        : stepsUnder(entry, entries, /^[-=≈]/);
+    for (const step of steps) used.add(step);
+    const cut = equals ? Math.min(entry.right, equals.x + 0.35 * heightOf(entry)) : entry.right;
+    const inline =
+      /[=≈]./.test(entry.text) && !isEquation
+        ? { ...answerOf(entry, result(lettersOf(question))), rect: { ...unite([entry]), left: cut } }
+        : null;
+    const opening = read[at]!.text.slice(0, read[at]!.text.indexOf(question) + question.length + 1);
+    const agreeing = pool(entry.looks, entryForm).filter(({ text }) => text.startsWith(opening));
+    return [
+      {
+        number: entry.number,
+        instruction: '',
+        text: isEquation ? question : question + (entry.text[question.length] ?? '='),
+        probability: entry.probability && sum(agreeing, ({ probability }) => probability),
+        rect: { ...unite([entry]), right: cut },
+        answer: steps.length > 0 ? answerOfSteps(question, steps) : inline,
+        feedback: { verdict: null, correction: '' },
+      },
+    ];
+  });
+}

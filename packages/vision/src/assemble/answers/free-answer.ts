@@ -1,0 +1,39 @@
+import { unite, widthOf } from '../../image/rects.ts';
+import { cheapest, sum } from '../../lists.ts';
+import { option } from '../../read/writing/forms.ts';
+import type { WrittenLine } from '../../read/writing/index.ts';
+import type { Answer } from '../types.ts';
+import { answerOf, joinAnswers, LEGIBLE, UNREAD } from './answer.ts';
+
+/** What an underlining or a piece of a drawing is read as. */
+const STRAY_STROKE = /^[-17=一丨/()]?$/;
+
+/** An option's letter that is written in the margin or beside the question. Two that differ leave it open. */
+export function answerToChoice(lines: readonly WrittenLine[]): Answer | null {
+  const letters = lines.map((line) => answerOf(line, option)).filter(({ probability }) => probability >= LEGIBLE);
+  const surest = cheapest(letters, ({ probability }) => -probability);
+  if (!surest) return null;
+  return letters.every(({ text }) => text === surest.text) ? surest : { ...surest, probability: 0 };
+}
+
+/** Handwriting that stands in no set place. The last line holds the answer, so only others may be left unread. */
+export function freeAnswer(written: readonly WrittenLine[]): Answer | null {
+  const lines = written
+    .filter(({ symbols }) => !STRAY_STROKE.test(symbols.map(({ text }) => text).join('')))
+    .map((line): Answer => {
+      const [best = UNREAD, ...alternatives] = line.readings;
+      return { ...best, alternatives, rect: unite([line]), working: [], isAccountedFor: true };
+    });
+  if (lines.length === 0) return null;
+  // A closing sentence only repeats the result of the sum before it.
+  const lastSum = lines.findLastIndex(({ text }) => /=-?\d/.test(text));
+  const end = lastSum >= 0 ? lastSum : lines.length - 1;
+  const kept = lines.filter(({ probability }, at) => at === end || (at < end && probability >= LEGIBLE));
+  const lengthOf = (answers: readonly Answer[]): number => sum(answers, ({ rect }) => widthOf(rect));
+  const isFragment = lastSum < 0 && lengthOf(kept) < 0.7 * lengthOf(lines);
+  return {
+    ...joinAnswers(kept, '\n'),
+    ...(isFragment && { probability: 0 }),
+    rect: unite(lines.map(({ rect }) => rect)),
+  };
+}

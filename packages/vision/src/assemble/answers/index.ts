@@ -1,0 +1,49 @@
+import { distanceBetween, unite } from '../../image/rects.ts';
+import { number } from '../../read/writing/forms.ts';
+import type { Writing } from '../../read/writing/index.ts';
+import type { Answer, Part, Prompt } from '../types.ts';
+import { answerOf } from './answer.ts';
+import { type Exercise, exercisesOf, HAS_OPTIONS } from './exercises.ts';
+import { answerToChoice, freeAnswer } from './free-answer.ts';
+import { type Share, shareWriting } from './share.ts';
+import { answerInSpaces } from './spaces.ts';
+import { answerToSum, chainUnder, hasPartialProducts } from './working.ts';
+
+export { copiedParts } from './copied.ts';
+
+/** Null where the pupil wrote nothing. */
+function answerTo(exercise: Exercise, { filled, beside, below }: Share): Answer | null {
+  const { kind, text, emPx } = exercise;
+  if (filled.length > 0) return answerInSpaces(exercise, filled);
+  if (kind === 'words') return HAS_OPTIONS.test(text) ? answerToChoice(below) : freeAnswer(beside ? [beside] : below);
+  const chain = chainUnder(exercise, below, emPx);
+  if (kind === 'sum') return exercise.tokens.some(({ shape }) => shape) ? null : answerToSum(text, beside, chain);
+  if (chain.length === 0) return null;
+  // Long multiplication has its partial products under the printed rule, and the result under the pupil's own.
+  const answer = answerOf(hasPartialProducts(text) ? chain.at(-1)! : chain[0]!, number);
+  return hasPartialProducts(text) && chain.length < 3 ? { ...answer, isAccountedFor: false } : answer;
+}
+
+function partOf(exercise: Exercise, share: Share, { unread }: Writing): Omit<Part, 'number'> {
+  const { kind, text, instruction, tokens, tail, emPx } = exercise;
+  const answer = answerTo(exercise, share);
+  const decisive = tokens.filter((token) => kind !== 'words' || /[\d×÷+=]/.test(token.text));
+  const isClear = tail.length === 0 && !unread.some((ink) => distanceBetween(ink, exercise) < emPx / 4);
+  return {
+    text,
+    probability: Math.min(1, ...decisive.map(({ probability }) => probability)),
+    instruction,
+    rect: unite([exercise]),
+    answer: answer && { ...answer, isAccountedFor: answer.isAccountedFor && isClear },
+    feedback: { verdict: null, correction: '' },
+  };
+}
+
+/** Cuts each of a page's prompts into its parts, and gives each part what the pupil wrote for it. */
+export function answerParts(prompts: readonly Prompt[], writing: Writing): Part[][] {
+  const exercises = prompts.map((prompt) => exercisesOf(prompt, writing.pupil));
+  const shares = shareWriting(exercises.flat(), writing.pupil);
+  return exercises.map((own, at) =>
+    own.map((exercise) => ({ ...partOf(exercise, shares.get(exercise)!, writing), number: prompts[at]!.number })),
+  );
+}

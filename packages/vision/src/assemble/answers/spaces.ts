@@ -1,0 +1,44 @@
+import { unite } from '../../image/rects.ts';
+import type { Token } from '../../read/types.ts';
+import * as forms from '../../read/writing/forms.ts';
+import type { WrittenLine } from '../../read/writing/index.ts';
+import type { Answer } from '../types.ts';
+import { answerOf, joinAnswers, UNREAD } from './answer.ts';
+import { shapeOf } from './cells.ts';
+import { type Exercise, HAS_OPTIONS, HAS_RINGED_OPTIONS } from './exercises.ts';
+
+/** What the print around a space asks to have in it. */
+function formOf({ kind, text, tokens }: Exercise, space: Token): forms.Form {
+  if (HAS_OPTIONS.test(text)) return forms.option;
+  if (HAS_RINGED_OPTIONS.test(text)) return forms.ringedOption;
+  const at = tokens.indexOf(space);
+  const [before, after] = [shapeOf(tokens.slice(0, at)).trim(), shapeOf(tokens.slice(at + 1)).trim()];
+  const isBetweenTerms = /[^-+×÷=≈<>(:….·,、]$/.test(before) && /^[\d(□]/.test(after);
+  if (isBetweenTerms && (space.shape === 'ring' || (kind === 'sum' && !/□$/.test(before) && !/^□/.test(after))))
+    return kind === 'sum' && /[=<>]/.test(before + after) ? forms.operator : forms.comparison;
+  return kind === 'words' || /[a-z]/i.test(before) || (/[=<>].*\d$/.test(before) && !after)
+    ? forms.short
+    : forms.bracketedNumber;
+}
+
+function answerIn(line: WrittenLine, form: forms.Form): Answer {
+  const answer = answerOf(line, form);
+  const isWords = form === forms.short && line.words && /\p{Script=Han}|[a-z]{2}/iu.test(line.words.text);
+  return isWords ? { ...answer, ...line.words, alternatives: [], isAccountedFor: true } : answer;
+}
+
+/** What is in an exercise's spaces, joined by commas. One that seems empty beside filled ones may have been missed. */
+export function answerInSpaces(exercise: Exercise, filled: readonly WrittenLine[]): Answer {
+  const all = exercise.tokens.filter(({ shape }) => shape);
+  const isOpen = ({ shape }: Token): boolean => shape === 'bracket' || shape === 'rule';
+  // Beside brackets or a rule, a box is something that the sentence talks about.
+  const spaces = exercise.kind === 'words' && filled.some(({ space }) => isOpen(space!)) ? all.filter(isOpen) : all;
+  const isChoice = HAS_OPTIONS.test(exercise.text) || HAS_RINGED_OPTIONS.test(exercise.text);
+  const answers = spaces.flatMap((space) => {
+    const line = filled.find((each) => each.space === space);
+    if (line) return answerIn(line, formOf(exercise, space));
+    // The other spaces of a choice are filled by the option, and not by the pupil.
+    return isChoice ? [] : { ...UNREAD, alternatives: [], rect: unite([space]), working: [], isAccountedFor: false };
+  });
+  return joinAnswers(answers, ', ');
+}

@@ -1,0 +1,106 @@
+import { heightOf, overlapX, type Rect, unite } from '../../image/rects.ts';
+import * as forms from '../../read/writing/forms.ts';
+import type { WrittenLine } from '../../read/writing/index.ts';
+import type { Answer } from '../types.ts';
+import { answerOf, bestOf, joinAnswers, LEGIBLE } from './answer.ts';
+
+/** The lines that start under a question and go on downward without a break. */
+export function chainUnder(question: Rect, lines: readonly WrittenLine[], emPx: number): WrittenLine[] {
+  const chain: WrittenLine[] = [];
+  for (const line of lines) {
+    const above = unite(chain.length > 0 ? chain : [question]);
+    const goesOn = overlapX(line, above) > -emPx / 2 && line.top - above.bottom < 2.5 * emPx;
+    if (goesOn && heightOf(line) > 0.5 * emPx) chain.push(line);
+  }
+  return chain;
+}
+
+/** The working of an equation, or of a sum done step by step (脱式). Its last line is the answer. */
+export function answerOfSteps(question: string, lines: readonly WrittenLine[]): Answer {
+  const letters = forms.lettersOf(question);
+  const unknown = /=./.test(question) ? /^[a-z]/.exec(letters)?.[0] : undefined;
+  const isOpen = /[<>≤≥]/.test(question) || (unknown && /[²³]|\^|=.*=/s.test(question));
+  const last = answerOf(lines.at(-1)!, isOpen ? forms.working(letters) : forms.result(unknown ? '' : letters));
+  const steps = lines.slice(0, -1).map((line) => bestOf(line, forms.working(letters)));
+  const named = (text: string): string => (unknown && text && !isOpen ? `${unknown}=${text}` : text);
+  return {
+    ...last,
+    text: named(last.text),
+    alternatives: last.alternatives.map((each) => ({ ...each, text: named(each.text) })),
+    rect: unite(lines),
+    working: steps.every(({ text, probability }) => probability >= LEGIBLE && /[=<>≤≥]/.test(text))
+      ? steps.map(({ text }) => text)
+      : [],
+  };
+}
+
+/** Column work ends on its result. It is known to be this sum's only if it starts from the sum's own numbers. */
+export function answerOfColumns(question: string, lines: readonly WrittenLine[]): Answer {
+  const last = answerOf(lines.at(-1)!, forms.number);
+  const operands = question.split(/[-+×=≈]/);
+  const isOwn = operands.includes(bestOf(lines[0]!, forms.number).text) && !operands.includes(last.text);
+  const hasOneStep = lines.length === 3 && !hasPartialProducts(question);
+  return {
+    ...last,
+    rect: unite(lines),
+    isAccountedFor:
+      last.isAccountedFor && isOwn && (hasOneStep || (lines.length === 5 && hasPartialProducts(question))),
+  };
+}
+
+export const hasPartialProducts = (question: string): boolean => /×[0.]*[1-9][0.]*[1-9]/.test(question);
+
+/** Long division has its quotient on top and its remainder at the foot. */
+export function answerOfDivision(lines: readonly WrittenLine[]): Answer {
+  const [quotient, remainder] = [answerOf(lines[0]!, forms.number), answerOf(lines.at(-1)!, forms.number)];
+  const answer = remainder.text === '0' ? quotient : joinAnswers([quotient, remainder], '……');
+  return { ...answer, rect: unite(lines), isAccountedFor: false };
+}
+
+/** A sum printed without a place for its answer is answered beside it or worked out under it. */
+export function answerToSum(
+  question: string,
+  beside: WrittenLine | undefined,
+  below: readonly WrittenLine[],
+): Answer | null {
+  const letters = forms.lettersOf(question);
+  const sign = /^[\d.]+([-+×÷])[\d.]+[=≈]?$/.exec(question)?.[1];
+  const hasEquals = (line: WrittenLine): boolean => line.symbols.some(({ text }) => /[=≈]/.test(text));
+  const isInColumns = sign && below.length >= 3 && below.filter(hasEquals).length < below.length / 2;
+  const worked = isInColumns
+    ? sign === '÷'
+      ? answerOfDivision(below)
+      : answerOfColumns(question, below)
+    : below.length > 0
+      ? answerOfSteps(question, below)
+      : null;
+  if (!beside) return worked;
+
+  // A sum of measures is answered with its unit.
+  const written =
+    /\p{Script=Han}/u.test(question) && beside.words
+      ? { ...answerOf(beside, forms.number), ...beside.words, alternatives: [] }
+      : answerOf(beside, forms.value(letters));
+  if (!worked) return written;
+  if (!isInColumns) {
+    const isFinal = /[=≈]$/.test(question) || hasEquals(beside);
+    return worked.probability > written.probability && (!isFinal || written.probability < LEGIBLE)
+      ? worked
+      : isFinal
+        ? written
+        : worked;
+  }
+  // What is written beside the sum is the answer. The column work can only tell which reading of it is meant.
+  const readings = [written, ...written.alternatives];
+  const twin = readings.find(({ text }) => text === worked.text);
+  if (twin && worked.probability >= LEGIBLE && twin.probability > 1 - worked.probability)
+    return {
+      ...written,
+      text: twin.text,
+      probability: 1 - (1 - twin.probability) * (1 - worked.probability),
+      alternatives: [],
+    };
+  return written.text
+    ? { ...written, alternatives: [...written.alternatives, worked] }
+    : { ...worked, isAccountedFor: false };
+}

@@ -1,0 +1,48 @@
+import { sum } from '../../lists.ts';
+import type { Reading } from '../types.ts';
+import type { Form } from './forms.ts';
+import { STRUCK } from './symbol-strip.ts';
+
+/** What one reader made of one picture of some writing. */
+export interface Look {
+  transcripts: Reading[];
+  weight: number;
+  /** It saw the page with all its ink, and not only the strokes that were given to this writing. */
+  isUnsplit: boolean;
+}
+
+/** No one look can rule a reading out altogether. */
+const FLOOR = 0.002;
+/** A reading of the wrong form counts this much against those of the right one. */
+const MISFIT_WEIGHT = 0.05;
+const DROPPED = new RegExp(`[()${STRUCK}]`);
+
+function opinionOf(
+  { transcripts, weight }: Look,
+  form: Form,
+): { of: Map<string, number>; fit: number; weight: number } {
+  const of = new Map<string, number>();
+  for (const { text, probability } of transcripts) {
+    const spelt = form(text);
+    if (!spelt) continue;
+    // A digit that is taken for a bracket or a blot would vanish, so such a reading has to be clear to count.
+    const dropsInk = DROPPED.test(text) && !DROPPED.test(spelt);
+    of.set(spelt, (of.get(spelt) ?? 0) + probability ** (dropsInk ? 2 : 1));
+  }
+  const fit = sum([...of.values()], (probability) => probability);
+  // A look that sees little of the right form has little to say.
+  return { of, fit, weight: weight * Math.sqrt(fit) };
+}
+
+/** The readings of a form, likeliest first: the geometric mean of the looks, so each must be plausible to all. */
+export function pool(looks: readonly Look[], form: Form): Reading[] {
+  const opinions = looks.map((look) => opinionOf(look, form));
+  const mean = (text: string): number =>
+    Math.exp(
+      sum(opinions, ({ of, weight }) => weight * Math.log(FLOOR + (of.get(text) ?? 0))) /
+        sum(opinions, ({ weight }) => weight),
+    ) - FLOOR;
+  const texts = [...new Set(opinions.flatMap(({ of }) => [...of.keys()]))];
+  const total = sum(texts, mean) + (MISFIT_WEIGHT * sum(opinions, ({ fit }) => Math.max(0, 1 - fit))) / opinions.length;
+  return texts.map((text) => ({ text, probability: mean(text) / total })).sort((a, b) => b.probability - a.probability);
+}
