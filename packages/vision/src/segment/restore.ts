@@ -1,38 +1,41 @@
+import { whitePaper } from '../image/blobs.ts';
+import { colourAt } from '../image/packed.ts';
+import { ramp } from '../image/plane.ts';
 import type { Raster } from '../image/raster.ts';
 import { LocalColour } from './local-colour.ts';
-import { HANDWRITING, HIGHLIGHTER, LIKELY, PRINT, type Reading } from './network.ts';
-import { ramp, resize } from '../image/plane.ts';
+import { HANDWRITING, HIGHLIGHTER, LIKELY, type Look, NEARLY_WHITE, PRINT } from './network.ts';
+import type { Layers } from './types.ts';
 
 const UNLIKELY = 40;
+const SURE = 230;
 /** Blur, sharpening and JPEG spread a pen stroke this far, at the network's scale. */
 const HALO_PX = 2;
 const PAPER_CELL_PX = 8;
 const PRINT_CELL_PX = 16;
 const USUAL_PRINT_DARKNESS = 170;
-const NEARLY_WHITE = 243;
 
 /** The network's answer with each pen stroke widened to take in its halo. */
-function withHalo({ data, width, height }: Raster): Raster {
+function withHalo({ ink, inked }: Look): Raster {
+  const { data, width } = ink;
   const widened = new Uint8Array(data);
-  for (let y = 0, at = HANDWRITING; y < height; y++) {
-    for (let x = 0; x < width; x++, at += 3) {
-      const written = data[at]!;
-      if (written <= UNLIKELY) continue;
-      for (let row = Math.max(0, y - HALO_PX); row <= Math.min(height - 1, y + HALO_PX); row++) {
-        const last = (row * width + Math.min(width - 1, x + HALO_PX)) * 3 + HANDWRITING;
-        for (let near = (row * width + Math.max(0, x - HALO_PX)) * 3 + HANDWRITING; near <= last; near += 3) {
-          if (widened[near]! < written) widened[near] = written;
-        }
+  for (let i = 0; i < inked.length; i++) {
+    const at = inked[i]!;
+    const written = data[at * 3 + HANDWRITING]!;
+    if (written <= UNLIKELY) continue;
+    for (let middle = at - HALO_PX * width; middle <= at + HALO_PX * width; middle += width) {
+      const end = Math.min(data.length, (middle + HALO_PX + 1) * 3);
+      for (let near = Math.max(0, middle - HALO_PX) * 3 + HANDWRITING; near < end; near += 3) {
+        if (widened[near]! < written) widened[near] = written;
       }
     }
   }
-  return { data: widened, width, height, channels: 3 };
+  return { ...ink, data: widened };
 }
 
 /** What lies under the pen: the tint of the paper, and the colour of the print. One pixel in six is enough. */
-function surroundings({ data, width, height }: Raster, ink: Uint8Array): { paper: LocalColour; print: LocalColour } {
+function surroundings({ data, width, height }: Raster, ink: Uint8Array): { paper: LocalColour; press: LocalColour } {
   const paper = new LocalColour(width, height, PAPER_CELL_PX);
-  const print = new LocalColour(width, height, PRINT_CELL_PX);
+  const press = new LocalColour(width, height, PRINT_CELL_PX);
   const [across, down] = [HALO_PX * 3, HALO_PX * width * 3];
   for (let y = HALO_PX; y < height - HALO_PX; y += 2) {
     for (let x = HALO_PX + (y % 3); x < width - HALO_PX; x += 3) {
@@ -40,13 +43,13 @@ function surroundings({ data, width, height }: Raster, ink: Uint8Array): { paper
       if (ink[at + HANDWRITING]! > UNLIKELY || ink[at + HIGHLIGHTER]! > LIKELY) continue;
       const here = at + PRINT;
       const nearby = ink[here]! + ink[here - across]! + ink[here + across]! + ink[here - down]! + ink[here + down]!;
-      if (ink[here]! > 230 && data[at + 1]! < 190) print.add(x, y, data, at);
+      if (ink[here]! > SURE && data[at + 1]! < 190) press.add(x, y, data, at);
       else if (nearby < LIKELY) paper.add(x, y, data, at);
     }
   }
   paper.settle(3, 0);
-  print.settle(3, USUAL_PRINT_DARKNESS);
-  return { paper, print };
+  press.settle(3, USUAL_PRINT_DARKNESS);
+  return { paper, press };
 }
 
 /** For each cell, how far its paper is a printed tint to keep rather than shadow and grime to whiten. */
@@ -61,46 +64,66 @@ function tintShares({ cells }: LocalColour): Float32Array {
 }
 
 /** Splits the full-size page. Kept print has the photo's own pixels, so it loses no detail to the network's scale. */
-export async function splitLayers(even: Raster, reading: Reading): Promise<{ blank: Raster; handwriting: Raster }> {
+export function splitLayers(even: Raster, look: Look, textHeightPx: number): Layers {
   const { data: light, width, height } = even;
-  const halo = withHalo(reading.ink);
-  const resized = resize(halo, width, height, 'linear');
-  const { paper, print } = surroundings(reading.page, halo.data);
+  const halo = withHalo(look);
+  const { paper, press } = surroundings(look.page, halo.data);
   const tints = tintShares(paper);
-  const ink = (await resized).data;
-  const [scaleX, scaleY] = [reading.page.width / width, reading.page.height / height];
+  const scaleX = halo.width / width;
+  const scaleY = halo.height / height;
+  // libvips moves an enlargement by half a pixel.
+  const [originX, originY] = [scaleX > 1 ? 0 : 0.5, scaleY > 1 ? 0 : 0.5];
   const blank = new Uint8Array(light.length).fill(255);
-  const handwriting = new Uint8Array(light.length).fill(255);
+  const [print, pupil, marker] = [whitePaper(width, height), whitePaper(width, height), whitePaper(width, height)];
 
-  for (let y = 0, at = 0; y < height; y++) {
-    for (let x = 0; x < width; x++, at += 3) {
+  function split(pixel: number, x: number, y: number, darkest: number): void {
+    const at = pixel * 3;
+    const nearest = (y | 0) * halo.width + (x | 0);
+    const { data: rough } = halo;
+    if (rough[nearest * 3 + PRINT]! - rough[nearest * 3 + HANDWRITING]! - rough[nearest * 3 + HIGHLIGHTER]! > SURE) {
+      for (let i = at; i < at + 3; i++) blank[i] = light[i]!;
+      print.data[pixel] = darkest;
+      return;
+    }
+    const paperAt = paper.at(x, y);
+    const tint = tints[paperAt >> 2]!;
+    const bold = ramp(255 - darkest, 50, 85);
+    if (!tint && !bold && rough[nearest * 3 + PRINT]! + rough[nearest * 3 + HANDWRITING]! < 10) return;
+
+    const answer = colourAt(halo, x - originX, y - originY);
+    const printed = (answer >> (8 * PRINT)) & 255;
+    const isPrint = ramp(printed, 100, 130);
+    const erased = ramp(((answer >> (8 * HANDWRITING)) & 255) - printed, 0, 50) * (1 - isPrint);
+    const crossed = ramp(look.ink.data[nearest * 3 + HANDWRITING]!, 110, 190) * isPrint;
+    const highlighted = ramp((answer >> (8 * HIGHLIGHTER)) & 255, 90, 160);
+    const visible = Math.max(tint, ramp(printed, 10, 70), bold);
+    const lightest = Math.max(light[at]!, light[at + 1]!, light[at + 2]!);
+
+    // Under a pen stroke, print has the colour of the print nearby, and is no darker than what the photo shows.
+    const pressAt = press.at(x, y);
+    let strength = 1.15;
+    for (let c = 0; crossed && c < 3; c++) {
+      strength = Math.min(strength, (265 - light[at + c]!) / (press.cells[pressAt + c]! + 10));
+    }
+    for (let c = 0; c < 3; c++) {
+      // A highlighter lets one channel through untouched.
+      const seen = 255 - light[at + c]! - (lightest - light[at + c]!) * highlighted;
+      const kept = seen * visible * (1 - crossed) + press.cells[pressAt + c]! * strength * crossed;
+      blank[at + c] = 255.5 - Math.min(255, kept * (1 - erased) + paper.cells[paperAt + c]! * tint * erased);
+    }
+    print.data[pixel] = Math.min(blank[at]!, blank[at + 1]!, blank[at + 2]!);
+    const written = (255 - darkest - (lightest - darkest) * highlighted) * Math.max(erased, crossed);
+    (look.byMarker[nearest]! < LIKELY ? pupil : marker).data[pixel] = 255.5 - written;
+  }
+
+  function splitRow(y: number): void {
+    for (let x = 0, at = y * width * 3; x < width; x++, at += 3) {
+      if ((light[at]! & light[at + 1]! & light[at + 2]!) === 255) continue;
       const darkest = Math.min(light[at]!, light[at + 1]!, light[at + 2]!);
-      if (darkest > NEARLY_WHITE) continue;
-      const printed = ink[at + PRINT]!;
-      const paperAt = paper.at(x * scaleX, y * scaleY);
-      const tint = tints[paperAt / 4]!;
-      const isPrint = ramp(printed, 100, 130);
-      const erased = ramp(ink[at + HANDWRITING]! - printed, 0, 50) * (1 - isPrint);
-      const unwidenedAt = (Math.floor((y + 0.5) * scaleY) * halo.width + Math.floor((x + 0.5) * scaleX)) * 3;
-      const crossed = ramp(reading.ink.data[unwidenedAt + HANDWRITING]!, 110, 190) * isPrint;
-      const highlighted = ramp(ink[at + HIGHLIGHTER]!, 90, 160);
-      const visible = Math.max(tint, ramp(printed, 10, 70), ramp(255 - darkest, 50, 85));
-      const lightest = Math.max(light[at]!, light[at + 1]!, light[at + 2]!);
-
-      // Under a pen stroke, print has the colour of the print nearby, and is no darker than what the photo shows.
-      const printAt = print.at(x * scaleX, y * scaleY);
-      let strength = 1.15;
-      for (let c = 0; crossed && c < 3; c++) {
-        strength = Math.min(strength, (265 - light[at + c]!) / (print.cells[printAt + c]! + 10));
-      }
-      for (let c = 0; c < 3; c++) {
-        // A highlighter lets one channel through untouched.
-        const seen = 255 - light[at + c]! - (lightest - light[at + c]!) * highlighted;
-        const kept = seen * visible * (1 - crossed) + print.cells[printAt + c]! * strength * crossed;
-        blank[at + c] = 255.5 - Math.min(255, kept * (1 - erased) + paper.cells[paperAt + c]! * tint * erased);
-        handwriting[at + c] = 255.5 - seen * Math.max(erased, crossed);
-      }
+      if (darkest <= NEARLY_WHITE) split(y * width + x, (x + 0.5) * scaleX, (y + 0.5) * scaleY, darkest);
     }
   }
-  return { blank: { ...even, data: blank }, handwriting: { ...even, data: handwriting } };
+
+  for (let y = 0; y < height; y++) splitRow(y);
+  return { even, blank: { ...even, data: blank }, print, pupil, marker, textHeightPx };
 }

@@ -2,38 +2,64 @@ import { fileURLToPath } from 'node:url';
 import type { FlatPage } from '../flatten/types.ts';
 import { resize } from '../image/plane.ts';
 import type { Raster } from '../image/raster.ts';
+import { percentile } from '../lists.ts';
 import { openModel } from '../runtime.ts';
-import { findInk, LIKELY, MAP_CELL_PX } from './network.ts';
+import { type Look, lookAt, MAP_CELL_PX } from './network.ts';
 import { splitLayers } from './restore.ts';
 import { clearSlivers } from './slivers.ts';
 import type { Layers, Maps } from './types.ts';
+import { settleWriters } from './writers.ts';
 
 const MODEL = fileURLToPath(new URL('../../models/ink.onnx', import.meta.url));
-const TRAINED_TEXT_HEIGHT_PX = 21;
+/** The heights of print that the network knows well. */
+const TRAINED_PX = { least: 16, usual: 21, most: 29 };
+/** A character's height, in thicknesses of the band that marks its line. */
+const BANDS_PER_CHARACTER = 2;
+const FEWEST_BAND_CELLS = 30;
+const MOST_ENLARGEMENT = 2.5;
+/** Small print is enlarged only up to this many pixels, which bounds the time that a page takes. */
+const MOST_ENLARGED_PIXELS = 3_500_000;
 
 export type Separator = (page: FlatPage, signal: AbortSignal) => Promise<{ layers: Layers; maps: Maps }>;
 
+/** At the network's scale, or undefined if there is too little print. */
+function printHeightPx({ data, width }: Raster): number | undefined {
+  const thicknesses: number[] = [];
+  for (let x = 0; x < width; x++) {
+    for (let at = x, total = 0, peak = 0; at < data.length; at += width) {
+      total += data[at]!;
+      peak = Math.max(peak, data[at]!);
+      if (data[at]! > 30) continue;
+      if (peak > 200) thicknesses.push(total / peak);
+      total = peak = 0;
+    }
+  }
+  if (thicknesses.length < FEWEST_BAND_CELLS) return undefined;
+  return percentile(thicknesses, 0.5) * MAP_CELL_PX * BANDS_PER_CHARACTER;
+}
+
 export async function openSeparator(threads: number, model = MODEL): Promise<Separator> {
   const session = await openModel(model, threads);
-  return async ({ even, textHeightPx }, signal) => {
-    const { width, height } = even;
-    const scale = Math.min(TRAINED_TEXT_HEIGHT_PX / textHeightPx, 2.5, Math.max(1, Math.sqrt(3.5e6 / (width * height))));
-    const side = (px: number): number => MAP_CELL_PX * Math.max(1, Math.round((px * scale) / MAP_CELL_PX));
-    const reading = await findInk(session, await resize(even, side(width), side(height), 'cubic'), signal);
-    const { blank, handwriting } = await splitLayers(even, reading);
-    clearSlivers(blank, textHeightPx);
-    const byMarker = (await resize(reading.byMarker, width, height, 'linear')).data;
-    const grey = ({ data }: Raster, isKept: (at: number) => boolean): Raster => ({
-      width,
-      height,
-      channels: 1,
-      data: new Uint8Array(width * height).map((_, at) =>
-        isKept(at) ? Math.min(data[at * 3]!, data[at * 3 + 1]!, data[at * 3 + 2]!) : 255,
-      ),
-    });
-    const print = grey(blank, () => true);
-    const pupil = grey(handwriting, (at) => byMarker[at]! < LIKELY);
-    const marker = grey(handwriting, (at) => byMarker[at]! >= LIKELY);
-    return { layers: { even, blank, print, pupil, marker, textHeightPx }, maps: reading.maps };
+  return async (page, signal) => {
+    const { even } = page;
+    const affordable = Math.max(1, Math.sqrt(MOST_ENLARGED_PIXELS / (even.width * even.height)));
+    const scaleFor = (heightPx: number): number => Math.min(TRAINED_PX.usual / heightPx, MOST_ENLARGEMENT, affordable);
+
+    async function lookFor(heightPx: number): Promise<[Look, number]> {
+      const scale = scaleFor(heightPx);
+      const side = (px: number): number => MAP_CELL_PX * Math.max(1, Math.round((px * scale) / MAP_CELL_PX));
+      const look = await lookAt(session, await resize(even, side(even.width), side(even.height), 'cubic'), signal);
+      return [look, (printHeightPx(look.maps.printLine) ?? heightPx * scale) / scale];
+    }
+
+    let [look, textHeightPx] = await lookFor(page.textHeightPx);
+    // Rarely, large writing or a textured desk has misled the first measure too far.
+    const seenPx = (TRAINED_PX.usual * scaleFor(page.textHeightPx)) / scaleFor(textHeightPx);
+    if (seenPx < TRAINED_PX.least || seenPx > TRAINED_PX.most) [look, textHeightPx] = await lookFor(textHeightPx);
+
+    settleWriters(look);
+    const layers = splitLayers(even, look, textHeightPx);
+    clearSlivers(layers.blank, textHeightPx);
+    return { layers, maps: look.maps };
   };
 }
