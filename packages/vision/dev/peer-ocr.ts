@@ -1,5 +1,5 @@
 import { PaddleOcrService } from 'ppu-paddle-ocr';
-import type { OcrModels } from '../src/ocr/models.ts';
+import type { OcrModels } from '../src/read/ocr/models.ts';
 
 /** ppu-paddle-ocr with its default settings, on our model files: what the benchmark compares with. */
 export async function openPeerOcr(models: OcrModels, threads: number): Promise<(photo: Uint8Array) => Promise<string>> {

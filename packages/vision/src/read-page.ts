@@ -36,15 +36,17 @@ export interface ReadPage {
 
 /**
  * The one reading of a page that every mode uses. It takes the page to be upright, as most are, and looks for
- * another way up only if its print makes no sense.
+ * another way up only if its lines run sideways or its print makes no sense.
  */
 export async function readPage(
   { photo, quad, inPlace, onStage }: Shot,
   models: Models,
   signal: AbortSignal,
 ): Promise<ReadPage> {
+  const asTaken = await flattenPage(photo, quad, { inPlace });
+  const findTurn = (): Promise<Rotation> => findUprightTurn(asTaken.even, asTaken.textHeightPx, models.ocr, signal);
   const readTurned = async (turned: Rotation) => {
-    const flat = await flattenPage(photo, turnQuad(quad, turned), { inPlace });
+    const flat = turned ? await flattenPage(photo, turnQuad(quad, turned), { inPlace }) : asTaken;
     onStage?.('erasing');
     const { layers, maps } = await models.separate(flat, signal);
     onStage?.('reading');
@@ -52,9 +54,9 @@ export async function readPage(
     return { flat, turned, layers, regions, lines: await readPrint(regions.printLines, layers, models, signal) };
   };
 
-  let print = await readTurned(0);
-  if (!readsUpright(print.lines.flatMap(({ tokens }) => tokens))) {
-    const turn = await findUprightTurn(print.layers.even, print.layers.textHeightPx, models.ocr, signal);
+  let print = await readTurned(asTaken.isSideways ? await findTurn() : 0);
+  if (!asTaken.isSideways && !readsUpright(print.lines.flatMap(({ tokens }) => tokens))) {
+    const turn = await findTurn();
     if (turn) print = await readTurned(turn);
   }
   const { lines, ...page } = print;

@@ -1,37 +1,35 @@
-import { readFile } from 'node:fs/promises';
 import {
   addRotation,
   type Classification,
-  classify,
   type HomeworkReading,
+  MAX,
+  MIN_CONFIDENCE,
   type MistakeReading,
   type PageJob,
   type PageReading,
-  WHOLE_BOX,
+  PhotoError,
+  type Place,
+  UNCLASSIFIED,
   WHOLE_FRAME,
 } from '@notebook/domain';
 import sharp from 'sharp';
-import { loadClassifier } from './classifier/index.ts';
-import { openSymbolReader } from './handwriting/symbol-reader.ts';
-import { gradePage } from './homework/index.ts';
-import { createInkSeparator } from './ink/index.ts';
-import { resize } from './ink/plane.ts';
-import { toRect } from './layout/rects.ts';
-import { joinTokens } from './layout/tokens.ts';
-import { drawnRect } from './mistakes/places.ts';
-import { readQuestions } from './mistakes/read-questions.ts';
-import { createOcr, type Rect } from './ocr/index.ts';
-import type { OcrModels } from './ocr/models.ts';
-import { decodePhoto } from './page/decode.ts';
-import { namedSubject, openingOf, titleOf } from './page/heading.ts';
-import { quadOfCrop } from './page/perspective.ts';
-import { encodeBlank, encodePictures } from './page/pictures.ts';
-import { type Page, type PagePlan, type ReadPage, readPage } from './page/read-page.ts';
-import { readAllText } from './page/read-text.ts';
-import { turn } from './page/upright.ts';
-import { CHARACTER_PAIRS_URL, unpackCharacterPairs } from './transcript/character-pairs.ts';
-import { proofreading, unhurried } from './transcript/proofread.ts';
-import { textLinesOf } from './transcript/runs.ts';
+import { decodePhoto, flattenPage, quadOfCrop, turn } from './flatten/index.ts';
+import { resize } from './image/plane.ts';
+import { readAllText } from './read/all-text.ts';
+import { createOcr } from './read/ocr/index.ts';
+import type { OcrModels } from './read/ocr/models.ts';
+import { openMathsReader } from './read/print/index.ts';
+import { openSymbolReader } from './read/writing/symbol-reader.ts';
+import { type ReadPage, readPage } from './read-page.ts';
+import { keepInk } from './segment/keep-ink.ts';
+import { openSeparator } from './segment/separate.ts';
+import { loadClassifier } from './use/classifier/index.ts';
+import { copiedWriting } from './use/copied.ts';
+import { type DraftSource, draftsOf } from './use/drafts.ts';
+import { findGutter } from './use/gutter.ts';
+import { marksOf } from './use/marks.ts';
+import { encodeBlank, encodePictures } from './use/pictures.ts';
+import { subjectOf } from './use/subject.ts';
 
 export interface VisionOptions {
   models: OcrModels;
@@ -44,97 +42,82 @@ export interface Vision {
   gradeHomework(job: PageJob, signal: AbortSignal): Promise<HomeworkReading>;
   restorePage(job: PageJob, signal: AbortSignal): Promise<PageReading>;
   /** `restorePage` for comparing with the photo: a blank JPEG that lines up with it to the pixel. */
-  restoreInPlace(
-    photo: Uint8Array,
-    signal: AbortSignal,
-  ): Promise<Omit<PageReading, 'pictures'> & { blank: Uint8Array }>;
+  restoreInPlace(photo: Uint8Array, signal: AbortSignal): Promise<Heading & { blank: Uint8Array }>;
   readText(photo: Uint8Array, signal: AbortSignal): Promise<string>;
 }
 
-const wholePage = ({ layers }: Page): Rect[] => [toRect(WHOLE_BOX, layers.even)];
-const opening = ({ layers, gutter }: Page): Rect[] => [openingOf(layers, gutter)];
+type Heading = Pick<PageReading, 'title' | 'subject' | 'gutter'>;
 
-export async function createVision({ models, threads }: VisionOptions): Promise<Vision> {
+export async function createVision({ models: ocrModels, threads }: VisionOptions): Promise<Vision> {
   // No image is worked on twice, so libvips' cache would only hold memory.
   sharp.cache(false);
   sharp.concurrency(threads);
-  const [ink, ocr, symbols, classifier, pairs] = await Promise.all([
-    createInkSeparator({ threads }),
-    createOcr(models, threads),
+  const [separate, ocr, maths, symbols, classifier] = await Promise.all([
+    openSeparator(threads),
+    createOcr(ocrModels, threads),
+    openMathsReader(threads),
     openSymbolReader(threads),
     loadClassifier(),
-    readFile(CHARACTER_PAIRS_URL).then(unpackCharacterPairs),
   ]);
-  const readers = { ocr, symbols };
-  const printReaders = { ocr: proofreading(ocr, pairs), symbols };
-  const questionReaders = { ocr: unhurried(printReaders.ocr), symbols };
+  const models = { separate, ocr, maths, symbols };
 
-  async function read(
-    { photo, crop, onStage }: PageJob,
-    partsOf: PagePlan['partsOf'],
-    signal: AbortSignal,
-    using = printReaders,
-  ): Promise<ReadPage> {
+  function restored(page: ReadPage, grade: number | null): ReadPage & { heading: Heading } {
+    const { layers, regions, tree } = page;
+    keepInk(layers, copiedWriting(tree, regions.pupilLines));
+    const heading = {
+      title: tree.title.slice(0, MAX.titleLength),
+      subject: subjectOf(tree, grade, classifier),
+      gutter: findGutter(regions, layers.even, layers.textHeightPx),
+    };
+    return { ...page, heading };
+  }
+
+  async function read({ photo, crop, grade, onStage }: PageJob, signal: AbortSignal) {
     signal.throwIfAborted();
     onStage?.('flattening');
     const { pixels } = await decodePhoto(photo);
-    return readPage({ photo: pixels, quad: quadOfCrop(crop), tilt: 'level', partsOf, onStage }, ink, using, signal);
+    const page = restored(await readPage({ photo: pixels, quad: quadOfCrop(crop), onStage }, models, signal), grade);
+    const { flat, layers, regions, heading } = page;
+    if ([regions.printLines, regions.pupilLines, regions.figures, regions.tables].flat().length === 0)
+      throw new PhotoError('nothing-readable', 'There is no print or writing to be seen in the photo.');
+    const place = WHOLE_FRAME.map(({ x, y }) => flat.toPhoto({ x: x * flat.even.width, y: y * flat.even.height }));
+    return { page, reading: { ...heading, place: place as Place, pictures: await encodePictures(layers) } };
   }
 
-  function classifyText(text: string): Pick<Classification, 'subject' | 'difficulty'> {
-    const { subject, difficulty } = classify({ ...classifier(text), errorType: { value: 'unknown', confidence: 0 } });
-    return { subject, difficulty };
-  }
-
-  function headingOf({ parts, gutter }: ReadPage): Omit<PageReading, 'pictures'> {
-    const { layout } = parts[0]!;
-    const text = textLinesOf(layout)
-      .map(({ tokens }) => joinTokens(tokens))
-      .join('\n');
-    return { gutter, title: titleOf(layout), subject: namedSubject(layout) ?? classifyText(text).subject };
-  }
-
-  async function describe(page: ReadPage): Promise<PageReading> {
-    return {
-      ...headingOf(page),
-      pictures: await encodePictures(page.layers),
+  function marked({ flat, layers, tree }: ReadPage, { subject }: Heading, { language, onStage }: PageJob): DraftSource {
+    onStage?.('marking');
+    const classify = (text: string): Pick<Classification, 'subject' | 'difficulty'> => {
+      const { value, confidence } = classifier(text).difficulty;
+      return { subject, difficulty: confidence >= MIN_CONFIDENCE ? value : UNCLASSIFIED.difficulty };
     };
+    const items = marksOf(tree, { size: layers.even, textHeightPx: layers.textHeightPx, language, classify });
+    return { flat, layers, tree, items, classify };
   }
 
   return {
-    restorePage: async (job, signal) => describe(await read(job, opening, signal)),
+    restorePage: async (job, signal) => (await read(job, signal)).reading,
 
     async gradeHomework(job, signal) {
-      const page = await read(job, wholePage, signal);
-      job.onStage?.('marking');
-      const [reading, items] = await Promise.all([
-        describe(page),
-        gradePage(page.parts[0]!.layout, readers, { language: job.language, classify: classifyText }, signal),
-      ]);
-      return { ...reading, items };
+      const { page, reading } = await read(job, signal);
+      return { ...reading, items: [...marked(page, reading, job).items.values()] };
     },
 
     async readMistakes(job, signal) {
-      const drawn = (page: Page): Rect[] => job.crop.boxes.map(({ box }) => drawnRect(box, page));
-      const page = await read(job, job.crop.boxes.length ? drawn : wholePage, signal, questionReaders);
-      job.onStage?.('marking');
-      const questions = await readQuestions(page, job, readers, classifier, signal);
-      return { ...(await describe(page)), questions };
+      const { page, reading } = await read(job, signal);
+      return { ...reading, questions: await draftsOf(marked(page, reading, job), job.crop.boxes, signal) };
     },
 
     async restoreInPlace(photo, signal) {
       const { pixels, fullSize } = await decodePhoto(photo);
-      const page = await readPage(
-        { photo: pixels, quad: WHOLE_FRAME, tilt: 'keep', partsOf: opening },
-        ink,
-        printReaders,
-        signal,
-      );
+      const page = restored(await readPage({ photo: pixels, quad: WHOLE_FRAME, inPlace: true }, models, signal), null);
       const turnedBack = await turn(page.layers.blank, addRotation(0, -page.turned));
       const blank = await encodeBlank(await resize(turnedBack, fullSize.width, fullSize.height, 'cubic'));
-      return { ...headingOf(page), blank };
+      return { ...page.heading, blank };
     },
 
-    readText: async (photo, signal) => readAllText((await decodePhoto(photo)).pixels, ocr, signal),
+    async readText(photo, signal) {
+      const { pixels } = await decodePhoto(photo);
+      return readAllText(await flattenPage(pixels, WHOLE_FRAME), ocr, signal);
+    },
   };
 }

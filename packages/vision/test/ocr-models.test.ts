@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import { BUNDLED_OCR_MODELS, locateDevOcrModels } from '../dev/index.ts';
-import { locateOcrModels, readDictionary } from '../src/ocr/models.ts';
+import { locateOcrModels, readDictionary } from '../src/read/ocr/models.ts';
 import { serve } from './support/local-server.ts';
 
 const FILES = {

@@ -30,8 +30,9 @@ function sentenceLength(rows: readonly Row[], from: number): number {
 /** A question ends with its last option. Prose after that is the passage of the questions to come. */
 function passageAfter(question: Block): Opening[] {
   const last = question.rows.findLastIndex(isOption);
+  if (last < 0) return [];
   const after = question.rows.slice(last + sentenceLength(question.rows, last));
-  return last >= 0 && isPassage(after) && findOpenings(after, 'part').length === 0 ? [unnumbered(after[0]!)] : [];
+  return isPassage(after) && findOpenings(after, 'part').length === 0 ? [unnumbered(after[0]!)] : [];
 }
 
 /** With no numbers, a new question begins where prose follows a finished sentence and room to answer it. */

@@ -3,7 +3,7 @@ import { join, parse } from 'node:path';
 import { parseArgs } from 'node:util';
 import { languageSchema } from '@notebook/domain';
 import { z } from 'zod';
-import { checkPhotoBytes } from '../page/decode.ts';
+import { checkPhotoBytes } from '../flatten/decode.ts';
 import type { TutorClient } from '../tutor/index.ts';
 import type { Vision } from '../vision.ts';
 import { MODES, type ScanContext } from './modes.ts';
@@ -24,6 +24,7 @@ Runs photos through the code that the worker runs, with no database. For NAME.jp
   paper      NAME.blank.jpg, aligned with the photo, and NAME.json: title, subject, gutter
   mistake    NAME.blank.jpg and NAME.json for a photo of one question: text, subject, difficulty,
              errorType, myAnswer, correctAnswer, explanation
+  questions  NAME.json for a whole page: each question's text, boxes, and whether it was marked wrong
   homework   NAME.blank.jpg, flattened, and NAME.json: items, score, total
   corners    NAME.json: the page's corners in pixels, clockwise, from the phone's page finder
 

@@ -1,5 +1,10 @@
 import {
+  type Box,
+  boxAround,
   type Crop,
+  clamp,
+  cornersOf,
+  toPhoto,
   type Language,
   type MarkedItem,
   type PageJob,
@@ -13,8 +18,8 @@ import {
   WHOLE_FRAME,
 } from '@notebook/domain';
 import { findPage, GRID_SIDE_PX } from '@notebook/domain/page-finder';
-import { decodePhoto } from '../page/decode.ts';
-import { toRaster, toSharp } from '../raster.ts';
+import { decodePhoto } from '../flatten/decode.ts';
+import { toRaster, toSharp } from '../image/raster.ts';
 import type { TutorClient } from '../tutor/index.ts';
 import { contentOfItem, withTutorAnswer } from '../tutor/items.ts';
 import type { Vision } from '../vision.ts';
@@ -64,7 +69,7 @@ async function explained(
     });
 }
 
-export const MODES: Readonly<Record<'paper' | 'mistake' | 'homework' | 'corners', Mode>> = {
+export const MODES: Readonly<Record<'paper' | 'mistake' | 'questions' | 'homework' | 'corners', Mode>> = {
   async paper(photo, context) {
     const { blank, ...json } = await (await context.vision()).restoreInPlace(photo, deadline());
     return { blank, json };
@@ -77,6 +82,21 @@ export const MODES: Readonly<Record<'paper' | 'mistake' | 'homework' | 'corners'
       blank: pictures.blank,
       json: await explained({ image: pictures.blank, box: WHOLE_BOX, content }, context),
     };
+  },
+
+  async questions(photo, context) {
+    const job = jobOf(photo, context, { corners: (await pageCorners(photo)).corners });
+    const { title, place, questions } = await (await context.vision()).readMistakes(job, deadline());
+    const onPhoto = (box: Box): Box =>
+      boxAround(cornersOf(box).map(toPhoto(place!)).map(({ x, y }) => ({ x: clamp(x), y: clamp(y) })));
+    const found = questions.map(({ box, content, preselected, correction, pieces }) => ({
+      ...content,
+      crossed: preselected,
+      correction,
+      passage: pieces.flatMap(({ role, text }) => (role === 'passage' ? text : [])).join('\n'),
+      boxes: [box, ...pieces.flatMap((piece) => (piece.role === 'passage' ? [] : piece.box))].map(onPhoto),
+    }));
+    return { json: { title, questions: found } };
   },
 
   async homework(photo, context) {

@@ -1,0 +1,14 @@
+import type { Page } from '../assemble/types.ts';
+import { centredIn, type Rect } from '../image/rects.ts';
+import { without } from '../lists.ts';
+
+/**
+ * The writing that a blank has to keep. A page with no printed question was copied by hand: its questions stay and
+ * their answers go. Writing that could be either stays, for the user to cover.
+ */
+export function copiedWriting({ sections }: Page, written: readonly Rect[]): Rect[] {
+  const questions = sections.flatMap((section) => section.questions);
+  if (questions.some(({ isCopied }) => !isCopied)) return [];
+  const understood = questions.flatMap(({ rects }) => rects.flatMap((rect) => centredIn(rect, written)));
+  return [...questions.flatMap(({ parts }) => parts.map(({ rect }) => rect)), ...without(written, understood)];
+}
