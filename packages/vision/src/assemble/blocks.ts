@@ -42,7 +42,11 @@ export function divide({ rows, room }: Block, openings: readonly Opening[]): { l
       rows: [] as Row[],
       room: roomBetween(room, opening.row, all[at + 1]?.[0]!.row)
         .slice(0, tier.length > 1 ? 1 : undefined)
-        .map((rect) => ({ ...rect, left: across ? edges[across]! : rect.left, right: edges[across + 1] ?? rect.right })),
+        .map((rect) => ({
+          ...rect,
+          left: across ? edges[across]! : rect.left,
+          right: edges[across + 1] ?? rect.right,
+        })),
     }));
   });
 

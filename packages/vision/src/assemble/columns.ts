@@ -26,7 +26,8 @@ export function findColumns(lines: readonly TextLine[], area: Rect, emPx: number
     // A title or a footer may run across the gutter.
     if (crossings > Math.min(before.length, after.length) / 4) return Infinity;
     const sides = [before, after].map((side) => proseIn(side).length >= 3);
-    const areColumns = sides.includes(true) && [before, after].every((side, at) => sides[at] || isCutOff(side, area, emPx));
+    const areColumns =
+      sides.includes(true) && [before, after].every((side, at) => sides[at] || isCutOff(side, area, emPx));
     if (!areColumns || !before.some((line) => after.some((other) => overlapY(line, other) > 0))) return Infinity;
     // Brackets set flush right leave a gap too, but it is the gutter that has words right after it.
     const margin = Math.min(...after.map(({ left }) => left)) + 2 * emPx;

@@ -1,75 +1,116 @@
-import type { Point } from '@notebook/domain';
-import { centredIn, centreX, centreY, contains, distanceBetween, type Rect } from '../image/rects.ts';
+import {
+  byLeft,
+  centredIn,
+  centreX,
+  centreY,
+  contains,
+  distanceBetween,
+  heightOf,
+  type Rect,
+  widthOf,
+} from '../image/rects.ts';
 import { cheapest } from '../lists.ts';
 import type { Writing, WrittenLine } from '../read/writing/index.ts';
 import type { Mark } from '../segment/types.ts';
+import { LEGIBLE } from './answers/answer.ts';
 import type { Feedback, Part } from './types.ts';
 
 /** A part as the marker sees it. */
 export interface Target {
   part: Part;
   room: readonly Rect[];
-  /** Its answer spaces and its answer. */
-  spots: Rect[];
+  spaces: Rect[];
   numberRect: Rect | null;
+}
+
+/** Anything that the marker put on the page, and the place that it is about. */
+interface Remark extends Rect {
+  kind: Mark['kind'] | 'points-off' | 'note';
+  text: string;
+  about: Rect;
 }
 
 /** What the marker put within this many characters of an answer is about that answer. */
 const BESIDE = 1.5;
-/** A correction read less surely than this is not offered. */
-const LEGIBLE = 0.6;
 
-const rectAt = ({ x, y }: Point): Rect => ({ left: x, right: x, top: y, bottom: y });
+function remarkOf(line: WrittenLine): Remark {
+  const [best] = line.readings;
+  const text = best && best.probability >= LEGIBLE ? best.text : '';
+  if (/^[√vV]$/.test(best?.text ?? '')) return { ...line, kind: 'tick', text: '', about: line };
+  if (/^[×xX]$/.test(text)) return { ...line, kind: 'cross', text: '', about: line };
+  return { ...line, kind: /^-\d(?:\.5)?$/.test(text) ? 'points-off' : 'note', text, about: line };
+}
+
+const spotsOf = ({ spaces, part }: Target): Rect[] => (spaces.length > 0 ? spaces : [part.answer?.rect ?? []].flat());
+
 const awayFrom = (spots: readonly Rect[], rect: Rect): number =>
   Math.min(...spots.map((spot) => distanceBetween(spot, rect) + Math.abs(centreY(spot) - centreY(rect)) / 2));
 
-function targetOf(rect: Rect, targets: readonly Target[], emPx: number): Target | undefined {
-  return cheapest(targets, ({ part, room, spots }) => {
-    const awayPx = awayFrom(spots, rect);
+function targetOf({ about }: Remark, targets: readonly Target[], emPx: number): Target | undefined {
+  return cheapest(targets, (target) => {
+    const awayPx = awayFrom(spotsOf(target), about);
     if (awayPx < BESIDE * emPx) return awayPx;
-    const isInRoom = room.some((each) => contains(each, centreX(rect), centreY(rect)));
-    return isInRoom ? BESIDE * emPx + awayFrom([...spots, part.rect], rect) : Infinity;
+    const isInRoom = target.room.some((rect) => contains(rect, centreX(about), centreY(about)));
+    return isInRoom ? BESIDE * emPx + Math.min(awayPx, awayFrom([target.part.rect], about)) : Infinity;
   });
 }
 
-function feedbackOn(
-  { part, room, spots, numberRect }: Target,
-  marks: readonly Mark[],
-  notes: readonly WrittenLine[],
-  { pupil }: Writing,
-  emPx: number,
-): Feedback {
-  const of = (kind: Mark['kind']): Mark[] => marks.filter((mark) => mark.kind === kind);
-  const textOf = ({ readings: [best] }: WrittenLine): string => (best && best.probability >= LEGIBLE ? best.text : '');
-  const isPointsOff = (note: WrittenLine): boolean => /^-\d(?:\.5)?$/.test(textOf(note));
-  const unticked = spots.filter((spot) => !of('tick').some((tick) => distanceBetween(tick, spot) < emPx / 2));
-  const isUnanswered = room.every((rect) => centredIn(rect, pupil).length === 0);
-  const corrections = notes.filter(
-    (note) =>
-      !isPointsOff(note) &&
-      (textOf(note) === '' || textOf(note) !== part.answer?.text) &&
-      (awayFrom(unticked, note) < BESIDE * emPx || (isUnanswered && of('tick').length === 0)),
+/**
+ * Pupils also take notes in red on questions that they got right. A correction is told from those by standing in
+ * for an answer: it is beside one and of about its size, or it is where the pupil wrote nothing.
+ */
+function correctionsAmong(remarks: readonly Remark[], target: Target, pupil: readonly Rect[], emPx: number): Remark[] {
+  const ticks = remarks.filter(({ kind }) => kind === 'tick');
+  const notes = remarks.filter(({ kind, text }) => kind === 'note' && (!text || text !== target.part.answer?.text));
+  const isUnanswered = !target.part.answer && target.room.every((rect) => centredIn(rect, pupil).length === 0);
+  if (isUnanswered && ticks.length === 0) return notes.filter((note) => note.text || widthOf(note) > 2 * emPx);
+  const unticked = spotsOf(target).filter((spot) => ticks.every(({ about }) => awayFrom([spot], about) > emPx));
+  const corrections = unticked.flatMap((spot) =>
+    notes
+      .filter((note) => awayFrom([spot], note) < BESIDE * emPx && widthOf(note) < 1.5 * widthOf(spot) + emPx)
+      .filter((note) => heightOf(note) > emPx / 2 && heightOf(note) < heightOf(spot) + 2 * emPx)
+      .sort(byLeft),
   );
-  const ringable = [numberRect ?? [], part.answer?.rect ?? []].flat();
-  const isRinged = of('loop').some((loop) => centredIn(loop, ringable).length > 0);
-  if (of('cross').length > 0 || corrections.length > 0 || isRinged || notes.some(isPointsOff))
-    return { verdict: 'wrong', correction: corrections.map(textOf).filter(Boolean).join('；') };
-  return { verdict: of('tick').length > 0 ? 'right' : null, correction: '' };
+  return [...new Set(corrections)];
 }
 
-/** Gives each of the marker's ticks, crosses, rings and notes to a part, and says what they come to. */
-export function readFeedback(targets: readonly Target[], marks: readonly Mark[], writing: Writing, emPx: number): Feedback[] {
-  const marked = marks.map((mark) => targetOf(rectAt(mark.anchor), targets, emPx));
-  const noted = writing.marker.map((note) => targetOf(note, targets, emPx));
-  return targets.map((target) =>
-    feedbackOn(
-      target,
-      marks.filter((_, at) => marked[at] === target),
-      writing.marker.filter((_, at) => noted[at] === target),
-      writing,
-      emPx,
-    ),
-  );
+function feedbackOn(
+  target: Target,
+  remarks: readonly Remark[],
+  corrections: readonly Remark[],
+  ticksAll: boolean,
+): Feedback {
+  const has = (kind: Remark['kind']): boolean => remarks.some((remark) => remark.kind === kind);
+  const answer = target.part.answer;
+  // Beside a true-or-false answer, a marker who does not tick what is right is giving the other sign.
+  if (!ticksAll && answer?.text === '×' && has('tick')) return { verdict: 'wrong', correction: '√' };
+  if (answer?.text === '√' && has('cross')) return { verdict: 'wrong', correction: '×' };
+  const ringable = [target.numberRect ?? [], answer?.rect ?? []].flat();
+  const isRinged = remarks.some((remark) => remark.kind === 'loop' && centredIn(remark, ringable).length > 0);
+  if (!has('cross') && !has('points-off') && !isRinged && corrections.length === 0)
+    return { verdict: has('tick') ? 'right' : null, correction: '' };
+  const texts = corrections.map(({ text }) => text);
+  return { verdict: 'wrong', correction: texts.includes('') ? '' : texts.join('；') };
+}
+
+/** Gives each of the marker's ticks, crosses, rings and notes to a part, and sets what they come to. */
+export function giveFeedback(targets: readonly Target[], marks: readonly Mark[], writing: Writing, emPx: number): void {
+  const remarks = [
+    ...marks.map(({ anchor: { x, y }, ...mark }) => ({
+      ...mark,
+      text: '',
+      about: { left: x, right: x, top: y, bottom: y },
+    })),
+    ...writing.marker.toSorted((a, b) => a.top - b.top).map(remarkOf),
+  ];
+  const shares = new Map<Target | undefined, Remark[]>(targets.map((target) => [target, []]));
+  for (const remark of remarks) shares.get(targetOf(remark, targets, emPx))?.push(remark);
+  const ticked = targets.filter((target) => shares.get(target)!.some(({ kind }) => kind === 'tick'));
+  const ticksAll = ticked.filter(({ part }) => part.answer?.text !== '×').length > 1;
+  for (const target of targets) {
+    const own = shares.get(target)!;
+    target.part.feedback = feedbackOn(target, own, correctionsAmong(own, target, writing.pupil, emPx), ticksAll);
+  }
 }
 
 /** A question is wrong if any of its parts is. */
@@ -77,6 +118,8 @@ export function feedbackOfAll(parts: readonly Part[]): Feedback {
   const verdicts = parts.map(({ feedback }) => feedback.verdict);
   return {
     verdict: (['wrong', 'right'] as const).find((verdict) => verdicts.includes(verdict)) ?? null,
-    correction: parts.flatMap(({ number, feedback }) => (feedback.correction ? number + feedback.correction : [])).join('；'),
+    correction: parts
+      .flatMap(({ number, feedback }) => (feedback.correction ? number + feedback.correction : []))
+      .join('；'),
   };
 }

@@ -9,7 +9,8 @@ import { asksSomething, isOption, lettersIn, spell } from './words.ts';
 const TITLE_WITHIN_ROWS = 5;
 const TITLE_WORDS =
   /试[卷题]|[测考]试|[检监]测|测[评验]|评价|练习|训练|单元|期[中末]|月考|作业|题卡|\b(?:test|exam|quiz|worksheet|unit|homework)/i;
-const FORM_FIELDS = /(?:姓名|班级|学号|考号|得分|评分|家长签[字名]|用时|\bname|\bclass) ?(?:[:：_]|$)|^题号|时间[:：]? ?\d+ ?分|满分[:：]? ?1\d\d/i;
+const FORM_FIELDS =
+  /(?:姓名|班级|学号|考号|得分|评分|家长签[字名]|用时|\bname|\bclass) ?(?:[:：_]|$)|^题号|时间[:：]? ?\d+ ?分|满分[:：]? ?1\d\d/i;
 const RUNNING_HEAD = /第 ?\d+ ?页|共 ?\d+ ?页|^\W{0,3}\d{1,3}\W{0,3}$|[-—·] ?\d+ ?[-—·]$|年级|[上下]册/;
 const SENTENCE = /[。？?=，]|_{2}|\( \)/;
 
@@ -34,7 +35,10 @@ function titleOf(rows: readonly Row[], emPx: number): TextLine | undefined {
 }
 
 /** Tells a page's questions from what stands around them: the title, the pupil's details, running heads and footers. */
-export function withoutFurniture(columns: readonly Row[][], emPx: number): { title: string; heads: string[]; rows: Row[] } {
+export function withoutFurniture(
+  columns: readonly Row[][],
+  emPx: number,
+): { title: string; heads: string[]; rows: Row[] } {
   const tops = columns.map((rows) => {
     const firstNumbered = rows.findIndex((row) => labelAt(spell(row)));
     return rows.slice(0, Math.min(TITLE_WITHIN_ROWS, firstNumbered < 0 ? rows.length - 1 : firstNumbered));

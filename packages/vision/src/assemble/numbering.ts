@@ -32,10 +32,11 @@ export function unnumbered(row: Row): Opening {
 }
 
 /** A heading says how its questions are scored, or what kind they are. */
-const HEADING = /每小?[题空]\d|共\d{1,2}[个道]?小题|^.{0,6}(?:选择|填空|判断|解答|计算|应用|简答|实验|作图)题(?:$|[(（。.:：])/;
+const HEADING =
+  /每小?[题空] ?\d|[(（，,]共 ?\d{1,2} ?分|共\d{1,2}[个道]?小题|^.{0,6}(?:选择|填空|判断|解答|计算|应用|简答|实验|作图)题(?:$|[(（。.:：])/;
 
 const leftOf = ({ line, from }: Opening): number => line.tokens[from]!.left;
-export const rectOfNumber = ({ spelt }: Opening): Rect | null => (spelt.length > 0 ? unite(spelt) : null);
+export const rectOfNumber = (opening?: Opening): Rect | null => (opening?.spelt[0] ? unite(opening.spelt) : null);
 
 function candidateAt(row: Row, line: TextLine, from: number, level: Level): Candidate | undefined {
   const { tokens } = line;
@@ -88,7 +89,8 @@ function isNumber(candidate: Candidate, all: readonly Candidate[], rows: readonl
   const neighbours = neighboursOf(candidate, all);
   const [before, after] = [rows[rows.indexOf(row) - 1], rows[rows.indexOf(row) + 1]];
   const isIndented = before !== undefined && wraps(before, row) && row.left > before.left + 0.6 * row.emPx;
-  if (level === 'section' || level === 'subsection') return isFirst && !isIndented && (isSure || neighbours.length > 0);
+  if (level === 'section' || level === 'subsection')
+    return isFirst && !isIndented && (neighbours.length > 0 || (isSure && !(after && isOption(after))));
   if (!isSure) {
     const next = line.tokens[line.tokens.indexOf(spelt.at(-1)!) + 1]!;
     const hangs = after !== undefined && wraps(row, after) && Math.abs(after.left - next.left) < 0.5 * row.emPx;
@@ -120,7 +122,10 @@ function skipped(before: Opening | undefined, next: Opening | undefined, rows: r
   });
   if (!row) return [];
   const line = row.lines[0]!;
-  const spelt = line.tokens.slice(0, (digits.exec(spell(line)) ?? /^[^\p{L}(_]?[.、]/u.exec(spell(line)))?.[0].length ?? 0);
+  const spelt = line.tokens.slice(
+    0,
+    (digits.exec(spell(line)) ?? /^[^\p{L}(_]?[.、]/u.exec(spell(line)))?.[0].length ?? 0,
+  );
   const found = { ...unnumbered(row), value, number: String(value), spelt };
   return [found, ...(before ? skipped(found, next, rows) : [])];
 }

@@ -77,24 +77,32 @@ function under(heading: Block, outer: Pick<Outline, 'number' | 'instruction'>): 
   return [...outlinesOf(lead, own), ...blocks.flatMap((block) => under(block, own))];
 }
 
+const isSum = (row: Row): boolean =>
+  !isOption(row) && row.lines.some((line) => asksSomething(line) && /\d/.test(spell(line)) && !isProse(line));
+
+/** Sums before a section's first number are a question too. What is left of the page before is no one's. */
+function settled(outline: Outline, isTopOfPage: boolean): Outline {
+  const { preamble, questions } = outline;
+  const none = { rows: [], room: [] };
+  if (preamble.rows.some(isSum) && !isPassage(preamble.rows.filter((row) => !isSum(row))))
+    return { ...outline, preamble: none, questions: [preamble, ...questions] };
+  const followsOn = isTopOfPage && (questions[0]?.opening?.value ?? 0) > 1;
+  const isRemnant = followsOn && (preamble.rows.length < 4 || preamble.rows.some(isOption));
+  return isRemnant ? { ...outline, preamble: none } : outline;
+}
+
 /** The sections and questions of a page's print. */
 export function outlineOf(page: Block): Outline[] {
   const { lead, blocks } = divide(page, findOpenings(page.rows, 'section'));
   const top = { number: '', instruction: '' };
   // Before 一 stand the rules of the exam, which may be numbered too.
   const isFrontMatter = blocks[0]?.opening?.value === 1 && !lead.rows.some((row) => /[=?？]|\( \)/.test(spell(row)));
-  const outlines = [...(isFrontMatter ? [] : [lead]), ...blocks].flatMap((block) => under(block, top));
-  const isAlone = blocks.length === 0 && outlines.every(({ questions }) => !questions[0]?.opening?.number);
-  return outlines.flatMap((outline) => {
-    const { preamble, instruction } = outline;
-    // Unnumbered print above everything is the end of the page before, and counts only if it can be answered.
+  const unheaded = (isFrontMatter ? [] : under(lead, top)).map((outline, at) => {
     const questions = outline.questions.filter(
-      ({ opening, rows }) => opening?.number || instruction || isAlone || rows.some(isSum),
+      ({ opening, rows }) => opening?.number || blocks.length === 0 || rows.some(isSum),
     );
-    if (preamble.rows.some(isSum) && !isPassage(preamble.rows))
-      return [{ ...outline, preamble: { rows: [], room: [] }, questions: [preamble, ...questions] }];
-    return questions.length > 0 ? [{ ...outline, questions }] : [];
+    return settled({ ...outline, questions }, at === 0);
   });
+  const headed = blocks.flatMap((block) => under(block, top)).map((outline) => settled(outline, false));
+  return [...unheaded, ...headed].filter(({ questions }) => questions.length > 0);
 }
-
-const isSum = (row: Row): boolean => !isOption(row) && row.lines.some((line) => asksSomething(line) && /\d/.test(spell(line)) && !isProse(line));

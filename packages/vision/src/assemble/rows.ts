@@ -74,8 +74,6 @@ export function wraps(before: Row, row: Row): boolean {
 export function textOfRows(rows: readonly Row[]): string {
   const filled = rows.filter(({ tokens }) => tokens.length > 0);
   return splitWhere(filled, (paragraph, row) => !wraps(paragraph.at(-1)!, row))
-    .map((paragraph) =>
-      textOf(paragraph.flatMap((row, at) => (at > 0 ? [gapBefore(row), ...row.tokens] : row.tokens))),
-    )
+    .map((paragraph) => textOf(paragraph.flatMap((row, at) => (at > 0 ? [gapBefore(row), ...row.tokens] : row.tokens))))
     .join('\n');
 }

@@ -4,7 +4,6 @@ import {
   type Crop,
   clamp,
   cornersOf,
-  toPhoto,
   type Language,
   type MarkedItem,
   type PageJob,
@@ -14,6 +13,7 @@ import {
   type Size,
   scoreOf,
   type TutorJob,
+  toPhoto,
   WHOLE_BOX,
   WHOLE_FRAME,
 } from '@notebook/domain';
@@ -88,7 +88,11 @@ export const MODES: Readonly<Record<'paper' | 'mistake' | 'questions' | 'homewor
     const job = jobOf(photo, context, { corners: (await pageCorners(photo)).corners });
     const { title, place, questions } = await (await context.vision()).readMistakes(job, deadline());
     const onPhoto = (box: Box): Box =>
-      boxAround(cornersOf(box).map(toPhoto(place!)).map(({ x, y }) => ({ x: clamp(x), y: clamp(y) })));
+      boxAround(
+        cornersOf(box)
+          .map(toPhoto(place!))
+          .map(({ x, y }) => ({ x: clamp(x), y: clamp(y) })),
+      );
     const found = questions.map(({ box, content, preselected, correction, pieces }) => ({
       ...content,
       crossed: preselected,

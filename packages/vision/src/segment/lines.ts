@@ -48,7 +48,8 @@ function approachesOf(blob: Blob, { cellAt, owners, distances }: Territories): M
   let last = -1;
   forEachPixel(blob, (x, y) => {
     const at = cellAt(x, y);
-    if (at !== last && distances[at]! < (nearest.get(owners[at]!) ?? Infinity)) nearest.set(owners[at]!, distances[at]!);
+    if (at !== last && distances[at]! < (nearest.get(owners[at]!) ?? Infinity))
+      nearest.set(owners[at]!, distances[at]!);
     last = at;
   });
   return nearest;

@@ -1,15 +1,13 @@
 import type { Size } from '@notebook/domain';
-import { type Blob, blobOf } from '../image/blobs.ts';
+import { blobOf } from '../image/blobs.ts';
 import { forEachBlob } from '../image/plane.ts';
 import type { Rect } from '../image/rects.ts';
 import { cheapest } from '../lists.ts';
 import type { Maps } from './types.ts';
 
 /** A place where the network sees one of some kinds of thing. The rectangle is in the page's pixels. */
-export interface Patch<Kind> extends Rect {
+interface Patch<Kind> extends Rect {
   kind: Kind;
-  /** In the map's own cells. */
-  cells: Blob;
 }
 
 /** The kinds exclude each other, so a patch is found on their sum and takes the kind that most of it shows. */
@@ -26,14 +24,13 @@ export function findPatches<Kind extends keyof Maps>(maps: Maps, kinds: readonly
   const [across, down] = [page.width / grid.width, page.height / grid.height];
   const patches: Patch<Kind>[] = [];
   forEachBlob(mask, grid.width, (pixels) => {
-    const cells = blobOf(pixels.slice(), grid);
+    const cells = blobOf(pixels, grid);
     patches.push({
       left: cells.left * across,
       top: cells.top * down,
       right: cells.right * across,
       bottom: cells.bottom * down,
       kind: cheapest(kinds, (kind) => -pixels.reduce((votes, at) => votes + maps[kind].data[at]!, 0))!,
-      cells,
     });
   });
   return patches;

@@ -1,4 +1,3 @@
-import type { Point } from '@notebook/domain';
 import { type Blob, blobOf, massOf } from '../image/blobs.ts';
 import { forEachBlob } from '../image/plane.ts';
 import type { Raster } from '../image/raster.ts';
@@ -17,19 +16,10 @@ import {
 } from '../image/rects.ts';
 import { cheapest } from '../lists.ts';
 import { gatherLines } from './lines.ts';
-import { findPatches, type Patch } from './patches.ts';
+import { findMarks } from './marks.ts';
+import { findPatches } from './patches.ts';
 import { findBands, spineAt } from './spines.ts';
-import {
-  type Layers,
-  type Line,
-  MARK_KINDS,
-  type Maps,
-  type Mark,
-  type PrintLine,
-  type Regions,
-  SPACE_SHAPES,
-  type Space,
-} from './types.ts';
+import { type Layers, type Line, type Maps, type PrintLine, type Regions, SPACE_SHAPES, type Space } from './types.ts';
 
 /** The grey below which a pixel is ink. Pencil is paler than print. */
 const PRINT_BELOW = 180;
@@ -72,7 +62,8 @@ function fitted(patches: readonly Rect[], drawn: readonly Blob[], textHeightPx: 
   for (const patch of patches) {
     const reach = grow(patch, Math.max(widthOf(patch), heightOf(patch)));
     const ink = drawn.filter(
-      (blob) => distanceBetween(blob, patch) === 0 && widthOf(blob) < widthOf(reach) && heightOf(blob) < heightOf(reach),
+      (blob) =>
+        distanceBetween(blob, patch) === 0 && widthOf(blob) < widthOf(reach) && heightOf(blob) < heightOf(reach),
     );
     if (massOf(ink) < 0.15 * textHeightPx ** 2) continue;
     const rect = unite([patch, ...ink]);
@@ -83,34 +74,25 @@ function fitted(patches: readonly Rect[], drawn: readonly Blob[], textHeightPx: 
   return rects;
 }
 
-function anchorOf(patch: Patch<Mark['kind']>): Point {
-  if (patch.kind !== 'tick') return { x: centreX(patch), y: centreY(patch) };
-  const { cells } = patch;
-  const lowest = cells.pixels.reduce((last, at) => Math.max(last, at));
-  const across = ((lowest % cells.source.width) - cells.left) / widthOf(cells);
-  return { x: patch.left + across * widthOf(patch), y: patch.bottom - heightOf(patch) / 4 };
-}
-
 /** Turns the network's maps into the lines, spaces, figures and marks of a page. */
 export function findRegions(layers: Layers, maps: Maps): Regions {
   const { even: page, textHeightPx } = layers;
   const written = findBands(maps.writtenLine, page, textHeightPx);
   const printed = findBands(maps.printLine, page, textHeightPx);
-  const markerInk = blobsOf(layers.marker, PEN_BELOW, textHeightPx);
-  const print = gatherLines(printed, blobsOf(layers.print, PRINT_BELOW, textHeightPx), page, textHeightPx);
+  const printInk = blobsOf(layers.print, PRINT_BELOW, textHeightPx);
+  const print = gatherLines(printed, printInk, page, textHeightPx);
   const pupil = gatherLines(written, blobsOf(layers.pupil, PEN_BELOW, textHeightPx), page, textHeightPx);
-  const isSizeable = (patch: Rect): boolean => Math.max(widthOf(patch), heightOf(patch)) > 0.6 * textHeightPx;
+  const marker = findMarks(blobsOf(layers.marker, PEN_BELOW, textHeightPx), maps, textHeightPx);
   const spaces = findPatches(maps, SPACE_SHAPES, page)
-    .filter(isSizeable)
-    .map((patch) => ({ ...unite([patch]), shape: patch.kind }));
+    .filter((patch) => widthOf(patch) > 0.6 * textHeightPx)
+    .filter((patch) => printInk.some((blob) => distanceBetween(blob, patch) < textHeightPx / 2))
+    .map(({ kind, ...rect }) => ({ ...rect, shape: kind }));
   return {
     printLines: withSpaces(print.lines, spaces, textHeightPx),
     pupilLines: pupil.lines,
     pupilStrays: pupil.strays,
-    markerLines: gatherLines(written, markerInk, page, textHeightPx).lines,
-    marks: findPatches(maps, MARK_KINDS, page)
-      .filter((patch) => isSizeable(patch) && markerInk.some((blob) => distanceBetween(blob, patch) === 0))
-      .map((patch) => ({ ...unite([patch]), kind: patch.kind, anchor: anchorOf(patch) })),
+    markerLines: gatherLines(written, marker.rest, page, textHeightPx).lines,
+    marks: marker.marks,
     figures: fitted(findPatches(maps, ['figure'], page), print.strays, textHeightPx),
     tables: fitted(findPatches(maps, ['table'], page), print.strays, textHeightPx),
   };

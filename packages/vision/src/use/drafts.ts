@@ -74,9 +74,15 @@ function proposals({ tree, layers }: DraftSource): Excerpt[] {
 }
 
 /** A draft for each box that the user drew or, with none, for each question of the page. */
-export async function draftsOf(source: DraftSource, boxes: readonly QuestionBox[], signal: AbortSignal): Promise<QuestionReading[]> {
+export async function draftsOf(
+  source: DraftSource,
+  boxes: readonly QuestionBox[],
+  signal: AbortSignal,
+): Promise<QuestionReading[]> {
   const { flat, layers, tree } = source;
-  const drawn = boxes.map(({ box }) => boxedExcerpt(tree, snapToPaper(cornersOf(box).map(flat.fromPhoto) as Quad, layers)));
+  const drawn = boxes.map(({ box }) =>
+    boxedExcerpt(tree, snapToPaper(cornersOf(box).map(flat.fromPhoto) as Quad, layers)),
+  );
   const excerpts = drawn.length > 0 ? drawn : proposals(source);
   const withMargin = (rect: Rect): Rect =>
     wholeRect(grow(rect, 0.5 * layers.textHeightPx, 0.2 * layers.textHeightPx), layers.even);
@@ -109,7 +115,8 @@ export async function draftsOf(source: DraftSource, boxes: readonly QuestionBox[
           pictures: await picturesOf(withMargin(piece)),
         })),
       ),
-      numberBox: numberRect && centredIn(rect, [numberRect]).length > 0 ? toBox(within(rect, numberRect), pictures.size) : null,
+      numberBox:
+        numberRect && centredIn(rect, [numberRect]).length > 0 ? toBox(within(rect, numberRect), pictures.size) : null,
       holdsFigure: centredIn(rect, tree.figures).length > 0,
     });
   }

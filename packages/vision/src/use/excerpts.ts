@@ -1,6 +1,6 @@
+import { feedbackOfAll } from '../assemble/feedback.ts';
 import { rowOf, textOfRows } from '../assemble/rows.ts';
 import type { Page, Part, Question, Section } from '../assemble/types.ts';
-import { feedbackOfAll } from '../assemble/feedback.ts';
 import { withTokens } from '../assemble/words.ts';
 import { centredIn, type Rect, unite } from '../image/rects.ts';
 import { cheapest, without } from '../lists.ts';
@@ -13,7 +13,9 @@ export function textIn({ rows }: Page, rect: Rect, leftOut: Rect | null = null):
   return textOfRows(
     rows.flatMap(({ lines, column }) => {
       const within = lines
-        .map((line) => withTokens(line, without(centredIn(rect, line.tokens), leftOut ? centredIn(leftOut, line.tokens) : [])))
+        .map((line) =>
+          withTokens(line, without(centredIn(rect, line.tokens), leftOut ? centredIn(leftOut, line.tokens) : [])),
+        )
         .filter(({ tokens }) => tokens.length > 0);
       return within.length > 0 ? [rowOf(within, column)] : [];
     }),
@@ -52,7 +54,13 @@ export function boxedExcerpt(page: Page, rect: Rect): Excerpt {
   const partsOf = ({ parts }: Question): Part[] => parts.filter((part) => centredIn(rect, [part.rect]).length > 0);
   const boxed = questions.filter((question) => partsOf(question).length > 0);
   const parts = boxed.flatMap(partsOf);
-  const main = cheapest(boxed, (question) => -partsOf(question).map(({ text }) => text).join('').length);
+  const main = cheapest(
+    boxed,
+    (question) =>
+      -partsOf(question)
+        .map(({ text }) => text)
+        .join('').length,
+  );
   const isWhole = boxed.length === 1 && parts.length === main!.parts.length;
   const numberRect = boxed.length === 1 ? main!.numberRect : null;
   const beyond = isWhole ? without(main!.rects.slice(1), centredIn(rect, main!.rects)) : [];

@@ -20,12 +20,22 @@ const NAMES: readonly (readonly [Subject, RegExp])[] = [
 const SCIENCES: readonly Subject[] = ['physics', 'chemistry', 'biology', 'geography'];
 const LAST_PRIMARY_GRADE = 6;
 
+/** Primary papers give three options and statements to tick or cross, where secondary ones give four options. */
+function looksPrimary(head: string, text: string): boolean {
+  if (/[七八九]年级|[初高][一二三中]/.test(head)) return false;
+  if (/小学|[一二三四五六]年级/.test(head)) return true;
+  const easyItems = text.match(/\bC[.、]|[。.]\s?\( \)/g) ?? [];
+  return easyItems.length >= 3 && !/\bD[.、]/.test(text);
+}
+
 /** A page has one subject: the one that its title or running head names, or else the one that its words suggest. */
 export function subjectOf({ heads, rows, sections }: Page, grade: number | null, classifier: Classifier): Subject {
   const head = heads.join('\n').replaceAll(' ', '');
   const copied = sections.flatMap(({ questions }) => questions.flatMap(({ text, isCopied }) => (isCopied ? text : [])));
-  const { value, confidence } = classifier([textOfRows(rows), ...copied].join('\n')).subject;
-  const subject = NAMES.find(([, name]) => name.test(head))?.[0] ?? (confidence >= MIN_CONFIDENCE ? value : UNCLASSIFIED.subject);
-  const isPrimary = /小学|(?<![高初中])[一二三四五六]年级/.test(head) || (grade !== null && grade <= LAST_PRIMARY_GRADE);
+  const text = [textOfRows(rows), ...copied].join('\n');
+  const { value, confidence } = classifier(text).subject;
+  const subject =
+    NAMES.find(([, name]) => name.test(head))?.[0] ?? (confidence >= MIN_CONFIDENCE ? value : UNCLASSIFIED.subject);
+  const isPrimary = grade === null ? looksPrimary(head, text) : grade <= LAST_PRIMARY_GRADE;
   return isPrimary && SCIENCES.includes(subject) ? 'other' : subject;
 }

@@ -1,0 +1,167 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { boxedExcerpt, proposedExcerpts } from '../src/use/excerpts.ts';
+import { at, mark, questionsOf, treeOf, typed, written } from './support/typed-page.ts';
+
+const textsOf = (tree) => questionsOf(tree).map(({ number, text }) => `${number}|${text}`);
+const PROSE = '果园里的苹果树比梨树多一些而桃树比梨树少';
+
+describe('sections and questions', () => {
+  const paper = treeOf(
+    typed([
+      '       四年级数学期末测试卷',
+      '姓名：____\t班级：____',
+      '1.答题前请写好自己的名字。',
+      '一、选择题。(每题2分)',
+      ' 1.一个长方形的长是八厘米，宽是五厘米，它的周长',
+      '  是( )厘米。',
+      '  A.13\tB.26\tC.40',
+      ' 2.最小的质数是( )。',
+      '  A.1\tB.2',
+      '二、解决问题。',
+      ' 1.学校买来一批图书。',
+      '  (1)一共有多少本？',
+      '  (2)还剩多少本？',
+      '',
+      '       第1页 共4页',
+    ]),
+  );
+
+  test('a question keeps its wrapped lines, options and parts, and no heading is a question', () => {
+    expect(textsOf(paper)).toEqual([
+      '1|一个长方形的长是八厘米，宽是五厘米，它的周长是( )厘米。\nA.13 B.26 C.40',
+      '2|最小的质数是( )。\nA.1 B.2',
+      '1|学校买来一批图书。\n(1)一共有多少本？\n(2)还剩多少本？',
+    ]);
+    expect(paper.title).toBe('四年级数学期末测试卷');
+    expect(paper.sections.map(({ number, instruction }) => number + instruction)).toEqual([
+      '一选择题。(每题2分)',
+      '二解决问题。',
+    ]);
+    expect(questionsOf(paper)[2].parts.map(({ number }) => number)).toEqual(['(1)', '(2)']);
+  });
+
+  test('the sequence tells a number from a decimal', () => {
+    const numbered = ['4.直角是( )度。', '5.105°的角是( )角。', '6.平角是( )度。'];
+    expect(textsOf(treeOf(typed(numbered)))[1]).toBe('5|105°的角是( )角。');
+    const drill = treeOf(typed(['一、口算。', '1.5+2=\t4.2×3=', '2.6-1=\t7.5÷5=', '3.14×2=\t0.8+9=']));
+    expect(proposedExcerpts(drill).map(({ text }) => text)).toEqual(
+      '1.5+2= 4.2×3= 2.6-1= 7.5÷5= 3.14×2= 0.8+9='.split(' '),
+    );
+  });
+
+  test('a question whose number is hidden still begins where the sequence skips', () => {
+    const rows = ['1.太阳从东方升起。( )', ' 月亮自己会发光。( )', '3.水会结冰。( )', '4 铁块会浮在水面上。( )'];
+    expect(questionsOf(treeOf(typed(rows))).map(({ number }) => number)).toEqual(['1', '2', '3', '4']);
+  });
+
+  test('a sentence that begins with a list of numerals is no heading', () => {
+    expect(textsOf(treeOf(typed(['一、二年级共有学生240人，一年级有多少人？'])))).toEqual([
+      '|一、二年级共有学生240人，一年级有多少人？',
+    ]);
+  });
+
+  test('questions set side by side share the rows under them', () => {
+    expect(textsOf(treeOf(typed(['1.求周长。\t2.求面积。', ' 边长是4米\t 边长是5米'])))).toEqual([
+      '1|求周长。\n边长是4米',
+      '2|求面积。\n边长是5米',
+    ]);
+  });
+
+  test('a question goes on in the next column', () => {
+    const left = typed([`1.${PROSE}`, ` ${PROSE}？`, `2.${PROSE}`]);
+    const right = typed([` ${PROSE}？`, `3.${PROSE}`, ` ${PROSE}？`], 30);
+    const [, second, third] = questionsOf(treeOf([...left, ...right]));
+    expect(second).toMatchObject({ text: `${PROSE}${PROSE}？`, rects: [{ role: 'stem' }, { role: 'continuation' }] });
+    expect(third.number).toBe('3');
+  });
+
+  test('what shows of the facing page is left out', () => {
+    const facing = typed(['的意思。', '说一说', '是什么？'], 0);
+    const tree = treeOf([...facing, ...typed([`1.${PROSE}？`, `2.${PROSE}？`, `3.${PROSE}？`], 8)]);
+    expect(textsOf(tree)).toEqual([1, 2, 3].map((number) => `${number}|${PROSE}？`));
+  });
+
+  test('cloze items share their passage, and the next passage opens a new section', () => {
+    const story = [
+      'Last Sunday we went to the park and __1__ a picnic by',
+      'the lake. It was __2__ and everyone had a good time.',
+    ];
+    const next = [
+      'Tom is a student. He gets up at six every morning and',
+      'walks to school with his best friend from next door.',
+    ];
+    const rows = ['一、完形填空。', ...story, '1.A.had\tB.has', '2.A.sun\tB.sunny', ...next, '3.Who is Tom?'];
+    const [cloze, reading] = treeOf(typed(rows)).sections;
+    expect(cloze.passage.text).toBe(story.join(' '));
+    expect(cloze.questions.map(({ text }) => text)).toEqual(['__1__\nA.had B.has', '__2__\nA.sun B.sunny']);
+    expect(reading).toMatchObject({ passage: { text: next.join(' ') }, questions: [{ number: '3' }] });
+  });
+
+  test('no word of a numbered question is lost or given twice, whatever order the lines come in', () => {
+    const words = fc.string({ unit: fc.constantFrom(...PROSE.replace('一', '')), minLength: 6, maxLength: 20 });
+    fc.assert(
+      fc.property(
+        fc.array(fc.array(words, { minLength: 1, maxLength: 3 }), { minLength: 1 }),
+        fc.boolean(),
+        (questions, reversed) => {
+          const lines = typed(
+            questions.flatMap((rows, index) => rows.map((row, down) => (down ? ' ' : `${index + 1}.`) + row)),
+          );
+          const found = questionsOf(treeOf(reversed ? lines.toReversed() : lines));
+          expect(found.map(({ text }) => text.replaceAll('\n', ''))).toEqual(questions.map((rows) => rows.join('')));
+        },
+      ),
+      { seed: 1 },
+    );
+  });
+});
+
+describe('figures', () => {
+  const figuresOf = (tree) =>
+    questionsOf(tree).map(({ rects }) => rects.filter(({ role }) => role === 'figure').length);
+
+  test('a figure beside two questions goes to the one that speaks of it', () => {
+    const lines = typed(['1.如图，∠1是( )度。', '2.直角是( )度。', ' 平角是( )度。']);
+    expect(figuresOf(treeOf(lines, { figures: [at(30, 1, 8, 3)] }))).toEqual([1, 0]);
+  });
+
+  test.each(['第1题图', '图3'])('the caption %s names its question, and is not text', (caption) => {
+    const lines = typed(['1.如图3，∠1是( )度。', '2.如图，∠2是( )度。', '', '', `   ${caption}`]);
+    const tree = treeOf(lines, { figures: [at(4, 3, 8, 2)] });
+    expect(figuresOf(tree)).toEqual([1, 0]);
+    expect(textsOf(tree)[1]).toBe('2|如图，∠2是( )度。');
+  });
+});
+
+describe("the marker's verdict", () => {
+  const lines = typed([1, 2, 3].flatMap((number) => [`${number}.最小的质数是( )。`, '', '']));
+  const pupil = [1, 4, 7].map((row) => written('2', at(11, row)));
+  const feedbackOf = (found) => questionsOf(treeOf(lines, { pupil, ...found })).map(({ feedback }) => feedback);
+
+  test('a cross condemns its own question, and a tick does not', () => {
+    const marks = [mark('tick', at(13, 1)), mark('cross', at(40, 4))];
+    expect(feedbackOf({ marks }).map(({ verdict }) => verdict)).toEqual(['right', 'wrong', null]);
+  });
+
+  test('another answer beside the pupil’s is its correction, and points off are not', () => {
+    const marker = [written('3', at(13, 1)), written('-2', at(13, 4))];
+    expect(feedbackOf({ marker }).slice(0, 2)).toEqual([
+      { verdict: 'wrong', correction: '3' },
+      { verdict: 'wrong', correction: '' },
+    ]);
+  });
+
+  test('notes and ringed key words condemn nothing, but a ringed number does', () => {
+    const found = {
+      marker: [written('2×3=6', at(30, 2, 5))],
+      marks: [mark('loop', at(7, 4, 2)), mark('loop', at(2.5, 7, 2))],
+    };
+    expect(feedbackOf(found).map(({ verdict }) => verdict)).toEqual([null, null, 'wrong']);
+  });
+});
+
+test('a box round one sum keeps the heading that says how to answer it', () => {
+  const tree = treeOf(typed(['一、计算，得数保留一位小数。', '3.14×2=\t1.25×3=']));
+  expect(boxedExcerpt(tree, at(2, 2, 8))).toMatchObject({ text: '3.14×2=', instruction: '计算，得数保留一位小数。' });
+});
