@@ -13,8 +13,8 @@ import numpy as np
 from examples import Example, example, read_page
 from numpy.random import Generator
 
-CROP_PX = 320
-CROPS_PER_PAGE = 4
+CROP_PX = 288
+CROPS_PER_PAGE = 5
 SHUFFLED_EXAMPLES = 24
 WAITING_EXAMPLES = 600
 STALENESS = 0.5
@@ -62,10 +62,12 @@ class Batches:
 
     def take(self, count: int) -> list[Example]:
         fresh = [self._ready.get() for _ in range(min(count, self._ready.qsize()))]
-        fewest = -(-count // 3) if len(self._waiting) >= WAITING_EXAMPLES else count
+        fewest = max(1, count // 3) if len(self._waiting) >= WAITING_EXAMPLES else count
         fresh += [next(self._own) for _ in range(fewest - len(fresh))]
         self._shown = [(made, 0) for made in fresh]
-        self._shown += [self._waiting.pop(self._random.integers(WAITING_EXAMPLES // 2)) for _ in range(count - len(fresh))]
+        self._shown += [
+            self._waiting.pop(self._random.integers(WAITING_EXAMPLES // 2)) for _ in range(count - len(fresh))
+        ]
         return [shown for shown, _ in self._shown]
 
     def repeat_hardest(self, errors: list[float]) -> None:

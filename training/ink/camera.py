@@ -58,13 +58,13 @@ def _whiten(random: Generator, light: Image, em_px: float) -> Image:
     light = light + random.uniform(0, 1.1) ** 2 * (light - blur(light, em_px * random.uniform(0.04, 0.12)))
     black = max(0.0, 1 - max(_ink_level(light), 0.45) * random.uniform(0.65, 1.2))
     light = ramp(light, black, random.uniform(0.82, 0.97))
-    return _saturate(light, 0 if random.random() < 0.08 else random.uniform(0.8, 1.5))
+    return _saturate(light, 0 if random.random() < 0.05 else random.uniform(0.8, 1.5))
 
 
 def photograph(random: Generator, light: Image, em_px: float, side: int) -> Image:
     """Returns the network's input: RGB darkness, `side` pixels square, with its contrast evened out."""
     size = len(light)
-    light = blur(light, em_px * 0.012 * 4.5 ** (random.random() ** 1.5))
+    light = blur(light, em_px * 0.012 * 4.5 ** (random.random() ** 2))
     if em_px > 22 and random.random() < 0.08:
         light = _shake(random, light)
     grain = random.uniform(0, 0.025) * noise(random, size, random.uniform(1, 2.2))
@@ -74,7 +74,7 @@ def photograph(random: Generator, light: Image, em_px: float, side: int) -> Imag
     light[..., 0] = cv2.warpAffine(light[..., 0], fringe, (size, size), borderMode=cv2.BORDER_REPLICATE)
     light = 1 - as_image(cv2.transform(1 - light, np.diag(random.normal(1, 0.035, 3))))
 
-    whitened = random.random() < 0.62
+    whitened = random.random() < 0.7
     if whitened:
         light = _whiten(random, light, em_px)
     else:
@@ -83,7 +83,7 @@ def photograph(random: Generator, light: Image, em_px: float, side: int) -> Imag
     contrast, exposure = 1.0, 1.0
     if not whitened or random.random() < 0.25:
         contrast, exposure = random.uniform(0.45, 1), random.uniform(0.4, 0.9)
-        light = blur(light, em_px * random.uniform(0.01, 0.038))
+        light = blur(light, em_px * random.uniform(0.01, 0.032))
         light = as_image(
             (1 - (1 - light) * contrast) * exposure + to_rgb(random.uniform(0, 0.01) * noise(random, size))
         )

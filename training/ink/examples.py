@@ -40,7 +40,10 @@ def _labels(bits: Bytes, columns: Image, rows: Image, side: int) -> Image:
     """Samples the synthesiser's one bit for each map four times in each of the `side` by `side` cells."""
     sampled = cv2.remap(bits, resize(columns, side * 2), resize(rows, side * 2), cv2.INTER_NEAREST)
     planes = np.unpackbits(np.asarray(sampled, np.uint8).ravel(), bitorder="little").reshape(side, 2, side, 2, -1)
-    return as_image((planes[:, 0, :, 0] + planes[:, 0, :, 1] + planes[:, 1, :, 0] + planes[:, 1, :, 1])[..., : len(MAPS)]) / 4
+    return (
+        as_image((planes[:, 0, :, 0] + planes[:, 0, :, 1] + planes[:, 1, :, 0] + planes[:, 1, :, 1])[..., : len(MAPS)])
+        / 4
+    )
 
 
 def _cut(random: Generator, page: Bytes, side: int, em_px: float, map_side: int) -> tuple[Image, Image, Image]:
@@ -84,19 +87,19 @@ def _glyph_weight(written: Image, printed: Image, em_px: float) -> Image:
     """A minus sign matters as much as a dense character, so sparse ink weighs more, and so does ink near the other kind."""
     side = len(written)
     writing, printing = (blur(resize(each, side // 4, cv2.INTER_AREA), em_px * 0.07) for each in (written, printed))
-    sparse = np.clip(0.36 / (np.maximum(writing, printing) + 0.04), 0.7, 2.6)
+    sparse = np.clip(0.36 / (np.maximum(writing, printing) + 0.04), 0.6 + 0.6 * (writing > printing), 2.6)
     return resize(as_image(sparse * (1 + 0.4 * ramp(np.minimum(writing, printing), 0, 0.05))), side)
 
 
 def example(random: Generator, page: Bytes, side: int) -> Example:
-    working_em_px = WORKING_EM_PX * float(np.exp(np.clip(random.normal(0, 0.16), -0.45, 0.5)))
-    photo_side = int(side * max(random.uniform(0.7, 1.35), 14 / working_em_px))
+    working_em_px = WORKING_EM_PX * float(np.exp(np.clip(random.normal(0, 0.14), -0.4, 0.4)))
+    photo_side = int(side * max(random.uniform(0.8, 1.4), 14 / working_em_px))
     em_px = working_em_px * photo_side / side
     darkness, pens, maps = _cut(random, page, photo_side, em_px, side // MAP_STEP_PX)
     pupil, teacher, highlighted = (as_image(channel) for channel in cv2.split(pens))
 
     strength = random.uniform(0.4, 0.8) if random.random() < 0.2 else random.uniform(0.8, 0.98)
-    if random.random() < 0.15:
+    if random.random() < 0.12:
         # A photocopy gives both inks one texture, so that only shape tells them apart.
         printed = strongest_channel(darkness)
         darkness, both = inks.press(random, np.maximum(darkness, to_rgb(pupil)), em_px)

@@ -2,12 +2,13 @@
 
 import colorsys
 
+import cv2
 import numpy as np
 from imaging import Image, as_image, blur, dye, noise, ramp, strongest_channel, to_rgb
 from numpy.random import Generator
 
 PENS = ("black", "pencil", "blue", "red", "other")
-PUPIL_PEN_SHARES = (0.52, 0.29, 0.17, 0.015, 0.005)
+PUPIL_PEN_SHARES = (0.56, 0.24, 0.18, 0.015, 0.005)
 TEACHER_PEN_SHARES = (0.03, 0.015, 0.035, 0.9, 0.02)
 HIGHLIGHTER_HUES = (0.15, 0.16, 0.27, 0.92, 0.98, 0.09, 0.52, 0.72)
 
@@ -17,7 +18,7 @@ def press(random: Generator, darkness: Image, em_px: float) -> tuple[Image, Imag
     side = len(darkness)
     if random.random() < 0.6:
         # Ink spreads or starves, and copying a copy makes strokes lumpy: such print looks half handwritten.
-        soft = blur(darkness, em_px * random.uniform(0.015, 0.04))
+        soft = blur(darkness, em_px * random.uniform(0.015, 0.048))
         lumps = as_image(1 + random.uniform(0.02, 0.22) * noise(random, side, em_px * random.uniform(0.06, 0.16)))
         low = random.uniform(0.02, 0.2)
         darkness = ramp(soft * to_rgb(lumps), low, low + random.uniform(0.25, 0.7))
@@ -41,10 +42,12 @@ def pen(random: Generator, coverage: Image, shares: tuple[float, ...], print_str
         colour = colorsys.hsv_to_rgb(random.random(), random.uniform(0, 0.06), lightness)
         grain = random.uniform(0.05, 0.35)
     elif kind == "blue":
-        colour = colorsys.hsv_to_rgb(random.uniform(0.56, 0.73), random.uniform(0.35, 0.95), random.uniform(0.2, 0.8))
+        colour = colorsys.hsv_to_rgb(
+            random.uniform(0.56, 0.73), random.uniform(0.35, 0.95), 0.18 + 0.65 * random.random() ** 1.5
+        )
     elif kind == "red":
         hue = random.normal(-0.015, 0.038) % 1
-        colour = colorsys.hsv_to_rgb(hue, random.uniform(0.35, 0.98), random.uniform(0.5, 1))
+        colour = colorsys.hsv_to_rgb(hue, random.uniform(0.35, 0.98), 1 - 0.65 * random.random() ** 1.5)
     else:
         colour = colorsys.hsv_to_rgb(random.random(), random.uniform(0.5, 0.9), random.uniform(0.4, 0.8))
     flow = 1 + random.uniform(0, 0.2) * noise(random, side, random.uniform(5, 40))
@@ -66,8 +69,9 @@ def paper(random: Generator, reverse: Image, em_px: float) -> Image:
     """Paper with printed tints, the reverse side showing through, eraser smudges and specks."""
     side = len(reverse)
     light = np.ones_like(reverse)
-    if random.random() < 0.35:
-        light -= random.uniform(0.03, 0.2) * blur(reverse, em_px * random.uniform(0.03, 0.09))
+    if random.random() < 0.45:
+        cast = np.diag(random.uniform(0.03, 0.25) * random.uniform(0.7, 1.2, 3))
+        light -= as_image(cv2.transform(blur(reverse, em_px * random.uniform(0.02, 0.08)), cast))
     if random.random() < 0.12:
         tint = np.zeros((side, side), np.float32)
         top, left = np.maximum(0, random.integers(-side // 2, side - 8, 2))
@@ -77,8 +81,8 @@ def paper(random: Generator, reverse: Image, em_px: float) -> Image:
         light *= dye(
             tint, colorsys.hsv_to_rgb(random.random(), saturation, random.uniform(0.75 + saturation / 2, 0.97))
         )
-    if random.random() < 0.25:
+    if random.random() < 0.18:
         patches = ramp(noise(random, side, em_px * random.uniform(0.7, 3)), 0.3, 2)
         specks = ramp(noise(random, side, random.uniform(1.2, 3)) + patches, random.uniform(2, 2.8), 3.6)
-        light *= to_rgb(1 - random.uniform(0, 0.15) * patches - random.uniform(0, 0.7) * specks)
+        light *= to_rgb(1 - random.uniform(0, 0.12) * patches - random.uniform(0, 0.7) * specks)
     return light

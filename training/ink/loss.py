@@ -7,8 +7,9 @@ from torch import Tensor
 from torch.nn import functional
 
 INK_WEIGHTS = (4.0, 8.0, 2.4, 1.5)
-MAP_WEIGHTS = (1.5, 1.0, 0.25, 0.2, 1.0, 0.8, 0.8, 1.2, 1.0, 1.5, 0.8)
-LOST_PRINT_COST = 1.8
+MAP_WEIGHTS = (1.0, 0.6, 0.15, 0.1, 0.6, 0.5, 0.5, 0.7, 0.8, 1.2, 0.8)
+MISSED_COSTS = (1.2, 1.4, 1.0, 1.0, 1.3, 1.4, 1.3, 1.3, 1.8, 2.5, 2.5)
+LOST_PRINT_COST = 1.5
 """How much worse it is to lose print than to leave ink."""
 OVERLAP_WEIGHT = 0.02
 """Rare kinds cover too few pixels to be learnt from cross entropy alone, so each map's overlap counts too."""
@@ -27,13 +28,14 @@ def losses_of(network: InkNetwork, examples: list[Example]) -> tuple[Tensor, Ten
     seen, inks, weights, maps = _tensors(network, examples)
     ink_logits, map_logits = network(seen)
     weights = weights.square_().mul_(seen.new_tensor(INK_WEIGHTS).view(-1, 1, 1) * HEAVIEST)
-    weights[:, 1] *= 1 + (LOST_PRINT_COST - 1) * inks[:, 1]
+    weights[:, 1] *= 1 + (LOST_PRINT_COST - 1) * (inks[:, 1] - inks[:, 0]).relu_()
     ink_errors = functional.binary_cross_entropy_with_logits(ink_logits, inks, weights, reduction="none")
 
-    map_errors = functional.binary_cross_entropy_with_logits(map_logits, maps, reduction="none").mean((0, 2, 3))
+    missed = seen.new_tensor(MISSED_COSTS).view(-1, 1, 1)
+    map_errors = functional.binary_cross_entropy_with_logits(map_logits, maps, reduction="none", pos_weight=missed)
     found = map_logits.sigmoid()
     overlap = (2 * (found * maps).sum((0, 2, 3)) + 30) / ((found + maps).sum((0, 2, 3)) + 30)
-    map_loss = (map_errors * seen.new_tensor(MAP_WEIGHTS)).sum() + OVERLAP_WEIGHT * (1 - overlap).sum()
+    map_loss = (map_errors.mean((0, 2, 3)) * seen.new_tensor(MAP_WEIGHTS)).sum() + OVERLAP_WEIGHT * (1 - overlap).sum()
     return ink_errors.mean((1, 2, 3)) * len(INK_WEIGHTS), map_loss
 
 

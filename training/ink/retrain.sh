@@ -1,18 +1,24 @@
 #!/bin/sh
-# Makes packages/vision/models/ink.onnx from nothing. docs/ink-model.md lists what it needs.
+# Trains packages/vision/models/ink.onnx further. docs/ink-model.md lists what it needs.
 set -eu
 
-data=${1:?Usage: training/ink/retrain.sh DATA_FOLDER [SEED]}
-seed=${2:-0}
-python=${PYTHON:-python3}
+usage='Usage: training/ink/retrain.sh DATA_FOLDER SEED --minutes MINUTES [OPTIONS OF train.py]'
+data=${1:?$usage}
+seed=${2:?$usage}
+shift 2
 root=$(cd "$(dirname "$0")/../.." && pwd)
 work="$root/.cache/ink-$seed"
+model="$root/packages/vision/models/ink.onnx"
+
+draw() {
+  "$root/node_modules/.bin/tsx" "$root/training/synth/main.ts" --data "$data" --out "$work/$1" --seed "$2" --pages "$3"
+}
 
 if [ ! -e "$work/checkpoint.pt" ]; then
-  "$root/node_modules/.bin/tsx" "$root/training/synth/main.ts" \
-    --data "$data" --out "$work/pages" --seed "$((seed * 100000))" --pages "${PAGES:-4000}"
+  draw validation 0 36
+  draw pages "$((seed * 100000 + 1000))" "${PAGES:-4000}"
 fi
 # Without these, glibc hands every large tensor back to the kernel and has to fault it in again.
-MALLOC_TRIM_THRESHOLD_=2000000000 MALLOC_MMAP_THRESHOLD_=1000000000 "$python" "$root/training/ink/train.py" \
-  --pages "$work/pages" --checkpoint "$work/checkpoint.pt" --seed "$seed" --steps "${STEPS:-30000}"
-"$python" "$root/training/ink/export.py" "$work/checkpoint.pt" "${MODEL:-$root/packages/vision/models/ink.onnx}"
+MALLOC_TRIM_THRESHOLD_=2000000000 MALLOC_MMAP_THRESHOLD_=1000000000 \
+  "${PYTHON:-python3}" "$root/training/ink/train.py" --work "$work" --start "$model" "$@"
+cp "$work/best.onnx" "$model"

@@ -16,7 +16,7 @@ from model_file import read_model, write_model
 from optimiser import Optimiser
 
 WARM_UP_STEPS = 40
-ANNEALED_SHARE = 0.7
+ANNEALED_SHARE = 0.8
 """The rate falls to nothing over this last share of the time."""
 AVERAGED_STEPS = 200
 CHECKPOINT_S = 30
@@ -45,19 +45,20 @@ def train(settings: Settings) -> None:
     average = copy.deepcopy(network)
     optimiser = Optimiser(network)
 
-    step, spent_s, validated_s, least_fault = 0, 0.0, 0.0, float("inf")
-    checkpoint = settings.work / "checkpoint.pt"
+    step, spent_s, validated_s = 0, 0.0, 0.0
+    checkpoint, best = settings.work / "checkpoint.pt", settings.work / "best.onnx"
     if checkpoint.exists():
         saved = torch.load(checkpoint)
         network.load_state_dict(saved["network"])
         average.load_state_dict(saved["average"])
-        step, spent_s, validated_s, least_fault = saved["progress"]
+        step, spent_s, validated_s = saved["progress"][:3]
 
     batches = Batches(settings.work / "pages", np.random.default_rng(step), settings.makers)
     unseen = [
         example(np.random.default_rng(seed), read_page(file), VALIDATION_CROP_PX)
         for seed, file in enumerate(sorted((settings.work / "validation").glob("*.png")))
     ]
+    least_fault = validate(read_model(best), unseen)["fault"] if best.exists() else float("inf")
     first_step, started, saved_s, total_s = step, time.monotonic() - spent_s, spent_s, settings.minutes * 60
     while spent_s < total_s:
         step += 1
@@ -75,11 +76,11 @@ def train(settings: Settings) -> None:
             print(f"{spent_s / 60:.0f} min, step {step}: {report}", flush=True)
             if figures["fault"] < least_fault:
                 least_fault = figures["fault"]
-                write_model(average, settings.work / "best.onnx")
+                write_model(average, best)
         if spent_s >= min(total_s, saved_s + CHECKPOINT_S):
             saved_s, partial = spent_s, checkpoint.with_suffix(".part")
             weights = {"network": network.state_dict(), "average": average.state_dict()}
-            torch.save({**weights, "progress": (step, spent_s, validated_s, least_fault)}, partial)
+            torch.save({**weights, "progress": (step, spent_s, validated_s)}, partial)
             partial.replace(checkpoint)
 
 
@@ -89,8 +90,8 @@ if __name__ == "__main__":
     parser.add_argument("--start", type=Path, required=True, help="the ONNX model to go on from")
     parser.add_argument("--minutes", type=float, required=True)
     parser.add_argument("--validation-minutes", type=float, default=8)
-    parser.add_argument("--rate", type=float, default=3e-3, help="a step's size, as a share of its kernel's")
-    parser.add_argument("--batch", type=int, default=3)
+    parser.add_argument("--rate", type=float, default=2.5e-3, help="a step's size, as a share of its kernel's")
+    parser.add_argument("--batch", type=int, default=4)
     parser.add_argument("--threads", type=int, default=2)
     parser.add_argument("--makers", type=int, default=1, help="processes that make examples on idle cores")
     parser.add_argument("--device", default="cpu")

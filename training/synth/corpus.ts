@@ -36,8 +36,10 @@ export function loadQuestions(dataFolder: string): Questions {
       (JSON.parse(line) as { text: string }).text
         .replaceAll('\\times', '×')
         .replaceAll('\\div', '÷')
+        // Options and empty brackets would be drawn with no label.
+        .replace(/\s\(?A[.．、:)].*|\\(begin|end)\{\w+\}/gs, '')
         .replace(/\\[a-zA-Z]+|[${}\\^_~]/g, '')
-        .replace(/\s+/g, ' '),
+        .replace(/[(（]\s*[)）]|\s+/g, ' '),
     )
     .filter((text) => text.length > 25);
   return {
@@ -163,6 +165,8 @@ export class Corpus {
       [1, () => this.word()],
       [0.6, () => random.pick(this.word())],
       [0.5, () => this.sum()],
+      [1, () => times(random.integer(1, 2), () => random.pick('①②③④⑤')).join('')],
+      [0.5, () => this.pinyin().normalize('NFD').replace(/\W/g, '')],
       [1.5, () => String(random.integer(1, 9999) * 10 ** random.integer(1, 5))],
     ])();
   }

@@ -1,5 +1,5 @@
 import type { Coverage } from './coverage.ts';
-import { type Box, distance, mix, type Point, resample, type Stroke, smooth } from './geometry.ts';
+import { arc, type Box, distance, mix, type Point, resample, type Stroke, smooth } from './geometry.ts';
 import { type Glyph, isHanzi, type Script } from './glyphs.ts';
 import type { Labels, MarkName } from './labels.ts';
 import type { Random } from './random.ts';
@@ -19,6 +19,30 @@ export interface HandStyle {
   gapEms: number;
   /** How much a stroke thins and fades as the pen lifts, from 0 to 1. */
   taper: number;
+}
+
+/** A careful hand no larger than print, such as a teacher's or a good pupil's. */
+export function neatStyle(random: Random, printEmPx: number): HandStyle {
+  return {
+    ...randomStyle(random, printEmPx),
+    sizePx: printEmPx * random.between(0.75, 1.3),
+    penWidthPx: printEmPx * random.between(0.045, 0.1),
+    mess: random.between(0.35, 0.75),
+    stretch: random.between(0.75, 1.05),
+    gapEms: random.between(0, 0.3),
+  };
+}
+
+/** Tall, narrow characters that run into one another, as most children write with a gel pen. */
+export function crampedStyle(random: Random, printEmPx: number): HandStyle {
+  return {
+    ...randomStyle(random, printEmPx),
+    sizePx: printEmPx * random.between(1.1, 1.9),
+    penWidthPx: printEmPx * random.between(0.06, 0.135),
+    stretch: random.between(0.6, 0.95),
+    gapEms: random.between(-0.1, 0.02),
+    taper: random.between(0, 0.4),
+  };
 }
 
 export function randomStyle(random: Random, printEmPx: number): HandStyle {
@@ -100,9 +124,9 @@ export class Hand {
     const zeroSize = 1 - Math.min(0.45, Math.abs(slope) * 9);
     let x = left;
     const ends: number[] = [];
-    for (const character of text.replaceAll('…', '...').normalize('NFKC')) {
+    for (const character of text.replace(/[^①-⑨]/gu, (each) => each.normalize('NFKC'))) {
       if (x > rightPx) break;
-      const glyph = this.script(character);
+      const glyph = this.glyph(character);
       if (!glyph) {
         x += sizePx * 0.3;
         continue;
@@ -122,6 +146,20 @@ export class Hand {
     const onAxis = (at: number): Point => [at, baseline - sizePx * 0.38 + (at - left) * slope];
     if (ends.length) this.labels?.text('writtenLine', onAxis(ends[0]! - sizePx * 0.1), onAxis(ends.at(-1)!), sizePx);
     return { x: left, y: baseline - sizePx * 0.9, width: x - left, height: sizePx * 1.05 };
+  }
+
+  private glyph(character: string): Glyph | undefined {
+    const plain = character.normalize('NFKC');
+    const glyph = this.script(plain);
+    if (!glyph || plain === character) return glyph;
+    const digit = glyph.strokes.map((stroke) =>
+      stroke.map(([x, y]): Point => [0.5 + (x - glyph.width / 2) * 0.75, y * 0.75 - 0.1]),
+    );
+    return {
+      strokes: [...digit, arc([0.5, -0.38], 0.5, 0.46, 0.75, this.random.between(-0.33, -0.2))],
+      width: 1,
+      ordered: false,
+    };
   }
 
   /** Nobody writes a character the same way twice. */

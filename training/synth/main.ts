@@ -2,9 +2,11 @@ import { mkdir, rename } from 'node:fs/promises';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 import sharp from 'sharp';
+import { pupilScript } from '../reader/pupil-script.ts';
+import { loadScannedDigits } from '../reader/scanned-digits.ts';
 import { loadQuestions } from './corpus.ts';
 import { loadScripts } from './glyphs.ts';
-import { PAGE_SIDE_PX, type PageLayers, synthesisePage } from './page.ts';
+import { PAGE_SIDE_PX, type PageLayers, type Sources, synthesisePage } from './page.ts';
 
 const USAGE = 'Usage: tsx training/synth/main.ts --data FOLDER --out FOLDER [--seed FIRST] [--pages COUNT]';
 
@@ -41,7 +43,11 @@ if (!values.data || !values.out || !Number.isInteger(firstSeed) || !Number.isInt
   process.exit(2);
 }
 
-const sources = { questions: loadQuestions(values.data), newScript: loadScripts(values.data) };
+const [recorded, scanned] = [loadScripts(values.data), loadScannedDigits(values.data, 'training')];
+const sources: Sources = {
+  questions: loadQuestions(values.data),
+  newScript: (random) => pupilScript(recorded(random), scanned(random), random),
+};
 await mkdir(values.out, { recursive: true });
 for (let done = 1; done <= pages; done++) {
   const seed = firstSeed + done - 1;

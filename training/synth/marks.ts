@@ -3,7 +3,7 @@ import type { Hand } from './hand.ts';
 import { times } from './random.ts';
 
 function tickShape({ random }: Hand, [x, y]: Point, sizePx: number): Stroke {
-  const [reach, rise] = [random.between(0.6, 1.8), random.between(0.5, 1.4)];
+  const [reach, rise] = [random.between(0.5, 1.8), random.between(0.5, 1.6)];
   const [startX, startY] = [-random.between(0.1, 0.6), -random.between(0.05, random.pick([0.3, 0.8]))];
   const bow = random.jitter(0.07);
   const shape = path(startX, startY, 0, 0, reach / 2 + bow, bow - rise / 2, reach, -rise);
@@ -71,8 +71,9 @@ export function ring(hand: Hand, box: Box): void {
 export function underline(hand: Hand, box: Box): void {
   const { random } = hand;
   const y = box.y + box.height * random.between(0.95, 1.25);
-  if (random.chance(0.65)) {
-    hand.mark('loop', () => hand.sketch(path(box.x, y, box.x + box.width, y + random.jitter(box.height * 0.12))));
+  if (random.chance(0.7)) {
+    const line = path(box.x, y, box.x + box.width, y + random.jitter(box.height * 0.12));
+    hand.mark('loop', () => (random.chance(0.15) ? hand.draw(line) : hand.sketch(line)));
     return;
   }
   const [pace, swing] = [random.between(14, 30) / box.height, random.wave(30)];
@@ -80,6 +81,11 @@ export function underline(hand: Hand, box: Box): void {
     return [box.x + i * 2, y + Math.sin(i * pace + swing(i) * 1.5) * box.height * (0.1 + 0.04 * swing(i + 9))];
   });
   hand.mark('loop', () => hand.sketch(wavy));
+}
+
+export function boxIn(hand: Hand, { x, y, width, height }: Box): void {
+  const corners = outline({ x: x - 4, y: y - 4, width: width + 8, height: height + 8 });
+  hand.mark('loop', () => hand.sketch(corners.map(([u, v]) => [u + hand.random.jitter(3), v + hand.random.jitter(3)])));
 }
 
 export function strike(hand: Hand, box: Box): void {
@@ -107,7 +113,7 @@ export function scribble(hand: Hand, box: Box): void {
 /** A line between two items, ruled or freehand. */
 export function join(hand: Hand, from: Point, to: Point): void {
   const near = ([x, y]: Point): Point => [x + hand.random.jitter(3), y + hand.random.jitter(3)];
-  if (hand.random.chance(0.08)) hand.draw([near(from), near(to)]);
+  if (hand.random.chance(0.25)) hand.draw([near(from), near(to)]);
   else times(hand.random.pick([1, 1, 1, 2, 4]), () => hand.sketch([near(from), near(to)]));
 }
 

@@ -2,20 +2,29 @@ import { freeWriting, workingSpace } from './blocks/answers.ts';
 import { figureRow, largeFigures } from './blocks/figures.ts';
 import { characterSquares, grid, table } from './blocks/grids.ts';
 import { pictureRow } from './blocks/ornaments.ts';
-import { heading, paragraph, passage, ruledLines, wordChoices } from './blocks/prose.ts';
-import { choiceQuestion, illustrated, trueOrFalse, wordProblem } from './blocks/questions.ts';
+import { heading, paragraph, passage, ruledLines, wordChoices, wordDrills } from './blocks/prose.ts';
+import {
+  answerCard,
+  choiceQuestion,
+  copiedText,
+  illustrated,
+  scraps,
+  trueOrFalse,
+  wordProblem,
+} from './blocks/questions.ts';
 import { columnSums, drills, matching, workedSums } from './blocks/sums.ts';
 import { Corpus, type Questions } from './corpus.ts';
 import { Coverage } from './coverage.ts';
-import { arc, type Point, path } from './geometry.ts';
+import { furnish } from './furniture.ts';
+import { type Point, path } from './geometry.ts';
 import type { Script } from './glyphs.ts';
-import { Hand, randomStyle } from './hand.ts';
+import { crampedStyle, Hand, neatStyle, randomStyle } from './hand.ts';
 import { Labels } from './labels.ts';
-import { tick, underline } from './marks.ts';
+import { cross, halfTick, ring, slash, tick, underline } from './marks.ts';
 import { Press } from './press.ts';
 import { Random, times } from './random.ts';
 import type { Block, Column, Sheet } from './sheet.ts';
-import { randomTypeface } from './typefaces.ts';
+import { pageTypeface } from './typefaces.ts';
 
 /** The training loop (training/ink/pages.py) relies on both. */
 export const PAGE_SIDE_PX = 1024;
@@ -50,7 +59,11 @@ const BLOCKS: [number, Block][] = [
   [1.2, ({ random, emPx }) => emPx * random.between(1, 5)],
   [5, choiceQuestion],
   [2, trueOrFalse],
-  [2, wordProblem],
+  [2.5, wordProblem],
+  [3, scraps],
+  [3.5, wordDrills],
+  [1.8, copiedText],
+  [0.2, answerCard],
   [3, illustrated],
   [2.2, heading],
   [2, ruledLines],
@@ -62,35 +75,11 @@ const BLOCKS: [number, Block][] = [
   [0.8, largeDrills],
   [1.8, table],
   [1.6, characterSquares],
-  [3, figureRow],
+  [4, figureRow],
   [1, largeFigures],
   [1.5, pictureRow],
 ];
 const ACCENTS = ['#d6246e', '#e0559a', '#0a8fd0', '#1f4fa8', '#2a9450', '#d8352a', '#e8791c', '#20a5a5'];
-
-/** Binding lines, frames and stamps, which ignore the flow of the text. */
-function furnish({ press, random, corpus, emPx, accent }: Sheet, marginPx: number): void {
-  if (marginPx > emPx * 2) {
-    const dash = random.pick([[], [], [10, 6], [2, 5]]);
-    for (const x of times(random.integer(1, 2), (i) => marginPx - emPx * 0.6 - i * random.between(5, 40))) {
-      press.line(path(x, 0, x, PAGE_SIDE_PX), { dash, widthPx: random.between(1, 4) });
-    }
-    press.context.save();
-    press.context.rotate(-Math.PI / 2);
-    press.text(times(5, () => corpus.hanzi(2)).join('________'), [-PAGE_SIDE_PX, marginPx - emPx * 2]);
-    press.context.restore();
-  }
-  if (random.chance(0.06)) {
-    const at: Point = [random.between(0, PAGE_SIDE_PX), random.between(0, PAGE_SIDE_PX)];
-    const [radiusPx, colour] = [
-      emPx * random.between(2, 5),
-      accent === 'black' ? random.pick(['#777', '#8a7458']) : accent,
-    ];
-    press.context.globalCompositeOperation = 'multiply';
-    press.line(arc(at, radiusPx), { widthPx: radiusPx * 0.1, colour });
-    press.centred(corpus.hanzi(2), at, { hanzi: 'Noto Sans CJK JP', emPx: radiusPx * 0.75, bold: true, colour });
-  }
-}
 
 /** Writing that lands anywhere, print or no print. */
 function scrawl(sheet: Sheet): void {
@@ -100,11 +89,14 @@ function scrawl(sheet: Sheet): void {
     freeWriting(sheet, random.pick([pupil, teacher]), anywhere(), PAGE_SIDE_PX),
   );
   if (!sheet.marked) return;
-  times(random.integer(0, 3), () => tick(teacher, anywhere(), emPx * random.between(2.5, 8)));
+  times(random.integer(0, 3), () => tick(teacher, anywhere(), emPx * random.between(2.5, 9)));
+  times(random.integer(0, 3), () =>
+    random.pick([cross, cross, slash, halfTick])(teacher, anywhere(), emPx * random.between(1, 4)),
+  );
   times(random.integer(0, 2), () => {
     const points = String(random.integer(-6, random.pick([12, 100])));
-    const score = teacher.write(points, anywhere(), emPx * random.between(2, 6));
-    if (random.chance(0.3)) times(2, () => underline(teacher, score));
+    const score = teacher.write(points, anywhere(), emPx * random.between(1.8, 7));
+    if (random.chance(0.3)) random.pick([underline, ring])(teacher, score);
   });
   if (random.chance(0.15)) {
     teacher.style.penWidthPx = emPx * random.between(0.15, 0.33);
@@ -126,7 +118,7 @@ function fillColumn(sheet: Sheet, column: Column, newPupil: () => Hand): void {
   const { press, random } = sheet;
   const body = press.face;
   for (let { y } = column; y < PAGE_SIDE_PX - EM_PX; press.face = body) {
-    if (random.chance(0.2)) press.face = randomTypeface(random, EM_PX * random.between(0.8, 1.1), 'body');
+    if (random.chance(0.2)) press.face = pageTypeface(random, EM_PX * random.between(0.8, 1.1));
     if (random.chance(0.25)) sheet.pupil = newPupil();
     // Pasted-in figures and tables come out paler than the text around them, as pencil does.
     press.context.globalAlpha = random.chance(0.15) ? random.between(0.5, 0.8) : 1;
@@ -139,23 +131,33 @@ export function synthesisePage(seed: number, { questions, newScript }: Sources):
   const layer = (): Coverage => new Coverage(PAGE_SIDE_PX, PAGE_SIDE_PX);
   const [pupil, teacher, highlighter] = [layer(), layer(), layer()];
   const labels = new Labels(PAGE_SIDE_PX);
-  const newHand = (coverage: Coverage): Hand =>
-    new Hand(random, coverage, newScript(random), randomStyle(random, EM_PX), labels, coverage === teacher);
-  const body = randomTypeface(random, EM_PX, 'body');
-  const press = new Press(PAGE_SIDE_PX, PAGE_SIDE_PX, body, random.between(1.1, 2.4), labels);
+  const newPupil = (): Hand =>
+    new Hand(
+      random,
+      pupil,
+      newScript(random),
+      random.pick([randomStyle, crampedStyle, crampedStyle, neatStyle])(random, EM_PX),
+      labels,
+    );
+  const markerStyle = {
+    ...random.pick([randomStyle, crampedStyle])(random, EM_PX),
+    penWidthPx: EM_PX * random.between(0.035, 0.11),
+  };
+  const body = pageTypeface(random, EM_PX);
+  const press = new Press(PAGE_SIDE_PX, PAGE_SIDE_PX, body, random.between(1, 2.4), labels);
   const sheet: Sheet = {
     random,
     corpus: new Corpus(random, questions),
     press,
-    pupil: newHand(pupil),
-    teacher: newHand(teacher),
+    pupil: newPupil(),
+    teacher: new Hand(random, teacher, newScript(random), markerStyle, labels, true),
     highlighter,
     labels,
     emPx: EM_PX,
     linePitchPx: EM_PX * random.between(1.2, 2.2),
     accent: random.chance(0.16) ? random.pick(ACCENTS) : 'black',
     answered: random.chance(0.08) ? 0 : random.between(0.75, 1),
-    marked: random.pick([0, 0.15, 0.35, 0.6]),
+    marked: random.pick([0, 0.2, 0.4, 0.6]),
   };
 
   const layers = (): PageLayers => ({
@@ -172,7 +174,7 @@ export function synthesisePage(seed: number, { questions, newScript }: Sources):
 
   const marginPx = EM_PX * (random.chance(0.2) ? random.between(3, 6) : random.between(0, 1.5));
   const fill = (x: number, width: number): void =>
-    fillColumn(sheet, { x, y: random.between(-EM_PX, EM_PX), width }, () => newHand(pupil));
+    fillColumn(sheet, { x, y: random.between(-EM_PX, EM_PX), width }, newPupil);
   if (marginPx < EM_PX * 2 && random.chance(0.2)) {
     const width = EM_PX * random.between(15, 19);
     fill(marginPx, width);

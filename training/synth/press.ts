@@ -10,6 +10,8 @@ export interface Typeface {
   /** Sets Latin letters in italics, as variables are. */
   italic?: boolean;
   colour?: string;
+  /** Extra room after each Chinese character, and half as much after others. */
+  trackingEms?: number;
 }
 
 export interface Rule {
@@ -136,8 +138,10 @@ export class Press {
 
   /** Selects the font for a run of one script, and returns the run's width. */
   private load(run: string, face: Partial<Typeface>): number {
-    const { hanzi, latin, emPx, bold, italic } = { ...this.face, ...face };
-    const families = /^[ -ɏ−]/.test(run) ? `"${latin}", "${hanzi}"` : `"${hanzi}", "${latin}"`;
+    const { hanzi, latin, emPx, bold, italic, trackingEms = 0 } = { ...this.face, ...face };
+    const isLatin = /^[ -ɏ−]/.test(run);
+    this.context.letterSpacing = `${(trackingEms * emPx * (isLatin ? 0.5 : 1)).toFixed(1)}px`;
+    const families = isLatin ? `"${latin}", "${hanzi}"` : `"${hanzi}", "${latin}"`;
     const slope = italic && /^[a-z]/i.test(run) ? 'italic' : '';
     this.context.font = `${slope} ${bold ? 'bold' : ''} ${Math.round(emPx)}px ${families}, "Noto Serif CJK JP"`.trim();
     return this.context.measureText(run).width;

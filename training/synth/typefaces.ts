@@ -24,6 +24,21 @@ const LATIN: [number, string][] = [
   [0.2, 'Liberation Mono'],
 ];
 
+/** The nearest open faces to the Song, Kai, Fangsong and Hei of mainland printers. */
+const MAINLAND = ['FandolSong', 'FandolSong', 'FandolSong', 'FandolKai', 'FandolKai', 'FandolFang', 'FandolHei'];
+
+/** Print that looks most like handwriting. */
+export function brushFace(random: Random): string {
+  return systemFont(random.pick(['AR PL KaitiM GB', 'FandolKai', 'FandolKai', 'FandolFang']));
+}
+
+/** A body face as a school's printer sets it, often with its characters spaced out. */
+export function pageTypeface(random: Random, emPx: number): Typeface {
+  const face = randomTypeface(random, emPx, 'body');
+  const hanzi = random.chance(0.5) ? systemFont(random.pick(MAINLAND)) : face.hanzi;
+  return { ...face, hanzi, trackingEms: random.pick([0, 0, 0.03, 0.06, 0.1, random.between(0, 0.3)]) };
+}
+
 export function randomTypeface(random: Random, emPx: number, use: 'body' | 'heading'): Typeface {
   const hanzi = systemFont(random.weighted(HANZI));
   const latin = random.chance(0.25) ? hanzi : systemFont(random.weighted(LATIN));

@@ -1,7 +1,7 @@
-import { type Box, centre, outline, type Point, path } from '../geometry.ts';
+import { type Box, centre, type Point, path } from '../geometry.ts';
 import { isHanzi } from '../glyphs.ts';
 import type { Hand } from '../hand.ts';
-import { arrow, cross, doodle, halfTick, ring, scribble, slash, strike, tick, underline } from '../marks.ts';
+import { arrow, boxIn, cross, doodle, halfTick, ring, scribble, slash, strike, tick, underline } from '../marks.ts';
 import { times } from '../random.ts';
 import type { Block, Sheet } from '../sheet.ts';
 
@@ -15,7 +15,7 @@ export function review({ random, pupil, teacher, corpus, emPx, marked }: Sheet, 
   if (random.chance(0.06)) random.pick([strike, scribble])(pupil, { ...box, width: Math.min(box.width, emPx * 3) });
   if (!random.chance(marked)) return;
   const at: Point = [box.x + box.width * random.between(0.3, 1.2), box.y + box.height * random.between(0.6, 1.5)];
-  if (random.chance(0.5)) {
+  if (random.chance(0.42)) {
     tick(teacher, at, emPx * random.pick([0.7, 1, 1.4, 2, 2.6, 4]));
     return;
   }
@@ -40,7 +40,11 @@ export function answerIn(sheet: Sheet, space: Box, text: string): void {
   const fitting = Math.min((space.width / ems) * random.between(0.75, 1.5), space.height * random.between(0.75, 1.5));
   const sizePx = Math.max(emPx * 0.75, Math.min(pupil.style.sizePx * (text.length === 1 ? 1.15 : 1), fitting));
   const [x, y] = centre(space);
-  const left = x - (ems * sizePx * pupil.style.stretch) / 2 + random.jitter(emPx * 0.13);
+  const width = ems * sizePx * pupil.style.stretch;
+  const centred = x - width / 2;
+  const left =
+    random.pick([centred, centred, centred, space.x - emPx * 0.15, space.x + space.width - width * 0.9]) +
+    random.jitter(emPx * 0.13);
   review(sheet, pupil.write(text, [left, y + sizePx * 0.38 + random.jitter(emPx * 0.09)], sizePx));
 }
 
@@ -48,15 +52,24 @@ export function answerIn(sheet: Sheet, space: Box, text: string): void {
 export function annotate(sheet: Sheet, box: Box): void {
   const { random, corpus, emPx } = sheet;
   if (box.width < 1 || !random.chance(sheet.answered)) return;
-  const hand = random.chance(0.7) ? sheet.pupil : sheet.teacher;
+  const hand = random.chance(sheet.marked ? 0.5 : 1) ? sheet.pupil : sheet.teacher;
   const [x, y] = centre(box);
   random.weighted<() => unknown>([
     [4, () => ring(hand, { ...box, width: Math.min(box.width, emPx * 5) })],
+    [0.8, () => boxIn(hand, { ...box, width: Math.min(box.width, emPx * 4) })],
     [box.width > emPx * 2 ? 6 : 1, () => underline(hand, box)],
     [1.5, () => strike(hand, { ...box, width: Math.min(box.width, emPx * 4) })],
     [2, () => tick(hand, [x, y + emPx * 0.5], emPx * random.between(0.7, 1.6))],
     [1, () => cross(hand, [x, y], emPx * random.between(0.7, 1.4))],
     [2, () => hand.write(corpus.shortAnswer(), [box.x, box.y + random.jitter(emPx * 0.2)], hand.style.sizePx * 0.75)],
+    [
+      1.5,
+      () =>
+        hand.write(corpus.shortAnswer(), [
+          box.x + box.width - random.between(0, emPx * 0.4),
+          y + emPx * random.between(0.2, 1.4),
+        ]),
+    ],
     [0.6, () => doodle(hand, [box.x + box.width, y])],
     [0.4, () => arrow(hand, [x, y], [x + random.jitter(emPx * 3), y + random.pick([-2, 2]) * emPx])],
     [box.width > emPx * 2 ? 1.2 : 0, () => highlight(sheet, box)],
@@ -88,12 +101,14 @@ export function columnWork(hand: Hand, [x, top]: Point): Box {
   const { sizePx } = hand.style;
   const rows = random.pick([3, 3, 5]);
   const dividing = random.chance(0.3);
-  const ruled = random.chance(0.4);
+  const [ruled, gap] = [random.chance(0.5), random.pick(['', ' '])];
   for (let row = 0; row < rows; row++) {
     const y = top + (row + 1) * sizePx * 1.05;
-    const digits = String(random.integer(2, random.pick([99, 999, 9999])));
-    hand.write(digits, [x + sizePx * (3 - digits.length * 0.55), y]);
-    if (row === 1) hand.write(dividing ? `${random.integer(2, 40)})` : random.pick('+-×'), [x - sizePx * 0.2, y]);
+    const digits = [...String(random.integer(2, random.pick([99, 999, 9999])))];
+    hand.line(y, () => {
+      hand.write(digits.join(gap), [x + sizePx * (3 - digits.length * (gap ? 0.7 : 0.5)), y]);
+      if (row === 1) hand.write(dividing ? `${random.integer(2, 40)})` : random.pick('+-×'), [x - sizePx * 0.2, y]);
+    });
     if (row % 2 === Number(dividing) || row === rows - 1) continue;
     const level = y + sizePx * 0.17;
     const rule = path(x - sizePx * 0.3, level, x + sizePx * random.between(3, 4.2), level + random.jitter(3));
@@ -117,9 +132,9 @@ export function fractionLine(hand: Hand, [left, baseline]: Point): void {
 export function freeWriting(sheet: Sheet, hand: Hand, [x, y]: Point, rightPx: number): number {
   const { random, corpus } = sheet;
   const { sizePx } = hand.style;
-  const kind = random.chance(0.5)
+  const kind = random.chance(0.55)
     ? 'lines'
-    : random.pick(['column', 'column', 'fractions', 'framed', 'doodle', 'doodle']);
+    : random.pick(['column', 'column', 'fractions', 'fractions', 'framed', 'doodle']);
   if (kind === 'doodle') {
     doodle(hand, [x, y + 8]);
     hand.write(corpus.hanzi(2), [x, y + sizePx * 2.9]);
@@ -130,16 +145,15 @@ export function freeWriting(sheet: Sheet, hand: Hand, [x, y]: Point, rightPx: nu
     review(sheet, box);
     return box.height;
   }
-  const pitchPx = sizePx * (kind === 'fractions' ? 2.1 : random.between(1, 1.5));
-  const lines = random.integer(1, 3);
+  const pitchPx = sizePx * (kind === 'fractions' ? 2.1 : random.between(0.9, 1.5));
+  const lines = random.integer(1, kind === 'lines' ? 4 : 2);
   for (let line = 0; line < lines; line++) {
     const start: Point = [x + random.jitter(sizePx * 0.4), y + (line + 0.8) * pitchPx];
     if (kind === 'fractions') fractionLine(hand, start);
     else if (kind === 'lines') review(sheet, hand.write(corpus.workingLine(), start, sizePx, rightPx));
     else {
       const box = hand.write(corpus.shortAnswer(), start);
-      if (random.chance(0.5)) ring(hand, box);
-      else hand.sketch(outline({ x: box.x - 6, y: box.y - 4, width: box.width + sizePx, height: pitchPx * 1.1 }));
+      random.pick([ring, boxIn])(hand, box);
     }
   }
   return (lines + 0.2) * pitchPx;

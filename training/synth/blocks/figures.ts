@@ -1,20 +1,14 @@
 import { arc, type Box, centre, mix, outline, type Point, path, type Stroke, within } from '../geometry.ts';
 import { join, ring, scribble } from '../marks.ts';
 import { times } from '../random.ts';
-import type { Block, Figure, Sheet } from '../sheet.ts';
+import type { Block, Figure } from '../sheet.ts';
+import { angles, chart, circuit, contours, flowChart, label, printedArrow } from './diagrams.ts';
 import { grid } from './grids.ts';
 import { brackets } from './inlines.ts';
 import { brace, bubble, ornateFrame, scene } from './ornaments.ts';
 import { cartoon, shade } from './pictures.ts';
 
 const DASHED = { dash: [7, 5] };
-
-function axis({ press }: Sheet, from: Point, to: Point): void {
-  const heading = Math.atan2(to[1] - from[1], to[0] - from[0]);
-  const barb = (turn: number): Point => [to[0] - 12 * Math.cos(heading + turn), to[1] - 12 * Math.sin(heading + turn)];
-  press.line([from, to]);
-  press.fill([barb(-0.3), to, barb(0.3)], 'black');
-}
 
 const polygon: Figure = (sheet, box) => {
   const { press, random, corpus, pupil, emPx } = sheet;
@@ -33,7 +27,7 @@ const polygon: Figure = (sheet, box) => {
       ? times(count, (i) => circle[(start + Math.floor((i * 40) / count) + random.integer(0, 4)) % 40]!)
       : within(box, path(0.1, 0.85, 0.9, 0.85, ...upper));
   const onEdge = (): Point => mix(corners[0]!, random.pick([corners[1]!, corners.at(-1)!]), random.between(0.3, 1));
-  const widthPx = press.ruleWidthPx * random.between(1, 1.7);
+  const widthPx = press.ruleWidthPx * random.between(0.6, 1.7);
   if (random.chance(0.2)) for (const corner of corners) press.fill(arc(corner, widthPx + 2), 'black');
   if (random.chance(0.25)) shade(sheet, [corners[1]!, corners[2]!, onEdge()]);
   if (inscribed) press.line(circle, { widthPx });
@@ -44,7 +38,8 @@ const polygon: Figure = (sheet, box) => {
   corners.forEach((corner, i) => {
     press.centred('ABCDE'[i]!, mix(middle, corner, 1 + (emPx * 1.1) / box.height), { italic: true, emPx: emPx * 0.85 });
   });
-  if (!random.chance(sheet.answered * 0.7)) return;
+  if (random.chance(0.4)) label(sheet, mix(middle, onEdge(), random.between(0, 0.8)));
+  if (!random.chance(sheet.answered * 0.5)) return;
   times(random.integer(0, 1), () => join(pupil, random.pick(corners), onEdge()));
   if (random.chance(0.5)) pupil.sketch([corners[2]!, [corners[2]![0] + random.jitter(5), corners[0]![1]]]);
   times(random.integer(1, 3), () => {
@@ -99,8 +94,8 @@ const solid: Figure = ({ press, random, corpus, emPx }, box) => {
 const graph: Figure = (sheet, box) => {
   const { press, random, pupil, emPx } = sheet;
   const [left, right, bottom, top] = within(box, path(0, 0.6, 1, 0.6, 0.4, 1, 0.4, 0));
-  axis(sheet, left!, right!);
-  axis(sheet, bottom!, top!);
+  printedArrow(sheet, left!, right!);
+  printedArrow(sheet, bottom!, top!);
   press.text('y', [top![0] + 8, top![1] + emPx / 2], { italic: true });
   times(6, (i) => {
     const [x, y] = mix(left!, right!, (i + 0.5) / 7);
@@ -147,12 +142,17 @@ const squared: Figure = (sheet, box) => {
     return { x: box.x + random.integer(0, across - 1) * side, y: box.y + down * side - height, width: side, height };
   };
   const first = node();
+  times(random.pick([0, 0, 2, 4]), () => {
+    const [x, y] = node();
+    press.fill(arc([x, y], random.between(3, 6)), 'black');
+    label(sheet, [x, y - emPx * 0.7]);
+  });
   if (random.chance(0.5)) {
     const corners = [first, node(), node()];
     press.line([...corners, first], { widthPx: press.ruleWidthPx * random.between(1.2, 2) });
     for (const [x, y] of corners) press.text(random.pick('ABCDEFGHO①②'), [x + 2, y - 2], { italic: true });
   } else if (random.chance(0.35)) times(3, () => shade(sheet, outline(bar())));
-  if (!random.chance(sheet.answered * 0.8)) return;
+  if (!random.chance(sheet.answered * 0.6)) return;
   const hand = random.chance(0.8) ? sheet.pupil : sheet.teacher;
   times(random.integer(1, 2), () => {
     const [drawn, start, barred] = [bar(), node(), random.chance(0.6)];
@@ -166,7 +166,7 @@ const squared: Figure = (sheet, box) => {
 const scale: Figure = (sheet, box) => {
   const { press, random, emPx } = sheet;
   const [y, stepPx] = [box.y + box.height / 2, random.between(5, 14)];
-  if (random.chance(0.5)) axis(sheet, [box.x, y], [box.x + box.width, y]);
+  if (random.chance(0.5)) printedArrow(sheet, [box.x, y], [box.x + box.width, y]);
   else press.line(outline({ ...box, y: y - 1, height: emPx * 1.6 }));
   times(box.width / stepPx - 2, (i) => {
     const x = box.x + (i + 1) * stepPx;
@@ -196,6 +196,11 @@ function labelled(draw: Figure): Figure {
 /** Each figure with its frequency and its width as a multiple of its height. */
 export const FIGURES: [number, [Figure, number]][] = [
   [7, [labelled(polygon), 1.3]],
+  [2.5, [labelled(chart), 1.5]],
+  [2, [labelled(flowChart), 2]],
+  [3, [labelled(angles), 1.4]],
+  [1, [labelled(circuit), 1.4]],
+  [1.3, [labelled(contours), 1.4]],
   [2, [labelled(cubes), 1.1]],
   [2.5, [labelled(solid), 0.9]],
   [2, [labelled(graph), 1.3]],

@@ -1,23 +1,53 @@
 import { arc, centre, outline, type Point, path, within } from '../geometry.ts';
 import { strike, tick } from '../marks.ts';
+import { AXIS_EMS } from '../press.ts';
 import { times } from '../random.ts';
 import { printLine, type Sheet } from '../sheet.ts';
-import { answerIn, writtenEms } from './answers.ts';
+import { brushFace } from '../typefaces.ts';
+import { annotate, answerIn, writeFraction, writtenEms } from './answers.ts';
 import { cartoon, shade } from './pictures.ts';
 
 /** Prints one piece of a line at a point on its baseline, and returns the width used. */
 export type Inline = (sheet: Sheet, at: Point) => number;
 
+/** Printers' round brackets vary more than our fonts' do, so half are drawn as crescents. */
+function bracketPair({ press, labels, random, emPx }: Sheet): [Inline, Inline] {
+  const pair = random.pick(['()', '()', '（）', '', '', '']);
+  const [height, bow, weight] = [
+    emPx * random.between(0.85, 1.15),
+    emPx * random.between(0.14, 0.28),
+    emPx * random.between(0.04, 0.1),
+  ];
+  const bracket =
+    (side: 0 | 1): Inline =>
+    (_, [x, y]) => {
+      if (pair) return press.text(pair[side]!, [x, y]).width;
+      const [tips, axis] = [x + (side ? 2 : 4 + bow), y - emPx * AXIS_EMS];
+      const edge = (depth: number, offset: number): Point[] =>
+        times(13, (i) => [
+          tips + (side ? 1 : -1) * (offset + depth * (1 - (i / 6 - 1) ** 2)),
+          axis + (i / 12 - 0.5) * height,
+        ]);
+      press.fill([...edge(bow, 0.9), ...edge(bow - weight + 0.9, 0).reverse()], 'black');
+      labels.text('printLine', [x + 2, axis], [x + bow + 4, axis], emPx);
+      return bow + 6;
+    };
+  return [bracket(0), bracket(1)];
+}
+
 export function brackets(sheet: Sheet, [x, y]: Point, answer = sheet.corpus.shortAnswer(), after = ''): number {
   const { press, labels, random, emPx } = sheet;
-  const [open, close] = random.pick(['()', '()', '（）']);
-  const width = emPx * Math.max(1.1, writtenEms(answer) * random.between(0.8, 1.3) + random.between(0, 1.6));
+  const [open, close] = bracketPair(sheet);
+  const width = emPx * Math.max(1.1, writtenEms(answer) * random.between(0.7, 1.25) + random.between(0, 1.6));
   return printLine(sheet, y, () => {
-    const first = press.text(open!, [x, y]).width;
+    const first = open(sheet, [x, y]);
     const space = { x: x + first, y: y - emPx * 1.1, width, height: emPx * 1.5 };
     labels.space('bracket', { ...space, x: space.x - emPx * 0.35, width: width + emPx * 0.7 }, emPx);
-    answerIn(sheet, space, answer);
-    return first + width + press.text(close + after, [x + first + width, y]).width;
+    if (/^\d/.test(answer) && random.chance(sheet.answered * 0.15))
+      writeFraction(sheet.pupil, [space.x + width * random.between(0, 0.4), y]);
+    else answerIn(sheet, space, answer);
+    const whole = first + width + close(sheet, [x + first + width, y]);
+    return whole + press.text(after, [x + whole, y]).width;
   });
 }
 
@@ -96,11 +126,12 @@ export function frame(sheet: Sheet, [x, y]: Point): number {
 }
 
 /** Print that looks like an answer or a mark, and must stay. */
-export const lookalike: Inline = ({ press, random, corpus, emPx }, [x, y]) => {
+export const lookalike: Inline = (sheet, [x, y]) => {
+  const { press, random, corpus, emPx } = sheet;
   const text = random.pick([
     corpus.points(),
     corpus.points(),
-    `(${random.pick([corpus.sum(), corpus.prose(2), corpus.pinyin(), `${corpus.number()},${corpus.number()}`])})`,
+    `(${random.pick([corpus.spell(corpus.sum()), corpus.polynomial(), corpus.prose(random.integer(1, 2)), corpus.pinyin(), `${corpus.number()},${corpus.number()}`])})`,
     `${corpus.number()}${random.pick('人个分元只么儿了小')}`,
     `${random.pick('①②③④⑤⑥')} `,
     `(${random.integer(1, 9)})`,
@@ -111,7 +142,13 @@ export const lookalike: Inline = ({ press, random, corpus, emPx }, [x, y]) => {
     corpus.sum(),
     ` ${corpus.number()} `,
   ]);
-  const { width } = press.text(text, [x, y], random.chance(0.25) ? { bold: true, hanzi: 'Noto Sans CJK JP' } : {});
+  const box = press.text(
+    text,
+    [x, y],
+    random.pick([{}, {}, { hanzi: brushFace(random) }, { bold: true, hanzi: 'Noto Sans CJK JP' }]),
+  );
+  const { width } = box;
+  if (random.chance(0.2)) annotate(sheet, box);
   if (random.chance(0.1)) press.line(path(x, y + emPx * 0.2, x + width, y + emPx * 0.2));
   return width;
 };

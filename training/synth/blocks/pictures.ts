@@ -91,12 +91,19 @@ export function cartoon({ press, random, accent }: Sheet, box: Box, stretch = 1)
 
 /** Fills a shape in one of the ways that figures are shaded. */
 export function shade({ press, random, accent }: Sheet, shape: Stroke): void {
-  const kind = random.pick(['flat', 'flat', 'hatched', 'crossed', 'screened']);
+  const kind = random.pick(['flat', 'flat', 'hatched', 'crossed', 'screened', 'pale', 'pale', 'stippled']);
+  if (kind === 'pale')
+    press.fill(
+      shape,
+      `hsl(${random.pick([55, random.integer(0, 359)])}, ${random.pick([0, 70, 100])}%, ${random.integer(55, 88)}%)`,
+    );
   if (kind === 'flat' || kind === 'screened') {
     const saturation = accent === 'black' ? 0 : 70;
     press.fill(shape, `hsl(${random.integer(0, 359)}, ${saturation}%, ${random.integer(5, 68)}%)`);
   }
   const gapPx = random.between(5, 11);
+  if (kind === 'stippled')
+    press.hatch(shape, gapPx / 2, 0.7, { dash: times(7, (i) => (i % 2 ? random.between(3, 9) : 1.5)).concat(5) });
   if (kind === 'screened') press.hatch(shape, gapPx / 1.6, 1, { dash: [2, 2], widthPx: 2 });
   if (kind === 'hatched' || kind === 'crossed') press.hatch(shape, gapPx, -1);
   if (kind === 'crossed') press.hatch(shape, gapPx, 1);

@@ -2,7 +2,7 @@ import { arc, type Box, centre, type Point, path } from '../geometry.ts';
 import { ring, underline } from '../marks.ts';
 import { times } from '../random.ts';
 import { type Block, type Column, printLine, type Sheet } from '../sheet.ts';
-import { randomTypeface } from '../typefaces.ts';
+import { brushFace, randomTypeface } from '../typefaces.ts';
 import { annotate, highlight, review } from './answers.ts';
 import {
   answerLine,
@@ -144,7 +144,7 @@ export const paragraph: Block = (sheet, column) => {
 export const passage: Block = (sheet, { x, y, width }) => {
   const { press, random, corpus, emPx } = sheet;
   const english = random.chance(0.25);
-  const face = random.chance(0.75) ? { hanzi: 'AR PL KaitiM GB', italic: random.chance(0.15) } : {};
+  const face = random.chance(0.75) ? { hanzi: brushFace(random), italic: random.chance(0.15) } : {};
   const pitchPx = emPx * random.between(1.2, 1.7);
   const [lines, ruled] = [random.integer(2, 4), random.chance(0.2)];
   times(lines, (line) => {
@@ -176,6 +176,39 @@ export const wordChoices: Block = (sheet, { x, y, width }) => {
   return down * pitchPx;
 };
 
+/** Short items set in columns, each a word and a space that is too small for its answer. */
+export const wordDrills: Block = (sheet, { x, y, width }) => {
+  const { press, random, corpus, emPx } = sheet;
+  const word = random.pick([
+    () => corpus.hanzi(1),
+    () => corpus.prose(2),
+    () => `${corpus.hanzi(2)}——`,
+    () => corpus.word(),
+    () => corpus.pinyin(),
+    () => `${corpus.number()}${random.pick('米元时吨')}=`,
+    () => '',
+  ]);
+  const length = random.pick([1, 2, 2, 2, 4, 7]);
+  const answer = random.pick([() => corpus.hanzi(length), () => corpus.prose(length), () => corpus.shortAnswer()]);
+  const space = random.pick([brackets, brackets, brackets, answerLine]);
+  const parts: Inline[] = [(_, at) => press.text(word(), at).width, (_, at) => space(sheet, at, answer())];
+  if (random.chance(0.3)) parts.reverse();
+  const [rows, pitchPx, gapPx] = [
+    random.integer(1, 3),
+    Math.max(sheet.linePitchPx, emPx * 1.4),
+    emPx * random.between(1.5, 3.5),
+  ];
+  times(rows, (row) => {
+    const baseline = y + (row + 0.5) * pitchPx + emPx * 0.35;
+    for (let left = x + emPx; left < x + width - emPx * (length + 3); left += gapPx) {
+      printLine(sheet, baseline, () => {
+        for (const part of parts) left += part(sheet, [left, baseline]);
+      });
+    }
+  });
+  return rows * pitchPx;
+};
+
 export const heading: Block = (sheet, { x, y, width }) => {
   const { press, random, corpus, accent } = sheet;
   const emPx = sheet.emPx * random.pick([1, 1, 1, 1.1, 1.2, 1.5, 1.9, 2.5]);
@@ -190,7 +223,7 @@ export const heading: Block = (sheet, { x, y, width }) => {
     corpus.english(16),
   ]);
   const textWidth = press.measure(text, face);
-  const left = x + random.between(0, Math.max(0, width - textWidth));
+  const left = x + random.pick([0, random.between(0, Math.max(0, width - textWidth))]);
   const banner = { x: left - emPx / 2, y: y + emPx * 0.15, width: textWidth + emPx, height: emPx * 1.5 };
   const style = random.pick(['plain', 'plain', 'plain', 'ruled', 'framed', 'reversed']);
   if (style === 'ruled') {
@@ -203,7 +236,11 @@ export const heading: Block = (sheet, { x, y, width }) => {
     if (style === 'framed') context.stroke();
     else context.fill();
   }
-  press.centred(text, centre(banner), style === 'reversed' ? { ...face, colour: 'white' } : face);
+  printLine({ ...sheet, emPx }, centre(banner)[1] + emPx * 0.36, () => {
+    const box = press.centred(text, centre(banner), style === 'reversed' ? { ...face, colour: 'white' } : face);
+    if (style === 'plain' && random.chance(0.5))
+      press.text(corpus.points(), [box.x + box.width, box.y + emPx * 0.86], { hanzi: brushFace(random) });
+  });
   if (random.chance(0.25)) cartoon(sheet, { x: left - emPx * 2.4, y, width: emPx * 1.7, height: emPx * 1.7 });
   return emPx * 1.85;
 };
@@ -217,7 +254,7 @@ export const ruledLines: Block = (sheet, { x, y, width }) => {
     dash: random.pick([[], [], [], [6, 4], [2, 3]]),
     colour: random.pick([accent, accent, '#666', '#999']),
   };
-  const lines = random.integer(1, 3);
+  const lines = random.integer(1, 4);
   for (let line = 1; line <= lines; line++) {
     const level = y + line * pitchPx - (staves ? emPx * 0.7 : 2);
     for (const step of staves ? [-2, -1, 0, 1] : [0]) {
@@ -230,7 +267,7 @@ export const ruledLines: Block = (sheet, { x, y, width }) => {
     );
     if (!random.chance(sheet.answered)) continue;
     const text = staves || random.chance(0.15) ? corpus.english(50) : corpus.chinese(random.integer(8, 30));
-    const start: Point = [x + random.between(0, emPx * 2), level - emPx * random.between(-0.1, 0.25)];
+    const start: Point = [x + random.between(0, emPx * 2), level - emPx * random.between(-0.25, 0.25)];
     review(sheet, pupil.write(text, start, pupil.style.sizePx, x + width));
   }
   return lines * pitchPx + emPx * 0.2;

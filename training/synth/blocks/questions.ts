@@ -1,10 +1,11 @@
-import type { Point } from '../geometry.ts';
-import { cross, slash, tick } from '../marks.ts';
+import { centre, outline, type Point } from '../geometry.ts';
+import { cross, scribble, slash, tick } from '../marks.ts';
 import { times } from '../random.ts';
 import { type Block, type Column, printLine, type Sheet } from '../sheet.ts';
-import { annotate, review, workingSpace } from './answers.ts';
+import { annotate, freeWriting, review, workingSpace } from './answers.ts';
+import { drawnBars, label } from './diagrams.ts';
 import { FIGURES } from './figures.ts';
-import { brackets, type Inline } from './inlines.ts';
+import { brackets, type Inline, lookalike } from './inlines.ts';
 import { expression } from './maths.ts';
 import { clip, flow, randomTopic, type Topic } from './prose.ts';
 
@@ -12,11 +13,11 @@ import { clip, flow, randomTopic, type Topic } from './prose.ts';
 function option(sheet: Sheet, [x, y]: Point, letter: string, body: Inline): number {
   const { press, random, pupil, emPx } = sheet;
   return printLine(sheet, y, () => {
-    const label = press.text(letter, [x, y]);
-    const width = label.width + body(sheet, [x + label.width, y]);
+    const name = press.text(letter, [x, y]);
+    const width = name.width + body(sheet, [x + name.width, y]);
     const over =
       x + random.pick([emPx * 0.4, emPx * 0.4, width * random.between(0.3, 1.1)]) + random.jitter(emPx * 0.15);
-    if (random.chance(0.1)) annotate(sheet, { ...label, width: random.pick([emPx * 0.8, width]) });
+    if (random.chance(0.1)) annotate(sheet, { ...name, width: random.pick([emPx * 0.8, width]) });
     else if (random.chance(sheet.answered * 0.12))
       tick(pupil, [over, y + random.jitter(emPx * 0.2)], emPx * random.between(0.7, 1.6));
     else if (random.chance(sheet.answered * 0.1))
@@ -112,8 +113,78 @@ export const trueOrFalse: Block = (sheet, column) => {
 };
 
 export const wordProblem: Block = (sheet, column) => {
-  const height = flow(sheet, column, { topic: randomTopic(sheet), lines: sheet.random.integer(1, 4), gaps: 0.05 });
-  return height + workingSpace(sheet, { ...column, y: column.y + height });
+  const { press, random, corpus, emPx } = sheet;
+  const ending: Inline = (_, at) => press.text(random.pick(['？', '。', `？${corpus.points()}`]), at).width;
+  let y =
+    column.y + flow(sheet, column, { topic: randomTopic(sheet), lines: random.integer(1, 3), gaps: 0.05, ending });
+  if (random.chance(sheet.answered * 0.15)) {
+    drawnBars(sheet, { ...column, y, width: column.width / 2, height: emPx * 4 });
+    y += emPx * 4;
+  }
+  return y - column.y + workingSpace(sheet, { ...column, y });
+};
+
+/** Scraps of print that stand alone among the pupil's writing: a part's number, its points, a line's last word. */
+export const scraps: Block = (sheet, { x, y, width }) => {
+  const { press, random, corpus, pupil, emPx } = sheet;
+  const baseline = y + emPx * 1.3;
+  let height = emPx * 2;
+  for (let left = x + random.between(0, emPx * 2); left < x + width - emPx * 6; left += emPx * random.between(10, 14)) {
+    const right =
+      left +
+      printLine(sheet, baseline, () =>
+        random.pick<Inline>([
+          lookalike,
+          (_, at) =>
+            press.text(
+              random.pick([corpus.points(), `(${random.integer(1, 4)})`, '答：', '解：', `${corpus.prose(2)}？`]),
+              at,
+            ).width,
+          (_, at) => expression(sheet, at, false),
+          () => emPx + label(sheet, [left + emPx, baseline - emPx * 0.35]).width / 2,
+        ])(sheet, [left, baseline]),
+      );
+    if (!random.chance(sheet.answered)) continue;
+    const start = random.pick<Point>([
+      [right + random.jitter(emPx * 0.3), y + random.jitter(emPx * 0.3)],
+      [left - random.between(0, emPx), baseline],
+    ]);
+    height = Math.max(height, start[1] - y + freeWriting(sheet, pupil, start, left + emPx * 8));
+  }
+  return height * 0.9;
+};
+
+/** A question or a composition written out by hand, line after line. */
+export const copiedText: Block = (sheet, { x, y, width }) => {
+  const { random, corpus, pupil } = sheet;
+  if (!sheet.answered) return 0;
+  const { sizePx } = pupil.style;
+  const [lines, pitchPx, english] = [random.integer(2, 4), sizePx * random.between(1.05, 1.9), random.chance(0.2)];
+  times(lines, (line) => {
+    const text = english ? corpus.english(70) : random.pick([corpus.chinese(30), corpus.prose(30)]);
+    review(sheet, pupil.write(text, [x, y + (line + 0.85) * pitchPx], sizePx, x + width - sizePx));
+  });
+  return (lines + 0.1) * pitchPx;
+};
+
+/** The lettered boxes of an answer card. */
+export const answerCard: Block = (sheet, { x, y, width }) => {
+  const { press, random, pupil, emPx, accent } = sheet;
+  const [face, boxed] = [{ emPx: emPx * 0.6, colour: accent }, random.chance(0.5)];
+  times(3 * Math.floor(width / emPx / 8.5), (i) => {
+    const [left, axis] = [x + Math.floor(i / 3) * emPx * 8.5, y + ((i % 3) + 0.7) * emPx * 1.1];
+    const chosen = random.chance(sheet.answered) ? random.integer(0, 3) : -1;
+    printLine(sheet, axis + emPx * 0.35, () => {
+      press.centred(String(i + 1), [left + emPx / 2, axis], { emPx: emPx * 0.8 });
+      times(4, (letter) => {
+        const cell = { x: left + (letter + 0.9) * emPx * 1.4, y: axis - emPx * 0.3, width: emPx, height: emPx * 0.6 };
+        press.centred(boxed ? 'ABCD'[letter]! : `[ ${'ABCD'[letter]} ]`, centre(cell), face);
+        if (boxed) press.line(outline(cell), { colour: accent });
+        if (letter === chosen) scribble(pupil, cell);
+      });
+    });
+  });
+  return emPx * 3.8;
 };
 
 /** Questions with a figure beside them. */
