@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
 import { DAY_MS } from '@notebook/domain';
+import { renderPdf } from '@notebook/vision/documents';
 import { decodeJwt } from 'jose';
 import { sql } from 'kysely';
 import { Registry } from 'prom-client';
@@ -30,7 +31,7 @@ const deps = {
   sms: createSmsInbox(core.now),
   appleSignIn: createAppleSignIn(appleId.options, appleId.url),
 };
-await startWorker({ ...deps, vision, registry: new Registry() });
+await startWorker({ ...deps, vision, renderPdf, registry: new Registry() });
 const app = await buildServer(deps);
 const url = await app.listen({ host: '127.0.0.1', port: 0 });
 const nobody = createClient(url, '');
@@ -60,7 +61,7 @@ async function placesAfterLastPass(...texts) {
 
 async function signInByPhone(phone) {
   await nobody.call('sendCode', { body: { phone } });
-  return nobody.call('signInWithCode', { body: { phone, code: deps.sms.messages[0].code, timeZone } });
+  return nobody.call('signInWithCode', { body: { phone, code: deps.sms.messages[0].code, timeZone, consent: 'self' } });
 }
 
 test('nothing of a deleted account is left in any table or file, with a capture in flight too', async () => {
@@ -75,6 +76,7 @@ test('nothing of a deleted account is left in any table or file, with a capture 
   await makePremium(core, userId);
   await user.call('updateProfile', { body: { displayName: words } });
   await user.scan([PHOTO], { mode: 'homework' });
+  await user.call('reportAnswer', { body: { reason: 'wrong', question: words, answer: '', explanation: '' } });
   const question = aQuestion({ note: words, originalImageKey: await user.upload(aKey(), PHOTO) });
   const paper = aPaper({ title: words, pdfKey: await user.upload(aKey('pdf'), PDF) });
   await user.call('pushQuestions', { body: { documents: [question] } });

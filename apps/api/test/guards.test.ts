@@ -38,6 +38,7 @@ const PARAMS: Record<string, unknown> = { id: graded.id, index: 0, userId: owner
 const BODIES: Record<string, object> = {
   'PATCH /v1/account': { displayName: 'someone else' },
   'POST /v1/billing/receipts': { store: 'apple', token: 'not a receipt' },
+  'POST /v1/answer-reports': { reason: 'wrong', question: '', answer: '', explanation: '' },
   'POST /v1/media/upload-urls': { keys: [photoKey] },
   'POST /v1/media/download-urls': { keys: [photoKey] },
   'PUT /v1/captures/{id}': captureRequest([photoKey]),
@@ -45,6 +46,7 @@ const BODIES: Record<string, object> = {
   'PUT /v1/captures/{id}/grade/key': { text: '1. 0' },
   'POST /v1/sync/questions': { documents: [question, { ...question, deleted: true }] },
   'POST /v1/sync/attempts': { documents: [attempt, anAttempt(question.id)] },
+  'POST /v1/sync/captures': { documents: [{ ...graded, mode: 'mistake', grade: null }] },
   'POST /v1/sync/papers': { documents: [paper, { ...paper, deleted: true }] },
 };
 
@@ -91,6 +93,7 @@ test('with no token, a forged one or that of an ended session, only public infor
       else expect(operation.isOpen ? [400, 403, 404] : [401], operation.name).toContain(status);
     }
     expect(answered.sort()).toEqual([
+      'GET /v1/accounts/{id}/fate',
       'GET /v1/auth/methods',
       'GET /v1/billing/stores',
       'GET /v1/notes',

@@ -6,6 +6,8 @@ export const MAX = {
   pages: 100,
   removedPages: 1000,
   boxesPerPhoto: 50,
+  pieces: 8,
+  tags: 10,
   textLength: 10_000,
   answerLength: 2_000,
   titleLength: 100,
@@ -13,7 +15,7 @@ export const MAX = {
   brushStrokes: 500,
   brushStrokePoints: 500,
   batch: 200,
-  pushBytes: 16 * 2 ** 20,
+  pushBytes: 8 * 2 ** 20,
 } as const;
 
 export const PHOTO = { longestSidePx: 2000, jpegQuality: 80, minShortSidePx: 600, thumbnailSidePx: 480 } as const;

@@ -1,6 +1,6 @@
 import type { Language } from '@notebook/domain';
 import { analyse, sayIn } from './kinds/analyse.ts';
-import type { Kind } from './kinds/problem.ts';
+import type { Kind } from './problem.ts';
 import { readQuestion } from './text/read-question.ts';
 
 type Topic = [zh: string, en: string, sign?: RegExp];
@@ -10,7 +10,7 @@ const MOST_TOPICS = 3;
 const CALCULATIONS: Topic[] = [
   ['实数与根式', 'Roots and surds', /[√∛]/],
   ['有理数运算', 'Signed numbers and powers', /(?:^|[(=])-|[|^]/],
-  ['比和比例', 'Ratio and proportion', /:.*=.*[:%]/],
+  ['比和比例', 'Ratio and proportion', /:[^:=]*=[^=]*[:%]/],
   ['百分数', 'Percentages', /%/],
   ['分数运算', 'Calculating with fractions', /\//],
   ['小数运算', 'Calculating with decimals', /\./],
@@ -101,6 +101,9 @@ export function topicsOf(text: string, language: Language): string[] {
   const problem = analyse(question, language);
   const formula = question.parts.join(' ');
   const ofKind = problem && BY_KIND[(problem.stem ?? problem).kind]?.find(([, , sign]) => sign?.test(formula) ?? true);
-  const topics = [...(ofKind ? [ofKind] : []), ...BY_TERM.filter(([, , terms]) => terms.test(question.text))];
+  const topics = [
+    ...(ofKind ? [ofKind] : []),
+    ...BY_TERM.filter(([, , terms]) => terms.test(question.heading + question.text)),
+  ];
   return [...new Set(topics.map(([zh, en]) => sayIn(language)(zh, en)))].slice(0, MOST_TOPICS);
 }

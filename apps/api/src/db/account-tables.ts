@@ -1,4 +1,14 @@
-import type { Entitlement, Instant, Plan, Receipt, SignInMethod, Subject } from '@notebook/domain';
+import type {
+  Consent,
+  Entitlement,
+  Instant,
+  Plan,
+  Receipt,
+  RouteInput,
+  Routes,
+  SignInMethod,
+  Subject,
+} from '@notebook/domain';
 import type { Generated } from 'kysely';
 
 export interface IdentitiesTable {
@@ -40,8 +50,12 @@ export interface NotesTable {
 export interface AccountTables {
   identities: IdentitiesTable;
   sessions: { id: Generated<string>; userId: string; expiresAt: Instant };
+  /** All that stays of a deleted account, by which its other phones learn to clear themselves. */
+  deletedAccounts: { idHash: string };
   signInCodes: { phoneHash: string; codeHash: string; expiresAt: Instant };
   throttles: { key: string; count: number; expiresAt: Instant };
+  consents: { userId: string; givenBy: Consent; privacyUrl: string; termsUrl: string; givenAt: Instant };
+  answerReports: RouteInput<Routes['reportAnswer']>['body'] & { userId: string; reportedAt: Instant };
   subscriptions: SubscriptionsTable;
   notes: NotesTable;
 }

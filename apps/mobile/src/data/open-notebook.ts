@@ -3,8 +3,6 @@ import { exportArchive, exportPath } from './archive/export.ts';
 import { importArchive } from './archive/import.ts';
 import { openCaptures } from './captures/service.ts';
 import type { Context } from './context.ts';
-import { openLocalState } from './local/local-state.ts';
-import { openSheets } from './local/sheets.ts';
 import { Media } from './media/media.ts';
 import { startSweep } from './media/sweep.ts';
 import { createPapers } from './papers/service.ts';
@@ -13,6 +11,7 @@ import type { Live, NotebookServices } from './services/index.ts';
 import { openAccount } from './session/account.ts';
 import { type Credentials, createApi } from './session/api-client.ts';
 import { createKeptQueries } from './session/query-client.ts';
+import { openSheets } from './sheets/service.ts';
 import { openStore } from './store/store.ts';
 import { UndoWindows } from './support/undo-windows.ts';
 import { openSync } from './sync/sync.ts';
@@ -26,6 +25,8 @@ export interface Surroundings extends Pick<Context, 'ports' | 'clock' | 'link'> 
 export interface Notebook {
   context: Context;
   services: NotebookServices;
+  /** Makes all of it unsent, for an account that has none of it. */
+  offerAgain(): Promise<void>;
   close(): Promise<void>;
 }
 
@@ -49,17 +50,14 @@ export async function openNotebook(notebookId: string, surroundings: Surrounding
 
   const media = new Media(context);
   const queries = createKeptQueries(context);
+  const sheets = await openSheets(context, media, (attempt) => questions.recordAttempt(attempt));
+  // It must be watching when the services finish the deletes that the last run left open.
+  startSweep(context, media, sheets);
   const questions = createQuestions(context, media);
   const papers = createPapers(context, media);
-  const [account, localState, sheets] = await Promise.all([
-    openAccount(context, queries),
-    openLocalState(store.entries),
-    openSheets(context, media, questions),
-    ports.files.remove(exportPath(notebookId)),
-  ]);
-  const sync = await openSync(context, reconnected, media, account);
+  const [account] = await Promise.all([openAccount(context, queries), ports.files.remove(exportPath(notebookId))]);
+  const sync = await openSync(context, reconnected, { media, account, queries, questions, sheets });
   const captures = await openCaptures(context, media, sync.queue);
-  startSweep(context, media, sheets);
 
   return {
     context,
@@ -72,13 +70,14 @@ export async function openNotebook(notebookId: string, surroundings: Surrounding
       questions,
       papers,
       media,
-      localState,
+      localState: store.state,
       sheets,
       archive: {
-        export: (onProgress) => exportArchive(context, media, onProgress),
-        import: (uri, onProgress) => importArchive(context, media, uri, onProgress),
+        export: (onProgress) => exportArchive({ context, media, queries, sheets }, onProgress),
+        import: (uri, onProgress) => importArchive({ context, media, queries, sheets }, uri, onProgress),
       },
     },
+    offerAgain: sync.startOver,
     close() {
       lifetime.unsubscribe();
       return store.close();

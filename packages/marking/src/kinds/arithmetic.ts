@@ -5,10 +5,10 @@ import { evaluate } from '../maths/evaluate.ts';
 import { BLANK, type Expression, isBlank, type Relation, unitsOf, unknownsOf } from '../maths/expression.ts';
 import { print, printNumber, printValue, terminates, typeset } from '../maths/print.ts';
 import { equal, rationalOf } from '../maths/value.ts';
+import { onlyStatement, type Problem, type Solver, type Task } from '../problem.ts';
 import { expressionSlip } from '../slips/arithmetic-slips.ts';
 import { workingOut } from '../steps/working-out.ts';
-import { onlyStatement, type Problem, type Solver, type Task } from './problem.ts';
-import { judgeAsRemainder } from './remainder.ts';
+import { isRoundedQuotient, judgeAsRemainder } from './remainder.ts';
 
 /** The expression of a task that is `E` or `E=□`, with no unit or blank of its own. */
 export function askedExpression(task: Task, accepted: readonly Relation[] = ['=']): Expression | null {
@@ -48,9 +48,14 @@ export const arithmetic: Solver = (task) => {
   if (!expression || isLoneNumber(expression)) return null;
   if (TIME_OR_DATE.test(task.parts[0]!)) return null;
   const problem = rewriting(expression, task);
-  // 12:18 may be a ratio to simplify under a heading that was not read.
-  const judge = (given: string): Verdict | null =>
-    /:[^=]*$/.test(given) ? 'unsure' : judgeAsRemainder(task.parts[0]!, given);
+  const goesBelowZero = /^[\d.]+ ?- ?[\d.]+$/.test(print(expression)) && problem.answer.startsWith('-');
+  function judge(given: string): Verdict | null {
+    // 12:18 may be a ratio to simplify under a heading that was not read, and 23-131 may have lost its first digit.
+    const mayBeMisread = goesBelowZero && /^[\d.]+$/.test(given) && `-${given}` !== problem.answer;
+    return mayBeMisread || isRoundedQuotient(task.parts[0]!, evaluate(expression!), given) || /:[^=]*$/.test(given)
+      ? 'unsure'
+      : judgeAsRemainder(task.parts[0]!, given);
+  }
   return problem.answer === print(expression) ? null : { kind: 'arithmetic', ...problem, judge };
 };
 

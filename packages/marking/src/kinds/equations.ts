@@ -18,10 +18,10 @@ import {
   subtract,
   type Value,
 } from '../maths/value.ts';
+import { onlyStatement, type Solver, type Task } from '../problem.ts';
 import { linearSlip } from '../slips/equation-slips.ts';
 import { crossMultiplied, linearSteps } from '../steps/equation-steps.ts';
 import { printFactors } from './algebra.ts';
-import { onlyStatement, type Solver, type Task } from './problem.ts';
 
 export interface Equation {
   statement: Statement;
@@ -59,6 +59,9 @@ export const linear: Solver = (task) => {
   const { statement, cleared, unknown } = equation;
   const root = linearRoot(equation);
   if (statement.sides.every((side) => /^([a-z]|-?[\d./ ]+)$/.test(print(side)))) return null;
+  // 3x+2x=6x is a simplification that went wrong.
+  const hasOnlyLikeTerms = statement.sides.every((side) => evaluate(side).every((term) => unknown in term.powers));
+  if (hasOnlyLikeTerms && !task.demands.solve && task.asked.length === 0) return null;
   const isLongDecimal = !task.parts[0]!.includes('.') && /\.\d{3}/.test(printValue(root, 'decimal'));
   const notation = isLongDecimal ? 'fraction' : task.notation;
   return {

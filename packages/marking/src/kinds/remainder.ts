@@ -1,12 +1,13 @@
 import { entriesOf, remainderIn, valueIn } from '../answers/read-answer.ts';
 import { rightIf, type Verdict } from '../answers/setting.ts';
 import { literal } from '../maths/expression.ts';
-import { terminates } from '../maths/print.ts';
-import { constant, equal } from '../maths/value.ts';
-import { longDivision } from '../steps/written-methods.ts';
-import type { Say, Solver } from './problem.ts';
+import { decimalPlaces, terminates } from '../maths/print.ts';
+import { asRational, constant, equal, roundTo, type Value } from '../maths/value.ts';
+import type { Say, Solver } from '../problem.ts';
+import { longDivision } from '../steps/long-division.ts';
 
 const DIVISION = /^(\d{1,12}|□) ?[÷:] ?(\d{1,12}|□)(?: ?= ?(\d{1,12}|□)(?:…(\d{1,12}|□))?)?$/;
+const PLAIN_DIVISION = /^(\d+) ?[÷:] ?(\d+)(?: ?= ?□)?$/;
 
 /** Dividend, divisor, quotient and remainder. */
 type Division = [bigint, bigint, bigint, bigint];
@@ -34,10 +35,22 @@ function complete([a, b, q, r]: (bigint | undefined)[], say: Say): { division: D
 
 /** The verdict on 7……2 for a plain 23÷3; null when the answer has no remainder or the question is no such division. */
 export function judgeAsRemainder(part: string, given: string): Verdict | null {
-  const [, a, b] = /^(\d+) ?[÷:] ?(\d+)(?: ?= ?□)?$/.exec(part) ?? [];
+  const [, a, b] = PLAIN_DIVISION.exec(part) ?? [];
   const stated = remainderIn(given);
   if (!a || !b || !stated) return null;
   return rightIf(stated.remainder < BigInt(b) && stated.quotient * BigInt(b) + stated.remainder === BigInt(a));
+}
+
+/** A division that does not end, rightly rounded: the heading that asked for that may not have been read. */
+export function isRoundedQuotient(part: string, exact: Value, given: string): boolean {
+  const quotient = /^[^/]*[÷:][^/÷:]*$/.test(part) && /^\d+\.\d{1,8}$/.test(given) && asRational(exact);
+  return !!quotient && !terminates(quotient) && roundTo(exact, decimalPlaces(given)).equals(given);
+}
+
+/** In long division the quotient stands on top and the remainder at the foot of the working. */
+export function withRemainderBelow(parts: readonly string[], answer: string, working: readonly string[]): string {
+  const joined = `${answer.trim()}…${working.at(-1)?.trim()}`;
+  return /^\d+…[1-9]\d*$/.test(joined) && judgeAsRemainder(parts.join(), joined) === 'right' ? joined : answer;
 }
 
 export const remainder: Solver = ({ parts, demands, say }) => {
@@ -71,10 +84,7 @@ export const remainder: Solver = ({ parts, demands, say }) => {
     judge(given) {
       const stated = isPrinted || demands.remainder ? null : valueIn(given);
       if (stated && equal(stated, constant(exact))) return 'right';
-      // The heading that asked for a rounded decimal may not have been read.
-      return stated && /\.\d/.test(given) && exact.round(given.split('.')[1]!.length).valueOf() === Number(given)
-        ? 'unsure'
-        : null;
+      return stated && isRoundedQuotient(parts[0]!, constant(exact), given) ? 'unsure' : null;
     },
     slipIn(given) {
       const stated = remainderIn(given) ?? remainderIn(entriesOf(given, 2)?.join('…') ?? '');

@@ -7,9 +7,9 @@ import { parseStatement } from '../maths/parse.ts';
 import { print, printNumber, printStatement, printValue, typeset } from '../maths/print.ts';
 import { attempt } from '../maths/undecidable.ts';
 import { asRational, constant, divide, roundTo } from '../maths/value.ts';
+import { filled, type Solver, type Task } from '../problem.ts';
 import type { Variation } from '../similar/vary.ts';
 import { ratesBetween, smallestOf } from './conversion.ts';
-import { filled, type Solver, type Task } from './problem.ts';
 
 /** Works out each side in one unit, or over one denominator, so that they can be compared at a glance. */
 function sidesWorkedOut({ sides }: Statement, { notation }: Task): string[] {
@@ -106,8 +106,8 @@ export const operators: Solver = ({ parts: [text = '', ...others], say }) => {
 
 /** A finished sum to be called true or false. A blank that touches a digit may stand for a digit, so it does not count. */
 export const trueOrFalse: Solver = (task) => {
-  const [, claim, blank] = /^([^□;]*[=<>≤≥][^□;]*?)([ ;.]*□)?$/.exec(task.parts.join(';')) ?? [];
-  if (!claim || !(task.demands.trueOrFalse || (blank && blank !== '□'))) return null;
+  const [, claim = '', blank] = /^([^□;]*[^□; .])([ ;.]*□)?$/.exec(task.parts.join(';')) ?? [];
+  if (!/[=<>≤≥]/.test(claim) || !(task.demands.trueOrFalse || (blank && blank !== '□'))) return null;
   const statement = parseStatement(claim);
   // 0.5米=50%米 is false by convention, not by calculation.
   if (statement.sides.length > 2 || unknownsOf(...statement.sides).length > 0 || /%[^-+×÷=<> )]/.test(claim))

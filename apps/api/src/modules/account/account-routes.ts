@@ -2,16 +2,9 @@ import { routes } from '@notebook/domain';
 import type { Core } from '../../core.ts';
 import type { Router } from '../../http/router.ts';
 import { accountOf } from './account.ts';
-import { closeAccount } from './deletion.ts';
+import { closeAccount, fateOf } from './deletion.ts';
 
-export interface AccountDeps extends Pick<Core, 'db' | 'now' | 'jobs'> {
-  privacyUrl?: string;
-  termsUrl?: string;
-}
-
-export function serveAccount({ serve }: Router, deps: AccountDeps): void {
-  serve(routes.policies, async () => ({ privacyUrl: deps.privacyUrl ?? null, termsUrl: deps.termsUrl ?? null }));
-
+export function serveAccount({ serve }: Router, deps: Pick<Core, 'db' | 'now' | 'jobs'>): void {
   serve(routes.account, ({ caller }) => accountOf(deps, caller.userId));
 
   serve(routes.updateProfile, async ({ caller: { userId }, body: { displayName, grade } }) => {
@@ -21,6 +14,8 @@ export function serveAccount({ serve }: Router, deps: AccountDeps): void {
     }
     return accountOf(deps, userId);
   });
+
+  serve(routes.accountFate, async ({ params }) => ({ fate: await fateOf(deps, params.id) }));
 
   serve(routes.deleteAccount, async ({ caller }) => {
     await closeAccount(deps, caller.userId);

@@ -1,4 +1,5 @@
 import { ApiError, type Capture, FREE_LIMITS, type Limit, type MediaKey } from '@notebook/domain';
+import pLimit from 'p-limit';
 import { deepEqual } from 'rxdb';
 import { Subject, Subscription } from 'rxjs';
 import type { Context } from '../context.ts';
@@ -6,10 +7,10 @@ import type { Media } from '../media/media.ts';
 import { offerFile } from '../media/uploads.ts';
 import type { CachedAccount } from '../session/account.ts';
 import { isRefusal } from '../session/api-client.ts';
+import { withSavedWholePages } from '../store/capture-drafts.ts';
+import { type CaptureRow, type CaptureSummary, requestOf, withServerCapture } from '../store/capture-row.ts';
 import { Chore } from '../support/chore.ts';
-import { withSavedWholePages } from './drafts.ts';
-import { type CaptureRow, type CaptureSummary, requestOf, withServerCapture } from './row.ts';
-import { hasUnsentRecords, holdsItsPlace, savedIn } from './settle.ts';
+import { hasUnsentRecords, holdsItsPlace, savedOrJoinedIn } from './settle.ts';
 
 export interface Progress {
   uploaded: Set<MediaKey>;
@@ -24,6 +25,8 @@ export class CaptureQueue {
   private readonly media: Media;
   private readonly account: CachedAccount;
   private readonly sendRecords: () => Promise<void>;
+  /** After a restore, every delete is owed again at once. */
+  private readonly deleteInTurn = pLimit(2);
   private readonly errands = new Map<string, Progress & { chore: Chore }>();
 
   constructor(context: Context, media: Media, account: CachedAccount, sendRecords: () => Promise<void>) {
@@ -88,7 +91,7 @@ export class CaptureQueue {
   }
 
   private async delete(row: CaptureRow): Promise<void> {
-    await this.context.api.deleteCapture({ params: { id: row.id } }).catch((error) => {
+    await this.deleteInTurn(() => this.context.api.deleteCapture({ params: { id: row.id } })).catch((error) => {
       if (!isRefusal(error, 'not-found')) throw error;
     });
     await this.amend(row, { errand: null });
@@ -118,7 +121,7 @@ export class CaptureQueue {
   private call({ id, queued }: CaptureRow): Promise<Capture> {
     const { api, store } = this.context;
     return queued
-      ? api.submitCapture({ params: { id }, body: withSavedWholePages(queued, savedIn(store)) })
+      ? api.submitCapture({ params: { id }, body: withSavedWholePages(queued, savedOrJoinedIn(store)) })
       : api.retryCapture({ params: { id } });
   }
 

@@ -1,9 +1,9 @@
-import { type MediaKey, mediaKeySchema } from '@notebook/domain';
-import { type Observable, timer } from 'rxjs';
+import { type MediaKey, mediaKeySchema, mediaKeysOf } from '@notebook/domain';
+import { map, type Observable, timer } from 'rxjs';
 import type { Context } from '../context.ts';
-import { paperKeys } from '../papers/row.ts';
-import { questionKeys } from '../questions/row.ts';
 import type { SheetService } from '../services/index.ts';
+import { paperKeys } from '../store/paper-row.ts';
+import { questionKeys } from '../store/question-row.ts';
 import type { Change } from '../store/table.ts';
 import { Chore } from '../support/chore.ts';
 import { usedIn } from './keys-in-use.ts';
@@ -20,11 +20,12 @@ export function startSweep({ store, undoWindows, lifetime }: Context, media: Med
   const folders = new Set<string>();
 
   async function removeUnused(keys: readonly MediaKey[]): Promise<boolean> {
+    // Unfinished work lets go of its files before that is on disk.
+    await store.entries.settled();
     if (undoWindows.heldIds().size > 0) return false;
-    const isUsed = usedIn(store);
-    const sheetKeys = new Set(sheets.all.value.map(({ pdfKey }) => pdfKey));
+    const isUsed = usedIn(store, sheets.all.value);
     for (const key of keys) {
-      const used = isUsed(key) || sheetKeys.has(key) || media.lent.has(key);
+      const used = isUsed(key) || media.lent.has(key);
       if (!used && !lifetime.closed && mediaKeySchema.safeParse(key).success) await media.remove(key);
     }
     return true;
@@ -55,6 +56,7 @@ export function startSweep({ store, undoWindows, lifetime }: Context, media: Med
   watch(store.questions.changes, questionKeys);
   watch(store.papers.changes, ({ paper }) => paperKeys(paper));
   watch(store.captures.changes, ({ id, deleted, borrowedKeys }) => (deleted ? [] : [`${id}/`, ...borrowedKeys]));
+  watch(store.state.changes.pipe(map((change) => [change])), (value) => mediaKeysOf([value]));
   undoWindows.closed.subscribe(() => sweep.run());
   lifetime.add(
     timer(FULL_SWEEP_AFTER_MS).subscribe(() => {

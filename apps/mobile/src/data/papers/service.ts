@@ -17,12 +17,12 @@ import type { Context } from '../context.ts';
 import { newId } from '../ids.ts';
 import type { Media } from '../media/media.ts';
 import type { PaperService } from '../services/index.ts';
+import { createDeletion } from '../store/deletion.ts';
 import { listNewestFirst } from '../store/newest-first.ts';
+import type { PaperRow } from '../store/paper-row.ts';
+import { automaticStamp, editStamp, syncedRow, withRecord } from '../store/synced-row.ts';
 import { byId, idsOf } from '../store/table.ts';
 import { cleanEdit } from '../support/clean-edit.ts';
-import { createDeletion } from '../sync/deletion.ts';
-import { automaticStamp, editStamp, syncedRow, withRecord } from '../sync/synced-row.ts';
-import type { PaperRow } from './row.ts';
 
 function without(pages: readonly PaperPage[], others: readonly { id: string }[]): PaperPage[] {
   const unwanted = byId(others);
@@ -60,7 +60,7 @@ function edited(row: PaperRow, edit: Partial<Paper>, nowMs: number): PaperRow {
   });
 }
 
-/** Appends a capture's photos to its paper as pending pages, making the paper if need be. It is safe to repeat. */
+/** Gives each of a capture's photos a page that waits for it, making the paper if need be. It is safe to repeat. */
 export function filePages({ store, clock }: Context, captureId: string, request: CaptureRequest): Promise<void> {
   const { paperId, photos, createdAt } = request;
   const pending = photos.map(
@@ -87,7 +87,9 @@ export function filePages({ store, clock }: Context, captureId: string, request:
         paperSchema.parse({ ...empty, id, pages: [], removedPageIds: [], createdAt, updatedAt: createdAt }),
         true,
       );
-    return edited(row, { pages: [...row.record.pages, ...without(pending, row.record.pages)] }, clock.nowMs());
+    const filed = byId(pending);
+    const held = row.record.pages.map((page) => (filed.has(page.id) ? { ...page, captureId } : page));
+    return edited(row, { pages: [...held, ...without(pending, held)] }, clock.nowMs());
   });
 }
 

@@ -22,6 +22,9 @@ const savedSchema = z.object({
   tokenIssuedMs: z.number(),
   /** Notebooks whose wipe has begun. The next start finishes it. */
   discarded: z.array(idSchema),
+  /** A guest's notebook that did not join the account. Signing out returns to it. */
+  guestNotebookId: idSchema.nullable().default(null),
+  accountDeleted: z.boolean().default(false),
 });
 export type SavedPhoneState = z.infer<typeof savedSchema>;
 
@@ -49,10 +52,7 @@ export class PhoneState {
     const generation = Math.max(0, ...numbers);
     const uri = await files.locate(pathOf(generation));
     if (uri) {
-      let json = '';
-      await files.read(uri, async (chunk) => {
-        json += strFromU8(chunk, true);
-      });
+      const json = strFromU8(await (await files.open(uri)).read(), true);
       return new PhoneState(files, generation, savedSchema.parse(JSON.parse(json)));
     }
     const phone = new PhoneState(files, generation, {
@@ -65,6 +65,8 @@ export class PhoneState {
       owner: null,
       tokenIssuedMs: 0,
       discarded: [],
+      guestNotebookId: null,
+      accountDeleted: false,
     });
     await phone.save({});
     return phone;

@@ -1,13 +1,10 @@
 import type { Day } from '@notebook/domain';
-import { stemOf } from '@notebook/marking';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { QuestionSummary } from '../../data/index.ts';
-import { MathText } from '../../typeset/index.ts';
 import { Column, layout, Row, radius, space, Text, Tick, Touchable, themedStyles } from '../../ui/index.ts';
-import { withBlanksEmptied } from './face.ts';
-import { MasteryMark } from './mastery-mark.tsx';
-import { useStrings } from './strings.ts';
+import { MasteryMark } from '../question/mastery-mark.tsx';
+import { Stem } from '../question/stem.tsx';
 import { Thumbnail } from './thumbnail.tsx';
 import type { RowWords } from './use-row-words.ts';
 
@@ -33,6 +30,7 @@ interface QuestionRowProps {
 export const QuestionRow = memo(function QuestionRow(props: QuestionRowProps): ReactElement {
   const { question, today, words, selected, onOpen, onToggle } = props;
   const styles = useStyles();
+  const labels = [...question.tags, question.source].filter(Boolean).join(' · ');
   const selecting = selected !== undefined;
   return (
     <Touchable
@@ -49,6 +47,11 @@ export const QuestionRow = memo(function QuestionRow(props: QuestionRowProps): R
         <Text variant="caption" tone="muted">
           {words.kindsOf(question)}
         </Text>
+        {labels ? (
+          <Text variant="caption" tone="muted" numberOfLines={1}>
+            {labels}
+          </Text>
+        ) : null}
         <Row wrap style={styles.progress}>
           <MasteryMark mastery={question.mastery} streak={question.streak} />
           {question.nextDue <= today && (
@@ -62,15 +65,6 @@ export const QuestionRow = memo(function QuestionRow(props: QuestionRowProps): R
     </Touchable>
   );
 });
-
-export function Stem({ question: { text, touchedUp } }: { question: QuestionSummary }): ReactElement {
-  const stem = touchedUp ? withBlanksEmptied(stemOf(text)) : stemOf(text);
-  return stem ? <MathText numberOfLines={2}>{stem}</MathText> : <NoText />;
-}
-
-function NoText(): ReactElement {
-  return <Text tone="muted">{useStrings()('photoQuestion')}</Text>;
-}
 
 const useStyles = themedStyles((colors) => ({
   row: {

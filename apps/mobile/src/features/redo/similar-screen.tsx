@@ -6,7 +6,7 @@ import { useData } from '../../data/index.ts';
 import { useCommonStrings, useLanguage } from '../../i18n/index.ts';
 import { type ScreenProps, useNavigator } from '../../navigation/routes.ts';
 import { Button, EmptyState, Screen } from '../../ui/index.ts';
-import { WithQuestion } from '../notebook/with-question.tsx';
+import { WithQuestion } from '../question/with-question.tsx';
 import { QuestionText } from './question-text.tsx';
 import { isJudged, type Turn } from './session.ts';
 import { useRedoStrings } from './strings.ts';
@@ -43,7 +43,7 @@ function Practice({ original }: { original: Question }): ReactElement {
       key={turn.at}
       title={t('similarPlace', { number: turn.at + 1, total: questions.length })}
       progress={{ done: turn.at + Number(isJudged(turn)), total: questions.length }}
-      question={{ text: similar.question, subject: 'math' }}
+      question={{ text: similar.question, subject: 'math', myAnswer: '', answerPictures: [] }}
       answer={{ correctAnswer: similar.answer, explanation: similar.explanation, answerSource: 'calculation' }}
       turn={turn}
       onChange={(change) => setTurn({ ...turn, ...change })}

@@ -1,10 +1,9 @@
 import { MAX, type QuestionEdit } from '@notebook/domain';
 import { sameQuestionAs } from '@notebook/marking';
 import { type ReactElement, useState } from 'react';
-import { derivedId, useData, useSavedIds } from '../../data/index.ts';
+import { carriedOver, derivedId, useData, useSavedIds } from '../../data/index.ts';
 import { useNavigator } from '../../navigation/routes.ts';
 import { useToast } from '../../ui/index.ts';
-import { carriedOver } from './review-state.ts';
 import { useReviewStrings } from './strings.ts';
 import { useReviewState } from './use-review-state.ts';
 import { type Repeat, WrongAgainSheet } from './wrong-again-sheet.tsx';
@@ -56,7 +55,7 @@ export function useAddToNotebook(captureId: string, ids: readonly string[]): Add
       correct: false,
       typedAnswer,
     });
-    await questions.edit(question.id, carriedOver(edit, question.note));
+    await questions.editEach([question.id], (stored) => carriedOver(edit, stored));
     await update((before) => ({ ...before, repeats: { ...before.repeats, [id]: question.id } }));
   }
 

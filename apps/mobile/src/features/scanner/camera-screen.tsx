@@ -18,6 +18,7 @@ import {
   themedStyles,
   useAction,
   useColors,
+  useToast,
 } from '../../ui/index.ts';
 import { useStrings } from './strings.ts';
 import { useCameraAccess } from './use-camera-access.ts';
@@ -32,6 +33,8 @@ interface CameraScreenProps {
   onPhotos(uris: string[], source: PhotoSource): Promise<void>;
   /** In the header, before the torch. */
   badge?: ReactNode;
+  /** Beside the album. */
+  leading?: ReactNode;
   /** Beside the shutter, across from the album. */
   trailing?: ReactNode;
   /** Between the viewfinder and the shutter. */
@@ -39,10 +42,19 @@ interface CameraScreenProps {
 }
 
 /** A viewfinder with its torch, shutter and album. The album works whatever becomes of the camera. */
-export function CameraScreen({ title, room, onPhotos, badge, trailing, children }: CameraScreenProps): ReactElement {
+export function CameraScreen({
+  title,
+  room,
+  onPhotos,
+  badge,
+  leading,
+  trailing,
+  children,
+}: CameraScreenProps): ReactElement {
   const t = useStrings();
   const styles = useStyles();
   const colors = useColors();
+  const toast = useToast();
   const { album } = usePorts();
   const access = useCameraAccess();
   const camera = useRef<CameraHandle>(null);
@@ -50,7 +62,8 @@ export function CameraScreen({ title, room, onPhotos, badge, trailing, children 
   const live = access.state === 'granted';
   const { run: obtain, busy } = useAction(async (source: PhotoSource) => {
     const uris = source === 'album' ? await album.pick(room) : [await camera.current!.takePhoto()];
-    if (uris.length > 0) await onPhotos(uris, source);
+    if (uris.length > room) toast({ message: t('leftOut', { count: uris.length - room }) });
+    if (uris.length > 0) await onPhotos(uris.slice(0, room), source);
   });
   return (
     <Screen
@@ -70,8 +83,9 @@ export function CameraScreen({ title, room, onPhotos, badge, trailing, children 
       <Column style={styles.controls}>
         {children}
         <Row>
-          <Row grow style={layout.centre}>
+          <Row grow gap="xs" style={layout.centre}>
             <Tool icon={Images} label={t('album')} disabled={room <= 0} onPress={() => obtain('album')} />
+            {leading}
           </Row>
           <Touchable
             aria-label={t('shutter')}

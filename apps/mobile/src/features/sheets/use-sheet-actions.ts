@@ -1,9 +1,9 @@
 import { newId, type OnProgress, type Sheet, useData } from '../../data/index.ts';
 import { useCommonStrings, useLanguage } from '../../i18n/index.ts';
 import { usePrinter } from '../../printing/index.ts';
-import { useReviewStrings } from '../review/strings.ts';
+import { useQuestionStrings } from '../question/strings.ts';
 import { composeSheet, type SheetWords } from './compose-sheet.ts';
-import { inSheetOrder, type SheetOptions } from './options.ts';
+import type { SheetOptions } from './options.ts';
 import { useSheetStrings } from './strings.ts';
 
 interface SheetActions {
@@ -14,7 +14,7 @@ interface SheetActions {
 export function useSheetActions(): SheetActions {
   const t = useSheetStrings();
   const common = useCommonStrings();
-  const review = useReviewStrings();
+  const questionText = useQuestionStrings();
   const language = useLanguage();
   const printer = usePrinter();
   const data = useData();
@@ -22,16 +22,19 @@ export function useSheetActions(): SheetActions {
     fields: [t('print.name'), t('print.date'), t('print.score')],
     answers: t('print.answers'),
     noAnswer: t('noAnswer'),
-    fromModel: review('fromModel'),
+    fromModel: questionText('fromModel'),
+    fromMarker: t('print.fromMarker'),
+    shared: (first, last) => (first === last ? t('question', { number: first }) : t('print.shared', { first, last })),
     subject: (subject) => common(`subject.${subject}`),
     page: (page, pages) => t('print.page', { page, pages }),
   };
   return {
-    async make(title, questionIds, options, onProgress) {
-      const questions = inSheetOrder(await data.questions.get(questionIds));
+    async make(title, ids, options, onProgress) {
+      const questions = await data.questions.get(ids);
       const order = { title, questions, options, language, words, seed: data.clock.nowMs() };
-      const pdfUri = await printer.print(await composeSheet(order, data.media), onProgress);
-      return data.sheets.create({ id: newId(), title, questionIds: questions.map(({ id }) => id), options, pdfUri });
+      const { documents, questionIds } = await composeSheet(order, data.media);
+      const pdfUri = await printer.print(documents, onProgress);
+      return data.sheets.create({ id: newId(), title, questionIds, options, pdfUri });
     },
     share: async ({ pdfKey, title }) => printer.share(await data.media.uri(pdfKey), title),
   };
