@@ -89,6 +89,7 @@ export function findRegions(layers: Layers, maps: Maps): Regions {
     .map(({ kind, ...rect }) => ({ ...rect, shape: kind }));
   return {
     printLines: withSpaces(print.lines, spaces, textHeightPx),
+    printStrays: print.strays,
     pupilLines: pupil.lines,
     pupilStrays: pupil.strays,
     markerLines: gatherLines(written, marker.rest, page, textHeightPx).lines,

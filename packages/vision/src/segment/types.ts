@@ -50,6 +50,8 @@ export interface Mark extends Rect {
 
 export interface Regions {
   printLines: PrintLine[];
+  /** Print that is in no line. */
+  printStrays: Blob[];
   pupilLines: Line[];
   /** The pupil's ink that is in no line: rules, drawings, strikes and specks. */
   pupilStrays: Blob[];

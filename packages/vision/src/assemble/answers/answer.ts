@@ -36,3 +36,6 @@ export function joinAnswers(answers: readonly Answer[], separator: string): Answ
     isAccountedFor: answers.every(({ isAccountedFor }) => isAccountedFor),
   };
 }
+
+/** Among sums of whole numbers, what stands over an answer is another answer and no numerator. */
+export const takesFraction = (question: string): boolean => !/^[-+×\d()[\]=□○ ]+$/.test(question);

@@ -1,7 +1,7 @@
 import { centreY, distanceBetween, heightOf, overlapX, unite } from '../../image/rects.ts';
 import { cheapest, sum } from '../../lists.ts';
 import type { Reading } from '../../read/types.ts';
-import { type Form, lettersOf, result, working } from '../../read/writing/forms.ts';
+import { type Form, result, working } from '../../read/writing/forms.ts';
 import type { Writing, WrittenLine } from '../../read/writing/index.ts';
 import { pool } from '../../read/writing/pool.ts';
 import { POWERS } from '../../read/writing/symbol-strip.ts';
@@ -82,7 +82,7 @@ export function copiedParts({ pupil }: Pick<Writing, 'pupil'>): Part[] {
     const cut = equals ? Math.min(entry.right, equals.x + 0.35 * heightOf(entry)) : entry.right;
     const inline =
       /[=≈]./.test(entry.text) && !isEquation
-        ? { ...answerOf(entry, result(lettersOf(question))), rect: { ...unite([entry]), left: cut } }
+        ? { ...answerOf(entry, result(question)), rect: { ...unite([entry]), left: cut } }
         : null;
     const opening = read[at]!.text.slice(0, read[at]!.text.indexOf(question) + question.length + 1);
     const agreeing = pool(entry.looks, entryForm).filter(({ text }) => text.startsWith(opening));

@@ -1,7 +1,6 @@
 import { overlapX, type Rect, unite } from '../../image/rects.ts';
 import { cheapest, splitWhere, without } from '../../lists.ts';
 import { textOf } from '../../read/print/text.ts';
-import type { Token } from '../../read/types.ts';
 import type { WrittenLine } from '../../read/writing/index.ts';
 import { rowOf, textOfRows } from '../rows.ts';
 import type { Prompt } from '../types.ts';

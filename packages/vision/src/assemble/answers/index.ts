@@ -1,5 +1,5 @@
-import { distanceBetween, unite } from '../../image/rects.ts';
-import { number } from '../../read/writing/forms.ts';
+import { unite } from '../../image/rects.ts';
+import { value } from '../../read/writing/forms.ts';
 import type { Writing } from '../../read/writing/index.ts';
 import type { Answer, Part, Prompt } from '../types.ts';
 import { answerOf } from './answer.ts';
@@ -20,21 +20,22 @@ function answerTo(exercise: Exercise, { filled, beside, below }: Share): Answer 
   if (kind === 'sum') return exercise.tokens.some(({ shape }) => shape) ? null : answerToSum(text, beside, chain);
   if (chain.length === 0) return null;
   // Long multiplication has its partial products under the printed rule, and the result under the pupil's own.
-  const answer = answerOf(hasPartialProducts(text) ? chain.at(-1)! : chain[0]!, number);
+  const answer = answerOf(hasPartialProducts(text) ? chain.at(-1)! : chain[0]!, value(text));
   return hasPartialProducts(text) && chain.length < 3 ? { ...answer, isAccountedFor: false } : answer;
 }
 
-function partOf(exercise: Exercise, share: Share, { unread }: Writing): Omit<Part, 'number'> {
-  const { kind, text, instruction, tokens, tail, emPx } = exercise;
+function partOf(exercise: Exercise, share: Share, { bounds }: Writing): Omit<Part, 'number'> {
+  const { kind, text, instruction, tokens, emPx } = exercise;
   const answer = answerTo(exercise, share);
   const decisive = tokens.filter((token) => kind !== 'words' || /[\d×÷+=]/.test(token.text));
-  const isClear = tail.length === 0 && !unread.some((ink) => distanceBetween(ink, exercise) < emPx / 4);
+  const { left, right, bottom } = unite([exercise, answer?.rect ?? exercise]);
+  const isCutOff = Math.min(left - bounds.left, bounds.right - right, bounds.bottom - bottom) < emPx / 4;
   return {
     text,
     probability: Math.min(1, ...decisive.map(({ probability }) => probability)),
     instruction,
     rect: unite([exercise]),
-    answer: answer && { ...answer, isAccountedFor: answer.isAccountedFor && isClear },
+    answer: answer && { ...answer, isAccountedFor: answer.isAccountedFor && !isCutOff },
     feedback: { verdict: null, correction: '' },
   };
 }

@@ -1,4 +1,4 @@
-import { centreX, centreY, contains, grow, heightOf, overlapX, overlapY, unite } from '../../image/rects.ts';
+import { centreX, centreY, contains, grow, heightOf, overlapX, overlapY } from '../../image/rects.ts';
 import { cheapest, without } from '../../lists.ts';
 import type { WrittenLine } from '../../read/writing/index.ts';
 import type { Exercise } from './exercises.ts';

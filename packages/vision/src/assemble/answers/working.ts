@@ -2,7 +2,7 @@ import { heightOf, overlapX, type Rect, unite } from '../../image/rects.ts';
 import * as forms from '../../read/writing/forms.ts';
 import type { WrittenLine } from '../../read/writing/index.ts';
 import type { Answer } from '../types.ts';
-import { answerOf, bestOf, joinAnswers, LEGIBLE } from './answer.ts';
+import { answerOf, bestOf, joinAnswers, LEGIBLE, takesFraction } from './answer.ts';
 
 /** The lines that start under a question and go on downward without a break. */
 export function chainUnder(question: Rect, lines: readonly WrittenLine[], emPx: number): WrittenLine[] {
@@ -20,7 +20,7 @@ export function answerOfSteps(question: string, lines: readonly WrittenLine[]): 
   const letters = forms.lettersOf(question);
   const unknown = /=./.test(question) ? /^[a-z]/.exec(letters)?.[0] : undefined;
   const isOpen = /[<>≤≥]/.test(question) || (unknown && /[²³]|\^|=.*=/s.test(question));
-  const last = answerOf(lines.at(-1)!, isOpen ? forms.working(letters) : forms.result(unknown ? '' : letters));
+  const last = answerOf(lines.at(-1)!, isOpen ? forms.working(letters) : forms.result(unknown ? '' : question));
   const steps = lines.slice(0, -1).map((line) => bestOf(line, forms.working(letters)));
   const named = (text: string): string => (unknown && text && !isOpen ? `${unknown}=${text}` : text);
   return {
@@ -36,7 +36,7 @@ export function answerOfSteps(question: string, lines: readonly WrittenLine[]): 
 
 /** Column work ends on its result. It is known to be this sum's only if it starts from the sum's own numbers. */
 export function answerOfColumns(question: string, lines: readonly WrittenLine[]): Answer {
-  const last = answerOf(lines.at(-1)!, forms.number);
+  const last = answerOf(lines.at(-1)!, forms.value(question));
   const operands = question.split(/[-+×=≈]/);
   const isOwn = operands.includes(bestOf(lines[0]!, forms.number).text) && !operands.includes(last.text);
   const hasOneStep = lines.length === 3 && !hasPartialProducts(question);
@@ -57,50 +57,50 @@ export function answerOfDivision(lines: readonly WrittenLine[]): Answer {
   return { ...answer, rect: unite(lines), isAccountedFor: false };
 }
 
+const hasEquals = ({ symbols }: WrittenLine): boolean => symbols.some(({ text }) => /[=≈]/.test(text));
+
+function answerBeside(question: string, line: WrittenLine): Answer {
+  const [value, result] = [forms.value(question), forms.result(question)];
+  const answer = answerOf(
+    line,
+    /[=≈]$/.test(question) ? value : (transcript) => result(transcript) ?? value(transcript),
+  );
+  // A sum of measures is answered with its unit.
+  if (/\p{Script=Han}/u.test(question) && line.words) return { ...answer, ...line.words, alternatives: [] };
+  // With no equals sign at all it may be a note.
+  return /[=≈]$/.test(question) || hasEquals(line) ? answer : { ...answer, isAccountedFor: false };
+}
+
+/** What is written beside a sum is its answer. The column work can only tell which reading of that is meant. */
+function withColumnWork(written: Answer, worked: Answer): Answer {
+  const twin = [written, ...written.alternatives].find(({ text }) => text === worked.text)?.probability ?? 0;
+  if (worked.probability >= LEGIBLE && twin > (1 - worked.probability) / 10) {
+    const probability = 1 - (1 - twin) * (1 - worked.probability);
+    return { ...written, text: worked.text, probability, alternatives: [], isAccountedFor: true };
+  }
+  if (written.probability < LEGIBLE && worked.probability >= LEGIBLE) return { ...worked, isAccountedFor: false };
+  return {
+    ...written,
+    alternatives: [...written.alternatives, { text: worked.text, probability: worked.probability }],
+  };
+}
+
 /** A sum printed without a place for its answer is answered beside it or worked out under it. */
 export function answerToSum(
   question: string,
   beside: WrittenLine | undefined,
   below: readonly WrittenLine[],
 ): Answer | null {
-  const letters = forms.lettersOf(question);
   const sign = /^[\d.]+([-+×÷])[\d.]+[=≈]?$/.exec(question)?.[1];
-  const hasEquals = (line: WrittenLine): boolean => line.symbols.some(({ text }) => /[=≈]/.test(text));
-  const isInColumns = sign && below.length >= 3 && below.filter(hasEquals).length < below.length / 2;
-  const worked = isInColumns
-    ? sign === '÷'
-      ? answerOfDivision(below)
-      : answerOfColumns(question, below)
-    : below.length > 0
-      ? answerOfSteps(question, below)
-      : null;
-  if (!beside) return worked;
-
-  // A sum of measures is answered with its unit.
-  const written =
-    /\p{Script=Han}/u.test(question) && beside.words
-      ? { ...answerOf(beside, forms.number), ...beside.words, alternatives: [] }
-      : answerOf(beside, forms.value(letters));
-  if (!worked) return written;
-  if (!isInColumns) {
-    const isFinal = /[=≈]$/.test(question) || hasEquals(beside);
-    return worked.probability > written.probability && (!isFinal || written.probability < LEGIBLE)
-      ? worked
-      : isFinal
-        ? written
-        : worked;
+  const whole = (line: WrittenLine): WrittenLine => (takesFraction(question) && line.stacked) || line;
+  if (sign && below.length >= 3 && below.filter(hasEquals).length < below.length / 2) {
+    const worked = sign === '÷' ? answerOfDivision(below) : answerOfColumns(question, below);
+    return beside ? withColumnWork(answerBeside(question, beside), worked) : worked;
   }
-  // What is written beside the sum is the answer. The column work can only tell which reading of it is meant.
-  const readings = [written, ...written.alternatives];
-  const twin = readings.find(({ text }) => text === worked.text);
-  if (twin && worked.probability >= LEGIBLE && twin.probability > 1 - worked.probability)
-    return {
-      ...written,
-      text: twin.text,
-      probability: 1 - (1 - twin.probability) * (1 - worked.probability),
-      alternatives: [],
-    };
-  return written.text
-    ? { ...written, alternatives: [...written.alternatives, worked] }
-    : { ...worked, isAccountedFor: false };
+  const steps = [...new Set(below.map(whole))].filter((line) => line !== beside?.stacked);
+  const written = beside && answerBeside(question, whole(beside));
+  const worked = steps.length > 0 ? answerOfSteps(question, steps) : null;
+  if (!written || !worked) return written ?? worked;
+  const isFinal = written.probability >= LEGIBLE && (/[=≈]$/.test(question) || hasEquals(beside));
+  return isFinal || worked.probability < Math.min(LEGIBLE, written.probability) ? written : worked;
 }

@@ -12,6 +12,7 @@ const NUMBER = new RegExp(
   `^-?(?:${PLAIN}%?|(?:[1-9]\\d* )?${PLAIN}/${PLAIN}|${WHOLE}……${WHOLE}|${PLAIN}:(?:${PLAIN}|0\\d))$`,
 );
 const POWER = `(?:⁻?[${POWERS}]+)?`;
+const COMMON_LETTERS = `abcmnxy${POWERS}`;
 const UNIT = new RegExp(`(?<=[\\d}])\\((?:${WORD}+|[cdkm]?m[²³]?|k?g|[ths])\\)?$`);
 
 /** What the reader may call a digit or a sign where no letter or power can stand. */
@@ -87,15 +88,19 @@ export const number: Form = (transcript) => when(NUMBER, afterEquals(plain(trans
 
 export const bracketedNumber: Form = (transcript) => when(NUMBER, unwrapped(plain(transcript)));
 
-/** What follows an equals sign: a number or, where the question has `letters`, any expression. */
-export function value(letters: string): Form {
-  if (!letters) return number;
-  return (transcript) => [afterEquals(algebraic(transcript, letters))].find(isExpression);
+/** What follows the equals sign of a sum: a number or, where the sum has letters, powers or roots, any expression. */
+export function value(sum: string): Form {
+  // Adding, taking away and multiplying whole numbers gives no decimals, so there a dot is a speck.
+  if (/^[-+×\d()[\]=]+$/.test(sum)) return (transcript) => number(transcript.replaceAll('.', ''));
+  const letters = lettersOf(sum);
+  return letters ? (transcript) => [afterEquals(algebraic(transcript, letters))].find(isExpression) : number;
 }
 
-/** The last line of working, with the pupil's own equals sign. */
-export function result(letters: string): Form {
-  return (transcript) => (/[=≈]/.test(transcript) ? value(letters)(transcript) : undefined);
+/** The same after the pupil's own equals sign, one stroke of which may be lost. */
+export function result(sum: string): Form {
+  const form = value(sum);
+  return (transcript) =>
+    /[=≈]|^[a-z×]?-/.test(transcript) ? form(transcript.replace(/^[a-z×]?-(?!.*=)/, '=')) : undefined;
 }
 
 export function working(letters: string): Form {
@@ -129,4 +134,6 @@ export const short: Form = (transcript) =>
   trueOrFalse(transcript) ||
   when(/^(?:A?B?C?D?E?F?|[<>]|\d+°)$/, unwrapped(tidy(transcript))) ||
   bracketedNumber(transcript.replace(/^=/, '')) ||
-  [unwrapped(algebraic(transcript, `abcmnxy${POWERS}`))].find((text) => /\d/.test(text) && isExpression(text));
+  [unwrapped(algebraic(transcript, COMMON_LETTERS))].find((text) => /\d/.test(text) && isExpression(text));
+
+export const anyMaths: Form = (transcript) => short(transcript) ?? working(COMMON_LETTERS)(transcript);

@@ -1,9 +1,10 @@
-import type { Blob } from '../../image/blobs.ts';
-import type { Raster } from '../../image/raster.ts';
+import { type Blob, darknessOf } from '../../image/blobs.ts';
 import {
   byLeft,
+  centredIn,
   centreX,
   centreY,
+  grow,
   heightOf,
   overlapX,
   overlapY,
@@ -11,9 +12,10 @@ import {
   unite,
   widthOf,
 } from '../../image/rects.ts';
-import { cheapest, splitWhere } from '../../lists.ts';
+import { cheapest, percentile, splitWhere } from '../../lists.ts';
 import type { Line } from '../../segment/types.ts';
 import type { Token } from '../types.ts';
+import type { SiftedPrint } from './leaks.ts';
 
 /** Handwriting that is read in one go: all that is in one answer space, or a line as far as the next print. */
 export interface Phrase extends Rect {
@@ -22,78 +24,88 @@ export interface Phrase extends Rect {
   space: Token | undefined;
 }
 
-/** The grey below which the unsplit page has ink. */
-const INK_BELOW = 170;
+/** Ink with less than this share of the pen's darkness was rubbed out, or shows through from the other side. */
+const FAINT = 0.4;
 
-const isLevel = (a: Rect, b: Rect): boolean => overlapY(a, b) > 0.5 * Math.min(heightOf(a), heightOf(b));
+export const isLevel = (a: Rect, b: Rect): boolean => overlapY(a, b) > 0.5 * Math.min(heightOf(a), heightOf(b));
+
+/** The printed equals sign that some writing follows within `gapPx`. */
+export function equalsBefore(rect: Rect, print: readonly Token[], gapPx: number): Token | undefined {
+  return print.find(
+    (token) =>
+      /^[=≈]$/.test(token.text) &&
+      isLevel(token, rect) &&
+      Math.abs(rect.left - token.right) < gapPx &&
+      centreX(rect) > token.right,
+  );
+}
 
 /** The space that some writing fills, though it may spill over the edges. */
-function spaceOf(rect: Rect, spaces: readonly Token[], emPx: number): Token | undefined {
-  return cheapest(spaces, (space) => {
+function spaceOf(rect: Rect, print: readonly Token[], emPx: number): Token | undefined {
+  return cheapest(print, (space) => {
+    if (!space.shape) return Infinity;
     const paper = { ...space, top: Math.min(space.top, space.bottom - emPx) };
     const fills = overlapX(rect, paper) > 0.4 * Math.min(widthOf(rect), widthOf(paper)) && isLevel(rect, paper);
     return fills ? Math.hypot(centreX(rect) - centreX(paper), 2 * (centreY(rect) - centreY(paper))) : Infinity;
   });
 }
 
-export function phrasesOf(lines: readonly Line[], print: readonly Token[], emPx: number): Phrase[] {
-  const spaces = print.filter(({ shape }) => shape);
-  const phrases: Phrase[] = [];
+/** A line's strokes and the dots among them, in runs between print. Specks and show-through are left out. */
+function runsOf(line: Line, print: readonly Token[], emPx: number): Blob[][] {
+  const darkest = Math.max(...line.blobs.map(darknessOf));
+  const firm = line.blobs.filter((blob) => darknessOf(blob) > FAINT * darkest);
+  const strokes = firm.filter((blob) => Math.max(widthOf(blob), heightOf(blob)) > 0.3 * emPx);
+  const amid = print.filter((token) => !token.shape && overlapX(token, line) > 0 && isLevel(token, line));
+  return splitWhere(centredIn(grow(unite(strokes), emPx / 3, emPx / 6), firm).sort(byLeft), (run, next) => {
+    const gap = { ...line, left: unite(run).right, right: next.left };
+    return amid.some((token) => overlapX(token, gap) > 0.8 * widthOf(token));
+  }).filter((run) => run.some((blob) => strokes.includes(blob)));
+}
+
+/** Mends the lines that were found: it cuts them at print, and joins the pieces that one line fell into. */
+export function phrasesOf(lines: readonly Line[], strays: readonly Blob[], print: SiftedPrint, emPx: number): Phrase[] {
+  const penDarkness = percentile(
+    lines.map(({ blobs }) => Math.max(...blobs.map(darknessOf))),
+    0.6,
+  );
+  let phrases: Phrase[] = [];
+  const add = (blobs: Blob[], slope: number, mayStandAlone: boolean): void => {
+    if (Math.max(...blobs.map(darknessOf)) < FAINT * penDarkness) return;
+    const piece = { ...unite(blobs), blobs, slope, space: spaceOf(unite(blobs), print.tokens, emPx) };
+    const kin = phrases.filter((phrase) => {
+      if (phrase.space && piece.space) return phrase.space === piece.space;
+      const lower = Math.min(heightOf(phrase), heightOf(piece));
+      const isBeside = overlapX(phrase, piece) < emPx || Math.min(widthOf(phrase), widthOf(piece)) < 2 * emPx;
+      return isBeside && overlapY(phrase, piece) > 0.7 * lower && overlapX(phrase, piece) > -emPx / 2;
+    });
+    if (!mayStandAlone && kin.length === 0 && !piece.space && !equalsBefore(piece, print.tokens, 1.5 * emPx)) return;
+    const all = [piece, ...kin].sort((a, b) => widthOf(b) - widthOf(a));
+    const whole = {
+      ...all[0]!,
+      ...unite(all),
+      blobs: all.flatMap((each) => each.blobs),
+      space: all.find(({ space }) => space)?.space,
+    };
+    phrases = [...phrases.filter((phrase) => !kin.includes(phrase)), whole];
+  };
+
   for (const line of lines) {
     const [first, last] = [line.spine[0]!, line.spine.at(-1)!];
     const slope = widthOf(line) > 3 * heightOf(line) ? (last.y - first.y) / (last.x - first.x) : 0;
-    const amid = print.filter((token) => !token.shape && overlapX(token, line) > 0 && isLevel(token, line));
-    const runs = splitWhere(line.blobs.toSorted(byLeft), (run, next) => {
-      const gap = { ...line, left: unite(run).right, right: next.left };
-      return amid.some((token) => overlapX(token, gap) > 0.8 * widthOf(token));
-    });
-    for (const blobs of runs) {
-      const space = spaceOf(unite(blobs), spaces, emPx);
-      const begun = space && phrases.find((phrase) => phrase.space === space);
-      if (begun) Object.assign(begun, unite([begun, ...blobs])).blobs.push(...blobs);
-      else phrases.push({ ...unite(blobs), blobs, slope, space });
-    }
+    for (const run of runsOf(line, print.tokens, emPx)) add(run, slope, true);
   }
-  return phrases.filter((phrase) => Math.max(widthOf(phrase), heightOf(phrase)) > 0.35 * emPx);
+  const isCharacter = (blob: Blob): boolean =>
+    heightOf(blob) > 0.3 * emPx && Math.max(widthOf(blob), heightOf(blob)) < 2.5 * emPx;
+  for (const blob of strays.filter(isCharacter)) add([blob], 0, true);
+  for (const blob of print.leaks.filter(isCharacter).sort(byLeft)) add([blob], 0, false);
+  return phrases;
 }
 
-/** Widens `rect` over the ink that goes on from it on the unsplit page, as far as the nearest of `others`. */
-export function extentOf(rect: Rect, others: readonly Rect[], page: Raster, emPx: number): Rect {
-  const beside = others.filter((other) => other !== rect && isLevel(other, rect));
-  const [top, bottom] = [-0.3, 0.3].map((share) => Math.round(centreY(rect) + share * heightOf(rect)));
-  const hasInk = (x: number): boolean => {
-    for (let y = top!; y <= bottom!; y++) if (page.data[y * page.width + x]! < INK_BELOW) return true;
-    return false;
-  };
-  const follow = (from: number, step: number): number => {
-    let end = from;
-    const isFree = (x: number): boolean =>
-      x >= 0 && x < page.width && !beside.some((o) => x >= o.left - 1 && x <= o.right);
-    for (let x = from; Math.abs(x - end) < 0.7 * emPx && Math.abs(x - from) < 3 * emPx && isFree(x); x += step) {
-      if (hasInk(x)) end = x;
-    }
-    return end;
-  };
-  return { ...unite([rect]), left: follow(Math.floor(rect.left), -1), right: follow(Math.ceil(rect.right), 1) };
-}
-
-/** Where to look for a phrase on the unsplit page: with its brackets, or with the equals sign that it runs into. */
-export function settingOf(
-  phrase: Phrase,
-  phrases: readonly Phrase[],
-  print: readonly Token[],
-  page: Raster,
-  emPx: number,
-): Rect {
-  const { space } = phrase;
-  if (space?.shape === 'bracket') return unite([phrase, space]);
-  if (space && space.shape !== 'rule') return phrase;
-  const equals = print.find(
-    (token) => /^[=≈]$/.test(token.text) && isLevel(token, phrase) && Math.abs(phrase.left - token.right) < emPx,
-  );
-  return unite(
-    [extentOf(phrase, [...phrases, ...print.filter(({ shape }) => !shape)], page, emPx), equals ?? phrase].map(
-      (rect) => ({ ...rect, top: phrase.top, bottom: phrase.bottom }),
-    ),
-  );
+/** The phrase that stands on this one as a numerator would. */
+export function numeratorOver(lower: Phrase, phrases: readonly Phrase[], emPx: number): Phrase | undefined {
+  return cheapest(phrases, (upper) => {
+    const isOver = overlapX(upper, lower) > 0.5 * widthOf(upper) && centreY(upper) < lower.top + emPx / 4;
+    const isClose = lower.top - upper.bottom < 0.7 * emPx && widthOf(upper) < 4 * emPx;
+    return upper !== lower && isOver && isClose && !(upper.space && lower.space) ? -upper.bottom : Infinity;
+  });
 }

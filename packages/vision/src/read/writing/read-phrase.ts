@@ -1,0 +1,98 @@
+import { heightOf, type Rect, unite, widthOf } from '../../image/rects.ts';
+import type { LineReader } from '../line-reader.ts';
+import type { Ocr } from '../ocr/index.ts';
+import type { Reading, Token } from '../types.ts';
+import { anyMaths, number, short } from './forms.ts';
+import type { Phrase } from './phrases.ts';
+import { alone, framed, type Picture } from './pictures.ts';
+import { type Look, pool } from './pool.ts';
+import { secondOpinion } from './second-opinion.ts';
+import { transcripts } from './symbol-reader.ts';
+import { cutSymbolStrip, WORD } from './symbol-strip.ts';
+
+export interface WritingReaders {
+  ocr: Ocr;
+  symbols: LineReader;
+}
+
+export interface WrittenLine extends Rect {
+  /** What it says if nothing is known of its place, likeliest first. */
+  readings: Reading[];
+  /** For `pool`, once the print has shown which form it should have. */
+  looks: Look[];
+  /** Set where it seems to be words. */
+  words: Reading | null;
+  /** The likeliest transcript, symbol by symbol, with where each stands. */
+  symbols: { text: string; x: number }[];
+  /** The printed answer space that it fills. */
+  space: Token | undefined;
+  /** This line and the one over or under it, where together they read as a stacked fraction. */
+  stacked?: WrittenLine;
+}
+
+/** Where a phrase stands. */
+export interface Setting {
+  emPx: number;
+  onPage?: Picture;
+  /** Print asks for an answer just here. */
+  isAskedFor?: boolean;
+}
+
+/** Above this, another look changes nothing. */
+const BEYOND_DOUBT = 0.98;
+/** The recogniser errs in other ways than the symbol reader, whose looks err together. */
+const RECOGNISER_WEIGHT = 1.7;
+/** The width that the symbol reader needs for a symbol, as a share of its strip's height. */
+const SYMBOL_WIDTH = 0.45;
+/** A unit in brackets, or 解 before an equation, leaves a line maths. */
+const WORDS = new RegExp(`(?<!\\(${WORD}*)${WORD}(?!:?[^${WORD}]*=)|[a-z]{3}|^\\(?(?:${WORD}+|[a-z]{2})\\)?$`);
+
+/** A line of words is as sure as its least sure letter. */
+async function readWords(ocr: Ocr, picture: Picture, emPx: number): Promise<Reading> {
+  const [line] = await ocr.recognise(picture.image, [framed(picture, 1.15, emPx)]);
+  const letters = line!.characters.filter(({ text }) => /[\p{L}\p{N}]/u.test(text));
+  // The recogniser passes over what it cannot read, and is then sure of the little that is left.
+  const isWhole = letters.length >= Math.max(1, (0.5 * widthOf(picture)) / heightOf(picture)) || line!.text === '一';
+  return { text: line!.text.trim(), probability: isWhole ? Math.min(...letters.map((each) => each.probability)) : 0 };
+}
+
+/** Looks at a phrase alone and on the page, and while in doubt asks the recogniser too. */
+export async function readPhrase(
+  phrase: Phrase,
+  { emPx, onPage, isAskedFor }: Setting,
+  { ocr, symbols: reader }: WritingReaders,
+): Promise<WrittenLine> {
+  const looks: Look[] = [];
+  const keep = (seen: readonly Reading[], weight: number, isUnsplit: boolean): void => {
+    looks.push({ transcripts: seen.map(({ text, probability }) => ({ text, probability })), weight, isUnsplit });
+  };
+  const look = async (picture: Picture, room: number, stretch: number): Promise<WrittenLine['symbols']> => {
+    const region = framed(picture, room, emPx);
+    const tracks = await reader(cutSymbolStrip(picture.image, region, stretch));
+    const seen = transcripts(tracks);
+    keep(seen, 1, picture === onPage);
+    const [left, stepPx] = [phrase.left + region.left - picture.left, widthOf(region) / tracks[0]!.count];
+    return (seen[0]?.spikes ?? []).map(({ text, step }) => ({ text, x: left + (step + 0.5) * stepPx }));
+  };
+
+  const strokes = alone(phrase);
+  const symbols = await look(strokes, 1.15, 1.15);
+  const text = symbols.map((symbol) => symbol.text).join('');
+  const isStacked = text.includes('{');
+  const words = WORDS.test(text) && !isStacked ? await readWords(ocr, strokes, emPx) : null;
+  if (!words || isAskedFor) {
+    const stretch = Math.min(
+      2,
+      Math.max(isStacked ? 1.3 : 1, (SYMBOL_WIDTH * symbols.length * 1.3 * heightOf(phrase)) / widthOf(phrase)),
+    );
+    if (onPage) await look(onPage, isStacked ? 1.06 : 1.25, stretch);
+    if ((pool(looks, anyMaths)[0]?.probability ?? 0) < BEYOND_DOUBT)
+      await look(strokes, isStacked ? 1.04 : 1.4, stretch);
+    const isAnswer = isAskedFor || /[=≈][^-+×÷]+$/.test(text);
+    const isDoubtful = (pool(looks, phrase.space ? short : number)[0]?.probability ?? 0) < BEYOND_DOUBT;
+    if (onPage && isAnswer && isDoubtful && !isStacked && !words)
+      keep(await secondOpinion(ocr, onPage.image, framed(onPage, 1.25, emPx), 1.15 * stretch), RECOGNISER_WEIGHT, true);
+  }
+  const readings = words ? [words] : pool(looks, anyMaths);
+  return { ...unite([phrase]), readings, looks, words, symbols, space: phrase.space };
+}
