@@ -15,7 +15,7 @@ const LARGEST_GAIN = 3;
 /** How a photo was lit. Each raster is RGB, coarser than the photo, and covers it exactly. */
 export interface Lighting {
   samples: Raster;
-  /** What the ink lies on, with its shadows, folds and edges. */
+  /** What the ink lies on, with the shadows, folds and edges that run out of the photo, but no shaded figure. */
   ground: Raster;
   /** The colour that bare paper would have. */
   paper: Raster;
@@ -99,5 +99,6 @@ export function findLighting(photo: Raster, samples: Raster, textHeightPx: numbe
   for (let i = 0; i < data.length; i++) {
     data[i] = Math.max(DARKEST_PAPER, data[i]! - Math.min(12, (data[i]! - dimmer[i]!) >> 1));
   }
-  return { samples, ground, paper, ...contrastOf(photo, ground, paper) };
+  const flooded = { ...ground, data: new Uint8Array(data.length).fill(255) };
+  return { samples, ground: drain(flooded, ground), paper, ...contrastOf(photo, ground, paper) };
 }

@@ -29,6 +29,12 @@ export interface Look {
   maps: Maps;
 }
 
+/** Where a pixel lies in the maps. */
+export function cellOf({ page: { width } }: Look, at: number): number {
+  const y = (at / width) | 0;
+  return ((((y / MAP_CELL_PX) | 0) * width + at - y * width) / MAP_CELL_PX) | 0;
+}
+
 /** A stretch of rows or columns that the network sees, and the part of it whose answer is used. */
 interface Span {
   start: number;

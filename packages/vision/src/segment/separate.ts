@@ -4,9 +4,10 @@ import { resize } from '../image/plane.ts';
 import type { Raster } from '../image/raster.ts';
 import { percentile } from '../lists.ts';
 import { openModel } from '../runtime.ts';
+import { settleHighlights } from './highlights.ts';
 import { type Look, lookAt, MAP_CELL_PX } from './network.ts';
 import { splitLayers } from './restore.ts';
-import { clearSlivers } from './slivers.ts';
+import { fillMasked, findSurround } from './surround.ts';
 import type { Layers, Maps } from './types.ts';
 import { settleWriters } from './writers.ts';
 
@@ -57,9 +58,12 @@ export async function openSeparator(threads: number, model = MODEL): Promise<Sep
     const seenPx = (TRAINED_PX.usual * scaleFor(page.textHeightPx)) / scaleFor(textHeightPx);
     if (seenPx < TRAINED_PX.least || seenPx > TRAINED_PX.most) [look, textHeightPx] = await lookFor(textHeightPx);
 
+    settleHighlights(look);
     settleWriters(look);
     const layers = splitLayers(even, look, textHeightPx);
-    clearSlivers(layers.blank, textHeightPx);
+    const surround = findSurround(page, look.maps);
+    for (const layer of [layers.blank, layers.print, layers.pupil, layers.marker]) fillMasked(layer, surround, 255);
+    for (const map of Object.values(look.maps)) fillMasked(map, surround, 0);
     return { layers, maps: look.maps };
   };
 }
