@@ -56,7 +56,7 @@ def _ink_level(light: Image) -> float:
 def _whiten(random: Generator, light: Image, em_px: float) -> Image:
     """A scanner app sharpens, clips the paper to white, stretches the ink and boosts or drops colour."""
     light = light + random.uniform(0, 1.1) ** 2 * (light - blur(light, em_px * random.uniform(0.04, 0.12)))
-    black = max(0.0, 1 - max(_ink_level(light), 0.45) * random.uniform(0.65, 1.2))
+    black = max(0.0, 1 - max(_ink_level(light), 0.45) * random.uniform(0.8, 1.25))
     light = ramp(light, black, random.uniform(0.82, 0.97))
     return _saturate(light, 0 if random.random() < 0.05 else random.uniform(0.8, 1.5))
 
@@ -64,8 +64,8 @@ def _whiten(random: Generator, light: Image, em_px: float) -> Image:
 def photograph(random: Generator, light: Image, em_px: float, side: int) -> Image:
     """Returns the network's input: RGB darkness, `side` pixels square, with its contrast evened out."""
     size = len(light)
-    light = blur(light, em_px * 0.012 * 4.5 ** (random.random() ** 2))
-    if em_px > 22 and random.random() < 0.08:
+    light = blur(light, em_px * 0.012 * 4.5 ** (random.random() ** 3))
+    if em_px > 22 and random.random() < 0.05:
         light = _shake(random, light)
     grain = random.uniform(0, 0.025) * noise(random, size, random.uniform(1, 2.2))
     light = light * to_rgb(1 + grain + random.uniform(0, 0.025) * noise(random, size, 70))
@@ -81,7 +81,7 @@ def photograph(random: Generator, light: Image, em_px: float, side: int) -> Imag
         light = light + random.uniform(0, 1) * (light - blur(light, random.uniform(0.8, 2)))
         light = _saturate(light, random.uniform(0.5, 1.1))
     contrast, exposure = 1.0, 1.0
-    if not whitened or random.random() < 0.25:
+    if random.random() < (0.2 if whitened else 0.6):
         contrast, exposure = random.uniform(0.45, 1), random.uniform(0.4, 0.9)
         light = blur(light, em_px * random.uniform(0.01, 0.032))
         light = as_image(

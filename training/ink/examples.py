@@ -49,19 +49,19 @@ def _labels(bits: Bytes, columns: Image, rows: Image, side: int) -> Image:
 def _cut(random: Generator, page: Bytes, side: int, em_px: float, map_side: int) -> tuple[Image, Image, Image]:
     """A turned, sheared and curled crop of the print's darkness, the pens' coverage and the labels."""
     step = PAGE_EM_PX / em_px
-    margin = min(side * step * 0.4, PAGE_SIDE_PX / 2)
-    centres = random.uniform(margin, PAGE_SIDE_PX - margin, (random.integers(1, 3), 2)).astype(int)
+    half = int(min(side * step * 0.48, PAGE_SIDE_PX / 2))
+    centres = random.uniform(half, PAGE_SIDE_PX - half, (random.integers(1, 5), 2)).astype(int)
     pens = page[PAGE_SIDE_PX : 2 * PAGE_SIDE_PX]
 
     def interest(at: NDArray[np.int64]) -> float:
-        near = np.s_[at[1] - 60 : at[1] + 60 : 2, at[0] - 60 : at[0] + 60 : 2]
-        return float(np.count_nonzero(pens[near]) ** 0.5 + 0.3 * min(2000, int(np.count_nonzero(~page[near]))) ** 0.5)
+        near = np.s_[at[1] - half : at[1] + half : 5, at[0] - half : at[0] + half : 5]
+        return float(np.count_nonzero(pens[near]) ** 0.5 + 0.4 * min(2000, int(np.count_nonzero(~page[near]))) ** 0.5)
 
     x, y = max(centres, key=interest)
-    askew = 0.08 if random.random() < 0.2 else 0.018
+    askew = 0.06 if random.random() < 0.15 else 0.018
     angle = random.normal(0, askew)
     offsets = (np.arange(side, dtype=np.float32) - side / 2) * step
-    across = offsets * random.uniform(0.9, 1.12) + offsets[:, None] * random.normal(0, 0.02 + askew)
+    across = offsets * random.uniform(0.9, 1.12) + offsets[:, None] * random.normal(0, 0.01 + askew)
     down = offsets[:, None] + random.uniform(0, 1.5) ** 2 * noise(random, side, em_px * 6)
     cos, sin = float(np.cos(angle)), float(np.sin(angle))
     columns, rows = float(x) + across * cos - down * sin, float(y) + across * sin + down * cos
@@ -70,8 +70,8 @@ def _cut(random: Generator, page: Bytes, side: int, em_px: float, map_side: int)
     window = np.s_[top : int(rows.max()) + 3, left : int(columns.max()) + 3]
 
     def sample(layer: Bytes) -> Image:
-        source = cv2.GaussianBlur(layer, (3, 3), step * 0.35) if step > 1.25 else layer
-        return as_image(cv2.remap(source, columns - left, rows - top, cv2.INTER_LINEAR)) * (1 / 255)
+        source = cv2.GaussianBlur(layer, (3, 3), step * 0.35) if step > 1.4 else layer
+        return as_image(cv2.remap(source, columns - left, rows - top, cv2.INTER_CUBIC)) * (1 / 255)
 
     maps = _labels(page[2 * PAGE_SIDE_PX :], columns, rows, map_side)
     return sample(~page[:PAGE_SIDE_PX][window]), sample(pens[window]), maps
@@ -93,12 +93,12 @@ def _glyph_weight(written: Image, printed: Image, em_px: float) -> Image:
 
 def example(random: Generator, page: Bytes, side: int) -> Example:
     working_em_px = WORKING_EM_PX * float(np.exp(np.clip(random.normal(0, 0.14), -0.4, 0.4)))
-    photo_side = int(side * max(random.uniform(0.8, 1.4), 14 / working_em_px))
+    photo_side = int(side * max(1.4 - 0.7 * random.random() ** 2.5, 14 / working_em_px))
     em_px = working_em_px * photo_side / side
     darkness, pens, maps = _cut(random, page, photo_side, em_px, side // MAP_STEP_PX)
     pupil, teacher, highlighted = (as_image(channel) for channel in cv2.split(pens))
 
-    strength = random.uniform(0.4, 0.8) if random.random() < 0.2 else random.uniform(0.8, 0.98)
+    strength = random.uniform(0.45, 0.8) if random.random() < 0.15 else random.uniform(0.8, 0.98)
     if random.random() < 0.12:
         # A photocopy gives both inks one texture, so that only shape tells them apart.
         printed = strongest_channel(darkness)
@@ -114,12 +114,12 @@ def example(random: Generator, page: Bytes, side: int) -> Example:
         light *= inks.highlighter(random, highlighted)
     light *= inks.paper(random, 1 - as_image(cv2.flip(light, -1)), em_px)
     coverage = as_image(cv2.merge([np.maximum(pupil, teacher), printed, highlighted, teacher]))
-    if random.random() < 0.08:
+    if random.random() < 0.06:
         light, on_page = camera.surround(random, light)
         coverage *= on_page[..., None]
         maps *= resize(on_page, len(maps))[..., None]
     seen, coverage = camera.photograph(random, light, em_px, side), resize(coverage, side)
-    if random.random() < 0.3:
+    if random.random() < 0.15:
         # The product pads a photo with white, so its edge can cut through a character.
         bottom, right = side - random.integers(0, 32, 2)
         for image in (seen, coverage):

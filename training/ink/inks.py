@@ -16,16 +16,18 @@ HIGHLIGHTER_HUES = (0.15, 0.16, 0.27, 0.92, 0.98, 0.09, 0.52, 0.72)
 def press(random: Generator, darkness: Image, em_px: float) -> tuple[Image, Image]:
     """Returns the RGB darkness of the print as a press or copier leaves it, and its coverage."""
     side = len(darkness)
-    if random.random() < 0.6:
+    if random.random() < 0.7:
         # Ink spreads or starves, and copying a copy makes strokes lumpy: such print looks half handwritten.
-        soft = blur(darkness, em_px * random.uniform(0.015, 0.048))
+        soft = blur(darkness, em_px * random.uniform(0.012, 0.04))
         lumps = as_image(1 + random.uniform(0.02, 0.22) * noise(random, side, em_px * random.uniform(0.06, 0.16)))
-        low = random.uniform(0.02, 0.2)
-        darkness = ramp(soft * to_rgb(lumps), low, low + random.uniform(0.25, 0.7))
+        low = 0.02 + 0.16 * random.random() ** 2
+        darkness = ramp(soft * to_rgb(lumps), low, low + random.uniform(0.22, 0.6))
+    else:
+        darkness = ramp(darkness, 0, random.uniform(0.6, 1))
     coverage = strongest_channel(darkness)
     wear = 1 - random.uniform(0, 0.14) * np.abs(noise(random, side, em_px * random.uniform(1, 5)))
-    if random.random() < 0.4:
-        wear *= 1 - random.uniform(0.1, 0.7) * ramp(noise(random, side, random.uniform(1, 2.5)), 0, 2)
+    if random.random() < 0.25:
+        wear *= 1 - random.uniform(0.1, 0.6) * ramp(noise(random, side, random.uniform(1, 2.5)), 0, 2)
     return as_image(darkness * to_rgb(as_image(wear))), coverage
 
 
@@ -35,10 +37,10 @@ def pen(random: Generator, coverage: Image, shares: tuple[float, ...], print_str
     kind = PENS[random.choice(len(PENS), p=shares)]
     grain = random.uniform(0, 0.2) * int(random.integers(2))
     if kind == "black":
-        strength = print_strength if random.random() < 0.5 else random.uniform(0.7, 1)
+        strength = print_strength if random.random() < 0.6 else random.uniform(0.7, 1)
         colour = colorsys.hsv_to_rgb(random.uniform(0.55, 1.1) % 1, random.uniform(0, 0.5) ** 2, 1 - strength)
     elif kind == "pencil":
-        lightness = 1 - print_strength * random.uniform(0.25, 0.95)
+        lightness = 1 - print_strength * random.uniform(0.35, 0.95)
         colour = colorsys.hsv_to_rgb(random.random(), random.uniform(0, 0.06), lightness)
         grain = random.uniform(0.05, 0.35)
     elif kind == "blue":
@@ -46,10 +48,13 @@ def pen(random: Generator, coverage: Image, shares: tuple[float, ...], print_str
             random.uniform(0.56, 0.73), random.uniform(0.35, 0.95), 0.18 + 0.65 * random.random() ** 1.5
         )
     elif kind == "red":
-        hue = random.normal(-0.015, 0.038) % 1
+        hue = random.normal(-0.018, 0.03) % 1
         colour = colorsys.hsv_to_rgb(hue, random.uniform(0.35, 0.98), 1 - 0.65 * random.random() ** 1.5)
     else:
         colour = colorsys.hsv_to_rgb(random.random(), random.uniform(0.5, 0.9), random.uniform(0.4, 0.8))
+    if kind != "pencil" and random.random() < 0.6:
+        # Gel ink is as dense as print however lightly the pen is pressed.
+        coverage = ramp(coverage, 0.15, 0.7)
     flow = 1 + random.uniform(0, 0.2) * noise(random, side, random.uniform(5, 40))
     flow *= 1 + grain * noise(random, side, random.uniform(1, 2.5))
     light = dye(as_image(np.clip(coverage * flow, 0, 1)), colour)
@@ -72,7 +77,7 @@ def paper(random: Generator, reverse: Image, em_px: float) -> Image:
     if random.random() < 0.45:
         cast = np.diag(random.uniform(0.03, 0.25) * random.uniform(0.7, 1.2, 3))
         light -= as_image(cv2.transform(blur(reverse, em_px * random.uniform(0.02, 0.08)), cast))
-    if random.random() < 0.12:
+    if random.random() < 0.08:
         tint = np.zeros((side, side), np.float32)
         top, left = np.maximum(0, random.integers(-side // 2, side - 8, 2))
         tint[top : top + int(em_px * random.uniform(1.3, 9)), left : left + int(em_px * random.uniform(3, 20))] = 1

@@ -40,7 +40,7 @@ function patternedBorder({ press, random, emPx, accent }: Sheet, marginPx: numbe
 function stamp({ press, random, corpus, emPx, accent }: Sheet): void {
   const at: Point = [random.between(0, press.width), random.between(0, press.height)];
   const radiusPx = emPx * random.between(2, 5);
-  const colour = accent === 'black' ? random.pick(['#777', '#8a7458', '#aaa']) : accent;
+  const colour = accent === 'black' ? random.pick(['#777', '#8a7458', '#a89878', '#aaa']) : accent;
   press.context.globalCompositeOperation = 'multiply';
   press.line(arc(at, radiusPx), { widthPx: radiusPx * 0.1, colour });
   Object.assign(press.context, { font: `bold ${Math.round(radiusPx)}px "Noto Sans CJK JP"`, fillStyle: colour });
@@ -61,5 +61,5 @@ export function furnish(sheet: Sheet, marginPx: number): void {
     const frame = { x: marginPx - emPx * 0.4, y: -emPx, width: press.width - marginPx, height: press.height };
     press.line(outline(frame), { colour: accent });
   }
-  if (random.chance(0.04)) stamp(sheet);
+  if (random.chance(0.06)) stamp(sheet);
 }

@@ -69,6 +69,23 @@ export function resample(stroke: Stroke, step: number): Stroke {
   return points;
 }
 
+/** Keeps only the corners that stand more than `tolerance` off a straight line. */
+export function straighten(stroke: Stroke, tolerance: number): Stroke {
+  const [first, last] = [stroke[0]!, stroke.at(-1)!];
+  const length = distance(first, last);
+  const offsets = stroke.map(([x, y]) =>
+    length > tolerance
+      ? Math.abs((x - first[0]) * (last[1] - first[1]) - (y - first[1]) * (last[0] - first[0])) / length
+      : Math.min(distance([x, y], first), distance([x, y], last)),
+  );
+  const corner = offsets.indexOf(Math.max(...offsets));
+  if (!(offsets[corner]! > tolerance)) return [first, last];
+  return [
+    ...straighten(stroke.slice(0, corner + 1), tolerance),
+    ...straighten(stroke.slice(corner), tolerance).slice(1),
+  ];
+}
+
 /** Rounds corners and keeps both ends. */
 export function smooth(stroke: Stroke, passes: number): Stroke {
   if (passes <= 0) return stroke;

@@ -1,5 +1,5 @@
 import type { Coverage } from './coverage.ts';
-import { arc, type Box, distance, mix, type Point, resample, type Stroke, smooth } from './geometry.ts';
+import { arc, type Box, distance, mix, type Point, resample, type Stroke, smooth, straighten } from './geometry.ts';
 import { type Glyph, isHanzi, type Script } from './glyphs.ts';
 import type { Labels, MarkName } from './labels.ts';
 import type { Random } from './random.ts';
@@ -19,15 +19,18 @@ export interface HandStyle {
   gapEms: number;
   /** How much a stroke thins and fades as the pen lifts, from 0 to 1. */
   taper: number;
+  /** Draws Chinese characters in straight strokes with sharp corners. */
+  angular?: boolean;
 }
 
 /** A careful hand no larger than print, such as a teacher's or a good pupil's. */
 export function neatStyle(random: Random, printEmPx: number): HandStyle {
   return {
     ...randomStyle(random, printEmPx),
-    sizePx: printEmPx * random.between(0.75, 1.3),
-    penWidthPx: printEmPx * random.between(0.045, 0.1),
-    mess: random.between(0.35, 0.75),
+    sizePx: printEmPx * random.between(0.75, 1.25),
+    penWidthPx: printEmPx * random.between(0.045, 0.09),
+    mess: random.between(0.4, 0.9),
+    angular: random.chance(0.6),
     stretch: random.between(0.75, 1.05),
     gapEms: random.between(0, 0.3),
   };
@@ -38,10 +41,11 @@ export function crampedStyle(random: Random, printEmPx: number): HandStyle {
   return {
     ...randomStyle(random, printEmPx),
     sizePx: printEmPx * random.between(1.1, 1.9),
-    penWidthPx: printEmPx * random.between(0.06, 0.135),
+    penWidthPx: printEmPx * random.between(0.055, 0.12),
     stretch: random.between(0.6, 0.95),
     gapEms: random.between(-0.1, 0.02),
-    taper: random.between(0, 0.4),
+    taper: random.between(0, 0.6),
+    angular: random.chance(0.6),
   };
 }
 
@@ -62,6 +66,7 @@ export function randomStyle(random: Random, printEmPx: number): HandStyle {
 }
 
 const MARK_LABEL_PX = 12;
+const VERDICTS: Readonly<Record<string, MarkName>> = { '√': 'tick', '×': 'cross' };
 
 /** One person with one pen. */
 export class Hand {
@@ -77,11 +82,12 @@ export class Hand {
   ) {}
 
   /** Labels the strokes that `draw` makes as a verdict, if this is the marker's hand. */
-  mark(name: MarkName, draw: () => void): void {
+  mark<T>(name: MarkName, draw: () => T): T {
     const outer = this.marking;
     if (this.isMarker) this.marking ??= name;
-    draw();
+    const result = draw();
     this.marking = outer;
+    return result;
   }
 
   /** Labels all that `draw` writes as one line on `baseline`. */
@@ -118,7 +124,14 @@ export class Hand {
   }
 
   /** Writes one line, skipping what the script lacks and stopping past `rightPx`. */
-  write(text: string, [left, baseline]: Point, sizePx = this.style.sizePx, rightPx = Infinity): Box {
+  write(text: string, at: Point, sizePx = this.style.sizePx, rightPx = Infinity): Box {
+    const verdict = this.isMarker && VERDICTS[text];
+    return verdict
+      ? this.mark(verdict, () => this.spell(text, at, sizePx, rightPx))
+      : this.spell(text, at, sizePx, rightPx);
+  }
+
+  private spell(text: string, [left, baseline]: Point, sizePx: number, rightPx: number): Box {
     const { random, style } = this;
     const slope = random.jitter(0.025 * style.mess);
     const zeroSize = 1 - Math.min(0.45, Math.abs(slope) * 9);
@@ -144,7 +157,8 @@ export class Hand {
       x += Math.max(glyph.width, 0.12) * width + sizePx * (style.gapEms + 0.04 + random.jitter(0.04 * style.mess));
     }
     const onAxis = (at: number): Point => [at, baseline - sizePx * 0.38 + (at - left) * slope];
-    if (ends.length) this.labels?.text('writtenLine', onAxis(ends[0]! - sizePx * 0.1), onAxis(ends.at(-1)!), sizePx);
+    if (ends.length && !this.marking)
+      this.labels?.text('writtenLine', onAxis(ends[0]! - sizePx * 0.1), onAxis(ends.at(-1)!), sizePx);
     return { x: left, y: baseline - sizePx * 0.9, width: x - left, height: sizePx * 1.05 };
   }
 
@@ -165,9 +179,10 @@ export class Hand {
   /** Nobody writes a character the same way twice. */
   private vary(glyph: Glyph, hanzi: boolean): Stroke[] {
     const { random } = this;
-    const { mess, joining } = this.style;
+    const { mess, joining, angular } = this.style;
     const strokes: Point[][] = [];
-    for (const stroke of glyph.strokes) {
+    for (const template of glyph.strokes) {
+      const stroke = angular ? straighten(template, hanzi ? 0.045 : 0.012) : template;
       const moved = glyph.ordered ? this.displace(stroke, hanzi ? mess : mess * 0.6) : [...stroke];
       const last = strokes.at(-1);
       const joins = glyph.ordered && random.chance(hanzi ? joining : joining / 4);
@@ -176,8 +191,8 @@ export class Hand {
     }
     const [alongX, acrossX] = [random.wave(1.3), random.wave(1.1)];
     const [alongY, acrossY] = [random.wave(1.3), random.wave(1.1)];
-    const bend = 0.032 * mess;
-    const rounding = glyph.ordered ? 1 + Math.round(joining * (hanzi ? 8 : 2)) : 0;
+    const bend = (angular ? 0.014 : 0.032) * mess;
+    const rounding = glyph.ordered && !angular ? 1 + Math.round(joining * (hanzi ? 8 : 2)) : 0;
     return strokes.map((stroke) =>
       smooth(resample(stroke, 0.04), rounding).map(([x, y]) => [
         x + bend * (alongX(x) + acrossX(y)),

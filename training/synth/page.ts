@@ -56,7 +56,7 @@ const BLOCKS: [number, Block][] = [
   [8, paragraph],
   [2.2, passage],
   [1.8, wordChoices],
-  [1.2, ({ random, emPx }) => emPx * random.between(1, 5)],
+  [0.6, ({ random, emPx }) => emPx * random.between(1, 5)],
   [5, choiceQuestion],
   [2, trueOrFalse],
   [2.5, wordProblem],
@@ -66,10 +66,10 @@ const BLOCKS: [number, Block][] = [
   [0.2, answerCard],
   [3, illustrated],
   [2.2, heading],
-  [2, ruledLines],
+  [3, ruledLines],
   [2, workingSpace],
   [5, drills],
-  [3, workedSums],
+  [3.5, workedSums],
   [0.9, columnSums],
   [1, matching],
   [0.8, largeDrills],
@@ -109,7 +109,7 @@ function exerciseBook(sheet: Sheet): void {
   const { press, random, emPx } = sheet;
   const squared = random.chance(0.4);
   const down = Math.round(PAGE_SIDE_PX / emPx / (squared ? random.between(0.8, 1.6) : random.between(1.4, 2.2)));
-  const colour = random.pick(['#444', '#888', '#999', '#6a9fd0', '#5aa578', '#d87a80']);
+  const colour = random.pick(['#444', '#888', '#999', '#6a9fd0', '#5aa578', '#d87a80', 'white', 'white']);
   grid(press, { x: 0, y: 0, width: PAGE_SIDE_PX, height: PAGE_SIDE_PX }, squared ? down : 1, down, { colour });
   for (let y = 0; y < PAGE_SIDE_PX;) y += workingSpace(sheet, { x: emPx, y, width: PAGE_SIDE_PX - emPx }) + emPx;
 }
@@ -141,10 +141,10 @@ export function synthesisePage(seed: number, { questions, newScript }: Sources):
     );
   const markerStyle = {
     ...random.pick([randomStyle, crampedStyle])(random, EM_PX),
-    penWidthPx: EM_PX * random.between(0.035, 0.11),
+    penWidthPx: EM_PX * random.between(0.04, 0.125),
   };
   const body = pageTypeface(random, EM_PX);
-  const press = new Press(PAGE_SIDE_PX, PAGE_SIDE_PX, body, random.between(1, 2.4), labels);
+  const press = new Press(PAGE_SIDE_PX, PAGE_SIDE_PX, body, random.between(1.1, 2.7), labels);
   const sheet: Sheet = {
     random,
     corpus: new Corpus(random, questions),
@@ -167,7 +167,7 @@ export function synthesisePage(seed: number, { questions, newScript }: Sources):
     highlighter: highlighter.data,
     labels: labels.data,
   });
-  if (random.chance(0.035)) {
+  if (random.chance(0.05)) {
     exerciseBook(sheet);
     return layers();
   }

@@ -21,6 +21,15 @@ export function review({ random, pupil, teacher, corpus, emPx, marked }: Sheet, 
   }
   random.weighted<() => void>([
     [4, () => cross(teacher, at, emPx * random.between(0.7, 2.2))],
+    [
+      2,
+      () =>
+        teacher.write(
+          '×',
+          [box.x + box.width + emPx * random.between(0, 1.5), box.y + box.height],
+          emPx * random.between(1.6, 3),
+        ),
+    ],
     [2, () => slash(teacher, centre(box), emPx * random.between(1.2, 3))],
     [1, () => halfTick(teacher, at, emPx * random.between(1.2, 3))],
     [3.5, () => random.pick([ring, ring, ring, strike, underline])(teacher, box)],
@@ -38,7 +47,10 @@ export function answerIn(sheet: Sheet, space: Box, text: string): void {
   if (!random.chance(sheet.answered)) return;
   const ems = writtenEms(text);
   const fitting = Math.min((space.width / ems) * random.between(0.75, 1.5), space.height * random.between(0.75, 1.5));
-  const sizePx = Math.max(emPx * 0.75, Math.min(pupil.style.sizePx * (text.length === 1 ? 1.15 : 1), fitting));
+  const sizePx = Math.max(
+    emPx * random.between(0.75, 1.2),
+    Math.min(pupil.style.sizePx * (text.length === 1 ? 1.15 : 1), fitting),
+  );
   const [x, y] = centre(space);
   const width = ems * sizePx * pupil.style.stretch;
   const centred = x - width / 2;
@@ -86,10 +98,14 @@ export function highlight({ random, highlighter }: Sheet, box: Box): void {
 }
 
 export function writeFraction(hand: Hand, [x, baseline]: Point): number {
-  const sizePx = hand.style.sizePx * 0.85;
-  const bar = baseline - sizePx * 0.4;
+  const sizePx = hand.style.sizePx * hand.random.between(0.65, 0.95);
+  const bar = baseline - sizePx * hand.random.between(0.3, 0.85);
   const { width } = hand.line(baseline, () => {
-    hand.write(String(hand.random.integer(1, 19)), [x + sizePx * 0.1, bar - sizePx * 0.15], sizePx);
+    hand.write(
+      String(hand.random.integer(1, 19)),
+      [x + sizePx * hand.random.between(0, 0.3), bar - sizePx * hand.random.between(0.05, 0.35)],
+      sizePx,
+    );
     return hand.write(String(hand.random.integer(2, 40)), [x, bar + sizePx * 0.9], sizePx);
   });
   hand.sketch(path(x - 3, bar, x + width + 3, bar + hand.random.jitter(2)));

@@ -2,6 +2,7 @@ import { arc, type Box, centre, mix, outline, type Point, path, resample, smooth
 import { join, scribble } from '../marks.ts';
 import { times } from '../random.ts';
 import type { Figure, Sheet } from '../sheet.ts';
+import { brushFace } from '../typefaces.ts';
 import { answerIn } from './answers.ts';
 import { grid } from './grids.ts';
 import { UNDER_BRACE } from './maths.ts';
@@ -20,11 +21,17 @@ export function printedArrow({ press, random }: Sheet, from: Point, to: Point): 
 
 /** One of the short labels that stand alone on a figure. */
 export function label({ press, random, corpus, emPx }: Sheet, at: Point): Box {
-  const face = { italic: random.chance(0.7), emPx: emPx * random.between(0.65, 1) };
+  const face = {
+    italic: random.chance(0.7),
+    bold: random.chance(0.25),
+    emPx: emPx * random.between(0.65, 1),
+    ...(random.chance(0.4) && { hanzi: brushFace(random) }),
+  };
   const text = random.pick([
     random.pick('ABCDEFGMNOPSabcdlhrxy'),
     random.pick('甲乙丙北东①②③④123?αβθ'),
     corpus.prose(random.integer(1, 3)),
+    corpus.hanzi(random.integer(2, 4)),
     corpus.number() + random.pick(['', '°', ' cm', ' m', '米', '元', '人', '%']),
     random.pick(['S₁', 'S₂', 'R₁', 'L₂', 'F₁', 'l₂', "A'", "B'", '人数/人', '(人)', 't/s', '(1)', '(图2)']),
   ]);
@@ -132,6 +139,20 @@ export const angles: Figure = (sheet, box) => {
     }
   });
   if (random.chance(0.3)) press.line(arc(apex, reach, reach, crossing ? -1 : turn, 0), { widthPx });
+};
+
+/** A segment with points named on it, which differs from an answer's rule only by them. */
+export const segment: Figure = (sheet, box) => {
+  const { press, random, emPx } = sheet;
+  const [from, to] = within(box, path(0, 0.5, 1, random.pick([0.5, 0.5, 0.3]))) as [Point, Point];
+  const [count, dotted, named] = [random.integer(2, 5), random.chance(0.6), random.chance(0.7)];
+  press.line([from, to]);
+  times(count, (i) => {
+    const [x, y] = mix(from, to, (i / (count - 1)) * 0.9 + random.between(0, 0.1));
+    if (dotted) press.fill(arc([x, y], random.between(3, 5)), 'black');
+    else press.line(path(x, y, x, y - 9));
+    if (named) press.centred('ABCDE'[i]!, [x, y + emPx * 0.7], { italic: true });
+  });
 };
 
 /** A circuit, with meters, lamps, resistors, cells and switches on its wires. */

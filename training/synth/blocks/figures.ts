@@ -2,7 +2,7 @@ import { arc, type Box, centre, mix, outline, type Point, path, type Stroke, wit
 import { join, ring, scribble } from '../marks.ts';
 import { times } from '../random.ts';
 import type { Block, Figure } from '../sheet.ts';
-import { angles, chart, circuit, contours, flowChart, label, printedArrow } from './diagrams.ts';
+import { angles, chart, circuit, contours, flowChart, label, printedArrow, segment } from './diagrams.ts';
 import { grid } from './grids.ts';
 import { brackets } from './inlines.ts';
 import { brace, bubble, ornateFrame, scene } from './ornaments.ts';
@@ -170,8 +170,8 @@ const scale: Figure = (sheet, box) => {
   else press.line(outline({ ...box, y: y - 1, height: emPx * 1.6 }));
   times(box.width / stepPx - 2, (i) => {
     const x = box.x + (i + 1) * stepPx;
-    press.line(path(x, y, x, y + (i % 5 ? 6 : 12)));
-    if (i % 5 === 0) press.centred(String(i / 5), [x, y + emPx * 0.9], { emPx: emPx * 0.7 });
+    press.line(path(x, y, x, y + (i % 5 ? 11 : 18)));
+    if (i % 5 === 0) press.centred(String(i / 5), [x, y + emPx * 1.05], { emPx: emPx * 0.7 });
   });
   if (random.chance(0.5)) press.line(arc([box.x + box.width / 2, y], box.width * 0.3, emPx, 0.5, 1));
 };
@@ -201,6 +201,7 @@ export const FIGURES: [number, [Figure, number]][] = [
   [3, [labelled(angles), 1.4]],
   [1, [labelled(circuit), 1.4]],
   [1.3, [labelled(contours), 1.4]],
+  [0.8, [labelled(segment), 1.8]],
   [2, [labelled(cubes), 1.1]],
   [2.5, [labelled(solid), 0.9]],
   [2, [labelled(graph), 1.3]],
@@ -212,7 +213,7 @@ export const FIGURES: [number, [Figure, number]][] = [
   [0.5, [ornateFrame, 2]],
   [0.7, [brace, 1.4]],
   [1, [labelled(strip), 1]],
-  [2, [picture, 0.9]],
+  [3.5, [picture, 0.9]],
 ];
 
 /** Far from its corners, a side of a large figure has only its straightness to tell it from a pencilled line. */

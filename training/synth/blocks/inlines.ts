@@ -99,7 +99,7 @@ export const choices: Inline = (sheet, [left, y]) => {
 export const sequence: Inline = (sheet, [left, y]) => {
   let x = left;
   times(sheet.random.integer(2, 4), () => {
-    x += frame({ ...sheet, emPx: sheet.emPx * 0.75, marked: 0 }, [x, y - 2]);
+    x += frame({ ...sheet, emPx: sheet.emPx * 0.85, marked: 0 }, [x, y - 2]);
     if (sheet.random.chance(0.5)) x += sheet.press.text(String(sheet.random.integer(1, 20)), [x, y]).width;
   });
   return x - left;
@@ -108,7 +108,7 @@ export const sequence: Inline = (sheet, [left, y]) => {
 /** A box or circle that takes one sign or number, which is sometimes printed in it as an example. */
 export function frame(sheet: Sheet, [x, y]: Point): number {
   const { press, random, emPx, accent } = sheet;
-  const side = emPx * random.between(1.05, 1.7);
+  const side = emPx * random.between(0.85, 1.7);
   const round = random.chance(0.5);
   const width = round ? side : side * random.pick([1, 1, 1.5, 2.2]);
   const box = { x: x + 3, y: y - emPx * 0.35 - side / 2, width, height: side };

@@ -102,7 +102,7 @@ export function flow(sheet: Sheet, column: Column, { topic, lines, gaps, opening
       ],
       [4 * gaps, (_, at) => answerLine(sheet, at, english ? corpus.word() : undefined)],
       [english ? 1.5 * gaps : 0, missingLetters],
-      [0.5 * gaps, frame],
+      [1.2 * gaps, frame],
       [0.6 * gaps, sequence],
       [maths ? 0 : 2 * gaps, choices],
       [2.5, lookalike],

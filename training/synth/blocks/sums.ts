@@ -99,7 +99,7 @@ export const workedSums: Block = (sheet, column) => {
 
 export const columnSums: Block = (sheet, { x, y, width }) => {
   const { press, random, corpus, emPx } = sheet;
-  const [gap, boxed] = [random.pick(['', ' ', '  ']), random.chance(0.3)];
+  const [gap, boxed] = [random.pick(['', ' ', '  ']), random.chance(0.4)];
   for (let left = x + emPx; left < x + width - emPx * 4; left += emPx * 6.5) {
     const right = left + emPx * 3.8;
     for (const row of [1.1, 2.3]) {
