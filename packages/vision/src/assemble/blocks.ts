@@ -40,7 +40,7 @@ export function divide({ rows, room }: Block, openings: readonly Opening[]): { l
     return tier.map((opening, across) => ({
       opening,
       rows: [] as Row[],
-      room: roomBetween(room, opening.row, all[at + 1]?.[0]!.row)
+      room: roomBetween(room, opening.row, all[at + 1]?.[0]?.row)
         .slice(0, tier.length > 1 ? 1 : undefined)
         .map((rect) => ({
           ...rect,

@@ -1,4 +1,4 @@
-import { overlapY, type Rect, widthOf } from '../image/rects.ts';
+import { centreX, overlapY, type Rect, widthOf } from '../image/rects.ts';
 import { cheapest } from '../lists.ts';
 import type { TextLine } from '../read/types.ts';
 import { isProse, lettersIn } from './words.ts';
@@ -34,7 +34,7 @@ export function findColumns(lines: readonly TextLine[], area: Rect, emPx: number
     return crossings - after.filter((line) => line.left < margin && lettersIn(line) > 0).length / lines.length;
   });
   if (!cut) return [area];
-  const { x, after } = cut;
-  const rest = lines.filter((line) => line.left < x);
-  return [...findColumns(rest, { ...area, right: x }, emPx), ...findColumns(after, { ...area, left: x }, emPx)];
+  const { x } = cut;
+  const [before, after] = [lines.filter((line) => centreX(line) < x), lines.filter((line) => centreX(line) >= x)];
+  return [...findColumns(before, { ...area, right: x }, emPx), ...findColumns(after, { ...area, left: x }, emPx)];
 }

@@ -1,5 +1,5 @@
 import { labelAt } from '@notebook/marking';
-import { centredIn, type Rect, widthOf } from '../image/rects.ts';
+import { centredIn, grow, type Rect, widthOf } from '../image/rects.ts';
 import { cheapest } from '../lists.ts';
 import { textOf } from '../read/print/text.ts';
 import type { TextLine } from '../read/types.ts';
@@ -19,8 +19,22 @@ export const CAPTION = /^[(（]?(?:第 ?(\d{1,2}) ?(?:\(\d\))?题图?|(图 ?[\d�
 /** A figure's letters, measures and caption are part of its picture, not of the question's words. */
 export function isPartOfFigure(line: TextLine, figures: readonly Rect[]): boolean {
   if (CAPTION.test(spell(line))) return true;
-  const isLabel = widthOf(line) < 10 * line.emPx && !asksSomething(line) && !isOption(line);
-  return isLabel && !labelAt(spell(line))?.isSure && figures.some((figure) => centredIn(figure, [line]).length > 0);
+  const isLabel =
+    (widthOf(line) < 10 * line.emPx || /[图表]$/.test(spell(line))) && !asksSomething(line) && !isOption(line);
+  return (
+    isLabel &&
+    !labelAt(spell(line))?.isSure &&
+    figures.some((figure) => centredIn(grow(figure, line.emPx / 2), [line]).length > 0)
+  );
+}
+
+/** A few doubtful characters on their own, or amid handwriting, are a stain or a stroke that passed for print. */
+export function isScrap(line: TextLine, written: readonly Rect[]): boolean {
+  const { tokens } = line;
+  if (tokens.length > 4 || /[=+×÷≈]/.test(spell(line)) || tokens.some(({ shape }) => shape) || labelAt(spell(line)))
+    return false;
+  const isAmidWriting = lettersIn(line) > 0 && written.some((rect) => centredIn(rect, [line]).length > 0);
+  return isAmidWriting || !/[\p{L}\p{N}。]/u.test(spell(line)) || tokens.every(({ probability }) => probability < 0.5);
 }
 
 const couldBeHead = (line: TextLine | Row): boolean => !labelAt(spell(line)) && !SENTENCE.test(spell(line));
@@ -46,7 +60,9 @@ export function withoutFurniture(
   const title = titleOf(tops.flat(), emPx);
   const heads = columns.flatMap((rows, column) =>
     rows.filter((row, at) => {
-      const isApart = at === 0 || (at === rows.length - 1 && row.top - rows[at - 1]!.bottom > 0.8 * emPx);
+      const isApart =
+        (at < 2 && tops[column]!.includes(row)) ||
+        (at === rows.length - 1 && row.top - rows[at - 1]!.bottom > 0.8 * emPx);
       if (rows.length > 2 && isApart && couldBeHead(row) && RUNNING_HEAD.test(spell(row))) return true;
       return tops[column]!.includes(row) && (row.lines.includes(title!) || FORM_FIELDS.test(spell(row)));
     }),

@@ -1,5 +1,5 @@
 import type { Size } from '@notebook/domain';
-import { centredIn, widthOf } from '../image/rects.ts';
+import { centredIn, centreX, widthOf } from '../image/rects.ts';
 import { percentile, sum } from '../lists.ts';
 import type { TextLine } from '../read/types.ts';
 import type { Writing } from '../read/writing/index.ts';
@@ -9,14 +9,14 @@ import type { Block } from './blocks.ts';
 import { findColumns } from './columns.ts';
 import { giveFeedback, type Target } from './feedback.ts';
 import { shareFigures } from './figures.ts';
-import { isPartOfFigure, withoutFurniture } from './furniture.ts';
+import { isPartOfFigure, isScrap, withoutFurniture } from './furniture.ts';
 import { rectOfNumber } from './numbering.ts';
 import { outlineOf } from './outline.ts';
 import { promptsOf } from './prompts.ts';
 import { findRows } from './rows.ts';
 import { copiedSection, sectionOf } from './sections.ts';
 import type { Page, Part, Room, Row } from './types.ts';
-import { asksSomething, isProse, spell } from './words.ts';
+import { asksSomething, isProse, lettersIn, spell } from './words.ts';
 
 /** All that was found and read on a page. */
 export interface Contents extends Pick<Regions, 'figures' | 'tables' | 'marks'> {
@@ -28,7 +28,7 @@ export interface Contents extends Pick<Regions, 'figures' | 'tables' | 'marks'> 
 
 function layOut(lines: readonly TextLine[], { width, height }: Size, emPx: number): { room: Room[]; columns: Row[][] } {
   const rects = findColumns(lines, { left: 0, top: 0, right: width, bottom: height }, emPx);
-  const columnOf = (line: TextLine): number => rects.findLastIndex(({ left }, at) => at === 0 || left <= line.left);
+  const columnOf = (line: TextLine): number => rects.findLastIndex(({ left }, at) => at === 0 || left <= centreX(line));
   return {
     room: rects.map((rect, column) => ({ ...rect, column })),
     columns: rects.map((_, column) =>
@@ -45,7 +45,8 @@ function isExerciseBook(blocks: readonly Block[], { pupil }: Writing): boolean {
   const asking = blocks
     .flatMap(({ rows }) => rows.flatMap(({ lines }) => lines))
     .filter((line) => isProse(line) || (asksSomething(line) && /[\p{L}\d]/u.test(spell(line))));
-  return 10 * sum(asking, widthOf) < sum(pupil, widthOf);
+  const writtenPx = sum(pupil, widthOf);
+  return !asking.some((line) => lettersIn(line) >= 10) && 6 * sum(asking, widthOf) < writtenPx;
 }
 
 /** Cuts each question into its parts, with the pupil's answer to each and the marker's verdict on it. */
@@ -69,7 +70,9 @@ function partsOf(blocks: readonly Block[], { writing, marks }: Contents, emPx: n
 /** Builds the page's tree from what was read. It sees no pixels. */
 export function assemble(contents: Contents): Page {
   const { size, textHeightPx, lines, marks, writing } = contents;
-  const words = lines.filter((line) => !isPartOfFigure(line, contents.figures));
+  const words = lines.filter(
+    (line) => !isPartOfFigure(line, contents.figures) && !isScrap(line, [...writing.pupil, ...writing.marker]),
+  );
   const emPx =
     percentile(
       words.flatMap((line) => line.tokens.map(() => line.emPx)),

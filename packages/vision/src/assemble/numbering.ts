@@ -1,4 +1,4 @@
-import { labelAt } from '@notebook/marking';
+import { type Label, labelAt } from '@notebook/marking';
 import { type Rect, unite } from '../image/rects.ts';
 import { cheapest } from '../lists.ts';
 import type { TextLine, Token } from '../read/types.ts';
@@ -33,25 +33,39 @@ export function unnumbered(row: Row): Opening {
 
 /** A heading says how its questions are scored, or what kind they are. */
 const HEADING =
-  /每小?[题空] ?\d|[(（，,]共 ?\d{1,2} ?分|共\d{1,2}[个道]?小题|^.{0,6}(?:选择|填空|判断|解答|计算|应用|简答|实验|作图)题(?:$|[(（。.:：])/;
+  /每小?[题空].{0,4}分|^[一二三四五六七八九十]\D{2,20}\d{1,2} ?分\)$|[(（，,]共 ?\d{1,2} ?分|共\d{1,2}[个道]?小题|^.{0,6}(?:选择|填空|判断|解答|计算|应用|简答|实验|作图)题(?:$|[(（。.:：])/;
+
+const GARBLED_NUMBER = /^[^\p{Script=Han}(_]{0,2}[.、]/u;
 
 const leftOf = ({ line, from }: Opening): number => line.tokens[from]!.left;
 export const rectOfNumber = (opening?: Opening): Rect | null => (opening?.spelt[0] ? unite(opening.spelt) : null);
 
+/** Workbooks set a question's number with no stop after it, and a stop is easily lost. */
+function bareNumberAt(text: string): Label | null {
+  const [spelt, digits] = /^(\d{1,2})[,，:：·]? ?(?=\p{Script=Han})/u.exec(text) ?? [];
+  const value = Number(digits);
+  return spelt ? { level: 'question', value, text: String(value), length: spelt.length, isSure: false } : null;
+}
+
 function candidateAt(row: Row, line: TextLine, from: number, level: Level): Candidate | undefined {
   const { tokens } = line;
-  // A choice's brackets, a star or a speck may stand before the number.
+  // A choice's brackets, a star, or what is left of a letter written in the margin may stand before the number.
   for (let at = from; at < Math.min(tokens.length, from + 4); at++) {
-    const label = labelAt(spell({ tokens: tokens.slice(at, at + 12) }));
-    if (label && !tokens[at]!.shape) {
-      if (label.level !== level) return undefined;
-      const spelt = tokens.slice(at, at + label.length);
-      return {
-        ...{ row, line, from, spelt, value: label.value, number: label.text, isSure: label.isSure },
-        isFirst: from === 0 && row.lines.every((other) => other.left >= line.left || other.tokens.length <= 2),
-      };
-    }
-    if (/[\p{L}\p{N}]/u.test(tokens[at]!.text)) break;
+    const passed = tokens.slice(from, at).filter(({ shape }) => !shape);
+    const strays = passed.filter(({ text }) => /[\p{L}\p{N}]/u.test(text));
+    if (strays.length > Number(from === 0) || /[\d图表]/.test(spell({ tokens: strays }))) break;
+    const text = spell({ tokens: tokens.slice(at, at + 12) });
+    const label = tokens[at]!.shape
+      ? null
+      : (labelAt(text) ?? (from + strays.length === 0 ? bareNumberAt(text) : null));
+    if (!label) continue;
+    if (label.level !== level) break;
+    return {
+      ...{ row, line, from, value: label.value, number: label.text },
+      spelt: [...passed, ...tokens.slice(at, at + label.length)],
+      isSure: label.isSure && strays.length === 0,
+      isFirst: from === 0 && row.lines.every((other) => other.left >= line.left || other.tokens.length <= 2),
+    };
   }
   return undefined;
 }
@@ -92,40 +106,48 @@ function isNumber(candidate: Candidate, all: readonly Candidate[], rows: readonl
   if (level === 'section' || level === 'subsection')
     return isFirst && !isIndented && (neighbours.length > 0 || (isSure && !(after && isOption(after))));
   if (!isSure) {
-    const next = line.tokens[line.tokens.indexOf(spelt.at(-1)!) + 1]!;
+    const next = line.tokens[line.tokens.indexOf(spelt.at(-1)!) + 1] ?? line;
     const hangs = after !== undefined && wraps(row, after) && Math.abs(after.left - next.left) < 0.5 * row.emPx;
-    const isVouchedFor = neighbours.some((other) => other.isSure || isProse(line));
-    return isFirst && !isIndented && (isVouchedFor || hangs);
+    const isVouchedFor = neighbours.some(
+      (other) => other.isSure || (isProse(line) && areAligned(other, candidate)) || /、/.test(spell({ tokens: spelt })),
+    );
+    const isTaken = [-1, 1].some(
+      (step) =>
+        all[all.indexOf(candidate) + step]?.isSure && all[all.indexOf(candidate) + step]!.value === candidate.value,
+    );
+    return isFirst && !isIndented && !isTaken && (isVouchedFor || hangs);
   }
   if (!isFirst) return neighbours.length > 0 && (level === 'part' ? !row.lines.some(isOption) : candidate.from === 0);
   const standsAlone = line.tokens.length === spelt.length && row.lines.length === 1;
   return neighbours.length > 0 || (!isIndented && !standsAlone);
 }
 
+/** Ink beside a number can read as a further digit, which the numbers around it show up. */
+function withoutStrayDigit(opening: Opening, at: number, all: readonly Opening[]): Opening {
+  const expected = [-1, 1, -2, 2].flatMap((step) => (all[at + step] ? all[at + step]!.value - step : []));
+  const shorter = Number(opening.number.slice(1));
+  const isMisread = shorter > 0 && expected.includes(shorter) && !expected.includes(opening.value);
+  return isMisread ? { ...opening, value: shorter, number: String(shorter) } : opening;
+}
+
 /** Rows that must open the questions that the sequence skips: their numbers were ringed, cut off or misread. */
 function skipped(before: Opening | undefined, next: Opening | undefined, rows: readonly Row[]): Opening[] {
-  const known = (before ?? next)!;
-  const value = before ? before.value + 1 : known.value - 1;
+  const value = before ? before.value + 1 : next!.value - 1;
   if (value < 1 || value === next?.value) return [];
   const between = rows.slice(before ? rows.indexOf(before.row) + 1 : 0, next && rows.indexOf(next.row));
   const isMissing = next !== undefined && (before ? next.value > value && next.value <= value + 2 : value === 1);
-  const digits = new RegExp(`^\\P{L}{0,2}?0?${value}[.,，:：·]?(?![\\d.])`, 'u');
   const row = cheapest(between, (each) => {
     const margin = [before, next].find((other) => other?.row.column === each.column);
     const indent = margin ? (each.left - leftOf(margin)) / each.emPx : Infinity;
     if (indent > 2.5 || labelAt(spell(each))?.level === 'part' || isOption(each) || each.tokens.length < 4)
       return Infinity;
-    if (digits.test(spell(each)) && (isMissing || (Math.abs(indent) < 0.6 && isProse(each)))) return -Infinity;
     const above = rows[rows.indexOf(each) - 1];
-    const isMidSentence = above && wraps(above, each) && !isOption(above) && /[\p{L}\d,，、]$/u.test(spell(above));
-    return isMissing && !isMidSentence ? Math.round(indent) - Number(!above || isOption(above)) / 2 : Infinity;
+    if (above && wraps(above, each) && !isOption(above) && /[\p{L}\d,，、]$/u.test(spell(above))) return Infinity;
+    if (GARBLED_NUMBER.test(spell(each)) && Math.abs(indent) < 0.6 && isProse(each)) return -Infinity;
+    return isMissing ? Math.round(indent) - Number(!above || isOption(above)) / 2 : Infinity;
   });
   if (!row) return [];
-  const line = row.lines[0]!;
-  const spelt = line.tokens.slice(
-    0,
-    (digits.exec(spell(line)) ?? /^[^\p{L}(_]?[.、]/u.exec(spell(line)))?.[0].length ?? 0,
-  );
+  const spelt = row.lines[0]!.tokens.slice(0, GARBLED_NUMBER.exec(spell(row))?.[0].length ?? 0);
   const found = { ...unnumbered(row), value, number: String(value), spelt };
   return [found, ...(before ? skipped(found, next, rows) : [])];
 }
@@ -143,5 +165,6 @@ export function findOpenings(rows: readonly Row[], level: Level): Opening[] {
     });
   }
   if (level !== 'question' || sure.length === 0) return sure;
-  return [undefined, ...sure].flatMap((opening, at) => [opening ?? [], skipped(opening, sure[at], rows)].flat());
+  const read = sure.map(withoutStrayDigit);
+  return [undefined, ...read].flatMap((opening, at) => [opening ?? [], skipped(opening, read[at], rows)].flat());
 }

@@ -1,5 +1,5 @@
 import { labelAt } from '@notebook/marking';
-import { byLeft, centreX, overlapX, type Rect, unite } from '../image/rects.ts';
+import { byLeft, centreX, overlapX, unite } from '../image/rects.ts';
 import { cheapest, percentile, splitWhere } from '../lists.ts';
 import { textOf } from '../read/print/text.ts';
 import type { TextLine, Token } from '../read/types.ts';

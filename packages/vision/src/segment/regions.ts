@@ -43,7 +43,7 @@ function withSpaces(lines: readonly Line[], spaces: readonly Space[], textHeight
   for (const space of spaces.toSorted(byLeft)) {
     const line = cheapest(all, (each) => {
       const gapPx = Math.max(0, -overlapX(each, space));
-      if (gapPx > textHeightPx) return Infinity;
+      if (gapPx > (space.left < each.left ? 0.5 : 1) * textHeightPx) return Infinity;
       const offPx = Math.abs(spineAt(each.spine, centreX(space)) - centreY(space));
       return offPx < 0.7 * textHeightPx || centredIn(each, [space]).length > 0 ? offPx + gapPx : Infinity;
     });

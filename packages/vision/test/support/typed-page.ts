@@ -54,7 +54,7 @@ export function treeOf(lines, { pupil = [], marker = [], ...found } = {}) {
     figures: [],
     tables: [],
     marks: [],
-    writing: { pupil, marker, unread: [] },
+    writing: { pupil, marker, bounds: at(0, 0, 60, 40) },
     ...found,
   });
 }
