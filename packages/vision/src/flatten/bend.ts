@@ -1,12 +1,13 @@
-import type { Point, Size } from '@notebook/domain';
+import { clamp, type Point, type Size } from '@notebook/domain';
 import type { Blob } from '../image/blobs.ts';
 import { type Drop, fitDrop } from './drop.ts';
 import { Rows } from './rows.ts';
 import { isInk } from './text-height.ts';
 
 const MOST_DOTS = 12_000;
-/** A stretch of line this long is nearly straight even on a curled page. */
-const STRIP_CHARACTERS = 4;
+const STRIP_CHARACTERS = [4, 9, Infinity];
+/** How steep a line can be at first, and after a first correction. */
+const MOST_SLOPE = { first: 0.3, later: 0.1 };
 const MOST_STRIPS = 16;
 /** A correction must make the rows this much sharper, and move something this many characters, to be worth its blur. */
 const LEAST_GAIN = 1.15;
@@ -58,7 +59,7 @@ export function findBend(blobs: readonly Blob[], size: Size, characterPx: number
   function simplest(dots: readonly Point[], leastGain: number, drops: Drop[]): Drop {
     const tried = drops.map((drop) => {
       const level = lifted(dots, drop);
-      return { drop, level, sharpness: new Rows(level, characterPx).sharpness(0) };
+      return { drop, level, sharpness: new Rows(level, characterPx, 0).sharpness(0) };
     });
     return tried.reduce((best, next) => {
       const isNoticeable = next.level.some(({ y }, i) => Math.abs(y - best.level[i]!.y) > LEAST_SHIFT * characterPx);
@@ -68,26 +69,26 @@ export function findBend(blobs: readonly Blob[], size: Size, characterPx: number
 
   const dots = edgeDots(blobs, 'lower');
   const level: Drop = () => 0;
-  const curl = fitDrop(
-    dots,
-    size,
-    characterPx,
-    Math.min(MOST_STRIPS, Math.ceil(width / characterPx / STRIP_CHARACTERS)),
-  );
-  // The strokes of Chinese type rise a little, which misleads a narrow strip but not a whole line.
-  const rest = fitDrop(lifted(dots, curl), size, characterPx, 1);
-  const drop = simplest(dots, LEAST_GAIN, [
-    level,
-    fitDrop(dots, size, characterPx, 1),
-    (x, y) => curl(x, y) + rest(x, y),
-  ]);
+  // Each width of strip fits what the narrower ones left: they follow a tight curl, but single strokes mislead them.
+  const curl = STRIP_CHARACTERS.reduce<Drop>((soFar, strip) => {
+    const count = clamp(Math.round(width / characterPx / strip), 1, MOST_STRIPS);
+    const rest = fitDrop(
+      lifted(dots, soFar),
+      size,
+      characterPx,
+      count,
+      soFar === level ? MOST_SLOPE.first : MOST_SLOPE.later,
+    );
+    return (x, y) => soFar(x, y) + rest(x, y);
+  }, level);
+  const drop = simplest(dots, LEAST_GAIN, [level, fitDrop(dots, size, characterPx, 1, MOST_SLOPE.first), curl]);
   if (drop === level) return undefined;
 
   const slope = (drop(width, height / 2) - drop(0, height / 2)) / width;
   const uprights = edgeDots(blobs, 'left');
   const lean = simplest(uprights, LEAST_UPRIGHT_GAIN, [
     (y) => -slope * (y - height / 2),
-    fitDrop(uprights, { width: height, height: width }, characterPx, 1),
+    fitDrop(uprights, { width: height, height: width }, characterPx, 1, MOST_SLOPE.first),
   ]);
   // Where lines draw together with distance, what runs along them is foreshortened twice as much.
   const fanOf = (of: Drop, along: number, across: number): number =>

@@ -22,7 +22,13 @@ interface Strip {
 /** How far the line through a place has dropped since the middle of the page. */
 export type Drop = (x: number, y: number) => number;
 
-function measureWindows(dots: readonly Point[], count: number, { width }: Size, characterPx: number): Window[] {
+function measureWindows(
+  dots: readonly Point[],
+  count: number,
+  { width }: Size,
+  characterPx: number,
+  mostSlope: number,
+): Window[] {
   const groups: Point[][] = [];
   for (let i = 0; i < dots.length; i++) {
     const { x, y } = dots[i]!;
@@ -33,7 +39,7 @@ function measureWindows(dots: readonly Point[], count: number, { width }: Size, 
     groups[index].push(dots[i]!);
   }
   return Object.values(groups).map((group) => {
-    const rows = new Rows(group, characterPx);
+    const rows = new Rows(group, characterPx, mostSlope);
     const { slope, prominence } = rows.sharpest();
     return { ...rows.centre, slope, trust: Math.min(1, prominence - 1) ** 2 * group.length };
   });
@@ -69,9 +75,15 @@ function fitStrips(windows: readonly Window[], count: number, { width, height }:
 }
 
 /** Paper bends round straight uprights, so down each of `count` strips of a photo the lines' slope changes steadily. */
-export function fitDrop(dots: readonly Point[], size: Size, characterPx: number, count: number): Drop {
+export function fitDrop(
+  dots: readonly Point[],
+  size: Size,
+  characterPx: number,
+  count: number,
+  mostSlope: number,
+): Drop {
   const { width, height } = size;
-  const strips = fitStrips(measureWindows(dots, count, size, characterPx), count, size);
+  const strips = fitStrips(measureWindows(dots, count, size, characterPx, mostSlope), count, size);
   // Summed along the page, and as far again past each side.
   const [drops, fans] = (['slope', 'fan'] as const).map((term) => {
     const totals = new Float64Array(3 * width);

@@ -76,7 +76,7 @@ function isClockwise(quad: Quad, leastArea: number): boolean {
 }
 
 /** Where a box drawn on the photo lies on the flat page, as shares that may fall outside it. */
-export function boxOnPage(box: Box, quad: Quad): Quad {
+function boxOnPage(box: Box, quad: Quad): Quad {
   const toPage = inverseOf(perspectiveOf(quad));
   return cornersOf(box).map((corner) => project(toPage, corner)) as Quad;
 }

@@ -1,6 +1,5 @@
 import type { Point } from '@notebook/domain';
 
-const MOST_SLOPE = 0.3;
 const ROWS_PER_CHARACTER = 10;
 
 /** Dots of ink, which fall into sharp rows when seen along their lines. */
@@ -11,7 +10,11 @@ export class Rows {
   private readonly length: number;
   readonly centre: Point = { x: 0, y: 0 };
 
-  constructor(dots: readonly Point[], characterPx: number) {
+  constructor(
+    dots: readonly Point[],
+    characterPx: number,
+    private readonly mostSlope: number,
+  ) {
     const rowPx = characterPx / ROWS_PER_CHARACTER;
     for (const { x, y } of dots) {
       this.centre.x += x / dots.length;
@@ -27,7 +30,7 @@ export class Rows {
       down = Math.max(down, Math.abs(this.ys[i]!));
     }
     this.length = 2 * across;
-    this.counts = new Float32Array(2 * Math.ceil(down + MOST_SLOPE * across) + 12);
+    this.counts = new Float32Array(2 * Math.ceil(down + this.mostSlope * across) + 12);
   }
 
   sharpness(slope: number): number {
@@ -47,14 +50,14 @@ export class Rows {
 
   /** The slope along which the rows are sharpest, and how many times sharper they are there than on average. */
   sharpest(): { slope: number; prominence: number } {
-    const steps = Math.max(4, Math.ceil((MOST_SLOPE * this.length) / 3));
-    const found = Array.from({ length: 2 * steps + 1 }, (_, i) => this.sharpness(MOST_SLOPE * (i / steps - 1)));
+    const steps = Math.max(4, Math.ceil((this.mostSlope * this.length) / 3));
+    const found = Array.from({ length: 2 * steps + 1 }, (_, i) => this.sharpness(this.mostSlope * (i / steps - 1)));
     const peak = Math.max(...found);
     const best = found.indexOf(peak);
     const [before, after] = [found[best - 1], found[best + 1]];
     if (before === undefined || after === undefined) return { slope: 0, prominence: 1 };
     const between = (after - before) / (2 * (2 * peak - before - after));
     const mean = found.reduce((total, one) => total + one) / found.length;
-    return { slope: MOST_SLOPE * ((best + between) / steps - 1), prominence: peak / mean };
+    return { slope: this.mostSlope * ((best + between) / steps - 1), prominence: peak / mean };
   }
 }

@@ -16,13 +16,6 @@ export async function resize(
   return toRaster(toSharp(raster).resize(whole(width), whole(height), { fit: 'fill', kernel }), raster.channels);
 }
 
-export function darknessOf({ data, width, height }: Raster): Raster {
-  const darkness = new Uint8Array(width * height);
-  for (let i = 0; i < darkness.length; i++)
-    darkness[i] = 255 - Math.min(data[i * 3]!, data[i * 3 + 1]!, data[i * 3 + 2]!);
-  return { data: darkness, width, height, channels: 1 };
-}
-
 /** The smallest value with at least `share` of the histogram at or below it. */
 export function quantile(histogram: Uint32Array | Float64Array, share: number): number {
   let total = 0;
