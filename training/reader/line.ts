@@ -48,10 +48,12 @@ export function synthesiseLine(
   const hand = new Hand(random, slate, newScript(random), {
     ...randomStyle(random, 36),
     sizePx: random.between(36, 50),
-    penWidthPx: 1.1 * 4.4 ** random.between(0, 1),
+    penWidthPx: 1.1 * 3.8 ** random.between(0, 1),
     lean: 0.1 + random.jitter(0.17),
-    stretch: random.between(0.7, 1.25),
-    gapEms: random.pick([-0.11, -0.07, -0.04, -0.01, 0.02, 0.05, 0.09, 0.14, 0.22, 0.45]) + random.jitter(0.015),
+    stretch: random.between(0.55, 1.2),
+    gapEms:
+      random.pick([-0.11, -0.09, -0.07, -0.05, -0.03, -0.01, 0.02, 0.05, 0.09, 0.14, 0.22, 0.45]) +
+      random.jitter(0.015),
     mess: random.between(0.3, 1.25),
   });
   const desk = { random, slate, hand, pen: penWriter(slate, hand), press: pressWriter(slate, random) };
@@ -63,9 +65,9 @@ export function synthesiseLine(
   const { left, top, right, bottom } = slate.inked;
   const isStacked = slate.labels.some((label) => label.track !== 'line') || bottom - top > 2 * desk.pen.heightPx;
   const height =
-    Math.max(bottom - top, 22) * (isStacked ? random.between(1, 1.25) : 1.05 * 2 ** (random.between(0, 1) ** 1.5));
+    Math.max(bottom - top, 22) * (isStacked ? random.between(1, 1.25) : 1.05 * 1.8 ** (random.between(0, 1) ** 1.7));
   const middle = (top + bottom) / 2 + random.jitter((height - (bottom - top)) / 6 + 0.4);
-  const pitch = height / STRIP_HEIGHT_PX / (isStacked ? random.between(1, 1.5) : random.between(0.85, 1.3));
+  const pitch = height / STRIP_HEIGHT_PX / (isStacked ? random.between(1, 1.5) : random.between(0.95, 1.5));
   const widthPx = Math.ceil(((right - left) / pitch + 8) / WIDTH_STEP_PX) * WIDTH_STEP_PX;
   if (!(widthPx > 0 && widthPx <= MAX_WIDTH_PX)) return null;
   const width = Math.max(widthPx, 3 * WIDTH_STEP_PX) * pitch;

@@ -43,7 +43,7 @@ function lead(desk: Desk): number {
         random.between(-8, 8),
     ],
     [27, () => print(desk, random.chance(0.05) ? '≈' : '=', LEFT_PX) + random.between(-16, 14)],
-    [22, () => handwrite(desk, random.chance(0.07) ? '≈' : '=', LEFT_PX) + random.between(-6, 8)],
+    [22, () => handwrite(desk, random.chance(0.07) ? '≈' : '=', LEFT_PX) + random.between(-10, 8)],
     [
       7,
       () =>

@@ -8,7 +8,7 @@ const COMMON =
   '的是在有和了不这中大为上们到说要就出会可也你对生能而子那得于着下自之年过发后作里用道行所然家种事成多经么去法学如都同现当没动面起看定还进好小部其些主样理心她前开但因从想实日三四五六七八九百共买';
 
 export function digits(random: Random, count: number): string {
-  const zerosFrom = random.chance(0.25) ? random.integer(1, count) : count;
+  const zerosFrom = random.chance(0.33) ? random.integer(1, count) : count;
   let digit = 0;
   return times(count, (place) => {
     // Round numbers and doubled digits are the hardest to count.

@@ -43,11 +43,11 @@ function overwrite(slate: Slate, random: Random, digit: string, put: (text: stri
 export function penWriter(slate: Slate, hand: Hand): Writer {
   const { random, style } = hand;
   const heightPx = style.sizePx * 0.76;
-  const zeroScale = random.pick([1, 1, 0.85, 0.7, 0.55]);
-  const tailScale = random.pick([1, 1, 1.15, 1.35]);
+  const zeroScale = random.pick([1, 1, 0.85, 0.7, 0.6, 0.5]);
+  const tailScale = random.pick([1, 1, 1.15, 1.3, 1.45]);
   const linksZeros = random.chance(0.3);
   const dotLift = random.pick([0, 0, 0.1, 0.35]);
-  const hesitation = random.pick([0, 0, 0, 0, 0.2]);
+  const hesitation = random.chance(0.12) ? 0.2 : 0;
   let lastZeroTop: Point | null = null;
   let lastGap = Infinity;
   return {
@@ -65,7 +65,8 @@ export function penWriter(slate: Slate, hand: Hand): Writer {
       if (character === '0') [own, drop] = [zeroScale, random.jitter(0.25) * (1 - zeroScale)];
       else if ('79'.includes(character)) [own, drop] = [tailScale, (tailScale - 1) * random.between(0.3, 0.9)];
       else if ('146'.includes(character)) own = random.between(1, tailScale);
-      else if ('+-×÷=<>'.includes(character)) [own, drop] = [random.between(0.8, 1.45), random.jitter(0.07)];
+      else if (character === '×') [own, drop] = [random.between(0.8, 1.3 * tailScale), random.jitter(0.07)];
+      else if ('+-÷=<>'.includes(character)) [own, drop] = [random.between(0.8, 1.45), random.jitter(0.07)];
       else if (character === '.') [own, drop] = [1, -dotLift];
       else if (character === '…') drop = -0.35;
       else if (character === '/') own = 1.35;
@@ -79,7 +80,7 @@ export function penWriter(slate: Slate, hand: Hand): Writer {
       const follows = lastZeroTop && Math.hypot(top[0] - lastZeroTop[0], top[1] - lastZeroTop[1]) < height * 0.9;
       if (character === '0' && linksZeros && follows && random.chance(0.5)) hand.draw([lastZeroTop!, top]);
       lastZeroTop = character === '0' ? top : null;
-      lastGap = Math.max(character === '0' && linksZeros ? Math.min(gap, random.jitter(2)) : gap, leastGap);
+      lastGap = Math.max(character === '0' && linksZeros ? Math.min(gap, random.jitter(2) - 1) : gap, leastGap);
       return [width - gap + 2 * (x - left), lastGap - (x - left)];
     },
   };

@@ -1,9 +1,7 @@
-import sharp from 'sharp';
 import { photograph, squareOn, withInk } from '../../../../training/samples/photograph.ts';
 import { SampleSheet } from '../../../../training/samples/sample-sheet.ts';
 import { arc, outline, path } from '../../../../training/synth/geometry.ts';
 import { cross, scribble, tick } from '../../../../training/synth/marks.ts';
-import { toRaster } from '../../src/raster.ts';
 
 export const EM_PX = 36;
 const PENCIL = [0.2, 0.2, 0.25];
@@ -81,32 +79,6 @@ export class Worksheet extends SampleSheet {
   inked(data) {
     const paper = { data, width: this.width, height: this.height };
     return withInk(withInk(paper, this.pencil, PENCIL), this.redPen, RED_PEN);
-  }
-
-  /** The page as an ink network that makes no error would split it. */
-  async layers() {
-    const raw = { width: this.width, height: this.height, channels: 4 };
-    const raster = (data) => toRaster(sharp(data, { raw }).removeAlpha(), 3);
-    const print = this.press.pixels();
-    return {
-      even: await raster(this.inked(print).data),
-      blank: await raster(print),
-      handwriting: await raster(this.inked(print.map(() => 255)).data),
-      textHeightPx: 0.8 * EM_PX,
-    };
-  }
-
-  /** Moves the ink of an area into the other layer, as the ink network sometimes does. */
-  misfile(into, { left, top, right, bottom }) {
-    const { context } = this.press;
-    const area = context.getImageData(left, top, right - left, bottom - top);
-    for (let at = 0; at < area.data.length / 4; at++) {
-      const onPage = (top + Math.floor(at / area.width)) * this.width + left + (at % area.width);
-      const darkness = Math.max(255 - area.data[at * 4], this.pencil.data[onPage]);
-      this.pencil.data[onPage] = into === 'handwriting' ? darkness : 0;
-      area.data.fill(into === 'print' ? 255 - darkness : 255, at * 4, at * 4 + 3);
-    }
-    context.putImageData(area, left, top);
   }
 
   photo() {

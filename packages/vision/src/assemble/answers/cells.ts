@@ -1,4 +1,4 @@
-import { overlapX, overlapY, type Rect, unite, widthOf } from '../../image/rects.ts';
+import { distanceBetween, overlapX, overlapY, type Rect, unite, widthOf } from '../../image/rects.ts';
 import { splitWhere } from '../../lists.ts';
 import type { TextLine, Token } from '../../read/types.ts';
 
@@ -8,7 +8,9 @@ export interface Cell extends Rect {
   emPx: number;
   row: number;
   isSum: boolean;
-  /** Print after a sum's end: an example's answer, or handwriting that passed for print. */
+  /** A sum that is printed with its answer. */
+  isExample: boolean;
+  /** Print after a sum's end. */
   tail: Token[];
 }
 
@@ -47,16 +49,25 @@ function sumLength(tokens: readonly Token[]): number {
 }
 
 export function cellsOf(rows: readonly TextLine[][], written: readonly Rect[]): Cell[] {
-  return rows.flatMap((lines, row) => {
+  const cells: Cell[] = [];
+  for (const [row, lines] of rows.entries()) {
     const all = lines.flatMap(({ tokens }) => tokens);
     const emPx = Math.max(...lines.map((line) => line.emPx));
     const inked = all.filter(({ text }) => text !== ' ');
     // The brackets of a choice or of true-or-false often stand far off, at the end of the row.
     const isAtEnd = (token: Token): boolean => token === inked.at(-1) && token.shape === 'bracket';
-    return splitWhere(inked, (run, next) => !isAtEnd(next) && isBreak(run, next, emPx, written)).map((run) => {
-      const length = sumLength(run);
+    const runs = splitWhere(inked, (run, next) => !isAtEnd(next) && isBreak(run, next, emPx, written));
+    const above = cells.at(-1);
+    const endsSentence =
+      runs.length === 1 && above?.isSum === false && /^.{15,}[^。.:)?!]$/.test(shapeOf(above.tokens));
+    for (const run of runs) {
+      const length = endsSentence ? 0 : sumLength(run);
       const tokens = length ? run.slice(0, length) : all.slice(all.indexOf(run[0]!), all.indexOf(run.at(-1)!) + 1);
-      return { ...unite(tokens), tokens, emPx, row, isSum: length > 0, tail: length ? run.slice(length) : [] };
-    });
-  });
+      const tail = length ? run.slice(length) : [];
+      const isExample =
+        /^\d/.test(shapeOf(tail)) && !written.some((line) => distanceBetween(line, unite(tail)) < emPx / 2);
+      cells.push({ ...unite(tokens), tokens, emPx, row, isSum: length > 0, isExample, tail });
+    }
+  }
+  return cells;
 }

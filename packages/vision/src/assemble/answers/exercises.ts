@@ -1,14 +1,17 @@
-import { overlapX, type Rect, unite } from '../../image/rects.ts';
-import { cheapest, splitWhere, without } from '../../lists.ts';
+import { mayBeInstruction } from '@notebook/marking';
+import { type Rect, unite } from '../../image/rects.ts';
+import { splitWhere, without } from '../../lists.ts';
 import { textOf } from '../../read/print/text.ts';
+import type { TextLine } from '../../read/types.ts';
 import type { WrittenLine } from '../../read/writing/index.ts';
 import { rowOf, textOfRows } from '../rows.ts';
 import type { Prompt } from '../types.ts';
 import { withTokens } from '../words.ts';
 import { type Cell, cellsOf, shapeOf } from './cells.ts';
+import { findStacks, type Stack } from './stacks.ts';
 
 /** The print of one part, before its answer is looked for. */
-export interface Exercise extends Rect, Pick<Cell, 'tokens' | 'emPx' | 'tail'> {
+export interface Exercise extends Rect, Pick<Cell, 'tokens' | 'emPx'> {
   /** `columns` is a sum printed in columns (竖式). */
   kind: 'sum' | 'columns' | 'words';
   text: string;
@@ -19,75 +22,66 @@ export interface Exercise extends Rect, Pick<Cell, 'tokens' | 'emPx' | 'tail'> {
 export const HAS_OPTIONS = /A[.、．].*B[.、．]/s;
 export const HAS_RINGED_OPTIONS = /①.*[②③]/s;
 
-const shapeOfCell = ({ tokens }: Cell): string => shapeOf(tokens).replaceAll(' ', '');
+const hasSpace = ({ tokens }: Cell): boolean => tokens.some(({ shape }) => shape);
 
-/** Numbers that stand on one another with a sign before the lower ones, and the box under them if there is one. */
-function findStacks(cells: readonly Cell[]): Cell[][] {
-  const under = (upper: Cell, pattern: RegExp): Cell | undefined =>
-    cheapest(cells, (cell) => {
-      const isUnder = cell.row > upper.row && overlapX(cell, upper) > 0 && cell.top - upper.bottom < 1.8 * cell.emPx;
-      return isUnder && pattern.test(shapeOfCell(cell)) ? cell.top : Infinity;
-    });
-  return cells.flatMap((first) => {
-    if (!/^[\d.]+$/.test(shapeOfCell(first))) return [];
-    const stack = [first];
-    for (const cell of stack) stack.push(...[under(cell, /^[-+×x][\d.]+$/i) ?? []].flat());
-    return stack.length > 1 ? [[stack, under(stack.at(-1)!, /^□$/) ?? []].flat()] : [];
-  });
+/** The words of some neighbouring cells, wrapped as they are on the page. */
+function wordsOf(cells: readonly Cell[], rows: readonly TextLine[][]): string {
+  const all = rows.flat().flatMap(({ tokens }) => tokens);
+  const [first, last] = [cells[0]!.tokens[0]!, cells.at(-1)!.tail.at(-1) ?? cells.at(-1)!.tokens.at(-1)!];
+  const own = new Set(all.slice(all.indexOf(first), all.indexOf(last) + 1));
+  const ownPart = (line: TextLine): TextLine =>
+    withTokens(
+      line,
+      line.tokens.filter((token) => own.has(token)),
+    );
+  return textOfRows(rows.map((row) => rowOf(row.map(ownPart), 0)));
+}
+
+/** Words that ask something themselves, among which any formula is a given and has no place for an answer. */
+function isProblem(cells: readonly Cell[]): boolean {
+  const asks = cells.some(({ isSum, tokens }) => !isSum && /[?]|已知|其中|证明|则|若/.test(shapeOf(tokens)));
+  return asks && !cells.some((cell) => cell.isSum && (hasSpace(cell) || /[=≈]$/.test(shapeOf(cell.tokens))));
 }
 
 /** Cuts a drill into its sums and its sentences to fill. Any other prompt is one exercise. */
 export function exercisesOf({ rows, room, instruction }: Prompt, written: readonly WrittenLine[]): Exercise[] {
   const cells = cellsOf(rows, written);
-  const exerciseOf = (kind: Exercise['kind'], own: readonly Cell[]): Exercise => {
-    const tokens = own.flatMap((cell) => cell.tokens);
-    const lines = rows.map((row) =>
-      row.map((line) =>
-        withTokens(
-          line,
-          line.tokens.filter((token) => tokens.includes(token) || (token.text === ' ' && own.length > 1)),
-        ),
-      ),
-    );
-    const text = {
-      sum: () => textOf(tokens),
-      columns: () => `${own.map(shapeOfCell).join('').replace(/x/i, '×').replace('□', '')}=`,
-      words: () => textOfRows(lines.map((row) => rowOf(row, 0))).trim(),
-    }[kind]();
-    return { ...unite(own), kind, text, tokens, instruction, room, emPx: own[0]!.emPx, tail: own.at(-1)!.tail };
-  };
   if (cells.length === 0) return [];
-  const whole = exerciseOf(
-    'words',
-    cells.map((cell) => ({ ...cell, tokens: [...cell.tokens, ...cell.tail], tail: [] })),
-  );
-  if (HAS_OPTIONS.test(whole.text) || HAS_RINGED_OPTIONS.test(whole.text)) return [whole];
+  const exerciseOf = (kind: Exercise['kind'], own: readonly Cell[], text: string): Exercise => {
+    const tokens = own.flatMap((cell) => cell.tokens);
+    return { ...unite(own), kind, text, tokens, instruction, room, emPx: own[0]!.emPx };
+  };
+  const whole = exerciseOf('words', cells, wordsOf(cells, rows));
+  if (HAS_OPTIONS.test(whole.text) || HAS_RINGED_OPTIONS.test(whole.text) || isProblem(cells)) return [whole];
 
-  const stacks = findStacks(cells);
-  const hasSpace = ({ tokens }: Cell): boolean => tokens.some(({ shape }) => shape);
+  const stacks = findStacks(cells, written);
+  const stackAt = (cell: Cell): Stack | undefined => stacks.find((stack) => stack.cells[0] === cell);
   const isInDrill = (cell: Cell): boolean => {
     const row = cells.filter((other) => other.row === cell.row);
     return row.length > 1 && row.every((other) => other.isSum || (hasSpace(other) && other.tokens.length > 2));
   };
-  const standsAlone = (cell: Cell): boolean =>
-    cell.isSum || isInDrill(cell) || stacks.some(([first]) => first === cell);
-  const runs = splitWhere(
-    without(
-      cells,
-      stacks.flatMap((stack) => stack.slice(1)),
-    ),
-    (run, next) => standsAlone(run[0]!) || standsAlone(next),
+  const standsAlone = (cell: Cell): boolean => cell.isSum || isInDrill(cell) || stackAt(cell) !== undefined;
+  const loose = without(
+    cells,
+    stacks.flatMap((stack) => stack.cells.slice(1)),
   );
 
   const exercises: Exercise[] = [];
   let lead = instruction;
-  for (const run of runs) {
-    const stack = stacks.find(([first]) => first === run[0]);
-    const exercise = exerciseOf(stack ? 'columns' : run[0]!.isSum ? 'sum' : 'words', stack ?? run);
+  for (const run of splitWhere(loose, (before, next) => standsAlone(before[0]!) || standsAlone(next))) {
+    const [first] = run as [Cell];
+    if (first.isExample) continue;
+    const stack = stackAt(first);
+    const exercise = stack
+      ? exerciseOf('columns', stack.cells, stack.text)
+      : first.isSum
+        ? exerciseOf('sum', run, textOf(first.tokens))
+        : exerciseOf('words', run, wordsOf(run, rows));
     const isFilled = written.some(({ space }) => space && exercise.tokens.includes(space));
-    if (standsAlone(run[0]!) || isFilled || /[?？]/.test(exercise.text))
+    if (standsAlone(first) || isFilled || /[?？]/.test(exercise.text))
       exercises.push({ ...exercise, instruction: lead });
-    else if (/\p{Script=Han}{2}|[a-z]{4}/iu.test(exercise.text)) lead = `${instruction} ${exercise.text}`.trim();
+    else if (/\p{Script=Han}{2}|[a-z]{4}/iu.test(exercise.text) && mayBeInstruction(exercise.text))
+      lead = `${instruction} ${exercise.text}`.trim();
   }
   return exercises.length > 0 ? exercises : [whole];
 }

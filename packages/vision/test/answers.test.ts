@@ -1,0 +1,204 @@
+import { describe, expect, it } from 'vitest';
+import { anyMaths } from '../src/read/writing/forms.ts';
+import { pool } from '../src/read/writing/pool.ts';
+import { marksOf } from '../src/use/marks.ts';
+import { at, EM, mark, questionsOf, treeOf, typed } from './support/typed-page.ts';
+
+const lookOf = (seen, isUnsplit) => ({
+  transcripts: Object.entries(typeof seen === 'string' ? { [seen]: 1 } : seen)
+    .map(([text, probability]) => ({ text, probability }))
+    .sort((a, b) => b.probability - a.probability),
+  weight: 1,
+  isUnsplit,
+});
+
+/** Handwriting as read: a transcript, or several with their probabilities. */
+function pen(seen, column, row, { onPage = seen, ...more } = {}) {
+  const looks = [lookOf(seen, false), lookOf(onPage, true)];
+  const symbols = [...looks[0].transcripts[0].text].map((text, index) => ({
+    text,
+    x: (column + index / 2 + 0.25) * EM,
+  }));
+  const readings = more.words ? [more.words] : pool(looks, anyMaths);
+  return { ...at(column, row, symbols.length / 2), looks, symbols, readings, words: null, ...more };
+}
+
+const column = (texts, left, top) => texts.map((text, down) => pen(text, left, top + down));
+
+function itemsOf(lines, pupil, found) {
+  const options = { size: { width: 1200, height: 1600 }, textHeightPx: EM, language: 'en', classify: () => ({}) };
+  return [...marksOf(treeOf(lines, { pupil, ...found }), options).values()];
+}
+
+const summary = (items) =>
+  items.map(({ question, detected, correct, unscored }) => [question, detected, unscored ?? correct]);
+const marks = (rows, pupil, found) => summary(itemsOf(typed(rows), pupil, found));
+
+/** Writes one transcript in each space of some rows; null leaves a space empty. */
+function filled(rows, transcripts) {
+  const lines = typed(rows);
+  const spaces = lines.flatMap(({ tokens }) => tokens.filter(({ shape }) => shape));
+  const pupil = spaces.flatMap((space, index) =>
+    transcripts[index] ? pen(transcripts[index], space.left / EM, space.top / (2 * EM), { space }) : [],
+  );
+  return summary(itemsOf(lines, pupil));
+}
+
+describe('finding the answer', () => {
+  it('gives each sum of a drill what follows its equals sign', () => {
+    const pupil = [pen('63', 6.2, 1), pen('7……3', 16, 1), pen('46', 6.2, 2)];
+    expect(marks(['36+27=\t38÷5=', '81-45=\t6×7='], pupil)).toEqual([
+      ['36+27=', '63', true],
+      ['38÷5=', '7……3', true],
+      ['81-45=', '46', false],
+      ['6×7=', '', 'not-answered'],
+    ]);
+  });
+
+  it('reads a space as the number or the sign that the print around it asks for', () => {
+    expect(filled(['87角=( )元( )角', '48-21○20\t180□30=210'], ['(8)', '7', '7', 't'])).toEqual([
+      ['87角=( )元( )角', '8, 7', true],
+      ['48-21○20', '>', true],
+      ['180□30=210', '+', true],
+    ]);
+  });
+
+  it('does not mark an answer with one of its spaces empty', () => {
+    expect(filled(['87角=( )元( )角'], ['8', null])).toEqual([['87角=( )元( )角', '', 'not-recognised']]);
+  });
+
+  it('marks working by its last line, and names the first wrong one', () => {
+    const items = itemsOf(typed(['36+24÷4\t3x+5=26']), [
+      ...column(['=60÷4', '=15'], 3, 2),
+      ...column(['字:3×=21', 'x=7'], 13, 2),
+    ]);
+    expect(summary(items)).toEqual([
+      ['36+24÷4', '15', false],
+      ['3x+5=26', 'x=7', true],
+    ]);
+    expect(items[0].explanation).toContain('line 1');
+  });
+
+  it.each([
+    ['-3-5=', '-8', '-8'],
+    ['2a+3b-a=', 'a+3b', 'a+3b'],
+    ['m×m×m=', 'm³', 'm³'],
+    ['√12+√27=', '5√3', '5√3'],
+    ['7-1=', 'b', '6'],
+    ['12×30=', '36⁰', '360'],
+    ['20+15=', '3.5', '35'],
+  ])('takes the answer to %s, seen as %s, to be %s', (sum, seen, meant) => {
+    expect(marks([sum], [pen(seen, 3.2 + sum.length * 0.6, 1)])).toEqual([[sum, meant, true]]);
+  });
+
+  it('takes the foot of column work, and the top and foot of a long division', () => {
+    const pupil = [...column(['246', '+379', '625'], 3, 2), ...column(['30', '8)243', '24', '3'], 13, 2)];
+    expect(marks(['246+379\t243÷8'], pupil)).toEqual([
+      ['246+379', '625', true],
+      ['243÷8', '30……3', true],
+    ]);
+  });
+
+  it('finds a printed column sum, even one whose sign passed for handwriting', () => {
+    const pupil = [pen('1560', 3.5, 3), pen('+', 12.5, 2), pen('573', 14, 3)];
+    expect(marks([' 312\t 487', ' ×5\t 96'], pupil)).toEqual([
+      ['312×5=', '1560', true],
+      ['487+96=', '573', false],
+    ]);
+  });
+
+  it('crosses a word problem whose own sum is false, and leaves one with true sums to be checked', () => {
+    const rows = ['1. 每箱308个，25箱一共有多少个？', '', '', '2. 每盒有8支笔，5盒一共有多少支？'];
+    const closing = pen('字字7600字', 4, 3, { words: { text: '答：7600个', probability: 0.9 } });
+    const items = marks(rows, [pen('308×25=7600(字)', 4, 2), closing, pen('8×5=40', 4, 5)]);
+    expect(items.map(([, ...rest]) => rest)).toEqual([
+      ['308×25=7600', false],
+      ['8×5=40', 'needs-checking'],
+    ]);
+  });
+
+  it('finds an option’s letter that is written outside the brackets', () => {
+    const [[, ...rest]] = marks(['1. 比47多26的数是( )。', 'A. 21\tB. 73\tC. 63'], [pen('B', 20, 1)]);
+    expect(rest).toEqual(['B', true]);
+  });
+
+  it('numbers parts as the page does, and applies their instruction', () => {
+    const lines = typed(['二、计算。', '4. 得数保留两位小数。', '(1) 10÷7=\t(2) 2÷3=']);
+    const items = itemsOf(lines, [pen('1.43', 8.2, 3), pen('0.66', 17.7, 3)]);
+    expect(items.map(({ section, label, expected, correct }) => [section, label, expected, correct])).toEqual([
+      ['二', '4(1)', '1.43', true],
+      ['二', '4(2)', '0.67', false],
+    ]);
+  });
+
+  it('makes no item of a printed example', () => {
+    expect(marks(['20+30=50\t40+30='], [pen('70', 16.2, 1)])).toEqual([['40+30=', '70', true]]);
+  });
+
+  it('keeps a displayed formula in the question that it belongs to', () => {
+    const rows = ['1. 已知下面的等式成立：', '3x+2y=12', '那么6x+4y的值是多少？'];
+    expect(marks(rows, []).map(([question]) => question.replace(/\s/g, ''))).toEqual([rows.join('').slice(3)]);
+  });
+});
+
+describe('an exercise book', () => {
+  it('has its sums, equations and simplifications marked', () => {
+    const pupil = [
+      pen('63÷9=8', 3, 1),
+      pen('3x+2x=5x', 13, 1),
+      ...column(['18+2×6', '=18+12', '=30'], 3, 4),
+      ...column(['2x+1=9', 'x=4'], 13, 4),
+    ];
+    expect(marks([], pupil)).toEqual([
+      ['63÷9=', '8', false],
+      ['3x+2x=', '5x', true],
+      ['18+2×6=', '30', true],
+      ['2x+1=9', 'x=4', true],
+    ]);
+  });
+
+  it('has each line cut into question and answer', () => {
+    const [{ parts }] = questionsOf(treeOf([], { pupil: [pen('25×4=100', 3, 1)] }));
+    expect(parts[0].rect.right / EM).toBeCloseTo(5.5, 0);
+    expect(parts[0].answer.rect).toMatchObject({ left: parts[0].rect.right, right: 7 * EM });
+  });
+});
+
+describe('evidence', () => {
+  const verdictOn = (line, found) => {
+    const [{ correct, suspect }] = itemsOf(typed(['36+61=']), [line], found);
+    return correct ?? (suspect ? 'suspect' : 'unsure');
+  };
+
+  it('lets a weak reading tick, and not cross', () => {
+    expect(verdictOn(pen({ 97: 0.4, 91: 0.3, 47: 0.3 }, 6.2, 1))).toBe(true);
+    expect(verdictOn(pen({ 87: 0.7, 81: 0.3 }, 6.2, 1))).toBe('suspect');
+  });
+
+  it('never ticks a runner-up because it is right, nor crosses while one is', () => {
+    expect(verdictOn(pen({ 91: 0.97, 97: 0.03 }, 6.2, 1))).toBe('suspect');
+  });
+
+  it('withholds a cross where the unsplit page shows more ink', () => {
+    expect(verdictOn(pen('9', 6.2, 1))).toBe(false);
+    expect(verdictOn(pen('9', 6.2, 1, { onPage: '=9字' }))).toBe('suspect');
+  });
+
+  it('withholds a cross that the marker contradicts, and gives a doubtful one that the marker shares', () => {
+    expect(verdictOn(pen('87', 6.2, 1), { marks: [mark('tick', at(7.5, 1))] })).toBe('suspect');
+    expect(verdictOn(pen({ 87: 0.7, 81: 0.3 }, 6.2, 1), { marks: [mark('cross', at(7.5, 1))] })).toBe(false);
+  });
+
+  it('withholds a cross over a digit that this pupil is seen to write unclearly', () => {
+    const verdicts = (seven) =>
+      marks(['36+61=', '12+15='], [pen('91', 6.2, 1), pen(seven, 6.2, 2)]).map((item) => item[2]);
+    expect(verdicts('27')).toEqual([false, true]);
+    expect(verdicts({ 27: 0.7, 21: 0.3 })).toEqual(['not-recognised', true]);
+  });
+
+  it('offers no answer to a question that was not surely read', () => {
+    const lines = typed(['36+61=']);
+    lines[0].tokens[0].probability = 0.4;
+    expect(itemsOf(lines, [pen('87', 6.2, 1)])).toMatchObject([{ expected: '', unscored: 'not-recognised' }]);
+  });
+});
