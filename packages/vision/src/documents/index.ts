@@ -1,2 +1,1 @@
-export { pagesOf } from './pages-of.ts';
 export { renderPdf } from './render-pdf.ts';

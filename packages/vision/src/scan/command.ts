@@ -3,6 +3,7 @@ import { join, parse } from 'node:path';
 import { parseArgs } from 'node:util';
 import { languageSchema } from '@notebook/domain';
 import { z } from 'zod';
+import { renderPdf } from '../documents/index.ts';
 import { checkPhotoBytes } from '../flatten/decode.ts';
 import type { TutorClient } from '../tutor/index.ts';
 import type { Vision } from '../vision.ts';
@@ -27,6 +28,8 @@ Runs photos through the code that the worker runs, with no database. For NAME.jp
   questions  NAME.json for a whole page: each question's text, boxes, and whether it was marked wrong
   homework   NAME.blank.jpg, flattened, and NAME.json: items, score, total
   corners    NAME.json: the page's corners in pixels, clockwise, from the phone's page finder
+
+The pages of NAME.pdf are scanned as NAME-1, NAME-2 and so on.
 
   --out DIR        where to write; made if it is missing
   --threads N      threads for each model (default 2)
@@ -53,11 +56,18 @@ function parseCommand(args: string[]): z.infer<typeof commandSchema> | 'help' {
   return data;
 }
 
-async function readPhoto(file: string): Promise<Uint8Array> {
+/** A photo, or each page of a PDF, with the name that its output takes. */
+async function* photosIn(file: string): AsyncGenerator<{ name: string; photo: Uint8Array }> {
   const found = await stat(file).catch(() => null);
   if (!found?.isFile()) throw new Error('There is no such file.');
-  checkPhotoBytes(found.size);
-  return readFile(file);
+  const { name, ext } = parse(file);
+  if (ext.toLowerCase() !== '.pdf') {
+    checkPhotoBytes(found.size);
+    return yield { name, photo: await readFile(file) };
+  }
+  if (found.size > MAX.pdfBytes) throw new Error(`The PDF is larger than ${MAX.pdfBytes / 2 ** 20} MB.`);
+  let number = 0;
+  for await (const { image } of renderPdf(await readFile(file))) yield { name: `${name}-${++number}`, photo: image };
 }
 
 /** Resolves to the exit status. */
@@ -86,20 +96,24 @@ export async function runScan(args: string[], { openVision, tutor, print, report
   }
 
   const written = new Map<string, string>();
+  let failures = 0;
   for (const [index, file] of files.entries()) {
-    const [{ name }, started] = [parse(file), performance.now()];
+    const started = performance.now();
     const progress = `[${index + 1}/${files.length}] ${file}`;
     try {
-      if (written.has(name)) throw new Error(`Its output would overwrite that of ${written.get(name)}.`);
-      const { json, blank } = await MODES[mode](await readPhoto(file), context);
-      if (blank) await writeFile(join(out, `${name}.blank.jpg`), blank);
-      await writeFile(join(out, `${name}.json`), `${JSON.stringify(json, null, 2)}\n`);
-      written.set(name, file);
+      for await (const { name, photo } of photosIn(file)) {
+        if (written.has(name)) throw new Error(`Its output would overwrite that of ${written.get(name)}.`);
+        const { json, blank } = await MODES[mode](photo, context);
+        if (blank) await writeFile(join(out, `${name}.blank.jpg`), blank);
+        await writeFile(join(out, `${name}.json`), `${JSON.stringify(json, null, 2)}\n`);
+        written.set(name, file);
+      }
       report(`${progress}: ${Math.round(performance.now() - started)} ms`);
     } catch (error) {
+      failures++;
       report(`${progress} failed: ${(error as Error).message}`);
     }
   }
-  if (written.size < files.length) report(`${files.length - written.size} of ${files.length} files failed.`);
-  return written.size < files.length ? 1 : 0;
+  if (failures > 0) report(`${failures} of ${files.length} files failed.`);
+  return failures > 0 ? 1 : 0;
 }
