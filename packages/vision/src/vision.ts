@@ -77,14 +77,18 @@ export async function createVision({ models: ocrModels, threads }: VisionOptions
     onStage?.('flattening');
     const { pixels } = await decodePhoto(photo);
     const page = restored(await readPage({ photo: pixels, quad: quadOfCrop(crop), onStage }, models, signal), grade);
-    const { flat, layers, regions, heading } = page;
-    if ([regions.printLines, regions.pupilLines, regions.figures, regions.tables].flat().length === 0)
-      throw new PhotoError('nothing-readable', 'There is no print or writing to be seen in the photo.');
+    const { flat, layers, heading } = page;
     const place = WHOLE_FRAME.map(({ x, y }) => flat.toPhoto({ x: x * flat.even.width, y: y * flat.even.height }));
     return { page, reading: { ...heading, place: place as Place, pictures: await encodePictures(layers) } };
   }
 
-  function marked({ flat, layers, tree }: ReadPage, { subject }: Heading, { language, onStage }: PageJob): DraftSource {
+  function marked(
+    { flat, layers, regions, tree }: ReadPage,
+    { subject }: Heading,
+    { language, onStage }: PageJob,
+  ): DraftSource {
+    if ([regions.printLines, regions.pupilLines, regions.figures, regions.tables].flat().length === 0)
+      throw new PhotoError('nothing-readable', 'There is no print or writing to be seen in the photo.');
     onStage?.('marking');
     const classify = (text: string): Pick<Classification, 'subject' | 'difficulty'> => {
       const { value, confidence } = classifier(text).difficulty;

@@ -75,14 +75,33 @@ test('a two-page spread is restored with its title, subject and gutter', async (
   });
 });
 
-test('an empty page still gives a question to fill in by hand', async () => {
+describe('a marked test with no box drawn', async () => {
+  const paper = await renderSample('paper-page-1');
+  const { questions, title } = await vision.readMistakes(jobOf(paper.jpeg), signal);
+
+  test('gives each question whole, and preselects those that were marked wrong', () => {
+    const words = (text) => text.replace(/[\s.,，。]/g, '');
+    expect(title).toBe(paper.title);
+    expect(questions.map(({ content, preselected }) => [words(content.text), content.subject, preselected])).toEqual(
+      paper.questions.map(({ text, answer, expected }) => [words(text), 'math', answer !== expected]),
+    );
+  });
+
+  test('gives the same questions and answers as Homework mode', async () => {
+    const { items } = await vision.gradeHomework(jobOf(paper.jpeg), signal);
+    expect(items.filter(({ detected }) => detected).length).toBeGreaterThan(4);
+    expect(questions.map(({ content }) => [tight(content.text), content.myAnswer, content.correctAnswer])).toEqual(
+      items.map(({ question, detected, expected }) => [expect.stringContaining(tight(question)), detected, expected]),
+    );
+  });
+});
+
+test('a photo with nothing on it is refused by name', async () => {
   const photo = await sharp({ create: { width: 300, height: 200, channels: 3, background: '#ddd' } })
     .jpeg()
     .toBuffer();
-  expect(await vision.readMistakes(jobOf(photo), signal)).toMatchObject({
-    title: '',
-    questions: [{ box: WHOLE_BOX, content: { text: '', subject: 'other' } }],
-  });
+  await expect(vision.readMistakes(jobOf(photo), signal)).rejects.toMatchObject({ failure: 'nothing-readable' });
+  expect(await vision.restorePage(jobOf(photo), signal), 'a paper may have an empty page').toMatchObject({ title: '' });
 });
 
 test('all the text of a photo is read, printed or written', async () => {
@@ -142,6 +161,15 @@ describe('the scan command', () => {
     const { items, total } = await (await scan(['homework'], { 'a.jpg': jpeg })).json('a.json');
     expect(items).toHaveLength(10);
     expect(total).toBe(items.filter((item) => item.correct !== null).length);
+  });
+
+  test("places a page's questions and their figures on the photo", async () => {
+    const { jpeg, width, height, questions } = await renderSample('geometry', { onDesk: true });
+    const [found, ...others] = (await (await scan(['questions'], { 'a.jpg': jpeg })).json('a.json')).questions;
+    expect([found.text, others]).toEqual([expect.stringMatching(/^如图.*面积/), []]);
+    const [[box], drawn] = [found.boxes, questions[0].box];
+    expect(box.x).toBeCloseTo(drawn.x / width, 1);
+    expect(box.y + box.height).toBeCloseTo((drawn.y + drawn.height) / height, 1);
   });
 
   test.each([

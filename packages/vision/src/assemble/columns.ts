@@ -4,7 +4,7 @@ import type { TextLine } from '../read/types.ts';
 import { isProse, lettersIn } from './words.ts';
 
 /** The width of the narrowest column, in characters. A grid of sums or options has no prose and is read across. */
-const NARROWEST = 12;
+export const NARROWEST = 12;
 
 const proseIn = (lines: readonly TextLine[]): TextLine[] =>
   lines.filter((line) => isProse(line) && widthOf(line) > NARROWEST * line.emPx);

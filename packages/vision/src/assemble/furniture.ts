@@ -1,31 +1,38 @@
 import { labelAt } from '@notebook/marking';
-import { centredIn, grow, type Rect, widthOf } from '../image/rects.ts';
+import { centredIn, distanceBetween, grow, overlapX, type Rect, unite, widthOf } from '../image/rects.ts';
 import { cheapest } from '../lists.ts';
 import { textOf } from '../read/print/text.ts';
 import type { TextLine } from '../read/types.ts';
+import { NARROWEST } from './columns.ts';
 import type { Row } from './types.ts';
-import { asksSomething, isOption, lettersIn, spell } from './words.ts';
+import { lettersIn, spell } from './words.ts';
 
 const TITLE_WITHIN_ROWS = 5;
 const TITLE_WORDS =
   /试[卷题]|[测考]试|[检监]测|测[评验]|评价|练习|训练|单元|期[中末]|月考|作业|题卡|\b(?:test|exam|quiz|worksheet|unit|homework)/i;
 const FORM_FIELDS =
   /(?:姓名|班级|学号|考号|得分|评分|家长签[字名]|用时|\bname|\bclass) ?(?:[:：_]|$)|^题号|时间[:：]? ?\d+ ?分|满分[:：]? ?1\d\d/i;
-const RUNNING_HEAD = /第 ?\d+ ?页|共 ?\d+ ?页|^\W{0,3}\d{1,3}\W{0,3}$|[-—·] ?\d+ ?[-—·]$|年级|[上下]册/;
-const SENTENCE = /[。？?=，]|_{2}|\( \)/;
+const RUNNING_HEAD =
+  /^\p{L}{0,8} ?\d{1,3} ?\p{L}{0,4}$|第 ?\d+ ?页|共 ?\d+ ?页|^\W{0,3}\d{1,3}\W{0,3}$|[-—·] ?\d+ ?[-—·]$|年级|[上下]册/u;
+const SENTENCE = /[。？?=，的是有]|_{2}|\( \)/;
 
 export const CAPTION = /^[(（]?(?:第 ?(\d{1,2}) ?(?:\(\d\))?题图?|(图 ?[\d①-⑨甲乙丙丁][\d-]{0,5}))[)）]?$/;
 
 /** A figure's letters, measures and caption are part of its picture, not of the question's words. */
 export function isPartOfFigure(line: TextLine, figures: readonly Rect[]): boolean {
   if (CAPTION.test(spell(line))) return true;
-  const isLabel =
-    (widthOf(line) < 10 * line.emPx || /[图表]$/.test(spell(line))) && !asksSomething(line) && !isOption(line);
-  return (
-    isLabel &&
-    !labelAt(spell(line))?.isSure &&
-    figures.some((figure) => centredIn(grow(figure, line.emPx / 2), [line]).length > 0)
-  );
+  const isShort = widthOf(line) < 10 * line.emPx && !isProse(line);
+  const isAsked = /[=+×÷]|\( \)/.test(spell(line)) || labelAt(spell(line))?.isSure;
+  const isTitle = /[图表]$/.test(spell(line)) && !SENTENCE.test(spell(line));
+  return figures.some((figure) => {
+    if (isTitle) return overlapX(figure, line) > 0.9 * widthOf(line) && distanceBetween(figure, line) < 2 * line.emPx;
+    return (
+      !isAsked &&
+      centredIn(isShort ? grow(figure, line.emPx / 2) : figure, [line]).length > 0 &&
+      overlapX(grow(figure, line.emPx), line) >= widthOf(line) &&
+      !/[，。？]/.test(spell(line))
+    );
+  });
 }
 
 /** A few doubtful characters on their own, or amid handwriting, are a stain or a stroke that passed for print. */
@@ -48,11 +55,11 @@ function titleOf(rows: readonly Row[], emPx: number): TextLine | undefined {
   });
 }
 
-/** Tells a page's questions from what stands around them: the title, the pupil's details, running heads and footers. */
+/** Tells a page's questions from what stands around them: the title, form fields, running heads, a facing page. */
 export function withoutFurniture(
   columns: readonly Row[][],
   emPx: number,
-): { title: string; heads: string[]; rows: Row[] } {
+): { title: string; heads: string[]; body: Row[] } {
   const tops = columns.map((rows) => {
     const firstNumbered = rows.findIndex((row) => labelAt(spell(row)));
     return rows.slice(0, Math.min(TITLE_WITHIN_ROWS, firstNumbered < 0 ? rows.length - 1 : firstNumbered));
@@ -60,16 +67,18 @@ export function withoutFurniture(
   const title = titleOf(tops.flat(), emPx);
   const heads = columns.flatMap((rows, column) =>
     rows.filter((row, at) => {
-      const isApart =
-        (at < 2 && tops[column]!.includes(row)) ||
-        (at === rows.length - 1 && row.top - rows[at - 1]!.bottom > 0.8 * emPx);
-      if (rows.length > 2 && isApart && couldBeHead(row) && RUNNING_HEAD.test(spell(row))) return true;
+      const isFooter = at > 1 && at === rows.length - 1 && row.top - rows[at - 1]!.bottom > 0.8 * emPx;
+      const isHeader = at < 2 && tops[column]!.includes(row);
+      if ((isHeader || isFooter) && couldBeHead(row) && RUNNING_HEAD.test(spell(row))) return true;
       return tops[column]!.includes(row) && (row.lines.includes(title!) || FORM_FIELDS.test(spell(row)));
     }),
   );
   return {
     title: title ? textOf(title.tokens) : '',
     heads: heads.map(spell),
-    rows: columns.flat().filter((row) => !heads.includes(row)),
+    body: columns
+      .filter((rows) => columns.length === 1 || widthOf(unite(rows)) > NARROWEST * emPx)
+      .flat()
+      .filter((row) => !heads.includes(row)),
   };
 }

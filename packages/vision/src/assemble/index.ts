@@ -79,8 +79,9 @@ export function assemble(contents: Contents): Page {
       0.5,
     ) || textHeightPx;
   const { room, columns } = layOut(words, size, emPx);
-  const page = { ...withoutFurniture(columns, emPx), figures: [...contents.figures, ...contents.tables] };
-  const outlines = outlineOf({ rows: page.rows, room });
+  const { body, ...furniture } = withoutFurniture(columns, emPx);
+  const page = { ...furniture, rows: columns.flat(), figures: [...contents.figures, ...contents.tables] };
+  const outlines = outlineOf({ rows: body, room });
   const blocks = outlines.flatMap(({ questions }) => questions);
 
   if (isExerciseBook(blocks, writing)) {

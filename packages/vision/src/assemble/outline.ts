@@ -22,7 +22,7 @@ export const isPassage = (rows: readonly Row[]): boolean => rows.length > 1 && s
 /** How many rows the sentence that begins at `from` takes. */
 function sentenceLength(rows: readonly Row[], from: number): number {
   const end = rows.findIndex(
-    (row, at) => at > from && (!wraps(rows[at - 1]!, row) || /[。.?？)）]$/.test(spell(rows[at - 1]!))),
+    (row, at) => at > from && (isSum(row) || !wraps(rows[at - 1]!, row) || /[。.?？)）]$/.test(spell(rows[at - 1]!))),
   );
   return (end < 0 ? rows.length : end) - from;
 }
@@ -65,7 +65,7 @@ function outlinesOf(body: Block, heading: Pick<Outline, 'number' | 'instruction'
 }
 
 function under(heading: Block, outer: Pick<Outline, 'number' | 'instruction'>): Outline[] {
-  const length = heading.opening ? sentenceLength(heading.rows, 0) : 0;
+  const length = heading.opening && !isSum(heading.rows[0]!) ? sentenceLength(heading.rows, 0) : 0;
   const own = {
     number: outer.number || (heading.opening?.number ?? ''),
     instruction: [outer.instruction, textOfRows(heading.rows.slice(0, length))].join(' ').trim(),

@@ -1,3 +1,4 @@
+import { mayBeInstruction } from '@notebook/marking';
 import { centredIn, type Rect, unite } from '../image/rects.ts';
 import type { Block } from './blocks.ts';
 import { feedbackOfAll } from './feedback.ts';
@@ -47,7 +48,7 @@ export function sectionOf({ number, instruction, preamble, questions }: Outline,
     .flatMap((within) => (within.length > 0 ? unite(within) : []));
   return {
     number,
-    instruction: isShared ? instruction : `${instruction} ${text}`.trim(),
+    instruction: isShared || !mayBeInstruction(text) ? instruction : `${instruction} ${text}`.trim(),
     passage: isShared ? { text, rects } : null,
     questions: questions.map((block) => questionOf(block, text, belongings)),
   };

@@ -21,7 +21,7 @@ export interface Page {
   /** The title, running heads and footers. */
   heads: string[];
   sections: Section[];
-  /** The print of the sections, in reading order. */
+  /** All of its print, in reading order. */
   rows: Row[];
   /** Tables too. */
   figures: Rect[];

@@ -1,38 +1,61 @@
 import type { Point } from '@notebook/domain';
-import { type Blob, forEachPixel } from '../image/blobs.ts';
+import { type Blob, forEachPixel, massOf } from '../image/blobs.ts';
+import { forEachBlob } from '../image/plane.ts';
+import type { Raster } from '../image/raster.ts';
 import { centreX, centreY, heightOf, unite, widthOf } from '../image/rects.ts';
-import { cheapest, sum } from '../lists.ts';
+import { cheapest, sum, without } from '../lists.ts';
 import { MARK_KINDS, type Maps, type Mark } from './types.ts';
 
-/** How likely the network finds each kind of mark along a stroke. */
-function votesOn(stroke: Blob, maps: Maps): { kind: Mark['kind']; share: number }[] {
-  return MARK_KINDS.map((kind) => {
-    const { data, width, height } = maps[kind];
+/** The mean of a map along some strokes, from 0 to 1. */
+function shareOf(strokes: readonly Blob[], { data, width, height }: Raster): number {
+  let total = 0;
+  for (const stroke of strokes) {
     const [across, down] = [width / stroke.source.width, height / stroke.source.height];
-    let total = 0;
     forEachPixel(stroke, (x, y) => {
       total += data[((y * down) | 0) * width + ((x * across) | 0)]!;
     });
-    return { kind, share: total / 255 / stroke.pixels.length };
-  });
+  }
+  return total / 255 / massOf(strokes);
 }
 
-function anchorOf(stroke: Blob, kind: Mark['kind'], textHeightPx: number): Point {
-  if (kind !== 'tick') return { x: centreX(stroke), y: centreY(stroke) };
-  const corner = stroke.pixels.reduce((lowest, at) => Math.max(lowest, at));
-  return { x: corner % stroke.source.width, y: Math.max(centreY(stroke), stroke.bottom - textHeightPx / 2) };
+/** Strokes that all but touch. One stroke falls into pieces where it runs over darker ink. */
+function clustersOf(strokes: readonly Blob[], gapPx: number): Blob[][] {
+  if (strokes.length === 0) return [];
+  const { width, height } = strokes[0]!.source;
+  const columns = Math.ceil(width / gapPx);
+  const cellAt = (at: number): number => ((at / width / gapPx) | 0) * columns + (((at % width) / gapPx) | 0);
+  const inked = new Uint8Array(columns * Math.ceil(height / gapPx));
+  for (const { pixels } of strokes) for (const at of pixels) inked[cellAt(at)] = 1;
+  const clusterAt = new Int32Array(inked.length);
+  const clusters: Blob[][] = [];
+  forEachBlob(inked, columns, (cells) => {
+    for (const cell of cells) clusterAt[cell] = clusters.length;
+    clusters.push([]);
+  });
+  for (const stroke of strokes) clusters[clusterAt[cellAt(stroke.pixels[0]!)]!]!.push(stroke);
+  return clusters;
+}
+
+function cornerOf(tick: readonly Blob[], textHeightPx: number): Point {
+  const { pixels, source, bottom } = cheapest(tick, (stroke) => -stroke.bottom)!;
+  const lowest = pixels.reduce((last, at) => Math.max(last, at));
+  return { x: lowest % source.width, y: Math.max(centreY(unite(tick)), bottom - textHeightPx / 2) };
 }
 
 /** Sorts the marker's strokes into ticks, crosses and loops, and the rest, which may be writing. */
-export function findMarks(strokes: readonly Blob[], maps: Maps, textHeightPx: number): { marks: Mark[]; rest: Blob[] } {
+export function findMarks(ink: readonly Blob[], maps: Maps, textHeightPx: number): { marks: Mark[]; rest: Blob[] } {
   const marks: Mark[] = [];
-  const rest = strokes.filter((stroke) => {
-    const votes = votesOn(stroke, maps);
-    if (sum(votes, ({ share }) => share) < 0.4) return true;
-    const { kind } = cheapest(votes, ({ share }) => -share)!;
-    if (Math.max(widthOf(stroke), heightOf(stroke)) > 0.7 * textHeightPx)
-      marks.push({ ...unite([stroke]), kind, anchor: anchorOf(stroke, kind, textHeightPx) });
-    return false;
+  const taken = clustersOf(ink, Math.ceil(textHeightPx / 5)).flatMap((cluster) => {
+    const strokes = cluster.filter((stroke) => sum(MARK_KINDS, (kind) => shareOf([stroke], maps[kind])) > 0.4);
+    const rect = unite(strokes);
+    const size = Math.max(widthOf(rect), heightOf(rect)) / textHeightPx;
+    // A stroke of a character may look like a mark, but it is the lesser part of the ink around it.
+    if (size < (2 * massOf(strokes) > massOf(cluster) ? 0.7 : 2.5)) return [];
+    const kind = cheapest(MARK_KINDS, (each) => -shareOf(strokes, maps[each]))!;
+    const anchor = kind === 'tick' ? cornerOf(strokes, textHeightPx) : { x: centreX(rect), y: centreY(rect) };
+    if (kind !== 'cross' || shareOf(strokes, maps.cross) > 0.5) marks.push({ ...rect, kind, anchor });
+    else if (size < 2.5) return [];
+    return strokes;
   });
-  return { marks, rest };
+  return { marks, rest: without(ink, taken) };
 }

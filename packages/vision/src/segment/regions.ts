@@ -1,25 +1,14 @@
-import { type Blob, blobOf, massOf } from '../image/blobs.ts';
+import { type Blob, blobOf, darknessOf, massOf } from '../image/blobs.ts';
 import { forEachBlob } from '../image/plane.ts';
 import type { Raster } from '../image/raster.ts';
-import {
-  byLeft,
-  centredIn,
-  centreX,
-  centreY,
-  distanceBetween,
-  grow,
-  heightOf,
-  overlapX,
-  type Rect,
-  unite,
-  widthOf,
-} from '../image/rects.ts';
-import { cheapest } from '../lists.ts';
+import { centredIn, distanceBetween, grow, heightOf, type Rect, unite, widthOf } from '../image/rects.ts';
+import { percentile } from '../lists.ts';
 import { gatherLines } from './lines.ts';
 import { findMarks } from './marks.ts';
 import { findPatches } from './patches.ts';
-import { findBands, spineAt } from './spines.ts';
-import { type Layers, type Line, type Maps, type PrintLine, type Regions, SPACE_SHAPES, type Space } from './types.ts';
+import { findSpaces, withSpaces } from './spaces.ts';
+import { findBands } from './spines.ts';
+import type { Layers, Line, Maps, Regions } from './types.ts';
 
 /** The grey below which a pixel is ink. Pencil is paler than print. */
 const PRINT_BELOW = 180;
@@ -37,23 +26,14 @@ function blobsOf(layer: Raster, inkBelow: number, textHeightPx: number): Blob[] 
   return blobs;
 }
 
-/** Puts each space in the line that runs through it. One that is in none is a line by itself. */
-function withSpaces(lines: readonly Line[], spaces: readonly Space[], textHeightPx: number): PrintLine[] {
-  const all: PrintLine[] = lines.map((line) => ({ ...line, spaces: [] }));
-  for (const space of spaces.toSorted(byLeft)) {
-    const line = cheapest(all, (each) => {
-      const gapPx = Math.max(0, -overlapX(each, space));
-      if (gapPx > (space.left < each.left ? 0.5 : 1) * textHeightPx) return Infinity;
-      const offPx = Math.abs(spineAt(each.spine, centreX(space)) - centreY(space));
-      return offPx < 0.7 * textHeightPx || centredIn(each, [space]).length > 0 ? offPx + gapPx : Infinity;
-    });
-    if (line) Object.assign(line, unite([line, space])).spaces.push(space);
-    else {
-      const spine = [space.left, space.right].map((x) => ({ x, y: centreY(space) }));
-      all.push({ ...unite([space]), spine, blobs: [], spaces: [space] });
-    }
-  }
-  return all;
+/** The back of the sheet shows through as lines that are much paler than the page's own print. */
+function withoutGhosts(lines: readonly Line[]): Line[] {
+  const toneOf = ({ blobs }: Line): number => percentile(blobs.map(darknessOf), 0.8);
+  const usual = percentile(
+    lines.flatMap((line) => new Array<number>(line.blobs.length).fill(toneOf(line))),
+    0.6,
+  );
+  return lines.filter((line) => toneOf(line) > usual / 2);
 }
 
 /** The network says roughly where a drawing is, and the print there that is no text says exactly. */
@@ -81,14 +61,12 @@ export function findRegions(layers: Layers, maps: Maps): Regions {
   const printed = findBands(maps.printLine, page, textHeightPx);
   const printInk = blobsOf(layers.print, PRINT_BELOW, textHeightPx);
   const print = gatherLines(printed, printInk, page, textHeightPx);
-  const pupil = gatherLines(written, blobsOf(layers.pupil, PEN_BELOW, textHeightPx), page, textHeightPx);
+  const pupilInk = blobsOf(layers.pupil, PEN_BELOW, textHeightPx);
+  const pupil = gatherLines(written, pupilInk, page, textHeightPx);
   const marker = findMarks(blobsOf(layers.marker, PEN_BELOW, textHeightPx), maps, textHeightPx);
-  const spaces = findPatches(maps, SPACE_SHAPES, page)
-    .filter((patch) => widthOf(patch) > 0.6 * textHeightPx)
-    .filter((patch) => printInk.some((blob) => distanceBetween(blob, patch) < textHeightPx / 2))
-    .map(({ kind, ...rect }) => ({ ...rect, shape: kind }));
+  const spaces = findSpaces(maps, printInk, pupilInk, layers);
   return {
-    printLines: withSpaces(print.lines, spaces, textHeightPx),
+    printLines: withSpaces(withoutGhosts(print.lines), spaces, textHeightPx),
     printStrays: print.strays,
     pupilLines: pupil.lines,
     pupilStrays: pupil.strays,

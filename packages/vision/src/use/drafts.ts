@@ -57,7 +57,8 @@ function framed({ rects: [stem, ...others] }: Excerpt, { rows }: Page): { frame:
   const apart = others.filter((rect) => {
     const joined = unite([frame, rect]);
     const own = new Set([...centredIn(frame, tokens), ...centredIn(rect, tokens)]);
-    if (rect.role !== 'figure' || centredIn(joined, tokens).length > own.size) return true;
+    const fits = centredIn(frame, [rect]).length > 0 || centredIn(joined, tokens).length === own.size;
+    if (rect.role !== 'figure' || !fits) return true;
     frame = joined;
     return false;
   });
