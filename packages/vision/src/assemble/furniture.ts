@@ -1,5 +1,5 @@
 import { labelAt } from '@notebook/marking';
-import { centredIn, distanceBetween, grow, overlapX, type Rect, unite, widthOf } from '../image/rects.ts';
+import { centredIn, grow, overlapX, type Rect, unite, widthOf } from '../image/rects.ts';
 import { cheapest } from '../lists.ts';
 import { textOf } from '../read/print/text.ts';
 import type { TextLine } from '../read/types.ts';
@@ -20,19 +20,13 @@ export const CAPTION = /^[(（]?(?:第 ?(\d{1,2}) ?(?:\(\d\))?题图?|(图 ?[\d�
 
 /** A figure's letters, measures and caption are part of its picture, not of the question's words. */
 export function isPartOfFigure(line: TextLine, figures: readonly Rect[]): boolean {
-  if (CAPTION.test(spell(line))) return true;
-  const isShort = widthOf(line) < 10 * line.emPx && !isProse(line);
-  const isAsked = /[=+×÷]|\( \)/.test(spell(line)) || labelAt(spell(line))?.isSure;
-  const isTitle = /[图表]$/.test(spell(line)) && !SENTENCE.test(spell(line));
-  return figures.some((figure) => {
-    if (isTitle) return overlapX(figure, line) > 0.9 * widthOf(line) && distanceBetween(figure, line) < 2 * line.emPx;
-    return (
-      !isAsked &&
-      centredIn(isShort ? grow(figure, line.emPx / 2) : figure, [line]).length > 0 &&
-      overlapX(grow(figure, line.emPx), line) >= widthOf(line) &&
-      !/[，。？]/.test(spell(line))
-    );
-  });
+  const text = spell(line);
+  if (CAPTION.test(text)) return true;
+  if (/[=+×÷，。？]|\( \)/.test(text) || labelAt(text)?.isSure) return false;
+  const reachPx = (/[图表]$/.test(text) ? 2.5 : 0.5) * line.emPx;
+  return figures
+    .map((figure) => grow(figure, line.emPx, reachPx))
+    .some((area) => centredIn(area, [line]).length > 0 && overlapX(area, line) >= widthOf(line));
 }
 
 /** A few doubtful characters on their own, or amid handwriting, are a stain or a stroke that passed for print. */
