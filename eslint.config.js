@@ -4,13 +4,6 @@ import regexp from 'eslint-plugin-regexp';
 // Biome does all other linting. It has no rule for a pattern that some text can keep busy for hours.
 export default [
   {
-    ignores: [
-      'apps/mobile/src/features/sheets/compose-sheet.ts',
-      'packages/vision/src/homework/free-answer.ts',
-      'packages/vision/src/transcript/tidy.ts',
-    ],
-  },
-  {
     files: ['{apps,packages}/*/src/**/*.{ts,tsx}'],
     languageOptions: { parser },
     plugins: { regexp },

@@ -1,6 +1,6 @@
 import type { IModule } from 'dependency-cruiser';
 
-const SOURCE = /^(apps|packages)\/(?!vision\/)[^/]+\/src\//;
+const SOURCE = /^(apps|packages)\/[^/]+\/src\//;
 
 /** The two sibling folders that an import crosses between, if it does. */
 function crossing(from: string, to: string): [string, string] | null {
