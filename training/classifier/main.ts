@@ -1,10 +1,11 @@
 import { writeFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 import { DIFFICULTIES, SUBJECTS } from '@notebook/domain';
+import { CHARACTER_PAIRS_URL, packCharacterPairs } from '../../packages/vision/src/read/print/character-pairs.ts';
 import { featuresOf } from '../../packages/vision/src/use/classifier/features.ts';
 import { DIFFICULTY_MODEL_URL, SUBJECT_MODEL_URL } from '../../packages/vision/src/use/classifier/index.ts';
 import { type LinearModel, packModel } from '../../packages/vision/src/use/classifier/linear-model.ts';
-import { CHARACTER_PAIRS_URL, packCharacterPairs } from '../../packages/vision/src/read/print/character-pairs.ts';
+import { charactersOf, parse } from '../maths/latex.ts';
 import { Random } from '../synth/random.ts';
 import { calibrate, fit, type Group, type Recipe } from './fit.ts';
 import {
@@ -69,7 +70,7 @@ if (!values.questions) {
 }
 const random = new Random(Number(values.seed));
 const published = publishedQuestions(values.questions);
-const wording = [...published, ...writtenQuestions(), ...syllabusTopics()].map(({ text }) => text.replace(/\s/g, ''));
+const wording = [...published, ...writtenQuestions(), ...syllabusTopics()].map(({ text }) => charactersOf(parse(text)));
 writeFileSync(CHARACTER_PAIRS_URL, packCharacterPairs(wording));
 
 const splits = groupBy(published, splitOf);

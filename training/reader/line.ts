@@ -1,5 +1,4 @@
 import type { Raster } from '../../packages/vision/src/image/raster.ts';
-import type { Region } from '../../packages/vision/src/read/ocr/types.ts';
 import {
   cutSymbolStrip,
   STEP_PX,
@@ -12,30 +11,14 @@ import { Hand, randomStyle } from '../synth/hand.ts';
 import { Random } from '../synth/random.ts';
 import { clutter } from './clutter.ts';
 import { SCENES } from './scenes.ts';
-import { type Label, Slate } from './slate.ts';
-import type { TrainingLine } from './stream.ts';
+import { Slate } from './slate.ts';
+import { placeLabels, type TrainingLine } from './stream.ts';
 import { penWriter, pressWriter } from './writers.ts';
 
 const WIDTH_STEP_PX = 8;
 const MAX_WIDTH_PX = 256;
 
 const slate = new Slate();
-
-/** Null where symbols crowd too closely for each to have a step. */
-function placeLabels(labels: readonly Label[], region: Region, steps: number): Uint8Array | null {
-  const targets = new Uint8Array(TRACKS.length * steps);
-  for (const [row, track] of TRACKS.entries()) {
-    let [step, previous] = [-1, ''];
-    for (const { symbol, x } of labels.filter((label) => label.track === track)) {
-      const wanted = Math.floor(((x - region.left) / (region.right - region.left)) * steps);
-      step = Math.max(wanted, step + (symbol === previous ? 2 : 1));
-      if (step >= steps || step > wanted + 2) return null;
-      targets[row * steps + step] = SYMBOLS.indexOf(symbol);
-      previous = symbol;
-    }
-  }
-  return targets;
-}
 
 /** One seed always gives the same line, or null for one that came out too long or too crowded. */
 export function synthesiseLine(
@@ -84,6 +67,6 @@ export function synthesiseLine(
   for (let at = 0; at < words.length; at++) words[at] = ~words[at]!;
   const paper: Raster = { data: slate.data, width: slate.width, height: slate.height, channels: 1 };
   const strip = cutSymbolStrip(paper, region, height / STRIP_HEIGHT_PX / pitch);
-  const targets = placeLabels(slate.labels, region, strip.width / STEP_PX);
+  const targets = placeLabels({ tracks: TRACKS, symbols: SYMBOLS }, slate.labels, region, strip.width / STEP_PX);
   return targets && { strip, targets };
 }

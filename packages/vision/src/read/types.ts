@@ -15,6 +15,8 @@ export interface Reading {
 export interface Token extends Reading, Rect {
   /** Set on an answer space, whose text is `( )`, `____`, `□` or `○`; a numbered cloze blank is `__12__`. */
   shape?: Space['shape'];
+  /** The split gave its ink to a pen, but it reads as print. */
+  isReclaimed?: boolean;
 }
 
 /** A line of print as read, left to right. */

@@ -1,60 +1,59 @@
 import { widthOf } from '../../image/rects.ts';
-import type { Character, OcrLine, Region, Steps } from './types.ts';
+import { splitWhere, sum } from '../../lists.ts';
+import type { Character, Region, Steps } from './types.ts';
 
 /** The class that stands between characters. */
-export const GAP = 0;
+const GAP = 0;
 const LEAST_ALTERNATIVE = 0.001;
 const MAX_ALTERNATIVES = 8;
+/** A step with less than this outside the gap is not looked into. */
+const LEAST_PRESENCE = 0.05;
 
-/** Collapses the recogniser's steps into characters, choosing only among `classes`, which start with `GAP`. */
-export function decodeLine(
-  { count: steps, labels, probabilities }: Steps,
-  region: Region,
-  classes: Int32Array,
-): OcrLine {
-  const stepAt = (step: number): Float32Array =>
-    probabilities.subarray(step * labels.length, (step + 1) * labels.length);
-  const best = Array.from({ length: steps }, (_, step) => likeliest(stepAt(step), classes));
-  const characters: Character[] = [];
-  for (let first = 0, end = 0; first < steps; first = end) {
-    const chosen = best[first]!;
-    let peak = stepAt(first);
-    for (end = first + 1; best[end] === chosen; end++) if (stepAt(end)[chosen]! > peak[chosen]!) peak = stepAt(end);
-    if (chosen === GAP) continue;
-    characters.push({
-      text: labels[chosen]!,
-      probability: peak[chosen]!,
-      x: region.left + (widthOf(region) * (first + end)) / (2 * steps),
-      alternatives: runnersUp(peak, chosen, classes).map((other) => ({
-        text: labels[other]!,
-        probability: peak[other]!,
-      })),
+interface Step {
+  at: number;
+  probabilities: Float32Array;
+  /** Its classes other than the gap, likeliest first. */
+  classes: number[];
+  isFaint: boolean;
+}
+
+/** Collapses a CTC model's steps into characters. Faint ones are those that are likelier to be nothing. */
+export function decodeLine({ count, labels, probabilities }: Steps, region: Region, keepsFaint = false): Character[] {
+  const steps: Step[] = [];
+  for (let at = 0; at < count; at++) {
+    const own = probabilities.subarray(at * labels.length, (at + 1) * labels.length);
+    const classes = 1 - own[GAP]! < LEAST_PRESENCE ? [] : likelyClasses(own);
+    if (classes.length > 0) steps.push({ at, probabilities: own, classes, isFaint: own[classes[0]!]! < own[GAP]! });
+  }
+  return splitWhere(steps, isNextCharacter)
+    .filter((run) => keepsFaint || run.some(({ isFaint }) => !isFaint))
+    .map((run) => {
+      // A character that falls between two steps is shared between them, and is no less sure for that.
+      const presence = sum(run, (step) => 1 - step.probabilities[GAP]!);
+      const [best, ...alternatives] = [...new Set(run.flatMap(({ classes }) => classes))]
+        .map((index) => ({
+          text: labels[index]!,
+          probability: sum(run, (step) => step.probabilities[index]!) / Math.max(1, presence),
+        }))
+        .sort((a, b) => b.probability - a.probability);
+      const middle = sum(run, (step) => (step.at + 0.5) * (1 - step.probabilities[GAP]!)) / presence;
+      return { ...best!, alternatives, x: region.left + (widthOf(region) * middle) / count };
     });
-  }
-  return lineOf(region, characters);
 }
 
-export function lineOf(region: Region, characters: Character[]): OcrLine {
-  const total = characters.reduce((sum, { probability }) => sum + probability, 0);
-  const text = characters.map((character) => character.text).join('');
-  return { region, text, confidence: total / Math.max(1, characters.length), characters };
+function isNextCharacter(run: readonly Step[], next: Step): boolean {
+  const last = run.at(-1)!;
+  const isRepeat = last.isFaint && !next.isFaint && run.some(({ isFaint }) => !isFaint);
+  return next.at > last.at + 1 || next.classes[0] !== last.classes[0] || isRepeat;
 }
 
-function likeliest(probabilities: Float32Array, classes: Int32Array): number {
-  let best = GAP;
-  // Probabilities sum to 1, so the search ends at one above a half: for most steps, at the gap.
-  for (let at = 1; at < classes.length && probabilities[best]! <= 0.5; at++) {
-    if (probabilities[classes[at]!]! > probabilities[best]!) best = classes[at]!;
-  }
-  return best;
-}
-
-function runnersUp(probabilities: Float32Array, chosen: number, classes: Int32Array): number[] {
+function likelyClasses(probabilities: Float32Array): number[] {
   const found: number[] = [];
-  if (1 - probabilities[chosen]! - probabilities[GAP]! < LEAST_ALTERNATIVE) return found;
-  for (let at = 1; at < classes.length; at++) {
-    const other = classes[at]!;
-    if (probabilities[other]! >= LEAST_ALTERNATIVE && other !== chosen) found.push(other);
+  let unseen = 1 - probabilities[GAP]!;
+  for (let index = 1; index < probabilities.length && unseen >= LEAST_ALTERNATIVE; index++) {
+    if (probabilities[index]! < LEAST_ALTERNATIVE) continue;
+    found.push(index);
+    unseen -= probabilities[index]!;
   }
-  return found.sort((a, b) => probabilities[b]! - probabilities[a]!).slice(0, MAX_ALTERNATIVES);
+  return found.sort((a, b) => probabilities[b]! - probabilities[a]!).slice(0, 1 + MAX_ALTERNATIVES);
 }

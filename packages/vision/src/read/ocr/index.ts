@@ -1,7 +1,8 @@
 import type { InferenceSession } from 'onnxruntime-node';
 import { heightOf, widthOf } from '../../image/rects.ts';
+import { sum } from '../../lists.ts';
 import { openModel } from '../../runtime.ts';
-import { decodeLine, GAP, lineOf } from './decode.ts';
+import { decodeLine } from './decode.ts';
 import { detectLines } from './detect.ts';
 import { type OcrModels, readDictionary } from './models.ts';
 import { type Normalisation, runOnGrey } from './run.ts';
@@ -21,10 +22,6 @@ export async function createOcr(models: OcrModels, threads: number): Promise<Ocr
     readDictionary(models.dictionaryPath),
   ]);
   const labels = ['', ...dictionary, ' '];
-  const classOf = new Map(labels.map((label, index) => [label, index]));
-  const everyClass = Int32Array.from(labels.keys());
-  const classesOf = (alphabet: string): Int32Array =>
-    Int32Array.of(GAP, ...[...new Set(alphabet)].flatMap((character) => classOf.get(character) ?? []));
 
   const steps: Ocr['steps'] = async (image, region, stretch = 1) => {
     const { data, dims } = await runOnGrey(recogniser, cutStrip(image, region, stretch), NORMALISATION);
@@ -43,13 +40,14 @@ export async function createOcr(models: OcrModels, threads: number): Promise<Ocr
       return detectLines(await detector, image, textHeightPx);
     },
 
-    async recognise(image, regions, { alphabet, stretch, signal } = {}) {
-      const classes = alphabet === undefined ? everyClass : classesOf(alphabet);
+    async recognise(image, regions, { keepsFaint, stretch, signal } = {}) {
       const lines: OcrLine[] = [];
       for (const region of regions) {
         signal?.throwIfAborted();
         const isEmpty = !(widthOf(region) >= 1 && heightOf(region) >= 1);
-        lines.push(isEmpty ? lineOf(region, []) : decodeLine(await steps(image, region, stretch), region, classes));
+        const characters = isEmpty ? [] : decodeLine(await steps(image, region, stretch), region, keepsFaint);
+        const confidence = sum(characters, ({ probability }) => probability) / Math.max(1, characters.length);
+        lines.push({ region, text: characters.map(({ text }) => text).join(''), confidence, characters });
       }
       return lines;
     },

@@ -24,8 +24,8 @@ export interface OcrLine {
 }
 
 export interface RecogniseOptions {
-  /** Only these characters are read. Probabilities stay the model's own, so a forced reading has a low one. */
-  alphabet?: string;
+  /** Also gives characters that are likelier to be nothing, for a caller with other evidence. */
+  keepsFaint?: boolean;
   /** Scales the line's width. Time falls with it, and wide Chinese characters read as well at 0.7. */
   stretch?: number;
   signal?: AbortSignal;

@@ -1,10 +1,12 @@
 import { gunzipSync, gzipSync } from 'node:zlib';
+import { clamp } from '@notebook/domain';
+import { OTHER, symbolOf } from './alphabet.ts';
 
 export const CHARACTER_PAIRS_URL = new URL('../../../models/character-pairs.bin.gz', import.meta.url);
 
-/** How often Chinese characters follow one another in school questions. */
+/** How often characters follow one another in school questions. */
 export interface CharacterPairs {
-  /** The logarithm of how much more often the two stand together than chance would have it; 0 for other scripts. */
+  /** The logarithm of how much more often the two stand together than chance would have it. */
   affinity(first: string, second: string): number;
   /** The logarithm of a character's count. */
   commonness(character: string): number;
@@ -13,7 +15,16 @@ export interface CharacterPairs {
 /** Keeps a pair that is rare, or whose characters are, near an affinity of 0. */
 const SMOOTHING = 0.2;
 
-export const isHan = (text: string | undefined): boolean => /^[\u4e00-\u9fff]$/.test(text ?? '');
+/** Both readers have already learnt something of which kinds of character go together. */
+const KIND_WEIGHT = 0.6;
+
+const isHan = (text: string | undefined): boolean => /^[\u4e00-\u9fff]$/.test(text ?? '');
+
+/** Past the Chinese characters' own keys, in Unicode's private area. */
+const ANY_HAN = '\ue000';
+
+/** Beside another script, all Chinese characters count as one. So do digits, among which no neighbour may choose. */
+const kindOf = (character: string): string => symbolOf(character).replace(/\d/, '0').replace(OTHER, ANY_HAN);
 
 /** Two UTF-16 units in one number. A character's own count is filed under a second unit of 0. */
 const keyOf = (first: string, second = '\0'): number => first.charCodeAt(0) * 0x10000 + second.charCodeAt(0);
@@ -23,8 +34,9 @@ export function packCharacterPairs(texts: readonly string[]): Buffer {
   const counts = new Map<number, number>();
   for (const text of texts) {
     for (let at = 0; at < text.length; at++) {
-      if (!isHan(text[at])) continue;
-      const keys = isHan(text[at + 1]) ? [keyOf(text[at]!), keyOf(text[at]!, text[at + 1])] : [keyOf(text[at]!)];
+      const [first, second] = [text[at]!, text[at + 1] ?? '。'];
+      const keys = [keyOf(kindOf(first)), keyOf(kindOf(first), kindOf(second))];
+      if (isHan(first)) keys.push(keyOf(first), ...(isHan(second) ? [keyOf(first, second)] : []));
       for (const key of keys) counts.set(key, (counts.get(key) ?? 0) + 1);
     }
   }
@@ -36,10 +48,10 @@ export function packCharacterPairs(texts: readonly string[]): Buffer {
 export function unpackCharacterPairs(file: Uint8Array): CharacterPairs {
   const numbers = new Uint32Array(new Uint8Array(gunzipSync(file)).buffer);
   const [keys, counts] = [numbers.subarray(0, numbers.length / 2), numbers.subarray(numbers.length / 2)];
-  let total = 0;
+  let all = 0;
   for (let at = 0; at < keys.length; at++) {
     keys[at]! += keys[at - 1] ?? 0;
-    if (keys[at]! % 0x10000 === 0) total += counts[at]!;
+    if (keys[at]! % 0x10000 === 0) all += counts[at]!;
   }
   const countOf = (key: number): number => {
     let [low, high] = [0, keys.length];
@@ -50,12 +62,15 @@ export function unpackCharacterPairs(file: Uint8Array): CharacterPairs {
     }
     return keys[low] === key ? counts[low]! : 0;
   };
+  const han = countOf(keyOf(ANY_HAN));
+  const affinityAmong = (total: number, first: string, second: string): number => {
+    const byChance = (countOf(keyOf(first)) * countOf(keyOf(second))) / total;
+    return Math.log((countOf(keyOf(first, second)) + SMOOTHING) / (byChance + SMOOTHING));
+  };
   return {
-    affinity(first, second) {
-      if (!isHan(first) || !isHan(second)) return 0;
-      const byChance = (countOf(keyOf(first)) * countOf(keyOf(second))) / total;
-      return Math.log((countOf(keyOf(first, second)) + SMOOTHING) / (byChance + SMOOTHING));
-    },
-    commonness: (character) => Math.log(countOf(keyOf(character)) + 1),
+    affinity: (first, second) =>
+      KIND_WEIGHT * clamp(affinityAmong(all - han, kindOf(first), kindOf(second)), -4, 2) +
+      (isHan(first) && isHan(second) ? affinityAmong(han, first, second) : 0),
+    commonness: (character) => Math.log(countOf(keyOf(isHan(character) ? character : kindOf(character))) + 1),
   };
 }

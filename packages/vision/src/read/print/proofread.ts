@@ -1,43 +1,52 @@
 import { readFile } from 'node:fs/promises';
-import { cheapest } from '../../lists.ts';
-import type { Character } from '../ocr/index.ts';
+import { cheapest, sum } from '../../lists.ts';
 import type { Reading } from '../types.ts';
-import { CHARACTER_PAIRS_URL, isHan, unpackCharacterPairs } from './character-pairs.ts';
+import { isMark } from './alphabet.ts';
+import { CHARACTER_PAIRS_URL, unpackCharacterPairs } from './character-pairs.ts';
 
 const PAIR_WEIGHT = 0.9;
 const COMMONNESS_WEIGHT = 0.2;
-/** A spelling question prints wrong characters on purpose, so a plain one is never changed. */
-const BEYOND_DOUBT = 0.9;
 
 const pairs = unpackCharacterPairs(await readFile(CHARACTER_PAIRS_URL));
 
 interface Path {
   choice: Reading;
+  /** The last character that was printed. */
+  last: string;
   score: number;
   before: Path | undefined;
 }
 
+const isPrinted = (text: string): boolean => text.trim() !== '' && !isMark(text);
+const bond = (first: string, second: string): number =>
+  isPrinted(first) && isPrinted(second) ? PAIR_WEIGHT * pairs.affinity(first, second) : 0;
+
 /**
- * Settles doubts between Chinese characters by their neighbours, by Viterbi over the alternatives. It must never
- * read a pupil's answer, where it would mend the very mistakes that are to be marked.
+ * Chooses one reading for each place on a line by its neighbours (Viterbi), and gives its share of the place's
+ * chances. An empty reading stands for nothing being there. It must never read a pupil's answer, where it would mend
+ * the very mistakes that are to be marked.
  */
-export function withLikeliestWords(characters: readonly Character[]): Character[] {
+export function proofread(places: readonly Reading[][]): Reading[] {
   let paths: Path[] = [];
-  for (const character of characters) {
-    const choices =
-      isHan(character.text) && character.probability < BEYOND_DOUBT
-        ? [character, ...character.alternatives.filter(({ text }) => isHan(text))]
-        : [character];
-    paths = choices.map((choice) => {
-      const through = (path: Path): number => path.score + PAIR_WEIGHT * pairs.affinity(path.choice.text, choice.text);
+  for (const readings of places) {
+    const commonest = Math.max(...readings.map(({ text }) => (isPrinted(text) ? pairs.commonness(text) : 0)));
+    paths = readings.map((choice) => {
+      const through = (path: Path): number => path.score + bond(path.last, choice.text);
       const before = cheapest(paths, (path) => -through(path));
-      const own = Math.log(choice.probability) + COMMONNESS_WEIGHT * pairs.commonness(choice.text);
-      return { choice, before, score: own + (before ? through(before) : 0) };
+      const rarity = isPrinted(choice.text) ? commonest - pairs.commonness(choice.text) : 0;
+      const score = Math.log(choice.probability) - COMMONNESS_WEIGHT * rarity + (before ? through(before) : 0);
+      return { choice, before, score, last: isPrinted(choice.text) ? choice.text : (before?.last ?? '') };
     });
   }
-  const chosen: Character[] = [];
+  const chosen: Reading[] = [];
+  let next = '';
   for (let path = cheapest(paths, ({ score }) => -score); path; path = path.before) {
-    chosen.push({ ...characters[characters.length - 1 - chosen.length]!, text: path.choice.text });
+    const [last, { text }] = [path.before?.last ?? '', path.choice];
+    const chanceOf = (reading: Reading): number =>
+      reading.probability *
+      Math.exp(isPrinted(reading.text) ? bond(last, reading.text) + bond(reading.text, next) : bond(last, next));
+    chosen.push({ text, probability: chanceOf(path.choice) / sum(places.at(-1 - chosen.length)!, chanceOf) });
+    if (isPrinted(text)) next = text;
   }
   return chosen.reverse();
 }

@@ -6,6 +6,7 @@ const SCRIPT_CHARACTERS = '0123456789+-';
 const SCRIPT_FORMS: Readonly<Record<string, string>> = { '^': '⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻', _: '₀₁₂₃₄₅₆₇₈₉₊₋' };
 const FULL_WIDTH: Readonly<Record<string, string>> = { ',': '，', '?': '？', '!': '！', ':': '：', ';': '；' };
 const CHINESE = /\p{Script=Han}/u;
+const SIGN = /^[-+×÷·±=≈≠<>≤≥∠△⊥∥≌∽]$/;
 const CHINESE_PUNCTUATION = /[，。、？！：；“”《》]/;
 
 const isLatex = (text: string): boolean => /^(\\[a-z]|[\^_]\{)/.test(text);
@@ -29,17 +30,21 @@ export function textOf(tokens: readonly Token[]): string {
         : run.map((at) => texts[at]).join(''),
     )
     .join('')
+    .replace(/--(?=\p{Script=Han})/gu, '——')
     .replace(/(?<=\p{Script=Han})[,?!:;]|[,?!;](?=\p{Script=Han})/gu, (mark) => FULL_WIDTH[mark]!);
 }
 
-/** Chinese has no gaps between its words, so there only a gap as wide as a character means something. */
+/** In Chinese and in maths, only a gap as wide as a character means something. */
 function withoutIdleGaps(tokens: readonly Token[]): Token[] {
   const single = tokens.filter(({ text }, at) => text !== ' ' || tokens[at + 1]?.text !== ' ');
   return single.filter((token, at) => {
     if (token.text !== ' ') return true;
     const [before, after] = [single[at - 1], single[at + 1]];
     if (!before || !after || CHINESE_PUNCTUATION.test(before.text + after.text)) return false;
-    return widthOf(token) > heightOf(token) || !CHINESE.test(before.text + after.text);
+    return (
+      widthOf(token) > heightOf(token) ||
+      !(CHINESE.test(before.text + after.text) || SIGN.test(before.text) || SIGN.test(after.text))
+    );
   });
 }
 

@@ -1,56 +1,119 @@
-import { byLeft, centreX, unite } from '../../image/rects.ts';
+import { centreX, heightOf, overlapX, unite, widthOf } from '../../image/rects.ts';
 import { cheapest } from '../../lists.ts';
 import { spineAt } from '../../segment/spines.ts';
 import type { PrintLine, Space } from '../../segment/types.ts';
-import type { Reading, Token } from '../types.ts';
-import { inkByColumn, type Ribbon } from './ribbon.ts';
+import type { Token } from '../types.ts';
+import type { Dispute } from './mend.ts';
+import { inkByColumn, type Ribbon, range } from './ribbon.ts';
+import type { Glyph } from './types.ts';
 
-/** A character or a LaTeX construct, at the column of its ribbon where it was seen. */
-export interface Glyph extends Reading {
-  x: number;
-}
+/** How far a fraction's parts reach from its bar. */
+export const STACK_REACH_EMS = 1.6;
+export const isStacked = (text: string): boolean => /\\(frac|begin)/.test(text);
 
 const SPACE_TEXTS: Record<Space['shape'], string> = { bracket: '( )', rule: '____', box: '□', ring: '○' };
+/** Print that is read this surely inside an answer space shows that it is none. */
+const FILLS_A_SPACE = 0.9;
+/** The most that a character is believed when the split took it for handwriting. */
+const RECLAIMED = 0.8;
 
 /** Gives each glyph its place on the page, and puts in the line's answer spaces and wide gaps. */
-export function tokensOf(glyphs: readonly Glyph[], ribbon: Ribbon, line: PrintLine): Token[] {
-  let tokens = placed(glyphs, ribbon, line);
-  for (const space of line.spaces) tokens = withSpace(tokens, space);
-  return tokens;
+export function tokensOf(
+  glyphs: readonly Glyph[],
+  disputes: readonly Dispute[],
+  ribbon: Ribbon,
+  line: PrintLine,
+): Token[] {
+  const read = placed(glyphs, ribbon, line).map((token) => disputed(token, disputes, ribbon));
+  const tokens = withSpacesAsRead(line.spaces.reduce(withSpace, read));
+  return tokens.flatMap((token, at) => {
+    const before = tokens[at - 1];
+    const isApart =
+      before && before.text !== ' ' && token.text !== ' ' && token.left - before.right > 1.2 * ribbon.emPx;
+    return isApart ? [gapBetween(before, token), token] : token;
+  });
 }
 
+function gapBetween(before: Token, after: Token): Token {
+  return { ...unite([after]), left: before.right, right: after.left, text: ' ', probability: 1 };
+}
+
+/** Neighbours are parted where the ink between them is thinnest. Ink that was not read is left uncovered. */
 function placed(glyphs: readonly Glyph[], ribbon: Ribbon, { spine }: PrintLine): Token[] {
+  const { width, emPx, pageLeft } = ribbon;
   const ink = inkByColumn(ribbon);
   const inked = glyphs.filter(({ text }) => text !== ' ');
-  const cuts = inked.slice(1).map((glyph, at) => {
-    const [from, to] = [Math.round(inked[at]!.x), Math.round(glyph.x)];
-    const columns = Array.from({ length: to - from }, (_, step) => from + step);
-    return cheapest(columns, (x) => ink[x]! + Math.abs(x - (from + to) / 2) / 2) ?? from;
-  });
+  const edgeOf = (glyph: Glyph, side: number, other?: Glyph): number => {
+    const own = glyph.x + side * (glyph.reach ?? 0);
+    const room = Math.min(1.2 * emPx, other ? Math.abs(other.x - own) - (other.reach ?? 0) : Infinity);
+    const columns = range(own + Math.min(0, side * room), own + Math.max(0, side * room));
+    return cheapest(columns, (x) => ink[x]! + Math.abs(x - own - (side * room) / 2) / emPx) ?? Math.floor(own);
+  };
   const tokens: Token[] = [];
   for (const [at, glyph] of inked.entries()) {
-    let [first, last] = [cuts[at - 1] ?? 0, Math.min(cuts[at] ?? Infinity, ribbon.width - 1)];
+    let last = Math.min(edgeOf(glyph, 1, inked[at + 1]), width - 1);
+    let first = Math.min(edgeOf(glyph, -1, inked[at - 1]), last);
     while (first < last && !ink[first]) first++;
     while (last > first && !ink[last]) last--;
-    const [left, right] = [ribbon.pageColumns[Math.min(first, last)]!, ribbon.pageColumns[last]! + 1];
-    const level = spineAt(spine, (left + right) / 2);
-    const rect = { left, right, top: level - ribbon.emPx / 2, bottom: level + ribbon.emPx / 2 };
-    const before = tokens.at(-1);
-    if (before && (left - before.right > ribbon.emPx || glyphs[glyphs.indexOf(glyph) - 1]!.text === ' ')) {
-      tokens.push({ ...rect, left: before.right, right: left, text: ' ', probability: 1 });
-    }
-    tokens.push({ ...rect, text: glyph.text, probability: glyph.probability });
+    const { text, probability } = glyph;
+    const [left, right] = [pageLeft + first, pageLeft + last + 1];
+    const [middle, reach] = [spineAt(spine, (left + right) / 2), emPx * (isStacked(text) ? 1.3 : 0.5)];
+    const token = { left, right, top: middle - reach, bottom: middle + reach, text, probability };
+    if (at > 0 && glyphs[glyphs.indexOf(glyph) - 1]!.text === ' ') tokens.push(gapBetween(tokens.at(-1)!, token));
+    tokens.push(token);
   }
   return tokens;
 }
 
-function withSpace(tokens: readonly Token[], space: Space): Token[] {
-  const inside = tokens.filter((token) => centreX(token) >= space.left && centreX(token) <= space.right);
-  const content = inside
-    .map(({ text }) => text)
-    .join('')
-    .replace(/[_ ]/g, '');
-  const text = space.shape === 'rule' && /^\d+$/.test(content) ? `__${content}__` : SPACE_TEXTS[space.shape];
-  const token = { ...unite([space]), shape: space.shape, text, probability: 1 };
-  return [...tokens.filter((other) => !inside.includes(other)), token].sort(byLeft);
+/** A character that may be missing casts its chance as doubt on those that stand beside it. */
+function disputed(token: Token, disputes: readonly Dispute[], { pageLeft, emPx }: Ribbon): Token {
+  let { probability } = token;
+  for (const { from, to, gain, isReclaimed } of disputes) {
+    const overlap = overlapX(token, { ...token, left: pageLeft + from, right: pageLeft + to });
+    if (isReclaimed && overlap > widthOf(token) / 2)
+      return { ...token, probability: Math.min(probability, RECLAIMED), isReclaimed };
+    if (overlap > -emPx / 2) probability = Math.min(probability, 1 - gain / 2);
+  }
+  return { ...token, probability };
+}
+
+function withSpace(tokens: Token[], space: Space): Token[] {
+  const { shape } = space;
+  const within = tokens.filter((token) => overlapX(token, space) > 0.7 * Math.min(widthOf(token), widthOf(space)));
+  const content = within.filter(
+    ({ text, probability }) => isStacked(text) || (probability > FILLS_A_SPACE && /[\p{L}\p{N}]/u.test(text)),
+  );
+  const number = /^_*(\d{1,2})_*$/.exec(content.map(({ text }) => text).join(''))?.[1];
+  const isCloze = shape === 'rule' && number !== undefined;
+  const isFilled = content.some(
+    (token) => token.left < centreX(space) + heightOf(token) / 4 && token.right > centreX(space) - heightOf(token) / 4,
+  );
+  if (isFilled && !isCloze) return tokens;
+
+  const taken = within.filter(
+    ({ text, probability }) => isCloze || probability <= FILLS_A_SPACE || /^[ _□○]+$/.test(text),
+  );
+  const rest = tokens.filter((token) => !taken.includes(token));
+  const at = rest.findLastIndex((token) => centreX(token) < centreX(space)) + 1;
+  // The network finds roughly where a space is, so its brackets are those that stand nearest on either side.
+  const isOwn = (token: Token | undefined, text: string): boolean =>
+    shape === 'bracket' && token?.text === text && overlapX(token, space) > -1.5 * heightOf(token);
+  const [from, to] = [at - Number(isOwn(rest[at - 1], '(')), at + Number(isOwn(rest[at], ')'))];
+  const text = isCloze ? `__${number}__` : SPACE_TEXTS[shape];
+  return rest.toSpliced(from, to - from, { ...unite([space, ...rest.slice(from, to)]), shape, text, probability: 1 });
+}
+
+/** The readers see some spaces that the network missed. */
+function withSpacesAsRead(tokens: readonly Token[]): Token[] {
+  const all: Token[] = [];
+  for (const token of tokens) {
+    const last = all.findLastIndex(({ text }) => text !== ' ');
+    const shape = token.text.startsWith('__') ? 'rule' : ({ '□': 'box', '○': 'ring' } as const)[token.text];
+    if (token.text === ')' && all[last]?.text === '(') {
+      all.push({ ...token, ...unite([...all.splice(last), token]), shape: 'bracket', text: SPACE_TEXTS.bracket });
+    } else if (token.text === SPACE_TEXTS.rule && all[last]?.text === token.text && overlapX(token, all[last]!) > 0) {
+      all.push({ ...token, ...unite([...all.splice(last), token]), shape: 'rule' });
+    } else all.push(shape ? { ...token, shape } : token);
+  }
+  return all;
 }

@@ -1,0 +1,90 @@
+import { splitWhere } from '../../lists.ts';
+import { BRACE, COVER_CLOSING, COVERS, FRACTION, type MathsTrack, RULE } from './alphabet.ts';
+import type { Stack } from './stacks.ts';
+import type { Glyph } from './types.ts';
+
+/** The most that a formula is believed when it does not close as it opened. */
+const MALFORMED = 0.3;
+
+const latexOf = (glyphs: readonly Glyph[]): string =>
+  glyphs.map(({ text }) => text.replace(/^[ ^\\]$/, '').replace(/^[%{}$#&_]$/, '\\$&')).join('');
+
+const leastOf = (glyphs: readonly Glyph[]): number => Math.min(...glyphs.map(({ probability }) => probability));
+
+function spanning(text: string, left: number, right: number, probability: number): Glyph {
+  return { text, probability, x: (left + right) / 2, reach: (right - left) / 2, track: 'line', alternatives: [] };
+}
+
+function joined(text: string, parts: readonly Glyph[], most = 1): Glyph {
+  const [first, last] = [parts[0]!, parts.at(-1)!];
+  return spanning(text, first.x - (first.reach ?? 0), last.x + (last.reach ?? 0), Math.min(most, leastOf(parts)));
+}
+
+export function stacked({ kind, from, to, probability }: Stack, rows: readonly Glyph[][]): Glyph {
+  const texts = rows.map((row) =>
+    latexOf(row)
+      .replace(/^[.,']+|[.,';，；。]+$/g, '')
+      .replace('()', '( )'),
+  );
+  const text = kind === 'fraction' ? `\\frac{${texts.join('}{')}}` : `\\begin{cases}${texts.join('\\\\ ')}\\end{cases}`;
+  return spanning(text, from, to, Math.min(texts.includes('') ? MALFORMED : probability, leastOf(rows.flat())));
+}
+
+/** Turns the maths reader's tracks and marks into LaTeX constructs. */
+export function withFormulas(glyphs: readonly Glyph[]): Glyph[] {
+  return withRules(withCovers(withScripts(withoutLooseEnds(glyphs))));
+}
+
+/** The end of a stack that could not be cut casts doubt on what stands beside it. */
+function withoutLooseEnds(glyphs: readonly Glyph[]): Glyph[] {
+  const isLoose = (glyph?: Glyph): boolean => [FRACTION.opening, FRACTION.closing, BRACE].includes(glyph?.text ?? '');
+  return glyphs.flatMap((glyph, at) => {
+    if (isLoose(glyph)) return [];
+    const isInDoubt = isLoose(glyphs[at - 1]) || isLoose(glyphs[at + 1]);
+    return isInDoubt ? { ...glyph, probability: Math.min(glyph.probability, MALFORMED) } : glyph;
+  });
+}
+
+function withScripts(glyphs: readonly Glyph[]): Glyph[] {
+  const folded: Glyph[] = [];
+  for (const run of splitWhere(glyphs, (run, next) => next.track === 'line' || run[0]!.track === 'line')) {
+    const on = (track: MathsTrack): Glyph[] => run.filter((glyph) => glyph.track === track);
+    const [raised, lowered, base] = [on('raised'), on('lowered'), folded.at(-1)];
+    folded.push(...on('line'));
+    if (lowered.length > 0) folded.push(joined(`_{${latexOf(lowered)}}`, lowered));
+    if (latexOf(raised) !== '.') folded.push(...(raised.length > 0 ? [joined(`^{${latexOf(raised)}}`, raised)] : []));
+    else if (base && /^\d$/.test(base.text))
+      folded[folded.indexOf(base)] = joined(`\\dot{${base.text}}`, [base, ...raised]);
+  }
+  return folded;
+}
+
+function withCovers(glyphs: readonly Glyph[]): Glyph[] {
+  const folded = [...glyphs];
+  for (let at = folded.length - 1; at >= 0; at--) {
+    const name = COVERS[folded[at]!.text];
+    if (!name) continue;
+    const rest = folded.slice(at + 1);
+    const closing = rest.findIndex(({ text }) => text === COVER_CLOSING || /^[=,;\p{Script=Han}]$/u.test(text));
+    const isClosed = rest[closing]?.text === COVER_CLOSING;
+    const number = splitWhere(rest, (run, next) => !/^[\d.]+$/.test(run[0]!.text + next.text))[0] ?? [];
+    const body = isClosed ? rest.slice(0, closing) : number;
+    const index = /^\^\{(\w)\}$/.exec(folded[at - 1]?.text ?? '');
+    const hasIndex = name === 'sqrt' && index && !/[\p{Ll})]$/u.test(folded[at - 2]?.text ?? '');
+    const end = at + 1 + body.length + Number(isClosed);
+    if (hasIndex) at--;
+    const text = body.length > 0 ? `\\${name}${hasIndex ? `[${index[1]}]` : ''}{${latexOf(body)}}` : '√';
+    folded.splice(at, end - at, joined(text, folded.slice(at, end), isClosed ? 1 : MALFORMED));
+  }
+  return folded.filter(({ text }) => text !== COVER_CLOSING);
+}
+
+/** A rule under words only stresses them. Alone, or under the number of a cloze, it is a place for an answer. */
+function withRules(glyphs: readonly Glyph[]): Glyph[] {
+  const runs = splitWhere(glyphs, (run, next) => next.text === RULE.opening || run.at(-1)!.text === RULE.closing);
+  return runs.flatMap((run) => {
+    const body = run.filter(({ text }) => text !== RULE.opening && text !== RULE.closing);
+    const isSpace = run.length === body.length + 2 && /^\d{0,2}$/.test(latexOf(body));
+    return isSpace ? joined(`__${latexOf(body)}__`, run) : body;
+  });
+}

@@ -1,0 +1,72 @@
+import { sum } from '../../lists.ts';
+import type { Layers, PrintLine } from '../../segment/types.ts';
+import { isMark, OTHER, WRITTEN } from './alphabet.ts';
+import type { Recut } from './cut.ts';
+import { isSeen, type MathsReader } from './maths-reader.ts';
+import { crop, inkByColumn, inkedSpans, paste, type Ribbon, type Span } from './ribbon.ts';
+import type { Glyph } from './types.ts';
+
+/** Columns where a printed character is read from the page as photographed, though not from the print layer. */
+export interface Dispute extends Span {
+  /** How much likelier the character is with the pen's ink than without. */
+  gain: number;
+  isReclaimed: boolean;
+}
+
+/** Neat handwriting often reads as print, though seldom this surely throughout. */
+const PRINT_LIKE = 0.88;
+/** High enough to show whether the ink keeps to the line, as print does. */
+const REACH_EMS = 0.8;
+const CONTEXT_EMS = 1.5;
+
+/** Looks again wherever the split gave ink on a line to a pen, and pastes onto the ribbon what proves to be print. */
+export async function mend(
+  { ribbon, recut }: { ribbon: Ribbon; recut: Recut },
+  glyphs: readonly Glyph[],
+  { spaces }: PrintLine,
+  layers: Layers,
+  maths: MathsReader,
+): Promise<Dispute[]> {
+  const { width, emPx, pageLeft } = ribbon;
+  const printed = glyphs.filter(isPrinted);
+  const [pupil, marker] = [layers.pupil, layers.marker].map((layer) =>
+    inkByColumn(recut(layer, { from: 0, to: width }, 0.5)),
+  );
+  const pen = pupil!.map((count, x) => count + marker![x]!);
+  for (const { left, right } of spaces) pen.fill(0, Math.max(0, left - pageLeft), right - pageLeft);
+  // What follows a closing equals sign is an answer, however neat.
+  if (/[=≈]/.test(printed.at(-1)?.text ?? '')) pen.fill(0, printed.at(-1)!.x);
+  const chanceAt = (x: number): number =>
+    Math.max(0, ...printed.map((glyph) => (Math.abs(glyph.x - x) < halfWidthOf(glyph) * emPx ? glyph.probability : 0)));
+
+  const disputes: Dispute[] = [];
+  for (const span of inkedSpans(pen, emPx / 2)) {
+    const isOpen = pen
+      .subarray(span.from, span.to)
+      .filter((count, at) => count && chanceAt(span.from + at) < PRINT_LIKE);
+    if (isOpen.length < emPx / 5) continue;
+    const [from, to] = [Math.max(0, span.from - 2), Math.min(width, span.to + 2)];
+    const whole = crop(ribbon, { left: from - CONTEXT_EMS * emPx, right: to + CONTEXT_EMS * emPx });
+    paste(whole, recut(layers.even, { from: from || -emPx, to: to < width ? to : to + emPx }, REACH_EMS));
+    const read = (await maths(whole))
+      .map((glyph) => ({ ...glyph, x: glyph.x + whole.pageLeft - pageLeft }))
+      .filter((glyph) => isSeen(glyph) && glyph.x >= from && glyph.x <= to);
+    // A bracket or a bar is as likely to be the side of a ring.
+    const missed = read.filter((glyph) => isPrinted(glyph) && !/[()[\]|]/.test(glyph.text));
+    const gain = Math.max(0, ...missed.map(({ x, probability }) => probability - chanceAt(x)));
+    const around = printed.filter(({ x }) => x < from || x > to);
+    const isReclaimed =
+      gain > 0.5 && to < width && missed.length === read.length && [missed, around].every(isSurelyPrint);
+    if (isReclaimed) paste(ribbon, recut(layers.even, { from, to }, REACH_EMS));
+    if (gain > 0) disputes.push({ from, to, gain, isReclaimed });
+  }
+  return disputes;
+}
+
+const halfWidthOf = ({ text }: Glyph): number => (text === OTHER ? 0.55 : 0.35);
+
+const isPrinted = (glyph: Glyph): boolean =>
+  isSeen(glyph) && glyph.text !== WRITTEN && glyph.text !== ' ' && !isMark(glyph.text);
+
+const isSurelyPrint = (glyphs: readonly Glyph[]): boolean =>
+  sum(glyphs, ({ probability }) => probability) > PRINT_LIKE * glyphs.length;
