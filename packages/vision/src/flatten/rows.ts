@@ -43,8 +43,10 @@ export class Rows {
       counts[row + 1]! += y - row;
     }
     let total = 0;
-    for (let y = 3; y < counts.length; y++)
-      total += (counts[y]! + counts[y - 1]! - counts[y - 2]! - counts[y - 3]!) ** 2;
+    for (let y = 3; y < counts.length; y++) {
+      const step = counts[y]! + counts[y - 1]! - counts[y - 2]! - counts[y - 3]!;
+      total += step * step;
+    }
     return total;
   }
 

@@ -9,6 +9,7 @@ import { type Look, lookAt, MAP_CELL_PX } from './network.ts';
 import { splitLayers } from './restore.ts';
 import { fillMasked, findSurround } from './surround.ts';
 import type { Layers, Maps } from './types.ts';
+import { weigh } from './weigh.ts';
 import { settleWriters } from './writers.ts';
 
 const MODEL = fileURLToPath(new URL('../../models/ink.onnx', import.meta.url));
@@ -58,6 +59,7 @@ export async function openSeparator(threads: number, model = MODEL): Promise<Sep
     const seenPx = (TRAINED_PX.usual * scaleFor(page.textHeightPx)) / scaleFor(textHeightPx);
     if (seenPx < TRAINED_PX.least || seenPx > TRAINED_PX.most) [look, textHeightPx] = await lookFor(textHeightPx);
 
+    weigh(look, (textHeightPx * look.page.width) / even.width);
     settleHighlights(look);
     settleWriters(look);
     const layers = splitLayers(even, look, textHeightPx);
