@@ -10,8 +10,9 @@ from threading import Thread
 
 import cv2
 import numpy as np
-from examples import Example, example, read_page
 from numpy.random import Generator
+
+from ink.examples import Example, example, read_page
 
 CROP_PX = 288
 CROPS_PER_PAGE = 5
@@ -62,7 +63,7 @@ class Batches:
 
     def take(self, count: int) -> list[Example]:
         fresh = [self._ready.get() for _ in range(min(count, self._ready.qsize()))]
-        fewest = max(1, count // 3) if len(self._waiting) >= WAITING_EXAMPLES else count
+        fewest = max(1, count // 2) if len(self._waiting) >= WAITING_EXAMPLES else count
         fresh += [next(self._own) for _ in range(fewest - len(fresh))]
         self._shown = [(made, 0) for made in fresh]
         self._shown += [

@@ -4,8 +4,9 @@ import colorsys
 
 import cv2
 import numpy as np
-from imaging import Image, as_image, blur, dye, noise, ramp, resize, strongest_channel, to_rgb
 from numpy.random import Generator
+
+from ink.imaging import Image, as_image, blur, dye, noise, ramp, resize, strongest_channel, to_rgb
 
 
 def _shake(random: Generator, light: Image) -> Image:

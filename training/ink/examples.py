@@ -3,14 +3,14 @@
 from pathlib import Path
 from typing import NamedTuple
 
-import camera
 import cv2
-import inks
 import numpy as np
-from imaging import Image, as_image, blur, noise, ramp, resize, strongest_channel, to_rgb
-from network import MAP_STEP_PX, MAPS
 from numpy.random import Generator
 from numpy.typing import NDArray
+
+from ink import camera, inks
+from ink.imaging import Image, as_image, blur, noise, ramp, resize, strongest_channel, to_rgb
+from ink.network import MAP_STEP_PX, MAPS
 
 Bytes = NDArray[np.uint8]
 
@@ -51,11 +51,13 @@ def _cut(random: Generator, page: Bytes, side: int, em_px: float, map_side: int)
     step = PAGE_EM_PX / em_px
     half = int(min(side * step * 0.48, PAGE_SIDE_PX / 2))
     centres = random.uniform(half, PAGE_SIDE_PX - half, (random.integers(1, 5), 2)).astype(int)
-    pens = page[PAGE_SIDE_PX : 2 * PAGE_SIDE_PX]
+    _, pens, labels = np.split(page, 3)
 
     def interest(at: NDArray[np.int64]) -> float:
         near = np.s_[at[1] - half : at[1] + half : 5, at[0] - half : at[0] + half : 5]
-        return float(np.count_nonzero(pens[near]) ** 0.5 + 0.4 * min(2000, int(np.count_nonzero(~page[near]))) ** 0.5)
+        written, printed = int(np.count_nonzero(pens[near])), min(2000, int(np.count_nonzero(~page[near])))
+        drawn = int(np.count_nonzero(labels[near][..., 0] & (1 << MAPS.index("figure"))))
+        return float(written**0.5 + 0.4 * printed**0.5 + 0.3 * drawn**0.5)
 
     x, y = max(centres, key=interest)
     askew = 0.06 if random.random() < 0.15 else 0.018
@@ -63,6 +65,7 @@ def _cut(random: Generator, page: Bytes, side: int, em_px: float, map_side: int)
     offsets = (np.arange(side, dtype=np.float32) - side / 2) * step
     across = offsets * random.uniform(0.9, 1.12) + offsets[:, None] * random.normal(0, 0.01 + askew)
     down = offsets[:, None] + random.uniform(0, 1.5) ** 2 * noise(random, side, em_px * 6)
+    across += random.uniform(0, 1.2) ** 2 * noise(random, side, em_px * 6)
     cos, sin = float(np.cos(angle)), float(np.sin(angle))
     columns, rows = float(x) + across * cos - down * sin, float(y) + across * sin + down * cos
 
@@ -73,7 +76,7 @@ def _cut(random: Generator, page: Bytes, side: int, em_px: float, map_side: int)
         source = cv2.GaussianBlur(layer, (3, 3), step * 0.35) if step > 1.4 else layer
         return as_image(cv2.remap(source, columns - left, rows - top, cv2.INTER_CUBIC)) * (1 / 255)
 
-    maps = _labels(page[2 * PAGE_SIDE_PX :], columns, rows, map_side)
+    maps = _labels(labels, columns, rows, map_side)
     return sample(~page[:PAGE_SIDE_PX][window]), sample(pens[window]), maps
 
 

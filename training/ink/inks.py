@@ -4,8 +4,9 @@ import colorsys
 
 import cv2
 import numpy as np
-from imaging import Image, as_image, blur, dye, noise, ramp, strongest_channel, to_rgb
 from numpy.random import Generator
+
+from ink.imaging import Image, as_image, blur, dye, noise, ramp, strongest_channel, to_rgb
 
 PENS = ("black", "pencil", "blue", "red", "other")
 PUPIL_PEN_SHARES = (0.56, 0.24, 0.18, 0.015, 0.005)

@@ -1,10 +1,11 @@
 """What the network is taught to get right, and how well it does on pages that it never learns from."""
 
 import torch
-from examples import HEAVIEST, Example
-from network import MAPS, InkNetwork
 from torch import Tensor
 from torch.nn import functional
+
+from ink.examples import HEAVIEST, Example
+from ink.network import MAPS, InkNetwork
 
 INK_WEIGHTS = (4.0, 8.0, 2.4, 1.5)
 MAP_WEIGHTS = (1.0, 0.6, 0.15, 0.1, 0.6, 0.5, 0.5, 0.7, 0.8, 1.2, 0.8)

@@ -4,8 +4,9 @@ from pathlib import Path
 
 import onnx
 import torch
-from network import InkNetwork
 from torch import Tensor
+
+from ink.network import InkNetwork
 
 
 class _Probabilities(InkNetwork):

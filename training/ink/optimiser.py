@@ -1,25 +1,13 @@
-"""Muon for convolution kernels. PyTorch's own takes only matrices and works in bfloat16, which is slow on a CPU."""
+"""How the ink network's weights follow their gradients."""
 
 import torch
-from network import InkNetwork
 from torch import Tensor
 
-MOMENTUM = 0.92
-WEIGHT_DECAY = 0.015
+from ink.network import InkNetwork
+from reader.muon import MOMENTUM, WEIGHT_DECAY, orthogonalise
+
 SMALLEST_GAIN = 1.0
 """A kernel that starts near zero moves as if it multiplied its input by this."""
-
-
-def _orthogonalise(matrix: Tensor) -> Tensor:
-    """Keller Jordan's Newton-Schulz iteration, run on the small Gram matrix of a wide matrix."""
-    matrix = matrix / (matrix.norm() + 1e-12)
-    gram = matrix @ matrix.T
-    identity = product = torch.eye(len(matrix))
-    for _ in range(5):
-        factor = 3.4445 * identity - 4.775 * gram + 2.0315 * gram @ gram
-        product = factor @ product
-        gram = factor @ gram @ factor
-    return product @ matrix
 
 
 class Optimiser:
@@ -44,5 +32,5 @@ class Optimiser:
             assert kernel.grad is not None
             velocity.lerp_(kernel.grad, 1 - MOMENTUM)
             direction = kernel.grad.lerp(velocity, MOMENTUM).permute(0, 2, 3, 1)
-            update = _orthogonalise(direction.flatten(1)).view(direction.shape).permute(0, 3, 1, 2)
+            update = orthogonalise(direction.flatten(1)).view(direction.shape).permute(0, 3, 1, 2)
             kernel.detach().mul_(1 - rate * WEIGHT_DECAY).sub_(update, alpha=rate * gain)

@@ -19,6 +19,6 @@ if [ ! -e "$work/checkpoint.pt" ]; then
   draw pages "$((seed * 100000 + 1000))" "${PAGES:-4000}"
 fi
 # Without these, glibc hands every large tensor back to the kernel and has to fault it in again.
-MALLOC_TRIM_THRESHOLD_=2000000000 MALLOC_MMAP_THRESHOLD_=1000000000 \
-  "${PYTHON:-python3}" "$root/training/ink/train.py" --work "$work" --start "$model" "$@"
+MALLOC_TRIM_THRESHOLD_=2000000000 MALLOC_MMAP_THRESHOLD_=1000000000 PYTHONPATH="$root/training" \
+  "${PYTHON:-python3}" -m ink.train --work "$work" --start "$model" "$@"
 cp "$work/best.onnx" "$model"

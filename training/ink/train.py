@@ -9,11 +9,12 @@ from pathlib import Path
 import cv2
 import numpy as np
 import torch
-from batches import Batches
-from examples import example, read_page
-from loss import losses_of, validate
-from model_file import read_model, write_model
-from optimiser import Optimiser
+
+from ink.batches import Batches
+from ink.examples import example, read_page
+from ink.loss import losses_of, validate
+from ink.model_file import read_model, write_model
+from ink.optimiser import Optimiser
 
 WARM_UP_STEPS = 40
 ANNEALED_SHARE = 0.8
@@ -51,7 +52,7 @@ def train(settings: Settings) -> None:
         saved = torch.load(checkpoint)
         network.load_state_dict(saved["network"])
         average.load_state_dict(saved["average"])
-        step, spent_s, validated_s = saved["progress"][:3]
+        step, spent_s, validated_s = saved["progress"]
 
     batches = Batches(settings.work / "pages", np.random.default_rng(step), settings.makers)
     unseen = [

@@ -7,7 +7,7 @@ MOMENTUM = 0.92
 WEIGHT_DECAY = 0.015
 
 
-def _orthogonalise(matrix: Tensor) -> Tensor:
+def orthogonalise(matrix: Tensor) -> Tensor:
     """Keller Jordan's Newton-Schulz iteration, run on the small Gram matrix of a wide matrix."""
     matrix = matrix / (matrix.norm() + 1e-12)
     gram = matrix @ matrix.T
@@ -31,6 +31,6 @@ class Muon:
             assert kernel.grad is not None
             velocity.lerp_(kernel.grad, 1 - MOMENTUM)
             direction = kernel.grad.lerp(velocity, MOMENTUM).permute(0, 2, 3, 1)
-            update = _orthogonalise(direction.flatten(1))
+            update = orthogonalise(direction.flatten(1))
             kernel.mul_(1 - rate * WEIGHT_DECAY)
             kernel.sub_(update.view(direction.shape).permute(0, 3, 1, 2), alpha=rate * 0.2 * update.shape[1] ** 0.5)

@@ -141,6 +141,7 @@ export class Corpus {
       `${random.pick('∵∴ ')}∠${points(3)}=${random.integer(2, 36) * 5}°`,
       `${random.pick('∵∴ ')}${points(2)}${random.pick('==⊥∥')}${points(2)}`,
       `${random.pick(['', '–'])}${term()}${random.pick('><＞＜')}${term()}`,
+      `${points(1)}(${random.integer(-6, 9)},${random.integer(-6, 9)})`,
       `△${points(3)}≌△${points(3)}`,
     ]);
   }

@@ -73,7 +73,7 @@ export function underline(hand: Hand, box: Box): void {
   const y = box.y + box.height * random.between(0.95, 1.25);
   if (random.chance(0.7)) {
     const line = path(box.x, y, box.x + box.width, y + random.jitter(box.height * 0.12));
-    hand.mark('loop', () => (random.chance(0.15) ? hand.draw(line) : hand.sketch(line)));
+    hand.mark('loop', () => (random.chance(0.08) ? hand.draw(line) : hand.sketch(line)));
     return;
   }
   const [pace, swing] = [random.between(14, 30) / box.height, random.wave(30)];
@@ -113,7 +113,7 @@ export function scribble(hand: Hand, box: Box): void {
 /** A line between two items, ruled or freehand. */
 export function join(hand: Hand, from: Point, to: Point): void {
   const near = ([x, y]: Point): Point => [x + hand.random.jitter(3), y + hand.random.jitter(3)];
-  if (hand.random.chance(0.25)) hand.draw([near(from), near(to)]);
+  if (hand.random.chance(0.12)) hand.draw([near(from), near(to)]);
   else times(hand.random.pick([1, 1, 1, 2, 4]), () => hand.sketch([near(from), near(to)]));
 }
 

@@ -7,6 +7,7 @@ import {
   answerCard,
   choiceQuestion,
   copiedText,
+  equations,
   illustrated,
   scraps,
   trueOrFalse,
@@ -61,6 +62,7 @@ const BLOCKS: [number, Block][] = [
   [2, trueOrFalse],
   [2.5, wordProblem],
   [3, scraps],
+  [2.5, equations],
   [3.5, wordDrills],
   [1.8, copiedText],
   [0.2, answerCard],
@@ -75,9 +77,9 @@ const BLOCKS: [number, Block][] = [
   [0.8, largeDrills],
   [1.8, table],
   [1.6, characterSquares],
-  [4, figureRow],
+  [5, figureRow],
   [1, largeFigures],
-  [1.5, pictureRow],
+  [2, pictureRow],
 ];
 const ACCENTS = ['#d6246e', '#e0559a', '#0a8fd0', '#1f4fa8', '#2a9450', '#d8352a', '#e8791c', '#20a5a5'];
 

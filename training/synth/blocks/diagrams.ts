@@ -58,7 +58,7 @@ export const chart: Figure = (sheet, box) => {
   const [fine, small] = [random.pick([1, 1, 2, 4, 5, 5]), { emPx: emPx * random.between(0.6, 0.85) }];
   if (random.chance(0.8))
     grid(press, plot, random.pick([1, across, across, across * fine]), down * fine, {
-      widthPx: press.ruleWidthPx * random.between(0.5, 1.1),
+      widthPx: press.ruleWidthPx * random.between(0.6, 1.3),
     });
   const at = (u: number, v: number): Point => within(plot, path(u / across, 1 - v / down))[0]!;
   printedArrow(sheet, at(0, 0), at(0, down + 0.8));
@@ -153,6 +153,28 @@ export const segment: Figure = (sheet, box) => {
     else press.line(path(x, y, x, y - 9));
     if (named) press.centred('ABCDE'[i]!, [x, y + emPx * 0.7], { italic: true });
   });
+};
+
+/** Plain circles, arcs and squares side by side, perhaps on a track. */
+export const shapes: Figure = (sheet, box) => {
+  const { press, random, emPx } = sheet;
+  const side = Math.min(box.height, emPx * random.between(1.4, 5));
+  const circle = arc([0.5, 0.5], 0.5);
+  times(Math.max(1, box.width / side / 1.3), (i) => {
+    const cell = { x: box.x + i * side * 1.3, y: box.y + box.height - side, width: side, height: side };
+    const shape = random.pick([
+      circle,
+      circle,
+      circle,
+      arc([0.5, 1], 0.6, 0.6, 0.5, 1),
+      arc([0.5, 0.7], 0.55, 0.3),
+      path(0, 0, 1, 0, 1, 1, 0, 1, 0, 0),
+      path(0, 1, 0.3, 0.3, 1.1, 0.3, 0.8, 1, 0, 1),
+    ]);
+    press.line(within(cell, shape), { dash: random.pick([[], [], [], [9, 4]]), widthPx: random.between(1.1, 3) });
+    if (random.chance(0.3)) label(sheet, centre(cell));
+  });
+  if (random.chance(0.4)) press.line(within(box, path(0, 0, 0, 1, 1, 1)));
 };
 
 /** A circuit, with meters, lamps, resistors, cells and switches on its wires. */

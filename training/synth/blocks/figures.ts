@@ -2,7 +2,7 @@ import { arc, type Box, centre, mix, outline, type Point, path, type Stroke, wit
 import { join, ring, scribble } from '../marks.ts';
 import { times } from '../random.ts';
 import type { Block, Figure } from '../sheet.ts';
-import { angles, chart, circuit, contours, flowChart, label, printedArrow, segment } from './diagrams.ts';
+import { angles, chart, circuit, contours, flowChart, label, printedArrow, segment, shapes } from './diagrams.ts';
 import { grid } from './grids.ts';
 import { brackets } from './inlines.ts';
 import { brace, bubble, ornateFrame, scene } from './ornaments.ts';
@@ -142,14 +142,14 @@ const squared: Figure = (sheet, box) => {
     return { x: box.x + random.integer(0, across - 1) * side, y: box.y + down * side - height, width: side, height };
   };
   const first = node();
-  times(random.pick([0, 0, 2, 4]), () => {
+  times(random.pick([0, 2, 3, 5]), () => {
     const [x, y] = node();
     press.fill(arc([x, y], random.between(3, 6)), 'black');
     label(sheet, [x, y - emPx * 0.7]);
   });
   if (random.chance(0.5)) {
     const corners = [first, node(), node()];
-    press.line([...corners, first], { widthPx: press.ruleWidthPx * random.between(1.2, 2) });
+    press.line([...corners, first], { widthPx: press.ruleWidthPx * random.between(1.2, 2.6) });
     for (const [x, y] of corners) press.text(random.pick('ABCDEFGHO①②'), [x + 2, y - 2], { italic: true });
   } else if (random.chance(0.35)) times(3, () => shade(sheet, outline(bar())));
   if (!random.chance(sheet.answered * 0.6)) return;
@@ -202,11 +202,12 @@ export const FIGURES: [number, [Figure, number]][] = [
   [1, [labelled(circuit), 1.4]],
   [1.3, [labelled(contours), 1.4]],
   [0.8, [labelled(segment), 1.8]],
+  [2.5, [labelled(shapes), 1.5]],
   [2, [labelled(cubes), 1.1]],
   [2.5, [labelled(solid), 0.9]],
   [2, [labelled(graph), 1.3]],
   [1, [labelled(dial), 1]],
-  [3.5, [labelled(squared), 1.7]],
+  [4.5, [labelled(squared), 1.7]],
   [1, [labelled(scale), 2]],
   [1.2, [bubble, 1.5]],
   [2, [labelled(scene), 1.4]],

@@ -10,22 +10,23 @@ const HALF_BRACE = smooth(resample(path(0, 0, 0.03, 0.5, 0.47, 0.5, 0.5, 1), 0.0
 export const UNDER_BRACE: Stroke = [...HALF_BRACE, ...HALF_BRACE.map(([x, y]): Point => [1 - x, y]).reverse()];
 export const LEFT_BRACE: Stroke = UNDER_BRACE.map(([x, y]) => [1 - y, x]);
 
-export const fraction: Inline = (sheet, [x, y]) => {
+export function fraction(sheet: Sheet, [x, y]: Point, algebraShare = 0.2): number {
   const { press, random, corpus } = sheet;
-  const emPx = sheet.emPx * random.pick([1, 1, 0.9, 0.75]);
+  const emPx = sheet.emPx * random.pick([1, 1, 1.1, 0.9, 0.75]);
   const part = (): string =>
-    random.chance(0.8) ? String(random.integer(1, random.pick([9, 24]))) : corpus.polynomial();
+    random.chance(1 - algebraShare) ? String(random.integer(1, random.pick([9, 24]))) : corpus.polynomial();
   const [above, below] = [part(), part()];
   const face = { ...ITALIC, emPx };
   const bar = y - sheet.emPx * 0.32;
   const asked = random.chance(0.08) ? brackets(sheet, [x + 3, bar + emPx * 0.95], String(random.integer(2, 40))) : 0;
   const width =
     asked || Math.max(press.measure(above, face), press.measure(below, face)) + emPx * random.between(0.1, 0.5);
-  press.centred(above, [x + 3 + width / 2, bar - emPx * 0.55], face);
-  if (!asked) press.centred(below, [x + 3 + width / 2, bar + emPx * 0.52], face);
+  const rise = emPx * random.between(0.48, 0.58 + algebraShare / 3);
+  press.centred(above, [x + 3 + width / 2, bar - rise], face);
+  if (!asked) press.centred(below, [x + 3 + width / 2, bar + rise], face);
   press.line(path(x + 3, bar, x + 3 + width, bar));
   return width + 6;
-};
+}
 
 const root: Inline = ({ press, random, corpus, emPx }, [x, y]) => {
   const { width } = press.text(
@@ -57,9 +58,15 @@ const bracketedFraction: Inline = (sheet, [x, y]) => {
 };
 
 /** Two equations or inequalities behind one brace. */
-export const system: Inline = ({ press, corpus, emPx }, [x, y]) => {
-  press.line(within({ x: x + 2, y: y - emPx * 1.45, width: emPx * 0.4, height: emPx * 2.25 }, LEFT_BRACE));
-  const rows = [-0.6, 0.55].map((row) => press.text(corpus.relation(), [x + emPx * 0.5, y + row * emPx], ITALIC));
+export const system: Inline = ({ press, random, corpus, emPx }, [x, y]) => {
+  const rise = emPx * random.between(0.55, 0.85);
+  const brace = { x: x + 2, y: y - emPx * 0.85 - rise, width: emPx * 0.4, height: 2 * rise + emPx * 1.05 };
+  press.line(within(brace, LEFT_BRACE), { widthPx: random.between(1.3, 3.2) });
+  const relation = (): string =>
+    corpus.polynomial() +
+    corpus.spell(random.pick('====<>≤≥')) +
+    random.pick([corpus.polynomial(), random.integer(0, 30)]);
+  const rows = [-rise, rise].map((row) => press.text(relation(), [x + emPx * 0.5, y + row], ITALIC));
   return Math.max(...rows.map((row) => row.width)) + emPx * 0.6;
 };
 

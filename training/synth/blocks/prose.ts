@@ -236,11 +236,14 @@ export const heading: Block = (sheet, { x, y, width }) => {
     if (style === 'framed') context.stroke();
     else context.fill();
   }
+  press.context.save();
+  if (random.chance(0.15)) press.context.transform(1, 0, -0.25, 1, 0.25 * centre(banner)[1], 0);
   printLine({ ...sheet, emPx }, centre(banner)[1] + emPx * 0.36, () => {
     const box = press.centred(text, centre(banner), style === 'reversed' ? { ...face, colour: 'white' } : face);
     if (style === 'plain' && random.chance(0.5))
       press.text(corpus.points(), [box.x + box.width, box.y + emPx * 0.86], { hanzi: brushFace(random) });
   });
+  press.context.restore();
   if (random.chance(0.25)) cartoon(sheet, { x: left - emPx * 2.4, y, width: emPx * 1.7, height: emPx * 1.7 });
   return emPx * 1.85;
 };

@@ -6,7 +6,7 @@ import { annotate, freeWriting, review, workingSpace } from './answers.ts';
 import { drawnBars, label } from './diagrams.ts';
 import { FIGURES } from './figures.ts';
 import { brackets, type Inline, lookalike } from './inlines.ts';
-import { expression } from './maths.ts';
+import { expression, fraction, system } from './maths.ts';
 import { clip, flow, randomTopic, type Topic } from './prose.ts';
 
 /** One option, which the pupil may tick, cross or strike on the way to an answer. Returns its right end. */
@@ -122,6 +122,39 @@ export const wordProblem: Block = (sheet, column) => {
     y += emPx * 4;
   }
   return y - column.y + workingSpace(sheet, { ...column, y });
+};
+
+/** An equation to solve, with an older pupil's small, dense working under it. */
+export const equations: Block = (sheet, { x, y, width }) => {
+  const { press, random, corpus, pupil, emPx } = sheet;
+  const baseline = y + emPx * 1.9;
+  const [lines, sizePx] = [
+    random.chance(sheet.answered) ? random.integer(1, 4) : 0,
+    Math.max(pupil.style.penWidthPx * 10, emPx * random.between(0.7, 1.1)),
+  ];
+  for (let left = x; left < x + width - emPx * 10; left += emPx * random.between(2, 6)) {
+    times(lines, (line) =>
+      pupil.write(
+        `${corpus.algebra()},${corpus.workingLine()}`,
+        [left + random.between(0, emPx), baseline + emPx + (line + 0.9) * sizePx * 1.15],
+        sizePx,
+        left + emPx * random.between(6, 11),
+      ),
+    );
+    printLine(sheet, baseline, () => {
+      const print = (text: string): number => press.text(text, [left, baseline]).width;
+      left += print(random.pick([`(${random.integer(1, 4)}) `, `${random.integer(1, 24)}. ${corpus.hanzi(3)}：`]));
+      if (random.chance(0.4)) {
+        left += system(sheet, [left, baseline]);
+        return;
+      }
+      for (const sign of [random.pick('+-'), `${random.pick('==<≥')}${random.integer(0, 9)}`]) {
+        left += fraction(sheet, [left, baseline], 0.6);
+        left += print(corpus.spell(sign));
+      }
+    });
+  }
+  return emPx * 3.2 + lines * sizePx * 1.15;
 };
 
 /** Scraps of print that stand alone among the pupil's writing: a part's number, its points, a line's last word. */
