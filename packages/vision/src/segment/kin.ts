@@ -1,3 +1,4 @@
+import { clamp } from '@notebook/domain';
 import { forEachBlob } from '../image/plane.ts';
 import { type Doubts, surprise } from './doubts.ts';
 import type { Look } from './network.ts';
@@ -12,6 +13,8 @@ const MOST_VOTERS = 800;
 /** How far strokes of one ink differ: in tinge, in darkness, and in the logarithm of their width. */
 const SPREAD = { tinge: 0.025, darkness: 10, width: 0.1 };
 const WEIGHTS = { kin: 0.8, own: 0.5 };
+/** So that a plain answer stays one where it touches a table, and a plain rule where it is written on. */
+const MOST_SWAY = 20;
 
 interface Stroke {
   pixels: Int32Array;
@@ -72,7 +75,7 @@ export function voteByKin(doubts: Doubts, look: Look): void {
       printed += say * other.print * other.print;
     }
     const own = (1.02 - stroke.print) / (0.02 + stroke.print);
-    const sway = surprise(written, printed, 0.3) ** WEIGHTS.kin * own ** WEIGHTS.own;
+    const sway = clamp(surprise(written, printed, 0.3) ** WEIGHTS.kin * own ** WEIGHTS.own, 1 / MOST_SWAY, MOST_SWAY);
     for (let i = 0; i < stroke.pixels.length; i++) sways[stroke.pixels[i]!] = sway;
   }
   for (let i = 0; i < pixels.length; i++) {

@@ -2,8 +2,8 @@ import { Doubts, surprise, VISIBLE } from './doubts.ts';
 import { voteByKin } from './kin.ts';
 import { cellOf, type Look } from './network.ts';
 
-/** What each map adds to the logarithm of the odds on handwriting. Ink that is on none is more often written. */
-const MAP_WEIGHTS = { none: 0.4, writtenLine: 2, printLine: -1.5, figure: -1.5 };
+/** What each map adds to the logarithm of the odds on handwriting. */
+const MAP_WEIGHTS = { writtenLine: 2, figure: -1.5 };
 /** Votes come from the network's own answers, so they count for less than independent evidence. */
 const VOTE_WEIGHT = 0.8;
 const HUE_STEPS = 7;
@@ -11,21 +11,12 @@ const DARKNESS_STEPS = 8;
 /** In characters. */
 const RUN = { width: 6, height: 1.2 };
 
-/** Ink on a line of writing is likelier to be written, and ink on a line of print or in a figure to be printed. */
+/** Ink on a line of writing is likelier to be written, and ink in a figure to be printed. */
 function heedMaps({ pixels, odds }: Doubts, look: Look): void {
-  const { writtenLine, printLine, figure, bracket, rule, box, ring } = look.maps;
-  const sways = new Float32Array(figure.data.length);
-  for (let i = 0; i < pixels.length; i++) {
-    const cell = cellOf(look, pixels[i]!);
-    if (!sways[cell]) {
-      const space = bracket.data[cell]! + rule.data[cell]! + box.data[cell]! + ring.data[cell]!;
-      const evidence =
-        MAP_WEIGHTS.writtenLine * writtenLine.data[cell]! +
-        MAP_WEIGHTS.printLine * Math.max(0, printLine.data[cell]! - space) +
-        MAP_WEIGHTS.figure * figure.data[cell]!;
-      sways[cell] = Math.exp(MAP_WEIGHTS.none + evidence / 255);
-    }
-    odds[i]! *= sways[cell]!;
+  for (const name of ['writtenLine', 'figure'] as const) {
+    const { data } = look.maps[name];
+    const sways = Float32Array.from({ length: 256 }, (_, sure) => Math.exp((MAP_WEIGHTS[name] * sure) / 255));
+    for (let i = 0; i < pixels.length; i++) odds[i]! *= sways[data[cellOf(look, pixels[i]!)]!]!;
   }
 }
 
