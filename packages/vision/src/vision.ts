@@ -23,8 +23,8 @@ import { openSymbolReader } from './read/writing/symbol-reader.ts';
 import { type ReadPage, readPage } from './read-page.ts';
 import { keepInk } from './segment/keep-ink.ts';
 import { openSeparator } from './segment/separate.ts';
+import { inkToKeep } from './use/blank.ts';
 import { loadClassifier } from './use/classifier/index.ts';
-import { copiedWriting } from './use/copied.ts';
 import { type DraftSource, draftsOf } from './use/drafts.ts';
 import { findGutter } from './use/gutter.ts';
 import { marksOf } from './use/marks.ts';
@@ -63,7 +63,7 @@ export async function createVision({ models: ocrModels, threads }: VisionOptions
 
   function restored(page: ReadPage, grade: number | null): ReadPage & { heading: Heading } {
     const { layers, regions, tree } = page;
-    keepInk(layers, copiedWriting(tree, regions.pupilLines));
+    keepInk(layers, inkToKeep(tree, regions.pupilLines));
     const heading = {
       title: tree.title.slice(0, MAX.titleLength),
       subject: subjectOf(tree, grade, classifier),

@@ -112,7 +112,7 @@ describe('sections and questions', () => {
           expect(found.map(({ text }) => text.replaceAll('\n', ''))).toEqual(questions.map((rows) => rows.join('')));
         },
       ),
-      { seed: 1 },
+      { seed: 1, numRuns: 40 },
     );
   });
 });

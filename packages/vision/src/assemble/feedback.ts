@@ -5,6 +5,7 @@ import {
   centreY,
   contains,
   distanceBetween,
+  grow,
   heightOf,
   type Rect,
   widthOf,
@@ -85,8 +86,11 @@ function feedbackOn(
   // Beside a true-or-false answer, a marker who does not tick what is right is giving the other sign.
   if (!ticksAll && answer?.text === '×' && has('tick')) return { verdict: 'wrong', correction: '√' };
   if (answer?.text === '√' && has('cross')) return { verdict: 'wrong', correction: '×' };
-  const ringable = [target.numberRect ?? [], answer?.rect ?? []].flat();
-  const isRinged = remarks.some((remark) => remark.kind === 'loop' && centredIn(remark, ringable).length > 0);
+  const ringable = [target.numberRect ?? [], spotsOf(target)].flat();
+  const isRinged = remarks.some(
+    (ring) =>
+      ring.kind === 'loop' && centredIn(grow(ring, -widthOf(ring) / 5, -heightOf(ring) / 5), ringable).length > 0,
+  );
   if (!has('cross') && !has('points-off') && !isRinged && corrections.length === 0)
     return { verdict: has('tick') ? 'right' : null, correction: '' };
   const texts = corrections.map(({ text }) => text);

@@ -1,5 +1,5 @@
 import type { Size } from '@notebook/domain';
-import { centredIn, centreX, widthOf } from '../image/rects.ts';
+import { centredIn, centreX, distanceBetween, widthOf } from '../image/rects.ts';
 import { percentile, sum } from '../lists.ts';
 import type { TextLine } from '../read/types.ts';
 import type { Writing } from '../read/writing/index.ts';
@@ -61,7 +61,14 @@ function partsOf(blocks: readonly Block[], { writing, marks }: Contents, emPx: n
     parts.get(block)!.push(...answered[at]!);
     const spaces = rows.flat().flatMap(({ tokens }) => tokens.filter(({ shape }) => shape));
     const numberRect = rectOfNumber(block.opening);
-    return answered[at]!.map((part): Target => ({ part, room, spaces: centredIn(part.rect, spaces), numberRect }));
+    // Writing may hide the rule or brackets of its space.
+    const covering = writing.pupil.filter(
+      (line) =>
+        widthOf(line) > 1.5 * emPx && spaces.length > 0 && spaces.every((space) => distanceBetween(space, line) > 0),
+    );
+    return answered[at]!.map(
+      (part): Target => ({ part, room, spaces: centredIn(part.rect, [...spaces, ...covering]), numberRect }),
+    );
   });
   giveFeedback(targets, marks, writing, emPx);
   return parts;

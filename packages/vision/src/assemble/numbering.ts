@@ -92,7 +92,9 @@ function neighboursOf(candidate: Candidate, all: readonly Candidate[]): Candidat
   const found = [all, stacked, leading].flatMap((run) =>
     [-1, 1].flatMap((step) => {
       const other = run[run.indexOf(candidate) + step];
-      return other?.value === candidate.value + step ? [other] : [];
+      const steps = other ? (other.value - candidate.value) / step : 0;
+      const skipsOne = steps === 2 && run === stacked && other!.isSure && isProse(candidate.line);
+      return steps === 1 || skipsOne ? [other!] : [];
     }),
   );
   return [...new Set(found)];

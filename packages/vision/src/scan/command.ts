@@ -1,7 +1,7 @@
 import { mkdir, readFile, stat, writeFile } from 'node:fs/promises';
 import { join, parse } from 'node:path';
 import { parseArgs } from 'node:util';
-import { languageSchema } from '@notebook/domain';
+import { languageSchema, MAX } from '@notebook/domain';
 import { z } from 'zod';
 import { renderPdf } from '../documents/index.ts';
 import { checkPhotoBytes } from '../flatten/decode.ts';

@@ -55,7 +55,8 @@ export function findMarks(ink: readonly Blob[], maps: Maps, textHeightPx: number
     const anchor = kind === 'tick' ? cornerOf(strokes, textHeightPx) : { x: centreX(rect), y: centreY(rect) };
     if (kind !== 'cross' || shareOf(strokes, maps.cross) > 0.5) marks.push({ ...rect, kind, anchor });
     else if (size < 2.5) return [];
-    return strokes;
+    // A small loop may as well be a B or a 6.
+    return kind === 'loop' && size < 2 ? [] : strokes;
   });
   return { marks, rest: without(ink, taken) };
 }

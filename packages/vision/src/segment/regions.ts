@@ -2,7 +2,7 @@ import { type Blob, blobOf, darknessOf, massOf } from '../image/blobs.ts';
 import { forEachBlob } from '../image/plane.ts';
 import type { Raster } from '../image/raster.ts';
 import { centredIn, distanceBetween, grow, heightOf, type Rect, unite, widthOf } from '../image/rects.ts';
-import { percentile } from '../lists.ts';
+import { percentile, without } from '../lists.ts';
 import { gatherLines } from './lines.ts';
 import { findMarks } from './marks.ts';
 import { findPatches } from './patches.ts';
@@ -65,14 +65,18 @@ export function findRegions(layers: Layers, maps: Maps): Regions {
   const pupil = gatherLines(written, pupilInk, page, textHeightPx);
   const marker = findMarks(blobsOf(layers.marker, PEN_BELOW, textHeightPx), maps, textHeightPx);
   const spaces = findSpaces(maps, printInk, pupilInk, layers);
+  const figures = fitted(findPatches(maps, ['figure'], page), print.strays, textHeightPx);
+  const labels = figures
+    .flatMap((figure) => centredIn(grow(figure, -textHeightPx), print.lines))
+    .filter((line) => widthOf(line) < 2 * textHeightPx);
   return {
-    printLines: withSpaces(withoutGhosts(print.lines), spaces, textHeightPx),
+    printLines: withSpaces(withoutGhosts(without(print.lines, labels)), spaces, textHeightPx),
     printStrays: print.strays,
     pupilLines: pupil.lines,
     pupilStrays: pupil.strays,
     markerLines: gatherLines(written, marker.rest, page, textHeightPx).lines,
     marks: marker.marks,
-    figures: fitted(findPatches(maps, ['figure'], page), print.strays, textHeightPx),
+    figures,
     tables: fitted(findPatches(maps, ['table'], page), print.strays, textHeightPx),
   };
 }

@@ -4,13 +4,14 @@ import {
   MAX,
   type MarkedItem,
   type Pictures,
+  type PieceReading,
   type Quad,
   type QuestionBox,
   type QuestionContent,
   type QuestionReading,
   WHOLE_BOX,
 } from '@notebook/domain';
-import { withInstruction } from '@notebook/marking';
+import { bearsOnAnswer, bodyOf, withInstruction } from '@notebook/marking';
 import type { Page, Part } from '../assemble/types.ts';
 import type { FlatPage } from '../flatten/types.ts';
 import { centredIn, grow, type Rect, toBox, toRect, unite } from '../image/rects.ts';
@@ -28,7 +29,17 @@ export interface DraftSource {
   classify(text: string): Pick<Classification, 'subject' | 'difficulty'>;
 }
 
-function contentOf({ instruction, text: words, parts }: Excerpt, { items, classify }: DraftSource): QuestionContent {
+/** A heading goes with a question that it says something about, or that is nothing without it. */
+function instructionOf({ instruction, number, parts }: Excerpt, { items }: DraftSource): string {
+  const standsAlone = number !== '' || parts.some((part) => items.get(part)?.answerSource === 'calculation');
+  return standsAlone && !bearsOnAnswer(instruction) ? '' : bodyOf(instruction);
+}
+
+function contentOf(
+  { text: words, parts }: Excerpt,
+  instruction: string,
+  { items, classify }: DraftSource,
+): QuestionContent {
   const text = withInstruction(words, instruction).slice(0, MAX.textLength);
   const marked = parts.flatMap((part) => (items.has(part) ? { ...items.get(part)!, number: part.number } : []));
   const ofEach = (field: 'detected' | 'expected' | 'explanation', between: string): string =>
@@ -101,16 +112,18 @@ export async function draftsOf(
     const rect = boxes[at] ? frame : withMargin(frame);
     const pictures = await picturesOf(rect);
     const pieces = [...(passage?.rects ?? []).map((each) => ({ ...each, role: 'passage' as const })), ...apart];
+    const instruction = instructionOf(excerpt, source);
     drafts.push({
       boxId: boxes[at]?.id ?? null,
       box: toBox(rect, layers.even),
       preselected: drawn.length > 0 || excerpts.length === 1 || feedback.verdict === 'wrong',
-      content: contentOf(excerpt, source),
+      content: contentOf(excerpt, instruction, source),
+      hasInstruction: instruction !== '',
       correction: feedback.correction,
       pictures,
       pieces: await Promise.all(
         pieces.map(async (piece) => ({
-          role: piece.role,
+          role: piece.role as PieceReading['role'],
           box: toBox(withMargin(piece), layers.even),
           text: piece.role === 'figure' ? '' : textIn(tree, piece),
           pictures: await picturesOf(withMargin(piece)),

@@ -3,12 +3,18 @@ import { centredIn, type Rect } from '../image/rects.ts';
 import { without } from '../lists.ts';
 
 /**
- * The writing that a blank has to keep. A page with no printed question was copied by hand: its questions stay and
+ * A page with no printed question was copied by hand: its questions stay and
  * their answers go. Writing that could be either stays, for the user to cover.
  */
-export function copiedWriting({ sections }: Page, written: readonly Rect[]): Rect[] {
+function copiedWriting({ sections }: Page, written: readonly Rect[]): Rect[] {
   const questions = sections.flatMap((section) => section.questions);
   if (questions.some(({ isCopied }) => !isCopied)) return [];
   const understood = questions.flatMap(({ rects }) => rects.flatMap((rect) => centredIn(rect, written)));
   return [...questions.flatMap(({ parts }) => parts.map(({ rect }) => rect)), ...without(written, understood)];
+}
+
+/** Where a blank has to keep what the network took for the pupil's: copied questions, and what reads as print. */
+export function inkToKeep(page: Page, written: readonly Rect[]): Rect[] {
+  const reclaimed = page.rows.flatMap(({ tokens }) => tokens.filter(({ isReclaimed }) => isReclaimed));
+  return [...reclaimed, ...copiedWriting(page, written)];
 }
