@@ -12,21 +12,36 @@ const MOST_STRIPS = 16;
 /** A correction must make the rows this much sharper, and move something this many characters, to be worth its blur. */
 const LEAST_GAIN = 1.15;
 const LEAST_SHIFT = 0.15;
+/** As a share of the page's longer side. */
+const MOST_SHIFT = 0.22;
 /** Uprights are few, and often line up by chance. */
 const LEAST_UPRIGHT_GAIN = 1.6;
 
 /** From a place on the straightened page to where it lay before. */
 export type Bend = (point: Point) => Point;
 
-/** The way back through a bend, which is always slight enough for this to converge. */
-export function unbend(bend: Bend, point: Point, rounds = 8): Point {
+/** The way back through a gentle bend. */
+export function unbend(bend: Bend, point: Point): Point {
   const guess = { x: point.x, y: point.y };
-  for (let round = 0; round < rounds; round++) {
+  for (let round = 0; round < 12; round++) {
     const { x, y } = bend(guess);
     guess.x += point.x - x;
     guess.y += point.y - y;
   }
   return guess;
+}
+
+export function outlineOf({ width, height }: Size): Point[] {
+  return [0, 0.25, 0.5, 0.75, 1].flatMap((share) => [0, height].map((y) => ({ x: share * width, y })));
+}
+
+/** A few marks in one corner can suggest a bend that folds the rest of the page over, or stretches it far. */
+function isGentle(bend: Bend, size: Size): boolean {
+  const apart = (a: Point, b: Point): number => Math.hypot(a.x - b.x, a.y - b.y);
+  return outlineOf(size).every((point) => {
+    const straight = unbend(bend, point);
+    return apart(bend(straight), point) < 1 && apart(straight, point) < MOST_SHIFT * Math.max(size.width, size.height);
+  });
 }
 
 /**
@@ -94,9 +109,12 @@ export function findBend(blobs: readonly Blob[], size: Size, characterPx: number
   const fanOf = (of: Drop, along: number, across: number): number =>
     (of(along, across) - of(0, across) - of(along, 0) + of(0, 0)) / (along * across);
   const [fanX, fanY] = [fanOf(drop, width, height), fanOf(lean, height, width)];
-  return (point) => {
+  const bend: Bend = (point) => {
     const y = point.y + fanY * (point.y - height / 2) ** 2;
     const x = point.x + fanX * (point.x - width / 2) ** 2 + lean(y, point.x);
     return { x, y: y + drop(x, y) };
   };
+  return isGentle(bend, size)
+    ? bend
+    : ({ x, y }) => ({ x: x - slope * (y - height / 2), y: y + slope * (x - width / 2) });
 }

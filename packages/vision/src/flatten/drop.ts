@@ -46,7 +46,7 @@ function measureWindows(
 }
 
 /** Least squares, one strip at a time, with less and less say for the windows that stray. */
-function fitStrips(windows: readonly Window[], count: number, { width, height }: Size): Strip[] {
+function fitStrips(windows: readonly Window[], count: number, { width, height }: Size, mostSlope: number): Strip[] {
   const strips = Array.from({ length: count }, (_, index) => ({
     slope: 0,
     fan: 0,
@@ -67,7 +67,7 @@ function fitStrips(windows: readonly Window[], count: number, { width, height }:
           pull += weight * lever * miss;
           mass += weight * lever * lever;
         }
-        strip[term] += pull / mass;
+        strip[term] = clamp(strip[term] + pull / mass, -mostSlope, mostSlope);
       }
     }
   }
@@ -83,7 +83,7 @@ export function fitDrop(
   mostSlope: number,
 ): Drop {
   const { width, height } = size;
-  const strips = fitStrips(measureWindows(dots, count, size, characterPx, mostSlope), count, size);
+  const strips = fitStrips(measureWindows(dots, count, size, characterPx, mostSlope), count, size, mostSlope);
   // Summed along the page, and as far again past each side.
   const [drops, fans] = (['slope', 'fan'] as const).map((term) => {
     const totals = new Float64Array(3 * width);

@@ -1,11 +1,11 @@
-import { boxAround, type Point, type Quad, type Size } from '@notebook/domain';
+import { boxAround, type Quad } from '@notebook/domain';
 import type { Blob } from '../image/blobs.ts';
 import { colourAt } from '../image/packed.ts';
 import { resize } from '../image/plane.ts';
 import type { Raster } from '../image/raster.ts';
 import { centreX, centreY } from '../image/rects.ts';
 import { percentile } from '../lists.ts';
-import { type Bend, findBend, unbend } from './bend.ts';
+import { type Bend, findBend, outlineOf, unbend } from './bend.ts';
 import { withoutGrain } from './grain.ts';
 import { DIMMEST_PAPER, findLighting, type Lighting, sampleLight } from './lighting.ts';
 import { flatSize, inverseOf, perspectiveOf, project } from './perspective.ts';
@@ -41,10 +41,6 @@ function marksOnPaper(photo: Raster, lighting: Lighting, view: View): Blob[] {
     0.7,
   );
   return blobs.filter((_, i) => lights[i]! >= DIMMEST_PAPER * usual);
-}
-
-function outlineOf({ width, height }: Size): Point[] {
-  return [0, 0.25, 0.5, 0.75, 1].flatMap((share) => [0, height].map((y) => ({ x: share * width, y })));
 }
 
 /** The part of a photo inside `quad`. `inPlace` leaves its tilt and curl in, so that it still lines up with the photo. */
