@@ -1,8 +1,8 @@
 import { SYMBOLS, TRACKS } from '../../packages/vision/src/read/writing/symbol-strip.ts';
 import { loadScripts } from '../synth/glyphs.ts';
+import { pupilScript } from '../synth/pupil-script.ts';
+import { loadScannedDigits } from '../synth/scanned-digits.ts';
 import { synthesiseLine } from './line.ts';
-import { pupilScript } from './pupil-script.ts';
-import { loadScannedDigits } from './scanned-digits.ts';
 import { readArguments, streamLines } from './stream.ts';
 
 const { dataFolder, firstSeed } = readArguments('reader/main.ts');

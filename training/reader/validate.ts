@@ -2,8 +2,8 @@ import { parseArgs } from 'node:util';
 import { number } from '../../packages/vision/src/read/writing/forms.ts';
 import { pool } from '../../packages/vision/src/read/writing/pool.ts';
 import { openSymbolReader, transcripts } from '../../packages/vision/src/read/writing/symbol-reader.ts';
+import { loadScannedDigits } from '../synth/scanned-digits.ts';
 import { synthesiseLine } from './line.ts';
-import { loadScannedDigits } from './scanned-digits.ts';
 import { MIDDLE_PX } from './slate.ts';
 import { type Desk, write } from './writers.ts';
 

@@ -2,11 +2,11 @@ import { mkdir, rename } from 'node:fs/promises';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 import sharp from 'sharp';
-import { pupilScript } from '../reader/pupil-script.ts';
-import { loadScannedDigits } from '../reader/scanned-digits.ts';
 import { loadQuestions } from './corpus.ts';
 import { loadScripts } from './glyphs.ts';
 import { PAGE_SIDE_PX, type PageLayers, type Sources, synthesisePage } from './page.ts';
+import { pupilScript } from './pupil-script.ts';
+import { loadScannedDigits } from './scanned-digits.ts';
 
 const USAGE = 'Usage: tsx training/synth/main.ts --data FOLDER --out FOLDER [--seed FIRST] [--pages COUNT]';
 

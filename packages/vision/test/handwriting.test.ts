@@ -74,7 +74,7 @@ describe('forms', () => {
     ['result', '26'],
     ['comparison', '+'],
     ['working', '=(3+4×2'],
-    ['working', '=3+×2'],
+    ['working', '=3+÷2'],
     ['short', 'CA'],
   ])('refuses a %s written %s', (form, transcript) => {
     expect(FORMS[form](transcript)).toBeUndefined();

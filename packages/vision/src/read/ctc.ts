@@ -18,7 +18,7 @@ interface Path {
   afterSymbol: number;
 }
 
-const LEAST_PROBABILITY = 0.0005;
+const LEAST_PROBABILITY = 0.0002;
 
 const probabilityOf = (path: Path): number => path.afterGap + path.afterSymbol;
 
@@ -31,14 +31,17 @@ export function search({ count, labels, probabilities }: Steps, beamWidth: numbe
       continue;
     }
     const next = new Map<string, Path>();
+    const least = LEAST_PROBABILITY * Math.max(...[...paths.values()].map(probabilityOf));
     const extend = (key: string, spikes: Spike[]): Path => {
       if (!next.has(key)) next.set(key, { spikes, afterGap: 0, afterSymbol: 0 });
       return next.get(key)!;
     };
-    for (const [index, text] of labels.entries()) {
+    for (let index = 0; index < labels.length; index++) {
       const probability = probabilities[step * labels.length + index]!;
       if (probability < LEAST_PROBABILITY) continue;
+      const text = labels[index]!;
       for (const [key, path] of paths) {
+        if (probabilityOf(path) * probability < least) continue;
         const repeats = text === path.spikes.at(-1)?.text;
         if (repeats) extend(key, path.spikes).afterSymbol += path.afterSymbol * probability;
         if (text === '') extend(key, path.spikes).afterGap += probabilityOf(path) * probability;

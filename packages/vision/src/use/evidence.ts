@@ -3,12 +3,22 @@ import type { Answer, Part } from '../assemble/types.ts';
 
 /** A blind reading that equals the calculated answer confirms itself and its question. */
 const ENOUGH_FOR_TICK = 0.05;
-const ENOUGH_FOR_CROSS = 0.9;
+/** No reader can doubt ink that it was never shown, so a right answer with a piece missing needs the surest reading. */
+const ENOUGH_FOR_CROSS = { piece: 0.95, other: 0.85 };
 /** Most answers are right, so even this slight a chance that the right one is written forbids a cross. */
 const CONCEIVABLE = 0.005;
 
-/** For each digit, those that this pupil is known to write so that they resemble it. */
+/** For each character as read, the others that it may really be. */
 export type Lookalikes = ReadonlyMap<string, readonly string[]>;
+
+/** Print that both of its readers agree on is at least this likely. */
+const UNDISPUTED = 0.9;
+
+const BLURRED_SIGNS: Lookalikes = new Map([
+  ['+', ['÷']],
+  ['-', ['÷']],
+  ['÷', ['+']],
+]);
 
 /** A confirmed 7 that was nearly read as a 1 shows that this pupil's other 1s may be 7s. */
 export function lookalikesIn(confirmed: readonly Answer[]): Lookalikes {
@@ -26,17 +36,30 @@ export function lookalikesIn(confirmed: readonly Answer[]): Lookalikes {
 
 /** Whether a part that is right as read may be ticked. */
 export function standsAsTick({ answer, feedback }: Part): boolean {
-  return answer!.probability >= (feedback.verdict === 'wrong' ? ENOUGH_FOR_CROSS : ENOUGH_FOR_TICK);
+  return answer!.probability >= (feedback.verdict === 'wrong' ? LEGIBLE : ENOUGH_FOR_TICK);
 }
 
+/** Every text that has one character changed into something that it resembles. */
+const variantsOf = (text: string, lookalikes: Lookalikes): string[] =>
+  [...text].flatMap((seen, at, all) => (lookalikes.get(seen) ?? []).map((meant) => all.with(at, meant).join('')));
+
 /** Whether a part that is wrong as read may be crossed. The mistake may be ours. */
-export function standsAsCross(part: Part, isRight: (answer: string) => boolean, lookalikes: Lookalikes): boolean {
+export function standsAsCross(
+  part: Part,
+  expected: string,
+  isRight: (question: string, answer: string) => boolean,
+  lookalikes: Lookalikes,
+): boolean {
   const { text, probability, alternatives, isAccountedFor } = part.answer!;
-  const sureness = Math.min(probability, part.probability);
-  if (part.feedback.verdict) return part.feedback.verdict === 'wrong' && isAccountedFor && sureness >= LEGIBLE;
-  const rivals = [
-    ...alternatives.flatMap((rival) => (rival.probability >= CONCEIVABLE ? rival.text : [])),
-    ...[...text].flatMap((seen, at, all) => (lookalikes.get(seen) ?? []).map((meant) => all.with(at, meant).join(''))),
-  ];
-  return isAccountedFor && sureness >= ENOUGH_FOR_CROSS && !rivals.some(isRight);
+  const isShared = part.feedback.verdict === 'wrong';
+  const needed = isShared
+    ? LEGIBLE
+    : ENOUGH_FOR_CROSS[expected.includes(text) || text.includes(expected) ? 'piece' : 'other'];
+  if (!isAccountedFor || part.feedback.verdict === 'right' || probability < needed || part.probability < UNDISPUTED)
+    return false;
+  const rivals = alternatives.flatMap((rival) => (rival.probability >= CONCEIVABLE ? rival.text : []));
+  return (
+    ![...rivals, ...variantsOf(text, lookalikes)].some((answer) => isRight(part.text, answer)) &&
+    !variantsOf(part.text, BLURRED_SIGNS).some((question) => isRight(question, text))
+  );
 }

@@ -22,6 +22,11 @@ export interface Exercise extends Rect, Pick<Cell, 'tokens' | 'emPx'> {
 export const HAS_OPTIONS = /A[.、．].*B[.、．]/s;
 export const HAS_RINGED_OPTIONS = /①.*[②③]/s;
 
+const LONGEST_INSTRUCTION = 200;
+
+const isInstruction = (text: string): boolean =>
+  text.length <= LONGEST_INSTRUCTION && /\p{Script=Han}{2}|[a-z]{3}/iu.test(text) && mayBeInstruction(text);
+
 const hasSpace = ({ tokens }: Cell): boolean => tokens.some(({ shape }) => shape);
 
 /** The words of some neighbouring cells, wrapped as they are on the page. */
@@ -80,8 +85,7 @@ export function exercisesOf({ rows, room, instruction }: Prompt, written: readon
     const isFilled = written.some(({ space }) => space && exercise.tokens.includes(space));
     if (standsAlone(first) || isFilled || /[?？]/.test(exercise.text))
       exercises.push({ ...exercise, instruction: lead });
-    else if (/\p{Script=Han}{2}|[a-z]{4}/iu.test(exercise.text) && mayBeInstruction(exercise.text))
-      lead = `${instruction} ${exercise.text}`.trim();
+    else if (isInstruction(exercise.text)) lead = `${instruction} ${exercise.text}`.trim();
   }
   return exercises.length > 0 ? exercises : [whole];
 }

@@ -57,7 +57,8 @@ export function answerOfDivision(lines: readonly WrittenLine[]): Answer {
   return { ...answer, rect: unite(lines), isAccountedFor: false };
 }
 
-const hasEquals = ({ symbols }: WrittenLine): boolean => symbols.some(({ text }) => /[=≈]/.test(text));
+const hasEquals = ({ looks }: WrittenLine): boolean =>
+  looks.some(({ transcripts }) => /[=≈]/.test(transcripts[0]?.text ?? ''));
 
 function answerBeside(question: string, line: WrittenLine): Answer {
   const [value, result] = [forms.value(question), forms.result(question)];
@@ -99,7 +100,12 @@ export function answerToSum(
   }
   const steps = [...new Set(below.map(whole))].filter((line) => line !== beside?.stacked);
   const written = beside && answerBeside(question, whole(beside));
-  const worked = steps.length > 0 ? answerOfSteps(question, steps) : null;
+  // Under the last equals sign may stand a stray stroke, or a line that went unread.
+  const end = steps.findLastIndex(hasEquals) + 1;
+  const [all, cut] = [steps, steps.slice(0, end)].map((lines) =>
+    lines.length > 0 ? answerOfSteps(question, lines) : null,
+  );
+  const worked = cut && cut.probability > all!.probability ? { ...cut, isAccountedFor: false } : (all ?? null);
   if (!written || !worked) return written ?? worked;
   const isFinal = written.probability >= LEGIBLE && (/[=≈]$/.test(question) || hasEquals(beside));
   return isFinal || worked.probability < Math.min(LEGIBLE, written.probability) ? written : worked;

@@ -12,6 +12,8 @@ const NUMBER = new RegExp(
   `^-?(?:${PLAIN}%?|(?:[1-9]\\d* )?${PLAIN}/${PLAIN}|${WHOLE}……${WHOLE}|${PLAIN}:(?:${PLAIN}|0\\d))$`,
 );
 const POWER = `(?:⁻?[${POWERS}]+)?`;
+const FACTOR = new RegExp(`√?[Na-zπ]${POWER}`, 'g');
+const BRACKETED = new RegExp(`√?[([][-+]?N+(?:[-+×÷/:]N+)*[)\\]]${POWER}`);
 const COMMON_LETTERS = `abcmnxy${POWERS}`;
 const UNIT = new RegExp(`(?<=[\\d}])\\((?:${WORD}+|[cdkm]?m[²³]?|k?g|[ths])\\)?$`);
 
@@ -60,9 +62,8 @@ export function isExpression(text: string): boolean {
   let rest = text
     .replace(/(?:[1-9]\d* (?=\d+\/))?(?:0|[1-9]\d*)(?:\.\d+)?[%°]?/g, 'N')
     .replace(/NN/, '?')
-    .replace(new RegExp(`√?[Na-zπ]${POWER}`, 'g'), 'N');
-  const bracketed = new RegExp(`√?[([][-+]?N+(?:[-+×÷/:]N+)*[)\\]]${POWER}`);
-  while (bracketed.test(rest)) rest = rest.replace(bracketed, 'N');
+    .replace(FACTOR, 'N');
+  while (BRACKETED.test(rest)) rest = rest.replace(BRACKETED, 'N');
   return /^[-±]?N+(?:(?:[-+×÷/:±]|……)N+)*$/.test(rest);
 }
 

@@ -1,8 +1,8 @@
 import { type Rect, unite } from '../../image/rects.ts';
 import type { Layers, Regions } from '../../segment/types.ts';
-import type { TextLine } from '../types.ts';
+import type { TextLine, Token } from '../types.ts';
 import { siftPrint } from './leaks.ts';
-import { equalsBefore, numeratorOver, type Phrase, phrasesOf } from './phrases.ts';
+import { equalsBefore, isUnderColumnSum, numeratorOver, type Phrase, phrasesOf } from './phrases.ts';
 import { redOf, unsplit } from './pictures.ts';
 import { readPhrase, type WritingReaders, type WrittenLine } from './read-phrase.ts';
 
@@ -15,7 +15,8 @@ export interface Writing {
   bounds: Rect;
 }
 
-const NUMERATOR = /^[-=▓]*[\da-z]{1,3}[-.]?$|^[-=\d]*\{\d*\|\d*\}$/;
+const seems = ({ looks }: WrittenLine, pattern: RegExp): boolean =>
+  looks.some(({ transcripts }) => pattern.test(transcripts[0]?.text ?? ''));
 
 /** Reads all the handwriting on a page. Nothing here knows what an answer should be. */
 export async function readWriting(
@@ -28,9 +29,10 @@ export async function readWriting(
   const page = redOf(even);
   const print = siftPrint(printed, [...regions.printLines.flatMap(({ blobs }) => blobs), ...regions.printStrays], emPx);
   const phrases = phrasesOf(regions.pupilLines, regions.pupilStrays, print, emPx);
+  const placeOf = (phrase: Phrase): Token | undefined => phrase.space ?? equalsBefore(phrase, print.tokens, 3 * emPx);
   const readPupils = (phrase: Phrase, others: readonly Phrase[]): Promise<WrittenLine> => {
     signal?.throwIfAborted();
-    const isAskedFor = Boolean(phrase.space ?? equalsBefore(phrase, print.tokens, 3 * emPx));
+    const isAskedFor = placeOf(phrase) !== undefined || isUnderColumnSum(phrase, print.tokens, emPx);
     return readPhrase(phrase, { emPx, onPage: unsplit(phrase, others, print.tokens, page, emPx), isAskedFor }, readers);
   };
 
@@ -39,8 +41,12 @@ export async function readWriting(
   // A fraction whose denominator sits on the line is easily found as two lines.
   for (const [lower, line] of pupil) {
     const upper = numeratorOver(lower, phrases, emPx);
-    if (!upper || line.symbols.length > 7 || !NUMERATOR.test(pupil.get(upper)!.looks[0]!.transcripts[0]?.text ?? ''))
-      continue;
+    if (!upper) continue;
+    const halves = [line, pupil.get(upper)!];
+    const places = new Set([upper, lower].flatMap((half) => placeOf(half) ?? []));
+    const isOneAnswer =
+      places.size === 1 || (places.size === 0 && halves.filter((half) => seems(half, /=|^-/)).length === 1);
+    if (!isOneAnswer || halves.some(({ symbols }) => symbols.length > 7)) continue;
     const both = {
       ...unite([upper, lower]),
       blobs: [...upper.blobs, ...lower.blobs],
@@ -51,7 +57,7 @@ export async function readWriting(
       both,
       phrases.filter((other) => other !== upper && other !== lower),
     );
-    if (stacked.symbols.some(({ text }) => /\{.+\|.+\}/.test(text))) line.stacked = pupil.get(upper)!.stacked = stacked;
+    if (seems(stacked, /\{.+\|.+\}/)) line.stacked = pupil.get(upper)!.stacked = stacked;
   }
 
   const marker: WrittenLine[] = [];

@@ -50,11 +50,14 @@ function covers(token: Token, blob: Rect, emPx: number): boolean {
 
 /** Neat handwriting can land in the print layer. Whatever no printed character accounts for may be the pupil's. */
 export function siftPrint(lines: readonly TextLine[], ink: readonly Blob[], emPx: number): SiftedPrint {
-  const sifted = lines.map((line) => {
-    const own = centredIn(line, ink);
-    const tokens = without(line.tokens, handwrittenTail(line, own)).filter(({ text }) => text !== ' ');
-    return { tokens, ink: own.filter((blob) => tokens.some((token) => covers(token, blob, emPx))) };
-  });
+  const isScrap = ({ tokens }: TextLine): boolean => tokens.every(({ probability }) => probability < 0.6);
+  const sifted = lines
+    .filter((line) => !isScrap(line))
+    .map((line) => {
+      const own = centredIn(line, ink);
+      const tokens = without(line.tokens, handwrittenTail(line, own)).filter(({ text }) => text !== ' ');
+      return { tokens, ink: own.filter((blob) => tokens.some((token) => covers(token, blob, emPx))) };
+    });
   return {
     tokens: sifted.flatMap(({ tokens }) => tokens),
     leaks: without(

@@ -40,6 +40,12 @@ export function equalsBefore(rect: Rect, print: readonly Token[], gapPx: number)
   );
 }
 
+/** Whether two rows of printed digits stand over some writing. */
+export function isUnderColumnSum(rect: Rect, print: readonly Token[], emPx: number): boolean {
+  const over = centredIn({ ...rect, top: rect.top - 4 * emPx, bottom: rect.top }, print);
+  return over.every(({ text }) => /^[-+×.\d]$/.test(text)) && heightOf(unite(over)) > 1.5 * emPx;
+}
+
 /** The space that some writing fills, though it may spill over the edges. */
 function spaceOf(rect: Rect, print: readonly Token[], emPx: number): Token | undefined {
   return cheapest(print, (space) => {
@@ -58,8 +64,22 @@ function runsOf(line: Line, print: readonly Token[], emPx: number): Blob[][] {
   const amid = print.filter((token) => !token.shape && overlapX(token, line) > 0 && isLevel(token, line));
   return splitWhere(centredIn(grow(unite(strokes), emPx / 3, emPx / 6), firm).sort(byLeft), (run, next) => {
     const gap = { ...line, left: unite(run).right, right: next.left };
-    return amid.some((token) => overlapX(token, gap) > 0.8 * widthOf(token));
+    return (
+      widthOf(gap) > 1.5 * Math.max(emPx, heightOf(line)) ||
+      amid.some((token) => overlapX(token, gap) > 0.8 * widthOf(token))
+    );
   }).filter((run) => run.some((blob) => strokes.includes(blob)));
+}
+
+/** The dots that lead from a quotient to its remainder. */
+function dotsAfter(quotient: Phrase, phrases: readonly Phrase[], crumbs: readonly Blob[], emPx: number): Blob[] {
+  const next = cheapest(phrases, (other) =>
+    other.left > quotient.right && isLevel(other, quotient) ? other.left : Infinity,
+  );
+  if (!next || next.left - quotient.right > 3 * emPx) return [];
+  return centredIn({ ...quotient, left: quotient.right, right: next.left }, crumbs).filter(
+    (blob) => heightOf(blob) < 0.3 * emPx,
+  );
 }
 
 /** Mends the lines that were found: it cuts them at print, and joins the pieces that one line fell into. */
@@ -98,6 +118,12 @@ export function phrasesOf(lines: readonly Line[], strays: readonly Blob[], print
     heightOf(blob) > 0.3 * emPx && Math.max(widthOf(blob), heightOf(blob)) < 2.5 * emPx;
   for (const blob of strays.filter(isCharacter)) add([blob], 0, true);
   for (const blob of print.leaks.filter(isCharacter).sort(byLeft)) add([blob], 0, false);
+  const used = new Set(phrases.flatMap(({ blobs }) => blobs));
+  const crumbs = [...lines.flatMap(({ blobs }) => blobs), ...strays, ...print.leaks].filter((blob) => !used.has(blob));
+  for (const quotient of phrases.filter((phrase) => equalsBefore(phrase, print.tokens, 1.5 * emPx))) {
+    const dots = dotsAfter(quotient, phrases, crumbs, emPx);
+    if (dots.length > 1) add(dots, 0, false);
+  }
   return phrases;
 }
 

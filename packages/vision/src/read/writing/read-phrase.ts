@@ -3,6 +3,7 @@ import type { LineReader } from '../line-reader.ts';
 import type { Ocr } from '../ocr/index.ts';
 import type { Reading, Token } from '../types.ts';
 import { anyMaths, number, short } from './forms.ts';
+import { halvesOf } from './fraction.ts';
 import type { Phrase } from './phrases.ts';
 import { alone, framed, type Picture } from './pictures.ts';
 import { type Look, pool } from './pool.ts';
@@ -56,12 +57,37 @@ async function readWords(ocr: Ocr, picture: Picture, emPx: number): Promise<Read
   return { text: line!.text.trim(), probability: isWhole ? Math.min(...letters.map((each) => each.probability)) : 0 };
 }
 
+/** A transcript again, with its last fraction as both readers see that half by half. */
+async function readInHalves(
+  halves: readonly Picture[],
+  transcript: string,
+  { ocr, symbols }: WritingReaders,
+): Promise<Reading[]> {
+  const numbers: Reading[][] = [];
+  for (const half of halves) {
+    const region = framed(half, 1.25, 0);
+    const looks = [
+      { transcripts: transcripts(await symbols(cutSymbolStrip(half.image, region))), weight: 1, isUnsplit: false },
+      { transcripts: await secondOpinion(ocr, half.image, region, 1.15), weight: RECOGNISER_WEIGHT, isUnsplit: false },
+    ];
+    numbers.push(pool(looks, (text) => number(text.replace(/[-=.]/g, ''))).slice(0, 4));
+  }
+  const [numerators = [], denominators = []] = numbers;
+  return numerators.flatMap((above) =>
+    denominators.map((below) => ({
+      text: transcript.replace(/\{[^{]*$/, `{${above.text}|${below.text}}`),
+      probability: above.probability * below.probability,
+    })),
+  );
+}
+
 /** Looks at a phrase alone and on the page, and while in doubt asks the recogniser too. */
 export async function readPhrase(
   phrase: Phrase,
   { emPx, onPage, isAskedFor }: Setting,
-  { ocr, symbols: reader }: WritingReaders,
+  readers: WritingReaders,
 ): Promise<WrittenLine> {
+  const { ocr, symbols: reader } = readers;
   const looks: Look[] = [];
   const keep = (seen: readonly Reading[], weight: number, isUnsplit: boolean): void => {
     looks.push({ transcripts: seen.map(({ text, probability }) => ({ text, probability })), weight, isUnsplit });
@@ -88,10 +114,22 @@ export async function readPhrase(
     if (onPage) await look(onPage, isStacked ? 1.06 : 1.25, stretch);
     if ((pool(looks, anyMaths)[0]?.probability ?? 0) < BEYOND_DOUBT)
       await look(strokes, isStacked ? 1.04 : 1.4, stretch);
-    const isAnswer = isAskedFor || /[=≈][^-+×÷]+$/.test(text);
-    const isDoubtful = (pool(looks, phrase.space ? short : number)[0]?.probability ?? 0) < BEYOND_DOUBT;
-    if (onPage && isAnswer && isDoubtful && !isStacked && !words)
-      keep(await secondOpinion(ocr, onPage.image, framed(onPage, 1.25, emPx), 1.15 * stretch), RECOGNISER_WEIGHT, true);
+    const isAnswer = isAskedFor || /[=≈][^-+×÷]*$/.test(text) || (isStacked && symbols.length < 5);
+    if (onPage && isAnswer && (pool(looks, phrase.space ? short : number)[0]?.probability ?? 0) < BEYOND_DOUBT) {
+      const bar = symbols.findLast((symbol) => symbol.text.includes('{'));
+      if (bar)
+        keep(
+          await readInHalves(halvesOf(strokes, bar.x - phrase.left + strokes.left), text, readers),
+          RECOGNISER_WEIGHT,
+          false,
+        );
+      else if (!words)
+        keep(
+          await secondOpinion(ocr, onPage.image, framed(onPage, 1.25, emPx), 1.15 * stretch),
+          RECOGNISER_WEIGHT,
+          true,
+        );
+    }
   }
   const readings = words ? [words] : pool(looks, anyMaths);
   return { ...unite([phrase]), readings, looks, words, symbols, space: phrase.space };

@@ -39,5 +39,6 @@ export function transcripts([line, ...fractionTracks]: readonly Steps[]): Transc
         ? numerators.flatMap((above) => denominators.map((below) => withFractions(sequence, above, below)))
         : withFractions(sequence, NOTHING, NOTHING),
     )
-    .sort((a, b) => b.probability - a.probability);
+    .sort((a, b) => b.probability - a.probability)
+    .slice(0, 2 * BEAM_WIDTH);
 }

@@ -1,10 +1,10 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
-import { bounds } from '../synth/geometry.ts';
-import type { Glyph, Script } from '../synth/glyphs.ts';
-import type { Random } from '../synth/random.ts';
-import { traceScan } from '../synth/trace.ts';
+import { bounds } from './geometry.ts';
+import type { Glyph, Script } from './glyphs.ts';
+import type { Random } from './random.ts';
+import { traceScan } from './trace.ts';
 
 const SIDE_PX = 28;
 const HEADER_BYTES = 16;
@@ -53,6 +53,7 @@ export function loadScannedDigits(dataFolder: string, side: 'training' | 'left-o
   return (random) => {
     const digits = random.pick(writers);
     return (digit) => {
+      if (!/\d/.test(digit)) return undefined;
       const scan = random.pick(digits[Number(digit)]!);
       if (!glyphs.has(scan)) glyphs.set(scan, glyphOf(scan));
       return glyphs.get(scan);

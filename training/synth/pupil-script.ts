@@ -1,7 +1,7 @@
-import { packagedFont } from '../synth/fonts.ts';
-import { bounds, type Point, path, resample, type Stroke, smooth } from '../synth/geometry.ts';
-import { type Glyph, type Script, schoolGlyph, tracedGlyph } from '../synth/glyphs.ts';
-import type { Random } from '../synth/random.ts';
+import { packagedFont } from './fonts.ts';
+import { bounds, type Point, path, resample, type Stroke, smooth } from './geometry.ts';
+import { type Glyph, type Script, schoolGlyph, tracedGlyph } from './glyphs.ts';
+import type { Random } from './random.ts';
 
 /**
  * Hurried forms that the recorded sets lack: their writers flag a 1, bar a 7 and hook a 9, as Chinese pupils do not.
