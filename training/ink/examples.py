@@ -40,10 +40,8 @@ def _labels(bits: Bytes, columns: Image, rows: Image, side: int) -> Image:
     """Samples the synthesiser's one bit for each map four times in each of the `side` by `side` cells."""
     sampled = cv2.remap(bits, resize(columns, side * 2), resize(rows, side * 2), cv2.INTER_NEAREST)
     planes = np.unpackbits(np.asarray(sampled, np.uint8).ravel(), bitorder="little").reshape(side, 2, side, 2, -1)
-    return (
-        as_image((planes[:, 0, :, 0] + planes[:, 0, :, 1] + planes[:, 1, :, 0] + planes[:, 1, :, 1])[..., : len(MAPS)])
-        / 4
-    )
+    counts = planes[:, 0, :, 0] + planes[:, 0, :, 1] + planes[:, 1, :, 0] + planes[:, 1, :, 1]
+    return as_image(counts[..., : len(MAPS)] / 4)
 
 
 def _cut(random: Generator, page: Bytes, side: int, em_px: float, map_side: int) -> tuple[Image, Image, Image]:

@@ -59,7 +59,9 @@ def train(settings: Settings) -> None:
         example(np.random.default_rng(seed), read_page(file), VALIDATION_CROP_PX)
         for seed, file in enumerate(sorted((settings.work / "validation").glob("*.png")))
     ]
-    least_fault = validate(read_model(best), unseen)["fault"] if best.exists() else float("inf")
+    if not best.exists():
+        write_model(average, best)
+    least_fault = validate(read_model(best), unseen)["fault"]
     first_step, started, saved_s, total_s = step, time.monotonic() - spent_s, spent_s, settings.minutes * 60
     while spent_s < total_s:
         step += 1

@@ -21,7 +21,7 @@ import { type Point, path } from './geometry.ts';
 import type { Script } from './glyphs.ts';
 import { crampedStyle, Hand, neatStyle, randomStyle } from './hand.ts';
 import { Labels } from './labels.ts';
-import { cross, halfTick, ring, slash, tick, underline } from './marks.ts';
+import { cross, ring, slash, tick, underline } from './marks.ts';
 import { Press } from './press.ts';
 import { Random, times } from './random.ts';
 import type { Block, Column, Sheet } from './sheet.ts';
@@ -72,7 +72,7 @@ const BLOCKS: [number, Block][] = [
   [2, workingSpace],
   [5, drills],
   [3.5, workedSums],
-  [0.9, columnSums],
+  [2, columnSums],
   [1, matching],
   [0.8, largeDrills],
   [1.8, table],
@@ -93,7 +93,7 @@ function scrawl(sheet: Sheet): void {
   if (!sheet.marked) return;
   times(random.integer(0, 3), () => tick(teacher, anywhere(), emPx * random.between(2.5, 9)));
   times(random.integer(0, 3), () =>
-    random.pick([cross, cross, slash, halfTick])(teacher, anywhere(), emPx * random.between(1, 4)),
+    random.pick([cross, cross, slash, tick, tick])(teacher, anywhere(), emPx * random.between(1, 4)),
   );
   times(random.integer(0, 2), () => {
     const points = String(random.integer(-6, random.pick([12, 100])));

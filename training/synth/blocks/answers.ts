@@ -15,7 +15,7 @@ export function review({ random, pupil, teacher, corpus, emPx, marked }: Sheet, 
   if (random.chance(0.06)) random.pick([strike, scribble])(pupil, { ...box, width: Math.min(box.width, emPx * 3) });
   if (!random.chance(marked)) return;
   const at: Point = [box.x + box.width * random.between(0.3, 1.2), box.y + box.height * random.between(0.6, 1.5)];
-  if (random.chance(0.42)) {
+  if (random.chance(0.55)) {
     tick(teacher, at, emPx * random.pick([0.7, 1, 1.4, 2, 2.6, 4]));
     return;
   }
@@ -31,7 +31,7 @@ export function review({ random, pupil, teacher, corpus, emPx, marked }: Sheet, 
         ),
     ],
     [2, () => slash(teacher, centre(box), emPx * random.between(1.2, 3))],
-    [1, () => halfTick(teacher, at, emPx * random.between(1.2, 3))],
+    [0.7, () => halfTick(teacher, at, emPx * random.between(1.2, 3))],
     [3.5, () => random.pick([ring, ring, ring, strike, underline])(teacher, box)],
   ])();
   const beside: Point = [box.x + box.width + emPx * random.between(0.6, 2), at[1] + random.jitter(emPx * 0.6)];

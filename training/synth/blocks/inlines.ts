@@ -112,7 +112,10 @@ export function frame(sheet: Sheet, [x, y]: Point): number {
   const round = random.chance(0.5);
   const width = round ? side : side * random.pick([1, 1, 1.5, 2.2]);
   const box = { x: x + 3, y: y - emPx * 0.35 - side / 2, width, height: side };
-  press.line(round ? arc(centre(box), side / 2) : outline(box), { colour: accent });
+  press.line(round ? arc(centre(box), side / 2) : outline(box), {
+    colour: accent,
+    widthPx: press.ruleWidthPx * random.pick([0.7, 1, 1, 1, 2]),
+  });
   const content = random.chance(round ? 0.8 : 0.2) ? random.pick('><=><=+-×÷') : String(random.integer(0, 30));
   if (random.chance(round ? 0.03 : 0.08)) {
     press.centred(content, centre(box));

@@ -99,22 +99,28 @@ export const workedSums: Block = (sheet, column) => {
 
 export const columnSums: Block = (sheet, { x, y, width }) => {
   const { press, random, corpus, emPx } = sheet;
-  const [gap, boxed] = [random.pick(['', ' ', '  ']), random.chance(0.4)];
-  for (let left = x + emPx; left < x + width - emPx * 4; left += emPx * 6.5) {
-    const right = left + emPx * 3.8;
-    for (const row of [1.1, 2.3]) {
-      const digits = [...String(random.integer(2, 999))].join(gap);
-      printLine(sheet, y + row * emPx, () => {
-        press.text(digits, [right - press.measure(digits) - 4, y + row * emPx]);
-        if (row > 2) press.text(random.pick('+–×'), [left, y + row * emPx]);
+  const [gap, boxed] = [random.pick(['', '', ' ', '  ']), random.chance(0.5)];
+  const [sumPx, pitchPx, height] = [
+    emPx * random.between(3.2, 5),
+    emPx * random.between(1.1, 1.8),
+    emPx * random.between(1.3, 2.3),
+  ];
+  const rule = { widthPx: press.ruleWidthPx * random.between(1, boxed ? 3.5 : 1.6) };
+  const largest = random.pick([99, 999]);
+  for (let left = x + emPx; left < x + width - sumPx; left += sumPx + emPx * 3) {
+    for (const row of [1, 2]) {
+      const digits = [...String(random.integer(2, largest))].join(gap);
+      printLine(sheet, y + row * pitchPx, () => {
+        press.text(digits, [left + sumPx * 0.9 - press.measure(digits), y + row * pitchPx]);
+        if (row === 2) press.text(random.pick('++–×'), [left + sumPx * random.between(0, 0.15), y + row * pitchPx]);
       });
     }
-    const space = { x: left, y: y + emPx * 2.6, width: right - left, height: emPx * 1.4 };
-    press.line(boxed ? outline(space) : path(left, space.y, right, space.y));
+    const space = { x: left, y: y + 2 * pitchPx + emPx * random.between(0.25, 0.5), width: sumPx, height };
+    press.line(boxed ? outline(space) : path(left, space.y, left + sumPx, space.y), rule);
     if (boxed) sheet.labels.space('box', space, emPx);
-    answerIn(sheet, space, corpus.number());
+    answerIn(sheet, space, String(random.integer(2, largest * 2)));
   }
-  return emPx * 4.4;
+  return 2 * pitchPx + height + emPx * 0.7;
 };
 
 /** Two rows of items for the pupil to join. */
