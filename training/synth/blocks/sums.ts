@@ -98,7 +98,7 @@ export const workedSums: Block = (sheet, column) => {
 };
 
 export const columnSums: Block = (sheet, { x, y, width }) => {
-  const { press, random, corpus, emPx } = sheet;
+  const { press, random, emPx } = sheet;
   const [gap, boxed] = [random.pick(['', '', ' ', '  ']), random.chance(0.5)];
   const [sumPx, pitchPx, height] = [
     emPx * random.between(3.2, 5),
