@@ -1,6 +1,7 @@
 import type { Coverage } from './coverage.ts';
-import { type Box, distance, mix, type Point, resample, type Stroke, smooth } from './geometry.ts';
+import { arc, type Box, distance, mix, type Point, resample, type Stroke, smooth, straighten } from './geometry.ts';
 import { type Glyph, isHanzi, type Script } from './glyphs.ts';
+import type { Labels, MarkName } from './labels.ts';
 import type { Random } from './random.ts';
 
 export interface HandStyle {
@@ -18,6 +19,34 @@ export interface HandStyle {
   gapEms: number;
   /** How much a stroke thins and fades as the pen lifts, from 0 to 1. */
   taper: number;
+  /** Draws Chinese characters in straight strokes with sharp corners. */
+  angular?: boolean;
+}
+
+/** A careful hand no larger than print, such as a teacher's or a good pupil's. */
+export function neatStyle(random: Random, printEmPx: number): HandStyle {
+  return {
+    ...randomStyle(random, printEmPx),
+    sizePx: printEmPx * random.between(0.75, 1.25),
+    penWidthPx: printEmPx * random.between(0.045, 0.09),
+    mess: random.between(0.4, 0.9),
+    angular: random.chance(0.6),
+    stretch: random.between(0.75, 1.05),
+    gapEms: random.between(0, 0.3),
+  };
+}
+
+/** Tall, narrow characters that run into one another, as most children write with a gel pen. */
+export function crampedStyle(random: Random, printEmPx: number): HandStyle {
+  return {
+    ...randomStyle(random, printEmPx),
+    sizePx: printEmPx * random.between(1.1, 1.9),
+    penWidthPx: printEmPx * random.between(0.055, 0.12),
+    stretch: random.between(0.6, 0.95),
+    gapEms: random.between(-0.1, 0.02),
+    taper: random.between(0, 0.6),
+    angular: random.chance(0.6),
+  };
 }
 
 export function randomStyle(random: Random, printEmPx: number): HandStyle {
@@ -36,19 +65,42 @@ export function randomStyle(random: Random, printEmPx: number): HandStyle {
   };
 }
 
+const MARK_LABEL_PX = 12;
+const VERDICTS: Readonly<Record<string, MarkName>> = { '√': 'tick', '×': 'cross' };
+
 /** One person with one pen. */
 export class Hand {
+  private marking?: MarkName;
+
   constructor(
     readonly random: Random,
     private readonly coverage: Coverage,
     private readonly script: Script,
     readonly style: HandStyle,
+    private readonly labels?: Labels,
+    private readonly isMarker = false,
   ) {}
+
+  /** Labels the strokes that `draw` makes as a verdict, if this is the marker's hand. */
+  mark<T>(name: MarkName, draw: () => T): T {
+    const outer = this.marking;
+    if (this.isMarker) this.marking ??= name;
+    const result = draw();
+    this.marking = outer;
+    return result;
+  }
+
+  /** Labels all that `draw` writes as one line on `baseline`. */
+  line<T>(baseline: number, draw: () => T): T {
+    const { sizePx } = this.style;
+    return this.labels ? this.labels.line('writtenLine', baseline - sizePx * 0.36, sizePx, draw) : draw();
+  }
 
   /** Follows `stroke` exactly, as along a ruler, with the pressure of a real pen. */
   draw(stroke: Stroke, taper = this.style.taper): void {
     const { random, style } = this;
     const points = resample(stroke, 2);
+    if (this.marking) this.labels?.stroke(this.marking, points, MARK_LABEL_PX);
     const sway = random.wave(style.sizePx * 0.6);
     const weight = 1 + random.jitter(0.08);
     const tail = Math.max(2, points.length * random.between(0.15, 0.5));
@@ -72,14 +124,22 @@ export class Hand {
   }
 
   /** Writes one line, skipping what the script lacks and stopping past `rightPx`. */
-  write(text: string, [left, baseline]: Point, sizePx = this.style.sizePx, rightPx = Infinity): Box {
+  write(text: string, at: Point, sizePx = this.style.sizePx, rightPx = Infinity): Box {
+    const verdict = this.isMarker && VERDICTS[text];
+    return verdict
+      ? this.mark(verdict, () => this.spell(text, at, sizePx, rightPx))
+      : this.spell(text, at, sizePx, rightPx);
+  }
+
+  private spell(text: string, [left, baseline]: Point, sizePx: number, rightPx: number): Box {
     const { random, style } = this;
     const slope = random.jitter(0.025 * style.mess);
     const zeroSize = 1 - Math.min(0.45, Math.abs(slope) * 9);
     let x = left;
-    for (const character of text.replaceAll('…', '...').normalize('NFKC')) {
+    const ends: number[] = [];
+    for (const character of text.replace(/[^①-⑨]/gu, (each) => each.normalize('NFKC'))) {
       if (x > rightPx) break;
-      const glyph = this.script(character);
+      const glyph = this.glyph(character);
       if (!glyph) {
         x += sizePx * 0.3;
         continue;
@@ -93,17 +153,36 @@ export class Hand {
       for (const stroke of this.vary(glyph, isHanzi(character))) {
         this.draw(stroke.map(([u, v]) => [x + (u - (v + 0.4) * lean) * width, y + (v - (u - 0.3) * climb) * height]));
       }
+      ends.push(x, x + Math.max(glyph.width * width, sizePx * 0.2));
       x += Math.max(glyph.width, 0.12) * width + sizePx * (style.gapEms + 0.04 + random.jitter(0.04 * style.mess));
     }
+    const onAxis = (at: number): Point => [at, baseline - sizePx * 0.38 + (at - left) * slope];
+    if (ends.length && !this.marking)
+      this.labels?.text('writtenLine', onAxis(ends[0]! - sizePx * 0.1), onAxis(ends.at(-1)!), sizePx);
     return { x: left, y: baseline - sizePx * 0.9, width: x - left, height: sizePx * 1.05 };
+  }
+
+  private glyph(character: string): Glyph | undefined {
+    const plain = character.normalize('NFKC');
+    const glyph = this.script(plain);
+    if (!glyph || plain === character) return glyph;
+    const digit = glyph.strokes.map((stroke) =>
+      stroke.map(([x, y]): Point => [0.5 + (x - glyph.width / 2) * 0.75, y * 0.75 - 0.1]),
+    );
+    return {
+      strokes: [...digit, arc([0.5, -0.38], 0.5, 0.46, 0.75, this.random.between(-0.33, -0.2))],
+      width: 1,
+      ordered: false,
+    };
   }
 
   /** Nobody writes a character the same way twice. */
   private vary(glyph: Glyph, hanzi: boolean): Stroke[] {
     const { random } = this;
-    const { mess, joining } = this.style;
+    const { mess, joining, angular } = this.style;
     const strokes: Point[][] = [];
-    for (const stroke of glyph.strokes) {
+    for (const template of glyph.strokes) {
+      const stroke = angular ? straighten(template, hanzi ? 0.045 : 0.012) : template;
       const moved = glyph.ordered ? this.displace(stroke, hanzi ? mess : mess * 0.6) : [...stroke];
       const last = strokes.at(-1);
       const joins = glyph.ordered && random.chance(hanzi ? joining : joining / 4);
@@ -112,8 +191,8 @@ export class Hand {
     }
     const [alongX, acrossX] = [random.wave(1.3), random.wave(1.1)];
     const [alongY, acrossY] = [random.wave(1.3), random.wave(1.1)];
-    const bend = 0.032 * mess;
-    const rounding = glyph.ordered ? 1 + Math.round(joining * (hanzi ? 8 : 2)) : 0;
+    const bend = (angular ? 0.014 : 0.032) * mess;
+    const rounding = glyph.ordered && !angular ? 1 + Math.round(joining * (hanzi ? 8 : 2)) : 0;
     return strokes.map((stroke) =>
       smooth(resample(stroke, 0.04), rounding).map(([x, y]) => [
         x + bend * (alongX(x) + acrossX(y)),

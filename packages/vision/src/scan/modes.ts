@@ -1,5 +1,9 @@
 import {
+  type Box,
+  boxAround,
   type Crop,
+  clamp,
+  cornersOf,
   type Language,
   type MarkedItem,
   type PageJob,
@@ -9,12 +13,13 @@ import {
   type Size,
   scoreOf,
   type TutorJob,
+  toPhoto,
   WHOLE_BOX,
   WHOLE_FRAME,
 } from '@notebook/domain';
 import { findPage, GRID_SIDE_PX } from '@notebook/domain/page-finder';
-import { decodePhoto } from '../page/decode.ts';
-import { toRaster, toSharp } from '../raster.ts';
+import { decodePhoto } from '../flatten/decode.ts';
+import { toRaster, toSharp } from '../image/raster.ts';
 import type { TutorClient } from '../tutor/index.ts';
 import { contentOfItem, withTutorAnswer } from '../tutor/items.ts';
 import type { Vision } from '../vision.ts';
@@ -64,7 +69,7 @@ async function explained(
     });
 }
 
-export const MODES: Readonly<Record<'paper' | 'mistake' | 'homework' | 'corners', Mode>> = {
+export const MODES: Readonly<Record<'paper' | 'mistake' | 'questions' | 'homework' | 'corners', Mode>> = {
   async paper(photo, context) {
     const { blank, ...json } = await (await context.vision()).restoreInPlace(photo, deadline());
     return { blank, json };
@@ -77,6 +82,27 @@ export const MODES: Readonly<Record<'paper' | 'mistake' | 'homework' | 'corners'
       blank: pictures.blank,
       json: await explained({ image: pictures.blank, box: WHOLE_BOX, content }, context),
     };
+  },
+
+  async questions(photo, context) {
+    const job = jobOf(photo, context, { corners: (await pageCorners(photo)).corners });
+    const { title, place, questions } = await (await context.vision()).readMistakes(job, deadline());
+    const onPhoto = (box: Box): Box =>
+      boxAround(
+        cornersOf(box)
+          .map(toPhoto(place!))
+          .map(({ x, y }) => ({ x: clamp(x), y: clamp(y) })),
+      );
+    const found = questions.map(({ box, content, hasInstruction, preselected, correction, pieces }) => ({
+      ...content,
+      instruction: hasInstruction ? content.text.split('\n')[0] : '',
+      text: hasInstruction ? content.text.replace(/.*\n/, '') : content.text,
+      crossed: preselected,
+      correction,
+      passage: pieces.flatMap(({ role, text }) => (role === 'passage' ? text : [])).join('\n'),
+      boxes: [box, ...pieces.flatMap((piece) => (piece.role === 'passage' ? [] : piece.box))].map(onPhoto),
+    }));
+    return { json: { title, questions: found } };
   },
 
   async homework(photo, context) {

@@ -1,0 +1,91 @@
+import { mayBeInstruction } from '@notebook/marking';
+import { type Rect, unite } from '../../image/rects.ts';
+import { splitWhere, without } from '../../lists.ts';
+import { textOf } from '../../read/print/text.ts';
+import type { TextLine } from '../../read/types.ts';
+import type { WrittenLine } from '../../read/writing/index.ts';
+import { rowOf, textOfRows } from '../rows.ts';
+import type { Prompt } from '../types.ts';
+import { withTokens } from '../words.ts';
+import { type Cell, cellsOf, shapeOf } from './cells.ts';
+import { findStacks, type Stack } from './stacks.ts';
+
+/** The print of one part, before its answer is looked for. */
+export interface Exercise extends Rect, Pick<Cell, 'tokens' | 'emPx'> {
+  /** `columns` is a sum printed in columns (竖式). */
+  kind: 'sum' | 'columns' | 'words';
+  text: string;
+  instruction: string;
+  room: Rect[];
+}
+
+export const HAS_OPTIONS = /A[.、．].*B[.、．]/s;
+export const HAS_RINGED_OPTIONS = /①.*[②③]/s;
+
+const LONGEST_INSTRUCTION = 200;
+
+const isInstruction = (text: string): boolean =>
+  text.length <= LONGEST_INSTRUCTION && /\p{Script=Han}{2}|[a-z]{3}/iu.test(text) && mayBeInstruction(text);
+
+const hasSpace = ({ tokens }: Cell): boolean => tokens.some(({ shape }) => shape);
+
+/** The words of some neighbouring cells, wrapped as they are on the page. */
+function wordsOf(cells: readonly Cell[], rows: readonly TextLine[][]): string {
+  const all = rows.flat().flatMap(({ tokens }) => tokens);
+  const [first, last] = [cells[0]!.tokens[0]!, cells.at(-1)!.tail.at(-1) ?? cells.at(-1)!.tokens.at(-1)!];
+  const own = new Set(all.slice(all.indexOf(first), all.indexOf(last) + 1));
+  const ownPart = (line: TextLine): TextLine =>
+    withTokens(
+      line,
+      line.tokens.filter((token) => own.has(token)),
+    );
+  return textOfRows(rows.map((row) => rowOf(row.map(ownPart), 0)));
+}
+
+/** Words that ask something themselves, among which any formula is a given and has no place for an answer. */
+function isProblem(cells: readonly Cell[]): boolean {
+  const asks = cells.some(({ isSum, tokens }) => !isSum && /[?]|已知|其中|证明|则|若/.test(shapeOf(tokens)));
+  return asks && !cells.some((cell) => cell.isSum && (hasSpace(cell) || /[=≈]$/.test(shapeOf(cell.tokens))));
+}
+
+/** Cuts a drill into its sums and its sentences to fill. Any other prompt is one exercise. */
+export function exercisesOf({ rows, room, instruction }: Prompt, written: readonly WrittenLine[]): Exercise[] {
+  const cells = cellsOf(rows, written);
+  if (cells.length === 0) return [];
+  const exerciseOf = (kind: Exercise['kind'], own: readonly Cell[], text: string): Exercise => {
+    const tokens = own.flatMap((cell) => cell.tokens);
+    return { ...unite(own), kind, text, tokens, instruction, room, emPx: own[0]!.emPx };
+  };
+  const whole = exerciseOf('words', cells, wordsOf(cells, rows));
+  if (HAS_OPTIONS.test(whole.text) || HAS_RINGED_OPTIONS.test(whole.text) || isProblem(cells)) return [whole];
+
+  const stacks = findStacks(cells, written);
+  const stackAt = (cell: Cell): Stack | undefined => stacks.find((stack) => stack.cells[0] === cell);
+  const isInDrill = (cell: Cell): boolean => {
+    const row = cells.filter((other) => other.row === cell.row);
+    return row.length > 1 && row.every((other) => other.isSum || (hasSpace(other) && other.tokens.length > 2));
+  };
+  const standsAlone = (cell: Cell): boolean => cell.isSum || isInDrill(cell) || stackAt(cell) !== undefined;
+  const loose = without(
+    cells,
+    stacks.flatMap((stack) => stack.cells.slice(1)),
+  );
+
+  const exercises: Exercise[] = [];
+  let lead = instruction;
+  for (const run of splitWhere(loose, (before, next) => standsAlone(before[0]!) || standsAlone(next))) {
+    const [first] = run as [Cell];
+    if (first.isExample) continue;
+    const stack = stackAt(first);
+    const exercise = stack
+      ? exerciseOf('columns', stack.cells, stack.text)
+      : first.isSum
+        ? exerciseOf('sum', run, textOf(first.tokens))
+        : exerciseOf('words', run, wordsOf(run, rows));
+    const isFilled = written.some(({ space }) => space && exercise.tokens.includes(space));
+    if (standsAlone(first) || isFilled || /[?？]/.test(exercise.text))
+      exercises.push({ ...exercise, instruction: lead });
+    else if (isInstruction(exercise.text)) lead = `${instruction} ${exercise.text}`.trim();
+  }
+  return exercises.length > 0 ? exercises : [whole];
+}

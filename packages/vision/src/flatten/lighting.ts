@@ -1,0 +1,104 @@
+import { close, erode, quantile, resize } from '../image/plane.ts';
+import type { Raster } from '../image/raster.ts';
+
+const SAMPLES_ACROSS = 420;
+const CELLS_PER_CHARACTER = 2.5;
+/** Anything dark and narrower than this is ink; it can be wider only where paper surrounds it. */
+const INK_RADIUS_CELLS = 3;
+const FIGURE_RADIUS_CELLS = 13;
+const DARKEST_PAPER = 40;
+/** A desk is taken to have less than this share of the paper's light. */
+export const DIMMEST_PAPER = 0.65;
+const INK_DARKNESS = 0.88;
+const LARGEST_GAIN = 3;
+
+/** How a photo was lit. Each raster is RGB, coarser than the photo, and covers it exactly. */
+export interface Lighting {
+  samples: Raster;
+  /** What the ink lies on, with the shadows, folds and edges that run out of the photo, but no shaded figure. */
+  ground: Raster;
+  /** The colour that bare paper would have. */
+  paper: Raster;
+  /** A pixel's share of the paper's light, times `gain`, less `black`, gives white paper and nearly black ink. */
+  gain: number;
+  black: number;
+}
+
+/** Averages of a few pixels each, so that sensor noise passes for neither paper nor ink. */
+export function sampleLight(photo: Raster): Promise<Raster> {
+  const scale = Math.min(0.5, SAMPLES_ACROSS / Math.min(photo.width, photo.height));
+  return resize(photo, photo.width * scale, photo.height * scale, 'linear');
+}
+
+function brightestCells(samples: Raster, width: number, height: number): Raster {
+  const data = new Uint8Array(width * height * 3);
+  const light = samples.data;
+  const columns = Int32Array.from({ length: samples.width }, (_, x) => Math.floor((x * width) / samples.width) * 3);
+  for (let y = 0, at = 0; y < samples.height; y++) {
+    const row = Math.floor((y * height) / samples.height) * width * 3;
+    for (let x = 0; x < columns.length; x++, at += 3) {
+      const cell = row + columns[x]!;
+      if (light[at]! > data[cell]!) data[cell] = light[at]!;
+      if (light[at + 1]! > data[cell + 1]!) data[cell + 1] = light[at + 1]!;
+      if (light[at + 2]! > data[cell + 2]!) data[cell + 2] = light[at + 2]!;
+    }
+  }
+  return { data, width, height, channels: 3 };
+}
+
+/**
+ * Lowers `flooded` towards `ground` wherever it could drain off the edge of the photo.
+ * Shadows fall in from the edge and so drain; a shaded figure is a closed basin and stays filled.
+ */
+function drain(flooded: Raster, ground: Raster): Raster {
+  const { data, height } = flooded;
+  const row = flooded.width * 3;
+  for (const direction of [1, -1, 1, -1]) {
+    for (let y = 0, at = direction > 0 ? 0 : data.length - 1; y < height; y++) {
+      for (let i = 0; i < row; i++, at += direction) {
+        const outlet =
+          y === 0 || i < 3 ? 0 : Math.min(data[at]!, data[at - direction * 3]!, data[at - direction * row]!);
+        data[at] = Math.max(ground.data[at]!, outlet);
+      }
+    }
+  }
+  return flooded;
+}
+
+/** Judged on strokes, which have bare paper beside them, and not on shaded figures or the things on a desk. */
+function contrastOf(photo: Raster, ground: Raster, paper: Raster): Pick<Lighting, 'gain' | 'black'> {
+  const levels = new Uint32Array(256);
+  for (let i = 1; i < paper.data.length; i += 3) levels[paper.data[i]!]!++;
+  const dimmest = DIMMEST_PAPER * quantile(levels, 0.8);
+  const darkness = new Uint32Array(256);
+  for (let y = 0; y < photo.height; y += 5) {
+    const row = Math.floor((y * paper.height) / photo.height) * paper.width;
+    for (let x = y % 7; x < photo.width; x += 7) {
+      const at = (y * photo.width + x) * 3;
+      const cell = (row + Math.floor((x * paper.width) / photo.width)) * 3;
+      if (ground.data[cell + 1]! < Math.max(dimmest, 0.85 * paper.data[cell + 1]!)) continue;
+      let light = 1;
+      for (let c = 0; c < 3; c++) light = Math.min(light, photo.data[at + c]! / paper.data[cell + c]!);
+      darkness[(255.5 - 255 * light) | 0]!++;
+    }
+  }
+  const bare = quantile(darkness.subarray(0, 32), 0.5);
+  const ink = quantile(darkness.fill(0, 0, bare * 2 + 30), 0.9);
+  const stretch = ink ? Math.min(LARGEST_GAIN, Math.max(1, (255 * INK_DARKNESS) / (ink - bare))) : 1;
+  return { gain: 255 * stretch, black: (255 - bare) * stretch - 255 };
+}
+
+/** Finds the shadows, the colour of lamp and paper, and how faint the ink is. */
+export function findLighting(photo: Raster, samples: Raster, textHeightPx: number): Lighting {
+  const cell = Math.max(2, (textHeightPx / CELLS_PER_CHARACTER) * (samples.width / photo.width));
+  const ground = brightestCells(samples, Math.ceil(samples.width / cell), Math.ceil(samples.height / cell));
+  const paper = drain(close(ground, FIGURE_RADIUS_CELLS), close(ground, INK_RADIUS_CELLS));
+  const { data } = paper;
+  // On the slope of a shadow, a cell's brightest sample is brighter than its middle.
+  const dimmer = erode(paper, 1).data;
+  for (let i = 0; i < data.length; i++) {
+    data[i] = Math.max(DARKEST_PAPER, data[i]! - Math.min(12, (data[i]! - dimmer[i]!) >> 1));
+  }
+  const flooded = { ...ground, data: new Uint8Array(data.length).fill(255) };
+  return { samples, ground: drain(flooded, ground), paper, ...contrastOf(photo, ground, paper) };
+}

@@ -1,0 +1,59 @@
+import { widthOf } from '../../image/rects.ts';
+import { splitWhere, sum } from '../../lists.ts';
+import type { Character, Region, Steps } from './types.ts';
+
+/** The class that stands between characters. */
+const GAP = 0;
+const LEAST_ALTERNATIVE = 0.001;
+const MAX_ALTERNATIVES = 8;
+/** A step with less than this outside the gap is not looked into. */
+const LEAST_PRESENCE = 0.05;
+
+interface Step {
+  at: number;
+  probabilities: Float32Array;
+  /** Its classes other than the gap, likeliest first. */
+  classes: number[];
+  isFaint: boolean;
+}
+
+/** Collapses a CTC model's steps into characters. Faint ones are those that are likelier to be nothing. */
+export function decodeLine({ count, labels, probabilities }: Steps, region: Region, keepsFaint = false): Character[] {
+  const steps: Step[] = [];
+  for (let at = 0; at < count; at++) {
+    const own = probabilities.subarray(at * labels.length, (at + 1) * labels.length);
+    const classes = 1 - own[GAP]! < LEAST_PRESENCE ? [] : likelyClasses(own);
+    if (classes.length > 0) steps.push({ at, probabilities: own, classes, isFaint: own[classes[0]!]! < own[GAP]! });
+  }
+  return splitWhere(steps, isNextCharacter)
+    .filter((run) => keepsFaint || run.some(({ isFaint }) => !isFaint))
+    .map((run) => {
+      // A character that falls between two steps is shared between them, and is no less sure for that.
+      const presence = sum(run, (step) => 1 - step.probabilities[GAP]!);
+      const [best, ...alternatives] = [...new Set(run.flatMap(({ classes }) => classes))]
+        .map((index) => ({
+          text: labels[index]!,
+          probability: sum(run, (step) => step.probabilities[index]!) / Math.max(1, presence),
+        }))
+        .sort((a, b) => b.probability - a.probability);
+      const middle = sum(run, (step) => (step.at + 0.5) * (1 - step.probabilities[GAP]!)) / presence;
+      return { ...best!, alternatives, x: region.left + (widthOf(region) * middle) / count };
+    });
+}
+
+function isNextCharacter(run: readonly Step[], next: Step): boolean {
+  const last = run.at(-1)!;
+  const isRepeat = last.isFaint && !next.isFaint && run.some(({ isFaint }) => !isFaint);
+  return next.at > last.at + 1 || next.classes[0] !== last.classes[0] || isRepeat;
+}
+
+function likelyClasses(probabilities: Float32Array): number[] {
+  const found: number[] = [];
+  let unseen = 1 - probabilities[GAP]!;
+  for (let index = 1; index < probabilities.length && unseen >= LEAST_ALTERNATIVE; index++) {
+    if (probabilities[index]! < LEAST_ALTERNATIVE) continue;
+    found.push(index);
+    unseen -= probabilities[index]!;
+  }
+  return found.sort((a, b) => probabilities[b]! - probabilities[a]!).slice(0, 1 + MAX_ALTERNATIVES);
+}

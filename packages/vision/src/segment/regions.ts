@@ -1,0 +1,82 @@
+import { type Blob, blobOf, darknessOf, massOf } from '../image/blobs.ts';
+import { forEachBlob } from '../image/plane.ts';
+import type { Raster } from '../image/raster.ts';
+import { centredIn, distanceBetween, grow, heightOf, type Rect, unite, widthOf } from '../image/rects.ts';
+import { percentile, without } from '../lists.ts';
+import { gatherLines } from './lines.ts';
+import { findMarks } from './marks.ts';
+import { findPatches } from './patches.ts';
+import { findSpaces, withSpaces } from './spaces.ts';
+import { findBands } from './spines.ts';
+import type { Layers, Line, Maps, Regions } from './types.ts';
+
+/** The grey below which a pixel is ink. Pencil is paler than print. */
+const PRINT_BELOW = 180;
+const PEN_BELOW = 210;
+
+function blobsOf(layer: Raster, inkBelow: number, textHeightPx: number): Blob[] {
+  const { data } = layer;
+  const mask = new Uint8Array(data.length);
+  for (let at = 0; at < data.length; at++) if (data[at]! < inkBelow) mask[at] = 1;
+  const fullStop = (textHeightPx / 16) ** 2;
+  const blobs: Blob[] = [];
+  forEachBlob(mask, layer.width, (pixels) => {
+    if (pixels.length >= fullStop) blobs.push(blobOf(pixels.slice(), layer));
+  });
+  return blobs;
+}
+
+/** The back of the sheet shows through as lines that are much paler than the page's own print. */
+function withoutGhosts(lines: readonly Line[]): Line[] {
+  const toneOf = ({ blobs }: Line): number => percentile(blobs.map(darknessOf), 0.8);
+  const usual = percentile(
+    lines.flatMap((line) => new Array<number>(line.blobs.length).fill(toneOf(line))),
+    0.6,
+  );
+  return lines.filter((line) => toneOf(line) > usual / 2);
+}
+
+/** The network says roughly where a drawing is, and the print there that is no text says exactly. */
+function fitted(patches: readonly Rect[], drawn: readonly Blob[], textHeightPx: number): Rect[] {
+  const rects: Rect[] = [];
+  for (const patch of patches) {
+    const reach = grow(patch, Math.max(widthOf(patch), heightOf(patch)));
+    const ink = drawn.filter(
+      (blob) =>
+        distanceBetween(blob, patch) === 0 && widthOf(blob) < widthOf(reach) && heightOf(blob) < heightOf(reach),
+    );
+    if (massOf(ink) < 0.15 * textHeightPx ** 2) continue;
+    const rect = unite([patch, ...ink]);
+    const twin = rects.find((other) => centredIn(other, [rect]).length + centredIn(rect, [other]).length > 0);
+    if (twin) Object.assign(twin, unite([twin, rect]));
+    else rects.push(rect);
+  }
+  return rects;
+}
+
+/** Turns the network's maps into the lines, spaces, figures and marks of a page. */
+export function findRegions(layers: Layers, maps: Maps): Regions {
+  const { even: page, textHeightPx } = layers;
+  const written = findBands(maps.writtenLine, page, textHeightPx);
+  const printed = findBands(maps.printLine, page, textHeightPx);
+  const printInk = blobsOf(layers.print, PRINT_BELOW, textHeightPx);
+  const print = gatherLines(printed, printInk, page, textHeightPx);
+  const pupilInk = blobsOf(layers.pupil, PEN_BELOW, textHeightPx);
+  const pupil = gatherLines(written, pupilInk, page, textHeightPx);
+  const marker = findMarks(blobsOf(layers.marker, PEN_BELOW, textHeightPx), maps, textHeightPx);
+  const spaces = findSpaces(maps, printInk, pupilInk, layers);
+  const figures = fitted(findPatches(maps, ['figure'], page), print.strays, textHeightPx);
+  const labels = figures
+    .flatMap((figure) => centredIn(grow(figure, -textHeightPx), print.lines))
+    .filter((line) => widthOf(line) < 2 * textHeightPx);
+  return {
+    printLines: withSpaces(withoutGhosts(without(print.lines, labels)), spaces, textHeightPx),
+    printStrays: print.strays,
+    pupilLines: pupil.lines,
+    pupilStrays: pupil.strays,
+    markerLines: gatherLines(written, marker.rest, page, textHeightPx).lines,
+    marks: marker.marks,
+    figures,
+    tables: fitted(findPatches(maps, ['table'], page), print.strays, textHeightPx),
+  };
+}
