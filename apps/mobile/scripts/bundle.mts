@@ -58,7 +58,14 @@ for (const platform of options.platform) {
   const gaps = missingBuiltIns(sourceMap);
   if (gaps.length > 0) fail(`These built-ins are missing on a phone:\n${gaps.join('\n')}`);
 
-  run(hermesTool('hermes-compiler', 'hermesc'), ['-O', '-w', '-emit-binary', '-out', `${bundle}.hbc`, bundle]);
+  run(hermesTool(path.join(packageFolder('hermes-compiler'), 'hermesc'), 'hermesc'), [
+    '-O',
+    '-w',
+    '-emit-binary',
+    '-out',
+    `${bundle}.hbc`,
+    bundle,
+  ]);
   reactNative('codegen', { platform, outputPath: path.join(output, 'codegen') });
 
   const megabytes = (statSync(`${bundle}.hbc`).size / 1e6).toFixed(1);

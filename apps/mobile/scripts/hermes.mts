@@ -4,7 +4,7 @@ import { writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import { build } from 'rolldown';
-import { APP, fail, hermesTool } from './tools.mts';
+import { APP, fail, hermesTool, packageFolder } from './tools.mts';
 
 const bundle = path.join(APP, 'build/hermes/cases.cjs');
 const lowered = path.join(APP, 'build/hermes/lowered.js');
@@ -33,7 +33,7 @@ const linesOf = (tool: string, ...args: string[]): string[] =>
     .split(/\r?\n/);
 const onNode = linesOf(process.execPath, bundle);
 if (onNode.at(-1) !== 'finished') fail(`The cases failed on Node:\n${onNode.slice(-12).join('\n')}`);
-const onHermes = linesOf(hermesTool('hermes-engine-cli', 'hermes'), '-O', '-w', lowered);
+const onHermes = linesOf(hermesTool(packageFolder('hermes-engine-cli'), 'hermes'), '-O', '-w', lowered);
 const at = onNode.findIndex((line, index) => line !== onHermes[index]);
 if (at >= 0) fail(`Node:\n${onNode[at]}\nHermes:\n${onHermes[at]}`);
 console.log(`Hermes and Node agree on all ${onNode.length - 1} cases`);
