@@ -4,7 +4,7 @@ import { type Drop, fitDrop } from './drop.ts';
 import { Rows } from './rows.ts';
 import { isInk } from './text-height.ts';
 
-const MOST_DOTS = 12_000;
+const MOST_DOTS = 9_000;
 const STRIP_CHARACTERS = [4, 9, Infinity];
 /** How steep a line can be at first, and after a first correction. */
 const MOST_SLOPE = { first: 0.3, later: 0.1 };

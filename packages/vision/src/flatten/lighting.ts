@@ -6,7 +6,8 @@ const CELLS_PER_CHARACTER = 2.5;
 /** Anything dark and narrower than this is ink; it can be wider only where paper surrounds it. */
 const INK_RADIUS_CELLS = 3;
 const FIGURE_RADIUS_CELLS = 13;
-const DARKEST_PAPER = 40;
+/** A shadow is brightened at most this many times more than the usual paper. */
+const MOST_BRIGHTENING = 5;
 /** A desk is taken to have less than this share of the paper's light. */
 export const DIMMEST_PAPER = 0.65;
 const INK_DARKNESS = 0.88;
@@ -66,10 +67,7 @@ function drain(flooded: Raster, ground: Raster): Raster {
 }
 
 /** Judged on strokes, which have bare paper beside them, and not on shaded figures or the things on a desk. */
-function contrastOf(photo: Raster, ground: Raster, paper: Raster): Pick<Lighting, 'gain' | 'black'> {
-  const levels = new Uint32Array(256);
-  for (let i = 1; i < paper.data.length; i += 3) levels[paper.data[i]!]!++;
-  const dimmest = DIMMEST_PAPER * quantile(levels, 0.8);
+function contrastOf(photo: Raster, ground: Raster, paper: Raster, dimmest: number): Pick<Lighting, 'gain' | 'black'> {
   const darkness = new Uint32Array(256);
   for (let y = 0; y < photo.height; y += 5) {
     const row = Math.floor((y * paper.height) / photo.height) * paper.width;
@@ -82,7 +80,7 @@ function contrastOf(photo: Raster, ground: Raster, paper: Raster): Pick<Lighting
       darkness[(255.5 - 255 * light) | 0]!++;
     }
   }
-  const bare = quantile(darkness.subarray(0, 32), 0.5);
+  const bare = quantile(darkness.subarray(0, 80), 0.55);
   const ink = quantile(darkness.fill(0, 0, bare * 2 + 30), 0.9);
   const stretch = ink ? Math.min(LARGEST_GAIN, Math.max(1, (255 * INK_DARKNESS) / (ink - bare))) : 1;
   return { gain: 255 * stretch, black: (255 - bare) * stretch - 255 };
@@ -94,11 +92,14 @@ export function findLighting(photo: Raster, samples: Raster, textHeightPx: numbe
   const ground = brightestCells(samples, Math.ceil(samples.width / cell), Math.ceil(samples.height / cell));
   const paper = drain(close(ground, FIGURE_RADIUS_CELLS), close(ground, INK_RADIUS_CELLS));
   const { data } = paper;
+  const levels = new Uint32Array(256);
+  for (let i = 1; i < data.length; i += 3) levels[data[i]!]!++;
+  const usual = quantile(levels, 0.8);
   // On the slope of a shadow, a cell's brightest sample is brighter than its middle.
   const dimmer = erode(paper, 1).data;
   for (let i = 0; i < data.length; i++) {
-    data[i] = Math.max(DARKEST_PAPER, data[i]! - Math.min(12, (data[i]! - dimmer[i]!) >> 1));
+    data[i] = Math.max(1 + usual / MOST_BRIGHTENING, data[i]! - Math.min(12, (data[i]! - dimmer[i]!) >> 1));
   }
   const flooded = { ...ground, data: new Uint8Array(data.length).fill(255) };
-  return { samples, ground: drain(flooded, ground), paper, ...contrastOf(photo, ground, paper) };
+  return { samples, ground: drain(flooded, ground), paper, ...contrastOf(photo, ground, paper, DIMMEST_PAPER * usual) };
 }

@@ -1,4 +1,5 @@
 import { type Blob, blobOf } from '../image/blobs.ts';
+import { forEachInkedRun } from '../image/packed.ts';
 import { forEachBlob, quantile } from '../image/plane.ts';
 import type { Raster } from '../image/raster.ts';
 import { heightOf, widthOf } from '../image/rects.ts';
@@ -15,7 +16,9 @@ export const isInk = (rgb: Uint8Array, at: number): boolean => rgb[at * 3]! < IN
 export function findBlots(even: Raster): Blob[] {
   const { data } = even;
   const mask = new Uint8Array(even.width * even.height);
-  for (let i = 0; i < mask.length; i++) if (isInk(data, i)) mask[i] = 1;
+  forEachInkedRun(even, (y, left, right) => {
+    for (let at = y * even.width + left, end = at + right - left; at < end; at++) if (isInk(data, at)) mask[at] = 1;
+  });
   const blobs: Blob[] = [];
   forEachBlob(mask, even.width, (pixels) => {
     if (pixels.length >= SMALLEST_CHARACTER_PX) blobs.push(blobOf(pixels.slice(), even));

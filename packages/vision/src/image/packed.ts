@@ -25,6 +25,22 @@ export function colourAt({ data, width, height }: Raster, x: number, y: number):
   );
 }
 
-export function pack(rgb: Uint8Array, at: number): number {
+function pack(rgb: Uint8Array, at: number): number {
   return rgb[at]! | (rgb[at + 1]! << 8) | (rgb[at + 2]! << 16);
+}
+
+/** Visits the stretches of each row of an RGB raster that are not pure white, looking at four pixels at a time. */
+export function forEachInkedRun(raster: Raster, visit: (y: number, left: number, right: number) => void): void {
+  const { width, height } = raster;
+  const view = viewOf(raster);
+  const last = width - 4;
+  for (let y = 0; y < height; y++) {
+    let left = 0;
+    for (let x = 0, at = y * width * 3; x <= last; x += 4, at += 12) {
+      if ((view.getInt32(at, true) & view.getInt32(at + 4, true) & view.getInt32(at + 8, true)) !== -1) continue;
+      if (left < x) visit(y, left, x);
+      left = x + 4;
+    }
+    if (left < width) visit(y, left, width);
+  }
 }

@@ -79,7 +79,7 @@ export function forEachBlob(
   visit: (pixels: Int32Array) => void,
   seeds?: Int32Array,
 ): void {
-  const queue = new Int32Array(mask.length);
+  let queue = new Int32Array(4096);
   for (let i = 0, count = (seeds ?? mask).length; i < count; i++) {
     const seed = seeds ? seeds[i]! : i;
     if (!mask[seed]) continue;
@@ -87,6 +87,11 @@ export function forEachBlob(
     queue[0] = seed;
     let size = 1;
     for (let next = 0; next < size; next++) {
+      if (size + 8 > queue.length) {
+        const longer = new Int32Array(4 * size);
+        longer.set(queue);
+        queue = longer;
+      }
       const at = queue[next]!;
       const x = at % width;
       const lastRow = at + width < mask.length ? at + width : at;

@@ -1,5 +1,5 @@
 import { whitePaper } from '../image/blobs.ts';
-import { colourAt } from '../image/packed.ts';
+import { colourAt, forEachInkedRun } from '../image/packed.ts';
 import { ramp } from '../image/plane.ts';
 import type { Raster } from '../image/raster.ts';
 import { LocalColour } from './local-colour.ts';
@@ -10,6 +10,8 @@ const UNLIKELY = 40;
 const SURE = 230;
 /** Blur, sharpening and JPEG spread a pen stroke this far, at the network's scale. */
 const HALO_PX = 2;
+/** A mark no darker than this is show-through or grime, unless the network takes it for print. */
+const FAINT = 50;
 const PAPER_CELL_PX = 8;
 const PRINT_CELL_PX = 16;
 const USUAL_PRINT_DARKNESS = 170;
@@ -76,27 +78,21 @@ export function splitLayers(even: Raster, look: Look, textHeightPx: number): Lay
   const blank = new Uint8Array(light.length).fill(255);
   const [print, pupil, marker] = [whitePaper(width, height), whitePaper(width, height), whitePaper(width, height)];
 
-  function split(pixel: number, x: number, y: number, darkest: number): void {
+  /** The general case, where print, pen, highlighter and tint meet. */
+  function blend(column: number, row: number, nearest: number, darkest: number): void {
+    const pixel = row * width + column;
+    const x = (column + 0.5) * scaleX;
+    const y = (row + 0.5) * scaleY;
     const at = pixel * 3;
-    const nearest = (y | 0) * halo.width + (x | 0);
-    const { data: rough } = halo;
-    if (rough[nearest * 3 + PRINT]! - rough[nearest * 3 + HANDWRITING]! - rough[nearest * 3 + HIGHLIGHTER]! > SURE) {
-      for (let i = at; i < at + 3; i++) blank[i] = light[i]!;
-      print.data[pixel] = darkest;
-      return;
-    }
     const paperAt = paper.at(x, y);
     const tint = tints[paperAt >> 2]!;
-    const bold = ramp(255 - darkest, 50, 85);
-    if (!tint && !bold && rough[nearest * 3 + PRINT]! + rough[nearest * 3 + HANDWRITING]! < 10) return;
-
     const answer = colourAt(halo, x - originX, y - originY);
     const printed = (answer >> (8 * PRINT)) & 255;
     const isPrint = ramp(printed, 100, 130);
     const erased = ramp(((answer >> (8 * HANDWRITING)) & 255) - printed, 0, 50) * (1 - isPrint);
     const crossed = ramp(look.ink.data[nearest * 3 + HANDWRITING]!, 110, 190) * isPrint;
     const highlighted = ramp((answer >> (8 * HIGHLIGHTER)) & 255, 90, 160);
-    const visible = Math.max(tint, ramp(printed, 10, 70), bold);
+    const visible = Math.max(tint, ramp(printed, 10, 70), ramp(255 - darkest, FAINT, FAINT + 35));
     const lightest = Math.max(light[at]!, light[at + 1]!, light[at + 2]!);
 
     // Under a pen stroke, print has the colour of the print nearby, and is no darker than what the photo shows.
@@ -116,14 +112,28 @@ export function splitLayers(even: Raster, look: Look, textHeightPx: number): Lay
     (look.byMarker[nearest]! < LIKELY ? pupil : marker).data[pixel] = 255.5 - written;
   }
 
-  function splitRow(y: number): void {
-    for (let x = 0, at = y * width * 3; x < width; x++, at += 3) {
-      if ((light[at]! & light[at + 1]! & light[at + 2]!) === 255) continue;
+  const rough = halo.data;
+  const columns = Int32Array.from({ length: width }, (_, x) => (x + 0.5) * scaleX);
+  forEachInkedRun(even, (y, left, right) => {
+    const row = ((y + 0.5) * scaleY) | 0;
+    for (let x = left, pixel = y * width + x, at = pixel * 3; x < right; x++, pixel++, at += 3) {
       const darkest = Math.min(light[at]!, light[at + 1]!, light[at + 2]!);
-      if (darkest <= NEARLY_WHITE) split(y * width + x, (x + 0.5) * scaleX, (y + 0.5) * scaleY, darkest);
+      if (darkest > NEARLY_WHITE) continue;
+      const nearest = row * halo.width + columns[x]!;
+      const printed = rough[nearest * 3 + PRINT]!;
+      const written = rough[nearest * 3 + HANDWRITING]!;
+      const highlighted = rough[nearest * 3 + HIGHLIGHTER]!;
+      if (printed - written - highlighted > SURE) {
+        for (let i = at; i < at + 3; i++) blank[i] = light[i]!;
+        print.data[pixel] = darkest;
+        continue;
+      }
+      const isOnWhite = printed + highlighted < 5 && !tints[paper.at(columns[x]!, row) >> 2];
+      if (isOnWhite && written > SURE) (look.byMarker[nearest]! < LIKELY ? pupil : marker).data[pixel] = darkest;
+      else if (!isOnWhite || written > UNLIKELY || 255 - darkest > FAINT) {
+        blend(x, y, nearest, darkest);
+      }
     }
-  }
-
-  for (let y = 0; y < height; y++) splitRow(y);
+  });
   return { even, blank: { ...even, data: blank }, print, pupil, marker, textHeightPx };
 }
