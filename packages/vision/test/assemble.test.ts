@@ -50,6 +50,11 @@ describe('sections and questions', () => {
     );
   });
 
+  test('a negative number in brackets is no label', () => {
+    const [{ parts }] = questionsOf(treeOf(typed(['1.计算。', '(-3)+(-5)=', '(-4)×2='])));
+    expect(parts.map(({ text }) => text)).toEqual(['(-3)+(-5)=', '(-4)×2=']);
+  });
+
   test('a question whose number is hidden still begins where the sequence skips', () => {
     const rows = ['1.太阳从东方升起。( )', ' 月亮自己会发光。( )', '3.水会结冰。( )', '4 铁块会浮在水面上。( )'];
     expect(questionsOf(treeOf(typed(rows))).map(({ number }) => number)).toEqual(['1', '2', '3', '4']);
@@ -74,6 +79,10 @@ describe('sections and questions', () => {
     const [, second, third] = questionsOf(treeOf([...left, ...right]));
     expect(second).toMatchObject({ text: `${PROSE}${PROSE}？`, rects: [{ role: 'stem' }, { role: 'continuation' }] });
     expect(third.number).toBe('3');
+  });
+
+  test("the page's lower edge is no answer space", () => {
+    expect(textsOf(treeOf(typed(['解方程2x+3=11', '', '', '', '____'])))).toEqual(['|解方程2x+3=11']);
   });
 
   test('what shows of the facing page is left out', () => {

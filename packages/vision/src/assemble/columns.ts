@@ -1,7 +1,7 @@
 import { centreX, overlapY, type Rect, widthOf } from '../image/rects.ts';
-import { cheapest } from '../lists.ts';
+import { cheapest, without } from '../lists.ts';
 import type { TextLine } from '../read/types.ts';
-import { isProse, lettersIn } from './words.ts';
+import { asksSomething, isProse, lettersIn, spell } from './words.ts';
 
 /** The width of the narrowest column, in characters. A grid of sums or options has no prose and is read across. */
 export const NARROWEST = 12;
@@ -13,6 +13,14 @@ const proseIn = (lines: readonly TextLine[]): TextLine[] =>
 function isCutOff(lines: readonly TextLine[], area: Rect, emPx: number): boolean {
   const cut = lines.filter((line) => line.left < area.left + 1.5 * emPx || line.right > area.right - 1.5 * emPx);
   return cut.length >= Math.max(3, lines.length / 2) && cut.filter((line) => lettersIn(line) > 0).length >= 2;
+}
+
+/** Sums beside prose, which keep to rows of their own. */
+function standsApart(side: readonly TextLine[], lines: readonly TextLine[]): boolean {
+  const others = without(lines, side);
+  const sums = side.filter((line) => asksSomething(line) && /\d/.test(spell(line)));
+  const unaligned = sums.filter((line) => others.every((other) => overlapY(line, other) < 0.6 * line.emPx));
+  return unaligned.length >= Math.max(3, side.length / 2);
 }
 
 /** The columns of a page, left to right. */
@@ -27,7 +35,8 @@ export function findColumns(lines: readonly TextLine[], area: Rect, emPx: number
     if (crossings > Math.min(before.length, after.length) / 4) return Infinity;
     const sides = [before, after].map((side) => proseIn(side).length >= 3);
     const areColumns =
-      sides.includes(true) && [before, after].every((side, at) => sides[at] || isCutOff(side, area, emPx));
+      sides.includes(true) &&
+      [before, after].every((side, at) => sides[at] || isCutOff(side, area, emPx) || standsApart(side, lines));
     if (!areColumns || !before.some((line) => after.some((other) => overlapY(line, other) > 0))) return Infinity;
     // Brackets set flush right leave a gap too, but it is the gutter that has words right after it.
     const margin = Math.min(...after.map(({ left }) => left)) + 2 * emPx;

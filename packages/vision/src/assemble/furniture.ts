@@ -38,6 +38,11 @@ export function isScrap(line: TextLine, written: readonly Rect[]): boolean {
   return isAmidWriting || !/[\p{L}\p{N}。]/u.test(spell(line)) || tokens.every(({ probability }) => probability < 0.5);
 }
 
+/** A rule far from any words is the page's edge or a divider, not a place to answer. */
+function isDivider(row: Row, above: Row | undefined, emPx: number): boolean {
+  return /^[_ ]+$/.test(spell(row)) && (!above || Math.abs(row.top - above.bottom) > 3 * emPx);
+}
+
 const couldBeHead = (line: TextLine | Row): boolean => !labelAt(spell(line)) && !SENTENCE.test(spell(line));
 
 /** One of the first lines that is set large, or that says what the paper is. */
@@ -73,6 +78,6 @@ export function withoutFurniture(
     body: columns
       .filter((rows) => columns.length === 1 || widthOf(unite(rows)) > NARROWEST * emPx)
       .flat()
-      .filter((row) => !heads.includes(row)),
+      .filter((row, at, rows) => !heads.includes(row) && !isDivider(row, rows[at - 1], emPx)),
   };
 }

@@ -53,7 +53,7 @@ function candidateAt(row: Row, line: TextLine, from: number, level: Level): Cand
   for (let at = from; at < Math.min(tokens.length, from + 4); at++) {
     const passed = tokens.slice(from, at).filter(({ shape }) => !shape);
     const strays = passed.filter(({ text }) => /[\p{L}\p{N}]/u.test(text));
-    if (strays.length > Number(from === 0) || /[\d图表]/.test(spell({ tokens: strays }))) break;
+    if (strays.length > Number(from === 0) || /[\d图表(+×÷=]/.test(spell({ tokens: passed }))) break;
     const text = spell({ tokens: tokens.slice(at, at + 12) });
     const label = tokens[at]!.shape
       ? null
