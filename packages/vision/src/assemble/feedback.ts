@@ -105,7 +105,11 @@ export function giveFeedback(targets: readonly Target[], marks: readonly Mark[],
       text: '',
       about: { left: x, right: x, top: y, bottom: y },
     })),
-    ...writing.marker.toSorted((a, b) => a.top - b.top).map(remarkOf),
+    // A lone upright is far more often an arm of a tick than a 1.
+    ...writing.marker
+      .filter(({ readings }) => readings[0]?.text !== '1')
+      .sort((a, b) => a.top - b.top)
+      .map(remarkOf),
   ];
   const shares = new Map<Target | undefined, Remark[]>(targets.map((target) => [target, []]));
   for (const remark of remarks) shares.get(targetOf(remark, targets, emPx))?.push(remark);

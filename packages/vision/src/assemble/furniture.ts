@@ -14,6 +14,7 @@ const FORM_FIELDS =
   /(?:姓名|班级|学号|考号|得分|评分|家长签[字名]|用时|\bname|\bclass) ?(?:[:：_]|$)|^题号|时间[:：]? ?\d+ ?分|满分[:：]? ?1\d\d/i;
 const RUNNING_HEAD =
   /^\p{L}{0,8} ?\d{1,3} ?\p{L}{0,4}$|第 ?\d+ ?页|共 ?\d+ ?页|^\W{0,3}\d{1,3}\W{0,3}$|[-—·] ?\d+ ?[-—·]$|年级|[上下]册/u;
+const PAGE_OF_PAGES = /第 ?\d+ ?页.{0,3}共 ?\d+ ?页/;
 const SENTENCE = /[。？?=，的是有]|_{2}|\( \)/;
 
 export const CAPTION = /^[(（]?(?:第 ?(\d{1,2}) ?(?:\(\d\))?题图?|(图 ?[\d①-⑨甲乙丙丁][\d-]{0,5}))[)）]?$/;
@@ -68,6 +69,7 @@ export function withoutFurniture(
     rows.filter((row, at) => {
       const isFooter = at > 1 && at === rows.length - 1 && row.top - rows[at - 1]!.bottom > 0.8 * emPx;
       const isHeader = at < 2 && tops[column]!.includes(row);
+      if (PAGE_OF_PAGES.test(spell(row))) return true;
       if ((isHeader || isFooter) && couldBeHead(row) && RUNNING_HEAD.test(spell(row))) return true;
       return tops[column]!.includes(row) && (row.lines.includes(title!) || FORM_FIELDS.test(spell(row)));
     }),

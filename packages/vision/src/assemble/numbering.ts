@@ -1,5 +1,5 @@
 import { type Label, labelAt } from '@notebook/marking';
-import { type Rect, unite } from '../image/rects.ts';
+import { overlapY, type Rect, unite } from '../image/rects.ts';
 import { cheapest } from '../lists.ts';
 import type { TextLine, Token } from '../read/types.ts';
 import { wraps } from './rows.ts';
@@ -33,7 +33,7 @@ export function unnumbered(row: Row): Opening {
 
 /** A heading says how its questions are scored, or what kind they are. */
 const HEADING =
-  /每小?[题空].{0,4}分|^[一二三四五六七八九十]\D{2,20}\d{1,2} ?分\)$|[(（，,]共 ?\d{1,2} ?分|共\d{1,2}[个道]?小题|^.{0,6}(?:选择|填空|判断|解答|计算|应用|简答|实验|作图)题(?:$|[(（。.:：])/;
+  /^(?:基础|能力|综合|拓展|思维|素养|巩固|随堂|课后)\p{Script=Han}{2,3}$|每小?[题空].{0,4}分|^[一二三四五六七八九十]\D{2,20}\d{1,2} ?分\)$|[(（，,]共 ?\d{1,2} ?分|共\d{1,2}[个道]?小题|^.{0,6}(?:选择|填空|判断|解答|计算|应用|简答|实验|作图)题(?:$|[(（。.:：])/u;
 
 const GARBLED_NUMBER = /^[^\p{Script=Han}(_]{0,2}[.、]/u;
 
@@ -53,7 +53,7 @@ function candidateAt(row: Row, line: TextLine, from: number, level: Level): Cand
   for (let at = from; at < Math.min(tokens.length, from + 4); at++) {
     const passed = tokens.slice(from, at).filter(({ shape }) => !shape);
     const strays = passed.filter(({ text }) => /[\p{L}\p{N}]/u.test(text));
-    if (strays.length > Number(from === 0) || /[\d图表(+×÷=]/.test(spell({ tokens: passed }))) break;
+    if (strays.length > Number(from === 0) || /[\d图表+×÷=]|\(-/.test(spell({ tokens: passed }))) break;
     const text = spell({ tokens: tokens.slice(at, at + 12) });
     const label = tokens[at]!.shape
       ? null
@@ -157,7 +157,9 @@ function skipped(before: Opening | undefined, next: Opening | undefined, rows: r
 /** The openings of one level, in reading order. A number counts if its place or the sequence around it says so. */
 export function findOpenings(rows: readonly Row[], level: Level): Opening[] {
   const candidates = rows.flatMap((row) => candidatesIn(row, level));
-  const sure: Opening[] = candidates.filter((candidate) => isNumber(candidate, candidates, rows, level));
+  const sure: Opening[] = candidates
+    .filter((candidate) => isNumber(candidate, candidates, rows, level))
+    .filter(({ value, row }, at, all) => value !== all[at - 1]?.value || overlapY(row, all[at - 1]!.row) < 0);
   if (level === 'section') {
     return rows.flatMap((row, at) => {
       const numbered = sure.filter((opening) => opening.row === row);

@@ -78,7 +78,7 @@ function under(heading: Block, outer: Pick<Outline, 'number' | 'instruction'>): 
 }
 
 const isSum = (row: Row): boolean =>
-  !isOption(row) && row.lines.some((line) => asksSomething(line) && /\d/.test(spell(line)) && !isProse(line));
+  !isOption(row) && row.lines.some((line) => asksSomething(line) && /\d\D*[\d=]/.test(spell(line)) && !isProse(line));
 
 /** Sums before a section's first number are a question too. What is left of the page before is no one's. */
 function settled(outline: Outline, isTopOfPage: boolean): Outline {
