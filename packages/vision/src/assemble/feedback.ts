@@ -62,7 +62,10 @@ function targetOf({ about }: Remark, targets: readonly Target[], emPx: number): 
  */
 function correctionsAmong(remarks: readonly Remark[], target: Target, pupil: readonly Rect[], emPx: number): Remark[] {
   const ticks = remarks.filter(({ kind }) => kind === 'tick');
-  const notes = remarks.filter(({ kind, text }) => kind === 'note' && (!text || text !== target.part.answer?.text));
+  // What cannot be read beside a tick is a piece of it, or the pupil's own ink that it tinted.
+  const notes = remarks.filter(
+    ({ kind, text }) => kind === 'note' && (text ? text !== target.part.answer?.text : ticks.length === 0),
+  );
   const isUnanswered = !target.part.answer && target.room.every((rect) => centredIn(rect, pupil).length === 0);
   if (isUnanswered && ticks.length === 0) return notes.filter((note) => note.text || widthOf(note) > 2 * emPx);
   const unticked = spotsOf(target).filter((spot) => ticks.every(({ about }) => awayFrom([spot], about) > emPx));

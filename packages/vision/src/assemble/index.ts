@@ -1,5 +1,5 @@
 import type { Size } from '@notebook/domain';
-import { centredIn, centreX, distanceBetween, widthOf } from '../image/rects.ts';
+import { centredIn, centreX, distanceBetween, overlapY, widthOf } from '../image/rects.ts';
 import { percentile, sum } from '../lists.ts';
 import type { TextLine } from '../read/types.ts';
 import type { Writing } from '../read/writing/index.ts';
@@ -42,8 +42,19 @@ function layOut(lines: readonly TextLine[], { width, height }: Size, emPx: numbe
 
 /** An exercise book's few printed words ask nothing, and neither does a little writing that was taken for print. */
 function isExerciseBook(blocks: readonly Block[], { pupil }: Writing): boolean {
+  const runsOnByHand = (line: TextLine): boolean =>
+    !/[。？?_=]/.test(spell(line).slice(-1)) &&
+    line.tokens.every(({ shape }) => !shape) &&
+    pupil.some(
+      (other) =>
+        other.words &&
+        overlapY(line, other) > line.emPx / 2 &&
+        distanceBetween(line, other) < line.emPx &&
+        other.right > line.right + 3 * line.emPx,
+    );
   const asking = blocks
     .flatMap(({ rows }) => rows.flatMap(({ lines }) => lines))
+    .filter((line) => !runsOnByHand(line))
     .filter((line) => isProse(line) || (asksSomething(line) && /[\p{L}\d]/u.test(spell(line))));
   const writtenPx = sum(pupil, widthOf);
   return !asking.some((line) => lettersIn(line) >= 10) && 6 * sum(asking, widthOf) < writtenPx;

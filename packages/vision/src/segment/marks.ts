@@ -53,7 +53,7 @@ export function findMarks(ink: readonly Blob[], maps: Maps, textHeightPx: number
     if (size < (2 * massOf(strokes) > massOf(cluster) ? 0.7 : 2.5)) return [];
     const kind = cheapest(MARK_KINDS, (each) => -shareOf(strokes, maps[each]))!;
     const anchor = kind === 'tick' ? cornerOf(strokes, textHeightPx) : { x: centreX(rect), y: centreY(rect) };
-    if (kind !== 'cross' || shareOf(strokes, maps.cross) > 0.5) marks.push({ ...rect, kind, anchor });
+    if (kind !== 'cross' || (size > 0.9 && shareOf(strokes, maps.cross) > 0.5)) marks.push({ ...rect, kind, anchor });
     else if (size < 2.5) return [];
     // A small loop may as well be a B or a 6.
     return kind === 'loop' && size < 2 ? [] : strokes;
