@@ -62,7 +62,10 @@ function targetOf({ about }: Remark, targets: readonly Target[], emPx: number): 
  */
 function correctionsAmong(remarks: readonly Remark[], target: Target, pupil: readonly Rect[], emPx: number): Remark[] {
   const ticks = remarks.filter(({ kind }) => kind === 'tick');
-  const notes = remarks.filter(({ kind, text }) => kind === 'note' && (!text || text !== target.part.answer?.text));
+  // What cannot be read beside a tick is a piece of it, or the pupil's own ink that it tinted.
+  const notes = remarks.filter(
+    ({ kind, text }) => kind === 'note' && (text ? text !== target.part.answer?.text : ticks.length === 0),
+  );
   const isUnanswered = !target.part.answer && target.room.every((rect) => centredIn(rect, pupil).length === 0);
   if (isUnanswered && ticks.length === 0) return notes.filter((note) => note.text || widthOf(note) > 2 * emPx);
   const unticked = spotsOf(target).filter((spot) => ticks.every(({ about }) => awayFrom([spot], about) > emPx));
@@ -105,7 +108,11 @@ export function giveFeedback(targets: readonly Target[], marks: readonly Mark[],
       text: '',
       about: { left: x, right: x, top: y, bottom: y },
     })),
-    ...writing.marker.toSorted((a, b) => a.top - b.top).map(remarkOf),
+    // A lone upright is far more often an arm of a tick than a 1.
+    ...writing.marker
+      .filter(({ readings }) => readings[0]?.text !== '1')
+      .sort((a, b) => a.top - b.top)
+      .map(remarkOf),
   ];
   const shares = new Map<Target | undefined, Remark[]>(targets.map((target) => [target, []]));
   for (const remark of remarks) shares.get(targetOf(remark, targets, emPx))?.push(remark);
