@@ -43,6 +43,7 @@ const BODIES: Record<string, object> = {
   'POST /v1/media/download-urls': { keys: [photoKey] },
   'PUT /v1/captures/{id}': captureRequest([photoKey]),
   'PATCH /v1/captures/{id}/grade/items/{index}': { correct: false },
+  'PATCH /v1/captures/{id}/grade/items': { indexes: [0], correct: true },
   'PUT /v1/captures/{id}/grade/key': { text: '1. 0' },
   'POST /v1/sync/questions': { documents: [question, { ...question, deleted: true }] },
   'POST /v1/sync/attempts': { documents: [attempt, anAttempt(question.id)] },

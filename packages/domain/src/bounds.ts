@@ -6,6 +6,8 @@ export const MAX = {
   pages: 100,
   removedPages: 1000,
   boxesPerPhoto: 50,
+  questionsPerCapture: 10_000,
+  readings: 1000,
   pieces: 8,
   tags: 10,
   textLength: 10_000,

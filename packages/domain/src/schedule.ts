@@ -39,8 +39,17 @@ export function inAnswerOrder(attempts: readonly Attempt[]): Attempt[] {
   return [...attempts].sort((a, b) => compareText(a.answeredAt, b.answeredAt) || compareText(a.id, b.id));
 }
 
+/** The redos themselves, oldest first, each with the last verdict that it was given. */
+export function redosIn(attempts: readonly Attempt[]): Attempt[] {
+  const ordered = inAnswerOrder(attempts);
+  const overruled = new Map(ordered.map(({ overrules, correct }) => [overrules, correct]));
+  return ordered
+    .filter(({ overrules }) => !overrules)
+    .map((redo) => (overruled.has(redo.id) ? { ...redo, correct: overruled.get(redo.id)! } : redo));
+}
+
 export function foldProgress(createdOn: Day, attempts: readonly Attempt[]): Progress {
-  return inAnswerOrder(attempts).reduce(afterAttempt, firstProgress(createdOn));
+  return redosIn(attempts).reduce(afterAttempt, firstProgress(createdOn));
 }
 
 /** Those due today or earlier, most overdue first. */

@@ -1,5 +1,6 @@
 export { finalAnswerOf } from './answers/read-answer.ts';
 export type { Verdict } from './answers/setting.ts';
+export { correctItem } from './correct-item.ts';
 export { type Attempted, judge } from './judge.ts';
 export { applyAnswerKey, keyChoices } from './keys/apply-key.ts';
 export { type KeyEntry, parseAnswerKey } from './keys/parse-key.ts';

@@ -7,6 +7,7 @@ import * as addedFields from './migrations/0004-added-fields.ts';
 import * as photoBudget from './migrations/0005-photo-budget.ts';
 import * as documents from './migrations/0006-documents.ts';
 import * as consents from './migrations/0007-consents.ts';
+import * as corrections from './migrations/0008-corrections.ts';
 
 /** Applied in the order of their names. A released migration is never edited. */
 const MIGRATIONS: Record<string, Migration> = {
@@ -17,6 +18,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '0005-photo-budget': photoBudget,
   '0006-documents': documents,
   '0007-consents': consents,
+  '0008-corrections': corrections,
 };
 
 export async function migrate(db: Database): Promise<void> {

@@ -97,8 +97,9 @@ export interface GradeResultsTable extends Owned {
   captureId: string;
   id: Generated<string>;
   answerKey: OptionalJson<GradeResult['answerKey']>;
-  /** The only job that may apply a photographed key. */
+  /** The only job that may read a photographed key. */
   keyJobId: string | null;
+  keyPhotoText: string | null;
 }
 
 export interface GradeItemsTable extends Owned {

@@ -53,7 +53,7 @@ export function aPiece(fields: Partial<Piece> = {}): Piece {
 
 export function anAttempt(questionId: string, fields: Partial<Attempt> = {}): Attempt {
   const when = { answeredAt: minute(1), answeredOn: '2025-03-01' };
-  return { id: randomUUID(), questionId, ...when, correct: true, typedAnswer: null, ...fields };
+  return { id: randomUUID(), questionId, ...when, correct: true, typedAnswer: null, overrules: null, ...fields };
 }
 
 export function aPaper(fields: Partial<Paper> = {}): Paper {

@@ -3,6 +3,7 @@ import { exportArchive, exportPath } from './archive/export.ts';
 import { importArchive } from './archive/import.ts';
 import { openCaptures } from './captures/service.ts';
 import type { Context } from './context.ts';
+import { createGrades } from './grades/service.ts';
 import { Media } from './media/media.ts';
 import { startSweep } from './media/sweep.ts';
 import { createPapers } from './papers/service.ts';
@@ -67,6 +68,7 @@ export async function openNotebook(notebookId: string, surroundings: Surrounding
       account,
       sync: { online, status: sync.status, now: sync.now },
       captures,
+      grades: createGrades(context, { media, queries, questions }),
       questions,
       papers,
       media,

@@ -82,6 +82,14 @@ test('in a form, a calculated answer follows the corrected text unless the user 
   expect(withUnsavedEdit(misread, { note: 'carry' }, 'zh')).toMatchObject(answer);
 });
 
+test('a corrected answer drops working that leads elsewhere, unless the user wrote it', () => {
+  const told = { correctAnswer: 'B', explanation: '所以选 B', answerSource: 'tutor' } as const;
+  const choice = { ...UNCLASSIFIED, ...told, text: '选（ ） A.甲 B.乙 C.丙', myAnswer: 'A', slip: null };
+  const workingFor = (question, correctAnswer) => withUnsavedEdit(question, { correctAnswer }, 'zh').explanation;
+  expect([workingFor(choice, 'C'), workingFor(choice, 'b')]).toEqual(['', told.explanation]);
+  expect(workingFor({ ...choice, editedFields: ['explanation'] }, 'C')).toBe(told.explanation);
+});
+
 test.each([
   ['36+27=', 'blank', 'image', 'image'],
   ['36+27=', 'blank', 'text', 'text'],

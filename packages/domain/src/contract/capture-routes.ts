@@ -76,12 +76,27 @@ export const captureRoutes = {
     body: itemCorrectionSchema,
     response: gradeResultSchema,
   },
+  markItems: {
+    method: 'PATCH',
+    path: '/v1/captures/:id/grade/items',
+    summary: 'Give several items the same verdict',
+    params: idParams,
+    body: z.object({ indexes: z.array(z.int().min(0)).max(MAX.questionsPerCapture), correct: z.boolean() }),
+    response: gradeResultSchema,
+  },
   applyAnswerKey: {
     method: 'PUT',
     path: '/v1/captures/:id/grade/key',
     summary: 'Mark against a typed key at once, or against an uploaded photo of one when it has been read',
     params: idParams,
-    body: z.union([z.object({ text: textSchema(MAX.textLength) }), z.object({ imageKey: mediaKeySchema })]),
+    body: z.union([
+      z.object({ text: textSchema(MAX.textLength) }),
+      z.object({
+        imageKey: mediaKeySchema,
+        /** Only reads it, into `keyPhotoText`. */
+        preview: z.boolean().optional(),
+      }),
+    ]),
     response: gradeResultSchema,
   },
   reportAnswer: {

@@ -3,15 +3,13 @@ import { MAX } from '../bounds.ts';
 import { captureSchema, draftSchema } from './capture.ts';
 import { gradeItemSchema, gradeResultSchema } from './grade.ts';
 
-const MAX_QUESTIONS = MAX.pages * 100;
-
 /** A Mistake or Homework capture with all its results, as a phone can give it back to a server that lacks it. */
 export const finishedCaptureSchema = captureSchema
   .extend({
     mode: z.enum(['mistake', 'homework']),
     status: z.literal('done'),
-    drafts: z.array(draftSchema).max(MAX_QUESTIONS),
-    grade: gradeResultSchema.extend({ items: z.array(gradeItemSchema).max(MAX_QUESTIONS) }).nullable(),
+    drafts: z.array(draftSchema).max(MAX.questionsPerCapture),
+    grade: gradeResultSchema.extend({ items: z.array(gradeItemSchema).max(MAX.questionsPerCapture) }).nullable(),
   })
   .refine(({ mode, grade }) => (mode === 'homework') === (grade !== null), 'Homework, and nothing else, has marks')
   .refine(({ photos, pages, drafts, grade }) => {

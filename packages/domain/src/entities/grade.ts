@@ -49,6 +49,8 @@ export const gradeResultSchema = z.object({
   score: z.int(),
   total: z.int(),
   answerKey: z.object({ status: z.enum(['reading', 'applied', 'unreadable']), text: z.string() }).nullable(),
+  /** What was read on the latest photo of a key, once it has been. */
+  keyPhotoText: z.string().nullish(),
 });
 export type GradeResult = z.infer<typeof gradeResultSchema>;
 

@@ -103,8 +103,8 @@ export const questionSchema = z.object({
   /** The fields of the reading that the user changed. */
   editedFields: z.array(questionContentSchema.keyof()).max(20),
   editedAt: editedAtSchema,
-  /** The revision of the capture's draft that this question has taken in; 0 for none. */
-  draftRevision: z.int().min(0).max(1000),
+  /** The revision of the draft that it has taken in; 0 for none. Correcting a homework item raises it. */
+  draftRevision: z.int().min(0).max(MAX.readings),
   createdOn: daySchema,
   createdAt: instantSchema,
   updatedAt: instantSchema,
@@ -120,6 +120,8 @@ export const attemptSchema = z.object({
   answeredOn: daySchema,
   correct: z.boolean(),
   typedAnswer: textSchema(MAX.answerLength).nullable(),
+  /** Makes it no redo of its own, but the user's verdict on the attempt with this id. */
+  overrules: idSchema.nullable().default(null),
 });
 export type Attempt = z.infer<typeof attemptSchema>;
 

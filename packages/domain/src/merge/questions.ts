@@ -11,11 +11,12 @@ export function canvasOf({ place, imageSize }: QuestionImages): Canvas {
   return { place, size: imageSize };
 }
 
-/** What nobody typed follows from the reading and from the text, so the version with the later of those gives it. */
+/** What nobody typed follows from the reading, the text and the answer, so the version with the later of those gives it. */
 function compareReadings(a: Question, b: Question): number {
   return (
     a.draftRevision - b.draftRevision ||
     compareText(a.editedAt.text ?? '', b.editedAt.text ?? '') ||
+    compareText(a.editedAt.correctAnswer ?? '', b.editedAt.correctAnswer ?? '') ||
     compareText(a.updatedAt, b.updatedAt)
   );
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { type GradeResult, MAX, type MediaKey } from '@notebook/domain';
+import { MAX, type MediaKey } from '@notebook/domain';
 import { applyAnswerKey, parseAnswerKey } from '@notebook/marking';
 import type { Core } from '../../core.ts';
 import { type AccountWrite, writeAccount } from '../../db/account-write.ts';
@@ -13,16 +13,14 @@ import { spendPhotos } from '../limits/photo-budget.ts';
 import { readImage } from '../media/stored-files.ts';
 import { findGrade, type Grade, saveItems } from './records.ts';
 
-/** The latest key wins: setting one calls off the job that was reading another. */
-async function setKey(
+async function updateKey(
   account: AccountWrite,
   captureId: string,
-  answerKey: GradeResult['answerKey'],
-  keyJobId: string | null = null,
+  { answerKey, ...photo }: Partial<Pick<Grade, 'answerKey' | 'keyJobId' | 'keyPhotoText'>>,
 ): Promise<void> {
   await account.db
     .updateTable('gradeResults')
-    .set({ answerKey: JSON.stringify(answerKey), keyJobId })
+    .set({ ...photo, ...(answerKey && { answerKey: JSON.stringify(answerKey) }) })
     .where(({ and }) => and({ userId: account.userId, captureId }))
     .execute();
   await updateCapture(account, captureId);
@@ -36,22 +34,31 @@ export async function applyKeyText(account: AccountWrite, grade: Grade, text: st
     const items = grade.items.map((stored, index) => ({ ...stored, item: marked[index]! }));
     await saveItems(account, grade.captureId, items);
   }
-  await setKey(account, grade.captureId, { status: key.length > 0 ? 'applied' : 'unreadable', text });
+  const status = key.length > 0 ? 'applied' : 'unreadable';
+  await updateKey(account, grade.captureId, { answerKey: { status, text } });
 }
 
+/** It marks nothing if it was only to be previewed, or if a key has been typed since. */
+async function takeKeyPhotoText(account: AccountWrite, grade: Grade, text: string): Promise<void> {
+  await updateKey(account, grade.captureId, { keyJobId: null, keyPhotoText: text });
+  if (grade.answerKey?.status === 'reading') await applyKeyText(account, grade, text);
+}
+
+/** Calls off the job that was reading another photo. */
 export async function queueKeyPhoto(
   account: AccountWrite,
   jobs: Jobs,
   grade: Grade,
-  imageKey: MediaKey,
+  { imageKey, preview }: { imageKey: MediaKey; preview?: boolean },
 ): Promise<void> {
   const { captureId } = grade;
+  const answerKey: Grade['answerKey'] = preview ? grade.answerKey : { status: 'reading', text: '' };
   const [fault] = await photoFaults(account, [imageKey]);
   // A key is often a narrow strip of a page, so its size is no fault.
-  if (fault && fault !== 'image-too-small') return applyKeyText(account, grade, '');
+  if (fault && fault !== 'image-too-small') return takeKeyPhotoText(account, { ...grade, answerKey }, '');
   await spendPhotos(account, 1);
   const id = randomUUID();
-  await setKey(account, captureId, { status: 'reading', text: '' }, id);
+  await updateKey(account, captureId, { answerKey, keyJobId: id, keyPhotoText: null });
   await jobs.send(account.db, 'answer-key', [{ id, data: { userId: account.userId, captureId, imageKey } }]);
 }
 
@@ -66,6 +73,6 @@ export async function readKeyPhoto(deps: Core & { vision: VisionService }, job: 
   );
   await writeAccount(deps, userId, async (account) => {
     const grade = await findGrade(account.db, userId, captureId);
-    if (grade?.keyJobId === job.id) await applyKeyText(account, grade, text ?? '');
+    if (grade?.keyJobId === job.id) await takeKeyPhotoText(account, grade, text ?? '');
   });
 }

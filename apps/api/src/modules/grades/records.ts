@@ -12,7 +12,7 @@ export interface StoredItem {
   item: Item;
 }
 
-export interface Grade extends Pick<GradeResult, 'id' | 'captureId' | 'answerKey'> {
+export interface Grade extends Pick<GradeResult, 'id' | 'captureId' | 'answerKey' | 'keyPhotoText'> {
   keyJobId: string | null;
   language: Language;
   items: StoredItem[];
@@ -40,7 +40,7 @@ export async function findGrade(db: Database, userId: string, captureId: string)
     .innerJoin('captures', (join) =>
       join.onRef('captures.userId', '=', 'grade.userId').onRef('captures.id', '=', 'captureId'),
     )
-    .select(['grade.id', 'captureId', 'answerKey', 'keyJobId', 'language'])
+    .select(['grade.id', 'captureId', 'answerKey', 'keyJobId', 'keyPhotoText', 'language'])
     .where('grade.userId', '=', userId)
     .where('captureId', '=', captureId)
     .where('status', '=', 'done')
@@ -54,9 +54,9 @@ export async function readGrade(db: Database, userId: string, captureId: string)
   return grade;
 }
 
-export function toGradeResult({ id, captureId, answerKey, items }: Grade): GradeResult {
+export function toGradeResult({ id, captureId, answerKey, keyPhotoText, items }: Grade): GradeResult {
   const numbered = items.map(({ item }, index) => ({ ...item, index }));
-  return { id, captureId, answerKey, items: numbered, ...scoreOf(numbered) };
+  return { id, captureId, answerKey, keyPhotoText, items: numbered, ...scoreOf(numbered) };
 }
 
 export async function saveItems({ db, userId }: AccountWrite, captureId: string, items: StoredItem[]): Promise<void> {

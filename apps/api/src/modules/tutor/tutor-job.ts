@@ -1,5 +1,6 @@
-import { type Box, type MediaKey, type QuestionContent, WHOLE_BOX } from '@notebook/domain';
-import { contentOfItem } from '@notebook/vision/tutor-items';
+import { type Box, type Language, type MediaKey, type QuestionContent, WHOLE_BOX } from '@notebook/domain';
+import { correctItem } from '@notebook/marking';
+import { contentOfItem, withTutorAnswer } from '@notebook/vision/tutor-items';
 import type { Core } from '../../core.ts';
 import { type AccountWrite, writeAccount } from '../../db/account-write.ts';
 import { withinLimits } from '../../jobs/deadline.ts';
@@ -8,8 +9,7 @@ import type { JobData } from '../../jobs/queues.ts';
 import type { Tutor } from '../../ports/vision-service.ts';
 import { fitContent } from '../captures/photo-result.ts';
 import { type CaptureRow, findCaptureRow, findPhotoRow, updateCapture, updatePhotos } from '../captures/records.ts';
-import { tutorItem } from '../grades/item-changes.ts';
-import { readItems, saveItems } from '../grades/records.ts';
+import { type Item, readItems, saveItems } from '../grades/records.ts';
 import { readImage } from '../media/stored-files.ts';
 
 interface OpenQuestion extends Pick<CaptureRow, 'language'> {
@@ -29,6 +29,12 @@ async function openQuestion({ db, userId, grade }: AccountWrite, data: JobData['
   const items = await readItems(db, userId, data.captureId, data.position);
   const { item } = items.find((stored) => stored.item.questionId === data.questionId)!;
   return { imageKey: row.page!.restoredPageKey, box: item.box, content: contentOfItem(item), language, grade };
+}
+
+/** The tutor's answer is shown either way, but it does not overrule the user. */
+function tutorItem(item: Item, answer: QuestionContent, language: Language): Item {
+  const marked = withTutorAnswer(item, answer, language);
+  return item.markedByUser ? correctItem(marked, { correct: item.correct === true }, language) : marked;
 }
 
 /** Ends the wait, with the tutor's answer if it gave one. */

@@ -6,7 +6,7 @@ import { scanKey, type UnfinishedScan } from '../captures/unfinished-scan.ts';
 import { derivedId } from '../ids.ts';
 import type { ImportedArchive } from '../services/index.ts';
 import { captureRow } from '../store/capture-row.ts';
-import { questionRow, withNewAttempts } from '../store/question-row.ts';
+import { moveAttempts, questionRow, withNewAttempts } from '../store/question-row.ts';
 import type { Store } from '../store/store.ts';
 import { syncedRow, usableId, withRecord } from '../store/synced-row.ts';
 import { byId } from '../store/table.ts';
@@ -27,11 +27,8 @@ async function addQuestions({ questions }: Store, records: Records): Promise<num
     const incoming = new Map(batch.map((question) => [usableId(questions.summaries, question.id), question]));
     await questions.upsert(incoming.keys(), (row, id) => {
       const question = incoming.get(id)!;
-      const attempts = attemptsOf
-        .get(question.id)!
-        .map((attempt) =>
-          id === question.id ? attempt : { ...attempt, id: derivedId(id, attempt.id), questionId: id },
-        );
+      const own = attemptsOf.get(question.id)!;
+      const attempts = id === question.id ? own : moveAttempts(own, id, (attemptId) => derivedId(id, attemptId));
       if (!row || row.hidden) added += 1;
       const record = { ...question, id };
       const merged = row && withRecord({ ...row, hidden: false }, questionRules.merge(row.record, record));

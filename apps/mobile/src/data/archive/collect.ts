@@ -1,6 +1,7 @@
 import { type MediaKey, mediaKeysOf } from '@notebook/domain';
 import { finishedOf, keptGrade } from '../captures/results.ts';
 import { unsavedWork } from '../captures/unsaved-work.ts';
+import { unsentChanges, withChanges } from '../grades/changes.ts';
 import { UnreachableError } from '../services/index.ts';
 import { requestOf } from '../store/capture-row.ts';
 import { isShown } from '../store/synced-row.ts';
@@ -38,7 +39,7 @@ async function collectCaptures(
     } catch (error) {
       answers = !(error instanceof UnreachableError);
     }
-    const finished = finishedOf(row, grade);
+    const finished = finishedOf(row, grade && withChanges(grade, unsentChanges(store, id)));
     if (finished) collected.results.push(finished);
     else collected.captures.push(RECORD_SCHEMAS.captures.parse({ ...requestOf(row), id }));
   }

@@ -10,8 +10,7 @@ import {
   textWith,
   withReadings,
 } from '@notebook/domain';
-import { judge, solve } from '@notebook/marking';
-import { withoutStaleAnswer } from '../questions/corrected-text.ts';
+import { agreeingWith, withoutContradicted } from '../questions/corrections.ts';
 import { automaticStamp } from '../store/synced-row.ts';
 import { byId } from '../store/table.ts';
 
@@ -20,28 +19,16 @@ export function takeInDraft(question: Question, draft: Draft, { photos }: Captur
   const { revision, extras } = draft;
   if (question.deleted || revision <= question.draftRevision) return question;
   const { pieces } = 'pieces' in question.editedAt ? question : extras;
-  const wholeText = textWith({ ...draft.content, ...extras }, pieces);
-  const content = { ...withoutStaleAnswer(draft.content, wholeText), text: wholeText };
+  const text = textWith({ ...draft.content, ...extras }, pieces);
+  const content = { ...withoutContradicted(draft.content, { text }), text };
   const isFromOwnPicture = photos.some(({ imageKey }) => imageKey === question.originalImageKey);
   const images = isFromOwnPicture ? { ...draft.images, place: question.place } : draft.images;
-  const typed = Object.fromEntries(Object.entries(question).filter(([field]) => field in question.editedAt));
-  // A typed text that calculation cannot answer may be only a name for the question, which the reading then answers.
-  const isRetyped = 'text' in typed && solve(question.text, 'en') !== null;
-  const read = { ...(isRetyped ? withoutStaleAnswer(content, question.text) : content) };
-  if ('correctAnswer' in typed) {
-    read.answerSource = question.answerSource;
-    const { text, correctAnswer, subject } = content;
-    const verdict = judge({ question: text, expected: correctAnswer, given: question.correctAnswer, subject });
-    // Working that leads to another answer than the user's would only confuse.
-    if (verdict === 'wrong') Object.assign(read, { explanation: question.explanation, slip: question.slip });
-  }
   return {
     ...question,
-    ...read,
     ...images,
     ...extras,
     source: question.source || extras.source,
-    ...typed,
+    ...agreeingWith(question, content),
     strokes: moveStrokes(question.strokes, canvasOf(question), canvasOf(images)),
     draftRevision: revision,
     updatedAt: automaticStamp(question.updatedAt),
@@ -53,7 +40,7 @@ export function takeInPieces(question: Question, drafts: readonly Draft[]): Ques
   const pieces = withReadings(question.pieces, drafts);
   if (pieces.every((piece, index) => piece === question.pieces[index])) return question;
   const text = textWith(question, pieces);
-  return { ...withoutStaleAnswer(question, text), text, pieces, updatedAt: automaticStamp(question.updatedAt) };
+  return { ...withoutContradicted(question, { text }), text, pieces, updatedAt: automaticStamp(question.updatedAt) };
 }
 
 /** A paper with those of its pending pages that the capture has restored, and a title and subject if it has none. */

@@ -8,14 +8,35 @@ import {
   NO_EXTRAS,
   PHOTO,
   placeOfBox,
+  type QuestionContent,
   type RestoredPage,
   type Size,
   UNEXAMINED,
 } from '@notebook/domain';
-import { topicsOf } from '@notebook/marking';
+import { bearsOnAnswer, topicsOf, withInstruction } from '@notebook/marking';
 import type { Cut, Images } from '../../ports/images.ts';
 import { newId } from '../ids.ts';
 import type { Media } from '../media/media.ts';
+
+/** Empty unless the item needs it to be answered. */
+export function instructionOf({ instruction = '' }: GradeItem): string {
+  return bearsOnAnswer(instruction) ? instruction : '';
+}
+
+export function contentOfItem(item: GradeItem): QuestionContent {
+  const { subject, difficulty, errorType, answerSource, slip } = item;
+  return {
+    subject,
+    difficulty,
+    errorType,
+    text: withInstruction(item.question, instructionOf(item)).slice(0, MAX.textLength),
+    myAnswer: item.detected.slice(0, MAX.answerLength),
+    correctAnswer: item.expected.slice(0, MAX.answerLength),
+    explanation: item.explanation.slice(0, MAX.textLength),
+    answerSource,
+    slip,
+  };
+}
 
 /** A homework item as a draft, with images of its own cut from the restored page. */
 export async function draftFromGradeItem(
@@ -43,17 +64,7 @@ export async function draftFromGradeItem(
     box,
     preselected: true,
     revision: 1,
-    content: {
-      subject: item.subject,
-      difficulty: item.difficulty,
-      errorType: item.errorType,
-      text: item.question.slice(0, MAX.textLength),
-      myAnswer: item.detected.slice(0, MAX.answerLength),
-      correctAnswer: item.expected.slice(0, MAX.answerLength),
-      explanation: item.explanation.slice(0, MAX.textLength),
-      answerSource: item.answerSource,
-      slip: item.slip,
-    },
+    content: contentOfItem(item),
     extras: {
       ...NO_EXTRAS,
       source: suggestion?.title ?? '',

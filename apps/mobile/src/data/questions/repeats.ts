@@ -1,7 +1,13 @@
 import { MAX, type Question, type QuestionEdit } from '@notebook/domain';
+import { derivedId } from '../ids.ts';
 
 /** In the local state: the ids of questions that were saved unread, and so could not be compared with the notebook. */
 export const UNCOMPARED_KEY = 'uncompared/1';
+
+/** Of the attempt that a draft or a homework item becomes when it is counted as wrong again. */
+export function repeatAttemptId(sourceId: string): string {
+  return derivedId(sourceId, 'wrong again');
+}
 
 /** What a stored question takes from one that repeats it, so that nothing typed is lost. */
 export function carriedOver(edit: QuestionEdit, stored: Question): QuestionEdit {

@@ -9,6 +9,7 @@ import {
   questionEditSchema,
   questionRules,
   questionSchema,
+  redosIn,
   stamp,
   toInstant,
 } from '@notebook/domain';
@@ -16,17 +17,17 @@ import { deepEqual } from 'rxdb';
 import { distinctUntilChanged, map } from 'rxjs';
 import type { z } from 'zod';
 import type { Context } from '../context.ts';
-import { derivedId } from '../ids.ts';
+import { newId } from '../ids.ts';
 import type { Media } from '../media/media.ts';
-import { MediaUnavailableError, type QuestionService } from '../services/index.ts';
+import { MediaUnavailableError, type NewAttempt, type QuestionService } from '../services/index.ts';
 import { createDeletion } from '../store/deletion.ts';
 import { listNewestFirst } from '../store/newest-first.ts';
-import { type QuestionRow, questionRow, withNewAttempts } from '../store/question-row.ts';
+import { moveAttempts, type QuestionRow, questionRow, withNewAttempts } from '../store/question-row.ts';
 import { editStamp, isShown, usableId, withRecord } from '../store/synced-row.ts';
 import { cleanEdit } from '../support/clean-edit.ts';
-import { withoutStaleAnswer } from './corrected-text.ts';
+import { typedIn, withoutContradicted } from './corrections.ts';
 import { draftFromGradeItem } from './from-grade-item.ts';
-import { carriedOver, UNCOMPARED_KEY } from './repeats.ts';
+import { carriedOver, repeatAttemptId, UNCOMPARED_KEY } from './repeats.ts';
 
 function emptied(row: QuestionRow): QuestionRow {
   return { ...row, record: questionRules.emptied(row.record), attempts: [], unsentAttemptIds: [] };
@@ -67,8 +68,15 @@ export function createQuestions(context: Context, media: Media): QuestionService
     const changed = differingFields<QuestionEdit>(typed, row.record, Object.keys(typed));
     if (row.record.deleted || changed.length === 0) return row;
     const updatedAt = editStamp(row.record.updatedAt, clock.nowMs());
-    const record = editQuestion(withoutStaleAnswer(row.record, typed.text), typed);
+    const record = editQuestion(withoutContradicted(row.record, typed), typed);
     return withRecord(row, stamp({ ...record, updatedAt }, changed, updatedAt));
+  }
+
+  function attempted(row: QuestionRow, attempt: NewAttempt & { overrules?: string }): QuestionRow {
+    // It follows every attempt that the pupil has seen, even if the clock has been set back since.
+    const lastMs = Date.parse(row.attempts.at(-1)?.answeredAt ?? toInstant(0));
+    const when = { answeredAt: toInstant(Math.max(clock.nowMs(), lastMs + 1)), answeredOn: clock.currentDay() };
+    return withNewAttempts(row, [attemptSchema.parse({ ...cleanEdit(attempt), ...when })]);
   }
 
   async function get(ids: readonly string[]): Promise<Question[]> {
@@ -103,7 +111,7 @@ export function createQuestions(context: Context, media: Media): QuestionService
 
     observe: (id) =>
       table.observe(id).pipe(
-        map((row) => (row && isShown(row) ? { question: row.record, attempts: row.attempts } : null)),
+        map((row) => (row && isShown(row) ? { question: row.record, attempts: redosIn(row.attempts) } : null)),
         distinctUntilChanged(deepEqual),
       ),
 
@@ -126,22 +134,25 @@ export function createQuestions(context: Context, media: Media): QuestionService
       const copy = await table.row(copyId);
       if (!copy || !isShown(copy) || !table.summaries.get(questionId)?.shown) return;
       const { record } = copy;
-      const typed = Object.fromEntries(Object.entries(record).filter(([field]) => field in record.editedAt));
-      const mistake = { answeredAt: record.createdAt, answeredOn: record.createdOn, correct: false };
-      const attempts = [{ ...mistake, id: copyId, typedAnswer: record.myAnswer || null }, ...copy.attempts];
-      const moved = attempts.map((attempt) => ({ ...attempt, id: derivedId(attempt.id, 'wrong again'), questionId }));
-      await table.update([questionId], (row) => withNewAttempts(edited(row, carriedOver(typed, row.record)), moved));
+      const mistake = { answeredAt: record.createdAt, answeredOn: record.createdOn, correct: false, overrules: null };
+      const attempts = [{ ...mistake, id: copyId, questionId, typedAnswer: record.myAnswer || null }, ...copy.attempts];
+      const moved = moveAttempts(attempts, questionId, repeatAttemptId);
+      await table.update([questionId], (row) =>
+        withNewAttempts(edited(row, carriedOver(typedIn(record), row.record)), moved),
+      );
       await remove([copyId]);
     },
 
     async recordAttempt(attempt) {
-      await table.update([attempt.questionId], (row) => {
-        // It follows every attempt that the pupil has seen, even if the clock has been set back since.
-        const lastMs = Date.parse(row.attempts.at(-1)?.answeredAt ?? toInstant(0));
-        const when = { answeredAt: toInstant(Math.max(clock.nowMs(), lastMs + 1)), answeredOn: clock.currentDay() };
-        return withNewAttempts(row, [attemptSchema.parse({ ...cleanEdit(attempt), ...when })]);
-      });
+      await table.update([attempt.questionId], (row) => attempted(row, attempt));
       return (await get([attempt.questionId]))[0] ?? null;
     },
+
+    overrule: (questionId, overrules, correct) =>
+      table.update([questionId], (row) =>
+        redosIn(row.attempts).some((redo) => redo.id === overrules && redo.correct !== correct)
+          ? attempted(row, { id: newId(), questionId, correct, typedAnswer: null, overrules })
+          : row,
+      ),
   };
 }

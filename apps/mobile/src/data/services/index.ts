@@ -1,6 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 import type { Ports } from '../../ports/index.ts';
 import type { CaptureService } from './captures.ts';
+import type { GradeService } from './grades.ts';
 import type { Live } from './live.ts';
 import type { ArchiveService, LocalStateService, MediaService, SheetService } from './local.ts';
 import type { PaperService } from './papers.ts';
@@ -9,6 +10,7 @@ import type { AccountService, Api, Clock, PreferencesService, SessionService, Sy
 
 export type * from './captures.ts';
 export * from './errors.ts';
+export type * from './grades.ts';
 export * from './live.ts';
 export type * from './local.ts';
 export type * from './papers.ts';
@@ -28,6 +30,7 @@ export interface NotebookServices {
   account: AccountService;
   sync: SyncService;
   captures: CaptureService;
+  grades: GradeService;
   questions: QuestionService;
   papers: PaperService;
   media: MediaService;

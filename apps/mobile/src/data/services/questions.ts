@@ -72,7 +72,7 @@ export interface NewAttempt {
 
 export interface QuestionWithAttempts {
   question: Question;
-  /** Oldest first. */
+  /** Oldest first, each with its last verdict. */
   attempts: Attempt[];
 }
 
@@ -96,4 +96,6 @@ export interface QuestionService {
   countAsRepeat(copyId: string, questionId: string): Promise<void>;
   /** Resolves to the question with its new progress; null if it is gone. */
   recordAttempt(attempt: NewAttempt): Promise<Question | null>;
+  /** Gives an attempt another verdict. The schedule is then as if it had had that one from the start. */
+  overrule(questionId: string, attemptId: string, correct: boolean): Promise<void>;
 }

@@ -1,10 +1,18 @@
-import { captureRequestSchema, captureSchema, draftSchema, MAX, paperRules, questionRules } from '@notebook/domain';
+import {
+  attemptSchema,
+  captureRequestSchema,
+  captureSchema,
+  draftSchema,
+  MAX,
+  paperRules,
+  questionRules,
+} from '@notebook/domain';
 import { batchArray } from 'rxdb';
 import type { z } from 'zod';
 import type { CaptureRow } from './capture-row.ts';
 import type { Entries } from './entries.ts';
 import type { PaperRow } from './paper-row.ts';
-import type { QuestionRow } from './question-row.ts';
+import { type QuestionRow, withServerAttempts } from './question-row.ts';
 
 const VERSION = 1;
 
@@ -33,7 +41,11 @@ export async function migrate(
   captures: Rows<CaptureRow>,
 ): Promise<void> {
   if (((await entries.get<number>('version', 'rows')) ?? 0) >= VERSION) return;
-  await rewrite(questions, (row) => ({ ...row, record: questionRules.fromWhole(row.record) }));
+  await rewrite(questions, (row) => {
+    const attempts = withDefaults(attemptSchema.array(), row.attempts);
+    // The first release folded another phone's overruling as one more redo.
+    return withServerAttempts({ ...row, record: questionRules.fromWhole(row.record), attempts }, []);
+  });
   await rewrite(papers, (row) => ({ ...row, record: paperRules.fromWhole(row.record) }));
   await rewrite(captures, (row) => ({
     ...row,

@@ -1,4 +1,12 @@
-import { type Attempt, foldProgress, inAnswerOrder, type MediaKey, mediaKeysOf, type Question } from '@notebook/domain';
+import {
+  type Attempt,
+  foldProgress,
+  inAnswerOrder,
+  type MediaKey,
+  mediaKeysOf,
+  type Question,
+  redosIn,
+} from '@notebook/domain';
 import type { QuestionSummary } from '../services/index.ts';
 import { packHistory } from './history.ts';
 import { isShown, type SyncedRow, type SyncedSummary, syncedRow } from './synced-row.ts';
@@ -21,7 +29,7 @@ export interface QuestionEntry extends QuestionSummary, SyncedSummary {
 }
 
 export const questionSummariser: Summariser<QuestionRow, QuestionEntry> = {
-  version: 3,
+  version: 4,
   summarise(row) {
     const { record } = row;
     const { originalImageKey, blankImageKey, thumbnailKey, ...others } = record;
@@ -49,7 +57,7 @@ export const questionSummariser: Summariser<QuestionRow, QuestionEntry> = {
       createdOn: record.createdOn,
       createdAt: record.createdAt,
       touchedUp: record.strokes.length > 0,
-      history: packHistory(row.attempts),
+      history: packHistory(redosIn(row.attempts)),
       draftRevision: record.draftRevision,
       shown: isShown(row),
       deleted: record.deleted,
@@ -76,6 +84,20 @@ export function withNewAttempts(row: QuestionRow, attempts: readonly Attempt[]):
   const known = byId(row.attempts);
   const added = [...byId(attempts).values()].filter(({ id }) => !known.has(id));
   return withAttempts(row, [...row.attempts, ...added], [...row.unsentAttemptIds, ...idsOf(added)]);
+}
+
+/** The same attempts at another question, under new ids. */
+export function moveAttempts(
+  attempts: readonly Attempt[],
+  questionId: string,
+  idFor: (id: string) => string,
+): Attempt[] {
+  return attempts.map(({ id, overrules, ...attempt }) => ({
+    ...attempt,
+    id: idFor(id),
+    questionId,
+    overrules: overrules && idFor(overrules),
+  }));
 }
 
 /** Takes in attempts as the server holds them. */

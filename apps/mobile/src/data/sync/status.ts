@@ -1,5 +1,6 @@
 import type { MediaKey } from '@notebook/domain';
 import { unsavedWork } from '../captures/unsaved-work.ts';
+import { CHANGES_PREFIX } from '../grades/changes.ts';
 import { folderOf } from '../media/media.ts';
 import type { Sheet, SyncStatus } from '../services/index.ts';
 import { paperKeys } from '../store/paper-row.ts';
@@ -23,8 +24,10 @@ export function countOnlyHere(
   );
   const counted = new Set([...questions.flatMap(questionKeys), ...papers.flatMap(({ paper }) => paperKeys(paper))]);
   const uploading = new Set([...uploads].filter((key) => !counted.has(key)).map(folderOf));
+  const corrected = store.state.under(CHANGES_PREFIX);
   const captures = store.captures.where(
-    ({ id, errand, owed, onServer, deleted }) => errand || owed || !(onServer || deleted) || uploading.has(id),
+    ({ id, errand, owed, onServer, deleted }) =>
+      errand || owed || !(onServer || deleted) || uploading.has(id) || corrected.has(id),
   );
   const records = [...questions, ...papers];
   const { reviews, scans } = unsavedWork(store);

@@ -4,6 +4,7 @@ import {
   filter,
   firstValueFrom,
   interval,
+  type MonoTypeOperatorFunction,
   merge,
   type Observable,
   race,
@@ -15,6 +16,7 @@ import { saveOvertakenReviews } from '../captures/overtaken-reviews.ts';
 import { CaptureQueue } from '../captures/queue.ts';
 import { settle } from '../captures/settle.ts';
 import type { Context } from '../context.ts';
+import { forgetChangesOfDeleted, pushGradeChanges } from '../grades/push.ts';
 import type { Media } from '../media/media.ts';
 import { createPrefetch } from '../media/prefetch.ts';
 import { openUploads } from '../media/uploads.ts';
@@ -32,7 +34,7 @@ import { watchServer } from './watch-server.ts';
 
 /** A purchase or a refund elsewhere is no record, and so wakes no sync. */
 const ACCOUNT_REFRESH_MS = 5 * 60_000;
-const QUIET_BEFORE_PREFETCH_MS = 500;
+const QUIET_MS = 500;
 
 export interface Sync extends Omit<SyncService, 'online'> {
   queue: CaptureQueue;
@@ -45,6 +47,10 @@ interface SyncedParts {
   queries: KeptQueries;
   questions: QuestionService;
   sheets: SheetService;
+}
+
+function anyChange<Change>(matches: (change: Change) => boolean): MonoTypeOperatorFunction<Change[]> {
+  return filter((changes) => changes.some(matches));
 }
 
 /** Decides when each part of sync runs. */
@@ -64,6 +70,7 @@ export async function openSync(
   const settling = new Chore(lifetime, async () => {
     await settle(context);
     await saveOvertakenReviews(store, questions);
+    await forgetChangesOfDeleted(context);
   });
   const prefetch = createPrefetch(context, media);
 
@@ -82,6 +89,7 @@ export async function openSync(
       await pusher.pushCaptures();
       await pusher.pushQuestions();
       await pusher.pushPapers();
+      await pushGradeChanges(context, queries);
       if (exchangeFailed.value) exchangeFailed.next(false);
     } catch (error) {
       exchangeFailed.next(true);
@@ -122,13 +130,17 @@ export async function openSync(
     undoWindows.closed,
   );
   const scansChanged = store.captures.changes.pipe(
-    filter((changes) =>
-      changes.some(
-        ({ before, after }) =>
-          after.onServer && (!before?.onServer || (after.status === 'failed' && before.status !== 'failed')),
-      ),
+    anyChange(
+      ({ before, after }) =>
+        after.onServer && (!before?.onServer || (after.status === 'failed' && before.status !== 'failed')),
     ),
   );
+  const storageChanged = merge(
+    uploads.changed,
+    store.papers.changes.pipe(anyChange(({ after }) => !after.unsent)),
+    store.questions.changes.pipe(anyChange(({ after }) => after.deleted && !after.unsent)),
+    store.captures.changes.pipe(anyChange(({ before, after }) => after.status !== before?.status)),
+  ).pipe(debounceTime(QUIET_MS));
   const live = derive(
     lifetime,
     [writes, link, news.changed, exchangeFailed, server.reachable, uploads.changed, store.state.changes, sheets.all],
@@ -140,11 +152,8 @@ export async function openSync(
   on(writes, () => settling.run());
   on(merge(writes, mayHaveRoom), () => records.run());
   on(mayHaveRoom, () => queue.runAll(({ refusal }) => refusal));
-  on(merge(scansChanged, interval(ACCOUNT_REFRESH_MS)), account.refresh);
-  on(
-    merge(writes, news.changed, reconnected).pipe(debounceTime(QUIET_BEFORE_PREFETCH_MS)),
-    () => isPulling() || prefetch.run(),
-  );
+  on(merge(scansChanged, storageChanged, interval(ACCOUNT_REFRESH_MS)), account.refresh);
+  on(merge(writes, news.changed, reconnected).pipe(debounceTime(QUIET_MS)), () => isPulling() || prefetch.run());
   void settling.run();
 
   return {

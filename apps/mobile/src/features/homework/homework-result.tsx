@@ -1,10 +1,11 @@
+import type { GradeItem } from '@notebook/domain';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import SearchX from 'lucide-react-native/icons/search-x';
 import SquareDashed from 'lucide-react-native/icons/square-dashed';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useEffect, useState } from 'react';
-import { type CaptureView, UnreachableError, useData } from '../../data/index.ts';
+import { type CaptureView, contentOfItem, UnreachableError, useData, useGrade } from '../../data/index.ts';
 import { useCommonStrings } from '../../i18n/index.ts';
 import { useNavigator } from '../../navigation/routes.ts';
 import {
@@ -15,6 +16,7 @@ import {
   IconButton,
   LoadingState,
   Menu,
+  Row,
   Screen,
 } from '../../ui/index.ts';
 import { useCaptureStrings } from '../captures/strings.ts';
@@ -23,9 +25,9 @@ import { useAddToNotebook } from '../review/use-add-to-notebook.tsx';
 import { ScanningTips } from '../scanner/tips.tsx';
 import { useStartScan } from '../scanner/use-start-scan.ts';
 import { ItemList } from './item-list.tsx';
-import { itemsIn } from './items.ts';
+import { itemsIn, undecided } from './items.ts';
 import { useStrings } from './strings.ts';
-import { useGrade } from './use-grade.ts';
+import { useChangeGrade } from './use-change-grade.ts';
 
 export function HomeworkResult({ capture }: { capture: CaptureView }): ReactElement {
   const t = useStrings();
@@ -36,8 +38,8 @@ export function HomeworkResult({ capture }: { capture: CaptureView }): ReactElem
   const remove = useDeleteCapture(capture);
   const { captures, questions } = useData();
   const [menuOpen, setMenuOpen] = useState(false);
-  const { query, correct } = useGrade(capture.id, capture.tutorPending);
-  const result = query.data;
+  const { result, query } = useGrade(capture.id, capture.tutorPending);
+  const change = useChangeGrade(capture.id);
   const items = result?.items ?? [];
   const { questionIds, add, offer } = useAddToNotebook(
     capture.id,
@@ -49,24 +51,33 @@ export function HomeworkResult({ capture }: { capture: CaptureView }): ReactElem
     if (firstSeen) captures.markReviewed(capture.id).catch(console.warn);
   }, [firstSeen, captures, capture.id]);
 
-  function mainAction(): Action {
-    if (items.length === 0) return { label: t('scanAgain'), onPress: () => startScan({ mode: 'homework' }, 'replace') };
-    const candidates = itemsIn('wrong', items)
-      .filter(({ questionId }) => !questionIds.has(questionId))
-      .map((item) => ({
+  function addWrong(wrong: readonly GradeItem[]): Promise<unknown> {
+    return add(
+      wrong.map((item) => ({
+        ...contentOfItem(item),
         id: item.questionId,
-        text: item.question,
-        myAnswer: item.detected,
         save: () => questions.addGradeItems(capture.id, [item]),
-      }));
-    return candidates.length > 0
-      ? { label: t('addWrong'), onPress: () => add(candidates) }
-      : { label: common('done'), onPress: navigator.goBack };
+      })),
+    );
+  }
+
+  function nextSteps(): Action[] {
+    if (items.length === 0)
+      return [{ label: t('scanAgain'), onPress: () => startScan({ mode: 'homework' }, 'replace') }];
+    const indexes = undecided(items).map(({ index }) => index);
+    const wrong = itemsIn('wrong', items).filter(({ questionId }) => !questionIds.has(questionId));
+    const steps = [
+      indexes.length > 0 && {
+        label: t('restRight'),
+        onPress: () => change({ kind: 'verdict', indexes, correct: true }, t('restMarked', { count: indexes.length })),
+      },
+      wrong.length > 0 && { label: t('addWrong'), onPress: () => addWrong(wrong) },
+    ].filter((step) => step !== false);
+    return steps.length > 0 ? steps : [{ label: common('done'), onPress: navigator.goBack }];
   }
 
   function content(): ReactElement {
-    if (result && items.length > 0)
-      return <ItemList {...{ capture, result }} added={questionIds} onCorrect={correct} />;
+    if (result && items.length > 0) return <ItemList {...{ capture, result }} added={questionIds} />;
     if (result) {
       return (
         <>
@@ -85,7 +96,15 @@ export function HomeworkResult({ capture }: { capture: CaptureView }): ReactElem
       title={captureText('title.homework')}
       scroll={items.length === 0}
       actions={<IconButton icon={Ellipsis} label={common('more')} onPress={() => setMenuOpen(true)} />}
-      footer={result && <Button {...mainAction()} />}
+      footer={
+        result && (
+          <Row wrap>
+            {nextSteps().map((step, at, steps) => (
+              <Button key={step.label} grow kind={at === steps.length - 1 ? 'primary' : 'secondary'} {...step} />
+            ))}
+          </Row>
+        )
+      }
     >
       {content()}
       {offer}

@@ -5,6 +5,8 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { instructionOf } from '../../data/index.ts';
+import { useCommonStrings } from '../../i18n/index.ts';
 import { MathText } from '../../typeset/index.ts';
 import {
   Button,
@@ -24,12 +26,12 @@ import { AnswerLines } from '../question/answer-lines.tsx';
 import { AnswerSourceTag } from '../question/answer-source.tsx';
 import { useQuestionStrings } from '../question/strings.ts';
 import { Excerpt } from './excerpt.tsx';
-import { ItemVerdict } from './item-verdict.tsx';
-import { numberOf } from './items.ts';
+import { ItemVerdict, useItemName } from './item-verdict.tsx';
+import type { NumberedItem } from './items.ts';
 import { useStrings } from './strings.ts';
 
 interface ItemCardProps {
-  item: GradeItem;
+  item: NumberedItem;
   page: RestoredPage;
   inNotebook: boolean;
   onMark(correct: boolean): Promise<unknown>;
@@ -38,10 +40,11 @@ interface ItemCardProps {
 
 export function ItemCard({ item, page, inNotebook, onMark, onFix }: ItemCardProps): ReactElement {
   const t = useStrings();
+  const common = useCommonStrings();
   const questionText = useQuestionStrings();
   const styles = useStyles();
   const { run: overrule, busy } = useAction(() => onMark(!item.correct));
-  const name = t('item', { number: numberOf(item) });
+  const name = useItemName()(item);
   return (
     <Card flush role="group" aria-label={name}>
       <Row gap="xs" style={styles.heading}>
@@ -54,13 +57,14 @@ export function ItemCard({ item, page, inNotebook, onMark, onFix }: ItemCardProp
         {item.correct !== null && (
           <Touchable disabled={busy} onPress={overrule} style={styles.overrule}>
             <Text variant="small" tone="accent" maxFontSizeMultiplier={1.3}>
-              {t(item.correct ? 'markWrong' : 'markRight')}
+              {common(item.correct ? 'markWrong' : 'markRight')}
             </Text>
           </Touchable>
         )}
         <IconButton icon={Pencil} tone="muted" label={t('fixReading')} onPress={onFix} />
       </Row>
       <Column gap="sm" style={styles.body}>
+        <Instruction item={item} />
         {!item.correct && <Excerpt page={page} item={item} />}
         {item.question ? <MathText>{item.question}</MathText> : null}
         <Solution item={item} />
@@ -76,8 +80,17 @@ export function ItemCard({ item, page, inNotebook, onMark, onFix }: ItemCardProp
   );
 }
 
+export function Instruction({ item }: { item: GradeItem }): ReactElement | null {
+  const instruction = instructionOf(item);
+  return instruction ? (
+    <MathText variant="small" tone="muted">
+      {instruction}
+    </MathText>
+  ) : null;
+}
+
 export function VerdictButtons({ onMark }: Pick<ItemCardProps, 'onMark'>): ReactElement {
-  const t = useStrings();
+  const t = useCommonStrings();
   return (
     <Row wrap>
       <Button grow kind="danger" icon={X} label={t('markWrong')} onPress={() => onMark(false)} />
@@ -90,6 +103,9 @@ export function Solution({ item }: { item: GradeItem }): ReactElement {
   const t = useStrings();
   const styles = useStyles();
   const { detected, expected, correct, explanation, answerSource } = item;
+  // Our answer and working would go on blaming a pupil whom the user has found right.
+  if (item.markedByUser && correct)
+    return <AnswerLines answers={[{ label: t('detected'), text: detected, tone: 'text' }]} />;
   return (
     <>
       <AnswerLines

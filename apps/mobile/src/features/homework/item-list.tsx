@@ -1,41 +1,61 @@
-import type { GradeItem, GradeResult, ItemCorrection, RestoredPage } from '@notebook/domain';
+import type { GradeItem, GradeResult, RestoredPage } from '@notebook/domain';
 import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import type { CaptureView } from '../../data/index.ts';
+import type { CaptureView, ItemReading } from '../../data/index.ts';
 import { Column, space, Text } from '../../ui/index.ts';
 import { ItemCard } from './item-card.tsx';
-import { ItemSheet, type Reading } from './item-sheet.tsx';
-import { type Filter, itemsIn } from './items.ts';
+import { ItemSheet } from './item-sheet.tsx';
+import { useItemName } from './item-verdict.tsx';
+import { type Filter, groupOf, itemsIn, type NumberedItem, numberItems } from './items.ts';
 import { ResultHead } from './result-head.tsx';
 import { useStrings } from './strings.ts';
+import { useChangeGrade } from './use-change-grade.ts';
 
 interface ItemListProps {
   capture: CaptureView;
   result: GradeResult;
   /** By an item's `questionId`. */
   added: ReadonlyMap<string, string>;
-  onCorrect(index: number, correction: ItemCorrection): Promise<unknown>;
 }
 
-export function ItemList({ capture, result, added, onCorrect }: ItemListProps): ReactElement {
+export function ItemList({ capture, result, added }: ItemListProps): ReactElement {
   const t = useStrings();
+  const nameOf = useItemName();
+  const change = useChangeGrade(capture.id);
   const [filter, setFilter] = useState<Filter>('all');
   const [openIndex, setOpenIndex] = useState<number | null>(null);
-  const [typed, setTyped] = useState<Record<number, Reading>>({});
-  const items = itemsIn(filter, result.items);
-  const open = result.items.find(({ index }) => index === openIndex);
+  const [typed, setTyped] = useState<Record<number, ItemReading | undefined>>({});
+  const items = useMemo(() => numberItems(result.items), [result]);
+  const listed = useMemo(() => itemsIn(filter, items), [filter, items]);
+  const open = items.find(({ index }) => index === openIndex);
   const pageOf = ({ pageId }: GradeItem): RestoredPage => capture.pages.find(({ id }) => id === pageId)!;
+
+  function headingOf(item: GradeItem): string {
+    const group = t(`group.${groupOf(item)}`);
+    return capture.pages.length > 1 ? t('onPage', { group, number: capture.pages.indexOf(pageOf(item)) + 1 }) : group;
+  }
+
+  function mark(item: NumberedItem, correct: boolean): Promise<void> {
+    const done = t(correct ? 'markedRight' : 'markedWrong', { item: nameOf(item) });
+    return change({ kind: 'verdict', indexes: [item.index], correct }, done);
+  }
+
+  async function reread(item: NumberedItem, reading: ItemReading): Promise<void> {
+    await change({ kind: 'reading', index: item.index, ...reading }, t('markedAgain', { item: nameOf(item) }));
+    setTyped((before) => ({ ...before, [item.index]: undefined }));
+  }
+
   return (
     <>
       <FlashList
-        data={items}
+        data={listed}
         keyExtractor={({ questionId }) => questionId}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
         ListHeaderComponent={
           <ResultHead
-            {...{ capture, result, filter }}
+            {...{ capture, result, items, filter }}
             onFilter={setFilter}
             onOpen={({ index }) => setOpenIndex(index)}
           />
@@ -47,16 +67,16 @@ export function ItemList({ capture, result, added, onCorrect }: ItemListProps): 
         }
         renderItem={({ item, index: row }) => (
           <Column gap="sm" style={styles.row}>
-            {capture.pages.length > 1 && item.pageId !== items[row - 1]?.pageId && (
-              <Text role="heading" variant="small" tone="muted" strong>
-                {t('pageHeading', { number: capture.pages.indexOf(pageOf(item)) + 1 })}
+            {headingOf(item) !== (listed[row - 1] && headingOf(listed[row - 1]!)) && (
+              <Text role="heading" variant="small" tone={groupOf(item) === 'suspect' ? 'notice' : 'muted'} strong>
+                {headingOf(item)}
               </Text>
             )}
             <ItemCard
               item={item}
               page={pageOf(item)}
               inNotebook={added.has(item.questionId)}
-              onMark={(correct) => onCorrect(item.index, { correct })}
+              onMark={(correct) => mark(item, correct)}
               onFix={() => setOpenIndex(item.index)}
             />
           </Column>
@@ -68,7 +88,8 @@ export function ItemList({ capture, result, added, onCorrect }: ItemListProps): 
           page={pageOf(open)}
           typed={typed[open.index]}
           onType={(reading) => setTyped({ ...typed, [open.index]: reading })}
-          onCorrect={(correction) => onCorrect(open.index, correction)}
+          onReread={(reading) => reread(open, reading)}
+          onMark={(correct) => mark(open, correct)}
           onClose={() => setOpenIndex(null)}
         />
       )}

@@ -1,49 +1,50 @@
-import { type GradeItem, type ItemCorrection, MAX, type RestoredPage } from '@notebook/domain';
+import { MAX, type RestoredPage } from '@notebook/domain';
 import type { ReactElement } from 'react';
+import type { ItemReading } from '../../data/index.ts';
 import { BottomSheet, Button, Row, Text } from '../../ui/index.ts';
 import { FormulaField } from '../question/formula-field.tsx';
 import { useQuestionStrings } from '../question/strings.ts';
 import { Excerpt } from './excerpt.tsx';
-import { Solution, VerdictButtons } from './item-card.tsx';
-import { ItemVerdict } from './item-verdict.tsx';
-import { numberOf } from './items.ts';
+import { Instruction, Solution, VerdictButtons } from './item-card.tsx';
+import { ItemVerdict, useItemName } from './item-verdict.tsx';
+import type { NumberedItem } from './items.ts';
 import { useStrings } from './strings.ts';
 
-export type Reading = Pick<GradeItem, 'question' | 'detected'>;
-
 interface ItemSheetProps {
-  item: GradeItem;
+  item: NumberedItem;
   page: RestoredPage;
   /** Held by the screen, so that closing the sheet drops nothing that was typed. */
-  typed: Reading | undefined;
-  onType(reading: Reading): void;
-  onCorrect(correction: ItemCorrection): Promise<unknown>;
+  typed: ItemReading | undefined;
+  onType(reading: ItemReading): void;
+  onReread(reading: ItemReading): Promise<unknown>;
+  onMark(correct: boolean): Promise<unknown>;
   onClose(): void;
 }
 
-export function ItemSheet({ item, page, typed, onType, onCorrect, onClose }: ItemSheetProps): ReactElement {
+export function ItemSheet({ item, page, typed, onType, onReread, onMark, onClose }: ItemSheetProps): ReactElement {
   const t = useStrings();
   const questionText = useQuestionStrings();
+  const name = useItemName()(item);
   const { question, detected } = typed ?? item;
   const changed = question !== item.question || detected !== item.detected;
   const doubtful = item.unscored === 'not-recognised' && detected !== '';
-  const send = (correction: ItemCorrection): Promise<void> => onCorrect(correction).then(onClose);
   return (
     <BottomSheet
       open
-      title={t('item', { number: numberOf(item) })}
+      title={name}
       onClose={onClose}
       footer={
         changed || doubtful ? (
-          <Button label={t('markAgain')} onPress={() => send({ question, detected })} />
+          <Button label={t('markAgain')} onPress={() => onReread({ question, detected }).then(onClose)} />
         ) : (
-          <VerdictButtons onMark={(correct) => send({ correct })} />
+          <VerdictButtons onMark={(correct) => onMark(correct).then(onClose)} />
         )
       }
     >
       <Row>
         <ItemVerdict item={item} />
       </Row>
+      <Instruction item={item} />
       <Excerpt page={page} item={item} />
       <Text variant="small" tone="muted">
         {t('fixHint')}

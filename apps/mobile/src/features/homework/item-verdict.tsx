@@ -3,7 +3,13 @@ import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import type { ReactElement } from 'react';
 import { useCommonStrings } from '../../i18n/index.ts';
 import { Tag, Verdict } from '../../ui/index.ts';
+import type { NumberedItem } from './items.ts';
 import { useStrings } from './strings.ts';
+
+export function useItemName(): (item: NumberedItem) => string {
+  const t = useStrings();
+  return ({ section, number }) => (section ? t('itemIn', { section, number }) : t('item', { number }));
+}
 
 export function useVerdictName(): (item: GradeItem) => string {
   const t = useStrings();

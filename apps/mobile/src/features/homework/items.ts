@@ -1,47 +1,44 @@
-import type { GradeItem, GradeResult, Language } from '@notebook/domain';
-import { applyAnswerKey, parseAnswerKey } from '@notebook/marking';
+import type { GradeItem, GradeResult } from '@notebook/domain';
+
+export interface NumberedItem extends GradeItem {
+  /** As printed, or else by its place in its section of the page. */
+  number: string;
+}
+
+export function numberItems(items: readonly GradeItem[]): NumberedItem[] {
+  let place = 0;
+  return items.map((item, at) => {
+    const before = items[at - 1];
+    place = item.pageId === before?.pageId && item.section === before.section ? place + 1 : 1;
+    return { ...item, number: item.label || String(place) };
+  });
+}
+
+/** In the order in which they need the parent. */
+export const GROUPS = ['suspect', 'doubtful', 'wrong', 'blank', 'right'] as const;
+export type Group = (typeof GROUPS)[number];
+
+export function groupOf({ correct, unscored, suspect }: GradeItem): Group {
+  if (correct !== null) return correct ? 'right' : 'wrong';
+  if (suspect) return 'suspect';
+  return unscored === 'not-answered' ? 'blank' : 'doubtful';
+}
 
 export const FILTERS = ['all', 'wrong', 'unscored'] as const;
 export type Filter = (typeof FILTERS)[number];
 
-export function itemsIn(filter: Filter, items: readonly GradeItem[]): GradeItem[] {
-  return items.filter(({ correct }) => filter === 'all' || correct === (filter === 'wrong' ? false : null));
+/** Group by group, each in the page's order. */
+export function itemsIn<Item extends GradeItem>(filter: Filter, items: readonly Item[]): Item[] {
+  const shown = items.filter(({ correct }) => filter === 'all' || correct === (filter === 'wrong' ? false : null));
+  return GROUPS.flatMap((group) => shown.filter((item) => groupOf(item) === group));
 }
 
-/** As printed, or else by its place in the homework. */
-export function numberOf({ label, index }: GradeItem): string {
-  return label || String(index + 1);
+/** What "the rest are right" speaks of. An item with no answer cannot be right. */
+export function undecided(items: readonly GradeItem[]): GradeItem[] {
+  return items.filter(({ unscored }) => unscored !== null && unscored !== 'not-answered');
 }
 
-export interface KeyNews {
-  kind: 'offer' | 'reading' | 'unreadable' | 'unmatched' | 'applied';
-  count: number;
-}
-
-/** What there is to say about an answer key; null when there is none and none would help. */
-export function keyNews({ answerKey, items }: GradeResult): KeyNews | null {
-  if (!answerKey) {
-    const count = items.filter(({ unscored }) => unscored === 'needs-checking').length;
-    return count > 0 ? { kind: 'offer', count } : null;
-  }
-  const count = items.filter(({ answerSource }) => answerSource === 'key').length;
-  return { kind: answerKey.status === 'applied' && count === 0 ? 'unmatched' : answerKey.status, count };
-}
-
-interface KeyFit {
-  kind: 'unreadable' | 'count' | 'unmatched' | 'fits';
-  answers: number;
-  marked: GradeItem[];
-}
-
-/** What a typed key would do, by the same rules as the server's. */
-export function keyFit(text: string, items: readonly GradeItem[], language: Language): KeyFit {
-  const key = parseAnswerKey(text);
-  const marked = applyAnswerKey(items, key, language).filter(
-    (item) => item.answerSource === 'key' && !item.markedByUser,
-  );
-  const fit = { answers: key.length, marked };
-  if (key.length === 0) return { ...fit, kind: 'unreadable' };
-  if (marked.length > 0) return { ...fit, kind: 'fits' };
-  return { ...fit, kind: key.length !== items.length && key.every(({ label }) => !label) ? 'count' : 'unmatched' };
+/** Null while any item is unscored, since the share of the others would flatter. */
+export function percentRight({ score, total, items }: GradeResult): number | null {
+  return total > 0 && total === items.length ? Math.floor((100 * score) / total) : null;
 }

@@ -5,8 +5,8 @@ import Svg, { G, Path, Rect } from 'react-native-svg';
 import { boxOn } from '../../gestures/index.ts';
 import { Picture, placeOn, plainPicture } from '../../pictures/index.ts';
 import { Card, onPaper } from '../../ui/index.ts';
-import { useVerdictName } from './item-verdict.tsx';
-import { numberOf } from './items.ts';
+import { useItemName, useVerdictName } from './item-verdict.tsx';
+import type { NumberedItem } from './items.ts';
 import { useStrings } from './strings.ts';
 
 /** Pen marks in a square of side `MARK_UNITS`. */
@@ -22,12 +22,13 @@ const MARK_SIDE = { least: 0.035, most: 0.05 };
 interface MarkedPageProps {
   page: RestoredPage;
   number: number;
-  items: readonly GradeItem[];
+  items: readonly NumberedItem[];
   onOpen(item: GradeItem): void;
 }
 
 export function MarkedPage({ page, number, items, onOpen }: MarkedPageProps): ReactElement {
   const t = useStrings();
+  const itemName = useItemName();
   const verdictName = useVerdictName();
   return (
     <Card flush>
@@ -43,7 +44,7 @@ export function MarkedPage({ page, number, items, onOpen }: MarkedPageProps): Re
           <Pressable
             key={item.index}
             role="button"
-            aria-label={`${t('item', { number: numberOf(item) })}: ${verdictName(item)}`}
+            aria-label={`${itemName(item)}: ${verdictName(item)}`}
             onPress={() => onOpen(item)}
             style={({ pressed }) => [placeOn(item.box), pressed && styles.pressed]}
           />

@@ -6,7 +6,8 @@ import { type ReactElement, useState } from 'react';
 import type { CaptureView } from '../../data/index.ts';
 import { useNavigator } from '../../navigation/routes.ts';
 import { Banner, Column, Pager, Segmented } from '../../ui/index.ts';
-import { FILTERS, type Filter, itemsIn, keyNews } from './items.ts';
+import { FILTERS, type Filter, itemsIn, type NumberedItem } from './items.ts';
+import { keyNews } from './keys.ts';
 import { MarkedPage } from './marked-page.tsx';
 import { ScoreCard } from './score-card.tsx';
 import { useStrings } from './strings.ts';
@@ -14,22 +15,21 @@ import { useStrings } from './strings.ts';
 interface ResultHeadProps {
   capture: CaptureView;
   result: GradeResult;
+  items: readonly NumberedItem[];
   filter: Filter;
   onFilter(filter: Filter): void;
   onOpen(item: GradeItem): void;
 }
 
-export function ResultHead({ capture, result, filter, onFilter, onOpen }: ResultHeadProps): ReactElement {
+export function ResultHead({ capture, result, items, filter, onFilter, onOpen }: ResultHeadProps): ReactElement {
   const t = useStrings();
   const navigator = useNavigator();
   const [index, setIndex] = useState(0);
   const page = capture.pages[index]!;
-  const onPage = result.items.filter(({ pageId }) => pageId === page.id);
-  const barren = capture.pages.flatMap(({ id }, at) =>
-    result.items.some(({ pageId }) => pageId === id) ? [] : at + 1,
-  );
+  const onPage = items.filter(({ pageId }) => pageId === page.id);
+  const barren = capture.pages.flatMap(({ id }, at) => (items.some(({ pageId }) => pageId === id) ? [] : at + 1));
   const news = keyNews(result);
-  const countIn = (each: Filter): number => itemsIn(each, result.items).length;
+  const countIn = (each: Filter): number => itemsIn(each, items).length;
   const filters = FILTERS.filter((each) => each === filter || countIn(each) > 0);
   return (
     <Column>
@@ -41,7 +41,7 @@ export function ResultHead({ capture, result, filter, onFilter, onOpen }: Result
       {news && (
         <Banner
           icon={ListChecks}
-          tone={news.kind === 'applied' || news.kind === 'reading' ? 'accent' : 'notice'}
+          tone={news.kind === 'unreadable' ? 'notice' : 'accent'}
           message={t(`key.${news.kind}`, { count: news.count })}
           action={{ label: t('key'), onPress: () => navigator.navigate('AnswerKey', { captureId: capture.id }) }}
         />

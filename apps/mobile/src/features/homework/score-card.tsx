@@ -1,16 +1,19 @@
 import type { GradeResult } from '@notebook/domain';
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PenStroke, Row, RuledCard, Tag, Text } from '../../ui/index.ts';
+import { groupOf, percentRight } from './items.ts';
 import { useStrings } from './strings.ts';
 
-export function ScoreCard({ result: { score, total, items } }: { result: GradeResult }): ReactElement {
+export function ScoreCard({ result }: { result: GradeResult }): ReactElement {
   const t = useStrings();
-  const remarks = [
-    score === items.length && t('allRight'),
-    score < total && t('wrongCount', { count: total - score }),
-    total < items.length && t('unscoredCount', { count: items.length - total }),
-  ];
+  const { score, total, items } = result;
+  const percent = percentRight(result);
+  const remarks = (['wrong', 'suspect', 'doubtful', 'blank'] as const).flatMap((group) => {
+    const count = items.filter((item) => groupOf(item) === group).length;
+    return count > 0 ? t(`count.${group}`, { count }) : [];
+  });
   return (
     <RuledCard>
       <Row wrap>
@@ -20,14 +23,13 @@ export function ScoreCard({ result: { score, total, items } }: { result: GradeRe
           </Text>
           <PenStroke />
         </View>
-        {total > 0 && (
-          <Tag
-            tone={score === total ? 'right' : 'accent'}
-            label={t('share', { percent: Math.floor((100 * score) / total) })}
-          />
+        {percent === null ? (
+          <Tag tone="notice" icon={CircleQuestionMark} label={t('unscoredCount', { count: items.length - total })} />
+        ) : (
+          <Tag tone={score === total ? 'right' : 'accent'} label={t('share', { percent })} />
         )}
       </Row>
-      <Text variant="small">{remarks.filter(Boolean).join(' · ')}</Text>
+      <Text variant="small">{remarks.join(' · ') || t('allRight')}</Text>
     </RuledCard>
   );
 }

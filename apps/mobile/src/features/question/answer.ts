@@ -1,6 +1,6 @@
 import type { Language, Question, QuestionContent, QuestionEdit } from '@notebook/domain';
 import { judge, solve } from '@notebook/marking';
-import { withoutStaleAnswer } from '../../data/index.ts';
+import { withoutContradicted } from '../../data/index.ts';
 
 export type Answer = Pick<Question, 'correctAnswer' | 'explanation' | 'answerSource'>;
 
@@ -15,13 +15,13 @@ export function answerOf(question: Answer & Pick<Question, 'text'>, language: La
   return judge({ question: text, expected: '', given: correctAnswer }) === 'right' ? worked : stored;
 }
 
-/** What a form shows while `edit` is unsaved. A calculated answer follows the text as it is corrected. */
+/** What a form shows while `edit` is unsaved. What is calculated follows the text and the answer as they are corrected. */
 export function withUnsavedEdit<Content extends QuestionContent>(
   content: Content,
   edit: QuestionEdit,
   language: Language,
 ): Content & Pick<Question, 'note' | 'strokes' | 'answerPictures'> {
-  const kept = withoutStaleAnswer(content, edit.text);
+  const kept = withoutContradicted(content, edit);
   const shown = { note: '', strokes: [], answerPictures: [], ...kept, ...edit };
   return kept === content ? shown : { ...shown, ...answerOf(shown, language), ...edit };
 }

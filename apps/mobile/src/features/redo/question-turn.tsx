@@ -21,7 +21,7 @@ import { useQuestionStrings } from '../question/strings.ts';
 import { useQuickEdit } from '../question/use-quick-edit.ts';
 import { WithPieces } from '../question/with-pieces.tsx';
 import { QuestionText } from './question-text.tsx';
-import { changeTurn, isJudged, leaveTurn, type Turn } from './session.ts';
+import { changeTurn, isJudged, leaveTurn, overruleTurn, type Turn } from './session.ts';
 import { useRedoStrings } from './strings.ts';
 import { TurnScreen } from './turn-screen.tsx';
 import { useHasSimilar } from './use-has-similar.ts';
@@ -60,6 +60,11 @@ export function QuestionTurn({ title, question, turn, redoing }: QuestionTurnPro
     if (turn.stage === 'revealed' && (correct || !hasSimilar)) leave();
   }
 
+  async function overrule(correct: boolean): Promise<void> {
+    await questions.overrule(questionId, attemptId, correct);
+    update((current) => overruleTurn(current, attemptId, correct));
+  }
+
   const menu = [
     ...(isJudged(turn) ? [] : [{ icon: SkipForward, label: t('skip'), onPress: leave }]),
     turn.stage === 'asking'
@@ -77,6 +82,7 @@ export function QuestionTurn({ title, question, turn, redoing }: QuestionTurnPro
       turn={turn}
       onChange={(change) => update((current) => changeTurn(current, attemptId, change))}
       onVerdict={record}
+      onOverrule={overrule}
       outcome={t(question.mastery === 'mastered' ? 'mastered' : 'dueAgain', {
         day: formatDay(question.nextDue, today),
       })}

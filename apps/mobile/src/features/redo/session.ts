@@ -78,6 +78,11 @@ export function changeTurn(
   return { ...session, turns: session.turns.map((turn) => (turn === current ? { ...turn, ...change } : turn)) };
 }
 
+export function overruleTurn(session: RedoSession, attemptId: string, correct: boolean): RedoSession {
+  const stage = correct ? 'right' : 'wrong';
+  return { ...session, turns: session.turns.map((turn) => (turn.attemptId === attemptId ? { ...turn, stage } : turn)) };
+}
+
 /** Leaving a turn without a verdict skips it. */
 export function leaveTurn(session: RedoSession, attemptId: string): RedoSession {
   return session.turns[session.at]?.attemptId === attemptId ? { ...session, at: session.at + 1 } : session;

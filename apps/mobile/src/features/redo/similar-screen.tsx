@@ -37,6 +37,7 @@ function Practice({ original }: { original: Question }): ReactElement {
       </Screen>
     );
   }
+  const judge = (correct: boolean): void => setTurn({ ...turn, stage: correct ? 'right' : 'wrong' });
   const next = { label: t('next'), onPress: () => setTurn({ ...FRESH, at: turn.at + 1 }) };
   return (
     <TurnScreen
@@ -47,7 +48,8 @@ function Practice({ original }: { original: Question }): ReactElement {
       answer={{ correctAnswer: similar.answer, explanation: similar.explanation, answerSource: 'calculation' }}
       turn={turn}
       onChange={(change) => setTurn({ ...turn, ...change })}
-      onVerdict={(correct) => setTurn({ ...turn, stage: correct ? 'right' : 'wrong' })}
+      onVerdict={judge}
+      onOverrule={judge}
       outcome={t('onlyPractice')}
       onward={<Button grow {...(turn.at + 1 < questions.length ? next : done)} />}
     >

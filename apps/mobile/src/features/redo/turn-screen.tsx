@@ -46,6 +46,7 @@ interface TurnScreenProps {
   turn: TurnState;
   onChange(change: Partial<TurnState>): void;
   onVerdict(correct: boolean): unknown;
+  onOverrule(correct: boolean): unknown;
   /** What the verdict led to. */
   outcome: string;
   /** The footer's buttons once there is a verdict. */
@@ -139,10 +140,20 @@ export function TurnScreen(props: TurnScreenProps): ReactElement {
   );
 }
 
-function VerdictBanner({ question, turn, answer, outcome }: TurnScreenProps): ReactElement {
+function VerdictBanner({ question, turn, answer, outcome, onOverrule }: TurnScreenProps): ReactElement {
   const t = useRedoStrings();
-  if (turn.stage === 'right') return <Banner tone="right" icon={Check} message={t('wasRight', { outcome })} />;
-  if (turn.stage === 'wrong') return <Banner tone="wrong" icon={X} message={t('wasWrong', { outcome })} />;
+  const common = useCommonStrings();
+  if (isJudged(turn)) {
+    const correct = turn.stage === 'right';
+    return (
+      <Banner
+        tone={correct ? 'right' : 'wrong'}
+        icon={correct ? Check : X}
+        message={t(correct ? 'wasRight' : 'wasWrong', { outcome })}
+        action={{ label: common(correct ? 'markWrong' : 'markRight'), onPress: () => onOverrule(!correct) }}
+      />
+    );
+  }
   if (!answer.correctAnswer && repeatsMistake(question, turn.typed)) {
     return <Banner icon={Repeat} message={t('sameMistake')} />;
   }

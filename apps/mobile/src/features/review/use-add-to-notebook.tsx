@@ -1,7 +1,7 @@
 import { MAX, type QuestionEdit } from '@notebook/domain';
 import { sameQuestionAs } from '@notebook/marking';
 import { type ReactElement, useState } from 'react';
-import { carriedOver, derivedId, useData, useSavedIds } from '../../data/index.ts';
+import { carriedOver, repeatAttemptId, useData, useSavedIds } from '../../data/index.ts';
 import { useNavigator } from '../../navigation/routes.ts';
 import { useToast } from '../../ui/index.ts';
 import { useReviewStrings } from './strings.ts';
@@ -50,7 +50,7 @@ export function useAddToNotebook(captureId: string, ids: readonly string[]): Add
   async function countAgain({ id, myAnswer, edit = {} }: Candidate, { question }: Repeat): Promise<void> {
     const typedAnswer = myAnswer.slice(0, MAX.answerLength) || null;
     await questions.recordAttempt({
-      id: derivedId(id, 'wrong again'),
+      id: repeatAttemptId(id),
       questionId: question.id,
       correct: false,
       typedAnswer,
