@@ -65,6 +65,9 @@ test('three right redos master a question, a wrong one starts it over, and a rel
   await page.getByRole('img', { name: 'Blank image' }).first().waitFor();
   await see(page, 'Streak: 0');
   expect(await page.getByText(/^(Right|Wrong)$/).allInnerTexts()).toEqual(['Wrong', 'Right', 'Right', 'Right']);
+  await button(page, /Wrong$/).click();
+  await button(page, 'Mark right').click();
+  await see(page, 'Streak: 4');
 });
 
 test('a session asks the most overdue first, resumes after a restart, and offers the wrong ones again', async () => {
@@ -86,7 +89,10 @@ test('a session asks the most overdue first, resumes after a restart, and offers
   await button(page, 'Undo last stroke').click();
   expect((await pad.locator('path').getAttribute('d'))!.match(/M/g)).toHaveLength(1);
   await inspect(page, 'redo-scratch-pad');
-  await answer(page, '83°');
+  await answer(page, '38°');
+  await see(page, 'Wrong.');
+  await button(page, 'Mark right').click();
+  await see(page, 'Right!');
   await button(page, 'Next').click();
 
   await see(page, '老槐树');
@@ -120,5 +126,5 @@ test('a session asks the most overdue first, resumes after a restart, and offers
   await see(page, '光合作用');
   await button(page, 'Close').click();
   await see(page, '0 due today');
-  await expect.poll(async () => (await serverNotebook(client)).attempts).toHaveLength(5);
+  await expect.poll(async () => (await serverNotebook(client)).attempts).toHaveLength(6);
 });

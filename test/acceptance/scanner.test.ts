@@ -15,10 +15,17 @@ import {
   serverScans,
 } from '../support/scanning.ts';
 
-test('with the camera refused, the scanner explains and offers Settings, and the album still works', async () => {
-  const page = await openAsGuest({ permissions: [] });
+const isUncovered = (control) =>
+  control.evaluate((element) => {
+    const { x, y, width, height } = element.getBoundingClientRect();
+    return [y + 2, y + height - 2].every((edge) => element.contains(document.elementFromPoint(x + width / 2, edge)));
+  });
+
+test('on a small phone with the camera refused, the scanner explains and offers Settings, and the album still works', async () => {
+  const page = await openAsGuest({ permissions: [], viewport: { width: 320, height: 568 } });
   await openScanner(page, 'paper');
   await see(page, 'The camera is needed to photograph');
+  expect(await isUncovered(button(page, 'Open Settings'))).toBe(true);
   await inspect(page, 'scanner-refused');
 
   const { jpeg, corners, width, height } = await samplePhoto('equation', { onDesk: true });
@@ -63,7 +70,11 @@ test('with the camera refused, the scanner explains and offers Settings, and the
 
   await button(page, 'Crop 2 photos').click();
   await button(page, 'Next page').click();
+  await expect.poll(async () => (await cropPhoto(page).boundingBox())?.height).toBeGreaterThan(280);
+  await inspect(page, 'crop-two-photos');
   await button(page, 'Remove this photo').click();
+  await see(page, 'Photo removed');
+  expect(await isUncovered(button(page, 'Rotate'))).toBe(true);
   await button(page, 'Undo').click();
   await see(page, 'Page 2 of 2');
   await button(page, 'Back').click();

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { inspect } from '../support/inspect.ts';
 import { renderPdf } from '../support/pdf.ts';
-import { button, field, see, sharedFile } from '../support/phone.ts';
+import { button, doubleTap, field, see, sharedFile } from '../support/phone.ts';
 import { questionRows, serverNotebook } from '../support/seed-notebook.ts';
 import { filterBy, openSeeded } from '../support/studying.ts';
 
@@ -47,10 +47,13 @@ test('seven of thirty questions are printed, their ticks count as redos, and a s
   await tick(2, '正确');
   await tick(2, '错误');
   await inspect(page, 'sheet-ticks-zh');
-  await button(page, '保存 2 道题的结果').click();
+  const printed = [];
+  page.once('download', (download) => printed.push(download));
+  await doubleTap(button(page, '保存 2 道题的结果'));
   await see(page, '做对 1/2 道');
   await page.reload();
   await expect.poll(async () => (await serverNotebook(client)).attempts).toHaveLength(attemptsBefore + 2);
+  expect(printed).toEqual([]);
   const stored = (await serverNotebook(client)).questions;
   expect(stored.find(({ text }) => text.includes('368+457'))).toMatchObject({ mastery: 'mastered' });
   expect(stored.find(({ text }) => text.includes('2x+3=11'))).toMatchObject({ mastery: 'learning', streak: 0 });

@@ -8,7 +8,7 @@ const SETTLE_MS = 350;
 const GAP_PX = 12;
 const VARIANTS = [
   { width: 390, height: 844, colorScheme: 'light', textScale: 1 },
-  { width: 320, height: 640, colorScheme: 'dark', textScale: 1 },
+  { width: 320, height: 568, colorScheme: 'dark', textScale: 1 },
   { width: 320, height: 640, colorScheme: 'light', textScale: 2 },
 ] as const;
 

@@ -84,6 +84,19 @@ export async function see(page: Page, text: string | RegExp): Promise<void> {
     .waitFor();
 }
 
+/** The second tap lands a moment later, on whatever is there by then. Both are made in the page, so no load parts them. */
+export async function doubleTap(control: Locator): Promise<void> {
+  await control.hover();
+  await control.evaluate(async (element) => {
+    const { x, y, width, height } = element.getBoundingClientRect();
+    const at = { clientX: x + width / 2, clientY: y + height / 2, bubbles: true };
+    const moment = new Promise((resolve) => setTimeout(resolve, 200));
+    element.dispatchEvent(new MouseEvent('click', at));
+    await moment;
+    document.elementFromPoint(at.clientX, at.clientY)!.dispatchEvent(new MouseEvent('click', at));
+  });
+}
+
 export function newPhoneNumber(): string {
   return `138${String(randomInt(1e8)).padStart(8, '0')}`;
 }

@@ -6,7 +6,7 @@ import { StoreProvider } from '../features/paywall/store-provider.tsx';
 import { i18n, languageFor } from '../i18n/index.ts';
 import { PortsContext, usePorts } from '../ports/context.ts';
 import type { Ports } from '../ports/index.ts';
-import { ConfirmHost, palettes, SchemeContext, ToastHost } from '../ui/index.ts';
+import { ConfirmHost, palettes, SchemeContext, TapShieldHost, ToastHost } from '../ui/index.ts';
 import { CrashGuard } from './crash-guard.tsx';
 import { Screens } from './screens.tsx';
 
@@ -41,7 +41,9 @@ function Canvas({ children }: { children: ReactNode }): ReactElement {
   const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics} style={{ backgroundColor: palettes[scheme].canvas }}>
-      <SchemeContext value={scheme}>{children}</SchemeContext>
+      <SchemeContext value={scheme}>
+        <TapShieldHost>{children}</TapShieldHost>
+      </SchemeContext>
     </SafeAreaProvider>
   );
 }

@@ -10,7 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStartScan } from '../features/scanner/use-start-scan.ts';
 import { useCommonStrings } from '../i18n/index.ts';
 import type { TabParams } from '../navigation/routes.ts';
-import { type Glyph, Icon, layout, radius, space, Text, Touchable, themedStyles } from '../ui/index.ts';
+import { BottomBar, type Glyph, Icon, layout, radius, space, Text, Touchable, themedStyles } from '../ui/index.ts';
 
 const ICONS: Record<keyof TabParams, Glyph> = { Notebook: NotebookPen, Papers: Files, Notes: BookOpen, Me: UserRound };
 const BAR_HEIGHT = 72;
@@ -26,7 +26,7 @@ export function TabBar({ state, navigation }: MaterialTopTabBarProps): ReactElem
   const tabs = state.routeNames as (keyof TabParams)[];
   const current = tabs[state.index];
   return (
-    <View style={[styles.bar, { paddingBottom: useSafeAreaInsets().bottom }]}>
+    <BottomBar style={[styles.bar, { paddingBottom: useSafeAreaInsets().bottom }]}>
       <View role="tablist" style={layout.row}>
         {tabs.map((name, index) => {
           const selected = name === current;
@@ -58,7 +58,7 @@ export function TabBar({ state, navigation }: MaterialTopTabBarProps): ReactElem
           {t('scan')}
         </Text>
       </Touchable>
-    </View>
+    </BottomBar>
   );
 }
 

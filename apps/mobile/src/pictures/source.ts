@@ -1,4 +1,4 @@
-import type { BrushStroke, MediaKey, PaperPage, QuestionImages, Size } from '@notebook/domain';
+import type { BrushStroke, MediaKey, PaperPage, Question, QuestionImages, Size } from '@notebook/domain';
 
 /** A stored image with its touch-ups. */
 export interface PictureSource {
@@ -17,6 +17,13 @@ export function plainPicture(key: MediaKey, size: Size): PictureSource {
 export function blankOf(question: QuestionImages & { strokes?: readonly BrushStroke[] }): PictureSource {
   const { blankImageKey, originalImageKey, imageSize, strokes = [] } = question;
   return { key: blankImageKey ?? originalImageKey, originalKey: originalImageKey, size: imageSize, strokes };
+}
+
+export function thumbnailOf(
+  question: Pick<Question, 'thumbnailKey' | 'originalImageKey' | 'imageSize' | 'strokes'>,
+): PictureSource {
+  const { thumbnailKey, originalImageKey, imageSize, strokes } = question;
+  return { key: thumbnailKey ?? originalImageKey, originalKey: originalImageKey, size: imageSize, strokes };
 }
 
 export function restoredOf({ restoredPageKey, pageKey, size, strokes }: PaperPage): PictureSource {

@@ -8,6 +8,7 @@ import { layout, Row } from './layout.tsx';
 import { ListRow } from './list-row.tsx';
 import { useEntrance } from './motion.ts';
 import { Scroller } from './scroller.tsx';
+import { TapShield, useSingleTap } from './tap-shield.tsx';
 import { Text } from './text.tsx';
 import { MOTION_MS, radius, space, themedStyles } from './theme.ts';
 import { ToastOutlet } from './toast.tsx';
@@ -43,10 +44,11 @@ function Panel({ title, onClose, footer, flush, children }: BottomSheetProps): R
   const styles = useStyles();
   const t = useCommonStrings();
   const insets = useSafeAreaInsets();
+  const once = useSingleTap();
   const translateY = useEntrance(2 * space.huge);
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top }]}>
-      <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.outside} />
+      <Pressable accessible={false} tabIndex={-1} onPress={once(onClose)} style={styles.outside} />
       <Animated.View style={[styles.panel, { paddingBottom: insets.bottom + space.lg, transform: [{ translateY }] }]}>
         <Row style={styles.heading}>
           <Text role="heading" variant="title" maxFontSizeMultiplier={1.3} style={layout.grow}>
@@ -58,6 +60,7 @@ function Panel({ title, onClose, footer, flush, children }: BottomSheetProps): R
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </Animated.View>
       <ToastOutlet overSheet />
+      <TapShield />
     </KeyboardAvoidingView>
   );
 }

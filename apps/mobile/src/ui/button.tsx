@@ -59,9 +59,18 @@ interface IconButtonProps extends Action {
   tone?: Tone;
   /** Makes it a switch. */
   on?: boolean;
+  repeats?: boolean;
 }
 
-export function IconButton({ label, icon, disabled, onPress, tone = 'text', on }: IconButtonProps): ReactElement {
+export function IconButton({
+  label,
+  icon,
+  disabled,
+  onPress,
+  tone = 'text',
+  on,
+  repeats,
+}: IconButtonProps): ReactElement {
   const styles = useStyles();
   const { run, busy } = useAction(onPress);
   return (
@@ -69,6 +78,7 @@ export function IconButton({ label, icon, disabled, onPress, tone = 'text', on }
       role={on === undefined ? 'button' : 'switch'}
       aria-label={label}
       aria-checked={on}
+      repeats={repeats}
       disabled={disabled}
       onPress={run}
       style={[layout.centre, styles.round, on && styles.secondary]}

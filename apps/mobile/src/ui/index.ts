@@ -13,6 +13,7 @@ export * from './screen.tsx';
 export * from './states.tsx';
 export * from './status.tsx';
 export * from './subject-chips.tsx';
+export * from './tap-shield.tsx';
 export * from './text.tsx';
 export * from './theme.ts';
 export * from './tick.tsx';

@@ -1,8 +1,15 @@
 import type { Size } from '@notebook/domain';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 import { Text } from './text.tsx';
 import { radius, space, themedStyles } from './theme.ts';
+
+const SHORT_PHONE_HEIGHT = 660;
+
+/** Whether a screen that does not scroll must save on height. */
+export function useIsShortPhone(): boolean {
+  return useWindowDimensions().height < SHORT_PHONE_HEIGHT;
+}
 
 interface StackProps extends ViewProps {
   gap?: keyof typeof space;

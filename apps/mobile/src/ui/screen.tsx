@@ -11,6 +11,7 @@ import { layout } from './layout.tsx';
 import { Scroller } from './scroller.tsx';
 import { Text } from './text.tsx';
 import { space, TARGET_SIZE, themedStyles, useScheme } from './theme.ts';
+import { BottomBar } from './toast.tsx';
 
 interface ScreenProps {
   title?: string;
@@ -53,7 +54,7 @@ export function Screen({
         ) : (
           <View style={layout.grow}>{children}</View>
         )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? <BottomBar style={styles.footer}>{footer}</BottomBar> : null}
       </KeyboardAvoidingView>
     </View>
   );

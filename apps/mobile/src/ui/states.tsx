@@ -10,7 +10,7 @@ import { Text } from './text.tsx';
 import { space, type Tone, useColors } from './theme.ts';
 
 interface EmptyStateProps {
-  icon: Glyph;
+  icon: Glyph | null;
   tone?: Tone;
   title: string;
   body?: string;
@@ -22,7 +22,7 @@ interface EmptyStateProps {
 export function EmptyState({ icon, tone, title, body, action, children }: EmptyStateProps): ReactElement {
   return (
     <Column style={[layout.centre, styles.state]}>
-      <PageDoodle icon={icon} tone={tone} />
+      {icon && <PageDoodle icon={icon} tone={tone} />}
       <Text strong centred style={styles.words}>
         {title}
       </Text>

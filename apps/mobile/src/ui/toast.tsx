@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import {
   createContext,
   type ReactElement,
@@ -8,7 +9,7 @@ import {
   useState,
   useSyncExternalStore,
 } from 'react';
-import { AccessibilityInfo, Keyboard, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from './button.tsx';
 import { Text } from './text.tsx';
@@ -16,8 +17,7 @@ import { FLOATING_SHADOW, radius, SchemeContext, space, themedStyles } from './t
 import { type Toast, ToastContext } from './toast-context.ts';
 
 const TOAST_MS = 4000;
-/** Clears the tab bar with its Scan button, and a screen's footer. */
-const BOTTOM_CLEARANCE = 2 * space.huge;
+const LEAST_CLEARANCE = 2 * space.huge;
 
 interface Outlet {
   toast: Toast | null;
@@ -25,12 +25,16 @@ interface Outlet {
   /** A sheet is a window of its own, so while one is open the toast is drawn inside it. */
   sheetOpen: boolean;
   setSheetOpen(open: boolean): void;
+  /** Of the `BottomBar`s in sight, together. */
+  barsHeight: number;
 }
 const OutletContext = createContext<Outlet | null>(null);
+const BarsContext = createContext<(change: (height: number) => number) => void>(() => {});
 
 export function ToastHost({ children }: { children: ReactNode }): ReactElement {
   const [toast, setToast] = useState<Toast | null>(null);
   const [sheetOpen, setSheetOpen] = useState(false);
+  const [barsHeight, setBarsHeight] = useState(0);
   useEffect(() => {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
@@ -39,15 +43,30 @@ export function ToastHost({ children }: { children: ReactNode }): ReactElement {
     toast.until?.addEventListener('abort', end);
     return () => clearTimeout(timer);
   }, [toast]);
-  const outlet = useMemo(() => ({ toast, dismiss: () => setToast(null), sheetOpen, setSheetOpen }), [toast, sheetOpen]);
+  const outlet = useMemo(
+    () => ({ toast, dismiss: () => setToast(null), sheetOpen, setSheetOpen, barsHeight }),
+    [toast, sheetOpen, barsHeight],
+  );
   return (
     <ToastContext value={setToast}>
       <OutletContext value={outlet}>
-        {children}
+        <BarsContext value={setBarsHeight}>{children}</BarsContext>
         <ToastOutlet overSheet={false} />
       </OutletContext>
     </ToastContext>
   );
+}
+
+/** Controls at the foot of a screen. A toast keeps above them. */
+export function BottomBar(props: ViewProps): ReactElement {
+  const setBarsHeight = use(BarsContext);
+  const [height, setHeight] = useState(0);
+  const shown = useIsFocused() ? height : 0;
+  useEffect(() => {
+    setBarsHeight((all) => all + shown);
+    return () => setBarsHeight((all) => all - shown);
+  }, [shown, setBarsHeight]);
+  return <View {...props} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)} />;
 }
 
 function watchKeyboard(onChange: () => void): () => void {
@@ -61,7 +80,7 @@ function watchKeyboard(onChange: () => void): () => void {
 
 /** The toast moves to the top while a sheet or the keyboard holds the bottom. */
 export function ToastOutlet({ overSheet }: { overSheet: boolean }): ReactElement | null {
-  const { toast, dismiss, sheetOpen, setSheetOpen } = use(OutletContext)!;
+  const { toast, dismiss, sheetOpen, setSheetOpen, barsHeight } = use(OutletContext)!;
   const insets = useSafeAreaInsets();
   const typing = useSyncExternalStore(watchKeyboard, () => Keyboard.isVisible());
   useEffect(() => {
@@ -70,7 +89,8 @@ export function ToastOutlet({ overSheet }: { overSheet: boolean }): ReactElement
     return () => setSheetOpen(false);
   }, [overSheet, setSheetOpen]);
   if (!toast || sheetOpen !== overSheet) return null;
-  const place = overSheet || typing ? { top: insets.top + space.lg } : { bottom: insets.bottom + BOTTOM_CLEARANCE };
+  const clearance = Math.max(LEAST_CLEARANCE, barsHeight + space.sm);
+  const place = overSheet || typing ? { top: insets.top + space.lg } : { bottom: insets.bottom + clearance };
   return (
     <SchemeContext value="dark">
       <Bar toast={toast} place={place} onDone={dismiss} />

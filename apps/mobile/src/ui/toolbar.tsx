@@ -5,7 +5,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { defineStrings } from '../i18n/index.ts';
 import { type Action, IconButton } from './button.tsx';
 import { type Glyph, Icon } from './icon.tsx';
-import { layout, Row } from './layout.tsx';
+import { layout } from './layout.tsx';
 import { Text } from './text.tsx';
 import { space, useColors } from './theme.ts';
 import { Touchable } from './touchable.tsx';
@@ -22,11 +22,17 @@ export function Toolbar({ children }: { children: ReactNode }): ReactElement {
 }
 
 /** Its caption grows little with the system's text, like a tab's, so that the picture keeps its room. */
-export function Tool({ label, icon, disabled, onPress }: Action & { icon: Glyph }): ReactElement {
+export function Tool({
+  label,
+  icon,
+  disabled,
+  onPress,
+  repeats,
+}: Action & { icon: Glyph; repeats?: boolean }): ReactElement {
   const colors = useColors();
   const { run, busy } = useAction(onPress);
   return (
-    <Touchable aria-label={label} aria-busy={busy} disabled={disabled} onPress={run} style={styles.tool}>
+    <Touchable aria-label={label} aria-busy={busy} {...{ disabled, repeats }} onPress={run} style={styles.tool}>
       <View style={[layout.centre, styles.mark]}>
         {busy ? <ActivityIndicator aria-hidden color={colors.text} /> : <Icon glyph={icon} />}
       </View>
@@ -37,7 +43,7 @@ export function Tool({ label, icon, disabled, onPress }: Action & { icon: Glyph 
   );
 }
 
-interface PagerProps {
+export interface PagerProps {
   index: number;
   count: number;
   onChange(index: number): void;
@@ -48,18 +54,25 @@ export function Pager({ index, count, onChange }: PagerProps): ReactElement | nu
   const t = useStrings();
   if (count < 2) return null;
   return (
-    <Row style={layout.centre}>
-      <IconButton icon={ChevronLeft} label={t('previous')} disabled={index === 0} onPress={() => onChange(index - 1)} />
+    <View style={[layout.row, layout.centre]}>
+      <IconButton
+        repeats
+        icon={ChevronLeft}
+        label={t('previous')}
+        disabled={index === 0}
+        onPress={() => onChange(index - 1)}
+      />
       <Text variant="small" strong tabular aria-live="polite" maxFontSizeMultiplier={1.3}>
         {t('place', { page: index + 1, pages: count })}
       </Text>
       <IconButton
+        repeats
         icon={ChevronRight}
         label={t('next')}
         disabled={index === count - 1}
         onPress={() => onChange(index + 1)}
       />
-    </Row>
+    </View>
   );
 }
 

@@ -12,7 +12,7 @@ function question(fields: Partial<QuestionSummary>): QuestionSummary {
     slip: null,
     createdOn: '2027-01-05',
   };
-  return { ...usual, text: '', note: '', ...fields } as QuestionSummary;
+  return { ...usual, text: '', note: '', source: '', tags: [], ...fields } as QuestionSummary;
 }
 
 const finds = (search: string, text: string) => filterQuestions([question({ text })], { search }).length > 0;
@@ -28,12 +28,22 @@ test.each([
   ['3*4', '$3 \\times 4$'],
   ['8-5', '8−5='],
   ['co2', 'CO₂'],
+  ['2/3', '计算 $1\\frac{2}{3}+1$'],
+  ['x²', '$x^{2}-1$'],
+  ['x^2', 'x²−1'],
+  ['√2', '$\\sqrt{2}$'],
+  ['H₂O', '$\\mathrm{H_2O}$'],
+  ['sin∠A', '$\\sin\\angle A$'],
+  ['AB', '$\\overrightarrow{AB}$'],
   ['  ', 'anything'],
 ])('"%s" finds "%s"', (search, text) => expect(finds(search, text)).toBe(true));
 
 test.each([
   ['面积 圆', '一个长方形的面积'],
   ['3.5', '325'],
+  ['frac', '$\\frac{2}{3}$'],
+  ['sim', '$a\\sim b$'],
+  ['10²', '102'],
   ['.*', 'anything'],
   ['[a-z]', 'a'],
 ])('"%s" does not find "%s"', (search, text) => expect(finds(search, text)).toBe(false));

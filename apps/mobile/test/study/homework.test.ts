@@ -4,7 +4,14 @@ import { itemsIn, numberItems, percentRight, undecided } from '../../src/feature
 import { keyFit, keyNews } from '../../src/features/homework/keys.ts';
 
 function resultOf(fields: Partial<GradeItem>[]) {
-  const open = { pageId: 'p', label: '', question: '选（ ） A.甲 B.乙 C.丙', detected: 'A', expected: '', answerSource: 'none' };
+  const open = {
+    pageId: 'p',
+    label: '',
+    question: '选（ ） A.甲 B.乙 C.丙',
+    detected: 'A',
+    expected: '',
+    answerSource: 'none',
+  };
   const items = fields.map((own, index) => ({ ...open, correct: null, unscored: 'needs-checking', ...own, index }));
   return { items, answerKey: null, ...scoreOf(items) } as GradeResult;
 }

@@ -11,6 +11,7 @@ import {
   turnsLeft,
   withSession,
 } from '../../src/features/redo/session.ts';
+import { thumbnailOf } from '../../src/pictures/source.ts';
 
 function sessionOf(count: number) {
   let attempts = 0;
@@ -118,6 +119,16 @@ test.each([
   ['She __has__ a cat.', 'She ______ a cat.'],
   ['(3+4)×2=14', '(3+4)×2='],
   ['解方程 2x+3=11', '解方程 2x+3=11'],
+  ['四(1)班有(45)人。(2)女生呢？', '四(1)班有(  )人。(2)女生呢？'],
+  ['点A(1,2)在第（一）象限', '点A(1,2)在第(  )象限'],
+  ['1元=(10)角', '1元=(  )角'],
+  ['He __goes__ (go) home.', 'He ______ (go) home.'],
 ])('a touched-up "%s" is previewed as "%s"', (text, preview) => {
   expect(withBlanksEmptied(text)).toBe(preview);
+});
+
+test('a thumbnail takes restored print from the original', () => {
+  const strokes = [{ tool: 'restore' as const, radius: 0.1, points: [] }];
+  const question = { thumbnailKey: 'small', originalImageKey: 'photo', imageSize: { width: 9, height: 9 }, strokes };
+  expect(thumbnailOf(question)).toMatchObject({ key: 'small', originalKey: 'photo', strokes });
 });

@@ -112,6 +112,14 @@ export const questionSchema = z.object({
 });
 export type Question = z.infer<typeof questionSchema>;
 
+/** The text was read before the user erased what the model had missed, so it may still hold that answer. */
+export function textMayTell(
+  question: Pick<Question, 'blankImageKey' | 'strokes'> & Partial<Pick<Question, 'editedFields'>>,
+): boolean {
+  const { blankImageKey, strokes, editedFields = [] } = question;
+  return blankImageKey !== null && strokes.some(({ tool }) => tool === 'erase') && !editedFields.includes('text');
+}
+
 export const attemptSchema = z.object({
   id: idSchema,
   questionId: idSchema,

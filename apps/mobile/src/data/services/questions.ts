@@ -39,6 +39,7 @@ export interface QuestionSummary
   > {
   /** It has brush strokes, which the thumbnail lacks. */
   touchedUp: boolean;
+  textMayTell: boolean;
   pieceIds: string[];
   /** Its attempts, packed. `outcomesOf` reads them. */
   history: string;

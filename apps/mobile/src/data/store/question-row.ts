@@ -6,6 +6,7 @@ import {
   mediaKeysOf,
   type Question,
   redosIn,
+  textMayTell,
 } from '@notebook/domain';
 import type { QuestionSummary } from '../services/index.ts';
 import { packHistory } from './history.ts';
@@ -57,6 +58,7 @@ export const questionSummariser: Summariser<QuestionRow, QuestionEntry> = {
       createdOn: record.createdOn,
       createdAt: record.createdAt,
       touchedUp: record.strokes.length > 0,
+      textMayTell: textMayTell(record),
       history: packHistory(redosIn(row.attempts)),
       draftRevision: record.draftRevision,
       shown: isShown(row),

@@ -5,8 +5,8 @@ import { newId, useData, useStanding } from '../../data/index.ts';
 import { useLanguage } from '../../i18n/index.ts';
 import { type ScreenProps, useNavigator } from '../../navigation/routes.ts';
 import { StoredImage } from '../../pictures/index.ts';
-import { Button, Pager, SchemeContext, Screen, Text, useDiscardGuard } from '../../ui/index.ts';
-import { CropEditor } from './crop-editor.tsx';
+import { SchemeContext, Screen, Text, useDiscardGuard } from '../../ui/index.ts';
+import { CropEditor, CropFooter } from './crop-editor.tsx';
 import { useCropStrings } from './strings.ts';
 
 /** Boxes questions on pages that the server has restored already, which costs no scan. */
@@ -57,7 +57,12 @@ export function BoxQuestionsScreen({ route }: ScreenProps<'BoxQuestions'>): Reac
         scroll={false}
         footer={
           <>
-            <Button label={t('confirm')} onPress={confirm} />
+            <CropFooter
+              index={index}
+              count={pages.length}
+              onChange={setIndex}
+              action={{ label: t('confirm'), onPress: confirm }}
+            />
             {!premium && (
               <Text variant="caption" tone="muted" centred maxFontSizeMultiplier={1.3}>
                 {t('free')}
@@ -79,7 +84,6 @@ export function BoxQuestionsScreen({ route }: ScreenProps<'BoxQuestions'>): Reac
           crop={crops[index]!}
           tasks={['boxes']}
           onChange={(crop) => setCrops((before) => before.map((each, at) => (at === index ? crop : each)))}
-          pager={<Pager index={index} count={pages.length} onChange={setIndex} />}
         />
       </Screen>
     </SchemeContext>

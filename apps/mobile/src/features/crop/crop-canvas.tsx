@@ -2,7 +2,7 @@ import { type Crop, MAX, type Point, rotateSize, type Size } from '@notebook/dom
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { newId } from '../../data/index.ts';
 import { type Drag, type Frame, Framed, Stage, shareAt, useViewport } from '../../gestures/index.ts';
-import { space } from '../../ui/index.ts';
+import { space, useIsShortPhone } from '../../ui/index.ts';
 import {
   asShown,
   asStored,
@@ -37,7 +37,7 @@ export function CropCanvas({
   onChange,
   children,
 }: CropCanvasProps): ReactElement {
-  const viewport = useViewport(rotateSize(size, crop.rotation), space.xl);
+  const viewport = useViewport(rotateSize(size, crop.rotation), useIsShortPhone() ? space.md : space.xl);
   const { frame, stage } = viewport;
   const [held, setHeld] = useState<{ grip: Grip; crop: Crop } | null>(null);
   const boxing = task === 'boxes';

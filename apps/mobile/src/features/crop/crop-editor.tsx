@@ -1,14 +1,34 @@
 import { addRotation, type Crop, MAX, type Quad, type Size, WHOLE_FRAME } from '@notebook/domain';
+import CropIcon from 'lucide-react-native/icons/crop';
 import Maximize from 'lucide-react-native/icons/maximize';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import ScanText from 'lucide-react-native/icons/scan-text';
+import SquareDashed from 'lucide-react-native/icons/square-dashed';
 import SquareX from 'lucide-react-native/icons/square-x';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Column, layout, Segmented, space, Text, Tool, Toolbar } from '../../ui/index.ts';
+import {
+  type Action,
+  BottomBar,
+  Button,
+  Column,
+  layout,
+  Pager,
+  type PagerProps,
+  Row,
+  Segmented,
+  space,
+  Text,
+  Tool,
+  Toolbar,
+  typeScale,
+  useIsShortPhone,
+} from '../../ui/index.ts';
 import { CropCanvas } from './crop-canvas.tsx';
 import { type CropTask, isUncropped } from './crop-edits.ts';
 import { useCropStrings } from './strings.ts';
+
+const TASK_ICONS = { boxes: SquareDashed, corners: CropIcon };
 
 interface CropEditorProps {
   /** Tells one photo from the next. */
@@ -23,7 +43,6 @@ interface CropEditorProps {
   /** In place of the hints about questions. */
   hint?: string;
   onChange(crop: Crop): void;
-  pager: ReactNode;
   moreTools?: ReactNode;
 }
 
@@ -34,10 +53,13 @@ function hintFor({ boxes }: Crop, task: CropTask): 'corners' | 'firstBox' | 'nex
 }
 
 export function CropEditor(props: CropEditorProps): ReactElement {
-  const { photoId, photo, size, crop, found, tasks, hint, onChange, pager, moreTools } = props;
+  const { photoId, photo, size, crop, found, tasks, hint, onChange, moreTools } = props;
   const t = useCropStrings();
   const [task, setTask] = useState(tasks[0]);
   const [selectedId, setSelectedId] = useState<string | null>(null);
+  const isShort = useIsShortPhone();
+  const otherTask = tasks.find((each) => each !== task);
+  const hintSize = isShort ? 'caption' : 'small';
   const doomed = crop.boxes.find(({ id }) => id === selectedId) ?? crop.boxes.at(-1);
   const change = (part: Partial<Crop>) => () => onChange({ ...crop, ...part });
   const tools = {
@@ -60,7 +82,7 @@ export function CropEditor(props: CropEditorProps): ReactElement {
   return (
     <>
       <Column gap="xs" style={styles.head}>
-        {tasks.length > 1 && (
+        {otherTask && !isShort && (
           <Segmented
             label={t('task')}
             options={tasks}
@@ -69,8 +91,9 @@ export function CropEditor(props: CropEditorProps): ReactElement {
             onChange={(each) => setTask(each)}
           />
         )}
-        <View style={[layout.centre, styles.hint]}>
-          <Text variant="small" tone="muted" centred aria-live="polite" maxFontSizeMultiplier={1.2}>
+        {/* Room for two lines, so that the photo stays put when the hint changes. */}
+        <View style={[layout.centre, { minHeight: 2 * typeScale[hintSize].lineHeight }]}>
+          <Text variant={hintSize} tone="muted" centred aria-live="polite" maxFontSizeMultiplier={1.2}>
             {hint ?? t(`hint.${hintFor(crop, task)}`, { count: crop.boxes.length })}
           </Text>
         </View>
@@ -82,18 +105,33 @@ export function CropEditor(props: CropEditorProps): ReactElement {
       >
         {photo}
       </CropCanvas>
-      {pager}
-      <Toolbar>
-        <Tool icon={RotateCw} label={t('rotate')} onPress={change({ rotation: addRotation(crop.rotation, 90) })} />
-        <Tool {...tools[task]} />
-        {moreTools}
-      </Toolbar>
+      <BottomBar>
+        <Toolbar>
+          <Tool
+            repeats
+            icon={RotateCw}
+            label={t('rotate')}
+            onPress={change({ rotation: addRotation(crop.rotation, 90) })}
+          />
+          <Tool {...tools[task]} />
+          {otherTask && isShort && (
+            <Tool icon={TASK_ICONS[otherTask]} label={t(`tool.${otherTask}`)} onPress={() => setTask(otherTask)} />
+          )}
+          {moreTools}
+        </Toolbar>
+      </BottomBar>
     </>
   );
 }
 
-const styles = StyleSheet.create({
-  head: { paddingHorizontal: space.lg },
-  // Room for two lines, so that the photo stays put when the hint changes.
-  hint: { minHeight: 40 },
-});
+/** The pager shares the footer's row, which leaves its height to the photo. */
+export function CropFooter({ action, ...pager }: PagerProps & { action: Action }): ReactElement {
+  return (
+    <Row wrap gap="xs" style={layout.centre}>
+      <Pager {...pager} />
+      <Button {...action} style={styles.action} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ head: { paddingHorizontal: space.lg }, action: { flexGrow: 1 } });

@@ -4,7 +4,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import Svg, { G, Path, Rect } from 'react-native-svg';
 import { boxOn } from '../../gestures/index.ts';
 import { Picture, placeOn, plainPicture } from '../../pictures/index.ts';
-import { Card, onPaper } from '../../ui/index.ts';
+import { Card, onPaper, useSingleTap } from '../../ui/index.ts';
 import { useItemName, useVerdictName } from './item-verdict.tsx';
 import type { NumberedItem } from './items.ts';
 import { useStrings } from './strings.ts';
@@ -28,6 +28,7 @@ interface MarkedPageProps {
 
 export function MarkedPage({ page, number, items, onOpen }: MarkedPageProps): ReactElement {
   const t = useStrings();
+  const once = useSingleTap();
   const itemName = useItemName();
   const verdictName = useVerdictName();
   return (
@@ -45,7 +46,7 @@ export function MarkedPage({ page, number, items, onOpen }: MarkedPageProps): Re
             key={item.index}
             role="button"
             aria-label={`${itemName(item)}: ${verdictName(item)}`}
-            onPress={() => onOpen(item)}
+            onPress={once(() => onOpen(item))}
             style={({ pressed }) => [placeOn(item.box), pressed && styles.pressed]}
           />
         ))}

@@ -99,6 +99,8 @@ function PlanStatus(): ReactElement {
 }
 
 function Meter({ label, used, of }: { label: string; used: number; of: number | null }): ReactElement {
+  const t = useStrings();
+  const within = Math.min(used, of ?? used);
   return (
     <Column gap="xs" style={styles.meter}>
       <Text variant="caption" tone="muted">
@@ -106,11 +108,16 @@ function Meter({ label, used, of }: { label: string; used: number; of: number | 
       </Text>
       <Text variant="small" tone="muted" tabular style={styles.figures}>
         <Text variant="title" tabular>
-          {used}
+          {within}
         </Text>
         {of === null ? null : ` / ${of}`}
       </Text>
-      {of !== null && <ProgressBar label={label} done={Math.min(used, of)} total={of} />}
+      {of !== null && <ProgressBar label={label} done={within} total={of} />}
+      {used > within && (
+        <Text variant="caption" tone="notice">
+          {t('beyond', { count: used - within })}
+        </Text>
+      )}
     </Column>
   );
 }

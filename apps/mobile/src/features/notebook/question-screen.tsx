@@ -1,4 +1,4 @@
-import type { Question } from '@notebook/domain';
+import { type Question, textMayTell } from '@notebook/domain';
 import { slipName } from '@notebook/marking';
 import Combine from 'lucide-react-native/icons/combine';
 import Eraser from 'lucide-react-native/icons/eraser';
@@ -32,7 +32,7 @@ import {
 import { AwaitedCapture } from '../captures/awaited-capture.tsx';
 import { answerOf } from '../question/answer.ts';
 import { AnswerView, Passage } from '../question/answer-view.tsx';
-import { hasHandwriting, lacksFigure, textMayTell } from '../question/face.ts';
+import { hasHandwriting, lacksFigure } from '../question/face.ts';
 import { NoFigureNotice } from '../question/join-sheet.tsx';
 import { usePieceStrings } from '../question/piece-strings.ts';
 import { QuestionPicture } from '../question/question-picture.tsx';

@@ -3,7 +3,7 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { type QuestionSummary, useQuestion } from '../../data/index.ts';
-import { Picture, plainPicture, StoredImage } from '../../pictures/index.ts';
+import { Picture, StoredImage, thumbnailOf } from '../../pictures/index.ts';
 import { Icon, layout, onPaper, radius, themedStyles } from '../../ui/index.ts';
 
 const FRAME = { width: 84, height: 68 };
@@ -39,12 +39,11 @@ export function Thumbnail(props: ThumbnailProps): ReactElement {
   );
 }
 
-/** What the user erased may be an answer, so the image waits for the strokes. Restoring would need the full photo. */
+/** What the user erased may be an answer, so the image waits for the strokes. */
 function TouchedUp({ question, label }: ThumbnailProps): ReactElement | null {
-  const strokes = useQuestion(question.id)?.strokes.filter(({ tool }) => tool === 'erase');
+  const strokes = useQuestion(question.id)?.strokes;
   if (!strokes) return null;
-  const source = { ...plainPicture(question.thumbnailKey ?? question.originalImageKey, question.imageSize), strokes };
-  return <Picture label={label} source={source} style={placeOf(question)} />;
+  return <Picture label={label} source={thumbnailOf({ ...question, strokes })} style={placeOf(question)} />;
 }
 
 function placeOf({ text, imageSize }: QuestionSummary): ViewStyle {

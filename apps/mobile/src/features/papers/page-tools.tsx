@@ -44,6 +44,7 @@ export function PageTools({ paper, index, onArrange }: ToolsProps & { onArrange(
       />
       <Tool icon={SquareDashed} label={t('boxQuestions')} disabled={!page.restoredPageKey} onPress={boxQuestions} />
       <Tool
+        repeats
         icon={RotateCw}
         label={crop('rotate')}
         onPress={() => papers.editPage(paper.id, page.id, { rotation: addRotation(page.rotation, 90) })}
@@ -62,12 +63,14 @@ export function ArrangeTools({ paper, index }: ToolsProps): ReactElement {
   return (
     <Toolbar>
       <Tool
+        repeats
         icon={ArrowLeft}
         label={t('earlier')}
         disabled={index === 0}
         onPress={() => papers.movePage(paper.id, id, index - 1)}
       />
       <Tool
+        repeats
         icon={ArrowRight}
         label={t('later')}
         disabled={index === last}

@@ -10,7 +10,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { useData, usePaper } from '../../data/index.ts';
 import { useCommonStrings } from '../../i18n/index.ts';
 import { type ScreenProps, useNavigator } from '../../navigation/routes.ts';
-import { Button, EmptyState, IconButton, Menu, Screen, useUndoToast } from '../../ui/index.ts';
+import { BottomBar, Button, EmptyState, IconButton, Menu, Screen, useUndoToast } from '../../ui/index.ts';
 import { useStartScan } from '../scanner/use-start-scan.ts';
 import { DetailsSheet } from './details-sheet.tsx';
 import { PageNotices } from './page-notices.tsx';
@@ -80,11 +80,13 @@ function OpenPaper({ paper }: { paper: Paper }): ReactElement {
             onSwipe={(by) => show(index + by)}
           />
           <PageStrip pages={paper.pages} index={index} onChoose={show} onAdd={addPages.onPress} />
-          {arranging ? (
-            <ArrangeTools paper={paper} index={index} />
-          ) : (
-            <PageTools paper={paper} index={index} onArrange={() => setArranging(true)} />
-          )}
+          <BottomBar>
+            {arranging ? (
+              <ArrangeTools paper={paper} index={index} />
+            ) : (
+              <PageTools paper={paper} index={index} onArrange={() => setArranging(true)} />
+            )}
+          </BottomBar>
         </>
       ) : (
         <EmptyState icon={FilePlus} title={t('pageCount', { count: 0 })} action={addPages} />

@@ -1,13 +1,17 @@
-import { ApiError, ERROR_STATUS, type Receipt } from '@notebook/domain';
+import { ApiError, ERROR_STATUS, isPremium, type Plan, type Receipt } from '@notebook/domain';
 import { BehaviorSubject, type Subscription } from 'rxjs';
 import { type Live, type Services, UnreachableError } from '../../data/services/index.ts';
 import { Chore } from '../../data/support/chore.ts';
-import type { PurchaseService } from '../../ports/index.ts';
+import type { PurchaseOutcome, PurchaseService } from '../../ports/index.ts';
+
+const ASK_TIMEOUT_MS = 8000;
 
 /** Carries purchases from the store to the API. The store keeps each until it has arrived, so a restart loses none. */
 export interface StoreLink {
   /** Rejects only if there is no store. */
   connect(): Promise<void>;
+  /** Asks the API first, and sells nothing to an account that has just subscribed on another phone. */
+  purchase(plan: Plan): Promise<PurchaseOutcome | { status: 'subscribed' }>;
   /** True while a paid purchase waits for the API. */
   undelivered: Live<boolean>;
   /** Delivers what is waiting, now and after any later failure, with back-off, until `lifetime` ends. */
@@ -46,8 +50,20 @@ export function linkStore(
     undelivered.next(false);
   }
 
+  async function isSubscribed(): Promise<boolean> {
+    try {
+      const { entitlement, serverTime } = await api.account({ timeoutMs: ASK_TIMEOUT_MS });
+      account.setEntitlement(entitlement);
+      return isPremium(entitlement, Date.parse(serverTime));
+    } catch (error) {
+      if (isPassing(error)) return account.standing.value.premium;
+      throw error;
+    }
+  }
+
   return {
     undelivered,
+    purchase: async (plan) => ((await isSubscribed()) ? { status: 'subscribed' } : purchases.purchase(plan)),
     connect: () =>
       purchases.start(userId, deliver).catch((error: unknown) => {
         if (!(error instanceof ApiError || error instanceof UnreachableError)) throw error;

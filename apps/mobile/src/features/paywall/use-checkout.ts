@@ -41,10 +41,10 @@ export function useCheckout(): Checkout {
 
   async function buy(plan: Plan): Promise<CheckoutNotice | null> {
     try {
-      const outcome = await purchases.purchase(plan);
+      const outcome = await link.purchase(plan);
       if (outcome.status === 'refused') return { tone: 'wrong', message: outcome.message };
       const { status } = outcome;
-      return status === 'pending' || status === 'scheduled' ? { tone: 'notice', message: t(status) } : null;
+      return status === 'purchased' || status === 'cancelled' ? null : { tone: 'notice', message: t(status) };
     } catch (error) {
       if (isPassing(error)) return null;
       throw error;

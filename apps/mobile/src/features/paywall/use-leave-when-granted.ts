@@ -1,6 +1,6 @@
 import { StackActions, useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { useStanding } from '../../data/index.ts';
+import { useData, useStanding } from '../../data/index.ts';
 import { type BlockedScreen, useNavigator } from '../../navigation/routes.ts';
 import { useToast } from '../../ui/index.ts';
 import { usePaywallStrings } from './strings.ts';
@@ -11,6 +11,8 @@ export function useLeaveWhenGranted(next: BlockedScreen | undefined): void {
   const toast = useToast();
   const navigator = useNavigator();
   const { premium, account } = useStanding();
+  const { refresh } = useData().account;
+  useEffect(() => void refresh(), [refresh]);
   const premiumUntil = premium ? account?.entitlement.expiresAt : null;
   const [untilAtOpening] = useState(premiumUntil);
   const granted = useIsFocused() && premium && premiumUntil !== untilAtOpening;

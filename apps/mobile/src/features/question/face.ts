@@ -1,4 +1,4 @@
-import type { Question, QuestionImages } from '@notebook/domain';
+import { type Question, type QuestionImages, textMayTell } from '@notebook/domain';
 
 /** How a question is put to the pupil. */
 export type Face = 'image' | 'text';
@@ -35,17 +35,17 @@ export function hasHandwriting({ blankImageKey, strokes }: Pick<Question, 'blank
   return blankImageKey === null && !strokes.some(({ tool }) => tool === 'erase');
 }
 
-/** The text was read before the user erased what the model had missed, so it may still hold that answer. */
-export function textMayTell({ blankImageKey, strokes, editedFields = [] }: Asked): boolean {
-  return blankImageKey !== null && strokes.some(({ tool }) => tool === 'erase') && !editedFields.includes('text');
-}
+/** Print that looks like a filled blank: a class, a part's number, a point or function, a hint, a remark or a unit. */
+const PRINTED_BRACKET =
+  /[(（]\d{1,2}[)）]班|(?:^|[。；;：:？?])\s?[(（]\d{1,2}[)）](?=.)|[a-z]\([^()]{1,8}\)|_ ?\([a-z]+\)|[(（](?:单位|如图|填)[^()（）]{0,6}[)）]|\d[(（][\u4e00-\u9fff]{1,4}[)）]/i;
+const FILLED_BRACKET = new RegExp(`(${PRINTED_BRACKET.source})|[(（][^()（）$+×÷]{1,8}[)）]`, 'gi');
 
-/** For previews of such a text: empties the places where an answer is written, at the risk of emptying too much. */
+/** For previews of a text that may tell: empties the places where an answer is written. */
 export function withBlanksEmptied(text: string): string {
   return text
-    .replace(/[(（][^()（）$+×÷]{1,8}[)）]/g, '(  )')
+    .replace(FILLED_BRACKET, (_, printed?: string) => printed ?? '(  )')
     .replace(/_{2,}[^_$]{1,12}_{2,}/g, '______')
-    .replace(/^([^a-z=＝$]*[=＝])[^$]*$/i, '$1');
+    .replace(/^([^a-z=＝$]*[=＝])[^$(_]*$/i, '$1');
 }
 
 /** A figure is never dropped, and a photo with handwriting is used only when nothing else asks the question. */

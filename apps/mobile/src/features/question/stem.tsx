@@ -6,10 +6,10 @@ import { Text } from '../../ui/index.ts';
 import { withBlanksEmptied } from './face.ts';
 import { useQuestionStrings } from './strings.ts';
 
-export function Stem({ question: { text, touchedUp } }: { question: QuestionSummary }): ReactElement {
+export function Stem({ question: { text, textMayTell } }: { question: QuestionSummary }): ReactElement {
   // A cloze item's first line is only the number of its blank.
   const line = stemOf(/^__\d+__\n/.test(text) ? text.replaceAll('\n', ' ') : text);
-  const stem = touchedUp ? withBlanksEmptied(line) : line;
+  const stem = textMayTell ? withBlanksEmptied(line) : line;
   return stem ? <MathText numberOfLines={2}>{stem}</MathText> : <NoText />;
 }
 

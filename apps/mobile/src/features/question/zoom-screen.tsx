@@ -21,6 +21,7 @@ export function ZoomScreen({ route }: ScreenProps<'Zoom'>): ReactElement {
       actions={
         <>
           <IconButton
+            repeats
             icon={RotateCw}
             label={t('sideways')}
             on={rotation > 0}

@@ -55,7 +55,7 @@ export function AnswerInput({ value, keys, onChange, onCheck }: AnswerInputProps
           contentContainerStyle={styles.keys}
         >
           {keys.map((key) => (
-            <Touchable key={key} onPress={() => press(key)}>
+            <Touchable key={key} repeats onPress={() => press(key)}>
               <View style={[layout.centre, styles.key]}>
                 <Text strong maxFontSizeMultiplier={1.3}>
                   {key}

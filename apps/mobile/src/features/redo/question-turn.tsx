@@ -1,4 +1,4 @@
-import type { Question } from '@notebook/domain';
+import { type Question, textMayTell } from '@notebook/domain';
 import { bodyOf } from '@notebook/marking';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Eraser from 'lucide-react-native/icons/eraser';
@@ -14,7 +14,7 @@ import { useNavigator } from '../../navigation/routes.ts';
 import { Banner, Button, Divider, IconButton, Menu, space, useDiscardGuard } from '../../ui/index.ts';
 import { answerOf } from '../question/answer.ts';
 import { Passage } from '../question/answer-view.tsx';
-import { faceOf, hasHandwriting, textMayTell, textSuffices } from '../question/face.ts';
+import { faceOf, hasHandwriting, textSuffices } from '../question/face.ts';
 import { QuestionPicture } from '../question/question-picture.tsx';
 import { QuickAnswer, QuickErrorType } from '../question/quick-answers.tsx';
 import { useQuestionStrings } from '../question/strings.ts';

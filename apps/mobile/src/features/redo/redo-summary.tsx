@@ -22,7 +22,6 @@ import { MasteryMark } from '../question/mastery-mark.tsx';
 import { Stem } from '../question/stem.tsx';
 import { useQuestionStrings } from '../question/strings.ts';
 import { isJudged } from './session.ts';
-import { Settling } from './settling.tsx';
 import { useRedoStrings } from './strings.ts';
 import type { Redoing } from './use-redo-session.ts';
 
@@ -57,19 +56,17 @@ export function RedoSummary({ session, unasked, startRound }: Redoing): ReactEle
       kind="modal"
       title={t('summary')}
       footer={
-        <Settling>
-          <Row wrap>
-            {steps.map((step, order) => (
-              <Button
-                key={step.label}
-                grow
-                kind={order === 0 ? 'primary' : 'secondary'}
-                style={order === 0 && styles.first}
-                {...step}
-              />
-            ))}
-          </Row>
-        </Settling>
+        <Row wrap>
+          {steps.map((step, order) => (
+            <Button
+              key={step.label}
+              grow
+              kind={order === 0 ? 'primary' : 'secondary'}
+              style={order === 0 && styles.first}
+              {...step}
+            />
+          ))}
+        </Row>
       }
     >
       <RuledCard>

@@ -29,7 +29,6 @@ import { AnswerInput } from './answer-input.tsx';
 import { keysFor } from './answer-keys.ts';
 import { ScratchPad } from './scratch-pad.tsx';
 import { isJudged, type Turn } from './session.ts';
-import { Settling } from './settling.tsx';
 import { useRedoStrings } from './strings.ts';
 
 const MIN_WORKING_SPACE = 4 * space.huge;
@@ -72,6 +71,7 @@ export function TurnScreen(props: TurnScreenProps): ReactElement {
   const padTools = (
     <>
       <IconButton
+        repeats
         icon={Undo2}
         label={t('undoStroke')}
         disabled={clean}
@@ -172,7 +172,7 @@ function Controls({ question, answer, turn, onChange, onVerdict, onward }: TurnS
   }
 
   return (
-    <Settling key={turn.stage}>
+    <>
       {turn.stage === 'asking' && (
         <AnswerInput
           value={turn.typed}
@@ -188,7 +188,7 @@ function Controls({ question, answer, turn, onChange, onVerdict, onward }: TurnS
         </Row>
       )}
       {isJudged(turn) && <Row wrap>{onward}</Row>}
-    </Settling>
+    </>
   );
 }
 

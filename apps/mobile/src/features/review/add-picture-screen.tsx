@@ -18,8 +18,8 @@ import { useStepBack } from '../../navigation/use-step-back.ts';
 import { StoredImage } from '../../pictures/index.ts';
 import { usePorts } from '../../ports/context.ts';
 import type { Cut } from '../../ports/index.ts';
-import { Button, LoadingState, Pager, SchemeContext, Screen, Tool } from '../../ui/index.ts';
-import { CropEditor } from '../crop/crop-editor.tsx';
+import { LoadingState, SchemeContext, Screen, Tool } from '../../ui/index.ts';
+import { CropEditor, CropFooter } from '../crop/crop-editor.tsx';
 import { useCropStrings } from '../crop/strings.ts';
 import { usePieceStrings } from '../question/piece-strings.ts';
 import { CameraScreen } from '../scanner/camera-screen.tsx';
@@ -160,7 +160,14 @@ function Boxing({ question, edit, role, pages, firstPageId, wholeWillDo, onCamer
     <Screen
       title={t(`add.${role}`)}
       scroll={false}
-      footer={<Button label={t('add')} disabled={cuts.length === 0 || tooMany} onPress={add} />}
+      footer={
+        <CropFooter
+          index={index}
+          count={pages.length}
+          onChange={(at) => setShownId(pages[at]!.id)}
+          action={{ label: t('add'), disabled: cuts.length === 0 || tooMany, onPress: add }}
+        />
+      }
     >
       <CropEditor
         photoId={shown.originalKey}
@@ -176,7 +183,6 @@ function Boxing({ question, edit, role, pages, firstPageId, wholeWillDo, onCamer
         tasks={['boxes']}
         hint={tooMany ? t('full', { count: MAX.pieces }) : t(wholeWillDo ? 'dragOrWhole' : 'dragToBox')}
         onChange={(crop) => setCrops((before) => ({ ...before, [shown.originalKey]: crop }))}
-        pager={<Pager index={index} count={pages.length} onChange={(at) => setShownId(pages[at]!.id)} />}
         moreTools={<Tool icon={Camera} label={t('photograph')} onPress={onCamera} />}
       />
     </Screen>

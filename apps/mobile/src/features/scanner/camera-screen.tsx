@@ -6,7 +6,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { usePorts } from '../../ports/context.ts';
 import type { CameraHandle } from '../../ports/index.ts';
 import {
-  Column,
+  BottomBar,
   IconButton,
   layout,
   Row,
@@ -80,7 +80,7 @@ export function CameraScreen({
       }
     >
       <Viewfinder access={access} cameraRef={camera} torch={torch} />
-      <Column style={styles.controls}>
+      <BottomBar style={styles.controls}>
         {children}
         <Row>
           <Row grow gap="xs" style={layout.centre}>
@@ -102,14 +102,14 @@ export function CameraScreen({
             {trailing}
           </Row>
         </Row>
-      </Column>
+      </BottomBar>
     </Screen>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
   lastInHeader: { paddingRight: space.md },
-  controls: { paddingBottom: space.lg, paddingHorizontal: space.lg, paddingTop: space.md },
+  controls: { gap: space.md, paddingBottom: space.lg, paddingHorizontal: space.lg, paddingTop: space.md },
   shutter: {
     borderColor: colors.text,
     borderRadius: radius.round,

@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStepBack } from '../../navigation/use-step-back.ts';
 import { StoredImage } from '../../pictures/index.ts';
-import { Button, IconButton, Pager, Screen, Tool, useUndoToast } from '../../ui/index.ts';
-import { CropEditor } from '../crop/crop-editor.tsx';
+import { IconButton, Screen, Tool, useUndoToast } from '../../ui/index.ts';
+import { CropEditor, CropFooter } from '../crop/crop-editor.tsx';
 import { useCropStrings } from '../crop/strings.ts';
 import { cropIn } from './shots.ts';
 import type { Scan } from './use-scan.ts';
@@ -29,10 +29,15 @@ export function CropStep({ scan, index }: { scan: Scan; index: number }): ReactE
         />
       }
       footer={
-        <Button
-          label={scan.room < 0 ? t('tooMany', { count: -scan.room }) : t('confirm')}
-          disabled={scan.room < 0}
-          onPress={scan.confirm}
+        <CropFooter
+          index={index}
+          count={scan.shots.length}
+          onChange={scan.showCrop}
+          action={{
+            label: scan.room < 0 ? t('tooMany', { count: -scan.room }) : t('confirm'),
+            disabled: scan.room < 0,
+            onPress: scan.confirm,
+          }}
         />
       }
     >
@@ -46,7 +51,6 @@ export function CropStep({ scan, index }: { scan: Scan; index: number }): ReactE
         found={found}
         tasks={scan.mode === 'mistake' ? ['boxes', 'corners'] : ['corners']}
         onChange={(changed) => scan.recrop(index, changed)}
-        pager={<Pager index={index} count={scan.shots.length} onChange={scan.showCrop} />}
         moreTools={
           <Tool icon={ImagePlus} label={t('addPhoto')} disabled={scan.room <= 0} onPress={() => scan.showCrop(null)} />
         }

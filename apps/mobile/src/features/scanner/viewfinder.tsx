@@ -8,7 +8,7 @@ import { frameOf, useLayoutSize } from '../../gestures/index.ts';
 import { useCommonStrings } from '../../i18n/index.ts';
 import { usePorts } from '../../ports/context.ts';
 import type { CameraHandle } from '../../ports/index.ts';
-import { Column, EmptyState, LoadingState, layout, useColors } from '../../ui/index.ts';
+import { Button, Column, EmptyState, LoadingState, layout, useColors, useIsShortPhone } from '../../ui/index.ts';
 import { outlinePath } from '../crop/crop-overlay.tsx';
 import { useStrings } from './strings.ts';
 import { TipBar } from './tips.tsx';
@@ -24,6 +24,7 @@ export function Viewfinder(props: ViewfinderProps): ReactElement {
   const t = useStrings();
   const common = useCommonStrings();
   const { device } = usePorts();
+  const isShort = useIsShortPhone();
   const { state, retry } = props.access;
   if (state === 'asking') return <LoadingState />;
   if (state === 'granted') return <LiveView {...props} />;
@@ -32,9 +33,12 @@ export function Viewfinder(props: ViewfinderProps): ReactElement {
       ? { label: t('openSettings'), onPress: () => device.openSettings() }
       : { label: common('retry'), onPress: retry };
   return (
-    <ScrollView tabIndex={0} contentContainerStyle={styles.notice}>
-      <EmptyState icon={CameraOff} title={t(`${state}.title`)} body={t(`${state}.body`)} action={action} />
-    </ScrollView>
+    <View style={styles.notice}>
+      <ScrollView tabIndex={0} style={styles.words}>
+        <EmptyState icon={isShort ? null : CameraOff} title={t(`${state}.title`)} body={t(`${state}.body`)} />
+      </ScrollView>
+      <Button kind="secondary" {...action} style={styles.action} />
+    </View>
   );
 }
 
@@ -86,4 +90,9 @@ function LiveView({ access, cameraRef, torch }: ViewfinderProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ notice: { flexGrow: 1 }, edges: { pointerEvents: 'none' } });
+const styles = StyleSheet.create({
+  notice: { flex: 1, justifyContent: 'center' },
+  words: { flexGrow: 0 },
+  action: { alignSelf: 'center' },
+  edges: { pointerEvents: 'none' },
+});

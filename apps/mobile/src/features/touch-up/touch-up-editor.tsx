@@ -95,12 +95,14 @@ export function TouchUpEditor({ source, rotation = 0, onSave }: TouchUpEditorPro
         <View style={layout.row}>
           <BrushSizes value={size} onChange={setSize} />
           <IconButton
+            repeats
             icon={Undo2}
             label={common('undo')}
             disabled={strokes.length === 0}
             onPress={() => setHistory(undone)}
           />
           <IconButton
+            repeats
             icon={Redo2}
             label={t('redo')}
             disabled={redoable.length === 0}
