@@ -18,10 +18,12 @@ const VERSION = 1;
 
 interface Rows<Row> {
   summaries: ReadonlyMap<string, unknown>;
+  load(upgrade?: (row: Row) => Row): Promise<void>;
   update(ids: string[], change: (row: Row) => Row): Promise<void>;
 }
 
 async function rewrite<Row>(table: Rows<Row>, change: (row: Row) => Row): Promise<void> {
+  await table.load(change);
   for (const ids of batchArray([...table.summaries.keys()], MAX.batch)) await table.update(ids, change);
 }
 
@@ -34,13 +36,16 @@ function withDefaults<Value>(schema: z.ZodType<Value>, value: Value): Value {
  * Brings the rows of an earlier release to `VERSION`, in place. It is safe to repeat, so one that is cut short is run
  * again by the next start. RxDB's own migration never settles once a write fails, as on a full disk.
  */
-export async function migrate(
+export async function loadAndMigrate(
   entries: Entries,
   questions: Rows<QuestionRow>,
   papers: Rows<PaperRow>,
   captures: Rows<CaptureRow>,
 ): Promise<void> {
-  if (((await entries.get<number>('version', 'rows')) ?? 0) >= VERSION) return;
+  if (((await entries.get<number>('version', 'rows')) ?? 0) >= VERSION) {
+    await Promise.all([questions.load(), papers.load(), captures.load()]);
+    return;
+  }
   await rewrite(questions, (row) => {
     const attempts = withDefaults(attemptSchema.array(), row.attempts);
     // The first release folded another phone's overruling as one more redo.

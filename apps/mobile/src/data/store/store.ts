@@ -5,7 +5,7 @@ import { Chore } from '../support/chore.ts';
 import { type CaptureRow, type CaptureSummary, captureSummariser } from './capture-row.ts';
 import { Entries } from './entries.ts';
 import { type LocalState, openLocalState } from './local-state.ts';
-import { migrate } from './migrations.ts';
+import { loadAndMigrate } from './migrations.ts';
 import { type PaperRow, type PaperSummary, paperSummariser } from './paper-row.ts';
 import { type QuestionEntry, type QuestionRow, questionSummariser } from './question-row.ts';
 import { collections } from './schemas.ts';
@@ -41,8 +41,7 @@ async function load(database: RxDatabase, lifetime: Subscription): Promise<Store
   const papers = new Table(opened.papers, entries, paperSummariser, lifetime);
   const captures = new Table(opened.captures, entries, captureSummariser, lifetime);
   const tables = [questions, papers, captures];
-  await Promise.all(tables.map((table) => table.load()));
-  await migrate(entries, questions, papers, captures);
+  await loadAndMigrate(entries, questions, papers, captures);
 
   const saveSnapshots = (): Promise<void>[] => tables.map((table) => table.saveSnapshotIfStale());
   const snapshots = new Chore(lifetime, async () => void (await Promise.all(saveSnapshots())));

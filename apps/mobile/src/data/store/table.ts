@@ -63,12 +63,13 @@ export class Table<Row extends Identified, Summary extends Identified> {
     this.lifetime = lifetime;
   }
 
-  async load(): Promise<void> {
+  /** `upgrade` gives a row of an earlier release the shape that its summariser expects. */
+  async load(upgrade = (row: Row): Row => row): Promise<void> {
     const snapshot = await this.entries.get<Snapshot>('snapshot', this.collection.name);
     if (snapshot?.version === this.summariser.version) this.restore(snapshot);
     const since = this.collection.find({ selector: { seq: { $gt: this.seq } }, sort: [{ seq: 'asc' }] });
     for (const document of await since.exec()) {
-      this.summaries.set(document.id, this.summariser.summarise(this.rowOf(document.toJSON())));
+      this.summaries.set(document.id, this.summariser.summarise(upgrade(this.rowOf(document.toJSON()))));
       this.seq = document.seq;
     }
   }
