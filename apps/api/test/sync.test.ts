@@ -346,7 +346,7 @@ describe('pulling', () => {
 
   test("a waiting phone hears of its own account's write, also after the database connection was lost", async () => {
     const [phone, other] = [await newPhone(), await newPhone()];
-    const listeners = sql`from pg_stat_activity where datname = current_database() and query like 'listen account%'`;
+    const listeners = sql`from pg_stat_activity where datname = current_database() and query ~ '^(listen account|select$)'`;
     for (const after of [0, 1]) {
       await expect
         .poll(async () => (await sql`select ${listeners}`.execute(api.core.db)).rows, PATIENTLY)

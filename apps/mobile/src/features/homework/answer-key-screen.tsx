@@ -136,7 +136,7 @@ function KeyForm({ captureId, items, text, unsaved, reading, onType, onPhotograp
           options={sections}
           labelOf={(each) => t('section', { section: each })}
           value={section}
-          onChange={setSection}
+          onChange={(each) => setSection(each)}
         />
       ) : (
         <Text variant="small" tone="muted">

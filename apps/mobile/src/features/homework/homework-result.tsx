@@ -61,20 +61,17 @@ export function HomeworkResult({ capture }: { capture: CaptureView }): ReactElem
     );
   }
 
-  function nextSteps(): Action[] {
-    if (items.length === 0)
-      return [{ label: t('scanAgain'), onPress: () => startScan({ mode: 'homework' }, 'replace') }];
-    const indexes = undecided(items).map(({ index }) => index);
+  function mainAction(): Action {
+    if (items.length === 0) return { label: t('scanAgain'), onPress: () => startScan({ mode: 'homework' }, 'replace') };
     const wrong = itemsIn('wrong', items).filter(({ questionId }) => !questionIds.has(questionId));
-    const steps = [
-      indexes.length > 0 && {
-        label: t('restRight'),
-        onPress: () => change({ kind: 'verdict', indexes, correct: true }, t('restMarked', { count: indexes.length })),
-      },
-      wrong.length > 0 && { label: t('addWrong'), onPress: () => addWrong(wrong) },
-    ].filter((step) => step !== false);
-    return steps.length > 0 ? steps : [{ label: common('done'), onPress: navigator.goBack }];
+    return wrong.length > 0
+      ? { label: t('addWrong'), onPress: () => addWrong(wrong) }
+      : { label: common('done'), onPress: navigator.goBack };
   }
+
+  const rest = undecided(items).map(({ index }) => index);
+  const markRest = (): Promise<void> =>
+    change({ kind: 'verdict', indexes: rest, correct: true }, t('restMarked', { count: rest.length }));
 
   function content(): ReactElement {
     if (result && items.length > 0) return <ItemList {...{ capture, result }} added={questionIds} />;
@@ -99,9 +96,8 @@ export function HomeworkResult({ capture }: { capture: CaptureView }): ReactElem
       footer={
         result && (
           <Row wrap>
-            {nextSteps().map((step, at, steps) => (
-              <Button key={step.label} grow kind={at === steps.length - 1 ? 'primary' : 'secondary'} {...step} />
-            ))}
+            {rest.length > 0 && <Button grow kind="secondary" label={t('restRight')} onPress={markRest} />}
+            <Button grow {...mainAction()} />
           </Row>
         )
       }
