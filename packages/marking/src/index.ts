@@ -1,9 +1,11 @@
 export { finalAnswerOf } from './answers/read-answer.ts';
 export type { Verdict } from './answers/setting.ts';
+export { correctItem } from './correct-item.ts';
 export { type Attempted, judge } from './judge.ts';
 export { applyAnswerKey, keyChoices } from './keys/apply-key.ts';
 export { type KeyEntry, parseAnswerKey } from './keys/parse-key.ts';
 export { type Correction, type Marking, mark, remark, type Submission } from './mark.ts';
+export { withSuperscripts } from './maths/print.ts';
 export { KINDS, type Kind } from './problem.ts';
 export { isSameQuestion, sameQuestionAs } from './same-question.ts';
 export { type SimilarQuestion, similarQuestions } from './similar-questions.ts';
@@ -11,5 +13,6 @@ export { SLIPS, type Slip, slipName } from './slips/slips.ts';
 export { type Solution, solve } from './solve.ts';
 export { bearsOnAnswer, mayBeInstruction, withInstruction } from './text/heading.ts';
 export { type Label, labelAt } from './text/labels.ts';
+export { latexToPlain } from './text/latex.ts';
 export { bodyOf, stemOf } from './text/numbering.ts';
 export { topicsOf } from './topics.ts';

@@ -11,6 +11,7 @@ import {
   turnsLeft,
   withSession,
 } from '../../src/features/redo/session.ts';
+import { thumbnailOf } from '../../src/pictures/source.ts';
 
 function sessionOf(count: number) {
   let attempts = 0;
@@ -82,6 +83,14 @@ test('in a form, a calculated answer follows the corrected text unless the user 
   expect(withUnsavedEdit(misread, { note: 'carry' }, 'zh')).toMatchObject(answer);
 });
 
+test('a corrected answer drops working that leads elsewhere, unless the user wrote it', () => {
+  const told = { correctAnswer: 'B', explanation: '所以选 B', answerSource: 'tutor' } as const;
+  const choice = { ...UNCLASSIFIED, ...told, text: '选（ ） A.甲 B.乙 C.丙', myAnswer: 'A', slip: null };
+  const workingFor = (question, correctAnswer) => withUnsavedEdit(question, { correctAnswer }, 'zh').explanation;
+  expect([workingFor(choice, 'C'), workingFor(choice, 'b')]).toEqual(['', told.explanation]);
+  expect(workingFor({ ...choice, editedFields: ['explanation'] }, 'C')).toBe(told.explanation);
+});
+
 test.each([
   ['36+27=', 'blank', 'image', 'image'],
   ['36+27=', 'blank', 'text', 'text'],
@@ -110,6 +119,16 @@ test.each([
   ['She __has__ a cat.', 'She ______ a cat.'],
   ['(3+4)×2=14', '(3+4)×2='],
   ['解方程 2x+3=11', '解方程 2x+3=11'],
+  ['四(1)班有(45)人。(2)女生呢？', '四(1)班有(  )人。(2)女生呢？'],
+  ['点A(1,2)在第（一）象限', '点A(1,2)在第(  )象限'],
+  ['1元=(10)角', '1元=(  )角'],
+  ['He __goes__ (go) home.', 'He ______ (go) home.'],
 ])('a touched-up "%s" is previewed as "%s"', (text, preview) => {
   expect(withBlanksEmptied(text)).toBe(preview);
+});
+
+test('a thumbnail takes restored print from the original', () => {
+  const strokes = [{ tool: 'restore' as const, radius: 0.1, points: [] }];
+  const question = { thumbnailKey: 'small', originalImageKey: 'photo', imageSize: { width: 9, height: 9 }, strokes };
+  expect(thumbnailOf(question)).toMatchObject({ key: 'small', originalKey: 'photo', strokes });
 });

@@ -103,14 +103,22 @@ export const questionSchema = z.object({
   /** The fields of the reading that the user changed. */
   editedFields: z.array(questionContentSchema.keyof()).max(20),
   editedAt: editedAtSchema,
-  /** The revision of the capture's draft that this question has taken in; 0 for none. */
-  draftRevision: z.int().min(0).max(1000),
+  /** The revision of the draft that it has taken in; 0 for none. Correcting a homework item raises it. */
+  draftRevision: z.int().min(0).max(MAX.readings),
   createdOn: daySchema,
   createdAt: instantSchema,
   updatedAt: instantSchema,
   deleted: z.boolean(),
 });
 export type Question = z.infer<typeof questionSchema>;
+
+/** The text was read before the user erased what the model had missed, so it may still hold that answer. */
+export function textMayTell(
+  question: Pick<Question, 'blankImageKey' | 'strokes'> & Partial<Pick<Question, 'editedFields'>>,
+): boolean {
+  const { blankImageKey, strokes, editedFields = [] } = question;
+  return blankImageKey !== null && strokes.some(({ tool }) => tool === 'erase') && !editedFields.includes('text');
+}
 
 export const attemptSchema = z.object({
   id: idSchema,
@@ -120,6 +128,8 @@ export const attemptSchema = z.object({
   answeredOn: daySchema,
   correct: z.boolean(),
   typedAnswer: textSchema(MAX.answerLength).nullable(),
+  /** Makes it no redo of its own, but the user's verdict on the attempt with this id. */
+  overrules: idSchema.nullable().default(null),
 });
 export type Attempt = z.infer<typeof attemptSchema>;
 

@@ -1,4 +1,4 @@
-import type { Question } from '@notebook/domain';
+import { type Question, textMayTell } from '@notebook/domain';
 import { bodyOf } from '@notebook/marking';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Eraser from 'lucide-react-native/icons/eraser';
@@ -14,14 +14,14 @@ import { useNavigator } from '../../navigation/routes.ts';
 import { Banner, Button, Divider, IconButton, Menu, space, useDiscardGuard } from '../../ui/index.ts';
 import { answerOf } from '../question/answer.ts';
 import { Passage } from '../question/answer-view.tsx';
-import { faceOf, hasHandwriting, textMayTell, textSuffices } from '../question/face.ts';
+import { faceOf, hasHandwriting, textSuffices } from '../question/face.ts';
 import { QuestionPicture } from '../question/question-picture.tsx';
 import { QuickAnswer, QuickErrorType } from '../question/quick-answers.tsx';
 import { useQuestionStrings } from '../question/strings.ts';
 import { useQuickEdit } from '../question/use-quick-edit.ts';
 import { WithPieces } from '../question/with-pieces.tsx';
 import { QuestionText } from './question-text.tsx';
-import { changeTurn, isJudged, leaveTurn, type Turn } from './session.ts';
+import { changeTurn, isJudged, leaveTurn, overruleTurn, type Turn } from './session.ts';
 import { useRedoStrings } from './strings.ts';
 import { TurnScreen } from './turn-screen.tsx';
 import { useHasSimilar } from './use-has-similar.ts';
@@ -60,6 +60,11 @@ export function QuestionTurn({ title, question, turn, redoing }: QuestionTurnPro
     if (turn.stage === 'revealed' && (correct || !hasSimilar)) leave();
   }
 
+  async function overrule(correct: boolean): Promise<void> {
+    await questions.overrule(questionId, attemptId, correct);
+    update((current) => overruleTurn(current, attemptId, correct));
+  }
+
   const menu = [
     ...(isJudged(turn) ? [] : [{ icon: SkipForward, label: t('skip'), onPress: leave }]),
     turn.stage === 'asking'
@@ -77,6 +82,7 @@ export function QuestionTurn({ title, question, turn, redoing }: QuestionTurnPro
       turn={turn}
       onChange={(change) => update((current) => changeTurn(current, attemptId, change))}
       onVerdict={record}
+      onOverrule={overrule}
       outcome={t(question.mastery === 'mastered' ? 'mastered' : 'dueAgain', {
         day: formatDay(question.nextDue, today),
       })}

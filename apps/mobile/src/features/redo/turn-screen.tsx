@@ -29,7 +29,6 @@ import { AnswerInput } from './answer-input.tsx';
 import { keysFor } from './answer-keys.ts';
 import { ScratchPad } from './scratch-pad.tsx';
 import { isJudged, type Turn } from './session.ts';
-import { Settling } from './settling.tsx';
 import { useRedoStrings } from './strings.ts';
 
 const MIN_WORKING_SPACE = 4 * space.huge;
@@ -46,6 +45,7 @@ interface TurnScreenProps {
   turn: TurnState;
   onChange(change: Partial<TurnState>): void;
   onVerdict(correct: boolean): unknown;
+  onOverrule(correct: boolean): unknown;
   /** What the verdict led to. */
   outcome: string;
   /** The footer's buttons once there is a verdict. */
@@ -71,6 +71,7 @@ export function TurnScreen(props: TurnScreenProps): ReactElement {
   const padTools = (
     <>
       <IconButton
+        repeats
         icon={Undo2}
         label={t('undoStroke')}
         disabled={clean}
@@ -139,10 +140,20 @@ export function TurnScreen(props: TurnScreenProps): ReactElement {
   );
 }
 
-function VerdictBanner({ question, turn, answer, outcome }: TurnScreenProps): ReactElement {
+function VerdictBanner({ question, turn, answer, outcome, onOverrule }: TurnScreenProps): ReactElement {
   const t = useRedoStrings();
-  if (turn.stage === 'right') return <Banner tone="right" icon={Check} message={t('wasRight', { outcome })} />;
-  if (turn.stage === 'wrong') return <Banner tone="wrong" icon={X} message={t('wasWrong', { outcome })} />;
+  const common = useCommonStrings();
+  if (isJudged(turn)) {
+    const correct = turn.stage === 'right';
+    return (
+      <Banner
+        tone={correct ? 'right' : 'wrong'}
+        icon={correct ? Check : X}
+        message={t(correct ? 'wasRight' : 'wasWrong', { outcome })}
+        action={{ label: common(correct ? 'markWrong' : 'markRight'), onPress: () => onOverrule(!correct) }}
+      />
+    );
+  }
   if (!answer.correctAnswer && repeatsMistake(question, turn.typed)) {
     return <Banner icon={Repeat} message={t('sameMistake')} />;
   }
@@ -161,7 +172,7 @@ function Controls({ question, answer, turn, onChange, onVerdict, onward }: TurnS
   }
 
   return (
-    <Settling key={turn.stage}>
+    <>
       {turn.stage === 'asking' && (
         <AnswerInput
           value={turn.typed}
@@ -177,7 +188,7 @@ function Controls({ question, answer, turn, onChange, onVerdict, onward }: TurnS
         </Row>
       )}
       {isJudged(turn) && <Row wrap>{onward}</Row>}
-    </Settling>
+    </>
   );
 }
 
