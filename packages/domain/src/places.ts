@@ -13,7 +13,7 @@ type Row = [number, number, number];
 type Matrix = [Row, Row, Row];
 
 /** The homography that takes the unit square to a place. */
-function matrixOf([p, q, r, s]: Place): Matrix {
+export function matrixOf([p, q, r, s]: Place): Matrix {
   const [skewX, skewY] = [p.x - q.x + r.x - s.x, p.y - q.y + r.y - s.y];
   const determinant = (q.x - r.x) * (s.y - r.y) - (s.x - r.x) * (q.y - r.y);
   const g = (skewX * (s.y - r.y) - (s.x - r.x) * skewY) / determinant;
@@ -25,10 +25,10 @@ function matrixOf([p, q, r, s]: Place): Matrix {
   ];
 }
 
-function projection([across, down, depth]: Matrix): Projection {
+function projection([[a, b, c], [d, e, f], [g, h, i]]: Matrix): Projection {
   return ({ x, y }) => {
-    const along = ([a, b, c]: Row): number => a * x + b * y + c;
-    return { x: along(across) / along(depth), y: along(down) / along(depth) };
+    const depth = g * x + h * y + i;
+    return { x: (a * x + b * y + c) / depth, y: (d * x + e * y + f) / depth };
   };
 }
 

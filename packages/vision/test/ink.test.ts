@@ -1,12 +1,28 @@
+import { WHOLE_FRAME } from '@notebook/domain';
 import { renderSample } from '@notebook/training/samples';
 import fc from 'fast-check';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
-import { createInkSeparator } from '../src/ink/index.ts';
-import { darknessOf, dilate } from '../src/ink/plane.ts';
-import { toRaster, toSharp } from '../src/raster.ts';
+import { flattenPage } from '../src/flatten/index.ts';
+import { dilate } from '../src/image/plane.ts';
+import { toRaster, toSharp } from '../src/image/raster.ts';
+import { keepInk } from '../src/segment/keep-ink.ts';
+import { openSeparator } from '../src/segment/separate.ts';
 
-const separator = await createInkSeparator({ threads: 1 });
+const separator = await openSeparator(1);
+async function separate(photo, { inPlace = true, signal = new AbortController().signal } = {}) {
+  const page = await flattenPage(photo, WHOLE_FRAME, { inPlace });
+  return { ...page, ...(await separator(page, signal)).layers };
+}
+
+function darknessOf({ data, width, height, channels }) {
+  const darkness = new Uint8Array(width * height);
+  for (let i = 0, at = 0; i < darkness.length; i++) {
+    for (let c = 0; c < channels; c++) darkness[i] = Math.max(darkness[i], 255 - data[at++]);
+  }
+  return { data: darkness, width, height, channels: 1 };
+}
+
 const decode = (image) => toRaster(sharp(image).removeAlpha(), 3);
 
 async function pair(name) {
@@ -55,52 +71,99 @@ function expectClean(blank, truth) {
   expect(print).toBeGreaterThan(0.98);
 }
 
-test('a marked paper is split into its print and its handwriting', async () => {
-  const { blank, handwriting, even, textHeightPx } = await separator.separate(paper.marked);
+test("a marked paper is split into its print, the pupil's pencil and the marker's red pen", async () => {
+  const { blank, print, pupil, marker, even, textHeightPx } = await separate(paper.marked);
   expectClean(blank, paper);
-  expect(shown(handwriting, paper).handwriting).toBeGreaterThan(0.97);
-  expect(shown(handwriting, paper).print).toBeLessThan(0.02);
+  expectClean(print, paper);
+  const written = shown({ ...pupil, data: pupil.data.map((light, at) => Math.min(light, marker.data[at])) }, paper);
+  expect(written.handwriting).toBeGreaterThan(0.97);
+  expect(written.print).toBeLessThan(0.02);
+  const redShare = ({ data }) =>
+    data.filter((light, at) => light < 128 && even.data[at * 3] > even.data[at * 3 + 1] + 50).length /
+    data.filter((light) => light < 128).length;
+  expect(redShare(marker)).toBeGreaterThan(0.95);
+  expect(redShare(pupil)).toBeLessThan(0.02);
   expect(shown(even, paper)).toEqual({ handwriting: 1, print: 1 });
   expect(textHeightPx).toBeGreaterThan(26);
   expect(textHeightPx).toBeLessThan(36);
 });
 
 test('a geometry figure stays whole while the pencilled lines and answer on it go', async () => {
-  expectClean((await separator.separate(geometry.marked)).blank, geometry);
+  expectClean((await separate(geometry.marked)).blank, geometry);
 });
 
 test('a neat letter in brackets goes, even from a crop of one line', async () => {
   const line = await alter(english, (image) => image.extract({ left: 80, top: 212, width: 620, height: 72 }));
-  expectClean((await separator.separate(line.marked)).blank, line);
+  expectClean((await separate(line.marked)).blank, line);
 });
 
 test('a grey photo is cleaned without colour to go by', async () => {
-  expectClean((await separator.separate(await toRaster(toSharp(english.marked), 1))).blank, english);
+  expectClean((await separate(await toRaster(toSharp(english.marked).modulate({ saturation: 0 }), 3))).blank, english);
 });
 
 test('a page that nobody wrote on keeps all its print', async () => {
-  expect(shown((await separator.separate(geometry.unmarked)).blank, geometry).print).toBeGreaterThan(0.995);
+  expect(shown((await separate(geometry.unmarked)).blank, geometry).print).toBeGreaterThan(0.995);
 });
 
 test('a faint photo under a warm lamp, half in shadow, comes out on white paper', async () => {
   const faint = await toRaster(toSharp(english.marked).linear([0.5, 0.45, 0.38], [70, 65, 55]), 3);
   const shadow =
     '<filter id="f"><feGaussianBlur stdDeviation="25"/></filter><path d="M700 -200H1500V900H400z" fill="#999" filter="url(#f)"/>';
-  const { blank } = await separator.separate(await overlay(faint, shadow));
+  const { blank } = await separate(await overlay(faint, shadow));
   expectClean(blank, english);
   expect(blank.data.subarray(400 * blank.width * 3).every((light) => light === 255)).toBe(true);
 });
 
 test('printed shading keeps its colour', async () => {
   const shaded = await overlay(geometry.unmarked, '<path d="M400 300L130 680H680z" fill="#8cf"/>');
-  const [red, , blue] = colourAt((await separator.separate(shaded)).blank, 400, 560);
+  const [red, , blue] = colourAt((await separate(shaded)).blank, 400, 560);
   expect(red).toBeLessThan(170);
   expect(blue).toBeGreaterThan(235);
 });
 
 test('a black strip of desk along the border is whitened', async () => {
   const loose = await overlay(english.marked, '<path d="M0 640V630L1200 615V640z" fill="#111"/>');
-  expect(colourAt((await separator.separate(loose)).blank, 900, 634)).toEqual([255, 255, 255]);
+  const { blank, fromPhoto } = await separate(loose, { inPlace: false });
+  const { x, y } = fromPhoto({ x: 0.75, y: 0.99 });
+  expect(colourAt(blank, Math.round(x), Math.round(y))).toEqual([255, 255, 255]);
+});
+
+test('the desk round a page that nobody cropped is whitened, and the page is kept', async () => {
+  const sample = await renderSample('sum-worksheet', { onDesk: true });
+  const { print, even, fromPhoto } = await separate(await decode(sample.blankJpeg), { inPlace: false });
+  const corners = sample.corners.map(([x, y]) =>
+    Object.values(fromPhoto({ x: x / sample.width, y: y / sample.height })),
+  );
+  const depthInPage = (at) =>
+    Math.min(
+      ...corners.map(([x, y], i) => {
+        const [across, down] = [corners[(i + 1) % 4][0] - x, corners[(i + 1) % 4][1] - y];
+        return (across * (at / print.width - y) - down * ((at % print.width) - x)) / Math.hypot(across, down);
+      }),
+    );
+  const inkWhere = (layer, isWanted) =>
+    darknessOf(layer).data.filter((dark, at) => dark > 60 && isWanted(depthInPage(at))).length;
+  expect(inkWhere(print, (depth) => depth < 5)).toBeLessThan(0.02 * inkWhere(even, (depth) => depth < 5));
+  expect(inkWhere(print, (depth) => depth > 30)).toBeGreaterThan(0.98 * inkWhere(even, (depth) => depth > 30));
+});
+
+test('highlighter goes, and the words under it stay', async () => {
+  const { blank } = await separate(
+    await overlay(english.unmarked, '<rect x="300" y="228" width="330" height="40" rx="6" fill="#ff6"/>'),
+  );
+  expect(shown(blank, english).print).toBeGreaterThan(0.99);
+  expect(blank.data.filter((light, i) => i % 3 === 0 && light > blank.data[i + 2] + 60).length).toBeLessThan(200);
+});
+
+test('a question copied by hand can be put back on the blank', async () => {
+  const layers = await separate(english.marked);
+  keepInk(layers, [{ left: -5, top: -5, right: 5000, bottom: 250 }]);
+  const showing = (from, to) => {
+    const stroke = layers.pupil.data.map((light, at) => light < 100 && at >= from && at < to);
+    return stroke.filter((is, at) => is && layers.blank.data[at * 3 + 1] < 128).length / stroke.filter(Boolean).length;
+  };
+  expect(showing(0, 250 * layers.blank.width)).toBe(1);
+  expect(showing(250 * layers.blank.width, Infinity)).toBeLessThan(0.05);
 });
 
 test('a long screenshot is cleaned from top to bottom', async () => {
@@ -108,7 +171,7 @@ test('a long screenshot is cleaned from top to bottom', async () => {
     image.extract({ left: 60, top: 200, width: 1000, height: 170 }).resize(600),
   );
   const long = await alter(strip, (image) => image.extend({ bottom: strip.marked.height * 19, extendWith: 'repeat' }));
-  expectClean((await separator.separate(long.marked)).blank, long);
+  expectClean((await separate(long.marked)).blank, long);
 });
 
 test('an empty page of any shape and shade gives white layers of its own size', async () => {
@@ -116,9 +179,13 @@ test('an empty page of any shape and shade gives white layers of its own size', 
   await fc.assert(
     fc.asyncProperty(side, side, fc.integer({ min: 60, max: 255 }), async (width, height, shade) => {
       const data = new Uint8Array(width * height * 3).fill(shade);
-      const { blank, handwriting } = await separator.separate({ data, width, height, channels: 3 });
-      for (const layer of [blank, handwriting]) {
-        expect([layer.width, layer.height, layer.data.length]).toEqual([width, height, data.length]);
+      const { blank, print, pupil, marker } = await separate({ data, width, height, channels: 3 });
+      for (const layer of [blank, print, pupil, marker]) {
+        expect([layer.width, layer.height, layer.data.length]).toEqual([
+          width,
+          height,
+          width * height * layer.channels,
+        ]);
         expect(layer.data.every((light) => light === 255)).toBe(true);
       }
       expect(data.every((light) => light === shade)).toBe(true);
@@ -157,7 +224,7 @@ test('dilation gives each pixel the largest value in its square', () => {
 
 test('separation stops when it is cancelled part-way', async () => {
   const controller = new AbortController();
-  const separating = separator.separate(english.marked, controller.signal);
+  const separating = separate(english.marked, { signal: controller.signal });
   controller.abort(new Error('out of time'));
   await expect(separating).rejects.toThrow('out of time');
 });

@@ -1,8 +1,8 @@
 import { MAX } from '@notebook/domain';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
-import { decodePhoto } from '../src/page/decode.ts';
-import { toSharp } from '../src/raster.ts';
+import { decodePhoto } from '../src/flatten/decode.ts';
+import { toSharp } from '../src/image/raster.ts';
 import { printed } from './support/printed.ts';
 
 const page = await printed(400, 240, (press) => press.text('解方程 2x+3=11', [20, 60]));

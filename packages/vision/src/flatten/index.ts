@@ -1,4 +1,4 @@
-import { boxAround, type Quad } from '@notebook/domain';
+import { boxAround, fromPhoto, type Quad, toPhoto } from '@notebook/domain';
 import type { Blob } from '../image/blobs.ts';
 import { colourAt } from '../image/packed.ts';
 import { resize } from '../image/plane.ts';
@@ -8,15 +8,16 @@ import { percentile } from '../lists.ts';
 import { type Bend, findBend, outlineOf, unbend } from './bend.ts';
 import { withoutGrain } from './grain.ts';
 import { DIMMEST_PAPER, findLighting, type Lighting, sampleLight } from './lighting.ts';
-import { flatSize, inverseOf, perspectiveOf, project } from './perspective.ts';
+import { flatSize } from './perspective.ts';
 import { resample, resampleCells, type View } from './resample.ts';
 import { isSideways } from './sideways.ts';
 import { characterHeightPx, findBlots, isLikeCharacter } from './text-height.ts';
 import type { FlatPage } from './types.ts';
 
+export { turnPlace as turnQuad } from '@notebook/domain';
 export { turn } from '../image/raster.ts';
 export { decodePhoto } from './decode.ts';
-export { quadOfCrop, turnQuad } from './perspective.ts';
+export { quadOfCrop } from './perspective.ts';
 
 /** Assumed until the text is measured, and for a page with none. */
 const USUAL_TEXT_HEIGHT_PX = 28;
@@ -43,11 +44,11 @@ function marksOnPaper(photo: Raster, lighting: Lighting, view: View): Blob[] {
   return blobs.filter((_, i) => lights[i]! >= DIMMEST_PAPER * usual);
 }
 
-/** The part of a photo inside `quad`. `inPlace` leaves its tilt and curl in, so that it still lines up with the photo. */
+/** The part of a photo inside `quad`. `inPlace` leaves its tilt, curl and desk in, so that it lines up with the photo. */
 export async function flattenPage(original: Raster, quad: Quad, { inPlace = false } = {}): Promise<FlatPage> {
   const photo = await withoutGrain(original);
   const samples = await sampleLight(photo);
-  const [perspective, full] = [perspectiveOf(quad), flatSize(quad, photo)];
+  const [perspective, full] = [toPhoto(quad), flatSize(quad, photo)];
 
   // A first, small view shows the size of the text and the run of its lines.
   const zoomTo = (pixels: number): number => Math.min(MOST_ENLARGEMENT, Math.sqrt(pixels / (full.width * full.height)));
@@ -56,7 +57,7 @@ export async function flattenPage(original: Raster, quad: Quad, { inPlace = fals
   const survey: View = {
     width: Math.round(small.width),
     height: Math.round(small.height),
-    toPhoto: ({ x, y }) => project(perspective, { x: x / small.width, y: y / small.height }),
+    toPhoto: ({ x, y }) => perspective({ x: x / small.width, y: y / small.height }),
   };
   const marks = marksOnPaper(photo, findLighting(photo, samples, USUAL_TEXT_HEIGHT_PX / Math.min(1, scale)), survey);
   const characterPx = characterHeightPx(marks) ?? USUAL_TEXT_HEIGHT_PX;
@@ -77,12 +78,12 @@ export async function flattenPage(original: Raster, quad: Quad, { inPlace = fals
     sharpZoom > 1 ? await resize(photo, photo.width * sharpZoom, photo.height * sharpZoom, 'cubic') : photo;
   return {
     even: resample(source, lighting, page),
-    ground: resampleCells(lighting.ground, page, (zoom * photo.width) / lighting.ground.width),
+    ground: inPlace ? null : resampleCells(lighting.ground, page, (zoom * photo.width) / lighting.ground.width),
     textHeightPx: characterPx / step,
     isSideways: isSideways(marks.filter(isLikeCharacter), survey, characterPx),
     toPhoto: page.toPhoto,
     fromPhoto(point) {
-      const share = project(inverseOf(perspective), point);
+      const share = fromPhoto(quad)(point);
       const { x, y } = unbend(bend, { x: share.x * small.width, y: share.y * small.height });
       return { x: (x - frame.x) / step, y: (y - frame.y) / step };
     },

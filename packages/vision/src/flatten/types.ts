@@ -5,8 +5,8 @@ import type { Raster } from '../image/raster.ts';
 export interface FlatPage {
   /** RGB, with all of the ink still on it. */
   even: Raster;
-  /** RGB and coarse: the colour that the photo had under the ink, with its shadows, folds and desk. */
-  ground: Raster;
+  /** RGB and coarse: the photo's colour under the ink, with shadows, folds and desk. Null if nothing is to be cut. */
+  ground: Raster | null;
   /** The usual height of a printed character. */
   textHeightPx: number;
   /** Its lines seem to run up or down, so it still needs a quarter turn. */

@@ -7,7 +7,7 @@ import { openModel } from '../runtime.ts';
 import { settleHighlights } from './highlights.ts';
 import { type Look, lookAt, MAP_CELL_PX } from './network.ts';
 import { splitLayers } from './restore.ts';
-import { fillMasked, findSurround } from './surround.ts';
+import { clearSurround } from './surround.ts';
 import type { Layers, Maps } from './types.ts';
 import { weigh } from './weigh.ts';
 import { settleWriters } from './writers.ts';
@@ -63,9 +63,7 @@ export async function openSeparator(threads: number, model = MODEL): Promise<Sep
     settleHighlights(look);
     settleWriters(look);
     const layers = splitLayers(even, look, textHeightPx);
-    const surround = findSurround(page, look.maps);
-    for (const layer of [layers.blank, layers.print, layers.pupil, layers.marker]) fillMasked(layer, surround, 255);
-    for (const map of Object.values(look.maps)) fillMasked(map, surround, 0);
+    clearSurround(page, layers, look.maps);
     return { layers, maps: look.maps };
   };
 }

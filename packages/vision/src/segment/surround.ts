@@ -4,7 +4,7 @@ import { dilate, forEachBlob } from '../image/plane.ts';
 import type { Raster } from '../image/raster.ts';
 import { centreY, widthOf } from '../image/rects.ts';
 import { percentile } from '../lists.ts';
-import type { Maps } from './types.ts';
+import type { Layers, Maps } from './types.ts';
 
 const CONTENT = ['printLine', 'writtenLine', 'figure', 'table'] as const;
 /** A thing is sure somewhere, and reaches as far as it is possible. */
@@ -20,7 +20,7 @@ const LEAST_STEP = 0.07;
 const SHORTEST_EDGE_CELLS = 30;
 
 /** For each cell of the ground, whether it is near a `WHOLE` thing on the page, or one `CUT` by the photo's side. */
-function contentOf({ ground, even, toPhoto }: FlatPage, maps: Maps): Uint8Array {
+function contentOf({ even, toPhoto }: FlatPage, ground: Raster, maps: Maps): Uint8Array {
   const { width, height } = ground;
   const found = new Uint8Array(width * height);
   const printed: number[] = [];
@@ -107,9 +107,9 @@ function traceEdge(
 }
 
 /** A coarse mask of what lies beyond the page: the desk, and a strip of the facing page. */
-export function findSurround(page: FlatPage, maps: Maps): Raster {
-  const { data, width, height } = page.ground;
-  const content = contentOf(page, maps);
+function findSurround(page: FlatPage, ground: Raster, maps: Maps): Raster {
+  const { data, width, height } = ground;
+  const content = contentOf(page, ground, maps);
   const beyond = new Uint8Array(content.length);
   const sides: [length: number, across: number, cellAt: (place: number, depth: number) => number][] = [
     [width, height, (x, depth) => depth * width + x],
@@ -128,7 +128,7 @@ export function findSurround(page: FlatPage, maps: Maps): Raster {
 }
 
 /** Sets `target` to `value` wherever a coarser mask that covers it is set. */
-export function fillMasked({ data, width, height, channels }: Raster, mask: Raster, value: number): void {
+function fillMasked({ data, width, height, channels }: Raster, mask: Raster, value: number): void {
   const scaled = (cell: number, cells: number, pixels: number): number => Math.round((cell * pixels) / cells);
   for (let row = 0; row < mask.height; row++) {
     const cells = mask.data.subarray(row * mask.width, (row + 1) * mask.width);
@@ -141,4 +141,11 @@ export function fillMasked({ data, width, height, channels }: Raster, mask: Rast
       }
     }
   }
+}
+
+export function clearSurround(page: FlatPage, { blank, print, pupil, marker }: Layers, maps: Maps): void {
+  if (!page.ground) return;
+  const surround = findSurround(page, page.ground, maps);
+  for (const layer of [blank, print, pupil, marker]) fillMasked(layer, surround, 255);
+  for (const map of Object.values(maps)) fillMasked(map, surround, 0);
 }
