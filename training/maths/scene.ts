@@ -18,7 +18,7 @@ const LEAST_EM_PX = 11;
 const MOST_EM_PX = 28;
 const HANDWRITING = [
   '0123456789',
-  '0123456789ABCDaenstx√×=+<>',
+  '0123456789ABCDEFMNPabenstxy√×=+-<>∠△∴()',
   '答解的是有个元米人大小不我了在分长高水天时多少可以平方对错',
 ];
 

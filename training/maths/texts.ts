@@ -54,6 +54,7 @@ export class Texts {
       [5, () => this.english()],
       [6, () => this.pinyin()],
       [9, () => this.chinese()],
+      [3, () => WRITTEN.repeat(random.integer(4, 12))],
       [2, () => this.several(5, () => random.pick(SIGNS))],
     ]);
     // The parts of a fraction are read on their own.

@@ -45,6 +45,11 @@ export const VARIANTS: Readonly<Record<string, string>> = {
   '~': '∼', '√': '✓', ':': '∶', φ: 'ϕ', a: 'ɑ', g: 'ɡ',
 };
 
+/** Characters that little but their neighbours tells apart. */
+const TWINS = ['0Oo○', '1lI|', 'xX×', 'aα', 'yγ', 'pPρ', 'wω', 'cC', 'sS', 'vV', 'kK'];
+export const areTwins = (a: string, b: string): boolean =>
+  TWINS.some((twins) => twins.includes(a) && twins.includes(b));
+
 const SYMBOL_OF = new Map(
   MATHS_SYMBOLS.flatMap((symbol) => [...(symbol + (VARIANTS[symbol] ?? ''))].map((form) => [form, symbol] as const)),
 );

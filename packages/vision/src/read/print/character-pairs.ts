@@ -16,7 +16,7 @@ export interface CharacterPairs {
 const SMOOTHING = 0.2;
 
 /** Both readers have already learnt something of which kinds of character go together. */
-const KIND_WEIGHT = 0.6;
+const KIND_WEIGHT = 0.5;
 
 const isHan = (text: string | undefined): boolean => /^[\u4e00-\u9fff]$/.test(text ?? '');
 
@@ -32,10 +32,12 @@ const keyOf = (first: string, second = '\0'): number => first.charCodeAt(0) * 0x
 /** The file is gzip round unsigned 32-bit numbers: the steps between the sorted keys, then their counts. */
 export function packCharacterPairs(texts: readonly string[]): Buffer {
   const counts = new Map<number, number>();
-  for (const text of texts) {
+  for (const [index, text] of texts.entries()) {
+    // All the English would make a letter seem out of place in Chinese, where it is a point or an unknown.
+    const showsKinds = index % 50 === 0 || !/[a-z]{12}/.test(text);
     for (let at = 0; at < text.length; at++) {
       const [first, second] = [text[at]!, text[at + 1] ?? '。'];
-      const keys = [keyOf(kindOf(first)), keyOf(kindOf(first), kindOf(second))];
+      const keys = showsKinds ? [keyOf(kindOf(first)), keyOf(kindOf(first), kindOf(second))] : [];
       if (isHan(first)) keys.push(keyOf(first), ...(isHan(second) ? [keyOf(first, second)] : []));
       for (const key of keys) counts.set(key, (counts.get(key) ?? 0) + 1);
     }
@@ -48,10 +50,12 @@ export function packCharacterPairs(texts: readonly string[]): Buffer {
 export function unpackCharacterPairs(file: Uint8Array): CharacterPairs {
   const numbers = new Uint32Array(new Uint8Array(gunzipSync(file)).buffer);
   const [keys, counts] = [numbers.subarray(0, numbers.length / 2), numbers.subarray(numbers.length / 2)];
-  let all = 0;
+  let [han, kinds] = [0, 0];
   for (let at = 0; at < keys.length; at++) {
     keys[at]! += keys[at - 1] ?? 0;
-    if (keys[at]! % 0x10000 === 0) all += counts[at]!;
+    if (keys[at]! % 0x10000 !== 0) continue;
+    if (isHan(String.fromCharCode(keys[at]! / 0x10000))) han += counts[at]!;
+    else kinds += counts[at]!;
   }
   const countOf = (key: number): number => {
     let [low, high] = [0, keys.length];
@@ -62,14 +66,13 @@ export function unpackCharacterPairs(file: Uint8Array): CharacterPairs {
     }
     return keys[low] === key ? counts[low]! : 0;
   };
-  const han = countOf(keyOf(ANY_HAN));
   const affinityAmong = (total: number, first: string, second: string): number => {
     const byChance = (countOf(keyOf(first)) * countOf(keyOf(second))) / total;
     return Math.log((countOf(keyOf(first, second)) + SMOOTHING) / (byChance + SMOOTHING));
   };
   return {
     affinity: (first, second) =>
-      KIND_WEIGHT * clamp(affinityAmong(all - han, kindOf(first), kindOf(second)), -4, 2) +
+      KIND_WEIGHT * clamp(affinityAmong(kinds, kindOf(first), kindOf(second)), -4, 2) +
       (isHan(first) && isHan(second) ? affinityAmong(han, first, second) : 0),
     commonness: (character) => Math.log(countOf(keyOf(isHan(character) ? character : kindOf(character))) + 1),
   };

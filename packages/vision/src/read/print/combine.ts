@@ -1,7 +1,7 @@
 import { sum } from '../../lists.ts';
 import type { Character } from '../ocr/index.ts';
 import type { Reading } from '../types.ts';
-import { COVERS, isMark, OTHER, symbolOf, WRITTEN } from './alphabet.ts';
+import { areTwins, COVERS, isMark, OTHER, symbolOf, WRITTEN } from './alphabet.ts';
 import { isSeen, presenceOf } from './maths-reader.ts';
 import { proofread } from './proofread.ts';
 import type { Glyph } from './types.ts';
@@ -10,7 +10,7 @@ import type { Glyph } from './types.ts';
  * How often a reader gives what is printed no chance at all. The general recogniser has seen real print but few signs
  * of maths, which it skips or takes for letters: ∠ for L, ° for 0. The maths reader takes parts of Chinese for signs.
  */
-const RECOGNISER_MISSES = { text: 0.005, sign: 0.2, nothing: 0.01, handwriting: 0.05 };
+const RECOGNISER_MISSES = { text: 0.005, sign: 0.35, nothing: 0.01, handwriting: 0.15 };
 const MATHS_READER_MISSES = { symbol: 0.02, other: 0.3 };
 /** A spelling question prints wrong characters on purpose, so neighbours never overrule odds longer than this. */
 const LEAST_ODDS = 0.02;
@@ -68,9 +68,13 @@ function readingsOf([character, glyph]: Pair, doubt: number): Reading[] {
   texts.delete(OTHER);
   texts.delete(WRITTEN);
   const readings = [...texts].map(([symbol, text]) => {
-    const isText = /[\w.,;:?!'"()。、]/.test(symbol) && (glyph?.track ?? 'line') === 'line';
-    const missed = RECOGNISER_MISSES[symbol === '' ? 'nothing' : isText ? 'text' : 'sign'];
-    const written = symbol === '' ? RECOGNISER_MISSES.handwriting * (seen.get(WRITTEN) ?? 0) : 0;
+    const isText =
+      /[\w.,;:?!'"()。、]/.test(symbol) &&
+      (glyph?.track ?? 'line') === 'line' &&
+      !(character && areTwins(symbol, character.text));
+    const { nothing, text: ofText, sign } = RECOGNISER_MISSES;
+    const missed = symbol === '' ? nothing : isText ? ofText + sign * (1 - (character?.probability ?? 0)) : sign;
+    const written = symbol === '' ? RECOGNISER_MISSES.handwriting * (seen.get(WRITTEN) ?? 0) ** 2 : 0;
     return {
       text,
       probability:
@@ -78,7 +82,7 @@ function readingsOf([character, glyph]: Pair, doubt: number): Reading[] {
         written,
     };
   });
-  for (const { text, probability } of named.filter(({ text }) => classOf(text) === OTHER)) {
+  for (const { text, probability } of named.filter(({ text }) => classOf(text) === OTHER && text !== '_')) {
     readings.push({ text, probability: probability * ((seen.get(OTHER) ?? 0) + MATHS_READER_MISSES.other) });
   }
   const most = Math.max(...readings.map(({ probability }) => probability));
@@ -93,7 +97,11 @@ export function combine(characters: readonly Character[], glyphs: readonly Glyph
   const pairs = align(characters, glyphs, emPx);
   return proofread(pairs.map((pair) => readingsOf(pair, doubt))).flatMap(({ text, probability }, at) => {
     const [character, glyph] = pairs[at]!;
-    const support = Math.max(...[character, glyph].map((each) => chancesOf(each).get(classOf(text)) ?? 0));
+    const support = Math.max(
+      ...[character, classOf(text) === OTHER ? undefined : glyph].map(
+        (each) => chancesOf(each).get(classOf(text)) ?? 0,
+      ),
+    );
     const { x, track = 'line' } = { ...character!, ...glyph };
     return text && (isSeen(character ?? glyph!) || isSeen(glyph ?? character!) || (character && glyph))
       ? {

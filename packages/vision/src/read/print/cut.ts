@@ -1,21 +1,28 @@
-import type { Point } from '@notebook/domain';
+import { clamp, type Point } from '@notebook/domain';
 import { characterHeightPx } from '../../flatten/text-height.ts';
 import { paint, whitePaper } from '../../image/blobs.ts';
 import type { Raster } from '../../image/raster.ts';
 import { centreX } from '../../image/rects.ts';
 import { spineAt } from '../../segment/spines.ts';
 import type { Layers, PrintLine } from '../../segment/types.ts';
-import { paste, type Ribbon, type Span } from './ribbon.ts';
+import { inkByColumn, inkedSpans, paste, type Ribbon, type Span } from './ribbon.ts';
 
 /** So many ems from the spine, all print belongs to the line, even strokes that are too faint to be blobs. */
 const CORE_EMS = 0.6;
 
 /** Cuts some of a ribbon's columns again from any layer, with all that stands within so many ems of the spine. */
-export type Recut = (layer: Raster, columns: Span, reachEms: number) => Ribbon;
+type Recut = (layer: Raster, columns: Span, reachEms: number) => Ribbon;
+
+export interface Cut {
+  ribbon: Ribbon;
+  /** How much pen ink lies on the line in each column, outside its answer spaces. */
+  pen: Int32Array;
+  recut: Recut;
+}
 
 /** A line's own print, with a character's room at each end. */
-export function cutLine(line: PrintLine, { print, textHeightPx }: Layers): { ribbon: Ribbon; recut: Recut } {
-  const emPx = Math.max(characterHeightPx(line.blobs) ?? textHeightPx, 0.7 * textHeightPx);
+export function cutLine(line: PrintLine, { even, print, pupil, marker, textHeightPx }: Layers): Cut {
+  const emPx = clamp(characterHeightPx(line.blobs) ?? textHeightPx, 0.7 * textHeightPx, 1.6 * textHeightPx);
   const [left, top] = [Math.floor(line.left - emPx), Math.floor(line.top) - 2];
   const own = whitePaper(Math.ceil(line.right + emPx) - left, Math.ceil(line.bottom) + 2 - top);
   let middle = Math.ceil(emPx);
@@ -32,7 +39,20 @@ export function cutLine(line: PrintLine, { print, textHeightPx }: Layers): { rib
     return { ...level(layer, line.spine, pageLeft, left + Math.round(to), reach), pageLeft, middle: reach, emPx };
   };
   paste(ribbon, recut(print, { from: 0.8 * emPx, to: ribbon.width - 0.8 * emPx }, CORE_EMS));
-  return { ribbon, recut };
+
+  const [written, marked] = [pupil, marker].map((layer) =>
+    inkByColumn(recut(layer, { from: 0, to: own.width }, CORE_EMS)),
+  );
+  const pen = written!.map((count, x) => count + marked![x]!);
+  const isUntouched = pen.map((count, x) => Number(count === 0 && x > 0.8 * emPx && x < own.width - 0.8 * emPx));
+  for (const space of line.spaces) {
+    for (const columns of [pen, isUntouched]) columns.fill(0, Math.max(0, space.left - left), space.right - left);
+  }
+  // The split wears thin strokes away, so where no pen has been the line is read as it was photographed.
+  for (const { from, to } of inkedSpans(isUntouched)) {
+    if (to - from > 4) paste(ribbon, recut(even, { from: from + 2, to: to - 2 }, CORE_EMS));
+  }
+  return { ribbon, pen, recut };
 }
 
 /** Slides each column up or down until the spine is straight. Colour becomes its green, which shows red ink too. */

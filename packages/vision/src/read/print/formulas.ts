@@ -1,5 +1,5 @@
 import { splitWhere } from '../../lists.ts';
-import { BRACE, COVER_CLOSING, COVERS, FRACTION, type MathsTrack, RULE } from './alphabet.ts';
+import { BRACE, COVER_CLOSING, COVERS, FRACTION, isMark, type MathsTrack, RULE } from './alphabet.ts';
 import type { Stack } from './stacks.ts';
 import type { Glyph } from './types.ts';
 
@@ -7,7 +7,7 @@ import type { Glyph } from './types.ts';
 const MALFORMED = 0.3;
 
 const latexOf = (glyphs: readonly Glyph[]): string =>
-  glyphs.map(({ text }) => text.replace(/^[ ^\\]$/, '').replace(/^[%{}$#&_]$/, '\\$&')).join('');
+  glyphs.map(({ text }) => (isMark(text) || /^[ ^\\$]$/.test(text) ? '' : text.replace(/^[%{}#&_]$/, '\\$&'))).join('');
 
 const leastOf = (glyphs: readonly Glyph[]): number => Math.min(...glyphs.map(({ probability }) => probability));
 
@@ -32,15 +32,17 @@ export function stacked({ kind, from, to, probability }: Stack, rows: readonly G
 
 /** Turns the maths reader's tracks and marks into LaTeX constructs. */
 export function withFormulas(glyphs: readonly Glyph[]): Glyph[] {
-  return withRules(withCovers(withScripts(withoutLooseEnds(glyphs))));
+  const placed = glyphs.filter(({ text, track }) => track === 'line' || !isMark(text));
+  return withRules(withCovers(withScripts(withoutLooseEnds(placed))));
 }
 
-/** The end of a stack that could not be cut casts doubt on what stands beside it. */
+/** The end of a stack that could not be cut casts doubt on what stands beside it. So does a sign missing between fractions. */
 function withoutLooseEnds(glyphs: readonly Glyph[]): Glyph[] {
   const isLoose = (glyph?: Glyph): boolean => [FRACTION.opening, FRACTION.closing, BRACE].includes(glyph?.text ?? '');
+  const isFraction = (glyph?: Glyph): boolean => glyph?.text.startsWith('\\frac') ?? false;
   return glyphs.flatMap((glyph, at) => {
     if (isLoose(glyph)) return [];
-    const isInDoubt = isLoose(glyphs[at - 1]) || isLoose(glyphs[at + 1]);
+    const isInDoubt = isLoose(glyphs[at - 1]) || isLoose(glyphs[at + 1]) || [glyph, glyphs[at + 1]].every(isFraction);
     return isInDoubt ? { ...glyph, probability: Math.min(glyph.probability, MALFORMED) } : glyph;
   });
 }

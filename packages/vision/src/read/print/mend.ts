@@ -1,9 +1,9 @@
+import type { Raster } from '../../image/raster.ts';
 import { sum } from '../../lists.ts';
-import type { Layers, PrintLine } from '../../segment/types.ts';
 import { isMark, OTHER, WRITTEN } from './alphabet.ts';
-import type { Recut } from './cut.ts';
+import type { Cut } from './cut.ts';
 import { isSeen, type MathsReader } from './maths-reader.ts';
-import { crop, inkByColumn, inkedSpans, paste, type Ribbon, type Span } from './ribbon.ts';
+import { crop, inkedSpans, paste, type Span } from './ribbon.ts';
 import type { Glyph } from './types.ts';
 
 /** Columns where a printed character is read from the page as photographed, though not from the print layer. */
@@ -14,26 +14,20 @@ export interface Dispute extends Span {
 }
 
 /** Neat handwriting often reads as print, though seldom this surely throughout. */
-const PRINT_LIKE = 0.88;
+const PRINT_LIKE = 0.8;
 /** High enough to show whether the ink keeps to the line, as print does. */
 const REACH_EMS = 0.8;
 const CONTEXT_EMS = 1.5;
 
 /** Looks again wherever the split gave ink on a line to a pen, and pastes onto the ribbon what proves to be print. */
 export async function mend(
-  { ribbon, recut }: { ribbon: Ribbon; recut: Recut },
+  { ribbon, pen, recut }: Cut,
   glyphs: readonly Glyph[],
-  { spaces }: PrintLine,
-  layers: Layers,
+  even: Raster,
   maths: MathsReader,
 ): Promise<Dispute[]> {
   const { width, emPx, pageLeft } = ribbon;
   const printed = glyphs.filter(isPrinted);
-  const [pupil, marker] = [layers.pupil, layers.marker].map((layer) =>
-    inkByColumn(recut(layer, { from: 0, to: width }, 0.5)),
-  );
-  const pen = pupil!.map((count, x) => count + marker![x]!);
-  for (const { left, right } of spaces) pen.fill(0, Math.max(0, left - pageLeft), right - pageLeft);
   // What follows a closing equals sign is an answer, however neat.
   if (/[=≈]/.test(printed.at(-1)?.text ?? '')) pen.fill(0, printed.at(-1)!.x);
   const chanceAt = (x: number): number =>
@@ -47,7 +41,7 @@ export async function mend(
     if (isOpen.length < emPx / 5) continue;
     const [from, to] = [Math.max(0, span.from - 2), Math.min(width, span.to + 2)];
     const whole = crop(ribbon, { left: from - CONTEXT_EMS * emPx, right: to + CONTEXT_EMS * emPx });
-    paste(whole, recut(layers.even, { from: from || -emPx, to: to < width ? to : to + emPx }, REACH_EMS));
+    paste(whole, recut(even, { from: from || -emPx, to: to < width ? to : to + emPx }, REACH_EMS));
     const read = (await maths(whole))
       .map((glyph) => ({ ...glyph, x: glyph.x + whole.pageLeft - pageLeft }))
       .filter((glyph) => isSeen(glyph) && glyph.x >= from && glyph.x <= to);
@@ -56,9 +50,9 @@ export async function mend(
     const gain = Math.max(0, ...missed.map(({ x, probability }) => probability - chanceAt(x)));
     const around = printed.filter(({ x }) => x < from || x > to);
     const isReclaimed =
-      gain > 0.5 && to < width && missed.length === read.length && [missed, around].every(isSurelyPrint);
-    if (isReclaimed) paste(ribbon, recut(layers.even, { from, to }, REACH_EMS));
-    if (gain > 0) disputes.push({ from, to, gain, isReclaimed });
+      gain > 0.4 && to < width && missed.length === read.length && [missed, around].every(isSurelyPrint);
+    if (isReclaimed) paste(ribbon, recut(even, { from, to }, REACH_EMS));
+    if (isReclaimed || missed.some(({ text }) => text !== '=')) disputes.push({ from, to, gain, isReclaimed });
   }
   return disputes;
 }

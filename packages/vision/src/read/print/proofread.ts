@@ -5,7 +5,7 @@ import { isMark } from './alphabet.ts';
 import { CHARACTER_PAIRS_URL, unpackCharacterPairs } from './character-pairs.ts';
 
 const PAIR_WEIGHT = 0.9;
-const COMMONNESS_WEIGHT = 0.2;
+const COMMONNESS_WEIGHT = 0.15;
 
 const pairs = unpackCharacterPairs(await readFile(CHARACTER_PAIRS_URL));
 

@@ -1,8 +1,9 @@
+import { sum } from '../../lists.ts';
 import type { Ocr } from '../ocr/index.ts';
 import { COVER_CLOSING, isMark, OTHER, WRITTEN } from './alphabet.ts';
 import { combine } from './combine.ts';
 import { stacked, withFormulas } from './formulas.ts';
-import { isSeen, type MathsReader } from './maths-reader.ts';
+import { isSeen, type MathsReader, presenceOf } from './maths-reader.ts';
 import { recognise } from './recognise.ts';
 import type { Ribbon } from './ribbon.ts';
 import { findStacks, type Surroundings } from './stacks.ts';
@@ -18,6 +19,17 @@ const NEEDS_NO_CHECK = 0.97;
 
 const isPlain = ({ text, probability }: Glyph): boolean =>
   isMark(text) || (text !== OTHER && text !== WRITTEN && probability >= NEEDS_NO_CHECK);
+
+/** A lone, small glyph gives little sign of being print, but over or under a printed bar it is. */
+function asPrint(glyph: Glyph): Glyph[] {
+  const readings = [glyph, ...glyph.alternatives].filter(({ text }) => text !== WRITTEN);
+  const share = sum(readings, ({ probability }) => probability) / presenceOf(glyph);
+  const [best, ...alternatives] = readings.map(({ text, probability }) => ({
+    text,
+    probability: probability / Math.sqrt(share),
+  }));
+  return best ? [{ ...glyph, ...best, alternatives }] : [];
+}
 
 /** Completes what the maths reader has `seen` on a ribbon: with the general recogniser, and by reading its stacks. */
 export async function readRibbon(
@@ -35,7 +47,8 @@ export async function readRibbon(
     : combine(await recognise(ribbon, stacks, readers.ocr), flat, ribbon.emPx);
   for (const stack of stacks) {
     const rows: Glyph[][] = [];
-    for (const row of stack.rows) rows.push(await readRibbon(row, await readers.maths(row), readers));
+    for (const row of stack.rows)
+      rows.push(await readRibbon(row, (await readers.maths(row)).flatMap(asPrint), readers));
     const glyph = stacked(stack, rows);
     glyphs.splice(glyphs.findLastIndex(({ x }) => x < glyph.x) + 1, 0, glyph);
   }

@@ -46,6 +46,15 @@ function fractionAt(end: Glyph, rest: readonly Glyph[], ribbon: Ribbon, surround
   let [from, to] = [Math.round(first + inset), Math.round(last - inset)];
   while (from > (opening ? first - emPx / 4 : 0) && isOnBar(from - 1)) from--;
   while (to < (closing ? last + emPx / 4 : width) && isOnBar(to)) to++;
+  // It does go on where ink stands over or under it, too far off for the maths reader to have seen.
+  const [anywhere, near] = [ribbon, crop(ribbon, { top: bar - 0.6 * emPx, bottom: bar + 0.6 * emPx })].map(inkByColumn);
+  const endBeyond = (seen: number, side: number): number => {
+    let end = Math.round(seen);
+    for (let x = end; isOnBar(x) && near![x]! < emPx / 4; x += side) if (anywhere![x]! > near![x]!) end = x;
+    return end + 3 * side;
+  };
+  if (closing && isOnBar(to)) to = endBeyond(last - 2, 1);
+  if (opening && isOnBar(from - 1)) from = endBeyond(first + 2, -1);
 
   const [own, all] = [crop(ribbon, { left: from - 1, right: to + 1 }), surroundings?.({ from: from - 1, to: to + 1 })];
   const rows = [-1, 1].flatMap((side) => {

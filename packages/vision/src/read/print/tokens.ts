@@ -16,6 +16,7 @@ const SPACE_TEXTS: Record<Space['shape'], string> = { bracket: '( )', rule: '___
 const FILLS_A_SPACE = 0.9;
 /** The most that a character is believed when the split took it for handwriting. */
 const RECLAIMED = 0.8;
+const STRAY = 0.29;
 
 /** Gives each glyph its place on the page, and puts in the line's answer spaces and wide gaps. */
 export function tokensOf(
@@ -24,14 +25,23 @@ export function tokensOf(
   ribbon: Ribbon,
   line: PrintLine,
 ): Token[] {
-  const read = placed(glyphs, ribbon, line).map((token) => disputed(token, disputes, ribbon));
+  const read = placed(withoutStrayEnds(glyphs), ribbon, line).map((token) => disputed(token, disputes, ribbon));
   const tokens = withSpacesAsRead(line.spaces.reduce(withSpace, read));
   return tokens.flatMap((token, at) => {
-    const before = tokens[at - 1];
+    const [before, after] = [tokens[at - 1], tokens[at + 1]];
+    // A rule with no room over it is an underlining, or the foot of a sign.
+    if (token.text === SPACE_TEXTS.rule && before && after && after.left - before.right < ribbon.emPx) return [];
     const isApart =
       before && before.text !== ' ' && token.text !== ' ' && token.left - before.right > 1.2 * ribbon.emPx;
     return isApart ? [gapBetween(before, token), token] : token;
   });
+}
+
+/** What is left of ticks and answers gathers at the ends of a line. */
+function withoutStrayEnds(glyphs: readonly Glyph[]): Glyph[] {
+  const isPrint = ({ text, probability }: Glyph): boolean =>
+    isStacked(text) || /\p{Script=Han}/u.test(text) || (text !== ' ' && probability > STRAY);
+  return glyphs.slice(glyphs.findIndex(isPrint), glyphs.findLastIndex(isPrint) + 1);
 }
 
 function gapBetween(before: Token, after: Token): Token {
@@ -71,7 +81,7 @@ function disputed(token: Token, disputes: readonly Dispute[], { pageLeft, emPx }
   for (const { from, to, gain, isReclaimed } of disputes) {
     const overlap = overlapX(token, { ...token, left: pageLeft + from, right: pageLeft + to });
     if (isReclaimed && overlap > widthOf(token) / 2)
-      return { ...token, probability: Math.min(probability, RECLAIMED), isReclaimed };
+      return { ...token, probability: Math.min(probability, RECLAIMED), isReclaimed: probability > FILLS_A_SPACE };
     if (overlap > -emPx / 2) probability = Math.min(probability, 1 - gain / 2);
   }
   return { ...token, probability };

@@ -1,0 +1,146 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { SampleSheet } from '../../../training/samples/sample-sheet.ts';
+import { path } from '../../../training/synth/geometry.ts';
+import { BUNDLED_OCR_MODELS } from '../dev/index.ts';
+import { createOcr } from '../src/read/ocr/index.ts';
+import { MATHS_SYMBOLS, MATHS_TRACKS } from '../src/read/print/alphabet.ts';
+import { combine } from '../src/read/print/combine.ts';
+import { withFormulas } from '../src/read/print/formulas.ts';
+import { openMathsReader, readPrint, textOf } from '../src/read/print/index.ts';
+import { EM_PX } from './support/printed.ts';
+import { AXIS_PX, lineOf, typeset } from './support/typeset-line.ts';
+
+const readers = { ocr: await createOcr(BUNDLED_OCR_MODELS, 1), maths: await openMathsReader(1) };
+const tex = String.raw;
+
+const read = async (layers, ...areas) =>
+  readPrint(
+    areas.map((area) => lineOf(layers, area)),
+    layers,
+    readers,
+  );
+const textsOf = (lines) => lines.map(({ tokens }) => textOf(tokens));
+const seen = (text, at, probability = 1, alternatives = []) => ({
+  text,
+  probability,
+  alternatives,
+  x: 20 * at,
+  track: 'line',
+});
+const allSeen = (text) => [...text].map((character, at) => seen(character, at));
+
+test.each([
+  ['解方程$x^2-5x+6=0$', '解方程x²-5x+6=0'],
+  ['$2^3+1=$', '2³+1='],
+  [tex`光速约是$3\times10^8$米每秒`, '光速约是3×10⁸米每秒'],
+  ['已知$a^{n+1}=8$，求值', '已知$a^{n+1}=8$，求值'],
+  [tex`计算$\sqrt{12}+\sqrt3$的值`, '计算√12+√3的值'],
+  [tex`若式子$\sqrt{x+2}$有意义`, tex`若式子$\sqrt{x+2}$有意义`],
+  [tex`$\frac{2x-1}{3}-\frac{x+2}{4}=1$`, tex`$\frac{2x-1}{3}-\frac{x+2}{4}=1$`],
+  [tex`化简$\frac{\sqrt3}{1+\dfrac{2}{5}}$`, tex`化简$\frac{\sqrt{3}}{1+\frac{2}{5}}$`],
+  [tex`解$\begin{cases}3x+y=11\\x-y=1\end{cases}$`, tex`解$\begin{cases}3x+y=11\\ x-y=1\end{cases}$`],
+  [tex`在$\triangle ABC$中，$\angle A=72^\circ$`, '在△ABC中，∠A=72°'],
+  [tex`若$AB\perp CD$且$x\le5$`, '若AB⊥CD且x≤5'],
+  [tex`含有$\mathrm{Fe^{3+}}$和$\mathrm{SO_4^{2-}}$`, '含有Fe³⁺和SO₄²⁻'],
+  ['选择读音(cháng shèng yín)', '选择读音(cháng shèng yín)'],
+  ['小明家有5口人', '小明家有5口人'],
+  ['Pavlov likes your young dog', 'Pavlov likes your young dog'],
+  ['3. 36+27=', '3. 36+27='],
+  ['1.16的25倍是多少', '1.16的25倍是多少'],
+])('print of %s is read as %s', async (source, text) => {
+  expect(textsOf(await read(await typeset(source), {}))).toEqual([text]);
+});
+
+test('a numerator that was taken for a line of its own goes back into its fraction', async () => {
+  const layers = await typeset(tex`$\frac{2x-1}{3}=5$`);
+  const lines = await read(layers, { top: AXIS_PX - 12 }, { bottom: AXIS_PX - 12, y: AXIS_PX - 27 });
+  expect(textsOf(lines)).toEqual([tex`$\frac{2x-1}{3}=5$`]);
+});
+
+test.each([
+  ['cases', [tex`$\begin{cases}3x+y=11\\ x-y=1\end{cases}$`]],
+  ['aligned', ['3x+y=11', 'x-y=1']],
+])('rows set as %s, and found as two lines, are read as %j', async (kind, texts) => {
+  const tab = kind === 'aligned' ? '&' : '';
+  const layers = await typeset(tex`$\begin{${kind}}${tab}3x+y=11\\${tab}x-y=1\end{${kind}}$`);
+  const lines = await read(layers, { bottom: AXIS_PX, y: AXIS_PX - 22 }, { top: AXIS_PX, y: AXIS_PX + 26 });
+  expect(textsOf(lines)).toEqual(texts);
+});
+
+test('answer spaces become tokens, and the number of a cloze stays with its rule', async () => {
+  const layers = await typeset('He', (press) => {
+    press.line(path(125, 138, 245, 138));
+    press.text('12', [165, 130]);
+    press.text('home (         )', [260, 132]);
+  });
+  const spaces = [
+    { shape: 'rule', left: 125, right: 245, top: 100, bottom: 140 },
+    { shape: 'bracket', left: 375, right: 460, top: 100, bottom: 140 },
+  ];
+  const [{ tokens }] = await read(layers, { spaces });
+  expect(textOf(tokens).replaceAll(' ', '')).toBe('He__12__home()');
+  expect(tokens.flatMap(({ shape }) => shape ?? [])).toEqual(['rule', 'bracket']);
+});
+
+test('a printed digit that the split gave to the pen is taken back, with too much doubt for a cross', async () => {
+  const layers = await typeset('784÷26=');
+  const { print, pupil } = layers;
+  for (let at = 0; at < print.data.length; at++) {
+    if (at % print.width < 80) [pupil.data[at], print.data[at]] = [print.data[at], 255];
+  }
+  const [{ tokens }] = await read(layers, { left: 80 });
+  expect(textOf(tokens)).toBe('784÷26=');
+  expect(tokens[0].isReclaimed).toBe(true);
+  expect(tokens[0].probability).toBeLessThan(0.9);
+});
+
+test("a pupil's answer is never taken back as print", async () => {
+  const layers = await typeset('36+27=');
+  const sheet = new SampleSheet(layers.even.width, layers.even.height, 0.8 * EM_PX, 1);
+  sheet.pupil.write('6', [192, 132]);
+  sheet.pencil.data.forEach((ink, at) => {
+    if (ink) layers.even.data.fill(255 - ink, 3 * at, 3 * at + 3);
+    layers.pupil.data[at] = 255 - ink;
+  });
+  const [{ tokens }] = await read(layers, { right: 188 });
+  expect(textOf(tokens)).toBe('36+27=');
+  expect(Math.min(...tokens.map(({ probability }) => probability))).toBeGreaterThan(0.9);
+});
+
+test('a digit on which the two readers differ is in doubt, and a sign that only looks like a letter is not', () => {
+  const [digit, sign] = combine(allSeen('3x5'), allSeen('8×5'), 30);
+  expect(digit.probability).toBeLessThan(0.9);
+  expect(sign.text).toBe('×');
+  expect(sign.probability).toBeGreaterThan(0.9);
+});
+
+test('a doubtful character gives way to the one that makes a word, and a sure one does not', () => {
+  const settle = (probability) => {
+    const last = seen('迈', 3, probability, [{ text: '边', probability: 1 - probability }]);
+    return combine([...allSeen('平行四'), last], allSeen('字字字字'), 20).at(-1).text;
+  };
+  expect([settle(0.8), settle(0.99)]).toEqual(['边', '迈']);
+});
+
+test('a root that never closes, or half a fraction, is in doubt', () => {
+  for (const marks of ['⎷12+3', '5⟦+3']) {
+    expect(Math.min(...withFormulas(allSeen(marks)).map(({ probability }) => probability))).toBeLessThan(0.5);
+  }
+});
+
+test('whatever the maths reader sees, its marks never reach the text, and every formula is closed', () => {
+  const symbol = fc.oneof(fc.constantFrom(...'⟦⟧⌊⌋⎨⎷⇀‾⎤2x.%'), fc.constantFrom(...MATHS_SYMBOLS.slice(1)));
+  const glyphs = fc.array(fc.record({ text: symbol, track: fc.constantFrom('line', ...MATHS_TRACKS) }), {
+    maxLength: 12,
+  });
+  const holds = (drawn) => {
+    const text = textOf(withFormulas(drawn.map((glyph, at) => ({ ...seen('', at), ...glyph }))));
+    expect(text).not.toMatch(/[⟦⟧⌊⌋⎨⎷⇀‾⎤]/);
+    expect(text.split('$').length % 2).toBe(1);
+    for (const formula of text.split('$').filter((_, at) => at % 2)) {
+      expect(formula.match(/(?<!\\)\{/g).length).toBe(formula.match(/(?<!\\)\}/g).length);
+    }
+  };
+  fc.assert(fc.property(glyphs, holds), { seed: 1, numRuns: 300 });
+});
