@@ -1,8 +1,10 @@
+import { once } from 'node:events';
 import { request } from 'node:http';
 import { MAX, routes } from '@notebook/domain';
-import { expect, test } from 'vitest';
+import fastify from 'fastify';
+import { expect, onTestFinished, test } from 'vitest';
 import { writeAccount } from '../src/db/account-write.ts';
-import { ACCOUNT_BYTES, MAX_ACCOUNT_REQUESTS } from '../src/http/load-limits.ts';
+import { ACCOUNT_BYTES, limitLoad, MAX_ACCOUNT_REQUESTS } from '../src/http/load-limits.ts';
 import { aQuestion } from './support/records.ts';
 import { createGate, useTestApi } from './support/test-api.ts';
 
@@ -45,4 +47,18 @@ test('large pushes that stall hold up only their own account, until they hang up
 
   for (const each of stalled) each.destroy();
   expect((await behind).refused).toEqual([]);
+});
+
+test("a phone that hangs up while its session is being checked keeps none of its account's room", async () => {
+  const app = fastify({ forceCloseConnections: true });
+  onTestFinished(() => app.close());
+  const awaitRoom = limitLoad(app);
+  app.get('/*', async ({ url, socket }, reply) => {
+    if (url === '/hangs-up') await once(socket.destroy(), 'close');
+    await awaitRoom('account', ACCOUNT_BYTES, reply);
+    return {};
+  });
+  const url = await app.listen({ host: '127.0.0.1', port: 0 });
+  await expect(fetch(`${url}/hangs-up`)).rejects.toThrow();
+  expect((await fetch(`${url}/waits`)).status).toBe(200);
 });

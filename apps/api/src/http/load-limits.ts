@@ -47,10 +47,13 @@ export function limitLoad(app: FastifyInstance): AwaitRoom {
     if (accounts.length(userId) >= MAX_ACCOUNT_REQUESTS) {
       throw new ApiError('too-many-requests', 'This account has too many requests under way', 1);
     }
-    const closed = new Promise((resolve) => raw.once('close', resolve));
     const release = await accounts.take(userId, Math.max(bytes, LEAST_REQUEST_BYTES));
+    if (request.socket.destroyed) {
+      release();
+      throw new ApiError('invalid-request', 'The client has hung up');
+    }
+    const closed = new Promise((resolve) => raw.once('close', resolve));
     // Hanging up frees nothing while the handler still runs, nor does answering while the answer is still unread.
     whenAnswered(request, () => void closed.then(release));
-    if (request.socket.destroyed) throw new ApiError('invalid-request', 'The client has hung up');
   };
 }
