@@ -104,11 +104,15 @@ function slipInSum(sum: string): Slip | null {
 const BENDS_ARITHMETIC =
   /定义|规定|进制|[错误]|改正|对吗|马虎|粗心|反例|火柴|密码|define|\bbase\b|mistake|wrong|error/i;
 
+/** Questions under which a result may be rounded in any way, with = written or read for ≈. */
+const INVITES_ROUNDING = /大约|估|保留|精确到|近似|够[吗不]|about how|estimat|approximat|nearest/i;
+
 /** 308×25=7600 is wrong whatever the question, unless the pupil went on to another answer without it. */
 function decidesAlone(line: WrongLine, lines: readonly string[], question: Question, { subject }: Submission): boolean {
   const { heading, text, options, demands } = question;
   const isScratch = options.length > 0 || demands.trueOrFalse || subject === 'chinese' || subject === 'english';
-  if (!line.isCertain || isScratch || BENDS_ARITHMETIC.test(heading + text) || text.includes(line.text)) return false;
+  const isInvited = [BENDS_ARITHMETIC, INVITES_ROUNDING].some((words) => words.test(heading + text));
+  if (!line.isCertain || isScratch || isInvited || text.includes(line.text)) return false;
   const numbersIn = (written: string): string[] => written.match(/\d+(?:\.\d+)?/g) ?? [];
   const later = lines.slice(line.number);
   const result = numbersIn(line.text.split('=').at(-1)!)[0]!;

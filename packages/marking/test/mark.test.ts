@@ -170,7 +170,23 @@ describe('mark', () => {
 
   it('does not blame a false sum that the question invites', () => {
     expect(marked('规定一种新运算，照样子写一个算式。', '3×4=19').correct).toBeNull();
+    expect(marked('大约要多少钱？', '49×21=1000(元)').correct).toBeNull();
+    expect(marked('至少要多少铁皮？(得数保留整十数)', '1884+314=2200(平方厘米)').correct).toBeNull();
   });
+
+  it.each([
+    ['速度的符号是( )', 'v', 't', 'physics', true],
+    ['补全单词 si_', 'x', 'f', 'english', true],
+    ['这个小数怎么读？', '三点五', '三点零五', 'math', true],
+    ['速度是( )m/s，合( )km/h', '72km/h', '72', 'physics', false],
+    ['写出圆的周长公式', 'C=2πr', 'C=2×3.14r', 'math', false],
+    ['7的因数有( )', '', '1.7', 'math', false],
+  ] as const)(
+    'under %s, with the key %j, does not call %j in %s %s',
+    (question, expected, answer, subject, verdict) => {
+      expect(mark({ question, expected, answer, subject, language: 'zh' }).correct).not.toBe(verdict);
+    },
+  );
 
   it('takes the remainder of a long division from the foot of its working', () => {
     const verdictWith = (working: string[]) =>

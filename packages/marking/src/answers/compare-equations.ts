@@ -25,7 +25,8 @@ export const compareEquations: Comparer = (expected, given, { question: { headin
   if (!wanted || !/^[a-z]{2,}$/.test(lettersOf(wanted))) return null;
   const stated = attempt(() => curveOf(given));
   if (!stated) return null;
-  if (!equal(wanted, stated)) return lettersOf(wanted) === lettersOf(stated) ? 'wrong' : 'unsure';
+  const mayRoundPi = (expected + given).includes('3.14');
+  if (!equal(wanted, stated)) return lettersOf(wanted) === lettersOf(stated) && !mayRoundPi ? 'wrong' : 'unsure';
   const signsOf = (equation: string): string => [...equation.toLowerCase().replace(/[ +]/g, '')].sort().join('');
   return ASKS_FOR_A_FORM.test(heading + text) && signsOf(expected) !== signsOf(given) ? 'unsure' : 'right';
 };

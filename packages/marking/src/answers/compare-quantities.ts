@@ -29,7 +29,8 @@ export const compareQuantities: Comparer = (expected, given, { question, subject
     return null;
   const [wanted, stated] = [quantityIn(expected), quantityIn(given)];
   if (!wanted || !stated || !(wanted.unitName || stated.unitName)) return null;
-  const printed = /(?:□|多少) ?([^\s,.。?;□]{1,12})/.exec(question.text)?.[1] ?? '';
+  const [asked, ...others] = question.text.matchAll(/(?:□|多少) ?([^\s,.。?;□]{1,12})/g);
+  const printed = asked && others.length === 0 ? asked[1]! : '';
   const [unit, statedUnit] = [wanted, stated].map(({ unitName }) => physicalUnit(unitName || printed));
   if (!unit || !statedUnit) return null;
   if (dimensionOf(unit[0]!.powers) !== dimensionOf(statedUnit[0]!.powers)) return 'wrong';

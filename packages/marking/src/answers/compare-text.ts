@@ -11,10 +11,13 @@ export function truthOf(answer: string): boolean | null {
   return /^(错[误的]?|不对|不正确|[×✗✘❌x]|f|false)$/i.test(word) ? false : null;
 }
 
-export const compareTruths: Comparer = (expected, given) => {
+export const compareTruths: Comparer = (expected, given, { question }) => {
   const [wanted, stated] = [truthOf(expected), truthOf(given)];
   // A lone x or V is a cross or a tick only beside another.
   if (wanted === null || (/^[a-zV]$/.test(expected) && stated === null)) return null;
+  // T and V are both ticks, or else a period and a volume.
+  const areTwoLetters = /^([a-z]) (?!\1)[a-z]$/i.test(`${expected} ${given}`);
+  if (wanted === stated && areTwoLetters && !question.demands.trueOrFalse) return 'unsure';
   if (stated !== null) return rightIf(wanted === stated);
   if (/^(是|yes|right|correct)$/i.test(given)) return rightIf(wanted);
   return /^(否|不是|no|wrong|incorrect)$/i.test(given) ? rightIf(!wanted) : null;

@@ -4,7 +4,8 @@ import type { Comparer } from './setting.ts';
 const HALF_A_DAY = 12 * 60;
 const TIME =
   /^(凌晨|早[上晨]|上午|中午|下午|傍晚|晚上)?(\d{1,2})(?::([0-5]\d)|[时点](?:(\d{1,2})分?|(半)|[整钟])?|o'clock|(?=[ap]))([ap]\.?m\.?)?$/;
-const ONLY_A_CLOCK = /[点午晨晚早apo]|^0\d:|:0\d/i;
+/** 三点零五 may be a decimal. */
+const ONLY_A_CLOCK = /[午晨晚早apo]|点(?![零一二三四五六七八九]+$)|^0\d:|:0\d/i;
 const ASKS_THE_TIME = /时[刻间]|几[点时]|何时|时候|钟|\btime\b|\bwhen\b/i;
 
 /** Minutes since midnight, and whether it says which half of the day is meant. */

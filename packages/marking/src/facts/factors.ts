@@ -27,7 +27,8 @@ function listing(numbers: readonly number[], separator: RegExp): (given: string)
       .replace(/^\d+ ?=/, '')
       .split(separator)
       .map(Number);
-    return stated.every(Boolean) ? rightIf(ascending(stated).join() === numbers.join()) : 'unsure';
+    const areWhole = stated.every((number) => number > 0 && Number.isInteger(number));
+    return areWhole ? rightIf(ascending(stated).join() === numbers.join()) : 'unsure';
   };
 }
 
