@@ -22,6 +22,8 @@ export class Ledger {
   readonly fields = new Map<string, { written: unknown[]; standing: unknown[] }>();
   /** Notes typed on drafts that are not saved yet, each with its draft and its scan. */
   readonly unsaved = new Map<string, { draftId: string; scan: string[] }>();
+  /** The scan of each value put on a draft. The app itself saves it once another phone overtakes that review. */
+  readonly drafted = new Map<unknown, string[]>();
   clocksWereWrong = false;
   wasRestored = false;
   count = 0;
@@ -114,7 +116,9 @@ export const STEPS = {
     const typed = { note: ledger.valueFor('note'), strokes: ledger.valueFor('strokes') };
     await phone.data.localState.set(reviewKey(capture.id), withChange(state, drafts, draft, { edit: typed }));
     ledger.unsaved.delete(edit.note);
-    ledger.unsaved.set(typed.note, { draftId: draft.id, scan: ledger.scans.find((ids) => ids.includes(capture.id))! });
+    const scan = ledger.scans.find((ids) => ids.includes(capture.id))!;
+    ledger.unsaved.set(typed.note, { draftId: draft.id, scan });
+    for (const value of Object.values(typed)) ledger.drafted.set(markOf(value), scan);
   },
 
   async saveDraft(phone, ledger, choice) {
@@ -129,7 +133,10 @@ export const STEPS = {
     ledger.created.add(id);
     ledger.captureOf.set(id, capture.id);
     ledger.unsaved.delete(edit.note);
-    for (const [field, value] of Object.entries(edit)) ledger.write(id, field, undefined, value);
+    for (const [field, value] of Object.entries(edit)) {
+      ledger.drafted.delete(markOf(value));
+      ledger.write(id, field, undefined, value);
+    }
   },
 
   async boxAgain(phone, { scans }, choice) {
