@@ -60,3 +60,9 @@ test('a repeated question takes the typed answer, and gains the note once', () =
   expect(carriedOver(edit, aQuestion({ note: 'First' }))).toEqual({ correctAnswer: 'B', note: 'First\nAgain' });
   expect(carriedOver(edit, aQuestion({ note: 'First\nAgain' }))).toEqual({ correctAnswer: 'B' });
 });
+
+test('a repeated question takes the error type that was chosen for it', () => {
+  expect(carriedOver({ errorType: 'careless' }, aQuestion({ errorType: 'unknown' }))).toEqual({
+    errorType: 'careless',
+  });
+});

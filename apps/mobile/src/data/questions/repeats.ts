@@ -11,8 +11,9 @@ export function repeatAttemptId(sourceId: string): string {
 
 /** What a stored question takes from one that repeats it, so that nothing typed is lost. */
 export function carriedOver(edit: QuestionEdit, stored: Question): QuestionEdit {
-  const { correctAnswer, explanation, note, source, tags, pieces, answerPictures } = edit;
+  const { correctAnswer, explanation, errorType, note, source, tags, pieces, answerPictures } = edit;
   return {
+    ...(errorType && errorType !== 'unknown' && { errorType }),
     ...(source && !stored.source && { source }),
     ...(tags && { tags: [...new Set([...stored.tags, ...tags])].slice(0, MAX.tags) }),
     ...(pieces && stored.pieces.length === 0 && { pieces }),
