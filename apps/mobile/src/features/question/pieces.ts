@@ -25,22 +25,38 @@ export function asPiece(whole: Omit<Piece, 'role'> & Pick<Question, 'pieces'>): 
   return pieceSchema.parse({ ...whole, role: 'continuation', text: textWith(whole, []) });
 }
 
-/** Two saved questions as one. What was typed on either is kept. */
-export function joinedWith(question: Question, other: Question, piece: Piece): QuestionEdit {
-  const both = (field: 'myAnswer' | 'correctAnswer' | 'explanation' | 'note', maxLength: number): QuestionEdit => {
-    const isTyped = field === 'note' || field === 'myAnswer' || other.editedFields.includes(field);
-    if (!isTyped || question[field].includes(other[field])) return {};
-    return { [field]: `${question[field]}\n${other[field]}`.trim().slice(0, maxLength) };
-  };
+type Written = 'myAnswer' | 'correctAnswer' | 'explanation' | 'note';
+
+/** The edit that adds to a question what was entered on one that is joined to it. */
+export function takenOver(
+  question: Pick<Question, Written | 'answerPictures' | 'tags'>,
+  other: QuestionEdit,
+): QuestionEdit {
+  const { answerPictures = [], tags = [] } = other;
+  const both = (field: Written, maxLength: number): QuestionEdit =>
+    !other[field] || `\n${question[field]}\n`.includes(`\n${other[field]}\n`)
+      ? {}
+      : { [field]: `${question[field]}\n${other[field]}`.trim().slice(0, maxLength) };
   return {
-    ...changePieces(question, [...question.pieces, piece, ...other.pieces]),
     ...both('myAnswer', MAX.answerLength),
     ...both('correctAnswer', MAX.answerLength),
     ...both('explanation', MAX.textLength),
     ...both('note', MAX.textLength),
-    answerPictures: [...question.answerPictures, ...other.answerPictures].slice(0, MAX.pieces),
+    ...(answerPictures.length > 0 && {
+      answerPictures: [...question.answerPictures, ...answerPictures].slice(0, MAX.pieces),
+    }),
+    ...(tags.length > 0 && { tags: [...new Set([...question.tags, ...tags])].slice(0, MAX.tags) }),
+  };
+}
+
+/** Two saved questions as one. What was typed on either is kept. */
+export function joinedWith(question: Question, other: Question, piece: Piece): QuestionEdit {
+  const ifTyped = (field: 'correctAnswer' | 'explanation'): string =>
+    other.editedFields.includes(field) ? other[field] : '';
+  return {
+    ...changePieces(question, [...question.pieces, piece, ...other.pieces]),
+    ...takenOver(question, { ...other, correctAnswer: ifTyped('correctAnswer'), explanation: ifTyped('explanation') }),
     source: question.source || other.source,
-    tags: [...new Set([...question.tags, ...other.tags])].slice(0, MAX.tags),
   };
 }
 

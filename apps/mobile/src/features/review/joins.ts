@@ -10,6 +10,7 @@ import {
 } from '@notebook/domain';
 import type { QuestionSummary, ReviewedDraft } from '../../data/index.ts';
 import { withUnsavedEdit } from '../question/answer.ts';
+import { takenOver } from '../question/pieces.ts';
 
 type Edited = Pick<ReviewedDraft, 'draft' | 'edit'>;
 
@@ -19,7 +20,7 @@ export type Shown = Draft['content'] &
   Draft['extras'] &
   Pick<Question, 'note' | 'strokes' | 'answerPictures'>;
 
-/** The edit to save. Drafts that were joined before they were read bring their blanks and their words now. */
+/** Drafts that were joined before they were read bring their blanks and their words now. */
 export function editOf({ draft, edit }: Edited, drafts: readonly Draft[]): QuestionEdit {
   if (!edit.pieces) return edit;
   const pieces = withReadings(edit.pieces, drafts);
@@ -43,6 +44,21 @@ export function splitOff(edited: Edited, piece: Piece, drafts: readonly Draft[])
 export function shownOf(edited: Edited, drafts: readonly Draft[], language: Language): Shown {
   const { content, images, extras } = edited.draft;
   return withUnsavedEdit({ ...content, ...images, ...extras }, editOf(edited, drafts), language);
+}
+
+/** With what was entered on the drafts that are joined to it. Until Save that stays theirs, so a split gives it back. */
+export function editToSave(
+  head: Edited,
+  all: readonly Edited[],
+  drafts: readonly Draft[],
+  language: Language,
+): QuestionEdit {
+  const shown = shownOf(head, drafts, language);
+  const edit = { ...editOf(head, drafts) };
+  for (const joined of shown.pieces.flatMap(({ id }) => all.filter(({ draft }) => draft.id === id))) {
+    Object.assign(edit, takenOver({ ...shown, ...edit }, joined.edit));
+  }
+  return edit;
 }
 
 /** A draft that is a piece of another, or of a saved question, is no question of its own until it is split off. */

@@ -15,7 +15,7 @@ import {
   withChange,
   withoutSaved,
 } from '../../data/index.ts';
-import { useCommonStrings } from '../../i18n/index.ts';
+import { useCommonStrings, useLanguage } from '../../i18n/index.ts';
 import { useNavigator } from '../../navigation/routes.ts';
 import { StoredImage } from '../../pictures/index.ts';
 import { Banner, Button, Card, IconButton, ListRow, radius, Screen, Text } from '../../ui/index.ts';
@@ -25,7 +25,7 @@ import { useDeleteCapture } from '../captures/use-delete-capture.ts';
 import { useQuestionStrings } from '../question/strings.ts';
 import { DraftCard } from './draft-card.tsx';
 import { JoinDrafts } from './join-drafts.tsx';
-import { editOf, splitOff, withoutJoined } from './joins.ts';
+import { editToSave, splitOff, withoutJoined } from './joins.ts';
 import { type Choice, OtherChoices, PageChoices } from './page-choices.tsx';
 import { SourceRow } from './source-row.tsx';
 import { useReviewStrings } from './strings.ts';
@@ -43,7 +43,9 @@ export function MistakeReview({ capture, drafts }: { capture: CaptureView; draft
   const [state, update] = useReviewState(capture.id);
   const [joining, setJoining] = useState<{ draftId: string; role: PieceRole } | null>(null);
   const saved = useQuestions().filter(({ captureId }) => captureId === capture.id);
-  const reviewed = withoutJoined(reviewOf(state, drafts), saved);
+  const language = useLanguage();
+  const all = reviewOf(state, drafts);
+  const reviewed = withoutJoined(all, saved);
   const paper = usePaper(capture.boxedPaperId ?? '');
   const source = state.source ?? (paper?.title || drafts[0]?.extras.source || '');
   const { questionIds, add, offer } = useAddToNotebook(
@@ -82,7 +84,7 @@ export function MistakeReview({ capture, drafts }: { capture: CaptureView; draft
   async function save(): Promise<void> {
     const candidates = unsaved.map((choice) => {
       const { draft } = choice;
-      const edit = { ...editOf(choice, drafts), source };
+      const edit = { ...editToSave(choice, all, drafts, language), source };
       return {
         ...draft.content,
         ...edit,
@@ -94,7 +96,8 @@ export function MistakeReview({ capture, drafts }: { capture: CaptureView; draft
     if (!(await add(candidates))) return;
     if (navigator.isFocused()) leave();
     await captures.markReviewed(capture.id);
-    await update((before) => withoutSaved(before, drafts, (id) => questions.savedId(id) !== null));
+    const joined = new Set(candidates.flatMap(({ edit }) => edit.pieces ?? []).map(({ id }) => id));
+    await update((before) => withoutSaved(before, drafts, (id) => joined.has(id) || questions.savedId(id) !== null));
   }
 
   function leave(): void {
