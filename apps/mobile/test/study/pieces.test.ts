@@ -2,11 +2,14 @@ import { changePieces, draftSchema, questionEditSchema, WHOLE_BOX } from '@noteb
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { aKey, aPiece, aQuestion } from '../../../api/test/support/records.ts';
+import { MediaUnavailableError } from '../../src/data/services/errors.ts';
 import { repeatsMistake } from '../../src/features/question/answer.ts';
 import { choicesOf } from '../../src/features/question/choices.ts';
-import { lacksFigure } from '../../src/features/question/face.ts';
+import { faceOf, lacksFigure } from '../../src/features/question/face.ts';
 import { asPiece, joinedWith } from '../../src/features/question/pieces.ts';
-import { editOf } from '../../src/features/review/joins.ts';
+import { editOf, editToSave } from '../../src/features/review/joins.ts';
+import { itemsOf } from '../../src/features/sheets/items.ts';
+import { DEFAULT_OPTIONS } from '../../src/features/sheets/options.ts';
 
 function aDraft(text: string) {
   const question = aQuestion({ text, blankImageKey: aKey() });
@@ -60,6 +63,41 @@ test('joining two saved questions keeps what was typed on either', () => {
     tags: ['周长', '面积'],
     source: '期中',
   });
+});
+
+test('what was entered on a draft is saved with the one that it was joined to', () => {
+  const [first, second] = [aDraft('(1) 求周长'), aDraft('(2) 求面积')];
+  const answerPictures = [{ imageKey: aKey(), size: { width: 640, height: 80 }, textHeightPx: null }];
+  const head = { draft: first, edit: { correctAnswer: '12', pieces: [aPiece({ id: second.id })] } };
+  const rest = { draft: second, edit: { correctAnswer: '2', note: '画图', answerPictures } };
+  expect(editToSave(head, [head, rest], [first, second], 'zh')).toMatchObject({
+    correctAnswer: '12\n2',
+    note: '画图',
+    answerPictures,
+  });
+});
+
+const strokes = [{ tool: 'erase', radius: 0.02, points: [{ x: 0.5, y: 0.5 }] }];
+
+test('a sheet made offline never typesets a text whose answer was erased from the picture', async () => {
+  const media = { uri: () => Promise.reject(new MediaUnavailableError('Offline')) };
+  const question = aQuestion({ text: '7×8=(56)', blankImageKey: aKey(), strokes });
+  await expect(itemsOf(question, [], 1, { options: DEFAULT_OPTIONS, language: 'zh', media })).rejects.toThrow(
+    MediaUnavailableError,
+  );
+});
+
+test('a joined question is put as pictures once an answer was erased from either part', () => {
+  const rest = aPiece({ role: 'continuation', text: '(2) 7×8=(56)', blankImageKey: aKey() });
+  const joined = aQuestion({
+    text: `(1) 6×9=(54)\n${rest.text}`,
+    blankImageKey: aKey(),
+    editedFields: ['text'],
+    pieces: [rest],
+  });
+  expect(faceOf(joined, 'text')).toBe('text');
+  expect(faceOf({ ...joined, strokes }, 'text')).toBe('image');
+  expect(faceOf({ ...joined, pieces: [{ ...rest, strokes }] }, 'text')).toBe('image');
 });
 
 test('an edit of one field empties no other', () => {

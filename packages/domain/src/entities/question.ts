@@ -114,10 +114,15 @@ export type Question = z.infer<typeof questionSchema>;
 
 /** The text was read before the user erased what the model had missed, so it may still hold that answer. */
 export function textMayTell(
-  question: Pick<Question, 'blankImageKey' | 'strokes'> & Partial<Pick<Question, 'editedFields'>>,
+  question: Pick<Question, 'blankImageKey' | 'strokes'> & Partial<Pick<Question, 'editedFields' | 'pieces'>>,
 ): boolean {
-  const { blankImageKey, strokes, editedFields = [] } = question;
-  return blankImageKey !== null && strokes.some(({ tool }) => tool === 'erase') && !editedFields.includes('text');
+  const { editedFields = [], pieces = [] } = question;
+  const continuations = pieces.filter(({ role, text }) => role === 'continuation' && text);
+  // Joining edits the text too, and corrects nothing.
+  if (editedFields.includes('text') && continuations.length === 0) return false;
+  return [question, ...continuations].some(
+    ({ blankImageKey, strokes }) => blankImageKey !== null && strokes.some(({ tool }) => tool === 'erase'),
+  );
 }
 
 export const attemptSchema = z.object({

@@ -4,7 +4,7 @@ import { MediaUnavailableError } from '../../data/services/errors.ts';
 import { blankOf } from '../../pictures/source.ts';
 import { type Answer, answerOf } from '../question/answer.ts';
 import { choicesOf, optionsIn } from '../question/choices.ts';
-import { type Face, faceOf, textSuffices } from '../question/face.ts';
+import { type Face, faceOf } from '../question/face.ts';
 import type { SheetOptions } from './options.ts';
 import { columnMm } from './page-layout.ts';
 import { type Media, type Part, picturePart, textPart } from './parts.ts';
@@ -45,14 +45,14 @@ function spaceFor(question: Question, columns: number, { workingSpace }: SheetOp
   return share * WORKING_SPACE_MM[workingSpace];
 }
 
-/** Offline, an image that has not reached this phone is typeset, if its text is all of it. */
+/** Offline, an image that has not reached this phone is typeset, if its text is all of it and tells no answer. */
 async function printableFace(printed: Question | Piece, { options, media }: Setting): Promise<Face> {
   if (faceOf(printed, options.face) === 'text') return 'text';
   try {
     await media.uri(blankOf(printed).key);
     return 'image';
   } catch (error) {
-    if (error instanceof MediaUnavailableError && textSuffices(printed)) return 'text';
+    if (error instanceof MediaUnavailableError && faceOf(printed, 'text') === 'text') return 'text';
     throw error;
   }
 }
