@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import { SampleSheet } from '../../../../training/samples/sample-sheet.ts';
-import { toRaster } from '../../src/raster.ts';
+import { toRaster } from '../../src/image/raster.ts';
 
 export const EM_PX = 40;
 
