@@ -18,7 +18,7 @@ export function answerOf(line: WrittenLine, form: Form): Answer {
     line.looks.filter(({ isUnsplit }) => isUnsplit),
     form,
   );
-  const isAccountedFor = unsplit?.text === best.text && unsplit.probability >= LEGIBLE;
+  const isAccountedFor = unsplit?.text === best.text && unsplit.probability >= LEGIBLE && !line.isCrowded;
   return { ...best, alternatives, rect: unite([line]), working: [], isAccountedFor };
 }
 

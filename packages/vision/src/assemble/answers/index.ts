@@ -15,9 +15,11 @@ export { copiedParts } from './copied.ts';
 function answerTo(exercise: Exercise, { filled, beside, below }: Share): Answer | null {
   const { kind, text, emPx } = exercise;
   if (filled.length > 0) return answerInSpaces(exercise, filled);
-  if (kind === 'words') return HAS_OPTIONS.test(text) ? answerToChoice(below) : freeAnswer(beside ? [beside] : below);
+  if (kind === 'words')
+    return HAS_OPTIONS.test(text) ? answerToChoice(below) : freeAnswer(beside.length > 0 ? beside : below);
   const chain = chainUnder(exercise, below, emPx);
-  if (kind === 'sum') return exercise.tokens.some(({ shape }) => shape) ? null : answerToSum(text, beside, chain);
+  if (kind === 'sum')
+    return beside.length === 0 && exercise.tokens.some(({ shape }) => shape) ? null : answerToSum(text, beside, chain);
   if (chain.length === 0) return null;
   // Long multiplication has its partial products under the printed rule, and the result under the pupil's own.
   const answer = answerOf(hasPartialProducts(text) ? chain.at(-1)! : chain[0]!, value(text));
@@ -29,10 +31,11 @@ function partOf(exercise: Exercise, share: Share, { bounds }: Writing): Omit<Par
   const answer = answerTo(exercise, share);
   const decisive = tokens.filter((token) => kind !== 'words' || /[\d×÷+=]/.test(token.text));
   const { left, right, bottom } = unite([exercise, answer?.rect ?? exercise]);
+  const lacksItsStart = /^[+×÷=]|^-[\d.]+=?$/.test(text);
   const isCutOff = Math.min(left - bounds.left, bounds.right - right, bounds.bottom - bottom) < emPx / 4;
   return {
     text,
-    probability: Math.min(1, ...decisive.map(({ probability }) => probability)),
+    probability: Math.min(lacksItsStart ? 0 : 1, ...decisive.map(({ probability }) => probability)),
     instruction,
     rect: unite([exercise]),
     answer: answer && { ...answer, isAccountedFor: answer.isAccountedFor && !isCutOff },

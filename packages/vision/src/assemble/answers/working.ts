@@ -60,7 +60,7 @@ export function answerOfDivision(lines: readonly WrittenLine[]): Answer {
 const hasEquals = ({ looks }: WrittenLine): boolean =>
   looks.some(({ transcripts }) => /[=≈]/.test(transcripts[0]?.text ?? ''));
 
-function answerBeside(question: string, line: WrittenLine): Answer {
+function answerBeside(question: string, line: WrittenLine, after?: WrittenLine): Answer {
   const [value, result] = [forms.value(question), forms.result(question)];
   const answer = answerOf(
     line,
@@ -68,6 +68,15 @@ function answerBeside(question: string, line: WrittenLine): Answer {
   );
   // A sum of measures is answered with its unit.
   if (/\p{Script=Han}/u.test(question) && line.words) return { ...answer, ...line.words, alternatives: [] };
+  if (after) {
+    // The dots before a remainder are often too faint to see. Anything else that follows may be a correction.
+    const more = answerOf(after, value);
+    const hasRemainder = /^\d+÷\d+=?$/.test(question) && /^\d+$/.test(answer.text) && more.probability >= LEGIBLE;
+    return {
+      ...(hasRemainder ? joinAnswers([answer, more], '……') : answer.text ? answer : more),
+      isAccountedFor: false,
+    };
+  }
   // With no equals sign at all it may be a note.
   return /[=≈]$/.test(question) || hasEquals(line) ? answer : { ...answer, isAccountedFor: false };
 }
@@ -89,17 +98,17 @@ function withColumnWork(written: Answer, worked: Answer): Answer {
 /** A sum printed without a place for its answer is answered beside it or worked out under it. */
 export function answerToSum(
   question: string,
-  beside: WrittenLine | undefined,
+  [beside, after]: readonly WrittenLine[],
   below: readonly WrittenLine[],
 ): Answer | null {
   const sign = /^[\d.]+([-+×÷])[\d.]+[=≈]?$/.exec(question)?.[1];
   const whole = (line: WrittenLine): WrittenLine => (takesFraction(question) && line.stacked) || line;
   if (sign && below.length >= 3 && below.filter(hasEquals).length < below.length / 2) {
     const worked = sign === '÷' ? answerOfDivision(below) : answerOfColumns(question, below);
-    return beside ? withColumnWork(answerBeside(question, beside), worked) : worked;
+    return beside ? withColumnWork(answerBeside(question, beside, after), worked) : worked;
   }
   const steps = [...new Set(below.map(whole))].filter((line) => line !== beside?.stacked);
-  const written = beside && answerBeside(question, whole(beside));
+  const written = beside && answerBeside(question, whole(beside), after);
   // Under the last equals sign may stand a stray stroke, or a line that went unread.
   const end = steps.findLastIndex(hasEquals) + 1;
   const [all, cut] = [steps, steps.slice(0, end)].map((lines) =>

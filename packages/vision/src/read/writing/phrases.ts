@@ -71,17 +71,6 @@ function runsOf(line: Line, print: readonly Token[], emPx: number): Blob[][] {
   }).filter((run) => run.some((blob) => strokes.includes(blob)));
 }
 
-/** The dots that lead from a quotient to its remainder. */
-function dotsAfter(quotient: Phrase, phrases: readonly Phrase[], crumbs: readonly Blob[], emPx: number): Blob[] {
-  const next = cheapest(phrases, (other) =>
-    other.left > quotient.right && isLevel(other, quotient) ? other.left : Infinity,
-  );
-  if (!next || next.left - quotient.right > 3 * emPx) return [];
-  return centredIn({ ...quotient, left: quotient.right, right: next.left }, crumbs).filter(
-    (blob) => heightOf(blob) < 0.3 * emPx,
-  );
-}
-
 /** Mends the lines that were found: it cuts them at print, and joins the pieces that one line fell into. */
 export function phrasesOf(lines: readonly Line[], strays: readonly Blob[], print: SiftedPrint, emPx: number): Phrase[] {
   const penDarkness = percentile(
@@ -118,11 +107,11 @@ export function phrasesOf(lines: readonly Line[], strays: readonly Blob[], print
     heightOf(blob) > 0.3 * emPx && Math.max(widthOf(blob), heightOf(blob)) < 2.5 * emPx;
   for (const blob of strays.filter(isCharacter)) add([blob], 0, true);
   for (const blob of print.leaks.filter(isCharacter).sort(byLeft)) add([blob], 0, false);
-  const used = new Set(phrases.flatMap(({ blobs }) => blobs));
-  const crumbs = [...lines.flatMap(({ blobs }) => blobs), ...strays, ...print.leaks].filter((blob) => !used.has(blob));
-  for (const quotient of phrases.filter((phrase) => equalsBefore(phrase, print.tokens, 1.5 * emPx))) {
-    const dots = dotsAfter(quotient, phrases, crumbs, emPx);
-    if (dots.length > 1) add(dots, 0, false);
+  // A minus sign or a fraction's bar.
+  for (const dash of print.leaks.filter((blob) => heightOf(blob) <= 0.3 * emPx && widthOf(blob) > 0.3 * emPx)) {
+    const isAmid = (phrase: Phrase): boolean =>
+      !phrase.space && centredIn(grow(phrase, emPx / 2, -heightOf(phrase) / 4), [dash]).length > 0;
+    if (widthOf(dash) < 2.5 * emPx && phrases.some(isAmid)) add([dash], 0, false);
   }
   return phrases;
 }

@@ -29,6 +29,8 @@ export interface WrittenLine extends Rect {
   space: Token | undefined;
   /** This line and the one over or under it, where together they read as a stacked fraction. */
   stacked?: WrittenLine;
+  /** Writing that belongs to no other answer stands right over it. */
+  isCrowded?: boolean;
 }
 
 /** Where a phrase stands. */
