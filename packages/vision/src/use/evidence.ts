@@ -34,8 +34,9 @@ export function lookalikesIn(confirmed: readonly Answer[]): Lookalikes {
   return lookalikes;
 }
 
-/** Whether a part that is right as read may be ticked. */
-export function standsAsTick({ answer, feedback }: Part): boolean {
+/** Whether a part that is right as read may be ticked. Many answers pass for an estimate, so one confirms nothing. */
+export function standsAsTick({ text, probability, answer, feedback }: Part): boolean {
+  if (text.includes('≈') && probability < UNDISPUTED) return false;
   return answer!.probability >= (feedback.verdict === 'wrong' ? LEGIBLE : ENOUGH_FOR_TICK);
 }
 
