@@ -2,7 +2,9 @@ import { changePieces, draftSchema, questionEditSchema, WHOLE_BOX } from '@noteb
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { aKey, aPiece, aQuestion } from '../../../api/test/support/records.ts';
+import { takeInDraft } from '../../src/data/captures/take-in.ts';
 import { MediaUnavailableError } from '../../src/data/services/errors.ts';
+import { cleanEdit } from '../../src/data/support/clean-edit.ts';
 import { repeatsMistake } from '../../src/features/question/answer.ts';
 import { choicesOf } from '../../src/features/question/choices.ts';
 import { faceOf, lacksFigure } from '../../src/features/question/face.ts';
@@ -98,6 +100,19 @@ test('a joined question is put as pictures once an answer was erased from either
   expect(faceOf(joined, 'text')).toBe('text');
   expect(faceOf({ ...joined, strokes }, 'text')).toBe('image');
   expect(faceOf({ ...joined, pieces: [{ ...rest, strokes }] }, 'text')).toBe('image');
+});
+
+test('a question that took a continuation before it was read still gets its own words', () => {
+  const pieces = [aPiece({ role: 'continuation', text: '(2) 求面积' })];
+  const at = '2027-01-01T00:00:00.000Z';
+  const joined = aQuestion({ text: '(2) 求面积', pieces, draftRevision: 0, editedAt: { text: at, pieces: at } });
+  const textOnceRead = (question) => takeInDraft(question, aDraft('(1) 求周长'), { photos: [] }).text;
+  expect(textOnceRead(joined)).toBe('(1) 求周长\n(2) 求面积');
+  expect(textOnceRead({ ...joined, text: '第5题\n(2) 求面积' })).toBe('第5题\n(2) 求面积');
+});
+
+test('a pasted tag with a NUL character in it can be saved', () => {
+  expect(questionEditSchema.parse(cleanEdit({ tags: ['周\0长'], note: undefined }))).toStrictEqual({ tags: ['周长'] });
 });
 
 test('an edit of one field empties no other', () => {

@@ -29,6 +29,8 @@ export function takeInDraft(question: Question, draft: Draft, { photos }: Captur
     ...extras,
     source: question.source || extras.source,
     ...agreeingWith(question, content),
+    // Joined before it was read, it has only its continuations' words.
+    ...(question.text && !textWith(question, []) && { text }),
     strokes: moveStrokes(question.strokes, canvasOf(question), canvasOf(images)),
     draftRevision: revision,
     updatedAt: automaticStamp(question.updatedAt),
