@@ -1,6 +1,6 @@
 import { forEachBlob } from './plane.ts';
-import { heightOf, type Rect, widthOf } from './rects.ts';
 import type { Raster } from './raster.ts';
+import { heightOf, type Rect, widthOf } from './rects.ts';
 
 /** Touching pixels of ink. */
 export interface Blob extends Rect {
