@@ -174,15 +174,13 @@ export function remark<Item extends MarkedItem>(item: Item, change: Correction, 
   const { expected, expectedSource } = change.expected === undefined ? kept : change;
   // A doubtful reading stays unscored until someone says what was written.
   const isUnread = item.unscored === 'not-recognised' && change.detected === undefined;
-  const marking = mark({
-    question,
-    instruction: item.instruction,
-    answer: isUnread ? '' : detected,
-    expected,
-    expectedSource,
-    subject: item.subject,
-    language,
-  });
+  const { instruction, subject } = item;
+  const markAs = (answer: string): Marking =>
+    mark({ question, instruction, answer, expected, expectedSource, subject, language });
+  const asRead = markAs(isUnread ? '' : detected);
+  const mayBeMisread = item.mayBeMisread && change.detected === undefined;
+  const marking: Marking =
+    mayBeMisread && asRead.correct === false ? { ...markAs(''), unscored: 'needs-checking', suspect: true } : asRead;
   const keepsTutorsWords =
     marking.answerSource !== 'calculation' && item.answerSource === 'tutor' && marking.expected === item.expected;
   const earlierType =
@@ -190,6 +188,7 @@ export function remark<Item extends MarkedItem>(item: Item, change: Correction, 
   return {
     ...item,
     ...marking,
+    ...(item.mayBeMisread && { mayBeMisread }),
     question,
     detected,
     unscored: isUnread ? 'not-recognised' : marking.unscored,

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { applyAnswerKey, keyChoices, parseAnswerKey } from '../src/index.ts';
+import { applyAnswerKey, keyChoices, parseAnswerKey, remark } from '../src/index.ts';
 import { item } from './item.ts';
 
 const read = (text: string) =>
@@ -186,4 +186,12 @@ describe('a key on a page whose numbers start again', () => {
     const parts = ['米', '克'].map((detected, at) => item({ label: `1${'①②'[at]}`, detected, subject: 'math' }));
     expect(marks(key, parts)).toBe('√×');
   });
+});
+
+it('lets a key tick a doubtful reading, but cross it only once the user has confirmed it', () => {
+  const items = ['1', '2'].map((label) => item({ label, mayBeMisread: true }));
+  const [agreeing, differing] = applyAnswerKey(items, parseAnswerKey('1.A 2.B'), 'en');
+  expect(agreeing.correct).toBe(true);
+  expect(differing).toMatchObject({ correct: null, unscored: 'needs-checking', suspect: true, expected: 'B' });
+  expect(remark(differing, { detected: 'A' }, 'en').correct).toBe(false);
 });

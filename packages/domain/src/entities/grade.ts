@@ -6,7 +6,7 @@ import { answerSourceSchema, slipSchema } from './question.ts';
 
 export const unscoredReasonSchema = z.enum(['not-recognised', 'not-answered', 'needs-checking']);
 
-/** Results stored before items had a `section`, an `instruction` and `suspect` lack them. */
+/** Results stored by the first release lack the optional fields. */
 export const markedItemSchema = classificationSchema.extend({
   /** The item's printed number, such as `3` or `2(1)`, which an answer key refers to; empty if it has none. */
   label: z.string(),
@@ -22,6 +22,8 @@ export const markedItemSchema = classificationSchema.extend({
   unscored: unscoredReasonSchema.nullable(),
   /** Unscored, but probably a mistake. */
   suspect: z.boolean().optional(),
+  /** Its answer was read well enough for a key or a tutor to tick it, but not to cross it. */
+  mayBeMisread: z.boolean().optional(),
   explanation: z.string(),
   answerSource: answerSourceSchema,
   slip: slipSchema.nullable(),

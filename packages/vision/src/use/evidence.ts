@@ -40,6 +40,11 @@ export function standsAsTick({ text, probability, answer, feedback }: Part): boo
   return answer!.probability >= (feedback.verdict === 'wrong' ? LEGIBLE : ENOUGH_FOR_TICK);
 }
 
+/** Whether an answer that calculation cannot judge is too unsure for a key to cross it later. */
+export function mayBeMisread({ answer, feedback }: Part): boolean {
+  return feedback.verdict === 'right' || (feedback.verdict === null && answer!.probability < ENOUGH_FOR_CROSS.other);
+}
+
 /** Every text that has one character changed into something that it resembles. */
 const variantsOf = (text: string, lookalikes: Lookalikes): string[] =>
   [...text].flatMap((seen, at, all) => (lookalikes.get(seen) ?? []).map((meant) => all.with(at, meant).join('')));

@@ -3,7 +3,7 @@ import { type Marking, mark } from '@notebook/marking';
 import { LEGIBLE } from '../assemble/answers/answer.ts';
 import type { Page, Part, Question, Section } from '../assemble/types.ts';
 import { grow, type Rect, toBox, unite } from '../image/rects.ts';
-import { type Lookalikes, lookalikesIn, standsAsCross, standsAsTick } from './evidence.ts';
+import { type Lookalikes, lookalikesIn, mayBeMisread, standsAsCross, standsAsTick } from './evidence.ts';
 
 export interface MarkOptions {
   size: Size;
@@ -42,7 +42,7 @@ function verdictOn(
   { part, instruction, asRead }: Attempt,
   lookalikes: Lookalikes,
   language: Language,
-): Marking & Pick<MarkedItem, 'detected'> {
+): Marking & Pick<MarkedItem, 'detected' | 'mayBeMisread'> {
   const markAs = (question: string, answer: string): Marking => mark({ question, instruction, answer, language });
   const isRight = (question: string, answer: string): boolean => {
     const { correct } = markAs(question, answer);
@@ -58,7 +58,7 @@ function verdictOn(
   const isAsked = part.probability >= LEGIBLE;
   const isRead = isAsked && detected !== '';
   const suspect = part.feedback.verdict === 'wrong' || (isRead && (asRead.correct === false || asRead.suspect));
-  if (isRead && asRead.correct === null) return { ...asRead, detected, suspect };
+  if (isRead && asRead.correct === null) return { ...asRead, detected, suspect, mayBeMisread: mayBeMisread(part) };
   const open = markAs(isAsked ? part.text : '', '');
   return { ...open, detected, suspect, unscored: part.answer ? 'not-recognised' : 'not-answered' };
 }
