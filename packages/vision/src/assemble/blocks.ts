@@ -1,6 +1,7 @@
+import { unite } from '../image/rects.ts';
 import { splitWhere, without } from '../lists.ts';
 import type { TextLine } from '../read/types.ts';
-import type { Opening } from './numbering.ts';
+import { leftOf, type Opening } from './numbering.ts';
 import { rowOf } from './rows.ts';
 import type { Room, Row } from './types.ts';
 import { withTokens } from './words.ts';
@@ -22,6 +23,12 @@ function roomBetween(room: readonly Room[], from: Row | undefined, to: Row | und
     }));
 }
 
+/** A block that shares its row has paper in that column alone. Where it runs on, its print stands for the paper. */
+function roomAround({ rows, room }: Block, { column }: Row): Room[] {
+  if (room.some((rect) => rect.column === column)) return room;
+  return [{ ...unite(rows.filter((row) => row.column === column)), column }];
+}
+
 /** A line in the pieces that its openings cut it into, each without its number. */
 function piecesOf(line: TextLine, openings: readonly Opening[]): { line: TextLine; opening?: Opening }[] {
   const own = openings.filter((opening) => opening.line === line);
@@ -36,11 +43,11 @@ function piecesOf(line: TextLine, openings: readonly Opening[]): { line: TextLin
 export function divide({ rows, room }: Block, openings: readonly Opening[]): { lead: Block; blocks: Block[] } {
   const lead: Block = { rows: [], room: roomBetween(room, undefined, openings[0]?.row) };
   const tiers = splitWhere(openings, (tier, { row }) => tier[0]!.row !== row).map((tier, at, all) => {
-    const edges = tier.map(({ line, from }) => line.tokens[from]!.left - line.emPx / 2);
+    const edges = tier.map((opening) => leftOf(opening) - opening.line.emPx / 2);
     return tier.map((opening, across) => ({
       opening,
       rows: [] as Row[],
-      room: roomBetween(room, opening.row, all[at + 1]?.[0]?.row)
+      room: roomBetween(roomAround({ rows, room }, opening.row), opening.row, all[at + 1]?.[0]?.row)
         .slice(0, tier.length > 1 ? 1 : undefined)
         .map((rect) => ({
           ...rect,

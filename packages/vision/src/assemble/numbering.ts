@@ -6,7 +6,7 @@ import { wraps } from './rows.ts';
 import type { Row } from './types.ts';
 import { isOption, isProse, lettersIn, spell } from './words.ts';
 
-export type Level = 'section' | 'subsection' | 'question' | 'part';
+type Level = 'section' | 'subsection' | 'question' | 'part';
 
 /** Where a numbered thing begins. */
 export interface Opening {
@@ -37,7 +37,8 @@ const HEADING =
 
 const GARBLED_NUMBER = /^[^\p{Script=Han}(_]{0,2}[.、]/u;
 
-const leftOf = ({ line, from }: Opening): number => line.tokens[from]!.left;
+/** A line that held only an outer number has no tokens left. */
+export const leftOf = ({ line, from }: Opening): number => (line.tokens[from] ?? line).left;
 export const rectOfNumber = (opening?: Opening): Rect | null => (opening?.spelt[0] ? unite(opening.spelt) : null);
 
 /** Workbooks set a question's number with no stop after it, and a stop is easily lost. */
