@@ -30,7 +30,12 @@ export function findColumns(lines: readonly TextLine[], area: Rect, emPx: number
     const [before, after] = [lines.filter((line) => line.right <= x), lines.filter((line) => line.left >= x)];
     return { x, before, after, crossings: lines.length - before.length - after.length };
   });
-  const cut = cheapest(cuts, ({ before, after, crossings }) => {
+  // All the lines of one margin part the page in the same way, which is weighed once.
+  const distinct = cuts.filter(
+    (own) =>
+      own === cuts.find(({ after, crossings }) => after.length === own.after.length && crossings === own.crossings),
+  );
+  const cut = cheapest(distinct, ({ before, after, crossings }) => {
     // A title or a footer may run across the gutter.
     if (crossings > Math.min(before.length, after.length) / 4) return Infinity;
     const sides = [before, after].map((side) => proseIn(side).length >= 3);
