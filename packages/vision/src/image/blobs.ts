@@ -44,7 +44,7 @@ export function forEachPixel(
 type PixelTest = (x: number, y: number, at: number) => boolean;
 
 /** A blob's bounds, row by row, with 1 where it has ink that passes the test. */
-export function maskOf(blob: Blob, isKept: PixelTest = () => true): Uint8Array {
+function maskOf(blob: Blob, isKept: PixelTest): Uint8Array {
   const width = widthOf(blob);
   const mask = new Uint8Array(width * heightOf(blob));
   forEachPixel(blob, (x, y, at) => {

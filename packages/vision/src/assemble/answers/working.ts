@@ -35,7 +35,7 @@ export function answerOfSteps(question: string, lines: readonly WrittenLine[]): 
 }
 
 /** Column work ends on its result. It is known to be this sum's only if it starts from the sum's own numbers. */
-export function answerOfColumns(question: string, lines: readonly WrittenLine[]): Answer {
+function answerOfColumns(question: string, lines: readonly WrittenLine[]): Answer {
   const last = answerOf(lines.at(-1)!, forms.value(question));
   const operands = question.split(/[-+×=≈]/);
   const isOwn = operands.includes(bestOf(lines[0]!, forms.number).text) && !operands.includes(last.text);
@@ -51,7 +51,7 @@ export function answerOfColumns(question: string, lines: readonly WrittenLine[])
 export const hasPartialProducts = (question: string): boolean => /×[0.]*[1-9][0.]*[1-9]/.test(question);
 
 /** Long division has its quotient on top and its remainder at the foot. */
-export function answerOfDivision(lines: readonly WrittenLine[]): Answer {
+function answerOfDivision(lines: readonly WrittenLine[]): Answer {
   const [quotient, remainder] = [answerOf(lines[0]!, forms.number), answerOf(lines.at(-1)!, forms.number)];
   const answer = remainder.text === '0' ? quotient : joinAnswers([quotient, remainder], '……');
   return { ...answer, rect: unite(lines), isAccountedFor: false };

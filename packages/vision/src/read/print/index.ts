@@ -11,7 +11,7 @@ import { joinRows, possibleSystems } from './systems.ts';
 import { isStacked, STACK_REACH_EMS, tokensOf } from './tokens.ts';
 import type { Glyph } from './types.ts';
 
-export { type MathsReader, openMathsReader } from './maths-reader.ts';
+export { openMathsReader } from './maths-reader.ts';
 export type { PrintReaders } from './read-ribbon.ts';
 export { textOf } from './text.ts';
 

@@ -58,7 +58,7 @@ const unwrapped = (text: string): string => text.replace(/^=?\(|\)[字.]?$/g, ''
 const afterEquals = (text: string): string => text.replace(/^.*[=≈]/, '');
 
 /** Terms and signs take turns, and every bracket closes. */
-export function isExpression(text: string): boolean {
+function isExpression(text: string): boolean {
   let rest = text
     .replace(/(?:[1-9]\d* (?=\d+\/))?(?:0|[1-9]\d*)(?:\.\d+)?[%°]?/g, 'N')
     .replace(/NN/, '?')
