@@ -85,3 +85,7 @@ test('a question that shares the last row of a column may have its parts in the 
       .parts.map(({ text }) => text),
   ).toEqual(['3+4=', '5+6=']);
 });
+
+test('a sum can be cut out when its heading shares the last row of the column before', () => {
+  check({ left: ['一、\t二、计算。'], right: ['3+4=', '1.填空。', '2.计算。'] });
+});

@@ -41,7 +41,8 @@ function piecesOf(line: TextLine, openings: readonly Opening[]): { line: TextLin
 
 /** Cuts a block at its openings. Those that stand side by side share the paper below them. */
 export function divide({ rows, room }: Block, openings: readonly Opening[]): { lead: Block; blocks: Block[] } {
-  const lead: Block = { rows: [], room: roomBetween(room, undefined, openings[0]?.row) };
+  const leadRoom = rows[0] ? roomAround({ rows, room }, rows[0]) : room;
+  const lead: Block = { rows: [], room: roomBetween(leadRoom, undefined, openings[0]?.row) };
   const tiers = splitWhere(openings, (tier, { row }) => tier[0]!.row !== row).map((tier, at, all) => {
     const edges = tier.map((opening) => leftOf(opening) - opening.line.emPx / 2);
     return tier.map((opening, across) => ({
