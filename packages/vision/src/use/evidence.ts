@@ -43,6 +43,15 @@ export function standsAsTick({ answer, feedback }: Part): boolean {
 const variantsOf = (text: string, lookalikes: Lookalikes): string[] =>
   [...text].flatMap((seen, at, all) => (lookalikes.get(seen) ?? []).map((meant) => all.with(at, meant).join('')));
 
+/** What a question may have been before it lost a sign's dots, one of a run of zeros, or a last digit under the pupil's `=`. */
+function misprintsOf(question: string): string[] {
+  return [
+    ...variantsOf(question, BLURRED_SIGNS),
+    ...variantsOf(question, new Map([['0', ['00']]])),
+    ...(/\d$/.test(question) ? [...'0123456789'].map((digit) => question + digit) : []),
+  ];
+}
+
 /** Whether a part that is wrong as read may be crossed. The mistake may be ours. */
 export function standsAsCross(
   part: Part,
@@ -51,15 +60,15 @@ export function standsAsCross(
   lookalikes: Lookalikes,
 ): boolean {
   const { text, probability, alternatives, isAccountedFor } = part.answer!;
+  const mayBePiece =
+    expected.includes(text) || text.includes(expected) || (expected.includes('/') && !text.includes('/'));
   const isShared = part.feedback.verdict === 'wrong';
-  const needed = isShared
-    ? LEGIBLE
-    : ENOUGH_FOR_CROSS[expected.includes(text) || text.includes(expected) ? 'piece' : 'other'];
+  const needed = isShared ? LEGIBLE : ENOUGH_FOR_CROSS[mayBePiece ? 'piece' : 'other'];
   if (!isAccountedFor || part.feedback.verdict === 'right' || probability < needed || part.probability < UNDISPUTED)
     return false;
   const rivals = alternatives.flatMap((rival) => (rival.probability >= CONCEIVABLE ? rival.text : []));
   return (
     ![...rivals, ...variantsOf(text, lookalikes)].some((answer) => isRight(part.text, answer)) &&
-    !variantsOf(part.text, BLURRED_SIGNS).some((question) => isRight(question, text))
+    !misprintsOf(part.text).some((question) => isRight(question, text))
   );
 }

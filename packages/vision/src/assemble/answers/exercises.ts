@@ -67,7 +67,8 @@ export function exercisesOf({ rows, room, instruction }: Prompt, written: readon
   };
   const standsAlone = (cell: Cell): boolean => cell.isSum || isInDrill(cell) || stackAt(cell) !== undefined;
   const loose = without(
-    cells,
+    // Among column sums, a lone number is a piece of one that was not found.
+    cells.filter((cell) => stacks.length === 0 || standsAlone(cell) || /\p{L}{2}|分/u.test(shapeOf(cell.tokens))),
     stacks.flatMap((stack) => stack.cells.slice(1)),
   );
 
@@ -85,7 +86,8 @@ export function exercisesOf({ rows, room, instruction }: Prompt, written: readon
     const isFilled = written.some(({ space }) => space && exercise.tokens.includes(space));
     if (standsAlone(first) || isFilled || /[?？]/.test(exercise.text))
       exercises.push({ ...exercise, instruction: lead });
-    else if (isInstruction(exercise.text)) lead = `${instruction} ${exercise.text}`.trim();
+    else if (isInstruction(exercise.text) && (exercises.length === 0 || !/\$|\n/.test(exercise.text)))
+      lead = `${instruction} ${exercise.text}`.trim();
   }
   return exercises.length > 0 ? exercises : [whole];
 }

@@ -13,7 +13,11 @@ export interface Stack {
   text: string;
 }
 
-const textOf = ({ tokens }: Cell): string => shapeOf(tokens).replaceAll(' ', '').replace(/x/i, '×').replace(/\.$/, '');
+const textOf = ({ tokens }: Cell): string =>
+  shapeOf(tokens)
+    .replaceAll(' ', '')
+    .replace(/x/i, '×')
+    .replace(/^[.·]|[.·]$/g, '');
 
 function stackFrom(first: Cell, cells: readonly Cell[], written: readonly WrittenLine[]): Stack | undefined {
   const under = (upper: Cell, pattern: RegExp): Cell | undefined =>

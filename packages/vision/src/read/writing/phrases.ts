@@ -119,7 +119,7 @@ export function phrasesOf(lines: readonly Line[], strays: readonly Blob[], print
 /** The phrase that stands on this one as a numerator would. */
 export function numeratorOver(lower: Phrase, phrases: readonly Phrase[], emPx: number): Phrase | undefined {
   return cheapest(phrases, (upper) => {
-    const isOver = overlapX(upper, lower) > 0.5 * widthOf(upper) && centreY(upper) < lower.top + emPx / 4;
+    const isOver = overlapX(upper, lower) > 0.3 * widthOf(upper) && centreY(upper) < lower.top + emPx / 4;
     const isClose = lower.top - upper.bottom < 0.7 * emPx && widthOf(upper) < 4 * emPx;
     return upper !== lower && isOver && isClose && !(upper.space && lower.space) ? -upper.bottom : Infinity;
   });
