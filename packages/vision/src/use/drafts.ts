@@ -18,6 +18,7 @@ import { centredIn, grow, type Rect, toBox, toRect, unite } from '../image/rects
 import type { Layers } from '../segment/types.ts';
 import { snapToPaper, wholeRect } from './cut.ts';
 import { boxedExcerpt, type Excerpt, proposedExcerpts, textIn } from './excerpts.ts';
+import { instructionFrom } from './instruction.ts';
 import { encodePictures } from './pictures.ts';
 
 export interface DraftSource {
@@ -30,7 +31,8 @@ export interface DraftSource {
 }
 
 /** A heading goes with a question that it says something about, or that is nothing without it. */
-function instructionOf({ instruction, number, parts }: Excerpt, { items }: DraftSource): string {
+function instructionOf({ instruction: heading, number, parts }: Excerpt, { items }: DraftSource): string {
+  const instruction = instructionFrom(heading);
   const standsAlone = number !== '' || parts.some((part) => items.get(part)?.answerSource === 'calculation');
   return standsAlone && !bearsOnAnswer(instruction) ? '' : bodyOf(instruction);
 }

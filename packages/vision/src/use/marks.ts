@@ -4,6 +4,7 @@ import { LEGIBLE } from '../assemble/answers/answer.ts';
 import type { Page, Part, Question, Section } from '../assemble/types.ts';
 import { grow, type Rect, toBox, unite } from '../image/rects.ts';
 import { type Lookalikes, lookalikesIn, mayBeMisread, standsAsCross, standsAsTick } from './evidence.ts';
+import { instructionFrom } from './instruction.ts';
 
 export interface MarkOptions {
   size: Size;
@@ -32,10 +33,10 @@ function attemptAt(section: Section, question: Question, part: Part, language: L
       language,
     }),
   });
-  const attempt = under(`${section.instruction} ${part.instruction}`.trim());
+  const attempt = under(instructionFrom(section.instruction, part.instruction));
   // Unnumbered print over a question that has an instruction of its own is more often a title.
   const mayBeTitle = !section.number && part.instruction !== '';
-  return mayBeTitle && attempt.asRead.answerSource === 'none' ? under(part.instruction) : attempt;
+  return mayBeTitle && attempt.asRead.answerSource === 'none' ? under(instructionFrom(part.instruction)) : attempt;
 }
 
 function verdictOn(

@@ -1,9 +1,8 @@
-import { unite } from '../../image/rects.ts';
 import type { Token } from '../../read/types.ts';
 import * as forms from '../../read/writing/forms.ts';
 import type { WrittenLine } from '../../read/writing/index.ts';
 import type { Answer } from '../types.ts';
-import { answerOf, joinAnswers, takesFraction, UNREAD } from './answer.ts';
+import { answerOf, joinAnswers, LEGIBLE, takesFraction } from './answer.ts';
 import { shapeOf } from './cells.ts';
 import { type Exercise, HAS_OPTIONS, HAS_RINGED_OPTIONS } from './exercises.ts';
 
@@ -36,9 +35,10 @@ export function answerInSpaces(exercise: Exercise, filled: readonly WrittenLine[
   const isChoice = HAS_OPTIONS.test(exercise.text) || HAS_RINGED_OPTIONS.test(exercise.text);
   const answers = spaces.flatMap((space) => {
     const line = filled.find((each) => each.space === space);
-    if (line) return answerIn((takesFraction(exercise.text) && line.stacked) || line, formOf(exercise, space));
-    // The other spaces of a choice are filled by the option, and not by the pupil.
-    return isChoice ? [] : { ...UNREAD, alternatives: [], rect: unite([space]), working: [], isAccountedFor: false };
+    return line ? answerIn((takesFraction(exercise.text) && line.stacked) || line, formOf(exercise, space)) : [];
   });
-  return joinAnswers(answers, ', ');
+  const answer = joinAnswers(answers, ', ');
+  // The other spaces of a choice are filled by the option, and not by the pupil.
+  if (isChoice || answers.length === spaces.length) return answer;
+  return { ...answer, probability: Math.min(answer.probability, LEGIBLE), isAccountedFor: false };
 }
