@@ -1,5 +1,4 @@
 import { expect, test } from 'vitest';
-import { PHOTO } from '../../apps/api/test/support/records.ts';
 import { clientFor } from '../support/account-client.ts';
 import { inspect } from '../support/inspect.ts';
 import { button, enterCode, newPhoneNumber, openAsGuest, openSignedIn, see, tab } from '../support/phone.ts';
@@ -19,7 +18,8 @@ test('a sixth scan opens the Paywall; after buying the trial, scanning works and
   const phone = newPhoneNumber();
   const page = await openSignedIn({ phone });
   const client = await clientFor(page, phone);
-  await Promise.all([1, 2, 3, 4, 5].map(() => client.scan([PHOTO])));
+  const { jpeg } = await samplePhoto('equation');
+  await Promise.all([1, 2, 3, 4, 5].map(() => client.scan([jpeg])));
   await tab(page, 'Me').click();
   await see(page, '5 / 5');
   await inspect(page, 'me');
@@ -34,7 +34,7 @@ test('a sixth scan opens the Paywall; after buying the trial, scanning works and
   await inspect(page, 'paywall');
   await subscribe(page, 'Buy');
 
-  await importPhotos(page, [(await samplePhoto('equation')).jpeg]);
+  await importPhotos(page, [jpeg]);
   await confirmCrop(page);
   await saveButton(page).click();
   await tab(page, 'Me').click();
