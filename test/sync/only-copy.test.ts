@@ -1,7 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { rmSync } from 'node:fs';
+import { join } from 'node:path';
 import { mediaKey, mediaKeysOf, WHOLE_FRAME } from '@notebook/domain';
 import { unzipSync, zipSync } from 'fflate';
 import { expect, test } from 'vitest';
+import { filePath } from '../../apps/api/src/ports/file-store.ts';
 import { gradeKey } from '../../apps/mobile/src/data/captures/results.ts';
 import { scanKey } from '../../apps/mobile/src/data/captures/unfinished-scan.ts';
 import {
@@ -163,6 +166,27 @@ test('the work of an account that a restore has lost is offered to the next one,
   expect([phone, other].map(({ data }) => data.questions.all.value.length)).toEqual([2, 2]);
   expect((await other.data.api.gradeResult({ params: { id } })).total).toBe(10);
   await other.data.media.uri(originalImageKey);
+});
+
+test.each(['paper', 'homework'] as const)('a %s photo that the server lost unread is sent again', async (mode) => {
+  const userId = await world.user();
+  const phone = await world.phone(userId);
+  phone.setOnline(false);
+  const capture = await scan(phone, mode);
+  const { imageKey } = capture.photos[0]!;
+  phone.fault = (request) => {
+    if (request.endsWith(`/captures/${capture.id}`)) rmSync(join(world.api.mediaFolder, filePath(userId, imageKey)));
+  };
+  phone.setOnline(true);
+  expect(await reaches(phone, capture, 'failed')).toMatchObject({ failure: 'photo-missing' });
+
+  expect(await phone.data.sync.now()).toMatchObject({ unsent: 0 });
+  await phone.stop();
+
+  const other = await world.phone(userId);
+  await other.data.media.uri(imageKey);
+  await other.data.captures.retry(capture.id);
+  await reaches(other, capture, 'done');
 });
 
 test('a capture that was deleted after the backup is deleted again', async () => {

@@ -30,9 +30,10 @@ export async function openUploads({ store, link, lifetime }: Context, media: Med
   const waiting = new Set((await store.entries.all('upload')).keys());
   const changed = new Subject<void>();
 
-  /** The capture queue uploads these itself. */
+  /** The capture queue uploads these itself, until their capture fails. */
   function isCapturePhoto(key: MediaKey): boolean {
-    return key.includes(`/${PHOTO_PREFIX}`) && store.captures.summaries.get(folderOf(key))?.shown === true;
+    const capture = store.captures.summaries.get(folderOf(key));
+    return key.includes(`/${PHOTO_PREFIX}`) && capture?.shown === true && capture.status !== 'failed';
   }
 
   const chore = new Chore(lifetime, async () => {

@@ -1,5 +1,6 @@
-import { type Attempt, MAX_PULL, type Question, type SyncedCollection } from '@notebook/domain';
+import { type Attempt, MAX_PULL, mediaKeysOf, type Question, type SyncedCollection } from '@notebook/domain';
 import type { Context } from '../context.ts';
+import type { Uploads } from '../media/uploads.ts';
 import { withServerCapture } from '../store/capture-row.ts';
 import { withServerAttempts } from '../store/question-row.ts';
 import { byId } from '../store/table.ts';
@@ -78,10 +79,15 @@ export function pullPapers(context: Context): Promise<void> {
   });
 }
 
-export function pullCaptures(context: Context): Promise<void> {
+export function pullCaptures(context: Context, uploads: Uploads): Promise<void> {
   return pullPages(context, 'captures', context.api.pullCaptures, async (captures, saveCursor) => {
     const pulled = byId(captures);
     await context.store.captures.upsert(pulled.keys(), (row, id) => withServerCapture(row, pulled.get(id)!));
+    // The server has lost a photo that it had accepted, so this phone may hold the only copy.
+    const lost = captures.flatMap(({ failure, failedPhotoId, photos }) =>
+      photos.filter(({ id }) => failure === 'photo-missing' && id === failedPhotoId),
+    );
+    await uploads.enqueue(mediaKeysOf(lost));
     await saveCursor();
   });
 }

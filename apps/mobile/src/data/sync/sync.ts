@@ -76,7 +76,7 @@ export async function openSync(
 
   /** On its own, so that a scan's result never waits behind a long exchange of records. */
   const captures = new Chore(lifetime, async () => {
-    if (link.value === 'connected') await news.take(['captures'], () => pullCaptures(context));
+    if (link.value === 'connected') await news.take(['captures'], () => pullCaptures(context, uploads));
   });
 
   /** Pulls and pushes never overlap, so no reply is older than one already taken in. */
