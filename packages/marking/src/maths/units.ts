@@ -103,6 +103,11 @@ export function unitContextOf(text: string): UnitContext {
   return { lettersAreUnits: CLEAR_UNIT.test(text), isMoney: /[元角毛]/.test(text) };
 }
 
+/** How many of each unit of its kind make one of this unit. */
+export function ratesTo(unit: Unit): number[] {
+  return UNITS.filter(({ dimension }) => dimension === unit.dimension).map(({ size }) => unit.size.div(size).valueOf());
+}
+
 export function unitNamed(name: string, { isMoney }: UnitContext): Unit {
   const key = name === '分' && isMoney ? 'fen' : name.toLowerCase();
   return { ...(BY_NAME.get(key) ?? BY_NAME.get(key.slice(0, -1)))!, name };

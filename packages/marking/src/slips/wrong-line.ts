@@ -8,6 +8,7 @@ import { attempt } from '../maths/undecidable.ts';
 import { approximate, rationalOf } from '../maths/value.ts';
 import type { Problem } from '../problem.ts';
 import { withoutNumbering } from '../text/numbering.ts';
+import { holdsInUnit } from './changed-unit.ts';
 
 const MOST_LINES = 30;
 const LEADING_WORDS = /^[\u4e00-\u9fff]{1,12} ?:/;
@@ -37,9 +38,10 @@ function isFair(link: Statement): boolean {
   return nodesOf(link.sides[1]!).some((node) => node.type === 'number' && node.value.valueOf() === exact);
 }
 
-/** 250×4=1(千米) changes its unit on the way, and 8:30+20=8:50 is about the clock. */
-function isFalseInAnyUnit(link: Statement): boolean {
+/** 250×4=1(千米) changes its unit on the way, and 8:30+20=8:50 and 9+5=2(时) are about the clock. */
+function isFalseInAnyUnit(link: Statement, unit: string): boolean {
   const [exact, stated] = link.sides.map((side) => approximate(evaluate(side))) as [number, number];
+  if (holdsInUnit(unit, exact, stated, decimalPlaces(print(link.sides[1]!)))) return false;
   const scale = Math.abs(Math.log10(exact / stated));
   const mayBeConverted = [Math.round(scale), ...RATES.map(Math.log10)].some((each) => Math.abs(each - scale) < 1e-12);
   const isSum = link.relations[0] === '=' && /\d[-+×÷]|\)[×÷]/.test(print(link.sides[0]!));
@@ -70,7 +72,8 @@ function faultIn(written: string, problem: Problem | null): Omit<WrongLine, 'num
   const standsAlone = sides.length > 1 && unknownsOf(...sides).length === 0;
   const falseLink = standsAlone ? linksOf(statement).find((link) => !isFair(link)) : undefined;
   if (standsAlone ? !falseLink : (problem?.follows?.(statement) ?? true)) return null;
-  return { text: printStatement(statement), standsAlone, isCertain: !!falseLink && isFalseInAnyUnit(falseLink) };
+  const unit = TRAILING_UNIT.exec(sum)?.[0].replace(/[ ()]/g, '') ?? '';
+  return { text: printStatement(statement), standsAlone, isCertain: !!falseLink && isFalseInAnyUnit(falseLink, unit) };
 }
 
 /** The first line of working that is false in itself or does not follow. Lines that cannot be read are passed over. */
