@@ -1,7 +1,7 @@
 import Fraction from 'fraction.js';
 import { compareAnswers } from '../answers/compare.ts';
 import { valueIn } from '../answers/read-answer.ts';
-import { rightIf, type Verdict } from '../answers/setting.ts';
+import type { Verdict } from '../answers/setting.ts';
 import { notationOf, printValue, typeset } from '../maths/print.ts';
 import { giveUp } from '../maths/undecidable.ts';
 import { squareRoot } from '../maths/value.ts';
@@ -20,15 +20,17 @@ function primesOf(whole: number): number[] {
 const asPrimes = (whole: number): string => `${whole}=${primesOf(whole).join('×')}`;
 const ascending = (numbers: readonly number[]): number[] => [...numbers].sort((a, b) => a - b);
 
-/** Right when the same numbers are listed, in any order. */
-function listing(numbers: readonly number[], separator: RegExp): (given: string) => Verdict {
+/** Right when the same numbers are listed, in any order. `repeated` is for a list whose only fault is a repeat. */
+function listing(numbers: readonly number[], separator: RegExp, repeated: Verdict): (given: string) => Verdict {
   return (given) => {
     const stated = given
       .replace(/^\d+ ?=/, '')
       .split(separator)
       .map(Number);
     const areWhole = stated.every((number) => number > 0 && Number.isInteger(number));
-    return areWhole ? rightIf(ascending(stated).join() === numbers.join()) : 'unsure';
+    if (!areWhole) return 'unsure';
+    if (ascending(stated).join() === numbers.join()) return 'right';
+    return ascending([...new Set(stated)]).join() === numbers.join() ? repeated : 'wrong';
   };
 }
 
@@ -48,7 +50,7 @@ export const FACTORS: Fact[] = [
     ([whole]) => {
       const primes = primesOf(Number(whole));
       if (primes.length === 1) return null;
-      return { entries: [primes.join('×')], step: asPrimes(Number(whole)), judge: listing(primes, /[×x·]/) };
+      return { entries: [primes.join('×')], step: asPrimes(Number(whole)), judge: listing(primes, /[×x·]/, 'wrong') };
     },
   ],
   [
@@ -68,7 +70,9 @@ export const FACTORS: Fact[] = [
       const whole = Number(written);
       const factors = [...Array(whole + 1).keys()].filter((factor) => whole % factor === 0);
       const pairs = factors.filter((factor) => factor * factor <= whole).map((factor) => `${factor}×${whole / factor}`);
-      return { entries: [factors.join('、')], step: [whole, ...pairs].join('='), judge: listing(factors, /[,、 ]+/) };
+      // Listing by pairs names a square's root twice, and teachers differ over that.
+      const judge = listing(factors, /[,、 ]+/, 'unsure');
+      return { entries: [factors.join('、')], step: [whole, ...pairs].join('='), judge };
     },
   ],
 ];
