@@ -121,6 +121,9 @@ const ROWS: Row[] = [
   { expected: '{1, 2, 5}', right: ['{5,2,1}'], wrong: ['{1,2}', '{1,2,5,6}'], unsure: ['1,2,5'] },
   { expected: '2,3,5,7', question: '10以内的质数有____', right: ['7、5、3、2', '2 3 5 7'], wrong: ['2,3,5'] },
   { expected: 'x+2y-4=0', right: ['y=-x/2+2', '2x+4y=8'], wrong: ['y=2x+2'], unsure: ['a+2b=4'] },
+  { expected: 'r=2R', right: ['R=r/2', '2R=r', '2R'], wrong: ['R=2r', 'r=3R'], unsure: ['r=2r'] },
+  { expected: 'π(R²-r²)', right: ['πR²-πr²'], wrong: ['π(r²-R²)'] },
+  { expected: 'R=5, r=3', right: ['r=3, R=5'], wrong: ['R=3, r=5'], unsure: ['r=5, r=3'] },
   { expected: 'y=6/x', right: ['xy=6', '6/x'], wrong: ['y=6x'] },
   { expected: 'y=(x-1)²+2', question: '把y=x²-2x+3化成顶点式', right: ['y=2+(x-1)^2'], unsure: ['y=x²-2x+3'] },
   {

@@ -151,6 +151,22 @@ const compareLists: Comparer = (expected, given, setting) => {
   return verdict === 'wrong' && (isReordered || mayBeNumbered) && !calculated ? 'unsure' : verdict;
 };
 
+/** Letters that name no unit. */
+const SPARE_LETTERS = [...'qzuy'];
+
+/** Case is ignored in a formula, unless it has a letter in both, as R=2r does. The capital then gets a name of its own. */
+const compareCasedLetters: Comparer = (expected, given, setting) => {
+  const isFormula = /[-+×÷/^=<>≤≥]/.test(expected) && !/[a-z]{4}|[a-z] [a-z]/i.test(expected);
+  const capital = isFormula && expected.match(/[A-Z]/g)?.find((letter) => expected.includes(letter.toLowerCase()));
+  if (!capital) return null;
+  const used = (expected + given).toLowerCase();
+  const spare = SPARE_LETTERS.find((letter) => !used.includes(letter)) ?? giveUp('too many letters');
+  const verdict = compareAnswers(expected.replaceAll(capital, spare), given.replaceAll(capital, spare), setting);
+  const uses = [...given].filter((letter) => letter.toUpperCase() === capital);
+  const mayHaveLostCase = uses.length > 1 && new Set(uses).size === 1;
+  return mayHaveLostCase ? 'unsure' : verdict;
+};
+
 const compareSingle: Comparer = (expected, given, setting) => {
   // In a unit's prefix, m and M differ a billionfold.
   if (setting.subject === 'physics' && expected.toLowerCase() === given.toLowerCase() && /\d/.test(expected))
@@ -170,6 +186,7 @@ const COMPARERS = [
   compareSigns,
   compareChoices,
   compareUnitNames,
+  compareCasedLetters,
   compareNoSolution,
   compareRemainders,
   compareInequalities,
