@@ -39,6 +39,6 @@ export function stemOf(text: string): string {
   const stems = lines.map(withoutNumbering).filter((line) => !/^\d{0,3}[.。．、:：]?$/.test(line));
   const [first = text.trim(), second] = stems;
   const introduces =
-    /^\D{1,20}[:：]$|^[^\d_(（]{1,20}(?:。|填空)$|^(计算|口算|化简|解方程组?|解不等式组?|因式分解|solve|simplify|calculate)[.。]?$/i;
+    /^\D{1,20}[:：]$|^[^\d_(（a-z]{1,20}。$|^[^\d_(（]{1,20}填空。?$|^(计算|口算|化简|解方程组?|解不等式组?|因式分解|solve|simplify|calculate)[.。]?$/i;
   return second && labelAt(second)?.level !== 'option' && introduces.test(first) ? `${first} ${second}` : first;
 }
