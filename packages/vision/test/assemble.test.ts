@@ -184,3 +184,8 @@ test.each([
 ])('misread points and stray characters are no part of the instruction %s', (heading, instruction) => {
   expect(instructionFrom(heading)).toBe(instruction);
 });
+
+test('a long answer under a few printed words is not taken for a page copied by hand', () => {
+  const pupil = [2, 3, 4, 5, 6, 7, 8].map((row) => written('1+1=2', at(4, row, 30)));
+  expect(questionsOf(treeOf(typed(['23.(本小题满分9分)']), { pupil }))).toMatchObject([{ isCopied: false }]);
+});

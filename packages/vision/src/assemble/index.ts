@@ -41,7 +41,9 @@ function layOut(lines: readonly TextLine[], { width, height }: Size, emPx: numbe
 }
 
 /** An exercise book's few printed words ask nothing, and neither does a little writing that was taken for print. */
-function isExerciseBook(blocks: readonly Block[], { pupil }: Writing): boolean {
+function isExerciseBook(blocks: readonly Block[], { writing: { pupil }, lines, figures }: Contents): boolean {
+  // A long answer may fill a paper's page, which still has a printed figure or says what the question is worth.
+  if (blocks.length > 0 && (figures.length > 0 || lines.some((line) => /\d ?分\)/.test(spell(line))))) return false;
   const runsOnByHand = (line: TextLine): boolean =>
     !/[。？?_=]/.test(spell(line).slice(-1)) &&
     line.tokens.every(({ shape }) => !shape) &&
@@ -102,7 +104,7 @@ export function assemble(contents: Contents): Page {
   const outlines = outlineOf({ rows: body, room });
   const blocks = outlines.flatMap(({ questions }) => questions);
 
-  if (isExerciseBook(blocks, writing)) {
+  if (isExerciseBook(blocks, contents)) {
     const copied = copiedParts(writing);
     giveFeedback(
       copied.map((part) => ({ part, room: [], spaces: [], numberRect: null })),
