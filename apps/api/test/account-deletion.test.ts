@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
-import { DAY_MS } from '@notebook/domain';
+import { DAY_MS, documentKey } from '@notebook/domain';
 import { renderPdf } from '@notebook/vision/documents';
 import { decodeJwt } from 'jose';
 import { sql } from 'kysely';
@@ -82,6 +82,9 @@ test('nothing of a deleted account is left in any table or file, with a capture 
   await user.call('pushQuestions', { body: { documents: [question] } });
   await user.call('pushAttempts', { body: { documents: [anAttempt(question.id)] } });
   await user.call('pushPapers', { body: { documents: [paper] } });
+  const params = { id: randomUUID() };
+  await user.upload(documentKey(params.id), PDF);
+  await user.call('renderDocument', { params });
   const [uploadUrl, downloadUrl] = [
     await user.signedUrl('uploadUrls', aKey()),
     await user.signedUrl('downloadUrls', paper.pdfKey),

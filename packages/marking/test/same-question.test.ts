@@ -62,3 +62,7 @@ describe('stemOf', () => {
     expect(stemOf(text)).toBe(stem);
   });
 });
+
+it('a list shows the question, not the small print of its heading', () => {
+  expect(stemOf('判断。(对的打“√”，错的打“×”)\n0是偶数。( )')).toBe('判断。 0是偶数。( )');
+});

@@ -38,7 +38,8 @@ export function stemOf(text: string): string {
   const lines = text.replace(/\$[^$]*\$/g, (formula) => formula.replace(/[\r\n]+/g, ' ')).split(/[\r\n]+/, 8);
   const stems = lines.map(withoutNumbering).filter((line) => !/^\d{0,3}[.。．、:：]?$/.test(line));
   const [first = text.trim(), second] = stems;
+  const lead = first.replace(/(?<=。)[(（][^()（）]{4,60}[)）]$/, '');
   const introduces =
     /^\D{1,20}[:：]$|^[^\d_(（a-z]{1,20}。$|^[^\d_(（]{1,20}填空。?$|^(计算|口算|化简|解方程组?|解不等式组?|因式分解|solve|simplify|calculate)[.。]?$/i;
-  return second && labelAt(second)?.level !== 'option' && introduces.test(first) ? `${first} ${second}` : first;
+  return second && labelAt(second)?.level !== 'option' && introduces.test(lead) ? `${lead} ${second}` : first;
 }
