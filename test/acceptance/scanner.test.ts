@@ -70,6 +70,8 @@ test('on a small phone with the camera refused, the scanner explains and offers 
 
   await button(page, 'Crop 2 photos').click();
   await button(page, 'Next page').click();
+  // The sample is wide, and only a tall photo shows how much height the screen leaves it.
+  await button(page, 'Rotate').click();
   await expect.poll(async () => (await cropPhoto(page).boundingBox())?.height).toBeGreaterThan(280);
   await inspect(page, 'crop-two-photos');
   await button(page, 'Remove this photo').click();
