@@ -27,6 +27,7 @@ import { inkToKeep } from './use/blank.ts';
 import { loadClassifier } from './use/classifier/index.ts';
 import { type DraftSource, draftsOf } from './use/drafts.ts';
 import { findGutter } from './use/gutter.ts';
+import { homeworkIn } from './use/homework.ts';
 import { marksOf } from './use/marks.ts';
 import { encodeBlank, encodePictures } from './use/pictures.ts';
 import { subjectOf } from './use/subject.ts';
@@ -103,7 +104,7 @@ export async function createVision({ models: ocrModels, threads }: VisionOptions
 
     async gradeHomework(job, signal) {
       const { page, reading } = await read(job, signal);
-      return { ...reading, items: [...marked(page, reading, job).items.values()] };
+      return { ...reading, items: homeworkIn([...marked(page, reading, job).items.values()]) };
     },
 
     async readMistakes(job, signal) {
