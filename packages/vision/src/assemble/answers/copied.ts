@@ -69,8 +69,7 @@ export function copiedParts({ pupil }: Pick<Writing, 'pupil'>): Part[] {
       : null;
     // With a letter on each side and nothing under it, as in 3x+2x=5x, it was simplified and is no equation.
     const isEquation =
-      solving !== null &&
-      (/^[a-z]=/.test(solving.at(-1)?.text ?? '') || !/[a-z][^\n\r=\u2028\u2029]*=.*[a-z]/.test(entry.text));
+      solving !== null && (/^[a-z]=/.test(solving.at(-1)?.text ?? '') || !/[a-z][^=]*=.*[a-z]/.test(entry.text));
     const question = isEquation ? entry.text : SUM.exec(entry.text)?.[0];
     if (!question) return [];
     const equals = isEquation ? undefined : entry.symbols.find(({ text }) => /[=≈]/.test(text));

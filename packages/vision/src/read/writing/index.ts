@@ -57,7 +57,7 @@ export async function readWriting(
       both,
       phrases.filter((other) => other !== upper && other !== lower),
     );
-    if (seems(stacked, /\{.[^\n\r|\u2028\u2029]*\|.+\}/)) line.stacked = pupil.get(upper)!.stacked = stacked;
+    if (seems(stacked, /\{[^|]+\|.+\}/)) line.stacked = pupil.get(upper)!.stacked = stacked;
     else line.isCrowded = true;
   }
 
