@@ -63,8 +63,8 @@ describe('finding the answer', () => {
     ]);
   });
 
-  it('does not mark an answer with one of its spaces empty', () => {
-    expect(filled(['87角=( )元( )角'], ['8', null])).toEqual([['87角=( )元( )角', '', 'not-recognised']]);
+  it('shows an answer with one of its spaces empty, but does not mark it', () => {
+    expect(filled(['87角=( )元( )角'], ['8', null])).toEqual([['87角=( )元( )角', '8', 'needs-checking']]);
   });
 
   it('marks working by its last line, and names the first wrong one', () => {
