@@ -1,14 +1,36 @@
-import { type Box, centre, outline, type Point, path, resample, type Stroke, smooth, within } from './geometry.ts';
+import {
+  type Box,
+  centre,
+  distance,
+  mix,
+  outline,
+  type Point,
+  path,
+  resample,
+  type Stroke,
+  smooth,
+  within,
+} from './geometry.ts';
 import type { Hand } from './hand.ts';
 import { times } from './random.ts';
 
+/** From a sharp V to a round U or a flat smile. The arm may be nearly as long as the tail, which may curl over. */
 function tickShape({ random }: Hand, [x, y]: Point, sizePx: number): Stroke {
-  const [reach, rise] = [random.between(0.5, 1.8), random.between(0.5, 1.6)];
-  const [startX, startY] = [-random.between(0.1, 0.6), -random.between(0.05, random.pick([0.3, 0.8]))];
-  const bow = random.jitter(0.07);
-  const shape = path(startX, startY, 0, 0, reach / 2 + bow, bow - rise / 2, reach, -rise);
-  const rounded = smooth(resample(shape, 0.06), random.pick([0, 1, 4, 12, 30, 50]));
+  const [reach, rise] = [random.between(0.4, 1.8), random.between(0.35, 1.6)];
+  const [startX, startY] = [-random.between(0.02, 0.5), -rise * random.between(0.05, random.pick([0.3, 0.9]))];
+  const bow = random.jitter(0.09);
+  const curl = random.chance(0.25)
+    ? path(reach * 1.2, -rise * 1.08, reach * 1.3, -rise * random.between(0.7, 1.1))
+    : [];
+  const shape = [...path(startX, startY, 0, 0, reach / 2 + bow, bow - rise / 2, reach, -rise), ...curl];
+  const rounded = smooth(resample(shape, 0.06), random.pick([1, 4, 12, 30, 60]));
   return within({ x, y, width: sizePx, height: sizePx }, rounded);
+}
+
+/** A quick stroke, which bows a little. */
+function swipe({ random }: Hand, from: Point, to: Point): Stroke {
+  const [[x, y], bow] = [mix(from, to, 0.5), distance(from, to) * 0.06];
+  return smooth(resample([from, [x + random.jitter(bow), y + random.jitter(bow)], to], 4), 30);
 }
 
 /** A tick whose lowest point is `at`. Teachers end theirs in a long, fading sweep. */
@@ -16,24 +38,30 @@ export function tick(hand: Hand, at: Point, sizePx: number): void {
   hand.mark('tick', () => hand.draw(tickShape(hand, at, sizePx), hand.random.between(0.3, 1)));
 }
 
-/** A tick with a short stroke across its tail: partly right. */
+/** A tick with a short stroke across its tail: partly right. Only that stroke tells it from a tick. */
 export function halfTick(hand: Hand, at: Point, sizePx: number): void {
   const shape = tickShape(hand, at, sizePx);
   const [x, y] = shape[Math.floor(shape.length * hand.random.between(0.55, 0.8))]!;
-  const arm = (): number => sizePx * hand.random.between(0.12, 0.3);
-  hand.mark('cross', () => {
-    hand.draw(shape);
-    hand.sketch(path(x - arm(), y - arm(), x + arm(), y + arm()));
-  });
+  const arm = (): number => sizePx * hand.random.between(0.15, 0.35);
+  hand.mark('tick', () => hand.draw(shape));
+  hand.mark('cross', () => hand.sketch(path(x - arm(), y - arm(), x + arm(), y + arm())));
 }
 
+/** Two strokes that seldom meet in their middles. The falling one is often much the longer. */
 export function cross(hand: Hand, [x, y]: Point, sizePx: number): void {
-  const arm = (): number => (sizePx / 2) * hand.random.between(0.6, 1.4);
-  const [first, second] = [1, -1].map((side) => path(x + side * arm(), y - arm(), x - side * arm(), y + arm()));
+  const { random } = hand;
+  const [first, second] = [-1, 1].map((side) => {
+    const angle = random.between(0.55, 1.2);
+    const end = (arms: number): Point => [
+      x + (side * Math.cos(angle) * arms * sizePx) / 2,
+      y + (Math.sin(angle) * arms * sizePx) / 2,
+    ];
+    return swipe(hand, end(-random.between(0.6, 1.7)), end(random.between(0.8, 2 + side * 0.4)));
+  });
   // In haste the pen stays down between the two strokes.
-  const strokes = hand.random.chance(0.12) ? [smooth(resample([...first!, ...second!], 4), 8)] : [first!, second!];
+  const strokes = random.chance(0.05) ? [smooth(resample([...first!, ...second!], 4), 8)] : [first!, second!];
   hand.mark('cross', () => {
-    for (const stroke of strokes) hand.sketch(stroke);
+    for (const stroke of strokes) hand.draw(stroke, random.between(0.1, 1));
   });
 }
 
@@ -44,8 +72,8 @@ export function slash(hand: Hand, [x, y]: Point, sizePx: number): void {
     sizePx * random.between(0.3, 0.8) * random.pick([1, 1, 1, -1]),
     sizePx * random.between(0.3, 0.6),
   ];
-  const shape = path(x - across, y - down, x + random.jitter(sizePx * 0.05), y, x + across, y + down);
-  hand.mark('cross', () => hand.draw(smooth(resample(shape, 4), 30), random.between(0.3, 1)));
+  const shape = swipe(hand, [x - across, y - down], [x + across, y + down]);
+  hand.mark('cross', () => hand.draw(shape, random.between(0.3, 1)));
 }
 
 export function ring(hand: Hand, box: Box): void {
@@ -88,12 +116,13 @@ export function boxIn(hand: Hand, { x, y, width, height }: Box): void {
   hand.mark('loop', () => hand.sketch(corners.map(([u, v]) => [u + hand.random.jitter(3), v + hand.random.jitter(3)])));
 }
 
+/** A level stroke looks like an underline, and is labelled as one. */
 export function strike(hand: Hand, box: Box): void {
   const { random } = hand;
   const slant = random.pick([0, 0, 0.5, -0.5]);
   times(random.integer(1, 3), () => {
     const line = path(-0.05, 0.5 - slant + random.jitter(0.14), 1.05, 0.5 + slant + random.jitter(0.14));
-    hand.mark('cross', () => hand.sketch(within(box, line)));
+    hand.mark(slant ? 'cross' : 'loop', () => hand.sketch(within(box, line)));
   });
 }
 

@@ -143,7 +143,7 @@ export function synthesisePage(seed: number, { questions, newScript }: Sources):
     );
   const markerStyle = {
     ...random.pick([randomStyle, crampedStyle])(random, EM_PX),
-    penWidthPx: EM_PX * random.between(0.04, 0.125),
+    penWidthPx: EM_PX * 0.03 * 4.2 ** random.between(0, 1),
   };
   const body = pageTypeface(random, EM_PX);
   const press = new Press(PAGE_SIDE_PX, PAGE_SIDE_PX, body, random.between(1.1, 2.7), labels);

@@ -41,12 +41,12 @@ test.each([1, 2, 3, 4, 5])('only the marker gives verdicts, and their labels cov
   for (const [mark, name] of [
     [tick, 'tick'],
     [cross, 'cross'],
-    [halfTick, 'cross'],
   ]) {
     const draw = (hand) => mark(hand, [70, 130], 50);
     expect(drawn(seed, true, draw).onAllInk).toEqual([name]);
     expect(drawn(seed, false, draw).anywhere).toEqual([]);
   }
+  expect(drawn(seed, true, (hand) => halfTick(hand, [70, 130], 50)).anywhere).toEqual(['tick', 'cross']);
   const writeCross = (hand) => hand.write('×', [70, 130]);
   expect(drawn(seed, true, writeCross).anywhere).toEqual(['cross']);
   expect(drawn(seed, false, writeCross).anywhere).toEqual(['writtenLine']);

@@ -15,12 +15,12 @@ export function review({ random, pupil, teacher, corpus, emPx, marked }: Sheet, 
   if (random.chance(0.06)) random.pick([strike, scribble])(pupil, { ...box, width: Math.min(box.width, emPx * 3) });
   if (!random.chance(marked)) return;
   const at: Point = [box.x + box.width * random.between(0.3, 1.2), box.y + box.height * random.between(0.6, 1.5)];
-  if (random.chance(0.55)) {
+  if (random.chance(0.42)) {
     tick(teacher, at, emPx * random.pick([0.7, 1, 1.4, 2, 2.6, 4]));
     return;
   }
   random.weighted<() => void>([
-    [4, () => cross(teacher, at, emPx * random.between(0.7, 2.2))],
+    [6, () => cross(teacher, random.pick([at, centre(box)]), emPx * random.between(0.7, 2.2))],
     [
       2,
       () =>
@@ -35,7 +35,7 @@ export function review({ random, pupil, teacher, corpus, emPx, marked }: Sheet, 
     [3.5, () => random.pick([ring, ring, ring, strike, underline])(teacher, box)],
   ])();
   const beside: Point = [box.x + box.width + emPx * random.between(0.6, 2), at[1] + random.jitter(emPx * 0.6)];
-  const stacked: Point = [box.x + random.jitter(emPx), box.y + box.height * random.pick([0, 1.9])];
+  const stacked: Point = [box.x + random.jitter(emPx), box.y + box.height * random.pick([0, 0.5, 1.9])];
   if (random.chance(0.5)) teacher.write(corpus.shortAnswer(), random.pick([beside, stacked]));
   else if (random.chance(0.4))
     teacher.write(`-${random.pick([1, 1, 2, 2, 3, 4, 5, 0.5])}`, beside, emPx * random.between(1.2, 2.6));
@@ -57,7 +57,10 @@ export function answerIn(sheet: Sheet, space: Box, text: string): void {
   const left =
     random.pick([centred, centred, centred, space.x - emPx * 0.15, space.x + space.width - width * 0.9]) +
     random.jitter(emPx * 0.13);
-  review(sheet, pupil.write(text, [left, y + sizePx * 0.38 + random.jitter(emPx * 0.09)], sizePx));
+  const at: Point = [left, y + sizePx * 0.38 + random.jitter(emPx * 0.09)];
+  // What was left empty is often filled in afterwards, in red.
+  if (random.chance(sheet.marked / 6)) sheet.teacher.write(text, at, sizePx);
+  else review(sheet, pupil.write(text, at, sizePx));
 }
 
 /** A reader's mark on printed words. */
