@@ -153,7 +153,7 @@ describe('homework', () => {
     const [phone, other] = await twoPhones();
     const { id, add, reread } = await homeworkOn(phone);
     const [choice, sum, rounded] = [await add(0), await add(1), await add(2)];
-    expect([choice.text, rounded.text]).toEqual([ITEMS[0]!.question, '得数保留一位小数\n50-26=']);
+    expect([choice.text, rounded.text]).toEqual([ITEMS[0]!.question, '得数保留一位小数\n\n50-26=']);
     await phone.data.questions.edit(sum.id, { errorType: 'concept' });
     await reread(1, '45+39=', '74');
     await phone.data.grades.change(id, { kind: 'key', text: '1. B' });

@@ -45,6 +45,17 @@ export function boxAround(points: readonly Point[]): Box {
   return { x, y, width: Math.max(...xs) - x, height: Math.max(...ys) - y };
 }
 
+/** What a picture cut at `frame` shows of a box, in shares of that picture. */
+export function boxWithin(frame: Box, box: Box): Box | null {
+  const shown = boxAround(
+    cornersOf(box).map(({ x, y }) => ({
+      x: clamp((x - frame.x) / frame.width),
+      y: clamp((y - frame.y) / frame.height),
+    })),
+  );
+  return shown.width > 0 && shown.height > 0 ? shown : null;
+}
+
 export function addRotation(rotation: Rotation, degrees: number): Rotation {
   return ((((rotation + degrees) % 360) + 360) % 360) as Rotation;
 }

@@ -50,8 +50,6 @@ export interface QuestionReading {
   box: Box;
   preselected: boolean;
   content: QuestionContent;
-  /** Whether the first line of its text is its section's instruction. */
-  hasInstruction?: boolean;
   /** What the marker wrote beside a wrong answer; empty if nothing could be read. */
   correction: string;
   pictures: Pictures;

@@ -1,5 +1,6 @@
+import { withInstruction } from '@notebook/domain';
 import { describe, expect, it } from 'vitest';
-import { bearsOnAnswer, judge, mark, mayBeInstruction, remark, solve, withInstruction } from '../src/index.ts';
+import { bearsOnAnswer, judge, mark, mayBeInstruction, remark, solve } from '../src/index.ts';
 import { item } from './item.ts';
 
 /** The verdict, which is the same whether the instruction comes apart or as a stored question's first line. */

@@ -30,6 +30,8 @@ export const markedItemSchema = classificationSchema.extend({
   /** Question and answer together, on the restored page. */
   box: boxSchema,
   answerBox: boxSchema.nullable(),
+  /** Its printed number, which may lie outside `box`. */
+  numberBox: boxSchema.nullish(),
 });
 export type MarkedItem = z.infer<typeof markedItemSchema>;
 

@@ -1,3 +1,4 @@
+import { withInstruction } from '@notebook/domain';
 import { demandsIn } from './demands.ts';
 import { INSTRUCTIONS } from './instructions.ts';
 import { withoutNumbering } from './numbering.ts';
@@ -73,12 +74,6 @@ export function splitHeading(text: string): { heading: string; body: string } {
     end = index + stop.length;
   }
   return { heading: text.slice(0, end), body: end > 0 ? withoutNumbering(text.slice(end)) : text };
-}
-
-/** A question as it is stored: its instruction, if it has one, is the first line. */
-export function withInstruction(question: string, instruction = ''): string {
-  const line = instruction.replace(/\s+/g, ' ').trim();
-  return line ? `${line}\n${question}` : question;
 }
 
 export function isOnlyHeading(text: string): boolean {

@@ -1,6 +1,7 @@
+import { withInstruction } from '@notebook/domain';
 import { LIMITS } from '../maths/undecidable.ts';
 import { asksForAlgebra, type Demands, demandsIn } from './demands.ts';
-import { splitHeading, withInstruction } from './heading.ts';
+import { splitHeading } from './heading.ts';
 import { withoutInstructions } from './instructions.ts';
 import { withoutNumbering } from './numbering.ts';
 import { phraseToMaths } from './phrases.ts';

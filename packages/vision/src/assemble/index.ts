@@ -70,7 +70,9 @@ function partsOf(blocks: readonly Block[], { writing, marks }: Contents, emPx: n
     writing,
   );
   const parts = new Map<Block, Part[]>(blocks.map((block) => [block, []]));
-  const targets = asked.flatMap(({ block, prompt: { rows, room } }, at) => {
+  const targets = asked.flatMap(({ block, prompt }, at) => {
+    const { rows, room } = prompt;
+    for (const part of answered[at]!) part.numberRect = prompt.numberRect;
     parts.get(block)!.push(...answered[at]!);
     const spaces = rows.flat().flatMap(({ tokens }) => tokens.filter(({ shape }) => shape));
     const numberRect = rectOfNumber(block.opening);

@@ -1,13 +1,13 @@
 import { type Block, divide } from './blocks.ts';
-import { findOpenings } from './numbering.ts';
+import { findOpenings, rectOfNumber } from './numbering.ts';
 import { textOfRows } from './rows.ts';
 import type { Prompt, Row } from './types.ts';
 
 const hasBlank = ({ tokens }: Row): boolean => tokens.some(({ shape }) => shape === 'bracket' || shape === 'rule');
 
-function promptOf({ rows, room }: Block, number: string, instruction: string): Prompt[] {
+function promptOf({ opening, rows, room }: Block, number: string, instruction: string): Prompt[] {
   const printed = rows.map(({ lines }) => lines.filter(({ tokens }) => tokens.length > 0)).filter((row) => row[0]);
-  return printed.length > 0 ? [{ number, instruction, rows: printed, room }] : [];
+  return printed.length > 0 ? [{ number, numberRect: rectOfNumber(opening), instruction, rows: printed, room }] : [];
 }
 
 /** A question's numbered parts, or else the question itself. Numbered statements to choose among are not parts. */

@@ -64,6 +64,7 @@ export interface Question {
 export interface Part extends Reading {
   /** `(2)`; empty if it has none. */
   number: string;
+  numberRect?: Rect | null;
   /** The words of its question that say what to do with it, such as 用竖式计算. */
   instruction: string;
   /** Its print, or the pupil's own copy of it. */
@@ -82,7 +83,7 @@ export interface Answer extends Reading {
 }
 
 /** The print of a plain question or of one sub-question, before any writing is given to it. */
-export interface Prompt extends Pick<Part, 'number' | 'instruction'> {
+export interface Prompt extends Pick<Part, 'number' | 'numberRect' | 'instruction'> {
   /** In reading order, without the number. A row holds the lines that stand side by side, as options and sums do. */
   rows: TextLine[][];
   /** Where its answer may be: as wide as its column, or its share of a row, and down to whatever comes next. */

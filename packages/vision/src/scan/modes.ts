@@ -12,6 +12,7 @@ import {
   type QuestionContent,
   type Size,
   scoreOf,
+  splitInstruction,
   type TutorJob,
   toPhoto,
   WHOLE_BOX,
@@ -93,10 +94,10 @@ export const MODES: Readonly<Record<'paper' | 'mistake' | 'questions' | 'homewor
           .map(toPhoto(place!))
           .map(({ x, y }) => ({ x: clamp(x), y: clamp(y) })),
       );
-    const found = questions.map(({ box, content, hasInstruction, preselected, correction, pieces }) => ({
+    const found = questions.map(({ box, content, preselected, correction, pieces }) => ({
       ...content,
-      instruction: hasInstruction ? content.text.split('\n')[0] : '',
-      text: hasInstruction ? content.text.replace(/.*\n/, '') : content.text,
+      instruction: splitInstruction(content.text).instruction,
+      text: splitInstruction(content.text).words,
       crossed: preselected,
       correction,
       passage: pieces.flatMap(({ role, text }) => (role === 'passage' ? text : [])).join('\n'),

@@ -10,8 +10,9 @@ import {
   type QuestionContent,
   type QuestionReading,
   WHOLE_BOX,
+  withInstruction,
 } from '@notebook/domain';
-import { bearsOnAnswer, bodyOf, withInstruction } from '@notebook/marking';
+import { bearsOnAnswer, bodyOf } from '@notebook/marking';
 import type { Page, Part } from '../assemble/types.ts';
 import type { FlatPage } from '../flatten/types.ts';
 import { centredIn, grow, type Rect, toBox, toRect, unite } from '../image/rects.ts';
@@ -114,13 +115,11 @@ export async function draftsOf(
     const rect = boxes[at] ? frame : withMargin(frame);
     const pictures = await picturesOf(rect);
     const pieces = [...(passage?.rects ?? []).map((each) => ({ ...each, role: 'passage' as const })), ...apart];
-    const instruction = instructionOf(excerpt, source);
     drafts.push({
       boxId: boxes[at]?.id ?? null,
       box: toBox(rect, layers.even),
       preselected: drawn.length > 0 || excerpts.length === 1 || feedback.verdict === 'wrong',
-      content: contentOf(excerpt, instruction, source),
-      hasInstruction: instruction !== '',
+      content: contentOf(excerpt, instructionOf(excerpt, source), source),
       correction: feedback.correction,
       pictures,
       pieces: await Promise.all(

@@ -85,6 +85,7 @@ export function marksOf(page: Page, { size, textHeightPx, language, classify }: 
         errorType: errorType.confidence >= MIN_CONFIDENCE ? errorType.value : 'unknown',
         box: boxOf(unite([part.rect, part.answer?.rect ?? part.rect])),
         answerBox: part.answer && boxOf(part.answer.rect),
+        numberBox: part.numberRect && toBox(part.numberRect, size),
       };
       return [part, item];
     }),

@@ -1,4 +1,5 @@
 import {
+  boxWithin,
   type Capture,
   type Draft,
   type GradeItem,
@@ -12,8 +13,9 @@ import {
   type RestoredPage,
   type Size,
   UNEXAMINED,
+  withInstruction,
 } from '@notebook/domain';
-import { bearsOnAnswer, topicsOf, withInstruction } from '@notebook/marking';
+import { bearsOnAnswer, topicsOf } from '@notebook/marking';
 import type { Cut, Images } from '../../ports/images.ts';
 import { newId } from '../ids.ts';
 import type { Media } from '../media/media.ts';
@@ -78,6 +80,7 @@ export async function draftFromGradeItem(
       imageSize: blank.size,
       textHeightPx: page.textHeightPx,
       place: page.place && placeOfBox(page.place, box),
+      numberBox: item.numberBox ? boxWithin(box, item.numberBox) : null,
     },
   };
 }
