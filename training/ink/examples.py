@@ -48,7 +48,7 @@ def _cut(random: Generator, page: Bytes, side: int, em_px: float, map_side: int)
     """A turned, sheared and curled crop of the print's darkness, the pens' coverage and the labels."""
     step = PAGE_EM_PX / em_px
     half = int(min(side * step * 0.48, PAGE_SIDE_PX / 2))
-    centres = random.uniform(half, PAGE_SIDE_PX - half, (random.integers(1, 5), 2)).astype(int)
+    centres = random.uniform(half, PAGE_SIDE_PX - half, (random.integers(1, 6), 2)).astype(int)
     _, pens, labels = np.split(page, 3)
 
     def interest(at: NDArray[np.int64]) -> float:
@@ -58,11 +58,12 @@ def _cut(random: Generator, page: Bytes, side: int, em_px: float, map_side: int)
         return float(written**0.5 + 0.4 * printed**0.5 + 0.3 * drawn**0.5)
 
     x, y = max(centres, key=interest)
-    askew = 0.06 if random.random() < 0.15 else 0.018
+    askew = 0.07 if random.random() < 0.4 else 0.018
     angle = random.normal(0, askew)
     offsets = (np.arange(side, dtype=np.float32) - side / 2) * step
     across = offsets * random.uniform(0.9, 1.12) + offsets[:, None] * random.normal(0, 0.01 + askew)
     down = offsets[:, None] + random.uniform(0, 1.5) ** 2 * noise(random, side, em_px * 6)
+    down += offsets**2 * random.normal(0, askew / 500)
     across += random.uniform(0, 1.2) ** 2 * noise(random, side, em_px * 6)
     cos, sin = float(np.cos(angle)), float(np.sin(angle))
     columns, rows = float(x) + across * cos - down * sin, float(y) + across * sin + down * cos

@@ -9,7 +9,7 @@ from numpy.random import Generator
 from ink.imaging import Image, as_image, blur, dye, noise, ramp, strongest_channel, to_rgb
 
 PENS = ("black", "pencil", "blue", "red", "other")
-PUPIL_PEN_SHARES = (0.56, 0.24, 0.18, 0.015, 0.005)
+PUPIL_PEN_SHARES = (0.52, 0.24, 0.22, 0.015, 0.005)
 TEACHER_PEN_SHARES = (0.03, 0.015, 0.035, 0.9, 0.02)
 HIGHLIGHTER_HUES = (0.15, 0.16, 0.27, 0.92, 0.98, 0.09, 0.52, 0.72)
 
@@ -46,11 +46,11 @@ def pen(random: Generator, coverage: Image, shares: tuple[float, ...], print_str
         grain = random.uniform(0.05, 0.35)
     elif kind == "blue":
         colour = colorsys.hsv_to_rgb(
-            random.uniform(0.56, 0.73), random.uniform(0.35, 0.95), 0.18 + 0.65 * random.random() ** 1.5
+            random.uniform(0.58, 0.7), random.uniform(0.35, 0.95), 0.16 + 0.65 * random.random() ** 2
         )
     elif kind == "red":
         hue = random.normal(-0.018, 0.03) % 1
-        colour = colorsys.hsv_to_rgb(hue, random.uniform(0.35, 0.98), 1 - 0.65 * random.random() ** 1.5)
+        colour = colorsys.hsv_to_rgb(hue, random.uniform(0.25, 0.98), 1 - 0.65 * random.random() ** 1.5)
     else:
         colour = colorsys.hsv_to_rgb(random.random(), random.uniform(0.5, 0.9), random.uniform(0.4, 0.8))
     if kind != "pencil" and random.random() < 0.6:
@@ -58,6 +58,9 @@ def pen(random: Generator, coverage: Image, shares: tuple[float, ...], print_str
         coverage = ramp(coverage, 0.15, 0.7)
     flow = 1 + random.uniform(0, 0.2) * noise(random, side, random.uniform(5, 40))
     flow *= 1 + grain * noise(random, side, random.uniform(1, 2.5))
+    if random.random() < 0.15:
+        # A ballpoint skips, and a scanner app drops the lightest stretches of pencil.
+        flow *= 1 - ramp(noise(random, side, random.uniform(4, 14)), 0.6, 1.4)
     light = dye(as_image(np.clip(coverage * flow, 0, 1)), colour)
     if kind in ("red", "blue") and random.random() < 0.4:
         # Dye pools in the middle of a stroke and turns it nearly black.
@@ -87,7 +90,7 @@ def paper(random: Generator, reverse: Image, em_px: float) -> Image:
         light *= dye(
             tint, colorsys.hsv_to_rgb(random.random(), saturation, random.uniform(0.75 + saturation / 2, 0.97))
         )
-    if random.random() < 0.18:
+    if random.random() < 0.25:
         patches = ramp(noise(random, side, em_px * random.uniform(0.7, 3)), 0.3, 2)
         specks = ramp(noise(random, side, random.uniform(1.2, 3)) + patches, random.uniform(2, 2.8), 3.6)
         light *= to_rgb(1 - random.uniform(0, 0.12) * patches - random.uniform(0, 0.7) * specks)

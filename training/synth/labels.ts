@@ -14,6 +14,8 @@ export type MarkName = Extract<Name, 'tick' | 'cross' | 'loop'>;
 /** A band's thickness as a share of its text's size: thin, so that crowded lines stay apart. */
 const BAND_EMS = { printLine: 0.45, writtenLine: 0.36 };
 
+const bitOf = (name: Name): number => 1 << NAMES.indexOf(name);
+
 /** Where the synthesiser drew each kind of thing: one bit of every pixel for each kind. */
 export class Labels {
   readonly data: Uint16Array;
@@ -25,9 +27,18 @@ export class Labels {
     this.data = new Uint16Array(side * side);
   }
 
+  has(name: Name, at: number): boolean {
+    return (this.data[at]! & bitOf(name)) > 0;
+  }
+
+  /** Whether a line, an answer space or a mark is at a pixel. */
+  isTaken(at: number): boolean {
+    return (this.data[at]! & ~(bitOf('figure') | bitOf('table'))) > 0;
+  }
+
   area(name: Name, { x, y, width, height }: Box): void {
     const { data, side } = this;
-    const bit = 1 << NAMES.indexOf(name);
+    const bit = bitOf(name);
     const [left, right] = [Math.max(0, Math.round(x)), Math.min(side, Math.round(x + width))];
     for (let row = Math.max(0, Math.round(y)); row < Math.min(side, Math.round(y + height)); row++) {
       for (let at = row * side + left; at < row * side + right; at++) data[at]! |= bit;

@@ -1,4 +1,5 @@
 import { freeWriting, workingSpace } from './blocks/answers.ts';
+import { constructions, squaredPaper } from './blocks/drawings.ts';
 import { figureRow, largeFigures } from './blocks/figures.ts';
 import { characterSquares, grid, table } from './blocks/grids.ts';
 import { pictureRow } from './blocks/ornaments.ts';
@@ -16,6 +17,7 @@ import {
 import { columnSums, drills, matching, workedSums } from './blocks/sums.ts';
 import { Corpus, type Questions } from './corpus.ts';
 import { Coverage } from './coverage.ts';
+import { crowd } from './crowd.ts';
 import { furnish } from './furniture.ts';
 import { type Point, path } from './geometry.ts';
 import type { Script } from './glyphs.ts';
@@ -27,7 +29,7 @@ import { Random, times } from './random.ts';
 import type { Block, Column, Sheet } from './sheet.ts';
 import { pageTypeface } from './typefaces.ts';
 
-/** The training loop (training/ink/pages.py) relies on both. */
+/** The training loop (training/ink/examples.py) relies on both. */
 export const PAGE_SIDE_PX = 1024;
 const EM_PX = 32;
 
@@ -68,18 +70,20 @@ const BLOCKS: [number, Block][] = [
   [0.2, answerCard],
   [3, illustrated],
   [2.2, heading],
-  [3, ruledLines],
+  [4.5, ruledLines],
   [2, workingSpace],
   [5, drills],
   [3.5, workedSums],
   [2, columnSums],
   [1, matching],
   [0.8, largeDrills],
-  [1.8, table],
+  [2.4, table],
   [1.6, characterSquares],
   [5, figureRow],
   [1, largeFigures],
-  [2, pictureRow],
+  [1.5, pictureRow],
+  [1.6, squaredPaper],
+  [1.2, constructions],
 ];
 const ACCENTS = ['#d6246e', '#e0559a', '#0a8fd0', '#1f4fa8', '#2a9450', '#d8352a', '#e8791c', '#20a5a5'];
 
@@ -187,5 +191,6 @@ export function synthesisePage(seed: number, { questions, newScript }: Sources):
   } else fill(marginPx, PAGE_SIDE_PX - marginPx - EM_PX * random.between(0.5, 2.5));
   furnish(sheet, marginPx);
   if (sheet.answered) scrawl(sheet);
+  if (sheet.answered && random.chance(0.55)) crowd(sheet, pupil, newPupil);
   return layers();
 }

@@ -86,6 +86,7 @@ export function annotate(sheet: Sheet, box: Box): void {
         ]),
     ],
     [0.6, () => doodle(hand, [box.x + box.width, y])],
+    [0.5, () => hand.write(random.pick('☆△○□'), [x - emPx / 2, y + emPx / 2], emPx * random.between(1.3, 2))],
     [0.4, () => arrow(hand, [x, y], [x + random.jitter(emPx * 3), y + random.pick([-2, 2]) * emPx])],
     [box.width > emPx * 2 ? 1.2 : 0, () => highlight(sheet, box)],
   ])();

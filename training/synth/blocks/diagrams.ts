@@ -23,7 +23,7 @@ export function printedArrow({ press, random }: Sheet, from: Point, to: Point): 
 export function label({ press, random, corpus, emPx }: Sheet, at: Point): Box {
   const face = {
     italic: random.chance(0.7),
-    bold: random.chance(0.25),
+    bold: random.chance(0.35),
     emPx: emPx * random.between(0.65, 1),
     ...(random.chance(0.4) && { hanzi: brushFace(random) }),
   };
@@ -31,9 +31,9 @@ export function label({ press, random, corpus, emPx }: Sheet, at: Point): Box {
     random.pick('ABCDEFGMNOPSabcdlhrxy'),
     random.pick('甲乙丙北东①②③④123?αβθ'),
     corpus.prose(random.integer(1, 3)),
-    corpus.hanzi(random.integer(2, 4)),
+    corpus.hanzi(random.integer(2, 4)) + random.pick(['', '', `/${corpus.prose(1)}`]),
     corpus.number() + random.pick(['', '°', ' cm', ' m', '米', '元', '人', '%']),
-    random.pick(['S₁', 'S₂', 'R₁', 'L₂', 'F₁', 'l₂', "A'", "B'", '人数/人', '(人)', 't/s', '(1)', '(图2)']),
+    random.pick(['S₁', 'S₂', 'R₁', 'L₂', 'F₁', 'l₂', "A'", "B'", '(人)', 't/s', '(1)', '(图2)']),
   ]);
   return press.centred(text, at, face);
 }

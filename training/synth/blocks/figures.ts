@@ -1,8 +1,9 @@
-import { arc, type Box, centre, mix, outline, type Point, path, type Stroke, within } from '../geometry.ts';
-import { join, ring, scribble } from '../marks.ts';
+import { arc, centre, mix, outline, type Point, path, type Stroke, within } from '../geometry.ts';
+import { join, ring } from '../marks.ts';
 import { times } from '../random.ts';
 import type { Block, Figure } from '../sheet.ts';
 import { angles, chart, circuit, contours, flowChart, label, printedArrow, segment, shapes } from './diagrams.ts';
+import { squared } from './drawings.ts';
 import { grid } from './grids.ts';
 import { brackets } from './inlines.ts';
 import { brace, bubble, ornateFrame, scene } from './ornaments.ts';
@@ -129,39 +130,6 @@ const dial: Figure = (sheet, box) => {
   for (const share of [0.45, 0.7]) press.line([middle, rim(random.between(0, 1), share)], { widthPx: 1.8 / share });
 };
 
-/** Squared paper with printed and drawn shapes or bars, whose edges lie on its lines. */
-const squared: Figure = (sheet, box) => {
-  const { press, random, emPx } = sheet;
-  const side = emPx * random.between(0.8, 1.4);
-  const [across, down] = [Math.max(2, Math.floor(box.width / side)), Math.max(2, Math.floor(box.height / side))];
-  const rule = { widthPx: press.ruleWidthPx * random.between(0.7, 1.1), dash: random.pick([[], [], [5, 4]]) };
-  grid(press, { ...box, width: across * side, height: down * side }, across, down, rule);
-  const node = (): Point => [box.x + random.integer(0, across) * side, box.y + random.integer(0, down) * side];
-  const bar = (): Box => {
-    const height = random.integer(1, random.pick([2, down])) * side;
-    return { x: box.x + random.integer(0, across - 1) * side, y: box.y + down * side - height, width: side, height };
-  };
-  const first = node();
-  times(random.pick([0, 2, 3, 5]), () => {
-    const [x, y] = node();
-    press.fill(arc([x, y], random.between(3, 6)), 'black');
-    label(sheet, [x, y - emPx * 0.7]);
-  });
-  if (random.chance(0.5)) {
-    const corners = [first, node(), node()];
-    press.line([...corners, first], { widthPx: press.ruleWidthPx * random.between(1.2, 2.6) });
-    for (const [x, y] of corners) press.text(random.pick('ABCDEFGHO①②'), [x + 2, y - 2], { italic: true });
-  } else if (random.chance(0.35)) times(3, () => shade(sheet, outline(bar())));
-  if (!random.chance(sheet.answered * 0.6)) return;
-  const hand = random.chance(0.8) ? sheet.pupil : sheet.teacher;
-  times(random.integer(1, 2), () => {
-    const [drawn, start, barred] = [bar(), node(), random.chance(0.6)];
-    const corners = barred ? outline(drawn) : [start, node(), node(), start];
-    for (let i = 1; i < corners.length; i++) join(hand, corners[i - 1]!, corners[i]!);
-    if (barred && random.chance(0.4)) scribble(hand, drawn);
-  });
-};
-
 /** A number line or a ruler. */
 const scale: Figure = (sheet, box) => {
   const { press, random, emPx } = sheet;
@@ -207,7 +175,7 @@ export const FIGURES: [number, [Figure, number]][] = [
   [2.5, [labelled(solid), 0.9]],
   [2, [labelled(graph), 1.3]],
   [1, [labelled(dial), 1]],
-  [4.5, [labelled(squared), 1.7]],
+  [3, [labelled(squared), 1.7]],
   [1, [labelled(scale), 2]],
   [1.2, [bubble, 1.5]],
   [2, [labelled(scene), 1.4]],

@@ -24,7 +24,7 @@ export const table: Block = (sheet, { x, y, width }) => {
   const across = Math.max(2, Math.floor((width * random.between(0.6, 1)) / emPx / cellEms));
   const box = { x, y: y + emPx * 0.3, width: across * cellEms * emPx, height: down * emPx * random.between(1.35, 2.3) };
   const emptyShare = random.pick([0, 0, 0.5, 1]);
-  const [answered, tallied] = [random.pick([0, sheet.answered, sheet.answered]), random.pick([0, 0, 0.3])];
+  const [answered, tallied] = [random.pick([0, sheet.answered, sheet.answered]), random.pick([0, 0.3, 0.7])];
   const unit = random.chance(0.3) ? random.pick('个人月号元') : '';
   const cells = grid(press, box, across, down, { colour: accent });
   sheet.labels.area('table', box);
@@ -36,7 +36,7 @@ export const table: Block = (sheet, { x, y, width }) => {
       : corpus.number().slice(0, 3) + unit;
     if (i === 0 && random.chance(0.3)) press.line(within(cell, path(0, 0, 1, 1)));
     else if (header && random.chance(0.08)) cartoon(sheet, { ...cell, x: cell.x + (cell.width - cell.height) / 2 });
-    else if (!header && random.chance(emptyShare)) answerIn({ ...sheet, answered }, cell, text);
+    else if (random.chance(header ? emptyShare / 5 : emptyShare)) answerIn({ ...sheet, answered }, cell, text);
     else {
       const printed = press.centred(text, centre(cell));
       if (random.chance(tallied)) annotate(sheet, printed);

@@ -38,7 +38,9 @@ function bracketPair({ press, labels, random, emPx }: Sheet): [Inline, Inline] {
 export function brackets(sheet: Sheet, [x, y]: Point, answer = sheet.corpus.shortAnswer(), after = ''): number {
   const { press, labels, random, emPx } = sheet;
   const [open, close] = bracketPair(sheet);
-  const width = emPx * Math.max(1.1, writtenEms(answer) * random.between(0.7, 1.25) + random.between(0, 1.6));
+  const width =
+    emPx *
+    Math.max(1.1, writtenEms(answer) * random.between(0.7, 1.25) + random.between(0, random.pick([1.6, 1.6, 4])));
   return printLine(sheet, y, () => {
     const first = open(sheet, [x, y]);
     const space = { x: x + first, y: y - emPx * 1.1, width, height: emPx * 1.5 };

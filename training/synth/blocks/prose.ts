@@ -101,7 +101,7 @@ export function flow(sheet: Sheet, column: Column, { topic, lines, gaps, opening
         (_, at) => brackets(sheet, at, undefined, random.chance(0.5) ? random.pick('。。。，，.°个人元米=<>+×') : ''),
       ],
       [4 * gaps, (_, at) => answerLine(sheet, at, english ? corpus.word() : undefined)],
-      [english ? 1.5 * gaps : 0, missingLetters],
+      [english ? 3 * gaps : 0, missingLetters],
       [1.2 * gaps, frame],
       [0.6 * gaps, sequence],
       [maths ? 0 : 2 * gaps, choices],
@@ -188,7 +188,7 @@ export const wordDrills: Block = (sheet, { x, y, width }) => {
     () => `${corpus.number()}${random.pick('米元时吨')}=`,
     () => '',
   ]);
-  const length = random.pick([1, 2, 2, 2, 4, 7]);
+  const length = random.pick([1, 2, 2, 2, 4, 6, 9]);
   const answer = random.pick([() => corpus.hanzi(length), () => corpus.prose(length), () => corpus.shortAnswer()]);
   const space = random.pick([brackets, brackets, brackets, answerLine]);
   const parts: Inline[] = [(_, at) => press.text(word(), at).width, (_, at) => space(sheet, at, answer())];
@@ -237,7 +237,7 @@ export const heading: Block = (sheet, { x, y, width }) => {
     else context.fill();
   }
   press.context.save();
-  if (random.chance(0.15)) press.context.transform(1, 0, -0.25, 1, 0.25 * centre(banner)[1], 0);
+  if (random.chance(0.25)) press.context.transform(1, 0, -0.25, 1, 0.25 * centre(banner)[1], 0);
   printLine({ ...sheet, emPx }, centre(banner)[1] + emPx * 0.36, () => {
     const box = press.centred(text, centre(banner), style === 'reversed' ? { ...face, colour: 'white' } : face);
     if (style === 'plain' && random.chance(0.5))
@@ -248,18 +248,23 @@ export const heading: Block = (sheet, { x, y, width }) => {
   return emPx * 1.85;
 };
 
-/** Full-width answer lines, or the four-line staves of English and pinyin. */
-export const ruledLines: Block = (sheet, { x, y, width }) => {
+/** Long answer lines, or the four-line staves of English and pinyin. */
+export const ruledLines: Block = (sheet, column) => {
   const { press, random, corpus, pupil, emPx, accent } = sheet;
   const staves = random.chance(0.2);
-  const pitchPx = staves ? emPx * 2.4 : Math.max(sheet.linePitchPx, emPx * 1.5);
+  const pitchPx = staves ? emPx * 2.4 : Math.max(sheet.linePitchPx, emPx * 1.35);
   const rule = {
-    dash: random.pick([[], [], [], [6, 4], [2, 3]]),
-    colour: random.pick([accent, accent, '#666', '#999']),
+    dash: random.pick([[], [], [], [], [], [6, 4], [2, 3]]),
+    colour: random.pick([accent, accent, accent, '#666', '#999']),
+    widthPx: press.ruleWidthPx * random.between(0.7, 1.5),
   };
-  const lines = random.integer(1, 4);
-  for (let line = 1; line <= lines; line++) {
-    const level = y + line * pitchPx - (staves ? emPx * 0.7 : 2);
+  const [lines, across] = [random.integer(1, 4), random.pick([1, 1, 1, 2, 3])];
+  const prompted = random.chance(0.4);
+  for (let i = 0; i < lines * across; i++) {
+    const level = column.y + (Math.floor(i / across) + 1) * pitchPx - (staves ? emPx * 0.7 : 2);
+    const left = column.x + ((i % across) * column.width) / across;
+    const x = left + (prompted ? press.text(`${corpus.prose(2)}：`, [left, level - emPx * 0.15]).width : 0);
+    const width = left - x + column.width / across - emPx;
     for (const step of staves ? [-2, -1, 0, 1] : [0]) {
       press.line(path(x, level + step * emPx * 0.55, x + width, level + step * emPx * 0.55), rule);
     }
@@ -269,7 +274,7 @@ export const ruledLines: Block = (sheet, { x, y, width }) => {
       emPx,
     );
     if (!random.chance(sheet.answered)) continue;
-    const text = staves || random.chance(0.15) ? corpus.english(50) : corpus.chinese(random.integer(8, 30));
+    const text = staves || random.chance(0.15) ? corpus.english(50) : corpus.chinese(random.integer(2, 30 / across));
     const start: Point = [x + random.between(0, emPx * 2), level - emPx * random.between(-0.25, 0.25)];
     review(sheet, pupil.write(text, start, pupil.style.sizePx, x + width));
   }
