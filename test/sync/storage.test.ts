@@ -115,13 +115,23 @@ test('SQLite keeps every confirmed write, and half of none, through kill -9', as
   }
 });
 
-test("a wiped notebook leaves none of its text in SQLite's files", async () => {
+test("what was deleted, and a wiped notebook, leave none of their text in SQLite's files", async () => {
   const { folder, path } = await scratchFile();
   const holdsText = async () => {
     const files = await Promise.all((await readdir(folder)).map((name) => readFile(join(folder, name))));
     return files.some((bytes) => bytes.includes('my secret'));
   };
   const store = await openStoreAt(path);
+  const ids = someIds(200);
+  await store.questions.upsert(ids, (_, id) => aRow(id, id === ids[0] ? 'my secret' : ''));
+  await store.questions.saveSnapshotIfStale();
+  await store.state.set('review', 'my secret');
+  await store.state.set('review', undefined);
+  await store.questions.update([ids[0]!], (row) => ({ ...row, record: { ...aRow(row.id, '').record, deleted: true } }));
+  await store.questions.saveSnapshotIfStale();
+  store.database.exec('PRAGMA wal_checkpoint(TRUNCATE)');
+  expect(await holdsText()).toBe(false);
+
   await store.questions.upsert(someIds(3), (_, id) => aRow(id, 'my secret'));
   await store.close();
   expect(await holdsText()).toBe(true);

@@ -2,6 +2,7 @@ import { type FinishedCapture, finishedCaptureSchema, type GradeResult } from '@
 import type { QueryKey } from '@tanstack/react-query';
 import type { KeptQueries } from '../session/query-client.ts';
 import type { CaptureRow } from '../store/capture-row.ts';
+import type { Store } from '../store/store.ts';
 
 export function gradeKey(captureId: string): QueryKey {
   return ['grade', captureId];
@@ -12,6 +13,13 @@ export async function keptGrade(queries: KeptQueries, { id, server, owed }: Capt
   if (server?.mode !== 'homework') return null;
   await queries.restore(gradeKey(id));
   return queries.client.getQueryData<GradeResult>(gradeKey(id)) ?? owed?.grade ?? null;
+}
+
+export function forgetGradesOfDeleted({ captures }: Store, queries: KeptQueries): void {
+  captures.changes.subscribe((changes) => {
+    const deleted = changes.filter(({ before, after }) => before && after.deleted);
+    if (deleted.length > 0) queries.forget(deleted.map(({ after }) => gradeKey(after.id))).catch(console.error);
+  });
 }
 
 /** Undefined unless the phone has all of the capture's results. */

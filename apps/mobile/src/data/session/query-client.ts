@@ -10,6 +10,8 @@ export interface KeptQueries {
   client: QueryClient;
   /** Puts a query's last answer from the phone into the cache, unless it has one. */
   restore(queryKey: QueryKey): Promise<void>;
+  /** Takes their answers off the phone. */
+  forget(queryKeys: readonly QueryKey[]): Promise<void>;
 }
 
 /**
@@ -53,5 +55,5 @@ export function createKeptQueries({ notebookId, store: { entries }, lifetime }: 
     }),
   );
   lifetime.add(() => client.clear());
-  return { client, restore };
+  return { client, restore, forget: (queryKeys) => entries.setEach('query', queryKeys.map(nameOf), undefined) };
 }

@@ -159,7 +159,7 @@ export class SqliteStorageInstance<Doc> implements RxStorageInstance<Doc, unknow
 
   async cleanup(minimumDeletedTimeMs: number): Promise<boolean> {
     const sql = `DELETE FROM ${this.table} WHERE deleted = 1 AND lwt < ?`;
-    await this.connection.use((execute) => execute(sql, [now() - minimumDeletedTimeMs]));
+    await this.erase(sql, [now() - minimumDeletedTimeMs]);
     return true;
   }
 
@@ -168,10 +168,15 @@ export class SqliteStorageInstance<Doc> implements RxStorageInstance<Doc, unknow
   }
 
   async remove(): Promise<void> {
-    await this.connection.use(async (execute) => {
-      await execute(`DROP TABLE IF EXISTS ${this.table}`);
+    await this.erase(`DROP TABLE IF EXISTS ${this.table}`);
+    await this.close();
+  }
+
+  /** Also empties the log, which holds the earlier versions of pages. */
+  private erase(sql: string, params?: SqlValue[]): Promise<void> {
+    return this.connection.use(async (execute) => {
+      await execute(sql, params);
       await execute('PRAGMA wal_checkpoint(TRUNCATE)');
     });
-    await this.close();
   }
 }

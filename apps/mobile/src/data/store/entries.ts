@@ -1,6 +1,6 @@
-import { DAY_MS } from '@notebook/domain';
 import pLimit from 'p-limit';
-import type { RxCollection, RxStorageWriteError } from 'rxdb';
+import type { RxCollection } from 'rxdb';
+import { writeDocuments } from './write-documents.ts';
 
 export interface Entry {
   /** `kind/name`. */
@@ -9,10 +9,6 @@ export interface Entry {
 }
 
 type Kind = 'cursor' | 'query' | 'sheet' | 'snapshot' | 'state' | 'upload' | 'version';
-
-export function throwIfRefused<Doc>({ error: [refusal] }: { error: RxStorageWriteError<Doc>[] }): void {
-  if (refusal) throw new Error(`The database refused ${refusal.documentId} with status ${refusal.status}`);
-}
 
 /** JSON values that stay on this phone, by kind and name. Writes land in the order asked. */
 export class Entries {
@@ -39,19 +35,23 @@ export class Entries {
     return this.setEach(kind, [name], value);
   }
 
-  /** `undefined` removes them. */
+  /** `undefined` removes them. RxDB only marks a removed entry, so its value is emptied too. */
   setEach(kind: Kind, names: readonly string[], value: unknown): Promise<void> {
     const ids = names.map((name) => `${kind}/${name}`);
-    const json = JSON.stringify(value);
+    const json = JSON.stringify(value) ?? '';
     return this.inTurn(async () => {
-      if (value === undefined) throwIfRefused(await this.collection.bulkRemove(ids));
-      else throwIfRefused(await this.collection.bulkUpsert(ids.map((id) => ({ id, json }))));
+      const previous = await this.collection.storageInstance.findDocumentsById(ids, json !== '');
+      const written = json ? [...new Set(ids)] : previous.map(({ id }) => id);
+      await writeDocuments(
+        this.collection,
+        written.map((id) => ({ id, json, _deleted: !json })),
+        previous,
+      );
     });
   }
 
-  /** RxDB only marks a removed entry. */
   async purgeRemoved(): Promise<void> {
-    await this.collection.storageInstance.cleanup(DAY_MS);
+    await this.inTurn(() => this.collection.storageInstance.cleanup(0));
   }
 
   /** Resolves once the writes asked for so far have ended. */

@@ -1,7 +1,8 @@
 import pLimit from 'p-limit';
-import { deepEqual, getDefaultRevision, getDefaultRxDocumentMeta, type RxCollection, type RxDocumentData } from 'rxdb';
+import { deepEqual, type RxCollection, type RxDocumentData } from 'rxdb';
 import { filter, type Observable, Subject, type Subscription, startWith, switchMap } from 'rxjs';
-import { type Entries, throwIfRefused } from './entries.ts';
+import type { Entries } from './entries.ts';
+import { writeDocuments } from './write-documents.ts';
 
 interface Identified {
   id: string;
@@ -39,7 +40,7 @@ const WRITES_PER_SNAPSHOT = 200;
  * An RxDB collection, with a summary of every row in memory. At start the summaries come from a snapshot and the
  * rows written since, so the snapshot is only ever a cache. Rows are never removed: a delete leaves a tombstone.
  */
-export class Table<Row extends Identified, Summary extends Identified> {
+export class Table<Row extends Identified, Summary extends Identified & { deleted: boolean }> {
   readonly summaries = new Map<string, Summary>();
   /** Emits once a write is on disk and `summaries` shows it. */
   readonly changes = new Subject<Change<Summary>[]>();
@@ -50,6 +51,8 @@ export class Table<Row extends Identified, Summary extends Identified> {
   private readonly inTurn = pLimit(1);
   private seq = 0;
   private snapshotSeq = 0;
+  /** The snapshot may hold the words of a row that has been deleted since. */
+  private outlived = false;
 
   constructor(
     collection: RxCollection,
@@ -69,9 +72,14 @@ export class Table<Row extends Identified, Summary extends Identified> {
     if (snapshot?.version === this.summariser.version) this.restore(snapshot);
     const since = this.collection.find({ selector: { seq: { $gt: this.seq } }, sort: [{ seq: 'asc' }] });
     for (const document of await since.exec()) {
-      this.summaries.set(document.id, this.summariser.summarise(upgrade(this.rowOf(document.toJSON()))));
+      this.keep(this.summariser.summarise(upgrade(this.rowOf(document.toJSON()))));
       this.seq = document.seq;
     }
+  }
+
+  private keep(summary: Summary): void {
+    this.outlived ||= this.snapshotSeq > 0 && summary.deleted && this.summaries.get(summary.id)?.deleted === false;
+    this.summaries.set(summary.id, summary);
   }
 
   private restore({ seq, fields, summaries }: Snapshot): void {
@@ -87,13 +95,14 @@ export class Table<Row extends Identified, Summary extends Identified> {
 
   saveSnapshotIfStale(): Promise<void> {
     return this.inTurn(async () => {
-      if (this.seq - this.snapshotSeq < WRITES_PER_SNAPSHOT) return;
+      if (this.seq - this.snapshotSeq < WRITES_PER_SNAPSHOT && !this.outlived) return;
       const all = [...this.summaries.values()];
       const fields = Object.keys(all[0] ?? {}) as (keyof Summary & string)[];
       const summaries = all.map((summary) => fields.map((field) => summary[field]));
       const snapshot: Snapshot = { version: this.summariser.version, seq: this.seq, fields, summaries };
       await this.entries.set('snapshot', this.collection.name, snapshot);
       this.snapshotSeq = this.seq;
+      this.outlived = false;
     });
   }
 
@@ -155,21 +164,10 @@ export class Table<Row extends Identified, Summary extends Identified> {
     return this.upsert(ids, (row) => row && change(row));
   }
 
-  /** One transaction, where `bulkUpsert` would use several. RxDB fills in the revision and the write time. */
   private async write(rows: Stored<Row>[], previous: Map<string, Document>): Promise<void> {
-    const writes = rows.map((row) => ({
-      previous: previous.get(row.id),
-      document: {
-        ...row,
-        _deleted: false,
-        _attachments: {},
-        _rev: getDefaultRevision(),
-        _meta: getDefaultRxDocumentMeta(),
-      },
-    }));
-    throwIfRefused(await this.collection.storageInstance.bulkWrite(writes, 'table-write'));
+    await writeDocuments(this.collection, rows, previous.values());
     const changes = rows.map((row) => ({ before: this.summaries.get(row.id), after: this.summariser.summarise(row) }));
-    for (const { after } of changes) this.summaries.set(after.id, after);
+    for (const { after } of changes) this.keep(after);
     this.changes.next(changes);
   }
 }

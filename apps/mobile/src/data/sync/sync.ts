@@ -14,6 +14,7 @@ import {
 } from 'rxjs';
 import { saveOvertakenReviews } from '../captures/overtaken-reviews.ts';
 import { CaptureQueue } from '../captures/queue.ts';
+import { forgetGradesOfDeleted } from '../captures/results.ts';
 import { settle } from '../captures/settle.ts';
 import type { Context } from '../context.ts';
 import { forgetChangesOfDeleted, pushGradeChanges } from '../grades/push.ts';
@@ -154,6 +155,7 @@ export async function openSync(
   on(mayHaveRoom, () => queue.runAll(({ refusal }) => refusal));
   on(merge(scansChanged, storageChanged, interval(ACCOUNT_REFRESH_MS)), account.refresh);
   on(merge(writes, news.changed, reconnected).pipe(debounceTime(QUIET_MS)), () => isPulling() || prefetch.run());
+  forgetGradesOfDeleted(store, queries);
   void settling.run();
 
   return {
