@@ -54,23 +54,26 @@ export function createSession({
   });
   lifetime.add(merge(state, online).subscribe(() => checkFate.run()));
 
+  function countWork(): number {
+    const { context, services } = notebook();
+    const { questions, papers, captures } = context.store;
+    const shown = [questions, papers, captures].map((table) => table.where((each) => each.shown).length);
+    return shown.reduce((sum, count) => sum + count, services.sync.status.value.local);
+  }
+
   /** Leaves a notebook that may become the new account's. */
   async function handOver(keepWork: boolean | undefined): Promise<void> {
     const fate = await ownersFate();
+    if (fate === 'guest') return;
     if (fate === 'deleted') return wipe();
-    const { context, services, offerAgain } = notebook();
+    const { services, offerAgain } = notebook();
     const { unsent, local } = services.sync.status.value;
     if (fate === 'active') {
       if (unsent + local > 0 && keepWork !== false) throw new LeftWorkError('other-account', unsent + local);
       return wipe();
     }
-    const { questions, papers, captures } = context.store;
-    const count =
-      [questions, papers, captures].flatMap(({ summaries }) =>
-        [...summaries.values()].filter(({ shown }) => shown).map(({ id }) => id),
-      ).length + local;
-    if (count > 0 && keepWork === undefined) throw new LeftWorkError(fate === 'guest' ? fate : 'lost-account', count);
-    if (fate === 'unknown') return keepWork ? offerAgain() : wipe();
+    if (keepWork === undefined && countWork() > 0) throw new LeftWorkError('lost-account', countWork());
+    return keepWork ? offerAgain() : wipe();
   }
 
   async function completeSignIn({ account, token: bearer }: SignedIn, keepWork: boolean | undefined): Promise<void> {
@@ -100,6 +103,7 @@ export function createSession({
   return {
     state,
     accountDeleted: () => phone.saved.value.accountDeleted,
+    guestWork: () => (phone.saved.value.owner ? 0 : countWork()),
     completeSignIn: (signedIn, { keepWork } = {}) => inTurn(() => completeSignIn(signedIn, keepWork)),
 
     continueAsGuest: () =>

@@ -1,9 +1,9 @@
 /** The API gave no usable answer: no network, a time-out, or a proxy's or hotspot's page in its place. */
 export class UnreachableError extends Error {}
 
-/** Signing in has met work that only this phone holds. A `lost-account` is one that the server no longer knows. */
+/** Signing in has met an account's work that only this phone holds. A `lost-account` is one that the server no longer knows. */
 export class LeftWorkError extends Error {
-  readonly by: 'guest' | 'other-account' | 'lost-account';
+  readonly by: 'other-account' | 'lost-account';
   readonly count: number;
 
   constructor(by: LeftWorkError['by'], count: number) {

@@ -36,10 +36,12 @@ export interface SessionService {
   continueAsGuest(): Promise<void>;
   /** Whether the last session ended with its account's deletion, here or on another phone. */
   accountDeleted(): boolean;
+  /** How many items a guest has on this phone. Ask what becomes of them before signing in. */
+  guestWork(): number;
   /**
-   * If somebody else left work that only this phone holds, it rejects with a `LeftWorkError`: ask, and repeat with
-   * `keepWork`. True adds a guest's or a lost account's work to this account. False sets a guest's aside until the
-   * next sign-out, and wipes an account's.
+   * A guest's work joins the account, unless `keepWork` is false, which sets it aside until the next sign-out. If another
+   * account left work that only this phone holds, it rejects with a `LeftWorkError`: ask, and repeat with `keepWork`.
+   * True adds a lost account's work to this one, and false wipes it.
    */
   completeSignIn(signedIn: SignedIn, options?: { keepWork?: boolean }): Promise<void>;
   /** How many items signing out would lose, after a few seconds' try at sending them. */
