@@ -1,4 +1,4 @@
-import { deletionsToSpend, type MediaKey, mediaKeysOf } from '@notebook/domain';
+import { deletionsToSpend, mediaKeysOf } from '@notebook/domain';
 import type { AccountWrite } from '../../db/account-write.ts';
 import { anyOf } from '../../db/database.ts';
 import type { Jobs } from '../../jobs/jobs.ts';
@@ -7,13 +7,13 @@ import { refund } from './admission.ts';
 import { findCaptureRow, readCapture, updateCapture, updatePhotos } from './records.ts';
 
 /**
- * Leaves a tombstone with nothing that was read. Its photos and pages go at once. Its drafts' cut-outs wait as unused
- * files do, since an offline phone may have saved one.
+ * Leaves a tombstone with nothing that was read. Its photos, its pages and the cut-outs of its deleted questions go at
+ * once. The other cut-outs wait as unused files do, since an offline phone may have saved one.
  */
 export async function deleteCapture(account: AccountWrite, jobs: Jobs, captureId: string): Promise<void> {
   const { db, userId } = account;
   if ((await findCaptureRow(db, userId, captureId))?.deleted !== false) return;
-  const { status, photos, pages } = await readCapture(db, userId, captureId);
+  const { status, photos, pages, drafts } = await readCapture(db, userId, captureId);
   // No worker has touched it, so it has cost nothing.
   if (status === 'pending') await refund(account, captureId);
   const emptied = { jobId: null, stage: null, page: null, suggestion: null, drafts: '[]', awaitingTutor: [] };
@@ -24,7 +24,14 @@ export async function deleteCapture(account: AccountWrite, jobs: Jobs, captureId
     .where(({ and }) => and({ userId, captureId }))
     .execute();
   await setUses(account, 'capture', [{ id: captureId, keys: [] }]);
-  await discardUnused(account, jobs, mediaKeysOf([photos, pages]));
+  const deleted = await db
+    .selectFrom('questions')
+    .select('id')
+    .where(({ and }) => and({ userId, deleted: true }))
+    .where('id', '=', anyOf(drafts.map(({ id }) => id)))
+    .execute();
+  const deletedIds = new Set(deleted.map(({ id }) => id));
+  await discardUnused(account, jobs, mediaKeysOf([photos, pages, drafts.filter(({ id }) => deletedIds.has(id))]));
 }
 
 export async function deleteCapturesOfPapers(account: AccountWrite, jobs: Jobs, paperIds: string[]): Promise<void> {
@@ -47,18 +54,14 @@ export async function deleteSpentCaptures(account: AccountWrite, jobs: Jobs, cap
     .innerJoin('captures', (join) =>
       join.onRef('captures.userId', '=', 'questions.userId').onRef('captures.id', '=', 'captureId'),
     )
-    .select(({ fn }) => ['captureId', fn.agg<string[]>('array_agg', ['questions.id']).as('questionIds')])
+    .select(({ fn }) => ['captureId', fn.countAll<number>().as('deletions')])
     .where('questions.userId', '=', userId)
     .where('captureId', '=', anyOf(captureIds))
     .groupBy('captureId')
     .having(({ fn }) => fn.agg<boolean>('bool_and', ['questions.deleted']))
     .execute();
-  const cutOuts: MediaKey[] = [];
-  for (const { captureId, questionIds } of emptied) {
-    const capture = await readCapture(db, userId, captureId);
-    if (questionIds.length < (deletionsToSpend(capture) ?? Number.POSITIVE_INFINITY)) continue;
-    await deleteCapture(account, jobs, captureId);
-    cutOuts.push(...mediaKeysOf(capture.drafts.filter(({ id }) => questionIds.includes(id))));
+  for (const { captureId, deletions } of emptied) {
+    const needed = deletionsToSpend(await readCapture(db, userId, captureId));
+    if (needed !== null && deletions >= needed) await deleteCapture(account, jobs, captureId);
   }
-  await discardUnused(account, jobs, cutOuts);
 }

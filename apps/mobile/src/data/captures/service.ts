@@ -28,7 +28,7 @@ export async function openCaptures(context: Context, media: Media, queue: Captur
   });
 
   function hasSavedQuestion(id: string): boolean {
-    savedFrom ??= new Set([...store.questions.summaries.values()].map(({ captureId }) => captureId));
+    savedFrom ??= new Set(store.questions.where(({ deleted }) => !deleted).map(({ captureId }) => captureId));
     return savedFrom.has(id);
   }
 

@@ -5,7 +5,7 @@ import { type CaptureSummary, captureRow } from '../store/capture-row.ts';
 import type { Store } from '../store/store.ts';
 import { type SyncedSummary, usableId, withRecord } from '../store/synced-row.ts';
 import { idsOf } from '../store/table.ts';
-import { REVIEW_PREFIX, reviewKey } from './review.ts';
+import { isEdited, REVIEW_PREFIX, type ReviewState, reviewKey } from './review.ts';
 import { takeInDraft, takeInPages, takeInPieces } from './take-in.ts';
 import { SCAN_PREFIX, scanKey, type UnfinishedScan } from './unfinished-scan.ts';
 
@@ -89,7 +89,7 @@ function isStillNeeded(store: Store, capture: CaptureSummary): boolean {
 }
 
 /** Tells the captures that the user has deleted: themselves, with their paper, or with their last question. */
-function unwantedIn({ questions, papers }: Store): (capture: CaptureSummary) => boolean {
+function unwantedIn({ questions, papers, state }: Store): (capture: CaptureSummary) => boolean {
   const kept = new Set<string>();
   const deletions = new Map<string, number>();
   for (const { captureId, deleted } of questions.summaries.values()) {
@@ -98,11 +98,15 @@ function unwantedIn({ questions, papers }: Store): (capture: CaptureSummary) => 
   }
   const isGone = (paperId: string | null): boolean =>
     paperId !== null && papers.summaries.get(paperId)?.deleted === true;
-  return ({ id, shown, paperId, boxedPaperId, deletionsToSpend, onServer }) => {
+  return ({ id, shown, paperId, boxedPaperId, deletionsToSpend, onServer, reviewed }) => {
     if (!shown || isGone(paperId)) return true;
     if (kept.has(id)) return isGone(boxedPaperId);
+    const deleted = deletions.get(id);
+    if (!deleted || deletionsToSpend === null) return false;
+    // What a finished review left unsaved was joined, counted as wrong again or not wanted.
+    if (reviewed && !Object.values(state.get<ReviewState>(reviewKey(id))?.drafts ?? {}).some(isEdited)) return true;
     // For those that it has the server decides, since another phone may have saved more.
-    return !onServer && deletionsToSpend !== null && (deletions.get(id) ?? 0) >= deletionsToSpend;
+    return !onServer && deleted >= deletionsToSpend;
   };
 }
 

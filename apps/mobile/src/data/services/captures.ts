@@ -58,7 +58,7 @@ export interface CaptureView {
   /** How many questions the server read. */
   draftCount: number;
   tutorPending: boolean;
-  /** `markReviewed` was called on this phone, or a question was saved from it on any. */
+  /** `markReviewed` was called on this phone, or the notebook has a question from it. */
   reviewed: boolean;
 }
 
@@ -79,6 +79,7 @@ export interface CaptureService {
   processQuestion(questionId: string, language: Language): Promise<void>;
   /** Restores a paper's stranded pages from their photos, for one scan. */
   processPages(paperId: string, language: Language): Promise<void>;
+  /** All that the user wanted of it has been saved, so a Mistake capture may go with its last question. */
   markReviewed(id: string): Promise<void>;
   /**
    * Queues a failed capture again, offline too, or ends a waiting one's back-off.

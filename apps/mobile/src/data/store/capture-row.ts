@@ -35,7 +35,7 @@ export interface CaptureRow {
   hidden: boolean;
 }
 
-export interface CaptureSummary extends Pick<CaptureRow, 'id' | 'errand' | 'refusal' | 'filed'> {
+export interface CaptureSummary extends Pick<CaptureRow, 'id' | 'errand' | 'refusal' | 'filed' | 'reviewed'> {
   createdAt: Instant;
   shown: boolean;
   deleted: boolean;
@@ -71,7 +71,7 @@ export function statusOf({ errand, failure, server }: CaptureRow): Capture['stat
 }
 
 export const captureSummariser: Summariser<CaptureRow, CaptureSummary> = {
-  version: 4,
+  version: 6,
   summarise(row) {
     const request = requestOf(row);
     const status = statusOf(row);
@@ -80,6 +80,7 @@ export const captureSummariser: Summariser<CaptureRow, CaptureSummary> = {
       errand: row.errand,
       refusal: row.refusal,
       filed: row.filed,
+      reviewed: row.reviewed,
       createdAt: request?.createdAt ?? '',
       shown: request !== null && !row.hidden,
       deleted: request === null,
