@@ -21,7 +21,7 @@ export * from './formulas.ts';
 export * from './geometry.ts';
 export * from './instruction.ts';
 export * from './limits.ts';
-export { differingFields, type RecordRules } from './merge/fields.ts';
+export { differingFields, mergeFields, type RecordRules } from './merge/fields.ts';
 export * from './merge/papers.ts';
 export * from './merge/questions.ts';
 export * from './pieces.ts';

@@ -80,8 +80,8 @@ export async function typeOnDraft(
   edit: QuestionEdit,
 ): Promise<void> {
   const [key, drafts] = [reviewKey(capture.id), await draftsOf(phone, capture)];
-  const { localState } = phone.data;
-  await localState.set(key, withChange(localState.get(key) ?? {}, drafts, drafts[at]!, { edit }));
+  const { localState, clock } = phone.data;
+  await localState.set(key, withChange(localState.get(key) ?? {}, drafts, drafts[at]!, { edit }, clock.now()));
 }
 
 export async function exported(phone: Phone): Promise<Buffer> {

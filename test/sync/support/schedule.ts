@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout } from 'node:timers/promises';
 import { DAY_MS, type Draft, WHOLE_FRAME } from '@notebook/domain';
 import { firstValueFrom } from 'rxjs';
 import { reviewKey, reviewOf, withChange, withoutSaved } from '../../../apps/mobile/src/data/captures/review.ts';
@@ -18,12 +19,10 @@ export class Ledger {
   readonly scans: string[][] = [];
   /** The capture that each saved question came from. */
   readonly captureOf = new Map<string, string>();
-  /** For each `record field`, all that was written there, and what nobody has knowingly overwritten. */
-  readonly fields = new Map<string, { written: unknown[]; standing: unknown[] }>();
-  /** Notes typed on drafts that are not saved yet, each with its draft and its scan. */
-  readonly unsaved = new Map<string, { draftId: string; scan: string[] }>();
-  /** The scan of each value put on a draft. The app itself saves it once another phone overtakes that review. */
-  readonly drafted = new Map<unknown, string[]>();
+  /** For each `record field`, all that was written there, what nobody has knowingly overwritten, and `count` at the last write. */
+  readonly fields = new Map<string, { written: number[]; standing: number[]; last: number }>();
+  /** What was put on a draft and not saved by its user. The app saves it once another phone overtakes that review. */
+  readonly drafted = new Map<number, { field: string; draftId: string; scan: string[]; retyped?: boolean }>();
   clocksWereWrong = false;
   wasRestored = false;
   count = 0;
@@ -41,6 +40,7 @@ export class Ledger {
     this.fields.set(`${recordId} ${field}`, {
       written: [...written, markOf(value)],
       standing: [...kept, markOf(value)],
+      last: this.count,
     });
   }
 
@@ -51,7 +51,9 @@ export class Ledger {
   }
 }
 
-export const markOf = (value) => (Array.isArray(value) ? value[0]?.points.length : value);
+/** Which value this is, in the order that they were entered. */
+export const markOf = (value): number =>
+  Array.isArray(value) ? value[0]?.points.length : Number(value?.split('typed ')[1]);
 const pick = <Item>(items: readonly Item[], choice: number): Item | undefined => items[choice % items.length];
 const aQuestion = (phone: Phone, choice: number) => pick(phone.data.questions.all.value, choice)?.id;
 
@@ -72,6 +74,16 @@ async function aDraft(phone: Phone, choice: number) {
     all.filter(({ draft }) => !phone.data.questions.savedId(draft.id)),
     choice,
   );
+}
+
+/** Edits in quick succession are stamped a little ahead. No user reaches another phone within that time. */
+async function outwaitStamps(phones: Phone[], { scans, clocksWereWrong }: Ledger): Promise<void> {
+  for (const { questions } of clocksWereWrong ? [] : phones.map(({ data }) => data)) {
+    const scanned = questions.all.value.filter(({ captureId }) => scans.flat().includes(captureId));
+    for (const { updatedAt } of await questions.get(scanned.map(({ id }) => id))) {
+      while (Date.now() <= Date.parse(updatedAt)) await setTimeout(50);
+    }
+  }
 }
 
 const FAULTS: Fault[] = [undefined, 'lose-reply', 'lose-request'];
@@ -109,16 +121,21 @@ export const STEPS = {
     scans.push([paperId ?? id]);
   },
 
-  async typeOnDraft(phone, ledger, choice) {
+  async typeOnDraft(phone, ledger, choice, phones) {
+    await outwaitStamps(phones, ledger);
     const found = await aDraft(phone, choice);
     if (!found) return;
     const { capture, state, drafts, draft, edit } = found;
     const typed = { note: ledger.valueFor('note'), strokes: ledger.valueFor('strokes') };
-    await phone.data.localState.set(reviewKey(capture.id), withChange(state, drafts, draft, { edit: typed }));
-    ledger.unsaved.delete(edit.note);
+    await phone.data.localState.set(
+      reviewKey(capture.id),
+      withChange(state, drafts, draft, { edit: typed }, phone.data.clock.now()),
+    );
     const scan = ledger.scans.find((ids) => ids.includes(capture.id))!;
-    ledger.unsaved.set(typed.note, { draftId: draft.id, scan });
-    for (const value of Object.values(typed)) ledger.drafted.set(markOf(value), scan);
+    for (const [field, value] of Object.entries(typed)) {
+      Object.assign(ledger.drafted.get(markOf(edit[field])) ?? {}, { retyped: true });
+      ledger.drafted.set(markOf(value), { field, draftId: draft.id, scan });
+    }
   },
 
   async saveDraft(phone, ledger, choice) {
@@ -130,9 +147,9 @@ export const STEPS = {
       reviewKey(capture.id),
       withoutSaved(state, drafts, (each) => each === draft.id),
     );
+    if (choice & 16) await phone.data.captures.markReviewed(capture.id);
     ledger.created.add(id);
     ledger.captureOf.set(id, capture.id);
-    ledger.unsaved.delete(edit.note);
     for (const [field, value] of Object.entries(edit)) {
       ledger.drafted.delete(markOf(value));
       ledger.write(id, field, undefined, value);

@@ -1,7 +1,7 @@
 import { cornersOf } from '@notebook/domain';
 import { expect, test } from 'vitest';
 import { aQuestion } from '../../../api/test/support/records.ts';
-import { reviewOf, withChange, withoutSaved } from '../../src/data/captures/review.ts';
+import { mergeReviews, reviewOf, withChange, withoutSaved } from '../../src/data/captures/review.ts';
 import { carriedOver } from '../../src/data/questions/repeats.ts';
 
 /** A band across a square photo. */
@@ -53,6 +53,16 @@ test('saving some drafts keeps what was typed on the others, and saving all leav
     ['b', { note: 'b' }],
   ]);
   expect(withoutSaved(left, drafts, () => true)).toBeUndefined();
+});
+
+test('an imported review joins the one on the phone field by field', () => {
+  const only = draft('a');
+  const typed = (edit, hour, state = {}) => withChange(state, [only], only, { edit }, `2027-01-01T0${hour}:00:00.000Z`);
+  const held = typed({ note: 'held' }, 3, typed({ text: 'held' }, 1));
+  const brought = typed({ text: 'brought', note: 'brought', myAnswer: 'brought' }, 2);
+  expect(editsOf(mergeReviews(held, brought), [only])).toEqual([
+    ['a', { text: 'brought', note: 'held', myAnswer: 'brought' }],
+  ]);
 });
 
 test('a repeated question takes the typed answer, and gains the note once', () => {

@@ -1,8 +1,8 @@
-import { type Attempt, MAX, paperRules, questionRules } from '@notebook/domain';
+import { type Attempt, MAX, mediaKeysOf, paperRules, questionRules } from '@notebook/domain';
 import { batchArray } from 'rxdb';
 import { gradeKey } from '../captures/results.ts';
-import { type ReviewState, reviewKey } from '../captures/review.ts';
-import { scanKey, type UnfinishedScan } from '../captures/unfinished-scan.ts';
+import { mergeReviews, reviewKey } from '../captures/review.ts';
+import { SCAN_PREFIX, scanKey, type UnfinishedScan } from '../captures/unfinished-scan.ts';
 import { derivedId } from '../ids.ts';
 import type { ImportedArchive } from '../services/index.ts';
 import { captureRow } from '../store/capture-row.ts';
@@ -76,18 +76,23 @@ async function addCaptures({ context: { store }, queries }: Archived, records: R
   return added;
 }
 
-async function addUnsavedWork({ state, captures }: Store, { reviews, scans }: Records): Promise<number> {
+async function addUnsavedWork({ state, captures, papers }: Store, { reviews, scans }: Records): Promise<number> {
   let added = 0;
-  for (const { captureId, drafts } of reviews) {
-    const held = state.get<ReviewState>(reviewKey(captureId));
-    const brought = Object.fromEntries(drafts.map((each) => [each.draft.id, each]));
-    await state.set(reviewKey(captureId), { ...held, drafts: { ...brought, ...held?.drafts } });
+  for (const { captureId, drafts, source } of reviews) {
+    const brought = { drafts: Object.fromEntries(drafts.map((each) => [each.draft.id, each])), source };
+    await state.set(reviewKey(captureId), mergeReviews(state.get(reviewKey(captureId)) ?? {}, brought));
   }
-  for (const scan of scans.filter(({ id }) => !captures.summaries.has(id))) {
-    const held = state.get<UnfinishedScan>(scanKey()) ?? { ...scan, shots: [], removed: null };
-    const lacking = scan.shots.filter(({ imageKey }) => !held.shots.some((shot) => shot.imageKey === imageKey));
-    if (lacking.length > 0) added += 1;
-    await state.set(scanKey(), { ...held, shots: [...held.shots, ...lacking] });
+  const present = new Set(
+    mediaKeysOf([...state.under<UnfinishedScan>(SCAN_PREFIX).values()].map(({ shots }) => shots)),
+  );
+  for (const { paperId, ...scan } of scans.filter(({ id }) => !captures.summaries.has(id))) {
+    const lacking = scan.shots.filter(({ imageKey }) => !present.has(imageKey));
+    if (lacking.length === 0) continue;
+    // Photos whose paper is gone can still make a new one.
+    const key = scanKey(paperId && papers.summaries.get(usableId(papers.summaries, paperId))?.id);
+    const held = state.get<UnfinishedScan>(key) ?? { ...scan, shots: [], removed: null };
+    await state.set(key, { ...held, shots: [...held.shots, ...lacking] });
+    added += 1;
   }
   return added;
 }

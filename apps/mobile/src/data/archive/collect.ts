@@ -49,14 +49,12 @@ async function collectCaptures(
 export async function collectRecords(notebook: Archived): Promise<Records> {
   const { store } = notebook.context;
   const rows = (await store.questions.rows(idsOf(store.questions.where(({ shown }) => shown)))).filter(isShown);
-  const { reviews, scans } = unsavedWork(store);
   const saved = {
     questions: rows.map(({ record }) => record),
     attempts: rows.flatMap(({ attempts }) => attempts),
     papers: store.papers.where(({ shown }) => shown).map(({ paper }) => paper),
     sheets: [...notebook.sheets.all.value],
-    reviews,
-    scans: scans.map(({ id, mode, shots }) => ({ id, mode, shots })),
+    ...unsavedWork(store),
   };
   return { ...saved, ...(await collectCaptures(notebook, saved)) };
 }

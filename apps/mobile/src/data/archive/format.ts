@@ -4,6 +4,7 @@ import {
   captureRequestSchema,
   cropSchema,
   draftSchema,
+  editedAtSchema,
   finishedCaptureSchema,
   idSchema,
   instantSchema,
@@ -45,9 +46,17 @@ export const RECORD_SCHEMAS = {
   results: finishedCaptureSchema,
   reviews: z.object({
     captureId: idSchema,
-    drafts: z.array(z.object({ draft: draftSchema, chosen: z.boolean(), edit: questionEditSchema })),
+    drafts: z.array(
+      z.object({
+        draft: draftSchema,
+        chosen: z.boolean(),
+        edit: questionEditSchema,
+        editedAt: editedAtSchema.optional(),
+      }),
+    ),
+    source: questionEditSchema.shape.source,
   }),
-  scans: z.object({ id: idSchema, mode: captureModeSchema, shots: z.array(shotSchema) }),
+  scans: z.object({ id: idSchema, mode: captureModeSchema, shots: z.array(shotSchema), paperId: idSchema.optional() }),
   sheets: z.object({
     id: idSchema,
     title: z.string(),

@@ -25,14 +25,14 @@ export async function handOnReview(
   const isSaved = savedIn(store);
   const state = store.state.get<ReviewState>(reviewKey(fromId)) ?? {};
   const hasBoxes = photos.some(({ boxes }) => boxes.length > 0);
-  const handed = reviewOf(state, draftsOf(capture, isSaved)).flatMap(({ draft, chosen, edit }): ReviewedDraft[] => {
+  const handed = reviewOf(state, draftsOf(capture, isSaved)).flatMap(({ draft, ...work }): ReviewedDraft[] => {
     const page = capture.pages.find(({ id }) => id === draft.pageId);
     const photo = photos.find(({ imageKey }) => imageKey === page?.pageKey);
     const { place } = draft.images;
     const onPage = page?.place && place ? (place.map(fromPhoto(page.place)) as Place) : cornersOf(draft.box);
     const moved: Draft = { ...draft, pageId: photo?.id ?? draft.pageId, images: { ...draft.images, place: onPage } };
     const isDone = isSaved(draft.id) || state.repeats?.[draft.id];
-    if (!isDone && isEdited({ edit })) return [{ draft: moved, chosen, edit }];
+    if (!isDone && isEdited(work)) return [{ ...work, draft: moved }];
     // A page without boxes gets its proposals again, none of which the user wanted.
     return photo?.boxes.length || !hasBoxes
       ? []

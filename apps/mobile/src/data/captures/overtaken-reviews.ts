@@ -1,16 +1,16 @@
 import type { QuestionService } from '../services/index.ts';
 import { draftsOf } from '../store/capture-drafts.ts';
 import type { Store } from '../store/store.ts';
-import { isEdited, REVIEW_PREFIX, type ReviewState, reviewKey, reviewOf, withoutSaved } from './review.ts';
+import { isEdited, REVIEW_PREFIX, type ReviewState, reviewKey, reviewOf, stampedEdit, withoutSaved } from './review.ts';
 import { savedIn } from './settle.ts';
 
 /**
  * Saves what was typed on a draft that can no longer be reviewed, because its capture is gone or another phone has saved
- * it. A field that the question's user has written stands.
+ * it. Each field counts as written when it was typed, so it beats no later edit.
  */
 export async function saveOvertakenReviews(
   store: Store,
-  questions: Pick<QuestionService, 'get' | 'saveDraft' | 'savedId'>,
+  questions: Pick<QuestionService, 'saveDraft' | 'savedId'>,
 ): Promise<void> {
   const isSaved = savedIn(store);
   for (const [id, state] of store.state.under<ReviewState>(REVIEW_PREFIX)) {
@@ -19,11 +19,11 @@ export async function saveOvertakenReviews(
     const capture = (await store.captures.row(id))?.server;
     const drafts = capture ? draftsOf(capture, isSaved) : [];
     const overtaken = reviewOf(state, drafts).filter((each) => isEdited(each) && (isGone || isSaved(each.draft.id)));
-    for (const { draft, edit } of overtaken) {
-      const [question] = await questions.get([questions.savedId(draft.id) ?? draft.id]);
-      const wasDealtWith = state.repeats?.[draft.id] || (!question && store.questions.summaries.has(draft.id));
-      const unwritten = Object.entries(edit).filter(([field]) => !question?.editedAt[field]);
-      if (!wasDealtWith) await questions.saveDraft(id, draft, Object.fromEntries(unwritten));
+    const named = state.source === undefined ? {} : { source: state.source };
+    for (const { draft, ...work } of overtaken) {
+      const wasDeleted = !questions.savedId(draft.id) && store.questions.summaries.has(draft.id);
+      const { editedAt, ...edit } = stampedEdit({ ...work, edit: { ...named, ...work.edit } });
+      if (!wasDeleted && !state.repeats?.[draft.id]) await questions.saveDraft(id, draft, edit, editedAt);
     }
     const key = reviewKey(id);
     if (isGone) await store.state.set(key, undefined);

@@ -1,4 +1,16 @@
-import { type Box, boxAround, canvasOf, type Draft, moveStrokes, type QuestionEdit } from '@notebook/domain';
+import {
+  type Box,
+  boxAround,
+  canvasOf,
+  type Draft,
+  type Instant,
+  mergeFields,
+  moveStrokes,
+  type QuestionEdit,
+  type Stamped,
+  stamp,
+  toInstant,
+} from '@notebook/domain';
 
 /** What the user has done to one draft. Only changed fields are kept, so a later reading fills in the rest. */
 export interface ReviewedDraft {
@@ -6,6 +18,8 @@ export interface ReviewedDraft {
   draft: Draft;
   chosen: boolean;
   edit: QuestionEdit;
+  /** Earlier releases kept no times. */
+  editedAt?: Stamped['editedAt'];
 }
 
 /** A capture's unsaved review, kept on the phone. */
@@ -27,6 +41,12 @@ export function isEdited({ edit }: Pick<ReviewedDraft, 'edit'>): boolean {
   return Object.keys(edit).length > 0;
 }
 
+/** An edit with the time at which each field was written. One without a time is older than any other. */
+export function stampedEdit({ edit, editedAt }: Pick<ReviewedDraft, 'edit' | 'editedAt'>): QuestionEdit & Stamped {
+  const times = Object.keys(edit).map((field) => [field, editedAt?.[field] ?? toInstant(0)]);
+  return { ...edit, editedAt: Object.fromEntries(times) };
+}
+
 /** Whether most of the smaller one lies within the other. */
 function overlaps(a: Draft, b: Draft): boolean {
   if (a.pageId !== b.pageId || !a.images.place || !b.images.place) return false;
@@ -37,9 +57,9 @@ function overlaps(a: Draft, b: Draft): boolean {
   return width > 0 && width * height > Math.min(area(p), area(q)) / 2;
 }
 
-function movedTo(draft: Draft, { draft: from, chosen, edit }: ReviewedDraft): ReviewedDraft {
+function movedTo(draft: Draft, { draft: from, edit, ...rest }: ReviewedDraft): ReviewedDraft {
   const strokes = edit.strokes && moveStrokes(edit.strokes, canvasOf(from.images), canvasOf(draft.images));
-  return { draft, chosen, edit: strokes ? { ...edit, strokes } : edit };
+  return { ...rest, draft, edit: strokes ? { ...edit, strokes } : edit };
 }
 
 /**
@@ -72,13 +92,29 @@ export function withChange(
   drafts: readonly Draft[],
   draft: Draft,
   change: { chosen?: boolean; edit?: QuestionEdit },
+  now: Instant,
 ): ReviewState {
   const isOwn = (each: ReviewedDraft): boolean => each.draft.id === draft.id;
   const current = reviewOf(state, drafts);
   const all = current.some(isOwn) ? current : Object.values(state.drafts ?? {});
   const before = movedTo(draft, all.find(isOwn) ?? { draft, chosen: draft.preselected, edit: {} });
-  const after = { draft, chosen: change.chosen ?? before.chosen, edit: { ...before.edit, ...change.edit } };
+  const { editedAt } = stamp(stampedEdit(before), Object.keys(change.edit ?? {}), now);
+  const after = { draft, chosen: change.chosen ?? before.chosen, edit: { ...before.edit, ...change.edit }, editedAt };
   return withReviewed(state, all.some(isOwn) ? all.map((each) => (isOwn(each) ? after : each)) : [...all, after]);
+}
+
+/** Two reviews of one capture as one, with every field as it was last written. */
+export function mergeReviews(held: ReviewState, brought: ReviewState): ReviewState {
+  const merged = Object.entries(held.drafts ?? {}).map(([id, own]) => {
+    const other = movedTo(own.draft, brought.drafts?.[id] ?? own);
+    const { editedAt, ...edit } = mergeFields(stampedEdit(own), stampedEdit(other));
+    return [id, { ...own, edit, editedAt }];
+  });
+  return {
+    ...held,
+    source: held.source ?? brought.source,
+    drafts: { ...brought.drafts, ...Object.fromEntries(merged) },
+  };
 }
 
 /** Forgets what was typed on drafts that are now questions. Undefined once nothing is left to remember. */

@@ -63,13 +63,17 @@ export function createQuestions(context: Context, media: Media): QuestionService
     } satisfies z.input<typeof questionSchema>);
   }
 
-  function edited(row: QuestionRow, edit: QuestionEdit): QuestionRow {
-    const typed = questionEditSchema.parse(cleanEdit(edit));
+  function edited(row: QuestionRow, edit: QuestionEdit, editedAt: Question['editedAt'] = {}): QuestionRow {
+    const standing = Object.entries(edit).filter(
+      ([field]) => !editedAt[field] || editedAt[field] > (row.record.editedAt[field] ?? ''),
+    );
+    const typed = questionEditSchema.parse(cleanEdit(Object.fromEntries(standing)));
     const changed = differingFields<QuestionEdit>(typed, row.record, Object.keys(typed));
     if (row.record.deleted || changed.length === 0) return row;
     const updatedAt = editStamp(row.record.updatedAt, clock.nowMs());
     const record = editQuestion(withoutContradicted(row.record, typed), typed);
-    return withRecord(row, stamp({ ...record, updatedAt }, changed, updatedAt));
+    const stamped = changed.reduce((each, field) => stamp(each, [field], editedAt[field] ?? updatedAt), record);
+    return withRecord(row, { ...stamped, updatedAt });
   }
 
   function attempted(row: QuestionRow, attempt: NewAttempt & { overrules?: string }): QuestionRow {
@@ -88,16 +92,21 @@ export function createQuestions(context: Context, media: Media): QuestionService
     return table.summaries.get(id)?.shown ? id : null;
   }
 
-  async function saveDraft(captureId: string, draft: Draft, edit: QuestionEdit = {}): Promise<Question> {
+  async function saveDraft(
+    captureId: string,
+    draft: Draft,
+    edit: QuestionEdit = {},
+    editedAt?: Question['editedAt'],
+  ): Promise<Question> {
     const id = usableId(table.summaries, draft.id);
     await table.upsert([id], (row) =>
-      edited(row ? { ...row, hidden: false } : questionRow(fromDraft(id, captureId, draft), true), edit),
+      edited(row ? { ...row, hidden: false } : questionRow(fromDraft(id, captureId, draft), true), edit, editedAt),
     );
     const { record } = (await table.row(id))!;
     if (draft.revision === 0 && !edit.text) {
       await store.state.set(UNCOMPARED_KEY, [...(store.state.get<string[]>(UNCOMPARED_KEY) ?? []), id]);
     }
-    return record.deleted ? saveDraft(captureId, draft, edit) : record;
+    return record.deleted ? saveDraft(captureId, draft, edit, editedAt) : record;
   }
 
   return {

@@ -86,8 +86,8 @@ export interface QuestionService {
   observe(id: string): Observable<QuestionWithAttempts | null>;
   /** The question that a draft's id or a grade item's `questionId` was saved as. The two differ only after a delete. */
   savedId(sourceId: string): string | null;
-  /** Saving again applies the edit to the same question. */
-  saveDraft(captureId: string, draft: Draft, edit?: QuestionEdit): Promise<Question>;
+  /** Saving again applies the edit to the same question. `editedAt` dates fields that were typed earlier than now. */
+  saveDraft(captureId: string, draft: Draft, edit?: QuestionEdit, editedAt?: Question['editedAt']): Promise<Question>;
   /** Cuts each item's images from the capture's pages. Items added before are left as they are. */
   addGradeItems(captureId: string, items: readonly GradeItem[]): Promise<Question[]>;
   edit(id: string, edit: QuestionEdit): Promise<void>;

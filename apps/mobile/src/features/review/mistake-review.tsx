@@ -72,7 +72,7 @@ export function MistakeReview({ capture, drafts }: { capture: CaptureView; draft
 
   /** A change that cannot be written to disk still holds in memory, and is saved from there. */
   function change(draft: Draft, what: { chosen?: boolean; edit?: QuestionEdit }): void {
-    update((before) => withChange(before, drafts, draft, what)).catch(console.warn);
+    update((before, now) => withChange(before, drafts, draft, what, now)).catch(console.warn);
   }
 
   async function changeSource(changed: string): Promise<void> {

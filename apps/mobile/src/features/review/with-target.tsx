@@ -58,7 +58,7 @@ function WithDraft({ target, children }: WithTargetProps<{ captureId: string; dr
   }
   return children({
     question: { ...shownOf(shown, drafts ?? [], language), id, captureId },
-    edit: (edit) => update((before) => withChange(before, drafts ?? [], shown.draft, { edit })),
+    edit: (edit) => update((before, now) => withChange(before, drafts ?? [], shown.draft, { edit }, now)),
     changePiece: (piece) =>
       update((before) =>
         withReviewed(

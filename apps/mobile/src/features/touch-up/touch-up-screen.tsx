@@ -59,7 +59,9 @@ function OnDraft({ captureId, draftId }: { captureId: string; draftId: string })
   return (
     <TouchUpEditor
       source={blankOf({ ...shown.draft.images, strokes: shown.edit.strokes })}
-      onSave={(strokes) => update((before) => withChange(before, drafts ?? [], shown.draft, { edit: { strokes } }))}
+      onSave={(strokes) =>
+        update((before, now) => withChange(before, drafts ?? [], shown.draft, { edit: { strokes } }, now))
+      }
     />
   );
 }
