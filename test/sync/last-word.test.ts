@@ -35,6 +35,7 @@ const ITEMS = [
     ...SAMPLE_ITEMS[0]!,
     ...OPEN,
     instruction: '一、选择题',
+    numberBox: { x: 0.07, y: 0.1, width: 0.06, height: 0.035 },
     question: '唐朝的都城是（ ） A.洛阳 B.长安',
     detected: 'A',
   },
@@ -154,6 +155,7 @@ describe('homework', () => {
     const { id, add, reread } = await homeworkOn(phone);
     const [choice, sum, rounded] = [await add(0), await add(1), await add(2)];
     expect([choice.text, rounded.text]).toEqual([ITEMS[0]!.question, '得数保留一位小数\n\n50-26=']);
+    expect(choice.numberBox).toEqual({ x: 0, y: 0, width: expect.closeTo(0.05), height: expect.closeTo(0.5) });
     await phone.data.questions.edit(sum.id, { errorType: 'concept' });
     await reread(1, '45+39=', '74');
     await phone.data.grades.change(id, { kind: 'key', text: '1. B' });

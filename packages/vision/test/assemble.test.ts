@@ -42,6 +42,13 @@ describe('sections and questions', () => {
     expect(questionsOf(paper)[2].parts.map(({ number }) => number)).toEqual(['(1)', '(2)']);
   });
 
+  test('each part knows where its own number is printed', () => {
+    const [plain, , parted] = questionsOf(paper);
+    expect(plain.parts[0].numberRect).toEqual(plain.numberRect);
+    for (const { numberRect, rect } of parted.parts)
+      expect(numberRect).toMatchObject({ top: rect.top, right: rect.left });
+  });
+
   test('the sequence tells a number from a decimal', () => {
     const numbered = ['4.直角是( )度。', '5.105°的角是( )角。', '6.平角是( )度。'];
     expect(textsOf(treeOf(typed(numbered)))[1]).toBe('5|105°的角是( )角。');

@@ -1,10 +1,12 @@
 import { PIECE_ROLES } from '@notebook/domain';
 import fc from 'fast-check';
+import sharp from 'sharp';
 import { afterAll, expect, test } from 'vitest';
 import { launchChromium } from '../../../../dev/chromium.ts';
 import { aKey, aPiece, aQuestion } from '../../../api/test/support/records.ts';
 import { MediaUnavailableError } from '../../src/data/services/errors.ts';
 import { composeSheet, type SheetOrder } from '../../src/features/sheets/compose-sheet.ts';
+import { findOldNumber } from '../../src/features/sheets/old-number.ts';
 import { columnMm, printedSizeMm } from '../../src/features/sheets/page-layout.ts';
 
 const browser = await launchChromium();
@@ -23,11 +25,13 @@ const words = {
 };
 const present = { uri: async () => 'file', dataUri: async () => 'data:,' };
 
+const images = { cut: async () => ({}), greyGrid: async () => ({ data: [255], width: 1, height: 1 }) };
+
 async function htmlOf(questions: SheetOrder['questions'], options: Partial<SheetOrder['options']>, media = present) {
   const order = { title: 'Sheet', questions, words, seed: 1, language: 'en' as const };
   const { documents } = await composeSheet(
     { ...order, options: { face: 'image', workingSpace: 'small', similar: 0, answers: true, ...options } },
-    media,
+    { media, images },
   );
   return Promise.all(documents.map((document) => document()));
 }
@@ -97,6 +101,52 @@ test('a typeset question loses its old number and points, and keeps the numbers 
     { face: 'text' },
   );
   for (const printed of ['>(1) 求和 (2) 求差<', '>(1) 求积 (2) 求商<', '>1.5+2=<']) expect(html).toContain(printed);
+});
+
+test.each([
+  ['12. 下列说法正确的是', '12.'],
+  ['3、36+27=', '3、'],
+  ['(2) 1.5+2=', '(2)'],
+  ['1.5+2=', ''],
+  ['(1) 求积 (2) 求商', ''],
+  ['7. 小明有几支笔', '', '小明有几支笔'],
+])('a picture read as "%s" loses "%s" and no more', async (text, number, printed = text) => {
+  const parts = `<b style="font-weight:400">${number}</b> <span>${printed.slice(number.length).trim()}</span>`;
+  await page.setContent(`<body style="margin:9px 14px;font:26px 'Times New Roman','Noto Serif CJK SC'">${parts}`);
+  const imageSize = { width: 400, height: 60 };
+  const found = await findOldNumber({ text, imageSize, textHeightPx: 24 }, async (part) => {
+    const clip = { x: 0, y: 0, width: Math.round(part.width * 400), height: Math.round(part.height * 60) };
+    return {
+      ...clip,
+      data: await sharp(await page.screenshot({ clip }))
+        .greyscale()
+        .raw()
+        .toBuffer(),
+    };
+  });
+  if (!number) return expect(found).toBeNull();
+  const [label, rest] = await Promise.all(['b', 'span'].map((tag) => page.locator(tag).boundingBox()));
+  expect(400 * (found.x + found.width)).toBeGreaterThan(label.x + label.width / 2);
+  expect(400 * (found.x + found.width)).toBeLessThanOrEqual(rest.x);
+});
+
+test('the brackets before a number stay in the picture', async () => {
+  const line = { blankImageKey: aKey(), imageSize: { width: 1000, height: 50 }, textHeightPx: 30 };
+  const windowOf = async (x: number) =>
+    (await htmlOf([aQuestion({ ...line, numberBox: { x, y: 0.2, width: 0.04, height: 0.6 } })], {}))[0];
+  expect(await windowOf(0.01)).toContain('height="50" viewBox="50 0 950 50"');
+  expect(await windowOf(0.12)).toContain('height="50" viewBox="0 0 1000 50"');
+});
+
+test.each(['image', 'text'] as const)('as %s, an instruction prints once, over all that it governs', async (face) => {
+  const texts = ['保留一位小数\n\n2÷3≈', '36+27=', '因式分解\n\nx²-1', '保留一位小数\n\n5÷7≈'];
+  const [html] = await htmlOf(
+    texts.map((text) => aQuestion({ text, blankImageKey: aKey() })),
+    { face, answers: false },
+  );
+  expect(html.match(/(?<=<b>)\d|For \d-\d|因式分解|保留一位小数/g).join()).toBe(
+    '1,2,因式分解,For 3-4,保留一位小数,3,4',
+  );
 });
 
 test('a close-up and a distant photo print at one size, and only an overlong line is shrunk', () => {

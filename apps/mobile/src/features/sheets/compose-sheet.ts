@@ -1,11 +1,19 @@
-import { compareText, type Language, type Piece, type Question, SUBJECTS, type Subject } from '@notebook/domain';
+import {
+  compareText,
+  type Language,
+  type Piece,
+  type Question,
+  SUBJECTS,
+  type Subject,
+  splitInstruction,
+} from '@notebook/domain';
 import { a4Html, inBatches } from '../../printing/a4.ts';
 import type { Document } from '../../printing/print.ts';
 import { type AnswerWords, answerPages } from './answer-pages.ts';
 import { type Item, itemsOf, partOfPiece, type Setting } from './items.ts';
 import type { SheetOptions } from './options.ts';
 import { type Block, type Content, columnMm, inRows, keptTogether, paginate, stacked } from './page-layout.ts';
-import type { Media, Part } from './parts.ts';
+import { instructionPart, type Part } from './parts.ts';
 import { caption, heading, numbered, type Page, pageHtml, SHEET_CSS, sideBySide } from './sheet-html.ts';
 
 export interface SheetWords extends AnswerWords {
@@ -39,8 +47,9 @@ interface Entry {
   items: Item[];
 }
 
-/** Questions of one subject, under the pieces that they share; or all those that share none. */
+/** Questions of one subject, under the instruction and pieces that they share; or all those that share nothing. */
 interface Group {
+  instruction: string;
   shared: Map<string, Piece>;
   entries: Entry[];
 }
@@ -50,28 +59,57 @@ function identityOf({ role, text, originalImageKey }: Piece): string {
   return (role === 'passage' && text) || originalImageKey;
 }
 
-async function groupsOf(questions: readonly Question[], seed: number, setting: Setting): Promise<Group[]> {
-  const identities = questions.flatMap(({ pieces }) => pieces.map(identityOf));
-  const isShared = (piece: Piece): boolean =>
-    piece.role === 'passage' ||
-    (piece.role === 'figure' && identities.indexOf(identityOf(piece)) < identities.lastIndexOf(identityOf(piece)));
+const instructionOf = ({ text }: Question): string => splitInstruction(text).instruction;
 
-  const loose: Group = { shared: new Map(), entries: [] };
-  const groups = [loose];
-  for (const [at, question] of [...questions].sort((a, b) => compareText(a.createdAt, b.createdAt)).entries()) {
-    const shared = question.pieces.filter(isShared);
-    const isHome = (group: Group): boolean => shared.some((piece) => group.shared.has(identityOf(piece)));
-    const group: Group = shared.length > 0 ? (groups.find(isHome) ?? { shared: new Map(), entries: [] }) : loose;
-    if (!groups.includes(group)) groups.push(group);
+/** A question goes with those that share its passage or figure, or else with those that have its instruction. */
+function gather(questions: readonly Question[]): (Pick<Group, 'shared'> & { members: Question[] })[] {
+  const isRepeated = (all: string[], one: string): boolean => all.indexOf(one) < all.lastIndexOf(one);
+  const identities = questions.flatMap(({ pieces }) => pieces.map(identityOf));
+  const sharedBy = ({ pieces }: Question): Piece[] =>
+    pieces.filter(
+      (piece) => piece.role === 'passage' || (piece.role === 'figure' && isRepeated(identities, identityOf(piece))),
+    );
+
+  const loose = questions.filter((question) => sharedBy(question).length === 0);
+  const instructions = loose.map(instructionOf).map((each, _, all) => (isRepeated(all, each) ? each : ''));
+  const groups = [...new Set(['', ...instructions])].map((instruction) => ({
+    shared: new Map<string, Piece>(),
+    members: loose.filter((_, at) => instructions[at] === instruction),
+  }));
+  for (const question of questions.filter((each) => !loose.includes(each))) {
+    const shared = sharedBy(question);
+    const home = groups.find((group) => shared.some((piece) => group.shared.has(identityOf(piece))));
+    if (!home) groups.push({ shared: new Map(), members: [] });
+    const group = home ?? groups.at(-1)!;
     for (const piece of shared) group.shared.set(identityOf(piece), piece);
-    const own = question.pieces.filter((piece) => !isShared(piece));
-    group.entries.push({ question, items: await itemsOf(question, own, seed + at, setting) });
+    group.members.push(question);
   }
-  // Short ones first, so that they fill rows; then from easy to hard, as a teacher sets a paper.
-  loose.entries.sort(
-    (a, b) => b.items[0]!.columns - a.items[0]!.columns || a.question.difficulty - b.question.difficulty,
-  );
-  return groups.filter(({ entries }) => entries.length > 0);
+  return groups.filter(({ members }) => members.length > 0);
+}
+
+async function groupsOf(questions: readonly Question[], seed: number, setting: Setting): Promise<Group[]> {
+  const oldestFirst = [...questions].sort((a, b) => compareText(a.createdAt, b.createdAt));
+  const groups: Group[] = [];
+  for (const { shared, members } of gather(oldestFirst)) {
+    const [first = '', ...others] = new Set(members.map(instructionOf));
+    const instruction = members.length + shared.size > 1 && others.length === 0 ? first : '';
+    const entries: Entry[] = [];
+    for (const question of members) {
+      const own = {
+        instruction: instruction ? '' : instructionOf(question),
+        pieces: question.pieces.filter((piece) => !shared.has(identityOf(piece))),
+      };
+      entries.push({ question, items: await itemsOf(question, own, seed + oldestFirst.indexOf(question), setting) });
+    }
+    // Short ones first, so that they fill rows; then from easy to hard, as a teacher sets a paper.
+    if (shared.size === 0) {
+      entries.sort(
+        (a, b) => b.items[0]!.columns - a.items[0]!.columns || a.question.difficulty - b.question.difficulty,
+      );
+    }
+    groups.push({ instruction, shared, entries });
+  }
+  return groups;
 }
 
 function setParts(parts: readonly Part[], label: string, columns: number): Content[] {
@@ -88,26 +126,34 @@ function blocksOf(opening: readonly Content[], items: readonly (Item & { label: 
 }
 
 /** The questions by subject, and then the answers on a page of their own. */
-export async function composeSheet(order: SheetOrder, media: Media): Promise<ComposedSheet> {
+export async function composeSheet(
+  order: SheetOrder,
+  { media, images }: Pick<Setting, 'media' | 'images'>,
+): Promise<ComposedSheet> {
   const { title, questions, options, language, seed, words } = order;
-  const setting = { options, language, media };
+  const setting = { options, language, media, images };
   const subjects = SUBJECTS.filter((subject) => questions.some((question) => question.subject === subject));
   const questionIds: string[] = [];
   const labelled: (Item & { label: string })[] = [];
   const blocks: Block[] = [];
   for (const subject of subjects) {
     const ofSubject = questions.filter((question) => question.subject === subject);
-    for (const [at, { shared, entries }] of (await groupsOf(ofSubject, seed + questionIds.length, setting)).entries()) {
+    for (const [at, { instruction, shared, entries }] of (
+      await groupsOf(ofSubject, seed + questionIds.length, setting)
+    ).entries()) {
       const first = questionIds.length + 1;
       questionIds.push(...entries.map(({ question }) => question.id));
       // Question 3's similar ones are 3a and 3b, so the sheet's numbers are those that the app ticks.
       const items = entries.flatMap((entry, place) =>
         entry.items.map((item, nth) => ({ ...item, label: `${first + place}${['', 'a', 'b'][nth]}` })),
       );
-      const sharedParts = await Promise.all([...shared.values()].map((piece) => partOfPiece(piece, setting)));
+      const sharedParts = await Promise.all([
+        ...(instruction ? [instructionPart(instruction)] : []),
+        ...[...shared.values()].map((piece) => partOfPiece(piece, setting)),
+      ]);
       const opening = [
         ...(at === 0 && subjects.length > 1 ? [heading(words.subject(subject))] : []),
-        ...(shared.size > 0 ? [caption(words.shared(first, questionIds.length))] : []),
+        ...(sharedParts.length > 0 ? [caption(words.shared(first, questionIds.length))] : []),
         ...setParts(sharedParts, '', 1),
       ];
       labelled.push(...items);

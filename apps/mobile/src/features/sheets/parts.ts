@@ -16,7 +16,7 @@ export type Media = Pick<MediaService, 'uri' | 'dataUri'>;
 
 /** A text or a picture, before the width of its column is known. */
 export interface Part {
-  kind: 'pictured' | 'typeset';
+  kind: 'pictured' | 'typeset' | 'instruction';
   fits(roomMm: number): boolean;
   setIn(roomMm: number): Content;
 }
@@ -34,14 +34,18 @@ export async function textPart(text: string): Promise<Part> {
   };
 }
 
+export async function instructionPart(instruction: string): Promise<Part> {
+  return { ...(await textPart(instruction)), kind: 'instruction' };
+}
+
 type Measures = Pick<QuestionImages, 'textHeightPx' | 'numberBox'>;
 
-/** The number's strip is cut away only where no print can lie above or below it. */
+/** The number's strip is cut away only where no print can lie above, below or before it. */
 function pastNumber({ size }: PictureSource, { textHeightPx, numberBox }: Measures): Box {
   if (!numberBox || !textHeightPx) return WHOLE_BOX;
   const { x, y, width, height } = numberBox;
-  const isOneLine = Math.max(y, 1 - y - height) * size.height < textHeightPx;
-  return isOneLine && x + width < 1 ? { ...WHOLE_BOX, x: x + width, width: 1 - x - width } : WHOLE_BOX;
+  const isClear = Math.max(x * size.width, Math.max(y, 1 - y - height) * size.height) < textHeightPx;
+  return isClear && x + width < 1 ? { ...WHOLE_BOX, x: x + width, width: 1 - x - width } : WHOLE_BOX;
 }
 
 /** A little larger than the number, whose soft edges would show, except towards the question's first word. */

@@ -4,7 +4,7 @@ import { type Block, BODY_MM, type Content, FONT_MM, LINE_EM, PAGE_MM } from './
 const SANS = "'Helvetica Neue', Roboto, 'PingFang SC', 'Noto Sans CJK SC', sans-serif";
 const NUMBER_MM = 6;
 /** A picture has a margin of its own. */
-const GAP_MM = { typeset: PAGE_MM.gap, pictured: 1, answer: 1 } as const;
+const GAP_MM = { typeset: PAGE_MM.gap, pictured: 1, answer: 1, instruction: 0 } as const;
 
 export const SHEET_CSS = `
 body { font: ${FONT_MM}mm/${LINE_EM} 'Times New Roman', 'Songti SC', 'Noto Serif CJK SC', serif; -webkit-text-size-adjust: none; }
@@ -20,6 +20,7 @@ h3 { flex: none; height: ${PAGE_MM.caption}mm; margin: 0; font-size: 3.1mm; }
 article { flex: none; display: flex; align-items: baseline; padding-bottom: ${PAGE_MM.gap}mm; }
 article.pictured { align-items: flex-start; padding-bottom: ${GAP_MM.pictured}mm; }
 article.answer { padding-bottom: ${GAP_MM.answer}mm; }
+article.instruction { padding-bottom: ${GAP_MM.instruction}mm; }
 .number { flex: none; width: ${PAGE_MM.gutter}mm; font-size: 3.1mm; }
 .number b { display: inline-block; min-width: 5.6mm; padding: 0 0.6mm; border: 0.25mm solid; border-radius: 3mm; line-height: 5.1mm; text-align: center; }
 .pictured .number { padding-top: 1mm; }

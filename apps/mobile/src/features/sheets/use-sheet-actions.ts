@@ -1,5 +1,6 @@
 import { newId, type OnProgress, type Sheet, useData } from '../../data/index.ts';
 import { useCommonStrings, useLanguage } from '../../i18n/index.ts';
+import { usePorts } from '../../ports/context.ts';
 import { usePrinter } from '../../printing/index.ts';
 import { useQuestionStrings } from '../question/strings.ts';
 import { composeSheet, type SheetWords } from './compose-sheet.ts';
@@ -18,6 +19,7 @@ export function useSheetActions(): SheetActions {
   const language = useLanguage();
   const printer = usePrinter();
   const data = useData();
+  const { images } = usePorts();
   const words: SheetWords = {
     fields: [t('print.name'), t('print.date'), t('print.score')],
     answers: t('print.answers'),
@@ -32,7 +34,7 @@ export function useSheetActions(): SheetActions {
     async make(title, ids, options, onProgress) {
       const questions = await data.questions.get(ids);
       const order = { title, questions, options, language, words, seed: data.clock.nowMs() };
-      const { documents, questionIds } = await composeSheet(order, data.media);
+      const { documents, questionIds } = await composeSheet(order, { media: data.media, images });
       const pdfUri = await printer.print(documents, onProgress);
       return data.sheets.create({ id: newId(), title, questionIds, options, pdfUri });
     },
