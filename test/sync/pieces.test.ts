@@ -1,18 +1,25 @@
-import { changePieces, mediaKey, mediaKeysOf } from '@notebook/domain';
+import { changePieces, mediaKey, mediaKeysOf, WHOLE_FRAME } from '@notebook/domain';
 import { expect, test } from 'vitest';
 import { sampleVision } from '../../apps/api/dev/sample-vision.ts';
+import { aBox } from '../../apps/api/test/support/records.ts';
 import { asPiece, joinedWith } from '../../apps/mobile/src/features/question/pieces.ts';
+import { addPictures } from '../../apps/mobile/src/features/review/add-pictures.ts';
 import {
+  addQuestion,
   draftsOf,
   eventually,
   exported,
+  first,
   imported,
   JPEG,
   questionOn,
   reaches,
+  reviewOn,
   scan,
   syncAll,
+  typeOnDraft,
 } from './support/actions.ts';
+import { sharpImages } from './support/stand-ins.ts';
 import { createWorld } from './support/world.ts';
 
 const world = createWorld({
@@ -38,11 +45,11 @@ test('pieces, a worked answer, source and tags reach another phone and an archiv
   const userId = await world.user();
   const [phone, other, guest] = await Promise.all([world.phone(userId), world.phone(userId), world.phone()]);
   const capture = await reaches(phone, await scan(phone, 'mistake', { boxes: 2 }), 'done');
-  const [first, second] = await draftsOf(phone, capture);
+  const [head, second] = await draftsOf(phone, capture);
   const imageKey = mediaKey(capture.id, 'added-answer');
   await phone.data.media.keep(phone.disk.temporary(JPEG), imageKey);
   const answerPictures = [{ imageKey, size: { width: 640, height: 800 }, textHeightPx: null }];
-  const saved = await phone.data.questions.saveDraft(capture.id, first, { answerPictures });
+  const saved = await phone.data.questions.saveDraft(capture.id, head, { answerPictures });
   const { source, tags, correction, pieces } = saved;
   expect({ source, tags, correction }).toEqual({
     source: '数学单元测试',
@@ -82,4 +89,48 @@ test('photos that a guest joined, from one capture or two, are read after sign-i
       pieces: [read, read],
     }),
   );
+});
+
+async function photographRest(phone, question, edit): Promise<string> {
+  const originalKey = mediaKey(crypto.randomUUID(), 'whole');
+  await phone.data.media.keep(phone.disk.temporary(JPEG), originalKey);
+  const crop = { corners: WHOLE_FRAME, rotation: 0, boxes: [aBox()] };
+  const photo = { originalKey, blankKey: null, size: { width: 640, height: 800 }, textHeightPx: null, crop };
+  const means = { ...phone.data, images: sharpImages(phone.disk), language: 'zh' };
+  await addPictures({ question, edit, role: 'continuation' }, [photo], means);
+  return originalKey;
+}
+
+const READ_REST = { text: '第5题\n解方程 2x+3=11', pieces: [{ blankImageKey: expect.any(String) }] };
+
+test('a piece photographed offline waits, is read for no scan, and leaves no capture or photo behind', async () => {
+  const userId = await world.user({ premium: false });
+  const [phone, other] = await Promise.all([world.phone(userId), world.phone(userId)]);
+  const question = await addQuestion(phone, '第5题');
+  phone.setOnline(false);
+  const photoKey = await photographRest(phone, question, (edit) => phone.data.questions.edit(question.id, edit));
+  await phone.restart();
+  const [{ captureId }] = (await questionOn(phone, question.id)).pieces;
+  expect(await first(phone.data.captures.observe(captureId))).toMatchObject({ waiting: 'offline' });
+  expect(await first(phone.data.captures.observeRecent(9))).toEqual([]);
+
+  phone.setOnline(true);
+  await eventually(async () => expect(await questionOn(other, question.id)).toMatchObject(READ_REST));
+  await syncAll(phone, other);
+  expect(await other.data.api.capture({ params: { id: captureId } })).toMatchObject({ deleted: true });
+  await other.data.media.uri((await questionOn(other, question.id)).pieces[0].originalImageKey);
+  expect((await other.data.api.account({})).usage.scansUsed).toBe(0);
+  await eventually(() => expect(phone.keys).not.toContain(photoKey));
+});
+
+test('a piece photographed for a draft is read before Save, and its capture lasts until then', async () => {
+  const phone = await world.phone(await world.user());
+  const capture = await reaches(phone, await scan(phone, 'mistake', { boxes: 1 }), 'done');
+  const typed = { captureId: capture.id, text: '第5题', pieces: [], answerPictures: [] };
+  await typeOnDraft(phone, capture, 0, { text: typed.text });
+  await photographRest(phone, typed, (edit) => typeOnDraft(phone, capture, 0, edit));
+  await eventually(async () => expect(await reviewOn(phone, capture)).toMatchObject([{ edit: READ_REST }]));
+  await syncAll(phone);
+  const [{ edit }] = await reviewOn(phone, capture);
+  expect(await phone.data.api.capture({ params: { id: edit.pieces[0].captureId } })).toMatchObject({ deleted: false });
 });

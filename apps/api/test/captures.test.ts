@@ -335,13 +335,17 @@ describe('free limits', () => {
     expect((await user.until(await user.call('retryCapture', { params }))).status).toBe('done');
   });
 
-  test('a full notebook takes no new mistakes, but its own questions are still read', async () => {
+  test('a full notebook takes no new mistakes, but its own questions and their pieces are still read', async () => {
     const user = await api.newUser();
     const box = aBox();
     const documents = [aQuestion({ id: box.id }), ...Array.from({ length: 99 }, () => aQuestion())];
     await user.call('pushQuestions', { body: { documents } });
     await expect(user.scan([PHOTO], { boxes: [aBox()] })).rejects.toMatchObject({ code: 'limit-questions' });
-    expect((await user.scan([PHOTO], { boxes: [box] })).status).toBe('done');
+    const own = await user.scan([PHOTO], { boxes: [box] });
+    expect(own.status).toBe('done');
+    const id = randomUUID();
+    const body = { ...own, fromStoredPages: true, photos: [{ ...own.photos[0]!, id, boxes: [aBox()] }] };
+    expect((await user.until(await user.call('submitCapture', { params: { id }, body }))).status).toBe('done');
   });
 
   test('a fourth paper is refused even before the others are pushed, but pages can be added to one', async () => {

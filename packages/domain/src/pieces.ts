@@ -1,7 +1,8 @@
 import { MAX } from './bounds.ts';
 import { moveStrokes } from './entities/brush.ts';
 import type { Draft } from './entities/capture.ts';
-import type { Piece, Question, QuestionEdit } from './entities/question.ts';
+import { isRead, type Piece, type Question, type QuestionEdit } from './entities/question.ts';
+import { splitInstruction } from './instruction.ts';
 import { canvasOf } from './merge/questions.ts';
 
 type Pieced = Pick<Question, 'text' | 'pieces'>;
@@ -10,8 +11,7 @@ function continuedBy(pieces: readonly Piece[]): string[] {
   return pieces.flatMap(({ role, text }) => (role === 'continuation' && text ? text : []));
 }
 
-/** A question's text ends with its continuations' words, which come and go with them. */
-export function textWith(question: Pieced, pieces: readonly Piece[]): string {
+function wholeText(question: Pieced, pieces: readonly Piece[]): string {
   const [had, has] = [continuedBy(question.pieces), continuedBy(pieces)];
   const kept = had
     .filter((words) => !has.includes(words))
@@ -19,24 +19,27 @@ export function textWith(question: Pieced, pieces: readonly Piece[]): string {
       const at = text.lastIndexOf(words);
       return at < 0 ? text : text.slice(0, at).trimEnd() + text.slice(at + words.length);
     }, question.text);
-  return [kept, ...has.filter((words) => !had.includes(words))].filter(Boolean).join('\n').slice(0, MAX.textLength);
+  return [kept, ...has.filter((words) => !had.includes(words))].filter(Boolean).join('\n');
+}
+
+/** A question's text ends with its continuations' words, which come and go with them. */
+export function textWith(question: Pieced, pieces: readonly Piece[]): string {
+  return wholeText(question, pieces).slice(0, MAX.textLength);
 }
 
 /** The edit that joins or splits. It leaves out a text that stays as it is, so that a later reading still fills it. */
 export function changePieces(question: Pieced, wanted: readonly Piece[]): QuestionEdit {
-  const pieces = wanted
-    .filter(({ id }, at) => wanted.findIndex((other) => other.id === id) === at)
-    .slice(0, MAX.pieces);
-  const text = textWith(question, pieces);
+  const pieces = wanted.filter(({ id }, at) => wanted.findIndex((other) => other.id === id) === at);
+  const text = wholeText(question, pieces);
   return text === question.text ? { pieces } : { pieces, text };
 }
 
-/** A draft that was joined before it had been read gets its blank and its words, once it is among `drafts`. */
+/** A piece that was joined before it had been read gets its blank and its words, once it is among `drafts`. */
 export function withReadings(pieces: readonly Piece[], drafts: readonly Draft[]): Piece[] {
   return pieces.map((piece) => {
-    const draft = piece.blankImageKey === null && drafts.find(({ id, revision }) => id === piece.id && revision > 0);
+    const draft = !isRead(piece) && drafts.find(({ id, revision }) => id === piece.id && revision > 0);
     if (!draft) return piece;
     const strokes = moveStrokes(piece.strokes, canvasOf(piece), canvasOf(draft.images));
-    return { ...piece, ...draft.images, text: draft.content.text, strokes };
+    return { ...piece, ...draft.images, text: splitInstruction(draft.content.text).words, strokes };
   });
 }

@@ -1,10 +1,10 @@
-import { ApiError, type CaptureFailure, type ErrorCode, PhotoError } from '@notebook/domain';
+import { ApiError, type CaptureFailure, type ErrorCode, MAX, OverfullError, PhotoError } from '@notebook/domain';
 import type { PhotoFlaw } from '@notebook/domain/page-finder';
 import { useCallback } from 'react';
 import { MediaUnavailableError, UnreachableError } from '../data/services/errors.ts';
 import { defineStrings } from './i18n.ts';
 
-type Problem = ErrorCode | CaptureFailure | PhotoFlaw | 'unreachable' | 'unknown';
+type Problem = ErrorCode | CaptureFailure | PhotoFlaw | `overfull-${OverfullError['part']}` | 'unreachable' | 'unknown';
 
 /** Each names the cause and what to do next. */
 export const useProblemStrings = defineStrings<Record<Problem, string>>('problems', {
@@ -45,6 +45,10 @@ export const useProblemStrings = defineStrings<Record<Problem, string>>('problem
     'nothing-readable': 'Nothing could be read on this photo.',
     'timed-out': 'Reading this photo took too long. It is safe, so you can retry.',
     'processing-error': 'This photo could not be read. It is safe, so you can retry.',
+    'overfull-pieces': `Nothing was changed: a question holds up to ${MAX.pieces} pieces. Split some off first.`,
+    'overfull-answerPictures': `Nothing was changed: a question holds up to ${MAX.pieces} answer pictures. Remove some first.`,
+    'overfull-tags': `Nothing was changed: a question holds up to ${MAX.tags} knowledge points. Remove some first.`,
+    'overfull-text': 'Nothing was changed: the text, answer or note would be too long. Shorten it first.',
   },
   zh: {
     unreachable: '连不上服务器，请检查网络后重试。',
@@ -83,11 +87,16 @@ export const useProblemStrings = defineStrings<Record<Problem, string>>('problem
     'nothing-readable': '这张照片上没有可识别的内容。',
     'timed-out': '识别用时过长。照片还在，可以重试。',
     'processing-error': '没能识别这张照片。照片还在，可以重试。',
+    'overfull-pieces': `未作改动：一道题最多拼入 ${MAX.pieces} 项，请先拆出一些。`,
+    'overfull-answerPictures': `未作改动：一道题最多 ${MAX.pieces} 张答案图片，请先移除一些。`,
+    'overfull-tags': `未作改动：一道题最多 ${MAX.tags} 个知识点，请先移除一些。`,
+    'overfull-text': '未作改动：题目、答案或备注会超出字数上限，请先删减。',
   },
 });
 
 function problemOf(error: unknown): Problem {
   if (error instanceof ApiError) return error.code;
+  if (error instanceof OverfullError) return `overfull-${error.part}`;
   if (error instanceof PhotoError) return error.failure;
   return error instanceof UnreachableError || error instanceof MediaUnavailableError ? 'unreachable' : 'unknown';
 }

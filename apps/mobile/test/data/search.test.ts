@@ -58,7 +58,14 @@ test('any text is found by itself', () => {
 
 const questions = [
   question({ id: 'a', difficulty: 1, slip: 'missed-carry', note: '进位', createdOn: '2027-01-01' }),
-  question({ id: 'b', difficulty: 3, errorType: 'concept', mastery: 'learning' }),
+  question({
+    id: 'b',
+    difficulty: 3,
+    errorType: 'concept',
+    mastery: 'learning',
+    source: '期中考试',
+    tags: ['勾股定理'],
+  }),
   question({ id: 'c', subject: 'english', errorType: 'concept', createdOn: '2027-01-09' }),
 ];
 
@@ -70,6 +77,8 @@ test.each<[QuestionFilter, string]>([
   [{ slip: 'missed-carry' }, 'a'],
   [{ savedFrom: '2027-01-05', savedTo: '2027-01-05' }, 'b'],
   [{ search: '进位' }, 'a'],
+  [{ search: '期中 勾股' }, 'b'],
+  [{ tags: ['勾股定理', '分式'] }, 'b'],
 ])('the filter %j leaves %s', (filter, ids) => {
   expect(filterQuestions(questions, filter).map(({ id }) => id)).toEqual([...ids]);
 });

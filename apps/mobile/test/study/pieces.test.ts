@@ -1,8 +1,17 @@
-import { changePieces, draftSchema, questionEditSchema, WHOLE_BOX } from '@notebook/domain';
+import {
+  changePieces,
+  checkedEdit,
+  draftSchema,
+  MAX,
+  questionEditSchema,
+  questionRules,
+  WHOLE_BOX,
+} from '@notebook/domain';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { aKey, aPiece, aQuestion } from '../../../api/test/support/records.ts';
-import { takeInDraft } from '../../src/data/captures/take-in.ts';
+import { aKey, aPiece, aQuestion, minute } from '../../../api/test/support/records.ts';
+import { takeInDraft, takeInPieces } from '../../src/data/captures/take-in.ts';
+import { carriedOver } from '../../src/data/questions/repeats.ts';
 import { MediaUnavailableError } from '../../src/data/services/errors.ts';
 import { cleanEdit } from '../../src/data/support/clean-edit.ts';
 import { repeatsMistake } from '../../src/features/question/answer.ts';
@@ -14,7 +23,7 @@ import { itemsOf } from '../../src/features/sheets/items.ts';
 import { DEFAULT_OPTIONS } from '../../src/features/sheets/options.ts';
 
 function aDraft(text: string) {
-  const question = aQuestion({ text, blankImageKey: aKey() });
+  const question = aQuestion({ text, blankImageKey: aKey(), thumbnailKey: aKey() });
   const { id } = question;
   return draftSchema.parse({
     id,
@@ -40,7 +49,7 @@ test('splitting off what was joined gives the text back', () => {
 });
 
 test('a draft that was joined before it was read brings its blank and its words afterwards', () => {
-  const [head, rest] = [aDraft('(1) 求周长'), aDraft('(2) 求面积')];
+  const [head, rest] = [aDraft('(1) 求周长'), aDraft('解答题\n\n(2) 求面积')];
   const pieces = [aPiece({ id: rest.id, role: 'continuation', blankImageKey: null })];
   expect(editOf({ draft: head, edit: { pieces } }, [head, rest])).toMatchObject({
     text: '(1) 求周长\n(2) 求面积',
@@ -67,9 +76,38 @@ test('joining two saved questions keeps what was typed on either', () => {
   });
 });
 
+const aPicture = () => ({ imageKey: aKey(), size: { width: 640, height: 80 }, textHeightPx: null });
+
+test.each([
+  ['pieces', () => ({ pieces: Array.from({ length: MAX.pieces / 2 }, () => aPiece()) })],
+  ['tags', () => ({ tags: Array.from({ length: MAX.tags - 1 }, () => crypto.randomUUID()) })],
+  ['answerPictures', () => ({ answerPictures: Array.from({ length: MAX.pieces - 1 }, aPicture) })],
+  ['text', () => ({ note: crypto.randomUUID().padEnd(MAX.textLength - 1, '注') })],
+  ['text', () => ({ text: crypto.randomUUID().padEnd(MAX.textLength - 1, '题') })],
+])('a join that would overfill the %s is refused, and cuts nothing off', (part, nearlyFull) => {
+  const [first, second, empty] = [aQuestion(nearlyFull()), aQuestion(nearlyFull()), aQuestion({ text: '' })];
+  expect(() => checkedEdit(joinedWith(first, second, asPiece(second)))).toThrow(expect.objectContaining({ part }));
+  expect(() => checkedEdit(joinedWith(first, empty, asPiece(empty)))).not.toThrow();
+});
+
+test('a repeat whose tags would not fit is refused too', () => {
+  const stored = aQuestion({ tags: [...'一二三四五六七八九十'] });
+  expect(() => checkedEdit(carriedOver({ tags: ['圆'] }, stored))).toThrow(expect.objectContaining({ part: 'tags' }));
+});
+
+test("a piece's reading outlasts a later edit from a phone that had not heard of it", () => {
+  const rest = aDraft('(2) 求面积');
+  const pieces = [aPiece({ id: rest.id, role: 'continuation', blankImageKey: null })];
+  const unread = aQuestion({ text: '(1) 求周长', pieces, editedAt: { pieces: minute(0) } });
+  const read = takeInPieces(unread, [rest]);
+  const noted = { ...unread, note: '画图', editedAt: { ...unread.editedAt, note: minute(5) }, updatedAt: minute(5) };
+  const both = { note: '画图', text: '(1) 求周长\n(2) 求面积', pieces: read.pieces };
+  expect([questionRules.merge(read, noted), questionRules.merge(noted, read)]).toMatchObject([both, both]);
+});
+
 test('what was entered on a draft is saved with the one that it was joined to', () => {
   const [first, second] = [aDraft('(1) 求周长'), aDraft('(2) 求面积')];
-  const answerPictures = [{ imageKey: aKey(), size: { width: 640, height: 80 }, textHeightPx: null }];
+  const answerPictures = [aPicture()];
   const head = { draft: first, edit: { correctAnswer: '12', pieces: [aPiece({ id: second.id })] } };
   const rest = { draft: second, edit: { correctAnswer: '2', note: '画图', answerPictures } };
   expect(editToSave(head, [head, rest], [first, second], 'zh')).toMatchObject({
@@ -84,9 +122,9 @@ const strokes = [{ tool: 'erase', radius: 0.02, points: [{ x: 0.5, y: 0.5 }] }];
 test('a sheet made offline never typesets a text whose answer was erased from the picture', async () => {
   const media = { uri: () => Promise.reject(new MediaUnavailableError('Offline')) };
   const question = aQuestion({ text: '7×8=(56)', blankImageKey: aKey(), strokes });
-  await expect(itemsOf(question, [], 1, { options: DEFAULT_OPTIONS, language: 'zh', media })).rejects.toThrow(
-    MediaUnavailableError,
-  );
+  await expect(
+    itemsOf(question, { instruction: '', pieces: [] }, 1, { options: DEFAULT_OPTIONS, language: 'zh', media }),
+  ).rejects.toThrow(MediaUnavailableError);
 });
 
 test('a joined question is put as pictures once an answer was erased from either part', () => {
@@ -133,6 +171,8 @@ test.each([
   ['（多选）正确的是（ ）\nA. 甲\nB. 乙\nC. 丙\nD. 丁', '', 'ABCD', true],
   ['下列图形中，是轴对称图形的是（ ）', 'C', 'ABCD', false],
   ['0 是最小的整数。（ ）', '√', '✓×', false],
+  ['明辨是非。(正确的打“√”，错误的打“×”)\n\n月亮自己会发光。', '', '✓×', false],
+  ['选择题\n\n下列各图中，作法正确的是', '√', 'ABCD', false],
   ['判断△ABC的形状，并说明理由。', '等腰', '', false],
 ])('%s answered with "%s" offers "%s"', (text, myAnswer, options, several) => {
   expect(choicesOf({ text, myAnswer })).toEqual({ options: [...options], several });

@@ -38,6 +38,11 @@ export const captureRequestSchema = z.object({
 });
 export type CaptureRequest = z.infer<typeof captureRequestSchema>;
 
+/** A capture that bears its photo's id only reads pieces of a question. Its phone deletes it once they are in place. */
+export function readsPieces({ id, photos }: Pick<CaptureRequest, 'photos'> & { id: string }): boolean {
+  return photos[0]?.id === id;
+}
+
 /** A question as read from a photo, waiting for the user to review and save it. */
 export const draftSchema = z.object({
   id: idSchema,

@@ -55,13 +55,18 @@ export type PieceRole = (typeof PIECE_ROLES)[number];
 export const pieceSchema = questionImagesSchema.extend({
   /** The same in every question that shares it. A draft that was joined keeps its id. */
   id: idSchema,
-  /** The capture that it was a draft of, if any. */
+  /** The capture that reads it, if any. */
   captureId: idSchema.nullable(),
   role: z.enum(PIECE_ROLES),
   text: textSchema(MAX.textLength),
   strokes: brushStrokesSchema,
 });
 export type Piece = z.infer<typeof pieceSchema>;
+
+/** One that the phone cut from a restored page has a blank already, but no words. */
+export function isRead({ thumbnailKey }: Piece): boolean {
+  return thumbnailKey !== null;
+}
 
 export const answerPictureSchema = z.object({
   imageKey: mediaKeySchema,
@@ -159,6 +164,25 @@ export const questionEditSchema = questionSchema
   })
   .partial();
 export type QuestionEdit = z.infer<typeof questionEditSchema>;
+
+const LISTS = ['pieces', 'answerPictures', 'tags'] as const;
+
+/** An edit is refused whole, so that nothing is cut off unseen. */
+export class OverfullError extends Error {
+  readonly part: (typeof LISTS)[number] | 'text';
+
+  constructor(part: OverfullError['part']) {
+    super(`A question has no room for more ${part}`);
+    this.part = part;
+  }
+}
+
+export function checkedEdit(edit: QuestionEdit): QuestionEdit {
+  const { data, error } = questionEditSchema.safeParse(edit);
+  if (data) return data;
+  const excess = error.issues.find(({ code, path }) => code === 'too_big' && path.length === 1);
+  throw excess ? new OverfullError(LISTS.find((list) => list === excess.path[0]) ?? 'text') : error;
+}
 
 /** Applies what a user changed. The caller stamps the times. */
 export function editQuestion(question: Question, edit: QuestionEdit): Question {

@@ -1,5 +1,11 @@
 import { type Canvas, moveStrokes } from '../entities/brush.ts';
-import { type Question, type QuestionImages, questionContentSchema, questionSchema } from '../entities/question.ts';
+import {
+  isRead,
+  type Question,
+  type QuestionImages,
+  questionContentSchema,
+  questionSchema,
+} from '../entities/question.ts';
 import { defaultsOf, stamp } from '../entities/record.ts';
 import { compareText } from '../schedule.ts';
 import { differingFields, mergeFields, type RecordRules, restampFields, withAddedFields } from './fields.ts';
@@ -11,12 +17,15 @@ export function canvasOf({ place, imageSize }: QuestionImages): Canvas {
   return { place, size: imageSize };
 }
 
+const readPiecesIn = ({ pieces }: Question): number => pieces.filter(isRead).length;
+
 /** What nobody typed follows from the reading, the text and the answer, so the version with the later of those gives it. */
 function compareReadings(a: Question, b: Question): number {
   return (
     a.draftRevision - b.draftRevision ||
     compareText(a.editedAt.text ?? '', b.editedAt.text ?? '') ||
     compareText(a.editedAt.correctAnswer ?? '', b.editedAt.correctAnswer ?? '') ||
+    (a.editedAt.pieces === b.editedAt.pieces ? readPiecesIn(a) - readPiecesIn(b) : 0) ||
     compareText(a.updatedAt, b.updatedAt)
   );
 }

@@ -1,4 +1,12 @@
-import { ApiError, type Capture, type CaptureFailure, type Day, FREE_LIMITS, type MediaKey } from '@notebook/domain';
+import {
+  ApiError,
+  type Capture,
+  type CaptureFailure,
+  type Day,
+  FREE_LIMITS,
+  type MediaKey,
+  readsPieces,
+} from '@notebook/domain';
 import type { AccountWrite } from '../../db/account-write.ts';
 import { anyOf } from '../../db/database.ts';
 import { requirePhotoBudget } from '../limits/photo-budget.ts';
@@ -28,8 +36,9 @@ async function storesAny({ db, userId }: AccountWrite, table: 'questions' | 'pap
 }
 
 /** A capture that fills in questions which are stored already, as a guest's are, needs no more room. */
-async function hasRoomForQuestions(account: AccountWrite, { photos }: Capture): Promise<boolean> {
-  const boxIds = photos.flatMap(({ boxes }) => boxes.map(({ id }) => id));
+async function hasRoomForQuestions(account: AccountWrite, capture: Capture): Promise<boolean> {
+  if (readsPieces(capture)) return true;
+  const boxIds = capture.photos.flatMap(({ boxes }) => boxes.map(({ id }) => id));
   return (await freeRoom(account, 'questions')) > 0 || storesAny(account, 'questions', boxIds);
 }
 

@@ -1,4 +1,4 @@
-import { type CaptureFailure, type CapturePhoto, PROCESSING, type Stage } from '@notebook/domain';
+import { type CaptureFailure, type CapturePhoto, PROCESSING, readsPieces, type Stage } from '@notebook/domain';
 import type { AccountWrite } from '../../db/account-write.ts';
 import type { JobOf, Jobs } from '../../jobs/jobs.ts';
 import { countPhotos } from '../limits/photo-budget.ts';
@@ -92,7 +92,8 @@ export async function finishTry(
   if (!(await isLatest(account, photoTry))) return discardUnused(account, jobs, keys);
 
   const drafts = JSON.stringify(result.drafts);
-  const awaitingTutor = hasTutor ? questionsForTutor(result) : [];
+  const holdsQuestions = !readsPieces({ id: captureId, photos: [photoTry.photo] });
+  const awaitingTutor = hasTutor && holdsQuestions ? questionsForTutor(result) : [];
   await updatePhotos(account, photoTry, {
     jobId: null,
     stage: null,

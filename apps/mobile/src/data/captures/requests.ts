@@ -1,4 +1,5 @@
 import {
+  type CapturePhoto,
   type CaptureRequest,
   captureRequestSchema,
   type Instant,
@@ -41,13 +42,16 @@ export function requestFor(store: Store, capture: NewCapture, createdAt: Instant
   });
 }
 
-/** Reads a question from its own picture. */
-export function requestForQuestion(
-  { id, originalImageKey: imageKey, imageSize: size }: Pick<Question, 'id' | 'originalImageKey' | 'imageSize'>,
-  language: Language,
-  createdAt: Instant,
-): CaptureRequest {
-  const photo = { id, imageKey, size, corners: WHOLE_FRAME, rotation: 0 as const, boxes: [{ id, box: WHOLE_BOX }] };
+/** The picture of a question or piece, boxed whole. */
+export function ownPhotoOf({
+  id,
+  originalImageKey: imageKey,
+  imageSize: size,
+}: Pick<Question, 'id' | 'originalImageKey' | 'imageSize'>): CapturePhoto {
+  return { id, imageKey, size, corners: WHOLE_FRAME, rotation: 0, boxes: [{ id, box: WHOLE_BOX }] };
+}
+
+export function requestForBoxes(photo: CapturePhoto, language: Language, createdAt: Instant): CaptureRequest {
   return request({ mode: 'mistake', photos: [photo], paperId: null, fromStoredPages: true, language, createdAt });
 }
 

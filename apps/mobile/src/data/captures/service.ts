@@ -1,4 +1,4 @@
-import { type CaptureRequest, type Draft, MAX, stamp } from '@notebook/domain';
+import { type CaptureRequest, type Draft, MAX, readsPieces, stamp } from '@notebook/domain';
 import { deepEqual } from 'rxdb';
 import { distinctUntilChanged, map, merge, type Observable, startWith, switchMap } from 'rxjs';
 import type { Context } from '../context.ts';
@@ -13,7 +13,7 @@ import { editStamp, withRecord } from '../store/synced-row.ts';
 import { idsOf } from '../store/table.ts';
 import { handOnReview, upgradeReviews } from './kept-reviews.ts';
 import type { CaptureQueue } from './queue.ts';
-import { requestFor, requestForPages, requestForQuestion } from './requests.ts';
+import { ownPhotoOf, requestFor, requestForBoxes, requestForPages } from './requests.ts';
 import { savedIn, savedOrJoinedIn } from './settle.ts';
 
 export async function openCaptures(context: Context, media: Media, queue: CaptureQueue): Promise<CaptureService> {
@@ -39,8 +39,8 @@ export async function openCaptures(context: Context, media: Media, queue: Captur
   }
 
   function viewOf(row: CaptureRow | undefined): CaptureView | null {
-    const request = row && !row.hidden && requestOf(row);
-    if (!request) return null;
+    const request = row && requestOf(row);
+    if (!request || (row.hidden && !readsPieces({ ...request, id: row.id }))) return null;
     const { id, server } = row;
     const { mode, createdAt, photos } = request;
     const status = statusOf(row);
@@ -129,7 +129,8 @@ export async function openCaptures(context: Context, media: Media, queue: Captur
   }
 
   async function add(id: string, queued: CaptureRequest): Promise<void> {
-    const row = captureRow(id, { queued, errand: 'submit', filed: queued.mode !== 'paper' });
+    const hidden = readsPieces({ ...queued, id });
+    const row = captureRow(id, { queued, errand: 'submit', filed: queued.mode !== 'paper', hidden });
     await table.upsert([id], () => row);
     await file(row);
   }
@@ -188,8 +189,11 @@ export async function openCaptures(context: Context, media: Media, queue: Captur
           const updatedAt = editStamp(row.record.updatedAt, clock.nowMs());
           return withRecord(row, stamp({ ...row.record, captureId, updatedAt }, ['captureId'], updatedAt));
         });
-        await add(captureId, requestForQuestion(question, language, clock.now()));
+        await add(captureId, requestForBoxes(ownPhotoOf(question), language, clock.now()));
       }),
+
+    readPieces: (photo, language) =>
+      media.whileAdding(() => add(photo.id, requestForBoxes(photo, language, clock.now()))),
 
     processPages: (paperId, language) =>
       media.whileAdding(async () => {

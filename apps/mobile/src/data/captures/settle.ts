@@ -1,3 +1,4 @@
+import { isRead, type Piece } from '@notebook/domain';
 import type { Context } from '../context.ts';
 import { folderOf } from '../media/media.ts';
 import { draftsOf, type IsSaved } from '../store/capture-drafts.ts';
@@ -5,8 +6,8 @@ import { type CaptureSummary, captureRow } from '../store/capture-row.ts';
 import type { Store } from '../store/store.ts';
 import { type SyncedSummary, usableId, withRecord } from '../store/synced-row.ts';
 import { idsOf } from '../store/table.ts';
-import { isEdited, REVIEW_PREFIX, type ReviewState, reviewKey } from './review.ts';
-import { takeInDraft, takeInPages, takeInPieces } from './take-in.ts';
+import { isEdited, REVIEW_PREFIX, type ReviewState, reviewKey, withReviewed } from './review.ts';
+import { takeInDraft, takeInPages, takeInPieces, takeInUnsavedPieces } from './take-in.ts';
 import { SCAN_PREFIX, scanKey, type UnfinishedScan } from './unfinished-scan.ts';
 
 export function savedIn({ questions }: Store): IsSaved {
@@ -64,6 +65,22 @@ async function takeInNews(store: Store): Promise<void> {
   }
 }
 
+function piecesIn({ drafts = {} }: ReviewState): Piece[] {
+  return Object.values(drafts).flatMap(({ edit }) => edit.pieces ?? []);
+}
+
+async function takeInReviewedPieces({ state, captures }: Store): Promise<void> {
+  for (const [id, review] of state.under<ReviewState>(REVIEW_PREFIX)) {
+    const awaited = piecesIn(review).flatMap((piece) => (isRead(piece) ? [] : (piece.captureId ?? [])));
+    const readers = await captures.rows(awaited.filter((captureId) => captures.summaries.get(captureId)?.readsPieces));
+    const read = readers.flatMap(({ server }) => server?.drafts ?? []);
+    const latest = state.get<ReviewState>(reviewKey(id));
+    if (read.length === 0 || !latest?.drafts) continue;
+    const taken = Object.values(latest.drafts).map((each) => ({ ...each, edit: takeInUnsavedPieces(each.edit, read) }));
+    await state.set(reviewKey(id), withReviewed(latest, taken));
+  }
+}
+
 /** The server keeps a deleted capture's files, and waives limits, only for the records that it has. */
 export function hasUnsentRecords({ questions, papers }: Store, { id, paperId }: CaptureSummary): boolean {
   if (paperId && papers.summaries.get(paperId)?.unsent) return true;
@@ -77,6 +94,13 @@ export function holdsItsPlace({ questions, papers }: Store, { id, paperId, refus
   return refusal === 'questions' && questions.where(({ captureId }) => captureId === id).some(isSent);
 }
 
+/** The server keeps the pictures of such pieces only for as long as it keeps their capture. */
+function hasUnsentPieces({ state, questions }: Store, captureId: string): boolean {
+  const reviewed = [...state.under<ReviewState>(REVIEW_PREFIX).values()].flatMap(piecesIn);
+  const saved = questions.where(({ unsent, otherKeys }) => unsent && otherKeys.map(folderOf).includes(captureId));
+  return saved.length > 0 || reviewed.some((piece) => piece.captureId === captureId);
+}
+
 /** A saved question still gets its blank image and the tutor's answer after the user has cleared the capture away. */
 function isStillNeeded(store: Store, capture: CaptureSummary): boolean {
   if (capture.onServer && hasUnsentRecords(store, capture)) return true;
@@ -84,6 +108,7 @@ function isStillNeeded(store: Store, capture: CaptureSummary): boolean {
     return true;
   const isAtWork = capture.status === 'pending' || capture.status === 'processing';
   if (isAtWork && awaitingPieces(store, capture.id).length > 0) return true;
+  if (capture.readsPieces && capture.status !== 'failed' && hasUnsentPieces(store, capture.id)) return true;
   const saved = store.questions.where(({ captureId, deleted }) => captureId === capture.id && !deleted);
   return capture.status !== 'failed' && saved.some(({ draftRevision }) => draftRevision === 0 || capture.tutorPending);
 }
@@ -138,6 +163,7 @@ async function forgetFinishedScans({ state, captures, papers }: Store): Promise<
  */
 export async function settle(context: Context): Promise<void> {
   await takeInNews(context.store);
+  await takeInReviewedPieces(context.store);
   await buryUnwanted(context);
   await forgetFinishedScans(context.store);
 }

@@ -6,6 +6,7 @@ import {
   type Paper,
   type PaperPage,
   type Question,
+  type QuestionEdit,
   restorePage,
   textWith,
   withReadings,
@@ -37,12 +38,20 @@ export function takeInDraft(question: Question, draft: Draft, { photos }: Captur
   };
 }
 
-/** A question with the readings of the drafts that were joined to it before they had been read. */
+/** A question with the readings of the pieces that were joined to it before they had been read. */
 export function takeInPieces(question: Question, drafts: readonly Draft[]): Question {
   const pieces = withReadings(question.pieces, drafts);
   if (pieces.every((piece, index) => piece === question.pieces[index])) return question;
   const text = textWith(question, pieces);
   return { ...withoutContradicted(question, { text }), text, pieces, updatedAt: automaticStamp(question.updatedAt) };
+}
+
+/** The same for what is not saved yet. A text that nobody has written follows the pieces by itself. */
+export function takeInUnsavedPieces(edit: QuestionEdit, drafts: readonly Draft[]): QuestionEdit {
+  const { text, pieces: before = [] } = edit;
+  const pieces = withReadings(before, drafts);
+  if (pieces.every((piece, index) => piece === before[index])) return edit;
+  return { ...edit, pieces, ...(text !== undefined && { text: textWith({ text, pieces: before }, pieces) }) };
 }
 
 /** A paper with those of its pending pages that the capture has restored, and a title and subject if it has none. */

@@ -1,4 +1,4 @@
-import { MAX, type Question, type QuestionEdit } from '@notebook/domain';
+import type { Question, QuestionEdit } from '@notebook/domain';
 import { derivedId } from '../ids.ts';
 
 /** In the local state: the ids of questions that were saved unread, and so could not be compared with the notebook. */
@@ -15,11 +15,11 @@ export function carriedOver(edit: QuestionEdit, stored: Question): QuestionEdit 
   return {
     ...(errorType && errorType !== 'unknown' && { errorType }),
     ...(source && !stored.source && { source }),
-    ...(tags && { tags: [...new Set([...stored.tags, ...tags])].slice(0, MAX.tags) }),
+    ...(tags && { tags: [...new Set([...stored.tags, ...tags])] }),
     ...(pieces && stored.pieces.length === 0 && { pieces }),
-    ...(answerPictures && { answerPictures: [...stored.answerPictures, ...answerPictures].slice(0, MAX.pieces) }),
+    ...(answerPictures && { answerPictures: [...stored.answerPictures, ...answerPictures] }),
     ...(correctAnswer && { correctAnswer }),
     ...(explanation && { explanation }),
-    ...(note && !stored.note.includes(note) && { note: `${stored.note}\n${note}`.trim().slice(0, MAX.textLength) }),
+    ...(note && !stored.note.includes(note) && { note: `${stored.note}\n${note}`.trim() }),
   };
 }

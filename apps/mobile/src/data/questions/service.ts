@@ -1,12 +1,12 @@
 import {
   attemptSchema,
+  checkedEdit,
   type Draft,
   differingFields,
   editQuestion,
   firstProgress,
   type Question,
   type QuestionEdit,
-  questionEditSchema,
   questionRules,
   questionSchema,
   redosIn,
@@ -67,7 +67,7 @@ export function createQuestions(context: Context, media: Media): QuestionService
     const standing = Object.entries(edit).filter(
       ([field]) => !editedAt[field] || editedAt[field] > (row.record.editedAt[field] ?? ''),
     );
-    const typed = questionEditSchema.parse(cleanEdit(Object.fromEntries(standing)));
+    const typed = checkedEdit(cleanEdit(Object.fromEntries(standing)));
     const changed = differingFields<QuestionEdit>(typed, row.record, Object.keys(typed));
     if (row.record.deleted || changed.length === 0) return row;
     const updatedAt = editStamp(row.record.updatedAt, clock.nowMs());

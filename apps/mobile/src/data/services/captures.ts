@@ -77,6 +77,11 @@ export interface CaptureService {
   observeStranded(id: string): Observable<boolean>;
   /** Reads a stranded question from its own picture, which costs no scan. */
   processQuestion(questionId: string, language: Language): Promise<void>;
+  /**
+   * Has the boxes of a stored picture read for no scan, by a capture with the photo's id. Call it once the pieces are in
+   * their question or review, each with its box's id and that `captureId`.
+   */
+  readPieces(photo: CapturePhoto, language: Language): Promise<void>;
   /** Restores a paper's stranded pages from their photos, for one scan. */
   processPages(paperId: string, language: Language): Promise<void>;
   /** All that the user wanted of it has been saved, so a Mistake capture may go with its last question. */

@@ -8,6 +8,7 @@ import {
   type Instant,
   type Limit,
   type MediaKey,
+  readsPieces,
 } from '@notebook/domain';
 import { raisedRevisions } from './capture-drafts.ts';
 import type { Summariser } from './table.ts';
@@ -31,7 +32,7 @@ export interface CaptureRow {
   /** False between writing this row and adding its pages to their paper. */
   filed: boolean;
   reviewed: boolean;
-  /** Deleted by the user. It lasts while saved questions or pages depend on it. */
+  /** Deleted by the user, or made only to read pieces. It lasts while saved questions or pages depend on it. */
   hidden: boolean;
 }
 
@@ -47,6 +48,7 @@ export interface CaptureSummary extends Pick<CaptureRow, 'id' | 'errand' | 'refu
   boxedPaperId: string | null;
   deletionsToSpend: number | null;
   costsScan: boolean;
+  readsPieces: boolean;
   restoredPages: number;
   tutorPending: boolean;
   /** The revisions of the drafts that the tutor has added to. */
@@ -71,7 +73,7 @@ export function statusOf({ errand, failure, server }: CaptureRow): Capture['stat
 }
 
 export const captureSummariser: Summariser<CaptureRow, CaptureSummary> = {
-  version: 6,
+  version: 7,
   summarise(row) {
     const request = requestOf(row);
     const status = statusOf(row);
@@ -91,6 +93,7 @@ export const captureSummariser: Summariser<CaptureRow, CaptureSummary> = {
       boxedPaperId: request?.mode === 'mistake' ? request.paperId : null,
       deletionsToSpend: request && deletionsToSpend(request),
       costsScan: request !== null && !(request.fromStoredPages && request.mode === 'mistake'),
+      readsPieces: request !== null && readsPieces({ id: row.id, photos: request.photos }),
       restoredPages: row.server?.pages.length ?? 0,
       tutorPending: row.server?.tutorPending ?? false,
       revised: row.server ? raisedRevisions(row.server) : {},

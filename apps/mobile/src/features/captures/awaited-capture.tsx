@@ -1,6 +1,8 @@
+import { type Piece, type QuestionEdit, WHOLE_FRAME } from '@notebook/domain';
 import Eraser from 'lucide-react-native/icons/eraser';
 import type { ReactElement } from 'react';
-import { useCapture, useIsStranded } from '../../data/index.ts';
+import { newId, ownPhotoOf, useCapture, useData, useIsStranded } from '../../data/index.ts';
+import { useLanguage } from '../../i18n/index.ts';
 import { Banner } from '../../ui/index.ts';
 import { CaptureStatus } from './capture-status.tsx';
 import { useCaptureStrings } from './strings.ts';
@@ -12,4 +14,25 @@ export function AwaitedCapture({ id, onProcess }: { id: string; onProcess(): Pro
   const action = { label: t('process'), onPress: onProcess };
   if (useIsStranded(id)) return <Banner icon={Eraser} message={t('stranded')} action={action} />;
   return capture ? <CaptureStatus capture={capture} /> : null;
+}
+
+interface AwaitedPieceProps {
+  pieces: readonly Piece[];
+  onEdit(edit: QuestionEdit): unknown;
+}
+
+/** The same for the first of a question's pieces that still has its handwriting. */
+export function AwaitedPiece({ pieces, onEdit }: AwaitedPieceProps): ReactElement | null {
+  const { captures } = useData();
+  const language = useLanguage();
+  const piece = pieces.find(({ blankImageKey }) => !blankImageKey);
+  if (!piece) return null;
+  const process = async (): Promise<void> => {
+    const captureId = newId();
+    await onEdit({
+      pieces: pieces.map((each) => (each === piece ? { ...piece, captureId, place: WHOLE_FRAME } : each)),
+    });
+    await captures.readPieces({ ...ownPhotoOf(piece), id: captureId }, language);
+  };
+  return <AwaitedCapture id={piece.captureId ?? piece.id} onProcess={process} />;
 }

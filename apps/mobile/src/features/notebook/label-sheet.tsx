@@ -1,4 +1,4 @@
-import { MAX, type QuestionEdit } from '@notebook/domain';
+import type { QuestionEdit } from '@notebook/domain';
 import { type ReactElement, useState } from 'react';
 import { useData, useQuestions } from '../../data/index.ts';
 import { useCommonStrings } from '../../i18n/index.ts';
@@ -26,7 +26,7 @@ export function LabelSheet({ selected, onSaved, onClose }: LabelSheetProps): Rea
   async function save(): Promise<void> {
     await questions.editEach([...selected], (question): QuestionEdit => {
       const kept = question.tags.filter((tag) => tags.includes(tag) || !first.tags.includes(tag));
-      return { ...(source !== first.source && { source }), tags: [...new Set([...kept, ...tags])].slice(0, MAX.tags) };
+      return { ...(source !== first.source && { source }), tags: [...new Set([...kept, ...tags])] };
     });
     onSaved();
   }

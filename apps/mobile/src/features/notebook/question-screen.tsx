@@ -29,7 +29,7 @@ import {
   Text,
   useUndoToast,
 } from '../../ui/index.ts';
-import { AwaitedCapture } from '../captures/awaited-capture.tsx';
+import { AwaitedCapture, AwaitedPiece } from '../captures/awaited-capture.tsx';
 import { answerOf } from '../question/answer.ts';
 import { AnswerView, Passage } from '../question/answer-view.tsx';
 import { hasHandwriting, lacksFigure } from '../question/face.ts';
@@ -92,8 +92,10 @@ function Detail({ question }: { question: Question }): ReactElement {
         <Button label={notebook('redo')} onPress={() => navigator.navigate('Redo', { questionIds: [questionId] })} />
       }
     >
-      {question.draftRevision === 0 && (
+      {question.draftRevision === 0 ? (
         <AwaitedCapture id={question.captureId} onProcess={() => captures.processQuestion(questionId, language)} />
+      ) : (
+        <AwaitedPiece pieces={question.pieces} onEdit={(edit) => questions.edit(questionId, edit)} />
       )}
       <Classification question={question} />
       <QuestionCard question={question} withText={revealed || !textMayTell(question)} menuOf={menuOf} />

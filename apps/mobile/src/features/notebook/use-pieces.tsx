@@ -1,4 +1,4 @@
-import { changePieces, type Piece, type PieceRole, type Question } from '@notebook/domain';
+import { changePieces, checkedEdit, type Piece, type PieceRole, type Question } from '@notebook/domain';
 import Eraser from 'lucide-react-native/icons/eraser';
 import Scissors from 'lucide-react-native/icons/scissors';
 import Trash from 'lucide-react-native/icons/trash';
@@ -54,6 +54,7 @@ export function usePieces(question: Question): PieceActions {
   async function join(piece: Piece): Promise<void> {
     const other = joining?.neighbours.find(({ id }) => id === piece.id);
     if (!other) return questions.edit(questionId, changePieces(question, [...pieces, piece]));
+    checkedEdit(joinedWith(question, other, piece));
     await afterSheetCloses();
     if (!(await confirm({ title: t('joinAsk'), body: t('joinBody'), confirmLabel: t('join') }))) return;
     await questions.edit(questionId, joinedWith(question, other, piece));

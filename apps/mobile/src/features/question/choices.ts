@@ -1,4 +1,4 @@
-import type { Question } from '@notebook/domain';
+import { type Question, splitInstruction } from '@notebook/domain';
 
 const USUAL_OPTIONS = [...'ABCD'];
 export const TRUE_OR_FALSE = ['✓', '×'];
@@ -10,7 +10,7 @@ export function optionsIn(text: string): string[] {
 }
 
 export function asksTrueOrFalse(text: string): boolean {
-  return /判断|true or false/i.test(text);
+  return /判断|[打画].?[√✓]|true or false/i.test(text);
 }
 
 export interface Choices {
@@ -21,14 +21,16 @@ export interface Choices {
 /** The answers that a tap can give. Options may be pictures and the instruction elsewhere, so what was written counts too. */
 export function choicesOf({ text, myAnswer }: Pick<Question, 'text' | 'myAnswer'>): Choices {
   const written = myAnswer.trim();
+  const { instruction } = splitInstruction(text);
   const hasBrackets = /[(（]\s{0,12}[)）]/.test(text);
   const printed = optionsIn(text);
-  if (printed.length > 0 || (hasBrackets && /^[A-D]$/.test(written))) {
+  if (printed.length > 0 || /选择题|[单多]选/.test(instruction) || (hasBrackets && /^[A-D]$/.test(written))) {
     const several = /多选|多项|不定项/.test(text) || /^[A-G]{2,7}$/.test(written);
     return { options: printed.length > 0 ? printed : USUAL_OPTIONS, several };
   }
   if (hasBrackets && /^[TF]$/.test(written)) return { options: [...'TF'], several: false };
-  const judges = /^[✓✔√×✗✘对错]$/.test(written) || (hasBrackets && asksTrueOrFalse(text));
+  const judges =
+    /^[✓✔√×✗✘对错]$/.test(written) || (hasBrackets ? asksTrueOrFalse(text) : /判断题|[√✓].*[×✗]/.test(instruction));
   if (judges) return { options: TRUE_OR_FALSE, several: false };
   // A photo that has not been read may well be a choice.
   return { options: text ? [] : USUAL_OPTIONS, several: false };

@@ -1,13 +1,14 @@
 import {
   changePieces,
   type Draft,
-  MAX,
+  isRead,
   NO_EXTRAS,
   type Piece,
   pieceSchema,
   type Question,
   type QuestionEdit,
   questionImagesSchema,
+  splitInstruction,
   textWith,
   WHOLE_BOX,
 } from '@notebook/domain';
@@ -22,7 +23,7 @@ export function neighboursOf<Item>(items: readonly Item[], at: number): Item[] {
 
 /** A draft or question without its own pieces, ready to be joined to another. */
 export function asPiece(whole: Omit<Piece, 'role'> & Pick<Question, 'pieces'>): Piece {
-  return pieceSchema.parse({ ...whole, role: 'continuation', text: textWith(whole, []) });
+  return pieceSchema.parse({ ...whole, role: 'continuation', text: splitInstruction(textWith(whole, [])).words });
 }
 
 type Written = 'myAnswer' | 'correctAnswer' | 'explanation' | 'note';
@@ -33,19 +34,17 @@ export function takenOver(
   other: QuestionEdit,
 ): QuestionEdit {
   const { answerPictures = [], tags = [] } = other;
-  const both = (field: Written, maxLength: number): QuestionEdit =>
+  const both = (field: Written): QuestionEdit =>
     !other[field] || `\n${question[field]}\n`.includes(`\n${other[field]}\n`)
       ? {}
-      : { [field]: `${question[field]}\n${other[field]}`.trim().slice(0, maxLength) };
+      : { [field]: `${question[field]}\n${other[field]}`.trim() };
   return {
-    ...both('myAnswer', MAX.answerLength),
-    ...both('correctAnswer', MAX.answerLength),
-    ...both('explanation', MAX.textLength),
-    ...both('note', MAX.textLength),
-    ...(answerPictures.length > 0 && {
-      answerPictures: [...question.answerPictures, ...answerPictures].slice(0, MAX.pieces),
-    }),
-    ...(tags.length > 0 && { tags: [...new Set([...question.tags, ...tags])].slice(0, MAX.tags) }),
+    ...both('myAnswer'),
+    ...both('correctAnswer'),
+    ...both('explanation'),
+    ...both('note'),
+    ...(answerPictures.length > 0 && { answerPictures: [...question.answerPictures, ...answerPictures] }),
+    ...(tags.length > 0 && { tags: [...new Set([...question.tags, ...tags])] }),
   };
 }
 
@@ -68,7 +67,7 @@ export function draftOfPiece(piece: Piece, { subject, difficulty, source }: Ques
     pageId: piece.id,
     box: WHOLE_BOX,
     preselected: true,
-    revision: piece.blankImageKey ? 1 : 0,
+    revision: isRead(piece) ? 1 : 0,
     content: { subject, difficulty, errorType: 'unknown', text: piece.text, ...unanswered },
     images: questionImagesSchema.parse(piece),
     extras: { ...NO_EXTRAS, source },

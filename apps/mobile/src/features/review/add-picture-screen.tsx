@@ -1,44 +1,24 @@
-import {
-  type Crop,
-  changePieces,
-  MAX,
-  type MediaKey,
-  mediaKey,
-  type Size,
-  UNEXAMINED,
-  WHOLE_BOX,
-  WHOLE_FRAME,
-} from '@notebook/domain';
+import { type Crop, MAX, type MediaKey, mediaKey, WHOLE_BOX, WHOLE_FRAME } from '@notebook/domain';
 import Camera from 'lucide-react-native/icons/camera';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { type CaptureView, newId, useCapture, useData, useDrafts } from '../../data/index.ts';
-import { type ScreenParams, type ScreenProps, useNavigator } from '../../navigation/routes.ts';
+import { useLanguage } from '../../i18n/index.ts';
+import { type ScreenProps, useNavigator } from '../../navigation/routes.ts';
 import { useStepBack } from '../../navigation/use-step-back.ts';
 import { StoredImage } from '../../pictures/index.ts';
 import { usePorts } from '../../ports/context.ts';
-import type { Cut } from '../../ports/index.ts';
 import { LoadingState, SchemeContext, Screen, Tool } from '../../ui/index.ts';
 import { CropEditor, CropFooter } from '../crop/crop-editor.tsx';
 import { useCropStrings } from '../crop/strings.ts';
 import { usePieceStrings } from '../question/piece-strings.ts';
 import { CameraScreen } from '../scanner/camera-screen.tsx';
-import { type Editable, WithTarget } from './with-target.tsx';
+import { type Adding, addPictures, type Page } from './add-pictures.ts';
+import { WithTarget } from './with-target.tsx';
 
 const UNBOXED: Crop = { corners: WHOLE_FRAME, rotation: 0, boxes: [] };
 
-/** What can be boxed: a page of the question's capture, or a new photo. */
-interface Page {
-  id: string;
-  originalKey: MediaKey;
-  blankKey: MediaKey | null;
-  size: Size;
-  textHeightPx: number | null;
-}
-
-type Adding = Editable & Pick<ScreenParams['AddPicture'], 'role'>;
-
-/** Cuts a piece or a worked answer on the phone, so it needs no connection and costs no scan. */
+/** Boxes or photographs a piece or a worked answer. */
 export function AddPictureScreen({ route }: ScreenProps<'AddPicture'>): ReactElement {
   const { target, role } = route.params;
   return (
@@ -72,7 +52,7 @@ function Steps(adding: Adding): ReactElement {
   async function take([uri]: string[]): Promise<void> {
     const image = await images.compress(uri!);
     const id = newId();
-    // No record uses the whole photo, so it is swept.
+    // It is swept once its pieces have been read.
     const originalKey = mediaKey(id, 'whole');
     await media.keep(image.uri, originalKey);
     setPhoto({ id, originalKey, blankKey: null, size: image.size, textHeightPx: null });
@@ -103,56 +83,30 @@ interface BoxingProps extends Adding {
   onCamera(): void;
 }
 
-function Boxing({ question, edit, role, pages, firstPageId, wholeWillDo, onCamera }: BoxingProps): ReactElement {
+function Boxing({ pages, firstPageId, wholeWillDo, onCamera, ...adding }: BoxingProps): ReactElement {
+  const { question, role } = adding;
   const t = usePieceStrings();
   const cropText = useCropStrings();
+  const language = useLanguage();
   const navigator = useNavigator();
   const { images } = usePorts();
-  const { media } = useData();
+  const { media, captures } = useData();
   const [shownId, setShownId] = useState<string>();
   const [crops, setCrops] = useState<Record<MediaKey, Crop>>({});
+  // The boxes use the room up while they are being added.
+  const [room] = useState(MAX.pieces - (role === 'answer' ? question.answerPictures : question.pieces).length);
   const shown = pages.find(({ id }) => id === (shownId ?? firstPageId)) ?? pages[0]!;
   const index = pages.indexOf(shown);
-  const cuts = pages.flatMap((page) => {
-    const { boxes, rotation } = crops[page.originalKey] ?? UNBOXED;
-    return (wholeWillDo && boxes.length === 0 ? [{ box: WHOLE_BOX }] : boxes).map(({ box }) => ({
-      page,
-      box,
-      rotation,
-    }));
+  const boxed = pages.map((page) => {
+    const crop = crops[page.originalKey] ?? UNBOXED;
+    const isWhole = wholeWillDo && crop.boxes.length === 0;
+    return { ...page, crop: isWhole ? { ...crop, boxes: [{ id: page.id, box: WHOLE_BOX }] } : crop };
   });
-  const tooMany = cuts.length + (role === 'answer' ? question.answerPictures : question.pieces).length > MAX.pieces;
-
-  /** In the capture's folder, which keeps it while a draft is unsaved. */
-  async function cutOut(from: MediaKey, cut: Cut): Promise<{ imageKey: MediaKey; size: Size }> {
-    const { uri, size } = await images.cut(await media.uri(from), cut);
-    const imageKey = mediaKey(question.captureId, `added-${newId()}`);
-    await media.keep(uri, imageKey);
-    return { imageKey, size };
-  }
+  const count = boxed.flatMap(({ crop }) => crop.boxes).length;
+  const tooMany = count > room;
 
   async function add(): Promise<void> {
-    const [answerPictures, pieces] = [[...question.answerPictures], [...question.pieces]];
-    for (const { page, ...cut } of cuts) {
-      const { imageKey, size } = await cutOut(page.originalKey, cut);
-      const { textHeightPx } = page;
-      if (role === 'answer') {
-        answerPictures.push({ imageKey, size, textHeightPx });
-      } else {
-        const blankImageKey = page.blankKey && (await cutOut(page.blankKey, cut)).imageKey;
-        const unread = { ...UNEXAMINED, captureId: null, thumbnailKey: null, place: null, text: '', strokes: [] };
-        pieces.push({
-          ...unread,
-          id: newId(),
-          role,
-          originalImageKey: imageKey,
-          blankImageKey,
-          imageSize: size,
-          textHeightPx,
-        });
-      }
-    }
-    await edit(role === 'answer' ? { answerPictures } : changePieces(question, pieces));
+    await addPictures(adding, boxed, { images, media, captures, language });
     navigator.pop();
   }
 
@@ -165,7 +119,7 @@ function Boxing({ question, edit, role, pages, firstPageId, wholeWillDo, onCamer
           index={index}
           count={pages.length}
           onChange={(at) => setShownId(pages[at]!.id)}
-          action={{ label: t('add'), disabled: cuts.length === 0 || tooMany, onPress: add }}
+          action={{ label: t('add'), disabled: count === 0 || tooMany, onPress: add }}
         />
       }
     >

@@ -29,6 +29,7 @@ import {
   Tool,
   Touchable,
 } from '../../ui/index.ts';
+import { AwaitedPiece } from '../captures/awaited-capture.tsx';
 import { AnswerLines } from '../question/answer-lines.tsx';
 import { AnswerSourceTag } from '../question/answer-source.tsx';
 import { lacksFigure } from '../question/face.ts';
@@ -147,6 +148,7 @@ export function DraftCard(props: DraftCardProps): ReactElement {
             <Button grow kind="secondary" {...join} />
           </Row>
         )}
+        {draft.revision > 0 && <AwaitedPiece pieces={value.pieces} onEdit={onEdit} />}
         {lacksFigure(value) && <NoFigureNotice onAdd={() => onJoin('figure')} />}
         {edit.correctAnswer === undefined && (
           <AnswerSourceTag

@@ -1,4 +1,4 @@
-import { type Draft, mediaKeysOf, type PieceRole, type QuestionEdit } from '@notebook/domain';
+import { checkedEdit, type Draft, mediaKeysOf, type PieceRole, type QuestionEdit } from '@notebook/domain';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import SquareDashed from 'lucide-react-native/icons/square-dashed';
@@ -84,7 +84,7 @@ export function MistakeReview({ capture, drafts }: { capture: CaptureView; draft
   async function save(): Promise<void> {
     const candidates = unsaved.map((choice) => {
       const { draft } = choice;
-      const edit = { ...editToSave(choice, all, drafts, language), source };
+      const edit = checkedEdit({ ...editToSave(choice, all, drafts, language), source });
       return {
         ...draft.content,
         ...edit,
@@ -187,6 +187,7 @@ export function MistakeReview({ capture, drafts }: { capture: CaptureView; draft
           {...joining}
           captureId={capture.id}
           unsaved={open}
+          all={all}
           drafts={drafts}
           onEdit={(draft, edit) => change(draft, { edit })}
           onClose={() => setJoining(null)}

@@ -49,13 +49,13 @@ export function useAddToNotebook(captureId: string, ids: readonly string[]): Add
 
   async function countAgain({ id, myAnswer, edit = {} }: Candidate, { question }: Repeat): Promise<void> {
     const typedAnswer = myAnswer.slice(0, MAX.answerLength) || null;
+    await questions.editEach([question.id], (stored) => carriedOver(edit, stored));
     await questions.recordAttempt({
       id: repeatAttemptId(id),
       questionId: question.id,
       correct: false,
       typedAnswer,
     });
-    await questions.editEach([question.id], (stored) => carriedOver(edit, stored));
     await update((before) => ({ ...before, repeats: { ...before.repeats, [id]: question.id } }));
   }
 

@@ -1,6 +1,5 @@
 import { type ImportedDocument, MAX, type MediaKey } from '@notebook/domain';
 import { FlashList } from '@shopify/flash-list';
-import CheckCheck from 'lucide-react-native/icons/check-check';
 import FileX from 'lucide-react-native/icons/file-x';
 import { type ReactElement, useState } from 'react';
 import { useData } from '../../data/index.ts';
@@ -12,7 +11,6 @@ import {
   Button,
   EmptyState,
   FailedState,
-  IconButton,
   LoadingState,
   layout,
   ProgressBar,
@@ -78,21 +76,14 @@ function PageChooser({ document: { status, pages, pageCount }, fault, room, onPa
   const [ticked, setTicked] = useState(() => new Set<MediaKey>(pageCount === 1 ? keys : []));
   const chosen = keys.filter((key) => ticked.has(key));
   const all = chosen.length === keys.length;
+  const tickAll = { label: t(all ? 'clear' : 'all'), onPress: () => setTicked(new Set(all ? [] : keys)) };
   const drawn = { done: pages.length, total: pageCount };
   const warning = chosen.length > room ? t('room', { count: room }) : fault;
   return (
     <Screen
       title={t('title')}
       scroll={false}
-      actions={
-        <IconButton
-          icon={CheckCheck}
-          label={t('all')}
-          on={all}
-          disabled={status === 'rendering'}
-          onPress={() => setTicked(new Set(all ? [] : keys))}
-        />
-      }
+      actions={<Button kind="quiet" disabled={status === 'rendering'} {...tickAll} />}
       footer={
         <>
           {status === 'rendering' && <ProgressBar label={t('drawn', drawn)} {...drawn} />}

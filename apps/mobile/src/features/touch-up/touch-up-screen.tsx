@@ -16,7 +16,7 @@ export function TouchUpScreen({ route: { params } }: ScreenProps<'TouchUp'>): Re
 }
 
 /** The editor stays on the picture that it opened with, though the server's may arrive meanwhile. */
-function useFirst<Value>(value: Value | null | undefined): Value | undefined {
+export function useFirst<Value>(value: Value | null | undefined): Value | undefined {
   const [first, setFirst] = useState(value ?? undefined);
   if (value && !first) setFirst(value);
   return first;
