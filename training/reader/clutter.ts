@@ -1,4 +1,4 @@
-import { type Point, resample, type Stroke } from '../synth/geometry.ts';
+import { type Point, path, resample, type Stroke } from '../synth/geometry.ts';
 import { times } from '../synth/random.ts';
 import { MIDDLE_PX } from './slate.ts';
 import { expression, wholeNumber } from './texts.ts';
@@ -31,15 +31,38 @@ function dotGrid({ slate, random, pen }: Desk): void {
   }
 }
 
+/** Dirt, or what is left of rubbed-out writing, in a cloud around a point. */
+export function specks({ slate, random }: Desk, [x, y]: Point, [reachX, reachY]: Point): void {
+  times(random.integer(2, 14), () => {
+    const from: Point = [x + random.jitter(reachX), y + random.jitter(reachY)];
+    const to: Point = [from[0] + random.jitter(2), from[1] + random.jitter(3)];
+    slate.segment(from, to, random.between(0.5, 1.5), random.between(0.3, 1));
+  });
+}
+
+/** The ends of the strokes of the lines above and below, which are cut off with this one. */
+function strokeEnds({ slate, random, hand, pen }: Desk): void {
+  const { left, top, right, bottom } = slate.inked;
+  times(random.pick([1, 1, 2, 3]), () => {
+    const x = random.between(left, right + pen.heightPx);
+    const y = (random.chance(0.7) ? top : bottom) + random.jitter(0.12 * pen.heightPx);
+    const [across, down] = random.chance(0.7) ? [random.jitter(2), random.between(1, 5)] : [random.between(2, 6), 0];
+    hand.draw(path(x + across, y - down, x - across, y + down));
+  });
+}
+
 /** What a real crop also holds: the edges of neighbouring lines, rules, dots, a teacher's stroke and specks. */
 export function clutter(desk: Desk): void {
   const { slate, random, hand, pen, press } = desk;
   const { left, right } = slate.inked;
   const [top, bottom] = [Math.min(slate.inked.top, MIDDLE_PX - 14), Math.max(slate.inked.bottom, MIDDLE_PX + 14)];
   const anywhere = (): Point => [random.between(left - 10, right + 10), random.between(top - 8, bottom + 8)];
+  if (random.chance(0.13)) strokeEnds(desk);
+  if (random.chance(0.03)) specks(desk, [(left + right) / 2, random.pick([top - 6, bottom + 8])], [30, 5]);
+  if (random.chance(0.03)) specks(desk, [random.pick([left - 14, right + 14]), MIDDLE_PX], [8, 16]);
   around(desk, () => {
     for (const side of [-1, 1]) {
-      if (!random.chance(side < 0 ? 0.2 : 0.12)) continue;
+      if (!random.chance(side < 0 ? 0.16 : 0.1)) continue;
       const writer = random.chance(0.75) ? pen : press;
       const y = (side < 0 ? top : bottom) + side * writer.heightPx * random.between(0.3, 0.75);
       write(slate, writer, expression(random, 0), [left + random.between(-30, 30), y], random);

@@ -7,7 +7,7 @@ import {
   TRACKS,
 } from '../../packages/vision/src/read/writing/symbol-strip.ts';
 import type { Script } from '../synth/glyphs.ts';
-import { Hand, randomStyle } from '../synth/hand.ts';
+import { Hand, type HandStyle, randomStyle } from '../synth/hand.ts';
 import { Random } from '../synth/random.ts';
 import { clutter } from './clutter.ts';
 import { SCENES } from './scenes.ts';
@@ -20,6 +20,28 @@ const MAX_WIDTH_PX = 256;
 
 const slate = new Slate();
 
+/** Most pupils write upright, narrow and close. Too many wilder hands teach the reader to doubt what is plain. */
+function styleOf(random: Random): HandStyle {
+  const style = { ...randomStyle(random, 36), sizePx: random.between(36, 50) };
+  return random.chance(0.7)
+    ? {
+        ...style,
+        penWidthPx: style.sizePx * random.between(0.032, 0.08),
+        lean: 0.05 + random.jitter(0.13),
+        stretch: random.between(0.62, 1.05),
+        gapEms: random.between(-0.08, 0.1),
+        mess: random.between(0.3, 1),
+      }
+    : {
+        ...style,
+        penWidthPx: style.sizePx * 0.025 * 3.8 ** random.between(0, 1),
+        lean: 0.12 + random.jitter(0.2),
+        stretch: random.between(0.55, 1.2),
+        gapEms: random.pick([-0.09, -0.06, -0.03, 0.02, 0.08, 0.14, 0.22, 0.45]),
+        mess: random.between(0.3, 1.25),
+      };
+}
+
 /** One seed always gives the same line, or null for one that came out too long or too crowded. */
 export function synthesiseLine(
   seed: number,
@@ -28,17 +50,7 @@ export function synthesiseLine(
 ): TrainingLine | null {
   const random = new Random(seed);
   slate.wipe();
-  const hand = new Hand(random, slate, newScript(random), {
-    ...randomStyle(random, 36),
-    sizePx: random.between(36, 50),
-    penWidthPx: 1.1 * 3.8 ** random.between(0, 1),
-    lean: 0.1 + random.jitter(0.17),
-    stretch: random.between(0.55, 1.2),
-    gapEms:
-      random.pick([-0.11, -0.09, -0.07, -0.05, -0.03, -0.01, 0.02, 0.05, 0.09, 0.14, 0.22, 0.45]) +
-      random.jitter(0.015),
-    mess: random.between(0.3, 1.25),
-  });
+  const hand = new Hand(random, slate, newScript(random), styleOf(random));
   const desk = { random, slate, hand, pen: penWriter(slate, hand), press: pressWriter(slate, random) };
   // Pencil is often much fainter than the print beside it.
   slate.strength = random.pick([1, 1, random.between(0.3, 1)]);

@@ -1,10 +1,22 @@
 import { STRUCK } from '../../packages/vision/src/read/writing/symbol-strip.ts';
-import { arc, outline, type Point } from '../synth/geometry.ts';
+import { arc, outline, type Point, path } from '../synth/geometry.ts';
 import { scribble, strike } from '../synth/marks.ts';
 import { type Random, times } from '../synth/random.ts';
-import { around, ruled } from './clutter.ts';
+import { around, ruled, specks } from './clutter.ts';
 import { MIDDLE_PX } from './slate.ts';
-import { algebra, digits, expression, fraction, numberAnswer, opening, unit, wholeNumber, words } from './texts.ts';
+import {
+  algebra,
+  decimal,
+  digits,
+  expression,
+  fraction,
+  numberAnswer,
+  opening,
+  unit,
+  wholeNumber,
+  wholeSum,
+  words,
+} from './texts.ts';
 import { type Desk, write } from './writers.ts';
 
 const LEFT_PX = 60;
@@ -43,7 +55,7 @@ function lead(desk: Desk): number {
         random.between(-8, 8),
     ],
     [27, () => print(desk, random.chance(0.05) ? '≈' : '=', LEFT_PX) + random.between(-16, 14)],
-    [22, () => handwrite(desk, random.chance(0.07) ? '≈' : '=', LEFT_PX) + random.between(-10, 8)],
+    [28, () => handwrite(desk, random.chance(0.07) ? '≈' : '=', LEFT_PX) + random.between(-9, 6)],
     [
       7,
       () =>
@@ -108,40 +120,65 @@ function choice(desk: Desk): void {
   else handwrite(desk, text, LEFT_PX);
 }
 
-function printed(desk: Desk): void {
-  const { random } = desk;
-  const text = random.weighted<() => string>([
-    [5, () => expression(random, 0) + random.pick(['', '='])],
-    [5, () => expression(random, 0.75) + random.pick(['', '', '='])],
-    [1, () => algebra(random)],
-    [1, () => wholeNumber(random) + unit(random) + random.pick(['', '=', '+', '-', '=(', '<', '>'])],
-    [1, () => random.pick(['', `${digits(random, 1)}.`, `${random.pick('ABCD')}.`, ')']) + words(random)],
-    [1, () => numberAnswer(random).replace(/…+/, '÷')],
-  ])();
-  print(desk, text, LEFT_PX);
-  if (!random.chance(0.3)) return;
-  // Working and notes run into the print.
-  const { left, top, bottom } = desk.slate.inked;
-  const reach = desk.pen.heightPx * random.between(0.2, 0.5);
-  const at: Point = [left + random.between(-20, 50), random.chance(0.7) ? bottom + reach : top - reach];
-  around(desk, () => write(desk.slate, desk.pen, `${wholeNumber(random)}  ${digits(random, 2)}`, at, random));
+/** The pupil's own rule, freehand, over or under all that is written. */
+function ruleOff({ slate, pen, random }: Desk, side: 'top' | 'bottom'): void {
+  const { left, right, [side]: edge } = slate.inked;
+  const y = edge + (side === 'top' ? -1 : 1) * random.between(-3, 7);
+  pen.rule(
+    [left - random.between(-4, 22), y + random.jitter(3)],
+    [right + random.between(-4, 28), y + random.jitter(3)],
+  );
+}
+
+/** A row of column work (竖式): digits set apart, beside a rule, with small carries that are no part of the number. */
+function columnRow(desk: Desk): void {
+  const { slate, hand, pen, random } = desk;
+  const sign = random.pick(['', '', '', '', '×', '×', '+', '-']);
+  const gapPx = pen.heightPx * random.between(0, 0.6);
+  let x = sign ? handwrite(desk, sign, LEFT_PX) + random.between(0, 30) : LEFT_PX;
+  const gaps: number[] = [];
+  for (const digit of random.chance(0.88) ? wholeNumber(random) : decimal(random)) {
+    gaps.push(x - gapPx / 2);
+    x = handwrite(desk, digit, digit === '.' ? x - gapPx / 2 : x) + gapPx * random.between(0.5, 1.3);
+  }
+  const foot = slate.inked.bottom + random.between(0, 5);
+  for (const gap of sign ? gaps.filter(() => random.chance(0.35)) : [])
+    hand.write(random.pick('11123456'), [gap - 4, foot], hand.style.sizePx * random.between(0.25, 0.42));
+  if (!sign && random.chance(0.55)) ruleOff(desk, 'top');
+  if (random.chance(sign ? 0.7 : 0.25)) ruleOff(desk, 'bottom');
+}
+
+/** The divisor and the dividend of a long division, whose bracket is read as `)`. */
+function divisionRow(desk: Desk): void {
+  const { slate, hand, pen, random } = desk;
+  const x = handwrite(desk, digits(random, random.integer(1, 2)), LEFT_PX) + random.between(3, 10);
+  slate.labels.push({ symbol: ')', track: 'line', x });
+  const right = handwrite(desk, [...digits(random, random.integer(2, 4))].join(random.pick(['', ' '])), x + 8);
+  const [top, foot] = [slate.inked.top - random.between(0, 5), slate.inked.bottom + random.between(-4, 6)];
+  hand.sketch(path(x + 3, top, x + 2, (top + foot) / 2 + 4, x - random.between(1, 10), foot));
+  if (random.chance(0.8)) pen.rule([x + 3, top], [right + random.between(0, 20), top + random.jitter(3)]);
 }
 
 export const SCENES: readonly (readonly [weight: number, Scene])[] = [
   [36, (desk) => answer(desk, numberAnswer)],
-  [13, (desk) => answer(desk, fraction)],
+  [18, (desk) => answer(desk, fraction)],
   [9, (desk) => bracketed(desk, digits(desk.random, desk.random.pick([1, 1, 2, 2, 3, 4])))],
   [3, (desk) => framed(desk, digits(desk.random, desk.random.integer(1, 3)), 'box')],
   [0.5, (desk) => framed(desk, desk.random.pick('1234'), 'ring')],
   [1.5, twoLines],
   [6, sign],
-  [5, choice],
-  [7, (desk) => handwrite(desk, desk.random.pick(['', '=']) + algebra(desk.random), LEFT_PX)],
-  [10, (desk) => handwrite(desk, opening(desk.random) + expression(desk.random, 0), LEFT_PX)],
-  [5, (desk) => handwrite(desk, desk.random.pick(['', '=']) + expression(desk.random, 0.7), LEFT_PX)],
+  [7, choice],
+  [5, (desk) => handwrite(desk, desk.random.pick(['', '=']) + algebra(desk.random), LEFT_PX)],
+  [8, (desk) => handwrite(desk, opening(desk.random) + expression(desk.random, 0), LEFT_PX)],
+  [3, (desk) => handwrite(desk, wholeSum(desk.random), LEFT_PX)],
+  [3.5, (desk) => handwrite(desk, desk.random.pick(['', '=']) + expression(desk.random, 0.7), LEFT_PX)],
   [
     3,
     (desk) => handwrite(desk, words(desk.random) + desk.random.pick(['', '', ':', wholeNumber(desk.random)]), LEFT_PX),
   ],
-  [9, printed],
+  [11, columnRow],
+  [2, divisionRow],
+  [1, (desk) => crossedOut(desk, lead(desk), desk.random.pick([wholeNumber(desk.random), expression(desk.random, 0)]))],
+  [1, (desk) => specks(desk, [LEFT_PX + 30, MIDDLE_PX], [desk.random.between(8, 30), 14])],
+  [1.5, (desk) => print(desk, expression(desk.random, 0.1) + desk.random.pick(['', '=']), LEFT_PX)],
 ];

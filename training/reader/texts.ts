@@ -23,7 +23,7 @@ export function wholeNumber(random: Random): string {
 
 const short = (random: Random): string => digits(random, random.pick([1, 1, 1, 2, 2, 2, 3]));
 
-function decimal(random: Random): string {
+export function decimal(random: Random): string {
   return `${random.chance(0.3) ? 0 : short(random)}.${short(random)}`;
 }
 
@@ -93,12 +93,29 @@ export function algebra(random: Random): string {
 /** What a line in an exercise book starts with. */
 export function opening(random: Random): string {
   const number = random.integer(1, 9);
-  return random.pick(['', '', '', '=', '=', '=', `${number}.`, `${number}. `, `(${number}) `]);
+  return random.pick([
+    '',
+    '',
+    '',
+    '=',
+    '=',
+    '=',
+    `${number}.`,
+    `${number}. `,
+    `(${number}) `,
+    '①②③④⑤⑥⑦⑧⑨'[number - 1]!,
+  ]);
 }
 
 export function unit(random: Random): string {
   if (random.chance(0.75)) return random.pick(UNITS) + random.pick(['', '', random.pick(UNITS)]);
   return random.pick(['m', 'cm', 'dm', 'km', 'mm', 'kg', 'g', 't', 'h', 's', 'm²', 'cm²', 'cm³']);
+}
+
+/** A sum as it is written under a word problem. */
+export function wholeSum(random: Random): string {
+  const named = random.chance(0.7) ? `(${unit(random)})` : '';
+  return `${short(random)}${random.pick('+-×÷')}${short(random)}=${short(random)}${named}`;
 }
 
 export function words(random: Random): string {

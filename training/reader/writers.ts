@@ -43,11 +43,12 @@ function overwrite(slate: Slate, random: Random, digit: string, put: (text: stri
 export function penWriter(slate: Slate, hand: Hand): Writer {
   const { random, style } = hand;
   const heightPx = style.sizePx * 0.76;
-  const zeroScale = random.pick([1, 1, 0.85, 0.7, 0.6, 0.5]);
+  const zeroScale = Math.max(random.pick([1, 0.9, 0.8, 0.7, 0.6, 0.5]), (6 * style.penWidthPx) / heightPx);
   const tailScale = random.pick([1, 1, 1.15, 1.3, 1.45]);
   const linksZeros = random.chance(0.3);
   const dotLift = random.pick([0, 0, 0.1, 0.35]);
-  const hesitation = random.chance(0.12) ? 0.2 : 0;
+  const remainderDot = random.pick('..、,');
+  const hesitation = random.chance(0.08) ? 0.2 : 0;
   let lastZeroTop: Point | null = null;
   let lastGap = Infinity;
   return {
@@ -64,14 +65,14 @@ export function penWriter(slate: Slate, hand: Hand): Writer {
       let [own, drop] = [1, 0];
       if (character === '0') [own, drop] = [zeroScale, random.jitter(0.25) * (1 - zeroScale)];
       else if ('79'.includes(character)) [own, drop] = [tailScale, (tailScale - 1) * random.between(0.3, 0.9)];
-      else if ('146'.includes(character)) own = random.between(1, tailScale);
+      else if ('134568'.includes(character)) [own, drop] = [random.between(1, tailScale), random.jitter(0.08)];
       else if (character === '×') [own, drop] = [random.between(0.8, 1.3 * tailScale), random.jitter(0.07)];
       else if ('+-÷=<>'.includes(character)) [own, drop] = [random.between(0.8, 1.45), random.jitter(0.07)];
       else if (character === '.') [own, drop] = [1, -dotLift];
       else if (character === '…') drop = -0.35;
       else if (character === '/') own = 1.35;
       const baseline = middle + (own / 2 + drop) * height;
-      const written = character === '…' ? '.' : character === '.' ? random.pick('....、,') : character;
+      const written = character === '…' ? remainderDot : character === '.' ? random.pick('....、,') : character;
       const put = (text: string): Box => hand.write(text, [x, baseline], style.sizePx * scale * own);
       const isMended = /\d/.test(character) && random.chance(hesitation);
       const { width } = isMended ? overwrite(slate, random, written, put) : put(written);
@@ -81,6 +82,8 @@ export function penWriter(slate: Slate, hand: Hand): Writer {
       if (character === '0' && linksZeros && follows && random.chance(0.5)) hand.draw([lastZeroTop!, top]);
       lastZeroTop = character === '0' ? top : null;
       lastGap = Math.max(character === '0' && linksZeros ? Math.min(gap, random.jitter(2) - 1) : gap, leastGap);
+      // A 5's cap reaches over whatever follows.
+      if (character === '5' && random.chance(0.4)) lastGap -= (width - gap) * random.between(0, 0.25);
       return [width - gap + 2 * (x - left), lastGap - (x - left)];
     },
   };
@@ -160,8 +163,11 @@ function writeRun(
           scale * 0.55,
         )
       : writer.put(character, [x, middle], scale);
-    const symbol = character === 'X' ? 'x' : character;
-    slate.labels.push({ symbol: SYMBOLS.includes(symbol) ? symbol : WORD, track, x: x + width / 2 });
+    const symbols = [...character.replace('X', 'x').replace(/[①-⑨]/, (ringed) => `(${ringed.normalize('NFKC')})`)];
+    for (const [at, symbol] of symbols.entries()) {
+      const place = x + (width * (at + 0.5)) / symbols.length;
+      slate.labels.push({ symbol: SYMBOLS.includes(symbol) ? symbol : WORD, track, x: place });
+    }
     x += width + gap;
   }
   return x;
@@ -173,11 +179,12 @@ function writeFraction(slate: Slate, writer: Writer, parts: string[], [left, mid
   const stray = (): number => random.jitter(writer.slack * height);
   const longest = Math.max(...parts.map((part) => part.length));
   const overhang = height * random.between(0.02, 0.3);
-  const bar = middle - Math.abs(stray()) * 4.5 + stray();
-  const spread = height * random.between(0.58, 0.88) + (writer.slack < 0.05 ? height * 0.1 : 0);
-  const lift = Math.abs(stray()) * 1.5;
+  // Many pupils put the denominator on the line, and the rest over it.
+  const bar = middle - Math.abs(stray()) * 7 + stray();
+  const spread = height * random.between(0.56, 0.82) + (writer.slack < 0.05 ? height * 0.1 : 0);
+  const [lift, climb] = [Math.abs(stray()) * 1.5, Math.abs(stray()) * random.pick([1, 2])];
   const ends = parts.map((part, index) => {
-    const x = left + overhang + (longest - part.length) * height * 0.35 + stray() * 1.5;
+    const x = left + overhang + (longest - part.length) * height * 0.35 + stray() * 1.5 + (index ? 0 : climb);
     const at: Point = [
       x + (part === '1' ? writer.slack * height * 3 : 0),
       bar + (index ? spread : -spread - lift) + stray() / 2,
@@ -185,7 +192,7 @@ function writeFraction(slate: Slate, writer: Writer, parts: string[], [left, mid
     return writeRun(slate, writer, part, at, scale, index ? 'denominator' : 'numerator');
   });
   const right = Math.max(...ends, left + height * 0.6) + overhang;
-  const [from, to] = path(left + stray() * 1.5, bar + Math.abs(stray()), right + stray(), bar - Math.abs(stray()));
+  const [from, to] = path(left + stray() * 1.5, bar + climb, right + stray() * 2, bar - climb);
   writer.rule(from!, to!);
   slate.labels.push({ symbol: FRACTION, track: 'line', x: (left + right) / 2 });
   return right + height * 0.1;
