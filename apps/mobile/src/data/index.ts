@@ -2,6 +2,7 @@
 
 export { ownPhotoOf } from './captures/requests.ts';
 export {
+  hasEdits,
   isEdited,
   type ReviewedDraft,
   type ReviewState,

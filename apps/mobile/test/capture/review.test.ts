@@ -2,12 +2,14 @@ import { cornersOf } from '@notebook/domain';
 import { expect, test } from 'vitest';
 import { aQuestion } from '../../../api/test/support/records.ts';
 import { mergeReviews, reviewOf, withChange, withoutSaved } from '../../src/data/captures/review.ts';
+import { derivedId, newId } from '../../src/data/ids.ts';
 import { carriedOver } from '../../src/data/questions/repeats.ts';
 
+const pageId = newId();
 /** A band across a square photo. */
 const draft = (id, y = 0, height = 0.25, more = {}) => ({
   id,
-  pageId: 'page',
+  pageId,
   preselected: false,
   revision: 1,
   images: { place: cornersOf({ x: 0, y, width: 1, height }), imageSize: { width: 800, height: 800 * height } },
@@ -34,6 +36,16 @@ test('what was typed on a waiting photo stays a draft of its own when several qu
     ['whole', { text: '第11题' }],
     ['a', {}],
     ['b', { note: 'b' }],
+  ]);
+});
+
+test('and once that photo is saved whole, what was typed on one of those questions does not overwrite it', () => {
+  const found = [draft('a'), draft('b', 0.5)];
+  const state = withChange({}, found, found[1], { edit: { text: '第2题' } });
+  const id = derivedId(pageId, 'whole');
+  expect(editsOf(state, [draft(id, 0, 1)])).toEqual([
+    ['b', { text: '第2题' }],
+    [id, {}],
   ]);
 });
 

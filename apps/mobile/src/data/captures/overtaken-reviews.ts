@@ -1,7 +1,16 @@
 import type { QuestionService } from '../services/index.ts';
 import { draftsOf } from '../store/capture-drafts.ts';
 import type { Store } from '../store/store.ts';
-import { isEdited, REVIEW_PREFIX, type ReviewState, reviewKey, reviewOf, stampedEdit, withoutSaved } from './review.ts';
+import {
+  hasEdits,
+  isEdited,
+  REVIEW_PREFIX,
+  type ReviewState,
+  reviewKey,
+  reviewOf,
+  stampedEdit,
+  withoutSaved,
+} from './review.ts';
 import { savedIn } from './settle.ts';
 
 /**
@@ -15,7 +24,7 @@ export async function saveOvertakenReviews(
   const isSaved = savedIn(store);
   for (const [id, state] of store.state.under<ReviewState>(REVIEW_PREFIX)) {
     const isGone = store.captures.summaries.get(id)?.deleted;
-    if (!isGone && !Object.values(state.drafts ?? {}).some(isEdited)) continue;
+    if (!isGone && !hasEdits(state)) continue;
     const capture = (await store.captures.row(id))?.server;
     const drafts = capture ? draftsOf(capture, isSaved) : [];
     const overtaken = reviewOf(state, drafts).filter((each) => isEdited(each) && (isGone || isSaved(each.draft.id)));

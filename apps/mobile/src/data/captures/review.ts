@@ -11,6 +11,7 @@ import {
   stamp,
   toInstant,
 } from '@notebook/domain';
+import { isWholePage } from '../store/capture-drafts.ts';
 
 /** What the user has done to one draft. Only changed fields are kept, so a later reading fills in the rest. */
 export interface ReviewedDraft {
@@ -41,6 +42,10 @@ export function isEdited({ edit }: Pick<ReviewedDraft, 'edit'>): boolean {
   return Object.keys(edit).length > 0;
 }
 
+export function hasEdits(state: ReviewState | undefined): boolean {
+  return Object.values(state?.drafts ?? {}).some(isEdited);
+}
+
 /** An edit with the time at which each field was written. One without a time is older than any other. */
 export function stampedEdit({ edit, editedAt }: Pick<ReviewedDraft, 'edit' | 'editedAt'>): QuestionEdit & Stamped {
   const times = Object.keys(edit).map((field) => [field, editedAt?.[field] ?? toInstant(0)]);
@@ -64,13 +69,13 @@ function movedTo(draft: Draft, { draft: from, edit, ...rest }: ReviewedDraft): R
 
 /**
  * The capture's drafts with the user's work. Work on a draft that is gone, as after processing or boxing again, passes
- * to the one draft in its place. Where there are several or none, it stays a draft of its own.
+ * to the one draft in its place. Where there are several, none or only the whole page, it stays a draft of its own.
  */
 export function reviewOf({ drafts: worked = {} }: ReviewState, drafts: readonly Draft[]): ReviewedDraft[] {
   const byDraft = new Map(drafts.map((draft) => [draft.id, worked[draft.id]]));
   const apart: ReviewedDraft[] = [];
   for (const work of Object.values(worked).filter(({ draft }) => !byDraft.has(draft.id))) {
-    const [heir, ...rivals] = drafts.filter((draft) => overlaps(draft, work.draft));
+    const [heir, ...rivals] = drafts.filter((draft) => overlaps(draft, work.draft) && !isWholePage(draft));
     if (heir && rivals.length === 0 && !byDraft.get(heir.id)) byDraft.set(heir.id, work);
     else if (isEdited(work)) apart.push(work);
   }

@@ -32,8 +32,14 @@ const UNREAD: QuestionContent = {
   slip: null,
 };
 
+const wholePageId = (photoId: string): string => derivedId(photoId, 'whole');
+
 function wholePage(photo: CapturePhoto): QuestionBox {
-  return { id: derivedId(photo.id, 'whole'), box: boxAround(photo.corners) };
+  return { id: wholePageId(photo.id), box: boxAround(photo.corners) };
+}
+
+export function isWholePage({ id, pageId }: Draft): boolean {
+  return id === wholePageId(pageId);
 }
 
 /** Drafts of revision 0: one for each box, or for the whole page of a photo that has none. The phone cuts their images. */
