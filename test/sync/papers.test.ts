@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { WHOLE_FRAME } from '@notebook/domain';
+import { mediaKeysOf, WHOLE_FRAME } from '@notebook/domain';
 import { expect, test } from 'vitest';
 import { draftsOf, eventually, first, JPEG, newCapture, reaches, scan, syncAll } from './support/actions.ts';
 import { createWorld } from './support/world.ts';
@@ -90,10 +90,10 @@ test('scanned pages survive a rename on a phone that has not heard of them', asy
   expect(scanning.data.papers.all.value).toMatchObject([{ title: 'Renamed', pages: [{}, {}] }]);
 });
 
-test('a removed page stays removed after a later rename on another phone, unless that was undone', async () => {
+test('a removed page loses its files, and stays removed after a later rename on another phone, unless that was undone', async () => {
   const userId = await world.user();
   const [renaming, removing] = [await world.phone(userId), await world.phone(userId)];
-  const { paperId, photos } = await reaches(removing, await scan(removing, 'paper', { photos: 2 }), 'done');
+  const { paperId, photos, pages } = await reaches(removing, await scan(removing, 'paper', { photos: 2 }), 'done');
   await syncAll(removing, renaming);
   renaming.setOnline(false);
   await (await removing.data.papers.removePage(paperId!, photos[0]!.id))();
@@ -107,6 +107,10 @@ test('a removed page stays removed after a later rename on another phone, unless
 
   for (const { data } of [renaming, removing])
     expect(data.papers.all.value).toMatchObject([{ title: 'Renamed', pages: [{ id: photos[0]!.id }] }]);
+  const stored = world.api.core.db.selectFrom('media').select('key').where('userId', '=', userId);
+  await eventually(async () =>
+    expect((await stored.execute()).map(({ key }) => key).sort()).toEqual(mediaKeysOf(pages[0]!).sort()),
+  );
 });
 
 test('deleting a paper removes its files on phone and server, and spares only the cut-outs of a question boxed on it', async () => {

@@ -6,7 +6,7 @@ import { type CaptureSummary, captureRow } from '../store/capture-row.ts';
 import type { Store } from '../store/store.ts';
 import { type SyncedSummary, usableId, withRecord } from '../store/synced-row.ts';
 import { idsOf } from '../store/table.ts';
-import { isEdited, REVIEW_PREFIX, type ReviewState, reviewKey, withReviewed } from './review.ts';
+import { hasEdits, REVIEW_PREFIX, type ReviewState, reviewKey, withReviewed } from './review.ts';
 import { takeInDraft, takeInPages, takeInPieces, takeInUnsavedPieces } from './take-in.ts';
 import { SCAN_PREFIX, scanKey, type UnfinishedScan } from './unfinished-scan.ts';
 
@@ -34,12 +34,12 @@ function capturesWithNews({ questions, papers, captures }: Store): string[] {
   for (const { awaitedCaptureIds } of questions.summaries.values()) {
     for (const id of awaitedCaptureIds) if (captures.summaries.get(id)?.status === 'done') ids.add(id);
   }
-  for (const { id, revised, paperId, restoredPages } of captures.summaries.values()) {
+  for (const { id, revised, paperId, restoredPageIds } of captures.summaries.values()) {
     for (const draftId in revised) {
       const question = questions.summaries.get(usableId(questions.summaries, draftId));
       if (question && question.draftRevision < revised[draftId]!) ids.add(id);
     }
-    const paper = paperId && restoredPages > 0 ? papers.summaries.get(paperId)?.paper : undefined;
+    const paper = paperId && restoredPageIds.length > 0 ? papers.summaries.get(paperId)?.paper : undefined;
     if (paper?.pages.some((page) => page.captureId === id && !page.restoredPageKey)) ids.add(id);
   }
   return [...ids];
@@ -113,8 +113,16 @@ function isStillNeeded(store: Store, capture: CaptureSummary): boolean {
   return capture.status !== 'failed' && saved.some(({ draftRevision }) => draftRevision === 0 || capture.tutorPending);
 }
 
-/** Tells the captures that the user has deleted: themselves, with their paper, or with their last question. */
-function unwantedIn({ questions, papers, state }: Store): (capture: CaptureSummary) => boolean {
+/** A paper holds its restored pages itself, so a finished capture would keep nothing but the ones that were removed. */
+function keepsRemovedPage({ papers }: Store, { paperId, status, restoredPageIds }: CaptureSummary): boolean {
+  const paper = paperId && status === 'done' ? papers.summaries.get(paperId)?.paper : undefined;
+  if (!paper?.removedPageIds.some((id) => restoredPageIds.includes(id))) return false;
+  return paper.pages.every(({ id, restoredPageKey }) => restoredPageKey || !restoredPageIds.includes(id));
+}
+
+/** Tells the captures that the user has deleted: themselves, with their paper or a page, or with their last question. */
+function unwantedIn(store: Store): (capture: CaptureSummary) => boolean {
+  const { questions, papers, state } = store;
   const kept = new Set<string>();
   const deletions = new Map<string, number>();
   for (const { captureId, deleted } of questions.summaries.values()) {
@@ -123,13 +131,14 @@ function unwantedIn({ questions, papers, state }: Store): (capture: CaptureSumma
   }
   const isGone = (paperId: string | null): boolean =>
     paperId !== null && papers.summaries.get(paperId)?.deleted === true;
-  return ({ id, shown, paperId, boxedPaperId, deletionsToSpend, onServer, reviewed }) => {
-    if (!shown || isGone(paperId)) return true;
+  return (capture) => {
+    const { id, shown, paperId, boxedPaperId, deletionsToSpend, onServer, reviewed } = capture;
+    if (!shown || isGone(paperId) || keepsRemovedPage(store, capture)) return true;
     if (kept.has(id)) return isGone(boxedPaperId);
-    const deleted = deletions.get(id);
-    if (!deleted || deletionsToSpend === null) return false;
+    if (deletionsToSpend === null) return false;
+    const deleted = deletions.get(id) ?? 0;
     // What a finished review left unsaved was joined, counted as wrong again or not wanted.
-    if (reviewed && !Object.values(state.get<ReviewState>(reviewKey(id))?.drafts ?? {}).some(isEdited)) return true;
+    if (reviewed && !hasEdits(state.get(reviewKey(id)))) return deleted > 0 || isGone(boxedPaperId);
     // For those that it has the server decides, since another phone may have saved more.
     return !onServer && deleted >= deletionsToSpend;
   };

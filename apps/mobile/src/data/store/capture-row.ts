@@ -11,7 +11,7 @@ import {
   readsPieces,
 } from '@notebook/domain';
 import { raisedRevisions } from './capture-drafts.ts';
-import type { Summariser } from './table.ts';
+import { idsOf, type Summariser } from './table.ts';
 
 /** A capture's place in the queue and its state on the server. With neither `queued` nor `server`, it is a tombstone. */
 export interface CaptureRow {
@@ -49,7 +49,7 @@ export interface CaptureSummary extends Pick<CaptureRow, 'id' | 'errand' | 'refu
   deletionsToSpend: number | null;
   costsScan: boolean;
   readsPieces: boolean;
-  restoredPages: number;
+  restoredPageIds: string[];
   tutorPending: boolean;
   /** The revisions of the drafts that the tutor has added to. */
   revised: Record<string, number>;
@@ -73,7 +73,7 @@ export function statusOf({ errand, failure, server }: CaptureRow): Capture['stat
 }
 
 export const captureSummariser: Summariser<CaptureRow, CaptureSummary> = {
-  version: 7,
+  version: 8,
   summarise(row) {
     const request = requestOf(row);
     const status = statusOf(row);
@@ -94,7 +94,7 @@ export const captureSummariser: Summariser<CaptureRow, CaptureSummary> = {
       deletionsToSpend: request && deletionsToSpend(request),
       costsScan: request !== null && !(request.fromStoredPages && request.mode === 'mistake'),
       readsPieces: request !== null && readsPieces({ id: row.id, photos: request.photos }),
-      restoredPages: row.server?.pages.length ?? 0,
+      restoredPageIds: idsOf(row.server?.pages ?? []),
       tutorPending: row.server?.tutorPending ?? false,
       revised: row.server ? raisedRevisions(row.server) : {},
       borrowedKeys: request?.fromStoredPages && status !== 'done' ? request.photos.map(({ imageKey }) => imageKey) : [],
