@@ -79,10 +79,12 @@ async function expectNothingLost(phones: Phone[], ledger: Ledger): Promise<void>
     .selectFrom('media')
     .select('key')
     .where('userId', '=', ledger.userId)
+    .where('bytes', 'is not', null)
     .execute();
   const lacking = mediaKeysOf(all).filter((key) => !stored.some((file) => file.key === key));
   // A restore takes with it the pictures that no phone had fetched yet.
-  expect(lacking.filter((key) => !ledger.wasRestored || phones.some(({ keys }) => keys.includes(key)))).toEqual([]);
+  const lost = lacking.filter((key) => !ledger.wasRestored || phones.some(({ keys }) => keys.includes(key)));
+  expect(lost, `the server lacks ${lost}`).toEqual([]);
 }
 
 test.each(SEEDS)(

@@ -228,6 +228,21 @@ test.each(['paper', 'homework'] as const)('a %s photo that the server lost unrea
   await reaches(other, capture, 'done');
 });
 
+test('a picture that a restore took while its upload was being answered is sent again', async () => {
+  const userId = await world.user();
+  const phone = await world.phone(userId);
+  const restore = await backUp(world.api, userId);
+  async function restoreFirst(): Promise<void> {
+    connect(phone);
+    await restore();
+    await phone.data.sync.now({ withinMs: 500 });
+  }
+  phone.fault = (request) => (request.startsWith('PUT') ? restoreFirst : undefined);
+  const { originalImageKey } = await addQuestion(phone, 'x', { image: true });
+  await syncAll(phone, phone);
+  await expect((await world.phone(userId)).data.media.uri(originalImageKey)).resolves.toBeTruthy();
+});
+
 test('a capture that was deleted after the backup is deleted again', async () => {
   const userId = await world.user();
   const phone = await world.phone(userId);
@@ -292,6 +307,27 @@ test('a box that its review left out keeps a capture past its last question only
   expect(await reviewOn(phone, worked)).toMatchObject([{}, { edit: { note: 'typed' } }]);
   const files = world.api.core.db.selectFrom('media').select('key').where('key', 'in', keys);
   await eventually(async () => expect(await files.execute()).toEqual([]));
+});
+
+test('a finished review of boxes on a paper goes with that paper, though it added no question', async () => {
+  const phone = await world.phone(await world.user());
+  const { captures, papers } = phone.data;
+  const { paperId, pages } = await reaches(phone, await scan(phone, 'paper'), 'done');
+  await syncAll(phone);
+  const photos = pages.map(({ pageKey, size }) => ({
+    pageKey,
+    size,
+    crop: { corners: WHOLE_FRAME, rotation: 0 as const, boxes: [] },
+  }));
+  const boxed = await reaches(
+    phone,
+    await captures.submit({ id: randomUUID(), mode: 'mistake', language: 'zh', photos }),
+    'done',
+  );
+  await captures.markReviewed(boxed.id);
+  await papers.remove(paperId!);
+  await syncAll(phone);
+  expect(await first(captures.observeRecent(9))).toEqual([]);
 });
 
 test("a deleted homework's marks leave the phone", async () => {

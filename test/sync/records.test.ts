@@ -133,6 +133,19 @@ describe.each(ENGINES)('on %s', (engine) => {
   });
 });
 
+test('an answer and a note typed on one phone outlast a later change of error type on another', async () => {
+  const { a, b, id } = await twoPhones('sqlite');
+  b.setOnline(false);
+  const typed = { correctAnswer: '63', note: 'carry the one' };
+  await a.data.questions.edit(id, typed);
+  await a.data.sync.now();
+  world.aheadMs += 500;
+  await b.data.questions.edit(id, { errorType: 'careless' });
+  b.setOnline(true);
+  await syncAll(b, a);
+  for (const phone of [a, b]) expect(await questionOn(phone, id)).toMatchObject({ ...typed, errorType: 'careless' });
+});
+
 test('a bad edit is refused and changes nothing; a pasted NUL is dropped', async () => {
   const phone = await world.phone();
   const before = await addQuestion(phone);

@@ -3,7 +3,8 @@ import type { AppData, DataPorts, Services } from '../../../apps/mobile/src/data
 import { createDisk, type EngineName } from './engines.ts';
 import { MemoryDisk, memoryFiles, sharpImages } from './stand-ins.ts';
 
-export type Fault = 'lose-request' | 'lose-reply' | 'hang' | undefined;
+/** A function holds the reply back while it runs. */
+export type Fault = 'lose-request' | 'lose-reply' | 'hang' | (() => Promise<void>) | undefined;
 
 export class DiskError extends Error {}
 
@@ -67,6 +68,7 @@ export class Phone {
     if (fault === 'hang') return new Promise(() => {});
     this.requests.push(request);
     const response = await fetch(url, init);
+    if (typeof fault === 'function') await fault();
     if (fault !== 'lose-reply') return response;
     await response.arrayBuffer();
     throw new TypeError('Network request failed');

@@ -29,6 +29,8 @@ export const PHOTO_PREFIX = 'photo-';
 export async function openUploads({ store, link, lifetime }: Context, media: Media): Promise<Uploads> {
   const waiting = new Set((await store.entries.all('upload')).keys());
   const changed = new Subject<void>();
+  /** Asked for since their upload began, which the server may have lost by now. */
+  const askedAgain = new Set<MediaKey>();
 
   /** The capture queue uploads these itself, until their capture fails. */
   function isCapturePhoto(key: MediaKey): boolean {
@@ -43,7 +45,9 @@ export async function openUploads({ store, link, lifetime }: Context, media: Med
     for (const key of [...waiting]) {
       if (link.value !== 'connected' || lifetime.closed) return;
       try {
+        askedAgain.delete(key);
         if (isUsed(key)) await offerFile(media, key);
+        if (askedAgain.has(key)) continue;
         waiting.delete(key);
         await store.entries.set('upload', key, undefined);
         changed.next();
@@ -61,6 +65,7 @@ export async function openUploads({ store, link, lifetime }: Context, media: Med
     async enqueue(keys) {
       const added = keys.filter((key) => !isCapturePhoto(key));
       if (added.length === 0) return;
+      for (const key of added) askedAgain.add(key);
       await store.entries.setEach('upload', added, true);
       for (const key of added) waiting.add(key);
       changed.next();
