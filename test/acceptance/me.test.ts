@@ -32,7 +32,7 @@ async function openWithQuestions() {
   return { page, phone, client };
 }
 
-test('a notebook is exported, imported by a guest without duplicates, and joins their account on sign-in', async () => {
+test('a notebook is exported, imported by a guest who can clear it, without duplicates, and joins their account on sign-in', async () => {
   const { page } = await openWithQuestions();
   const { bytes } = await sharedFile(page, button(page, 'Export notebook'));
   await button(page, 'Sign out').click();
@@ -43,6 +43,12 @@ test('a notebook is exported, imported by a guest without duplicates, and joins 
   await see(page, '0 / 100');
   await importFile(page, PHOTO);
   await see(page, 'This file is not an exported notebook.');
+  await importFile(page, bytes);
+  await see(page, '2 / 100');
+  await button(page, 'Clear this phone').click();
+  await dialogButton(page, 'Delete everything').click();
+  await button(page, 'Continue as guest').click();
+  await tab(page, 'Me').click();
   await importFile(page, bytes);
   await see(page, 'Questions added: 2.');
   await importFile(page, bytes);

@@ -100,7 +100,8 @@ export async function openCaptures(context: Context, media: Media, queue: Captur
     if (!row || view?.mode !== 'mistake') return null;
     if (view.status === 'done') return draftsOf(row.server!, savedOrJoinedIn(store));
     if (row.localDrafts.length > 0) return row.localDrafts;
-    if (view.status === 'processing' || view.waiting === 'uploading') return null;
+    if (view.status === 'processing' || view.waiting === 'uploading' || view.failure === 'nothing-readable')
+      return null;
     // A photo that the phone cannot cut, being damaged or on another phone, has no local drafts.
     return localDrafts(view).catch(() => null);
   }

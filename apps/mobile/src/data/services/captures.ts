@@ -70,7 +70,8 @@ export interface CaptureService {
   observeRecent(limit: number): Observable<CaptureView[]>;
   /**
    * A Mistake capture's drafts: the server's once it is done. If it has to wait or has failed, drafts of revision 0
-   * are cut from the photos, one for each box or unboxed photo, and stay until then. Null while there are neither.
+   * are cut from the photos, one for each box or unboxed photo, and stay until then. Null while there are neither,
+   * and a photo on which nothing could be read gets none.
    */
   observeDrafts(id: string): Observable<Draft[] | null>;
   /** Whether a question or page that still waits for this capture waits in vain. */

@@ -2,7 +2,7 @@ import type { Limit } from '@notebook/domain';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
-import { type CaptureView, useData, usePaper, type WaitReason } from '../../data/index.ts';
+import { type CaptureView, hasEdits, reviewKey, useData, usePaper, type WaitReason } from '../../data/index.ts';
 import { useCommonStrings, useProblemStrings } from '../../i18n/index.ts';
 import { useNavigator } from '../../navigation/routes.ts';
 import { type Action, Banner, Button, Column, ProgressBar, Row, Text, useConfirm } from '../../ui/index.ts';
@@ -89,12 +89,12 @@ function PastUnreadable({
 }): ReactElement {
   const t = useCaptureStrings();
   const startScan = useStartScan();
-  const { captures, papers } = useData();
+  const { captures, papers, localState } = useData();
   async function retake(): Promise<void> {
     const paper = papers.all.value.find((each) => each.id === paperId);
     if (paper?.pages.some(({ captureId }) => captureId !== id)) startScan({ paperId: paper.id });
     else startScan({ mode }, 'replace');
-    await captures.remove(id);
+    if (!hasEdits(localState.get(reviewKey(id)))) await captures.remove(id);
   }
   const number = photos.findIndex((photo) => photo.id === failedPhotoId) + 1;
   const skip = { label: t('skipPhoto', { number }), onPress: () => captures.retry(id) };

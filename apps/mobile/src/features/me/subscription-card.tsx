@@ -123,7 +123,7 @@ function Meter({ label, used, of }: { label: string; used: number; of: number | 
 }
 
 const styles = StyleSheet.create({
-  meters: { paddingBottom: space.xs },
+  meters: { alignItems: 'flex-start', paddingBottom: space.xs },
   meter: { flexGrow: 1, minWidth: '28%' },
   figures: { lineHeight: typeScale.title.lineHeight },
 });
