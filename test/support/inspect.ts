@@ -11,6 +11,12 @@ const VARIANTS = [
   { width: 320, height: 568, colorScheme: 'dark', textScale: 1 },
   { width: 320, height: 640, colorScheme: 'light', textScale: 2 },
 ] as const;
+/** `region` is among the slowest rules, and its findings are never serious. */
+const AXE_OPTIONS: axe.RunOptions = {
+  resultTypes: ['violations'],
+  reporter: 'no-passes',
+  rules: { region: { enabled: false } },
+};
 
 /** A browser has no system text size, so this does to each text what a phone would, its own cap included. */
 function scaleText(scale: number): void {
@@ -64,7 +70,7 @@ export async function inspect(page: Page, name: string): Promise<void> {
     await saveVariants(page, join(folder, `${name}.png`));
   }
   if (await page.evaluate('typeof axe === "undefined"')) await page.evaluate(axe.source);
-  const { violations } = await page.evaluate<axe.AxeResults>('axe.run({ resultTypes: ["violations"] })');
+  const { violations } = await page.evaluate<axe.AxeResults>(`axe.run(${JSON.stringify(AXE_OPTIONS)})`);
   const faults = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 300)}\n${node.failureSummary}`));

@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import type { Browser, BrowserContextOptions, FileChooser, Locator, Page } from 'playwright-core';
-import { afterAll, expect, inject, onTestFinished } from 'vitest';
+import { expect, inject, onTestFinished } from 'vitest';
 import { launchChromium } from '../../dev/chromium.ts';
 
 const WAIT_MS = 45_000;
@@ -33,10 +33,11 @@ interface PhoneOptions extends BrowserContextOptions {
 }
 
 const browsers = new Map<string, Promise<Browser>>();
-afterAll(async () => {
+
+export async function closeBrowsers(): Promise<void> {
   for (const browser of browsers.values()) await (await browser).close();
   browsers.clear();
-});
+}
 
 /** A new install, closed when its test ends. An uncaught error in the app fails the test. */
 export async function openPhone({ language = 'en', args = [], ...options }: PhoneOptions = {}): Promise<Page> {

@@ -30,8 +30,16 @@ export interface SamplePhoto {
 const PENCIL = [0.27, 0.27, 0.3] as const;
 const RED_PEN = [0.86, 0.13, 0.16] as const;
 
-/** Draws a photo of a school page, with the truth about it. The same arguments always give the same photo. */
-export async function renderSample(name: SampleName, { onDesk, seed = 1 }: SampleOptions = {}): Promise<SamplePhoto> {
+const drawn = new Map<string, Promise<SamplePhoto>>();
+
+/** A photo of a school page, with the truth about it. The same arguments give the same object, so leave it unchanged. */
+export function renderSample(name: SampleName, { onDesk = false, seed = 1 }: SampleOptions = {}): Promise<SamplePhoto> {
+  const key = `${name} ${onDesk} ${seed}`;
+  if (!drawn.has(key)) drawn.set(key, draw(name, { onDesk, seed }));
+  return drawn.get(key)!;
+}
+
+async function draw(name: SampleName, { onDesk, seed }: Required<SampleOptions>): Promise<SamplePhoto> {
   const { width, height, emPx, fill } = PAGES[name];
   const sheet = new SampleSheet(width, height, emPx, seed);
   fill(sheet);

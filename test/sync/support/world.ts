@@ -54,6 +54,6 @@ export function createWorld(options: Partial<Pick<DevApiOptions, 'vision' | 'tut
     await world.stopPhones();
     expect(logged.splice(0)).toEqual([]);
   });
-  afterAll(() => world.api.stop());
+  afterAll(() => world.api.stop().finally(vi.restoreAllMocks));
   return world;
 }
