@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { DAY_MS, FREE_PHOTOS_A_DAY, type PageJob, PhotoError, PROCESSING } from '@notebook/domain';
+import { DAY_MS, type PageJob, PhotoError, PROCESSING } from '@notebook/domain';
 import { describe, expect, test } from 'vitest';
 import { makePremium } from '../dev/accounts.ts';
 import { SAMPLE_QUESTION, sampleVision } from '../dev/sample-vision.ts';
 import { writeAccount } from '../src/db/account-write.ts';
 import { beginTry } from '../src/modules/captures/photo-tries.ts';
 import { findPhotoRow } from '../src/modules/captures/records.ts';
-import { countPhotos, PHOTOS_IN_A_TIME_OUT } from '../src/modules/limits/photo-budget.ts';
 import { filePath } from '../src/ports/file-store.ts';
 import { captureRequest } from './support/client.ts';
 import { aBox, aKey, aPage, aPaper, aQuestion, PHOTO } from './support/records.ts';
@@ -291,15 +290,10 @@ describe('free limits', () => {
     expect([retried.status, (await user.usage()).scansUsed]).toEqual(['done', 1]);
   });
 
-  async function userWithPhotosLeft(left: number) {
-    const user = await api.newUser();
-    await writeAccount(api.core, user.userId, (account) => countPhotos(account, FREE_PHOTOS_A_DAY - left));
-    return user;
-  }
   const overBudget = { code: 'limit-scans', message: expect.stringContaining('photos') };
 
   test("boxing and photographed keys take no scan, but share the day's photos with captures", async () => {
-    const user = await userWithPhotosLeft(4);
+    const user = await api.newUser({ photosLeft: 4 });
     const params = await user.scan([PHOTO], { mode: 'homework' });
     const box = (times: number) => {
       const body = captureRequest(Array(times).fill(params.pages[0]!.pageKey), { fromStoredPages: true });
@@ -321,7 +315,7 @@ describe('free limits', () => {
   });
 
   test('a time-out gives the scan back, but counts as the photos that it kept a worker from', async () => {
-    const user = await userWithPhotosLeft(PHOTOS_IN_A_TIME_OUT);
+    const user = await api.newUser({ photosLeft: 25 });
     beforeReading(() => {
       api.clock.advance(PROCESSING.deadlineMs);
       throw new Error('The model broke');
@@ -333,6 +327,37 @@ describe('free limits', () => {
     beforeReading(() => {});
     api.clock.advance(DAY_MS);
     expect((await user.until(await user.call('retryCapture', { params }))).status).toBe('done');
+  });
+
+  test('a slow photo counts by its time even if it is deleted, and those queued behind it stop with the day', async () => {
+    const user = await api.newUser({ photosLeft: 20 });
+    const gate = createGate();
+    let reads = 0;
+    beforeReading(async () => {
+      reads += 1;
+      await gate.passed;
+      api.clock.advance(PROCESSING.deadlineMs - 5000);
+    });
+    const params = await user.until(await user.submit([PHOTO]), isProcessing);
+    const behind = await user.submit([PHOTO, PHOTO]);
+    await user.call('deleteCapture', { params });
+    gate.open();
+    expect([(await user.until(behind)).failure, reads, (await user.usage()).scansUsed]).toEqual(['timed-out', 1, 1]);
+    await expect(user.call('retryCapture', { params: behind })).rejects.toMatchObject(overBudget);
+  });
+
+  test('a slow answer key counts by its time too', async () => {
+    const user = await api.newUser({ photosLeft: 20 });
+    const params = await user.scan([PHOTO], { mode: 'homework' });
+    api.vision.readText = async () => {
+      api.clock.advance(PROCESSING.deadlineMs - 5000);
+      return '1. A';
+    };
+    const applyKey = () => user.call('applyAnswerKey', { params, body: params.photos[0]! });
+    await applyKey();
+    const key = async () => (await user.call('gradeResult', { params })).answerKey;
+    await expect.poll(key, PATIENTLY).toMatchObject({ status: 'applied' });
+    await expect(applyKey()).rejects.toMatchObject(overBudget);
   });
 
   test('a full notebook takes no new mistakes, but its own questions and their pieces are still read', async () => {

@@ -1,6 +1,8 @@
 import type { MarkedItem, QuestionContent, TutorJob } from '@notebook/domain';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { SAMPLE_ITEMS, SAMPLE_QUESTION, sampleVision } from '../dev/sample-vision.ts';
+import { PHOTOS_KEPT_FROM_TUTOR } from '../src/modules/limits/photo-budget.ts';
+import type { Client } from './support/client.ts';
 import { aBox, aKey, PHOTO } from './support/records.ts';
 import { createGate, PATIENTLY, useTestApi } from './support/test-api.ts';
 
@@ -83,13 +85,13 @@ describe('grade results', () => {
 });
 
 describe('the tutor', () => {
-  async function scanUnsolved() {
+  async function scanUnsolved(owner?: Client) {
     api.vision.readMistakes = async (job, signal) => {
       const reading = await sampleVision.readMistakes(job, signal);
       reading.questions[0]!.content = { ...SAMPLE_QUESTION, ...UNSOLVED, text: QUESTION, correctAnswer: '' };
       return reading;
     };
-    const user = await api.newUser();
+    const user = owner ?? (await api.newUser());
     const capture = await user.scan([PHOTO], { boxes: [aBox(), aBox(0.5)] });
     return { capture, tutored: () => user.until(capture, ({ tutorPending }) => !tutorPending) };
   }
@@ -104,6 +106,15 @@ describe('the tutor', () => {
       { revision: 2, content: { correctAnswer: 'B', answerSource: 'tutor' } },
       { revision: 1, content: SAMPLE_QUESTION },
     ]);
+  });
+
+  test("counts each question as a photo, and leaves the last of a free day's to scans", async () => {
+    tutor.explain = answerB;
+    const user = await api.newUser({ photosLeft: PHOTOS_KEPT_FROM_TUTOR + 3 });
+    for (const answerSource of ['tutor', 'none']) {
+      const { tutored } = await scanUnsolved(user);
+      expect((await tutored()).drafts[0]!.content).toMatchObject({ answerSource });
+    }
   });
 
   test('fails no capture by failing', async () => {

@@ -1,9 +1,12 @@
 import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
+import { FREE_PHOTOS_A_DAY } from '@notebook/domain';
 import { afterAll, afterEach } from 'vitest';
 import { createSignedInUser, makePremium } from '../../dev/accounts.ts';
 import { sampleVision } from '../../dev/sample-vision.ts';
 import { type DevApiOptions, startScratchApi } from '../../dev/start-dev-api.ts';
+import { writeAccount } from '../../src/db/account-write.ts';
+import { countPhotos } from '../../src/modules/limits/photo-budget.ts';
 import { createLog } from '../../src/operation/log.ts';
 import { userFolder } from '../../src/ports/file-store.ts';
 import { createClient } from './client.ts';
@@ -34,9 +37,10 @@ export async function useTestApi(options: Partial<DevApiOptions> = {}) {
   });
   afterAll(api.stop);
 
-  async function newUser({ premium = false, timeZone = 'Asia/Shanghai' } = {}) {
+  async function newUser({ premium = false, timeZone = 'Asia/Shanghai', photosLeft = FREE_PHOTOS_A_DAY } = {}) {
     const { userId, token } = await createSignedInUser(api.core, timeZone);
     if (premium) await makePremium(api.core, userId);
+    await writeAccount(api.core, userId, (account) => countPhotos(account, FREE_PHOTOS_A_DAY - photosLeft));
     async function storedKeys() {
       const names = await readdir(join(api.mediaFolder, userFolder(userId)), { recursive: true }).catch(() => []);
       return names.filter((name) => name.includes('.')).sort();

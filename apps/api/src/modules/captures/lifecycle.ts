@@ -13,7 +13,6 @@ import { sql } from 'kysely';
 import type { AccountWrite } from '../../db/account-write.ts';
 import { clampTime } from '../../db/clamp-time.ts';
 import type { Jobs } from '../../jobs/jobs.ts';
-import { countPhotos, PHOTOS_IN_A_TIME_OUT } from '../limits/photo-budget.ts';
 import { setUses } from '../media/uses.ts';
 import { admit, photoFaults, refund } from './admission.ts';
 import { deleteCapturesOfPapers } from './deletion.ts';
@@ -56,7 +55,6 @@ export async function failCapture(
   const errorMsg = `Photo ${position + 1} ${FAILURE_MESSAGES[failure]}`;
   const failedPhotoId = (await findPhotoRow(account.db, account.userId, { captureId, position }))!.photo.id;
   await refund(account, captureId);
-  if (failure === 'timed-out') await countPhotos(account, PHOTOS_IN_A_TIME_OUT - 1);
   await updatePhotos(account, { captureId }, { jobId: null, stage: null });
   await updateCapture(account, captureId, { status: 'failed', failure, failedPhotoId, errorMsg });
 }

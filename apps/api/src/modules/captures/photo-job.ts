@@ -5,8 +5,9 @@ import { DeadlineError, withDeadline } from '../../jobs/deadline.ts';
 import type { JobOf } from '../../jobs/jobs.ts';
 import type { PhotoMetrics } from '../../operation/metrics.ts';
 import type { Tutor, VisionService } from '../../ports/vision-service.ts';
+import { countingOvertime } from '../limits/photo-budget.ts';
 import { readImage, storeFiles } from '../media/stored-files.ts';
-import { readPhoto, resultOf } from './photo-result.ts';
+import { type PhotoResult, readPhoto, resultOf } from './photo-result.ts';
 import { beginTry, finishTry, giveUp, type PhotoTry, reportStage } from './photo-tries.ts';
 
 export interface PhotoJobDeps extends Core {
@@ -30,7 +31,7 @@ export async function processPhoto(deps: PhotoJobDeps, job: JobOf<'photo'>): Pro
 
   const photoTry = await write((account) => beginTry(account, job));
   if (!photoTry) return;
-  const { capture, photo, grade } = photoTry;
+  const { capture, photo, grade, timeLeftMs } = photoTry;
   const timer = metrics.startTry(capture.mode, job.startedOn.getTime() - job.startAfter.getTime());
 
   // Reports are written in order, and reading does not wait for them.
@@ -43,17 +44,19 @@ export async function processPhoto(deps: PhotoJobDeps, job: JobOf<'photo'>): Pro
       .catch((err: unknown) => log.warn({ err, captureId }, 'Could not report a stage'));
   };
 
+  async function readAndStore(signal: AbortSignal): Promise<PhotoResult> {
+    const { corners, rotation, boxes } = photo;
+    const image = await readImage(files, userId, photo.imageKey);
+    const page = { photo: image, crop: { corners, rotation, boxes }, language: capture.language, grade, onStage };
+    const read = resultOf(captureId, photo, await readPhoto(vision, capture.mode, page, signal), capture.language);
+    signal.throwIfAborted();
+    timer.enter('storing');
+    await storeFiles(deps, userId, read.files);
+    return read;
+  }
+
   try {
-    const result = await withDeadline(photoTry.timeLeftMs, job.signal, async (signal) => {
-      const { corners, rotation, boxes } = photo;
-      const image = await readImage(files, userId, photo.imageKey);
-      const page = { photo: image, crop: { corners, rotation, boxes }, language: capture.language, grade, onStage };
-      const read = resultOf(captureId, photo, await readPhoto(vision, capture.mode, page, signal), capture.language);
-      signal.throwIfAborted();
-      timer.enter('storing');
-      await storeFiles(deps, userId, read.files);
-      return read;
-    });
+    const result = await countingOvertime(deps, userId, () => withDeadline(timeLeftMs, job.signal, readAndStore));
     await write((account) => finishTry(account, jobs, photoTry, result, { hasTutor: tutor !== undefined }));
     timer.end('done');
   } catch (err) {

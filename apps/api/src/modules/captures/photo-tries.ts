@@ -1,7 +1,7 @@
 import { type CaptureFailure, type CapturePhoto, PROCESSING, readsPieces, type Stage } from '@notebook/domain';
 import type { AccountWrite } from '../../db/account-write.ts';
 import type { JobOf, Jobs } from '../../jobs/jobs.ts';
-import { countPhotos } from '../limits/photo-budget.ts';
+import { countPhotos, hasPhotosLeft } from '../limits/photo-budget.ts';
 import { discardUnused } from '../media/uses.ts';
 import { claimFiles, failCapture } from './lifecycle.ts';
 import type { PhotoResult } from './photo-result.ts';
@@ -37,8 +37,10 @@ export async function beginTry(
 
   const firstTakenAt = row.firstTakenAt ?? now;
   const timeLeftMs = Date.parse(firstTakenAt) + PROCESSING.deadlineMs - nowMs;
-  if (timeLeftMs <= 0 || row.tries >= PROCESSING.tries) {
-    await failCapture(account, data, timeLeftMs <= 0 ? 'timed-out' : 'processing-error');
+  // Slow photos ahead of this one may have spent the day since it was admitted. Its Retry is then told so.
+  const isOutOfTime = timeLeftMs <= 0 || !(await hasPhotosLeft(account, 1));
+  if (isOutOfTime || row.tries >= PROCESSING.tries) {
+    await failCapture(account, data, isOutOfTime ? 'timed-out' : 'processing-error');
     return null;
   }
   const capture = (await findCaptureRow(db, userId, captureId))!;

@@ -9,7 +9,7 @@ import type { VisionService } from '../../ports/vision-service.ts';
 import { photoFaults } from '../captures/admission.ts';
 import { fitText } from '../captures/photo-result.ts';
 import { updateCapture } from '../captures/records.ts';
-import { spendPhotos } from '../limits/photo-budget.ts';
+import { countingOvertime, spendPhotos } from '../limits/photo-budget.ts';
 import { readImage } from '../media/stored-files.ts';
 import { findGrade, type Grade, saveItems } from './records.ts';
 
@@ -68,9 +68,9 @@ export async function readKeyPhoto(deps: Core & { vision: VisionService }, job: 
   const { userId, captureId, imageKey } = job.data;
   if ((await findGrade(db, userId, captureId))?.keyJobId !== job.id) return;
 
-  const text = await withinLimits(job, log, async (signal) =>
-    fitText(await vision.readText(await readImage(files, userId, imageKey), signal), MAX.textLength),
-  );
+  const read = async (signal: AbortSignal): Promise<string> =>
+    fitText(await vision.readText(await readImage(files, userId, imageKey), signal), MAX.textLength);
+  const text = await countingOvertime(deps, userId, () => withinLimits(job, log, read));
   await writeAccount(deps, userId, async (account) => {
     const grade = await findGrade(account.db, userId, captureId);
     if (grade?.keyJobId === job.id) await takeKeyPhotoText(account, grade, text ?? '');

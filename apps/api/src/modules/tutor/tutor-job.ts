@@ -10,6 +10,7 @@ import type { Tutor } from '../../ports/vision-service.ts';
 import { fitContent } from '../captures/photo-result.ts';
 import { type CaptureRow, findCaptureRow, findPhotoRow, updateCapture, updatePhotos } from '../captures/records.ts';
 import { type Item, readItems, saveItems } from '../grades/records.ts';
+import { spendOnTutor } from '../limits/photo-budget.ts';
 import { readImage } from '../media/stored-files.ts';
 
 interface OpenQuestion extends Pick<CaptureRow, 'language'> {
@@ -72,6 +73,7 @@ export async function askTutor(deps: Core & { tutor?: Tutor }, job: JobOf<'tutor
   const { imageKey, ...question } = asked;
   const answer = await withinLimits(job, log, async (signal) => {
     if (!tutor || question.content.answerSource !== 'none') return null;
+    if (!(await writeAccount(deps, userId, spendOnTutor))) return null;
     return fitContent(await tutor.explain({ ...question, image: await readImage(files, userId, imageKey) }, signal));
   });
   await writeAccount(deps, userId, (account) => settle(account, job.data, asked, answer));
