@@ -121,3 +121,35 @@ test('no number is sent before consent, and Sign-in shows the ICP number and the
   await tab(page, 'Notebook').waitFor();
   expect(sent.slice(0, 2)).toMatchObject([{ phone }, { phone, consent: 'guardian' }]);
 });
+
+test('a signed-in user with no consent is asked: agreeing is recorded, and declining stops all sending', async () => {
+  const page = await openSignedIn();
+  async function restartWithoutConsent() {
+    await page.route('**/v1/account', async (route) => {
+      const response = await route.fetch();
+      await route.fulfill({ response, json: { ...(await response.json()), needsConsent: true } });
+    });
+    await page.reload();
+    await see(page, 'Before you go on');
+    await page.unrouteAll({ behavior: 'wait' });
+  }
+
+  await restartWithoutConsent();
+  await inspect(page, 'consent-signed-in');
+  await button(page, 'Do not agree').click();
+  await see(page, 'Your notebook stays on this phone');
+  await button(page, 'Cancel').click();
+  const [reply] = await Promise.all([
+    page.waitForResponse('**/v1/account/consent'),
+    button(page, 'Agree, I am 14 or older').click(),
+  ]);
+  expect([reply.request().postDataJSON(), reply.status()]).toEqual([{ consent: 'self' }, 200]);
+  await tab(page, 'Me').click();
+  await see(page, 'Up to date');
+
+  await restartWithoutConsent();
+  await button(page, 'Do not agree').click();
+  await button(page, 'Stop syncing').click();
+  await tab(page, 'Me').click();
+  await see(page, 'Your session has ended. Your work is safe on this phone.');
+});

@@ -37,6 +37,7 @@ const PARAMS: Record<string, unknown> = { id: graded.id, index: 0, userId: owner
 /** Valid bodies, aimed at the owner's records. A new route that takes a body fails the test until it is here. */
 const BODIES: Record<string, object> = {
   'PATCH /v1/account': { displayName: 'someone else' },
+  'PUT /v1/account/consent': { consent: 'self' },
   'POST /v1/billing/receipts': { store: 'apple', token: 'not a receipt' },
   'POST /v1/answer-reports': { reason: 'wrong', question: '', answer: '', explanation: '' },
   'POST /v1/media/upload-urls': { keys: [photoKey] },

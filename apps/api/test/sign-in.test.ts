@@ -209,6 +209,14 @@ test('consent is recorded with who gave it, once for each version of the policie
   ]);
 });
 
+test('an account needs consent until it has agreed to the policies in force', async () => {
+  const { token, account } = await signIn();
+  expect(account.needsConsent).toBe(true);
+  expect(await call(routes.giveConsent, { token, body: { consent: 'self' } })).toMatchObject({ needsConsent: false });
+  const later = await api.startServer({ policies: { privacyUrl: '', termsUrl: 'terms-2' } });
+  expect(await later(routes.account, { token })).toMatchObject({ needsConsent: true });
+});
+
 test("a user can report twenty of the tutor's answers a day, which are kept for half a year", async () => {
   const { token } = await signIn();
   const body = { reason: 'wrong', question: '1+1=', answer: '3', explanation: '' };

@@ -3,6 +3,7 @@ import { useColorScheme } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { type AppData, DataProvider, openAppData, usePreferences } from '../data/index.ts';
 import { StoreProvider } from '../features/paywall/store-provider.tsx';
+import { MissingConsent } from '../features/sign-in/missing-consent.tsx';
 import { i18n, languageFor } from '../i18n/index.ts';
 import { PortsContext, usePorts } from '../ports/context.ts';
 import type { Ports } from '../ports/index.ts';
@@ -56,6 +57,7 @@ function Notebook({ data }: { data: AppData }): ReactElement {
         <StoreProvider>
           <Screens />
         </StoreProvider>
+        <MissingConsent />
       </ConfirmHost>
     </DataProvider>
   );

@@ -97,6 +97,13 @@ export const accountRoutes = {
     body: profileSchema.partial(),
     response: accountSchema,
   },
+  giveConsent: {
+    method: 'PUT',
+    path: '/v1/account/consent',
+    summary: 'Agree to the policies in force',
+    body: z.object({ consent: consentSchema }),
+    response: accountSchema,
+  },
   deleteAccount: {
     method: 'DELETE',
     path: '/v1/account',

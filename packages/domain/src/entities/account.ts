@@ -82,6 +82,8 @@ export const accountSchema = z.object({
   entitlement: entitlementSchema,
   usage: usageSchema,
   storageBytes: z.number(),
+  /** Nobody has agreed to the policies in force, since they changed or the account is older than the question. */
+  needsConsent: z.boolean().default(false),
   serverTime: instantSchema,
 });
 export type Account = z.infer<typeof accountSchema>;

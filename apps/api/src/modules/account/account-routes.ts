@@ -1,10 +1,11 @@
 import { routes } from '@notebook/domain';
 import type { Core } from '../../core.ts';
 import type { Router } from '../../http/router.ts';
+import { type ConsentDeps, recordConsent } from '../auth/consents.ts';
 import { accountOf } from './account.ts';
 import { closeAccount, fateOf } from './deletion.ts';
 
-export function serveAccount({ serve }: Router, deps: Pick<Core, 'db' | 'now' | 'jobs'>): void {
+export function serveAccount({ serve }: Router, deps: ConsentDeps & Pick<Core, 'jobs'>): void {
   serve(routes.account, ({ caller }) => accountOf(deps, caller.userId));
 
   serve(routes.updateProfile, async ({ caller: { userId }, body: { displayName, grade } }) => {
@@ -12,6 +13,11 @@ export function serveAccount({ serve }: Router, deps: Pick<Core, 'db' | 'now' | 
       const profile = { displayName: displayName?.replace(/\s+/g, ' ').trim(), grade };
       await deps.db.updateTable('users').set(profile).where('id', '=', userId).execute();
     }
+    return accountOf(deps, userId);
+  });
+
+  serve(routes.giveConsent, async ({ caller: { userId }, body }) => {
+    await recordConsent(deps, userId, body.consent);
     return accountOf(deps, userId);
   });
 

@@ -5,16 +5,16 @@ export interface ConsentDeps extends Pick<Core, 'db' | 'now'> {
   policies?: Policies;
 }
 
-/** Keeps when each kind of consent was first given to the policies at these addresses. */
-export async function recordConsent(
-  { db, now, policies }: ConsentDeps,
-  userId: string,
-  givenBy: Consent,
-): Promise<void> {
-  const agreedTo = { privacyUrl: policies?.privacyUrl ?? '', termsUrl: policies?.termsUrl ?? '' };
-  await db
+/** A version of the policies is known by their addresses. */
+export function policiesInForce({ policies }: ConsentDeps): { privacyUrl: string; termsUrl: string } {
+  return { privacyUrl: policies?.privacyUrl ?? '', termsUrl: policies?.termsUrl ?? '' };
+}
+
+/** Keeps when each kind of consent was first given to each version. */
+export async function recordConsent(deps: ConsentDeps, userId: string, givenBy: Consent): Promise<void> {
+  await deps.db
     .insertInto('consents')
-    .values({ userId, givenBy, ...agreedTo, givenAt: toInstant(now()) })
+    .values({ userId, givenBy, ...policiesInForce(deps), givenAt: toInstant(deps.now()) })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
 }

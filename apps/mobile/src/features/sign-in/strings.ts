@@ -51,6 +51,11 @@ export const useStrings = defineStrings('sign-in', {
     'consent.guardian': 'Agree as parent or guardian',
     'consent.self': 'Agree, I am 14 or older',
     decline: 'Do not agree',
+    consentAgain: 'Before you go on',
+    stopTitle: 'Stop syncing?',
+    stopBody:
+      'Your notebook stays on this phone and in your account, but nothing more is sent or scanned until you sign in and agree.',
+    stopConfirm: 'Stop syncing',
   },
   zh: {
     signIn: '登录',
@@ -95,5 +100,9 @@ export const useStrings = defineStrings('sign-in', {
     'consent.guardian': '我是监护人，同意',
     'consent.self': '我已满 14 周岁，同意',
     decline: '不同意',
+    consentAgain: '继续使用前请确认',
+    stopTitle: '停止同步？',
+    stopBody: '错题本仍保留在手机和账号里，但不再上传或识别任何内容，直到你重新登录并同意。',
+    stopConfirm: '停止同步',
   },
 });

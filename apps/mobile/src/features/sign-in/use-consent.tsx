@@ -1,8 +1,8 @@
 import type { Consent } from '@notebook/domain';
 import { type ReactElement, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
-import { afterSheetCloses, BottomSheet, Button, Text } from '../../ui/index.ts';
-import { PolicyLinks } from './policy-links.tsx';
+import { afterSheetCloses } from '../../ui/index.ts';
+import { ConsentSheet } from './consent-sheet.tsx';
 import { useStrings } from './strings.ts';
 
 /** Resolves to null if the user declines. Once they have agreed, it does not ask again. */
@@ -26,23 +26,6 @@ export function useConsent(): { askConsent: AskConsent; consentSheet: ReactEleme
       Keyboard.dismiss();
       return new Promise((resolve) => setAsked({ resolve }));
     },
-    consentSheet: (
-      <BottomSheet
-        open={asked !== null}
-        title={t('consentTitle')}
-        onClose={() => answer(null)}
-        footer={
-          <>
-            <Button label={t('consent.guardian')} onPress={() => answer('guardian')} />
-            <Button kind="secondary" label={t('consent.self')} onPress={() => answer('self')} />
-            <Button kind="quiet" label={t('decline')} onPress={() => answer(null)} />
-          </>
-        }
-      >
-        <Text tone="muted">{t('consentBody')}</Text>
-        <Text strong>{t('consentChild')}</Text>
-        <PolicyLinks />
-      </BottomSheet>
-    ),
+    consentSheet: <ConsentSheet open={asked !== null} title={t('consentTitle')} onAnswer={answer} />,
   };
 }
