@@ -8,6 +8,7 @@ import { MATHS_SYMBOLS, MATHS_TRACKS } from '../src/read/print/alphabet.ts';
 import { combine } from '../src/read/print/combine.ts';
 import { withFormulas } from '../src/read/print/formulas.ts';
 import { openMathsReader, readPrint, textOf } from '../src/read/print/index.ts';
+import { loneLines } from '../src/segment/lines.ts';
 import { EM_PX } from './support/printed.ts';
 import { AXIS_PX, lineOf, typeset } from './support/typeset-line.ts';
 
@@ -143,4 +144,18 @@ test('whatever the maths reader sees, its marks never reach the text, and every 
     }
   };
   fc.assert(fc.property(glyphs, holds), { seed: 1, numRuns: 300 });
+});
+
+test('a sign on which two unsure readers agree is surer than either', () => {
+  const unsure = (probability) => [seen('=', 0, probability, [{ text: '≈', probability: 1 - probability }])];
+  expect(combine(unsure(0.88), unsure(0.8), 30)[0].probability).toBeGreaterThan(0.9);
+});
+
+test('a sign and a digit that no line runs through are read, and the rule under them is not', async () => {
+  const layers = await typeset('×', (press) => {
+    press.text('34', [200, 132]);
+    press.line(path(60, 160, 260, 160));
+  });
+  const lines = loneLines(lineOf(layers).blobs, layers.textHeightPx).map((line) => ({ ...line, spaces: [] }));
+  expect(textsOf(await readPrint(lines, layers, readers)).sort()).toEqual(['34', '×']);
 });

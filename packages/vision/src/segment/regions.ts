@@ -3,7 +3,7 @@ import { forEachBlob } from '../image/plane.ts';
 import type { Raster } from '../image/raster.ts';
 import { centredIn, distanceBetween, grow, heightOf, type Rect, unite, widthOf } from '../image/rects.ts';
 import { percentile, without } from '../lists.ts';
-import { gatherLines } from './lines.ts';
+import { gatherLines, loneLines } from './lines.ts';
 import { findMarks } from './marks.ts';
 import { findPatches } from './patches.ts';
 import { findSpaces, withSpaces } from './spaces.ts';
@@ -69,9 +69,14 @@ export function findRegions(layers: Layers, maps: Maps): Regions {
   const labels = figures
     .flatMap((figure) => centredIn(grow(figure, -textHeightPx), print.lines))
     .filter((line) => widthOf(line) < 2 * textHeightPx);
+  const drawn = figures.flatMap((figure) => centredIn(grow(figure, textHeightPx), print.strays));
+  const lone = loneLines(without(print.strays, drawn), textHeightPx);
   return {
-    printLines: withSpaces(withoutGhosts(without(print.lines, labels)), spaces, textHeightPx),
-    printStrays: print.strays,
+    printLines: withSpaces(withoutGhosts([...without(print.lines, labels), ...lone]), spaces, textHeightPx),
+    printStrays: without(
+      print.strays,
+      lone.flatMap(({ blobs }) => blobs),
+    ),
     pupilLines: pupil.lines,
     pupilStrays: pupil.strays,
     markerLines: gatherLines(written, marker.rest, page, textHeightPx).lines,

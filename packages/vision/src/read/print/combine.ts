@@ -10,7 +10,7 @@ import type { Glyph } from './types.ts';
  * How often a reader gives what is printed no chance at all. The general recogniser has seen real print but few signs
  * of maths, which it skips or takes for letters: ∠ for L, ° for 0. The maths reader takes parts of Chinese for signs.
  */
-const RECOGNISER_MISSES = { text: 0.005, sign: 0.35, nothing: 0.01, handwriting: 0.15 };
+const RECOGNISER_MISSES = { text: 0.005, sign: 0.35, nothing: 0.01 };
 const MATHS_READER_MISSES = { symbol: 0.02, other: 0.3 };
 /** A spelling question prints wrong characters on purpose, so neighbours never overrule odds longer than this. */
 const LEAST_ODDS = 0.02;
@@ -73,14 +73,12 @@ function readingsOf([character, glyph]: Pair, doubt: number): Reading[] {
       (glyph?.track ?? 'line') === 'line' &&
       !(character && areTwins(symbol, character.text));
     const { nothing, text: ofText, sign } = RECOGNISER_MISSES;
-    const missed = symbol === '' ? nothing : isText ? ofText + sign * (1 - (character?.probability ?? 0)) : sign;
-    const written = symbol === '' ? RECOGNISER_MISSES.handwriting * (seen.get(WRITTEN) ?? 0) ** 2 : 0;
-    return {
-      text,
-      probability:
-        ((recognised.get(symbol) ?? 0) + missed) * ((seen.get(symbol) ?? 0) + (recognised.has(symbol) ? doubt : 0)) +
-        written,
-    };
+    const isKnown = isText || [symbol, classOf(character?.text ?? '')].every((each) => /[-+×÷=≈]/.test(each));
+    const missed = symbol === '' ? nothing : isKnown ? ofText + sign * (1 - (character?.probability ?? 0)) : sign;
+    // The maths reader takes blurred print for handwriting, and then says nothing of which character it is.
+    const written = (seen.get(WRITTEN) ?? 0) * (symbol === '' ? 1 : MATHS_READER_MISSES.other);
+    const chance = (seen.get(symbol) ?? 0) + (recognised.has(symbol) ? doubt + written : 0);
+    return { text, probability: ((recognised.get(symbol) ?? 0) + missed) * chance };
   });
   for (const { text, probability } of named.filter(({ text }) => classOf(text) === OTHER && text !== '_')) {
     readings.push({ text, probability: probability * ((seen.get(OTHER) ?? 0) + MATHS_READER_MISSES.other) });
@@ -97,16 +95,14 @@ export function combine(characters: readonly Character[], glyphs: readonly Glyph
   const pairs = align(characters, glyphs, emPx);
   return proofread(pairs.map((pair) => readingsOf(pair, doubt))).flatMap(({ text, probability }, at) => {
     const [character, glyph] = pairs[at]!;
-    const support = Math.max(
-      ...[character, classOf(text) === OTHER ? undefined : glyph].map(
-        (each) => chancesOf(each).get(classOf(text)) ?? 0,
-      ),
+    const [recognised = 0, seen = 0] = [character, classOf(text) === OTHER ? undefined : glyph].map((each) =>
+      chancesOf(each).get(classOf(text)),
     );
     const { x, track = 'line' } = { ...character!, ...glyph };
     return text && (isSeen(character ?? glyph!) || isSeen(glyph ?? character!) || (character && glyph))
       ? {
           text,
-          probability: Math.min(probability, support),
+          probability: Math.min(probability, 1 - (1 - recognised) * (1 - seen)),
           x,
           track: classOf(text) === OTHER && glyph?.text !== OTHER ? 'line' : track,
           alternatives: [],
