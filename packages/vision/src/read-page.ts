@@ -1,7 +1,7 @@
-import type { Quad, Rotation, Stage } from '@notebook/domain';
+import { type Quad, type Rotation, type Stage, turnPlace } from '@notebook/domain';
 import { assemble, type Contents } from './assemble/index.ts';
 import type { Page } from './assemble/types.ts';
-import { flattenPage, turnQuad } from './flatten/index.ts';
+import { flattenPage } from './flatten/index.ts';
 import type { FlatPage } from './flatten/types.ts';
 import type { Raster } from './image/raster.ts';
 import { type PrintReaders, readPrint } from './read/print/index.ts';
@@ -19,15 +19,13 @@ export interface Shot {
   photo: Raster;
   /** The page's corners on the photo. */
   quad: Quad;
-  /** Leaves tilt and curl in, so that the page still lines up with the photo. */
-  inPlace?: boolean;
+  /** Leaves in what lies beyond the page's edges. */
+  isUntrimmed?: boolean;
   onStage?: ((stage: Stage) => void) | undefined;
 }
 
 export interface ReadPage {
   flat: FlatPage;
-  /** How far the page had to be turned to stand upright. */
-  turned: Rotation;
   layers: Layers;
   regions: Regions;
   contents: Contents;
@@ -39,19 +37,19 @@ export interface ReadPage {
  * another way up only if its lines run sideways or its print makes no sense.
  */
 export async function readPage(
-  { photo, quad, inPlace, onStage }: Shot,
+  { photo, quad, isUntrimmed, onStage }: Shot,
   models: Models,
   signal: AbortSignal,
 ): Promise<ReadPage> {
-  const asTaken = await flattenPage(photo, quad, { inPlace });
+  const asTaken = await flattenPage(photo, quad);
   const findTurn = (): Promise<Rotation> => findUprightTurn(asTaken.even, asTaken.textHeightPx, models.ocr, signal);
   const readTurned = async (turned: Rotation) => {
-    const flat = turned ? await flattenPage(photo, turnQuad(quad, turned), { inPlace }) : asTaken;
+    const flat = turned ? await flattenPage(photo, turnPlace(quad, turned)) : asTaken;
     onStage?.('erasing');
-    const { layers, maps } = await models.separate(flat, signal);
+    const { layers, maps } = await models.separate(isUntrimmed ? { ...flat, ground: null } : flat, signal);
     onStage?.('reading');
     const regions = findRegions(layers, maps);
-    return { flat, turned, layers, regions, lines: await readPrint(regions.printLines, layers, models, signal) };
+    return { flat, layers, regions, lines: await readPrint(regions.printLines, layers, models, signal) };
   };
 
   let print = await readTurned(asTaken.isSideways ? await findTurn() : 0);

@@ -1,5 +1,4 @@
 import {
-  addRotation,
   type Classification,
   type HomeworkReading,
   MAX,
@@ -13,8 +12,7 @@ import {
   WHOLE_FRAME,
 } from '@notebook/domain';
 import sharp from 'sharp';
-import { decodePhoto, flattenPage, quadOfCrop, turn } from './flatten/index.ts';
-import { resize } from './image/plane.ts';
+import { decodePhoto, flattenPage, quadOfCrop, unflatten } from './flatten/index.ts';
 import { readAllText } from './read/all-text.ts';
 import { createOcr } from './read/ocr/index.ts';
 import type { OcrModels } from './read/ocr/models.ts';
@@ -114,10 +112,11 @@ export async function createVision({ models: ocrModels, threads }: VisionOptions
 
     async restoreInPlace(photo, signal) {
       const { pixels, fullSize } = await decodePhoto(photo);
-      const page = restored(await readPage({ photo: pixels, quad: WHOLE_FRAME, inPlace: true }, models, signal), null);
-      const turnedBack = await turn(page.layers.blank, addRotation(0, -page.turned));
-      const blank = await encodeBlank(await resize(turnedBack, fullSize.width, fullSize.height, 'cubic'));
-      return { ...page.heading, blank };
+      const page = restored(
+        await readPage({ photo: pixels, quad: WHOLE_FRAME, isUntrimmed: true }, models, signal),
+        null,
+      );
+      return { ...page.heading, blank: await encodeBlank(unflatten(page.layers.blank, page.flat, fullSize)) };
     },
 
     async readText(photo, signal) {

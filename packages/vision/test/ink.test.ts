@@ -3,15 +3,15 @@ import { renderSample } from '@notebook/training/samples';
 import fc from 'fast-check';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
-import { flattenPage } from '../src/flatten/index.ts';
+import { flattenPage, unflatten } from '../src/flatten/index.ts';
 import { dilate } from '../src/image/plane.ts';
 import { toRaster, toSharp } from '../src/image/raster.ts';
 import { keepInk } from '../src/segment/keep-ink.ts';
 import { openSeparator } from '../src/segment/separate.ts';
 
 const separator = await openSeparator(1);
-async function separate(photo, { inPlace = true, signal = new AbortController().signal } = {}) {
-  const page = await flattenPage(photo, WHOLE_FRAME, { inPlace });
+async function separate(photo, signal = new AbortController().signal) {
+  const page = await flattenPage(photo, WHOLE_FRAME);
   return { ...page, ...(await separator(page, signal)).layers };
 }
 
@@ -123,14 +123,14 @@ test('printed shading keeps its colour', async () => {
 
 test('a black strip of desk along the border is whitened', async () => {
   const loose = await overlay(english.marked, '<path d="M0 640V630L1200 615V640z" fill="#111"/>');
-  const { blank, fromPhoto } = await separate(loose, { inPlace: false });
+  const { blank, fromPhoto } = await separate(loose);
   const { x, y } = fromPhoto({ x: 0.75, y: 0.99 });
   expect(colourAt(blank, Math.round(x), Math.round(y))).toEqual([255, 255, 255]);
 });
 
 test('most of the desk round a page that nobody cropped is whitened, and the page is kept', async () => {
   const sample = await renderSample('sum-worksheet', { onDesk: true });
-  const { print, even, fromPhoto } = await separate(await decode(sample.blankJpeg), { inPlace: false });
+  const { print, even, fromPhoto } = await separate(await decode(sample.blankJpeg));
   const corners = sample.corners.map(([x, y]) =>
     Object.values(fromPhoto({ x: x / sample.width, y: y / sample.height })),
   );
@@ -171,7 +171,8 @@ test('a long screenshot is cleaned from top to bottom', async () => {
     image.extract({ left: 60, top: 200, width: 1000, height: 170 }).resize(600),
   );
   const long = await alter(strip, (image) => image.extend({ bottom: strip.marked.height * 19, extendWith: 'repeat' }));
-  expectClean((await separate(long.marked)).blank, long);
+  const page = await separate(long.marked);
+  expectClean(unflatten(page.blank, page, long.marked), long);
 });
 
 test('an empty page of any shape and shade gives white layers of its own size', async () => {
@@ -224,7 +225,7 @@ test('dilation gives each pixel the largest value in its square', () => {
 
 test('separation stops when it is cancelled part-way', async () => {
   const controller = new AbortController();
-  const separating = separate(english.marked, { signal: controller.signal });
+  const separating = separate(english.marked, controller.signal);
   controller.abort(new Error('out of time'));
   await expect(separating).rejects.toThrow('out of time');
 });

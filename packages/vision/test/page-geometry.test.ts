@@ -1,9 +1,10 @@
-import { cornersOf, WHOLE_FRAME } from '@notebook/domain';
+import { cornersOf, turnPlace, WHOLE_FRAME } from '@notebook/domain';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { flattenPage, quadOfCrop, turn, turnQuad } from '../src/flatten/index.ts';
+import { flattenPage, quadOfCrop, unflatten } from '../src/flatten/index.ts';
 import { flatSize } from '../src/flatten/perspective.ts';
 import { resize } from '../src/image/plane.ts';
+import { turn } from '../src/image/raster.ts';
 import { snapToPaper } from '../src/use/cut.ts';
 import { findGutter } from '../src/use/gutter.ts';
 import { printed } from './support/printed.ts';
@@ -22,8 +23,8 @@ function photoOf(lightAt) {
 }
 
 test.each([0, 90, 180, 270])('a flat page turned by %i° has its pixels moved and none blurred', async (rotation) => {
-  const { even, isSideways } = await flattenPage(page, turnQuad(WHOLE_FRAME, rotation));
-  const turned = await turn((await flattenPage(page, WHOLE_FRAME, { inPlace: true })).even, rotation);
+  const { even, isSideways } = await flattenPage(page, turnPlace(WHOLE_FRAME, rotation));
+  const turned = await turn((await flattenPage(page, WHOLE_FRAME)).even, rotation);
   expect([even.width, even.height]).toEqual([turned.width, turned.height]);
   expect(even.data.filter((light, at) => Math.abs(light - turned.data[at]) > 40)).toHaveLength(0);
   expect(isSideways).toBe(rotation % 180 === 90);
@@ -42,8 +43,26 @@ test.each([
     const heights = [100, 250, 450, 600, 780].map(
       (x) => flat.fromPhoto({ x: x / page.width, y: (y + drop(x, y + drop(x, y))) / page.height }).y,
     );
-    expect(Math.max(...heights) - Math.min(...heights)).toBeLessThan(0.3 * flat.textHeightPx);
+    expect(Math.max(...heights) - Math.min(...heights)).toBeLessThan(0.2 * flat.textHeightPx);
   }
+});
+
+test('a flat page stays as it is, though a tilt would line up its few words', async () => {
+  const steps = await printed(900, 240, (press) => {
+    press.text('解方程组', [40, 120]);
+    press.text('3x+y=11', [240, 98]);
+    press.text('x-y=1', [240, 142]);
+  });
+  expect((await flattenPage(steps, WHOLE_FRAME)).even).toMatchObject({ width: 900, height: 240 });
+});
+
+test('a straightened page can be bent back onto its photo', async () => {
+  const photo = photoOf((x, y, own) => own(x, y - 40 * (1 - x / 900) ** 3));
+  const flat = await flattenPage(photo, WHOLE_FRAME);
+  expect(flat.even.height).toBeGreaterThan(photo.height + 20);
+  const { data } = unflatten(flat.even, flat, photo);
+  const ink = photo.data.filter((light) => light < 128).length;
+  expect(photo.data.filter((light, at) => Math.abs(light - data[at]) > 128).length).toBeLessThan(0.01 * ink);
 });
 
 test('a place on the page leads back to where it is on the photo', async () => {
@@ -81,6 +100,19 @@ test('the size of the text is measured, and tiny text is enlarged', async () => 
   const { even, textHeightPx } = await flattenPage(await resize(page, 270, 198, 'cubic'), WHOLE_FRAME);
   expect(textHeightPx).toBeCloseTo(20);
   expect(even.width).toBeGreaterThan(430);
+});
+
+test('answer boxes are not taken for large characters', async () => {
+  const boxed = await printed(900, 660, (press) => {
+    for (const y of [60, 260, 460]) {
+      for (const x of [60, 480]) {
+        press.text('八十', [x, y]);
+        press.context.lineWidth = 8;
+        press.context.strokeRect(x, y + 30, 220, 90);
+      }
+    }
+  });
+  expect((await flattenPage(boxed, WHOLE_FRAME)).textHeightPx).toBeLessThan(41);
 });
 
 test("a screen's grid of pixels does not pass for ink", async () => {

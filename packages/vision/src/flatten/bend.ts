@@ -1,17 +1,20 @@
 import { clamp, type Point, type Size } from '@notebook/domain';
 import type { Blob } from '../image/blobs.ts';
 import { type Drop, fitDrop } from './drop.ts';
-import { Rows } from './rows.ts';
-import { isInk } from './text-height.ts';
+import { rowsOf } from './rows.ts';
 
-const MOST_DOTS = 9_000;
-const STRIP_CHARACTERS = [4, 9, Infinity];
+/** The grey below which a pixel of an evenly lit page is ink. */
+export const INK_BELOW = 170;
+const MOST_DOTS = { curl: 6_000, tilt: 2_500 };
+const STRIP_CHARACTERS = [3, 5, 12];
 /** How steep a line can be at first, and after a first correction. */
 const MOST_SLOPE = { first: 0.3, later: 0.1 };
 const MOST_STRIPS = 16;
 /** A correction must make the rows this much sharper, and move something this many characters, to be worth its blur. */
-const LEAST_GAIN = 1.15;
+const LEAST_GAIN = 1.07;
 const LEAST_SHIFT = 0.15;
+/** Some bend always lines a few marks up by chance: this many need twice the gain. */
+const FEW_MARKS = 20;
 /** As a share of the page's longer side. */
 const MOST_SHIFT = 0.22;
 /** Uprights are few, and often line up by chance. */
@@ -48,14 +51,14 @@ function isGentle(bend: Bend, size: Size): boolean {
  * An even sample of the lower edges of the ink, or of its left edges with x and y swapped.
  * Each dot is moved within its pixel, so that the pixels' own rows count for nothing.
  */
-function edgeDots(blobs: readonly Blob[], edge: 'lower' | 'left'): Point[] {
+function edgeDots(blobs: readonly Blob[], edge: 'lower' | 'left', most: number): Point[] {
   const found: number[] = [];
   const width = blobs[0]?.source.width ?? 1;
   const step = edge === 'lower' ? width : -1;
   for (const { pixels, source } of blobs) {
-    for (let i = 0; i < pixels.length; i++) if (!isInk(source.data, pixels[i]! + step)) found.push(pixels[i]!);
+    for (let i = 0; i < pixels.length; i++) if (source.data[pixels[i]! + step]! >= INK_BELOW) found.push(pixels[i]!);
   }
-  const count = Math.min(found.length, MOST_DOTS);
+  const count = Math.min(found.length, most);
   return Array.from({ length: count }, (_, i) => {
     const at = found[Math.floor((i * found.length) / count)]!;
     const x = (at % width) + ((i * Math.SQRT2) % 1);
@@ -65,7 +68,7 @@ function edgeDots(blobs: readonly Blob[], edge: 'lower' | 'left'): Point[] {
 }
 
 /** The simplest bend that straightens a page's lines: none, a tilt, or the curl of an open book. */
-export function findBend(blobs: readonly Blob[], size: Size, characterPx: number): Bend | undefined {
+export function findBend(blobs: readonly Blob[], size: Size, characterPx: number): Bend {
   const { width, height } = size;
   const lifted = (dots: readonly Point[], drop: Drop): Point[] =>
     dots.map(({ x, y }) => ({ x, y: y - drop(x, y - drop(x, y)) }));
@@ -74,15 +77,17 @@ export function findBend(blobs: readonly Blob[], size: Size, characterPx: number
   function simplest(dots: readonly Point[], leastGain: number, drops: Drop[]): Drop {
     const tried = drops.map((drop) => {
       const level = lifted(dots, drop);
-      return { drop, level, sharpness: new Rows(level, characterPx, 0).sharpness(0) };
+      return { drop, level, sharpness: rowsOf(level, characterPx).sharpness(0) };
     });
+    const beyondChance = (leastGain + FEW_MARKS / blobs.length) * tried[0]!.sharpness;
     return tried.reduce((best, next) => {
       const isNoticeable = next.level.some(({ y }, i) => Math.abs(y - best.level[i]!.y) > LEAST_SHIFT * characterPx);
-      return isNoticeable && next.sharpness > leastGain * best.sharpness ? next : best;
+      return isNoticeable && next.sharpness > Math.max(leastGain * best.sharpness, beyondChance) ? next : best;
     }).drop;
   }
 
-  const dots = edgeDots(blobs, 'lower');
+  if (blobs.length === 0) return (point) => point;
+  const dots = edgeDots(blobs, 'lower', MOST_DOTS.curl);
   const level: Drop = () => 0;
   // Each width of strip fits what the narrower ones left: they follow a tight curl, but single strokes mislead them.
   const curl = STRIP_CHARACTERS.reduce<Drop>((soFar, strip) => {
@@ -96,11 +101,12 @@ export function findBend(blobs: readonly Blob[], size: Size, characterPx: number
     );
     return (x, y) => soFar(x, y) + rest(x, y);
   }, level);
-  const drop = simplest(dots, LEAST_GAIN, [level, fitDrop(dots, size, characterPx, 1, MOST_SLOPE.first), curl]);
-  if (drop === level) return undefined;
+  const tilt = fitDrop(edgeDots(blobs, 'lower', MOST_DOTS.tilt), size, characterPx, 1, MOST_SLOPE.first);
+  const drop = simplest(dots, LEAST_GAIN, [level, tilt, curl]);
+  if (drop === level) return (point) => point;
 
   const slope = (drop(width, height / 2) - drop(0, height / 2)) / width;
-  const uprights = edgeDots(blobs, 'left');
+  const uprights = edgeDots(blobs, 'left', MOST_DOTS.tilt);
   const lean = simplest(uprights, LEAST_UPRIGHT_GAIN, [
     (y) => -slope * (y - height / 2),
     fitDrop(uprights, { width: height, height: width }, characterPx, 1, MOST_SLOPE.first),

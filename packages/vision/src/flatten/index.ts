@@ -1,26 +1,24 @@
-import { boxAround, fromPhoto, type Quad, toPhoto } from '@notebook/domain';
-import type { Blob } from '../image/blobs.ts';
-import { colourAt } from '../image/packed.ts';
-import { resize } from '../image/plane.ts';
-import type { Raster } from '../image/raster.ts';
+import { boxAround, fromPhoto, type Point, type Quad, type Size, toPhoto } from '@notebook/domain';
+import { type Blob, findBlobs } from '../image/blobs.ts';
+import { resize, valueAt } from '../image/plane.ts';
+import { channelOf, type Raster } from '../image/raster.ts';
 import { centreX, centreY } from '../image/rects.ts';
 import { percentile } from '../lists.ts';
-import { type Bend, findBend, outlineOf, unbend } from './bend.ts';
+import { findBend, INK_BELOW, outlineOf, unbend } from './bend.ts';
 import { withoutGrain } from './grain.ts';
 import { DIMMEST_PAPER, findLighting, type Lighting, sampleLight } from './lighting.ts';
 import { flatSize } from './perspective.ts';
 import { resample, resampleCells, type View } from './resample.ts';
 import { isSideways } from './sideways.ts';
-import { characterHeightPx, findBlots, isLikeCharacter } from './text-height.ts';
+import { characterHeightPx, isLikeCharacter } from './text-height.ts';
 import type { FlatPage } from './types.ts';
 
-export { turnPlace as turnQuad } from '@notebook/domain';
-export { turn } from '../image/raster.ts';
 export { decodePhoto } from './decode.ts';
 export { quadOfCrop } from './perspective.ts';
 
 /** Assumed until the text is measured, and for a page with none. */
 const USUAL_TEXT_HEIGHT_PX = 28;
+const SPECK_PIXELS = 6;
 const SURVEY = { pixels: 1_000_000, leastSidePx: 700 };
 /** Smaller text is enlarged, since straightening would blur it and its strokes would be too thin to work on. */
 const LEAST_TEXT_HEIGHT_PX = 20;
@@ -28,14 +26,15 @@ const MOST_ENLARGEMENT = 2.5;
 const MOST_ENLARGED_PIXELS = 4_000_000;
 
 /** The marks in a view, without the edges that run out of it or the grain of a darker desk. */
-function marksOnPaper(photo: Raster, lighting: Lighting, view: View): Blob[] {
+async function marksOnPaper(photo: Raster, view: View, lighting: Lighting): Promise<Blob[]> {
   const { paper } = lighting;
-  const blobs = findBlots(resample(photo, lighting, view)).filter(
+  const green = await channelOf(resample(photo, view, lighting), 'green');
+  const blobs = findBlobs(green, INK_BELOW, SPECK_PIXELS).filter(
     ({ left, top, right, bottom }) => left > 0 && top > 0 && right < view.width && bottom < view.height,
   );
   const lights = blobs.map((blob) => {
     const { x, y } = view.toPhoto({ x: centreX(blob), y: centreY(blob) });
-    return (colourAt(paper, x * paper.width - 0.5, y * paper.height - 0.5) >> 8) & 255;
+    return valueAt(paper, x * paper.width - 0.5, y * paper.height - 0.5, 1);
   });
   const usual = percentile(
     lights.filter((_, i) => isLikeCharacter(blobs[i]!)),
@@ -44,11 +43,20 @@ function marksOnPaper(photo: Raster, lighting: Lighting, view: View): Blob[] {
   return blobs.filter((_, i) => lights[i]! >= DIMMEST_PAPER * usual);
 }
 
-/** The part of a photo inside `quad`. `inPlace` leaves its tilt, curl and desk in, so that it lines up with the photo. */
-export async function flattenPage(original: Raster, quad: Quad, { inPlace = false } = {}): Promise<FlatPage> {
+/** sharp enlarges more crisply than `resample` does, but slowly, and it moves the picture by half a pixel. */
+async function enlarged(photo: Raster, view: View, zoom: number): Promise<[Raster, View]> {
+  const times = Math.min(zoom, Math.sqrt(MOST_ENLARGED_PIXELS / 2 / (photo.width * photo.height)));
+  if (times <= 1) return [photo, view];
+  const larger = await resize(photo, photo.width * times, photo.height * times, 'cubic');
+  const moved = ({ x, y }: Point): Point => ({ x: x + 0.5 / larger.width, y: y + 0.5 / larger.height });
+  return [larger, { ...view, toPhoto: (point) => moved(view.toPhoto(point)) }];
+}
+
+/** The part of a photo inside `quad`. */
+export async function flattenPage(original: Raster, quad: Quad): Promise<FlatPage> {
   const photo = await withoutGrain(original);
   const samples = await sampleLight(photo);
-  const [perspective, full] = [toPhoto(quad), flatSize(quad, photo)];
+  const [perspective, toSurvey, full] = [toPhoto(quad), fromPhoto(quad), flatSize(quad, photo)];
 
   // A first, small view shows the size of the text and the run of its lines.
   const zoomTo = (pixels: number): number => Math.min(MOST_ENLARGEMENT, Math.sqrt(pixels / (full.width * full.height)));
@@ -59,12 +67,13 @@ export async function flattenPage(original: Raster, quad: Quad, { inPlace = fals
     height: Math.round(small.height),
     toPhoto: ({ x, y }) => perspective({ x: x / small.width, y: y / small.height }),
   };
-  const marks = marksOnPaper(photo, findLighting(photo, samples, USUAL_TEXT_HEIGHT_PX / Math.min(1, scale)), survey);
-  const characterPx = characterHeightPx(marks) ?? USUAL_TEXT_HEIGHT_PX;
-  const bend: Bend = (!inPlace && findBend(marks, survey, characterPx)) || ((point) => point);
+  const roughly = findLighting(photo, samples, USUAL_TEXT_HEIGHT_PX / Math.min(1, scale));
+  const marks = await marksOnPaper(photo, survey, roughly);
+  const characterPx = characterHeightPx(marks) ?? USUAL_TEXT_HEIGHT_PX * scale;
+  const bend = findBend(marks, survey, characterPx);
 
   const wanted = (LEAST_TEXT_HEIGHT_PX * scale) / characterPx;
-  const zoom = inPlace ? 1 : Math.max(1, Math.min(wanted, zoomTo(MOST_ENLARGED_PIXELS)));
+  const zoom = Math.max(1, Math.min(wanted, zoomTo(MOST_ENLARGED_PIXELS)));
   const step = scale / zoom;
   const frame = boxAround(outlineOf(small).map((point) => unbend(bend, point)));
   const page: View = {
@@ -73,19 +82,26 @@ export async function flattenPage(original: Raster, quad: Quad, { inPlace = fals
     toPhoto: ({ x, y }) => survey.toPhoto(bend({ x: frame.x + x * step, y: frame.y + y * step })),
   };
   const lighting = findLighting(photo, samples, characterPx / scale);
-  const sharpZoom = Math.min(zoom, Math.sqrt(MOST_ENLARGED_PIXELS / (photo.width * photo.height)));
-  const source =
-    sharpZoom > 1 ? await resize(photo, photo.width * sharpZoom, photo.height * sharpZoom, 'cubic') : photo;
   return {
-    even: resample(source, lighting, page),
-    ground: inPlace ? null : resampleCells(lighting.ground, page, (zoom * photo.width) / lighting.ground.width),
+    even: resample(...(await enlarged(photo, page, zoom)), lighting),
+    ground: resampleCells(lighting.ground, page, (zoom * photo.width) / lighting.ground.width),
     textHeightPx: characterPx / step,
     isSideways: isSideways(marks.filter(isLikeCharacter), survey, characterPx),
     toPhoto: page.toPhoto,
     fromPhoto(point) {
-      const share = fromPhoto(quad)(point);
+      const share = toSurvey(point);
       const { x, y } = unbend(bend, { x: share.x * small.width, y: share.y * small.height });
       return { x: (x - frame.x) / step, y: (y - frame.y) / step };
     },
   };
+}
+
+/** Bends an RGB layer of a page back, so that it lines up with a photo of this size. */
+export function unflatten(layer: Raster, page: FlatPage, { width, height }: Size): Raster {
+  const toLayer: View['toPhoto'] = (point) => {
+    const { x, y } = page.fromPhoto({ x: point.x / width, y: point.y / height });
+    return { x: x / layer.width, y: y / layer.height };
+  };
+  const paper: Raster = { data: Uint8Array.of(255, 255, 255), width: 1, height: 1, channels: 3 };
+  return resample(layer, { width, height, toPhoto: toLayer }, { samples: layer, paper, gain: 255, black: 0 });
 }

@@ -1,40 +1,21 @@
 import type { Point } from '@notebook/domain';
+import { sum } from '../lists.ts';
 
 const ROWS_PER_CHARACTER = 10;
 
-/** Dots of ink, which fall into sharp rows when seen along their lines. */
-export class Rows {
-  private readonly xs: Float32Array;
-  private readonly ys: Float32Array;
-  private readonly counts: Float32Array;
-  private readonly length: number;
-  readonly centre: Point = { x: 0, y: 0 };
-
-  constructor(
-    dots: readonly Point[],
-    characterPx: number,
-    private readonly mostSlope: number,
-  ) {
-    const rowPx = characterPx / ROWS_PER_CHARACTER;
-    for (const { x, y } of dots) {
-      this.centre.x += x / dots.length;
-      this.centre.y += y / dots.length;
-    }
-    this.xs = new Float32Array(dots.length);
-    this.ys = new Float32Array(dots.length);
-    let [across, down] = [1, 1];
-    for (let i = 0; i < dots.length; i++) {
-      this.xs[i] = (dots[i]!.x - this.centre.x) / rowPx;
-      this.ys[i] = (dots[i]!.y - this.centre.y) / rowPx;
-      across = Math.max(across, Math.abs(this.xs[i]!));
-      down = Math.max(down, Math.abs(this.ys[i]!));
-    }
-    this.length = 2 * across;
-    this.counts = new Float32Array(2 * Math.ceil(down + this.mostSlope * across) + 12);
+/** Some dots of ink: how many rows' heights they span across, and how sharply they fall into rows along a slope. */
+export function rowsOf(dots: readonly Point[], characterPx: number, mostSlope = 0) {
+  const [xs, ys] = [new Float32Array(dots.length), new Float32Array(dots.length)];
+  let [left, right, reach] = [0, 0, 0];
+  for (let i = 0; i < dots.length; i++) {
+    xs[i] = ((dots[i]!.x - dots[0]!.x) * ROWS_PER_CHARACTER) / characterPx;
+    ys[i] = ((dots[i]!.y - dots[0]!.y) * ROWS_PER_CHARACTER) / characterPx;
+    left = Math.min(left, xs[i]!);
+    right = Math.max(right, xs[i]!);
+    reach = Math.max(reach, Math.abs(ys[i]!) + mostSlope * Math.abs(xs[i]!));
   }
-
-  sharpness(slope: number): number {
-    const { xs, ys, counts } = this;
+  const counts = new Float32Array(2 * Math.ceil(reach) + 12);
+  function sharpness(slope: number): number {
     counts.fill(0);
     for (let i = 0, middle = counts.length / 2; i < xs.length; i++) {
       const y = ys[i]! - slope * xs[i]! + middle;
@@ -49,17 +30,22 @@ export class Rows {
     }
     return total;
   }
+  return { length: right - left, sharpness };
+}
 
-  /** The slope along which the rows are sharpest, and how many times sharper they are there than on average. */
-  sharpest(): { slope: number; prominence: number } {
-    const steps = Math.max(4, Math.ceil((this.mostSlope * this.length) / 3));
-    const found = Array.from({ length: 2 * steps + 1 }, (_, i) => this.sharpness(this.mostSlope * (i / steps - 1)));
-    const peak = Math.max(...found);
-    const best = found.indexOf(peak);
-    const [before, after] = [found[best - 1], found[best + 1]];
-    if (before === undefined || after === undefined) return { slope: 0, prominence: 1 };
-    const between = (after - before) / (2 * (2 * peak - before - after));
-    const mean = found.reduce((total, one) => total + one) / found.length;
-    return { slope: this.mostSlope * ((best + between) / steps - 1), prominence: peak / mean };
-  }
+/** The slope along which the rows are sharpest, and how many times sharper they are there than on average. */
+export function sharpest(dots: readonly Point[], characterPx: number, mostSlope: number) {
+  const { length, sharpness } = rowsOf(dots, characterPx, mostSlope);
+  const steps = Math.max(4, Math.ceil((mostSlope * length) / 3));
+  const slopes = Array.from({ length: 2 * steps + 1 }, (_, i) => mostSlope * (i / steps - 1));
+  const found = slopes.map(sharpness);
+  const peak = Math.max(...found);
+  const best = found.indexOf(peak);
+  const [before, after] = [found[best - 1], found[best + 1]];
+  if (before === undefined || after === undefined) return { slope: 0, prominence: 1 };
+  const between = (after - before) / (2 * (2 * peak - before - after));
+  return {
+    slope: slopes[best]! + (mostSlope * between) / steps,
+    prominence: (peak * found.length) / sum(found, Number),
+  };
 }

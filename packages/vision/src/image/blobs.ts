@@ -1,4 +1,4 @@
-import { forEachBlob } from './plane.ts';
+import { forEachBlob, forEachInkedRun } from './plane.ts';
 import type { Raster } from './raster.ts';
 import { heightOf, type Rect, widthOf } from './rects.ts';
 
@@ -28,6 +28,28 @@ export function blobOf(pixels: Int32Array, source: Raster): Blob {
     pixels,
     source,
   };
+}
+
+/** The marks of a grey image that are darker than `inkBelow`, without those of fewer than `fewestPixels`. */
+export function findBlobs(grey: Raster, inkBelow: number, fewestPixels: number): Blob[] {
+  const { data, width } = grey;
+  const mask = new Uint8Array(data.length);
+  const seeds: number[] = [];
+  forEachInkedRun(grey, (y, left, right) => {
+    for (let at = y * width + left, end = y * width + right; at < end; at++) {
+      if (data[at]! >= inkBelow) continue;
+      seeds.push(at);
+      while (at < end && data[at]! < inkBelow) mask[at++] = 1;
+    }
+  });
+  const blobs: Blob[] = [];
+  forEachBlob(
+    mask,
+    width,
+    (pixels) => pixels.length >= fewestPixels && blobs.push(blobOf(pixels.slice(), grey)),
+    Int32Array.from(seeds),
+  );
+  return blobs;
 }
 
 export function forEachPixel(

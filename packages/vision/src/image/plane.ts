@@ -27,46 +27,65 @@ export function quantile(histogram: Uint32Array | Float64Array, share: number): 
   });
 }
 
-/** Each pixel becomes the largest within `radius`, channel by channel. Each pass triples the reach. */
-export function dilate(raster: Raster, radius: number): Raster {
+/** One channel at any place, counted from the middle of the first pixel. Past the edge, the edge goes on. */
+export function valueAt({ data, width, height, channels }: Raster, x: number, y: number, channel: number): number {
+  const fineX = (Math.max(0, Math.min(x, width - 1)) * 256) | 0;
+  const fineY = (Math.max(0, Math.min(y, height - 1)) * 256) | 0;
+  const across = fineX & 255;
+  const down = fineY & 255;
+  const upper = ((fineY >> 8) * width + (fineX >> 8)) * channels + channel;
+  const lower = down ? upper + width * channels : upper;
+  const next = across ? channels : 0;
+  const above = data[upper]! * (256 - across) + data[upper + next]! * across;
+  const below = data[lower]! * (256 - across) + data[lower + next]! * across;
+  return (above * (256 - down) + below * down) / 65536;
+}
+
+/** Each pixel becomes the largest within `radius`, channel by channel, or the smallest if `flip` is 255. */
+function spread(raster: Raster, radius: number, flip: 0 | 255): Raster {
   const { width, height, channels } = raster;
   const row = width * channels;
   const data = new Uint8Array(raster.data);
   const across = new Uint8Array(data.length);
-  for (let reached = 0; reached < radius;) {
-    const step = Math.min(2 * reached + 1, radius - reached);
+  // Each pass triples the reach.
+  for (let reached = 0, step = 1; reached < radius; reached += step, step = Math.min(3 * step, radius - reached)) {
     const side = step * channels;
     for (let start = 0; start < data.length; start += row) {
       for (let i = 0; i < row; i++) {
         const left = i >= side ? i - side : i % channels;
         const right = i + side < row ? i + side : row - channels + (i % channels);
-        across[start + i] = Math.max(data[start + i]!, data[start + left]!, data[start + right]!);
+        across[start + i] = Math.max(data[start + i]! ^ flip, data[start + left]! ^ flip, data[start + right]! ^ flip);
       }
     }
     for (let y = 0; y < height; y++) {
       const [start, above, below] = [y * row, Math.max(0, y - step) * row, Math.min(height - 1, y + step) * row];
       for (let i = 0; i < row; i++) {
-        data[start + i] = Math.max(across[start + i]!, across[above + i]!, across[below + i]!);
+        data[start + i] = Math.max(across[start + i]!, across[above + i]!, across[below + i]!) ^ flip;
       }
     }
-    reached += step;
   }
   return { ...raster, data };
 }
 
-function invert(raster: Raster): Raster {
-  const { data } = raster;
-  for (let i = 0; i < data.length; i++) data[i] = 255 - data[i]!;
-  return raster;
-}
-
-export function erode(raster: Raster, radius: number): Raster {
-  return invert(dilate(invert({ ...raster, data: new Uint8Array(raster.data) }), radius));
-}
-
+export const dilate = (raster: Raster, radius: number): Raster => spread(raster, radius, 0);
+export const erode = (raster: Raster, radius: number): Raster => spread(raster, radius, 255);
 /** Fills in whatever is dark and narrower than twice `radius`, and leaves the edges of wider things in place. */
-export function close(raster: Raster, radius: number): Raster {
-  return erode(dilate(raster, radius), radius);
+export const close = (raster: Raster, radius: number): Raster => erode(dilate(raster, radius), radius);
+
+/** Visits the stretches of each row that are not pure white, looking at four pixels at a time. */
+export function forEachInkedRun(raster: Raster, visit: (y: number, left: number, right: number) => void): void {
+  const { data, width, height, channels } = raster;
+  const words = new DataView(data.buffer, data.byteOffset, data.length);
+  const next = channels === 3 ? 4 : 0;
+  for (let y = 0; y < height; y++) {
+    let left = 0;
+    for (let x = 0, at = y * width * channels; x + 4 <= width; x += 4, at += 4 * channels) {
+      if (~(words.getInt32(at) & words.getInt32(at + next) & words.getInt32(at + 2 * next))) continue;
+      if (left < x) visit(y, left, x);
+      left = x + 4;
+    }
+    if (left < width) visit(y, left, width);
+  }
 }
 
 /**

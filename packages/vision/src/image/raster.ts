@@ -24,3 +24,7 @@ export async function toRaster(image: Sharp, channels: 1 | 3): Promise<Raster> {
 export async function turn(image: Raster, rotation: Rotation): Promise<Raster> {
   return rotation ? toRaster(toSharp(image).rotate(rotation), image.channels) : image;
 }
+
+export async function channelOf(rgb: Raster, channel: 'red' | 'green'): Promise<Raster> {
+  return { ...rgb, data: await toSharp(rgb).extractChannel(channel).raw().toBuffer(), channels: 1 };
+}

@@ -1,6 +1,4 @@
-import { type Blob, blobOf, darknessOf, massOf } from '../image/blobs.ts';
-import { forEachBlob } from '../image/plane.ts';
-import type { Raster } from '../image/raster.ts';
+import { type Blob, darknessOf, findBlobs, massOf } from '../image/blobs.ts';
 import { centredIn, distanceBetween, grow, heightOf, type Rect, unite, widthOf } from '../image/rects.ts';
 import { percentile, without } from '../lists.ts';
 import { gatherLines, loneLines } from './lines.ts';
@@ -13,18 +11,6 @@ import type { Layers, Line, Maps, Regions } from './types.ts';
 /** The grey below which a pixel is ink. Pencil is paler than print. */
 const PRINT_BELOW = 180;
 const PEN_BELOW = 210;
-
-function blobsOf(layer: Raster, inkBelow: number, textHeightPx: number): Blob[] {
-  const { data } = layer;
-  const mask = new Uint8Array(data.length);
-  for (let at = 0; at < data.length; at++) if (data[at]! < inkBelow) mask[at] = 1;
-  const fullStop = (textHeightPx / 16) ** 2;
-  const blobs: Blob[] = [];
-  forEachBlob(mask, layer.width, (pixels) => {
-    if (pixels.length >= fullStop) blobs.push(blobOf(pixels.slice(), layer));
-  });
-  return blobs;
-}
 
 /** The back of the sheet shows through as lines that are much paler than the page's own print. */
 function withoutGhosts(lines: readonly Line[]): Line[] {
@@ -57,13 +43,14 @@ function fitted(patches: readonly Rect[], drawn: readonly Blob[], textHeightPx: 
 /** Turns the network's maps into the lines, spaces, figures and marks of a page. */
 export function findRegions(layers: Layers, maps: Maps): Regions {
   const { even: page, textHeightPx } = layers;
+  const fullStop = (textHeightPx / 16) ** 2;
   const written = findBands(maps.writtenLine, page, textHeightPx);
   const printed = findBands(maps.printLine, page, textHeightPx);
-  const printInk = blobsOf(layers.print, PRINT_BELOW, textHeightPx);
+  const printInk = findBlobs(layers.print, PRINT_BELOW, fullStop);
   const print = gatherLines(printed, printInk, page, textHeightPx);
-  const pupilInk = blobsOf(layers.pupil, PEN_BELOW, textHeightPx);
+  const pupilInk = findBlobs(layers.pupil, PEN_BELOW, fullStop);
   const pupil = gatherLines(written, pupilInk, page, textHeightPx);
-  const marker = findMarks(blobsOf(layers.marker, PEN_BELOW, textHeightPx), maps, textHeightPx);
+  const marker = findMarks(findBlobs(layers.marker, PEN_BELOW, fullStop), maps, textHeightPx);
   const spaces = findSpaces(maps, printInk, pupilInk, layers);
   const figures = fitted(findPatches(maps, ['figure'], page), print.strays, textHeightPx);
   const labels = figures

@@ -1,20 +1,20 @@
+import sharp from 'sharp';
 import { whitePaper } from '../image/blobs.ts';
-import { colourAt, forEachInkedRun } from '../image/packed.ts';
-import { ramp } from '../image/plane.ts';
-import type { Raster } from '../image/raster.ts';
-import { LocalColour } from './local-colour.ts';
+import { forEachInkedRun, ramp, valueAt } from '../image/plane.ts';
+import { type Raster, toRaster } from '../image/raster.ts';
 import { HANDWRITING, HIGHLIGHTER, LIKELY, type Look, NEARLY_WHITE, PRINT } from './network.ts';
 import type { Layers } from './types.ts';
 
 const UNLIKELY = 40;
-const SURE = 230;
+const CERTAIN = 230;
 /** Blur, sharpening and JPEG spread a pen stroke this far, at the network's scale. */
 const HALO_PX = 2;
 /** A mark no darker than this is show-through or grime, unless the network takes it for print. */
 const FAINT = 50;
-const PAPER_CELL_PX = 8;
-const PRINT_CELL_PX = 16;
-const USUAL_PRINT_DARKNESS = 170;
+const TINT = { samplePx: 3, cellPx: 8, blurCells: 1.2 };
+/** Print that a pen crosses comes out from under it within this distance. */
+const CROSSING_PX = 8;
+const USUAL_PRINT = Uint8Array.of(60, 60, 60);
 
 /** The network's answer with each pen stroke widened to take in its halo. */
 function withHalo({ ink, inked }: Look): Raster {
@@ -34,85 +34,94 @@ function withHalo({ ink, inked }: Look): Raster {
   return { ...ink, data: widened };
 }
 
-/** What lies under the pen: the tint of the paper, and the colour of the print. One pixel in six is enough. */
-function surroundings({ data, width, height }: Raster, ink: Uint8Array): { paper: LocalColour; press: LocalColour } {
-  const paper = new LocalColour(width, height, PAPER_CELL_PX);
-  const press = new LocalColour(width, height, PRINT_CELL_PX);
+/** The RGB darkness of the paper, coarsely. Ink is made transparent, so blurring fills it in from around it. */
+function tintOf({ data, width, height }: Raster, ink: Uint8Array): Promise<Raster> {
+  const raw = {
+    width: Math.ceil(width / TINT.samplePx),
+    height: Math.ceil(height / TINT.samplePx),
+    channels: 4 as const,
+  };
+  const samples = new Uint8Array(raw.width * raw.height * 4);
   const [across, down] = [HALO_PX * 3, HALO_PX * width * 3];
-  for (let y = HALO_PX; y < height - HALO_PX; y += 2) {
-    for (let x = HALO_PX + (y % 3); x < width - HALO_PX; x += 3) {
-      const at = (y * width + x) * 3;
-      if (ink[at + HANDWRITING]! > UNLIKELY || ink[at + HIGHLIGHTER]! > LIKELY) continue;
+  for (let y = 0, to = 0; y < height; y += TINT.samplePx) {
+    for (let at = y * width * 3; at < (y + 1) * width * 3; at += TINT.samplePx * 3, to += 4) {
+      if (at < down || at + down >= ink.length || ink[at + HANDWRITING]! > UNLIKELY) continue;
       const here = at + PRINT;
       const nearby = ink[here]! + ink[here - across]! + ink[here + across]! + ink[here - down]! + ink[here + down]!;
-      if (ink[here]! > SURE && data[at + 1]! < 190) press.add(x, y, data, at);
-      else if (nearby < LIKELY) paper.add(x, y, data, at);
+      if (nearby + ink[at + HIGHLIGHTER]! >= LIKELY) continue;
+      for (let c = 0; c < 3; c++) samples[to + c] = 255 - data[at + c]!;
+      samples[to + 3] = 255;
     }
   }
-  paper.settle(3, 0);
-  press.settle(3, USUAL_PRINT_DARKNESS);
-  return { paper, press };
+  const cells = sharp(samples, { raw }).resize(Math.ceil(width / TINT.cellPx), Math.ceil(height / TINT.cellPx), {
+    fit: 'fill',
+    kernel: 'linear',
+  });
+  return toRaster(cells.blur(TINT.blurCells).removeAlpha(), 3);
 }
 
 /** For each cell, how far its paper is a printed tint to keep rather than shadow and grime to whiten. */
-function tintShares({ cells }: LocalColour): Float32Array {
-  const shares = new Float32Array(cells.length / 4);
-  for (let i = 0; i < cells.length; i += 4) {
-    const darkest = Math.max(cells[i]!, cells[i + 1]!, cells[i + 2]!);
-    const colourfulness = darkest - Math.min(cells[i]!, cells[i + 1]!, cells[i + 2]!);
-    shares[i / 4] = ramp(darkest + colourfulness, 36, 60);
+function printedShares({ data }: Raster): Float32Array {
+  return new Float32Array(data.length / 3).map((_, cell) => {
+    const darkest = Math.max(data[3 * cell]!, data[3 * cell + 1]!, data[3 * cell + 2]!);
+    const colourfulness = darkest - Math.min(data[3 * cell]!, data[3 * cell + 1]!, data[3 * cell + 2]!);
+    return ramp(darkest + colourfulness, 36, 60);
+  });
+}
+
+/** The colour of the darkest print near a pixel that no pen has touched. */
+function printNear({ data, width }: Raster, ink: Uint8Array, pixel: number): Uint8Array {
+  let darkest = -1;
+  for (let down = -CROSSING_PX; down <= CROSSING_PX; down++) {
+    const end = Math.min(ink.length, (pixel + down * width + CROSSING_PX) * 3);
+    for (let at = Math.max(0, pixel + down * width - CROSSING_PX + (down & 1)) * 3; at < end; at += 6) {
+      if (ink[at + PRINT]! < LIKELY || ink[at + HANDWRITING]! > UNLIKELY) continue;
+      if (darkest < 0 || data[at + 1]! < data[darkest + 1]!) darkest = at;
+    }
   }
-  return shares;
+  return darkest < 0 ? USUAL_PRINT : data.subarray(darkest, darkest + 3);
 }
 
 /** Splits the full-size page. Kept print has the photo's own pixels, so it loses no detail to the network's scale. */
-export function splitLayers(even: Raster, look: Look, textHeightPx: number): Layers {
+export async function splitLayers(even: Raster, look: Look, textHeightPx: number): Promise<Layers> {
   const { data: light, width, height } = even;
   const halo = withHalo(look);
-  const { paper, press } = surroundings(look.page, halo.data);
-  const tints = tintShares(paper);
-  const scaleX = halo.width / width;
-  const scaleY = halo.height / height;
-  // libvips moves an enlargement by half a pixel.
-  const [originX, originY] = [scaleX > 1 ? 0 : 0.5, scaleY > 1 ? 0 : 0.5];
+  const tinting = tintOf(look.page, halo.data);
   const blank = new Uint8Array(light.length).fill(255);
   const [print, pupil, marker] = [whitePaper(width, height), whitePaper(width, height), whitePaper(width, height)];
+  const tint = await tinting;
+  const tinted = printedShares(tint);
+  const [scaleX, scaleY] = [halo.width / width, halo.height / height];
+  // libvips moves an enlargement by half a pixel.
+  const [originX, originY] = [scaleX > 1 ? 0 : 0.5, scaleY > 1 ? 0 : 0.5];
 
-  /** The general case, where print, pen, highlighter and tint meet. */
-  function blend(column: number, row: number, nearest: number, darkest: number): void {
-    const pixel = row * width + column;
-    const x = (column + 0.5) * scaleX;
-    const y = (row + 0.5) * scaleY;
-    const at = pixel * 3;
-    const paperAt = paper.at(x, y);
-    const tint = tints[paperAt >> 2]!;
-    const answer = colourAt(halo, x - originX, y - originY);
-    const printed = (answer >> (8 * PRINT)) & 255;
+  /** Draws the blank where print, pen, highlighter and tint meet, and gives the darkness of the pen. */
+  function blend(column: number, row: number, nearest: number, cell: number, visible: number): number {
+    const at = (row * width + column) * 3;
+    const x = (column + 0.5) * scaleX - originX;
+    const y = (row + 0.5) * scaleY - originY;
+    const printed = valueAt(halo, x, y, PRINT);
     const isPrint = ramp(printed, 100, 130);
-    const erased = ramp(((answer >> (8 * HANDWRITING)) & 255) - printed, 0, 50) * (1 - isPrint);
+    const erased = ramp(valueAt(halo, x, y, HANDWRITING) - printed, 0, 50) * (1 - isPrint);
     const crossed = ramp(look.ink.data[nearest * 3 + HANDWRITING]!, 110, 190) * isPrint;
-    const highlighted = ramp((answer >> (8 * HIGHLIGHTER)) & 255, 90, 160);
-    const visible = Math.max(tint, ramp(printed, 10, 70), ramp(255 - darkest, FAINT, FAINT + 35));
+    const highlighted = ramp(valueAt(halo, x, y, HIGHLIGHTER), 90, 160);
     const lightest = Math.max(light[at]!, light[at + 1]!, light[at + 2]!);
 
     // Under a pen stroke, print has the colour of the print nearby, and is no darker than what the photo shows.
-    const pressAt = press.at(x, y);
+    const press = crossed ? printNear(look.page, halo.data, nearest) : USUAL_PRINT;
     let strength = 1.15;
-    for (let c = 0; crossed && c < 3; c++) {
-      strength = Math.min(strength, (265 - light[at + c]!) / (press.cells[pressAt + c]! + 10));
-    }
+    for (let c = 0; crossed && c < 3; c++) strength = Math.min(strength, (265 - light[at + c]!) / (265 - press[c]!));
+    let darkest = 0;
     for (let c = 0; c < 3; c++) {
       // A highlighter lets one channel through untouched.
       const seen = 255 - light[at + c]! - (lightest - light[at + c]!) * highlighted;
-      const kept = seen * visible * (1 - crossed) + press.cells[pressAt + c]! * strength * crossed;
-      blank[at + c] = 255.5 - Math.min(255, kept * (1 - erased) + paper.cells[paperAt + c]! * tint * erased);
+      const kept = seen * visible * (1 - crossed) + (255 - press[c]!) * strength * crossed;
+      blank[at + c] = 255.5 - Math.min(255, kept * (1 - erased) + tint.data[cell * 3 + c]! * tinted[cell]! * erased);
+      darkest = Math.max(darkest, seen);
     }
-    print.data[pixel] = Math.min(blank[at]!, blank[at + 1]!, blank[at + 2]!);
-    const written = (255 - darkest - (lightest - darkest) * highlighted) * Math.max(erased, crossed);
-    (look.byMarker[nearest]! < LIKELY ? pupil : marker).data[pixel] = 255.5 - written;
+    return darkest * Math.max(erased, crossed);
   }
 
-  const rough = halo.data;
   const columns = Int32Array.from({ length: width }, (_, x) => (x + 0.5) * scaleX);
   forEachInkedRun(even, (y, left, right) => {
     const row = ((y + 0.5) * scaleY) | 0;
@@ -120,19 +129,20 @@ export function splitLayers(even: Raster, look: Look, textHeightPx: number): Lay
       const darkest = Math.min(light[at]!, light[at + 1]!, light[at + 2]!);
       if (darkest > NEARLY_WHITE) continue;
       const nearest = row * halo.width + columns[x]!;
-      const printed = rough[nearest * 3 + PRINT]!;
-      const written = rough[nearest * 3 + HANDWRITING]!;
-      const highlighted = rough[nearest * 3 + HIGHLIGHTER]!;
-      if (printed - written - highlighted > SURE) {
-        for (let i = at; i < at + 3; i++) blank[i] = light[i]!;
-        print.data[pixel] = darkest;
+      const printed = halo.data[nearest * 3 + PRINT]!;
+      const written = halo.data[nearest * 3 + HANDWRITING]!;
+      const highlighted = halo.data[nearest * 3 + HIGHLIGHTER]!;
+      const cell = ((row / TINT.cellPx) | 0) * tint.width + ((columns[x]! / TINT.cellPx) | 0);
+      const pen = look.byMarker[nearest]! < LIKELY ? pupil.data : marker.data;
+      if (written > CERTAIN && printed + highlighted < 5 && !tinted[cell]) {
+        pen[pixel] = darkest;
         continue;
       }
-      const isOnWhite = printed + highlighted < 5 && !tints[paper.at(columns[x]!, row) >> 2];
-      if (isOnWhite && written > SURE) (look.byMarker[nearest]! < LIKELY ? pupil : marker).data[pixel] = darkest;
-      else if (!isOnWhite || written > UNLIKELY || 255 - darkest > FAINT) {
-        blend(x, y, nearest, darkest);
-      }
+      const visible =
+        printed > 70 ? 1 : Math.max(tinted[cell]!, ramp(printed, 10, 70), ramp(255 - darkest, FAINT, FAINT + 35));
+      if (written + highlighted > UNLIKELY) pen[pixel] = 255.5 - blend(x, y, nearest, cell, visible);
+      else for (let i = at; i < at + 3; i++) blank[i] = 255.5 - (255 - light[i]!) * visible;
+      print.data[pixel] = Math.min(blank[at]!, blank[at + 1]!, blank[at + 2]!);
     }
   });
   return { even, blank: { ...even, data: blank }, print, pupil, marker, textHeightPx };

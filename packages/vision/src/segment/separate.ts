@@ -78,7 +78,7 @@ export async function openSeparator(threads: number, model = MODEL): Promise<Sep
     weigh(look, (textHeightPx * look.page.width) / even.width);
     settleHighlights(look);
     settleWriters(look);
-    const layers = splitLayers(even, look, textHeightPx);
+    const layers = await splitLayers(even, look, textHeightPx);
     clearSurround(page, layers, look.maps);
     return { layers, maps: look.maps };
   };

@@ -6,8 +6,7 @@ import 'mathjax-full/js/input/tex/ams/AmsConfiguration.js';
 import { mathjax } from 'mathjax-full/js/mathjax.js';
 import { SVG } from 'mathjax-full/js/output/svg.js';
 import sharp from 'sharp';
-import { findBlots } from '../../src/flatten/text-height.ts';
-import { whitePaper } from '../../src/image/blobs.ts';
+import { findBlobs, whitePaper } from '../../src/image/blobs.ts';
 import { toRaster, toSharp } from '../../src/image/raster.ts';
 import { centredIn, unite } from '../../src/image/rects.ts';
 import { EM_PX, printed } from './printed.ts';
@@ -49,8 +48,8 @@ export async function typeset(source, draw = () => {}) {
 }
 
 /** The line that the print inside a rectangle makes. */
-export function lineOf({ even, print }, { spaces = [], y = AXIS_PX, ...area } = {}) {
-  const blobs = centredIn({ ...WHOLE, ...area }, findBlots(even)).map((blob) => ({ ...blob, source: print }));
+export function lineOf({ print }, { spaces = [], y = AXIS_PX, ...area } = {}) {
+  const blobs = centredIn({ ...WHOLE, ...area }, findBlobs(print, 170, 6));
   const rect = unite([...blobs, ...spaces]);
   return { ...rect, blobs, spaces, spine: [rect.left, rect.right].map((x) => ({ x, y })) };
 }
