@@ -13,6 +13,7 @@ createRoot(document.getElementById('root')!).render(createElement(createApp(awai
 const LAZY_PARTS_AFTER_MS = 3000;
 setTimeout(() => {
   void Promise.allSettled([
+    import('../../src/app/later-screens.ts'),
     import('../../src/typeset/typeset-text.tsx'),
     import('../../src/typeset/paragraphs.ts'),
     import('../../src/printing/join-pdfs.ts'),

@@ -1,4 +1,4 @@
-import { type ComponentType, type ReactElement, type ReactNode, Suspense, use, useLayoutEffect } from 'react';
+import { type ComponentType, type ReactElement, type ReactNode, useLayoutEffect } from 'react';
 import { useColorScheme } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { type AppData, DataProvider, openAppData, usePreferences } from '../data/index.ts';
@@ -7,7 +7,7 @@ import { MissingConsent } from '../features/sign-in/missing-consent.tsx';
 import { i18n, languageFor } from '../i18n/index.ts';
 import { PortsContext, usePorts } from '../ports/context.ts';
 import type { Ports } from '../ports/index.ts';
-import { ConfirmHost, palettes, SchemeContext, TapShieldHost, ToastHost } from '../ui/index.ts';
+import { ConfirmHost, loadedOnce, palettes, SchemeContext, TapShieldHost, ToastHost } from '../ui/index.ts';
 import { CrashGuard } from './crash-guard.tsx';
 import { Screens } from './screens.tsx';
 
@@ -18,8 +18,10 @@ export function createApp(ports: Ports): ComponentType {
   function reopenIfFailed(): void {
     opening = opening.catch(() => openAppData(ports));
   }
-  function Opened(): ReactElement {
-    return <Notebook data={use(opening)} />;
+  const useOpened = loadedOnce(() => opening);
+  function Opened(): ReactElement | null {
+    const data = useOpened();
+    return data ? <Notebook data={data} /> : null;
   }
   return function App() {
     return (
@@ -27,9 +29,7 @@ export function createApp(ports: Ports): ComponentType {
         <Canvas>
           <ToastHost>
             <CrashGuard onRetry={reopenIfFailed}>
-              <Suspense>
-                <Opened />
-              </Suspense>
+              <Opened />
             </CrashGuard>
           </ToastHost>
         </Canvas>

@@ -1,10 +1,8 @@
 import { createMaterialTopTabNavigator } from '@react-navigation/material-top-tabs';
 import type { ReactElement } from 'react';
-import { MeScreen } from '../features/me/me-screen.tsx';
 import { NotebookScreen } from '../features/notebook/notebook-screen.tsx';
-import { NotesScreen } from '../features/notes/notes-screen.tsx';
-import { PapersScreen } from '../features/papers/papers-screen.tsx';
 import type { TabParams } from '../navigation/routes.ts';
+import { later } from './later.tsx';
 import { TabBar } from './tab-bar.tsx';
 
 const Tabs = createMaterialTopTabNavigator<TabParams>();
@@ -17,9 +15,9 @@ export function Home(): ReactElement {
       screenOptions={{ lazy: true, swipeEnabled: false, animationEnabled: false }}
     >
       <Tabs.Screen name="Notebook" component={NotebookScreen} />
-      <Tabs.Screen name="Papers" component={PapersScreen} />
-      <Tabs.Screen name="Notes" component={NotesScreen} />
-      <Tabs.Screen name="Me" component={MeScreen} />
+      <Tabs.Screen name="Papers" component={later('PapersScreen')} />
+      <Tabs.Screen name="Notes" component={later('NotesScreen')} />
+      <Tabs.Screen name="Me" component={later('MeScreen')} />
     </Tabs.Navigator>
   );
 }

@@ -1,6 +1,6 @@
 import type { Language } from '@notebook/domain';
 import { createInstance } from 'i18next';
-import { useTranslation } from 'react-i18next';
+import { useSyncExternalStore } from 'react';
 
 export const i18n = createInstance();
 void i18n.init({
@@ -22,21 +22,42 @@ export function languageFor(tags: readonly string[]): Language {
     : 'en';
 }
 
+function watchLanguage(onChange: () => void): () => void {
+  i18n.on('languageChanged', onChange);
+  return () => i18n.off('languageChanged', onChange);
+}
+
+const currentLanguage = (): Language => i18n.language as Language;
+
 export function useLanguage(): Language {
-  return useTranslation(undefined, { i18n, useSuspense: false }).i18n.language as Language;
+  return useSyncExternalStore(watchLanguage, currentLanguage);
 }
 
 /** English may add a singular beside a key, as `key_one`. */
 type Key<English> = Exclude<keyof English & string, `${string}_one`>;
 export type Translate<Name extends string> = (key: Name, values?: Record<string, string | number>) => string;
 
+/** Words that take no values are looked up once, since lists ask for the same ones in every row. */
+function translator(language: Language, namespace: string, words: object): Translate<string> {
+  i18n.addResourceBundle(language, namespace, words);
+  const t = i18n.getFixedT(language, namespace);
+  const plain = new Map<string, string>();
+  return (key, values) => {
+    if (values) return t(key, values);
+    if (!plain.has(key)) plain.set(key, t(key));
+    return plain.get(key)!;
+  };
+}
+
 /** Registers a feature's words and returns its hook. A key missing from either language is a type error. */
 export function defineStrings<English extends Record<string, string>>(
   namespace: string,
   strings: { en: English; zh: Record<Key<English>, string> },
 ): () => Translate<Key<English>> {
-  for (const [language, bundle] of Object.entries(strings)) i18n.addResourceBundle(language, namespace, bundle);
+  const translators: Partial<Record<Language, Translate<string>>> = {};
   return function useStrings() {
-    return useTranslation(namespace, { i18n, useSuspense: false }).t as Translate<string>;
+    const language = useLanguage();
+    translators[language] ??= translator(language, namespace, strings[language]);
+    return translators[language];
   };
 }

@@ -1,11 +1,11 @@
 import { splitFormulas } from '@notebook/domain';
-import { lazy, type ReactElement, Suspense } from 'react';
-import { Text, type TextProps } from '../ui/index.ts';
+import type { ReactElement } from 'react';
+import { loadedOnce, Text, type TextProps } from '../ui/index.ts';
 
 const LONGEST_WAIT_MS = 1000;
 
 // The typesetter is large, so it loads once the screen that holds the first formula has been drawn.
-const TypesetText = lazy(async () => {
+const useTypesetter = loadedOnce(async () => {
   await new Promise((resolve) => requestIdleCallback(resolve, { timeout: LONGEST_WAIT_MS }));
   return import('./typeset-text.tsx');
 });
@@ -22,10 +22,13 @@ export function MathText({ children, compact, ...text }: MathTextProps): ReactEl
   const plain = <Text {...text}>{segments.map(({ source, tex }) => (tex === null ? source : '…')).join('')}</Text>;
   if (segments.every(({ tex }) => tex === null)) return plain;
   return (
-    <Suspense fallback={plain}>
-      <TypesetText {...text} compact={compact ?? text.numberOfLines !== undefined}>
-        {children}
-      </TypesetText>
-    </Suspense>
+    <WithFormulas {...text} compact={compact ?? text.numberOfLines !== undefined} meanwhile={plain}>
+      {children}
+    </WithFormulas>
   );
+}
+
+function WithFormulas({ meanwhile, ...text }: MathTextProps & { meanwhile: ReactElement }): ReactElement {
+  const typesetter = useTypesetter();
+  return typesetter ? <typesetter.TypesetText {...text} /> : meanwhile;
 }

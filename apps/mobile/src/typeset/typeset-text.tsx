@@ -28,7 +28,7 @@ function inlineSize({ width, height }: Size, fontScale: number): Size {
 const wordsOf = (piece: Piece): string => (typeof piece === 'string' ? piece : piece.tex + piece.closing);
 
 /** A phone never grows a line around a view, so each paragraph is given the line height of its tallest formula. */
-export default function TypesetText({ children, compact, ...text }: MathTextProps): ReactElement {
+export function TypesetText({ children, compact, ...text }: MathTextProps): ReactElement {
   const { variant = 'body', tone = 'text', strong, maxFontSizeMultiplier } = text;
   const color = useColors()[tone];
   const window = useWindowDimensions();

@@ -7,6 +7,7 @@ export * from './field.tsx';
 export * from './icon.tsx';
 export * from './layout.tsx';
 export * from './list-row.tsx';
+export * from './loaded-once.ts';
 export * from './motion.ts';
 export * from './ruled-card.tsx';
 export * from './screen.tsx';

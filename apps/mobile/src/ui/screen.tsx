@@ -1,7 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCommonStrings } from '../i18n/index.ts';
@@ -60,7 +60,11 @@ export function Screen({
   );
 }
 
-function Header({ title, kind, actions }: Pick<ScreenProps, 'title' | 'kind' | 'actions'>): ReactElement {
+const Header = memo(function Header({
+  title,
+  kind,
+  actions,
+}: Pick<ScreenProps, 'title' | 'kind' | 'actions'>): ReactElement {
   const styles = useStyles();
   const t = useCommonStrings();
   const navigation = useNavigation();
@@ -80,7 +84,7 @@ function Header({ title, kind, actions }: Pick<ScreenProps, 'title' | 'kind' | '
       {actions}
     </View>
   );
-}
+});
 
 const useStyles = themedStyles((colors) => ({
   screen: { backgroundColor: colors.canvas, flex: 1 },

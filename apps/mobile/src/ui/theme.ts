@@ -81,12 +81,14 @@ export function groundOf(tone: Exclude<Tone, 'text' | 'onAccent'>, colors: Color
   return tone === 'muted' ? colors.sunken : colors[`${tone}Soft`];
 }
 
-/** Builds a style sheet once for each scheme and returns the hook that picks one. */
+/** Returns the hook that gives the current scheme's style sheet. Each is built when it is first needed. */
 export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   build: (colors: Colors) => Styles & StyleSheet.NamedStyles<Record<string, unknown>>,
 ): () => Styles {
-  const sheets = { light: StyleSheet.create<Styles>(build(light)), dark: StyleSheet.create<Styles>(build(dark)) };
+  const sheets: Partial<Record<Scheme, Styles>> = {};
   return function useStyles() {
-    return sheets[useScheme()];
+    const scheme = useScheme();
+    sheets[scheme] ??= StyleSheet.create<Styles>(build(palettes[scheme]));
+    return sheets[scheme];
   };
 }

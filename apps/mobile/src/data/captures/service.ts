@@ -138,6 +138,10 @@ export async function openCaptures(context: Context, media: Media, queue: Captur
 
   const hide = (id: string): Promise<void> => table.update([id], (row) => ({ ...row, hidden: true }));
 
+  function isListed({ paperId }: { paperId: string | null }): boolean {
+    return !paperId || store.papers.summaries.get(paperId)?.shown === true;
+  }
+
   function isStranded(id: string): boolean {
     const capture = table.summaries.get(id);
     return !capture || capture.deleted || capture.status === 'done';
@@ -159,10 +163,12 @@ export async function openCaptures(context: Context, media: Media, queue: Captur
 
     observe: (id) => withViewChanges(table.observe(id)).pipe(map(viewOf), distinctUntilChanged(deepEqual)),
 
+    hasRecent: () => newestFirst.value.some(isListed),
+
     observeRecent(limit) {
       const rows = merge(table.changes, store.papers.changes).pipe(
         startWith(null),
-        map(() => newestFirst.value.filter(({ paperId }) => !paperId || store.papers.summaries.get(paperId)?.shown)),
+        map(() => newestFirst.value.filter(isListed)),
         switchMap((recent) => table.rows(idsOf(recent.slice(0, limit)))),
       );
       return withViewChanges(rows).pipe(

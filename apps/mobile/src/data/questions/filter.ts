@@ -2,25 +2,21 @@ import { SUBJECTS, type Subject } from '@notebook/domain';
 import type { QuestionFilter, QuestionSummary } from '../services/index.ts';
 import { searchFor } from './search.ts';
 
-function allows<Value>(values: readonly Value[] | undefined, value: Value): boolean {
-  return !values?.length || values.includes(value);
-}
-
 export function filterQuestions(questions: readonly QuestionSummary[], filter: QuestionFilter): QuestionSummary[] {
-  const { subject, difficulties, errorTypes, masteries, sources, tags, slip, savedFrom, savedTo } = filter;
-  const isFound = searchFor(filter.search ?? '');
+  const { subject, difficulties, errorTypes, masteries, sources, tags, slip, savedFrom, savedTo, search } = filter;
+  const isFound = search ? searchFor(search) : null;
   return questions.filter(
     (question) =>
       (!subject || question.subject === subject) &&
-      allows(difficulties, question.difficulty) &&
-      allows(errorTypes, question.errorType) &&
-      allows(masteries, question.mastery) &&
-      allows(sources, question.source) &&
+      (!difficulties?.length || difficulties.includes(question.difficulty)) &&
+      (!errorTypes?.length || errorTypes.includes(question.errorType)) &&
+      (!masteries?.length || masteries.includes(question.mastery)) &&
+      (!sources?.length || sources.includes(question.source)) &&
       (!tags?.length || question.tags.some((tag) => tags.includes(tag))) &&
       (!slip || question.slip === slip) &&
       (!savedFrom || question.createdOn >= savedFrom) &&
       (!savedTo || question.createdOn <= savedTo) &&
-      isFound(question),
+      (!isFound || isFound(question)),
   );
 }
 

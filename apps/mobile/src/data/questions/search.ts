@@ -69,18 +69,24 @@ function wordPatterns(search: string): RegExp[] {
     .map((word) => new RegExp([...word].map(characterPattern).join(word.includes('$') ? '\\s*' : '[\\s$]*'), 'i'));
 }
 
-const searchedTexts = new WeakMap<QuestionSummary, string[]>();
+const searchedTexts = new WeakMap<QuestionSummary, string>();
 
-function textsOf(question: QuestionSummary): string[] {
-  let texts = searchedTexts.get(question);
-  if (!texts) {
-    texts = [asShown(question.text), asShown(question.note), question.source, ...question.tags].filter(Boolean);
-    searchedTexts.set(question, texts);
+/** All that a search looks in, parted by a character that no word can span. */
+function textOf(question: QuestionSummary): string {
+  let searched = searchedTexts.get(question);
+  if (searched === undefined) {
+    const { text, note, source, tags } = question;
+    const others = note || source || tags.length > 0 ? ['', asShown(note), source, ...tags].join('\0') : '';
+    searched = asShown(text) + others;
+    searchedTexts.set(question, searched);
   }
-  return texts;
+  return searched;
 }
 
 export function searchFor(search: string): (question: QuestionSummary) => boolean {
   const words = wordPatterns(search);
-  return (question) => words.every((word) => textsOf(question).some((text) => word.test(text)));
+  return (question) => {
+    for (let at = 0; at < words.length; at++) if (!words[at]!.test(textOf(question))) return false;
+    return true;
+  };
 }

@@ -68,6 +68,8 @@ export interface CaptureService {
   observe(id: string): Observable<CaptureView | null>;
   /** Newest first. */
   observeRecent(limit: number): Observable<CaptureView[]>;
+  /** Whether `observeRecent` will give any. */
+  hasRecent(): boolean;
   /**
    * A Mistake capture's drafts: the server's once it is done. If it has to wait or has failed, drafts of revision 0
    * are cut from the photos, one for each box or unboxed photo, and stay until then. Null while there are neither,

@@ -150,13 +150,13 @@ export async function openSync(
 
   on(reconnected, runEverything);
   on(news.changed.pipe(filter((change) => change === 'more')), () => [captures.run(), records.run()]);
-  on(writes, () => settling.run());
+  // The first run waits, so that the first screen does not.
+  on(merge(writes, timer(QUIET_MS)), () => settling.run());
   on(merge(writes, mayHaveRoom), () => records.run());
   on(mayHaveRoom, () => queue.runAll(({ refusal }) => refusal));
   on(merge(scansChanged, storageChanged, interval(ACCOUNT_REFRESH_MS)), account.refresh);
   on(merge(writes, news.changed, reconnected).pipe(debounceTime(QUIET_MS)), () => isPulling() || prefetch.run());
   forgetGradesOfDeleted(store, queries);
-  void settling.run();
 
   return {
     queue,

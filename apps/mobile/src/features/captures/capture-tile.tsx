@@ -12,6 +12,9 @@ import { Icon, layout, Row, radius, space, Text, Touchable, themedStyles } from 
 import { progressOf } from './progress.ts';
 import { useCaptureStrings } from './strings.ts';
 
+const THUMBNAIL_SIZE = 40;
+export const TILE_HEIGHT = THUMBNAIL_SIZE + 2 * (space.sm + StyleSheet.hairlineWidth);
+
 const LOOKS = {
   pending: { icon: Clock, tone: 'notice' },
   processing: { icon: Loader, tone: 'accent' },
@@ -81,8 +84,8 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.line,
     borderRadius: radius.sm,
     borderWidth: StyleSheet.hairlineWidth,
-    height: 40,
-    width: 40,
+    height: THUMBNAIL_SIZE,
+    width: THUMBNAIL_SIZE,
   },
   large: { height: 64, width: 64 },
 }));

@@ -1,19 +1,20 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useRecentCaptures } from '../../data/index.ts';
+import { useData, useRecentCaptures } from '../../data/index.ts';
 import { useNavigator } from '../../navigation/routes.ts';
 import { layout, Row, space, Text, Touchable } from '../../ui/index.ts';
-import { CaptureTile } from './capture-tile.tsx';
+import { CaptureTile, TILE_HEIGHT } from './capture-tile.tsx';
 import { useCaptureStrings } from './strings.ts';
 
 const SHOWN = 10;
 
-/** A strip that runs from edge to edge, and brings its own side padding. */
+/** A strip that runs from edge to edge, and brings its own side padding. It holds its place while the tiles load. */
 export function RecentCaptures(): ReactElement | null {
   const t = useCaptureStrings();
   const navigator = useNavigator();
-  const captures = useRecentCaptures(SHOWN);
-  if (!captures?.length) return null;
+  const { hasRecent } = useData().captures;
+  const captures = useDeferredValue(useRecentCaptures(SHOWN));
+  if (captures ? captures.length === 0 : !hasRecent()) return null;
   return (
     <View>
       <Row style={styles.heading}>
@@ -27,7 +28,7 @@ export function RecentCaptures(): ReactElement | null {
         </Touchable>
       </Row>
       <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.strip}>
-        {captures.map((capture) => (
+        {captures?.map((capture) => (
           <CaptureTile key={capture.id} capture={capture} />
         ))}
       </ScrollView>
@@ -38,5 +39,5 @@ export function RecentCaptures(): ReactElement | null {
 const styles = StyleSheet.create({
   heading: { marginVertical: -space.xs, paddingLeft: space.lg },
   all: { paddingHorizontal: space.lg },
-  strip: { gap: space.sm, paddingHorizontal: space.lg },
+  strip: { gap: space.sm, minHeight: TILE_HEIGHT, paddingHorizontal: space.lg },
 });

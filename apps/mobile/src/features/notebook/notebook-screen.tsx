@@ -17,11 +17,13 @@ import { SelectionBar } from './selection-bar.tsx';
 import { useStrings } from './strings.ts';
 import { SubjectTabs } from './subject-tabs.tsx';
 
+const STUDY_LINKS = <StudyLinks />;
+
 export function NotebookScreen(): ReactElement {
   const common = useCommonStrings();
   if (useQuestions().length > 0) return <FilledNotebook />;
   return (
-    <Screen kind="tab" title={common('tab.Notebook')} actions={<StudyLinks />} scroll={false}>
+    <Screen kind="tab" title={common('tab.Notebook')} actions={STUDY_LINKS} scroll={false}>
       <EmptyNotebook />
     </Screen>
   );
@@ -78,26 +80,10 @@ function FilledNotebook(): ReactElement {
       kind="tab"
       scroll={false}
       title={selected ? t('selected', { count: selected.size }) : common('tab.Notebook')}
-      actions={selectionActions ?? <StudyLinks />}
+      actions={selectionActions ?? STUDY_LINKS}
       footer={selected && <SelectionBar selected={selected} onDone={endSelecting} />}
     >
-      {search !== null && (
-        <View style={styles.search}>
-          <Field
-            autoFocus
-            labelHidden
-            label={t('search')}
-            placeholder={t('searchHint')}
-            icon={Search}
-            autoCapitalize="none"
-            autoCorrect={false}
-            enterKeyHint="search"
-            value={search}
-            onChangeText={setSearch}
-            trailing={<IconButton icon={X} tone="muted" label={t('endSearch')} onPress={endSearch} />}
-          />
-        </View>
-      )}
+      {search !== null && <SearchField onSearch={setSearch} onEnd={endSearch} />}
       <ListingContext value={listing}>
         <SubjectTabs onTab={setTab} />
       </ListingContext>
@@ -105,7 +91,28 @@ function FilledNotebook(): ReactElement {
   );
 }
 
-const StudyLinks = memo(function StudyLinks(): ReactElement {
+/** It keeps its own text, so a key does not render it again. */
+const SearchField = memo(function SearchField(props: { onSearch(text: string): void; onEnd(): void }): ReactElement {
+  const t = useStrings();
+  return (
+    <View style={styles.search}>
+      <Field
+        autoFocus
+        labelHidden
+        label={t('search')}
+        placeholder={t('searchHint')}
+        icon={Search}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        onChangeText={props.onSearch}
+        trailing={<IconButton icon={X} tone="muted" label={t('endSearch')} onPress={props.onEnd} />}
+      />
+    </View>
+  );
+});
+
+function StudyLinks(): ReactElement {
   const t = useStrings();
   const navigator = useNavigator();
   return (
@@ -114,7 +121,7 @@ const StudyLinks = memo(function StudyLinks(): ReactElement {
       <IconButton icon={Printer} label={t('sheets')} onPress={() => navigator.navigate('Sheets')} />
     </>
   );
-});
+}
 
 /** Android's back key ends selecting or searching before it leaves the app. */
 function useBackKey(onBack: (() => void) | null): void {

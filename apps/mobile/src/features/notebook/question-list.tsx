@@ -2,7 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import Camera from 'lucide-react-native/icons/camera';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { memo, type ReactElement, useCallback, useEffect, useMemo, useRef } from 'react';
+import { memo, type ReactElement, useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { type QuestionSummary, useToday } from '../../data/index.ts';
 import { useNavigator } from '../../navigation/routes.ts';
@@ -13,39 +13,42 @@ import { type SubjectTab, underTab, useListing } from './listing.ts';
 import { NotebookHead } from './notebook-head.tsx';
 import { QuestionRow, ROW_LIST } from './question-row.tsx';
 import { useStrings } from './strings.ts';
-import { useRowWords } from './use-row-words.ts';
 
 const Head = memo(NotebookHead);
+
+/** The list lays out every row that it is given, so it gets this many, and all once the user scrolls towards their end. */
+const FIRST_ROWS = 60;
 
 /** The head scrolls away with the rows, so on a small phone the list has the screen. */
 export function QuestionList({ tab }: { tab: SubjectTab }): ReactElement {
   const navigator = useNavigator();
   const today = useToday();
-  const words = useRowWords();
   const { matches, narrowed, searching, chips, setChips, selected, toggle } = useListing();
   const questions = useMemo(() => underTab(tab, matches), [tab, matches]);
   const open = useCallback((questionId: string) => navigator.navigate('Question', { questionId }), [navigator]);
   const list = useRef<FlashListRef<QuestionSummary>>(null);
   const found = searching && !selected ? questions.length : null;
+  const [scrolledWith, setScrolledWith] = useState<number | null>();
+  const isWhole = scrolledWith !== undefined && (found === null || found === scrolledWith);
+  const rows = useMemo(() => (isWhole ? questions : questions.slice(0, FIRST_ROWS)), [isWhole, questions]);
   useEffect(() => {
     if (found !== null) list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [found]);
+  const renderRow = useCallback(
+    ({ item }: { item: QuestionSummary }) => (
+      <QuestionRow question={item} today={today} selected={selected?.has(item.id)} onOpen={open} onToggle={toggle} />
+    ),
+    [today, selected, open, toggle],
+  );
 
   return (
     <FlashList
       {...ROW_LIST}
       ref={list}
-      data={questions}
-      renderItem={({ item }) => (
-        <QuestionRow
-          question={item}
-          today={today}
-          words={words}
-          selected={selected?.has(item.id)}
-          onOpen={open}
-          onToggle={toggle}
-        />
-      )}
+      data={rows}
+      renderItem={renderRow}
+      onEndReached={() => setScrolledWith(found)}
+      onEndReachedThreshold={3}
       ListHeaderComponent={
         <View>
           {!searching && <Head tab={tab} />}

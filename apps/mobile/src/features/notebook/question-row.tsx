@@ -1,12 +1,13 @@
-import type { Day } from '@notebook/domain';
+import type { Day, Progress } from '@notebook/domain';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { QuestionSummary } from '../../data/index.ts';
-import { Column, layout, Row, radius, space, Text, Tick, Touchable, themedStyles } from '../../ui/index.ts';
+import { useCommonStrings } from '../../i18n/index.ts';
+import { layout, radius, space, Text, Tick, Touchable, themedStyles } from '../../ui/index.ts';
 import { MasteryMark } from '../question/mastery-mark.tsx';
 import { Stem } from '../question/stem.tsx';
+import { useStrings } from './strings.ts';
 import { Thumbnail } from './thumbnail.tsx';
-import type { RowWords } from './use-row-words.ts';
 
 /** For a list of these rows. Few are drawn ahead or kept spare, and a new first row pushes the others down. */
 export const ROW_LIST = {
@@ -20,7 +21,6 @@ export const ROW_LIST = {
 interface QuestionRowProps {
   question: QuestionSummary;
   today: Day;
-  words: RowWords;
   /** Undefined unless the user is selecting. */
   selected: boolean | undefined;
   onOpen(questionId: string): void;
@@ -28,8 +28,11 @@ interface QuestionRowProps {
 }
 
 export const QuestionRow = memo(function QuestionRow(props: QuestionRowProps): ReactElement {
-  const { question, today, words, selected, onOpen, onToggle } = props;
+  const { question, today, selected, onOpen, onToggle } = props;
   const styles = useStyles();
+  const common = useCommonStrings();
+  const { subject, difficulty, errorType, mastery, streak, nextDue } = question;
+  const kinds = [common(`subject.${subject}`), common(`difficulty.${difficulty}`), common(`errorType.${errorType}`)];
   const labels = [...question.tags, question.source].filter(Boolean).join(' · ');
   const selecting = selected !== undefined;
   return (
@@ -41,28 +44,35 @@ export const QuestionRow = memo(function QuestionRow(props: QuestionRowProps): R
       onLongPress={() => onToggle(question.id)}
       style={[layout.row, styles.row, selected && styles.selected]}
     >
-      <Thumbnail question={question} label={words.thumbnail} />
-      <Column grow gap="xs">
+      <Thumbnail question={question} />
+      <View style={styles.words}>
         <Stem question={question} />
         <Text variant="caption" tone="muted">
-          {words.kindsOf(question)}
+          {kinds.join(' · ')}
         </Text>
         {labels ? (
           <Text variant="caption" tone="muted" numberOfLines={1}>
             {labels}
           </Text>
         ) : null}
-        <Row wrap style={styles.progress}>
-          <MasteryMark mastery={question.mastery} streak={question.streak} />
-          {question.nextDue <= today && (
-            <Text variant="caption" tone="notice" strong>
-              {words.due}
-            </Text>
-          )}
-        </Row>
-      </Column>
+        <Standing mastery={mastery} streak={streak} due={nextDue <= today} />
+      </View>
       {selecting && <Tick on={selected} />}
     </Touchable>
+  );
+});
+
+const Standing = memo(function Standing({ due, ...progress }: Omit<Progress, 'nextDue'> & { due: boolean }) {
+  const t = useStrings();
+  return (
+    <View style={[layout.row, layout.wrap, useStyles().standing]}>
+      <MasteryMark {...progress} />
+      {due && (
+        <Text variant="caption" tone="notice" strong>
+          {t('due')}
+        </Text>
+      )}
+    </View>
   );
 });
 
@@ -78,5 +88,6 @@ const useStyles = themedStyles((colors) => ({
     padding: space.md,
   },
   selected: { backgroundColor: colors.accentSoft, borderColor: colors.accent },
-  progress: { justifyContent: 'space-between', rowGap: 0 },
+  words: { flex: 1, gap: space.xs },
+  standing: { columnGap: space.sm, justifyContent: 'space-between' },
 }));

@@ -5,6 +5,7 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { type QuestionSummary, useQuestion } from '../../data/index.ts';
 import { Picture, StoredImage, thumbnailOf } from '../../pictures/index.ts';
 import { Icon, layout, onPaper, radius, themedStyles } from '../../ui/index.ts';
+import { useStrings } from './strings.ts';
 
 const FRAME = { width: 84, height: 68 };
 /** A one-line question is a long strip. It is cropped at this width, and not blown up to fill the frame. */
@@ -12,14 +13,9 @@ const MAX_DRAWN_WIDTH = 180;
 /** A question of so few characters can be read whole in the frame, and is not cropped. */
 const SHORT_TEXT = 20;
 
-interface ThumbnailProps {
-  question: QuestionSummary;
-  label: string;
-}
-
 /** A photo that still has its handwriting is never shown in a list. */
-export function Thumbnail(props: ThumbnailProps): ReactElement {
-  const { question } = props;
+export function Thumbnail({ question }: { question: QuestionSummary }): ReactElement {
+  const label = useStrings()('thumbnail');
   const styles = useStyles();
   if (!question.thumbnailKey && !question.touchedUp) {
     return (
@@ -31,16 +27,16 @@ export function Thumbnail(props: ThumbnailProps): ReactElement {
   return (
     <View style={styles.frame}>
       {question.touchedUp ? (
-        <TouchedUp {...props} />
+        <TouchedUp question={question} label={label} />
       ) : (
-        <StoredImage mediaKey={question.thumbnailKey} label={props.label} style={placeOf(question)} />
+        <StoredImage mediaKey={question.thumbnailKey} label={label} style={placeOf(question)} />
       )}
     </View>
   );
 }
 
 /** What the user erased may be an answer, so the image waits for the strokes. */
-function TouchedUp({ question, label }: ThumbnailProps): ReactElement | null {
+function TouchedUp({ question, label }: { question: QuestionSummary; label: string }): ReactElement | null {
   const strokes = useQuestion(question.id)?.strokes;
   if (!strokes) return null;
   return <Picture label={label} source={thumbnailOf({ ...question, strokes })} style={placeOf(question)} />;

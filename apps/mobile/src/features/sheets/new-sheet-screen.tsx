@@ -19,7 +19,6 @@ import {
   useDiscardGuard,
 } from '../../ui/index.ts';
 import { QuestionRow, ROW_LIST } from '../notebook/question-row.tsx';
-import { useRowWords } from '../notebook/use-row-words.ts';
 import { textSuffices } from '../question/face.ts';
 import { mostOverdueFirst } from '../redo/session.ts';
 import {
@@ -38,7 +37,6 @@ export function NewSheetScreen({ route }: ScreenProps<'NewSheet'>): ReactElement
   const t = useSheetStrings();
   const navigator = useNavigator();
   const today = useToday();
-  const words = useRowWords();
   const all = useQuestions();
   const { make, share } = useSheetActions();
   const questionIds = route.params?.questionIds;
@@ -109,14 +107,7 @@ export function NewSheetScreen({ route }: ScreenProps<'NewSheet'>): ReactElement
         {...ROW_LIST}
         data={offered}
         renderItem={({ item }) => (
-          <QuestionRow
-            question={item}
-            today={today}
-            words={words}
-            selected={ticked.has(item.id)}
-            onOpen={toggle}
-            onToggle={toggle}
-          />
+          <QuestionRow question={item} today={today} selected={ticked.has(item.id)} onOpen={toggle} onToggle={toggle} />
         )}
         ListHeaderComponent={form}
       />

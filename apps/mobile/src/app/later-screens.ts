@@ -1,0 +1,27 @@
+// Every screen but the Notebook, which is all that a start draws.
+export { CapturesScreen } from '../features/captures/captures-screen.tsx';
+export { BoxQuestionsScreen } from '../features/crop/box-questions-screen.tsx';
+export { AnswerKeyScreen } from '../features/homework/answer-key-screen.tsx';
+export { MeScreen } from '../features/me/me-screen.tsx';
+export { ProfileScreen } from '../features/me/profile-screen.tsx';
+export { EditQuestionScreen } from '../features/notebook/edit-question-screen.tsx';
+export { QuestionScreen } from '../features/notebook/question-screen.tsx';
+export { NoteScreen } from '../features/notes/note-screen.tsx';
+export { NotesScreen } from '../features/notes/notes-screen.tsx';
+export { PaperScreen } from '../features/papers/paper-screen.tsx';
+export { PapersScreen } from '../features/papers/papers-screen.tsx';
+export { PaywallScreen } from '../features/paywall/paywall-screen.tsx';
+export { ZoomScreen } from '../features/question/zoom-screen.tsx';
+export { RedoScreen } from '../features/redo/redo-screen.tsx';
+export { SimilarScreen } from '../features/redo/similar-screen.tsx';
+export { CaptureScreen } from '../features/result/capture-screen.tsx';
+export { AddPictureScreen } from '../features/review/add-picture-screen.tsx';
+export { ScannerScreen } from '../features/scanner/scanner-screen.tsx';
+export { NewSheetScreen } from '../features/sheets/new-sheet-screen.tsx';
+export { SheetScreen } from '../features/sheets/sheet-screen.tsx';
+export { SheetsScreen } from '../features/sheets/sheets-screen.tsx';
+export { SignInScreen } from '../features/sign-in/sign-in-screen.tsx';
+export { TouchUpPieceScreen } from '../features/touch-up/touch-up-piece-screen.tsx';
+export { TouchUpScreen } from '../features/touch-up/touch-up-screen.tsx';
+export { WeakPointsScreen } from '../features/weak-points/weak-points-screen.tsx';
+export { WelcomeScreen } from '../features/welcome/welcome-screen.tsx';
