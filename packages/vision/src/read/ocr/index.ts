@@ -1,7 +1,9 @@
+import { readFile } from 'node:fs/promises';
 import type { InferenceSession } from 'onnxruntime-node';
 import { heightOf, widthOf } from '../../image/rects.ts';
 import { sum } from '../../lists.ts';
 import { openModel } from '../../runtime.ts';
+import { forAnyHeight } from './any-height.ts';
 import { decodeLine } from './decode.ts';
 import { detectLines } from './detect.ts';
 import { type OcrModels, readDictionary } from './models.ts';
@@ -18,13 +20,13 @@ export async function createOcr(models: OcrModels, threads: number): Promise<Ocr
   // Most pages never need the detector.
   let detector: Promise<InferenceSession> | undefined;
   const [recogniser, dictionary] = await Promise.all([
-    openModel(models.recognitionPath, threads),
+    openModel(forAnyHeight(await readFile(models.recognitionPath)), threads),
     readDictionary(models.dictionaryPath),
   ]);
   const labels = ['', ...dictionary, ' '];
 
-  const steps: Ocr['steps'] = async (image, region, stretch = 1) => {
-    const { data, dims } = await runOnGrey(recogniser, cutStrip(image, region, stretch), NORMALISATION);
+  const steps: Ocr['steps'] = async (image, region, stretch = 1, heightPx = 48) => {
+    const { data, dims } = await runOnGrey(recogniser, cutStrip(image, region, stretch, heightPx), NORMALISATION);
     if (dims[2] !== labels.length) {
       throw new Error(`${models.dictionaryPath} is not the dictionary of ${models.recognitionPath}.`);
     }
@@ -45,7 +47,7 @@ export async function createOcr(models: OcrModels, threads: number): Promise<Ocr
       for (const region of regions) {
         signal?.throwIfAborted();
         const isEmpty = !(widthOf(region) >= 1 && heightOf(region) >= 1);
-        const characters = isEmpty ? [] : decodeLine(await steps(image, region, stretch), region, keepsFaint);
+        const characters = isEmpty ? [] : decodeLine(await steps(image, region, stretch, 32), region, keepsFaint);
         const confidence = sum(characters, ({ probability }) => probability) / Math.max(1, characters.length);
         lines.push({ region, text: characters.map(({ text }) => text).join(''), confidence, characters });
       }

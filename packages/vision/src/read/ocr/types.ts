@@ -45,6 +45,6 @@ export interface Ocr {
   detect(image: Raster, textHeightPx: number, signal?: AbortSignal): Promise<Region[]>;
   /** Reads each region as one line. Time grows with width over height. Past the image's edge is white. */
   recognise(image: Raster, regions: readonly Region[], options?: RecogniseOptions): Promise<OcrLine[]>;
-  /** For callers that decode a region themselves. */
-  steps(image: Raster, region: Region, stretch?: number): Promise<Steps>;
+  /** For callers that decode a region themselves. A strip of 32 px takes under half the time of one of 48. */
+  steps(image: Raster, region: Region, stretch?: number, heightPx?: 32 | 48): Promise<Steps>;
 }

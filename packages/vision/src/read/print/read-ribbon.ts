@@ -20,6 +20,10 @@ const NEEDS_NO_CHECK = 0.97;
 const isPlain = ({ text, probability }: Glyph): boolean =>
   isMark(text) || (text !== OTHER && text !== WRITTEN && probability >= NEEDS_NO_CHECK);
 
+/** The recogniser takes time by the width, and Chinese characters read as well when they are narrowed. */
+const stretchFor = (glyphs: readonly Glyph[]): number =>
+  1 - (0.35 * glyphs.filter(({ text }) => text === OTHER).length) / glyphs.length;
+
 /** A lone, small glyph gives little sign of being print, but over or under a printed bar it is. */
 function asPrint(glyph: Glyph): Glyph[] {
   const readings = [glyph, ...glyph.alternatives].filter(({ text }) => text !== WRITTEN);
@@ -44,7 +48,7 @@ export async function readRibbon(
   );
   const glyphs = flat.every(isPlain)
     ? flat.filter(isSeen)
-    : combine(await recognise(ribbon, stacks, readers.ocr), flat, ribbon.emPx);
+    : combine(await recognise(ribbon, stacks, stretchFor(flat), readers.ocr), flat, ribbon.emPx);
   for (const stack of stacks) {
     const rows: Glyph[][] = [];
     for (const row of stack.rows)

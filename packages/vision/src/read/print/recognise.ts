@@ -2,12 +2,17 @@ import { sum } from '../../lists.ts';
 import type { Character, Ocr } from '../ocr/index.ts';
 import { crop, inkByColumn, inkedSpans, paste, type Ribbon, regionOf, type Span } from './ribbon.ts';
 
-const STRIP_EMS = 1.8;
+const STRIP_EMS = 1.6;
 /** The recogniser takes time by the width, so it is shown only this many ems of paper on either side of the ink. */
 const MARGIN_EMS = 0.5;
 
 /** What the general recogniser reads on a ribbon, outside some of its columns. */
-export async function recognise(ribbon: Ribbon, skipped: readonly Span[], ocr: Ocr): Promise<Character[]> {
+export async function recognise(
+  ribbon: Ribbon,
+  skipped: readonly Span[],
+  stretch: number,
+  ocr: Ocr,
+): Promise<Character[]> {
   const margin = Math.round(MARGIN_EMS * ribbon.emPx);
   const cleared = crop(ribbon, {});
   for (const { from, to } of skipped) {
@@ -23,7 +28,7 @@ export async function recognise(ribbon: Ribbon, skipped: readonly Span[], ocr: O
     paste(closed, { ...piece, pageLeft: ribbon.pageLeft + columns.length });
     for (let x = 0; x < piece.width; x++) columns.push(piece.pageLeft - ribbon.pageLeft + x);
   }
-  const [line] = await ocr.recognise(closed, [regionOf(closed, STRIP_EMS)], { stretch: 1, keepsFaint: true });
+  const [line] = await ocr.recognise(closed, [regionOf(closed, STRIP_EMS)], { stretch, keepsFaint: true });
   return respelt(line!.characters).map((character) => ({ ...character, x: columns[Math.floor(character.x)]! }));
 }
 
