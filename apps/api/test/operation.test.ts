@@ -89,7 +89,7 @@ describe('outages', () => {
 describe('the built API and worker, each with a heap of 256 MB', () => {
   const settings = {
     ...productionSettings(core.databaseUrl, core.mediaFolder),
-    OCR_MODEL_DIR: dirname(BUNDLED_OCR_MODELS.detectionPath),
+    OCR_MODEL_DIR: dirname(BUNDLED_OCR_MODELS.recognitionPath),
     VISION_THREADS: '1',
     NODE_OPTIONS: '--max-old-space-size=256',
   };

@@ -42,7 +42,7 @@ export async function readPage(
   signal: AbortSignal,
 ): Promise<ReadPage> {
   const asTaken = await flattenPage(photo, quad);
-  const findTurn = (): Promise<Rotation> => findUprightTurn(asTaken.even, asTaken.textHeightPx, models.ocr, signal);
+  const findTurn = (): Promise<Rotation> => findUprightTurn(asTaken, models.ocr, signal);
   const readTurned = async (turned: Rotation) => {
     const flat = turned ? await flattenPage(photo, turnPlace(quad, turned)) : asTaken;
     onStage?.('erasing');

@@ -121,7 +121,8 @@ export async function createVision({ models: ocrModels, threads }: VisionOptions
 
     async readText(photo, signal) {
       const { pixels } = await decodePhoto(photo);
-      return readAllText(await flattenPage(pixels, WHOLE_FRAME), ocr, signal);
+      const { layers, maps } = await separate(await flattenPage(pixels, WHOLE_FRAME), signal);
+      return readAllText(layers, maps, ocr, signal);
     },
   };
 }

@@ -8,16 +8,12 @@ import { locateOcrModels, readDictionary } from '../src/read/ocr/models.ts';
 import { serve } from './support/local-server.ts';
 
 const FILES = {
-  '/maker/small_det/resolve/d37/inference.onnx': 'detector',
   '/maker/small_rec/resolve/4ec/inference.onnx': 'recogniser',
   '/maker/small_rec/resolve/4ec/inference.yml':
     "PostProcess:\n  name: CTCLabelDecode\n  character_dict:\n  - '0'\n  - n\n  - ''''\n  - 题\n",
 };
 const sha256 = (text) => createHash('sha256').update(text).digest('hex');
-const release = {
-  detection: { repository: 'maker/small_det', revision: 'd37', sha256: sha256('detector') },
-  recognition: { repository: 'maker/small_rec', revision: '4ec', sha256: sha256('recogniser') },
-};
+const release = { repository: 'maker/small_rec', revision: '4ec', sha256: sha256('recogniser') };
 
 /** Like the real hub, it answers with a redirect to where the file is kept. */
 async function startHub(files = FILES) {
@@ -38,12 +34,12 @@ test('downloads the models once, and again only a file that was damaged', async 
   const models = await locateOcrModels(settings, { release });
   expect(await readDictionary(models.dictionaryPath)).toEqual(['0', 'n', "'", '题']);
   expect(await locateOcrModels(settings, { release })).toEqual(models);
-  expect(downloads).toHaveLength(3);
+  expect(downloads).toHaveLength(2);
 
-  await writeFile(models.detectionPath, 'detec');
+  await writeFile(models.recognitionPath, 'recog');
   await locateOcrModels(settings, { release });
-  expect(await readFile(models.detectionPath, 'utf8')).toBe('detector');
-  expect(downloads).toHaveLength(4);
+  expect(await readFile(models.recognitionPath, 'utf8')).toBe('recogniser');
+  expect(downloads).toHaveLength(3);
 });
 
 test('refuses a model whose hash differs', async () => {
@@ -54,10 +50,10 @@ test('refuses a model whose hash differs', async () => {
 test("a copy of the cache serves as an operator's folder, with no download", async () => {
   const { settings, downloads } = await startHub();
   const named = { ...settings, OCR_MODEL_DIR: settings.OCR_CACHE_DIR };
-  await expect(locateOcrModels(named)).rejects.toThrow(/OCR_MODEL_DIR.*detection model/);
+  await expect(locateOcrModels(named)).rejects.toThrow(/OCR_MODEL_DIR.*recognition model/);
   const models = await locateOcrModels(settings, { release });
   expect(await locateOcrModels(named)).toEqual(models);
-  expect(downloads).toHaveLength(3);
+  expect(downloads).toHaveLength(2);
 });
 
 test('a hub that refuses is reported with the remedy, and makes development use the bundled models', async () => {

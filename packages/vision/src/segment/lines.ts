@@ -1,7 +1,7 @@
 import { clamp, type Size } from '@notebook/domain';
 import { type Blob, forEachPixel, piecesOf } from '../image/blobs.ts';
-import { centreY, distanceBetween, heightOf, overlapX, overlapY, unite, widthOf } from '../image/rects.ts';
-import { cheapest } from '../lists.ts';
+import { byLeft, centreY, distanceBetween, heightOf, unite, widthOf } from '../image/rects.ts';
+import { cheapest, splitWhere } from '../lists.ts';
 import { type Band, spineAt } from './spines.ts';
 import type { Line } from './types.ts';
 
@@ -11,7 +11,8 @@ const BODY = 0.8;
 const REACH = 2.2;
 /** Ink off the line joins it through a chain of gaps no wider than this, as a numerator does through its bar. */
 const GAP = 0.45;
-/** Ink that no band runs through is a frame or a drawing if it is higher than this many characters. */
+/** In characters: ink that no band runs through is a speck if it is smaller, and a frame or a drawing if taller. */
+const SMALLEST = 0.4;
 const TALLEST = 1.6;
 
 /** For each cell of a grid over the page, the nearest band and its distance. */
@@ -57,10 +58,10 @@ function approachesOf(blob: Blob, { cellAt, owners, distances }: Territories): M
   return nearest;
 }
 
-/** Moves from `loose` to `held` whatever is joined to it through a chain of blobs. */
-function gather(held: Blob[], loose: Set<Blob>, joins: (a: Blob, b: Blob) => boolean): void {
+/** Moves from `loose` to `held` whatever a chain of small gaps joins to it. */
+function gather(held: Blob[], loose: Set<Blob>, gapPx: number): void {
   for (const blob of held) {
-    for (const other of loose) if (joins(blob, other) && loose.delete(other)) held.push(other);
+    for (const other of loose) if (distanceBetween(blob, other) <= gapPx && loose.delete(other)) held.push(other);
   }
 }
 
@@ -99,7 +100,7 @@ export function gatherLines(
   }
   const lines = claims.flatMap(({ held, loose }, at) => {
     const { spine, heightPx } = bands[at]!;
-    gather(held, loose, (a, b) => distanceBetween(a, b) <= GAP * heightPx);
+    gather(held, loose, GAP * heightPx);
     strays.push(...loose);
     if (held.length === 0) return [];
     const rect = unite(held);
@@ -113,17 +114,13 @@ export function gatherLines(
 /** The network passes over a digit or a sign that stands alone. Ink of a character's size is a line all the same. */
 export function loneLines(strays: readonly Blob[], textHeightPx: number): Line[] {
   const emsOf = (blob: Blob): number => Math.max(widthOf(blob), heightOf(blob)) / textHeightPx;
-  const loose = new Set(strays.filter((blob) => emsOf(blob) < TALLEST));
-  const lines: Line[] = [];
-  for (const first of loose) {
-    if (emsOf(first) < 0.4) continue;
-    loose.delete(first);
-    const blobs = [first];
-    gather(blobs, loose, (a, b) => overlapY(a, b) > 0 && overlapX(a, b) > -textHeightPx);
-    const rect = unite(blobs);
-    const spine = [rect.left, rect.right].map((x) => ({ x, y: centreY(rect) }));
-    const isRule = widthOf(rect) > textHeightPx && heightOf(rect) < 0.4 * textHeightPx;
-    if (!isRule && heightOf(rect) < TALLEST * textHeightPx) lines.push({ ...rect, blobs, spine });
-  }
-  return lines;
+  const small = strays.filter((blob) => emsOf(blob) > SMALLEST && emsOf(blob) < TALLEST);
+  small.sort((a, b) => centreY(a) - centreY(b));
+  return splitWhere(small, (row, next) => centreY(next) - centreY(row[0]!) > BODY * textHeightPx)
+    .flatMap((row) => splitWhere(row.sort(byLeft), (run, next) => next.left - run.at(-1)!.right > textHeightPx))
+    .flatMap((blobs) => {
+      const rect = unite(blobs);
+      const isRule = widthOf(rect) > textHeightPx && heightOf(rect) < SMALLEST * textHeightPx;
+      return isRule ? [] : { ...rect, blobs, spine: [rect.left, rect.right].map((x) => ({ x, y: centreY(rect) })) };
+    });
 }

@@ -5,7 +5,6 @@ import { dirname, join } from 'node:path';
 import { z } from 'zod';
 
 export interface OcrModels {
-  detectionPath: string;
   recognitionPath: string;
   /** One character a line, or the recogniser's `inference.yml`. */
   dictionaryPath: string;
@@ -25,22 +24,10 @@ interface HubModel {
   sha256: string;
 }
 
-interface OcrRelease {
-  detection: HubModel;
-  recognition: HubModel;
-}
-
-const PP_OCR_V6_SMALL: OcrRelease = {
-  detection: {
-    repository: 'PaddlePaddle/PP-OCRv6_small_det_onnx',
-    revision: '28fe5895c24fd108c19eb3e8479f4ab385fbfc62',
-    sha256: 'd73e0058b7a8086bbd57f3d10b8bcd4ff95363f67e06e2762b5e814fe9c9410e',
-  },
-  recognition: {
-    repository: 'PaddlePaddle/PP-OCRv6_small_rec_onnx',
-    revision: 'b8f84f0b80c529de40b4fbb3544b84fa7233a513',
-    sha256: '5435fd747c9e0efe15a96d0b378d5bd157e9492ed8fd80edf08f30d02fa24634',
-  },
+const PP_OCR_V6_SMALL: HubModel = {
+  repository: 'PaddlePaddle/PP-OCRv6_small_rec_onnx',
+  revision: 'b8f84f0b80c529de40b4fbb3544b84fa7233a513',
+  sha256: '5435fd747c9e0efe15a96d0b378d5bd157e9492ed8fd80edf08f30d02fa24634',
 };
 
 const FIRST_REPLY_MS = 30_000;
@@ -50,28 +37,17 @@ const REMEDY = 'Set HF_ENDPOINT to a mirror, or OCR_MODEL_DIR to a folder with t
 /** The hub could not be reached, or would not hand a file over. */
 export class HubUnavailableError extends Error {}
 
-/** The operator's folder if one is named, else PP-OCRv6 small from the cache or from its makers' repositories. */
+/** The operator's folder if one is named, else PP-OCRv6 small from the cache or from its makers' repository. */
 export async function locateOcrModels(
   settings: OcrModelSettings,
   { release = PP_OCR_V6_SMALL, firstReplyMs = FIRST_REPLY_MS } = {},
 ): Promise<OcrModels> {
   if (settings.OCR_MODEL_DIR) return modelsInFolder(settings.OCR_MODEL_DIR);
-  const endpoint = (settings.HF_ENDPOINT || 'https://huggingface.co').replace(/\/+$/, '');
-  const cache = settings.OCR_CACHE_DIR || join(homedir(), '.cache', 'mistake-notebook');
-  const get = ({ repository, revision }: HubModel, file: string, isIntact: Check): Promise<string> =>
-    cached(
-      `${endpoint}/${repository}/resolve/${revision}/${file}`,
-      firstReplyMs,
-      join(cache, repository, file),
-      isIntact,
-    );
-  const { detection, recognition } = release;
-  const [detectionPath, recognitionPath, dictionaryPath] = await Promise.all([
-    get(detection, 'inference.onnx', hasHash(detection.sha256)),
-    get(recognition, 'inference.onnx', hasHash(recognition.sha256)),
-    get(recognition, 'inference.yml', (bytes) => charactersInConfig(`${bytes}`).then(Boolean, () => false)),
+  const [recognitionPath, dictionaryPath] = await Promise.all([
+    fromHub(release, 'inference.onnx', settings, firstReplyMs),
+    fromHub(release, 'inference.yml', settings, firstReplyMs),
   ]);
-  return { detectionPath, recognitionPath, dictionaryPath };
+  return { recognitionPath, dictionaryPath };
 }
 
 export async function readDictionary(path: string): Promise<string[]> {
@@ -96,20 +72,25 @@ async function modelsInFolder(folder: string): Promise<OcrModels> {
     throw new Error(`OCR_MODEL_DIR (${folder}) must hold one ${what}; it holds ${matches?.join(', ') ?? 'none'}.`);
   };
   return {
-    detectionPath: find('detection model (*det*.onnx)', /det.*\.onnx$/i),
     recognitionPath: find('recognition model (*rec*.onnx)', /rec.*\.onnx$/i),
     dictionaryPath: find('dictionary (*rec*.yml, *dict*.txt or *keys*.txt)', /rec.*\.ya?ml$/i, /(dict|keys).*\.txt$/i),
   };
 }
 
-type Check = (bytes: Buffer) => boolean | Promise<boolean>;
-
-const hasHash =
-  (sha256: string): Check =>
-  (bytes) =>
-    createHash('sha256').update(bytes).digest('hex') === sha256;
-
-async function cached(url: string, firstReplyMs: number, path: string, isIntact: Check): Promise<string> {
+/** The path of a model's file in the cache, which is filled from the hub if the file is missing or damaged. */
+export async function fromHub(
+  { repository, revision, sha256 }: HubModel,
+  file: 'inference.onnx' | 'inference.yml',
+  settings: OcrModelSettings,
+  firstReplyMs = FIRST_REPLY_MS,
+): Promise<string> {
+  const endpoint = (settings.HF_ENDPOINT || 'https://huggingface.co').replace(/\/+$/, '');
+  const url = `${endpoint}/${repository}/resolve/${revision}/${file}`;
+  const path = join(settings.OCR_CACHE_DIR || join(homedir(), '.cache', 'mistake-notebook'), repository, file);
+  const isIntact = async (bytes: Buffer): Promise<boolean> =>
+    file === 'inference.yml'
+      ? charactersInConfig(`${bytes}`).then(Boolean, () => false)
+      : createHash('sha256').update(bytes).digest('hex') === sha256;
   const kept = await readFile(path).catch(() => null);
   if (kept && (await isIntact(kept))) return path;
   const bytes = await download(url, firstReplyMs);

@@ -15,20 +15,11 @@ export interface Character extends Reading {
   alternatives: Reading[];
 }
 
-export interface OcrLine {
-  region: Region;
-  text: string;
-  /** The mean probability of the characters; 0 with none. */
-  confidence: number;
-  characters: Character[];
-}
-
-export interface RecogniseOptions {
+interface RecogniseOptions {
   /** Also gives characters that are likelier to be nothing, for a caller with other evidence. */
   keepsFaint?: boolean;
   /** Scales the line's width. Time falls with it, and wide Chinese characters read as well at 0.7. */
   stretch?: number;
-  signal?: AbortSignal;
 }
 
 /** The recogniser's own output: for each even step along a region, the probability of every label. */
@@ -41,10 +32,8 @@ export interface Steps {
 }
 
 export interface Ocr {
-  /** Finds the lines of text, top to bottom. `textHeightPx` sets the resolution, and so the time. */
-  detect(image: Raster, textHeightPx: number, signal?: AbortSignal): Promise<Region[]>;
-  /** Reads each region as one line. Time grows with width over height. Past the image's edge is white. */
-  recognise(image: Raster, regions: readonly Region[], options?: RecogniseOptions): Promise<OcrLine[]>;
+  /** Reads a region as one line. Time grows with width over height. Past the image's edge is white. */
+  recognise(image: Raster, region: Region, options?: RecogniseOptions): Promise<Character[]>;
   /** For callers that decode a region themselves. A strip of 32 px takes under half the time of one of 48. */
   steps(image: Raster, region: Region, stretch?: number, heightPx?: 32 | 48): Promise<Steps>;
 }

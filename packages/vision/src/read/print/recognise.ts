@@ -28,8 +28,8 @@ export async function recognise(
     paste(closed, { ...piece, pageLeft: ribbon.pageLeft + columns.length });
     for (let x = 0; x < piece.width; x++) columns.push(piece.pageLeft - ribbon.pageLeft + x);
   }
-  const [line] = await ocr.recognise(closed, [regionOf(closed, STRIP_EMS)], { stretch, keepsFaint: true });
-  return respelt(line!.characters).map((character) => ({ ...character, x: columns[Math.floor(character.x)]! }));
+  const read = await ocr.recognise(closed, regionOf(closed, STRIP_EMS), { stretch, keepsFaint: true });
+  return respelt(read).map((character) => ({ ...character, x: columns[Math.floor(character.x)]! }));
 }
 
 /** Full-width forms, ², ℃ and // are spelt as the maths reader spells them. Chinese punctuation stays. */

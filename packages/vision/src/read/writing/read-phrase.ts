@@ -52,11 +52,12 @@ const WORDS = new RegExp(`(?<!\\(${WORD}*)${WORD}(?!:?[^${WORD}]*=)|[a-z]{3}|^\\
 
 /** A line of words is as sure as its least sure letter. */
 async function readWords(ocr: Ocr, picture: Picture, emPx: number): Promise<Reading> {
-  const [line] = await ocr.recognise(picture.image, [framed(picture, 1.15, emPx)]);
-  const letters = line!.characters.filter(({ text }) => /[\p{L}\p{N}]/u.test(text));
+  const characters = await ocr.recognise(picture.image, framed(picture, 1.15, emPx));
+  const text = characters.map((each) => each.text).join('');
+  const letters = characters.filter(({ text }) => /[\p{L}\p{N}]/u.test(text));
   // The recogniser passes over what it cannot read, and is then sure of the little that is left.
-  const isWhole = letters.length >= Math.max(1, (0.5 * widthOf(picture)) / heightOf(picture)) || line!.text === '一';
-  return { text: line!.text.trim(), probability: isWhole ? Math.min(...letters.map((each) => each.probability)) : 0 };
+  const isWhole = letters.length >= Math.max(1, (0.5 * widthOf(picture)) / heightOf(picture)) || text === '一';
+  return { text: text.trim(), probability: isWhole ? Math.min(...letters.map((each) => each.probability)) : 0 };
 }
 
 /** A transcript again, with its last fraction as both readers see that half by half. */
