@@ -57,10 +57,12 @@ export async function addPictures(
         answerPictures.push({ imageKey, size, textHeightPx });
         continue;
       }
+      // Offline, the blank page may not have reached this phone. The reading brings the blank then.
+      const blank = blankKey ? await cutOut(blankKey, { box, rotation }).catch(() => null) : null;
       pieces.push({
         ...{ ...UNEXAMINED, id, captureId, role, textHeightPx, text: '', strokes: [] },
         originalImageKey: imageKey,
-        blankImageKey: blankKey && (await cutOut(blankKey, { box, rotation })).imageKey,
+        blankImageKey: blank?.imageKey ?? null,
         thumbnailKey: null,
         imageSize: size,
         place: turnPlace(cornersOf(box), rotation),
