@@ -43,3 +43,23 @@ export function withReadings(pieces: readonly Piece[], drafts: readonly Draft[])
     return { ...piece, ...draft.images, text: splitInstruction(draft.content.text).words, strokes };
   });
 }
+
+type Found = Pick<Question, 'myAnswer' | 'correction' | 'tags'>;
+
+export const foundOn = ({ content, extras }: Draft): Found => ({ ...content, ...extras });
+
+/** What `own` lacks, from the first of the others that has it. */
+export function lackedBy(own: Found, others: readonly Found[]): Partial<Found> {
+  const lacking = (['myAnswer', 'correction', 'tags'] as const).filter((field) => own[field].length === 0);
+  return Object.fromEntries(
+    lacking.flatMap((field) => {
+      const giver = others.find((other) => other[field].length > 0);
+      return giver ? [[field, giver[field]]] : [];
+    }),
+  );
+}
+
+/** A question that runs on is mostly answered and corrected where it ends. */
+export function foundOnContinuations(pieces: readonly Piece[], drafts: readonly Draft[]): Found[] {
+  return pieces.flatMap(({ id, role }) => drafts.filter((draft) => role === 'continuation' && draft.id === id)).map(foundOn);
+}

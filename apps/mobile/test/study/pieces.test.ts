@@ -7,6 +7,7 @@ import {
   questionRules,
   WHOLE_BOX,
 } from '@notebook/domain';
+import { stemOf } from '@notebook/marking';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { aKey, aPiece, aQuestion, minute } from '../../../api/test/support/records.ts';
@@ -56,6 +57,22 @@ test('a draft that was joined before it was read brings its blank and its words 
     pieces: [{ blankImageKey: rest.images.blankImageKey }],
   });
 });
+
+test('the answer and the correction at the end of a question come with its continuation', () => {
+  const [head, rest] = [aDraft('(1) 求周长'), aDraft('(2) 求面积')];
+  head.content.myAnswer = '';
+  rest.extras = { ...rest.extras, correction: 'x=4' };
+  const pieces = [aPiece({ id: rest.id, role: 'continuation' })];
+  const saved = takeInPieces(aQuestion({ myAnswer: '', pieces }), [rest]);
+  const tutored = takeInDraft(saved, { ...head, revision: 2 }, { photos: [] });
+  for (const joined of [editOf({ draft: head, edit: { pieces } }, [head, rest]), saved, tutored])
+    expect(joined).toMatchObject({ myAnswer: 'x=7', correction: 'x=4' });
+});
+
+test.each([
+  ['认真判断。(正确的打“√”)\n\n电梯下降是平移。( )', '认真判断。 电梯下降是平移。( )'],
+  ['阅读短文，从各题所给的选项中选出最佳选项\n\n__11__\nA. go\nB. goes', '__11__ A. go B. goes'],
+])('a list shows %j as "%s"', (text, stem) => expect(stemOf(text)).toBe(stem));
 
 test('joining two saved questions keeps what was typed on either', () => {
   const first = aQuestion({ text: '甲', correctAnswer: '12', note: '看清单位', tags: ['周长'] });

@@ -158,6 +158,7 @@ export const questionEditSchema = questionSchema
   // Without their defaults, which an edit that leaves them out would otherwise write.
   .extend({
     pieces: questionSchema.shape.pieces.unwrap(),
+    correction: questionSchema.shape.correction.unwrap(),
     source: questionSchema.shape.source.unwrap(),
     tags: questionSchema.shape.tags.unwrap(),
     answerPictures: questionSchema.shape.answerPictures.unwrap(),

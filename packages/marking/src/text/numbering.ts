@@ -1,5 +1,8 @@
+import { splitInstruction } from '@notebook/domain';
 import { LEVELS, labelAt } from './labels.ts';
 
+/** A longer instruction would fill a row of a list, and make all its questions look alike. */
+const LONGEST_GIST = 12;
 const BRACKETED = /[(（[【]([^()（）[\]【】]{2,60})[)）\]】]/g;
 const POINTS = /\d ?(?:分|points?|pts?|marks?)[。. ]*$/i;
 const ABOUT_POINTS = /points?|pts?|marks?|其[余他它中]|[\d本每小大题空共计满分各个道第前后验算 .,，;；:：、。~-]/gi;
@@ -35,6 +38,15 @@ export function bodyOf(text: string): string {
  * instruction is shown with the line that it introduces. A formula is never cut at a line break.
  */
 export function stemOf(text: string): string {
+  const { instruction, words } = splitInstruction(text);
+  const gist = withoutNumbering(instruction).replace(/(?<=。).*/, '');
+  // A cloze item's first line is only the number of its blank.
+  const line = firstLineOf(/^__\d+__\n/.test(words) ? words.replaceAll('\n', ' ') : words);
+  return gist && gist.length <= LONGEST_GIST ? `${gist} ${line}` : line;
+}
+
+/** An instruction that lies in the question's picture is told only by its words. */
+function firstLineOf(text: string): string {
   const lines = text.replace(/\$[^$]*\$/g, (formula) => formula.replace(/[\r\n]+/g, ' ')).split(/[\r\n]+/, 8);
   const stems = lines.map(withoutNumbering).filter((line) => !/^\d{0,3}[.。．、:：]?$/.test(line));
   const [first = text.trim(), second] = stems;

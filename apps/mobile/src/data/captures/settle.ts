@@ -76,7 +76,7 @@ async function takeInReviewedPieces({ state, captures }: Store): Promise<void> {
     const read = readers.flatMap(({ server }) => server?.drafts ?? []);
     const latest = state.get<ReviewState>(reviewKey(id));
     if (read.length === 0 || !latest?.drafts) continue;
-    const taken = Object.values(latest.drafts).map((each) => ({ ...each, edit: takeInUnsavedPieces(each.edit, read) }));
+    const taken = Object.values(latest.drafts).map((each) => ({ ...each, edit: takeInUnsavedPieces(each, read) }));
     await state.set(reviewKey(id), withReviewed(latest, taken));
   }
 }

@@ -2,6 +2,9 @@ import {
   type Capture,
   canvasOf,
   type Draft,
+  foundOn,
+  foundOnContinuations,
+  lackedBy,
   moveStrokes,
   type Paper,
   type PaperPage,
@@ -11,9 +14,10 @@ import {
   textWith,
   withReadings,
 } from '@notebook/domain';
-import { agreeingWith, withoutContradicted } from '../questions/corrections.ts';
+import { agreeingWith, typedIn, withoutContradicted } from '../questions/corrections.ts';
 import { automaticStamp } from '../store/synced-row.ts';
 import { byId } from '../store/table.ts';
+import type { ReviewedDraft } from './review.ts';
 
 /** A saved question with a later reading of it, in every field that the user has not edited. */
 export function takeInDraft(question: Question, draft: Draft, { photos }: Capture): Question {
@@ -30,6 +34,7 @@ export function takeInDraft(question: Question, draft: Draft, { photos }: Captur
     ...extras,
     source: question.source || extras.source,
     ...agreeingWith(question, content),
+    ...lackedBy(foundOn(draft), [question]),
     // Joined before it was read, it has only its continuations' words.
     ...(question.text && !textWith(question, []) && { text }),
     strokes: moveStrokes(question.strokes, canvasOf(question), canvasOf(images)),
@@ -43,15 +48,17 @@ export function takeInPieces(question: Question, drafts: readonly Draft[]): Ques
   const pieces = withReadings(question.pieces, drafts);
   if (pieces.every((piece, index) => piece === question.pieces[index])) return question;
   const text = textWith(question, pieces);
-  return { ...withoutContradicted(question, { text }), text, pieces, updatedAt: automaticStamp(question.updatedAt) };
+  const found = { ...lackedBy(question, foundOnContinuations(pieces, drafts)), ...typedIn(question) };
+  return { ...withoutContradicted({ ...question, ...found }, { text }), text, pieces, updatedAt: automaticStamp(question.updatedAt) };
 }
 
 /** The same for what is not saved yet. A text that nobody has written follows the pieces by itself. */
-export function takeInUnsavedPieces(edit: QuestionEdit, drafts: readonly Draft[]): QuestionEdit {
+export function takeInUnsavedPieces({ draft, edit }: ReviewedDraft, drafts: readonly Draft[]): QuestionEdit {
   const { text, pieces: before = [] } = edit;
   const pieces = withReadings(before, drafts);
   if (pieces.every((piece, index) => piece === before[index])) return edit;
-  return { ...edit, pieces, ...(text !== undefined && { text: textWith({ text, pieces: before }, pieces) }) };
+  const found = lackedBy(foundOn(draft), foundOnContinuations(pieces, drafts));
+  return { ...found, ...edit, pieces, ...(text !== undefined && { text: textWith({ text, pieces: before }, pieces) }) };
 }
 
 /** A paper with those of its pending pages that the capture has restored, and a title and subject if it has none. */

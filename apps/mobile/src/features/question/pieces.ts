@@ -55,6 +55,7 @@ export function joinedWith(question: Question, other: Question, piece: Piece): Q
   return {
     ...changePieces(question, [...question.pieces, piece, ...other.pieces]),
     ...takenOver(question, { ...other, correctAnswer: ifTyped('correctAnswer'), explanation: ifTyped('explanation') }),
+    correction: question.correction || other.correction,
     source: question.source || other.source,
   };
 }

@@ -1,4 +1,4 @@
-import { DIFFICULTIES, ERROR_TYPES, MAX, type Question, type QuestionEdit, SUBJECTS } from '@notebook/domain';
+import { DIFFICULTIES, ERROR_TYPES, MAX, type QuestionEdit, SUBJECTS } from '@notebook/domain';
 import type { ReactElement } from 'react';
 import { useCommonStrings } from '../../i18n/index.ts';
 import type { QuestionTarget } from '../../navigation/routes.ts';
@@ -9,7 +9,7 @@ import { WorkedAnswer } from './question-picture.tsx';
 import { AddWorkedAnswer, QuickAnswer } from './quick-answers.tsx';
 import { useQuestionStrings } from './strings.ts';
 
-export type QuestionFormValue = Required<QuestionEdit> & Pick<Question, 'correction'>;
+export type QuestionFormValue = Required<QuestionEdit>;
 
 interface QuestionFormProps {
   target: QuestionTarget;

@@ -7,8 +7,7 @@ import { withBlanksEmptied } from './face.ts';
 import { useQuestionStrings } from './strings.ts';
 
 export function Stem({ question: { text, textMayTell } }: { question: QuestionSummary }): ReactElement {
-  // A cloze item's first line is only the number of its blank.
-  const line = stemOf(/^__\d+__\n/.test(text) ? text.replaceAll('\n', ' ') : text);
+  const line = stemOf(text);
   const stem = textMayTell ? withBlanksEmptied(line) : line;
   return stem ? <MathText numberOfLines={2}>{stem}</MathText> : <NoText />;
 }

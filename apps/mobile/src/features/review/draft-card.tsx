@@ -32,12 +32,13 @@ import {
 import { AwaitedPiece } from '../captures/awaited-capture.tsx';
 import { AnswerLines } from '../question/answer-lines.tsx';
 import { AnswerSourceTag } from '../question/answer-source.tsx';
+import { choicesOf } from '../question/choices.ts';
 import { lacksFigure } from '../question/face.ts';
 import { NoFigureNotice } from '../question/join-sheet.tsx';
 import { usePieceStrings } from '../question/piece-strings.ts';
 import { QuestionForm, type QuestionFormValue } from '../question/question-form.tsx';
 import { WorkedAnswer } from '../question/question-picture.tsx';
-import { QuickAnswer, QuickErrorType } from '../question/quick-answers.tsx';
+import { AddWorkedAnswer, QuickAnswer, QuickErrorType } from '../question/quick-answers.tsx';
 import { useQuestionStrings } from '../question/strings.ts';
 import { WithPieces } from '../question/with-pieces.tsx';
 import { piecesOf, shownOf } from './joins.ts';
@@ -74,6 +75,7 @@ export function DraftCard(props: DraftCardProps): ReactElement {
   const target = { captureId, draftId: draft.id };
 
   const value = shownOf(review, drafts, useLanguage());
+  const isUnanswered = [value.correctAnswer, value.correction, value.answerPictures, choicesOf(value).options].every(({ length }) => length === 0);
   const source =
     view === 'blank'
       ? blankOf({ ...images, strokes: edit.strokes })
@@ -171,6 +173,7 @@ export function DraftCard(props: DraftCardProps): ReactElement {
             {!content.correctAnswer && (
               <QuickAnswer question={value} onAnswer={(correctAnswer) => onEdit({ correctAnswer })} />
             )}
+            {isUnanswered && <AddWorkedAnswer target={target} />}
             {content.errorType === 'unknown' && (
               <QuickErrorType value={value.errorType} onChange={(errorType) => onEdit({ errorType })} />
             )}

@@ -1,7 +1,10 @@
 import {
   changePieces,
   type Draft,
+  foundOn,
+  foundOnContinuations,
   type Language,
+  lackedBy,
   type Piece,
   type Question,
   type QuestionEdit,
@@ -26,7 +29,8 @@ export function editOf({ draft, edit }: Edited, drafts: readonly Draft[]): Quest
   const pieces = withReadings(edit.pieces, drafts);
   const read = { text: draft.content.text, pieces: draft.extras.pieces };
   const text = textWith(edit.text === undefined ? read : { text: edit.text, pieces: edit.pieces }, pieces);
-  return { ...edit, pieces, ...(text !== read.text && { text }) };
+  const found = lackedBy(foundOn(draft), foundOnContinuations(pieces, drafts));
+  return { ...found, ...edit, pieces, ...(text !== read.text && { text }) };
 }
 
 export function piecesOf({ draft, edit }: Edited): Piece[] {

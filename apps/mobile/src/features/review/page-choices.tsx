@@ -1,4 +1,4 @@
-import type { RestoredPage } from '@notebook/domain';
+import { type RestoredPage, splitInstruction } from '@notebook/domain';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import type { ReviewedDraft } from '../../data/index.ts';
@@ -76,7 +76,7 @@ export function OtherChoices({ choices, onToggle }: Omit<PageChoicesProps, 'page
           >
             <Tick on={false} />
             <MathText variant="small" numberOfLines={2} style={layout.grow}>
-              {choice.draft.content.text.replaceAll('\n', ' ') || t('onPage', { number: choice.number })}
+              {splitInstruction(choice.draft.content.text).words.replaceAll('\n', ' ') || t('onPage', { number: choice.number })}
             </MathText>
           </Touchable>
         ))}
