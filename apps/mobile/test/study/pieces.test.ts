@@ -16,7 +16,7 @@ import { carriedOver } from '../../src/data/questions/repeats.ts';
 import { MediaUnavailableError } from '../../src/data/services/errors.ts';
 import { cleanEdit } from '../../src/data/support/clean-edit.ts';
 import { repeatsMistake } from '../../src/features/question/answer.ts';
-import { choicesOf } from '../../src/features/question/choices.ts';
+import { choicesOf, correctionOf } from '../../src/features/question/choices.ts';
 import { faceOf, lacksFigure } from '../../src/features/question/face.ts';
 import { asPiece, joinedWith } from '../../src/features/question/pieces.ts';
 import { editOf, editToSave } from '../../src/features/review/joins.ts';
@@ -193,6 +193,16 @@ test.each([
   ['判断△ABC的形状，并说明理由。', '等腰', '', false],
 ])('%s answered with "%s" offers "%s"', (text, myAnswer, options, several) => {
   expect(choicesOf({ text, myAnswer })).toEqual({ options: [...options], several });
+});
+
+test.each([
+  ['( )\nA. 甲 B. 乙 C. 丙', 'B', 'c', 'C'],
+  ['( )\nA. 甲 B. 乙 C. 丙', 'B', '2', ''],
+  ['0 是最小的整数。( )', '×', '√', '✓'],
+  ['0 是最小的整数。( )', '×', '×', ''],
+  ['1+1=', '3', '2', '2'],
+])('under %j answered "%s", the marker\'s "%s" is offered as "%s"', (text, myAnswer, correction, offered) => {
+  expect(correctionOf({ text, myAnswer, correction })).toBe(offered);
 });
 
 test('a redo repeats the mistake however it is typed, and never when nothing was written', () => {

@@ -41,6 +41,7 @@ export interface QuestionSummary
   touchedUp: boolean;
   textMayTell: boolean;
   pieceIds: string[];
+  hasUnerasedPiece: boolean;
   /** Its attempts, packed. `outcomesOf` reads them. */
   history: string;
 }

@@ -31,7 +31,7 @@ export interface QuestionEntry extends QuestionSummary, SyncedSummary {
 }
 
 export const questionSummariser: Summariser<QuestionRow, QuestionEntry> = {
-  version: 4,
+  version: 5,
   summarise(row) {
     const { record } = row;
     const { originalImageKey, blankImageKey, thumbnailKey, ...others } = record;
@@ -47,6 +47,7 @@ export const questionSummariser: Summariser<QuestionRow, QuestionEntry> = {
       source: record.source,
       tags: record.tags,
       pieceIds: idsOf(record.pieces),
+      hasUnerasedPiece: record.pieces.some(({ blankImageKey, strokes }) => !blankImageKey && strokes.length === 0),
       awaitedCaptureIds: record.pieces.flatMap((piece) => (isRead(piece) ? [] : (piece.captureId ?? []))),
       originalImageKey,
       blankImageKey,

@@ -35,3 +35,13 @@ export function choicesOf({ text, myAnswer }: Pick<Question, 'text' | 'myAnswer'
   // A photo that has not been read may well be a choice.
   return { options: text ? [] : USUAL_OPTIONS, several: false };
 }
+
+/** What the marker wrote, if it can be the answer. Beside a choice it is often the points that were lost. */
+export function correctionOf(question: Pick<Question, 'text' | 'myAnswer' | 'correction'>): string {
+  const { options } = choicesOf(question);
+  if (options.length === 0) return question.correction;
+  const asOption = (written: string): string =>
+    written.trim().replace(/[✔√对]/, '✓').replace(/[✗✘错x]/i, '×').toUpperCase();
+  const chosen = asOption(question.correction);
+  return [...chosen].every((each) => options.includes(each)) && chosen !== asOption(question.myAnswer) ? chosen : '';
+}

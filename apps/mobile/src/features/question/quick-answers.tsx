@@ -7,7 +7,7 @@ import { useCommonStrings } from '../../i18n/index.ts';
 import { type QuestionTarget, useNavigator } from '../../navigation/routes.ts';
 import { MathText } from '../../typeset/index.ts';
 import { Button, Chip, ChipGroup, ChoiceChips, Column, Icon, Row, space, Text, toggled } from '../../ui/index.ts';
-import { choicesOf } from './choices.ts';
+import { choicesOf, correctionOf } from './choices.ts';
 import { usePieceStrings } from './piece-strings.ts';
 import { useQuestionStrings } from './strings.ts';
 
@@ -27,9 +27,10 @@ export function QuickAnswer(props: QuickAnswerProps): ReactElement {
 }
 
 /** Handwriting may be misread, so a correction judges no redo until the user has taken it. */
-function CorrectionOffer({ question: { correction, correctAnswer }, onAnswer }: QuickAnswerProps): ReactElement | null {
+function CorrectionOffer({ question, onAnswer }: QuickAnswerProps): ReactElement | null {
   const t = useQuestionStrings();
-  if (!correction || correctAnswer) return null;
+  const correction = correctionOf(question);
+  if (!correction || question.correctAnswer) return null;
   return (
     <Row wrap>
       <Icon glyph={PenLine} tone="muted" size={20} />

@@ -1,4 +1,4 @@
-import { type Question, textMayTell } from '@notebook/domain';
+import { type Question, splitInstruction, textMayTell } from '@notebook/domain';
 import { bodyOf } from '@notebook/marking';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Eraser from 'lucide-react-native/icons/eraser';
@@ -140,7 +140,7 @@ function BlankQuestion({ question }: { question: Question }): ReactElement {
   const navigator = useNavigator();
   const [photoWanted, setPhotoWanted] = useState(false);
   const pictured = photoWanted || faceOf(question, 'image') === 'image';
-  const text = textMayTell(question) ? '' : bodyOf(question.text);
+  const text = textMayTell(question) ? splitInstruction(question.text).instruction : bodyOf(question.text);
   const touchUp = {
     label: detail('touchUp'),
     onPress: () => navigator.navigate('TouchUp', { questionId: question.id }),

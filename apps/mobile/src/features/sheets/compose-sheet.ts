@@ -13,7 +13,7 @@ import { type AnswerWords, answerPages } from './answer-pages.ts';
 import { type Item, itemsOf, partOfPiece, type Setting } from './items.ts';
 import type { SheetOptions } from './options.ts';
 import { type Block, type Content, columnMm, inRows, keptTogether, paginate, stacked } from './page-layout.ts';
-import { instructionPart, type Part } from './parts.ts';
+import { type Part, textPart } from './parts.ts';
 import { caption, heading, numbered, type Page, pageHtml, SHEET_CSS, sideBySide } from './sheet-html.ts';
 
 export interface SheetWords extends AnswerWords {
@@ -147,14 +147,12 @@ export async function composeSheet(
       const items = entries.flatMap((entry, place) =>
         entry.items.map((item, nth) => ({ ...item, label: `${first + place}${['', 'a', 'b'][nth]}` })),
       );
-      const sharedParts = await Promise.all([
-        ...(instruction ? [instructionPart(instruction)] : []),
-        ...[...shared.values()].map((piece) => partOfPiece(piece, setting)),
-      ]);
+      const sharedParts = await Promise.all([...shared.values()].map((piece) => partOfPiece(piece, setting)));
+      const range = words.shared(first, questionIds.length);
       const opening = [
         ...(at === 0 && subjects.length > 1 ? [heading(words.subject(subject))] : []),
-        ...(sharedParts.length > 0 ? [caption(words.shared(first, questionIds.length))] : []),
-        ...setParts(sharedParts, '', 1),
+        ...(instruction || shared.size > 0 ? [caption(range, await textPart(instruction))] : []),
+        ...sharedParts.map((part) => numbered('', 'typeset', part.setIn(columnMm(1)))),
       ];
       labelled.push(...items);
       blocks.push(...blocksOf(opening, items));

@@ -12,7 +12,7 @@ import { MediaUnavailableError } from '../../data/services/errors.ts';
 import { blankOf } from '../../pictures/source.ts';
 import type { Images } from '../../ports/images.ts';
 import { type Answer, answerOf } from '../question/answer.ts';
-import { choicesOf, optionsIn } from '../question/choices.ts';
+import { choicesOf, correctionOf, optionsIn } from '../question/choices.ts';
 import { type Face, faceOf } from '../question/face.ts';
 import { findOldNumber } from './old-number.ts';
 import type { SheetOptions } from './options.ts';
@@ -122,7 +122,7 @@ export async function itemsOf(question: Question, own: Own, seed: number, settin
     const columns = counts.find((count) => parts.every((part) => part.fits(columnMm(count)))) ?? 1;
     return { parts, columns, spaceMm: spaceFor(question, columns, options), answer };
   }
-  const answer = { ...question, ...answerOf(question, language) };
+  const answer = { ...question, ...answerOf(question, language), correction: correctionOf(question) };
   const items = [item(await partsOf(question, own, setting), answer, own.pieces.length > 0 ? [] : COLUMN_COUNTS)];
   const count = options.similar;
   for (const similar of count > 0 ? similarQuestions(question.text, { count, seed, language }) : []) {

@@ -1,8 +1,11 @@
 import { escapeUTF8 } from 'entities';
-import { type Block, BODY_MM, type Content, FONT_MM, LINE_EM, PAGE_MM } from './page-layout.ts';
+import { type Block, BODY_MM, type Content, columnMm, FONT_MM, LINE_EM, PAGE_MM } from './page-layout.ts';
+import type { Part } from './parts.ts';
 
 const SANS = "'Helvetica Neue', Roboto, 'PingFang SC', 'Noto Sans CJK SC', sans-serif";
 const NUMBER_MM = 6;
+/** How far the widest caption reaches past the numbers' gutter. */
+const CAPTION_MM = 25;
 /** A picture has a margin of its own. */
 const GAP_MM = { typeset: PAGE_MM.gap, pictured: 1, answer: 1, instruction: 0 } as const;
 
@@ -16,7 +19,7 @@ header span { margin-left: 4mm; font-size: 3.2mm; }
 header span::after { content: ''; display: inline-block; width: 18mm; margin-left: 1mm; border-bottom: 0.2mm solid; }
 main { height: ${BODY_MM}mm; display: flex; flex-direction: column; }
 h2 { flex: none; height: ${PAGE_MM.heading}mm; margin: 0; font-size: 4.2mm; }
-h3 { flex: none; height: ${PAGE_MM.caption}mm; margin: 0; font-size: 3.1mm; }
+h3 { flex: none; height: ${PAGE_MM.caption}mm; margin: 0 ${PAGE_MM.alley}mm 0 0; font-size: 3.1mm; }
 article { flex: none; display: flex; align-items: baseline; padding-bottom: ${PAGE_MM.gap}mm; }
 article.pictured { align-items: flex-start; padding-bottom: ${GAP_MM.pictured}mm; }
 article.answer { padding-bottom: ${GAP_MM.answer}mm; }
@@ -47,8 +50,14 @@ export function heading(text: string): Content {
   return { html: async () => `<h2>${escapeUTF8(text)}</h2>`, heightMm: PAGE_MM.heading };
 }
 
-export function caption(text: string): Content {
-  return { html: async () => `<h3>${escapeUTF8(text)}</h3>`, heightMm: PAGE_MM.caption };
+/** Names the questions that share something, with their instruction beside that. */
+export function caption(text: string, instruction: Part): Content {
+  const { html, heightMm } = instruction.setIn(columnMm(1) - CAPTION_MM);
+  const name = `<h3>${escapeUTF8(text)}</h3>`;
+  return {
+    html: async () => `<article class="instruction">${name}<div class="content">${await html()}</div></article>`,
+    heightMm: Math.max(heightMm, PAGE_MM.caption),
+  };
 }
 
 export function sideBySide(cells: readonly Content[], columns: number): Content {
