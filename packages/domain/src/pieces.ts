@@ -61,5 +61,7 @@ export function lackedBy(own: Found, others: readonly Found[]): Partial<Found> {
 
 /** A question that runs on is mostly answered and corrected where it ends. */
 export function foundOnContinuations(pieces: readonly Piece[], drafts: readonly Draft[]): Found[] {
-  return pieces.flatMap(({ id, role }) => drafts.filter((draft) => role === 'continuation' && draft.id === id)).map(foundOn);
+  return pieces
+    .flatMap(({ id, role }) => drafts.filter((draft) => role === 'continuation' && draft.id === id))
+    .map(foundOn);
 }

@@ -167,6 +167,17 @@ test('a passage prints once, over its questions, which keep the numbers that its
   expect(html).not.toContain('Answers');
 });
 
+test('a passage moves to the next page rather than leave some of its questions there', async () => {
+  const tall = (heightMm: number) => ({ imageSize: { width: 1700, height: 10 * heightMm }, textHeightPx: 35.1 });
+  const pieces = [aPiece({ role: 'passage', ...tall(40) })];
+  const questions = [tall(160), ...Array(3).fill({ ...tall(15), pieces })];
+  const [html] = await htmlOf(
+    questions.map((fields) => aQuestion({ ...fields, blankImageKey: aKey() })),
+    { answers: false },
+  );
+  expect(html.match(/(?<=<b>)\d|<main>/g).join('')).toBe('<main>1<main>234');
+});
+
 test('the answers to a hundred questions fit on one page', async () => {
   const sums = Array.from({ length: 100 }, (_, at) => aQuestion({ text: `${at}+27=`, correctAnswer: '' }));
   expect((await htmlOf(sums, { face: 'text' })).join().split('<h1>Answers')).toHaveLength(2);

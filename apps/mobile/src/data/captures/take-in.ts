@@ -49,7 +49,12 @@ export function takeInPieces(question: Question, drafts: readonly Draft[]): Ques
   if (pieces.every((piece, index) => piece === question.pieces[index])) return question;
   const text = textWith(question, pieces);
   const found = { ...lackedBy(question, foundOnContinuations(pieces, drafts)), ...typedIn(question) };
-  return { ...withoutContradicted({ ...question, ...found }, { text }), text, pieces, updatedAt: automaticStamp(question.updatedAt) };
+  return {
+    ...withoutContradicted({ ...question, ...found }, { text }),
+    text,
+    pieces,
+    updatedAt: automaticStamp(question.updatedAt),
+  };
 }
 
 /** The same for what is not saved yet. A text that nobody has written follows the pieces by itself. */

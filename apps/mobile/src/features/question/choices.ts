@@ -41,7 +41,11 @@ export function correctionOf(question: Pick<Question, 'text' | 'myAnswer' | 'cor
   const { options } = choicesOf(question);
   if (options.length === 0) return question.correction;
   const asOption = (written: string): string =>
-    written.trim().replace(/[✔√对]/, '✓').replace(/[✗✘错x]/i, '×').toUpperCase();
+    written
+      .trim()
+      .replace(/[✔√对]/, '✓')
+      .replace(/[✗✘错x]/i, '×')
+      .toUpperCase();
   const chosen = asOption(question.correction);
   return [...chosen].every((each) => options.includes(each)) && chosen !== asOption(question.myAnswer) ? chosen : '';
 }

@@ -75,7 +75,9 @@ export function DraftCard(props: DraftCardProps): ReactElement {
   const target = { captureId, draftId: draft.id };
 
   const value = shownOf(review, drafts, useLanguage());
-  const isUnanswered = [value.correctAnswer, value.correction, value.answerPictures, choicesOf(value).options].every(({ length }) => length === 0);
+  const isUnanswered = [value.correctAnswer, value.correction, value.answerPictures, choicesOf(value).options].every(
+    ({ length }) => length === 0,
+  );
   const source =
     view === 'blank'
       ? blankOf({ ...images, strokes: edit.strokes })

@@ -76,7 +76,8 @@ export function OtherChoices({ choices, onToggle }: Omit<PageChoicesProps, 'page
           >
             <Tick on={false} />
             <MathText variant="small" numberOfLines={2} style={layout.grow}>
-              {splitInstruction(choice.draft.content.text).words.replaceAll('\n', ' ') || t('onPage', { number: choice.number })}
+              {splitInstruction(choice.draft.content.text).words.replaceAll('\n', ' ') ||
+                t('onPage', { number: choice.number })}
             </MathText>
           </Touchable>
         ))}

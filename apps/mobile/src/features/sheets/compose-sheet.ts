@@ -12,7 +12,7 @@ import type { Document } from '../../printing/print.ts';
 import { type AnswerWords, answerPages } from './answer-pages.ts';
 import { type Item, itemsOf, partOfPiece, type Setting } from './items.ts';
 import type { SheetOptions } from './options.ts';
-import { type Block, type Content, columnMm, inRows, keptTogether, paginate, stacked } from './page-layout.ts';
+import { asRun, type Block, type Content, columnMm, inRows, keptTogether, paginate, stacked } from './page-layout.ts';
 import { type Part, textPart } from './parts.ts';
 import { caption, heading, numbered, type Page, pageHtml, SHEET_CSS, sideBySide } from './sheet-html.ts';
 
@@ -155,7 +155,8 @@ export async function composeSheet(
         ...sharedParts.map((part) => numbered('', 'typeset', part.setIn(columnMm(1)))),
       ];
       labelled.push(...items);
-      blocks.push(...blocksOf(opening, items));
+      const set = blocksOf(opening, items);
+      blocks.push(...(shared.size > 0 ? asRun(set) : set));
     }
   }
 

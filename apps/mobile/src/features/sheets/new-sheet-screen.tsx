@@ -50,7 +50,9 @@ export function NewSheetScreen({ route }: ScreenProps<'NewSheet'>): ReactElement
   );
   const toggle = useCallback((id: string) => setTicked((ids) => toggled(ids, id)), []);
   const chosen = offered.filter(({ id }) => ticked.has(id));
-  const handwritten = chosen.filter((each) => each.hasUnerasedPiece || (!each.blankImageKey && !each.touchedUp && !textSuffices(each))).length;
+  const handwritten = chosen.filter(
+    (each) => each.hasUnerasedPiece || (!each.blankImageKey && !each.touchedUp && !textSuffices(each)),
+  ).length;
   const tooMany = chosen.length > MAX_SHEET_QUESTIONS;
 
   const [lastOptions, keepOptions] = useLocalState<SheetOptions>('sheet-options.1');

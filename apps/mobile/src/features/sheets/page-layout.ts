@@ -27,6 +27,8 @@ export interface Content {
 export interface Block extends Content {
   /** The working space below it. */
   spaceMm: number;
+  /** With the blocks after it that are better on the same page. */
+  runMm?: number;
 }
 
 /** What each of so many columns leaves beside its number. */
@@ -63,12 +65,14 @@ export function withoutSpace(content: Content): Block {
   return { ...content, spaceMm: 0 };
 }
 
-/** Keeps the order, and never splits a block. */
+/** Keeps the order, and never splits a block. To keep a run on one page, it leaves up to half a page empty. */
 export function paginate(blocks: readonly Block[], roomMm = BODY_MM): Block[][] {
   const pages: Block[][] = [];
   let usedMm = Number.POSITIVE_INFINITY;
   for (const block of blocks) {
-    if (usedMm + block.heightMm + (1 - YIELDING_SPACE) * block.spaceMm > roomMm) {
+    const { runMm = 0 } = block;
+    const partsRun = runMm <= roomMm && usedMm + runMm > roomMm && usedMm > roomMm / 2;
+    if (partsRun || usedMm + block.heightMm + (1 - YIELDING_SPACE) * block.spaceMm > roomMm) {
       pages.push([]);
       usedMm = 0;
     }
@@ -76,6 +80,11 @@ export function paginate(blocks: readonly Block[], roomMm = BODY_MM): Block[][] 
     usedMm += block.heightMm + block.spaceMm;
   }
   return pages;
+}
+
+export function asRun([first, ...rest]: readonly Block[]): Block[] {
+  const runMm = [first!, ...rest].reduce((sum, { heightMm, spaceMm }) => sum + heightMm + spaceMm, 0);
+  return [{ ...first!, runMm }, ...rest];
 }
 
 /** One block, unless the parts are together taller than a page. */
