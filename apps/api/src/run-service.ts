@@ -4,7 +4,7 @@ import { type AccountServices, accountServices } from './account-settings.ts';
 import { openDiskFileStore } from './adapters/disk-file-store.ts';
 import { type Core, openCore } from './core.ts';
 import { type Checks, serveHealth } from './operation/health.ts';
-import { createLog } from './operation/log.ts';
+import { bufferedOutput, createLog } from './operation/log.ts';
 import { StartError } from './operation/read-settings.ts';
 import { tryFileStore } from './operation/try-file-store.ts';
 import type { FileStore } from './ports/file-store.ts';
@@ -50,7 +50,7 @@ function stopWithParent(): void {
 export async function runService(role: 'api' | 'worker', start: (service: Service) => Promise<Running>): Promise<void> {
   stopWithParent();
   const settings = loadSettings(process.env);
-  const log = createLog(settings.LOG_LEVEL).child({ role });
+  const log = createLog(settings.LOG_LEVEL, bufferedOutput()).child({ role });
   const core = await openCore({
     databaseUrl: settings.DATABASE_URL,
     maxConnections: settings.DATABASE_CONNECTIONS,

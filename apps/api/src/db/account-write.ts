@@ -1,7 +1,8 @@
 import { ApiError, type Day, dayIn, type Instant, toInstant } from '@notebook/domain';
-import { sql } from 'kysely';
+import { type Expression, sql } from 'kysely';
 import { Turns } from '../turns.ts';
 import type { Database } from './database.ts';
+import { precompile } from './prepared.ts';
 
 /** Carries `userId:revision` when a write commits. */
 export const REVISION_CHANNEL = 'account_revision';
@@ -25,6 +26,23 @@ export class AccountGoneError extends ApiError {
   }
 }
 
+const lockUser = precompile((db, userId: Expression<string>) =>
+  db
+    .selectFrom('users')
+    .select(['revision', 'timeZone', 'grade'])
+    .where('id', '=', userId)
+    .where('deletedAt', 'is', null)
+    .forNoKeyUpdate(),
+);
+
+const announceRevision = precompile((db, userId: Expression<string>, revision: Expression<number>) =>
+  db
+    .updateTable('users')
+    .set({ revision })
+    .where('id', '=', userId)
+    .returning(sql`pg_notify(${sql.lit(REVISION_CHANNEL)}, id || ':' || revision)`.as('notified')),
+);
+
 /** Within a process an account's writes wait here, where waiting holds no connection that another account could use. */
 const writers = new Turns(1);
 
@@ -39,13 +57,7 @@ export async function writeAccount<Result>(
 ): Promise<Result> {
   const endTurn = await writers.take(userId);
   const written = db.transaction().execute(async (transaction) => {
-    const user = await transaction
-      .selectFrom('users')
-      .select(['revision', 'timeZone', 'grade'])
-      .where('id', '=', userId)
-      .where('deletedAt', 'is', null)
-      .forNoKeyUpdate()
-      .executeTakeFirst();
+    const [user] = await lockUser(transaction, userId);
     if (!user) throw new AccountGoneError();
 
     let { revision } = user;
@@ -59,14 +71,7 @@ export async function writeAccount<Result>(
       today: dayIn(user.timeZone, nowMs),
       nextRevision: () => ++revision,
     });
-    if (revision !== user.revision) {
-      await transaction
-        .updateTable('users')
-        .set({ revision })
-        .where('id', '=', userId)
-        .returning(sql`pg_notify(${REVISION_CHANNEL}, ${`${userId}:${revision}`})`.as('notified'))
-        .execute();
-    }
+    if (revision !== user.revision) await announceRevision(transaction, userId, revision);
     return result;
   });
   return written.finally(endTurn);

@@ -1,4 +1,5 @@
-import { CamelCasePlugin, Kysely, PostgresDialect, type RawBuilder, sql } from 'kysely';
+import type { Instant } from '@notebook/domain';
+import { CamelCasePlugin, type Expression, Kysely, PostgresDialect, type RawBuilder, sql } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { withPreparedStatements } from './prepared.ts';
@@ -12,10 +13,16 @@ export const DATABASE_SILENCE_MS = 20_000;
 const { builtins, getTypeParser } = pg.types;
 const parseTimestamp: (text: string) => Date = getTypeParser(builtins.TIMESTAMPTZ);
 
+/** A server that keeps UTC, as most do, needs no date to be made. */
+function instantOf(text: string): Instant {
+  const [, day, time, fraction = ''] = /^(\d{4}-\d\d-\d\d) ([\d:]{8})(?:\.(\d+))?\+00$/.exec(text) ?? [];
+  return day ? `${day}T${time}.${fraction.padEnd(3, '0').slice(0, 3)}Z` : parseTimestamp(text).toISOString();
+}
+
 /** Columns arrive in the domain's forms: `date` as a Day, `timestamptz` as an Instant, `bigint` as a number. */
 const types = new pg.TypeOverrides();
 types.setTypeParser(builtins.DATE, (text: string) => text);
-types.setTypeParser(builtins.TIMESTAMPTZ, (text: string) => parseTimestamp(text).toISOString());
+types.setTypeParser(builtins.TIMESTAMPTZ, instantOf);
 types.setTypeParser(builtins.INT8, Number);
 types.setTypeParser(builtins.NUMERIC, Number);
 
@@ -40,7 +47,7 @@ export function openDatabase(url: string, maxConnections: number, log: Logger, s
 }
 
 /** For `column = anyOf(values)`, which unlike `in` takes a list of any length, an empty one too. */
-export function anyOf<Value>(values: readonly Value[]): RawBuilder<Value> {
+export function anyOf<Value>(values: readonly Value[] | Expression<Value[]>): RawBuilder<Value> {
   return sql`any(${values})`;
 }
 

@@ -1,4 +1,11 @@
-import { type Compilable, type Expression, type PostgresPool, type PostgresPoolClient, sql } from 'kysely';
+import {
+  type Compilable,
+  type CompiledQuery,
+  type Expression,
+  type PostgresPool,
+  type PostgresPoolClient,
+  sql,
+} from 'kysely';
 import type pg from 'pg';
 import type { Database } from './database.ts';
 
@@ -35,12 +42,17 @@ export function withPreparedStatements(pool: pg.Pool): PostgresPool {
   };
 }
 
-/** For a query that most requests run: builds its SQL once. Any other value in it must be a `sql.lit`. */
+/** For a query that many requests run: builds its SQL once. Any other value in it must be a `sql.lit`. */
 export function precompile<Values extends Expression<unknown>[], Row>(
+  build: (db: Database, ...values: Values) => Compilable<Row>,
+): (
   db: Database,
-  build: (...values: Values) => Compilable<Row>,
-): (...values: { [Index in keyof Values]: NonNullable<Values[Index]['expressionType']> }) => Promise<Row[]> {
-  const placeholders = Array.from({ length: build.length }, (_, index) => sql.raw(`$${index + 1}`));
-  const query = build(...(placeholders as unknown as Values)).compile();
-  return async (...parameters) => (await db.executeQuery<Row>({ ...query, parameters })).rows;
+  ...values: { [Index in keyof Values]: NonNullable<Values[Index]['expressionType']> }
+) => Promise<Row[]> {
+  const placeholders = Array.from({ length: build.length - 1 }, (_, index) => sql.raw(`$${index + 1}`));
+  let query: CompiledQuery<Row> | undefined;
+  return async (db, ...parameters) => {
+    query ??= build(db, ...(placeholders as unknown as Values)).compile();
+    return (await db.executeQuery<Row>({ ...query, parameters })).rows;
+  };
 }

@@ -47,7 +47,10 @@ export async function createApp({ log, trustedProxies }: HttpOptions): Promise<F
     for (const socket of sockets) if (socket.bytesRead === 0) socket.destroy();
   });
 
-  await app.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
+  await app.register(helmet, {
+    contentSecurityPolicy: { useDefaults: false, directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] } },
+    crossOriginResourcePolicy: { policy: 'cross-origin' },
+  });
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',

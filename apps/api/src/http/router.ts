@@ -7,6 +7,8 @@ import { type AwaitRoom, bodyBytes, limitLoad } from './load-limits.ts';
 export interface Caller {
   userId: string;
   sessionId: string;
+  /** The account's, when the request came. */
+  revision: number;
 }
 
 /** Resolves to null when the token is not that of a live session. */

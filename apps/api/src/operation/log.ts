@@ -1,4 +1,4 @@
-import { type DestinationStream, type LevelWithSilent, type Logger, pino } from 'pino';
+import { type DestinationStream, destination, type LevelWithSilent, type Logger, pino } from 'pino';
 
 /** Tokens, the queries of URLs, and runs of digits as long as a code or a phone number. */
 const SECRETS = /eyJ[\w-]+\.[\w.-]+|\?\S+=\S+|(?<![\w-])\d{6,}(?![\w-])/g;
@@ -15,6 +15,11 @@ function describeError(error: unknown): object {
   };
 }
 
-export function createLog(level: LevelWithSilent, destination?: DestinationStream): Logger {
-  return pino({ level, serializers: { err: describeError, req: () => undefined } }, destination);
+/** Standard output, written a dozen lines at a time: within 100 ms, and at exit. */
+export function bufferedOutput(): DestinationStream {
+  return destination({ sync: false, minLength: 2048, periodicFlush: 100 });
+}
+
+export function createLog(level: LevelWithSilent, output?: DestinationStream): Logger {
+  return pino({ level, serializers: { err: describeError, req: () => undefined } }, output);
 }

@@ -4,6 +4,8 @@ import { jwtVerify, SignJWT } from 'jose';
 import type { Expression } from 'kysely';
 import { LruMap } from 'toad-cache';
 import type { Core } from '../../core.ts';
+import { batched } from '../../db/batched.ts';
+import { anyOf } from '../../db/database.ts';
 import { precompile } from '../../db/prepared.ts';
 import type { Authenticate } from '../../http/router.ts';
 import { keyedHash } from './keyed-hash.ts';
@@ -27,21 +29,25 @@ export interface Sessions {
   end(sessionId: string): Promise<void>;
 }
 
+const readLive = precompile((db, ids: Expression<string[]>, at: Expression<string>) =>
+  db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .select(['sessions.id', 'userId', 'authId', 'expiresAt', 'revision'])
+    .where('sessions.id', '=', anyOf(ids))
+    .where('expiresAt', '>', at)
+    .where('deletedAt', 'is', null),
+);
+
 export function createSessions({ db, now, secret }: Pick<Core, 'db' | 'now'> & { secret: string }): Sessions {
   const keyBytes = Buffer.from(keyedHash(secret, 'session'), 'base64url');
   const key = subtle.importKey('raw', keyBytes, { name: 'HMAC', hash: 'SHA-256' }, false, ['sign', 'verify']);
   const nextExpiry = (): string => toInstant(now() + SESSION_TTL_MS);
 
-  const readLive = precompile(db, (sessionId: Expression<string>, at: Expression<string>) =>
-    db
-      .selectFrom('sessions')
-      .innerJoin('users', 'users.id', 'sessions.userId')
-      .select(['userId', 'authId', 'expiresAt'])
-      .where('sessions.id', '=', sessionId)
-      .where('expiresAt', '>', at)
-      .where('deletedAt', 'is', null),
-  );
-  const liveSession = async (sessionId: string) => (await readLive(sessionId, toInstant(now())))[0];
+  const liveSession = batched(async (ids: string[]) => {
+    const live = await readLive(db, ids, toInstant(now()));
+    return new Map(live.map((session) => [session.id, session]));
+  });
 
   async function tokenOf(sessionId: string): Promise<string> {
     const session = await liveSession(sessionId);
@@ -78,7 +84,7 @@ export function createSessions({ db, now, secret }: Pick<Core, 'db' | 'now'> & {
       if (!claims || claims.exp * 1000 <= now()) return null;
       const { sub, sid: sessionId } = claims;
       const session = await liveSession(sessionId);
-      return session && session.authId === sub ? { userId: session.userId, sessionId } : null;
+      return session?.authId === sub ? { userId: session.userId, sessionId, revision: session.revision } : null;
     },
 
     async renew(sessionId) {

@@ -1,14 +1,19 @@
 import type { CaptureMode, Day, Usage } from '@notebook/domain';
+import type { Expression } from 'kysely';
 import type { AccountWrite } from '../../db/account-write.ts';
 import type { Database } from '../../db/database.ts';
+import { precompile } from '../../db/prepared.ts';
 
-export async function usageOn(db: Database, userId: string, day: Day): Promise<Usage> {
-  const usage = await db
+const readUsage = precompile((db, userId: Expression<string>, day: Expression<Day>) =>
+  db
     .selectFrom('usage')
     .select(['day', 'scansUsed', 'gradesUsed', 'restoresUsed'])
     .where('userId', '=', userId)
-    .where('day', '=', day)
-    .executeTakeFirst();
+    .where('day', '=', day),
+);
+
+export async function usageOn(db: Database, userId: string, day: Day): Promise<Usage> {
+  const [usage] = await readUsage(db, userId, day);
   return usage ?? { day, scansUsed: 0, gradesUsed: 0, restoresUsed: 0 };
 }
 

@@ -1,7 +1,8 @@
 import { DAY_MS, type Instant, type MediaKey, toInstant } from '@notebook/domain';
-import { sql } from 'kysely';
+import { type Expression, sql } from 'kysely';
 import type { AccountWrite } from '../../db/account-write.ts';
 import { anyOf } from '../../db/database.ts';
+import { precompile } from '../../db/prepared.ts';
 import type { MediaUsesTable } from '../../db/tables.ts';
 import type { Jobs } from '../../jobs/jobs.ts';
 
@@ -85,15 +86,18 @@ export async function discardUnused(
   if (numUpdatedRows > 0) await jobs.send(db, 'sweep-media', [{ data: {} }]);
 }
 
-export async function missingKeys({ db, userId }: AccountWrite, keys: MediaKey[]): Promise<MediaKey[]> {
-  if (keys.length === 0) return [];
-  const files = await db
+const readStored = precompile((db, userId: Expression<string>, keys: Expression<MediaKey[]>) =>
+  db
     .selectFrom('media')
     .select('key')
     .where('userId', '=', userId)
     .where('key', '=', anyOf(keys))
-    .where('bytes', 'is not', null)
-    .execute();
+    .where('bytes', 'is not', null),
+);
+
+export async function missingKeys({ db, userId }: AccountWrite, keys: MediaKey[]): Promise<MediaKey[]> {
+  if (keys.length === 0) return [];
+  const files = await readStored(db, userId, keys);
   const held = new Set(files.map(({ key }) => key));
   return keys.filter((key) => !held.has(key));
 }

@@ -23,7 +23,7 @@ export function partReader<Table extends SyncedCollection, Row>(
   select: (rows: SelectQueryBuilder<Tables, Table, object>) => Compilable<Row>,
 ): ReadPart<Row> {
   const name: SyncedCollection = table;
-  return precompile(db, (userId: Expression<string>, after: Expression<number>, limit: Expression<number>) => {
+  const read = precompile((_, userId: Expression<string>, after: Expression<number>, limit: Expression<number>) => {
     const page = db
       .selectFrom(name)
       .selectAll()
@@ -35,6 +35,7 @@ export function partReader<Table extends SyncedCollection, Row>(
     const part = db.selectFrom(page.as(name)).where('bytesBefore', '<', sql.lit(PART_BYTES)).orderBy('revision');
     return select(part as unknown as SelectQueryBuilder<Tables, Table, object>);
   });
+  return (...part) => read(db, ...part);
 }
 
 /** A page may not be cut short, so one too heavy to hold in memory is streamed in parts. */
@@ -69,10 +70,18 @@ export function puller<Document>(
   };
 }
 
+const readLatest = precompile((db, userId: Expression<string>) =>
+  db.selectNoFrom(({ selectFrom }) =>
+    SYNCED_COLLECTIONS.map((table) =>
+      selectFrom(table)
+        .select(({ fn }) => fn.max<number>('revision').as('latest'))
+        .where('userId', '=', userId)
+        .as(table),
+    ),
+  ),
+);
+
 export async function changedSince(db: Database, userId: string, after: number): Promise<SyncedCollection[]> {
-  const checks = SYNCED_COLLECTIONS.map(
-    (table) => sql`(select max(revision) from ${sql.table(table)} where user_id = ${userId}) as ${sql.ref(table)}`,
-  );
-  const { rows } = await sql<Record<SyncedCollection, number | null>>`select ${sql.join(checks)}`.execute(db);
-  return SYNCED_COLLECTIONS.filter((table) => (rows[0]![table] ?? 0) > after);
+  const [latest] = await readLatest(db, userId);
+  return SYNCED_COLLECTIONS.filter((table) => (latest![table] ?? 0) > after);
 }

@@ -1,24 +1,28 @@
 import { type Day, foldProgress, type Progress, type Question, questionRules, questionSchema } from '@notebook/domain';
-import { sql } from 'kysely';
+import { type Expression, sql } from 'kysely';
 import type { AccountWrite } from '../../db/account-write.ts';
 import { clampTime } from '../../db/clamp-time.ts';
 import { anyOf } from '../../db/database.ts';
+import { precompile } from '../../db/prepared.ts';
 import { deleteSpentCaptures } from '../captures/deletion.ts';
 import type { EditableCollection } from './push-editable.ts';
 import { recordTable } from './rows.ts';
 
 export const questionTable = recordTable('questions', questionSchema, questionRules, ['imageSize', 'strokes']);
 
+const readAttempts = precompile((db, userId: Expression<string>, questionIds: Expression<string[]>) =>
+  db.selectFrom('attempts').selectAll().where('userId', '=', userId).where('questionId', '=', anyOf(questionIds)),
+);
+
 async function progressOf(
   { db, userId }: AccountWrite,
   questions: { id: string; createdOn: Day }[],
 ): Promise<Progress[]> {
-  const rows = await db
-    .selectFrom('attempts')
-    .selectAll()
-    .where('userId', '=', userId)
-    .where('questionId', '=', anyOf(questions.map(({ id }) => id)))
-    .execute();
+  const rows = await readAttempts(
+    db,
+    userId,
+    questions.map(({ id }) => id),
+  );
   const attempts = new Map(questions.map(({ id }) => [id, [] as typeof rows]));
   for (const row of rows) attempts.get(row.questionId)!.push(row);
   return questions.map(({ id, createdOn }) => foldProgress(createdOn, attempts.get(id)!));

@@ -16,6 +16,10 @@ export interface RevisionFeed {
 const RECONNECT_MS = 1000;
 const PATIENCE = { connectionTimeoutMillis: 10_000, query_timeout: DATABASE_SILENCE_MS };
 
+const readUser = precompile((db, id: Expression<string>) =>
+  db.selectFrom('users').select('revision').where('id', '=', id),
+);
+
 /** One connection listens for the whole process, so a waiting phone holds none. */
 export function openRevisionFeed({ db, databaseUrl, log }: Pick<Core, 'db' | 'databaseUrl' | 'log'>): RevisionFeed {
   const accounts = new EventEmitter<Record<string, [revision?: number]>>().setMaxListeners(0);
@@ -51,18 +55,15 @@ export function openRevisionFeed({ db, databaseUrl, log }: Pick<Core, 'db' | 'da
   }
   const listening = listenUntilClosed();
 
-  const readUser = precompile(db, (id: Expression<string>) =>
-    db.selectFrom('users').select('revision').where('id', '=', id),
-  );
   async function revisionOf(userId: string): Promise<number> {
-    const [user] = await readUser(userId);
+    const [user] = await readUser(db, userId);
     if (!user) throw new AccountGoneError();
     return user.revision;
   }
 
   return {
     async waitPast(userId, after, waitMs) {
-      let isOver = waitMs === 0;
+      let isOver = false;
       let wake: (revision?: number) => void = () => {};
       const hear = (revision?: number): void => wake(revision);
       const timer = setTimeout(() => {

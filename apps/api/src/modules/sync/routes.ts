@@ -32,7 +32,10 @@ export function serveSync({ serve, app }: Router, core: Core): void {
   const feed = openRevisionFeed(core);
   app.addHook('preClose', () => feed.close());
   serve(routes.awaitChange, async ({ caller, query }) => {
-    const revision = await feed.waitPast(caller.userId, query.after, query.waitSeconds * 1000);
+    const waits = caller.revision <= query.after && query.waitSeconds > 0;
+    const revision = waits
+      ? await feed.waitPast(caller.userId, query.after, query.waitSeconds * 1000)
+      : caller.revision;
     const changed = revision > query.after ? await changedSince(db, caller.userId, query.after) : [];
     return { revision, changed, serverTime: toInstant(core.now()) };
   });

@@ -1,8 +1,9 @@
 import { defaultsOf, type EditableRecord, type RecordRules } from '@notebook/domain';
-import { sql } from 'kysely';
+import { type Expression, sql } from 'kysely';
 import type { z } from 'zod';
 import type { AccountWrite } from '../../db/account-write.ts';
 import { anyOf } from '../../db/database.ts';
+import { precompile } from '../../db/prepared.ts';
 import type { Version } from './last-write-wins.ts';
 
 interface StoredRow {
@@ -29,6 +30,10 @@ export function recordTable<Document extends EditableRecord>(
   const pick = (document: Document, names: typeof fields): object =>
     Object.fromEntries(names.map((name) => [name, document[name]]));
 
+  const read = precompile((db, userId: Expression<string>, ids: Expression<string[]>) =>
+    db.selectFrom(table).selectAll().where('userId', '=', userId).where('id', '=', anyOf(ids)),
+  );
+
   function toDocument<Row extends StoredRow>(row: Row): Row & Document {
     const document = Object.assign(row, defaults, row.added) as Row & Document;
     return row.added ? document : Object.assign(document, rules.fromWhole(document));
@@ -54,12 +59,7 @@ export function recordTable<Document extends EditableRecord>(
     toDocument,
 
     async load({ db, userId }, ids) {
-      const rows = await db
-        .selectFrom(table)
-        .selectAll()
-        .where('userId', '=', userId)
-        .where('id', '=', anyOf(ids))
-        .execute();
+      const rows = await read(db, userId, ids);
       return rows.map((row) => ({ document: pick(toDocument(row), fields) as Document, clampedFrom: row.clampedFrom }));
     },
 
