@@ -16,3 +16,5 @@ export { type Label, labelAt } from './text/labels.ts';
 export { latexToPlain } from './text/latex.ts';
 export { bodyOf, stemOf } from './text/numbering.ts';
 export { topicsOf } from './topics.ts';
+export { contentOfItem, withTutorAnswer } from './tutor/items.ts';
+export { withSumsChecked } from './tutor/sums.ts';

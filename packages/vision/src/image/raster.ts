@@ -1,5 +1,6 @@
 import type { Rotation } from '@notebook/domain';
 import sharp, { type Sharp } from 'sharp';
+import { heightOf, type Rect, wholeRect, widthOf } from './rects.ts';
 
 /** Interleaved 8-bit pixels, row by row. */
 export interface Raster {
@@ -27,4 +28,22 @@ export async function turn(image: Raster, rotation: Rotation): Promise<Raster> {
 
 export async function channelOf(rgb: Raster, channel: 'red' | 'green'): Promise<Raster> {
   return { ...rgb, data: await toSharp(rgb).extractChannel(channel).raw().toBuffer(), channels: 1 };
+}
+
+/** `rect` is in whole pixels, inside the image. */
+export function cut(image: Raster, rect: Rect): Raster {
+  const [width, height, { channels }] = [widthOf(rect), heightOf(rect), image];
+  if (width === image.width && height === image.height) return image;
+  const data = new Uint8Array(width * height * channels);
+  for (let row = 0; row < height; row++) {
+    const from = ((rect.top + row) * image.width + rect.left) * channels;
+    data.set(image.data.subarray(from, from + width * channels), row * width * channels);
+  }
+  return { data, width, height, channels };
+}
+
+export function fill(image: Raster, rect: Rect, value: number): void {
+  const { data, width, channels } = image;
+  const { left, top, right, bottom } = wholeRect(rect, image);
+  for (let y = top; y < bottom; y++) data.fill(value, (y * width + left) * channels, (y * width + right) * channels);
 }

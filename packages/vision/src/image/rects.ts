@@ -46,10 +46,21 @@ export function distanceBetween(a: Rect, b: Rect): number {
   return Math.hypot(Math.min(0, overlapX(a, b)), Math.min(0, overlapY(a, b)));
 }
 
+/** Whole pixels, at least one each way, inside the image. */
+export function wholeRect(rect: Rect, { width, height }: Size): Rect {
+  const [left, top] = [clamp(Math.round(rect.left), 0, width - 1), clamp(Math.round(rect.top), 0, height - 1)];
+  const right = clamp(Math.round(rect.right), left + 1, width);
+  return { left, top, right, bottom: clamp(Math.round(rect.bottom), top + 1, height) };
+}
+
 export function toBox(rect: Rect, { width, height }: Size): Box {
-  const [left, top] = [clamp(rect.left, 0, width - 1), clamp(rect.top, 0, height - 1)];
-  const [right, bottom] = [clamp(rect.right, left + 1, width), clamp(rect.bottom, top + 1, height)];
-  return { x: left / width, y: top / height, width: (right - left) / width, height: (bottom - top) / height };
+  const whole = wholeRect(rect, { width, height });
+  return {
+    x: whole.left / width,
+    y: whole.top / height,
+    width: widthOf(whole) / width,
+    height: heightOf(whole) / height,
+  };
 }
 
 export function toRect(box: Box, { width, height }: Size): Rect {

@@ -19,10 +19,10 @@ import {
   WHOLE_FRAME,
 } from '@notebook/domain';
 import { findPage, GRID_SIDE_PX } from '@notebook/domain/page-finder';
+import { contentOfItem, withTutorAnswer } from '@notebook/marking';
 import { decodePhoto } from '../flatten/decode.ts';
 import { toRaster, toSharp } from '../image/raster.ts';
 import type { TutorClient } from '../tutor/index.ts';
-import { contentOfItem, withTutorAnswer } from '../tutor/items.ts';
 import type { Vision } from '../vision.ts';
 
 export interface ScanContext {

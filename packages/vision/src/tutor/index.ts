@@ -1,13 +1,11 @@
 import { type Language, MAX, MIN_CONFIDENCE, type QuestionContent, type TutorJob } from '@notebook/domain';
-import { mark } from '@notebook/marking';
+import { mark, withSumsChecked } from '@notebook/marking';
 import { decodePhoto } from '../flatten/decode.ts';
-import { toSharp } from '../image/raster.ts';
-import { toRect } from '../image/rects.ts';
-import { cut, wholeRect } from '../use/cut.ts';
+import { cut, toSharp } from '../image/raster.ts';
+import { toRect, wholeRect } from '../image/rects.ts';
 import { ask, type TutorOptions } from './chat.ts';
 import { diagnosing, type Solution, solving } from './prompts.ts';
 import { asStoredText } from './reply.ts';
-import { withSumsChecked } from './sums.ts';
 
 export { TutorError, type TutorOptions } from './chat.ts';
 

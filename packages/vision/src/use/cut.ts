@@ -1,32 +1,9 @@
-import { boxAround, clamp, type Quad, type Size } from '@notebook/domain';
-import type { Raster } from '../image/raster.ts';
-import { grow, heightOf, type Rect, widthOf } from '../image/rects.ts';
+import { boxAround, type Quad } from '@notebook/domain';
+import { grow, type Rect, wholeRect } from '../image/rects.ts';
 import type { Layers } from '../segment/types.ts';
 
 /** The green of a pixel that counts as ink on evenly lit paper. */
 const INK_BELOW = 170;
-
-/** Whole pixels, at least one each way, inside the image. */
-export function wholeRect(rect: Rect, { width, height }: Size): Rect {
-  const [left, top] = [clamp(Math.round(rect.left), 0, width - 1), clamp(Math.round(rect.top), 0, height - 1)];
-  return {
-    left,
-    top,
-    right: clamp(Math.round(rect.right), left + 1, width),
-    bottom: clamp(Math.round(rect.bottom), top + 1, height),
-  };
-}
-
-export function cut(image: Raster, rect: Rect): Raster {
-  const [width, height, { channels }] = [widthOf(rect), heightOf(rect), image];
-  if (width === image.width && height === image.height) return image;
-  const data = new Uint8Array(width * height * channels);
-  for (let row = 0; row < height; row++) {
-    const from = ((rect.top + row) * image.width + rect.left) * channels;
-    data.set(image.data.subarray(from, from + width * channels), row * width * channels);
-  }
-  return { data, width, height, channels };
-}
 
 /** Ink in each row or column, split by whether it lies within the drawn outline. */
 interface Profile {

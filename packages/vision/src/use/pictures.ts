@@ -1,8 +1,7 @@
 import { PHOTO, type Pictures } from '@notebook/domain';
-import { type Raster, toSharp } from '../image/raster.ts';
+import { cut, type Raster, toSharp } from '../image/raster.ts';
 import type { Rect } from '../image/rects.ts';
 import type { Layers } from '../segment/types.ts';
-import { cut } from './cut.ts';
 
 /** A blank is printed, where the ringing round its letters would show. */
 const BLANK_QUALITY = 88;

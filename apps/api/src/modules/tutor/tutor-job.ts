@@ -1,6 +1,5 @@
 import { type Box, type Language, type MediaKey, type QuestionContent, WHOLE_BOX } from '@notebook/domain';
-import { correctItem } from '@notebook/marking';
-import { contentOfItem, withTutorAnswer } from '@notebook/vision/tutor-items';
+import { contentOfItem, correctItem, withTutorAnswer } from '@notebook/marking';
 import type { Core } from '../../core.ts';
 import { type AccountWrite, writeAccount } from '../../db/account-write.ts';
 import { withinLimits } from '../../jobs/deadline.ts';

@@ -1,5 +1,5 @@
 import type { Language, MarkedItem, QuestionContent } from '@notebook/domain';
-import { remark } from '@notebook/marking';
+import { remark } from '../mark.ts';
 
 export function contentOfItem(item: MarkedItem): QuestionContent {
   const { subject, difficulty, errorType, question, detected, expected, explanation, answerSource, slip } = item;

@@ -1,4 +1,4 @@
-import { solve } from '@notebook/marking';
+import { solve } from '../solve.ts';
 
 export interface Working {
   explanation: string;
