@@ -18,7 +18,7 @@ import { createOcr } from './read/ocr/index.ts';
 import type { OcrModels } from './read/ocr/models.ts';
 import { openMathsReader } from './read/print/index.ts';
 import { openSymbolReader } from './read/writing/symbol-reader.ts';
-import { type ReadPage, readPage } from './read-page.ts';
+import { type ReadPage, readPage, type Shot } from './read-page.ts';
 import { keepInk } from './segment/keep-ink.ts';
 import { openSeparator } from './segment/separate.ts';
 import { inkToKeep } from './use/blank.ts';
@@ -40,7 +40,7 @@ export interface Vision {
   readMistakes(job: PageJob, signal: AbortSignal): Promise<MistakeReading>;
   gradeHomework(job: PageJob, signal: AbortSignal): Promise<HomeworkReading>;
   restorePage(job: PageJob, signal: AbortSignal): Promise<PageReading>;
-  /** `restorePage` for comparing with the photo: a blank JPEG that lines up with it to the pixel. */
+  /** `restorePage` for comparing with the photo: an untrimmed blank that lines up with it to the pixel. */
   restoreInPlace(photo: Uint8Array, signal: AbortSignal): Promise<Heading & { blank: Uint8Array }>;
   readText(photo: Uint8Array, signal: AbortSignal): Promise<string>;
 }
@@ -60,25 +60,26 @@ export async function createVision({ models: ocrModels, threads }: VisionOptions
   ]);
   const models = { separate, ocr, maths, symbols };
 
-  function restored(page: ReadPage, grade: number | null): ReadPage & { heading: Heading } {
+  async function read(shot: Shot, grade: number | null, signal: AbortSignal): Promise<[ReadPage, Heading]> {
+    const page = await readPage(shot, models, signal);
     const { layers, regions, tree } = page;
     keepInk(layers, inkToKeep(tree, regions.pupilLines));
-    const heading = {
-      title: tree.title.slice(0, MAX.titleLength),
-      subject: subjectOf(tree, grade, classifier),
-      gutter: findGutter(regions, layers.even, layers.textHeightPx),
-    };
-    return { ...page, heading };
+    const [title, subject] = [tree.title.slice(0, MAX.titleLength), subjectOf(tree, grade, classifier)];
+    return [page, { title, subject, gutter: findGutter(regions, layers.even, layers.textHeightPx) }];
   }
 
-  async function read({ photo, crop, grade, onStage }: PageJob, signal: AbortSignal) {
+  /** What every mode gives, with what `mark` adds. The pictures are encoded on sharp's threads meanwhile. */
+  async function run<Marks>(job: PageJob, signal: AbortSignal, mark?: (source: DraftSource) => Promise<Marks>) {
+    const { photo, crop, grade, onStage } = job;
     signal.throwIfAborted();
     onStage?.('flattening');
     const { pixels } = await decodePhoto(photo);
-    const page = restored(await readPage({ photo: pixels, quad: quadOfCrop(crop), onStage }, models, signal), grade);
-    const { flat, layers, heading } = page;
-    const place = WHOLE_FRAME.map(({ x, y }) => flat.toPhoto({ x: x * flat.even.width, y: y * flat.even.height }));
-    return { page, reading: { ...heading, place: place as Place, pictures: await encodePictures(layers) } };
+    const [page, heading] = await read({ photo: pixels, quad: quadOfCrop(crop), onStage }, grade, signal);
+    const { even, toPhoto } = page.flat;
+    const place = WHOLE_FRAME.map(({ x, y }) => toPhoto({ x: x * even.width, y: y * even.height })) as Place;
+    const marking = async () => mark?.(marked(page, heading, job));
+    const [pictures, marks] = await Promise.all([encodePictures(page.layers), marking()]);
+    return { ...heading, place, pictures, ...(marks as Marks) };
   }
 
   function marked(
@@ -98,25 +99,19 @@ export async function createVision({ models: ocrModels, threads }: VisionOptions
   }
 
   return {
-    restorePage: async (job, signal) => (await read(job, signal)).reading,
-
-    async gradeHomework(job, signal) {
-      const { page, reading } = await read(job, signal);
-      return { ...reading, items: homeworkIn([...marked(page, reading, job).items.values()]) };
-    },
-
-    async readMistakes(job, signal) {
-      const { page, reading } = await read(job, signal);
-      return { ...reading, questions: await draftsOf(marked(page, reading, job), job.crop.boxes, signal) };
-    },
+    restorePage: (job, signal) => run(job, signal),
+    gradeHomework: (job, signal) => run(job, signal, async ({ items }) => ({ items: homeworkIn([...items.values()]) })),
+    readMistakes: (job, signal) =>
+      run(job, signal, async (source) => ({ questions: await draftsOf(source, job.crop.boxes, signal) })),
 
     async restoreInPlace(photo, signal) {
       const { pixels, fullSize } = await decodePhoto(photo);
-      const page = restored(
-        await readPage({ photo: pixels, quad: WHOLE_FRAME, isUntrimmed: true }, models, signal),
+      const [{ layers, flat }, heading] = await read(
+        { photo: pixels, quad: WHOLE_FRAME, isUntrimmed: true },
         null,
+        signal,
       );
-      return { ...page.heading, blank: await encodeBlank(unflatten(page.layers.blank, page.flat, fullSize)) };
+      return { ...heading, blank: await encodeBlank(unflatten(layers.blank, flat, fullSize)) };
     },
 
     async readText(photo, signal) {
