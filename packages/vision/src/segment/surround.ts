@@ -1,151 +1,81 @@
 import type { FlatPage } from '../flatten/types.ts';
-import { blobOf } from '../image/blobs.ts';
-import { dilate, forEachBlob } from '../image/plane.ts';
-import type { Raster } from '../image/raster.ts';
-import { centreY, widthOf } from '../image/rects.ts';
-import { percentile } from '../lists.ts';
+import { dilate, erode, forEachBlob } from '../image/plane.ts';
+import { cut, fill, type Raster } from '../image/raster.ts';
+import { centredIn, centreY, grow, type Rect, toRect, unite, wholeRect, widthOf } from '../image/rects.ts';
+import { sum, without } from '../lists.ts';
+import { findPatches } from './patches.ts';
 import type { Layers, Maps } from './types.ts';
 
 const CONTENT = ['printLine', 'writtenLine', 'figure', 'table'] as const;
-/** A thing is sure somewhere, and reaches as far as it is possible. */
-const [POSSIBLE, SURE] = [90, 200];
-const [CUT, WHOLE] = [1, 2];
-/** A facing page shows as stubs of lines that run out of the photo, none longer than this share of its width. */
-const LONGEST_STUB = 0.2;
-/** The page's own things lie on ground whose colours keep nearly the proportions of its paper, even in shadow. */
-const MOST_COLOUR_SHIFT = 1.3;
-const DEEPEST_SHADOW = 0.35;
-/** Across the edge of a sheet, or the fold of a book, the light changes by more than this share. */
-const LEAST_STEP = 0.07;
-const SHORTEST_EDGE_CELLS = 30;
+/** Lengths are in cells of the ground, of which two or three make a character. */
+const MARGIN = 2;
+const SHORTEST_LINE = 5;
+/** A facing page shows as stubs that run out of the photo: each this short beside the page, and this few in all. */
+const STUBS = { longest: 0.12, most: 0.1 };
+/** By what share the light changes across any edge or fold, and across one that is too sharp for a shadow's. */
+const STEP = { faint: 0.09, plain: 0.3 };
 
-/** For each cell of the ground, whether it is near a `WHOLE` thing on the page, or one `CUT` by the photo's side. */
-function contentOf({ even, toPhoto }: FlatPage, ground: Raster, maps: Maps): Uint8Array {
-  const { width, height } = ground;
-  const found = new Uint8Array(width * height);
-  const printed: number[] = [];
-  for (const name of CONTENT) {
-    const map = maps[name];
-    for (let at = 0; at < map.data.length; at++) {
-      if (map.data[at]! < POSSIBLE) continue;
-      const row = Math.floor((Math.floor(at / map.width) * height) / map.height);
-      const cell = row * width + Math.floor(((at % map.width) * width) / map.width);
-      if (!found[cell] && name.endsWith('Line')) printed.push(cell);
-      found[cell] = Math.max(found[cell]!, map.data[at]!);
-    }
-  }
-  const colourOf = (cells: readonly number[]): number[] =>
-    [0, 1, 2].map(
-      (c) =>
-        1 +
-        percentile(
-          cells.map((cell) => ground.data[cell * 3 + c]!),
-          0.5,
-        ),
-    );
-  const paper = colourOf(printed);
-  const content = new Uint8Array(found.length);
-  forEachBlob(found.slice(), width, (cells) => {
-    if (cells.every((cell) => found[cell]! < SURE)) return;
-    const light = colourOf([...cells]).map((own, c) => own / paper[c]!);
-    if (Math.max(...light) > MOST_COLOUR_SHIFT * Math.min(...light) || Math.max(...light) < DEEPEST_SHADOW) return;
-    const thing = blobOf(cells, ground);
-    const runsOut = [thing.left - 3, thing.right + 3].some((column) => {
-      const { x, y } = toPhoto({ x: (column * even.width) / width, y: (centreY(thing) * even.height) / height });
-      return Math.min(x, y) < 0 || Math.max(x, y) > 1 || column < 0 || column > width;
+/** A mask of the ground that can be reached from `seeds` without crossing a step in its light. */
+type Reach = (seeds: readonly Rect[], mostStep: number) => Raster;
+
+function reachOver(ground: Raster): Reach {
+  const [lightest, darkest] = [dilate(ground, 1).data, erode(ground, 1).data];
+  return (seeds, mostStep) => {
+    const reached: Raster = { ...ground, data: new Uint8Array(lightest.length / 3), channels: 1 };
+    for (const seed of seeds) fill(reached, seed, 1);
+    const isSmooth = (i: number): boolean => darkest[i]! + 2 > (1 - mostStep) * lightest[i]!;
+    const open = reached.data.map((isSeed, at) => isSeed || +(isSmooth(3 * at) && isSmooth(3 * at + 2)));
+    forEachBlob(open, ground.width, (cells) => {
+      if (cells.some((cell) => reached.data[cell])) for (let i = 0; i < cells.length; i++) reached.data[cells[i]!] = 1;
     });
-    for (const cell of cells) content[cell] = runsOut && widthOf(thing) < LONGEST_STUB * width ? CUT : WHOLE;
-  });
-  return dilate({ data: content, width, height, channels: 1 }, 2).data;
-}
-
-/**
- * For each of `length` places along one side, how many cells deep the page begins: the path that follows the most
- * edge, crosses nothing on the page and leaves nothing whole outside. Where there is no edge it keeps to the side.
- */
-function traceEdge(
-  ground: Uint8Array,
-  content: Uint8Array,
-  length: number,
-  deepest: number,
-  cellAt: (place: number, depth: number) => number,
-): number[] {
-  const gains = Array.from({ length }, () => new Float32Array(deepest).fill(-Infinity));
-  const bestNear = (row: Float32Array, depth: number): number => {
-    let best = depth;
-    for (let near = Math.max(0, depth - 2); near <= depth + 2 && near < deepest; near++) {
-      if (row[near]! > row[best]!) best = near;
-    }
-    return best;
+    return reached;
   };
-  for (const [place, row] of gains.entries()) {
-    const before = gains[place - 1];
-    for (let depth = 0; depth < deepest; depth++) {
-      let step = depth ? 0 : LEAST_STEP;
-      if (depth) {
-        if (content[cellAt(place, depth)] === WHOLE) break;
-        if (content[cellAt(place, depth)]) continue;
-        const outer = cellAt(place, depth - 1) * 3;
-        const inner = cellAt(place, depth + 1) * 3;
-        for (let c = 0; c < 3; c++) {
-          step = Math.max(step, Math.abs(ground[inner + c]! - ground[outer + c]!) / (ground[inner + c]! + 20));
-        }
-      }
-      // Of two plain edges, the inner one is the page's.
-      const gain = Math.min(step / LEAST_STEP - 1, 1 + depth / deepest);
-      row[depth] = gain + (before ? before[bestNear(before, depth)]! : 0);
-    }
-  }
-  const most = Math.max(...gains.at(-1)!);
-  if (most < SHORTEST_EDGE_CELLS) return [];
-  let depth = gains.at(-1)!.indexOf(most);
-  const depths = gains.toReversed().map((row) => {
-    depth = bestNear(row, depth);
-    return depth;
-  });
-  return depths.reverse();
 }
 
-/** A coarse mask of what lies beyond the page: the desk, and a strip of the facing page. */
-function findSurround(page: FlatPage, ground: Raster, maps: Maps): Raster {
-  const { data, width, height } = ground;
-  const content = contentOf(page, ground, maps);
-  const beyond = new Uint8Array(content.length);
-  const sides: [length: number, across: number, cellAt: (place: number, depth: number) => number][] = [
-    [width, height, (x, depth) => depth * width + x],
-    [width, height, (x, depth) => (height - 1 - depth) * width + x],
-    [height, width, (y, depth) => y * width + depth],
-    [height, width, (y, depth) => (y + 1) * width - 1 - depth],
-  ];
-  for (const [length, across, cellAt] of sides) {
-    for (const [place, edge] of traceEdge(data, content, length, across >> 1, cellAt).entries()) {
-      for (let depth = 0; edge && depth <= edge + 1; depth++) {
-        if (content[cellAt(place, depth)] !== WHOLE) beyond[cellAt(place, depth)] = 1;
-      }
-    }
-  }
-  return { data: beyond, width, height, channels: 1 };
+/** The page's own lines and figures, as against a facing page's, or the grain and clutter of a desk. */
+function ownThings({ even, toPhoto }: FlatPage, ground: Raster, maps: Maps, reach: Reach): Rect[] {
+  const things = CONTENT.flatMap((kind) => findPatches(maps, [kind], ground));
+  const runsOut = (thing: Rect): boolean =>
+    [thing.left - MARGIN, thing.right + MARGIN].some((column) => {
+      const { x, y } = toPhoto({
+        x: (column * even.width) / ground.width,
+        y: (centreY(thing) * even.height) / ground.height,
+      });
+      return Math.min(x, y, column) < 0 || Math.max(x, y, column / ground.width) > 1;
+    });
+  const stubs = things.filter((thing) => widthOf(thing) < STUBS.longest * ground.width && runsOut(thing));
+  const whole = sum(stubs, widthOf) < STUBS.most * sum(things, widthOf) ? without(things, stubs) : things;
+  const printed = whole.filter((thing) => thing.kind === 'printLine' && widthOf(thing) > SHORTEST_LINE);
+  const sheet = reach(printed.length > 0 ? printed : whole.filter(({ kind }) => kind === 'writtenLine'), STEP.plain);
+  const isOnSheet = (thing: Rect): boolean => !cut(sheet, wholeRect(grow(thing, -MARGIN), sheet)).data.includes(0);
+  const body = unite([...printed, ...whole.filter((thing) => widthOf(thing) > MARGIN && isOnSheet(thing))]);
+  const near = centredIn(grow(body, SHORTEST_LINE, MARGIN), things);
+  // A sheet's corner and a pen pass for figures too, but they have no labels.
+  const isLabelled = (thing: Rect): boolean => centredIn(thing, near).some(({ kind }) => kind === 'printLine');
+  return near.filter((thing) => thing.kind === 'writtenLine' || isOnSheet(thing) || isLabelled(thing));
 }
 
-/** Sets `target` to `value` wherever a coarser mask that covers it is set. */
-function fillMasked({ data, width, height, channels }: Raster, mask: Raster, value: number): void {
-  const scaled = (cell: number, cells: number, pixels: number): number => Math.round((cell * pixels) / cells);
-  for (let row = 0; row < mask.height; row++) {
-    const cells = mask.data.subarray(row * mask.width, (row + 1) * mask.width);
-    for (let first = cells.indexOf(1), end = 0; first >= 0; first = cells.indexOf(1, end)) {
-      end = first;
-      while (cells[end]) end++;
-      const [left, right] = [scaled(first, mask.width, width), scaled(end, mask.width, width)];
-      for (let y = scaled(row, mask.height, height); y < scaled(row + 1, mask.height, height); y++) {
-        data.fill(value, (y * width + left) * channels, (y * width + right) * channels);
-      }
-    }
-  }
-}
-
+/** Whitens the desk. The page is all that lies between its own things, and the smooth paper round them. */
 export function clearSurround(page: FlatPage, { blank, print, pupil, marker }: Layers, maps: Maps): void {
   if (!page.ground) return;
-  const surround = findSurround(page, page.ground, maps);
-  for (const layer of [blank, print, pupil, marker]) fillMasked(layer, surround, 255);
-  for (const map of Object.values(maps)) fillMasked(map, surround, 0);
+  const reach = reachOver(page.ground);
+  const own = ownThings(page, page.ground, maps, reach);
+  if (own.length === 0) return;
+  const inner = grow(unite(own), -MARGIN);
+  const sheet = erode(reach([inner], STEP.faint), 1);
+  for (const rect of [inner, ...own.map((thing) => grow(thing, MARGIN))]) fill(sheet, rect, 1);
+
+  const { data, width, height } = sheet;
+  for (let first = data.indexOf(0), end = 0; first >= 0; first = data.indexOf(0, end)) {
+    end = first + 1;
+    while (end % width && !data[end]) end++;
+    const run = {
+      x: (first % width) / width,
+      y: Math.floor(first / width) / height,
+      width: (end - first) / width,
+      height: 1 / height,
+    };
+    for (const layer of [blank, print, pupil, marker]) fill(layer, toRect(run, layer), 255);
+    for (const map of Object.values(maps)) fill(map, toRect(run, map), 0);
+  }
 }
