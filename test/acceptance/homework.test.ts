@@ -79,7 +79,8 @@ test('several pages make one result, and a typed or photographed key marks what 
   await press.close();
   await button(page, 'Answer key').click();
   await button(page, 'Photograph the key').click();
-  await importPhotos(page, [keyPhoto]);
+  await importPhotos(page, [keyPhoto, notice]);
+  await see(page, 'There was no room for the last photo.');
   await button(page, 'Replace them').click();
   await expect.poll(() => field(page, 'Answers').inputValue()).toMatch(/^1\. ?B/);
   await button(page, 'Mark with this key').click();

@@ -1,10 +1,10 @@
 import type { Album, DocumentPicker, Pdf, Share } from '../../../src/ports/index.ts';
 
-function chooseFiles(accept: string, limit: number): Promise<string[]> {
+function chooseFiles(accept: string, multiple: boolean): Promise<string[]> {
   return new Promise((resolve) => {
-    const input = Object.assign(document.createElement('input'), { type: 'file', accept, multiple: limit > 1 });
+    const input = Object.assign(document.createElement('input'), { type: 'file', accept, multiple });
     const finish = () => {
-      resolve(Array.from(input.files ?? [], (file) => URL.createObjectURL(file)).slice(0, limit));
+      resolve(Array.from(input.files ?? [], (file) => URL.createObjectURL(file)));
       input.remove();
     };
     input.addEventListener('change', finish);
@@ -16,10 +16,11 @@ function chooseFiles(accept: string, limit: number): Promise<string[]> {
   });
 }
 
-export const browserAlbum: Album = { pick: (limit) => chooseFiles('image/*,.heic,.heif', limit) };
+/** Like an old Android picker, it heeds no limit. */
+export const browserAlbum: Album = { pick: () => chooseFiles('image/*,.heic,.heif', true) };
 
 export const browserDocumentPicker: DocumentPicker = {
-  pick: async (kind) => (await chooseFiles(`.${kind},application/${kind}`, 1))[0] ?? null,
+  pick: async (kind) => (await chooseFiles(`.${kind},application/${kind}`, false))[0] ?? null,
 };
 
 /** A page cannot print to a file, so the dev server does it with Chromium. */
