@@ -1,6 +1,7 @@
 import type { MarkedItem, QuestionContent, TutorJob } from '@notebook/domain';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { SAMPLE_ITEMS, SAMPLE_QUESTION, sampleVision } from '../dev/sample-vision.ts';
+import { timeBoxed } from '../src/modules/grades/time-box.ts';
 import { PHOTOS_KEPT_FROM_TUTOR } from '../src/modules/limits/photo-budget.ts';
 import type { Client } from './support/client.ts';
 import { aBox, aKey, PHOTO } from './support/records.ts';
@@ -82,6 +83,14 @@ describe('grade results', () => {
       await expect.poll(sheet.result, PATIENTLY).toMatchObject({ answerKey: { status }, score: 1, total: 2 });
     }
   });
+});
+
+test('marking that would freeze the API is stopped, and its own errors pass', () => {
+  const endless = () => {
+    for (;;);
+  };
+  expect(timeBoxed(10, endless)).toBeNull();
+  expect(() => timeBoxed(60_000, () => JSON.parse('{'))).toThrow(SyntaxError);
 });
 
 describe('the tutor', () => {

@@ -12,6 +12,10 @@ import { updateCapture } from '../captures/records.ts';
 import { countingOvertime, spendPhotos } from '../limits/photo-budget.ts';
 import { readImage } from '../media/stored-files.ts';
 import { findGrade, type Grade, saveItems } from './records.ts';
+import { timeBoxed } from './time-box.ts';
+
+/** Marking holds up the whole process. Real homework takes milliseconds, but a phone can push any items it likes. */
+const LONGEST_MARKING_MS = 2000;
 
 async function updateKey(
   account: AccountWrite,
@@ -28,13 +32,13 @@ async function updateKey(
 
 export async function applyKeyText(account: AccountWrite, grade: Grade, text: string): Promise<void> {
   const key = parseAnswerKey(text);
-  if (key.length > 0) {
-    const before = grade.items.map(({ item }) => item);
-    const marked = applyAnswerKey(before, key, grade.language);
+  const before = grade.items.map(({ item }) => item);
+  const marked = key.length > 0 && timeBoxed(LONGEST_MARKING_MS, () => applyAnswerKey(before, key, grade.language));
+  if (marked) {
     const items = grade.items.map((stored, index) => ({ ...stored, item: marked[index]! }));
     await saveItems(account, grade.captureId, items);
   }
-  const status = key.length > 0 ? 'applied' : 'unreadable';
+  const status = marked ? 'applied' : 'unreadable';
   await updateKey(account, grade.captureId, { answerKey: { status, text } });
 }
 

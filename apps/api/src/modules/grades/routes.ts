@@ -3,13 +3,17 @@ import { correctItem } from '@notebook/marking';
 import type { Core } from '../../core.ts';
 import { writeAccount } from '../../db/account-write.ts';
 import type { Router } from '../../http/router.ts';
+import { Turns } from '../../turns.ts';
 import { updateCapture } from '../captures/records.ts';
+import { CAPTURE_REPLY } from '../captures/routes.ts';
 import { applyKeyText, queueKeyPhoto } from './answer-keys.ts';
 import { readGrade, saveItems, toGradeResult } from './records.ts';
 
 export function serveGrades(router: Router, core: Core): void {
-  router.serve(routes.gradeResult, async ({ caller, params }) =>
-    toGradeResult(await readGrade(core.db, caller.userId, params.id)),
+  router.serve(
+    routes.gradeResult,
+    async ({ caller, params }) => toGradeResult(await readGrade(core.db, caller.userId, params.id)),
+    CAPTURE_REPLY,
   );
 
   function correct(userId: string, id: string, indexes: number[], correction: ItemCorrection): Promise<GradeResult> {
@@ -23,19 +27,32 @@ export function serveGrades(router: Router, core: Core): void {
       return toGradeResult(grade);
     });
   }
-  router.serve(routes.correctItem, ({ caller, params, body }) =>
-    correct(caller.userId, params.id, [params.index], body),
+  router.serve(
+    routes.correctItem,
+    ({ caller, params, body }) => correct(caller.userId, params.id, [params.index], body),
+    CAPTURE_REPLY,
   );
-  router.serve(routes.markItems, ({ caller, params, body: { indexes, ...verdict } }) =>
-    correct(caller.userId, params.id, indexes, verdict),
+  router.serve(
+    routes.markItems,
+    ({ caller, params, body: { indexes, ...verdict } }) => correct(caller.userId, params.id, indexes, verdict),
+    CAPTURE_REPLY,
   );
 
-  router.serve(routes.applyAnswerKey, ({ caller, params, body }) =>
-    writeAccount(core, caller.userId, async (account) => {
-      const grade = await readGrade(account.db, account.userId, params.id);
-      if ('text' in body) await applyKeyText(account, grade, body.text);
-      else await queueKeyPhoto(account, core.jobs, grade, body);
-      return toGradeResult(await readGrade(account.db, account.userId, params.id));
-    }),
+  const keyTurns = new Turns(1);
+  router.serve(
+    routes.applyAnswerKey,
+    async ({ caller: { userId }, params, body }) => {
+      const endTurn = await keyTurns.take(userId);
+      const startedMs = performance.now();
+      const applied = writeAccount(core, userId, async (account) => {
+        const grade = await readGrade(account.db, userId, params.id);
+        if ('text' in body) await applyKeyText(account, grade, body.text);
+        else await queueKeyPhoto(account, core.jobs, grade, body);
+        return toGradeResult(await readGrade(account.db, userId, params.id));
+      });
+      // The account's next key waits as long as this one took, so that others are served between them.
+      return applied.finally(() => setTimeout(endTurn, performance.now() - startedMs));
+    },
+    CAPTURE_REPLY,
   );
 }
