@@ -1,8 +1,8 @@
 import { type Rect, unite } from '../../image/rects.ts';
 import type { Layers, Regions } from '../../segment/types.ts';
-import type { TextLine, Token } from '../types.ts';
+import type { TextLine } from '../types.ts';
 import { siftPrint } from './leaks.ts';
-import { equalsBefore, isUnderColumnSum, numeratorOver, type Phrase, phrasesOf } from './phrases.ts';
+import { isUnderColumnSum, numeratorOver, type Phrase, phrasesOf } from './phrases.ts';
 import { redOf, unsplit } from './pictures.ts';
 import { readPhrase, type WritingReaders, type WrittenLine } from './read-phrase.ts';
 
@@ -29,10 +29,9 @@ export async function readWriting(
   const page = redOf(even);
   const print = siftPrint(printed, [...regions.printLines.flatMap(({ blobs }) => blobs), ...regions.printStrays], emPx);
   const phrases = phrasesOf(regions.pupilLines, regions.pupilStrays, print, emPx);
-  const placeOf = (phrase: Phrase): Token | undefined => phrase.space ?? equalsBefore(phrase, print.tokens, 3 * emPx);
   const readPupils = (phrase: Phrase, others: readonly Phrase[]): Promise<WrittenLine> => {
     signal?.throwIfAborted();
-    const isAskedFor = placeOf(phrase) !== undefined || isUnderColumnSum(phrase, print.tokens, emPx);
+    const isAskedFor = phrase.place !== undefined || isUnderColumnSum(phrase, print.tokens, emPx);
     return readPhrase(phrase, { emPx, onPage: unsplit(phrase, others, print.tokens, page, emPx), isAskedFor }, readers);
   };
 
@@ -43,16 +42,10 @@ export async function readWriting(
     const upper = numeratorOver(lower, phrases, emPx);
     if (!upper) continue;
     const halves = [line, pupil.get(upper)!];
-    const places = new Set([upper, lower].flatMap((half) => placeOf(half) ?? []));
-    const isOneAnswer =
-      places.size === 1 || (places.size === 0 && halves.filter((half) => seems(half, /=|^-/)).length === 1);
+    const place = lower.place ?? upper.place;
+    const isOneAnswer = place || halves.filter((half) => seems(half, /=|^-/)).length === 1;
     if (!isOneAnswer || halves.some(({ symbols }) => symbols.length > 7)) continue;
-    const both = {
-      ...unite([upper, lower]),
-      blobs: [...upper.blobs, ...lower.blobs],
-      slope: 0,
-      space: lower.space ?? upper.space,
-    };
+    const both = { ...unite([upper, lower]), blobs: [...upper.blobs, ...lower.blobs], slope: 0, place };
     const stacked = await readPupils(
       both,
       phrases.filter((other) => other !== upper && other !== lower),

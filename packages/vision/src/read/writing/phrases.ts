@@ -12,7 +12,7 @@ import {
   unite,
   widthOf,
 } from '../../image/rects.ts';
-import { cheapest, percentile, splitWhere } from '../../lists.ts';
+import { cheapest, percentile, splitWhere, without } from '../../lists.ts';
 import type { Line } from '../../segment/types.ts';
 import type { Token } from '../types.ts';
 import type { SiftedPrint } from './leaks.ts';
@@ -21,7 +21,8 @@ import type { SiftedPrint } from './leaks.ts';
 export interface Phrase extends Rect {
   blobs: Blob[];
   slope: number;
-  space: Token | undefined;
+  /** The answer space that it fills, or the equals sign that it follows. */
+  place: Token | undefined;
 }
 
 /** Ink with less than this share of the pen's darkness was rubbed out, or shows through from the other side. */
@@ -31,13 +32,10 @@ export const isLevel = (a: Rect, b: Rect): boolean => overlapY(a, b) > 0.5 * Mat
 
 /** The printed equals sign that some writing follows within `gapPx`. */
 export function equalsBefore(rect: Rect, print: readonly Token[], gapPx: number): Token | undefined {
-  return print.find(
-    (token) =>
-      /^[=≈]$/.test(token.text) &&
-      isLevel(token, rect) &&
-      Math.abs(rect.left - token.right) < gapPx &&
-      centreX(rect) > token.right,
-  );
+  return cheapest(print, (token) => {
+    const follows = Math.abs(rect.left - token.right) < gapPx && centreX(rect) > token.right && isLevel(token, rect);
+    return follows && /^[=≈]$/.test(token.text) ? Math.abs(centreY(rect) - centreY(token)) : Infinity;
+  });
 }
 
 /** Whether two rows of printed digits stand over some writing. */
@@ -71,47 +69,67 @@ function runsOf(line: Line, print: readonly Token[], emPx: number): Blob[][] {
   }).filter((run) => run.some((blob) => strokes.includes(blob)));
 }
 
+/** A line that was found may stray from an answer into the working under its sum, or into the next row's answer. */
+function byEqualsSign(run: readonly Blob[], print: readonly Token[], emPx: number): Blob[][] {
+  const signs = run.flatMap((blob) => (heightOf(blob) > emPx / 2 && equalsBefore(blob, print, 1.5 * emPx)) || []);
+  const owners = run.map((blob) =>
+    cheapest(signs, (sign) => (blob.right > sign.right ? Math.abs(centreY(blob) - centreY(sign)) : Infinity)),
+  );
+  return [...new Set(owners)].map((owner) => run.filter((_, at) => owners[at] === owner));
+}
+
+function areKin(a: Phrase, b: Phrase, emPx: number): boolean {
+  if (a.place && b.place) return a.place === b.place && (a.place.shape !== undefined || overlapX(a, b) > -1.3 * emPx);
+  const place = a.place ?? b.place;
+  if (place && !place.shape && Math.min(centreX(a), centreX(b)) < place.right) return false;
+  const isBeside = overlapX(a, b) < emPx || Math.min(widthOf(a), widthOf(b)) < 2 * emPx;
+  return isBeside && overlapY(a, b) > 0.7 * Math.min(heightOf(a), heightOf(b)) && overlapX(a, b) > -0.8 * emPx;
+}
+
 /** Mends the lines that were found: it cuts them at print, and joins the pieces that one line fell into. */
 export function phrasesOf(lines: readonly Line[], strays: readonly Blob[], print: SiftedPrint, emPx: number): Phrase[] {
   const penDarkness = percentile(
     lines.map(({ blobs }) => Math.max(...blobs.map(darknessOf))),
     0.6,
   );
+  const places = print.tokens.filter(({ shape, text }) => shape || /^[=≈]$/.test(text));
   let phrases: Phrase[] = [];
   const add = (blobs: Blob[], slope: number, mayStandAlone: boolean): void => {
     if (Math.max(...blobs.map(darknessOf)) < FAINT * penDarkness) return;
-    const piece = { ...unite(blobs), blobs, slope, space: spaceOf(unite(blobs), print.tokens, emPx) };
-    const kin = phrases.filter((phrase) => {
-      if (phrase.space && piece.space) return phrase.space === piece.space;
-      const lower = Math.min(heightOf(phrase), heightOf(piece));
-      const isBeside = overlapX(phrase, piece) < emPx || Math.min(widthOf(phrase), widthOf(piece)) < 2 * emPx;
-      return isBeside && overlapY(phrase, piece) > 0.7 * lower && overlapX(phrase, piece) > -emPx / 2;
-    });
-    if (!mayStandAlone && kin.length === 0 && !piece.space && !equalsBefore(piece, print.tokens, 1.5 * emPx)) return;
+    const rect = unite(blobs);
+    const piece = { ...rect, blobs, slope, place: spaceOf(rect, places, emPx) ?? equalsBefore(rect, places, 3 * emPx) };
+    const kin = phrases.filter((phrase) => areKin(phrase, piece, emPx));
+    if (!mayStandAlone && kin.length === 0 && !piece.place && !isUnderColumnSum(rect, print.tokens, emPx)) return;
     const all = [piece, ...kin].sort((a, b) => widthOf(b) - widthOf(a));
     const whole = {
       ...all[0]!,
       ...unite(all),
       blobs: all.flatMap((each) => each.blobs),
-      space: all.find(({ space }) => space)?.space,
+      place: all.find(({ place }) => place)?.place,
     };
-    phrases = [...phrases.filter((phrase) => !kin.includes(phrase)), whole];
+    phrases = [...without(phrases, kin), whole];
   };
 
   for (const line of lines) {
     const [first, last] = [line.spine[0]!, line.spine.at(-1)!];
-    const slope = widthOf(line) > 3 * heightOf(line) ? (last.y - first.y) / (last.x - first.x) : 0;
-    for (const run of runsOf(line, print.tokens, emPx)) add(run, slope, true);
+    const runs = runsOf(line, print.tokens, emPx).flatMap((run) => byEqualsSign(run, places, emPx));
+    for (const run of runs) {
+      const isLong = widthOf(unite(run)) > 3 * heightOf(unite(run));
+      add(run, isLong ? (last.y - first.y) / (last.x - first.x) : 0, true);
+    }
   }
-  const isCharacter = (blob: Blob): boolean =>
-    heightOf(blob) > 0.3 * emPx && Math.max(widthOf(blob), heightOf(blob)) < 2.5 * emPx;
+  const isSmall = (blob: Blob): boolean => Math.max(widthOf(blob), heightOf(blob)) < 2.5 * emPx;
+  const isCharacter = (blob: Blob): boolean => isSmall(blob) && heightOf(blob) > 0.3 * emPx;
   for (const blob of strays.filter(isCharacter)) add([blob], 0, true);
   for (const blob of print.leaks.filter(isCharacter).sort(byLeft)) add([blob], 0, false);
-  // A minus sign or a fraction's bar.
-  for (const dash of print.leaks.filter((blob) => heightOf(blob) <= 0.3 * emPx && widthOf(blob) > 0.3 * emPx)) {
-    const isAmid = (phrase: Phrase): boolean =>
-      !phrase.space && centredIn(grow(phrase, emPx / 2, -heightOf(phrase) / 4), [dash]).length > 0;
-    if (widthOf(dash) < 2.5 * emPx && phrases.some(isAmid)) add([dash], 0, false);
+  // A minus sign, a fraction's bar, or a stroke of the sign in a ring.
+  for (const dash of [...strays, ...print.leaks].filter((blob) => isSmall(blob) && !isCharacter(blob))) {
+    const isAmid = (rect: Rect, reachPx: number): boolean =>
+      centredIn(grow(rect, reachPx, -heightOf(rect) / 5), [dash]).length > 0;
+    const isPart =
+      phrases.some((phrase) => !phrase.place?.shape && isAmid(phrase, emPx / 2)) ||
+      places.some((place) => place.shape && place.shape !== 'rule' && isAmid(place, -emPx / 4));
+    if (widthOf(dash) > 0.25 * emPx && isPart) add([dash], 0, false);
   }
   return phrases;
 }
@@ -120,7 +138,7 @@ export function phrasesOf(lines: readonly Line[], strays: readonly Blob[], print
 export function numeratorOver(lower: Phrase, phrases: readonly Phrase[], emPx: number): Phrase | undefined {
   return cheapest(phrases, (upper) => {
     const isOver = overlapX(upper, lower) > 0.3 * widthOf(upper) && centreY(upper) < lower.top + emPx / 4;
-    const isClose = lower.top - upper.bottom < 0.7 * emPx && widthOf(upper) < 4 * emPx;
-    return upper !== lower && isOver && isClose && !(upper.space && lower.space) ? -upper.bottom : Infinity;
+    const isClose = lower.top - upper.bottom < emPx && widthOf(upper) < 4 * emPx;
+    return upper !== lower && isOver && isClose && !(upper.place && lower.place) ? -upper.bottom : Infinity;
   });
 }

@@ -54,7 +54,8 @@ export function unsplit(
   page: Raster,
   emPx: number,
 ): Picture {
-  const { space, slope } = phrase;
+  const { place, slope } = phrase;
+  const space = place?.shape && place;
   const picture = { ...unite(space?.shape === 'bracket' ? [phrase, space] : [phrase]), image: page, slope };
   if (space && space.shape !== 'rule') return picture;
   const others = [...phrases, ...print].filter(

@@ -118,7 +118,7 @@ export async function readPhrase(
     if ((pool(looks, anyMaths)[0]?.probability ?? 0) < BEYOND_DOUBT)
       await look(strokes, isStacked ? 1.04 : 1.4, stretch);
     const isAnswer = isAskedFor || /[=≈][^-+×÷]*$/.test(text) || (isStacked && symbols.length < 5);
-    if (onPage && isAnswer && (pool(looks, phrase.space ? short : number)[0]?.probability ?? 0) < BEYOND_DOUBT) {
+    if (onPage && isAnswer && (pool(looks, phrase.place?.shape ? short : number)[0]?.probability ?? 0) < BEYOND_DOUBT) {
       const bar = symbols.findLast((symbol) => symbol.text.includes('{'));
       if (bar)
         keep(
@@ -135,5 +135,5 @@ export async function readPhrase(
     }
   }
   const readings = words ? [words] : pool(looks, anyMaths);
-  return { ...unite([phrase]), readings, looks, words, symbols, space: phrase.space };
+  return { ...unite([phrase]), readings, looks, words, symbols, space: phrase.place?.shape && phrase.place };
 }
