@@ -11,7 +11,7 @@ export { isSameQuestion, sameQuestionAs } from './same-question.ts';
 export { type SimilarQuestion, similarQuestions } from './similar-questions.ts';
 export { SLIPS, type Slip, slipName } from './slips/slips.ts';
 export { type Solution, solve } from './solve.ts';
-export { bearsOnAnswer, mayBeInstruction } from './text/heading.ts';
+export { bearsOnAnswer, demandsOf, instructionFrom, mayBeInstruction } from './text/heading.ts';
 export { type Label, labelAt } from './text/labels.ts';
 export { latexToPlain } from './text/latex.ts';
 export { bodyOf, stemOf } from './text/numbering.ts';

@@ -19,6 +19,7 @@ import type { Problem } from './problem.ts';
 import { errorTypeOf, type Slip, slipAdvice } from './slips/slips.ts';
 import { firstWrongLine, type WrongLine } from './slips/wrong-line.ts';
 import { solutionOf } from './solve.ts';
+import { BENDS_ARITHMETIC } from './text/heading.ts';
 import { type Question, readQuestion } from './text/read-question.ts';
 
 export interface Submission {
@@ -99,10 +100,6 @@ function slipInSum(sum: string): Slip | null {
     ? attempt(() => problem.slipIn?.(given) ?? null)
     : null;
 }
-
-/** Questions under which a sum may be false on purpose, or its signs may mean something else. */
-const BENDS_ARITHMETIC =
-  /定义|规定|进制|[错误]|改正|对吗|马虎|粗心|反例|火柴|密码|define|\bbase\b|mistake|wrong|error/i;
 
 /** Questions under which a result may be rounded in any way, with = written or read for ≈. */
 const INVITES_ROUNDING = /大约|估|保留|精确到|近似|够[吗不]|about how|estimat|approximat|nearest/i;

@@ -1,6 +1,6 @@
 import { withInstruction } from '@notebook/domain';
 import { describe, expect, it } from 'vitest';
-import { bearsOnAnswer, judge, mark, mayBeInstruction, remark, solve } from '../src/index.ts';
+import { bearsOnAnswer, instructionFrom, judge, mark, mayBeInstruction, remark, solve } from '../src/index.ts';
 import { item } from './item.ts';
 
 /** The verdict, which is the same whether the instruction comes apart or as a stored question's first line. */
@@ -119,4 +119,15 @@ describe('an instruction', () => {
     expect(judge({ instruction, question: '3.14×2=', expected: '', given: '6.3' })).toBe('right');
     expect(remark(item({ instruction, question: '3.14×2=' }), { detected: '6.3' }, 'zh').correct).toBe(true);
   });
+});
+
+it.each([
+  ['口算。(1( ) 二、', '口算。'],
+  ['估算。(每题0.分，共4分) 得数保留整数。( )', '估算。 得数保留整数。'],
+  ['在( )里填数。(能约分的要约分)', '在( )里填数。(能约分的要约分)'],
+  ['问答。(每题S分.共24分)', '问答。'],
+  ['小题分，共12分) 口算。', '口算。'],
+  ['Round to 1 decimal place', 'Round to 1 decimal place'],
+])('misread points and stray characters are no part of the instruction %s', (heading, instruction) => {
+  expect(instructionFrom(heading)).toBe(instruction);
 });

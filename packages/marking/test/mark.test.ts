@@ -207,6 +207,13 @@ describe('mark', () => {
     expect([verdictWith(['8', '5', '4', '1']), verdictWith([])]).toEqual([true, false]);
   });
 
+  it('names the first row of a long division that its method does not give', () => {
+    const explain = (answer: string, working: string[]) =>
+      mark({ question: '738÷6', answer, working, language: 'en' }).explanation;
+    expect(explain('124……4', ['6)738', '6', '13', '12', '28', '24', '4'])).toContain('wrong on line 5: 28');
+    expect(explain('132', ['6)738', '6', '13', '12', '18', '18', '0'])).not.toContain('wrong on line');
+  });
+
   it('leaves out an unanswered item but gives its answer', () => {
     expect(marked('36+27=', ' ')).toMatchObject({ correct: null, unscored: 'not-answered', expected: '63' });
   });

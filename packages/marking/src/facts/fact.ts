@@ -8,6 +8,10 @@ export interface Topic {
   number?: string;
   digit?: { value: string; power: number };
   list?: number[];
+  /** A formula with a box for one digit, and the digits that meet the last condition. */
+  hidden?: { formula: string; fits: number[] };
+  law?: [name: string, zh: string, en: string] | null;
+  shape?: { kind: string; measures: Record<string, string> };
   /** The piles named so far, and whether a blank has asked for their worth. */
   money?: { piles: string[]; isCounted: boolean };
 }

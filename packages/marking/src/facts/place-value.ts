@@ -39,13 +39,14 @@ export const PLACE_VALUE: Fact[] = [
     },
   ],
   [
-    `由?((?:(?:\\d+|[${DIGITS}两])个${UNIT}${AND}){2,})(?:合起来是|组成的数是|组成|是)□`,
-    ([list], topic) => {
+    `(?:一个数是?)?由?((?:(?:\\d+|[${DIGITS}两])个${UNIT}${AND}){2,})(?:组成的?|(?:合起来是|组成的数是|组成|是)(□))`,
+    ([list, asks], topic) => {
       const terms = termsOf(list!).map(([count, size]) => countOf(count) * size);
       topic.number = String(terms.reduce((a, b) => a + b));
-      return { entries: [topic.number], step: `${terms.join('+')}=${topic.number}` };
+      return { entries: asks ? [topic.number] : [], step: `${terms.join('+')}=${topic.number}` };
     },
   ],
+  ['这个数是□', (_, topic) => ({ entries: [subject(undefined, topic)] })],
   [
     '(\\d+)?(?:它|这个数|这)?是(?:一个)?□位数',
     ([named], topic, say) => {

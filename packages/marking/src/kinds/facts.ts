@@ -2,14 +2,17 @@ import { entriesOf } from '../answers/read-answer.ts';
 import { allOf, blanksIn, type Verdict } from '../answers/setting.ts';
 import { countOf, type Filling, type Topic } from '../facts/fact.ts';
 import { FACTORS } from '../facts/factors.ts';
+import { HIDDEN_DIGIT } from '../facts/hidden-digit.ts';
+import { LAWS } from '../facts/laws.ts';
 import { MONEY } from '../facts/money.ts';
 import { NOTATIONS } from '../facts/notations.ts';
 import { PLACE_VALUE } from '../facts/place-value.ts';
+import { RECTANGLES } from '../facts/rectangles.ts';
 import { attempt, giveUp } from '../maths/undecidable.ts';
 import type { Problem, Say } from '../problem.ts';
 
 const LONGEST_SENTENCE = 120;
-const FACTS = [...PLACE_VALUE, ...NOTATIONS, ...FACTORS, ...MONEY].map(
+const FACTS = [...PLACE_VALUE, ...NOTATIONS, ...FACTORS, ...HIDDEN_DIGIT, ...LAWS, ...RECTANGLES, ...MONEY].map(
   ([pattern, fill]) => [new RegExp(`^(?:${pattern})$`), fill] as const,
 );
 
@@ -44,7 +47,7 @@ function byCalculation(clause: string, topic: Topic, calculate: Calculate): Fill
 }
 
 /**
- * A sentence about numbers or money. It is solved only if every clause is a known fact or a calculation, which
+ * A sentence about numbers, money or a rectangle. It is solved only if every clause is a known fact or a calculation, which
  * `calculate` is given as a question of its own.
  */
 export function facts(stem: string, calculate: Calculate, say: Say): Problem | null {

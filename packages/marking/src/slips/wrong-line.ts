@@ -7,6 +7,7 @@ import { decimalPlaces, print, printStatement } from '../maths/print.ts';
 import { attempt } from '../maths/undecidable.ts';
 import { approximate, rationalOf } from '../maths/value.ts';
 import type { Problem } from '../problem.ts';
+import { wrongRowOfDivision } from '../steps/long-division.ts';
 import { withoutNumbering } from '../text/numbering.ts';
 import { holdsInUnit } from './changed-unit.ts';
 
@@ -78,6 +79,8 @@ function faultIn(written: string, problem: Problem | null): Omit<WrongLine, 'num
 
 /** The first line of working that is false in itself or does not follow. Lines that cannot be read are passed over. */
 export function firstWrongLine(lines: readonly string[], problem: Problem | null): WrongLine | null {
+  const row = wrongRowOfDivision(lines.slice(0, Math.min(MOST_LINES, lines.length - 1)));
+  if (row >= 0) return { number: row + 1, text: lines[row]!, standsAlone: false, isCertain: false };
   for (const [index, line] of lines.slice(0, MOST_LINES).entries()) {
     // With no question to follow from, a line that opens with = goes on from the one above.
     const above = !problem && line.startsWith('=') ? (lines[index - 1]?.split('=').at(-1) ?? '') : '';

@@ -3,16 +3,22 @@ import { decimalPlaces, terminates } from '../maths/print.ts';
 import { powerOfTen } from '../maths/value.ts';
 import type { Say } from '../problem.ts';
 
-/** Bring down, divide, multiply, subtract: a line for each digit of the quotient, its zeros included. */
-export function longDivision(dividend: string, divisor: bigint, say: Say): string[] {
+/** For each digit of the quotient, its zeros included: the digit brought down, and what there then is to divide. */
+function stagesOf(dividend: string, divisor: bigint): { digit: string; rest: bigint }[] {
   const ones = `${dividend}.`.indexOf('.') - 1;
-  const lines: string[] = [];
   let rest = 0n;
-  for (const [place, digit] of [...dividend.replace('.', '')].entries()) {
-    rest = rest * 10n + BigInt(digit);
-    if (lines.length === 0 && rest < divisor && place < ones) continue;
+  const stages = [...dividend.replace('.', '')].map((digit) => {
+    rest = (rest % divisor) * 10n + BigInt(digit);
+    return { digit, rest };
+  });
+  return stages.slice(stages.findIndex((stage, place) => stage.rest >= divisor || place >= ones));
+}
+
+/** Bring down, divide, multiply, subtract: a line for each digit of the quotient. */
+export function longDivision(dividend: string, divisor: bigint, say: Say): string[] {
+  return stagesOf(dividend, divisor).map(({ digit, rest }, at) => {
     const [times, left] = [rest / divisor, rest % divisor];
-    const brought = lines.length > 0 ? say(`落下 ${digit}：`, `Bring down ${digit}: `) : '';
+    const brought = at > 0 ? say(`落下 ${digit}：`, `Bring down ${digit}: `) : '';
     const [product, difference] = [`${divisor}×${times}=${rest - left}`, `${rest}-${rest - left}=${left}`];
     const step = times
       ? say(
@@ -20,10 +26,27 @@ export function longDivision(dividend: string, divisor: bigint, say: Say): strin
           `${rest}÷${divisor} gives ${times}; ${product}, ${difference}`,
         )
       : say(`${rest} 比 ${divisor} 小，商 0`, `${rest} is less than ${divisor}, so write 0`);
-    lines.push(brought + step);
-    rest = left;
-  }
-  return lines;
+    return brought + step;
+  });
+}
+
+/**
+ * The first of the rows under `8)243` that the method does not give, or -1. A pupil may leave out the rows of a zero,
+ * and go on past the point.
+ */
+export function wrongRowOfDivision([head = '', ...rows]: readonly string[]): number {
+  const [, divisor, dividend] = /^([1-9]\d{0,11})\)(\d{1,12})$/.exec(head) ?? [];
+  if (!divisor || !rows.every((row) => /^\d{1,13}$/.test(row))) return -1;
+  const due = stagesOf(`${dividend}.0000`, BigInt(divisor)).flatMap(({ rest }) => {
+    const left = rest % BigInt(divisor);
+    return [rest, rest - left, left];
+  });
+  let next = 0;
+  const wrong = rows.findIndex((row) => {
+    next = due.indexOf(BigInt(row), next) + 1;
+    return next === 0;
+  });
+  return wrong < 0 ? -1 : wrong + 1;
 }
 
 /** The long division of two decimals, to at most `places` after the point. */

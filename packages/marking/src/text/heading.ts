@@ -1,7 +1,7 @@
 import { withInstruction } from '@notebook/domain';
 import { demandsIn } from './demands.ts';
 import { INSTRUCTIONS } from './instructions.ts';
-import { withoutNumbering } from './numbering.ts';
+import { isAboutPoints, withoutNumbering } from './numbering.ts';
 import { plainText } from './plain-text.ts';
 
 const LONGEST_HEADING = 200;
@@ -93,4 +93,36 @@ export function mayBeInstruction(text: string): boolean {
     text.search(INSTRUCTIONS) >= 0 ||
     !!text.match(ENGLISH)?.some((word) => word.length > 2)
   );
+}
+
+const EMPTY_BRACKETS = /\( \)(?! ?[里内中上处])/g;
+/** Either bracket may be lost. */
+const ASIDE = /\([^()]{2,60}\)|\([^()\s]{1,60}(?= |$)|(?<=^| )[^()\s]{2,60}\)/g;
+
+/**
+ * Recognised headings as one instruction. Their points are set small and are often misread or written over, so the
+ * points and stray characters are left out.
+ */
+export function instructionFrom(...headings: string[]): string {
+  const text = headings.join(' ').trim();
+  if (!/[\u4e00-\u9fff]/.test(text)) return text;
+  return text
+    .replace(EMPTY_BRACKETS, '')
+    .replace(ASIDE, (aside) =>
+      /[\d每共]/.test(aside) && isAboutPoints(aside.replace(/[()]/g, ''), aside.length / 8) ? '' : aside,
+    )
+    .split(/(?<!\()\s+/)
+    .filter((words) => /[\u4e00-\u9fff]{2}|[\d=<>]/.test(words))
+    .join(' ');
+}
+
+/** Questions under which a sum may be false on purpose, or its signs may mean something else. */
+export const BENDS_ARITHMETIC =
+  /定义|规定|进制|[错误]|改正|对吗|马虎|粗心|反例|火柴|密码|define|\bbase\b|mistake|wrong|error/i;
+
+/** An instruction cut down to the phrases that are known to ask something of the answer, such as 保留一位小数. */
+export function demandsOf(instruction: string): string {
+  if (BENDS_ARITHMETIC.test(instruction)) return instruction;
+  const phrases = plainText(instruction).match(INSTRUCTIONS)?.join('。') ?? '';
+  return bearsOnAnswer(phrases) ? phrases : '';
 }

@@ -7,9 +7,12 @@ const BRACKETED = /[(（[【]([^()（）[\]【】]{2,60})[)）\]】]/g;
 const POINTS = /\d ?(?:分|points?|pts?|marks?)[。. ]*$/i;
 const ABOUT_POINTS = /points?|pts?|marks?|其[余他它中]|[\d本每小大题空共计满分各个道第前后验算 .,，;；:：、。~-]/gi;
 
+/** Whether some words only say what a question is worth, but for `misread` characters. */
+export const isAboutPoints = (words: string, misread = 0): boolean => words.replace(ABOUT_POINTS, '').length <= misread;
+
 function withoutPoints(text: string): string {
   return text.replace(BRACKETED, (whole, inside: string) =>
-    POINTS.test(inside) && !inside.replace(ABOUT_POINTS, '') ? '' : whole,
+    POINTS.test(inside) && isAboutPoints(inside) ? '' : whole,
   );
 }
 

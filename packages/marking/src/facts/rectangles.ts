@@ -1,0 +1,41 @@
+import { evaluate } from '../maths/evaluate.ts';
+import { parseExpression } from '../maths/parse.ts';
+import { printNumber, terminates } from '../maths/print.ts';
+import { divide, rationalOf, type Value } from '../maths/value.ts';
+import type { Fact } from './fact.ts';
+
+const UNIT = '(?:平方)?[毫厘分千]?米';
+/** Each measure from the others. A square's side is its length and its width. */
+const FORMULAS: Readonly<Record<string, readonly string[]>> = {
+  周长: ['边长×4', '(长+宽)×2'],
+  面积: ['边长×边长', '长×宽'],
+  长: ['周长÷2-宽', '面积÷宽'],
+  宽: ['周长÷2-长', '面积÷长'],
+  边长: ['周长÷4'],
+};
+const MEASURE = /周长|面积|边长|长|宽/g;
+
+const valueIn = (text: string): Value => evaluate(parseExpression(text));
+
+/** Clauses give some measures of one rectangle or square, in any units, and ask for others. */
+export const RECTANGLES: Fact[] = [
+  [
+    `(?:它的|(这[个块张]|一[个块张])?([长正])方形的?)?(?:(${MEASURE.source})[是为]?([\\d.]+|□)(${UNIT}))?`,
+    ([article, kind, measure, amount, unit], topic) => {
+      if (kind && !article?.startsWith('这')) topic.shape = { kind, measures: {} };
+      const { shape } = topic;
+      if (!shape || shape.kind !== (measure === '边长' ? '正' : (kind ?? shape.kind))) return null;
+      if (amount !== '□') {
+        if (measure) shape.measures[measure] = amount! + unit;
+        return { entries: [] };
+      }
+      const sum = FORMULAS[measure!]!.map((formula) =>
+        formula.replace(MEASURE, (name) => shape.measures[name] ?? '?'),
+      ).find((filled) => !filled.includes('?'));
+      const result = sum && rationalOf(divide(valueIn(sum), valueIn(`1${unit}`)));
+      if (!result || result.lte(0) || !terminates(result)) return null;
+      shape.measures[measure!] = printNumber(result) + unit;
+      return { entries: [printNumber(result)], step: `${sum}=${shape.measures[measure!]}` };
+    },
+  ],
+];
