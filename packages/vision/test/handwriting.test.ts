@@ -41,7 +41,7 @@ describe('transcripts', () => {
   });
 });
 
-const FORMS = { ...forms, result: forms.result(''), working: forms.working('ax²') };
+const FORMS = { ...forms, option: forms.option(''), result: forms.result(''), working: forms.working('ax²') };
 
 describe('forms', () => {
   it.each([
@@ -76,6 +76,7 @@ describe('forms', () => {
     ['working', '=(3+4×2'],
     ['working', '=3+÷2'],
     ['short', 'CA'],
+    ['option', '(E)'],
   ])('refuses a %s written %s', (form, transcript) => {
     expect(FORMS[form](transcript)).toBeUndefined();
   });

@@ -1,10 +1,10 @@
 import type { Size } from '@notebook/domain';
-import { centredIn, centreX, distanceBetween, overlapY, widthOf } from '../image/rects.ts';
-import { percentile, sum } from '../lists.ts';
+import { centredIn, centreX, distanceBetween, widthOf } from '../image/rects.ts';
+import { percentile } from '../lists.ts';
 import type { TextLine } from '../read/types.ts';
 import type { Writing } from '../read/writing/index.ts';
 import type { Regions } from '../segment/types.ts';
-import { answerParts, copiedParts } from './answers/index.ts';
+import { answerParts, copiedParts, isExerciseBook } from './answers/index.ts';
 import type { Block } from './blocks.ts';
 import { findColumns } from './columns.ts';
 import { giveFeedback, type Target } from './feedback.ts';
@@ -16,7 +16,6 @@ import { promptsOf } from './prompts.ts';
 import { findRows } from './rows.ts';
 import { copiedSection, sectionOf } from './sections.ts';
 import type { Page, Part, Room, Row } from './types.ts';
-import { asksSomething, isProse, lettersIn, spell } from './words.ts';
 
 /** All that was found and read on a page. */
 export interface Contents extends Pick<Regions, 'figures' | 'tables' | 'marks'> {
@@ -38,28 +37,6 @@ function layOut(lines: readonly TextLine[], { width, height }: Size, emPx: numbe
       ),
     ),
   };
-}
-
-/** An exercise book's few printed words ask nothing, and neither does a little writing that was taken for print. */
-function isExerciseBook(blocks: readonly Block[], { writing: { pupil }, lines, figures }: Contents): boolean {
-  // A long answer may fill a paper's page, which still has a printed figure or says what the question is worth.
-  if (blocks.length > 0 && (figures.length > 0 || lines.some((line) => /\d ?分\)/.test(spell(line))))) return false;
-  const runsOnByHand = (line: TextLine): boolean =>
-    !/[。？?_=]/.test(spell(line).slice(-1)) &&
-    line.tokens.every(({ shape }) => !shape) &&
-    pupil.some(
-      (other) =>
-        other.words &&
-        overlapY(line, other) > line.emPx / 2 &&
-        distanceBetween(line, other) < line.emPx &&
-        other.right > line.right + 3 * line.emPx,
-    );
-  const asking = blocks
-    .flatMap(({ rows }) => rows.flatMap(({ lines }) => lines))
-    .filter((line) => !runsOnByHand(line))
-    .filter((line) => isProse(line) || (asksSomething(line) && /[\p{L}\d]/u.test(spell(line))));
-  const writtenPx = sum(pupil, widthOf);
-  return !asking.some((line) => lettersIn(line) >= 10) && 6 * sum(asking, widthOf) < writtenPx;
 }
 
 /** Cuts each question into its parts, with the pupil's answer to each and the marker's verdict on it. */
@@ -106,7 +83,7 @@ export function assemble(contents: Contents): Page {
   const outlines = outlineOf({ rows: body, room });
   const blocks = outlines.flatMap(({ questions }) => questions);
 
-  if (isExerciseBook(blocks, contents)) {
+  if (isExerciseBook(blocks, writing, contents.figures.length > 0)) {
     const copied = copiedParts(writing);
     giveFeedback(
       copied.map((part) => ({ part, room: [], spaces: [], numberRect: null })),

@@ -62,6 +62,8 @@ export interface Question {
 
 /** The smallest thing that is answered and marked: a sum of a drill, a sub-question, or a whole plain question. */
 export interface Part extends Reading {
+  /** What else the question may say. */
+  alternatives: Reading[];
   /** `(2)`; empty if it has none. */
   number: string;
   numberRect?: Rect | null;

@@ -12,14 +12,13 @@ import {
   WHOLE_BOX,
   withInstruction,
 } from '@notebook/domain';
-import { bearsOnAnswer, bodyOf } from '@notebook/marking';
+import { bearsOnAnswer, bodyOf, instructionFrom } from '@notebook/marking';
 import type { Page, Part } from '../assemble/types.ts';
 import type { FlatPage } from '../flatten/types.ts';
 import { centredIn, grow, type Rect, toBox, toRect, unite, wholeRect } from '../image/rects.ts';
 import type { Layers } from '../segment/types.ts';
 import { snapToPaper } from './cut.ts';
 import { boxedExcerpt, type Excerpt, proposedExcerpts, textIn } from './excerpts.ts';
-import { instructionFrom } from './instruction.ts';
 import { encodePictures } from './pictures.ts';
 
 export interface DraftSource {

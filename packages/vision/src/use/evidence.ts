@@ -1,80 +1,116 @@
+import type { Marking } from '@notebook/marking';
 import { LEGIBLE } from '../assemble/answers/answer.ts';
 import type { Answer, Part } from '../assemble/types.ts';
+import { cheapest, sum } from '../lists.ts';
 
-/** A blind reading that equals the calculated answer confirms itself and its question. */
-const ENOUGH_FOR_TICK = 0.05;
-/** No reader can doubt ink that it was never shown, so a right answer with a piece missing needs the surest reading. */
-const ENOUGH_FOR_CROSS = { piece: 0.95, other: 0.85 };
-/** Most answers are right, so even this slight a chance that the right one is written forbids a cross. */
-const CONCEIVABLE = 0.005;
+/** The odds of any answer being right, before it is read. */
+const ODDS_ON_RIGHT = 6;
+/** How the marker's verdict moves those odds. A tick is seldom imagined; a cross may be a note, or a neighbour's. */
+const MARKER = { right: 20, wrong: 1 / 5 };
+/** The odds that each verdict needs. */
+const ENOUGH = { tick: 15, cross: 8 };
+/** The comparison may choose among what the readers saw, but a reading less likely than this they hardly saw. */
+const PLAUSIBLE = 0.05;
+/** How much likelier a fault of ours is where some ink is not accounted for. */
+const UNACCOUNTED = 25;
 
-/** For each character as read, the others that it may really be. */
-export type Lookalikes = ReadonlyMap<string, readonly string[]>;
+/** One thing that the page may say. */
+export interface Version {
+  question: string;
+  answer: string;
+  probability: number;
+  marking: Marking;
+}
 
-/** Print that both of its readers agree on is at least this likely. */
-const UNDISPUTED = 0.9;
+/** Pairs of a digit as read and the digit that it may really be, such as `17`. */
+export type Lookalikes = ReadonlySet<string>;
 
-const BLURRED_SIGNS: Lookalikes = new Map([
-  ['+', ['÷']],
-  ['-', ['÷']],
-  ['÷', ['+']],
-]);
+/** What is left of two texts without their common start and end. */
+function differenceOf(a: string, b: string): [string, string] {
+  let [start, end] = [0, 0];
+  while (start < a.length && a[start] === b[start]) start++;
+  while (start + end < Math.min(a.length, b.length) && a.at(-1 - end) === b.at(-1 - end)) end++;
+  return [a.slice(start, a.length - end), b.slice(start, b.length - end)];
+}
+
+const digitsOf = (text: string): string => text.replace(/\D/g, '');
 
 /** A confirmed 7 that was nearly read as a 1 shows that this pupil's other 1s may be 7s. */
 export function lookalikesIn(confirmed: readonly Answer[]): Lookalikes {
-  const lookalikes = new Map<string, string[]>();
-  for (const { text, alternatives } of confirmed) {
-    for (const rival of alternatives) {
-      const [at, ...more] = [...text].flatMap((digit, place) => (digit === rival.text[place] ? [] : place));
-      if (at === undefined || more.length > 0 || rival.text.length !== text.length) continue;
-      if (rival.probability >= ENOUGH_FOR_TICK)
-        lookalikes.set(rival.text[at]!, [...(lookalikes.get(rival.text[at]!) ?? []), text[at]!]);
-    }
-  }
-  return lookalikes;
+  const pairs = confirmed.flatMap(({ text, alternatives }) =>
+    alternatives.filter(({ probability }) => probability >= PLAUSIBLE).map((rival) => differenceOf(rival.text, text)),
+  );
+  return new Set(pairs.flatMap(([seen, meant]) => (seen.length === 1 && meant.length === 1 ? seen + meant : [])));
 }
 
-/** Whether a part that is right as read may be ticked. Many answers pass for an estimate, so one confirms nothing. */
-export function standsAsTick({ text, probability, answer, feedback }: Part): boolean {
-  if (text.includes('≈') && probability < UNDISPUTED) return false;
-  return answer!.probability >= (feedback.verdict === 'wrong' ? LEGIBLE : ENOUGH_FOR_TICK);
+/** The chance that a pupil who goes wrong writes just this. */
+function chanceOfSlip({ answer, marking: { expected, slip } }: Version): number {
+  const [seen, meant] = differenceOf(answer, expected);
+  if (!/\d/.test(answer)) return 0.4;
+  if (slip && slip !== 'wrong-line') return 0.1;
+  const { length } = digitsOf(answer);
+  if (seen.length === 1 && meant.length === 1) return 0.1 / Math.min(4, length);
+  const isNear =
+    !expected || seen.length + meant.length === 1 || Math.abs(Number(answer) / Number(expected) - 1) < 0.25;
+  return isNear ? 0.02 : 0.3 * 0.15 ** Math.max(1, digitsOf(answer.includes(',') ? seen : answer).length);
+}
+
+/** The chance that the right answer is written, and that we read this instead with no trace of it in any look. */
+function chanceOfFault(version: Version, lookalikes: Lookalikes): number {
+  const { answer, marking } = version;
+  const [seen, meant] = differenceOf(answer, marking.expected);
+  const digits = [answer, marking.expected].map(digitsOf) as [string, string];
+  if (!marking.expected) return 0.01 * chanceOfSlip(version);
+  if (seen.length === 1 && meant.length === 1) return lookalikes.has(seen + meant) ? 1.5e-3 : 1e-4;
+  // No reader can doubt ink that it was never shown: a digit, a point, a minus sign or half a fraction.
+  const isPiece = seen.includes('/')
+    ? digits[0] === digits[1]
+    : meant.includes('/') || digits[1].includes(digits[0]) || differenceOf(...digits).includes('');
+  return isPiece ? 1.2e-3 : 0.002 * chanceOfSlip(version);
+}
+
+/**
+ * Weighs all that a part may say: how likely each version is to be seen if the page holds it, and how likely a pupil
+ * is to write it. It gives the version that decides the verdict, or null if the odds are too short either way.
+ */
+export function weigh(
+  part: Part & { answer: Answer },
+  markAs: (question: string, answer: string) => Marking,
+  lookalikes: Lookalikes,
+): Version | null {
+  const { answer, feedback } = part;
+  const versionOf = (question: string, written: string, probability: number): Version => ({
+    ...{ question, answer: written, probability },
+    marking: markAs(question, written),
+  });
+  const asRead = versionOf(part.text, answer.text, answer.probability);
+  const isConfirmed = asRead.marking.correct && answer.probability >= LEGIBLE;
+  const rivals = isConfirmed ? [] : answer.alternatives.filter(({ probability }) => probability > 1e-5);
+  const versions = [asRead, ...rivals.map(({ text, probability }) => versionOf(part.text, text, probability))];
+  const misprinted = (asRead.marking.correct === false ? part.alternatives : []).map(({ text, probability }) =>
+    versionOf(text, answer.text, probability * answer.probability),
+  );
+  // A word problem has no known answer, so there it is enough that the pupil's own sums hold.
+  const rights = [...versions, ...misprinted].filter(({ marking }) => marking.correct ?? !asRead.marking.expected);
+  const wrongs = versions.filter(({ marking }) => marking.correct === false);
+
+  const prior = ODDS_ON_RIGHT * (feedback.verdict ? MARKER[feedback.verdict] : 1);
+  const seenRight = sum(rights, ({ probability }) => probability);
+  const seenWrong = sum(wrongs, (version) => version.probability * chanceOfSlip(version));
+  const unjudged = Math.max(0, 1 - seenRight - sum(wrongs, ({ probability }) => probability));
+  const right = cheapest(rights, ({ probability, marking }) => (marking.correct ? -probability : Infinity));
+  // Many answers pass for an estimate, so one does not confirm that an estimate was asked for.
+  const mayBeExact = right?.question.includes('≈') && (right.question !== part.text || part.probability < 0.9);
+  const isSeen = right && (right.answer === answer.text ? answer : right).probability >= PLAUSIBLE;
+  if (isSeen && !mayBeExact && prior * seenRight >= ENOUGH.tick * (seenWrong + 0.03 * unjudged)) return right;
+
+  if (asRead.marking.correct !== false || answer.probability < LEGIBLE) return null;
+  const shakiness = (answer.isAccountedFor ? 1 : UNACCOUNTED) * (1 + 20 * (1 - answer.probability));
+  const unseenRight = shakiness * chanceOfFault(asRead, lookalikes) + (1 - part.probability) ** 3 * seenWrong;
+  return seenWrong >= ENOUGH.cross * prior * (seenRight + unseenRight) ? asRead : null;
 }
 
 /** Whether an answer that calculation cannot judge is too unsure for a key to cross it later. */
 export function mayBeMisread({ answer, feedback }: Part): boolean {
-  return feedback.verdict === 'right' || (feedback.verdict === null && answer!.probability < ENOUGH_FOR_CROSS.other);
-}
-
-/** Every text that has one character changed into something that it resembles. */
-const variantsOf = (text: string, lookalikes: Lookalikes): string[] =>
-  [...text].flatMap((seen, at, all) => (lookalikes.get(seen) ?? []).map((meant) => all.with(at, meant).join('')));
-
-/** What a question may have been before it lost a sign's dots, one of a run of zeros, or a last digit under the pupil's `=`. */
-function misprintsOf(question: string): string[] {
-  return [
-    ...variantsOf(question, BLURRED_SIGNS),
-    ...variantsOf(question, new Map([['0', ['00']]])),
-    ...(/\d$/.test(question) ? [...'0123456789'].map((digit) => question + digit) : []),
-  ];
-}
-
-/** Whether a part that is wrong as read may be crossed. The mistake may be ours. */
-export function standsAsCross(
-  part: Part,
-  expected: string,
-  isRight: (question: string, answer: string) => boolean,
-  lookalikes: Lookalikes,
-): boolean {
-  const { text, probability, alternatives, isAccountedFor } = part.answer!;
-  const mayBePiece =
-    expected.includes(text) || text.includes(expected) || (expected.includes('/') && !text.includes('/'));
-  const isShared = part.feedback.verdict === 'wrong';
-  const needed = isShared ? LEGIBLE : ENOUGH_FOR_CROSS[mayBePiece ? 'piece' : 'other'];
-  if (!isAccountedFor || part.feedback.verdict === 'right' || probability < needed || part.probability < UNDISPUTED)
-    return false;
-  const rivals = alternatives.flatMap((rival) => (rival.probability >= CONCEIVABLE ? rival.text : []));
-  return (
-    ![...rivals, ...variantsOf(text, lookalikes)].some((answer) => isRight(part.text, answer)) &&
-    !misprintsOf(part.text).some((question) => isRight(question, text))
-  );
+  return feedback.verdict === 'right' || answer!.probability < (feedback.verdict === 'wrong' ? LEGIBLE : 0.95);
 }

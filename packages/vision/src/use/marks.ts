@@ -1,10 +1,9 @@
 import { type Classification, type Language, type MarkedItem, MIN_CONFIDENCE, type Size } from '@notebook/domain';
-import { type Marking, mark } from '@notebook/marking';
+import { demandsOf, instructionFrom, type Marking, mark } from '@notebook/marking';
 import { LEGIBLE } from '../assemble/answers/answer.ts';
-import type { Page, Part, Question, Section } from '../assemble/types.ts';
+import type { Page, Part, Section } from '../assemble/types.ts';
 import { grow, type Rect, toBox, unite } from '../image/rects.ts';
-import { type Lookalikes, lookalikesIn, mayBeMisread, standsAsCross, standsAsTick } from './evidence.ts';
-import { instructionFrom } from './instruction.ts';
+import { type Lookalikes, lookalikesIn, mayBeMisread, weigh } from './evidence.ts';
 
 export interface MarkOptions {
   size: Size;
@@ -13,65 +12,66 @@ export interface MarkOptions {
   classify(text: string): Pick<Classification, 'subject' | 'difficulty'>;
 }
 
+/** A key that agrees with a blind reading confirms it, so one this likely is offered to it. */
+const WORTH_CHECKING = 0.4;
+
 /** A part with its place on the page, and how it fares if all was read rightly. */
 interface Attempt extends Required<Pick<MarkedItem, 'section' | 'label' | 'instruction'>> {
   part: Part;
   asRead: Marking;
 }
 
-function attemptAt(section: Section, question: Question, part: Part, language: Language): Attempt {
-  const under = (instruction: string): Attempt => ({
-    section: section.number,
-    label: question.number + part.number,
-    instruction,
-    part,
-    asRead: mark({
-      question: part.text,
-      instruction,
-      answer: part.answer?.text ?? '',
-      working: part.answer?.working,
-      language,
+function attemptsIn(section: Section, language: Language): Attempt[] {
+  const under = (part: Part, instruction: string): Pick<Attempt, 'part' | 'instruction' | 'asRead'> => {
+    const { text: answer = '', working } = part.answer ?? {};
+    return { part, instruction, asRead: mark({ question: part.text, instruction, answer, working, language }) };
+  };
+  const attempts = section.questions.flatMap((question) =>
+    question.parts.map((part) => {
+      const printed = under(part, instructionFrom(section.instruction, part.instruction));
+      const plain = printed.asRead.expected ? printed : under(part, demandsOf(printed.instruction));
+      return { label: question.number + part.number, printed, plain: plain.asRead.expected ? plain : printed };
     }),
-  });
-  const attempt = under(instructionFrom(section.instruction, part.instruction));
-  // Unnumbered print over a question that has an instruction of its own is more often a title.
-  const mayBeTitle = !section.number && part.instruction !== '';
-  return mayBeTitle && attempt.asRead.answerSource === 'none' ? under(instructionFrom(part.instruction)) : attempt;
+  );
+  // Words that are not understood may change what is asked, but not if the answers under them are right without them.
+  const balances = new Map<string, number>();
+  for (const { printed, plain } of attempts) {
+    const gain = plain.asRead.correct === null ? 0 : plain.asRead.correct ? 2 : -1;
+    balances.set(printed.instruction, (balances.get(printed.instruction) ?? 0) + gain);
+  }
+  return attempts.map(({ label, printed, plain }) => ({
+    ...{ section: section.number, label },
+    ...(balances.get(printed.instruction)! > 0 ? plain : printed),
+  }));
 }
 
 function verdictOn(
   { part, instruction, asRead }: Attempt,
   lookalikes: Lookalikes,
   language: Language,
-): Marking & Pick<MarkedItem, 'detected' | 'mayBeMisread'> {
-  const markAs = (question: string, answer: string): Marking => mark({ question, instruction, answer, language });
-  const isRight = (question: string, answer: string): boolean => {
-    const { correct } = markAs(question, answer);
-    // A word problem has no known answer, so there it is enough that the pupil's sums hold.
-    return correct ?? (!asRead.expected && question === part.text);
-  };
-  const stands = asRead.correct
-    ? standsAsTick(part)
-    : asRead.correct === false && standsAsCross(part, asRead.expected, isRight, lookalikes);
-  if (stands) return { ...asRead, detected: part.answer!.text };
+): Marking & Pick<MarkedItem, 'question' | 'detected' | 'mayBeMisread'> {
+  const { text: question, answer } = part;
+  const markAs = (asked: string, written: string): Marking =>
+    asked === question && written === (answer?.text ?? '')
+      ? asRead
+      : mark({ question: asked, instruction, answer: written, language });
+  const decided =
+    answer && (asRead.expected || asRead.correct !== null) && weigh({ ...part, answer }, markAs, lookalikes);
+  if (decided) return { ...decided.marking, question: decided.question, detected: decided.answer };
 
-  const detected = part.answer && part.answer.probability >= LEGIBLE ? part.answer.text : '';
   const isAsked = part.probability >= LEGIBLE;
+  const detected = answer && answer.probability >= (asRead.expected ? LEGIBLE : WORTH_CHECKING) ? answer.text : '';
   const isRead = isAsked && detected !== '';
   const suspect = part.feedback.verdict === 'wrong' || (isRead && (asRead.correct === false || asRead.suspect));
-  if (isRead && asRead.correct === null) return { ...asRead, detected, suspect, mayBeMisread: mayBeMisread(part) };
-  const open = markAs(isAsked ? part.text : '', '');
-  return { ...open, detected, suspect, unscored: part.answer ? 'not-recognised' : 'not-answered' };
+  if (isRead && asRead.correct === null)
+    return { ...asRead, question, detected, suspect, mayBeMisread: mayBeMisread(part) };
+  const open = markAs(isAsked ? question : '', '');
+  return { ...open, question, detected, suspect, unscored: answer ? 'not-recognised' : 'not-answered' };
 }
 
-/**
- * Marks every part of a page, in the page's order. What was written is settled before anything is calculated: the
- * comparison decides only whether to give a verdict or to ask.
- */
+/** Marks every part of a page, in the page's order. */
 export function marksOf(page: Page, { size, textHeightPx, language, classify }: MarkOptions): Map<Part, MarkedItem> {
-  const attempts = page.sections.flatMap((section) =>
-    section.questions.flatMap((question) => question.parts.map((part) => attemptAt(section, question, part, language))),
-  );
+  const attempts = page.sections.flatMap((section) => attemptsIn(section, language));
   const lookalikes = lookalikesIn(attempts.flatMap(({ part, asRead }) => (asRead.correct ? part.answer! : [])));
   const boxOf = (rect: Rect): MarkedItem['box'] => toBox(grow(rect, textHeightPx / 4), size);
   return new Map(
@@ -79,7 +79,7 @@ export function marksOf(page: Page, { size, textHeightPx, language, classify }: 
       const { part, section, label, instruction } = attempt;
       const { errorType, ...verdict } = verdictOn(attempt, lookalikes, language);
       const item: MarkedItem = {
-        ...{ section, label, instruction, question: part.text },
+        ...{ section, label, instruction },
         ...verdict,
         ...classify(part.text),
         errorType: errorType.confidence >= MIN_CONFIDENCE ? errorType.value : 'unknown',

@@ -1,8 +1,9 @@
 import { unite } from '../../image/rects.ts';
+import { cheapest } from '../../lists.ts';
 import type { Reading } from '../../read/types.ts';
 import type { Form } from '../../read/writing/forms.ts';
 import type { WrittenLine } from '../../read/writing/index.ts';
-import { pool } from '../../read/writing/pool.ts';
+import { likeliestFirst, pool } from '../../read/writing/pool.ts';
 import type { Answer } from '../types.ts';
 
 /** A reading less likely than this is not shown as what the pupil wrote, unless calculation confirms it. */
@@ -18,23 +19,36 @@ export function answerOf(line: WrittenLine, form: Form): Answer {
     line.looks.filter(({ isUnsplit }) => isUnsplit),
     form,
   );
-  const isAccountedFor = unsplit?.text === best.text && unsplit.probability >= LEGIBLE && !line.isCrowded;
+  const isAccountedFor = unsplit?.text === best.text && !line.isCrowded;
   return { ...best, alternatives, rect: unite([line]), working: [], isAccountedFor };
 }
 
 /** Several answers as one, which is as sure as all of them together. */
 export function joinAnswers(answers: readonly Answer[], separator: string): Answer {
-  const texts = answers.map(({ text }) => text);
+  const joined = (readings: readonly Reading[]): Reading => ({
+    text: readings.map(({ text }) => text).join(separator),
+    probability: readings.reduce((product, { probability }) => product * probability, 1),
+  });
   return {
-    text: texts.join(separator),
-    probability: answers.reduce((product, { probability }) => product * probability, 1),
+    ...joined(answers),
     alternatives: answers.flatMap(({ alternatives }, at) =>
-      alternatives.map(({ text, probability }) => ({ text: texts.with(at, text).join(separator), probability })),
+      alternatives.map((other) => joined(answers.map((own, place) => (place === at ? other : own)))),
     ),
     rect: unite(answers.map(({ rect }) => rect)),
     working: [],
     isAccountedFor: answers.every(({ isAccountedFor }) => isAccountedFor),
   };
+}
+
+/** One of two pieces of writing is the answer. The second counts for little, unless the first cannot be read. */
+export function eitherOf(first: Answer, second: Answer): Answer {
+  const weighed = (answer: Answer): Reading[] =>
+    [answer, ...answer.alternatives].map(({ text, probability }) => ({
+      text,
+      probability: probability * (answer === first ? 1 : 0.1),
+    }));
+  const [best, ...alternatives] = likeliestFirst([first, second].flatMap(weighed), 0.02 * (1 - first.probability));
+  return { ...cheapest([first, second], (answer) => -weighed(answer)[0]!.probability)!, ...best, alternatives };
 }
 
 /** Among sums of whole numbers, what stands over an answer is another answer and no numerator. */

@@ -61,6 +61,12 @@ export function cellsOf(rows: readonly TextLine[][], written: readonly Rect[]): 
     const endsSentence =
       runs.length === 1 && above?.isSum === false && /^.{15,}[^。.:)?!]$/.test(shapeOf(above.tokens));
     for (const run of runs) {
+      // A narrow column wraps a long sum before its equals sign.
+      const start = cells.find((cell) => cell.row === row - 1 && overlapX(cell, run[0]!) > -emPx);
+      if (start?.isSum && /^[=≈]□?$/.test(shapeOf(run)) && !/[=≈]/.test(shapeOf(start.tokens))) {
+        Object.assign(start, unite([start, ...run]), { tokens: [...start.tokens, ...run] });
+        continue;
+      }
       const length = endsSentence ? 0 : sumLength(run);
       const tokens = length ? run.slice(0, length) : all.slice(all.indexOf(run[0]!), all.indexOf(run.at(-1)!) + 1);
       const tail = length ? run.slice(length) : [];

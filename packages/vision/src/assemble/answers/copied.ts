@@ -1,10 +1,12 @@
+import { labelAt } from '@notebook/marking';
 import { centreY, distanceBetween, heightOf, overlapX, unite } from '../../image/rects.ts';
-import { cheapest, sum } from '../../lists.ts';
+import { cheapest, sum, without } from '../../lists.ts';
 import type { Reading } from '../../read/types.ts';
 import { type Form, result, working } from '../../read/writing/forms.ts';
 import type { Writing, WrittenLine } from '../../read/writing/index.ts';
 import { pool } from '../../read/writing/pool.ts';
 import { POWERS } from '../../read/writing/symbol-strip.ts';
+import type { Block } from '../blocks.ts';
 import type { Part } from '../types.ts';
 import { answerOf, bestOf, LEGIBLE } from './answer.ts';
 import { answerOfSteps } from './working.ts';
@@ -85,17 +87,34 @@ export function copiedParts({ pupil }: Pick<Writing, 'pupil'>): Part[] {
         ? { ...answerOf(entry, result(question)), rect: { ...unite([entry]), left: cut } }
         : null;
     const opening = read[at]!.text.slice(0, read[at]!.text.indexOf(question) + question.length + 1);
-    const agreeing = pool(entry.looks, entryForm).filter(({ text }) => text.startsWith(opening));
+    const readings = pool(entry.looks, entryForm);
+    const agreeing = readings.filter(({ text }) => text.startsWith(opening));
+    const others = isEquation ? [] : without(readings, agreeing);
     return [
       {
         number: entry.number,
         instruction: '',
         text: isEquation ? question : question + (entry.text[question.length] ?? '='),
         probability: entry.probability && sum(agreeing, ({ probability }) => probability),
+        alternatives: others.map((other) => ({ ...other, text: other.text.replace(/(?<=[=≈]).*/, '') })),
         rect: { ...unite([entry]), right: cut },
         answer: steps.length > 0 ? answerOfSteps(question, steps) : inline,
         feedback: { verdict: null, correction: '' },
       },
     ];
   });
+}
+
+/**
+ * Whether a page's questions were copied by hand. Its blank then keeps them, so beside print that could be a question
+ * they must be seen: as sums, or as words that are numbered or ask, and far more of them than of the print.
+ */
+export function isExerciseBook(printed: readonly Block[], { pupil }: Writing, hasFigures: boolean): boolean {
+  if (printed.length === 0) return true;
+  const lengthOf = ({ rows }: Block): number => sum(rows, ({ tokens }) => tokens.length);
+  if (hasFigures || printed.some((block) => block.opening?.number && lengthOf(block) > 5)) return false;
+  const words = pupil.flatMap((line) => line.words ?? []);
+  const asks = words.some(({ text }) => /[?？]$/.test(text) || labelAt(text)?.level === 'question');
+  const copied = [...copiedParts({ pupil }), ...(asks ? words : [])];
+  return sum(copied, ({ text }) => text.length) > 3 * sum(printed, lengthOf);
 }

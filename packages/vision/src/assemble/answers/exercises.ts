@@ -57,7 +57,11 @@ export function exercisesOf({ rows, room, instruction }: Prompt, written: readon
     return { ...unite(own), kind, text, tokens, instruction, room, emPx: own[0]!.emPx };
   };
   const whole = exerciseOf('words', cells, wordsOf(cells, rows));
-  if (HAS_OPTIONS.test(whole.text) || HAS_RINGED_OPTIONS.test(whole.text) || isProblem(cells)) return [whole];
+  // A drill whose heading went unread lands in the question before it.
+  const hasDrill =
+    cells.filter(({ isSum, tokens, tail }) => isSum && /[=≈]$/.test(shapeOf([...tokens, ...tail]))).length > 2;
+  const isChoice = HAS_OPTIONS.test(whole.text) || HAS_RINGED_OPTIONS.test(whole.text);
+  if ((isChoice && !hasDrill) || isProblem(cells)) return [whole];
 
   const stacks = findStacks(cells, written);
   const stackAt = (cell: Cell): Stack | undefined => stacks.find((stack) => stack.cells[0] === cell);

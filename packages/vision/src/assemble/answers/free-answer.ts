@@ -9,8 +9,10 @@ import { answerOf, joinAnswers, LEGIBLE, UNREAD } from './answer.ts';
 const STRAY_STROKE = /^[-17=一丨/()]?$/;
 
 /** An option's letter that is written in the margin or beside the question. Two that differ leave it open. */
-export function answerToChoice(lines: readonly WrittenLine[]): Answer | null {
-  const letters = lines.map((line) => answerOf(line, option)).filter(({ probability }) => probability >= LEGIBLE);
+export function answerToChoice(question: string, lines: readonly WrittenLine[]): Answer | null {
+  const letters = lines
+    .map((line) => answerOf(line, option(question)))
+    .filter(({ probability }) => probability >= LEGIBLE);
   const surest = cheapest(letters, ({ probability }) => -probability);
   if (!surest) return null;
   return letters.every(({ text }) => text === surest.text) ? surest : { ...surest, probability: 0 };

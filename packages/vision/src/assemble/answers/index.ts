@@ -5,18 +5,19 @@ import type { Answer, Part, Prompt } from '../types.ts';
 import { answerOf } from './answer.ts';
 import { type Exercise, exercisesOf, HAS_OPTIONS } from './exercises.ts';
 import { answerToChoice, freeAnswer } from './free-answer.ts';
+import { readingOf } from './misprints.ts';
 import { type Share, shareWriting } from './share.ts';
 import { answerInSpaces } from './spaces.ts';
 import { answerToSum, chainUnder, hasPartialProducts } from './working.ts';
 
-export { copiedParts } from './copied.ts';
+export { copiedParts, isExerciseBook } from './copied.ts';
 
 /** Null where the pupil wrote nothing. */
 function answerTo(exercise: Exercise, { filled, beside, below }: Share): Answer | null {
   const { kind, text, emPx } = exercise;
   if (filled.length > 0) return answerInSpaces(exercise, filled);
   if (kind === 'words')
-    return HAS_OPTIONS.test(text) ? answerToChoice(below) : freeAnswer(beside.length > 0 ? beside : below);
+    return HAS_OPTIONS.test(text) ? answerToChoice(text, below) : freeAnswer(beside.length > 0 ? beside : below);
   const chain = chainUnder(exercise, below, emPx);
   if (kind === 'sum')
     return beside.length === 0 && exercise.tokens.some(({ shape }) => shape) ? null : answerToSum(text, beside, chain);
@@ -27,15 +28,12 @@ function answerTo(exercise: Exercise, { filled, beside, below }: Share): Answer 
 }
 
 function partOf(exercise: Exercise, share: Share, { bounds }: Writing): Omit<Part, 'number'> {
-  const { kind, text, instruction, tokens, emPx } = exercise;
+  const { instruction, emPx } = exercise;
   const answer = answerTo(exercise, share);
-  const decisive = tokens.filter((token) => kind !== 'words' || /[\d×÷+=]/.test(token.text));
   const { left, right, bottom } = unite([exercise, answer?.rect ?? exercise]);
-  const lacksItsStart = /^[+×÷=]|^-[\d.]+=?$/.test(text);
   const isCutOff = Math.min(left - bounds.left, bounds.right - right, bounds.bottom - bottom) < emPx / 4;
   return {
-    text,
-    probability: Math.min(lacksItsStart ? 0 : 1, ...decisive.map(({ probability }) => probability)),
+    ...readingOf(exercise),
     instruction,
     rect: unite([exercise]),
     answer: answer && { ...answer, isAccountedFor: answer.isAccountedFor && !isCutOff },

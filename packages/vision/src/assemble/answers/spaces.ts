@@ -8,7 +8,7 @@ import { type Exercise, HAS_OPTIONS, HAS_RINGED_OPTIONS } from './exercises.ts';
 
 /** What the print around a space asks to have in it. */
 function formOf({ kind, text, tokens }: Exercise, space: Token): forms.Form {
-  if (HAS_OPTIONS.test(text)) return forms.option;
+  if (HAS_OPTIONS.test(text)) return forms.option(text);
   if (HAS_RINGED_OPTIONS.test(text)) return forms.ringedOption;
   const at = tokens.indexOf(space);
   const [before, after] = [shapeOf(tokens.slice(0, at)).trim(), shapeOf(tokens.slice(at + 1)).trim()];
@@ -32,13 +32,12 @@ export function answerInSpaces(exercise: Exercise, filled: readonly WrittenLine[
   const isOpen = ({ shape }: Token): boolean => shape === 'bracket' || shape === 'rule';
   // Beside brackets or a rule, a box is something that the sentence talks about.
   const spaces = exercise.kind === 'words' && filled.some(({ space }) => isOpen(space!)) ? all.filter(isOpen) : all;
-  const isChoice = HAS_OPTIONS.test(exercise.text) || HAS_RINGED_OPTIONS.test(exercise.text);
   const answers = spaces.flatMap((space) => {
     const line = filled.find((each) => each.space === space);
     return line ? answerIn((takesFraction(exercise.text) && line.stacked) || line, formOf(exercise, space)) : [];
   });
   const answer = joinAnswers(answers, ', ');
   // The other spaces of a choice are filled by the option, and not by the pupil.
-  if (isChoice || answers.length === spaces.length) return answer;
+  if (/^[A-G①-⑤]+$/.test(answer.text) || answers.length === spaces.length) return answer;
   return { ...answer, probability: Math.min(answer.probability, LEGIBLE), isAccountedFor: false };
 }

@@ -14,7 +14,7 @@ export interface Stack {
 }
 
 const textOf = ({ tokens }: Cell): string =>
-  shapeOf(tokens)
+  shapeOf(tokens.filter(({ shape }) => shape !== 'rule'))
     .replaceAll(' ', '')
     .replace(/x/i, '×')
     .replace(/^[.·]|[.·]$/g, '');
@@ -33,7 +33,7 @@ function stackFrom(first: Cell, cells: readonly Cell[], written: readonly Writte
     /^\d/.test(textOf(second)) &&
     isLevel(rect, second) &&
     rect.right < second.left &&
-    first.left - rect.right < 2.5 * second.emPx;
+    first.left - rect.right < 3.5 * second.emPx;
   const printed = cells.find((cell) => isBefore(cell) && /^[-+×]$/.test(textOf(cell)));
   // Alone and thin, a sign is easily taken for handwriting.
   const misfiled = written
@@ -43,7 +43,7 @@ function stackFrom(first: Cell, cells: readonly Cell[], written: readonly Writte
   const rest = (printed ? textOf(printed) : (misfiled?.text ?? '')) + numbers.slice(1).map(textOf).join('');
   if (/^\d/.test(rest)) return undefined;
   return {
-    cells: [numbers, printed ?? [], under(numbers.at(-1)!, /^□$/) ?? []].flat(),
+    cells: [numbers, printed ?? [], under(numbers.at(-1)!, /^.?□.?$/) ?? []].flat(),
     text: `${textOf(first)}${rest}=`,
   };
 }

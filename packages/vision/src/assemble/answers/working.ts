@@ -1,8 +1,9 @@
 import { heightOf, overlapX, type Rect, unite } from '../../image/rects.ts';
 import * as forms from '../../read/writing/forms.ts';
 import type { WrittenLine } from '../../read/writing/index.ts';
+import { likeliestFirst } from '../../read/writing/pool.ts';
 import type { Answer } from '../types.ts';
-import { answerOf, bestOf, joinAnswers, LEGIBLE, takesFraction } from './answer.ts';
+import { answerOf, bestOf, eitherOf, joinAnswers, LEGIBLE, takesFraction } from './answer.ts';
 
 /** The lines that start under a question and go on downward without a break. */
 export function chainUnder(question: Rect, lines: readonly WrittenLine[], emPx: number): WrittenLine[] {
@@ -34,27 +35,34 @@ export function answerOfSteps(question: string, lines: readonly WrittenLine[]): 
   };
 }
 
-/** Column work ends on its result. It is known to be this sum's only if it starts from the sum's own numbers. */
-function answerOfColumns(question: string, lines: readonly WrittenLine[]): Answer {
-  const last = answerOf(lines.at(-1)!, forms.value(question));
-  const operands = question.split(/[-+×=≈]/);
-  const isOwn = operands.includes(bestOf(lines[0]!, forms.number).text) && !operands.includes(last.text);
-  const hasOneStep = lines.length === 3 && !hasPartialProducts(question);
-  return {
-    ...last,
-    rect: unite(lines),
-    isAccountedFor:
-      last.isAccountedFor && isOwn && (hasOneStep || (lines.length === 5 && hasPartialProducts(question))),
-  };
-}
-
 export const hasPartialProducts = (question: string): boolean => /×[0.]*[1-9][0.]*[1-9]/.test(question);
 
-/** Long division has its quotient on top and its remainder at the foot. */
+const doubted = (answer: Answer, isSound = false): Answer => ({
+  ...answer,
+  isAccountedFor: answer.isAccountedFor && isSound,
+});
+
+/** Column work ends on its result. It is known to be this sum's only if it starts from the sum's own numbers. */
+function answerOfColumns(question: string, lines: readonly WrittenLine[]): Answer {
+  const rows = hasPartialProducts(question) ? 5 : 3;
+  // A check (验算) may stand under the result.
+  const [last, due] = [lines.at(-1)!, lines[rows - 1]].map((line) => line && answerOf(line, forms.value(question)));
+  const operands = question.split(/[-+×=≈]/);
+  const result = due && lines.length > rows && operands.includes(last!.text) ? due : last!;
+  const isOperand = (line: WrittenLine): boolean =>
+    operands.includes(bestOf(line, (seen) => forms.number(seen.replace(/^[-+×x]/, ''))).text || '?');
+  const isOwn = lines.slice(0, 2).some(isOperand) && !operands.includes(result.text);
+  return { ...doubted(result, isOwn && lines.length === rows), rect: unite(lines) };
+}
+
+/** Long division has its quotient on top, its remainder at the foot, and its working between. */
 function answerOfDivision(lines: readonly WrittenLine[]): Answer {
   const [quotient, remainder] = [answerOf(lines[0]!, forms.number), answerOf(lines.at(-1)!, forms.number)];
   const answer = remainder.text === '0' ? quotient : joinAnswers([quotient, remainder], '……');
-  return { ...answer, rect: unite(lines), isAccountedFor: false };
+  const rows = lines.slice(1).map((line) => bestOf(line, forms.divisionRow));
+  const isWhole =
+    rows.length % 2 === 1 && rows[0]!.text.includes(')') && rows.every(({ probability }) => probability >= LEGIBLE);
+  return { ...doubted(answer, isWhole), rect: unite(lines), working: isWhole ? rows.map(({ text }) => text) : [] };
 }
 
 const hasEquals = ({ looks }: WrittenLine): boolean =>
@@ -62,37 +70,32 @@ const hasEquals = ({ looks }: WrittenLine): boolean =>
 
 function answerBeside(question: string, line: WrittenLine, after?: WrittenLine): Answer {
   const [value, result] = [forms.value(question), forms.result(question)];
-  const answer = answerOf(
-    line,
-    /[=≈]$/.test(question) ? value : (transcript) => result(transcript) ?? value(transcript),
-  );
+  const isClosed = /[=≈]\$?$/.test(question);
+  const answer = answerOf(line, isClosed ? value : (transcript) => result(transcript) ?? value(transcript));
   // A sum of measures is answered with its unit.
   if (/\p{Script=Han}/u.test(question) && line.words) return { ...answer, ...line.words, alternatives: [] };
-  if (after) {
-    // The dots before a remainder are often too faint to see. Anything else that follows may be a correction.
-    const more = answerOf(after, value);
-    const hasRemainder = /^\d+÷\d+=?$/.test(question) && /^\d+$/.test(answer.text) && more.probability >= LEGIBLE;
-    return {
-      ...(hasRemainder ? joinAnswers([answer, more], '……') : answer.text ? answer : more),
-      isAccountedFor: false,
-    };
-  }
   // With no equals sign at all it may be a note.
-  return /[=≈]$/.test(question) || hasEquals(line) ? answer : { ...answer, isAccountedFor: false };
+  if (!after) return doubted(answer, isClosed || hasEquals(line));
+  // The dots before a remainder are often too faint to see. Anything else that follows may be a correction.
+  const halves = [line, after].map((half) => answerOf(half, (seen) => forms.number(seen.replace(/[.…:]/g, ''))));
+  const hasRemainder = /^\d+÷\d+=?$/.test(question) && !answer.text.includes('…');
+  if (hasRemainder) return doubted(eitherOf(joinAnswers(halves, '……'), answer));
+  const more = answerOf(after, value);
+  return doubted(eitherOf(answer, more), more.probability < LEGIBLE);
 }
 
 /** What is written beside a sum is its answer. The column work can only tell which reading of that is meant. */
 function withColumnWork(written: Answer, worked: Answer): Answer {
-  const twin = [written, ...written.alternatives].find(({ text }) => text === worked.text)?.probability ?? 0;
-  if (worked.probability >= LEGIBLE && twin > (1 - worked.probability) / 10) {
-    const probability = 1 - (1 - twin) * (1 - worked.probability);
-    return { ...written, text: worked.text, probability, alternatives: [], isAccountedFor: true };
-  }
-  if (written.probability < LEGIBLE && worked.probability >= LEGIBLE) return { ...worked, isAccountedFor: false };
-  return {
-    ...written,
-    alternatives: [...written.alternatives, { text: worked.text, probability: worked.probability }],
-  };
+  const support = new Map([worked, ...worked.alternatives].map(({ text, probability }) => [text, probability]));
+  const [best, ...alternatives] = likeliestFirst(
+    [written, ...written.alternatives, { text: worked.text, probability: 0.02 * (1 - written.probability) }].map(
+      ({ text, probability }) => ({ text, probability: probability * (0.03 + (support.get(text) ?? 0)) }),
+    ),
+    0.003 * (1 - written.probability),
+  );
+  const isAccountedFor =
+    best!.text === worked.text ? written.text === worked.text || worked.isAccountedFor : written.isAccountedFor;
+  return { ...written, ...best, alternatives, working: worked.working, isAccountedFor };
 }
 
 /** A sum printed without a place for its answer is answered beside it or worked out under it. */
@@ -109,13 +112,12 @@ export function answerToSum(
   }
   const steps = [...new Set(below.map(whole))].filter((line) => line !== beside?.stacked);
   const written = beside && answerBeside(question, whole(beside), after);
+  if (steps.length === 0) return written ?? null;
   // Under the last equals sign may stand a stray stroke, or a line that went unread.
   const end = steps.findLastIndex(hasEquals) + 1;
-  const [all, cut] = [steps, steps.slice(0, end)].map((lines) =>
-    lines.length > 0 ? answerOfSteps(question, lines) : null,
-  );
-  const worked = cut && cut.probability > all!.probability ? { ...cut, isAccountedFor: false } : (all ?? null);
-  if (!written || !worked) return written ?? worked;
-  const isFinal = written.probability >= LEGIBLE && (/[=≈]$/.test(question) || hasEquals(beside));
-  return isFinal || worked.probability < Math.min(LEGIBLE, written.probability) ? written : worked;
+  const all = answerOfSteps(question, steps);
+  const worked =
+    end > 0 && end < steps.length ? eitherOf(all, doubted(answerOfSteps(question, steps.slice(0, end)))) : all;
+  if (!written) return worked;
+  return /[=≈]/.test(question) || hasEquals(beside) ? eitherOf(written, worked) : eitherOf(worked, written);
 }

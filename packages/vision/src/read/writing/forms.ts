@@ -89,6 +89,9 @@ export const number: Form = (transcript) => when(NUMBER, afterEquals(plain(trans
 
 export const bracketedNumber: Form = (transcript) => when(NUMBER, unwrapped(plain(transcript)));
 
+/** A row of long division: a number, or the divisor and the dividend, as in `8)243`. */
+export const divisionRow: Form = (transcript) => when(/^(?:\d+\))?\d+$/, plain(transcript).replace('√', ')'));
+
 /** What follows the equals sign of a sum: a number or, where the sum has letters, powers or roots, any expression. */
 export function value(sum: string): Form {
   // Adding, taking away and multiplying whole numbers gives no decimals, so there a dot is a speck.
@@ -106,7 +109,7 @@ export function result(sum: string): Form {
 
 export function working(letters: string): Form {
   return (transcript) => {
-    const text = algebraic(transcript.replace(new RegExp(`^${WORD}+:?|(?<=\\d)${WORD}+$`, 'g'), ''), letters);
+    const text = algebraic(transcript.replace(new RegExp(`^${WORD}+:?|(?<=\\d)\\(?${WORD}+[)1]?$`, 'g'), ''), letters);
     const sides = text.replace(/^[=≈]|[=≈]$/g, '').split(/[=≈<>≤≥]/);
     return sides.every(isExpression) ? text : undefined;
   };
@@ -122,8 +125,11 @@ export const comparison: Form = (transcript) =>
 
 export const operator: Form = (transcript) => when(/^[-+×÷]$/, unwrapped(plain(transcript)));
 
-export const option: Form = (transcript) =>
-  when(/^A?B?C?D?E?F?G?$/, transcript === '(' ? 'C' : unwrapped(tidy(transcript)).replace('c', 'C'));
+/** Beyond D, a letter is an option only where the question prints it. */
+export function option(question: string): Form {
+  const letters = new RegExp(`^A?B?C?D?${/E[.、．]/.test(question) ? 'E?F?G?' : ''}$`);
+  return (transcript) => when(letters, transcript === '(' ? 'C' : unwrapped(tidy(transcript)).replace('c', 'C'));
+}
 
 export const ringedOption: Form = (transcript) => '①②③④⑤'[Number(bracketedNumber(transcript)) - 1];
 

@@ -1,9 +1,10 @@
+import { channelOf } from '../../image/raster.ts';
 import { type Rect, unite } from '../../image/rects.ts';
 import type { Layers, Regions } from '../../segment/types.ts';
 import type { TextLine } from '../types.ts';
 import { siftPrint } from './leaks.ts';
 import { isUnderColumnSum, numeratorOver, type Phrase, phrasesOf } from './phrases.ts';
-import { redOf, unsplit } from './pictures.ts';
+import { unsplit } from './pictures.ts';
 import { readPhrase, type WritingReaders, type WrittenLine } from './read-phrase.ts';
 
 export type { WritingReaders, WrittenLine };
@@ -26,7 +27,8 @@ export async function readWriting(
   readers: WritingReaders,
   signal?: AbortSignal,
 ): Promise<Writing> {
-  const page = redOf(even);
+  // In red light a marker's ink fades, and all other ink stays.
+  const page = await channelOf(even, 'red');
   const print = siftPrint(printed, [...regions.printLines.flatMap(({ blobs }) => blobs), ...regions.printStrays], emPx);
   const phrases = phrasesOf(regions.pupilLines, regions.pupilStrays, print, emPx);
   const readPupils = (phrase: Phrase, others: readonly Phrase[]): Promise<WrittenLine> => {

@@ -1,9 +1,10 @@
-import type { Blob } from '../../image/blobs.ts';
+import { type Blob, piecesOf } from '../../image/blobs.ts';
 import {
   centredIn,
   centreX,
   centreY,
   contains,
+  distanceBetween,
   grow,
   heightOf,
   overlapX,
@@ -12,28 +13,32 @@ import {
 } from '../../image/rects.ts';
 import { cheapest, without } from '../../lists.ts';
 import type { TextLine, Token } from '../types.ts';
+import { equalsBefore, isUnderColumnSum, type SiftedPrint } from './phrases.ts';
 
-/** The print of a page, and what only passed for print. */
-export interface SiftedPrint {
-  tokens: Token[];
-  leaks: Blob[];
-}
-
-/** A number after a sum's equals sign is a printed example only if it has just the height and level of the sum's digits. */
-function handwrittenTail({ tokens, emPx }: TextLine, ink: readonly Blob[]): Token[] {
+/**
+ * A number after a sum's equals sign, or under a column sum, is a printed example only if its digits are set just as
+ * the sum's are. It may have been found as a line of its own.
+ */
+function handwritingIn(line: TextLine, print: readonly Token[], ink: readonly Blob[]): Token[] {
+  const { tokens, emPx } = line;
   const at = tokens.findLastIndex(({ text }) => text === '=');
-  const [sum, tail] = [tokens.slice(0, at), tokens.slice(at + 1)];
-  if (at < 0 || tokens.some(({ shape }) => shape) || sum.some(({ text }) => /^\p{L}/u.test(text))) return [];
-  if (tail.some(({ text }) => /^[+×÷，。,\p{Script=Han}]/u.test(text))) return [];
-  const digitsOf = (part: readonly Token[]): Blob[] =>
-    part.flatMap((token) =>
-      /^\w$/.test(token.text) ? (cheapest(centredIn(token, ink), (blob) => -heightOf(blob)) ?? []) : [],
-    );
-  const [printed, written] = [digitsOf(sum).at(-1), digitsOf(tail)];
+  const tail = tokens.slice(at + 1);
+  if (tail.length === 0 || tokens.some(({ shape, text }, place) => shape || (place < at && /^\p{L}/u.test(text))))
+    return [];
+  if (tail.some(({ text }) => (at < 0 ? /^[^\d. ]/ : /^[+×÷，。,\p{Script=Han}]/u).test(text))) return [];
+  const sign = tokens[at] ?? equalsBefore(line, print, 1.5 * emPx);
+  if (!sign && !isUnderColumnSum(line, print, emPx)) return [];
+  const blobOf = (token: Token): Blob[] =>
+    /^\w$/.test(token.text) ? [cheapest(centredIn(token, ink), (blob) => -heightOf(blob)) ?? []].flat() : [];
+  const nearest = cheapest(without(print, tail), (token) =>
+    /^\d$/.test(token.text) ? distanceBetween(token, sign ?? line) : Infinity,
+  );
+  const [[printed], written] = [nearest ? blobOf(nearest) : [], tail.flatMap(blobOf)];
   const slackPx = 1 + 0.05 * emPx;
   const isInStep = (blob: Blob): boolean =>
     !printed ||
-    (Math.abs(heightOf(blob) - heightOf(printed)) <= slackPx && Math.abs(blob.bottom - printed.bottom) <= 2 * slackPx);
+    (Math.abs(heightOf(blob) - heightOf(printed)) <= slackPx &&
+      (!sign || Math.abs(blob.bottom - printed.bottom) <= 2 * slackPx));
   return written.length > 0 && written.every(isInStep) ? [] : tail;
 }
 
@@ -48,21 +53,32 @@ function covers(token: Token, blob: Rect, emPx: number): boolean {
   return overlapX(token, blob) > -emPx / 2 && (isEdge || widthOf(blob) > 0.9 * widthOf(token));
 }
 
+/** What is written in a ring or a box often touches it, and goes to the print with it. */
+function writtenWithin(space: Token, ink: readonly Blob[], emPx: number): Blob[] {
+  const frame = centredIn(space, ink).find((blob) => Math.min(widthOf(blob), heightOf(blob)) > 0.8 * emPx);
+  if (!frame) return [];
+  const inside = grow(frame, -0.17 * heightOf(frame));
+  const isInRing = (x: number, y: number): boolean =>
+    Math.hypot((x - centreX(inside)) / widthOf(inside), (y - centreY(inside)) / heightOf(inside)) < 0.5;
+  return piecesOf(frame, space.shape === 'ring' ? isInRing : (x, y) => contains(inside, x, y));
+}
+
 /** Neat handwriting can land in the print layer. Whatever no printed character accounts for may be the pupil's. */
 export function siftPrint(lines: readonly TextLine[], ink: readonly Blob[], emPx: number): SiftedPrint {
   const isScrap = ({ tokens }: TextLine): boolean => tokens.every(({ probability }) => probability < 0.6);
+  const all = lines.flatMap(({ tokens }) => tokens.filter(({ text }) => text !== ' '));
   const sifted = lines
     .filter((line) => !isScrap(line))
     .map((line) => {
       const own = centredIn(line, ink);
-      const tokens = without(line.tokens, handwrittenTail(line, own)).filter(({ text }) => text !== ' ');
+      const tokens = without(line.tokens, handwritingIn(line, all, ink)).filter(({ text }) => text !== ' ');
       return { tokens, ink: own.filter((blob) => tokens.some((token) => covers(token, blob, emPx))) };
     });
+  const tokens = sifted.flatMap((line) => line.tokens);
+  const printed = sifted.flatMap((line) => line.ink);
+  const frames = tokens.filter(({ shape }) => shape === 'ring' || shape === 'box');
   return {
-    tokens: sifted.flatMap(({ tokens }) => tokens),
-    leaks: without(
-      ink,
-      sifted.flatMap((line) => line.ink),
-    ),
+    tokens,
+    leaks: [...without(ink, printed), ...frames.flatMap((space) => writtenWithin(space, printed, emPx))],
   };
 }

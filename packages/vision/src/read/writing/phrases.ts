@@ -15,7 +15,12 @@ import {
 import { cheapest, percentile, splitWhere, without } from '../../lists.ts';
 import type { Line } from '../../segment/types.ts';
 import type { Token } from '../types.ts';
-import type { SiftedPrint } from './leaks.ts';
+
+/** The print of a page, and what only passed for print. */
+export interface SiftedPrint {
+  tokens: Token[];
+  leaks: Blob[];
+}
 
 /** Handwriting that is read in one go: all that is in one answer space, or a line as far as the next print. */
 export interface Phrase extends Rect {
@@ -38,10 +43,12 @@ export function equalsBefore(rect: Rect, print: readonly Token[], gapPx: number)
   });
 }
 
-/** Whether two rows of printed digits stand over some writing. */
+/** Whether two rows of printed digits stand over some writing, with a sign before the lower. */
 export function isUnderColumnSum(rect: Rect, print: readonly Token[], emPx: number): boolean {
-  const over = centredIn({ ...rect, top: rect.top - 4 * emPx, bottom: rect.top }, print);
-  return over.every(({ text }) => /^[-+×.\d]$/.test(text)) && heightOf(unite(over)) > 1.5 * emPx;
+  const over = centredIn({ ...rect, top: rect.top - 4.5 * emPx, bottom: rect.top }, print);
+  const row = { ...rect, left: rect.left - 4 * emPx, top: rect.top - 2 * emPx, bottom: rect.top };
+  const hasTwoRows = over.every(({ text }) => /^[-+×.\d]$/.test(text)) && heightOf(unite(over)) > 1.5 * emPx;
+  return hasTwoRows && centredIn(row, print).some(({ text }) => /^[-+×]$/.test(text));
 }
 
 /** The space that some writing fills, though it may spill over the edges. */

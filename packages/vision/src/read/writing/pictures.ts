@@ -15,13 +15,6 @@ const MARGIN_PX = 2;
 /** The grey below which the unsplit page has ink. */
 const INK_BELOW = 170;
 
-/** The red of a page, in which a marker's ink fades and all other ink stays. */
-export function redOf({ data, width, height }: Raster): Raster {
-  const red = new Uint8Array(width * height);
-  for (let at = 0; at < red.length; at++) red[at] = data[3 * at]!;
-  return { data: red, width, height, channels: 1 };
-}
-
 /** A phrase's strokes on white paper. */
 export function alone(phrase: Phrase): Picture {
   const image = whitePaper(widthOf(phrase) + 2 * MARGIN_PX, heightOf(phrase) + 2 * MARGIN_PX);
@@ -46,7 +39,7 @@ function endOfInk(phrase: Phrase, step: 1 | -1, others: readonly Rect[], page: R
   return end;
 }
 
-/** A phrase on the page itself: with its brackets, or with its equals sign and any ink that goes on from it. */
+/** A phrase on the page itself: with its brackets or ring, or with its equals sign and any ink that goes on from it. */
 export function unsplit(
   phrase: Phrase,
   phrases: readonly Phrase[],
@@ -56,7 +49,11 @@ export function unsplit(
 ): Picture {
   const { place, slope } = phrase;
   const space = place?.shape && place;
-  const picture = { ...unite(space?.shape === 'bracket' ? [phrase, space] : [phrase]), image: page, slope };
+  const picture = {
+    ...unite(space?.shape === 'bracket' || space?.shape === 'ring' ? [phrase, space] : [phrase]),
+    image: page,
+    slope,
+  };
   if (space && space.shape !== 'rule') return picture;
   const others = [...phrases, ...print].filter(
     (other) => other !== phrase && other !== space && isLevel(other, phrase),

@@ -15,6 +15,8 @@ export interface Look {
 const FLOOR = 0.002;
 /** A reading of the wrong form counts this much against those of the right one. */
 const MISFIT_WEIGHT = 0.05;
+/** Looks that agree are right more often than any one of them claims. */
+const SHARPNESS = 1.3;
 const DROPPED = new RegExp(`[()${STRUCK}]`);
 
 function opinionOf(
@@ -37,12 +39,25 @@ function opinionOf(
 /** The readings of a form, likeliest first: the geometric mean of the looks, so each must be plausible to all. */
 export function pool(looks: readonly Look[], form: Form): Reading[] {
   const opinions = looks.map((look) => opinionOf(look, form));
-  const mean = (text: string): number =>
+  const meanOf = (text: string): number =>
     Math.exp(
       sum(opinions, ({ of, weight }) => weight * Math.log(FLOOR + (of.get(text) ?? 0))) /
         sum(opinions, ({ weight }) => weight),
-    ) - FLOOR;
+    );
   const texts = [...new Set(opinions.flatMap(({ of }) => [...of.keys()]))];
-  const total = sum(texts, mean) + (MISFIT_WEIGHT * sum(opinions, ({ fit }) => Math.max(0, 1 - fit))) / opinions.length;
-  return texts.map((text) => ({ text, probability: mean(text) / total })).sort((a, b) => b.probability - a.probability);
+  const misfit = (MISFIT_WEIGHT * sum(opinions, ({ fit }) => Math.max(0, 1 - fit))) / opinions.length;
+  return likeliestFirst(
+    texts.map((text) => ({ text, probability: Math.max(0, meanOf(text) - FLOOR) ** SHARPNESS })),
+    misfit ** SHARPNESS,
+  );
+}
+
+/** Turns weights into probabilities, adding up those of one text. `unread` is the weight of no reading at all. */
+export function likeliestFirst(weighed: readonly Reading[], unread: number): Reading[] {
+  const total = unread + sum(weighed, ({ probability }) => probability);
+  const shares = new Map<string, number>();
+  for (const { text, probability } of weighed) shares.set(text, (shares.get(text) ?? 0) + probability / total);
+  return [...shares]
+    .map(([text, probability]) => ({ text, probability }))
+    .sort((a, b) => b.probability - a.probability);
 }

@@ -45,8 +45,8 @@ export interface Setting {
 const BEYOND_DOUBT = 0.98;
 /** The recogniser errs in other ways than the symbol reader, whose looks err together. */
 const RECOGNISER_WEIGHT = 1.7;
-/** The width that the symbol reader needs for a symbol, as a share of its strip's height. */
-const SYMBOL_WIDTH = 0.45;
+/** A line that ends on a result is worth the recogniser's time. A step of working is not. */
+const RESULT = /(?:^|[=≈])-?[^-+×÷]*$/;
 /** A unit in brackets, or 解 before an equation, leaves a line maths. */
 const WORDS = new RegExp(`(?<!\\(${WORD}*)${WORD}(?!:?[^${WORD}]*=)|[a-z]{3}|^\\(?(?:${WORD}+|[a-z]{2})\\)?$`);
 
@@ -71,7 +71,7 @@ async function readInHalves(
     const region = framed(half, 1.25, 0);
     const looks = [
       { transcripts: transcripts(await symbols(cutSymbolStrip(half.image, region))), weight: 1, isUnsplit: false },
-      { transcripts: await secondOpinion(ocr, half.image, region, 1.15), weight: RECOGNISER_WEIGHT, isUnsplit: false },
+      { transcripts: await secondOpinion(ocr, half.image, region), weight: RECOGNISER_WEIGHT, isUnsplit: false },
     ];
     numbers.push(pool(looks, (text) => number(text.replace(/[-=.]/g, ''))).slice(0, 4));
   }
@@ -95,9 +95,9 @@ export async function readPhrase(
   const keep = (seen: readonly Reading[], weight: number, isUnsplit: boolean): void => {
     looks.push({ transcripts: seen.map(({ text, probability }) => ({ text, probability })), weight, isUnsplit });
   };
-  const look = async (picture: Picture, room: number, stretch: number): Promise<WrittenLine['symbols']> => {
+  const look = async (picture: Picture, room: number): Promise<WrittenLine['symbols']> => {
     const region = framed(picture, room, emPx);
-    const tracks = await reader(cutSymbolStrip(picture.image, region, stretch));
+    const tracks = await reader(cutSymbolStrip(picture.image, region, 1.05));
     const seen = transcripts(tracks);
     keep(seen, 1, picture === onPage);
     const [left, stepPx] = [phrase.left + region.left - picture.left, widthOf(region) / tracks[0]!.count];
@@ -105,35 +105,27 @@ export async function readPhrase(
   };
 
   const strokes = alone(phrase);
-  const symbols = await look(strokes, 1.15, 1.15);
+  const symbols = await look(strokes, 1.15);
   const text = symbols.map((symbol) => symbol.text).join('');
-  const isStacked = text.includes('{');
-  const words = WORDS.test(text) && !isStacked ? await readWords(ocr, strokes, emPx) : null;
-  if (!words || isAskedFor) {
-    const stretch = Math.min(
-      2,
-      Math.max(isStacked ? 1.3 : 1, (SYMBOL_WIDTH * symbols.length * 1.3 * heightOf(phrase)) / widthOf(phrase)),
-    );
-    if (onPage) await look(onPage, isStacked ? 1.06 : 1.25, stretch);
-    if ((pool(looks, anyMaths)[0]?.probability ?? 0) < BEYOND_DOUBT)
-      await look(strokes, isStacked ? 1.04 : 1.4, stretch);
-    const isAnswer = isAskedFor || /[=≈][^-+×÷]*$/.test(text) || (isStacked && symbols.length < 5);
-    if (onPage && isAnswer && (pool(looks, phrase.place?.shape ? short : number)[0]?.probability ?? 0) < BEYOND_DOUBT) {
-      const bar = symbols.findLast((symbol) => symbol.text.includes('{'));
-      if (bar)
-        keep(
-          await readInHalves(halvesOf(strokes, bar.x - phrase.left + strokes.left), text, readers),
-          RECOGNISER_WEIGHT,
-          false,
-        );
-      else if (!words)
-        keep(
-          await secondOpinion(ocr, onPage.image, framed(onPage, 1.25, emPx), 1.15 * stretch),
-          RECOGNISER_WEIGHT,
-          true,
-        );
+  const bar = symbols.findLast((symbol) => symbol.text.includes('{'));
+  let words = WORDS.test(text) && !bar ? await readWords(ocr, strokes, emPx) : null;
+  // A tick across the words takes pieces out of their strokes, and fades on the page.
+  if (words && words.probability < BEYOND_DOUBT && onPage && isAskedFor) {
+    const whole = await readWords(ocr, { ...onPage, ...unite([phrase]) }, emPx);
+    if (whole.probability > words.probability) words = whole;
+  }
+  if (!words || isAskedFor || /\d=\d/.test(text)) {
+    await look(onPage ?? strokes, bar ? 1.1 : 1.3);
+    const [best] = pool(looks, phrase.place?.shape ? short : phrase.place ? number : anyMaths);
+    if (onPage && (isAskedFor || RESULT.test(text)) && (best?.probability ?? 0) < BEYOND_DOUBT) {
+      const isFraction = bar && looks[1]!.transcripts.some((each) => each.text.includes('{'));
+      const seen = isFraction
+        ? await readInHalves(halvesOf(strokes, bar.x - phrase.left + strokes.left), text, readers)
+        : await secondOpinion(ocr, onPage.image, framed(onPage, 1.25, emPx));
+      keep(seen, RECOGNISER_WEIGHT, !isFraction);
     }
   }
-  const readings = words ? [words] : pool(looks, anyMaths);
+  const maths = pool(looks, anyMaths);
+  const readings = words && !/\d=\d/.test(maths[0]?.text ?? '') ? [words] : maths;
   return { ...unite([phrase]), readings, looks, words, symbols, space: phrase.place?.shape && phrase.place };
 }

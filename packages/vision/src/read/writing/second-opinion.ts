@@ -26,8 +26,8 @@ function foldingOf(labels: readonly string[]): [label: number, symbol: number][]
 }
 
 /** The text recogniser's likely readings of a region, in the symbol reader's alphabet. */
-export async function secondOpinion(ocr: Ocr, image: Raster, region: Region, stretch: number): Promise<Transcript[]> {
-  const { count, labels, probabilities } = await ocr.steps(image, region, stretch);
+export async function secondOpinion(ocr: Ocr, image: Raster, region: Region): Promise<Transcript[]> {
+  const { count, labels, probabilities } = await ocr.steps(image, region, 1.3);
   const track = new Float32Array(count * SYMBOLS.length);
   for (let step = 0; step < count; step++) {
     let rest = 1;
