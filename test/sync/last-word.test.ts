@@ -39,7 +39,7 @@ const ITEMS = [
     question: '唐朝的都城是（ ） A.洛阳 B.长安',
     detected: 'A',
   },
-  SAMPLE_ITEMS[1]!,
+  { ...SAMPLE_ITEMS[1]!, numberBox: { x: 0.1, y: 0.15, width: 0.06, height: 0.035 } },
   { ...SAMPLE_ITEMS[5]!, instruction: '得数保留一位小数' },
 ];
 const world = createWorld({
@@ -156,6 +156,7 @@ describe('homework', () => {
     const [choice, sum, rounded] = [await add(0), await add(1), await add(2)];
     expect([choice.text, rounded.text]).toEqual([ITEMS[0]!.question, '得数保留一位小数\n\n50-26=']);
     expect(choice.numberBox).toEqual({ x: 0, y: 0, width: expect.closeTo(0.05), height: expect.closeTo(0.5) });
+    expect(sum.numberBox).toBeNull();
     await phone.data.questions.edit(sum.id, { errorType: 'concept' });
     await reread(1, '45+39=', '74');
     await phone.data.grades.change(id, { kind: 'key', text: '1. B' });

@@ -113,6 +113,7 @@ test('a piece photographed offline waits, is read for no scan, and leaves no cap
   const [{ captureId }] = (await questionOn(phone, question.id)).pieces;
   expect(await first(phone.data.captures.observe(captureId))).toMatchObject({ waiting: 'offline' });
   expect(await first(phone.data.captures.observeRecent(9))).toEqual([]);
+  expect(phone.data.questions.all.value).toMatchObject([{ hasUnerasedPiece: true }]);
 
   phone.setOnline(true);
   await eventually(async () => expect(await questionOn(other, question.id)).toMatchObject(READ_REST));

@@ -1,4 +1,5 @@
 import {
+  type Box,
   boxWithin,
   type Capture,
   type Draft,
@@ -38,6 +39,11 @@ export function contentOfItem(item: GradeItem): QuestionContent {
     answerSource,
     slip,
   };
+}
+
+/** A number on the line above may reach into the picture, and is no guide to where the item begins. */
+function numberIn({ box, numberBox }: GradeItem): Box | null {
+  return numberBox && numberBox.y + numberBox.height / 2 > box.y ? boxWithin(box, numberBox) : null;
 }
 
 /** A homework item as a draft, with images of its own cut from the restored page. */
@@ -80,7 +86,7 @@ export async function draftFromGradeItem(
       imageSize: blank.size,
       textHeightPx: page.textHeightPx,
       place: page.place && placeOfBox(page.place, box),
-      numberBox: item.numberBox ? boxWithin(box, item.numberBox) : null,
+      numberBox: numberIn(item),
     },
   };
 }

@@ -138,9 +138,8 @@ export async function composeSheet(
   const blocks: Block[] = [];
   for (const subject of subjects) {
     const ofSubject = questions.filter((question) => question.subject === subject);
-    for (const [at, { instruction, shared, entries }] of (
-      await groupsOf(ofSubject, seed + questionIds.length, setting)
-    ).entries()) {
+    const groups = await groupsOf(ofSubject, seed + questionIds.length, setting);
+    for (const [at, { instruction, shared, entries }] of groups.entries()) {
       const first = questionIds.length + 1;
       questionIds.push(...entries.map(({ question }) => question.id));
       // Question 3's similar ones are 3a and 3b, so the sheet's numbers are those that the app ticks.

@@ -60,8 +60,8 @@ export async function findOldNumber(
   const { words } = splitInstruction(text);
   const opening = labelAt(words);
   const label = words.slice(0, opening?.length ?? 0).replace(/\s/g, '');
-  if (!textHeightPx || !/^[(（]?\d+[.．、)）]$/.test(label) || labelAt(bodyOf(words))?.level === opening?.level)
-    return null;
+  const stays = labelAt(bodyOf(words))?.level === opening?.level;
+  if (!textHeightPx || !/^[(（]?\d+[.．、)）]$/.test(label) || stays) return null;
   const width = Math.min(1, (CORNER.width * textHeightPx) / imageSize.width);
   const height = Math.min(1, (CORNER.height * textHeightPx) / imageSize.height);
   const grid = await gridOf({ x: 0, y: 0, width, height });
