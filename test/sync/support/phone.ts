@@ -1,6 +1,7 @@
 import { openAppData } from '../../../apps/mobile/src/data/open-app-data.ts';
 import type { AppData, DataPorts, Services } from '../../../apps/mobile/src/data/services/index.ts';
 import { createDisk, type EngineName } from './engines.ts';
+import { lightFetch } from './light-fetch.ts';
 import { MemoryDisk, memoryFiles, sharpImages } from './stand-ins.ts';
 
 /** A function holds the reply back while it runs. */
@@ -67,7 +68,7 @@ export class Phone {
     if (fault === 'lose-request') throw new TypeError('Network request failed');
     if (fault === 'hang') return new Promise(() => {});
     this.requests.push(request);
-    const response = await fetch(url, init);
+    const response = await lightFetch(url, init);
     if (typeof fault === 'function') await fault();
     if (fault !== 'lose-reply') return response;
     await response.arrayBuffer();
