@@ -37,8 +37,7 @@ async function expectNothingLost(phones: Phone[], ledger: Ledger): Promise<void>
   const { questions, papers } = await notebookOf(phones[0]!);
   const all = [...questions.map(({ question }) => question), ...papers, ...papers.flatMap(({ pages }) => pages)];
   const records = new Map(all.map((record) => [record.id, record]));
-  const { created, deleted, maybeDeleted } = ledger;
-  const isAfter = (count: number, other: number) => ledger.clocksWereWrong || count > other;
+  const { created, deleted, maybeDeleted, isAfter } = ledger;
   for (const id of deleted) expect(records.has(id) && !maybeDeleted.has(id), 'a deleted question returned').toBe(false);
   for (const id of created) expect(records.has(id) || deleted.has(id), 'a question was lost').toBe(true);
   for (const { question, attempts } of questions) {
@@ -70,7 +69,7 @@ async function expectNothingLost(phones: Phone[], ledger: Ledger): Promise<void>
         ? [draftId]
         : [...deletedFrom(scan), ...all.filter(({ captureId }) => scan.includes(captureId)).map(({ id }) => id)];
     const lastWrite = (id: string) =>
-      Math.max(ledger.fields.get(`${id} ${field}`)?.last + 0.5 || 0, markOf(records.get(id)[field]) || 0);
+      Math.max(ledger.fields.get(`${id} ${field}`)?.last ?? 0, markOf(records.get(id)[field]) || 0);
     const isExcused = (id: string) => deleted.has(id) || (lastWrite(id) > 0 && isAfter(lastWrite(id), mark));
     expect(heirs.some(isExcused), `${field} ${mark} was lost`).toBe(true);
   }

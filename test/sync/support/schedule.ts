@@ -2,7 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout } from 'node:timers/promises';
 import { DAY_MS, type Draft, WHOLE_FRAME } from '@notebook/domain';
 import { firstValueFrom } from 'rxjs';
-import { reviewKey, reviewOf, withChange, withoutSaved } from '../../../apps/mobile/src/data/captures/review.ts';
+import {
+  type ReviewedDraft,
+  reviewKey,
+  reviewOf,
+  withChange,
+  withoutSaved,
+} from '../../../apps/mobile/src/data/captures/review.ts';
 import { addQuestion, exported, first, imported, redo, scan } from './actions.ts';
 import { backUp } from './backup.ts';
 import type { Fault, Phone } from './phone.ts';
@@ -19,14 +25,14 @@ export class Ledger {
   readonly scans: string[][] = [];
   /** The capture that each saved question came from. */
   readonly captureOf = new Map<string, string>();
-  /** For each `record field`, all that was written there, what nobody has knowingly overwritten, and `count` at the last write. */
+  /** For each `record field`, all that was written there, what nobody has knowingly overwritten, and the last write's place among the marks. */
   readonly fields = new Map<string, { written: number[]; standing: number[]; last: number }>();
   /** What was put on a draft and not saved by its user. The app saves it once another phone overtakes that review. */
   readonly drafted = new Map<number, { field: string; draftId: string; scan: string[]; retyped?: boolean }>();
   clocksWereWrong = false;
   wasRestored = false;
   count = 0;
-  archive: Uint8Array | undefined;
+  archive: { zip: Uint8Array; drafts: ReviewedDraft[] } | undefined;
   restore: (() => Promise<void>) | undefined;
 
   constructor(
@@ -40,9 +46,16 @@ export class Ledger {
     this.fields.set(`${recordId} ${field}`, {
       written: [...written, markOf(value)],
       standing: [...kept, markOf(value)],
-      last: this.count,
+      last: this.count + 0.5,
     });
   }
+
+  retype(value: unknown): void {
+    Object.assign(this.drafted.get(markOf(value)) ?? {}, { retyped: true });
+  }
+
+  /** Under wrong clocks, either of two may count as the later. */
+  isAfter = (count: number, other: number): boolean => (this.clocksWereWrong ? count !== other : count > other);
 
   /** Each value is new. Strokes move with their picture, so they are known by their number of points. */
   valueFor(field: string) {
@@ -66,6 +79,10 @@ export async function reviewsOn({ data: { captures, localState } }: Phone) {
       return { capture, drafts, state, reviewed: reviewOf(state, drafts) };
     }),
   );
+}
+
+async function editedDrafts(phone: Phone): Promise<ReviewedDraft[]> {
+  return (await reviewsOn(phone)).flatMap(({ state }) => Object.values(state.drafts ?? {}));
 }
 
 async function aDraft(phone: Phone, choice: number) {
@@ -133,7 +150,7 @@ export const STEPS = {
     );
     const scan = ledger.scans.find((ids) => ids.includes(capture.id))!;
     for (const [field, value] of Object.entries(typed)) {
-      Object.assign(ledger.drafted.get(markOf(edit[field])) ?? {}, { retyped: true });
+      ledger.retype(edit[field]);
       ledger.drafted.set(markOf(value), { field, draftId: draft.id, scan });
     }
   },
@@ -192,12 +209,19 @@ export const STEPS = {
   },
 
   async export(phone, ledger) {
-    ledger.archive = await exported(phone);
+    ledger.archive = { drafts: await editedDrafts(phone), zip: await exported(phone) };
   },
 
-  async import(phone, { archive }) {
+  async import(phone, ledger) {
     await phone.data.sync.now({ endUndo: true });
-    if (archive) await imported(phone, archive);
+    if (!ledger.archive) return;
+    for (const { draft, edit } of await editedDrafts(phone)) {
+      const brought = ledger.archive.drafts.find((each) => each.draft.id === draft.id)?.edit;
+      for (const [field, value] of Object.entries(brought ?? {})) {
+        if (ledger.isAfter(markOf(value), markOf(edit[field]))) ledger.retype(edit[field]);
+      }
+    }
+    await imported(phone, ledger.archive.zip);
   },
 
   /** Follows the warning's advice. The server is then the only holder of the rest, so no older backup is restored. */
