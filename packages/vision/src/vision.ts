@@ -65,7 +65,8 @@ export async function createVision({ models: ocrModels, threads }: VisionOptions
     const { layers, regions, tree } = page;
     keepInk(layers, inkToKeep(tree, regions.pupilLines));
     const [title, subject] = [tree.title.slice(0, MAX.titleLength), subjectOf(tree, grade, classifier)];
-    return [page, { title, subject, gutter: findGutter(regions, layers.even, layers.textHeightPx) }];
+    const lines = tree.rows.flatMap((row) => row.lines);
+    return [page, { title, subject, gutter: findGutter(lines, regions, layers.even, layers.textHeightPx) }];
   }
 
   /** What every mode gives, with what `mark` adds. The pictures are encoded on sharp's threads meanwhile. */

@@ -149,15 +149,19 @@ test('a box drawn carelessly takes in the line that it clips and lets go of the 
   expect(rect.left).toBeLessThan(82);
 });
 
+const columnOf = (left, text, rows = 14) =>
+  Array.from({ length: rows }, (_, row) => {
+    const [top, tokens] = [80 + 90 * row, [...text].map((character) => ({ text: character }))];
+    return { left, top, right: left + 40 * text.length, bottom: top + 30, tokens };
+  });
+const sums = [100, 600, 1100, 1600].map((left) => columnOf(left, '36+27='));
+
 test.each([
-  ['two pages of prose', [150, 1100], 750, expect.closeTo(0.5, 1)],
-  ['lines that run across its middle', [100, 700, 1300], 580, null],
-  ['four columns of sums', [100, 600, 1100, 1600], 250, null],
-])('a wide sheet with %s is split only if it is a spread', (_, lefts, length, gutter) => {
-  const tops = Array.from({ length: 14 }, (_, row) => 80 + 90 * row);
-  const printLines = lefts.flatMap((left) =>
-    tops.map((top) => ({ left, top, right: left + length, bottom: top + 30 })),
-  );
-  const regions = { printLines, pupilLines: [], figures: [], tables: [] };
-  expect(findGutter(regions, { width: 2000, height: 1400 }, 30)).toEqual(gutter);
+  ['two pages of prose', [columnOf(150, SENTENCE), columnOf(1100, SENTENCE)], expect.closeTo(0.5, 1)],
+  ['two pages of sums under headings', [...sums, columnOf(1100, '直接写出得数', 3)], expect.closeTo(0.5, 1)],
+  ['lines that run across its middle', [sums[0], columnOf(640, SENTENCE), columnOf(1400, '照这样计算')], null],
+  ['four columns of sums', [...sums, columnOf(1100, '班级和姓名', 1)], null],
+])('a wide sheet with %s is split only if it is a spread', (_, columns, gutter) => {
+  const regions = { pupilLines: [], figures: [{ left: 970, top: 0, right: 1030, bottom: 1400 }], tables: [] };
+  expect(findGutter(columns.flat(), regions, { width: 2000, height: 1400 }, 30)).toEqual(gutter);
 });
