@@ -61,6 +61,14 @@ async function saveVariants(page: Page, path: string): Promise<void> {
   await page.waitForTimeout(SETTLE_MS);
 }
 
+async function seriousFaults(page: Page): Promise<string[]> {
+  if (await page.evaluate('typeof axe === "undefined"')) await page.evaluate(axe.source);
+  const { violations } = await page.evaluate<axe.AxeResults>(`axe.run(${JSON.stringify(AXE_OPTIONS)})`);
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 300)}\n${node.failureSummary}`));
+}
+
 /** Fails on a serious accessibility fault. With `SCREENSHOTS` set, it first saves the screen's variants side by side. */
 export async function inspect(page: Page, name: string): Promise<void> {
   await page.waitForTimeout(SETTLE_MS);
@@ -69,10 +77,9 @@ export async function inspect(page: Page, name: string): Promise<void> {
     mkdirSync(folder, { recursive: true });
     await saveVariants(page, join(folder, `${name}.png`));
   }
-  if (await page.evaluate('typeof axe === "undefined"')) await page.evaluate(axe.source);
-  const { violations } = await page.evaluate<axe.AxeResults>(`axe.run(${JSON.stringify(AXE_OPTIONS)})`);
-  const faults = violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 300)}\n${node.failureSummary}`));
+  if ((await seriousFaults(page)).length === 0) return;
+  // react-native-web gives a new image its role a moment after its label.
+  await page.waitForTimeout(SETTLE_MS);
+  const faults = await seriousFaults(page);
   if (faults.length > 0) throw new Error(`axe found faults on "${name}":\n${faults.join('\n')}`);
 }
