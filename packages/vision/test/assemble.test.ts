@@ -1,6 +1,7 @@
+import { cornersOf } from '@notebook/domain';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { boxedExcerpt, proposedExcerpts } from '../src/use/excerpts.ts';
+import { boxedExcerpt, proposedExcerpts, snapToPrint } from '../src/use/excerpts.ts';
 import { at, mark, questionsOf, treeOf, typed, written } from './support/typed-page.ts';
 
 const textsOf = (tree) => questionsOf(tree).map(({ number, text }) => `${number}|${text}`);
@@ -92,10 +93,55 @@ describe('sections and questions', () => {
     expect(textsOf(treeOf(typed(['解方程2x+3=11', '', '', '', '____'])))).toEqual(['|解方程2x+3=11']);
   });
 
-  test('what shows of the facing page is left out', () => {
-    const facing = typed(['的意思。', '说一说', '是什么？'], 0);
-    const tree = treeOf([...facing, ...typed([`1.${PROSE}？`, `2.${PROSE}？`, `3.${PROSE}？`], 8)]);
-    expect(textsOf(tree)).toEqual([1, 2, 3].map((number) => `${number}|${PROSE}？`));
+  test('what shows of the facing page is left out, on either side and however wide', () => {
+    const own = (left) =>
+      typed(
+        [1, 2, 3].map((number) => `${number}.${PROSE}${PROSE}？`),
+        left,
+      );
+    for (const [facing, left] of [
+      [typed(['的意思。', '说一说', '是什么？'], 0), 8],
+      [typed(['( )', '', '( )'], 0), 8],
+      [typed([PROSE.slice(5), `7.${PROSE.slice(6)}`, PROSE.slice(5)], 45), 1],
+    ])
+      expect(textsOf(treeOf([...facing, ...own(left)]))).toEqual(textsOf(treeOf(own(left))));
+  });
+
+  test('sums in the margin are kept', () => {
+    const margin = typed(['25×4=', '', '36÷9=', '', '17+8='], 30, 1.5);
+    const tree = treeOf([...typed([1, 2, 3].flatMap((number) => [`${number}.${PROSE}？`, ''])), ...margin]);
+    expect(
+      proposedExcerpts(tree)
+        .map(({ text }) => text)
+        .slice(2),
+    ).toEqual([`${PROSE}？`, '25×4=', '36÷9=', '17+8=']);
+    expect(tree.facing).toEqual([]);
+  });
+
+  test('a page may go from one column to two', () => {
+    const asked = (numbers, words) => numbers.map((number) => `${number}.${words}？`);
+    const lines = [
+      typed(asked([1, 2, 3], PROSE + PROSE)),
+      typed(asked([4, 5, 6], PROSE), 3, 4),
+      typed(asked([7, 8, 9], PROSE), 30, 4),
+    ];
+    expect(textsOf(treeOf(lines.flat())).slice(3)).toEqual([4, 5, 6, 7, 8, 9].map((number) => `${number}|${PROSE}？`));
+  });
+
+  test.each([
+    ['reads as a ringed one', ['③水会结成冰。( )'], []],
+    ['is lost under a ring', [' 水会结成冰。( )'], [mark('loop', at(2.5, 4, 1.5))]],
+    ['is lost before a second set of options', [' 水会结成冰。( )', ' A.对\tB.错'], []],
+  ])('the last question is found though its number %s', (_, rows, marks) => {
+    const lines = typed(['1.太阳从东方升起。( )', '2.月亮自己会发光。( )', ' A.对\tB.错', ...rows]);
+    expect(textsOf(treeOf(lines, { marks }))[2]).toMatch(/^3\|水会结成冰/);
+  });
+
+  test('neither a heading with no number nor a motto at the foot of the page is part of a question', () => {
+    const rows = [`1.${PROSE}？`, `2.${PROSE}？`, '我会选。', `1.${PROSE}？`];
+    const tree = treeOf([...typed(rows), ...typed(['勤学好问'], 20, 38)]);
+    expect(textsOf(tree)).toEqual([1, 2, 1].map((number) => `${number}|${PROSE}？`));
+    expect(tree.sections[1].instruction).toBe('我会选。');
   });
 
   test('cloze items share their passage, and the next passage opens a new section', () => {
@@ -142,6 +188,16 @@ describe('figures', () => {
     expect(figuresOf(treeOf(lines, { figures: [at(30, 1, 8, 3)] }))).toEqual([1, 0]);
   });
 
+  test('a table under the heading goes with each question, and a stamp at the edge with none', () => {
+    const lines = typed(['一、统计。', '', '', '', '1.一共有多少人？', '2.哪个班人最多？']);
+    expect(figuresOf(treeOf(lines, { tables: [at(4, 2, 8, 3)], figures: [at(54, 5, 6, 2)] }))).toEqual([1, 1]);
+  });
+
+  test('a question whose figure was not found keeps all of its paper', () => {
+    const [{ rects }] = questionsOf(treeOf(typed(['1.下图中有( )条线段。', '', '', '2.直角是( )度。'])));
+    expect(rects).toMatchObject([{ bottom: at(0, 4).top }]);
+  });
+
   test.each(['第1题图', '图3'])('the caption %s names its question, and is not text', (caption) => {
     const lines = typed(['1.如图3，∠1是( )度。', '2.如图，∠2是( )度。', '', '', `   ${caption}`]);
     const tree = treeOf(lines, { figures: [at(4, 3, 8, 2)] });
@@ -168,6 +224,23 @@ describe("the marker's verdict", () => {
     ]);
   });
 
+  test('a slash through an answer, or a scrawl on it that cannot be read, condemns it unless it is ticked', () => {
+    const found = {
+      marks: [mark('slash', at(10, 1, 3)), mark('slash', at(10, 7, 3)), mark('tick', at(12, 7))],
+      marker: [{ ...written('', at(12, 4)), readings: [] }],
+    };
+    expect(feedbackOf(found).map(({ verdict }) => verdict)).toEqual(['wrong', 'wrong', 'right']);
+  });
+
+  test('a problem worked again in red is wrong unless it is ticked, and a score is no correction', () => {
+    const tree = treeOf(typed([1, 2, 3].flatMap((number) => [`${number}.${PROSE}？`, '', '', ''])), {
+      pupil: [2, 6, 10].map((row) => written('3×4=12', at(4, row, 5))),
+      marker: [written('3+4=7', at(20, 2, 5)), written('3+4=7', at(20, 6, 5)), written('8', at(10, 10, 2, 2))],
+      marks: [mark('tick', at(9, 7))],
+    });
+    expect(questionsOf(tree).map(({ feedback }) => feedback.verdict)).toEqual(['wrong', 'right', null]);
+  });
+
   test('notes and ringed key words condemn nothing, but a ringed number does', () => {
     const found = {
       marker: [written('2×3=6', at(30, 2, 5))],
@@ -175,6 +248,12 @@ describe("the marker's verdict", () => {
     };
     expect(feedbackOf(found).map(({ verdict }) => verdict)).toEqual([null, null, 'wrong']);
   });
+});
+
+test('a box drawn carelessly takes in the line that it clips and lets go of the one that it grazes', () => {
+  const tree = treeOf(typed([PROSE, PROSE, PROSE, PROSE]));
+  const rect = snapToPrint(cornersOf({ x: 66, y: 55, width: 500, height: 79 }), tree, 5);
+  expect(rect).toEqual({ left: 55, top: 60, right: 566, bottom: 145 });
 });
 
 test('a box round one sum keeps the heading that says how to answer it', () => {

@@ -1,54 +1,107 @@
-import { centreX, overlapY, type Rect, widthOf } from '../image/rects.ts';
-import { cheapest, without } from '../lists.ts';
+import { labelAt } from '@notebook/marking';
+import { centredIn, overlapY, type Rect, unite, widthOf } from '../image/rects.ts';
+import { cheapest } from '../lists.ts';
 import type { TextLine } from '../read/types.ts';
-import { asksSomething, isProse, lettersIn, spell } from './words.ts';
+import { asksSomething, isOption, isProse, lettersIn, spell } from './words.ts';
 
 /** The width of the narrowest column, in characters. A grid of sums or options has no prose and is read across. */
-export const NARROWEST = 12;
+const NARROWEST = 12;
+/** It takes this many lines of a kind to show what a part of the page is. */
+const SEVERAL = 3;
 
-const proseIn = (lines: readonly TextLine[]): TextLine[] =>
-  lines.filter((line) => isProse(line) && widthOf(line) > NARROWEST * line.emPx);
+/** What layout needs to know of a line. */
+interface Slug extends Rect {
+  isProse: boolean;
+  isNumbered: boolean;
+  isSum: boolean;
+  hasWords: boolean;
+}
+
+function slugOf(line: TextLine): Slug {
+  const label = labelAt(spell(line));
+  return {
+    ...unite([line]),
+    isProse: isProse(line) && !isOption(line) && widthOf(line) > NARROWEST * line.emPx,
+    isNumbered: Boolean(label?.isSure && (label.level === 'question' || label.level === 'section')),
+    isSum: asksSomething(line) && lettersIn(line) < 2 && /\d/.test(spell(line)),
+    hasWords: lettersIn(line) > 0,
+  };
+}
 
 /** What is left of a facing page: words that mostly run off the photo. */
-function isCutOff(lines: readonly TextLine[], area: Rect, emPx: number): boolean {
-  const cut = lines.filter((line) => line.left < area.left + 1.5 * emPx || line.right > area.right - 1.5 * emPx);
-  return cut.length >= Math.max(3, lines.length / 2) && cut.filter((line) => lettersIn(line) > 0).length >= 2;
-}
-
-/** Sums beside prose, which keep to rows of their own. */
-function standsApart(side: readonly TextLine[], lines: readonly TextLine[]): boolean {
-  const others = without(lines, side);
-  const sums = side.filter((line) => asksSomething(line) && /\d/.test(spell(line)));
-  const unaligned = sums.filter((line) => others.every((other) => overlapY(line, other) < 0.6 * line.emPx));
-  return unaligned.length >= Math.max(3, side.length / 2);
-}
-
-/** The columns of a page, left to right. */
-export function findColumns(lines: readonly TextLine[], area: Rect, emPx: number): Rect[] {
-  const cuts = lines.map(({ left }) => {
-    const x = left - emPx / 2;
-    const [before, after] = [lines.filter((line) => line.right <= x), lines.filter((line) => line.left >= x)];
-    return { x, before, after, crossings: lines.length - before.length - after.length };
-  });
-  // All the lines of one margin part the page in the same way, which is weighed once.
-  const distinct = cuts.filter(
-    (own) =>
-      own === cuts.find(({ after, crossings }) => after.length === own.after.length && crossings === own.crossings),
+function isCutOff(side: readonly Slug[], page: Rect, emPx: number): boolean {
+  const cut = side.filter((line) => line.left < page.left + 1.5 * emPx || line.right > page.right - 1.5 * emPx);
+  return (
+    cut.length >= Math.max(SEVERAL, side.length / 2) &&
+    cut.filter((line) => line.hasWords || line.isNumbered).length > 1
   );
-  const cut = cheapest(distinct, ({ before, after, crossings }) => {
-    // A title or a footer may run across the gutter.
-    if (crossings > Math.min(before.length, after.length) / 4) return Infinity;
-    const sides = [before, after].map((side) => proseIn(side).length >= 3);
-    const areColumns =
-      sides.includes(true) &&
-      [before, after].every((side, at) => sides[at] || isCutOff(side, area, emPx) || standsApart(side, lines));
-    if (!areColumns || !before.some((line) => after.some((other) => overlapY(line, other) > 0))) return Infinity;
-    // Brackets set flush right leave a gap too, but it is the gutter that has words right after it.
-    const margin = Math.min(...after.map(({ left }) => left)) + 2 * emPx;
-    return crossings - after.filter((line) => line.left < margin && lettersIn(line) > 0).length / lines.length;
-  });
-  if (!cut) return [area];
-  const { x } = cut;
-  const [before, after] = [lines.filter((line) => centreX(line) < x), lines.filter((line) => centreX(line) >= x)];
-  return [...findColumns(before, { ...area, right: x }, emPx), ...findColumns(after, { ...area, left: x }, emPx)];
+}
+
+/** Sums in the margin, which keep to rows of their own. */
+function standsApart(side: readonly Slug[], others: readonly Slug[], emPx: number): boolean {
+  const apart = side.filter((line) => line.isSum && others.every((other) => overlapY(line, other) < 0.6 * emPx));
+  return apart.length >= Math.max(SEVERAL, side.length / 2);
+}
+
+/** The areas that a gutter at `x` makes, in reading order, if there is one. Print may run across above or below it. */
+function partAt(x: number, lines: readonly Slug[], area: Rect, emPx: number): { areas: Rect[]; cost: number }[] {
+  const across = lines.filter(({ left, right }) => left < x && right > x);
+  const opening = lines.filter(
+    (line) => line.left >= x && line.left < x + 3 * emPx && (line.isProse || line.isNumbered),
+  );
+  const numbered = opening.filter((line) => line.isNumbered);
+  const stretch = numbered.length > 0 ? unite(opening) : area;
+  const [above, below] = [
+    across.filter(({ top }) => top < stretch.top),
+    across.filter(({ top }) => top > stretch.bottom),
+  ];
+  const top = above.length >= SEVERAL ? unite(above).bottom : area.top;
+  const bottom = below.length >= SEVERAL ? unite(below).top : area.bottom;
+  const within = centredIn({ ...area, top, bottom }, lines);
+  const [before, after] = [within.filter((line) => line.right <= x), within.filter((line) => line.left >= x)];
+  const crossings = within.length - before.length - after.length;
+  // A title or a footer may run across the gutter.
+  if (crossings > Math.min(before.length, after.length) / 4 || !(overlapY(unite(before), unite(after)) > 0)) return [];
+
+  const isText = (side: readonly Slug[]): boolean => side.filter((line) => line.isProse).length >= SEVERAL;
+  const isOwn = (side: readonly Slug[], others: readonly Slug[]): boolean =>
+    isText(others) && (isText(side) || isCutOff(side, area, emPx) || standsApart(side, others, emPx));
+  // Nothing of a question stands far to the left of its number.
+  const isMargin = numbered.length > 1 && (isText(before) || isText(after)) && x - unite(before).right > emPx;
+  const isWhole = top === area.top && bottom === area.bottom;
+  if (!(isWhole ? isMargin || isOwn(before, after) || isOwn(after, before) : isText(before) && isText(after)))
+    return [];
+  const areas = [
+    { ...area, bottom: top },
+    { ...area, top, bottom, right: x },
+    { ...area, top, bottom, left: x },
+    { ...area, top: bottom },
+  ];
+  // Brackets set flush right leave a gap too, but it is the gutter that has words right after it.
+  return [{ areas: areas.filter((each) => each.top < each.bottom), cost: crossings - opening.length / lines.length }];
+}
+
+function columnsIn(area: Rect, slugs: readonly Slug[], emPx: number): Rect[] {
+  const lines = centredIn(area, slugs);
+  const margins = new Set(lines.map(({ left }) => (Math.round((2 * left) / emPx - 1) * emPx) / 2));
+  const best = cheapest(
+    [...margins].flatMap((x) => partAt(x, lines, area, emPx)),
+    ({ cost }) => cost,
+  );
+  return best ? best.areas.flatMap((each) => columnsIn(each, lines, emPx)) : [area];
+}
+
+/** The columns of a page in reading order, and what lies beside them: a piece of the facing page, or a sealing line. */
+export function findColumns(lines: readonly TextLine[], page: Rect, emPx: number): { columns: Rect[]; facing: Rect[] } {
+  const slugs = lines.map(slugOf);
+  const all = columnsIn(page, slugs, emPx).map((rect) => ({ rect, own: centredIn(rect, slugs) }));
+  const widestPx = Math.max(...all.map(({ own }) => widthOf(unite(own))));
+  const [columns, facing]: [Rect[], Rect[]] = [[], []];
+  for (const { rect, own } of all) {
+    const widthPx = widthOf(unite(own));
+    const isBeside = widthPx < 0.7 * widestPx && rect.top === page.top && rect.bottom === page.bottom;
+    if (isBeside && isCutOff(own, page, emPx)) facing.push(rect);
+    else if (!isBeside || widthPx > NARROWEST * emPx || standsApart(own, [], emPx)) columns.push(rect);
+  }
+  return { columns, facing };
 }

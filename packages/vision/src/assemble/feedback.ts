@@ -1,127 +1,153 @@
 import {
-  byLeft,
   centredIn,
-  centreX,
   centreY,
-  contains,
+  coincide,
   distanceBetween,
   grow,
   heightOf,
+  overlapY,
   type Rect,
+  unite,
   widthOf,
 } from '../image/rects.ts';
-import { cheapest } from '../lists.ts';
+import { cheapest, sum } from '../lists.ts';
 import type { Writing, WrittenLine } from '../read/writing/index.ts';
 import type { Mark } from '../segment/types.ts';
-import { LEGIBLE } from './answers/answer.ts';
+import { LEGIBLE, UNREAD } from './answers/answer.ts';
+import { HAS_OPTIONS } from './answers/exercises.ts';
 import type { Feedback, Part } from './types.ts';
 
 /** A part as the marker sees it. */
 export interface Target {
   part: Part;
   room: readonly Rect[];
+  /** Its places for a short answer. */
   spaces: Rect[];
-  numberRect: Rect | null;
+  /** Where its own number and its question's stand. */
+  numbers: Rect[];
 }
 
-/** Anything that the marker put on the page, and the place that it is about. */
+interface Answered extends Target {
+  /** Its spaces, and what the pupil wrote outside them. */
+  spots: Rect[];
+  /** It has no set place for an answer, or the pupil wrote nothing. */
+  isOpen?: boolean;
+}
+
+/** Anything that the marker put on the page, with what it says if that is legible. */
 interface Remark extends Rect {
-  kind: Mark['kind'] | 'points-off' | 'note';
+  kind: Mark['kind'] | 'note';
   text: string;
-  about: Rect;
 }
 
 /** What the marker put within this many characters of an answer is about that answer. */
 const BESIDE = 1.5;
+const CROSS_OR_POINTS_OFF = /^(?:[×x]|-\d(?:\.5)?分?)$/i;
 
-function remarkOf(line: WrittenLine): Remark {
-  const [best] = line.readings;
-  const text = best && best.probability >= LEGIBLE ? best.text : '';
-  if (/^[√vV]$/.test(best?.text ?? '')) return { ...line, kind: 'tick', text: '', about: line };
-  if (/^[×xX]$/.test(text)) return { ...line, kind: 'cross', text: '', about: line };
-  return { ...line, kind: /^-\d(?:\.5)?$/.test(text) ? 'points-off' : 'note', text, about: line };
+/** Nothing for a score, which is written far larger than any answer. */
+function remarkOf(line: WrittenLine, emPx: number): Remark[] {
+  const [{ text, probability } = UNREAD] = line.readings;
+  const remark = { ...unite([line]), text: probability >= LEGIBLE ? text : '' };
+  if (CROSS_OR_POINTS_OFF.test(remark.text)) return [{ ...remark, kind: 'cross' }];
+  if (/^[√v]$/i.test(remark.text)) return [{ ...remark, kind: 'tick' }];
+  return /^\d{1,3}$/.test(remark.text) && !line.space && heightOf(line) > 2.3 * emPx
+    ? []
+    : [{ ...remark, kind: 'note' }];
 }
 
-const spotsOf = ({ spaces, part }: Target): Rect[] => (spaces.length > 0 ? spaces : [part.answer?.rect ?? []].flat());
+/** Lines are nearer to each other than the things along one are. */
+const away = (a: Rect, b: Rect): number => distanceBetween(a, b) + Math.abs(centreY(a) - centreY(b)) / 2;
 
-const awayFrom = (spots: readonly Rect[], rect: Rect): number =>
-  Math.min(...spots.map((spot) => distanceBetween(spot, rect) + Math.abs(centreY(spot) - centreY(rect)) / 2));
+/** Gives each thing to the part that has it beside an answer, or else in its room. */
+function shareOut<T extends Rect>(things: readonly T[], targets: readonly Answered[], emPx: number): T[][] {
+  const shares = new Map<Answered | undefined, T[]>(targets.map((target) => [target, []]));
+  for (const thing of things) {
+    const level = targets.filter(({ spots }) => spots.some((spot) => overlapY(spot, thing) > -BESIDE * emPx));
+    const inRoom = (): Answered[] => targets.filter(({ room }) => room.some((rect) => centredIn(rect, [thing])[0]));
+    const awayFrom = (rects: readonly Rect[]): number => Math.min(...rects.map((rect) => away(rect, thing)));
+    const owner =
+      cheapest(level, ({ spots }) => (awayFrom(spots) < BESIDE * emPx ? awayFrom(spots) : Infinity)) ??
+      cheapest(inRoom(), ({ spots, part }) => awayFrom([...spots, part.rect]));
+    shares.get(owner)?.push(thing);
+  }
+  return [...shares.values()];
+}
 
-function targetOf({ about }: Remark, targets: readonly Target[], emPx: number): Target | undefined {
-  return cheapest(targets, (target) => {
-    const awayPx = awayFrom(spotsOf(target), about);
-    if (awayPx < BESIDE * emPx) return awayPx;
-    const isInRoom = target.room.some((rect) => contains(rect, centreX(about), centreY(about)));
-    return isInRoom ? BESIDE * emPx + Math.min(awayPx, awayFrom([target.part.rect], about)) : Infinity;
+/** Whether a note stands in for an answer: a long one follows right on, and one of its size may be further off. */
+function replaces(note: Remark, spot: Rect, emPx: number): boolean {
+  const isLevel = overlapY(note, spot) > heightOf(spot) / 2;
+  const isOfItsSize = widthOf(note) < 1.5 * widthOf(spot) + emPx && heightOf(note) < heightOf(spot) + 2 * emPx;
+  const reach = isOfItsSize && !/.=/.test(note.text) ? (isLevel ? 4 : BESIDE) : Number(isLevel);
+  return distanceBetween(note, spot) < reach * emPx;
+}
+
+/** The remarks that say that the answer is wrong. Pupils also ring key words and take notes on what they got right. */
+function faultsAmong(
+  remarks: readonly Remark[],
+  { part, spots, spaces, numbers, isOpen }: Answered,
+  emPx: number,
+): Remark[] {
+  const nearest = (remark: Remark): Rect | undefined => cheapest(spots, (spot) => away(spot, remark));
+  const [ticks, notes] = ['tick', 'note'].map((wanted) => remarks.filter(({ kind }) => kind === wanted));
+  const isChoice = HAS_OPTIONS.test(part.text);
+  const ticked = (spaces.length === 0 || isChoice) && ticks![0] ? spots : ticks!.map(nearest);
+  const isWorkedAgain = isOpen && !isChoice && !ticks![0] && sum(notes!, widthOf) > 4 * emPx;
+  return remarks.filter((remark) => {
+    const { kind, text } = remark;
+    if (kind === 'tick' || (text && text === part.answer?.text)) return false;
+    if (kind === 'cross' || numbers.some((number) => centredIn(grow(number, emPx / 2), [remark])[0])) return true;
+    if (kind === 'loop') return spots.some((spot) => coincide(remark, grow(spot, emPx / 2, 0)));
+    if (kind === 'note' && (isWorkedAgain || (isChoice && /^[A-D]$/.test(text)))) return true;
+    const spot = nearest(remark);
+    if (!spot || ticked.includes(spot)) return false;
+    if (kind === 'note') return replaces(remark, spot, emPx);
+    return widthOf(remark) > 0.7 * emPx && coincide(remark, grow(spot, 0, emPx / 2));
   });
 }
 
-/**
- * Pupils also take notes in red on questions that they got right. A correction is told from those by standing in
- * for an answer: it is beside one and of about its size, or it is where the pupil wrote nothing.
- */
-function correctionsAmong(remarks: readonly Remark[], target: Target, pupil: readonly Rect[], emPx: number): Remark[] {
-  const ticks = remarks.filter(({ kind }) => kind === 'tick');
-  // What cannot be read beside a tick is a piece of it, or the pupil's own ink that it tinted.
-  const notes = remarks.filter(
-    ({ kind, text }) => kind === 'note' && (text ? text !== target.part.answer?.text : ticks.length === 0),
-  );
-  const isUnanswered = !target.part.answer && target.room.every((rect) => centredIn(rect, pupil).length === 0);
-  if (isUnanswered && ticks.length === 0) return notes.filter((note) => note.text || widthOf(note) > 2 * emPx);
-  const unticked = spotsOf(target).filter((spot) => ticks.every(({ about }) => awayFrom([spot], about) > emPx));
-  const corrections = unticked.flatMap((spot) =>
-    notes
-      .filter((note) => awayFrom([spot], note) < BESIDE * emPx && widthOf(note) < 1.5 * widthOf(spot) + emPx)
-      .filter((note) => heightOf(note) > emPx / 2 && heightOf(note) < heightOf(spot) + 2 * emPx)
-      .sort(byLeft),
-  );
-  return [...new Set(corrections)];
-}
-
-function feedbackOn(
-  target: Target,
-  remarks: readonly Remark[],
-  corrections: readonly Remark[],
-  ticksAll: boolean,
-): Feedback {
-  const has = (kind: Remark['kind']): boolean => remarks.some((remark) => remark.kind === kind);
-  const answer = target.part.answer;
+function feedbackOn(target: Answered, remarks: readonly Remark[], ticksAll: boolean, emPx: number): Feedback {
+  const has = (kind: Mark['kind']): boolean => remarks.some((remark) => remark.kind === kind);
+  const { answer } = target.part;
   // Beside a true-or-false answer, a marker who does not tick what is right is giving the other sign.
-  if (!ticksAll && answer?.text === '×' && has('tick')) return { verdict: 'wrong', correction: '√' };
+  const isBeside = (tick: Remark): boolean => tick.kind === 'tick' && distanceBetween(tick, answer!.rect) < 3 * emPx;
+  if (!ticksAll && answer?.text === '×' && remarks.some(isBeside)) return { verdict: 'wrong', correction: '√' };
   if (answer?.text === '√' && has('cross')) return { verdict: 'wrong', correction: '×' };
-  const ringable = [target.numberRect ?? [], spotsOf(target)].flat();
-  const isRinged = remarks.some(
-    (ring) =>
-      ring.kind === 'loop' && centredIn(grow(ring, -widthOf(ring) / 5, -heightOf(ring) / 5), ringable).length > 0,
-  );
-  if (!has('cross') && !has('points-off') && !isRinged && corrections.length === 0)
-    return { verdict: has('tick') ? 'right' : null, correction: '' };
-  const texts = corrections.map(({ text }) => text);
-  return { verdict: 'wrong', correction: texts.includes('') ? '' : texts.join('；') };
+  const faults = faultsAmong(remarks, target, emPx);
+  if (faults.length === 0) return { verdict: has('tick') ? 'right' : null, correction: '' };
+  const texts = new Set(faults.flatMap(({ kind, text }) => (kind === 'note' ? text : [])));
+  return { verdict: 'wrong', correction: texts.has('') ? '' : [...texts].join('；') };
 }
 
 /** Gives each of the marker's ticks, crosses, rings and notes to a part, and sets what they come to. */
 export function giveFeedback(targets: readonly Target[], marks: readonly Mark[], writing: Writing, emPx: number): void {
-  const remarks = [
-    ...marks.map(({ anchor: { x, y }, ...mark }) => ({
-      ...mark,
-      text: '',
-      about: { left: x, right: x, top: y, bottom: y },
-    })),
-    // A lone upright is far more often an arm of a tick than a 1.
-    ...writing.marker
-      .filter(({ readings }) => readings[0]?.text !== '1')
-      .sort((a, b) => a.top - b.top)
-      .map(remarkOf),
-  ];
-  const shares = new Map<Target | undefined, Remark[]>(targets.map((target) => [target, []]));
-  for (const remark of remarks) shares.get(targetOf(remark, targets, emPx))?.push(remark);
-  const ticked = targets.filter((target) => shares.get(target)!.some(({ kind }) => kind === 'tick'));
-  const ticksAll = ticked.filter(({ part }) => part.answer?.text !== '×').length > 1;
-  for (const target of targets) {
-    const own = shares.get(target)!;
-    target.part.feedback = feedbackOn(target, own, correctionsAmong(own, target, writing.pupil, emPx), ticksAll);
+  const answered: Answered[] = targets.map((target) => ({
+    ...target,
+    spots: target.spaces.map((space) => unite([space, ...writing.pupil.filter((line) => line.space === space)])),
+  }));
+  const isMarkers = (line: Rect): boolean => writing.marker.some((note) => centredIn(note, [line])[0]);
+  const free = writing.pupil.filter((line) => !line.space && Math.min(widthOf(line), heightOf(line)) > emPx / 2);
+  for (const [at, lines] of shareOut(free, answered, emPx).entries()) {
+    const { spots, spaces, part } = answered[at]!;
+    answered[at]!.isOpen = spaces.length === 0 || (!part.answer && lines.length === 0);
+    // Writing may hide the rule of its space. A scrap beside the spaces is more often a dark piece of the marker's.
+    spots.push(...lines.filter((line) => spaces.length === 0 || (widthOf(line) > 1.5 * emPx && !isMarkers(line))));
   }
+
+  const remarks = [
+    ...marks.map((mark) => ({ ...mark, text: '' })),
+    ...writing.marker.flatMap((line) => remarkOf(line, emPx)),
+  ].sort((a, b) => (overlapY(a, b) > emPx / 2 ? a.left - b.left : a.top - b.top));
+  const shares = shareOut(remarks, answered, emPx);
+  const ticked = targets.map(
+    ({ part }, at) => part.answer?.text !== '×' && shares[at]!.some(({ kind }) => kind === 'tick'),
+  );
+  for (const [at, target] of answered.entries())
+    target.part.feedback = feedbackOn(
+      target,
+      shares[at]!,
+      ticked.slice(Math.max(0, at - 3), at + 4).includes(true),
+      emPx,
+    );
 }
 
 /** A question is wrong if any of its parts is. */

@@ -1,29 +1,30 @@
-import { centreX, distanceBetween, heightOf, overlapY, type Rect, unite } from '../image/rects.ts';
+import { centreX, distanceBetween, heightOf, overlapX, overlapY, type Rect, unite, widthOf } from '../image/rects.ts';
 import { cheapest, sum } from '../lists.ts';
 import type { TextLine } from '../read/types.ts';
 import type { Block } from './blocks.ts';
 import { CAPTION } from './furniture.ts';
 import { spell } from './words.ts';
 
-const MENTIONS_FIGURE = /[如看下上左右计意]图|图[中形示\d]|[如下右]表|表[中格]|figure|diagram|picture|table/i;
+const MENTIONS_FIGURE = /[如看下上左右计意面列]图|图[中示\d]|[如下右计]表|表[中格]|figure|diagram|picture|table/i;
+
+export const mentionsFigure = ({ rows }: Block): boolean => MENTIONS_FIGURE.test(rows.map(spell).join(''));
+
+const awayFrom = ({ room }: Block, figure: Rect): number =>
+  Math.min(...room.map((rect) => distanceBetween(rect, figure)));
 
 function byCaption(caption: TextLine, blocks: readonly Block[], figure: Rect): Block | undefined {
   const [, number, name] = CAPTION.exec(spell(caption))!;
   const mention = new RegExp(`${name?.replace(' ', '')}(?!\\d)`);
-  return cheapest(blocks, ({ opening, rows, room }) =>
-    (number ? opening?.number === number : mention.test(rows.map(spell).join('').replaceAll(' ', '')))
-      ? Math.min(...room.map((rect) => distanceBetween(rect, figure)))
-      : Infinity,
+  const named = blocks.filter(({ opening, rows }) =>
+    number ? opening?.number === number : mention.test(rows.map(spell).join('').replaceAll(' ', '')),
   );
+  return cheapest(named, (block) => awayFrom(block, figure));
 }
 
-/** The block beside which most of the figure lies. One that speaks of a figure needs less of it. */
-function byPlace(blocks: readonly Block[], figure: Rect): Block | undefined {
-  return cheapest(blocks, ({ rows, room }) => {
-    const beside = room.filter(({ left, right }) => left <= centreX(figure) && centreX(figure) < right);
-    const share = sum(beside, (rect) => Math.max(0, overlapY(rect, figure))) / heightOf(figure);
-    return share > 0 ? -share * (MENTIONS_FIGURE.test(rows.map(spell).join('')) ? 5 : 1) : Infinity;
-  });
+/** How much of a figure's height lies beside a block. */
+function shareBeside({ room }: Block, figure: Rect): number {
+  const beside = room.filter(({ left, right }) => left <= centreX(figure) && centreX(figure) < right);
+  return sum(beside, (rect) => Math.max(0, overlapY(rect, figure))) / heightOf(figure);
 }
 
 /** Gives each figure, with its caption, to the question or passage that it belongs to. */
@@ -31,9 +32,13 @@ export function shareFigures(
   figures: readonly Rect[],
   lines: readonly TextLine[],
   blocks: readonly Block[],
+  page: Rect,
 ): Map<Block, Rect[]> {
   const captions = lines.filter((line) => CAPTION.test(spell(line)));
   const shares = new Map<Block, Rect[]>(blocks.map((block) => [block, []]));
+  const print = unite(blocks.flatMap(({ rows }) => rows));
+  const wanting = new Set(blocks.filter(mentionsFigure));
+  const unnamed: Rect[] = [];
   for (const figure of figures) {
     // Figures set in a row may have been found as one, which then belongs to each caption's question.
     const own = captions.filter(
@@ -44,8 +49,22 @@ export function shareFigures(
         ),
     );
     const named = own.flatMap((caption) => byCaption(caption, blocks, figure) ?? []);
-    for (const owner of new Set(named.length > 0 ? named : [byPlace(blocks, figure)]))
+    if (named.length === 0) unnamed.push(figure);
+    // What runs off the page beside the print, and is spoken of by no one, is a stamp or an ornament.
+    const mayBeAnyones =
+      overlapX(figure, print) > widthOf(figure) / 2 || (figure.left > page.left && figure.right < page.right);
+    const beside = cheapest(
+      blocks,
+      (block) => -shareBeside(block, figure) * (wanting.has(block) ? 5 : +mayBeAnyones) || Infinity,
+    );
+    for (const owner of new Set(named.length > 0 ? named : [beside]))
       if (owner) shares.get(owner)!.push(unite([figure, ...own]));
+  }
+  // Neighbours' figures stand together, and one may serve two questions.
+  for (const block of wanting) {
+    const nearest = cheapest(unnamed, (figure) => awayFrom(block, figure));
+    if (shares.get(block)!.length === 0 && nearest && awayFrom(block, nearest) < block.rows[0]!.emPx)
+      shares.set(block, [nearest]);
   }
   return shares;
 }

@@ -1,11 +1,10 @@
 import { labelAt } from '@notebook/marking';
-import { centredIn, grow, overlapX, type Rect, unite, widthOf } from '../image/rects.ts';
+import { centredIn, grow, overlapX, type Rect, widthOf } from '../image/rects.ts';
 import { cheapest } from '../lists.ts';
 import { textOf } from '../read/print/text.ts';
 import type { TextLine } from '../read/types.ts';
-import { NARROWEST } from './columns.ts';
 import type { Row } from './types.ts';
-import { lettersIn, spell } from './words.ts';
+import { asksSomething, isOption, lettersIn, spell } from './words.ts';
 
 const TITLE_WITHIN_ROWS = 5;
 const TITLE_WORDS =
@@ -15,7 +14,9 @@ const FORM_FIELDS =
 const RUNNING_HEAD =
   /^\p{L}{0,8} ?\d{1,3} ?\p{L}{0,4}$|第 ?\d+ ?页|共 ?\d+ ?页|^\W{0,3}\d{1,3}\W{0,3}$|[-—·] ?\d+ ?[-—·]$|年级|[上下]册/u;
 const PAGE_OF_PAGES = /第 ?\d+ ?页.{0,3}共 ?\d+ ?页/;
-const SENTENCE = /[。？?=，的是有]|_{2}|\( \)/;
+/** Its words run down the margin, a character to a line. */
+const SEALING_LINE = /^[密弥封装订线]$/;
+const SENTENCE = /[。？?=，的是有]|分\)|_{2}|\( \)/;
 
 export const CAPTION = /^[(（]?(?:第 ?(\d{1,2}) ?(?:\(\d\))?题图?|(图 ?[\d①-⑨甲乙丙丁][\d-]{0,5}))[)）]?$/;
 
@@ -23,18 +24,23 @@ export const CAPTION = /^[(（]?(?:第 ?(\d{1,2}) ?(?:\(\d\))?题图?|(图 ?[\d�
 export function isPartOfFigure(line: TextLine, figures: readonly Rect[]): boolean {
   const text = spell(line);
   if (CAPTION.test(text)) return true;
-  if (/[=+×÷，。？]|\( \)/.test(text) || labelAt(text)?.isSure) return false;
-  const reachPx = (/[图表]$/.test(text) ? 2.5 : 0.5) * line.emPx;
+  const isLabel = line.tokens.length <= 4 && !isOption(line) && labelAt(text)?.level !== 'question';
+  if (/[=，。？?]|\( \)/.test(text) || (!isLabel && (/[+×÷]/.test(text) || labelAt(text)?.isSure))) return false;
+  const reachPx = (/[图表]$/.test(text) ? 2.5 : isLabel ? 1 : 0.5) * line.emPx;
   return figures
     .map((figure) => grow(figure, line.emPx, reachPx))
-    .some((area) => centredIn(area, [line]).length > 0 && overlapX(area, line) >= widthOf(line));
+    .some((area) => centredIn(area, [line]).length > 0 && (isLabel || overlapX(area, line) >= widthOf(line)));
 }
 
 /** A few doubtful characters on their own, or amid handwriting, are a stain or a stroke that passed for print. */
-export function isScrap(line: TextLine, written: readonly Rect[]): boolean {
+export function isScrap(line: TextLine, lines: readonly TextLine[], written: readonly Rect[]): boolean {
   const { tokens } = line;
   if (tokens.length > 4 || /[=+×÷≈]/.test(spell(line)) || tokens.some(({ shape }) => shape) || labelAt(spell(line)))
     return false;
+  if (SEALING_LINE.test(spell(line))) return true;
+  // The sign of a sum in columns stands by itself, before a number.
+  if (spell(line) === '-')
+    return !centredIn(grow(line, 4 * line.emPx, line.emPx / 2), lines).some((each) => /^\d+$/.test(spell(each)));
   const isAmidWriting = lettersIn(line) > 0 && written.some((rect) => centredIn(rect, [line]).length > 0);
   return isAmidWriting || !/[\p{L}\p{N}。]/u.test(spell(line)) || tokens.every(({ probability }) => probability < 0.5);
 }
@@ -44,7 +50,15 @@ function isDivider(row: Row, above: Row | undefined, emPx: number): boolean {
   return /^[_ ]+$/.test(spell(row)) && (!above || Math.abs(row.top - above.bottom) > 3 * emPx);
 }
 
-const couldBeHead = (line: TextLine | Row): boolean => !labelAt(spell(line)) && !SENTENCE.test(spell(line));
+const couldBeHead = (line: TextLine | Row): boolean =>
+  (!labelAt(spell(line)) || line.tokens.length < 4) && !SENTENCE.test(spell(line));
+
+/** A last row that names the page, or a publisher's motto that lines up with nothing. */
+function isFooter(row: Row, above: Row, heightPx: number): boolean {
+  const isAdrift = Math.abs(row.left - above.left) + row.top - above.bottom > 4 * row.emPx && row.top > 0.85 * heightPx;
+  const namesPage = row.top - above.bottom > 0.8 * row.emPx && RUNNING_HEAD.test(spell(row));
+  return couldBeHead(row) && (namesPage || (isAdrift && !asksSomething(row)));
+}
 
 /** One of the first lines that is set large, or that says what the paper is. */
 function titleOf(rows: readonly Row[], emPx: number): TextLine | undefined {
@@ -58,6 +72,7 @@ function titleOf(rows: readonly Row[], emPx: number): TextLine | undefined {
 /** Tells a page's questions from what stands around them: the title, form fields, running heads, a facing page. */
 export function withoutFurniture(
   columns: readonly Row[][],
+  heightPx: number,
   emPx: number,
 ): { title: string; heads: string[]; body: Row[] } {
   const tops = columns.map((rows) => {
@@ -67,19 +82,15 @@ export function withoutFurniture(
   const title = titleOf(tops.flat(), emPx);
   const heads = columns.flatMap((rows, column) =>
     rows.filter((row, at) => {
-      const isFooter = at > 1 && at === rows.length - 1 && row.top - rows[at - 1]!.bottom > 0.8 * emPx;
-      const isHeader = at < 2 && tops[column]!.includes(row);
       if (PAGE_OF_PAGES.test(spell(row))) return true;
-      if ((isHeader || isFooter) && couldBeHead(row) && RUNNING_HEAD.test(spell(row))) return true;
+      if (at > 1 && at === rows.length - 1) return isFooter(row, rows[at - 1]!, heightPx);
+      if (at < 2 && tops[column]!.includes(row) && couldBeHead(row) && RUNNING_HEAD.test(spell(row))) return true;
       return tops[column]!.includes(row) && (row.lines.includes(title!) || FORM_FIELDS.test(spell(row)));
     }),
   );
   return {
     title: title ? textOf(title.tokens) : '',
     heads: heads.map(spell),
-    body: columns
-      .filter((rows) => columns.length === 1 || widthOf(unite(rows)) > NARROWEST * emPx)
-      .flat()
-      .filter((row, at, rows) => !heads.includes(row) && !isDivider(row, rows[at - 1], emPx)),
+    body: columns.flat().filter((row, at, rows) => !heads.includes(row) && !isDivider(row, rows[at - 1], emPx)),
   };
 }

@@ -33,13 +33,18 @@ export function unnumbered(row: Row): Opening {
 
 /** A heading says how its questions are scored, or what kind they are. */
 const HEADING =
-  /^(?:基础|能力|综合|拓展|思维|素养|巩固|随堂|课后)\p{Script=Han}{2,3}$|每小?[题空].{0,4}分|^[一二三四五六七八九十]\D{2,20}\d{1,2} ?分\)$|[(（，,]共 ?\d{1,2} ?分|共\d{1,2}[个道]?小题|^.{0,6}(?:选择|填空|判断|解答|计算|应用|简答|实验|作图)题(?:$|[(（。.:：])/u;
+  /^(?:基础|能力|综合|拓展|思维|素养|巩固|随堂|课后)\p{Script=Han}{2,3}$|每小?[题空].{0,4}分|^(?:[一二三四五六七八九十]|\D{0,2}、)\D{2,20}\d{1,2} ?分\)$|[(（，,]共 ?\d{1,2} ?分|共\d{1,2}[个道]?小题|^.{0,6}(?:选择|填空|判断|解答|计算|应用|简答|实验|作图)题(?:$|[(（。.:：])/u;
 
-const GARBLED_NUMBER = /^[^\p{Script=Han}(_]{0,2}[.、]/u;
+/** How many candidates either way may vouch for a number. */
+const NEARBY = 30;
 
 /** A line that held only an outer number has no tokens left. */
 export const leftOf = ({ line, from }: Opening): number => (line.tokens[from] ?? line).left;
 export const rectOfNumber = (opening?: Opening): Rect | null => (opening?.spelt[0] ? unite(opening.spelt) : null);
+
+/** A number that could not be read stands just before the words. */
+export const placeOfNumber = ({ spelt, row }: Opening): Rect =>
+  spelt[0] ? unite(spelt) : { ...unite([row]), left: row.left - row.emPx, right: row.left };
 
 /** Workbooks set a question's number with no stop after it, and a stop is easily lost. */
 function bareNumberAt(text: string): Label | null {
@@ -133,33 +138,42 @@ function withoutStrayDigit(opening: Opening, at: number, all: readonly Opening[]
   return isMisread ? { ...opening, value: shorter, number: String(shorter) } : opening;
 }
 
-/** Rows that must open the questions that the sequence skips: their numbers were ringed, cut off or misread. */
+/** Rows that open the questions that the sequence lacks: their numbers were ringed, cut off or misread. */
 function skipped(before: Opening | undefined, next: Opening | undefined, rows: readonly Row[]): Opening[] {
   const value = before ? before.value + 1 : next!.value - 1;
   if (value < 1 || value === next?.value) return [];
   const between = rows.slice(before ? rows.indexOf(before.row) + 1 : 0, next && rows.indexOf(next.row));
   const isMissing = next !== undefined && (before ? next.value > value && next.value <= value + 2 : value === 1);
-  const row = cheapest(between, (each) => {
-    const margin = [before, next].find((other) => other?.row.column === each.column);
-    const indent = margin ? (each.left - leftOf(margin)) / each.emPx : Infinity;
-    if (indent > 2.5 || labelAt(spell(each))?.level === 'part' || isOption(each) || each.tokens.length < 4)
-      return Infinity;
-    const above = rows[rows.indexOf(each) - 1];
-    if (above && wraps(above, each) && !isOption(above) && /[\p{L}\d,，、]$/u.test(spell(above))) return Infinity;
-    if (GARBLED_NUMBER.test(spell(each)) && Math.abs(indent) < 0.6 && isProse(each)) return -Infinity;
-    return isMissing ? Math.round(indent) - Number(!above || isOption(above)) / 2 : Infinity;
+  const parts = between.filter((row) => labelAt(spell(row))?.level === 'part');
+  const remains = new RegExp(
+    `^(?:[^\\p{Script=Han}(_]{0,2}[.、](?!\\d+[-+×÷=])|0?${value}|${String.fromCharCode(0x245f + value)})`,
+    'u',
+  );
+  const found = between.flatMap((row, at) => {
+    const margin = [before, next].find((other) => other?.row.column === row.column);
+    const indent = margin ? (row.left - leftOf(margin)) / row.emPx : Infinity;
+    if (indent > 2.5 || (parts.length > 1 && parts.includes(row)) || isOption(row) || row.tokens.length < 4) return [];
+    const above = between[at - 1] ?? before?.row;
+    const followsOptions = !above || isOption(above);
+    if (!followsOptions && wraps(above, row) && /[\p{L}\d,，、]$/u.test(spell(above))) return [];
+    const spelt = row.lines[0]!.tokens.slice(
+      0,
+      Math.abs(indent) < 0.6 ? (remains.exec(spell(row))?.[0].length ?? 0) : 0,
+    );
+    const hasOptions = followsOptions && between.slice(at + 1, at + 4).some((each) => /^A[.、]/.test(spell(each)));
+    const shows = lettersIn(row) > 3 && (spelt.length > 0 || hasOptions || row.lines[0]!.mayLackStart);
+    const cost = shows ? -Infinity : isMissing ? Math.round(indent) - Number(followsOptions) / 2 : Infinity;
+    return { opening: { ...unnumbered(row), value, number: String(value), spelt }, cost };
   });
-  if (!row) return [];
-  const spelt = row.lines[0]!.tokens.slice(0, GARBLED_NUMBER.exec(spell(row))?.[0].length ?? 0);
-  const found = { ...unnumbered(row), value, number: String(value), spelt };
-  return [found, ...(before ? skipped(found, next, rows) : [])];
+  const best = cheapest(found, ({ cost }) => cost)?.opening;
+  return best ? [best, ...(before ? skipped(best, next, rows) : [])] : [];
 }
 
 /** The openings of one level, in reading order. A number counts if its place or the sequence around it says so. */
 export function findOpenings(rows: readonly Row[], level: Level): Opening[] {
   const candidates = rows.flatMap((row) => candidatesIn(row, level));
   const sure: Opening[] = candidates
-    .filter((candidate) => isNumber(candidate, candidates, rows, level))
+    .filter((each, at) => isNumber(each, candidates.slice(Math.max(0, at - NEARBY), at + NEARBY), rows, level))
     .filter(({ value, row }, at, all) => value !== all[at - 1]?.value || overlapY(row, all[at - 1]!.row) < 0);
   if (level === 'section') {
     return rows.flatMap((row, at) => {

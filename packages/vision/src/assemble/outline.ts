@@ -1,3 +1,4 @@
+import { labelAt } from '@notebook/marking';
 import { sum } from '../lists.ts';
 import { type Block, divide } from './blocks.ts';
 import { findOpenings, type Opening, unnumbered } from './numbering.ts';
@@ -27,12 +28,21 @@ function sentenceLength(rows: readonly Row[], from: number): number {
   return (end < 0 ? rows.length : end) - from;
 }
 
-/** A question ends with its last option. Prose after that is the passage of the questions to come. */
-function passageAfter(question: Block): Opening[] {
-  const last = question.rows.findLastIndex(isOption);
-  if (last < 0) return [];
-  const after = question.rows.slice(last + sentenceLength(question.rows, last));
-  return isPassage(after) && findOpenings(after, 'part').length === 0 ? [unnumbered(after[0]!)] : [];
+/** Where a question ends early: at a passage after its options, at sums in the margin, or at a heading before a new 1. */
+function leadAfter({ rows }: Block, next?: Opening): Opening[] {
+  const last = rows.findLastIndex(isOption);
+  const after = last < 0 ? [] : rows.slice(last + sentenceLength(rows, last));
+  if (isPassage(after) && findOpenings(after, 'part').length === 0) return [unnumbered(after[0]!)];
+  const margin = rows.filter(({ column }) => column !== rows[0]!.column);
+  if (margin.length > 2 && margin.every(isSum) && /[?？]$/.test(spell(rows.at(-margin.length - 1)!)))
+    return [unnumbered(margin[0]!)];
+  const row = rows.at(-1)!;
+  const isHeading =
+    next?.value === 1 &&
+    rows.length > 1 &&
+    sentenceLength(rows, rows.length - 2) === 1 &&
+    row.left < next.row.left + row.emPx;
+  return isHeading && !isOption(row) && !asksSomething(row) ? [unnumbered(row)] : [];
 }
 
 /** With no numbers, a new question begins where prose follows a finished sentence and room to answer it. */
@@ -40,7 +50,13 @@ function paragraphsOf(rows: readonly Row[]): Opening[] {
   return rows
     .filter((row, at) => {
       const before = rows[at - 1];
-      return !before || (row.top - before.bottom > 2.5 * row.emPx && /[?？]$/.test(spell(before)) && isProse(row));
+      return (
+        !before ||
+        (row.top - before.bottom > 2.5 * row.emPx &&
+          /[?？]$/.test(spell(before)) &&
+          isProse(row) &&
+          !labelAt(spell(row)))
+      );
     })
     .map(unnumbered);
 }
@@ -51,13 +67,14 @@ function outlinesOf(body: Block, heading: Pick<Outline, 'number' | 'instruction'
     // Straight under a heading, or under its passage, (1) and (2) are the questions themselves.
     const parts = findOpenings(body.rows, 'part');
     const lead = body.rows.slice(0, parts[0] && body.rows.indexOf(parts[0].row));
-    const areQuestions = parts.length > 1 && (lead.length === 0 || (heading.instruction && !lead.some(asksSomething)));
+    const asking = parts.filter(({ line }) => asksSomething(line) || isProse(line));
+    const areQuestions = asking.length > 1 && (lead.length === 0 || (heading.instruction && !lead.some(asksSomething)));
     openings = areQuestions ? parts : paragraphsOf(body.rows);
   }
   const { lead, blocks } = divide(body, openings);
   const outlines: Outline[] = [{ ...heading, preamble: lead, questions: [] }];
-  for (const block of blocks) {
-    const { lead: question, blocks: passages } = divide(block, passageAfter(block));
+  for (const [at, block] of blocks.entries()) {
+    const { lead: question, blocks: passages } = divide(block, leadAfter(block, blocks[at + 1]?.opening));
     outlines.at(-1)!.questions.push({ ...block, ...question });
     for (const preamble of passages) outlines.push({ ...heading, preamble, questions: [] });
   }

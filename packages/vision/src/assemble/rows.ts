@@ -1,5 +1,5 @@
 import { labelAt } from '@notebook/marking';
-import { byLeft, centreX, overlapX, unite } from '../image/rects.ts';
+import { byLeft, centreX, overlapX, overlapY, unite } from '../image/rects.ts';
 import { cheapest, percentile, splitWhere } from '../lists.ts';
 import { textOf } from '../read/print/text.ts';
 import type { TextLine, Token } from '../read/types.ts';
@@ -28,9 +28,10 @@ function dropBetween(upper: TextLine, lower: TextLine, slope: number): number {
 }
 
 /** The lean of the long lines nearest to this one. */
-function slopeNear(line: TextLine, lines: readonly TextLine[]): number {
-  const slopes = lines
-    .filter((other) => other.right - other.left > 8 * other.emPx)
+function slopeNear(line: TextLine, long: readonly TextLine[]): number {
+  const at = long.findLastIndex(({ top }) => top < line.top);
+  const slopes = long
+    .slice(Math.max(0, at - 2), at + 4)
     .sort((a, b) => Math.abs(a.top - line.top) - Math.abs(b.top - line.top))
     .slice(0, 3)
     .map(({ spine }) => (spine.at(-1)!.y - spine[0]!.y) / (spine.at(-1)!.x - spine[0]!.x));
@@ -39,13 +40,17 @@ function slopeNear(line: TextLine, lines: readonly TextLine[]): number {
 
 /** One column's lines, from the top down. */
 export function findRows(lines: readonly TextLine[], column: number): Row[] {
+  const long = lines.filter((line) => line.right - line.left > 8 * line.emPx).sort((a, b) => a.top - b.top);
   const groups: TextLine[][] = [];
   for (const line of lines.toSorted(byLeft)) {
-    const slope = slopeNear(line, lines);
+    const slope = slopeNear(line, long);
     const group = cheapest(groups, (each) => {
       const last = each.at(-1)!;
+      if (overlapY(last, line) < -3 * line.emPx) return Infinity;
       const dropPx = Math.abs(dropBetween(last, line, slope));
-      return overlapX(last, line) < line.emPx && dropPx < 0.7 * Math.max(line.emPx, last.emPx) ? dropPx : Infinity;
+      return overlapX(last, line) < 1.5 * line.emPx && dropPx < 0.7 * Math.max(line.emPx, last.emPx)
+        ? dropPx
+        : Infinity;
     });
     if (group) group.push(line);
     else groups.push([line]);
@@ -54,7 +59,7 @@ export function findRows(lines: readonly TextLine[], column: number): Row[] {
   return groups
     .map((group) => {
       const [{ spine, left }] = group as [TextLine];
-      return { group, level: spine[0]!.y + slopeNear(group[0]!, lines) * (middle - left) };
+      return { group, level: spine[0]!.y + slopeNear(group[0]!, long) * (middle - left) };
     })
     .sort((a, b) => a.level - b.level)
     .map(({ group }) => rowOf(group, column));

@@ -2,6 +2,7 @@ import { mayBeInstruction } from '@notebook/marking';
 import { centredIn, type Rect, unite } from '../image/rects.ts';
 import type { Block } from './blocks.ts';
 import { feedbackOfAll } from './feedback.ts';
+import { mentionsFigure } from './figures.ts';
 import { rectOfNumber } from './numbering.ts';
 import { isPassage, type Outline } from './outline.ts';
 import { textOfRows } from './rows.ts';
@@ -14,25 +15,39 @@ export interface Belongings {
   written: readonly Rect[];
 }
 
-/** The print of a block in each column, with the pupil's writing under it. */
-function rectsOf({ opening, rows, room }: Block, written: readonly Rect[]): QuestionRect[] {
+/** The print of a block in each column, with the writing under it. A figure that was not found is somewhere in its room. */
+function rectsOf(block: Block, written: readonly Rect[], lacksFigure: boolean): QuestionRect[] {
+  const { opening, rows, room } = block;
   return room.flatMap((paper, at) => {
     const print = [...rows.filter(({ column }) => column === paper.column), ...((at === 0 && opening?.spelt) || [])];
     if (print.length === 0) return [];
-    const [printed, all] = [unite(print), unite([...print, ...centredIn(paper, written)])];
+    const [printed, all] = [unite(print), unite([...print, ...(lacksFigure ? [paper] : centredIn(paper, written))])];
     const bottom = Math.max(printed.bottom, Math.min(all.bottom, paper.bottom));
     return { ...all, top: printed.top, bottom, role: paper.column === rows[0]!.column ? 'stem' : 'continuation' };
   });
 }
 
-function questionOf(block: Block, passage: string, { parts, figures, written }: Belongings): Question {
+function questionOf(
+  block: Block,
+  preamble: string,
+  shared: readonly Rect[],
+  { parts, figures, written }: Belongings,
+): Question {
   const number = block.opening?.number ?? '';
   const blank = `__${number}__`;
+  const own = [...shared, ...figures.get(block)!].map((rect) => ({ ...rect, role: 'figure' as const }));
   return {
     number,
     numberRect: rectOfNumber(block.opening),
-    text: `${passage.includes(blank) ? `${blank}\n` : ''}${textOfRows(block.rows)}`,
-    rects: [...rectsOf(block, written), ...figures.get(block)!.map((rect) => ({ ...rect, role: 'figure' as const }))],
+    text: `${preamble.includes(blank) ? `${blank}\n` : ''}${textOfRows(block.rows)}`,
+    rects: [
+      ...rectsOf(
+        block,
+        written,
+        mentionsFigure(block) && shared.length + centredIn(unite(block.room), own).length === 0,
+      ),
+      ...own,
+    ],
     isCopied: false,
     parts: parts.get(block)!,
     feedback: feedbackOfAll(parts.get(block)!),
@@ -49,8 +64,10 @@ export function sectionOf({ number, instruction, preamble, questions }: Outline,
   return {
     number,
     instruction: isShared || !mayBeInstruction(text) ? instruction : `${instruction} ${text}`.trim(),
-    passage: isShared ? { text, rects } : null,
-    questions: questions.map((block) => questionOf(block, text, belongings)),
+    passage: isPassage(preamble.rows) ? { text, rects } : null,
+    questions: questions.map((block) =>
+      questionOf(block, text, isShared && !isPassage(preamble.rows) ? rects : [], belongings),
+    ),
   };
 }
 

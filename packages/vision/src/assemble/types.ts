@@ -23,6 +23,8 @@ export interface Page {
   sections: Section[];
   /** All of its print, in reading order. */
   rows: Row[];
+  /** Where the photo has cut through a facing page. */
+  facing: Rect[];
   /** Tables too. */
   figures: Rect[];
 }

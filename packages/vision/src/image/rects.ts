@@ -42,8 +42,12 @@ export function centredIn<T extends Rect>(area: Rect, things: readonly T[]): T[]
   return things.filter((thing) => contains(area, centreX(thing), centreY(thing)));
 }
 
+/** Whether either has the other's centre in it. */
+export const coincide = (a: Rect, b: Rect): boolean =>
+  contains(a, centreX(b), centreY(b)) || contains(b, centreX(a), centreY(a));
+
 export function distanceBetween(a: Rect, b: Rect): number {
-  return Math.hypot(Math.min(0, overlapX(a, b)), Math.min(0, overlapY(a, b)));
+  return Math.sqrt(Math.min(0, overlapX(a, b)) ** 2 + Math.min(0, overlapY(a, b)) ** 2);
 }
 
 /** Whole pixels, at least one each way, inside the image. */

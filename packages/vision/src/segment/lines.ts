@@ -121,6 +121,11 @@ export function loneLines(strays: readonly Blob[], textHeightPx: number): Line[]
     .flatMap((blobs) => {
       const rect = unite(blobs);
       const isRule = widthOf(rect) > textHeightPx && heightOf(rect) < SMALLEST * textHeightPx;
-      return isRule ? [] : { ...rect, blobs, spine: [rect.left, rect.right].map((x) => ({ x, y: centreY(rect) })) };
+      return isRule ? [] : levelLine(blobs);
     });
+}
+
+export function levelLine(blobs: Blob[]): Line {
+  const rect = unite(blobs);
+  return { ...rect, blobs, spine: [rect.left, rect.right].map((x) => ({ x, y: centreY(rect) })) };
 }

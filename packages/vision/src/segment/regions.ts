@@ -1,7 +1,7 @@
 import { type Blob, darknessOf, findBlobs, massOf } from '../image/blobs.ts';
-import { centredIn, distanceBetween, grow, heightOf, type Rect, unite, widthOf } from '../image/rects.ts';
+import { centredIn, coincide, distanceBetween, grow, heightOf, type Rect, unite, widthOf } from '../image/rects.ts';
 import { percentile, without } from '../lists.ts';
-import { gatherLines, loneLines } from './lines.ts';
+import { gatherLines, levelLine, loneLines } from './lines.ts';
 import { findMarks } from './marks.ts';
 import { findPatches } from './patches.ts';
 import { findSpaces, withSpaces } from './spaces.ts';
@@ -11,6 +11,8 @@ import type { Layers, Line, Maps, Regions } from './types.ts';
 /** The grey below which a pixel is ink. Pencil is paler than print. */
 const PRINT_BELOW = 180;
 const PEN_BELOW = 210;
+
+const blobsIn = (lines: readonly Line[]): Blob[] => lines.flatMap(({ blobs }) => blobs);
 
 /** The back of the sheet shows through as lines that are much paler than the page's own print. */
 function withoutGhosts(lines: readonly Line[]): Line[] {
@@ -26,14 +28,14 @@ function withoutGhosts(lines: readonly Line[]): Line[] {
 function fitted(patches: readonly Rect[], drawn: readonly Blob[], textHeightPx: number): Rect[] {
   const rects: Rect[] = [];
   for (const patch of patches) {
-    const reach = grow(patch, Math.max(widthOf(patch), heightOf(patch)));
+    const reach = grow(patch, Math.max(widthOf(patch), heightOf(patch)) / 2 + textHeightPx);
     const ink = drawn.filter(
       (blob) =>
         distanceBetween(blob, patch) === 0 && widthOf(blob) < widthOf(reach) && heightOf(blob) < heightOf(reach),
     );
     if (massOf(ink) < 0.15 * textHeightPx ** 2) continue;
     const rect = unite([patch, ...ink]);
-    const twin = rects.find((other) => centredIn(other, [rect]).length + centredIn(rect, [other]).length > 0);
+    const twin = rects.find((other) => coincide(other, rect));
     if (twin) Object.assign(twin, unite([twin, rect]));
     else rects.push(rect);
   }
@@ -51,6 +53,9 @@ export function findRegions(layers: Layers, maps: Maps): Regions {
   const pupilInk = findBlobs(layers.pupil, PEN_BELOW, fullStop);
   const pupil = gatherLines(written, pupilInk, page, textHeightPx);
   const marker = findMarks(findBlobs(layers.marker, PEN_BELOW, fullStop), maps, textHeightPx);
+  // A short note is one line, even where the network saw none, as happens among marks.
+  const notes = marker.notes.map(levelLine);
+  const long = notes.filter((note) => Math.min(widthOf(note) / 2, heightOf(note)) > 2.2 * textHeightPx);
   const spaces = findSpaces(maps, printInk, pupilInk, layers);
   const figures = fitted(findPatches(maps, ['figure'], page), print.strays, textHeightPx);
   const labels = figures
@@ -60,13 +65,10 @@ export function findRegions(layers: Layers, maps: Maps): Regions {
   const lone = loneLines(without(print.strays, drawn), textHeightPx);
   return {
     printLines: withSpaces(withoutGhosts([...without(print.lines, labels), ...lone]), spaces, textHeightPx),
-    printStrays: without(
-      print.strays,
-      lone.flatMap(({ blobs }) => blobs),
-    ),
+    printStrays: without(print.strays, blobsIn(lone)),
     pupilLines: pupil.lines,
     pupilStrays: pupil.strays,
-    markerLines: gatherLines(written, marker.rest, page, textHeightPx).lines,
+    markerLines: [...gatherLines(written, blobsIn(long), page, textHeightPx).lines, ...without(notes, long)],
     marks: marker.marks,
     figures,
     tables: fitted(findPatches(maps, ['table'], page), print.strays, textHeightPx),

@@ -41,11 +41,9 @@ export interface PrintLine extends Line {
   spaces: Space[];
 }
 
-/** A marker's verdict. A `cross` is also a slash or a half tick; a `loop` rings or underlines something. */
+/** What the marker drew. A `tick` is its corner alone, and a `slash` is any other lone stroke. */
 export interface Mark extends Rect {
-  kind: (typeof MARK_KINDS)[number];
-  /** What it points at: a tick's corner, or the middle of the others. */
-  anchor: Point;
+  kind: (typeof MARK_KINDS)[number] | 'slash';
 }
 
 export interface Regions {

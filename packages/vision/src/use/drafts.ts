@@ -5,7 +5,6 @@ import {
   type MarkedItem,
   type Pictures,
   type PieceReading,
-  type Quad,
   type QuestionBox,
   type QuestionContent,
   type QuestionReading,
@@ -16,9 +15,9 @@ import { bearsOnAnswer, bodyOf, instructionFrom } from '@notebook/marking';
 import type { Page, Part } from '../assemble/types.ts';
 import type { FlatPage } from '../flatten/types.ts';
 import { centredIn, grow, type Rect, toBox, toRect, unite, wholeRect } from '../image/rects.ts';
+import { without } from '../lists.ts';
 import type { Layers } from '../segment/types.ts';
-import { snapToPaper } from './cut.ts';
-import { boxedExcerpt, type Excerpt, proposedExcerpts, textIn } from './excerpts.ts';
+import { boxedExcerpt, type Excerpt, proposedExcerpts, snapToPrint, textIn } from './excerpts.ts';
 import { encodePictures } from './pictures.ts';
 
 export interface DraftSource {
@@ -75,7 +74,10 @@ function framed({ rects: [stem, ...others] }: Excerpt, { rows }: Page): { frame:
     frame = joined;
     return false;
   });
-  return { frame, apart };
+  // A row of many small pictures is one piece.
+  const figures = apart.filter(({ role }) => role === 'figure');
+  if (figures.length <= MAX.pieces / 2) return { frame, apart };
+  return { frame, apart: [...without(apart, figures), { ...unite(figures), role: 'figure' }] };
 }
 
 /** With no box drawn there is always at least one, so that a photo in which no question is found can be saved. */
@@ -94,9 +96,9 @@ export async function draftsOf(
   signal: AbortSignal,
 ): Promise<QuestionReading[]> {
   const { flat, layers, tree } = source;
-  const drawn = boxes.map(({ box }) =>
-    boxedExcerpt(tree, snapToPaper(cornersOf(box).map(flat.fromPhoto) as Quad, layers)),
-  );
+  const drawn = boxes
+    .map(({ box }) => snapToPrint(cornersOf(box).map(flat.fromPhoto), tree, layers.textHeightPx / 4))
+    .map((rect) => boxedExcerpt(tree, wholeRect(rect, layers.even)));
   const excerpts = drawn.length > 0 ? drawn : proposals(source);
   const withMargin = (rect: Rect): Rect =>
     wholeRect(grow(rect, 0.5 * layers.textHeightPx, 0.2 * layers.textHeightPx), layers.even);

@@ -1,9 +1,10 @@
+import { clamp, type Point } from '@notebook/domain';
 import { feedbackOfAll } from '../assemble/feedback.ts';
 import { rowOf, textOfRows } from '../assemble/rows.ts';
 import type { Page, Part, Question, Section } from '../assemble/types.ts';
 import { withTokens } from '../assemble/words.ts';
-import { centredIn, type Rect, unite } from '../image/rects.ts';
-import { cheapest, without } from '../lists.ts';
+import { centredIn, centreX, centreY, distanceBetween, grow, type Rect, unite } from '../image/rects.ts';
+import { cheapest, sum, without } from '../lists.ts';
 
 /** What becomes one draft: a question of the tree, a sum of a drill, or whatever the user boxed. */
 export type Excerpt = Question & Pick<Section, 'instruction' | 'passage'>;
@@ -48,19 +49,30 @@ export function proposedExcerpts(page: Page): Excerpt[] {
   });
 }
 
+/** What a finger-drawn outline (in pixels, clockwise) was meant to be: with the print that it clips, less what it grazes. */
+export function snapToPrint(outline: readonly Point[], { rows }: Page, marginPx: number): Rect {
+  const isWithin = (rect: Rect): boolean =>
+    outline.every((from, at) => {
+      const to = outline[(at + 1) % outline.length]!;
+      return (to.x - from.x) * (centreY(rect) - from.y) >= (to.y - from.y) * (centreX(rect) - from.x);
+    });
+  const tokens = rows.flatMap(({ lines }) => lines.flatMap((line) => line.tokens));
+  const held = unite(tokens.filter(isWithin));
+  const rect = unite([grow(held, marginPx), ...outline.map(({ x, y }) => ({ left: x, right: x, top: y, bottom: y }))]);
+  for (const token of held.left < held.right ? tokens.filter((each) => distanceBetween(each, rect) === 0) : []) {
+    if (centreY(token) < held.top) rect.top = clamp(token.bottom, rect.top, held.top);
+    if (centreY(token) > held.bottom) rect.bottom = clamp(token.top, held.bottom, rect.bottom);
+  }
+  return rect;
+}
+
 /** What a box holds, with the instruction, passage and figure that the page gives to the question in it. */
 export function boxedExcerpt(page: Page, rect: Rect): Excerpt {
   const questions = questionsOf(page);
   const partsOf = ({ parts }: Question): Part[] => parts.filter((part) => centredIn(rect, [part.rect]).length > 0);
   const boxed = questions.filter((question) => partsOf(question).length > 0);
   const parts = boxed.flatMap(partsOf);
-  const main = cheapest(
-    boxed,
-    (question) =>
-      -partsOf(question)
-        .map(({ text }) => text)
-        .join('').length,
-  );
+  const main = cheapest(boxed, (question) => -sum(partsOf(question), ({ text }) => text.length));
   const isWhole = boxed.length === 1 && parts.length === main!.parts.length;
   const numberRect = boxed.length === 1 ? main!.numberRect : null;
   const beyond = isWhole ? without(main!.rects.slice(1), centredIn(rect, main!.rects)) : [];

@@ -39,11 +39,7 @@ export const written = (text, rect) => {
   return { ...rect, readings, looks: [{ transcripts: readings, weight: 1 }], words: null, symbols: [] };
 };
 
-export const mark = (kind, rect) => ({
-  ...rect,
-  kind,
-  anchor: { x: (rect.left + rect.right) / 2, y: (rect.top + rect.bottom) / 2 },
-});
+export const mark = (kind, rect) => ({ ...rect, kind });
 
 export function treeOf(lines, { pupil = [], marker = [], ...found } = {}) {
   const size = { width: 60 * EM, height: 40 * PITCH };

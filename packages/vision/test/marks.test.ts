@@ -1,0 +1,36 @@
+import { expect, test } from 'vitest';
+import { Coverage } from '../../../training/synth/coverage.ts';
+import { arc, path } from '../../../training/synth/geometry.ts';
+import { findBlobs } from '../src/image/blobs.ts';
+import { findMarks } from '../src/segment/marks.ts';
+
+const SIZE = { width: 240, height: 120, channels: 1 };
+
+function drawn(strokes, radiusPx) {
+  const ink = new Coverage(SIZE.width, SIZE.height);
+  for (const stroke of strokes)
+    for (const [at, to] of stroke.slice(1).entries()) ink.segment(stroke[at], to, radiusPx, 1);
+  return { ...SIZE, data: ink.data };
+}
+
+/** What is found in some strokes, given what the network takes each for. */
+function kindsOf({ tick = [], cross = [], loop = [], nothing = [] }) {
+  const ink = drawn([...tick, ...cross, ...loop, ...nothing], 1.2);
+  const maps = { tick: drawn(tick, 4), cross: drawn(cross, 4), loop: drawn(loop, 4) };
+  const { marks, notes } = findMarks(findBlobs({ ...ink, data: ink.data.map((dark) => 255 - dark) }, 200, 2), maps, 30);
+  return [...marks.map(({ kind }) => kind), ...notes.map(() => 'note')];
+}
+
+const [ARM, TAIL] = [path(20, 50, 50, 100), path(50, 100, 140, 50)];
+const CROSS = [path(20, 20, 60, 60), path(60, 20, 20, 60)];
+
+test.each([
+  ['a tick whose arm looks like a slash', { cross: [ARM], tick: [TAIL] }, ['tick']],
+  ['a tick that runs into a ring', { tick: [ARM, TAIL], loop: [arc([170, 50], 35)] }, ['tick', 'loop']],
+  ['a cross', { cross: CROSS }, ['cross']],
+  ['one stroke that is taken for a cross', { cross: [ARM] }, ['slash']],
+  ['a cross that the network misses', { nothing: CROSS }, ['note']],
+  ['specks from the other side', { cross: [20, 30, 40, 50].map((x) => path(x, 20, x + 5, 28)) }, []],
+])('%s is known by its whole shape', (_, strokes, kinds) => {
+  expect(kindsOf(strokes)).toEqual(kinds);
+});
