@@ -3,8 +3,8 @@ import { crc32 as referenceCrc32 } from 'node:zlib';
 import fc from 'fast-check';
 import { strFromU8, strToU8, type Unzipped, unzipSync, zipSync } from 'fflate';
 import { expect, onTestFinished, test } from 'vitest';
-import { crc32 } from '../../apps/mobile/src/data/archive/crc32.ts';
-import { ArchiveError } from '../../apps/mobile/src/data/services/index.ts';
+import { crc32 } from '../../apps/mobile/dev/crc32.ts';
+import { ArchiveError, type ArchiveProgress } from '../../apps/mobile/src/data/services/index.ts';
 import { addQuestion, exported, imported, JPEG, notebookOf, redo, scan, syncAll } from './support/actions.ts';
 import { Phone } from './support/phone.ts';
 
@@ -35,6 +35,25 @@ test('import brings a deleted question back once, with its history, and overwrit
 
   expect(phone.data.questions.all.value).toMatchObject([{ note: 'later' }, { text: deleted.text, streak: 1 }]);
   expect(phone.keys).toEqual([deleted.originalImageKey]);
+});
+
+test('export and import report from their start, and count each stage up to its end', async () => {
+  const [source, target] = [await guest(), await guest()];
+  for (let count = 0; count < 9; count++) await addQuestion(source, `${count}+1=`, { image: true });
+  const reports: string[] = [];
+  function report({ stage, done, total }: ArchiveProgress): void {
+    const shown = stage === 'files' ? `${done}/${total}` : `${stage} ${done && done / total}`;
+    if (shown !== reports.at(-1)) reports.push(shown);
+  }
+
+  const exporting = source.data.archive.export(report);
+  expect(reports).toEqual(['reading 0']);
+  const zip = source.disk.bytesAt((await exporting).file.uri);
+  expect(reports.splice(0)).toEqual(['reading 0', 'reading 1', 'writing 0', 'writing 1', '0/9', '8/9', '9/9']);
+
+  await target.data.archive.import(target.disk.temporary(zip), report);
+  expect(reports).toEqual(['reading 0', 'reading 1', '0/9', '8/9', '9/9', 'writing 0', 'writing 1']);
+  expect(target.keys.toSorted()).toEqual(source.keys.toSorted());
 });
 
 test('an export counts the images that it could not get', async () => {
@@ -105,7 +124,7 @@ test('a changed byte anywhere either does no harm or is refused', async () => {
   await fc.assert(property, { seed: 7, numRuns: 200 });
 });
 
-test("the checksum is zlib's, wherever the bytes are cut", () => {
+test("the browser's checksum is zlib's, wherever the bytes are cut", () => {
   const property = fc.property(fc.uint8Array({ maxLength: 300, size: 'max' }), fc.nat(300), (bytes, cut) => {
     expect(crc32(bytes.subarray(cut), crc32(bytes.subarray(0, cut)))).toBe(referenceCrc32(bytes));
   });

@@ -1,6 +1,7 @@
 import { Subject, Subscription } from 'rxjs';
 import { exportArchive, exportPath } from './archive/export.ts';
 import { importArchive } from './archive/import.ts';
+import { stagesFor } from './archive/steps.ts';
 import { openCaptures } from './captures/service.ts';
 import type { Context } from './context.ts';
 import { createGrades } from './grades/service.ts';
@@ -75,8 +76,8 @@ export async function openNotebook(notebookId: string, surroundings: Surrounding
       localState: store.state,
       sheets,
       archive: {
-        export: (onProgress) => exportArchive({ context, media, queries, sheets }, onProgress),
-        import: (uri, onProgress) => importArchive({ context, media, queries, sheets }, uri, onProgress),
+        export: (onProgress) => exportArchive({ context, media, queries, sheets }, stagesFor(onProgress)),
+        import: (uri, onProgress) => importArchive({ context, media, queries, sheets }, uri, stagesFor(onProgress)),
       },
     },
     offerAgain: sync.startOver,

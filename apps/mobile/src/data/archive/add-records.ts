@@ -12,18 +12,18 @@ import { syncedRow, usableId, withRecord } from '../store/synced-row.ts';
 import { byId } from '../store/table.ts';
 import type { Records } from './format.ts';
 import type { Archived } from './notebook.ts';
+import type { BeginStage } from './steps.ts';
 
 // Each function resolves to how many of its records were new. One that the notebook has is offered to the server again
 // all the same: the reply names the files that it lacks, which this archive may have brought.
 
-async function addQuestions({ questions }: Store, records: Records): Promise<number> {
+async function addQuestions({ questions }: Store, records: Records, begin: BeginStage): Promise<number> {
   let added = 0;
   const attemptsOf = new Map<string, Attempt[]>(records.questions.map(({ id }) => [id, []]));
   for (const attempt of records.attempts) attemptsOf.get(attempt.questionId)?.push(attempt);
-  for (const batch of batchArray(
-    records.questions.filter(({ deleted }) => !deleted),
-    MAX.batch,
-  )) {
+  const live = records.questions.filter(({ deleted }) => !deleted);
+  const wrote = begin('writing', live.length);
+  for (const batch of batchArray(live, MAX.batch)) {
     const incoming = new Map(batch.map((question) => [usableId(questions.summaries, question.id), question]));
     await questions.upsert(incoming.keys(), (row, id) => {
       const question = incoming.get(id)!;
@@ -34,6 +34,7 @@ async function addQuestions({ questions }: Store, records: Records): Promise<num
       const merged = row && withRecord({ ...row, hidden: false }, questionRules.merge(row.record, record));
       return withNewAttempts(merged ?? questionRow(record, true), attempts);
     });
+    await wrote(batch.length);
   }
   return added;
 }
@@ -97,9 +98,9 @@ async function addUnsavedWork({ state, captures, papers }: Store, { reviews, sca
   return added;
 }
 
-export async function addRecords(notebook: Archived, records: Records): Promise<ImportedArchive> {
+export async function addRecords(notebook: Archived, records: Records, begin: BeginStage): Promise<ImportedArchive> {
   const { store } = notebook.context;
-  const questions = await addQuestions(store, records);
+  const questions = await addQuestions(store, records, begin);
   const papers = await addPapers(store, records);
   const captures = (await addCaptures(notebook, records)) + (await addUnsavedWork(store, records));
   return { questions, papers, others: captures + (await notebook.sheets.add(records.sheets)) };

@@ -1,13 +1,16 @@
-import { type MediaKey, mediaKeysOf } from '@notebook/domain';
+import { MAX, type MediaKey, mediaKeysOf } from '@notebook/domain';
+import { batchArray } from 'rxdb';
 import { finishedOf, keptGrade } from '../captures/results.ts';
 import { unsavedWork } from '../captures/unsaved-work.ts';
 import { unsentChanges, withChanges } from '../grades/changes.ts';
 import { UnreachableError } from '../services/index.ts';
 import { requestOf } from '../store/capture-row.ts';
+import type { QuestionRow } from '../store/question-row.ts';
 import { isShown } from '../store/synced-row.ts';
 import { idsOf } from '../store/table.ts';
 import { RECORD_SCHEMAS, type Records } from './format.ts';
 import type { Archived } from './notebook.ts';
+import type { BeginStage } from './steps.ts';
 
 type Saved = Pick<Records, 'questions' | 'papers' | 'reviews'>;
 
@@ -46,9 +49,15 @@ async function collectCaptures(
   return collected;
 }
 
-export async function collectRecords(notebook: Archived): Promise<Records> {
+export async function collectRecords(notebook: Archived, begin: BeginStage): Promise<Records> {
   const { store } = notebook.context;
-  const rows = (await store.questions.rows(idsOf(store.questions.where(({ shown }) => shown)))).filter(isShown);
+  const ids = idsOf(store.questions.where(({ shown }) => shown));
+  const read = begin('reading', ids.length);
+  const rows: QuestionRow[] = [];
+  for (const batch of batchArray(ids, MAX.batch)) {
+    rows.push(...(await store.questions.rows(batch)).filter(isShown));
+    await read(batch.length);
+  }
   const saved = {
     questions: rows.map(({ record }) => record),
     attempts: rows.flatMap(({ attempts }) => attempts),

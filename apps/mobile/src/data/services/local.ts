@@ -68,9 +68,15 @@ export interface ExportedArchive {
 /** Those that were new to the notebook. */
 export type ImportedArchive = Pick<ExportedArchive, 'questions' | 'papers' | 'others'>;
 
-/** Progress counts files. */
+export interface ArchiveProgress {
+  /** Records are read and written; only `files` counts something that a user would know. */
+  stage: 'reading' | 'writing' | 'files';
+  done: number;
+  total: number;
+}
+
 export interface ArchiveService {
-  export(onProgress?: OnProgress): Promise<ExportedArchive>;
+  export(onProgress?: (progress: ArchiveProgress) => void): Promise<ExportedArchive>;
   /** A bad file rejects with an `ArchiveError`, and adds nothing. */
-  import(uri: string, onProgress?: OnProgress): Promise<ImportedArchive>;
+  import(uri: string, onProgress?: (progress: ArchiveProgress) => void): Promise<ImportedArchive>;
 }

@@ -3,10 +3,19 @@ import Download from 'lucide-react-native/icons/download';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import Upload from 'lucide-react-native/icons/upload';
 import { type ReactElement, useState } from 'react';
-import { ArchiveError, type OnProgress, useData, useSession, useStanding, useSyncStatus } from '../../data/index.ts';
+import {
+  ArchiveError,
+  type ArchiveProgress,
+  useData,
+  useSession,
+  useStanding,
+  useSyncStatus,
+} from '../../data/index.ts';
 import { usePorts } from '../../ports/context.ts';
 import { Card, Divider, type Glyph, ListRow, Section, useConfirm, useToast } from '../../ui/index.ts';
 import { useStrings } from './strings.ts';
+
+type OnProgress = (progress: ArchiveProgress) => void;
 
 function formatBytes(bytes: number): string {
   if (bytes >= 1e9) return `${(bytes / 1e9).toFixed(2)} GB`;
@@ -96,9 +105,8 @@ interface TransferRowProps {
 function TransferRow({ icon, label, transfer }: TransferRowProps): ReactElement {
   const t = useStrings();
   const [progress, setProgress] = useState<string>();
-  const start = (): Promise<void> =>
-    transfer((done, total) => setProgress(t(total > 0 ? 'progress' : 'preparing', { done, total }))).finally(() =>
-      setProgress(undefined),
-    );
+  const show: OnProgress = ({ stage, done, total }) =>
+    setProgress(t(`progress.${stage}`, { done, total, percent: done && Math.floor((100 * done) / total) }));
+  const start = (): Promise<void> => transfer(show).finally(() => setProgress(undefined));
   return <ListRow icon={icon} label={label} detail={progress} onPress={start} />;
 }

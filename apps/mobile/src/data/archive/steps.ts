@@ -1,0 +1,32 @@
+import type { MediaKey } from '@notebook/domain';
+import { batchArray } from 'rxdb';
+import type { ArchiveProgress } from '../services/index.ts';
+
+const FILES_AT_ONCE = 8;
+const DRAW_EVERY_MS = 200;
+
+/** A file costs several calls to the system, so a few are copied at once. One that may be large goes alone. */
+export function inCopySteps(keys: readonly MediaKey[], isLarge: (key: MediaKey) => boolean): MediaKey[][] {
+  const small = keys.filter((key) => !isLarge(key));
+  return [...batchArray(small, FILES_AT_ONCE), ...batchArray(keys.filter(isLarge), 1)];
+}
+
+/** Counts more of a stage as done. */
+export type Advance = (by: number) => Promise<void>;
+export type BeginStage = (stage: ArchiveProgress['stage'], total: number) => Advance;
+
+/** Reports every step, and now and then leaves the thread to the screen, so that it can show them. */
+export function stagesFor(onProgress: (progress: ArchiveProgress) => void = () => {}): BeginStage {
+  let drawnMs = performance.now();
+  return (stage, total) => {
+    let done = 0;
+    onProgress({ stage, done, total });
+    return async (by) => {
+      done += by;
+      onProgress({ stage, done, total });
+      if (performance.now() - drawnMs < DRAW_EVERY_MS) return;
+      await new Promise((resolve) => setTimeout(resolve));
+      drawnMs = performance.now();
+    };
+  };
+}
