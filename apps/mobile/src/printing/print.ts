@@ -1,7 +1,7 @@
 import type { OnProgress } from '../data/services/index.ts';
 import type { Ports } from '../ports/index.ts';
 
-/** Makes self-contained HTML. It is asked only when its turn comes, so one batch of pictures is in memory at a time. */
+/** Makes self-contained HTML. It is asked while the one before prints, so at most two batches of pictures are in memory. */
 export type Document = () => Promise<string>;
 
 /** Resolves to the address of one PDF. A joined one lies in `folder` until the next takes its place. */
@@ -12,9 +12,12 @@ export async function printDocuments(
   onProgress?: OnProgress,
 ): Promise<string> {
   const uris: string[] = [];
-  for (const document of documents) {
+  let html = await documents[0]?.();
+  while (html !== undefined) {
     onProgress?.(uris.length, documents.length);
-    uris.push(await pdf.render(await document()));
+    const [uri, next] = await Promise.all([pdf.render(html), documents[uris.length + 1]?.()]);
+    uris.push(uri);
+    html = next;
   }
   onProgress?.(uris.length, documents.length);
   if (uris.length === 1) return uris[0]!;

@@ -15,7 +15,7 @@ export function inCopySteps(keys: readonly MediaKey[], isLarge: (key: MediaKey) 
 export type Advance = (by: number) => Promise<void>;
 export type BeginStage = (stage: ArchiveProgress['stage'], total: number) => Advance;
 
-/** Reports every step, and now and then leaves the thread to the screen, so that it can show them. */
+/** Reports as a stage begins and ends, and a few times a second between, when it also lets the screen draw. */
 export function stagesFor(onProgress: (progress: ArchiveProgress) => void = () => {}): BeginStage {
   let drawnMs = performance.now();
   return (stage, total) => {
@@ -23,8 +23,9 @@ export function stagesFor(onProgress: (progress: ArchiveProgress) => void = () =
     onProgress({ stage, done, total });
     return async (by) => {
       done += by;
-      onProgress({ stage, done, total });
-      if (performance.now() - drawnMs < DRAW_EVERY_MS) return;
+      const isDue = performance.now() - drawnMs >= DRAW_EVERY_MS;
+      if (isDue || done === total) onProgress({ stage, done, total });
+      if (!isDue) return;
       await new Promise((resolve) => setTimeout(resolve));
       drawnMs = performance.now();
     };

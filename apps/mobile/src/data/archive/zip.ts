@@ -14,6 +14,8 @@ const WRITE_BYTES = 2 ** 20;
 const END_SIGNATURE = 0x06054b50;
 const ENTRY_SIGNATURE = 0x02014b50;
 const [END_BYTES, ENTRY_BYTES, LOCAL_HEADER_BYTES] = [22, 46, 30];
+/** With its name and extra fields. One read then gets a header and its entry. */
+const USUAL_HEADER_BYTES = 256;
 const STORED = 0;
 
 type Append = (chunk: Uint8Array) => Promise<void>;
@@ -110,10 +112,13 @@ function parseDirectory(directory: Uint8Array, entries: number): ZipEntry[] {
 }
 
 export async function readEntry(file: OpenFile, entry: ZipEntry, crc32: Files['crc32']): Promise<Uint8Array> {
-  const { short } = numbersIn(await file.read(entry.offset, entry.offset + LOCAL_HEADER_BYTES));
+  const { offset, packedBytes } = entry;
+  const read = await file.read(offset, offset + USUAL_HEADER_BYTES + packedBytes);
   try {
-    const start = entry.offset + LOCAL_HEADER_BYTES + short(26) + short(28);
-    const packed = await file.read(start, start + entry.packedBytes);
+    const { short } = numbersIn(read);
+    const start = LOCAL_HEADER_BYTES + short(26) + short(28);
+    const end = start + packedBytes;
+    const packed = end <= read.length ? read.subarray(start, end) : await file.read(offset + start, offset + end);
     // The output is given, so an entry that lies about its size cannot grow past it.
     const bytes = entry.method === STORED ? packed : inflateSync(packed, { out: new Uint8Array(entry.bytes) });
     if (crc32(bytes) === entry.crc) return bytes;

@@ -9,7 +9,7 @@ import { printedParts } from './printed-parts.ts';
 /** Home printers cannot reach the last few millimetres of a sheet. */
 const CSS = '.sheet { padding: 4mm; } .sheet > svg { display: block; width: 100%; height: 100%; }';
 
-/** A paper's sheets, in batches for the printer. `onSheet` counts them as they are drawn. */
+/** A paper's sheets, in batches for the printer. `onSheet` is told where each batch begins. */
 export function paperDocuments(
   media: Pick<MediaService, 'dataUri'>,
   pages: readonly PaperPage[],
@@ -17,11 +17,8 @@ export function paperDocuments(
 ): Document[] {
   const sheets = pages.flatMap((page) => printedParts(page).map((part) => ({ page, part })));
   return inBatches(sheets).map((batch) => async () => {
-    let body = '';
-    for (const sheet of batch) {
-      onSheet?.(sheets.indexOf(sheet) + 1, sheets.length);
-      body += `<div class="sheet">${await pictureSvg(media, restoredOf(sheet.page), sheet.part)}</div>`;
-    }
-    return a4Html(body, CSS);
+    onSheet?.(sheets.indexOf(batch[0]!) + 1, sheets.length);
+    const pictures = await Promise.all(batch.map(({ page, part }) => pictureSvg(media, restoredOf(page), part)));
+    return a4Html(pictures.map((svg) => `<div class="sheet">${svg}</div>`).join(''), CSS);
   });
 }

@@ -7,6 +7,7 @@ import {
   type Subject,
   splitInstruction,
 } from '@notebook/domain';
+import pLimit from 'p-limit';
 import { a4Html, inBatches } from '../../printing/a4.ts';
 import type { Document } from '../../printing/print.ts';
 import { type AnswerWords, answerPages } from './answer-pages.ts';
@@ -15,6 +16,9 @@ import type { SheetOptions } from './options.ts';
 import { asRun, type Block, type Content, columnMm, inRows, keptTogether, paginate, stacked } from './page-layout.ts';
 import { type Part, textPart } from './parts.ts';
 import { caption, heading, numbered, type Page, pageHtml, SHEET_CSS, sideBySide } from './sheet-html.ts';
+
+/** Each may wait for its picture to be found or fetched. */
+const QUESTIONS_AT_ONCE = 4;
 
 export interface SheetWords extends AnswerWords {
   fields: readonly string[];
@@ -93,14 +97,13 @@ async function groupsOf(questions: readonly Question[], seed: number, setting: S
   for (const { shared, members } of gather(oldestFirst)) {
     const [first = '', ...others] = new Set(members.map(instructionOf));
     const instruction = members.length + shared.size > 1 && others.length === 0 ? first : '';
-    const entries: Entry[] = [];
-    for (const question of members) {
+    const entries = await pLimit(QUESTIONS_AT_ONCE).map(members, async (question): Promise<Entry> => {
       const own = {
         instruction: instruction ? '' : instructionOf(question),
         pieces: question.pieces.filter((piece) => !shared.has(identityOf(piece))),
       };
-      entries.push({ question, items: await itemsOf(question, own, seed + oldestFirst.indexOf(question), setting) });
-    }
+      return { question, items: await itemsOf(question, own, seed + oldestFirst.indexOf(question), setting) };
+    });
     // Short ones first, so that they fill rows; then from easy to hard, as a teacher sets a paper.
     if (shared.size === 0) {
       entries.sort(
