@@ -1,12 +1,13 @@
-import { type Quad, type Rotation, type Stage, turnPlace } from '@notebook/domain';
+import { type Quad, type Rotation, type Stage, turnPlace, WHOLE_BOX } from '@notebook/domain';
 import { assemble, type Contents } from './assemble/index.ts';
 import type { Page } from './assemble/types.ts';
 import { flattenPage } from './flatten/index.ts';
 import type { FlatPage } from './flatten/types.ts';
 import type { Raster } from './image/raster.ts';
+import { toRect } from './image/rects.ts';
 import { type PrintReaders, readPrint } from './read/print/index.ts';
 import { findUprightTurn, readsUpright } from './read/upright.ts';
-import { readWriting, type WritingReaders } from './read/writing/index.ts';
+import { readWriting, type Writing, type WritingReaders } from './read/writing/index.ts';
 import { findRegions } from './segment/regions.ts';
 import type { Separator } from './segment/separate.ts';
 import type { Layers, Regions } from './segment/types.ts';
@@ -21,6 +22,8 @@ export interface Shot {
   quad: Quad;
   /** Leaves in what lies beyond the page's edges. */
   isUntrimmed?: boolean;
+  /** Handwriting is then read only if the questions may have been copied by hand, since the blank must keep those. */
+  isForBlank?: boolean;
   onStage?: ((stage: Stage) => void) | undefined;
 }
 
@@ -37,7 +40,7 @@ export interface ReadPage {
  * another way up only if its lines run sideways or its print makes no sense.
  */
 export async function readPage(
-  { photo, quad, isUntrimmed, onStage }: Shot,
+  { photo, quad, isUntrimmed, isForBlank, onStage }: Shot,
   models: Models,
   signal: AbortSignal,
 ): Promise<ReadPage> {
@@ -59,14 +62,19 @@ export async function readPage(
   }
   const { lines, ...page } = print;
   const { layers, regions } = page;
-  const contents: Contents = {
-    size: { width: layers.even.width, height: layers.even.height },
-    textHeightPx: layers.textHeightPx,
-    lines,
-    writing: await readWriting(regions, lines, layers, models, signal),
-    figures: regions.figures,
-    tables: regions.tables,
-    marks: regions.marks,
+  const { even, textHeightPx } = layers;
+  const { figures, tables, marks } = regions;
+  const size = { width: even.width, height: even.height };
+  const withWriting = (writing: Writing): ReadPage => {
+    const contents = { size, textHeightPx, lines, writing, figures, tables, marks };
+    return { ...page, contents, tree: assemble(contents) };
   };
-  return { ...page, contents, tree: assemble(contents) };
+  const unwritten = isForBlank && withWriting({ pupil: [], marker: [], bounds: toRect(WHOLE_BOX, size) });
+  if (unwritten && hasPrintedQuestion(unwritten.tree)) return unwritten;
+  return withWriting(await readWriting(regions, lines, layers, models, signal));
+}
+
+/** One with a number and a sentence, which no writing that passed for print would have. */
+function hasPrintedQuestion({ sections }: Page): boolean {
+  return sections.some(({ questions }) => questions.some(({ number, text }) => number && text.length > 10));
 }

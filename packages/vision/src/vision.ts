@@ -24,6 +24,7 @@ import { openSeparator } from './segment/separate.ts';
 import { inkToKeep } from './use/blank.ts';
 import { loadClassifier } from './use/classifier/index.ts';
 import { type DraftSource, draftsOf } from './use/drafts.ts';
+import { clearFacing } from './use/facing.ts';
 import { findGutter } from './use/gutter.ts';
 import { homeworkIn } from './use/homework.ts';
 import { marksOf } from './use/marks.ts';
@@ -74,8 +75,10 @@ export async function createVision({ models: ocrModels, threads }: VisionOptions
     const { photo, crop, grade, onStage } = job;
     signal.throwIfAborted();
     onStage?.('flattening');
-    const { pixels } = await decodePhoto(photo);
-    const [page, heading] = await read({ photo: pixels, quad: quadOfCrop(crop), onStage }, grade, signal);
+    const shot = { photo: (await decodePhoto(photo)).pixels, quad: quadOfCrop(crop), isForBlank: !mark, onStage };
+    const [page, heading] = await read(shot, grade, signal);
+    // A box may have been drawn on the facing page.
+    if (crop.boxes.length === 0) clearFacing(page.layers, page.tree);
     const { even, toPhoto } = page.flat;
     const place = WHOLE_FRAME.map(({ x, y }) => toPhoto({ x: x * even.width, y: y * even.height })) as Place;
     const marking = async () => mark?.(marked(page, heading, job));
@@ -107,11 +110,8 @@ export async function createVision({ models: ocrModels, threads }: VisionOptions
 
     async restoreInPlace(photo, signal) {
       const { pixels, fullSize } = await decodePhoto(photo);
-      const [{ layers, flat }, heading] = await read(
-        { photo: pixels, quad: WHOLE_FRAME, isUntrimmed: true },
-        null,
-        signal,
-      );
+      const shot = { photo: pixels, quad: WHOLE_FRAME, isUntrimmed: true, isForBlank: true };
+      const [{ layers, flat }, heading] = await read(shot, null, signal);
       return { ...heading, blank: await encodeBlank(unflatten(layers.blank, flat, fullSize)) };
     },
 
