@@ -2,7 +2,7 @@ import { createRequire } from 'node:module';
 import { GlobalFonts } from '@napi-rs/canvas';
 import { systemFont } from '../synth/fonts.ts';
 import type { Random } from '../synth/random.ts';
-import { randomTypeface } from '../synth/typefaces.ts';
+import { pageTypeface } from '../synth/typefaces.ts';
 
 /** How one paper sets its maths. Lengths are in ems. */
 export interface Face {
@@ -19,6 +19,10 @@ export interface Face {
   signGap: number;
   wordGap: number;
   hanziGap: number;
+  /** Founder's colons and semicolons hang under the line, where an index would be. */
+  colonDrop: number;
+  /** After a decimal point. */
+  pointGap: number;
   ruleWidth: number;
   scriptSize: number;
   rise: number;
@@ -33,16 +37,20 @@ for (const name of ['Main-Regular', 'Math-Italic']) {
 }
 
 export function randomFace(random: Random): Face {
-  const { latin, ...chinese } = randomTypeface(random, 1, 'body');
+  const { latin, ...chinese } = pageTypeface(random, 1);
   // UMing centres its full stops, which mainland papers do not, and which would make a product of a decimal.
   const hanzi = chinese.hanzi.includes('UMing') ? systemFont('AR PL SungtiL GB') : chinese.hanzi;
   // Founder's faces, in which most Chinese schoolbooks are set, lie between Century Schoolbook and Computer Modern.
   const upright = random.weighted([
     [5, latin],
-    [2, systemFont('TeX Gyre Termes')],
+    [3, systemFont('TeX Gyre Termes')],
     [1, systemFont('TeX Gyre Schola')],
     [1.5, 'Main-Regular'],
-    [0.6, systemFont(random.pick(['TeX Gyre Bonum', 'TeX Gyre Adventor', 'Andika', 'DejaVu Serif']))],
+    [0.9, systemFont('TeX Gyre Heros')],
+    [
+      0.6,
+      systemFont(random.pick(['TeX Gyre Bonum', 'TeX Gyre Adventor', 'TeX Gyre Cursor', 'Andika', 'DejaVu Serif'])),
+    ],
   ]);
   const isFullWidth = random.chance(0.4);
   const wide = Object.fromEntries([...'＋－＝＜＞'].map((form) => [form.normalize('NFKC'), form]));
@@ -65,11 +73,13 @@ export function randomFace(random: Random): Face {
     signGap: isFullWidth ? 0 : random.pick([0, random.between(0, 0.3), 0.22]),
     wordGap: random.between(0.25, 0.55),
     hanziGap: random.pick([0, 0.25]),
+    colonDrop: random.pick([0, random.between(0.05, 0.22)]),
+    pointGap: random.pick([0, 0, random.between(0.1, 0.25)]),
     ruleWidth: random.between(0.03, 0.065),
-    scriptSize: random.between(0.52, 0.78),
+    scriptSize: random.between(0.5, 0.74),
     rise: random.between(0.3, 0.5),
     drop: random.between(0.08, 0.25),
-    fractionSize: random.pick([1, 1, 1, random.between(0.65, 1)]),
+    fractionSize: random.pick([1, 1, 1, random.between(0.6, 1)]),
     fractionGap: random.between(0.08, 0.3),
   };
 }

@@ -14,8 +14,8 @@ import { AXIS, Compositor, type Label } from './typeset.ts';
 
 const MOST_EMS = 17;
 const HEIGHT_EMS = 2.5;
-const LEAST_EM_PX = 11;
-const MOST_EM_PX = 28;
+const LEAST_EM_PX = 10;
+const MOST_EM_PX = 26;
 const HANDWRITING = [
   '0123456789',
   '0123456789ABCDEFMNPabenstxy√×=+-<>∠△∴()',
@@ -35,12 +35,12 @@ const context = canvas.getContext('2d');
 export function printScene(source: string, script: Script, random: Random): Scene | null {
   const emPx = Math.round(LEAST_EM_PX * (MOST_EM_PX / LEAST_EM_PX) ** random.between(0, 1));
   const compositor = new Compositor(context, randomFace(random), random);
-  const stray = (): string => (random.chance(0.05) ? WRITTEN.repeat(random.integer(1, 3)) : '');
+  const stray = (): string => (random.chance(0.03) ? WRITTEN.repeat(random.integer(1, 3)) : '');
   const row = compositor.row(parse(stray() + source + stray()), emPx, MOST_EMS * emPx);
   if (row.width === 0) return null;
   const [width, height] = [Math.floor(row.width + 2 * emPx), Math.floor(HEIGHT_EMS * emPx)];
   const baseline = height / 2 + AXIS * emPx;
-  const shear = random.jitter(0.05);
+  const shear = random.jitter(0.07);
   context.reset();
   context.transform(1, 0, shear, 1, -shear * baseline, 0);
   row.draw(emPx, baseline, 'line');
@@ -51,6 +51,11 @@ export function printScene(source: string, script: Script, random: Random): Scen
   if (random.chance(0.06)) {
     const border = emPx * random.between(0.4, 0.9);
     context.fillRect(random.pick([border, width - border]), 0, emPx * random.between(0.03, 0.1), height);
+  }
+  if (random.chance(0.06)) {
+    // The rule of a column sum or a table lies further off than one to write on.
+    const [y, from] = [height / 2 + emPx * random.between(0.62, 1) * random.pick([1, 1, -1]), random.between(0, emPx)];
+    context.fillRect(from, y, random.pick([width, random.between(0, width)]), emPx * random.between(0.03, 0.12));
   }
   if (random.chance(0.06)) {
     // What is printed on the back shows through.
@@ -67,10 +72,10 @@ export function printScene(source: string, script: Script, random: Random): Scen
 
   const [written, erased] = [new Coverage(width, height), new Coverage(width, height)];
   const style = { ...randomStyle(random, emPx), sizePx: emPx * random.between(0.8, 1.5) };
-  for (const { x } of compositor.labels.filter(
-    ({ symbol }) => symbol === WRITTEN || ('□○'.includes(symbol) && random.chance(0.2)),
+  for (const { x, symbol } of compositor.labels.filter(
+    ({ symbol }) => symbol === WRITTEN || ('□○'.includes(symbol) && random.chance(0.4)),
   )) {
-    const character = random.pick(random.pick(HANDWRITING));
+    const character = random.pick(symbol === '○' ? '<>=+-×' : random.pick(HANDWRITING));
     const left = x - (isHanzi(character) ? 0.4 : 0.22) * style.sizePx;
     new Hand(random, written, script, style).write(character, [left, baseline + random.jitter(0.1 * emPx)]);
   }
@@ -97,7 +102,7 @@ export function printScene(source: string, script: Script, random: Random): Scen
     ink[at] = Math.max(printed, trace * erased.data[at]!, pressure * written.data[at]!);
   }
 
-  const [middle, half] = [height / 2 + emPx * (random.jitter(0.065) - 0.04), emPx * random.between(0.66, 1.15)];
+  const [middle, half] = [height / 2 + emPx * (random.jitter(0.075) - 0.04), emPx * random.between(0.62, 1.2)];
   const [left, right] = [emPx * random.between(0.4, 0.9), width - emPx * random.between(0.4, 0.9)];
   const slope = random.jitter(Math.min(0.025, (0.08 * emPx) / row.width));
   const region = { left, right, top: middle - half, bottom: middle + half, slope };

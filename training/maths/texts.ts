@@ -23,7 +23,7 @@ export function loadFormulas(dataFolder: string): string[] {
     .flatMap((line) => {
       const parts = (JSON.parse(line) as { text: string }).text.replace(/\\left ?\\?\{ ?(?=\\begin)/g, '').split('$');
       return parts.flatMap((part, at) =>
-        at % 2 && part.length > 4
+        at % 2 && (part.length > 4 || /[a-z]/i.test(part))
           ? `${/[^\\{}a-z]{0,2}$/.exec(parts[at - 1]!)}$${part}$${parts[at + 1]?.[0] ?? ''}`
           : [],
       );
@@ -48,7 +48,9 @@ export class Texts {
       [18, () => random.pick(this.formulas)],
       [14, () => `$${this.geometry()}$`],
       [14, () => `$${this.algebra()}$`],
-      [22, () => this.sum()],
+      [20, () => this.sum()],
+      [2.5, () => this.rowOfColumnSum()],
+      [14, () => this.named()],
       [5, () => `$\\mathrm{${this.chemistry()}}$`],
       [7, () => this.quantity()],
       [5, () => this.english()],
@@ -58,9 +60,10 @@ export class Texts {
       [2, () => this.several(5, () => random.pick(SIGNS))],
     ]);
     // The parts of a fraction are read on their own.
-    if (random.chance(0.3))
+    if (random.chance(0.35))
       return `$${random.pick([this.whole(), this.whole(), this.letter(), this.expression(0), this.expression(1)])}$`;
-    const joint = (): string => random.pick([',', ',', '，', '、', ';', '.', '\\quad ', this.words(), this.words()]);
+    const joint = (): string =>
+      random.pick([',', ',', '，', '、', ';', '；', ':', '.', '\\quad ', this.words(), this.words()]);
     return (random.chance(0.3) ? this.label() : '') + kind() + this.several(2, () => joint() + kind(), 0);
   }
 
@@ -131,7 +134,30 @@ export class Texts {
     const left = random.chance(0.25) ? `${operand()}${random.pick('+-×÷')}${open}${chain()}${close}` : chain();
     const right = random.pick(['', '', operand(), this.blank(), WRITTEN.repeat(random.integer(1, 4))]);
     const remainder = random.chance(0.05) ? `${operand()}……${operand()}` : right;
-    return `$${left}${random.pick([...'=======≈≈○<>', ''])}${remainder}$`;
+    return `$${left}${random.pick([...'=======≈≈○○<>', ''])}${remainder}$`;
+  }
+
+  private rowOfColumnSum(): string {
+    const { random } = this;
+    const sign = random.pick(['', '+', '+', '-', '×', '×']) + '\\quad '.repeat(random.integer(0, 2));
+    return sign + [...this.number()].join(random.pick(['', ' ']));
+  }
+
+  /** A point, line or unknown in a sentence, where it is small, slanted and alone, as handwriting is. */
+  private named(): string {
+    const { random } = this;
+    const name = (): string =>
+      random.weighted([
+        [5, random.pick('xxxyyyttllkmnabαβ')],
+        [3, this.several(2, () => random.pick('AAABBCCDDEFGHOOPQMNS'))],
+        [3, `${random.pick('lllxyaSABCF')}_${random.pick('11223')}`],
+        [1, `l${random.pick(['', '_1', '_2'])}:y=${this.expression(0)}`],
+        [1, `${random.pick('xkα')}∈${random.pick(['R', 'Z', 'N', `(${this.term(1)},${this.term(0)}]`])}`],
+        [2, this.number()],
+      ]);
+    return (
+      this.several(2, () => `${this.words()}$${name()}$${random.pick(['', '', '', '', ...'，,、.:;'])}`) + this.words()
+    );
   }
 
   private letter(): string {
@@ -194,9 +220,9 @@ export class Texts {
         3,
         () => random.pick([`△${points(3)}`, `\\mathrm{Rt}△${points(3)}`, '⊙O', `▱${points(4)}`, points(4), points(1)]),
       ],
-      [1, () => `S_{${random.pick([`△${points(3)}`, `△${points(3)}`, this.words(), '1'])}}=`],
+      [2, () => `S_{${random.pick([`△${points(3)}`, `△${points(3)}`, this.words(), '1'])}}=`],
       [1, () => degrees() + random.pick(['', '', `${this.whole()}′`])],
-      [0.6, () => `\\${random.pick(['sin', 'cos', 'tan'])} ${random.pick([angle(), degrees(), ...'αβθA'])}`],
+      [1, () => `\\${random.pick(['sin', 'cos', 'tan'])} ${random.pick([angle(), degrees(), '(ωx+φ)', ...'αβθA'])}`],
       [0.4, () => `\\overrightarrow{${points(2)}}`],
     ])();
   }

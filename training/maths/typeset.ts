@@ -77,7 +77,7 @@ export class Compositor {
         const [last, next] = [before, after].map((each) => (each?.kind === 'character' ? symbolOf(each.text) : ''));
         if (atom.text === WRITTEN) return this.unprinted(WRITTEN, em * this.random.between(0.45, 0.95));
         if ('□○'.includes(atom.text)) {
-          const size = this.random.between(1, 1.55);
+          const size = this.random.between(0.8, 1.6);
           return this.enlarged(this.character(atom.text, false, em, last!), em, size, size);
         }
         if (atom.text !== ' ') return this.character(atom.text, atom.isItalic, em, last!);
@@ -145,14 +145,23 @@ export class Compositor {
     const metrics = context.measureText(form);
     const signGap = /[-+×÷=≈≠<>≤≥±]/.test(symbol) && last ? face.signGap * em : 0;
     const lead = signGap + (/\w/.test(symbol + last) && (symbol + last).includes(OTHER) ? face.hanziGap * em : 0);
+    const trail = face.tracking + (symbol === '.' && /\d/.test(last) ? face.pointGap : 0);
+    const drop = (/[:;]/.test(symbol) ? face.colonDrop : 0) + this.random.jitter(0.025);
     return {
-      width: lead + metrics.width + signGap + face.tracking * em,
+      width: lead + metrics.width + signGap + trail * em,
       ascent: Math.max(0.68 * em, metrics.actualBoundingBoxAscent),
       descent: metrics.actualBoundingBoxDescent,
       draw: (x, baseline, track) => {
         context.font = font;
         context.save();
-        context.transform(1, 0, isVariable && face.variables === 'slanted' ? -0.25 : 0, 1, x + lead, baseline);
+        context.transform(
+          1,
+          0,
+          isVariable && face.variables === 'slanted' ? -0.25 : 0,
+          1,
+          x + lead,
+          baseline + drop * em,
+        );
         context.fillText(form, 0, 0);
         context.restore();
         this.note(symbol, track, x + lead + (metrics.actualBoundingBoxRight - metrics.actualBoundingBoxLeft) / 2);
