@@ -1,11 +1,9 @@
 import { writeFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 import { DIFFICULTIES, SUBJECTS } from '@notebook/domain';
-import { CHARACTER_PAIRS_URL, packCharacterPairs } from '../../packages/vision/src/read/print/character-pairs.ts';
 import { featuresOf } from '../../packages/vision/src/use/classifier/features.ts';
 import { DIFFICULTY_MODEL_URL, SUBJECT_MODEL_URL } from '../../packages/vision/src/use/classifier/index.ts';
 import { type LinearModel, packModel } from '../../packages/vision/src/use/classifier/linear-model.ts';
-import { charactersOf, parse } from '../maths/latex.ts';
 import { Random } from '../synth/random.ts';
 import { calibrate, fit, type Group, type Recipe } from './fit.ts';
 import {
@@ -16,7 +14,6 @@ import {
   type Split,
   splitOf,
   syllabusTerms,
-  syllabusTopics,
   writtenQuestions,
 } from './questions.ts';
 import { difficultyFigures, subjectFigures } from './report.ts';
@@ -70,9 +67,6 @@ if (!values.questions) {
 }
 const random = new Random(Number(values.seed));
 const published = publishedQuestions(values.questions);
-const wording = [...published, ...writtenQuestions(), ...syllabusTopics()].map(({ text }) => charactersOf(parse(text)));
-writeFileSync(CHARACTER_PAIRS_URL, packCharacterPairs(wording));
-
 const splits = groupBy(published, splitOf);
 const training = splits.get('training')!;
 training.push(...gapFills(training, random), ...writtenQuestions(), ...syllabusTerms(random), ...drills(random, 600));

@@ -48,6 +48,7 @@ test.each([
   ['小明家有5口人', '小明家有5口人'],
   ['Pavlov likes your young dog', 'Pavlov likes your young dog'],
   ['3. 36+27=', '3. 36+27='],
+  ['面积为6. 92平方米', '面积为6.92平方米'],
   ['1.16的25倍是多少', '1.16的25倍是多少'],
 ])('print of %s is read as %s', async (source, text) => {
   expect(textsOf(await read(await typeset(source), {}))).toEqual([text]);
@@ -122,6 +123,24 @@ test('a doubtful character gives way to the one that makes a word, and a sure on
     return combine([...allSeen('平行四'), last], allSeen('字字字字'), 20).at(-1).text;
   };
   expect([settle(0.8), settle(0.99)]).toEqual(['边', '迈']);
+});
+
+test('a ÷ that the recogniser takes for + is in doubt, and a + that it takes for 十 in a sum is not', () => {
+  const signOf = (recognised, sign) => combine(allSeen(`5${recognised}2`), allSeen('5+2').with(1, sign), 30)[1];
+  expect(signOf('+', seen('÷', 1, 0.7, [{ text: '+', probability: 0.3 }])).probability).toBeLessThan(0.9);
+  expect(signOf('十', seen('+', 1))).toMatchObject({ text: '+', probability: expect.closeTo(1, 1) });
+});
+
+test('Chinese neighbours tell a letter from a digit, but never one digit from another', () => {
+  const between = (best, other) => {
+    const doubtful = seen(best, 2, 0.6, [{ text: other, probability: 0.4 }]);
+    return combine(allSeen('直线.上').with(2, doubtful), allSeen('字字.字').with(2, doubtful), 20)[2].text;
+  };
+  expect([between('1', 'l'), between('7', '1')]).toEqual(['l', '7']);
+});
+
+test('the foot of a colon is no index', () => {
+  expect(textOf(withFormulas([...allSeen('证：'), { ...seen('1', 1.2), track: 'lowered' }]))).toBe('证：');
 });
 
 test('a root that never closes, or half a fraction, is in doubt', () => {

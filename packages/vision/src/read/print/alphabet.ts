@@ -58,3 +58,11 @@ const SYMBOL_OF = new Map(
 export function symbolOf(character: string): string {
   return SYMBOL_OF.get(character) ?? SYMBOL_OF.get(character.normalize('NFKC')) ?? OTHER;
 }
+
+/** Stands for all Chinese characters in the counts of pairs. It is in Unicode's private area. */
+const ANY_CHINESE = '\ue000';
+export const kindOf = (name: string): string => (/[\u4e00-\u9fff]/.test(name) ? ANY_CHINESE : name);
+
+/** What a character is counted as among its neighbours. All digits are one, so that no neighbour chooses among them. */
+export const nameOf = (character: string): string =>
+  symbolOf(character) === OTHER ? character : symbolOf(character).replace(/\d/, '0');

@@ -1,7 +1,7 @@
 import { splitWhere } from '../../lists.ts';
 import { BRACE, COVER_CLOSING, COVERS, FRACTION, isMark, type MathsTrack, RULE } from './alphabet.ts';
+import type { Glyph } from './maths-reader.ts';
 import type { Stack } from './stacks.ts';
-import type { Glyph } from './types.ts';
 
 /** The most that a formula is believed when it does not close as it opened. */
 const MALFORMED = 0.3;
@@ -53,7 +53,9 @@ function withScripts(glyphs: readonly Glyph[]): Glyph[] {
     const on = (track: MathsTrack): Glyph[] => run.filter((glyph) => glyph.track === track);
     const [raised, lowered, base] = [on('raised'), on('lowered'), folded.at(-1)];
     folded.push(...on('line'));
-    if (lowered.length > 0) folded.push(joined(`_{${latexOf(lowered)}}`, lowered));
+    // With nothing to belong to, an index is the foot of a colon or a speck.
+    if (lowered.length > 0 && !/^[,.:;，。、：；]$/.test(base?.text ?? '.'))
+      folded.push(joined(`_{${latexOf(lowered)}}`, lowered));
     if (latexOf(raised) !== '.') folded.push(...(raised.length > 0 ? [joined(`^{${latexOf(raised)}}`, raised)] : []));
     else if (base && /^\d$/.test(base.text))
       folded[folded.indexOf(base)] = joined(`\\dot{${base.text}}`, [base, ...raised]);

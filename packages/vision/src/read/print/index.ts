@@ -4,12 +4,11 @@ import type { Layers, PrintLine } from '../../segment/types.ts';
 import type { TextLine } from '../types.ts';
 import { BRACE, WRITTEN } from './alphabet.ts';
 import { cutLine } from './cut.ts';
-import { isSeen } from './maths-reader.ts';
+import { type Glyph, isSeen } from './maths-reader.ts';
 import { mend } from './mend.ts';
 import { type PrintReaders, readRibbon } from './read-ribbon.ts';
 import { joinRows, possibleSystems } from './systems.ts';
 import { isStacked, STACK_REACH_EMS, tokensOf } from './tokens.ts';
-import type { Glyph } from './types.ts';
 
 export { openMathsReader } from './maths-reader.ts';
 export type { PrintReaders } from './read-ribbon.ts';

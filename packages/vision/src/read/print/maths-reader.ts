@@ -1,15 +1,21 @@
-import { cheapest, splitWhere, sum } from '../../lists.ts';
+import { sum } from '../../lists.ts';
 import { openLineReader } from '../line-reader.ts';
 import { decodeLine } from '../ocr/decode.ts';
 import type { Character } from '../ocr/index.ts';
 import { cutSymbolStrip } from '../writing/symbol-strip.ts';
-import { MATHS_SYMBOLS, MATHS_TRACKS } from './alphabet.ts';
+import { MATHS_SYMBOLS, MATHS_TRACKS, type MathsTrack } from './alphabet.ts';
 import { type Ribbon, regionOf } from './ribbon.ts';
-import type { Glyph } from './types.ts';
 
 const MODEL = new URL('../../../models/maths.onnx', import.meta.url);
 /** High enough for powers and indices, and for the near half of a fraction's parts. */
 const STRIP_EMS = 2.15;
+
+/** A character or a LaTeX construct. `x` is the column of its ribbon where it was seen. */
+export interface Glyph extends Character {
+  track: MathsTrack;
+  /** How far a construct is known to extend on either side of `x`. */
+  reach?: number;
+}
 
 /** Our own small model for print: what stands on, over and under a line, from left to right. */
 export type MathsReader = (ribbon: Ribbon) => Promise<Glyph[]>;
@@ -19,19 +25,9 @@ export async function openMathsReader(threads: number): Promise<MathsReader> {
   return async (ribbon) => {
     const region = regionOf(ribbon, STRIP_EMS);
     const tracks = await read(cutSymbolStrip(ribbon, region));
-    const glyphs = MATHS_TRACKS.flatMap((track, at) =>
+    return MATHS_TRACKS.flatMap((track, at) =>
       decodeLine(tracks[at]!, region, true).map((character) => ({ ...character, track })),
     ).sort((a, b) => a.x - b.x);
-    // A symbol whose height is in doubt is shared between two tracks.
-    const isApart = ([first]: Glyph[], next: Glyph): boolean =>
-      next.text !== first!.text || next.x - first!.x > ribbon.emPx / 3 || next.probability + first!.probability > 1.5;
-    return splitWhere(glyphs, isApart).map((shares) => ({
-      ...cheapest(shares, ({ probability }) => -probability)!,
-      probability: Math.min(
-        1,
-        sum(shares, ({ probability }) => probability),
-      ),
-    }));
   };
 }
 

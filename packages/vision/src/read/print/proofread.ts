@@ -1,52 +1,58 @@
 import { readFile } from 'node:fs/promises';
+import { gunzipSync } from 'node:zlib';
+import { clamp } from '@notebook/domain';
 import { cheapest, sum } from '../../lists.ts';
 import type { Reading } from '../types.ts';
-import { isMark } from './alphabet.ts';
-import { CHARACTER_PAIRS_URL, unpackCharacterPairs } from './character-pairs.ts';
+import { isMark, kindOf, nameOf } from './alphabet.ts';
 
-const PAIR_WEIGHT = 0.9;
-const COMMONNESS_WEIGHT = 0.15;
+/** For each character and each kind of character: its count in school questions, what follows it, and how often. */
+type Pairs = Record<string, [count: number, followers: string, counts: number[]]>;
+const FILE = new URL('../../../models/character-pairs.json.gz', import.meta.url);
+const PAIRS = JSON.parse(gunzipSync(await readFile(FILE)).toString()) as Pairs;
 
-const pairs = unpackCharacterPairs(await readFile(CHARACTER_PAIRS_URL));
+/** Both readers have already learnt something of which kinds go together, and of which characters are common. */
+const WEIGHTS = { pair: 0.9, kinds: 0.45, commonness: 0.15 };
+/** Keeps a pair that is rare, or whose characters are, near a bond of 0. */
+const SMOOTHING = 0.2;
 
-interface Path {
-  choice: Reading;
-  /** The last character that was printed. */
-  last: string;
-  score: number;
-  before: Path | undefined;
+const countOf = (text: string): number => (PAIRS[text]?.[0] ?? 0) + 1;
+const together = (first: string, second: string): number => PAIRS[first]?.[2][PAIRS[first][1].indexOf(second)] ?? 0;
+const isPrinted = ({ text }: Reading): boolean => text.trim() !== '' && !isMark(text);
+
+/** The logarithm of how much likelier two characters are for standing together. */
+function bond(first?: Reading, second?: Reading): number {
+  if (!first || !second) return 0;
+  const [a, b] = [nameOf(first.text), nameOf(second.text)];
+  const [kindA, kindB] = [kindOf(a), kindOf(b)];
+  const rate = (together(kindA, kindB) + SMOOTHING) / (countOf(kindA) * countOf(kindB) + SMOOTHING * countOf(''));
+  const ofPair =
+    kindA + kindB === a + b ? 0 : Math.log((together(a, b) + SMOOTHING) / (rate * countOf(a) * countOf(b) + SMOOTHING));
+  return WEIGHTS.kinds * clamp(Math.log(rate * countOf('')), -4, 2) + WEIGHTS.pair * ofPair;
 }
 
-const isPrinted = (text: string): boolean => text.trim() !== '' && !isMark(text);
-const bond = (first: string, second: string): number =>
-  isPrinted(first) && isPrinted(second) ? PAIR_WEIGHT * pairs.affinity(first, second) : 0;
-
 /**
- * Chooses one reading for each place on a line by its neighbours (Viterbi), and gives its share of the place's
- * chances. An empty reading stands for nothing being there. It must never read a pupil's answer, where it would mend
- * the very mistakes that are to be marked.
+ * Chooses one reading for each place on a line by its neighbours, and gives its share of the place's chances. An
+ * empty reading stands for nothing being there. It must never read a pupil's answer, where it would mend the very
+ * mistakes that are to be marked.
  */
 export function proofread(places: readonly Reading[][]): Reading[] {
-  let paths: Path[] = [];
-  for (const readings of places) {
-    const commonest = Math.max(...readings.map(({ text }) => (isPrinted(text) ? pairs.commonness(text) : 0)));
-    paths = readings.map((choice) => {
-      const through = (path: Path): number => path.score + bond(path.last, choice.text);
-      const before = cheapest(paths, (path) => -through(path));
-      const rarity = isPrinted(choice.text) ? commonest - pairs.commonness(choice.text) : 0;
-      const score = Math.log(choice.probability) - COMMONNESS_WEIGHT * rarity + (before ? through(before) : 0);
-      return { choice, before, score, last: isPrinted(choice.text) ? choice.text : (before?.last ?? '') };
-    });
+  const likeliest = (readings: readonly Reading[]): Reading => {
+    const { text, probability } = cheapest(readings, (each) => -each.probability)!;
+    return { text, probability: probability / sum(readings, (each) => each.probability) };
+  };
+  const chosen = places.map(likeliest);
+  for (const [at, readings] of [...places.entries(), ...places.entries()]) {
+    const [last, next] = [chosen.slice(0, at).findLast(isPrinted), chosen.slice(at + 1).find(isPrinted)];
+    const commonest = Math.max(...readings.filter(isPrinted).map(({ text }) => countOf(nameOf(text))));
+    const fitOf = (reading: Reading): number =>
+      isPrinted(reading)
+        ? bond(last, reading) +
+          bond(reading, next) +
+          WEIGHTS.commonness * Math.log(countOf(nameOf(reading.text)) / commonest)
+        : bond(last, next);
+    chosen[at] = likeliest(
+      readings.map((each) => ({ ...each, probability: each.probability * Math.exp(fitOf(each)) })),
+    );
   }
-  const chosen: Reading[] = [];
-  let next = '';
-  for (let path = cheapest(paths, ({ score }) => -score); path; path = path.before) {
-    const [last, { text }] = [path.before?.last ?? '', path.choice];
-    const chanceOf = (reading: Reading): number =>
-      reading.probability *
-      Math.exp(isPrinted(reading.text) ? bond(last, reading.text) + bond(reading.text, next) : bond(last, next));
-    chosen.push({ text, probability: chanceOf(path.choice) / sum(places.at(-1 - chosen.length)!, chanceOf) });
-    if (isPrinted(text)) next = text;
-  }
-  return chosen.reverse();
+  return chosen;
 }

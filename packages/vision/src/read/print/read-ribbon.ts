@@ -1,13 +1,11 @@
-import { sum } from '../../lists.ts';
 import type { Ocr } from '../ocr/index.ts';
 import { COVER_CLOSING, isMark, OTHER, WRITTEN } from './alphabet.ts';
 import { combine } from './combine.ts';
 import { stacked, withFormulas } from './formulas.ts';
-import { isSeen, type MathsReader, presenceOf } from './maths-reader.ts';
+import { type Glyph, isSeen, type MathsReader } from './maths-reader.ts';
 import { recognise } from './recognise.ts';
 import type { Ribbon } from './ribbon.ts';
 import { findStacks, type Surroundings } from './stacks.ts';
-import type { Glyph } from './types.ts';
 
 export interface PrintReaders {
   ocr: Ocr;
@@ -23,17 +21,6 @@ const isPlain = ({ text, probability }: Glyph): boolean =>
 /** The recogniser takes time by the width, and Chinese characters read as well when they are narrowed. */
 const stretchFor = (glyphs: readonly Glyph[]): number =>
   1 - (0.35 * glyphs.filter(({ text }) => text === OTHER).length) / glyphs.length;
-
-/** A lone, small glyph gives little sign of being print, but over or under a printed bar it is. */
-function asPrint(glyph: Glyph): Glyph[] {
-  const readings = [glyph, ...glyph.alternatives].filter(({ text }) => text !== WRITTEN);
-  const share = sum(readings, ({ probability }) => probability) / presenceOf(glyph);
-  const [best, ...alternatives] = readings.map(({ text, probability }) => ({
-    text,
-    probability: probability / Math.sqrt(share),
-  }));
-  return best ? [{ ...glyph, ...best, alternatives }] : [];
-}
 
 /** Completes what the maths reader has `seen` on a ribbon: with the general recogniser, and by reading its stacks. */
 export async function readRibbon(
@@ -51,8 +38,7 @@ export async function readRibbon(
     : combine(await recognise(ribbon, stacks, stretchFor(flat), readers.ocr), flat, ribbon.emPx);
   for (const stack of stacks) {
     const rows: Glyph[][] = [];
-    for (const row of stack.rows)
-      rows.push(await readRibbon(row, (await readers.maths(row)).flatMap(asPrint), readers));
+    for (const row of stack.rows) rows.push(await readRibbon(row, await readers.maths(row), readers));
     const glyph = stacked(stack, rows);
     glyphs.splice(glyphs.findLastIndex(({ x }) => x < glyph.x) + 1, 0, glyph);
   }

@@ -1,45 +1,35 @@
-import { sum } from '../../lists.ts';
+import { whitePaper } from '../../image/blobs.ts';
 import type { Character, Ocr } from '../ocr/index.ts';
-import { crop, inkByColumn, inkedSpans, paste, type Ribbon, regionOf, type Span } from './ribbon.ts';
+import type { Glyph } from './maths-reader.ts';
+import { inkByColumn, inkedSpans, type Ribbon, range, regionOf, type Span } from './ribbon.ts';
 
 const STRIP_EMS = 1.6;
 /** The recogniser takes time by the width, so it is shown only this many ems of paper on either side of the ink. */
 const MARGIN_EMS = 0.5;
 
 /** What the general recogniser reads on a ribbon, outside some of its columns. */
-export async function recognise(
-  ribbon: Ribbon,
-  skipped: readonly Span[],
-  stretch: number,
-  ocr: Ocr,
-): Promise<Character[]> {
+export async function recognise(ribbon: Ribbon, skipped: readonly Span[], stretch: number, ocr: Ocr): Promise<Glyph[]> {
   const margin = Math.round(MARGIN_EMS * ribbon.emPx);
-  const cleared = crop(ribbon, {});
-  for (const { from, to } of skipped) {
-    const piece = crop(ribbon, { left: Math.max(0, from), right: Math.min(ribbon.width, to) });
-    paste(cleared, { ...piece, data: piece.data.fill(255) });
-  }
-  const pieces = inkedSpans(inkByColumn(cleared), 2 * margin).map(({ from, to }) =>
-    crop(cleared, { left: from - margin, right: to + margin }),
-  );
-  const closed = crop(ribbon, { right: sum(pieces, ({ width }) => width) });
-  const columns: number[] = [];
-  for (const piece of pieces) {
-    paste(closed, { ...piece, pageLeft: ribbon.pageLeft + columns.length });
-    for (let x = 0; x < piece.width; x++) columns.push(piece.pageLeft - ribbon.pageLeft + x);
+  const isShown = (x: number): boolean =>
+    x >= 0 && x < ribbon.width && !skipped.some(({ from, to }) => x >= Math.round(from) && x < Math.round(to));
+  const ink = inkByColumn(ribbon).map((count, x) => (isShown(x) ? count : 0));
+  const columns = inkedSpans(ink, 2 * margin).flatMap(({ from, to }) => range(from - margin, to + margin));
+  const closed = { ...ribbon, ...whitePaper(columns.length, ribbon.height) };
+  for (const [at, x] of columns.entries()) {
+    if (isShown(x))
+      for (let y = 0; y < ribbon.height; y++) closed.data[y * closed.width + at] = ribbon.data[y * ribbon.width + x]!;
   }
   const read = await ocr.recognise(closed, regionOf(closed, STRIP_EMS), { stretch, keepsFaint: true });
-  return respelt(read).map((character) => ({ ...character, x: columns[Math.floor(character.x)]! }));
+  return respelt(read).map((glyph) => ({ ...glyph, x: columns[Math.floor(glyph.x)]! }));
 }
 
 /** Full-width forms, ², ℃ and // are spelt as the maths reader spells them. Chinese punctuation stays. */
-function respelt(characters: readonly Character[]): Character[] {
+function respelt(characters: readonly Character[]): Glyph[] {
   const isParallel = (at: number): boolean => /^[∥/]\/$/.test(`${characters[at]?.text}${characters[at + 1]?.text}`);
-  return characters.flatMap((character, at) => {
+  return characters.flatMap(({ text: form, ...character }, at) => {
     if (isParallel(at - 1)) return [];
-    const spelt = isParallel(at)
-      ? '∥'
-      : character.text.replace(/[^，？！：；…①-⑳Ⅰ-ⅹ]/u, (form) => form.normalize('NFKC'));
-    return [...spelt.replace('_', '')].map((text) => ({ ...character, text }));
+    const spelt = isParallel(at) ? '∥' : /[，？！：；…①-⑳Ⅰ-ⅹ]/.test(form) ? form : form.normalize('NFKC');
+    const track = /[⁰¹²³⁴-⁻]/.test(form) ? 'raised' : /[₀-₉]/.test(form) ? 'lowered' : 'line';
+    return [...spelt.replace('_', '')].map((text) => ({ ...character, text, track }));
   });
 }

@@ -1,8 +1,8 @@
 import { clamp } from '@notebook/domain';
 import { cheapest } from '../../lists.ts';
 import { BRACE, FRACTION, OTHER } from './alphabet.ts';
+import type { Glyph } from './maths-reader.ts';
 import { crop, inkByColumn, inkByRow, inkedSpans, PAPER, type Ribbon, range, type Span } from './ribbon.ts';
-import type { Glyph } from './types.ts';
 
 /** A fraction or a system of equations: rows one over another, each of which is read on its own. */
 export interface Stack extends Span {

@@ -3,9 +3,9 @@ import { cheapest } from '../../lists.ts';
 import { spineAt } from '../../segment/spines.ts';
 import type { PrintLine, Space } from '../../segment/types.ts';
 import type { Token } from '../types.ts';
+import type { Glyph } from './maths-reader.ts';
 import type { Dispute } from './mend.ts';
 import { inkByColumn, type Ribbon, range } from './ribbon.ts';
-import type { Glyph } from './types.ts';
 
 /** How far a fraction's parts reach from its bar. */
 export const STACK_REACH_EMS = 1.6;
@@ -27,7 +27,7 @@ export function tokensOf(
 ): Token[] {
   const read = placed(withoutStrayEnds(glyphs), ribbon, line).map((token) => disputed(token, disputes, ribbon));
   const tokens = withSpacesAsRead(line.spaces.reduce(withSpace, read));
-  return tokens.flatMap((token, at) => {
+  const spaced = tokens.flatMap((token, at) => {
     const [before, after] = [tokens[at - 1], tokens[at + 1]];
     // A rule with no room over it is an underlining, or the foot of a sign.
     if (token.text === SPACE_TEXTS.rule && before && after && after.left - before.right < ribbon.emPx) return [];
@@ -35,6 +35,14 @@ export function tokensOf(
       before && before.text !== ' ' && token.text !== ' ' && token.left - before.right > 1.2 * ribbon.emPx;
     return isApart ? [gapBetween(before, token), token] : token;
   });
+  return spaced.filter((_, at) => !isInDecimal(spaced, at, ribbon.emPx));
+}
+
+/** Many printers leave a gap after a decimal point. Only a number that stands apart may be a question's. */
+function isInDecimal(tokens: readonly Token[], at: number, emPx: number): boolean {
+  if (!/^\d\. \d$/.test([-2, -1, 0, 1].map((step) => tokens[at + step]?.text).join(''))) return false;
+  const before = tokens.slice(0, at - 1).findLast(({ text }) => !/^\d$/.test(text));
+  return before !== undefined && [before, tokens[at]!].every((each) => each.text !== ' ' || widthOf(each) < 0.8 * emPx);
 }
 
 /** What is left of ticks and answers gathers at the ends of a line. */
