@@ -1,5 +1,6 @@
 import type { Rect } from '../image/rects.ts';
 import type { Reading, TextLine, Token } from '../read/types.ts';
+import type { Candidate } from '../read/writing/pool.ts';
 
 /** The lines that stand side by side in a column. */
 export interface Row extends Rect {
@@ -79,7 +80,7 @@ export interface Part extends Reading {
 
 export interface Answer extends Reading {
   /** What else it may say. */
-  alternatives: Reading[];
+  alternatives: Candidate[];
   rect: Rect;
   working: string[];
   /** Every stroke of the question and the answer went into their readings. */

@@ -66,7 +66,8 @@ function chanceOfFault(version: Version, lookalikes: Lookalikes): number {
   const isPiece = seen.includes('/')
     ? digits[0] === digits[1]
     : meant.includes('/') || digits[1].includes(digits[0]) || differenceOf(...digits).includes('');
-  return isPiece ? 1.2e-3 : 0.002 * chanceOfSlip(version);
+  if (!isPiece) return 0.002 * chanceOfSlip(version);
+  return /[.…/]/.test(meant) && !/[.…/]/.test(seen) ? 0.01 : 1.2e-3;
 }
 
 /**
@@ -101,7 +102,8 @@ export function weigh(
   const right = cheapest(rights, ({ probability, marking }) => (marking.correct ? -probability : Infinity));
   // Many answers pass for an estimate, so one does not confirm that an estimate was asked for.
   const mayBeExact = right?.question.includes('≈') && (right.question !== part.text || part.probability < 0.9);
-  const isSeen = right && (right.answer === answer.text ? answer : right).probability >= PLAUSIBLE;
+  const seen = [answer, ...rivals.filter(({ isPreferred }) => isPreferred)].find(({ text }) => text === right?.answer);
+  const isSeen = right && seen && seen.probability >= PLAUSIBLE;
   if (isSeen && !mayBeExact && prior * seenRight >= ENOUGH.tick * (seenWrong + 0.03 * unjudged)) return right;
 
   if (asRead.marking.correct !== false || answer.probability < LEGIBLE) return null;

@@ -32,7 +32,7 @@ export function joinAnswers(answers: readonly Answer[], separator: string): Answ
   return {
     ...joined(answers),
     alternatives: answers.flatMap(({ alternatives }, at) =>
-      alternatives.map((other) => joined(answers.map((own, place) => (place === at ? other : own)))),
+      alternatives.map((other) => ({ ...other, ...joined(answers.map((own, place) => (place === at ? other : own))) })),
     ),
     rect: unite(answers.map(({ rect }) => rect)),
     working: [],
@@ -43,9 +43,9 @@ export function joinAnswers(answers: readonly Answer[], separator: string): Answ
 /** One of two pieces of writing is the answer. The second counts for little, unless the first cannot be read. */
 export function eitherOf(first: Answer, second: Answer): Answer {
   const weighed = (answer: Answer): Reading[] =>
-    [answer, ...answer.alternatives].map(({ text, probability }) => ({
-      text,
-      probability: probability * (answer === first ? 1 : 0.1),
+    [answer, ...answer.alternatives].map((each) => ({
+      ...each,
+      probability: each.probability * (answer === first ? 1 : 0.1),
     }));
   const [best, ...alternatives] = likeliestFirst([first, second].flatMap(weighed), 0.02 * (1 - first.probability));
   return { ...cheapest([first, second], (answer) => -weighed(answer)[0]!.probability)!, ...best, alternatives };

@@ -53,7 +53,10 @@ export function cellsOf(rows: readonly TextLine[][], written: readonly Rect[]): 
   for (const [row, lines] of rows.entries()) {
     const all = lines.flatMap(({ tokens }) => tokens);
     const emPx = Math.max(...lines.map((line) => line.emPx));
-    const inked = all.filter(({ text }) => text !== ' ');
+    // Specks, and the dots of dot-grid paper, gather at the start of a line.
+    const inked = lines.flatMap(({ tokens }) =>
+      tokens.filter(({ text }, at) => text !== ' ' && (at > 0 || text !== '.')),
+    );
     // The brackets of a choice or of true-or-false often stand far off, at the end of the row.
     const isAtEnd = (token: Token): boolean => token === inked.at(-1) && token.shape === 'bracket';
     const runs = splitWhere(inked, (run, next) => !isAtEnd(next) && isBreak(run, next, emPx, written));
@@ -71,7 +74,7 @@ export function cellsOf(rows: readonly TextLine[][], written: readonly Rect[]): 
       const tokens = length ? run.slice(0, length) : all.slice(all.indexOf(run[0]!), all.indexOf(run.at(-1)!) + 1);
       const tail = length ? run.slice(length) : [];
       const isExample =
-        /^\d/.test(shapeOf(tail)) && !written.some((line) => distanceBetween(line, unite(tail)) < emPx / 2);
+        /^\d/.test(shapeOf(tail)) && !written.some((line) => distanceBetween(line, tail[0]!) < emPx / 2);
       cells.push({ ...unite(tokens), tokens, emPx, row, isSum: length > 0, isExample, tail });
     }
   }

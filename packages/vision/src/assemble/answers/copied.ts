@@ -2,14 +2,15 @@ import { labelAt } from '@notebook/marking';
 import { centreY, distanceBetween, heightOf, overlapX, unite } from '../../image/rects.ts';
 import { cheapest, sum, without } from '../../lists.ts';
 import type { Reading } from '../../read/types.ts';
-import { type Form, result, working } from '../../read/writing/forms.ts';
+import { type Form, working } from '../../read/writing/forms.ts';
 import type { Writing, WrittenLine } from '../../read/writing/index.ts';
+import { isLevel } from '../../read/writing/phrases.ts';
 import { pool } from '../../read/writing/pool.ts';
 import { POWERS } from '../../read/writing/symbol-strip.ts';
 import type { Block } from '../blocks.ts';
 import type { Part } from '../types.ts';
-import { answerOf, bestOf, LEGIBLE } from './answer.ts';
-import { answerOfSteps } from './working.ts';
+import { bestOf, LEGIBLE } from './answer.ts';
+import { answerBeside, answerOfSteps } from './working.ts';
 
 /** A line of an exercise book, with its number taken off its text. */
 interface Entry extends WrittenLine, Reading {
@@ -50,7 +51,9 @@ function stepsUnder(first: Entry, entries: readonly Entry[], continues: RegExp):
     const isUnder = centreY(entry) > first.bottom && entry.top - first.bottom < 1.8 * heightOf(first);
     return isUnder && overlapX(entry, first) > 0 ? entry.top : Infinity;
   });
-  if (!next || next.words || (next.probability >= LEGIBLE && !continues.test(next.text))) return [];
+  if (!next || next.words) return [];
+  const hasLostItsSign = first.text.startsWith('=') && !next.text.includes('=');
+  if (next.probability >= LEGIBLE && !continues.test(next.text) && !hasLostItsSign) return [];
   return /^[a-z]?=-?[\d.]+$/.test(next.text) ? [next] : [next, ...stepsUnder(next, entries, continues)];
 }
 
@@ -82,9 +85,17 @@ export function copiedParts({ pupil }: Pick<Writing, 'pupil'>): Part[] {
         : stepsUnder(entry, entries, /^[-=≈]/);
     for (const step of steps) used.add(step);
     const cut = equals ? Math.min(entry.right, equals.x + 0.35 * heightOf(entry)) : entry.right;
+    const after = entries.filter(
+      (other) =>
+        other.left > entry.right &&
+        isLevel(other, entry) &&
+        other.left < entry.right + 2 * heightOf(entry) &&
+        /^\d+÷\d+=\d+$/.test(entry.text) &&
+        !SUM.test(other.text),
+    );
     const inline =
       /[=≈]./.test(entry.text) && !isEquation
-        ? { ...answerOf(entry, result(question)), rect: { ...unite([entry]), left: cut } }
+        ? { ...answerBeside(question, entry, after[0]), rect: { ...unite([entry, ...after]), left: cut } }
         : null;
     const opening = read[at]!.text.slice(0, read[at]!.text.indexOf(question) + question.length + 1);
     const readings = pool(entry.looks, entryForm);

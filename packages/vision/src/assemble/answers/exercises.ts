@@ -83,7 +83,7 @@ export function exercisesOf({ rows, room, instruction }: Prompt, written: readon
     if (first.isExample) continue;
     const stack = stackAt(first);
     const exercise = stack
-      ? exerciseOf('columns', stack.cells, stack.text)
+      ? { ...exerciseOf('columns', stack.cells, stack.text), tokens: stack.tokens }
       : first.isSum
         ? exerciseOf('sum', run, textOf(first.tokens))
         : exerciseOf('words', run, wordsOf(run, rows));

@@ -1,9 +1,13 @@
 import { heightOf, overlapX, type Rect, unite } from '../../image/rects.ts';
 import * as forms from '../../read/writing/forms.ts';
 import type { WrittenLine } from '../../read/writing/index.ts';
+import { isLevel } from '../../read/writing/phrases.ts';
 import { likeliestFirst } from '../../read/writing/pool.ts';
 import type { Answer } from '../types.ts';
 import { answerOf, bestOf, eitherOf, joinAnswers, LEGIBLE, takesFraction } from './answer.ts';
+
+const hasEquals = ({ looks }: WrittenLine): boolean =>
+  looks.some(({ transcripts }) => /[=≈]/.test(transcripts[0]?.text ?? ''));
 
 /** The lines that start under a question and go on downward without a break. */
 export function chainUnder(question: Rect, lines: readonly WrittenLine[], emPx: number): WrittenLine[] {
@@ -11,7 +15,11 @@ export function chainUnder(question: Rect, lines: readonly WrittenLine[], emPx: 
   for (const line of lines) {
     const above = unite(chain.length > 0 ? chain : [question]);
     const goesOn = overlapX(line, above) > -emPx / 2 && line.top - above.bottom < 2.5 * emPx;
-    if (goesOn && heightOf(line) > 0.5 * emPx) chain.push(line);
+    // A note or a correction may stand to the right of a step.
+    const isAside = lines.some(
+      (other) => other.right < line.left && isLevel(other, line) && [other, line].every(hasEquals),
+    );
+    if (goesOn && !isAside && heightOf(line) > 0.5 * emPx) chain.push(line);
   }
   return chain;
 }
@@ -65,10 +73,7 @@ function answerOfDivision(lines: readonly WrittenLine[]): Answer {
   return { ...doubted(answer, isWhole), rect: unite(lines), working: isWhole ? rows.map(({ text }) => text) : [] };
 }
 
-const hasEquals = ({ looks }: WrittenLine): boolean =>
-  looks.some(({ transcripts }) => /[=≈]/.test(transcripts[0]?.text ?? ''));
-
-function answerBeside(question: string, line: WrittenLine, after?: WrittenLine): Answer {
+export function answerBeside(question: string, line: WrittenLine, after?: WrittenLine): Answer {
   const [value, result] = [forms.value(question), forms.result(question)];
   const isClosed = /[=≈]\$?$/.test(question);
   const answer = answerOf(line, isClosed ? value : (transcript) => result(transcript) ?? value(transcript));
@@ -89,7 +94,7 @@ function withColumnWork(written: Answer, worked: Answer): Answer {
   const support = new Map([worked, ...worked.alternatives].map(({ text, probability }) => [text, probability]));
   const [best, ...alternatives] = likeliestFirst(
     [written, ...written.alternatives, { text: worked.text, probability: 0.02 * (1 - written.probability) }].map(
-      ({ text, probability }) => ({ text, probability: probability * (0.03 + (support.get(text) ?? 0)) }),
+      (each) => ({ ...each, probability: each.probability * (0.03 + (support.get(each.text) ?? 0)) }),
     ),
     0.003 * (1 - written.probability),
   );

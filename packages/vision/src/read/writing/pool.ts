@@ -1,4 +1,4 @@
-import { sum } from '../../lists.ts';
+import { cheapest, sum } from '../../lists.ts';
 import type { Reading } from '../types.ts';
 import type { Form } from './forms.ts';
 import { STRUCK } from './symbol-strip.ts';
@@ -9,6 +9,11 @@ export interface Look {
   weight: number;
   /** It saw the page with all its ink, and not only the strokes that were given to this writing. */
   isUnsplit: boolean;
+}
+
+export interface Candidate extends Reading {
+  /** It was the first choice of some look. */
+  isPreferred?: boolean | undefined;
 }
 
 /** No one look can rule a reading out altogether. */
@@ -37,7 +42,7 @@ function opinionOf(
 }
 
 /** The readings of a form, likeliest first: the geometric mean of the looks, so each must be plausible to all. */
-export function pool(looks: readonly Look[], form: Form): Reading[] {
+export function pool(looks: readonly Look[], form: Form): Candidate[] {
   const opinions = looks.map((look) => opinionOf(look, form));
   const meanOf = (text: string): number =>
     Math.exp(
@@ -45,19 +50,23 @@ export function pool(looks: readonly Look[], form: Form): Reading[] {
         sum(opinions, ({ weight }) => weight),
     );
   const texts = [...new Set(opinions.flatMap(({ of }) => [...of.keys()]))];
+  const firsts = opinions.map(({ of }) => cheapest(of, ([, probability]) => -probability)?.[0]);
   const misfit = (MISFIT_WEIGHT * sum(opinions, ({ fit }) => Math.max(0, 1 - fit))) / opinions.length;
-  return likeliestFirst(
-    texts.map((text) => ({ text, probability: Math.max(0, meanOf(text) - FLOOR) ** SHARPNESS })),
-    misfit ** SHARPNESS,
-  );
+  const weighed = texts.map((text) => ({
+    text,
+    probability: Math.max(0, meanOf(text) - FLOOR) ** SHARPNESS,
+    isPreferred: firsts.includes(text),
+  }));
+  return likeliestFirst(weighed, misfit ** SHARPNESS);
 }
 
 /** Turns weights into probabilities, adding up those of one text. `unread` is the weight of no reading at all. */
-export function likeliestFirst(weighed: readonly Reading[], unread: number): Reading[] {
-  const total = unread + sum(weighed, ({ probability }) => probability);
-  const shares = new Map<string, number>();
-  for (const { text, probability } of weighed) shares.set(text, (shares.get(text) ?? 0) + probability / total);
-  return [...shares]
-    .map(([text, probability]) => ({ text, probability }))
-    .sort((a, b) => b.probability - a.probability);
+export function likeliestFirst(weighed: readonly Candidate[], unread: number): Candidate[] {
+  const total = unread + sum(weighed, ({ probability }) => probability) || 1;
+  const candidates = [...new Set(weighed.map(({ text }) => text))].map((text) => {
+    const same = weighed.filter((each) => each.text === text);
+    const probability = sum(same, (each) => each.probability) / total;
+    return { text, probability, isPreferred: same.some(({ isPreferred }) => isPreferred) };
+  });
+  return candidates.sort((a, b) => b.probability - a.probability);
 }

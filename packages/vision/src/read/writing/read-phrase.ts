@@ -45,8 +45,8 @@ export interface Setting {
 const BEYOND_DOUBT = 0.98;
 /** The recogniser errs in other ways than the symbol reader, whose looks err together. */
 const RECOGNISER_WEIGHT = 1.7;
-/** A line that ends on a result is worth the recogniser's time. A step of working is not. */
-const RESULT = /(?:^|[=≈])-?[^-+×÷]*$/;
+/** A step on the way to a result is not worth the recogniser's time. */
+const STEP = /^=[^=]*[\d)}][-+×÷][^=]+$/;
 /** A unit in brackets, or 解 before an equation, leaves a line maths. */
 const WORDS = new RegExp(`(?<!\\(${WORD}*)${WORD}(?!:?[^${WORD}]*=)|[a-z]{3}|^\\(?(?:${WORD}+|[a-z]{2})\\)?$`);
 
@@ -114,10 +114,10 @@ export async function readPhrase(
     const whole = await readWords(ocr, { ...onPage, ...unite([phrase]) }, emPx);
     if (whole.probability > words.probability) words = whole;
   }
-  if (!words || isAskedFor || /\d=\d/.test(text)) {
+  if (!words || isAskedFor || /\d=\d|^=?\d+$/.test(words.text)) {
     await look(onPage ?? strokes, bar ? 1.1 : 1.3);
     const [best] = pool(looks, phrase.place?.shape ? short : phrase.place ? number : anyMaths);
-    if (onPage && (isAskedFor || RESULT.test(text)) && (best?.probability ?? 0) < BEYOND_DOUBT) {
+    if (onPage && (isAskedFor || !STEP.test(text)) && (best?.probability ?? 0) < BEYOND_DOUBT) {
       const isFraction = bar && looks[1]!.transcripts.some((each) => each.text.includes('{'));
       const seen = isFraction
         ? await readInHalves(halvesOf(strokes, bar.x - phrase.left + strokes.left), text, readers)
