@@ -14,6 +14,9 @@ const PLAUSIBLE = 0.05;
 /** How much likelier a fault of ours is where some ink is not accounted for. */
 const UNACCOUNTED = 25;
 
+/** Digits that some hands write alike. */
+const ALIKE = ['06', '08', '09', '16', '17', '23', '27', '35', '37', '38', '47', '49', '58', '79'];
+
 /** One thing that the page may say. */
 export interface Version {
   question: string;
@@ -21,9 +24,6 @@ export interface Version {
   probability: number;
   marking: Marking;
 }
-
-/** Pairs of a digit as read and the digit that it may really be, such as `17`. */
-export type Lookalikes = ReadonlySet<string>;
 
 /** What is left of two texts without their common start and end. */
 function differenceOf(a: string, b: string): [string, string] {
@@ -34,14 +34,6 @@ function differenceOf(a: string, b: string): [string, string] {
 }
 
 const digitsOf = (text: string): string => text.replace(/\D/g, '');
-
-/** A confirmed 7 that was nearly read as a 1 shows that this pupil's other 1s may be 7s. */
-export function lookalikesIn(confirmed: readonly Answer[]): Lookalikes {
-  const pairs = confirmed.flatMap(({ text, alternatives }) =>
-    alternatives.filter(({ probability }) => probability >= PLAUSIBLE).map((rival) => differenceOf(rival.text, text)),
-  );
-  return new Set(pairs.flatMap(([seen, meant]) => (seen.length === 1 && meant.length === 1 ? seen + meant : [])));
-}
 
 /** The chance that a pupil who goes wrong writes just this. */
 function chanceOfSlip({ answer, marking: { expected, slip } }: Version): number {
@@ -56,17 +48,17 @@ function chanceOfSlip({ answer, marking: { expected, slip } }: Version): number 
 }
 
 /** The chance that the right answer is written, and that we read this instead with no trace of it in any look. */
-function chanceOfFault(version: Version, lookalikes: Lookalikes): number {
+function chanceOfFault(version: Version): number {
   const { answer, marking } = version;
   const [seen, meant] = differenceOf(answer, marking.expected);
   const digits = [answer, marking.expected].map(digitsOf) as [string, string];
   if (!marking.expected) return 0.01 * chanceOfSlip(version);
-  if (seen.length === 1 && meant.length === 1) return lookalikes.has(seen + meant) ? 1.5e-3 : 1e-4;
+  if (seen.length === 1 && meant.length === 1) return ALIKE.includes([seen, meant].sort().join('')) ? 6e-4 : 5e-5;
   // No reader can doubt ink that it was never shown: a digit, a point, a minus sign or half a fraction.
   const isPiece = seen.includes('/')
     ? digits[0] === digits[1]
     : meant.includes('/') || digits[1].includes(digits[0]) || differenceOf(...digits).includes('');
-  if (!isPiece) return 0.002 * chanceOfSlip(version);
+  if (!isPiece) return (meant.includes('/') || seen.includes('/') ? 0.01 : 0.002) * chanceOfSlip(version);
   return /[.…/]/.test(meant) && !/[.…/]/.test(seen) ? 0.01 : 1.2e-3;
 }
 
@@ -77,7 +69,6 @@ function chanceOfFault(version: Version, lookalikes: Lookalikes): number {
 export function weigh(
   part: Part & { answer: Answer },
   markAs: (question: string, answer: string) => Marking,
-  lookalikes: Lookalikes,
 ): Version | null {
   const { answer, feedback } = part;
   const versionOf = (question: string, written: string, probability: number): Version => ({
@@ -86,13 +77,16 @@ export function weigh(
   });
   const asRead = versionOf(part.text, answer.text, answer.probability);
   const isConfirmed = asRead.marking.correct && answer.probability >= LEGIBLE;
-  const rivals = isConfirmed ? [] : answer.alternatives.filter(({ probability }) => probability > 1e-5);
+  const isJudged = asRead.marking.expected || asRead.marking.correct !== null;
+  const rivals = isConfirmed || !isJudged ? [] : answer.alternatives.filter(({ probability }) => probability > 1e-5);
   const versions = [asRead, ...rivals.map(({ text, probability }) => versionOf(part.text, text, probability))];
-  const misprinted = (asRead.marking.correct === false ? part.alternatives : []).map(({ text, probability }) =>
-    versionOf(text, answer.text, probability * answer.probability),
+  const misprinted = (asRead.marking.correct === false || !isJudged ? part.alternatives : []).map(
+    ({ text, probability }) => versionOf(text, answer.text, probability * answer.probability),
   );
   // A word problem has no known answer, so there it is enough that the pupil's own sums hold.
-  const rights = [...versions, ...misprinted].filter(({ marking }) => marking.correct ?? !asRead.marking.expected);
+  const rights = [...versions, ...misprinted].filter(
+    ({ marking }) => marking.correct ?? (isJudged && !asRead.marking.expected),
+  );
   const wrongs = versions.filter(({ marking }) => marking.correct === false);
 
   const prior = ODDS_ON_RIGHT * (feedback.verdict ? MARKER[feedback.verdict] : 1);
@@ -108,8 +102,9 @@ export function weigh(
 
   if (asRead.marking.correct !== false || answer.probability < LEGIBLE) return null;
   const shakiness = (answer.isAccountedFor ? 1 : UNACCOUNTED) * (1 + 20 * (1 - answer.probability));
-  const unseenRight = shakiness * chanceOfFault(asRead, lookalikes) + (1 - part.probability) ** 3 * seenWrong;
-  return seenWrong >= ENOUGH.cross * prior * (seenRight + unseenRight) ? asRead : null;
+  const slip = chanceOfSlip(asRead);
+  const unseenRight = shakiness * chanceOfFault(asRead) + (1 - part.probability) ** 3 * slip;
+  return slip * answer.probability >= ENOUGH.cross * prior * (seenRight + unseenRight) ? asRead : null;
 }
 
 /** Whether an answer that calculation cannot judge is too unsure for a key to cross it later. */

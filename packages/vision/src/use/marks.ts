@@ -3,7 +3,7 @@ import { demandsOf, instructionFrom, type Marking, mark } from '@notebook/markin
 import { LEGIBLE } from '../assemble/answers/answer.ts';
 import type { Page, Part, Section } from '../assemble/types.ts';
 import { grow, type Rect, toBox, unite } from '../image/rects.ts';
-import { type Lookalikes, lookalikesIn, mayBeMisread, weigh } from './evidence.ts';
+import { mayBeMisread, weigh } from './evidence.ts';
 
 export interface MarkOptions {
   size: Size;
@@ -47,7 +47,6 @@ function attemptsIn(section: Section, language: Language): Attempt[] {
 
 function verdictOn(
   { part, instruction, asRead }: Attempt,
-  lookalikes: Lookalikes,
   language: Language,
 ): Marking & Pick<MarkedItem, 'question' | 'detected' | 'mayBeMisread'> {
   const { text: question, answer } = part;
@@ -55,8 +54,7 @@ function verdictOn(
     asked === question && written === (answer?.text ?? '')
       ? asRead
       : mark({ question: asked, instruction, answer: written, language });
-  const decided =
-    answer && (asRead.expected || asRead.correct !== null) && weigh({ ...part, answer }, markAs, lookalikes);
+  const decided = answer && weigh({ ...part, answer }, markAs);
   if (decided) return { ...decided.marking, question: decided.question, detected: decided.answer };
 
   const isAsked = part.probability >= LEGIBLE;
@@ -72,12 +70,11 @@ function verdictOn(
 /** Marks every part of a page, in the page's order. */
 export function marksOf(page: Page, { size, textHeightPx, language, classify }: MarkOptions): Map<Part, MarkedItem> {
   const attempts = page.sections.flatMap((section) => attemptsIn(section, language));
-  const lookalikes = lookalikesIn(attempts.flatMap(({ part, asRead }) => (asRead.correct ? part.answer! : [])));
   const boxOf = (rect: Rect): MarkedItem['box'] => toBox(grow(rect, textHeightPx / 4), size);
   return new Map(
     attempts.map((attempt) => {
       const { part, section, label, instruction } = attempt;
-      const { errorType, ...verdict } = verdictOn(attempt, lookalikes, language);
+      const { errorType, ...verdict } = verdictOn(attempt, language);
       const item: MarkedItem = {
         ...{ section, label, instruction },
         ...verdict,

@@ -48,14 +48,29 @@ function sumLength(tokens: readonly Token[]): number {
   return SUM.test(core) && ASKS.test(core) && /\d|[-+×÷].*[=(]/.test(core) && !/[a-z]{4}/i.test(core) ? core.length : 0;
 }
 
+/** Without a speck at the start, or the edge of an answer space that was read a second time as a bracket or a 1. */
+function withoutSpecks(tokens: readonly Token[], emPx: number): Token[] {
+  const isUnpaired = shapeOf(tokens).split('(').length !== shapeOf(tokens).split(')').length;
+  return tokens.filter((token, at) => {
+    const isOnSpace = [tokens[at - 1], tokens[at + 1]].some(
+      (space) => space?.shape && overlapX(space, token) > -emPx / 3,
+    );
+    const isDoubtful =
+      /^[1|()[\]]$/.test(token.text) && (token.probability < 0.8 || (isUnpaired && token.text !== '1'));
+    return !(isOnSpace && isDoubtful) && (at > 0 || token.text !== '.');
+  });
+}
+
 export function cellsOf(rows: readonly TextLine[][], written: readonly Rect[]): Cell[] {
   const cells: Cell[] = [];
   for (const [row, lines] of rows.entries()) {
     const all = lines.flatMap(({ tokens }) => tokens);
     const emPx = Math.max(...lines.map((line) => line.emPx));
-    // Specks, and the dots of dot-grid paper, gather at the start of a line.
-    const inked = lines.flatMap(({ tokens }) =>
-      tokens.filter(({ text }, at) => text !== ' ' && (at > 0 || text !== '.')),
+    const inked = lines.flatMap((line) =>
+      withoutSpecks(
+        line.tokens.filter(({ text }) => text !== ' '),
+        emPx,
+      ),
     );
     // The brackets of a choice or of true-or-false often stand far off, at the end of the row.
     const isAtEnd = (token: Token): boolean => token === inked.at(-1) && token.shape === 'bracket';

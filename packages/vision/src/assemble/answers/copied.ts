@@ -1,16 +1,15 @@
 import { labelAt } from '@notebook/marking';
-import { centreY, distanceBetween, heightOf, overlapX, unite } from '../../image/rects.ts';
+import { centredIn, centreY, distanceBetween, heightOf, overlapX, unite } from '../../image/rects.ts';
 import { cheapest, sum, without } from '../../lists.ts';
 import type { Reading } from '../../read/types.ts';
 import { type Form, working } from '../../read/writing/forms.ts';
 import type { Writing, WrittenLine } from '../../read/writing/index.ts';
-import { isLevel } from '../../read/writing/phrases.ts';
 import { pool } from '../../read/writing/pool.ts';
 import { POWERS } from '../../read/writing/symbol-strip.ts';
 import type { Block } from '../blocks.ts';
 import type { Part } from '../types.ts';
 import { bestOf, LEGIBLE } from './answer.ts';
-import { answerBeside, answerOfSteps } from './working.ts';
+import { answerBeside, answerOfSteps, chainUnder } from './working.ts';
 
 /** A line of an exercise book, with its number taken off its text. */
 interface Entry extends WrittenLine, Reading {
@@ -52,9 +51,12 @@ function stepsUnder(first: Entry, entries: readonly Entry[], continues: RegExp):
     return isUnder && overlapX(entry, first) > 0 ? entry.top : Infinity;
   });
   if (!next || next.words) return [];
-  const hasLostItsSign = first.text.startsWith('=') && !next.text.includes('=');
-  if (next.probability >= LEGIBLE && !continues.test(next.text) && !hasLostItsSign) return [];
-  return /^[a-z]?=-?[\d.]+$/.test(next.text) ? [next] : [next, ...stepsUnder(next, entries, continues)];
+  const [isLegible, hasSign] = [next.probability >= LEGIBLE, next.text.includes('=')];
+  if (isLegible && hasSign && !continues.test(next.text)) return [];
+  const rest = /^[a-z]?=-?[\d.]+$/.test(next.text) ? [] : stepsUnder(next, entries, continues);
+  // An equals sign that stands well apart from its line is easily lost.
+  const isAmidSteps = [first, ...rest].some(({ text }) => text.startsWith('='));
+  return !isLegible || continues.test(next.text) || isAmidSteps ? [next, ...rest] : [];
 }
 
 /** Sums and equations that the pupil copied out as well as answered. */
@@ -85,18 +87,17 @@ export function copiedParts({ pupil }: Pick<Writing, 'pupil'>): Part[] {
         : stepsUnder(entry, entries, /^[-=≈]/);
     for (const step of steps) used.add(step);
     const cut = equals ? Math.min(entry.right, equals.x + 0.35 * heightOf(entry)) : entry.right;
-    const after = entries.filter(
-      (other) =>
-        other.left > entry.right &&
-        isLevel(other, entry) &&
-        other.left < entry.right + 2 * heightOf(entry) &&
-        /^\d+÷\d+=\d+$/.test(entry.text) &&
-        !SUM.test(other.text),
+    const numbers = entries.filter((other) => !other.words && !SUM.test(other.text));
+    const remainder = centredIn({ ...entry, left: entry.right, right: entry.right + 2.5 * heightOf(entry) }, numbers);
+    const after = /^\d+÷\d+=\d+$/.test(entry.text) ? remainder : [];
+    const columnWork = chainUnder(
+      entry,
+      numbers.filter((other) => centreY(other) > entry.bottom),
+      heightOf(entry) / 3,
     );
+    const rect = unite([{ ...entry, left: cut }, ...after, ...(columnWork.length > 2 ? columnWork : [])]);
     const inline =
-      /[=≈]./.test(entry.text) && !isEquation
-        ? { ...answerBeside(question, entry, after[0]), rect: { ...unite([entry, ...after]), left: cut } }
-        : null;
+      /[=≈]./.test(entry.text) && !isEquation ? { ...answerBeside(question, entry, after[0]), rect } : null;
     const opening = read[at]!.text.slice(0, read[at]!.text.indexOf(question) + question.length + 1);
     const readings = pool(entry.looks, entryForm);
     const agreeing = readings.filter(({ text }) => text.startsWith(opening));

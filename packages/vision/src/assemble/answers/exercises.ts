@@ -11,7 +11,7 @@ import { type Cell, cellsOf, shapeOf } from './cells.ts';
 import { findStacks, type Stack } from './stacks.ts';
 
 /** The print of one part, before its answer is looked for. */
-export interface Exercise extends Rect, Pick<Cell, 'tokens' | 'emPx'> {
+export interface Exercise extends Rect, Pick<Cell, 'tokens' | 'tail' | 'emPx'> {
   /** `columns` is a sum printed in columns (竖式). */
   kind: 'sum' | 'columns' | 'words';
   text: string;
@@ -54,7 +54,7 @@ export function exercisesOf({ rows, room, instruction }: Prompt, written: readon
   if (cells.length === 0) return [];
   const exerciseOf = (kind: Exercise['kind'], own: readonly Cell[], text: string): Exercise => {
     const tokens = own.flatMap((cell) => cell.tokens);
-    return { ...unite(own), kind, text, tokens, instruction, room, emPx: own[0]!.emPx };
+    return { ...unite(own), kind, text, tokens, instruction, room, tail: own.at(-1)!.tail, emPx: own[0]!.emPx };
   };
   const whole = exerciseOf('words', cells, wordsOf(cells, rows));
   // A drill whose heading went unread lands in the question before it.
@@ -83,14 +83,18 @@ export function exercisesOf({ rows, room, instruction }: Prompt, written: readon
     if (first.isExample) continue;
     const stack = stackAt(first);
     const exercise = stack
-      ? { ...exerciseOf('columns', stack.cells, stack.text), tokens: stack.tokens }
+      ? exerciseOf('columns', stack.cells, stack.text)
       : first.isSum
         ? exerciseOf('sum', run, textOf(first.tokens))
         : exerciseOf('words', run, wordsOf(run, rows));
     const isFilled = written.some(({ space }) => space && exercise.tokens.includes(space));
     if (standsAlone(first) || isFilled || /[?？]/.test(exercise.text))
       exercises.push({ ...exercise, instruction: lead });
-    else if (isInstruction(exercise.text) && (exercises.length === 0 || !/\$|\n/.test(exercise.text)))
+    else if (
+      isInstruction(exercise.text) &&
+      !/\$|\d[-+×÷]\d/.test(exercise.text) &&
+      (exercises.length === 0 || !exercise.text.includes('\n'))
+    )
       lead = `${instruction} ${exercise.text}`.trim();
   }
   return exercises.length > 0 ? exercises : [whole];

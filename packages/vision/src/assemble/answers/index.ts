@@ -33,7 +33,7 @@ function partOf(exercise: Exercise, share: Share, { bounds }: Writing): Omit<Par
   const { left, right, bottom } = unite([exercise, answer?.rect ?? exercise]);
   const isCutOff = Math.min(left - bounds.left, bounds.right - right, bounds.bottom - bottom) < emPx / 4;
   return {
-    ...readingOf(exercise),
+    ...readingOf(exercise, share.beside[0]),
     instruction,
     rect: unite([exercise]),
     answer: answer && { ...answer, isAccountedFor: answer.isAccountedFor && !isCutOff },

@@ -1,5 +1,6 @@
+import type { Rect } from '../../image/rects.ts';
 import { textOf } from '../../read/print/text.ts';
-import type { Reading } from '../../read/types.ts';
+import type { Reading, Token } from '../../read/types.ts';
 import type { Part } from '../types.ts';
 import type { Exercise } from './exercises.ts';
 
@@ -9,33 +10,42 @@ const SIGNS: Readonly<Record<string, string>> = { '+': '÷', '-': '÷+', '÷': '
 /** Readers cannot doubt ink that they were never shown, such as a digit or the dots of a ÷. It is lost this often. */
 const UNSEEN = 0.005;
 
-/** What else a printed sum may say: another sign or digit, one more zero, or a digit lost under writing at either end. */
-function misprintsOf({ tokens }: Exercise): Reading[] {
+/** What else a printed sum may say: another sign or digit, a speck less, a zero more, or a digit lost at either end. */
+function misprintsOf(tokens: readonly Token[]): Reading[] {
   return tokens.flatMap((token, at) => {
     const { text, probability } = token;
-    const kinds = DIGITS.includes(text)
-      ? [
-          probability < 0.95 ? DIGITS : [],
-          text === '0' ? ['00'] : [],
-          at === 0 ? DIGITS.slice(1).map((digit) => digit + text) : [],
-          at === tokens.length - 1 ? DIGITS.map((digit) => text + digit) : [],
-        ]
-      : [[...(SIGNS[text] ?? '')]];
-    return kinds.flat().map((other, _, others) => ({
-      text: textOf(tokens.with(at, { ...token, text: other })),
-      probability: ((1 - probability) ** 2 + (other === '÷' || other.length > 1 ? UNSEEN : 0)) / others.length,
+    const others = [
+      [...(SIGNS[text] ?? '')],
+      probability < 0.95 && text.length === 1 ? ['', ...DIGITS] : [],
+      text === '0' ? ['00'] : [],
+      at === 0 && DIGITS.includes(text) ? DIGITS.slice(1).map((digit) => digit + text) : [],
+      at === tokens.length - 1 && DIGITS.includes(text) ? DIGITS.map((digit) => text + digit) : [],
+    ].flat();
+    return others.map((other) => ({
+      text: textOf(tokens.toSpliced(at, 1, ...(other ? [{ ...token, text: other }] : []))),
+      probability:
+        ((1 - probability) ** 2 + (other === '÷' || other.length > 1 ? UNSEEN : 0)) /
+        (/\d/.test(other) ? others.length : 1),
     }));
   });
 }
 
 /** An exercise as read, and what else it may say. It is as sure as the least sure of the signs that decide it. */
-export function readingOf(exercise: Exercise): Pick<Part, 'text' | 'probability' | 'alternatives'> {
-  const { kind, text, tokens } = exercise;
-  const decisive = tokens.filter((token) => (kind === 'words' ? /[\d×÷+=]/.test(token.text) : token.text !== '='));
-  const lacksItsStart = /^\$?[+×÷=]|^-[\d.]+=?$/.test(text);
+export function readingOf(
+  { kind, text, tail, ...exercise }: Exercise,
+  beside?: Rect,
+): Reading & Pick<Part, 'alternatives'> {
+  // Under the pupil's own equals sign, the last digit may pass for anything.
+  const tokens = exercise.tokens.map((token) =>
+    beside && token.right > beside.left && /[^=≈]/.test(token.text)
+      ? { ...token, probability: Math.min(token.probability, 0.85) }
+      : token,
+  );
+  const decisive = tokens.filter((token) => (kind === 'sum' ? /[^=]/ : /[\d×÷+]/).test(token.text));
+  const isCutShort = /^\$?[+×÷=]|^-[\d.]+=?$/.test(text) || (!beside && /^[-(]$/.test(tail[0]?.text ?? ''));
   return {
     text,
-    probability: Math.min(lacksItsStart ? 0 : 1, ...decisive.map(({ probability }) => probability)),
-    alternatives: kind === 'sum' ? misprintsOf(exercise) : [],
+    probability: Math.min(isCutShort ? 0 : 1, ...decisive.map(({ probability }) => probability)),
+    alternatives: kind === 'sum' && tokens.length < 60 ? misprintsOf(tokens) : [],
   };
 }

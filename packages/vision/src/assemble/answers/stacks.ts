@@ -1,6 +1,5 @@
 import { overlapX, type Rect } from '../../image/rects.ts';
 import { cheapest } from '../../lists.ts';
-import type { Token } from '../../read/types.ts';
 import { operator } from '../../read/writing/forms.ts';
 import type { WrittenLine } from '../../read/writing/index.ts';
 import { isLevel } from '../../read/writing/phrases.ts';
@@ -11,8 +10,6 @@ import { type Cell, shapeOf } from './cells.ts';
 export interface Stack {
   /** Its numbers from the top down, then any sign that stands apart and any box for the answer. */
   cells: Cell[];
-  /** Those that make its text, and its box. */
-  tokens: Token[];
   text: string;
 }
 
@@ -45,14 +42,8 @@ function stackFrom(first: Cell, cells: readonly Cell[], written: readonly Writte
     .find(({ probability }) => probability >= LEGIBLE);
   const rest = (printed ? textOf(printed) : (misfiled?.text ?? '')) + numbers.slice(1).map(textOf).join('');
   if (/^\d/.test(rest)) return undefined;
-  const [own, box] = [[numbers, printed ?? []].flat(), under(numbers.at(-1)!, /^.?□.?$/)];
-  const text = `${textOf(first)}${rest}=`;
-  const tokens = own.flatMap((cell) => cell.tokens.filter((token) => text.includes(token.text)));
-  return {
-    cells: [own, box ?? []].flat(),
-    text,
-    tokens: [...tokens, ...(box?.tokens.filter(({ shape }) => shape) ?? [])],
-  };
+  const box = under(numbers.at(-1)!, /^□$/);
+  return { cells: [numbers, printed ?? [], box ?? []].flat(), text: `${textOf(first)}${rest}=` };
 }
 
 export function findStacks(cells: readonly Cell[], written: readonly WrittenLine[]): Stack[] {

@@ -94,8 +94,8 @@ export const divisionRow: Form = (transcript) => when(/^(?:\d+\))?\d+$/, plain(t
 
 /** What follows the equals sign of a sum: a number or, where the sum has letters, powers or roots, any expression. */
 export function value(sum: string): Form {
-  // Adding, taking away and multiplying whole numbers gives no decimals, so there a dot is a speck.
-  if (/^[-+×\d()[\]=]+$/.test(sum)) return (transcript) => number(transcript.replaceAll('.', ''));
+  // Adding, taking away and multiplying whole numbers gives a whole number, so there a dot is a speck.
+  if (/^[-+×\d()[\]=]+$/.test(sum)) return (transcript) => number(transcript.replaceAll('.', '').replace('{', '?'));
   const letters = lettersOf(sum);
   return letters ? (transcript) => [afterEquals(algebraic(transcript, letters))].find(isExpression) : number;
 }

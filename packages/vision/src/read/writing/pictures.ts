@@ -1,6 +1,7 @@
-import { paint, whitePaper } from '../../image/blobs.ts';
+import { darknessOf, paint, whitePaper } from '../../image/blobs.ts';
 import type { Raster } from '../../image/raster.ts';
 import { centreY, grow, heightOf, type Rect, unite, widthOf } from '../../image/rects.ts';
+import { without } from '../../lists.ts';
 import type { Region } from '../ocr/index.ts';
 import type { Token } from '../types.ts';
 import { equalsBefore, isLevel, type Phrase } from './phrases.ts';
@@ -12,8 +13,6 @@ export interface Picture extends Rect {
 }
 
 const MARGIN_PX = 2;
-/** The grey below which the unsplit page has ink. */
-const INK_BELOW = 170;
 
 /** A phrase's strokes on white paper. */
 export function alone(phrase: Phrase): Picture {
@@ -29,12 +28,13 @@ export function alone(phrase: Phrase): Picture {
 /** How far ink goes on from one end of a phrase, before paper or one of `others` ends it. */
 function endOfInk(phrase: Phrase, step: 1 | -1, others: readonly Rect[], page: Raster, emPx: number): number {
   const [middle, reach] = [Math.round(centreY(phrase)), Math.round(0.3 * heightOf(phrase))];
+  const inkBelow = Math.min(220, 255 - 0.4 * Math.max(...phrase.blobs.map(darknessOf)));
   const from = step > 0 ? phrase.right : phrase.left;
   let end = from;
   for (let x = from; Math.abs(x - end) < 0.6 * emPx && Math.abs(x - from) < 3 * emPx; x += step) {
     if (x < 0 || x >= page.width || others.some(({ left, right }) => x >= left - MARGIN_PX && x <= right + MARGIN_PX))
       break;
-    for (let y = middle - reach; y <= middle + reach; y++) if (page.data[y * page.width + x]! < INK_BELOW) end = x;
+    for (let y = middle - reach; y <= middle + reach; y++) if (page.data[y * page.width + x]! < inkBelow) end = x;
   }
   return end;
 }
@@ -48,18 +48,13 @@ export function unsplit(
   emPx: number,
 ): Picture {
   const { place, slope } = phrase;
-  const space = place?.shape && place;
-  const picture = {
-    ...unite(space?.shape === 'bracket' || space?.shape === 'ring' ? [phrase, space] : [phrase]),
-    image: page,
-    slope,
-  };
-  if (space && space.shape !== 'rule') return picture;
-  const others = [...phrases, ...print].filter(
-    (other) => other !== phrase && other !== space && isLevel(other, phrase),
-  );
-  const left = Math.min(endOfInk(phrase, -1, others, page, emPx), equalsBefore(phrase, print, emPx)?.left ?? Infinity);
-  return { ...picture, left, right: endOfInk(phrase, 1, others, page, emPx) };
+  if (place?.shape && place.shape !== 'rule')
+    return { ...unite(place.shape === 'box' ? [phrase] : [phrase, place]), image: page, slope };
+  // Of faint pencil, the split may have kept only a piece.
+  const whole = { ...phrase, ...unite([phrase, equalsBefore(phrase, print, 1.5 * emPx) ?? phrase]) };
+  const others = without([...phrases, ...print], [phrase, place!]).filter((other) => isLevel(other, whole));
+  const [left, right] = [endOfInk(whole, -1, others, page, emPx), endOfInk(whole, 1, others, page, emPx)];
+  return { ...unite([whole]), left: whole.left < phrase.left ? whole.left : left, right, image: page, slope };
 }
 
 /** The strip to read, `room` times as high as the writing. Small signs are not enlarged past the size of print. */

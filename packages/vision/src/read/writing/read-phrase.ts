@@ -127,5 +127,13 @@ export async function readPhrase(
   }
   const maths = pool(looks, anyMaths);
   const readings = words && !/\d=\d/.test(maths[0]?.text ?? '') ? [words] : maths;
-  return { ...unite([phrase]), readings, looks, words, symbols, space: phrase.place?.shape && phrase.place };
+  const isPiece = heightOf(phrase) < emPx / 2 && phrase.place && /\d/.test(looks[1]?.transcripts[0]?.text ?? '');
+  return {
+    ...unite([(isPiece && onPage) || phrase]),
+    readings,
+    looks,
+    words,
+    symbols,
+    space: phrase.place?.shape && phrase.place,
+  };
 }
