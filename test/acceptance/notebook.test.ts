@@ -1,4 +1,4 @@
-import { FREE_LIMITS } from '@notebook/domain';
+import { FREE_LIMITS, toInstant } from '@notebook/domain';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { aQuestion } from '../../apps/api/test/support/records.ts';
@@ -6,6 +6,7 @@ import { clientFor } from '../support/account-client.ts';
 import { inspect } from '../support/inspect.ts';
 import { button, enterCode, field, newPhoneNumber, openAsGuest, see, tab } from '../support/phone.ts';
 import { SAMPLE_MISTAKES } from '../support/sample-mistakes.ts';
+import { openWithClient } from '../support/scanning.ts';
 import { questionRows, serverNotebook } from '../support/seed-notebook.ts';
 import { filterBy, openSeeded, seeFormula } from '../support/studying.ts';
 
@@ -69,6 +70,26 @@ test('thirty mistakes are sorted, filtered and searched, and many are moved or d
     await page.getByRole('heading', { name: place, exact: true }).waitFor();
     await button(page, 'Close').click();
   }
+});
+
+test('a long list scrolls to its oldest question, searched or not', async () => {
+  const { page, client } = await openWithClient();
+  const documents = Array.from({ length: 48 }, (_, day) =>
+    aQuestion({ text: day % 12 === 1 ? 'Other' : `Day ${day};`, createdAt: toInstant(Date.UTC(2025, 0, 1 + day)) }),
+  );
+  await client.call('pushQuestions', { body: { documents } });
+  async function reachesOldest(): Promise<boolean> {
+    await page.mouse.move(200, 600);
+    await page.mouse.wheel(0, 2000);
+    return questionRows(page, 'Day 0;').isVisible();
+  }
+  await tab(page, 'All 48').waitFor();
+  await expect.poll(reachesOldest).toBe(true);
+
+  await button(page, 'Search').click();
+  await field(page, 'Search').fill('day');
+  await questionRows(page, 'Day 47;').waitFor();
+  await expect.poll(reachesOldest).toBe(true);
 });
 
 test('a question keeps its answer until asked, and changing its error type changes what the filter finds', async () => {

@@ -25,5 +25,6 @@ export { withoutContradicted } from './questions/corrections.ts';
 export { countBySubject, filterQuestions } from './questions/filter.ts';
 export { contentOfItem, instructionOf } from './questions/from-grade-item.ts';
 export { carriedOver, repeatAttemptId, UNCOMPARED_KEY } from './questions/repeats.ts';
+export { asShown, prepareSearch } from './questions/search.ts';
 export * from './services/index.ts';
 export { outcomesOf } from './store/history.ts';

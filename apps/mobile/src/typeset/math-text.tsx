@@ -1,5 +1,6 @@
 import { splitFormulas } from '@notebook/domain';
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
+import { asShown } from '../data/index.ts';
 import { loadedOnce, Text, type TextProps } from '../ui/index.ts';
 
 const LONGEST_WAIT_MS = 1000;
@@ -17,18 +18,21 @@ export interface MathTextProps extends Omit<TextProps, 'children'> {
 }
 
 /** Text whose `$…$` formulas are typeset. It may be nested in other text. */
-export function MathText({ children, compact, ...text }: MathTextProps): ReactElement {
-  const segments = splitFormulas(children);
-  const plain = <Text {...text}>{segments.map(({ source, tex }) => (tex === null ? source : '…')).join('')}</Text>;
-  if (segments.every(({ tex }) => tex === null)) return plain;
-  return (
-    <WithFormulas {...text} compact={compact ?? text.numberOfLines !== undefined} meanwhile={plain}>
-      {children}
-    </WithFormulas>
-  );
+export function MathText({ compact, ...text }: MathTextProps): ReactElement {
+  const segments = splitFormulas(text.children);
+  if (segments.every(({ tex }) => tex === null))
+    return <Text {...text}>{segments.map(({ source }) => source).join('')}</Text>;
+  return <WithFormulas {...text} compact={compact ?? text.numberOfLines !== undefined} />;
 }
 
-function WithFormulas({ meanwhile, ...text }: MathTextProps & { meanwhile: ReactElement }): ReactElement {
+/** A preview is plain text for a moment, so that a list never waits for the typesetter. */
+function WithFormulas({ children, compact, ...text }: MathTextProps): ReactElement {
   const typesetter = useTypesetter();
-  return typesetter ? <typesetter.TypesetText {...text} /> : meanwhile;
+  const isSettled = useDeferredValue(children, '') === children || text.numberOfLines === undefined;
+  if (!typesetter || !isSettled) return <Text {...text}>{asShown(children)}</Text>;
+  return (
+    <typesetter.TypesetText {...text} compact={compact}>
+      {children}
+    </typesetter.TypesetText>
+  );
 }

@@ -48,7 +48,7 @@ function formulaAsShown(tex: string): string {
 }
 
 /** A text as it looks when typeset: with `2/3` and `x²`, and no `frac`. */
-function asShown(text: string): string {
+export function asShown(text: string): string {
   if (!/[\\$^₀-₉]/.test(text)) return text;
   const segments = splitFormulas(text).map(({ source, tex }) => (tex ? formulaAsShown(tex) : source));
   return withSuperscripts(segments.join('')).replace(/[₀-₉]/g, (index) => index.normalize('NFKC'));
@@ -81,6 +81,11 @@ function textOf(question: QuestionSummary): string {
     searchedTexts.set(question, searched);
   }
   return searched;
+}
+
+/** Does ahead of time what the first search would have to. */
+export function prepareSearch(questions: readonly QuestionSummary[]): void {
+  for (const question of questions) textOf(question);
 }
 
 export function searchFor(search: string): (question: QuestionSummary) => boolean {

@@ -36,6 +36,8 @@ import { watchServer } from './watch-server.ts';
 /** A purchase or a refund elsewhere is no record, and so wakes no sync. */
 const ACCOUNT_REFRESH_MS = 5 * 60_000;
 const QUIET_MS = 500;
+/** Settling reads the whole notebook, so the first screen is drawn before it. */
+const FIRST_SETTLE_MS = 1500;
 
 export interface Sync extends Omit<SyncService, 'online'> {
   queue: CaptureQueue;
@@ -150,8 +152,7 @@ export async function openSync(
 
   on(reconnected, runEverything);
   on(news.changed.pipe(filter((change) => change === 'more')), () => [captures.run(), records.run()]);
-  // The first run waits, so that the first screen does not.
-  on(merge(writes, timer(QUIET_MS)), () => settling.run());
+  on(merge(writes, timer(FIRST_SETTLE_MS)), () => settling.run());
   on(merge(writes, mayHaveRoom), () => records.run());
   on(mayHaveRoom, () => queue.runAll(({ refusal }) => refusal));
   on(merge(scansChanged, storageChanged, interval(ACCOUNT_REFRESH_MS)), account.refresh);

@@ -4,9 +4,9 @@ import CheckCheck from 'lucide-react-native/icons/check-check';
 import Printer from 'lucide-react-native/icons/printer';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { memo, type ReactElement, useCallback, useState } from 'react';
+import { memo, type ReactElement, useCallback, useEffect, useState } from 'react';
 import { BackHandler, Platform, StyleSheet, View } from 'react-native';
-import { useQuestions, useToday } from '../../data/index.ts';
+import { prepareSearch, useData, useQuestions, useToday } from '../../data/index.ts';
 import { useCommonStrings } from '../../i18n/index.ts';
 import { useNavigator } from '../../navigation/routes.ts';
 import { Field, IconButton, Screen, space, toggled } from '../../ui/index.ts';
@@ -94,6 +94,11 @@ function FilledNotebook(): ReactElement {
 /** It keeps its own text, so a key does not render it again. */
 const SearchField = memo(function SearchField(props: { onSearch(text: string): void; onEnd(): void }): ReactElement {
   const t = useStrings();
+  const { questions } = useData();
+  useEffect(() => {
+    const idle = requestIdleCallback(() => prepareSearch(questions.all.value));
+    return () => cancelIdleCallback(idle);
+  }, [questions]);
   return (
     <View style={styles.search}>
       <Field

@@ -17,7 +17,7 @@ import { useStrings } from './strings.ts';
 const Head = memo(NotebookHead);
 
 /** The list lays out every row that it is given, so it gets this many, and all once the user scrolls towards their end. */
-const FIRST_ROWS = 60;
+const FIRST_ROWS = 40;
 
 /** The head scrolls away with the rows, so on a small phone the list has the screen. */
 export function QuestionList({ tab }: { tab: SubjectTab }): ReactElement {
@@ -48,7 +48,7 @@ export function QuestionList({ tab }: { tab: SubjectTab }): ReactElement {
       data={rows}
       renderItem={renderRow}
       onEndReached={() => setScrolledWith(found)}
-      onEndReachedThreshold={3}
+      onEndReachedThreshold={2}
       ListHeaderComponent={
         <View>
           {!searching && <Head tab={tab} />}

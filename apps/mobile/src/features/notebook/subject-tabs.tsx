@@ -3,7 +3,7 @@ import { createMaterialTopTabNavigator, type MaterialTopTabBarProps } from '@rea
 import { useNavigationState } from '@react-navigation/native';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Search from 'lucide-react-native/icons/search';
-import { memo, type ReactElement, useEffect, useMemo, useRef } from 'react';
+import { memo, type ReactElement, type RefObject, useEffect, useMemo, useRef } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { countBySubject, useSubjectCounts } from '../../data/index.ts';
 import { useCommonStrings } from '../../i18n/index.ts';
@@ -61,30 +61,16 @@ function TabBar({ state, navigation }: MaterialTopTabBarProps): ReactElement {
     <View style={[layout.row, styles.bar]}>
       <ScrollView ref={strip} horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
         <View role="tablist" aria-label={common('subject')} style={layout.row}>
-          {(state.routeNames as SubjectTab[]).map((tab) => {
-            const active = tab === current;
-            const tone = active ? 'accent' : 'muted';
-            const label = common(tab === 'all' ? tab : `subject.${tab}`);
-            return (
-              <Touchable
-                key={tab}
-                role="tab"
-                aria-label={`${label} ${counts[tab]}`}
-                aria-selected={active}
-                onLayout={({ nativeEvent }) => lefts.current.set(tab, nativeEvent.layout.x)}
-                onPress={() => navigation.navigate(tab)}
-                style={[layout.row, styles.tab]}
-              >
-                <Text tone={tone} strong={active} maxFontSizeMultiplier={1.3}>
-                  {label}
-                </Text>
-                <Text variant="caption" tone={tone} tabular maxFontSizeMultiplier={1.3}>
-                  {counts[tab]}
-                </Text>
-                {active && <View style={styles.indicator} />}
-              </Touchable>
-            );
-          })}
+          {(state.routeNames as SubjectTab[]).map((tab) => (
+            <Tab
+              key={tab}
+              tab={tab}
+              count={counts[tab]}
+              active={tab === current}
+              lefts={lefts}
+              onOpen={navigation.navigate}
+            />
+          ))}
         </View>
       </ScrollView>
       <View style={styles.stop} />
@@ -93,6 +79,39 @@ function TabBar({ state, navigation }: MaterialTopTabBarProps): ReactElement {
     </View>
   );
 }
+
+interface TabProps {
+  tab: SubjectTab;
+  count: number;
+  active: boolean;
+  /** Each tab notes here where it begins. */
+  lefts: RefObject<Map<string, number>>;
+  onOpen(tab: SubjectTab): void;
+}
+
+const Tab = memo(function Tab({ tab, count, active, lefts, onOpen }: TabProps): ReactElement {
+  const styles = useStyles();
+  const tone = active ? 'accent' : 'muted';
+  const label = useCommonStrings()(tab === 'all' ? tab : `subject.${tab}`);
+  return (
+    <Touchable
+      role="tab"
+      aria-label={`${label} ${count}`}
+      aria-selected={active}
+      onLayout={({ nativeEvent }) => lefts.current.set(tab, nativeEvent.layout.x)}
+      onPress={() => onOpen(tab)}
+      style={[layout.row, styles.tab]}
+    >
+      <Text tone={tone} strong={active} maxFontSizeMultiplier={1.3}>
+        {label}
+      </Text>
+      <Text variant="caption" tone={tone} tabular maxFontSizeMultiplier={1.3}>
+        {count}
+      </Text>
+      {active && <View style={styles.indicator} />}
+    </Touchable>
+  );
+});
 
 const useStyles = themedStyles((colors) => ({
   bar: { borderBottomColor: colors.line, borderBottomWidth: StyleSheet.hairlineWidth, paddingHorizontal: space.xs },
