@@ -32,7 +32,7 @@ function slugOf(line: TextLine): Slug {
 function isCutOff(side: readonly Slug[], page: Rect, emPx: number): boolean {
   const cut = side.filter((line) => line.left < page.left + 1.5 * emPx || line.right > page.right - 1.5 * emPx);
   return (
-    cut.length >= Math.max(SEVERAL, side.length / 2) &&
+    cut.length >= Math.max(SEVERAL, side.length / 4) &&
     cut.filter((line) => line.hasWords || line.isNumbered).length > 1
   );
 }

@@ -58,7 +58,7 @@ function remarkOf(line: WrittenLine, emPx: number): Remark[] {
 /** Lines are nearer to each other than the things along one are. */
 const away = (a: Rect, b: Rect): number => distanceBetween(a, b) + Math.abs(centreY(a) - centreY(b)) / 2;
 
-/** Gives each thing to the part that has it beside an answer, or else in its room. */
+/** Gives each thing to the part that has it beside an answer, or else to the nearest in its question, rather above it. */
 function shareOut<T extends Rect>(things: readonly T[], targets: readonly Answered[], emPx: number): T[][] {
   const shares = new Map<Answered | undefined, T[]>(targets.map((target) => [target, []]));
   for (const thing of things) {
@@ -67,7 +67,7 @@ function shareOut<T extends Rect>(things: readonly T[], targets: readonly Answer
     const awayFrom = (rects: readonly Rect[]): number => Math.min(...rects.map((rect) => away(rect, thing)));
     const owner =
       cheapest(level, ({ spots }) => (awayFrom(spots) < BESIDE * emPx ? awayFrom(spots) : Infinity)) ??
-      cheapest(inRoom(), ({ spots, part }) => awayFrom([...spots, part.rect]));
+      cheapest(inRoom(), ({ spots, part }) => awayFrom([...spots, part.rect]) * (thing.bottom < part.rect.top ? 10 : 1));
     shares.get(owner)?.push(thing);
   }
   return [...shares.values()];

@@ -1,4 +1,4 @@
-import { centreX, distanceBetween, heightOf, overlapX, overlapY, type Rect, unite, widthOf } from '../image/rects.ts';
+import { centreX, centreY, distanceBetween, heightOf, overlapY, type Rect, unite } from '../image/rects.ts';
 import { cheapest, sum } from '../lists.ts';
 import type { TextLine } from '../read/types.ts';
 import type { Block } from './blocks.ts';
@@ -32,11 +32,9 @@ export function shareFigures(
   figures: readonly Rect[],
   lines: readonly TextLine[],
   blocks: readonly Block[],
-  page: Rect,
 ): Map<Block, Rect[]> {
   const captions = lines.filter((line) => CAPTION.test(spell(line)));
   const shares = new Map<Block, Rect[]>(blocks.map((block) => [block, []]));
-  const print = unite(blocks.flatMap(({ rows }) => rows));
   const wanting = new Set(blocks.filter(mentionsFigure));
   const unnamed: Rect[] = [];
   for (const figure of figures) {
@@ -50,13 +48,11 @@ export function shareFigures(
     );
     const named = own.flatMap((caption) => byCaption(caption, blocks, figure) ?? []);
     if (named.length === 0) unnamed.push(figure);
-    // What runs off the page beside the print, and is spoken of by no one, is a stamp or an ornament.
-    const mayBeAnyones =
-      overlapX(figure, print) > widthOf(figure) / 2 || (figure.left > page.left && figure.right < page.right);
-    const beside = cheapest(
-      blocks,
-      (block) => -shareBeside(block, figure) * (wanting.has(block) ? 5 : +mayBeAnyones) || Infinity,
-    );
+    const beside = cheapest(blocks, (block) => {
+      const share = shareBeside(block, figure);
+      const isUnder = share > 0.6 && centreY(unite(block.rows.slice(-1))) < figure.top;
+      return -share * (isUnder || wanting.has(block) ? 5 : 1) || Infinity;
+    });
     for (const owner of new Set(named.length > 0 ? named : [beside]))
       if (owner) shares.get(owner)!.push(unite([figure, ...own]));
   }

@@ -13,9 +13,10 @@ const FORM_FIELDS =
   /(?:姓名|班级|学号|考号|得分|评分|家长签[字名]|用时|\bname|\bclass) ?(?:[:：_]|$)|^题号|时间[:：]? ?\d+ ?分|满分[:：]? ?1\d\d/i;
 const RUNNING_HEAD =
   /^\p{L}{0,8} ?\d{1,3} ?\p{L}{0,4}$|第 ?\d+ ?页|共 ?\d+ ?页|^\W{0,3}\d{1,3}\W{0,3}$|[-—·] ?\d+ ?[-—·]$|年级|[上下]册/u;
-const PAGE_OF_PAGES = /第 ?\d+ ?页.{0,3}共 ?\d+ ?页/;
-/** Its words run down the margin, a character to a line. */
-const SEALING_LINE = /^[密弥封装订线]$/;
+const PAGE_OF_PAGES = /第 ?\d+ ?页.{0,3}共 ?\d+ ?页|^[-—] ?\d{1,3} ?[-—]$/;
+/** The sealing line, whose words run down the margin, and the box for a section's score. */
+const EXAM_FITTINGS = /^(?:[密弥封装订线]|得 ?分|[评阅]卷人)$/;
+const PINYIN = /^(?=.*[à-öù-ǜ])[^\p{Script=Han}_(]+$/u;
 const SENTENCE = /[。？?=，的是有]|分\)|_{2}|\( \)/;
 
 export const CAPTION = /^[(（]?(?:第 ?(\d{1,2}) ?(?:\(\d\))?题图?|(图 ?[\d①-⑨甲乙丙丁][\d-]{0,5}))[)）]?$/;
@@ -37,7 +38,7 @@ export function isScrap(line: TextLine, lines: readonly TextLine[], written: rea
   const { tokens } = line;
   if (tokens.length > 4 || /[=+×÷≈]/.test(spell(line)) || tokens.some(({ shape }) => shape) || labelAt(spell(line)))
     return false;
-  if (SEALING_LINE.test(spell(line))) return true;
+  if (EXAM_FITTINGS.test(spell(line))) return true;
   // The sign of a sum in columns stands by itself, before a number.
   if (spell(line) === '-')
     return !centredIn(grow(line, 4 * line.emPx, line.emPx / 2), lines).some((each) => /^\d+$/.test(spell(each)));
@@ -83,6 +84,7 @@ export function withoutFurniture(
   const heads = columns.flatMap((rows, column) =>
     rows.filter((row, at) => {
       if (PAGE_OF_PAGES.test(spell(row))) return true;
+      if (PINYIN.test(spell(row)) && labelAt(spell(rows[at + 1] ?? row))?.level === 'section') return true;
       if (at > 1 && at === rows.length - 1) return isFooter(row, rows[at - 1]!, heightPx);
       if (at < 2 && tops[column]!.includes(row) && couldBeHead(row) && RUNNING_HEAD.test(spell(row))) return true;
       return tops[column]!.includes(row) && (row.lines.includes(title!) || FORM_FIELDS.test(spell(row)));

@@ -1,5 +1,5 @@
 import { type Size, WHOLE_BOX } from '@notebook/domain';
-import { centredIn, contains, toRect, unite, widthOf } from '../image/rects.ts';
+import { centredIn, centreX, contains, toRect, unite, widthOf } from '../image/rects.ts';
 import { percentile } from '../lists.ts';
 import type { TextLine } from '../read/types.ts';
 import type { Writing } from '../read/writing/index.ts';
@@ -7,7 +7,7 @@ import type { Regions } from '../segment/types.ts';
 import { answerParts, copiedParts, isExerciseBook } from './answers/index.ts';
 import type { Block } from './blocks.ts';
 import { findColumns } from './columns.ts';
-import { giveFeedback, type Target } from './feedback.ts';
+import { giveFeedback } from './feedback.ts';
 import { shareFigures } from './figures.ts';
 import { isPartOfFigure, isScrap, withoutFurniture } from './furniture.ts';
 import { placeOfNumber } from './numbering.ts';
@@ -34,12 +34,11 @@ function partsOf(blocks: readonly Block[], { writing, marks }: Contents, emPx: n
   );
   const parts = new Map<Block, Part[]>(blocks.map((block) => [block, []]));
   const targets = asked.flatMap(({ block, prompt }, at) => {
-    const { rows, room } = prompt;
     for (const part of answered[at]!) part.numberRect = prompt.numberRect;
     parts.get(block)!.push(...answered[at]!);
-    const spaces = rows.flat().flatMap(({ tokens }) => tokens.filter((token) => token.shape && widthOf(token) > emPx));
+    const spaces = prompt.rows.flat().flatMap(({ tokens }) => tokens.filter((each) => each.shape && widthOf(each) > emPx));
     const numbers = [prompt.numberRect ?? [], block.opening?.number ? placeOfNumber(block.opening) : []].flat();
-    return answered[at]!.map((part): Target => ({ part, room, spaces: centredIn(part.rect, spaces), numbers }));
+    return answered[at]!.map((part) => ({ part, room: block.room, spaces: centredIn(part.rect, spaces), numbers }));
   });
   giveFeedback(targets, marks, writing, emPx);
   return parts;
@@ -70,29 +69,25 @@ export function assemble(contents: Contents): Page {
   const blocks = outlines.flatMap(({ questions }) => questions);
 
   if (isExerciseBook(blocks, writing, contents.figures.length > 0)) {
-    const copied = copiedParts(writing);
-    giveFeedback(
-      copied.map((part) => ({
-        part,
-        room: [unite([part.rect, part.answer?.rect ?? part.rect])],
-        spaces: [],
-        numbers: [],
-      })),
-      marks,
-      writing,
-      textHeightPx,
-    );
-    return { ...page, sections: [copiedSection(copied)] };
+    const section = copiedSection(copiedParts(writing));
+    const targets = section.questions.map(({ parts, rects }) => ({
+      part: parts[0]!,
+      room: rects,
+      spaces: [],
+      numbers: [],
+    }));
+    giveFeedback(targets, marks, writing, textHeightPx);
+    return { ...page, sections: [section] };
   }
+  // What is left of the numbers, or runs off the page beside the print, is a stamp, an ornament or the facing page's.
+  const print = unite(body);
+  const figures = page.figures.filter(
+    (figure) => centreX(figure) > print.left && (centreX(figure) < print.right || figure.right < size.width),
+  );
   const belongings = {
     parts: partsOf(blocks, contents, emPx),
-    figures: shareFigures(
-      page.figures,
-      lines,
-      [...blocks, ...outlines.map(({ preamble }) => preamble)],
-      writing.bounds,
-    ),
-    written,
+    figures: shareFigures(figures, lines, [...blocks, ...outlines.map(({ preamble }) => preamble)]),
+    written: written.filter(({ right }) => right > print.left - emPx),
   };
   return { ...page, sections: outlines.map((outline) => sectionOf(outline, belongings)) };
 }

@@ -34,7 +34,11 @@ function leadAfter({ rows }: Block, next?: Opening): Opening[] {
   const after = last < 0 ? [] : rows.slice(last + sentenceLength(rows, last));
   if (isPassage(after) && findOpenings(after, 'part').length === 0) return [unnumbered(after[0]!)];
   const margin = rows.filter(({ column }) => column !== rows[0]!.column);
-  if (margin.length > 2 && margin.every(isSum) && /[?？]$/.test(spell(rows.at(-margin.length - 1)!)))
+  if (
+    margin.length > 2 &&
+    margin.every((row) => lettersIn(row) < 2 && !isOption(row)) &&
+    /[?？]$/.test(spell(rows.at(-margin.length - 1)!))
+  )
     return [unnumbered(margin[0]!)];
   const row = rows.at(-1)!;
   const isHeading =
