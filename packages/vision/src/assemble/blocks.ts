@@ -65,9 +65,7 @@ export function divide({ rows, room }: Block, openings: readonly Opening[]): { l
     let open: Block | undefined;
     for (const { line, opening } of row.lines.flatMap((whole) => piecesOf(whole, openings))) {
       if (opening) open = tier!.find((block) => block.opening === opening);
-      const isChoiceBeforeNumber = line.tokens.every(({ shape, text }) => shape || !/[\p{L}\p{N}]/u.test(text));
-      const under = above.findLast((block, at) => at === 0 || block.room[0]!.left <= line.left)!;
-      const block = open ?? (tier && isChoiceBeforeNumber ? tier[0]! : under);
+      const block = open ?? above.findLast(({ room }, at) => at === 0 || room[0]!.left <= line.left)!;
       shares.set(block, [...(shares.get(block) ?? []), line]);
     }
     for (const [block, lines] of shares) block.rows.push(rowOf(lines, row.column));

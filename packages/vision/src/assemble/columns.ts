@@ -24,17 +24,14 @@ function slugOf(line: TextLine): Slug {
     isProse: isProse(line) && !isOption(line) && widthOf(line) > NARROWEST * line.emPx,
     isNumbered: Boolean(label?.isSure && (label.level === 'question' || label.level === 'section')),
     isSum: asksSomething(line) && lettersIn(line) < 2 && /\d/.test(spell(line)),
-    hasWords: lettersIn(line) > 0,
+    hasWords: lettersIn(line) > 0 || Boolean(label?.isSure),
   };
 }
 
 /** What is left of a facing page: words that mostly run off the photo. */
 function isCutOff(side: readonly Slug[], page: Rect, emPx: number): boolean {
   const cut = side.filter((line) => line.left < page.left + 1.5 * emPx || line.right > page.right - 1.5 * emPx);
-  return (
-    cut.length >= Math.max(SEVERAL, side.length / 4) &&
-    cut.filter((line) => line.hasWords || line.isNumbered).length > 1
-  );
+  return cut.length >= Math.max(SEVERAL, side.length / 4) && cut.filter((line) => line.hasWords).length > 1;
 }
 
 /** Sums in the margin, which keep to rows of their own. */
@@ -43,18 +40,15 @@ function standsApart(side: readonly Slug[], others: readonly Slug[], emPx: numbe
   return apart.length >= Math.max(SEVERAL, side.length / 2);
 }
 
-/** The areas that a gutter at `x` makes, in reading order, if there is one. Print may run across above or below it. */
+/** The areas that a gutter at `x` would make, in reading order. Print may run across above it or below it. */
 function partAt(x: number, lines: readonly Slug[], area: Rect, emPx: number): { areas: Rect[]; cost: number }[] {
   const across = lines.filter(({ left, right }) => left < x && right > x);
-  const opening = lines.filter(
-    (line) => line.left >= x && line.left < x + 3 * emPx && (line.isProse || line.isNumbered),
-  );
+  const margin = lines.filter(({ left }) => left >= x && left < x + 3 * emPx);
+  const opening = margin.filter((line) => line.isProse || line.isNumbered);
   const numbered = opening.filter((line) => line.isNumbered);
   const stretch = numbered.length > 0 ? unite(opening) : area;
-  const [above, below] = [
-    across.filter(({ top }) => top < stretch.top),
-    across.filter(({ top }) => top > stretch.bottom),
-  ];
+  const above = across.filter(({ top }) => top < stretch.top);
+  const below = across.filter(({ top }) => top > stretch.bottom);
   const top = above.length >= SEVERAL ? unite(above).bottom : area.top;
   const bottom = below.length >= SEVERAL ? unite(below).top : area.bottom;
   const within = centredIn({ ...area, top, bottom }, lines);

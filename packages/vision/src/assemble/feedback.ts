@@ -1,15 +1,4 @@
-import {
-  centredIn,
-  centreY,
-  coincide,
-  distanceBetween,
-  grow,
-  heightOf,
-  overlapY,
-  type Rect,
-  unite,
-  widthOf,
-} from '../image/rects.ts';
+import { centredIn, centreY, coincide, distanceBetween, grow, heightOf, overlapY, type Rect, unite, widthOf } from '../image/rects.ts';
 import { cheapest, sum } from '../lists.ts';
 import type { Writing, WrittenLine } from '../read/writing/index.ts';
 import type { Mark } from '../segment/types.ts';
@@ -30,8 +19,9 @@ export interface Target {
 interface Answered extends Target {
   /** Its spaces, and what the pupil wrote outside them. */
   spots: Rect[];
+  remarks: Remark[];
   /** It has no set place for an answer, or the pupil wrote nothing. */
-  isOpen?: boolean;
+  isOpen: boolean;
 }
 
 /** Anything that the marker put on the page, with what it says if that is legible. */
@@ -50,27 +40,23 @@ function remarkOf(line: WrittenLine, emPx: number): Remark[] {
   const remark = { ...unite([line]), text: probability >= LEGIBLE ? text : '' };
   if (CROSS_OR_POINTS_OFF.test(remark.text)) return [{ ...remark, kind: 'cross' }];
   if (/^[√v]$/i.test(remark.text)) return [{ ...remark, kind: 'tick' }];
-  return /^\d{1,3}$/.test(remark.text) && !line.space && heightOf(line) > 2.3 * emPx
-    ? []
-    : [{ ...remark, kind: 'note' }];
+  const isScore = /^\d{1,3}$/.test(remark.text) && !line.space && heightOf(line) > 2.3 * emPx;
+  return isScore ? [] : [{ ...remark, kind: 'note' }];
 }
 
 /** Lines are nearer to each other than the things along one are. */
 const away = (a: Rect, b: Rect): number => distanceBetween(a, b) + Math.abs(centreY(a) - centreY(b)) / 2;
 
-/** Gives each thing to the part that has it beside an answer, or else to the nearest in its question, rather above it. */
-function shareOut<T extends Rect>(things: readonly T[], targets: readonly Answered[], emPx: number): T[][] {
-  const shares = new Map<Answered | undefined, T[]>(targets.map((target) => [target, []]));
-  for (const thing of things) {
-    const level = targets.filter(({ spots }) => spots.some((spot) => overlapY(spot, thing) > -BESIDE * emPx));
-    const inRoom = (): Answered[] => targets.filter(({ room }) => room.some((rect) => centredIn(rect, [thing])[0]));
-    const awayFrom = (rects: readonly Rect[]): number => Math.min(...rects.map((rect) => away(rect, thing)));
-    const owner =
-      cheapest(level, ({ spots }) => (awayFrom(spots) < BESIDE * emPx ? awayFrom(spots) : Infinity)) ??
-      cheapest(inRoom(), ({ spots, part }) => awayFrom([...spots, part.rect]) * (thing.bottom < part.rect.top ? 10 : 1));
-    shares.get(owner)?.push(thing);
-  }
-  return [...shares.values()];
+const ofKind = ({ remarks }: Answered, kind: Remark['kind']): Remark[] => remarks.filter((each) => each.kind === kind);
+
+/** The part that has some ink beside its answer, or else the nearest in that question, and rather one above it. */
+function ownerOf(ink: Rect, targets: readonly Answered[], emPx: number): Answered | undefined {
+  const awayFrom = (rects: readonly Rect[]): number => Math.min(...rects.map((rect) => away(rect, ink)));
+  const level = targets.filter(({ spots }) => spots.some((spot) => overlapY(spot, ink) > -BESIDE * emPx));
+  const beside = cheapest(level, ({ spots }) => awayFrom(spots));
+  if (beside && awayFrom(beside.spots) < BESIDE * emPx) return beside;
+  const around = targets.filter(({ room }) => room.some((rect) => centredIn(rect, [ink])[0]));
+  return cheapest(around, ({ spots, part }) => awayFrom([...spots, part.rect]) * (ink.bottom < part.rect.top ? 10 : 1));
 }
 
 /** Whether a note stands in for an answer: a long one follows right on, and one of its size may be further off. */
@@ -82,16 +68,12 @@ function replaces(note: Remark, spot: Rect, emPx: number): boolean {
 }
 
 /** The remarks that say that the answer is wrong. Pupils also ring key words and take notes on what they got right. */
-function faultsAmong(
-  remarks: readonly Remark[],
-  { part, spots, spaces, numbers, isOpen }: Answered,
-  emPx: number,
-): Remark[] {
+function faultsOf(target: Answered, emPx: number): Remark[] {
+  const { part, spots, spaces, numbers, remarks, isOpen } = target;
   const nearest = (remark: Remark): Rect | undefined => cheapest(spots, (spot) => away(spot, remark));
-  const [ticks, notes] = ['tick', 'note'].map((wanted) => remarks.filter(({ kind }) => kind === wanted));
-  const isChoice = HAS_OPTIONS.test(part.text);
-  const ticked = (spaces.length === 0 || isChoice) && ticks![0] ? spots : ticks!.map(nearest);
-  const isWorkedAgain = isOpen && !isChoice && !ticks![0] && sum(notes!, widthOf) > 4 * emPx;
+  const [ticks, isChoice] = [ofKind(target, 'tick'), HAS_OPTIONS.test(part.text)];
+  const ticked = (spaces.length === 0 || isChoice) && ticks[0] ? spots : ticks.map(nearest);
+  const isWorkedAgain = isOpen && !isChoice && !ticks[0] && sum(ofKind(target, 'note'), widthOf) > 4 * emPx;
   return remarks.filter((remark) => {
     const { kind, text } = remark;
     if (kind === 'tick' || (text && text === part.answer?.text)) return false;
@@ -105,49 +87,38 @@ function faultsAmong(
   });
 }
 
-function feedbackOn(target: Answered, remarks: readonly Remark[], ticksAll: boolean, emPx: number): Feedback {
-  const has = (kind: Mark['kind']): boolean => remarks.some((remark) => remark.kind === kind);
-  const { answer } = target.part;
+function feedbackOn(target: Answered, neighbours: readonly Answered[], emPx: number): Feedback {
+  const [{ answer }, ticks, faults] = [target.part, ofKind(target, 'tick'), faultsOf(target, emPx)];
   // Beside a true-or-false answer, a marker who does not tick what is right is giving the other sign.
-  const isBeside = (tick: Remark): boolean => tick.kind === 'tick' && distanceBetween(tick, answer!.rect) < 3 * emPx;
-  if (!ticksAll && answer?.text === '×' && remarks.some(isBeside)) return { verdict: 'wrong', correction: '√' };
-  if (answer?.text === '√' && has('cross')) return { verdict: 'wrong', correction: '×' };
-  const faults = faultsAmong(remarks, target, emPx);
-  if (faults.length === 0) return { verdict: has('tick') ? 'right' : null, correction: '' };
+  const ticksAll = neighbours.some((other) => other.part.answer?.text !== '×' && ofKind(other, 'tick')[0]);
+  if (!ticksAll && answer?.text === '×' && ticks.some((tick) => distanceBetween(tick, answer.rect) < 3 * emPx))
+    return { verdict: 'wrong', correction: '√' };
+  if (answer?.text === '√' && ofKind(target, 'cross')[0]) return { verdict: 'wrong', correction: '×' };
+  if (faults.length === 0) return { verdict: ticks[0] ? 'right' : null, correction: '' };
   const texts = new Set(faults.flatMap(({ kind, text }) => (kind === 'note' ? text : [])));
   return { verdict: 'wrong', correction: texts.has('') ? '' : [...texts].join('；') };
 }
 
 /** Gives each of the marker's ticks, crosses, rings and notes to a part, and sets what they come to. */
-export function giveFeedback(targets: readonly Target[], marks: readonly Mark[], writing: Writing, emPx: number): void {
-  const answered: Answered[] = targets.map((target) => ({
+export function giveFeedback(asked: readonly Target[], marks: readonly Mark[], writing: Writing, emPx: number): void {
+  const targets: Answered[] = asked.map((target) => ({
     ...target,
     spots: target.spaces.map((space) => unite([space, ...writing.pupil.filter((line) => line.space === space)])),
+    remarks: [],
+    isOpen: target.spaces.length === 0 || !target.part.answer,
   }));
-  const isMarkers = (line: Rect): boolean => writing.marker.some((note) => centredIn(note, [line])[0]);
   const free = writing.pupil.filter((line) => !line.space && Math.min(widthOf(line), heightOf(line)) > emPx / 2);
-  for (const [at, lines] of shareOut(free, answered, emPx).entries()) {
-    const { spots, spaces, part } = answered[at]!;
-    answered[at]!.isOpen = spaces.length === 0 || (!part.answer && lines.length === 0);
+  for (const [line, owner] of new Map(free.map((line) => [line, ownerOf(line, targets, emPx)]))) {
+    if (owner?.spaces[0]) owner.isOpen = false;
     // Writing may hide the rule of its space. A scrap beside the spaces is more often a dark piece of the marker's.
-    spots.push(...lines.filter((line) => spaces.length === 0 || (widthOf(line) > 1.5 * emPx && !isMarkers(line))));
+    const isScrap = widthOf(line) < 1.5 * emPx || writing.marker.some((note) => centredIn(note, [line])[0]);
+    if (!owner?.spaces[0] || !isScrap) owner?.spots.push(line);
   }
-
-  const remarks = [
-    ...marks.map((mark) => ({ ...mark, text: '' })),
-    ...writing.marker.flatMap((line) => remarkOf(line, emPx)),
-  ].sort((a, b) => (overlapY(a, b) > emPx / 2 ? a.left - b.left : a.top - b.top));
-  const shares = shareOut(remarks, answered, emPx);
-  const ticked = targets.map(
-    ({ part }, at) => part.answer?.text !== '×' && shares[at]!.some(({ kind }) => kind === 'tick'),
-  );
-  for (const [at, target] of answered.entries())
-    target.part.feedback = feedbackOn(
-      target,
-      shares[at]!,
-      ticked.slice(Math.max(0, at - 3), at + 4).includes(true),
-      emPx,
-    );
+  const notes = writing.marker.toSorted((a, b) => (overlapY(a, b) > emPx / 2 ? a.left - b.left : a.top - b.top));
+  for (const remark of [...marks.map((mark) => ({ ...mark, text: '' })), ...notes.flatMap((line) => remarkOf(line, emPx))])
+    ownerOf(remark, targets, emPx)?.remarks.push(remark);
+  for (const [at, target] of targets.entries())
+    target.part.feedback = feedbackOn(target, targets.slice(Math.max(0, at - 3), at + 4), emPx);
 }
 
 /** A question is wrong if any of its parts is. */

@@ -70,7 +70,7 @@ function titleOf(rows: readonly Row[], emPx: number): TextLine | undefined {
   });
 }
 
-/** Tells a page's questions from what stands around them: the title, form fields, running heads, a facing page. */
+/** Tells a page's questions from what stands around them: the title, form fields, running heads and footers. */
 export function withoutFurniture(
   columns: readonly Row[][],
   heightPx: number,

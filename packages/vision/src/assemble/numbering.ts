@@ -1,5 +1,5 @@
 import { type Label, labelAt } from '@notebook/marking';
-import { overlapY, type Rect, unite } from '../image/rects.ts';
+import { type Rect, unite } from '../image/rects.ts';
 import { cheapest } from '../lists.ts';
 import type { TextLine, Token } from '../read/types.ts';
 import { wraps } from './rows.ts';
@@ -61,10 +61,8 @@ function candidateAt(row: Row, line: TextLine, from: number, level: Level): Cand
     const strays = passed.filter(({ text }) => /[\p{L}\p{N}]/u.test(text));
     if (strays.length > Number(from === 0) || /[\d图表+×÷=]|\(-/.test(spell({ tokens: passed }))) break;
     const text = spell({ tokens: tokens.slice(at, at + 12) });
-    const label = tokens[at]!.shape
-      ? null
-      : (labelAt(text) ?? (from + strays.length === 0 ? bareNumberAt(text) : null));
-    if (!label) continue;
+    const label = labelAt(text) ?? (from + strays.length === 0 ? bareNumberAt(text) : null);
+    if (!label || tokens[at]!.shape) continue;
     if (label.level !== level) break;
     return {
       ...{ row, line, from, value: label.value, number: label.text },
@@ -76,14 +74,11 @@ function candidateAt(row: Row, line: TextLine, from: number, level: Level): Cand
   return undefined;
 }
 
-/** A number may open a line, or follow a full stop or a wide gap within one. */
+/** A number may open a line, or follow a full stop or a gap within one. */
 function candidatesIn(row: Row, level: Level): Candidate[] {
+  const isBreak = (before?: Token): boolean => !before || /^[;；:：。?？ ]$/.test(before.text);
   const all = row.lines.flatMap((line) =>
-    line.tokens.flatMap((token, from) => {
-      const before = line.tokens[from - 1];
-      const isBreak = !before || /^[;；:：。?？ ]$/.test(before.text) || token.left - before.right > line.emPx;
-      return (isBreak && candidateAt(row, line, from, level)) || [];
-    }),
+    line.tokens.flatMap((_, from) => (isBreak(line.tokens[from - 1]) && candidateAt(row, line, from, level)) || []),
   );
   return all.filter(({ spelt }, at) => spelt.at(-1) !== all[at - 1]?.spelt.at(-1));
 }
@@ -93,17 +88,10 @@ const areAligned = (a: Opening, b: Opening): boolean =>
 
 /** The other candidates that count on from this one or up to it, across the page or down it. */
 function neighboursOf(candidate: Candidate, all: readonly Candidate[]): Candidate[] {
-  const stacked = all.filter((other) => areAligned(other, candidate));
-  const leading = all.filter((other) => other.isFirst || other === candidate);
-  const found = [all, stacked, leading].flatMap((run) =>
-    [-1, 1].flatMap((step) => {
-      const other = run[run.indexOf(candidate) + step];
-      const steps = other ? (other.value - candidate.value) / step : 0;
-      const skipsOne = steps === 2 && run === stacked && other!.isSure && isProse(candidate.line);
-      return steps === 1 || skipsOne ? [other!] : [];
-    }),
-  );
-  return [...new Set(found)];
+  return [all, all.filter((other) => areAligned(other, candidate))].flatMap((run) => {
+    const at = run.indexOf(candidate);
+    return [-1, 1].flatMap((step) => (run[at + step]?.value === candidate.value + step ? run[at + step]! : []));
+  });
 }
 
 function isNumber(candidate: Candidate, all: readonly Candidate[], rows: readonly Row[], level: Level): boolean {
@@ -111,31 +99,24 @@ function isNumber(candidate: Candidate, all: readonly Candidate[], rows: readonl
   const neighbours = neighboursOf(candidate, all);
   const [before, after] = [rows[rows.indexOf(row) - 1], rows[rows.indexOf(row) + 1]];
   const isIndented = before !== undefined && wraps(before, row) && row.left > before.left + 0.6 * row.emPx;
-  if (level === 'section' || level === 'subsection')
-    return isFirst && !isIndented && (neighbours.length > 0 || (isSure && !(after && isOption(after))));
+  if (level === 'section' || level === 'subsection') return isFirst && !isIndented && (isSure || neighbours.length > 0);
   if (!isSure) {
     const next = line.tokens[line.tokens.indexOf(spelt.at(-1)!) + 1] ?? line;
     const hangs = after !== undefined && wraps(row, after) && Math.abs(after.left - next.left) < 0.5 * row.emPx;
     const isVouchedFor = neighbours.some(
       (other) => other.isSure || (isProse(line) && areAligned(other, candidate)) || /、/.test(spell({ tokens: spelt })),
     );
-    const isTaken = [-1, 1].some(
-      (step) =>
-        all[all.indexOf(candidate) + step]?.isSure && all[all.indexOf(candidate) + step]!.value === candidate.value,
-    );
-    return isFirst && !isIndented && !isTaken && (isVouchedFor || hangs);
+    return isFirst && !isIndented && (isVouchedFor || hangs);
   }
   if (!isFirst) return neighbours.length > 0 && (level === 'part' ? !row.lines.some(isOption) : candidate.from === 0);
-  const standsAlone = line.tokens.length === spelt.length && row.lines.length === 1;
-  return neighbours.length > 0 || (!isIndented && !standsAlone);
+  return neighbours.length > 0 || (!isIndented && row.tokens.length > spelt.length);
 }
 
-/** Ink beside a number can read as a further digit, which the numbers around it show up. */
-function withoutStrayDigit(opening: Opening, at: number, all: readonly Opening[]): Opening {
-  const expected = [-1, 1, -2, 2].flatMap((step) => (all[at + step] ? all[at + step]!.value - step : []));
-  const shorter = Number(opening.number.slice(1));
-  const isMisread = shorter > 0 && expected.includes(shorter) && !expected.includes(opening.value);
-  return isMisread ? { ...opening, value: shorter, number: String(shorter) } : opening;
+/** What is left of a number at the start of a row: its stop, its digits, or its digits in a ring. */
+function remainsOf(value: number, row: Row): Token[] {
+  const ringed = String.fromCharCode('①'.charCodeAt(0) + value - 1);
+  const remains = new RegExp(`^(?:[^\\p{Script=Han}(_]{0,2}[.、](?!\\d+[-+×÷=])|0?${value}|${ringed})`, 'u');
+  return row.lines[0]!.tokens.slice(0, remains.exec(spell(row))?.[0].length ?? 0);
 }
 
 /** Rows that open the questions that the sequence lacks: their numbers were ringed, cut off or misread. */
@@ -145,10 +126,6 @@ function skipped(before: Opening | undefined, next: Opening | undefined, rows: r
   const between = rows.slice(before ? rows.indexOf(before.row) + 1 : 0, next && rows.indexOf(next.row));
   const isMissing = next !== undefined && (before ? next.value > value && next.value <= value + 2 : value === 1);
   const parts = between.filter((row) => labelAt(spell(row))?.level === 'part');
-  const remains = new RegExp(
-    `^(?:[^\\p{Script=Han}(_]{0,2}[.、](?!\\d+[-+×÷=])|0?${value}|${String.fromCharCode(0x245f + value)})`,
-    'u',
-  );
   const found = between.flatMap((row, at) => {
     const margin = [before, next].find((other) => other?.row.column === row.column);
     const indent = margin ? (row.left - leftOf(margin)) / row.emPx : Infinity;
@@ -156,10 +133,7 @@ function skipped(before: Opening | undefined, next: Opening | undefined, rows: r
     const above = between[at - 1] ?? before?.row;
     const followsOptions = !above || isOption(above);
     if (!followsOptions && wraps(above, row) && /[\p{L}\d,，、]$/u.test(spell(above))) return [];
-    const spelt = row.lines[0]!.tokens.slice(
-      0,
-      Math.abs(indent) < 0.6 ? (remains.exec(spell(row))?.[0].length ?? 0) : 0,
-    );
+    const spelt = Math.abs(indent) < 0.6 ? remainsOf(value, row) : [];
     const hasOptions = followsOptions && between.slice(at + 1, at + 4).some((each) => /^A[.、]/.test(spell(each)));
     const shows = lettersIn(row) > 3 && (spelt.length > 0 || hasOptions || row.lines[0]!.mayLackStart);
     const cost = shows ? -Infinity : isMissing ? Math.round(indent) - Number(followsOptions) / 2 : Infinity;
@@ -172,9 +146,8 @@ function skipped(before: Opening | undefined, next: Opening | undefined, rows: r
 /** The openings of one level, in reading order. A number counts if its place or the sequence around it says so. */
 export function findOpenings(rows: readonly Row[], level: Level): Opening[] {
   const candidates = rows.flatMap((row) => candidatesIn(row, level));
-  const sure: Opening[] = candidates
-    .filter((each, at) => isNumber(each, candidates.slice(Math.max(0, at - NEARBY), at + NEARBY), rows, level))
-    .filter(({ value, row }, at, all) => value !== all[at - 1]?.value || overlapY(row, all[at - 1]!.row) < 0);
+  const near = (at: number): Candidate[] => candidates.slice(Math.max(0, at - NEARBY), at + NEARBY);
+  const sure: Opening[] = candidates.filter((candidate, at) => isNumber(candidate, near(at), rows, level));
   if (level === 'section') {
     return rows.flatMap((row, at) => {
       const numbered = sure.filter((opening) => opening.row === row);
@@ -184,6 +157,5 @@ export function findOpenings(rows: readonly Row[], level: Level): Opening[] {
     });
   }
   if (level !== 'question' || sure.length === 0) return sure;
-  const read = sure.map(withoutStrayDigit);
-  return [undefined, ...read].flatMap((opening, at) => [opening ?? [], skipped(opening, read[at], rows)].flat());
+  return [undefined, ...sure].flatMap((opening, at) => [opening ?? [], skipped(opening, sure[at], rows)].flat());
 }

@@ -15,10 +15,11 @@ export interface Outline {
   questions: Block[];
 }
 
-/** Fewer letters than this are a note or a further instruction. */
-const PASSAGE_LETTERS = 40;
+const VERSE = /^(?:\p{Script=Han}{5,7}[，。？！,.] ?){2}$/u;
 
-export const isPassage = (rows: readonly Row[]): boolean => rows.length > 1 && sum(rows, lettersIn) >= PASSAGE_LETTERS;
+/** Prose of some length, or a poem. Anything less is a note or a further instruction. */
+export const isPassage = (rows: readonly Row[]): boolean =>
+  (rows.length > 1 && sum(rows, lettersIn) >= 40) || rows.filter((row) => VERSE.test(spell(row))).length > 1;
 
 /** How many rows the sentence that begins at `from` takes. */
 function sentenceLength(rows: readonly Row[], from: number): number {
@@ -34,35 +35,18 @@ function leadAfter({ rows }: Block, next?: Opening): Opening[] {
   const after = last < 0 ? [] : rows.slice(last + sentenceLength(rows, last));
   if (isPassage(after) && findOpenings(after, 'part').length === 0) return [unnumbered(after[0]!)];
   const margin = rows.filter(({ column }) => column !== rows[0]!.column);
-  if (
-    margin.length > 2 &&
-    margin.every((row) => lettersIn(row) < 2 && !isOption(row)) &&
-    /[?？]$/.test(spell(rows.at(-margin.length - 1)!))
-  )
-    return [unnumbered(margin[0]!)];
+  const areSums = margin.length > 2 && margin.every((row) => lettersIn(row) < 2 && !isOption(row));
+  if (areSums && /[?？]$/.test(spell(rows.at(-margin.length - 1)!))) return [unnumbered(margin[0]!)];
   const row = rows.at(-1)!;
-  const isHeading =
-    next?.value === 1 &&
-    rows.length > 1 &&
-    sentenceLength(rows, rows.length - 2) === 1 &&
-    row.left < next.row.left + row.emPx;
-  return isHeading && !isOption(row) && !asksSomething(row) ? [unnumbered(row)] : [];
+  if (next?.value !== 1 || rows.length < 2 || sentenceLength(rows, rows.length - 2) > 1) return [];
+  return row.left < next.row.left + row.emPx && !isOption(row) && !asksSomething(row) ? [unnumbered(row)] : [];
 }
 
 /** With no numbers, a new question begins where prose follows a finished sentence and room to answer it. */
 function paragraphsOf(rows: readonly Row[]): Opening[] {
-  return rows
-    .filter((row, at) => {
-      const before = rows[at - 1];
-      return (
-        !before ||
-        (row.top - before.bottom > 2.5 * row.emPx &&
-          /[?？]$/.test(spell(before)) &&
-          isProse(row) &&
-          !labelAt(spell(row)))
-      );
-    })
-    .map(unnumbered);
+  const opens = (row: Row, above: Row): boolean =>
+    row.top - above.bottom > 2.5 * row.emPx && /[?？]$/.test(spell(above)) && isProse(row) && !labelAt(spell(row));
+  return rows.filter((row, at) => at === 0 || opens(row, rows[at - 1]!)).map(unnumbered);
 }
 
 function outlinesOf(body: Block, heading: Pick<Outline, 'number' | 'instruction'>): Outline[] {

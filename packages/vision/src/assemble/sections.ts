@@ -15,59 +15,47 @@ export interface Belongings {
   written: readonly Rect[];
 }
 
-/** The print of a block in each column, with the writing under it. A figure that was not found is somewhere in its room. */
-function rectsOf(block: Block, written: readonly Rect[], lacksFigure: boolean): QuestionRect[] {
+/** A block's print in each column, with the writing under it. A figure that was not found is somewhere in its room. */
+function rectsOf(block: Block, shared: readonly Rect[], { figures, written }: Belongings): QuestionRect[] {
   const { opening, rows, room } = block;
-  return room.flatMap((paper, at) => {
+  const lacksFigure = mentionsFigure(block) && shared.length + centredIn(unite(room), figures.get(block)!).length === 0;
+  const own = room.flatMap((paper, at): QuestionRect[] => {
     const print = [...rows.filter(({ column }) => column === paper.column), ...((at === 0 && opening?.spelt) || [])];
     if (print.length === 0) return [];
     const [printed, all] = [unite(print), unite([...print, ...(lacksFigure ? [paper] : centredIn(paper, written))])];
     const bottom = Math.max(printed.bottom, Math.min(all.bottom, paper.bottom));
-    return { ...all, top: printed.top, bottom, role: paper.column === rows[0]!.column ? 'stem' : 'continuation' };
+    return [{ ...all, top: printed.top, bottom, role: paper.column === rows[0]!.column ? 'stem' : 'continuation' }];
   });
+  return [...own, ...[...shared, ...figures.get(block)!].map((rect) => ({ ...rect, role: 'figure' as const }))];
 }
 
-function questionOf(
-  block: Block,
-  preamble: string,
-  shared: readonly Rect[],
-  { parts, figures, written }: Belongings,
-): Question {
-  const number = block.opening?.number ?? '';
+function questionOf(block: Block, preamble: string, shared: readonly Rect[], belongings: Belongings): Question {
+  const [number, parts] = [block.opening?.number ?? '', belongings.parts.get(block)!];
   const blank = `__${number}__`;
-  const own = [...shared, ...figures.get(block)!].map((rect) => ({ ...rect, role: 'figure' as const }));
   return {
     number,
     numberRect: rectOfNumber(block.opening),
     text: `${preamble.includes(blank) ? `${blank}\n` : ''}${textOfRows(block.rows)}`,
-    rects: [
-      ...rectsOf(
-        block,
-        written,
-        mentionsFigure(block) && shared.length + centredIn(unite(block.room), own).length === 0,
-      ),
-      ...own,
-    ],
+    rects: rectsOf(block, shared, belongings),
     isCopied: false,
-    parts: parts.get(block)!,
-    feedback: feedbackOfAll(parts.get(block)!),
+    parts,
+    feedback: feedbackOfAll(parts),
   };
 }
 
 /** What stands before the first question is shared by all: a passage or a figure, or else more of the instruction. */
 export function sectionOf({ number, instruction, preamble, questions }: Outline, belongings: Belongings): Section {
   const [text, figures] = [textOfRows(preamble.rows), belongings.figures.get(preamble)!];
-  const isShared = isPassage(preamble.rows) || (instruction !== '' && figures.length > 0);
   const rects = preamble.room
     .map((paper) => centredIn(paper, [...preamble.rows, ...figures]))
     .flatMap((within) => (within.length > 0 ? unite(within) : []));
+  const passage = isPassage(preamble.rows) ? { text, rects } : null;
+  const shared = !passage && instruction && figures.length > 0 ? rects : [];
   return {
     number,
-    instruction: isShared || !mayBeInstruction(text) ? instruction : `${instruction} ${text}`.trim(),
-    passage: isPassage(preamble.rows) ? { text, rects } : null,
-    questions: questions.map((block) =>
-      questionOf(block, text, isShared && !isPassage(preamble.rows) ? rects : [], belongings),
-    ),
+    instruction: passage || shared[0] || !mayBeInstruction(text) ? instruction : `${instruction} ${text}`.trim(),
+    passage,
+    questions: questions.map((block) => questionOf(block, text, shared, belongings)),
   };
 }
 

@@ -1,4 +1,5 @@
 import {
+  boxWithin,
   type Classification,
   cornersOf,
   MAX,
@@ -131,14 +132,9 @@ export async function draftsOf(
           pictures: await picturesOf(withMargin(piece)),
         })),
       ),
-      numberBox:
-        numberRect && centredIn(rect, [numberRect]).length > 0 ? toBox(within(rect, numberRect), pictures.size) : null,
+      numberBox: numberRect && boxWithin(toBox(rect, layers.even), toBox(numberRect, layers.even)),
       holdsFigure: centredIn(rect, tree.figures).length > 0,
     });
   }
   return drafts;
-}
-
-function within(outer: Rect, { left, top, right, bottom }: Rect): Rect {
-  return { left: left - outer.left, top: top - outer.top, right: right - outer.left, bottom: bottom - outer.top };
 }
