@@ -89,6 +89,18 @@ describe('sections and questions', () => {
     expect(third.number).toBe('3');
   });
 
+  test('a column of options and one question is still a column', () => {
+    const lines = [...typed([`1.${PROSE}`, ' A.对']), ...typed([' B.错', `2.${PROSE}`], 30)];
+    expect(textsOf(treeOf(lines))).toEqual([`1|${PROSE}\nA.对\nB.错`, `2|${PROSE}`]);
+  });
+
+  test('a poem is a passage, not an instruction', () => {
+    const rows = ['一、阅读。', '床前明月光，疑是地上霜。', '举头望明月，低头思故乡。', '1.作者是____。'];
+    expect(treeOf(typed(rows)).sections).toMatchObject([
+      { instruction: '阅读。', passage: { text: rows[1] + rows[2] } },
+    ]);
+  });
+
   test("the page's lower edge is no answer space", () => {
     expect(textsOf(treeOf(typed(['解方程2x+3=11', '', '', '', '____'])))).toEqual(['|解方程2x+3=11']);
   });

@@ -28,6 +28,9 @@ function slugOf(line: TextLine): Slug {
   };
 }
 
+const isText = (side: readonly Slug[]): boolean =>
+  side.filter((line) => line.isProse).length >= SEVERAL || side.some((line) => line.isProse && line.isNumbered);
+
 /** What is left of a facing page: words that mostly run off the photo. */
 function isCutOff(side: readonly Slug[], page: Rect, emPx: number): boolean {
   const cut = side.filter((line) => line.left < page.left + 1.5 * emPx || line.right > page.right - 1.5 * emPx);
@@ -57,7 +60,6 @@ function partAt(x: number, lines: readonly Slug[], area: Rect, emPx: number): { 
   // A title or a footer may run across the gutter.
   if (crossings > Math.min(before.length, after.length) / 4 || !(overlapY(unite(before), unite(after)) > 0)) return [];
 
-  const isText = (side: readonly Slug[]): boolean => side.filter((line) => line.isProse).length >= SEVERAL;
   const isOwn = (side: readonly Slug[], others: readonly Slug[]): boolean =>
     isText(others) && (isText(side) || isCutOff(side, area, emPx) || standsApart(side, others, emPx));
   // Nothing of a question stands far to the left of its number.

@@ -1,4 +1,15 @@
-import { centredIn, centreY, coincide, distanceBetween, grow, heightOf, overlapY, type Rect, unite, widthOf } from '../image/rects.ts';
+import {
+  centredIn,
+  centreY,
+  coincide,
+  distanceBetween,
+  grow,
+  heightOf,
+  overlapY,
+  type Rect,
+  unite,
+  widthOf,
+} from '../image/rects.ts';
 import { cheapest, sum } from '../lists.ts';
 import type { Writing, WrittenLine } from '../read/writing/index.ts';
 import type { Mark } from '../segment/types.ts';
@@ -115,7 +126,10 @@ export function giveFeedback(asked: readonly Target[], marks: readonly Mark[], w
     if (!owner?.spaces[0] || !isScrap) owner?.spots.push(line);
   }
   const notes = writing.marker.toSorted((a, b) => (overlapY(a, b) > emPx / 2 ? a.left - b.left : a.top - b.top));
-  for (const remark of [...marks.map((mark) => ({ ...mark, text: '' })), ...notes.flatMap((line) => remarkOf(line, emPx))])
+  for (const remark of [
+    ...marks.map((mark) => ({ ...mark, text: '' })),
+    ...notes.flatMap((line) => remarkOf(line, emPx)),
+  ])
     ownerOf(remark, targets, emPx)?.remarks.push(remark);
   for (const [at, target] of targets.entries())
     target.part.feedback = feedbackOn(target, targets.slice(Math.max(0, at - 3), at + 4), emPx);

@@ -36,7 +36,9 @@ function partsOf(blocks: readonly Block[], { writing, marks }: Contents, emPx: n
   const targets = asked.flatMap(({ block, prompt }, at) => {
     for (const part of answered[at]!) part.numberRect = prompt.numberRect;
     parts.get(block)!.push(...answered[at]!);
-    const spaces = prompt.rows.flat().flatMap(({ tokens }) => tokens.filter((each) => each.shape && widthOf(each) > emPx));
+    const spaces = prompt.rows
+      .flat()
+      .flatMap(({ tokens }) => tokens.filter((each) => each.shape && widthOf(each) > emPx));
     const numbers = [prompt.numberRect ?? [], block.opening?.number ? placeOfNumber(block.opening) : []].flat();
     return answered[at]!.map((part) => ({ part, room: block.room, spaces: centredIn(part.rect, spaces), numbers }));
   });
