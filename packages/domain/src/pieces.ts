@@ -1,9 +1,8 @@
 import { MAX } from './bounds.ts';
 import { moveStrokes } from './entities/brush.ts';
 import type { Draft } from './entities/capture.ts';
-import { isRead, type Piece, type Question, type QuestionEdit } from './entities/question.ts';
+import { canvasOf, isRead, type Piece, type Question, type QuestionEdit } from './entities/question.ts';
 import { splitInstruction } from './instruction.ts';
-import { canvasOf } from './merge/questions.ts';
 
 type Pieced = Pick<Question, 'text' | 'pieces'>;
 
@@ -34,13 +33,18 @@ export function changePieces(question: Pieced, wanted: readonly Piece[]): Questi
   return text === question.text ? { pieces } : { pieces, text };
 }
 
-/** A piece that was joined before it had been read gets its blank and its words, once it is among `drafts`. */
+/** The edit that puts a piece in the place of its earlier self. Questions that share it may give it different roles. */
+export function withPiece(pieces: readonly Piece[], changed: Piece): QuestionEdit {
+  return { pieces: pieces.map((piece) => (piece.id === changed.id ? { ...changed, role: piece.role } : piece)) };
+}
+
+/** A piece that was joined unread gets its blank once it is among `drafts`, and its words unless some were typed. */
 export function withReadings(pieces: readonly Piece[], drafts: readonly Draft[]): Piece[] {
   return pieces.map((piece) => {
     const draft = !isRead(piece) && drafts.find(({ id, revision }) => id === piece.id && revision > 0);
     if (!draft) return piece;
     const strokes = moveStrokes(piece.strokes, canvasOf(piece), canvasOf(draft.images));
-    return { ...piece, ...draft.images, text: splitInstruction(draft.content.text).words, strokes };
+    return { ...piece, ...draft.images, text: piece.text || splitInstruction(draft.content.text).words, strokes };
   });
 }
 

@@ -5,6 +5,7 @@ import {
   MAX,
   questionEditSchema,
   questionRules,
+  stamp,
   WHOLE_BOX,
 } from '@notebook/domain';
 import { stemOf } from '@notebook/marking';
@@ -112,14 +113,26 @@ test('a repeat whose tags would not fit is refused too', () => {
   expect(() => checkedEdit(carriedOver({ tags: ['圆'] }, stored))).toThrow(expect.objectContaining({ part: 'tags' }));
 });
 
-test("a piece's reading outlasts a later edit from a phone that had not heard of it", () => {
+test.each([
+  ['note', '(1) 求周长'],
+  ['correctAnswer', '(1) 求周长'],
+  ['text', '画图'],
+])("a piece's reading outlasts a later %s from a phone that had not heard of it", (field, head) => {
   const rest = aDraft('(2) 求面积');
   const pieces = [aPiece({ id: rest.id, role: 'continuation', blankImageKey: null })];
   const unread = aQuestion({ text: '(1) 求周长', pieces, editedAt: { pieces: minute(0) } });
   const read = takeInPieces(unread, [rest]);
-  const noted = { ...unread, note: '画图', editedAt: { ...unread.editedAt, note: minute(5) }, updatedAt: minute(5) };
-  const both = { note: '画图', text: '(1) 求周长\n(2) 求面积', pieces: read.pieces };
-  expect([questionRules.merge(read, noted), questionRules.merge(noted, read)]).toMatchObject([both, both]);
+  const typed = stamp({ ...unread, [field]: '画图', updatedAt: minute(5) }, [field], minute(5));
+  const both = { [field]: '画图', text: `${head}\n(2) 求面积`, pieces: read.pieces };
+  expect([questionRules.merge(read, typed), questionRules.merge(typed, read)]).toMatchObject([both, both]);
+});
+
+test('every paragraph that was typed on a question outlasts its joining, and its reading', () => {
+  const [rest, text] = [aDraft('解答题\n\n(2) 求面积'), '半径是 3\n\n求面积'];
+  const [head, typed] = [aQuestion({ text: '甲' }), aQuestion({ id: rest.id, text, editedFields: ['text'] })];
+  const joined = { ...head, ...joinedWith(head, typed, asPiece(typed)) };
+  expect(takeInPieces(joined, [rest])).toMatchObject({ text: `甲\n${text}`, pieces: [rest.images] });
+  expect(asPiece(aQuestion(rest.content)).text).toBe('(2) 求面积');
 });
 
 test('what was entered on a draft is saved with the one that it was joined to', () => {

@@ -3,7 +3,7 @@ import { MAX } from '../bounds.ts';
 import { boxSchema, sizeSchema } from '../geometry.ts';
 import { placeSchema } from '../places.ts';
 import { daySchema, idSchema, instantSchema, mediaKeySchema, textSchema } from '../primitives.ts';
-import { brushStrokesSchema } from './brush.ts';
+import { brushStrokesSchema, type Canvas } from './brush.ts';
 import { classificationSchema } from './classification.ts';
 import { editedAtSchema } from './record.ts';
 
@@ -47,6 +47,10 @@ export const questionImagesSchema = z.object({
 export type QuestionImages = z.infer<typeof questionImagesSchema>;
 /** For images that no model has looked at as one question. */
 export const UNEXAMINED = { numberBox: null, holdsFigure: null } as const;
+
+export function canvasOf({ place, imageSize }: QuestionImages): Canvas {
+  return { place, size: imageSize };
+}
 
 export const PIECE_ROLES = ['continuation', 'figure', 'passage'] as const;
 export type PieceRole = (typeof PIECE_ROLES)[number];

@@ -1,23 +1,24 @@
-import { type Canvas, moveStrokes } from '../entities/brush.ts';
-import {
-  isRead,
-  type Question,
-  type QuestionImages,
-  questionContentSchema,
-  questionSchema,
-} from '../entities/question.ts';
+import { moveStrokes } from '../entities/brush.ts';
+import { canvasOf, isRead, type Question, questionContentSchema, questionSchema } from '../entities/question.ts';
 import { defaultsOf, stamp } from '../entities/record.ts';
+import { textWith } from '../pieces.ts';
 import { compareText } from '../schedule.ts';
 import { differingFields, mergeFields, type RecordRules, restampFields, withAddedFields } from './fields.ts';
 
 const DEFAULTS = defaultsOf(questionSchema);
 const CONTENT_FIELDS = questionContentSchema.keyof().options;
 
-export function canvasOf({ place, imageSize }: QuestionImages): Canvas {
-  return { place, size: imageSize };
+/** Among the same pieces, how many more have been read in `a`. */
+function comparePieces(a: Question, b: Question): number {
+  const areSame = 'pieces' in a.editedAt && a.editedAt.pieces === b.editedAt.pieces;
+  return areSame ? a.pieces.filter(isRead).length - b.pieces.filter(isRead).length : 0;
 }
 
-const readPiecesIn = ({ pieces }: Question): number => pieces.filter(isRead).length;
+/** A piece's capture is deleted once its reading is in place, so no phone could take that reading in again. */
+function withReadPieces(base: Question, other: Question): Question {
+  const { pieces } = other;
+  return comparePieces(other, base) > 0 ? { ...base, pieces, text: textWith(base, pieces) } : base;
+}
 
 /** What nobody typed follows from the reading, the text and the answer, so the version with the later of those gives it. */
 function compareReadings(a: Question, b: Question): number {
@@ -25,7 +26,7 @@ function compareReadings(a: Question, b: Question): number {
     a.draftRevision - b.draftRevision ||
     compareText(a.editedAt.text ?? '', b.editedAt.text ?? '') ||
     compareText(a.editedAt.correctAnswer ?? '', b.editedAt.correctAnswer ?? '') ||
-    (a.editedAt.pieces === b.editedAt.pieces ? readPiecesIn(a) - readPiecesIn(b) : 0) ||
+    comparePieces(a, b) ||
     compareText(a.updatedAt, b.updatedAt)
   );
 }
@@ -33,7 +34,7 @@ function compareReadings(a: Question, b: Question): number {
 export const questionRules: RecordRules<Question> = {
   merge(held, offered) {
     const [base, other] = compareReadings(offered, held) > 0 ? [offered, held] : [held, offered];
-    const merged = mergeFields(base, {
+    const merged = mergeFields(withReadPieces(base, other), {
       ...other,
       strokes: moveStrokes(other.strokes, canvasOf(other), canvasOf(base)),
     });

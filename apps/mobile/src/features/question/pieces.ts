@@ -21,9 +21,14 @@ export function neighboursOf<Item>(items: readonly Item[], at: number): Item[] {
   return pairs.flat().filter((item) => item !== undefined);
 }
 
+type Whole = Omit<Piece, 'role'> & Pick<Question, 'pieces'> & { editedFields?: readonly string[] };
+
 /** A draft or question without its own pieces, ready to be joined to another. */
-export function asPiece(whole: Omit<Piece, 'role'> & Pick<Question, 'pieces'>): Piece {
-  return pieceSchema.parse({ ...whole, role: 'continuation', text: splitInstruction(textWith(whole, [])).words });
+export function asPiece(whole: Whole): Piece {
+  const own = textWith(whole, []);
+  // What looks like an instruction may be a paragraph that the user typed.
+  const text = whole.editedFields?.includes('text') ? own : splitInstruction(own).words;
+  return pieceSchema.parse({ ...whole, role: 'continuation', text });
 }
 
 type Written = 'myAnswer' | 'correctAnswer' | 'explanation' | 'note';

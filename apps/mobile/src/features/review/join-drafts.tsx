@@ -21,7 +21,12 @@ interface JoinDraftsProps {
 export function JoinDrafts(props: JoinDraftsProps): ReactElement | null {
   const { captureId, draftId, role, unsaved, all, drafts, onEdit, onClose } = props;
   const language = useLanguage();
-  const shown = unsaved.map((each) => ({ ...shownOf(each, drafts, language), id: each.draft.id, captureId }));
+  const shown = unsaved.map((each) => ({
+    ...shownOf(each, drafts, language),
+    id: each.draft.id,
+    captureId,
+    editedFields: Object.keys(each.edit),
+  }));
   const at = shown.findIndex(({ id }) => id === draftId);
   const head = shown[at];
   if (!head) return null;
