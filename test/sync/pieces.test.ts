@@ -1,7 +1,7 @@
-import { changePieces, mediaKey, mediaKeysOf, WHOLE_FRAME } from '@notebook/domain';
+import { changePieces, DAY_MS, mediaKey, mediaKeysOf, WHOLE_FRAME } from '@notebook/domain';
 import { expect, test } from 'vitest';
 import { sampleVision } from '../../apps/api/dev/sample-vision.ts';
-import { aBox } from '../../apps/api/test/support/records.ts';
+import { aBox, aPiece } from '../../apps/api/test/support/records.ts';
 import { asPiece, joinedWith } from '../../apps/mobile/src/features/question/pieces.ts';
 import { addPictures } from '../../apps/mobile/src/features/review/add-pictures.ts';
 import {
@@ -19,6 +19,7 @@ import {
   syncAll,
   typeOnDraft,
 } from './support/actions.ts';
+import { connect } from './support/schedule.ts';
 import { sharpImages } from './support/stand-ins.ts';
 import { createWorld } from './support/world.ts';
 
@@ -91,6 +92,30 @@ test('photos that a guest joined, from one capture or two, are read after sign-i
   );
 });
 
+test("a joined question's capture keeps the piece's pictures until the server knows who uses them", async () => {
+  const phone = await world.phone(await world.user());
+  const { questions, captures, media } = phone.data;
+  const question = await addQuestion(phone);
+  phone.fault = (request) => (request.includes('/captures/') ? 'lose-request' : undefined);
+  const capture = await scan(phone, 'mistake', { boxes: 1 });
+  const apart = await questions.saveDraft(capture.id, (await draftsOf(phone, capture))[0]);
+  await captures.markReviewed(capture.id);
+  await questions.edit(question.id, joinedWith(question, apart, asPiece(apart)));
+  await questions.remove([apart.id]);
+  await syncAll(phone);
+
+  phone.fault = (request) => (request === 'POST /v1/sync/questions' ? 'lose-request' : undefined);
+  await captures.retry(capture.id);
+  await first(questions.all, ([joined]) => !joined.hasUnerasedPiece);
+  await syncAll(phone);
+  const stored = () => phone.data.api.capture({ params: capture });
+  expect(await stored()).toMatchObject({ deleted: false });
+
+  await syncAll(connect(phone));
+  expect(await stored()).toMatchObject({ deleted: true });
+  await Promise.all(mediaKeysOf((await questionOn(phone, question.id)).pieces).map(media.uri));
+});
+
 async function photographRest(phone, question, edit): Promise<string> {
   const originalKey = mediaKey(crypto.randomUUID(), 'whole');
   await phone.data.media.keep(phone.disk.temporary(JPEG), originalKey);
@@ -122,16 +147,57 @@ test('a piece photographed offline waits, is read for no scan, and leaves no cap
   await other.data.media.uri((await questionOn(other, question.id)).pieces[0].originalImageKey);
   expect((await other.data.api.account({})).usage.scansUsed).toBe(0);
   await eventually(() => expect(phone.keys).not.toContain(photoKey));
+  const stored = world.api.core.db.selectFrom('media').select('key').where('key', '=', photoKey);
+  await eventually(async () => expect(await stored.execute()).toEqual([]));
 });
 
-test('a piece photographed for a draft is read before Save, and its capture lasts until then', async () => {
-  const phone = await world.phone(await world.user());
+test('a piece that was exported unread is read after the import', async () => {
+  const [guest, phone] = await Promise.all([world.phone(), world.phone(await world.user())]);
+  const question = await addQuestion(guest, '第5题');
+  await photographRest(guest, question, (edit) => guest.data.questions.edit(question.id, edit));
+  await imported(phone, await exported(guest));
+  expect(await first(phone.data.captures.observeRecent(9))).toEqual([]);
+  await eventually(async () => expect(await questionOn(phone, question.id)).toMatchObject(READ_REST));
+});
+
+test('"Remove handwriting" reads an older piece for no scan, in all that share it, and keeps its touch-up', async () => {
+  const phone = await world.phone(await world.user({ premium: false }));
+  const { questions, captures, media, api } = phone.data;
+  const strokes = [{ tool: 'erase', radius: 0.02, points: [{ x: 0.25, y: 0.5 }] }];
+  const piece = aPiece({ role: 'passage', captureId: null, blankImageKey: null, strokes });
+  await media.keep(phone.disk.temporary(JPEG), piece.originalImageKey);
+  const ids = [(await addQuestion(phone, '第5题')).id, (await addQuestion(phone, '第6题')).id];
+  await questions.editEach(ids, () => ({ pieces: [piece] }));
+  expect(await first(captures.observeStranded(piece.id))).toBe(true);
+
+  await captures.processPiece(piece, questions.changePiece, 'zh');
+
+  const pieces = [{ id: piece.id, blankImageKey: expect.any(String), text: '解方程 2x+3=11', strokes }];
+  await eventually(async () => expect(await questions.get(ids)).toMatchObject([{ text: '第5题', pieces }, { pieces }]));
+  await syncAll(phone);
+  const [read] = (await questionOn(phone, ids[0])).pieces;
+  expect(await api.capture({ params: { id: read.captureId } })).toMatchObject({ deleted: true });
+  await Promise.all(mediaKeysOf(read).map(media.uri));
+  expect((await api.account({})).usage.scansUsed).toBe(0);
+});
+
+test("a draft's piece is read before Save by a capture that no phone lists, and that another deletes a day later", async () => {
+  const userId = await world.user();
+  const [phone, other] = await Promise.all([world.phone(userId), world.phone(userId)]);
   const capture = await reaches(phone, await scan(phone, 'mistake', { boxes: 1 }), 'done');
   const typed = { captureId: capture.id, text: '第5题', pieces: [], answerPictures: [] };
   await typeOnDraft(phone, capture, 0, { text: typed.text });
   await photographRest(phone, typed, (edit) => typeOnDraft(phone, capture, 0, edit));
   await eventually(async () => expect(await reviewOn(phone, capture)).toMatchObject([{ edit: READ_REST }]));
-  await syncAll(phone);
+  await syncAll(phone, other);
   const [{ edit }] = await reviewOn(phone, capture);
-  expect(await phone.data.api.capture({ params: { id: edit.pieces[0].captureId } })).toMatchObject({ deleted: false });
+  const stored = () => other.data.api.capture({ params: { id: edit.pieces[0].captureId } });
+  expect(await stored()).toMatchObject({ deleted: false });
+  expect(await first(other.data.captures.observeRecent(9))).toMatchObject([{ id: capture.id }]);
+  await eventually(() => expect(phone.keys).toEqual(expect.arrayContaining(mediaKeysOf(edit))));
+
+  phone.setOnline(false);
+  world.aheadMs += DAY_MS + 60_000;
+  await syncAll(other);
+  expect(await stored()).toMatchObject({ deleted: true });
 });

@@ -1,6 +1,5 @@
 /** All that screens use of the data layer. `services/` documents the actions, and `hooks/` shows their data. */
 
-export { ownPhotoOf } from './captures/requests.ts';
 export {
   hasEdits,
   isEdited,

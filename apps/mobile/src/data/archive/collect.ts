@@ -1,7 +1,7 @@
-import { MAX, type MediaKey, mediaKeysOf } from '@notebook/domain';
+import { isRead, MAX, type MediaKey, mediaKeysOf } from '@notebook/domain';
 import { batchArray } from 'rxdb';
 import { finishedOf, keptGrade } from '../captures/results.ts';
-import { unsavedWork } from '../captures/unsaved-work.ts';
+import { unsavedPieces, unsavedWork } from '../captures/unsaved-work.ts';
 import { unsentChanges, withChanges } from '../grades/changes.ts';
 import { UnreachableError } from '../services/index.ts';
 import { requestOf } from '../store/capture-row.ts';
@@ -20,18 +20,23 @@ async function collectCaptures(
   saved: Saved,
 ): Promise<Pick<Records, 'captures' | 'results'>> {
   const { store, api, link } = context;
-  const capturesOf = (records: { captureId: string }[]): Set<string> =>
+  const capturesOf = (records: { captureId: string | null }[]): Set<string | null> =>
     new Set(records.map(({ captureId }) => captureId));
   const savedFrom = capturesOf(saved.questions);
   const needed = capturesOf([
     ...saved.questions.filter(({ draftRevision }) => draftRevision === 0),
     ...saved.papers.flatMap(({ pages }) => pages.filter(({ restoredPageKey }) => !restoredPageKey)),
+    ...[...saved.questions.flatMap(({ pieces }) => pieces), ...unsavedPieces(store)].filter((piece) => !isRead(piece)),
     ...saved.reviews,
   ]);
   const collected: Pick<Records, 'captures' | 'results'> = { captures: [], results: [] };
   let answers = link.value === 'connected';
   for (const row of await store.captures.rows(
-    idsOf(store.captures.where(({ id, shown, deleted }) => shown || (needed.has(id) && !deleted))),
+    idsOf(
+      store.captures.where(({ id, shown, deleted, readsPieces }) =>
+        needed.has(id) ? !deleted : shown && !readsPieces,
+      ),
+    ),
   )) {
     const { id, server, owed } = row;
     const doneMode = server?.status === 'done' && server.mode;

@@ -6,6 +6,7 @@ import {
   type Instant,
   mergeFields,
   moveStrokes,
+  type Piece,
   type QuestionEdit,
   type Stamped,
   stamp,
@@ -44,6 +45,10 @@ export function isEdited({ edit }: Pick<ReviewedDraft, 'edit'>): boolean {
 
 export function hasEdits(state: ReviewState | undefined): boolean {
   return Object.values(state?.drafts ?? {}).some(isEdited);
+}
+
+export function piecesIn({ drafts = {} }: ReviewState): Piece[] {
+  return Object.values(drafts).flatMap(({ edit }) => edit.pieces ?? []);
 }
 
 /** An edit with the time at which each field was written. One without a time is older than any other. */

@@ -1,4 +1,4 @@
-import { type CaptureRequest, type Draft, MAX, readsPieces, stamp } from '@notebook/domain';
+import { type CaptureRequest, type Draft, MAX, readsPieces, stamp, WHOLE_FRAME } from '@notebook/domain';
 import { deepEqual } from 'rxdb';
 import { distinctUntilChanged, map, merge, type Observable, startWith, switchMap } from 'rxjs';
 import type { Context } from '../context.ts';
@@ -7,7 +7,7 @@ import type { Media } from '../media/media.ts';
 import { filePages, withdrawPendingPages } from '../papers/service.ts';
 import type { CaptureService, CaptureView, NewCapture, WaitReason } from '../services/index.ts';
 import { draftsOf, unreadDrafts } from '../store/capture-drafts.ts';
-import { type CaptureRow, captureRow, requestOf, statusOf } from '../store/capture-row.ts';
+import { type CaptureRow, type CaptureSummary, captureRow, requestOf, statusOf } from '../store/capture-row.ts';
 import { listNewestFirst } from '../store/newest-first.ts';
 import { editStamp, withRecord } from '../store/synced-row.ts';
 import { idsOf } from '../store/table.ts';
@@ -130,16 +130,15 @@ export async function openCaptures(context: Context, media: Media, queue: Captur
   }
 
   async function add(id: string, queued: CaptureRequest): Promise<void> {
-    const hidden = readsPieces({ ...queued, id });
-    const row = captureRow(id, { queued, errand: 'submit', filed: queued.mode !== 'paper', hidden });
+    const row = captureRow(id, { queued, errand: 'submit', filed: queued.mode !== 'paper' });
     await table.upsert([id], () => row);
     await file(row);
   }
 
   const hide = (id: string): Promise<void> => table.update([id], (row) => ({ ...row, hidden: true }));
 
-  function isListed({ paperId }: { paperId: string | null }): boolean {
-    return !paperId || store.papers.summaries.get(paperId)?.shown === true;
+  function isListed(capture: CaptureSummary): boolean {
+    return capture.paperId ? store.papers.summaries.get(capture.paperId)?.shown === true : !capture.readsPieces;
   }
 
   function isStranded(id: string): boolean {
@@ -201,6 +200,13 @@ export async function openCaptures(context: Context, media: Media, queue: Captur
 
     readPieces: (photo, language) =>
       media.whileAdding(() => add(photo.id, requestForBoxes(photo, language, clock.now()))),
+
+    processPiece: (piece, change, language) =>
+      media.whileAdding(async () => {
+        const id = newId();
+        await change({ ...piece, captureId: id, place: WHOLE_FRAME });
+        await add(id, requestForBoxes({ ...ownPhotoOf(piece), id }, language, clock.now()));
+      }),
 
     processPages: (paperId, language) =>
       media.whileAdding(async () => {

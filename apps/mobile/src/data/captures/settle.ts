@@ -1,4 +1,4 @@
-import { isRead, type Piece } from '@notebook/domain';
+import { DAY_MS, isRead } from '@notebook/domain';
 import type { Context } from '../context.ts';
 import { folderOf } from '../media/media.ts';
 import { draftsOf, type IsSaved } from '../store/capture-drafts.ts';
@@ -6,9 +6,10 @@ import { type CaptureSummary, captureRow } from '../store/capture-row.ts';
 import type { Store } from '../store/store.ts';
 import { type SyncedSummary, usableId, withRecord } from '../store/synced-row.ts';
 import { idsOf } from '../store/table.ts';
-import { hasEdits, REVIEW_PREFIX, type ReviewState, reviewKey, withReviewed } from './review.ts';
+import { hasEdits, piecesIn, REVIEW_PREFIX, type ReviewState, reviewKey, withReviewed } from './review.ts';
 import { takeInDraft, takeInPages, takeInPieces, takeInUnsavedPieces } from './take-in.ts';
 import { SCAN_PREFIX, scanKey, type UnfinishedScan } from './unfinished-scan.ts';
+import { unsavedPieces } from './unsaved-work.ts';
 
 export function savedIn({ questions }: Store): IsSaved {
   return (draftId) => questions.summaries.has(usableId(questions.summaries, draftId));
@@ -65,10 +66,6 @@ async function takeInNews(store: Store): Promise<void> {
   }
 }
 
-function piecesIn({ drafts = {} }: ReviewState): Piece[] {
-  return Object.values(drafts).flatMap(({ edit }) => edit.pieces ?? []);
-}
-
 async function takeInReviewedPieces({ state, captures }: Store): Promise<void> {
   for (const [id, review] of state.under<ReviewState>(REVIEW_PREFIX)) {
     const awaited = piecesIn(review).flatMap((piece) => (isRead(piece) ? [] : (piece.captureId ?? [])));
@@ -95,10 +92,9 @@ export function holdsItsPlace({ questions, papers }: Store, { id, paperId, refus
 }
 
 /** The server keeps the pictures of such pieces only for as long as it keeps their capture. */
-function hasUnsentPieces({ state, questions }: Store, captureId: string): boolean {
-  const reviewed = [...state.under<ReviewState>(REVIEW_PREFIX).values()].flatMap(piecesIn);
-  const saved = questions.where(({ unsent, otherKeys }) => unsent && otherKeys.map(folderOf).includes(captureId));
-  return saved.length > 0 || reviewed.some((piece) => piece.captureId === captureId);
+function hasUnsentPieces(store: Store, captureId: string): boolean {
+  const saved = store.questions.where(({ unsent, otherKeys }) => unsent && otherKeys.map(folderOf).includes(captureId));
+  return saved.length > 0 || unsavedPieces(store).some((piece) => piece.captureId === captureId);
 }
 
 /** A saved question still gets its blank image and the tutor's answer after the user has cleared the capture away. */
@@ -121,7 +117,7 @@ function keepsRemovedPage({ papers }: Store, { paperId, status, restoredPageIds 
 }
 
 /** Tells the captures that the user has deleted: themselves, with their paper or a page, or with their last question. */
-function unwantedIn(store: Store): (capture: CaptureSummary) => boolean {
+function unwantedIn({ store, clock }: Context): (capture: CaptureSummary) => boolean {
   const { questions, papers, state } = store;
   const kept = new Set<string>();
   const deletions = new Map<string, number>();
@@ -132,8 +128,10 @@ function unwantedIn(store: Store): (capture: CaptureSummary) => boolean {
   const isGone = (paperId: string | null): boolean =>
     paperId !== null && papers.summaries.get(paperId)?.deleted === true;
   return (capture) => {
-    const { id, shown, paperId, boxedPaperId, deletionsToSpend, onServer, reviewed } = capture;
+    const { id, shown, paperId, boxedPaperId, deletionsToSpend, onServer, reviewed, updatedAt } = capture;
     if (!shown || isGone(paperId) || keepsRemovedPage(store, capture)) return true;
+    // Another phone's is left for that phone to delete, which it never will if it has been wiped.
+    if (capture.readsPieces) return updatedAt !== null && Date.parse(updatedAt) + DAY_MS < clock.nowMs();
     if (kept.has(id)) return isGone(boxedPaperId);
     if (deletionsToSpend === null) return false;
     const deleted = deletions.get(id) ?? 0;
@@ -144,8 +142,9 @@ function unwantedIn(store: Store): (capture: CaptureSummary) => boolean {
   };
 }
 
-async function buryUnwanted({ store, link }: Context): Promise<void> {
-  const isUnwanted = unwantedIn(store);
+async function buryUnwanted(context: Context): Promise<void> {
+  const { store, link } = context;
+  const isUnwanted = unwantedIn(context);
   const unwanted = store.captures.where(
     (capture) => !capture.deleted && isUnwanted(capture) && !isStillNeeded(store, capture),
   );

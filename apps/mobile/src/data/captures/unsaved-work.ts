@@ -1,5 +1,6 @@
+import type { Piece } from '@notebook/domain';
 import type { Store } from '../store/store.ts';
-import { isEdited, REVIEW_PREFIX, type ReviewedDraft, type ReviewState } from './review.ts';
+import { isEdited, piecesIn, REVIEW_PREFIX, type ReviewedDraft, type ReviewState } from './review.ts';
 import { SCAN_PREFIX, scanKey, type UnfinishedScan } from './unfinished-scan.ts';
 
 interface UnsavedWork {
@@ -28,4 +29,9 @@ export function unsavedWork({ state, captures, questions }: Store): UnsavedWork 
       }))
       .filter(({ shots }) => shots.length > 0),
   };
+}
+
+/** The pieces that have been joined to drafts. */
+export function unsavedPieces({ state }: Store): Piece[] {
+  return [...state.under<ReviewState>(REVIEW_PREFIX).values()].flatMap(piecesIn);
 }

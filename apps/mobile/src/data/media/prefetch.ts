@@ -13,8 +13,8 @@ const DOWNLOADS_AT_ONCE = 2;
 /** A file can be missing for long: the phone that made it may have gone offline before uploading it. */
 const LONGEST_RETRY_MS = 15 * 60_000;
 
-/** Brings the images of all questions and papers to the phone, those due soonest first, so that they work offline. */
-export function createPrefetch({ api, store, link, lifetime }: Context, media: Media): Chore {
+/** Brings the images of `unsaved` work, questions and papers to the phone, those due soonest first, for use offline. */
+export function createPrefetch({ api, store, link, lifetime }: Context, media: Media, unsaved: () => MediaKey[]): Chore {
   const inTurn = pLimit(DOWNLOADS_AT_ONCE);
   let listed: Set<MediaKey> | undefined;
 
@@ -33,7 +33,7 @@ export function createPrefetch({ api, store, link, lifetime }: Context, media: M
       const pages = store.papers
         .where(({ shown }) => shown)
         .flatMap(({ paper }) => paperKeys({ ...paper, pdfKey: null }));
-      const missing = new Set([...questions.flatMap(questionKeys), ...pages].filter(isMissing));
+      const missing = new Set([...unsaved(), ...questions.flatMap(questionKeys), ...pages].filter(isMissing));
 
       const errors: unknown[] = [];
       for (const keys of batchArray([...missing], URLS_PER_REQUEST)) {

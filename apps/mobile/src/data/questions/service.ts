@@ -12,6 +12,7 @@ import {
   redosIn,
   stamp,
   toInstant,
+  withPiece,
 } from '@notebook/domain';
 import { deepEqual } from 'rxdb';
 import { distinctUntilChanged, map } from 'rxjs';
@@ -24,6 +25,7 @@ import { createDeletion } from '../store/deletion.ts';
 import { listNewestFirst } from '../store/newest-first.ts';
 import { moveAttempts, type QuestionRow, questionRow, withNewAttempts } from '../store/question-row.ts';
 import { editStamp, isShown, usableId, withRecord } from '../store/synced-row.ts';
+import { idsOf } from '../store/table.ts';
 import { cleanEdit } from '../support/clean-edit.ts';
 import { typedIn, withoutContradicted } from './corrections.ts';
 import { draftFromGradeItem } from './from-grade-item.ts';
@@ -117,6 +119,11 @@ export function createQuestions(context: Context, media: Media): QuestionService
     edit: (id, edit) => table.update([id], (row) => edited(row, edit)),
     editEach: (ids, editOf) => table.update(ids, (row) => edited(row, editOf(row.record))),
     remove,
+
+    changePiece: (piece) =>
+      table.update(idsOf(table.where(({ pieceIds }) => pieceIds.includes(piece.id))), (row) =>
+        edited(row, withPiece(row.record.pieces, piece)),
+      ),
 
     observe: (id) =>
       table.observe(id).pipe(

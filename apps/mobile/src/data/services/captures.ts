@@ -9,6 +9,7 @@ import type {
   Language,
   Limit,
   MediaKey,
+  Piece,
   RestoredPage,
   Size,
   Stage,
@@ -85,6 +86,8 @@ export interface CaptureService {
    * their question or review, each with its box's id and that `captureId`.
    */
   readPieces(photo: CapturePhoto, language: Language): Promise<void>;
+  /** Reads a stranded piece from its own picture. `change` puts it back where it was, now waiting for that. */
+  processPiece(piece: Piece, change: (piece: Piece) => unknown, language: Language): Promise<void>;
   /** Restores a paper's stranded pages from their photos, for one scan. */
   processPages(paperId: string, language: Language): Promise<void>;
   /** All that the user wanted of it has been saved, so a Mistake capture may go with its last question. */

@@ -6,6 +6,7 @@ import type {
   ErrorType,
   GradeItem,
   Mastery,
+  Piece,
   Question,
   QuestionEdit,
   Subject,
@@ -93,6 +94,8 @@ export interface QuestionService {
   addGradeItems(captureId: string, items: readonly GradeItem[]): Promise<Question[]>;
   edit(id: string, edit: QuestionEdit): Promise<void>;
   editEach(ids: readonly string[], editOf: (question: Question) => QuestionEdit): Promise<void>;
+  /** In every question that shares it. */
+  changePiece(piece: Piece): Promise<void>;
   remove(ids: readonly string[]): Promise<Undo>;
   /** Turns a copy into a wrong attempt at the question that it repeats, which also takes its redos and its typing. */
   countAsRepeat(copyId: string, questionId: string): Promise<void>;

@@ -32,12 +32,14 @@ export interface CaptureRow {
   /** False between writing this row and adding its pages to their paper. */
   filed: boolean;
   reviewed: boolean;
-  /** Deleted by the user, or made only to read pieces. It lasts while saved questions or pages depend on it. */
+  /** Deleted by the user, or made here to read pieces. It lasts while saved questions or pages depend on it. */
   hidden: boolean;
 }
 
 export interface CaptureSummary extends Pick<CaptureRow, 'id' | 'errand' | 'refusal' | 'filed' | 'reviewed'> {
   createdAt: Instant;
+  /** When the server last changed it. */
+  updatedAt: Instant | null;
   shown: boolean;
   deleted: boolean;
   status: Capture['status'];
@@ -59,7 +61,8 @@ export interface CaptureSummary extends Pick<CaptureRow, 'id' | 'errand' | 'refu
 
 export function captureRow(id: string, fields: Partial<CaptureRow>): CaptureRow {
   const idle = { queued: null, server: null, errand: null, refusal: null, failure: null, owed: null };
-  return { id, ...idle, localDrafts: [], filed: true, reviewed: false, hidden: false, ...fields };
+  const hidden = readsPieces({ id, photos: fields.queued?.photos ?? [] });
+  return { id, ...idle, localDrafts: [], filed: true, reviewed: false, hidden, ...fields };
 }
 
 export function requestOf(row: CaptureRow): CaptureRequest | null {
@@ -73,7 +76,7 @@ export function statusOf({ errand, failure, server }: CaptureRow): Capture['stat
 }
 
 export const captureSummariser: Summariser<CaptureRow, CaptureSummary> = {
-  version: 8,
+  version: 9,
   summarise(row) {
     const request = requestOf(row);
     const status = statusOf(row);
@@ -84,6 +87,7 @@ export const captureSummariser: Summariser<CaptureRow, CaptureSummary> = {
       filed: row.filed,
       reviewed: row.reviewed,
       createdAt: request?.createdAt ?? '',
+      updatedAt: row.server?.updatedAt ?? null,
       shown: request !== null && !row.hidden,
       deleted: request === null,
       status,

@@ -1,3 +1,4 @@
+import { mediaKeysOf } from '@notebook/domain';
 import {
   BehaviorSubject,
   debounceTime,
@@ -16,6 +17,7 @@ import { saveOvertakenReviews } from '../captures/overtaken-reviews.ts';
 import { CaptureQueue } from '../captures/queue.ts';
 import { forgetGradesOfDeleted } from '../captures/results.ts';
 import { settle } from '../captures/settle.ts';
+import { unsavedPieces } from '../captures/unsaved-work.ts';
 import type { Context } from '../context.ts';
 import { forgetChangesOfDeleted, pushGradeChanges } from '../grades/push.ts';
 import type { Media } from '../media/media.ts';
@@ -75,7 +77,7 @@ export async function openSync(
     await saveOvertakenReviews(store, questions);
     await forgetChangesOfDeleted(context);
   });
-  const prefetch = createPrefetch(context, media);
+  const prefetch = createPrefetch(context, media, () => mediaKeysOf(unsavedPieces(store)));
 
   /** On its own, so that a scan's result never waits behind a long exchange of records. */
   const captures = new Chore(lifetime, async () => {
@@ -132,6 +134,7 @@ export async function openSync(
     clock.today.pipe(skip(1)),
     undoWindows.closed,
   );
+  const mayLackFiles = merge(writes, store.state.changes, news.changed, reconnected);
   const scansChanged = store.captures.changes.pipe(
     anyChange(
       ({ before, after }) =>
@@ -156,7 +159,7 @@ export async function openSync(
   on(merge(writes, mayHaveRoom), () => records.run());
   on(mayHaveRoom, () => queue.runAll(({ refusal }) => refusal));
   on(merge(scansChanged, storageChanged, interval(ACCOUNT_REFRESH_MS)), account.refresh);
-  on(merge(writes, news.changed, reconnected).pipe(debounceTime(QUIET_MS)), () => isPulling() || prefetch.run());
+  on(mayLackFiles.pipe(debounceTime(QUIET_MS)), () => isPulling() || prefetch.run());
   forgetGradesOfDeleted(store, queries);
 
   return {

@@ -1,7 +1,7 @@
-import { type Piece, type QuestionEdit, WHOLE_FRAME } from '@notebook/domain';
+import type { Piece } from '@notebook/domain';
 import Eraser from 'lucide-react-native/icons/eraser';
 import type { ReactElement } from 'react';
-import { newId, ownPhotoOf, useCapture, useData, useIsStranded } from '../../data/index.ts';
+import { useCapture, useData, useIsStranded } from '../../data/index.ts';
 import { useLanguage } from '../../i18n/index.ts';
 import { Banner } from '../../ui/index.ts';
 import { CaptureStatus } from './capture-status.tsx';
@@ -18,21 +18,15 @@ export function AwaitedCapture({ id, onProcess }: { id: string; onProcess(): Pro
 
 interface AwaitedPieceProps {
   pieces: readonly Piece[];
-  onEdit(edit: QuestionEdit): unknown;
+  onChange(piece: Piece): unknown;
 }
 
 /** The same for the first of a question's pieces that still has its handwriting. */
-export function AwaitedPiece({ pieces, onEdit }: AwaitedPieceProps): ReactElement | null {
+export function AwaitedPiece({ pieces, onChange }: AwaitedPieceProps): ReactElement | null {
   const { captures } = useData();
   const language = useLanguage();
   const piece = pieces.find(({ blankImageKey }) => !blankImageKey);
   if (!piece) return null;
-  const process = async (): Promise<void> => {
-    const captureId = newId();
-    await onEdit({
-      pieces: pieces.map((each) => (each === piece ? { ...piece, captureId, place: WHOLE_FRAME } : each)),
-    });
-    await captures.readPieces({ ...ownPhotoOf(piece), id: captureId }, language);
-  };
+  const process = (): Promise<void> => captures.processPiece(piece, onChange, language);
   return <AwaitedCapture id={piece.captureId ?? piece.id} onProcess={process} />;
 }

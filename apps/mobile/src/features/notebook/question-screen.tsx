@@ -95,7 +95,7 @@ function Detail({ question }: { question: Question }): ReactElement {
       {question.draftRevision === 0 ? (
         <AwaitedCapture id={question.captureId} onProcess={() => captures.processQuestion(questionId, language)} />
       ) : (
-        <AwaitedPiece pieces={question.pieces} onEdit={(edit) => questions.edit(questionId, edit)} />
+        <AwaitedPiece pieces={question.pieces} onChange={questions.changePiece} />
       )}
       <Classification question={question} />
       <QuestionCard question={question} withText={revealed || !textMayTell(question)} menuOf={menuOf} />

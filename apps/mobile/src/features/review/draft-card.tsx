@@ -1,4 +1,4 @@
-import type { Draft, Piece, PieceRole, QuestionEdit } from '@notebook/domain';
+import { type Draft, type Piece, type PieceRole, type QuestionEdit, withPiece } from '@notebook/domain';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Combine from 'lucide-react-native/icons/combine';
@@ -152,7 +152,9 @@ export function DraftCard(props: DraftCardProps): ReactElement {
             <Button grow kind="secondary" {...join} />
           </Row>
         )}
-        {draft.revision > 0 && <AwaitedPiece pieces={value.pieces} onEdit={onEdit} />}
+        {draft.revision > 0 && (
+          <AwaitedPiece pieces={value.pieces} onChange={(piece) => onEdit(withPiece(piecesOf(review), piece))} />
+        )}
         {lacksFigure(value) && <NoFigureNotice onAdd={() => onJoin('figure')} />}
         {edit.correctAnswer === undefined && (
           <AnswerSourceTag

@@ -1,4 +1,4 @@
-import type { Piece, Question, QuestionEdit } from '@notebook/domain';
+import { type Piece, type Question, type QuestionEdit, withPiece } from '@notebook/domain';
 import { type ReactElement, useState } from 'react';
 import { reviewOf, useData, useDrafts, withChange, withReviewed } from '../../data/index.ts';
 import { useLanguage } from '../../i18n/index.ts';
@@ -20,18 +20,11 @@ interface WithTargetProps<Target = QuestionTarget> {
   children(editable: Editable): ReactElement;
 }
 
-function withPiece(pieces: readonly Piece[], changed: Piece): QuestionEdit {
-  return { pieces: pieces.map((piece) => (piece.id === changed.id ? { ...changed, role: piece.role } : piece)) };
-}
-
 /** Lets one screen work on a saved question and on a draft alike. */
 export function WithTarget({ target, children }: WithTargetProps): ReactElement {
   const { questions } = useData();
   if ('draftId' in target) return <WithDraft target={target}>{children}</WithDraft>;
-  function changePiece(piece: Piece): Promise<void> {
-    const ids = questions.all.value.filter(({ pieceIds }) => pieceIds.includes(piece.id)).map(({ id }) => id);
-    return questions.editEach(ids, ({ pieces }) => withPiece(pieces, piece));
-  }
+  const { changePiece } = questions;
   return (
     <WithQuestion {...target}>
       {(question) => children({ question, edit: (edit) => questions.edit(question.id, edit), changePiece })}
