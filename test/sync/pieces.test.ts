@@ -126,6 +126,12 @@ async function photographRest(phone, question, edit): Promise<string> {
   return originalKey;
 }
 
+async function photographRestOfDraft(phone, capture): Promise<void> {
+  const typed = { captureId: capture.id, text: '第5题', pieces: [], answerPictures: [] };
+  await typeOnDraft(phone, capture, 0, { text: typed.text });
+  await photographRest(phone, typed, (edit) => typeOnDraft(phone, capture, 0, edit));
+}
+
 const READ_REST = { text: '第5题\n解方程 2x+3=11', pieces: [{ blankImageKey: expect.any(String) }] };
 
 test('a piece photographed offline waits, is read for no scan, and leaves no capture or photo behind', async () => {
@@ -151,13 +157,16 @@ test('a piece photographed offline waits, is read for no scan, and leaves no cap
   await eventually(async () => expect(await stored.execute()).toEqual([]));
 });
 
-test('a piece that was exported unread is read after the import', async () => {
+test("a question's and a draft's piece that were exported unread are read after the import", async () => {
   const [guest, phone] = await Promise.all([world.phone(), world.phone(await world.user())]);
   const question = await addQuestion(guest, '第5题');
   await photographRest(guest, question, (edit) => guest.data.questions.edit(question.id, edit));
+  const capture = await scan(guest, 'mistake', { boxes: 1 });
+  await photographRestOfDraft(guest, capture);
   await imported(phone, await exported(guest));
-  expect(await first(phone.data.captures.observeRecent(9))).toEqual([]);
+  expect(await first(phone.data.captures.observeRecent(9))).toMatchObject([{ id: capture.id }]);
   await eventually(async () => expect(await questionOn(phone, question.id)).toMatchObject(READ_REST));
+  await eventually(async () => expect(await reviewOn(phone, capture)).toMatchObject([{ edit: READ_REST }]));
 });
 
 test('"Remove handwriting" reads an older piece for no scan, in all that share it, and keeps its touch-up', async () => {
@@ -185,9 +194,7 @@ test("a draft's piece is read before Save by a capture that no phone lists, and 
   const userId = await world.user();
   const [phone, other] = await Promise.all([world.phone(userId), world.phone(userId)]);
   const capture = await reaches(phone, await scan(phone, 'mistake', { boxes: 1 }), 'done');
-  const typed = { captureId: capture.id, text: '第5题', pieces: [], answerPictures: [] };
-  await typeOnDraft(phone, capture, 0, { text: typed.text });
-  await photographRest(phone, typed, (edit) => typeOnDraft(phone, capture, 0, edit));
+  await photographRestOfDraft(phone, capture);
   await eventually(async () => expect(await reviewOn(phone, capture)).toMatchObject([{ edit: READ_REST }]));
   await syncAll(phone, other);
   const [{ edit }] = await reviewOn(phone, capture);

@@ -1,4 +1,4 @@
-import { type Attempt, MAX, mediaKeysOf, paperRules, questionRules } from '@notebook/domain';
+import { type Attempt, MAX, mediaKeysOf, paperRules, questionRules, readsPieces } from '@notebook/domain';
 import { batchArray } from 'rxdb';
 import { gradeKey } from '../captures/results.ts';
 import { mergeReviews, reviewKey } from '../captures/review.ts';
@@ -102,6 +102,9 @@ export async function addRecords(notebook: Archived, records: Records, begin: Be
   const { store } = notebook.context;
   const questions = await addQuestions(store, records, begin);
   const papers = await addPapers(store, records);
-  const captures = (await addCaptures(notebook, records)) + (await addUnsavedWork(store, records));
+  const scans = { ...records, captures: records.captures.filter((capture) => !readsPieces(capture)) };
+  const captures = (await addCaptures(notebook, scans)) + (await addUnsavedWork(store, records));
+  // After the reviews, since one that no piece waits for is deleted at once.
+  await addCaptures(notebook, { ...records, captures: records.captures.filter(readsPieces), results: [] });
   return { questions, papers, others: captures + (await notebook.sheets.add(records.sheets)) };
 }

@@ -81,7 +81,9 @@ async function takeInReviewedPieces({ state, captures }: Store): Promise<void> {
 /** The server keeps a deleted capture's files, and waives limits, only for the records that it has. */
 export function hasUnsentRecords({ questions, papers }: Store, { id, paperId }: CaptureSummary): boolean {
   if (paperId && papers.summaries.get(paperId)?.unsent) return true;
-  return questions.where((question) => question.captureId === id && question.unsent && !question.deleted).length > 0;
+  return questions
+    .where(({ unsent, deleted }) => unsent && !deleted)
+    .some(({ captureId, otherKeys }) => captureId === id || otherKeys.map(folderOf).includes(id));
 }
 
 /** The API asks no room of a capture whose question or paper it holds, though that may have taken the last place. */
@@ -91,12 +93,6 @@ export function holdsItsPlace({ questions, papers }: Store, { id, paperId, refus
   return refusal === 'questions' && questions.where(({ captureId }) => captureId === id).some(isSent);
 }
 
-/** The server keeps the pictures of such pieces only for as long as it keeps their capture. */
-function hasUnsentPieces(store: Store, captureId: string): boolean {
-  const saved = store.questions.where(({ unsent, otherKeys }) => unsent && otherKeys.map(folderOf).includes(captureId));
-  return saved.length > 0 || unsavedPieces(store).some((piece) => piece.captureId === captureId);
-}
-
 /** A saved question still gets its blank image and the tutor's answer after the user has cleared the capture away. */
 function isStillNeeded(store: Store, capture: CaptureSummary): boolean {
   if (capture.onServer && hasUnsentRecords(store, capture)) return true;
@@ -104,7 +100,8 @@ function isStillNeeded(store: Store, capture: CaptureSummary): boolean {
     return true;
   const isAtWork = capture.status === 'pending' || capture.status === 'processing';
   if (isAtWork && awaitingPieces(store, capture.id).length > 0) return true;
-  if (capture.readsPieces && capture.status !== 'failed' && hasUnsentPieces(store, capture.id)) return true;
+  const unsaved = capture.readsPieces && capture.status !== 'failed' ? unsavedPieces(store) : [];
+  if (unsaved.some(({ captureId }) => captureId === capture.id)) return true;
   const saved = store.questions.where(({ captureId, deleted }) => captureId === capture.id && !deleted);
   return capture.status !== 'failed' && saved.some(({ draftRevision }) => draftRevision === 0 || capture.tutorPending);
 }

@@ -14,7 +14,11 @@ const DOWNLOADS_AT_ONCE = 2;
 const LONGEST_RETRY_MS = 15 * 60_000;
 
 /** Brings the images of `unsaved` work, questions and papers to the phone, those due soonest first, for use offline. */
-export function createPrefetch({ api, store, link, lifetime }: Context, media: Media, unsaved: () => MediaKey[]): Chore {
+export function createPrefetch(
+  { api, store, link, lifetime }: Context,
+  media: Media,
+  unsaved: () => MediaKey[],
+): Chore {
   const inTurn = pLimit(DOWNLOADS_AT_ONCE);
   let listed: Set<MediaKey> | undefined;
 
