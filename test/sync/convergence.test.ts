@@ -1,6 +1,7 @@
 import { foldProgress, MAX_PULL, mediaKeysOf } from '@notebook/domain';
 import fc from 'fast-check';
 import { expect, onTestFailed, test, vi } from 'vitest';
+import { derivedId } from '../../apps/mobile/src/data/ids.ts';
 import { notebookOf, syncAll } from './support/actions.ts';
 import type { Phone } from './support/phone.ts';
 import { connect, finishCaptures, Ledger, markOf, reviewsOn, STEPS } from './support/schedule.ts';
@@ -80,7 +81,12 @@ async function expectNothingLost(phones: Phone[], ledger: Ledger): Promise<void>
     .where('userId', '=', ledger.userId)
     .where('bytes', 'is not', null)
     .execute();
-  const lacking = mediaKeysOf(all).filter((key) => !stored.some((file) => file.key === key));
+  // A deleted question comes back with only the pictures that its archive has.
+  const broughtBack = [...deleted].map((id) => derivedId(id, 'again'));
+  const needed = all.flatMap((record) =>
+    mediaKeysOf(record).filter((key) => !(broughtBack.includes(record.id) && ledger.unarchived.has(key))),
+  );
+  const lacking = needed.filter((key) => !stored.some((file) => file.key === key));
   // A restore takes with it the pictures that no phone had fetched yet.
   const lost = lacking.filter((key) => !ledger.wasRestored || phones.some(({ keys }) => keys.includes(key)));
   expect(lost, `the server lacks ${lost}`).toEqual([]);

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout } from 'node:timers/promises';
-import { DAY_MS, type Draft, WHOLE_FRAME } from '@notebook/domain';
+import { DAY_MS, type Draft, mediaKeysOf, WHOLE_FRAME } from '@notebook/domain';
 import { firstValueFrom } from 'rxjs';
 import {
   type ReviewedDraft,
@@ -18,8 +18,9 @@ import type { createWorld } from './world.ts';
 export class Ledger {
   readonly created = new Set<string>();
   readonly deleted = new Set<string>();
-  /** Deleted on a phone that then signed out with unsent work, which it was warned of. */
+  /** Deleted on a phone that then signed out with unsent work, which it was warned of, or that saved its draft again. */
   readonly maybeDeleted = new Set<string>();
+  readonly deletedOn = new Map<string, Phone>();
   readonly attempts = new Map<string, string>();
   /** For each scan, what may stand for it: its paper, or it and the captures that boxed it again. */
   readonly scans: string[][] = [];
@@ -29,6 +30,8 @@ export class Ledger {
   readonly fields = new Map<string, { written: number[]; standing: number[]; last: number }>();
   /** What was put on a draft and not saved by its user. The app saves it once another phone overtakes that review. */
   readonly drafted = new Map<number, { field: string; draftId: string; scan: string[]; retyped?: boolean }>();
+  /** Pictures that an export said it could not get. */
+  readonly unarchived = new Set<string>();
   clocksWereWrong = false;
   wasRestored = false;
   count = 0;
@@ -85,6 +88,12 @@ async function editedDrafts(phone: Phone): Promise<ReviewedDraft[]> {
   return (await reviewsOn(phone)).flatMap(({ state }) => Object.values(state.drafts ?? {}));
 }
 
+async function exportOn(phone: Phone, { unarchived }: Ledger): Promise<Buffer> {
+  const zip = await exported(phone);
+  for (const key of mediaKeysOf(phone.data.questions.all.value)) if (!zip.includes(`files/${key}`)) unarchived.add(key);
+  return zip;
+}
+
 async function aDraft(phone: Phone, choice: number) {
   const all = (await reviewsOn(phone)).flatMap((review) => review.reviewed.map((each) => ({ ...review, ...each })));
   return pick(
@@ -124,13 +133,14 @@ export const STEPS = {
     if (id && (await redo(phone, id, choice % 3 > 0, attemptId))) attempts.set(attemptId, id);
   },
 
-  async delete(phone, { deleted, captureOf }, choice) {
+  async delete(phone, { deleted, deletedOn, captureOf }, choice) {
     const { id, captureId } = pick(phone.data.questions.all.value, choice) ?? {};
     if (!id) return;
     captureOf.set(id, captureId);
     const undo = await phone.data.questions.remove([id]);
-    if (choice % 5 < 2) await undo();
-    else deleted.add(id);
+    if (choice % 5 < 2) return undo();
+    deleted.add(id);
+    deletedOn.set(id, phone);
   },
 
   async scan(phone, { scans }, choice) {
@@ -165,6 +175,8 @@ export const STEPS = {
       withoutSaved(state, drafts, (each) => each === draft.id),
     );
     if (choice & 16) await phone.data.captures.markReviewed(capture.id);
+    // While its delete can be undone, that brings the same question back.
+    if (ledger.deletedOn.get(id) === phone) ledger.maybeDeleted.add(id);
     ledger.created.add(id);
     ledger.captureOf.set(id, capture.id);
     for (const [field, value] of Object.entries(edit)) {
@@ -209,7 +221,7 @@ export const STEPS = {
   },
 
   async export(phone, ledger) {
-    ledger.archive = { drafts: await editedDrafts(phone), zip: await exported(phone) };
+    ledger.archive = { drafts: await editedDrafts(phone), zip: await exportOn(phone, ledger) };
   },
 
   async import(phone, ledger) {
@@ -227,7 +239,7 @@ export const STEPS = {
   /** Follows the warning's advice. The server is then the only holder of the rest, so no older backup is restored. */
   async signOut(phone, ledger, _, phones) {
     await phone.data.sync.now({ endUndo: true });
-    const archive = (await phone.data.session.atStake()) > 0 && (await exported(phone));
+    const archive = (await phone.data.session.atStake()) > 0 && (await exportOn(phone, ledger));
     if (archive) for (const id of ledger.deleted) ledger.maybeDeleted.add(id);
     // RxDB opens three notebooks in one process, and signing out has two open for a moment.
     const neighbour = phones.find((other) => other !== phone)!;
