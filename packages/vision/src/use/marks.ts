@@ -55,7 +55,7 @@ function verdictOn(
       ? asRead
       : mark({ question: asked, instruction, answer: written, language });
   const decided = answer && weigh({ ...part, answer }, markAs);
-  if (decided) return { ...decided.marking, question: decided.question, detected: decided.answer };
+  if (decided) return { ...decided.marking, question: decided.question.text, detected: decided.answer.text };
 
   const isAsked = part.probability >= LEGIBLE;
   const detected = answer && answer.probability >= (asRead.expected ? LEGIBLE : WORTH_CHECKING) ? answer.text : '';

@@ -1,5 +1,4 @@
 import { unite } from '../../image/rects.ts';
-import { cheapest } from '../../lists.ts';
 import type { Reading } from '../../read/types.ts';
 import type { Form } from '../../read/writing/forms.ts';
 import type { WrittenLine } from '../../read/writing/index.ts';
@@ -19,8 +18,7 @@ export function answerOf(line: WrittenLine, form: Form): Answer {
     line.looks.filter(({ isUnsplit }) => isUnsplit),
     form,
   );
-  const isAccountedFor = unsplit?.text === best.text && !line.isCrowded;
-  return { ...best, alternatives, rect: unite([line]), working: [], isAccountedFor };
+  return { ...best, alternatives, rect: unite([line]), working: [], isAccountedFor: unsplit?.text === best.text };
 }
 
 /** Several answers as one, which is as sure as all of them together. */
@@ -42,13 +40,11 @@ export function joinAnswers(answers: readonly Answer[], separator: string): Answ
 
 /** One of two pieces of writing is the answer. The second counts for little, unless the first cannot be read. */
 export function eitherOf(first: Answer, second: Answer): Answer {
-  const weighed = (answer: Answer): Reading[] =>
-    [answer, ...answer.alternatives].map((each) => ({
-      ...each,
-      probability: each.probability * (answer === first ? 1 : 0.1),
-    }));
-  const [best, ...alternatives] = likeliestFirst([first, second].flatMap(weighed), 0.02 * (1 - first.probability));
-  return { ...cheapest([first, second], (answer) => -weighed(answer)[0]!.probability)!, ...best, alternatives };
+  const doubt = 1 - first.probability;
+  const weight = 0.01 + 0.2 * doubt;
+  const seconds = [second, ...second.alternatives].map((each) => ({ ...each, probability: weight * each.probability }));
+  const [best, ...alternatives] = likeliestFirst([first, ...first.alternatives, ...seconds], 0.03 * doubt);
+  return { ...(seconds[0]!.probability > first.probability ? second : first), ...best, alternatives };
 }
 
 /** Among sums of whole numbers, what stands over an answer is another answer and no numerator. */

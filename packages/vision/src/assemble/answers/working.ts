@@ -2,7 +2,6 @@ import { heightOf, overlapX, type Rect, unite } from '../../image/rects.ts';
 import * as forms from '../../read/writing/forms.ts';
 import type { WrittenLine } from '../../read/writing/index.ts';
 import { isLevel } from '../../read/writing/phrases.ts';
-import { likeliestFirst } from '../../read/writing/pool.ts';
 import type { Answer } from '../types.ts';
 import { answerOf, bestOf, eitherOf, joinAnswers, LEGIBLE, takesFraction } from './answer.ts';
 
@@ -89,20 +88,6 @@ export function answerBeside(question: string, line: WrittenLine, after?: Writte
   return doubted(eitherOf(answer, more), more.probability < LEGIBLE);
 }
 
-/** What is written beside a sum is its answer. The column work can only tell which reading of that is meant. */
-function withColumnWork(written: Answer, worked: Answer): Answer {
-  const support = new Map([worked, ...worked.alternatives].map(({ text, probability }) => [text, probability]));
-  const [best, ...alternatives] = likeliestFirst(
-    [written, ...written.alternatives, { text: worked.text, probability: 0.02 * (1 - written.probability) }].map(
-      (each) => ({ ...each, probability: each.probability * (0.03 + (support.get(each.text) ?? 0)) }),
-    ),
-    0.003 * (1 - written.probability),
-  );
-  const isAccountedFor =
-    best!.text === worked.text ? written.text === worked.text || worked.isAccountedFor : written.isAccountedFor;
-  return { ...written, ...best, alternatives, working: worked.working, isAccountedFor };
-}
-
 /** A sum printed without a place for its answer is answered beside it or worked out under it. */
 export function answerToSum(
   question: string,
@@ -111,12 +96,12 @@ export function answerToSum(
 ): Answer | null {
   const sign = /^[\d.]+([-+×÷])[\d.]+[=≈]?$/.exec(question)?.[1];
   const whole = (line: WrittenLine): WrittenLine => (takesFraction(question) && line.stacked) || line;
+  const written = beside && answerBeside(question, whole(beside), after);
   if (sign && below.length >= 3 && below.filter(hasEquals).length < below.length / 2) {
     const worked = sign === '÷' ? answerOfDivision(below) : answerOfColumns(question, below);
-    return beside ? withColumnWork(answerBeside(question, beside, after), worked) : worked;
+    return written ? { ...eitherOf(written, worked), working: worked.working } : worked;
   }
   const steps = [...new Set(below.map(whole))].filter((line) => line !== beside?.stacked);
-  const written = beside && answerBeside(question, whole(beside), after);
   if (steps.length === 0) return written ?? null;
   // Under the last equals sign may stand a stray stroke, or a line that went unread.
   const end = steps.findLastIndex(hasEquals) + 1;

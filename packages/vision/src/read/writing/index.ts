@@ -53,7 +53,6 @@ export async function readWriting(
       phrases.filter((other) => other !== upper && other !== lower),
     );
     if (seems(stacked, /\{[^|]+\|.+\}/)) line.stacked = pupil.get(upper)!.stacked = stacked;
-    else line.isCrowded = true;
   }
 
   const marker: WrittenLine[] = [];

@@ -1,10 +1,9 @@
 import { cheapest, sum } from '../../lists.ts';
 import type { Reading } from '../types.ts';
 import type { Form } from './forms.ts';
-import { STRUCK } from './symbol-strip.ts';
 
 /** What one reader made of one picture of some writing. */
-export interface Look {
+export interface Glance {
   transcripts: Reading[];
   weight: number;
   /** It saw the page with all its ink, and not only the strokes that were given to this writing. */
@@ -22,19 +21,15 @@ const FLOOR = 0.002;
 const MISFIT_WEIGHT = 0.05;
 /** Looks that agree are right more often than any one of them claims. */
 const SHARPNESS = 1.3;
-const DROPPED = new RegExp(`[()${STRUCK}]`);
 
 function opinionOf(
-  { transcripts, weight }: Look,
+  { transcripts, weight }: Glance,
   form: Form,
 ): { of: Map<string, number>; fit: number; weight: number } {
   const of = new Map<string, number>();
   for (const { text, probability } of transcripts) {
     const spelt = form(text);
-    if (!spelt) continue;
-    // A digit that is taken for a bracket or a blot would vanish, so such a reading has to be clear to count.
-    const dropsInk = DROPPED.test(text) && !DROPPED.test(spelt);
-    of.set(spelt, (of.get(spelt) ?? 0) + probability ** (dropsInk ? 2 : 1));
+    if (spelt) of.set(spelt, (of.get(spelt) ?? 0) + probability);
   }
   const fit = sum([...of.values()], (probability) => probability);
   // A look that sees little of the right form has little to say.
@@ -42,7 +37,7 @@ function opinionOf(
 }
 
 /** The readings of a form, likeliest first: the geometric mean of the looks, so each must be plausible to all. */
-export function pool(looks: readonly Look[], form: Form): Candidate[] {
+export function pool(looks: readonly Glance[], form: Form): Candidate[] {
   const opinions = looks.map((look) => opinionOf(look, form));
   const meanOf = (text: string): number =>
     Math.exp(

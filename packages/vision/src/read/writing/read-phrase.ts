@@ -6,7 +6,7 @@ import { anyMaths, number, short } from './forms.ts';
 import { halvesOf } from './fraction.ts';
 import type { Phrase } from './phrases.ts';
 import { alone, framed, type Picture } from './pictures.ts';
-import { type Look, pool } from './pool.ts';
+import { type Glance, pool } from './pool.ts';
 import { secondOpinion } from './second-opinion.ts';
 import { transcripts } from './symbol-reader.ts';
 import { cutSymbolStrip, WORD } from './symbol-strip.ts';
@@ -20,7 +20,7 @@ export interface WrittenLine extends Rect {
   /** What it says if nothing is known of its place, likeliest first. */
   readings: Reading[];
   /** For `pool`, once the print has shown which form it should have. */
-  looks: Look[];
+  looks: Glance[];
   /** Set where it seems to be words. */
   words: Reading | null;
   /** The likeliest transcript, symbol by symbol, with where each stands. */
@@ -29,8 +29,6 @@ export interface WrittenLine extends Rect {
   space: Token | undefined;
   /** This line and the one over or under it, where together they read as a stacked fraction. */
   stacked?: WrittenLine;
-  /** Writing that belongs to no other answer stands right over it. */
-  isCrowded?: boolean;
 }
 
 /** Where a phrase stands. */
@@ -91,7 +89,7 @@ export async function readPhrase(
   readers: WritingReaders,
 ): Promise<WrittenLine> {
   const { ocr, symbols: reader } = readers;
-  const looks: Look[] = [];
+  const looks: Glance[] = [];
   const keep = (seen: readonly Reading[], weight: number, isUnsplit: boolean): void => {
     looks.push({ transcripts: seen.map(({ text, probability }) => ({ text, probability })), weight, isUnsplit });
   };
