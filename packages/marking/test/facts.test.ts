@@ -39,6 +39,7 @@ describe('fill-in sentences', () => {
     ['25×17×4=25×4×17，这是运用了( )。', '乘法交换律', true],
     ['一个长方形，长5米，宽3分米，周长是( )米。', '10.6', true],
     ['一个正方形的周长是24厘米，它的边长是( )厘米，面积是( )平方厘米。', '6, 24', false],
+    ['一个长方形，宽4米，长比宽多3米，周长是( )米。', '14', false],
     ['一个长方形的面积是48平方米，长8米，宽是( )米。', '6', true],
   ])('marks %s answered %s', (question, answer, correct) => {
     expect(mark({ question, answer, language: 'zh' }).correct).toBe(correct);

@@ -217,7 +217,7 @@ describe('evidence', () => {
 
   it('sides with the look that read the right answer, unless the other read a slip that pupils often make', () => {
     const itemWith = (other) =>
-      marks(['200×30='], [pen({ [other]: 0.9, 6000: 0.1 }, 7, 1, { onPage: { 6000: 0.6, [other]: 0.4 } })])[0];
+      marks(['200×30='], [pen({ [other]: 0.97, 6000: 0.03 }, 7, 1, { onPage: { 6000: 0.6, [other]: 0.4 } })])[0];
     expect(itemWith('6060')).toEqual(['200×30=', '6000', true]);
     expect(itemWith('600')).toEqual(['200×30=', '600', 'not-recognised']);
   });
@@ -259,6 +259,13 @@ describe('evidence', () => {
 
   it('never crosses a sum that has lost its end', () => {
     expect(marks(['428-56-'], column(['=428-100', '=328'], 3, 2))).toEqual([['428-56', '328', 'not-recognised']]);
+  });
+
+  it('lets no key cross handwritten Chinese, however surely it was read', () => {
+    const [line] = typed(['1. 眨一下眼约用1( )。']);
+    const space = line.tokens.find(({ shape }) => shape);
+    const items = itemsOf([line], [pen('字', 11, 1, { space, words: { text: '杀少', probability: 1 } })]);
+    expect(items).toMatchObject([{ detected: '杀少', mayBeMisread: true }]);
   });
 
   it('offers no answer to a question that was not surely read', () => {

@@ -75,6 +75,7 @@ describe('forms', () => {
     ['comparison', '+'],
     ['working', '=(3+4×2'],
     ['working', '=3+÷2'],
+    ['working', '804=320'],
     ['short', 'CA'],
     ['option', '(E)'],
   ])('refuses a %s written %s', (form, transcript) => {

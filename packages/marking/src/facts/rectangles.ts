@@ -20,20 +20,21 @@ const valueIn = (text: string): Value => evaluate(parseExpression(text));
 /** Clauses give some measures of one rectangle or square, in any units, and ask for others. */
 export const RECTANGLES: Fact[] = [
   [
-    `(?:它的|(这[个块张]|一[个块张])?([长正])方形的?)?(?:(${MEASURE.source})[是为]?([\\d.]+|□)(${UNIT}))?`,
-    ([article, kind, measure, amount, unit], topic) => {
+    `(?:它的|(这[个块张]|一[个块张])?([长正])方形的?)?(?:(${MEASURE.source})(?:[是为]|比([长宽])([多长少短]))?([\\d.]+|□)(${UNIT}))?`,
+    ([article, kind, measure, other, way, amount, unit], topic) => {
       if (kind && !article?.startsWith('这')) topic.shape = { kind, measures: {} };
       const { shape } = topic;
       if (!shape || shape.kind !== (measure === '边长' ? '正' : (kind ?? shape.kind))) return null;
       if (amount !== '□') {
-        if (measure) shape.measures[measure] = amount! + unit;
+        const start = other && `${shape.measures[other] ?? '?'}${'多长'.includes(way!) ? '+' : '-'}`;
+        if (measure) shape.measures[measure] = start ? `(${start}${amount}${unit})` : amount! + unit;
         return { entries: [] };
       }
       const sum = FORMULAS[measure!]!.map((formula) =>
         formula.replace(MEASURE, (name) => shape.measures[name] ?? '?'),
       ).find((filled) => !filled.includes('?'));
       const result = sum && rationalOf(divide(valueIn(sum), valueIn(`1${unit}`)));
-      if (!result || result.lte(0) || !terminates(result)) return null;
+      if (other || !result || result.lte(0) || !terminates(result)) return null;
       shape.measures[measure!] = printNumber(result) + unit;
       return { entries: [printNumber(result)], step: `${sum}=${shape.measures[measure!]}` };
     },

@@ -114,5 +114,7 @@ export function weigh(
 
 /** Whether an answer that calculation cannot judge is too unsure for a key to cross it later. */
 export function mayBeMisread({ answer, feedback }: Part): boolean {
-  return feedback.verdict === 'right' || answer!.probability < (feedback.verdict === 'wrong' ? LEGIBLE : 0.95);
+  // The recogniser is as sure of handwritten Chinese when it is wrong as when it is right.
+  const enough = feedback.verdict === 'wrong' ? 0.85 : /\p{Script=Han}/u.test(answer!.text) ? Infinity : 0.95;
+  return feedback.verdict === 'right' || answer!.probability < enough;
 }

@@ -15,7 +15,7 @@ const POWER = `(?:⁻?[${POWERS}]+)?`;
 const FACTOR = new RegExp(`√?[Na-zπ]${POWER}`, 'g');
 const BRACKETED = new RegExp(`√?[([][-+]?N+(?:[-+×÷/:]N+)*[)\\]]${POWER}`);
 const COMMON_LETTERS = `abcmnxy${POWERS}`;
-const UNIT = new RegExp(`(?<=[\\d}])\\((?:${WORD}+|[cdkm]?m[²³]?|k?g|[ths])\\)?$`);
+const UNIT = new RegExp(`(?<=[\\d}])\\([${WORD}a-z]{1,4}[²³]?\\)?$`);
 
 /** What the reader may call a digit or a sign where no letter or power can stand. */
 // biome-ignore format: a table
@@ -111,7 +111,8 @@ export function working(letters: string): Form {
   return (transcript) => {
     const text = algebraic(transcript.replace(new RegExp(`^${WORD}+:?|(?<=\\d)\\(?${WORD}+[)1]?$`, 'g'), ''), letters);
     const sides = text.replace(/^[=≈]|[=≈]$/g, '').split(/[=≈<>≤≥]/);
-    return sides.every(isExpression) ? text : undefined;
+    // Nobody writes 804=320, so a sign was lost from it.
+    return sides.every(isExpression) && !/^\d+=\d+$/.test(text) ? text : undefined;
   };
 }
 
