@@ -205,6 +205,10 @@ describe('figures', () => {
     expect(figuresOf(treeOf(lines, { tables: [at(4, 2, 8, 3)], figures: [at(54, 5, 6, 2)] }))).toEqual([1, 1]);
   });
 
+  test('a figure that runs off the page still goes to the question that speaks of it', () => {
+    expect(figuresOf(treeOf(typed(['1.如图，∠1是( )度。']), { figures: [at(54, 1, 6, 2)] }))).toEqual([1]);
+  });
+
   test('a question whose figure was not found keeps all of its paper', () => {
     const [{ rects }] = questionsOf(treeOf(typed(['1.下图中有( )条线段。', '', '', '2.直角是( )度。'])));
     expect(rects).toMatchObject([{ bottom: at(0, 4).top }]);

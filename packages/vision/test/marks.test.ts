@@ -27,6 +27,10 @@ const CROSS = [path(20, 20, 60, 60), path(60, 20, 20, 60)];
 test.each([
   ['a tick whose arm looks like a slash', { cross: [ARM], tick: [TAIL] }, ['tick']],
   ['a tick that runs into a ring', { tick: [ARM, TAIL], loop: [arc([170, 50], 35)] }, ['tick', 'loop']],
+  ['a half tick', { tick: [ARM, TAIL], cross: [path(85, 55, 115, 90)] }, ['cross']],
+  ['an underline that is taken for a tick', { tick: [path(20, 62, 90, 58)] }, ['slash']],
+  ['the number 17', { nothing: [path(22, 20, 20, 50), path(32, 20, 50, 20, 40, 50)] }, ['note']],
+  ['a large cross that is taken for a tick', { tick: [path(20, 10, 80, 110), path(90, 10, 20, 100)] }, ['cross']],
   ['a cross', { cross: CROSS }, ['cross']],
   ['one stroke that is taken for a cross', { cross: [ARM] }, ['slash']],
   ['a cross that the network misses', { nothing: CROSS }, ['note']],

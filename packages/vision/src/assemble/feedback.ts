@@ -24,7 +24,7 @@ export interface Target {
   /** Its places for a short answer. */
   spaces: Rect[];
   /** Where its own number and its question's stand. */
-  numbers: Rect[];
+  numbers?: Rect[];
 }
 
 interface Answered extends Target {
@@ -80,7 +80,7 @@ function replaces(note: Remark, spot: Rect, emPx: number): boolean {
 
 /** The remarks that say that the answer is wrong. Pupils also ring key words and take notes on what they got right. */
 function faultsOf(target: Answered, emPx: number): Remark[] {
-  const { part, spots, spaces, numbers, remarks, isOpen } = target;
+  const { part, spots, spaces, numbers = [], remarks, isOpen } = target;
   const nearest = (remark: Remark): Rect | undefined => cheapest(spots, (spot) => away(spot, remark));
   const [ticks, isChoice] = [ofKind(target, 'tick'), HAS_OPTIONS.test(part.text)];
   const ticked = (spaces.length === 0 || isChoice) && ticks[0] ? spots : ticks.map(nearest);

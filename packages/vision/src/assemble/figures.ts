@@ -32,9 +32,11 @@ export function shareFigures(
   figures: readonly Rect[],
   lines: readonly TextLine[],
   blocks: readonly Block[],
+  widthPx: number,
 ): Map<Block, Rect[]> {
   const captions = lines.filter((line) => CAPTION.test(spell(line)));
   const shares = new Map<Block, Rect[]>(blocks.map((block) => [block, []]));
+  const print = unite(blocks.flatMap(({ rows, opening }) => [...rows, ...(opening?.spelt ?? [])]));
   const wanting = new Set(blocks.filter(mentionsFigure));
   const unnamed: Rect[] = [];
   for (const figure of figures) {
@@ -48,7 +50,9 @@ export function shareFigures(
     );
     const named = own.flatMap((caption) => byCaption(caption, blocks, figure) ?? []);
     if (named.length === 0) unnamed.push(figure);
-    const beside = cheapest(blocks, (block) => {
+    // What is left of the numbers, or runs off the page beside the print, is a stamp unless it is spoken of.
+    const isAside = centreX(figure) < print.left || (centreX(figure) > print.right && figure.right >= widthPx);
+    const beside = cheapest(isAside ? wanting : blocks, (block) => {
       const share = shareBeside(block, figure);
       const isUnder = share > 0.6 && centreY(unite(block.rows.slice(-1))) < figure.top;
       return -share * (isUnder || wanting.has(block) ? 5 : 1) || Infinity;

@@ -36,9 +36,8 @@ function partsOf(blocks: readonly Block[], { writing, marks }: Contents, emPx: n
   const targets = asked.flatMap(({ block, prompt }, at) => {
     for (const part of answered[at]!) part.numberRect = prompt.numberRect;
     parts.get(block)!.push(...answered[at]!);
-    const spaces = prompt.rows
-      .flat()
-      .flatMap(({ tokens }) => tokens.filter((each) => each.shape && widthOf(each) > emPx));
+    const tokens = prompt.rows.flat().flatMap((line) => line.tokens);
+    const spaces = tokens.filter((token) => token.shape && widthOf(token) > emPx);
     const numbers = [prompt.numberRect ?? [], block.opening?.number ? placeOfNumber(block.opening) : []].flat();
     return answered[at]!.map((part) => ({ part, room: block.room, spaces: centredIn(part.rect, spaces), numbers }));
   });
@@ -72,24 +71,15 @@ export function assemble(contents: Contents): Page {
 
   if (isExerciseBook(blocks, writing, contents.figures.length > 0)) {
     const section = copiedSection(copiedParts(writing));
-    const targets = section.questions.map(({ parts, rects }) => ({
-      part: parts[0]!,
-      room: rects,
-      spaces: [],
-      numbers: [],
-    }));
+    const targets = section.questions.map(({ parts, rects: room }) => ({ part: parts[0]!, room, spaces: [] }));
     giveFeedback(targets, marks, writing, textHeightPx);
     return { ...page, sections: [section] };
   }
-  // What is left of the numbers, or runs off the page beside the print, is a stamp, an ornament or the facing page's.
-  const print = unite(body);
-  const figures = page.figures.filter(
-    (figure) => centreX(figure) > print.left && (centreX(figure) < print.right || figure.right < size.width),
-  );
+  const { left } = unite(body);
   const belongings = {
     parts: partsOf(blocks, contents, emPx),
-    figures: shareFigures(figures, lines, [...blocks, ...outlines.map(({ preamble }) => preamble)]),
-    written: written.filter(({ right }) => right > print.left - emPx),
+    figures: shareFigures(page.figures, lines, [...blocks, ...outlines.map(({ preamble }) => preamble)], size.width),
+    written: written.filter(({ right }) => right > left - emPx),
   };
   return { ...page, sections: outlines.map((outline) => sectionOf(outline, belongings)) };
 }

@@ -78,11 +78,17 @@ function cornerOf(tick: readonly Blob[], emPx: number): Rect {
 
 /** The ticks, crosses and rings in a cluster. Long tails run into one another, so each is known by its own pixels. */
 function drawnIn(cluster: readonly Blob[], maps: Maps, emPx: number): Mark[] {
+  const isLevel = widthOf(unite(cluster)) > 5 * heightOf(unite(cluster));
   if (isOneSweep(cluster, emPx))
-    return shareOf(cluster, maps.tick) > SHOWS / 2 ? [{ ...cornerOf(cluster, emPx), kind: 'tick' }] : [];
+    return !isLevel && shareOf(cluster, maps.tick) > SHOWS / 2 ? [{ ...cornerOf(cluster, emPx), kind: 'tick' }] : [];
   if (isLargeCross(cluster, emPx)) return [{ ...unite(cluster), kind: 'cross' }];
+  const inkOf = (map: Raster, shows = true): Blob[] =>
+    cluster.flatMap((stroke) => piecesOf(stroke, (x, y) => chanceAt(map, stroke, x, y) > SHOWS === shows));
+  const [barb, rest] = [unite(inkOf(maps.cross)), inkOf(maps.cross, false)];
+  const isHalfTick = spanOf(barb) > 0.6 * emPx && isOneSweep(rest, emPx) && shareOf(rest, maps.tick) > SHOWS;
+  if (isHalfTick) return [{ ...cornerOf(cluster, emPx), kind: 'cross' }];
   return MARK_KINDS.flatMap((kind) => {
-    const own = cluster.flatMap((stroke) => piecesOf(stroke, (x, y) => chanceAt(maps[kind], stroke, x, y) > SHOWS));
+    const own = inkOf(maps[kind]);
     // A stroke of a character may look like a mark, but it is the lesser part of the ink around it.
     const isLesser = 3 * massOf(own) < massOf(cluster);
     if (isLesser && kind !== 'tick') return [];
@@ -105,7 +111,8 @@ export function findMarks(ink: readonly Blob[], maps: Maps, emPx: number): { mar
   });
   const notes: Blob[][] = [];
   for (const strokes of clustersOf(writing, emPx / 2, emPx / 8).filter(isFirm)) {
-    if (isOneSweep(strokes, emPx) && strokes.length < 3) marks.push({ ...unite(strokes), kind: 'slash' });
+    const isLone = strokes.filter((stroke) => isFirm([stroke])).length === 1;
+    if (isLone && isOneSweep(strokes, emPx)) marks.push({ ...unite(strokes), kind: 'slash' });
     else notes.push(strokes);
   }
   return { marks, notes };
