@@ -106,12 +106,7 @@ export async function readPhrase(
   const symbols = await look(strokes, 1.15);
   const text = symbols.map((symbol) => symbol.text).join('');
   const bar = symbols.findLast((symbol) => symbol.text.includes('{'));
-  let words = WORDS.test(text) && !bar ? await readWords(ocr, strokes, emPx) : null;
-  // A tick across the words takes pieces out of their strokes, and fades on the page.
-  if (words && words.probability < BEYOND_DOUBT && onPage && isAskedFor) {
-    const whole = await readWords(ocr, { ...onPage, ...unite([phrase]) }, emPx);
-    if (whole.probability > words.probability) words = whole;
-  }
+  const words = WORDS.test(text) && !bar ? await readWords(ocr, strokes, emPx) : null;
   if (!words || isAskedFor || /\d=\d|^=?\d+$/.test(words.text)) {
     await look(onPage ?? strokes, bar ? 1.1 : 1.3);
     const [best] = pool(looks, phrase.place?.shape ? short : phrase.place ? number : anyMaths);
