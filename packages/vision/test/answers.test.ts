@@ -108,6 +108,16 @@ describe('finding the answer', () => {
     expect(item).toMatchObject({ detected: '22……1', correct: false, explanation: expect.stringContaining('line 3') });
   });
 
+  it('takes neither a check for the solution, nor the start of a sum for the next question’s number', () => {
+    expect(marks(['1. 解比例。', '2.4:x=12:15'], column(['x=3', '字字:12×3=36'], 3, 3))).toEqual([
+      ['2.4:x=12:15', 'x=3', true],
+    ]);
+    expect(filled(['1. 填一填。', '2千米=( )米', '1.5小时=( )分钟'], ['2000', '90'])).toEqual([
+      ['2千米=( )米', '2000', true],
+      ['1.5小时=( )分钟', '90', true],
+    ]);
+  });
+
   it('follows a sum whose equals sign wraps onto the next row', () => {
     expect(marks(['125×8-25×4', '='], [pen('900', 3.7, 2)])).toEqual([['125×8-25×4=', '900', true]]);
   });

@@ -2,6 +2,7 @@ import { type Label, labelAt } from '@notebook/marking';
 import { type Rect, unite } from '../image/rects.ts';
 import { cheapest } from '../lists.ts';
 import type { TextLine, Token } from '../read/types.ts';
+import { OPENS_SUM } from './answers/cells.ts';
 import { wraps } from './rows.ts';
 import type { Row } from './types.ts';
 import { isOption, isProse, lettersIn, spell } from './words.ts';
@@ -63,7 +64,7 @@ function candidateAt(row: Row, line: TextLine, from: number, level: Level): Cand
     const text = spell({ tokens: tokens.slice(at, at + 12) });
     const label = labelAt(text) ?? (from + strays.length === 0 ? bareNumberAt(text) : null);
     if (!label || tokens[at]!.shape) continue;
-    if (label.level !== level) break;
+    if (label.level !== level || (!label.isSure && OPENS_SUM.test(text))) break;
     return {
       ...{ row, line, from, value: label.value, number: label.text },
       spelt: [...passed, ...tokens.slice(at, at + label.length)],
@@ -116,7 +117,7 @@ function isNumber(candidate: Candidate, all: readonly Candidate[], rows: readonl
 function remainsOf(value: number, row: Row): Token[] {
   const ringed = String.fromCharCode('①'.charCodeAt(0) + value - 1);
   const remains = new RegExp(`^(?:[^\\p{Script=Han}(_]{0,2}[.、](?!\\d+[-+×÷=])|0?${value}|${ringed})`, 'u');
-  return row.lines[0]!.tokens.slice(0, remains.exec(spell(row))?.[0].length ?? 0);
+  return OPENS_SUM.test(spell(row)) ? [] : row.lines[0]!.tokens.slice(0, remains.exec(spell(row))?.[0].length ?? 0);
 }
 
 /** Rows that open the questions that the sequence lacks: their numbers were ringed, cut off or misread. */

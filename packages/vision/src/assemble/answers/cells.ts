@@ -17,6 +17,8 @@ export interface Cell extends Rect {
 const UNITS = '元角分时秒小钟千厘毫米克吨升平立方公顷斤里万亿年个月日天周世纪';
 const SUM = new RegExp(`^[-+×÷=≈<>≤≥:/%°.…·()[\\]{}|□\\dπa-zA-Z${UNITS}]+$`);
 const ASKS = /[^(][-+×÷:·][^=]|[^□]□[\d(]|[=<>≈].*□|□.*[=<>]|[\da-z%)][=≈]|\)[(\d]/i;
+/** A sum or a conversion whose first number could pass for a question's: `4.5+2=`, `3千米○2970米`. */
+export const OPENS_SUM = new RegExp(`^\\d+(?:\\.\\d| ?[${UNITS}])[\\d a-z%${UNITS}]{0,9}[-+×÷=≈○:]`);
 const SIGN = /^[-+×÷=≈<>]$/;
 
 /** Tokens as one character each: a fraction, root or power is a digit, and an answer space a box. */

@@ -6,7 +6,7 @@ import type { Exercise } from './exercises.ts';
 
 const DIGITS = [...'0123456789'];
 /** What a sign may be before blur, or the pupil's pen, takes a piece of it. */
-const SIGNS: Readonly<Record<string, string>> = { '+': '÷', '-': '÷+', '÷': '+-', '×': '+', '=': '≈', '≈': '=' };
+const SIGNS: Readonly<Record<string, string>> = { '+': '÷', '-': '÷+=', '÷': '+-', '×': '+', '=': '≈-', '}': ']' };
 /** Readers cannot doubt ink that they were never shown, such as a digit or the dots of a ÷. It is lost this often. */
 const UNSEEN = 0.005;
 

@@ -1,12 +1,11 @@
 import { heightOf, overlapX, type Rect, unite } from '../../image/rects.ts';
 import * as forms from '../../read/writing/forms.ts';
-import type { WrittenLine } from '../../read/writing/index.ts';
+import { seems, type WrittenLine } from '../../read/writing/index.ts';
 import { isLevel } from '../../read/writing/phrases.ts';
 import type { Answer } from '../types.ts';
 import { answerOf, bestOf, eitherOf, joinAnswers, LEGIBLE, takesFraction } from './answer.ts';
 
-const hasEquals = ({ looks }: WrittenLine): boolean =>
-  looks.some(({ transcripts }) => /[=≈]/.test(transcripts[0]?.text ?? ''));
+const hasEquals = (line: WrittenLine): boolean => seems(line, /[=≈]/);
 
 /** The lines that start under a question and go on downward without a break. */
 export function chainUnder(question: Rect, lines: readonly WrittenLine[], emPx: number): WrittenLine[] {
@@ -24,10 +23,13 @@ export function chainUnder(question: Rect, lines: readonly WrittenLine[], emPx: 
 }
 
 /** The working of an equation, or of a sum done step by step (脱式). Its last line is the answer. */
-export function answerOfSteps(question: string, lines: readonly WrittenLine[]): Answer {
+export function answerOfSteps(question: string, written: readonly WrittenLine[]): Answer {
   const letters = forms.lettersOf(question);
   const unknown = /=./.test(question) ? /^[a-z]/.exec(letters)?.[0] : undefined;
   const isOpen = /[<>≤≥]/.test(question) || (unknown && /[²³]|\^|=.*=/s.test(question));
+  // A check (检验) may follow the line that gives the unknown.
+  const end = written.findLastIndex((line) => !isOpen && unknown && seems(line, /^(?:字+:?)?[a-z×]=[^-+×÷=]+$/));
+  const lines = written.slice(0, end + 1 || undefined);
   const last = answerOf(lines.at(-1)!, isOpen ? forms.working(letters) : forms.result(unknown ? '' : question));
   const steps = lines.slice(0, -1).map((line) => bestOf(line, forms.working(letters)));
   const named = (text: string): string => (unknown && text && !isOpen ? `${unknown}=${text}` : text);
@@ -35,7 +37,8 @@ export function answerOfSteps(question: string, lines: readonly WrittenLine[]): 
     ...last,
     text: named(last.text),
     alternatives: last.alternatives.map((each) => ({ ...each, text: named(each.text) })),
-    rect: unite(lines),
+    rect: unite(written),
+    isAccountedFor: last.isAccountedFor && lines.length === written.length,
     working: steps.every(({ text, probability }) => probability >= LEGIBLE && /[=<>≤≥]/.test(text))
       ? steps.map(({ text }) => text)
       : [],
@@ -103,11 +106,11 @@ export function answerToSum(
   }
   const steps = [...new Set(below.map(whole))].filter((line) => line !== beside?.stacked);
   if (steps.length === 0) return written ?? null;
-  // Under the last equals sign may stand a stray stroke, or a line that went unread.
+  // Under the last equals sign may stand a stray stroke, or a result whose own sign was lost.
   const end = steps.findLastIndex(hasEquals) + 1;
-  const all = answerOfSteps(question, steps);
-  const worked =
-    end > 0 && end < steps.length ? eitherOf(all, doubted(answerOfSteps(question, steps.slice(0, end)))) : all;
+  const signed = answerOfSteps(question, steps.slice(0, end || undefined));
+  const foot = answerOf(steps.at(-1)!, forms.value(question));
+  const worked = end > 0 && end < steps.length ? doubted(eitherOf(signed, foot)) : signed;
   if (!written) return worked;
   return /[=≈]/.test(question) || hasEquals(beside) ? eitherOf(written, worked) : eitherOf(worked, written);
 }

@@ -16,7 +16,7 @@ export interface Writing {
   bounds: Rect;
 }
 
-const seems = ({ looks }: WrittenLine, pattern: RegExp): boolean =>
+export const seems = ({ looks }: WrittenLine, pattern: RegExp): boolean =>
   looks.some(({ transcripts }) => pattern.test(transcripts[0]?.text ?? ''));
 
 /** Reads all the handwriting on a page. Nothing here knows what an answer should be. */
