@@ -1,10 +1,11 @@
 import { label, printedArrow } from './blocks/diagrams.ts';
+import { frame } from './blocks/inlines.ts';
 import type { Coverage } from './coverage.ts';
 import { arc, type Box, centre, type Point, path } from './geometry.ts';
 import type { Hand } from './hand.ts';
 import { boxIn, cross, doodle, ring, slash, tick } from './marks.ts';
 import { times } from './random.ts';
-import type { Sheet } from './sheet.ts';
+import { printLine, type Sheet } from './sheet.ts';
 import { brushFace, randomTypeface } from './typefaces.ts';
 
 const TRIES = 420;
@@ -38,6 +39,7 @@ function printScrap(sheet: Sheet, box: Box, text: string): void {
     [8, () => set(text)],
     [2, () => set(random.pick([')', ')。', '(', corpus.points(), `(${corpus.pinyin()})`]).slice(-6))],
     [2, () => label(sheet, [x, y])],
+    [5, () => printLine(sheet, y + emPx * 0.35, () => frame(sheet, [x - emPx * 0.7, y + emPx * 0.35]))],
     [0.6, () => printedArrow(sheet, end(-emPx * 0.7), end(emPx * 0.7))],
   ])();
 }

@@ -48,7 +48,7 @@ export function answerIn(sheet: Sheet, space: Box, text: string): void {
   const ems = writtenEms(text);
   const fitting = Math.min((space.width / ems) * random.between(0.75, 1.5), space.height * random.between(0.75, 1.5));
   const sizePx = Math.max(
-    emPx * random.between(0.75, 1.2),
+    emPx * random.between(0.7, 1.15),
     Math.min(pupil.style.sizePx * (text.length === 1 ? 1.15 : 1), fitting),
   );
   const [x, y] = centre(space);

@@ -110,7 +110,7 @@ export const sequence: Inline = (sheet, [left, y]) => {
 /** A box or circle that takes one sign or number, which is sometimes printed in it as an example. */
 export function frame(sheet: Sheet, [x, y]: Point): number {
   const { press, random, emPx, accent } = sheet;
-  const side = emPx * random.between(0.85, 1.7);
+  const side = emPx * random.between(0.85, random.pick([1.2, 1.7]));
   const round = random.chance(0.5);
   const width = round ? side : side * random.pick([1, 1, 1.5, 2.2]);
   const box = { x: x + 3, y: y - emPx * 0.35 - side / 2, width, height: side };

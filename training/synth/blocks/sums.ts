@@ -97,28 +97,36 @@ export const workedSums: Block = (sheet, column) => {
   return below - column.y + sizePx * (kind === 'steps' ? 2 : 3.4);
 };
 
+/** Printed column sums, with their digits spaced out and their sign far to the left. */
 export const columnSums: Block = (sheet, { x, y, width }) => {
-  const { press, random, emPx } = sheet;
-  const [gap, boxed] = [random.pick(['', '', ' ', '  ']), random.chance(0.5)];
+  const { press, random, pupil, emPx } = sheet;
+  const [gap, boxed] = [random.pick(['', '', ' ', '  ', '   ']), random.chance(0.35)];
   const [sumPx, pitchPx, height] = [
-    emPx * random.between(3.2, 5),
-    emPx * random.between(1.1, 1.8),
+    emPx * (random.between(3, 4.6) + gap.length * 0.5),
+    emPx * random.between(1.1, 1.9),
     emPx * random.between(1.3, 2.3),
   ];
-  const rule = { widthPx: press.ruleWidthPx * random.between(1, boxed ? 3.5 : 1.6) };
-  const largest = random.pick([99, 999]);
-  for (let left = x + emPx; left < x + width - sumPx; left += sumPx + emPx * 3) {
+  const rule = { widthPx: press.ruleWidthPx * random.between(0.8, boxed ? 3.5 : 1.5) };
+  const [largest, sign] = [random.pick([99, 999]), { emPx: emPx * random.between(0.7, 1.1) }];
+  const number = (most: number): string => [...String(random.integer(2, most))].join(gap);
+  for (let left = x + emPx; left < x + width - sumPx; left += sumPx + emPx * random.between(1.8, 3.5)) {
     for (const row of [1, 2]) {
-      const digits = [...String(random.integer(2, largest))].join(gap);
+      const digits = number(row === 2 ? random.pick([9, largest]) : largest);
       printLine(sheet, y + row * pitchPx, () => {
-        press.text(digits, [left + sumPx * 0.9 - press.measure(digits), y + row * pitchPx]);
-        if (row === 2) press.text(random.pick('++–×'), [left + sumPx * random.between(0, 0.15), y + row * pitchPx]);
+        press.text(digits, [left + sumPx * 0.92 - press.measure(digits), y + row * pitchPx]);
+        if (row === 2)
+          press.text(random.pick('++–××'), [left + sumPx * random.between(0, 0.12), y + row * pitchPx], sign);
       });
     }
-    const space = { x: left, y: y + 2 * pitchPx + emPx * random.between(0.25, 0.5), width: sumPx, height };
+    const space = { x: left, y: y + 2 * pitchPx + emPx * random.between(0.2, 0.5), width: sumPx, height };
     press.line(boxed ? outline(space) : path(left, space.y, left + sumPx, space.y), rule);
-    if (boxed) sheet.labels.space('box', space, emPx);
-    answerIn(sheet, space, String(random.integer(2, largest * 2)));
+    if (boxed) {
+      sheet.labels.space('box', space, emPx);
+      answerIn(sheet, space, String(random.integer(2, largest * 2)));
+    } else if (random.chance(sheet.answered)) {
+      const baseline = space.y + pupil.style.sizePx * random.between(0.6, 1);
+      review(sheet, pupil.write(number(largest * 2).replace(/ +/g, ' '), [left + sumPx * 0.25, baseline]));
+    }
   }
   return 2 * pitchPx + height + emPx * 0.7;
 };
