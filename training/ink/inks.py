@@ -6,7 +6,7 @@ import cv2
 import numpy as np
 from numpy.random import Generator
 
-from ink.imaging import Image, as_image, blur, dye, noise, ramp, strongest_channel, to_rgb
+from ink.imaging import Image, as_image, blur, dye, noise, ramp, resize, strongest_channel, to_rgb
 
 PENS = ("black", "pencil", "blue", "red", "other")
 PUPIL_PEN_SHARES = (0.52, 0.24, 0.22, 0.015, 0.005)
@@ -17,7 +17,13 @@ HIGHLIGHTER_HUES = (0.15, 0.16, 0.27, 0.92, 0.98, 0.09, 0.52, 0.72)
 def press(random: Generator, darkness: Image, em_px: float) -> tuple[Image, Image]:
     """Returns the RGB darkness of the print as a press or copier leaves it, and its coverage."""
     side = len(darkness)
-    if random.random() < 0.7:
+    if random.random() < 0.15:
+        # A duplicator's stencil, or a figure pasted in at a low resolution, is coarse, ragged and heavy.
+        dots = min(side, int(side * random.uniform(20, 32) / em_px))
+        ragged = as_image(1 + random.uniform(0.1, 0.35) * noise(random, dots))
+        stencil = ramp(resize(darkness, dots) * to_rgb(ragged), 0.15, 0.35)
+        darkness = ramp(blur(resize(stencil, side), em_px * 0.028), 0.1, random.uniform(0.5, 0.8))
+    elif random.random() < 0.66:
         # Ink spreads or starves, and copying a copy makes strokes lumpy: such print looks half handwritten.
         soft = blur(darkness, em_px * random.uniform(0.012, 0.04))
         lumps = as_image(1 + random.uniform(0.02, 0.22) * noise(random, side, em_px * random.uniform(0.06, 0.16)))

@@ -10,7 +10,7 @@ import { brushFace, randomTypeface } from './typefaces.ts';
 
 const TRIES = 420;
 /** The share of a place that print may cover if it is still to be written on: a grid's lines, but not a picture. */
-const MOST_PRINT = 0.16;
+const MOST_PRINT = 0.14;
 
 /** Printer and pupil share their words, so that only the look of a scrap tells whose it is. */
 function wording({ random, corpus }: Sheet): string {
@@ -86,6 +86,6 @@ export function crowd(sheet: Sheet, written: Coverage, newPupil: () => Hand): vo
     const apart = { ...box, x: box.x - emPx * 1.3, width: width + emPx * 2.6 };
     if (!print && random.chance(0.5) && !shareOf(apart, (at) => labels.has('printLine', at)))
       printScrap(sheet, box, text);
-    else if (print < MOST_PRINT) writeScrap(sheet, random.pick(hands), box, text);
+    else if (print < MOST_PRINT && (!print || random.chance(0.4))) writeScrap(sheet, random.pick(hands), box, text);
   });
 }

@@ -6,7 +6,7 @@ import { angles, chart, circuit, contours, flowChart, label, printedArrow, segme
 import { squared } from './drawings.ts';
 import { grid } from './grids.ts';
 import { brackets } from './inlines.ts';
-import { brace, bubble, ornateFrame, scene } from './ornaments.ts';
+import { brace, bubble, ornateFrame, scene, vignette } from './ornaments.ts';
 import { cartoon, shade } from './pictures.ts';
 
 const DASHED = { dash: [7, 5] };
@@ -178,11 +178,12 @@ export const FIGURES: [number, [Figure, number]][] = [
   [3, [labelled(squared), 1.7]],
   [1, [labelled(scale), 2]],
   [1.2, [bubble, 1.5]],
-  [2, [labelled(scene), 1.4]],
+  [1.2, [labelled(scene), 1.4]],
+  [4, [labelled(vignette), 1.6]],
   [0.5, [ornateFrame, 2]],
   [0.7, [brace, 1.4]],
   [1, [labelled(strip), 1]],
-  [3.5, [picture, 0.9]],
+  [2.5, [picture, 0.9]],
 ];
 
 /** Far from its corners, a side of a large figure has only its straightness to tell it from a pencilled line. */

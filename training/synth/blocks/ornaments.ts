@@ -46,6 +46,32 @@ export const scene: Figure = (sheet, box) => {
   }
 };
 
+/** An illustrator's line drawing. Its grass, clouds and hills are pen strokes too, and only the picture round them saves them. */
+export const vignette: Figure = (sheet, box) => {
+  const { press, random, emPx } = sheet;
+  const pen = { widthPx: random.between(1.2, 3.2) };
+  const spot = (side: number): Box => ({
+    x: box.x + random.between(0, box.width - side),
+    y: box.y + random.between(0, box.height - side),
+    width: side,
+    height: side,
+  });
+  times((random.between(0.3, 0.8) * box.width * box.height) / emPx ** 2, () => {
+    const [lobes, depth, turns] = [random.integer(2, 6), random.between(0, 0.3), random.pick([0.3, 0.5, 1])];
+    const [flatness, start, sway] = [random.between(0.3, 1), random.pick([0, 0, 1, 2, 3]), random.wave(3)];
+    const curl = times(60, (i): Point => {
+      const angle = start + (i / 59) * turns * 2 * Math.PI;
+      const reach = 0.45 - depth * Math.abs(Math.sin(angle * lobes)) + 0.05 * sway(angle);
+      return [0.5 + reach * Math.cos(angle), 0.5 - flatness * reach * Math.sin(angle)];
+    });
+    const tuft = times(lobes + 2, (i): Point => [i / (lobes + 1), 1 - (i % 2) * random.between(0.2, 0.8)]);
+    const isTuft = random.chance(0.25);
+    press.line(within(spot(emPx * random.between(0.4, isTuft ? 1 : 2.5)), isTuft ? tuft : curl), pen);
+  });
+  times(random.integer(3, 6), (i) => cartoon(sheet, spot(box.height * random.between(0.2, i < 2 ? 0.85 : 0.35))));
+  if (random.chance(0.6)) press.line(outline(box), pen);
+};
+
 /** A row of pictures to name, count or choose between. */
 export const pictureRow: Block = (sheet, { x, y, width }) => {
   const { press, random, corpus, emPx } = sheet;
