@@ -73,7 +73,8 @@ def photograph(random: Generator, light: Image, em_px: float, side: int) -> Imag
     # Lenses fringe edges with colour, and black ink takes on the cast of the lamp.
     fringe = np.array([[1, 0, random.normal(0, 0.12)], [0, 1, random.normal(0, 0.12)]])
     light[..., 0] = cv2.warpAffine(light[..., 0], fringe, (size, size), borderMode=cv2.BORDER_REPLICATE)
-    light = 1 - as_image(cv2.transform(1 - light, np.diag(random.normal(1, 0.035, 3))))
+    cast = random.normal(1, 0.012, 3) + random.normal(0.008, 0.016) * np.array([-1, 0, 1])
+    light = 1 - as_image(cv2.transform(1 - light, np.diag(cast)))
 
     whitened = random.random() < 0.7
     if whitened:
