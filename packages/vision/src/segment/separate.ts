@@ -5,6 +5,7 @@ import type { Raster } from '../image/raster.ts';
 import { heightOf } from '../image/rects.ts';
 import { percentile } from '../lists.ts';
 import { openModel } from '../runtime.ts';
+import { Doubts } from './doubts.ts';
 import { settleHighlights } from './highlights.ts';
 import { type Look, lookAt, MAP_CELL_PX } from './network.ts';
 import { findPatches } from './patches.ts';
@@ -20,7 +21,7 @@ const TRAINED_PX = { least: 16, usual: 21, most: 29 };
 /** A character's height, in thicknesses of the band that marks its line. */
 const BANDS_PER_CHARACTER = 2;
 const FEWEST_BAND_CELLS = 30;
-const MANY_FIGURES = 12;
+const MANY_FIGURES = 8;
 const MOST_ENLARGEMENT = 2.5;
 /** Small print is enlarged only up to this many pixels, which bounds the time that a page takes. */
 const MOST_ENLARGED_PIXELS = 3_500_000;
@@ -45,8 +46,8 @@ function printHeightPx({ data, width }: Raster): number | undefined {
 
 /** Print far larger than the rest of its page comes out as many small figures, one for each character. */
 function mayHaveLargePrint({ maps, page }: Look): boolean {
-  const small = findPatches(maps, ['figure'], page).filter((patch) => heightOf(patch) < 4 * TRAINED_PX.usual);
-  return small.length >= MANY_FIGURES;
+  const heightsPx = findPatches(maps, ['figure'], page).map(heightOf);
+  return heightsPx.filter((px) => px > TRAINED_PX.usual && px < 4 * TRAINED_PX.usual).length >= MANY_FIGURES;
 }
 
 const shareOfLines = ({ maps: { printLine } }: Look): number =>
@@ -75,9 +76,10 @@ export async function openSeparator(threads: number, model = MODEL): Promise<Sep
       if (shareOfLines(further[0]) > 1.25 * shareOfLines(look)) [look, textHeightPx] = [further[0], 1.6 * textHeightPx];
     }
 
-    weigh(look, (textHeightPx * look.page.width) / even.width);
+    const doubts = new Doubts(look);
+    weigh(doubts, look, (textHeightPx * look.page.width) / even.width);
     settleHighlights(look);
-    settleWriters(look);
+    settleWriters(doubts, look);
     const layers = await splitLayers(even, look, textHeightPx);
     clearSurround(page, layers, look.maps);
     return { layers, maps: look.maps };
