@@ -1,65 +1,95 @@
 import { HANDWRITING, type Look, PRINT } from './network.ts';
 
-export const VISIBLE = 28;
+const VISIBLE = 28;
 /** Handwriting to print, on a usual page. */
 const USUAL_ODDS = 0.3;
+export const [BLACK, RED, BLUE, PENS] = [0, 1, 2, 3];
+const LEAST_TINGE = { red: 0.2, blue: 0.1 };
 
 /** How many times likelier than usual handwriting is, given these votes and `start` imagined ones. */
 export const surprise = (written: number, printed: number, start: number): number =>
   (written / USUAL_ODDS + start) / (printed + start);
 
-/** A page's visible pixels, with the odds that each is handwriting alone rather than print alone. */
+/** A page's visible pixels, with the odds that each is handwriting alone rather than print alone, and its colour. */
 export class Doubts {
   readonly darkness: Uint8Array;
   readonly pixels: Int32Array;
   readonly odds: Float32Array;
+  /** How much more of that light gets through the ink than of the others, as a share of its darkness. */
+  readonly redness: Float32Array;
+  readonly blueness: Float32Array;
+  /** Pencil counts as black. */
+  readonly pens: Uint8Array;
 
   constructor(private readonly look: Look) {
     const { page, ink, inked } = look;
     const { data, width } = page;
-    this.darkness = new Uint8Array(width * page.height);
-    const [pixels, odds] = [new Int32Array(inked.length), new Float32Array(inked.length)];
+    const darkness = new Uint8Array(width * page.height);
+    const pixels = new Int32Array(inked.length);
     let count = 0;
     for (let i = 0; i < inked.length; i++) {
       const at = inked[i]!;
-      this.darkness[at] = 255 - Math.min(data[at * 3]!, data[at * 3 + 1]!, data[at * 3 + 2]!);
-      if (this.darkness[at]! <= VISIBLE || at <= width || at + width + 1 >= this.darkness.length) continue;
-      const both = this.bothAt(at);
-      odds[count] = (ink.data[at * 3 + HANDWRITING]! - both + 0.5) / (ink.data[at * 3 + PRINT]! - both + 0.5);
-      pixels[count++] = at;
+      darkness[at] = 255 - Math.min(data[at * 3]!, data[at * 3 + 1]!, data[at * 3 + 2]!);
+      if (darkness[at]! > VISIBLE && at > width && at + width + 1 < darkness.length) pixels[count++] = at;
     }
-    this.pixels = pixels.subarray(0, count);
-    this.odds = odds.subarray(0, count);
+    [this.darkness, this.pixels, this.pens] = [darkness, pixels.subarray(0, count), new Uint8Array(count)];
+    [this.odds, this.redness, this.blueness] = [
+      new Float32Array(count),
+      new Float32Array(count),
+      new Float32Array(count),
+    ];
+
+    // A camera keeps colour at half its resolution, so a pixel is judged with the four beside it.
+    const taken = (at: number): number =>
+      5 * (255 + VISIBLE) - data[at]! - data[at - 3]! - data[at + 3]! - data[at - 3 * width]! - data[at + 3 * width]!;
+    for (let i = 0; i < count; i++) {
+      const at = pixels[i]! * 3;
+      const both = this.bothAt(at);
+      this.odds[i] = (ink.data[at + HANDWRITING]! - both + 0.5) / (ink.data[at + PRINT]! - both + 0.5);
+      const red = taken(at);
+      const green = taken(at + 1);
+      const blue = taken(at + 2);
+      // Brown print and orange stains take more blue than green, as red ink does not.
+      this.redness[i] = (green - red - Math.max(0, blue - green)) / Math.max(red, green, blue);
+      this.blueness[i] = (red - blue) / Math.max(red, green, blue);
+      if (this.redness[i]! > LEAST_TINGE.red) this.pens[i] = RED;
+      else this.pens[i] = this.blueness[i]! > LEAST_TINGE.blue ? BLUE : BLACK;
+    }
   }
 
   /** The chance of print under a pen stroke, which no vote changes. */
   private bothAt(at: number): number {
     const { data } = this.look.ink;
-    return Math.max(0, data[at * 3 + HANDWRITING]! + data[at * 3 + PRINT]! - 255);
+    return Math.max(0, data[at + HANDWRITING]! + data[at + PRINT]! - 255);
   }
 
   /** Sways each pixel by the others of its group. `swayOf` is given how many of them are surely written and printed. */
-  vote(groups: Int32Array, count: number, swayOf: (written: number, printed: number) => number): void {
+  vote(
+    groupOf: (index: number) => number,
+    count: number,
+    swayOf: (written: number, printed: number, group: number) => number,
+  ): void {
     const { odds } = this;
-    const [written, printed] = [new Float32Array(count), new Float32Array(count)];
+    const [groups, written, printed] = [new Int32Array(odds.length), new Float32Array(count), new Float32Array(count)];
     for (let i = 0; i < odds.length; i++) {
       const print = 1 / (1 + odds[i]!);
+      groups[i] = groupOf(i);
       written[groups[i]!]! += (1 - print) * (1 - print);
       printed[groups[i]!]! += print * print;
     }
-    const sways = written.map((votes, group) => swayOf(votes, printed[group]!));
+    const sways = written.map((votes, group) => swayOf(votes, printed[group]!, group));
     for (let i = 0; i < odds.length; i++) odds[i]! *= sways[groups[i]!]!;
   }
 
   settle(): void {
     const { data } = this.look.ink;
     for (let i = 0; i < this.pixels.length; i++) {
-      const at = this.pixels[i]!;
+      const at = this.pixels[i]! * 3;
       const both = this.bothAt(at);
-      const either = data[at * 3 + HANDWRITING]! + data[at * 3 + PRINT]! - 2 * both;
+      const either = data[at + HANDWRITING]! + data[at + PRINT]! - 2 * both;
       const print = Math.round(either / (1 + this.odds[i]!));
-      data[at * 3 + PRINT] = both + print;
-      data[at * 3 + HANDWRITING] = both + either - print;
+      data[at + PRINT] = both + print;
+      data[at + HANDWRITING] = both + either - print;
     }
   }
 }

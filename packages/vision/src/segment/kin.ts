@@ -1,11 +1,9 @@
 import { clamp } from '@notebook/domain';
 import { forEachBlob } from '../image/plane.ts';
-import { type Doubts, surprise } from './doubts.ts';
+import { type Doubts, RED, surprise } from './doubts.ts';
 import type { Look } from './network.ts';
 
 const SOLID = 80;
-/** Red ink takes less than this share as much red light as green. Its colour settles it, and it crosses everything. */
-const RED_BELOW = 0.75;
 const FEWEST_PIXELS = 10;
 /** A stroke of this many pixels has a whole vote. */
 const FULL_PIXELS = 60;
@@ -24,12 +22,13 @@ interface Stroke {
   print: number;
 }
 
-function findStrokes({ darkness, pixels, odds }: Doubts, { page: { data, width } }: Look): Stroke[] {
+function findStrokes({ darkness, pixels, odds, pens }: Doubts, { page: { data, width } }: Look): Stroke[] {
   const [solid, printed] = [new Uint8Array(darkness.length), new Uint8Array(darkness.length)];
   for (let i = 0; i < pixels.length; i++) {
     const at = pixels[i]!;
     printed[at] = 255.5 / (1 + odds[i]!);
-    if (darkness[at]! > SOLID && 255 - data[at * 3]! > RED_BELOW * (255 - data[at * 3 + 1]!)) solid[at] = 1;
+    // Red is settled by its colour, and crosses everything.
+    if (darkness[at]! > SOLID && pens[i] !== RED) solid[at] = 1;
   }
   const strokes: Stroke[] = [];
   const measure = (stroke: Int32Array): void => {
