@@ -80,7 +80,7 @@ const BLOCKS: [number, Block][] = [
   [2.4, table],
   [1.6, characterSquares],
   [5, figureRow],
-  [1, largeFigures],
+  [2.5, largeFigures],
   [1.5, pictureRow],
   [1.6, squaredPaper],
   [1.2, constructions],

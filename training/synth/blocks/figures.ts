@@ -40,7 +40,7 @@ const polygon: Figure = (sheet, box) => {
     press.centred('ABCDE'[i]!, mix(middle, corner, 1 + (emPx * 1.1) / box.height), { italic: true, emPx: emPx * 0.85 });
   });
   if (random.chance(0.4)) label(sheet, mix(middle, onEdge(), random.between(0, 0.8)));
-  if (!random.chance(sheet.answered * 0.5)) return;
+  if (!random.chance(sheet.answered * 0.75)) return;
   times(random.integer(0, 1), () => join(pupil, random.pick(corners), onEdge()));
   if (random.chance(0.5)) pupil.sketch([corners[2]!, [corners[2]![0] + random.jitter(5), corners[0]![1]]]);
   times(random.integer(1, 3), () => {
