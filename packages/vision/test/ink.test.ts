@@ -88,8 +88,8 @@ test("a marked paper is split into its print, the pupil's pencil and the marker'
   expect(textHeightPx).toBeLessThan(36);
 });
 
-test('a geometry figure stays whole where the pupil drew on it', async () => {
-  expect(shown((await separate(geometry.marked)).blank, geometry).print).toBeGreaterThan(0.99);
+test('a geometry figure stays whole while the pencilled lines and answer on it go', async () => {
+  expectClean((await separate(geometry.marked)).blank, geometry);
 });
 
 test('a neat letter in brackets goes, even from a crop of one line', async () => {

@@ -1,7 +1,7 @@
 import { clamp } from '@notebook/domain';
 import { forEachBlob } from '../image/plane.ts';
 import { type Doubts, RED, surprise } from './doubts.ts';
-import type { Look } from './network.ts';
+import { cellOf, LIKELY, type Look } from './network.ts';
 
 const SOLID = 80;
 const FEWEST_PIXELS = 10;
@@ -82,6 +82,7 @@ export function voteByKin(doubts: Doubts, look: Look): void {
     // A stroke's soft edge goes with it.
     const sway =
       darkness[at]! > SOLID ? sways[at] : sways[at - 1] || sways[at + 1] || sways[at - width] || sways[at + width];
-    if (sway) odds[i]! *= sway;
+    // What is drawn on a figure touches it, so there a stroke's being mostly print says nothing of its parts.
+    if (sway && (sway > 1 || look.maps.figure.data[cellOf(look, at)]! < LIKELY)) odds[i]! *= sway;
   }
 }
