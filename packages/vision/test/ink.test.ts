@@ -8,6 +8,7 @@ import { dilate } from '../src/image/plane.ts';
 import { toRaster, toSharp } from '../src/image/raster.ts';
 import { keepInk } from '../src/segment/keep-ink.ts';
 import { openSeparator } from '../src/segment/separate.ts';
+import { printed } from './support/printed.ts';
 
 const separator = await openSeparator(1);
 async function separate(photo, signal = new AbortController().signal) {
@@ -148,10 +149,15 @@ test('the desk round a page that nobody cropped is whitened, and the page is kep
 });
 
 test('short lines in a deep shadow at the edge of a photo are not taken for the desk', async () => {
-  const options = await alter(english, (image) => image.extract({ left: 80, top: 200, width: 1000, height: 170 }));
+  const unmarked = await printed(900, 420, (press) => {
+    press.text('下面哪个数比三十六多二十七', [10, 60]);
+    for (const [i, option] of ['A.53', 'B.63', 'C.73', 'D.83'].entries())
+      press.text(option, [10 + 450 * (i % 2), 240 + 90 * (i >> 1)]);
+  });
   const shadow =
-    '<filter id="f"><feGaussianBlur stdDeviation="12"/></filter><path d="M-99 -99H230V300H-99z" fill="#543" filter="url(#f)"/>';
-  expect(shown((await separate(await overlay(options.marked, shadow))).blank, options).print).toBeGreaterThan(0.98);
+    '<filter id="f"><feGaussianBlur stdDeviation="20"/></filter><path d="M-99 -99H250V600H-99z" fill="#543" filter="url(#f)"/>';
+  const { blank } = await separate(await overlay(unmarked, shadow));
+  expect(shown(blank, { marked: unmarked, unmarked }).print).toBeGreaterThan(0.98);
 });
 
 test('highlighter goes, and the words under it stay', async () => {

@@ -5,8 +5,10 @@ import { flattenPage, quadOfCrop, unflatten } from '../src/flatten/index.ts';
 import { flatSize } from '../src/flatten/perspective.ts';
 import { resize } from '../src/image/plane.ts';
 import { turn } from '../src/image/raster.ts';
+import { clearFacing } from '../src/use/facing.ts';
 import { findGutter } from '../src/use/gutter.ts';
 import { printed } from './support/printed.ts';
+import { EM, treeOf, typed } from './support/typed-page.ts';
 
 const SENTENCE = '一辆汽车每小时行驶六十千米照这样计算';
 const BASELINES = [140, 220, 300, 380, 460, 540];
@@ -47,12 +49,14 @@ test.each([
 });
 
 test('a flat page stays as it is, though a tilt would line up its few words', async () => {
-  const steps = await printed(900, 240, (press) => {
-    press.text('解方程组', [40, 120]);
-    press.text('3x+y=11', [240, 98]);
-    press.text('x-y=1', [240, 142]);
-  });
-  expect((await flattenPage(steps, WHOLE_FRAME)).even).toMatchObject({ width: 900, height: 240 });
+  for (const stepPx of [6, 14, 22]) {
+    const stairs = await printed(900, 240, (press) => {
+      for (const [i, word] of ['解方程', '2x-1', 'x+2', '=1'].entries())
+        press.text(word, [40 + 130 * i, 140 - stepPx * i]);
+    });
+    const { width, height } = (await flattenPage(stairs, WHOLE_FRAME)).even;
+    expect([width, height]).toEqual([900, 240]);
+  }
 });
 
 test('a straightened page can be bent back onto its photo', async () => {
@@ -94,11 +98,12 @@ test('a few words at any angles never make a page much larger than its photo', a
   await fc.assert(property, { seed: 1, numRuns: 20 });
 });
 
-test('the size of the text is measured, and tiny text is enlarged', async () => {
+test('the size of the text is measured; tiny text is enlarged, and huge text shrunk', async () => {
   expect((await flattenPage(page, WHOLE_FRAME)).textHeightPx).toSatisfy((px) => px > 32 && px < 41);
   const { even, textHeightPx } = await flattenPage(await resize(page, 270, 198, 'cubic'), WHOLE_FRAME);
   expect(textHeightPx).toBeCloseTo(20);
   expect(even.width).toBeGreaterThan(430);
+  expect((await flattenPage(await resize(page, 1200, 880, 'cubic'), WHOLE_FRAME)).even.width).toBeLessThan(1000);
 });
 
 test('answer boxes are not taken for large characters', async () => {
@@ -156,4 +161,13 @@ test.each([
 ])('a wide sheet with %s is split only if it is a spread', (_, columns, gutter) => {
   const regions = { pupilLines: [], figures: [{ left: 970, top: 0, right: 1030, bottom: 1400 }], tables: [] };
   expect(findGutter(columns.flat(), regions, { width: 2000, height: 1400 }, 30)).toEqual(gutter);
+});
+
+test("a facing page's stubs are whitened, and the page's own lines are not", () => {
+  const numbered = (text) => [1, 2, 3, 4, 5].map((number) => `${number}.${text}`);
+  const own = typed(numbered(SENTENCE.repeat(2)));
+  const blank = { data: new Uint8Array(60 * EM), width: 60 * EM, height: 1, channels: 1 };
+  clearFacing({ blank, textHeightPx: EM }, treeOf([...own, ...typed(numbered(SENTENCE.slice(0, 7)), 52)]));
+  expect(blank.data.lastIndexOf(0)).toSatisfy((x) => x > own[0].right && x < 52 * EM);
+  expect(blank.data.indexOf(255)).toBe(blank.data.lastIndexOf(0) + 1);
 });

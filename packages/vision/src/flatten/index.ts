@@ -1,6 +1,6 @@
-import { boxAround, fromPhoto, type Point, type Quad, type Size, toPhoto } from '@notebook/domain';
+import { boxAround, clamp, fromPhoto, type Quad, type Size, toPhoto } from '@notebook/domain';
 import { type Blob, findBlobs } from '../image/blobs.ts';
-import { resize, valueAt } from '../image/plane.ts';
+import { valueAt } from '../image/plane.ts';
 import { channelOf, type Raster } from '../image/raster.ts';
 import { centreX, centreY } from '../image/rects.ts';
 import { percentile } from '../lists.ts';
@@ -22,6 +22,9 @@ const SPECK_PIXELS = 6;
 const SURVEY = { pixels: 1_000_000, leastSidePx: 700 };
 /** Smaller text is enlarged, since straightening would blur it and its strokes would be too thin to work on. */
 const LEAST_TEXT_HEIGHT_PX = 20;
+/** Larger text is shrunk: this is body type at 270 dpi. Only a little, since handwriting can mislead the measure. */
+const AMPLE_TEXT_HEIGHT_PX = 38;
+const MOST_SHRINKING = 0.7;
 const MOST_ENLARGEMENT = 2.5;
 const MOST_ENLARGED_PIXELS = 4_000_000;
 
@@ -41,15 +44,6 @@ async function marksOnPaper(photo: Raster, view: View, lighting: Lighting): Prom
     0.7,
   );
   return blobs.filter((_, i) => lights[i]! >= DIMMEST_PAPER * usual);
-}
-
-/** sharp enlarges more crisply than `resample` does, but slowly, and it moves the picture by half a pixel. */
-async function enlarged(photo: Raster, view: View, zoom: number): Promise<[Raster, View]> {
-  const times = Math.min(zoom, Math.sqrt(MOST_ENLARGED_PIXELS / 2 / (photo.width * photo.height)));
-  if (times <= 1) return [photo, view];
-  const larger = await resize(photo, photo.width * times, photo.height * times, 'cubic');
-  const moved = ({ x, y }: Point): Point => ({ x: x + 0.5 / larger.width, y: y + 0.5 / larger.height });
-  return [larger, { ...view, toPhoto: (point) => moved(view.toPhoto(point)) }];
 }
 
 /** The part of a photo inside `quad`. */
@@ -72,8 +66,9 @@ export async function flattenPage(original: Raster, quad: Quad): Promise<FlatPag
   const characterPx = characterHeightPx(marks) ?? USUAL_TEXT_HEIGHT_PX * scale;
   const bend = findBend(marks, survey, characterPx);
 
-  const wanted = (LEAST_TEXT_HEIGHT_PX * scale) / characterPx;
-  const zoom = Math.max(1, Math.min(wanted, zoomTo(MOST_ENLARGED_PIXELS)));
+  const asTakenPx = characterPx / scale;
+  const wanted = clamp(asTakenPx, LEAST_TEXT_HEIGHT_PX, AMPLE_TEXT_HEIGHT_PX) / asTakenPx;
+  const zoom = clamp(wanted, MOST_SHRINKING, Math.max(1, zoomTo(MOST_ENLARGED_PIXELS)));
   const step = scale / zoom;
   const frame = boxAround(outlineOf(small).map((point) => unbend(bend, point)));
   const page: View = {
@@ -81,9 +76,9 @@ export async function flattenPage(original: Raster, quad: Quad): Promise<FlatPag
     height: Math.round(frame.height / step),
     toPhoto: ({ x, y }) => survey.toPhoto(bend({ x: frame.x + x * step, y: frame.y + y * step })),
   };
-  const lighting = findLighting(photo, samples, characterPx / scale);
+  const lighting = findLighting(photo, samples, asTakenPx);
   return {
-    even: resample(...(await enlarged(photo, page, zoom)), lighting),
+    even: resample(photo, page, lighting),
     ground: resampleCells(lighting.ground, page, (zoom * photo.width) / lighting.ground.width),
     textHeightPx: characterPx / step,
     isSideways: isSideways(marks.filter(isLikeCharacter), survey, characterPx),

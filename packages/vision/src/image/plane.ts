@@ -38,7 +38,7 @@ export function valueAt({ data, width, height, channels }: Raster, x: number, y:
   const next = across ? channels : 0;
   const above = data[upper]! * (256 - across) + data[upper + next]! * across;
   const below = data[lower]! * (256 - across) + data[lower + next]! * across;
-  return (above * (256 - down) + below * down) / 65536;
+  return (above * (256 - down) + below * down + 0x8000) >> 16;
 }
 
 /** Each pixel becomes the largest within `radius`, channel by channel, or the smallest if `flip` is 255. */
@@ -72,17 +72,17 @@ export const erode = (raster: Raster, radius: number): Raster => spread(raster, 
 /** Fills in whatever is dark and narrower than twice `radius`, and leaves the edges of wider things in place. */
 export const close = (raster: Raster, radius: number): Raster => erode(dilate(raster, radius), radius);
 
-/** Visits the stretches of each row that are not pure white, looking at four pixels at a time. */
+/** Visits the stretches of each row that are not pure white, looking at twelve bytes at a time. */
 export function forEachInkedRun(raster: Raster, visit: (y: number, left: number, right: number) => void): void {
   const { data, width, height, channels } = raster;
   const words = new DataView(data.buffer, data.byteOffset, data.length);
-  const next = channels === 3 ? 4 : 0;
+  const step = channels === 3 ? 4 : 12;
   for (let y = 0; y < height; y++) {
     let left = 0;
-    for (let x = 0, at = y * width * channels; x + 4 <= width; x += 4, at += 4 * channels) {
-      if (~(words.getInt32(at) & words.getInt32(at + next) & words.getInt32(at + 2 * next))) continue;
+    for (let x = 0, at = y * width * channels; x + step <= width; x += step, at += 12) {
+      if (~(words.getInt32(at, true) & words.getInt32(at + 4, true) & words.getInt32(at + 8, true))) continue;
       if (left < x) visit(y, left, x);
-      left = x + 4;
+      left = x + step;
     }
     if (left < width) visit(y, left, width);
   }

@@ -132,14 +132,18 @@ export async function splitLayers(even: Raster, look: Look, textHeightPx: number
       const printed = halo.data[nearest * 3 + PRINT]!;
       const written = halo.data[nearest * 3 + HANDWRITING]!;
       const highlighted = halo.data[nearest * 3 + HIGHLIGHTER]!;
+      if (printed - written - highlighted > CERTAIN) {
+        for (let i = at; i < at + 3; i++) blank[i] = light[i]!;
+        print.data[pixel] = darkest;
+        continue;
+      }
       const cell = ((row / TINT.cellPx) | 0) * tint.width + ((columns[x]! / TINT.cellPx) | 0);
       const pen = look.byMarker[nearest]! < LIKELY ? pupil.data : marker.data;
       if (written > CERTAIN && printed + highlighted < 5 && !tinted[cell]) {
         pen[pixel] = darkest;
         continue;
       }
-      const visible =
-        printed > 70 ? 1 : Math.max(tinted[cell]!, ramp(printed, 10, 70), ramp(255 - darkest, FAINT, FAINT + 35));
+      const visible = Math.max(tinted[cell]!, ramp(printed, 10, 70), ramp(255 - darkest, FAINT, FAINT + 35));
       if (written + highlighted > UNLIKELY) pen[pixel] = 255.5 - blend(x, y, nearest, cell, visible);
       else for (let i = at; i < at + 3; i++) blank[i] = 255.5 - (255 - light[i]!) * visible;
       print.data[pixel] = Math.min(blank[at]!, blank[at + 1]!, blank[at + 2]!);
