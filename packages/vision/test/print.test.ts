@@ -85,6 +85,17 @@ test('answer spaces become tokens, and the number of a cloze stays with its rule
   expect(tokens.flatMap(({ shape }) => shape ?? [])).toEqual(['rule', 'bracket']);
 });
 
+test('a tall box in a sum does not make its digits seem small', async () => {
+  const layers = await typeset('25+', (press) => {
+    press.context.lineWidth = 3;
+    press.context.strokeRect(135, 92, 56, 56);
+    press.text('=34', [200, 132]);
+  });
+  const [line] = await read(layers, { spaces: [{ shape: 'box', left: 133, right: 193, top: 90, bottom: 150 }] });
+  expect(textOf(line.tokens)).toBe('25+□=34');
+  expect(line.emPx).toBeLessThan(EM_PX);
+});
+
 test('a printed digit that the split gave to the pen is taken back, with too much doubt for a cross', async () => {
   const layers = await typeset('784÷26=');
   const { print, pupil } = layers;

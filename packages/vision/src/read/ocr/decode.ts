@@ -21,8 +21,9 @@ interface Step {
 export function decodeLine({ count, labels, probabilities }: Steps, region: Region, keepsFaint = false): Character[] {
   const steps: Step[] = [];
   for (let at = 0; at < count; at++) {
+    if (1 - probabilities[at * labels.length + GAP]! < LEAST_PRESENCE) continue;
     const own = probabilities.subarray(at * labels.length, (at + 1) * labels.length);
-    const classes = 1 - own[GAP]! < LEAST_PRESENCE ? [] : likelyClasses(own);
+    const classes = likelyClasses(own);
     if (classes.length > 0) steps.push({ at, probabilities: own, classes, isFaint: own[classes[0]!]! < own[GAP]! });
   }
   return splitWhere(steps, isNextCharacter)

@@ -15,7 +15,7 @@ export function cutStrip(image: Raster, region: Region, stretch: number, heightP
   // Where the line shrinks, several samples make a pixel, so that a thin stroke cannot fall between two.
   const [tapsX, tapsY] = [Math.ceil(pitchX / 1.5), Math.ceil(pitchY / 1.5)];
   const data = new Uint8Array(width * heightPx);
-  const darkness = new Float32Array(Math.ceil(heightOf(region)) + 3);
+  const darkness = new Float64Array(Math.ceil(heightOf(region)) + 3);
   for (let column = 0; column < width; column++) {
     const x = region.left + column * pitchX;
     const top = region.top + (region.slope ?? 0) * (x + pitchX / 2 - centreX(region)) - 0.5;
@@ -35,11 +35,10 @@ export function cutStrip(image: Raster, region: Region, stretch: number, heightP
 }
 
 /** Adds an image's darkness from `top` down, between two of its columns. Colour becomes its green. */
-function addColumn(darkness: Float32Array, { data, width, height, channels }: Raster, x: number, top: number): void {
-  const bottom = Math.min(height, top + darkness.length);
-  for (let column = Math.max(0, Math.floor(x)); column < Math.min(width, x + 1); column++) {
-    const share = 1 - Math.abs(column - x);
-    for (let y = Math.max(0, top); y < bottom; y++)
-      darkness[y - top]! += share * (255 - data[(y * width + column) * channels + (channels >> 1)]!);
-  }
+function addColumn(darkness: Float64Array, { data, width, height, channels }: Raster, x: number, top: number): void {
+  const [left, first, stride] = [Math.floor(x), Math.max(0, top), width * channels];
+  if (left < 0 || left + 1 >= width) return;
+  const [share, rows] = [x - left, Math.min(height - top, darkness.length)];
+  for (let row = first - top, at = first * stride + left * channels + (channels >> 1); row < rows; row++, at += stride)
+    darkness[row]! += 255 - data[at]! - share * (data[at + channels]! - data[at]!);
 }

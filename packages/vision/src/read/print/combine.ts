@@ -28,17 +28,19 @@ function chanceOf(symbol: string, glyph?: Glyph): number {
 
 /** Pairs off what the two readers saw, preferring those that agree and those that stand together. */
 function align(recognised: readonly Glyph[], seen: readonly Glyph[], emPx: number): Pair[] {
-  const offers = recognised.flatMap((first) =>
-    seen.flatMap((second) => {
+  const offers: { first: Glyph; second: Glyph; gain: number }[] = [];
+  for (const first of recognised) {
+    for (const second of seen) {
       const nearness = 1 - Math.abs(first.x - second.x) / emPx;
-      if (nearness < 0 || (first.text === ' ') !== (second.text === ' ') || isMark(classOf(second.text))) return [];
+      if (nearness < 0 || (first.text === ' ') !== (second.text === ' ') || isMark(classOf(second.text))) continue;
       const agreement = sum(choicesOf(first), ({ text, probability }) => probability * chanceOf(classOf(text), second));
-      return { first, second, gain: nearness * (presenceOf(first) * presenceOf(second) + 2 * Math.sqrt(agreement)) };
-    }),
-  );
+      const gain = nearness * (presenceOf(first) * presenceOf(second) + 2 * Math.sqrt(agreement));
+      if (gain > 0.2) offers.push({ first, second, gain });
+    }
+  }
   const partners = new Map<Glyph, Glyph>();
-  for (const { first, second, gain } of offers.sort((a, b) => b.gain - a.gain)) {
-    if (gain > 0.2 && !partners.has(first) && !partners.has(second)) partners.set(first, second).set(second, first);
+  for (const { first, second } of offers.sort((a, b) => b.gain - a.gain)) {
+    if (!partners.has(first) && !partners.has(second)) partners.set(first, second).set(second, first);
   }
   return [
     ...seen.map((glyph): Pair => [partners.get(glyph), glyph]),

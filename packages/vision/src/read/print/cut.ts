@@ -1,8 +1,9 @@
 import { clamp, type Point } from '@notebook/domain';
-import { characterHeightPx } from '../../flatten/text-height.ts';
+import { isLikeCharacter } from '../../flatten/text-height.ts';
 import { paint, whitePaper } from '../../image/blobs.ts';
 import type { Raster } from '../../image/raster.ts';
-import { centreX } from '../../image/rects.ts';
+import { centredIn, centreX, centreY, heightOf } from '../../image/rects.ts';
+import { percentile, without } from '../../lists.ts';
 import { spineAt } from '../../segment/spines.ts';
 import type { Layers, PrintLine } from '../../segment/types.ts';
 import { inkByColumn, inkedSpans, paste, type Ribbon, type Span } from './ribbon.ts';
@@ -20,9 +21,17 @@ export interface Cut {
   recut: Recut;
 }
 
+/** The height of the taller characters that stand on a line. The frames of its answer spaces are none of them. */
+function emOf({ blobs, spaces, spine }: PrintLine, textHeightPx: number): number {
+  const standing = blobs.filter((blob) => Math.abs(centreY(blob) - spineAt(spine, centreX(blob))) < heightOf(blob) / 3);
+  const framing = spaces.flatMap((space) => centredIn(space, standing));
+  const heights = without(standing, framing).filter(isLikeCharacter).map(heightOf);
+  return clamp(percentile(heights, 0.8) || textHeightPx, 0.7 * textHeightPx, 1.6 * textHeightPx);
+}
+
 /** A line's own print, with a character's room at each end. */
 export function cutLine(line: PrintLine, { even, print, pupil, marker, textHeightPx }: Layers): Cut {
-  const emPx = clamp(characterHeightPx(line.blobs) ?? textHeightPx, 0.7 * textHeightPx, 1.6 * textHeightPx);
+  const emPx = emOf(line, textHeightPx);
   const [left, top] = [Math.floor(line.left - emPx), Math.floor(line.top) - 2];
   const own = whitePaper(Math.ceil(line.right + emPx) - left, Math.ceil(line.bottom) + 2 - top);
   let middle = Math.ceil(emPx);

@@ -3,7 +3,7 @@ import { sum } from '../../lists.ts';
 import { isMark, OTHER, WRITTEN } from './alphabet.ts';
 import type { Cut } from './cut.ts';
 import { type Glyph, isSeen, type MathsReader } from './maths-reader.ts';
-import { inkedSpans, paste, range, type Span } from './ribbon.ts';
+import { inkedSpans, paste, type Span } from './ribbon.ts';
 
 /** Columns where a printed character is read from the page as photographed, though not from the print layer. */
 export interface Dispute extends Span {
@@ -28,20 +28,19 @@ export async function mend(
   const printed = glyphs.filter(isPrinted);
   // What follows a closing equals sign is an answer, however neat.
   if (/[=≈]/.test(printed.at(-1)?.text ?? '')) pen.fill(0, printed.at(-1)!.x);
-  const chanceAt = (x: number): number =>
-    Math.max(0, ...printed.map((glyph) => (Math.abs(glyph.x - x) < halfWidthOf(glyph) * emPx ? glyph.probability : 0)));
-
-  const isUnread = pen.map((count, x) => Number(count > 0 && chanceAt(x) < PRINT_LIKE));
-  const spans = inkedSpans(pen, emPx / 2).filter(
-    ({ from, to }) => sum(range(from, to), (x) => isUnread[x]!) >= emPx / 5,
-  );
+  const chanceAt = (x: number, among: readonly Glyph[]): number =>
+    among.find((glyph) => Math.abs(glyph.x - x) < halfWidthOf(glyph) * emPx)?.probability ?? 0;
+  const sure = printed.filter(({ text, probability }) => probability >= PRINT_LIKE && text !== '.');
+  const isUnread = pen.map((count, x) => Number(count > 0 && chanceAt(x, sure) === 0));
+  const spans = inkedSpans(isUnread, emPx / 2).filter(({ from, to }) => to - from >= emPx / 5);
   const asPhotographed = spans.length > 0 ? await maths(recut(even, { from: 0, to: width }, REACH_EMS)) : [];
   return spans.flatMap((span) => {
-    const [from, to] = [Math.max(0, span.from - 2), Math.min(width, span.to + 2)];
+    const [from, to] = [Math.max(0, span.from - emPx / 5), Math.min(width, span.to + emPx / 5)];
     const read = asPhotographed.filter((glyph) => isSeen(glyph) && glyph.x >= from && glyph.x <= to);
     // A bracket or a bar is as likely to be the side of a ring.
     const missed = read.filter((glyph) => isPrinted(glyph) && !/[()[\]|]/.test(glyph.text));
-    const gain = Math.max(0, ...missed.map(({ x, probability }) => probability - chanceAt(x)));
+    const sameAs = (text: string): Glyph[] => printed.filter((glyph) => glyph.text === text);
+    const gain = Math.max(0, ...missed.map(({ x, text, probability }) => probability - chanceAt(x, sameAs(text))));
     const around = printed.filter(({ x }) => x < from || x > to);
     const isReclaimed =
       gain > 0.4 && to < width && missed.length === read.length && [missed, around].every(isSurelyPrint);

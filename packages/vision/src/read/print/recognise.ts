@@ -15,9 +15,10 @@ export async function recognise(ribbon: Ribbon, skipped: readonly Span[], stretc
   const ink = inkByColumn(ribbon).map((count, x) => (isShown(x) ? count : 0));
   const columns = inkedSpans(ink, 2 * margin).flatMap(({ from, to }) => range(from - margin, to + margin));
   const closed = { ...ribbon, ...whitePaper(columns.length, ribbon.height) };
-  for (const [at, x] of columns.entries()) {
-    if (isShown(x))
-      for (let y = 0; y < ribbon.height; y++) closed.data[y * closed.width + at] = ribbon.data[y * ribbon.width + x]!;
+  const sources = Int32Array.from(columns, (x) => (isShown(x) ? x : -1));
+  for (let row = 0, at = 0; row < ribbon.data.length; row += ribbon.width) {
+    for (let x = 0; x < sources.length; x++, at++)
+      if (sources[x]! >= 0) closed.data[at] = ribbon.data[row + sources[x]!]!;
   }
   const read = await ocr.recognise(closed, regionOf(closed, STRIP_EMS), { stretch, keepsFaint: true });
   return respelt(read).map((glyph) => ({ ...glyph, x: columns[Math.floor(glyph.x)]! }));

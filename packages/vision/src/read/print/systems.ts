@@ -1,5 +1,6 @@
-import { byLeft, centreY, unite } from '../../image/rects.ts';
+import { byLeft } from '../../image/rects.ts';
 import { splitWhere } from '../../lists.ts';
+import { levelLine } from '../../segment/lines.ts';
 import type { PrintLine } from '../../segment/types.ts';
 import type { TextLine } from '../types.ts';
 
@@ -24,8 +25,6 @@ export function possibleSystems(lines: readonly TextLine[]): TextLine[][] {
 
 /** One line through the middle of its rows, which reaches left to where their brace would be. */
 export function joinRows(rows: readonly PrintLine[], emPx: number): PrintLine {
-  const rect = unite(rows);
-  const left = rect.left - emPx / 2;
-  const spine = [left, rect.right].map((x) => ({ x, y: centreY(rect) }));
-  return { ...rect, left, spine, blobs: rows.flatMap(({ blobs }) => blobs), spaces: [] };
+  const line = levelLine(rows.flatMap(({ blobs }) => blobs));
+  return { ...line, left: line.left - emPx / 2, spaces: [] };
 }
