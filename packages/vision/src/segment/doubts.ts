@@ -5,6 +5,8 @@ const VISIBLE = 28;
 const USUAL_ODDS = 0.3;
 export const [BLACK, RED, BLUE, PENS] = [0, 1, 2, 3];
 const LEAST_TINGE = { red: 0.2, blue: 0.1 };
+/** No print lies under a pen that is this red, since print would take the red light too. */
+const CLEAR_RED = 0.55;
 
 /** How many times likelier than usual handwriting is, given these votes and `start` imagined ones. */
 export const surprise = (written: number, printed: number, start: number): number =>
@@ -44,8 +46,6 @@ export class Doubts {
       5 * (255 + VISIBLE) - data[at]! - data[at - 3]! - data[at + 3]! - data[at - 3 * width]! - data[at + 3 * width]!;
     for (let i = 0; i < count; i++) {
       const at = pixels[i]! * 3;
-      const both = this.bothAt(at);
-      this.odds[i] = (ink.data[at + HANDWRITING]! - both + 0.5) / (ink.data[at + PRINT]! - both + 0.5);
       const red = taken(at);
       const green = taken(at + 1);
       const blue = taken(at + 2);
@@ -54,6 +54,9 @@ export class Doubts {
       this.blueness[i] = (red - blue) / Math.max(red, green, blue);
       if (this.redness[i]! > LEAST_TINGE.red) this.pens[i] = RED;
       else this.pens[i] = this.blueness[i]! > LEAST_TINGE.blue ? BLUE : BLACK;
+      if (this.redness[i]! > CLEAR_RED) ink.data[at + PRINT]! -= this.bothAt(at);
+      const both = this.bothAt(at);
+      this.odds[i] = (ink.data[at + HANDWRITING]! - both + 0.5) / (ink.data[at + PRINT]! - both + 0.5);
     }
   }
 

@@ -4,7 +4,9 @@ import { voteByKin } from './kin.ts';
 import { cellOf, type Look } from './network.ts';
 
 /** What each map adds to the logarithm of the odds on handwriting. */
-const MAP_WEIGHTS = { writtenLine: 2, figure: -1.5 };
+const MAP_WEIGHTS = { writtenLine: 2, bracket: 3, figure: -1.5 };
+/** The bracket map takes in the brackets themselves, this many cells at each end. */
+const BRACKET_CELLS = 2;
 /** Votes come from the network's own answers, so they count for less than independent evidence. */
 const VOTE_WEIGHT = 0.8;
 const MOST_PEN_SWAY = 300;
@@ -12,12 +14,17 @@ const SHADES = 8;
 /** In characters. */
 const RUN = { width: 6, height: 1.2 };
 
-/** Ink on a line of writing is likelier to be written, and ink in a figure to be printed. */
+/** Ink on a line of writing or well inside an answer's brackets is likelier to be written, and in a figure to be printed. */
 function heedMaps({ pixels, odds }: Doubts, look: Look): void {
-  for (const name of ['writtenLine', 'figure'] as const) {
-    const { data } = look.maps[name];
-    const sways = Float32Array.from({ length: 256 }, (_, sure) => Math.exp((MAP_WEIGHTS[name] * sure) / 255));
-    for (let i = 0; i < pixels.length; i++) odds[i]! *= sways[data[cellOf(look, pixels[i]!)]!]!;
+  const { writtenLine, figure, bracket } = look.maps;
+  for (let i = 0; i < pixels.length; i++) {
+    const cell = cellOf(look, pixels[i]!);
+    const inside = Math.min(bracket.data[cell - BRACKET_CELLS] ?? 0, bracket.data[cell + BRACKET_CELLS] ?? 0);
+    const sway =
+      MAP_WEIGHTS.writtenLine * writtenLine.data[cell]! +
+      MAP_WEIGHTS.figure * figure.data[cell]! +
+      MAP_WEIGHTS.bracket * inside;
+    if (sway) odds[i]! *= Math.exp(sway / 255);
   }
 }
 
