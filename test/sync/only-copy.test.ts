@@ -140,6 +140,22 @@ test('pictures that come only with a second import are uploaded', async () => {
   await expect((await world.phone(userId)).data.media.uri(originalImageKey)).resolves.toBeTruthy();
 });
 
+test("a draft's pictures in an archive are uploaded for the question that was saved from it later", async () => {
+  const userId = await world.user();
+  const phone = await world.phone(userId);
+  const restore = await backUp(world.api, userId);
+  const capture = await reaches(phone, await scan(phone, 'mistake', { boxes: 1 }), 'done');
+  const [[draft], zip] = [await draftsOf(phone, capture), await exported(phone)];
+  await phone.data.captures.remove(capture.id);
+  await eventually(() => expect(phone.keys).toEqual([]));
+  await restore();
+  const { originalImageKey } = await phone.data.questions.saveDraft(capture.id, draft!);
+  await syncAll(phone, phone);
+  await imported(phone, zip);
+  await syncAll(phone);
+  await expect((await world.phone(userId)).data.media.uri(originalImageKey)).resolves.toBeTruthy();
+});
+
 test('a question and a page whose captures went with a sign-out are processed from their photos', async () => {
   const userId = await world.user();
   const phone = await world.phone(userId);
