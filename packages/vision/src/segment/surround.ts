@@ -1,7 +1,7 @@
 import type { FlatPage } from '../flatten/types.ts';
 import { dilate, erode, forEachBlob } from '../image/plane.ts';
 import { cut, fill, type Raster } from '../image/raster.ts';
-import { centredIn, centreY, grow, type Rect, toRect, unite, wholeRect, widthOf } from '../image/rects.ts';
+import { centredIn, centreY, grow, heightOf, type Rect, toRect, unite, wholeRect, widthOf } from '../image/rects.ts';
 import { sum, without } from '../lists.ts';
 import { findPatches } from './patches.ts';
 import type { Layers, Maps } from './types.ts';
@@ -9,7 +9,8 @@ import type { Layers, Maps } from './types.ts';
 const CONTENT = ['printLine', 'writtenLine', 'figure', 'table'] as const;
 /** Lengths are in cells of the ground, of which two or three make a character. */
 const MARGIN = 2;
-const SHORTEST_LINE = 5;
+/** Smaller things are too often specks to show how far the page goes. */
+const SMALLEST = 5;
 /** A facing page shows as stubs that run out of the photo: each this short beside the page, and this few in all. */
 const STUBS = { longest: 0.12, most: 0.1 };
 /** By what share the light changes across any edge or fold, and across one that is too sharp for a shadow's. */
@@ -32,8 +33,10 @@ function reachOver(ground: Raster): Reach {
   };
 }
 
-/** The page's own lines and figures, as against a facing page's, or the grain and clutter of a desk. */
-function ownThings({ even, toPhoto }: FlatPage, ground: Raster, maps: Maps, reach: Reach): Rect[] {
+const isLine = ({ kind }: { kind: keyof Maps }): boolean => kind.endsWith('Line');
+
+/** The page's own lines and figures, as against a facing page's or a desk's clutter, and the body that they make. */
+function ownThings({ even, toPhoto }: FlatPage, ground: Raster, maps: Maps, reach: Reach): { body: Rect; own: Rect[] } {
   const things = CONTENT.flatMap((kind) => findPatches(maps, [kind], ground));
   const runsOut = (thing: Rect): boolean =>
     [thing.left - MARGIN, thing.right + MARGIN].some((column) => {
@@ -45,23 +48,25 @@ function ownThings({ even, toPhoto }: FlatPage, ground: Raster, maps: Maps, reac
     });
   const stubs = things.filter((thing) => widthOf(thing) < STUBS.longest * ground.width && runsOut(thing));
   const whole = sum(stubs, widthOf) < STUBS.most * sum(things, widthOf) ? without(things, stubs) : things;
-  const printed = whole.filter((thing) => thing.kind === 'printLine' && widthOf(thing) > SHORTEST_LINE);
+  const printed = whole.filter((thing) => thing.kind === 'printLine' && widthOf(thing) > SMALLEST);
   const sheet = reach(printed.length > 0 ? printed : whole.filter(({ kind }) => kind === 'writtenLine'), STEP.plain);
   const isOnSheet = (thing: Rect): boolean => !cut(sheet, wholeRect(grow(thing, -MARGIN), sheet)).data.includes(0);
-  const body = unite([...printed, ...whole.filter((thing) => widthOf(thing) > MARGIN && isOnSheet(thing))]);
-  const near = centredIn(grow(body, SHORTEST_LINE, MARGIN), things);
+  const labels = whole.filter((thing) => thing.kind === 'printLine' && widthOf(thing) <= SMALLEST && isOnSheet(thing));
   // A sheet's corner and a pen pass for figures too, but they have no labels.
-  const isLabelled = (thing: Rect): boolean => centredIn(thing, near).some(({ kind }) => kind === 'printLine');
-  return near.filter((thing) => thing.kind === 'writtenLine' || isOnSheet(thing) || isLabelled(thing));
+  const isReal = (thing: Rect): boolean => isOnSheet(thing) || centredIn(thing, labels).length > 1;
+  const large = whole.filter((thing) => widthOf(thing) > SMALLEST && (isLine(thing) || heightOf(thing) > SMALLEST));
+  const body = unite([...printed, ...large.filter(isReal)]);
+  const near = centredIn(grow(body, SMALLEST, MARGIN), things);
+  return { body, own: [...labels, ...near.filter((thing) => isLine(thing) || isReal(thing))] };
 }
 
 /** Whitens the desk. The page is all that lies between its own things, and the smooth paper round them. */
 export function clearSurround(page: FlatPage, { blank, print, pupil, marker }: Layers, maps: Maps): void {
   if (!page.ground) return;
   const reach = reachOver(page.ground);
-  const own = ownThings(page, page.ground, maps, reach);
-  if (own.length === 0) return;
-  const inner = grow(unite(own), -MARGIN);
+  const { body, own } = ownThings(page, page.ground, maps, reach);
+  if (widthOf(body) < 0) return;
+  const inner = grow(body, -MARGIN);
   const sheet = erode(reach([inner], STEP.faint), 1);
   for (const rect of [inner, ...own.map((thing) => grow(thing, MARGIN))]) fill(sheet, rect, 1);
 
