@@ -1,11 +1,10 @@
 import { subtle } from 'node:crypto';
 import { ApiError, DAY_MS, toInstant } from '@notebook/domain';
 import { jwtVerify, SignJWT } from 'jose';
-import type { Expression } from 'kysely';
+import { type Expression, sql } from 'kysely';
 import { LruMap } from 'toad-cache';
 import type { Core } from '../../core.ts';
 import { batched } from '../../db/batched.ts';
-import { anyOf } from '../../db/database.ts';
 import { precompile } from '../../db/prepared.ts';
 import type { Authenticate } from '../../http/router.ts';
 import { keyedHash } from './keyed-hash.ts';
@@ -29,14 +28,21 @@ export interface Sessions {
   end(sessionId: string): Promise<void>;
 }
 
+/** The limit keeps each a look-up by index. Given a list, the planner would scan both tables while they are small. */
 const readLive = precompile((db, ids: Expression<string[]>, at: Expression<string>) =>
   db
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.userId')
-    .select(['sessions.id', 'userId', 'authId', 'expiresAt', 'revision'])
-    .where('sessions.id', '=', anyOf(ids))
-    .where('expiresAt', '>', at)
-    .where('deletedAt', 'is', null),
+    .selectFrom(sql`unnest(${ids}::uuid[])`.as('wanted'))
+    .crossJoinLateral(({ selectFrom }) =>
+      selectFrom('sessions')
+        .innerJoin('users', 'users.id', 'sessions.userId')
+        .select(['sessions.id', 'userId', 'authId', 'expiresAt', 'revision'])
+        .where('sessions.id', '=', sql<string>`wanted`)
+        .where('expiresAt', '>', at)
+        .where('deletedAt', 'is', null)
+        .limit(sql.lit(1))
+        .as('live'),
+    )
+    .selectAll('live'),
 );
 
 export function createSessions({ db, now, secret }: Pick<Core, 'db' | 'now'> & { secret: string }): Sessions {
