@@ -1,16 +1,13 @@
+import { clamp } from '@notebook/domain';
 import { HANDWRITING, type Look, PRINT } from './network.ts';
 
 const VISIBLE = 28;
-/** Handwriting to print, on a usual page. */
+/** Handwriting to print, on a usual page. On a fuller one, a colour's being mostly written says less. */
 const USUAL_ODDS = 0.3;
 export const [BLACK, RED, BLUE, PENS] = [0, 1, 2, 3];
 const LEAST_TINGE = { red: 0.2, blue: 0.1 };
 /** No print lies under a pen that is this red, since print would take the red light too. */
 const CLEAR_RED = 0.55;
-
-/** How many times likelier than usual handwriting is, given these votes and `start` imagined ones. */
-export const surprise = (written: number, printed: number, start: number): number =>
-  (written / USUAL_ODDS + start) / (printed + start);
 
 /** A page's visible pixels, with the odds that each is handwriting alone rather than print alone, and its colour. */
 export class Doubts {
@@ -22,6 +19,7 @@ export class Doubts {
   readonly blueness: Float32Array;
   /** Pencil counts as black. */
   readonly pens: Uint8Array;
+  private readonly pageOdds: number;
 
   constructor(private readonly look: Look) {
     const { page, ink, inked } = look;
@@ -44,6 +42,7 @@ export class Doubts {
     // A camera keeps colour at half its resolution, so a pixel is judged with the four beside it.
     const taken = (at: number): number =>
       5 * (255 + VISIBLE) - data[at]! - data[at - 3]! - data[at + 3]! - data[at - 3 * width]! - data[at + 3 * width]!;
+    let printed = 1;
     for (let i = 0; i < count; i++) {
       const at = pixels[i]! * 3;
       const red = taken(at);
@@ -57,7 +56,14 @@ export class Doubts {
       if (this.redness[i]! > CLEAR_RED) ink.data[at + PRINT]! -= this.bothAt(at);
       const both = this.bothAt(at);
       this.odds[i] = (ink.data[at + HANDWRITING]! - both + 0.5) / (ink.data[at + PRINT]! - both + 0.5);
+      printed += 1 / (1 + this.odds[i]!);
     }
+    this.pageOdds = clamp(count / printed - 1, USUAL_ODDS, 1);
+  }
+
+  /** How many times likelier handwriting is than on the page as a whole, given these votes and `start` imagined ones. */
+  surprise(written: number, printed: number, start: number): number {
+    return (written / this.pageOdds + start) / (printed + start);
   }
 
   /** The chance of print under a pen stroke, which no vote changes. */

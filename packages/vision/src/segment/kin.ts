@@ -1,6 +1,6 @@
 import { clamp } from '@notebook/domain';
 import { forEachBlob } from '../image/plane.ts';
-import { type Doubts, RED, surprise } from './doubts.ts';
+import { type Doubts, RED } from './doubts.ts';
 import { cellOf, LIKELY, type Look } from './network.ts';
 
 const SOLID = 80;
@@ -74,7 +74,11 @@ export function voteByKin(doubts: Doubts, look: Look): void {
       printed += say * other.print * other.print;
     }
     const own = (1.02 - stroke.print) / (0.02 + stroke.print);
-    const sway = clamp(surprise(written, printed, 0.3) ** WEIGHTS.kin * own ** WEIGHTS.own, 1 / MOST_SWAY, MOST_SWAY);
+    const sway = clamp(
+      doubts.surprise(written, printed, 0.3) ** WEIGHTS.kin * own ** WEIGHTS.own,
+      1 / MOST_SWAY,
+      MOST_SWAY,
+    );
     for (let i = 0; i < stroke.pixels.length; i++) sways[stroke.pixels[i]!] = sway;
   }
   for (let i = 0; i < pixels.length; i++) {

@@ -1,43 +1,32 @@
-import { clamp } from '@notebook/domain';
-import { BLACK, type Doubts, PENS, surprise } from './doubts.ts';
+import { type Doubts, PENS } from './doubts.ts';
 import { voteByKin } from './kin.ts';
 import { cellOf, type Look } from './network.ts';
 
 /** What each map adds to the logarithm of the odds on handwriting. */
-const MAP_WEIGHTS = { writtenLine: 2, bracket: 3, figure: -1.5 };
+const MAP_WEIGHTS = { writtenLine: 2, space: 3, figure: -1.5 };
 /** The bracket map takes in the brackets themselves, this many cells at each end. */
 const BRACKET_CELLS = 2;
 /** Votes come from the network's own answers, so they count for less than independent evidence. */
 const VOTE_WEIGHT = 0.8;
-const MOST_PEN_SWAY = 300;
 const SHADES = 8;
 /** In characters. */
 const RUN = { width: 6, height: 1.2 };
 
-/** Ink on a line of writing or well inside an answer's brackets is likelier to be written, and in a figure to be printed. */
+/** Ink on a line of writing or well inside an answer space is likelier to be written, and in a figure to be printed. */
 function heedMaps({ pixels, odds }: Doubts, look: Look): void {
-  const { writtenLine, figure, bracket } = look.maps;
+  const { writtenLine, figure, bracket, ring } = look.maps;
   for (let i = 0; i < pixels.length; i++) {
     const cell = cellOf(look, pixels[i]!);
     const inside = Math.min(bracket.data[cell - BRACKET_CELLS] ?? 0, bracket.data[cell + BRACKET_CELLS] ?? 0);
     const sway =
       MAP_WEIGHTS.writtenLine * writtenLine.data[cell]! +
       MAP_WEIGHTS.figure * figure.data[cell]! +
-      MAP_WEIGHTS.bracket * inside;
+      MAP_WEIGHTS.space * Math.max(inside, ring.data[cell]!);
     if (sway) odds[i]! *= Math.exp(sway / 255);
   }
 }
 
-/** Most pages print in black. If most of a page's red or blue is written, so is the rest, however straight it is ruled. */
-function voteByPen(doubts: Doubts): void {
-  doubts.vote(
-    (i) => doubts.pens[i]!,
-    PENS,
-    (written, printed, pen) => (pen === BLACK ? 1 : clamp(surprise(written, printed, 300) ** 2, 1, MOST_PEN_SWAY)),
-  );
-}
-
-/** If nearly all of a page's pale grey is handwriting, so is the rest. */
+/** If nearly all of a page's blue or pale grey is handwriting, so is the rest. */
 function voteByShade(doubts: Doubts, { page: { width } }: Look): void {
   const { darkness, pixels, pens } = doubts;
   const core = (at: number): number =>
@@ -46,7 +35,7 @@ function voteByShade(doubts: Doubts, { page: { width } }: Look): void {
     (i) => pens[i]! * SHADES + ((core(pixels[i]!) * SHADES) >> 8),
     PENS * SHADES,
     (written, printed) => {
-      const odds = surprise(written, printed, 60);
+      const odds = doubts.surprise(written, printed, 60);
       // A black pen shares its shade with the print, so the shade of print says less.
       return odds ** (odds > 1 ? VOTE_WEIGHT : VOTE_WEIGHT / 3);
     },
@@ -70,6 +59,6 @@ function voteByRow(doubts: Doubts, { page: { width, height } }: Look, characterP
 
 /** Lets what the network is sure of decide what it is not. It sees a few characters at a time; this sees the page. */
 export function weigh(doubts: Doubts, look: Look, characterPx: number): void {
-  for (const sway of [heedMaps, voteByPen, voteByShade, voteByKin, voteByRow]) sway(doubts, look, characterPx);
+  for (const sway of [heedMaps, voteByShade, voteByKin, voteByRow]) sway(doubts, look, characterPx);
   doubts.settle();
 }
