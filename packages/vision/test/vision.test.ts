@@ -6,8 +6,8 @@ import { renderSample } from '@notebook/training/samples';
 import sharp from 'sharp';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { BUNDLED_OCR_MODELS } from '../dev/index.ts';
+import { runScan } from '../dev/scan/command.ts';
 import { createVision } from '../src/index.ts';
-import { runScan } from '../src/scan/command.ts';
 import { scannedPdf } from './support/pdfs.ts';
 
 const vision = await createVision({ models: BUNDLED_OCR_MODELS, threads: 1 });

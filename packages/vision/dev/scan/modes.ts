@@ -20,10 +20,10 @@ import {
 } from '@notebook/domain';
 import { findPage, GRID_SIDE_PX } from '@notebook/domain/page-finder';
 import { contentOfItem, withTutorAnswer } from '@notebook/marking';
-import { decodePhoto } from '../flatten/decode.ts';
-import { toRaster, toSharp } from '../image/raster.ts';
-import type { TutorClient } from '../tutor/index.ts';
-import type { Vision } from '../vision.ts';
+import { decodePhoto } from '../../src/flatten/decode.ts';
+import { toRaster, toSharp } from '../../src/image/raster.ts';
+import type { TutorClient } from '../../src/tutor/index.ts';
+import type { Vision } from '../../src/vision.ts';
 
 export interface ScanContext {
   /** Loads the models on its first call. */

@@ -3,10 +3,10 @@ import { join, parse } from 'node:path';
 import { parseArgs } from 'node:util';
 import { languageSchema, MAX } from '@notebook/domain';
 import { z } from 'zod';
-import { renderPdf } from '../documents/index.ts';
-import { checkPhotoBytes } from '../flatten/decode.ts';
-import type { TutorClient } from '../tutor/index.ts';
-import type { Vision } from '../vision.ts';
+import { renderPdf } from '../../src/documents/index.ts';
+import { checkPhotoBytes } from '../../src/flatten/decode.ts';
+import type { TutorClient } from '../../src/tutor/index.ts';
+import type { Vision } from '../../src/vision.ts';
 import { MODES, type ScanContext } from './modes.ts';
 
 export interface ScanPorts {

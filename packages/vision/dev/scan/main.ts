@@ -1,6 +1,6 @@
-import { runScan } from '../src/scan/command.ts';
-import { createTutor } from '../src/tutor/index.ts';
-import { locateDevOcrModels } from './index.ts';
+import { createTutor } from '../../src/tutor/index.ts';
+import { locateDevOcrModels } from '../index.ts';
+import { runScan } from './command.ts';
 
 const { INIT_CWD, TUTOR_URL, TUTOR_MODEL } = process.env;
 // npm runs a script from the project's root, but the paths were typed where the user stands.
@@ -10,7 +10,7 @@ process.exitCode = await runScan(process.argv.slice(2), {
   async openVision(threads) {
     const [models, { createVision }] = await Promise.all([
       locateDevOcrModels(process.env, console.error),
-      import('../src/vision.ts'),
+      import('../../src/vision.ts'),
     ]);
     return createVision({ models, threads });
   },
