@@ -3,7 +3,7 @@ import { crc32 as referenceCrc32 } from 'node:zlib';
 import fc from 'fast-check';
 import { strFromU8, strToU8, type Unzipped, unzipSync, zipSync } from 'fflate';
 import { expect, onTestFinished, test } from 'vitest';
-import { crc32 } from '../../apps/mobile/dev/crc32.ts';
+import { crc32 } from '../../apps/mobile/src/data/archive/crc32.ts';
 import { ArchiveError, type ArchiveProgress } from '../../apps/mobile/src/data/services/index.ts';
 import { addQuestion, exported, imported, JPEG, notebookOf, redo, scan, syncAll } from './support/actions.ts';
 import { Phone } from './support/phone.ts';
@@ -130,7 +130,7 @@ test('a changed byte anywhere either does no harm or is refused', async () => {
   await fc.assert(property, { seed: 7, numRuns: 200 });
 });
 
-test("the browser's checksum is zlib's, wherever the bytes are cut", () => {
+test("the checksum is zlib's, wherever the bytes are cut", () => {
   const property = fc.property(fc.uint8Array({ maxLength: 300, size: 'max' }), fc.nat(300), (bytes, cut) => {
     expect(crc32(bytes.subarray(cut), crc32(bytes.subarray(0, cut)))).toBe(referenceCrc32(bytes));
   });

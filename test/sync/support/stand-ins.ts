@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { crc32 } from 'node:zlib';
 import { WHOLE_BOX } from '@notebook/domain';
 import sharp from 'sharp';
 import type { Files } from '../../../apps/mobile/src/ports/files.ts';
@@ -34,7 +33,6 @@ export function memoryFiles(
     disk.set(path, bytes);
   }
   return {
-    crc32,
     keep: async (uri, path) => store(path, disk.bytesAt(uri)),
     locate: async (path) => (disk.has(path) ? path : null),
     readBase64: async (path) => disk.bytesAt(path).toString('base64'),

@@ -13,8 +13,6 @@ export interface Files {
   readBase64(path: string): Promise<string>;
   /** Any file, by its address. It needs no closing. */
   open(uri: string): Promise<OpenFile>;
-  /** Zip's checksum of these bytes, continued from that of the bytes `before` them. */
-  crc32(bytes: Uint8Array, before?: number): number;
   /** The file appears only once `produce` has resolved. */
   write(path: string, produce: (append: (chunk: Uint8Array) => Promise<void>) => Promise<void>): Promise<void>;
   /** Every file under a folder. */

@@ -6,7 +6,7 @@ import { findPage } from '@notebook/domain/page-finder';
 import { isSameQuestion, judge, mark, parseAnswerKey, similarQuestions, solve, topicsOf } from '@notebook/marking';
 import { strFromU8, strToU8, zipSync } from 'fflate';
 import { ALL_EXAMPLES } from '../../../../packages/marking/test/examples.ts';
-import { crc32 } from '../../dev/crc32.ts';
+import { crc32 } from '../../src/data/archive/crc32.ts';
 import { listZip, readEntry, writeZip } from '../../src/data/archive/zip.ts';
 import { paragraphsOf } from '../../src/typeset/paragraphs.ts';
 
@@ -57,7 +57,6 @@ async function archive() {
   const chunks = [];
   await writeZip(
     async (chunk) => void chunks.push(chunk),
-    crc32,
     async (add) => {
       for (const [name, bytes] of Object.entries(files)) await add(name, (append) => append(bytes));
     },
@@ -67,7 +66,7 @@ async function archive() {
     const file = { bytes: zip.length, read: async (start, end) => zip.subarray(start, end) };
     for (const entry of await listZip(file)) {
       const shown = (bytes) => (entry.name.endsWith('.jpg') ? crc32(bytes) : strFromU8(bytes));
-      say('zip', [entry, await readEntry(file, entry, crc32).then(shown, ({ fault }) => fault)]);
+      say('zip', [entry, await readEntry(file, entry).then(shown, ({ fault }) => fault)]);
     }
   }
 }

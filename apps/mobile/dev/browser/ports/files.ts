@@ -1,6 +1,5 @@
 import { Dexie, type Table } from 'dexie';
 import type { Files } from '../../../src/ports/index.ts';
-import { crc32 } from '../../crc32.ts';
 import { blobAt } from './blobs.ts';
 
 interface StoredFile {
@@ -32,7 +31,6 @@ export function createBrowserFiles(): Files {
   }
 
   return {
-    crc32,
     keep: async (uri, path) => store(path, [await blobAt(uri)]),
 
     async locate(path) {

@@ -3,7 +3,6 @@ import pLimit from 'p-limit';
 import { Platform } from 'react-native';
 import { fromByteArray, toByteArray } from 'react-native-quick-base64';
 import type { Files } from '../../ports/index.ts';
-import { NativeChecksum } from '../specs/NativeChecksum.ts';
 import { pathOf, uriOf } from './addresses.ts';
 import { openStaging } from './scratch.ts';
 import { getFile, putFile } from './transfers.ts';
@@ -106,7 +105,6 @@ export function createPhoneFiles(): Files {
       return { bytes: size, read };
     },
 
-    crc32: ({ buffer, byteOffset, length }, before = 0) => NativeChecksum.crc32(buffer, byteOffset, length, before),
     locate: async (path) => ((await fs.exists(absolute(path))) ? uriOf(absolute(path)) : null),
     readBase64: (path) => fs.readFile(absolute(path), 'base64'),
     list: (folder) => listUnder(folder.replace(/\/$/, '')),

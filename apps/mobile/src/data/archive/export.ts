@@ -33,7 +33,7 @@ export async function exportArchive(notebook: Archived, begin: BeginStage): Prom
   }
 
   await ports.files.write(path, (appendToFile) =>
-    writeZip(appendToFile, ports.files.crc32, async (add) => {
+    writeZip(appendToFile, async (add) => {
       await add(MANIFEST, (append) => append(strToU8(JSON.stringify(manifest, null, 2))));
       const wrote = begin(
         'writing',

@@ -93,12 +93,8 @@ async function entriesOf(file: OpenFile): Promise<Map<string, ZipEntry>> {
   return new Map(entries.map((entry) => [entry.name.slice(root.length), entry]));
 }
 
-async function readRecords(
-  entries: Map<string, ZipEntry>,
-  bytesOf: (entry: ZipEntry) => Promise<Uint8Array>,
-  begin: BeginStage,
-): Promise<Records> {
-  const version = versionIn(await bytesOf(entries.get(MANIFEST)!));
+async function readRecords(file: OpenFile, entries: Map<string, ZipEntry>, begin: BeginStage): Promise<Records> {
+  const version = versionIn(await readEntry(file, entries.get(MANIFEST)!));
   const read = begin(
     'reading',
     RECORD_KINDS.reduce((sum, kind) => sum + (entries.get(recordFile(kind))?.bytes ?? 0), 0),
@@ -107,7 +103,7 @@ async function readRecords(
   for (const kind of RECORD_KINDS.filter((each) => !records[each])) {
     const entry = entries.get(recordFile(kind));
     if (!entry) throw new ArchiveError('damaged', `The archive has no ${recordFile(kind)}`);
-    records[kind] = await parseLines(recordFile(kind), RECORD_SCHEMAS[kind], await bytesOf(entry), read);
+    records[kind] = await parseLines(recordFile(kind), RECORD_SCHEMAS[kind], await readEntry(file, entry), read);
   }
   return version === 1 ? fromVersion1(records as Records) : (records as Records);
 }
@@ -123,13 +119,12 @@ async function unpack(
   begin('reading', 0);
   const file = await files.open(uri);
   const entries = await entriesOf(file);
-  const bytesOf = (entry: ZipEntry): Promise<Uint8Array> => readEntry(file, entry, files.crc32);
-  const records = await readRecords(entries, bytesOf, begin);
+  const records = await readRecords(file, entries, begin);
 
   async function copy(key: MediaKey): Promise<void> {
     const entry = entries.get(FILES_FOLDER + key);
     if (!entry || (await files.locate(media.pathOf(key)))) return;
-    await files.write(media.pathOf(key), async (append) => append(await bytesOf(entry)));
+    await files.write(media.pathOf(key), async (append) => append(await readEntry(file, entry)));
     copied.push(key);
   }
 

@@ -1,7 +1,8 @@
 import { concatBytes } from '@noble/hashes/utils.js';
 import { inflateSync, strFromU8, Zip, type ZipInputFile } from 'fflate';
-import type { Files, OpenFile } from '../../ports/files.ts';
+import type { OpenFile } from '../../ports/files.ts';
 import { ArchiveError } from '../services/errors.ts';
+import { crc32 } from './crc32.ts';
 
 /** What a zip holds without its 64-bit extension. */
 const MAX_ENTRIES = 0xfffe;
@@ -22,11 +23,7 @@ type Append = (chunk: Uint8Array) => Promise<void>;
 type AddEntry = (name: string, produce: (append: Append) => Promise<void>) => Promise<void>;
 
 /** Writes a zip entry by entry. Nothing is deflated, since nearly all of it is JPEG. */
-export async function writeZip(
-  append: Append,
-  crc32: Files['crc32'],
-  produce: (add: AddEntry) => Promise<void>,
-): Promise<void> {
+export async function writeZip(append: Append, produce: (add: AddEntry) => Promise<void>): Promise<void> {
   const chunks: Uint8Array[] = [];
   let [entries, bytes, written] = [0, 0, 0];
   const zip = new Zip((error, chunk) => {
@@ -111,7 +108,7 @@ function parseDirectory(directory: Uint8Array, entries: number): ZipEntry[] {
   });
 }
 
-export async function readEntry(file: OpenFile, entry: ZipEntry, crc32: Files['crc32']): Promise<Uint8Array> {
+export async function readEntry(file: OpenFile, entry: ZipEntry): Promise<Uint8Array> {
   const { offset, packedBytes } = entry;
   const read = await file.read(offset, offset + USUAL_HEADER_BYTES + packedBytes);
   try {
