@@ -64,7 +64,7 @@ function candidateAt(row: Row, line: TextLine, from: number, level: Level): Cand
     const text = spell({ tokens: tokens.slice(at, at + 12) });
     const label = labelAt(text) ?? (from + strays.length === 0 ? bareNumberAt(text) : null);
     if (!label || tokens[at]!.shape) continue;
-    if (label.level !== level || (!label.isSure && OPENS_SUM.test(text))) break;
+    if (label.level !== level) break;
     return {
       ...{ row, line, from, value: label.value, number: label.text },
       spelt: [...passed, ...tokens.slice(at, at + label.length)],
@@ -101,6 +101,7 @@ function isNumber(candidate: Candidate, all: readonly Candidate[], rows: readonl
   const [before, after] = [rows[rows.indexOf(row) - 1], rows[rows.indexOf(row) + 1]];
   const isIndented = before !== undefined && wraps(before, row) && row.left > before.left + 0.6 * row.emPx;
   if (level === 'section' || level === 'subsection') return isFirst && !isIndented && (isSure || neighbours.length > 0);
+  if (!isSure && OPENS_SUM.test(spell(line))) return isFirst && new Set(neighbours.filter((other) => other.isSure)).size > 1;
   if (!isSure) {
     const next = line.tokens[line.tokens.indexOf(spelt.at(-1)!) + 1] ?? line;
     const hangs = after !== undefined && wraps(row, after) && Math.abs(after.left - next.left) < 0.5 * row.emPx;
