@@ -1,6 +1,15 @@
 import { withInstruction } from '@notebook/domain';
 import { describe, expect, it } from 'vitest';
-import { bearsOnAnswer, instructionFrom, judge, mark, mayBeInstruction, remark, solve } from '../src/index.ts';
+import {
+  bearsOnAnswer,
+  contentOfItem,
+  instructionFrom,
+  judge,
+  mark,
+  mayBeInstruction,
+  remark,
+  solve,
+} from '../src/index.ts';
 import { item } from './item.ts';
 
 /** The verdict, which is the same whether the instruction comes apart or as a stored question's first line. */
@@ -130,4 +139,9 @@ it.each([
   ['Round to 1 decimal place', 'Round to 1 decimal place'],
 ])('misread points and stray characters are no part of the instruction %s', (heading, instruction) => {
   expect(instructionFrom(heading)).toBe(instruction);
+});
+
+it('an instruction goes to the tutor with its item', () => {
+  const { text } = contentOfItem({ ...item({}), question: '7×8=', instruction: '写出积的个位数字' });
+  expect(text).toBe('写出积的个位数字\n\n7×8=');
 });

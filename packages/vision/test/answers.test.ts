@@ -135,6 +135,14 @@ describe('finding the answer', () => {
     ]);
   });
 
+  it('adds all the rows over a column sum’s one plus sign', () => {
+    expect(marks(['1. 计算。', ' 126', ' 234', ' +356'], [pen('716', 4, 5)])).toEqual([['126+234+356=', '716', true]]);
+  });
+
+  it('takes a list of points for no options', () => {
+    expect(filled(['1. 数轴上有A、B、C三点，AB的长是( )。'], ['5'])[0][1]).toBe('5');
+  });
+
   it('crosses a word problem whose own sum is false, and leaves one with true sums to be checked', () => {
     const rows = ['1. 每箱308个，25箱一共有多少个？', '', '', '2. 每盒有8支笔，5盒一共有多少支？'];
     const closing = pen('字字7600字', 4, 3, { words: { text: '答：7600个', probability: 0.9 } });
@@ -252,14 +260,22 @@ describe('evidence', () => {
     expect(itemsOf(clear, [pen('60', 6.2, 1)])).toMatchObject([{ correct: null, suspect: true }]);
   });
 
-  it('marks under words that it does not understand once the answers show them to change nothing', () => {
-    const verdicts = (heading, answers) =>
-      marks([`一、${heading}`, '10÷7=', '2÷3='], [pen(answers[0], 6.2, 2), pen(answers[1], 5.7, 3)]).map(
-        (item) => item[2],
-      );
-    expect(verdicts('先找规津，保留两位小数。', ['1.43', '0.66'])).toEqual([true, false]);
-    expect(verdicts('先找规津，保留两位小数。', ['1.41', '0.66'])).toEqual(['needs-checking', 'needs-checking']);
-    expect(verdicts('按规定做，保留两位小数。', ['1.43', '0.66'])).toEqual(['needs-checking', 'needs-checking']);
+  it.each([
+    ['先找规律。', ['6', '7', '8', '10'], [true, true, true, false]],
+    ['先找规律。', ['6', '7', '2', '3'], [true, true, null, null]],
+    ['先找规律。', ['6', '1', '2', '3'], [null, null, null, null]],
+    ['用进一法保留整数。', ['6', '7', '8', '10'], [true, true, true, null]],
+    ['按规定做。', ['6', '7', '8', '10'], [null, null, null, null]],
+  ])(
+    'marks under %s only as far as the answers %j show its unknown words to change nothing',
+    (words, answers, verdicts) => {
+      const items = itemsOf(typed([`一、${words}`, '30÷5=', '35÷5=', '40÷5=', '45÷5=']), column(answers, 6.2, 2));
+      expect(items.map(({ correct }) => correct)).toEqual(verdicts);
+    },
+  );
+
+  it('withholds a cross where something unread stands between a sum and its answer', () => {
+    expect(marks(['1900-1000=q00'], [pen('1', 10.5, 1)])).toEqual([['1900-1000=', '1', 'not-recognised']]);
   });
 
   it('needs a surer reading to cross a digit that resembles the right one', () => {

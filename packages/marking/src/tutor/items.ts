@@ -1,10 +1,10 @@
-import type { Language, MarkedItem, QuestionContent } from '@notebook/domain';
+import { type Language, type MarkedItem, type QuestionContent, withInstruction } from '@notebook/domain';
 import { remark } from '../mark.ts';
 
 export function contentOfItem(item: MarkedItem): QuestionContent {
   const { subject, difficulty, errorType, question, detected, expected, explanation, answerSource, slip } = item;
   const answers = { myAnswer: detected, correctAnswer: expected, explanation, answerSource, slip };
-  return { subject, difficulty, errorType, text: question, ...answers };
+  return { subject, difficulty, errorType, text: withInstruction(question, item.instruction), ...answers };
 }
 
 /** The tutor supplies the expected answer and marking compares. It does not overrule a key. */

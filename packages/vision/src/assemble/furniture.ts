@@ -26,7 +26,8 @@ export function isPartOfFigure(line: TextLine, figures: readonly Rect[]): boolea
   const text = spell(line);
   if (CAPTION.test(text)) return true;
   const isLabel = line.tokens.length <= 4 && !isOption(line) && labelAt(text)?.level !== 'question';
-  if (/[=，。？?]|\( \)/.test(text) || (!isLabel && (/[+×÷]/.test(text) || labelAt(text)?.isSure))) return false;
+  if (/[=，。？?]|\( \)|.[○□] ?\d/.test(text) || (!isLabel && (/[+×÷]/.test(text) || labelAt(text)?.isSure)))
+    return false;
   const reachPx = (/[图表]$/.test(text) ? 2.5 : isLabel ? 1 : 0.5) * line.emPx;
   return figures
     .map((figure) => grow(figure, line.emPx, reachPx))

@@ -18,35 +18,38 @@ const WORTH_CHECKING = 0.4;
 /** A part with its place on the page, and how it fares if all was read rightly. */
 interface Attempt extends Required<Pick<MarkedItem, 'section' | 'label' | 'instruction'>> {
   part: Part;
+  /** As much of the instruction as marking is given. */
+  heeded: string;
   asRead: Marking;
 }
 
 function attemptsIn(section: Section, language: Language): Attempt[] {
-  const under = (part: Part, instruction: string): Pick<Attempt, 'part' | 'instruction' | 'asRead'> => {
-    const { text: answer = '', working } = part.answer ?? {};
-    return { part, instruction, asRead: mark({ question: part.text, instruction, answer, working, language }) };
-  };
-  const attempts = section.questions.flatMap((question) =>
+  const pairs = section.questions.flatMap((question) =>
     question.parts.map((part) => {
-      const printed = under(part, instructionFrom(section.instruction, part.instruction));
-      const plain = printed.asRead.expected ? printed : under(part, demandsOf(printed.instruction));
-      return { label: question.number + part.number, printed, plain: plain.asRead.expected ? plain : printed };
+      const { text: answer = '', working } = part.answer ?? {};
+      const instruction = instructionFrom(section.instruction, part.instruction);
+      const under = (heeded: string): Attempt => ({
+        ...{ section: section.number, label: question.number + part.number, instruction, part, heeded },
+        asRead: mark({ question: part.text, instruction: heeded, answer, working, language }),
+      });
+      const whole = under(instruction);
+      return { whole, plain: whole.asRead.expected ? whole : under(demandsOf(instruction)) };
     }),
   );
   // Words that are not understood may change what is asked, but not if the answers under them are right without them.
-  const balances = new Map<string, number>();
-  for (const { printed, plain } of attempts) {
-    const gain = plain.asRead.correct === null ? 0 : plain.asRead.correct ? 2 : -1;
-    balances.set(printed.instruction, (balances.get(printed.instruction) ?? 0) + gain);
-  }
-  return attempts.map(({ label, printed, plain }) => ({
-    ...{ section: section.number, label },
-    ...(balances.get(printed.instruction)! > 0 ? plain : printed),
-  }));
+  const tallies = new Map(pairs.map(({ whole }) => [whole.instruction, { right: 0, wrong: 0 }]));
+  for (const { instruction, asRead } of pairs.map(({ plain }) => plain))
+    if (asRead.correct !== null) tallies.get(instruction)![asRead.correct ? 'right' : 'wrong']++;
+  return pairs.map(({ whole, plain }) => {
+    const { right, wrong } = tallies.get(whole.instruction)!;
+    // Words beside a rounding may change only some of the answers, so they forbid any cross.
+    const isHarmless = plain.asRead.correct ? right >= wrong : right >= Math.max(3, 2 * wrong) && !plain.heeded;
+    return isHarmless && plain.asRead.expected ? plain : whole;
+  });
 }
 
 function verdictOn(
-  { part, instruction, asRead }: Attempt,
+  { part, heeded: instruction, asRead }: Attempt,
   language: Language,
 ): Marking & Pick<MarkedItem, 'question' | 'detected' | 'mayBeMisread'> {
   const { text: question, answer } = part;

@@ -1,4 +1,4 @@
-import { distanceBetween, overlapX, overlapY, type Rect, unite, widthOf } from '../../image/rects.ts';
+import { centredIn, distanceBetween, overlapX, overlapY, type Rect, unite, widthOf } from '../../image/rects.ts';
 import { splitWhere } from '../../lists.ts';
 import type { TextLine, Token } from '../../read/types.ts';
 
@@ -50,6 +50,14 @@ function sumLength(tokens: readonly Token[]): number {
   return SUM.test(core) && ASKS.test(core) && /\d|[-+×÷].*[=(]/.test(core) && !/[a-z]{4}/i.test(core) ? core.length : 0;
 }
 
+/** An answer may have been read as print too. */
+function withoutAnswer(run: readonly Token[], written: readonly Rect[]): readonly Token[] {
+  const end = /^[^□=]+=(?=[\w.…]+□?\w?$)/.exec(shapeOf(run))?.[0].length;
+  const isWritten =
+    end && !/[a-z]/i.test(shapeOf(run.slice(0, end))) && written.some((line) => centredIn(line, [run[end]!])[0]);
+  return isWritten ? run.slice(0, end) : run;
+}
+
 /** Without a speck at the start, or the edge of an answer space that was read a second time as a bracket or a 1. */
 function withoutSpecks(tokens: readonly Token[], emPx: number): Token[] {
   const isUnpaired = shapeOf(tokens).split('(').length !== shapeOf(tokens).split(')').length;
@@ -87,7 +95,7 @@ export function cellsOf(rows: readonly TextLine[][], written: readonly Rect[]): 
         Object.assign(start, unite([start, ...run]), { tokens: [...start.tokens, ...run] });
         continue;
       }
-      const length = endsSentence ? 0 : sumLength(run);
+      const length = endsSentence ? 0 : sumLength(withoutAnswer(run, written));
       const tokens = length ? run.slice(0, length) : all.slice(all.indexOf(run[0]!), all.indexOf(run.at(-1)!) + 1);
       const tail = length ? run.slice(length) : [];
       const isExample =

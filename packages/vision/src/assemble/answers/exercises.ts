@@ -19,7 +19,7 @@ export interface Exercise extends Rect, Pick<Cell, 'tokens' | 'tail' | 'emPx'> {
   room: Rect[];
 }
 
-export const HAS_OPTIONS = /A[.、．].*B[.、．]/s;
+export const HAS_OPTIONS = /A[.、．](?! ?B).*B[.、．]/s;
 export const HAS_RINGED_OPTIONS = /①.*[②③]/s;
 
 const LONGEST_INSTRUCTION = 200;

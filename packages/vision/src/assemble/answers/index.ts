@@ -1,4 +1,4 @@
-import { unite } from '../../image/rects.ts';
+import { byLeft, type Rect, unite } from '../../image/rects.ts';
 import { value } from '../../read/writing/forms.ts';
 import type { Writing } from '../../read/writing/index.ts';
 import type { Answer, Part, Prompt } from '../types.ts';
@@ -27,16 +27,22 @@ function answerTo(exercise: Exercise, { filled, beside, below }: Share): Answer 
   return hasPartialProducts(text) && chain.length < 3 ? { ...answer, isAccountedFor: false } : answer;
 }
 
-function partOf(exercise: Exercise, share: Share, { bounds }: Writing): Omit<Part, 'number'> {
-  const { instruction, emPx } = exercise;
+function partOf(exercise: Exercise, share: Share, bounds: Rect): Omit<Part, 'number'> {
+  const { kind, text, tokens, instruction, emPx } = exercise;
+  // An answer may outgrow its rule, and the dots before a remainder may pass for one.
+  if (kind === 'sum' && /^[^_(□]*=_+$/.test(text) && share.beside.length > 0) {
+    const bare = { ...exercise, text: text.slice(0, text.indexOf('_')), tokens: tokens.slice(0, -1) };
+    return partOf(bare, { ...share, filled: [], beside: [...share.filled, ...share.beside].sort(byLeft) }, bounds);
+  }
   const answer = answerTo(exercise, share);
   const { left, right, bottom } = unite([exercise, answer?.rect ?? exercise]);
   const isCutOff = Math.min(left - bounds.left, bounds.right - right, bounds.bottom - bottom) < emPx / 4;
+  const isPassedOver = exercise.tail.some((token) => /\w/.test(token.text) && answer && token.right < answer.rect.left);
   return {
     ...readingOf(exercise, share.beside[0]),
     instruction,
     rect: unite([exercise]),
-    answer: answer && { ...answer, isAccountedFor: answer.isAccountedFor && !isCutOff },
+    answer: answer && { ...answer, isAccountedFor: answer.isAccountedFor && !isCutOff && !isPassedOver },
     feedback: { verdict: null, correction: '' },
   };
 }
@@ -46,6 +52,9 @@ export function answerParts(prompts: readonly Prompt[], writing: Writing): Part[
   const exercises = prompts.map((prompt) => exercisesOf(prompt, writing.pupil));
   const shares = shareWriting(exercises.flat(), writing.pupil);
   return exercises.map((own, at) =>
-    own.map((exercise) => ({ ...partOf(exercise, shares.get(exercise)!, writing), number: prompts[at]!.number })),
+    own.map((exercise) => ({
+      ...partOf(exercise, shares.get(exercise)!, writing.bounds),
+      number: prompts[at]!.number,
+    })),
   );
 }

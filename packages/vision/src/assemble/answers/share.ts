@@ -65,9 +65,10 @@ export function shareWriting(exercises: readonly Exercise[], lines: readonly Wri
   const follows = new Map(free.map((line) => [line, cheapest(exercises, (each) => distanceAfter(each, line))]));
   for (const exercise of exercises) {
     const first = cheapest(free, (line) => (follows.get(line) === exercise ? distanceAfter(exercise, line) : Infinity));
-    const rest = free.filter((line) => first && goesOn(first, line, exercises, exercise.emPx)).sort(byLeft);
     const filled = lines.filter(({ space }) => space && exercise.tokens.includes(space));
-    shares.set(exercise, { filled, beside: first ? [first, ...rest] : [], below: [] });
+    const start = first ?? (exercise.text.endsWith('=____') && filled[0]);
+    const rest = free.filter((line) => start && goesOn(start, line, exercises, exercise.emPx)).sort(byLeft);
+    shares.set(exercise, { filled, beside: [first ?? [], rest].flat(), below: [] });
   }
   const rest = without(
     free,

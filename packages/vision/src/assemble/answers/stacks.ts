@@ -13,6 +13,9 @@ export interface Stack {
   text: string;
 }
 
+const SIGN = /^[-+×]$/;
+const ROW = /^[-+×]?[\d.]+$/;
+
 const textOf = ({ tokens }: Cell): string =>
   shapeOf(tokens.filter(({ shape }) => shape !== 'rule'))
     .replaceAll(' ', '')
@@ -25,27 +28,34 @@ function stackFrom(first: Cell, cells: readonly Cell[], written: readonly Writte
       const isUnder = cell.row > upper.row && overlapX(cell, upper) > 0 && cell.top - upper.bottom < 1.8 * cell.emPx;
       return isUnder && pattern.test(textOf(cell)) ? cell.top : Infinity;
     });
-  const second = under(first, /^[-+×]?[\d.]+$/);
-  if (!second) return undefined;
-  const numbers = [first, second];
-  for (let next = under(second, /^[-+][\d.]+$/); next; next = under(next, /^[-+][\d.]+$/)) numbers.push(next);
-  const isBefore = (rect: Rect): boolean =>
-    /^\d/.test(textOf(second)) &&
-    isLevel(rect, second) &&
-    rect.right < second.left &&
-    first.left - rect.right < 3.5 * second.emPx;
-  const printed = cells.find((cell) => isBefore(cell) && /^[-+×]$/.test(textOf(cell)));
-  // Alone and thin, a sign is easily taken for handwriting.
-  const misfiled = written
-    .filter(isBefore)
-    .map((line) => bestOf(line, operator))
-    .find(({ probability }) => probability >= LEGIBLE);
-  const rest = (printed ? textOf(printed) : (misfiled?.text ?? '')) + numbers.slice(1).map(textOf).join('');
-  if (/^\d/.test(rest)) return undefined;
-  const box = under(numbers.at(-1)!, /^□$/);
-  return { cells: [numbers, printed ?? [], box ?? []].flat(), text: `${textOf(first)}${rest}=` };
+  const before = <T extends Rect>(row: Cell, things: readonly T[]): T[] =>
+    things.filter((rect) => isLevel(rect, row) && rect.right < row.left && first.left - rect.right < 3.5 * row.emPx);
+  const signOf = (row: Cell): string | undefined => {
+    // Alone and thin, a sign is easily taken for handwriting.
+    const misfiled = before(row, written)
+      .map((line) => bestOf(line, operator))
+      .find(({ probability }) => probability >= LEGIBLE);
+    return [textOf(row)[0]!, ...before(row, cells).map(textOf)].find((text) => SIGN.test(text)) ?? misfiled?.text;
+  };
+  const rows: Cell[] = [];
+  for (
+    let row = under(first, ROW);
+    row && (signOf(row) || !rows.some(signOf)) && rows.length < 9;
+    row = under(row, ROW)
+  )
+    rows.push(row);
+  // One plus sign before the last row adds all the rows over it.
+  const sign = rows.length > 0 && signOf(rows.at(-1)!);
+  if (!sign || (sign !== '+' && !rows.every(signOf))) return undefined;
+  const signs = rows.flatMap((row) => before(row, cells)).filter((cell) => SIGN.test(textOf(cell)));
+  const terms = rows.map((row) => (signOf(row) ?? sign) + textOf(row).replace(/^[-+×]/, ''));
+  return {
+    cells: [first, rows, signs, under(rows.at(-1)!, /^□$/) ?? []].flat(),
+    text: `${textOf(first)}${terms.join('')}=`,
+  };
 }
 
 export function findStacks(cells: readonly Cell[], written: readonly WrittenLine[]): Stack[] {
-  return cells.flatMap((cell) => (/^[\d.]+$/.test(textOf(cell)) && stackFrom(cell, cells, written)) || []);
+  const stacks = cells.flatMap((cell) => (/^[\d.]+$/.test(textOf(cell)) && stackFrom(cell, cells, written)) || []);
+  return stacks.filter((stack) => !stacks.some((other) => other.cells.indexOf(stack.cells[0]!) > 0));
 }

@@ -23,8 +23,9 @@ function handwritingIn(line: TextLine, print: readonly Token[], ink: readonly Bl
   const { tokens, emPx } = line;
   const at = tokens.findLastIndex(({ text }) => text === '=');
   const tail = tokens.slice(at + 1);
-  if (tail.length === 0 || tokens.some(({ shape, text }, place) => shape || (place < at && /^\p{L}/u.test(text))))
-    return [];
+  // Further on, a space may be only the dots before a remainder.
+  if (tail.length === 0 || tokens.some(({ shape }, place) => shape && (shape !== 'rule' || place <= at + 1))) return [];
+  if (tokens.some(({ text }, place) => place < at && /^\p{L}/u.test(text))) return [];
   if (tail.some(({ text }) => (at < 0 ? /^[^\d. ]/ : /^[+×÷，。,\p{Script=Han}]/u).test(text))) return [];
   const sign = tokens[at] ?? equalsBefore(line, print, 1.5 * emPx);
   if (!sign && !isUnderColumnSum(line, print, emPx)) return [];
@@ -39,7 +40,7 @@ function handwritingIn(line: TextLine, print: readonly Token[], ink: readonly Bl
     !printed ||
     (Math.abs(heightOf(blob) - heightOf(printed)) <= slackPx &&
       (!sign || Math.abs(blob.bottom - printed.bottom) <= 2 * slackPx));
-  return written.length > 0 && written.every(isInStep) ? [] : tail;
+  return written.length > 0 && written.every(isInStep) && tail[0]!.probability > 0.8 ? [] : tail;
 }
 
 function covers(token: Token, blob: Rect, emPx: number): boolean {
