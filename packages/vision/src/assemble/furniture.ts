@@ -17,7 +17,7 @@ const PAGE_OF_PAGES = /第 ?\d+ ?页.{0,3}共 ?\d+ ?页|^[-—] ?\d{1,3} ?[-—]
 /** The sealing line, whose words run down the margin, and the box for a section's score. */
 const EXAM_FITTINGS = /^(?:[密弥封装订线]|得 ?分|[评阅]卷人)$/;
 const PINYIN = /^(?=.*[à-öù-ǜ])[^\p{Script=Han}_(]+$/u;
-const SENTENCE = /[。？?=，的是有]|分\)|_{2}|\( \)/;
+const SENTENCE = /^[+×]|.○ ?\d|[。？?=，的是有]|分\)|_{2}|\( \)/;
 
 export const CAPTION = /^[(（]?(?:第 ?(\d{1,2}) ?(?:\(\d\))?题图?|(图 ?[\d①-⑨甲乙丙丁][\d-]{0,5}))[)）]?$/;
 
@@ -26,8 +26,7 @@ export function isPartOfFigure(line: TextLine, figures: readonly Rect[]): boolea
   const text = spell(line);
   if (CAPTION.test(text)) return true;
   const isLabel = line.tokens.length <= 4 && !isOption(line) && labelAt(text)?.level !== 'question';
-  if (/[=，。？?]|\( \)|.[○□] ?\d/.test(text) || (!isLabel && (/[+×÷]/.test(text) || labelAt(text)?.isSure)))
-    return false;
+  if (/[=，。？?]|\( \)/.test(text) || (!isLabel && (/[+×÷]/.test(text) || labelAt(text)?.isSure))) return false;
   const reachPx = (/[图表]$/.test(text) ? 2.5 : isLabel ? 1 : 0.5) * line.emPx;
   return figures
     .map((figure) => grow(figure, line.emPx, reachPx))

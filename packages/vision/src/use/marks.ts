@@ -42,9 +42,9 @@ function attemptsIn(section: Section, language: Language): Attempt[] {
     if (asRead.correct !== null) tallies.get(instruction)![asRead.correct ? 'right' : 'wrong']++;
   return pairs.map(({ whole, plain }) => {
     const { right, wrong } = tallies.get(whole.instruction)!;
+    if (plain === whole || !plain.asRead.expected || right < Math.max(1, wrong)) return whole;
     // Words beside a rounding may change only some of the answers, so they forbid any cross.
-    const isHarmless = plain.asRead.correct ? right >= wrong : right >= Math.max(3, 2 * wrong) && !plain.heeded;
-    return isHarmless && plain.asRead.expected ? plain : whole;
+    return (right >= 3 && right > wrong && !plain.heeded) || verdictOn(plain, language).correct ? plain : whole;
   });
 }
 

@@ -38,7 +38,7 @@ function distanceAfter({ kind, tokens, emPx }: Exercise, line: WrittenLine): num
 
 function goesOn(first: Rect, next: Rect, print: readonly Rect[], emPx: number): boolean {
   const gap = { ...first, left: first.right, right: next.left };
-  const isNear = widthOf(gap) > 0 && widthOf(gap) < 3 * emPx && isLevel(first, next);
+  const isNear = widthOf(gap) > 0 && widthOf(gap) < Math.max(3 * emPx, 2 * heightOf(first)) && isLevel(first, next);
   return isNear && !print.some((other) => other.left > first.left && other.left < next.right && isLevel(other, gap));
 }
 
