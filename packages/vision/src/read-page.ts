@@ -70,11 +70,6 @@ export async function readPage(
     return { ...page, contents, tree: assemble(contents) };
   };
   const unwritten = isForBlank && withWriting({ pupil: [], marker: [], bounds: toRect(WHOLE_BOX, size) });
-  if (unwritten && hasPrintedQuestion(unwritten.tree)) return unwritten;
+  if (unwritten && unwritten.tree.isPrinted) return unwritten;
   return withWriting(await readWriting(regions, lines, layers, models, signal));
-}
-
-/** One with a number and a sentence, which no writing that passed for print would have. */
-function hasPrintedQuestion({ sections }: Page): boolean {
-  return sections.some(({ questions }) => questions.some(({ number, text }) => number && text.length > 10));
 }

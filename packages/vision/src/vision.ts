@@ -8,6 +8,7 @@ import {
   type PageReading,
   PhotoError,
   type Place,
+  turnPlace,
   UNCLASSIFIED,
   WHOLE_FRAME,
 } from '@notebook/domain';
@@ -17,6 +18,7 @@ import { readAllText } from './read/all-text.ts';
 import { createOcr } from './read/ocr/index.ts';
 import type { OcrModels } from './read/ocr/models.ts';
 import { openMathsReader } from './read/print/index.ts';
+import { findUprightTurn } from './read/upright.ts';
 import { openSymbolReader } from './read/writing/symbol-reader.ts';
 import { type ReadPage, readPage, type Shot } from './read-page.ts';
 import { keepInk } from './segment/keep-ink.ts';
@@ -77,12 +79,13 @@ export async function createVision({ models: ocrModels, threads }: VisionOptions
     onStage?.('flattening');
     const shot = { photo: (await decodePhoto(photo)).pixels, quad: quadOfCrop(crop), isForBlank: !mark, onStage };
     const [page, heading] = await read(shot, grade, signal);
+    const { flat, layers, regions, tree } = page;
     // A box may have been drawn on the facing page.
-    if (crop.boxes.length === 0) clearFacing(page.layers, page.tree);
-    const { even, toPhoto } = page.flat;
+    if (crop.boxes.length === 0) clearFacing(flat, layers, regions.printLines, tree);
+    const { even, toPhoto } = flat;
     const place = WHOLE_FRAME.map(({ x, y }) => toPhoto({ x: x * even.width, y: y * even.height })) as Place;
     const marking = async () => mark?.(marked(page, heading, job));
-    const [pictures, marks] = await Promise.all([encodePictures(page.layers), marking()]);
+    const [pictures, marks] = await Promise.all([encodePictures(layers), marking()]);
     return { ...heading, place, pictures, ...(marks as Marks) };
   }
 
@@ -117,7 +120,10 @@ export async function createVision({ models: ocrModels, threads }: VisionOptions
 
     async readText(photo, signal) {
       const { pixels } = await decodePhoto(photo);
-      const { layers, maps } = await separate(await flattenPage(pixels, WHOLE_FRAME), signal);
+      const asTaken = await flattenPage(pixels, WHOLE_FRAME);
+      const turn = await findUprightTurn(asTaken, ocr, signal);
+      const flat = turn ? await flattenPage(pixels, turnPlace(WHOLE_FRAME, turn)) : asTaken;
+      const { layers, maps } = await separate(flat, signal);
       return readAllText(layers, maps, ocr, signal);
     },
   };

@@ -163,11 +163,16 @@ test.each([
   expect(findGutter(columns.flat(), regions, { width: 2000, height: 1400 }, 30)).toEqual(gutter);
 });
 
-test("a facing page's stubs are whitened, and the page's own lines are not", () => {
+test.each([
+  ['that the photo cuts is whitened', 52, (x) => x > 40 * EM && x < 52 * EM],
+  ['that only comes near the edge stays', 51, (x) => x === 60 * EM - 1],
+])("a narrow column %s, and the page's own lines stay", (_, left, isLastKept) => {
   const numbered = (text) => [1, 2, 3, 4, 5].map((number) => `${number}.${text}`);
-  const own = typed(numbered(SENTENCE.repeat(2)));
+  const lines = [...typed(numbered(SENTENCE.repeat(2))), ...typed(numbered(SENTENCE.slice(0, 7)), left)];
   const blank = { data: new Uint8Array(60 * EM), width: 60 * EM, height: 1, channels: 1 };
-  clearFacing({ blank, textHeightPx: EM }, treeOf([...own, ...typed(numbered(SENTENCE.slice(0, 7)), 52)]));
-  expect(blank.data.lastIndexOf(0)).toSatisfy((x) => x > own[0].right && x < 52 * EM);
-  expect(blank.data.indexOf(255)).toBe(blank.data.lastIndexOf(0) + 1);
+  const flat = { even: blank, toPhoto: ({ x }) => ({ x: x / blank.width, y: 0.5 }) };
+  clearFacing(flat, { blank, textHeightPx: EM }, lines, treeOf(lines));
+  const lastKept = blank.data.lastIndexOf(0);
+  expect(lastKept).toSatisfy(isLastKept);
+  expect(blank.data.subarray(0, lastKept)).not.toContain(255);
 });

@@ -1,10 +1,10 @@
 import { type Size, WHOLE_BOX } from '@notebook/domain';
-import { centredIn, centreX, contains, toRect, unite, widthOf } from '../image/rects.ts';
+import { centredIn, contains, toRect, unite, widthOf } from '../image/rects.ts';
 import { percentile } from '../lists.ts';
 import type { TextLine } from '../read/types.ts';
 import type { Writing } from '../read/writing/index.ts';
 import type { Regions } from '../segment/types.ts';
-import { answerParts, copiedParts, isExerciseBook } from './answers/index.ts';
+import { answerParts, copiedParts, isExerciseBook, isPlainlyPrinted } from './answers/index.ts';
 import type { Block } from './blocks.ts';
 import { findColumns } from './columns.ts';
 import { giveFeedback } from './feedback.ts';
@@ -65,11 +65,13 @@ export function assemble(contents: Contents): Page {
   const room = columns.map((rect, column) => ({ ...rect, column }));
   const rows = room.map((rect) => findRows(centredIn(rect, words), rect.column));
   const { body, ...furniture } = withoutFurniture(rows, size.height, emPx);
-  const page = { ...furniture, facing, rows: rows.flat(), figures: [...contents.figures, ...contents.tables] };
   const outlines = outlineOf({ rows: body, room });
   const blocks = outlines.flatMap(({ questions }) => questions);
+  const isPrinted = isPlainlyPrinted(blocks, contents.figures.length > 0);
+  const figures = [...contents.figures, ...contents.tables];
+  const page = { ...furniture, facing, isPrinted, rows: rows.flat(), figures };
 
-  if (isExerciseBook(blocks, writing, contents.figures.length > 0)) {
+  if (!isPrinted && isExerciseBook(blocks, writing)) {
     const section = copiedSection(copiedParts(writing));
     const targets = section.questions.map(({ parts, rects: room }) => ({ part: parts[0]!, room, spaces: [] }));
     giveFeedback(targets, marks, writing, textHeightPx);

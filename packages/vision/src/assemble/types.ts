@@ -24,6 +24,8 @@ export interface Page {
   sections: Section[];
   /** All of its print, in reading order. */
   rows: Row[];
+  /** Its questions are printed, whatever the handwriting says. */
+  isPrinted: boolean;
   /** Where the photo has cut through a facing page. */
   facing: Rect[];
   /** Tables too. */

@@ -34,14 +34,14 @@ export function unbend(bend: Bend, point: Point): Point {
   return guess;
 }
 
-export function outlineOf({ width, height }: Size): Point[] {
+export function rimOf({ width, height }: Size): Point[] {
   return [0, 0.25, 0.5, 0.75, 1].flatMap((share) => [0, height].map((y) => ({ x: share * width, y })));
 }
 
 /** A few marks in one corner can suggest a bend that folds the rest of the page over, or stretches it far. */
 function isGentle(bend: Bend, size: Size): boolean {
   const apart = (a: Point, b: Point): number => Math.hypot(a.x - b.x, a.y - b.y);
-  return outlineOf(size).every((point) => {
+  return rimOf(size).every((point) => {
     const straight = unbend(bend, point);
     return apart(bend(straight), point) < 1 && apart(straight, point) < MOST_SHIFT * Math.max(size.width, size.height);
   });

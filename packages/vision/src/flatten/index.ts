@@ -2,9 +2,9 @@ import { boxAround, clamp, fromPhoto, type Quad, type Size, toPhoto } from '@not
 import { type Blob, findBlobs } from '../image/blobs.ts';
 import { valueAt } from '../image/plane.ts';
 import { channelOf, type Raster } from '../image/raster.ts';
-import { centreX, centreY } from '../image/rects.ts';
+import { centreX, centreY, type Rect } from '../image/rects.ts';
 import { percentile } from '../lists.ts';
-import { findBend, INK_BELOW, outlineOf, unbend } from './bend.ts';
+import { findBend, INK_BELOW, rimOf, unbend } from './bend.ts';
 import { withoutGrain } from './grain.ts';
 import { DIMMEST_PAPER, findLighting, type Lighting, sampleLight } from './lighting.ts';
 import { flatSize } from './perspective.ts';
@@ -70,7 +70,7 @@ export async function flattenPage(original: Raster, quad: Quad): Promise<FlatPag
   const wanted = clamp(asTakenPx, LEAST_TEXT_HEIGHT_PX, AMPLE_TEXT_HEIGHT_PX) / asTakenPx;
   const zoom = clamp(wanted, MOST_SHRINKING, Math.max(1, zoomTo(MOST_ENLARGED_PIXELS)));
   const step = scale / zoom;
-  const frame = boxAround(outlineOf(small).map((point) => unbend(bend, point)));
+  const frame = boxAround(rimOf(small).map((point) => unbend(bend, point)));
   const page: View = {
     width: Math.round(frame.width / step),
     height: Math.round(frame.height / step),
@@ -99,4 +99,10 @@ export function unflatten(layer: Raster, page: FlatPage, { width, height }: Size
   };
   const paper: Raster = { data: Uint8Array.of(255, 255, 255), width: 1, height: 1, channels: 3 };
   return resample(layer, { width, height, toPhoto: toLayer }, { samples: layer, paper, gain: 255, black: 0 });
+}
+
+/** Whether either end of a stretch of the page lies beyond what was photographed. */
+export function runsOut(page: FlatPage, rect: Rect): boolean {
+  const ends = [rect.left, rect.right].map((x) => page.toPhoto({ x, y: centreY(rect) }));
+  return rect.left < 0 || rect.right > page.even.width || ends.some(({ x, y }) => x !== clamp(x) || y !== clamp(y));
 }

@@ -4,8 +4,8 @@ import type { Raster } from '../image/raster.ts';
 import type { Lighting } from './lighting.ts';
 
 /** Small enough that the light is constant and the warp straight across it. */
-const BLOCK_PX = 8;
-/** A block none of whose samples comes out darker than this is bare paper, as most of a page is. */
+const SQUARE_PX = 8;
+/** A square none of whose samples comes out darker than this is bare paper, as most of a page is. */
 const BARE = 246;
 /** Places on the photo are counted in whole fractions of a pixel, since integers are faster. */
 const FINE_BITS = 14;
@@ -17,7 +17,7 @@ export interface View extends Size {
 }
 
 /** A square of the page, with its top left, top right and bottom left corners on the photo. */
-interface Block {
+interface Square {
   left: number;
   top: number;
   corner: Point;
@@ -29,7 +29,7 @@ interface Block {
 
 function hasInk(
   { samples: { data, width, height }, black }: Pick<Lighting, 'samples' | 'black'>,
-  { corner, right, below, gains }: Block,
+  { corner, right, below, gains }: Square,
 ): boolean {
   const x = (right.x + below.x) / 2;
   const y = (right.y + below.y) / 2;
@@ -46,20 +46,20 @@ function hasInk(
   return false;
 }
 
-/** Gives a function that draws a block of `page`. */
-function painterOf(photo: Raster, page: Raster, black: number): (block: Block) => void {
+/** Gives a function that draws a square of `page`. */
+function painterOf(photo: Raster, page: Raster, black: number): (square: Square) => void {
   const { width, height } = photo;
   const source = new DataView(photo.data.buffer, photo.data.byteOffset, photo.data.length);
   const target = new Uint8ClampedArray(page.data.buffer);
   return ({ left, top, corner, right, below, gains }) => {
-    const acrossX = Math.round(((right.x - corner.x) * width * FINE) / BLOCK_PX) | 0;
-    const acrossY = Math.round(((right.y - corner.y) * height * FINE) / BLOCK_PX) | 0;
-    const downX = Math.round(((below.x - corner.x) * width * FINE) / BLOCK_PX) | 0;
-    const downY = Math.round(((below.y - corner.y) * height * FINE) / BLOCK_PX) | 0;
+    const acrossX = Math.round(((right.x - corner.x) * width * FINE) / SQUARE_PX) | 0;
+    const acrossY = Math.round(((right.y - corner.y) * height * FINE) / SQUARE_PX) | 0;
+    const downX = Math.round(((below.x - corner.x) * width * FINE) / SQUARE_PX) | 0;
+    const downY = Math.round(((below.y - corner.y) * height * FINE) / SQUARE_PX) | 0;
     const firstX = Math.round((corner.x * width - 0.5) * FINE + (acrossX + downX) / 2) | 0;
     const firstY = Math.round((corner.y * height - 0.5) * FINE + (acrossY + downY) / 2) | 0;
-    const length = Math.min(BLOCK_PX, page.width - left) * 3;
-    for (let row = 0; row < BLOCK_PX && top + row < page.height; row++) {
+    const length = Math.min(SQUARE_PX, page.width - left) * 3;
+    for (let row = 0; row < SQUARE_PX && top + row < page.height; row++) {
       let fineX = (firstX + Math.imul(row, downX)) | 0;
       let fineY = (firstY + Math.imul(row, downY)) | 0;
       for (let to = ((top + row) * page.width + left) * 3, end = to + length; to < end; to += 3) {
@@ -101,15 +101,15 @@ export function resample(photo: Raster, { width, height, toPhoto }: View, lighti
   const paint = painterOf(photo, page, black);
   const gains = new Int32Array(3);
   let upper: Point[] = [];
-  for (let top = -BLOCK_PX; top < height; top += BLOCK_PX) {
+  for (let top = -SQUARE_PX; top < height; top += SQUARE_PX) {
     const lower: Point[] = [];
-    for (let x = 0; x < width + BLOCK_PX; x += BLOCK_PX) lower.push(toPhoto({ x, y: top + BLOCK_PX }));
+    for (let x = 0; x < width + SQUARE_PX; x += SQUARE_PX) lower.push(toPhoto({ x, y: top + SQUARE_PX }));
     for (let i = 0; i < upper.length - 1; i++) {
-      const block = { left: i * BLOCK_PX, top, corner: upper[i]!, right: upper[i + 1]!, below: lower[i]!, gains };
-      const x = ((block.right.x + block.below.x) * paper.width - 1) / 2;
-      const y = ((block.right.y + block.below.y) * paper.height - 1) / 2;
+      const square = { left: i * SQUARE_PX, top, corner: upper[i]!, right: upper[i + 1]!, below: lower[i]!, gains };
+      const x = ((square.right.x + square.below.x) * paper.width - 1) / 2;
+      const y = ((square.right.y + square.below.y) * paper.height - 1) / 2;
       for (let c = 0; c < 3; c++) gains[c] = Math.ceil((256 * gain) / valueAt(paper, x, y, c));
-      if (hasInk(lighting, block)) paint(block);
+      if (hasInk(lighting, square)) paint(square);
     }
     upper = lower;
   }

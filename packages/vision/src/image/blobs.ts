@@ -113,10 +113,5 @@ export function darknessOf({ pixels, source }: Blob): number {
   return 255 - darkest;
 }
 
-/** How dark a blob is on average, from 0 to 255. */
-export function toneOf({ pixels, source }: Blob): number {
-  return 255 - pixels.reduce((total, at) => total + source.data[at]!, 0) / pixels.length;
-}
-
 /** The number of inked pixels. */
 export const massOf = (blobs: readonly Blob[]): number => blobs.reduce((total, { pixels }) => total + pixels.length, 0);

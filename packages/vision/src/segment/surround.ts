@@ -1,7 +1,8 @@
+import { runsOut } from '../flatten/index.ts';
 import type { FlatPage } from '../flatten/types.ts';
 import { dilate, erode, forEachBlob } from '../image/plane.ts';
 import { cut, fill, type Raster } from '../image/raster.ts';
-import { centredIn, centreY, grow, heightOf, type Rect, toRect, unite, wholeRect, widthOf } from '../image/rects.ts';
+import { centredIn, grow, heightOf, type Rect, toBox, toRect, unite, wholeRect, widthOf } from '../image/rects.ts';
 import { sum, without } from '../lists.ts';
 import { findPatches } from './patches.ts';
 import type { Layers, Maps } from './types.ts';
@@ -36,17 +37,11 @@ function reachOver(ground: Raster): Reach {
 const isLine = ({ kind }: { kind: keyof Maps }): boolean => kind.endsWith('Line');
 
 /** The page's own lines and figures, as against a facing page's or a desk's clutter, and the body that they make. */
-function ownThings({ even, toPhoto }: FlatPage, ground: Raster, maps: Maps, reach: Reach): { body: Rect; own: Rect[] } {
+function ownThings(page: FlatPage, ground: Raster, maps: Maps, reach: Reach): { body: Rect; own: Rect[] } {
   const things = CONTENT.flatMap((kind) => findPatches(maps, [kind], ground));
-  const runsOut = (thing: Rect): boolean =>
-    [thing.left - MARGIN, thing.right + MARGIN].some((column) => {
-      const { x, y } = toPhoto({
-        x: (column * even.width) / ground.width,
-        y: (centreY(thing) * even.height) / ground.height,
-      });
-      return Math.min(x, y, column) < 0 || Math.max(x, y, column / ground.width) > 1;
-    });
-  const stubs = things.filter((thing) => widthOf(thing) < STUBS.longest * ground.width && runsOut(thing));
+  const isCut = (thing: Rect): boolean =>
+    runsOut(page, grow(toRect(toBox(thing, ground), page.even), page.textHeightPx));
+  const stubs = things.filter((thing) => widthOf(thing) < STUBS.longest * ground.width && isCut(thing));
   const whole = sum(stubs, widthOf) < STUBS.most * sum(things, widthOf) ? without(things, stubs) : things;
   const printed = whole.filter((thing) => thing.kind === 'printLine' && widthOf(thing) > SMALLEST);
   const sheet = reach(printed.length > 0 ? printed : whole.filter(({ kind }) => kind === 'writtenLine'), STEP.plain);

@@ -1,16 +1,22 @@
 import type { Page } from '../assemble/types.ts';
+import { runsOut } from '../flatten/index.ts';
+import type { FlatPage } from '../flatten/types.ts';
 import { fill } from '../image/raster.ts';
-import { centredIn, grow, unite, widthOf } from '../image/rects.ts';
+import { centredIn, grow, type Rect, unite, widthOf } from '../image/rects.ts';
 import { without } from '../lists.ts';
 import type { Layers } from '../segment/types.ts';
 
 /** Anything wider, as a share of the photo, may be a column that the user meant to have. */
 const WIDEST = 0.3;
+/** A line that the photo cuts ends within this many characters of its edge. Hanging numbers keep further off. */
+const CUT_WITHIN = 0.25;
 
 /** Whitens what the photo shows of a facing page, stopping short of the page's own print. */
-export function clearFacing({ blank, textHeightPx }: Layers, { facing, rows, figures }: Page): void {
-  for (const rect of facing.filter((each) => widthOf(each) < WIDEST * blank.width)) {
-    const own = grow(unite([...rows, ...without(figures, centredIn(rect, figures))]), textHeightPx);
+export function clearFacing(flat: FlatPage, { blank, textHeightPx }: Layers, lines: readonly Rect[], page: Page): void {
+  const cutLines = lines.filter((line) => runsOut(flat, grow(line, CUT_WITHIN * textHeightPx)));
+  for (const rect of page.facing) {
+    if (widthOf(rect) > WIDEST * blank.width || centredIn(rect, cutLines).length < 2) continue;
+    const own = grow(unite([...page.rows, ...without(page.figures, centredIn(rect, page.figures))]), textHeightPx);
     const strip =
       rect.left > 0
         ? { ...rect, left: Math.max(rect.left, own.right) }

@@ -117,14 +117,19 @@ export function copiedParts({ pupil }: Pick<Writing, 'pupil'>): Part[] {
   });
 }
 
+const lengthOf = ({ rows }: Block): number => sum(rows, ({ tokens }) => tokens.length);
+
+/** Whether the print alone shows that a page's questions are printed. */
+export function isPlainlyPrinted(printed: readonly Block[], hasFigures: boolean): boolean {
+  return printed.some((block) => hasFigures || (block.opening?.number && lengthOf(block) > 5));
+}
+
 /**
  * Whether a page's questions were copied by hand. Its blank then keeps them, so beside print that could be a question
  * they must be seen: as sums, or as words that are numbered or ask, and far more of them than of the print.
  */
-export function isExerciseBook(printed: readonly Block[], { pupil }: Writing, hasFigures: boolean): boolean {
+export function isExerciseBook(printed: readonly Block[], { pupil }: Writing): boolean {
   if (printed.length === 0) return true;
-  const lengthOf = ({ rows }: Block): number => sum(rows, ({ tokens }) => tokens.length);
-  if (hasFigures || printed.some((block) => block.opening?.number && lengthOf(block) > 5)) return false;
   const words = pupil.flatMap((line) => line.words ?? []);
   const asks = words.some(({ text }) => /[?？]$/.test(text) || labelAt(text)?.level === 'question');
   const copied = [...copiedParts({ pupil }), ...(asks ? words : [])];

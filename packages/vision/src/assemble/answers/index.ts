@@ -10,7 +10,7 @@ import { type Share, shareWriting } from './share.ts';
 import { answerInSpaces } from './spaces.ts';
 import { answerToSum, chainUnder, hasPartialProducts } from './working.ts';
 
-export { copiedParts, isExerciseBook } from './copied.ts';
+export { copiedParts, isExerciseBook, isPlainlyPrinted } from './copied.ts';
 
 /** Null where the pupil wrote nothing. */
 function answerTo(exercise: Exercise, { filled, beside, below }: Share): Answer | null {
