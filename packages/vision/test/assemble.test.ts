@@ -52,6 +52,8 @@ describe('sections and questions', () => {
   test('the sequence tells a number from a decimal', () => {
     const numbered = ['4.直角是( )度。', '5.105°的角是( )角。', '6.平角是( )度。'];
     expect(textsOf(treeOf(typed(numbered)))[1]).toBe('5|105°的角是( )角。');
+    const sentence = '450÷15，如果被除数增加，除数应该增加( )。';
+    expect(textsOf(treeOf(typed([numbered[0], `5.${sentence}`])))[1]).toBe(`5|${sentence}`);
     const drill = treeOf(typed(['一、口算。', '1.5+2=\t4.2×3=', '2.6-1=\t7.5÷5=', '3.14×2=\t0.8+9=']));
     expect(proposedExcerpts(drill).map(({ text }) => text)).toEqual(
       '1.5+2= 4.2×3= 2.6-1= 7.5÷5= 3.14×2= 0.8+9='.split(' '),
@@ -117,6 +119,31 @@ describe('sections and questions', () => {
       [typed([PROSE.slice(5), `7.${PROSE.slice(6)}`, PROSE.slice(5)], 45), 1],
     ])
       expect(textsOf(treeOf([...facing, ...own(left)]))).toEqual(textsOf(treeOf(own(left))));
+  });
+
+  test('no print of a tightly cropped page is taken for a facing one', () => {
+    const long = [1, 2, 3].map(() => `${PROSE}${PROSE}？`);
+    const numbered = (rows, first) => rows.map((row, down) => `${first + down}.${row}`);
+    for (const [lines, count] of [
+      [[...typed(['1.', '2.', '3.'], 1), ...typed(long, 5)], 3],
+      [[...typed(['Tom:', 'Ann:', 'Tom:'], 1), ...typed(long, 5)], 1],
+      [
+        [
+          ...typed(
+            numbered(
+              long.map(() => PROSE.slice(8)),
+              1,
+            ),
+            1,
+          ),
+          ...typed(numbered(long, 4), 17),
+        ],
+        6,
+      ],
+    ]) {
+      const tree = treeOf(lines);
+      expect([tree.facing, questionsOf(tree).length]).toEqual([[], count]);
+    }
   });
 
   test('sums in the margin are kept', () => {
@@ -255,6 +282,15 @@ describe("the marker's verdict", () => {
       marks: [mark('tick', at(9, 7))],
     });
     expect(questionsOf(tree).map(({ feedback }) => feedback.verdict)).toEqual(['wrong', 'right', null]);
+  });
+
+  test('a sum that the pupil copied can be crossed too', () => {
+    const sum = {
+      ...written('3+4=8', at(3, 1, 5)),
+      symbols: [...'3+4=8'].map((text, index) => ({ text, x: 70 + 20 * index })),
+    };
+    const [{ feedback }] = questionsOf(treeOf([], { pupil: [sum], marks: [mark('cross', at(8.5, 1))] }));
+    expect(feedback.verdict).toBe('wrong');
   });
 
   test('notes and ringed key words condemn nothing, but a ringed number does', () => {

@@ -33,7 +33,9 @@ const isText = (side: readonly Slug[]): boolean =>
 
 /** What is left of a facing page: words that mostly run off the photo. */
 function isCutOff(side: readonly Slug[], page: Rect, emPx: number): boolean {
-  const cut = side.filter((line) => line.left < page.left + 1.5 * emPx || line.right > page.right - 1.5 * emPx);
+  const cut = side.filter(
+    (line) => (line.left < page.left + 1.5 * emPx && !line.isNumbered) || line.right > page.right - 1.5 * emPx,
+  );
   return cut.length >= Math.max(SEVERAL, side.length / 4) && cut.filter((line) => line.hasWords).length > 1;
 }
 
@@ -60,8 +62,14 @@ function partAt(x: number, lines: readonly Slug[], area: Rect, emPx: number): { 
   // A title or a footer may run across the gutter.
   if (crossings > Math.min(before.length, after.length) / 4 || !(overlapY(unite(before), unite(after)) > 0)) return [];
 
+  // Speakers' names and words to match may reach the edge too, but on the rows of the rest.
+  const sharesRows = (): boolean => {
+    const [few, many] = before.length < after.length ? [before, after] : [after, before];
+    return numbered.length === 0 && few.every((line) => many.some((other) => overlapY(line, other) > 0.6 * emPx));
+  };
   const isOwn = (side: readonly Slug[], others: readonly Slug[]): boolean =>
-    isText(others) && (isText(side) || isCutOff(side, area, emPx) || standsApart(side, others, emPx));
+    isText(others) &&
+    (isText(side) || standsApart(side, others, emPx) || (isCutOff(side, area, emPx) && !sharesRows()));
   // Nothing of a question stands far to the left of its number.
   const isMargin = numbered.length > 1 && (isText(before) || isText(after)) && x - unite(before).right > emPx;
   const isWhole = top === area.top && bottom === area.bottom;
@@ -96,8 +104,9 @@ export function findColumns(lines: readonly TextLine[], page: Rect, emPx: number
   for (const { rect, own } of all) {
     const widthPx = widthOf(unite(own));
     const isBeside = widthPx < 0.7 * widestPx && rect.top === page.top && rect.bottom === page.bottom;
-    if (isBeside && isCutOff(own, page, emPx)) facing.push(rect);
-    else if (!isBeside || widthPx > NARROWEST * emPx || standsApart(own, [], emPx)) columns.push(rect);
+    const isNumbered = own.some((line) => line.isNumbered && widthOf(line) > 4 * emPx);
+    if (isBeside && isCutOff(own, page, emPx) && !(isNumbered && rect.left === page.left)) facing.push(rect);
+    else if (!isBeside || isNumbered || widthPx > NARROWEST * emPx || standsApart(own, [], emPx)) columns.push(rect);
   }
   return { columns, facing };
 }

@@ -84,7 +84,8 @@ function faultsOf(target: Answered, emPx: number): Remark[] {
   const nearest = (remark: Remark): Rect | undefined => cheapest(spots, (spot) => away(spot, remark));
   const [ticks, isChoice] = [ofKind(target, 'tick'), HAS_OPTIONS.test(part.text)];
   const ticked = (spaces.length === 0 || isChoice) && ticks[0] ? spots : ticks.map(nearest);
-  const isWorkedAgain = isOpen && !isChoice && !ticks[0] && sum(ofKind(target, 'note'), widthOf) > 4 * emPx;
+  const working = ofKind(target, 'note').filter((note) => centreY(note) > part.rect.top);
+  const isWorkedAgain = isOpen && !isChoice && !ticks[0] && sum(working, widthOf) > 4 * emPx;
   return remarks.filter((remark) => {
     const { kind, text } = remark;
     if (kind === 'tick' || (text && text === part.answer?.text)) return false;
@@ -100,11 +101,12 @@ function faultsOf(target: Answered, emPx: number): Remark[] {
 
 function feedbackOn(target: Answered, neighbours: readonly Answered[], emPx: number): Feedback {
   const [{ answer }, ticks, faults] = [target.part, ofKind(target, 'tick'), faultsOf(target, emPx)];
+  const sign = answer && answer.probability >= LEGIBLE ? answer.text : '';
   // Beside a true-or-false answer, a marker who does not tick what is right is giving the other sign.
   const ticksAll = neighbours.some((other) => other.part.answer?.text !== '×' && ofKind(other, 'tick')[0]);
-  if (!ticksAll && answer?.text === '×' && ticks.some((tick) => distanceBetween(tick, answer.rect) < 3 * emPx))
+  if (!ticksAll && sign === '×' && ticks.some((tick) => distanceBetween(tick, answer!.rect) < 3 * emPx))
     return { verdict: 'wrong', correction: '√' };
-  if (answer?.text === '√' && ofKind(target, 'cross')[0]) return { verdict: 'wrong', correction: '×' };
+  if (sign === '√' && ofKind(target, 'cross')[0]) return { verdict: 'wrong', correction: '×' };
   if (faults.length === 0) return { verdict: ticks[0] ? 'right' : null, correction: '' };
   const texts = new Set(faults.flatMap(({ kind, text }) => (kind === 'note' ? text : [])));
   return { verdict: 'wrong', correction: texts.has('') ? '' : [...texts].join('；') };

@@ -72,10 +72,14 @@ export function assemble(contents: Contents): Page {
   const page = { ...furniture, facing, isPrinted, rows: rows.flat(), figures };
 
   if (!isPrinted && isExerciseBook(blocks, writing)) {
-    const section = copiedSection(copiedParts(writing));
-    const targets = section.questions.map(({ parts, rects: room }) => ({ part: parts[0]!, room, spaces: [] }));
+    const copied = copiedParts(writing);
+    const targets = copied.map((part) => ({
+      part,
+      room: [unite([part.rect, part.answer?.rect ?? part.rect])],
+      spaces: [],
+    }));
     giveFeedback(targets, marks, writing, textHeightPx);
-    return { ...page, sections: [section] };
+    return { ...page, sections: [copiedSection(copied)] };
   }
   const { left } = unite(body);
   const belongings = {

@@ -1,5 +1,5 @@
 import { type Label, labelAt } from '@notebook/marking';
-import { type Rect, unite } from '../image/rects.ts';
+import { overlapY, type Rect, unite } from '../image/rects.ts';
 import { cheapest } from '../lists.ts';
 import type { TextLine, Token } from '../read/types.ts';
 import { OPENS_SUM } from './answers/cells.ts';
@@ -46,6 +46,10 @@ export const rectOfNumber = (opening?: Opening): Rect | null => (opening?.spelt[
 /** A number that could not be read stands just before the words. */
 export const placeOfNumber = ({ spelt, row }: Opening): Rect =>
   spelt[0] ? unite(spelt) : { ...unite([row]), left: row.left - row.emPx, right: row.left };
+
+/** `4.5+2=` has no number, but a sentence may well begin with a sum after its own. */
+const opensDrill = (line: TextLine): boolean =>
+  OPENS_SUM.test(spell(line)) && (lettersIn(line) < 7 || spell(line).includes('='));
 
 /** Workbooks set a question's number with no stop after it, and a stop is easily lost. */
 function bareNumberAt(text: string): Label | null {
@@ -101,7 +105,7 @@ function isNumber(candidate: Candidate, all: readonly Candidate[], rows: readonl
   const [before, after] = [rows[rows.indexOf(row) - 1], rows[rows.indexOf(row) + 1]];
   const isIndented = before !== undefined && wraps(before, row) && row.left > before.left + 0.6 * row.emPx;
   if (level === 'section' || level === 'subsection') return isFirst && !isIndented && (isSure || neighbours.length > 0);
-  if (!isSure && OPENS_SUM.test(spell(line))) return isFirst && new Set(neighbours.filter((other) => other.isSure)).size > 1;
+  if (!isSure && opensDrill(line)) return isFirst && new Set(neighbours.filter((other) => other.isSure)).size > 1;
   if (!isSure) {
     const next = line.tokens[line.tokens.indexOf(spelt.at(-1)!) + 1] ?? line;
     const hangs = after !== undefined && wraps(row, after) && Math.abs(after.left - next.left) < 0.5 * row.emPx;
@@ -118,7 +122,7 @@ function isNumber(candidate: Candidate, all: readonly Candidate[], rows: readonl
 function remainsOf(value: number, row: Row): Token[] {
   const ringed = String.fromCharCode('①'.charCodeAt(0) + value - 1);
   const remains = new RegExp(`^(?:[^\\p{Script=Han}(_]{0,2}[.、](?!\\d+[-+×÷=])|0?${value}|${ringed})`, 'u');
-  return OPENS_SUM.test(spell(row)) ? [] : row.lines[0]!.tokens.slice(0, remains.exec(spell(row))?.[0].length ?? 0);
+  return opensDrill(row.lines[0]!) ? [] : row.lines[0]!.tokens.slice(0, remains.exec(spell(row))?.[0].length ?? 0);
 }
 
 /** Rows that open the questions that the sequence lacks: their numbers were ringed, cut off or misread. */
@@ -149,7 +153,9 @@ function skipped(before: Opening | undefined, next: Opening | undefined, rows: r
 export function findOpenings(rows: readonly Row[], level: Level): Opening[] {
   const candidates = rows.flatMap((row) => candidatesIn(row, level));
   const near = (at: number): Candidate[] => candidates.slice(Math.max(0, at - NEARBY), at + NEARBY);
-  const sure: Opening[] = candidates.filter((candidate, at) => isNumber(candidate, near(at), rows, level));
+  const sure: Opening[] = candidates
+    .filter((candidate, at) => isNumber(candidate, near(at), rows, level))
+    .filter(({ value, row }, at, all) => value !== all[at - 1]?.value || overlapY(row, all[at - 1]!.row) < 0);
   if (level === 'section') {
     return rows.flatMap((row, at) => {
       const numbered = sure.filter((opening) => opening.row === row);
