@@ -3,11 +3,13 @@ import { expect, test } from 'vitest';
 import { SampleSheet } from '../../../training/samples/sample-sheet.ts';
 import { path } from '../../../training/synth/geometry.ts';
 import { BUNDLED_OCR_MODELS } from '../dev/index.ts';
+import { whitePaper } from '../src/image/blobs.ts';
 import { createOcr } from '../src/read/ocr/index.ts';
 import { MATHS_SYMBOLS, MATHS_TRACKS } from '../src/read/print/alphabet.ts';
 import { combine } from '../src/read/print/combine.ts';
 import { withFormulas } from '../src/read/print/formulas.ts';
 import { openMathsReader, readPrint, textOf } from '../src/read/print/index.ts';
+import { tokensOf } from '../src/read/print/tokens.ts';
 import { loneLines } from '../src/segment/lines.ts';
 import { EM_PX } from './support/printed.ts';
 import { AXIS_PX, lineOf, typeset } from './support/typeset-line.ts';
@@ -49,6 +51,7 @@ test.each([
   ['Pavlov likes your young dog', 'Pavlov likes your young dog'],
   ['3. 36+27=', '3. 36+27='],
   ['面积为6. 92平方米', '面积为6.92平方米'],
+  ['★2. 36+27=', '★2. 36+27='],
   ['1.16的25倍是多少', '1.16的25倍是多少'],
 ])('print of %s is read as %s', async (source, text) => {
   expect(textsOf(await read(await typeset(source), {}))).toEqual([text]);
@@ -152,6 +155,22 @@ test('Chinese neighbours tell a letter from a digit, but never one digit from an
 
 test('the foot of a colon is no index', () => {
   expect(textOf(withFormulas([...allSeen('证：'), { ...seen('1', 1.2), track: 'lowered' }]))).toBe('证：');
+});
+
+function tokensIn(glyphs, spaces = []) {
+  const ribbon = { ...whitePaper(200, 40), pageLeft: 0, middle: 20, emPx: 20 };
+  for (const { x } of glyphs) ribbon.data.fill(0, x, x + 3);
+  return tokensOf(glyphs, [], ribbon, { spaces, spine: [{ x: 0, y: 20 }] });
+}
+
+test('the thick side of a box is no 1', () => {
+  const box = { shape: 'box', left: 24, right: 80, top: 5, bottom: 35 };
+  expect(textOf(tokensIn([seen('1', 1), seen('1', 5)], [box]))).toBe('□1');
+});
+
+test("a table's border is left off a line, an absolute value's bars are not, and a faint minus leaves doubt", () => {
+  expect(['|得分|', '36|', '|-3|'].map((text) => textOf(tokensIn(allSeen(text))))).toEqual(['得分', '36', '|-3|']);
+  expect(tokensIn([seen('-', 0, 0.25), seen('3', 1)])).toMatchObject([{ text: '3', probability: 0.75 }]);
 });
 
 test('a root that never closes, or half a fraction, is in doubt', () => {

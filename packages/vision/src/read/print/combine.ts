@@ -1,6 +1,6 @@
 import { sum } from '../../lists.ts';
 import type { Reading } from '../types.ts';
-import { areTwins, COVERS, isMark, OTHER, symbolOf, WRITTEN } from './alphabet.ts';
+import { areTwins, COVERS, isMark, OTHER, symbolOf, TONED_VOWELS, WRITTEN } from './alphabet.ts';
 import { type Glyph, isSeen, presenceOf } from './maths-reader.ts';
 import { proofread } from './proofread.ts';
 
@@ -10,6 +10,8 @@ import { proofread } from './proofread.ts';
  */
 const RECOGNISER_MISSES = { text: 0.005, sign: 0.35, nothing: 0.01 };
 const MATHS_READER_MISSES = { symbol: 0.02, other: 0.3 };
+/** How sure the recogniser is taken to be where it read nothing at all. */
+const SURE_OF_PAPER = 0.85;
 /** A spelling question prints wrong characters on purpose, so neighbours never overrule odds longer than this. */
 const LEAST_ODDS = 0.02;
 
@@ -58,7 +60,8 @@ function missOf(symbol: string, [recognised, seen]: Pair): number {
   const isText =
     /[\w.,;:?!'"()。、]/.test(symbol) && (seen?.track ?? 'line') === 'line' && !(named && areTwins(symbol, named));
   const areOperators = /[-+×=≈]/.test(symbol) && /[-+×÷=≈]/.test(named);
-  return isText || areOperators ? text + sign * (1 - (recognised?.probability ?? 0)) : sign;
+  const areTones = [symbol, named].every((each) => each && TONED_VOWELS.includes(each));
+  return isText || areOperators || areTones ? text + sign * (1 - (recognised?.probability ?? SURE_OF_PAPER)) : sign;
 }
 
 /** What may stand at a place, weighed by the product of the two readers' chances. */

@@ -39,6 +39,7 @@ export async function readRibbon(
   for (const stack of stacks) {
     const rows: Glyph[][] = [];
     for (const row of stack.rows) rows.push(await readRibbon(row, await readers.maths(row), readers));
+    if (rows.flat().length === 0) continue;
     const glyph = stacked(stack, rows);
     glyphs.splice(glyphs.findLastIndex(({ x }) => x < glyph.x) + 1, 0, glyph);
   }

@@ -17,6 +17,8 @@ const FILLS_A_SPACE = 0.9;
 /** The most that a character is believed when the split took it for handwriting. */
 const RECLAIMED = 0.8;
 const STRAY = 0.29;
+/** Paper this wide is a gap whatever was read. After a stop, it tells `3. 36` from `3.36`. */
+const GAP_EMS = { afterStop: 0.35, other: 1.2 };
 
 /** Gives each glyph its place on the page, and puts in the line's answer spaces and wide gaps. */
 export function tokensOf(
@@ -31,25 +33,36 @@ export function tokensOf(
     const [before, after] = [tokens[at - 1], tokens[at + 1]];
     // A rule with no room over it is an underlining, or the foot of a sign.
     if (token.text === SPACE_TEXTS.rule && before && after && after.left - before.right < ribbon.emPx) return [];
-    const isApart =
-      before && before.text !== ' ' && token.text !== ' ' && token.left - before.right > 1.2 * ribbon.emPx;
+    const leastPx = (before?.text === '.' ? GAP_EMS.afterStop : GAP_EMS.other) * ribbon.emPx;
+    const isApart = before && before.text !== ' ' && token.text !== ' ' && token.left - before.right > leastPx;
     return isApart ? [gapBetween(before, token), token] : token;
   });
-  return spaced.filter((_, at) => !isInDecimal(spaced, at, ribbon.emPx));
+  return spaced.filter((_, at) => !isInDecimal(spaced, at));
 }
 
-/** Many printers leave a gap after a decimal point. Only a number that stands apart may be a question's. */
-function isInDecimal(tokens: readonly Token[], at: number, emPx: number): boolean {
-  if (!/^\d\. \d$/.test([-2, -1, 0, 1].map((step) => tokens[at + step]?.text).join(''))) return false;
-  const before = tokens.slice(0, at - 1).findLast(({ text }) => !/^\d$/.test(text));
-  return before !== undefined && [before, tokens[at]!].every((each) => each.text !== ' ' || widthOf(each) < 0.8 * emPx);
+/** Many printers leave a gap after a decimal point. A question's number follows no Chinese and no operator. */
+function isInDecimal(tokens: readonly Token[], at: number): boolean {
+  const spelt = (from: number, to: number): string =>
+    tokens
+      .slice(Math.max(0, from), to)
+      .map(({ text }) => text)
+      .join('');
+  const isNarrowGap = tokens[at]!.text === ' ' && widthOf(tokens[at]!) < 0.8 * heightOf(tokens[at]!);
+  return isNarrowGap && /(?:[-+×÷] ?|[=≈<>\p{Script=Han}])\d{1,6}\. \d$/u.test(spelt(at - 9, at + 2));
 }
 
-/** What is left of ticks and answers gathers at the ends of a line. */
+/** What is left of ticks, answers and a table's borders gathers at the ends of a line. */
 function withoutStrayEnds(glyphs: readonly Glyph[]): Glyph[] {
+  const strays = /\|[^\p{Script=Han}|□ ][^|]*\|/u.test(glyphs.map(({ text }) => text).join('')) ? ' ' : ' |';
   const isPrint = ({ text, probability }: Glyph): boolean =>
-    isStacked(text) || /\p{Script=Han}/u.test(text) || (text !== ' ' && probability > STRAY);
-  return glyphs.slice(glyphs.findIndex(isPrint), glyphs.findLastIndex(isPrint) + 1);
+    isStacked(text) || /\p{Script=Han}/u.test(text) || (!strays.includes(text) && probability > STRAY);
+  const [first, last] = [glyphs.findIndex(isPrint), glyphs.findLastIndex(isPrint)];
+  // A digit or sign that may be print after all leaves its chance as doubt on its neighbour.
+  const chanceAt = (at: number): number =>
+    (at < first || at > last) && /^[-\d]$/.test(glyphs[at]?.text ?? '') ? glyphs[at]!.probability : 0;
+  return glyphs
+    .map((glyph, at) => ({ ...glyph, probability: glyph.probability * (1 - chanceAt(at - 1) - chanceAt(at + 1)) }))
+    .slice(first, last + 1);
 }
 
 function gapBetween(before: Token, after: Token): Token {
@@ -111,12 +124,17 @@ function withSpace(tokens: Token[], space: Space): Token[] {
   const taken = within.filter(
     ({ text, probability }) => isCloze || probability <= FILLS_A_SPACE || /^[ _□○]+$/.test(text),
   );
-  const rest = tokens.filter((token) => !taken.includes(token));
+  const isSide = (token: Token): boolean =>
+    shape === 'box' &&
+    /^[1lI|[\]]$/.test(token.text) &&
+    Math.max(widthOf(token), -overlapX(token, space)) < heightOf(token) / 4;
+  const rest = tokens.filter((token) => !taken.includes(token) && !isSide(token));
   const at = rest.findLastIndex((token) => centreX(token) < centreX(space)) + 1;
   // The network finds roughly where a space is, so its brackets are those that stand nearest on either side.
   const isOwn = (token: Token | undefined, text: string): boolean =>
     shape === 'bracket' && token?.text === text && overlapX(token, space) > -1.5 * heightOf(token);
   const [from, to] = [at - Number(isOwn(rest[at - 1], '(')), at + Number(isOwn(rest[at], ')'))];
+  if (shape === 'bracket' && to === at && content.includes(rest[at]!)) return tokens;
   const text = isCloze ? `__${number}__` : SPACE_TEXTS[shape];
   return rest.toSpliced(from, to - from, { ...unite([space, ...rest.slice(from, to)]), shape, text, probability: 1 });
 }
