@@ -146,6 +146,11 @@ describe('sections and questions', () => {
     }
   });
 
+  test('the words of a sealing line, and ink that joins a number, leave the questions as they are', () => {
+    const lines = [...typed([1, 72, 3].map((number) => `${number}.${PROSE}？`)), ...typed(['内'], 0.5, 2)];
+    expect(textsOf(treeOf(lines))).toEqual([1, 2, 3].map((number) => `${number}|${PROSE}？`));
+  });
+
   test('sums in the margin are kept', () => {
     const margin = typed(['25×4=', '', '36÷9=', '', '17+8='], 30, 1.5);
     const tree = treeOf([...typed([1, 2, 3].flatMap((number) => [`${number}.${PROSE}？`, ''])), ...margin]);

@@ -1,5 +1,5 @@
 import { labelAt } from '@notebook/marking';
-import { centredIn, grow, overlapX, type Rect, widthOf } from '../image/rects.ts';
+import { centredIn, grow, overlapX, type Rect, unite, widthOf } from '../image/rects.ts';
 import { cheapest } from '../lists.ts';
 import { textOf } from '../read/print/text.ts';
 import type { TextLine } from '../read/types.ts';
@@ -38,7 +38,10 @@ export function isScrap(line: TextLine, lines: readonly TextLine[], written: rea
   const { tokens } = line;
   if (tokens.length > 4 || /[=+×÷≈]/.test(spell(line)) || tokens.some(({ shape }) => shape) || labelAt(spell(line)))
     return false;
-  if (EXAM_FITTINGS.test(spell(line))) return true;
+  const margin = unite(lines.filter((each) => each.tokens.length > 4));
+  const isInMargin =
+    /^\p{Script=Han}$/u.test(spell(line)) && margin.left < Infinity && line.right + line.emPx < margin.left;
+  if (isInMargin || EXAM_FITTINGS.test(spell(line))) return true;
   // The sign of a sum in columns stands by itself, before a number.
   if (spell(line) === '-')
     return !centredIn(grow(line, 4 * line.emPx, line.emPx / 2), lines).some((each) => /^\d+$/.test(spell(each)));

@@ -118,6 +118,14 @@ function isNumber(candidate: Candidate, all: readonly Candidate[], rows: readonl
   return neighbours.length > 0 || (!isIndented && row.tokens.length > spelt.length);
 }
 
+/** Ink beside a number can read as a further digit, which the numbers around it show up. */
+function withoutStrayDigit(opening: Opening, at: number, all: readonly Opening[]): Opening {
+  const expected = [-1, 1, -2, 2].flatMap((step) => (all[at + step] ? all[at + step]!.value - step : []));
+  const shorter = Number(opening.number.slice(1));
+  const isMisread = shorter > 0 && expected.includes(shorter) && !expected.includes(opening.value);
+  return isMisread ? { ...opening, value: shorter, number: String(shorter) } : opening;
+}
+
 /** What is left of a number at the start of a row: its stop, its digits, or its digits in a ring. */
 function remainsOf(value: number, row: Row): Token[] {
   const ringed = String.fromCharCode('①'.charCodeAt(0) + value - 1);
@@ -165,5 +173,6 @@ export function findOpenings(rows: readonly Row[], level: Level): Opening[] {
     });
   }
   if (level !== 'question' || sure.length === 0) return sure;
-  return [undefined, ...sure].flatMap((opening, at) => [opening ?? [], skipped(opening, sure[at], rows)].flat());
+  const read = sure.map(withoutStrayDigit);
+  return [undefined, ...read].flatMap((opening, at) => [opening ?? [], skipped(opening, read[at], rows)].flat());
 }
