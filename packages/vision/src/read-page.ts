@@ -69,7 +69,9 @@ export async function readPage(
     const contents = { size, textHeightPx, lines, writing, figures, tables, marks };
     return { ...page, contents, tree: assemble(contents) };
   };
-  const unwritten = isForBlank && withWriting({ pupil: [], marker: [], bounds: toRect(WHOLE_BOX, size) });
-  if (unwritten && unwritten.tree.isPrinted) return unwritten;
+  if (isForBlank) {
+    const unwritten = withWriting({ pupil: [], marker: [], bounds: toRect(WHOLE_BOX, size) });
+    if (unwritten.tree.isPrinted) return unwritten;
+  }
   return withWriting(await readWriting(regions, lines, layers, models, signal));
 }
