@@ -144,7 +144,9 @@ export function phrasesOf(lines: readonly Line[], strays: readonly Blob[], print
 /** The phrase that stands on this one as a numerator would. */
 export function numeratorOver(lower: Phrase, phrases: readonly Phrase[], emPx: number): Phrase | undefined {
   return cheapest(phrases, (upper) => {
-    const isOver = overlapX(upper, lower) > 0.3 * widthOf(upper) && centreY(upper) < lower.top + emPx / 4;
+    // A mixed number's whole part widens whichever half it was found with.
+    const narrowerPx = Math.min(widthOf(upper), widthOf(lower));
+    const isOver = overlapX(upper, lower) > 0.3 * narrowerPx && centreY(upper) < lower.top + emPx / 4;
     const isClose = lower.top - upper.bottom < emPx && widthOf(upper) < 4 * emPx;
     return upper !== lower && isOver && isClose && !(upper.place && lower.place) ? -upper.bottom : Infinity;
   });
