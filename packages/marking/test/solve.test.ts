@@ -122,6 +122,7 @@ describe('solve', () => {
     ['$\\sqrt{49}-\\sqrt[3]{-8}=$', '9'],
     ['$\\frac{3}{4}$○$\\frac{5}{8}$', '>'],
     ['解方程组 $\\begin{cases}3x+y=11,\\\\x-y=1.\\end{cases}$', 'x=3, y=2'],
+    ['$\\begin{cases}3x+y=11\\\\ x-y=1\\end{cases}$', 'x=3, y=2'],
     ['$\\begin{cases}3x+y=11 & ①\\\\x-y=1 & ②\\end{cases}$', 'x=3, y=2'],
     ['$\\begin{cases}2x-1>3\\\\\\frac{x}{2}\\le 4\\end{cases}$', '2<x≤8'],
   ])('answers %s as recognition writes it', (question, answer) => {

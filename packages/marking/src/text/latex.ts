@@ -36,7 +36,7 @@ export function latexToPlain(latex: string): string {
   const tokens =
     latex
       .replace(/(\\left\s*\\\{\s*)?\\begin\{(cases|array|aligned|matrix)\}(\{[lcr]+\})?/g, ' ')
-      .replace(/\\end\{(cases|array|aligned|matrix)\}|\\right\s*\.|\\ |~/g, ' ')
+      .replace(/\\end\{(cases|array|aligned|matrix)\}|\\right\s*\.|(?<!\\)\\ |~/g, ' ')
       .replace(/\^(\\circ|\{\\circ ?\})/g, '°')
       .replace(/[$&]/g, '')
       .match(/\\[a-zA-Z]+|\\.|[\s\S]/g) ?? [];
