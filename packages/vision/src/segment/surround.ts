@@ -34,10 +34,12 @@ function reachOver(ground: Raster): Reach {
   };
 }
 
-const isLine = ({ kind }: { kind: keyof Maps }): boolean => kind.endsWith('Line');
+type Thing = Rect & { kind: keyof Maps };
+const isLine = ({ kind }: Thing): boolean => kind.endsWith('Line');
+const isLarge = (thing: Thing): boolean => widthOf(thing) > SMALLEST && (isLine(thing) || heightOf(thing) > SMALLEST);
 
 /** The page's own lines and figures, as against a facing page's or a desk's clutter, and the body that they make. */
-function ownThings(page: FlatPage, ground: Raster, maps: Maps, reach: Reach): { body: Rect; own: Rect[] } {
+function ownThings(page: FlatPage, ground: Raster, maps: Maps, reach: Reach): { body: Rect; own: Thing[] } {
   const things = CONTENT.flatMap((kind) => findPatches(maps, [kind], ground));
   const isCut = (thing: Rect): boolean =>
     runsOut(page, grow(toRect(toBox(thing, ground), page.even), page.textHeightPx));
@@ -48,9 +50,8 @@ function ownThings(page: FlatPage, ground: Raster, maps: Maps, reach: Reach): { 
   const isOnSheet = (thing: Rect): boolean => !cut(sheet, wholeRect(grow(thing, -MARGIN), sheet)).data.includes(0);
   const labels = whole.filter((thing) => thing.kind === 'printLine' && widthOf(thing) <= SMALLEST && isOnSheet(thing));
   // A sheet's corner and a pen pass for figures too, but they have no labels.
-  const isReal = (thing: Rect): boolean => isOnSheet(thing) || centredIn(thing, labels).length > 1;
-  const large = whole.filter((thing) => widthOf(thing) > SMALLEST && (isLine(thing) || heightOf(thing) > SMALLEST));
-  const body = unite([...printed, ...large.filter(isReal)]);
+  const isReal = (thing: Thing): boolean => isLarge(thing) && (isOnSheet(thing) || centredIn(thing, labels).length > 1);
+  const body = unite([...printed, ...whole.filter(isReal)]);
   const near = centredIn(grow(body, SMALLEST, MARGIN), things);
   return { body, own: [...labels, ...near.filter((thing) => isLine(thing) || isReal(thing))] };
 }
@@ -63,7 +64,9 @@ export function clearSurround(page: FlatPage, { blank, print, pupil, marker }: L
   if (widthOf(body) < 0) return;
   const inner = grow(body, -MARGIN);
   const sheet = erode(reach([inner], STEP.faint), 1);
-  for (const rect of [inner, ...own.map((thing) => grow(thing, MARGIN))]) fill(sheet, rect, 1);
+  fill(sheet, inner, 1);
+  // A figure's patch covers all of it, and a line's only its middle.
+  for (const thing of own) fill(sheet, grow(thing, isLine(thing) ? MARGIN : 1), 1);
 
   const { data, width, height } = sheet;
   for (let first = data.indexOf(0), end = 0; first >= 0; first = data.indexOf(0, end)) {
