@@ -1,5 +1,5 @@
 import { type Quad, type Rotation, type Stage, turnPlace, WHOLE_BOX } from '@notebook/domain';
-import { assemble, type Contents } from './assemble/index.ts';
+import { assemble } from './assemble/index.ts';
 import type { Page } from './assemble/types.ts';
 import { flattenPage } from './flatten/index.ts';
 import type { FlatPage } from './flatten/types.ts';
@@ -31,7 +31,6 @@ export interface ReadPage {
   flat: FlatPage;
   layers: Layers;
   regions: Regions;
-  contents: Contents;
   tree: Page;
 }
 
@@ -65,10 +64,10 @@ export async function readPage(
   const { even, textHeightPx } = layers;
   const { figures, tables, marks } = regions;
   const size = { width: even.width, height: even.height };
-  const withWriting = (writing: Writing): ReadPage => {
-    const contents = { size, textHeightPx, lines, writing, figures, tables, marks };
-    return { ...page, contents, tree: assemble(contents) };
-  };
+  const withWriting = (writing: Writing): ReadPage => ({
+    ...page,
+    tree: assemble({ size, textHeightPx, lines, writing, figures, tables, marks }),
+  });
   if (isForBlank) {
     const unwritten = withWriting({ pupil: [], marker: [], bounds: toRect(WHOLE_BOX, size) });
     if (unwritten.tree.isPrinted) return unwritten;
