@@ -1,4 +1,4 @@
-import { centre, outline, type Point, path, resample, within } from '../geometry.ts';
+import { type Box, centre, outline, type Point, path, resample, within } from '../geometry.ts';
 import { times } from '../random.ts';
 import type { Block, Figure } from '../sheet.ts';
 import { brackets } from './inlines.ts';
