@@ -2,8 +2,8 @@ import type { Track } from '../../packages/vision/src/read/writing/symbol-strip.
 import { Coverage } from '../synth/coverage.ts';
 import type { Point } from '../synth/geometry.ts';
 
-export const SLATE_WIDTH_PX = 640;
-export const SLATE_HEIGHT_PX = 200;
+const SLATE_WIDTH_PX = 640;
+const SLATE_HEIGHT_PX = 200;
 export const MIDDLE_PX = SLATE_HEIGHT_PX / 2 + 10;
 
 export interface Label {

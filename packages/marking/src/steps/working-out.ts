@@ -68,7 +68,7 @@ export function expandedTerms(node: Expression): readonly Term[] {
 }
 
 /** The expression, then each equal expression on the way to its value, as plain text. */
-export function chainOf(root: Expression, notation: Notation): string[] {
+function chainOf(root: Expression, notation: Notation): string[] {
   const result = printValue(evaluate(root), notation);
   const chain = [print(root)];
   if (nodesOf(root).every((node) => asRational(evaluate(node)))) {

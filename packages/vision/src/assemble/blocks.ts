@@ -30,7 +30,7 @@ function roomAround({ rows, room }: Block, { column }: Row): Room[] {
 }
 
 /** A line in the pieces that its openings cut it into, each without its number. */
-function piecesOf(line: TextLine, openings: readonly Opening[]): { line: TextLine; opening?: Opening }[] {
+function cutAtOpenings(line: TextLine, openings: readonly Opening[]): { line: TextLine; opening?: Opening }[] {
   const own = openings.filter((opening) => opening.line === line);
   const pieces = own.map((opening, at) => ({
     line: withTokens(line, without(line.tokens.slice(opening.from, own[at + 1]?.from), opening.spelt)),
@@ -63,7 +63,7 @@ export function divide({ rows, room }: Block, openings: readonly Opening[]): { l
     const tier = tiers.find(([first]) => first!.opening.row === row);
     const shares = new Map<Block, TextLine[]>();
     let open: Block | undefined;
-    for (const { line, opening } of row.lines.flatMap((whole) => piecesOf(whole, openings))) {
+    for (const { line, opening } of row.lines.flatMap((whole) => cutAtOpenings(whole, openings))) {
       if (opening) open = tier!.find((block) => block.opening === opening);
       const block = open ?? above.findLast(({ room }, at) => at === 0 || room[0]!.left <= line.left)!;
       shares.set(block, [...(shares.get(block) ?? []), line]);

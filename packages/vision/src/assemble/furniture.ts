@@ -38,9 +38,8 @@ export function isScrap(line: TextLine, lines: readonly TextLine[], written: rea
   const { tokens } = line;
   if (tokens.length > 4 || /[=+×÷≈]/.test(spell(line)) || tokens.some(({ shape }) => shape) || labelAt(spell(line)))
     return false;
-  const margin = unite(lines.filter((each) => each.tokens.length > 4));
-  const isInMargin =
-    /^\p{Script=Han}$/u.test(spell(line)) && margin.left < Infinity && line.right + line.emPx < margin.left;
+  const body = /^\p{Script=Han}$/u.test(spell(line)) ? lines.filter((each) => each.tokens.length > 4) : [];
+  const isInMargin = body.length > 0 && line.right + line.emPx < unite(body).left;
   if (isInMargin || EXAM_FITTINGS.test(spell(line))) return true;
   // The sign of a sum in columns stands by itself, before a number.
   if (spell(line) === '-')

@@ -4,6 +4,7 @@ import { percentile } from '../lists.ts';
 import type { TextLine } from '../read/types.ts';
 import type { Writing } from '../read/writing/index.ts';
 import type { Regions } from '../segment/types.ts';
+import { extentOf } from './answers/answer.ts';
 import { answerParts, copiedParts, isExerciseBook, isPlainlyPrinted } from './answers/index.ts';
 import type { Block } from './blocks.ts';
 import { findColumns } from './columns.ts';
@@ -18,7 +19,7 @@ import { copiedSection, sectionOf } from './sections.ts';
 import type { Page, Part } from './types.ts';
 
 /** All that was found and read on a page. */
-export interface Contents extends Pick<Regions, 'figures' | 'tables' | 'marks'> {
+interface Contents extends Pick<Regions, 'figures' | 'tables' | 'marks'> {
   size: Size;
   textHeightPx: number;
   lines: TextLine[];
@@ -73,11 +74,7 @@ export function assemble(contents: Contents): Page {
 
   if (!isPrinted && isExerciseBook(blocks, writing)) {
     const copied = copiedParts(writing);
-    const targets = copied.map((part) => ({
-      part,
-      room: [unite([part.rect, part.answer?.rect ?? part.rect])],
-      spaces: [],
-    }));
+    const targets = copied.map((part) => ({ part, room: [extentOf(part)], spaces: [] }));
     giveFeedback(targets, marks, writing, textHeightPx);
     return { ...page, sections: [copiedSection(copied)] };
   }

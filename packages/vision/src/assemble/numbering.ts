@@ -22,7 +22,8 @@ export interface Opening {
   spelt: Token[];
 }
 
-interface Candidate extends Opening {
+/** What looks like a number, and may prove to be an opening. */
+interface Numeral extends Opening {
   isFirst: boolean;
   /** False where, as in `1.44÷9`, the number could as well be part of the text. */
   isSure: boolean;
@@ -36,7 +37,7 @@ export function unnumbered(row: Row): Opening {
 const HEADING =
   /^(?:基础|能力|综合|拓展|思维|素养|巩固|随堂|课后)\p{Script=Han}{2,3}$|每小?[题空].{0,4}分|^(?:[一二三四五六七八九十]|\D{0,2}、)\D{2,20}\d{1,2} ?分\)$|[(（，,]共 ?\d{1,2} ?分|共\d{1,2}[个道]?小题|^.{0,6}(?:选择|填空|判断|解答|计算|应用|简答|实验|作图)题(?:$|[(（。.:：])/u;
 
-/** How many candidates either way may vouch for a number. */
+/** How many numerals either way may vouch for a number. */
 const NEARBY = 30;
 
 /** A line that held only an outer number has no tokens left. */
@@ -58,7 +59,7 @@ function bareNumberAt(text: string): Label | null {
   return spelt ? { level: 'question', value, text: String(value), length: spelt.length, isSure: false } : null;
 }
 
-function candidateAt(row: Row, line: TextLine, from: number, level: Level): Candidate | undefined {
+function numeralAt(row: Row, line: TextLine, from: number, level: Level): Numeral | undefined {
   const { tokens } = line;
   // A choice's brackets, a star, or what is left of a letter written in the margin may stand before the number.
   for (let at = from; at < Math.min(tokens.length, from + 4); at++) {
@@ -80,10 +81,10 @@ function candidateAt(row: Row, line: TextLine, from: number, level: Level): Cand
 }
 
 /** A number may open a line, or follow a full stop or a gap within one. */
-function candidatesIn(row: Row, level: Level): Candidate[] {
+function numeralsIn(row: Row, level: Level): Numeral[] {
   const isBreak = (before?: Token): boolean => !before || /^[;；:：。?？ ]$/.test(before.text);
   const all = row.lines.flatMap((line) =>
-    line.tokens.flatMap((_, from) => (isBreak(line.tokens[from - 1]) && candidateAt(row, line, from, level)) || []),
+    line.tokens.flatMap((_, from) => (isBreak(line.tokens[from - 1]) && numeralAt(row, line, from, level)) || []),
   );
   return all.filter(({ spelt }, at) => spelt.at(-1) !== all[at - 1]?.spelt.at(-1));
 }
@@ -91,17 +92,17 @@ function candidatesIn(row: Row, level: Level): Candidate[] {
 const areAligned = (a: Opening, b: Opening): boolean =>
   a.row.column === b.row.column && Math.abs(leftOf(a) - leftOf(b)) < 1.2 * a.row.emPx;
 
-/** The other candidates that count on from this one or up to it, across the page or down it. */
-function neighboursOf(candidate: Candidate, all: readonly Candidate[]): Candidate[] {
-  return [all, all.filter((other) => areAligned(other, candidate))].flatMap((run) => {
-    const at = run.indexOf(candidate);
-    return [-1, 1].flatMap((step) => (run[at + step]?.value === candidate.value + step ? run[at + step]! : []));
+/** The other numerals that count on from this one or up to it, across the page or down it. */
+function neighboursOf(numeral: Numeral, all: readonly Numeral[]): Numeral[] {
+  return [all, all.filter((other) => areAligned(other, numeral))].flatMap((run) => {
+    const at = run.indexOf(numeral);
+    return [-1, 1].flatMap((step) => (run[at + step]?.value === numeral.value + step ? run[at + step]! : []));
   });
 }
 
-function isNumber(candidate: Candidate, all: readonly Candidate[], rows: readonly Row[], level: Level): boolean {
-  const { row, line, isFirst, isSure, spelt } = candidate;
-  const neighbours = neighboursOf(candidate, all);
+function isNumber(numeral: Numeral, all: readonly Numeral[], rows: readonly Row[], level: Level): boolean {
+  const { row, line, isFirst, isSure, spelt } = numeral;
+  const neighbours = neighboursOf(numeral, all);
   const [before, after] = [rows[rows.indexOf(row) - 1], rows[rows.indexOf(row) + 1]];
   const isIndented = before !== undefined && wraps(before, row) && row.left > before.left + 0.6 * row.emPx;
   if (level === 'section' || level === 'subsection') return isFirst && !isIndented && (isSure || neighbours.length > 0);
@@ -110,11 +111,11 @@ function isNumber(candidate: Candidate, all: readonly Candidate[], rows: readonl
     const next = line.tokens[line.tokens.indexOf(spelt.at(-1)!) + 1] ?? line;
     const hangs = after !== undefined && wraps(row, after) && Math.abs(after.left - next.left) < 0.5 * row.emPx;
     const isVouchedFor = neighbours.some(
-      (other) => other.isSure || (isProse(line) && areAligned(other, candidate)) || /、/.test(spell({ tokens: spelt })),
+      (other) => other.isSure || (isProse(line) && areAligned(other, numeral)) || /、/.test(spell({ tokens: spelt })),
     );
     return isFirst && !isIndented && (isVouchedFor || hangs);
   }
-  if (!isFirst) return neighbours.length > 0 && (level === 'part' ? !row.lines.some(isOption) : candidate.from === 0);
+  if (!isFirst) return neighbours.length > 0 && (level === 'part' ? !row.lines.some(isOption) : numeral.from === 0);
   return neighbours.length > 0 || (!isIndented && row.tokens.length > spelt.length);
 }
 
@@ -159,10 +160,10 @@ function skipped(before: Opening | undefined, next: Opening | undefined, rows: r
 
 /** The openings of one level, in reading order. A number counts if its place or the sequence around it says so. */
 export function findOpenings(rows: readonly Row[], level: Level): Opening[] {
-  const candidates = rows.flatMap((row) => candidatesIn(row, level));
-  const near = (at: number): Candidate[] => candidates.slice(Math.max(0, at - NEARBY), at + NEARBY);
-  const sure: Opening[] = candidates
-    .filter((candidate, at) => isNumber(candidate, near(at), rows, level))
+  const numerals = rows.flatMap((row) => numeralsIn(row, level));
+  const near = (at: number): Numeral[] => numerals.slice(Math.max(0, at - NEARBY), at + NEARBY);
+  const sure: Opening[] = numerals
+    .filter((numeral, at) => isNumber(numeral, near(at), rows, level))
     .filter(({ value, row }, at, all) => value !== all[at - 1]?.value || overlapY(row, all[at - 1]!.row) < 0);
   if (level === 'section') {
     return rows.flatMap((row, at) => {

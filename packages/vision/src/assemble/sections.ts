@@ -1,5 +1,6 @@
 import { mayBeInstruction } from '@notebook/marking';
 import { centredIn, type Rect, unite } from '../image/rects.ts';
+import { extentOf } from './answers/answer.ts';
 import type { Block } from './blocks.ts';
 import { feedbackOfAll } from './feedback.ts';
 import { mentionsFigure } from './figures.ts';
@@ -66,7 +67,7 @@ export function copiedSection(parts: readonly Part[]): Section {
       number: part.number,
       numberRect: null,
       text: part.text,
-      rects: [{ ...unite([part.rect, part.answer?.rect ?? part.rect]), role: 'stem' }],
+      rects: [{ ...extentOf(part), role: 'stem' }],
       isCopied: true,
       parts: [{ ...part, number: '' }],
       feedback: part.feedback,

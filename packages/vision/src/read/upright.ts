@@ -11,7 +11,7 @@ import { cutStrip } from './ocr/strip.ts';
 import type { Reading } from './types.ts';
 
 const SAMPLES = { tried: 100, read: 6, reachEms: 4 };
-const LEGIBLE = 0.85;
+const CONFIDENT = 0.85;
 /** A legibility that text never reaches the wrong way up. */
 const PLAINLY_LEGIBLE = 5;
 const TELLING = /^[\p{Letter}\d]$/u;
@@ -21,7 +21,7 @@ const AMBIGUOUS = /[015689EHILNOSTXZbdilnopqsuxz一二三十口日田中]/;
 function legibilityOf(characters: readonly Reading[]): number {
   let total = 0;
   for (const { text, probability } of characters) {
-    if (probability < LEGIBLE) total -= 0.2;
+    if (probability < CONFIDENT) total -= 0.2;
     else if (TELLING.test(text)) total += AMBIGUOUS.test(text) ? 0.1 : 1;
   }
   return total;

@@ -14,9 +14,8 @@ export class Doubts {
   readonly darkness: Uint8Array;
   readonly pixels: Int32Array;
   readonly odds: Float32Array;
-  /** How much more of that light gets through the ink than of the others, as a share of its darkness. */
+  /** How much more red light gets through the ink than other light, as a share of its darkness. */
   readonly redness: Float32Array;
-  readonly blueness: Float32Array;
   /** Pencil counts as black. */
   readonly pens: Uint8Array;
   private readonly pageOdds: number;
@@ -33,11 +32,7 @@ export class Doubts {
       if (darkness[at]! > VISIBLE && at > width && at + width + 1 < darkness.length) pixels[count++] = at;
     }
     [this.darkness, this.pixels, this.pens] = [darkness, pixels.subarray(0, count), new Uint8Array(count)];
-    [this.odds, this.redness, this.blueness] = [
-      new Float32Array(count),
-      new Float32Array(count),
-      new Float32Array(count),
-    ];
+    [this.odds, this.redness] = [new Float32Array(count), new Float32Array(count)];
 
     // A camera keeps colour at half its resolution, so a pixel is judged with the four beside it.
     const taken = (at: number): number =>
@@ -50,9 +45,9 @@ export class Doubts {
       const blue = taken(at + 2);
       // Brown print and orange stains take more blue than green, as red ink does not.
       this.redness[i] = (green - red - Math.max(0, blue - green)) / Math.max(red, green, blue);
-      this.blueness[i] = (red - blue) / Math.max(red, green, blue);
+      const blueness = (red - blue) / Math.max(red, green, blue);
       if (this.redness[i]! > LEAST_TINGE.red) this.pens[i] = RED;
-      else this.pens[i] = this.blueness[i]! > LEAST_TINGE.blue ? BLUE : BLACK;
+      else this.pens[i] = blueness > LEAST_TINGE.blue ? BLUE : BLACK;
       if (this.redness[i]! > CLEAR_RED) ink.data[at + PRINT]! -= this.bothAt(at);
       const both = this.bothAt(at);
       this.odds[i] = (ink.data[at + HANDWRITING]! - both + 0.5) / (ink.data[at + PRINT]! - both + 0.5);
@@ -73,11 +68,7 @@ export class Doubts {
   }
 
   /** Sways each pixel by the others of its group. `swayOf` is given how many of them are surely written and printed. */
-  vote(
-    groupOf: (index: number) => number,
-    count: number,
-    swayOf: (written: number, printed: number, group: number) => number,
-  ): void {
+  vote(groupOf: (index: number) => number, count: number, swayOf: (written: number, printed: number) => number): void {
     const { odds } = this;
     const [groups, written, printed] = [new Int32Array(odds.length), new Float32Array(count), new Float32Array(count)];
     for (let i = 0; i < odds.length; i++) {
@@ -86,7 +77,7 @@ export class Doubts {
       written[groups[i]!]! += (1 - print) * (1 - print);
       printed[groups[i]!]! += print * print;
     }
-    const sways = written.map((votes, group) => swayOf(votes, printed[group]!, group));
+    const sways = written.map((votes, group) => swayOf(votes, printed[group]!));
     for (let i = 0; i < odds.length; i++) odds[i]! *= sways[groups[i]!]!;
   }
 

@@ -64,7 +64,7 @@ function contentOf(
 }
 
 /** A figure goes in the question's own picture, unless that would bring other questions' print in with it. */
-function framed({ rects: [stem, ...others] }: Excerpt, { rows }: Page): { frame: Rect; apart: Excerpt['rects'] } {
+function withFigures({ rects: [stem, ...others] }: Excerpt, { rows }: Page): { frame: Rect; apart: Excerpt['rects'] } {
   const tokens = rows.flatMap((row) => row.tokens);
   let frame: Rect = stem!;
   const apart = others.filter((rect) => {
@@ -113,7 +113,7 @@ export async function draftsOf(
   for (const [at, excerpt] of excerpts.entries()) {
     signal.throwIfAborted();
     const { rects, passage, feedback, numberRect } = excerpt;
-    const { frame, apart } = boxes[at] ? { frame: rects[0]!, apart: rects.slice(1) } : framed(excerpt, tree);
+    const { frame, apart } = boxes[at] ? { frame: rects[0]!, apart: rects.slice(1) } : withFigures(excerpt, tree);
     const rect = boxes[at] ? frame : withMargin(frame);
     const pictures = await picturesOf(rect);
     const pieces = [...(passage?.rects ?? []).map((each) => ({ ...each, role: 'passage' as const })), ...apart];

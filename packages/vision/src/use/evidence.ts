@@ -74,7 +74,7 @@ function wasRead({ question, answer }: Version, part: Part): boolean {
  * Weighs all that a part may say: how likely each version is to be seen if the page holds it, and how likely a pupil
  * is to write it. It gives the version that decides the verdict, or null if the odds are too short either way.
  */
-export function weigh(
+export function decide(
   part: Part & { answer: Answer },
   markAs: (question: string, answer: string) => Marking,
 ): Version | null {

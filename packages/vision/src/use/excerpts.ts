@@ -1,4 +1,5 @@
 import { clamp, type Point } from '@notebook/domain';
+import { extentOf } from '../assemble/answers/answer.ts';
 import { feedbackOfAll } from '../assemble/feedback.ts';
 import { rowOf, textOfRows } from '../assemble/rows.ts';
 import type { Page, Part, Question, Section } from '../assemble/types.ts';
@@ -29,13 +30,13 @@ function questionsOf({ sections }: Page): Excerpt[] {
   );
 }
 
-function alone(part: Part, question: Excerpt): Excerpt {
+function excerptOfPart(part: Part, question: Excerpt): Excerpt {
   return {
     ...question,
     numberRect: null,
     instruction: `${question.instruction} ${part.instruction}`.trim(),
     text: part.text,
-    rects: [{ ...unite([part.rect, part.answer?.rect ?? part.rect]), role: 'stem' }],
+    rects: [{ ...extentOf(part), role: 'stem' }],
     parts: [part],
     feedback: part.feedback,
   };
@@ -45,7 +46,7 @@ function alone(part: Part, question: Excerpt): Excerpt {
 export function proposedExcerpts(page: Page): Excerpt[] {
   return questionsOf(page).flatMap((question) => {
     const isDrill = !question.number && question.parts.length > 1 && question.parts.every(({ number }) => !number);
-    return isDrill ? question.parts.map((part) => alone(part, question)) : [question];
+    return isDrill ? question.parts.map((part) => excerptOfPart(part, question)) : [question];
   });
 }
 

@@ -1,9 +1,9 @@
 import { type Classification, type Language, type MarkedItem, MIN_CONFIDENCE, type Size } from '@notebook/domain';
 import { demandsOf, instructionFrom, type Marking, mark } from '@notebook/marking';
-import { LEGIBLE } from '../assemble/answers/answer.ts';
+import { extentOf, LEGIBLE } from '../assemble/answers/answer.ts';
 import type { Page, Part, Section } from '../assemble/types.ts';
-import { grow, type Rect, toBox, unite } from '../image/rects.ts';
-import { mayBeMisread, weigh } from './evidence.ts';
+import { grow, type Rect, toBox } from '../image/rects.ts';
+import { decide, mayBeMisread } from './evidence.ts';
 
 export interface MarkOptions {
   size: Size;
@@ -57,7 +57,7 @@ function verdictOn(
     asked === question && written === (answer?.text ?? '')
       ? asRead
       : mark({ question: asked, instruction, answer: written, language });
-  const decided = answer && weigh({ ...part, answer }, markAs);
+  const decided = answer && decide({ ...part, answer }, markAs);
   if (decided) return { ...decided.marking, question: decided.question.text, detected: decided.answer.text };
 
   const isAsked = part.probability >= LEGIBLE;
@@ -83,7 +83,7 @@ export function marksOf(page: Page, { size, textHeightPx, language, classify }: 
         ...verdict,
         ...classify(part.text),
         errorType: errorType.confidence >= MIN_CONFIDENCE ? errorType.value : 'unknown',
-        box: boxOf(unite([part.rect, part.answer?.rect ?? part.rect])),
+        box: boxOf(extentOf(part)),
         answerBox: part.answer && boxOf(part.answer.rect),
         numberBox: part.numberRect && toBox(part.numberRect, size),
       };

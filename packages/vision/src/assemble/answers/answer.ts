@@ -1,13 +1,16 @@
-import { unite } from '../../image/rects.ts';
+import { type Rect, unite } from '../../image/rects.ts';
 import type { Reading } from '../../read/types.ts';
 import type { Form } from '../../read/writing/forms.ts';
 import type { WrittenLine } from '../../read/writing/index.ts';
 import { likeliestFirst, pool } from '../../read/writing/pool.ts';
-import type { Answer } from '../types.ts';
+import type { Answer, Part } from '../types.ts';
 
 /** A reading less likely than this is not shown as what the pupil wrote, unless calculation confirms it. */
 export const LEGIBLE = 0.6;
 export const UNREAD: Reading = { text: '', probability: 0 };
+
+/** A part's question and answer together. */
+export const extentOf = ({ rect, answer }: Part): Rect => unite([rect, answer?.rect ?? rect]);
 
 export const bestOf = ({ looks }: WrittenLine, form: Form): Reading => pool(looks, form)[0] ?? UNREAD;
 

@@ -8,7 +8,7 @@ import { rowOf, textOfRows } from '../rows.ts';
 import type { Prompt } from '../types.ts';
 import { withTokens } from '../words.ts';
 import { type Cell, cellsOf, shapeOf } from './cells.ts';
-import { findStacks, type Stack } from './stacks.ts';
+import { type ColumnSum, findColumnSums } from './column-sums.ts';
 
 /** The print of one part, before its answer is looked for. */
 export interface Exercise extends Rect, Pick<Cell, 'tokens' | 'tail' | 'emPx'> {
@@ -63,17 +63,18 @@ export function exercisesOf({ rows, room, instruction }: Prompt, written: readon
   const isChoice = HAS_OPTIONS.test(whole.text) || HAS_RINGED_OPTIONS.test(whole.text);
   if ((isChoice && !hasDrill) || isProblem(cells)) return [whole];
 
-  const stacks = findStacks(cells, written);
-  const stackAt = (cell: Cell): Stack | undefined => stacks.find((stack) => stack.cells[0] === cell);
+  const columnSums = findColumnSums(cells, written);
+  const columnSumAt = (cell: Cell): ColumnSum | undefined =>
+    columnSums.find((columnSum) => columnSum.cells[0] === cell);
   const isInDrill = (cell: Cell): boolean => {
     const row = cells.filter((other) => other.row === cell.row);
     return row.length > 1 && row.every((other) => other.isSum || (hasSpace(other) && other.tokens.length > 2));
   };
-  const standsAlone = (cell: Cell): boolean => cell.isSum || isInDrill(cell) || stackAt(cell) !== undefined;
+  const standsAlone = (cell: Cell): boolean => cell.isSum || isInDrill(cell) || columnSumAt(cell) !== undefined;
   const loose = without(
     // Among column sums, a lone number is a piece of one that was not found.
-    cells.filter((cell) => stacks.length === 0 || standsAlone(cell) || /\p{L}{2}|分/u.test(shapeOf(cell.tokens))),
-    stacks.flatMap((stack) => stack.cells.slice(1)),
+    cells.filter((cell) => columnSums.length === 0 || standsAlone(cell) || /\p{L}{2}|分/u.test(shapeOf(cell.tokens))),
+    columnSums.flatMap((columnSum) => columnSum.cells.slice(1)),
   );
 
   const exercises: Exercise[] = [];
@@ -81,9 +82,9 @@ export function exercisesOf({ rows, room, instruction }: Prompt, written: readon
   for (const run of splitWhere(loose, (before, next) => standsAlone(before[0]!) || standsAlone(next))) {
     const [first] = run as [Cell];
     if (first.isExample) continue;
-    const stack = stackAt(first);
-    const exercise = stack
-      ? exerciseOf('columns', stack.cells, stack.text)
+    const columnSum = columnSumAt(first);
+    const exercise = columnSum
+      ? exerciseOf('columns', columnSum.cells, columnSum.text)
       : first.isSum
         ? exerciseOf('sum', run, textOf(first.tokens))
         : exerciseOf('words', run, wordsOf(run, rows));

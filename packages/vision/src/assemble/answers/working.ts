@@ -13,11 +13,12 @@ export function chainUnder(question: Rect, lines: readonly WrittenLine[], emPx: 
   for (const line of lines) {
     const above = unite(chain.length > 0 ? chain : [question]);
     const goesOn = overlapX(line, above) > -emPx / 2 && line.top - above.bottom < 2.5 * emPx;
+    if (!goesOn || heightOf(line) <= 0.5 * emPx) continue;
     // A note or a correction may stand to the right of a step.
     const isAside = lines.some(
       (other) => other.right < line.left && isLevel(other, line) && [other, line].every(hasEquals),
     );
-    if (goesOn && !isAside && heightOf(line) > 0.5 * emPx) chain.push(line);
+    if (!isAside) chain.push(line);
   }
   return chain;
 }

@@ -17,7 +17,7 @@ const SMOOTHING = 0.2;
 
 const countOf = (text: string): number => (PAIRS[text]?.[0] ?? 0) + 1;
 const together = (first: string, second: string): number => PAIRS[first]?.[2][PAIRS[first][1].indexOf(second)] ?? 0;
-const isPrinted = ({ text }: Reading): boolean => text.trim() !== '' && !isMark(text);
+const isCharacter = ({ text }: Reading): boolean => text.trim() !== '' && !isMark(text);
 
 /** The logarithm of how much likelier two characters are for standing together. */
 function bond(first?: Reading, second?: Reading): number {
@@ -42,10 +42,10 @@ export function proofread(places: readonly Reading[][]): Reading[] {
   };
   const chosen = places.map(likeliest);
   for (const [at, readings] of [...places.entries(), ...places.entries()]) {
-    const [last, next] = [chosen.slice(0, at).findLast(isPrinted), chosen.slice(at + 1).find(isPrinted)];
-    const commonest = Math.max(...readings.filter(isPrinted).map(({ text }) => countOf(nameOf(text))));
+    const [last, next] = [chosen.slice(0, at).findLast(isCharacter), chosen.slice(at + 1).find(isCharacter)];
+    const commonest = Math.max(...readings.filter(isCharacter).map(({ text }) => countOf(nameOf(text))));
     const fitOf = (reading: Reading): number =>
-      isPrinted(reading)
+      isCharacter(reading)
         ? bond(last, reading) +
           bond(reading, next) +
           WEIGHTS.commonness * Math.log(countOf(nameOf(reading.text)) / commonest)

@@ -67,8 +67,8 @@ function fractionAt(end: Glyph, rest: readonly Glyph[], ribbon: Ribbon, surround
     const whole = ownRows.length > 0 ? { from: ownRows[0]!.from, to: ownRows.at(-1)!.to } : undefined;
     // A part is often taken for a line of its own, and then has to be fetched from the page.
     const nearest = all && rowsIn(sideOf(all)).at(side < 0 ? -1 : 0);
-    if (nearest && heightOf(nearest) > heightOf(whole) + 2) return rowOf(sideOf(all), nearest);
-    return whole ? rowOf(sideOf(own), whole) : [];
+    if (nearest && lengthOf(nearest) > lengthOf(whole) + 2) return ribbonOf(sideOf(all), nearest);
+    return whole ? ribbonOf(sideOf(own), whole) : [];
   });
   const probability = opening && closing ? Math.max(opening.probability, closing.probability) : end.probability / 2;
   return { kind: 'fraction', from: Math.min(from, first) - 1, to: Math.max(to, last) + 1, rows, probability };
@@ -83,20 +83,20 @@ function systemAt(brace: Glyph, rest: readonly Glyph[], ribbon: Ribbon): Stack {
   const offLine = ink.map((count, x) => count - onLine[x]!).subarray(left, next ? next.x - emPx / 2 : width);
   const body = crop(ribbon, { left, right: left + (inkedSpans(offLine, 3 * emPx)[0]?.to ?? 0) });
   const rows = rowsIn(body)
-    .filter((row) => heightOf(row) > emPx / 2)
-    .flatMap((row) => rowOf(body, row));
+    .filter((row) => lengthOf(row) > emPx / 2)
+    .flatMap((row) => ribbonOf(body, row));
   return { kind: 'system', from: brace.x - emPx / 3, to: left + body.width, rows, probability: brace.probability };
 }
 
-const heightOf = (rows?: Span): number => (rows ? rows.to - rows.from : 0);
+const lengthOf = (rows?: Span): number => (rows ? rows.to - rows.from : 0);
 
 /** Leaves out a root's bar or a table's rule. */
 function rowsIn(ribbon: Ribbon): Span[] {
-  return inkedSpans(inkByRow(ribbon)).filter((row) => heightOf(row) > ribbon.emPx / 4);
+  return inkedSpans(inkByRow(ribbon)).filter((row) => lengthOf(row) > ribbon.emPx / 4);
 }
 
 /** Gives a row a middle and a size of its own, and leaves out what its neighbours poke into its ends. */
-function rowOf(ribbon: Ribbon, rows: Span): Ribbon[] {
+function ribbonOf(ribbon: Ribbon, rows: Span): Ribbon[] {
   const row = crop(ribbon, { top: rows.from - 1, bottom: rows.to + 1 });
   const emPx = clamp(1.1 * row.height, 0.75 * ribbon.emPx, ribbon.emPx);
   const spans = inkedSpans(inkByColumn(row)).filter(

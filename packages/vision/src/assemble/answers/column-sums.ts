@@ -7,7 +7,7 @@ import { bestOf, LEGIBLE } from './answer.ts';
 import { type Cell, shapeOf } from './cells.ts';
 
 /** A sum printed in columns (竖式). */
-export interface Stack {
+export interface ColumnSum {
   /** Its numbers from the top down, then any sign that stands apart and any box for the answer. */
   cells: Cell[];
   text: string;
@@ -16,17 +16,17 @@ export interface Stack {
 const SIGN = /^[-+×]$/;
 const ROW = /^[-+×]?[\d.]+$/;
 
-const textOf = ({ tokens }: Cell): string =>
+const termOf = ({ tokens }: Cell): string =>
   shapeOf(tokens.filter(({ shape }) => shape !== 'rule'))
     .replaceAll(' ', '')
     .replace(/x/i, '×')
     .replace(/^[.·]|[.·]$/g, '');
 
-function stackFrom(first: Cell, cells: readonly Cell[], written: readonly WrittenLine[]): Stack | undefined {
+function columnSumFrom(first: Cell, cells: readonly Cell[], written: readonly WrittenLine[]): ColumnSum | undefined {
   const under = (upper: Cell, pattern: RegExp): Cell | undefined =>
     cheapest(cells, (cell) => {
       const isUnder = cell.row > upper.row && overlapX(cell, upper) > 0 && cell.top - upper.bottom < 1.8 * cell.emPx;
-      return isUnder && pattern.test(textOf(cell)) ? cell.top : Infinity;
+      return isUnder && pattern.test(termOf(cell)) ? cell.top : Infinity;
     });
   const before = <T extends Rect>(row: Cell, things: readonly T[]): T[] =>
     things.filter((rect) => isLevel(rect, row) && rect.right < row.left && first.left - rect.right < 3.5 * row.emPx);
@@ -35,7 +35,7 @@ function stackFrom(first: Cell, cells: readonly Cell[], written: readonly Writte
     const misfiled = before(row, written)
       .map((line) => bestOf(line, operator))
       .find(({ probability }) => probability >= LEGIBLE);
-    return [textOf(row)[0]!, ...before(row, cells).map(textOf)].find((text) => SIGN.test(text)) ?? misfiled?.text;
+    return [termOf(row)[0]!, ...before(row, cells).map(termOf)].find((text) => SIGN.test(text)) ?? misfiled?.text;
   };
   const rows: Cell[] = [];
   for (
@@ -47,15 +47,15 @@ function stackFrom(first: Cell, cells: readonly Cell[], written: readonly Writte
   // One plus sign before the last row adds all the rows over it.
   const sign = rows.length > 0 && signOf(rows.at(-1)!);
   if (!sign || (sign !== '+' && !rows.every(signOf))) return undefined;
-  const signs = rows.flatMap((row) => before(row, cells)).filter((cell) => SIGN.test(textOf(cell)));
-  const terms = rows.map((row) => (signOf(row) ?? sign) + textOf(row).replace(/^[-+×]/, ''));
+  const signs = rows.flatMap((row) => before(row, cells)).filter((cell) => SIGN.test(termOf(cell)));
+  const terms = rows.map((row) => (signOf(row) ?? sign) + termOf(row).replace(/^[-+×]/, ''));
   return {
     cells: [first, rows, signs, under(rows.at(-1)!, /^□$/) ?? []].flat(),
-    text: `${textOf(first)}${terms.join('')}=`,
+    text: `${termOf(first)}${terms.join('')}=`,
   };
 }
 
-export function findStacks(cells: readonly Cell[], written: readonly WrittenLine[]): Stack[] {
-  const stacks = cells.flatMap((cell) => (/^[\d.]+$/.test(textOf(cell)) && stackFrom(cell, cells, written)) || []);
-  return stacks.filter((stack) => !stacks.some((other) => other.cells.indexOf(stack.cells[0]!) > 0));
+export function findColumnSums(cells: readonly Cell[], written: readonly WrittenLine[]): ColumnSum[] {
+  const sums = cells.flatMap((cell) => (/^[\d.]+$/.test(termOf(cell)) && columnSumFrom(cell, cells, written)) || []);
+  return sums.filter((sum) => !sums.some((other) => other.cells.indexOf(sum.cells[0]!) > 0));
 }
