@@ -139,6 +139,11 @@ describe('finding the answer', () => {
     expect(marks(['1. 计算。', ' 126', ' 234', ' +356'], [pen('716', 4, 5)])).toEqual([['126+234+356=', '716', true]]);
   });
 
+  it('adds no example’s result to the column sum under it', () => {
+    const rows = ['1. 计算。', ' 312', ' +196', ' 508', ' 234', ' +356'];
+    expect(marks(rows, [pen('590', 4, 7)]).at(-1)).toEqual(['234+356=', '590', true]);
+  });
+
   it('takes a list of points for no options', () => {
     expect(filled(['1. 数轴上有A、B、C三点，AB的长是( )。'], ['5'])[0][1]).toBe('5');
   });

@@ -26,8 +26,9 @@ export const RECTANGLES: Fact[] = [
       const { shape } = topic;
       if (!shape || shape.kind !== (measure === '边长' ? '正' : (kind ?? shape.kind))) return null;
       if (amount !== '□') {
-        // A measure that is given again belongs to another shape.
-        if (shape.measures[measure!]) return null;
+        // A measure that is given again, or once the shape is fixed, belongs to another shape.
+        const isFixed = Object.keys(shape.measures).length >= (shape.kind === '正' ? 1 : 2);
+        if (measure && (isFixed || shape.measures[measure])) return null;
         const start = other && `${shape.measures[other] ?? '?'}${'多长'.includes(way!) ? '+' : '-'}`;
         if (measure) shape.measures[measure] = start ? `(${start}${amount}${unit})` : amount! + unit;
         return { entries: [] };

@@ -11,6 +11,8 @@ export interface ColumnSum {
   /** Its numbers from the top down, then any sign that stands apart and any box for the answer. */
   cells: Cell[];
   text: string;
+  /** A number printed under it, as in an example. It starts no sum of its own. */
+  result: Cell | undefined;
 }
 
 const SIGN = /^[-+×]$/;
@@ -52,10 +54,16 @@ function columnSumFrom(first: Cell, cells: readonly Cell[], written: readonly Wr
   return {
     cells: [first, rows, signs, under(rows.at(-1)!, /^□$/) ?? []].flat(),
     text: `${termOf(first)}${terms.join('')}=`,
+    result: under(rows.at(-1)!, ROW),
   };
 }
 
 export function findColumnSums(cells: readonly Cell[], written: readonly WrittenLine[]): ColumnSum[] {
-  const sums = cells.flatMap((cell) => (/^[\d.]+$/.test(termOf(cell)) && columnSumFrom(cell, cells, written)) || []);
-  return sums.filter((sum) => !sums.some((other) => other.cells.indexOf(sum.cells[0]!) > 0));
+  const sums: ColumnSum[] = [];
+  for (const cell of cells.filter((each) => /^[\d.]+$/.test(termOf(each)))) {
+    const isTaken = sums.some((other) => other.result === cell || other.cells.includes(cell));
+    const sum = !isTaken && columnSumFrom(cell, cells, written);
+    if (sum) sums.push(sum);
+  }
+  return sums;
 }
