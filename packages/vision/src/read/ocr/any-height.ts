@@ -6,7 +6,7 @@ const MODEL = protobuf
     message Model { optional Graph graph = 7; }
     message Graph { repeated Node nodes = 1; repeated Value inputs = 11; repeated bytes innerShapes = 13; }
     message Node { optional string operator = 4; repeated Attribute attributes = 5; }
-    message Attribute { optional string name = 1; repeated int64 numbers = 8; }
+    message Attribute { optional string name = 1; repeated int64 numbers = 8; optional int32 type = 20; }
     message Value { optional Type type = 2; }
     message Type { optional Tensor tensor = 1; }
     message Tensor { optional bytes shape = 2; }`)
@@ -28,7 +28,10 @@ export function forAnyHeight(file: Uint8Array): Uint8Array {
   graph.innerShapes = [];
   delete graph.inputs[0]!.type.tensor.shape;
   const pooling = graph.nodes.findLast(({ operator }) => operator === 'AveragePool');
-  const [kernel, pads] = ['kernel_shape', 'pads'].map((key) => pooling?.attributes.find(({ name }) => name === key));
-  if (kernel && pads) pads.numbers = [0, 0, Number(kernel.numbers[0]) - 2, 0];
+  const kernel = pooling?.attributes.find(({ name }) => name === 'kernel_shape');
+  if (pooling && kernel) {
+    const pads = { ...kernel, name: 'pads', numbers: [0, 0, Number(kernel.numbers[0]) - 2, 0] };
+    pooling.attributes = [...pooling.attributes.filter(({ name }) => name !== 'pads'), pads];
+  }
   return MODEL.encode(model).finish();
 }
