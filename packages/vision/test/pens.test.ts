@@ -15,7 +15,7 @@ const [BLACK, NAVY, RED, DULL_RED, BROWN] = [
 ];
 
 /** Level strokes, each with its colour and the network's answer, settled. Gives what became of each. */
-function settle(strokes) {
+function settle(strokes, everywhere) {
   const raster = (side, channels, value = 0) => ({
     data: new Uint8Array(side * side * channels).fill(value),
     width: side,
@@ -34,7 +34,7 @@ function settle(strokes) {
     }
     return (30 * i + 10.5) * SIDE;
   });
-  const maps = Object.fromEntries(MAP_NAMES.map((name) => [name, raster(SIDE / 4, 1)]));
+  const maps = Object.fromEntries(MAP_NAMES.map((name) => [name, raster(SIDE / 4, 1, name === everywhere ? 255 : 0)]));
   const look = { page, ink, byMarker, maps, inked: Int32Array.from(inked) };
   const doubts = new Doubts(look);
   weigh(doubts, look, 20);
@@ -58,6 +58,11 @@ test('red print stays on a page that is also marked in red', () => {
 test('print that a screen has turned as blue as the writing stays, however much is written', () => {
   const strokes = [...several(2, { colour: NAVY, print: 250 }), ...several(10, { colour: NAVY })];
   expect(settle(strokes).slice(0, 3)).toEqual(['print', 'print', 'pupil']);
+});
+
+test("doubtful ink in an answer's brackets goes, and plain print there stays", () => {
+  const strokes = [150, 245].map((print) => ({ colour: BLACK, print }));
+  expect(settle([...strokes, ...TEXT, { colour: BLACK }], 'bracket').slice(0, 2)).toEqual(['pupil', 'print']);
 });
 
 test("a dull red stroke goes with the marker's pen, and a brown one with the pupil's", () => {
