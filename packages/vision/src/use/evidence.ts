@@ -10,8 +10,6 @@ const ODDS_ON_RIGHT = 6;
 const MARKER = { right: 15, wrong: 1 / 3 };
 /** The odds that each verdict needs. */
 const ENOUGH = { tick: 15, cross: 8 };
-/** How much likelier a fault of ours is where some ink is not accounted for. */
-const UNACCOUNTED = 25;
 
 /** Digits that some hands write alike. */
 const ALIKE = ['06', '08', '09', '16', '17', '23', '27', '35', '37', '38', '47', '49', '58', '79'];
@@ -106,7 +104,8 @@ export function decide(
   if (right && wasRead(right, part) && prior * seenRight >= ENOUGH.tick * anyWrong) return right;
 
   if (correct !== false || answer.probability < LEGIBLE || feedback.verdict === 'right') return null;
-  const shakiness = (answer.isAccountedFor ? 1 : UNACCOUNTED) * (1 + 20 * (1 - answer.probability));
+  if (!answer.isAccountedFor) return null;
+  const shakiness = 1 + 20 * (1 - answer.probability);
   const slip = chanceOfSlip(asRead);
   const unseenRight = shakiness * chanceOfFault(asRead) + (1 - part.probability) ** 3 * slip;
   return slip * answer.probability >= ENOUGH.cross * prior * (seenRight + unseenRight) ? asRead : null;

@@ -43,8 +43,8 @@ function attemptsIn(section: Section, language: Language): Attempt[] {
   return pairs.map(({ whole, plain }) => {
     const { right, wrong } = tallies.get(whole.instruction)!;
     if (plain === whole || !plain.asRead.expected || right < Math.max(1, wrong)) return whole;
-    // Words beside a rounding may change only some of the answers, so they forbid any cross.
-    return (right >= 3 && right > wrong && !plain.heeded) || verdictOn(plain, language).correct ? plain : whole;
+    // Such words may change only some of the answers, so they forbid any cross.
+    return verdictOn(plain, language).correct ? plain : whole;
   });
 }
 
