@@ -15,6 +15,7 @@ import type { Writing, WrittenLine } from '../read/writing/index.ts';
 import type { Mark } from '../segment/types.ts';
 import { LEGIBLE, UNREAD } from './answers/answer.ts';
 import { HAS_OPTIONS } from './answers/exercises.ts';
+import { indexByHeight, type Nearby } from './nearby.ts';
 import type { Feedback, Part } from './types.ts';
 
 /** A part as the marker sees it. */
@@ -61,13 +62,28 @@ const away = (a: Rect, b: Rect): number => distanceBetween(a, b) + Math.abs(cent
 const ofKind = ({ remarks }: Answered, kind: Remark['kind']): Remark[] => remarks.filter((each) => each.kind === kind);
 
 /** The part that has some ink beside its answer, or else the nearest in that question, and rather one above it. */
-function ownerOf(ink: Rect, targets: readonly Answered[], emPx: number): Answered | undefined {
+function ownerOf(ink: Rect, all: readonly Answered[], nearby: Nearby<Answered>, emPx: number): Answered | undefined {
   const awayFrom = (rects: readonly Rect[]): number => Math.min(...rects.map((rect) => away(rect, ink)));
-  const level = targets.filter(({ spots }) => spots.some((spot) => overlapY(spot, ink) > -BESIDE * emPx));
+  const reachPx = 3 * BESIDE * emPx;
+  const near = nearby(grow(ink, reachPx));
+  const level = near.filter(({ spots }) => spots.some((spot) => overlapY(spot, ink) > -BESIDE * emPx));
   const beside = cheapest(level, ({ spots }) => awayFrom(spots));
   if (beside && awayFrom(beside.spots) < BESIDE * emPx) return beside;
-  const around = targets.filter(({ room }) => room.some((rect) => centredIn(rect, [ink])[0]));
-  return cheapest(around, ({ spots, part }) => awayFrom([...spots, part.rect]) * (ink.bottom < part.rect.top ? 10 : 1));
+  const cost = ({ room, spots, part }: Answered): number =>
+    room.some((rect) => centredIn(rect, [ink])[0])
+      ? awayFrom([...spots, part.rect]) * (ink.bottom < part.rect.top ? 10 : 1)
+      : Infinity;
+  // No part out of reach can be nearer than one within it.
+  return cheapest(near.some((target) => cost(target) < reachPx) ? near : all, cost);
+}
+
+function ownersOf<T extends Rect>(
+  inks: readonly T[],
+  all: readonly Answered[],
+  emPx: number,
+): Map<T, Answered | undefined> {
+  const nearby = indexByHeight(all, ({ spots, part }) => unite([...spots, part.rect]));
+  return new Map(inks.map((ink) => [ink, ownerOf(ink, all, nearby, emPx)]));
 }
 
 /** Whether a note stands in for an answer: a long one follows right on, and one of its size may be further off. */
@@ -114,25 +130,24 @@ function feedbackOn(target: Answered, neighbours: readonly Answered[], emPx: num
 
 /** Gives each of the marker's ticks, crosses, rings and notes to a part, and sets what they come to. */
 export function giveFeedback(asked: readonly Target[], marks: readonly Mark[], writing: Writing, emPx: number): void {
+  const filledAt = indexByHeight(writing.pupil, (line) => line.space ?? line);
+  const notesAt = indexByHeight(writing.marker, (note) => note);
   const targets: Answered[] = asked.map((target) => ({
     ...target,
-    spots: target.spaces.map((space) => unite([space, ...writing.pupil.filter((line) => line.space === space)])),
+    spots: target.spaces.map((space) => unite([space, ...filledAt(space).filter((line) => line.space === space)])),
     remarks: [],
     isOpen: target.spaces.length === 0 || !target.part.answer,
   }));
   const free = writing.pupil.filter((line) => !line.space && Math.min(widthOf(line), heightOf(line)) > emPx / 2);
-  for (const [line, owner] of new Map(free.map((line) => [line, ownerOf(line, targets, emPx)]))) {
+  for (const [line, owner] of ownersOf(free, targets, emPx)) {
     if (owner?.spaces[0]) owner.isOpen = false;
     // Writing may hide the rule of its space. A scrap beside the spaces is more often a dark piece of the marker's.
-    const isScrap = widthOf(line) < 1.5 * emPx || writing.marker.some((note) => centredIn(note, [line])[0]);
+    const isScrap = widthOf(line) < 1.5 * emPx || notesAt(line).some((note) => centredIn(note, [line])[0]);
     if (!owner?.spaces[0] || !isScrap) owner?.spots.push(line);
   }
   const notes = writing.marker.toSorted((a, b) => (overlapY(a, b) > emPx / 2 ? a.left - b.left : a.top - b.top));
-  for (const remark of [
-    ...marks.map((mark) => ({ ...mark, text: '' })),
-    ...notes.flatMap((line) => remarkOf(line, emPx)),
-  ])
-    ownerOf(remark, targets, emPx)?.remarks.push(remark);
+  const remarks = [...marks.map((mark) => ({ ...mark, text: '' })), ...notes.flatMap((line) => remarkOf(line, emPx))];
+  for (const [remark, owner] of ownersOf(remarks, targets, emPx)) owner?.remarks.push(remark);
   for (const [at, target] of targets.entries())
     target.part.feedback = feedbackOn(target, targets.slice(Math.max(0, at - 3), at + 4), emPx);
 }

@@ -11,6 +11,7 @@ import { findColumns } from './columns.ts';
 import { giveFeedback } from './feedback.ts';
 import { shareFigures } from './figures.ts';
 import { isPartOfFigure, isScrap, withoutFurniture } from './furniture.ts';
+import { indexByHeight } from './nearby.ts';
 import { placeOfNumber } from './numbering.ts';
 import { outlineOf } from './outline.ts';
 import { promptsOf } from './prompts.ts';
@@ -39,8 +40,14 @@ function partsOf(blocks: readonly Block[], { writing, marks }: Contents, emPx: n
     parts.get(block)!.push(...answered[at]!);
     const tokens = prompt.rows.flat().flatMap((line) => line.tokens);
     const spaces = tokens.filter((token) => token.shape && widthOf(token) > emPx);
+    const spacesAt = indexByHeight(spaces, (space) => space);
     const numbers = [prompt.numberRect ?? [], block.opening?.number ? placeOfNumber(block.opening) : []].flat();
-    return answered[at]!.map((part) => ({ part, room: block.room, spaces: centredIn(part.rect, spaces), numbers }));
+    return answered[at]!.map((part) => ({
+      part,
+      room: block.room,
+      spaces: centredIn(part.rect, spacesAt(part.rect)),
+      numbers,
+    }));
   });
   giveFeedback(targets, marks, writing, emPx);
   return parts;
@@ -51,12 +58,12 @@ export function assemble(contents: Contents): Page {
   const { size, textHeightPx, lines, marks, writing } = contents;
   const written = [...writing.pupil, ...writing.marker];
   const ink = [...written, ...marks].filter((rect) => widthOf(rect) < 3 * textHeightPx);
+  const inkAt = indexByHeight(ink, (rect) => rect);
+  const isInked = (x: number, y: number): boolean =>
+    inkAt({ left: x, top: y, right: x, bottom: y }).some((rect) => contains(rect, x, y));
   const words = lines
     .filter((line) => !isPartOfFigure(line, contents.figures) && !isScrap(line, lines, written))
-    .map((line) => ({
-      ...line,
-      mayLackStart: ink.some((rect) => contains(rect, line.left - line.emPx / 2, line.spine[0]!.y)),
-    }));
+    .map((line) => ({ ...line, mayLackStart: isInked(line.left - line.emPx / 2, line.spine[0]!.y) }));
   const emPx =
     percentile(
       words.flatMap((line) => line.tokens.map(() => line.emPx)),

@@ -1,6 +1,7 @@
-import { centredIn, distanceBetween, overlapX, overlapY, type Rect, unite, widthOf } from '../../image/rects.ts';
+import { centredIn, distanceBetween, grow, overlapX, overlapY, type Rect, unite, widthOf } from '../../image/rects.ts';
 import { splitWhere } from '../../lists.ts';
 import type { TextLine, Token } from '../../read/types.ts';
+import type { Nearby } from '../nearby.ts';
 
 /** One of the things that stand side by side in a row: a sum, or a stretch of words. */
 export interface Cell extends Rect {
@@ -29,11 +30,11 @@ export function shapeOf(tokens: readonly Token[]): string {
 }
 
 /** Whether one thing ends and the next begins between two tokens. */
-function isBreak(run: readonly Token[], next: Token, emPx: number, written: readonly Rect[]): boolean {
+function isBreak(run: readonly Token[], next: Token, emPx: number, writtenAt: Nearby<Rect>): boolean {
   const last = run.at(-1)!;
   const gap = { ...last, left: last.right, right: next.left };
   if (/^[=≈]$/.test(last.text) && !next.shape) {
-    const isWrittenIn = written.some((line) => overlapX(line, gap) > 0.5 * emPx && overlapY(line, gap) > 0.5 * emPx);
+    const isWrittenIn = writtenAt(gap).some((line) => Math.min(overlapX(line, gap), overlapY(line, gap)) > 0.5 * emPx);
     return widthOf(gap) > 1.2 * emPx || (isWrittenIn && !/[□a-z]/i.test(shapeOf(run)));
   }
   if (/^\p{L}{2,9}[:。]$/u.test(shapeOf(run)) && /^[-\d(a-z]/i.test(shapeOf([next]))) return true;
@@ -51,11 +52,10 @@ function sumLength(tokens: readonly Token[]): number {
 }
 
 /** An answer may have been read as print too. */
-function withoutAnswer(run: readonly Token[], written: readonly Rect[]): readonly Token[] {
+function withoutAnswer(run: readonly Token[], writtenAt: Nearby<Rect>): readonly Token[] {
   const end = /^[^□=]+=(?=[\w.…]+□?\w?$)/.exec(shapeOf(run))?.[0].length;
-  const isWritten =
-    end && !/[a-z]/i.test(shapeOf(run.slice(0, end))) && written.some((line) => centredIn(line, [run[end]!])[0]);
-  return isWritten ? run.slice(0, end) : run;
+  const first = end && !/[a-z]/i.test(shapeOf(run.slice(0, end))) && run[end];
+  return first && writtenAt(first).some((line) => centredIn(line, [first])[0]) ? run.slice(0, end) : run;
 }
 
 /** Without a speck at the start, or the edge of an answer space that was read a second time as a bracket or a 1. */
@@ -71,7 +71,7 @@ function withoutSpecks(tokens: readonly Token[], emPx: number): Token[] {
   });
 }
 
-export function cellsOf(rows: readonly TextLine[][], written: readonly Rect[]): Cell[] {
+export function cellsOf(rows: readonly TextLine[][], writtenAt: Nearby<Rect>): Cell[] {
   const cells: Cell[] = [];
   for (const [row, lines] of rows.entries()) {
     const all = lines.flatMap(({ tokens }) => tokens);
@@ -84,22 +84,24 @@ export function cellsOf(rows: readonly TextLine[][], written: readonly Rect[]): 
     );
     // The brackets of a choice or of true-or-false often stand far off, at the end of the row.
     const isAtEnd = (token: Token): boolean => token === inked.at(-1) && token.shape === 'bracket';
-    const runs = splitWhere(inked, (run, next) => !isAtEnd(next) && isBreak(run, next, emPx, written));
+    const runs = splitWhere(inked, (run, next) => !isAtEnd(next) && isBreak(run, next, emPx, writtenAt));
     const above = cells.at(-1);
+    const rowAbove = cells.slice(cells.findLastIndex((cell) => cell.row < row - 1) + 1);
     const endsSentence =
       runs.length === 1 && above?.isSum === false && /^.{15,}[^。.:)?!]$/.test(shapeOf(above.tokens));
     for (const run of runs) {
       // A narrow column wraps a long sum before its equals sign.
-      const start = cells.find((cell) => cell.row === row - 1 && overlapX(cell, run[0]!) > -emPx);
+      const start = rowAbove.find((cell) => overlapX(cell, run[0]!) > -emPx);
       if (start?.isSum && /^[=≈]□?$/.test(shapeOf(run)) && !/[=≈]/.test(shapeOf(start.tokens))) {
         Object.assign(start, unite([start, ...run]), { tokens: [...start.tokens, ...run] });
         continue;
       }
-      const length = endsSentence ? 0 : sumLength(withoutAnswer(run, written));
+      const length = endsSentence ? 0 : sumLength(withoutAnswer(run, writtenAt));
       const tokens = length ? run.slice(0, length) : all.slice(all.indexOf(run[0]!), all.indexOf(run.at(-1)!) + 1);
       const tail = length ? run.slice(length) : [];
       const isExample =
-        /^\d/.test(shapeOf(tail)) && !written.some((line) => distanceBetween(line, tail[0]!) < emPx / 2);
+        /^\d/.test(shapeOf(tail)) &&
+        !writtenAt(grow(tail[0]!, emPx)).some((line) => distanceBetween(line, tail[0]!) < emPx / 2);
       cells.push({ ...unite(tokens), tokens, emPx, row, isSum: length > 0, isExample, tail });
     }
   }

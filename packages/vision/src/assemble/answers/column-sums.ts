@@ -3,6 +3,7 @@ import { cheapest } from '../../lists.ts';
 import { operator } from '../../read/writing/forms.ts';
 import type { WrittenLine } from '../../read/writing/index.ts';
 import { isLevel } from '../../read/writing/phrases.ts';
+import type { Nearby } from '../nearby.ts';
 import { bestOf, LEGIBLE } from './answer.ts';
 import { type Cell, shapeOf } from './cells.ts';
 
@@ -24,7 +25,7 @@ const termOf = ({ tokens }: Cell): string =>
     .replace(/x/i, '×')
     .replace(/^[.·]|[.·]$/g, '');
 
-function columnSumFrom(first: Cell, cells: readonly Cell[], written: readonly WrittenLine[]): ColumnSum | undefined {
+function columnSumFrom(first: Cell, cells: readonly Cell[], writtenAt: Nearby<WrittenLine>): ColumnSum | undefined {
   const under = (upper: Cell, pattern: RegExp): Cell | undefined =>
     cheapest(cells, (cell) => {
       const isUnder = cell.row > upper.row && overlapX(cell, upper) > 0 && cell.top - upper.bottom < 1.8 * cell.emPx;
@@ -34,7 +35,7 @@ function columnSumFrom(first: Cell, cells: readonly Cell[], written: readonly Wr
     things.filter((rect) => isLevel(rect, row) && rect.right < row.left && first.left - rect.right < 3.5 * row.emPx);
   const signOf = (row: Cell): string | undefined => {
     // Alone and thin, a sign is easily taken for handwriting.
-    const misfiled = before(row, written)
+    const misfiled = before(row, writtenAt(row))
       .map((line) => bestOf(line, operator))
       .find(({ probability }) => probability >= LEGIBLE);
     return [termOf(row)[0]!, ...before(row, cells).map(termOf)].find((text) => SIGN.test(text)) ?? misfiled?.text;
@@ -58,11 +59,11 @@ function columnSumFrom(first: Cell, cells: readonly Cell[], written: readonly Wr
   };
 }
 
-export function findColumnSums(cells: readonly Cell[], written: readonly WrittenLine[]): ColumnSum[] {
+export function findColumnSums(cells: readonly Cell[], writtenAt: Nearby<WrittenLine>): ColumnSum[] {
   const sums: ColumnSum[] = [];
   for (const cell of cells.filter((each) => /^[\d.]+$/.test(termOf(each)))) {
     const isTaken = sums.some((other) => other.result === cell || other.cells.includes(cell));
-    const sum = !isTaken && columnSumFrom(cell, cells, written);
+    const sum = !isTaken && columnSumFrom(cell, cells, writtenAt);
     if (sum) sums.push(sum);
   }
   return sums;

@@ -25,14 +25,13 @@ const entryForm: Form = (transcript) => {
   return rest && numbering + rest;
 };
 
+const numberOf = ({ text }: Entry): number => Number(/^([1-9]\d?)\./.exec(text)?.[1]);
+
 /** `2.360÷90` is sum 2 if its neighbours are sums 1 and 3, and a decimal if the sum has others. Else it is unclear. */
-function withNumber(entry: Entry, entries: readonly Entry[]): Entry {
+function withNumber(entry: Entry, numbered: readonly Entry[], isNumbered: boolean): Entry {
   const sure = NUMBERING.exec(entry.text)?.[0];
   if (sure) return { ...entry, number: sure.replace('.', ''), text: entry.text.slice(sure.length) };
-  const numberOf = ({ text }: Entry): number => Number(/^([1-9]\d?)\./.exec(text)?.[1]);
   const number = numberOf(entry);
-  const numbered = entries.filter(numberOf);
-  const isNumbered = numbered.length > 2 && new Set(numbered.map(numberOf)).size === numbered.length;
   if (!number) {
     const hasLostItsPoint =
       isNumbered && /^\d/.test(entry.text) && numbered.some((other) => distanceBetween(other, entry) < heightOf(entry));
@@ -66,7 +65,10 @@ export function copiedParts({ pupil }: Pick<Writing, 'pupil'>): Part[] {
       Math.abs(centreY(a) - centreY(b)) < Math.min(heightOf(a), heightOf(b)) / 2 ? a.left - b.left : a.top - b.top,
     )
     .map((line): Entry => ({ ...line, ...bestOf(line, entryForm), number: '' }));
-  const entries = read.map((entry) => withNumber(entry, read));
+  const numbered = read.filter(numberOf);
+  const isNumbered = numbered.length > 2 && new Set(numbered.map(numberOf)).size === numbered.length;
+  const entries = read.map((entry) => withNumber(entry, numbered, isNumbered));
+  const numbers = entries.filter((entry) => !entry.words && !SUM.test(entry.text));
   const used = new Set<Entry>();
 
   return entries.flatMap((entry, at): Part[] => {
@@ -87,7 +89,6 @@ export function copiedParts({ pupil }: Pick<Writing, 'pupil'>): Part[] {
         : stepsUnder(entry, entries, /^[-=≈]/);
     for (const step of steps) used.add(step);
     const cut = equals ? Math.min(entry.right, equals.x + 0.35 * heightOf(entry)) : entry.right;
-    const numbers = entries.filter((other) => !other.words && !SUM.test(other.text));
     const remainder = centredIn({ ...entry, left: entry.right, right: entry.right + 2.5 * heightOf(entry) }, numbers);
     const after = /^\d+÷\d+=\d+$/.test(entry.text) ? remainder : [];
     const columnWork = chainUnder(

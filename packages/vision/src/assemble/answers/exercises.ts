@@ -4,11 +4,12 @@ import { splitWhere, without } from '../../lists.ts';
 import { textOf } from '../../read/print/text.ts';
 import type { TextLine } from '../../read/types.ts';
 import type { WrittenLine } from '../../read/writing/index.ts';
+import type { Nearby } from '../nearby.ts';
 import { rowOf, textOfRows } from '../rows.ts';
 import type { Prompt } from '../types.ts';
 import { withTokens } from '../words.ts';
 import { type Cell, cellsOf, shapeOf } from './cells.ts';
-import { type ColumnSum, findColumnSums } from './column-sums.ts';
+import { findColumnSums } from './column-sums.ts';
 
 /** The print of one part, before its answer is looked for. */
 export interface Exercise extends Rect, Pick<Cell, 'tokens' | 'tail' | 'emPx'> {
@@ -30,7 +31,9 @@ const isInstruction = (text: string): boolean =>
 const hasSpace = ({ tokens }: Cell): boolean => tokens.some(({ shape }) => shape);
 
 /** The words of some neighbouring cells, wrapped as they are on the page. */
-function wordsOf(cells: readonly Cell[], rows: readonly TextLine[][]): string {
+function wordsOf(cells: readonly Cell[], printed: readonly TextLine[][]): string {
+  // The last may be a sum that wraps onto the next row.
+  const rows = printed.slice(cells[0]!.row, cells.at(-1)!.row + 2);
   const all = rows.flat().flatMap(({ tokens }) => tokens);
   const [first, last] = [cells[0]!.tokens[0]!, cells.at(-1)!.tail.at(-1) ?? cells.at(-1)!.tokens.at(-1)!];
   const own = new Set(all.slice(all.indexOf(first), all.indexOf(last) + 1));
@@ -49,8 +52,8 @@ function isProblem(cells: readonly Cell[]): boolean {
 }
 
 /** Cuts a drill into its sums and its sentences to fill. Any other prompt is one exercise. */
-export function exercisesOf({ rows, room, instruction }: Prompt, written: readonly WrittenLine[]): Exercise[] {
-  const cells = cellsOf(rows, written);
+export function exercisesOf({ rows, room, instruction }: Prompt, writtenAt: Nearby<WrittenLine>): Exercise[] {
+  const cells = cellsOf(rows, writtenAt);
   if (cells.length === 0) return [];
   const exerciseOf = (kind: Exercise['kind'], own: readonly Cell[], text: string): Exercise => {
     const tokens = own.flatMap((cell) => cell.tokens);
@@ -63,14 +66,14 @@ export function exercisesOf({ rows, room, instruction }: Prompt, written: readon
   const isChoice = HAS_OPTIONS.test(whole.text) || HAS_RINGED_OPTIONS.test(whole.text);
   if ((isChoice && !hasDrill) || isProblem(cells)) return [whole];
 
-  const columnSums = findColumnSums(cells, written);
-  const columnSumAt = (cell: Cell): ColumnSum | undefined =>
-    columnSums.find((columnSum) => columnSum.cells[0] === cell);
-  const isInDrill = (cell: Cell): boolean => {
-    const row = cells.filter((other) => other.row === cell.row);
-    return row.length > 1 && row.every((other) => other.isSum || (hasSpace(other) && other.tokens.length > 2));
-  };
-  const standsAlone = (cell: Cell): boolean => cell.isSum || isInDrill(cell) || columnSumAt(cell) !== undefined;
+  const columnSums = findColumnSums(cells, writtenAt);
+  const columnSumAt = new Map(columnSums.map((columnSum) => [columnSum.cells[0], columnSum]));
+  const drill = new Set(
+    splitWhere(cells, ([first], next) => first!.row !== next.row)
+      .filter((row) => row.length > 1 && row.every((cell) => cell.isSum || (hasSpace(cell) && cell.tokens.length > 2)))
+      .flat(),
+  );
+  const standsAlone = (cell: Cell): boolean => cell.isSum || drill.has(cell) || columnSumAt.has(cell);
   const loose = without(
     // Among column sums, a lone number is a piece of one that was not found.
     cells.filter((cell) => columnSums.length === 0 || standsAlone(cell) || /\p{L}{2}|分/u.test(shapeOf(cell.tokens))),
@@ -82,13 +85,13 @@ export function exercisesOf({ rows, room, instruction }: Prompt, written: readon
   for (const run of splitWhere(loose, (before, next) => standsAlone(before[0]!) || standsAlone(next))) {
     const [first] = run as [Cell];
     if (first.isExample) continue;
-    const columnSum = columnSumAt(first);
+    const columnSum = columnSumAt.get(first);
     const exercise = columnSum
       ? exerciseOf('columns', columnSum.cells, columnSum.text)
       : first.isSum
         ? exerciseOf('sum', run, textOf(first.tokens))
         : exerciseOf('words', run, wordsOf(run, rows));
-    const isFilled = written.some(({ space }) => space && exercise.tokens.includes(space));
+    const isFilled = writtenAt(exercise).some(({ space }) => space && exercise.tokens.includes(space));
     if (standsAlone(first) || isFilled || /[?？]/.test(exercise.text))
       exercises.push({ ...exercise, instruction: lead });
     else if (

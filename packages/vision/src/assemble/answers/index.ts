@@ -1,6 +1,7 @@
 import { byLeft, type Rect, unite } from '../../image/rects.ts';
 import { value } from '../../read/writing/forms.ts';
 import type { Writing } from '../../read/writing/index.ts';
+import { indexByHeight } from '../nearby.ts';
 import type { Answer, Part, Prompt } from '../types.ts';
 import { answerOf } from './answer.ts';
 import { type Exercise, exercisesOf, HAS_OPTIONS } from './exercises.ts';
@@ -49,8 +50,9 @@ function partOf(exercise: Exercise, share: Share, bounds: Rect): Omit<Part, 'num
 
 /** Cuts each of a page's prompts into its parts, and gives each part what the pupil wrote for it. */
 export function answerParts(prompts: readonly Prompt[], writing: Writing): Part[][] {
-  const exercises = prompts.map((prompt) => exercisesOf(prompt, writing.pupil));
-  const shares = shareWriting(exercises.flat(), writing.pupil);
+  const writtenAt = indexByHeight(writing.pupil, (line) => unite([line, line.space ?? line]));
+  const exercises = prompts.map((prompt) => exercisesOf(prompt, writtenAt));
+  const shares = shareWriting(exercises.flat(), writing.pupil, writtenAt);
   return exercises.map((own, at) =>
     own.map((exercise) => ({
       ...partOf(exercise, shares.get(exercise)!, writing.bounds),
