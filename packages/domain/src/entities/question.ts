@@ -72,6 +72,10 @@ export function isRead({ thumbnailKey }: Piece): boolean {
   return thumbnailKey !== null;
 }
 
+export function capturesAwaitedBy(pieces: readonly Piece[]): string[] {
+  return pieces.flatMap((piece) => (isRead(piece) ? [] : (piece.captureId ?? [])));
+}
+
 export const answerPictureSchema = z.object({
   imageKey: mediaKeySchema,
   size: sizeSchema,

@@ -1,4 +1,4 @@
-import { DAY_MS, isRead } from '@notebook/domain';
+import { capturesAwaitedBy, DAY_MS } from '@notebook/domain';
 import type { Context } from '../context.ts';
 import { folderOf } from '../media/media.ts';
 import { draftsOf, type IsSaved } from '../store/capture-drafts.ts';
@@ -68,7 +68,7 @@ async function takeInNews(store: Store): Promise<void> {
 
 async function takeInReviewedPieces({ state, captures }: Store): Promise<void> {
   for (const [id, review] of state.under<ReviewState>(REVIEW_PREFIX)) {
-    const awaited = piecesIn(review).flatMap((piece) => (isRead(piece) ? [] : (piece.captureId ?? [])));
+    const awaited = capturesAwaitedBy(piecesIn(review));
     const readers = await captures.rows(awaited.filter((captureId) => captures.summaries.get(captureId)?.readsPieces));
     const read = readers.flatMap(({ server }) => server?.drafts ?? []);
     const latest = state.get<ReviewState>(reviewKey(id));

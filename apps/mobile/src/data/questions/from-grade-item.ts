@@ -14,9 +14,8 @@ import {
   type RestoredPage,
   type Size,
   UNEXAMINED,
-  withInstruction,
 } from '@notebook/domain';
-import { bearsOnAnswer, topicsOf } from '@notebook/marking';
+import { bearsOnAnswer, topicsOf, contentOfItem as wholeContentOf } from '@notebook/marking';
 import type { Cut, Images } from '../../ports/images.ts';
 import { newId } from '../ids.ts';
 import type { Media } from '../media/media.ts';
@@ -27,17 +26,13 @@ export function instructionOf({ instruction = '' }: GradeItem): string {
 }
 
 export function contentOfItem(item: GradeItem): QuestionContent {
-  const { subject, difficulty, errorType, answerSource, slip } = item;
+  const content = wholeContentOf({ ...item, instruction: instructionOf(item) });
   return {
-    subject,
-    difficulty,
-    errorType,
-    text: withInstruction(item.question, instructionOf(item)).slice(0, MAX.textLength),
-    myAnswer: item.detected.slice(0, MAX.answerLength),
-    correctAnswer: item.expected.slice(0, MAX.answerLength),
-    explanation: item.explanation.slice(0, MAX.textLength),
-    answerSource,
-    slip,
+    ...content,
+    text: content.text.slice(0, MAX.textLength),
+    myAnswer: content.myAnswer.slice(0, MAX.answerLength),
+    correctAnswer: content.correctAnswer.slice(0, MAX.answerLength),
+    explanation: content.explanation.slice(0, MAX.textLength),
   };
 }
 

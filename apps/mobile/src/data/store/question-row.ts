@@ -1,8 +1,8 @@
 import {
   type Attempt,
+  capturesAwaitedBy,
   foldProgress,
   inAnswerOrder,
-  isRead,
   type MediaKey,
   mediaKeysOf,
   type Question,
@@ -48,7 +48,7 @@ export const questionSummariser: Summariser<QuestionRow, QuestionEntry> = {
       tags: record.tags,
       pieceIds: idsOf(record.pieces),
       hasUnerasedPiece: record.pieces.some(({ blankImageKey, strokes }) => !blankImageKey && strokes.length === 0),
-      awaitedCaptureIds: record.pieces.flatMap((piece) => (isRead(piece) ? [] : (piece.captureId ?? []))),
+      awaitedCaptureIds: capturesAwaitedBy(record.pieces),
       originalImageKey,
       blankImageKey,
       thumbnailKey,
