@@ -42,7 +42,7 @@ export function tick(hand: Hand, at: Point, sizePx: number): void {
 export function halfTick(hand: Hand, at: Point, sizePx: number): void {
   const shape = tickShape(hand, at, sizePx);
   const [x, y] = shape[Math.floor(shape.length * hand.random.between(0.55, 0.8))]!;
-  const arm = (): number => sizePx * hand.random.between(0.15, 0.35);
+  const arm = (): number => sizePx * hand.random.between(0.1, 0.35);
   hand.mark('tick', () => hand.draw(shape));
   hand.mark('cross', () => hand.sketch(path(x - arm(), y - arm(), x + arm(), y + arm())));
 }
@@ -58,29 +58,30 @@ export function cross(hand: Hand, [x, y]: Point, sizePx: number): void {
     ];
     return swipe(hand, end(-random.between(0.6, 1.7)), end(random.between(0.8, 2 + side * 0.4)));
   });
-  // In haste the pen stays down between the two strokes.
-  const strokes = random.chance(0.05) ? [smooth(resample([...first!, ...second!], 4), 8)] : [first!, second!];
+  // In haste the pen stays down between the two strokes, which closes one side into a loop.
+  const strokes = random.chance(0.12) ? [smooth(resample([...first!, ...second!], 4), 8)] : [first!, second!];
   hand.mark('cross', () => {
     for (const stroke of strokes) hand.draw(stroke, random.between(0.1, 1));
   });
 }
 
-/** One stroke through a wrong answer, most often falling to the right. */
+/** A stroke through a wrong answer, most often falling to the right, and sometimes made again beside itself. */
 export function slash(hand: Hand, [x, y]: Point, sizePx: number): void {
   const { random } = hand;
-  const [across, down] = [
-    sizePx * random.between(0.3, 0.8) * random.pick([1, 1, 1, -1]),
-    sizePx * random.between(0.3, 0.6),
-  ];
-  const shape = swipe(hand, [x - across, y - down], [x + across, y + down]);
-  hand.mark('cross', () => hand.draw(shape, random.between(0.3, 1)));
+  const across = sizePx * random.between(0.2, 0.8) * random.pick([1, 1, -1]);
+  const down = sizePx * random.between(0.3, 0.6);
+  times(random.pick([1, 1, 1, 1, 2, 3]), (i) => {
+    const middle = x + i * sizePx * random.between(0.06, 0.2);
+    const shape = swipe(hand, [middle - across, y - down], [middle + across, y + down]);
+    hand.mark('cross', () => hand.draw(shape, random.between(0.3, 1)));
+  });
 }
 
 export function ring(hand: Hand, box: Box): void {
   const { random } = hand;
   const [x, y] = centre(box);
-  const [start, turns] = [random.between(0, 7), random.pick([0.95, 1.02, 1.04, 1.1, 1.1, 1.25, 2.1])];
-  const [swell, tilt, margin] = [random.wave(5), random.jitter(0.2), box.height * random.between(0, 0.6)];
+  const [start, turns] = [random.between(0, 7), random.pick([0.8, 0.95, 1.02, 1.1, 1.1, 1.25, 1.5, 2.1, 3.1])];
+  const [swell, tilt, margin] = [random.wave(5), random.jitter(0.2), box.height * random.between(-0.1, 0.6)];
   const squareness = box.width > 2 * box.height ? random.between(0.55, 1) : 1;
   const bulge = (value: number): number => Math.sign(value) * Math.abs(value) ** squareness;
   // A ring drawn in haste is lopsided, spirals a little and misses its centre.
