@@ -8,9 +8,10 @@ const root = join(import.meta.dirname, '../..');
  * There it finds its dependencies and its model files just as its source does.
  */
 export default defineConfig({
-  input: ['main', 'server', 'worker', 'vision-process', 'pdf-process'].map((name) =>
-    join(root, `apps/api/src/${name}.ts`),
-  ),
+  input: [
+    ...['main', 'server', 'worker', 'vision-process', 'pdf-process'].map((name) => `apps/api/src/${name}.ts`),
+    'packages/vision/src/model-thread.js',
+  ].map((entry) => join(root, entry)),
   platform: 'node',
   external: (id, importer, isResolved) => Boolean(importer) && !isResolved && !/^(\.|@notebook\/)/.test(id),
   output: {
@@ -19,6 +20,6 @@ export default defineConfig({
     entryFileNames: ({ facadeModuleId }) =>
       relative(root, facadeModuleId!)
         .replace(/\bsrc\b/, 'dist')
-        .replace(/(\.ts)?$/, '.js'),
+        .replace(/(\.[jt]s)?$/, '.js'),
   },
 });

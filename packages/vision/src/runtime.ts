@@ -1,16 +1,51 @@
-import type { InferenceSession } from 'onnxruntime-node';
+import { Worker } from 'node:worker_threads';
 
 // ONNX Runtime reports usage to its maker on Linux unless this is set before the library loads.
 process.env.ORT_DISABLE_TELEMETRY = '1';
-export const ort = await import('onnxruntime-node');
 
-/** Models run one after another, so a finished session's threads must sleep rather than spin. */
-export function openModel(model: string | Uint8Array, threads: number): Promise<InferenceSession> {
-  const options = {
-    intraOpNumThreads: threads,
-    interOpNumThreads: 1,
-    extra: { session: { intra_op: { allow_spinning: '0' } } },
-  };
-  // The overloads take a path or bytes, but not their union.
-  return ort.InferenceSession.create(model as Uint8Array, options);
+export interface Tensor<Data = Float32Array> {
+  data: Data;
+  dims: readonly number[];
+  /** Where the last dimension has thousands of classes, `data` holds only these: the first, and those that occur. */
+  classes?: number[];
+}
+
+/** Gives the model's outputs in order. Calls that are made together run side by side, and beside the caller's work. */
+export type Model<Data = Float32Array> = (input: Tensor<Data>) => Promise<Tensor<Data>[]>;
+
+export type Task = { name: string } & ({ file: Uint8Array; cores: number } | { input: Tensor<unknown> });
+
+/** A run blocks its thread, so models have threads of their own. Like sharp's, they serve the whole process. */
+const workers: Worker[] = [];
+const waiting = new Map<number, (reply: Tensor<never>[] | Error) => void>();
+let lastId = 0;
+
+function startWorker(): Worker {
+  return new Worker(new URL('./model-thread.js', import.meta.url), { execArgv: [] }).on('message', ({ id, reply }) => {
+    waiting.get(id)!(reply);
+    waiting.delete(id);
+    if (waiting.size === 0) for (const worker of workers) worker.unref();
+  });
+}
+
+/** Each worker is offered the task, and the first to be free claims it, however busy this thread is by then. */
+function offer(task: Task, to: readonly Worker[]): Promise<Tensor<never>[]> {
+  const [id, claim] = [++lastId, new Int32Array(new SharedArrayBuffer(4))];
+  for (const worker of to) worker.postMessage({ id, claim, task });
+  to[0]!.ref();
+  return new Promise((resolve, reject) => {
+    waiting.set(id, (reply) => (Array.isArray(reply) ? resolve(reply) : reject(reply)));
+  });
+}
+
+/** Many small runs are quickest on several `copies` of a model, and one large run on several `cores`. */
+export async function openModel<Data = Float32Array>(
+  name: string,
+  file: Uint8Array,
+  { copies = 1, cores = 1 },
+): Promise<Model<Data>> {
+  while (workers.length < copies) workers.push(startWorker());
+  const own = workers.slice(0, copies);
+  await Promise.all(own.map((worker) => offer({ name, file, cores }, [worker])));
+  return (input) => offer({ name, input }, own);
 }

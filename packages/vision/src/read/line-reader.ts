@@ -1,6 +1,6 @@
-import { fileURLToPath } from 'node:url';
+import { readFile } from 'node:fs/promises';
 import type { Raster } from '../image/raster.ts';
-import { openModel, ort } from '../runtime.ts';
+import { openModel } from '../runtime.ts';
 import type { Steps } from './ocr/types.ts';
 
 /** One of our own line models. It takes a strip in which 0 is paper, and gives the steps of each of its tracks. */
@@ -8,18 +8,17 @@ export type LineReader = (strip: Raster) => Promise<Steps[]>;
 
 /** `labels` are the model's classes, in the order that it was trained with. */
 export async function openLineReader(model: URL, labels: readonly string[], threads: number): Promise<LineReader> {
-  const session = await openModel(fileURLToPath(model), threads);
+  const run = await openModel(model.href, await readFile(model), { copies: threads });
   return async ({ data, width, height }) => {
     const darkness = new Float32Array(data.length);
     for (let at = 0; at < data.length; at++) darkness[at] = data[at]! / 255;
-    const { symbols } = await session.run({ darkness: new ort.Tensor(darkness, [1, 1, height, width]) });
+    const [symbols] = await run({ data: darkness, dims: [1, 1, height, width] });
     const [, tracks = 0, count = 0, classes] = symbols!.dims;
     if (classes !== labels.length) throw new Error(`${model.pathname} was trained with another alphabet.`);
-    const all = symbols!.data as Float32Array;
     return Array.from({ length: tracks }, (_, track) => ({
       count,
       labels,
-      probabilities: all.subarray(track * count * classes, (track + 1) * count * classes),
+      probabilities: symbols!.data.subarray(track * count * classes, (track + 1) * count * classes),
     }));
   };
 }

@@ -1,6 +1,5 @@
-import type { InferenceSession } from 'onnxruntime-node';
 import type { Raster } from '../image/raster.ts';
-import { ort } from '../runtime.ts';
+import type { Model } from '../runtime.ts';
 import { MAP_NAMES, type Maps } from './types.ts';
 
 /** Channels of the network's answer: how likely each kind of ink is at a pixel, from 0 to 255. They can overlap. */
@@ -100,7 +99,7 @@ function pasteMap({ data, width }: Raster, plane: Float32Array, rows: Span, colu
 }
 
 /** Runs the network over an evenly lit page, whose sides are whole numbers of map cells. */
-export async function lookAt(session: InferenceSession, page: Raster, signal: AbortSignal): Promise<Look> {
+export async function lookAt(network: Model, page: Raster, signal: AbortSignal): Promise<Look> {
   const [width, height] = [page.width / MAP_CELL_PX, page.height / MAP_CELL_PX];
   const emptyMap = (): Raster => ({ data: new Uint8Array(width * height), width, height, channels: 1 });
   const look: Look = {
@@ -116,11 +115,11 @@ export async function lookAt(session: InferenceSession, page: Raster, signal: Ab
       signal.throwIfAborted();
       const { darkness, inked } = cutTile(page, rows, columns);
       if (inked.length === 0) continue;
-      const answer = await session.run({ darkness: new ort.Tensor(darkness, [1, 3, rows.length, columns.length]) });
+      const [ink, maps] = await network({ data: darkness, dims: [1, 3, rows.length, columns.length] });
       look.inked.set(inked, count);
       count += inked.length;
-      pasteInk(look, inked, answer.ink!.data as Float32Array, rows, columns);
-      const planes = answer.maps!.data as Float32Array;
+      pasteInk(look, inked, ink!.data, rows, columns);
+      const planes = maps!.data;
       for (const [index, name] of MAP_NAMES.entries()) {
         pasteMap(look.maps[name], planes.subarray((index * planes.length) / MAP_NAMES.length), rows, columns);
       }

@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import type { FlatPage } from '../flatten/types.ts';
 import { resize } from '../image/plane.ts';
@@ -54,7 +55,7 @@ const shareOfLines = ({ maps: { printLine } }: Look): number =>
   printLine.data.reduce((total, value) => total + value, 0) / printLine.data.length;
 
 export async function openSeparator(threads: number, model = MODEL): Promise<Separator> {
-  const session = await openModel(model, threads);
+  const network = await openModel(model, await readFile(model), { cores: threads });
   return async (page, signal) => {
     const { even } = page;
     const affordable = Math.max(1, Math.sqrt(MOST_ENLARGED_PIXELS / (even.width * even.height)));
@@ -63,7 +64,7 @@ export async function openSeparator(threads: number, model = MODEL): Promise<Sep
     async function lookFor(heightPx: number): Promise<[Look, number]> {
       const scale = scaleFor(heightPx);
       const side = (px: number): number => MAP_CELL_PX * Math.max(1, Math.round((px * scale) / MAP_CELL_PX));
-      const look = await lookAt(session, await resize(even, side(even.width), side(even.height), 'cubic'), signal);
+      const look = await lookAt(network, await resize(even, side(even.width), side(even.height), 'cubic'), signal);
       return [look, (printHeightPx(look.maps.printLine) ?? heightPx * scale) / scale];
     }
 

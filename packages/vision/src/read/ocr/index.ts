@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { heightOf, widthOf } from '../../image/rects.ts';
-import { openModel, ort } from '../../runtime.ts';
+import { openModel } from '../../runtime.ts';
 import { forAnyHeight } from './any-height.ts';
 import { decodeLine } from './decode.ts';
 import { type OcrModels, readDictionary } from './models.ts';
@@ -10,7 +10,7 @@ import type { Ocr } from './types.ts';
 export type * from './types.ts';
 
 export async function createOcr({ recognitionPath, dictionaryPath }: OcrModels, threads: number): Promise<Ocr> {
-  const session = await openModel(forAnyHeight(await readFile(recognitionPath)), threads);
+  const run = await openModel(recognitionPath, forAnyHeight(await readFile(recognitionPath)), { copies: threads });
   const labels = ['', ...(await readDictionary(dictionaryPath)), ' '];
 
   const steps: Ocr['steps'] = async (image, region, stretch = 1, heightPx = 48) => {
@@ -18,10 +18,9 @@ export async function createOcr({ recognitionPath, dictionaryPath }: OcrModels, 
     const planes = new Float32Array(3 * data.length);
     for (let at = 0; at < data.length; at++) planes[at] = data[at]! / 127.5 - 1;
     for (const plane of [1, 2]) planes.copyWithin(plane * data.length, 0, data.length);
-    const outputs = await session.run({ [session.inputNames[0]!]: new ort.Tensor(planes, [1, 3, heightPx, width]) });
-    const { data: probabilities, dims } = outputs[session.outputNames[0]!]!;
+    const { data: probabilities, dims, classes } = (await run({ data: planes, dims: [1, 3, heightPx, width] }))[0]!;
     if (dims[2] !== labels.length) throw new Error(`${dictionaryPath} is not the dictionary of ${recognitionPath}.`);
-    return { count: dims[1]!, labels, probabilities: probabilities as Float32Array };
+    return { count: dims[1]!, labels: classes?.map((index) => labels[index]!) ?? labels, probabilities };
   };
 
   const recognise: Ocr['recognise'] = async (image, region, { keepsFaint, stretch } = {}) =>
