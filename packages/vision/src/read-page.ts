@@ -1,4 +1,4 @@
-import { type Quad, type Rotation, type Stage, turnPlace, WHOLE_BOX } from '@notebook/domain';
+import { type Quad, type Stage, turnPlace, WHOLE_BOX } from '@notebook/domain';
 import { assemble } from './assemble/index.ts';
 import type { Page } from './assemble/types.ts';
 import { flattenPage } from './flatten/index.ts';
@@ -7,10 +7,10 @@ import type { Raster } from './image/raster.ts';
 import { toRect } from './image/rects.ts';
 import { type PrintReaders, readPrint } from './read/print/index.ts';
 import { findUprightTurn, readsUpright } from './read/upright.ts';
-import { readWriting, type Writing, type WritingReaders } from './read/writing/index.ts';
+import { readWriting, type WritingReaders } from './read/writing/index.ts';
 import { findRegions } from './segment/regions.ts';
 import type { Separator } from './segment/separate.ts';
-import type { Layers, Regions } from './segment/types.ts';
+import type { Layers, Maps, Regions } from './segment/types.ts';
 
 export interface Models extends PrintReaders, WritingReaders {
   separate: Separator;
@@ -30,6 +30,7 @@ export interface Shot {
 export interface ReadPage {
   flat: FlatPage;
   layers: Layers;
+  maps: Maps;
   regions: Regions;
   tree: Page;
 }
@@ -38,39 +39,29 @@ export interface ReadPage {
  * The one reading of a page that every mode uses. It takes the page to be upright, as most are, and looks for
  * another way up only if its lines run sideways or its print makes no sense.
  */
-export async function readPage(
-  { photo, quad, isUntrimmed, isForBlank, onStage }: Shot,
-  models: Models,
-  signal: AbortSignal,
-): Promise<ReadPage> {
-  const asTaken = await flattenPage(photo, quad);
-  const findTurn = (): Promise<Rotation> => findUprightTurn(asTaken, models.ocr, signal);
-  const readTurned = async (turned: Rotation) => {
-    const flat = turned ? await flattenPage(photo, turnPlace(quad, turned)) : asTaken;
+export async function readPage(shot: Shot, models: Models, signal: AbortSignal): Promise<ReadPage> {
+  const { photo, quad, onStage } = shot;
+  const printOn = async (flat: FlatPage) => {
     onStage?.('erasing');
-    const { layers, maps } = await models.separate(isUntrimmed ? { ...flat, ground: null } : flat, signal);
+    const { layers, maps } = await models.separate(shot.isUntrimmed ? { ...flat, ground: null } : flat, signal);
     onStage?.('reading');
     const regions = findRegions(layers, maps);
-    return { flat, layers, regions, lines: await readPrint(regions.printLines, layers, models, signal) };
+    return { flat, layers, maps, regions, lines: await readPrint(regions.printLines, layers, models, signal) };
   };
 
-  let print = await readTurned(asTaken.isSideways ? await findTurn() : 0);
-  if (!asTaken.isSideways && !readsUpright(print.lines.flatMap(({ tokens }) => tokens))) {
-    const turn = await findTurn();
-    if (turn) print = await readTurned(turn);
+  const asTaken = await flattenPage(photo, quad);
+  let print = asTaken.isSideways ? null : await printOn(asTaken);
+  if (!print || !readsUpright(print.lines.flatMap(({ tokens }) => tokens))) {
+    const turn = await findUprightTurn(asTaken, models.ocr);
+    if (turn || !print) print = await printOn(turn ? await flattenPage(photo, turnPlace(quad, turn)) : asTaken);
   }
-  const { lines, ...page } = print;
-  const { layers, regions } = page;
-  const { even, textHeightPx } = layers;
-  const { figures, tables, marks } = regions;
-  const size = { width: even.width, height: even.height };
-  const withWriting = (writing: Writing): ReadPage => ({
-    ...page,
-    tree: assemble({ size, textHeightPx, lines, writing, figures, tables, marks }),
-  });
-  if (isForBlank) {
-    const unwritten = withWriting({ pupil: [], marker: [], bounds: toRect(WHOLE_BOX, size) });
-    if (unwritten.tree.isPrinted) return unwritten;
+  const { lines, layers, regions } = print;
+  const size = { width: layers.even.width, height: layers.even.height };
+  const contents = { ...regions, size, textHeightPx: layers.textHeightPx, lines };
+  if (shot.isForBlank) {
+    const tree = assemble({ ...contents, writing: { pupil: [], marker: [], bounds: toRect(WHOLE_BOX, size) } });
+    if (tree.isPrinted) return { ...print, tree };
   }
-  return withWriting(await readWriting(regions, lines, layers, models, signal));
+  const writing = await readWriting(regions, lines, layers, models, signal);
+  return { ...print, tree: assemble({ ...contents, writing }) };
 }

@@ -1,5 +1,4 @@
 import {
-  type Classification,
   type HomeworkReading,
   MAX,
   MIN_CONFIDENCE,
@@ -8,17 +7,15 @@ import {
   type PageReading,
   PhotoError,
   type Place,
-  turnPlace,
   UNCLASSIFIED,
   WHOLE_FRAME,
 } from '@notebook/domain';
 import sharp from 'sharp';
-import { decodePhoto, flattenPage, quadOfCrop, unflatten } from './flatten/index.ts';
+import { decodePhoto, quadOfCrop, unflatten } from './flatten/index.ts';
 import { readAllText } from './read/all-text.ts';
 import { createOcr } from './read/ocr/index.ts';
 import type { OcrModels } from './read/ocr/models.ts';
 import { openMathsReader } from './read/print/index.ts';
-import { findUprightTurn } from './read/upright.ts';
 import { openSymbolReader } from './read/writing/symbol-reader.ts';
 import { type ReadPage, readPage, type Shot } from './read-page.ts';
 import { keepInk } from './segment/keep-ink.ts';
@@ -89,15 +86,12 @@ export async function createVision({ models: ocrModels, threads }: VisionOptions
     return { ...heading, place, pictures, ...(marks as Marks) };
   }
 
-  function marked(
-    { flat, layers, regions, tree }: ReadPage,
-    { subject }: Heading,
-    { language, onStage }: PageJob,
-  ): DraftSource {
+  function marked(page: ReadPage, { subject }: Heading, { language, onStage }: PageJob): DraftSource {
+    const { flat, layers, regions, tree } = page;
     if ([regions.printLines, regions.pupilLines, regions.figures, regions.tables].flat().length === 0)
       throw new PhotoError('nothing-readable', 'There is no print or writing to be seen in the photo.');
     onStage?.('marking');
-    const classify = (text: string): Pick<Classification, 'subject' | 'difficulty'> => {
+    const classify: DraftSource['classify'] = (text) => {
       const { value, confidence } = classifier(text).difficulty;
       return { subject, difficulty: confidence >= MIN_CONFIDENCE ? value : UNCLASSIFIED.difficulty };
     };
@@ -119,12 +113,9 @@ export async function createVision({ models: ocrModels, threads }: VisionOptions
     },
 
     async readText(photo, signal) {
-      const { pixels } = await decodePhoto(photo);
-      const asTaken = await flattenPage(pixels, WHOLE_FRAME);
-      const turn = await findUprightTurn(asTaken, ocr, signal);
-      const flat = turn ? await flattenPage(pixels, turnPlace(WHOLE_FRAME, turn)) : asTaken;
-      const { layers, maps } = await separate(flat, signal);
-      return readAllText(layers, maps, ocr, signal);
+      const shot = { photo: (await decodePhoto(photo)).pixels, quad: WHOLE_FRAME, isForBlank: true };
+      const { layers, maps } = await readPage(shot, models, signal);
+      return readAllText(layers, maps, ocr);
     },
   };
 }

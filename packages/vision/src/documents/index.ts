@@ -14,9 +14,7 @@ const JPEG_QUALITY = 90;
 /** A page like a long screenshot keeps a readable width, to be cut like one. */
 const LONG_PAGE_PX: Size = { width: 1400, height: 16_000 };
 
-function damaged(): DocumentError {
-  return new DocumentError('damaged', 'The PDF is damaged or incomplete');
-}
+const damaged = (): DocumentError => new DocumentError('damaged', 'The PDF is damaged or incomplete');
 
 function draw(library: WrappedPdfiumModule, page: number): { pixels: Uint8Array; size: Size } {
   const points = { width: library.FPDF_GetPageWidthF(page), height: library.FPDF_GetPageHeightF(page) };

@@ -29,11 +29,8 @@ export async function decodePhoto(bytes: Uint8Array): Promise<DecodedPhoto> {
   const image = sharp(bytes, { autoOrient: true, failOn: 'error', limitInputPixels: false });
   const fullSize = (await image.metadata().catch(damaged)).autoOrient;
   const [area, shortSide] = [fullSize.width * fullSize.height, Math.min(fullSize.width, fullSize.height)];
-  if (area > MAX.photoPixels) {
-    throw new PhotoError('image-too-large', `The photo has more than ${MAX.photoPixels / 1e6} million pixels.`);
-  }
-  if (area / shortSide > MAX_SIDE_PX)
-    throw new PhotoError('image-too-large', `The image is over ${MAX_SIDE_PX} pixels long.`);
+  if (area > MAX.photoPixels) throw tooLarge(`The photo has more than ${MAX.photoPixels / 1e6} million pixels.`);
+  if (area / shortSide > MAX_SIDE_PX) throw tooLarge(`The image is over ${MAX_SIDE_PX} pixels long.`);
   if (shortSide < LEAST_SIDE_PX) throw new PhotoError('image-too-small', 'The photo is too small to hold any text.');
 
   const wanted = Math.max(Math.sqrt(WORKING_PIXELS / area), LEGIBLE_SIDE_PX / shortSide);
@@ -43,10 +40,10 @@ export async function decodePhoto(bytes: Uint8Array): Promise<DecodedPhoto> {
 }
 
 export function checkPhotoBytes(count: number): void {
-  if (count > MAX.photoBytes) {
-    throw new PhotoError('image-too-large', `The photo is larger than ${MAX.photoBytes / 2 ** 20} MB.`);
-  }
+  if (count > MAX.photoBytes) throw tooLarge(`The photo is larger than ${MAX.photoBytes / 2 ** 20} MB.`);
 }
+
+const tooLarge = (why: string): PhotoError => new PhotoError('image-too-large', why);
 
 function damaged(): never {
   throw new PhotoError('truncated-image', 'The photo is cut short or damaged.');

@@ -82,7 +82,7 @@ function withoutInk(cells: Raster): Raster {
 /** Judged on strokes, which have bare paper beside them, and not on shaded figures or the things on a desk. */
 function contrastOf(photo: Raster, cells: Raster, paper: Raster, dimmest: number): Pick<Lighting, 'gain' | 'black'> {
   const { data, width, height } = photo;
-  const darkness = new Uint32Array(256);
+  const darkness = new Float64Array(256);
   const step = Math.ceil(Math.sqrt((width * height) / CONTRAST_SAMPLES));
   for (let y = 0; y < height; y += step) {
     const row = Math.floor((y * paper.height) / height) * paper.width;
@@ -108,7 +108,7 @@ export function findLighting(photo: Raster, samples: Raster, textHeightPx: numbe
   const paper = drain(close(cells, FIGURE_RADIUS_CELLS), withoutInk(cells));
   const ground = drain({ ...paper, data: paper.data.slice() }, cells);
   const { data } = paper;
-  const levels = new Uint32Array(256);
+  const levels = new Float64Array(256);
   for (let i = 1; i < data.length; i += 3) levels[data[i]!]!++;
   const usual = quantile(levels, 0.8);
   // On the slope of a shadow, a cell's brightest sample is brighter than its middle.

@@ -20,14 +20,8 @@ export function blobOf(pixels: Int32Array, source: Raster): Blob {
     if (at < first) first = at;
     if (at > last) last = at;
   }
-  return {
-    left,
-    top: Math.floor(first / width),
-    right: right + 1,
-    bottom: Math.floor(last / width) + 1,
-    pixels,
-    source,
-  };
+  const [top, bottom] = [Math.floor(first / width), Math.floor(last / width) + 1];
+  return { left, top, right: right + 1, bottom, pixels, source };
 }
 
 /** The marks of a grey image that are darker than `inkBelow`, without those of fewer than `fewestPixels`. */
@@ -43,19 +37,14 @@ export function findBlobs(grey: Raster, inkBelow: number, fewestPixels: number):
     }
   });
   const blobs: Blob[] = [];
-  forEachBlob(
-    mask,
-    width,
-    (pixels) => pixels.length >= fewestPixels && blobs.push(blobOf(pixels.slice(), grey)),
-    Int32Array.from(seeds),
-  );
+  const keep = (pixels: Int32Array) => pixels.length >= fewestPixels && blobs.push(blobOf(pixels.slice(), grey));
+  forEachBlob(mask, width, keep, new Int32Array(seeds));
   return blobs;
 }
 
-export function forEachPixel(
-  { pixels, source: { width } }: Blob,
-  visit: (x: number, y: number, at: number) => void,
-): void {
+type AtPixel<Result> = (x: number, y: number, at: number) => Result;
+
+export function forEachPixel({ pixels, source: { width } }: Blob, visit: AtPixel<void>): void {
   for (let i = 0; i < pixels.length; i++) {
     const at = pixels[i]!;
     const y = (at / width) | 0;
@@ -63,23 +52,15 @@ export function forEachPixel(
   }
 }
 
-type PixelTest = (x: number, y: number, at: number) => boolean;
-
-/** A blob's bounds, row by row, with 1 where it has ink that passes the test. */
-function maskOf(blob: Blob, isKept: PixelTest): Uint8Array {
+/** The pieces that a blob falls into when only some of its pixels are kept. */
+export function piecesOf(blob: Blob, isKept: AtPixel<boolean>, source = blob.source): Blob[] {
   const width = widthOf(blob);
   const mask = new Uint8Array(width * heightOf(blob));
   forEachPixel(blob, (x, y, at) => {
     if (isKept(x, y, at)) mask[(y - blob.top) * width + x - blob.left] = 1;
   });
-  return mask;
-}
-
-/** The pieces that a blob falls into when only some of its pixels are kept. */
-export function piecesOf(blob: Blob, isKept: PixelTest, source = blob.source): Blob[] {
-  const width = widthOf(blob);
   const pieces: Blob[] = [];
-  forEachBlob(maskOf(blob, isKept), width, (pixels) => {
+  forEachBlob(mask, width, (pixels) => {
     const onPage = pixels.map((at) => (blob.top + ((at / width) | 0)) * source.width + blob.left + (at % width));
     pieces.push(blobOf(onPage, source));
   });

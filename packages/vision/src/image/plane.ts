@@ -6,25 +6,16 @@ export function ramp(value: number, low: number, high: number): number {
   return value >= high ? 1 : (value - low) / (high - low);
 }
 
-export async function resize(
-  raster: Raster,
-  width: number,
-  height: number,
-  kernel: 'linear' | 'cubic',
-): Promise<Raster> {
+export function resize(raster: Raster, width: number, height: number, kernel: 'linear' | 'cubic'): Promise<Raster> {
   const whole = (side: number): number => Math.max(1, Math.round(side));
   return toRaster(toSharp(raster).resize(whole(width), whole(height), { fit: 'fill', kernel }), raster.channels);
 }
 
 /** The smallest value with at least `share` of the histogram at or below it. */
-export function quantile(histogram: Uint32Array | Float64Array, share: number): number {
-  let total = 0;
-  for (const count of histogram) total += count;
-  let seen = 0;
-  return histogram.findIndex((count: number) => {
-    seen += count;
-    return seen >= total * share;
-  });
+export function quantile(histogram: Float64Array, share: number): number {
+  let [rest, value] = [share * histogram.reduce((total, count) => total + count), 0];
+  while (rest > histogram[value]!) rest -= histogram[value++]!;
+  return value;
 }
 
 /** One channel at any place, counted from the middle of the first pixel. Past the edge, the edge goes on. */
@@ -43,28 +34,21 @@ export function valueAt({ data, width, height, channels }: Raster, x: number, y:
 
 /** Each pixel becomes the largest within `radius`, channel by channel, or the smallest if `flip` is 255. */
 function spread(raster: Raster, radius: number, flip: 0 | 255): Raster {
-  const { width, height, channels } = raster;
-  const row = width * channels;
-  const data = new Uint8Array(raster.data);
-  const across = new Uint8Array(data.length);
-  // Each pass triples the reach.
-  for (let reached = 0, step = 1; reached < radius; reached += step, step = Math.min(3 * step, radius - reached)) {
-    const side = step * channels;
-    for (let start = 0; start < data.length; start += row) {
-      for (let i = 0; i < row; i++) {
-        const left = i >= side ? i - side : i % channels;
-        const right = i + side < row ? i + side : row - channels + (i % channels);
-        across[start + i] = Math.max(data[start + i]! ^ flip, data[start + left]! ^ flip, data[start + right]! ^ flip);
+  const along = (from: Uint8Array, stride: number, length: number, reached = 0): Uint8Array => {
+    // Each pass triples the reach.
+    const step = Math.min(2 * reached + 1, radius - reached);
+    const to = new Uint8Array(from.length);
+    for (let start = 0, side = step * stride; start < from.length; start += length) {
+      for (let i = 0; i < length; i++) {
+        const before = start + (i >= side ? i - side : i % stride);
+        const after = start + (i + side < length ? i + side : length - stride + (i % stride));
+        to[start + i] = Math.max(from[start + i]! ^ flip, from[before]! ^ flip, from[after]! ^ flip) ^ flip;
       }
     }
-    for (let y = 0; y < height; y++) {
-      const [start, above, below] = [y * row, Math.max(0, y - step) * row, Math.min(height - 1, y + step) * row];
-      for (let i = 0; i < row; i++) {
-        data[start + i] = Math.max(across[start + i]!, across[above + i]!, across[below + i]!) ^ flip;
-      }
-    }
-  }
-  return { ...raster, data };
+    return reached + step < radius ? along(to, stride, length, reached + step) : to;
+  };
+  const row = raster.width * raster.channels;
+  return { ...raster, data: along(along(raster.data, raster.channels, row), row, raster.data.length) };
 }
 
 export const dilate = (raster: Raster, radius: number): Raster => spread(raster, radius, 0);

@@ -11,28 +11,16 @@ function regionOf({ spine, heightPx }: Band): Region {
 }
 
 /** All the text on a page, printed or written, row by row and as it was photographed. */
-export async function readAllText(
-  { even, textHeightPx }: Layers,
-  { printLine, writtenLine }: Maps,
-  ocr: Ocr,
-  signal: AbortSignal,
-): Promise<string> {
-  const data = printLine.data.map((value, at) => Math.min(255, value + writtenLine.data[at]!));
-  const lines: (Region & { text: string })[] = [];
-  for (const region of findBands({ ...printLine, data }, even, textHeightPx).map(regionOf)) {
-    signal.throwIfAborted();
+export async function readAllText({ even, textHeightPx }: Layers, maps: Maps, ocr: Ocr): Promise<string> {
+  const data = maps.printLine.data.map((value, at) => Math.min(255, value + maps.writtenLine.data[at]!));
+  const regions = findBands({ ...maps.printLine, data }, even, textHeightPx).map(regionOf);
+  const readings = regions.map(async (region) => {
     const characters = await ocr.recognise(even, region, { stretch: 1.2 });
-    if (sum(characters, ({ probability }) => probability) > 0.5 * characters.length)
-      lines.push({ ...region, text: characters.map(({ text }) => text).join('') });
-  }
-  lines.sort((a, b) => centreY(a) - centreY(b));
+    const isText = sum(characters, ({ probability }) => probability) > 0.5 * characters.length;
+    return isText ? { ...region, text: characters.map(({ text }) => text).join('') } : [];
+  });
+  const lines = (await Promise.all(readings)).flat().sort((a, b) => centreY(a) - centreY(b));
   const rows = splitWhere(lines, (row, next) => centreY(next) - centreY(row.at(-1)!) > heightOf(next) / 2);
-  return rows
-    .map((row) =>
-      row
-        .sort(byLeft)
-        .map(({ text }) => text.trim())
-        .join(' '),
-    )
-    .join('\n');
+  const texts = rows.map((row) => row.sort(byLeft).map(({ text }) => text.trim()));
+  return texts.map((row) => row.join(' ')).join('\n');
 }

@@ -5,7 +5,7 @@ import type { FlatPage } from '../flatten/types.ts';
 import { findBlobs } from '../image/blobs.ts';
 import { channelOf, type Raster, turn } from '../image/raster.ts';
 import { centredIn, grow, heightOf, type Rect, toRect, unite } from '../image/rects.ts';
-import { cheapest } from '../lists.ts';
+import { cheapest, sum } from '../lists.ts';
 import type { Ocr } from './ocr/index.ts';
 import { cutStrip } from './ocr/strip.ts';
 import type { Reading } from './types.ts';
@@ -16,21 +16,17 @@ const CONFIDENT = 0.85;
 const PLAINLY_LEGIBLE = 5;
 const TELLING = /^[\p{Letter}\d]$/u;
 /** These are still characters when upside down, or are what a stray stroke is read as. */
-const AMBIGUOUS = /[015689EHILNOSTXZbdilnopqsuxz一二三十口日田中]/;
+const AMBIGUOUS = /^[015689EHILNOSTXZbdilnopqsuxz一二三十口日田中]$/;
 
-function legibilityOf(characters: readonly Reading[]): number {
-  let total = 0;
-  for (const { text, probability } of characters) {
-    if (probability < CONFIDENT) total -= 0.2;
-    else if (TELLING.test(text)) total += AMBIGUOUS.test(text) ? 0.1 : 1;
-  }
-  return total;
+function legibilityOf({ text, probability }: Reading): number {
+  if (probability < CONFIDENT) return -0.2;
+  return AMBIGUOUS.test(text) ? 0.1 : Number(TELLING.test(text));
 }
 
 /** Whether so much was read with confidence that the page must be the right way up. */
 export function readsUpright(characters: readonly Reading[]): boolean {
   const telling = characters.filter(({ text }) => TELLING.test(text));
-  return legibilityOf(characters) >= Math.max(PLAINLY_LEGIBLE, 0.2 * telling.length);
+  return sum(characters, legibilityOf) >= Math.max(PLAINLY_LEGIBLE, 0.2 * telling.length);
 }
 
 /** The stretches where characters stand most plainly in a row. The network's lines would cost a pass for each turn. */
@@ -49,24 +45,18 @@ function samplesOf(page: Raster): Rect[] {
 }
 
 /** Reads samples of the page each way up, and gives the turn at which they read best. */
-export async function findUprightTurn(
-  { even, isSideways }: FlatPage,
-  ocr: Ocr,
-  signal: AbortSignal,
-): Promise<Rotation> {
-  const read: Record<Rotation, Reading[]> = { 0: [], 90: [], 180: [], 270: [] };
+export async function findUprightTurn({ even, isSideways }: FlatPage, ocr: Ocr): Promise<Rotation> {
+  const legibility: Record<Rotation, number> = { 0: 0, 90: 0, 180: 0, 270: 0 };
   for (const axis of [0, 90] as const) {
     const image = await turn(await channelOf(even, 'green'), axis);
-    for (const sample of samplesOf(image)) {
-      signal.throwIfAborted();
-      const strip = cutStrip(image, sample, 1, 32);
-      for (const rotation of [axis, addRotation(axis, 180)]) {
-        read[rotation].push(...(await ocr.recognise(strip, toRect(WHOLE_BOX, strip))));
-        strip.data.reverse();
-      }
+    const strips = samplesOf(image).map((sample) => cutStrip(image, sample, 1, 32));
+    for (const rotation of [axis, addRotation(axis, 180)]) {
+      const read = await Promise.all(strips.map((strip) => ocr.recognise(strip, toRect(WHOLE_BOX, strip))));
+      legibility[rotation] = sum(read.flat(), legibilityOf);
+      for (const strip of strips) strip.data.reverse();
     }
   }
   // Most photos are upright, so another turn has to read clearly better.
-  const best = cheapest([90, 180, 270] as const, (rotation) => -legibilityOf(read[rotation]))!;
-  return legibilityOf(read[best]) > (isSideways ? 1 : 1.5) * Math.max(0, legibilityOf(read[0])) + 1 ? best : 0;
+  const best = cheapest([90, 180, 270] as const, (rotation) => -legibility[rotation])!;
+  return legibility[best] > (isSideways ? 1 : 1.5) * Math.max(0, legibility[0]) + 1 ? best : 0;
 }

@@ -1,4 +1,4 @@
-import { type Language, MAX, MIN_CONFIDENCE, type QuestionContent, type TutorJob } from '@notebook/domain';
+import { MAX, MIN_CONFIDENCE, type QuestionContent, type TutorJob } from '@notebook/domain';
 import { mark, withSumsChecked } from '@notebook/marking';
 import { decodePhoto } from '../flatten/decode.ts';
 import { cut, toSharp } from '../image/raster.ts';
@@ -21,13 +21,12 @@ export function createTutor(options: TutorOptions): TutorClient {
   return {
     async explain(job, signal) {
       const solution = await ask(options, solving(job, await questionJpeg(job)), signal);
-      const { content, isRight } = withSolution(job.content, solution, job.language);
+      const { content, isRight } = withSolution(job, solution);
       if (isRight || !content.myAnswer || !content.correctAnswer || content.errorType !== 'unknown') return content;
       // The answer is worth keeping even if the cause of the mistake cannot be had.
       const diagnosis = await ask(options, diagnosing(content), signal).catch(() => null);
-      return diagnosis && diagnosis.confidence >= MIN_CONFIDENCE
-        ? { ...content, errorType: diagnosis.errorType }
-        : content;
+      if (!diagnosis || diagnosis.confidence < MIN_CONFIDENCE) return content;
+      return { ...content, errorType: diagnosis.errorType };
     },
   };
 }
@@ -40,30 +39,17 @@ async function questionJpeg({ image, box }: TutorJob): Promise<Buffer> {
     .toBuffer();
 }
 
-function withSolution(
-  read: QuestionContent,
-  solution: Solution,
-  language: Language,
-): { content: QuestionContent; isRight: boolean } {
+function withSolution(job: TutorJob, solution: Solution): { content: QuestionContent; isRight: boolean } {
+  const { content: read, language } = job;
   if (solution.confidence < MIN_CONFIDENCE) return { content: read, isRight: false };
   const { subject, difficulty } = solution;
   const typeset = asStoredText(solution.text).slice(0, MAX.textLength);
   const text = !read.text || lettersOf(typeset) === lettersOf(read.text) ? typeset || read.text : read.text;
-  const working = withSumsChecked(
-    {
-      explanation: asStoredText(solution.explanation).slice(0, MAX.textLength),
-      answer: asStoredText(solution.correctAnswer).slice(0, MAX.answerLength),
-    },
-    text,
-  );
-  const marking = mark({
-    question: text,
-    answer: read.myAnswer,
-    expected: working?.answer,
-    expectedSource: 'tutor',
-    subject,
-    language,
-  });
+  const explanation = asStoredText(solution.explanation).slice(0, MAX.textLength);
+  const answer = asStoredText(solution.correctAnswer).slice(0, MAX.answerLength);
+  const working = withSumsChecked({ explanation, answer }, text);
+  const attempt = { question: text, answer: read.myAnswer, subject, language };
+  const marking = mark({ ...attempt, expected: working?.answer, expectedSource: 'tutor' });
   const content = { ...read, text, subject, difficulty };
   if (marking.answerSource !== 'none') {
     content.correctAnswer = marking.expected;

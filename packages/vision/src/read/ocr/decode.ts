@@ -23,7 +23,9 @@ export function decodeLine({ count, labels, probabilities }: Steps, region: Regi
   for (let at = 0; at < count; at++) {
     if (1 - probabilities[at * labels.length + GAP]! < LEAST_PRESENCE) continue;
     const own = probabilities.subarray(at * labels.length, (at + 1) * labels.length);
-    const classes = likelyClasses(own);
+    const likely: number[] = [];
+    for (let index = GAP + 1; index < own.length; index++) if (own[index]! >= LEAST_ALTERNATIVE) likely.push(index);
+    const classes = likely.sort((a, b) => own[b]! - own[a]!).slice(0, 1 + MAX_ALTERNATIVES);
     if (classes.length > 0) steps.push({ at, probabilities: own, classes, isFaint: own[classes[0]!]! < own[GAP]! });
   }
   return splitWhere(steps, isNextCharacter)
@@ -46,15 +48,4 @@ function isNextCharacter(run: readonly Step[], next: Step): boolean {
   const last = run.at(-1)!;
   const isRepeat = last.isFaint && !next.isFaint && run.some(({ isFaint }) => !isFaint);
   return next.at > last.at + 1 || next.classes[0] !== last.classes[0] || isRepeat;
-}
-
-function likelyClasses(probabilities: Float32Array): number[] {
-  const found: number[] = [];
-  let unseen = 1 - probabilities[GAP]!;
-  for (let index = 1; index < probabilities.length && unseen >= LEAST_ALTERNATIVE; index++) {
-    if (probabilities[index]! < LEAST_ALTERNATIVE) continue;
-    found.push(index);
-    unseen -= probabilities[index]!;
-  }
-  return found.sort((a, b) => probabilities[b]! - probabilities[a]!).slice(0, 1 + MAX_ALTERNATIVES);
 }

@@ -11,20 +11,10 @@ export interface OcrModels {
 }
 
 /** The settings that say where the models are. `process.env` will do. */
-export interface OcrModelSettings {
-  OCR_MODEL_DIR?: string | undefined;
-  OCR_CACHE_DIR?: string | undefined;
-  HF_ENDPOINT?: string | undefined;
-}
+export type OcrModelSettings = Partial<Record<'OCR_MODEL_DIR' | 'OCR_CACHE_DIR' | 'HF_ENDPOINT', string>>;
 
-interface HubModel {
-  repository: string;
-  /** A commit, since a branch can move. */
-  revision: string;
-  sha256: string;
-}
-
-const PP_OCR_V6_SMALL: HubModel = {
+/** A model on the hub. Its revision is a commit, since a branch can move. */
+const PP_OCR_V6_SMALL = {
   repository: 'PaddlePaddle/PP-OCRv6_small_rec_onnx',
   revision: 'b8f84f0b80c529de40b4fbb3544b84fa7233a513',
   sha256: '5435fd747c9e0efe15a96d0b378d5bd157e9492ed8fd80edf08f30d02fa24634',
@@ -43,11 +33,8 @@ export async function locateOcrModels(
   { release = PP_OCR_V6_SMALL, firstReplyMs = FIRST_REPLY_MS } = {},
 ): Promise<OcrModels> {
   if (settings.OCR_MODEL_DIR) return modelsInFolder(settings.OCR_MODEL_DIR);
-  const [recognitionPath, dictionaryPath] = await Promise.all([
-    fromHub(release, 'inference.onnx', settings, firstReplyMs),
-    fromHub(release, 'inference.yml', settings, firstReplyMs),
-  ]);
-  return { recognitionPath, dictionaryPath };
+  const recognitionPath = await fromHub(release, 'inference.onnx', settings, firstReplyMs);
+  return { recognitionPath, dictionaryPath: await fromHub(release, 'inference.yml', settings, firstReplyMs) };
 }
 
 export async function readDictionary(path: string): Promise<string[]> {
@@ -79,7 +66,7 @@ async function modelsInFolder(folder: string): Promise<OcrModels> {
 
 /** The path of a model's file in the cache, which is filled from the hub if the file is missing or damaged. */
 export async function fromHub(
-  { repository, revision, sha256 }: HubModel,
+  { repository, revision, sha256 }: typeof PP_OCR_V6_SMALL,
   file: 'inference.onnx' | 'inference.yml',
   settings: OcrModelSettings,
   firstReplyMs = FIRST_REPLY_MS,
@@ -109,9 +96,8 @@ async function download(url: string, firstReplyMs: number): Promise<Buffer> {
   try {
     const response = await fetch(url, { signal: AbortSignal.any([silence.signal, AbortSignal.timeout(DOWNLOAD_MS)]) });
     clearTimeout(timer);
-    const bytes = Buffer.from(await response.arrayBuffer());
     if (!response.ok) throw new Error(`HTTP ${response.status}`);
-    return bytes;
+    return Buffer.from(await response.arrayBuffer());
   } catch (cause) {
     throw new HubUnavailableError(`Could not download ${url} (${(cause as Error).message}). ${REMEDY}`, { cause });
   } finally {
