@@ -23,14 +23,14 @@ const slate = new Slate();
 /** Most pupils write upright, narrow and close. Too many wilder hands teach the reader to doubt what is plain. */
 function styleOf(random: Random): HandStyle {
   const style = { ...randomStyle(random, 36), sizePx: random.between(36, 50) };
-  return random.chance(0.7)
+  return random.chance(0.82)
     ? {
         ...style,
-        penWidthPx: style.sizePx * random.between(0.032, 0.08),
+        penWidthPx: style.sizePx * random.between(0.035, 0.085),
         lean: 0.05 + random.jitter(0.13),
         stretch: random.between(0.62, 1.05),
-        gapEms: random.between(-0.08, 0.1),
-        mess: random.between(0.3, 1),
+        gapEms: random.between(-0.1, 0.09),
+        mess: random.between(0.25, 0.9),
       }
     : {
         ...style,
@@ -60,9 +60,9 @@ export function synthesiseLine(
   const { left, top, right, bottom } = slate.inked;
   const isStacked = slate.labels.some((label) => label.track !== 'line') || bottom - top > 2 * desk.pen.heightPx;
   const height =
-    Math.max(bottom - top, 22) * (isStacked ? random.between(1, 1.25) : 1.05 * 1.8 ** (random.between(0, 1) ** 1.7));
+    Math.max(bottom - top, 22) * (isStacked ? random.between(1, 1.25) : 1.05 * 1.6 ** (random.between(0, 1) ** 1.7));
   const middle = (top + bottom) / 2 + random.jitter((height - (bottom - top)) / 6 + 0.4);
-  const pitch = height / STRIP_HEIGHT_PX / (isStacked ? random.between(1, 1.5) : random.between(0.95, 1.5));
+  const pitch = height / STRIP_HEIGHT_PX / (isStacked ? random.between(1, 1.45) : random.between(0.9, 1.35));
   const widthPx = Math.ceil(((right - left) / pitch + 8) / WIDTH_STEP_PX) * WIDTH_STEP_PX;
   if (!(widthPx > 0 && widthPx <= MAX_WIDTH_PX)) return null;
   const width = Math.max(widthPx, 3 * WIDTH_STEP_PX) * pitch;

@@ -54,7 +54,7 @@ function lead(desk: Desk): number {
         handwrite(desk, '=', print(desk, digits(random, random.integer(1, 2)), LEFT_PX) + random.between(-12, 8)) +
         random.between(-8, 8),
     ],
-    [27, () => print(desk, random.chance(0.05) ? '≈' : '=', LEFT_PX) + random.between(-16, 14)],
+    [27, () => print(desk, random.chance(0.05) ? '≈' : '=', LEFT_PX) + random.between(-20, 12)],
     [28, () => handwrite(desk, random.chance(0.07) ? '≈' : '=', LEFT_PX) + random.between(-9, 6)],
     [
       7,
@@ -144,7 +144,11 @@ function columnRow(desk: Desk): void {
   const foot = slate.inked.bottom + random.between(0, 5);
   for (const gap of sign ? gaps.filter(() => random.chance(0.35)) : [])
     hand.write(random.pick('11123456'), [gap - 4, foot], hand.style.sizePx * random.between(0.25, 0.42));
-  if (!sign && random.chance(0.55)) ruleOff(desk, 'top');
+  const { left, top, right } = slate.inked;
+  if (!sign && random.chance(0.45)) ruleOff(desk, 'top');
+  // Under a printed rule the digits hang from it, and a 1 then looks like a 7.
+  else if (!sign && random.chance(0.5))
+    ruled(desk, path(left - 20, top + random.between(0, 4), right + 20, top + random.between(0, 4)));
   if (random.chance(sign ? 0.7 : 0.25)) ruleOff(desk, 'bottom');
 }
 
@@ -160,8 +164,8 @@ function divisionRow(desk: Desk): void {
 }
 
 export const SCENES: readonly (readonly [weight: number, Scene])[] = [
-  [36, (desk) => answer(desk, numberAnswer)],
-  [18, (desk) => answer(desk, fraction)],
+  [40, (desk) => answer(desk, numberAnswer)],
+  [24, (desk) => answer(desk, fraction)],
   [9, (desk) => bracketed(desk, digits(desk.random, desk.random.pick([1, 1, 2, 2, 3, 4])))],
   [3, (desk) => framed(desk, digits(desk.random, desk.random.integer(1, 3)), 'box')],
   [0.5, (desk) => framed(desk, desk.random.pick('1234'), 'ring')],

@@ -7,12 +7,15 @@ const UNITS = '元角分时秒米厘毫千克吨升个只本人张棵朵页岁�
 const COMMON =
   '的是在有和了不这中大为上们到说要就出会可也你对生能而子那得于着下自之年过发后作里用道行所然家种事成多经么去法学如都同现当没动面起看定还进好小部其些主样理心她前开但因从想实日三四五六七八九百共买';
 
+const leadingDigit = (random: Random): number => Math.floor(10 ** random.between(0, 1));
+
 export function digits(random: Random, count: number): string {
   const zerosFrom = random.chance(0.33) ? random.integer(1, count) : count;
-  let digit = 0;
+  // A longer number starts with a 1 more often than with a 9, and a 1 is the easiest digit to lose.
+  let digit = count === 1 ? random.integer(0, 9) : random.pick([random.integer(1, 9), leadingDigit(random)]);
   return times(count, (place) => {
     // Round numbers and doubled digits are the hardest to count.
-    if (place === 0 || random.chance(0.9)) digit = random.integer(0, 9);
+    if (place > 0 && random.chance(0.9)) digit = random.integer(0, 9);
     return place >= zerosFrom ? 0 : digit;
   }).join('');
 }
@@ -24,14 +27,15 @@ export function wholeNumber(random: Random): string {
 const short = (random: Random): string => digits(random, random.pick([1, 1, 1, 2, 2, 2, 3]));
 
 export function decimal(random: Random): string {
-  return `${random.chance(0.3) ? 0 : short(random)}.${short(random)}`;
+  const places = times(random.pick([1, 1, 2, 2, 3]), () => random.integer(0, 9));
+  return `${random.chance(0.3) ? 0 : short(random)}.${places.join('')}`;
 }
 
 export function fraction(random: Random): string {
   const whole = random.chance(0.24) ? random.pick([1, 1, 2, random.integer(1, 19)]) : '';
-  const top = random.chance(0.2) ? '1' : short(random);
+  const [top, bottom] = [1, 2].map((least) => Math.floor(least * (130 / least) ** random.between(0, 1)));
   const more = random.chance(0.04) ? random.pick('+-×') + random.pick([digits(random, 1), 'x', 'a']) : '';
-  return `${whole}{${top}${more}|${short(random)}}`;
+  return `${whole}{${top}${more}|${bottom}}`;
 }
 
 export function numberAnswer(random: Random): string {

@@ -27,7 +27,12 @@ export interface Desk {
   press: Writer;
 }
 
-const THIN = '1.…:()[]-/';
+/** How far a character may run into its neighbour, as a share of its height, and still be read by a person. */
+function deepestOverlap(character: string, neighbour: string, random: Random): number {
+  if ('.…:/'.includes(character) || /^[1()[\]]{2}$|^[-=]{2}$/.test(character + neighbour))
+    return -random.between(0.1, 0.2);
+  return '1()[]'.includes(character) ? -random.between(0, 0.1) : character === '-' ? 0.08 : 0.16;
+}
 
 /** Writes a digit heavily over another, which may have been half rubbed out. */
 function overwrite(slate: Slate, random: Random, digit: string, put: (text: string) => Box): Box {
@@ -50,18 +55,17 @@ export function penWriter(slate: Slate, hand: Hand): Writer {
   const remainderDot = random.pick('..、,');
   const hesitation = random.chance(0.08) ? 0.2 : 0;
   let lastZeroTop: Point | null = null;
-  let lastGap = Infinity;
+  let [last, lastGap] = ['', Infinity];
   return {
     heightPx,
     slack: 0.09,
     rule: (from, to) => hand.sketch([from, to]),
     put(character, [left, middle], scale) {
       const height = heightPx * scale;
-      // Digits may run into each other, but a thin sign that vanished in its neighbour could be read by nobody.
-      const leastGap = THIN.includes(character)
-        ? style.penWidthPx + height * random.between(0.04, 0.14)
-        : -0.11 * height;
-      const x = left + Math.max(0, leastGap - lastGap);
+      const leastGap = -height * deepestOverlap(character, last, random);
+      // A 5's cap, a 2's foot and a 4's bar reach into whatever follows.
+      const reach = /[245]\d/.test(last + character) && random.chance(0.4) ? random.between(0, 0.2) : 0;
+      const x = left + Math.max(0, leastGap - lastGap) - reach * height * style.stretch;
       let [own, drop] = [1, 0];
       if (character === '0') [own, drop] = [zeroScale, random.jitter(0.25) * (1 - zeroScale)];
       else if ('79'.includes(character)) [own, drop] = [tailScale, (tailScale - 1) * random.between(0.3, 0.9)];
@@ -82,8 +86,7 @@ export function penWriter(slate: Slate, hand: Hand): Writer {
       if (character === '0' && linksZeros && follows && random.chance(0.5)) hand.draw([lastZeroTop!, top]);
       lastZeroTop = character === '0' ? top : null;
       lastGap = Math.max(character === '0' && linksZeros ? Math.min(gap, random.jitter(2) - 1) : gap, leastGap);
-      // A 5's cap reaches over whatever follows.
-      if (character === '5' && random.chance(0.4)) lastGap -= (width - gap) * random.between(0, 0.25);
+      last = character;
       return [width - gap + 2 * (x - left), lastGap - (x - left)];
     },
   };
@@ -174,14 +177,14 @@ function writeRun(
 }
 
 function writeFraction(slate: Slate, writer: Writer, parts: string[], [left, middle]: Point, random: Random): number {
-  const scale = random.pick([0.75, 1, 1]);
+  const scale = random.pick([0.6, 0.75, 0.85, 1]);
   const height = writer.heightPx * scale;
   const stray = (): number => random.jitter(writer.slack * height);
   const longest = Math.max(...parts.map((part) => part.length));
-  const overhang = height * random.between(0.02, 0.3);
+  const overhang = height * random.between(-0.08, 0.3);
   // Many pupils put the denominator on the line, and the rest over it.
   const bar = middle - Math.abs(stray()) * 7 + stray();
-  const spread = height * random.between(0.56, 0.82) + (writer.slack < 0.05 ? height * 0.1 : 0);
+  const spread = height * random.between(0.47, 0.78) + (writer.slack < 0.05 ? height * 0.2 : 0);
   const [lift, climb] = [Math.abs(stray()) * 1.5, Math.abs(stray()) * random.pick([1, 2])];
   const ends = parts.map((part, index) => {
     const x = left + overhang + (longest - part.length) * height * 0.35 + stray() * 1.5 + (index ? 0 : climb);
