@@ -75,11 +75,11 @@ export function assemble(contents: Contents): Page {
   const { body, ...furniture } = withoutFurniture(rows, size.height, emPx);
   const outlines = outlineOf({ rows: body, room });
   const blocks = outlines.flatMap(({ questions }) => questions);
-  const isPrinted = isPlainlyPrinted(blocks, contents.figures.length > 0);
+  const isPrinted = isPlainlyPrinted(rows.flat(), body, contents.figures.length > 0);
   const figures = [...contents.figures, ...contents.tables];
   const page = { ...furniture, facing, isPrinted, rows: rows.flat(), figures };
 
-  if (!isPrinted && isExerciseBook(blocks, writing)) {
+  if (!isPrinted && isExerciseBook(body, writing)) {
     const copied = copiedParts(writing);
     const targets = copied.map((part) => ({ part, room: [extentOf(part)], spaces: [] }));
     giveFeedback(targets, marks, writing, textHeightPx);

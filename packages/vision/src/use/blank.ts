@@ -8,7 +8,7 @@ import { without } from '../lists.ts';
  */
 function copiedWriting({ sections }: Page, written: readonly Rect[]): Rect[] {
   const questions = sections.flatMap((section) => section.questions);
-  if (questions.some(({ isCopied }) => !isCopied)) return [];
+  if (sections.length === 0 || questions.some(({ isCopied }) => !isCopied)) return [];
   const understood = questions.flatMap(({ rects }) => rects.flatMap((rect) => centredIn(rect, written)));
   return [...questions.flatMap(({ parts }) => parts.map(({ rect }) => rect)), ...without(written, understood)];
 }

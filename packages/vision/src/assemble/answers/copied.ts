@@ -6,8 +6,9 @@ import { type Form, working } from '../../read/writing/forms.ts';
 import type { Writing, WrittenLine } from '../../read/writing/index.ts';
 import { pool } from '../../read/writing/pool.ts';
 import { POWERS } from '../../read/writing/symbol-strip.ts';
-import type { Block } from '../blocks.ts';
-import type { Part } from '../types.ts';
+import { isPassage } from '../outline.ts';
+import type { Part, Row } from '../types.ts';
+import { spell } from '../words.ts';
 import { bestOf, LEGIBLE } from './answer.ts';
 import { answerBeside, answerOfSteps, chainUnder } from './working.ts';
 
@@ -118,21 +119,28 @@ export function copiedParts({ pupil }: Pick<Writing, 'pupil'>): Part[] {
   });
 }
 
-const lengthOf = ({ rows }: Block): number => sum(rows, ({ tokens }) => tokens.length);
+/** Only a paper gives marks, numbers its pages or says where to answer. */
+const OF_A_PAPER = /\d ?分[)）]|[第共] ?\d+ ?页|答题|试[卷题]/;
+const printIn = ({ tokens }: Row): Reading[] => tokens.filter(({ text }) => /[^ _]/.test(text));
+/** Neat writing that passed for print gives itself away when it is read: little of it is sure. */
+const isTypeset = (rows: readonly Row[]): boolean =>
+  sum(rows.flatMap(printIn), (each) => +(each.probability > 0.97) - 0.4) > 0;
 
-/** Whether the print alone shows that a page's questions are printed. */
-export function isPlainlyPrinted(printed: readonly Block[], hasFigures: boolean): boolean {
-  return printed.some((block) => hasFigures || (block.opening?.number && lengthOf(block) > 5));
+/** Whether the print alone shows that a page's questions are printed. `body` is its `rows` without heads and footers. */
+export function isPlainlyPrinted(rows: readonly Row[], body: readonly Row[], hasFigures: boolean): boolean {
+  if (rows.some((row) => OF_A_PAPER.test(spell(row)))) return true;
+  const isNumbered = body.some((row) => labelAt(spell(row))?.isSure && printIn(row).length > 3 && isTypeset([row]));
+  return isTypeset(body) && (hasFigures || isNumbered || isPassage(body));
 }
 
 /**
  * Whether a page's questions were copied by hand. Its blank then keeps them, so beside print that could be a question
  * they must be seen: as sums, or as words that are numbered or ask, and far more of them than of the print.
  */
-export function isExerciseBook(printed: readonly Block[], { pupil }: Writing): boolean {
-  if (printed.length === 0) return true;
+export function isExerciseBook(body: readonly Row[], { pupil }: Writing): boolean {
+  if (!isTypeset(body)) return true;
   const words = pupil.flatMap((line) => line.words ?? []);
   const asks = words.some(({ text }) => /[?？]$/.test(text) || labelAt(text)?.level === 'question');
   const copied = [...copiedParts({ pupil }), ...(asks ? words : [])];
-  return sum(copied, ({ text }) => text.length) > 3 * sum(printed, lengthOf);
+  return sum(copied, ({ text }) => text.length) > 3 * body.flatMap(printIn).length;
 }
