@@ -95,7 +95,7 @@ def _glyph_weight(written: Image, printed: Image, em_px: float) -> Image:
 
 def example(random: Generator, page: Bytes, side: int) -> Example:
     working_em_px = WORKING_EM_PX * float(np.exp(np.clip(random.normal(0, 0.14), -0.4, 0.4)))
-    photo_side = int(side * max(1.4 - 0.7 * random.random() ** 2.5, 14 / working_em_px))
+    photo_side = int(side * max(1.4 - 0.85 * random.random() ** 2.8, 12 / working_em_px))
     em_px = working_em_px * photo_side / side
     darkness, pens, maps = _cut(random, page, photo_side, em_px, side // MAP_STEP_PX)
     pupil, teacher, highlighted = (as_image(channel) for channel in cv2.split(pens))

@@ -149,7 +149,7 @@ export class Corpus {
   /** A few italic letters and signs, which stand alone on the page just as an answer does. */
   relation(): string {
     const { random } = this;
-    const term = (): string => random.pick(['', '', '-', '-', '2', '3']) + random.pick('aabbcxxymnk10');
+    const term = (): string => random.pick(['', '', '-', '-', '2', '3']) + random.pick('aabbcxxxyymnk10θφω');
     return this.spell(random.chance(0.15) ? term() : term() + random.pick('><><==≠≥≤≥≤+') + term());
   }
 
@@ -181,6 +181,7 @@ export class Corpus {
       [3, () => `${random.pick('答答解')}:${this.chinese(random.integer(5, 14))}。`],
       [3, () => this.chinese(random.integer(4, 22))],
       [2, () => this.algebra()],
+      [1.5, () => `(${random.integer(1, 4)})${random.pick(['', this.sum(), this.chinese(6)])}`],
       [0.5, () => `${this.number()}÷${random.integer(2, 40)}=${this.number()}……${random.integer(1, 20)}`],
       [1, () => this.english(random.integer(10, 36))],
     ])();

@@ -45,7 +45,10 @@ function printScrap(sheet: Sheet, box: Box, text: string): void {
 }
 
 function writeScrap({ random, teacher, emPx }: Sheet, hand: Hand, box: Box, text: string): void {
-  const sizePx = Math.max(hand.style.penWidthPx * 8, emPx * random.between(0.8, 1.5));
+  const sizePx = Math.max(
+    hand.style.penWidthPx * 8,
+    Math.min(emPx * 1.3, hand.style.sizePx) * random.between(0.75, 1.2),
+  );
   const write = (): Box => hand.write(text, [box.x, box.y + box.height * 0.9], sizePx);
   const [x, y] = centre(box);
   random.weighted<() => unknown>([

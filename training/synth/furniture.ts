@@ -8,10 +8,8 @@ function bindingLine({ press, random, corpus, emPx }: Sheet, marginPx: number): 
   for (const x of times(random.integer(1, 2), (i) => marginPx - emPx * 0.6 - i * random.between(5, 40))) {
     press.line(path(x, 0, x, press.height), { dash, widthPx: random.between(1, 4) });
   }
-  press.context.save();
-  press.context.rotate(-Math.PI / 2);
-  press.text(times(5, () => corpus.hanzi(2)).join('________'), [-press.height, marginPx - emPx * 2]);
-  press.context.restore();
+  const fields = times(5, () => corpus.hanzi(2)).join('________');
+  press.turned([0, 0], -0.25, () => press.text(fields, [-press.height, marginPx - emPx * 2]));
 }
 
 /** A band of one small motif, repeated down the margin. */

@@ -36,6 +36,17 @@ export function neatStyle(random: Random, printEmPx: number): HandStyle {
   };
 }
 
+/** An older pupil's working and notes, smaller than the print. */
+export function smallStyle(random: Random, printEmPx: number): HandStyle {
+  const sizePx = printEmPx * random.between(0.58, 0.95);
+  return {
+    ...randomStyle(random, printEmPx),
+    sizePx,
+    penWidthPx: sizePx * random.between(0.055, 0.11),
+    stretch: random.between(0.8, 1.25),
+  };
+}
+
 /** Tall, narrow characters that run into one another, as most children write with a gel pen. */
 export function crampedStyle(random: Random, printEmPx: number): HandStyle {
   return {

@@ -21,7 +21,7 @@ import { crowd } from './crowd.ts';
 import { furnish } from './furniture.ts';
 import { type Point, path } from './geometry.ts';
 import type { Script } from './glyphs.ts';
-import { crampedStyle, Hand, neatStyle, randomStyle } from './hand.ts';
+import { crampedStyle, Hand, neatStyle, randomStyle, smallStyle } from './hand.ts';
 import { Labels } from './labels.ts';
 import { cross, ring, slash, tick, underline } from './marks.ts';
 import { Press } from './press.ts';
@@ -85,6 +85,12 @@ const BLOCKS: [number, Block][] = [
   [1.6, squaredPaper],
   [1.2, constructions],
 ];
+const PUPIL_STYLES = [
+  [3, randomStyle],
+  [4, crampedStyle],
+  [2.5, neatStyle],
+  [2, smallStyle],
+] as const;
 const ACCENTS = ['#d6246e', '#e0559a', '#0a8fd0', '#1f4fa8', '#2a9450', '#d8352a', '#e8791c', '#20a5a5'];
 
 /** Writing that lands anywhere, print or no print. */
@@ -138,13 +144,7 @@ export function synthesisePage(seed: number, { questions, newScript }: Sources):
   const [pupil, teacher, highlighter] = [layer(), layer(), layer()];
   const labels = new Labels(PAGE_SIDE_PX);
   const newPupil = (): Hand =>
-    new Hand(
-      random,
-      pupil,
-      newScript(random),
-      random.pick([randomStyle, crampedStyle, crampedStyle, neatStyle])(random, EM_PX),
-      labels,
-    );
+    new Hand(random, pupil, newScript(random), random.weighted(PUPIL_STYLES)(random, EM_PX), labels);
   const markerStyle = {
     ...random.pick([randomStyle, crampedStyle])(random, EM_PX),
     penWidthPx: EM_PX * 0.03 * 4.2 ** random.between(0, 1),

@@ -65,6 +65,17 @@ export class Press {
     return this.text(text, [x - this.measure(text, face) / 2, y + (face.emPx ?? this.face.emPx) * 0.36], face);
   }
 
+  /** Turns all that `draw` prints round a point. */
+  turned<T>([x, y]: Point, turns: number, draw: () => T): T {
+    this.context.save();
+    this.context.translate(x, y);
+    this.context.rotate(2 * Math.PI * turns);
+    this.context.translate(-x, -y);
+    const result = draw();
+    this.context.restore();
+    return result;
+  }
+
   line(stroke: Stroke, { widthPx = this.ruleWidthPx, dash = [], colour = 'black' }: Rule = {}): void {
     this.trace(stroke);
     this.context.lineWidth = widthPx;

@@ -36,7 +36,7 @@ export function review({ random, pupil, teacher, corpus, emPx, marked }: Sheet, 
   ])();
   const beside: Point = [box.x + box.width + emPx * random.between(0.6, 2), at[1] + random.jitter(emPx * 0.6)];
   const stacked: Point = [box.x + random.jitter(emPx), box.y + box.height * random.pick([0, 0.5, 1.9])];
-  if (random.chance(0.5)) teacher.write(corpus.shortAnswer(), random.pick([beside, stacked]));
+  if (random.chance(0.5)) teacher.write(corpus.shortAnswer(), random.pick([beside, beside, stacked, stacked, at]));
   else if (random.chance(0.4))
     teacher.write(`-${random.pick([1, 1, 2, 2, 3, 4, 5, 0.5])}`, beside, emPx * random.between(1.2, 2.6));
 }
@@ -48,7 +48,7 @@ export function answerIn(sheet: Sheet, space: Box, text: string): void {
   const ems = writtenEms(text);
   const fitting = Math.min((space.width / ems) * random.between(0.75, 1.5), space.height * random.between(0.75, 1.5));
   const sizePx = Math.max(
-    emPx * random.between(0.7, 1.15),
+    Math.min(emPx, pupil.style.sizePx, space.height) * random.between(0.7, 1.15),
     Math.min(pupil.style.sizePx * (text.length === 1 ? 1.15 : 1), fitting),
   );
   const [x, y] = centre(space);

@@ -35,7 +35,26 @@ export function label({ press, random, corpus, emPx }: Sheet, at: Point): Box {
     corpus.number() + random.pick(['', '°', ' cm', ' m', '米', '元', '人', '%']),
     random.pick(['S₁', 'S₂', 'R₁', 'L₂', 'F₁', 'l₂', "A'", "B'", '(人)', 't/s', '(1)', '(图2)']),
   ]);
-  return press.centred(text, at, face);
+  if (random.chance(0.93)) return press.centred(text, at, face);
+  return press.turned(at, random.pick([-0.25, random.jitter(0.06)]), () => press.centred(text, at, face));
+}
+
+/** The lengths, angles and points that a pupil notes on a figure. */
+export function noteOn(sheet: Sheet, box: Box): void {
+  const { random, corpus, pupil, emPx } = sheet;
+  const sizePx = Math.min(pupil.style.sizePx, emPx * random.between(0.7, 1.1));
+  times(random.chance(sheet.answered * 0.4) ? random.integer(1, 5) : 0, () => {
+    const [name, number] = [random.pick('ABCDEFMNPOxyah'), corpus.number().slice(0, 2)];
+    const note = random.pick([
+      name,
+      number,
+      number,
+      `${number}°`,
+      number + name,
+      `(${random.integer(-4, 6)},${number})`,
+    ]);
+    pupil.write(note, somewhere(sheet, box), sizePx);
+  });
 }
 
 function somewhere({ random }: Sheet, box: Box): Point {
@@ -169,6 +188,8 @@ export const shapes: Figure = (sheet, box) => {
       arc([0.5, 1], 0.6, 0.6, 0.5, 1),
       arc([0.5, 0.7], 0.55, 0.3),
       path(0, 0, 1, 0, 1, 1, 0, 1, 0, 0),
+      path(0, 0.5, 0.5, 0, 1, 0.5, 0.5, 1, 0, 0.5),
+      path(0, 1, random.between(0, 1), 0, 1, random.between(0.6, 1), 0, 1),
       path(0, 1, 0.3, 0.3, 1.1, 0.3, 0.8, 1, 0, 1),
     ]);
     press.line(within(cell, shape), { dash: random.pick([[], [], [], [9, 4]]), widthPx: random.between(1.1, 3) });

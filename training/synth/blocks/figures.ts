@@ -2,7 +2,18 @@ import { arc, centre, mix, outline, type Point, path, type Stroke, within } from
 import { join, ring } from '../marks.ts';
 import { times } from '../random.ts';
 import type { Block, Figure } from '../sheet.ts';
-import { angles, chart, circuit, contours, flowChart, label, printedArrow, segment, shapes } from './diagrams.ts';
+import {
+  angles,
+  chart,
+  circuit,
+  contours,
+  flowChart,
+  label,
+  noteOn,
+  printedArrow,
+  segment,
+  shapes,
+} from './diagrams.ts';
 import { squared } from './drawings.ts';
 import { grid } from './grids.ts';
 import { brackets } from './inlines.ts';
@@ -10,6 +21,7 @@ import { brace, bubble, ornateFrame, scene, vignette } from './ornaments.ts';
 import { cartoon, shade } from './pictures.ts';
 
 const DASHED = { dash: [7, 5] };
+const HAIRLINE = { widthPx: 1.1, colour: '#444' };
 
 const polygon: Figure = (sheet, box) => {
   const { press, random, corpus, pupil, emPx } = sheet;
@@ -34,7 +46,7 @@ const polygon: Figure = (sheet, box) => {
   if (inscribed) press.line(circle, { widthPx });
   press.line(random.chance(0.8) ? [...corners, corners[0]!] : corners, { widthPx });
   times(random.integer(0, 3), () =>
-    press.line([random.pick(corners), onEdge()], random.chance(0.3) ? DASHED : { widthPx }),
+    press.line([random.pick(corners), onEdge()], random.pick([DASHED, { widthPx }, { widthPx }, HAIRLINE])),
   );
   corners.forEach((corner, i) => {
     press.centred('ABCDE'[i]!, mix(middle, corner, 1 + (emPx * 1.1) / box.height), { italic: true, emPx: emPx * 0.85 });
@@ -109,7 +121,7 @@ const graph: Figure = (sheet, box) => {
     const points = times(61, (i): Point => [0.1 + i / 75, 0.5 + gain * shape(i / 30 - 1)]);
     return within(box, points);
   };
-  press.line(curve(), { widthPx: press.ruleWidthPx * random.between(1, 1.8) });
+  press.line(curve(), { widthPx: press.ruleWidthPx * random.between(0.6, 1.8) });
   if (random.chance(sheet.answered * 0.3)) pupil.sketch(curve());
 };
 
@@ -158,7 +170,10 @@ const picture: Figure = (sheet, box) => {
 
 /** Frames round words are drawn in the same places as figures, but are not labelled as such. */
 function labelled(draw: Figure): Figure {
-  return (sheet, box) => sheet.press.figure(() => draw(sheet, box));
+  return (sheet, box) => {
+    sheet.press.figure(() => draw(sheet, box));
+    noteOn(sheet, box);
+  };
 }
 
 /** Each figure with its frequency and its width as a multiple of its height. */

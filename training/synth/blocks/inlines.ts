@@ -110,7 +110,7 @@ export const sequence: Inline = (sheet, [left, y]) => {
 /** A box or circle that takes one sign or number, which is sometimes printed in it as an example. */
 export function frame(sheet: Sheet, [x, y]: Point): number {
   const { press, random, emPx, accent } = sheet;
-  const side = emPx * random.between(0.85, random.pick([1.2, 1.7]));
+  const side = emPx * random.between(0.75, random.pick([1, 1.3, 1.7, 1.7]));
   const round = random.chance(0.5);
   const width = round ? side : side * random.pick([1, 1, 1.5, 2.2]);
   const box = { x: x + 3, y: y - emPx * 0.35 - side / 2, width, height: side };
@@ -136,7 +136,7 @@ export const lookalike: Inline = (sheet, [x, y]) => {
   const text = random.pick([
     corpus.points(),
     corpus.points(),
-    `(${random.pick([corpus.spell(corpus.sum()), corpus.polynomial(), corpus.prose(random.integer(1, 2)), corpus.pinyin(), `${corpus.number()},${corpus.number()}`])})`,
+    `(${random.pick([corpus.spell(corpus.sum()), corpus.polynomial(), ` ${corpus.relation()} `, corpus.prose(random.integer(1, 2)), corpus.pinyin(), `${corpus.number()},${corpus.number()}`])})`,
     `${corpus.number()}${random.pick('人个分元只么儿了小')}`,
     `${random.pick('①②③④⑤⑥')} `,
     `(${random.integer(1, 9)})`,
@@ -150,7 +150,7 @@ export const lookalike: Inline = (sheet, [x, y]) => {
   const box = press.text(
     text,
     [x, y],
-    random.pick([{}, {}, { hanzi: brushFace(random) }, { bold: true, hanzi: 'Noto Sans CJK JP' }]),
+    random.pick([{}, { italic: true }, { hanzi: brushFace(random) }, { bold: true, hanzi: 'Noto Sans CJK JP' }]),
   );
   const { width } = box;
   if (random.chance(0.2)) annotate(sheet, box);

@@ -152,7 +152,7 @@ export const passage: Block = (sheet, { x, y, width }) => {
     const box = press.text(clip(sheet, text, width), [x, y + (line + 0.8) * pitchPx], face);
     const part = { ...box, x: x + box.width * random.between(0, 0.4), width: box.width * random.between(0.2, 0.6) };
     if (ruled) emphasise(sheet, box);
-    else if (random.chance(sheet.answered * 0.35)) underline(sheet.pupil, part);
+    else if (random.chance(sheet.answered * 0.35)) underline(random.chance(0.75) ? sheet.pupil : sheet.teacher, part);
     if (random.chance(sheet.answered * 0.2)) highlight(sheet, part);
   });
   return (lines + 0.15) * pitchPx;

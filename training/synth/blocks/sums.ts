@@ -26,6 +26,7 @@ export const drills: Block = (sheet, column) => {
   const pitchPx = kind === 'fractions' ? emPx * 2.7 : Math.max(sheet.linePitchPx, kind === 'frame' ? emPx * 1.9 : 0);
   const [rows, across] = [random.integer(1, 3), Math.max(1, Math.floor(column.width / emPx / random.between(7, 10)))];
   const sizePx = random.chance(0.4) ? emPx * random.between(0.85, 1.15) : pupil.style.sizePx;
+  const isOpen = kind === 'frame' || (kind === 'plain' && random.chance(0.12));
   const sum = (left: number, y: number): number => {
     let x = left;
     const print = (text: string): number => press.text(corpus.spell(text), [x, y]).width;
@@ -37,7 +38,7 @@ export const drills: Block = (sheet, column) => {
       if (random.chance(sheet.answered)) x += writeFraction(pupil, [x + 4, y]);
       return x;
     }
-    x += print(`${corpus.number()}${random.pick('+-×÷')}${random.integer(1, 99)}${kind === 'frame' ? '' : '='}`);
+    x += print(`${corpus.number()}${random.pick('+-×÷')}${random.integer(1, 99)}${isOpen ? '' : '='}`);
     if (kind === 'frame') {
       x += frame(sheet, [x, y]);
       return x + print(random.chance(0.3) ? corpus.sum().slice(0, 6) : corpus.number());
@@ -45,10 +46,10 @@ export const drills: Block = (sheet, column) => {
     if (kind === 'brackets')
       return x + brackets(sheet, [x, y], corpus.number(), random.pick(['', '', '米', '分', 'cm']));
     if (kind === 'line') return x + answerLine(sheet, [x, y], corpus.number());
-    if (random.chance(0.06)) return x + print(corpus.number());
+    if (!isOpen && random.chance(0.06)) return x + print(corpus.number());
     if (!random.chance(sheet.answered)) return x + emPx;
-    const start: Point = [x + emPx * random.between(-0.45, 0.45), y + emPx * random.between(-0.08, 0.25)];
-    const answer = pupil.write(corpus.number(), start, sizePx);
+    const start: Point = [x + emPx * random.between(isOpen ? 0 : -0.6, 0.45), y + emPx * random.between(-0.08, 0.25)];
+    const answer = pupil.write((isOpen ? '=' : '') + corpus.number(), start, sizePx);
     review(sheet, answer);
     return Math.max(x, answer.x + answer.width - emPx * 1.4);
   };
