@@ -18,6 +18,10 @@ export function percentile(values: readonly number[], share: number): number {
   return Float64Array.from(values).sort()[Math.round(share * (values.length - 1))] ?? 0;
 }
 
+/** At most so many of the things, evenly spaced. */
+export const sampleOf = <T>(things: readonly T[], most: number): T[] =>
+  things.filter((_, at) => at % Math.ceil(things.length / most) === 0);
+
 /** Cuts a list wherever `isCut` holds for the run so far and the next thing. */
 export function splitWhere<T>(things: readonly T[], isCut: (run: T[], next: T, index: number) => boolean): T[][] {
   const runs: T[][] = [];

@@ -68,7 +68,7 @@ function edgeDots(blobs: readonly Blob[], edge: 'lower' | 'left', most: number):
 }
 
 /** The simplest bend that straightens a page's lines: none, a tilt, or the curl of an open book. */
-export function findBend(blobs: readonly Blob[], size: Size, characterPx: number): Bend {
+export function findBend(blobs: readonly Blob[], size: Size, emPx: number): Bend {
   const { width, height } = size;
   const lifted = (dots: readonly Point[], drop: Drop): Point[] =>
     dots.map(({ x, y }) => ({ x, y: y - drop(x, y - drop(x, y)) }));
@@ -77,11 +77,11 @@ export function findBend(blobs: readonly Blob[], size: Size, characterPx: number
   function simplest(dots: readonly Point[], leastGain: number, drops: Drop[]): Drop {
     const tried = drops.map((drop) => {
       const level = lifted(dots, drop);
-      return { drop, level, sharpness: rowsOf(level, characterPx).sharpness(0) };
+      return { drop, level, sharpness: rowsOf(level, emPx).sharpness(0) };
     });
     const beyondChance = (leastGain + FEW_MARKS / blobs.length) * tried[0]!.sharpness;
     return tried.reduce((best, next) => {
-      const isNoticeable = next.level.some(({ y }, i) => Math.abs(y - best.level[i]!.y) > LEAST_SHIFT * characterPx);
+      const isNoticeable = next.level.some(({ y }, i) => Math.abs(y - best.level[i]!.y) > LEAST_SHIFT * emPx);
       return isNoticeable && next.sharpness > Math.max(leastGain * best.sharpness, beyondChance) ? next : best;
     }).drop;
   }
@@ -91,17 +91,11 @@ export function findBend(blobs: readonly Blob[], size: Size, characterPx: number
   const level: Drop = () => 0;
   // Each width of strip fits what the narrower ones left: they follow a tight curl, but single strokes mislead them.
   const curl = STRIP_CHARACTERS.reduce<Drop>((soFar, strip) => {
-    const count = clamp(Math.round(width / characterPx / strip), 1, MOST_STRIPS);
-    const rest = fitDrop(
-      lifted(dots, soFar),
-      size,
-      characterPx,
-      count,
-      soFar === level ? MOST_SLOPE.first : MOST_SLOPE.later,
-    );
+    const count = clamp(Math.round(width / emPx / strip), 1, MOST_STRIPS);
+    const rest = fitDrop(lifted(dots, soFar), size, emPx, count, soFar === level ? MOST_SLOPE.first : MOST_SLOPE.later);
     return (x, y) => soFar(x, y) + rest(x, y);
   }, level);
-  const tilt = fitDrop(edgeDots(blobs, 'lower', MOST_DOTS.tilt), size, characterPx, 1, MOST_SLOPE.first);
+  const tilt = fitDrop(edgeDots(blobs, 'lower', MOST_DOTS.tilt), size, emPx, 1, MOST_SLOPE.first);
   const drop = simplest(dots, LEAST_GAIN, [level, tilt, curl]);
   if (drop === level) return (point) => point;
 
@@ -109,7 +103,7 @@ export function findBend(blobs: readonly Blob[], size: Size, characterPx: number
   const uprights = edgeDots(blobs, 'left', MOST_DOTS.tilt);
   const lean = simplest(uprights, LEAST_UPRIGHT_GAIN, [
     (y) => -slope * (y - height / 2),
-    fitDrop(uprights, { width: height, height: width }, characterPx, 1, MOST_SLOPE.first),
+    fitDrop(uprights, { width: height, height: width }, emPx, 1, MOST_SLOPE.first),
   ]);
   // Where lines draw together with distance, what runs along them is foreshortened twice as much.
   const fanOf = (of: Drop, along: number, across: number): number =>
@@ -120,7 +114,6 @@ export function findBend(blobs: readonly Blob[], size: Size, characterPx: number
     const x = point.x + fanX * (point.x - width / 2) ** 2 + lean(y, point.x);
     return { x, y: y + drop(x, y) };
   };
-  return isGentle(bend, size)
-    ? bend
-    : ({ x, y }) => ({ x: x - slope * (y - height / 2), y: y + slope * (x - width / 2) });
+  if (isGentle(bend, size)) return bend;
+  return ({ x, y }) => ({ x: x - slope * (y - height / 2), y: y + slope * (x - width / 2) });
 }

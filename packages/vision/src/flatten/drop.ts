@@ -47,31 +47,24 @@ function fitStrips(strips: readonly Window[][], mostSlope: number): { slope: num
 }
 
 /** Paper bends round straight uprights, so down each of `count` strips of a photo the lines' slope changes steadily. */
-export function fitDrop(
-  dots: readonly Point[],
-  { width, height }: Size,
-  characterPx: number,
-  count: number,
-  mostSlope: number,
-): Drop {
+export function fitDrop(dots: readonly Point[], size: Size, emPx: number, count: number, mostSlope: number): Drop {
+  const { width, height } = size;
   const downAt = (y: number): number => (2 * y - height) / Math.max(width, height);
   const groups = Array.from({ length: count }, (): Point[][] => []);
   for (let i = 0; i < dots.length; i++) {
     const strip = groups[Math.floor((dots[i]!.x * count) / width)]!;
     // A window's edge is ragged, or it would look like a level line.
-    const row = Math.floor(Math.max(0, dots[i]!.y / characterPx + ((i * Math.LN2) % 1)) / WINDOW_CHARACTERS);
+    const row = Math.floor(Math.max(0, dots[i]!.y / emPx + ((i * Math.LN2) % 1)) / WINDOW_CHARACTERS);
     strip[row] ??= [];
     strip[row].push(dots[i]!);
   }
   const windowOf = (group: Point[]): Window => {
-    const { slope, prominence } = sharpest(group, characterPx, mostSlope);
+    const { slope, prominence } = sharpest(group, emPx, mostSlope);
     const down = downAt(sum(group, ({ y }) => y) / group.length);
     return { slope, trust: Math.min(1, prominence - 1) ** 2 * group.length, down };
   };
-  const fits = fitStrips(
-    groups.map((strip) => Object.values(strip).map(windowOf)),
-    mostSlope,
-  );
+  const strips = groups.map((strip) => Object.values(strip).map(windowOf));
+  const fits = fitStrips(strips, mostSlope);
   // Summed along the page, and as far again past each side.
   const [drops, fans] = TERMS.map((term) => {
     const totals = new Float64Array(3 * width);
@@ -80,7 +73,8 @@ export function fitDrop(
       const before = fits[Math.floor(place)]![term];
       totals[i] = totals[i - 1]! + before + (fits[Math.ceil(place)]![term] - before) * (place - Math.floor(place));
     }
-    return totals.map((total) => total - totals[totals.length >> 1]!);
+    for (let i = 0, middle = totals[totals.length >> 1]!; i < totals.length; i++) totals[i]! -= middle;
+    return totals;
   });
   return (x, y) => {
     const i = clamp(Math.round(x + width), 0, 3 * width - 1);

@@ -1,4 +1,4 @@
-import { type Raster, toRaster, toSharp } from '../image/raster.ts';
+import { cut, type Raster, toRaster, toSharp } from '../image/raster.ts';
 import { percentile } from '../lists.ts';
 
 const PATCHES_ACROSS = 24;
@@ -9,14 +9,12 @@ const BLUR_SIGMA_PX = 1;
 const MOST_BLURS = 3;
 
 /** How far the light varies within the smoother patches of a photo, which are its bare paper. */
-function grainOf({ data, width, height }: Raster): number {
+function grainOf(photo: Raster): number {
   const ranges: number[] = [];
-  for (let top = 0; top + PATCH_PX <= height; top += Math.ceil(height / PATCHES_ACROSS)) {
-    for (let left = 0; left + PATCH_PX <= width; left += Math.ceil(width / PATCHES_ACROSS)) {
-      const greens = Array.from(
-        { length: PATCH_PX ** 2 },
-        (_, i) => data[((top + Math.floor(i / PATCH_PX)) * width + left + (i % PATCH_PX)) * 3 + 1]!,
-      );
+  for (let top = 0; top + PATCH_PX <= photo.height; top += Math.ceil(photo.height / PATCHES_ACROSS)) {
+    for (let left = 0; left + PATCH_PX <= photo.width; left += Math.ceil(photo.width / PATCHES_ACROSS)) {
+      const patch = cut(photo, { left, top, right: left + PATCH_PX, bottom: top + PATCH_PX });
+      const greens = patch.data.filter((_, at) => at % 3 === 1);
       ranges.push(1 - (Math.min(...greens) + 1) / (Math.max(...greens) + 1));
     }
   }

@@ -9,8 +9,7 @@ import { withoutGrain } from './grain.ts';
 import { DIMMEST_PAPER, findLighting, type Lighting, sampleLight } from './lighting.ts';
 import { flatSize } from './perspective.ts';
 import { resample, resampleCells, type View } from './resample.ts';
-import { isSideways } from './sideways.ts';
-import { characterHeightPx, isLikeCharacter } from './text-height.ts';
+import { characterHeightPx, isLikeCharacter, isSideways } from './text-height.ts';
 import type { FlatPage } from './types.ts';
 
 export { decodePhoto } from './decode.ts';
@@ -35,15 +34,12 @@ async function marksOnPaper(photo: Raster, view: View, lighting: Lighting): Prom
   const blobs = findBlobs(green, INK_BELOW, SPECK_PIXELS).filter(
     ({ left, top, right, bottom }) => left > 0 && top > 0 && right < view.width && bottom < view.height,
   );
-  const lights = blobs.map((blob) => {
+  const lightOn = (blob: Blob): number => {
     const { x, y } = view.toPhoto({ x: centreX(blob), y: centreY(blob) });
     return valueAt(paper, x * paper.width - 0.5, y * paper.height - 0.5, 1);
-  });
-  const usual = percentile(
-    lights.filter((_, i) => isLikeCharacter(blobs[i]!)),
-    0.7,
-  );
-  return blobs.filter((_, i) => lights[i]! >= DIMMEST_PAPER * usual);
+  };
+  const usual = percentile(blobs.filter(isLikeCharacter).map(lightOn), 0.7);
+  return blobs.filter((blob) => lightOn(blob) >= DIMMEST_PAPER * usual);
 }
 
 /** The part of a photo inside `quad`. */
@@ -81,7 +77,7 @@ export async function flattenPage(original: Raster, quad: Quad): Promise<FlatPag
     even: resample(photo, page, lighting),
     ground: resampleCells(lighting.ground, page, (zoom * photo.width) / lighting.ground.width),
     textHeightPx: characterPx / step,
-    isSideways: isSideways(marks.filter(isLikeCharacter), survey, characterPx),
+    isSideways: isSideways(marks.filter(isLikeCharacter), characterPx),
     toPhoto: page.toPhoto,
     fromPhoto(point) {
       const share = toSurvey(point);

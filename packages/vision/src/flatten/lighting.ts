@@ -35,15 +35,11 @@ export function sampleLight(photo: Raster): Promise<Raster> {
 
 function brightestCells(samples: Raster, width: number, height: number): Raster {
   const data = new Uint8Array(width * height * 3);
-  const light = samples.data;
-  const columns = Int32Array.from({ length: samples.width }, (_, x) => Math.floor((x * width) / samples.width) * 3);
   for (let y = 0, at = 0; y < samples.height; y++) {
-    const row = Math.floor((y * height) / samples.height) * width * 3;
-    for (let x = 0; x < columns.length; x++, at += 3) {
-      const cell = row + columns[x]!;
-      if (light[at]! > data[cell]!) data[cell] = light[at]!;
-      if (light[at + 1]! > data[cell + 1]!) data[cell + 1] = light[at + 1]!;
-      if (light[at + 2]! > data[cell + 2]!) data[cell + 2] = light[at + 2]!;
+    const row = Math.floor((y * height) / samples.height) * width;
+    for (let x = 0; x < samples.width; x++) {
+      const cell = (row + (((x * width) / samples.width) | 0)) * 3;
+      for (let to = cell; to < cell + 3; to++) data[to] = Math.max(data[to]!, samples.data[at++]!);
     }
   }
   return { data, width, height, channels: 3 };

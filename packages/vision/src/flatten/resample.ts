@@ -16,21 +16,11 @@ export interface View extends Size {
   toPhoto(point: Point): Point;
 }
 
-/** A square of the page, with its top left, top right and bottom left corners on the photo. */
-interface Square {
-  left: number;
-  top: number;
-  corner: Point;
-  right: Point;
-  below: Point;
-  /** For red, green and blue, in 256ths. */
-  gains: Int32Array;
-}
+/** A square of the page, as its top left, top right and bottom left corners in shares of the photo. */
+type Square = Record<'corner' | 'right' | 'below', Point>;
 
-function hasInk(
-  { samples: { data, width, height }, black }: Pick<Lighting, 'samples' | 'black'>,
-  { corner, right, below, gains }: Square,
-): boolean {
+/** `gains` are for red, green and blue, in 256ths. */
+function hasInk({ data, width, height }: Raster, { corner, right, below }: Square, gains: Int32Array, black: number) {
   const x = (right.x + below.x) / 2;
   const y = (right.y + below.y) / 2;
   const across = Math.max(Math.abs(corner.x - x), Math.abs(right.x - x));
@@ -46,42 +36,32 @@ function hasInk(
   return false;
 }
 
-/** Gives a function that draws a square of `page`. */
-function painterOf(photo: Raster, page: Raster, black: number): (square: Square) => void {
+/** Gives a function that draws a square of `page`, with the `gains` of that moment. */
+function painterOf(photo: Raster, page: Raster, gains: Int32Array, black: number) {
   const { width, height } = photo;
   const source = new DataView(photo.data.buffer, photo.data.byteOffset, photo.data.length);
   const target = new Uint8ClampedArray(page.data.buffer);
-  return ({ left, top, corner, right, below, gains }) => {
+  return (left: number, top: number, { corner, right, below }: Square): void => {
     const acrossX = Math.round(((right.x - corner.x) * width * FINE) / SQUARE_PX) | 0;
     const acrossY = Math.round(((right.y - corner.y) * height * FINE) / SQUARE_PX) | 0;
     const downX = Math.round(((below.x - corner.x) * width * FINE) / SQUARE_PX) | 0;
     const downY = Math.round(((below.y - corner.y) * height * FINE) / SQUARE_PX) | 0;
     const firstX = Math.round((corner.x * width - 0.5) * FINE + (acrossX + downX) / 2) | 0;
     const firstY = Math.round((corner.y * height - 0.5) * FINE + (acrossY + downY) / 2) | 0;
-    const length = Math.min(SQUARE_PX, page.width - left) * 3;
+    const columns = Math.min(SQUARE_PX, page.width - left);
     for (let row = 0; row < SQUARE_PX && top + row < page.height; row++) {
-      let fineX = (firstX + Math.imul(row, downX)) | 0;
-      let fineY = (firstY + Math.imul(row, downY)) | 0;
-      for (let to = ((top + row) * page.width + left) * 3, end = to + length; to < end; to += 3) {
-        const x = fineX >> FINE_BITS;
-        const y = fineY >> FINE_BITS;
-        if (x >= 0 && y >= 0 && x < width - 2 && y < height - 1) {
-          const at = (y * width + x) * 3;
-          const across = (fineX >> (FINE_BITS - 8)) & 255;
-          const pixel = mix(
-            mix(source.getInt32(at, true), source.getInt32(at + 3, true), across),
-            mix(source.getInt32(at + width * 3, true), source.getInt32(at + width * 3 + 3, true), across),
-            (fineY >> (FINE_BITS - 8)) & 255,
-          );
-          target[to] = (Math.imul(pixel & 255, gains[0]!) >> 8) - black;
-          target[to + 1] = (Math.imul((pixel >> 8) & 255, gains[1]!) >> 8) - black;
-          target[to + 2] = (Math.imul((pixel >> 16) & 255, gains[2]!) >> 8) - black;
-        } else if (x >= -1 && y >= -1 && x < width && y < height) {
-          for (let c = 0; c < 3; c++)
-            target[to + c] = (valueAt(photo, fineX / FINE, fineY / FINE, c) * gains[c]!) / 256 - black;
+      for (let column = 0, to = ((top + row) * page.width + left) * 3; column < columns; column++, to += 3) {
+        const x = (firstX + Math.imul(row, downX) + Math.imul(column, acrossX)) >> (FINE_BITS - 8);
+        const y = (firstY + Math.imul(row, downY) + Math.imul(column, acrossY)) >> (FINE_BITS - 8);
+        if (x >= 0 && y >= 0 && x >> 8 < width - 2 && y >> 8 < height - 1) {
+          const at = ((y >> 8) * width + (x >> 8)) * 3;
+          const upper = mix(source.getInt32(at, true), source.getInt32(at + 3, true), x & 255);
+          const lower = mix(source.getInt32(at + width * 3, true), source.getInt32(at + width * 3 + 3, true), x & 255);
+          const pixel = mix(upper, lower, y & 255);
+          for (let c = 0; c < 3; c++) target[to + c] = (Math.imul((pixel >> (8 * c)) & 255, gains[c]!) >> 8) - black;
+        } else if (x >= -256 && y >= -256 && x >> 8 < width && y >> 8 < height) {
+          for (let c = 0; c < 3; c++) target[to + c] = (valueAt(photo, x / 256, y / 256, c) * gains[c]!) / 256 - black;
         }
-        fineX = (fineX + acrossX) | 0;
-        fineY = (fineY + acrossY) | 0;
       }
     }
   };
@@ -96,20 +76,20 @@ function mix(first: number, second: number, share: number): number {
 
 /** A view of an RGB photo, evenly lit, on white paper. sharp has no warp but an affine one. */
 export function resample(photo: Raster, { width, height, toPhoto }: View, lighting: Omit<Lighting, 'ground'>): Raster {
-  const { paper, gain, black } = lighting;
+  const { samples, paper, gain, black } = lighting;
   const page: Raster = { data: new Uint8Array(width * height * 3).fill(255), width, height, channels: 3 };
-  const paint = painterOf(photo, page, black);
   const gains = new Int32Array(3);
+  const paint = painterOf(photo, page, gains, black);
   let upper: Point[] = [];
   for (let top = -SQUARE_PX; top < height; top += SQUARE_PX) {
     const lower: Point[] = [];
     for (let x = 0; x < width + SQUARE_PX; x += SQUARE_PX) lower.push(toPhoto({ x, y: top + SQUARE_PX }));
     for (let i = 0; i < upper.length - 1; i++) {
-      const square = { left: i * SQUARE_PX, top, corner: upper[i]!, right: upper[i + 1]!, below: lower[i]!, gains };
+      const square = { corner: upper[i]!, right: upper[i + 1]!, below: lower[i]! };
       const x = ((square.right.x + square.below.x) * paper.width - 1) / 2;
       const y = ((square.right.y + square.below.y) * paper.height - 1) / 2;
       for (let c = 0; c < 3; c++) gains[c] = Math.ceil((256 * gain) / valueAt(paper, x, y, c));
-      if (hasInk(lighting, square)) paint(square);
+      if (hasInk(samples, square, gains, black)) paint(i * SQUARE_PX, top, square);
     }
     upper = lower;
   }
@@ -120,12 +100,9 @@ export function resample(photo: Raster, { width, height, toPhoto }: View, lighti
 export function resampleCells(cells: Raster, view: View, cellPx: number): Raster {
   const [width, height] = [Math.ceil(view.width / cellPx), Math.ceil(view.height / cellPx)];
   const data = new Uint8Array(width * height * 3);
-  for (let row = 0, to = 0; row < height; row++) {
-    for (let column = 0; column < width; column++) {
-      const { x, y } = view.toPhoto({
-        x: ((column + 0.5) * view.width) / width,
-        y: ((row + 0.5) * view.height) / height,
-      });
+  for (let row = 0.5, to = 0; row < height; row++) {
+    for (let column = 0.5; column < width; column++) {
+      const { x, y } = view.toPhoto({ x: (column * view.width) / width, y: (row * view.height) / height });
       for (let c = 0; c < 3; c++) data[to++] = valueAt(cells, x * cells.width - 0.5, y * cells.height - 0.5, c);
     }
   }

@@ -4,12 +4,12 @@ import { sum } from '../lists.ts';
 const ROWS_PER_CHARACTER = 10;
 
 /** Some dots of ink: how many rows' heights they span across, and how sharply they fall into rows along a slope. */
-export function rowsOf(dots: readonly Point[], characterPx: number, mostSlope = 0) {
+export function rowsOf(dots: readonly Point[], emPx: number, mostSlope = 0) {
   const [xs, ys] = [new Float32Array(dots.length), new Float32Array(dots.length)];
   let [left, right, reach] = [0, 0, 0];
   for (let i = 0; i < dots.length; i++) {
-    xs[i] = ((dots[i]!.x - dots[0]!.x) * ROWS_PER_CHARACTER) / characterPx;
-    ys[i] = ((dots[i]!.y - dots[0]!.y) * ROWS_PER_CHARACTER) / characterPx;
+    xs[i] = ((dots[i]!.x - dots[0]!.x) * ROWS_PER_CHARACTER) / emPx;
+    ys[i] = ((dots[i]!.y - dots[0]!.y) * ROWS_PER_CHARACTER) / emPx;
     left = Math.min(left, xs[i]!);
     right = Math.max(right, xs[i]!);
     reach = Math.max(reach, Math.abs(ys[i]!) + mostSlope * Math.abs(xs[i]!));
@@ -34,8 +34,8 @@ export function rowsOf(dots: readonly Point[], characterPx: number, mostSlope = 
 }
 
 /** The slope along which the rows are sharpest, and how many times sharper they are there than on average. */
-export function sharpest(dots: readonly Point[], characterPx: number, mostSlope: number) {
-  const { length, sharpness } = rowsOf(dots, characterPx, mostSlope);
+export function sharpest(dots: readonly Point[], emPx: number, mostSlope: number) {
+  const { length, sharpness } = rowsOf(dots, emPx, mostSlope);
   const steps = Math.max(4, Math.ceil((mostSlope * length) / 3));
   const slopes = Array.from({ length: 2 * steps + 1 }, (_, i) => mostSlope * (i / steps - 1));
   const found = slopes.map(sharpness);

@@ -1,10 +1,12 @@
 import type { Blob } from '../image/blobs.ts';
 import { quantile } from '../image/plane.ts';
-import { centreY, heightOf, widthOf } from '../image/rects.ts';
+import { centredIn, centreY, grow, heightOf, widthOf } from '../image/rects.ts';
+import { sampleOf, sum } from '../lists.ts';
 
 const SMALLEST_CHARACTER_PX = 6;
 const LARGEST_CHARACTER_PX = 200;
 const FEWEST_CHARACTERS = 4;
+const SIDEWAYS = { sample: 150, reachEms: 1.5, leastRatio: 1.5 };
 
 /** Rules, frames and ticks are too thin or too empty to be characters, and specks are too solid. */
 export function isLikeCharacter(blob: Blob): boolean {
@@ -26,4 +28,12 @@ export function characterHeightPx(blobs: readonly Blob[]): number | undefined {
   const heights = new Float64Array(LARGEST_CHARACTER_PX);
   for (const blob of characters) heights[heightOf(blob)]! += Math.min(widthOf(blob), heightOf(blob) * 1.5);
   return characters.length < FEWEST_CHARACTERS ? undefined : quantile(heights, 0.68);
+}
+
+/** Whether characters have their neighbours above and below them, rather than beside them. */
+export function isSideways(characters: readonly Blob[], emPx: number): boolean {
+  const sample = sampleOf(characters, SIDEWAYS.sample);
+  const neighbours = (acrossPx: number, downPx: number): number =>
+    sum(sample, (character) => centredIn(grow(character, acrossPx, downPx), characters).length - 1);
+  return neighbours(0, SIDEWAYS.reachEms * emPx) > SIDEWAYS.leastRatio * neighbours(SIDEWAYS.reachEms * emPx, 0);
 }

@@ -58,13 +58,8 @@ export function wholeRect(rect: Rect, { width, height }: Size): Rect {
 }
 
 export function toBox(rect: Rect, { width, height }: Size): Box {
-  const whole = wholeRect(rect, { width, height });
-  return {
-    x: whole.left / width,
-    y: whole.top / height,
-    width: widthOf(whole) / width,
-    height: heightOf(whole) / height,
-  };
+  const { left, top, right, bottom } = wholeRect(rect, { width, height });
+  return { x: left / width, y: top / height, width: (right - left) / width, height: (bottom - top) / height };
 }
 
 export function toRect(box: Box, { width, height }: Size): Rect {

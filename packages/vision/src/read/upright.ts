@@ -5,7 +5,7 @@ import type { FlatPage } from '../flatten/types.ts';
 import { findBlobs } from '../image/blobs.ts';
 import { channelOf, type Raster, turn } from '../image/raster.ts';
 import { centredIn, grow, heightOf, type Rect, toRect, unite } from '../image/rects.ts';
-import { cheapest, sum } from '../lists.ts';
+import { cheapest, sampleOf, sum } from '../lists.ts';
 import type { Ocr } from './ocr/index.ts';
 import { cutStrip } from './ocr/strip.ts';
 import type { Reading } from './types.ts';
@@ -32,8 +32,7 @@ export function readsUpright(characters: readonly Reading[]): boolean {
 /** The stretches where characters stand most plainly in a row. The network's lines would cost a pass for each turn. */
 function samplesOf(page: Raster): Rect[] {
   const characters = findBlobs(page, INK_BELOW, 6).filter(isLikeCharacter);
-  const rows = characters
-    .filter((_, at) => at % Math.ceil(characters.length / SAMPLES.tried) === 0)
+  const rows = sampleOf(characters, SAMPLES.tried)
     .map((blob) => centredIn(grow(blob, SAMPLES.reachEms * heightOf(blob), -0.2 * heightOf(blob)), characters))
     .sort((a, b) => b.length - a.length);
   const samples: Rect[] = [];

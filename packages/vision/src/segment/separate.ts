@@ -3,13 +3,11 @@ import { fileURLToPath } from 'node:url';
 import type { FlatPage } from '../flatten/types.ts';
 import { resize } from '../image/plane.ts';
 import type { Raster } from '../image/raster.ts';
-import { heightOf } from '../image/rects.ts';
 import { percentile } from '../lists.ts';
 import { openModel } from '../runtime.ts';
 import { Doubts } from './doubts.ts';
 import { settleHighlights } from './highlights.ts';
 import { type Look, lookAt, MAP_CELL_PX } from './network.ts';
-import { findPatches } from './patches.ts';
 import { splitLayers } from './restore.ts';
 import { clearSurround } from './surround.ts';
 import type { Layers, Maps } from './types.ts';
@@ -22,7 +20,6 @@ const TRAINED_PX = { least: 16, usual: 21, most: 29 };
 /** A character's height, in thicknesses of the band that marks its line. */
 const BANDS_PER_CHARACTER = 2;
 const FEWEST_BAND_CELLS = 30;
-const MANY_FIGURES = 8;
 const MOST_ENLARGEMENT = 2.5;
 /** Small print is enlarged only up to this many pixels, which bounds the time that a page takes. */
 const MOST_ENLARGED_PIXELS = 3_500_000;
@@ -45,15 +42,6 @@ function printHeightPx({ data, width }: Raster): number | undefined {
   return percentile(thicknesses, 0.5) * MAP_CELL_PX * BANDS_PER_CHARACTER;
 }
 
-/** Print far larger than the rest of its page comes out as many small figures, one for each character. */
-function mayHaveLargePrint({ maps, page }: Look): boolean {
-  const heightsPx = findPatches(maps, ['figure'], page).map(heightOf);
-  return heightsPx.filter((px) => px > TRAINED_PX.usual && px < 4 * TRAINED_PX.usual).length >= MANY_FIGURES;
-}
-
-const shareOfLines = ({ maps: { printLine } }: Look): number =>
-  printLine.data.reduce((total, value) => total + value, 0) / printLine.data.length;
-
 export async function openSeparator(threads: number, model = MODEL): Promise<Separator> {
   const network = await openModel(model, await readFile(model), { cores: threads });
   return async (page, signal) => {
@@ -72,10 +60,6 @@ export async function openSeparator(threads: number, model = MODEL): Promise<Sep
     // Rarely, large writing or a textured desk has misled the first measure too far.
     const seenPx = (TRAINED_PX.usual * scaleFor(page.textHeightPx)) / scaleFor(textHeightPx);
     if (seenPx < TRAINED_PX.least || seenPx > TRAINED_PX.most) [look, textHeightPx] = await lookFor(textHeightPx);
-    if (mayHaveLargePrint(look)) {
-      const further = await lookFor(1.6 * textHeightPx);
-      if (shareOfLines(further[0]) > 1.25 * shareOfLines(look)) [look, textHeightPx] = [further[0], 1.6 * textHeightPx];
-    }
 
     const doubts = new Doubts(look);
     weigh(doubts, look, (textHeightPx * look.page.width) / even.width);
