@@ -80,6 +80,6 @@ export function randomFace(random: Random): Face {
     rise: random.between(0.3, 0.5),
     drop: random.between(0.08, 0.25),
     fractionSize: random.pick([1, 1, 1, random.between(0.6, 1)]),
-    fractionGap: random.between(0.08, 0.3),
+    fractionGap: random.between(0.06, 0.42),
   };
 }

@@ -17,7 +17,7 @@ function lineOf(seed: number): TrainingLine | null {
   const random = new Random(seed);
   const scene = printScene(new Texts(random, questions, formulas).line(), newScript(random), random);
   if (!scene) return null;
-  const strip = cutSymbolStrip(scene.paper, scene.region, random.between(0.75, 1.2));
+  const strip = cutSymbolStrip(scene.paper, scene.region, random.between(random.chance(0.2) ? 0.6 : 0.75, 1.2));
   const targets = placeLabels(ALPHABET, scene.labels, scene.region, strip.width / STEP_PX);
   return targets && strip.width <= MAX_WIDTH_PX ? { strip, targets } : null;
 }

@@ -1,26 +1,19 @@
 import { createCanvas } from '@napi-rs/canvas';
 import type { Raster } from '../../packages/vision/src/image/raster.ts';
 import type { Region } from '../../packages/vision/src/read/ocr/types.ts';
-import { WRITTEN } from '../../packages/vision/src/read/print/alphabet.ts';
-import { Coverage } from '../synth/coverage.ts';
-import { arc, path } from '../synth/geometry.ts';
-import { isHanzi, type Script } from '../synth/glyphs.ts';
-import { Hand, randomStyle } from '../synth/hand.ts';
-import { type Random, times } from '../synth/random.ts';
+import { OTHER, WRITTEN } from '../../packages/vision/src/read/print/alphabet.ts';
+import type { Script } from '../synth/glyphs.ts';
+import type { Random } from '../synth/random.ts';
 import { photograph } from './camera.ts';
 import { randomFace } from './faces.ts';
 import { parse } from './latex.ts';
+import { writeOver } from './pen.ts';
 import { AXIS, Compositor, type Label } from './typeset.ts';
 
 const MOST_EMS = 17;
 const HEIGHT_EMS = 2.5;
 const LEAST_EM_PX = 10;
 const MOST_EM_PX = 26;
-const HANDWRITING = [
-  '0123456789',
-  '0123456789ABCDEFMNPabenstxy√×=+-<>∠△∴()',
-  '答解的是有个元米人大小不我了在分长高水天时多少可以平方对错',
-];
 
 export interface Scene {
   paper: Raster;
@@ -65,44 +58,23 @@ export function printScene(source: string, script: Script, random: Random): Scen
     row.draw(emPx, baseline, null);
     context.restore();
   }
+  for (const { x } of compositor.labels.filter(({ symbol }) => symbol === OTHER && random.chance(0.04))) {
+    // A dot under a character points it out.
+    context.fillRect(x - 0.08 * emPx, baseline + emPx * random.between(0.2, 0.35), 0.16 * emPx, 0.16 * emPx);
+  }
   for (let specks = random.pick([0, 0, 0, 0, 2, 6]); specks > 0; specks--) {
     const size = emPx * random.between(0.03, 0.075);
     context.fillRect(random.between(0, width), random.between(0, height), size, size);
   }
 
-  const [written, erased] = [new Coverage(width, height), new Coverage(width, height)];
-  const style = { ...randomStyle(random, emPx), sizePx: emPx * random.between(0.8, 1.5) };
-  for (const { x, symbol } of compositor.labels.filter(
-    ({ symbol }) => symbol === WRITTEN || ('□○'.includes(symbol) && random.chance(0.4)),
-  )) {
-    const character = random.pick(symbol === '○' ? '<>=+-×' : random.pick(HANDWRITING));
-    const left = x - (isHanzi(character) ? 0.4 : 0.22) * style.sizePx;
-    new Hand(random, written, script, style).write(character, [left, baseline + random.jitter(0.1 * emPx)]);
-  }
-  const pen = new Hand(random, random.chance(0.3) ? written : erased, script, style);
-  times(random.pick([0, 0, 0, 1, 2]), () => {
-    const [x, y] = [random.between(0, width), baseline + random.jitter(0.3 * emPx)];
-    const reach = emPx * random.between(0.7, 5);
-    pen.sketch(
-      random.pick([
-        path(x - emPx / 2, y - emPx / 2, x, y, x + reach, y - 1.5 * emPx),
-        path(x - reach, baseline + 0.2 * emPx, x + reach, y + 0.2 * emPx),
-        arc([x, height / 2], reach / 2 + emPx / 2, 0.75 * emPx),
-      ]),
-    );
-  });
-
-  // Erasing a stroke takes some of the print under it, and leaves a trace of itself.
-  const [loss, trace] = [random.between(0, 1) / 255, random.pick([0, random.between(0, 0.25)]) / 255];
-  const pressure = Math.min(1, random.between(0.4, 1.3)) / 255;
   const pixels = context.getImageData(0, 0, width, height).data;
   const ink = new Float32Array(width * height);
-  for (let at = 0; at < ink.length; at++) {
-    const printed = (pixels[4 * at + 3]! / 255) * (1 - loss * erased.data[at]!);
-    ink[at] = Math.max(printed, trace * erased.data[at]!, pressure * written.data[at]!);
-  }
+  for (let at = 0; at < ink.length; at++) ink[at] = pixels[4 * at + 3]! / 255;
+  writeOver({ ink, width, height, baseline, emPx, labels: compositor.labels }, script, random);
 
-  const [middle, half] = [height / 2 + emPx * (random.jitter(0.075) - 0.04), emPx * random.between(0.62, 1.2)];
+  // A part of a fraction is framed by its own ink, which lies low if it is a lone x, y or π.
+  const drop = /^\$[acemnp-su-zπ]\$$/.test(source) ? random.between(0, 0.2) : 0;
+  const [middle, half] = [height / 2 + emPx * (random.jitter(0.075) - 0.04 + drop), emPx * random.between(0.62, 1.2)];
   const [left, right] = [emPx * random.between(0.4, 0.9), width - emPx * random.between(0.4, 0.9)];
   const slope = random.jitter(Math.min(0.025, (0.08 * emPx) / row.width));
   const region = { left, right, top: middle - half, bottom: middle + half, slope };

@@ -123,6 +123,7 @@ export class Texts {
         [14, () => this.number()],
         [3.5, fraction],
         [0.6, () => this.whole() + fraction()],
+        [1, () => `(-${random.pick([fraction(), this.number()])})`],
         [0.6, () => `${this.number()}%`],
         [0.6, () => `${this.number()}^${random.pick('2223345')}`],
         [0.3, () => `${this.whole()}.${this.several(2, () => `\\dot{${random.integer(0, 9)}}`)}`],
@@ -154,6 +155,7 @@ export class Texts {
         [1, `l${random.pick(['', '_1', '_2'])}:y=${this.expression(0)}`],
         [1, `${random.pick('xkα')}∈${random.pick(['R', 'Z', 'N', `(${this.term(1)},${this.term(0)}]`])}`],
         [2, this.number()],
+        [1.5, `${random.pick(['', '-', 'y=', 'k=-', 'AB='])}\\frac{${this.term(0)}}{${this.term(0)}}`],
       ]);
     return (
       this.several(2, () => `${this.words()}$${name()}$${random.pick(['', '', '', '', ...'，,、.:;'])}`) + this.words()
@@ -161,7 +163,7 @@ export class Texts {
   }
 
   private letter(): string {
-    return this.random.pick('xxxxxxyyyaaaabbbcmmnnkkttzpqrfhdesuvwllπ');
+    return this.random.pick('xxxxxxyyyaaaabbbcmmnnkkttzpqrfhdesuvwllπππ');
   }
 
   private term(depth: number): string {

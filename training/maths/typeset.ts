@@ -88,7 +88,7 @@ export class Compositor {
       case 'scripts':
         return this.scripts(atom.raised, atom.lowered, em, after?.kind === 'cover');
       case 'fraction':
-        return this.fraction(atom.above, atom.below, em);
+        return this.fraction(atom.above, atom.below, em, before?.kind === 'character' && before.text === '-');
       case 'cover':
         return this.cover(atom.opening, this.row(atom.body, em), em);
       case 'system':
@@ -183,10 +183,12 @@ export class Compositor {
     };
   }
 
-  private fraction(above: readonly Atom[], below: readonly Atom[], em: number): Setting {
+  private fraction(above: readonly Atom[], below: readonly Atom[], em: number, isNegative: boolean): Setting {
     const { fractionSize, fractionGap } = this.face;
     const [upper, lower] = [this.row(above, fractionSize * em), this.row(below, fractionSize * em)];
-    const [margin, gap] = [em * this.random.between(0, 0.2), fractionGap * fractionSize * em];
+    // A minus sign often all but runs into the bar.
+    const margin = em * this.random.between(0, isNegative && this.random.chance(0.5) ? 0.04 : 0.2);
+    const gap = fractionGap * fractionSize * em;
     const width = Math.max(upper.width, lower.width) + em * this.random.between(0.05, 0.6) + 2 * margin;
     return {
       width,
