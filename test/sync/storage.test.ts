@@ -10,7 +10,10 @@ import fc from 'fast-check';
 import { createRxDatabase } from 'rxdb';
 import { Subscription } from 'rxjs';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
+import { forgetGradesOfDeleted, gradeKey } from '../../apps/mobile/src/data/captures/results.ts';
+import { createKeptQueries } from '../../apps/mobile/src/data/session/query-client.ts';
 import { sqliteEngine } from '../../apps/mobile/src/data/sqlite/engine.ts';
+import { captureRow } from '../../apps/mobile/src/data/store/capture-row.ts';
 import { openStore, removeStore } from '../../apps/mobile/src/data/store/store.ts';
 import { createDisk, ENGINES } from './support/engines.ts';
 import { libsqlDriver } from './support/libsql-driver.ts';
@@ -139,6 +142,21 @@ test("what was deleted, and a wiped notebook, leave none of their text in SQLite
   await removeStore(sqliteEngine(libsqlDriver(store.database)), 'test');
 
   expect(await holdsText()).toBe(false);
+});
+
+test('the marks that an earlier release left when it deleted a homework leave the phone', async () => {
+  const lifetime = new Subscription();
+  const store = await openStore(createDisk('sqlite')(), 'test', lifetime);
+  const queries = createKeptQueries({ notebookId: randomUUID(), store, lifetime });
+  const [deleted, other] = someIds(2);
+  for (const captureId of [deleted, other]) queries.client.setQueryData(gradeKey(captureId), { captureId });
+  await store.captures.upsert([deleted], () => captureRow(deleted, {}));
+
+  await forgetGradesOfDeleted(store, queries);
+
+  expect([...(await store.entries.all('query')).values()]).toEqual([{ data: { captureId: other } }]);
+  lifetime.unsubscribe();
+  await store.close();
 });
 
 test('today turns over at midnight, and the sweep after a start removes what a crash left', async () => {

@@ -15,11 +15,15 @@ export async function keptGrade(queries: KeptQueries, { id, server, owed }: Capt
   return queries.client.getQueryData<GradeResult>(gradeKey(id)) ?? owed?.grade ?? null;
 }
 
-export function forgetGradesOfDeleted({ captures }: Store, queries: KeptQueries): void {
+/** From now on, and once for the captures that earlier releases deleted, since they left the marks. */
+export async function forgetGradesOfDeleted({ captures, entries }: Store, queries: KeptQueries): Promise<void> {
   captures.changes.subscribe((changes) => {
     const deleted = changes.filter(({ before, after }) => before && after.deleted);
     if (deleted.length > 0) queries.forget(deleted.map(({ after }) => gradeKey(after.id))).catch(console.error);
   });
+  if (await entries.get('version', 'grades')) return;
+  await queries.forget(captures.where(({ deleted }) => deleted).map(({ id }) => gradeKey(id)));
+  await entries.set('version', 'grades', 1);
 }
 
 /** Undefined unless the phone has all of the capture's results. */

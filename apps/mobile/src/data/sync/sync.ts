@@ -68,6 +68,7 @@ export async function openSync(
   const [uploads, news] = await Promise.all([
     openUploads(context, media),
     News.open(store, () => offerEverythingAgain(store, queries)),
+    forgetGradesOfDeleted(store, queries).catch(console.error),
   ]);
   const server = watchServer(context, news, reconnected);
   const pusher = new Pusher(context, uploads, account);
@@ -160,7 +161,6 @@ export async function openSync(
   on(mayHaveRoom, () => queue.runAll(({ refusal }) => refusal));
   on(merge(scansChanged, storageChanged, interval(ACCOUNT_REFRESH_MS)), account.refresh);
   on(mayLackFiles.pipe(debounceTime(QUIET_MS)), () => isPulling() || prefetch.run());
-  forgetGradesOfDeleted(store, queries);
 
   return {
     queue,
