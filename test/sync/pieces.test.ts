@@ -1,4 +1,6 @@
-import { changePieces, DAY_MS, mediaKey, mediaKeysOf, WHOLE_FRAME } from '@notebook/domain';
+import { changePieces, DAY_MS, mediaKey, mediaKeysOf, PhotoError, WHOLE_FRAME } from '@notebook/domain';
+import { firstValueFrom } from 'rxjs';
+import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { sampleVision } from '../../apps/api/dev/sample-vision.ts';
 import { aBox, aPiece } from '../../apps/api/test/support/records.ts';
@@ -23,10 +25,13 @@ import { connect } from './support/schedule.ts';
 import { sharpImages } from './support/stand-ins.ts';
 import { createWorld } from './support/world.ts';
 
+const UNREADABLE = await sharp(JPEG).resize(1280).toBuffer();
+
 const world = createWorld({
   vision: {
     ...sampleVision,
     async readMistakes(job, signal) {
+      if (job.photo.length > 2 * JPEG.length) throw new PhotoError('nothing-readable', 'Blank');
       const { questions, ...page } = await sampleVision.readMistakes(job, signal);
       const passage = {
         role: 'passage',
@@ -116,9 +121,9 @@ test("a joined question's capture keeps the piece's pictures until the server kn
   await Promise.all(mediaKeysOf((await questionOn(phone, question.id)).pieces).map(media.uri));
 });
 
-async function photographRest(phone, question, edit): Promise<string> {
+async function photographRest(phone, question, edit, bytes = JPEG): Promise<string> {
   const originalKey = mediaKey(crypto.randomUUID(), 'whole');
-  await phone.data.media.keep(phone.disk.temporary(JPEG), originalKey);
+  await phone.data.media.keep(phone.disk.temporary(bytes), originalKey);
   const crop = { corners: WHOLE_FRAME, rotation: 0, boxes: [aBox()] };
   const photo = { originalKey, blankKey: null, size: { width: 640, height: 800 }, textHeightPx: null, crop };
   const means = { ...phone.data, images: sharpImages(phone.disk), language: 'zh' };
@@ -155,6 +160,24 @@ test('a piece photographed offline waits, is read for no scan, and leaves no cap
   await eventually(() => expect(phone.keys).not.toContain(photoKey));
   const stored = world.api.core.db.selectFrom('media').select('key').where('key', '=', photoKey);
   await eventually(async () => expect(await stored.execute()).toEqual([]));
+});
+
+test('a piece that could not be read says why, until it is tried again', async () => {
+  const phone = await world.phone(await world.user());
+  const { id } = await addQuestion(phone, '第5题');
+  await photographRest(phone, await questionOn(phone, id), (edit) => phone.data.questions.edit(id, edit), UNREADABLE);
+  const [piece] = (await questionOn(phone, id)).pieces;
+  const reader = await reaches(phone, { id: piece.captureId }, 'failed');
+  await phone.restart();
+  await syncAll(phone);
+  const { captures, questions, api } = phone.data;
+  expect(await firstValueFrom(captures.observe(reader.id))).toMatchObject({ failure: 'nothing-readable' });
+
+  await captures.processPiece(piece, questions.changePiece, 'zh');
+
+  await eventually(async () => expect(await questionOn(phone, id)).toMatchObject(READ_REST));
+  await syncAll(phone);
+  expect(await api.capture({ params: reader })).toMatchObject({ deleted: true });
 });
 
 test("a question's and a draft's piece that were exported unread are read after the import", async () => {

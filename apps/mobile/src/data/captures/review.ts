@@ -3,14 +3,19 @@ import {
   boxAround,
   canvasOf,
   type Draft,
+  foundOn,
+  foundOnContinuations,
   type Instant,
+  lackedBy,
   mergeFields,
   moveStrokes,
   type Piece,
   type QuestionEdit,
   type Stamped,
   stamp,
+  textWith,
   toInstant,
+  withReadings,
 } from '@notebook/domain';
 import { isWholePage } from '../store/capture-drafts.ts';
 
@@ -49,6 +54,18 @@ export function hasEdits(state: ReviewState | undefined): boolean {
 
 export function piecesIn({ drafts = {} }: ReviewState): Piece[] {
   return Object.values(drafts).flatMap(({ edit }) => edit.pieces ?? []);
+}
+
+/** The edit, with the blanks, words and answers of the pieces that were joined before they were read. */
+export function withPiecesRead(
+  { draft, edit }: Pick<ReviewedDraft, 'draft' | 'edit'>,
+  drafts: readonly Draft[],
+): QuestionEdit {
+  const { text, pieces: joined } = edit;
+  if (!joined) return edit;
+  const pieces = withReadings(joined, drafts);
+  const found = lackedBy(foundOn(draft), foundOnContinuations(pieces, drafts));
+  return { ...found, ...edit, pieces, ...(text !== undefined && { text: textWith({ text, pieces: joined }, pieces) }) };
 }
 
 /** An edit with the time at which each field was written. One without a time is older than any other. */

@@ -3,11 +3,20 @@ import type { Context } from '../context.ts';
 import { folderOf } from '../media/media.ts';
 import { draftsOf, type IsSaved } from '../store/capture-drafts.ts';
 import { type CaptureSummary, captureRow } from '../store/capture-row.ts';
+import { isUnerased, type QuestionEntry } from '../store/question-row.ts';
 import type { Store } from '../store/store.ts';
 import { type SyncedSummary, usableId, withRecord } from '../store/synced-row.ts';
 import { idsOf } from '../store/table.ts';
-import { hasEdits, piecesIn, REVIEW_PREFIX, type ReviewState, reviewKey, withReviewed } from './review.ts';
-import { takeInDraft, takeInPages, takeInPieces, takeInUnsavedPieces } from './take-in.ts';
+import {
+  hasEdits,
+  piecesIn,
+  REVIEW_PREFIX,
+  type ReviewState,
+  reviewKey,
+  withPiecesRead,
+  withReviewed,
+} from './review.ts';
+import { takeInDraft, takeInPages, takeInPieces } from './take-in.ts';
 import { SCAN_PREFIX, scanKey, type UnfinishedScan } from './unfinished-scan.ts';
 import { unsavedPieces } from './unsaved-work.ts';
 
@@ -23,8 +32,8 @@ export function savedOrJoinedIn(store: Store): IsSaved {
   return (draftId) => joined.has(draftId) || savedIn(store)(draftId);
 }
 
-function awaitingPieces({ questions }: Store, captureId: string): string[] {
-  return idsOf(questions.where(({ awaitedCaptureIds }) => awaitedCaptureIds.includes(captureId)));
+function awaitingPieces({ questions }: Store, captureId: string): QuestionEntry[] {
+  return questions.where(({ awaitedCaptureIds }) => awaitedCaptureIds.includes(captureId));
 }
 
 function capturesWithNews({ questions, papers, captures }: Store): string[] {
@@ -55,7 +64,7 @@ async function takeInNews(store: Store): Promise<void> {
       const record = takeInDraft(row.record, drafts.get(row.id)!, capture);
       return record === row.record ? row : withRecord(row, record);
     });
-    await store.questions.update(awaitingPieces(store, capture.id), (row) => {
+    await store.questions.update(idsOf(awaitingPieces(store, capture.id)), (row) => {
       const record = takeInPieces(row.record, read);
       return record === row.record ? row : withRecord(row, record);
     });
@@ -73,7 +82,7 @@ async function takeInReviewedPieces({ state, captures }: Store): Promise<void> {
     const read = readers.flatMap(({ server }) => server?.drafts ?? []);
     const latest = state.get<ReviewState>(reviewKey(id));
     if (read.length === 0 || !latest?.drafts) continue;
-    const taken = Object.values(latest.drafts).map((each) => ({ ...each, edit: takeInUnsavedPieces(each, read) }));
+    const taken = Object.values(latest.drafts).map((each) => ({ ...each, edit: withPiecesRead(each, read) }));
     await state.set(reviewKey(id), withReviewed(latest, taken));
   }
 }
@@ -93,15 +102,20 @@ export function holdsItsPlace({ questions, papers }: Store, { id, paperId, refus
   return refusal === 'questions' && questions.where(({ captureId }) => captureId === id).some(isSent);
 }
 
+/** One that failed to read pieces stays while it can say why they still have their handwriting. */
+function isAwaitedByPiece(store: Store, { id, status, readsPieces }: CaptureSummary): boolean {
+  const saved = awaitingPieces(store, id);
+  const unsaved = readsPieces ? unsavedPieces(store).filter(({ captureId }) => captureId === id) : [];
+  if (status !== 'failed') return unsaved.length > 0 || (status !== 'done' && saved.length > 0);
+  return unsaved.some(isUnerased) || (readsPieces && saved.some(({ hasUnerasedPiece }) => hasUnerasedPiece));
+}
+
 /** A saved question still gets its blank image and the tutor's answer after the user has cleared the capture away. */
 function isStillNeeded(store: Store, capture: CaptureSummary): boolean {
   if (capture.onServer && hasUnsentRecords(store, capture)) return true;
   if (store.captures.where(({ borrowedKeys }) => borrowedKeys.map(folderOf).includes(capture.id)).length > 0)
     return true;
-  const isAtWork = capture.status === 'pending' || capture.status === 'processing';
-  if (isAtWork && awaitingPieces(store, capture.id).length > 0) return true;
-  const unsaved = capture.readsPieces && capture.status !== 'failed' ? unsavedPieces(store) : [];
-  if (unsaved.some(({ captureId }) => captureId === capture.id)) return true;
+  if (isAwaitedByPiece(store, capture)) return true;
   const saved = store.questions.where(({ captureId, deleted }) => captureId === capture.id && !deleted);
   return capture.status !== 'failed' && saved.some(({ draftRevision }) => draftRevision === 0 || capture.tutorPending);
 }

@@ -9,7 +9,6 @@ import {
   type Paper,
   type PaperPage,
   type Question,
-  type QuestionEdit,
   restorePage,
   textWith,
   withReadings,
@@ -17,7 +16,6 @@ import {
 import { agreeingWith, typedIn, withoutContradicted } from '../questions/corrections.ts';
 import { automaticStamp } from '../store/synced-row.ts';
 import { byId } from '../store/table.ts';
-import type { ReviewedDraft } from './review.ts';
 
 /** A saved question with a later reading of it, in every field that the user has not edited. */
 export function takeInDraft(question: Question, draft: Draft, { photos }: Capture): Question {
@@ -55,15 +53,6 @@ export function takeInPieces(question: Question, drafts: readonly Draft[]): Ques
     pieces,
     updatedAt: automaticStamp(question.updatedAt),
   };
-}
-
-/** The same for what is not saved yet. A text that nobody has written follows the pieces by itself. */
-export function takeInUnsavedPieces({ draft, edit }: ReviewedDraft, drafts: readonly Draft[]): QuestionEdit {
-  const { text, pieces: before = [] } = edit;
-  const pieces = withReadings(before, drafts);
-  if (pieces.every((piece, index) => piece === before[index])) return edit;
-  const found = lackedBy(foundOn(draft), foundOnContinuations(pieces, drafts));
-  return { ...found, ...edit, pieces, ...(text !== undefined && { text: textWith({ text, pieces: before }, pieces) }) };
 }
 
 /** A paper with those of its pending pages that the capture has restored, and a title and subject if it has none. */

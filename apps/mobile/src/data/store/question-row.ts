@@ -5,6 +5,7 @@ import {
   inAnswerOrder,
   type MediaKey,
   mediaKeysOf,
+  type Piece,
   type Question,
   redosIn,
   textMayTell,
@@ -30,6 +31,10 @@ export interface QuestionEntry extends QuestionSummary, SyncedSummary {
   otherKeys: MediaKey[];
 }
 
+export function isUnerased({ blankImageKey, strokes }: Piece): boolean {
+  return !blankImageKey && strokes.length === 0;
+}
+
 export const questionSummariser: Summariser<QuestionRow, QuestionEntry> = {
   version: 5,
   summarise(row) {
@@ -47,7 +52,7 @@ export const questionSummariser: Summariser<QuestionRow, QuestionEntry> = {
       source: record.source,
       tags: record.tags,
       pieceIds: idsOf(record.pieces),
-      hasUnerasedPiece: record.pieces.some(({ blankImageKey, strokes }) => !blankImageKey && strokes.length === 0),
+      hasUnerasedPiece: record.pieces.some(isUnerased),
       awaitedCaptureIds: capturesAwaitedBy(record.pieces),
       originalImageKey,
       blankImageKey,

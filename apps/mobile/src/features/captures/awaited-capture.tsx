@@ -1,8 +1,9 @@
-import type { Piece } from '@notebook/domain';
+import { type CaptureFailure, type Piece, readsPieces } from '@notebook/domain';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Eraser from 'lucide-react-native/icons/eraser';
 import type { ReactElement } from 'react';
 import { useCapture, useData, useIsStranded } from '../../data/index.ts';
-import { useLanguage } from '../../i18n/index.ts';
+import { useCommonStrings, useLanguage, useProblemStrings } from '../../i18n/index.ts';
 import { Banner } from '../../ui/index.ts';
 import { CaptureStatus } from './capture-status.tsx';
 import { useCaptureStrings } from './strings.ts';
@@ -13,7 +14,15 @@ export function AwaitedCapture({ id, onProcess }: { id: string; onProcess(): Pro
   const capture = useCapture(id);
   const action = { label: t('process'), onPress: onProcess };
   if (useIsStranded(id)) return <Banner icon={Eraser} message={t('stranded')} action={action} />;
+  if (capture?.failure && readsPieces(capture)) return <PieceFailure failure={capture.failure} onRetry={onProcess} />;
   return capture ? <CaptureStatus capture={capture} /> : null;
+}
+
+/** The user never sees the capture that reads a piece, so there is none to delete or retake. */
+function PieceFailure({ failure, onRetry }: { failure: CaptureFailure; onRetry(): Promise<void> }): ReactElement {
+  const message = useCaptureStrings()('pieceFailed', { reason: useProblemStrings()(failure) });
+  const action = { label: useCommonStrings()('retry'), onPress: onRetry };
+  return <Banner icon={CircleAlert} tone="wrong" message={message} action={action} />;
 }
 
 interface AwaitedPieceProps {

@@ -1,16 +1,13 @@
 import {
   changePieces,
   type Draft,
-  foundOn,
-  foundOnContinuations,
   type Language,
-  lackedBy,
   type Piece,
   type Question,
   type QuestionEdit,
   textWith,
-  withReadings,
 } from '@notebook/domain';
+import { withPiecesRead } from '../../data/captures/review.ts';
 import type { QuestionSummary, ReviewedDraft } from '../../data/index.ts';
 import { withUnsavedEdit } from '../question/answer.ts';
 import { takenOver } from '../question/pieces.ts';
@@ -23,14 +20,12 @@ export type Shown = Draft['content'] &
   Draft['extras'] &
   Pick<Question, 'note' | 'strokes' | 'answerPictures'>;
 
-/** Drafts that were joined before they were read bring their blanks and their words now. */
-export function editOf({ draft, edit }: Edited, drafts: readonly Draft[]): QuestionEdit {
-  if (!edit.pieces) return edit;
-  const pieces = withReadings(edit.pieces, drafts);
-  const read = { text: draft.content.text, pieces: draft.extras.pieces };
-  const text = textWith(edit.text === undefined ? read : { text: edit.text, pieces: edit.pieces }, pieces);
-  const found = lackedBy(foundOn(draft), foundOnContinuations(pieces, drafts));
-  return { ...found, ...edit, pieces, ...(text !== read.text && { text }) };
+/** A text that nobody has written follows the pieces by itself. */
+export function editOf(edited: Edited, drafts: readonly Draft[]): QuestionEdit {
+  const edit = withPiecesRead(edited, drafts);
+  const read = { ...edited.draft.content, ...edited.draft.extras };
+  const text = textWith(read, edit.pieces ?? read.pieces);
+  return text === read.text ? edit : { text, ...edit };
 }
 
 export function piecesOf({ draft, edit }: Edited): Piece[] {
