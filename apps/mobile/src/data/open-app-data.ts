@@ -27,7 +27,8 @@ export async function openAppData(ports: DataPorts): Promise<AppData> {
   const phone = await PhoneState.open(ports.files);
   const clock = new CorrectedClock(ports.device, phone, lifetime);
   const token = new Token(ports.secrets, phone);
-  await token.load();
+  // The keychain is asked while the database is read.
+  const tokenLoaded = token.load();
 
   const network = new BehaviorSubject(true);
   lifetime.add(ports.network.watch((isOnline) => network.next(isOnline)));
@@ -79,7 +80,7 @@ export async function openAppData(ports: DataPorts): Promise<AppData> {
     return { ...own, api, session, preferences, clock };
   }
 
-  let notebook = await open(phone.saved.value.notebookId).catch((error) => {
+  let [notebook] = await Promise.all([open(phone.saved.value.notebookId), tokenLoaded]).catch((error) => {
     lifetime.unsubscribe();
     throw error;
   });

@@ -28,6 +28,8 @@ test.each([
   ['3*4', '$3 \\times 4$'],
   ['8-5', '8−5='],
   ['co2', 'CO₂'],
+  ['ab δé', 'ＡＢ ΔÉ'],
+  ['𠮷]-', '𠮷］−'],
   ['2/3', '计算 $1\\frac{2}{3}+1$'],
   ['x²', '$x^{2}-1$'],
   ['x^2', 'x²−1'],
@@ -46,6 +48,7 @@ test.each([
   ['10²', '102'],
   ['.*', 'anything'],
   ['[a-z]', 'a'],
+  ['𠮷', '𠮶'],
 ])('"%s" does not find "%s"', (search, text) => expect(finds(search, text)).toBe(false));
 
 test('any text is found by itself', () => {

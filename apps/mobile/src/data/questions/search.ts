@@ -54,10 +54,14 @@ export function asShown(text: string): string {
   return withSuperscripts(segments.join('')).replace(/[₀-₉]/g, (index) => index.normalize('NFKC'));
 }
 
+const fullWidth = (character: string): string => String.fromCharCode(character.charCodeAt(0) + FULL_WIDTH_OFFSET);
+
+/** Hermes matches a class of both cases twice as fast as it ignores case. */
 function characterPattern(character: string): string {
-  const forms = [character, ...(PRINTED_AS[character] ?? [])];
-  if (/[!-~]/.test(character)) forms.push(String.fromCharCode(character.charCodeAt(0) + FULL_WIDTH_OFFSET));
-  return `(?:${forms.map((form) => form.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&')).join('|')})`;
+  const cases = [character, character.toLowerCase(), character.toUpperCase()].filter(({ length }) => length === 1);
+  if (cases.length === 0) return character;
+  const forms = [...cases, ...(PRINTED_AS[character] ?? []), ...(/[!-~]/.test(character) ? cases.map(fullWidth) : [])];
+  return `[${[...new Set(forms)].join('').replace(/[\\\]^-]/g, '\\$&')}]`;
 }
 
 /** The search is widened to fit the texts as stored, so that only those with formulas need a second copy. */
@@ -66,7 +70,7 @@ function wordPatterns(search: string): RegExp[] {
     .replace(/[！-～]/g, (wide) => String.fromCharCode(wide.charCodeAt(0) - FULL_WIDTH_OFFSET))
     .split(/\s+/)
     .filter(Boolean)
-    .map((word) => new RegExp([...word].map(characterPattern).join(word.includes('$') ? '\\s*' : '[\\s$]*'), 'i'));
+    .map((word) => new RegExp([...word].map(characterPattern).join(word.includes('$') ? '\\s*' : '[\\s$]*')));
 }
 
 const searchedTexts = new WeakMap<QuestionSummary, string>();

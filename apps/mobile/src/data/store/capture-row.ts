@@ -76,7 +76,7 @@ export function statusOf({ errand, failure, server }: CaptureRow): Capture['stat
 }
 
 export const captureSummariser: Summariser<CaptureRow, CaptureSummary> = {
-  version: 9,
+  version: 10,
   summarise(row) {
     const request = requestOf(row);
     const status = statusOf(row);

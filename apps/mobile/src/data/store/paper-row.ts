@@ -10,7 +10,7 @@ export interface PaperSummary extends SyncedSummary {
 }
 
 export const paperSummariser: Summariser<PaperRow, PaperSummary> = {
-  version: 2,
+  version: 3,
   summarise: (row) => ({
     id: row.id,
     createdAt: row.record.createdAt,

@@ -36,7 +36,7 @@ export function isUnerased({ blankImageKey, strokes }: Piece): boolean {
 }
 
 export const questionSummariser: Summariser<QuestionRow, QuestionEntry> = {
-  version: 5,
+  version: 6,
   summarise(row) {
     const { record } = row;
     const { originalImageKey, blankImageKey, thumbnailKey, ...others } = record;

@@ -1,7 +1,9 @@
 import pLimit from 'p-limit';
 import { deepEqual, type RxCollection, type RxDocumentData } from 'rxdb';
 import { filter, type Observable, Subject, type Subscription, startWith, switchMap } from 'rxjs';
+import { type Columns, fromColumns, toColumns } from './columns.ts';
 import type { Entries } from './entries.ts';
+import { type Dated, sortedNewestFirst } from './newest-first.ts';
 import { writeDocuments } from './write-documents.ts';
 
 interface Identified {
@@ -19,18 +21,15 @@ export interface Change<Summary> {
 }
 
 export interface Summariser<Row, Summary> {
-  /** Raise it whenever `summarise` changes: snapshots of another version are ignored and made again. */
+  /** Raise it whenever `summarise` or `Columns` changes: snapshots of another version are ignored and made again. */
   version: number;
   /** Gives the same fields for every row. */
   summarise(row: Row): Summary;
 }
 
-/** Field names are stored once, and not with each of ten thousand summaries. */
-interface Snapshot {
+interface Snapshot extends Columns {
   version: number;
   seq: number;
-  fields: string[];
-  summaries: unknown[][];
 }
 
 /** With fewer writes than this since the snapshot, reading their rows at start is quicker than writing a new one. */
@@ -40,7 +39,7 @@ const WRITES_PER_SNAPSHOT = 200;
  * An RxDB collection, with a summary of every row in memory. At start the summaries come from a snapshot and the
  * rows written since, so the snapshot is only ever a cache. Rows are never removed: a delete leaves a tombstone.
  */
-export class Table<Row extends Identified, Summary extends Identified & { deleted: boolean }> {
+export class Table<Row extends Identified, Summary extends Dated & { deleted: boolean }> {
   readonly summaries = new Map<string, Summary>();
   /** Emits once a write is on disk and `summaries` shows it. */
   readonly changes = new Subject<Change<Summary>[]>();
@@ -82,24 +81,17 @@ export class Table<Row extends Identified, Summary extends Identified & { delete
     this.summaries.set(summary.id, summary);
   }
 
-  private restore({ seq, fields, summaries }: Snapshot): void {
-    const blank = Object.fromEntries<unknown>(fields.map((field) => [field, null]));
-    for (const values of summaries) {
-      const summary = { ...blank };
-      for (let index = 0; index < fields.length; index++) summary[fields[index]!] = values[index];
-      this.summaries.set(summary.id as string, summary as unknown as Summary);
-    }
-    this.seq = seq;
-    this.snapshotSeq = seq;
+  private restore(snapshot: Snapshot): void {
+    for (const summary of fromColumns<Summary>(snapshot)) this.summaries.set(summary.id, summary);
+    this.seq = snapshot.seq;
+    this.snapshotSeq = snapshot.seq;
   }
 
   saveSnapshotIfStale(): Promise<void> {
     return this.inTurn(async () => {
       if (this.seq - this.snapshotSeq < WRITES_PER_SNAPSHOT && !this.outlived) return;
-      const all = [...this.summaries.values()];
-      const fields = Object.keys(all[0] ?? {}) as (keyof Summary & string)[];
-      const summaries = all.map((summary) => fields.map((field) => summary[field]));
-      const snapshot: Snapshot = { version: this.summariser.version, seq: this.seq, fields, summaries };
+      const oldestFirst = sortedNewestFirst([...this.summaries.values()]).reverse();
+      const snapshot: Snapshot = { version: this.summariser.version, seq: this.seq, ...toColumns(oldestFirst) };
       await this.entries.set('snapshot', this.collection.name, snapshot);
       this.snapshotSeq = this.seq;
       this.outlived = false;

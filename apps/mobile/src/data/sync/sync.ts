@@ -73,10 +73,15 @@ export async function openSync(
   const server = watchServer(context, news, reconnected);
   const pusher = new Pusher(context, uploads, account);
   const exchangeFailed = new BehaviorSubject(false);
+  /** Counts what may unsettle the notebook. Every exchange asks for settling, which reads all of it. */
+  let [events, settledEvents] = [1, 0];
   const settling = new Chore(lifetime, async () => {
+    const seen = events;
+    if (seen === settledEvents) return;
     await settle(context);
     await saveOvertakenReviews(store, questions);
     await forgetChangesOfDeleted(context);
+    settledEvents = seen;
   });
   const prefetch = createPrefetch(context, media, () => mediaKeysOf(unsavedPieces(store)));
 
@@ -154,6 +159,7 @@ export async function openSync(
     status,
   );
 
+  on(merge(writes, store.state.changes, clock.ticks), () => events++);
   on(reconnected, runEverything);
   on(news.changed.pipe(filter((change) => change === 'more')), () => [captures.run(), records.run()]);
   on(merge(writes, timer(FIRST_SETTLE_MS)), () => settling.run());
@@ -168,6 +174,7 @@ export async function openSync(
     startOver: () => news.startOver(),
     async now({ endUndo = false, withinMs } = {}) {
       if (endUndo) await undoWindows.commitAll().catch(console.error);
+      events += 1;
       const running = server.check().then(runEverything);
       await (withinMs ? firstValueFrom(race(running, timer(withinMs))) : running);
       return live.value;

@@ -29,6 +29,8 @@ export function QuestionList({ tab }: { tab: SubjectTab }): ReactElement {
   const list = useRef<FlashListRef<QuestionSummary>>(null);
   const found = searching && !selected ? questions.length : null;
   const [scrolledWith, setScrolledWith] = useState<number | null>();
+  // At its top the list draws a screen of rows below the head, which is enough ahead.
+  const [isAtTop, setIsAtTop] = useState(true);
   const isWhole = scrolledWith !== undefined && (found === null || found === scrolledWith);
   const rows = useMemo(() => (isWhole ? questions : questions.slice(0, FIRST_ROWS)), [isWhole, questions]);
   useEffect(() => {
@@ -44,6 +46,8 @@ export function QuestionList({ tab }: { tab: SubjectTab }): ReactElement {
   return (
     <FlashList
       {...ROW_LIST}
+      drawDistance={isAtTop ? 0 : ROW_LIST.drawDistance}
+      onScroll={({ nativeEvent }) => setIsAtTop(nativeEvent.contentOffset.y <= 0)}
       ref={list}
       data={rows}
       renderItem={renderRow}
