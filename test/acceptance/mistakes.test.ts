@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { inspect } from '../support/inspect.ts';
-import { button, enterCode, field, newPhoneNumber, openAsGuest, see, tab } from '../support/phone.ts';
+import { button, enterCode, field, newPhoneNumber, openAsGuest, openSignedIn, see, tab } from '../support/phone.ts';
 import {
   confirmCrop,
   drag,
@@ -172,6 +172,29 @@ test('shots outlast a restart, a blank photo costs nothing, and boxing again kee
   await button(page, 'Count as wrong again').click();
   await tab(page, 'All 2').waitFor();
   await expect.poll(async () => (await serverNotebook(client)).attempts).toMatchObject([{ correct: false }]);
+});
+
+test('retaking a photo that proves unreadable keeps what was typed on it', async () => {
+  const page = await openSignedIn();
+  await openScanner(page);
+  await page.context().setOffline(true);
+  await importPhotos(page, [
+    await sharp((await samplePhoto('equation')).jpeg)
+      .linear(0, 250)
+      .toBuffer(),
+  ]);
+  await button(page, 'Use anyway').click();
+  await confirmCrop(page);
+  await field(page, 'Note').fill('Ask on Monday');
+  await page.context().setOffline(false);
+  await see(page, 'Nothing could be read on this photo.');
+
+  await button(page, 'Retake').click();
+  await button(page, 'Album').waitFor();
+  await page.reload();
+
+  await button(page, 'Mistake, Failed').click();
+  expect(await field(page, 'Note').inputValue()).toBe('Ask on Monday');
 });
 
 test('a guest reviews the photo itself, and signing in fills in all that was not typed', async () => {
