@@ -1,6 +1,6 @@
 import { cornersOf } from '@notebook/domain';
 import { expect, test } from 'vitest';
-import { aQuestion } from '../../../api/test/support/records.ts';
+import { aPiece, aQuestion } from '../../../api/test/support/records.ts';
 import { mergeReviews, reviewOf, withChange, withoutSaved } from '../../src/data/captures/review.ts';
 import { derivedId, newId } from '../../src/data/ids.ts';
 import { carriedOver } from '../../src/data/questions/repeats.ts';
@@ -83,8 +83,14 @@ test('a repeated question takes the typed answer, and gains the note once', () =
   expect(carriedOver(edit, aQuestion({ note: 'First\nAgain' }))).toEqual({ correctAnswer: 'B' });
 });
 
-test('a repeated question takes the error type that was chosen for it', () => {
-  expect(carriedOver({ errorType: 'careless' }, aQuestion({ errorType: 'unknown' }))).toEqual({
-    errorType: 'careless',
+test('a repeated question takes the subject, difficulty and error type that were chosen for it', () => {
+  const chosen = { subject: 'physics', difficulty: 3, errorType: 'careless' };
+  expect(carriedOver(chosen, aQuestion({ errorType: 'unknown' }))).toEqual(chosen);
+});
+
+test('a repeated question gains the figure that it lacked, and no second passage', () => {
+  const [passage, again, figure] = ['passage', 'passage', 'figure'].map((role) => aPiece({ role }));
+  expect(carriedOver({ pieces: [again, figure] }, aQuestion({ pieces: [passage] }))).toEqual({
+    pieces: [passage, figure],
   });
 });

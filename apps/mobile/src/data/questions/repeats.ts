@@ -11,12 +11,17 @@ export function repeatAttemptId(sourceId: string): string {
 
 /** What a stored question takes from one that repeats it, so that nothing typed is lost. */
 export function carriedOver(edit: QuestionEdit, stored: Question): QuestionEdit {
-  const { correctAnswer, explanation, errorType, note, source, tags, pieces, answerPictures } = edit;
+  const { subject, difficulty, correctAnswer, explanation, errorType, note, source, tags, pieces, answerPictures } =
+    edit;
+  const lacked =
+    pieces?.filter(({ id, role }) => stored.pieces.every((own) => own.id !== id && own.role !== role)) ?? [];
   return {
+    ...(subject && { subject }),
+    ...(difficulty && { difficulty }),
     ...(errorType && errorType !== 'unknown' && { errorType }),
     ...(source && !stored.source && { source }),
     ...(tags && { tags: [...new Set([...stored.tags, ...tags])] }),
-    ...(pieces && stored.pieces.length === 0 && { pieces }),
+    ...(lacked.length > 0 && { pieces: [...stored.pieces, ...lacked] }),
     ...(answerPictures && { answerPictures: [...stored.answerPictures, ...answerPictures] }),
     ...(correctAnswer && { correctAnswer }),
     ...(explanation && { explanation }),
