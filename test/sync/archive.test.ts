@@ -40,6 +40,7 @@ test('import brings a deleted question back once, with its history, and overwrit
 test('export and import report from their start, and count each stage up to its end', async () => {
   const [source, target] = [await guest(), await guest()];
   for (let count = 0; count < 9; count++) await addQuestion(source, `${count}+1=`, { image: true });
+  await scan(source, 'homework');
   const reports: string[] = [];
   function report({ stage, done, total }: ArchiveProgress): void {
     if (done > 0 && done < total) return;
@@ -50,10 +51,19 @@ test('export and import report from their start, and count each stage up to its 
   const exporting = source.data.archive.export(report);
   expect(reports).toEqual(['reading 0']);
   const zip = source.disk.bytesAt((await exporting).file.uri);
-  expect(reports.splice(0)).toEqual(['reading 0', 'reading 1', 'writing 0', 'writing 1', '0/9', '9/9']);
+  expect(reports.splice(0)).toEqual([
+    'reading 0',
+    'reading 1',
+    'captures 0',
+    'captures 1',
+    'writing 0',
+    'writing 1',
+    '0/10',
+    '10/10',
+  ]);
 
   await target.data.archive.import(target.disk.temporary(zip), report);
-  expect(reports).toEqual(['reading 0', 'reading 1', '0/9', '9/9', 'writing 0', 'writing 1']);
+  expect(reports).toEqual(['reading 0', 'reading 1', '0/10', '10/10', 'writing 0', 'writing 1']);
   expect(target.keys.toSorted()).toEqual(source.keys.toSorted());
 });
 

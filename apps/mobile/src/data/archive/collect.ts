@@ -18,6 +18,7 @@ type Saved = Pick<Records, 'questions' | 'papers' | 'reviews'>;
 async function collectCaptures(
   { context, queries }: Archived,
   saved: Saved,
+  begin: BeginStage,
 ): Promise<Pick<Records, 'captures' | 'results'>> {
   const { store, api, link } = context;
   const capturesOf = (records: { captureId: string | null }[]): Set<string | null> =>
@@ -31,13 +32,12 @@ async function collectCaptures(
   ]);
   const collected: Pick<Records, 'captures' | 'results'> = { captures: [], results: [] };
   let answers = link.value === 'connected';
-  for (const row of await store.captures.rows(
-    idsOf(
-      store.captures.where(({ id, shown, deleted, readsPieces }) =>
-        needed.has(id) ? !deleted : shown && !readsPieces,
-      ),
-    ),
-  )) {
+  const ids = idsOf(
+    store.captures.where(({ id, shown, deleted, readsPieces }) => (needed.has(id) ? !deleted : shown && !readsPieces)),
+  );
+  const reached = begin('captures', ids.length);
+  for (const row of await store.captures.rows(ids)) {
+    await reached(1);
     const { id, server, owed } = row;
     const doneMode = server?.status === 'done' && server.mode;
     if (!needed.has(id) && !owed && (doneMode === 'paper' || (doneMode === 'mistake' && savedFrom.has(id)))) continue;
@@ -70,7 +70,7 @@ export async function collectRecords(notebook: Archived, begin: BeginStage): Pro
     sheets: [...notebook.sheets.all.value],
     ...unsavedWork(store),
   };
-  return { ...saved, ...(await collectCaptures(notebook, saved)) };
+  return { ...saved, ...(await collectCaptures(notebook, saved, begin)) };
 }
 
 /** A finished capture's pages show all that its photos did. */

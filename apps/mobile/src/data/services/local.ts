@@ -70,7 +70,7 @@ export type ImportedArchive = Pick<ExportedArchive, 'questions' | 'papers' | 'ot
 
 export interface ArchiveProgress {
   /** Records are read and written; only `files` counts something that a user would know. */
-  stage: 'reading' | 'writing' | 'files';
+  stage: 'reading' | 'captures' | 'writing' | 'files';
   done: number;
   total: number;
 }
