@@ -84,6 +84,17 @@ test('a question is joined offline across two pages of a PDF, read whole, split,
   await page.context().setOffline(false);
   const read = { blankImageKey: expect.any(String), text: expect.stringMatching(/2x\+3=11\W*$/) };
   await expect.poll(stored).toMatchObject([{ text: expect.stringMatching(/直角三角形.*\n.*2x/), pieces: [read] }, {}]);
+
+  for (const name of ['Join to this question', 'Box or photograph it', 'Photograph']) await button(page, name).click();
+  const blank = await sharp({ create: { width: 800, height: 800, channels: 3, background: 'white' } })
+    .jpeg()
+    .toBuffer();
+  await importPhotos(page, [blank, blank]);
+  await see(page, 'There was no room for the last photo.');
+  await see(page, 'Reading this photo uses one scan.');
+  await button(page, 'Add').click();
+  await see(page, 'A piece that was added has not been read. Nothing could be read on this photo.');
+  await inspect(page, 'piece-failed');
 });
 
 test('a scanned PDF is graded, a typed one becomes a paper, and a long screenshot is cut into pages', async () => {

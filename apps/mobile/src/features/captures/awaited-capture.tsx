@@ -2,18 +2,28 @@ import { type CaptureFailure, type Piece, readsPieces } from '@notebook/domain';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Eraser from 'lucide-react-native/icons/eraser';
 import type { ReactElement } from 'react';
-import { useCapture, useData, useIsStranded } from '../../data/index.ts';
+import { useCapture, useData, useIsStranded, useStanding } from '../../data/index.ts';
 import { useCommonStrings, useLanguage, useProblemStrings } from '../../i18n/index.ts';
 import { Banner } from '../../ui/index.ts';
 import { CaptureStatus } from './capture-status.tsx';
 import { useCaptureStrings } from './strings.ts';
 
+interface AwaitedCaptureProps {
+  id: string;
+  /** Whether `onProcess` uses one of a free day's scans. */
+  costsScan?: boolean;
+  onProcess(): Promise<void>;
+}
+
 /** How the capture that a question or page waits for is getting on. If it is gone, the photo can be processed anew. */
-export function AwaitedCapture({ id, onProcess }: { id: string; onProcess(): Promise<void> }): ReactElement | null {
+export function AwaitedCapture({ id, costsScan, onProcess }: AwaitedCaptureProps): ReactElement | null {
   const t = useCaptureStrings();
   const capture = useCapture(id);
-  const action = { label: t('process'), onPress: onProcess };
-  if (useIsStranded(id)) return <Banner icon={Eraser} message={t('stranded')} action={action} />;
+  const { premium } = useStanding();
+  if (useIsStranded(id)) {
+    const message = t(costsScan && !premium ? 'strandedForScan' : 'stranded');
+    return <Banner icon={Eraser} message={message} action={{ label: t('process'), onPress: onProcess }} />;
+  }
   if (capture?.failure && readsPieces(capture)) return <PieceFailure failure={capture.failure} onRetry={onProcess} />;
   return capture ? <CaptureStatus capture={capture} /> : null;
 }
@@ -37,5 +47,5 @@ export function AwaitedPiece({ pieces, onChange }: AwaitedPieceProps): ReactElem
   const piece = pieces.find(({ blankImageKey }) => !blankImageKey);
   if (!piece) return null;
   const process = (): Promise<void> => captures.processPiece(piece, onChange, language);
-  return <AwaitedCapture id={piece.captureId ?? piece.id} onProcess={process} />;
+  return <AwaitedCapture costsScan id={piece.captureId ?? piece.id} onProcess={process} />;
 }

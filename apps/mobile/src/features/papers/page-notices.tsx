@@ -21,7 +21,9 @@ export function PageNotices({ paper, page }: { paper: Paper; page: PaperPage }):
   return (
     <ScrollView tabIndex={0} style={styles.notices} contentContainerStyle={styles.content}>
       <UnfinishedBanner paperId={paper.id} />
-      {waiting && <AwaitedCapture id={waiting.captureId} onProcess={() => captures.processPages(paper.id, language)} />}
+      {waiting && (
+        <AwaitedCapture costsScan id={waiting.captureId} onProcess={() => captures.processPages(paper.id, language)} />
+      )}
       {!waiting && gutter !== null && (
         <Banner
           icon={Columns2}

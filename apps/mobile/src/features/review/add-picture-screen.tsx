@@ -2,13 +2,13 @@ import { type Crop, MAX, type MediaKey, mediaKey, WHOLE_BOX, WHOLE_FRAME } from 
 import Camera from 'lucide-react-native/icons/camera';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { type CaptureView, newId, useCapture, useData, useDrafts } from '../../data/index.ts';
+import { type CaptureView, newId, useCapture, useData, useDrafts, useStanding } from '../../data/index.ts';
 import { useLanguage } from '../../i18n/index.ts';
 import { type ScreenProps, useNavigator } from '../../navigation/routes.ts';
 import { useStepBack } from '../../navigation/use-step-back.ts';
 import { StoredImage } from '../../pictures/index.ts';
 import { usePorts } from '../../ports/context.ts';
-import { LoadingState, SchemeContext, Screen, Tool } from '../../ui/index.ts';
+import { LoadingState, SchemeContext, Screen, Text, Tool } from '../../ui/index.ts';
 import { CropEditor, CropFooter } from '../crop/crop-editor.tsx';
 import { useCropStrings } from '../crop/strings.ts';
 import { usePieceStrings } from '../question/piece-strings.ts';
@@ -73,17 +73,17 @@ function Steps(adding: Adding): ReactElement {
 
 function Retakable({ photo, ...boxing }: Adding & { photo: Page; onCamera(): void }): ReactElement {
   useStepBack(boxing.onCamera);
-  return <Boxing {...boxing} pages={[photo]} wholeWillDo />;
+  return <Boxing {...boxing} pages={[photo]} isNewPhoto />;
 }
 
 interface BoxingProps extends Adding {
   pages: Page[];
   firstPageId?: string;
-  wholeWillDo?: boolean;
+  isNewPhoto?: boolean;
   onCamera(): void;
 }
 
-function Boxing({ pages, firstPageId, wholeWillDo, onCamera, ...adding }: BoxingProps): ReactElement {
+function Boxing({ pages, firstPageId, isNewPhoto, onCamera, ...adding }: BoxingProps): ReactElement {
   const { question, role } = adding;
   const t = usePieceStrings();
   const cropText = useCropStrings();
@@ -91,6 +91,7 @@ function Boxing({ pages, firstPageId, wholeWillDo, onCamera, ...adding }: Boxing
   const navigator = useNavigator();
   const { images } = usePorts();
   const { media, captures } = useData();
+  const { premium } = useStanding();
   const [shownId, setShownId] = useState<string>();
   const [crops, setCrops] = useState<Record<MediaKey, Crop>>({});
   // The boxes use the room up while they are being added.
@@ -99,7 +100,7 @@ function Boxing({ pages, firstPageId, wholeWillDo, onCamera, ...adding }: Boxing
   const index = pages.indexOf(shown);
   const boxed = pages.map((page) => {
     const crop = crops[page.originalKey] ?? UNBOXED;
-    const isWhole = wholeWillDo && crop.boxes.length === 0;
+    const isWhole = isNewPhoto && crop.boxes.length === 0;
     return { ...page, crop: isWhole ? { ...crop, boxes: [{ id: page.id, box: WHOLE_BOX }] } : crop };
   });
   const count = boxed.flatMap(({ crop }) => crop.boxes).length;
@@ -115,12 +116,19 @@ function Boxing({ pages, firstPageId, wholeWillDo, onCamera, ...adding }: Boxing
       title={t(`add.${role}`)}
       scroll={false}
       footer={
-        <CropFooter
-          index={index}
-          count={pages.length}
-          onChange={(at) => setShownId(pages[at]!.id)}
-          action={{ label: t('add'), disabled: count === 0 || tooMany, onPress: add }}
-        />
+        <>
+          <CropFooter
+            index={index}
+            count={pages.length}
+            onChange={(at) => setShownId(pages[at]!.id)}
+            action={{ label: t('add'), disabled: count === 0 || tooMany, onPress: add }}
+          />
+          {isNewPhoto && role !== 'answer' && !premium && (
+            <Text variant="caption" tone="muted" centred maxFontSizeMultiplier={1.3}>
+              {t('usesScan')}
+            </Text>
+          )}
+        </>
       }
     >
       <CropEditor
@@ -135,7 +143,7 @@ function Boxing({ pages, firstPageId, wholeWillDo, onCamera, ...adding }: Boxing
         size={shown.size}
         crop={crops[shown.originalKey] ?? UNBOXED}
         tasks={['boxes']}
-        hint={tooMany ? t('full', { count: MAX.pieces }) : t(wholeWillDo ? 'dragOrWhole' : 'dragToBox')}
+        hint={tooMany ? t('full', { count: MAX.pieces }) : t(isNewPhoto ? 'dragOrWhole' : 'dragToBox')}
         onChange={(crop) => setCrops((before) => ({ ...before, [shown.originalKey]: crop }))}
         moreTools={<Tool icon={Camera} label={t('photograph')} onPress={onCamera} />}
       />
