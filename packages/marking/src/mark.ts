@@ -13,14 +13,14 @@ import { judgeUnsolved, judgeWritten } from './judge.ts';
 import { analyse, sayIn, verdictOn } from './kinds/analyse.ts';
 import { judgeByFilling } from './kinds/blanks.ts';
 import { withRemainderBelow } from './kinds/remainder.ts';
-import { typeset } from './maths/print.ts';
+import { typeset, withSuperscripts } from './maths/print.ts';
 import { attempt } from './maths/undecidable.ts';
 import type { Problem } from './problem.ts';
 import { errorTypeOf, type Slip, slipAdvice } from './slips/slips.ts';
 import { firstWrongLine, type WrongLine } from './slips/wrong-line.ts';
 import { solutionOf } from './solve.ts';
-import { BENDS_ARITHMETIC } from './text/heading.ts';
 import { type Question, readQuestion } from './text/read-question.ts';
+import { BENDS_ARITHMETIC } from './text/wording.ts';
 
 export interface Submission {
   question: string;
@@ -61,20 +61,20 @@ function isRightOnOtherReading({ question: text, instruction, answer, language }
 
 interface Finding extends Pick<Marking, 'expected' | 'answerSource'> {
   verdict: Verdict;
-  steps: string;
+  steps(): string;
   slip: Slip | null;
 }
 
 function byCalculation(problem: Problem, question: Question, submission: Submission): Finding {
   const judged = judgeWritten(submission.answer, (given) => verdictOn(problem, question, given));
-  const { answer, explanation } = solutionOf(problem);
   const found = judged.verdict === 'wrong' ? attempt(() => problem.slipIn?.(judged.given) ?? null) : null;
   // Right working that stops short of a result may have lost its last line to the camera.
   const stopsShort =
     found === 'wrong-form' && /^(?!.*[a-z]).+[-+×÷]./.test(judged.given) && linesOf(submission.answer).length > 1;
   const isDoubtful = judged.verdict === 'wrong' && (stopsShort || isRightOnOtherReading(submission));
   const [verdict, slip] = isDoubtful ? (['unsure', null] as const) : [judged.verdict, found];
-  return { verdict, expected: answer, answerSource: 'calculation', steps: explanation, slip };
+  const steps = (): string => solutionOf(problem).explanation;
+  return { verdict, expected: withSuperscripts(problem.answer), answerSource: 'calculation', steps, slip };
 }
 
 function byExpected(
@@ -86,7 +86,8 @@ function byExpected(
     verdict: judgeUnsolved(expected, answer, question, subject),
     expected: expected.trim(),
     answerSource: expected.trim() ? expectedSource : 'none',
-    steps: filling?.verdict === 'wrong' ? typeset(filling.line) + sayIn(language)(' 不成立。', ' is false.') : '',
+    steps: () =>
+      filling?.verdict === 'wrong' ? typeset(filling.line) + sayIn(language)(' 不成立。', ' is false.') : '',
     slip: null,
   };
 }
@@ -116,15 +117,8 @@ function decidesAlone(line: WrongLine, lines: readonly string[], question: Quest
   return later.every((each) => /^(?:=|答\D*$)/.test(each)) || numbersIn(later.join('\n')).includes(result);
 }
 
-/** Marks one item: by calculation where that decides it, else against `expected`, else by the pupil's own sums. */
-export function mark(written: Submission): Marking {
-  const { working = [], language } = written;
-  const read = readQuestion(written.question, written.instruction);
-  const answer = withRemainderBelow(read.parts, written.answer, working);
-  const submission = { ...written, answer };
-  // A pupil who writes a remainder is shown the division that way.
-  const question = remainderIn(cleanAnswer(answer)) ? { ...read, demands: { ...read.demands, remainder: true } } : read;
-  const problem = analyse(question, language);
+function markingOf(question: Question, problem: Problem | null, submission: Submission): Marking {
+  const { answer, working = [], language } = submission;
   const {
     verdict: found,
     steps,
@@ -151,11 +145,31 @@ export function mark(written: Submission): Marking {
     correct: verdict === 'unsure' ? null : verdict === 'right',
     unscored: verdict === 'unsure' ? unscored : null,
     suspect: verdict === 'unsure' && line !== null,
-    explanation: [steps, pointer, slip && slipAdvice(slip, language)].filter(Boolean).join('\n'),
+    get explanation() {
+      return [steps(), pointer, slip && slipAdvice(slip, language)].filter(Boolean).join('\n');
+    },
     slip,
     errorType: slip ? errorTypeOf(slip) : unexplained,
   };
 }
+
+export type Grader = (answer: string, working?: readonly string[]) => Marking;
+
+/** For trying many answers to one question, which is solved once. An explanation is written only when it is read. */
+export function graderOf(asked: Omit<Submission, 'answer' | 'working'>): Grader {
+  const read = readQuestion(asked.question, asked.instruction);
+  const solved = analyse(read, asked.language);
+  return (written, working = []) => {
+    const submission = { ...asked, answer: withRemainderBelow(read.parts, written, working), working };
+    if (!remainderIn(cleanAnswer(submission.answer))) return markingOf(read, solved, submission);
+    // A pupil who writes a remainder is shown the division that way.
+    const question = { ...read, demands: { ...read.demands, remainder: true } };
+    return markingOf(question, analyse(question, asked.language), submission);
+  };
+}
+
+/** Marks one item: by calculation where that decides it, else against `expected`, else by the pupil's own sums. */
+export const mark = (written: Submission): Marking => ({ ...graderOf(written)(written.answer, written.working) });
 
 export interface Correction extends Pick<Submission, 'expected' | 'expectedSource'> {
   question?: string | undefined;

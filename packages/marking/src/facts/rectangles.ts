@@ -1,7 +1,7 @@
 import { evaluate } from '../maths/evaluate.ts';
 import { parseExpression } from '../maths/parse.ts';
 import { printNumber, terminates } from '../maths/print.ts';
-import { divide, rationalOf, type Value } from '../maths/value.ts';
+import { rationalOf } from '../maths/value.ts';
 import type { Fact } from './fact.ts';
 
 const UNIT = '(?:平方)?[毫厘分千]?米';
@@ -14,8 +14,6 @@ const FORMULAS: Readonly<Record<string, readonly string[]>> = {
   边长: ['周长÷4'],
 };
 const MEASURE = /周长|面积|边长|长|宽/g;
-
-const valueIn = (text: string): Value => evaluate(parseExpression(text));
 
 /** Clauses give some measures of one rectangle or square, in any units, and ask for others. */
 export const RECTANGLES: Fact[] = [
@@ -36,7 +34,7 @@ export const RECTANGLES: Fact[] = [
       const sum = FORMULAS[measure!]!.map((formula) =>
         formula.replace(MEASURE, (name) => shape.measures[name] ?? '?'),
       ).find((filled) => !filled.includes('?'));
-      const result = sum && rationalOf(divide(valueIn(sum), valueIn(`1${unit}`)));
+      const result = sum && rationalOf(evaluate(parseExpression(`(${sum})÷(1${unit})`)));
       if (other || !result || result.lte(0) || !terminates(result)) return null;
       shape.measures[measure!] = printNumber(result) + unit;
       return { entries: [printNumber(result)], step: `${sum}=${shape.measures[measure!]}` };

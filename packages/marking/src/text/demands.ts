@@ -19,7 +19,7 @@ const CUES = {
   unitName: /(?:合适|适当)的单位/,
   ratioValue: /比值|value of the ratio/i,
   remainder: /有余数|with (?:a )?remainder/i,
-  trueOrFalse: /判断|我会判|[判辨]一[判辨]|[对错确误]的.{0,6}[打画]|true or false/i,
+  trueOrFalse: /判断|我会判|法官|[判辨]一[判辨]|[对错确误]的.{0,6}[打画]|true or false/i,
   greatest: /最大[能可]?以?填|(?:greatest|largest) whole number/i,
   least: /最小[能可要]?以?填|(?:least|smallest) whole number/i,
 };
