@@ -122,6 +122,37 @@ describe('finding the answer', () => {
     expect(marks(['125×8-25×4', '='], [pen('900', 3.7, 2)])).toEqual([['125×8-25×4=', '900', true]]);
   });
 
+  it('follows the last sum of a row to an equals sign at the start of the next', () => {
+    expect(marks(['6+7=\t9-4-3', '='], [pen('2', 3.7, 2)]).at(-1)).toEqual(['9-4-3=', '2', true]);
+  });
+
+  it('takes what outgrows the rule after an equals sign', () => {
+    const lines = typed(['38÷5=____']);
+    const pupil = [pen('7', 6.5, 1, { space: lines[0].tokens.at(-1) }), pen('3', 9.2, 1)];
+    expect(summary(itemsOf(lines, pupil))).toEqual([['38÷5=', '7……3', true]]);
+  });
+
+  it('keeps brackets that open a question with the claim that they judge', () => {
+    expect(filled(['一、判断。', '1. ( )\t48-8+2=48-(8+2)'], ['√'])).toEqual([['( )48-8+2=48-(8+2)', '√', false]]);
+  });
+
+  it('follows close-set working past the next heading', () => {
+    const pupil = column(['246', '+379', '625'], 13, 2.6).map((line) => ({ ...line, bottom: line.bottom + EM }));
+    expect(marks(['一、计算。', '1+1=\t246+379', '', '', '二、填空。', '3+( )=5'], pupil)[1]).toEqual([
+      '246+379',
+      '625',
+      true,
+    ]);
+  });
+
+  it('joins digits that stand apart under a printed column sum, and crosses nothing so joined', () => {
+    const marked = (last) => marks(['1. 计算。', ' 312', ' ×5'], [pen('15', 3, 4), pen(last, 4.7, 4)])[0];
+    expect(['60', '00'].map(marked)).toEqual([
+      ['312×5=', '1560', true],
+      ['312×5=', '1500', 'not-recognised'],
+    ]);
+  });
+
   it('finds a drill that follows a choice with no heading between them', () => {
     const rows = ['1. 最大的是( )。', 'A. 21\tB. 73', '6+7=\t9-4=\t3×5='];
     expect(marks(rows, [pen('13', 5.2, 3)])).toContainEqual(['6+7=', '13', true]);
@@ -161,6 +192,10 @@ describe('finding the answer', () => {
   it('finds an option’s letter that is written outside the brackets', () => {
     const [[, ...rest]] = marks(['1. 比47多26的数是( )。', 'A. 21\tB. 73\tC. 63'], [pen('B', 20, 1)]);
     expect(rest).toEqual(['B', true]);
+  });
+
+  it('takes a choice from its brackets, whatever is written on its rule', () => {
+    expect(filled(['1. ( ) c____t', 'A. a\tB. o\tC. e'], ['A', 'c'])[0][1]).toBe('A');
   });
 
   it('numbers parts as the page does, and applies their instruction', () => {
@@ -266,9 +301,9 @@ describe('evidence', () => {
   });
 
   it.each([
-    ['先找规律。', ['6', '7', '8', '10'], [true, true, true, null]],
-    ['先找规律。', ['6', '7', '2', '3'], [true, true, null, null]],
-    ['先找规律。', ['6', '1', '2', '3'], [null, null, null, null]],
+    ['先补上零。', ['6', '7', '8', '10'], [true, true, true, null]],
+    ['先补上零。', ['6', '7', '2', '3'], [true, true, null, null]],
+    ['先补上零。', ['6', '1', '2', '3'], [null, null, null, null]],
     ['用进一法保留整数。', ['6', '7', '8', '10'], [true, true, true, null]],
     ['按规定做。', ['6', '7', '8', '10'], [null, null, null, null]],
   ])(

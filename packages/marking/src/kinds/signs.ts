@@ -106,7 +106,8 @@ export const operators: Solver = ({ parts: [text = '', ...others], say }) => {
 
 /** A finished sum to be called true or false. A blank that touches a digit may stand for a digit, so it does not count. */
 export const trueOrFalse: Solver = (task) => {
-  const [, claim = '', blank] = /^([^□;]*[^□; .])([ ;.]*□)?$/.exec(task.parts.join(';')) ?? [];
+  const text = task.parts.join(';').replace(/^□[ ;]*(?=[\d(])/, (opening) => (task.demands.trueOrFalse ? '' : opening));
+  const [, claim = '', blank] = /^([^□;]*[^□; .])([ ;.]*□)?$/.exec(text) ?? [];
   if (!/[=<>≤≥]/.test(claim) || !(task.demands.trueOrFalse || (blank && blank !== '□'))) return null;
   const statement = parseStatement(claim);
   // 0.5米=50%米 is false by convention, not by calculation.

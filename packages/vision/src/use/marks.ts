@@ -1,8 +1,9 @@
 import { type Classification, type Language, type MarkedItem, MIN_CONFIDENCE, type Size } from '@notebook/domain';
-import { demandsOf, instructionFrom, type Marking, mark } from '@notebook/marking';
+import { demandsOf, type Grader, graderOf, instructionFrom, type Marking } from '@notebook/marking';
 import { extentOf, LEGIBLE } from '../assemble/answers/answer.ts';
-import type { Page, Part, Section } from '../assemble/types.ts';
+import type { Page, Part } from '../assemble/types.ts';
 import { grow, type Rect, toBox } from '../image/rects.ts';
+import { splitWhere, sum } from '../lists.ts';
 import { decide, mayBeMisread } from './evidence.ts';
 
 export interface MarkOptions {
@@ -15,48 +16,15 @@ export interface MarkOptions {
 /** A key that agrees with a blind reading confirms it, so one this likely is offered to it. */
 const WORTH_CHECKING = 0.4;
 
-/** A part with its place on the page, and how it fares if all was read rightly. */
-interface Attempt extends Required<Pick<MarkedItem, 'section' | 'label' | 'instruction'>> {
-  part: Part;
-  /** As much of the instruction as marking is given. */
-  heeded: string;
-  asRead: Marking;
-}
+type Outcome = Marking & Pick<MarkedItem, 'question' | 'detected' | 'mayBeMisread'>;
 
-function attemptsIn(section: Section, language: Language): Attempt[] {
-  const pairs = section.questions.flatMap((question) =>
-    question.parts.map((part) => {
-      const { text: answer = '', working } = part.answer ?? {};
-      const instruction = instructionFrom(section.instruction, part.instruction);
-      const under = (heeded: string): Attempt => ({
-        ...{ section: section.number, label: question.number + part.number, instruction, part, heeded },
-        asRead: mark({ question: part.text, instruction: heeded, answer, working, language }),
-      });
-      const whole = under(instruction);
-      return { whole, plain: whole.asRead.expected ? whole : under(demandsOf(instruction)) };
-    }),
-  );
-  // Words that are not understood may change what is asked, but not if the answers under them are right without them.
-  const tallies = new Map(pairs.map(({ whole }) => [whole.instruction, { right: 0, wrong: 0 }]));
-  for (const { instruction, asRead } of pairs.map(({ plain }) => plain))
-    if (asRead.correct !== null) tallies.get(instruction)![asRead.correct ? 'right' : 'wrong']++;
-  return pairs.map(({ whole, plain }) => {
-    const { right, wrong } = tallies.get(whole.instruction)!;
-    if (plain === whole || !plain.asRead.expected || right < Math.max(1, wrong)) return whole;
-    // Such words may change only some of the answers, so they forbid any cross.
-    return verdictOn(plain, language).correct ? plain : whole;
-  });
-}
-
-function verdictOn(
-  { part, heeded: instruction, asRead }: Attempt,
-  language: Language,
-): Marking & Pick<MarkedItem, 'question' | 'detected' | 'mayBeMisread'> {
+function outcomeOf(part: Part, instruction: string, language: Language): Outcome {
   const { text: question, answer } = part;
+  const graderFor = (asked: string): Grader => graderOf({ question: asked, instruction, language });
+  const grade = graderFor(question);
+  const asRead = grade(answer?.text ?? '', answer?.working);
   const markAs = (asked: string, written: string): Marking =>
-    asked === question && written === (answer?.text ?? '')
-      ? asRead
-      : mark({ question: asked, instruction, answer: written, language });
+    asked !== question ? graderFor(asked)(written) : written === answer?.text ? asRead : grade(written);
   const decided = answer && decide({ ...part, answer }, markAs);
   if (decided) return { ...decided.marking, question: decided.question.text, detected: decided.answer.text };
 
@@ -70,24 +38,40 @@ function verdictOn(
   return { ...open, question, detected, suspect, unscored: answer ? 'not-recognised' : 'not-answered' };
 }
 
+/**
+ * Words that are not understood may change what is asked, but not if most answers under them are right without them.
+ * They may still change some, so they forbid any cross.
+ */
+function outcomesUnder(instruction: string, parts: readonly Part[], language: Language): Outcome[] {
+  const heeding = parts.map((part) => outcomeOf(part, instruction, language));
+  const understood = demandsOf(instruction);
+  if (understood === instruction) return heeding;
+  const plain = parts.map((part, at) => (heeding[at]!.expected ? heeding[at]! : outcomeOf(part, understood, language)));
+  const lead = sum(plain, ({ correct, suspect }) => (correct ? 1 : -Number(correct === false || suspect)));
+  return plain.map((outcome, at) => (lead >= 0 && outcome.correct ? outcome : heeding[at]!));
+}
+
 /** Marks every part of a page, in the page's order. */
 export function marksOf(page: Page, { size, textHeightPx, language, classify }: MarkOptions): Map<Part, MarkedItem> {
-  const attempts = page.sections.flatMap((section) => attemptsIn(section, language));
   const boxOf = (rect: Rect): MarkedItem['box'] => toBox(grow(rect, textHeightPx / 4), size);
-  return new Map(
-    attempts.map((attempt) => {
-      const { part, section, label, instruction } = attempt;
-      const { errorType, ...verdict } = verdictOn(attempt, language);
-      const item: MarkedItem = {
-        ...{ section, label, instruction },
-        ...verdict,
-        ...classify(part.text),
-        errorType: errorType.confidence >= MIN_CONFIDENCE ? errorType.value : 'unknown',
-        box: boxOf(extentOf(part)),
-        answerBox: part.answer && boxOf(part.answer.rect),
-        numberBox: part.numberRect && toBox(part.numberRect, size),
-      };
-      return [part, item];
-    }),
-  );
+  const items = new Map<Part, MarkedItem>();
+  for (const { number: section, instruction: heading, questions } of page.sections) {
+    const labels = new Map(questions.flatMap(({ number, parts }) => parts.map((part) => [part, number + part.number])));
+    for (const parts of splitWhere([...labels.keys()], ([first], next) => first!.instruction !== next.instruction)) {
+      const instruction = instructionFrom(heading, parts[0]!.instruction);
+      for (const [at, { errorType, ...outcome }] of outcomesUnder(instruction, parts, language).entries()) {
+        const part = parts[at]!;
+        items.set(part, {
+          ...{ section, label: labels.get(part)!, instruction },
+          ...outcome,
+          ...classify(part.text),
+          errorType: errorType.confidence >= MIN_CONFIDENCE ? errorType.value : 'unknown',
+          box: boxOf(extentOf(part)),
+          answerBox: part.answer && boxOf(part.answer.rect),
+          numberBox: part.numberRect && toBox(part.numberRect, size),
+        });
+      }
+    }
+  }
+  return items;
 }

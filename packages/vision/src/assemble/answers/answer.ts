@@ -9,6 +9,8 @@ import type { Answer, Part } from '../types.ts';
 export const LEGIBLE = 0.6;
 export const UNREAD: Reading = { text: '', probability: 0 };
 
+export const isLegible = ({ probability }: Reading): boolean => probability >= LEGIBLE;
+
 /** A part's question and answer together. */
 export const extentOf = ({ rect, answer }: Part): Rect => unite([rect, answer?.rect ?? rect]);
 
@@ -47,8 +49,15 @@ export function eitherOf(first: Answer, second: Answer): Answer {
   const weight = 0.01 + 0.2 * doubt;
   const seconds = [second, ...second.alternatives].map((each) => ({ ...each, probability: weight * each.probability }));
   const [best, ...alternatives] = likeliestFirst([first, ...first.alternatives, ...seconds], 0.03 * doubt);
-  return { ...(seconds[0]!.probability > first.probability ? second : first), ...best, alternatives };
+  const chosen = seconds[0]!.probability > first.probability ? second : first;
+  return { ...chosen, ...best, alternatives, isAccountedFor: chosen.isAccountedFor || first.text === second.text };
 }
 
-/** Among sums of whole numbers, what stands over an answer is another answer and no numerator. */
-export const takesFraction = (question: string): boolean => !/^[-+×\d()[\]=□○ ]+$/.test(question);
+/** An answer that cannot be crossed, unless it is sound. */
+export function doubted(answer: Answer, isSound = false): Answer {
+  return { ...answer, isAccountedFor: answer.isAccountedFor && isSound };
+}
+
+/** A line with the other half of its fraction. Among sums of whole numbers, that is another answer. */
+export const wholeOf = (line: WrittenLine, question: string): WrittenLine =>
+  (!/^[-+×\d()[\]=□○ ]+$/.test(question) && line.stacked) || line;

@@ -1,16 +1,17 @@
-import { centredIn, distanceBetween, grow, overlapX, overlapY, type Rect, unite, widthOf } from '../../image/rects.ts';
+import { distanceBetween, overlapX, overlapY, type Rect, unite, widthOf } from '../../image/rects.ts';
 import { splitWhere } from '../../lists.ts';
+import { textOf } from '../../read/print/text.ts';
 import type { TextLine, Token } from '../../read/types.ts';
 import type { Nearby } from '../nearby.ts';
 
 /** One of the things that stand side by side in a row: a sum, or a stretch of words. */
 export interface Cell extends Rect {
+  /** An example is a sum that is printed with its answer, and `columns` is one printed in columns (竖式). */
+  kind: 'sum' | 'example' | 'columns' | 'words';
+  text: string;
   tokens: Token[];
   emPx: number;
   row: number;
-  isSum: boolean;
-  /** A sum that is printed with its answer. */
-  isExample: boolean;
   /** Print after a sum's end. */
   tail: Token[];
 }
@@ -29,6 +30,11 @@ export function shapeOf(tokens: readonly Token[]): string {
     .join('');
 }
 
+export function joinCells(cells: readonly Cell[], kind: Cell['kind'], text: string): Cell {
+  const tokens = cells.flatMap((cell) => cell.tokens);
+  return { ...cells[0]!, ...unite(cells), kind, text, tokens, tail: cells.at(-1)!.tail };
+}
+
 /** Whether one thing ends and the next begins between two tokens. */
 function isBreak(run: readonly Token[], next: Token, emPx: number, writtenAt: Nearby<Rect>): boolean {
   const last = run.at(-1)!;
@@ -44,29 +50,21 @@ function isBreak(run: readonly Token[], next: Token, emPx: number, writtenAt: Ne
 
 /** How many of some tokens are a sum, an equation, a comparison or a conversion; 0 if they are words. */
 function sumLength(tokens: readonly Token[]): number {
-  const shape = shapeOf(tokens);
+  // An answer may outgrow the rule after an equals sign, and the dots before a remainder may pass for one.
+  const shape = shapeOf(tokens).replace(/(?<=^[^□]*=)□$/, tokens.at(-1)!.shape === 'rule' ? '' : '□');
   const plain =
     /^[-([]*[\d.]+%?(?:[)\]]*[-+×÷][-([]*[\d.]+%?)+[)\]]*[=≈](?!.*(?:□|[xy]|\d[-+×÷]\d|\p{Script=Han}{2}))/u;
   const core = plain.exec(shape)?.[0] ?? shape.replace(/[-:/.,;。·(<>[]+$/, '');
   return SUM.test(core) && ASKS.test(core) && /\d|[-+×÷].*[=(]/.test(core) && !/[a-z]{4}/i.test(core) ? core.length : 0;
 }
 
-/** An answer may have been read as print too. */
-function withoutAnswer(run: readonly Token[], writtenAt: Nearby<Rect>): readonly Token[] {
-  const end = /^[^□=]+=(?=[\w.…]+□?\w?$)/.exec(shapeOf(run))?.[0].length;
-  const first = end && !/[a-z]/i.test(shapeOf(run.slice(0, end))) && run[end];
-  return first && writtenAt(first).some((line) => centredIn(line, [first])[0]) ? run.slice(0, end) : run;
-}
-
-/** Without a speck at the start, or the edge of an answer space that was read a second time as a bracket or a 1. */
-function withoutSpecks(tokens: readonly Token[], emPx: number): Token[] {
+/** Without gaps, a speck at the start, or the edge of an answer space that was read a second time as a bracket or a 1. */
+function withoutSpecks(line: TextLine): Token[] {
+  const tokens = line.tokens.filter(({ text }) => text !== ' ');
   const isUnpaired = shapeOf(tokens).split('(').length !== shapeOf(tokens).split(')').length;
   return tokens.filter((token, at) => {
-    const isOnSpace = [tokens[at - 1], tokens[at + 1]].some(
-      (space) => space?.shape && overlapX(space, token) > -emPx / 3,
-    );
-    const isDoubtful =
-      /^[1|()[\]]$/.test(token.text) && (token.probability < 0.8 || (isUnpaired && token.text !== '1'));
+    const isOnSpace = [tokens[at - 1], tokens[at + 1]].some((it) => it?.shape && overlapX(it, token) > -line.emPx / 3);
+    const isDoubtful = (token.probability < 0.8 ? '1|()[]' : isUnpaired ? '|()[]' : '').includes(token.text);
     return !(isOnSpace && isDoubtful) && (at > 0 || token.text !== '.');
   });
 }
@@ -76,33 +74,30 @@ export function cellsOf(rows: readonly TextLine[][], writtenAt: Nearby<Rect>): C
   for (const [row, lines] of rows.entries()) {
     const all = lines.flatMap(({ tokens }) => tokens);
     const emPx = Math.max(...lines.map((line) => line.emPx));
-    const inked = lines.flatMap((line) =>
-      withoutSpecks(
-        line.tokens.filter(({ text }) => text !== ' '),
-        emPx,
-      ),
-    );
-    // The brackets of a choice or of true-or-false often stand far off, at the end of the row.
-    const isAtEnd = (token: Token): boolean => token === inked.at(-1) && token.shape === 'bracket';
-    const runs = splitWhere(inked, (run, next) => !isAtEnd(next) && isBreak(run, next, emPx, writtenAt));
+    const inked = lines.flatMap(withoutSpecks);
+    // The brackets of a choice or of true-or-false often stand far off, at either end of the row.
+    const ends = [row === 0 && inked[0], inked.at(-1)].filter((token) => token && token.shape === 'bracket');
+    const isHeld = (run: Token[], next: Token): boolean => ends.includes(run.at(-1)) || ends.includes(next);
+    const runs = splitWhere(inked, (run, next) => !isHeld(run, next) && isBreak(run, next, emPx, writtenAt));
     const above = cells.at(-1);
     const rowAbove = cells.slice(cells.findLastIndex((cell) => cell.row < row - 1) + 1);
     const endsSentence =
-      runs.length === 1 && above?.isSum === false && /^.{15,}[^。.:)?!]$/.test(shapeOf(above.tokens));
+      runs.length === 1 && above?.kind === 'words' && /^.{15,}[^。.:)?!]$/.test(shapeOf(above.tokens));
     for (const run of runs) {
-      // A narrow column wraps a long sum before its equals sign.
-      const start = rowAbove.find((cell) => overlapX(cell, run[0]!) > -emPx);
-      if (start?.isSum && /^[=≈]□?$/.test(shapeOf(run)) && !/[=≈]/.test(shapeOf(start.tokens))) {
-        Object.assign(start, unite([start, ...run]), { tokens: [...start.tokens, ...run] });
+      // A sum may wrap before its equals sign, within its own column or from the end of the row above.
+      const over = rowAbove.find((cell) => overlapX(cell, run[0]!) > -emPx);
+      const start = over?.kind === 'sum' && [over, above!].find((it) => it.kind === 'sum' && !/[=≈]/.test(it.text));
+      if (start && /^[=≈]□?$/.test(shapeOf(run))) {
+        const tokens = [...start.tokens, ...run];
+        Object.assign(start, unite(tokens), { tokens, text: textOf(tokens) });
         continue;
       }
-      const length = endsSentence ? 0 : sumLength(withoutAnswer(run, writtenAt));
+      const length = endsSentence ? 0 : sumLength(run);
       const tokens = length ? run.slice(0, length) : all.slice(all.indexOf(run[0]!), all.indexOf(run.at(-1)!) + 1);
       const tail = length ? run.slice(length) : [];
-      const isExample =
-        /^\d/.test(shapeOf(tail)) &&
-        !writtenAt(grow(tail[0]!, emPx)).some((line) => distanceBetween(line, tail[0]!) < emPx / 2);
-      cells.push({ ...unite(tokens), tokens, emPx, row, isSum: length > 0, isExample, tail });
+      const isByPen = (it: Token): boolean => writtenAt(it).some((line) => distanceBetween(line, it) < emPx / 2);
+      const kind = !length ? 'words' : /^\d/.test(shapeOf(tail)) && !isByPen(tail[0]!) ? 'example' : 'sum';
+      cells.push({ ...unite(tokens), kind, text: textOf(tokens), tokens, emPx, row, tail });
     }
   }
   return cells;

@@ -1,16 +1,17 @@
 import { labelAt } from '@notebook/marking';
-import { centredIn, centreY, distanceBetween, heightOf, overlapX, unite } from '../../image/rects.ts';
+import { centredIn, centreY, distanceBetween, grow, heightOf, overlapX, type Rect, unite } from '../../image/rects.ts';
 import { cheapest, sum, without } from '../../lists.ts';
 import type { Reading } from '../../read/types.ts';
 import { type Form, working } from '../../read/writing/forms.ts';
 import type { Writing, WrittenLine } from '../../read/writing/index.ts';
 import { pool } from '../../read/writing/pool.ts';
 import { POWERS } from '../../read/writing/symbol-strip.ts';
+import { indexByHeight, type Nearby } from '../nearby.ts';
 import { isPassage } from '../outline.ts';
-import type { Part, Row } from '../types.ts';
+import type { Answer, Part, Row } from '../types.ts';
 import { spell } from '../words.ts';
-import { bestOf, LEGIBLE } from './answer.ts';
-import { answerBeside, answerOfSteps, chainUnder } from './working.ts';
+import { bestOf, isLegible } from './answer.ts';
+import { answerBeside, answerOfSteps } from './working.ts';
 
 /** A line of an exercise book, with its number taken off its text. */
 interface Entry extends WrittenLine, Reading {
@@ -26,96 +27,91 @@ const entryForm: Form = (transcript) => {
   return rest && numbering + rest;
 };
 
+const reachOf = (entry: Entry): Rect => grow(entry, 1.8 * heightOf(entry));
+const isNumber = ({ words, text }: Entry): boolean => !words && !SUM.test(text);
 const numberOf = ({ text }: Entry): number => Number(/^([1-9]\d?)\./.exec(text)?.[1]);
 
 /** `2.360÷90` is sum 2 if its neighbours are sums 1 and 3, and a decimal if the sum has others. Else it is unclear. */
-function withNumber(entry: Entry, numbered: readonly Entry[], isNumbered: boolean): Entry {
+function withNumber(entry: Entry, numberedAt: Nearby<Entry>, isNumbered: boolean): Entry {
   const sure = NUMBERING.exec(entry.text)?.[0];
   if (sure) return { ...entry, number: sure.replace('.', ''), text: entry.text.slice(sure.length) };
   const number = numberOf(entry);
-  if (!number) {
-    const hasLostItsPoint =
-      isNumbered && /^\d/.test(entry.text) && numbered.some((other) => distanceBetween(other, entry) < heightOf(entry));
-    return hasLostItsPoint ? { ...entry, probability: 0 } : entry;
-  }
+  const isInList = numberedAt(reachOf(entry)).some((other) => distanceBetween(other, entry) < heightOf(entry));
+  // In a numbered list, a sum that starts with a digit may have lost the point after its number.
+  if (!number) return isNumbered && isInList && /^\d/.test(entry.text) ? { ...entry, probability: 0 } : entry;
   const text = entry.text.slice(`${number}.`.length);
   const hasDecimals = text.includes('.');
   if (isNumbered && !hasDecimals) return { ...entry, number: String(number), text };
   return hasDecimals && !isNumbered ? entry : { ...entry, probability: 0 };
 }
 
-/** The lines that carry a question on, each close under the one before. An unreadable one might, so it counts. */
-function stepsUnder(first: Entry, entries: readonly Entry[], continues: RegExp): Entry[] {
-  const next = cheapest(entries, (entry) => {
-    const isUnder = centreY(entry) > first.bottom && entry.top - first.bottom < 1.8 * heightOf(first);
+/** The lines of maths that follow one another down from a line, each close under the one before. */
+function linesUnder(first: Entry, entriesAt: Nearby<Entry>, most = 12): Entry[] {
+  const next = cheapest(entriesAt(reachOf(first)), (entry) => {
+    const isUnder = centreY(entry) > first.bottom && entry.top < reachOf(first).bottom;
     return isUnder && overlapX(entry, first) > 0 ? entry.top : Infinity;
   });
-  if (!next || next.words) return [];
-  const [isLegible, hasSign] = [next.probability >= LEGIBLE, next.text.includes('=')];
-  if (isLegible && hasSign && !continues.test(next.text)) return [];
-  const rest = /^[a-z]?=-?[\d.]+$/.test(next.text) ? [] : stepsUnder(next, entries, continues);
+  return next && !next.words && most > 0 ? [next, ...linesUnder(next, entriesAt, most - 1)] : [];
+}
+
+/** Those that carry a question on. An unreadable one might, so it counts. */
+function stepsAmong(first: Entry, [next, ...lower]: readonly Entry[], continues: RegExp): Entry[] {
+  if (!next || (isLegible(next) && next.text.includes('=') && !continues.test(next.text))) return [];
+  const rest = /^[a-z]?=-?[\d.]+$/.test(next.text) ? [] : stepsAmong(next, lower, continues);
   // An equals sign that stands well apart from its line is easily lost.
   const isAmidSteps = [first, ...rest].some(({ text }) => text.startsWith('='));
-  return !isLegible || continues.test(next.text) || isAmidSteps ? [next, ...rest] : [];
+  return !isLegible(next) || continues.test(next.text) || isAmidSteps ? [next, ...rest] : [];
+}
+
+/** The answer on a sum's own line, with any remainder that stands apart and any column work under it. */
+function answerOnLine(question: string, entry: Entry, left: number, entriesAt: Nearby<Entry>): Answer {
+  const space = { ...entry, left: entry.right, right: entry.right + 2.5 * heightOf(entry) };
+  const after = /^\d+÷\d+=\d+$/.test(entry.text) ? centredIn(space, entriesAt(space)).filter(isNumber) : [];
+  const columnWork = linesUnder(entry, entriesAt).filter((_, at, all) => all.slice(0, at + 1).every(isNumber));
+  const rect = unite([{ ...entry, left }, ...after, ...(columnWork.length > 2 ? columnWork : [])]);
+  return { ...answerBeside(question, entry, after[0]), rect };
 }
 
 /** Sums and equations that the pupil copied out as well as answered. */
 export function copiedParts({ pupil }: Pick<Writing, 'pupil'>): Part[] {
-  const read = pupil
-    .toSorted((a, b) =>
-      Math.abs(centreY(a) - centreY(b)) < Math.min(heightOf(a), heightOf(b)) / 2 ? a.left - b.left : a.top - b.top,
-    )
-    .map((line): Entry => ({ ...line, ...bestOf(line, entryForm), number: '' }));
+  const isAbreast = (a: Rect, b: Rect): boolean =>
+    Math.abs(centreY(a) - centreY(b)) < Math.min(heightOf(a), heightOf(b)) / 2;
+  const read = pupil.map((line): Entry => ({ ...line, ...bestOf(line, entryForm), number: '' }));
+  read.sort((a, b) => (isAbreast(a, b) ? a.left - b.left : a.top - b.top));
   const numbered = read.filter(numberOf);
   const isNumbered = numbered.length > 2 && new Set(numbered.map(numberOf)).size === numbered.length;
-  const entries = read.map((entry) => withNumber(entry, numbered, isNumbered));
-  const numbers = entries.filter((entry) => !entry.words && !SUM.test(entry.text));
-  const used = new Set<Entry>();
+  const numberedAt = indexByHeight(numbered, (entry) => entry);
+  const entries = read.map((entry) => withNumber(entry, numberedAt, isNumbered));
+  const [entriesAt, used] = [indexByHeight(entries, (entry) => entry), new Set<Entry>()];
 
-  return entries.flatMap((entry, at): Part[] => {
+  return entries.flatMap((entry, at): Part | [] => {
     if (used.has(entry)) return [];
-    const solving = /^(?![a-z]=)(?=.*[a-z])[^=]+=[^=]+$/.test(entry.text)
-      ? stepsUnder(entry, entries, /[a-z].*=/)
-      : null;
+    const { text } = entry;
+    const under = linesUnder(entry, entriesAt);
+    const solving = /^(?![a-z]=)(?=.*[a-z])[^=]+=[^=]+$/.test(text) && stepsAmong(entry, under, /[a-z].*=/);
     // With a letter on each side and nothing under it, as in 3x+2x=5x, it was simplified and is no equation.
-    const isEquation =
-      solving !== null && (/^[a-z]=/.test(solving.at(-1)?.text ?? '') || !/[a-z][^=]*=.*[a-z]/.test(entry.text));
-    const question = isEquation ? entry.text : SUM.exec(entry.text)?.[0];
+    const isEquation = solving && (/^[a-z]=/.test(solving.at(-1)?.text ?? '') || !/[a-z][^=]*=.*[a-z]/.test(text));
+    const question = isEquation ? text : SUM.exec(text)?.[0];
     if (!question) return [];
-    const equals = isEquation ? undefined : entry.symbols.find(({ text }) => /[=≈]/.test(text));
-    const steps = isEquation
-      ? solving
-      : /[=≈]-?[\d./ …%]+$/.test(entry.text)
-        ? []
-        : stepsUnder(entry, entries, /^[-=≈]/);
+    const steps = isEquation ? solving : /[=≈]-?[\d./ …%]+$/.test(text) ? [] : stepsAmong(entry, under, /^[-=≈]/);
     for (const step of steps) used.add(step);
+    const equals = isEquation ? undefined : entry.symbols.find((symbol) => /[=≈]/.test(symbol.text));
     const cut = equals ? Math.min(entry.right, equals.x + 0.35 * heightOf(entry)) : entry.right;
-    const remainder = centredIn({ ...entry, left: entry.right, right: entry.right + 2.5 * heightOf(entry) }, numbers);
-    const after = /^\d+÷\d+=\d+$/.test(entry.text) ? remainder : [];
-    const columnWork = chainUnder(
-      entry,
-      numbers.filter((other) => centreY(other) > entry.bottom),
-      heightOf(entry) / 3,
-    );
-    const rect = unite([{ ...entry, left: cut }, ...after, ...(columnWork.length > 2 ? columnWork : [])]);
-    const inline =
-      /[=≈]./.test(entry.text) && !isEquation ? { ...answerBeside(question, entry, after[0]), rect } : null;
+    const inline = /[=≈]./.test(text) && !isEquation ? answerOnLine(question, entry, cut, entriesAt) : null;
     const opening = read[at]!.text.slice(0, read[at]!.text.indexOf(question) + question.length + 1);
     const readings = pool(entry.looks, entryForm);
-    const agreeing = readings.filter(({ text }) => text.startsWith(opening));
+    const agreeing = readings.filter((reading) => reading.text.startsWith(opening));
     const others = isEquation ? [] : without(readings, agreeing);
-    return [
-      {
-        number: entry.number,
-        instruction: '',
-        text: isEquation ? question : question + (entry.text[question.length] ?? '='),
-        probability: entry.probability && sum(agreeing, ({ probability }) => probability),
-        alternatives: others.map((other) => ({ ...other, text: other.text.replace(/(?<=[=≈]).*/, '') })),
-        rect: { ...unite([entry]), right: cut },
-        answer: steps.length > 0 ? answerOfSteps(question, steps) : inline,
-        feedback: { verdict: null, correction: '' },
-      },
-    ];
+    return {
+      number: entry.number,
+      instruction: '',
+      text: isEquation ? question : question + (text[question.length] ?? '='),
+      probability: entry.probability && sum(agreeing, ({ probability }) => probability),
+      alternatives: others.map((other) => ({ ...other, text: other.text.replace(/(?<=[=≈]).*/, '') })),
+      rect: { ...unite([entry]), right: cut },
+      answer: steps.length > 0 ? answerOfSteps(question, steps) : inline,
+      feedback: { verdict: null, correction: '' },
+    };
   });
 }
 

@@ -1,105 +1,68 @@
 import { mayBeInstruction } from '@notebook/marking';
-import { type Rect, unite } from '../../image/rects.ts';
-import { splitWhere, without } from '../../lists.ts';
-import { textOf } from '../../read/print/text.ts';
-import type { TextLine } from '../../read/types.ts';
+import { splitWhere } from '../../lists.ts';
+import type { TextLine, Token } from '../../read/types.ts';
 import type { WrittenLine } from '../../read/writing/index.ts';
 import type { Nearby } from '../nearby.ts';
 import { rowOf, textOfRows } from '../rows.ts';
 import type { Prompt } from '../types.ts';
 import { withTokens } from '../words.ts';
-import { type Cell, cellsOf, shapeOf } from './cells.ts';
-import { findColumnSums } from './column-sums.ts';
+import { type Cell, cellsOf, joinCells, shapeOf } from './cells.ts';
+import { withColumnSums } from './column-sums.ts';
 
 /** The print of one part, before its answer is looked for. */
-export interface Exercise extends Rect, Pick<Cell, 'tokens' | 'tail' | 'emPx'> {
-  /** `columns` is a sum printed in columns (竖式). */
-  kind: 'sum' | 'columns' | 'words';
-  text: string;
-  instruction: string;
-  room: Rect[];
-}
+export type Exercise = Cell & Omit<Prompt, 'rows'>;
 
 export const HAS_OPTIONS = /A[.、．](?! ?B).*B[.、．]/s;
 export const HAS_RINGED_OPTIONS = /①.*[②③]/s;
 
-const LONGEST_INSTRUCTION = 200;
-
+/** A few words, with no sum among them. */
 const isInstruction = (text: string): boolean =>
-  text.length <= LONGEST_INSTRUCTION && /\p{Script=Han}{2}|[a-z]{3}/iu.test(text) && mayBeInstruction(text);
+  text.length <= 200 && /\p{L}{2}/u.test(text) && !/\$|\d[-+×÷]\d/.test(text) && mayBeInstruction(text);
 
-const hasSpace = ({ tokens }: Cell): boolean => tokens.some(({ shape }) => shape);
+const hasSpace = ({ tokens, tail }: Cell): boolean => [...tokens, ...tail].some(({ shape }) => shape);
 
 /** The words of some neighbouring cells, wrapped as they are on the page. */
-function wordsOf(cells: readonly Cell[], printed: readonly TextLine[][]): string {
+function wordsOf(cells: readonly Cell[], printed: readonly TextLine[][]): Cell {
   // The last may be a sum that wraps onto the next row.
   const rows = printed.slice(cells[0]!.row, cells.at(-1)!.row + 2);
   const all = rows.flat().flatMap(({ tokens }) => tokens);
   const [first, last] = [cells[0]!.tokens[0]!, cells.at(-1)!.tail.at(-1) ?? cells.at(-1)!.tokens.at(-1)!];
   const own = new Set(all.slice(all.indexOf(first), all.indexOf(last) + 1));
-  const ownPart = (line: TextLine): TextLine =>
-    withTokens(
-      line,
-      line.tokens.filter((token) => own.has(token)),
-    );
-  return textOfRows(rows.map((row) => rowOf(row.map(ownPart), 0)));
+  const isOwn = (token: Token): boolean => own.has(token);
+  const ownPart = (line: TextLine): TextLine => withTokens(line, line.tokens.filter(isOwn));
+  return joinCells(cells, 'words', textOfRows(rows.map((row) => rowOf(row.map(ownPart), 0))));
 }
 
-/** Words that ask something themselves, among which any formula is a given and has no place for an answer. */
-function isProblem(cells: readonly Cell[]): boolean {
-  const asks = cells.some(({ isSum, tokens }) => !isSum && /[?]|已知|其中|证明|则|若/.test(shapeOf(tokens)));
-  return asks && !cells.some((cell) => cell.isSum && (hasSpace(cell) || /[=≈]$/.test(shapeOf(cell.tokens))));
+/** A choice, or words that ask something themselves. Any formula among them is a given, with no place for an answer. */
+function isOneQuestion(text: string, cells: readonly Cell[]): boolean {
+  const sums = cells.filter(({ kind }) => kind !== 'words');
+  const open = sums.filter(({ tokens, tail }) => /[=≈]$/.test(shapeOf([...tokens, ...tail])));
+  // A drill whose heading went unread lands in the question before it.
+  if (HAS_OPTIONS.test(text) || HAS_RINGED_OPTIONS.test(text)) return open.length <= 2;
+  return /[?？]|已知|其中|证明|则|若/.test(text) && open.length === 0 && !sums.some(hasSpace);
 }
 
 /** Cuts a drill into its sums and its sentences to fill. Any other prompt is one exercise. */
-export function exercisesOf({ rows, room, instruction }: Prompt, writtenAt: Nearby<WrittenLine>): Exercise[] {
+export function exercisesOf({ rows, ...prompt }: Prompt, writtenAt: Nearby<WrittenLine>): Exercise[] {
   const cells = cellsOf(rows, writtenAt);
   if (cells.length === 0) return [];
-  const exerciseOf = (kind: Exercise['kind'], own: readonly Cell[], text: string): Exercise => {
-    const tokens = own.flatMap((cell) => cell.tokens);
-    return { ...unite(own), kind, text, tokens, instruction, room, tail: own.at(-1)!.tail, emPx: own[0]!.emPx };
-  };
-  const whole = exerciseOf('words', cells, wordsOf(cells, rows));
-  // A drill whose heading went unread lands in the question before it.
-  const hasDrill =
-    cells.filter(({ isSum, tokens, tail }) => isSum && /[=≈]$/.test(shapeOf([...tokens, ...tail]))).length > 2;
-  const isChoice = HAS_OPTIONS.test(whole.text) || HAS_RINGED_OPTIONS.test(whole.text);
-  if ((isChoice && !hasDrill) || isProblem(cells)) return [whole];
-
-  const columnSums = findColumnSums(cells, writtenAt);
-  const columnSumAt = new Map(columnSums.map((columnSum) => [columnSum.cells[0], columnSum]));
-  const drill = new Set(
-    splitWhere(cells, ([first], next) => first!.row !== next.row)
-      .filter((row) => row.length > 1 && row.every((cell) => cell.isSum || (hasSpace(cell) && cell.tokens.length > 2)))
-      .flat(),
-  );
-  const standsAlone = (cell: Cell): boolean => cell.isSum || drill.has(cell) || columnSumAt.has(cell);
-  const loose = without(
-    // Among column sums, a lone number is a piece of one that was not found.
-    cells.filter((cell) => columnSums.length === 0 || standsAlone(cell) || /\p{L}{2}|分/u.test(shapeOf(cell.tokens))),
-    columnSums.flatMap((columnSum) => columnSum.cells.slice(1)),
-  );
+  const whole = { ...prompt, ...wordsOf(cells, rows) };
+  if (isOneQuestion(whole.text, cells)) return [whole];
+  const asks = (cell: Cell): boolean => cell.kind !== 'words' || (hasSpace(cell) && cell.tokens.length > 2);
+  const sideBySide = splitWhere(cells, ([first], next) => first!.row !== next.row).filter((row) => row.length > 1);
+  const drill = new Set(sideBySide.filter((row) => row.every(asks)).flat());
+  const standsAlone = (cell: Cell): boolean => cell.kind !== 'words' || drill.has(cell);
+  const runs = splitWhere(withColumnSums(cells, writtenAt), ([first], next) => [first!, next].some(standsAlone));
 
   const exercises: Exercise[] = [];
-  let lead = instruction;
-  for (const run of splitWhere(loose, (before, next) => standsAlone(before[0]!) || standsAlone(next))) {
-    const [first] = run as [Cell];
-    if (first.isExample) continue;
-    const columnSum = columnSumAt.get(first);
-    const exercise = columnSum
-      ? exerciseOf('columns', columnSum.cells, columnSum.text)
-      : first.isSum
-        ? exerciseOf('sum', run, textOf(first.tokens))
-        : exerciseOf('words', run, wordsOf(run, rows));
-    const isFilled = writtenAt(exercise).some(({ space }) => space && exercise.tokens.includes(space));
-    if (standsAlone(first) || isFilled || /[?？]/.test(exercise.text))
-      exercises.push({ ...exercise, instruction: lead });
-    else if (
-      isInstruction(exercise.text) &&
-      !/\$|\d[-+×÷]\d/.test(exercise.text) &&
-      (exercises.length === 0 || !exercise.text.includes('\n'))
-    )
-      lead = `${instruction} ${exercise.text}`.trim();
+  let { instruction } = prompt;
+  for (const run of runs.filter(([first]) => first!.kind !== 'example')) {
+    const cell = run[0]!.kind === 'words' ? wordsOf(run, rows) : run[0]!;
+    const isFilled = writtenAt(cell).some(({ space }) => space && cell.tokens.includes(space));
+    if (standsAlone(run[0]!) || isFilled || /[?？]/.test(cell.text))
+      exercises.push({ ...prompt, ...cell, instruction });
+    else if (isInstruction(cell.text) && (exercises.length === 0 || !cell.text.includes('\n')))
+      instruction = `${prompt.instruction} ${cell.text}`.trim();
   }
   return exercises.length > 0 ? exercises : [whole];
 }

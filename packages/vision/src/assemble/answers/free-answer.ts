@@ -3,16 +3,14 @@ import { cheapest, sum } from '../../lists.ts';
 import { option } from '../../read/writing/forms.ts';
 import type { WrittenLine } from '../../read/writing/index.ts';
 import type { Answer } from '../types.ts';
-import { answerOf, joinAnswers, LEGIBLE, UNREAD } from './answer.ts';
+import { answerOf, isLegible, joinAnswers, UNREAD } from './answer.ts';
 
 /** What an underlining or a piece of a drawing is read as. */
 const STRAY_STROKE = /^[-17=一丨/()]?$/;
 
 /** An option's letter that is written in the margin or beside the question. Two that differ leave it open. */
 export function answerToChoice(question: string, lines: readonly WrittenLine[]): Answer | null {
-  const letters = lines
-    .map((line) => answerOf(line, option(question)))
-    .filter(({ probability }) => probability >= LEGIBLE);
+  const letters = lines.map((line) => answerOf(line, option(question))).filter(isLegible);
   const surest = cheapest(letters, ({ probability }) => -probability);
   if (!surest) return null;
   return letters.every(({ text }) => text === surest.text) ? surest : { ...surest, probability: 0 };
@@ -30,12 +28,9 @@ export function freeAnswer(written: readonly WrittenLine[]): Answer | null {
   // A closing sentence only repeats the result of the sum before it.
   const lastSum = lines.findLastIndex(({ text }) => /=-?\d/.test(text));
   const end = lastSum >= 0 ? lastSum : lines.length - 1;
-  const kept = lines.filter(({ probability }, at) => at === end || (at < end && probability >= LEGIBLE));
+  const kept = lines.filter((line, at) => at === end || (at < end && isLegible(line)));
   const lengthOf = (answers: readonly Answer[]): number => sum(answers, ({ rect }) => widthOf(rect));
   const isFragment = lastSum < 0 && lengthOf(kept) < 0.7 * lengthOf(lines);
-  return {
-    ...joinAnswers(kept, '\n'),
-    ...(isFragment && { probability: 0 }),
-    rect: unite(lines.map(({ rect }) => rect)),
-  };
+  const answer = { ...joinAnswers(kept, '\n'), rect: unite(lines.map(({ rect }) => rect)) };
+  return isFragment ? { ...answer, probability: 0 } : answer;
 }

@@ -31,16 +31,12 @@ function misprintsOf(tokens: readonly Token[]): Reading[] {
 }
 
 /** An exercise as read, and what else it may say. It is as sure as the least sure of the signs that decide it. */
-export function readingOf(
-  { kind, text, tail, ...exercise }: Exercise,
-  beside?: Rect,
-): Reading & Pick<Part, 'alternatives'> {
+export function readingOf(exercise: Exercise, beside?: Rect): Reading & Pick<Part, 'alternatives'> {
+  const { kind, text, tail } = exercise;
   // Under the pupil's own equals sign, the last digit may pass for anything.
-  const tokens = exercise.tokens.map((token) =>
-    beside && token.right > beside.left && /[^=≈]/.test(token.text)
-      ? { ...token, probability: Math.min(token.probability, 0.85) }
-      : token,
-  );
+  const limitOf = (token: Token): number =>
+    beside && token.right > beside.left && /[^=≈]/.test(token.text) ? 0.85 : 1;
+  const tokens = exercise.tokens.map((it) => ({ ...it, probability: Math.min(it.probability, limitOf(it)) }));
   const decisive = tokens.filter((token) => (kind === 'sum' ? /[^=]/ : /[\d×÷+]/).test(token.text));
   const isCutShort = /^\$?[+×÷=]|^-[\d.]+=?$/.test(text) || (!beside && /^[-(]$/.test(tail[0]?.text ?? ''));
   return {

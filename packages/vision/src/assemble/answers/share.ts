@@ -1,17 +1,6 @@
-import {
-  byLeft,
-  centreX,
-  centreY,
-  contains,
-  grow,
-  heightOf,
-  overlapX,
-  overlapY,
-  type Rect,
-  unite,
-  widthOf,
-} from '../../image/rects.ts';
-import { cheapest, without } from '../../lists.ts';
+import type { Rect } from '../../image/rects.ts';
+import { byLeft, centredIn, centreX, centreY, grow, heightOf, overlapX, overlapY, unite } from '../../image/rects.ts';
+import { cheapest } from '../../lists.ts';
 import type { WrittenLine } from '../../read/writing/index.ts';
 import { isLevel } from '../../read/writing/phrases.ts';
 import { indexByHeight, type Nearby } from '../nearby.ts';
@@ -23,13 +12,16 @@ export interface Share {
   filled: WrittenLine[];
   /** What follows a sum on its own line, and then what follows that. */
   beside: WrittenLine[];
-  /** The rest, from the top down. */
+  /** The rest, from the top down. Under a sum, it goes on without a break. */
   below: WrittenLine[];
 }
 
+/** Between two lines of working, in characters. */
+const WIDEST_GAP = 2.5;
+
 /** How far some writing is from being the answer after a sum, in characters. */
 function distanceAfter({ kind, tokens, emPx }: Exercise, line: WrittenLine): number {
-  const last = tokens.at(tokens.at(-1)!.shape && tokens.at(-2)?.text === '=' ? -2 : -1)!;
+  const last = tokens.at(-1)!;
   const hasEquals = /^[=≈]$/.test(last.text);
   if (kind === 'columns' || (!hasEquals && (kind === 'words' || tokens.some(({ shape }) => shape)))) return Infinity;
   const gap = (line.left - last.right) / emPx;
@@ -39,32 +31,25 @@ function distanceAfter({ kind, tokens, emPx }: Exercise, line: WrittenLine): num
 }
 
 function goesOn(first: Rect, next: Rect, printAt: Nearby<Rect>, emPx: number): boolean {
-  const gap = { ...first, left: first.right, right: next.left };
-  const isNear = widthOf(gap) > 0 && widthOf(gap) < Math.max(3 * emPx, 2 * heightOf(first)) && isLevel(first, next);
-  return isNear && !printAt(gap).some((each) => each.left > first.left && each.left < next.right && isLevel(each, gap));
+  const gap = next.left - first.right;
+  const isNear = gap > 0 && gap < Math.max(3 * emPx, 2 * heightOf(first)) && isLevel(first, next);
+  return isNear && !printAt(first).some((it) => it.left > first.left && it.left < next.right && isLevel(it, first));
 }
 
-/** The heights at which each exercise's working may stand. A sum's ends with the next thing that is printed under it. */
-function reachesOf(exercises: readonly Exercise[]): Map<Exercise, Rect> {
-  const reaches = new Map<Exercise, Rect>();
-  const lower: Exercise[] = [];
-  for (const exercise of exercises.toSorted((a, b) => b.bottom - a.bottom)) {
-    const room = unite(exercise.room);
-    const { bottom } = lower.findLast((other) => other.top > exercise.bottom && overlapX(other, exercise) > 0) ?? room;
-    reaches.set(exercise, exercise.kind === 'words' ? room : { ...room, top: exercise.bottom, bottom });
-    lower.push(exercise);
-  }
-  return reaches;
+const isInRoom = (line: Rect, { room, emPx }: Exercise): boolean =>
+  room.some((rect) => centredIn(grow(rect, emPx, 0), [line])[0]);
+
+/** How far a line is from going on from an exercise's print or working. Close-set working may outgrow its room. */
+function distanceUnder(upper: Rect, owner: Exercise, line: WrittenLine): number {
+  const reach = isInRoom(line, owner) ? WIDEST_GAP : upper !== owner && owner.kind !== 'words' ? 0.5 : -Infinity;
+  const isUnder = centreY(line) > owner.bottom && overlapX(line, unite([owner, upper])) > -owner.emPx / 2;
+  const aside = Math.abs(line.left - owner.left) / 2 - Math.min(0, overlapX(line, owner));
+  return isUnder && line.top - upper.bottom < reach * owner.emPx ? line.top - owner.bottom + aside : Infinity;
 }
 
-/** How far some writing is from being working under an exercise. */
-function distanceUnder(exercise: Exercise, line: WrittenLine, reach: Rect): number {
-  const { room, emPx, kind } = exercise;
-  if (!room.some((rect) => contains(grow(rect, emPx, 0), centreX(line), centreY(line)))) return Infinity;
-  if (kind === 'words') return Math.abs(line.top - exercise.bottom) + 4 * emPx;
-  const isNear = centreY(line) >= reach.top && centreY(line) <= reach.bottom && overlapX(line, exercise) > -3 * emPx;
-  return isNear ? Math.abs(line.left - exercise.left) / 2 - Math.min(0, overlapX(line, exercise)) : Infinity;
-}
+/** The answer to words may stand anywhere in their room. */
+const distanceFromWords = (exercise: Exercise, line: WrittenLine): number =>
+  exercise.kind === 'words' && isInRoom(line, exercise) ? Math.abs(line.top - exercise.bottom) : Infinity;
 
 /** Gives each line to one exercise: only its neighbours show where one answer ends and the next begins. */
 export function shareWriting(
@@ -74,28 +59,29 @@ export function shareWriting(
 ): Map<Exercise, Share> {
   const shares = new Map<Exercise, Share>();
   const spaces = new Set(exercises.flatMap(({ tokens }) => tokens.filter(({ shape }) => shape)));
-  const free = lines.filter(({ space }) => !space || !spaces.has(space));
+  const free = new Set(lines.filter(({ space }) => !space || !spaces.has(space)));
   const printAt = indexByHeight(exercises, (exercise) => exercise);
-  const follows = new Map(free.map((line) => [line, cheapest(printAt(line), (each) => distanceAfter(each, line))]));
+  const sumFor = (line: WrittenLine): Rect | undefined => cheapest(printAt(line), (it) => distanceAfter(it, line));
   for (const exercise of exercises) {
-    const near = writtenAt(exercise);
-    const first = cheapest(near, (line) => (follows.get(line) === exercise ? distanceAfter(exercise, line) : Infinity));
-    const filled = near.filter(({ space }) => space && exercise.tokens.includes(space));
-    const start = first ?? (exercise.text.endsWith('=____') && filled[0]);
-    const rest = start
-      ? writtenAt(start).filter((line) => follows.has(line) && goesOn(start, line, printAt, exercise.emPx))
-      : [];
+    const [near, { tokens, emPx }] = [writtenAt(exercise), exercise];
+    const following = near.filter((line) => free.has(line) && sumFor(line) === exercise);
+    const first = cheapest(following, (line) => distanceAfter(exercise, line));
+    const filled = near.filter(({ space }) => space && tokens.includes(space));
+    const rest = first ? writtenAt(first).filter((line) => free.has(line) && goesOn(first, line, printAt, emPx)) : [];
     shares.set(exercise, { filled, beside: [first ?? [], rest.sort(byLeft)].flat(), below: [] });
   }
-  const rest = without(
-    free,
-    [...shares.values()].flatMap(({ beside }) => beside),
-  );
-  const reaches = reachesOf(exercises);
-  const reaching = indexByHeight(exercises, (exercise) => reaches.get(exercise)!);
-  for (const line of rest.sort((a, b) => centreY(a) - centreY(b))) {
-    const owner = cheapest(reaching(line), (exercise) => distanceUnder(exercise, line, reaches.get(exercise)!));
-    if (owner) shares.get(owner)!.below.push(line);
+  for (const line of [...shares.values()].flatMap(({ beside }) => beside)) free.delete(line);
+
+  const owners = new Map<Rect, Exercise>(exercises.map((exercise) => [exercise, exercise]));
+  const roomsAt = indexByHeight(exercises, (exercise) => (exercise.kind === 'words' ? unite(exercise.room) : exercise));
+  const reachPx = WIDEST_GAP * Math.max(0, ...exercises.map(({ emPx }) => emPx));
+  for (const line of [...free].sort((a, b) => centreY(a) - centreY(b))) {
+    const over = [printAt, writtenAt].flatMap<Rect>((at) => at({ ...line, top: line.top - reachPx }));
+    const upper = cheapest(over, (it) => (owners.has(it) ? distanceUnder(it, owners.get(it)!, line) : Infinity));
+    const owner = upper ? owners.get(upper) : cheapest(roomsAt(line), (each) => distanceFromWords(each, line));
+    if (!owner) continue;
+    owners.set(line, owner);
+    shares.get(owner)!.below.push(line);
   }
   return shares;
 }

@@ -2,7 +2,7 @@ import type { Token } from '../../read/types.ts';
 import * as forms from '../../read/writing/forms.ts';
 import type { WrittenLine } from '../../read/writing/index.ts';
 import type { Answer } from '../types.ts';
-import { answerOf, joinAnswers, LEGIBLE, takesFraction } from './answer.ts';
+import { answerOf, joinAnswers, LEGIBLE, wholeOf } from './answer.ts';
 import { shapeOf } from './cells.ts';
 import { type Exercise, HAS_OPTIONS, HAS_RINGED_OPTIONS } from './exercises.ts';
 
@@ -15,9 +15,8 @@ function formOf({ kind, text, tokens }: Exercise, space: Token): forms.Form {
   const isBetweenTerms = /[^-+×÷=≈<>(:….·,、]$/.test(before) && /^[\d(□]/.test(after);
   if (isBetweenTerms && (space.shape === 'ring' || (kind === 'sum' && !/□$/.test(before) && !/^□/.test(after))))
     return kind === 'sum' && /[=<>]/.test(before + after) ? forms.operator : forms.comparison;
-  return kind === 'words' || /[a-z]/i.test(before) || (/[=<>].*\d$/.test(before) && !after)
-    ? forms.short
-    : forms.bracketedNumber;
+  const isBesideClaim = /^[\d(].*[=<>].*[\d)]$/.test(before && after ? '' : before + after);
+  return kind === 'words' || /[a-z]/i.test(before) || isBesideClaim ? forms.short : forms.bracketedNumber;
 }
 
 function answerIn(line: WrittenLine, form: forms.Form): Answer {
@@ -28,13 +27,14 @@ function answerIn(line: WrittenLine, form: forms.Form): Answer {
 
 /** What is in an exercise's spaces, joined by commas. One that seems empty beside filled ones may have been missed. */
 export function answerInSpaces(exercise: Exercise, filled: readonly WrittenLine[]): Answer {
-  const all = exercise.tokens.filter(({ shape }) => shape);
-  const isOpen = ({ shape }: Token): boolean => shape === 'bracket' || shape === 'rule';
-  // Beside brackets or a rule, a box is something that the sentence talks about.
-  const spaces = exercise.kind === 'words' && filled.some(({ space }) => isOpen(space!)) ? all.filter(isOpen) : all;
+  const { kind, text, tokens } = exercise;
+  // A choice is answered in its brackets. Beside brackets or a rule, a box is something that a sentence talks about.
+  const isMeant = ({ shape }: Token): boolean => shape === 'bracket' || (shape === 'rule' && !HAS_OPTIONS.test(text));
+  const hasMeant = kind === 'words' && filled.some(({ space }) => isMeant(space!));
+  const spaces = tokens.filter((token) => (hasMeant ? isMeant(token) : token.shape));
   const answers = spaces.flatMap((space) => {
     const line = filled.find((each) => each.space === space);
-    return line ? answerIn((takesFraction(exercise.text) && line.stacked) || line, formOf(exercise, space)) : [];
+    return line ? answerIn(wholeOf(line, text), formOf(exercise, space)) : [];
   });
   const answer = joinAnswers(answers, ', ');
   // The other spaces of a choice are filled by the option, and not by the pupil.

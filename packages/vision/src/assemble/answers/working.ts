@@ -1,26 +1,19 @@
-import { heightOf, overlapX, type Rect, unite } from '../../image/rects.ts';
+import { byLeft, heightOf, unite } from '../../image/rects.ts';
+import { without } from '../../lists.ts';
 import * as forms from '../../read/writing/forms.ts';
 import { seems, type WrittenLine } from '../../read/writing/index.ts';
 import { isLevel } from '../../read/writing/phrases.ts';
 import type { Answer } from '../types.ts';
-import { answerOf, bestOf, eitherOf, joinAnswers, LEGIBLE, takesFraction } from './answer.ts';
+import { answerOf, bestOf, doubted, eitherOf, isLegible, joinAnswers, wholeOf } from './answer.ts';
+import type { Share } from './share.ts';
 
 const hasEquals = (line: WrittenLine): boolean => seems(line, /[=≈]/);
 
-/** The lines that start under a question and go on downward without a break. */
-export function chainUnder(question: Rect, lines: readonly WrittenLine[], emPx: number): WrittenLine[] {
-  const chain: WrittenLine[] = [];
-  for (const line of lines) {
-    const above = unite(chain.length > 0 ? chain : [question]);
-    const goesOn = overlapX(line, above) > -emPx / 2 && line.top - above.bottom < 2.5 * emPx;
-    if (!goesOn || heightOf(line) <= 0.5 * emPx) continue;
-    // A note or a correction may stand to the right of a step.
-    const isAside = lines.some(
-      (other) => other.right < line.left && isLevel(other, line) && [other, line].every(hasEquals),
-    );
-    if (!isAside) chain.push(line);
-  }
-  return chain;
+/** Without carries and specks, or a note or a correction that stands to the right of a step. */
+export function withoutAsides(lines: readonly WrittenLine[], emPx: number): WrittenLine[] {
+  const steps = lines.filter(hasEquals);
+  const asides = steps.filter((line) => steps.some((other) => other.right < line.left && isLevel(other, line)));
+  return without(lines, asides).filter((line) => heightOf(line) > 0.5 * emPx);
 }
 
 /** The working of an equation, or of a sum done step by step (脱式). Its last line is the answer. */
@@ -34,24 +27,26 @@ export function answerOfSteps(question: string, written: readonly WrittenLine[])
   const last = answerOf(lines.at(-1)!, isOpen ? forms.working(letters) : forms.result(unknown ? '' : question));
   const steps = lines.slice(0, -1).map((line) => bestOf(line, forms.working(letters)));
   const named = (text: string): string => (unknown && text && !isOpen ? `${unknown}=${text}` : text);
+  const isWhole = steps.every((step) => isLegible(step) && /[=<>≤≥]/.test(step.text));
   return {
-    ...last,
+    ...doubted(last, lines.length === written.length),
     text: named(last.text),
     alternatives: last.alternatives.map((each) => ({ ...each, text: named(each.text) })),
     rect: unite(written),
-    isAccountedFor: last.isAccountedFor && lines.length === written.length,
-    working: steps.every(({ text, probability }) => probability >= LEGIBLE && /[=<>≤≥]/.test(text))
-      ? steps.map(({ text }) => text)
-      : [],
+    working: isWhole ? steps.map(({ text }) => text) : [],
   };
 }
 
-export const hasPartialProducts = (question: string): boolean => /×[0.]*[1-9][0.]*[1-9]/.test(question);
+const hasPartialProducts = (question: string): boolean => /×[0.]*[1-9][0.]*[1-9]/.test(question);
 
-const doubted = (answer: Answer, isSound = false): Answer => ({
-  ...answer,
-  isAccountedFor: answer.isAccountedFor && isSound,
-});
+/** The result under a printed column sum, or under its partial products. Its digits may stand well apart. */
+export function answerUnderColumns(question: string, lines: readonly WrittenLine[]): Answer {
+  const result = lines.at(hasPartialProducts(question) ? -1 : 0)!;
+  const row = lines.filter((line) => isLevel(line, result)).sort(byLeft);
+  const pieces = row.map((line) => answerOf(line, (seen) => /^[\d.]+$/.exec(seen)?.[0])).filter(isLegible);
+  if (pieces.length > 1) return doubted(joinAnswers(pieces, ''));
+  return doubted(answerOf(result, forms.value(question)), !hasPartialProducts(question) || lines.length >= 3);
+}
 
 /** Column work ends on its result. It is known to be this sum's only if it starts from the sum's own numbers. */
 function answerOfColumns(question: string, lines: readonly WrittenLine[]): Answer {
@@ -71,8 +66,7 @@ function answerOfDivision(lines: readonly WrittenLine[]): Answer {
   const [quotient, remainder] = [answerOf(lines[0]!, forms.number), answerOf(lines.at(-1)!, forms.number)];
   const answer = remainder.text === '0' ? quotient : joinAnswers([quotient, remainder], '……');
   const rows = lines.slice(1).map((line) => bestOf(line, forms.divisionRow));
-  const isWhole =
-    rows.length % 2 === 1 && rows[0]!.text.includes(')') && rows.every(({ probability }) => probability >= LEGIBLE);
+  const isWhole = rows.length % 2 === 1 && rows[0]!.text.includes(')') && rows.every(isLegible);
   return { ...doubted(answer, isWhole), rect: unite(lines), working: isWhole ? rows.map(({ text }) => text) : [] };
 }
 
@@ -89,23 +83,18 @@ export function answerBeside(question: string, line: WrittenLine, after?: Writte
   const hasRemainder = /^\d+÷\d+=?$/.test(question) && !answer.text.includes('…');
   if (hasRemainder) return doubted(eitherOf(joinAnswers(halves, '……'), answer));
   const more = answerOf(after, value);
-  return doubted(eitherOf(answer, more), more.probability < LEGIBLE);
+  return doubted(eitherOf(answer, more), !isLegible(more));
 }
 
 /** A sum printed without a place for its answer is answered beside it or worked out under it. */
-export function answerToSum(
-  question: string,
-  [beside, after]: readonly WrittenLine[],
-  below: readonly WrittenLine[],
-): Answer | null {
+export function answerToSum(question: string, { beside: [beside, after], below }: Share): Answer | null {
   const sign = /^[\d.]+([-+×÷])[\d.]+[=≈]?$/.exec(question)?.[1];
-  const whole = (line: WrittenLine): WrittenLine => (takesFraction(question) && line.stacked) || line;
-  const written = beside && answerBeside(question, whole(beside), after);
+  const written = beside && answerBeside(question, wholeOf(beside, question), after);
   if (sign && below.length >= 3 && below.filter(hasEquals).length < below.length / 2) {
     const worked = sign === '÷' ? answerOfDivision(below) : answerOfColumns(question, below);
     return written ? { ...eitherOf(written, worked), working: worked.working } : worked;
   }
-  const steps = [...new Set(below.map(whole))].filter((line) => line !== beside?.stacked);
+  const steps = [...new Set(below.map((line) => wholeOf(line, question)))].filter((line) => line !== beside?.stacked);
   if (steps.length === 0) return written ?? null;
   // Under the last equals sign may stand a stray stroke, or a result whose own sign was lost.
   const end = steps.findLastIndex(hasEquals) + 1;
