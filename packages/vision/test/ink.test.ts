@@ -6,8 +6,8 @@ import { expect, test } from 'vitest';
 import { flattenPage, unflatten } from '../src/flatten/index.ts';
 import { dilate } from '../src/image/plane.ts';
 import { toRaster, toSharp } from '../src/image/raster.ts';
-import { keepInk } from '../src/segment/keep-ink.ts';
 import { openSeparator } from '../src/segment/separate.ts';
+import { keepInk } from '../src/use/blank.ts';
 import { printed } from './support/printed.ts';
 
 const separator = await openSeparator(1);

@@ -67,7 +67,7 @@ export class Doubts {
     return Math.max(0, data[at + HANDWRITING]! + data[at + PRINT]! - 255);
   }
 
-  /** Sways each pixel by the others of its group. `swayOf` is given how many of them are surely written and printed. */
+  /** Sways each pixel by its group, unless that is -1. `swayOf` is given how much of it is surely written and printed. */
   vote(groupOf: (index: number) => number, count: number, swayOf: (written: number, printed: number) => number): void {
     const { odds } = this;
     const [groups, written, printed] = [new Int32Array(odds.length), new Float32Array(count), new Float32Array(count)];
@@ -78,7 +78,7 @@ export class Doubts {
       printed[groups[i]!]! += print * print;
     }
     const sways = written.map((votes, group) => swayOf(votes, printed[group]!));
-    for (let i = 0; i < odds.length; i++) odds[i]! *= sways[groups[i]!]!;
+    for (let i = 0; i < odds.length; i++) odds[i]! *= sways[groups[i]!] ?? 1;
   }
 
   settle(): void {

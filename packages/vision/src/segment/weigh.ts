@@ -1,6 +1,6 @@
-import { type Doubts, PENS } from './doubts.ts';
-import { voteByKin } from './kin.ts';
-import { cellOf, type Look } from './network.ts';
+import { forEachBlob } from '../image/plane.ts';
+import { type Doubts, PENS, RED } from './doubts.ts';
+import { cellOf, LIKELY, type Look } from './network.ts';
 
 /** What each map adds to the logarithm of the odds on handwriting. */
 const MAP_WEIGHTS = { writtenLine: 2, space: 2, figure: -1 };
@@ -9,6 +9,7 @@ const BRACKET_CELLS = 2;
 /** Votes come from the network's own answers, so they count for less than independent evidence. */
 const VOTE_WEIGHT = 0.8;
 const SHADES = 8;
+const STROKE = { leastDarkness: 80, fewestPixels: 10 };
 /** In characters. */
 const RUN = { width: 6, height: 1.2 };
 
@@ -42,6 +43,33 @@ function voteByShade(doubts: Doubts, { page: { width } }: Look): void {
   );
 }
 
+/** A connected stroke is usually all of one kind, but not in a figure, which is drawn on. Red crosses everything. */
+function voteByStroke(doubts: Doubts, look: Look): void {
+  const { darkness, pixels, pens } = doubts;
+  const { width } = look.page;
+  const [solid, strokes] = [new Uint8Array(darkness.length), new Int32Array(darkness.length)];
+  for (let i = 0; i < pixels.length; i++) {
+    const at = pixels[i]!;
+    if (darkness[at]! > STROKE.leastDarkness && pens[i] !== RED)
+      solid[at] = +(look.maps.figure.data[cellOf(look, at)]! < LIKELY);
+  }
+  let count = 0;
+  const enrol = (stroke: Int32Array): void => {
+    count++;
+    for (let i = 0; i < stroke.length; i++) strokes[stroke[i]!] = count;
+  };
+  forEachBlob(solid, width, (stroke) => stroke.length >= STROKE.fewestPixels && enrol(stroke), pixels);
+  // A stroke's soft edge goes with it.
+  const strokeAt = (at: number): number =>
+    strokes[at] || strokes[at - 1] || strokes[at + 1] || strokes[at - width] || strokes[at + width]!;
+  doubts.vote(
+    (i) => strokeAt(pixels[i]!) - 1,
+    count,
+    // At most tenfold, so that a plain answer stays one where it touches a table, and a rule where it is written on.
+    (written, printed) => Math.sqrt((written + printed / 100) / (printed + written / 100)),
+  );
+}
+
 /** A few characters side by side are usually of one kind. The second grid lies across the seams of the first. */
 function voteByRow(doubts: Doubts, { page: { width, height } }: Look, characterPx: number): void {
   const [across, down] = [RUN.width * characterPx, RUN.height * characterPx];
@@ -59,6 +87,6 @@ function voteByRow(doubts: Doubts, { page: { width, height } }: Look, characterP
 
 /** Lets what the network is sure of decide what it is not. It sees a few characters at a time; this sees the page. */
 export function weigh(doubts: Doubts, look: Look, characterPx: number): void {
-  for (const sway of [heedMaps, voteByShade, voteByKin, voteByRow]) sway(doubts, look, characterPx);
+  for (const sway of [heedMaps, voteByShade, voteByStroke, voteByRow]) sway(doubts, look, characterPx);
   doubts.settle();
 }

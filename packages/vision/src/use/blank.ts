@@ -1,6 +1,7 @@
 import type { Page } from '../assemble/types.ts';
-import { centredIn, type Rect } from '../image/rects.ts';
+import { centredIn, type Rect, wholeRect } from '../image/rects.ts';
 import { without } from '../lists.ts';
+import type { Layers } from '../segment/types.ts';
 
 /**
  * A page with no printed question was copied by hand: its questions stay and
@@ -17,4 +18,14 @@ function copiedWriting({ sections }: Page, written: readonly Rect[]): Rect[] {
 export function inkToKeep(page: Page, written: readonly Rect[]): Rect[] {
   const reclaimed = page.rows.flatMap(({ tokens }) => tokens.filter(({ isReclaimed }) => isReclaimed));
   return [...reclaimed, ...copiedWriting(page, written)];
+}
+
+/** Puts the pupil's ink back on the blank inside `rects`. The marker's stays off. */
+export function keepInk({ even, blank, pupil }: Layers, rects: readonly Rect[]): void {
+  for (const { left, top, right, bottom } of rects.map((rect) => wholeRect(rect, even))) {
+    for (let y = top; y < bottom; y++) {
+      for (let at = y * even.width + left; at < y * even.width + right; at++)
+        if (pupil.data[at]! < 255) blank.data.set(even.data.subarray(at * 3, at * 3 + 3), at * 3);
+    }
+  }
 }
