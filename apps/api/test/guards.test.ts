@@ -82,6 +82,16 @@ test('the OpenAPI document holds every route of the contract', () => {
   expect(operations.map((operation) => operation.name)).toEqual(expect.arrayContaining(contract));
 });
 
+test('an answer, a refusal and a file all forbid a browser to run them', async () => {
+  const file = await owner.signedUrl('downloadUrls', photoKey);
+  for (const url of [`${api.url}/v1/notes`, `${api.url}/v1/account`, `${api.url}/nowhere`, file]) {
+    const response = await fetch(url);
+    await response.arrayBuffer();
+    expect(response.headers.get('x-content-type-options'), url).toBe('nosniff');
+    expect(response.headers.get('content-security-policy'), url).toContain("default-src 'none'");
+  }
+});
+
 test('with no token, a forged one or that of an ended session, only public information is given', async () => {
   const gone = await api.newUser();
   await gone.call('signOut', {});

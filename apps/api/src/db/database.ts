@@ -1,7 +1,8 @@
 import type { Instant } from '@notebook/domain';
-import { CamelCasePlugin, type Expression, Kysely, PostgresDialect, type RawBuilder, sql } from 'kysely';
+import { type Expression, Kysely, PostgresDialect, type RawBuilder, sql } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { CamelCaseColumns } from './camel-case.ts';
 import { withPreparedStatements } from './prepared.ts';
 import type { Tables } from './tables.ts';
 
@@ -42,7 +43,7 @@ export function openDatabase(url: string, maxConnections: number, log: Logger, s
   pool.on('error', (err) => log.warn({ err }, 'Lost an idle database connection'));
   return new Kysely<Tables>({
     dialect: new PostgresDialect({ pool: withPreparedStatements(pool) }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+    plugins: [new CamelCaseColumns()],
   });
 }
 

@@ -4,6 +4,7 @@ import {
   type Expression,
   type PostgresPool,
   type PostgresPoolClient,
+  type RawBuilder,
   sql,
 } from 'kysely';
 import type pg from 'pg';
@@ -42,6 +43,13 @@ export function withPreparedStatements(pool: pg.Pool): PostgresPool {
   };
 }
 
+/** Hides a list's length from the planner, which would else plan anew each time, at more cost than a look-up by key. */
+export function listOf(type: 'uuid' | 'text', values: Expression<string[]>): RawBuilder<string[]> {
+  return sql`(select ${values}::${sql.raw(type)}[])::${sql.raw(type)}[]`;
+}
+
+const placeholder = (index: number): Expression<unknown> => sql.raw(`$${index + 1}`);
+
 /** For a query that many requests run: builds its SQL once. Any other value in it must be a `sql.lit`. */
 export function precompile<Values extends Expression<unknown>[], Row>(
   build: (db: Database, ...values: Values) => Compilable<Row>,
@@ -49,10 +57,27 @@ export function precompile<Values extends Expression<unknown>[], Row>(
   db: Database,
   ...values: { [Index in keyof Values]: NonNullable<Values[Index]['expressionType']> }
 ) => Promise<Row[]> {
-  const placeholders = Array.from({ length: build.length - 1 }, (_, index) => sql.raw(`$${index + 1}`));
+  const placeholders = Array.from({ length: build.length - 1 }, (_, index) => placeholder(index));
   let query: CompiledQuery<Row> | undefined;
   return async (db, ...parameters) => {
     query ??= build(db, ...(placeholders as unknown as Values)).compile();
     return (await db.executeQuery<Row>({ ...query, parameters })).rows;
+  };
+}
+
+/** The same for an insert, which mostly has one row. Every row must have the same columns. */
+export function precompileInsert<Row extends object>(
+  build: (db: Database, rows: Row[]) => Compilable,
+): (db: Database, rows: Row[]) => Promise<unknown> {
+  let single: { columns: (keyof Row)[]; query: CompiledQuery } | undefined;
+  return (db, rows) => {
+    const [row] = rows;
+    if (!row || rows.length > 1) return db.executeQuery(build(db, rows));
+    if (!single) {
+      const columns = Object.keys(row) as (keyof Row)[];
+      const placeholders = Object.fromEntries(columns.map((column, index) => [column, placeholder(index)]));
+      single = { columns, query: build(db, [placeholders as Row]).compile() };
+    }
+    return db.executeQuery({ ...single.query, parameters: single.columns.map((column) => row[column]) });
   };
 }

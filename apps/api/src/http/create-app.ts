@@ -1,5 +1,4 @@
 import type { Socket } from 'node:net';
-import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
 import { ApiError, SIGNED_URL_TTL_MS } from '@notebook/domain';
 import { type FastifyBaseLogger, type FastifyInstance, fastify, LogController } from 'fastify';
@@ -13,6 +12,15 @@ export interface HttpOptions {
   trustedProxies?: string[];
 }
 
+/** Nothing here is a web page. Pictures are shown by a browser build that has another origin. */
+const SECURITY_HEADERS = {
+  'content-security-policy': "default-src 'none';frame-ancestors 'none'",
+  'cross-origin-resource-policy': 'cross-origin',
+  'referrer-policy': 'no-referrer',
+  'strict-transport-security': 'max-age=31536000; includeSubDomains',
+  'x-content-type-options': 'nosniff',
+};
+
 /** An HTTP server with validation, error bodies, security headers, a request log and `/openapi.json`. */
 export async function createApp({ log, trustedProxies }: HttpOptions): Promise<FastifyInstance> {
   const app = fastify({
@@ -25,7 +33,7 @@ export async function createApp({ log, trustedProxies }: HttpOptions): Promise<F
     return503OnClosing: false,
     frameworkErrors: sendError,
   });
-  app.setValidatorCompiler(validatorCompiler);
+  app.setValidatorCompiler<z.ZodType>((route) => validatorCompiler({ ...route, schema: z.compile(route.schema) }));
   // The provider's own serializer encodes, which zod cannot compile.
   app.setSerializerCompiler<z.ZodType>(({ schema }) => {
     const compiled = z.compile(schema);
@@ -33,6 +41,10 @@ export async function createApp({ log, trustedProxies }: HttpOptions): Promise<F
   });
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((request, reply) => sendError(new ApiError('not-found', 'No such route'), request, reply));
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.headers(SECURITY_HEADERS);
+    done();
+  });
   // The route's pattern, never the URL, which may be a signed one.
   app.addHook('onResponse', async (request, { statusCode, elapsedTime }) => {
     const { method, routeOptions } = request;
@@ -47,10 +59,6 @@ export async function createApp({ log, trustedProxies }: HttpOptions): Promise<F
     for (const socket of sockets) if (socket.bytesRead === 0) socket.destroy();
   });
 
-  await app.register(helmet, {
-    contentSecurityPolicy: { useDefaults: false, directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] } },
-    crossOriginResourcePolicy: { policy: 'cross-origin' },
-  });
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',

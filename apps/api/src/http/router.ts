@@ -2,6 +2,7 @@ import { Readable } from 'node:stream';
 import { ApiError, errorBodySchema, type Route, type RouteInput, type RouteOutput } from '@notebook/domain';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
+import type { LastWritten } from '../db/last-written.ts';
 import { type AwaitRoom, bodyBytes, limitLoad } from './load-limits.ts';
 
 export interface Caller {
@@ -9,6 +10,7 @@ export interface Caller {
   sessionId: string;
   /** The account's, when the request came. */
   revision: number;
+  lastWritten: LastWritten;
 }
 
 /** Resolves to null when the token is not that of a live session. */
@@ -43,6 +45,16 @@ export interface Router {
 const MAX_EXPLAINED_BYTES = 32_768;
 const USUAL_BODY_LIMIT = 262_144;
 
+function refusingLargeInvalid(schema: z.ZodType): (request: FastifyRequest) => Promise<void> {
+  const compiled = z.compile(schema);
+  return async ({ headers, body }) => {
+    const isSmall = Number(headers['content-length']) <= MAX_EXPLAINED_BYTES;
+    if (!isSmall && !z.validate(compiled, body)) {
+      throw new ApiError('invalid-request', 'The body does not have the form or the size that this route takes');
+    }
+  };
+}
+
 export function createRouter(app: FastifyInstance, authenticate: Authenticate): Router {
   app.decorateRequest('caller', null);
   const awaitRoom = limitLoad(app);
@@ -51,7 +63,6 @@ export function createRouter(app: FastifyInstance, authenticate: Authenticate): 
     awaitRoom,
     serve(route, handle, { bodyLimit = USUAL_BODY_LIMIT, replyBytes = 0 } = {}) {
       const { method, path, summary, open, params, query, body, response } = route;
-      const quickBody = body && z.compile(body);
       app.route({
         bodyLimit,
         method,
@@ -73,12 +84,7 @@ export function createRouter(app: FastifyInstance, authenticate: Authenticate): 
           request.setDecorator('caller', caller);
           if (caller) await awaitRoom(caller.userId, bodyBytes(request, bodyLimit) + replyBytes, reply);
         },
-        async preValidation({ headers, body: given }) {
-          const isSmall = Number(headers['content-length']) <= MAX_EXPLAINED_BYTES;
-          if (quickBody && !isSmall && !z.validate(quickBody, given)) {
-            throw new ApiError('invalid-request', 'The body does not have the form or the size that this route takes');
-          }
-        },
+        preValidation: body && refusingLargeInvalid(body),
         async handler(request, reply) {
           const input = { params: request.params, query: request.query, body: request.body };
           const call = { ...input, caller: request.getDecorator('caller'), request, reply };

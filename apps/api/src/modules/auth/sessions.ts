@@ -5,7 +5,8 @@ import { type Expression, sql } from 'kysely';
 import { LruMap } from 'toad-cache';
 import type { Core } from '../../core.ts';
 import { batched } from '../../db/batched.ts';
-import { precompile } from '../../db/prepared.ts';
+import { lastWrittenBy } from '../../db/last-written.ts';
+import { listOf, precompile } from '../../db/prepared.ts';
 import type { Authenticate } from '../../http/router.ts';
 import { keyedHash } from './keyed-hash.ts';
 
@@ -31,11 +32,12 @@ export interface Sessions {
 /** The limit keeps each a look-up by index. Given a list, the planner would scan both tables while they are small. */
 const readLive = precompile((db, ids: Expression<string[]>, at: Expression<string>) =>
   db
-    .selectFrom(sql`unnest(${ids}::uuid[])`.as('wanted'))
+    .selectFrom(sql`unnest(${listOf('uuid', ids)})`.as('wanted'))
     .crossJoinLateral(({ selectFrom }) =>
       selectFrom('sessions')
         .innerJoin('users', 'users.id', 'sessions.userId')
         .select(['sessions.id', 'userId', 'authId', 'expiresAt', 'revision'])
+        .select(({ ref }) => lastWrittenBy(ref('users.id')).as('lastWritten'))
         .where('sessions.id', '=', sql<string>`wanted`)
         .where('expiresAt', '>', at)
         .where('deletedAt', 'is', null)
@@ -90,7 +92,9 @@ export function createSessions({ db, now, secret }: Pick<Core, 'db' | 'now'> & {
       if (!claims || claims.exp * 1000 <= now()) return null;
       const { sub, sid: sessionId } = claims;
       const session = await liveSession(sessionId);
-      return session?.authId === sub ? { userId: session.userId, sessionId, revision: session.revision } : null;
+      if (session?.authId !== sub) return null;
+      const { userId, revision, lastWritten } = session;
+      return { userId, sessionId, revision, lastWritten };
     },
 
     async renew(sessionId) {

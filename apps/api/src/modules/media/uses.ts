@@ -2,7 +2,7 @@ import { DAY_MS, type Instant, type MediaKey, toInstant } from '@notebook/domain
 import { type Expression, sql } from 'kysely';
 import type { AccountWrite } from '../../db/account-write.ts';
 import { anyOf } from '../../db/database.ts';
-import { precompile } from '../../db/prepared.ts';
+import { listOf, precompile } from '../../db/prepared.ts';
 import type { MediaUsesTable } from '../../db/tables.ts';
 import type { Jobs } from '../../jobs/jobs.ts';
 
@@ -91,7 +91,7 @@ const readStored = precompile((db, userId: Expression<string>, keys: Expression<
     .selectFrom('media')
     .select('key')
     .where('userId', '=', userId)
-    .where('key', '=', anyOf(keys))
+    .where('key', '=', anyOf(listOf('text', keys)))
     .where('bytes', 'is not', null),
 );
 

@@ -1,22 +1,25 @@
 import { isDeepStrictEqual } from 'node:util';
 import { type Attempt, attemptSchema, inAnswerOrder, toInstant } from '@notebook/domain';
-import type { Expression } from 'kysely';
+import type { Expression, Insertable } from 'kysely';
 import type { AccountWrite } from '../../db/account-write.ts';
 import { clampTime } from '../../db/clamp-time.ts';
 import { anyOf } from '../../db/database.ts';
-import { precompile } from '../../db/prepared.ts';
+import { listOf, precompile, precompileInsert } from '../../db/prepared.ts';
+import type { Tables } from '../../db/tables.ts';
 import type { Batch, PushResult } from './batch.ts';
 import { refoldProgress } from './questions.ts';
 
 /** Clamping leaves times a little ahead. One further ahead was stored while the server's own clock was wrong. */
 const CLAMPED_WITHIN_MS = 60_000;
 
-const readHeld = precompile((db, userId: Expression<string>, ids: Expression<string[]>) =>
-  db
-    .selectFrom('attempts')
-    .select(attemptSchema.keyof().options)
-    .where('userId', '=', userId)
-    .where('id', '=', anyOf(ids)),
+/** Those with these ids, and all at these questions. */
+const readHeld = precompile(
+  (db, userId: Expression<string>, ids: Expression<string[]>, questionIds: Expression<string[]>) => {
+    const own = db.selectFrom('attempts').select(attemptSchema.keyof().options).where('userId', '=', userId);
+    return own
+      .where('id', '=', anyOf(listOf('uuid', ids)))
+      .unionAll(own.where('questionId', '=', anyOf(listOf('uuid', questionIds))));
+  },
 );
 
 const readQuestions = precompile((db, userId: Expression<string>, ids: Expression<string[]>) =>
@@ -24,32 +27,18 @@ const readQuestions = precompile((db, userId: Expression<string>, ids: Expressio
     .selectFrom('questions')
     .select(['id', 'createdOn', 'deleted'])
     .where('userId', '=', userId)
-    .where('id', '=', anyOf(ids)),
+    .where('id', '=', anyOf(listOf('uuid', ids))),
 );
 
-const readAhead = precompile(
-  (db, userId: Expression<string>, questionIds: Expression<string[]>, now: Expression<string>) =>
-    db
-      .selectFrom('attempts')
-      .select(({ fn }) => ['questionId', fn.max('answeredAt').as('latest')])
-      .where('userId', '=', userId)
-      .where('questionId', '=', anyOf(questionIds))
-      .where('answeredAt', '>', now)
-      .groupBy('questionId'),
-);
+const insert = precompileInsert((db, rows: Insertable<Tables['attempts']>[]) => db.insertInto('attempts').values(rows));
 
 /**
  * Attempts from the future are brought back a millisecond apart, so that they keep their order. Stored attempts never
  * change, so where one of those is still in the future, the new ones at its question are placed after it.
  */
-async function clampAttempts(attempts: Attempt[], { db, userId, now, nowMs, today }: AccountWrite): Promise<Attempt[]> {
-  const ahead = await readAhead(
-    db,
-    userId,
-    attempts.map(({ questionId }) => questionId),
-    now,
-  );
-  const latestMs = new Map(ahead.map(({ questionId, latest }) => [questionId, Date.parse(latest)]));
+function clampAttempts(attempts: Attempt[], stored: Attempt[], { now, nowMs, today }: AccountWrite): Attempt[] {
+  const ahead = inAnswerOrder(stored.filter(({ answeredAt }) => answeredAt > now));
+  const latestMs = new Map(ahead.map(({ questionId, answeredAt }) => [questionId, Date.parse(answeredAt)]));
   let clamped = 0;
   return inAnswerOrder(attempts).map((attempt) => {
     const afterMs = latestMs.get(attempt.questionId) ?? nowMs;
@@ -68,31 +57,26 @@ export async function pushAttempts(
   { documents, refused }: Batch<Attempt>,
 ): Promise<PushResult<Attempt>> {
   const { db, userId } = account;
-  const rows = await readHeld(
-    db,
-    userId,
-    documents.map(({ id }) => id),
-  );
-  const questions = await readQuestions(
-    db,
-    userId,
-    documents.map(({ questionId }) => questionId),
-  );
+  const ids = documents.map(({ id }) => id);
+  const questionIds = documents.map(({ questionId }) => questionId);
+  const rows = await readHeld(db, userId, ids, questionIds);
+  const questions = await readQuestions(db, userId, questionIds);
 
   const held = new Map(rows.map((attempt) => [attempt.id, attempt]));
   const deletedIds = new Set(questions.filter(({ deleted }) => deleted).map(({ id }) => id));
   const fresh: Attempt[] = [];
-  for (const attempt of await clampAttempts(documents, account)) {
+  for (const attempt of clampAttempts(documents, rows, account)) {
     if (held.has(attempt.id) || deletedIds.has(attempt.questionId)) continue;
     held.set(attempt.id, attempt);
     fresh.push(attempt);
   }
   if (fresh.length > 0) {
     const added = fresh.map((attempt) => ({ ...attempt, userId, revision: account.nextRevision() }));
-    await db.insertInto('attempts').values(added).execute();
+    await insert(db, added);
     await refoldProgress(
       account,
       questions.filter(({ deleted }) => !deleted),
+      held.values(),
     );
   }
 

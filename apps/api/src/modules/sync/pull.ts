@@ -3,6 +3,7 @@ import { SYNCED_COLLECTIONS, type SyncedCollection } from '@notebook/domain';
 import { type Compilable, type Expression, type SelectQueryBuilder, sql } from 'kysely';
 import type { z } from 'zod';
 import type { Database } from '../../db/database.ts';
+import { lastWrittenBy } from '../../db/last-written.ts';
 import { precompile } from '../../db/prepared.ts';
 import type { Tables } from '../../db/tables.ts';
 import type { Caller } from '../../http/router.ts';
@@ -40,11 +41,13 @@ export function partReader<Table extends SyncedCollection, Row>(
 
 /** A page may not be cut short, so one too heavy to hold in memory is streamed in parts. */
 export function puller<Document>(
+  collection: SyncedCollection,
   schema: z.ZodType<Document>,
   readPart: ReadPart<NoInfer<Document> & { revision: number; bytes: number }>,
 ): PullHandler<Document> {
   return async ({ caller, query }) => {
     let { after: revision, limit: wanted } = query;
+    if (caller.lastWritten[collection] <= revision) return { documents: [], revision };
 
     async function nextPart(): Promise<Document[]> {
       const rows = await readPart(caller.userId, revision, wanted);
@@ -70,18 +73,17 @@ export function puller<Document>(
   };
 }
 
-const readLatest = precompile((db, userId: Expression<string>) =>
-  db.selectNoFrom(({ selectFrom }) =>
-    SYNCED_COLLECTIONS.map((table) =>
-      selectFrom(table)
-        .select(({ fn }) => fn.max<number>('revision').as('latest'))
-        .where('userId', '=', userId)
-        .as(table),
-    ),
-  ),
+const readLastWritten = precompile((db, userId: Expression<string>) =>
+  db.selectNoFrom(lastWrittenBy(userId).as('lastWritten')),
 );
 
-export async function changedSince(db: Database, userId: string, after: number): Promise<SyncedCollection[]> {
-  const [latest] = await readLatest(db, userId);
-  return SYNCED_COLLECTIONS.filter((table) => (latest![table] ?? 0) > after);
+/** The collections that were written after one revision, by the time of another. */
+export async function changedBetween(
+  db: Database,
+  caller: Caller,
+  after: number,
+  revision: number,
+): Promise<SyncedCollection[]> {
+  const { lastWritten } = revision === caller.revision ? caller : (await readLastWritten(db, caller.userId))[0]!;
+  return SYNCED_COLLECTIONS.filter((collection) => lastWritten[collection] > after);
 }

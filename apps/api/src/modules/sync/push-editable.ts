@@ -17,7 +17,8 @@ export interface EditableCollection<Document extends EditableRecord> {
   /** Two versions that are each within bounds may not be once merged. */
   isTooLarge?(merged: Document): boolean;
   load(account: AccountWrite, ids: string[]): Promise<Version<Document>[]>;
-  save(account: AccountWrite, versions: Version<Document>[]): Promise<void>;
+  /** `before` holds those that were stored already, as they were. */
+  save(account: AccountWrite, versions: Version<Document>[], before: ReadonlyMap<string, Document>): Promise<void>;
   /** Frees what only these records kept, once their whole batch is stored. */
   afterDeleting(account: AccountWrite, jobs: Jobs, deleted: Document[]): Promise<void>;
 }
@@ -35,6 +36,9 @@ export async function pushEditable<Document extends EditableRecord>(
 
   const ids = batch.documents.map(({ id }) => id);
   const versions = new Map((await collection.load(account, ids)).map((version) => [version.document.id, version]));
+  const before = new Map([...versions].map(([id, { document }]) => [id, document]));
+  const changesFiles = (document: Document): boolean =>
+    document.deleted || !isDeepStrictEqual(mediaKeysOf(document), mediaKeysOf(before.get(document.id) ?? {}));
   const written = new Map<string, Version<Document>>();
   const overLimit: Document[] = [];
   const tooLarge: Refusal[] = [];
@@ -63,8 +67,9 @@ export async function pushEditable<Document extends EditableRecord>(
       written.set(pushed.id, version);
     }
     if (written.size === 0) continue;
-    const freed = await setUses(account, kind, fileUsers([...written.values()].map(({ document }) => document)));
-    await collection.save(account, [...written.values()]);
+    const documents = [...written.values()].map(({ document }) => document);
+    const freed = await setUses(account, kind, fileUsers(documents.filter(changesFiles)));
+    await collection.save(account, [...written.values()], before);
     // A stale phone's edit may yet bring back an image that this edit dropped. A PDF can be made again.
     await discardUnused(account, jobs, deleting ? freed : freed.filter((key) => key.endsWith('.pdf')));
   }

@@ -1,9 +1,16 @@
-import { type Day, foldProgress, type Progress, type Question, questionRules, questionSchema } from '@notebook/domain';
+import {
+  type Attempt,
+  foldProgress,
+  type Progress,
+  type Question,
+  questionRules,
+  questionSchema,
+} from '@notebook/domain';
 import { type Expression, sql } from 'kysely';
 import type { AccountWrite } from '../../db/account-write.ts';
 import { clampTime } from '../../db/clamp-time.ts';
 import { anyOf } from '../../db/database.ts';
-import { precompile } from '../../db/prepared.ts';
+import { listOf, precompile } from '../../db/prepared.ts';
 import { deleteSpentCaptures } from '../captures/deletion.ts';
 import type { EditableCollection } from './push-editable.ts';
 import { recordTable } from './rows.ts';
@@ -11,46 +18,49 @@ import { recordTable } from './rows.ts';
 export const questionTable = recordTable('questions', questionSchema, questionRules, ['imageSize', 'strokes']);
 
 const readAttempts = precompile((db, userId: Expression<string>, questionIds: Expression<string[]>) =>
-  db.selectFrom('attempts').selectAll().where('userId', '=', userId).where('questionId', '=', anyOf(questionIds)),
+  db
+    .selectFrom('attempts')
+    .selectAll()
+    .where('userId', '=', userId)
+    .where('questionId', '=', anyOf(listOf('uuid', questionIds))),
 );
 
-async function progressOf(
-  { db, userId }: AccountWrite,
-  questions: { id: string; createdOn: Day }[],
-): Promise<Progress[]> {
-  const rows = await readAttempts(
-    db,
-    userId,
-    questions.map(({ id }) => id),
-  );
-  const attempts = new Map(questions.map(({ id }) => [id, [] as typeof rows]));
-  for (const row of rows) attempts.get(row.questionId)!.push(row);
-  return questions.map(({ id, createdOn }) => foldProgress(createdOn, attempts.get(id)!));
+type Dated = Pick<Question, 'id' | 'createdOn'>;
+
+function progressOf(questions: Dated[], attempts: Iterable<Attempt>): Map<string, Progress> {
+  const attemptsAt = new Map(questions.map(({ id }) => [id, [] as Attempt[]]));
+  for (const attempt of attempts) attemptsAt.get(attempt.questionId)?.push(attempt);
+  return new Map(questions.map(({ id, createdOn }) => [id, foldProgress(createdOn, attemptsAt.get(id)!)]));
 }
+
+const writeProgress = precompile(
+  (db, userId: Expression<string>, ids: Expression<string[]>, json: Expression<string>) => ({
+    compile: () =>
+      sql`
+      update questions set mastery = folded.mastery, streak = folded.streak, next_due = folded."nextDue"
+      from json_to_recordset(${json}) as folded (id uuid, mastery text, streak integer, "nextDue" date)
+      where user_id = ${userId} and questions.id = ${anyOf(listOf('uuid', ids))} and questions.id = folded.id`.compile(
+        db,
+      ),
+  }),
+);
 
 /** Leaves revisions alone: every phone that pulls the attempts folds the same progress itself. */
 export async function refoldProgress(
-  account: AccountWrite,
-  questions: { id: string; createdOn: Day }[],
+  { db, userId }: AccountWrite,
+  questions: Dated[],
+  attempts: Iterable<Attempt>,
 ): Promise<void> {
   if (questions.length === 0) return;
-  const progress = await progressOf(account, questions);
-  const folded = questions.map(({ id }, index) => ({ id, ...progress[index] }));
-  await sql`
-    update questions set mastery = folded.mastery, streak = folded.streak, next_due = folded."nextDue"
-    from json_to_recordset(${JSON.stringify(folded)}) as folded (id uuid, mastery text, streak integer, "nextDue" date)
-    where user_id = ${account.userId} and questions.id = ${anyOf(questions.map(({ id }) => id))}
-      and questions.id = folded.id`.execute(account.db);
+  const progress = progressOf(questions, attempts);
+  const folded = [...progress].map(([id, each]) => ({ id, ...each }));
+  await writeProgress(db, userId, [...progress.keys()], JSON.stringify(folded));
 }
 
 /** A phone drops an attempt whose question it lacks, so those that came first are pulled again with the question. */
-async function reissueEarlyAttempts({ db, userId, nextRevision }: AccountWrite, questionIds: string[]): Promise<void> {
-  const { rows } = await sql<{ id: string }>`
-    select id from attempts
-    where user_id = ${userId} and question_id = ${anyOf(questionIds)}
-      and not exists (select from questions where user_id = ${userId} and id = question_id)`.execute(db);
-  if (rows.length === 0) return;
-  const reissued = rows.map(({ id }) => ({ id, revision: nextRevision() }));
+async function reissue({ db, userId, nextRevision }: AccountWrite, early: Attempt[]): Promise<void> {
+  if (early.length === 0) return;
+  const reissued = early.map(({ id }) => ({ id, revision: nextRevision() }));
   await sql`
     update attempts set revision = reissued.revision
     from json_to_recordset(${JSON.stringify(reissued)}) as reissued (id uuid, revision bigint)
@@ -71,7 +81,7 @@ export const questions: EditableCollection<Question> = {
   // Progress is the server's to fold, so a phone's idea of it is neither stored nor a conflict.
   editedPart: ({ mastery: _mastery, streak: _streak, nextDue: _nextDue, ...edited }) => edited,
 
-  async save(account, versions) {
+  async save(account, versions, before) {
     const { db, userId } = account;
     const documents = versions.map(({ document }) => document);
     const deletedIds = documents.filter(({ deleted }) => deleted).map(({ id }) => id);
@@ -82,12 +92,21 @@ export const questions: EditableCollection<Question> = {
         .where('questionId', '=', anyOf(deletedIds))
         .execute();
     }
-    const progress = await progressOf(account, documents);
-    const redoneIds = documents.filter((_, index) => progress[index]!.mastery !== 'new').map(({ id }) => id);
-    if (redoneIds.length > 0) await reissueEarlyAttempts(account, redoneIds);
-    await questionTable.save(
-      account,
-      versions.map((version, index) => ({ ...version, document: { ...version.document, ...progress[index]! } })),
+    // An edit leaves the stored progress as it is.
+    const unfolded = documents.filter(
+      ({ id, deleted, createdOn }) => deleted || createdOn !== before.get(id)?.createdOn,
     );
+    const ids = unfolded.map(({ id }) => id);
+    const attempts = ids.length > 0 ? await readAttempts(db, userId, ids) : [];
+    await reissue(
+      account,
+      attempts.filter(({ questionId }) => !before.has(questionId)),
+    );
+    const progress = progressOf(unfolded, attempts);
+    const folded = versions.map(({ document, clampedFrom }) => {
+      const { mastery, streak, nextDue } = progress.get(document.id) ?? before.get(document.id)!;
+      return { document: { ...document, mastery, streak, nextDue }, clampedFrom };
+    });
+    await questionTable.save(account, folded);
   },
 };

@@ -18,7 +18,7 @@ import { pushAttempts } from './attempts.ts';
 import { type Batch, batchReader, type PushBody, type PushResult } from './batch.ts';
 import { pushCaptures } from './captures.ts';
 import { papers, paperTable } from './papers.ts';
-import { changedSince, PART_BYTES, partReader, puller } from './pull.ts';
+import { changedBetween, PART_BYTES, partReader, puller } from './pull.ts';
 import { pushEditable } from './push-editable.ts';
 import { questions, questionTable } from './questions.ts';
 import { openRevisionFeed } from './revision-feed.ts';
@@ -36,7 +36,7 @@ export function serveSync({ serve, app }: Router, core: Core): void {
     const revision = waits
       ? await feed.waitPast(caller.userId, query.after, query.waitSeconds * 1000)
       : caller.revision;
-    const changed = revision > query.after ? await changedSince(db, caller.userId, query.after) : [];
+    const changed = await changedBetween(db, caller, query.after, revision);
     return { revision, changed, serverTime: toInstant(core.now()) };
   });
 
@@ -46,18 +46,20 @@ export function serveSync({ serve, app }: Router, core: Core): void {
   const readCaptures = partReader(db, 'captures', withPhotos);
   serve(
     routes.pullQuestions,
-    puller(questionSchema, async (...part) => (await readQuestions(...part)).map(questionTable.toDocument)),
+    puller('questions', questionSchema, async (...part) =>
+      (await readQuestions(...part)).map(questionTable.toDocument),
+    ),
     PULL_OPTIONS,
   );
-  serve(routes.pullAttempts, puller(attemptSchema, readAttempts), PULL_OPTIONS);
+  serve(routes.pullAttempts, puller('attempts', attemptSchema, readAttempts), PULL_OPTIONS);
   serve(
     routes.pullPapers,
-    puller(paperSchema, async (...part) => (await readPapers(...part)).map(paperTable.toDocument)),
+    puller('papers', paperSchema, async (...part) => (await readPapers(...part)).map(paperTable.toDocument)),
     PULL_OPTIONS,
   );
   serve(
     routes.pullCaptures,
-    puller(captureSchema, async (...part) => (await readCaptures(...part)).map(toCapture)),
+    puller('captures', captureSchema, async (...part) => (await readCaptures(...part)).map(toCapture)),
     PULL_OPTIONS,
   );
 

@@ -3,7 +3,7 @@ import { type Expression, sql } from 'kysely';
 import type { z } from 'zod';
 import type { AccountWrite } from '../../db/account-write.ts';
 import { anyOf } from '../../db/database.ts';
-import { precompile } from '../../db/prepared.ts';
+import { listOf, precompile, precompileInsert } from '../../db/prepared.ts';
 import type { Version } from './last-write-wins.ts';
 
 interface StoredRow {
@@ -31,8 +31,20 @@ export function recordTable<Document extends EditableRecord>(
     Object.fromEntries(names.map((name) => [name, document[name]]));
 
   const read = precompile((db, userId: Expression<string>, ids: Expression<string[]>) =>
-    db.selectFrom(table).selectAll().where('userId', '=', userId).where('id', '=', anyOf(ids)),
+    db
+      .selectFrom(table)
+      .selectAll()
+      .where('userId', '=', userId)
+      .where('id', '=', anyOf(listOf('uuid', ids))),
   );
+
+  const upsert = precompileInsert((db, rows) => {
+    const overwrite = Object.fromEntries(Object.keys(rows[0]!).map((name) => [name, sql.ref(`excluded.${name}`)]));
+    return db
+      .insertInto(table)
+      .values(rows as never)
+      .onConflict((conflict) => conflict.columns(['userId', 'id']).doUpdateSet(overwrite));
+  });
 
   function toDocument<Row extends StoredRow>(row: Row): Row & Document {
     const document = Object.assign(row, defaults, row.added) as Row & Document;
@@ -70,12 +82,7 @@ export function recordTable<Document extends EditableRecord>(
         revision: nextRevision(),
         clampedFrom,
       }));
-      const overwrite = Object.fromEntries(Object.keys(rows[0]!).map((name) => [name, sql.ref(`excluded.${name}`)]));
-      await db
-        .insertInto(table)
-        .values(rows as never)
-        .onConflict((conflict) => conflict.columns(['userId', 'id']).doUpdateSet(overwrite))
-        .execute();
+      await upsert(db, rows);
     },
   };
 }
