@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
+  ADDED_PHOTO_NAME,
   type CaptureMode,
   type Draft,
   mediaKey,
@@ -12,9 +13,12 @@ import {
 import { filter, firstValueFrom, type Observable, timeout } from 'rxjs';
 import sharp from 'sharp';
 import { vi } from 'vitest';
+import { aBox } from '../../../apps/api/test/support/records.ts';
 import { type ReviewedDraft, reviewKey, reviewOf, withChange } from '../../../apps/mobile/src/data/captures/review.ts';
 import type { CaptureView, NewCapture } from '../../../apps/mobile/src/data/services/index.ts';
+import { type Adding, addPictures } from '../../../apps/mobile/src/features/review/add-pictures.ts';
 import type { Phone } from './phone.ts';
+import { sharpImages } from './stand-ins.ts';
 
 const WAIT_MS = 45_000;
 const SIZE = { width: 640, height: 800 };
@@ -82,6 +86,22 @@ export async function typeOnDraft(
   const [key, drafts] = [reviewKey(capture.id), await draftsOf(phone, capture)];
   const { localState, clock } = phone.data;
   await localState.set(key, withChange(localState.get(key) ?? {}, drafts, drafts[at]!, { edit }, clock.now()));
+}
+
+/** Boxes a question's continuation on a picture. */
+export async function boxRest(phone: Phone, question: Adding['question'], edit: Adding['edit'], originalKey: string) {
+  const crop = { corners: WHOLE_FRAME, rotation: 0 as const, boxes: [aBox()] };
+  const page = { id: randomUUID(), originalKey, blankKey: null, size: SIZE, textHeightPx: null, crop };
+  const means = { ...phone.data, images: sharpImages(phone.disk), language: 'zh' as const };
+  await addPictures({ question, edit, role: 'continuation' }, [page], means);
+}
+
+/** Resolves to the key of the photo. */
+export async function photographRest(phone: Phone, question: Adding['question'], edit: Adding['edit'], bytes = JPEG) {
+  const key = mediaKey(randomUUID(), ADDED_PHOTO_NAME);
+  await phone.data.media.keep(phone.disk.temporary(bytes), key);
+  await boxRest(phone, question, edit, key);
+  return key;
 }
 
 export async function exported(phone: Phone): Promise<Buffer> {

@@ -31,7 +31,7 @@ export const captureRequestSchema = z.object({
   photos: z.array(capturePhotoSchema).min(1).max(MAX.pages),
   /** The paper that the pages belong to, in Paper mode; in Mistake mode, the one whose pages are boxed. */
   paperId: idSchema.nullable(),
-  /** Boxes drawn on pages that the server has already restored (`pageKey`s). This costs no scan. */
+  /** Its pictures are not its own photos: mostly pages that the server has already restored (`pageKey`s). */
   fromStoredPages: z.boolean(),
   language: languageSchema,
   createdAt: instantSchema,
@@ -41,6 +41,17 @@ export type CaptureRequest = z.infer<typeof captureRequestSchema>;
 /** A capture that bears its photo's id only reads pieces of a question. Its phone deletes it once they are in place. */
 export function readsPieces({ id, photos }: Pick<CaptureRequest, 'photos'> & { id: string }): boolean {
   return photos[0]?.id === id;
+}
+
+/** The file names of a photo that is taken for a question, and of what is cut out to be added to it. */
+export const ADDED_PHOTO_NAME = 'whole';
+export const ADDED_CUT_PREFIX = 'added-';
+
+/** Boxing is free on a picture that came from a scan, which one that was added to a question need not have. */
+export function costsScan({ mode, fromStoredPages, photos }: CaptureRequest): boolean {
+  const isAdded = ({ imageKey }: CapturePhoto): boolean =>
+    [ADDED_PHOTO_NAME, ADDED_CUT_PREFIX].some((name) => imageKey.includes(`/${name}`));
+  return mode !== 'mistake' || !fromStoredPages || photos.some(isAdded);
 }
 
 /** A question as read from a photo, waiting for the user to review and save it. */

@@ -2,6 +2,7 @@ import {
   ApiError,
   type Capture,
   type CaptureFailure,
+  costsScan,
   type Day,
   FREE_LIMITS,
   type MediaKey,
@@ -69,11 +70,10 @@ export async function refund(account: AccountWrite, captureId: string): Promise<
 
 /** Enforces the free limits and charges the scan, once. Resolves to the day that holds the charge, if any. */
 export async function admit(account: AccountWrite, capture: StoredCapture, unreadPhotos: number): Promise<Day | null> {
-  const isBoxing = capture.fromStoredPages && capture.mode === 'mistake';
-  const costsScan = !isBoxing && !capture.chargedOn;
+  const owesScan = costsScan(capture) && !capture.chargedOn;
   await requirePhotoBudget(account, unreadPhotos);
   if (!(await hasPremium(account))) {
-    if (costsScan && (await freeRoom(account, 'scans')) === 0) {
+    if (owesScan && (await freeRoom(account, 'scans')) === 0) {
       throw new ApiError('limit-scans', `A free account has ${FREE_LIMITS.scans} scans a day`);
     }
     if (capture.mode === 'mistake' && !(await hasRoomForQuestions(account, capture))) {
@@ -83,7 +83,7 @@ export async function admit(account: AccountWrite, capture: StoredCapture, unrea
       throw new ApiError('limit-papers', `A free account stores ${FREE_LIMITS.papers} papers`);
     }
   }
-  if (!costsScan) return capture.chargedOn;
+  if (!owesScan) return capture.chargedOn;
   await countScan(account, account.today, capture.mode, 1);
   return account.today;
 }

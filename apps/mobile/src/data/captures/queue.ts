@@ -1,4 +1,4 @@
-import { ApiError, type Capture, FREE_LIMITS, type Limit, type MediaKey } from '@notebook/domain';
+import { ApiError, type Capture, costsScan, FREE_LIMITS, type Limit, type MediaKey } from '@notebook/domain';
 import pLimit from 'p-limit';
 import { deepEqual } from 'rxdb';
 import { Subject, Subscription } from 'rxjs';
@@ -48,6 +48,10 @@ export class CaptureQueue {
   async runAll(among: (capture: CaptureSummary) => unknown = () => true): Promise<void> {
     const waiting = this.context.store.captures.where((capture) => capture.errand && among(capture));
     await Promise.all(waiting.map(({ id }) => this.run(id)));
+  }
+
+  async ended(): Promise<void> {
+    await Promise.all([...this.errands.values()].map(({ chore }) => chore.ended()));
   }
 
   async run(id: string): Promise<void> {
@@ -115,7 +119,7 @@ export class CaptureQueue {
       // A pull that overtook the reply knows better.
       return deepEqual(now.server, row.server) ? withServerCapture(sent, capture) : sent;
     });
-    if (capture.status !== 'failed' && !capture.fromStoredPages) this.account.countScan();
+    if (capture.status !== 'failed' && costsScan(capture)) this.account.countScan();
   }
 
   private call({ id, queued }: CaptureRow): Promise<Capture> {

@@ -106,7 +106,7 @@ export function holdsItsPlace({ questions, papers }: Store, { id, paperId, refus
 function isAwaitedByPiece(store: Store, { id, status, readsPieces }: CaptureSummary): boolean {
   const saved = awaitingPieces(store, id);
   const unsaved = readsPieces ? unsavedPieces(store).filter(({ captureId }) => captureId === id) : [];
-  if (status !== 'failed') return unsaved.length > 0 || (status !== 'done' && saved.length > 0);
+  if (status !== 'failed') return unsaved.length > 0 || saved.length > 0;
   return unsaved.some(isUnerased) || (readsPieces && saved.some(({ hasUnerasedPiece }) => hasUnerasedPiece));
 }
 
@@ -142,7 +142,8 @@ function unwantedIn({ store, clock }: Context): (capture: CaptureSummary) => boo
     const { id, shown, paperId, boxedPaperId, deletionsToSpend, onServer, reviewed, updatedAt } = capture;
     if (!shown || isGone(paperId) || keepsRemovedPage(store, capture)) return true;
     // Another phone's is left for that phone to delete, which it never will if it has been wiped.
-    if (capture.readsPieces) return updatedAt !== null && Date.parse(updatedAt) + DAY_MS < clock.nowMs();
+    if (capture.readsPieces)
+      return updatedAt ? Date.parse(updatedAt) + DAY_MS < clock.nowMs() : capture.status === 'failed';
     if (kept.has(id)) return isGone(boxedPaperId);
     if (deletionsToSpend === null) return false;
     const deleted = deletions.get(id) ?? 0;

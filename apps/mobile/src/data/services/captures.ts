@@ -82,11 +82,11 @@ export interface CaptureService {
   /** Reads a stranded question from its own picture, which costs no scan. */
   processQuestion(questionId: string, language: Language): Promise<void>;
   /**
-   * Has the boxes of a stored picture read for no scan, by a capture with the photo's id. Call it once the pieces are in
-   * their question or review, each with its box's id and that `captureId`.
+   * Has the boxes of a picture read, by a capture with the photo's id. Only a new photo costs a scan. Call it once the
+   * pieces are in their question or review, each with its box's id and that `captureId`.
    */
   readPieces(photo: CapturePhoto, language: Language): Promise<void>;
-  /** Reads a stranded piece from its own picture. `change` puts it back where it was, now waiting for that. */
+  /** Reads a stranded piece from its own picture, for one scan. `change` puts it back, now waiting for that. */
   processPiece(piece: Piece, change: (piece: Piece) => unknown, language: Language): Promise<void>;
   /** Restores a paper's stranded pages from their photos, for one scan. */
   processPages(paperId: string, language: Language): Promise<void>;

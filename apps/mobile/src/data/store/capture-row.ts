@@ -2,6 +2,7 @@ import {
   type Capture,
   type CaptureFailure,
   type CaptureRequest,
+  costsScan,
   type Draft,
   deletionsToSpend,
   type GradeResult,
@@ -76,7 +77,7 @@ export function statusOf({ errand, failure, server }: CaptureRow): Capture['stat
 }
 
 export const captureSummariser: Summariser<CaptureRow, CaptureSummary> = {
-  version: 10,
+  version: 11,
   summarise(row) {
     const request = requestOf(row);
     const status = statusOf(row);
@@ -96,7 +97,7 @@ export const captureSummariser: Summariser<CaptureRow, CaptureSummary> = {
       paperId: request?.mode === 'paper' ? request.paperId : null,
       boxedPaperId: request?.mode === 'mistake' ? request.paperId : null,
       deletionsToSpend: request && deletionsToSpend(request),
-      costsScan: request !== null && !(request.fromStoredPages && request.mode === 'mistake'),
+      costsScan: request !== null && costsScan(request),
       readsPieces: request !== null && readsPieces({ id: row.id, photos: request.photos }),
       restoredPageIds: idsOf(row.server?.pages ?? []),
       tutorPending: row.server?.tutorPending ?? false,

@@ -34,6 +34,11 @@ export class Chore {
     return this.latest;
   }
 
+  /** Resolves when the runs that have been asked for so far have ended. */
+  ended(): Promise<void> {
+    return this.latest;
+  }
+
   private async attempt(): Promise<void> {
     this.queued = false;
     clearTimeout(this.retry);

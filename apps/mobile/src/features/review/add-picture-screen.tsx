@@ -1,4 +1,4 @@
-import { type Crop, MAX, type MediaKey, mediaKey, WHOLE_BOX, WHOLE_FRAME } from '@notebook/domain';
+import { ADDED_PHOTO_NAME, type Crop, MAX, type MediaKey, mediaKey, WHOLE_BOX, WHOLE_FRAME } from '@notebook/domain';
 import Camera from 'lucide-react-native/icons/camera';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -53,7 +53,7 @@ function Steps(adding: Adding): ReactElement {
     const image = await images.compress(uri!);
     const id = newId();
     // It is swept once its pieces have been read.
-    const originalKey = mediaKey(id, 'whole');
+    const originalKey = mediaKey(id, ADDED_PHOTO_NAME);
     await media.keep(image.uri, originalKey);
     setPhoto({ id, originalKey, blankKey: null, size: image.size, textHeightPx: null });
   }

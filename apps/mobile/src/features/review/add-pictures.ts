@@ -1,4 +1,5 @@
 import {
+  ADDED_CUT_PREFIX,
   type Crop,
   changePieces,
   cornersOf,
@@ -33,7 +34,7 @@ interface Means extends Pick<NotebookServices, 'media' | 'captures'> {
   language: Language;
 }
 
-/** Cuts the boxes on the phone, so they show at once. Pieces are then erased and read like any capture, for no scan. */
+/** Cuts the boxes on the phone, so they show at once. Pieces are then erased and read like any capture. */
 export async function addPictures(
   { question, edit, role }: Adding,
   pages: readonly (Page & { crop: Crop })[],
@@ -42,7 +43,7 @@ export async function addPictures(
   /** In the capture's folder, which keeps it while a draft is unsaved. */
   async function cutOut(from: MediaKey, cut: Cut): Promise<{ imageKey: MediaKey; size: Size }> {
     const { uri, size } = await images.cut(await media.uri(from), cut);
-    const imageKey = mediaKey(question.captureId, `added-${newId()}`);
+    const imageKey = mediaKey(question.captureId, ADDED_CUT_PREFIX + newId());
     await media.keep(uri, imageKey);
     return { imageKey, size };
   }
