@@ -3,10 +3,11 @@ import { rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { mediaKey, mediaKeysOf, WHOLE_FRAME } from '@notebook/domain';
 import { unzipSync, zipSync } from 'fflate';
+import { find } from 'rxjs';
 import { expect, test } from 'vitest';
 import { filePath } from '../../apps/api/src/ports/file-store.ts';
 import { gradeKey } from '../../apps/mobile/src/data/captures/results.ts';
-import { reviewKey } from '../../apps/mobile/src/data/captures/review.ts';
+import { reviewKey, withChange } from '../../apps/mobile/src/data/captures/review.ts';
 import { scanKey } from '../../apps/mobile/src/data/captures/unfinished-scan.ts';
 import {
   addQuestion,
@@ -127,6 +128,25 @@ test('typing on a review that another phone has ended is saved, and beats only w
   });
 });
 
+test('what is typed while an ended review is being saved is saved too', async () => {
+  const userId = await world.user();
+  const [phone, other] = [await world.phone(userId), await world.phone(userId)];
+  const capture = await reaches(other, await scan(phone, 'mistake', { boxes: 1 }), 'done');
+  const drafts = await draftsOf(phone, capture);
+  await typeOnDraft(phone, capture, 0, { note: 'first' });
+  const { questions, localState, clock } = phone.data;
+  const key = reviewKey(capture.id);
+  questions.all.pipe(find((all) => all.length > 0)).subscribe(() => {
+    localState.set(
+      key,
+      withChange(localState.get(key), drafts, drafts[0], { edit: { myAnswer: 'last' } }, clock.now()),
+    );
+  });
+  await other.data.captures.remove(capture.id);
+  await syncAll(other, phone);
+  expect(await questionOn(other, drafts[0].id)).toMatchObject({ note: 'first', myAnswer: 'last' });
+});
+
 test('pictures that come only with a second import are uploaded', async () => {
   const source = await world.phone();
   const { originalImageKey } = await addQuestion(source, 'x', { image: true });
@@ -154,6 +174,16 @@ test("a draft's pictures in an archive are uploaded for the question that was sa
   await imported(phone, zip);
   await syncAll(phone);
   await expect((await world.phone(userId)).data.media.uri(originalImageKey)).resolves.toBeTruthy();
+});
+
+test('pictures that only one phone has are uploaded for a question that it learns of afterwards', async () => {
+  const userId = await world.user();
+  const [phone, other] = [await world.phone(userId), await world.phone(userId)];
+  other.setOnline(false);
+  const { originalImageKey } = await addQuestion(other);
+  await phone.data.media.keep(phone.disk.temporary(JPEG), originalImageKey);
+  await syncAll(connect(other), phone);
+  await expect(other.data.media.uri(originalImageKey)).resolves.toBeTruthy();
 });
 
 test('a question and a page whose captures went with a sign-out are processed from their photos', async () => {
@@ -257,6 +287,26 @@ test('a picture that a restore took while its upload was being answered is sent 
   const { originalImageKey } = await addQuestion(phone, 'x', { image: true });
   await syncAll(phone, phone);
   await expect((await world.phone(userId)).data.media.uri(originalImageKey)).resolves.toBeTruthy();
+});
+
+test.each([
+  ['question', 'POST /v1/sync/questions', 'pullQuestions', (phone) => addQuestion(phone)],
+  ['scan', 'PUT /v1/captures', 'pullCaptures', (phone) => scan(phone, 'mistake')],
+] as const)('a %s that a restore took while it was being answered is sent again', async (_, call, pull, make) => {
+  const userId = await world.user();
+  const phone = await world.phone(userId);
+  const restore = await backUp(world.api, userId);
+  async function restoreFirst(): Promise<void> {
+    await restore();
+    await connect(phone).data.sync.now({ withinMs: 500 });
+  }
+  phone.fault = (request) => {
+    if (request === 'GET /v1/sync/captures') return 'lose-request';
+    return request.startsWith(call) ? restoreFirst : undefined;
+  };
+  const { id } = await make(phone);
+  await syncAll(phone, phone);
+  expect((await phone.data.api[pull]({ query: { after: 0, limit: 9 } })).documents).toMatchObject([{ id }]);
 });
 
 test('a capture that was deleted after the backup is deleted again', async () => {

@@ -220,6 +220,22 @@ describe('files that nothing uses', () => {
     expect(await user.storedKeys()).toEqual([originalImageKey]);
   });
 
+  test('the files that records use and the server lacks are listed, but not one that it refused', async () => {
+    const user = await api.newUser();
+    const [stored, refused, ...lacking] = [aKey(), aKey(), aKey(), aKey()].sort();
+    await user.upload(stored!, PHOTO);
+    await expect(user.upload(refused!, PDF)).rejects.toMatchObject({ code: 'not-an-image' });
+    const documents = [stored, refused, ...lacking, ...lacking].map((originalImageKey) =>
+      aQuestion({ originalImageKey }),
+    );
+    await user.call('pushQuestions', { body: { documents } });
+    const missingAfter = async (after: string, asker = user) =>
+      (await asker.call('missingFiles', { query: { after } })).keys;
+    expect(await missingAfter('')).toEqual(lacking);
+    expect(await missingAfter(lacking[0]!)).toEqual([lacking[1]]);
+    expect(await missingAfter('', await api.newUser())).toEqual([]);
+  });
+
   test('an unclaimed upload is swept, and asked for again by the record that comes too late', async () => {
     const user = await api.newUser();
     const key = await user.upload(aKey(), PHOTO);

@@ -77,7 +77,12 @@ export async function openNotebook(notebookId: string, surroundings: Surrounding
       sheets,
       archive: {
         export: (onProgress) => exportArchive({ context, media, queries, sheets }, stagesFor(onProgress)),
-        import: (uri, onProgress) => importArchive({ context, media, queries, sheets }, uri, stagesFor(onProgress)),
+        async import(uri, onProgress) {
+          const added = await importArchive({ context, media, queries, sheets }, uri, stagesFor(onProgress));
+          // It may have brought pictures that the server lacks, for records that it does not hold.
+          void sync.now();
+          return added;
+        },
       },
     },
     offerAgain: sync.startOver,

@@ -32,6 +32,13 @@ export const captureRoutes = {
     body: mediaKeys,
     response: signedUrls,
   },
+  missingFiles: {
+    method: 'GET',
+    path: '/v1/media/missing',
+    summary: "The next keys, after the one given, of files that the account's records use and the server lacks",
+    query: z.object({ after: mediaKeySchema.or(z.literal('')) }),
+    response: z.object({ keys: z.array(mediaKeySchema) }),
+  },
   submitCapture: {
     method: 'PUT',
     path: '/v1/captures/:id',

@@ -15,6 +15,7 @@ import type { Router } from '../../http/router.ts';
 import { filePath } from '../../ports/file-store.ts';
 import { FILES_PATH, type FileGrant, signUrl, verifyUrl } from './signed-urls.ts';
 import { receiveUpload } from './uploads.ts';
+import { missingKeysAfter } from './uses.ts';
 
 /** Any text will do here: only a path that the server signed gets further, and it signs only valid keys. */
 const params = z.object({ userId: z.string(), folder: z.string(), name: z.string() });
@@ -29,6 +30,9 @@ export function serveMedia(router: Router, deps: Core & { secret: string }): voi
   });
   router.serve(routes.uploadUrls, async ({ caller, body }) => sign('PUT', caller.userId, body.keys));
   router.serve(routes.downloadUrls, async ({ caller, body }) => sign('GET', caller.userId, body.keys));
+  router.serve(routes.missingFiles, async ({ caller, query }) => ({
+    keys: await missingKeysAfter(db, caller.userId, query.after),
+  }));
 
   function grantOf(
     method: FileGrant['method'],

@@ -1,7 +1,7 @@
-import { DAY_MS, type Instant, type MediaKey, toInstant } from '@notebook/domain';
+import { DAY_MS, type Instant, MAX_PULL, type MediaKey, toInstant } from '@notebook/domain';
 import { type Expression, sql } from 'kysely';
 import type { AccountWrite } from '../../db/account-write.ts';
-import { anyOf } from '../../db/database.ts';
+import { anyOf, type Database } from '../../db/database.ts';
 import { listOf, precompile } from '../../db/prepared.ts';
 import type { MediaUsesTable } from '../../db/tables.ts';
 import type { Jobs } from '../../jobs/jobs.ts';
@@ -100,4 +100,15 @@ export async function missingKeys({ db, userId }: AccountWrite, keys: MediaKey[]
   const files = await readStored(db, userId, keys);
   const held = new Set(files.map(({ key }) => key));
   return keys.filter((key) => !held.has(key));
+}
+
+/** The same for all of an account's records, in the order of the keys. An upload that was refused is not asked for again. */
+export async function missingKeysAfter(db: Database, userId: string, after: string): Promise<MediaKey[]> {
+  const { rows } = await sql<{ key: MediaKey }>`
+    select distinct key from media_uses as use
+    where user_id = ${userId} and key > ${after} and not exists (
+      select from media where user_id = ${userId} and key = use.key and (bytes is not null or fault is not null)
+    )
+    order by key limit ${sql.lit(MAX_PULL)}`.execute(db);
+  return rows.map(({ key }) => key);
 }

@@ -6,10 +6,10 @@ import { SCAN_PREFIX, scanKey, type UnfinishedScan } from '../captures/unfinishe
 import { derivedId } from '../ids.ts';
 import type { ImportedArchive } from '../services/index.ts';
 import { captureRow } from '../store/capture-row.ts';
-import { moveAttempts, questionKeys, questionRow, withNewAttempts } from '../store/question-row.ts';
+import { moveAttempts, questionRow, withNewAttempts } from '../store/question-row.ts';
 import type { Store } from '../store/store.ts';
 import { syncedRow, usableId, withRecord } from '../store/synced-row.ts';
-import { byId, idsOf } from '../store/table.ts';
+import { byId } from '../store/table.ts';
 import type { Records } from './format.ts';
 import type { Archived } from './notebook.ts';
 import type { BeginStage } from './steps.ts';
@@ -98,17 +98,9 @@ async function addUnsavedWork({ state, captures, papers }: Store, { reviews, sca
   return added;
 }
 
-/** A question that was saved after the export may use pictures that the archive has for its draft. */
-function offerUsersOfFiles({ questions }: Store, { results, reviews }: Records): Promise<void> {
-  const brought = new Set(mediaKeysOf([results, reviews]));
-  const users = questions.where((each) => !each.unsent && questionKeys(each).some((key) => brought.has(key)));
-  return questions.update(idsOf(users), (row) => ({ ...row, unsent: true }));
-}
-
 export async function addRecords(notebook: Archived, records: Records, begin: BeginStage): Promise<ImportedArchive> {
   const { store } = notebook.context;
   const questions = await addQuestions(store, records, begin);
-  await offerUsersOfFiles(store, records);
   const papers = await addPapers(store, records);
   const scans = { ...records, captures: records.captures.filter((capture) => !readsPieces(capture)) };
   const captures = (await addCaptures(notebook, scans)) + (await addUnsavedWork(store, records));

@@ -34,14 +34,11 @@ export async function saveOvertakenReviews(
       const { editedAt, ...edit } = stampedEdit({ ...work, edit: { ...named, ...work.edit } });
       if (!wasDeleted && !state.repeats?.[draft.id]) await questions.saveDraft(id, draft, edit, editedAt);
     }
+    if (!isGone && overtaken.length === 0) continue;
     const key = reviewKey(id);
-    if (isGone) await store.state.set(key, undefined);
-    else if (overtaken.length > 0)
-      await store.state.set(
-        key,
-        withoutSaved(store.state.get(key) ?? {}, drafts, (draftId) =>
-          overtaken.some(({ draft }) => draft.id === draftId),
-        ),
-      );
+    // What was typed meanwhile must be saved too, before the review is forgotten.
+    if (store.state.get(key) !== state) return saveOvertakenReviews(store, questions);
+    const isOvertaken = (draftId: string): boolean => overtaken.some(({ draft }) => draft.id === draftId);
+    await store.state.set(key, isGone ? undefined : withoutSaved(state, drafts, isOvertaken));
   }
 }

@@ -11,6 +11,7 @@ export interface Uploads {
   changed: Subject<void>;
   /** Resolves once the keys are on disk, and uploads them in the background. */
   enqueue(keys: readonly MediaKey[]): Promise<void>;
+  /** Uploads those that wait, and then any others that the server lacks. */
   run(): Promise<void>;
 }
 
@@ -26,7 +27,7 @@ export async function offerFile(media: Media, key: MediaKey): Promise<void> {
 export const PHOTO_PREFIX = 'photo-';
 
 /** The files that sent records use and the server lacks. */
-export async function openUploads({ store, link, lifetime }: Context, media: Media): Promise<Uploads> {
+export async function openUploads({ api, store, link, lifetime }: Context, media: Media): Promise<Uploads> {
   const waiting = new Set((await store.entries.all('upload')).keys());
   const changed = new Subject<void>();
   /** Asked for since their upload began, which the server may have lost by now. */
@@ -58,18 +59,36 @@ export async function openUploads({ store, link, lifetime }: Context, media: Med
     if (errors.length > 0) throw errors[0];
   });
 
+  async function enqueue(keys: readonly MediaKey[]): Promise<void> {
+    const added = keys.filter((key) => !isCapturePhoto(key));
+    if (added.length === 0) return;
+    for (const key of added) askedAgain.add(key);
+    await store.entries.setEach('upload', added, true);
+    for (const key of added) waiting.add(key);
+    changed.next();
+    void chore.run();
+  }
+
+  /** The answer to a push tells only the phone that pushed, while another may hold the only copy. */
+  const search = new Chore(lifetime, async () => {
+    let present: Set<MediaKey> | undefined;
+    for (let after = ''; link.value === 'connected';) {
+      const { keys } = await api.missingFiles({ query: { after } });
+      if (keys.length === 0) return;
+      present ??= new Set(await media.list());
+      await enqueue(keys.filter((key) => present!.has(key) && !waiting.has(key)));
+      after = keys.at(-1)!;
+    }
+  });
+
   return {
     waiting,
     changed,
-    run: () => chore.run(),
-    async enqueue(keys) {
-      const added = keys.filter((key) => !isCapturePhoto(key));
-      if (added.length === 0) return;
-      for (const key of added) askedAgain.add(key);
-      await store.entries.setEach('upload', added, true);
-      for (const key of added) waiting.add(key);
-      changed.next();
-      void chore.run();
+    enqueue,
+    async run() {
+      await chore.run();
+      await search.run();
+      await chore.ended();
     },
   };
 }

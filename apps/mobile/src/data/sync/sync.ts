@@ -67,7 +67,7 @@ export async function openSync(
   const { store, link, clock, undoWindows, lifetime } = context;
   const [uploads, news] = await Promise.all([
     openUploads(context, media),
-    News.open(store, () => offerEverythingAgain(store, queries)),
+    News.open(store, offerAgain),
     forgetGradesOfDeleted(store, queries).catch(console.error),
   ]);
   const server = watchServer(context, news, reconnected);
@@ -110,6 +110,12 @@ export async function openSync(
 
   const queue = new CaptureQueue(context, media, account, () => records.run());
   const isPulling = (): boolean => news.has('attempts', 'questions', 'papers');
+
+  /** An answer that is still on its way may tell of a write that the server has lost since. */
+  async function offerAgain(): Promise<void> {
+    await Promise.all([captures.ended(), records.ended(), queue.ended()]);
+    await offerEverythingAgain(store, queries);
+  }
 
   async function runEverything(): Promise<void> {
     await Promise.all([account.refresh(), captures.run(), records.run(), queue.runAll()]);
