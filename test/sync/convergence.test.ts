@@ -1,8 +1,8 @@
-import { foldProgress, MAX_PULL, mediaKeysOf } from '@notebook/domain';
+import { capturesAwaitedBy, foldProgress, MAX_PULL, mediaKeysOf } from '@notebook/domain';
 import fc from 'fast-check';
 import { expect, onTestFailed, test, vi } from 'vitest';
 import { derivedId } from '../../apps/mobile/src/data/ids.ts';
-import { notebookOf, syncAll } from './support/actions.ts';
+import { first, notebookOf, syncAll } from './support/actions.ts';
 import type { Phone } from './support/phone.ts';
 import { connect, finishCaptures, Ledger, markOf, reviewsOn, STEPS } from './support/schedule.ts';
 import { createWorld } from './support/world.ts';
@@ -32,6 +32,10 @@ async function expectConverged(phones: Phone[]) {
   const alive = new Map(notebook!.questions.map(({ question }) => [question.id, question]));
   const { documents } = await phones[0]!.data.api.pullQuestions({ query: { after: 0, limit: MAX_PULL } });
   expect(new Map(documents.filter(({ deleted }) => !deleted).map((each) => [each.id, each]))).toEqual(alive);
+  // A reading is called off while another phone's pieces stand. Its piece must then offer a new one.
+  for (const id of capturesAwaitedBy([...alive.values()].flatMap(({ pieces }) => pieces))) {
+    for (const { data } of phones) expect(await first(data.captures.observeStranded(id)), 'a piece waits').toBe(true);
+  }
 }
 
 async function expectNothingLost(phones: Phone[], ledger: Ledger): Promise<void> {
@@ -70,7 +74,7 @@ async function expectNothingLost(phones: Phone[], ledger: Ledger): Promise<void>
         ? [draftId]
         : [...deletedFrom(scan), ...all.filter(({ captureId }) => scan.includes(captureId)).map(({ id }) => id)];
     const lastWrite = (id: string) =>
-      Math.max(ledger.fields.get(`${id} ${field}`)?.last ?? 0, markOf(records.get(id)[field]) || 0);
+      Math.max(ledger.fields.get(`${id} ${field}`)?.last ?? 0, markOf(records.get(id)[field]));
     const isExcused = (id: string) => deleted.has(id) || (lastWrite(id) > 0 && isAfter(lastWrite(id), mark));
     expect(heirs.some(isExcused), `${field} ${mark} was lost`).toBe(true);
   }

@@ -1,6 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout } from 'node:timers/promises';
-import { DAY_MS, type Draft, mediaKeysOf, WHOLE_FRAME } from '@notebook/domain';
+import {
+  changePieces,
+  DAY_MS,
+  type Draft,
+  MAX,
+  mediaKeysOf,
+  type Question,
+  type QuestionEdit,
+  WHOLE_FRAME,
+} from '@notebook/domain';
 import { firstValueFrom } from 'rxjs';
 import {
   type ReviewedDraft,
@@ -9,7 +18,10 @@ import {
   withChange,
   withoutSaved,
 } from '../../../apps/mobile/src/data/captures/review.ts';
-import { addQuestion, exported, first, imported, redo, scan } from './actions.ts';
+import { idsOf } from '../../../apps/mobile/src/data/store/table.ts';
+import { asPiece, draftOfPiece, joinedWith } from '../../../apps/mobile/src/features/question/pieces.ts';
+import { shownOf } from '../../../apps/mobile/src/features/review/joins.ts';
+import { addQuestion, exported, first, imported, photographRest, redo, scan } from './actions.ts';
 import { backUp } from './backup.ts';
 import type { Fault, Phone } from './phone.ts';
 import type { createWorld } from './world.ts';
@@ -53,6 +65,17 @@ export class Ledger {
     });
   }
 
+  /** Notes the marked fields of an edit. `seen` is the question as its user saw it, if it was one already. */
+  writeAll(questionId: string, seen: Partial<Question>, edit: QuestionEdit): void {
+    this.markPieces(edit);
+    for (const field of MARKED_FIELDS.filter((each) => each in edit))
+      this.write(questionId, field, seen[field], edit[field]);
+  }
+
+  markPieces({ pieces }: QuestionEdit): void {
+    if (pieces?.length && !markOf(pieces)) marksOfPieces.set(idsOf(pieces).join(), ++this.count);
+  }
+
   retype(value: unknown): void {
     Object.assign(this.drafted.get(markOf(value)) ?? {}, { retyped: true });
   }
@@ -67,11 +90,18 @@ export class Ledger {
   }
 }
 
-/** Which value this is, in the order that they were entered. */
-export const markOf = (value): number =>
-  Array.isArray(value) ? value[0]?.points.length : Number(value?.split('typed ')[1]);
+const MARKED_FIELDS = ['note', 'myAnswer', 'strokes', 'pieces'];
+/** Pieces change as they are read, so a list of them is known by its ids. */
+const marksOfPieces = new Map<string, number>();
+
+/** Which value this is, in the order that they were entered; 0 if no user entered it. Joined texts go by their first. */
+export function markOf(value): number {
+  if (!Array.isArray(value)) return Number(/typed (\d+)/.exec(value)?.[1] ?? 0);
+  return value[0]?.points?.length ?? marksOfPieces.get(idsOf(value).join()) ?? 0;
+}
 const pick = <Item>(items: readonly Item[], choice: number): Item | undefined => items[choice % items.length];
 const aQuestion = (phone: Phone, choice: number) => pick(phone.data.questions.all.value, choice)?.id;
+const questionsOn = ({ data: { questions } }: Phone) => questions.get(idsOf(questions.all.value));
 
 export async function reviewsOn({ data: { captures, localState } }: Phone) {
   const recent = await firstValueFrom(captures.observeRecent(99));
@@ -112,20 +142,82 @@ async function outwaitStamps(phones: Phone[], { scans, clocksWereWrong }: Ledger
   }
 }
 
+async function editDraft({ data: { localState, clock } }: Phone, ledger: Ledger, found, change: QuestionEdit) {
+  const { capture, drafts, draft, edit } = found;
+  const key = reviewKey(capture.id);
+  await localState.set(key, withChange(localState.get(key) ?? {}, drafts, draft, { edit: change }, clock.now()));
+  const scan = ledger.scans.find((ids) => ids.includes(capture.id))!;
+  ledger.markPieces(change);
+  for (const field of MARKED_FIELDS.filter((each) => each in change)) {
+    ledger.retype(edit[field]);
+    ledger.drafted.set(markOf(change[field]), { field, draftId: draft.id, scan });
+  }
+}
+
+async function editQuestion({ data: { questions } }: Phone, ledger: Ledger, question: Question, edit: QuestionEdit) {
+  await questions.edit(question.id, edit);
+  ledger.captureOf.set(question.id, question.captureId);
+  ledger.writeAll(question.id, question, edit);
+}
+
+function noteSaved(phone: Phone, ledger: Ledger, { id }: Question, captureId: string, edit: QuestionEdit): void {
+  // While its delete can be undone, saving brings the same question back.
+  if (ledger.deletedOn.get(id) === phone) ledger.maybeDeleted.add(id);
+  ledger.created.add(id);
+  ledger.captureOf.set(id, captureId);
+  ledger.writeAll(id, {}, edit);
+}
+
+function noteDeleted(phone: Phone, ledger: Ledger, { id, captureId }: Pick<Question, 'id' | 'captureId'>): void {
+  ledger.captureOf.set(id, captureId);
+  ledger.deleted.add(id);
+  ledger.deletedOn.set(id, phone);
+}
+
 const FAULTS: Fault[] = [undefined, 'lose-reply', 'lose-request'];
 const SKEWS_MS = [-DAY_MS, -3_600_000, -2000, 0, 2000, 3_600_000, DAY_MS, 400 * DAY_MS];
 
 export const STEPS = {
   create: async (phone, { created }) => created.add((await addQuestion(phone, '36+27=', { image: true })).id),
 
-  async edit({ data: { questions } }, ledger, choice) {
-    const [question] = await questions.get([pick(questions.all.value, choice)?.id ?? '']);
-    if (!question) return;
+  async edit(phone, ledger, choice) {
+    const question = pick(await questionsOn(phone), choice);
     const field = pick(['note', 'myAnswer', 'strokes'], choice >> 4)!;
-    const value = ledger.valueFor(field);
-    await questions.edit(question.id, { [field]: value });
-    ledger.captureOf.set(question.id, question.captureId);
-    ledger.write(question.id, field, question[field], value);
+    if (question) await editQuestion(phone, ledger, question, { [field]: ledger.valueFor(field) });
+  },
+
+  async addPiece(phone, ledger, choice) {
+    const question = pick(await questionsOn(phone), choice);
+    if (!question || question.pieces.length === MAX.pieces) return;
+    await photographRest(phone, question, (edit) => editQuestion(phone, ledger, question, edit));
+  },
+
+  async join(phone, ledger, choice) {
+    const all = await questionsOn(phone);
+    const question = pick(all, choice);
+    const other = pick(
+      all.filter((each) => each !== question),
+      choice >> 4,
+    );
+    if (!question || !other || question.pieces.length + other.pieces.length >= MAX.pieces) return;
+    await editQuestion(phone, ledger, question, joinedWith(question, other, asPiece(other)));
+    await phone.data.questions.remove([other.id]);
+    noteDeleted(phone, ledger, other);
+  },
+
+  async split(phone, ledger, choice) {
+    const { questions } = phone.data;
+    const question = pick(
+      (await questionsOn(phone)).filter(({ pieces }) => pieces.length > 0),
+      choice,
+    );
+    if (!question) return;
+    const piece = pick(question.pieces, choice >> 4)!;
+    const draft = draftOfPiece({ ...piece, id: questions.savedId(piece.id) ? randomUUID() : piece.id }, question);
+    const [captureId, edit] = [piece.captureId ?? question.captureId, { strokes: piece.strokes }];
+    noteSaved(phone, ledger, await questions.saveDraft(captureId, draft, edit), captureId, edit);
+    const rest = question.pieces.filter((each) => each !== piece);
+    await editQuestion(phone, ledger, question, changePieces(question, rest));
   },
 
   async redo(phone, { attempts }, choice) {
@@ -133,14 +225,11 @@ export const STEPS = {
     if (id && (await redo(phone, id, choice % 3 > 0, attemptId))) attempts.set(attemptId, id);
   },
 
-  async delete(phone, { deleted, deletedOn, captureOf }, choice) {
-    const { id, captureId } = pick(phone.data.questions.all.value, choice) ?? {};
-    if (!id) return;
-    captureOf.set(id, captureId);
-    const undo = await phone.data.questions.remove([id]);
-    if (choice % 5 < 2) return undo();
-    deleted.add(id);
-    deletedOn.set(id, phone);
+  async delete(phone, ledger, choice) {
+    const question = pick(phone.data.questions.all.value, choice);
+    if (!question) return;
+    const undo = await phone.data.questions.remove([question.id]);
+    return choice % 5 < 2 ? undo() : noteDeleted(phone, ledger, question);
   },
 
   async scan(phone, { scans }, choice) {
@@ -152,37 +241,28 @@ export const STEPS = {
     await outwaitStamps(phones, ledger);
     const found = await aDraft(phone, choice);
     if (!found) return;
-    const { capture, state, drafts, draft, edit } = found;
-    const typed = { note: ledger.valueFor('note'), strokes: ledger.valueFor('strokes') };
-    await phone.data.localState.set(
-      reviewKey(capture.id),
-      withChange(state, drafts, draft, { edit: typed }, phone.data.clock.now()),
-    );
-    const scan = ledger.scans.find((ids) => ids.includes(capture.id))!;
-    for (const [field, value] of Object.entries(typed)) {
-      ledger.retype(edit[field]);
-      ledger.drafted.set(markOf(value), { field, draftId: draft.id, scan });
-    }
+    await editDraft(phone, ledger, found, { note: ledger.valueFor('note'), strokes: ledger.valueFor('strokes') });
+  },
+
+  async addPieceToDraft(phone, ledger, choice, phones) {
+    await outwaitStamps(phones, ledger);
+    const found = await aDraft(phone, choice);
+    if (!found) return;
+    const question = { ...shownOf(found, found.drafts, 'zh'), captureId: found.capture.id };
+    await photographRest(phone, question, (edit) => editDraft(phone, ledger, found, edit));
   },
 
   async saveDraft(phone, ledger, choice) {
     const found = await aDraft(phone, choice);
     if (!found) return;
     const { capture, state, drafts, draft, edit } = found;
-    const { id } = await phone.data.questions.saveDraft(capture.id, draft, edit);
+    const saved = await phone.data.questions.saveDraft(capture.id, draft, edit);
     await phone.data.localState.set(
       reviewKey(capture.id),
       withoutSaved(state, drafts, (each) => each === draft.id),
     );
     if (choice & 16) await phone.data.captures.markReviewed(capture.id);
-    // While its delete can be undone, that brings the same question back.
-    if (ledger.deletedOn.get(id) === phone) ledger.maybeDeleted.add(id);
-    ledger.created.add(id);
-    ledger.captureOf.set(id, capture.id);
-    for (const [field, value] of Object.entries(edit)) {
-      ledger.drafted.delete(markOf(value));
-      ledger.write(id, field, undefined, value);
-    }
+    noteSaved(phone, ledger, saved, capture.id, edit);
   },
 
   async boxAgain(phone, { scans }, choice) {
