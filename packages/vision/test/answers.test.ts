@@ -300,6 +300,12 @@ describe('evidence', () => {
     expect(itemsOf(clear, [pen('60', 6.2, 1)])).toMatchObject([{ correct: null, suspect: true }]);
   });
 
+  it('never crosses a choice that a blurred sign would explain', () => {
+    const lines = typed(['1. 下面得数最大的是( )。', 'A. 63+7\tB. 5×4\tC. 3×6']);
+    lines[1].tokens.find(({ text }) => text === '+').probability = 0.8;
+    expect(['B', 'C'].map((letter) => itemsOf(lines, [pen(letter, 20, 1)])[0].correct)).toEqual([null, false]);
+  });
+
   it.each([
     ['先补上零。', ['6', '7', '8', '10'], [true, true, true, null]],
     ['先补上零。', ['6', '7', '2', '3'], [true, true, null, null]],

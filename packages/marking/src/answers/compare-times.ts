@@ -9,7 +9,12 @@ const ONLY_A_CLOCK = /[午晨晚早apo]|点(?![零一二三四五六七八九]+$
 const ASKS_THE_TIME = /时[刻间]|几[点时]|何时|时候|钟|\btime\b|\bwhen\b/i;
 
 /** Minutes since midnight, and whether it says which half of the day is meant. */
-function timeIn(answer: string): { minutes: number; isExact: boolean } | null {
+export interface Time {
+  minutes: number;
+  isExact: boolean;
+}
+
+export function timeIn(answer: string): Time | null {
   const digits = answer.replace(
     /[零一二两三四五六七八九十]{1,3}/g,
     (numeral) => fromChineseNumeral(numeral) ?? numeral,

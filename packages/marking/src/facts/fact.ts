@@ -1,3 +1,4 @@
+import type { Time } from '../answers/compare-times.ts';
 import type { Verdict } from '../answers/setting.ts';
 import type { Say } from '../problem.ts';
 import { fromChineseNumeral } from '../text/chinese-numerals.ts';
@@ -12,6 +13,9 @@ export interface Topic {
   hidden?: { formula: string; fits: number[] };
   law?: [name: string, zh: string, en: string] | null;
   shape?: { kind: string; measures: Record<string, string> };
+  /** The seconds that the last hand named takes for one mark, and for which the hands have moved. */
+  clock?: { pace: number; seconds: number };
+  times?: [start: Time, end: Time];
   /** The piles named so far, and whether a blank has asked for their worth. */
   money?: { piles: string[]; isCounted: boolean };
 }

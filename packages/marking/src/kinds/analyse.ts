@@ -18,6 +18,8 @@ import { facts } from './facts.ts';
 import { inequality } from './inequality.ts';
 import { ratio } from './ratio.ts';
 import { remainder } from './remainder.ts';
+import { sequence } from './sequence.ts';
+import { sifting } from './sifting.ts';
 import { comparison, operators, trueOrFalse } from './signs.ts';
 import { substitution } from './substitution.ts';
 import { system } from './system.ts';
@@ -110,7 +112,7 @@ function several(question: Question, say: Say): Problem | null {
 }
 
 function sentence(stem: string, say: Say): Problem | null {
-  return facts(stem, (clause) => single(readQuestion(clause), say), say);
+  return sequence(stem, say) ?? facts(stem, (clause) => single(readQuestion(clause), say), say);
 }
 
 /** Solved only when exactly one option is the stem's answer. */
@@ -119,8 +121,9 @@ function choice(question: Question, say: Say): Problem | null {
     .map((part) => part.replace(/^([^=≈]*[^-+×÷=≈ ]|[^=]*=.*[\da-z]) ?□$/, '$1'))
     .filter((part) => part !== '□');
   const stem = { ...question, parts, options: [] };
-  const problem = single(stem, say) ?? sentence(question.text.replace(/\(?A ?[.、):][\s\S]*/, ''), say);
-  if (!problem) return null;
+  const words = question.text.replace(/(?:\(?A ?[.、):]|①)[\s\S]*/, '');
+  const problem = single(stem, say) ?? sentence(words, say);
+  if (!problem) return attempt(() => sifting(words, question, say));
   const [right, ...alsoRight] = question.options.filter(
     ({ text }) => verdictOn(problem, stem, cleanAnswer(text)) === 'right',
   );

@@ -138,9 +138,11 @@ export function judgeByFilling(parts: readonly string[], given: string): { verdi
   )
     return null;
   return attempt(() => {
-    if (parseStatement(text).relations.length !== 1) return null;
+    const { relations } = parseStatement(text);
+    if (!/^(?:.|=+)$/.test(relations.join(''))) return null;
+    const mayBeRunning = /= ?□ ?[-+×÷].*=/.test(text);
     const line = filled(text, entries);
-    if (!holds(parseStatement(line))) return { verdict: 'wrong', line };
+    if (!holds(parseStatement(line))) return { verdict: mayBeRunning ? 'unsure' : 'wrong', line };
     // A true sum may still not be the one that a picture or a heading asks for.
     return { verdict: /\d/.test(text) && text.includes('=') ? 'right' : 'unsure', line };
   });

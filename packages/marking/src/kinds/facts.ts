@@ -1,5 +1,6 @@
 import { entriesOf } from '../answers/read-answer.ts';
 import { allOf, blanksIn, type Verdict } from '../answers/setting.ts';
+import { CLOCK } from '../facts/clock.ts';
 import { countOf, type Filling, type Topic } from '../facts/fact.ts';
 import { FACTORS } from '../facts/factors.ts';
 import { HIDDEN_DIGIT } from '../facts/hidden-digit.ts';
@@ -10,11 +11,19 @@ import { PLACE_VALUE } from '../facts/place-value.ts';
 import { RECTANGLES } from '../facts/rectangles.ts';
 import { attempt, giveUp } from '../maths/undecidable.ts';
 import type { Problem, Say } from '../problem.ts';
+import { BEFORE_RESULT } from '../text/phrases.ts';
 
 const LONGEST_SENTENCE = 120;
-const FACTS = [...PLACE_VALUE, ...NOTATIONS, ...FACTORS, ...HIDDEN_DIGIT, ...LAWS, ...RECTANGLES, ...MONEY].map(
-  ([pattern, fill]) => [new RegExp(`^(?:${pattern})$`), fill] as const,
-);
+const FACTS = [
+  ...PLACE_VALUE,
+  ...NOTATIONS,
+  ...FACTORS,
+  ...HIDDEN_DIGIT,
+  ...LAWS,
+  ...RECTANGLES,
+  ...MONEY,
+  ...CLOCK,
+].map(([pattern, fill]) => [new RegExp(`^(?:${pattern})$`), fill] as const);
 
 /** A count may be written as a digit or a character. A place is wrong only if another place is named. */
 function verdictOnEntry(expected: string, given: string): Verdict {
@@ -32,8 +41,12 @@ function verdictOnEntry(expected: string, given: string): Verdict {
 type Calculate = (clause: string) => Problem | null;
 
 function byFact(clause: string, topic: Topic, say: Say): Filling | null {
-  const [pattern, fill] = FACTS.find(([each]) => each.test(clause)) ?? [];
-  return pattern ? attempt(() => fill!(pattern.exec(clause)!.slice(1), topic, say)) : null;
+  for (const [pattern, fill] of FACTS) {
+    const found = pattern.exec(clause);
+    const filling = found && attempt(() => fill(found.slice(1), topic, say));
+    if (filling) return filling;
+  }
+  return null;
 }
 
 function byCalculation(clause: string, topic: Topic, calculate: Calculate): Filling | null {
@@ -47,7 +60,7 @@ function byCalculation(clause: string, topic: Topic, calculate: Calculate): Fill
 }
 
 /**
- * A sentence about numbers, money or a rectangle. It is solved only if every clause is a known fact or a calculation, which
+ * A sentence about numbers, money, a clock or a rectangle. It is solved only if every clause is a known fact or a calculation, which
  * `calculate` is given as a question of its own.
  */
 export function facts(stem: string, calculate: Calculate, say: Say): Problem | null {
@@ -57,6 +70,8 @@ export function facts(stem: string, calculate: Calculate, say: Say): Problem | n
     .replace(/["\s]/g, '')
     .replace(/口|多少\??/g, '□')
     .replace(/([^,])或/g, '$1,或')
+    .replace(/(?<=个[十百千万]),(?=.{1,3}个[一十百千万])/g, '、')
+    .replace(BEFORE_RESULT, '')
     .split(/[,;。]|\.(?!\d)/)
     .filter(Boolean)
     .map((clause) => byFact(clause, topic, say) ?? byCalculation(clause, topic, calculate));

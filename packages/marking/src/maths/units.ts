@@ -69,7 +69,7 @@ const UNITS = [
   ...family({ '#calendar': 1 }, { '月 个月 month': '1', 季度: '3', '年 year': '12', 世纪: '1200' }),
   ...family({ '#money': 1 }, { fen: '0.01', '角 毛 jiao': '0.1', '元 yuan': '1', 万元: '10000', 亿元: '100000000' }),
   ...family({ '#dollar': 1 }, { cent: '0.01', dollar: '1' }),
-  ...family({ '#angle': 1 }, { '° 度 degree': '1' }),
+  ...family({ '#angle': 1 }, { '° 度 degree': '1', 直角: '90', 平角: '180', 周角: '360' }),
 ];
 
 const BY_NAME = new Map(UNITS.map((unit) => [unit.name, unit]));

@@ -56,7 +56,7 @@ function placesOf(phrase: string): number {
 }
 
 export const FORM =
-  /(?:改?[化写][成为作]|[用填(])(?:最简|假|带|百)?[分小]数(?:表示|\))?|(?:as|to|into) an? (?:decimal|(?:improper |common )?fraction|mixed number|percent(?:age)?)/i;
+  /(?:改?[化写][成为作]|\(?[用填]|\()(?:最简|假|带|百)?[分小]数(?:表示|\))?|(?:as|to|into) an? (?:decimal|(?:improper |common )?fraction|mixed number|percent(?:age)?)/i;
 const FORMS: [RegExp, NumberForm][] = [
   [/百分|percent/i, 'percent'],
   [/带分|mixed/i, 'mixed'],

@@ -4,7 +4,7 @@ import { asksForAlgebra, type Demands, demandsIn } from './demands.ts';
 import { splitHeading } from './heading.ts';
 import { withoutInstructions } from './instructions.ts';
 import { withoutNumbering } from './numbering.ts';
-import { phraseToMaths } from './phrases.ts';
+import { BEFORE_RESULT, phraseToMaths } from './phrases.ts';
 import { plainText } from './plain-text.ts';
 
 export interface Option {
@@ -43,6 +43,8 @@ function mendSigns(part: string, demands: Demands): string {
   const text = part
     .replace(isAlgebra && !/[a-z]/.test(part) ? /[A-Z]/g : /[XY]/g, (letter) => letter.toLowerCase())
     .replace(/[口〇]|(?<![a-z])_|(?<=[-+×÷=≈] ?)\?|\?(?= ?[-+×÷=])/g, '□')
+    .replace(/(?<![\d.])(\d+)(小?时|分钟?|[天年])半/g, '$1.5$2')
+    .replace(/(?<=^|[-+=□ ])半个?(?=小?时|分|[天年])/g, '0.5')
     .replace(REMAINDER_BLANK, '$1…');
   const withTimes = text.replace(/(?<=[\d)□]) ?x ?(?=[\d(□])/g, '×');
   const isEquation = /=./.test(text) && !text.includes('□');
@@ -77,7 +79,7 @@ function tidy(part: string): string {
 
 function partsOf(stem: string, demands: Demands): string[] {
   if (stem.length > LIMITS.characters * 2) return [];
-  const phrases = splitParts(stem)
+  const phrases = splitParts(stem.replace(BEFORE_RESULT, ''))
     .filter((clause) => clause.trim())
     .map(phraseToMaths);
   if (phrases.every((phrase) => phrase !== null)) return phrases;

@@ -10,17 +10,17 @@ const SIGNS: Readonly<Record<string, string>> = { '+': '÷', '-': '÷+=', '÷': 
 /** Readers cannot doubt ink that they were never shown, such as a digit or the dots of a ÷. It is lost this often. */
 const UNSEEN = 0.005;
 
-/** What else a printed sum may say: another sign or digit, a speck less, a zero more, or a digit lost at either end. */
-function misprintsOf(tokens: readonly Token[]): Reading[] {
+/** What else print may say: another sign or, in a sum, another digit, a speck less, a zero more, or a digit lost. */
+function misprintsOf(tokens: readonly Token[], isSum: boolean): Reading[] {
   return tokens.flatMap((token, at) => {
     const { text, probability } = token;
-    const others = [
-      [...(SIGNS[text] ?? '')],
+    const digits = [
       probability < 0.95 && text.length === 1 ? ['', ...DIGITS] : [],
       text === '0' ? ['00'] : [],
       at === 0 && DIGITS.includes(text) ? DIGITS.slice(1).map((digit) => digit + text) : [],
       at === tokens.length - 1 && DIGITS.includes(text) ? DIGITS.map((digit) => text + digit) : [],
     ].flat();
+    const others = [...(SIGNS[text] ?? ''), ...(isSum ? digits : [])];
     return others.map((other) => ({
       text: textOf(tokens.toSpliced(at, 1, ...(other ? [{ ...token, text: other }] : []))),
       probability:
@@ -42,6 +42,6 @@ export function readingOf(exercise: Exercise, beside?: Rect): Reading & Pick<Par
   return {
     text,
     probability: Math.min(isCutShort ? 0 : 1, ...decisive.map(({ probability }) => probability)),
-    alternatives: kind === 'sum' && tokens.length < 60 ? misprintsOf(tokens) : [],
+    alternatives: kind !== 'columns' && tokens.length < 100 ? misprintsOf(tokens, kind === 'sum') : [],
   };
 }
