@@ -54,7 +54,7 @@ function sumLength(tokens: readonly Token[]): number {
   const shape = shapeOf(tokens).replace(/(?<=^[^□]*=)□$/, tokens.at(-1)!.shape === 'rule' ? '' : '□');
   const plain =
     /^[-([]*[\d.]+%?(?:[)\]]*[-+×÷][-([]*[\d.]+%?)+[)\]]*[=≈](?!.*(?:□|[xy]|\d[-+×÷]\d|\p{Script=Han}{2}))/u;
-  const core = plain.exec(shape)?.[0] ?? shape.replace(/[-:/.,;。·(<>[]+$/, '');
+  const core = plain.exec(shape)?.[0] ?? shape.replace(/[-:/.,;。、·'"“”~!(<>[]+$/, '');
   return SUM.test(core) && ASKS.test(core) && /\d|[-+×÷].*[=(]/.test(core) && !/[a-z]{4}/i.test(core) ? core.length : 0;
 }
 
@@ -84,10 +84,9 @@ export function cellsOf(rows: readonly TextLine[][], writtenAt: Nearby<Rect>): C
     const endsSentence =
       runs.length === 1 && above?.kind === 'words' && /^.{15,}[^。.:)?!]$/.test(shapeOf(above.tokens));
     for (const run of runs) {
-      // A sum may wrap before its equals sign, within its own column or from the end of the row above.
-      const over = rowAbove.find((cell) => overlapX(cell, run[0]!) > -emPx);
-      const start = over?.kind === 'sum' && [over, above!].find((it) => it.kind === 'sum' && !/[=≈]/.test(it.text));
-      if (start && /^[=≈]□?$/.test(shapeOf(run))) {
+      // A narrow column wraps a long sum before its equals sign.
+      const start = rowAbove.find((cell) => overlapX(cell, run[0]!) > -emPx);
+      if (start?.kind === 'sum' && /^[=≈]□?$/.test(shapeOf(run)) && !/[=≈]/.test(start.text)) {
         const tokens = [...start.tokens, ...run];
         Object.assign(start, unite(tokens), { tokens, text: textOf(tokens) });
         continue;

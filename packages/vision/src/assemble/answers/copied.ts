@@ -10,7 +10,7 @@ import { indexByHeight, type Nearby } from '../nearby.ts';
 import { isPassage } from '../outline.ts';
 import type { Answer, Part, Row } from '../types.ts';
 import { spell } from '../words.ts';
-import { bestOf, isLegible } from './answer.ts';
+import { bestOf, doubted, isLegible } from './answer.ts';
 import { answerBeside, answerOfSteps } from './working.ts';
 
 /** A line of an exercise book, with its number taken off its text. */
@@ -69,7 +69,8 @@ function answerOnLine(question: string, entry: Entry, left: number, entriesAt: N
   const after = /^\d+÷\d+=\d+$/.test(entry.text) ? centredIn(space, entriesAt(space)).filter(isNumber) : [];
   const columnWork = linesUnder(entry, entriesAt).filter((_, at, all) => all.slice(0, at + 1).every(isNumber));
   const rect = unite([{ ...entry, left }, ...after, ...(columnWork.length > 2 ? columnWork : [])]);
-  return { ...answerBeside(question, entry, after[0]), rect };
+  // A second equals sign may be that of the next sum along.
+  return { ...doubted(answerBeside(question, entry, after[0]), !/=.*=/.test(entry.text)), rect };
 }
 
 /** Sums and equations that the pupil copied out as well as answered. */
