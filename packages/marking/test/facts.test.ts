@@ -66,6 +66,7 @@ describe('fill-in sentences', () => {
     ['3+4=( )+2=( )', '7, 9', null],
     ['3+4=( )+( )=( )', '7, 2, 9', null],
     ['3:4=( )÷8=( )%=( )(填小数)', '6, 75, 0.75', true],
+    ['38÷5=( )(组)……( )(人)', '7, 2', false],
   ])('marks %s answered %s', (question, answer, correct) => {
     expect(mark({ question, answer, language: 'zh' }).correct).toBe(correct);
   });

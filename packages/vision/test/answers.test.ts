@@ -122,6 +122,15 @@ describe('finding the answer', () => {
     expect(marks(['125×8-25×4', '='], [pen('900', 3.7, 2)])).toEqual([['125×8-25×4=', '900', true]]);
   });
 
+  it('finds a starred sum among the others', () => {
+    const lines = ['一、计算，带★的要验算。', '36+27=\t★81-45='];
+    expect(marks(lines, [pen('46', 17.2, 2)]).at(-1)).toEqual(['81-45=', '46', false]);
+  });
+
+  it('reads a sign between negative numbers', () => {
+    expect(filled(['-3____-5\t|-3|○-3'], ['<', '>']).map(([, , correct]) => correct)).toEqual([false, true]);
+  });
+
   it('takes what outgrows the rule after an equals sign', () => {
     const lines = typed(['38÷5=____']);
     const pupil = [pen('7', 6.5, 1, { space: lines[0].tokens.at(-1) }), pen('3', 9.2, 1)];

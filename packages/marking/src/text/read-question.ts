@@ -42,6 +42,7 @@ function mendSigns(part: string, demands: Demands): string {
   const isAlgebra = asksForAlgebra(demands);
   const text = part
     .replace(isAlgebra && !/[a-z]/.test(part) ? /[A-Z]/g : /[XY]/g, (letter) => letter.toLowerCase())
+    .replace(/^[^\u4e00-\u9fff]*=.*/, (sum) => sum.replace(/□ ?\([个只本朵棵条张人支辆件块组盒袋箱份次元米]\)/g, '□'))
     .replace(/[口〇]|(?<![a-z])_|(?<=[-+×÷=≈] ?)\?|\?(?= ?[-+×÷=])/g, '□')
     .replace(/(?<![\d.])(\d+)(小?时|分钟?|[天年])半/g, '$1.5$2')
     .replace(/(?<=^|[-+=□ ])半个?(?=小?时|分|[天年])/g, '0.5')
@@ -69,10 +70,9 @@ function splitParts(text: string): string[] {
 function tidy(part: string): string {
   return withoutNumbering(part.replace(/^(?:[ :,!、]|[★☆※△▲](?= ?[\d(])|\.(?!\d)|\?(?! ?[-+×÷=/]))+/, ''))
     .replace(/^\{(?!.*\})|^(?:[ :]|其中|已知|如果|那么|[当若则]|(?:if|then|when|where)\b)+/gi, '')
-    .replace(/(?:[ .,:!①②]|(?<![-+×÷=≈] ?)\?)+$/, '')
+    .replace(/(?:[ .,:!①②★☆※]|(?<![-+×÷=≈] ?)\?)+$/, '')
     .replace(/ ?(?:是|为|等于|得|\bis|\bequals)[ :]*(?:□|多少|几)?$/, '=□')
     .replace(/多少|几(?!分)/, '□')
-    .replace(/□ ?\([个只本朵棵条张人支辆件块]\)$/, '□')
     .replace(/ {2,}/g, ' ')
     .trim();
 }

@@ -58,14 +58,15 @@ function sumLength(tokens: readonly Token[]): number {
   return SUM.test(core) && ASKS.test(core) && /\d|[-+×÷].*[=(]/.test(core) && !/[a-z]{4}/i.test(core) ? core.length : 0;
 }
 
-/** Without gaps, a speck at the start, or the edge of an answer space that was read a second time as a bracket or a 1. */
+/** Without gaps, a speck or star before a sum, or the edge of an answer space that was read again as a bracket or 1. */
 function withoutSpecks(line: TextLine): Token[] {
   const tokens = line.tokens.filter(({ text }) => text !== ' ');
   const isUnpaired = shapeOf(tokens).split('(').length !== shapeOf(tokens).split(')').length;
   return tokens.filter((token, at) => {
     const isOnSpace = [tokens[at - 1], tokens[at + 1]].some((it) => it?.shape && overlapX(it, token) > -line.emPx / 3);
     const isDoubtful = (token.probability < 0.8 ? '1|()[]' : isUnpaired ? '|()[]' : '').includes(token.text);
-    return !(isOnSpace && isDoubtful) && (at > 0 || token.text !== '.');
+    const isStray = /[.*★☆※]/.test(token.text) && !(at > 0 && overlapX(tokens[at - 1]!, token) > -line.emPx);
+    return !(isOnSpace && isDoubtful) && !isStray;
   });
 }
 

@@ -12,7 +12,7 @@ function formOf({ kind, text, tokens }: Exercise, space: Token): forms.Form {
   if (HAS_RINGED_OPTIONS.test(text)) return forms.ringedOption;
   const at = tokens.indexOf(space);
   const [before, after] = [shapeOf(tokens.slice(0, at)).trim(), shapeOf(tokens.slice(at + 1)).trim()];
-  const isBetweenTerms = /[^-+×÷=≈<>(:….·,、]$/.test(before) && /^[\d(□]/.test(after);
+  const isBetweenTerms = /[^-+×÷=≈<>(:….·,、]$/.test(before) && /^[\d(□|]|^-[^=<>]+$/.test(after);
   if (isBetweenTerms && (space.shape === 'ring' || (kind === 'sum' && !/□$/.test(before) && !/^□/.test(after))))
     return kind === 'sum' && /[=<>]/.test(before + after) ? forms.operator : forms.comparison;
   const isBesideClaim = /^[\d(].*[=<>].*[\d)]$/.test(before && after ? '' : before + after);

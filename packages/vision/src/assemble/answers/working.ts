@@ -51,10 +51,7 @@ export function answerUnderColumns(question: string, lines: readonly WrittenLine
 /** Column work ends on its result. It is known to be this sum's only if it starts from the sum's own numbers. */
 function answerOfColumns(question: string, lines: readonly WrittenLine[]): Answer {
   const rows = hasPartialProducts(question) ? 5 : 3;
-  // A check (验算) may stand under the result.
-  const [last, due] = [lines.at(-1)!, lines[rows - 1]].map((line) => line && answerOf(line, forms.value(question)));
-  const operands = question.split(/[-+×=≈]/);
-  const result = due && lines.length > rows && operands.includes(last!.text) ? due : last!;
+  const [result, operands] = [answerOf(lines.at(-1)!, forms.value(question)), question.split(/[-+×=≈]/)];
   const isOperand = (line: WrittenLine): boolean =>
     operands.includes(bestOf(line, (seen) => forms.number(seen.replace(/^[-+×x]/, ''))).text || '?');
   const isOwn = lines.slice(0, 2).some(isOperand) && !operands.includes(result.text);
@@ -97,10 +94,8 @@ export function answerToSum(question: string, { beside: [beside, after], below }
   const steps = [...new Set(below.map((line) => wholeOf(line, question)))].filter((line) => line !== beside?.stacked);
   if (steps.length === 0) return written ?? null;
   // Under the last equals sign may stand a stray stroke, or a result whose own sign was lost.
-  const end = steps.findLastIndex(hasEquals) + 1;
-  const signed = answerOfSteps(question, steps.slice(0, end || undefined));
-  const foot = answerOf(steps.at(-1)!, forms.value(question));
-  const worked = end > 0 && end < steps.length ? doubted(eitherOf(signed, foot)) : signed;
+  const end = steps.findLastIndex(hasEquals) + 1 || steps.length;
+  const worked = doubted(answerOfSteps(question, steps.slice(0, end)), end === steps.length);
   if (!written) return worked;
   return /[=≈]/.test(question) || hasEquals(beside) ? eitherOf(written, worked) : eitherOf(worked, written);
 }
