@@ -82,72 +82,81 @@ function printNear({ data, width }: Raster, ink: Uint8Array, pixel: number): Uin
   return darkest < 0 ? USUAL_PRINT : data.subarray(darkest, darkest + 3);
 }
 
+/** The layers as they are being drawn, with what they are drawn from. */
+type Easel = Layers & { look: Look; halo: Raster; tint: Raster; tinted: Float32Array };
+
+/** A pixel's place at the network's scale. libvips moves an enlargement by half a pixel. */
+const scaled = (px: number, scale: number): number => (px + 0.5) * scale - (scale > 1 ? 0 : 0.5);
+
+/** Draws the blank where print, pen, highlighter and tint meet, and gives the darkness of the pen. */
+function blend(easel: Easel, column: number, row: number, nearest: number, cell: number, visible: number): number {
+  const { even, blank, look, halo, tint, tinted } = easel;
+  const { data: light, width, height } = even;
+  const at = (row * width + column) * 3;
+  const x = scaled(column, halo.width / width);
+  const y = scaled(row, halo.height / height);
+  const printed = valueAt(halo, x, y, PRINT);
+  const isPrint = ramp(printed, 100, 130);
+  const erased = ramp(valueAt(halo, x, y, HANDWRITING) - printed, 0, 50) * (1 - isPrint);
+  const crossed = ramp(look.ink.data[nearest * 3 + HANDWRITING]!, 110, 190) * isPrint;
+  const highlighted = ramp(valueAt(halo, x, y, HIGHLIGHTER), 90, 160);
+  const lightest = Math.max(light[at]!, light[at + 1]!, light[at + 2]!);
+
+  // Under a pen stroke, print has the colour of the print nearby, and is no darker than what the photo shows.
+  const press = crossed ? printNear(look.page, halo.data, nearest) : USUAL_PRINT;
+  let strength = 1.15;
+  for (let c = 0; crossed && c < 3; c++) strength = Math.min(strength, (265 - light[at + c]!) / (265 - press[c]!));
+  let darkest = 0;
+  for (let c = 0; c < 3; c++) {
+    // A highlighter lets one channel through untouched.
+    const seen = 255 - light[at + c]! - (lightest - light[at + c]!) * highlighted;
+    const kept = seen * visible * (1 - crossed) + (255 - press[c]!) * strength * crossed;
+    blank.data[at + c] = 255.5 - Math.min(255, kept * (1 - erased) + tint.data[cell * 3 + c]! * tinted[cell]! * erased);
+    darkest = Math.max(darkest, seen);
+  }
+  return darkest * Math.max(erased, crossed);
+}
+
+function splitRun(easel: Easel, y: number, left: number, right: number): void {
+  const { even, print, pupil, marker, look, halo, tint, tinted } = easel;
+  const { data: light, width, height } = even;
+  const blank = easel.blank.data;
+  const row = (((y + 0.5) * halo.height) / height) | 0;
+  for (let x = left, pixel = y * width + x, at = pixel * 3; x < right; x++, pixel++, at += 3) {
+    const darkest = Math.min(light[at]!, light[at + 1]!, light[at + 2]!);
+    if (darkest > NEARLY_WHITE) continue;
+    const column = (((x + 0.5) * halo.width) / width) | 0;
+    const nearest = row * halo.width + column;
+    const printed = halo.data[nearest * 3 + PRINT]!;
+    const written = halo.data[nearest * 3 + HANDWRITING]!;
+    const highlighted = halo.data[nearest * 3 + HIGHLIGHTER]!;
+    if (printed - written - highlighted > CERTAIN) {
+      for (let i = at; i < at + 3; i++) blank[i] = light[i]!;
+      print.data[pixel] = darkest;
+      continue;
+    }
+    const cell = ((row / TINT.cellPx) | 0) * tint.width + ((column / TINT.cellPx) | 0);
+    const pen = look.byMarker[nearest]! < LIKELY ? pupil.data : marker.data;
+    if (written > CERTAIN && printed + highlighted < 5 && !tinted[cell]) {
+      pen[pixel] = darkest;
+      continue;
+    }
+    const visible = Math.max(tinted[cell]!, ramp(printed, 10, 70), ramp(255 - darkest, FAINT, FAINT + 35));
+    if (written + highlighted > UNLIKELY) pen[pixel] = 255.5 - blend(easel, x, y, nearest, cell, visible);
+    else for (let i = at; i < at + 3; i++) blank[i] = 255.5 - (255 - light[i]!) * visible;
+    print.data[pixel] = Math.min(blank[at]!, blank[at + 1]!, blank[at + 2]!);
+  }
+}
+
 /** Splits the full-size page. Kept print has the photo's own pixels, so it loses no detail to the network's scale. */
 export async function splitLayers(even: Raster, look: Look, textHeightPx: number): Promise<Layers> {
-  const { data: light, width, height } = even;
   const halo = withHalo(look);
   const tinting = tintOf(look.page, halo.data);
-  const blank = new Uint8Array(light.length).fill(255);
-  const [print, pupil, marker] = [whitePaper(width, height), whitePaper(width, height), whitePaper(width, height)];
+  const paper = (): Raster => whitePaper(even.width, even.height);
+  const blank = { ...even, data: new Uint8Array(even.data.length).fill(255) };
+  const layers = { even, blank, print: paper(), pupil: paper(), marker: paper(), textHeightPx };
   const tint = await tinting;
-  const tinted = printedShares(tint);
-  const [scaleX, scaleY] = [halo.width / width, halo.height / height];
-  // libvips moves an enlargement by half a pixel.
-  const [originX, originY] = [scaleX > 1 ? 0 : 0.5, scaleY > 1 ? 0 : 0.5];
-
-  /** Draws the blank where print, pen, highlighter and tint meet, and gives the darkness of the pen. */
-  function blend(column: number, row: number, nearest: number, cell: number, visible: number): number {
-    const at = (row * width + column) * 3;
-    const x = (column + 0.5) * scaleX - originX;
-    const y = (row + 0.5) * scaleY - originY;
-    const printed = valueAt(halo, x, y, PRINT);
-    const isPrint = ramp(printed, 100, 130);
-    const erased = ramp(valueAt(halo, x, y, HANDWRITING) - printed, 0, 50) * (1 - isPrint);
-    const crossed = ramp(look.ink.data[nearest * 3 + HANDWRITING]!, 110, 190) * isPrint;
-    const highlighted = ramp(valueAt(halo, x, y, HIGHLIGHTER), 90, 160);
-    const lightest = Math.max(light[at]!, light[at + 1]!, light[at + 2]!);
-
-    // Under a pen stroke, print has the colour of the print nearby, and is no darker than what the photo shows.
-    const press = crossed ? printNear(look.page, halo.data, nearest) : USUAL_PRINT;
-    let strength = 1.15;
-    for (let c = 0; crossed && c < 3; c++) strength = Math.min(strength, (265 - light[at + c]!) / (265 - press[c]!));
-    let darkest = 0;
-    for (let c = 0; c < 3; c++) {
-      // A highlighter lets one channel through untouched.
-      const seen = 255 - light[at + c]! - (lightest - light[at + c]!) * highlighted;
-      const kept = seen * visible * (1 - crossed) + (255 - press[c]!) * strength * crossed;
-      blank[at + c] = 255.5 - Math.min(255, kept * (1 - erased) + tint.data[cell * 3 + c]! * tinted[cell]! * erased);
-      darkest = Math.max(darkest, seen);
-    }
-    return darkest * Math.max(erased, crossed);
-  }
-
-  const columns = Int32Array.from({ length: width }, (_, x) => (x + 0.5) * scaleX);
-  forEachInkedRun(even, (y, left, right) => {
-    const row = ((y + 0.5) * scaleY) | 0;
-    for (let x = left, pixel = y * width + x, at = pixel * 3; x < right; x++, pixel++, at += 3) {
-      const darkest = Math.min(light[at]!, light[at + 1]!, light[at + 2]!);
-      if (darkest > NEARLY_WHITE) continue;
-      const nearest = row * halo.width + columns[x]!;
-      const printed = halo.data[nearest * 3 + PRINT]!;
-      const written = halo.data[nearest * 3 + HANDWRITING]!;
-      const highlighted = halo.data[nearest * 3 + HIGHLIGHTER]!;
-      if (printed - written - highlighted > CERTAIN) {
-        for (let i = at; i < at + 3; i++) blank[i] = light[i]!;
-        print.data[pixel] = darkest;
-        continue;
-      }
-      const cell = ((row / TINT.cellPx) | 0) * tint.width + ((columns[x]! / TINT.cellPx) | 0);
-      const pen = look.byMarker[nearest]! < LIKELY ? pupil.data : marker.data;
-      if (written > CERTAIN && printed + highlighted < 5 && !tinted[cell]) {
-        pen[pixel] = darkest;
-        continue;
-      }
-      const visible = Math.max(tinted[cell]!, ramp(printed, 10, 70), ramp(255 - darkest, FAINT, FAINT + 35));
-      if (written + highlighted > UNLIKELY) pen[pixel] = 255.5 - blend(x, y, nearest, cell, visible);
-      else for (let i = at; i < at + 3; i++) blank[i] = 255.5 - (255 - light[i]!) * visible;
-      print.data[pixel] = Math.min(blank[at]!, blank[at + 1]!, blank[at + 2]!);
-    }
-  });
-  return { even, blank: { ...even, data: blank }, print, pupil, marker, textHeightPx };
+  const easel = { ...layers, look, halo, tint, tinted: printedShares(tint) };
+  forEachInkedRun(even, (y, left, right) => splitRun(easel, y, left, right));
+  return layers;
 }
