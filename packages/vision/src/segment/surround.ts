@@ -1,6 +1,7 @@
 import { runsOut } from '../flatten/index.ts';
 import type { FlatPage } from '../flatten/types.ts';
-import { dilate, erode, forEachBlob } from '../image/plane.ts';
+import { findBlobs } from '../image/blobs.ts';
+import { dilate, erode } from '../image/plane.ts';
 import { cut, fill, type Raster } from '../image/raster.ts';
 import { centredIn, grow, heightOf, type Rect, toBox, toRect, unite, wholeRect, widthOf } from '../image/rects.ts';
 import { sum, without } from '../lists.ts';
@@ -16,6 +17,8 @@ const SMALLEST = 5;
 const STUBS = { longest: 0.12, most: 0.1 };
 /** By what share the light changes across any edge or fold, and across one that is too sharp for a shadow's. */
 const STEP = { faint: 0.09, plain: 0.3 };
+/** Smooth ground with fewer seeds than this, beside the ground with most, is desk that a few strayed onto. */
+const LEAST_SEEDED = 0.15;
 
 /** A mask of the ground that can be reached from `seeds` without crossing a step in its light. */
 type Reach = (seeds: readonly Rect[], mostStep: number) => Raster;
@@ -26,10 +29,11 @@ function reachOver(ground: Raster): Reach {
     const reached: Raster = { ...ground, data: new Uint8Array(lightest.length / 3), channels: 1 };
     for (const seed of seeds) fill(reached, seed, 1);
     const isSmooth = (i: number): boolean => darkest[i]! + 2 > (1 - mostStep) * lightest[i]!;
-    const open = reached.data.map((isSeed, at) => isSeed || +(isSmooth(3 * at) && isSmooth(3 * at + 2)));
-    forEachBlob(open, ground.width, (cells) => {
-      if (cells.some((cell) => reached.data[cell])) for (let i = 0; i < cells.length; i++) reached.data[cells[i]!] = 1;
-    });
+    const steps = reached.data.map((_, at) => +!(isSmooth(3 * at) && isSmooth(3 * at + 2)));
+    const areas = findBlobs({ ...reached, data: steps }, 1, 1).map(({ pixels }) => pixels);
+    const seeded = areas.map((cells) => cells.reduce((count, cell) => count + reached.data[cell]!, 0));
+    const least = LEAST_SEEDED * Math.max(...seeded);
+    for (const cells of areas.filter((_, i) => seeded[i]! > least)) for (const cell of cells) reached.data[cell] = 1;
     return reached;
   };
 }

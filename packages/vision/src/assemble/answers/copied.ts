@@ -119,9 +119,9 @@ export function copiedParts({ pupil }: Pick<Writing, 'pupil'>): Part[] {
 /** Only a paper gives marks, numbers its pages or says where to answer. */
 const OF_A_PAPER = /\d ?分[)）]|[第共] ?\d+ ?页|答题|试[卷题]/;
 const printIn = ({ tokens }: Row): Reading[] => tokens.filter(({ text }) => /[^ _]/.test(text));
-/** Neat writing that passed for print gives itself away when it is read: little of it is sure. */
+/** Neat writing that passed for print gives itself away: it is a mere scrap, or little of it is read surely. */
 const isTypeset = (rows: readonly Row[]): boolean =>
-  sum(rows.flatMap(printIn), (each) => +(each.probability > 0.97) - 0.4) > 0;
+  sum(rows.flatMap(printIn), (each) => +(each.probability > 0.97) - 0.4) > 1.5;
 
 /** Whether the print alone shows that a page's questions are printed. `body` is its `rows` without heads and footers. */
 export function isPlainlyPrinted(rows: readonly Row[], body: readonly Row[], hasFigures: boolean): boolean {
@@ -135,9 +135,10 @@ export function isPlainlyPrinted(rows: readonly Row[], body: readonly Row[], has
  * they must be seen: as sums, or as words that are numbered or ask, and far more of them than of the print.
  */
 export function isExerciseBook(body: readonly Row[], { pupil }: Writing): boolean {
-  if (!isTypeset(body)) return true;
+  const printed = body.flatMap(printIn).length;
+  if (!isTypeset(body)) return sum(pupil, ({ readings }) => readings[0]?.text.length ?? 0) >= printed / 2;
   const words = pupil.flatMap((line) => line.words ?? []);
   const asks = words.some(({ text }) => /[?？]$/.test(text) || labelAt(text)?.level === 'question');
   const copied = [...copiedParts({ pupil }), ...(asks ? words : [])];
-  return sum(copied, ({ text }) => text.length) > 3 * body.flatMap(printIn).length;
+  return sum(copied, ({ text }) => text.length) > 3 * printed;
 }
