@@ -188,6 +188,17 @@ describe('sections and questions', () => {
     expect(tree.sections[1].instruction).toBe('我会选。');
   });
 
+  test('a motto above the title is no instruction', () => {
+    const tree = treeOf(typed(['认真审题，细心计算', '四年级数学期末测试卷', `1.${PROSE}？`]));
+    expect(tree.sections).toMatchObject([{ instruction: '' }]);
+  });
+
+  test('questions above the first heading are kept though the photo cuts off their numbers', () => {
+    const rows = ['一个直角的度数是( )。', '一个平角的度数是( )。', '一个周角的度数是( )。'];
+    const [first] = questionsOf(treeOf(typed([...rows, '二、解决问题。', `1.${PROSE}？`])));
+    expect(first.text).toContain(rows[0]);
+  });
+
   test('cloze items share their passage, and the next passage opens a new section', () => {
     const story = [
       'Last Sunday we went to the park and __1__ a picnic by',
@@ -287,6 +298,23 @@ describe("the marker's verdict", () => {
       marks: [mark('tick', at(9, 7))],
     });
     expect(questionsOf(tree).map(({ feedback }) => feedback.verdict)).toEqual(['wrong', 'right', null]);
+  });
+
+  test('a correction counts though the answer was ticked afterwards', () => {
+    const found = { marker: [written('3', at(13, 1))], marks: [mark('tick', at(12, 1))] };
+    expect(feedbackOf(found)[0]).toEqual({ verdict: 'wrong', correction: '3' });
+  });
+
+  test('a red tick beside a true-or-false cross corrects it, though the cross hides its brackets', () => {
+    const tree = treeOf(typed(['1.太阳从东方升起。', '2.月亮自己会发光。']), {
+      pupil: [1, 2].map((row) => written('×', at(30, row))),
+      marker: [written('月亮反射太阳光', at(14, 2, 7))],
+      marks: [mark('tick', at(33, 1))],
+    });
+    expect(questionsOf(tree).map(({ feedback }) => feedback)).toEqual([
+      { verdict: 'wrong', correction: '√' },
+      { verdict: null, correction: '' },
+    ]);
   });
 
   test('a sum that the pupil copied can be crossed too', () => {

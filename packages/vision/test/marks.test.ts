@@ -23,6 +23,7 @@ function kindsOf({ tick = [], cross = [], loop = [], nothing = [] }) {
 
 const [ARM, TAIL] = [path(20, 50, 50, 100), path(50, 100, 140, 50)];
 const CROSS = [path(20, 20, 60, 60), path(60, 20, 20, 60)];
+const WORDS = [76, 104, 132, 160, 188].flatMap((x) => [arc([x, 46], 13), path(x - 13, 46, x + 13, 46)]);
 
 test.each([
   ['a tick whose arm looks like a slash', { cross: [ARM], tick: [TAIL] }, ['tick']],
@@ -32,6 +33,13 @@ test.each([
   ['the number 17', { nothing: [path(22, 20, 20, 50), path(32, 20, 50, 20, 40, 50)] }, ['note']],
   ['a large cross that is taken for a tick', { tick: [path(20, 10, 80, 110), path(90, 10, 20, 100)] }, ['cross']],
   ['a cross', { cross: CROSS }, ['cross']],
+  ['a cross with one arm that is taken for a tick', { cross: [CROSS[0]], tick: [CROSS[1]] }, ['cross']],
+  ['a cross that runs into a long correction', { cross: CROSS, nothing: WORDS }, ['cross', 'note']],
+  [
+    'a word with a stroke that is taken for a tick',
+    { tick: [path(90, 50, 98, 58, 116, 36)], nothing: WORDS },
+    ['note'],
+  ],
   ['one stroke that is taken for a cross', { cross: [ARM] }, ['slash']],
   ['a cross that the network misses', { nothing: CROSS }, ['note']],
   ['specks from the other side', { cross: [20, 30, 40, 50].map((x) => path(x, 20, x + 5, 28)) }, []],

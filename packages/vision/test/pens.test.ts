@@ -70,3 +70,8 @@ test("a dull red stroke goes with the marker's pen, and a brown one with the pup
   const plain = [{ colour: RED, marker: 255 }, { colour: RED, marker: 255 }, ...several(4, { colour: BLACK })];
   expect(settle([...doubtful, ...plain, ...TEXT]).slice(0, 2)).toEqual(['marker', 'pupil']);
 });
+
+test("red in a dim photo is the marker's, though the network doubts all of it", () => {
+  const strokes = [...several(2, { colour: [125, 85, 88], marker: 90 }), ...several(4, { colour: BLACK })];
+  expect(settle([...strokes, ...TEXT]).slice(1, 3)).toEqual(['marker', 'pupil']);
+});

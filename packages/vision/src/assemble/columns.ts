@@ -10,12 +10,7 @@ const NARROWEST = 12;
 const SEVERAL = 3;
 
 /** What layout needs to know of a line. */
-interface Slug extends Rect {
-  isProse: boolean;
-  isNumbered: boolean;
-  isSum: boolean;
-  hasWords: boolean;
-}
+type Slug = Rect & Record<'isProse' | 'isNumbered' | 'isSum' | 'hasWords', boolean>;
 
 function slugOf(line: TextLine): Slug {
   const label = labelAt(spell(line));
@@ -106,7 +101,8 @@ export function findColumns(lines: readonly TextLine[], page: Rect, emPx: number
     const isBeside = widthPx < 0.7 * widestPx && rect.top === page.top && rect.bottom === page.bottom;
     const isNumbered = own.some((line) => line.isNumbered && widthOf(line) > 4 * emPx);
     if (isBeside && isCutOff(own, page, emPx) && !(isNumbered && rect.left === page.left)) facing.push(rect);
-    else if (!isBeside || isNumbered || widthPx > NARROWEST * emPx || standsApart(own, [], emPx)) columns.push(rect);
+    else if (!isBeside || isNumbered || widthPx > NARROWEST * emPx || own.some(({ isSum }) => isSum))
+      columns.push(rect);
   }
   return { columns, facing };
 }

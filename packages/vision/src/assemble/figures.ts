@@ -21,6 +21,11 @@ function byCaption(caption: TextLine, blocks: readonly Block[], figure: Rect): B
   return cheapest(named, (block) => awayFrom(block, figure));
 }
 
+function figureOver(caption: TextLine, figures: readonly Rect[]): Rect | undefined {
+  const near = figures.filter((each) => each.top < caption.top && distanceBetween(each, caption) < 2 * caption.emPx);
+  return cheapest(near, (figure) => distanceBetween(figure, caption));
+}
+
 /** How much of a figure's height lies beside a block. */
 function shareBeside({ room }: Block, figure: Rect): number {
   const beside = room.filter(({ left, right }) => left <= centreX(figure) && centreX(figure) < right);
@@ -28,12 +33,7 @@ function shareBeside({ room }: Block, figure: Rect): number {
 }
 
 /** Gives each figure, with its caption, to the question or passage that it belongs to. */
-export function shareFigures(
-  figures: readonly Rect[],
-  lines: readonly TextLine[],
-  blocks: readonly Block[],
-  widthPx: number,
-): Map<Block, Rect[]> {
+export function shareFigures(figures: Rect[], lines: TextLine[], blocks: Block[], widthPx: number): Map<Block, Rect[]> {
   const captions = lines.filter((line) => CAPTION.test(spell(line)));
   const shares = new Map<Block, Rect[]>(blocks.map((block) => [block, []]));
   const print = unite(blocks.flatMap(({ rows, opening }) => [...rows, ...(opening?.spelt ?? [])]));
@@ -41,13 +41,7 @@ export function shareFigures(
   const unnamed: Rect[] = [];
   for (const figure of figures) {
     // Figures set in a row may have been found as one, which then belongs to each caption's question.
-    const own = captions.filter(
-      (line) =>
-        figure ===
-        cheapest(figures, (each) =>
-          each.top < line.top && distanceBetween(each, line) < 2 * line.emPx ? distanceBetween(each, line) : Infinity,
-        ),
-    );
+    const own = captions.filter((caption) => figureOver(caption, figures) === figure);
     const named = own.flatMap((caption) => byCaption(caption, blocks, figure) ?? []);
     if (named.length === 0) unnamed.push(figure);
     // What is left of the numbers, or runs off the page beside the print, is a stamp unless it is spoken of.

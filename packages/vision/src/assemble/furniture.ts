@@ -1,6 +1,6 @@
 import { labelAt } from '@notebook/marking';
 import { centredIn, grow, overlapX, type Rect, unite, widthOf } from '../image/rects.ts';
-import { cheapest } from '../lists.ts';
+import { cheapest, sum, without } from '../lists.ts';
 import { textOf } from '../read/print/text.ts';
 import type { TextLine } from '../read/types.ts';
 import type { Row } from './types.ts';
@@ -13,7 +13,7 @@ const FORM_FIELDS =
   /(?:姓名|班级|学号|考号|得分|评分|家长签[字名]|用时|\bname|\bclass) ?(?:[:：_]|$)|^题号|时间[:：]? ?\d+ ?分|满分[:：]? ?1\d\d/i;
 const RUNNING_HEAD =
   /^\p{L}{0,8} ?\d{1,3} ?\p{L}{0,4}$|第 ?\d+ ?页|共 ?\d+ ?页|^\W{0,3}\d{1,3}\W{0,3}$|[-—·] ?\d+ ?[-—·]$|年级|[上下]册/u;
-const PAGE_OF_PAGES = /第 ?\d+ ?页.{0,3}共 ?\d+ ?页|^[-—] ?\d{1,3} ?[-—]$/;
+const PAGE_OF_PAGES = /第 ?\d+ ?页.{0,3}共 ?\d+ ?页|^([-—]|_{4}) ?\d{1,3} ?\1$/;
 /** The sealing line, whose words run down the margin, and the box for a section's score. */
 const EXAM_FITTINGS = /^(?:[密弥封装订线]|得 ?分|[评阅]卷人)$/;
 const PINYIN = /^(?=.*[à-öù-ǜ])[^\p{Script=Han}_(]+$/u;
@@ -35,17 +35,16 @@ export function isPartOfFigure(line: TextLine, figures: readonly Rect[]): boolea
 
 /** A few doubtful characters on their own, or amid handwriting, are a stain or a stroke that passed for print. */
 export function isScrap(line: TextLine, lines: readonly TextLine[], written: readonly Rect[]): boolean {
-  const { tokens } = line;
-  if (tokens.length > 4 || /[=+×÷≈]/.test(spell(line)) || tokens.some(({ shape }) => shape) || labelAt(spell(line)))
-    return false;
-  const body = /^\p{Script=Han}$/u.test(spell(line)) ? lines.filter((each) => each.tokens.length > 4) : [];
-  const isInMargin = body.length > 0 && line.right + line.emPx < unite(body).left;
-  if (isInMargin || EXAM_FITTINGS.test(spell(line))) return true;
-  // The sign of a sum in columns stands by itself, before a number.
-  if (spell(line) === '-')
-    return !centredIn(grow(line, 4 * line.emPx, line.emPx / 2), lines).some((each) => /^\d+$/.test(spell(each)));
+  const [{ tokens }, text] = [line, spell(line)];
+  if (tokens.length > 4 || /[=+×÷≈_□○]|\( \)|\d\}\{\d/.test(text) || labelAt(text)) return false;
+  const body = /^\p{Script=Han}$/u.test(text) ? lines.filter((each) => each.tokens.length > 4) : [];
+  if ((body[0] && line.right + line.emPx < unite(body).left) || EXAM_FITTINGS.test(text)) return true;
+  // The signs and digits of a sum in columns stand by themselves, beside a number.
+  const beside = without(centredIn(grow(line, 4 * line.emPx, line.emPx / 2), lines), [line]);
+  if (/^[-\d]+$/.test(text) && beside.some((each) => /^[+×]?\d+$/.test(spell(each)))) return false;
   const isAmidWriting = lettersIn(line) > 0 && written.some((rect) => centredIn(rect, [line]).length > 0);
-  return isAmidWriting || !/[\p{L}\p{N}。]/u.test(spell(line)) || tokens.every(({ probability }) => probability < 0.5);
+  const isDoubtful = sum(tokens, ({ probability }) => probability) < 0.8 * tokens.length;
+  return isAmidWriting || isDoubtful || !/[\p{L}\p{N}。]/u.test(text);
 }
 
 /** A rule far from any words is the page's edge or a divider, not a place to answer. */
@@ -83,13 +82,16 @@ export function withoutFurniture(
     return rows.slice(0, Math.min(TITLE_WITHIN_ROWS, firstNumbered < 0 ? rows.length - 1 : firstNumbered));
   });
   const title = titleOf(tops.flat(), emPx);
+  const isHead = (row: Row, at: number): boolean =>
+    row.lines.includes(title!) ||
+    FORM_FIELDS.test(spell(row)) ||
+    (at < 2 && couldBeHead(row) && RUNNING_HEAD.test(spell(row)));
   const heads = columns.flatMap((rows, column) =>
     rows.filter((row, at) => {
-      if (PAGE_OF_PAGES.test(spell(row))) return true;
+      // A motto or a publisher's name may stand above the title.
+      if (at <= tops[column]!.findLastIndex(isHead) || PAGE_OF_PAGES.test(spell(row))) return true;
       if (PINYIN.test(spell(row)) && labelAt(spell(rows[at + 1] ?? row))?.level === 'section') return true;
-      if (at > 1 && at === rows.length - 1) return isFooter(row, rows[at - 1]!, heightPx);
-      if (at < 2 && tops[column]!.includes(row) && couldBeHead(row) && RUNNING_HEAD.test(spell(row))) return true;
-      return tops[column]!.includes(row) && (row.lines.includes(title!) || FORM_FIELDS.test(spell(row)));
+      return at > 1 && at === rows.length - 1 && isFooter(row, rows[at - 1]!, heightPx);
     }),
   );
   return {

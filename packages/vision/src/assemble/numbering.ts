@@ -1,11 +1,11 @@
 import { type Label, labelAt } from '@notebook/marking';
-import { overlapY, type Rect, unite } from '../image/rects.ts';
+import { type Rect, unite } from '../image/rects.ts';
 import { cheapest } from '../lists.ts';
 import type { TextLine, Token } from '../read/types.ts';
 import { OPENS_SUM } from './answers/cells.ts';
 import { wraps } from './rows.ts';
 import type { Row } from './types.ts';
-import { isOption, isProse, lettersIn, spell } from './words.ts';
+import { isOption, lettersIn, spell } from './words.ts';
 
 type Level = 'section' | 'subsection' | 'question' | 'part';
 
@@ -22,12 +22,8 @@ export interface Opening {
   spelt: Token[];
 }
 
-/** What looks like a number, and may prove to be an opening. */
-interface Numeral extends Opening {
-  isFirst: boolean;
-  /** False where, as in `1.44÷9`, the number could as well be part of the text. */
-  isSure: boolean;
-}
+/** What looks like a number, first in its row or not, and may prove to be an opening. */
+type Numeral = Opening & Pick<Label, 'isSure'> & { isFirst: boolean };
 
 export function unnumbered(row: Row): Opening {
   return { row, line: row.lines[0]!, from: 0, value: 0, number: '', spelt: [] };
@@ -45,8 +41,11 @@ export const leftOf = ({ line, from }: Opening): number => (line.tokens[from] ??
 export const rectOfNumber = (opening?: Opening): Rect | null => (opening?.spelt[0] ? unite(opening.spelt) : null);
 
 /** A number that could not be read stands just before the words. */
-export const placeOfNumber = ({ spelt, row }: Opening): Rect =>
-  spelt[0] ? unite(spelt) : { ...unite([row]), left: row.left - row.emPx, right: row.left };
+export function placeOfNumber(opening?: Opening): Rect | null {
+  if (!opening?.number) return null;
+  const { left, top, bottom, emPx } = opening.row;
+  return rectOfNumber(opening) ?? { left: left - emPx, top, right: left, bottom };
+}
 
 /** `4.5+2=` has no number, but a sentence may well begin with a sum after its own. */
 const opensDrill = (line: TextLine): boolean =>
@@ -103,18 +102,11 @@ function neighboursOf(numeral: Numeral, all: readonly Numeral[]): Numeral[] {
 function isNumber(numeral: Numeral, all: readonly Numeral[], rows: readonly Row[], level: Level): boolean {
   const { row, line, isFirst, isSure, spelt } = numeral;
   const neighbours = neighboursOf(numeral, all);
-  const [before, after] = [rows[rows.indexOf(row) - 1], rows[rows.indexOf(row) + 1]];
+  const before = rows[rows.indexOf(row) - 1];
   const isIndented = before !== undefined && wraps(before, row) && row.left > before.left + 0.6 * row.emPx;
   if (level === 'section' || level === 'subsection') return isFirst && !isIndented && (isSure || neighbours.length > 0);
   if (!isSure && opensDrill(line)) return isFirst && new Set(neighbours.filter((other) => other.isSure)).size > 1;
-  if (!isSure) {
-    const next = line.tokens[line.tokens.indexOf(spelt.at(-1)!) + 1] ?? line;
-    const hangs = after !== undefined && wraps(row, after) && Math.abs(after.left - next.left) < 0.5 * row.emPx;
-    const isVouchedFor = neighbours.some(
-      (other) => other.isSure || (isProse(line) && areAligned(other, numeral)) || /、/.test(spell({ tokens: spelt })),
-    );
-    return isFirst && !isIndented && (isVouchedFor || hangs);
-  }
+  if (!isSure) return isFirst && !isIndented && neighbours.length > 0;
   if (!isFirst) return neighbours.length > 0 && (level === 'part' ? !row.lines.some(isOption) : numeral.from === 0);
   return neighbours.length > 0 || (!isIndented && row.tokens.length > spelt.length);
 }
@@ -162,16 +154,13 @@ function skipped(before: Opening | undefined, next: Opening | undefined, rows: r
 export function findOpenings(rows: readonly Row[], level: Level): Opening[] {
   const numerals = rows.flatMap((row) => numeralsIn(row, level));
   const near = (at: number): Numeral[] => numerals.slice(Math.max(0, at - NEARBY), at + NEARBY);
-  const sure: Opening[] = numerals
-    .filter((numeral, at) => isNumber(numeral, near(at), rows, level))
-    .filter(({ value, row }, at, all) => value !== all[at - 1]?.value || overlapY(row, all[at - 1]!.row) < 0);
+  const sure: Opening[] = numerals.filter((numeral, at) => isNumber(numeral, near(at), rows, level));
   if (level === 'section') {
-    return rows.flatMap((row, at) => {
-      const numbered = sure.filter((opening) => opening.row === row);
-      const continues = sure.some((opening) => opening.row === rows[at - 1]);
-      const isHeading = lettersIn(row) > 2 && HEADING.test(spell(row)) && !labelAt(spell(row)) && !continues;
-      return numbered.length === 0 && isHeading ? [unnumbered(row)] : numbered;
-    });
+    const numbered = new Map(sure.map((opening) => [opening.row, opening]));
+    const isHeading = (row: Row): boolean => lettersIn(row) > 2 && HEADING.test(spell(row)) && !labelAt(spell(row));
+    return rows.flatMap(
+      (row, at) => numbered.get(row) ?? (isHeading(row) && !numbered.has(rows[at - 1]!) ? unnumbered(row) : []),
+    );
   }
   if (level !== 'question' || sure.length === 0) return sure;
   const read = sure.map(withoutStrayDigit);

@@ -102,12 +102,11 @@ export function outlineOf(page: Block): Outline[] {
   const top = { number: '', instruction: '' };
   // Before 一 stand the rules of the exam, which may be numbered too.
   const isFrontMatter = blocks[0]?.opening?.value === 1 && !lead.rows.some((row) => /[=?？]|\( \)/.test(spell(row)));
-  const unheaded = (isFrontMatter ? [] : under(lead, top)).map((outline, at) => {
-    const questions = outline.questions.filter(
-      ({ opening, rows }) => opening?.number || blocks.length === 0 || rows.some(isSum),
-    );
-    return settled({ ...outline, questions }, at === 0);
-  });
+  const isQuestion = ({ opening, rows }: Block): boolean =>
+    Boolean(opening?.number) || !blocks[0] || rows.some(isSum) || rows.filter(isProse).filter(asksSomething).length > 2;
+  const unheaded = (isFrontMatter ? [] : under(lead, top)).map((outline, at) =>
+    settled({ ...outline, questions: outline.questions.filter(isQuestion) }, at === 0),
+  );
   const headed = blocks.flatMap((block) => under(block, top)).map((outline) => settled(outline, false));
   return [...unheaded, ...headed].filter(({ questions }) => questions.length > 0);
 }

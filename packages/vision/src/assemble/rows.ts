@@ -1,5 +1,6 @@
+import { clamp } from '@notebook/domain';
 import { labelAt } from '@notebook/marking';
-import { byLeft, centreX, overlapX, overlapY, unite } from '../image/rects.ts';
+import { byLeft, centreX, overlapX, unite, widthOf } from '../image/rects.ts';
 import { cheapest, percentile, splitWhere } from '../lists.ts';
 import { textOf } from '../read/print/text.ts';
 import type { TextLine, Token } from '../read/types.ts';
@@ -19,57 +20,33 @@ function gapBefore({ left, top, emPx }: TextLine | Row, from = left): Token {
   return { left: from, right: left, top, bottom: top + emPx, text: ' ', probability: 1 };
 }
 
-/** How far one line lies below another, where they come nearest. The page may still lean by `slope`. */
-function dropBetween(upper: TextLine, lower: TextLine, slope: number): number {
-  const x = (Math.max(upper.left, lower.left) + Math.min(upper.right, lower.right)) / 2;
-  const levelOf = ({ spine, left, right }: TextLine): number =>
-    spineAt(spine, x) + slope * (Math.max(0, x - right) - Math.max(0, left - x));
-  return levelOf(lower) - levelOf(upper);
-}
-
-/** The lean of the long lines nearest to this one. */
-function slopeNear(line: TextLine, long: readonly TextLine[]): number {
-  const at = long.findLastIndex(({ top }) => top < line.top);
-  const slopes = long
-    .slice(Math.max(0, at - 2), at + 4)
-    .sort((a, b) => Math.abs(a.top - line.top) - Math.abs(b.top - line.top))
-    .slice(0, 3)
-    .map(({ spine }) => (spine.at(-1)!.y - spine[0]!.y) / (spine.at(-1)!.x - spine[0]!.x));
-  return percentile(slopes, 0.5);
-}
-
 /** One column's lines, from the top down. */
 export function findRows(lines: readonly TextLine[], column: number): Row[] {
-  const long = lines.filter((line) => line.right - line.left > 8 * line.emPx).sort((a, b) => a.top - b.top);
+  const long = lines.filter((line) => widthOf(line) > 8 * line.emPx);
+  const leans = long.map((line) => (line.spine.at(-1)!.y - line.spine[0]!.y) / widthOf(line));
+  const lean = percentile(leans, 0.5);
+  // Beyond its ends, a line goes on as the page leans.
+  const levelAt = ({ spine, left, right }: TextLine, x: number): number =>
+    spineAt(spine, x) + lean * (x - clamp(x, left, right));
   const groups: TextLine[][] = [];
   for (const line of lines.toSorted(byLeft)) {
-    const slope = slopeNear(line, long);
     const group = cheapest(groups, (each) => {
       const last = each.at(-1)!;
-      if (overlapY(last, line) < -3 * line.emPx) return Infinity;
-      const dropPx = Math.abs(dropBetween(last, line, slope));
-      return overlapX(last, line) < 1.5 * line.emPx && dropPx < 0.7 * Math.max(line.emPx, last.emPx)
-        ? dropPx
-        : Infinity;
+      const drop = Math.abs(levelAt(line, line.left) - levelAt(last, line.left)) / Math.max(line.emPx, last.emPx);
+      return overlapX(last, line) < 1.5 * line.emPx && drop < 0.7 ? drop : Infinity;
     });
     if (group) group.push(line);
     else groups.push([line]);
   }
   const middle = centreX(unite(lines));
-  return groups
-    .map((group) => {
-      const [{ spine, left }] = group as [TextLine];
-      return { group, level: spine[0]!.y + slopeNear(group[0]!, long) * (middle - left) };
-    })
-    .sort((a, b) => a.level - b.level)
-    .map(({ group }) => rowOf(group, column));
+  return groups.sort(([a], [b]) => levelAt(a!, middle) - levelAt(b!, middle)).map((group) => rowOf(group, column));
 }
 
 /** Whether a row goes on with the sentence of the row before it. */
 export function wraps(before: Row, row: Row): boolean {
   const [ending, opening] = [spell(before).trimEnd(), spell(row)];
   if (labelAt(opening) && !/^\d+\.\d/.test(opening)) return false;
-  if (lettersIn(before) < 4 || before.right - before.left < 8 * before.emPx) return false;
+  if (lettersIn(before) < 4 || widthOf(before) < 8 * before.emPx) return false;
   if (before.lines.length > 1 && row.lines.length > 1) return false;
   const isFull = before.column !== row.column || before.right > row.right - 3 * before.emPx;
   return isFull && !/[:：]$/.test(ending);

@@ -10,8 +10,8 @@ import { textOfRows } from './rows.ts';
 import type { Part, Question, QuestionRect, Section } from './types.ts';
 
 /** What the rest of the page adds to a block of print. */
-export interface Belongings {
-  parts: ReadonlyMap<Block, Part[]>;
+interface Belongings {
+  parts: readonly { block: Block; part: Part }[];
   figures: ReadonlyMap<Block, Rect[]>;
   written: readonly Rect[];
 }
@@ -31,17 +31,11 @@ function rectsOf(block: Block, shared: readonly Rect[], { figures, written }: Be
 }
 
 function questionOf(block: Block, preamble: string, shared: readonly Rect[], belongings: Belongings): Question {
-  const [number, parts] = [block.opening?.number ?? '', belongings.parts.get(block)!];
-  const blank = `__${number}__`;
-  return {
-    number,
-    numberRect: rectOfNumber(block.opening),
-    text: `${preamble.includes(blank) ? `${blank}\n` : ''}${textOfRows(block.rows)}`,
-    rects: rectsOf(block, shared, belongings),
-    isCopied: false,
-    parts,
-    feedback: feedbackOfAll(parts),
-  };
+  const parts = belongings.parts.flatMap((each) => (each.block === block ? each.part : []));
+  const [number, numberRect] = [block.opening?.number ?? '', rectOfNumber(block.opening)];
+  const text = `${preamble.includes(`__${number}__`) ? `__${number}__\n` : ''}${textOfRows(block.rows)}`;
+  const rects = rectsOf(block, shared, belongings);
+  return { number, numberRect, text, rects, isCopied: false, parts, feedback: feedbackOfAll(parts) };
 }
 
 /** What stands before the first question is shared by all: a passage or a figure, or else more of the instruction. */
@@ -62,16 +56,10 @@ export function sectionOf({ number, instruction, preamble, questions }: Outline,
 
 /** The questions that the pupil copied by hand. */
 export function copiedSection(parts: readonly Part[]): Section {
-  const questions = parts.map(
-    (part): Question => ({
-      number: part.number,
-      numberRect: null,
-      text: part.text,
-      rects: [{ ...extentOf(part), role: 'stem' }],
-      isCopied: true,
-      parts: [{ ...part, number: '' }],
-      feedback: part.feedback,
-    }),
-  );
+  const questions = parts.map(({ number, ...rest }): Question => {
+    const part = { ...rest, number: '' };
+    const rects: QuestionRect[] = [{ ...extentOf(part), role: 'stem' }];
+    return { number, numberRect: null, text: part.text, rects, isCopied: true, parts: [part], feedback: part.feedback };
+  });
   return { number: '', instruction: '', passage: null, questions };
 }

@@ -1,33 +1,30 @@
 import { type Blob, forEachPixel, massOf, piecesOf } from '../image/blobs.ts';
 import { forEachBlob } from '../image/plane.ts';
 import type { Raster } from '../image/raster.ts';
-import { heightOf, type Rect, unite, widthOf } from '../image/rects.ts';
-import { cheapest, splitWhere, sum } from '../lists.ts';
-import { MARK_KINDS, type Maps, type Mark } from './types.ts';
+import { contains, distanceBetween, grow, heightOf, type Rect, unite, widthOf } from '../image/rects.ts';
+import { cheapest, splitWhere, without } from '../lists.ts';
+import type { Maps, Mark } from './types.ts';
 
 /** A map shows its kind where it is above this. */
 const SHOWS = 0.4;
-/** In characters. A smaller loop may as well be a B or a 6. */
-const LEAST_SPAN = { tick: 0.7, cross: 0.7, loop: 1.5 };
+
+type Cluster = Rect & { strokes: Blob[] };
 
 const spanOf = (rect: Rect): number => Math.max(widthOf(rect), heightOf(rect));
 
-const chanceAt = ({ data, width, height }: Raster, { source }: Blob, x: number, y: number): number =>
-  data[(((y * height) / source.height) | 0) * width + (((x * width) / source.width) | 0)]! / 255;
-
-/** The mean of a map along some strokes, from 0 to 1. */
-function shareOf(strokes: readonly Blob[], map: Raster): number {
-  let total = 0;
-  for (const stroke of strokes) {
-    forEachPixel(stroke, (x, y) => {
-      total += chanceAt(map, stroke, x, y);
-    });
-  }
-  return total / massOf(strokes);
+/** The pieces of some strokes that a map shows. */
+function shownBy({ data, width, height }: Raster, strokes: readonly Blob[]): Blob[] {
+  return strokes.flatMap((stroke) => {
+    const [across, down] = [width / stroke.source.width, height / stroke.source.height];
+    return piecesOf(stroke, (x, y) => data[((y * down) | 0) * width + ((x * across) | 0)]! > 255 * SHOWS);
+  });
 }
 
+const clippedTo = (rect: Rect, strokes: readonly Blob[]): Blob[] =>
+  strokes.flatMap((stroke) => (distanceBetween(rect, stroke) ? [] : piecesOf(stroke, (x, y) => contains(rect, x, y))));
+
 /** Strokes that all but touch. One stroke falls into pieces where it runs over darker ink. */
-function clustersOf(strokes: readonly Blob[], acrossPx: number, downPx = acrossPx): Blob[][] {
+function clustersOf(strokes: readonly Blob[], acrossPx: number, downPx = acrossPx): Cluster[] {
   if (strokes.length === 0) return [];
   const [{ width }, area] = [strokes[0]!.source, unite(strokes)];
   const columns = Math.ceil(widthOf(area) / acrossPx);
@@ -42,7 +39,7 @@ function clustersOf(strokes: readonly Blob[], acrossPx: number, downPx = acrossP
     clusters.push([]);
   });
   for (const stroke of strokes) clusters[clusterAt[cellAt(stroke.pixels[0]!)]!]!.push(stroke);
-  return clusters;
+  return clusters.map((own) => ({ ...unite(own), strokes: own }));
 }
 
 /** How much bare paper lies between the strokes, in each of their columns or rows. */
@@ -69,51 +66,46 @@ function isLargeCross(strokes: readonly Blob[], emPx: number): boolean {
   return Math.min(upper[1]! - upper.at(-1)!, lower.at(-1)! - lower[1]!) > emPx / 3;
 }
 
-/** A tick is about the place where it turns, however far its tail runs. */
-function cornerOf(tick: readonly Blob[], emPx: number): Rect {
-  const { pixels, source, bottom } = cheapest(tick, (stroke) => -stroke.bottom)!;
+/** A tick is about the place where it turns, however far its tail runs. A barb across the tail makes it half a cross. */
+function tickOf({ strokes, top }: Cluster, barbs: readonly Cluster[], emPx: number): Mark {
+  const { pixels, source, bottom } = cheapest(strokes, (stroke) => -stroke.bottom)!;
   const x = pixels.reduce((last, at) => Math.max(last, at)) % source.width;
-  return { left: x, right: x, top: Math.max(unite(tick).top, bottom - emPx), bottom };
+  const cuts = (barb: Cluster): boolean => !isOneSweep([...barb.strokes, ...clippedTo(barb, strokes)], emPx);
+  const isHalf = barbs.some((barb) => barb.left + barb.right > 2 * x && cuts(barb));
+  return { left: x, right: x, top: Math.max(top, bottom - emPx), bottom, kind: isHalf ? 'cross' : 'tick' };
 }
 
-/** The ticks, crosses and rings in a cluster. Long tails run into one another, so each is known by its own pixels. */
-function drawnIn(cluster: readonly Blob[], maps: Maps, emPx: number): Mark[] {
-  const isLevel = widthOf(unite(cluster)) > 5 * heightOf(unite(cluster));
-  if (isOneSweep(cluster, emPx))
-    return !isLevel && shareOf(cluster, maps.tick) > SHOWS / 2 ? [{ ...cornerOf(cluster, emPx), kind: 'tick' }] : [];
-  if (isLargeCross(cluster, emPx)) return [{ ...unite(cluster), kind: 'cross' }];
-  const inkOf = (map: Raster, shows = true): Blob[] =>
-    cluster.flatMap((stroke) => piecesOf(stroke, (x, y) => chanceAt(map, stroke, x, y) > SHOWS === shows));
-  const [barb, rest] = [unite(inkOf(maps.cross)), inkOf(maps.cross, false)];
-  const isHalfTick = spanOf(barb) > 0.6 * emPx && isOneSweep(rest, emPx) && shareOf(rest, maps.tick) > SHOWS;
-  if (isHalfTick) return [{ ...cornerOf(cluster, emPx), kind: 'cross' }];
-  return MARK_KINDS.flatMap((kind) => {
-    const own = inkOf(maps[kind]);
-    // A stroke of a character may look like a mark, but it is the lesser part of the ink around it.
-    const isLesser = 3 * massOf(own) < massOf(cluster);
-    if (isLesser && kind !== 'tick') return [];
-    const leastPx = (isLesser ? 2.5 : LEAST_SPAN[kind]) * emPx;
-    return clustersOf(own, kind === 'loop' ? emPx : emPx / 5)
-      .filter((strokes) => spanOf(unite(strokes)) > leastPx && (kind === 'tick' || !isOneSweep(strokes, emPx)))
-      .map((strokes) => ({ ...(kind === 'tick' ? cornerOf(strokes, emPx) : unite(strokes)), kind }));
-  });
-}
-
-/** Sorts the marker's ink into marks and notes. Whatever is no mark is a note, whether or not it can be read. */
-export function findMarks(ink: readonly Blob[], maps: Maps, emPx: number): { marks: Mark[]; notes: Blob[][] } {
-  const marks: Mark[] = [];
+/** Sorts the marker's ink into marks, each known by its own pixels since they run into one another, and notes. */
+export function findMarks(all: readonly Blob[], maps: Maps, emPx: number): { marks: Mark[]; notes: Blob[][] } {
   // Ink that came through from the other side is all specks.
-  const isFirm = (strokes: readonly Blob[]): boolean => strokes.some((stroke) => spanOf(stroke) > 0.6 * emPx);
-  const writing = clustersOf(ink, emPx / 5).flatMap((cluster) => {
-    const drawn = isFirm(cluster) ? drawnIn(cluster, maps, emPx) : [];
-    marks.push(...drawn);
-    return cluster.filter((stroke) => !drawn[0] || sum(MARK_KINDS, (kind) => shareOf([stroke], maps[kind])) < SHOWS);
-  });
-  const notes: Blob[][] = [];
-  for (const strokes of clustersOf(writing, emPx / 2, emPx / 8).filter(isFirm)) {
-    const isLone = strokes.filter((stroke) => isFirm([stroke])).length === 1;
-    if (isLone && isOneSweep(strokes, emPx)) marks.push({ ...unite(strokes), kind: 'slash' });
-    else notes.push(strokes);
-  }
-  return { marks, notes };
+  const firmIn = ({ strokes }: Cluster): number => strokes.filter((stroke) => spanOf(stroke) > 0.6 * emPx).length;
+  const ink = clustersOf(all, emPx / 2).flatMap((cluster) => (firmIn(cluster) ? cluster.strokes : []));
+  const find = (strokes: readonly Blob[], gapPx = emPx / 5): Cluster[] =>
+    clustersOf(strokes, gapPx).filter((cluster) => spanOf(cluster) > 0.7 * emPx);
+  const isSweep = ({ strokes }: Cluster): boolean => isOneSweep(strokes, emPx);
+  const [ticked, crossed] = [shownBy(maps.tick, ink), shownBy(maps.cross, ink)];
+  // A stroke of a character may look like a mark, but it is small, and the lesser part of the ink around it.
+  const standsOut = (mark: Cluster, ems: number): boolean => {
+    const [marked, around] = [[...ticked, ...crossed], grow(mark, emPx / 2)];
+    return spanOf(mark) > ems * emPx || massOf(clippedTo(around, marked)) > 0.7 * massOf(clippedTo(around, ink));
+  };
+  const ticks = find(ticked).filter((tick) => standsOut(tick, 2.5) && widthOf(tick) < 5 * heightOf(tick));
+  const small = find(crossed).filter((cross) => standsOut(cross, 1.2));
+  const [barbs, large] = [small.filter(isSweep), find(ink).filter(({ strokes }) => isLargeCross(strokes, emPx))];
+  const crosses = [...without(small, barbs), ...large];
+  // A smaller loop may as well be a B or a 6.
+  const isRing = (loop: Cluster): boolean => widthOf(loop) > emPx && spanOf(loop) > 1.5 * emPx && !isSweep(loop);
+  const loops = find(shownBy(maps.loop, ink), emPx / 2).filter(isRing);
+
+  const drawn = [...ticks, ...crosses, ...loops].flatMap(({ strokes }) => strokes);
+  const taken = new Set(drawn.flatMap(({ pixels }) => [...pixels]));
+  const free = ink.filter(({ pixels }) => pixels.filter((at) => taken.has(at)).length < SHOWS * pixels.length);
+  const rest = clustersOf(free, emPx / 2, emPx / 8).filter(firmIn);
+  const lone = rest.filter((cluster) => firmIn(cluster) === 1 && isSweep(cluster));
+  const isPieceOf = (tick: Rect, stroke: Rect): boolean => distanceBetween(tick, stroke) < spanOf(tick) / 2;
+  const slashes = lone.filter((slash) => spanOf(slash) > 0.8 * emPx && !ticks.some((tick) => isPieceOf(tick, slash)));
+  const named = (kind: Mark['kind'], found: Rect[]): Mark[] => found.map((rect) => ({ ...unite([rect]), kind }));
+  const own = ticks.filter((tick) => large.every((cross) => distanceBetween(cross, tick) > 0));
+  const marks = [own.map((tick) => tickOf(tick, barbs, emPx)), named('cross', crosses), named('loop', loops)].flat();
+  return { marks: [...marks, ...named('slash', slashes)], notes: without(rest, lone).map(({ strokes }) => strokes) };
 }

@@ -1,48 +1,44 @@
 import { clamp } from '@notebook/domain';
 import { forEachBlob } from '../image/plane.ts';
-import { sum } from '../lists.ts';
 import { type Doubts, RED } from './doubts.ts';
 import { HANDWRITING, LIKELY, type Look } from './network.ts';
 
 /** How much the other strokes of a pen count beside a stroke's own look. */
 const PEN_WEIGHT = 0.7;
+/** The network is unsure of red in a dim photo, so redness adds this many times itself to the log odds. */
+const RED_WEIGHT = 30;
 /** A thin or dull red stroke is never plainly red at one pixel, but is at least this red on the whole. */
-const DULL_RED = 0.09;
+const DULL_RED = 0.06;
 
 const logOdds = (votes: number, pixels: number): number => Math.log((votes + 2 * pixels) / (257 * pixels - votes));
 
 /** Gives each whole stroke to the pupil or the marker. Each of them mostly keeps to a pen of their own. */
 export function settleWriters({ pixels, pens, redness }: Doubts, { page: { width }, ink, byMarker }: Look): void {
   const [mask, tinges] = [new Uint8Array(byMarker.length), new Int8Array(byMarker.length)];
-  const strokes: { pixels: Int32Array; votes: number; isRed: boolean }[] = [];
+  const [red, other] = [
+    { votes: 0, count: 0 },
+    { votes: 0, count: 0 },
+  ];
+  const strokes: { pixels: Int32Array; look: number; pen: typeof red }[] = [];
   const measure = (stroke: Int32Array): void => {
-    let [votes, tinge] = [0, 0];
-    for (let i = 0; i < stroke.length; i++) {
-      votes += byMarker[stroke[i]!]!;
-      tinge += tinges[stroke[i]!]!;
-    }
-    strokes.push({ pixels: stroke.slice(), votes, isRed: tinge > 100 * DULL_RED * stroke.length });
+    const total = (values: Uint8Array | Int8Array): number => stroke.reduce((sum, at) => sum + values[at]!, 0);
+    const [votes, redder] = [total(byMarker), Math.max(0, total(tinges) / stroke.length / 100 - DULL_RED)];
+    const pen = redder ? red : other;
+    pen.votes += votes;
+    pen.count += stroke.length;
+    strokes.push({ pixels: stroke.slice(), look: logOdds(votes, stroke.length) + RED_WEIGHT * redder, pen });
   };
-  // Plain red is taken apart from the rest first, since marks cross answers.
-  for (const isRed of [true, false]) {
-    for (let i = 0; i < pixels.length; i++) {
-      if ((pens[i] === RED) !== isRed || ink.data[pixels[i]! * 3 + HANDWRITING]! <= LIKELY / 2) continue;
-      mask[pixels[i]!] = 1;
-      tinges[pixels[i]!] = 100 * clamp(redness[i]!, -1, 1);
-    }
+  // Red is taken apart from the rest first, since marks cross answers.
+  for (const takesRed of [true, false]) {
+    pixels.forEach((at, i) => {
+      const isRed = pens[i] === RED || (redness[i]! > DULL_RED && byMarker[at]! > LIKELY);
+      if (isRed === takesRed && ink.data[at * 3 + HANDWRITING]! > LIKELY / 2) mask[at] = 1;
+      tinges[at] = 100 * clamp(redness[i]!, -1, 1);
+    });
     forEachBlob(mask, width, measure, pixels);
   }
-  for (const isRed of [true, false]) {
-    const pen = strokes.filter((stroke) => stroke.isRed === isRed);
-    const lean =
-      PEN_WEIGHT *
-      logOdds(
-        sum(pen, ({ votes }) => votes),
-        sum(pen, ({ pixels }) => pixels.length),
-      );
-    for (const { pixels, votes } of pen) {
-      const writer = lean + logOdds(votes, pixels.length) > 0 ? 255 : 0;
-      for (let i = 0; i < pixels.length; i++) byMarker[pixels[i]!] = writer;
-    }
+  for (const { pixels, look, pen } of strokes) {
+    const writer = PEN_WEIGHT * logOdds(pen.votes, pen.count) + look > 0 ? 255 : 0;
+    for (let i = 0; i < pixels.length; i++) byMarker[pixels[i]!] = writer;
   }
 }

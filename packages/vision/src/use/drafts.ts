@@ -1,67 +1,14 @@
-import {
-  boxWithin,
-  type Classification,
-  cornersOf,
-  MAX,
-  type MarkedItem,
-  type Pictures,
-  type PieceReading,
-  type QuestionBox,
-  type QuestionContent,
-  type QuestionReading,
-  WHOLE_BOX,
-  withInstruction,
-} from '@notebook/domain';
-import { bearsOnAnswer, bodyOf, instructionFrom } from '@notebook/marking';
-import type { Page, Part } from '../assemble/types.ts';
+import { boxWithin, cornersOf, MAX, type Pictures, type QuestionBox, type QuestionReading } from '@notebook/domain';
+import type { Page } from '../assemble/types.ts';
 import type { FlatPage } from '../flatten/types.ts';
-import { centredIn, grow, type Rect, toBox, toRect, unite, wholeRect } from '../image/rects.ts';
+import { centredIn, grow, type Rect, toBox, unite, wholeRect } from '../image/rects.ts';
 import { without } from '../lists.ts';
 import type { Layers } from '../segment/types.ts';
+import { type ContentSource, contentOf } from './content.ts';
 import { boxedExcerpt, type Excerpt, proposedExcerpts, snapToPrint, textIn } from './excerpts.ts';
 import { encodePictures } from './pictures.ts';
 
-export interface DraftSource {
-  flat: FlatPage;
-  layers: Layers;
-  tree: Page;
-  /** The same marks that Homework mode gives. */
-  items: ReadonlyMap<Part, MarkedItem>;
-  classify(text: string): Pick<Classification, 'subject' | 'difficulty'>;
-}
-
-/** A heading goes with a question that it says something about, or that is nothing without it. */
-function instructionOf({ instruction: heading, number, parts }: Excerpt, { items }: DraftSource): string {
-  const instruction = instructionFrom(heading);
-  const standsAlone = number !== '' || parts.some((part) => items.get(part)?.answerSource === 'calculation');
-  return standsAlone && !bearsOnAnswer(instruction) ? '' : bodyOf(instruction);
-}
-
-function contentOf(
-  { text: words, parts }: Excerpt,
-  instruction: string,
-  { items, classify }: DraftSource,
-): QuestionContent {
-  const text = withInstruction(words, instruction).slice(0, MAX.textLength);
-  const marked = parts.flatMap((part) => (items.has(part) ? { ...items.get(part)!, number: part.number } : []));
-  const ofEach = (field: 'detected' | 'expected' | 'explanation', between: string): string =>
-    marked
-      .flatMap((item) => (item[field] ? `${marked.length > 1 ? item.number : ''}${item[field]}` : []))
-      .join(between);
-  const isSolved = marked.length > 0 && marked.every(({ answerSource }) => answerSource === 'calculation');
-  const firstWrong = marked.find(({ correct }) => correct === false);
-  return {
-    ...classify(text),
-    ...(isSolved && { subject: 'math' }),
-    text,
-    myAnswer: ofEach('detected', '；').slice(0, MAX.answerLength),
-    correctAnswer: isSolved ? ofEach('expected', '；').slice(0, MAX.answerLength) : '',
-    explanation: ofEach('explanation', '\n').slice(0, MAX.textLength),
-    answerSource: isSolved ? 'calculation' : 'none',
-    errorType: firstWrong?.errorType ?? 'unknown',
-    slip: firstWrong?.slip ?? null,
-  };
-}
+export type DraftSource = ContentSource & { flat: FlatPage; layers: Layers; tree: Page };
 
 /** A figure goes in the question's own picture, unless that would bring other questions' print in with it. */
 function withFigures({ rects: [stem, ...others] }: Excerpt, { rows }: Page): { frame: Rect; apart: Excerpt['rects'] } {
@@ -82,9 +29,9 @@ function withFigures({ rects: [stem, ...others] }: Excerpt, { rows }: Page): { f
 }
 
 /** With no box drawn there is always at least one, so that a photo in which no question is found can be saved. */
-function proposals({ tree, layers }: DraftSource): Excerpt[] {
+function proposals({ tree, layers: { even } }: DraftSource): Excerpt[] {
   const found = proposedExcerpts(tree);
-  if (found.length === 0) return [boxedExcerpt(tree, toRect(WHOLE_BOX, layers.even))];
+  if (found.length === 0) return [boxedExcerpt(tree, { left: 0, top: 0, right: even.width, bottom: even.height })];
   const isRight = ({ feedback }: Excerpt): number => Number(feedback.verdict !== 'wrong');
   const kept = new Set(found.toSorted((a, b) => isRight(a) - isRight(b)).slice(0, MAX.boxesPerPhoto));
   return found.filter((excerpt) => kept.has(excerpt));
@@ -108,6 +55,12 @@ export async function draftsOf(
     const key = JSON.stringify(rect);
     return shared.get(key) ?? shared.set(key, encodePictures(layers, rect)).get(key)!;
   };
+  const pieceOf = async ({ role, ...rect }: Rect & { role: string }) => ({
+    role: role as QuestionReading['pieces'][number]['role'],
+    box: toBox(withMargin(rect), layers.even),
+    text: role === 'figure' ? '' : textIn(tree, rect),
+    pictures: await picturesOf(withMargin(rect)),
+  });
 
   const drafts: QuestionReading[] = [];
   for (const [at, excerpt] of excerpts.entries()) {
@@ -115,23 +68,15 @@ export async function draftsOf(
     const { rects, passage, feedback, numberRect } = excerpt;
     const { frame, apart } = boxes[at] ? { frame: rects[0]!, apart: rects.slice(1) } : withFigures(excerpt, tree);
     const rect = boxes[at] ? frame : withMargin(frame);
-    const pictures = await picturesOf(rect);
     const pieces = [...(passage?.rects ?? []).map((each) => ({ ...each, role: 'passage' as const })), ...apart];
     drafts.push({
       boxId: boxes[at]?.id ?? null,
       box: toBox(rect, layers.even),
       preselected: drawn.length > 0 || excerpts.length === 1 || feedback.verdict === 'wrong',
-      content: contentOf(excerpt, instructionOf(excerpt, source), source),
+      content: contentOf(excerpt, source),
       correction: feedback.correction,
-      pictures,
-      pieces: await Promise.all(
-        pieces.map(async (piece) => ({
-          role: piece.role as PieceReading['role'],
-          box: toBox(withMargin(piece), layers.even),
-          text: piece.role === 'figure' ? '' : textIn(tree, piece),
-          pictures: await picturesOf(withMargin(piece)),
-        })),
-      ),
+      pictures: await picturesOf(rect),
+      pieces: await Promise.all(pieces.map(pieceOf)),
       numberBox: numberRect && boxWithin(toBox(rect, layers.even), toBox(numberRect, layers.even)),
       holdsFigure: centredIn(rect, tree.figures).length > 0,
     });

@@ -6,22 +6,17 @@ import type { Page, Part, Question, Section } from '../assemble/types.ts';
 import { withTokens } from '../assemble/words.ts';
 import { centredIn, centreX, centreY, distanceBetween, grow, type Rect, unite } from '../image/rects.ts';
 import { cheapest, sum, without } from '../lists.ts';
+import type { TextLine } from '../read/types.ts';
 
 /** What becomes one draft: a question of the tree, a sum of a drill, or whatever the user boxed. */
 export type Excerpt = Question & Pick<Section, 'instruction' | 'passage'>;
 
 /** The print inside a rectangle, less that inside another. */
 export function textIn({ rows }: Page, rect: Rect, leftOut: Rect | null = null): string {
-  return textOfRows(
-    rows.flatMap(({ lines, column }) => {
-      const within = lines
-        .map((line) =>
-          withTokens(line, without(centredIn(rect, line.tokens), leftOut ? centredIn(leftOut, line.tokens) : [])),
-        )
-        .filter(({ tokens }) => tokens.length > 0);
-      return within.length > 0 ? [rowOf(within, column)] : [];
-    }),
-  );
+  const clip = (line: TextLine): TextLine =>
+    withTokens(line, without(centredIn(rect, line.tokens), leftOut ? centredIn(leftOut, line.tokens) : []));
+  const within = rows.map(({ lines }) => lines.map(clip).filter(({ tokens }) => tokens[0]));
+  return textOfRows(within.flatMap((lines, at) => (lines[0] ? rowOf(lines, rows[at]!.column) : [])));
 }
 
 function questionsOf({ sections }: Page): Excerpt[] {
@@ -31,15 +26,9 @@ function questionsOf({ sections }: Page): Excerpt[] {
 }
 
 function excerptOfPart(part: Part, question: Excerpt): Excerpt {
-  return {
-    ...question,
-    numberRect: null,
-    instruction: `${question.instruction} ${part.instruction}`.trim(),
-    text: part.text,
-    rects: [{ ...extentOf(part), role: 'stem' }],
-    parts: [part],
-    feedback: part.feedback,
-  };
+  const instruction = `${question.instruction} ${part.instruction}`.trim();
+  const rects: Excerpt['rects'] = [{ ...extentOf(part), role: 'stem' }];
+  return { ...question, numberRect: null, instruction, text: part.text, rects, parts: [part], feedback: part.feedback };
 }
 
 /** Each numbered question whole, and each sum of a drill that has no number. */

@@ -15,11 +15,8 @@ export async function loadClassifier(): Promise<Classifier> {
     const features = featuresOf(text);
     const subject = likeliest(SUBJECTS, predict(subjectModel, features));
     // Only maths questions come with graded difficulties to learn from.
-    const difficulty =
-      subject.value === 'math'
-        ? likeliest(DIFFICULTIES, predict(difficultyModel, features))
-        : { value: UNCLASSIFIED.difficulty, confidence: 0 };
-    return { subject, difficulty };
+    if (subject.value !== 'math') return { subject, difficulty: { value: UNCLASSIFIED.difficulty, confidence: 0 } };
+    return { subject, difficulty: likeliest(DIFFICULTIES, predict(difficultyModel, features)) };
   };
 }
 

@@ -1,4 +1,5 @@
 import { gunzipSync, gzipSync } from 'node:zlib';
+import { sum } from '../../lists.ts';
 import { FEATURE_ROWS } from './features.ts';
 
 /** Softmax regression with no bias: `FEATURE_ROWS` rows of one weight a class, each to be multiplied by `scale`. */
@@ -9,14 +10,10 @@ export interface LinearModel {
 
 export function predict({ weights, scale }: LinearModel, features: readonly number[]): number[] {
   const classes = weights.length / FEATURE_ROWS;
-  const sums = new Array<number>(classes).fill(0);
-  for (const row of features) {
-    for (let column = 0; column < classes; column++) sums[column]! += weights[row * classes + column]!;
-  }
+  const sums = Array.from({ length: classes }, (_, at) => sum(features, (row) => weights[row * classes + at]!));
   const top = Math.max(...sums);
-  const odds = sums.map((sum) => Math.exp(((sum - top) * scale) / Math.sqrt(features.length || 1)));
-  const total = odds.reduce((sum, value) => sum + value);
-  return odds.map((value) => value / total);
+  const odds = sums.map((each) => Math.exp(((each - top) * scale) / Math.sqrt(features.length || 1)));
+  return odds.map((each) => each / sum(odds, Number));
 }
 
 /** The file is gzip round a little-endian float32 scale and a signed byte for each weight. */
