@@ -259,8 +259,8 @@ describe('an exercise book', () => {
     expect(isCopied('日期', column(['25×4=100', '63÷9=7', '18+26=44'], 3, 2))).toEqual([true, true, true]);
   });
 
-  it('has each line cut into question and answer', () => {
-    const [{ parts }] = questionsOf(treeOf([], { pupil: [pen('25×4=100', 3, 1)] }));
+  it.each(['25×4=100', { '25×4-100': 0.6, '25×4=100': 0.4 }])('has %j cut into question and answer', (seen) => {
+    const [{ parts }] = questionsOf(treeOf([], { pupil: [pen(seen, 3, 1, { onPage: '25×4=100' })] }));
     expect(parts[0].rect.right / EM).toBeCloseTo(5.5, 0);
     expect(parts[0].answer.rect).toMatchObject({ left: parts[0].rect.right, right: 7 * EM });
   });

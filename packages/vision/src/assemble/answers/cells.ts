@@ -1,4 +1,4 @@
-import { distanceBetween, overlapX, overlapY, type Rect, unite, widthOf } from '../../image/rects.ts';
+import { distanceBetween, overlapX, type Rect, unite } from '../../image/rects.ts';
 import { splitWhere } from '../../lists.ts';
 import { textOf } from '../../read/print/text.ts';
 import type { TextLine, Token } from '../../read/types.ts';
@@ -36,16 +36,13 @@ export function joinCells(cells: readonly Cell[], kind: Cell['kind'], text: stri
 }
 
 /** Whether one thing ends and the next begins between two tokens. */
-function isBreak(run: readonly Token[], next: Token, emPx: number, writtenAt: Nearby<Rect>): boolean {
+function isBreak(run: readonly Token[], next: Token, emPx: number): boolean {
   const last = run.at(-1)!;
-  const gap = { ...last, left: last.right, right: next.left };
-  if (/^[=≈]$/.test(last.text) && !next.shape) {
-    const isWrittenIn = writtenAt(gap).some((line) => Math.min(overlapX(line, gap), overlapY(line, gap)) > 0.5 * emPx);
-    return widthOf(gap) > 1.2 * emPx || (isWrittenIn && !/[□a-z]/i.test(shapeOf(run)));
-  }
+  const gap = (next.left - last.right) / emPx;
+  if (/^[=≈]$/.test(last.text) && !next.shape) return gap > 1.2;
   if (/^\p{L}{2,9}[:。]$/u.test(shapeOf(run)) && /^[-\d(a-z]/i.test(shapeOf([next]))) return true;
   const isJoined = SIGN.test(last.text) || SIGN.test(next.text) || last.text === '(' || next.text === ')';
-  return widthOf(gap) > (isJoined ? 2.6 : last.shape || next.shape ? 1.4 : 1.05) * emPx;
+  return gap > (isJoined ? 2.6 : last.shape || next.shape ? 1.4 : 1.05);
 }
 
 /** How many of some tokens are a sum, an equation, a comparison or a conversion; 0 if they are words. */
@@ -79,7 +76,7 @@ export function cellsOf(rows: readonly TextLine[][], writtenAt: Nearby<Rect>): C
     // The brackets of a choice or of true-or-false often stand far off, at either end of the row.
     const ends = [row === 0 && inked[0], inked.at(-1)].filter((token) => token && token.shape === 'bracket');
     const isHeld = (run: Token[], next: Token): boolean => ends.includes(run.at(-1)) || ends.includes(next);
-    const runs = splitWhere(inked, (run, next) => !isHeld(run, next) && isBreak(run, next, emPx, writtenAt));
+    const runs = splitWhere(inked, (run, next) => !isHeld(run, next) && isBreak(run, next, emPx));
     const above = cells.at(-1);
     const rowAbove = cells.slice(cells.findLastIndex((cell) => cell.row < row - 1) + 1);
     const endsSentence =

@@ -96,8 +96,9 @@ export function copiedParts({ pupil }: Pick<Writing, 'pupil'>): Part[] {
     if (!question) return [];
     const steps = isEquation ? solving : /[=≈]-?[\d./ …%]+$/.test(text) ? [] : stepsAmong(entry, under, /^[-=≈]/);
     for (const step of steps) used.add(step);
-    const equals = isEquation ? undefined : entry.symbols.find((symbol) => /[=≈]/.test(symbol.text));
-    const cut = equals ? Math.min(entry.right, equals.x + 0.35 * heightOf(entry)) : entry.right;
+    const equals = entry.symbols.find((it) => /[=≈]/.test(it.text)) ?? entry.symbols.findLast((it) => it.text === '-');
+    const isCut = equals && /[=≈]/.test(text) && !isEquation;
+    const cut = isCut ? Math.min(entry.right, equals.x + 0.35 * heightOf(entry)) : entry.right;
     const inline = /[=≈]./.test(text) && !isEquation ? answerOnLine(question, entry, cut, entriesAt) : null;
     const opening = read[at]!.text.slice(0, read[at]!.text.indexOf(question) + question.length + 1);
     const readings = pool(entry.looks, entryForm);
