@@ -7,7 +7,7 @@ import type { Ocr, Region } from './ocr/index.ts';
 function regionOf({ spine, heightPx }: Band): Region {
   const [first, last, middle] = [spine[0]!, spine.at(-1)!, sum(spine, ({ y }) => y) / spine.length];
   const slope = (last.y - first.y) / (last.x - first.x + heightPx);
-  return { ...grow({ left: first.x, right: last.x, top: middle, bottom: middle }, 0.8 * heightPx), slope };
+  return { ...grow({ left: first.x, right: last.x, top: middle, bottom: middle }, 0.95 * heightPx), slope };
 }
 
 /** All the text on a page, printed or written, row by row and as it was photographed. */

@@ -1,16 +1,16 @@
 import { clamp, type Size } from '@notebook/domain';
 import { type Blob, forEachPixel, piecesOf } from '../image/blobs.ts';
-import { byLeft, centreY, distanceBetween, heightOf, unite, widthOf } from '../image/rects.ts';
+import { byLeft, centreY, distanceBetween, heightOf, type Rect, unite, widthOf } from '../image/rects.ts';
 import { cheapest, splitWhere } from '../lists.ts';
 import { type Band, spineAt } from './spines.ts';
 import type { Line } from './types.ts';
 
-/** Distances from a spine, in line heights: ink on the line, any part of a character, and a stacked formula. */
-const CORE = 0.35;
-const BODY = 0.8;
-const REACH = 2.2;
+/** Distances from a spine, in characters: ink on the line, any part of a character, and a stacked formula. */
+const CORE = 0.42;
+const BODY = 0.95;
+const REACH = 2.6;
 /** Ink off the line joins it through a chain of gaps no wider than this, as a numerator does through its bar. */
-const GAP = 0.45;
+const GAP = 0.54;
 /** In characters: ink that no band runs through is a speck if it is smaller, and a frame or a drawing if taller. */
 const SMALLEST = 0.4;
 const TALLEST = 1.6;
@@ -29,11 +29,10 @@ function territoriesOf(bands: readonly Band[], page: Size, cellPx: number): Terr
   const cell = (px: number, count: number): number => clamp(Math.floor(px / cellPx), 0, count - 1);
   for (const [owner, { spine, heightPx }] of bands.entries()) {
     const [left, right] = [spine[0]!.x, spine.at(-1)!.x];
-    for (let column = cell(left - heightPx, columns); column <= cell(right + heightPx, columns); column++) {
+    for (let column = cell(left - 1.2 * heightPx, columns); column <= cell(right + 1.2 * heightPx, columns); column++) {
       const x = (column + 0.5) * cellPx;
       const [middle, beyond] = [spineAt(spine, x), Math.max(0, left - x, x - right)];
-      const last = cell(middle + REACH * heightPx, rows);
-      for (let row = cell(middle - REACH * heightPx, rows); row <= last; row++) {
+      for (let row = cell(middle - REACH * heightPx, rows); row <= cell(middle + REACH * heightPx, rows); row++) {
         const at = row * columns + column;
         const distance = Math.max(Math.abs((row + 0.5) * cellPx - middle), beyond) / heightPx;
         if (distance >= distances[at]!) continue;
@@ -56,13 +55,6 @@ function approachesOf(blob: Blob, { cellAt, owners, distances }: Territories): M
     last = at;
   });
   return nearest;
-}
-
-/** Moves from `loose` to `held` whatever a chain of small gaps joins to it. */
-function gather(held: Blob[], loose: Set<Blob>, gapPx: number): void {
-  for (const blob of held) {
-    for (const other of loose) if (distanceBetween(blob, other) <= gapPx && loose.delete(other)) held.push(other);
-  }
 }
 
 /** Gives each blob to the band that runs through it. One that joins two lines, or a line and a drawing, is cut. */
@@ -100,7 +92,8 @@ export function gatherLines(
   }
   const lines = claims.flatMap(({ held, loose }, at) => {
     const { spine, heightPx } = bands[at]!;
-    gather(held, loose, GAP * heightPx);
+    for (const own of held)
+      for (const next of loose) if (distanceBetween(own, next) <= GAP * heightPx && loose.delete(next)) held.push(next);
     strays.push(...loose);
     if (held.length === 0) return [];
     const rect = unite(held);
@@ -111,21 +104,18 @@ export function gatherLines(
   return { lines, strays };
 }
 
-/** The network passes over a digit or a sign that stands alone. Ink of a character's size is a line all the same. */
+/** The network passes over a digit or a sign that stands alone. Ink of a character's size is a line, unless a rule. */
 export function loneLines(strays: readonly Blob[], textHeightPx: number): Line[] {
   const emsOf = (blob: Blob): number => Math.max(widthOf(blob), heightOf(blob)) / textHeightPx;
   const small = strays.filter((blob) => emsOf(blob) > SMALLEST && emsOf(blob) < TALLEST);
   small.sort((a, b) => centreY(a) - centreY(b));
-  return splitWhere(small, (row, next) => centreY(next) - centreY(row[0]!) > BODY * textHeightPx)
+  return splitWhere(small, (row, next) => centreY(next) - centreY(row[0]!) > 2 * CORE * textHeightPx)
     .flatMap((row) => splitWhere(row.sort(byLeft), (run, next) => next.left - run.at(-1)!.right > textHeightPx))
-    .flatMap((blobs) => {
-      const rect = unite(blobs);
-      const isRule = widthOf(rect) > textHeightPx && heightOf(rect) < SMALLEST * textHeightPx;
-      return isRule ? [] : levelLine(blobs);
-    });
+    .map((blobs) => levelLine(blobs))
+    .filter((line) => widthOf(line) <= textHeightPx || heightOf(line) >= SMALLEST * textHeightPx);
 }
 
-export function levelLine(blobs: Blob[]): Line {
-  const rect = unite(blobs);
+export function levelLine(blobs: Blob[], ...others: Rect[]): Line {
+  const rect = unite([...blobs, ...others]);
   return { ...rect, blobs, spine: [rect.left, rect.right].map((x) => ({ x, y: centreY(rect) })) };
 }

@@ -16,12 +16,9 @@ const blobsIn = (lines: readonly Line[]): Blob[] => lines.flatMap(({ blobs }) =>
 
 /** The back of the sheet shows through as lines that are much paler than the page's own print. */
 function withoutGhosts(lines: readonly Line[]): Line[] {
-  const toneOf = ({ blobs }: Line): number => percentile(blobs.map(darknessOf), 0.8);
-  const usual = percentile(
-    lines.flatMap((line) => new Array<number>(line.blobs.length).fill(toneOf(line))),
-    0.6,
-  );
-  return lines.filter((line) => toneOf(line) > usual / 2);
+  const tones = lines.map(({ blobs }) => blobs.map(darknessOf));
+  const usual = percentile(tones.flat(), 0.75);
+  return lines.filter((_, at) => percentile(tones[at]!, 0.8) > usual / 2);
 }
 
 /** The network says roughly where a drawing is, and the print there that is no text says exactly. */
@@ -29,10 +26,8 @@ function fitted(patches: readonly Rect[], drawn: readonly Blob[], textHeightPx: 
   const rects: Rect[] = [];
   for (const patch of patches) {
     const reach = grow(patch, Math.max(widthOf(patch), heightOf(patch)) / 2 + textHeightPx);
-    const ink = drawn.filter(
-      (blob) =>
-        distanceBetween(blob, patch) === 0 && widthOf(blob) < widthOf(reach) && heightOf(blob) < heightOf(reach),
-    );
+    const fits = (blob: Blob): boolean => widthOf(blob) < widthOf(reach) && heightOf(blob) < heightOf(reach);
+    const ink = drawn.filter((blob) => distanceBetween(blob, patch) === 0 && fits(blob));
     if (massOf(ink) < 0.15 * textHeightPx ** 2) continue;
     const rect = unite([patch, ...ink]);
     const twin = rects.find((other) => coincide(other, rect));
@@ -47,16 +42,14 @@ export function findRegions(layers: Layers, maps: Maps): Regions {
   const { even: page, textHeightPx } = layers;
   const fullStop = (textHeightPx / 16) ** 2;
   const written = findBands(maps.writtenLine, page, textHeightPx);
-  const printed = findBands(maps.printLine, page, textHeightPx);
   const printInk = findBlobs(layers.print, PRINT_BELOW, fullStop);
-  const print = gatherLines(printed, printInk, page, textHeightPx);
-  const pupilInk = findBlobs(layers.pupil, PEN_BELOW, fullStop);
-  const pupil = gatherLines(written, pupilInk, page, textHeightPx);
+  const print = gatherLines(findBands(maps.printLine, page, textHeightPx), printInk, page, textHeightPx);
+  const pupil = gatherLines(written, findBlobs(layers.pupil, PEN_BELOW, fullStop), page, textHeightPx);
   const marker = findMarks(findBlobs(layers.marker, PEN_BELOW, fullStop), maps, textHeightPx);
   // A short note is one line, even where the network saw none, as happens among marks.
-  const notes = marker.notes.map(levelLine);
+  const notes = marker.notes.map((blobs) => levelLine(blobs));
   const long = notes.filter((note) => Math.min(widthOf(note) / 2, heightOf(note)) > 2.2 * textHeightPx);
-  const spaces = findSpaces(maps, printInk, pupilInk, layers);
+  const spaces = findSpaces(maps, printInk, layers);
   const figures = fitted(findPatches(maps, ['figure'], page), print.strays, textHeightPx);
   const labels = figures
     .flatMap((figure) => centredIn(grow(figure, -textHeightPx), print.lines))

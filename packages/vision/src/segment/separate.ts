@@ -9,6 +9,7 @@ import { Doubts } from './doubts.ts';
 import { settleHighlights } from './highlights.ts';
 import { type Look, lookAt, MAP_CELL_PX } from './network.ts';
 import { splitLayers } from './restore.ts';
+import { BANDS_PER_CHARACTER } from './spines.ts';
 import { clearSurround } from './surround.ts';
 import type { Layers, Maps } from './types.ts';
 import { weigh } from './weigh.ts';
@@ -17,8 +18,6 @@ import { settleWriters } from './writers.ts';
 const MODEL = fileURLToPath(new URL('../../models/ink.onnx', import.meta.url));
 /** The heights of print that the network knows well. */
 const TRAINED_PX = { least: 16, usual: 21, most: 29 };
-/** A character's height, in thicknesses of the band that marks its line. */
-const BANDS_PER_CHARACTER = 2;
 const FEWEST_BAND_CELLS = 30;
 const MOST_ENLARGEMENT = 2.5;
 /** Small print is enlarged only up to this many pixels, which bounds the time that a page takes. */

@@ -12,13 +12,10 @@ export interface Band {
 /** A band is followed while it is this likely, and kept if it is somewhere more likely than not. */
 const FAINT = 70;
 const PLAIN = 128;
-/** A band is this share of its writing's height. */
-const THICKNESS = 0.42;
+/** The height of a line's characters, in thicknesses of the band that marks it. */
+export const BANDS_PER_CHARACTER = 2;
 
-interface Crest extends Point {
-  thickness: number;
-  peak: number;
-}
+type Crest = Point & { thickness: number; peak: number };
 
 /** Where a spine lies at `x`. Past its ends it is level. */
 export function spineAt(spine: readonly Point[], x: number): number {
@@ -47,8 +44,6 @@ function crestsAt({ data, width, height }: Raster, x: number): Crest[] {
   return crests;
 }
 
-const middleOf = (crests: readonly Crest[]): number => sum(crests, ({ y }) => y) / crests.length;
-
 /** Follows each band from left to right, over gaps narrower than half a character. */
 export function findBands(map: Raster, page: Size, textHeightPx: number): Band[] {
   const [across, down] = [page.width / map.width, page.height / map.height];
@@ -59,25 +54,23 @@ export function findBands(map: Raster, page: Size, textHeightPx: number): Band[]
     open = open.filter((track) => x - track.at(-1)!.x <= 1 + 0.4 * em);
     for (const crest of crestsAt(map, x)) {
       const followed = cheapest(open, (track) => {
-        const last = track.at(-1)!;
-        const step = Math.abs(last.y - crest.y);
-        return last.x < x && step < Math.max(0.4 * em, crest.thickness / 2) ? step : Infinity;
+        const step = Math.abs(track.at(-1)!.y - crest.y);
+        return track.at(-1)!.x < x && step < Math.max(0.4 * em, crest.thickness / 2) ? step : Infinity;
       });
       if (followed) followed.push(crest);
       else open.push(tracks[tracks.push([crest]) - 1]!);
     }
   }
-  return tracks
-    .filter((track) => track.some(({ peak }) => peak >= PLAIN))
-    .map((track) => {
-      const [left, right] = [track[0]!.x, track.at(-1)!.x + 1];
-      const steps = Math.ceil((right - left) / (2 * em));
-      const spine = Array.from({ length: steps + 1 }, (_, step) => {
-        const at = Math.round((step / steps) * (track.length - 1));
-        const y = middleOf(track.slice(Math.max(0, at - em), at + em + 1));
-        return { x: (left + ((right - left) * step) / steps) * across, y: y * down };
-      });
-      const thicknesses = track.map(({ thickness }) => thickness);
-      return { spine, heightPx: Math.max(0.7 * textHeightPx, (percentile(thicknesses, 0.5) * down) / THICKNESS) };
+  return tracks.flatMap((track) => {
+    if (track.every(({ peak }) => peak < PLAIN)) return [];
+    const [left, length] = [track[0]!.x, track.at(-1)!.x + 1 - track[0]!.x];
+    const steps = Math.ceil(length / (2 * em));
+    const spine = Array.from({ length: steps + 1 }, (_, step) => {
+      const at = Math.round((step / steps) * (track.length - 1));
+      const near = track.slice(Math.max(0, at - em), at + em + 1);
+      return { x: (left + (length * step) / steps) * across, y: (sum(near, ({ y }) => y) / near.length) * down };
     });
+    const heightsPx = track.map(({ thickness }) => thickness * down * BANDS_PER_CHARACTER);
+    return { spine, heightPx: Math.max(0.6 * textHeightPx, percentile(heightsPx, 0.5)) };
+  });
 }

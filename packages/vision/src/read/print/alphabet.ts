@@ -12,15 +12,7 @@ export const BRACE = '⎨';
 export const COVERS: Readonly<Record<string, string>> = { '⎷': 'sqrt', '⇀': 'overrightarrow', '‾': 'overline' };
 export const COVER_CLOSING = '⎤';
 
-const MARKS = [
-  FRACTION.opening,
-  FRACTION.closing,
-  RULE.opening,
-  RULE.closing,
-  BRACE,
-  ...Object.keys(COVERS),
-  COVER_CLOSING,
-];
+const MARKS = [...Object.values(FRACTION), ...Object.values(RULE), BRACE, ...Object.keys(COVERS), COVER_CLOSING];
 export const isMark = (symbol: string): boolean => MARKS.includes(symbol);
 
 export const TONED_VOWELS = 'āáǎàōóǒòēéěèīíǐìūúǔùǖǘǚǜü';
@@ -41,14 +33,14 @@ export type MathsTrack = (typeof MATHS_TRACKS)[number];
 /** Other ways in which a symbol is printed, besides its full-width form. */
 // biome-ignore format: a table
 export const VARIANTS: Readonly<Record<string, string>> = {
-  '-': '−–—', '≤': '⩽', '≥': '⩾', '△': 'Δ', '≌': '≅', '□': '☐', '○': '◯〇', '·': '⋅•', '…': '⋯', '|': '∣', "'": '′’‘', '"': '“”',
+  '-': '−–—ー', '≤': '⩽', '≥': '⩾', '△': 'Δ', '≌': '≅', '□': '☐', '○': '◯〇', '·': '⋅•', '…': '⋯', '|': '∣', "'": '′’‘', '"': '“”',
   '~': '∼', '√': '✓', ':': '∶', φ: 'ϕ', a: 'ɑ', g: 'ɡ',
 };
 
-/** Characters that little but their neighbours tells apart. */
+/** Characters that little but their neighbours tells apart. The recogniser leans to digits, so none passes for a letter. */
 const TWINS = ['0Oo○', '1lI|', 'xX×', 'aα', 'yγ', 'pPρ', 'wω', 'cC', 'sS', 'vV', 'kK'];
-export const areTwins = (a: string, b: string): boolean =>
-  TWINS.some((twins) => twins.includes(a) && twins.includes(b));
+export const passesFor = (symbol: string, other: string): boolean =>
+  /\D/.test(symbol) && other !== '' && TWINS.some((twins) => twins.includes(symbol) && twins.includes(other));
 
 const SYMBOL_OF = new Map(
   MATHS_SYMBOLS.flatMap((symbol) => [...(symbol + (VARIANTS[symbol] ?? ''))].map((form) => [form, symbol] as const)),
@@ -56,7 +48,8 @@ const SYMBOL_OF = new Map(
 
 /** The class that the maths reader gives a character. */
 export function symbolOf(character: string): string {
-  return SYMBOL_OF.get(character) ?? SYMBOL_OF.get(character.normalize('NFKC')) ?? OTHER;
+  if (!SYMBOL_OF.has(character)) SYMBOL_OF.set(character, SYMBOL_OF.get(character.normalize('NFKC')) ?? OTHER);
+  return SYMBOL_OF.get(character)!;
 }
 
 /** Stands for all Chinese characters in the counts of pairs. It is in Unicode's private area. */

@@ -1,6 +1,6 @@
 import { sum } from '../../lists.ts';
 import type { Reading } from '../types.ts';
-import { areTwins, COVERS, isMark, OTHER, symbolOf, TONED_VOWELS, WRITTEN } from './alphabet.ts';
+import { COVERS, isMark, OTHER, passesFor, symbolOf, WRITTEN } from './alphabet.ts';
 import { type Glyph, isSeen, presenceOf } from './maths-reader.ts';
 import { proofread } from './proofread.ts';
 
@@ -8,10 +8,10 @@ import { proofread } from './proofread.ts';
  * How often a reader gives what is printed no chance at all. The general recogniser has seen real print but few signs
  * of maths, which it skips or takes for letters: ∠ for L, ° for 0, ÷ for +. The maths reader takes parts of Chinese for signs.
  */
-const RECOGNISER_MISSES = { text: 0.005, sign: 0.35, nothing: 0.01 };
+const RECOGNISER_MISSES = { text: 0.04, sign: 0.35, nothing: 0.01 };
 const MATHS_READER_MISSES = { symbol: 0.02, other: 0.3 };
 /** How sure the recogniser is taken to be where it read nothing at all. */
-const SURE_OF_PAPER = 0.85;
+const SURE_OF_PAPER = 0.95;
 /** A spelling question prints wrong characters on purpose, so neighbours never overrule odds longer than this. */
 const LEAST_ODDS = 0.02;
 
@@ -28,40 +28,40 @@ function chanceOf(symbol: string, glyph?: Glyph): number {
   return sum(choicesOf(glyph), ({ text, probability }) => (classOf(text) === symbol ? probability : 0));
 }
 
-/** Pairs off what the two readers saw, preferring those that agree and those that stand together. */
+/** How much speaks for two glyphs being one character: that they stand together, and that they agree. */
+function likenessOf(first: Glyph, second: Glyph, emPx: number): number {
+  const nearness = 1 - ((first.x - second.x) / emPx) ** 2;
+  if (nearness < 0 || (first.text === ' ') !== (second.text === ' ') || isMark(classOf(second.text))) return -1;
+  const agreement = sum(choicesOf(first), ({ text, probability }) => probability * chanceOf(classOf(text), second));
+  return nearness * (presenceOf(first) * presenceOf(second) + 2 * Math.sqrt(agreement)) - 0.3;
+}
+
+/** Pairs off what the two readers saw, in order, for the most likeness. The recogniser's places drift among digits. */
 function align(recognised: readonly Glyph[], seen: readonly Glyph[], emPx: number): Pair[] {
-  const offers: { first: Glyph; second: Glyph; gain: number }[] = [];
-  for (const first of recognised) {
-    for (const second of seen) {
-      const nearness = 1 - Math.abs(first.x - second.x) / emPx;
-      if (nearness < 0 || (first.text === ' ') !== (second.text === ' ') || isMark(classOf(second.text))) continue;
-      const agreement = sum(choicesOf(first), ({ text, probability }) => probability * chanceOf(classOf(text), second));
-      const gain = nearness * (presenceOf(first) * presenceOf(second) + 2 * Math.sqrt(agreement));
-      if (gain > 0.2) offers.push({ first, second, gain });
-    }
+  const best = Array.from({ length: recognised.length + 1 }, () => new Float64Array(seen.length + 1));
+  for (const [i, first] of recognised.entries()) {
+    const [before, row] = [best[i]!, best[i + 1]!];
+    for (let j = 0; j < seen.length; j++)
+      row[j + 1] = Math.max(before[j + 1]!, row[j]!, before[j]! + likenessOf(first, seen[j]!, emPx));
   }
-  const partners = new Map<Glyph, Glyph>();
-  for (const { first, second } of offers.sort((a, b) => b.gain - a.gain)) {
-    if (!partners.has(first) && !partners.has(second)) partners.set(first, second).set(second, first);
+  const pairs: Pair[] = [];
+  for (let [i, j] = [recognised.length, seen.length]; i + j > 0;) {
+    if (best[i]![j] === best[i - 1]?.[j]) pairs.push([recognised[--i], undefined]);
+    else pairs.push([best[i]![j] === best[i]![j - 1] ? undefined : recognised[--i], seen[--j]]);
   }
-  return [
-    ...seen.map((glyph): Pair => [partners.get(glyph), glyph]),
-    ...recognised.filter((glyph) => !partners.has(glyph)).map((glyph): Pair => [glyph, undefined]),
-  ]
-    .filter((pair) => pair.every(Boolean) || isSeen(placeOf(pair)))
-    .sort((a, b) => placeOf(a).x - placeOf(b).x);
+  const found = pairs.reverse().filter((pair) => pair.every(Boolean) || isSeen(placeOf(pair)));
+  return found.sort((a, b) => placeOf(a).x - placeOf(b).x);
 }
 
 /** The chance that the recogniser saw what it did although this symbol is printed there. */
 function missOf(symbol: string, [recognised, seen]: Pair): number {
   const { nothing, text, sign } = RECOGNISER_MISSES;
-  if (symbol === '' || (recognised && isMark(symbol))) return nothing;
+  const unsure = text + sign * (1 - (recognised?.probability ?? SURE_OF_PAPER));
+  if (symbol === '' || (recognised && isMark(symbol))) return seen ? nothing : unsure;
   const named = classOf(recognised?.text ?? '');
-  const isText =
-    /[\w.,;:?!'"()。、]/.test(symbol) && (seen?.track ?? 'line') === 'line' && !(named && areTwins(symbol, named));
+  const isText = /[\w.,;:?!'"()。、]/.test(symbol) && (seen?.track ?? 'line') === 'line' && !passesFor(symbol, named);
   const areOperators = /[-+×=≈]/.test(symbol) && /[-+×÷=≈]/.test(named);
-  const areTones = [symbol, named].every((each) => each && TONED_VOWELS.includes(each));
-  return isText || areOperators || areTones ? text + sign * (1 - (recognised?.probability ?? SURE_OF_PAPER)) : sign;
+  return isText || areOperators ? unsure : sign;
 }
 
 /** What may stand at a place, weighed by the product of the two readers' chances. */

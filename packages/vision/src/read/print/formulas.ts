@@ -1,10 +1,12 @@
 import { splitWhere } from '../../lists.ts';
-import { BRACE, COVER_CLOSING, COVERS, FRACTION, isMark, type MathsTrack, RULE } from './alphabet.ts';
+import { BRACE, COVER_CLOSING, COVERS, FRACTION, isMark, type MathsTrack } from './alphabet.ts';
 import type { Glyph } from './maths-reader.ts';
 import type { Stack } from './stacks.ts';
 
 /** The most that a formula is believed when it does not close as it opened. */
 const MALFORMED = 0.3;
+/** A dash between two lines of text looks like a fraction, but its chance and that of its rows add up to less. */
+const BORNE_OUT = 1.1;
 
 const latexOf = (glyphs: readonly Glyph[]): string =>
   glyphs.map(({ text }) => (isMark(text) || /^[ ^\\$]$/.test(text) ? '' : text.replace(/^[%{}#&_]$/, '\\$&'))).join('');
@@ -20,20 +22,19 @@ function joined(text: string, parts: readonly Glyph[], most = 1): Glyph {
   return spanning(text, first.x - (first.reach ?? 0), last.x + (last.reach ?? 0), Math.min(most, leastOf(parts)));
 }
 
-export function stacked({ kind, from, to, probability }: Stack, rows: readonly Glyph[][]): Glyph {
-  const texts = rows.map((row) =>
-    latexOf(row)
-      .replace(/^[.,']+|[.,';，；。]+$/g, '')
-      .replace('()', '( )'),
-  );
-  const text = kind === 'fraction' ? `\\frac{${texts.join('}{')}}` : `\\begin{cases}${texts.join('\\\\ ')}\\end{cases}`;
-  return spanning(text, from, to, Math.min(texts.includes('') ? MALFORMED : probability, leastOf(rows.flat())));
+export function stacked({ kind, from, to, probability }: Stack, rows: readonly Glyph[][]): Glyph[] {
+  const texts = rows.map(latexOf).map((text) => text.replace(/^[.,']+|[.,';，；。]+$/g, '').replace('()', '( )'));
+  const text = kind === 'system' ? `\\begin{cases}${texts.join('\\\\ ')}\\end{cases}` : `\\frac{${texts.join('}{')}}`;
+  const ofRows = Math.min(texts.includes('') ? MALFORMED : 1, leastOf(rows.flat()));
+  if (probability + ofRows < BORNE_OUT) return [];
+  const whole = spanning(text, from, to, Math.min(probability, ofRows));
+  return kind === 'negative' ? [spanning('-', from, from, probability / 2), whole] : [whole];
 }
 
 /** Turns the maths reader's tracks and marks into LaTeX constructs. */
 export function withFormulas(glyphs: readonly Glyph[]): Glyph[] {
   const placed = glyphs.filter(({ text, track }) => track === 'line' || !isMark(text));
-  return withRules(withCovers(withScripts(withoutLooseEnds(placed))));
+  return withCovers(withScripts(withoutLooseEnds(placed))).filter(({ text }) => !isMark(text));
 }
 
 /** The end of a stack that could not be cut casts doubt on what stands beside it. So does a sign missing between fractions. */
@@ -80,15 +81,5 @@ function withCovers(glyphs: readonly Glyph[]): Glyph[] {
     const text = body.length > 0 ? `\\${name}${hasIndex ? `[${index[1]}]` : ''}{${latexOf(body)}}` : '√';
     folded.splice(at, end - at, joined(text, folded.slice(at, end), isClosed ? 1 : MALFORMED));
   }
-  return folded.filter(({ text }) => text !== COVER_CLOSING);
-}
-
-/** A rule under words only stresses them. Alone, or under the number of a cloze, it is a place for an answer. */
-function withRules(glyphs: readonly Glyph[]): Glyph[] {
-  const runs = splitWhere(glyphs, (run, next) => next.text === RULE.opening || run.at(-1)!.text === RULE.closing);
-  return runs.flatMap((run) => {
-    const body = run.filter(({ text }) => text !== RULE.opening && text !== RULE.closing);
-    const isSpace = run.length === body.length + 2 && /^\d{0,2}$/.test(latexOf(body));
-    return isSpace ? joined(`__${latexOf(body)}__`, run) : body;
-  });
+  return folded;
 }

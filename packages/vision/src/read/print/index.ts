@@ -1,18 +1,17 @@
 import { centredIn, unite, widthOf } from '../../image/rects.ts';
-import { sum } from '../../lists.ts';
+import { sum, without } from '../../lists.ts';
 import type { Layers, PrintLine } from '../../segment/types.ts';
 import type { TextLine } from '../types.ts';
-import { BRACE, WRITTEN } from './alphabet.ts';
-import { cutLine } from './cut.ts';
-import { type Glyph, isSeen } from './maths-reader.ts';
-import { mend } from './mend.ts';
+import { WRITTEN } from './alphabet.ts';
+import { cutLine, REACH_EMS } from './cut.ts';
+import { type Glyph, isSeen, isSure } from './maths-reader.ts';
+import { disputed, mend } from './mend.ts';
 import { type PrintReaders, readRibbon } from './read-ribbon.ts';
-import { joinRows, possibleSystems } from './systems.ts';
-import { isStacked, STACK_REACH_EMS, tokensOf } from './tokens.ts';
+import { findSystems } from './systems.ts';
+import { isStacked, spelt, tokensOf } from './tokens.ts';
 
 export { openMathsReader } from './maths-reader.ts';
 export type { PrintReaders } from './read-ribbon.ts';
-export { textOf } from './text.ts';
 
 /** Reads each line into tokens. Lines that are no text, or part of another's fraction, are left out. */
 export async function readPrint(
@@ -21,48 +20,36 @@ export async function readPrint(
   readers: PrintReaders,
   signal?: AbortSignal,
 ): Promise<TextLine[]> {
-  const read = new Map<TextLine, PrintLine>();
-  for (const line of lines) {
-    signal?.throwIfAborted();
-    read.set(await readLine(line, layers, readers), line);
+  const read = (line: PrintLine): Promise<TextLine> => readLine(line, layers, readers, signal);
+  let texts = await Promise.all(lines.map(read));
+  const equations = lines.filter((_, at) => /^.?\P{Script=Han}+[=<>≤≥]./u.test(spelt(texts[at]!.tokens)));
+  for (const system of await findSystems(equations, layers, readers.maths)) {
+    const whole = await read(system);
+    if (spelt(whole.tokens).includes('\\begin')) texts = [...without(texts, centredIn(system, texts)), whole];
   }
-  for (const rows of possibleSystems([...read.keys()])) {
-    const joined = joinRows(
-      rows.map((row) => read.get(row)!),
-      layers.textHeightPx,
-    );
-    const seen = await readers.maths(cutLine(joined, layers).ribbon);
-    if (!seen.some(({ text }) => text === BRACE)) continue;
-    const system = await readLine(joined, layers, readers);
-    if (!system.tokens.some(({ text }) => text.startsWith('\\begin'))) continue;
-    for (const row of rows) read.delete(row);
-    read.set(system, joined);
-  }
-  const legible = [...read.keys()].filter(isLegible);
-  const stacks = legible.flatMap(({ tokens }) => tokens.filter(({ text }) => isStacked(text)));
+  const stacks = texts.flatMap(({ tokens }) => tokens.filter(isStacked));
   const isPart = (line: TextLine): boolean =>
-    !line.tokens.some(({ text }) => isStacked(text)) &&
     stacks.some((stack) => widthOf(line) < widthOf(stack) + line.emPx && centredIn(stack, [line]).length > 0);
-  return legible.filter((line) => !isPart(line));
+  return texts.filter((line) => isLegible(line) && (line.tokens.some(isStacked) || !isPart(line)));
 }
 
-async function readLine(line: PrintLine, layers: Layers, readers: PrintReaders): Promise<TextLine> {
-  const cut = cutLine(line, layers);
+async function readLine(line: PrintLine, page: Layers, readers: PrintReaders, signal?: AbortSignal): Promise<TextLine> {
+  const cut = cutLine(line, page);
   const { ribbon, recut } = cut;
   let seen = await readers.maths(ribbon);
   if (line.spaces.length === 0 && isScrawl(seen)) seen = [];
-  const disputes = await mend(cut, seen, layers.even, readers.maths);
+  const disputes = await mend(cut, seen, line.spaces, readers.maths);
   if (disputes.some(({ isReclaimed }) => isReclaimed)) seen = await readers.maths(ribbon);
-  const glyphs = await readRibbon(ribbon, seen, readers, (columns) => recut(layers.print, columns, STACK_REACH_EMS));
-  const tokens = tokensOf(glyphs, disputes, ribbon, line);
+  signal?.throwIfAborted();
+  const glyphs = await readRibbon(ribbon, seen, readers, (columns) => recut(columns, REACH_EMS.stack, 'print'));
+  const tokens = tokensOf(glyphs, ribbon, line).map((token) => disputed(token, disputes, ribbon));
   return { ...unite([line]), spine: line.spine, emPx: ribbon.emPx, tokens };
 }
 
 /** Handwriting, drawing and show-through that were taken for a line are not worth the general recogniser's time. */
 function isScrawl(glyphs: readonly Glyph[]): boolean {
   const seen = glyphs.filter(isSeen);
-  const plain = seen.filter(({ text, probability }) => text !== WRITTEN && probability > 0.9);
-  return plain.length < Math.min(3, (seen.length - 3) / 3);
+  return seen.filter((glyph) => glyph.text !== WRITTEN && isSure(glyph)).length < Math.min(3, (seen.length - 1) / 3);
 }
 
 function isLegible({ tokens }: TextLine): boolean {

@@ -2,6 +2,7 @@ import { sum } from '../../lists.ts';
 import { openLineReader } from '../line-reader.ts';
 import { decodeLine } from '../ocr/decode.ts';
 import type { Character } from '../ocr/index.ts';
+import type { Reading } from '../types.ts';
 import { cutSymbolStrip } from '../writing/symbol-strip.ts';
 import { MATHS_SYMBOLS, MATHS_TRACKS, type MathsTrack } from './alphabet.ts';
 import { type Ribbon, regionOf } from './ribbon.ts';
@@ -33,5 +34,5 @@ export async function openMathsReader(threads: number): Promise<MathsReader> {
 
 export const presenceOf = (character: Character): number =>
   sum([character, ...character.alternatives], ({ probability }) => probability);
-
 export const isSeen = (character: Character): boolean => presenceOf(character) > 0.5;
+export const isSure = ({ probability }: Reading): boolean => probability > 0.9;

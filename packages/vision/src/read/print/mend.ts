@@ -1,58 +1,53 @@
-import type { Raster } from '../../image/raster.ts';
+import { centreX } from '../../image/rects.ts';
 import { sum } from '../../lists.ts';
+import type { Space } from '../../segment/types.ts';
+import type { Token } from '../types.ts';
 import { isMark, OTHER, WRITTEN } from './alphabet.ts';
 import type { Cut } from './cut.ts';
-import { type Glyph, isSeen, type MathsReader } from './maths-reader.ts';
-import { inkedSpans, paste, type Span } from './ribbon.ts';
+import { type Glyph, isSeen, isSure, type MathsReader } from './maths-reader.ts';
+import { inkedSpans, type Ribbon, readParts, type Span } from './ribbon.ts';
 
-/** Columns where a printed character is read from the page as photographed, though not from the print layer. */
-export interface Dispute extends Span {
-  /** How much likelier the character is with the pen's ink than without. */
-  gain: number;
-  isReclaimed: boolean;
-}
+/** Columns where a printed character is likelier, by `gain`, on the page as photographed than in the print layer. */
+type Dispute = Span & { gain: number; isReclaimed: boolean };
 
 /** Neat handwriting often reads as print, though seldom this surely throughout. */
-const PRINT_LIKE = 0.8;
+const isPrintLike = (glyphs: Glyph[]): boolean => sum(glyphs, (each) => each.probability) > 0.8 * glyphs.length;
+const isPrinted = ({ text }: Glyph): boolean => text !== WRITTEN && text !== ' ' && !isMark(text);
 /** High enough to show whether the ink keeps to the line, as print does. */
-const REACH_EMS = 0.8;
+const LOOK_EMS = 0.8;
 
-/** Looks again wherever the split gave ink on a line to a pen, and pastes onto the ribbon what proves to be print. */
-export async function mend(
-  { ribbon, pen, recut }: Cut,
-  glyphs: readonly Glyph[],
-  even: Raster,
-  maths: MathsReader,
-): Promise<Dispute[]> {
-  const { width, emPx } = ribbon;
-  const printed = glyphs.filter(isPrinted);
+/** Looks again wherever the split gave ink on a line to a pen, and puts back on the ribbon what proves to be print. */
+export async function mend(cut: Cut, seen: Glyph[], spaces: Space[], maths: MathsReader): Promise<Dispute[]> {
+  const { width, emPx, pageLeft } = cut.ribbon;
+  const [printed, unread] = [seen.filter(isSeen).filter(isPrinted), cut.pen.slice()];
+  const reachOf = ({ text }: Glyph): number => (text === OTHER ? 0.55 : 0.35) * emPx;
+  for (const { left, right } of spaces) unread.fill(0, Math.max(0, left - pageLeft), right - pageLeft);
+  for (const glyph of printed.filter((each) => each.text !== '.' && isPrintLike([each])))
+    unread.fill(0, Math.max(0, glyph.x - reachOf(glyph) + 1), glyph.x + reachOf(glyph) + 1);
   // What follows a closing equals sign is an answer, however neat.
-  if (/[=≈]/.test(printed.at(-1)?.text ?? '')) pen.fill(0, printed.at(-1)!.x);
-  const chanceAt = (x: number, among: readonly Glyph[]): number =>
-    among.find((glyph) => Math.abs(glyph.x - x) < halfWidthOf(glyph) * emPx)?.probability ?? 0;
-  const sure = printed.filter(({ text, probability }) => probability >= PRINT_LIKE && text !== '.');
-  const isUnread = pen.map((count, x) => Number(count > 0 && chanceAt(x, sure) === 0));
-  const spans = inkedSpans(isUnread, emPx / 2).filter(({ from, to }) => to - from >= emPx / 5);
-  const asPhotographed = spans.length > 0 ? await maths(recut(even, { from: 0, to: width }, REACH_EMS)) : [];
-  return spans.flatMap((span) => {
-    const [from, to] = [Math.max(0, span.from - emPx / 5), Math.min(width, span.to + emPx / 5)];
+  if (/[=≈]/.test(printed.at(-1)?.text ?? '')) unread.fill(0, printed.at(-1)!.x);
+  const spans = inkedSpans(unread, emPx / 2)
+    .filter(({ from, to }) => to - from >= emPx / 5)
+    .map(({ from, to }) => ({ from: from - emPx / 5, to: to + emPx / 5 }));
+  if (spans.length === 0 || !isPrintLike(printed)) return [];
+  const asPhotographed = await readParts(cut.recut({ from: 0, to: width }, LOOK_EMS, 'even'), spans, maths);
+  return spans.flatMap(({ from, to }) => {
     const read = asPhotographed.filter((glyph) => isSeen(glyph) && glyph.x >= from && glyph.x <= to);
     // A bracket or a bar is as likely to be the side of a ring.
     const missed = read.filter((glyph) => isPrinted(glyph) && !/[()[\]|]/.test(glyph.text));
-    const sameAs = (text: string): Glyph[] => printed.filter((glyph) => glyph.text === text);
-    const gain = Math.max(0, ...missed.map(({ x, text, probability }) => probability - chanceAt(x, sameAs(text))));
-    const around = printed.filter(({ x }) => x < from || x > to);
-    const isReclaimed =
-      gain > 0.4 && to < width && missed.length === read.length && [missed, around].every(isSurelyPrint);
-    if (isReclaimed) paste(ribbon, recut(even, { from, to }, REACH_EMS));
+    const before = (glyph: Glyph): number =>
+      printed.find(({ text, x }) => text === glyph.text && Math.abs(x - glyph.x) < reachOf(glyph))?.probability ?? 0;
+    const gain = Math.max(0, ...missed.map((glyph) => glyph.probability - before(glyph)));
+    const isReclaimed = gain > 0.4 && to < width && missed.length === read.length && isPrintLike(missed);
+    if (isReclaimed) Object.assign(cut.ribbon, cut.recut({ from, to }, LOOK_EMS, 'even'));
     return isReclaimed || missed.some(({ text }) => text !== '=') ? { from, to, gain, isReclaimed } : [];
   });
 }
 
-const halfWidthOf = ({ text }: Glyph): number => (text === OTHER ? 0.55 : 0.35);
-
-const isPrinted = (glyph: Glyph): boolean =>
-  isSeen(glyph) && glyph.text !== WRITTEN && glyph.text !== ' ' && !isMark(glyph.text);
-
-const isSurelyPrint = (glyphs: readonly Glyph[]): boolean =>
-  sum(glyphs, ({ probability }) => probability) > PRINT_LIKE * glyphs.length;
+/** A character that may be missing, or was taken back, casts its chance as doubt on the tokens that stand there. */
+export function disputed(token: Token, disputes: readonly Dispute[], { pageLeft, emPx }: Ribbon): Token {
+  const x = centreX(token) - pageLeft;
+  const near = disputes.filter(({ from, to }) => !token.shape && from < x + 0.8 * emPx && to > x - 0.8 * emPx);
+  const isReclaimed = isSure(token) && near.some((each) => each.isReclaimed && each.from < x && each.to > x);
+  return { ...token, probability: Math.min(token.probability, ...near.map(({ gain }) => 1 - gain / 2)), isReclaimed };
+}

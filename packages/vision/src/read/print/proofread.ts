@@ -44,15 +44,10 @@ export function proofread(places: readonly Reading[][]): Reading[] {
   for (const [at, readings] of [...places.entries(), ...places.entries()]) {
     const [last, next] = [chosen.slice(0, at).findLast(isCharacter), chosen.slice(at + 1).find(isCharacter)];
     const commonest = Math.max(...readings.filter(isCharacter).map(({ text }) => countOf(nameOf(text))));
-    const fitOf = (reading: Reading): number =>
-      isCharacter(reading)
-        ? bond(last, reading) +
-          bond(reading, next) +
-          WEIGHTS.commonness * Math.log(countOf(nameOf(reading.text)) / commonest)
-        : bond(last, next);
-    chosen[at] = likeliest(
-      readings.map((each) => ({ ...each, probability: each.probability * Math.exp(fitOf(each)) })),
-    );
+    const rarityOf = ({ text }: Reading): number => WEIGHTS.commonness * Math.log(commonest / countOf(nameOf(text)));
+    const fitOf = (each: Reading): number =>
+      Math.exp(isCharacter(each) ? bond(last, each) + bond(each, next) - rarityOf(each) : bond(last, next));
+    chosen[at] = likeliest(readings.map((each) => ({ ...each, probability: each.probability * fitOf(each) })));
   }
   return chosen;
 }

@@ -5,7 +5,7 @@ import { stacked, withFormulas } from './formulas.ts';
 import { type Glyph, isSeen, type MathsReader } from './maths-reader.ts';
 import { recognise } from './recognise.ts';
 import type { Ribbon } from './ribbon.ts';
-import { findStacks, type Surroundings } from './stacks.ts';
+import { findStacks, type Stack, type Surroundings } from './stacks.ts';
 
 export interface PrintReaders {
   ocr: Ocr;
@@ -16,32 +16,25 @@ export interface PrintReaders {
 const NEEDS_NO_CHECK = 0.97;
 
 const isPlain = ({ text, probability }: Glyph): boolean =>
-  isMark(text) || (text !== OTHER && text !== WRITTEN && probability >= NEEDS_NO_CHECK);
-
-/** The recogniser takes time by the width, and Chinese characters read as well when they are narrowed. */
-const stretchFor = (glyphs: readonly Glyph[]): number =>
-  1 - (0.35 * glyphs.filter(({ text }) => text === OTHER).length) / glyphs.length;
+  isMark(text) || text === ' ' || (text !== OTHER && text !== WRITTEN && probability >= NEEDS_NO_CHECK);
 
 /** Completes what the maths reader has `seen` on a ribbon: with the general recogniser, and by reading its stacks. */
 export async function readRibbon(
   ribbon: Ribbon,
   seen: readonly Glyph[],
   readers: PrintReaders,
-  surroundings?: Surroundings,
+  surroundings: Surroundings = () => ribbon,
 ): Promise<Glyph[]> {
-  const stacks = findStacks(seen, ribbon, surroundings);
+  const readRow = async (row: Ribbon): Promise<Glyph[]> => readRibbon(row, await readers.maths(row), readers);
+  const readStack = async (stack: Stack): Promise<Glyph[]> =>
+    stacked(stack, await Promise.all(stack.rows.map(readRow)));
+  const stacks = (await Promise.all(findStacks(seen, ribbon, surroundings).map(readStack))).flat();
+  const hidden = stacks.map(({ x, reach = 0 }) => ({ from: x - reach, to: x + reach }));
   const flat = seen.filter(
-    ({ x, text }) => text === COVER_CLOSING || !stacks.some(({ from, to }) => x >= from && x <= to),
+    ({ x, text }) => text === COVER_CLOSING || hidden.every(({ from, to }) => x < from || x > to),
   );
   const glyphs = flat.every(isPlain)
     ? flat.filter(isSeen)
-    : combine(await recognise(ribbon, stacks, stretchFor(flat), readers.ocr), flat, ribbon.emPx);
-  for (const stack of stacks) {
-    const rows: Glyph[][] = [];
-    for (const row of stack.rows) rows.push(await readRibbon(row, await readers.maths(row), readers));
-    if (rows.flat().length === 0) continue;
-    const glyph = stacked(stack, rows);
-    glyphs.splice(glyphs.findLastIndex(({ x }) => x < glyph.x) + 1, 0, glyph);
-  }
-  return withFormulas(glyphs);
+    : combine(await recognise(ribbon, flat, hidden, readers.ocr), flat, ribbon.emPx);
+  return withFormulas([...glyphs, ...stacks].sort((a, b) => a.x - b.x));
 }

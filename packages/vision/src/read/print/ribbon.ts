@@ -13,10 +13,7 @@ export interface Ribbon extends Raster {
 }
 
 /** Columns or rows. `to` lies just outside. */
-export interface Span {
-  from: number;
-  to: number;
-}
+export type Span = Record<'from' | 'to', number>;
 
 /** Anything darker is ink. */
 export const PAPER = 200;
@@ -41,23 +38,30 @@ export function crop(ribbon: Ribbon, rect: Partial<Rect>): Ribbon {
   return { ...paper, pageLeft: ribbon.pageLeft + left, middle: ribbon.middle - top, emPx: ribbon.emPx };
 }
 
-/** Lays a piece of the same line over a ribbon that covers it. */
-export function paste(ribbon: Ribbon, { data, width, height, pageLeft, middle }: Ribbon): void {
-  const corner = (ribbon.middle - middle) * ribbon.width + pageLeft - ribbon.pageLeft;
-  for (let y = 0; y < height; y++)
-    ribbon.data.set(data.subarray(y * width, (y + 1) * width), corner + y * ribbon.width);
+/** Reads some stretches of a ribbon, each with a margin, closed up into one. What was read is given its own place. */
+export async function readParts<Read extends { x: number }>(
+  ribbon: Ribbon,
+  parts: readonly Span[],
+  read: (closedUp: Ribbon) => Promise<Read[]>,
+): Promise<Read[]> {
+  const [isShown, margin] = [new Int32Array(ribbon.width), 0.9 * ribbon.emPx];
+  for (const { from, to } of parts) isShown.fill(1, Math.max(0, from - margin), to + margin);
+  const columns = inkedSpans(isShown, margin / 2).flatMap(({ from, to }) => range(from, to));
+  const paper = whitePaper(columns.length, ribbon.height);
+  for (let row = 0, at = 0; row < ribbon.data.length; row += ribbon.width)
+    for (let x = 0; x < columns.length; x++) paper.data[at++] = ribbon.data[row + columns[x]!]!;
+  return (await read({ ...ribbon, ...paper })).map((each) => ({ ...each, x: columns[Math.floor(each.x)]! }));
 }
 
-export function inkByRow({ data, width, height }: Raster): Int32Array {
-  const counts = new Int32Array(height);
-  for (let y = 0, at = 0; y < height; y++) for (let x = 0; x < width; x++) if (data[at++]! < PAPER) counts[y]!++;
-  return counts;
-}
-
-export function inkByColumn({ data, width, height }: Raster): Int32Array {
-  const counts = new Int32Array(width);
-  for (let y = 0, at = 0; y < height; y++) for (let x = 0; x < width; x++) if (data[at++]! < PAPER) counts[x]!++;
-  return counts;
+/** The number of inked pixels in each row and each column. */
+export function inkOf({ data, width, height }: Raster): Record<'rows' | 'columns', Int32Array> {
+  const [rows, columns] = [new Int32Array(height), new Int32Array(width)];
+  for (let at = 0; at < data.length; at++) {
+    if (data[at]! >= PAPER) continue;
+    rows[(at / width) | 0]!++;
+    columns[at % width]!++;
+  }
+  return { rows, columns };
 }
 
 /** The stretches that hold ink, joined over gaps no wider than `gapPx`. */

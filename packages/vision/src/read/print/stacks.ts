@@ -1,108 +1,89 @@
 import { clamp } from '@notebook/domain';
+import { quantile } from '../../image/plane.ts';
 import { cheapest } from '../../lists.ts';
 import { BRACE, FRACTION, OTHER } from './alphabet.ts';
 import type { Glyph } from './maths-reader.ts';
-import { crop, inkByColumn, inkByRow, inkedSpans, PAPER, type Ribbon, range, type Span } from './ribbon.ts';
+import { crop, inkedSpans, inkOf, PAPER, type Ribbon, range, regionOf, type Span } from './ribbon.ts';
 
 /** A fraction or a system of equations: rows one over another, each of which is read on its own. */
 export interface Stack extends Span {
-  kind: 'fraction' | 'system';
+  kind: 'fraction' | 'negative' | 'system';
   rows: Ribbon[];
   probability: number;
 }
 
-/** All the print over and under some of a ribbon's columns, whichever line it was given to. */
+/** A ribbon with all the print over and under some of its columns, whichever line it was given to. */
 export type Surroundings = (columns: Span) => Ribbon;
 
 /** A mark this faint is still followed up, since the ink then has to bear it out. */
 const WORTH_A_LOOK = 0.25;
 
 /** The maths reader says where a stack is, and its ink says where to cut it. */
-export function findStacks(glyphs: readonly Glyph[], ribbon: Ribbon, surroundings?: Surroundings): Stack[] {
+export function findStacks(glyphs: readonly Glyph[], ribbon: Ribbon, surroundings: Surroundings): Stack[] {
   const likely = glyphs.filter(({ probability }) => probability > WORTH_A_LOOK);
   const stacks: Stack[] = [];
   for (const [at, glyph] of likely.entries()) {
     if (glyph.x < (stacks.at(-1)?.to ?? 0) || !(isBarEnd(glyph) || glyph.text === BRACE)) continue;
-    const rest = likely.slice(at + 1);
-    const stack = isBarEnd(glyph) ? fractionAt(glyph, rest, ribbon, surroundings) : systemAt(glyph, rest, ribbon);
-    if (stack.rows.length >= 2) stacks.push(stack);
+    const stack = (isBarEnd(glyph) ? fractionAt : systemAt)(glyph, likely.slice(at + 1), ribbon, surroundings);
+    if (stack.rows.length < 2) continue;
+    // One bar may be seen to end twice.
+    if (stack.from < (stacks.at(-1)?.to ?? 0) - ribbon.emPx / 2) stacks.pop();
+    stacks.push({ ...stack, rows: stack.rows.map(alone) });
   }
   return stacks;
 }
 
 const isBarEnd = ({ text }: Glyph): boolean => text === FRACTION.opening || text === FRACTION.closing;
 
-function fractionAt(end: Glyph, rest: readonly Glyph[], ribbon: Ribbon, surroundings?: Surroundings): Stack {
+function fractionAt(end: Glyph, rest: readonly Glyph[], ribbon: Ribbon, surroundings: Surroundings): Stack {
   const { emPx, middle, width } = ribbon;
   const opening = end.text === FRACTION.opening ? end : undefined;
   const closing = [end, rest.find(isBarEnd)].find((glyph) => glyph?.text === FRACTION.closing);
   const [first, last] = [opening?.x ?? end.x - emPx / 2, closing?.x ?? end.x + emPx / 2];
-  const ink = inkByRow(crop(ribbon, { left: first - emPx / 6, right: last + emPx / 6 }));
+  const ink = inkOf(crop(ribbon, { left: first - emPx / 6, right: last + emPx / 6 })).rows;
   const bar = cheapest(range(middle - emPx / 2, middle + emPx / 2), (y) => Math.abs(y - middle) / 3 - ink[y]!)!;
 
-  // A bar may run into a minus sign, so it is followed only a little past an end that was seen.
+  // A bar may run into its neighbour, so it is followed only a little past an end that was seen.
   const isOnBar = (x: number): boolean => [-1, 0, 1].some((down) => ribbon.data[(bar + down) * width + x]! < PAPER);
-  const inset = Math.min(emPx / 4, (last - first) / 2);
-  let [from, to] = [Math.round(first + inset), Math.round(last - inset)];
-  while (from > (opening ? first - emPx / 4 : 0) && isOnBar(from - 1)) from--;
-  while (to < (closing ? last + emPx / 4 : width) && isOnBar(to)) to++;
-  // It does go on where ink stands over or under it, too far off for the maths reader to have seen.
-  const [anywhere, near] = [ribbon, crop(ribbon, { top: bar - 0.6 * emPx, bottom: bar + 0.6 * emPx })].map(inkByColumn);
-  const endBeyond = (seen: number, side: number): number => {
-    let end = Math.round(seen);
-    for (let x = end; isOnBar(x) && near![x]! < emPx / 4; x += side) if (anywhere![x]! > near![x]!) end = x;
-    return end + 3 * side;
-  };
-  if (closing && isOnBar(to)) to = endBeyond(last - 2, 1);
-  if (opening && isOnBar(from - 1)) from = endBeyond(first + 2, -1);
+  let [from, to] = [Math.round(first), Math.round(last)];
+  while (from > (opening ? first - emPx / 5 : 0) && isOnBar(from - 1)) from--;
+  while (to < (closing ? last + emPx / 5 : width) && isOnBar(to)) to++;
 
-  const [own, all] = [crop(ribbon, { left: from - 1, right: to + 1 }), surroundings?.({ from: from - 1, to: to + 1 })];
+  const all = surroundings({ from, to });
   const rows = [-1, 1].flatMap((side) => {
     const clear = bar + side * (cheapest(range(1, 2 + emPx / 5), (step) => ink[bar + side * step]! + step / 2) ?? 1);
-    const sideOf = (source: Ribbon): Ribbon => {
-      const row = clear - middle + source.middle;
-      return crop(source, side < 0 ? { bottom: row + 1 } : { top: row });
-    };
-    const ownRows = rowsIn(sideOf(own));
-    const whole = ownRows.length > 0 ? { from: ownRows[0]!.from, to: ownRows.at(-1)!.to } : undefined;
-    // A part is often taken for a line of its own, and then has to be fetched from the page.
-    const nearest = all && rowsIn(sideOf(all)).at(side < 0 ? -1 : 0);
-    if (nearest && lengthOf(nearest) > lengthOf(whole) + 2) return ribbonOf(sideOf(all), nearest);
-    return whole ? ribbonOf(sideOf(own), whole) : [];
+    const half = { left: from, right: to, ...(side < 0 ? { bottom: clear + 1 } : { top: clear }) };
+    // A part is often taken for a line of its own, so it has whatever row of the page stands by the bar.
+    const beside = rowsIn(crop(all, half)).filter((row) => (side < 0 ? clear - row.to : row.from) < 0.9 * emPx);
+    const edges = [...beside, ...rowsIn(crop(ribbon, half))].flatMap((row) => [row.from - 1, row.to + 1]);
+    return edges.length > 0 ? crop(crop(all, half), { top: Math.min(...edges), bottom: Math.max(...edges) }) : [];
   });
+  // The parts are centred on the bar, so what it has too much on their left is a minus sign.
+  const inked = rows.flatMap((row) => inkedSpans(inkOf(row).columns)).flatMap((span) => [span.from, span.to]);
+  const kind = !isOnBar(to) && Math.min(...inked) + Math.max(...inked) > to - from + emPx / 3 ? 'negative' : 'fraction';
+  while (kind === 'negative' && isOnBar(from - 1)) from--;
   const probability = opening && closing ? Math.max(opening.probability, closing.probability) : end.probability / 2;
-  return { kind: 'fraction', from: Math.min(from, first) - 1, to: Math.max(to, last) + 1, rows, probability };
+  return { kind, from: from - 1, to: to + 1, rows, probability };
 }
 
 function systemAt(brace: Glyph, rest: readonly Glyph[], ribbon: Ribbon): Stack {
-  const { emPx, middle, width } = ribbon;
-  const ink = inkByColumn(ribbon);
-  const onLine = inkByColumn(crop(ribbon, { top: middle - 0.7 * emPx, bottom: middle + 0.7 * emPx }));
+  const { emPx, width } = ribbon;
+  const [ink, onLine] = [inkOf(ribbon).columns, inkOf(crop(ribbon, regionOf(ribbon, 1.4))).columns];
   const left = cheapest(range(brace.x, brace.x + 0.6 * emPx), (x) => ink[x]!) ?? width;
   const next = rest.find(({ text, probability }) => (text === BRACE || text === OTHER) && probability > 0.9);
   const offLine = ink.map((count, x) => count - onLine[x]!).subarray(left, next ? next.x - emPx / 2 : width);
   const body = crop(ribbon, { left, right: left + (inkedSpans(offLine, 3 * emPx)[0]?.to ?? 0) });
-  const rows = rowsIn(body)
-    .filter((row) => lengthOf(row) > emPx / 2)
-    .flatMap((row) => ribbonOf(body, row));
+  const rows = rowsIn(body, emPx / 2).map(({ from, to }) => crop(body, { top: from - 1, bottom: to + 1 }));
   return { kind: 'system', from: brace.x - emPx / 3, to: left + body.width, rows, probability: brace.probability };
 }
 
-const lengthOf = (rows?: Span): number => (rows ? rows.to - rows.from : 0);
-
 /** Leaves out a root's bar or a table's rule. */
-function rowsIn(ribbon: Ribbon): Span[] {
-  return inkedSpans(inkByRow(ribbon)).filter((row) => lengthOf(row) > ribbon.emPx / 4);
-}
+const rowsIn = (ribbon: Ribbon, leastPx = ribbon.emPx / 4): Span[] =>
+  inkedSpans(inkOf(ribbon).rows, 1).filter(({ from, to }) => to - from > leastPx);
 
-/** Gives a row a middle and a size of its own, and leaves out what its neighbours poke into its ends. */
-function ribbonOf(ribbon: Ribbon, rows: Span): Ribbon[] {
-  const row = crop(ribbon, { top: rows.from - 1, bottom: rows.to + 1 });
-  const emPx = clamp(1.1 * row.height, 0.75 * ribbon.emPx, ribbon.emPx);
-  const spans = inkedSpans(inkByColumn(row)).filter(
-    ({ from, to }) => to - from > emPx / 5 || (from > 0 && to < row.width),
-  );
-  if (spans.length === 0) return [];
-  const ink = crop(row, { left: spans[0]!.from - 1, right: spans.at(-1)!.to + 1 });
-  return [{ ...crop(ink, { left: -emPx / 2, right: ink.width + emPx / 2 }), middle: row.height >> 1, emPx }];
+/** Gives a row a size of its own, and a middle that a speck does not move. */
+function alone(row: Ribbon): Ribbon {
+  const [emPx, ink] = [clamp(1.1 * row.height, 0.75 * row.emPx, row.emPx), Float64Array.from(inkOf(row).rows)];
+  const middle = (quantile(ink, 0.1) + quantile(ink, 0.9) + 1) >> 1;
+  return { ...crop(row, { left: -emPx / 2, right: row.width + emPx / 2 }), middle, emPx };
 }

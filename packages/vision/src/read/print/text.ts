@@ -5,32 +5,22 @@ import type { Token } from '../types.ts';
 const SCRIPT_CHARACTERS = '0123456789+-';
 const SCRIPT_FORMS: Readonly<Record<string, string>> = { '^': '⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻', _: '₀₁₂₃₄₅₆₇₈₉₊₋' };
 const FULL_WIDTH: Readonly<Record<string, string>> = { ',': '，', '?': '？', '!': '！', ':': '：', ';': '；' };
-const CHINESE = /\p{Script=Han}/u;
-const SIGN = /^[-+×÷·±=≈≠<>≤≥∠△⊥∥≌∽]$/;
+const SET_CLOSE = /\p{Script=Han}|^[-+×÷·±=≈≠<>≤≥∠△⊥∥≌∽]$/u;
 const CHINESE_PUNCTUATION = /[，。、？！：；“”《》]/;
 
-const isLatex = (text: string): boolean => /^(\\[a-z]|[\^_]\{)/.test(text);
-const isDigit = (text = ''): boolean => /^\d$/.test(text);
+const LATEX = /\\[a-z]|[\^_]\{/;
+const MATHS = /^([a-zA-Zα-ω\d+\-×÷·±=≈≠<>≤≥()|]$|\\[a-z]|[\^_]\{)/;
 
 /** Tokens in the form that questions are stored in: plain text where Unicode serves, and `$…$` round the rest. */
 export function textOf(tokens: readonly Token[]): string {
-  const texts = withoutIdleGaps(tokens).map((token, at, all) => plainFormOf(token.text, all[at + 1]?.text));
-  const isMaths = texts.map(
-    (text, at) =>
-      isLatex(text) ||
-      /^[a-zA-Zα-ω\d+\-×÷·±=≈≠<>≤≥()|]$/.test(text) ||
-      /^(√\d|[⁰¹²³⁴-₋])/.test(text) ||
-      (text === '.' && isDigit(texts[at - 1]) && isDigit(texts[at + 1])),
-  );
-  const sources = withoutIdleGaps(tokens).map(({ text }) => text);
-  return splitWhere([...texts.keys()], (run, at) => isMaths[at] !== isMaths[run[0]!])
-    .map((run) =>
-      run.some((at) => isLatex(texts[at]!))
-        ? `$${run.map((at) => sources[at]).join('')}$`
-        : run.map((at) => texts[at]).join(''),
-    )
+  const texts = withoutIdleGaps(tokens).map(({ text }) => text);
+  const isPoint = (at: number): boolean => texts[at] === '.' && /^\d\d$/.test(`${texts[at - 1]}${texts[at + 1]}`);
+  const isMaths = texts.map((text, at) => MATHS.test(text) || isPoint(at));
+  return splitWhere(texts, (_run, _next, at) => isMaths[at] !== isMaths[at - 1])
+    .map((run) => (LATEX.test(run.map(plainFormOf).join('')) ? `$${run.join('')}$` : run.map(plainFormOf).join('')))
     .join('')
     .replace(/--(?=\p{Script=Han})/gu, '——')
+    .replace(/(?<=^|[.?!] ?)--?(?= ?(?:[A-Z][a-z]|I(?![A-Z])|_))/g, '—')
     .replace(/(?<=\p{Script=Han})[,?!:;]|[,?!;](?=\p{Script=Han})/gu, (mark) => FULL_WIDTH[mark]!);
 }
 
@@ -41,16 +31,14 @@ function withoutIdleGaps(tokens: readonly Token[]): Token[] {
     if (token.text !== ' ') return true;
     const [before, after] = [single[at - 1], single[at + 1]];
     if (!before || !after || CHINESE_PUNCTUATION.test(before.text + after.text)) return false;
-    return (
-      widthOf(token) > heightOf(token) ||
-      !(CHINESE.test(before.text + after.text) || SIGN.test(before.text) || SIGN.test(after.text))
-    );
+    return widthOf(token) > heightOf(token) || !(SET_CLOSE.test(before.text) || SET_CLOSE.test(after.text));
   });
 }
 
-function plainFormOf(text: string, next = ''): string {
+function plainFormOf(text: string, at: number, run: readonly string[]): string {
+  if (text.length === 1) return text;
   const [, side, script] = /^([\^_])\{([\d+-]+)\}$/.exec(text) ?? [];
   if (side && script) return [...script].map((sign) => SCRIPT_FORMS[side]![SCRIPT_CHARACTERS.indexOf(sign)]).join('');
   // Nothing would show where the root ends in √2x.
-  return /^[\p{Ll}\p{Lu}\d(^]/u.test(next) && next !== '( )' ? text : text.replace(/^\\sqrt\{(\d+)\}$/, '√$1');
+  return /^[\p{Ll}\p{Lu}\d(^]/u.test(run[at + 1] ?? '') ? text : text.replace(/^\\sqrt\{(\d+)\}$/, '√$1');
 }

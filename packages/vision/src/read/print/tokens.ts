@@ -1,34 +1,22 @@
-import { centreX, heightOf, overlapX, unite, widthOf } from '../../image/rects.ts';
-import { cheapest } from '../../lists.ts';
+import { centreX, contains, grow, heightOf, overlapX, unite, widthOf } from '../../image/rects.ts';
+import { cheapest, without } from '../../lists.ts';
 import { spineAt } from '../../segment/spines.ts';
 import type { PrintLine, Space } from '../../segment/types.ts';
-import type { Token } from '../types.ts';
-import type { Glyph } from './maths-reader.ts';
-import type { Dispute } from './mend.ts';
-import { inkByColumn, type Ribbon, range } from './ribbon.ts';
+import type { Reading, Token } from '../types.ts';
+import { type Glyph, isSure } from './maths-reader.ts';
+import { inkOf, type Ribbon, range } from './ribbon.ts';
 
-/** How far a fraction's parts reach from its bar. */
-export const STACK_REACH_EMS = 1.6;
-export const isStacked = (text: string): boolean => /\\(frac|begin)/.test(text);
+export const spelt = (readings: readonly Reading[]): string => readings.map(({ text }) => text).join('');
+export const isStacked = ({ text }: Reading): boolean => /\\(frac|begin)/.test(text);
 
 const SPACE_TEXTS: Record<Space['shape'], string> = { bracket: '( )', rule: '____', box: '□', ring: '○' };
-/** Print that is read this surely inside an answer space shows that it is none. */
-const FILLS_A_SPACE = 0.9;
-/** The most that a character is believed when the split took it for handwriting. */
-const RECLAIMED = 0.8;
 const STRAY = 0.29;
 /** Paper this wide is a gap whatever was read. After a stop, it tells `3. 36` from `3.36`. */
 const GAP_EMS = { afterStop: 0.35, other: 1.2 };
 
 /** Gives each glyph its place on the page, and puts in the line's answer spaces and wide gaps. */
-export function tokensOf(
-  glyphs: readonly Glyph[],
-  disputes: readonly Dispute[],
-  ribbon: Ribbon,
-  line: PrintLine,
-): Token[] {
-  const read = placed(withoutStrayEnds(glyphs), ribbon, line).map((token) => disputed(token, disputes, ribbon));
-  const tokens = withSpacesAsRead(line.spaces.reduce(withSpace, read));
+export function tokensOf(glyphs: readonly Glyph[], ribbon: Ribbon, line: PrintLine): Token[] {
+  const tokens = withSpacesAsRead(line.spaces.reduce(withSpace, placed(withoutStrayEnds(glyphs), ribbon, line)));
   const spaced = tokens.flatMap((token, at) => {
     const [before, after] = [tokens[at - 1], tokens[at + 1]];
     // A rule with no room over it is an underlining, or the foot of a sign.
@@ -42,20 +30,15 @@ export function tokensOf(
 
 /** Many printers leave a gap after a decimal point. A question's number follows no Chinese and no operator. */
 function isInDecimal(tokens: readonly Token[], at: number): boolean {
-  const spelt = (from: number, to: number): string =>
-    tokens
-      .slice(Math.max(0, from), to)
-      .map(({ text }) => text)
-      .join('');
   const isNarrowGap = tokens[at]!.text === ' ' && widthOf(tokens[at]!) < 0.8 * heightOf(tokens[at]!);
-  return isNarrowGap && /(?:[-+×÷] ?|[=≈<>\p{Script=Han}])\d{1,6}\. \d$/u.test(spelt(at - 9, at + 2));
+  return isNarrowGap && /(?:[-+×÷] ?|[=≈<>\p{Script=Han}])\d{1,6}\. \d$/u.test(spelt(tokens.slice(0, at + 2)));
 }
 
 /** What is left of ticks, answers and a table's borders gathers at the ends of a line. */
 function withoutStrayEnds(glyphs: readonly Glyph[]): Glyph[] {
-  const strays = /\|[^\p{Script=Han}|□ ][^|]*\|/u.test(glyphs.map(({ text }) => text).join('')) ? ' ' : ' |';
-  const isPrint = ({ text, probability }: Glyph): boolean =>
-    isStacked(text) || /\p{Script=Han}/u.test(text) || (!strays.includes(text) && probability > STRAY);
+  const strays = /\|[^\p{Script=Han}|□ ][^|]*\|/u.test(spelt(glyphs)) ? ' ' : ' |';
+  const isPrint = (glyph: Glyph): boolean =>
+    isStacked(glyph) || (!strays.includes(glyph.text) && glyph.probability > STRAY);
   const [first, last] = [glyphs.findIndex(isPrint), glyphs.findLastIndex(isPrint)];
   // A digit or sign that may be print after all leaves its chance as doubt on its neighbour.
   const chanceAt = (at: number): number =>
@@ -72,7 +55,7 @@ function gapBetween(before: Token, after: Token): Token {
 /** Neighbours are parted where the ink between them is thinnest. Ink that was not read is left uncovered. */
 function placed(glyphs: readonly Glyph[], ribbon: Ribbon, { spine }: PrintLine): Token[] {
   const { width, emPx, pageLeft } = ribbon;
-  const ink = inkByColumn(ribbon);
+  const ink = inkOf(ribbon).columns;
   const inked = glyphs.filter(({ text }) => text !== ' ');
   const edgeOf = (glyph: Glyph, side: number, other?: Glyph): number => {
     const own = glyph.x + side * (glyph.reach ?? 0);
@@ -88,7 +71,7 @@ function placed(glyphs: readonly Glyph[], ribbon: Ribbon, { spine }: PrintLine):
     while (last > first && !ink[last]) last--;
     const { text, probability } = glyph;
     const [left, right] = [pageLeft + first, pageLeft + last + 1];
-    const [middle, reach] = [spineAt(spine, (left + right) / 2), emPx * (isStacked(text) ? 1.3 : 0.5)];
+    const [middle, reach] = [spineAt(spine, (left + right) / 2), emPx * (isStacked(glyph) ? 1.3 : 0.5)];
     const token = { left, right, top: middle - reach, bottom: middle + reach, text, probability };
     if (at > 0 && glyphs[glyphs.indexOf(glyph) - 1]!.text === ' ') tokens.push(gapBetween(tokens.at(-1)!, token));
     tokens.push(token);
@@ -96,46 +79,23 @@ function placed(glyphs: readonly Glyph[], ribbon: Ribbon, { spine }: PrintLine):
   return tokens;
 }
 
-/** A character that may be missing casts its chance as doubt on those that stand beside it. */
-function disputed(token: Token, disputes: readonly Dispute[], { pageLeft, emPx }: Ribbon): Token {
-  let { probability } = token;
-  for (const { from, to, gain, isReclaimed } of disputes) {
-    const overlap = overlapX(token, { ...token, left: pageLeft + from, right: pageLeft + to });
-    if (isReclaimed && overlap > widthOf(token) / 2)
-      return { ...token, probability: Math.min(probability, RECLAIMED), isReclaimed: probability > FILLS_A_SPACE };
-    if (overlap > -emPx / 2) probability = Math.min(probability, 1 - gain / 2);
-  }
-  return { ...token, probability };
-}
-
+/** Print that is surely read in the middle of an answer space shows that it is none. */
 function withSpace(tokens: Token[], space: Space): Token[] {
   const { shape } = space;
   const within = tokens.filter((token) => overlapX(token, space) > 0.7 * Math.min(widthOf(token), widthOf(space)));
-  const content = within.filter(
-    ({ text, probability }) => isStacked(text) || (probability > FILLS_A_SPACE && /[\p{L}\p{N}]/u.test(text)),
-  );
-  const number = /^_*(\d{1,2})_*$/.exec(content.map(({ text }) => text).join(''))?.[1];
-  const isCloze = shape === 'rule' && number !== undefined;
-  const isFilled = content.some(
-    (token) => token.left < centreX(space) + heightOf(token) / 4 && token.right > centreX(space) - heightOf(token) / 4,
-  );
-  if (isFilled && !isCloze) return tokens;
+  const content = within.filter((token) => isStacked(token) || (isSure(token) && /[\p{L}\p{N}]/u.test(token.text)));
+  const isCloze = shape === 'rule' && /^\d{1,2}$/.test(spelt(content));
+  const isInMiddle = (token: Token): boolean => contains(grow(token, heightOf(token) / 4), centreX(space), token.top);
+  if (content.some(isInMiddle) && !isCloze) return tokens;
 
-  const taken = within.filter(
-    ({ text, probability }) => isCloze || probability <= FILLS_A_SPACE || /^[ _□○]+$/.test(text),
-  );
-  const isSide = (token: Token): boolean =>
-    shape === 'box' &&
-    /^[1lI|[\]]$/.test(token.text) &&
-    Math.max(widthOf(token), -overlapX(token, space)) < heightOf(token) / 4;
-  const rest = tokens.filter((token) => !taken.includes(token) && !isSide(token));
+  const taken = within.filter((token) => isCloze || !isSure(token) || ' □○'.includes(token.text));
+  const rest = without(tokens, taken);
   const at = rest.findLastIndex((token) => centreX(token) < centreX(space)) + 1;
   // The network finds roughly where a space is, so its brackets are those that stand nearest on either side.
   const isOwn = (token: Token | undefined, text: string): boolean =>
     shape === 'bracket' && token?.text === text && overlapX(token, space) > -1.5 * heightOf(token);
   const [from, to] = [at - Number(isOwn(rest[at - 1], '(')), at + Number(isOwn(rest[at], ')'))];
-  if (shape === 'bracket' && to === at && content.includes(rest[at]!)) return tokens;
-  const text = isCloze ? `__${number}__` : SPACE_TEXTS[shape];
+  const text = isCloze ? `__${spelt(content)}__` : SPACE_TEXTS[shape];
   return rest.toSpliced(from, to - from, { ...unite([space, ...rest.slice(from, to)]), shape, text, probability: 1 });
 }
 
@@ -144,12 +104,10 @@ function withSpacesAsRead(tokens: readonly Token[]): Token[] {
   const all: Token[] = [];
   for (const token of tokens) {
     const last = all.findLastIndex(({ text }) => text !== ' ');
-    const shape = token.text.startsWith('__') ? 'rule' : ({ '□': 'box', '○': 'ring' } as const)[token.text];
-    if (token.text === ')' && all[last]?.text === '(') {
+    const shape = ({ '□': 'box', '○': 'ring' } as const)[token.text];
+    if (token.text === ')' && all[last]?.text === '(')
       all.push({ ...token, ...unite([...all.splice(last), token]), shape: 'bracket', text: SPACE_TEXTS.bracket });
-    } else if (token.text === SPACE_TEXTS.rule && all[last]?.text === token.text && overlapX(token, all[last]!) > 0) {
-      all.push({ ...token, ...unite([...all.splice(last), token]), shape: 'rule' });
-    } else all.push(shape ? { ...token, shape } : token);
+    else all.push(shape ? { ...token, shape } : token);
   }
   return all;
 }
