@@ -5,6 +5,9 @@ import pLimit from 'p-limit';
 import type { VisionService } from '../ports/vision-service.ts';
 import type { PageMethod, VisionReply, VisionRequest } from './vision-messages.ts';
 
+/** Pixels count towards V8's heap limit. From a small one it collects in full, and compiles again, many times a page. */
+export const VISION_HEAP_FLAG = '--initial-old-space-size=128';
+
 async function resultFrom(child: ChildProcess, signal?: AbortSignal, onStage?: PageJob['onStage']): Promise<unknown> {
   for await (const [message] of on(child, 'message', { signal, close: ['disconnect'] })) {
     const reply: VisionReply = message;
@@ -31,7 +34,7 @@ export async function forkVision(
   let child: ChildProcess;
 
   async function start(signal?: AbortSignal): Promise<void> {
-    child = fork(entry, args, { execArgv, serialization: 'advanced' });
+    child = fork(entry, args, { execArgv: [VISION_HEAP_FLAG, ...execArgv], serialization: 'advanced' });
     // A call that is waiting hears of the error itself, and the next one finds the process gone.
     child.on('error', () => {});
     await resultFrom(child, signal);
