@@ -1,4 +1,4 @@
-"""The ONNX model that the product runs. It holds every weight under its own name, so training can go on from it."""
+"""The network as an ONNX model. It holds every weight under its own name, so training can go on from it."""
 
 from pathlib import Path
 

@@ -8,7 +8,8 @@ seed=${2:?$usage}
 shift 2
 root=$(cd "$(dirname "$0")/../.." && pwd)
 work="$root/.cache/ink-$seed"
-model="$root/packages/vision/models/ink.onnx"
+weights="$root/training/ink/weights.onnx"
+export PYTHONPATH="$root/training"
 
 draw() {
   "$root/node_modules/.bin/tsx" "$root/training/synth/main.ts" --data "$data" --out "$work/$1" --seed "$2" --pages "$3"
@@ -19,6 +20,8 @@ if [ ! -e "$work/checkpoint.pt" ]; then
   draw pages "$((seed * 100000 + 1000))" "${PAGES:-4000}"
 fi
 # Without these, glibc hands every large tensor back to the kernel and has to fault it in again.
-MALLOC_TRIM_THRESHOLD_=2000000000 MALLOC_MMAP_THRESHOLD_=1000000000 PYTHONPATH="$root/training" \
-  "${PYTHON:-python3}" -m ink.train --work "$work" --start "$model" "$@"
-cp "$work/best.onnx" "$model"
+MALLOC_TRIM_THRESHOLD_=2000000000 MALLOC_MMAP_THRESHOLD_=1000000000 \
+  "${PYTHON:-python3}" -m ink.train --work "$work" --start "$weights" "$@"
+cp "$work/best.onnx" "$weights"
+"${PYTHON:-python3}" -m ink.ship --weights "$weights" --pages "$work/validation" \
+  --model "$root/packages/vision/models/ink.onnx"

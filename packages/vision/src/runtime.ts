@@ -13,7 +13,7 @@ export interface Tensor<Data = Float32Array> {
 /** Gives the model's outputs in order. Calls that are made together run side by side, and beside the caller's work. */
 export type Model<Data = Float32Array> = (input: Tensor<Data>) => Promise<Tensor<Data>[]>;
 
-export type Task = { name: string } & ({ file: Uint8Array; cores: number } | { input: Tensor<unknown> });
+export type Task = { model: number } & ({ file: Uint8Array; cores: number } | { input: Tensor<unknown> });
 
 /** A run blocks its thread, so models have threads of their own. Like sharp's, they serve the whole process. */
 const workers: Worker[] = [];
@@ -40,12 +40,11 @@ function offer(task: Task, to: readonly Worker[]): Promise<Tensor<never>[]> {
 
 /** Many small runs are quickest on several `copies` of a model, and one large run on several `cores`. */
 export async function openModel<Data = Float32Array>(
-  name: string,
   file: Uint8Array,
   { copies = 1, cores = 1 },
 ): Promise<Model<Data>> {
   while (workers.length < copies) workers.push(startWorker());
-  const own = workers.slice(0, copies);
-  await Promise.all(own.map((worker) => offer({ name, file, cores }, [worker])));
-  return (input) => offer({ name, input }, own);
+  const [model, own] = [++lastId, workers.slice(0, copies)];
+  await Promise.all(own.map((worker) => offer({ model, file, cores }, [worker])));
+  return (input) => offer({ model, input }, own);
 }

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { STRIP_HEIGHT_PX } from '../src/read/writing/symbol-strip.ts';
 import { openModel } from '../src/runtime.ts';
 
-const run = await openModel('reader', await readFile(new URL('../models/reader.onnx', import.meta.url)), { copies: 2 });
+const run = await openModel(await readFile(new URL('../models/reader.onnx', import.meta.url)), { copies: 2 });
 const stripOf = (width) => ({
   data: new Float32Array(STRIP_HEIGHT_PX * width).map((_, at) => Math.sin(at) ** 2),
   dims: [1, 1, STRIP_HEIGHT_PX, width],
@@ -16,7 +16,7 @@ test('runs that are asked for together each get their own answer', async () => {
 });
 
 test('a model or an input that is refused fails its own call and no other', async () => {
-  await expect(openModel('damaged', Uint8Array.of(1, 2, 3), {})).rejects.toThrow(/protobuf/i);
+  await expect(openModel(Uint8Array.of(1, 2, 3), {})).rejects.toThrow(/protobuf/i);
   await expect(run({ data: new Float32Array(4), dims: [4] })).rejects.toThrow(/rank/);
   expect(await run(stripOf(16))).toHaveLength(1);
 });

@@ -8,7 +8,7 @@ export type LineReader = (strip: Raster) => Promise<Steps[]>;
 
 /** `labels` are the model's classes, in the order that it was trained with. */
 export async function openLineReader(model: URL, labels: readonly string[], threads: number): Promise<LineReader> {
-  const run = await openModel(model.href, await readFile(model), { copies: threads });
+  const run = await openModel(await readFile(model), { copies: threads });
   return async ({ data, width, height }) => {
     const darkness = new Float32Array(data.length);
     for (let at = 0; at < data.length; at++) darkness[at] = data[at]! / 255;

@@ -1,5 +1,4 @@
 import { readFile } from 'node:fs/promises';
-import { fileURLToPath } from 'node:url';
 import type { FlatPage } from '../flatten/types.ts';
 import { resize } from '../image/plane.ts';
 import type { Raster } from '../image/raster.ts';
@@ -15,7 +14,7 @@ import type { Layers, Maps } from './types.ts';
 import { weigh } from './weigh.ts';
 import { settleWriters } from './writers.ts';
 
-const MODEL = fileURLToPath(new URL('../../models/ink.onnx', import.meta.url));
+const MODEL = new URL('../../models/ink.onnx', import.meta.url);
 /** The heights of print that the network knows well. */
 const TRAINED_PX = { least: 16, usual: 21, most: 29 };
 const FEWEST_BAND_CELLS = 30;
@@ -41,8 +40,8 @@ function printHeightPx({ data, width }: Raster): number | undefined {
   return percentile(thicknesses, 0.5) * MAP_CELL_PX * BANDS_PER_CHARACTER;
 }
 
-export async function openSeparator(threads: number, model = MODEL): Promise<Separator> {
-  const network = await openModel(model, await readFile(model), { cores: threads });
+export async function openSeparator(threads: number, model: string | URL = MODEL): Promise<Separator> {
+  const network = await openModel<Uint8Array>(await readFile(model), { cores: threads });
   return async (page, signal) => {
     const { even } = page;
     const affordable = Math.max(1, Math.sqrt(MOST_ENLARGED_PIXELS / (even.width * even.height)));

@@ -10,7 +10,7 @@ import type { Ocr } from './types.ts';
 export type * from './types.ts';
 
 export async function createOcr({ recognitionPath, dictionaryPath }: OcrModels, threads: number): Promise<Ocr> {
-  const run = await openModel(recognitionPath, forAnyHeight(await readFile(recognitionPath)), { copies: threads });
+  const run = await openModel(forAnyHeight(await readFile(recognitionPath)), { copies: threads });
   const labels = ['', ...(await readDictionary(dictionaryPath)), ' '];
 
   const steps: Ocr['steps'] = async (image, region, stretch = 1, heightPx = 48) => {
