@@ -1,3 +1,3 @@
 export { locateOcrModels, type OcrModelSettings, type OcrModels } from './read/ocr/models.ts';
 export { createTutor, type TutorClient, TutorError, type TutorOptions } from './tutor/index.ts';
-export { createVision, type Vision, type VisionOptions } from './vision.ts';
+export { createVision, type Vision } from './vision.ts';

@@ -19,8 +19,10 @@ export function percentile(values: readonly number[], share: number): number {
 }
 
 /** At most so many of the things, evenly spaced. */
-export const sampleOf = <T>(things: readonly T[], most: number): T[] =>
-  things.filter((_, at) => at % Math.ceil(things.length / most) === 0);
+export function sampleOf<T>(things: readonly T[], most: number): T[] {
+  const length = Math.min(things.length, most);
+  return Array.from({ length }, (_, at) => things[Math.floor((at * things.length) / length)]!);
+}
 
 /** Cuts a list wherever `isCut` holds for the run so far and the next thing. */
 export function splitWhere<T>(things: readonly T[], isCut: (run: T[], next: T, index: number) => boolean): T[][] {

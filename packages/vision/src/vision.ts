@@ -29,11 +29,6 @@ import { marksOf } from './use/marks.ts';
 import { encodeBlank, encodePictures } from './use/pictures.ts';
 import { subjectOf } from './use/subject.ts';
 
-export interface VisionOptions {
-  models: OcrModels;
-  threads: number;
-}
-
 /** A photo that cannot be used rejects with a `PhotoError`. */
 export interface Vision {
   readMistakes(job: PageJob, signal: AbortSignal): Promise<MistakeReading>;
@@ -46,21 +41,21 @@ export interface Vision {
 
 type Heading = Pick<PageReading, 'title' | 'subject' | 'gutter'>;
 
-export async function createVision({ models: ocrModels, threads }: VisionOptions): Promise<Vision> {
+export async function createVision({ models, threads }: { models: OcrModels; threads: number }): Promise<Vision> {
   // No image is worked on twice, so libvips' cache would only hold memory.
   sharp.cache(false);
   sharp.concurrency(threads);
   const [separate, ocr, maths, symbols, classifier] = await Promise.all([
     openSeparator(threads),
-    createOcr(ocrModels, threads),
+    createOcr(models, threads),
     openMathsReader(threads),
     openSymbolReader(threads),
     loadClassifier(),
   ]);
-  const models = { separate, ocr, maths, symbols };
+  const opened = { separate, ocr, maths, symbols };
 
   async function read(shot: Shot, grade: number | null, signal: AbortSignal): Promise<[ReadPage, Heading]> {
-    const page = await readPage(shot, models, signal);
+    const page = await readPage(shot, opened, signal);
     const { layers, regions, tree } = page;
     keepInk(layers, inkToKeep(tree, regions.pupilLines));
     const [title, subject] = [tree.title.slice(0, MAX.titleLength), subjectOf(tree, grade, classifier)];
@@ -113,7 +108,7 @@ export async function createVision({ models: ocrModels, threads }: VisionOptions
 
     async readText(photo, signal) {
       const shot = { photo: (await decodePhoto(photo)).pixels, quad: WHOLE_FRAME, isForBlank: true };
-      const { layers, maps } = await readPage(shot, models, signal);
+      const { layers, maps } = await readPage(shot, opened, signal);
       return readAllText(layers, maps, ocr);
     },
   };

@@ -41,12 +41,9 @@ function offerFont(library: WrappedPdfiumModule, font: Uint8Array): void {
 
 /** A PDFium for one PDF, with no way to the disk or the network. All that it allocates is freed with it. */
 export async function startPdfium(): Promise<WrappedPdfiumModule> {
-  const [wasm, font] = await Promise.all([
-    readFile(resolve('@embedpdf/pdfium/pdfium.wasm')),
-    readFile(join(resolve('@embedpdf/fonts-sc'), '../../fonts/NotoSansHans-Regular.otf')),
-  ]);
+  const wasm = await readFile(resolve('@embedpdf/pdfium/pdfium.wasm'));
   const library = await init({ wasmBinary: new Uint8Array(wasm).buffer });
   library.PDFiumExt_Init();
-  offerFont(library, font);
+  offerFont(library, await readFile(join(resolve('@embedpdf/fonts-sc'), '../../fonts/NotoSansHans-Regular.otf')));
   return library;
 }

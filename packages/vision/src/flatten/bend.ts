@@ -1,7 +1,8 @@
 import { clamp, type Point, type Size } from '@notebook/domain';
 import type { Blob } from '../image/blobs.ts';
+import { sampleOf } from '../lists.ts';
 import { type Drop, fitDrop } from './drop.ts';
-import { rowsOf } from './rows.ts';
+import { sharpnessOf } from './rows.ts';
 
 /** The grey below which a pixel of an evenly lit page is ink. */
 export const INK_BELOW = 170;
@@ -58,9 +59,7 @@ function edgeDots(blobs: readonly Blob[], edge: 'lower' | 'left', most: number):
   for (const { pixels, source } of blobs) {
     for (let i = 0; i < pixels.length; i++) if (source.data[pixels[i]! + step]! >= INK_BELOW) found.push(pixels[i]!);
   }
-  const count = Math.min(found.length, most);
-  return Array.from({ length: count }, (_, i) => {
-    const at = found[Math.floor((i * found.length) / count)]!;
+  return sampleOf(found, most).map((at, i) => {
     const x = (at % width) + ((i * Math.SQRT2) % 1);
     const y = Math.floor(at / width) + (x % 1);
     return edge === 'lower' ? { x, y } : { x: y, y: x };
@@ -77,7 +76,7 @@ export function findBend(blobs: readonly Blob[], size: Size, emPx: number): Bend
   function simplest(dots: readonly Point[], leastGain: number, drops: Drop[]): Drop {
     const tried = drops.map((drop) => {
       const level = lifted(dots, drop);
-      return { drop, level, sharpness: rowsOf(level, emPx).sharpness(0) };
+      return { drop, level, sharpness: sharpnessOf(level, emPx, [0])[0]! };
     });
     const beyondChance = (leastGain + FEW_MARKS / blobs.length) * tried[0]!.sharpness;
     return tried.reduce((best, next) => {
@@ -95,7 +94,7 @@ export function findBend(blobs: readonly Blob[], size: Size, emPx: number): Bend
     const rest = fitDrop(lifted(dots, soFar), size, emPx, count, soFar === level ? MOST_SLOPE.first : MOST_SLOPE.later);
     return (x, y) => soFar(x, y) + rest(x, y);
   }, level);
-  const tilt = fitDrop(edgeDots(blobs, 'lower', MOST_DOTS.tilt), size, emPx, 1, MOST_SLOPE.first);
+  const tilt = fitDrop(sampleOf(dots, MOST_DOTS.tilt), size, emPx, 1, MOST_SLOPE.first);
   const drop = simplest(dots, LEAST_GAIN, [level, tilt, curl]);
   if (drop === level) return (point) => point;
 

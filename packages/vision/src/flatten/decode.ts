@@ -13,13 +13,8 @@ const WORKING_PIXELS = PHOTO.longestSidePx ** 2;
 const LEGIBLE_SIDE_PX = 1080;
 const MAX_WORKING_PIXELS = 16_000_000;
 
-export interface DecodedPhoto {
-  /** RGB, the way up that its EXIF says, on white, and no larger than reading needs. */
-  pixels: Raster;
-  fullSize: Size;
-}
-
-export async function decodePhoto(bytes: Uint8Array): Promise<DecodedPhoto> {
+/** The pixels are RGB, the way up that the EXIF says, on white, and no more than reading needs. */
+export async function decodePhoto(bytes: Uint8Array): Promise<{ pixels: Raster; fullSize: Size }> {
   const opening = Buffer.from(bytes.subarray(0, 12)).toString('latin1');
   if (HEIC_SIGNATURE.test(opening)) throw new PhotoError('heic-image', 'This is a HEIC photo. Save it as JPEG first.');
   if (!PHOTO_SIGNATURE.test(opening)) throw new PhotoError('not-an-image', 'This is not a JPEG, PNG or WebP image.');

@@ -16,11 +16,15 @@ export interface View extends Size {
   toPhoto(point: Point): Point;
 }
 
-/** A square of the page, as its top left, top right and bottom left corners in shares of the photo. */
-type Square = Record<'corner' | 'right' | 'below', Point>;
+/** A square of the page, with its top left, top right and bottom left corners on the photo. */
+interface Square extends Record<'corner' | 'right' | 'below', Point>, Pick<Lighting, 'black'> {
+  left: number;
+  top: number;
+  /** For red, green and blue, in 256ths. */
+  gains: Int32Array;
+}
 
-/** `gains` are for red, green and blue, in 256ths. */
-function hasInk({ data, width, height }: Raster, { corner, right, below }: Square, gains: Int32Array, black: number) {
+function hasInk({ data, width, height }: Raster, { corner, right, below, gains, black }: Square): boolean {
   const x = (right.x + below.x) / 2;
   const y = (right.y + below.y) / 2;
   const across = Math.max(Math.abs(corner.x - x), Math.abs(right.x - x));
@@ -36,35 +40,31 @@ function hasInk({ data, width, height }: Raster, { corner, right, below }: Squar
   return false;
 }
 
-/** Gives a function that draws a square of `page`, with the `gains` of that moment. */
-function painterOf(photo: Raster, page: Raster, gains: Int32Array, black: number) {
+function paint(photo: Raster, source: DataView, page: Raster, target: Uint8ClampedArray, square: Square): void {
   const { width, height } = photo;
-  const source = new DataView(photo.data.buffer, photo.data.byteOffset, photo.data.length);
-  const target = new Uint8ClampedArray(page.data.buffer);
-  return (left: number, top: number, { corner, right, below }: Square): void => {
-    const acrossX = Math.round(((right.x - corner.x) * width * FINE) / SQUARE_PX) | 0;
-    const acrossY = Math.round(((right.y - corner.y) * height * FINE) / SQUARE_PX) | 0;
-    const downX = Math.round(((below.x - corner.x) * width * FINE) / SQUARE_PX) | 0;
-    const downY = Math.round(((below.y - corner.y) * height * FINE) / SQUARE_PX) | 0;
-    const firstX = Math.round((corner.x * width - 0.5) * FINE + (acrossX + downX) / 2) | 0;
-    const firstY = Math.round((corner.y * height - 0.5) * FINE + (acrossY + downY) / 2) | 0;
-    const columns = Math.min(SQUARE_PX, page.width - left);
-    for (let row = 0; row < SQUARE_PX && top + row < page.height; row++) {
-      for (let column = 0, to = ((top + row) * page.width + left) * 3; column < columns; column++, to += 3) {
-        const x = (firstX + Math.imul(row, downX) + Math.imul(column, acrossX)) >> (FINE_BITS - 8);
-        const y = (firstY + Math.imul(row, downY) + Math.imul(column, acrossY)) >> (FINE_BITS - 8);
-        if (x >= 0 && y >= 0 && x >> 8 < width - 2 && y >> 8 < height - 1) {
-          const at = ((y >> 8) * width + (x >> 8)) * 3;
-          const upper = mix(source.getInt32(at, true), source.getInt32(at + 3, true), x & 255);
-          const lower = mix(source.getInt32(at + width * 3, true), source.getInt32(at + width * 3 + 3, true), x & 255);
-          const pixel = mix(upper, lower, y & 255);
-          for (let c = 0; c < 3; c++) target[to + c] = (Math.imul((pixel >> (8 * c)) & 255, gains[c]!) >> 8) - black;
-        } else if (x >= -256 && y >= -256 && x >> 8 < width && y >> 8 < height) {
-          for (let c = 0; c < 3; c++) target[to + c] = (valueAt(photo, x / 256, y / 256, c) * gains[c]!) / 256 - black;
-        }
+  const { left, top, corner, right, below, gains, black } = square;
+  const acrossX = Math.round(((right.x - corner.x) * width * FINE) / SQUARE_PX) | 0;
+  const acrossY = Math.round(((right.y - corner.y) * height * FINE) / SQUARE_PX) | 0;
+  const downX = Math.round(((below.x - corner.x) * width * FINE) / SQUARE_PX) | 0;
+  const downY = Math.round(((below.y - corner.y) * height * FINE) / SQUARE_PX) | 0;
+  const firstX = Math.round((corner.x * width - 0.5) * FINE + (acrossX + downX) / 2) | 0;
+  const firstY = Math.round((corner.y * height - 0.5) * FINE + (acrossY + downY) / 2) | 0;
+  const columns = Math.min(SQUARE_PX, page.width - left);
+  for (let row = 0; row < SQUARE_PX && top + row < page.height; row++) {
+    for (let column = 0, to = ((top + row) * page.width + left) * 3; column < columns; column++, to += 3) {
+      const x = (firstX + Math.imul(row, downX) + Math.imul(column, acrossX)) >> (FINE_BITS - 8);
+      const y = (firstY + Math.imul(row, downY) + Math.imul(column, acrossY)) >> (FINE_BITS - 8);
+      if (x >= 0 && y >= 0 && x >> 8 < width - 2 && y >> 8 < height - 1) {
+        const at = ((y >> 8) * width + (x >> 8)) * 3;
+        const upper = mix(source.getInt32(at, true), source.getInt32(at + 3, true), x & 255);
+        const lower = mix(source.getInt32(at + width * 3, true), source.getInt32(at + width * 3 + 3, true), x & 255);
+        const pixel = mix(upper, lower, y & 255);
+        for (let c = 0; c < 3; c++) target[to + c] = (Math.imul((pixel >> (8 * c)) & 255, gains[c]!) >> 8) - black;
+      } else if (x >= -256 && y >= -256 && x >> 8 < width && y >> 8 < height) {
+        for (let c = 0; c < 3; c++) target[to + c] = (valueAt(photo, x / 256, y / 256, c) * gains[c]!) / 256 - black;
       }
     }
-  };
+  }
 }
 
 /** Takes `share` 256ths of the second pixel. Each holds its channels in one integer, and two share a multiplication. */
@@ -79,19 +79,20 @@ export function resample(photo: Raster, { width, height, toPhoto }: View, lighti
   const { samples, paper, gain, black } = lighting;
   const page: Raster = { data: new Uint8Array(width * height * 3).fill(255), width, height, channels: 3 };
   const gains = new Int32Array(3);
-  const paint = painterOf(photo, page, gains, black);
-  let upper: Point[] = [];
+  const source = new DataView(photo.data.buffer, photo.data.byteOffset, photo.data.length);
+  const target = new Uint8ClampedArray(page.data.buffer);
+  const corners: Point[] = [];
   for (let top = -SQUARE_PX; top < height; top += SQUARE_PX) {
-    const lower: Point[] = [];
-    for (let x = 0; x < width + SQUARE_PX; x += SQUARE_PX) lower.push(toPhoto({ x, y: top + SQUARE_PX }));
-    for (let i = 0; i < upper.length - 1; i++) {
-      const square = { corner: upper[i]!, right: upper[i + 1]!, below: lower[i]! };
-      const x = ((square.right.x + square.below.x) * paper.width - 1) / 2;
-      const y = ((square.right.y + square.below.y) * paper.height - 1) / 2;
+    for (let i = 0, left = 0; left < width + SQUARE_PX; i++, left += SQUARE_PX) {
+      const [corner, right, below] = [corners[i], corners[i + 1], toPhoto({ x: left, y: top + SQUARE_PX })];
+      corners[i] = below;
+      if (!corner || !right) continue;
+      const x = ((right.x + below.x) * paper.width - 1) / 2;
+      const y = ((right.y + below.y) * paper.height - 1) / 2;
       for (let c = 0; c < 3; c++) gains[c] = Math.ceil((256 * gain) / valueAt(paper, x, y, c));
-      if (hasInk(samples, square, gains, black)) paint(i * SQUARE_PX, top, square);
+      const square = { left, top, corner, right, below, gains, black };
+      if (hasInk(samples, square)) paint(photo, source, page, target, square);
     }
-    upper = lower;
   }
   return page;
 }

@@ -28,17 +28,11 @@ export function blobOf(pixels: Int32Array, source: Raster): Blob {
 export function findBlobs(grey: Raster, inkBelow: number, fewestPixels: number): Blob[] {
   const { data, width } = grey;
   const mask = new Uint8Array(data.length);
-  const seeds: number[] = [];
   forEachInkedRun(grey, (y, left, right) => {
-    for (let at = y * width + left, end = y * width + right; at < end; at++) {
-      if (data[at]! >= inkBelow) continue;
-      seeds.push(at);
-      while (at < end && data[at]! < inkBelow) mask[at++] = 1;
-    }
+    for (let at = y * width + left; at < y * width + right; at++) mask[at] = data[at]! < inkBelow ? 1 : 0;
   });
   const blobs: Blob[] = [];
-  const keep = (pixels: Int32Array) => pixels.length >= fewestPixels && blobs.push(blobOf(pixels.slice(), grey));
-  forEachBlob(mask, width, keep, new Int32Array(seeds));
+  forEachBlob(mask, width, (pixels) => pixels.length >= fewestPixels && blobs.push(blobOf(pixels, grey)));
   return blobs;
 }
 
@@ -89,9 +83,7 @@ export function paint(paper: Raster, blob: Blob, acrossPx: number, downPx: numbe
 
 /** How dark a blob's darkest pixel is, from 0 to 255. */
 export function darknessOf({ pixels, source }: Blob): number {
-  let darkest = 255;
-  for (let i = 0; i < pixels.length; i++) darkest = Math.min(darkest, source.data[pixels[i]!]!);
-  return 255 - darkest;
+  return 255 - pixels.reduce((darkest, at) => Math.min(darkest, source.data[at]!), 255);
 }
 
 /** The number of inked pixels. */

@@ -1,10 +1,8 @@
 import { type Raster, toRaster, toSharp } from './raster.ts';
 
 /** 0 up to `low`, 1 from `high`, and a straight line between. */
-export function ramp(value: number, low: number, high: number): number {
-  if (value <= low) return 0;
-  return value >= high ? 1 : (value - low) / (high - low);
-}
+export const ramp = (value: number, low: number, high: number): number =>
+  Math.max(0, Math.min(1, (value - low) / (high - low)));
 
 export function resize(raster: Raster, width: number, height: number, kernel: 'linear' | 'cubic'): Promise<Raster> {
   const whole = (side: number): number => Math.max(1, Math.round(side));
@@ -32,23 +30,24 @@ export function valueAt({ data, width, height, channels }: Raster, x: number, y:
   return (above * (256 - down) + below * down + 0x8000) >> 16;
 }
 
-/** Each pixel becomes the largest within `radius`, channel by channel, or the smallest if `flip` is 255. */
-function spread(raster: Raster, radius: number, flip: 0 | 255): Raster {
-  const along = (from: Uint8Array, stride: number, length: number, reached = 0): Uint8Array => {
-    // Each pass triples the reach.
-    const step = Math.min(2 * reached + 1, radius - reached);
-    const to = new Uint8Array(from.length);
-    for (let start = 0, side = step * stride; start < from.length; start += length) {
-      for (let i = 0; i < length; i++) {
-        const before = start + (i >= side ? i - side : i % stride);
-        const after = start + (i + side < length ? i + side : length - stride + (i % stride));
-        to[start + i] = Math.max(from[start + i]! ^ flip, from[before]! ^ flip, from[after]! ^ flip) ^ flip;
-      }
+/** Spreads along lines of `length` values, in which neighbours are `stride` apart. Each pass triples the reach. */
+function along(data: Uint8Array, stride: number, length: number, radius: number, flip: number): Uint8Array {
+  const reached = Math.floor((radius + 1) / 3);
+  const [from, to] = [reached > 0 ? along(data, stride, length, reached, flip) : data, new Uint8Array(data.length)];
+  for (let start = 0, side = (radius - reached) * stride; start < from.length; start += length) {
+    for (let i = 0; i < length; i++) {
+      const before = start + (i >= side ? i - side : i % stride);
+      const after = start + (i + side < length ? i + side : length - stride + (i % stride));
+      to[start + i] = Math.max(from[start + i]! ^ flip, from[before]! ^ flip, from[after]! ^ flip) ^ flip;
     }
-    return reached + step < radius ? along(to, stride, length, reached + step) : to;
-  };
-  const row = raster.width * raster.channels;
-  return { ...raster, data: along(along(raster.data, raster.channels, row), row, raster.data.length) };
+  }
+  return to;
+}
+
+/** Each pixel becomes the largest within `radius`, channel by channel, or the smallest if `flip` is 255. */
+function spread({ data, width, height, channels }: Raster, radius: number, flip: 0 | 255): Raster {
+  const across = along(data, channels, width * channels, radius, flip);
+  return { data: along(across, width * channels, data.length, radius, flip), width, height, channels };
 }
 
 export const dilate = (raster: Raster, radius: number): Raster => spread(raster, radius, 0);
@@ -72,41 +71,24 @@ export function forEachInkedRun(raster: Raster, visit: (y: number, left: number,
   }
 }
 
-/**
- * Visits each group of touching non-zero pixels, clearing `mask` as it goes. `pixels` is valid only in the call.
- * With `seeds`, it visits only the groups that hold one, and is spared searching the mask.
- */
-export function forEachBlob(
-  mask: Uint8Array,
-  width: number,
-  visit: (pixels: Int32Array) => void,
-  seeds?: Int32Array,
-): void {
-  let queue = new Int32Array(4096);
-  for (let i = 0, count = (seeds ?? mask).length; i < count; i++) {
-    const seed = seeds ? seeds[i]! : i;
-    if (!mask[seed]) continue;
-    mask[seed] = 0;
-    queue[0] = seed;
-    let size = 1;
-    for (let next = 0; next < size; next++) {
-      if (size + 8 > queue.length) {
-        const longer = new Int32Array(4 * size);
-        longer.set(queue);
-        queue = longer;
-      }
-      const at = queue[next]!;
-      const x = at % width;
-      const lastRow = at + width < mask.length ? at + width : at;
-      for (let middle = at < width ? at : at - width; middle <= lastRow; middle += width) {
-        const last = x + 1 < width ? middle + 1 : middle;
-        for (let near = x ? middle - 1 : middle; near <= last; near++) {
-          if (!mask[near]) continue;
-          mask[near] = 0;
-          queue[size++] = near;
-        }
+/** Visits each group of touching pixels that are 1, clearing `mask` as it goes. */
+export function forEachBlob(mask: Uint8Array, width: number, visit: (pixels: Int32Array) => void): void {
+  // A Buffer searches many times faster than a plain array of bytes.
+  const bytes = Buffer.from(mask.buffer, mask.byteOffset, mask.length);
+  for (let seed = bytes.indexOf(1); seed >= 0; seed = bytes.indexOf(1, seed)) {
+    const [stack, pixels] = [[seed], [] as number[]];
+    while (stack.length > 0) {
+      let first = stack.pop()!;
+      if (!mask[first]) continue;
+      const row = first - (first % width);
+      while (first > row && mask[first - 1]) first--;
+      let end = first;
+      for (; end < row + width && mask[end]; mask[end++] = 0) pixels.push(end);
+      for (let at = Math.max(row, first - 1); at <= end && at < row + width; at++) {
+        if (at >= width && mask[at - width]) stack.push(at - width);
+        if (at + width < mask.length && mask[at + width]) stack.push(at + width);
       }
     }
-    visit(queue.subarray(0, size));
+    visit(new Int32Array(pixels));
   }
 }

@@ -31,5 +31,5 @@ export function settleHighlights(look: Look): void {
         ink.data[near * 3 + HIGHLIGHTER] = isSwipe ? 255 : 0;
     }
   };
-  forEachBlob(coloured, width, (patch) => patch.length > BLEED_PX ** 2 && settle(patch), inked);
+  forEachBlob(coloured, width, (patch) => patch.length > BLEED_PX ** 2 && settle(patch));
 }

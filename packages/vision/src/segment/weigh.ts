@@ -58,7 +58,7 @@ function voteByStroke(doubts: Doubts, look: Look): void {
     count++;
     for (let i = 0; i < stroke.length; i++) strokes[stroke[i]!] = count;
   };
-  forEachBlob(solid, width, (stroke) => stroke.length >= STROKE.fewestPixels && enrol(stroke), pixels);
+  forEachBlob(solid, width, (stroke) => stroke.length >= STROKE.fewestPixels && enrol(stroke));
   // A stroke's soft edge goes with it.
   const strokeAt = (at: number): number =>
     strokes[at] || strokes[at - 1] || strokes[at + 1] || strokes[at - width] || strokes[at + width]!;

@@ -35,7 +35,7 @@ export function settleWriters({ pixels, pens, redness }: Doubts, { page: { width
       if (isRed === takesRed && ink.data[at * 3 + HANDWRITING]! > LIKELY / 2) mask[at] = 1;
       tinges[at] = 100 * clamp(redness[i]!, -1, 1);
     });
-    forEachBlob(mask, width, measure, pixels);
+    forEachBlob(mask, width, measure);
   }
   for (const { pixels, look, pen } of strokes) {
     const writer = PEN_WEIGHT * logOdds(pen.votes, pen.count) + look > 0 ? 255 : 0;
