@@ -21,6 +21,12 @@ describe('writing that is no copied question', () => {
     expect(kept(typed(print))).toEqual([]);
   });
 
+  test('goes under a question, though the photo cuts the next row in half', () => {
+    const lines = typed(['3.怎样买最省？', '市女生'.repeat(8)]);
+    for (const token of lines[1].tokens) token.probability = 0.6;
+    expect(kept(lines)).toEqual([]);
+  });
+
   test('stays on ruled paper', () => {
     expect(kept(typed(['____', '____', '____']))).toEqual(pupil);
   });

@@ -119,10 +119,11 @@ export function copiedParts({ pupil }: Pick<Writing, 'pupil'>): Part[] {
 
 /** Only a paper gives marks, numbers its pages or says where to answer. */
 const OF_A_PAPER = /\d ?分[)）]|[第共] ?\d+ ?页|答题|试[卷题]/;
-const printIn = ({ tokens }: Row): Reading[] => tokens.filter(({ text }) => /[^ _]/.test(text));
-/** Neat writing that passed for print gives itself away: it is a mere scrap, or little of it is read surely. */
+const printIn = ({ tokens }: Row): Reading[] => tokens.filter(({ text }) => /[^ _…]/.test(text));
+const sureIn = (row: Row): Reading[] => printIn(row).filter(({ probability }) => probability > 0.97);
+/** Writing that passed for print is a mere scrap, or mostly reads badly. So does a cut row, which costs only so much. */
 const isTypeset = (rows: readonly Row[]): boolean =>
-  sum(rows.flatMap(printIn), (each) => +(each.probability > 0.97) - 0.4) > 1.5;
+  sum(rows, (row) => Math.max(-1, sureIn(row).length - 0.4 * printIn(row).length)) > 1.5;
 
 /** Whether the print alone shows that a page's questions are printed. `body` is its `rows` without heads and footers. */
 export function isPlainlyPrinted(rows: readonly Row[], body: readonly Row[], hasFigures: boolean): boolean {
