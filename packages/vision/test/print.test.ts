@@ -178,9 +178,11 @@ test("a row of zeros gains none where the recogniser's places drift", () => {
   expect(Math.min(...read.map(({ probability }) => probability))).toBeGreaterThan(0.9);
 });
 
-test('a character that the recogniser shares between two steps is read once', () => {
+test('a character that either reader shares between two steps is read once', () => {
   const recognised = [seen('A', 0), seen('4', 0.5, 0.57, [{ text: 'A', probability: 0.42 }]), seen('O', 1)];
   expect(textOf(combine(recognised, allSeen('AO'), 30))).toBe('AO');
+  const wavering = [seen('5', 0), seen('≈', 0.8, 0.8), seen('=', 1.1, 0.5, [{ text: '≈', probability: 0.35 }])];
+  expect(textOf(combine(allSeen('5='), wavering, 30))).toBe('5=');
 });
 
 test('the l of a word is not taken for a 1', () => {

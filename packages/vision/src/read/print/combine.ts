@@ -49,7 +49,13 @@ function align(recognised: readonly Glyph[], seen: readonly Glyph[], emPx: numbe
     if (best[i]![j] === best[i - 1]?.[j]) pairs.push([recognised[--i], undefined]);
     else pairs.push([best[i]![j] === best[i]![j - 1] ? undefined : recognised[--i], seen[--j]]);
   }
-  const found = pairs.reverse().filter((pair) => pair.every(Boolean) || isSeen(placeOf(pair)));
+  // The maths reader may give one character twice, under two names between which it wavers.
+  const rivals = pairs.flatMap(([first, second]) =>
+    first && second ? { ...second.alternatives[0], x: second.x } : [],
+  );
+  const stands = (own: Glyph): boolean =>
+    isSeen(own) && !rivals.some(({ text, x }) => text === own.text && Math.abs(x - own.x) < emPx / 3);
+  const found = pairs.reverse().filter((pair) => pair.every(Boolean) || stands(placeOf(pair)));
   return found.sort((a, b) => placeOf(a).x - placeOf(b).x);
 }
 
