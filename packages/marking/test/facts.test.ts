@@ -67,6 +67,8 @@ describe('fill-in sentences', () => {
     ['3+4=( )+( )=( )', '7, 2, 9', null],
     ['3:4=( )÷8=( )%=( )(填小数)', '6, 75, 0.75', true],
     ['38÷5=( )(组)……( )(人)', '7, 2', false],
+    ['10÷3=( )=( )%', '3.33, 333.3', null],
+    ['2³×2⁴=( )', '2⁷', null],
   ])('marks %s answered %s', (question, answer, correct) => {
     expect(mark({ question, answer, language: 'zh' }).correct).toBe(correct);
   });
@@ -110,6 +112,7 @@ describe('a choice whose options are calculated', () => {
     ['下列计算正确的是( ) A.2+3=5 B.2×3=6', undefined],
     ['下列计算正确的是( ) A.a2·a3=a5 B.2a-a=a', undefined],
     ['下列说法正确的是( ) A.1+1=2 B.0是正数', undefined],
+    ['下面最接近8:30的是( ) A.7:30 B.8:25', undefined],
     ['下面算式中，余数最大的是( ) A.17÷5 B.11÷4', undefined],
     ['每盒6个，4盒有几个？下面算式正确的是( ) A.6+4=10 B.6×4=25', undefined],
   ])('answers %s with %s', (question, letter) => {

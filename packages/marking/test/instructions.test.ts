@@ -100,6 +100,7 @@ describe('an instruction', () => {
     '得数保留两个有效数字',
     '前两题保留一位小数，后两题保留两位小数',
     '数学医院。',
+    '连一连。',
     '先改正，再计算。',
     '先添上括号，再计算。',
     '先把除数看作整十数，再计算。',
@@ -137,6 +138,11 @@ describe('an instruction', () => {
   ])('%j decides the answer to %s', (instruction, question, ...answers) => {
     expect(answers.map((answer) => verdict(instruction, question, answer))).toEqual([true, false, null]);
     expect(bearsOnAnswer(instruction)).toBe(true);
+  });
+
+  it('that names a law accepts a sum left in another form, unless it asks to calculate', () => {
+    const headings = ['根据加法交换律填空', '运用加法交换律计算'];
+    expect(headings.map((heading) => verdict(heading, '36+27=', '27+36'))).toEqual([null, false]);
   });
 
   it('is told from print that has no word of one', () => {

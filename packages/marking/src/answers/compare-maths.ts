@@ -1,5 +1,5 @@
 import { evaluate } from '../maths/evaluate.ts';
-import { type Expression, unitsOf, unknownsOf, withoutUnits } from '../maths/expression.ts';
+import { type Expression, isOperation, unitsOf, unknownsOf, withoutUnits } from '../maths/expression.ts';
 import { parseExpression } from '../maths/parse.ts';
 import { decimalPlaces, print } from '../maths/print.ts';
 import { giveUp } from '../maths/undecidable.ts';
@@ -40,7 +40,11 @@ function compareForms(expected: Expression, given: Expression, { question, calcu
   const asksForFormula = /算式|列式|分解|写成|形式|product of|as a power|expression/i.test(heading + text);
   if (asksForFormula && !isFinished(expected) && isFinished(given)) return isAlgebra ? 'unsure' : 'wrong';
   if (!isFinished(expected)) return isFinished(given) || isAlgebra ? 'right' : 'unsure';
-  if (!isFinished(given)) return calculated && (demands.expand || bracketCount(given) === 0) ? 'wrong' : 'unsure';
+  // 2⁷ may stand for 2³×2⁴, and a heading that names a law may want it applied and no more.
+  const mayStand =
+    (isOperation(given, '^') && !isAlgebra) || /^(?!.*(?:[计简]算|得数)).*(?:律|意义|性质|关系|通分)/s.test(heading);
+  if (!isFinished(given))
+    return calculated && !mayStand && (demands.expand || bracketCount(given) === 0) ? 'wrong' : 'unsure';
   if (demands.simplest && isSimplest(expected) && !isSimplest(given)) return 'wrong';
   if (demands.form && hasForm(expected, demands.form) && !hasForm(given, demands.form)) return 'wrong';
   // The question's own number, copied, may lack whatever form was asked for.

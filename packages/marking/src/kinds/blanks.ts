@@ -140,9 +140,11 @@ export function judgeByFilling(parts: readonly string[], given: string): { verdi
   return attempt(() => {
     const { relations } = parseStatement(text);
     if (!/^(?:.|=+)$/.test(relations.join(''))) return null;
-    const mayBeRunning = /= ?□ ?[-+×÷].*=/.test(text);
     const line = filled(text, entries);
-    if (!holds(parseStatement(line))) return { verdict: mayBeRunning ? 'unsure' : 'wrong', line };
+    // A chain may be a running total, as 3+4=7+2=9 is, or end on a rounded quotient.
+    const mayBeLoose =
+      /= ?□ ?[-+×÷].*=/.test(text) || (relations.length > 1 && /[÷/:]/.test(text) && /[.%]/.test(line));
+    if (!holds(parseStatement(line))) return { verdict: mayBeLoose ? 'unsure' : 'wrong', line };
     // A true sum may still not be the one that a picture or a heading asks for.
     return { verdict: /\d/.test(text) && text.includes('=') ? 'right' : 'unsure', line };
   });

@@ -72,8 +72,8 @@ export function sifting(stem: string, { options, demands }: Question, say: Say):
   const asked = stem.replace(/["\s]|[□。.:?\s]+$/g, '').slice(0, LONGEST_STEM);
   const [pattern, sieve] = STEMS.find(([each]) => each.test(asked)) ?? [];
   const formulas = options.map(({ text }) => text.replace(/[;。. ]+$/, ''));
-  // A digit after a letter is a power that was dropped to the line.
-  if (!pattern || isMalformed(formulas, demands) || /□|[a-z]\d/.test(formulas.join())) return null;
+  // A digit after a letter is a power that was dropped to the line, and 7:30 is no quotient.
+  if (!pattern || isMalformed(formulas, demands) || /□|[a-z]\d|:\d\d/.test(formulas.join())) return null;
   const passes = sieve!(formulas, pattern.exec(asked)!.slice(1));
   const [right, ...alsoRight] = options.filter((_, at) => passes[at]);
   if (!right || alsoRight.length > 0) return null;
