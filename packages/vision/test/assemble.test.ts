@@ -181,6 +181,17 @@ describe('sections and questions', () => {
     expect(textsOf(treeOf(lines, { marks }))[2]).toMatch(/^3\|水会结成冰/);
   });
 
+  test("a section's first and last questions are found with nothing left of their numbers", () => {
+    const asked = ['太阳从东方升起。( )', '月亮自己会发光。( )', '水在冬天会结冰。( )'];
+    const rows = ['二、判断。', ` ${asked[0]}`, `7.${asked[1]}`, ` ${asked[2]}`];
+    expect(textsOf(treeOf(typed(rows)))).toEqual(asked.map((text, index) => `${6 + index}|${text}`));
+  });
+
+  test('a number is no label of the figure that follows it', () => {
+    const lines = typed(['一、填空。', '1)直角是( )度。', '2)\t表示的时间是( )。', '3)平角是( )度。']);
+    expect(textsOf(treeOf(lines, { figures: [at(4.2, 3, 6)] }))[1]).toBe('2|表示的时间是( )。');
+  });
+
   test('neither a heading with no number nor a motto at the foot of the page is part of a question', () => {
     const rows = [`1.${PROSE}？`, `2.${PROSE}？`, '我会选。', `1.${PROSE}？`];
     const tree = treeOf([...typed(rows), ...typed(['勤学好问'], 20, 38)]);

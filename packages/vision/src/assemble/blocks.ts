@@ -13,20 +13,17 @@ export interface Block {
   room: Room[];
 }
 
-function roomBetween(room: readonly Room[], from: Row | undefined, to: Row | undefined): Room[] {
-  return room
-    .filter(({ column }) => column >= (from?.column ?? 0) && column <= (to?.column ?? column))
+/** A block that shares its row has paper in that column alone. Where it runs on, its print stands for the paper. */
+function roomBetween({ rows, room }: Block, from: Row | undefined, to: Row | undefined): Room[] {
+  const column = (from ?? rows[0])?.column;
+  const hasPaper = column === undefined || room.some((rect) => rect.column === column);
+  return (hasPaper ? room : [{ ...unite(rows.filter((row) => row.column === column)), column }])
+    .filter((rect) => rect.column >= (from?.column ?? 0) && rect.column <= (to?.column ?? Infinity))
     .map((rect) => ({
       ...rect,
       top: rect.column === from?.column ? from.top : rect.top,
       bottom: rect.column === to?.column ? Math.max(to.top, from?.column === to.column ? from.bottom : 0) : rect.bottom,
     }));
-}
-
-/** A block that shares its row has paper in that column alone. Where it runs on, its print stands for the paper. */
-function roomAround({ rows, room }: Block, { column }: Row): Room[] {
-  if (room.some((rect) => rect.column === column)) return room;
-  return [{ ...unite(rows.filter((row) => row.column === column)), column }];
 }
 
 /** A line in the pieces that its openings cut it into, each without its number. */
@@ -40,30 +37,22 @@ function cutAtOpenings(line: TextLine, openings: readonly Opening[]): { line: Te
 }
 
 /** Cuts a block at its openings. Those that stand side by side share the paper below them. */
-export function divide({ rows, room }: Block, openings: readonly Opening[]): { lead: Block; blocks: Block[] } {
-  const leadRoom = rows[0] ? roomAround({ rows, room }, rows[0]) : room;
-  const lead: Block = { rows: [], room: roomBetween(leadRoom, undefined, openings[0]?.row) };
-  const tiers = splitWhere(openings, (tier, { row }) => tier[0]!.row !== row).map((tier, at, all) => {
-    const edges = tier.map((opening) => leftOf(opening) - opening.line.emPx / 2);
-    return tier.map((opening, across) => ({
-      opening,
-      rows: [] as Row[],
-      room: roomBetween(roomAround({ rows, room }, opening.row), opening.row, all[at + 1]?.[0]?.row)
-        .slice(0, tier.length > 1 ? 1 : undefined)
-        .map((rect) => ({
-          ...rect,
-          left: across ? edges[across]! : rect.left,
-          right: edges[across + 1] ?? rect.right,
-        })),
-    }));
+export function divide(whole: Block, openings: readonly Opening[]): { lead: Block; blocks: Block[] } {
+  const lead: Block = { rows: [], room: roomBetween(whole, undefined, openings[0]?.row) };
+  const tiers = splitWhere(openings, (tier, { row }) => tier[0]!.row !== row).map((tier, at, all): Block[] => {
+    const room = roomBetween(whole, tier[0]!.row, all[at + 1]?.[0]?.row);
+    if (tier.length === 1) return [{ opening: tier[0]!, rows: [], room }];
+    const edges = [room[0]!.left, ...tier.slice(1).map((each) => leftOf(each) - each.line.emPx / 2), room[0]!.right];
+    const shares = tier.map((_, across) => ({ ...room[0]!, left: edges[across]!, right: edges[across + 1]! }));
+    return tier.map((opening, across) => ({ opening, rows: [], room: [shares[across]!] }));
   });
 
   let above: Block[] = [lead];
-  for (const row of rows) {
-    const tier = tiers.find(([first]) => first!.opening.row === row);
+  for (const row of whole.rows) {
+    const tier = tiers.find(([first]) => first!.opening!.row === row);
     const shares = new Map<Block, TextLine[]>();
     let open: Block | undefined;
-    for (const { line, opening } of row.lines.flatMap((whole) => cutAtOpenings(whole, openings))) {
+    for (const { line, opening } of row.lines.flatMap((each) => cutAtOpenings(each, openings))) {
       if (opening) open = tier!.find((block) => block.opening === opening);
       const block = open ?? above.findLast(({ room }, at) => at === 0 || room[0]!.left <= line.left)!;
       shares.set(block, [...(shares.get(block) ?? []), line]);

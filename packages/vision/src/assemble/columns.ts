@@ -1,5 +1,5 @@
 import { labelAt } from '@notebook/marking';
-import { centredIn, overlapY, type Rect, unite, widthOf } from '../image/rects.ts';
+import { centredIn, grow, overlapY, type Rect, unite, widthOf } from '../image/rects.ts';
 import { cheapest } from '../lists.ts';
 import type { TextLine } from '../read/types.ts';
 import { asksSomething, isOption, isProse, lettersIn, spell } from './words.ts';
@@ -28,17 +28,17 @@ const isText = (side: readonly Slug[]): boolean =>
 
 /** What is left of a facing page: words that mostly run off the photo. */
 function isCutOff(side: readonly Slug[], page: Rect, emPx: number): boolean {
-  const cut = side.filter(
-    (line) => (line.left < page.left + 1.5 * emPx && !line.isNumbered) || line.right > page.right - 1.5 * emPx,
-  );
+  const { left, right } = grow(page, -1.5 * emPx);
+  const cut = side.filter((line) => (line.left < left && !line.isNumbered) || line.right > right);
   return cut.length >= Math.max(SEVERAL, side.length / 4) && cut.filter((line) => line.hasWords).length > 1;
 }
 
+const isApart = (line: Rect, others: readonly Rect[], emPx: number): boolean =>
+  others.every((other) => overlapY(line, other) < 0.6 * emPx);
+
 /** Sums in the margin, which keep to rows of their own. */
-function standsApart(side: readonly Slug[], others: readonly Slug[], emPx: number): boolean {
-  const apart = side.filter((line) => line.isSum && others.every((other) => overlapY(line, other) < 0.6 * emPx));
-  return apart.length >= Math.max(SEVERAL, side.length / 2);
-}
+const standsApart = (side: readonly Slug[], others: readonly Slug[], emPx: number): boolean =>
+  side.filter((line) => line.isSum && isApart(line, others, emPx)).length >= Math.max(SEVERAL, side.length / 2);
 
 /** The areas that a gutter at `x` would make, in reading order. Print may run across above it or below it. */
 function partAt(x: number, lines: readonly Slug[], area: Rect, emPx: number): { areas: Rect[]; cost: number }[] {
@@ -58,18 +58,16 @@ function partAt(x: number, lines: readonly Slug[], area: Rect, emPx: number): { 
   if (crossings > Math.min(before.length, after.length) / 4 || !(overlapY(unite(before), unite(after)) > 0)) return [];
 
   // Speakers' names and words to match may reach the edge too, but on the rows of the rest.
-  const sharesRows = (): boolean => {
-    const [few, many] = before.length < after.length ? [before, after] : [after, before];
-    return numbered.length === 0 && few.every((line) => many.some((other) => overlapY(line, other) > 0.6 * emPx));
-  };
+  const sharesRows = (side: readonly Slug[], others: readonly Slug[]): boolean =>
+    !numbered[0] && side.every((line) => !isApart(line, others, emPx));
   const isOwn = (side: readonly Slug[], others: readonly Slug[]): boolean =>
     isText(others) &&
-    (isText(side) || standsApart(side, others, emPx) || (isCutOff(side, area, emPx) && !sharesRows()));
+    (isText(side) || standsApart(side, others, emPx) || (isCutOff(side, area, emPx) && !sharesRows(side, others)));
   // Nothing of a question stands far to the left of its number.
   const isMargin = numbered.length > 1 && (isText(before) || isText(after)) && x - unite(before).right > emPx;
   const isWhole = top === area.top && bottom === area.bottom;
-  if (!(isWhole ? isMargin || isOwn(before, after) || isOwn(after, before) : isText(before) && isText(after)))
-    return [];
+  const isSide = isMargin || isOwn(before, after) || isOwn(after, before);
+  if (!(isWhole ? isSide : isText(before) && isText(after))) return [];
   const areas = [
     { ...area, bottom: top },
     { ...area, top, bottom, right: x },
@@ -83,11 +81,8 @@ function partAt(x: number, lines: readonly Slug[], area: Rect, emPx: number): { 
 function columnsIn(area: Rect, slugs: readonly Slug[], emPx: number): Rect[] {
   const lines = centredIn(area, slugs);
   const margins = new Set(lines.map(({ left }) => (Math.round((2 * left) / emPx - 1) * emPx) / 2));
-  const best = cheapest(
-    [...margins].flatMap((x) => partAt(x, lines, area, emPx)),
-    ({ cost }) => cost,
-  );
-  return best ? best.areas.flatMap((each) => columnsIn(each, lines, emPx)) : [area];
+  const cuts = [...margins].flatMap((x) => partAt(x, lines, area, emPx));
+  return cheapest(cuts, ({ cost }) => cost)?.areas.flatMap((each) => columnsIn(each, lines, emPx)) ?? [area];
 }
 
 /** The columns of a page in reading order, and what lies beside them: a piece of the facing page, or a sealing line. */

@@ -39,8 +39,7 @@ function faultsOf(target: Remarked, emPx: number): Remark[] {
   });
 }
 
-/** What the remarks on a part come to. */
-export function feedbackOn(target: Remarked, neighbours: readonly Remarked[], emPx: number): Feedback {
+function feedbackOn(target: Remarked, neighbours: readonly Remarked[], emPx: number): Feedback {
   const [ticks, faults] = [ofKind(target, 'tick'), faultsOf(target, emPx)];
   const signOf = ({ spots }: Remarked, sign: string): Ink | undefined => spots.find(({ text }) => text === sign);
   // Beside a true-or-false answer, a marker who does not tick what is right is giving the other sign.
@@ -50,6 +49,12 @@ export function feedbackOn(target: Remarked, neighbours: readonly Remarked[], em
   if (faults.length === 0) return { verdict: ticks[0] ? 'right' : null, correction: '' };
   const texts = new Set(faults.flatMap(({ kind, text }) => (kind === 'note' ? text : [])));
   return { verdict: 'wrong', correction: texts.has('') ? '' : [...texts].join('；') };
+}
+
+/** Sets what the remarks on each part come to. */
+export function giveFeedback(all: readonly Remarked[], emPx: number): void {
+  for (const [at, one] of all.entries())
+    one.part.feedback = feedbackOn(one, all.slice(Math.max(0, at - 3), at + 4), emPx);
 }
 
 /** A question is wrong if any of its parts is. */

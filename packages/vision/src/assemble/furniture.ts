@@ -3,7 +3,7 @@ import { centredIn, grow, overlapX, type Rect, unite, widthOf } from '../image/r
 import { cheapest, sum, without } from '../lists.ts';
 import { textOf } from '../read/print/text.ts';
 import type { TextLine } from '../read/types.ts';
-import type { Row } from './types.ts';
+import type { Page, Row } from './types.ts';
 import { asksSomething, isOption, lettersIn, spell } from './words.ts';
 
 const TITLE_WITHIN_ROWS = 5;
@@ -25,12 +25,11 @@ export const CAPTION = /^[(（]?(?:第 ?(\d{1,2}) ?(?:\(\d\))?题图?|(图 ?[\d�
 export function isPartOfFigure(line: TextLine, figures: readonly Rect[]): boolean {
   const text = spell(line);
   if (CAPTION.test(text)) return true;
-  const isLabel = line.tokens.length <= 4 && !isOption(line) && labelAt(text)?.level !== 'question';
+  const isLabel = line.tokens.length <= 4 && !isOption(line) && !/^\d+ ?[.、)]/.test(text);
   if (/[=，。？?]|\( \)/.test(text) || (!isLabel && (/[+×÷]/.test(text) || labelAt(text)?.isSure))) return false;
   const reachPx = (/[图表]$/.test(text) ? 2.5 : isLabel ? 1 : 0.5) * line.emPx;
-  return figures
-    .map((figure) => grow(figure, line.emPx, reachPx))
-    .some((area) => centredIn(area, [line]).length > 0 && (isLabel || overlapX(area, line) >= widthOf(line)));
+  const areas = figures.map((figure) => grow(figure, line.emPx, reachPx));
+  return areas.some((area) => centredIn(area, [line])[0] && (isLabel || overlapX(area, line) >= widthOf(line)));
 }
 
 /** A few doubtful characters on their own, or amid handwriting, are a stain or a stroke that passed for print. */
@@ -54,12 +53,13 @@ function isDivider(row: Row, above: Row | undefined, emPx: number): boolean {
 
 const couldBeHead = (line: TextLine | Row): boolean =>
   (!labelAt(spell(line)) || line.tokens.length < 4) && !SENTENCE.test(spell(line));
+const namesPage = (row: Row): boolean => couldBeHead(row) && RUNNING_HEAD.test(spell(row));
 
 /** A last row that names the page, or a publisher's motto that lines up with nothing. */
 function isFooter(row: Row, above: Row, heightPx: number): boolean {
   const isAdrift = Math.abs(row.left - above.left) + row.top - above.bottom > 4 * row.emPx && row.top > 0.85 * heightPx;
-  const namesPage = row.top - above.bottom > 0.8 * row.emPx && RUNNING_HEAD.test(spell(row));
-  return couldBeHead(row) && (namesPage || (isAdrift && !asksSomething(row)));
+  if (namesPage(row) && row.top - above.bottom > 0.8 * row.emPx) return true;
+  return isAdrift && couldBeHead(row) && !asksSomething(row);
 }
 
 /** One of the first lines that is set large, or that says what the paper is. */
@@ -71,32 +71,25 @@ function titleOf(rows: readonly Row[], emPx: number): TextLine | undefined {
   });
 }
 
+type Furnished = Pick<Page, 'title' | 'heads'> & { body: Row[] };
+
 /** Tells a page's questions from what stands around them: the title, form fields, running heads and footers. */
-export function withoutFurniture(
-  columns: readonly Row[][],
-  heightPx: number,
-  emPx: number,
-): { title: string; heads: string[]; body: Row[] } {
+export function withoutFurniture(columns: readonly Row[][], heightPx: number, emPx: number): Furnished {
   const tops = columns.map((rows) => {
     const firstNumbered = rows.findIndex((row) => labelAt(spell(row)));
     return rows.slice(0, Math.min(TITLE_WITHIN_ROWS, firstNumbered < 0 ? rows.length - 1 : firstNumbered));
   });
   const title = titleOf(tops.flat(), emPx);
   const isHead = (row: Row, at: number): boolean =>
-    row.lines.includes(title!) ||
-    FORM_FIELDS.test(spell(row)) ||
-    (at < 2 && couldBeHead(row) && RUNNING_HEAD.test(spell(row)));
+    row.lines.includes(title!) || FORM_FIELDS.test(spell(row)) || (at < 2 && namesPage(row));
   const heads = columns.flatMap((rows, column) =>
     rows.filter((row, at) => {
-      // A motto or a publisher's name may stand above the title.
-      if (at <= tops[column]!.findLastIndex(isHead) || PAGE_OF_PAGES.test(spell(row))) return true;
+      const isMotto = column === 0 && at < tops[0]!.findLastIndex(isHead) && !asksSomething(row);
+      if (isMotto || (tops[column]!.includes(row) && isHead(row, at)) || PAGE_OF_PAGES.test(spell(row))) return true;
       if (PINYIN.test(spell(row)) && labelAt(spell(rows[at + 1] ?? row))?.level === 'section') return true;
       return at > 1 && at === rows.length - 1 && isFooter(row, rows[at - 1]!, heightPx);
     }),
   );
-  return {
-    title: title ? textOf(title.tokens) : '',
-    heads: heads.map(spell),
-    body: columns.flat().filter((row, at, rows) => !heads.includes(row) && !isDivider(row, rows[at - 1], emPx)),
-  };
+  const body = columns.flat().filter((row, at, rows) => !heads.includes(row) && !isDivider(row, rows[at - 1], emPx));
+  return { title: title ? textOf(title.tokens) : '', heads: heads.map(spell), body };
 }

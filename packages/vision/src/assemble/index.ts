@@ -7,12 +7,12 @@ import type { Regions } from '../segment/types.ts';
 import { extentOf } from './answers/answer.ts';
 import { copiedParts, isExerciseBook, isPlainlyPrinted } from './answers/index.ts';
 import { findColumns } from './columns.ts';
-import { feedbackOn } from './feedback.ts';
+import { giveFeedback } from './feedback.ts';
 import { shareFigures } from './figures.ts';
 import { isPartOfFigure, isScrap, withoutFurniture } from './furniture.ts';
 import { outlineOf } from './outline.ts';
 import { partsOf } from './parts.ts';
-import { shareRemarks, type Target } from './remarks.ts';
+import { shareRemarks } from './remarks.ts';
 import { findRows } from './rows.ts';
 import { copiedSection, sectionOf } from './sections.ts';
 import type { Page } from './types.ts';
@@ -23,12 +23,6 @@ interface Contents extends Pick<Regions, 'figures' | 'tables' | 'marks'> {
   textHeightPx: number;
   lines: TextLine[];
   writing: Writing;
-}
-
-function giveFeedback(targets: Target[], { marks, writing }: Contents, emPx: number): void {
-  const all = shareRemarks(targets, marks, writing, emPx);
-  for (const [at, one] of all.entries())
-    one.part.feedback = feedbackOn(one, all.slice(Math.max(0, at - 3), at + 4), emPx);
 }
 
 /** Builds the page's tree from what was read. It sees no pixels. */
@@ -56,15 +50,13 @@ export function assemble(contents: Contents): Page {
   if (!isPrinted && isExerciseBook(body, writing)) {
     const copied = copiedParts(writing);
     const targets = copied.map((part) => ({ part, room: [extentOf(part)], spaces: [], numbers: [] }));
-    giveFeedback(targets, contents, textHeightPx);
+    giveFeedback(shareRemarks(targets, marks, writing, textHeightPx), textHeightPx);
     return { ...page, sections: [copiedSection(copied)] };
   }
+  const parts = partsOf(blocks, writing, emPx);
+  giveFeedback(shareRemarks(parts, marks, writing, emPx), emPx);
+  const shares = shareFigures(figures, lines, [...blocks, ...outlines.map(({ preamble }) => preamble)], size.width);
   const { left } = unite(body);
-  const belongings = {
-    parts: partsOf(blocks, writing, emPx),
-    figures: shareFigures(page.figures, lines, [...blocks, ...outlines.map(({ preamble }) => preamble)], size.width),
-    written: written.filter(({ right }) => right > left - emPx),
-  };
-  giveFeedback(belongings.parts, contents, emPx);
+  const belongings = { parts, figures: shares, written: written.filter(({ right }) => right > left - emPx) };
   return { ...page, sections: outlines.map((outline) => sectionOf(outline, belongings)) };
 }

@@ -5,7 +5,7 @@ import type { TextLine, Token } from '../read/types.ts';
 import { OPENS_SUM } from './answers/cells.ts';
 import { wraps } from './rows.ts';
 import type { Row } from './types.ts';
-import { isOption, lettersIn, spell } from './words.ts';
+import { isOption, isProse, lettersIn, spell } from './words.ts';
 
 type Level = 'section' | 'subsection' | 'question' | 'part';
 
@@ -32,9 +32,6 @@ export function unnumbered(row: Row): Opening {
 /** A heading says how its questions are scored, or what kind they are. */
 const HEADING =
   /^(?:基础|能力|综合|拓展|思维|素养|巩固|随堂|课后)\p{Script=Han}{2,3}$|每小?[题空].{0,4}分|^(?:[一二三四五六七八九十]|\D{0,2}、)\D{2,20}\d{1,2} ?分\)$|[(（，,]共 ?\d{1,2} ?分|共\d{1,2}[个道]?小题|^.{0,6}(?:选择|填空|判断|解答|计算|应用|简答|实验|作图)题(?:$|[(（。.:：])/u;
-
-/** How many numerals either way may vouch for a number. */
-const NEARBY = 30;
 
 /** A line that held only an outer number has no tokens left. */
 export const leftOf = ({ line, from }: Opening): number => (line.tokens[from] ?? line).left;
@@ -88,12 +85,10 @@ function numeralsIn(row: Row, level: Level): Numeral[] {
   return all.filter(({ spelt }, at) => spelt.at(-1) !== all[at - 1]?.spelt.at(-1));
 }
 
-const areAligned = (a: Opening, b: Opening): boolean =>
-  a.row.column === b.row.column && Math.abs(leftOf(a) - leftOf(b)) < 1.2 * a.row.emPx;
-
 /** The other numerals that count on from this one or up to it, across the page or down it. */
 function neighboursOf(numeral: Numeral, all: readonly Numeral[]): Numeral[] {
-  return [all, all.filter((other) => areAligned(other, numeral))].flatMap((run) => {
+  const isAligned = (other: Numeral): boolean => Math.abs(leftOf(other) - leftOf(numeral)) < 1.2 * other.row.emPx;
+  return [all, all.filter(isAligned)].flatMap((run) => {
     const at = run.indexOf(numeral);
     return [-1, 1].flatMap((step) => (run[at + step]?.value === numeral.value + step ? run[at + step]! : []));
   });
@@ -111,20 +106,16 @@ function isNumber(numeral: Numeral, all: readonly Numeral[], rows: readonly Row[
   return neighbours.length > 0 || (!isIndented && row.tokens.length > spelt.length);
 }
 
-/** Ink beside a number can read as a further digit, which the numbers around it show up. */
-function withoutStrayDigit(opening: Opening, at: number, all: readonly Opening[]): Opening {
-  const expected = [-1, 1, -2, 2].flatMap((step) => (all[at + step] ? all[at + step]!.value - step : []));
-  const shorter = Number(opening.number.slice(1));
-  const isMisread = shorter > 0 && expected.includes(shorter) && !expected.includes(opening.value);
-  return isMisread ? { ...opening, value: shorter, number: String(shorter) } : opening;
-}
-
 /** What is left of a number at the start of a row: its stop, its digits, or its digits in a ring. */
 function remainsOf(value: number, row: Row): Token[] {
   const ringed = String.fromCharCode('①'.charCodeAt(0) + value - 1);
-  const remains = new RegExp(`^(?:[^\\p{Script=Han}(_]{0,2}[.、](?!\\d+[-+×÷=])|0?${value}|${ringed})`, 'u');
+  const remains = new RegExp(`^(?:[^\\p{Script=Han}(_]{0,2}[.、)](?!\\d+[-+×÷=])|0?${value}|${ringed})`, 'u');
   return opensDrill(row.lines[0]!) ? [] : row.lines[0]!.tokens.slice(0, remains.exec(spell(row))?.[0].length ?? 0);
 }
+
+const ENDS = /[。.?？!！]”? ?(?:\( \)|\(\d+分\))?$/;
+const asks = (rows: readonly Row[]): boolean =>
+  rows.some((row) => isOption(row) || /[?？_]|\( \)|分\)/.test(spell(row)));
 
 /** Rows that open the questions that the sequence lacks: their numbers were ringed, cut off or misread. */
 function skipped(before: Opening | undefined, next: Opening | undefined, rows: readonly Row[]): Opening[] {
@@ -132,37 +123,46 @@ function skipped(before: Opening | undefined, next: Opening | undefined, rows: r
   if (value < 1 || value === next?.value) return [];
   const between = rows.slice(before ? rows.indexOf(before.row) + 1 : 0, next && rows.indexOf(next.row));
   const isMissing = next !== undefined && (before ? next.value > value && next.value <= value + 2 : value === 1);
-  const parts = between.filter((row) => labelAt(spell(row))?.level === 'part');
+  const parts = between.filter((row) => labelAt(spell(row))?.level === 'part' || spell(row).startsWith('【'));
+  const { right } = unite(rows);
   const found = between.flatMap((row, at) => {
     const margin = [before, next].find((other) => other?.row.column === row.column);
     const indent = margin ? (row.left - leftOf(margin)) / row.emPx : Infinity;
     if (indent > 2.5 || (parts.length > 1 && parts.includes(row)) || isOption(row) || row.tokens.length < 4) return [];
     const above = between[at - 1] ?? before?.row;
-    const followsOptions = !above || isOption(above);
-    if (!followsOptions && wraps(above, row) && /[\p{L}\d,，、]$/u.test(spell(above))) return [];
+    if (above && !isOption(above) && wraps(above, row) && /[\p{L}\d,，、]$/u.test(spell(above))) return [];
     const spelt = Math.abs(indent) < 0.6 ? remainsOf(value, row) : [];
-    const hasOptions = followsOptions && between.slice(at + 1, at + 4).some((each) => /^A[.、]/.test(spell(each)));
-    const shows = lettersIn(row) > 3 && (spelt.length > 0 || hasOptions || row.lines[0]!.mayLackStart);
-    const cost = shows ? -Infinity : isMissing ? Math.round(indent) - Number(followsOptions) / 2 : Infinity;
-    return { opening: { ...unnumbered(row), value, number: String(value), spelt }, cost };
+    const stops =
+      above && (/[)）]$/.test(spell(above)) || above.right < right - 2 * row.emPx) && ENDS.test(spell(above));
+    const isFresh = !above || isOption(above) || stops;
+    const isFirstToAsk = before ? asks([before.row, ...between.slice(0, at)]) : !asks(between.slice(0, at));
+    const isWhole = isFirstToAsk && isProse(row) && asks(between.slice(at, at + 3)) && !parts[0];
+    const shows = lettersIn(row) > 3 && (spelt.length > 0 || row.lines[0]!.mayLackStart);
+    const clues = [isFresh, isWhole, indent > 0.4 || row.tokens[0]!.shape].filter(Boolean).length + (shows ? 3 : 0);
+    return clues > 2 || isMissing ? { ...unnumbered(row), value, number: String(value), spelt, clues } : [];
   });
-  const best = cheapest(found, ({ cost }) => cost)?.opening;
+  const best = cheapest(found, ({ clues }) => -clues);
   return best ? [best, ...(before ? skipped(best, next, rows) : [])] : [];
+}
+
+/** The openings of a run of questions, as their sequence mends them. */
+export function mended(openings: readonly Opening[], rows: readonly Row[]): Opening[] {
+  // Ink beside a number can read as a further digit, which the numbers around it show up.
+  const read = openings.map((opening, at) => {
+    const fits = (value: number): boolean => [-2, -1, 1, 2].some((step) => openings[at + step]?.value === value + step);
+    const value = Number(opening.number.slice(1));
+    return value && fits(value) && !fits(opening.value) ? { ...opening, value, number: String(value) } : opening;
+  });
+  return [undefined, ...read].flatMap((opening, at) => [opening ?? [], skipped(opening, read[at], rows)].flat());
 }
 
 /** The openings of one level, in reading order. A number counts if its place or the sequence around it says so. */
 export function findOpenings(rows: readonly Row[], level: Level): Opening[] {
   const numerals = rows.flatMap((row) => numeralsIn(row, level));
-  const near = (at: number): Numeral[] => numerals.slice(Math.max(0, at - NEARBY), at + NEARBY);
-  const sure: Opening[] = numerals.filter((numeral, at) => isNumber(numeral, near(at), rows, level));
-  if (level === 'section') {
-    const numbered = new Map(sure.map((opening) => [opening.row, opening]));
-    const isHeading = (row: Row): boolean => lettersIn(row) > 2 && HEADING.test(spell(row)) && !labelAt(spell(row));
-    return rows.flatMap(
-      (row, at) => numbered.get(row) ?? (isHeading(row) && !numbered.has(rows[at - 1]!) ? unnumbered(row) : []),
-    );
-  }
-  if (level !== 'question' || sure.length === 0) return sure;
-  const read = sure.map(withoutStrayDigit);
-  return [undefined, ...read].flatMap((opening, at) => [opening ?? [], skipped(opening, read[at], rows)].flat());
+  const sure: Opening[] = numerals.filter((numeral) => isNumber(numeral, numerals, rows, level));
+  if (level !== 'section') return sure;
+  const numbered = new Map(sure.map((opening) => [opening.row, opening]));
+  const isHeading = (row: Row, at: number): boolean =>
+    lettersIn(row) > 2 && HEADING.test(spell(row)) && !labelAt(spell(row)) && !numbered.has(rows[at - 1]!);
+  return rows.flatMap((row, at) => numbered.get(row) ?? (isHeading(row, at) ? unnumbered(row) : []));
 }

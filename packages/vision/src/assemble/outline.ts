@@ -1,19 +1,14 @@
 import { labelAt } from '@notebook/marking';
 import { sum } from '../lists.ts';
 import { type Block, divide } from './blocks.ts';
-import { findOpenings, type Opening, unnumbered } from './numbering.ts';
+import { findOpenings, mended, type Opening, unnumbered } from './numbering.ts';
 import { textOfRows, wraps } from './rows.ts';
-import type { Row } from './types.ts';
+import type { Row, Section } from './types.ts';
 import { asksSomething, isOption, isProse, lettersIn, spell } from './words.ts';
 
-/** A section's print, cut into its questions. */
-export interface Outline {
-  number: string;
-  instruction: string;
-  /** What stands between the heading and the first question. */
-  preamble: Block;
-  questions: Block[];
-}
+type Heading = Pick<Section, 'number' | 'instruction'>;
+/** A section's print, cut into its questions and the preamble that stands between them and its heading. */
+export type Outline = Heading & { preamble: Block; questions: Block[] };
 
 const VERSE = /^(?:\p{Script=Han}{5,7}[，。？！,.] ?){2}$/u;
 
@@ -49,17 +44,18 @@ function paragraphsOf(rows: readonly Row[]): Opening[] {
   return rows.filter((row, at) => at === 0 || opens(row, rows[at - 1]!)).map(unnumbered);
 }
 
-function outlinesOf(body: Block, heading: Pick<Outline, 'number' | 'instruction'>): Outline[] {
-  let openings = findOpenings(body.rows, 'question');
-  if (openings.length === 0) {
-    // Straight under a heading, or under its passage, (1) and (2) are the questions themselves.
-    const parts = findOpenings(body.rows, 'part');
-    const lead = body.rows.slice(0, parts[0] && body.rows.indexOf(parts[0].row));
-    const asking = parts.filter(({ line }) => asksSomething(line) || isProse(line));
-    const areQuestions = asking.length > 1 && (lead.length === 0 || (heading.instruction && !lead.some(asksSomething)));
-    openings = areQuestions ? parts : paragraphsOf(body.rows);
-  }
-  const { lead, blocks } = divide(body, openings);
+/** Straight under a heading, or under its passage, (1) and (2) are the questions themselves. */
+function questionsIn(rows: readonly Row[], isHeaded: boolean): Opening[] {
+  const numbered = findOpenings(rows, 'question');
+  if (numbered[0]) return mended(numbered, rows);
+  const parts = findOpenings(rows, 'part');
+  if (parts.filter(({ line }) => asksSomething(line) || isProse(line)).length < 2) return paragraphsOf(rows);
+  const lead = rows.slice(0, rows.indexOf(parts[0]!.row));
+  return !lead[0] || (isHeaded && !lead.some(asksSomething)) ? mended(parts, rows) : paragraphsOf(rows);
+}
+
+function outlinesOf(body: Block, heading: Heading): Outline[] {
+  const { lead, blocks } = divide(body, questionsIn(body.rows, heading.instruction !== ''));
   const outlines: Outline[] = [{ ...heading, preamble: lead, questions: [] }];
   for (const [at, block] of blocks.entries()) {
     const { lead: question, blocks: passages } = divide(block, leadAfter(block, blocks[at + 1]?.opening));
@@ -69,12 +65,10 @@ function outlinesOf(body: Block, heading: Pick<Outline, 'number' | 'instruction'
   return outlines;
 }
 
-function under(heading: Block, outer: Pick<Outline, 'number' | 'instruction'>): Outline[] {
+function under(heading: Block, outer: Heading): Outline[] {
   const length = heading.opening && !isSum(heading.rows[0]!) ? sentenceLength(heading.rows, 0) : 0;
-  const own = {
-    number: outer.number || (heading.opening?.number ?? ''),
-    instruction: [outer.instruction, textOfRows(heading.rows.slice(0, length))].join(' ').trim(),
-  };
+  const instruction = `${outer.instruction} ${textOfRows(heading.rows.slice(0, length))}`.trim();
+  const own = { number: outer.number || (heading.opening?.number ?? ''), instruction };
   const rows = heading.rows.slice(length);
   const top = heading.rows[length - 1]?.bottom;
   const body = { rows, room: heading.room.map((rect, at) => (at === 0 && top ? { ...rect, top } : rect)) };

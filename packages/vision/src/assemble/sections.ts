@@ -30,28 +30,22 @@ function rectsOf(block: Block, shared: readonly Rect[], { figures, written }: Be
   return [...own, ...[...shared, ...figures.get(block)!].map((rect) => ({ ...rect, role: 'figure' as const }))];
 }
 
-function questionOf(block: Block, preamble: string, shared: readonly Rect[], belongings: Belongings): Question {
-  const parts = belongings.parts.flatMap((each) => (each.block === block ? each.part : []));
-  const [number, numberRect] = [block.opening?.number ?? '', rectOfNumber(block.opening)];
-  const text = `${preamble.includes(`__${number}__`) ? `__${number}__\n` : ''}${textOfRows(block.rows)}`;
-  const rects = rectsOf(block, shared, belongings);
-  return { number, numberRect, text, rects, isCopied: false, parts, feedback: feedbackOfAll(parts) };
-}
-
 /** What stands before the first question is shared by all: a passage or a figure, or else more of the instruction. */
 export function sectionOf({ number, instruction, preamble, questions }: Outline, belongings: Belongings): Section {
-  const [text, figures] = [textOfRows(preamble.rows), belongings.figures.get(preamble)!];
-  const rects = preamble.room
-    .map((paper) => centredIn(paper, [...preamble.rows, ...figures]))
-    .flatMap((within) => (within.length > 0 ? unite(within) : []));
-  const passage = isPassage(preamble.rows) ? { text, rects } : null;
+  const [words, figures] = [textOfRows(preamble.rows), belongings.figures.get(preamble)!];
+  const inColumns = preamble.room.map((paper) => centredIn(paper, [...preamble.rows, ...figures]));
+  const rects = inColumns.filter((within) => within[0]).map(unite);
+  const passage = isPassage(preamble.rows) ? { text: words, rects } : null;
   const shared = !passage && instruction && figures.length > 0 ? rects : [];
-  return {
-    number,
-    instruction: passage || shared[0] || !mayBeInstruction(text) ? instruction : `${instruction} ${text}`.trim(),
-    passage,
-    questions: questions.map((block) => questionOf(block, text, shared, belongings)),
+  const questionOf = (block: Block): Question => {
+    const parts = belongings.parts.flatMap((each) => (each.block === block ? each.part : []));
+    const [number, numberRect] = [block.opening?.number ?? '', rectOfNumber(block.opening)];
+    const text = `${words.includes(`__${number}__`) ? `__${number}__\n` : ''}${textOfRows(block.rows)}`;
+    const rects = rectsOf(block, shared, belongings);
+    return { number, numberRect, text, rects, isCopied: false, parts, feedback: feedbackOfAll(parts) };
   };
+  const more = passage || shared[0] || !mayBeInstruction(words) ? '' : words;
+  return { number, instruction: `${instruction} ${more}`.trim(), passage, questions: questions.map(questionOf) };
 }
 
 /** The questions that the pupil copied by hand. */

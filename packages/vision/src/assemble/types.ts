@@ -12,9 +12,7 @@ export interface Row extends Rect {
 }
 
 /** Paper within one column. */
-export interface Room extends Rect {
-  column: number;
-}
+export type Room = Rect & { column: number };
 
 export interface Page {
   /** Empty when the page has none. */
@@ -40,9 +38,7 @@ export interface Section {
   questions: Question[];
 }
 
-export interface QuestionRect extends Rect {
-  role: 'stem' | 'figure' | 'continuation';
-}
+export type QuestionRect = Rect & { role: 'stem' | 'figure' | 'continuation' };
 
 /** What the marker made of a question or a part. */
 export interface Feedback {

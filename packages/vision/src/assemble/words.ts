@@ -2,9 +2,7 @@ import { labelAt } from '@notebook/marking';
 import { unite } from '../image/rects.ts';
 import type { TextLine, Token } from '../read/types.ts';
 
-interface Words {
-  tokens: readonly Token[];
-}
+type Words = { tokens: readonly Token[] };
 
 /** The bare characters, for matching. What is shown comes from `textOf`. */
 export const spell = ({ tokens }: Words): string => tokens.map(({ text }) => text).join('');

@@ -15,10 +15,8 @@ const logOdds = (votes: number, pixels: number): number => Math.log((votes + 2 *
 /** Gives each whole stroke to the pupil or the marker. Each of them mostly keeps to a pen of their own. */
 export function settleWriters({ pixels, pens, redness }: Doubts, { page: { width }, ink, byMarker }: Look): void {
   const [mask, tinges] = [new Uint8Array(byMarker.length), new Int8Array(byMarker.length)];
-  const [red, other] = [
-    { votes: 0, count: 0 },
-    { votes: 0, count: 0 },
-  ];
+  const red = { votes: 0, count: 0 };
+  const other = { ...red };
   const strokes: { pixels: Int32Array; look: number; pen: typeof red }[] = [];
   const measure = (stroke: Int32Array): void => {
     const total = (values: Uint8Array | Int8Array): number => stroke.reduce((sum, at) => sum + values[at]!, 0);
@@ -26,7 +24,7 @@ export function settleWriters({ pixels, pens, redness }: Doubts, { page: { width
     const pen = redder ? red : other;
     pen.votes += votes;
     pen.count += stroke.length;
-    strokes.push({ pixels: stroke.slice(), look: logOdds(votes, stroke.length) + RED_WEIGHT * redder, pen });
+    strokes.push({ pixels: stroke, look: logOdds(votes, stroke.length) + RED_WEIGHT * redder, pen });
   };
   // Red is taken apart from the rest first, since marks cross answers.
   for (const takesRed of [true, false]) {

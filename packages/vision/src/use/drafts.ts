@@ -8,6 +8,7 @@ import { type ContentSource, contentOf } from './content.ts';
 import { boxedExcerpt, type Excerpt, proposedExcerpts, snapToPrint, textIn } from './excerpts.ts';
 import { encodePictures } from './pictures.ts';
 
+type Piece = QuestionReading['pieces'][number];
 export type DraftSource = ContentSource & { flat: FlatPage; layers: Layers; tree: Page };
 
 /** A figure goes in the question's own picture, unless that would bring other questions' print in with it. */
@@ -44,20 +45,18 @@ export async function draftsOf(
   signal: AbortSignal,
 ): Promise<QuestionReading[]> {
   const { flat, layers, tree } = source;
-  const drawn = boxes
-    .map(({ box }) => snapToPrint(cornersOf(box).map(flat.fromPhoto), tree, layers.textHeightPx / 4))
-    .map((rect) => boxedExcerpt(tree, wholeRect(rect, layers.even)));
-  const excerpts = drawn.length > 0 ? drawn : proposals(source);
-  const withMargin = (rect: Rect): Rect =>
-    wholeRect(grow(rect, 0.5 * layers.textHeightPx, 0.2 * layers.textHeightPx), layers.even);
+  const { even, textHeightPx: emPx } = layers;
+  const drawn = boxes.map(({ box }) => snapToPrint(cornersOf(box).map(flat.fromPhoto), tree, emPx / 4));
+  const excerpts = drawn[0] ? drawn.map((rect) => boxedExcerpt(tree, wholeRect(rect, even))) : proposals(source);
+  const withMargin = (rect: Rect): Rect => wholeRect(grow(rect, 0.5 * emPx, 0.2 * emPx), even);
   const shared = new Map<string, Promise<Pictures>>();
   const picturesOf = (rect: Rect): Promise<Pictures> => {
     const key = JSON.stringify(rect);
     return shared.get(key) ?? shared.set(key, encodePictures(layers, rect)).get(key)!;
   };
-  const pieceOf = async ({ role, ...rect }: Rect & { role: string }) => ({
-    role: role as QuestionReading['pieces'][number]['role'],
-    box: toBox(withMargin(rect), layers.even),
+  const pieceOf = async ({ role, ...rect }: Rect & { role: string }): Promise<Piece> => ({
+    role: role as Piece['role'],
+    box: toBox(withMargin(rect), even),
     text: role === 'figure' ? '' : textIn(tree, rect),
     pictures: await picturesOf(withMargin(rect)),
   });
@@ -71,13 +70,13 @@ export async function draftsOf(
     const pieces = [...(passage?.rects ?? []).map((each) => ({ ...each, role: 'passage' as const })), ...apart];
     drafts.push({
       boxId: boxes[at]?.id ?? null,
-      box: toBox(rect, layers.even),
+      box: toBox(rect, even),
       preselected: drawn.length > 0 || excerpts.length === 1 || feedback.verdict === 'wrong',
       content: contentOf(excerpt, source),
       correction: feedback.correction,
       pictures: await picturesOf(rect),
       pieces: await Promise.all(pieces.map(pieceOf)),
-      numberBox: numberRect && boxWithin(toBox(rect, layers.even), toBox(numberRect, layers.even)),
+      numberBox: numberRect && boxWithin(toBox(rect, even), toBox(numberRect, even)),
       holdsFigure: centredIn(rect, tree.figures).length > 0,
     });
   }

@@ -19,11 +19,8 @@ export function textIn({ rows }: Page, rect: Rect, leftOut: Rect | null = null):
   return textOfRows(within.flatMap((lines, at) => (lines[0] ? rowOf(lines, rows[at]!.column) : [])));
 }
 
-function questionsOf({ sections }: Page): Excerpt[] {
-  return sections.flatMap(({ instruction, passage, questions }) =>
-    questions.map((question) => ({ ...question, instruction, passage })),
-  );
-}
+const questionsOf = ({ sections }: Page): Excerpt[] =>
+  sections.flatMap(({ instruction, passage, questions }) => questions.map((own) => ({ ...own, instruction, passage })));
 
 function excerptOfPart(part: Part, question: Excerpt): Excerpt {
   const instruction = `${question.instruction} ${part.instruction}`.trim();
@@ -66,11 +63,8 @@ export function boxedExcerpt(page: Page, rect: Rect): Excerpt {
   const isWhole = boxed.length === 1 && parts.length === main!.parts.length;
   const numberRect = boxed.length === 1 ? main!.numberRect : null;
   const beyond = isWhole ? without(main!.rects.slice(1), centredIn(rect, main!.rects)) : [];
-  const words = main?.isCopied
-    ? parts.map(({ text }) => text).join('\n')
-    : beyond.some(({ role }) => role === 'continuation')
-      ? main!.text
-      : textIn(page, rect, numberRect);
+  const printed = beyond.some(({ role }) => role === 'continuation') ? main!.text : textIn(page, rect, numberRect);
+  const words = main?.isCopied ? parts.map(({ text }) => text).join('\n') : printed;
   const instructions = [main?.instruction, parts[0]?.instruction].filter((each) => each && !words.includes(each));
   return {
     number: main?.number ?? '',
