@@ -8,6 +8,7 @@ import onnx
 import torch
 from onnx import numpy_helper
 from torch import Tensor, nn
+from torch.nn import functional
 
 from reader.network import HEIGHT_PX, Alphabet, ReaderNetwork
 
@@ -15,15 +16,27 @@ UNSEEN_BIAS = -6.0
 """Keeps a symbol that the file does not know from being read before it is learnt."""
 
 
+class Shipped(nn.Module):
+    """Gives probabilities, and features of unit length, so that the product of two says how alike they are."""
+
+    def __init__(self, network: ReaderNetwork) -> None:
+        super().__init__()
+        self.network = network
+
+    def forward(self, darkness: Tensor) -> tuple[Tensor, Tensor]:
+        logits, shapes = self.network(darkness)
+        return logits.softmax(-1), functional.normalize(shapes, dim=-1)
+
+
 def save(network: ReaderNetwork, target: Path) -> None:
     part = target.with_suffix(".part")
     torch.onnx.export(
-        nn.Sequential(network, nn.Softmax(-1)).eval(),
+        Shipped(network).eval(),
         (torch.zeros(1, 1, HEIGHT_PX, 64),),
         part,
         input_names=["darkness"],
-        output_names=["symbols"],
-        dynamic_axes={"darkness": {3: "width"}, "symbols": {2: "steps"}},
+        output_names=["symbols", "shapes"],
+        dynamic_axes={"darkness": {3: "width"}, "symbols": {2: "steps"}, "shapes": {1: "steps"}},
         opset_version=17,
         dynamo=False,
     )

@@ -36,7 +36,7 @@ def along(inputs: int, kernel: tuple[int, int], dilation: int = 1) -> nn.Sequent
 
 
 class ReaderNetwork(nn.Module):
-    """Maps darkness (0 is paper, 1 is ink) to logits, as batch x track x step x class."""
+    """Maps darkness (0 is paper, 1 is ink) to logits, as batch x track x step x class, and to each step's features."""
 
     def __init__(self, alphabet: Alphabet) -> None:
         super().__init__()
@@ -49,7 +49,7 @@ class ReaderNetwork(nn.Module):
         self.context = nn.ModuleList(along(FEATURES, (1, 3), dilation) for dilation in (1, 2, 1))
         self.head = nn.Conv2d(FEATURES, len(alphabet.outputs()), 1)
 
-    def forward(self, darkness: Tensor, inside: Tensor | None = None) -> Tensor:
+    def forward(self, darkness: Tensor, inside: Tensor | None = None) -> tuple[Tensor, Tensor]:
         """Training packs many lines into a row. `inside` is 0 on the steps between them, and keeps them apart."""
         features = functional.relu(self.stem(darkness))
         features = functional.relu(features + self.strokes(features))
@@ -57,8 +57,9 @@ class ReaderNetwork(nn.Module):
         features = functional.relu(features + self.shapes(features))
         features = functional.relu(self.collapse(torch.cat(torch.split(features, 1, 2), 1)))
         for layer in self.context:
-            features = features if inside is None else features * inside
-            features = functional.relu(features + layer(features))
+            shapes = features if inside is None else features * inside
+            features = functional.relu(shapes + layer(shapes))
         logits: Tensor = self.head(features)
         tracks, symbols = len(self.alphabet.tracks), len(self.alphabet.symbols)
-        return logits.reshape(logits.shape[0], tracks, symbols, -1).transpose(2, 3)
+        # The last layer keeps little but the class, so the features are those that it was given.
+        return logits.reshape(logits.shape[0], tracks, symbols, -1).transpose(2, 3), shapes.flatten(2).transpose(1, 2)

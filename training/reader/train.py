@@ -58,7 +58,7 @@ def train(start: Path | None, out: Path, minutes: float, rate: float, wear: floa
         # Two small batches stay in the cache, where one large one would not.
         for batch in (batches.take(), batches.take()):
             darkness = batch.darkness.contiguous(memory_format=torch.channels_last)
-            losses = losses_of(network(darkness, batch.inside), batch.targets) / 2
+            losses = losses_of(network(darkness, batch.inside)[0], batch.targets) / 2
             torch.autograd.backward(losses[0] + max(PLACE_WEIGHT, 1 - step / 500) * losses[1])
             totals, lines = totals + losses.detach(), lines + batch.lines
         torch.nn.utils.clip_grad_norm_(parameters, 2.0)

@@ -81,6 +81,8 @@ export interface Answer extends Reading {
   alternatives: Candidate[];
   rect: Rect;
   working: string[];
+  /** What each of its digits looks like. */
+  shapes?: Float32Array[];
   /** Every stroke of the question and the answer went into their readings. */
   isAccountedFor: boolean;
 }

@@ -3,6 +3,7 @@ import { LEGIBLE } from '../assemble/answers/answer.ts';
 import type { Answer, Part } from '../assemble/types.ts';
 import { cheapest, sum } from '../lists.ts';
 import type { Candidate } from '../read/writing/pool.ts';
+import { digitsOf, type Hand, leaningTo } from './own-hand.ts';
 
 /** The odds of any answer being right, before it is read. */
 const ODDS_ON_RIGHT = 6;
@@ -11,8 +12,14 @@ const MARKER = { right: 15, wrong: 1 / 3 };
 /** The odds that each verdict needs. */
 const ENOUGH = { tick: 15, cross: 8 };
 
-/** Digits that some hands write alike. */
-const ALIKE = ['06', '08', '09', '16', '17', '23', '27', '35', '37', '38', '47', '49', '58', '79'];
+/** What some hands write alike. Two digits that touch may pass for one, and one that falls apart for two. */
+const ALIKE = '0/6 0/8 0/9 1/2 1/4 1/6 1/7 2/3 2/7 3/5 4/6 4/7 4/9 5/6 5/8 6/8 7/9 8/9 01/9 10/6 11/4 13/8'.split(' ');
+export const areAlike = (pair: readonly string[]): boolean => ALIKE.includes(pair.toSorted().join('/'));
+
+/** How often one digit is read for another with no trace: as for left-out writers, with a margin on the first. */
+const SWAPPED = { alike: 6e-4, unlike: 5e-5 };
+/** How many times likelier such faults are in an unsure reading. */
+export const shakinessOf = ({ probability }: Candidate): number => 1 + 20 * (1 - probability);
 
 /** One thing that the page may say. */
 interface Version {
@@ -28,8 +35,6 @@ function differenceOf(a: string, b: string): [string, string] {
   while (start + end < Math.min(a.length, b.length) && a.at(-1 - end) === b.at(-1 - end)) end++;
   return [a.slice(start, a.length - end), b.slice(start, b.length - end)];
 }
-
-const digitsOf = (text: string): string => text.replace(/\D/g, '');
 
 /** The chance that a pupil who goes wrong writes just this. */
 function chanceOfSlip({ answer: { text: answer }, marking: { expected, slip } }: Version): number {
@@ -50,7 +55,10 @@ function chanceOfFault(version: Version): number {
   const digits = texts.map(digitsOf) as [string, string];
   if (!texts[1]) return 2e-4;
   if (!digits[0]) return 2e-3;
-  if (seen.length === 1 && meant.length === 1) return ALIKE.includes([seen, meant].sort().join('')) ? 6e-4 : 5e-5;
+  // Many pupils run the cap of a 5 into what follows, and every reader then sees a 3.
+  if (seen === '3' && meant === '5') return 0.01;
+  if (areAlike([seen, meant])) return SWAPPED.alike;
+  if (seen.length === 1 && meant.length === 1) return SWAPPED.unlike;
   // No reader can doubt ink that it was never shown: a digit, a point, a minus sign or half a fraction.
   const isPiece = seen.includes('/')
     ? digits[0] === digits[1]
@@ -75,6 +83,7 @@ function wasRead({ question, answer }: Version, part: Part): boolean {
 export function decide(
   part: Part & { answer: Answer },
   markAs: (question: string, answer: string) => Marking,
+  hand: Hand,
 ): Version | null {
   const { answer, feedback } = part;
   const versionOf = (question: Candidate, written: Candidate): Version => ({
@@ -96,7 +105,7 @@ export function decide(
   );
   const wrongs = versions.filter(({ marking }) => marking.correct === false);
 
-  const prior = ODDS_ON_RIGHT * (feedback.verdict ? MARKER[feedback.verdict] : 1);
+  const prior = ODDS_ON_RIGHT * (feedback.verdict ? MARKER[feedback.verdict] : 1) * leaningTo(expected, answer, hand);
   const seenRight = sum(rights, chanceOf);
   const unjudged = Math.max(0, 1 - seenRight - sum(wrongs, chanceOf));
   const anyWrong = sum(wrongs, (version) => chanceOf(version) * chanceOfSlip(version)) + 0.03 * unjudged;
@@ -105,9 +114,8 @@ export function decide(
 
   if (correct !== false || answer.probability < LEGIBLE || feedback.verdict === 'right') return null;
   if (!answer.isAccountedFor) return null;
-  const shakiness = 1 + 20 * (1 - answer.probability);
   const slip = chanceOfSlip(asRead);
-  const unseenRight = shakiness * chanceOfFault(asRead) + (1 - part.probability) ** 3 * slip;
+  const unseenRight = shakinessOf(answer) * chanceOfFault(asRead) + (1 - part.probability) ** 3 * slip;
   return slip * answer.probability >= ENOUGH.cross * prior * (seenRight + unseenRight) ? asRead : null;
 }
 

@@ -5,6 +5,7 @@ import type { Page, Part } from '../assemble/types.ts';
 import { grow, type Rect, toBox } from '../image/rects.ts';
 import { splitWhere, sum } from '../lists.ts';
 import { decide, mayBeMisread } from './evidence.ts';
+import { type Hand, handOn } from './own-hand.ts';
 
 export interface MarkOptions {
   size: Size;
@@ -18,14 +19,14 @@ const WORTH_CHECKING = 0.4;
 
 type Outcome = Marking & Pick<MarkedItem, 'question' | 'detected' | 'mayBeMisread'>;
 
-function outcomeOf(part: Part, instruction: string, language: Language): Outcome {
+function outcomeOf(part: Part, instruction: string, language: Language, hand: Hand): Outcome {
   const { text: question, answer } = part;
   const graderFor = (asked: string): Grader => graderOf({ question: asked, instruction, language });
   const grade = graderFor(question);
   const asRead = grade(answer?.text ?? '', answer?.working);
   const markAs = (asked: string, written: string): Marking =>
     asked !== question ? graderFor(asked)(written) : written === answer?.text ? asRead : grade(written);
-  const decided = answer && decide({ ...part, answer }, markAs);
+  const decided = answer && decide({ ...part, answer }, markAs, hand);
   if (decided) return { ...decided.marking, question: decided.question.text, detected: decided.answer.text };
 
   const isAsked = part.probability >= LEGIBLE;
@@ -42,11 +43,11 @@ function outcomeOf(part: Part, instruction: string, language: Language): Outcome
  * Words that are not understood may change what is asked, but not if most answers under them are right without them.
  * They may still change some, so they forbid any cross.
  */
-function outcomesUnder(instruction: string, parts: readonly Part[], language: Language): Outcome[] {
-  const heeding = parts.map((part) => outcomeOf(part, instruction, language));
+function outcomesUnder(instruction: string, parts: readonly Part[], language: Language, hand: Hand): Outcome[] {
+  const heeding = parts.map((part) => outcomeOf(part, instruction, language, hand));
   const understood = demandsOf(instruction);
   if (understood === instruction) return heeding;
-  const plain = parts.map((part, at) => (heeding[at]!.expected ? heeding[at]! : outcomeOf(part, understood, language)));
+  const plain = heeding.map((own, at) => (own.expected ? own : outcomeOf(parts[at]!, understood, language, hand)));
   const lead = sum(plain, ({ correct, suspect }) => (correct ? 1 : -Number(correct === false || suspect)));
   return plain.map((outcome, at) => (lead >= 0 && outcome.correct ? outcome : heeding[at]!));
 }
@@ -54,12 +55,13 @@ function outcomesUnder(instruction: string, parts: readonly Part[], language: La
 /** Marks every part of a page, in the page's order. */
 export function marksOf(page: Page, { size, textHeightPx, language, classify }: MarkOptions): Map<Part, MarkedItem> {
   const boxOf = (rect: Rect): MarkedItem['box'] => toBox(grow(rect, textHeightPx / 4), size);
+  const hand = handOn(page);
   const items = new Map<Part, MarkedItem>();
   for (const { number: section, instruction: heading, questions } of page.sections) {
     const labels = new Map(questions.flatMap(({ number, parts }) => parts.map((part) => [part, number + part.number])));
     for (const parts of splitWhere([...labels.keys()], ([first], next) => first!.instruction !== next.instruction)) {
       const instruction = instructionFrom(heading, parts[0]!.instruction);
-      for (const [at, { errorType, ...outcome }] of outcomesUnder(instruction, parts, language).entries()) {
+      for (const [at, { errorType, ...outcome }] of outcomesUnder(instruction, parts, language, hand).entries()) {
         const part = parts[at]!;
         items.set(part, {
           ...{ section, label: labels.get(part)!, instruction },

@@ -19,11 +19,9 @@ export const bestOf = ({ looks }: WrittenLine, form: Form): Reading => pool(look
 /** A line as an answer of some form. Its ink is accounted for if the unsplit page reads the same. */
 export function answerOf(line: WrittenLine, form: Form): Answer {
   const [best = UNREAD, ...alternatives] = pool(line.looks, form);
-  const [unsplit] = pool(
-    line.looks.filter(({ isUnsplit }) => isUnsplit),
-    form,
-  );
-  return { ...best, alternatives, rect: unite([line]), working: [], isAccountedFor: unsplit?.text === best.text };
+  const unsplit = line.looks.filter(({ isUnsplit }) => isUnsplit);
+  const isAccountedFor = pool(unsplit, form)[0]?.text === best.text;
+  return { ...best, alternatives, rect: unite([line]), working: [], shapes: line.shapes, isAccountedFor };
 }
 
 /** Several answers as one, which is as sure as all of them together. */
@@ -39,6 +37,7 @@ export function joinAnswers(answers: readonly Answer[], separator: string): Answ
     ),
     rect: unite(answers.map(({ rect }) => rect)),
     working: [],
+    shapes: answers.flatMap(({ shapes = [] }) => shapes),
     isAccountedFor: answers.every(({ isAccountedFor }) => isAccountedFor),
   };
 }

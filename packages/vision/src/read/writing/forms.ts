@@ -20,7 +20,7 @@ const UNIT = new RegExp(`(?<=[\\d}])\\([${WORD}a-z]{1,4}[²³]?\\)?$`);
 /** What the reader may call a digit or a sign where no letter or power can stand. */
 // biome-ignore format: a table
 const PLAIN_LOOKALIKES: Readonly<Record<string, string>> = {
-  b: '6', G: '6', q: '9', g: '9', z: '2', s: '5', B: '8', D: '0', '°': '0', T: '7', t: '+', x: '×', c: '(', C: '(', '⁻': '-',
+  b: '6', G: '6', q: '9', g: '9', z: '2', s: '5', D: '0', '°': '0', T: '7', t: '+', x: '×', c: '(', C: '(', '⁻': '-',
   ...Object.fromEntries([...POWERS].map((power, digit) => [power, String(digit)])),
 };
 
@@ -77,12 +77,8 @@ function algebraic(transcript: string, letters: string): string {
 
 /** The letters and powers that the answer to a question may hold. */
 export function lettersOf(question: string): string {
-  const letters =
-    question
-      .replace(/\\[a-z]+/g, '')
-      .toLowerCase()
-      .match(/[a-z°]/g) ?? [];
-  return letters.length > 0 || new RegExp(`[√^π${POWERS}]|sqrt`).test(question) ? `${letters.join('')}${POWERS}⁻` : '';
+  const letters = question.toLowerCase().replace(/\\[a-z]+|[^a-z°]/g, '');
+  return letters || new RegExp(`[√^π${POWERS}]|sqrt`).test(question) ? `${letters}${POWERS}⁻` : '';
 }
 
 export const number: Form = (transcript) => when(NUMBER, afterEquals(plain(transcript)));
@@ -117,12 +113,7 @@ export function working(letters: string): Form {
 }
 
 export const comparison: Form = (transcript) =>
-  when(
-    /^[<>=]$/,
-    unwrapped(tidy(transcript))
-      .replace(/^7$/, '>')
-      .replace(/^[cC]$/, '<'),
-  );
+  when(/^[<>=]$/, unwrapped(tidy(transcript.replace('7', '>').replace(/c/i, '<'))));
 
 export const operator: Form = (transcript) => when(/^[-+×÷]$/, unwrapped(plain(transcript)));
 

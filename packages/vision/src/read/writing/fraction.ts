@@ -1,5 +1,7 @@
-import { heightOf } from '../../image/rects.ts';
+import { findBlobs, piecesOf } from '../../image/blobs.ts';
+import { centreX, heightOf, unite } from '../../image/rects.ts';
 import { cheapest } from '../../lists.ts';
+import type { Phrase } from './phrases.ts';
 import type { Picture } from './pictures.ts';
 
 const INK_BELOW = 210;
@@ -24,27 +26,16 @@ function barOf(picture: Picture, x: number): { left: number; right: number; y: n
 }
 
 /** The numerator and the denominator of the fraction at column `x`. Each can then be read at twice the size. */
-export function halvesOf(picture: Picture, x: number): Picture[] {
+export function halvesOf(picture: Picture, x: number): Phrase[] {
   const bar = barOf(picture, Math.round(x));
   if (!bar) return [];
-  const { image } = picture;
-  const clearancePx = 1 + heightOf(picture) / 30;
+  const [ink, clearancePx] = [findBlobs(picture.image, INK_BELOW, 1), 1 + heightOf(picture) / 30];
   const halves = [-1, 1].map((side) => {
-    const data = new Uint8Array(image.data.length).fill(255);
-    const half = { image: { ...image, data }, slope: 0, left: Infinity, top: Infinity, right: 0, bottom: 0 };
-    for (let row = 0; row < image.height; row++) {
-      for (let column = bar.left; column < image.width; column++) {
-        if (side * (row - bar.y - bar.slope * (column - x)) < clearancePx) continue;
-        const at = row * image.width + column;
-        data[at] = image.data[at]!;
-        if (data[at]! >= INK_BELOW) continue;
-        half.left = Math.min(half.left, column);
-        half.right = Math.max(half.right, column + 1);
-        half.top = Math.min(half.top, row);
-        half.bottom = row + 1;
-      }
-    }
-    return half;
+    const isClear = (column: number, row: number): boolean =>
+      side * (row - bar.y - bar.slope * (column - x)) >= clearancePx;
+    // Slivers of the bar are left out, and so is whatever stands before it.
+    const pieces = ink.flatMap((blob) => piecesOf(blob, isClear));
+    return pieces.filter((piece) => heightOf(piece) > 2 * clearancePx && centreX(piece) > bar.left);
   });
-  return halves.every((half) => heightOf(half) > 2 * clearancePx) ? halves : [];
+  return halves.every(({ length }) => length) ? halves.map((blobs) => ({ ...unite(blobs), blobs, slope: 0 })) : [];
 }

@@ -1,13 +1,14 @@
 import { channelOf } from '../../image/raster.ts';
-import { type Rect, unite } from '../../image/rects.ts';
+import { centredIn, heightOf, type Rect, unite } from '../../image/rects.ts';
+import { without } from '../../lists.ts';
 import type { Layers, Regions } from '../../segment/types.ts';
 import type { TextLine } from '../types.ts';
 import { siftPrint } from './leaks.ts';
-import { isUnderColumnSum, numeratorOver, type Phrase, phrasesOf } from './phrases.ts';
+import { numeratorOver, type Phrase, phrasesOf } from './phrases.ts';
 import { unsplit } from './pictures.ts';
-import { readPhrase, type WritingReaders, type WrittenLine } from './read-phrase.ts';
+import { readPhrase, seems, type WritingReaders, type WrittenLine } from './read-phrase.ts';
 
-export type { WritingReaders, WrittenLine };
+export { seems, type WritingReaders, type WrittenLine };
 
 export interface Writing {
   pupil: WrittenLine[];
@@ -15,9 +16,6 @@ export interface Writing {
   /** The page. What touches its edge may go on beyond it. */
   bounds: Rect;
 }
-
-export const seems = ({ looks }: WrittenLine, pattern: RegExp): boolean =>
-  looks.some(({ transcripts }) => pattern.test(transcripts[0]?.text ?? ''));
 
 /** Reads all the handwriting on a page. Nothing here knows what an answer should be. */
 export async function readWriting(
@@ -31,34 +29,31 @@ export async function readWriting(
   const page = await channelOf(even, 'red');
   const print = siftPrint(printed, [...regions.printLines.flatMap(({ blobs }) => blobs), ...regions.printStrays], emPx);
   const phrases = phrasesOf(regions.pupilLines, regions.pupilStrays, print, emPx);
-  const readPupils = (phrase: Phrase, others: readonly Phrase[]): Promise<WrittenLine> => {
-    signal?.throwIfAborted();
-    const isAskedFor = phrase.place !== undefined || isUnderColumnSum(phrase, print.tokens, emPx);
-    return readPhrase(phrase, { emPx, onPage: unsplit(phrase, others, print.tokens, page, emPx), isAskedFor }, readers);
+  const notes = phrasesOf(regions.markerLines, [], { ...print, leaks: [] }, emPx);
+  const readPupils = (phrase: Phrase, pieces = [phrase]): Promise<WrittenLine> => {
+    const others = without(phrases, pieces);
+    const onPage = unsplit(phrase, others, print.tokens, page, emPx);
+    const under = centredIn({ ...phrase, top: phrase.bottom, bottom: phrase.bottom + 1.5 * heightOf(phrase) }, others);
+    return readPhrase(phrase, { emPx, onPage, isFoot: under.length === 0 }, readers);
   };
+  signal?.throwIfAborted();
+  const [pupil, marker] = await Promise.all([
+    Promise.all(phrases.map((phrase) => readPupils(phrase))),
+    Promise.all(notes.map((note) => readPhrase(note, { emPx }, readers))),
+  ]);
 
-  const pupil = new Map<Phrase, WrittenLine>();
-  for (const phrase of phrases) pupil.set(phrase, await readPupils(phrase, phrases));
   // A fraction whose denominator sits on the line is easily found as two lines.
-  for (const [lower, line] of pupil) {
+  const joinFraction = async (lower: Phrase): Promise<void> => {
     const upper = numeratorOver(lower, phrases, emPx);
-    if (!upper) continue;
-    const halves = [line, pupil.get(upper)!];
+    if (!upper) return;
+    const halves = [upper, lower].map((half) => pupil[phrases.indexOf(half)]!);
     const place = lower.place ?? upper.place;
     const isOneAnswer = place || halves.filter((half) => seems(half, /=|^-/)).length === 1;
-    if (!isOneAnswer || halves.some(({ symbols }) => symbols.length > 7)) continue;
+    if (!isOneAnswer || halves.some(({ symbols }) => symbols.length > 7)) return;
     const both = { ...unite([upper, lower]), blobs: [...upper.blobs, ...lower.blobs], slope: 0, place };
-    const stacked = await readPupils(
-      both,
-      phrases.filter((other) => other !== upper && other !== lower),
-    );
-    if (seems(stacked, /\{[^|]+\|.+\}/)) line.stacked = pupil.get(upper)!.stacked = stacked;
-  }
-
-  const marker: WrittenLine[] = [];
-  for (const phrase of phrasesOf(regions.markerLines, [], { ...print, leaks: [] }, emPx)) {
-    signal?.throwIfAborted();
-    marker.push(await readPhrase(phrase, { emPx }, readers));
-  }
-  return { pupil: [...pupil.values()], marker, bounds: { left: 0, top: 0, right: page.width, bottom: page.height } };
+    const stacked = await readPupils(both, [upper, lower]);
+    if (seems(stacked, /\{[^|]+\|.+\}/)) for (const half of halves) half.stacked = stacked;
+  };
+  for (const phrase of phrases) await joinFraction(phrase);
+  return { pupil, marker, bounds: { left: 0, top: 0, right: page.width, bottom: page.height } };
 }

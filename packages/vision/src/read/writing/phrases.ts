@@ -27,7 +27,7 @@ export interface Phrase extends Rect {
   blobs: Blob[];
   slope: number;
   /** The answer space that it fills, or the equals sign that it follows. */
-  place: Token | undefined;
+  place?: Token | undefined;
 }
 
 /** Ink with less than this share of the pen's darkness was rubbed out, or shows through from the other side. */
@@ -41,14 +41,6 @@ export function equalsBefore(rect: Rect, print: readonly Token[], gapPx: number)
     const follows = Math.abs(rect.left - token.right) < gapPx && centreX(rect) > token.right && isLevel(token, rect);
     return follows && /^[=≈]$/.test(token.text) ? Math.abs(centreY(rect) - centreY(token)) : Infinity;
   });
-}
-
-/** Whether two rows of printed digits stand over some writing, with a sign before the lower. */
-export function isUnderColumnSum(rect: Rect, print: readonly Token[], emPx: number): boolean {
-  const over = centredIn({ ...rect, top: rect.top - 4.5 * emPx, bottom: rect.top }, print);
-  const row = { ...rect, left: rect.left - 4 * emPx, top: rect.top - 2 * emPx, bottom: rect.top };
-  const hasTwoRows = over.every(({ text }) => /^[-+×.\d]$/.test(text)) && heightOf(unite(over)) > 1.5 * emPx;
-  return hasTwoRows && centredIn(row, print).some(({ text }) => /^[-+×]$/.test(text));
 }
 
 /** The space that some writing fills, though it may spill over the edges. */
@@ -76,15 +68,6 @@ function runsOf(line: Line, print: readonly Token[], emPx: number): Blob[][] {
   }).filter((run) => run.some((blob) => strokes.includes(blob)));
 }
 
-/** A line that was found may stray from an answer into the working under its sum, or into the next row's answer. */
-function byEqualsSign(run: readonly Blob[], print: readonly Token[], emPx: number): Blob[][] {
-  const signs = run.flatMap((blob) => (heightOf(blob) > emPx / 2 && equalsBefore(blob, print, 1.5 * emPx)) || []);
-  const owners = run.map((blob) =>
-    cheapest(signs, (sign) => (blob.right > sign.right ? Math.abs(centreY(blob) - centreY(sign)) : Infinity)),
-  );
-  return [...new Set(owners)].map((owner) => run.filter((_, at) => owners[at] === owner));
-}
-
 function areKin(a: Phrase, b: Phrase, emPx: number): boolean {
   if (a.place && b.place) return a.place === b.place && (a.place.shape !== undefined || overlapX(a, b) > -1.3 * emPx);
   const place = a.place ?? b.place;
@@ -106,7 +89,7 @@ export function phrasesOf(lines: readonly Line[], strays: readonly Blob[], print
     const rect = unite(blobs);
     const piece = { ...rect, blobs, slope, place: spaceOf(rect, places, emPx) ?? equalsBefore(rect, places, 3 * emPx) };
     const kin = phrases.filter((phrase) => areKin(phrase, piece, emPx));
-    if (!mayStandAlone && kin.length === 0 && !piece.place && !isUnderColumnSum(rect, print.tokens, emPx)) return;
+    if (!mayStandAlone && kin.length === 0 && !piece.place) return;
     const all = [piece, ...kin].sort((a, b) => widthOf(b) - widthOf(a));
     const whole = {
       ...all[0]!,
@@ -119,8 +102,7 @@ export function phrasesOf(lines: readonly Line[], strays: readonly Blob[], print
 
   for (const line of lines) {
     const [first, last] = [line.spine[0]!, line.spine.at(-1)!];
-    const runs = runsOf(line, print.tokens, emPx).flatMap((run) => byEqualsSign(run, places, emPx));
-    for (const run of runs) {
+    for (const run of runsOf(line, print.tokens, emPx)) {
       const isLong = widthOf(unite(run)) > 3 * heightOf(unite(run));
       add(run, isLong ? (last.y - first.y) / (last.x - first.x) : 0, true);
     }

@@ -1,7 +1,6 @@
 import { darknessOf, paint, whitePaper } from '../../image/blobs.ts';
 import type { Raster } from '../../image/raster.ts';
 import { centreY, grow, heightOf, type Rect, unite, widthOf } from '../../image/rects.ts';
-import { without } from '../../lists.ts';
 import type { Region } from '../ocr/index.ts';
 import type { Token } from '../types.ts';
 import { equalsBefore, isLevel, type Phrase } from './phrases.ts';
@@ -40,19 +39,13 @@ function endOfInk(phrase: Phrase, step: 1 | -1, others: readonly Rect[], page: R
 }
 
 /** A phrase on the page itself: with its brackets or ring, or with its equals sign and any ink that goes on from it. */
-export function unsplit(
-  phrase: Phrase,
-  phrases: readonly Phrase[],
-  print: readonly Token[],
-  page: Raster,
-  emPx: number,
-): Picture {
+export function unsplit(phrase: Phrase, rest: Phrase[], print: readonly Token[], page: Raster, emPx: number): Picture {
   const { place, slope } = phrase;
   if (place?.shape && place.shape !== 'rule')
     return { ...unite(place.shape === 'box' ? [phrase] : [phrase, place]), image: page, slope };
   // Of faint pencil, the split may have kept only a piece.
   const whole = { ...phrase, ...unite([phrase, equalsBefore(phrase, print, 1.5 * emPx) ?? phrase]) };
-  const others = without([...phrases, ...print], [phrase, place!]).filter((other) => isLevel(other, whole));
+  const others = [...rest, ...print].filter((other) => other !== place && isLevel(other, whole));
   const [left, right] = [endOfInk(whole, -1, others, page, emPx), endOfInk(whole, 1, others, page, emPx)];
   return { ...unite([whole]), left: whole.left < phrase.left ? whole.left : left, right, image: page, slope };
 }

@@ -19,21 +19,18 @@ export interface Candidate extends Reading {
 const FLOOR = 0.002;
 /** A reading of the wrong form counts this much against those of the right one. */
 const MISFIT_WEIGHT = 0.05;
-/** Looks that agree are right more often than any one of them claims. */
-const SHARPNESS = 1.3;
+/** Looks that agree are right more often than any one of them claims, so each further look sharpens their mean. */
+const SHARPENING = 0.2;
 
-function opinionOf(
-  { transcripts, weight }: Glance,
-  form: Form,
-): { of: Map<string, number>; fit: number; weight: number } {
+function opinionOf(look: Glance, form: Form): { of: Map<string, number>; fit: number; weight: number } {
   const of = new Map<string, number>();
-  for (const { text, probability } of transcripts) {
+  for (const { text, probability } of look.transcripts) {
     const spelt = form(text);
     if (spelt) of.set(spelt, (of.get(spelt) ?? 0) + probability);
   }
   const fit = sum([...of.values()], (probability) => probability);
   // A look that sees little of the right form has little to say.
-  return { of, fit, weight: weight * Math.sqrt(fit) };
+  return { of, fit, weight: look.weight * Math.sqrt(fit) };
 }
 
 /** The readings of a form, likeliest first: the geometric mean of the looks, so each must be plausible to all. */
@@ -47,12 +44,13 @@ export function pool(looks: readonly Glance[], form: Form): Candidate[] {
   const texts = [...new Set(opinions.flatMap(({ of }) => [...of.keys()]))];
   const firsts = opinions.map(({ of }) => cheapest(of, ([, probability]) => -probability)?.[0]);
   const misfit = (MISFIT_WEIGHT * sum(opinions, ({ fit }) => Math.max(0, 1 - fit))) / opinions.length;
+  const sharpness = 1 + SHARPENING * (looks.length - 1);
   const weighed = texts.map((text) => ({
     text,
-    probability: Math.max(0, meanOf(text) - FLOOR) ** SHARPNESS,
+    probability: Math.max(0, meanOf(text) - FLOOR) ** sharpness,
     isPreferred: firsts.includes(text),
   }));
-  return likeliestFirst(weighed, misfit ** SHARPNESS);
+  return likeliestFirst(weighed, misfit ** sharpness);
 }
 
 /** Turns weights into probabilities, adding up those of one text. `unread` is the weight of no reading at all. */

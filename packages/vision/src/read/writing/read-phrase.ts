@@ -8,7 +8,7 @@ import type { Phrase } from './phrases.ts';
 import { alone, framed, type Picture } from './pictures.ts';
 import { type Glance, pool } from './pool.ts';
 import { secondOpinion } from './second-opinion.ts';
-import { transcripts } from './symbol-reader.ts';
+import { shapesOf, transcripts } from './symbol-reader.ts';
 import { cutSymbolStrip, WORD } from './symbol-strip.ts';
 
 export interface WritingReaders {
@@ -25,26 +25,31 @@ export interface WrittenLine extends Rect {
   words: Reading | null;
   /** The likeliest transcript, symbol by symbol, with where each stands. */
   symbols: { text: string; x: number }[];
+  shapes: Float32Array[];
   /** The printed answer space that it fills. */
   space: Token | undefined;
   /** This line and the one over or under it, where together they read as a stacked fraction. */
   stacked?: WrittenLine;
 }
 
-/** Where a phrase stands. */
-export interface Setting {
+/** What the rest of the page shows of a phrase. */
+interface Setting {
   emPx: number;
   onPage?: Picture;
-  /** Print asks for an answer just here. */
-  isAskedFor?: boolean;
+  /** Nothing is written just under it, so it may be the result of column work. */
+  isFoot?: boolean;
 }
 
+export const seems = ({ looks }: Pick<WrittenLine, 'looks'>, pattern: RegExp): boolean =>
+  looks.some(({ transcripts }) => pattern.test(transcripts[0]?.text ?? ''));
+
+const STRETCH = 1.05;
+/** A line that ends on a result, whose equals sign may have lost a stroke. Steps are not worth the recogniser's time. */
+const RESULT = /[=≈]-?[^-+×÷=]+$|^[^=]*-\d+$/;
 /** Above this, another look changes nothing. */
-const BEYOND_DOUBT = 0.98;
+const BEYOND_DOUBT = 0.95;
 /** The recogniser errs in other ways than the symbol reader, whose looks err together. */
 const RECOGNISER_WEIGHT = 1.7;
-/** A step on the way to a result is not worth the recogniser's time. */
-const STEP = /^=[^=]*[\d)}][-+×÷][^=]+$/;
 /** A unit in brackets, or 解 before an equation, leaves a line maths. */
 const WORDS = new RegExp(`(?<!\\(${WORD}*)${WORD}(?!:?[^${WORD}]*=)|[a-z]{3}|^\\(?(?:${WORD}+|[a-z]{2})\\)?$`);
 
@@ -58,22 +63,17 @@ async function readWords(ocr: Ocr, picture: Picture, emPx: number): Promise<Read
   return { text: text.trim(), probability: isWhole ? Math.min(...letters.map((each) => each.probability)) : 0 };
 }
 
-/** A transcript again, with its last fraction as both readers see that half by half. */
+/** A transcript again, with its last fraction read half by half. */
 async function readInHalves(
-  halves: readonly Picture[],
+  halves: readonly Phrase[],
   transcript: string,
-  { ocr, symbols }: WritingReaders,
+  readers: WritingReaders,
 ): Promise<Reading[]> {
-  const numbers: Reading[][] = [];
-  for (const half of halves) {
-    const region = framed(half, 1.25, 0);
-    const looks = [
-      { transcripts: transcripts(await symbols(cutSymbolStrip(half.image, region))), weight: 1, isUnsplit: false },
-      { transcripts: await secondOpinion(ocr, half.image, region), weight: RECOGNISER_WEIGHT, isUnsplit: false },
-    ];
-    numbers.push(pool(looks, (text) => number(text.replace(/[-=.]/g, ''))).slice(0, 4));
-  }
-  const [numerators = [], denominators = []] = numbers;
+  const numbersIn = async (half: Phrase): Promise<Reading[]> => {
+    const { looks } = await readPhrase(half, { emPx: 0, onPage: alone(half), isFoot: true }, readers);
+    return pool(looks, (text) => number(text.replace(/[-=.]/g, ''))).slice(0, 4);
+  };
+  const [numerators = [], denominators = []] = await Promise.all(halves.map(numbersIn));
   return numerators.flatMap((above) =>
     denominators.map((below) => ({
       text: transcript.replace(/\{[^{]*$/, `{${above.text}|${below.text}}`),
@@ -82,51 +82,38 @@ async function readInHalves(
   );
 }
 
-/** Looks at a phrase alone and on the page, and while in doubt asks the recogniser too. */
+/** Looks at a phrase alone and on the page, and asks the recogniser too about what may be an answer and is in doubt. */
 export async function readPhrase(
   phrase: Phrase,
-  { emPx, onPage, isAskedFor }: Setting,
+  { emPx, onPage, isFoot }: Setting,
   readers: WritingReaders,
 ): Promise<WrittenLine> {
-  const { ocr, symbols: reader } = readers;
-  const looks: Glance[] = [];
-  const keep = (seen: readonly Reading[], weight: number, isUnsplit: boolean): void => {
-    looks.push({ transcripts: seen.map(({ text, probability }) => ({ text, probability })), weight, isUnsplit });
-  };
-  const look = async (picture: Picture, room: number): Promise<WrittenLine['symbols']> => {
-    const region = framed(picture, room, emPx);
-    const tracks = await reader(cutSymbolStrip(picture.image, region, 1.05));
-    const seen = transcripts(tracks);
-    keep(seen, 1, picture === onPage);
-    const [left, stepPx] = [phrase.left + region.left - picture.left, widthOf(region) / tracks[0]!.count];
-    return (seen[0]?.spikes ?? []).map(({ text, step }) => ({ text, x: left + (step + 0.5) * stepPx }));
-  };
-
+  const { place } = phrase;
   const strokes = alone(phrase);
-  const symbols = await look(strokes, 1.15);
-  const text = symbols.map((symbol) => symbol.text).join('');
+  const region = framed(strokes, 1.15, emPx);
+  const tracks = await readers.symbols(cutSymbolStrip(strokes.image, region, STRETCH));
+  const first = transcripts(tracks);
+  const looks: Glance[] = [{ transcripts: first, weight: 1, isUnsplit: false }];
+  const [left, stepPx] = [phrase.left + region.left - strokes.left, widthOf(region) / tracks[0]!.count];
+  const symbols = first[0]!.spikes.map(({ text, step }) => ({ text, x: left + (step + 0.5) * stepPx }));
   const bar = symbols.findLast((symbol) => symbol.text.includes('{'));
-  const words = WORDS.test(text) && !bar ? await readWords(ocr, strokes, emPx) : null;
-  if (!words || isAskedFor || /\d=\d|^=?\d+$/.test(words.text)) {
-    await look(onPage ?? strokes, bar ? 1.1 : 1.3);
-    const [best] = pool(looks, phrase.place?.shape ? short : phrase.place ? number : anyMaths);
-    if (onPage && (isAskedFor || !STEP.test(text)) && (best?.probability ?? 0) < BEYOND_DOUBT) {
+  const words = seems({ looks }, WORDS) && !bar ? await readWords(readers.ocr, strokes, emPx) : null;
+  if (onPage && (!words || place || /\d=\d|^=?\d+$/.test(words.text))) {
+    const around = framed(onPage, 1.1, emPx);
+    const strip = cutSymbolStrip(onPage.image, bar ? around : framed(onPage, 1.3, emPx), STRETCH);
+    looks.push({ transcripts: transcripts(await readers.symbols(strip)), weight: 1, isUnsplit: true });
+    const mayBeAnswer = place || seems({ looks }, RESULT) || (isFoot && seems({ looks }, /^[\d.]+$/));
+    const form = place?.shape ? short : place ? number : anyMaths;
+    if (mayBeAnswer && (pool(looks, form)[0]?.probability ?? 0) < BEYOND_DOUBT) {
       const isFraction = bar && looks[1]!.transcripts.some((each) => each.text.includes('{'));
       const seen = isFraction
-        ? await readInHalves(halvesOf(strokes, bar.x - phrase.left + strokes.left), text, readers)
-        : await secondOpinion(ocr, onPage.image, framed(onPage, 1.25, emPx));
-      keep(seen, RECOGNISER_WEIGHT, !isFraction);
+        ? await readInHalves(halvesOf(strokes, bar.x - phrase.left + strokes.left), first[0]!.text, readers)
+        : await secondOpinion(readers.ocr, onPage.image, around);
+      looks.push({ transcripts: seen, weight: RECOGNISER_WEIGHT, isUnsplit: !isFraction });
     }
   }
   const maths = pool(looks, anyMaths);
   const readings = words && !/\d=\d/.test(maths[0]?.text ?? '') ? [words] : maths;
-  const isPiece = heightOf(phrase) < emPx / 2 && phrase.place && /\d/.test(looks[1]?.transcripts[0]?.text ?? '');
-  return {
-    ...unite([(isPiece && onPage) || phrase]),
-    readings,
-    looks,
-    words,
-    symbols,
-    space: phrase.place?.shape && phrase.place,
-  };
+  const shapes = shapesOf(first[0]!, tracks[0]!);
+  return { ...unite([phrase]), readings, looks, words, symbols, shapes, space: place?.shape && place };
 }
