@@ -122,6 +122,12 @@ describe('finding the answer', () => {
     expect(marks(['125×8-25×4', '='], [pen('900', 3.7, 2)])).toEqual([['125×8-25×4=', '900', true]]);
   });
 
+  it('passes over a doubtful degree sign, and keeps a sure one', () => {
+    const lines = typed(['23°×2=\t90°-36°=']);
+    lines[0].tokens[2].probability = 0.8;
+    expect(itemsOf(lines, []).map(({ question }) => question)).toEqual(['23×2=', '90°-36°=']);
+  });
+
   it('finds a starred sum among the others', () => {
     const lines = ['一、计算，带★的要验算。', '36+27=\t★81-45='];
     expect(marks(lines, [pen('46', 17.2, 2)]).at(-1)).toEqual(['81-45=', '46', false]);

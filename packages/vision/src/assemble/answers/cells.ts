@@ -48,14 +48,14 @@ function isBreak(run: readonly Token[], next: Token, emPx: number): boolean {
 /** How many of some tokens are a sum, an equation, a comparison or a conversion; 0 if they are words. */
 function sumLength(tokens: readonly Token[]): number {
   // An answer may outgrow the rule after an equals sign, and the dots before a remainder may pass for one.
-  const shape = shapeOf(tokens).replace(/(?<=^[^□]*=)□$/, tokens.at(-1)!.shape === 'rule' ? '' : '□');
+  const shape = shapeOf(tokens).replace(/(?<=^[^□]*=\d*)□\d?$/, textOf(tokens).includes('__') ? '' : '$&');
   const plain =
     /^[-([]*[\d.]+%?(?:[)\]]*[-+×÷][-([]*[\d.]+%?)+[)\]]*[=≈](?!.*(?:□|[xy]|\d[-+×÷]\d|\p{Script=Han}{2}))/u;
   const core = plain.exec(shape)?.[0] ?? shape.replace(/[-:/.,;。、·'"“”~!(<>[]+$/, '');
   return SUM.test(core) && ASKS.test(core) && /\d|[-+×÷].*[=(]/.test(core) && !/[a-z]{4}/i.test(core) ? core.length : 0;
 }
 
-/** Without gaps, a speck or star before a sum, or the edge of an answer space that was read again as a bracket or 1. */
+/** Without gaps, crumbs of ink, a speck or star before a sum, or a space's edge read again as a bracket or a 1. */
 function withoutSpecks(line: TextLine): Token[] {
   const tokens = line.tokens.filter(({ text }) => text !== ' ');
   const isUnpaired = shapeOf(tokens).split('(').length !== shapeOf(tokens).split(')').length;
@@ -63,7 +63,8 @@ function withoutSpecks(line: TextLine): Token[] {
     const isOnSpace = [tokens[at - 1], tokens[at + 1]].some((it) => it?.shape && overlapX(it, token) > -line.emPx / 3);
     const isDoubtful = (token.probability < 0.8 ? '1|()[]' : isUnpaired ? '|()[]' : '').includes(token.text);
     const isStray = /[.*★☆※]/.test(token.text) && !(at > 0 && overlapX(tokens[at - 1]!, token) > -line.emPx);
-    return !(isOnSpace && isDoubtful) && !isStray;
+    const isCrumb = ['°', '^{-}'].includes(token.text) && token.probability < 0.9;
+    return !(isOnSpace && isDoubtful) && !isStray && !isCrumb;
   });
 }
 

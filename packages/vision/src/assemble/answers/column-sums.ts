@@ -41,7 +41,7 @@ function columnSumFrom(first: Cell, cellsAt: Nearby<Cell>, writtenAt: Nearby<Wri
   const sign = rows.length > 0 && signOf(rows.at(-1)!);
   if (!sign || (sign !== '+' && !rows.every(signOf))) return [first];
   const terms = rows.map((row) => (signOf(row) ?? sign) + termOf(row).replace(/^[-+×]/, ''));
-  const own = [first, ...rows, ...rows.flatMap(signsBefore)].concat(under(rows.at(-1)!, /^□$/) ?? []);
+  const own = [first, ...rows, ...rows.flatMap(signsBefore)].concat(under(rows.at(-1)!, /^.?□.?$/) ?? []);
   return [
     joinCells(own, 'columns', `${termOf(first)}${terms.join('')}=`),
     ...own.concat(under(rows.at(-1)!, ROW) ?? []),
