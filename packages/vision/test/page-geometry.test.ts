@@ -127,6 +127,14 @@ test("a screen's grid of pixels does not pass for ink", async () => {
   expect(rows(105, 145).filter((light) => light < 100).length).toBeGreaterThan(5000);
 });
 
+test('a dark photo is refused once its grain hides the writing', async () => {
+  const grains = fc.sample(fc.noBias(fc.integer({ min: -20, max: 20 })), { seed: 1, numRuns: 1009 });
+  const grainAt = (x, y) => grains[((x >> 2) + 225 * (y >> 2)) % grains.length];
+  const dimmed = (light) => photoOf((x, y, own) => Math.max(0, own(x, y) * light + grainAt(x, y)));
+  await expect(flattenPage(dimmed(0.05), WHOLE_FRAME)).rejects.toMatchObject({ failure: 'nothing-readable' });
+  expect((await flattenPage(dimmed(0.4), WHOLE_FRAME)).textHeightPx).toBeGreaterThan(30);
+});
+
 test('an A4 sheet shot at 35° comes out in the shape of A4', () => {
   const tilt = (35 * Math.PI) / 180;
   const quad = cornersOf({ x: -105, y: -148.5, width: 210, height: 297 }).map(({ x, y }) => {

@@ -1,3 +1,4 @@
+import { PhotoError } from '@notebook/domain';
 import { cut, type Raster, toRaster, toSharp } from '../image/raster.ts';
 import { percentile } from '../lists.ts';
 
@@ -5,6 +6,8 @@ const PATCHES_ACROSS = 24;
 const PATCH_PX = 6;
 /** Paper that varies by more than this share of its light would pass for faint ink. */
 const TOLERABLE_GRAIN = 0.1;
+/** With this much, all of it passes for ink, and hides what is written. */
+const HOPELESS_GRAIN = 0.25;
 const BLUR_SIGMA_PX = 1;
 const MOST_BLURS = 3;
 
@@ -22,10 +25,9 @@ function grainOf(photo: Raster): number {
 }
 
 /** Blurs away the pixel grid of a photographed screen, or the noise of a dark room. Other photos stay as they are. */
-export async function withoutGrain(photo: Raster): Promise<Raster> {
-  let smooth = photo;
-  for (let blurs = 0; blurs < MOST_BLURS && grainOf(smooth) > TOLERABLE_GRAIN; blurs++) {
-    smooth = await toRaster(toSharp(smooth).blur({ sigma: BLUR_SIGMA_PX, minAmplitude: 0.1 }), 3);
-  }
-  return smooth;
+export async function withoutGrain(photo: Raster, blurs = 0): Promise<Raster> {
+  const grain = grainOf(photo);
+  if (grain <= (blurs < MOST_BLURS ? TOLERABLE_GRAIN : HOPELESS_GRAIN)) return photo;
+  if (blurs === MOST_BLURS) throw new PhotoError('nothing-readable', 'The photo is too dark and grainy to be read.');
+  return withoutGrain(await toRaster(toSharp(photo).blur({ sigma: BLUR_SIGMA_PX, minAmplitude: 0.1 }), 3), blurs + 1);
 }
