@@ -81,7 +81,7 @@ def photograph(random: Generator, light: Image, em_px: float, side: int) -> Imag
         light = _whiten(random, light, em_px)
     else:
         light = light + random.uniform(0, 1) * (light - blur(light, random.uniform(0.8, 2)))
-        light = _saturate(light, random.uniform(0.5, 1.1))
+        light = _saturate(light, random.uniform(0.3, 1.1))
     contrast, exposure = 1.0, 1.0
     if random.random() < (0.2 if whitened else 0.6):
         contrast, exposure = random.uniform(0.45, 1), random.uniform(0.4, 0.9)

@@ -61,7 +61,9 @@ def _cut(random: Generator, page: Bytes, side: int, em_px: float, map_side: int)
     askew = 0.07 if random.random() < 0.4 else 0.018
     angle = random.normal(0, askew)
     offsets = (np.arange(side, dtype=np.float32) - side / 2) * step
-    across = offsets * random.uniform(0.9, 1.12) + offsets[:, None] * random.normal(0, 0.01 + askew)
+    # Print is narrowed where a page curves into its spine.
+    narrowing = random.uniform(0.9, 1.12 if random.random() < 0.88 else 1.6)
+    across = offsets * narrowing + offsets[:, None] * random.normal(0, 0.01 + askew)
     down = offsets[:, None] + random.uniform(0, 1.5) ** 2 * noise(random, side, em_px * 6)
     down += offsets**2 * random.normal(0, askew / 500)
     across += random.uniform(0, 1.2) ** 2 * noise(random, side, em_px * 6)

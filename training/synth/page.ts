@@ -103,7 +103,7 @@ function scrawl(sheet: Sheet): void {
   if (!sheet.marked) return;
   times(random.integer(0, 3), () => tick(teacher, anywhere(), emPx * random.between(2.5, 9)));
   times(random.integer(0, 3), () =>
-    random.pick([cross, cross, slash, tick, tick])(teacher, anywhere(), emPx * random.between(1, 4)),
+    random.pick([cross, cross, slash, tick, tick])(teacher, anywhere(), emPx * random.between(1, 5)),
   );
   times(random.integer(0, 2), () => {
     const points = String(random.integer(-6, random.pick([12, 100])));

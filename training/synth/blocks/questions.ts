@@ -93,7 +93,7 @@ export const choiceQuestion: Block = (sheet, column) => {
   const [topic, letter] = [randomTopic(sheet), random.pick('ABCD')];
   const place = topic === 'english' ? 'before' : random.pick(['after', 'after', 'margin'] as const);
   const height = stem(sheet, column, topic, letter, place);
-  if (random.chance(sheet.answered * 0.15)) {
+  if (random.chance(sheet.answered * 0.3)) {
     // Older pupils write their choice large, beside or over the question's number.
     const at: Point = [column.x - emPx * random.between(0, 1.2), column.y + emPx * random.between(1.2, 2)];
     review(sheet, pupil.write(letter, at, emPx * random.between(1.4, 2.6)));
