@@ -22,16 +22,21 @@ def surround(random: Generator, light: Image) -> tuple[Image, Image]:
     side = len(light)
     steps = np.arange(side, dtype=np.float32) - side / 2
     angle = random.integers(4) * np.pi / 2 + random.normal(0, 0.07)
-    depth = (
-        steps[:, None] * float(np.sin(angle)) + steps * float(np.cos(angle)) - side * (0.5 - 0.4 * random.random() ** 2)
-    )
+
+    def past_edge(facing: float) -> Image:
+        reach = side * (0.5 - 0.4 * random.random() ** 2)
+        return as_image(steps[:, None] * float(np.sin(facing)) + steps * float(np.cos(facing)) - reach)
+
+    depth = past_edge(angle)
+    if random.random() < 0.4:
+        depth = np.maximum(depth, past_edge(angle + random.normal(np.pi / 2, 0.1)))
     depth += random.uniform(0, 1.5) ** 2 * noise(random, side, 60)
     beyond = ramp(depth, 0, random.uniform(1, 5))
     shadow = beyond * (1 - ramp(depth, 2, 4 * 100 ** random.random()))
     if random.random() < 0.4:
         return light * to_rgb(1 - random.uniform(0.08, 0.45) * shadow), np.ones_like(beyond)
     grain = resize(noise(random, side, random.uniform(1.5, 6))[:, : int(side / random.uniform(1, 14))], side)
-    desk = random.uniform(0.2, 1.1) * shadow + beyond * random.uniform(0, 0.2) * (
+    desk = random.uniform(0.2, 1.1) * shadow + beyond * 0.5 * random.random() ** 2 * (
         grain if random.integers(2) else grain.T
     )
     colour = colorsys.hsv_to_rgb(random.normal(0.07, 0.15) % 1, random.random(), random.uniform(0, 0.7) ** 2)
