@@ -118,7 +118,7 @@ def example(random: Generator, page: Bytes, side: int) -> Example:
         light *= inks.highlighter(random, highlighted)
     light *= inks.paper(random, 1 - as_image(cv2.flip(light, -1)), em_px)
     coverage = as_image(cv2.merge([np.maximum(pupil, teacher), printed, highlighted, teacher]))
-    if random.random() < 0.06:
+    if random.random() < 0.08:
         light, on_page = camera.surround(random, light)
         coverage *= on_page[..., None]
         maps *= resize(on_page, len(maps))[..., None]
