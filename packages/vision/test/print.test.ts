@@ -225,6 +225,13 @@ function tokensIn(glyphs, spaces = []) {
   return tokensOf(glyphs, ribbon, { spaces, spine: [{ x: 0, y: 20 }] });
 }
 
+test('an unsure 1 against a box is its side, and leaves doubt, while a sure one is a digit', () => {
+  const box = { shape: 'box', left: 24, right: 80, top: 5, bottom: 35 };
+  const beside = (probability) => tokensIn([seen('1', 1, probability), seen('5', 5)], [box]);
+  expect(beside(0.6)).toMatchObject([{ text: '□', probability: 0.4 }, { text: '5' }]);
+  expect(textOf(beside(0.99))).toBe('1□5');
+});
+
 test("a table's border is left off a line, an absolute value's bars are not, and a faint minus leaves doubt", () => {
   expect(['|得分|', '36|', '|-3|'].map((text) => textOf(tokensIn(allSeen(text))))).toEqual(['得分', '36', '|-3|']);
   expect(tokensIn([seen('-', 0, 0.25), seen('3', 1)])).toMatchObject([{ text: '3', probability: 0.75 }]);

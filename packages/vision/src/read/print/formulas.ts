@@ -26,7 +26,7 @@ export function stacked({ kind, from, to, probability }: Stack, rows: readonly G
   const texts = rows.map(latexOf).map((text) => text.replace(/^[.,']+|[.,';，；。]+$/g, '').replace('()', '( )'));
   const text = kind === 'system' ? `\\begin{cases}${texts.join('\\\\ ')}\\end{cases}` : `\\frac{${texts.join('}{')}}`;
   const ofRows = Math.min(texts.includes('') ? MALFORMED : 1, leastOf(rows.flat()));
-  if (probability + ofRows < BORNE_OUT) return [];
+  if (texts.join('') === '' || probability + ofRows < BORNE_OUT) return [];
   const whole = spanning(text, from, to, Math.min(probability, ofRows));
   return kind === 'negative' ? [spanning('-', from, from, probability / 2), whole] : [whole];
 }

@@ -13,10 +13,13 @@ export interface PrintReaders {
 }
 
 /** A sum that the maths reader is this sure of is not shown to the general recogniser, which takes far longer. */
-const NEEDS_NO_CHECK = 0.97;
+const NEEDS_NO_CHECK = 0.95;
 
 const isPlain = ({ text, probability }: Glyph): boolean =>
-  isMark(text) || text === ' ' || (text !== OTHER && text !== WRITTEN && probability >= NEEDS_NO_CHECK);
+  isMark(text) ||
+  text === ' ' ||
+  probability < 0.1 ||
+  (![OTHER, WRITTEN].includes(text) && probability >= NEEDS_NO_CHECK);
 
 /** Completes what the maths reader has `seen` on a ribbon: with the general recogniser, and by reading its stacks. */
 export async function readRibbon(

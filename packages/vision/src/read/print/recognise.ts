@@ -10,7 +10,7 @@ const NARROWING = 0.35;
 
 /** The general recogniser takes time by the width, so it is shown only where the maths reader has `seen` something. */
 export function recognise(ribbon: Ribbon, seen: readonly Glyph[], hidden: readonly Span[], ocr: Ocr): Promise<Glyph[]> {
-  const shown = crop(ribbon, {});
+  const shown = crop(ribbon, regionOf(ribbon, 1.2 * STRIP_EMS));
   for (const { from, to } of hidden) fill(shown, { left: from, right: to, top: 0, bottom: shown.height }, 255);
   const places = seen.flatMap(({ text, x }) => (text === ' ' || isMark(text) ? [] : { from: x, to: x }));
   const stretch = 1 - (NARROWING * seen.filter(({ text }) => text === OTHER).length) / seen.length;

@@ -79,7 +79,7 @@ function systemAt(brace: Glyph, rest: readonly Glyph[], ribbon: Ribbon): Stack {
 
 /** Leaves out a root's bar or a table's rule. */
 const rowsIn = (ribbon: Ribbon, leastPx = ribbon.emPx / 4): Span[] =>
-  inkedSpans(inkOf(ribbon).rows, 1).filter(({ from, to }) => to - from > leastPx);
+  inkedSpans(inkOf(ribbon).rows, ribbon.emPx / 8).filter(({ from, to }) => to - from > leastPx);
 
 /** Gives a row a size of its own, and a middle that a speck does not move. */
 function alone(row: Ribbon): Ribbon {

@@ -10,6 +10,8 @@ export const spelt = (readings: readonly Reading[]): string => readings.map(({ t
 export const isStacked = ({ text }: Reading): boolean => /\\(frac|begin)/.test(text);
 
 const SPACE_TEXTS: Record<Space['shape'], string> = { bracket: '( )', rule: '____', box: '□', ring: '○' };
+/** What the sides of an answer space, and crumbs of the answer that stick to them, are unsurely read as. */
+const LIKE_A_SIDE = /^[1a-z[\]|^]/i;
 const STRAY = 0.29;
 /** Paper this wide is a gap whatever was read. After a stop, it tells `3. 36` from `3.36`. */
 const GAP_EMS = { afterStop: 0.35, other: 1.2 };
@@ -89,14 +91,17 @@ function withSpace(tokens: Token[], space: Space): Token[] {
   if (content.some(isInMiddle) && !isCloze) return tokens;
 
   const taken = within.filter((token) => isCloze || !isSure(token) || ' □○'.includes(token.text));
-  const rest = without(tokens, taken);
+  const beside = tokens.filter((token) => overlapX(token, space) > -heightOf(token) / 4 && !within.includes(token));
+  const sides = beside.filter(({ text, probability }) => probability < 0.8 && LIKE_A_SIDE.test(text));
+  const rest = without(tokens, [...taken, ...sides]);
   const at = rest.findLastIndex((token) => centreX(token) < centreX(space)) + 1;
   // The network finds roughly where a space is, so its brackets are those that stand nearest on either side.
   const isOwn = (token: Token | undefined, text: string): boolean =>
     shape === 'bracket' && token?.text === text && overlapX(token, space) > -1.5 * heightOf(token);
   const [from, to] = [at - Number(isOwn(rest[at - 1], '(')), at + Number(isOwn(rest[at], ')'))];
   const text = isCloze ? `__${spelt(content)}__` : SPACE_TEXTS[shape];
-  return rest.toSpliced(from, to - from, { ...unite([space, ...rest.slice(from, to)]), shape, text, probability: 1 });
+  const probability = 1 - (sides.find((side) => side.text === '1')?.probability ?? 0);
+  return rest.toSpliced(from, to - from, { ...unite([space, ...rest.slice(from, to)]), shape, text, probability });
 }
 
 /** The readers see some spaces that the network missed. */
