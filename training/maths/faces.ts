@@ -23,6 +23,8 @@ export interface Face {
   colonDrop: number;
   /** After a decimal point. */
   pointGap: number;
+  /** Founder's bars of an absolute value are no taller than a 1. */
+  hasShortBars: boolean;
   ruleWidth: number;
   scriptSize: number;
   rise: number;
@@ -75,6 +77,7 @@ export function randomFace(random: Random): Face {
     hanziGap: random.pick([0, 0.25]),
     colonDrop: random.pick([0, random.between(0.05, 0.22)]),
     pointGap: random.pick([0, 0, random.between(0.1, 0.25)]),
+    hasShortBars: random.chance(0.5),
     ruleWidth: random.between(0.03, 0.065),
     scriptSize: random.between(0.5, 0.74),
     rise: random.between(0.3, 0.5),

@@ -56,6 +56,7 @@ export class Texts {
       [5, () => this.english()],
       [6, () => this.pinyin()],
       [9, () => this.chinese()],
+      [7, () => this.quoted()],
       [3, () => WRITTEN.repeat(random.integer(4, 12))],
       [2, () => this.several(5, () => random.pick(SIGNS))],
     ]);
@@ -180,7 +181,7 @@ export class Texts {
       [depth * 2, () => `\\frac{${inner()}}{${inner()}}${random.pick(['', '', letter()])}`],
       [depth * 0.8, () => `\\sqrt${random.chance(0.2) ? '[3]' : ''}{${inner()}}`],
       [depth * 1.5, () => `(${this.expression(depth - 1)})${random.chance(0.5) ? `^{${power()}}` : ''}`],
-      [depth * 0.5, () => `|${this.expression(0)}|`],
+      [depth * 1.5, () => `|${this.expression(0)}|`],
     ])();
   }
 
@@ -265,6 +266,13 @@ export class Texts {
       ]);
     const word = times(random.integer(1, 4), syllable).join(' ');
     return random.chance(0.3) ? `${this.words()}(${word})` : word;
+  }
+
+  /** Quotation marks are taken for degrees and powers, and the brackets of titles for round ones or for a 1. */
+  private quoted(): string {
+    const { random } = this;
+    const named = random.pick([this.number(), this.whole(), this.words(), random.pick('√×><=+-÷○△□AT')]);
+    return this.words() + random.pick([`“${named}”`, `“${named}”`, `《${this.words()}》`, `【${this.words()}】`]);
   }
 
   private chinese(): string {

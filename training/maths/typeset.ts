@@ -80,6 +80,7 @@ export class Compositor {
           const size = this.random.between(0.8, 1.6);
           return this.enlarged(this.character(atom.text, false, em, last!), em, size, size);
         }
+        if (atom.text === '|' && this.face.hasShortBars) return this.shortBar(em);
         if (atom.text !== ' ') return this.character(atom.text, atom.isItalic, em, last!);
         // A gap is worth reading only where it parts two words or numbers.
         const parts = /[\p{Ll}\p{Lu}\d.,;:?!]/u.test(last!) && /[\p{Ll}\p{Lu}\d]/u.test(next!);
@@ -114,6 +115,18 @@ export class Compositor {
 
   private unprinted(symbol: string, width: number): Setting {
     return { ...blank(width), draw: (x, _, track) => this.note(symbol, track, x + width / 2) };
+  }
+
+  private shortBar(em: number): Setting {
+    const width = em * this.random.between(0.3, 0.6);
+    return {
+      ...blank(width),
+      ascent: 0.72 * em,
+      draw: (x, baseline, track) => {
+        this.stroke(em, x + width / 2, baseline - 0.72 * em, x + width / 2, baseline + 0.04 * em);
+        this.note('|', track, x + width / 2);
+      },
+    };
   }
 
   /** About the middle of the line. */
