@@ -185,6 +185,11 @@ test('a character that either reader shares between two steps is read once', () 
   expect(textOf(combine(allSeen('5='), wavering, 30))).toBe('5=');
 });
 
+test('a crowded digit that the recogniser drops is kept if the maths reader is quite sure of it', () => {
+  const list = allSeen('1,3,2');
+  expect(textOf(combine(list.slice(1), list, 30))).toBe('1,3,2');
+});
+
 test('the l of a word is not taken for a 1', () => {
   expect(
     textOf(

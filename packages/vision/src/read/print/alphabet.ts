@@ -14,6 +14,7 @@ export const COVER_CLOSING = '⎤';
 
 const MARKS = [...Object.values(FRACTION), ...Object.values(RULE), BRACE, ...Object.keys(COVERS), COVER_CLOSING];
 export const isMark = (symbol: string): boolean => MARKS.includes(symbol);
+export const isCharacter = ({ text }: { text: string }): boolean => text.trim() !== '' && !isMark(text);
 
 export const TONED_VOWELS = 'āáǎàōóǒòēéěèīíǐìūúǔùǖǘǚǜü';
 

@@ -1,4 +1,4 @@
-import { sum } from '../../lists.ts';
+import { sum, without } from '../../lists.ts';
 import type { Reading } from '../types.ts';
 import { COVERS, isMark, OTHER, passesFor, symbolOf, WRITTEN } from './alphabet.ts';
 import { type Glyph, isSeen, presenceOf } from './maths-reader.ts';
@@ -10,8 +10,8 @@ import { proofread } from './proofread.ts';
  */
 const RECOGNISER_MISSES = { text: 0.04, sign: 0.35, nothing: 0.01 };
 const MATHS_READER_MISSES = { symbol: 0.02, other: 0.3 };
-/** How sure the recogniser is taken to be where it read nothing at all. */
-const SURE_OF_PAPER = 0.95;
+/** The recogniser drops characters that crowd it, so its silence says nothing against one that is seen this surely. */
+const BEYOND_DOUBT = 0.99;
 /** A spelling question prints wrong characters on purpose, so neighbours never overrule odds longer than this. */
 const LEAST_ODDS = 0.02;
 
@@ -49,20 +49,18 @@ function align(recognised: readonly Glyph[], seen: readonly Glyph[], emPx: numbe
     if (best[i]![j] === best[i - 1]?.[j]) pairs.push([recognised[--i], undefined]);
     else pairs.push([best[i]![j] === best[i]![j - 1] ? undefined : recognised[--i], seen[--j]]);
   }
+  const paired = pairs.filter((pair) => pair.every(Boolean));
   // The maths reader may give one character twice, under two names between which it wavers.
-  const rivals = pairs.flatMap(([first, second]) =>
-    first && second ? { ...second.alternatives[0], x: second.x } : [],
-  );
-  const stands = (own: Glyph): boolean =>
-    isSeen(own) && !rivals.some(({ text, x }) => text === own.text && Math.abs(x - own.x) < emPx / 3);
-  const found = pairs.reverse().filter((pair) => pair.every(Boolean) || stands(placeOf(pair)));
-  return found.sort((a, b) => placeOf(a).x - placeOf(b).x);
+  const isEcho = ({ text, x }: Glyph): boolean =>
+    paired.map(placeOf).some((other) => other.alternatives[0]?.text === text && Math.abs(other.x - x) < emPx / 3);
+  const single = without(pairs, paired).filter((pair) => isSeen(placeOf(pair)) && !isEcho(placeOf(pair)));
+  return [...paired, ...single].sort((a, b) => placeOf(a).x - placeOf(b).x);
 }
 
 /** The chance that the recogniser saw what it did although this symbol is printed there. */
 function missOf(symbol: string, [recognised, seen]: Pair): number {
   const { nothing, text, sign } = RECOGNISER_MISSES;
-  const unsure = text + sign * (1 - (recognised?.probability ?? SURE_OF_PAPER));
+  const unsure = text + sign * (recognised ? 1 - recognised.probability : Number(seen!.probability > BEYOND_DOUBT));
   if (symbol === '' || (recognised && isMark(symbol))) return seen ? nothing : unsure;
   const named = classOf(recognised?.text ?? '');
   const isText = /[\w.,;:?!'"()。、]/.test(symbol) && (seen?.track ?? 'line') === 'line' && !passesFor(symbol, named);

@@ -2,7 +2,7 @@ import { centredIn, unite, widthOf } from '../../image/rects.ts';
 import { sum, without } from '../../lists.ts';
 import type { Layers, PrintLine } from '../../segment/types.ts';
 import type { TextLine } from '../types.ts';
-import { WRITTEN } from './alphabet.ts';
+import { isCharacter, WRITTEN } from './alphabet.ts';
 import { cutLine, REACH_EMS } from './cut.ts';
 import { type Glyph, isSeen, isSure } from './maths-reader.ts';
 import { disputed, mend } from './mend.ts';
@@ -53,6 +53,5 @@ function isScrawl(glyphs: readonly Glyph[]): boolean {
 }
 
 function isLegible({ tokens }: TextLine): boolean {
-  const inked = tokens.filter(({ text }) => text !== ' ');
-  return inked.some(({ shape }) => shape) || sum(inked, ({ probability }) => probability) > 0.5 * inked.length;
+  return tokens.some(({ shape }) => shape) || sum(tokens.filter(isCharacter), (each) => each.probability - 0.5) > 0;
 }

@@ -2,7 +2,7 @@ import { centreX } from '../../image/rects.ts';
 import { sum } from '../../lists.ts';
 import type { Space } from '../../segment/types.ts';
 import type { Token } from '../types.ts';
-import { isMark, OTHER, WRITTEN } from './alphabet.ts';
+import { isCharacter, OTHER, WRITTEN } from './alphabet.ts';
 import type { Cut } from './cut.ts';
 import { type Glyph, isSeen, isSure, type MathsReader } from './maths-reader.ts';
 import { inkedSpans, type Ribbon, readParts, type Span } from './ribbon.ts';
@@ -12,7 +12,7 @@ type Dispute = Span & { gain: number; isReclaimed: boolean };
 
 /** Neat handwriting often reads as print, though seldom this surely throughout. */
 const isPrintLike = (glyphs: Glyph[]): boolean => sum(glyphs, (each) => each.probability) > 0.8 * glyphs.length;
-const isPrinted = ({ text }: Glyph): boolean => text !== WRITTEN && text !== ' ' && !isMark(text);
+const isPrinted = (glyph: Glyph): boolean => isCharacter(glyph) && glyph.text !== WRITTEN;
 /** High enough to show whether the ink keeps to the line, as print does. */
 const LOOK_EMS = 0.8;
 

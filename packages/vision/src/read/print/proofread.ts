@@ -3,7 +3,7 @@ import { gunzipSync } from 'node:zlib';
 import { clamp } from '@notebook/domain';
 import { cheapest, sum } from '../../lists.ts';
 import type { Reading } from '../types.ts';
-import { isMark, kindOf, nameOf } from './alphabet.ts';
+import { isCharacter, kindOf, nameOf } from './alphabet.ts';
 
 /** For each character and each kind of character: its count in school questions, what follows it, and how often. */
 type Pairs = Record<string, [count: number, followers: string, counts: number[]]>;
@@ -17,7 +17,6 @@ const SMOOTHING = 0.2;
 
 const countOf = (text: string): number => (PAIRS[text]?.[0] ?? 0) + 1;
 const together = (first: string, second: string): number => PAIRS[first]?.[2][PAIRS[first][1].indexOf(second)] ?? 0;
-const isCharacter = ({ text }: Reading): boolean => text.trim() !== '' && !isMark(text);
 
 /** The logarithm of how much likelier two characters are for standing together. */
 function bond(first?: Reading, second?: Reading): number {

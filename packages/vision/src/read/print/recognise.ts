@@ -1,6 +1,6 @@
 import { fill } from '../../image/raster.ts';
 import type { Character, Ocr } from '../ocr/index.ts';
-import { isMark, OTHER } from './alphabet.ts';
+import { isCharacter, OTHER } from './alphabet.ts';
 import type { Glyph } from './maths-reader.ts';
 import { crop, type Ribbon, readParts, regionOf, type Span } from './ribbon.ts';
 
@@ -12,7 +12,7 @@ const NARROWING = 0.35;
 export function recognise(ribbon: Ribbon, seen: readonly Glyph[], hidden: readonly Span[], ocr: Ocr): Promise<Glyph[]> {
   const shown = crop(ribbon, regionOf(ribbon, 1.2 * STRIP_EMS));
   for (const { from, to } of hidden) fill(shown, { left: from, right: to, top: 0, bottom: shown.height }, 255);
-  const places = seen.flatMap(({ text, x }) => (text === ' ' || isMark(text) ? [] : { from: x, to: x }));
+  const places = seen.filter(isCharacter).map(({ x }) => ({ from: x, to: x }));
   const stretch = 1 - (NARROWING * seen.filter(({ text }) => text === OTHER).length) / seen.length;
   return readParts(shown, places, async (parts) =>
     respelt(await ocr.recognise(parts, regionOf(parts, STRIP_EMS), { stretch, keepsFaint: true })),

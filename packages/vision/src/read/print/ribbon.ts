@@ -26,8 +26,7 @@ export function range(from: number, to: number): number[] {
 }
 
 /** Past the ribbon's edge is white. */
-export function crop(ribbon: Ribbon, rect: Partial<Rect>): Ribbon {
-  const { data, width, height } = ribbon;
+export function crop({ data, width, height, pageLeft, middle, emPx }: Ribbon, rect: Partial<Rect>): Ribbon {
   const [left, top] = [Math.round(rect.left ?? 0), Math.round(rect.top ?? 0)];
   const [right, bottom] = [Math.round(rect.right ?? width), Math.round(rect.bottom ?? height)];
   const paper = whitePaper(Math.max(0, right - left), Math.max(0, bottom - top));
@@ -35,7 +34,7 @@ export function crop(ribbon: Ribbon, rect: Partial<Rect>): Ribbon {
   for (let y = Math.max(0, top); y < Math.min(height, bottom) && from < to; y++) {
     paper.data.set(data.subarray(y * width + from, y * width + to), (y - top) * paper.width + from - left);
   }
-  return { ...paper, pageLeft: ribbon.pageLeft + left, middle: ribbon.middle - top, emPx: ribbon.emPx };
+  return { ...paper, pageLeft: pageLeft + left, middle: middle - top, emPx };
 }
 
 /** Reads some stretches of a ribbon, each with a margin, closed up into one. What was read is given its own place. */

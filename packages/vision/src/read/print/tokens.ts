@@ -18,7 +18,8 @@ const GAP_EMS = { afterStop: 0.35, other: 1.2 };
 
 /** Gives each glyph its place on the page, and puts in the line's answer spaces and wide gaps. */
 export function tokensOf(glyphs: readonly Glyph[], ribbon: Ribbon, line: PrintLine): Token[] {
-  const tokens = withSpacesAsRead(line.spaces.reduce(withSpace, placed(withoutStrayEnds(glyphs), ribbon, line)));
+  const read = placed(withoutStrayEnds(glyphs), ribbon, line);
+  const tokens = line.spaces.reduce(withSpace, read).reduce(withSpaceAsRead, []);
   const spaced = tokens.flatMap((token, at) => {
     const [before, after] = [tokens[at - 1], tokens[at + 1]];
     // A rule with no room over it is an underlining, or the foot of a sign.
@@ -105,14 +106,10 @@ function withSpace(tokens: Token[], space: Space): Token[] {
 }
 
 /** The readers see some spaces that the network missed. */
-function withSpacesAsRead(tokens: readonly Token[]): Token[] {
-  const all: Token[] = [];
-  for (const token of tokens) {
-    const last = all.findLastIndex(({ text }) => text !== ' ');
-    const shape = ({ '□': 'box', '○': 'ring' } as const)[token.text];
-    if (token.text === ')' && all[last]?.text === '(')
-      all.push({ ...token, ...unite([...all.splice(last), token]), shape: 'bracket', text: SPACE_TEXTS.bracket });
-    else all.push(shape ? { ...token, shape } : token);
-  }
-  return all;
+function withSpaceAsRead(before: Token[], token: Token): Token[] {
+  const last = before.findLastIndex(({ text }) => text !== ' ');
+  const shape = ({ '□': 'box', '○': 'ring' } as const)[token.text];
+  if (token.text !== ')' || before[last]?.text !== '(') return [...before, shape ? { ...token, shape } : token];
+  const brackets = unite([before[last]!, token]);
+  return [...before.slice(0, last), { ...token, ...brackets, shape: 'bracket', text: SPACE_TEXTS.bracket }];
 }
