@@ -58,9 +58,8 @@ export function exercisesOf({ rows, ...prompt }: Prompt, writtenAt: Nearby<Writt
   let { instruction } = prompt;
   for (const run of runs.filter(([first]) => first!.kind !== 'example')) {
     const cell = run[0]!.kind === 'words' ? wordsOf(run, rows) : run[0]!;
-    const isFilled = writtenAt(cell).some(({ space }) => space && cell.tokens.includes(space));
-    if (standsAlone(run[0]!) || isFilled || /[?？]/.test(cell.text))
-      exercises.push({ ...prompt, ...cell, instruction });
+    const isAsked = /[?？]/.test(cell.text) || writtenAt(cell).some(({ space }) => cell.tokens.includes(space!));
+    if (standsAlone(run[0]!) || isAsked) exercises.push({ ...prompt, ...cell, instruction });
     else if (isInstruction(cell.text) && (exercises.length === 0 || !cell.text.includes('\n')))
       instruction = `${prompt.instruction} ${cell.text}`.trim();
   }
