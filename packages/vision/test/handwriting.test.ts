@@ -1,7 +1,10 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { blobOf, whitePaper } from '../src/image/blobs.ts';
 import * as forms from '../src/read/writing/forms.ts';
+import { alone } from '../src/read/writing/pictures.ts';
 import { pool } from '../src/read/writing/pool.ts';
+import { readPhrase } from '../src/read/writing/read-phrase.ts';
 import { transcripts } from '../src/read/writing/symbol-reader.ts';
 import { SYMBOLS } from '../src/read/writing/symbol-strip.ts';
 
@@ -96,5 +99,27 @@ describe('pooled looks', () => {
   it('leave the reading open when each is sure of another', () => {
     const [first, second] = pool([look({ 9: 1 }), look({ '=97': 1 })], forms.number);
     expect([first.probability, second.probability]).toEqual([expect.closeTo(0.5), expect.closeTo(0.5)]);
+  });
+});
+
+describe('the recogniser', () => {
+  const source = whitePaper(16, 40);
+  const pixels = Int32Array.from({ length: 30 }, (_, row) => (5 + row) * source.width + 8);
+  const blob = blobOf(pixels, source);
+
+  it.each([
+    ['a doubtful result', ['=', { 1: 0.7, 7: 0.3 }], false, '7'],
+    ['the doubtful foot of column work', [{ 1: 0.7, 7: 0.3 }], true, '7'],
+    ['no row above the foot', [{ 1: 0.7, 7: 0.3 }], false, '1'],
+    ['no step', ['=', '2', '+', { 1: 0.7, 7: 0.3 }], true, '=2+1'],
+    ['nothing that was surely read', ['=', { 1: 0.99, 7: 0.01 }], true, '1'],
+  ])('has a say on %s', async (_, steps, isFoot, text) => {
+    const phrase = { ...blob, blobs: [blob], slope: 0 };
+    const readers = {
+      symbols: async () => [{ ...track(...steps), shapes: [] }],
+      ocr: { steps: async () => track(...steps.slice(0, -1), '7') },
+    };
+    const { readings } = await readPhrase(phrase, { emPx: 30, onPage: alone(phrase), isFoot }, readers);
+    expect(readings[0].text).toBe(text);
   });
 });

@@ -1,6 +1,6 @@
 import type { Raster } from '../../image/raster.ts';
 import type { Ocr, Region } from '../ocr/index.ts';
-import type { Reading } from '../types.ts';
+import type { Glance } from './pool.ts';
 import { transcripts } from './symbol-reader.ts';
 import { SYMBOLS, WORD } from './symbol-strip.ts';
 
@@ -11,8 +11,11 @@ const LOOKALIKES: Readonly<Record<string, string>> = {
   '×': '*', x: 'X', '=': '二＝', '<': '＜', '>': '＞', '(': '（', ')': '）', '.': '·,，、', ':': '：', '√': 'V✓',
 };
 
-/** The text recogniser's likely readings of a region, in the symbol reader's alphabet. */
-export async function secondOpinion(ocr: Ocr, image: Raster, region: Region): Promise<Reading[]> {
+/** It errs in other ways than the symbol reader, whose looks err together. */
+const WEIGHT = 1.7;
+
+/** The text recogniser's look at a region of the page, in the symbol reader's alphabet. */
+export async function secondOpinion(ocr: Ocr, image: Raster, region: Region): Promise<Glance> {
   const { count, labels, probabilities } = await ocr.steps(image, region, 1.5, 32);
   const track = new Float32Array(count * SYMBOLS.length);
   for (const [index, label] of labels.entries()) {
@@ -21,5 +24,6 @@ export async function secondOpinion(ocr: Ocr, image: Raster, region: Region): Pr
     for (let step = 0; step < count; step++)
       track[step * SYMBOLS.length + symbol]! += probabilities[step * labels.length + index]!;
   }
-  return transcripts([{ count, labels: SYMBOLS, probabilities: track }]);
+  const seen = transcripts([{ count, labels: SYMBOLS, probabilities: track }]);
+  return { transcripts: seen, weight: WEIGHT, isUnsplit: true };
 }
