@@ -51,7 +51,8 @@ function ownThings(page: FlatPage, ground: Raster, maps: Maps, reach: Reach): { 
   const whole = sum(stubs, widthOf) < STUBS.most * sum(things, widthOf) ? without(things, stubs) : things;
   const printed = whole.filter((thing) => thing.kind === 'printLine' && widthOf(thing) > SMALLEST);
   const sheet = reach(printed.length > 0 ? printed : whole.filter(({ kind }) => kind === 'writtenLine'), STEP.plain);
-  const isOnSheet = (thing: Rect): boolean => !cut(sheet, wholeRect(grow(thing, -MARGIN), sheet)).data.includes(0);
+  const isOnSheet = (thing: Thing): boolean =>
+    !cut(sheet, wholeRect(grow(thing, isLine(thing) ? -MARGIN : 0), sheet)).data.includes(0);
   const labels = whole.filter((thing) => thing.kind === 'printLine' && widthOf(thing) <= SMALLEST && isOnSheet(thing));
   // A sheet's corner and a pen pass for figures too, but they have no labels.
   const isReal = (thing: Thing): boolean => isLarge(thing) && (isOnSheet(thing) || centredIn(thing, labels).length > 1);
