@@ -65,8 +65,8 @@ function voteByStroke(doubts: Doubts, look: Look): void {
   doubts.vote(
     (i) => strokeAt(pixels[i]!) - 1,
     count,
-    // At most tenfold, so that a plain answer stays one where it touches a table, and a rule where it is written on.
-    (written, printed) => Math.sqrt((written + printed / 100) / (printed + written / 100)),
+    // Bounded, so that a plain answer stays one where it touches a table, and above all print where it is written on.
+    (written, printed) => Math.sqrt((written + printed / 100) / (printed + written / 10)),
   );
 }
 
