@@ -28,6 +28,7 @@ import { homeworkIn } from './use/homework.ts';
 import { marksOf } from './use/marks.ts';
 import { encodeBlank, encodePictures } from './use/pictures.ts';
 import { subjectOf } from './use/subject.ts';
+import { completeSigns } from './use/twins.ts';
 
 /** A photo that cannot be used rejects with a `PhotoError`. */
 export interface Vision {
@@ -60,6 +61,7 @@ export async function createVision({ models, threads }: { models: OcrModels; thr
     keepInk(layers, inkToKeep(tree, regions.pupilLines));
     const [title, subject] = [tree.title.slice(0, MAX.titleLength), subjectOf(tree, grade, classifier)];
     const lines = tree.rows.flatMap((row) => row.lines);
+    completeSigns(layers, lines, regions);
     return [page, { title, subject, gutter: findGutter(lines, regions, layers.even, layers.textHeightPx) }];
   }
 

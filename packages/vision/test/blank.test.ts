@@ -1,9 +1,12 @@
 import { describe, expect, test } from 'vitest';
+import { findBlobs, whitePaper } from '../src/image/blobs.ts';
 import { fill } from '../src/image/raster.ts';
+import { centredIn } from '../src/image/rects.ts';
 import { clearSurround } from '../src/segment/surround.ts';
 import { MAP_NAMES } from '../src/segment/types.ts';
 import { inkToKeep } from '../src/use/blank.ts';
-import { at, treeOf, typed, written } from './support/typed-page.ts';
+import { completeSigns } from '../src/use/twins.ts';
+import { at, EM, questionsOf, treeOf, typed, written } from './support/typed-page.ts';
 
 describe('writing that is no copied question', () => {
   const pupil = [10, 11, 12, 13, 14, 15].map((row) => ({
@@ -39,6 +42,49 @@ describe('writing that is no copied question', () => {
     const lines = typed(['1.Express x and y as functions of t']);
     for (const token of lines[0].tokens) token.probability = 0.85;
     expect(kept(lines)).toEqual(pupil);
+  });
+});
+
+test('a word problem that was copied by hand stays, and its working and conclusion go', () => {
+  const rows = [
+    ['4.一张桌子550元，一把椅子180元。', '一套多少钱？', '550+180=730', '答：一套桌椅', '要730元。'],
+    ['5.船每小时行27千米，8小时行多远？', '27×8=216', '答：216千米'],
+    ['6.一辆客车3小时行315千米。'],
+  ];
+  const pupil = rows.flat().map((text, row) => ({
+    ...written(text, at(3, row, text.length)),
+    symbols: [{ text, x: 0 }],
+    words: text.includes('=') ? null : { text, probability: 1 },
+  }));
+  const tree = treeOf([], { pupil });
+  expect(questionsOf(tree).map(({ text }) => text)).toEqual([rows[0][0] + rows[0][1], rows[1][0]]);
+  const kept = inkToKeep(tree, pupil).flatMap((rect) => centredIn(rect, pupil));
+  expect(kept.map((line) => pupil.indexOf(line))).toEqual([0, 1, 5, 8]);
+});
+
+describe.each([
+  ['bracket', '是( )', { left: 134, top: 1, right: 137, bottom: 19 }],
+  ['equals sign', '3+4=', { left: 93, top: 8, right: 105, bottom: 11 }],
+])('a missing %s', (_, text, sign) => {
+  const inRow = (rect, row) => ({ ...rect, top: rect.top + at(0, row).top, bottom: rect.bottom + at(0, row).top });
+
+  /** The blank's ink, when the first of two like rows has its sign and the second has this stroke. */
+  function completed(stroke) {
+    const [print, pupil, marker] = [1, 2, 3].map(() => whitePaper(200, 120));
+    const [even, blank] = [1, 2].map(() => ({ ...whitePaper(600, 120), width: 200, channels: 3 }));
+    for (const layer of [even, blank, print]) fill(layer, inRow(sign, 1), 0);
+    for (const layer of [even, pupil]) fill(layer, inRow(stroke, 2), 0);
+    const printLines = [{ blobs: findBlobs(print, 128, 1) }];
+    completeSigns({ even, blank, print, pupil, marker, textHeightPx: EM }, typed([text, text]), { printLines });
+    return findBlobs({ ...print, data: blank.data.filter((_, i) => i % 3 === 0) }, 128, 1);
+  }
+
+  test('comes back from under a stroke', () => {
+    expect(completed({ ...sign, right: sign.right + 5 })).toMatchObject([inRow(sign, 1), inRow(sign, 2)]);
+  });
+
+  test('is not drawn where the photo has only part of it', () => {
+    expect(completed({ ...sign, right: sign.left + 3, bottom: sign.top + 8 })).toHaveLength(1);
   });
 });
 

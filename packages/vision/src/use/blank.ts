@@ -1,3 +1,4 @@
+import type { Size } from '@notebook/domain';
 import type { Page } from '../assemble/types.ts';
 import { centredIn, type Rect, wholeRect } from '../image/rects.ts';
 import { without } from '../lists.ts';
@@ -10,8 +11,10 @@ import type { Layers } from '../segment/types.ts';
 function copiedWriting({ sections }: Page, written: readonly Rect[]): Rect[] {
   const questions = sections.flatMap((section) => section.questions);
   if (sections.length === 0 || questions.some(({ isCopied }) => !isCopied)) return [];
-  const understood = questions.flatMap(({ rects }) => rects.flatMap((rect) => centredIn(rect, written)));
-  return [...questions.flatMap(({ parts }) => parts.map(({ rect }) => rect)), ...without(written, understood)];
+  const parts = questions.flatMap((question) => question.parts);
+  const [asked, answered] = [parts.map(({ rect }) => rect), parts.flatMap(({ answer }) => answer?.rect ?? [])];
+  const understood = [...asked, ...answered].flatMap((rect) => centredIn(rect, written));
+  return [...asked, ...without(written, understood)];
 }
 
 /** Where a blank has to keep what the network took for the pupil's: copied questions, and what reads as print. */
@@ -20,12 +23,16 @@ export function inkToKeep(page: Page, written: readonly Rect[]): Rect[] {
   return [...reclaimed, ...copiedWriting(page, written)];
 }
 
+export function pixelsOf({ left, top, right, bottom }: Rect, { width }: Size): number[] {
+  const pixels: number[] = [];
+  for (let y = top; y < bottom; y++) for (let x = left; x < right; x++) pixels.push(y * width + x);
+  return pixels;
+}
+
 /** Puts the pupil's ink back on the blank inside `rects`. The marker's stays off. */
 export function keepInk({ even, blank, pupil }: Layers, rects: readonly Rect[]): void {
-  for (const { left, top, right, bottom } of rects.map((rect) => wholeRect(rect, even))) {
-    for (let y = top; y < bottom; y++) {
-      for (let at = y * even.width + left; at < y * even.width + right; at++)
-        if (pupil.data[at]! < 255) blank.data.set(even.data.subarray(at * 3, at * 3 + 3), at * 3);
-    }
+  for (const rect of rects) {
+    for (const at of pixelsOf(wholeRect(rect, even), even))
+      if (pupil.data[at]! < 255) blank.data.set(even.data.subarray(at * 3, at * 3 + 3), at * 3);
   }
 }

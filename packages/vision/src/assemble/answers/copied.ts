@@ -11,6 +11,7 @@ import { isPassage } from '../outline.ts';
 import type { Answer, Part, Row } from '../types.ts';
 import { spell } from '../words.ts';
 import { bestOf, doubted, isLegible } from './answer.ts';
+import { copiedProblems } from './problems.ts';
 import { answerBeside, answerOfSteps } from './working.ts';
 
 /** A line of an exercise book, with its number taken off its text. */
@@ -74,7 +75,7 @@ function answerOnLine(question: string, entry: Entry, left: number, entriesAt: N
 }
 
 /** Sums and equations that the pupil copied out as well as answered. */
-export function copiedParts({ pupil }: Pick<Writing, 'pupil'>): Part[] {
+function copiedSums(pupil: readonly WrittenLine[]): Part[] {
   const isAbreast = (a: Rect, b: Rect): boolean =>
     Math.abs(centreY(a) - centreY(b)) < Math.min(heightOf(a), heightOf(b)) / 2;
   const read = pupil.map((line): Entry => ({ ...line, ...bestOf(line, entryForm), number: '' }));
@@ -115,6 +116,11 @@ export function copiedParts({ pupil }: Pick<Writing, 'pupil'>): Part[] {
       feedback: { verdict: null, correction: '' },
     };
   });
+}
+
+export function copiedParts({ pupil }: Pick<Writing, 'pupil'>): Part[] {
+  const { problems, rest } = copiedProblems(pupil);
+  return [...copiedSums(rest), ...problems];
 }
 
 /** Only a paper gives marks, numbers its pages or says where to answer. */
