@@ -151,6 +151,21 @@ describe('sections and questions', () => {
     expect(textsOf(treeOf(lines))).toEqual([1, 2, 3].map((number) => `${number}|${PROSE}？`));
   });
 
+  test('a lone numeral between two that count on opens no question', () => {
+    const rows = [`1.${PROSE}？`, '6.一共有多少棵？', `2.${PROSE}？`];
+    expect(questionsOf(treeOf(typed(rows))).map(({ number }) => number)).toEqual(['1', '2']);
+  });
+
+  test('a scrap that reads as a number far from the sequence opens nothing', () => {
+    const [question, ...others] = questionsOf(treeOf(typed([`1.${PROSE}？`, '86)q w', '69.e r'])));
+    expect([question.parts.map(({ number }) => number), others]).toEqual([[''], []]);
+  });
+
+  test("a page's number is left out though the page's edge shows under it", () => {
+    const lines = [typed([1, 2].map((number) => `${number}.${PROSE}？`)), typed(['11', '____'], 50, 37)];
+    expect(textsOf(treeOf(lines.flat()))[1]).toBe(`2|${PROSE}？`);
+  });
+
   test('sums in the margin are kept', () => {
     const margin = typed(['25×4=', '', '36÷9=', '', '17+8='], 30, 1.5);
     const tree = treeOf([...typed([1, 2, 3].flatMap((number) => [`${number}.${PROSE}？`, ''])), ...margin]);
@@ -312,8 +327,8 @@ describe("the marker's verdict", () => {
   });
 
   test('a correction counts though the answer was ticked afterwards', () => {
-    const found = { marker: [written('3', at(13, 1))], marks: [mark('tick', at(12, 1))] };
-    expect(feedbackOf(found)[0]).toEqual({ verdict: 'wrong', correction: '3' });
+    const found = { marker: [written('13', at(13, 1))], marks: [mark('tick', at(12, 1))] };
+    expect(feedbackOf(found)[0]).toEqual({ verdict: 'wrong', correction: '13' });
   });
 
   test('a red tick beside a true-or-false cross corrects it, though the cross hides its brackets', () => {

@@ -40,6 +40,7 @@ test.each([
     { tick: [path(90, 50, 98, 58, 116, 36)], nothing: WORDS },
     ['note'],
   ],
+  ['the bend of a score that is taken for a cross', { cross: [path(20, 20, 60, 40, 20, 70)] }, ['note']],
   ['one stroke that is taken for a cross', { cross: [ARM] }, ['slash']],
   ['a cross that the network misses', { nothing: CROSS }, ['note']],
   ['specks from the other side', { cross: [20, 30, 40, 50].map((x) => path(x, 20, x + 5, 28)) }, []],

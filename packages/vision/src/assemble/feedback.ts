@@ -5,6 +5,7 @@ import { away, BESIDE, type Ink, type Remark, type Remarked } from './remarks.ts
 import type { Feedback, Part } from './types.ts';
 
 const SIGN = /^[A-D√×]$/;
+const SCRIPTS = [/^\d/, /^[a-z]{2}/i, /^\p{Script=Han}/u];
 const TRUE_OR_FALSE = /[。.!！]\s?\( \)$/;
 
 const ofKind = ({ remarks }: Remarked, kind: Remark['kind']): Remark[] => remarks.filter((each) => each.kind === kind);
@@ -14,8 +15,9 @@ function replaces(note: Remark, spot: Ink, widthPx: number, isTicked: boolean, e
   const [gap, isLevel] = [distanceBetween(note, spot) / emPx, overlapY(note, spot) > heightOf(spot) / 2];
   const isOfItsSize = widthOf(note) < 1.5 * widthPx + emPx && heightOf(note) < heightOf(spot) + 2 * emPx;
   if (!isOfItsSize || /.=/.test(note.text)) return !isTicked && isLevel && gap < 1;
-  // A correction is often ticked in its turn. What cannot be read there is more likely a piece of the tick.
-  return isTicked ? note.text !== '' && gap < 1 : gap < (isLevel ? 4 : BESIDE);
+  // A correction is often ticked in its turn. What is unlike the answer is more likely a piece of the tick.
+  const scripts = SCRIPTS.filter((script) => (spot.text ? script.test(spot.text) : note.text.length > 1));
+  return isTicked ? scripts.some((script) => script.test(note.text)) && gap < 1 : gap < (isLevel ? 4 : BESIDE);
 }
 
 /** The remarks that say that the answer is wrong. Pupils also ring key words and take notes on what they got right. */

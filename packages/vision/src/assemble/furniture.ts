@@ -12,11 +12,12 @@ const TITLE_WORDS =
 const FORM_FIELDS =
   /(?:姓名|班级|学号|考号|得分|评分|家长签[字名]|用时|\bname|\bclass) ?(?:[:：_]|$)|^题号|时间[:：]? ?\d+ ?分|满分[:：]? ?1\d\d/i;
 const RUNNING_HEAD =
-  /^\p{L}{0,8} ?\d{1,3} ?\p{L}{0,4}$|第 ?\d+ ?页|共 ?\d+ ?页|^\W{0,3}\d{1,3}\W{0,3}$|[-—·] ?\d+ ?[-—·]$|年级|[上下]册/u;
+  /^\p{L}{0,8} ?\d{1,3} ?\p{L}{0,4}$|\d ?页|^\W{0,3}\d{1,3}\W{0,3}$|[-—·] ?\d+ ?[-—·]$|年级|[上下]册/u;
 const PAGE_OF_PAGES = /第 ?\d+ ?页.{0,3}共 ?\d+ ?页|^([-—]|_{4}) ?\d{1,3} ?\1$/;
 /** The sealing line, whose words run down the margin, and the box for a section's score. */
 const EXAM_FITTINGS = /^(?:[密弥封装订线]|得 ?分|[评阅]卷人)$/;
 const PINYIN = /^(?=.*[à-öù-ǜ])[^\p{Script=Han}_(]+$/u;
+const ONLY_RULES = /^[_ ]+$/;
 const SENTENCE = /^[+×]|.○ ?\d|[。？?=，的是有]|分\)|_{2}|\( \)/;
 
 export const CAPTION = /^[(（]?(?:第 ?(\d{1,2}) ?(?:\(\d\))?题图?|(图 ?[\d①-⑨甲乙丙丁][\d-]{0,5}))[)）]?$/;
@@ -48,7 +49,7 @@ export function isScrap(line: TextLine, lines: readonly TextLine[], written: rea
 
 /** A rule far from any words is the page's edge or a divider, not a place to answer. */
 function isDivider(row: Row, above: Row | undefined, emPx: number): boolean {
-  return /^[_ ]+$/.test(spell(row)) && (!above || Math.abs(row.top - above.bottom) > 3 * emPx);
+  return ONLY_RULES.test(spell(row)) && (!above || Math.abs(row.top - above.bottom) > 3 * emPx);
 }
 
 const couldBeHead = (line: TextLine | Row): boolean =>
@@ -66,7 +67,7 @@ function isFooter(row: Row, above: Row, heightPx: number): boolean {
 function titleOf(rows: readonly Row[], emPx: number): TextLine | undefined {
   const lines = rows.filter(couldBeHead).flatMap((row) => row.lines);
   return cheapest(lines, (line) => {
-    const prominence = line.emPx / emPx + (TITLE_WORDS.test(spell(line)) ? 0.6 : 0);
+    const prominence = line.emPx / emPx + (TITLE_WORDS.test(spell(line)) ? 0.7 : 0);
     return lettersIn(line) >= 2 && prominence > 1.35 ? -prominence : Infinity;
   });
 }
@@ -82,14 +83,17 @@ export function withoutFurniture(columns: readonly Row[][], heightPx: number, em
   const title = titleOf(tops.flat(), emPx);
   const isHead = (row: Row, at: number): boolean =>
     row.lines.includes(title!) || FORM_FIELDS.test(spell(row)) || (at < 2 && namesPage(row));
-  const heads = columns.flatMap((rows, column) =>
-    rows.filter((row, at) => {
+  const heads = columns.flatMap((rows, column) => {
+    // The page's edge may show under its footer, as a rule.
+    const last = rows.findLastIndex((row) => !ONLY_RULES.test(spell(row)));
+    const hasFooter = last > 1 && isFooter(rows[last]!, rows[last - 1]!, heightPx);
+    return rows.filter((row, at) => {
       const isMotto = column === 0 && at < tops[0]!.findLastIndex(isHead) && !asksSomething(row);
       if (isMotto || (tops[column]!.includes(row) && isHead(row, at)) || PAGE_OF_PAGES.test(spell(row))) return true;
       if (PINYIN.test(spell(row)) && labelAt(spell(rows[at + 1] ?? row))?.level === 'section') return true;
-      return at > 1 && at === rows.length - 1 && isFooter(row, rows[at - 1]!, heightPx);
-    }),
-  );
+      return hasFooter && at >= last;
+    });
+  });
   const body = columns.flat().filter((row, at, rows) => !heads.includes(row) && !isDivider(row, rows[at - 1], emPx));
   return { title: title ? textOf(title.tokens) : '', heads: heads.map(spell), body };
 }

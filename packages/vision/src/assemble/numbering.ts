@@ -33,6 +33,9 @@ export function unnumbered(row: Row): Opening {
 const HEADING =
   /^(?:基础|能力|综合|拓展|思维|素养|巩固|随堂|课后)\p{Script=Han}{2,3}$|每小?[题空].{0,4}分|^(?:[一二三四五六七八九十]|\D{0,2}、)\D{2,20}\d{1,2} ?分\)$|[(（，,]共 ?\d{1,2} ?分|共\d{1,2}[个道]?小题|^.{0,6}(?:选择|填空|判断|解答|计算|应用|简答|实验|作图)题(?:$|[(（。.:：])/u;
 
+/** How many numerals either way may vouch for a number. */
+const NEARBY = 30;
+
 /** A line that held only an outer number has no tokens left. */
 export const leftOf = ({ line, from }: Opening): number => (line.tokens[from] ?? line).left;
 export const rectOfNumber = (opening?: Opening): Rect | null => (opening?.spelt[0] ? unite(opening.spelt) : null);
@@ -103,10 +106,12 @@ function isNumber(numeral: Numeral, all: readonly Numeral[], rows: readonly Row[
   if (!isSure && opensDrill(line)) return isFirst && new Set(neighbours.filter((other) => other.isSure)).size > 1;
   if (!isSure) return isFirst && !isIndented && neighbours.length > 0;
   if (!isFirst) return neighbours.length > 0 && (level === 'part' ? !row.lines.some(isOption) : numeral.from === 0);
-  return neighbours.length > 0 || (!isIndented && row.tokens.length > spelt.length);
+  const [earlier, later] = [-1, 1].map((step) => all[all.indexOf(numeral) + step]?.value ?? NaN);
+  const isOutOfTurn = earlier! + 1 === later || (numeral.value > (level === 'part' ? 20 : 50) && !isProse(row));
+  return neighbours.length > 0 || (!isIndented && !isOutOfTurn && row.tokens.length > spelt.length + 1);
 }
 
-/** What is left of a number at the start of a row: its stop, its digits, or its digits in a ring. */
+/** What is left of a number at the start of a row: its stop after stray ink, its digits, or its digits in a ring. */
 function remainsOf(value: number, row: Row): Token[] {
   const ringed = String.fromCharCode('①'.charCodeAt(0) + value - 1);
   const remains = new RegExp(`^(?:[^\\p{Script=Han}(_]{0,2}[.、)](?!\\d+[-+×÷=])|0?${value}|${ringed})`, 'u');
@@ -115,7 +120,7 @@ function remainsOf(value: number, row: Row): Token[] {
 
 const ENDS = /[。.?？!！]”? ?(?:\( \)|\(\d+分\))?$/;
 const asks = (rows: readonly Row[]): boolean =>
-  rows.some((row) => isOption(row) || /[?？_]|\( \)|分\)/.test(spell(row)));
+  rows.some((row) => isOption(row) || /[?？_]|\( \)(?!里)|分\)/.test(spell(row)));
 
 /** Rows that open the questions that the sequence lacks: their numbers were ringed, cut off or misread. */
 function skipped(before: Opening | undefined, next: Opening | undefined, rows: readonly Row[]): Opening[] {
@@ -131,7 +136,7 @@ function skipped(before: Opening | undefined, next: Opening | undefined, rows: r
     if (indent > 2.5 || (parts.length > 1 && parts.includes(row)) || isOption(row) || row.tokens.length < 4) return [];
     const above = between[at - 1] ?? before?.row;
     if (above && !isOption(above) && wraps(above, row) && /[\p{L}\d,，、]$/u.test(spell(above))) return [];
-    const spelt = Math.abs(indent) < 0.6 ? remainsOf(value, row) : [];
+    const spelt = indent > -1.5 && indent < 0.6 ? remainsOf(value, row) : [];
     const stops =
       above && (/[)）]$/.test(spell(above)) || above.right < right - 2 * row.emPx) && ENDS.test(spell(above));
     const isFresh = !above || isOption(above) || stops;
@@ -159,7 +164,8 @@ export function mended(openings: readonly Opening[], rows: readonly Row[]): Open
 /** The openings of one level, in reading order. A number counts if its place or the sequence around it says so. */
 export function findOpenings(rows: readonly Row[], level: Level): Opening[] {
   const numerals = rows.flatMap((row) => numeralsIn(row, level));
-  const sure: Opening[] = numerals.filter((numeral) => isNumber(numeral, numerals, rows, level));
+  const near = (at: number): Numeral[] => numerals.slice(Math.max(0, at - NEARBY), at + NEARBY);
+  const sure: Opening[] = numerals.filter((numeral, at) => isNumber(numeral, near(at), rows, level));
   if (level !== 'section') return sure;
   const numbered = new Map(sure.map((opening) => [opening.row, opening]));
   const isHeading = (row: Row, at: number): boolean =>

@@ -67,7 +67,8 @@ function outlinesOf(body: Block, heading: Heading): Outline[] {
 
 function under(heading: Block, outer: Heading): Outline[] {
   const length = heading.opening && !isSum(heading.rows[0]!) ? sentenceLength(heading.rows, 0) : 0;
-  const instruction = `${outer.instruction} ${textOfRows(heading.rows.slice(0, length))}`.trim();
+  const words = textOfRows(heading.rows.slice(0, length)).replace(/^[-、\p{Extended_Pictographic}]+/u, '');
+  const instruction = `${outer.instruction} ${words}`.trim();
   const own = { number: outer.number || (heading.opening?.number ?? ''), instruction };
   const rows = heading.rows.slice(length);
   const top = heading.rows[length - 1]?.bottom;

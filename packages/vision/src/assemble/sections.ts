@@ -44,7 +44,7 @@ export function sectionOf({ number, instruction, preamble, questions }: Outline,
     const rects = rectsOf(block, shared, belongings);
     return { number, numberRect, text, rects, isCopied: false, parts, feedback: feedbackOfAll(parts) };
   };
-  const more = passage || shared[0] || !mayBeInstruction(words) ? '' : words;
+  const more = passage || shared[0] || !/\p{L}{2}/u.test(words) || !mayBeInstruction(words) ? '' : words;
   return { number, instruction: `${instruction} ${more}`.trim(), passage, questions: questions.map(questionOf) };
 }
 

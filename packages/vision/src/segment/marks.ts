@@ -54,8 +54,8 @@ function hollowsOf(strokes: readonly Blob[], along: 'columns' | 'rows'): number[
 }
 
 /** A tick, a slash or an underline passes each place on its way once. A cross, a ring and writing lie over themselves. */
-const isOneSweep = (strokes: readonly Blob[], emPx: number): boolean =>
-  hollowsOf(strokes, 'columns').filter((px) => px > emPx / 8).length < emPx / 3;
+const isOneSweep = (strokes: readonly Blob[], emPx: number, along: 'columns' | 'rows' = 'columns'): boolean =>
+  hollowsOf(strokes, along).filter((px) => px > emPx / 8).length < emPx / 3;
 
 /** The network sees too little of a large cross to tell it from a tick. It is two lines that part both ways. */
 function isLargeCross(strokes: readonly Blob[], emPx: number): boolean {
@@ -92,7 +92,7 @@ export function findMarks(all: readonly Blob[], maps: Maps, emPx: number): { mar
   const ticks = find(ticked).filter((tick) => standsOut(tick, 2.5) && widthOf(tick) < 5 * heightOf(tick));
   const small = find(crossed).filter((cross) => standsOut(cross, 1.2));
   const [barbs, large] = [small.filter(isSweep), find(ink).filter(({ strokes }) => isLargeCross(strokes, emPx))];
-  const crosses = [...without(small, barbs), ...large];
+  const crosses = [...without(small, barbs).filter(({ strokes }) => !isOneSweep(strokes, emPx, 'rows')), ...large];
   // A smaller loop may as well be a B or a 6.
   const isRing = (loop: Cluster): boolean => widthOf(loop) > emPx && spanOf(loop) > 1.5 * emPx && !isSweep(loop);
   const loops = find(shownBy(maps.loop, ink), emPx / 2).filter(isRing);
@@ -103,7 +103,8 @@ export function findMarks(all: readonly Blob[], maps: Maps, emPx: number): { mar
   const rest = clustersOf(free, emPx / 2, emPx / 8).filter(firmIn);
   const lone = rest.filter((cluster) => firmIn(cluster) === 1 && isSweep(cluster));
   const isPieceOf = (tick: Rect, stroke: Rect): boolean => distanceBetween(tick, stroke) < spanOf(tick) / 2;
-  const slashes = lone.filter((slash) => spanOf(slash) > 0.8 * emPx && !ticks.some((tick) => isPieceOf(tick, slash)));
+  const isLong = ({ strokes }: Cluster): boolean => strokes.some((stroke) => spanOf(stroke) > 0.8 * emPx);
+  const slashes = lone.filter((slash) => isLong(slash) && !ticks.some((tick) => isPieceOf(tick, slash)));
   const named = (kind: Mark['kind'], found: Rect[]): Mark[] => found.map((rect) => ({ ...unite([rect]), kind }));
   const own = ticks.filter((tick) => large.every((cross) => distanceBetween(cross, tick) > 0));
   const marks = [own.map((tick) => tickOf(tick, barbs, emPx)), named('cross', crosses), named('loop', loops)].flat();
