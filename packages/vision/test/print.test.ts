@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { SampleSheet } from '../../../training/samples/sample-sheet.ts';
 import { path } from '../../../training/synth/geometry.ts';
 import { BUNDLED_OCR_MODELS } from '../dev/index.ts';
-import { whitePaper } from '../src/image/blobs.ts';
+import { findBlobs, whitePaper } from '../src/image/blobs.ts';
 import { createOcr } from '../src/read/ocr/index.ts';
 import { MATHS_SYMBOLS, MATHS_TRACKS } from '../src/read/print/alphabet.ts';
 import { combine } from '../src/read/print/combine.ts';
@@ -11,7 +11,7 @@ import { withFormulas } from '../src/read/print/formulas.ts';
 import { openMathsReader, readPrint } from '../src/read/print/index.ts';
 import { textOf } from '../src/read/print/text.ts';
 import { tokensOf } from '../src/read/print/tokens.ts';
-import { loneLines } from '../src/segment/lines.ts';
+import { gatherLines, loneLines } from '../src/segment/lines.ts';
 import { EM_PX } from './support/printed.ts';
 import { AXIS_PX, lineOf, typeset } from './support/typeset-line.ts';
 
@@ -276,4 +276,16 @@ test('a sign and a digit that no line runs through are read, and the rule under 
   });
   const lines = loneLines(lineOf(layers).blobs, layers.textHeightPx).map((line) => ({ ...line, spaces: [] }));
   expect(textsOf(await readPrint(lines, layers, readers)).sort()).toEqual(['34', '×']);
+});
+
+test('a mesh that joins every line of a page is shared out among them, each taking what lies along it', () => {
+  const page = whitePaper(600, 6000);
+  for (let at = 0; at < page.data.length; at++) if (at % 20 < 2 || at < page.width) page.data[at] = 0;
+  const bands = Array.from({ length: 150 }, (_, row) => ({
+    heightPx: 12,
+    spine: [0, page.width].map((x) => ({ x, y: 20 + 40 * row })),
+  }));
+  const { lines } = gatherLines(bands, findBlobs(page, 128, 1), page, 12);
+  expect(lines.map(({ blobs }) => blobs.length)).toEqual(bands.map(() => 30));
+  expect(Math.max(...lines.map(({ top, bottom }) => bottom - top))).toBeLessThan(30);
 });

@@ -1,5 +1,5 @@
 import { clamp, type Size } from '@notebook/domain';
-import { type Blob, forEachPixel, piecesOf } from '../image/blobs.ts';
+import { type Blob, blobOf, forEachPixel, piecesOf } from '../image/blobs.ts';
 import { byLeft, centreY, distanceBetween, heightOf, type Rect, unite, widthOf } from '../image/rects.ts';
 import { cheapest, splitWhere } from '../lists.ts';
 import { type Band, spineAt } from './spines.ts';
@@ -35,9 +35,7 @@ function territoriesOf(bands: readonly Band[], page: Size, cellPx: number): Terr
       for (let row = cell(middle - REACH * heightPx, rows); row <= cell(middle + REACH * heightPx, rows); row++) {
         const at = row * columns + column;
         const distance = Math.max(Math.abs((row + 0.5) * cellPx - middle), beyond) / heightPx;
-        if (distance >= distances[at]!) continue;
-        owners[at] = owner;
-        distances[at] = distance;
+        if (distance < distances[at]!) [owners[at], distances[at]] = [owner, distance];
       }
     }
   }
@@ -82,12 +80,15 @@ export function gatherLines(
     if (fits && crossed.length === 0 && heightOf(blob) < TALLEST * textHeightPx) claims[nearest]!.loose.add(blob);
     else if (fits && crossed.length === 1) claims[nearest]!.held.push(blob);
     else {
-      const ownerAt = (x: number, y: number): number => {
-        const at = cellAt(x, y);
-        return distances[at]! <= BODY && crossed.includes(owners[at]!) ? owners[at]! : -1;
-      };
-      for (const owner of [...crossed, -1])
-        (claims[owner]?.held ?? strays).push(...piecesOf(blob, (x, y) => ownerAt(x, y) === owner));
+      const shares = new Map([...crossed, -1].map((owner) => [owner, [] as number[]]));
+      forEachPixel(blob, (x, y, at) => {
+        const cell = cellAt(x, y);
+        ((distances[cell]! <= BODY && shares.get(owners[cell]!)) || shares.get(-1)!).push(at);
+      });
+      for (const [owner, pixels] of shares) {
+        const pieces = pixels.length > 0 ? piecesOf(blobOf(new Int32Array(pixels), blob.source), () => true) : [];
+        for (const piece of pieces) (claims[owner]?.held ?? strays).push(piece);
+      }
     }
   }
   const lines = claims.flatMap(({ held, loose }, at) => {
