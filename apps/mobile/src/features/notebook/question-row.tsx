@@ -12,7 +12,7 @@ import { Thumbnail } from './thumbnail.tsx';
 /** For a list of these rows. Few are drawn ahead or kept spare, and a new first row pushes the others down. */
 export const ROW_LIST = {
   drawDistance: 120,
-  maxItemsInRecyclePool: 1,
+  maxItemsInRecyclePool: 4,
   maintainVisibleContentPosition: { disabled: true },
   keyboardShouldPersistTaps: 'handled',
   keyExtractor: ({ id }: QuestionSummary): string => id,
