@@ -15,6 +15,8 @@ export function carriedOver(edit: QuestionEdit, stored: Question): QuestionEdit 
     edit;
   const lacked =
     pieces?.filter(({ id, role }) => stored.pieces.every((own) => own.id !== id && own.role !== role)) ?? [];
+  const lackedAnswers =
+    answerPictures?.filter(({ imageKey }) => stored.answerPictures.every((own) => own.imageKey !== imageKey)) ?? [];
   return {
     ...(subject && { subject }),
     ...(difficulty && { difficulty }),
@@ -22,7 +24,7 @@ export function carriedOver(edit: QuestionEdit, stored: Question): QuestionEdit 
     ...(source && !stored.source && { source }),
     ...(tags && { tags: [...new Set([...stored.tags, ...tags])] }),
     ...(lacked.length > 0 && { pieces: [...stored.pieces, ...lacked] }),
-    ...(answerPictures && { answerPictures: [...stored.answerPictures, ...answerPictures] }),
+    ...(lackedAnswers.length > 0 && { answerPictures: [...stored.answerPictures, ...lackedAnswers] }),
     ...(correctAnswer && { correctAnswer }),
     ...(explanation && { explanation }),
     ...(note && !stored.note.includes(note) && { note: `${stored.note}\n${note}`.trim() }),
