@@ -60,6 +60,9 @@ test('questions are joined, answered by tap or photo, labelled, and printed on l
   const { jpeg, boxes } = await samplePhoto('three-questions');
   await importPhotos(page, [jpeg]);
   await drawBox(page, boxes.at(-1)!);
+  await back();
+  await see(page, '放弃这张照片？');
+  await button(page, '继续编辑').click();
   await button(page, '添加').click();
   await picture(page, '答案图片').first().waitFor();
   await inspect(page, 'question-joined-zh');
@@ -90,6 +93,8 @@ test('questions are joined, answered by tap or photo, labelled, and printed on l
   await field(page, '来源').fill('期中考试');
   await field(page, '知识点').fill('审题');
   await inspect(page, 'label-zh');
+  await button(page.getByRole('dialog'), '关闭').click();
+  await button(page, '继续编辑').click();
   await button(page, '保存').click();
   await button(page, '薄弱点').click();
   await page.getByRole('group', { name: '按知识点' }).getByText('待掌握 2/2').waitFor();

@@ -71,16 +71,22 @@ export function ConfirmHost({ children }: { children: ReactNode }): ReactElement
   );
 }
 
-/** Asks before a screen with unsaved work is left. Call the result just before leaving on purpose, as after a save. */
-export function useDiscardGuard(unsaved: boolean, title?: string, onDiscard?: () => void): () => void {
+/** Asks whether unsaved work may be dropped. */
+export function useMayDiscard(title?: string): () => Promise<boolean> {
   const t = useCommonStrings();
   const confirm = useConfirm();
+  const labels = { confirmLabel: t('discard'), cancelLabel: t('keepEditing') };
+  return () => confirm({ ...labels, title: title ?? t('discardTitle'), danger: true });
+}
+
+/** Asks before a screen with unsaved work is left. Call the result just before leaving on purpose, as after a save. */
+export function useDiscardGuard(unsaved: boolean, title?: string, onDiscard?: () => void): () => void {
+  const mayDiscard = useMayDiscard(title);
   const navigation = useNavigation();
   const released = useRef(false);
   usePreventRemove(unsaved, async ({ data }) => {
-    const question = { title: title ?? t('discardTitle'), confirmLabel: t('discard'), cancelLabel: t('keepEditing') };
     if (!released.current) {
-      if (!(await confirm({ ...question, danger: true }))) return;
+      if (!(await mayDiscard())) return;
       onDiscard?.();
     }
     navigation.dispatch(data.action);

@@ -30,7 +30,9 @@ export function AwaitedCapture({ id, costsScan, onProcess }: AwaitedCaptureProps
 
 /** The user never sees the capture that reads a piece, so there is none to delete or retake. */
 function PieceFailure({ failure, onRetry }: { failure: CaptureFailure; onRetry(): Promise<void> }): ReactElement {
-  const message = useCaptureStrings()('pieceFailed', { reason: useProblemStrings()(failure) });
+  const { premium } = useStanding();
+  const reason = useProblemStrings()(failure);
+  const message = useCaptureStrings()(premium ? 'pieceFailed' : 'pieceFailedForScan', { reason });
   const action = { label: useCommonStrings()('retry'), onPress: onRetry };
   return <Banner icon={CircleAlert} tone="wrong" message={message} action={action} />;
 }

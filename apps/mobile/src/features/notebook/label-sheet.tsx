@@ -1,8 +1,8 @@
-import type { QuestionEdit } from '@notebook/domain';
+import { differingFields, type QuestionEdit } from '@notebook/domain';
 import { type ReactElement, useState } from 'react';
 import { useData, useQuestions } from '../../data/index.ts';
 import { useCommonStrings } from '../../i18n/index.ts';
-import { BottomSheet, Button } from '../../ui/index.ts';
+import { afterSheetCloses, BottomSheet, Button, useMayDiscard } from '../../ui/index.ts';
 import { SourceField, TagField } from '../question/label-fields.tsx';
 import { commonLabels } from '../question/labels.ts';
 import { useStrings } from './strings.ts';
@@ -22,6 +22,8 @@ export function LabelSheet({ selected, onSaved, onClose }: LabelSheetProps): Rea
   const [first] = useState(() => commonLabels(chosen));
   const [source, setSource] = useState(first.source);
   const [tags, setTags] = useState(first.tags);
+  const [open, setOpen] = useState(true);
+  const mayDiscard = useMayDiscard();
 
   async function save(): Promise<void> {
     await questions.editEach([...selected], (question): QuestionEdit => {
@@ -31,11 +33,19 @@ export function LabelSheet({ selected, onSaved, onClose }: LabelSheetProps): Rea
     onSaved();
   }
 
+  async function close(): Promise<void> {
+    if (differingFields({ source, tags }, first, ['source', 'tags']).length === 0) return onClose();
+    setOpen(false);
+    await afterSheetCloses();
+    if (await mayDiscard()) onClose();
+    else setOpen(true);
+  }
+
   return (
     <BottomSheet
-      open
+      open={open}
       title={t('labelTitle', { count: selected.size })}
-      onClose={onClose}
+      onClose={close}
       footer={<Button label={common('save')} onPress={save} />}
     >
       <SourceField value={source} onChange={setSource} />

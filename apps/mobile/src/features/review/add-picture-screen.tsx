@@ -8,7 +8,7 @@ import { type ScreenProps, useNavigator } from '../../navigation/routes.ts';
 import { useStepBack } from '../../navigation/use-step-back.ts';
 import { StoredImage } from '../../pictures/index.ts';
 import { usePorts } from '../../ports/context.ts';
-import { LoadingState, SchemeContext, Screen, Text, Tool } from '../../ui/index.ts';
+import { LoadingState, SchemeContext, Screen, Text, Tool, useDiscardGuard, useMayDiscard } from '../../ui/index.ts';
 import { CropEditor, CropFooter } from '../crop/crop-editor.tsx';
 import { useCropStrings } from '../crop/strings.ts';
 import { usePieceStrings } from '../question/piece-strings.ts';
@@ -71,9 +71,13 @@ function Steps(adding: Adding): ReactElement {
   return <Boxing {...adding} pages={pages} firstPageId={ownPageId} onCamera={() => setAtCamera(true)} />;
 }
 
-function Retakable({ photo, ...boxing }: Adding & { photo: Page; onCamera(): void }): ReactElement {
-  useStepBack(boxing.onCamera);
-  return <Boxing {...boxing} pages={[photo]} isNewPhoto />;
+function Retakable({ photo, onCamera, ...adding }: Adding & { photo: Page; onCamera(): void }): ReactElement {
+  const mayDiscard = useMayDiscard(usePieceStrings()('discardPhoto'));
+  async function retake(): Promise<void> {
+    if (await mayDiscard()) onCamera();
+  }
+  useStepBack(retake);
+  return <Boxing {...adding} pages={[photo]} isNewPhoto onCamera={retake} />;
 }
 
 interface BoxingProps extends Adding {
@@ -105,9 +109,18 @@ function Boxing({ pages, firstPageId, isNewPhoto, onCamera, ...adding }: BoxingP
   });
   const count = boxed.flatMap(({ crop }) => crop.boxes).length;
   const tooMany = count > room;
+  // Those on a new photo go with it, and `Retakable` asks about that.
+  const hasBoxes = count > 0 && !isNewPhoto;
+  const release = useDiscardGuard(hasBoxes, cropText('discardBoxes'));
+  const mayDiscard = useMayDiscard(cropText('discardBoxes'));
+
+  async function photograph(): Promise<void> {
+    if (!hasBoxes || (await mayDiscard())) onCamera();
+  }
 
   async function add(): Promise<void> {
     await addPictures(adding, boxed, { images, media, captures, language });
+    release();
     navigator.pop();
   }
 
@@ -145,7 +158,7 @@ function Boxing({ pages, firstPageId, isNewPhoto, onCamera, ...adding }: BoxingP
         tasks={['boxes']}
         hint={tooMany ? t('full', { count: MAX.pieces }) : t(isNewPhoto ? 'dragOrWhole' : 'dragToBox')}
         onChange={(crop) => setCrops((before) => ({ ...before, [shown.originalKey]: crop }))}
-        moreTools={<Tool icon={Camera} label={t('photograph')} onPress={onCamera} />}
+        moreTools={<Tool icon={Camera} label={t('photograph')} onPress={photograph} />}
       />
     </Screen>
   );
