@@ -4,6 +4,7 @@ import {
   DAY_MS,
   FREE_LIMITS,
   isRead,
+  MAX,
   mediaKey,
   mediaKeysOf,
   PhotoError,
@@ -12,7 +13,7 @@ import { firstValueFrom } from 'rxjs';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { sampleVision } from '../../apps/api/dev/sample-vision.ts';
-import { aPiece } from '../../apps/api/test/support/records.ts';
+import { aPiece, aQuestion, minute } from '../../apps/api/test/support/records.ts';
 import { createGate } from '../../apps/api/test/support/test-api.ts';
 import { asPiece, joinedWith } from '../../apps/mobile/src/features/question/pieces.ts';
 import {
@@ -163,6 +164,44 @@ test('a piece photographed offline waits, is read for one scan, and leaves no ca
   await eventually(() => expect(phone.keys).not.toContain(photoKey));
   const stored = world.api.core.db.selectFrom('media').select('key').where('key', '=', photoKey);
   await eventually(async () => expect(await stored.execute()).toEqual([]));
+});
+
+test('what three phones photographed for one question or its draft while apart is all kept, and read', async () => {
+  const userId = await world.user();
+  const phones = await Promise.all([world.phone(userId), world.phone(userId), world.phone(userId)]);
+  const [reviewer, ...savers] = phones;
+  const capture = await reaches(reviewer, await scan(reviewer, 'mistake', { boxes: 1 }), 'done');
+  const [draft] = await draftsOf(savers[0], await reaches(savers[0], capture, 'done'));
+  reviewer.setOnline(false);
+  const question = await savers[0].data.questions.saveDraft(capture.id, draft);
+  await syncAll(...savers);
+  for (const phone of phones) {
+    phone.setOnline(false);
+    const edit = (change) =>
+      phone === reviewer ? typeOnDraft(phone, capture, 0, change) : phone.data.questions.edit(question.id, change);
+    await photographRest(phone, question, edit);
+    await photographRest(phone, question, edit, JPEG, 'answer');
+  }
+
+  await eventually(async () => {
+    await syncAll(...phones.map(connect));
+    const [held, ...others] = await Promise.all(phones.map((phone) => questionOn(phone, question.id)));
+    expect(others).toEqual([held, held]);
+    expect(held.pieces.map(isRead)).toEqual([true, true, true, true]);
+    expect(held.answerPictures).toHaveLength(3);
+    await Promise.all(mediaKeysOf(held).map(reviewer.data.media.uri));
+  });
+});
+
+test('a push that would leave a question with too many pictures to pull is refused', async () => {
+  const { api } = (await world.phone(await world.user())).data;
+  const question = aQuestion({ editedAt: { pieces: minute(1), pictureChanges: minute(1) } });
+  const push = (length: number) => {
+    const documents = [{ ...question, pieces: Array.from({ length }, () => aPiece()) }];
+    return api.pushQuestions({ body: { documents, stamped: true } });
+  };
+  expect((await push(MAX.mergedPieces)).refused).toEqual([]);
+  expect((await push(1)).refused).toEqual([{ id: question.id, code: 'too-large' }]);
 });
 
 test('a piece that could not be read says why, until it is tried again', async () => {

@@ -9,6 +9,9 @@ export const MAX = {
   questionsPerCapture: 10_000,
   readings: 1000,
   pieces: 8,
+  /** What phones that were apart may have added to one question between them. */
+  mergedPieces: 32,
+  changedPictures: 1000,
   tags: 10,
   textLength: 10_000,
   answerLength: 2_000,

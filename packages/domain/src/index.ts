@@ -23,6 +23,7 @@ export * from './instruction.ts';
 export * from './limits.ts';
 export { differingFields, mergeFields, type RecordRules } from './merge/fields.ts';
 export * from './merge/papers.ts';
+export * from './merge/pictures.ts';
 export * from './merge/questions.ts';
 export * from './pieces.ts';
 export * from './places.ts';

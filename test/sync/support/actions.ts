@@ -88,19 +88,31 @@ export async function typeOnDraft(
   await localState.set(key, withChange(localState.get(key) ?? {}, drafts, drafts[at]!, { edit }, clock.now()));
 }
 
-/** Boxes a question's continuation on a picture. */
-export async function boxRest(phone: Phone, question: Adding['question'], edit: Adding['edit'], originalKey: string) {
+/** Boxes a question's continuation, or its answer, on a picture. */
+export async function boxRest(
+  phone: Phone,
+  question: Adding['question'],
+  edit: Adding['edit'],
+  originalKey: string,
+  role: Adding['role'] = 'continuation',
+) {
   const crop = { corners: WHOLE_FRAME, rotation: 0 as const, boxes: [aBox()] };
   const page = { id: randomUUID(), originalKey, blankKey: null, size: SIZE, textHeightPx: null, crop };
   const means = { ...phone.data, images: sharpImages(phone.disk), language: 'zh' as const };
-  await addPictures({ question, edit, role: 'continuation' }, [page], means);
+  await addPictures({ question, edit, role }, [page], means);
 }
 
 /** Resolves to the key of the photo. */
-export async function photographRest(phone: Phone, question: Adding['question'], edit: Adding['edit'], bytes = JPEG) {
+export async function photographRest(
+  phone: Phone,
+  question: Adding['question'],
+  edit: Adding['edit'],
+  bytes = JPEG,
+  role?: Adding['role'],
+) {
   const key = mediaKey(randomUUID(), ADDED_PHOTO_NAME);
   await phone.data.media.keep(phone.disk.temporary(bytes), key);
-  await boxRest(phone, question, edit, key);
+  await boxRest(phone, question, edit, key, role);
   return key;
 }
 

@@ -6,6 +6,7 @@ import {
   type Draft,
   MAX,
   mediaKeysOf,
+  pictureIdsIn,
   type Question,
   type QuestionEdit,
   WHOLE_FRAME,
@@ -21,7 +22,7 @@ import {
 import { idsOf } from '../../../apps/mobile/src/data/store/table.ts';
 import { asPiece, draftOfPiece, joinedWith } from '../../../apps/mobile/src/features/question/pieces.ts';
 import { shownOf } from '../../../apps/mobile/src/features/review/joins.ts';
-import { addQuestion, exported, first, imported, photographRest, redo, scan } from './actions.ts';
+import { addQuestion, exported, first, imported, JPEG, photographRest, redo, scan } from './actions.ts';
 import { backUp } from './backup.ts';
 import type { Fault, Phone } from './phone.ts';
 import type { createWorld } from './world.ts';
@@ -42,6 +43,11 @@ export class Ledger {
   readonly fields = new Map<string, { written: number[]; standing: number[]; last: number }>();
   /** What was put on a draft and not saved by its user. The app saves it once another phone overtakes that review. */
   readonly drafted = new Map<number, { field: string; draftId: string; scan: string[]; retyped?: boolean }>();
+  /** Each time that a piece or an answer picture was added or removed, as `question picture`. */
+  readonly addedPictures: string[] = [];
+  readonly removedPictures: string[] = [];
+  /** For each that was added to a draft, the draft's scan. */
+  readonly draftedPictures = new Map<string, string[]>();
   /** Pictures that an export said it could not get. */
   readonly unarchived = new Set<string>();
   clocksWereWrong = false;
@@ -67,13 +73,11 @@ export class Ledger {
 
   /** Notes the marked fields of an edit. `seen` is the question as its user saw it, if it was one already. */
   writeAll(questionId: string, seen: Partial<Question>, edit: QuestionEdit): void {
-    this.markPieces(edit);
+    const [had, has] = [pictureIdsIn(seen), pictureIdsIn({ ...seen, ...edit })];
+    for (const id of has) if (!had.includes(id)) this.addedPictures.push(`${questionId} ${id}`);
+    for (const id of had) if (!has.includes(id)) this.removedPictures.push(`${questionId} ${id}`);
     for (const field of MARKED_FIELDS.filter((each) => each in edit))
       this.write(questionId, field, seen[field], edit[field]);
-  }
-
-  markPieces({ pieces }: QuestionEdit): void {
-    if (pieces?.length && !markOf(pieces)) marksOfPieces.set(idsOf(pieces).join(), ++this.count);
   }
 
   retype(value: unknown): void {
@@ -90,17 +94,16 @@ export class Ledger {
   }
 }
 
-const MARKED_FIELDS = ['note', 'myAnswer', 'strokes', 'pieces'];
-/** Pieces change as they are read, so a list of them is known by its ids. */
-const marksOfPieces = new Map<string, number>();
+const MARKED_FIELDS = ['note', 'myAnswer', 'strokes'];
 
 /** Which value this is, in the order that they were entered; 0 if no user entered it. Joined texts go by their first. */
 export function markOf(value): number {
   if (!Array.isArray(value)) return Number(/typed (\d+)/.exec(value)?.[1] ?? 0);
-  return value[0]?.points?.length ?? marksOfPieces.get(idsOf(value).join()) ?? 0;
+  return value[0]?.points?.length ?? 0;
 }
 const pick = <Item>(items: readonly Item[], choice: number): Item | undefined => items[choice % items.length];
 const aQuestion = (phone: Phone, choice: number) => pick(phone.data.questions.all.value, choice)?.id;
+const roleFor = (choice: number) => ((choice >> 4) % 3 === 0 ? 'answer' : 'continuation');
 const questionsOn = ({ data: { questions } }: Phone) => questions.get(idsOf(questions.all.value));
 
 export async function reviewsOn({ data: { captures, localState } }: Phone) {
@@ -147,7 +150,7 @@ async function editDraft({ data: { localState, clock } }: Phone, ledger: Ledger,
   const key = reviewKey(capture.id);
   await localState.set(key, withChange(localState.get(key) ?? {}, drafts, draft, { edit: change }, clock.now()));
   const scan = ledger.scans.find((ids) => ids.includes(capture.id))!;
-  ledger.markPieces(change);
+  for (const id of pictureIdsIn(change)) ledger.draftedPictures.set(id, scan);
   for (const field of MARKED_FIELDS.filter((each) => each in change)) {
     ledger.retype(edit[field]);
     ledger.drafted.set(markOf(change[field]), { field, draftId: draft.id, scan });
@@ -155,7 +158,7 @@ async function editDraft({ data: { localState, clock } }: Phone, ledger: Ledger,
 }
 
 async function editQuestion({ data: { questions } }: Phone, ledger: Ledger, question: Question, edit: QuestionEdit) {
-  await questions.edit(question.id, edit);
+  await questions.edit(question.id, edit, question);
   ledger.captureOf.set(question.id, question.captureId);
   ledger.writeAll(question.id, question, edit);
 }
@@ -182,14 +185,14 @@ export const STEPS = {
 
   async edit(phone, ledger, choice) {
     const question = pick(await questionsOn(phone), choice);
-    const field = pick(['note', 'myAnswer', 'strokes'], choice >> 4)!;
+    const field = pick(MARKED_FIELDS, choice >> 4)!;
     if (question) await editQuestion(phone, ledger, question, { [field]: ledger.valueFor(field) });
   },
 
-  async addPiece(phone, ledger, choice) {
+  async addPicture(phone, ledger, choice) {
     const question = pick(await questionsOn(phone), choice);
-    if (!question || question.pieces.length === MAX.pieces) return;
-    await photographRest(phone, question, (edit) => editQuestion(phone, ledger, question, edit));
+    if (!question || pictureIdsIn(question).length >= MAX.pieces) return;
+    await photographRest(phone, question, (edit) => editQuestion(phone, ledger, question, edit), JPEG, roleFor(choice));
   },
 
   async join(phone, ledger, choice) {
@@ -244,12 +247,12 @@ export const STEPS = {
     await editDraft(phone, ledger, found, { note: ledger.valueFor('note'), strokes: ledger.valueFor('strokes') });
   },
 
-  async addPieceToDraft(phone, ledger, choice, phones) {
+  async addPictureToDraft(phone, ledger, choice, phones) {
     await outwaitStamps(phones, ledger);
     const found = await aDraft(phone, choice);
     if (!found) return;
     const question = { ...shownOf(found, found.drafts, 'zh'), captureId: found.capture.id };
-    await photographRest(phone, question, (edit) => editDraft(phone, ledger, found, edit));
+    await photographRest(phone, question, (edit) => editDraft(phone, ledger, found, edit), JPEG, roleFor(choice));
   },
 
   async saveDraft(phone, ledger, choice) {

@@ -1,4 +1,4 @@
-import { cornersOf } from '@notebook/domain';
+import { cornersOf, NO_EXTRAS } from '@notebook/domain';
 import { expect, test } from 'vitest';
 import { aPiece, aQuestion } from '../../../api/test/support/records.ts';
 import { mergeReviews, reviewOf, withChange, withoutSaved } from '../../src/data/captures/review.ts';
@@ -13,6 +13,7 @@ const draft = (id, y = 0, height = 0.25, more = {}) => ({
   preselected: false,
   revision: 1,
   images: { place: cornersOf({ x: 0, y, width: 1, height }), imageSize: { width: 800, height: 800 * height } },
+  extras: NO_EXTRAS,
   ...more,
 });
 const whole = draft('whole', 0, 1, { preselected: true, revision: 0 });

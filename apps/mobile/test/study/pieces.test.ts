@@ -108,9 +108,15 @@ test.each([
   expect(() => checkedEdit(joinedWith(first, empty, asPiece(empty)))).not.toThrow();
 });
 
-test('a repeat whose tags would not fit is refused too', () => {
-  const stored = aQuestion({ tags: [...'一二三四五六七八九十'] });
-  expect(() => checkedEdit(carriedOver({ tags: ['圆'] }, stored))).toThrow(expect.objectContaining({ part: 'tags' }));
+test.each([
+  ['tags', [...'一二三四五六七八九十'], '圆'],
+  ['pieces', Array.from({ length: MAX.pieces }, () => aPiece()), aPiece({ role: 'passage' })],
+  ['answerPictures', Array.from({ length: MAX.pieces }, aPicture), aPicture()],
+])('a repeat whose %s would not fit is refused too, and none is carried over twice', (part, full, more) => {
+  const stored = aQuestion({ [part]: full });
+  const carry = (list) => checkedEdit(carriedOver({ [part]: list }, stored), stored);
+  expect(() => carry([more])).toThrow(expect.objectContaining({ part }));
+  expect({ ...stored, ...carry(full) }).toEqual(stored);
 });
 
 test.each([

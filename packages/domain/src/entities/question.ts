@@ -108,8 +108,17 @@ export const questionSchema = z.object({
   ...questionImagesSchema.shape,
   ...questionExtrasSchema.shape,
   ...progressSchema.shape,
+  pieces: z.array(pieceSchema).max(MAX.mergedPieces).default([]),
   /** A worked answer that the user boxed or photographed. */
-  answerPictures: z.array(answerPictureSchema).max(MAX.pieces).default([]),
+  answerPictures: z.array(answerPictureSchema).max(MAX.mergedPieces).default([]),
+  /**
+   * How often the user has added or removed each piece and answer picture, so odd for those that it has. It tells a
+   * removed one from one that this version has not heard of, and from one that was joined again.
+   */
+  pictureChanges: z
+    .record(idSchema.or(mediaKeySchema), z.int().min(1))
+    .refine((counts) => Object.keys(counts).length <= MAX.changedPictures)
+    .default({}),
   strokes: brushStrokesSchema,
   note: textSchema(MAX.textLength),
   autoClassified: z.boolean(),
@@ -124,6 +133,9 @@ export const questionSchema = z.object({
   deleted: z.boolean(),
 });
 export type Question = z.infer<typeof questionSchema>;
+
+export const PICTURE_LISTS = ['pieces', 'answerPictures'] as const;
+export type PictureLists = Pick<Question, (typeof PICTURE_LISTS)[number]>;
 
 /** The text was read before the user erased what the model had missed, so it may still hold that answer. */
 export function textMayTell(
@@ -174,7 +186,7 @@ export const questionEditSchema = questionSchema
   .partial();
 export type QuestionEdit = z.infer<typeof questionEditSchema>;
 
-const LISTS = ['pieces', 'answerPictures', 'tags'] as const;
+const LISTS = [...PICTURE_LISTS, 'tags'] as const;
 
 /** An edit is refused whole, so that nothing is cut off unseen. */
 export class OverfullError extends Error {
@@ -186,7 +198,11 @@ export class OverfullError extends Error {
   }
 }
 
-export function checkedEdit(edit: QuestionEdit): QuestionEdit {
+/** A list that a merge has left over its limit `before` can still be changed, but not lengthened. */
+export function checkedEdit(edit: QuestionEdit, before: Partial<PictureLists> = {}): QuestionEdit {
+  for (const list of PICTURE_LISTS) {
+    if ((edit[list]?.length ?? 0) > Math.max(MAX.pieces, before[list]?.length ?? 0)) throw new OverfullError(list);
+  }
   const { data, error } = questionEditSchema.safeParse(edit);
   if (data) return data;
   const excess = error.issues.find(({ code, path }) => code === 'too_big' && path.length === 1);

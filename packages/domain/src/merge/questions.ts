@@ -4,20 +4,15 @@ import { defaultsOf, stamp } from '../entities/record.ts';
 import { textWith } from '../pieces.ts';
 import { compareText } from '../schedule.ts';
 import { differingFields, mergeFields, type RecordRules, restampFields, withAddedFields } from './fields.ts';
+import { mergePictures, withChangesCounted } from './pictures.ts';
 
 const DEFAULTS = defaultsOf(questionSchema);
 const CONTENT_FIELDS = questionContentSchema.keyof().options;
 
-/** Among the same pieces, how many more have been read in `a`. */
-function comparePieces(a: Question, b: Question): number {
-  const areSame = 'pieces' in a.editedAt && a.editedAt.pieces === b.editedAt.pieces;
-  return areSame ? a.pieces.filter(isRead).length - b.pieces.filter(isRead).length : 0;
-}
-
-/** A piece's capture is deleted once its reading is in place, so no phone could take that reading in again. */
-function withReadPieces(base: Question, other: Question): Question {
-  const { pieces } = other;
-  return comparePieces(other, base) > 0 ? { ...base, pieces, text: textWith(base, pieces) } : base;
+/** How many pieces are read in `a` that `b` has unread. */
+function readAhead(a: Question, b: Question): number {
+  return a.pieces.filter((piece) => isRead(piece) && b.pieces.some((own) => own.id === piece.id && !isRead(own)))
+    .length;
 }
 
 /** What nobody typed follows from the reading, the text and the answer, so the version with the later of those gives it. */
@@ -26,7 +21,7 @@ function compareReadings(a: Question, b: Question): number {
     a.draftRevision - b.draftRevision ||
     compareText(a.editedAt.text ?? '', b.editedAt.text ?? '') ||
     compareText(a.editedAt.correctAnswer ?? '', b.editedAt.correctAnswer ?? '') ||
-    comparePieces(a, b) ||
+    readAhead(a, b) - readAhead(b, a) ||
     compareText(a.updatedAt, b.updatedAt)
   );
 }
@@ -34,18 +29,22 @@ function compareReadings(a: Question, b: Question): number {
 export const questionRules: RecordRules<Question> = {
   merge(held, offered) {
     const [base, other] = compareReadings(offered, held) > 0 ? [offered, held] : [held, offered];
-    const merged = mergeFields(withReadPieces(base, other), {
+    const merged = mergeFields(base, {
       ...other,
       strokes: moveStrokes(other.strokes, canvasOf(other), canvasOf(base)),
     });
     const edited = [...base.editedFields, ...other.editedFields];
-    return {
+    const pictures = mergePictures(base, other);
+    const writerOf = (field: string): Question => (merged.editedAt[field] === base.editedAt[field] ? base : other);
+    return withChangesCounted({
       ...merged,
-      answerSource: (merged.editedAt.correctAnswer === base.editedAt.correctAnswer ? base : other).answerSource,
+      ...pictures,
+      text: textWith(writerOf('text'), pictures.pieces),
+      answerSource: writerOf('correctAnswer').answerSource,
       autoClassified: base.autoClassified && other.autoClassified,
       editedFields: CONTENT_FIELDS.filter((field) => edited.includes(field)),
       updatedAt: (offered.updatedAt > held.updatedAt ? offered : held).updatedAt,
-    };
+    });
   },
 
   emptied: (question) => ({
@@ -60,7 +59,8 @@ export const questionRules: RecordRules<Question> = {
   }),
 
   fromWhole(record, held) {
-    const question = withAddedFields(DEFAULTS, record, held);
+    // With the counts of `held`, it would seem to have removed the pictures that it has not heard of.
+    const question = withAddedFields(DEFAULTS, record, held && { ...held, pictureChanges: {} });
     const own = (['note', 'strokes'] as const).filter(
       (field) => question[field].length > 0 || question.editedAt[field],
     );

@@ -1,6 +1,8 @@
 import {
   type Attempt,
   foldProgress,
+  MAX,
+  PICTURE_LISTS,
   type Progress,
   type Question,
   questionRules,
@@ -70,6 +72,9 @@ async function reissue({ db, userId, nextRevision }: AccountWrite, early: Attemp
 export const questions: EditableCollection<Question> = {
   kind: 'question',
   rules: questionRules,
+  isTooLarge: (merged) =>
+    PICTURE_LISTS.some((list) => merged[list].length > MAX.mergedPieces) ||
+    !questionSchema.shape.pictureChanges.safeParse(merged.pictureChanges).success,
   load: questionTable.load,
   afterDeleting: (account, jobs, deleted) =>
     deleteSpentCaptures(

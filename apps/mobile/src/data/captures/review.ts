@@ -8,13 +8,16 @@ import {
   type Instant,
   lackedBy,
   mergeFields,
+  mergePictures,
   moveStrokes,
   type Piece,
+  type Question,
   type QuestionEdit,
   type Stamped,
   stamp,
   textWith,
   toInstant,
+  withChangesCounted,
   withReadings,
 } from '@notebook/domain';
 import { isWholePage } from '../store/capture-drafts.ts';
@@ -130,13 +133,24 @@ export function withChange(
   return withReviewed(state, all.some(isOwn) ? all.map((each) => (isOwn(each) ? after : each)) : [...all, after]);
 }
 
-/** Two reviews of one capture as one, with every field as it was last written. */
+function mergeWork(own: ReviewedDraft, other: ReviewedDraft): ReviewedDraft {
+  const read = { text: '', pieces: own.draft.extras.pieces, answerPictures: [] };
+  const versionOf = (work: ReviewedDraft): Pick<Question, keyof typeof read | 'editedAt'> =>
+    withChangesCounted({ ...read, ...stampedEdit(work) }, read);
+  const { editedAt, ...edit } = mergeFields(stampedEdit(own), stampedEdit(other));
+  const { pieces, answerPictures } = mergePictures(versionOf(own), versionOf(other));
+  if (edit.pieces) edit.pieces = pieces;
+  if (edit.answerPictures) edit.answerPictures = answerPictures;
+  if (edit.text !== undefined) edit.text = textWith(versionOf(edit.text === own.edit.text ? own : other), pieces);
+  return { ...own, edit, editedAt };
+}
+
+/** Two reviews of one capture as one, with the pictures of both and every other field as it was last written. */
 export function mergeReviews(held: ReviewState, brought: ReviewState): ReviewState {
-  const merged = Object.entries(held.drafts ?? {}).map(([id, own]) => {
-    const other = movedTo(own.draft, brought.drafts?.[id] ?? own);
-    const { editedAt, ...edit } = mergeFields(stampedEdit(own), stampedEdit(other));
-    return [id, { ...own, edit, editedAt }];
-  });
+  const merged = Object.entries(held.drafts ?? {}).map(([id, own]) => [
+    id,
+    mergeWork(own, movedTo(own.draft, brought.drafts?.[id] ?? own)),
+  ]);
   return {
     ...held,
     source: held.source ?? brought.source,

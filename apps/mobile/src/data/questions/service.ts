@@ -1,16 +1,12 @@
 import {
   attemptSchema,
-  checkedEdit,
   type Draft,
-  differingFields,
-  editQuestion,
   firstProgress,
   type Question,
   type QuestionEdit,
   questionRules,
   questionSchema,
   redosIn,
-  stamp,
   toInstant,
   withPiece,
 } from '@notebook/domain';
@@ -27,7 +23,8 @@ import { moveAttempts, type QuestionRow, questionRow, withNewAttempts } from '..
 import { editStamp, isShown, usableId, withRecord } from '../store/synced-row.ts';
 import { idsOf } from '../store/table.ts';
 import { cleanEdit } from '../support/clean-edit.ts';
-import { typedIn, withoutContradicted } from './corrections.ts';
+import { typedIn } from './corrections.ts';
+import { type Origin, withEdit } from './edits.ts';
 import { draftFromGradeItem } from './from-grade-item.ts';
 import { carriedOver, repeatAttemptId, UNCOMPARED_KEY } from './repeats.ts';
 
@@ -65,17 +62,9 @@ export function createQuestions(context: Context, media: Media): QuestionService
     } satisfies z.input<typeof questionSchema>);
   }
 
-  function edited(row: QuestionRow, edit: QuestionEdit, editedAt: Question['editedAt'] = {}): QuestionRow {
-    const standing = Object.entries(edit).filter(
-      ([field]) => !editedAt[field] || editedAt[field] > (row.record.editedAt[field] ?? ''),
-    );
-    const typed = checkedEdit(cleanEdit(Object.fromEntries(standing)));
-    const changed = differingFields<QuestionEdit>(typed, row.record, Object.keys(typed));
-    if (row.record.deleted || changed.length === 0) return row;
-    const updatedAt = editStamp(row.record.updatedAt, clock.nowMs());
-    const record = editQuestion(withoutContradicted(row.record, typed), typed);
-    const stamped = changed.reduce((each, field) => stamp(each, [field], editedAt[field] ?? updatedAt), record);
-    return withRecord(row, { ...stamped, updatedAt });
+  function edited(row: QuestionRow, edit: QuestionEdit, origin: Origin = {}): QuestionRow {
+    const record = withEdit(row.record, edit, editStamp(row.record.updatedAt, clock.nowMs()), origin);
+    return record === row.record ? row : withRecord(row, record);
   }
 
   function attempted(row: QuestionRow, attempt: NewAttempt & { overrules?: string }): QuestionRow {
@@ -101,9 +90,10 @@ export function createQuestions(context: Context, media: Media): QuestionService
     editedAt?: Question['editedAt'],
   ): Promise<Question> {
     const id = usableId(table.summaries, draft.id);
-    await table.upsert([id], (row) =>
-      edited(row ? { ...row, hidden: false } : questionRow(fromDraft(id, captureId, draft), true), edit, editedAt),
-    );
+    await table.upsert([id], (row) => {
+      const seen = fromDraft(id, captureId, draft);
+      return edited(row ? { ...row, hidden: false } : questionRow(seen, true), edit, { seen, editedAt });
+    });
     const { record } = (await table.row(id))!;
     if (draft.revision === 0 && !edit.text) {
       await store.state.set(UNCOMPARED_KEY, [...(store.state.get<string[]>(UNCOMPARED_KEY) ?? []), id]);
@@ -116,7 +106,7 @@ export function createQuestions(context: Context, media: Media): QuestionService
     get,
     savedId,
     saveDraft,
-    edit: (id, edit) => table.update([id], (row) => edited(row, edit)),
+    edit: (id, edit, seen) => table.update([id], (row) => edited(row, edit, { seen })),
     editEach: (ids, editOf) => table.update(ids, (row) => edited(row, editOf(row.record))),
     remove,
 

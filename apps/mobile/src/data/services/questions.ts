@@ -92,7 +92,8 @@ export interface QuestionService {
   saveDraft(captureId: string, draft: Draft, edit?: QuestionEdit, editedAt?: Question['editedAt']): Promise<Question>;
   /** Cuts each item's images from the capture's pages. Items added before are left as they are. */
   addGradeItems(captureId: string, items: readonly GradeItem[]): Promise<Question[]>;
-  edit(id: string, edit: QuestionEdit): Promise<void>;
+  /** Given the question as its user saw it, the edit removes no picture that has been added since. */
+  edit(id: string, edit: QuestionEdit, seen?: Question): Promise<void>;
   editEach(ids: readonly string[], editOf: (question: Question) => QuestionEdit): Promise<void>;
   /** In every question that shares it. */
   changePiece(piece: Piece): Promise<void>;

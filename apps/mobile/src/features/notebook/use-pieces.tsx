@@ -1,4 +1,11 @@
-import { changePieces, checkedEdit, type Piece, type PieceRole, type Question } from '@notebook/domain';
+import {
+  changePieces,
+  checkedEdit,
+  type Piece,
+  type PieceRole,
+  type Question,
+  type QuestionEdit,
+} from '@notebook/domain';
 import Eraser from 'lucide-react-native/icons/eraser';
 import Scissors from 'lucide-react-native/icons/scissors';
 import Trash from 'lucide-react-native/icons/trash';
@@ -29,9 +36,9 @@ export function usePieces(question: Question): PieceActions {
   const [joining, setJoining] = useState<{ role: PieceRole; neighbours: Question[] } | null>(null);
   const { id: questionId, pieces } = question;
 
+  const edit = (change: QuestionEdit): Promise<void> => questions.edit(questionId, change, question);
   const drop = (piece: Piece): Promise<void> =>
-    questions.edit(
-      questionId,
+    edit(
       changePieces(
         question,
         pieces.filter(({ id }) => id !== piece.id),
@@ -53,11 +60,11 @@ export function usePieces(question: Question): PieceActions {
 
   async function join(piece: Piece): Promise<void> {
     const other = joining?.neighbours.find(({ id }) => id === piece.id);
-    if (!other) return questions.edit(questionId, changePieces(question, [...pieces, piece]));
+    if (!other) return edit(changePieces(question, [...pieces, piece]));
     checkedEdit(joinedWith(question, other, piece));
     await afterSheetCloses();
     if (!(await confirm({ title: t('joinAsk'), body: t('joinBody'), confirmLabel: t('join') }))) return;
-    await questions.edit(questionId, joinedWith(question, other, piece));
+    await edit(joinedWith(question, other, piece));
     await questions.remove([other.id]);
   }
 

@@ -27,7 +27,7 @@ export function WithTarget({ target, children }: WithTargetProps): ReactElement 
   const { changePiece } = questions;
   return (
     <WithQuestion {...target}>
-      {(question) => children({ question, edit: (edit) => questions.edit(question.id, edit), changePiece })}
+      {(question) => children({ question, edit: (edit) => questions.edit(question.id, edit, question), changePiece })}
     </WithQuestion>
   );
 }
