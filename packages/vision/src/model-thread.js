@@ -1,16 +1,22 @@
 // The other end of runtime.ts. A worker thread loads no TypeScript, so this file's types are in comments.
-/** @import { Task, Tensor } from './runtime.ts' */
+/** @import { Input, Task, Tensor } from './runtime.ts' */
 import { on } from 'node:events';
 import { parentPort } from 'node:worker_threads';
 import ort from 'onnxruntime-node';
 
 const MANY_CLASSES = 4096;
 const LEAST_PROBABILITY = 1e-4;
-/** Inputs differ in shape, so no plan of memory fits twice. Idle threads sleep, since others have work for the cores. */
-const OPTIONS = { enableMemPattern: false, extra: { session: { intra_op: { allow_spinning: '0' } } } };
 
 /** @type {Map<number, ort.InferenceSession>} */
 const sessions = new Map();
+
+/** @type {(input: Input) => ort.Tensor} */
+function tensorOf({ data, dims, levels }) {
+  if (!levels) return new ort.Tensor(data, dims);
+  const floats = new Float32Array(dims.reduce((size, side) => size * side));
+  for (let at = 0; at < floats.length; at++) floats[at] = levels[data[at % data.length] ?? 0] ?? 0;
+  return new ort.Tensor(floats, dims);
+}
 
 /** @type {(output: Tensor) => Tensor} */
 function thinned({ data, dims }) {
@@ -30,15 +36,14 @@ function thinned({ data, dims }) {
 /** @type {(task: Task) => Promise<Tensor[]>} */
 async function perform(task) {
   if ('file' in task) {
-    sessions.set(
-      task.model,
-      await ort.InferenceSession.create(task.file, { ...OPTIONS, intraOpNumThreads: task.cores }),
-    );
+    // Idle threads sleep, since others have work for the cores. An arena would keep what the largest page needed.
+    const extra = { session: { intra_op: { allow_spinning: '0' } } };
+    const options = { intraOpNumThreads: task.cores, enableCpuMemArena: false, enableMemPattern: false, extra };
+    sessions.set(task.model, await ort.InferenceSession.create(task.file, options));
     return [];
   }
   const session = /** @type {ort.InferenceSession} */ (sessions.get(task.model));
-  const { data, dims } = /** @type {Tensor} */ (task.input);
-  const outputs = await session.run({ [`${session.inputNames[0]}`]: new ort.Tensor(data, dims) });
+  const outputs = await session.run({ [`${session.inputNames[0]}`]: tensorOf(task.input) });
   return session.outputNames.map((name) => thinned(/** @type {Tensor} */ (outputs[name])));
 }
 

@@ -11,9 +11,10 @@ export interface Tensor<Data = Float32Array> {
 }
 
 /** Gives the model's outputs in order. Calls that are made together run side by side, and beside the caller's work. */
-export type Model<Data = Float32Array> = (input: Tensor<Data>) => Promise<Tensor<Data>[]>;
-
-export type Task = { model: number } & ({ file: Uint8Array; cores: number } | { input: Tensor<unknown> });
+export type Model<Data = Float32Array> = (input: Input) => Promise<Tensor<Data>[]>;
+/** For a model that takes floats, `levels` has the one for each byte, and the bytes are repeated to fill `dims`. */
+export type Input = Tensor<Uint8Array> & { levels?: Float32Array };
+export type Task = { model: number } & ({ file: Uint8Array; cores: number } | { input: Input });
 
 /** A run blocks its thread, so models have threads of their own. Like sharp's, they serve the whole process. */
 const workers: Worker[] = [];

@@ -5,7 +5,8 @@ import { openModel } from '../src/runtime.ts';
 
 const run = await openModel(await readFile(new URL('../models/reader.onnx', import.meta.url)), { copies: 2 });
 const stripOf = (width) => ({
-  data: new Float32Array(STRIP_HEIGHT_PX * width).map((_, at) => Math.sin(at) ** 2),
+  data: new Uint8Array(STRIP_HEIGHT_PX * width).map((_, at) => at % 3),
+  levels: Float32Array.of(0, 0.5, 1),
   dims: [1, 1, STRIP_HEIGHT_PX, width],
 });
 
@@ -17,6 +18,6 @@ test('runs that are asked for together each get their own answer', async () => {
 
 test('a model or an input that is refused fails its own call and no other', async () => {
   await expect(openModel(Uint8Array.of(1, 2, 3), {})).rejects.toThrow(/protobuf/i);
-  await expect(run({ data: new Float32Array(4), dims: [4] })).rejects.toThrow(/rank/);
+  await expect(run({ ...stripOf(16), dims: [4] })).rejects.toThrow(/rank/);
   expect(await run(stripOf(16))).toHaveLength(1);
 });

@@ -18,8 +18,8 @@ export function quantile(histogram: Float64Array, share: number): number {
 
 /** One channel at any place, counted from the middle of the first pixel. Past the edge, the edge goes on. */
 export function valueAt({ data, width, height, channels }: Raster, x: number, y: number, channel: number): number {
-  const fineX = (Math.max(0, Math.min(x, width - 1)) * 256) | 0;
-  const fineY = (Math.max(0, Math.min(y, height - 1)) * 256) | 0;
+  const fineX = Math.max(0, Math.min((x * 256) | 0, (width - 1) << 8));
+  const fineY = Math.max(0, Math.min((y * 256) | 0, (height - 1) << 8));
   const across = fineX & 255;
   const down = fineY & 255;
   const upper = ((fineY >> 8) * width + (fineX >> 8)) * channels + channel;

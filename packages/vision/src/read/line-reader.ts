@@ -17,10 +17,9 @@ const rowsOf = ({ data, dims: [, rows = 0] }: Tensor): Float32Array[] =>
 /** `labels` are the model's classes, in the order that it was trained with. */
 export async function openLineReader(model: URL, labels: readonly string[], threads: number): Promise<LineReader> {
   const run = await openModel(await readFile(model), { copies: threads });
+  const levels = new Float32Array(256).map((_, darkness) => darkness / 255);
   return async ({ data, width, height }) => {
-    const darkness = new Float32Array(data.length);
-    for (let at = 0; at < data.length; at++) darkness[at] = data[at]! / 255;
-    const [symbols, features] = await run({ data: darkness, dims: [1, 1, height, width] });
+    const [symbols, features] = await run({ data, dims: [1, 1, height, width], levels });
     const [, , count = 0, classes] = symbols!.dims;
     if (classes !== labels.length) throw new Error(`${model.pathname} was trained with another alphabet.`);
     const shapes = features ? rowsOf(features) : [];

@@ -16,13 +16,15 @@ export function cutStrip(image: Raster, region: Region, stretch: number, heightP
   // Where the line shrinks, several samples make a pixel, so that a thin stroke cannot fall between two.
   const [tapsX, tapsY] = [Math.ceil(pitchX / 1.5), Math.ceil(pitchY / 1.5)];
   const light = new Float32Array(width * heightPx).fill(255.5);
+  // Callers' images have many shapes of object, and the loop is quick only if it sees one.
+  const plain = { data: image.data, width: image.width, height: image.height, channels: image.channels };
   for (let column = 0.5 / tapsX; column < width; column += 1 / tapsX) {
     const x = region.left + column * pitchX;
     const top = region.top + (region.slope ?? 0) * (x - centreX(region));
     for (let row = 0.5 / tapsY; row < heightPx; row += 1 / tapsY) {
       const y = top + row * pitchY;
-      if (x < 0 || y < 0 || x > image.width || y > image.height) continue;
-      const darkness = 255 - valueAt(image, x - 0.5, y - 0.5, image.channels >> 1);
+      if (x < 0 || y < 0 || x > plain.width || y > plain.height) continue;
+      const darkness = 255 - valueAt(plain, x - 0.5, y - 0.5, plain.channels >> 1);
       light[(row | 0) * width + (column | 0)]! -= darkness / (tapsX * tapsY);
     }
   }

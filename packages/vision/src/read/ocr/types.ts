@@ -34,6 +34,6 @@ export interface Steps {
 export interface Ocr {
   /** Reads a region as one line. Time grows with width over height. Past the image's edge is white. */
   recognise(image: Raster, region: Region, options?: RecogniseOptions): Promise<Character[]>;
-  /** For callers that decode a region themselves. A strip of 32 px takes under half the time of one of 48. */
-  steps(image: Raster, region: Region, stretch?: number, heightPx?: 32 | 48): Promise<Steps>;
+  /** For callers that decode a region themselves. */
+  steps(image: Raster, region: Region, stretch?: number): Promise<Steps>;
 }

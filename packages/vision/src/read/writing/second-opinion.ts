@@ -16,7 +16,7 @@ const WEIGHT = 1.7;
 
 /** The text recogniser's look at a region of the page, in the symbol reader's alphabet. */
 export async function secondOpinion(ocr: Ocr, image: Raster, region: Region): Promise<Glance> {
-  const { count, labels, probabilities } = await ocr.steps(image, region, 1.5, 32);
+  const { count, labels, probabilities } = await ocr.steps(image, region, 1.5);
   const track = new Float32Array(count * SYMBOLS.length);
   for (const [index, label] of labels.entries()) {
     const name = label && (Object.keys(LOOKALIKES).find((symbol) => LOOKALIKES[symbol]!.includes(label)) ?? label);
