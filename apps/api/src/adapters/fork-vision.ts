@@ -1,12 +1,19 @@
-import { type ChildProcess, fork } from 'node:child_process';
+import { type ChildProcess, type ForkOptions, fork } from 'node:child_process';
 import { on } from 'node:events';
 import { type PageJob, PhotoError } from '@notebook/domain';
 import pLimit from 'p-limit';
 import type { VisionService } from '../ports/vision-service.ts';
 import type { PageMethod, VisionReply, VisionRequest } from './vision-messages.ts';
 
-/** Pixels count towards V8's heap limit. From a small one it collects in full, and compiles again, many times a page. */
-export const VISION_HEAP_FLAG = '--initial-old-space-size=128';
+export function visionForkOptions(execArgv: readonly string[]): ForkOptions {
+  return {
+    // Pixels count towards V8's heap limit. From a small one it collects in full, and compiles again, many times a page.
+    execArgv: ['--initial-old-space-size=128', ...execArgv],
+    // Otherwise glibc keeps each thread's freed memory apart, some 200 MB in all.
+    env: { MALLOC_ARENA_MAX: '2', ...process.env },
+    serialization: 'advanced',
+  };
+}
 
 async function resultFrom(child: ChildProcess, signal?: AbortSignal, onStage?: PageJob['onStage']): Promise<unknown> {
   for await (const [message] of on(child, 'message', { signal, close: ['disconnect'] })) {
@@ -34,7 +41,7 @@ export async function forkVision(
   let child: ChildProcess;
 
   async function start(signal?: AbortSignal): Promise<void> {
-    child = fork(entry, args, { execArgv: [VISION_HEAP_FLAG, ...execArgv], serialization: 'advanced' });
+    child = fork(entry, args, visionForkOptions(execArgv));
     // A call that is waiting hears of the error itself, and the next one finds the process gone.
     child.on('error', () => {});
     await resultFrom(child, signal);
