@@ -1,5 +1,5 @@
 import { type Size, WHOLE_BOX } from '@notebook/domain';
-import { centredIn, contains, toRect, unite, widthOf } from '../image/rects.ts';
+import { centredIn, toRect, unite } from '../image/rects.ts';
 import { percentile } from '../lists.ts';
 import type { TextLine } from '../read/types.ts';
 import type { Writing } from '../read/writing/index.ts';
@@ -29,12 +29,7 @@ interface Contents extends Pick<Regions, 'figures' | 'tables' | 'marks'> {
 export function assemble(contents: Contents): Page {
   const { size, textHeightPx, lines, marks, writing } = contents;
   const written = [...writing.pupil, ...writing.marker];
-  const ink = [...written, ...marks].filter((rect) => widthOf(rect) < 3 * textHeightPx);
-  const mayLackStart = ({ left, emPx, spine }: TextLine): boolean =>
-    ink.some((rect) => contains(rect, left - emPx / 2, spine[0]!.y));
-  const words = lines
-    .filter((line) => !isPartOfFigure(line, contents.figures) && !isScrap(line, lines, written))
-    .map((line) => ({ ...line, mayLackStart: mayLackStart(line) }));
+  const words = lines.filter((line) => !isPartOfFigure(line, contents.figures) && !isScrap(line, lines, written));
   const heightsPx = words.flatMap((line) => line.tokens.map(() => line.emPx));
   const emPx = percentile(heightsPx, 0.5) || textHeightPx;
   const { columns, facing } = findColumns(words, toRect(WHOLE_BOX, size), emPx);

@@ -118,7 +118,9 @@ function remainsOf(value: number, row: Row): Token[] {
   return opensDrill(row.lines[0]!) ? [] : row.lines[0]!.tokens.slice(0, remains.exec(spell(row))?.[0].length ?? 0);
 }
 
-const ENDS = /[。.?？!！]”? ?(?:\( \)|\(\d+分\))?$/;
+/** A sentence that fills its row may be followed by another of the same question. */
+const endsQuestion = (row: Row, marginPx: number): boolean =>
+  /[。.?？]”? ?\((?: |\d+分)\)$/.test(spell(row)) || (/[。.?？]”?$/.test(spell(row)) && row.right < marginPx);
 const asks = (rows: readonly Row[]): boolean =>
   rows.some((row) => isOption(row) || /[?？_]|\( \)(?!里)|分\)/.test(spell(row)));
 
@@ -136,14 +138,11 @@ function skipped(before: Opening | undefined, next: Opening | undefined, rows: r
     if (indent > 2.5 || (parts.length > 1 && parts.includes(row)) || isOption(row) || row.tokens.length < 4) return [];
     const above = between[at - 1] ?? before?.row;
     if (above && !isOption(above) && wraps(above, row) && /[\p{L}\d,，、]$/u.test(spell(above))) return [];
-    const spelt = indent > -1.5 && indent < 0.6 ? remainsOf(value, row) : [];
-    const stops =
-      above && (/[)）]$/.test(spell(above)) || above.right < right - 2 * row.emPx) && ENDS.test(spell(above));
-    const isFresh = !above || isOption(above) || stops;
+    const spelt = indent > -1.5 && indent < 0.6 && (isMissing || lettersIn(row) > 3) ? remainsOf(value, row) : [];
+    const isFresh = !above || isOption(above) || endsQuestion(above, right - 2 * row.emPx);
     const isFirstToAsk = before ? asks([before.row, ...between.slice(0, at)]) : !asks(between.slice(0, at));
     const isWhole = isFirstToAsk && isProse(row) && asks(between.slice(at, at + 3)) && !parts[0];
-    const shows = lettersIn(row) > 3 && (spelt.length > 0 || row.lines[0]!.mayLackStart);
-    const clues = [isFresh, isWhole, indent > 0.4 || row.tokens[0]!.shape].filter(Boolean).length + (shows ? 3 : 0);
+    const clues = [isFresh, isWhole, indent > 0.4 || row.tokens[0]!.shape].filter(Boolean).length + (spelt[0] ? 3 : 0);
     return clues > 2 || isMissing ? { ...unnumbered(row), value, number: String(value), spelt, clues } : [];
   });
   const best = cheapest(found, ({ clues }) => -clues);

@@ -25,6 +25,4 @@ export interface TextLine extends Rect {
   /** The height of its characters. */
   emPx: number;
   tokens: Token[];
-  /** A pen has been where its number would stand. */
-  mayLackStart?: boolean;
 }
