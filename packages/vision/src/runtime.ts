@@ -17,16 +17,15 @@ export type Input = Tensor<Uint8Array> & { levels?: Float32Array };
 export type Task = { model: number } & ({ file: Uint8Array; cores: number } | { input: Input });
 
 /** A run blocks its thread, so models have threads of their own. Like sharp's, they serve the whole process. */
+const THREAD = new URL('./model-thread.js', import.meta.url);
 const workers: Worker[] = [];
 const waiting = new Map<number, (reply: Tensor<never>[] | Error) => void>();
 let lastId = 0;
 
-function startWorker(): Worker {
-  return new Worker(new URL('./model-thread.js', import.meta.url), { execArgv: [] }).on('message', ({ id, reply }) => {
-    waiting.get(id)!(reply);
-    waiting.delete(id);
-    if (waiting.size === 0) for (const worker of workers) worker.unref();
-  });
+function onReply({ id, reply }: { id: number; reply: Tensor<never>[] | Error }): void {
+  waiting.get(id)!(reply);
+  waiting.delete(id);
+  if (waiting.size === 0) for (const worker of workers) worker.unref();
 }
 
 /** Each worker is offered the task, and the first to be free claims it, however busy this thread is by then. */
@@ -40,11 +39,8 @@ function offer(task: Task, to: readonly Worker[]): Promise<Tensor<never>[]> {
 }
 
 /** Many small runs are quickest on several `copies` of a model, and one large run on several `cores`. */
-export async function openModel<Data = Float32Array>(
-  file: Uint8Array,
-  { copies = 1, cores = 1 },
-): Promise<Model<Data>> {
-  while (workers.length < copies) workers.push(startWorker());
+export async function openModel<T = Float32Array>(file: Uint8Array, { copies = 1, cores = 1 }): Promise<Model<T>> {
+  while (workers.length < copies) workers.push(new Worker(THREAD, { execArgv: [] }).on('message', onReply));
   const [model, own] = [++lastId, workers.slice(0, copies)];
   await Promise.all(own.map((worker) => offer({ model, file, cores }, [worker])));
   return (input) => offer({ model, input }, own);

@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { flattenPage, quadOfCrop, unflatten } from '../src/flatten/index.ts';
 import { flatSize } from '../src/flatten/perspective.ts';
 import { resize } from '../src/image/plane.ts';
-import { turn } from '../src/image/raster.ts';
+import { toRaster, toSharp } from '../src/image/raster.ts';
 import { clearFacing } from '../src/use/facing.ts';
 import { findGutter } from '../src/use/gutter.ts';
 import { printed } from './support/printed.ts';
@@ -25,7 +25,7 @@ function photoOf(lightAt) {
 
 test.each([0, 90, 180, 270])('a flat page turned by %i° has its pixels moved and none blurred', async (rotation) => {
   const { even, isSideways } = await flattenPage(page, turnPlace(WHOLE_FRAME, rotation));
-  const turned = await turn((await flattenPage(page, WHOLE_FRAME)).even, rotation);
+  const turned = await toRaster(toSharp((await flattenPage(page, WHOLE_FRAME)).even).rotate(rotation), 3);
   expect([even.width, even.height]).toEqual([turned.width, turned.height]);
   expect(even.data.filter((light, at) => Math.abs(light - turned.data[at]) > 40)).toHaveLength(0);
   expect(isSideways).toBe(rotation % 180 === 90);

@@ -49,10 +49,8 @@ export async function* renderPdf(pdf: Uint8Array): AsyncGenerator<RenderedPage> 
     const { pixels, size } = draw(library, page);
     library.FPDF_ClosePage(page);
     const drawn = sharp(pixels, { raw: { ...size, channels: 4 } }).removeAlpha();
-    const [image, thumbnail] = await Promise.all([
-      drawn.clone().jpeg({ quality: JPEG_QUALITY }).toBuffer(),
-      drawn.resize(PHOTO.thumbnailSidePx, PHOTO.thumbnailSidePx, { fit: 'inside' }).jpeg().toBuffer(),
-    ]);
-    yield { image, thumbnail, size, pageCount };
+    const image = await drawn.clone().jpeg({ quality: JPEG_QUALITY }).toBuffer();
+    drawn.resize(PHOTO.thumbnailSidePx, PHOTO.thumbnailSidePx, { fit: 'inside' });
+    yield { image, thumbnail: await drawn.jpeg().toBuffer(), size, pageCount };
   }
 }

@@ -1,12 +1,12 @@
 import { boxAround, clamp, fromPhoto, type Quad, type Size, toPhoto } from '@notebook/domain';
 import { type Blob, findBlobs } from '../image/blobs.ts';
-import { valueAt } from '../image/plane.ts';
+import { resize, valueAt } from '../image/plane.ts';
 import { channelOf, type Raster } from '../image/raster.ts';
 import { centreX, centreY, type Rect } from '../image/rects.ts';
 import { percentile } from '../lists.ts';
 import { findBend, INK_BELOW, rimOf, unbend } from './bend.ts';
 import { withoutGrain } from './grain.ts';
-import { DIMMEST_PAPER, findLighting, type Lighting, sampleLight } from './lighting.ts';
+import { DIMMEST_PAPER, findLighting, type Lighting } from './lighting.ts';
 import { flatSize } from './perspective.ts';
 import { resample, resampleCells, type View } from './resample.ts';
 import { characterHeightPx, isLikeCharacter, isSideways } from './text-height.ts';
@@ -18,6 +18,7 @@ export { quadOfCrop } from './perspective.ts';
 /** Assumed until the text is measured, and for a page with none. */
 const USUAL_TEXT_HEIGHT_PX = 28;
 const SPECK_PIXELS = 6;
+const LIGHT_SAMPLES_ACROSS = 420;
 const SURVEY = { pixels: 1_000_000, leastSidePx: 700 };
 /** Smaller text is enlarged, since straightening would blur it and its strokes would be too thin to work on. */
 const LEAST_TEXT_HEIGHT_PX = 20;
@@ -45,7 +46,8 @@ async function marksOnPaper(photo: Raster, view: View, lighting: Lighting): Prom
 /** The part of a photo inside `quad`. */
 export async function flattenPage(original: Raster, quad: Quad): Promise<FlatPage> {
   const photo = await withoutGrain(original);
-  const samples = await sampleLight(photo);
+  const sampling = Math.min(0.5, LIGHT_SAMPLES_ACROSS / Math.min(photo.width, photo.height));
+  const samples = await resize(photo, photo.width * sampling, photo.height * sampling, 'linear');
   const [perspective, toSurvey, full] = [toPhoto(quad), fromPhoto(quad), flatSize(quad, photo)];
 
   // A first, small view shows the size of the text and the run of its lines.

@@ -1,8 +1,7 @@
 import { clamp } from '@notebook/domain';
-import { close, erode, quantile, resize } from '../image/plane.ts';
+import { close, erode, quantile } from '../image/plane.ts';
 import type { Raster } from '../image/raster.ts';
 
-const SAMPLES_ACROSS = 420;
 const CELLS_PER_CHARACTER = 2.5;
 /** Anything dark and narrower than this is ink; it can be wider only where paper surrounds it. */
 const INK_RADIUS_CELLS = 3;
@@ -17,6 +16,7 @@ const CONTRAST_SAMPLES = 50_000;
 
 /** How a photo was lit. Each raster is RGB, coarser than the photo, and covers it exactly. */
 export interface Lighting {
+  /** Averages of a few pixels each, so that sensor noise passes for neither paper nor ink. */
   samples: Raster;
   /** What the ink lies on: paper and desk, with the shadows and folds that run out of the photo. */
   ground: Raster;
@@ -25,12 +25,6 @@ export interface Lighting {
   /** A pixel's share of the paper's light, times `gain`, less `black`, gives white paper and nearly black ink. */
   gain: number;
   black: number;
-}
-
-/** Averages of a few pixels each, so that sensor noise passes for neither paper nor ink. */
-export function sampleLight(photo: Raster): Promise<Raster> {
-  const scale = Math.min(0.5, SAMPLES_ACROSS / Math.min(photo.width, photo.height));
-  return resize(photo, photo.width * scale, photo.height * scale, 'linear');
 }
 
 function brightestCells(samples: Raster, width: number, height: number): Raster {

@@ -11,17 +11,15 @@ export interface Blob extends Rect {
 
 export function blobOf(pixels: Int32Array, source: Raster): Blob {
   const { width } = source;
-  let [left, right, first, last] = [width, 0, Infinity, 0];
+  let [left, top, right, bottom] = [width, source.height, 0, 0];
   for (let i = 0; i < pixels.length; i++) {
-    const at = pixels[i]!;
-    const x = at % width;
-    if (x < left) left = x;
-    if (x > right) right = x;
-    if (at < first) first = at;
-    if (at > last) last = at;
+    const y = (pixels[i]! / width) | 0;
+    left = Math.min(left, pixels[i]! - y * width);
+    right = Math.max(right, pixels[i]! - y * width + 1);
+    top = Math.min(top, y);
+    bottom = Math.max(bottom, y + 1);
   }
-  const [top, bottom] = [Math.floor(first / width), Math.floor(last / width) + 1];
-  return { left, top, right: right + 1, bottom, pixels, source };
+  return { left, top, right, bottom, pixels, source };
 }
 
 /** The marks of a grey image that are darker than `inkBelow`, without those of fewer than `fewestPixels`. */

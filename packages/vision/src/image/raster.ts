@@ -1,4 +1,3 @@
-import type { Rotation } from '@notebook/domain';
 import sharp, { type Sharp } from 'sharp';
 import { heightOf, type Rect, wholeRect, widthOf } from './rects.ts';
 
@@ -20,10 +19,6 @@ export async function toRaster(image: Sharp, channels: 1 | 3): Promise<Raster> {
     .raw()
     .toBuffer({ resolveWithObject: true });
   return { data, width: info.width, height: info.height, channels };
-}
-
-export async function turn(image: Raster, rotation: Rotation): Promise<Raster> {
-  return rotation ? toRaster(toSharp(image).rotate(rotation), image.channels) : image;
 }
 
 export async function channelOf(rgb: Raster, channel: 'red' | 'green'): Promise<Raster> {

@@ -3,7 +3,7 @@ import { INK_BELOW } from '../flatten/bend.ts';
 import { isLikeCharacter } from '../flatten/text-height.ts';
 import type { FlatPage } from '../flatten/types.ts';
 import { findBlobs } from '../image/blobs.ts';
-import { channelOf, type Raster, turn } from '../image/raster.ts';
+import { channelOf, type Raster, toRaster, toSharp } from '../image/raster.ts';
 import { centredIn, grow, heightOf, type Rect, toRect, unite } from '../image/rects.ts';
 import { cheapest, sampleOf, sum } from '../lists.ts';
 import type { Ocr } from './ocr/index.ts';
@@ -47,7 +47,7 @@ function samplesOf(page: Raster): Rect[] {
 export async function findUprightTurn({ even, isSideways }: FlatPage, ocr: Ocr): Promise<Rotation> {
   const legibility: Record<Rotation, number> = { 0: 0, 90: 0, 180: 0, 270: 0 };
   for (const axis of [0, 90] as const) {
-    const image = await turn(await channelOf(even, 'green'), axis);
+    const image = await toRaster(toSharp(await channelOf(even, 'green')).rotate(axis), 1);
     const strips = samplesOf(image).map((sample) => cutStrip(image, sample, 1, 32));
     for (const rotation of [axis, addRotation(axis, 180)]) {
       const read = await Promise.all(strips.map((strip) => ocr.recognise(strip, toRect(WHOLE_BOX, strip))));

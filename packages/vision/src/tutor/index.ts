@@ -17,19 +17,17 @@ export interface TutorClient {
 /** A model's time grows with the pixels that it is shown. */
 const IMAGE_SIDE_PX = 1024;
 
-export function createTutor(options: TutorOptions): TutorClient {
-  return {
-    async explain(job, signal) {
-      const solution = await ask(options, solving(job, await questionJpeg(job)), signal);
-      const { content, isRight } = withSolution(job, solution);
-      if (isRight || !content.myAnswer || !content.correctAnswer || content.errorType !== 'unknown') return content;
-      // The answer is worth keeping even if the cause of the mistake cannot be had.
-      const diagnosis = await ask(options, diagnosing(content), signal).catch(() => null);
-      if (!diagnosis || diagnosis.confidence < MIN_CONFIDENCE) return content;
-      return { ...content, errorType: diagnosis.errorType };
-    },
-  };
-}
+export const createTutor = (options: TutorOptions): TutorClient => ({
+  async explain(job, signal) {
+    const solution = await ask(options, solving(job, await questionJpeg(job)), signal);
+    const { content, isRight } = withSolution(job, solution);
+    if (isRight || !content.myAnswer || !content.correctAnswer || content.errorType !== 'unknown') return content;
+    // The answer is worth keeping even if the cause of the mistake cannot be had.
+    const diagnosis = await ask(options, diagnosing(content), signal).catch(() => null);
+    if (!diagnosis || diagnosis.confidence < MIN_CONFIDENCE) return content;
+    return { ...content, errorType: diagnosis.errorType };
+  },
+});
 
 async function questionJpeg({ image, box }: TutorJob): Promise<Buffer> {
   const { pixels } = await decodePhoto(image);

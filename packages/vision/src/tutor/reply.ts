@@ -24,10 +24,8 @@ function withLatexEscaped(json: string): string {
 }
 
 function isCommand(name: string, inFormula: boolean): boolean {
-  if (name.startsWith('n')) {
-    return STARTS_LIKE_A_LINE_BREAK.test(name) || (inFormula && SHORT_AND_STARTS_LIKE_ONE.test(name));
-  }
-  return !/^[rt]([A-Z]|$)/.test(name);
+  if (!name.startsWith('n')) return !/^[rt]([A-Z]|$)/.test(name);
+  return STARTS_LIKE_A_LINE_BREAK.test(name) || (inFormula && SHORT_AND_STARTS_LIKE_ONE.test(name));
 }
 
 /** Text as the app stores it: no control characters, and every formula between single dollar signs. */

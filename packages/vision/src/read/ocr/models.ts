@@ -2,6 +2,7 @@ import { createHash, randomUUID } from 'node:crypto';
 import { mkdir, readdir, readFile, rename, writeFile } from 'node:fs/promises';
 import { homedir } from 'node:os';
 import { dirname, join } from 'node:path';
+import { parse } from 'yaml';
 import { z } from 'zod';
 
 export interface OcrModels {
@@ -37,15 +38,12 @@ export async function locateOcrModels(
   return { recognitionPath, dictionaryPath: await fromHub(release, 'inference.yml', settings, firstReplyMs) };
 }
 
-export async function readDictionary(path: string): Promise<string[]> {
-  const text = await readFile(path, 'utf8');
-  return path.endsWith('.txt') ? text.replace(/\r?\n$/, '').split(/\r?\n/) : charactersInConfig(text);
-}
-
 const configSchema = z.object({ PostProcess: z.object({ character_dict: z.array(z.string()) }) });
 
-async function charactersInConfig(text: string): Promise<string[]> {
-  const { parse } = await import('yaml');
+/** `bytes` are those of a file that is not yet at its path. */
+export async function readDictionary(path: string, bytes?: Buffer): Promise<string[]> {
+  const text = `${bytes ?? (await readFile(path))}`;
+  if (path.endsWith('.txt')) return text.replace(/\r?\n$/, '').split(/\r?\n/);
   return configSchema.parse(parse(text, { schema: 'failsafe' })).PostProcess.character_dict;
 }
 
@@ -76,7 +74,7 @@ export async function fromHub(
   const path = join(settings.OCR_CACHE_DIR || join(homedir(), '.cache', 'mistake-notebook'), repository, file);
   const isIntact = async (bytes: Buffer): Promise<boolean> =>
     file === 'inference.yml'
-      ? charactersInConfig(`${bytes}`).then(Boolean, () => false)
+      ? readDictionary(path, bytes).then(Boolean, () => false)
       : createHash('sha256').update(bytes).digest('hex') === sha256;
   const kept = await readFile(path).catch(() => null);
   if (kept && (await isIntact(kept))) return path;
@@ -92,7 +90,7 @@ export async function fromHub(
 
 async function download(url: string, firstReplyMs: number): Promise<Buffer> {
   const silence = new AbortController();
-  const timer = setTimeout(() => silence.abort(new Error('no reply')), firstReplyMs);
+  const timer = setTimeout(() => silence.abort(new Error('no reply')), firstReplyMs).unref();
   try {
     const response = await fetch(url, { signal: AbortSignal.any([silence.signal, AbortSignal.timeout(DOWNLOAD_MS)]) });
     clearTimeout(timer);
@@ -100,7 +98,5 @@ async function download(url: string, firstReplyMs: number): Promise<Buffer> {
     return Buffer.from(await response.arrayBuffer());
   } catch (cause) {
     throw new HubUnavailableError(`Could not download ${url} (${(cause as Error).message}). ${REMEDY}`, { cause });
-  } finally {
-    clearTimeout(timer);
   }
 }
