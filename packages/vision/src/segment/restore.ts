@@ -36,11 +36,8 @@ function withHalo({ ink, inked }: Look): Raster {
 
 /** The RGB darkness of the paper, coarsely. Ink is made transparent, so blurring fills it in from around it. */
 function tintOf({ data, width, height }: Raster, ink: Uint8Array): Promise<Raster> {
-  const raw = {
-    width: Math.ceil(width / TINT.samplePx),
-    height: Math.ceil(height / TINT.samplePx),
-    channels: 4 as const,
-  };
+  const gridOf = (px: number) => ({ width: Math.ceil(width / px), height: Math.ceil(height / px) });
+  const raw = { ...gridOf(TINT.samplePx), channels: 4 as const };
   const samples = new Uint8Array(raw.width * raw.height * 4);
   const [across, down] = [HALO_PX * 3, HALO_PX * width * 3];
   for (let y = 0, to = 0; y < height; y += TINT.samplePx) {
@@ -53,10 +50,7 @@ function tintOf({ data, width, height }: Raster, ink: Uint8Array): Promise<Raste
       samples[to + 3] = 255;
     }
   }
-  const cells = sharp(samples, { raw }).resize(Math.ceil(width / TINT.cellPx), Math.ceil(height / TINT.cellPx), {
-    fit: 'fill',
-    kernel: 'linear',
-  });
+  const cells = sharp(samples, { raw }).resize({ ...gridOf(TINT.cellPx), fit: 'fill', kernel: 'linear' });
   return toRaster(cells.blur(TINT.blurCells).removeAlpha(), 3);
 }
 

@@ -73,16 +73,12 @@ export function clearSurround(page: FlatPage, { blank, print, pupil, marker }: L
   // A figure's patch covers all of it, and a line's only its middle.
   for (const thing of own) fill(sheet, grow(thing, isLine(thing) ? MARGIN : 1), 1);
 
-  const { data, width, height } = sheet;
+  const { data, width } = sheet;
   for (let first = data.indexOf(0), end = 0; first >= 0; first = data.indexOf(0, end)) {
     end = first + 1;
     while (end % width && !data[end]) end++;
-    const run = {
-      x: (first % width) / width,
-      y: Math.floor(first / width) / height,
-      width: (end - first) / width,
-      height: 1 / height,
-    };
+    const [left, top] = [first % width, Math.floor(first / width)];
+    const run = toBox({ left, top, right: left + end - first, bottom: top + 1 }, sheet);
     for (const layer of [blank, print, pupil, marker]) fill(layer, toRect(run, layer), 255);
     for (const map of Object.values(maps)) fill(map, toRect(run, map), 0);
   }

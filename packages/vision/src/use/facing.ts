@@ -17,10 +17,8 @@ export function clearFacing(flat: FlatPage, { blank, textHeightPx }: Layers, lin
   for (const rect of page.facing) {
     if (widthOf(rect) > WIDEST * blank.width || centredIn(rect, cutLines).length < 2) continue;
     const own = grow(unite([...page.rows, ...without(page.figures, centredIn(rect, page.figures))]), textHeightPx);
-    const strip =
-      rect.left > 0
-        ? { ...rect, left: Math.max(rect.left, own.right) }
-        : { ...rect, right: Math.min(rect.right, own.left) };
+    const edge = rect.left > 0 ? { left: Math.max(rect.left, own.right) } : { right: Math.min(rect.right, own.left) };
+    const strip = { ...rect, ...edge };
     if (widthOf(strip) > 0) fill(blank, strip, 255);
   }
 }

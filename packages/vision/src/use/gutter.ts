@@ -31,11 +31,8 @@ export function findGutter(
   const x = cheapest(places, (place) => {
     const crossing = cut(lines, place);
     if (crossing > MOST_CROSSING_LINES || cut(drawings, place)) return Infinity;
-    return (
-      (crossing + cut([...pupilLines, ...figures, ...tables], place)) * width -
-      clearance(place) +
-      0.1 * Math.abs(place - width / 2)
-    );
+    const cuts = crossing + cut([...pupilLines, ...figures, ...tables], place);
+    return cuts * width - clearance(place) + 0.1 * Math.abs(place - width / 2);
   });
   if (x === undefined) return null;
   const [before, after] = [lines.filter(({ right }) => right <= x), lines.filter(({ left }) => left >= x)];

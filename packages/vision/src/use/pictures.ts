@@ -13,13 +13,12 @@ export function encodeBlank(blank: Raster): Promise<Buffer> {
 /** The original has its lighting evened out, so that what the restore brush brings back lies on white paper too. */
 export async function encodePictures({ even, blank: whole, textHeightPx }: Layers, rect?: Rect): Promise<Pictures> {
   const [marked, restored] = rect ? [cut(even, rect), cut(whole, rect)] : [even, whole];
+  const side = PHOTO.thumbnailSidePx;
+  const small = toSharp(restored).resize(side, side, { fit: 'inside', withoutEnlargement: true });
   const [original, blank, thumbnail] = await Promise.all([
     toSharp(marked).jpeg({ quality: PHOTO.jpegQuality }).toBuffer(),
     encodeBlank(restored),
-    toSharp(restored)
-      .resize(PHOTO.thumbnailSidePx, PHOTO.thumbnailSidePx, { fit: 'inside', withoutEnlargement: true })
-      .jpeg({ quality: PHOTO.jpegQuality })
-      .toBuffer(),
+    small.jpeg({ quality: PHOTO.jpegQuality }).toBuffer(),
   ]);
   return { original, blank, thumbnail, size: { width: marked.width, height: marked.height }, textHeightPx };
 }
