@@ -21,21 +21,17 @@ const STEP = { faint: 0.09, plain: 0.3 };
 const LEAST_SEEDED = 0.15;
 
 /** A mask of the ground that can be reached from `seeds` without crossing a step in its light. */
-type Reach = (seeds: readonly Rect[], mostStep: number) => Raster;
-
-function reachOver(ground: Raster): Reach {
+function reach(ground: Raster, seeds: readonly Rect[], mostStep: number): Raster {
   const [lightest, darkest] = [dilate(ground, 1).data, erode(ground, 1).data];
-  return (seeds, mostStep) => {
-    const reached: Raster = { ...ground, data: new Uint8Array(lightest.length / 3), channels: 1 };
-    for (const seed of seeds) fill(reached, seed, 1);
-    const isSmooth = (i: number): boolean => darkest[i]! + 2 > (1 - mostStep) * lightest[i]!;
-    const steps = reached.data.map((_, at) => +!(isSmooth(3 * at) && isSmooth(3 * at + 2)));
-    const areas = findBlobs({ ...reached, data: steps }, 1, 1).map(({ pixels }) => pixels);
-    const seeded = areas.map((cells) => cells.reduce((count, cell) => count + reached.data[cell]!, 0));
-    const least = LEAST_SEEDED * Math.max(...seeded);
-    for (const cells of areas.filter((_, i) => seeded[i]! > least)) for (const cell of cells) reached.data[cell] = 1;
-    return reached;
-  };
+  const reached: Raster = { ...ground, data: new Uint8Array(lightest.length / 3), channels: 1 };
+  for (const seed of seeds) fill(reached, seed, 1);
+  const isSmooth = (i: number): boolean => darkest[i]! + 2 > (1 - mostStep) * lightest[i]!;
+  const steps = reached.data.map((_, at) => +!(isSmooth(3 * at) && isSmooth(3 * at + 2)));
+  const areas = findBlobs({ ...reached, data: steps }, 1, 1).map(({ pixels }) => pixels);
+  const seeded = areas.map((cells) => cells.reduce((count, cell) => count + reached.data[cell]!, 0));
+  const least = LEAST_SEEDED * Math.max(...seeded);
+  for (const cells of areas.filter((_, i) => seeded[i]! > least)) for (const cell of cells) reached.data[cell] = 1;
+  return reached;
 }
 
 type Thing = Rect & { kind: keyof Maps };
@@ -43,14 +39,15 @@ const isLine = ({ kind }: Thing): boolean => kind.endsWith('Line');
 const isLarge = (thing: Thing): boolean => widthOf(thing) > SMALLEST && (isLine(thing) || heightOf(thing) > SMALLEST);
 
 /** The page's own lines and figures, as against a facing page's or a desk's clutter, and the body that they make. */
-function ownThings(page: FlatPage, ground: Raster, maps: Maps, reach: Reach): { body: Rect; own: Thing[] } {
+function ownThings(page: FlatPage, ground: Raster, maps: Maps): { body: Rect; own: Thing[] } {
   const things = CONTENT.flatMap((kind) => findPatches(maps, [kind], ground));
   const isCut = (thing: Rect): boolean =>
     runsOut(page, grow(toRect(toBox(thing, ground), page.even), page.textHeightPx));
   const stubs = things.filter((thing) => widthOf(thing) < STUBS.longest * ground.width && isCut(thing));
   const whole = sum(stubs, widthOf) < STUBS.most * sum(things, widthOf) ? without(things, stubs) : things;
   const printed = whole.filter((thing) => thing.kind === 'printLine' && widthOf(thing) > SMALLEST);
-  const sheet = reach(printed.length > 0 ? printed : whole.filter(({ kind }) => kind === 'writtenLine'), STEP.plain);
+  const written = whole.filter(({ kind }) => kind === 'writtenLine');
+  const sheet = reach(ground, printed.length > 0 ? printed : written, STEP.plain);
   const isOnSheet = (thing: Thing): boolean =>
     !cut(sheet, wholeRect(grow(thing, isLine(thing) ? -MARGIN : 0), sheet)).data.includes(0);
   const labels = whole.filter((thing) => thing.kind === 'printLine' && widthOf(thing) <= SMALLEST && isOnSheet(thing));
@@ -64,11 +61,10 @@ function ownThings(page: FlatPage, ground: Raster, maps: Maps, reach: Reach): { 
 /** Whitens the desk. The page is all that lies between its own things, and the smooth paper round them. */
 export function clearSurround(page: FlatPage, { blank, print, pupil, marker }: Layers, maps: Maps): void {
   if (!page.ground) return;
-  const reach = reachOver(page.ground);
-  const { body, own } = ownThings(page, page.ground, maps, reach);
+  const { body, own } = ownThings(page, page.ground, maps);
   if (widthOf(body) < 0) return;
   const inner = grow(body, -MARGIN);
-  const sheet = erode(reach([inner], STEP.faint), 1);
+  const sheet = erode(reach(page.ground, [inner], STEP.faint), 1);
   fill(sheet, inner, 1);
   // A figure's patch covers all of it, and a line's only its middle.
   for (const thing of own) fill(sheet, grow(thing, isLine(thing) ? MARGIN : 1), 1);

@@ -5,22 +5,17 @@ import { without } from '../lists.ts';
 import type { Layers } from '../segment/types.ts';
 
 /**
- * A page with no printed question was copied by hand: its questions stay and
- * their answers go. Writing that could be either stays, for the user to cover.
+ * Where a blank has to keep what the network took for the pupil's: what reads as print and, on a page that was copied
+ * by hand, the questions. There, writing that could be question or answer stays too, for the user to cover.
  */
-function copiedWriting({ sections }: Page, written: readonly Rect[]): Rect[] {
+export function inkToKeep({ rows, sections }: Page, written: readonly Rect[]): Rect[] {
+  const reclaimed = rows.flatMap(({ tokens }) => tokens.filter(({ isReclaimed }) => isReclaimed));
   const questions = sections.flatMap((section) => section.questions);
-  if (sections.length === 0 || questions.some(({ isCopied }) => !isCopied)) return [];
+  if (sections.length === 0 || questions.some(({ isCopied }) => !isCopied)) return reclaimed;
   const parts = questions.flatMap((question) => question.parts);
   const [asked, answered] = [parts.map(({ rect }) => rect), parts.flatMap(({ answer }) => answer?.rect ?? [])];
   const understood = [...asked, ...answered].flatMap((rect) => centredIn(rect, written));
-  return [...asked, ...without(written, understood)];
-}
-
-/** Where a blank has to keep what the network took for the pupil's: copied questions, and what reads as print. */
-export function inkToKeep(page: Page, written: readonly Rect[]): Rect[] {
-  const reclaimed = page.rows.flatMap(({ tokens }) => tokens.filter(({ isReclaimed }) => isReclaimed));
-  return [...reclaimed, ...copiedWriting(page, written)];
+  return [...reclaimed, ...asked, ...without(written, understood)];
 }
 
 export function pixelsOf({ left, top, right, bottom }: Rect, { width }: Size): number[] {
