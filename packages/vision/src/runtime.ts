@@ -16,8 +16,8 @@ export type Model<Data = Float32Array> = (input: Input) => Promise<Tensor<Data>[
 export type Input = Tensor<Uint8Array> & { levels?: Float32Array };
 export type Task = { model: number } & ({ file: Uint8Array; cores: number } | { input: Input });
 
-/** A run blocks its thread, so models have threads of their own. Like sharp's, they serve the whole process. */
 const THREAD = new URL('./model-thread.js', import.meta.url);
+/** A run blocks its thread, so models have threads of their own. Like sharp's, they serve the whole process. */
 const workers: Worker[] = [];
 const waiting = new Map<number, (reply: Tensor<never>[] | Error) => void>();
 let lastId = 0;
