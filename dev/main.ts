@@ -11,7 +11,7 @@ const { TUTOR_URL: url, TUTOR_MODEL: model } = process.env;
 const api = await startDevApi({
   mediaFolder: join(import.meta.dirname, '../.data/media'),
   vision: flags['sample-vision'] ? 'sample' : 'real',
-  tutor: url ? (await import('@notebook/vision')).createTutor({ url, model }) : undefined,
+  tutor: url ? (await import('@notebook/vision/tutor')).createTutor({ url, model }) : undefined,
 }).catch((error: unknown) => {
   console.error(error instanceof StartError ? error.message : error);
   process.exit(1);
