@@ -364,6 +364,11 @@ describe('evidence', () => {
     ]);
   });
 
+  it('crosses a row of zeros that is one short only if the marker did too', () => {
+    const verdictWith = (found) => marks(['50×60='], [pen('300', 6.2, 1)], found)[0][2];
+    expect([verdictWith(), verdictWith({ marks: [mark('cross', at(8, 1))] })]).toEqual(['not-recognised', false]);
+  });
+
   it('never crosses a sum that has lost its end', () => {
     expect(marks(['428-56-'], column(['=428-100', '=328'], 3, 2))).toEqual([['428-56', '328', 'not-recognised']]);
   });

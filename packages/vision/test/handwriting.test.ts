@@ -2,11 +2,13 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { blobOf, whitePaper } from '../src/image/blobs.ts';
 import * as forms from '../src/read/writing/forms.ts';
-import { alone } from '../src/read/writing/pictures.ts';
+import { siftPrint } from '../src/read/writing/leaks.ts';
+import { alone, unsplit } from '../src/read/writing/pictures.ts';
 import { pool } from '../src/read/writing/pool.ts';
 import { readPhrase } from '../src/read/writing/read-phrase.ts';
 import { transcripts } from '../src/read/writing/symbol-reader.ts';
 import { SYMBOLS } from '../src/read/writing/symbol-strip.ts';
+import { EM, typed } from './support/typed-page.ts';
 
 /** One step for each entry: a symbol that is certain, or symbols with their probabilities. */
 const track = (...steps) => ({
@@ -121,5 +123,22 @@ describe('the recogniser', () => {
     };
     const { readings } = await readPhrase(phrase, { emPx: 30, onPage: alone(phrase), isFoot }, readers);
     expect(readings[0].text).toBe(text);
+  });
+});
+
+describe('the look at the unsplit page', () => {
+  it.each([
+    ['takes in a lone digit that passed for print', '0', true],
+    ['stops at the next sum', '8+7=', false],
+  ])('%s', (_, text, isTakenIn) => {
+    const [line] = typed([text]);
+    const [first] = line.tokens;
+    const page = whitePaper(20 * EM, 5 * EM);
+    const row = Math.round((first.top + first.bottom) / 2) * page.width;
+    page.data.fill(0, row + first.left - EM, row + first.right);
+    const blobs = [blobOf(Int32Array.of(row + first.left - EM), page)];
+    const phrase = { ...first, left: first.left - EM, right: first.left - 4, blobs, slope: 0 };
+    const { right } = unsplit(phrase, [], siftPrint([line], [], EM).tokens, page, EM);
+    expect(right > first.left).toBe(isTakenIn);
   });
 });

@@ -57,6 +57,8 @@ function chanceOfFault(version: Version): number {
   if (!digits[0]) return 2e-3;
   // Many pupils run the cap of a 5 into what follows, and every reader then sees a 3.
   if (seen === '3' && meant === '5') return 0.01;
+  // Zeros in a row grow small and run together.
+  if (texts[1].endsWith('00') && texts[1] === `${texts[0]}0`) return 0.004;
   if (areAlike([seen, meant])) return SWAPPED.alike;
   if (seen.length === 1 && meant.length === 1) return SWAPPED.unlike;
   // No reader can doubt ink that it was never shown: a digit, a point, a minus sign or half a fraction.

@@ -28,17 +28,22 @@ function handwritingIn(line: TextLine, print: readonly Token[], ink: readonly Bl
   return written.length > 0 && written.every(isInStep) && tail[0]!.probability > 0.8 ? [] : tail;
 }
 
-const covers = (token: Token, blob: Blob): boolean =>
-  overlapX(token, blob) > 0.4 * Math.min(widthOf(token), widthOf(blob));
+const isFrame = ({ shape }: Token): boolean => shape === 'ring' || shape === 'box';
 
-/** What is written in a ring often touches it, and goes to the print with it. */
+function covers(token: Token, blob: Blob): boolean {
+  const isWithin = isFrame(token) && widthOf(blob) < 0.8 * widthOf(token) && centredIn(token, [blob]).length > 0;
+  return !isWithin && overlapX(token, blob) > 0.4 * Math.min(widthOf(token), widthOf(blob));
+}
+
+/** What is written in a ring or a box often touches it, and goes to the print with it. */
 function writtenWithin(space: Token, ink: readonly Blob[], emPx: number): Blob[] {
   const frame = centredIn(space, ink).find((blob) => Math.min(widthOf(blob), heightOf(blob)) > 0.8 * emPx);
   if (!frame) return [];
   const inside = grow(frame, -0.17 * heightOf(frame));
-  const isInRing = (x: number, y: number): boolean =>
-    Math.hypot((x - centreX(inside)) / widthOf(inside), (y - centreY(inside)) / heightOf(inside)) < 0.5;
-  return piecesOf(frame, isInRing);
+  const distance = space.shape === 'ring' ? Math.hypot : Math.max;
+  const isInside = (x: number, y: number): boolean =>
+    distance(Math.abs(x - centreX(inside)) / widthOf(inside), Math.abs(y - centreY(inside)) / heightOf(inside)) < 0.5;
+  return piecesOf(frame, isInside);
 }
 
 /** Neat handwriting can land in the print layer. Whatever no printed character accounts for may be the pupil's. */
@@ -49,8 +54,10 @@ export function siftPrint(lines: readonly TextLine[], ink: readonly Blob[], emPx
     const tokens = without(line.tokens, handwritingIn(line, all, ink)).filter(({ text }) => text !== ' ');
     return { tokens, ink: own.filter((blob) => tokens.some((token) => covers(token, blob))) };
   });
-  const tokens = sifted.flatMap((line) => line.tokens);
+  // A digit or two on their own may be the end of an answer, so the look at the page must not stop at them.
+  const isLone = (line: Token[]): boolean => line.length <= 2 && line.every(({ text }) => /^[\do]$/i.test(text));
+  const tokens = sifted.flatMap((line) => (isLone(line.tokens) ? [] : line.tokens));
   const printed = sifted.flatMap((line) => line.ink);
-  const inRings = tokens.flatMap((token) => (token.shape === 'ring' ? writtenWithin(token, printed, emPx) : []));
-  return { tokens, leaks: [...without(ink, printed), ...inRings] };
+  const framed = tokens.filter(isFrame).flatMap((space) => writtenWithin(space, printed, emPx));
+  return { tokens, leaks: [...without(ink, printed), ...framed] };
 }

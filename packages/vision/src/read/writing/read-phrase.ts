@@ -90,5 +90,8 @@ export async function readPhrase(phrase: Phrase, setting: Setting, readers: Writ
   }
   const maths = pool(looks, anyMaths);
   const readings = words && !/\d=\d/.test(maths[0]?.text ?? '') ? [words] : maths;
-  return { ...unite([phrase]), ...first, readings, looks, words, space: place?.shape && place };
+  // Where only a sliver of an answer was split off, the page shows where the answer stands.
+  const isPiece = place && heightOf(phrase) < emPx / 2 && seems({ looks: looks.slice(1) }, /\d/);
+  const rect = unite([isPiece && onPage ? framed(onPage, 1, emPx) : phrase]);
+  return { ...rect, ...first, readings, looks, words, space: place?.shape && place };
 }
