@@ -103,8 +103,9 @@ async function expectNothingLost(phones: Phone[], ledger: Ledger): Promise<void>
     mediaKeysOf(record).filter((key) => !(broughtBack.includes(record.id) && ledger.unarchived.has(key))),
   );
   const lacking = needed.filter((key) => !stored.some((file) => file.key === key));
-  // A restore takes with it the pictures that no phone had fetched yet.
-  const lost = lacking.filter((key) => !ledger.wasRestored || phones.some(({ keys }) => keys.includes(key)));
+  // A restore takes with it the pictures that no phone had fetched yet. So does a delete, though another phone joined them.
+  const mayBeGone = (key: string) => ledger.wasRestored || ledger.deletedKeys.has(key);
+  const lost = lacking.filter((key) => !mayBeGone(key) || phones.some(({ keys }) => keys.includes(key)));
   expect(lost, `the server lacks ${lost}`).toEqual([]);
 }
 

@@ -135,6 +135,32 @@ test("a joined question's capture keeps the piece's pictures until the server kn
   await Promise.all(mediaKeysOf((await questionOn(phone, question.id)).pieces).map(media.uri));
 });
 
+test.each(['head', 'rest'])(
+  'the only copy of a picture outlasts its joining on another phone, while an edit of the %s is unsent',
+  async (edited) => {
+    const userId = await world.user();
+    const [phone, other] = await Promise.all([world.phone(userId), world.phone(userId)]);
+    phone.fault = (request) => (request.includes('/media/') ? 'lose-request' : undefined);
+    const [head, rest] = [await addQuestion(phone), await addQuestion(phone, '(2)', { image: true })];
+    await syncAll(phone, other);
+    phone.setOnline(false);
+    await phone.data.questions.edit({ head, rest }[edited].id, { note: '画图' });
+    await other.data.questions.edit(head.id, joinedWith(head, rest, asPiece(rest)));
+    await other.data.questions.remove([rest.id]);
+    await syncAll(other);
+
+    // Of the rest's delete the phone hears first from its push, or from a pull that cannot replace its head.
+    const lost = ['/media/', edited === 'rest' ? 'GET ' : 'POST '];
+    phone.fault = (request) => (lost.some((part) => request.includes(part)) ? 'lose-request' : undefined);
+    phone.setOnline(true);
+    await syncAll(phone);
+    await syncAll(connect(phone));
+
+    expect(phone.keys).toContain(rest.originalImageKey);
+    await other.data.media.uri(rest.originalImageKey);
+  },
+);
+
 async function photographRestOfDraft(phone, capture): Promise<void> {
   const typed = { captureId: capture.id, text: '第5题', pieces: [], answerPictures: [] };
   await typeOnDraft(phone, capture, 0, { text: typed.text });

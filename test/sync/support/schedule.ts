@@ -34,6 +34,8 @@ export class Ledger {
   /** Deleted on a phone that then signed out with unsent work, which it was warned of, or that saved its draft again. */
   readonly maybeDeleted = new Set<string>();
   readonly deletedOn = new Map<string, Phone>();
+  /** The pictures of the questions that were deleted, and not by a join. */
+  readonly deletedKeys = new Set<string>();
   readonly attempts = new Map<string, string>();
   /** For each scan, what may stand for it: its paper, or it and the captures that boxed it again. */
   readonly scans: string[][] = [];
@@ -229,10 +231,12 @@ export const STEPS = {
   },
 
   async delete(phone, ledger, choice) {
-    const question = pick(phone.data.questions.all.value, choice);
+    const question = pick(await questionsOn(phone), choice);
     if (!question) return;
     const undo = await phone.data.questions.remove([question.id]);
-    return choice % 5 < 2 ? undo() : noteDeleted(phone, ledger, question);
+    if (choice % 5 < 2) return undo();
+    noteDeleted(phone, ledger, question);
+    for (const key of mediaKeysOf(question)) ledger.deletedKeys.add(key);
   },
 
   async scan(phone, { scans }, choice) {

@@ -20,15 +20,18 @@ export function startSweep({ store, undoWindows, lifetime }: Context, media: Med
   const folders = new Set<string>();
 
   async function removeUnused(keys: readonly MediaKey[]): Promise<boolean> {
+    // An unsent question hides the server's version of it, which may use a file that only this phone has.
+    const isBehind = store.questions.where(({ unsent, deleted }) => unsent && !deleted).length > 0;
+    const owed = isBehind ? await store.entries.all('upload') : new Map();
     // Unfinished work lets go of its files before that is on disk.
     await store.entries.settled();
     if (undoWindows.heldIds().size > 0) return false;
     const isUsed = usedIn(store, sheets.all.value);
     for (const key of keys) {
-      const used = isUsed(key) || media.lent.has(key);
+      const used = isUsed(key) || media.lent.has(key) || owed.has(key);
       if (!used && !lifetime.closed && mediaKeySchema.safeParse(key).success) await media.remove(key);
     }
-    return true;
+    return !keys.some((key) => owed.has(key));
   }
 
   const sweep = new Chore(lifetime, async () => {

@@ -47,6 +47,8 @@ export function afterPush<Row extends SyncedRow<SyncedRecord>>(
   pushed: Row['record'],
   held: Row['record'] | undefined,
 ): Row {
+  // The pull brings a delete together with the join that caused it, and that still needs the record's files.
+  if (held?.deleted && !row.record.deleted) return { ...row, unsent: false, refusal: null };
   const changedSince = row.record.updatedAt !== pushed.updatedAt;
   if (changedSince) return held ? afterPull(rules, row, held) : { ...row, refusal: null };
   return rules.adopt(row, held ?? pushed);
