@@ -15,7 +15,7 @@ import { decodePhoto, quadOfCrop, unflatten } from './flatten/index.ts';
 import { readAllText } from './read/all-text.ts';
 import { createOcr } from './read/ocr/index.ts';
 import type { OcrModels } from './read/ocr/models.ts';
-import { openMathsReader } from './read/print/index.ts';
+import { openMathsReader } from './read/print/maths-reader.ts';
 import { openSymbolReader } from './read/writing/symbol-reader.ts';
 import { type ReadPage, readPage, type Shot } from './read-page.ts';
 import { openSeparator } from './segment/separate.ts';

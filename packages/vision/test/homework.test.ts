@@ -7,7 +7,7 @@ import { path } from '../../../training/synth/geometry.ts';
 import { BUNDLED_OCR_MODELS } from '../dev/index.ts';
 import { decodePhoto } from '../src/flatten/index.ts';
 import { createOcr } from '../src/read/ocr/index.ts';
-import { openMathsReader } from '../src/read/print/index.ts';
+import { openMathsReader } from '../src/read/print/maths-reader.ts';
 import { openSymbolReader } from '../src/read/writing/symbol-reader.ts';
 import { readPage } from '../src/read-page.ts';
 import { openSeparator } from '../src/segment/separate.ts';

@@ -8,7 +8,8 @@ import { createOcr } from '../src/read/ocr/index.ts';
 import { MATHS_SYMBOLS, MATHS_TRACKS } from '../src/read/print/alphabet.ts';
 import { combine } from '../src/read/print/combine.ts';
 import { withFormulas } from '../src/read/print/formulas.ts';
-import { openMathsReader, readPrint } from '../src/read/print/index.ts';
+import { readPrint } from '../src/read/print/index.ts';
+import { openMathsReader } from '../src/read/print/maths-reader.ts';
 import { textOf } from '../src/read/print/text.ts';
 import { tokensOf } from '../src/read/print/tokens.ts';
 import { gatherLines, loneLines } from '../src/segment/lines.ts';
@@ -154,6 +155,21 @@ test('a printed digit that the split gave to the pen is taken back, with too muc
   expect(textOf(tokens)).toBe('784÷26=');
   expect(tokens[0].isReclaimed).toBe(true);
   expect(tokens[0].probability).toBeLessThan(0.9);
+});
+
+test('an equals sign gets back the stroke that went with the answer beside it, and the answer stays out', async () => {
+  const layers = await typeset('36+27=');
+  const [upper] = findBlobs(layers.print, 250, 6)
+    .sort((a, b) => b.right - a.right)
+    .slice(0, 2)
+    .sort((a, b) => a.top - b.top);
+  writeOn(layers, '63', [upper.right + 2, 136]);
+  for (const at of upper.pixels)
+    [layers.pupil.data[at], layers.print.data[at]] = [
+      layers.print.data[at],
+      at % layers.print.width < upper.left + 6 ? layers.print.data[at] : 255,
+    ];
+  expect(textsOf(await read(layers, { right: upper.right }))).toEqual(['36+27=']);
 });
 
 test("a pupil's answer is never taken back as print", async () => {

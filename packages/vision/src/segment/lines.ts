@@ -42,19 +42,6 @@ function territoriesOf(bands: readonly Band[], page: Size, cellPx: number): Terr
   return { owners, distances, cellAt: (x, y) => ((y / cellPx) | 0) * columns + ((x / cellPx) | 0) };
 }
 
-/** How near a blob comes to each band in whose territory it lies. */
-function approachesOf(blob: Blob, { cellAt, owners, distances }: Territories): Map<number, number> {
-  const nearest = new Map<number, number>();
-  let last = -1;
-  forEachPixel(blob, (x, y) => {
-    const at = cellAt(x, y);
-    if (at !== last && distances[at]! < (nearest.get(owners[at]!) ?? Infinity))
-      nearest.set(owners[at]!, distances[at]!);
-    last = at;
-  });
-  return nearest;
-}
-
 /** Gives each blob to the band that runs through it. One that joins two lines, or a line and a drawing, is cut. */
 export function gatherLines(
   bands: readonly Band[],
@@ -62,13 +49,16 @@ export function gatherLines(
   page: Size,
   textHeightPx: number,
 ): { lines: Line[]; strays: Blob[] } {
-  const territories = territoriesOf(bands, page, Math.max(2, Math.round(textHeightPx / 6)));
-  const { cellAt, owners, distances } = territories;
+  const { cellAt, owners, distances } = territoriesOf(bands, page, Math.max(2, Math.round(textHeightPx / 6)));
   const claims = bands.map(() => ({ held: [] as Blob[], loose: new Set<Blob>() }));
   const strays: Blob[] = [];
   for (const blob of blobs) {
-    const approaches = [...approachesOf(blob, territories)];
-    const crossed = approaches.filter(([, distance]) => distance <= CORE).map(([owner]) => owner);
+    const approaches = new Map<number, number>();
+    forEachPixel(blob, (x, y) => {
+      const at = cellAt(x, y);
+      if (distances[at]! < (approaches.get(owners[at]!) ?? Infinity)) approaches.set(owners[at]!, distances[at]!);
+    });
+    const crossed = [...approaches].filter(([, distance]) => distance <= CORE).map(([owner]) => owner);
     const [nearest] = cheapest(approaches, ([, distance]) => distance) ?? [];
     if (nearest === undefined) {
       strays.push(blob);

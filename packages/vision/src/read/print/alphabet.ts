@@ -53,9 +53,8 @@ export function symbolOf(character: string): string {
   return SYMBOL_OF.get(character)!;
 }
 
-/** Stands for all Chinese characters in the counts of pairs. It is in Unicode's private area. */
-const ANY_CHINESE = '\ue000';
-export const kindOf = (name: string): string => (/[\u4e00-\u9fff]/.test(name) ? ANY_CHINESE : name);
+/** In the counts of pairs, a character of Unicode's private area stands for all Chinese ones. */
+export const kindOf = (name: string): string => (/[\u4e00-\u9fff]/.test(name) ? '\ue000' : name);
 
 /** What a character is counted as among its neighbours. All digits are one, so that no neighbour chooses among them. */
 export const nameOf = (character: string): string =>

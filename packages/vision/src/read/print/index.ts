@@ -10,9 +10,6 @@ import { type PrintReaders, readRibbon } from './read-ribbon.ts';
 import { findSystems } from './systems.ts';
 import { isStacked, spelt, tokensOf } from './tokens.ts';
 
-export { openMathsReader } from './maths-reader.ts';
-export type { PrintReaders } from './read-ribbon.ts';
-
 /** Reads each line into tokens. Lines that are no text, or part of another's fraction, are left out. */
 export async function readPrint(
   lines: readonly PrintLine[],
@@ -30,6 +27,8 @@ export async function readPrint(
   const stacks = texts.flatMap(({ tokens }) => tokens.filter(isStacked));
   const isPart = (line: TextLine): boolean =>
     stacks.some((stack) => widthOf(line) < widthOf(stack) + line.emPx && centredIn(stack, [line]).length > 0);
+  const isLegible = ({ tokens }: TextLine): boolean =>
+    tokens.some(({ shape }) => shape) || sum(tokens.filter(isCharacter), (each) => each.probability - 0.5) > 0;
   return texts.filter((line) => isLegible(line) && (line.tokens.some(isStacked) || !isPart(line)));
 }
 
@@ -50,8 +49,4 @@ async function readLine(line: PrintLine, page: Layers, readers: PrintReaders, si
 function isScrawl(glyphs: readonly Glyph[]): boolean {
   const seen = glyphs.filter(isSeen);
   return seen.filter((glyph) => glyph.text !== WRITTEN && isSure(glyph)).length < Math.min(3, (seen.length - 1) / 3);
-}
-
-function isLegible({ tokens }: TextLine): boolean {
-  return tokens.some(({ shape }) => shape) || sum(tokens.filter(isCharacter), (each) => each.probability - 0.5) > 0;
 }

@@ -7,7 +7,6 @@ import { cutSymbolStrip } from '../writing/symbol-strip.ts';
 import { MATHS_SYMBOLS, MATHS_TRACKS, type MathsTrack } from './alphabet.ts';
 import { type Ribbon, regionOf } from './ribbon.ts';
 
-const MODEL = new URL('../../../models/maths.onnx', import.meta.url);
 /** High enough for powers and indices, and for the near half of a fraction's parts. */
 const STRIP_EMS = 2.15;
 
@@ -22,7 +21,7 @@ export interface Glyph extends Character {
 export type MathsReader = (ribbon: Ribbon) => Promise<Glyph[]>;
 
 export async function openMathsReader(threads: number): Promise<MathsReader> {
-  const read = await openLineReader(MODEL, MATHS_SYMBOLS, threads);
+  const read = await openLineReader(new URL('../../../models/maths.onnx', import.meta.url), MATHS_SYMBOLS, threads);
   return async (ribbon) => {
     const region = regionOf(ribbon, STRIP_EMS);
     const tracks = await read(cutSymbolStrip(ribbon, region));

@@ -13,6 +13,7 @@ type Dispute = Span & { gain: number; isReclaimed: boolean };
 /** Neat handwriting often reads as print, though seldom this surely throughout. */
 const isPrintLike = (glyphs: Glyph[]): boolean => sum(glyphs, (each) => each.probability) > 0.8 * glyphs.length;
 const isPrinted = (glyph: Glyph): boolean => isCharacter(glyph) && glyph.text !== WRITTEN;
+const isSign = ({ text }: Glyph): boolean => /[-=≈+÷]/.test(text);
 /** High enough to show whether the ink keeps to the line, as print does. */
 const LOOK_EMS = 0.8;
 
@@ -31,6 +32,9 @@ export async function mend(cut: Cut, seen: Glyph[], spaces: Space[], maths: Math
     .map(({ from, to }) => ({ from: from - emPx / 5, to: to + emPx / 5 }));
   if (spans.length === 0 || !isPrintLike(printed)) return [];
   const asPhotographed = await readParts(cut.recut({ from: 0, to: width }, LOOK_EMS, 'even'), spans, maths);
+  // A sign that lost a stroke to the answer beside it is judged apart from that answer.
+  for (const { x } of asPhotographed.filter((glyph) => isSign(glyph) && unread[Math.round(glyph.x)]))
+    if (printed.some((own) => Math.abs(own.x - x) < emPx / 3)) spans.push({ from: x - emPx / 2, to: x + emPx / 2 });
   return spans.flatMap(({ from, to }) => {
     const read = asPhotographed.filter((glyph) => isSeen(glyph) && glyph.x >= from && glyph.x <= to);
     // A bracket or a bar is as likely to be the side of a ring.
@@ -38,7 +42,8 @@ export async function mend(cut: Cut, seen: Glyph[], spaces: Space[], maths: Math
     const before = (glyph: Glyph): number =>
       printed.find(({ text, x }) => text === glyph.text && Math.abs(x - glyph.x) < reachOf(glyph))?.probability ?? 0;
     const gain = Math.max(0, ...missed.map((glyph) => glyph.probability - before(glyph)));
-    const isReclaimed = gain > 0.4 && to < width && missed.length === read.length && isPrintLike(missed);
+    const isAlone = missed.length === read.length || read.filter(isCharacter).every(isSign);
+    const isReclaimed = gain > 0.4 && to < width && isAlone && isPrintLike(missed);
     if (isReclaimed) Object.assign(cut.ribbon, cut.recut({ from, to }, LOOK_EMS, 'even'));
     return isReclaimed || missed.some(({ text }) => text !== '=') ? { from, to, gain, isReclaimed } : [];
   });

@@ -17,6 +17,7 @@ export type Surroundings = (columns: Span) => Ribbon;
 
 /** A mark this faint is still followed up, since the ink then has to bear it out. */
 const WORTH_A_LOOK = 0.25;
+const isBarEnd = ({ text }: Glyph): boolean => text === FRACTION.opening || text === FRACTION.closing;
 
 /** The maths reader says where a stack is, and its ink says where to cut it. */
 export function findStacks(glyphs: readonly Glyph[], ribbon: Ribbon, surroundings: Surroundings): Stack[] {
@@ -32,8 +33,6 @@ export function findStacks(glyphs: readonly Glyph[], ribbon: Ribbon, surrounding
   }
   return stacks;
 }
-
-const isBarEnd = ({ text }: Glyph): boolean => text === FRACTION.opening || text === FRACTION.closing;
 
 function fractionAt(end: Glyph, rest: readonly Glyph[], ribbon: Ribbon, surroundings: Surroundings): Stack {
   const { emPx, middle, width } = ribbon;

@@ -15,6 +15,8 @@ const LIKE_A_SIDE = /^[1a-z[\]|^]/i;
 const STRAY = 0.29;
 /** Paper this wide is a gap whatever was read. After a stop, it tells `3. 36` from `3.36`. */
 const GAP_EMS = { afterStop: 0.35, other: 1.2 };
+/** Many printers leave a gap after a decimal point. A question's number follows no Chinese and no operator. */
+const OPEN_DECIMAL = /(?:[-+×÷] ?|[=≈<>\p{Script=Han}])\d{1,6}\. \d$/u;
 
 /** Gives each glyph its place on the page, and puts in the line's answer spaces and wide gaps. */
 export function tokensOf(glyphs: readonly Glyph[], ribbon: Ribbon, line: PrintLine): Token[] {
@@ -28,13 +30,8 @@ export function tokensOf(glyphs: readonly Glyph[], ribbon: Ribbon, line: PrintLi
     const isApart = before && before.text !== ' ' && token.text !== ' ' && token.left - before.right > leastPx;
     return isApart ? [gapBetween(before, token), token] : token;
   });
-  return spaced.filter((_, at) => !isInDecimal(spaced, at));
-}
-
-/** Many printers leave a gap after a decimal point. A question's number follows no Chinese and no operator. */
-function isInDecimal(tokens: readonly Token[], at: number): boolean {
-  const isNarrowGap = tokens[at]!.text === ' ' && widthOf(tokens[at]!) < 0.8 * heightOf(tokens[at]!);
-  return isNarrowGap && /(?:[-+×÷] ?|[=≈<>\p{Script=Han}])\d{1,6}\. \d$/u.test(spelt(tokens.slice(0, at + 2)));
+  const isNarrowGap = (token: Token): boolean => token.text === ' ' && widthOf(token) < 0.8 * heightOf(token);
+  return spaced.filter((token, at) => !(isNarrowGap(token) && OPEN_DECIMAL.test(spelt(spaced.slice(0, at + 2)))));
 }
 
 /** What is left of ticks, answers and a table's borders gathers at the ends of a line. */
