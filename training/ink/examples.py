@@ -102,6 +102,9 @@ def example(random: Generator, page: Bytes, side: int) -> Example:
     darkness, pens, maps = _cut(random, page, photo_side, em_px, side // MAP_STEP_PX)
     pupil, teacher, highlighted = (as_image(channel) for channel in cv2.split(pens))
 
+    if random.random() < 0.12:
+        drawn = blur(as_image(maps[..., MAPS.index("figure")]), 1)
+        darkness = inks.second_colour(random, darkness, resize(ramp(drawn, 0, 0.1), photo_side))
     strength = random.uniform(0.45, 0.8) if random.random() < 0.15 else random.uniform(0.8, 0.98)
     if random.random() < 0.12:
         # A photocopy gives both inks one texture, so that only shape tells them apart.

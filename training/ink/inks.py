@@ -14,6 +14,13 @@ TEACHER_PEN_SHARES = (0.03, 0.015, 0.035, 0.9, 0.02)
 HIGHLIGHTER_HUES = (0.15, 0.16, 0.27, 0.92, 0.98, 0.09, 0.52, 0.72)
 
 
+def second_colour(random: Generator, darkness: Image, where: Image) -> Image:
+    """Workbooks print their drawings in a second ink, most often a pink that is close to the marker's."""
+    hue = random.normal(0.91, 0.03) % 1 if random.random() < 0.6 else random.random()
+    colour = colorsys.hsv_to_rgb(hue, random.uniform(0.45, 0.9), random.uniform(0.6, 0.95))
+    return as_image(darkness * (1 - where[..., None] * as_image(colour)))
+
+
 def press(random: Generator, darkness: Image, em_px: float) -> tuple[Image, Image]:
     """Returns the RGB darkness of the print as a press or copier leaves it, and its coverage."""
     side = len(darkness)
