@@ -43,6 +43,10 @@ let gate: ReturnType<typeof createGate> | undefined;
 const world = createWorld({
   vision: {
     ...sampleVision,
+    async restorePage(job, signal) {
+      await gate?.passed;
+      return sampleVision.restorePage(job, signal);
+    },
     async readMistakes(job, signal) {
       await gate?.passed;
       if (job.photo.length > 2 * JPEG.length) throw new PhotoError('nothing-readable', 'Blank');
@@ -338,4 +342,53 @@ test("another phone's reading that a restore has lost does not count as unsent f
   await restore();
   await syncAll(phone, connect(other), other);
   expect(other.data.sync.status.value.unsent).toBe(0);
+});
+
+test('a phone that lacks the photo of such a reading does not call it off', async () => {
+  const userId = await world.user();
+  const [phone, other] = await Promise.all([world.phone(userId), world.phone(userId)]);
+  const capture = await reaches(phone, await scan(phone, 'mistake', { boxes: 1 }), 'done');
+  const restore = await backUp(world.api, userId);
+  gate = createGate();
+  await photographRestOfDraft(phone, capture);
+  await syncAll(phone, other);
+  phone.setOnline(false);
+  await restore();
+  gate.open();
+  await syncAll(other, other);
+  gate = createGate();
+  await syncAll(connect(phone), other);
+  gate.open();
+  await eventually(async () => expect(await reviewOn(phone, capture)).toMatchObject([{ edit: READ_REST }]));
+});
+
+test("a paper's reading that a restore has lost does not count as unsent once its pages have come with the paper", async () => {
+  const userId = await world.user();
+  const [phone, other] = await Promise.all([world.phone(userId), world.phone(userId)]);
+  const restore = await backUp(world.api, userId);
+  gate = createGate();
+  const capture = await scan(phone, 'paper');
+  await syncAll(phone, other);
+  other.setOnline(false);
+  gate.open();
+  await reaches(phone, capture, 'done');
+  await restore();
+  await syncAll(phone, connect(other), other);
+  expect(other.data.sync.status.value.unsent).toBe(0);
+  expect(other.data.papers.all.value).toMatchObject([{ pages: [{ restoredPageKey: expect.any(String) }] }]);
+});
+
+test('a piece whose photo the server lacked is offered again after a restore', async () => {
+  const userId = await world.user();
+  const phone = await world.phone(userId);
+  const restore = await backUp(world.api, userId);
+  const question = await addQuestion(phone, '第5题');
+  phone.setOnline(false);
+  const photoKey = await photographRest(phone, question, (edit) => phone.data.questions.edit(question.id, edit));
+  await phone.data.media.remove(photoKey);
+  const [{ captureId }] = (await questionOn(phone, question.id)).pieces;
+  await reaches(connect(phone), { id: captureId }, 'failed');
+  await phone.data.media.keep(phone.disk.temporary(JPEG), photoKey);
+  await restore();
+  await eventually(async () => expect(await questionOn(phone, question.id)).toMatchObject(READ_REST));
 });

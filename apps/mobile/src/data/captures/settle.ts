@@ -127,6 +127,13 @@ function keepsRemovedPage({ papers }: Store, { paperId, status, restoredPageIds 
   return paper.pages.every(({ id, restoredPageKey }) => restoredPageKey || !restoredPageIds.includes(id));
 }
 
+/** After a server's restore, a phone that had yet to hear a paper's result submits it again, without its photos. */
+function wasReadElsewhere({ papers }: Store, { id, paperId, status, onServer }: CaptureSummary): boolean {
+  const paper = paperId && status === 'failed' && !onServer ? papers.summaries.get(paperId)?.paper : undefined;
+  const pages = paper?.pages.filter(({ captureId }) => captureId === id) ?? [];
+  return pages.length > 0 && pages.every(({ restoredPageKey }) => restoredPageKey);
+}
+
 /** Tells the captures that the user has deleted: themselves, with their paper or a page, or with their last question. */
 function unwantedIn({ store, clock }: Context): (capture: CaptureSummary) => boolean {
   const { questions, papers, state } = store;
@@ -140,10 +147,12 @@ function unwantedIn({ store, clock }: Context): (capture: CaptureSummary) => boo
     paperId !== null && papers.summaries.get(paperId)?.deleted === true;
   return (capture) => {
     const { id, shown, paperId, boxedPaperId, deletionsToSpend, onServer, reviewed, updatedAt } = capture;
-    if (!shown || isGone(paperId) || keepsRemovedPage(store, capture)) return true;
+    if (!shown || isGone(paperId) || keepsRemovedPage(store, capture) || wasReadElsewhere(store, capture)) return true;
     // Another phone's is left for that phone to delete, which it never will if it has been wiped.
-    if (capture.readsPieces)
-      return updatedAt ? Date.parse(updatedAt) + DAY_MS < clock.nowMs() : capture.status === 'failed';
+    if (capture.readsPieces) {
+      const idleSince = updatedAt ?? (capture.status === 'failed' ? capture.createdAt : null);
+      return idleSince !== null && Date.parse(idleSince) + DAY_MS < clock.nowMs();
+    }
     if (kept.has(id)) return isGone(boxedPaperId);
     if (deletionsToSpend === null) return false;
     const deleted = deletions.get(id) ?? 0;

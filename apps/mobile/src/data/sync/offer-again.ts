@@ -25,6 +25,8 @@ export async function offerEverythingAgain(
     await captures.update(ids, (row): CaptureRow => {
       const { server, queued } = row;
       const grade = grades.get(row.id) ?? null;
+      // Its photo may have been lost between the upload and the request.
+      if (!server && row.failure === 'photo-missing') return { ...row, failure: null, errand: 'submit' };
       if (!server) return queued ? row : { ...row, errand: 'delete' };
       if (finishedOf(row, grade)) return { ...row, owed: { grade } };
       // A paper holds its restored pages itself.

@@ -26,8 +26,8 @@ export function countOnlyHere(
   const uploading = new Set([...uploads].filter((key) => !counted.has(key)).map(folderOf));
   const corrected = store.state.under(CHANGES_PREFIX);
   const captures = store.captures.where(
-    ({ id, errand, owed, onServer, deleted }) =>
-      errand || owed || !(onServer || deleted) || uploading.has(id) || corrected.has(id),
+    ({ id, errand, owed, onServer, deleted, readsPieces }) =>
+      errand || owed || !(onServer || deleted || readsPieces) || uploading.has(id) || corrected.has(id),
   );
   const records = [...questions, ...papers];
   const { reviews, scans } = unsavedWork(store);
