@@ -88,6 +88,8 @@ async function expectNothingLost(phones: Phone[], ledger: Ledger): Promise<void>
     ...holders.flatMap((each) => pictureIdsIn(each)),
     ...removedPictures.map((name) => name.split(' ')[1]),
   ];
+  for (const name of addedPictures)
+    expect([...pictures, ...ledger.deletedPictures], 'an added picture was lost').toContain(name.split(' ')[1]);
   for (const [id, scan] of ledger.draftedPictures)
     expect(pictures.includes(id) || deletedFrom(scan).length > 0, "a draft's picture was lost").toBe(true);
 

@@ -36,6 +36,8 @@ export class Ledger {
   readonly deletedOn = new Map<string, Phone>();
   /** The pictures of the questions that were deleted, and not by a join. */
   readonly deletedKeys = new Set<string>();
+  /** The pieces and answer pictures that the user saw on those questions. */
+  readonly deletedPictures: string[] = [];
   readonly attempts = new Map<string, string>();
   /** For each scan, what may stand for it: its paper, or it and the captures that boxed it again. */
   readonly scans: string[][] = [];
@@ -237,6 +239,7 @@ export const STEPS = {
     if (choice % 5 < 2) return undo();
     noteDeleted(phone, ledger, question);
     for (const key of mediaKeysOf(question)) ledger.deletedKeys.add(key);
+    ledger.deletedPictures.push(...pictureIdsIn(question));
   },
 
   async scan(phone, { scans }, choice) {

@@ -42,6 +42,18 @@ export function withChangesCounted<Edited extends Version>(version: Edited, befo
   return stamp({ ...version, pictureChanges }, ['pictureChanges'], times.at(-1)!);
 }
 
+/** Counts every picture of a question that is being deleted, so that its tombstone tells which its user knew of. */
+export function withAllCounted(question: Question): Question {
+  return withChangesCounted(stamp(question, PICTURE_LISTS, question.updatedAt));
+}
+
+/** Whether a user added a picture to `question` that its delete knew nothing of. An older app's delete does not say. */
+export function missedPictureOf(tombstone: Version, question: Version): boolean {
+  const countIn = ({ pictureChanges }: Version, id: string): number => pictureChanges?.[id] ?? 0;
+  const isMissed = (id: string): boolean => countIn(question, id) > countIn(tombstone, id);
+  return writtenAt(tombstone, 'pictureChanges') !== '' && pictureIdsIn(question).some(isMissed);
+}
+
 /**
  * An older app sends the counts back as it got them. If its list is the later one, all that it lists stays, since it
  * may have added that again. What it lacks goes if it has a count for that, or if nobody has.

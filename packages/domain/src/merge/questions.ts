@@ -26,6 +26,12 @@ function compareReadings(a: Question, b: Question): number {
   );
 }
 
+/** The counts that a tombstone keeps. It keeps none if they are too many to be sent. */
+function countsOf({ pictureChanges, editedAt: { pictureChanges: countedAt } }: Question): Partial<Question> {
+  if (!countedAt || !questionSchema.shape.pictureChanges.safeParse(pictureChanges).success) return {};
+  return { pictureChanges, editedAt: { pictureChanges: countedAt } };
+}
+
 export const questionRules: RecordRules<Question> = {
   merge(held, offered) {
     const [base, other] = compareReadings(offered, held) > 0 ? [offered, held] : [held, offered];
@@ -50,6 +56,7 @@ export const questionRules: RecordRules<Question> = {
   emptied: (question) => ({
     ...question,
     ...DEFAULTS,
+    ...countsOf(question),
     text: '',
     myAnswer: '',
     correctAnswer: '',

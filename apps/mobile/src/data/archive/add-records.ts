@@ -1,12 +1,11 @@
-import { type Attempt, MAX, mediaKeysOf, paperRules, questionRules, readsPieces } from '@notebook/domain';
+import { type Attempt, MAX, mediaKeysOf, paperRules, readsPieces } from '@notebook/domain';
 import { batchArray } from 'rxdb';
 import { gradeKey } from '../captures/results.ts';
 import { mergeReviews, reviewKey } from '../captures/review.ts';
 import { SCAN_PREFIX, scanKey, type UnfinishedScan } from '../captures/unfinished-scan.ts';
-import { derivedId } from '../ids.ts';
 import type { ImportedArchive } from '../services/index.ts';
 import { captureRow } from '../store/capture-row.ts';
-import { moveAttempts, questionRow, withNewAttempts } from '../store/question-row.ts';
+import { withQuestion } from '../store/question-row.ts';
 import type { Store } from '../store/store.ts';
 import { syncedRow, usableId, withRecord } from '../store/synced-row.ts';
 import { byId } from '../store/table.ts';
@@ -27,12 +26,8 @@ async function addQuestions({ questions }: Store, records: Records, begin: Begin
     const incoming = new Map(batch.map((question) => [usableId(questions.summaries, question.id), question]));
     await questions.upsert(incoming.keys(), (row, id) => {
       const question = incoming.get(id)!;
-      const own = attemptsOf.get(question.id)!;
-      const attempts = id === question.id ? own : moveAttempts(own, id, (attemptId) => derivedId(id, attemptId));
       if (!row || row.hidden) added += 1;
-      const record = { ...question, id };
-      const merged = row && withRecord({ ...row, hidden: false }, questionRules.merge(row.record, record));
-      return withNewAttempts(merged ?? questionRow(record, true), attempts);
+      return withQuestion(row, id, question, attemptsOf.get(question.id)!);
     });
     await wrote(batch.length);
   }

@@ -8,6 +8,7 @@ import {
   questionSchema,
   redosIn,
   toInstant,
+  withAllCounted,
   withPiece,
 } from '@notebook/domain';
 import { deepEqual } from 'rxdb';
@@ -29,7 +30,7 @@ import { draftFromGradeItem } from './from-grade-item.ts';
 import { carriedOver, repeatAttemptId, UNCOMPARED_KEY } from './repeats.ts';
 
 function emptied(row: QuestionRow): QuestionRow {
-  return { ...row, record: questionRules.emptied(row.record), attempts: [], unsentAttemptIds: [] };
+  return { ...row, record: questionRules.emptied(withAllCounted(row.record)), attempts: [], unsentAttemptIds: [] };
 }
 
 export function createQuestions(context: Context, media: Media): QuestionService {

@@ -7,12 +7,14 @@ import {
   mediaKeysOf,
   type Piece,
   type Question,
+  questionRules,
   redosIn,
   textMayTell,
 } from '@notebook/domain';
+import { derivedId } from '../ids.ts';
 import type { QuestionSummary } from '../services/index.ts';
 import { packHistory } from './history.ts';
-import { isShown, type SyncedRow, type SyncedSummary, syncedRow } from './synced-row.ts';
+import { isShown, type SyncedRow, type SyncedSummary, syncedRow, withRecord } from './synced-row.ts';
 import { byId, idsOf, type Summariser } from './table.ts';
 
 /** A question's attempts live in its row, so a redo and the progress that it gives are one write. */
@@ -107,6 +109,19 @@ export function moveAttempts(
     questionId,
     overrules: overrules && idFor(overrules),
   }));
+}
+
+/** The row at `id` once a question and its attempts are merged into it, from that id or another. */
+export function withQuestion(
+  row: QuestionRow | undefined,
+  id: string,
+  question: Question,
+  attempts: readonly Attempt[],
+): QuestionRow {
+  const record = { ...question, id };
+  const merged = row && withRecord({ ...row, hidden: false }, questionRules.merge(row.record, record));
+  const moved = id === question.id ? attempts : moveAttempts(attempts, id, (attemptId) => derivedId(id, attemptId));
+  return withNewAttempts(merged ?? questionRow(record, true), moved);
 }
 
 /** Takes in attempts as the server holds them. */

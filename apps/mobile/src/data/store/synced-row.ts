@@ -53,9 +53,13 @@ export function automaticStamp(previous: Instant): Instant {
   return toInstant(Date.parse(previous) + 1);
 }
 
+export function nextId(deletedId: string): string {
+  return derivedId(deletedId, 'again');
+}
+
 /** A delete stays a delete, so what is saved or imported again afterwards takes the next id in a fixed chain. */
 export function usableId(summaries: ReadonlyMap<string, SyncedSummary>, sourceId: string): string {
   let id = sourceId;
-  while (summaries.get(id)?.deleted) id = derivedId(id, 'again');
+  while (summaries.get(id)?.deleted) id = nextId(id);
   return id;
 }

@@ -2,7 +2,7 @@ import { type Paper, paperRules, type Question, questionRules } from '@notebook/
 import { deepEqual } from 'rxdb';
 import type { PaperRow } from '../store/paper-row.ts';
 import { type QuestionRow, questionRow, withServerAttempts } from '../store/question-row.ts';
-import { type SyncedRecord, type SyncedRow, syncedRow } from '../store/synced-row.ts';
+import { isShown, type SyncedRecord, type SyncedRow, syncedRow } from '../store/synced-row.ts';
 
 /** How one kind of record meets the server's version of it. */
 export interface MergeRules<Row extends SyncedRow<SyncedRecord>> {
@@ -32,7 +32,8 @@ export function afterPull<Row extends SyncedRow<SyncedRecord>>(
   pulled: Row['record'],
 ): Row {
   if (!row || pulled.deleted) return rules.adopt(row, pulled);
-  if (row.record.deleted) return { ...row, unsent: true };
+  // A delete that can still be undone must not seem to have known of this version.
+  if (!isShown(row)) return { ...row, unsent: true };
   // What was sent is in every later version, unless the server has been restored from a backup.
   if (!row.unsent && deepEqual(rules.merge(pulled, row.record), rules.merge(pulled, pulled)))
     return rules.adopt(row, pulled);
@@ -50,6 +51,6 @@ export function afterPush<Row extends SyncedRow<SyncedRecord>>(
   // The pull brings a delete together with the join that caused it, and that still needs the record's files.
   if (held?.deleted && !row.record.deleted) return { ...row, unsent: false, refusal: null };
   const changedSince = row.record.updatedAt !== pushed.updatedAt;
-  if (changedSince) return held ? afterPull(rules, row, held) : { ...row, refusal: null };
-  return rules.adopt(row, held ?? pushed);
+  if (held && (changedSince || row.hidden)) return afterPull(rules, row, held);
+  return changedSince ? { ...row, refusal: null } : rules.adopt(row, held ?? pushed);
 }

@@ -5,6 +5,7 @@ import { withServerCapture } from '../store/capture-row.ts';
 import { withServerAttempts } from '../store/question-row.ts';
 import { byId } from '../store/table.ts';
 import { afterPull, paperRows, questionRows } from './merge.ts';
+import { keepMissedAdditions } from './missed-additions.ts';
 import type { News } from './news.ts';
 
 /** Each page is at most about a megabyte. */
@@ -43,9 +44,10 @@ export async function pullQuestions(context: Context, news: News): Promise<void>
   const { api, store } = context;
   const held = new Map<string, Attempt[]>();
   let saveAttemptCursor: (() => Promise<void>) | undefined;
-  function keep(questions: Question[]): Promise<void> {
+  async function keep(questions: Question[]): Promise<void> {
+    await keepMissedAdditions(store, questions);
     const pulled = byId(questions);
-    return store.questions.upsert(pulled.keys(), (row, id) =>
+    await store.questions.upsert(pulled.keys(), (row, id) =>
       withServerAttempts(afterPull(questionRows, row, pulled.get(id)!), held.get(id) ?? []),
     );
   }

@@ -17,6 +17,7 @@ import { JoinSheet } from '../question/join-sheet.tsx';
 import { usePieceStrings } from '../question/piece-strings.ts';
 import { asPiece, draftOfPiece, joinedWith, neighboursOf } from '../question/pieces.ts';
 import { useQuestionStrings } from '../question/strings.ts';
+import { joinSaved } from './join-saved.ts';
 
 interface PieceActions {
   menuOf(piece: Piece): (Action & { danger?: boolean })[];
@@ -64,8 +65,7 @@ export function usePieces(question: Question): PieceActions {
     checkedEdit(joinedWith(question, other, piece));
     await afterSheetCloses();
     if (!(await confirm({ title: t('joinAsk'), body: t('joinBody'), confirmLabel: t('join') }))) return;
-    await edit(joinedWith(question, other, piece));
-    await questions.remove([other.id]);
+    await joinSaved(questions, question, other, piece);
   }
 
   return {

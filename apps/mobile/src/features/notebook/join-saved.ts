@@ -1,0 +1,16 @@
+import type { Piece, Question } from '@notebook/domain';
+import type { QuestionService } from '../../data/index.ts';
+import { joinedWith } from '../question/pieces.ts';
+
+/** Makes `other` a piece of `question`. Another phone may have changed or deleted either while the user was choosing. */
+export async function joinSaved(
+  questions: QuestionService,
+  question: Question,
+  other: Question,
+  piece: Piece,
+): Promise<void> {
+  const [latest = other] = await questions.get([other.id]);
+  await questions.edit(question.id, joinedWith(question, latest, piece), question);
+  const [joined] = await questions.get([question.id]);
+  if (joined) await questions.remove([other.id]);
+}
