@@ -2,11 +2,13 @@ import { readFile } from 'node:fs/promises';
 import type { FlatPage } from '../flatten/types.ts';
 import { resize } from '../image/plane.ts';
 import type { Raster } from '../image/raster.ts';
+import { heightOf } from '../image/rects.ts';
 import { percentile } from '../lists.ts';
 import { openModel } from '../runtime.ts';
 import { Doubts } from './doubts.ts';
 import { settleHighlights } from './highlights.ts';
 import { type Look, lookAt, MAP_CELL_PX } from './network.ts';
+import { findPatches } from './patches.ts';
 import { splitLayers } from './restore.ts';
 import { BANDS_PER_CHARACTER } from './spines.ts';
 import { clearSurround } from './surround.ts';
@@ -18,6 +20,7 @@ const MODEL = new URL('../../models/ink.onnx', import.meta.url);
 /** The heights of print that the network knows well. */
 const TRAINED_PX = { least: 16, usual: 21, most: 29 };
 const FEWEST_BAND_CELLS = 30;
+const MANY_FIGURES = 8;
 const MOST_ENLARGEMENT = 2.5;
 /** Small print is enlarged only up to this many pixels, which bounds the time that a page takes. */
 const MOST_ENLARGED_PIXELS = 3_500_000;
@@ -40,6 +43,15 @@ function printHeightPx({ data, width }: Raster): number | undefined {
   return percentile(thicknesses, 0.5) * MAP_CELL_PX * BANDS_PER_CHARACTER;
 }
 
+/** Print far larger than the rest of its page comes out as many small figures, one for each character. */
+function mayHaveLargePrint({ maps, page }: Look): boolean {
+  const heightsPx = findPatches(maps, ['figure'], page).map(heightOf);
+  return heightsPx.filter((px) => px > TRAINED_PX.usual && px < 4 * TRAINED_PX.usual).length >= MANY_FIGURES;
+}
+
+const shareOfLines = ({ maps: { printLine } }: Look): number =>
+  printLine.data.reduce((total, value) => total + value, 0) / printLine.data.length;
+
 export async function openSeparator(threads: number, model: string | URL = MODEL): Promise<Separator> {
   const network = await openModel<Uint8Array>(await readFile(model), { cores: threads });
   return async (page, signal) => {
@@ -58,6 +70,8 @@ export async function openSeparator(threads: number, model: string | URL = MODEL
     // Rarely, large writing or a textured desk has misled the first measure too far.
     const seenPx = (TRAINED_PX.usual * scaleFor(page.textHeightPx)) / scaleFor(textHeightPx);
     if (seenPx < TRAINED_PX.least || seenPx > TRAINED_PX.most) [look, textHeightPx] = await lookFor(textHeightPx);
+    const [further] = mayHaveLargePrint(look) ? await lookFor(1.6 * textHeightPx) : [look];
+    if (shareOfLines(further) > 1.25 * shareOfLines(look)) [look, textHeightPx] = [further, 1.6 * textHeightPx];
 
     const doubts = new Doubts(look);
     weigh(doubts, look, (textHeightPx * look.page.width) / even.width);
