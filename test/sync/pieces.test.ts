@@ -15,7 +15,7 @@ import { expect, test } from 'vitest';
 import { sampleVision } from '../../apps/api/dev/sample-vision.ts';
 import { aPiece, aQuestion, minute } from '../../apps/api/test/support/records.ts';
 import { createGate } from '../../apps/api/test/support/test-api.ts';
-import { asPiece, joinedWith } from '../../apps/mobile/src/features/question/pieces.ts';
+import { asPiece, draftOfPiece, joinedWith } from '../../apps/mobile/src/features/question/pieces.ts';
 import {
   addQuestion,
   boxRest,
@@ -220,6 +220,59 @@ test('what three phones photographed for one question or its draft while apart i
     expect(held.pieces.map(isRead)).toEqual([true, true, true, true]);
     expect(held.answerPictures).toHaveLength(3);
     await Promise.all(mediaKeysOf(held).map(reviewer.data.media.uri));
+  });
+});
+
+async function splitOff({ data: { questions } }, questionId: string) {
+  const [question] = await questions.get([questionId]);
+  const [piece] = question.pieces;
+  const apart = await questions.saveDraft(piece.captureId, draftOfPiece(piece, question));
+  await questions.edit(questionId, changePieces(question, []));
+  return apart;
+}
+
+test('a piece keeps its picture when another phone splits it off before hearing of its reading', async () => {
+  const userId = await world.user();
+  const [phone, other] = await Promise.all([world.phone(userId), world.phone(userId)]);
+  const question = await addQuestion(phone);
+  phone.fault = (request) => (request.includes(ADDED_CUT_PREFIX) ? 'lose-request' : undefined);
+  gate = createGate();
+  await photographRest(phone, question, (edit) => phone.data.questions.edit(question.id, edit));
+  await syncAll(phone, other);
+  other.setOnline(false);
+  const { captureId, originalImageKey } = await splitOff(other, question.id);
+
+  // A reading that has begun ends before the picture gets through.
+  if ((await first(phone.data.captures.observe(captureId))).status === 'pending') await syncAll(connect(phone));
+  gate.open();
+  await first(phone.data.questions.all, ([read]) => !read.hasUnerasedPiece);
+  await syncAll(phone);
+  await syncAll(connect(other), connect(phone));
+
+  await other.data.media.uri(originalImageKey);
+});
+
+test("the only copy of a piece's picture outlasts a split that its phone hears of from a push", async () => {
+  const userId = await world.user();
+  const [phone, other] = await Promise.all([world.phone(userId), world.phone(userId)]);
+  phone.setOnline(false);
+  const question = await addQuestion(phone);
+  await photographRest(phone, question, (edit) => phone.data.questions.edit(question.id, edit));
+  const PUSH = 'POST /v1/sync/questions';
+  phone.fault = (request) => (request === PUSH ? 'lose-reply' : 'lose-request');
+  phone.setOnline(true);
+  await syncAll(phone, other);
+  await splitOff(other, question.id);
+  await syncAll(other);
+
+  phone.fault = (request) => (request === PUSH ? undefined : 'lose-request');
+  await syncAll(phone, phone);
+
+  await eventually(async () => {
+    await syncAll(connect(phone), other);
+    const [apart] = other.data.questions.all.value;
+    expect(apart).toMatchObject({ text: '解方程 2x+3=11' });
+    await other.data.media.uri(apart.originalImageKey);
   });
 });
 

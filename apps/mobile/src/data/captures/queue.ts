@@ -1,4 +1,12 @@
-import { ApiError, type Capture, costsScan, FREE_LIMITS, type Limit, type MediaKey } from '@notebook/domain';
+import {
+  ApiError,
+  type Capture,
+  costsScan,
+  FREE_LIMITS,
+  type Limit,
+  type MediaKey,
+  mediaKeysOf,
+} from '@notebook/domain';
 import pLimit from 'p-limit';
 import { deepEqual } from 'rxdb';
 import { Subject, Subscription } from 'rxjs';
@@ -10,7 +18,7 @@ import { isRefusal } from '../session/api-client.ts';
 import { withSavedWholePages } from '../store/capture-drafts.ts';
 import { type CaptureRow, type CaptureSummary, requestOf, withServerCapture } from '../store/capture-row.ts';
 import { Chore } from '../support/chore.ts';
-import { hasUnsentRecords, holdsItsPlace, savedOrJoinedIn } from './settle.ts';
+import { hasUnsentRecords, holdsItsPlace, piecesToRead, savedOrJoinedIn } from './settle.ts';
 
 export interface Progress {
   uploaded: Set<MediaKey>;
@@ -106,6 +114,8 @@ export class CaptureQueue {
     const { store } = this.context;
     // Stored pages, and the photos of a capture that was refused over a limit, should be on the server already.
     if (!requestOf(row)!.fromStoredPages && !row.refusal) await this.uploadPhotos(row, progress);
+    // The reading frees these on this phone, while another may have made a question of one that it has not fetched.
+    for (const key of new Set(mediaKeysOf(await piecesToRead(store, row.id)))) await offerFile(this.media, key);
     if (hasUnsentRecords(store, store.captures.summaries.get(row.id)!)) await this.sendRecords();
     if (store.captures.summaries.get(row.id)?.errand !== row.errand) return;
     const capture = await this.call(row).catch(async (error) => {

@@ -1,4 +1,4 @@
-import { capturesAwaitedBy, DAY_MS } from '@notebook/domain';
+import { capturesAwaitedBy, DAY_MS, isRead, type Piece } from '@notebook/domain';
 import type { Context } from '../context.ts';
 import { folderOf } from '../media/media.ts';
 import { draftsOf, type IsSaved } from '../store/capture-drafts.ts';
@@ -34,6 +34,12 @@ export function savedOrJoinedIn(store: Store): IsSaved {
 
 function awaitingPieces({ questions }: Store, captureId: string): QuestionEntry[] {
   return questions.where(({ awaitedCaptureIds }) => awaitedCaptureIds.includes(captureId));
+}
+
+/** The pieces of saved questions that a capture has yet to read. */
+export async function piecesToRead(store: Store, captureId: string): Promise<Piece[]> {
+  const rows = await store.questions.rows(idsOf(awaitingPieces(store, captureId)));
+  return rows.flatMap(({ record }) => record.pieces).filter((piece) => piece.captureId === captureId && !isRead(piece));
 }
 
 function capturesWithNews({ questions, papers, captures }: Store): string[] {

@@ -49,6 +49,11 @@ export class News {
     return collections.some((collection) => this.unpulled.has(collection));
   }
 
+  /** For a change that shows before the server has reported it. */
+  expect(collection: SyncedCollection): void {
+    this.unpulled.set(collection, this.revision);
+  }
+
   hear({ revision, changed }: Report): Promise<void> {
     return this.inTurn(async () => {
       const step = revision - (this.heardRevision ?? revision - 1);

@@ -1,4 +1,4 @@
-import { compareText, type ErrorCode, MAX, type MediaKey } from '@notebook/domain';
+import { compareText, type ErrorCode, MAX, type MediaKey, type Question } from '@notebook/domain';
 import { batchArray } from 'rxdb';
 import { finishedOf } from '../captures/results.ts';
 import type { Context } from '../context.ts';
@@ -9,7 +9,8 @@ import { withServerAttempts } from '../store/question-row.ts';
 import { isOverLimit, type SyncedRecord, type SyncedRow, type SyncedSummary } from '../store/synced-row.ts';
 import { byId, idsOf, type Table } from '../store/table.ts';
 import { afterPush, type MergeRules, paperRows, questionRows } from './merge.ts';
-import { BATCH_TIMEOUT_MS } from './pull.ts';
+import type { News } from './news.ts';
+import { BATCH_TIMEOUT_MS, pullQuestions } from './pull.ts';
 
 interface Reply<Doc> {
   conflicts: Doc[];
@@ -52,18 +53,20 @@ export class Pusher {
   private readonly context: Context;
   private readonly uploads: Uploads;
   private readonly account: CachedAccount;
+  private readonly news: News;
   /** Turned down as invalid since the start. They are offered again when edited, and by the next start. */
   private readonly turnedDown = new Set<string>();
 
-  constructor(context: Context, uploads: Uploads, account: CachedAccount) {
+  constructor(context: Context, uploads: Uploads, account: CachedAccount, news: News) {
     this.context = context;
     this.uploads = uploads;
     this.account = account;
+    this.news = news;
   }
 
   async pushQuestions(): Promise<void> {
     const { store, api } = this.context;
-    await this.pushRecords(store.questions, questionRows, api.pushQuestions, this.due('questions'));
+    await this.pushRecords(store.questions, questionRows, api.pushQuestions, this.due('questions'), this.pullIfSplit);
     const redone = store.questions.where(({ unsentAttempts, unsent }) => unsentAttempts > 0 && !unsent);
     for (const ids of batchArray(idsOf(redone), MAX.batch)) await this.pushAttempts(ids);
   }
@@ -93,6 +96,20 @@ export class Pusher {
     }
   }
 
+  /**
+   * A piece that the server's version lacks may have become a question, which needs its files and its reading. So that
+   * is pulled before the phone lets go of them. Resolves to whether it pulled.
+   */
+  private readonly pullIfSplit = async (conflicts: Question[]): Promise<boolean> => {
+    const { context, news } = this;
+    const lacksPiece = ({ id, deleted, pieces }: Question): boolean =>
+      !deleted && context.store.questions.summaries.get(id)!.pieceIds.some((own) => !idsOf(pieces).includes(own));
+    if (!conflicts.some(lacksPiece)) return false;
+    news.expect('questions');
+    await news.take(['attempts', 'questions'], () => pullQuestions(context, news));
+    return true;
+  };
+
   private due(limit: 'questions' | 'papers'): SyncedSummary[] {
     const held = this.context.undoWindows.heldIds();
     const unsent: SyncedSummary[] = this.context.store[limit].where(
@@ -109,10 +126,13 @@ export class Pusher {
     rules: MergeRules<Row>,
     send: Send<Row['record']>,
     due: SyncedSummary[],
+    pullFor?: (conflicts: Row['record'][]) => Promise<boolean>,
   ): Promise<void> {
     for (const ids of batchArray(idsOf(due), MAX.batch)) {
       const pushed = byId((await table.rows(ids)).map(({ record }) => record));
-      const reply = await sendBatch(send, [...pushed.values()]);
+      let reply = await sendBatch(send, [...pushed.values()]);
+      // No reply is taken in that is older than a pull.
+      if (await pullFor?.(reply.conflicts)) reply = await sendBatch(send, [...pushed.values()]);
       // Before the records count as sent, so that no crash forgets their files.
       await this.uploads.enqueue(reply.missingKeys);
       const [held, refused] = [byId(reply.conflicts), byId(reply.refused)];

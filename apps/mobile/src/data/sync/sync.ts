@@ -71,7 +71,7 @@ export async function openSync(
     forgetGradesOfDeleted(store, queries).catch(console.error),
   ]);
   const server = watchServer(context, news, reconnected);
-  const pusher = new Pusher(context, uploads, account);
+  const pusher = new Pusher(context, uploads, account, news);
   const exchangeFailed = new BehaviorSubject(false);
   /** Counts what may unsettle the notebook. Every exchange asks for settling, which reads all of it. */
   let [events, settledEvents] = [1, 0];
