@@ -15,7 +15,7 @@ function formOf({ kind, text, tokens }: Exercise, space: Token): forms.Form {
   const isBetweenTerms = /[^-+×÷=≈<>(:….·,、]$/.test(before) && /^[\d(□|]|^-[^=<>]+$/.test(after);
   if (isBetweenTerms && (space.shape === 'ring' || (kind === 'sum' && !/□$/.test(before) && !/^□/.test(after))))
     return kind === 'sum' && /[=<>]/.test(before + after) ? forms.operator : forms.comparison;
-  const isBesideClaim = /^[\d(].*[=<>].*[\d)]$/.test(before && after ? '' : before + after);
+  const isBesideClaim = /^[\d(][^=<>]*[=<>].*[\d)]$/.test(before && after ? '' : before + after);
   return kind === 'words' || /[a-z]/i.test(before) || isBesideClaim ? forms.short : forms.bracketedNumber;
 }
 
