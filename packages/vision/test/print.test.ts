@@ -7,9 +7,11 @@ import { findBlobs, whitePaper } from '../src/image/blobs.ts';
 import { createOcr } from '../src/read/ocr/index.ts';
 import { MATHS_SYMBOLS, MATHS_TRACKS } from '../src/read/print/alphabet.ts';
 import { combine } from '../src/read/print/combine.ts';
+import { cutLine } from '../src/read/print/cut.ts';
 import { withFormulas } from '../src/read/print/formulas.ts';
 import { readPrint } from '../src/read/print/index.ts';
 import { openMathsReader } from '../src/read/print/maths-reader.ts';
+import { recognise } from '../src/read/print/recognise.ts';
 import { textOf } from '../src/read/print/text.ts';
 import { tokensOf } from '../src/read/print/tokens.ts';
 import { gatherLines, loneLines } from '../src/segment/lines.ts';
@@ -67,6 +69,16 @@ test.each([
   ['1.16的25倍是多少', '1.16的25倍是多少'],
 ])('print of %s is read as %s', async (source, text) => {
   expect(textsOf(await read(await typeset(source), {}))).toEqual([text]);
+});
+
+test('every zero of a long number in a sentence is counted, by the recogniser too', async () => {
+  for (const zeros of [4, 6, 8]) {
+    const text = `在比例尺是1:3${'0'.repeat(zeros)}的地图上量得两地的距离`;
+    const { ribbon } = await typeset(text).then((layers) => cutLine(lineOf(layers, {}), layers));
+    expect(textOf(await recognise(ribbon, await readers.maths(ribbon), [], readers.ocr))).toMatch(
+      new RegExp(`30{${zeros}}的`),
+    );
+  }
 });
 
 test('a numerator that was taken for a line of its own goes back into its fraction', async () => {

@@ -5,15 +5,16 @@ import type { Glyph } from './maths-reader.ts';
 import { crop, type Ribbon, readParts, regionOf, type Span } from './ribbon.ts';
 
 const STRIP_EMS = 1.6;
-/** Chinese characters read as well when they are narrowed by this share. */
-const NARROWING = 0.35;
+/** Chinese reads as well when narrowed by this share, but a run of one digit needs two steps for each to be counted. */
+const [NARROWING, WIDENED] = [0.35, 1.5];
 
 /** The general recogniser takes time by the width, so it is shown only where the maths reader has `seen` something. */
 export function recognise(ribbon: Ribbon, seen: readonly Glyph[], hidden: readonly Span[], ocr: Ocr): Promise<Glyph[]> {
   const shown = crop(ribbon, regionOf(ribbon, 1.2 * STRIP_EMS));
   for (const { from, to } of hidden) fill(shown, { left: from, right: to, top: 0, bottom: shown.height }, 255);
   const places = seen.filter(isCharacter).map(({ x }) => ({ from: x, to: x }));
-  const stretch = 1 - (NARROWING * seen.filter(({ text }) => text === OTHER).length) / seen.length;
+  const repeats = /(\d)\1\1/.test(seen.map(({ text }) => text).join(''));
+  const stretch = repeats ? WIDENED : 1 - (NARROWING * seen.filter(({ text }) => text === OTHER).length) / seen.length;
   return readParts(shown, places, async (parts) =>
     respelt(await ocr.recognise(parts, regionOf(parts, STRIP_EMS), { stretch, keepsFaint: true })),
   );
