@@ -145,11 +145,11 @@ function markingOf(question: Question, problem: Problem | null, submission: Subm
     correct: verdict === 'unsure' ? null : verdict === 'right',
     unscored: verdict === 'unsure' ? unscored : null,
     suspect: verdict === 'unsure' && line !== null,
+    slip,
+    errorType: slip ? errorTypeOf(slip) : unexplained,
     get explanation() {
       return [steps(), pointer, slip && slipAdvice(slip, language)].filter(Boolean).join('\n');
     },
-    slip,
-    errorType: slip ? errorTypeOf(slip) : unexplained,
   };
 }
 
