@@ -35,10 +35,11 @@ export async function mend(cut: Cut, seen: Glyph[], spaces: Space[], maths: Math
   // A sign that lost a stroke to the answer beside it is judged apart from that answer.
   for (const { x } of asPhotographed.filter((glyph) => isSign(glyph) && unread[Math.round(glyph.x)]))
     if (printed.some((own) => Math.abs(own.x - x) < emPx / 3)) spans.push({ from: x - emPx / 2, to: x + emPx / 2 });
+  // A bracket or a bar is as likely to be the side of a ring and, in a bare sum, a Chinese character to be a blot.
+  const doubtful = `()[]|${printed.some(({ text }) => text === OTHER) ? '' : OTHER}`;
   return spans.flatMap(({ from, to }) => {
     const read = asPhotographed.filter((glyph) => isSeen(glyph) && glyph.x >= from && glyph.x <= to);
-    // A bracket or a bar is as likely to be the side of a ring.
-    const missed = read.filter((glyph) => isPrinted(glyph) && !/[()[\]|]/.test(glyph.text));
+    const missed = read.filter((glyph) => isPrinted(glyph) && !doubtful.includes(glyph.text));
     const before = (glyph: Glyph): number =>
       printed.find(({ text, x }) => text === glyph.text && Math.abs(x - glyph.x) < reachOf(glyph))?.probability ?? 0;
     const gain = Math.max(0, ...missed.map((glyph) => glyph.probability - before(glyph)));
