@@ -1,4 +1,4 @@
-import { type Point, path, resample, type Stroke } from '../synth/geometry.ts';
+import { type Point, path, resample, type Stroke, smooth } from '../synth/geometry.ts';
 import { times } from '../synth/random.ts';
 import { MIDDLE_PX } from './slate.ts';
 import { expression, wholeNumber } from './texts.ts';
@@ -51,6 +51,14 @@ function strokeEnds({ slate, random, hand, pen }: Desk): void {
   });
 }
 
+/** A teacher's tick, which red light fades but does not remove. Its corner is at or below the point. */
+function markersTick({ slate, random }: Desk, [x, level]: Point): void {
+  const [y, lean] = [level + random.between(5, 40), random.between(0.6, 1.8)];
+  const [radiusPx, pressure] = [random.between(0.4, 1.3), random.between(0.12, 0.6)];
+  const points = smooth(resample(path(x - 35, y - 25, x - 15, y, x - 15 + 80 * lean, y - 80), 6), 3);
+  for (let i = 1; i < points.length; i++) slate.segment(points[i - 1]!, points[i]!, radiusPx, pressure);
+}
+
 /** What a real crop also holds: the edges of neighbouring lines, rules, dots, a teacher's stroke and specks. */
 export function clutter(desk: Desk): void {
   const { slate, random, hand, pen, press } = desk;
@@ -75,10 +83,7 @@ export function clutter(desk: Desk): void {
       ]);
     }
     if (random.chance(0.04)) dotGrid(desk);
-    if (random.chance(0.05)) {
-      const [[x, y], lean] = [anywhere(), random.between(40, 110)];
-      slate.segment([x - lean, y + 60], [x + lean, y - 60], random.between(0.4, 1.6), random.between(0.15, 0.8));
-    }
+    if (random.chance(0.09)) markersTick(desk, anywhere());
     times(random.pick([0, 0, 0, 0, 1, 2, 5]), () => {
       const [x, y] = anywhere();
       const to: Point = [x + random.jitter(2), y + random.jitter(2)];

@@ -20,26 +20,26 @@ const MAX_WIDTH_PX = 256;
 
 const slate = new Slate();
 
-/** Most pupils write upright, narrow and close. Too many wilder hands teach the reader to doubt what is plain. */
+/** Most pupils write upright and close. Too many wilder hands teach the reader to doubt what is plain. */
 function styleOf(random: Random): HandStyle {
-  const style = { ...randomStyle(random, 36), sizePx: random.between(36, 50) };
-  return random.chance(0.82)
-    ? {
-        ...style,
-        penWidthPx: style.sizePx * random.between(0.035, 0.085),
-        lean: 0.05 + random.jitter(0.13),
-        stretch: random.between(0.62, 1.05),
-        gapEms: random.between(-0.1, 0.09),
-        mess: random.between(0.25, 0.9),
-      }
-    : {
-        ...style,
-        penWidthPx: style.sizePx * 0.025 * 3.8 ** random.between(0, 1),
-        lean: 0.12 + random.jitter(0.2),
-        stretch: random.between(0.55, 1.2),
-        gapEms: random.pick([-0.09, -0.06, -0.03, 0.02, 0.08, 0.14, 0.22, 0.45]),
-        mess: random.between(0.3, 1.25),
-      };
+  const sizePx = random.between(36, 46);
+  const upright = {
+    ...randomStyle(random, 36),
+    sizePx,
+    penWidthPx: sizePx * random.between(0.035, 0.085),
+    lean: 0.05 + random.jitter(0.11),
+    stretch: random.between(0.7, 1.2),
+    gapEms: random.between(-0.08, 0.1),
+    mess: random.between(0.25, 0.9),
+  };
+  const departure = random.weighted<Partial<HandStyle>>([
+    [45, {}],
+    [18, { stretch: random.between(0.55, 0.85), gapEms: random.between(-0.11, 0), lean: random.jitter(0.07) }],
+    [12, { lean: random.between(0.2, 0.45), climb: random.between(0.05, 0.25), taper: random.between(0.4, 0.9) }],
+    [15, { stretch: random.between(0.9, 1.45), gapEms: random.between(0.05, 0.3) }],
+    [10, { penWidthPx: sizePx * 0.022 * 5 ** random.between(0, 1), mess: random.between(0.6, 1.25) }],
+  ]);
+  return { ...upright, ...departure };
 }
 
 /** One seed always gives the same line, or null for one that came out too long or too crowded. */
@@ -53,16 +53,16 @@ export function synthesiseLine(
   const hand = new Hand(random, slate, newScript(random), styleOf(random));
   const desk = { random, slate, hand, pen: penWriter(slate, hand), press: pressWriter(slate, random) };
   // Pencil is often much fainter than the print beside it.
-  slate.strength = random.pick([1, 1, random.between(0.3, 1)]);
+  slate.strength = random.pick([1, 1, random.between(0.4, 1)]);
   random.weighted(scenes)(desk);
   clutter(desk);
 
   const { left, top, right, bottom } = slate.inked;
   const isStacked = slate.labels.some((label) => label.track !== 'line') || bottom - top > 2 * desk.pen.heightPx;
   const height =
-    Math.max(bottom - top, 22) * (isStacked ? random.between(1, 1.25) : 1.05 * 1.6 ** (random.between(0, 1) ** 1.7));
+    Math.max(bottom - top, 22) * (isStacked ? random.between(1, 1.25) : 1.08 * 1.5 ** (random.between(0, 1) ** 1.7));
   const middle = (top + bottom) / 2 + random.jitter((height - (bottom - top)) / 6 + 0.4);
-  const pitch = height / STRIP_HEIGHT_PX / (isStacked ? random.between(1, 1.45) : random.between(0.9, 1.35));
+  const pitch = height / STRIP_HEIGHT_PX / (isStacked ? random.between(1, 1.4) : random.between(0.92, 1.2));
   const widthPx = Math.ceil(((right - left) / pitch + 8) / WIDTH_STEP_PX) * WIDTH_STEP_PX;
   if (!(widthPx > 0 && widthPx <= MAX_WIDTH_PX)) return null;
   const width = Math.max(widthPx, 3 * WIDTH_STEP_PX) * pitch;

@@ -10,6 +10,7 @@ import {
   digits,
   expression,
   fraction,
+  hanzi,
   numberAnswer,
   opening,
   unit,
@@ -31,6 +32,16 @@ function handwrite({ slate, pen, random }: Desk, text: string, x: number): numbe
   return write(slate, pen, text, [x, MIDDLE_PX + random.jitter(3)], random);
 }
 
+/** Prints a sign at the start of the crop, which often catches the edge of the character before it. */
+function printFirst(desk: Desk, sign: string): number {
+  const { slate, press, random } = desk;
+  const right = print(desk, sign, LEFT_PX);
+  const [neighbour, widths] = sign === '(' ? [hanzi(random), 1.4] : [digits(random, 1), 0.7];
+  const x = slate.inked.left - widths * press.heightPx - random.between(2, 8);
+  if (random.chance(0.4)) around(desk, () => print(desk, neighbour, x));
+  return right;
+}
+
 function crossedOut(desk: Desk, left: number, text: string): number {
   const { slate, hand, pen, random } = desk;
   const labels = [...slate.labels];
@@ -49,13 +60,13 @@ function lead(desk: Desk): number {
   return random.weighted<() => number>([
     [40, () => LEFT_PX],
     [
-      7,
+      4,
       () =>
         handwrite(desk, '=', print(desk, digits(random, random.integer(1, 2)), LEFT_PX) + random.between(-12, 8)) +
         random.between(-8, 8),
     ],
-    [27, () => print(desk, random.chance(0.05) ? '≈' : '=', LEFT_PX) + random.between(-20, 12)],
-    [28, () => handwrite(desk, random.chance(0.07) ? '≈' : '=', LEFT_PX) + random.between(-9, 6)],
+    [27, () => printFirst(desk, random.chance(0.05) ? '≈' : '=') + random.between(-18, 18)],
+    [28, () => handwrite(desk, random.chance(0.07) ? '≈' : '=', LEFT_PX) + random.between(-12, 6)],
     [
       7,
       () =>
@@ -86,10 +97,14 @@ function twoLines({ slate, pen, random }: Desk): void {
 }
 
 function bracketed(desk: Desk, text: string): void {
-  const { random } = desk;
-  const start = random.chance(0.8) ? print(desk, '(', LEFT_PX) + random.between(-12, 26) : LEFT_PX;
+  const { slate, random } = desk;
+  const room = random.pick([16, 26, 50]);
+  const start = random.chance(0.9) ? printFirst(desk, '(') + random.between(-10, room) : LEFT_PX;
   const end = handwrite(desk, text, start);
-  if (random.chance(0.8)) print(desk, ')', end + random.between(-20, 26));
+  if (random.chance(0.1)) return;
+  print(desk, ')', end + random.between(-16, room));
+  const next = random.pick([hanzi(random), '。']);
+  if (random.chance(0.5)) around(desk, () => print(desk, next, slate.inked.right + random.between(1, 7)));
 }
 
 function framed(desk: Desk, text: string, shape: 'ring' | 'box'): void {
@@ -115,8 +130,21 @@ function sign(desk: Desk): void {
 function choice(desk: Desk): void {
   const { random } = desk;
   const several = [...'ABCD'].filter(() => random.chance(0.6)).join('') || 'E';
-  const text = random.chance(0.15) ? several : random.pick('AAABBBCCCDDDEFFGTT√√√××');
-  if (random.chance(0.4)) bracketed(desk, text);
+  const letter = random.pick('AAABBBBCCCDDDEFFGTT') + random.pick(['', '', '', '', '', '.']);
+  inBlank(
+    desk,
+    random.weighted([
+      [10, several],
+      [60, letter],
+      [22, random.pick('√√√××')],
+      [8, random.pick('①②③④①②③④⑤⑥⑦⑧')],
+    ]),
+  );
+}
+
+/** A blank's answer is seen once alone and once with its brackets. */
+function inBlank(desk: Desk, text: string): void {
+  if (desk.random.chance(0.45)) bracketed(desk, text);
   else handwrite(desk, text, LEFT_PX);
 }
 
@@ -124,9 +152,10 @@ function choice(desk: Desk): void {
 function ruleOff({ slate, pen, random }: Desk, side: 'top' | 'bottom'): void {
   const { left, right, [side]: edge } = slate.inked;
   const y = edge + (side === 'top' ? -1 : 1) * random.between(-3, 7);
+  const reach = random.pick([20, 30, 70]);
   pen.rule(
-    [left - random.between(-4, 22), y + random.jitter(3)],
-    [right + random.between(-4, 28), y + random.jitter(3)],
+    [left - random.between(-4, 0.7 * reach), y + random.jitter(3)],
+    [right + random.between(-4, reach), y + random.jitter(3)],
   );
 }
 
@@ -165,21 +194,20 @@ function divisionRow(desk: Desk): void {
 
 export const SCENES: readonly (readonly [weight: number, Scene])[] = [
   [40, (desk) => answer(desk, numberAnswer)],
-  [24, (desk) => answer(desk, fraction)],
+  [20, (desk) => answer(desk, fraction)],
+  [2, (desk) => bracketed(desk, fraction(desk.random))],
   [9, (desk) => bracketed(desk, digits(desk.random, desk.random.pick([1, 1, 2, 2, 3, 4])))],
   [3, (desk) => framed(desk, digits(desk.random, desk.random.integer(1, 3)), 'box')],
   [0.5, (desk) => framed(desk, desk.random.pick('1234'), 'ring')],
   [1.5, twoLines],
-  [6, sign],
-  [7, choice],
+  [5, sign],
+  [10, choice],
   [5, (desk) => handwrite(desk, desk.random.pick(['', '=']) + algebra(desk.random), LEFT_PX)],
-  [8, (desk) => handwrite(desk, opening(desk.random) + expression(desk.random, 0), LEFT_PX)],
+  [10, (desk) => handwrite(desk, opening(desk.random) + expression(desk.random, 0), LEFT_PX)],
   [3, (desk) => handwrite(desk, wholeSum(desk.random), LEFT_PX)],
   [3.5, (desk) => handwrite(desk, desk.random.pick(['', '=']) + expression(desk.random, 0.7), LEFT_PX)],
-  [
-    3,
-    (desk) => handwrite(desk, words(desk.random) + desk.random.pick(['', '', ':', wholeNumber(desk.random)]), LEFT_PX),
-  ],
+  [7, (desk) => inBlank(desk, words(desk.random))],
+  [1, (desk) => handwrite(desk, words(desk.random) + desk.random.pick([':', wholeNumber(desk.random)]), LEFT_PX)],
   [11, columnRow],
   [2, divisionRow],
   [1, (desk) => crossedOut(desk, lead(desk), desk.random.pick([wholeNumber(desk.random), expression(desk.random, 0)]))],

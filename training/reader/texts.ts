@@ -4,8 +4,11 @@ import { type Random, times } from '../synth/random.ts';
 // Every digit is drawn at random and no sum is true, so the reader cannot learn to expect an answer.
 
 const UNITS = '元角分时秒米厘毫千克吨升个只本人张棵朵页岁天万亿平方解答余';
-const COMMON =
-  '的是在有和了不这中大为上们到说要就出会可也你对生能而子那得于着下自之年过发后作里用道行所然家种事成多经么去法学如都同现当没动面起看定还进好小部其些主样理心她前开但因从想实日三四五六七八九百共买';
+const SIMPLE = '人大小上下中天三四五六七八九个子也了不之己已马北东西火水山月日长可以及万千';
+/** The commoner characters of GB 2312, which are laid out in rows of 94. */
+const COMMON = new TextDecoder('gbk').decode(
+  Uint8Array.from(times(3755, (at) => [0xb0 + Math.floor(at / 94), 0xa1 + (at % 94)]).flat()),
+);
 
 const leadingDigit = (random: Random): number => Math.floor(10 ** random.between(0, 1));
 
@@ -33,7 +36,8 @@ export function decimal(random: Random): string {
 
 export function fraction(random: Random): string {
   const whole = random.chance(0.24) ? random.pick([1, 1, 2, random.integer(1, 19)]) : '';
-  const [top, bottom] = [1, 2].map((least) => Math.floor(least * (130 / least) ** random.between(0, 1)));
+  const most = random.pick([20, 40, 130]);
+  const [top, bottom] = [1, 2].map((least) => Math.floor(least * (most / least) ** random.between(0, 1)));
   const more = random.chance(0.04) ? random.pick('+-×') + random.pick([digits(random, 1), 'x', 'a']) : '';
   return `${whole}{${top}${more}|${bottom}}`;
 }
@@ -54,8 +58,8 @@ export function numberAnswer(random: Random): string {
 export function expression(random: Random, fractionShare: number): string {
   const term = (): string => {
     if (random.chance(fractionShare)) return fraction(random);
-    if (random.chance(0.1)) return random.pick(['', digits(random, 1)]) + random.pick('xxxxXy');
-    return random.chance(0.15) ? decimal(random) : short(random);
+    if (random.chance(0.07)) return random.pick(['', digits(random, 1)]) + random.pick('xxxxXy');
+    return random.chance(0.12) ? decimal(random) : digits(random, random.pick([1, 1, 2, 2, 2, 3, 3]));
   };
   const sign = (): string => random.pick('++--××÷÷=');
   const pair = term() + sign() + term();
@@ -122,7 +126,18 @@ export function wholeSum(random: Random): string {
   return `${short(random)}${random.pick('+-×÷')}${short(random)}=${short(random)}${named}`;
 }
 
+export const hanzi = (random: Random): string => random.pick(UNITS);
+
+/** Chinese, or syllables that might be English or pinyin. */
 export function words(random: Random): string {
-  if (random.chance(0.25)) return times(random.integer(2, 5), () => random.pick(`${LETTERS}aeiiHKMNRW`)).join('');
-  return times(random.integer(1, 3), () => random.pick(random.chance(0.4) ? UNITS : COMMON)).join('');
+  if (random.chance(0.65))
+    return times(random.pick([1, 1, 1, 2, 2, 3, 4]), () =>
+      random.pick(random.pick([UNITS, SIMPLE, COMMON, COMMON])),
+    ).join('');
+  const consonant = (): string => random.pick('bccddfgghhjkllmmnnnpqrrrsssttttvwyz');
+  const syllables = times(
+    random.integer(1, 2),
+    () => consonant() + random.pick('aaeeiioou') + random.pick(['', 'e', consonant()]),
+  );
+  return random.pick(['', '', '', 'a', 'i', 'o', random.pick('HIKLMNRSWY')]) + syllables.join('');
 }

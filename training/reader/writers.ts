@@ -53,7 +53,7 @@ export function penWriter(slate: Slate, hand: Hand): Writer {
   const linksZeros = random.chance(0.3);
   const dotLift = random.pick([0, 0, 0.1, 0.35]);
   const remainderDot = random.pick('..、,');
-  const hesitation = random.chance(0.08) ? 0.2 : 0;
+  const hesitation = random.chance(0.06) ? 0.2 : 0;
   let lastZeroTop: Point | null = null;
   let [last, lastGap] = ['', Infinity];
   return {
@@ -64,14 +64,15 @@ export function penWriter(slate: Slate, hand: Hand): Writer {
       const height = heightPx * scale;
       const leastGap = -height * deepestOverlap(character, last, random);
       // A 5's cap, a 2's foot and a 4's bar reach into whatever follows.
-      const reach = /[245]\d/.test(last + character) && random.chance(0.4) ? random.between(0, 0.2) : 0;
+      const reach = /[245]\d/.test(last + character) && random.chance(0.45) ? random.between(0, 0.22) : 0;
       const x = left + Math.max(0, leastGap - lastGap) - reach * height * style.stretch;
       let [own, drop] = [1, 0];
       if (character === '0') [own, drop] = [zeroScale, random.jitter(0.25) * (1 - zeroScale)];
       else if ('79'.includes(character)) [own, drop] = [tailScale, (tailScale - 1) * random.between(0.3, 0.9)];
+      else if (character === '2') [own, drop] = [random.between(0.75, 1.1), random.jitter(0.08)];
       else if ('134568'.includes(character)) [own, drop] = [random.between(1, tailScale), random.jitter(0.08)];
-      else if (character === '×') [own, drop] = [random.between(0.8, 1.3 * tailScale), random.jitter(0.07)];
-      else if ('+-÷=<>'.includes(character)) [own, drop] = [random.between(0.8, 1.45), random.jitter(0.07)];
+      else if (character === '×') [own, drop] = [random.between(0.8, 1.15 * tailScale), random.jitter(0.07)];
+      else if ('+-÷=<>'.includes(character)) [own, drop] = [random.between(0.8, 1.3), random.jitter(0.07)];
       else if (character === '.') [own, drop] = [1, -dotLift];
       else if (character === '…') drop = -0.35;
       else if (character === '/') own = 1.35;
