@@ -65,14 +65,14 @@ export function clutter(desk: Desk): void {
   const { left, right } = slate.inked;
   const [top, bottom] = [Math.min(slate.inked.top, MIDDLE_PX - 14), Math.max(slate.inked.bottom, MIDDLE_PX + 14)];
   const anywhere = (): Point => [random.between(left - 10, right + 10), random.between(top - 8, bottom + 8)];
-  if (random.chance(0.13)) strokeEnds(desk);
+  if (random.chance(0.1)) strokeEnds(desk);
   if (random.chance(0.03)) specks(desk, [(left + right) / 2, random.pick([top - 6, bottom + 8])], [30, 5]);
   if (random.chance(0.03)) specks(desk, [random.pick([left - 14, right + 14]), MIDDLE_PX], [8, 16]);
   around(desk, () => {
     for (const side of [-1, 1]) {
-      if (!random.chance(side < 0 ? 0.16 : 0.1)) continue;
+      if (!random.chance(side < 0 ? 0.13 : 0.08)) continue;
       const writer = random.chance(0.75) ? pen : press;
-      const y = (side < 0 ? top : bottom) + side * writer.heightPx * random.between(0.3, 0.75);
+      const y = (side < 0 ? top : bottom) + side * writer.heightPx * random.between(0.42, 0.8);
       write(slate, writer, expression(random, 0), [left + random.between(-30, 30), y], random);
     }
     if (random.chance(0.14)) {
@@ -91,7 +91,7 @@ export function clutter(desk: Desk): void {
     });
     // Rubbed-out pencil, or the other side of the sheet showing through.
     if (random.chance(0.06)) {
-      slate.strength *= random.between(0.08, 0.3);
+      slate.strength *= random.between(0.08, 0.25);
       write(slate, pen, wholeNumber(random), anywhere(), random);
     }
   });

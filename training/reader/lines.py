@@ -40,10 +40,10 @@ def wear(strip: Image, random: np.random.Generator) -> Image:
     if random.random() < 0.15:  # Pieces lost to the other layer.
         strip = strip * np.clip((patches(random, width, 3) - random.uniform(0.1, 0.26)) * 10, 0, 1)
     if random.random() < 0.55:
-        strip = np.asarray(cv2.GaussianBlur(strip, (7, 7), random.triangular(0.35, 0.5, 1.4)), np.float32)
+        strip = np.asarray(cv2.GaussianBlur(strip, (7, 7), random.triangular(0.35, 0.5, 1.2)), np.float32)
     strip = strip / max(float(strip.max()), 0.05)
     if random.random() < 0.4:  # A scanner's contrast.
-        strip = np.clip((strip - random.uniform(0, 0.22)) * random.uniform(1.2, 2.4), 0, 1)
+        strip = np.clip((strip - random.uniform(0, 0.15)) * random.uniform(1.2, 2.4), 0, 1)
     if random.random() < 0.3:
         strip = np.maximum(strip, random.uniform(0.02, 0.2) * patches(random, width, int(random.choice([1, 3, 16]))))
     return strip.astype(np.float32)

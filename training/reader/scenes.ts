@@ -65,8 +65,8 @@ function lead(desk: Desk): number {
         handwrite(desk, '=', print(desk, digits(random, random.integer(1, 2)), LEFT_PX) + random.between(-12, 8)) +
         random.between(-8, 8),
     ],
-    [27, () => printFirst(desk, random.chance(0.05) ? '≈' : '=') + random.between(-18, 18)],
-    [28, () => handwrite(desk, random.chance(0.07) ? '≈' : '=', LEFT_PX) + random.between(-12, 6)],
+    [27, () => printFirst(desk, random.chance(0.05) ? '≈' : '=') + random.between(-14, 18)],
+    [28, () => handwrite(desk, random.chance(0.07) ? '≈' : '=', LEFT_PX) + random.between(-9, 7)],
     [
       7,
       () =>
@@ -99,10 +99,10 @@ function twoLines({ slate, pen, random }: Desk): void {
 function bracketed(desk: Desk, text: string): void {
   const { slate, random } = desk;
   const room = random.pick([16, 26, 50]);
-  const start = random.chance(0.9) ? printFirst(desk, '(') + random.between(-10, room) : LEFT_PX;
+  const start = random.chance(0.9) ? printFirst(desk, '(') + random.between(-7, room) : LEFT_PX;
   const end = handwrite(desk, text, start);
   if (random.chance(0.1)) return;
-  print(desk, ')', end + random.between(-16, room));
+  print(desk, ')', end + random.between(-10, room));
   const next = random.pick([hanzi(random), '。']);
   if (random.chance(0.5)) around(desk, () => print(desk, next, slate.inked.right + random.between(1, 7)));
 }
@@ -194,15 +194,14 @@ function divisionRow(desk: Desk): void {
 
 export const SCENES: readonly (readonly [weight: number, Scene])[] = [
   [40, (desk) => answer(desk, numberAnswer)],
-  [20, (desk) => answer(desk, fraction)],
+  [17, (desk) => answer(desk, fraction)],
   [2, (desk) => bracketed(desk, fraction(desk.random))],
   [9, (desk) => bracketed(desk, digits(desk.random, desk.random.pick([1, 1, 2, 2, 3, 4])))],
   [3, (desk) => framed(desk, digits(desk.random, desk.random.integer(1, 3)), 'box')],
-  [0.5, (desk) => framed(desk, desk.random.pick('1234'), 'ring')],
-  [1.5, twoLines],
+  [1, twoLines],
   [5, sign],
   [10, choice],
-  [5, (desk) => handwrite(desk, desk.random.pick(['', '=']) + algebra(desk.random), LEFT_PX)],
+  [3, (desk) => handwrite(desk, desk.random.pick(['', '=']) + algebra(desk.random), LEFT_PX)],
   [10, (desk) => handwrite(desk, opening(desk.random) + expression(desk.random, 0), LEFT_PX)],
   [3, (desk) => handwrite(desk, wholeSum(desk.random), LEFT_PX)],
   [3.5, (desk) => handwrite(desk, desk.random.pick(['', '=']) + expression(desk.random, 0.7), LEFT_PX)],

@@ -38,7 +38,7 @@ export function fraction(random: Random): string {
   const whole = random.chance(0.24) ? random.pick([1, 1, 2, random.integer(1, 19)]) : '';
   const most = random.pick([20, 40, 130]);
   const [top, bottom] = [1, 2].map((least) => Math.floor(least * (most / least) ** random.between(0, 1)));
-  const more = random.chance(0.04) ? random.pick('+-×') + random.pick([digits(random, 1), 'x', 'a']) : '';
+  const more = random.chance(0.02) ? random.pick('+-×') + random.pick([digits(random, 1), 'x', 'a']) : '';
   return `${whole}{${top}${more}|${bottom}}`;
 }
 
@@ -81,7 +81,7 @@ export function algebra(random: Random): string {
   const power = (): string =>
     random.pick(['²', '²', '²', '³', random.pick(POWERS), random.pick(POWERS), `⁻${random.pick(POWERS)}`]);
   const letter = (): string =>
-    random.pick(random.chance(0.6) ? 'aaabbcmnxxxyy' : LETTERS) + (random.chance(0.25) ? power() : '');
+    random.pick(random.chance(0.75) ? 'aaabbcmnxxxyy' : LETTERS) + (random.chance(0.25) ? power() : '');
   const factor = (): string => random.pick(['', digits(random, 1), short(random)]);
   const term = (): string =>
     random.weighted<() => string>([

@@ -31,7 +31,8 @@ export interface Desk {
 function deepestOverlap(character: string, neighbour: string, random: Random): number {
   if ('.…:/'.includes(character) || /^[1()[\]]{2}$|^[-=]{2}$/.test(character + neighbour))
     return -random.between(0.1, 0.2);
-  return '1()[]'.includes(character) ? -random.between(0, 0.1) : character === '-' ? 0.08 : 0.16;
+  if ('1()[]'.includes(character)) return -random.between(0, 0.1);
+  return '1(['.includes(neighbour) ? 0 : character === '-' ? 0.05 : 0.1;
 }
 
 /** Writes a digit heavily over another, which may have been half rubbed out. */
@@ -40,20 +41,18 @@ function overwrite(slate: Slate, random: Random, digit: string, put: (text: stri
   slate.strength *= random.between(0.25, 0.8);
   put(String(random.integer(0, 9)));
   Object.assign(slate, { strength, boldness: random.between(1.2, 1.9) });
-  const box = put(digit);
-  slate.boldness = 1;
-  return box;
+  return put(digit);
 }
 
 export function penWriter(slate: Slate, hand: Hand): Writer {
   const { random, style } = hand;
   const heightPx = style.sizePx * 0.76;
-  const zeroScale = Math.max(random.pick([1, 0.9, 0.8, 0.7, 0.6, 0.5]), (6 * style.penWidthPx) / heightPx);
-  const tailScale = random.pick([1, 1, 1.15, 1.3, 1.45]);
+  const zeroScale = Math.max(random.pick([1, 0.9, 0.8, 0.7, 0.6, 0.5]), (6.5 * style.penWidthPx) / heightPx);
+  const tailScale = random.pick([1, 1, 1.1, 1.25, 1.4]);
   const linksZeros = random.chance(0.3);
   const dotLift = random.pick([0, 0, 0.1, 0.35]);
   const remainderDot = random.pick('..、,');
-  const hesitation = random.chance(0.06) ? 0.2 : 0;
+  const hesitation = random.chance(0.04) ? 0.2 : 0;
   let lastZeroTop: Point | null = null;
   let [last, lastGap] = ['', Infinity];
   return {
@@ -62,9 +61,10 @@ export function penWriter(slate: Slate, hand: Hand): Writer {
     rule: (from, to) => hand.sketch([from, to]),
     put(character, [left, middle], scale) {
       const height = heightPx * scale;
-      const leastGap = -height * deepestOverlap(character, last, random);
+      const leastGap = -height * deepestOverlap(character, last, random) * Math.min(1, style.stretch);
       // A 5's cap, a 2's foot and a 4's bar reach into whatever follows.
-      const reach = /[245]\d/.test(last + character) && random.chance(0.45) ? random.between(0, 0.22) : 0;
+      const reach =
+        /[245][02-9]/.test(last + character) && random.chance(0.45) ? random.between(0, last === '5' ? 0.24 : 0.1) : 0;
       const x = left + Math.max(0, leastGap - lastGap) - reach * height * style.stretch;
       let [own, drop] = [1, 0];
       if (character === '0') [own, drop] = [zeroScale, random.jitter(0.25) * (1 - zeroScale)];
@@ -76,11 +76,16 @@ export function penWriter(slate: Slate, hand: Hand): Writer {
       else if (character === '.') [own, drop] = [1, -dotLift];
       else if (character === '…') drop = -0.35;
       else if (character === '/') own = 1.35;
+      // The digits of a fraction keep to their side of the bar.
+      if (scale < 1) [own, drop] = [Math.sqrt(own), drop / (/\d/.test(character) ? 2 : 1)];
       const baseline = middle + (own / 2 + drop) * height;
       const written = character === '…' ? remainderDot : character === '.' ? random.pick('....、,') : character;
       const put = (text: string): Box => hand.write(text, [x, baseline], style.sizePx * scale * own);
       const isMended = /\d/.test(character) && random.chance(hesitation);
+      // The pen rests on a point. One as faint as the end of a stroke would teach the reader to imagine them.
+      slate.boldness = '.…:'.includes(character) ? random.between(1.2, 1.7) / (1 - 0.5 * style.taper) : 1;
       const { width } = isMended ? overwrite(slate, random, written, put) : put(written);
+      slate.boldness = 1;
       const gap = style.sizePx * scale * own * (style.gapEms + 0.04);
       const top: Point = [x + (width - gap) * 0.6, baseline - own * height];
       const follows = lastZeroTop && Math.hypot(top[0] - lastZeroTop[0], top[1] - lastZeroTop[1]) < height * 0.9;
@@ -178,14 +183,14 @@ function writeRun(
 }
 
 function writeFraction(slate: Slate, writer: Writer, parts: string[], [left, middle]: Point, random: Random): number {
-  const scale = random.pick([0.6, 0.75, 0.85, 1]);
+  const scale = random.pick([0.7, 0.8, 0.9, 1]);
   const height = writer.heightPx * scale;
   const stray = (): number => random.jitter(writer.slack * height);
   const longest = Math.max(...parts.map((part) => part.length));
   const overhang = height * random.between(-0.08, 0.3);
   // Many pupils put the denominator on the line, and the rest over it.
   const bar = middle - Math.abs(stray()) * 7 + stray();
-  const spread = height * random.between(0.47, 0.78) + (writer.slack < 0.05 ? height * 0.2 : 0);
+  const spread = height * random.between(0.56, 0.82) + (writer.slack < 0.05 ? height * 0.2 : 0);
   const [lift, climb] = [Math.abs(stray()) * 1.5, Math.abs(stray()) * random.pick([1, 2])];
   const ends = parts.map((part, index) => {
     const x = left + overhang + (longest - part.length) * height * 0.35 + stray() * 1.5 + (index ? 0 : climb);
