@@ -1,7 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { mediaKeysOf, WHOLE_FRAME } from '@notebook/domain';
 import { expect, test } from 'vitest';
+import { sweepMedia } from '../../apps/api/src/modules/media/sweep.ts';
 import { gradeKey } from '../../apps/mobile/src/data/captures/results.ts';
+import { joinSaved } from '../../apps/mobile/src/features/notebook/join-saved.ts';
+import { asPiece } from '../../apps/mobile/src/features/question/pieces.ts';
 import {
   addQuestion,
   draftsOf,
@@ -47,6 +50,33 @@ test.each(['an account', 'a guest'])('the capture of %s goes with its last quest
   const files = world.api.core.db.selectFrom('media').select('key').where('key', 'like', `${capture.id}%`);
   await eventually(async () => expect(await files.execute()).toEqual([]));
 });
+
+test.each(['joined it', 'caught up', 'signed out'])(
+  "a deleted question's picture waits for a phone that lacks the file, until that one has %s",
+  async (then) => {
+    const userId = await world.user();
+    const [phone, other] = [await world.phone(userId), await world.phone(userId)];
+    other.fault = (request) => (request.includes('/media/') ? 'lose-request' : undefined);
+    const [head, rest] = [await addQuestion(phone), await addQuestion(phone, '(2)', { image: true })];
+    await syncAll(phone, other);
+    other.setOnline(false);
+    if (then === 'joined it') await joinSaved(other.data.questions, head, rest, asPiece(rest));
+    await phone.data.questions.remove([rest.id]);
+    await syncAll(phone, phone);
+    async function isStored(): Promise<boolean> {
+      await sweepMedia(world.api.core);
+      const files = world.api.core.db.selectFrom('media').select('key').where('key', '=', rest.originalImageKey);
+      return (await files.execute()).length > 0;
+    }
+    expect([await isStored(), (await phone.data.api.account({})).storageBytes]).toEqual([true, 0]);
+
+    if (then === 'signed out') other.fault = (request) => (request.includes('/auth/') ? undefined : 'lose-request');
+    other.setOnline(true);
+    await (then === 'signed out' ? other.data.session.signOut() : syncAll(other, other));
+
+    await eventually(async () => expect(await isStored()).toBe(then === 'joined it'));
+  },
+);
 
 test('a box that its review left out keeps a capture past its last question only if it was worked on', async () => {
   const userId = await world.user();

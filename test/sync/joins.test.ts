@@ -1,12 +1,23 @@
-import { MAX_PULL, mediaKeysOf, pictureIdsIn, type Question } from '@notebook/domain';
+import { isRead, mediaKeysOf, pictureIdsIn, type Question, toInstant } from '@notebook/domain';
+import { find } from 'rxjs';
 import { expect, test } from 'vitest';
-import { aPiece, aQuestion } from '../../apps/api/test/support/records.ts';
+import { aKey, aPiece, aQuestion } from '../../apps/api/test/support/records.ts';
 import { joinSaved } from '../../apps/mobile/src/features/notebook/join-saved.ts';
 import { asPiece } from '../../apps/mobile/src/features/question/pieces.ts';
-import { addQuestion, eventually, notebookOf, photographRest, questionOn, redo, syncAll } from './support/actions.ts';
+import {
+  addQuestion,
+  draftsOf,
+  eventually,
+  notebookOf,
+  photographRest,
+  questionOn,
+  redo,
+  scan,
+  syncAll,
+} from './support/actions.ts';
 import { backUp } from './support/backup.ts';
 import type { Phone } from './support/phone.ts';
-import { connect } from './support/schedule.ts';
+import { connect, finishCaptures } from './support/schedule.ts';
 import { createWorld } from './support/world.ts';
 
 const world = createWorld();
@@ -28,7 +39,7 @@ const join = (phone: Phone, head: Question, rest: Question) =>
   joinSaved(phone.data.questions, head, rest, asPiece(rest));
 
 const photographAnswer = (phone: Phone, question: Question) =>
-  photographRest(phone, question, (edit) => phone.data.questions.edit(question.id, edit), undefined, 'answer');
+  photographRest(phone, question, (edit) => phone.data.questions.edit(question.id, edit, question), undefined, 'answer');
 
 /** Connects the phones in turn, and resolves to the questions that they agree on. */
 async function reunite(...phones: Phone[]) {
@@ -115,15 +126,94 @@ test('a delete that knew every picture beats a note and a touch-up', async () =>
   expect(await reunite(deleter, editor)).toEqual([]);
 });
 
-test("an older app's delete, which does not say what it knew, stays a delete", async () => {
+test.each([
+  ['seen', 0],
+  ['added before, and sent after', 1],
+  ['added after, and sent before', 1],
+])("an older app's delete of a question with a picture that was %s leaves %i", async (when, left) => {
   const { phones, questions } = await apartWith('甲');
-  const { api } = phones[0].data;
-  await photographAnswer(phones[0], questions[0]);
+  const [adder, older] = phones;
+  const bury = ({ updatedAt, ...question }: Question) => {
+    const tombstone = { ...question, deleted: true, updatedAt: toInstant(Date.parse(updatedAt) + 1) };
+    return connect(older).data.api.pushQuestions({ body: { documents: [tombstone] } });
+  };
+  await photographAnswer(adder, questions[0]);
+  const { updatedAt } = await questionOn(adder, questions[0].id);
+  if (when !== 'added before, and sent after') await reunite(adder);
+  await bury(when === 'added after, and sent before' ? questions[0] : { ...questions[0], updatedAt });
+  expect(await reunite(...phones)).toHaveLength(left);
+});
+
+test('the server keeps what a delete missed, with its redos and files, when no phone has that version', async () => {
+  const { userId, phones, questions } = await apartWith('甲', '乙');
+  const [adder, deleter] = phones;
+  await redo(adder, questions[0].id);
+  await join(adder, questions[0], questions[1]);
+  await reunite(adder);
+  adder.setOnline(false);
+  await deleter.data.questions.remove([questions[0].id]);
+  deleter.fault = (request) => (request.startsWith('GET') ? 'lose-request' : undefined);
+  deleter.setOnline(true);
+  await syncAll(deleter);
+
+  const fresh = await world.phone(userId);
+  const kept = await reunite(fresh);
+  expect(kept).toMatchObject([{ question: { text: '甲\n乙' }, attempts: [{}] }]);
+  await Promise.all(mediaKeysOf(kept).map(fresh.data.media.uri));
+  expect(await reunite(adder, deleter, fresh)).toEqual(kept);
+});
+
+test('a picture is kept that is added to a question after its delete has arrived', async () => {
+  const { phones, questions } = await apartWith('甲');
+  const [adder, deleter] = phones;
+  await deleter.data.questions.remove([questions[0].id]);
+  await reunite(deleter, adder);
+  await photographAnswer(adder, questions[0]);
+  const kept = await reunite(...phones);
+  expect(kept).toMatchObject([{ question: { text: '甲', answerPictures: [{}] } }]);
+  await deleter.data.media.uri(kept[0].question.answerPictures[0].imageKey);
+});
+
+test('so is one that is added while the delete is being taken in', async () => {
+  const { phones, questions } = await apartWith('甲');
+  const [[adder, deleter], [{ id }]] = [phones, questions];
+  await photographAnswer(adder, questions[0]);
+  const { answerPictures } = await questionOn(adder, id);
+  await deleter.data.questions.remove([id]);
+  await reunite(deleter);
+  const added = { answerPictures: [...answerPictures, { ...answerPictures[0], imageKey: aKey() }] };
+  adder.data.questions.all.pipe(find((all) => all.length === 2)).subscribe(() => adder.data.questions.edit(id, added));
+  expect(await reunite(...phones)).toMatchObject([{ question: added }]);
+});
+
+test('so is one that arrives between the last look at a question and its delete', async () => {
+  const { phones, questions } = await apartWith('甲');
+  const [adder, deleter] = phones;
+  await photographAnswer(adder, questions[0]);
   await reunite(...phones);
-  await api.pushQuestions({ body: { documents: [{ ...questions[0], deleted: true }], stamped: true } });
-  expect(await reunite(...phones)).toEqual([]);
-  const { documents } = await api.pullQuestions({ query: { after: 0, limit: MAX_PULL } });
-  expect(documents).toMatchObject([{ deleted: true }]);
+  await deleter.data.questions.remove([questions[0].id], questions[0]);
+  expect(await reunite(deleter, adder)).toMatchObject([{ question: { answerPictures: [{}] } }]);
+});
+
+test('a question that was joined unread is read, though its capture has no question left', async () => {
+  const { phones, questions } = await apartWith('甲');
+  const [scanner, joiner] = phones.map(connect);
+  scanner.fault = (request) => (request.includes('/v1/captures/') ? 'lose-request' : undefined);
+  const capture = await scan(scanner, 'mistake', { boxes: 1 });
+  const unread = await scanner.data.questions.saveDraft(capture.id, (await draftsOf(scanner, capture))[0]);
+  await syncAll(...phones);
+  joiner.setOnline(false);
+  await join(joiner, questions[0], unread);
+  await finishCaptures(connect(scanner));
+  scanner.setOnline(false);
+  joiner.fault = (request) => (request.startsWith('GET') ? 'lose-request' : undefined);
+  joiner.setOnline(true);
+  await syncAll(joiner);
+
+  await reunite(joiner, scanner);
+
+  expect((await questionOn(scanner, questions[0].id)).pieces.map(isRead)).toEqual([true]);
+  expect(await scanner.data.api.capture({ params: capture })).toMatchObject({ deleted: true });
 });
 
 test('a join loses nothing to what was deleted or added while its user was choosing', async () => {

@@ -295,7 +295,7 @@ test('a start with no news pulls nothing', async () => {
   await a.start();
   await a.data.sync.now();
   expect(new Set(a.requests.filter((request) => request.includes('/sync/')))).toEqual(
-    new Set(['GET /v1/sync/revision']),
+    new Set(['GET /v1/sync/revision', 'PUT /v1/sync/settled']),
   );
 });
 

@@ -8,7 +8,7 @@ import { sweepMedia } from '../src/modules/media/sweep.ts';
 import { KEEP_UNUSED_MS } from '../src/modules/media/uses.ts';
 import { captureRequest } from './support/client.ts';
 import { aKey, anAttempt, aQuestion, PDF, PHOTO } from './support/records.ts';
-import { useTestApi } from './support/test-api.ts';
+import { PATIENTLY, useTestApi } from './support/test-api.ts';
 
 const api = await useTestApi();
 const { db } = api.core;
@@ -33,6 +33,30 @@ test.each([
   await expect(upload(aKey(), PHOTO)).rejects.toMatchObject(full);
   await makePremium(api.core, userId);
   expect((await upload(aKey(), PHOTO).catch((error) => error)).code).toBe(asPremium);
+});
+
+test('a phone that never returns keeps deleted files for 30 days, or until they crowd the account', async () => {
+  const user = await api.newUser();
+  await user.call('reportSettled', { body: { revision: 0 } });
+  async function deleted(): Promise<string> {
+    const question = aQuestion({ originalImageKey: await user.upload(aKey(), PHOTO) });
+    await user.call('pushQuestions', { body: { documents: [question] } });
+    await user.call('pushQuestions', { body: { documents: [{ ...question, deleted: true }] } });
+    await sweepMedia(api.core);
+    return question.originalImageKey;
+  }
+  const first = await deleted();
+  expect(await user.download(first)).not.toBeNull();
+  await sweepMedia({ ...api.core, now: () => api.clock.now() + KEEP_UNUSED_MS });
+  expect(await user.download(first)).toBeNull();
+
+  const large = { userId: user.userId, bytes: STORAGE.unusedFileBytes / 4, removeAfter: '2100-01-01T00:00:00Z' };
+  await db
+    .insertInto('media')
+    .values([aKey(), aKey()].map((key) => ({ ...large, key })))
+    .execute();
+  const second = await deleted();
+  await expect.poll(() => user.download(second), PATIENTLY).toBeNull();
 });
 
 test('attempts at no question and tombstones are counted, and deleting makes room again', async () => {

@@ -208,7 +208,7 @@ export const STEPS = {
     );
     if (!question || !other || question.pieces.length + other.pieces.length >= MAX.pieces) return;
     await editQuestion(phone, ledger, question, joinedWith(question, other, asPiece(other)));
-    await phone.data.questions.remove([other.id]);
+    await phone.data.questions.remove([other.id], other);
     noteDeleted(phone, ledger, other);
   },
 
@@ -235,7 +235,7 @@ export const STEPS = {
   async delete(phone, ledger, choice) {
     const question = pick(await questionsOn(phone), choice);
     if (!question) return;
-    const undo = await phone.data.questions.remove([question.id]);
+    const undo = await phone.data.questions.remove([question.id], question);
     if (choice % 5 < 2) return undo();
     noteDeleted(phone, ledger, question);
     for (const key of mediaKeysOf(question)) ledger.deletedKeys.add(key);

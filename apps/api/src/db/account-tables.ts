@@ -49,7 +49,8 @@ export interface NotesTable {
 
 export interface AccountTables {
   identities: IdentitiesTable;
-  sessions: { id: Generated<string>; userId: string; expiresAt: Instant };
+  /** `settledRevision` is null for a phone that has never reported how far it has caught up. */
+  sessions: { id: Generated<string>; userId: string; expiresAt: Instant; settledRevision: number | null };
   /** All that stays of a deleted account, by which its other phones learn to clear themselves. */
   deletedAccounts: { idHash: string };
   signInCodes: { phoneHash: string; codeHash: string; expiresAt: Instant };

@@ -16,6 +16,8 @@ export interface AccountWrite {
   now: Instant;
   /** In the account's time zone. */
   today: Day;
+  /** The latest that has been given out. */
+  revision(): number;
   /** For a row that phones should pull. */
   nextRevision(): number;
 }
@@ -69,6 +71,7 @@ export async function writeAccount<Result>(
       nowMs,
       now: toInstant(nowMs),
       today: dayIn(user.timeZone, nowMs),
+      revision: () => revision,
       nextRevision: () => ++revision,
     });
     if (revision !== user.revision) await announceRevision(transaction, userId, revision);

@@ -8,6 +8,7 @@ import * as photoBudget from './migrations/0005-photo-budget.ts';
 import * as documents from './migrations/0006-documents.ts';
 import * as consents from './migrations/0007-consents.ts';
 import * as corrections from './migrations/0008-corrections.ts';
+import * as settledPhones from './migrations/0009-settled-phones.ts';
 
 /** Applied in the order of their names. A released migration is never edited. */
 const MIGRATIONS: Record<string, Migration> = {
@@ -19,6 +20,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '0006-documents': documents,
   '0007-consents': consents,
   '0008-corrections': corrections,
+  '0009-settled-phones': settledPhones,
 };
 
 export async function migrate(db: Database): Promise<void> {

@@ -61,6 +61,8 @@ export interface MediaTable extends Owned {
   fault: CaptureFailure | null;
   /** Null exactly while a record uses the file. */
   removeAfter: Instant | null;
+  /** The account's revision when its last record was deleted, while it waits for a phone. */
+  deletedRevision: number | null;
 }
 
 export interface MediaUsesTable extends Owned {

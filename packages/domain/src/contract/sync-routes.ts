@@ -64,6 +64,15 @@ export const syncRoutes = {
       serverTime: instantSchema,
     }),
   },
+  reportSettled: {
+    method: 'PUT',
+    path: '/v1/sync/settled',
+    summary:
+      'This phone has pulled all up to `revision`, and has nothing to send. From now on, deleted files wait for it.',
+    body: z.object({ revision: z.int().min(0) }),
+    /** Whether the files of a later delete wait for its next report. */
+    response: z.object({ awaited: z.boolean() }),
+  },
   pullQuestions: pull('questions', questionSchema),
   pushQuestions: push('questions', questionSchema),
   pullAttempts: pull('attempts', attemptSchema),

@@ -163,6 +163,20 @@ export const attemptSchema = z.object({
 });
 export type Attempt = z.infer<typeof attemptSchema>;
 
+/** The same attempts at another question, under new ids. */
+export function moveAttempts(
+  attempts: readonly Attempt[],
+  questionId: string,
+  idFor: (id: string) => string,
+): Attempt[] {
+  return attempts.map(({ id, overrules, ...attempt }) => ({
+    ...attempt,
+    id: idFor(id),
+    questionId,
+    overrules: overrules && idFor(overrules),
+  }));
+}
+
 export const questionEditSchema = questionSchema
   .pick({
     subject: true,

@@ -47,7 +47,18 @@ export function withAllCounted(question: Question): Question {
   return withChangesCounted(stamp(question, PICTURE_LISTS, question.updatedAt));
 }
 
-/** Whether a user added a picture to `question` that its delete knew nothing of. An older app's delete does not say. */
+/**
+ * An older app's delete does not say what it knew. It is stamped later than all that it had seen, so it is taken to
+ * have known the pictures of the `held` version, unless those were changed later still.
+ */
+export function countedAsKnown(tombstone: Question, held: Question): Question {
+  if (writtenAt(tombstone, 'pictureChanges')) return tombstone;
+  const pictureChanges =
+    writtenAt(held, 'pictureChanges') < tombstone.updatedAt ? withAllCounted(held).pictureChanges : {};
+  return stamp({ ...tombstone, pictureChanges }, ['pictureChanges'], tombstone.updatedAt);
+}
+
+/** Whether a user added a picture to `question` that its delete knew nothing of. An older tombstone does not say. */
 export function missedPictureOf(tombstone: Version, question: Version): boolean {
   const countIn = ({ pictureChanges }: Version, id: string): number => pictureChanges?.[id] ?? 0;
   const isMissed = (id: string): boolean => countIn(question, id) > countIn(tombstone, id);

@@ -1,4 +1,6 @@
 import { ApiError, type Consent, type Policies, routes, type SignedIn, signInMethodSchema } from '@notebook/domain';
+import type { Core } from '../../core.ts';
+import { writeAccount } from '../../db/account-write.ts';
 import type { Router } from '../../http/router.ts';
 import type { AppleSignIn, GoogleSignIn } from '../../ports/platform-sign-in.ts';
 import type { SmsSender } from '../../ports/sms-sender.ts';
@@ -7,10 +9,11 @@ import { type ConsentDeps, recordConsent } from '../auth/consents.ts';
 import { type Identity, userIdOf } from '../auth/identities.ts';
 import { parsePhone } from '../auth/phone-number.ts';
 import type { Sessions } from '../auth/sessions.ts';
+import { releaseDeletedFiles } from '../media/deleted-files.ts';
 import { accountOf } from './account.ts';
 
 /** A service that is left out is not offered. */
-export interface AuthDeps extends CodeDeps, ConsentDeps {
+export interface AuthDeps extends CodeDeps, ConsentDeps, Pick<Core, 'jobs'> {
   sms?: SmsSender;
   appleSignIn?: AppleSignIn;
   googleSignIn?: GoogleSignIn;
@@ -65,6 +68,7 @@ export function serveAuth({ serve }: Router, deps: AuthDeps, sessions: Sessions)
 
   serve(routes.signOut, async ({ caller }) => {
     await sessions.end(caller.sessionId);
+    await writeAccount(deps, caller.userId, (account) => releaseDeletedFiles(account, deps.jobs));
     return {};
   });
 }

@@ -1,14 +1,16 @@
-import { deletionsToSpend, mediaKeysOf } from '@notebook/domain';
+import { capturesAwaitedBy, deletionsToSpend, mediaKeysOf, type PictureLists } from '@notebook/domain';
+import { sql } from 'kysely';
 import type { AccountWrite } from '../../db/account-write.ts';
 import { anyOf } from '../../db/database.ts';
 import type { Jobs } from '../../jobs/jobs.ts';
-import { discardUnused, setUses } from '../media/uses.ts';
+import { discardDeleted } from '../media/deleted-files.ts';
+import { setUses } from '../media/uses.ts';
 import { refund } from './admission.ts';
 import { findCaptureRow, readCapture, updateCapture, updatePhotos } from './records.ts';
 
 /**
- * Leaves a tombstone with nothing that was read. Its photos, its pages and the cut-outs of its deleted questions go at
- * once. The other cut-outs wait as unused files do, since an offline phone may have saved one.
+ * Leaves a tombstone with nothing that was read. Its photos, its pages and the cut-outs of its deleted questions go
+ * with it. The other cut-outs wait as unused files do, since an offline phone may have saved one.
  */
 export async function deleteCapture(account: AccountWrite, jobs: Jobs, captureId: string): Promise<void> {
   const { db, userId } = account;
@@ -31,10 +33,11 @@ export async function deleteCapture(account: AccountWrite, jobs: Jobs, captureId
     .where('id', '=', anyOf(drafts.map(({ id }) => id)))
     .execute();
   const deletedIds = new Set(deleted.map(({ id }) => id));
-  await discardUnused(account, jobs, mediaKeysOf([photos, pages, drafts.filter(({ id }) => deletedIds.has(id))]));
+  await discardDeleted(account, jobs, mediaKeysOf([photos, pages, drafts.filter(({ id }) => deletedIds.has(id))]));
 }
 
 export async function deleteCapturesOfPapers(account: AccountWrite, jobs: Jobs, paperIds: string[]): Promise<void> {
+  if (paperIds.length === 0) return;
   const captures = await account.db
     .selectFrom('captures')
     .select('id')
@@ -43,11 +46,19 @@ export async function deleteCapturesOfPapers(account: AccountWrite, jobs: Jobs, 
     .where('mode', '=', 'paper')
     .execute();
   for (const { id } of captures) await deleteCapture(account, jobs, id);
-  await discardUnused(account, jobs, [], [...paperIds, ...captures.map(({ id }) => id)]);
+  await discardDeleted(account, jobs, [], [...paperIds, ...captures.map(({ id }) => id)]);
+}
+
+/** A question that was joined before it had been read gets its reading as a piece. */
+async function awaitedByPieces({ db, userId }: AccountWrite): Promise<string[]> {
+  const { rows } = await sql<{ added: PictureLists }>`
+    select added from questions where user_id = ${userId} and added::text like '%"thumbnailKey":null%'`.execute(db);
+  return capturesAwaitedBy(rows.flatMap(({ added }) => added.pieces));
 }
 
 /** Deletes those of these Mistake captures whose last question has been deleted, unless a box or photo is still unsaved. */
 export async function deleteSpentCaptures(account: AccountWrite, jobs: Jobs, captureIds: string[]): Promise<void> {
+  if (captureIds.length === 0) return;
   const { db, userId } = account;
   const emptied = await db
     .selectFrom('questions')
@@ -60,7 +71,8 @@ export async function deleteSpentCaptures(account: AccountWrite, jobs: Jobs, cap
     .groupBy('captureId')
     .having(({ fn }) => fn.agg<boolean>('bool_and', ['questions.deleted']))
     .execute();
-  for (const { captureId, deletions } of emptied) {
+  const awaited = emptied.length > 0 ? await awaitedByPieces(account) : [];
+  for (const { captureId, deletions } of emptied.filter((each) => !awaited.includes(each.captureId))) {
     const needed = deletionsToSpend(await readCapture(db, userId, captureId));
     if (needed !== null && deletions >= needed) await deleteCapture(account, jobs, captureId);
   }

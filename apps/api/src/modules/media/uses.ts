@@ -1,9 +1,9 @@
 import { DAY_MS, type Instant, MAX_PULL, type MediaKey, toInstant } from '@notebook/domain';
-import { type Expression, sql } from 'kysely';
+import { type Expression, sql, type UpdateObject } from 'kysely';
 import type { AccountWrite } from '../../db/account-write.ts';
 import { anyOf, type Database } from '../../db/database.ts';
 import { listOf, precompile } from '../../db/prepared.ts';
-import type { MediaUsesTable } from '../../db/tables.ts';
+import type { MediaUsesTable, Tables } from '../../db/tables.ts';
 import type { Jobs } from '../../jobs/jobs.ts';
 
 /** A file that nothing here uses may belong to a record that an offline phone has yet to push. */
@@ -48,7 +48,10 @@ export async function setUses(
   const isUsed = sql`exists (select from media_uses where user_id = media.user_id and key = media.key)`;
   const files = await db
     .updateTable('media')
-    .set({ removeAfter: sql`case when not ${isUsed} then ${keepUnusedUntil(account)}::timestamptz end` })
+    .set({
+      removeAfter: sql`case when not ${isUsed} then ${keepUnusedUntil(account)}::timestamptz end`,
+      deletedRevision: null,
+    })
     .where('userId', '=', userId)
     .where('key', '=', anyOf(changed.map(({ key }) => key)))
     .returning(['key', 'removeAfter'])
@@ -56,34 +59,38 @@ export async function setUses(
   return files.filter(({ removeAfter }) => removeAfter !== null).map(({ key }) => key);
 }
 
-/** Starts the wait afresh for the files of a record that was refused and will be offered again. */
-export async function keepLonger(account: AccountWrite, keys: MediaKey[]): Promise<void> {
-  if (keys.length === 0) return;
-  await account.db
-    .updateTable('media')
-    .set({ removeAfter: keepUnusedUntil(account) })
-    .where('userId', '=', account.userId)
-    .where('key', '=', anyOf(keys))
-    .where('removeAfter', 'is not', null)
-    .execute();
-}
-
-/** Removes without the wait those of these files, and of the files in these folders, that nothing uses. */
-export async function discardUnused(
-  { db, userId, now }: AccountWrite,
-  jobs: Jobs,
+/** Changes those of these files, and of the files in these folders, that nothing uses. Resolves to whether there were any. */
+export async function updateUnused(
+  { db, userId }: AccountWrite,
   keys: MediaKey[],
-  folders: string[] = [],
-): Promise<void> {
-  if (keys.length + folders.length === 0) return;
+  folders: string[],
+  change: UpdateObject<Tables, 'media'>,
+): Promise<boolean> {
+  if (keys.length + folders.length === 0) return false;
   const { numUpdatedRows } = await db
     .updateTable('media')
-    .set({ removeAfter: now })
+    .set(change)
     .where('userId', '=', userId)
     .where('removeAfter', 'is not', null)
     .where((eb) => eb('key', '=', anyOf(keys)).or(sql`split_part(key, '/', 1)`, '=', anyOf(folders)))
     .executeTakeFirstOrThrow();
-  if (numUpdatedRows > 0) await jobs.send(db, 'sweep-media', [{ data: {} }]);
+  return numUpdatedRows > 0;
+}
+
+/** Starts the wait afresh for the files of a record that was refused and will be offered again. */
+export async function keepLonger(account: AccountWrite, keys: MediaKey[]): Promise<void> {
+  await updateUnused(account, keys, [], { removeAfter: keepUnusedUntil(account), deletedRevision: null });
+}
+
+/** Removes unused files without the wait. */
+export async function discardUnused(
+  account: AccountWrite,
+  jobs: Jobs,
+  keys: MediaKey[],
+  folders: string[] = [],
+): Promise<void> {
+  const found = await updateUnused(account, keys, folders, { removeAfter: account.now });
+  if (found) await jobs.send(account.db, 'sweep-media', [{ data: {} }]);
 }
 
 const readStored = precompile((db, userId: Expression<string>, keys: Expression<MediaKey[]>) =>

@@ -11,7 +11,7 @@ export const papers: EditableCollection<Paper> = {
   isTooLarge: ({ pages }) => pages.length > MAX.pages,
   load: paperTable.load,
   save: paperTable.save,
-  afterDeleting: (account, jobs, deleted) =>
+  freeCaptures: (account, jobs, deleted) =>
     deleteCapturesOfPapers(
       account,
       jobs,

@@ -3,6 +3,7 @@ import { type Day, type EditableRecord, mediaKeysOf, type RecordRules } from '@n
 import type { AccountWrite } from '../../db/account-write.ts';
 import type { Jobs } from '../../jobs/jobs.ts';
 import { freeRoom, hasPremium } from '../limits/room.ts';
+import { discardDeleted } from '../media/deleted-files.ts';
 import { discardUnused, distinctKeys, type FileUser, keepLonger, missingKeys, setUses } from '../media/uses.ts';
 import type { Batch, PushResult, Refusal } from './batch.ts';
 import { merge, type Version } from './last-write-wins.ts';
@@ -19,8 +20,8 @@ export interface EditableCollection<Document extends EditableRecord> {
   load(account: AccountWrite, ids: string[]): Promise<Version<Document>[]>;
   /** `before` holds those that were stored already, as they were. */
   save(account: AccountWrite, versions: Version<Document>[], before: ReadonlyMap<string, Document>): Promise<void>;
-  /** Frees what only these records kept, once their whole batch is stored. */
-  afterDeleting(account: AccountWrite, jobs: Jobs, deleted: Document[]): Promise<void>;
+  /** Deletes the captures that are needed no more, once a whole batch is stored. `before` is what it was merged into. */
+  freeCaptures(account: AccountWrite, jobs: Jobs, deleted: Document[], before: Document[]): Promise<void>;
 }
 
 export async function pushEditable<Document extends EditableRecord>(
@@ -28,6 +29,7 @@ export async function pushEditable<Document extends EditableRecord>(
   jobs: Jobs,
   collection: EditableCollection<Document>,
   batch: Batch<Document>,
+  { ignoreLimit = false } = {},
 ): Promise<PushResult<Document>> {
   const { kind, rules, editedPart = (document) => document } = collection;
   const differ = (a: Document, b: Document): boolean => !isDeepStrictEqual(editedPart(a), editedPart(b));
@@ -48,7 +50,7 @@ export async function pushEditable<Document extends EditableRecord>(
   for (const deleting of [true, false]) {
     written.clear();
     for (const pushed of batch.documents.filter(({ deleted }) => deleted === deleting)) {
-      if (!deleting && !versions.has(pushed.id)) {
+      if (!deleting && !ignoreLimit && !versions.has(pushed.id)) {
         room ??= (await hasPremium(account)) ? Number.POSITIVE_INFINITY : await freeRoom(account, `${kind}s`);
         if (room-- <= 0) {
           overLimit.push(pushed);
@@ -70,11 +72,17 @@ export async function pushEditable<Document extends EditableRecord>(
     const documents = [...written.values()].map(({ document }) => document);
     const freed = await setUses(account, kind, fileUsers(documents.filter(changesFiles)));
     await collection.save(account, [...written.values()], before);
+    if (deleting) await discardDeleted(account, jobs, freed);
     // A stale phone's edit may yet bring back an image that this edit dropped. A PDF can be made again.
-    await discardUnused(account, jobs, deleting ? freed : freed.filter((key) => key.endsWith('.pdf')));
+    else
+      await discardUnused(
+        account,
+        jobs,
+        freed.filter((key) => key.endsWith('.pdf')),
+      );
   }
   const deleted = batch.documents.filter((pushed) => pushed.deleted);
-  if (deleted.length > 0) await collection.afterDeleting(account, jobs, deleted);
+  await collection.freeCaptures(account, jobs, deleted, [...before.values()]);
   await keepLonger(account, distinctKeys(fileUsers(overLimit)));
 
   return {

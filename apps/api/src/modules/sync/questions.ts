@@ -1,5 +1,7 @@
 import {
   type Attempt,
+  attemptSchema,
+  capturesAwaitedBy,
   foldProgress,
   MAX,
   PICTURE_LISTS,
@@ -19,10 +21,10 @@ import { recordTable } from './rows.ts';
 
 export const questionTable = recordTable('questions', questionSchema, questionRules, ['imageSize', 'strokes']);
 
-const readAttempts = precompile((db, userId: Expression<string>, questionIds: Expression<string[]>) =>
+export const readAttempts = precompile((db, userId: Expression<string>, questionIds: Expression<string[]>) =>
   db
     .selectFrom('attempts')
-    .selectAll()
+    .select(attemptSchema.keyof().options)
     .where('userId', '=', userId)
     .where('questionId', '=', anyOf(listOf('uuid', questionIds))),
 );
@@ -76,12 +78,11 @@ export const questions: EditableCollection<Question> = {
     PICTURE_LISTS.some((list) => merged[list].length > MAX.mergedPieces) ||
     !questionSchema.shape.pictureChanges.safeParse(merged.pictureChanges).success,
   load: questionTable.load,
-  afterDeleting: (account, jobs, deleted) =>
-    deleteSpentCaptures(
-      account,
-      jobs,
-      deleted.map(({ captureId }) => captureId),
-    ),
+  freeCaptures: (account, jobs, deleted, before) =>
+    deleteSpentCaptures(account, jobs, [
+      ...deleted.map(({ captureId }) => captureId),
+      ...capturesAwaitedBy(before.flatMap(({ pieces }) => pieces)),
+    ]),
   clampDays: (question, today) => ({ ...question, createdOn: clampTime(question.createdOn, today) }),
   // Progress is the server's to fold, so a phone's idea of it is neither stored nor a conflict.
   editedPart: ({ mastery: _mastery, streak: _streak, nextDue: _nextDue, ...edited }) => edited,

@@ -10,13 +10,15 @@ import {
 } from '@notebook/domain';
 import type { z } from 'zod';
 import type { Core } from '../../core.ts';
-import type { AccountWrite } from '../../db/account-write.ts';
+import { type AccountWrite, writeAccount } from '../../db/account-write.ts';
 import type { Caller, Router } from '../../http/router.ts';
 import { toCapture, withPhotos } from '../captures/records.ts';
 import { writeRecords } from '../limits/storage.ts';
+import { noteSettled } from '../media/deleted-files.ts';
 import { pushAttempts } from './attempts.ts';
 import { type Batch, batchReader, type PushBody, type PushResult } from './batch.ts';
 import { pushCaptures } from './captures.ts';
+import { keepMissedAdditions } from './missed-additions.ts';
 import { papers, paperTable } from './papers.ts';
 import { changedBetween, PART_BYTES, partReader, puller } from './pull.ts';
 import { pushEditable } from './push-editable.ts';
@@ -39,6 +41,10 @@ export function serveSync({ serve, app }: Router, core: Core): void {
     const changed = await changedBetween(db, caller, query.after, revision);
     return { revision, changed, serverTime: toInstant(core.now()) };
   });
+
+  serve(routes.reportSettled, async ({ caller: { userId, sessionId }, body }) => ({
+    awaited: await writeAccount(core, userId, (account) => noteSettled(account, jobs, sessionId, body.revision)),
+  }));
 
   const readQuestions = partReader(db, 'questions', (rows) => rows.selectAll());
   const readAttempts = partReader(db, 'attempts', (rows) => rows.selectAll());
@@ -73,7 +79,9 @@ export function serveSync({ serve, app }: Router, core: Core): void {
       return writeRecords(core, caller.userId, (account) => store(account, batch));
     };
   }
-  const pushQuestions = pusher(questionSchema, (account, batch) => pushEditable(account, jobs, questions, batch));
+  const pushQuestions = pusher(questionSchema, async (account, batch) =>
+    pushEditable(account, jobs, questions, await keepMissedAdditions(account, jobs, batch)),
+  );
   const pushPapers = pusher(paperSchema, (account, batch) => pushEditable(account, jobs, papers, batch));
   serve(routes.pushQuestions, pushQuestions, PUSH_OPTIONS);
   serve(routes.pushAttempts, pusher(attemptSchema, pushAttempts), PUSH_OPTIONS);

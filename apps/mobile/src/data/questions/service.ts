@@ -2,6 +2,7 @@ import {
   attemptSchema,
   type Draft,
   firstProgress,
+  moveAttempts,
   type Question,
   type QuestionEdit,
   questionRules,
@@ -19,8 +20,9 @@ import { newId } from '../ids.ts';
 import type { Media } from '../media/media.ts';
 import { MediaUnavailableError, type NewAttempt, type QuestionService } from '../services/index.ts';
 import { createDeletion } from '../store/deletion.ts';
+import { keepPast } from '../store/missed-additions.ts';
 import { listNewestFirst } from '../store/newest-first.ts';
-import { moveAttempts, type QuestionRow, questionRow, withNewAttempts } from '../store/question-row.ts';
+import { type QuestionRow, questionRow, withNewAttempts } from '../store/question-row.ts';
 import { editStamp, isShown, usableId, withRecord } from '../store/synced-row.ts';
 import { idsOf } from '../store/table.ts';
 import { cleanEdit } from '../support/clean-edit.ts';
@@ -107,9 +109,22 @@ export function createQuestions(context: Context, media: Media): QuestionService
     get,
     savedId,
     saveDraft,
-    edit: (id, edit, seen) => table.update([id], (row) => edited(row, edit, { seen })),
+
+    async edit(id, edit, seen) {
+      await table.update([id], (row) => edited(row, edit, { seen }));
+      if (!seen || !table.summaries.get(id)?.deleted) return;
+      const { record } = edited(questionRow(seen, true), edit, { seen });
+      await keepPast(store, (await table.row(id))!.record, record);
+    },
+
     editEach: (ids, editOf) => table.update(ids, (row) => edited(row, editOf(row.record))),
-    remove,
+
+    async remove(ids, seen) {
+      const undo = await remove(ids);
+      const row = seen && (await table.row(seen.id));
+      if (row) await keepPast(store, withAllCounted(seen), row.record, row.attempts);
+      return undo;
+    },
 
     changePiece: (piece) =>
       table.update(idsOf(table.where(({ pieceIds }) => pieceIds.includes(piece.id))), (row) =>

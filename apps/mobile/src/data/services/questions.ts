@@ -92,12 +92,16 @@ export interface QuestionService {
   saveDraft(captureId: string, draft: Draft, edit?: QuestionEdit, editedAt?: Question['editedAt']): Promise<Question>;
   /** Cuts each item's images from the capture's pages. Items added before are left as they are. */
   addGradeItems(captureId: string, items: readonly GradeItem[]): Promise<Question[]>;
-  /** Given the question as its user saw it, the edit removes no picture that has been added since. */
+  /**
+   * Given the question as its user saw it, the edit removes no picture that has been added since. If it adds one to a
+   * question that has been deleted since, that is kept under a new id.
+   */
   edit(id: string, edit: QuestionEdit, seen?: Question): Promise<void>;
   editEach(ids: readonly string[], editOf: (question: Question) => QuestionEdit): Promise<void>;
   /** In every question that shares it. */
   changePiece(piece: Piece): Promise<void>;
-  remove(ids: readonly string[]): Promise<Undo>;
+  /** If one of them has gained a picture since it was `seen`, it is kept under a new id. */
+  remove(ids: readonly string[], seen?: Question): Promise<Undo>;
   /** Turns a copy into a wrong attempt at the question that it repeats, which also takes its redos and its typing. */
   countAsRepeat(copyId: string, questionId: string): Promise<void>;
   /** Resolves to the question with its new progress; null if it is gone. */

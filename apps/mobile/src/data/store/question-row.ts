@@ -5,6 +5,7 @@ import {
   inAnswerOrder,
   type MediaKey,
   mediaKeysOf,
+  moveAttempts,
   type Piece,
   type Question,
   questionRules,
@@ -95,20 +96,6 @@ export function withNewAttempts(row: QuestionRow, attempts: readonly Attempt[]):
   const known = byId(row.attempts);
   const added = [...byId(attempts).values()].filter(({ id }) => !known.has(id));
   return withAttempts(row, [...row.attempts, ...added], [...row.unsentAttemptIds, ...idsOf(added)]);
-}
-
-/** The same attempts at another question, under new ids. */
-export function moveAttempts(
-  attempts: readonly Attempt[],
-  questionId: string,
-  idFor: (id: string) => string,
-): Attempt[] {
-  return attempts.map(({ id, overrules, ...attempt }) => ({
-    ...attempt,
-    id: idFor(id),
-    questionId,
-    overrules: overrules && idFor(overrules),
-  }));
 }
 
 /** The row at `id` once a question and its attempts are merged into it, from that id or another. */

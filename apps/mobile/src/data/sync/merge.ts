@@ -48,8 +48,8 @@ export function afterPush<Row extends SyncedRow<SyncedRecord>>(
   pushed: Row['record'],
   held: Row['record'] | undefined,
 ): Row {
-  // The pull brings a delete together with the join that caused it, and that still needs the record's files.
-  if (held?.deleted && !row.record.deleted) return { ...row, unsent: false, refusal: null };
+  // Only a pull takes a delete in: it brings the join that caused it, and keeps what the delete missed.
+  if (held?.deleted && !row.record.deleted) return { ...row, refusal: null };
   const changedSince = row.record.updatedAt !== pushed.updatedAt;
   if (held && (changedSince || row.hidden)) return afterPull(rules, row, held);
   return changedSince ? { ...row, refusal: null } : rules.adopt(row, held ?? pushed);

@@ -39,6 +39,11 @@ export class News {
     return this.heardRevision ?? 0;
   }
 
+  /** The revision up to which all has been pulled, or 0 while there is more. */
+  get pulledThrough(): number {
+    return this.unpulled.size > 0 ? 0 : this.revision;
+  }
+
   /** The account's questions and papers have never all been here. */
   get firstSync(): boolean {
     if (this.pulledRevision !== undefined) return false;

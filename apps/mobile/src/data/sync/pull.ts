@@ -1,11 +1,13 @@
 import { type Attempt, MAX_PULL, mediaKeysOf, type Question, type SyncedCollection } from '@notebook/domain';
+import { deepEqual } from 'rxdb';
 import type { Context } from '../context.ts';
 import type { Uploads } from '../media/uploads.ts';
 import { withServerCapture } from '../store/capture-row.ts';
+import { keepMissedAdditions } from '../store/missed-additions.ts';
 import { withServerAttempts } from '../store/question-row.ts';
+import { isShown } from '../store/synced-row.ts';
 import { byId } from '../store/table.ts';
 import { afterPull, paperRows, questionRows } from './merge.ts';
-import { keepMissedAdditions } from './missed-additions.ts';
 import type { News } from './news.ts';
 
 /** Each page is at most about a megabyte. */
@@ -45,11 +47,19 @@ export async function pullQuestions(context: Context, news: News): Promise<void>
   const held = new Map<string, Attempt[]>();
   let saveAttemptCursor: (() => Promise<void>) | undefined;
   async function keep(questions: Question[]): Promise<void> {
-    await keepMissedAdditions(store, questions);
+    const seen = await keepMissedAdditions(store, questions);
     const pulled = byId(questions);
-    await store.questions.upsert(pulled.keys(), (row, id) =>
-      withServerAttempts(afterPull(questionRows, row, pulled.get(id)!), held.get(id) ?? []),
-    );
+    const overtaken: Question[] = [];
+    await store.questions.upsert(pulled.keys(), (row, id) => {
+      const version = pulled.get(id)!;
+      // The user may have added a picture just now.
+      if (version.deleted && row && isShown(row) && !deepEqual(row.record, seen.get(id))) {
+        overtaken.push(version);
+        return row;
+      }
+      return withServerAttempts(afterPull(questionRows, row, version), held.get(id) ?? []);
+    });
+    if (overtaken.length > 0) await keep(overtaken);
   }
 
   if (news.has('attempts')) {

@@ -32,6 +32,7 @@ import { News } from './news.ts';
 import { offerEverythingAgain } from './offer-again.ts';
 import { pullCaptures, pullPapers, pullQuestions } from './pull.ts';
 import { Pusher } from './push.ts';
+import { createSettledReport } from './report-settled.ts';
 import { countOnlyHere } from './status.ts';
 import { watchServer } from './watch-server.ts';
 
@@ -83,6 +84,11 @@ export async function openSync(
     await forgetChangesOfDeleted(context);
     settledEvents = seen;
   });
+  const report = createSettledReport(context, news, async () => {
+    const seen = events;
+    await settling.run();
+    return settledEvents >= seen;
+  });
   const prefetch = createPrefetch(context, media, () => mediaKeysOf(unsavedPieces(store)));
 
   /** On its own, so that a scan's result never waits behind a long exchange of records. */
@@ -118,11 +124,12 @@ export async function openSync(
   }
 
   async function runEverything(): Promise<void> {
-    await Promise.all([account.refresh(), captures.run(), records.run(), queue.runAll()]);
+    await Promise.all([account.refresh(), captures.run(), records.run(), queue.runAll(), report.run()]);
     await settling.run();
     await records.run();
     await settling.run();
     await Promise.all([queue.runAll(({ errand, refusal }) => errand === 'delete' || refusal), uploads.run()]);
+    await report.run();
   }
 
   function status(): SyncStatus {

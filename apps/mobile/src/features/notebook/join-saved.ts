@@ -10,7 +10,7 @@ export async function joinSaved(
   piece: Piece,
 ): Promise<void> {
   const [latest = other] = await questions.get([other.id]);
+  if ((await questions.get([question.id])).length === 0) return;
   await questions.edit(question.id, joinedWith(question, latest, piece), question);
-  const [joined] = await questions.get([question.id]);
-  if (joined) await questions.remove([other.id]);
+  await questions.remove([other.id], latest);
 }

@@ -70,7 +70,7 @@ function Detail({ question }: { question: Question }): ReactElement {
   const { menuOf, startJoining, sheet } = usePieces(question);
 
   async function remove(): Promise<void> {
-    const undo = await questions.remove([questionId]);
+    const undo = await questions.remove([questionId], question);
     navigator.goBack();
     offerUndo(notebook('deleted', { count: 1 }), undo);
   }

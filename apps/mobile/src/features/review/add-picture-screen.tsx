@@ -23,7 +23,9 @@ export function AddPictureScreen({ route }: ScreenProps<'AddPicture'>): ReactEle
   const { target, role } = route.params;
   return (
     <SchemeContext value="dark">
-      <WithTarget target={target}>{(editable) => <Steps {...editable} role={role} />}</WithTarget>
+      <WithTarget target={target} outlastsDelete>
+        {(editable) => <Steps {...editable} role={role} />}
+      </WithTarget>
     </SchemeContext>
   );
 }

@@ -17,16 +17,17 @@ export interface Editable {
 
 interface WithTargetProps<Target = QuestionTarget> {
   target: Target;
+  outlastsDelete?: boolean;
   children(editable: Editable): ReactElement;
 }
 
 /** Lets one screen work on a saved question and on a draft alike. */
-export function WithTarget({ target, children }: WithTargetProps): ReactElement {
+export function WithTarget({ target, outlastsDelete, children }: WithTargetProps): ReactElement {
   const { questions } = useData();
   if ('draftId' in target) return <WithDraft target={target}>{children}</WithDraft>;
   const { changePiece } = questions;
   return (
-    <WithQuestion {...target}>
+    <WithQuestion {...target} outlastsDelete={outlastsDelete}>
       {(question) => children({ question, edit: (edit) => questions.edit(question.id, edit, question), changePiece })}
     </WithQuestion>
   );
