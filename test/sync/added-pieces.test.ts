@@ -150,7 +150,7 @@ test('"Remove handwriting" reads an older piece for one scan, in all that share 
   expect((await api.account({})).usage.scansUsed).toBe(1);
 });
 
-test("a draft's piece is read before Save by a capture that no phone lists, and that another deletes a day later", async () => {
+test("a draft's piece is read before Save by a capture that no phone lists, and that another deletes a day later by the server's clock", async () => {
   const userId = await world.user();
   const [phone, other] = await Promise.all([world.phone(userId), world.phone(userId)]);
   const capture = await reaches(phone, await scan(phone, 'mistake', { boxes: 1 }), 'done');
@@ -162,6 +162,12 @@ test("a draft's piece is read before Save by a capture that no phone lists, and 
   expect(await stored()).toMatchObject({ deleted: false });
   expect(await first(other.data.captures.observeRecent(9))).toMatchObject([{ id: capture.id }]);
   await eventually(() => expect(phone.keys).toEqual(expect.arrayContaining(mediaKeysOf(edit))));
+
+  other.setOnline(false);
+  other.skewMs = 2 * DAY_MS;
+  await syncAll(other);
+  await syncAll(connect(other));
+  expect(await stored()).toMatchObject({ deleted: false });
 
   phone.setOnline(false);
   world.aheadMs += DAY_MS + 60_000;

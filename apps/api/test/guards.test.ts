@@ -46,6 +46,7 @@ const BODIES: Record<string, object> = {
   'PATCH /v1/captures/{id}/grade/items/{index}': { correct: false },
   'PATCH /v1/captures/{id}/grade/items': { indexes: [0], correct: true },
   'PUT /v1/captures/{id}/grade/key': { text: '1. 0' },
+  'PUT /v1/sync/settled': { revision: 1 },
   'POST /v1/sync/questions': { documents: [question, { ...question, deleted: true }] },
   'POST /v1/sync/attempts': { documents: [attempt, anAttempt(question.id)] },
   'POST /v1/sync/captures': { documents: [{ ...graded, mode: 'mistake', grade: null }] },

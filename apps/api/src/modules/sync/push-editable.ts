@@ -72,14 +72,10 @@ export async function pushEditable<Document extends EditableRecord>(
     const documents = [...written.values()].map(({ document }) => document);
     const freed = await setUses(account, kind, fileUsers(documents.filter(changesFiles)));
     await collection.save(account, [...written.values()], before);
-    if (deleting) await discardDeleted(account, jobs, freed);
     // A stale phone's edit may yet bring back an image that this edit dropped. A PDF can be made again.
-    else
-      await discardUnused(
-        account,
-        jobs,
-        freed.filter((key) => key.endsWith('.pdf')),
-      );
+    const pdfs = freed.filter((key) => key.endsWith('.pdf'));
+    if (deleting) await discardDeleted(account, jobs, freed);
+    else await discardUnused(account, jobs, pdfs);
   }
   const deleted = batch.documents.filter((pushed) => pushed.deleted);
   await collection.freeCaptures(account, jobs, deleted, [...before.values()]);

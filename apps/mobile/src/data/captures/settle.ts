@@ -157,7 +157,7 @@ function unwantedIn({ store, clock }: Context): (capture: CaptureSummary) => boo
     // Another phone's is left for that phone to delete, which it never will if it has been wiped.
     if (capture.readsPieces) {
       const idleSince = updatedAt ?? (capture.status === 'failed' ? capture.createdAt : null);
-      return idleSince !== null && Date.parse(idleSince) + DAY_MS < clock.nowMs();
+      return idleSince !== null && Date.parse(idleSince) + DAY_MS < clock.heardMs;
     }
     if (kept.has(id)) return isGone(boxedPaperId);
     if (deletionsToSpend === null) return false;

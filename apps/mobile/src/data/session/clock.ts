@@ -13,6 +13,8 @@ export class CorrectedClock implements Clock {
   /** Emits as each minute begins, and when the clock is corrected. */
   readonly ticks = new Subject<void>();
   readonly today: Live<Day>;
+  /** The server's time as last heard since the start, or 0. It is never ahead, whatever has been done to the phone's. */
+  heardMs = 0;
   private readonly device: DataPorts['device'];
   private readonly phone: PhoneState;
   private offsetMs: number;
@@ -42,7 +44,8 @@ export class CorrectedClock implements Clock {
 
   /** Call it as soon as the reply is in. */
   correct(serverTime: Instant): void {
-    const offsetMs = Date.parse(serverTime) - this.device.nowMs();
+    this.heardMs = Date.parse(serverTime);
+    const offsetMs = this.heardMs - this.device.nowMs();
     if (Math.abs(offsetMs - this.offsetMs) < TOLERANCE_MS) return;
     this.offsetMs = offsetMs;
     this.phone.save({ clockOffsetMs: offsetMs }).catch(console.error);
