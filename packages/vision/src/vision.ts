@@ -91,7 +91,7 @@ export async function createVision({ models, threads }: { models: OcrModels; thr
       const { value, confidence } = classifier(text).difficulty;
       return { subject, difficulty: confidence >= MIN_CONFIDENCE ? value : UNCLASSIFIED.difficulty };
     };
-    const items = marksOf(tree, { size: layers.even, textHeightPx: layers.textHeightPx, language, classify });
+    const items = marksOf(tree, { flat, textHeightPx: layers.textHeightPx, language, classify });
     return { flat, layers, tree, items, classify };
   }
 

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { anyMaths } from '../src/read/writing/forms.ts';
 import { pool } from '../src/read/writing/pool.ts';
 import { marksOf } from '../src/use/marks.ts';
-import { at, EM, mark, questionsOf, treeOf, typed } from './support/typed-page.ts';
+import { at, EM, flatPage, mark, questionsOf, treeOf, typed } from './support/typed-page.ts';
 
 const lookOf = (seen, isUnsplit) => ({
   transcripts: Object.entries(typeof seen === 'string' ? { [seen]: 1 } : seen)
@@ -25,8 +25,8 @@ function pen(seen, column, row, { onPage = seen, ...more } = {}) {
 
 const column = (texts, left, top) => texts.map((text, down) => pen(text, left, top + down));
 
-function itemsOf(lines, pupil, found) {
-  const options = { size: { width: 1200, height: 1600 }, textHeightPx: EM, language: 'en', classify: () => ({}) };
+function itemsOf(lines, pupil, found, flat = flatPage()) {
+  const options = { flat, textHeightPx: EM, language: 'en', classify: () => ({}) };
   return [...marksOf(treeOf(lines, { pupil, ...found }), options).values()];
 }
 
@@ -344,17 +344,62 @@ describe('evidence', () => {
     expect(verdictOn(pen({ 95: 0.8, 85: 0.2 }, 6.2, 1))).toBe(false);
   });
 
-  it('goes by how the confirmed answers of a page show this pupil to form a 9 and a 4', () => {
-    const [nine, four, neither] = [0, 1, 2].map((axis) => () => new Float32Array(3).fill(1, axis, axis + 1));
-    const verdictWith = (seen, shape, samples = ['9', '4']) => {
-      const written = samples.map((text, row) => pen(text, 5.2, 1 + row, { shapes: [[nine, four][row]()] }));
-      return marks(['2+7=', '1+3=', '47+45='], [...written, pen(seen, 6.2, 3, { shapes: [shape(), neither()] })])[2][2];
+  it('goes by how the confirmed answers of a page show this pupil to form a 6 and a 4', () => {
+    const [six, four, neither] = [0, 1, 2].map((axis) => () => new Float32Array(3).fill(1, axis, axis + 1));
+    const verdictWith = (seen, shape, samples = ['6', '4']) => {
+      const written = samples.map((text, row) => pen(text, 5.2, 1 + row, { shapes: [[six, four][row]()] }));
+      return marks(['2+4=', '1+3=', '47+15='], [...written, pen(seen, 6.2, 3, { shapes: [shape(), neither()] })])[2][2];
     };
-    expect([verdictWith('42', neither), verdictWith('42', nine)]).toEqual([false, 'not-recognised']);
-    const doubtful = { 42: 0.98, 92: 0.02 };
+    expect([verdictWith('42', neither), verdictWith('42', six)]).toEqual([false, 'not-recognised']);
+    const doubtful = { 42: 0.98, 62: 0.02 };
     expect([verdictWith(doubtful, neither), verdictWith(doubtful, four)]).toEqual(['not-recognised', false]);
     // A wrong answer may be a misread one, so it is no example.
-    expect(verdictWith(doubtful, nine, ['4', '7'])).toBe('not-recognised');
+    expect(verdictWith(doubtful, six, ['4', '7'])).toBe('not-recognised');
+  });
+
+  it('lets no pupil’s hand outweigh a blurred sign in the question', () => {
+    const shapes = () => [0, 1].map((axis) => new Float32Array(2).fill(1, axis, axis + 1));
+    const lines = typed(['10+6=', '48+3=']);
+    lines[1].tokens[2].probability = 0.9;
+    const pupil = [1, 2].map((row) => pen('16', 6.2, row, { shapes: shapes() }));
+    expect(itemsOf(lines, pupil).map(({ correct }) => correct)).toEqual([true, null]);
+  });
+
+  it('asks more of a digit that is far out, or stands in a fraction, than of a slip by one', () => {
+    expect(['87', '37'].map((seen) => verdictOn(pen({ [seen]: 0.997, 97: 0.003 }, 6.2, 1)))).toEqual([
+      false,
+      'suspect',
+    ]);
+    const verdictWith = (sum, seen) => marks([sum], [pen({ [seen]: 0.8, 1: 0.2 }, 8, 1)])[0][2];
+    expect([verdictWith('24+14=', '78'), verdictWith('1/4+1/8=', '{7|8}')]).toEqual([false, 'not-recognised']);
+  });
+
+  it('takes column work that ends on the same number to bear out a doubtful answer', () => {
+    const verdictWith = (foot) =>
+      marks(
+        ['246+379='],
+        [pen({ 615: 0.5, 815: 0.3, 675: 0.2 }, 7.2, 1), ...column(['246', '+379', foot], 3, 2)],
+      )[0][2];
+    expect(['615', '625'].map(verdictWith)).toEqual([false, 'not-recognised']);
+  });
+
+  it('crosses nothing that the photo’s edge may have cut, wherever straightening has put that edge', () => {
+    const sums = [
+      [typed(['8+32=']), [pen('50', 5.7, 1)]],
+      [[], [pen('8+32=50', 3, 1)]],
+    ];
+    const verdicts = (edgePx) => sums.map((sum) => itemsOf(...sum, {}, flatPage(edgePx))[0].correct);
+    expect([2 * EM, 2.7 * EM].map(verdicts)).toEqual([
+      [false, false],
+      [null, null],
+    ]);
+  });
+
+  it('lets no key cross an answer that the photo’s edge may have cut', () => {
+    const [line] = typed(['1. 一年有( )天。'], 3);
+    const pupil = [pen('36', 8, 1, { space: line.tokens.find(({ shape }) => shape) })];
+    const doubts = [4 * EM, 7.8 * EM].map((edgePx) => itemsOf([line], pupil, {}, flatPage(edgePx))[0].mayBeMisread);
+    expect(doubts).toEqual([false, true]);
   });
 
   it('does not cross a 3 that may be a 5 whose cap was lost', () => {

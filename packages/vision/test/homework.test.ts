@@ -189,12 +189,12 @@ describe('grading a photo', () => {
       return { layers, maps };
     };
     const { pixels } = await decodePhoto(await new Worksheet(['920+35=[955]\t64-17=[53]']).photo());
-    const { tree, layers } = await readPage(
+    const { tree, flat, layers } = await readPage(
       { photo: pixels, quad: WHOLE_FRAME },
       { separate, ocr, maths, symbols },
       NEVER,
     );
-    const options = { size: layers.even, textHeightPx: layers.textHeightPx, language: 'en', classify: () => ({}) };
+    const options = { flat, textHeightPx: layers.textHeightPx, language: 'en', classify: () => ({}) };
     expect(summary([...marksOf(tree, options).values()])).toEqual([
       ['920+35=', '955', true],
       ['64-17=', '53', false],

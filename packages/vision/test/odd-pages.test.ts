@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { boxedExcerpt, proposedExcerpts } from '../src/use/excerpts.ts';
 import { marksOf } from '../src/use/marks.ts';
-import { at, EM, mark, treeOf, typed, written } from './support/typed-page.ts';
+import { at, EM, flatPage, mark, treeOf, typed, written } from './support/typed-page.ts';
 
 const oneOf = (choices) => fc.constantFrom(...choices.split('|'));
 const some = (thing, maxLength) => fc.array(thing, { maxLength, size: 'max' });
@@ -54,7 +54,7 @@ function oddTree({ left, right = [], filled = [], pupil = [], ...found }) {
 const isReal = ({ left, top, right, bottom }) =>
   Number.isFinite(left + top + right + bottom) && left < right && top < bottom;
 const OPTIONS = {
-  size,
+  flat: flatPage(),
   textHeightPx: EM,
   language: 'zh',
   classify: () => ({ subject: 'math', difficulty: 2 }),

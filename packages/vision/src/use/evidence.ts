@@ -1,6 +1,6 @@
 import type { Marking } from '@notebook/marking';
-import { LEGIBLE } from '../assemble/answers/answer.ts';
-import type { Answer, Part } from '../assemble/types.ts';
+import { isLegible } from '../assemble/answers/answer.ts';
+import type { Answer, Feedback, Part } from '../assemble/types.ts';
 import { cheapest, sum } from '../lists.ts';
 import type { Candidate } from '../read/writing/pool.ts';
 import { digitsOf, type Hand, leaningTo } from './own-hand.ts';
@@ -42,7 +42,8 @@ function chanceOfSlip({ answer: { text: answer }, marking: { expected, slip } }:
   if (!/\d/.test(answer)) return answer.length === 1 ? 0.4 : 0.05;
   if (slip && slip !== 'wrong-line') return 0.1;
   const { length } = digitsOf(answer);
-  if (seen.length === 1 && meant.length === 1) return 0.1 / Math.min(4, length);
+  // A digit that a pupil gets wrong is mostly out by one or two, and one that we misread by anything.
+  if (/^\d,\d$/.test(`${seen},${meant}`)) return ((+seen - +meant + 12) % 10 < 5 ? 0.15 : 0.05) / Math.min(4, length);
   const isNear =
     !expected || seen.length + meant.length === 1 || Math.abs(Number(answer) / Number(expected) - 1) < 0.25;
   return isNear ? 0.02 : 0.3 * 0.15 ** Math.max(1, digitsOf(answer.includes(',') ? seen : answer).length);
@@ -60,7 +61,8 @@ function chanceOfFault(version: Version): number {
   // Zeros in a row grow small and run together.
   if (texts[1].endsWith('00') && texts[1] === `${texts[0]}0`) return 0.004;
   if (areAlike([seen, meant])) return SWAPPED.alike;
-  if (seen.length === 1 && meant.length === 1) return SWAPPED.unlike;
+  // A fraction's digits are small and run into its bar, so there any two are alike.
+  if (seen.length === 1 && meant.length === 1) return texts[0].includes('/') ? SWAPPED.alike : SWAPPED.unlike;
   // No reader can doubt ink that it was never shown: a digit, a point, a minus sign or half a fraction.
   const isPiece = seen.includes('/')
     ? digits[0] === digits[1]
@@ -97,7 +99,7 @@ export function decide(
     (version.question === part ? 1 : version.question.probability) * version.answer.probability;
   const asRead = versionOf(part, answer);
   const { correct, expected } = asRead.marking;
-  const isOpen = correct ? answer.probability < LEGIBLE : correct === false || expected;
+  const isOpen = correct ? !isLegible(answer) : correct === false || expected;
   const rivals = isOpen ? answer.alternatives.filter(({ probability }) => probability > 1e-5) : [];
   const versions = [asRead, ...rivals.map((rival) => versionOf(part, rival))];
   const misprinted = correct === false || !expected ? part.alternatives.map((other) => versionOf(other, answer)) : [];
@@ -107,23 +109,24 @@ export function decide(
   );
   const wrongs = versions.filter(({ marking }) => marking.correct === false);
 
-  const prior = ODDS_ON_RIGHT * (feedback.verdict ? MARKER[feedback.verdict] : 1) * leaningTo(expected, answer, hand);
-  const seenRight = sum(rights, chanceOf);
-  const unjudged = Math.max(0, 1 - seenRight - sum(wrongs, chanceOf));
+  const prior = ODDS_ON_RIGHT * (feedback.verdict ? MARKER[feedback.verdict] : 1);
+  // The pupil's hand bears on a misread answer, and not on a misread question.
+  const leaning = leaningTo(expected, answer, hand);
+  const seenRight = sum(rights, (version) => chanceOf(version) * (version.question === part ? leaning : 1));
+  const unjudged = Math.max(0, 1 - sum([...rights, ...wrongs], chanceOf));
   const anyWrong = sum(wrongs, (version) => chanceOf(version) * chanceOfSlip(version)) + 0.03 * unjudged;
   const right = cheapest(rights, (version) => (version.marking.correct ? -chanceOf(version) : Infinity));
   if (right && wasRead(right, part) && prior * seenRight >= ENOUGH.tick * anyWrong) return right;
 
-  if (correct !== false || answer.probability < LEGIBLE || feedback.verdict === 'right') return null;
-  if (!answer.isAccountedFor) return null;
+  if (correct !== false || !isLegible(answer) || !answer.isAccountedFor || feedback.verdict === 'right') return null;
   const slip = chanceOfSlip(asRead);
-  const unseenRight = shakinessOf(answer) * chanceOfFault(asRead) + (1 - part.probability) ** 3 * slip;
+  const unseenRight = leaning * shakinessOf(answer) * chanceOfFault(asRead) + (1 - part.probability) ** 3 * slip;
   return slip * answer.probability >= ENOUGH.cross * prior * (seenRight + unseenRight) ? asRead : null;
 }
 
 /** Whether an answer that calculation cannot judge is too unsure for a key to cross it later. */
-export function mayBeMisread({ answer, feedback }: Part): boolean {
+export function mayBeMisread(answer: Answer, { verdict }: Feedback): boolean {
   // The recogniser is as sure of handwritten Chinese when it is wrong as when it is right.
-  const enough = feedback.verdict === 'wrong' ? 0.85 : /\p{Script=Han}/u.test(answer!.text) ? Infinity : 0.95;
-  return feedback.verdict === 'right' || answer!.probability < enough;
+  const enough = verdict === 'wrong' ? 0.85 : /\p{Script=Han}/u.test(answer.text) ? Infinity : 0.95;
+  return verdict === 'right' || !answer.isAccountedFor || answer.probability < enough;
 }

@@ -1,14 +1,16 @@
-import { type Classification, type Language, type MarkedItem, MIN_CONFIDENCE, type Size } from '@notebook/domain';
+import { type Classification, type Language, type MarkedItem, MIN_CONFIDENCE } from '@notebook/domain';
 import { demandsOf, type Grader, graderOf, instructionFrom, type Marking } from '@notebook/marking';
-import { extentOf, LEGIBLE } from '../assemble/answers/answer.ts';
+import { doubted, extentOf, LEGIBLE } from '../assemble/answers/answer.ts';
 import type { Page, Part } from '../assemble/types.ts';
+import { runsOut } from '../flatten/index.ts';
+import type { FlatPage } from '../flatten/types.ts';
 import { grow, type Rect, toBox } from '../image/rects.ts';
 import { splitWhere, sum } from '../lists.ts';
 import { decide, mayBeMisread } from './evidence.ts';
 import { type Hand, handOn } from './own-hand.ts';
 
 export interface MarkOptions {
-  size: Size;
+  flat: FlatPage;
   textHeightPx: number;
   language: Language;
   classify(text: string): Pick<Classification, 'subject' | 'difficulty'>;
@@ -18,15 +20,23 @@ export interface MarkOptions {
 const WORTH_CHECKING = 0.4;
 
 type Outcome = Marking & Pick<MarkedItem, 'question' | 'detected' | 'mayBeMisread'>;
+type Setting = MarkOptions & { hand: Hand };
 
-function outcomeOf(part: Part, instruction: string, language: Language, hand: Hand): Outcome {
-  const { text: question, answer } = part;
+/** Whether the photo has room for one more digit at either end, so that none can have been cut off. */
+function isInView({ left, right, bottom }: Rect, { flat, textHeightPx }: Setting): boolean {
+  const foot = bottom + textHeightPx / 4;
+  return foot < flat.even.height && !runsOut(flat, grow({ left, right, top: foot, bottom: foot }, 0.6 * textHeightPx));
+}
+
+function outcomeOf(part: Part, instruction: string, setting: Setting): Outcome {
+  const [question, { language, hand }] = [part.text, setting];
+  const answer = part.answer && doubted(part.answer, isInView(part.answer.rect, setting));
   const graderFor = (asked: string): Grader => graderOf({ question: asked, instruction, language });
   const grade = graderFor(question);
   const asRead = grade(answer?.text ?? '', answer?.working);
   const markAs = (asked: string, written: string): Marking =>
     asked !== question ? graderFor(asked)(written) : written === answer?.text ? asRead : grade(written);
-  const decided = answer && decide({ ...part, answer }, markAs, hand);
+  const decided = answer && decide({ ...part, answer: doubted(answer, isInView(part.rect, setting)) }, markAs, hand);
   if (decided) return { ...decided.marking, question: decided.question.text, detected: decided.answer.text };
 
   const isAsked = part.probability >= LEGIBLE;
@@ -34,7 +44,7 @@ function outcomeOf(part: Part, instruction: string, language: Language, hand: Ha
   const isRead = isAsked && detected !== '';
   const suspect = part.feedback.verdict === 'wrong' || (isRead && (asRead.correct === false || asRead.suspect));
   if (isRead && asRead.correct === null)
-    return { ...asRead, question, detected, suspect, mayBeMisread: mayBeMisread(part) };
+    return { ...asRead, question, detected, suspect, mayBeMisread: mayBeMisread(answer!, part.feedback) };
   const open = markAs(isAsked ? question : '', '');
   return { ...open, question, detected, suspect, unscored: answer ? 'not-recognised' : 'not-answered' };
 }
@@ -43,30 +53,31 @@ function outcomeOf(part: Part, instruction: string, language: Language, hand: Ha
  * Words that are not understood may change what is asked, but not if most answers under them are right without them.
  * They may still change some, so they forbid any cross.
  */
-function outcomesUnder(instruction: string, parts: readonly Part[], language: Language, hand: Hand): Outcome[] {
-  const heeding = parts.map((part) => outcomeOf(part, instruction, language, hand));
+function outcomesUnder(instruction: string, parts: readonly Part[], setting: Setting): Outcome[] {
+  const heeding = parts.map((part) => outcomeOf(part, instruction, setting));
   const understood = demandsOf(instruction);
   if (understood === instruction) return heeding;
-  const plain = heeding.map((own, at) => (own.expected ? own : outcomeOf(parts[at]!, understood, language, hand)));
+  const plain = heeding.map((own, at) => (own.expected ? own : outcomeOf(parts[at]!, understood, setting)));
   const lead = sum(plain, ({ correct, suspect }) => (correct ? 1 : -Number(correct === false || suspect)));
   return plain.map((outcome, at) => (lead >= 0 && outcome.correct ? outcome : heeding[at]!));
 }
 
 /** Marks every part of a page, in the page's order. */
-export function marksOf(page: Page, { size, textHeightPx, language, classify }: MarkOptions): Map<Part, MarkedItem> {
-  const boxOf = (rect: Rect): MarkedItem['box'] => toBox(grow(rect, textHeightPx / 4), size);
-  const hand = handOn(page);
+export function marksOf(page: Page, options: MarkOptions): Map<Part, MarkedItem> {
+  const size = options.flat.even;
+  const boxOf = (rect: Rect): MarkedItem['box'] => toBox(grow(rect, options.textHeightPx / 4), size);
+  const setting = { ...options, hand: handOn(page) };
   const items = new Map<Part, MarkedItem>();
   for (const { number: section, instruction: heading, questions } of page.sections) {
     const labels = new Map(questions.flatMap(({ number, parts }) => parts.map((part) => [part, number + part.number])));
     for (const parts of splitWhere([...labels.keys()], ([first], next) => first!.instruction !== next.instruction)) {
       const instruction = instructionFrom(heading, parts[0]!.instruction);
-      for (const [at, { errorType, ...outcome }] of outcomesUnder(instruction, parts, language, hand).entries()) {
+      for (const [at, { errorType, ...outcome }] of outcomesUnder(instruction, parts, setting).entries()) {
         const part = parts[at]!;
         items.set(part, {
           ...{ section, label: labels.get(part)!, instruction },
           ...outcome,
-          ...classify(part.text),
+          ...options.classify(part.text),
           errorType: errorType.confidence >= MIN_CONFIDENCE ? errorType.value : 'unknown',
           box: boxOf(extentOf(part)),
           answerBox: part.answer && boxOf(part.answer.rect),

@@ -41,8 +41,15 @@ export const written = (text, rect) => {
 
 export const mark = (kind, rect) => ({ ...rect, kind });
 
+const size = { width: 60 * EM, height: 40 * PITCH };
+
+/** The page as flattened. Straightening may have put blank paper beyond the photo's left edge. */
+export const flatPage = (paddingPx = 0) => ({
+  even: size,
+  toPhoto: ({ x, y }) => ({ x: (x - paddingPx) / size.width, y: y / size.height }),
+});
+
 export function treeOf(lines, { pupil = [], marker = [], ...found } = {}) {
-  const size = { width: 60 * EM, height: 40 * PITCH };
   return assemble({
     size,
     textHeightPx: EM,

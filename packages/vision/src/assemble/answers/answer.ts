@@ -42,13 +42,17 @@ export function joinAnswers(answers: readonly Answer[], separator: string): Answ
   };
 }
 
-/** One of two pieces of writing is the answer. The second counts for little, unless the first cannot be read. */
+/** One of two pieces of writing is the answer. The second counts for little, unless it bears out a reading of the first. */
 export function eitherOf(first: Answer, second: Answer): Answer {
   const doubt = 1 - first.probability;
   const weight = 0.01 + 0.2 * doubt;
-  const seconds = [second, ...second.alternatives].map((each) => ({ ...each, probability: weight * each.probability }));
-  const [best, ...alternatives] = likeliestFirst([first, ...first.alternatives, ...seconds], 0.03 * doubt);
-  const chosen = seconds[0]!.probability > first.probability ? second : first;
+  const firsts = [first, ...first.alternatives];
+  const seconds = [second, ...second.alternatives].map((each) => {
+    const echo = firsts.find(({ text }) => text === each.text)?.probability ?? 0;
+    return { ...each, probability: (weight + 10 * echo) * each.probability };
+  });
+  const [best, ...alternatives] = likeliestFirst([...firsts, ...seconds], 0.03 * doubt);
+  const chosen = weight * second.probability > first.probability ? second : first;
   return { ...chosen, ...best, alternatives, isAccountedFor: chosen.isAccountedFor || first.text === second.text };
 }
 

@@ -1,4 +1,4 @@
-import { type Rect, unite } from '../../image/rects.ts';
+import { unite } from '../../image/rects.ts';
 import type { Writing } from '../../read/writing/index.ts';
 import { indexByHeight } from '../nearby.ts';
 import type { Answer, Part, Prompt } from '../types.ts';
@@ -23,18 +23,16 @@ function answerTo(exercise: Exercise, share: Share): Answer | null {
   return beside.length === 0 && tokens.some(({ shape }) => shape) ? null : answerToSum(text, { ...share, below });
 }
 
-function partOf(exercise: Exercise, share: Share, bounds: Rect): Part {
-  const { number, instruction, tail, emPx } = exercise;
+function partOf(exercise: Exercise, share: Share): Part {
+  const { number, instruction, tail } = exercise;
   const answer = answerTo(exercise, share);
-  const { left, right, bottom } = unite([exercise, answer?.rect ?? exercise]);
-  const isCutOff = Math.min(left - bounds.left, bounds.right - right, bounds.bottom - bottom) < emPx / 4;
   const isPassedOver = tail.some((token) => /\w/.test(token.text) && answer && token.right < answer.rect.left);
   return {
     ...readingOf(exercise, share.beside[0]),
     number,
     instruction,
     rect: unite([exercise]),
-    answer: answer && doubted(answer, !isCutOff && !isPassedOver),
+    answer: answer && doubted(answer, !isPassedOver),
     feedback: { verdict: null, correction: '' },
   };
 }
@@ -44,5 +42,5 @@ export function answerParts(prompts: readonly Prompt[], writing: Writing): Part[
   const writtenAt = indexByHeight(writing.pupil, (line) => unite([line, line.space ?? line]));
   const exercises = prompts.map((prompt) => exercisesOf(prompt, writtenAt));
   const shares = shareWriting(exercises.flat(), writing.pupil, writtenAt);
-  return exercises.map((own) => own.map((exercise) => partOf(exercise, shares.get(exercise)!, writing.bounds)));
+  return exercises.map((own) => own.map((exercise) => partOf(exercise, shares.get(exercise)!)));
 }
