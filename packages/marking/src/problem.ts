@@ -63,6 +63,12 @@ export interface Problem {
   stem?: Problem;
 }
 
+/** Whether a claim or an option holds, and the working that shows it. */
+export interface Check {
+  isTrue: boolean;
+  steps: string[];
+}
+
 /** Null, or giving up, means that the task is of another kind. */
 export type Solver = (task: Task) => Problem | null;
 

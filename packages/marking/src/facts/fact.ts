@@ -9,10 +9,15 @@ export interface Topic {
   number?: string;
   digit?: { value: string; power: number };
   list?: number[];
+  /** The sum whose result is talked about. */
+  formula?: string;
   /** A formula with a box for one digit, and the digits that meet the last condition. */
   hidden?: { formula: string; fits: number[] };
   law?: [name: string, zh: string, en: string] | null;
   shape?: { kind: string; measures: Record<string, string> };
+  sides?: [string, string];
+  /** The angles known so far. An isosceles triangle's second is at its base. */
+  triangle?: { kind: string | undefined; angles: number[] };
   /** The seconds that the last hand named takes for one mark, and for which the hands have moved. */
   clock?: { pace: number; seconds: number };
   times?: [start: Time, end: Time];

@@ -1,14 +1,32 @@
+import { evaluate } from '../maths/evaluate.ts';
+import { parseExpression } from '../maths/parse.ts';
 import { giveUp } from '../maths/undecidable.ts';
+import { rationalOf } from '../maths/value.ts';
 import { DIGITS } from '../text/chinese-numerals.ts';
 import { countOf, type Fact, type Topic } from './fact.ts';
 
 const UNITS = ['一', '十', '百', '千', '万', '十万', '百万', '千万', '亿'];
 const UNIT = '(?:[十百千]万|[一十百千万亿])';
 const AND = '[、和与 ]*';
+const FORMULA = '[\\d()]+(?:[-+×÷][\\d()]+)+';
+const RESULT = '(?:乘?积|[商和差]|得数|结果)';
+/** A number, the result of a sum, or nothing for the one already named. */
+const NAMED = `(\\d+|(?:${FORMULA}|它)?的?${RESULT}|${FORMULA})?`;
 const placeName = (power: number): string => (power === 0 ? '个' : (UNITS[power] ?? giveUp('too large')));
 
+/** The digits of a quotient are those before its remainder. */
+function resultOf(named: string, topic: Topic): string {
+  topic.formula = new RegExp(FORMULA).exec(named)?.[0] ?? topic.formula ?? giveUp('no sum');
+  const result = rationalOf(evaluate(parseExpression(topic.formula)));
+  return (/^\d+÷\d+$/.test(topic.formula) ? result.floor() : result).toString();
+}
+
+/** A step about the number, after the sum that gave it. */
+const afterSum = ({ formula, number }: Topic, step: string): string =>
+  formula ? `${formula} → ${number}\n${step}` : step;
+
 function subject(named: string | undefined, topic: Topic): string {
-  topic.number = named ?? topic.number;
+  topic.number = named && /\D/.test(named) ? resultOf(named, topic) : (named ?? topic.number);
   return /^[1-9]\d{0,8}$/.test(topic.number ?? '') ? topic.number! : giveUp('no whole number');
 }
 
@@ -48,24 +66,44 @@ export const PLACE_VALUE: Fact[] = [
   ],
   ['这个数是□', (_, topic) => ({ entries: [subject(undefined, topic)] })],
   [
-    '(\\d+)?(?:它|这个数|这)?是(?:一个)?□位数',
+    `${NAMED}(?:它|这个数|这)?是(?:一个)?□位数`,
     ([named], topic, say) => {
       const { length } = subject(named, topic);
       return {
         entries: [length === 2 ? '两' : DIGITS[length]!],
-        step: say(`${topic.number} 有 ${length} 个数位。`, `${topic.number} has ${length} digits.`),
+        step: afterSum(topic, say(`${topic.number} 有 ${length} 个数位。`, `${topic.number} has ${length} digits.`)),
       };
     },
   ],
   [
-    '(?:(\\d+)的|它的)?最高位[是在]□位上?',
+    `${NAMED}它?的?最高位[是在]□位上?`,
     ([named], topic, say) => {
       const number = subject(named, topic);
       const worth = Number(number[0]) * 10 ** (number.length - 1);
       return {
         entries: [placeName(number.length - 1)],
-        step: say(`最左边的 ${number[0]} 表示 ${worth}。`, `The first digit stands for ${worth}.`),
+        step: afterSum(topic, say(`最左边的 ${number[0]} 表示 ${worth}。`, `The first digit stands for ${worth}.`)),
       };
+    },
+  ],
+  [
+    `${NAMED}它?的?(末尾|中间)一?共?有□个[0零]`,
+    ([named, place], topic, say) => {
+      const number = subject(named, topic);
+      const head = number.replace(/0+$/, '');
+      const count = place === '末尾' ? number.length - head.length : head.split('0').length - 1;
+      const where = place === '末尾' ? 'at its end' : 'within it';
+      return {
+        entries: [count],
+        step: afterSum(topic, say(`${number} 的${place}有 ${count} 个 0。`, `Zeros of ${number} ${where}: ${count}.`)),
+      };
+    },
+  ],
+  [
+    `(?:计算|算式)?(${FORMULA})[中时]?`,
+    ([formula], topic) => {
+      topic.formula = formula!;
+      return { entries: [] };
     },
   ],
   [

@@ -12,17 +12,19 @@ import { expansion, factoring } from './algebra.ts';
 import { estimate, rounding } from './approximation.ts';
 import { arithmetic, numberForm } from './arithmetic.ts';
 import { blank, extreme } from './blanks.ts';
+import { claim, type Fill } from './claims.ts';
 import { conversion } from './conversion.ts';
 import { linear, quadratic } from './equations.ts';
-import { facts } from './facts.ts';
+import { facts, reasonsOf } from './facts.ts';
 import { inequality } from './inequality.ts';
 import { ratio } from './ratio.ts';
 import { remainder } from './remainder.ts';
 import { sequence } from './sequence.ts';
 import { sifting } from './sifting.ts';
 import { comparison, operators, trueOrFalse } from './signs.ts';
-import { substitution } from './substitution.ts';
+import { substitution, wholeSubstitution } from './substitution.ts';
 import { system } from './system.ts';
+import { choiceOfSides } from './three-sides.ts';
 
 const MOST_PARTS = 12;
 
@@ -44,6 +46,7 @@ const SOLVERS: Solver[] = [
   expansion,
   system,
   substitution,
+  wholeSubstitution,
   linear,
   quadratic,
   inequality,
@@ -123,7 +126,7 @@ function choice(question: Question, say: Say): Problem | null {
   const stem = { ...question, parts, options: [] };
   const words = question.text.replace(/(?:\(?A ?[.、):]|①)[\s\S]*/, '');
   const problem = single(stem, say) ?? sentence(words, say);
-  if (!problem) return attempt(() => sifting(words, question, say));
+  if (!problem) return attempt(() => sifting(words, question, say) ?? choiceOfSides(words, question.options, say));
   const [right, ...alsoRight] = question.options.filter(
     ({ text }) => verdictOn(problem, stem, cleanAnswer(text)) === 'right',
   );
@@ -131,7 +134,7 @@ function choice(question: Question, say: Say): Problem | null {
   return {
     kind: 'choice',
     answer: right.letter,
-    steps: () => [...problem.steps(), say(`所以选 ${right.letter}。`, `So the answer is ${right.letter}.`)],
+    steps: () => [...reasonsOf(problem), say(`所以选 ${right.letter}。`, `So the answer is ${right.letter}.`)],
     slipIn(given) {
       const chosen = question.options.find(({ letter }) => letter === given.toUpperCase());
       return (chosen && problem.slipIn?.(cleanAnswer(chosen.text))) ?? null;
@@ -141,10 +144,18 @@ function choice(question: Question, say: Say): Problem | null {
   };
 }
 
+function judged(question: Question, say: Say): Problem | null {
+  function fill(text: string, entry: string): ReturnType<Fill> {
+    const asked = readQuestion(text);
+    const problem = single(asked, say) ?? sentence(text, say);
+    return problem && { problem, verdict: verdictOn(problem, asked, entry) };
+  }
+  return attempt(() => claim(question, fill, say));
+}
+
 /** What calculation makes of a question; null unless every word and symbol of it is understood. */
 export function analyse(question: Question, language: Language): Problem | null {
   const say = sayIn(language);
-  return question.options.length > 0
-    ? choice(question, say)
-    : (single(question, say) ?? several(question, say) ?? sentence(question.text, say));
+  if (question.options.length > 0) return choice(question, say);
+  return single(question, say) ?? judged(question, say) ?? several(question, say) ?? sentence(question.text, say);
 }

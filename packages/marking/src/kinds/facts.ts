@@ -9,6 +9,7 @@ import { MONEY } from '../facts/money.ts';
 import { NOTATIONS } from '../facts/notations.ts';
 import { PLACE_VALUE } from '../facts/place-value.ts';
 import { RECTANGLES } from '../facts/rectangles.ts';
+import { TRIANGLES } from '../facts/triangles.ts';
 import { attempt, giveUp } from '../maths/undecidable.ts';
 import type { Problem, Say } from '../problem.ts';
 import { BEFORE_RESULT } from '../text/phrases.ts';
@@ -21,6 +22,7 @@ const FACTS = [
   ...HIDDEN_DIGIT,
   ...LAWS,
   ...RECTANGLES,
+  ...TRIANGLES,
   ...MONEY,
   ...CLOCK,
 ].map(([pattern, fill]) => [new RegExp(`^(?:${pattern})$`), fill] as const);
@@ -60,8 +62,8 @@ function byCalculation(clause: string, topic: Topic, calculate: Calculate): Fill
 }
 
 /**
- * A sentence about numbers, money, a clock or a rectangle. It is solved only if every clause is a known fact or a calculation, which
- * `calculate` is given as a question of its own.
+ * A sentence about numbers, money, a clock or a shape. It is solved only if every clause is a known fact or a
+ * calculation, which `calculate` is given as a question of its own.
  */
 export function facts(stem: string, calculate: Calculate, say: Say): Problem | null {
   if (stem.length > LONGEST_SENTENCE || /\d{13}|\d[ ,]\d/.test(stem) || !/[\u4e00-\u9fff]/.test(stem)) return null;
@@ -95,3 +97,6 @@ export function facts(stem: string, calculate: Calculate, say: Say): Problem | n
     vary: () => giveUp('a fact has no variants'),
   };
 }
+
+/** A problem's steps, without the one that says what to fill in. */
+export const reasonsOf = ({ kind, steps }: Problem): string[] => (kind === 'facts' ? steps().slice(0, -1) : steps());

@@ -2,10 +2,10 @@ import { apply, evaluate, holds, signBetween } from '../maths/evaluate.ts';
 import { parseExpression, parseStatement } from '../maths/parse.ts';
 import { notationOf, print, printValue, typeset } from '../maths/print.ts';
 import { giveUp } from '../maths/undecidable.ts';
-import { equal, negate, signOf, type Value } from '../maths/value.ts';
-import type { Problem, Say } from '../problem.ts';
+import { asRational, equal, negate, signOf, type Value } from '../maths/value.ts';
+import type { Check, Problem, Say } from '../problem.ts';
 import { isMalformed } from '../text/malformed.ts';
-import type { Question } from '../text/read-question.ts';
+import type { Option, Question } from '../text/read-question.ts';
 
 const LONGEST_STEM = 60;
 const THINGS = '(?:算式|式子|等式|计算|运算|选项|[实分小]?数|[式题])';
@@ -31,7 +31,8 @@ function isTrue(claim: string): boolean {
   return statement.relations.join() === '=' ? equal(evaluate(left!), evaluate(right)) : holds(statement);
 }
 
-const PROPERTIES: [pattern: string, Sieve][] = [
+/** Those that hold of an option only beside the others. */
+const RANKS: [pattern: string, Sieve][] = [
   [`${RESULT}最([大小])`, (options, [end]) => beatAll(options.map(worthOf), signFor(end!))],
   ['绝对值最([大小])', (options, [end]) => beatAll(options.map(worthOf).map(sizeOf), signFor(end!))],
   [
@@ -42,8 +43,10 @@ const PROPERTIES: [pattern: string, Sieve][] = [
         '<',
       ),
   ],
+];
+const COMPARISONS: [pattern: string, Sieve][] = [
   [
-    `${RESULT}(?:比${FORMULA}([大小])|([大小])于${FORMULA})`,
+    `${RESULT}(?:比${FORMULA}的?${RESULT}([大小])|([大小])于${FORMULA})`,
     (options, [before, side, otherSide, after]) =>
       options.map((option) => signBetween(worthOf(option), worthOf(before ?? after!)) === signFor(side ?? otherSide!)),
   ],
@@ -52,19 +55,32 @@ const PROPERTIES: [pattern: string, Sieve][] = [
     (options, [before, not, otherNot, after]) =>
       options.map((option) => equal(worthOf(option), worthOf(before ?? after!)) === !(not ?? otherNot)),
   ],
-  [
-    '(?:[计运]算|去括号|合并同类项)?(?:结果)?(?:一定)?(?:正确|成立|(不正确|不成立|错误))',
-    (options, [denial]) => options.map((option) => isTrue(option) === !denial),
-  ],
 ];
-const STEMS = PROPERTIES.map(
+const TRUTH: [pattern: string, Sieve] = [
+  '(?:[计运]算|去括号|合并同类项)?(?:结果)?(?:一定)?(?:正确|成立|(不正确|不成立|错误))',
+  (options, [denial]) => options.map((option) => isTrue(option) === !denial),
+];
+const STEMS = [...RANKS, ...COMPARISONS, TRUTH].map(
   ([property, sieve]) => [new RegExp(`^${AMONG}${property}的(?:一[个项])?${THINGS}?[是为]?$`), sieve] as const,
 );
+const CLAIMS = COMPARISONS.map(([property, sieve]) => [new RegExp(`^${FORMULA}的?${property}$`), sieve] as const);
 
 /** A formula with its value, or a claim with the value of its left side. */
 function workedOut(text: string): string {
   const left = parseStatement(text).sides[0]!;
   return typeset([...new Set([print(left), printValue(evaluate(left), notationOf(text))])].join('='));
+}
+
+/** A claim that compares the result of a sum with something, as in 29×31的积比900小. */
+export function checkComparison(claim: string): Check | null {
+  const words = claim.replace(/\s/g, '');
+  const [pattern, sieve] = CLAIMS.find(([each]) => each.test(words)) ?? [];
+  if (!pattern || /[a-z:]/i.test(words)) return null;
+  const [formula, ...found] = pattern.exec(words)!.slice(1);
+  const sums = words.match(new RegExp(FORMULA, 'g'))!;
+  // A quotient may be meant with its remainder or without.
+  if (sums.some((sum) => sum.includes('÷') && asRational(worthOf(sum))?.d !== 1n)) return null;
+  return { isTrue: sieve!([formula!], found)[0]!, steps: sums.filter((sum) => /\d[-+×÷]/.test(sum)).map(workedOut) };
 }
 
 /** A choice whose options are calculated, as in 下列计算正确的是. Solved only when exactly one passes. */
@@ -75,13 +91,22 @@ export function sifting(stem: string, { options, demands }: Question, say: Say):
   // A digit after a letter is a power that was dropped to the line, and 7:30 is no quotient.
   if (!pattern || isMalformed(formulas, demands) || /□|[a-z]\d|:\d\d/.test(formulas.join())) return null;
   const passes = sieve!(formulas, pattern.exec(asked)!.slice(1));
-  const [right, ...alsoRight] = options.filter((_, at) => passes[at]);
+  return onlyPassing(
+    options,
+    formulas.map((formula, at) => ({ isTrue: passes[at]!, steps: [workedOut(formula)] })),
+    say,
+  );
+}
+
+/** A choice of the one option that passes its check. */
+export function onlyPassing(options: readonly Option[], checks: readonly Check[], say: Say): Problem | null {
+  const [right, ...alsoRight] = options.filter((_, at) => checks[at]!.isTrue);
   if (!right || alsoRight.length > 0) return null;
   return {
     kind: 'choice',
     answer: right.letter,
     steps: () => [
-      ...options.map(({ letter }, at) => `${letter}. ${workedOut(formulas[at]!)}`),
+      ...options.map(({ letter }, at) => `${letter}. ${checks[at]!.steps.join(' ')}`),
       say(`所以选 ${right.letter}。`, `So the answer is ${right.letter}.`),
     ],
     vary: () => giveUp('its options are the question'),

@@ -100,11 +100,16 @@ function partsOf(stem: string, demands: Demands): string[] {
 /** √1/4 may be a root over either number or both, and 1,250 beside a European sign may be a decimal. */
 const AMBIGUOUS = /√\d+\/(?:4|9|16|25|36|49|64|81|100)\b|[1-9],\d{3} ?[:·]|\d ?[:·] ?[1-9]\d{0,2},\d{3}/;
 
+/** A workbook's note of where a question comes from or what it trains, as (2021·南京期末) or [易错题]. */
+const SOURCE =
+  /^[([](?:20\d\d[^()[\]]{0,2})?[\u4e00-\u9fff·]{0,10}(?:期[中末]|[中高月联]考|模拟?|真题|[创编错放]题|改编|思维|意识|能力|数感)[)\]] ?/;
+
 /** Sorts a question as recognition or a person gives it into its mathematics, its demands and its options. */
 export function readQuestion(raw: string, instruction?: string): Question {
   // A star that marks an item is no multiplication sign.
   const whole = withInstruction(raw, instruction).replace(/^[*＊](?= ?[\d(])/gm, '');
-  const { heading, body: text } = splitHeading(withoutNumbering(plainText(whole)));
+  const { heading, body } = splitHeading(withoutNumbering(plainText(whole)));
+  const text = body.replace(SOURCE, '');
   const { stem, options } = splitOptions(text);
   const demands = demandsIn(heading + stem);
   const parts = demands.conflict || AMBIGUOUS.test(raw) ? [] : partsOf(stem.trim(), demands);
