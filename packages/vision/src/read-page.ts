@@ -1,10 +1,9 @@
-import { type Quad, type Stage, turnPlace, WHOLE_BOX } from '@notebook/domain';
+import { type Quad, type Stage, turnPlace } from '@notebook/domain';
 import { assemble } from './assemble/index.ts';
 import type { Page } from './assemble/types.ts';
 import { flattenPage } from './flatten/index.ts';
 import type { FlatPage } from './flatten/types.ts';
 import type { Raster } from './image/raster.ts';
-import { toRect } from './image/rects.ts';
 import { readPrint } from './read/print/index.ts';
 import type { PrintReaders } from './read/print/read-ribbon.ts';
 import { findUprightTurn, readsUpright } from './read/upright.ts';
@@ -60,7 +59,7 @@ export async function readPage(shot: Shot, models: Models, signal: AbortSignal):
   const size = { width: layers.even.width, height: layers.even.height };
   const contents = { ...regions, size, textHeightPx: layers.textHeightPx, lines };
   if (shot.isForBlank) {
-    const tree = assemble({ ...contents, writing: { pupil: [], marker: [], bounds: toRect(WHOLE_BOX, size) } });
+    const tree = assemble({ ...contents, writing: { pupil: [], marker: [] } });
     if (tree.isPrinted) return { ...print, tree };
   }
   const writing = await readWriting(regions, lines, layers, models, signal);

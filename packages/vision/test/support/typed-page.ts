@@ -57,7 +57,7 @@ export function treeOf(lines, { pupil = [], marker = [], ...found } = {}) {
     figures: [],
     tables: [],
     marks: [],
-    writing: { pupil, marker, bounds: at(0, 0, 60, 40) },
+    writing: { pupil, marker },
     ...found,
   });
 }

@@ -1,5 +1,5 @@
 import { channelOf } from '../../image/raster.ts';
-import { centredIn, heightOf, type Rect, unite } from '../../image/rects.ts';
+import { centredIn, heightOf, unite } from '../../image/rects.ts';
 import { without } from '../../lists.ts';
 import type { Layers, Regions } from '../../segment/types.ts';
 import type { TextLine } from '../types.ts';
@@ -13,8 +13,6 @@ export { seems, type WritingReaders, type WrittenLine };
 export interface Writing {
   pupil: WrittenLine[];
   marker: WrittenLine[];
-  /** The page. What touches its edge may go on beyond it. */
-  bounds: Rect;
 }
 
 /** Reads all the handwriting on a page. Nothing here knows what an answer should be. */
@@ -55,5 +53,5 @@ export async function readWriting(
     if (seems(stacked, /\{[^|]+\|.+\}/)) for (const half of halves) half.stacked = stacked;
   };
   for (const phrase of phrases) await joinFraction(phrase);
-  return { pupil, marker, bounds: { left: 0, top: 0, right: page.width, bottom: page.height } };
+  return { pupil, marker };
 }
