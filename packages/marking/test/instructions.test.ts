@@ -164,6 +164,8 @@ it.each([
   ['在( )里填数。(能约分的要约分)', '在( )里填数。(能约分的要约分)'],
   ['问答。(每题S分.共24分)', '问答。'],
   ['小题分，共12分) 口算。', '口算。'],
+  ['📚填空。', '填空。'],
+  ['λ、快乐填空。', '快乐填空。'],
   ['Round to 1 decimal place', 'Round to 1 decimal place'],
 ])('misread points and stray characters are no part of the instruction %s', (heading, instruction) => {
   expect(instructionFrom(heading)).toBe(instruction);

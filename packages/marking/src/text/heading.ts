@@ -30,6 +30,8 @@ export function bearsOnAnswer(instruction: string): boolean {
 const EMPTY_BRACKETS = /\( \)(?! ?[里内中上处])/g;
 /** Either bracket may be lost. */
 const ASIDE = /\([^()]{2,60}\)|\([^()\s]{1,60}(?= |$)|(?<=^| )[^()\s]{2,60}\)/g;
+/** What an icon or a heading's number is read as: a picture, or a foreign letter. */
+const DEBRIS = /\p{Emoji_Presentation}|(?<=^| )[^ -~\u4e00-\u9fff]、/gu;
 
 /**
  * Recognised headings as one instruction. Their points are set small and are often misread or written over, so the
@@ -39,6 +41,7 @@ export function instructionFrom(...headings: string[]): string {
   const text = headings.join(' ').trim();
   if (!/[\u4e00-\u9fff]/.test(text)) return text;
   return text
+    .replace(DEBRIS, '')
     .replace(EMPTY_BRACKETS, '')
     .replace(ASIDE, (aside) =>
       /[\d每共]/.test(aside) && isAboutPoints(aside.replace(/[()]/g, ''), aside.length / 8) ? '' : aside,
