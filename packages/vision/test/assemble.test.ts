@@ -202,6 +202,73 @@ describe('sections and questions', () => {
     expect(textsOf(treeOf(typed(rows)))).toEqual(asked.map((text, index) => `${6 + index}|${text}`));
   });
 
+  test.each(['S.', '美', '②', '8.', 'C2.', '×2.', '2)', '2 '])(
+    'a number that reads as %s still opens its question',
+    (spoilt) => {
+      const asked = [
+        '画出三角形的一条高，再量出它的长度并标在',
+        '按要求在方格纸上画出平移以后的图形和它的',
+        '用圆规画一个半径是两厘米的圆并标出它的',
+      ];
+      for (const count of [2, 3]) {
+        const rows = asked
+          .slice(0, count)
+          .flatMap((words, index) => [(index === 1 ? spoilt : `${index + 1}.`) + words, ' 旁边。']);
+        expect(questionsOf(treeOf(typed(rows))).map(({ text }) => text.slice(-12))).toEqual(
+          asked.slice(0, count).map((words) => `${words}旁边。`.slice(-12)),
+        );
+      }
+    },
+  );
+
+  test('the numbers on either side correct a misread one, and a new 1 needs no heading', () => {
+    const numbersOf = (read) =>
+      questionsOf(treeOf(typed(read.map((it) => `${it}.${PROSE}？`)))).map(({ number }) => +number);
+    expect(numbersOf([4, 5, 8, 7, 1, 2])).toEqual([4, 5, 6, 7, 1, 2]);
+  });
+
+  test('questions in a grid may be numbered down the page', () => {
+    const rows = [1, 2, 3].map((number) => `${number}.直角是( )度。\t${number + 3}.平角是( )度。`);
+    expect(questionsOf(treeOf(typed(rows))).map(({ number }) => number)).toEqual([...'142536']);
+  });
+
+  test('sentences to fill under one number stay together', () => {
+    const rows = [
+      '1.直角是( )度。',
+      '2.填上合适的单位。',
+      ' 一辆货车载重5( )。',
+      ' 一块黑板长4( )。',
+      ' 一张课桌高80( )。',
+    ];
+    expect(questionsOf(treeOf(typed(rows))).map(({ number }) => number)).toEqual(['1', '2']);
+  });
+
+  test('what is left of the page before is not given the number before the first', () => {
+    expect(textsOf(treeOf(typed([' 乘法，要先算( )。', '2.直角是( )度。'])))).toEqual(['2|直角是( )度。']);
+  });
+
+  test('questions are told apart where the photo has cut off all their numbers, and nowhere else', () => {
+    const rows = ['一个直角的度数是( )。', '一个平角的度数是( )。'];
+    expect([0, 3].map((left) => questionsOf(treeOf(typed(rows, left))).length)).toEqual([2, 1]);
+  });
+
+  test('pinyin over every character is left out, and over spaces is kept', () => {
+    const asked = (rows) =>
+      textsOf(treeOf([...typed(['1.读一读。']), ...typed([rows[0]], 4, 2.2), ...typed([rows[1]], 3, 3)]));
+    expect(asked(['xiě yi xiě', '2.写一写。'])).toEqual(['1|读一读。', '2|写一写。']);
+    expect(asked(['huā duǒ', ' ( )'])[0]).toContain('huā duǒ');
+  });
+
+  test('words to choose from go with each question', () => {
+    const rows = ['一、选词填空。', '纸老虎\t旱鸭子\t老黄牛', '1.小军是个____。', '2.困难是____。'];
+    expect(treeOf(typed(rows)).sections).toMatchObject([{ passage: { text: '纸老虎 旱鸭子 老黄牛' } }]);
+  });
+
+  test('a ringed word of the sealing line is no part of a question', () => {
+    const lines = [...typed(['1.7厘米=( )毫米', ' 50分米=( )米']), ...typed(['②'], 0.5, 2)];
+    expect(textsOf(treeOf(lines))[0]).not.toContain('②');
+  });
+
   test('a number is no label of the figure that follows it', () => {
     const lines = typed(['一、填空。', '1)直角是( )度。', '2)\t表示的时间是( )。', '3)平角是( )度。']);
     expect(textsOf(treeOf(lines, { figures: [at(4.2, 3, 6)] }))[1]).toBe('2|表示的时间是( )。');
@@ -276,6 +343,26 @@ describe('figures', () => {
 
   test('a figure that runs off the page still goes to the question that speaks of it', () => {
     expect(figuresOf(treeOf(typed(['1.如图，∠1是( )度。']), { figures: [at(54, 1, 6, 2)] }))).toEqual([1]);
+  });
+
+  test("a figure's title and the letters round it are in its picture, and not in the text", () => {
+    const lines = [
+      typed(['1.看图回答问题。']),
+      typed(['体重统计图'], 11, 2),
+      typed(['90~100'], 7.5, 4),
+      typed(['北'], 18.5, 3),
+    ];
+    const [{ text, rects }] = questionsOf(treeOf(lines.flat(), { figures: [at(10, 3, 8, 3)] }));
+    expect([text, rects[1]]).toEqual(['看图回答问题。', { ...at(7.5, 2, 12, 4), role: 'figure' }]);
+  });
+
+  test("the box for a section's score is no one's table", () => {
+    const lines = [
+      typed(['1.直角是( )度。', '得分', '', '1.平角是( )度。']),
+      typed(['评卷人'], 6, 2),
+      typed(['二、填空。'], 12, 2.6),
+    ];
+    expect(figuresOf(treeOf(lines.flat(), { tables: [at(3, 2, 7, 1.5)] }))).toEqual([0, 0]);
   });
 
   test('a question whose figure was not found keeps all of its paper', () => {

@@ -1,7 +1,7 @@
 import { unite } from '../image/rects.ts';
 import { splitWhere, without } from '../lists.ts';
-import type { TextLine } from '../read/types.ts';
-import { leftOf, type Opening } from './numbering.ts';
+import type { TextLine, Token } from '../read/types.ts';
+import { leftOf, type Opening } from './numerals.ts';
 import { rowOf } from './rows.ts';
 import type { Room, Row } from './types.ts';
 import { withTokens } from './words.ts';
@@ -26,14 +26,13 @@ function roomBetween({ rows, room }: Block, from: Row | undefined, to: Row | und
     }));
 }
 
-/** A line in the pieces that its openings cut it into, each without its number. */
-function cutAtOpenings(line: TextLine, openings: readonly Opening[]): { line: TextLine; opening?: Opening }[] {
-  const own = openings.filter((opening) => opening.line === line);
-  const pieces = own.map((opening, at) => ({
-    line: withTokens(line, without(line.tokens.slice(opening.from, own[at + 1]?.from), opening.spelt)),
-    opening,
-  }));
-  return own[0]?.from === 0 ? pieces : [{ line: withTokens(line, line.tokens.slice(0, own[0]?.from)) }, ...pieces];
+/** A line in the pieces that the blocks opening in it cut it into, each without its number. */
+function cutAtOpenings(line: TextLine, tier: readonly Block[]): { line: TextLine; block?: Block }[] {
+  const own = tier.filter(({ opening }) => opening!.line === line);
+  const froms = own.map(({ opening }) => opening!.from);
+  const piece = (at: number): Token[] => without(line.tokens.slice(froms[at], froms[at + 1]), own[at]!.opening!.spelt);
+  const pieces = own.map((block, at) => ({ line: withTokens(line, piece(at)), block }));
+  return froms[0] === 0 ? pieces : [{ line: withTokens(line, line.tokens.slice(0, froms[0])) }, ...pieces];
 }
 
 /** Cuts a block at its openings. Those that stand side by side share the paper below them. */
@@ -47,13 +46,14 @@ export function divide(whole: Block, openings: readonly Opening[]): { lead: Bloc
     return tier.map((opening, across) => ({ opening, rows: [], room: [shares[across]!] }));
   });
 
+  const tierAt = new Map(tiers.map((tier) => [tier[0]!.opening!.row, tier]));
   let above: Block[] = [lead];
   for (const row of whole.rows) {
-    const tier = tiers.find(([first]) => first!.opening!.row === row);
+    const tier = tierAt.get(row);
     const shares = new Map<Block, TextLine[]>();
     let open: Block | undefined;
-    for (const { line, opening } of row.lines.flatMap((each) => cutAtOpenings(each, openings))) {
-      if (opening) open = tier!.find((block) => block.opening === opening);
+    for (const { line, block: opened } of row.lines.flatMap((each) => cutAtOpenings(each, tier ?? []))) {
+      open = opened ?? open;
       const block = open ?? above.findLast(({ room }, at) => at === 0 || room[0]!.left <= line.left)!;
       shares.set(block, [...(shares.get(block) ?? []), line]);
     }

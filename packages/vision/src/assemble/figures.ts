@@ -1,29 +1,48 @@
-import { centreX, centreY, distanceBetween, heightOf, overlapY, type Rect, unite } from '../image/rects.ts';
+import { labelAt } from '@notebook/marking';
+import { centreX, distanceBetween, heightOf, overlapX, overlapY, type Rect, unite } from '../image/rects.ts';
 import { cheapest, sum } from '../lists.ts';
 import type { TextLine } from '../read/types.ts';
 import type { Block } from './blocks.ts';
-import { CAPTION } from './furniture.ts';
-import { spell } from './words.ts';
+import { isDoubtful, isOption, spell } from './words.ts';
 
 const MENTIONS_FIGURE = /[如看下上左右计意面列]图|图[中示\d]|[如下右计]表|表[中格]|figure|diagram|picture|table/i;
+const CAPTION = /^[(（]?(?:第 ?(\d{1,2}) ?(?:\(\d\))?题图?|(图 ?[\d①-⑨甲乙丙丁][\d-]{0,5}))[)）]?$/;
 
 export const mentionsFigure = ({ rows }: Block): boolean => MENTIONS_FIGURE.test(rows.map(spell).join(''));
+
+/** A figure's letters, measures, title and caption are part of its picture, not of the question's words. */
+export function isLabel(line: TextLine, figures: readonly Rect[]): boolean {
+  const text = spell(line);
+  const isShort = line.tokens.length <= 4 && !isOption(line) && !/^\d+ ?[.、)]/.test(text);
+  if (!isShort && labelAt(text)?.isSure) return CAPTION.test(text);
+  const isWording = /[=，。？?]|\( \)/.test(text) || (!isShort && /[+×÷]/.test(text));
+  const belongsTo = (figure: Rect): boolean => {
+    const gap = distanceBetween(figure, line) / line.emPx;
+    const beyond = (line.right - line.left - overlapX(figure, line)) / line.emPx;
+    if (isWording) return isDoubtful(line) && beyond < 1 && overlapY(figure, line) > heightOf(line) / 2;
+    return (isShort && gap < 1) || (gap === 0 && beyond < 4) || (/[图表]$/.test(text) && gap < 2.5 && beyond < 2);
+  };
+  return CAPTION.test(text) || figures.some(belongsTo);
+}
 
 const awayFrom = ({ room }: Block, figure: Rect): number =>
   Math.min(...room.map((rect) => distanceBetween(rect, figure)));
 
-function byCaption(caption: TextLine, blocks: readonly Block[], figure: Rect): Block | undefined {
-  const [, number, name] = CAPTION.exec(spell(caption))!;
-  const mention = new RegExp(`${name?.replace(' ', '')}(?!\\d)`);
-  const named = blocks.filter(({ opening, rows }) =>
-    number ? opening?.number === number : mention.test(rows.map(spell).join('').replaceAll(' ', '')),
-  );
-  return cheapest(named, (block) => awayFrom(block, figure));
+/** The nearest of the questions that a caption names. */
+function namedBy(label: TextLine, blocks: readonly Block[]): Block | undefined {
+  const [, number, name] = CAPTION.exec(spell(label)) ?? [];
+  const mention = name && new RegExp(`${name.replace(' ', '')}(?!\\d)`);
+  const isNamed = ({ opening, rows }: Block): boolean =>
+    mention ? mention.test(rows.map(spell).join('').replaceAll(' ', '')) : opening?.number === number;
+  return cheapest(number || name ? blocks.filter(isNamed) : [], (block) => awayFrom(block, label));
 }
 
-function figureOver(caption: TextLine, figures: readonly Rect[]): Rect | undefined {
-  const near = figures.filter((each) => each.top < caption.top && distanceBetween(each, caption) < 2 * caption.emPx);
-  return cheapest(near, (figure) => distanceBetween(figure, caption));
+/** The figure that a label is nearest to. A caption stands under its own. */
+function figureOf(label: TextLine, figures: readonly Rect[]): Rect | undefined {
+  const near = figures.filter((it) => distanceBetween(it, label) < 2.5 * label.emPx);
+  return cheapest(CAPTION.test(spell(label)) ? near.filter(({ top }) => top < label.top) : near, (it) =>
+    distanceBetween(it, label),
+  );
 }
 
 /** How much of a figure's height lies beside a block. */
@@ -32,27 +51,31 @@ function shareBeside({ room }: Block, figure: Rect): number {
   return sum(beside, (rect) => Math.max(0, overlapY(rect, figure))) / heightOf(figure);
 }
 
-/** Gives each figure, with its caption, to the question or passage that it belongs to. */
-export function shareFigures(figures: Rect[], lines: TextLine[], blocks: Block[], widthPx: number): Map<Block, Rect[]> {
-  const captions = lines.filter((line) => CAPTION.test(spell(line)));
+/** Gives each figure, with its labels, to the question or passage that it belongs to. */
+export function shareFigures(
+  figures: Rect[],
+  labels: TextLine[],
+  blocks: Block[],
+  widthPx: number,
+): Map<Block, Rect[]> {
+  const owners = labels.map((label) => figureOf(label, figures));
   const shares = new Map<Block, Rect[]>(blocks.map((block) => [block, []]));
   const print = unite(blocks.flatMap(({ rows, opening }) => [...rows, ...(opening?.spelt ?? [])]));
   const wanting = new Set(blocks.filter(mentionsFigure));
   const unnamed: Rect[] = [];
   for (const figure of figures) {
     // Figures set in a row may have been found as one, which then belongs to each caption's question.
-    const own = captions.filter((caption) => figureOver(caption, figures) === figure);
-    const named = own.flatMap((caption) => byCaption(caption, blocks, figure) ?? []);
-    if (named.length === 0) unnamed.push(figure);
+    const own = labels.filter((_, at) => owners[at] === figure);
+    const [whole, named] = [unite([figure, ...own]), own.flatMap((label) => namedBy(label, blocks) ?? [])];
+    if (named.length === 0) unnamed.push(whole);
     // What is left of the numbers, or runs off the page beside the print, is a stamp unless it is spoken of.
     const isAside = centreX(figure) < print.left || (centreX(figure) > print.right && figure.right >= widthPx);
     const beside = cheapest(isAside ? wanting : blocks, (block) => {
-      const share = shareBeside(block, figure);
-      const isUnder = share > 0.6 && centreY(unite(block.rows.slice(-1))) < figure.top;
+      const [share, last] = [shareBeside(block, figure), unite(block.rows.slice(-1))];
+      const isUnder = share > 0.6 && last.bottom - heightOf(last) / 2 < figure.top;
       return -share * (isUnder || wanting.has(block) ? 5 : 1) || Infinity;
     });
-    for (const owner of new Set(named.length > 0 ? named : [beside]))
-      if (owner) shares.get(owner)!.push(unite([figure, ...own]));
+    for (const owner of new Set(named.length > 0 ? named : [beside])) if (owner) shares.get(owner)!.push(whole);
   }
   // Neighbours' figures stand together, and one may serve two questions.
   for (const block of wanting) {

@@ -1,10 +1,10 @@
 import { labelAt } from '@notebook/marking';
-import { centredIn, grow, overlapX, type Rect, unite, widthOf } from '../image/rects.ts';
-import { cheapest, sum, without } from '../lists.ts';
+import { centredIn, grow, type Rect, unite } from '../image/rects.ts';
+import { cheapest, without } from '../lists.ts';
 import { textOf } from '../read/print/text.ts';
 import type { TextLine } from '../read/types.ts';
 import type { Page, Row } from './types.ts';
-import { asksSomething, isOption, lettersIn, spell } from './words.ts';
+import { asksSomething, isDoubtful, lettersIn, spell } from './words.ts';
 
 const TITLE_WITHIN_ROWS = 5;
 const TITLE_WORDS =
@@ -20,36 +20,33 @@ const PINYIN = /^(?=.*[à-öù-ǜ])[^\p{Script=Han}_(]+$/u;
 const ONLY_RULES = /^[_ ]+$/;
 const SENTENCE = /^[+×]|.○ ?\d|[。？?=，的是有]|分\)|_{2}|\( \)/;
 
-export const CAPTION = /^[(（]?(?:第 ?(\d{1,2}) ?(?:\(\d\))?题图?|(图 ?[\d①-⑨甲乙丙丁][\d-]{0,5}))[)）]?$/;
-
-/** A figure's letters, measures and caption are part of its picture, not of the question's words. */
-export function isPartOfFigure(line: TextLine, figures: readonly Rect[]): boolean {
-  const text = spell(line);
-  if (CAPTION.test(text)) return true;
-  const isLabel = line.tokens.length <= 4 && !isOption(line) && !/^\d+ ?[.、)]/.test(text);
-  if (/[=，。？?]|\( \)/.test(text) || (!isLabel && (/[+×÷]/.test(text) || labelAt(text)?.isSure))) return false;
-  const reachPx = (/[图表]$/.test(text) ? 2.5 : isLabel ? 1 : 0.5) * line.emPx;
-  const areas = figures.map((figure) => grow(figure, line.emPx, reachPx));
-  return areas.some((area) => centredIn(area, [line])[0] && (isLabel || overlapX(area, line) >= widthOf(line)));
-}
+/** The box for a section's score. */
+export const isScoreBox = (table: Rect, lines: readonly TextLine[]): boolean =>
+  centredIn(table, lines).some((line) => /^[评阅]卷人$/.test(spell(line)));
 
 /** A few doubtful characters on their own, or amid handwriting, are a stain or a stroke that passed for print. */
 export function isScrap(line: TextLine, lines: readonly TextLine[], written: readonly Rect[]): boolean {
   const [{ tokens }, text] = [line, spell(line)];
-  if (tokens.length > 4 || /[=+×÷≈_□○]|\( \)|\d\}\{\d/.test(text) || labelAt(text)) return false;
-  const body = /^\p{Script=Han}$/u.test(text) ? lines.filter((each) => each.tokens.length > 4) : [];
+  const body = /^\D$/u.test(text) ? lines.filter((each) => each.tokens.length > 4) : [];
   if ((body[0] && line.right + line.emPx < unite(body).left) || EXAM_FITTINGS.test(text)) return true;
+  if (tokens.length > 4 || /[=+×÷≈_□○]|\( \)|\d\}\{\d/.test(text) || labelAt(text)) return false;
   // The signs and digits of a sum in columns stand by themselves, beside a number.
   const beside = without(centredIn(grow(line, 4 * line.emPx, line.emPx / 2), lines), [line]);
   if (/^[-\d]+$/.test(text) && beside.some((each) => /^[+×]?\d+$/.test(spell(each)))) return false;
   const isAmidWriting = lettersIn(line) > 0 && written.some((rect) => centredIn(rect, [line]).length > 0);
-  const isDoubtful = sum(tokens, ({ probability }) => probability) < 0.8 * tokens.length;
-  return isAmidWriting || isDoubtful || !/[\p{L}\p{N}。]/u.test(text);
+  return isAmidWriting || isDoubtful(line) || !/[\p{L}\p{N}。]/u.test(text);
 }
 
 /** A rule far from any words is the page's edge or a divider, not a place to answer. */
 function isDivider(row: Row, above: Row | undefined, emPx: number): boolean {
   return ONLY_RULES.test(spell(row)) && (!above || Math.abs(row.top - above.bottom) > 3 * emPx);
+}
+
+/** Pinyin over every character helps a beginner to read. Over a few, or over spaces, it is the question. */
+function spellsOut(row: Row, below?: Row): boolean {
+  if (!below || !PINYIN.test(spell(row)) || below.top - row.bottom > below.emPx) return false;
+  const characters = spell(below).replace(/\P{Script=Han}/gu, '').length;
+  return characters > 1 && spell(row).match(/[aeiouà-ǜ]+/gu)!.length > characters / 2;
 }
 
 const couldBeHead = (line: TextLine | Row): boolean =>
@@ -90,8 +87,7 @@ export function withoutFurniture(columns: readonly Row[][], heightPx: number, em
     return rows.filter((row, at) => {
       const isMotto = column === 0 && at < tops[0]!.findLastIndex(isHead) && !asksSomething(row);
       if (isMotto || (tops[column]!.includes(row) && isHead(row, at)) || PAGE_OF_PAGES.test(spell(row))) return true;
-      if (PINYIN.test(spell(row)) && labelAt(spell(rows[at + 1] ?? row))?.level === 'section') return true;
-      return hasFooter && at >= last;
+      return spellsOut(row, rows[at + 1]) || (hasFooter && at >= last);
     });
   });
   const body = columns.flat().filter((row, at, rows) => !heads.includes(row) && !isDivider(row, rows[at - 1], emPx));

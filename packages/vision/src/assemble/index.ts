@@ -1,6 +1,6 @@
 import { type Size, WHOLE_BOX } from '@notebook/domain';
 import { centredIn, toRect, unite } from '../image/rects.ts';
-import { percentile } from '../lists.ts';
+import { percentile, without } from '../lists.ts';
 import type { TextLine } from '../read/types.ts';
 import type { Writing } from '../read/writing/index.ts';
 import type { Regions } from '../segment/types.ts';
@@ -8,8 +8,8 @@ import { extentOf } from './answers/answer.ts';
 import { copiedParts, isExerciseBook, isPlainlyPrinted } from './answers/index.ts';
 import { findColumns } from './columns.ts';
 import { giveFeedback } from './feedback.ts';
-import { shareFigures } from './figures.ts';
-import { isPartOfFigure, isScrap, withoutFurniture } from './furniture.ts';
+import { isLabel, shareFigures } from './figures.ts';
+import { isScoreBox, isScrap, withoutFurniture } from './furniture.ts';
 import { outlineOf } from './outline.ts';
 import { partsOf } from './parts.ts';
 import { shareRemarks } from './remarks.ts';
@@ -29,7 +29,8 @@ interface Contents extends Pick<Regions, 'figures' | 'tables' | 'marks'> {
 export function assemble(contents: Contents): Page {
   const { size, textHeightPx, lines, marks, writing } = contents;
   const written = [...writing.pupil, ...writing.marker];
-  const words = lines.filter((line) => !isPartOfFigure(line, contents.figures) && !isScrap(line, lines, written));
+  const labels = lines.filter((line) => isLabel(line, contents.figures));
+  const words = without(lines, labels).filter((line) => !isScrap(line, lines, written));
   const heightsPx = words.flatMap((line) => line.tokens.map(() => line.emPx));
   const emPx = percentile(heightsPx, 0.5) || textHeightPx;
   const { columns, facing } = findColumns(words, toRect(WHOLE_BOX, size), emPx);
@@ -50,7 +51,8 @@ export function assemble(contents: Contents): Page {
   }
   const parts = partsOf(blocks, writing, emPx);
   giveFeedback(shareRemarks(parts, marks, writing, emPx), emPx);
-  const shares = shareFigures(figures, lines, [...blocks, ...outlines.map(({ preamble }) => preamble)], size.width);
+  const drawings = figures.filter((figure) => !isScoreBox(figure, lines));
+  const shares = shareFigures(drawings, labels, [...blocks, ...outlines.map(({ preamble }) => preamble)], size.width);
   const { left } = unite(body);
   const belongings = { parts, figures: shares, written: written.filter(({ right }) => right > left - emPx) };
   return { ...page, sections: outlines.map((outline) => sectionOf(outline, belongings)) };

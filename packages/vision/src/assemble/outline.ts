@@ -1,8 +1,11 @@
 import { labelAt } from '@notebook/marking';
-import { sum } from '../lists.ts';
+import { splitWhere, sum } from '../lists.ts';
 import { type Block, divide } from './blocks.ts';
-import { findOpenings, mended, type Opening, unnumbered } from './numbering.ts';
+import type { Above } from './candidates.ts';
+import { findOpenings } from './numbering.ts';
+import { numeralsIn, type Opening, unnumbered } from './numerals.ts';
 import { textOfRows, wraps } from './rows.ts';
+import { startsOf } from './starts.ts';
 import type { Row, Section } from './types.ts';
 import { asksSomething, isOption, isProse, lettersIn, spell } from './words.ts';
 
@@ -10,52 +13,63 @@ type Heading = Pick<Section, 'number' | 'instruction'>;
 /** A section's print, cut into its questions and the preamble that stands between them and its heading. */
 export type Outline = Heading & { preamble: Block; questions: Block[] };
 
+/** A heading says how its questions are scored, or what kind they are. */
+const HEADING =
+  /^(?:基础|能力|综合|拓展|思维|素养|巩固|随堂|课后)\p{Script=Han}{2,3}$|每小?[题空].{0,4}分|^(?:[一二三四五六七八九十]|\D{0,2}、)\D{2,20}\d{1,2} ?分\)$|[(（，,]共 ?\d{1,2} ?分|共\d{1,2}[个道]?小题|^.{0,6}(?:选择|填空|判断|解答|计算|应用|简答|实验|作图)题(?:$|[(（。.:：])/u;
 const VERSE = /^(?:\p{Script=Han}{5,7}[，。？！,.] ?){2}$/u;
 
 /** Prose of some length, or a poem. Anything less is a note or a further instruction. */
 export const isPassage = (rows: readonly Row[]): boolean =>
   (rows.length > 1 && sum(rows, lettersIn) >= 40) || rows.filter((row) => VERSE.test(spell(row))).length > 1;
 
-/** How many rows the sentence that begins at `from` takes. */
-function sentenceLength(rows: readonly Row[], from: number): number {
-  const end = rows.findIndex(
-    (row, at) => at > from && (isSum(row) || !wraps(rows[at - 1]!, row) || /[。.?？)）]$/.test(spell(rows[at - 1]!))),
-  );
-  return (end < 0 ? rows.length : end) - from;
-}
+const sentencesOf = (rows: readonly Row[]): Row[][] =>
+  splitWhere(rows, (run, row) => isSum(row) || !wraps(run.at(-1)!, row) || /[。.?？)）]$/.test(spell(run.at(-1)!)));
 
 /** Where a question ends early: at a passage after its options, at sums in the margin, or at a heading before a new 1. */
 function leadAfter({ rows }: Block, next?: Opening): Opening[] {
   const last = rows.findLastIndex(isOption);
-  const after = last < 0 ? [] : rows.slice(last + sentenceLength(rows, last));
-  if (isPassage(after) && findOpenings(after, 'part').length === 0) return [unnumbered(after[0]!)];
+  const after = last < 0 ? [] : sentencesOf(rows.slice(last)).slice(1).flat();
+  if (isPassage(after) && !after.some((row) => numeralsIn(row, 'part')[0])) return [unnumbered(after[0]!)];
   const margin = rows.filter(({ column }) => column !== rows[0]!.column);
   const areSums = margin.length > 2 && margin.every((row) => lettersIn(row) < 2 && !isOption(row));
   if (areSums && /[?？]$/.test(spell(rows.at(-margin.length - 1)!))) return [unnumbered(margin[0]!)];
   const row = rows.at(-1)!;
-  if (next?.value !== 1 || rows.length < 2 || sentenceLength(rows, rows.length - 2) > 1) return [];
+  if (next?.value !== 1 || !sentencesOf(rows.slice(-2))[1]) return [];
   return row.left < next.row.left + row.emPx && !isOption(row) && !asksSomething(row) ? [unnumbered(row)] : [];
 }
 
-/** With no numbers, a new question begins where prose follows a finished sentence and room to answer it. */
+/** With no numbers, prose opens a question after room to answer the last, or where the photo has cut its number off. */
 function paragraphsOf(rows: readonly Row[]): Opening[] {
-  const opens = (row: Row, above: Row): boolean =>
-    row.top - above.bottom > 2.5 * row.emPx && /[?？]$/.test(spell(above)) && isProse(row) && !labelAt(spell(row));
-  return rows.filter((row, at) => at === 0 || opens(row, rows[at - 1]!)).map(unnumbered);
+  const starts = startsOf(rows);
+  const isAfterRoom = (row: Row, at: number): boolean =>
+    row.top - rows[at - 1]!.bottom > 2.5 * row.emPx && /[?？](?:\(\d+分\))?$/.test(spell(rows[at - 1]!));
+  const opens = (row: Row, at: number): boolean => isAfterRoom(row, at) || (row.left < row.emPx && starts[at]! >= 5);
+  return rows.filter((row, at) => at === 0 || (isProse(row) && !labelAt(spell(row)) && opens(row, at))).map(unnumbered);
 }
 
 /** Straight under a heading, or under its passage, (1) and (2) are the questions themselves. */
-function questionsIn(rows: readonly Row[], isHeaded: boolean): Opening[] {
-  const numbered = findOpenings(rows, 'question');
-  if (numbered[0]) return mended(numbered, rows);
-  const parts = findOpenings(rows, 'part');
-  if (parts.filter(({ line }) => asksSomething(line) || isProse(line)).length < 2) return paragraphsOf(rows);
-  const lead = rows.slice(0, rows.indexOf(parts[0]!.row));
-  return !lead[0] || (isHeaded && !lead.some(asksSomething)) ? mended(parts, rows) : paragraphsOf(rows);
+function questionsIn(rows: readonly Row[], above: Above): Opening[] {
+  const numbered = findOpenings(rows, 'question', above);
+  if (numbered[0]) return numbered;
+  const parts = findOpenings(rows, 'part', above);
+  const asking = parts.filter(({ line, spelt }) => spelt[0] && (asksSomething(line) || isProse(line)));
+  const lead = rows.slice(0, rows.indexOf(parts[0]?.row ?? rows[0]!));
+  return asking[1] && (!lead[0] || (above === 'heading' && !lead.some(asksSomething))) ? parts : paragraphsOf(rows);
+}
+
+/** The rows that open sections or subsections. One that could be a list of numerals needs another to count on from. */
+function headingsIn(rows: readonly Row[], level: 'section' | 'subsection'): Opening[] {
+  const all = rows.flatMap((row) => numeralsIn(row, level)).filter(({ isFirst }) => isFirst);
+  const sure = all.filter((it, at) => it.isSure || [-1, 1].some((way) => all[at + way]?.value === it.value + way));
+  if (level === 'subsection') return sure;
+  const numbered = new Map<Row | undefined, Opening>(sure.map((opening) => [opening.row, opening]));
+  const isHeading = (row: Row, at: number): boolean =>
+    lettersIn(row) > 2 && HEADING.test(spell(row)) && !labelAt(spell(row)) && !numbered.has(rows[at - 1]);
+  return rows.flatMap((row, at) => numbered.get(row) ?? (isHeading(row, at) ? unnumbered(row) : []));
 }
 
 function outlinesOf(body: Block, heading: Heading): Outline[] {
-  const { lead, blocks } = divide(body, questionsIn(body.rows, heading.instruction !== ''));
+  const { lead, blocks } = divide(body, questionsIn(body.rows, heading.instruction ? 'heading' : 'edge'));
   const outlines: Outline[] = [{ ...heading, preamble: lead, questions: [] }];
   for (const [at, block] of blocks.entries()) {
     const { lead: question, blocks: passages } = divide(block, leadAfter(block, blocks[at + 1]?.opening));
@@ -66,14 +80,14 @@ function outlinesOf(body: Block, heading: Heading): Outline[] {
 }
 
 function under(heading: Block, outer: Heading): Outline[] {
-  const length = heading.opening && !isSum(heading.rows[0]!) ? sentenceLength(heading.rows, 0) : 0;
+  const length = heading.opening && !isSum(heading.rows[0]!) ? sentencesOf(heading.rows)[0]!.length : 0;
   const words = textOfRows(heading.rows.slice(0, length)).replace(/^[-、\p{Extended_Pictographic}]+/u, '');
   const instruction = `${outer.instruction} ${words}`.trim();
   const own = { number: outer.number || (heading.opening?.number ?? ''), instruction };
   const rows = heading.rows.slice(length);
   const top = heading.rows[length - 1]?.bottom;
   const body = { rows, room: heading.room.map((rect, at) => (at === 0 && top ? { ...rect, top } : rect)) };
-  const { lead, blocks } = divide(body, findOpenings(rows, 'subsection'));
+  const { lead, blocks } = divide(body, headingsIn(rows, 'subsection'));
   return [...outlinesOf(lead, own), ...blocks.flatMap((block) => under(block, own))];
 }
 
@@ -93,7 +107,7 @@ function settled(outline: Outline, isTopOfPage: boolean): Outline {
 
 /** The sections and questions of a page's print. */
 export function outlineOf(page: Block): Outline[] {
-  const { lead, blocks } = divide(page, findOpenings(page.rows, 'section'));
+  const { lead, blocks } = divide(page, headingsIn(page.rows, 'section'));
   const top = { number: '', instruction: '' };
   // Before 一 stand the rules of the exam, which may be numbered too.
   const isFrontMatter = blocks[0]?.opening?.value === 1 && !lead.rows.some((row) => /[=?？]|\( \)/.test(spell(row)));

@@ -2,24 +2,23 @@ import { centredIn, widthOf } from '../image/rects.ts';
 import type { Writing } from '../read/writing/index.ts';
 import { answerParts } from './answers/index.ts';
 import { type Block, divide } from './blocks.ts';
-import { findOpenings, placeOfNumber, rectOfNumber } from './numbering.ts';
+import { findOpenings } from './numbering.ts';
+import { placeOfNumber, rectOfNumber } from './numerals.ts';
 import type { Target } from './remarks.ts';
 import { textOfRows } from './rows.ts';
 import type { Prompt, Row } from './types.ts';
 
 const hasBlank = ({ tokens }: Row): boolean => tokens.some(({ shape }) => shape === 'bracket' || shape === 'rule');
 
-function promptOf({ opening, rows, room }: Block, number: string, instruction: string): Prompt[] {
-  const printed = rows.map(({ lines }) => lines.filter(({ tokens }) => tokens.length > 0)).filter((row) => row[0]);
-  return printed.length > 0 ? [{ number, numberRect: rectOfNumber(opening), instruction, rows: printed, room }] : [];
-}
-
 /** A question's numbered parts, or else the question itself. Numbered statements to choose among are not parts. */
 function promptsOf(question: Block): Prompt[] {
-  const { lead, blocks } = divide(question, findOpenings(question.rows, 'part'));
-  const areStatements = lead.rows.some(hasBlank) && !blocks.some(({ rows }) => rows.some(hasBlank));
-  if (blocks.length === 0 || areStatements) return promptOf(question, '', '');
-  return blocks.flatMap((block) => promptOf(block, `(${block.opening!.value})`, textOfRows(lead.rows)));
+  const { lead, blocks } = divide(question, findOpenings(question.rows, 'part', 'stem'));
+  const isWhole = !blocks[0] || (lead.rows.some(hasBlank) && !blocks.some(({ rows }) => rows.some(hasBlank)));
+  return (isWhole ? [question] : blocks).flatMap(({ opening, rows, room }) => {
+    const printed = rows.map(({ lines }) => lines.filter(({ tokens }) => tokens[0])).filter((row) => row[0]);
+    const [number, instruction] = isWhole ? ['', ''] : [`(${opening!.value})`, textOfRows(lead.rows)];
+    return printed[0] ? { number, numberRect: rectOfNumber(opening), instruction, rows: printed, room } : [];
+  });
 }
 
 /** Cuts each question into its parts, with the pupil's answer to each. */

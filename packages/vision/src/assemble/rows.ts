@@ -1,10 +1,11 @@
 import { clamp } from '@notebook/domain';
 import { labelAt } from '@notebook/marking';
-import { byLeft, centreX, overlapX, unite, widthOf } from '../image/rects.ts';
+import { byLeft, centreX, grow, overlapX, unite, widthOf } from '../image/rects.ts';
 import { cheapest, percentile, splitWhere } from '../lists.ts';
 import { textOf } from '../read/print/text.ts';
 import type { TextLine, Token } from '../read/types.ts';
 import { spineAt } from '../segment/spines.ts';
+import { indexByHeight } from './nearby.ts';
 import type { Row } from './types.ts';
 import { lettersIn, spell } from './words.ts';
 
@@ -28,18 +29,17 @@ export function findRows(lines: readonly TextLine[], column: number): Row[] {
   // Beyond its ends, a line goes on as the page leans.
   const levelAt = ({ spine, left, right }: TextLine, x: number): number =>
     spineAt(spine, x) + lean * (x - clamp(x, left, right));
-  const groups: TextLine[][] = [];
+  const [all, linesAt] = [unite(lines), indexByHeight(lines, (it) => it)];
+  const byLast = new Map<TextLine | undefined, TextLine[]>();
   for (const line of lines.toSorted(byLeft)) {
-    const group = cheapest(groups, (each) => {
-      const last = each.at(-1)!;
-      const drop = Math.abs(levelAt(line, line.left) - levelAt(last, line.left)) / Math.max(line.emPx, last.emPx);
-      return overlapX(last, line) < 1.5 * line.emPx && drop < 0.7 ? drop : Infinity;
+    const last = cheapest(linesAt(grow(line, 2 * line.emPx + Math.abs(lean) * widthOf(all))), (it) => {
+      const drop = Math.abs(levelAt(line, line.left) - levelAt(it, line.left)) / Math.max(line.emPx, it.emPx);
+      return byLast.has(it) && overlapX(it, line) < 1.5 * line.emPx && drop < 0.7 ? drop : Infinity;
     });
-    if (group) group.push(line);
-    else groups.push([line]);
+    byLast.set(line, [...(byLast.get(last) ?? []), line]).delete(last);
   }
-  const middle = centreX(unite(lines));
-  return groups.sort(([a], [b]) => levelAt(a!, middle) - levelAt(b!, middle)).map((group) => rowOf(group, column));
+  const levelOf = ([first]: TextLine[]): number => levelAt(first!, centreX(all));
+  return [...byLast.values()].sort((a, b) => levelOf(a) - levelOf(b)).map((group) => rowOf(group, column));
 }
 
 /** Whether a row goes on with the sentence of the row before it. */

@@ -4,10 +4,11 @@ import { extentOf } from './answers/answer.ts';
 import type { Block } from './blocks.ts';
 import { feedbackOfAll } from './feedback.ts';
 import { mentionsFigure } from './figures.ts';
-import { rectOfNumber } from './numbering.ts';
+import { rectOfNumber } from './numerals.ts';
 import { isPassage, type Outline } from './outline.ts';
 import { textOfRows } from './rows.ts';
-import type { Part, Question, QuestionRect, Section } from './types.ts';
+import type { Part, Question, QuestionRect, Row, Section } from './types.ts';
+import { lettersIn, spell } from './words.ts';
 
 /** What the rest of the page adds to a block of print. */
 interface Belongings {
@@ -30,12 +31,17 @@ function rectsOf(block: Block, shared: readonly Rect[], { figures, written }: Be
   return [...own, ...[...shared, ...figures.get(block)!].map((rect) => ({ ...rect, role: 'figure' as const }))];
 }
 
+/** Words to choose from, or lines to complete, as opposed to a sentence that says what to do. */
+const isMaterial = (row: Row): boolean =>
+  lettersIn(row) > 5 && (/_{4}/.test(spell(row)) || (row.lines.length > 1 && !/[。，]/.test(spell(row))));
+
 /** What stands before the first question is shared by all: a passage or a figure, or else more of the instruction. */
 export function sectionOf({ number, instruction, preamble, questions }: Outline, belongings: Belongings): Section {
   const [words, figures] = [textOfRows(preamble.rows), belongings.figures.get(preamble)!];
   const inColumns = preamble.room.map((paper) => centredIn(paper, [...preamble.rows, ...figures]));
   const rects = inColumns.filter((within) => within[0]).map(unite);
-  const passage = isPassage(preamble.rows) ? { text: words, rects } : null;
+  const isGiven = instruction !== '' && figures.length === 0 && preamble.rows.some(isMaterial);
+  const passage = isGiven || isPassage(preamble.rows) ? { text: words, rects } : null;
   const shared = !passage && instruction && figures.length > 0 ? rects : [];
   const questionOf = (block: Block): Question => {
     const parts = belongings.parts.flatMap((each) => (each.block === block ? each.part : []));
@@ -44,7 +50,8 @@ export function sectionOf({ number, instruction, preamble, questions }: Outline,
     const rects = rectsOf(block, shared, belongings);
     return { number, numberRect, text, rects, isCopied: false, parts, feedback: feedbackOfAll(parts) };
   };
-  const more = passage || shared[0] || !/\p{L}{2}/u.test(words) || !mayBeInstruction(words) ? '' : words;
+  const more =
+    isPassage(preamble.rows) || shared[0] || !/\p{L}{2}/u.test(words) || !mayBeInstruction(words) ? '' : words;
   return { number, instruction: `${instruction} ${more}`.trim(), passage, questions: questions.map(questionOf) };
 }
 

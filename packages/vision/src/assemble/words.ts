@@ -1,5 +1,6 @@
 import { labelAt } from '@notebook/marking';
 import { unite } from '../image/rects.ts';
+import { sum } from '../lists.ts';
 import type { TextLine, Token } from '../read/types.ts';
 
 type Words = { tokens: readonly Token[] };
@@ -16,6 +17,8 @@ export const asksSomething = (words: Words): boolean =>
   words.tokens.some(({ shape }) => shape) || /[=≈]|[\d)}] ?[+×÷]|[+×÷] ?\d/.test(spell(words)) || isBareSum(words);
 
 const isBareSum = (words: Words): boolean => lettersIn(words) === 0 && /-.*\d/.test(spell(words));
+
+export const isDoubtful = ({ tokens }: Words): boolean => sum(tokens, (it) => it.probability) < 0.8 * tokens.length;
 
 export const isOption = (words: Words): boolean => labelAt(spell(words))?.level === 'option';
 
