@@ -200,6 +200,11 @@ describe('finding the answer', () => {
     ]);
   });
 
+  it('crosses no word problem whose sum reads otherwise on the unsplit page', () => {
+    const sum = pen('60×22=320', 4, 2, { onPage: '60×22=)320' });
+    expect(marks(['1. 每分钟走60米，22分钟走多少米？'], [sum])[0][2]).toBe('not-recognised');
+  });
+
   it('finds an option’s letter that is written outside the brackets', () => {
     const [[, ...rest]] = marks(['1. 比47多26的数是( )。', 'A. 21\tB. 73\tC. 63'], [pen('B', 20, 1)]);
     expect(rest).toEqual(['B', true]);

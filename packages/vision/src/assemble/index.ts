@@ -5,7 +5,7 @@ import type { TextLine } from '../read/types.ts';
 import type { Writing } from '../read/writing/index.ts';
 import type { Regions } from '../segment/types.ts';
 import { extentOf } from './answers/answer.ts';
-import { copiedParts, isExerciseBook, isPlainlyPrinted } from './answers/index.ts';
+import { copiedParts, isExerciseBook, isPlainlyPrinted } from './answers/copied.ts';
 import { findColumns } from './columns.ts';
 import { giveFeedback } from './feedback.ts';
 import { isLabel, shareFigures } from './figures.ts';

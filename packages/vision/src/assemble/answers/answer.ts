@@ -7,7 +7,7 @@ import type { Answer, Part } from '../types.ts';
 
 /** A reading less likely than this is not shown as what the pupil wrote, unless calculation confirms it. */
 export const LEGIBLE = 0.6;
-export const UNREAD: Reading = { text: '', probability: 0 };
+const UNREAD: Reading = { text: '', probability: 0 };
 
 export const isLegible = ({ probability }: Reading): boolean => probability >= LEGIBLE;
 
@@ -16,11 +16,11 @@ export const extentOf = ({ rect, answer }: Part): Rect => unite([rect, answer?.r
 
 export const bestOf = ({ looks }: WrittenLine, form: Form): Reading => pool(looks, form)[0] ?? UNREAD;
 
-/** A line as an answer of some form. Its ink is accounted for if the unsplit page reads the same. */
-export function answerOf(line: WrittenLine, form: Form): Answer {
-  const [best = UNREAD, ...alternatives] = pool(line.looks, form);
+/** A line as an answer of some form, or as its words. Its ink is accounted for if the unsplit page reads the same. */
+export function answerOf(line: WrittenLine, form: Form, isWords = false): Answer {
+  const [best = UNREAD, ...alternatives] = isWords ? [line.words!] : pool(line.looks, form);
   const unsplit = line.looks.filter(({ isUnsplit }) => isUnsplit);
-  const isAccountedFor = pool(unsplit, form)[0]?.text === best.text;
+  const isAccountedFor = isWords || pool(unsplit, form)[0]?.text === best.text;
   return { ...best, alternatives, rect: unite([line]), working: [], shapes: line.shapes, isAccountedFor };
 }
 

@@ -1,9 +1,9 @@
 import { unite, widthOf } from '../../image/rects.ts';
 import { cheapest, sum } from '../../lists.ts';
-import { option } from '../../read/writing/forms.ts';
+import { anyMaths, option } from '../../read/writing/forms.ts';
 import type { WrittenLine } from '../../read/writing/index.ts';
 import type { Answer } from '../types.ts';
-import { answerOf, isLegible, joinAnswers, UNREAD } from './answer.ts';
+import { answerOf, isLegible, joinAnswers } from './answer.ts';
 
 /** What an underlining or a piece of a drawing is read as. */
 const STRAY_STROKE = /^[-17=一丨/()]?$/;
@@ -20,10 +20,7 @@ export function answerToChoice(question: string, lines: readonly WrittenLine[]):
 export function freeAnswer(written: readonly WrittenLine[]): Answer | null {
   const lines = written
     .filter(({ symbols }) => !STRAY_STROKE.test(symbols.map(({ text }) => text).join('')))
-    .map((line): Answer => {
-      const [best = UNREAD, ...alternatives] = line.readings;
-      return { ...best, alternatives, rect: unite([line]), working: [], isAccountedFor: true };
-    });
+    .map((line) => answerOf(line, anyMaths, line.readings[0] === line.words));
   if (lines.length === 0) return null;
   // A closing sentence only repeats the result of the sum before it.
   const lastSum = lines.findLastIndex(({ text }) => /=-?\d/.test(text));

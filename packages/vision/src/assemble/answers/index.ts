@@ -10,8 +10,6 @@ import { type Share, shareWriting } from './share.ts';
 import { answerInSpaces } from './spaces.ts';
 import { answerToSum, answerUnderColumns, withoutAsides } from './working.ts';
 
-export { copiedParts, isExerciseBook, isPlainlyPrinted } from './copied.ts';
-
 /** Null where the pupil wrote nothing. */
 function answerTo(exercise: Exercise, share: Share): Answer | null {
   const [{ kind, text, tokens, emPx }, { filled, beside }] = [exercise, share];

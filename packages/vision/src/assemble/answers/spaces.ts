@@ -19,11 +19,8 @@ function formOf({ kind, text, tokens }: Exercise, space: Token): forms.Form {
   return kind === 'words' || /[a-z]/i.test(before) || isBesideClaim ? forms.short : forms.bracketedNumber;
 }
 
-function answerIn(line: WrittenLine, form: forms.Form): Answer {
-  const answer = answerOf(line, form);
-  const isWords = form === forms.short && line.words && /\p{Script=Han}|[a-z]{2}/iu.test(line.words.text);
-  return isWords ? { ...answer, ...line.words, alternatives: [], isAccountedFor: true } : answer;
-}
+const answerIn = (line: WrittenLine, form: forms.Form): Answer =>
+  answerOf(line, form, form === forms.short && /\p{Script=Han}|[a-z]{2}/iu.test(line.words?.text ?? ''));
 
 /** What is in an exercise's spaces, joined by commas. One that seems empty beside filled ones may have been missed. */
 export function answerInSpaces(exercise: Exercise, filled: readonly WrittenLine[]): Answer {
