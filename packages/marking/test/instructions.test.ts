@@ -165,6 +165,7 @@ it.each([
   ['问答。(每题S分.共24分)', '问答。'],
   ['小题分，共12分) 口算。', '口算。'],
   ['📚填空。', '填空。'],
+  ['带⭐的保留整数。', '带⭐的保留整数。'],
   ['λ、快乐填空。', '快乐填空。'],
   ['Round to 1 decimal place', 'Round to 1 decimal place'],
 ])('misread points and stray characters are no part of the instruction %s', (heading, instruction) => {

@@ -16,6 +16,8 @@ const FORMULA = '([^\\u4e00-\\u9fff,]+)';
 /** Says of each option whether it is the one asked for. */
 type Sieve = (options: string[], found: string[]) => boolean[];
 
+/** The space in a mixed number stays. */
+const closedUp = (text: string): string => text.replace(/(?<!\d)\s|\s(?!\d)/g, '');
 const worthOf = (formula: string): Value => evaluate(parseExpression(formula));
 const sizeOf = (value: Value): Value => (signOf(value) < 0 ? negate(value) : value);
 const signFor = (word: string): string => ({ 大: '>', 小: '<' })[word] ?? '=';
@@ -73,7 +75,7 @@ function workedOut(text: string): string {
 
 /** A claim that compares the result of a sum with something, as in 29×31的积比900小. */
 export function checkComparison(claim: string): Check | null {
-  const words = claim.replace(/\s/g, '');
+  const words = closedUp(claim);
   const [pattern, sieve] = CLAIMS.find(([each]) => each.test(words)) ?? [];
   if (!pattern || /[a-z:]/i.test(words)) return null;
   const [formula, ...found] = pattern.exec(words)!.slice(1);
@@ -85,7 +87,9 @@ export function checkComparison(claim: string): Check | null {
 
 /** A choice whose options are calculated, as in 下列计算正确的是. Solved only when exactly one passes. */
 export function sifting(stem: string, { options, demands }: Question, say: Say): Problem | null {
-  const asked = stem.replace(/["\s]|[□。.:?\s]+$/g, '').slice(0, LONGEST_STEM);
+  const asked = closedUp(stem)
+    .replace(/"|[□。.:?]+$/g, '')
+    .slice(0, LONGEST_STEM);
   const [pattern, sieve] = STEMS.find(([each]) => each.test(asked)) ?? [];
   const formulas = options.map(({ text }) => text.replace(/[;。. ]+$/, ''));
   // A digit after a letter is a power that was dropped to the line, and 7:30 is no quotient.

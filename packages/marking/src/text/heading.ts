@@ -31,7 +31,7 @@ const EMPTY_BRACKETS = /\( \)(?! ?[里内中上处])/g;
 /** Either bracket may be lost. */
 const ASIDE = /\([^()]{2,60}\)|\([^()\s]{1,60}(?= |$)|(?<=^| )[^()\s]{2,60}\)/g;
 /** What an icon or a heading's number is read as: a picture, or a foreign letter. */
-const DEBRIS = /\p{Emoji_Presentation}|(?<=^| )[^ -~\u4e00-\u9fff]、/gu;
+const DEBRIS = /(?<=^| )(?:\p{Emoji_Presentation}|[^ -~\u4e00-\u9fff]、)/gu;
 
 /**
  * Recognised headings as one instruction. Their points are set small and are often misread or written over, so the
