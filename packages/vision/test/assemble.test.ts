@@ -370,7 +370,7 @@ describe('figures', () => {
     expect(rects).toMatchObject([{ bottom: at(0, 4).top }]);
   });
 
-  test.each(['第1题图', '图3'])('the caption %s names its question, and is not text', (caption) => {
+  test.each(['第1题图', '第1题困', '图3'])('the caption %s names its question, and is not text', (caption) => {
     const lines = typed(['1.如图3，∠1是( )度。', '2.如图，∠2是( )度。', '', '', `   ${caption}`]);
     const tree = treeOf(lines, { figures: [at(4, 3, 8, 2)] });
     expect(figuresOf(tree)).toEqual([1, 0]);
@@ -452,6 +452,11 @@ test('a box drawn carelessly takes in the line that it clips and lets go of the 
   const tree = treeOf(typed([PROSE, PROSE, PROSE, PROSE]));
   const rect = snapToPrint(cornersOf({ x: 66, y: 55, width: 500, height: 79 }), tree, 5);
   expect(rect).toEqual({ left: 55, top: 60, right: 566, bottom: 145 });
+});
+
+test('spaces side by side that are no sums stay one draft, with the pinyin that asks for them', () => {
+  const rows = ['一、看拼音，写词语。', 'huā duǒ\tbái yún', '( )朵儿\t白色( )'];
+  expect(proposedExcerpts(treeOf(typed(rows)))).toMatchObject([{ text: expect.stringContaining('huā duǒ') }]);
 });
 
 test('a box round one sum keeps the heading that says how to answer it', () => {

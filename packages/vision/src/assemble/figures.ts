@@ -6,15 +6,16 @@ import type { Block } from './blocks.ts';
 import { isDoubtful, isOption, spell } from './words.ts';
 
 const MENTIONS_FIGURE = /[如看下上左右计意面列]图|图[中示\d]|[如下右计]表|表[中格]|figure|diagram|picture|table/i;
-const CAPTION = /^[(（]?(?:第 ?(\d{1,2}) ?(?:\(\d\))?题图?|(图 ?[\d①-⑨甲乙丙丁][\d-]{0,5}))[)）]?$/;
+/** Its small print is easily misread. */
+const CAPTION =
+  /^[(（]?(?:第 ?(\d{1,2}) ?(?:\(\d\))?(?:题[^.、:：]?|.?图)|(图 ?[A-Z]?[\d①-⑨甲乙丙丁][\d-]{0,5}))[)）]?$/;
 
 export const mentionsFigure = ({ rows }: Block): boolean => MENTIONS_FIGURE.test(rows.map(spell).join(''));
 
 /** A figure's letters, measures, title and caption are part of its picture, not of the question's words. */
-export function isLabel(line: TextLine, figures: readonly Rect[]): boolean {
+export function isLettering(line: TextLine, figures: readonly Rect[]): boolean {
   const text = spell(line);
   const isShort = line.tokens.length <= 4 && !isOption(line) && !/^\d+ ?[.、)]/.test(text);
-  if (!isShort && labelAt(text)?.isSure) return CAPTION.test(text);
   const isWording = /[=，。？?]|\( \)/.test(text) || (!isShort && /[+×÷]/.test(text));
   const belongsTo = (figure: Rect): boolean => {
     const gap = distanceBetween(figure, line) / line.emPx;
@@ -22,27 +23,26 @@ export function isLabel(line: TextLine, figures: readonly Rect[]): boolean {
     if (isWording) return isDoubtful(line) && beyond < 1 && overlapY(figure, line) > heightOf(line) / 2;
     return (isShort && gap < 1) || (gap === 0 && beyond < 4) || (/[图表]$/.test(text) && gap < 2.5 && beyond < 2);
   };
-  return CAPTION.test(text) || figures.some(belongsTo);
+  return CAPTION.test(text) || ((isShort || !labelAt(text)?.isSure) && figures.some(belongsTo));
 }
 
 const awayFrom = ({ room }: Block, figure: Rect): number =>
   Math.min(...room.map((rect) => distanceBetween(rect, figure)));
 
 /** The nearest of the questions that a caption names. */
-function namedBy(label: TextLine, blocks: readonly Block[]): Block | undefined {
-  const [, number, name] = CAPTION.exec(spell(label)) ?? [];
+function namedBy(line: TextLine, blocks: readonly Block[]): Block | undefined {
+  const [, number, name] = CAPTION.exec(spell(line)) ?? [];
   const mention = name && new RegExp(`${name.replace(' ', '')}(?!\\d)`);
   const isNamed = ({ opening, rows }: Block): boolean =>
     mention ? mention.test(rows.map(spell).join('').replaceAll(' ', '')) : opening?.number === number;
-  return cheapest(number || name ? blocks.filter(isNamed) : [], (block) => awayFrom(block, label));
+  return cheapest(number || name ? blocks.filter(isNamed) : [], (block) => awayFrom(block, line));
 }
 
-/** The figure that a label is nearest to. A caption stands under its own. */
-function figureOf(label: TextLine, figures: readonly Rect[]): Rect | undefined {
-  const near = figures.filter((it) => distanceBetween(it, label) < 2.5 * label.emPx);
-  return cheapest(CAPTION.test(spell(label)) ? near.filter(({ top }) => top < label.top) : near, (it) =>
-    distanceBetween(it, label),
-  );
+/** The figure that some lettering is nearest to. A caption stands under its own. */
+function figureOf(line: TextLine, figures: readonly Rect[]): Rect | undefined {
+  const near = figures.filter((it) => distanceBetween(it, line) < 2.5 * line.emPx);
+  const above = near.filter(({ top }) => top < line.top || !CAPTION.test(spell(line)));
+  return cheapest(above, (it) => distanceBetween(it, line));
 }
 
 /** How much of a figure's height lies beside a block. */
@@ -51,22 +51,22 @@ function shareBeside({ room }: Block, figure: Rect): number {
   return sum(beside, (rect) => Math.max(0, overlapY(rect, figure))) / heightOf(figure);
 }
 
-/** Gives each figure, with its labels, to the question or passage that it belongs to. */
+/** Gives each figure, with its lettering, to the question or passage that it belongs to. */
 export function shareFigures(
   figures: Rect[],
-  labels: TextLine[],
+  lettering: TextLine[],
   blocks: Block[],
   widthPx: number,
 ): Map<Block, Rect[]> {
-  const owners = labels.map((label) => figureOf(label, figures));
+  const owners = lettering.map((line) => figureOf(line, figures));
   const shares = new Map<Block, Rect[]>(blocks.map((block) => [block, []]));
   const print = unite(blocks.flatMap(({ rows, opening }) => [...rows, ...(opening?.spelt ?? [])]));
   const wanting = new Set(blocks.filter(mentionsFigure));
   const unnamed: Rect[] = [];
   for (const figure of figures) {
     // Figures set in a row may have been found as one, which then belongs to each caption's question.
-    const own = labels.filter((_, at) => owners[at] === figure);
-    const [whole, named] = [unite([figure, ...own]), own.flatMap((label) => namedBy(label, blocks) ?? [])];
+    const own = lettering.filter((_, at) => owners[at] === figure);
+    const [whole, named] = [unite([figure, ...own]), own.flatMap((line) => namedBy(line, blocks) ?? [])];
     if (named.length === 0) unnamed.push(whole);
     // What is left of the numbers, or runs off the page beside the print, is a stamp unless it is spoken of.
     const isAside = centreX(figure) < print.left || (centreX(figure) > print.right && figure.right >= widthPx);

@@ -38,15 +38,15 @@ export function isScrap(line: TextLine, lines: readonly TextLine[], written: rea
 }
 
 /** A rule far from any words is the page's edge or a divider, not a place to answer. */
-function isDivider(row: Row, above: Row | undefined, emPx: number): boolean {
-  return ONLY_RULES.test(spell(row)) && (!above || Math.abs(row.top - above.bottom) > 3 * emPx);
-}
+const isDivider = (row: Row, above: Row | undefined, emPx: number): boolean =>
+  ONLY_RULES.test(spell(row)) && (!above || Math.abs(row.top - above.bottom) > 3 * emPx);
 
 /** Pinyin over every character helps a beginner to read. Over a few, or over spaces, it is the question. */
 function spellsOut(row: Row, below?: Row): boolean {
   if (!below || !PINYIN.test(spell(row)) || below.top - row.bottom > below.emPx) return false;
   const characters = spell(below).replace(/\P{Script=Han}/gu, '').length;
-  return characters > 1 && spell(row).match(/[aeiouà-ǜ]+/gu)!.length > characters / 2;
+  const spaces = below.tokens.filter(({ shape }) => shape).length;
+  return characters > Math.max(1, 2 * spaces) && spell(row).match(/[aeiouà-ǜ]+/gu)!.length > characters / 2;
 }
 
 const couldBeHead = (line: TextLine | Row): boolean =>

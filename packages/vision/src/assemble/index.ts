@@ -8,7 +8,7 @@ import { extentOf } from './answers/answer.ts';
 import { copiedParts, isExerciseBook, isPlainlyPrinted } from './answers/copied.ts';
 import { findColumns } from './columns.ts';
 import { giveFeedback } from './feedback.ts';
-import { isLabel, shareFigures } from './figures.ts';
+import { isLettering, shareFigures } from './figures.ts';
 import { isScoreBox, isScrap, withoutFurniture } from './furniture.ts';
 import { outlineOf } from './outline.ts';
 import { partsOf } from './parts.ts';
@@ -29,8 +29,8 @@ interface Contents extends Pick<Regions, 'figures' | 'tables' | 'marks'> {
 export function assemble(contents: Contents): Page {
   const { size, textHeightPx, lines, marks, writing } = contents;
   const written = [...writing.pupil, ...writing.marker];
-  const labels = lines.filter((line) => isLabel(line, contents.figures));
-  const words = without(lines, labels).filter((line) => !isScrap(line, lines, written));
+  const lettering = lines.filter((line) => isLettering(line, contents.figures));
+  const words = without(lines, lettering).filter((line) => !isScrap(line, lines, written));
   const heightsPx = words.flatMap((line) => line.tokens.map(() => line.emPx));
   const emPx = percentile(heightsPx, 0.5) || textHeightPx;
   const { columns, facing } = findColumns(words, toRect(WHOLE_BOX, size), emPx);
@@ -52,7 +52,12 @@ export function assemble(contents: Contents): Page {
   const parts = partsOf(blocks, writing, emPx);
   giveFeedback(shareRemarks(parts, marks, writing, emPx), emPx);
   const drawings = figures.filter((figure) => !isScoreBox(figure, lines));
-  const shares = shareFigures(drawings, labels, [...blocks, ...outlines.map(({ preamble }) => preamble)], size.width);
+  const shares = shareFigures(
+    drawings,
+    lettering,
+    [...blocks, ...outlines.map(({ preamble }) => preamble)],
+    size.width,
+  );
   const { left } = unite(body);
   const belongings = { parts, figures: shares, written: written.filter(({ right }) => right > left - emPx) };
   return { ...page, sections: outlines.map((outline) => sectionOf(outline, belongings)) };

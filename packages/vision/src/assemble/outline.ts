@@ -1,9 +1,9 @@
 import { labelAt } from '@notebook/marking';
 import { splitWhere, sum } from '../lists.ts';
 import { type Block, divide } from './blocks.ts';
-import type { Above } from './candidates.ts';
 import { findOpenings } from './numbering.ts';
 import { numeralsIn, type Opening, unnumbered } from './numerals.ts';
+import type { Above } from './prospects.ts';
 import { textOfRows, wraps } from './rows.ts';
 import { startsOf } from './starts.ts';
 import type { Row, Section } from './types.ts';

@@ -16,13 +16,7 @@ const SMALLEST = 0.4;
 const TALLEST = 1.6;
 
 /** For each cell of a grid over the page, the nearest band and its distance. */
-interface Territories {
-  cellAt(x: number, y: number): number;
-  owners: Int32Array;
-  distances: Float32Array;
-}
-
-function territoriesOf(bands: readonly Band[], page: Size, cellPx: number): Territories {
+function territoriesOf(bands: readonly Band[], page: Size, cellPx: number) {
   const [columns, rows] = [Math.ceil(page.width / cellPx), Math.ceil(page.height / cellPx)];
   const owners = new Int32Array(columns * rows).fill(-1);
   const distances = new Float32Array(columns * rows).fill(Infinity);
@@ -39,7 +33,11 @@ function territoriesOf(bands: readonly Band[], page: Size, cellPx: number): Terr
       }
     }
   }
-  return { owners, distances, cellAt: (x, y) => ((y / cellPx) | 0) * columns + ((x / cellPx) | 0) };
+  return {
+    owners,
+    distances,
+    cellAt: (x: number, y: number): number => ((y / cellPx) | 0) * columns + ((x / cellPx) | 0),
+  };
 }
 
 /** Gives each blob to the band that runs through it. One that joins two lines, or a line and a drawing, is cut. */

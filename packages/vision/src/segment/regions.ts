@@ -51,13 +51,13 @@ export function findRegions(layers: Layers, maps: Maps): Regions {
   const long = notes.filter((note) => Math.min(widthOf(note) / 2, heightOf(note)) > 2.2 * textHeightPx);
   const spaces = findSpaces(maps, printInk, layers);
   const figures = fitted(findPatches(maps, ['figure'], page), print.strays, textHeightPx);
-  const labels = figures
+  const lettering = figures
     .flatMap((figure) => centredIn(grow(figure, -textHeightPx), print.lines))
     .filter((line) => widthOf(line) < 2 * textHeightPx);
   const drawn = figures.flatMap((figure) => centredIn(grow(figure, textHeightPx), print.strays));
   const lone = loneLines(without(print.strays, drawn), textHeightPx);
   return {
-    printLines: withSpaces(withoutGhosts([...without(print.lines, labels), ...lone]), spaces, textHeightPx),
+    printLines: withSpaces(withoutGhosts([...without(print.lines, lettering), ...lone]), spaces, textHeightPx),
     printStrays: without(print.strays, blobsIn(lone)),
     pupilLines: pupil.lines,
     pupilStrays: pupil.strays,

@@ -31,7 +31,8 @@ function excerptOfPart(part: Part, question: Excerpt): Excerpt {
 /** Each numbered question whole, and each sum of a drill that has no number. */
 export function proposedExcerpts(page: Page): Excerpt[] {
   return questionsOf(page).flatMap((question) => {
-    const isDrill = !question.number && question.parts.length > 1 && question.parts.every(({ number }) => !number);
+    const sums = question.parts.filter(({ number, text }) => !number && /[\d+×÷=]/.test(text));
+    const isDrill = !question.number && sums.length > Math.max(1, question.parts.length / 2);
     return isDrill ? question.parts.map((part) => excerptOfPart(part, question)) : [question];
   });
 }

@@ -9,16 +9,16 @@ import { isDoubtful, isOption, isProse, spell } from './words.ts';
 /** What stands above the rows: a heading, the top of the page, or the stem of the question whose parts they are. */
 export type Above = 'heading' | 'edge' | 'stem';
 /** A place where a question may open. Its points speak for it, and the bonus too if it keeps the number read there. */
-export type Candidate = Opening & { points: number; bonus: number; isBeside?: true };
+export type Prospect = Opening & { points: number; bonus: number; isBeside?: true };
 /** A row, the numeral that opens it, the numerals near it, and how many characters it stands right of the nearest. */
-type Place = { row: Row; first: Numeral | undefined; near: Numeral[]; start: number; indent: number; kind: string };
+type Stance = { row: Row; first: Numeral | undefined; near: Numeral[]; start: number; indent: number; kind: string };
 
 /** How many rows either way may vouch for a number, or show how the page is set. */
 const NEARBY = 30;
 /** In points: what a row lacks without a sure number, and what its neighbours add by counting on from it. */
 const [UNSURE, VOUCHED] = [6, 8];
 /** What is left of a number: its stop after ink that reads as anything, or a ring round it. */
-const REMAINS = /^(?:[^\p{Script=Han}(_]?[^(_]?\.|\d{0,2}、|\d{1,2}\)|[②-⑳])(?!\d+[-+×÷=])/u;
+const REMAINS = /^(?:[^\p{Script=Han}(_]?[^(_a-z]?\.|\d{0,2}、|\d{1,2}\)|[②-⑳])(?!\d+[-+×÷=])/u;
 /** A part, a reply, a note, a line to answer on, or a scrap. */
 const GOES_ON = /^(?:\(\d+\)|1\)|[-—【①]|[答例][:：]|[_ ]+$|.{0,3}$)/;
 
@@ -35,9 +35,9 @@ function vouchersOf(numeral: Numeral, near: readonly Numeral[]): Numeral[] {
 }
 
 /** With its number spoilt, a row still shows by being the only one of its kind at the margin, or to start afresh. */
-function cluesAt({ row, first, start, indent, kind }: Place, others: readonly Place[], mayBeFresh: boolean): number {
+function cluesAt({ row, first, start, indent, kind }: Stance, others: readonly Stance[], mayBeFresh: boolean): number {
   const peers = others.filter((it) => it.kind === kind);
-  const hangs = (it: Place): boolean => Math.abs(it.indent - indent) > 0.6;
+  const hangs = (it: Stance): boolean => Math.abs(it.indent - indent) > 0.6;
   const isAlone = peers.every(hangs) && (kind === 'part' ? isProse(row) : (kind ? peers : others).some(hangs));
   const standsOut = Math.abs(indent) < 0.6 && isAlone && !isDoubtful(row);
   if (indent > 2.5 || GOES_ON.test(spell(row)) || (kind && !first && !standsOut)) return first ? 0 : -Infinity;
@@ -47,34 +47,34 @@ function cluesAt({ row, first, start, indent, kind }: Place, others: readonly Pl
 }
 
 /** Every numeral of a level and, among questions, every row that could have lost one. */
-export function candidatesIn(rows: readonly Row[], level: Level, above: Above): Candidate[] {
+export function prospectsIn(rows: readonly Row[], level: Level, above: Above): Prospect[] {
   const numerals = rows.map((row) => numeralsIn(row, level));
-  const places = startsOf(rows).map((start, at): Place => {
+  const stances = startsOf(rows).map((start, at): Stance => {
     const [row, near, first] = [rows[at]!, around(numerals, at).flat(), numerals[at]!.find((it) => it.isFirst)];
     const margins = near.filter((it) => it.isSure && it.isFirst && it.row.column === row.column && it.row !== row);
     const margin = cheapest(margins, (it) => Math.abs(it.row.top - row.top));
     const indent = margin ? ((first ? leftOf(first) : row.left) - leftOf(margin)) / row.emPx : first ? 0 : Infinity;
     return { row, first, near, start, indent, kind: labelAt(spell(row))?.level ?? '' };
   });
-  const opening = (place: Place, at: number): Candidate => {
-    const { row, first, near, indent } = place;
+  const opening = (stance: Stance, at: number): Prospect => {
+    const { row, first, near, indent } = stance;
     const isDrill = !first?.isSure && opensDrill(row.lines[0]!);
     const isVouched = first && vouchersOf(first, near).some(({ isSure }) => isSure || !isDrill);
     // A photo that cuts off the ends of the lines makes each seem to run on.
-    const start = first && isProse(row) && indent < 0.6 ? Math.max(place.start, 1) : place.start;
+    const start = first && isProse(row) && indent < 0.6 ? Math.max(stance.start, 1) : stance.start;
     if (first?.isSure && (first.value <= 20 || isVouched || isProse(row)))
       return { ...first, points: start + 2 - clamp(indent, 1, 9), bonus: isVouched ? VOUCHED : 4 };
-    const others = around(places, at).filter((it) => it !== place && it !== places[0] && !it.first);
+    const others = around(stances, at).filter((it) => it !== stance && it !== stances[0] && !it.first);
     const hasMargin = above !== 'stem' && near.some((it) => it.isSure && it.isFirst);
-    const clues = hasMargin ? cluesAt(place, others, at > 0 || above === 'heading') : first ? 0 : -Infinity;
+    const clues = hasMargin ? cluesAt(stance, others, at > 0 || above === 'heading') : first ? 0 : -Infinity;
     const spelt = row.tokens.slice(0, (!isDrill && indent < 1.2 && REMAINS.exec(spell(row))?.[0].length) || 0);
     const bonus = isVouched ? (isDrill ? 3 : VOUCHED) : 0;
     return { ...(first ?? { ...unnumbered(row), spelt }), points: start + clues - UNSURE, bonus };
   };
-  return places.flatMap((place, at) => [
-    opening(place, at),
-    ...numerals[at]!.filter((it) => it !== place.first && it.isSure && vouchersOf(it, place.near)[0])
-      .filter(({ from }) => (level === 'part' ? !place.row.lines.some(isOption) : from === 0))
-      .map((it): Candidate => ({ ...it, points: -UNSURE, bonus: UNSURE + 3, isBeside: true })),
+  return stances.flatMap((stance, at) => [
+    opening(stance, at),
+    ...numerals[at]!.filter((it) => it !== stance.first && it.isSure && vouchersOf(it, stance.near)[0])
+      .filter(({ from }) => (level === 'part' ? !stance.row.lines.some(isOption) : from === 0))
+      .map((it): Prospect => ({ ...it, points: -UNSURE, bonus: UNSURE + 3, isBeside: true })),
   ]);
 }
