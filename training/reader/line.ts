@@ -26,21 +26,28 @@ function styleOf(random: Random): HandStyle {
   const upright = {
     ...randomStyle(random, 36),
     sizePx,
-    penWidthPx: sizePx * random.between(0.035, 0.075),
+    penWidthPx: sizePx * random.between(0.048, 0.1),
     lean: 0.05 + random.jitter(0.11),
     stretch: random.between(0.7, 1.2),
     gapEms: random.between(-0.08, 0.1),
     mess: random.between(0.25, 0.8),
   };
   const departure = random.weighted<Partial<HandStyle>>([
-    [45, {}],
+    [38, {}],
     [
       18,
-      { stretch: random.between(0.58, 0.85), gapEms: random.between(-0.08, 0), penWidthPx: 0.85 * upright.penWidthPx },
+      {
+        stretch: random.between(0.58, 0.85),
+        gapEms: random.between(-0.11, -0.02),
+        penWidthPx: 0.85 * upright.penWidthPx,
+      },
     ],
     [12, { lean: random.between(0.18, 0.38), climb: random.between(0.05, 0.2), taper: random.between(0.4, 0.9) }],
-    [15, { stretch: random.between(0.9, 1.35), gapEms: random.between(0.05, 0.3) }],
-    [10, { penWidthPx: sizePx * 0.022 * 4.5 ** random.between(0, 1), mess: random.between(0.5, 1.1) }],
+    [
+      17,
+      { stretch: random.between(0.9, 1.35), gapEms: random.between(0.05, 0.3), penWidthPx: 1.25 * upright.penWidthPx },
+    ],
+    [10, { penWidthPx: sizePx * 0.022 * 5 ** random.between(0, 1), mess: random.between(0.5, 1.1) }],
   ]);
   return { ...upright, ...departure };
 }
@@ -63,7 +70,7 @@ export function synthesiseLine(
   const { left, top, right, bottom } = slate.inked;
   const isStacked = slate.labels.some((label) => label.track !== 'line') || bottom - top > 2 * desk.pen.heightPx;
   const height =
-    Math.max(bottom - top, 22) * (isStacked ? random.between(1.02, 1.2) : 1.08 * 1.5 ** (random.between(0, 1) ** 1.7));
+    Math.max(bottom - top, 22) * (isStacked ? random.between(1.02, 1.2) : 1.08 * 1.45 ** (random.between(0, 1) ** 2));
   const middle = (top + bottom) / 2 + random.jitter((height - (bottom - top)) / 6 + 0.4);
   const pitch = height / STRIP_HEIGHT_PX / (isStacked ? random.between(1, 1.4) : random.between(0.92, 1.2));
   const widthPx = Math.ceil(((right - left) / pitch + 8) / WIDTH_STEP_PX) * WIDTH_STEP_PX;

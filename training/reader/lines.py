@@ -35,16 +35,16 @@ def patches(random: np.random.Generator, width: int, size_px: int) -> Image:
 
 def wear(strip: Image, random: np.random.Generator) -> Image:
     width = strip.shape[1]
-    if random.random() < 0.35:  # Pencil grain and uneven pressure.
+    if random.random() < 0.25:  # Pencil grain and uneven pressure.
         strip = strip * (1 - random.uniform(0.3, 0.8) * patches(random, width, int(random.choice([1, 2, 8, 16]))))
-    if random.random() < 0.15:  # Pieces lost to the other layer.
+    if random.random() < 0.07:  # Pieces lost to the other layer.
         strip = strip * np.clip((patches(random, width, 3) - random.uniform(0.1, 0.26)) * 10, 0, 1)
-    if random.random() < 0.55:
-        strip = np.asarray(cv2.GaussianBlur(strip, (7, 7), random.triangular(0.35, 0.5, 1.2)), np.float32)
+    if random.random() < 0.75:
+        strip = np.asarray(cv2.GaussianBlur(strip, (7, 7), random.triangular(0.35, 0.6, 1.2)), np.float32)
     strip = strip / max(float(strip.max()), 0.05)
-    if random.random() < 0.4:  # A scanner's contrast.
+    if random.random() < 0.3:  # A scanner's contrast.
         strip = np.clip((strip - random.uniform(0, 0.15)) * random.uniform(1.2, 2.4), 0, 1)
-    if random.random() < 0.3:
+    if random.random() < 0.15:
         strip = np.maximum(strip, random.uniform(0.02, 0.2) * patches(random, width, int(random.choice([1, 3, 16]))))
     return strip.astype(np.float32)
 

@@ -31,8 +31,8 @@ export interface Desk {
 function deepestOverlap(character: string, neighbour: string, random: Random): number {
   if ('.…:/'.includes(character) || /^[1()[\]]{2}$|^[-=]{2}$/.test(character + neighbour))
     return -random.between(0.1, 0.2);
-  if ('1()[]'.includes(character)) return -random.between(0, 0.1);
-  return '1(['.includes(neighbour) ? 0 : character === '-' ? 0.05 : 0.1;
+  if ('1()[]'.includes(character)) return random.between(-0.1, 0.05);
+  return '1(['.includes(neighbour) ? 0.04 : character === '-' ? 0.06 : 0.13;
 }
 
 /** Writes a digit heavily over another, which may have been half rubbed out. */
@@ -47,7 +47,7 @@ function overwrite(slate: Slate, random: Random, digit: string, put: (text: stri
 export function penWriter(slate: Slate, hand: Hand): Writer {
   const { random, style } = hand;
   const heightPx = style.sizePx * 0.76;
-  const zeroScale = Math.max(random.pick([1, 0.9, 0.8, 0.7, 0.6, 0.5]), (6.5 * style.penWidthPx) / heightPx);
+  const zeroScale = Math.max(random.pick([1, 0.9, 0.8, 0.7, 0.6, 0.5]), (5 * style.penWidthPx) / heightPx);
   const tailScale = random.pick([1, 1, 1.1, 1.25, 1.4]);
   const linksZeros = random.chance(0.3);
   const dotLift = random.pick([0, 0, 0.1, 0.35]);
@@ -64,14 +64,14 @@ export function penWriter(slate: Slate, hand: Hand): Writer {
       const leastGap = -height * deepestOverlap(character, last, random) * Math.min(1, style.stretch);
       // A 5's cap, a 2's foot and a 4's bar reach into whatever follows.
       const reach =
-        /[245][02-9]/.test(last + character) && random.chance(0.45) ? random.between(0, last === '5' ? 0.24 : 0.1) : 0;
+        /[245]\d/.test(last + character) && random.chance(0.45) ? random.between(0, last === '5' ? 0.24 : 0.1) : 0;
       const x = left + Math.max(0, leastGap - lastGap) - reach * height * style.stretch;
       let [own, drop] = [1, 0];
       if (character === '0') [own, drop] = [zeroScale, random.jitter(0.25) * (1 - zeroScale)];
       else if ('79'.includes(character)) [own, drop] = [tailScale, (tailScale - 1) * random.between(0.3, 0.9)];
       else if (character === '2') [own, drop] = [random.between(0.75, 1.1), random.jitter(0.08)];
       else if ('134568'.includes(character)) [own, drop] = [random.between(1, tailScale), random.jitter(0.08)];
-      else if (character === '×') [own, drop] = [random.between(0.8, 1.15 * tailScale), random.jitter(0.07)];
+      else if (character === '×') [own, drop] = [random.between(0.85, 1.2 * tailScale), random.jitter(0.07)];
       else if ('+-÷=<>'.includes(character)) [own, drop] = [random.between(0.8, 1.3), random.jitter(0.07)];
       else if (character === '.') [own, drop] = [1, -dotLift];
       else if (character === '…') drop = -0.35;
@@ -83,7 +83,7 @@ export function penWriter(slate: Slate, hand: Hand): Writer {
       const put = (text: string): Box => hand.write(text, [x, baseline], style.sizePx * scale * own);
       const isMended = /\d/.test(character) && random.chance(hesitation);
       // The pen rests on a point. One as faint as the end of a stroke would teach the reader to imagine them.
-      slate.boldness = '.…:'.includes(character) ? random.between(1.2, 1.7) / (1 - 0.5 * style.taper) : 1;
+      slate.boldness = '.…:'.includes(character) ? random.between(0.85, 1.35) / (1 - 0.5 * style.taper) : scale ** 0.7;
       const { width } = isMended ? overwrite(slate, random, written, put) : put(written);
       slate.boldness = 1;
       const gap = style.sizePx * scale * own * (style.gapEms + 0.04);
