@@ -52,6 +52,8 @@ describe('forms', () => {
   it.each([
     ['number', '=0.25', '0.25'],
     ['bracketedNumber', '(48)', '48'],
+    ['number', '=B05', '1305'],
+    ['short', '(B)', 'B'],
     ['number', '1{2|3}', '1 2/3'],
     ['number', '7.……2', '7……2'],
     ['number', '15(字)', '15'],
@@ -123,6 +125,20 @@ describe('the recogniser', () => {
     };
     const { readings } = await readPhrase(phrase, { emPx: 30, onPage: alone(phrase), isFoot }, readers);
     expect(readings[0].text).toBe(text);
+  });
+
+  const vague = { 1: 0.4, 7: 0.3, k: 0.3 };
+  it.each([
+    ['what baffles the symbol reader in a space', [vague, '', vague], { shape: 'rule' }, 'like'],
+    ['no such writing elsewhere', [vague, '', vague], undefined, undefined],
+    ['no plain number in a space', ['1', '7'], { shape: 'rule' }, undefined],
+  ])('reads as words %s', async (_, steps, place, text) => {
+    const readers = {
+      symbols: async () => [{ ...track(...steps), shapes: [] }],
+      ocr: { recognise: async () => [...'like'].map((letter) => ({ text: letter, probability: 0.9 })) },
+    };
+    const { words } = await readPhrase({ ...blob, blobs: [blob], slope: 0, place }, { emPx: 30 }, readers);
+    expect(words?.text).toBe(text);
   });
 });
 

@@ -20,7 +20,7 @@ const UNIT = new RegExp(`(?<=[\\d}])\\([${WORD}a-z]{1,4}[²³]?\\)?$`);
 /** What the reader may call a digit or a sign where no letter or power can stand. */
 // biome-ignore format: a table
 const PLAIN_LOOKALIKES: Readonly<Record<string, string>> = {
-  b: '6', G: '6', q: '9', g: '9', z: '2', s: '5', D: '0', '°': '0', T: '7', t: '+', x: '×', c: '(', C: '(', '⁻': '-',
+  b: '6', G: '6', q: '9', g: '9', z: '2', s: '5', B: '13', D: '0', '°': '0', T: '7', t: '+', x: '×', c: '(', C: '(', '⁻': '-',
   ...Object.fromEntries([...POWERS].map((power, digit) => [power, String(digit)])),
 };
 

@@ -47,12 +47,14 @@ export const seems = ({ looks }: Pick<WrittenLine, 'looks'>, pattern: RegExp): b
 const RESULT = /[=≈]-?[^-+×÷=]+$|^[^=]*-\d+$/;
 /** Above this, another look changes nothing. */
 const BEYOND_DOUBT = 0.95;
+/** What fills a space and is read no better than this is mostly words. */
+const BAFFLED = 0.3;
 /** A unit in brackets, or 解 before an equation, leaves a line maths. */
 const WORDS = new RegExp(`(?<!\\(${WORD}*)${WORD}(?!:?[^${WORD}]*=)|[a-z]{3}|^\\(?(?:${WORD}+|[a-z]{2})\\)?$`);
 
-/** A line of words is as sure as its least sure letter. */
-async function readWords(ocr: Ocr, picture: Picture, emPx: number): Promise<Reading> {
-  const characters = await ocr.recognise(picture.image, framed(picture, 1.15, emPx));
+/** A line of words is as sure as its least sure letter. Widening parts cramped characters, and takes time. */
+async function readWords(ocr: Ocr, picture: Picture, emPx: number, stretch: number): Promise<Reading> {
+  const characters = await ocr.recognise(picture.image, framed(picture, 1.15, emPx), { stretch });
   const text = characters.map((each) => each.text).join('');
   const letters = characters.filter(({ text }) => /[\p{L}\p{N}]/u.test(text));
   // The recogniser passes over what it cannot read, and is then sure of the little that is left.
@@ -67,17 +69,18 @@ export async function readPhrase(phrase: Phrase, setting: Setting, readers: Writ
   const look = async (picture: Picture, room: number, stretch = 1.05) => {
     const region = framed(picture, room, emPx);
     const tracks = await readers.symbols(cutSymbolStrip(picture.image, region, stretch));
-    const seen = transcripts(tracks);
-    looks.push({ transcripts: seen, weight: 1, isUnsplit: picture === onPage });
-    const [left, stepPx] = [phrase.left + region.left - picture.left, widthOf(region) / tracks[0]!.count];
-    const symbols = seen[0]!.spikes.map(({ text, step }) => ({ text, x: left + (step + 0.5) * stepPx }));
-    return { symbols, shapes: shapesOf(seen[0]!, tracks[0]!) };
+    const all = transcripts(tracks);
+    looks.push({ transcripts: all, weight: 1, isUnsplit: picture === onPage });
+    return { region, seen: all[0]!, track: tracks[0]! };
   };
 
   const strokes = alone(phrase);
-  const first = await look(strokes, 1.15);
+  const { region, seen, track } = await look(strokes, 1.15);
+  const [left, stepPx] = [phrase.left + region.left - strokes.left, widthOf(region) / track.count];
+  const symbols = seen.spikes.map(({ text, step }) => ({ text, x: left + (step + 0.5) * stepPx }));
   const hasBar = seems({ looks }, /\{/);
-  const words = seems({ looks }, WORDS) && !hasBar ? await readWords(readers.ocr, strokes, emPx) : null;
+  const mayBeWords = (seems({ looks }, WORDS) && !hasBar) || (place?.shape && seen.probability < BAFFLED);
+  const words = mayBeWords ? await readWords(readers.ocr, strokes, emPx, place ? 1.5 : 1) : null;
   if (onPage && (!words || place || /\d=\d|^=?\d+$/.test(words.text))) {
     await look(onPage, hasBar ? 1.1 : 1.3);
     const mayBeAnswer = place || seems({ looks }, RESULT) || (isFoot && seems({ looks }, /^[\d.]+$/));
@@ -93,5 +96,5 @@ export async function readPhrase(phrase: Phrase, setting: Setting, readers: Writ
   // Where only a sliver of an answer was split off, the page shows where the answer stands.
   const isPiece = place && heightOf(phrase) < emPx / 2 && seems({ looks: looks.slice(1) }, /\d/);
   const rect = unite([isPiece && onPage ? framed(onPage, 1, emPx) : phrase]);
-  return { ...rect, ...first, readings, looks, words, space: place?.shape && place };
+  return { ...rect, symbols, shapes: shapesOf(seen, track), readings, looks, words, space: place?.shape && place };
 }
