@@ -70,8 +70,10 @@ export async function openSeparator(threads: number, model: string | URL = MODEL
     // Rarely, large writing or a textured desk has misled the first measure too far.
     const seenPx = (TRAINED_PX.usual * scaleFor(page.textHeightPx)) / scaleFor(textHeightPx);
     if (seenPx < TRAINED_PX.least || seenPx > TRAINED_PX.most) [look, textHeightPx] = await lookFor(textHeightPx);
-    const [further] = mayHaveLargePrint(look) ? await lookFor(1.6 * textHeightPx) : [look];
-    if (shareOfLines(further) > 1.25 * shareOfLines(look)) [look, textHeightPx] = [further, 1.6 * textHeightPx];
+    if (mayHaveLargePrint(look)) {
+      const [further] = await lookFor(1.6 * textHeightPx);
+      if (shareOfLines(further) > 1.25 * shareOfLines(look)) [look, textHeightPx] = [further, 1.6 * textHeightPx];
+    }
 
     const doubts = new Doubts(look);
     weigh(doubts, look, (textHeightPx * look.page.width) / even.width);
