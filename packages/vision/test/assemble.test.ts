@@ -468,3 +468,20 @@ test('a long answer under a few printed words is not taken for a page copied by 
   const pupil = [2, 3, 4, 5, 6, 7, 8].map((row) => written('1+1=2', at(4, row, 30)));
   expect(questionsOf(treeOf(typed(['23.(本小题满分9分)']), { pupil }))).toMatchObject([{ isCopied: false }]);
 });
+
+test('a heading with a space and options under it is the question itself, unless numbered questions follow', () => {
+  const tree = treeOf(
+    typed([
+      '一、下面含有不同类词语的一项是( )。',
+      ' A.春天 夏天',
+      ' B.苹果 铅笔',
+      '二、把正确答案的序号填入( )。',
+      ' 1.最小的质数是( )。',
+      '  A.1\tB.2',
+    ]),
+  );
+  expect(proposedExcerpts(tree)).toMatchObject([
+    { number: '一', instruction: '', text: expect.stringMatching(/^下面含有.*\nA\./) },
+    { number: '1', instruction: '把正确答案的序号填入( )。' },
+  ]);
+});

@@ -17,6 +17,7 @@ export type Outline = Heading & { preamble: Block; questions: Block[] };
 const HEADING =
   /^(?:基础|能力|综合|拓展|思维|素养|巩固|随堂|课后)\p{Script=Han}{2,3}$|每小?[题空].{0,4}分|^(?:[一二三四五六七八九十]|\D{0,2}、)\D{2,20}\d{1,2} ?分\)$|[(（，,]共 ?\d{1,2} ?分|共\d{1,2}[个道]?小题|^.{0,6}(?:选择|填空|判断|解答|计算|应用|简答|实验|作图)题(?:$|[(（。.:：])/u;
 const VERSE = /^(?:\p{Script=Han}{5,7}[，。？！,.] ?){2}$/u;
+const NOTHING: Block = { rows: [], room: [] };
 
 /** Prose of some length, or a poem. Anything less is a note or a further instruction. */
 export const isPassage = (rows: readonly Row[]): boolean =>
@@ -88,6 +89,10 @@ function under(heading: Block, outer: Heading): Outline[] {
   const top = heading.rows[length - 1]?.bottom;
   const body = { rows, room: heading.room.map((rect, at) => (at === 0 && top ? { ...rect, top } : rect)) };
   const { lead, blocks } = divide(body, headingsIn(rows, 'subsection'));
+  const isAsked = words !== '' && !blocks[0] && rows.some(isOption) && !findOpenings(rows, 'question', 'heading')[0];
+  // With options under it and no numbers, a heading is the question itself.
+  if (isAsked && /\( \)\W?$/.test(words))
+    return [{ ...own, instruction: outer.instruction, preamble: NOTHING, questions: [heading] }];
   return [...outlinesOf(lead, own), ...blocks.flatMap((block) => under(block, own))];
 }
 
@@ -97,12 +102,11 @@ const isSum = (row: Row): boolean =>
 /** Sums before a section's first number are a question too. What is left of the page before is no one's. */
 function settled(outline: Outline, isTopOfPage: boolean): Outline {
   const { preamble, questions } = outline;
-  const none = { rows: [], room: [] };
   if (preamble.rows.some(isSum) && !isPassage(preamble.rows.filter((row) => !isSum(row))))
-    return { ...outline, preamble: none, questions: [preamble, ...questions] };
+    return { ...outline, preamble: NOTHING, questions: [preamble, ...questions] };
   const followsOn = isTopOfPage && (questions[0]?.opening?.value ?? 0) > 1;
   const isRemnant = followsOn && (preamble.rows.length < 4 || preamble.rows.some(isOption));
-  return isRemnant ? { ...outline, preamble: none } : outline;
+  return isRemnant ? { ...outline, preamble: NOTHING } : outline;
 }
 
 /** The sections and questions of a page's print. */

@@ -59,7 +59,8 @@ function quantised(node: Node, graph: Graph): Node[] {
   // A kernel's bias is added by the next node. Taken in here, it lets the transpositions between two kernels cancel.
   const next = graph.nodes.find(({ operator, inputs }) => operator === 'Add' && inputs[0] === output);
   const added = graph.weights.find(({ name, dims }) => name === next?.inputs[1] && dims[1] === weights.dims[0]);
-  if (added && !bias) Object.assign(next!, { operator: 'Identity', inputs: [output] }), (added.dims = [added.dims[1]!]);
+  if (added && !bias)
+    (Object.assign(next!, { operator: 'Identity', inputs: [output] }), (added.dims = [added.dims[1]!]));
   const [from, to] = node.operator === 'Conv' ? [`${output}/from`, `${output}/to`] : [input, output];
   const inputs = [from, `${name}/bytes`, `${name}/scales`, '', bias || (added?.name ?? '')];
   const product = { operator: 'DynamicQuantizeMatMul', domain: 'com.microsoft', inputs, outputs: [to], attributes: [] };
