@@ -1,5 +1,6 @@
 import { capturesAwaitedBy, foldProgress, MAX_PULL, mediaKeysOf, pictureIdsIn } from '@notebook/domain';
 import fc from 'fast-check';
+import { firstValueFrom } from 'rxjs';
 import { expect, onTestFailed, test, vi } from 'vitest';
 import { derivedId } from '../../apps/mobile/src/data/ids.ts';
 import { notebookOf, syncAll } from './support/actions.ts';
@@ -25,14 +26,20 @@ const names = [
 ];
 const step = fc.tuple(fc.nat(2), fc.constantFrom(...names), fc.nat(9999));
 
-async function expectConverged(phones: Phone[]) {
+async function expectConverged(phones: Phone[], { deletedKeys, deletedPictures }: Ledger) {
   const [notebook, ...others] = await Promise.all(phones.map(notebookOf));
   for (const other of others) expect(other).toEqual(notebook);
   for (const { data } of phones) expect(data.sync.status.value.unsent).toBe(0);
   const alive = new Map(notebook!.questions.map(({ question }) => [question.id, question]));
   const { documents } = await phones[0]!.data.api.pullQuestions({ query: { after: 0, limit: MAX_PULL } });
   expect(new Map(documents.filter(({ deleted }) => !deleted).map((each) => [each.id, each]))).toEqual(alive);
-  expect(capturesAwaitedBy([...alive.values()].flatMap(({ pieces }) => pieces)), 'a piece is unread').toEqual([]);
+  const pieces = [...alive.values()].flatMap((question) => question.pieces);
+  for (const piece of pieces.filter((each) => capturesAwaitedBy([each]).length > 0)) {
+    // Deleting a picture calls off its reading. Where another phone's work keeps it, the app offers to read it again.
+    const wasDeleted = deletedPictures.includes(piece.id) || deletedKeys.has(piece.originalImageKey);
+    const isOffered = await firstValueFrom(phones[0]!.data.captures.observeStranded(piece.captureId!));
+    expect(wasDeleted && isOffered, `piece ${piece.id} is unread`).toBe(true);
+  }
 }
 
 async function expectNothingLost(phones: Phone[], ledger: Ledger): Promise<void> {
@@ -128,7 +135,7 @@ test.each(SEEDS)(
 
     for (const phone of phones.map(connect)) await finishCaptures(phone);
     // A capture that its user has replaced shows nowhere, and may still be read for a saved question.
-    await vi.waitFor(() => syncAll(...phones).then(() => expectConverged(phones)), { timeout: 20_000 });
+    await vi.waitFor(() => syncAll(...phones).then(() => expectConverged(phones, ledger)), { timeout: 20_000 });
     await expectNothingLost(phones, ledger);
   },
 );

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { draftOfPiece } from '../../apps/mobile/src/features/question/pieces.ts';
 import {
   addQuestion,
   eventually,
@@ -66,6 +67,25 @@ test("a paper's reading that a restore has lost does not count as unsent once it
   await syncAll(phone, connect(other), other);
   expect(other.data.sync.status.value.unsent).toBe(0);
   expect(other.data.papers.all.value).toMatchObject([{ pages: [{ restoredPageKey: expect.any(String) }] }]);
+});
+
+test('a piece that was split off unread is read, though the server lost its photo just after the upload', async () => {
+  const phone = await world.phone(await world.user());
+  const { questions } = phone.data;
+  const { id } = await addQuestion(phone);
+  phone.setOnline(false);
+  const photoKey = await photographRest(phone, await questionOn(phone, id), (edit) => questions.edit(id, edit));
+  const question = await questionOn(phone, id);
+  const [piece] = question.pieces;
+  await questions.saveDraft(piece.captureId, draftOfPiece(piece, question));
+  await questions.edit(id, { pieces: [] });
+  async function loseIt(): Promise<void> {
+    connect(phone);
+    await world.api.core.db.deleteFrom('media').where('key', '=', photoKey).execute();
+  }
+  phone.fault = (request) => (request.endsWith(photoKey) ? loseIt : undefined);
+  phone.setOnline(true);
+  await eventually(async () => expect(await questionOn(phone, piece.id)).toMatchObject({ draftRevision: 1 }));
 });
 
 test('a piece whose photo the server lacked is offered again after a restore', async () => {

@@ -150,6 +150,12 @@ export class CaptureQueue {
     }
   }
 
+  private async holdsPhotos(row: CaptureRow): Promise<boolean> {
+    return (await Promise.all(requestOf(row)!.photos.map(({ imageKey }) => this.media.locate(imageKey)))).every(
+      Boolean,
+    );
+  }
+
   /** Throws again what trying later may mend. */
   private async recordRefusal(row: CaptureRow, error: unknown): Promise<void> {
     const limits = Object.keys(FREE_LIMITS) as Limit[];
@@ -157,6 +163,9 @@ export class CaptureQueue {
     if (limit) {
       await this.amend(row, { refusal: limit });
       if (row.refusal !== limit) await this.account.refresh();
+    } else if (isRefusal(error, 'photo-missing') && (await this.holdsPhotos(row))) {
+      // The server has lost an upload since it answered, as in a restore.
+      throw error;
     } else if (isRefusal(error, 'photo-missing', 'invalid-request', 'too-large', 'not-found')) {
       const failure = error.code === 'photo-missing' ? error.code : 'processing-error';
       await this.amend(row, { errand: null, refusal: null, failure });
