@@ -430,6 +430,29 @@ describe("the marker's verdict", () => {
     ]);
   });
 
+  test('an underlined choice is wrong, and so is a large number written at an answer', () => {
+    const found = {
+      pupil: [written('B', at(11, 1)), written('2', at(11, 4))],
+      marks: [mark('slash', { ...at(10, 1, 3), top: at(0, 1).bottom })],
+      marker: [written('3', at(13, 3.5, 2, 2))],
+    };
+    expect(feedbackOf(found).map(({ verdict }) => verdict)).toEqual(['wrong', 'wrong', null]);
+  });
+
+  test('a space that only the marker filled is wrong, though that was ticked and cannot be read', () => {
+    const marker = [{ ...written('', at(11, 1)), readings: [] }];
+    expect(feedbackOf({ pupil: [], marker, marks: [mark('tick', at(13, 1))] })[0].verdict).toBe('wrong');
+  });
+
+  test('what is written between two sums is about the first, whether or not the pupil answered it', () => {
+    const tree = treeOf(typed(['12+7=\t15+8=', '13+6=\t14+9=']), {
+      pupil: [written('18', at(5.5, 1)), written('23', at(15.5, 1)), written('23', at(15.5, 2))],
+      marker: [written('-1', at(11, 1)), written('19', at(6, 2))],
+    });
+    const parts = questionsOf(tree).flatMap(({ parts }) => parts);
+    expect(parts.map(({ feedback }) => feedback.verdict)).toEqual(['wrong', null, 'wrong', null]);
+  });
+
   test('a sum that the pupil copied can be crossed too', () => {
     const sum = {
       ...written('3+4=8', at(3, 1, 5)),

@@ -22,6 +22,7 @@ function kindsOf({ tick = [], cross = [], loop = [], nothing = [] }) {
 }
 
 const [ARM, TAIL] = [path(20, 50, 50, 100), path(50, 100, 140, 50)];
+const RISING = path(205, 100, 235, 55);
 const CROSS = [path(20, 20, 60, 60), path(60, 20, 20, 60)];
 const WORDS = [76, 104, 132, 160, 188].flatMap((x) => [arc([x, 46], 13), path(x - 13, 46, x + 13, 46)]);
 
@@ -32,6 +33,13 @@ test.each([
   ['an underline that is taken for a tick', { tick: [path(20, 62, 90, 58)] }, ['slash']],
   ['the number 17', { nothing: [path(22, 20, 20, 50), path(32, 20, 50, 20, 40, 50)] }, ['note']],
   ['a large cross that is taken for a tick', { tick: [path(20, 10, 80, 110), path(90, 10, 20, 100)] }, ['cross']],
+  ['a half tick with a short barb', { tick: [ARM, TAIL], cross: [path(102, 59, 114, 77)] }, ['cross']],
+  ['a rising slash', { tick: [RISING], cross: [RISING] }, ['slash']],
+  ['a rising stroke among ticks', { tick: [ARM, TAIL, RISING], cross: [RISING] }, ['tick', 'tick']],
+  ['a slash below a tick', { tick: [path(20, 30, 35, 50, 120, 5)], cross: [path(30, 70, 70, 110)] }, ['tick', 'slash']],
+  ['a letter that is taken for a tick', { tick: [path(20, 60, 36, 20, 52, 60), path(18, 50, 54, 50)] }, ['note']],
+  ['a correction with a tick through it', { tick: [ARM, TAIL], nothing: [arc([95, 68], 14)] }, ['tick', 'note']],
+  ['a cross smaller than a character', { cross: [path(20, 20, 35, 35), path(35, 20, 20, 35)] }, ['cross']],
   ['a cross', { cross: CROSS }, ['cross']],
   ['a cross with one arm that is taken for a tick', { cross: [CROSS[0]], tick: [CROSS[1]] }, ['cross']],
   ['a cross that runs into a long correction', { cross: CROSS, nothing: WORDS }, ['cross', 'note']],

@@ -1,5 +1,5 @@
 import { centredIn, coincide, distanceBetween, grow, heightOf, overlapY, widthOf } from '../image/rects.ts';
-import { cheapest, sum } from '../lists.ts';
+import { cheapest, sum, without } from '../lists.ts';
 import { HAS_OPTIONS } from './answers/exercises.ts';
 import { away, BESIDE, type Ink, type Remark, type Remarked } from './remarks.ts';
 import type { Feedback, Part } from './types.ts';
@@ -17,38 +17,39 @@ function replaces(note: Remark, spot: Ink, widthPx: number, isTicked: boolean, e
   if (!isOfItsSize || /.=/.test(note.text)) return !isTicked && isLevel && gap < 1;
   // A correction is often ticked in its turn. What is unlike the answer is more likely a piece of the tick.
   const scripts = SCRIPTS.filter((script) => (spot.text ? script.test(spot.text) : note.text.length > 1));
-  return isTicked ? scripts.some((script) => script.test(note.text)) && gap < 1 : gap < (isLevel ? 4 : BESIDE);
+  return isTicked ? scripts.some((script) => script.test(note.text)) && gap < BESIDE : gap < (isLevel ? 4 : BESIDE);
 }
 
 /** The remarks that say that the answer is wrong. Pupils also ring key words and take notes on what they got right. */
-function faultsOf(target: Remarked, emPx: number): Remark[] {
+function faultsOf(target: Remarked, ticks: readonly Remark[], emPx: number): Remark[] {
   const { part, spots, spaces, numbers, remarks } = target;
   const nearest = (remark: Remark): Ink | undefined => cheapest(spots, (spot) => away(spot, remark));
   const isChoice = HAS_OPTIONS.test(part.text) || TRUE_OR_FALSE.test(part.text) || SIGN.test(spots[0]?.text ?? '');
-  const ticked = ofKind(target, 'tick').flatMap((tick) => (spaces.length === 0 || isChoice ? spots : nearest(tick)));
+  const ticked = ticks.flatMap((tick) => (spaces.length === 0 || isChoice ? spots : nearest(tick)));
   const working = ofKind(target, 'note').filter((note) => note.bottom > part.rect.top + emPx);
   const mayBeNotes = ticked[0] || spaces[0];
   const isWorkedAgain = !isChoice && sum(working, widthOf) > (mayBeNotes ? 12 * emPx + sum(spots, widthOf) : 4 * emPx);
-  return remarks.filter((remark) => {
+  return without(remarks, ticks).filter((remark) => {
     const [{ kind, text }, spot] = [remark, nearest(remark)];
-    if (kind === 'tick' || (text && text === spot?.text)) return false;
     if (kind === 'cross' || numbers.some((number) => centredIn(grow(number, emPx / 2), [remark])[0])) return true;
     if (kind === 'note' && (isWorkedAgain || (isChoice && SIGN.test(text)))) return true;
-    if (!spot) return false;
-    const [isTicked, isWritten] = [ticked.includes(spot), kind === 'note' || (kind === 'slash' && isChoice)];
-    if (isWritten) return replaces(remark, spot, isChoice ? emPx : widthOf(spot), isTicked, emPx);
-    return (kind === 'loop' || !isTicked) && coincide(remark, grow(spot, emPx / 2));
+    if (!spot) return kind === 'note' && /[=≈]\$?$/.test(part.text);
+    const isTicked = ticked.includes(spot) && !(spot.isEmpty && kind === 'note');
+    if (kind !== 'note' && (kind === 'loop' || !isTicked) && coincide(remark, grow(spot, emPx / 2))) return true;
+    return kind !== 'loop' && replaces(remark, spot, isChoice ? emPx : widthOf(spot), isTicked, emPx);
   });
 }
 
 function feedbackOn(target: Remarked, neighbours: readonly Remarked[], emPx: number): Feedback {
-  const [ticks, faults] = [ofKind(target, 'tick'), faultsOf(target, emPx)];
+  const ticks = ofKind(target, 'tick');
   const signOf = ({ spots }: Remarked, sign: string): Ink | undefined => spots.find(({ text }) => text === sign);
   // Beside a true-or-false answer, a marker who does not tick what is right is giving the other sign.
   const no = neighbours.every((other) => signOf(other, '×') || !ofKind(other, 'tick')[0]) && signOf(target, '×');
   if (no && ticks.some((tick) => distanceBetween(tick, no) < 3 * emPx)) return { verdict: 'wrong', correction: '√' };
   if (signOf(target, '√') && ofKind(target, 'cross')[0]) return { verdict: 'wrong', correction: '×' };
+  const faults = faultsOf(target, ticks, emPx);
   if (faults.length === 0) return { verdict: ticks[0] ? 'right' : null, correction: '' };
+  faults.sort((a, b) => (overlapY(a, b) > emPx / 2 ? a.left - b.left : a.top - b.top));
   const texts = new Set(faults.flatMap(({ kind, text }) => (kind === 'note' ? text : [])));
   return { verdict: 'wrong', correction: texts.has('') ? '' : [...texts].join('；') };
 }
