@@ -82,8 +82,7 @@ export function penWriter(slate: Slate, hand: Hand): Writer {
       const written = character === '…' ? remainderDot : character === '.' ? random.pick('....、,') : character;
       const put = (text: string): Box => hand.write(text, [x, baseline], style.sizePx * scale * own);
       const isMended = /\d/.test(character) && random.chance(hesitation);
-      // The pen rests on a point. One as faint as the end of a stroke would teach the reader to imagine them.
-      // Small writing gets a finer line, or its loops would close.
+      // A point as faint as the end of a stroke would teach the reader to imagine points. Small loops need a fine line.
       slate.boldness = '.…:'.includes(character) ? random.between(0.85, 1.35) / (1 - 0.5 * style.taper) : scale ** 0.7;
       const { width } = isMended ? overwrite(slate, random, written, put) : put(written);
       slate.boldness = 1;

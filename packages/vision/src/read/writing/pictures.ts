@@ -1,6 +1,7 @@
+import { WHOLE_BOX } from '@notebook/domain';
 import { darknessOf, paint, whitePaper } from '../../image/blobs.ts';
 import type { Raster } from '../../image/raster.ts';
-import { centreY, grow, heightOf, type Rect, unite, widthOf } from '../../image/rects.ts';
+import { centreY, grow, heightOf, type Rect, toRect, unite, widthOf } from '../../image/rects.ts';
 import type { Region } from '../ocr/index.ts';
 import type { Token } from '../types.ts';
 import { equalsBefore, isLevel, type Phrase } from './phrases.ts';
@@ -17,11 +18,7 @@ const MARGIN_PX = 2;
 export function alone(phrase: Phrase): Picture {
   const image = whitePaper(widthOf(phrase) + 2 * MARGIN_PX, heightOf(phrase) + 2 * MARGIN_PX);
   for (const blob of phrase.blobs) paint(image, blob, MARGIN_PX - phrase.left, MARGIN_PX - phrase.top);
-  return {
-    ...grow({ left: 0, top: 0, right: image.width, bottom: image.height }, -MARGIN_PX),
-    image,
-    slope: phrase.slope,
-  };
+  return { ...grow(toRect(WHOLE_BOX, image), -MARGIN_PX), image, slope: phrase.slope };
 }
 
 /** How far ink goes on from one end of a phrase, before paper or one of `others` ends it. */
