@@ -51,7 +51,7 @@ function outcomeOf(part: Part, instruction: string, setting: Setting): Outcome {
 
 /**
  * Words that are not understood may change what is asked, but not if most answers under them are right without them.
- * They may still change some, so a cross needs a clear lead, and a result that no rounding could alter.
+ * They may still change some, so they forbid any cross.
  */
 function outcomesUnder(instruction: string, parts: readonly Part[], setting: Setting): Outcome[] {
   const heeding = parts.map((part) => outcomeOf(part, instruction, setting));
@@ -59,9 +59,7 @@ function outcomesUnder(instruction: string, parts: readonly Part[], setting: Set
   if (understood === instruction) return heeding;
   const plain = heeding.map((own, at) => (own.expected ? own : outcomeOf(parts[at]!, understood, setting)));
   const lead = sum(plain, ({ correct, suspect }) => (correct ? 1 : -Number(correct === false || suspect)));
-  const stands = ({ correct, expected }: Outcome): boolean =>
-    correct ? lead >= 0 : lead >= 3 && !/[./…]/.test(expected);
-  return plain.map((outcome, at) => (outcome.correct !== null && stands(outcome) ? outcome : heeding[at]!));
+  return plain.map((outcome, at) => (lead >= 0 && outcome.correct ? outcome : heeding[at]!));
 }
 
 /** Marks every part of a page, in the page's order. */
