@@ -87,6 +87,44 @@ test('a numerator that was taken for a line of its own goes back into its fracti
   expect(textsOf(lines)).toEqual([tex`$\frac{2x-1}{3}=5$`]);
 });
 
+test('a fraction that starts a line is read although its denominator was taken for another line', async () => {
+  const layers = await typeset('', (press) => {
+    press.line(path(60, AXIS_PX, 80, AXIS_PX));
+    press.text('2', [61, AXIS_PX - 9]);
+    press.text('5', [61, AXIS_PX + 43]);
+    press.text('+1=', [90, 132]);
+  });
+  const lines = await read(layers, { bottom: AXIS_PX + 12 }, { top: AXIS_PX + 12, y: AXIS_PX + 30 });
+  expect(textsOf(lines)).toEqual([tex`$\frac{2}{5}+1=$`]);
+});
+
+test('a sum of fractions takes its size from their digits, not from its signs', async () => {
+  const layers = await typeset(tex`$\frac{2}{5}\times\frac{3}{8}$`);
+  const digit = lineOf(await typeset('$8$'));
+  expect(cutLine(lineOf(layers), layers).ribbon.emPx).toBeCloseTo(digit.bottom - digit.top, -0.5);
+});
+
+test("a last sign that is too faint to be a blob is read, and the next line's digit is not", async () => {
+  const faint = await typeset('65-9=');
+  const { left } = findBlobs(faint.print, 170, 6).sort((a, b) => b.right - a.right)[0];
+  const dark = await typeset('65-9', (press) => press.text('7', [left + 6, 132]));
+  faint.print.data.forEach((light, at) => {
+    if (at % faint.print.width < left - 2) return;
+    faint.print.data[at] = 255 - (255 - light) * 0.3;
+    faint.even.data.fill(faint.print.data[at], 3 * at, 3 * at + 3);
+  });
+  expect(textsOf([...(await read(faint, {})), ...(await read(dark, { right: left }))])).toEqual(['65-9=', '65-9']);
+});
+
+test('a lone mark is text only if it is surely read or is a sign', async () => {
+  const layers = await typeset('7');
+  const readAs = async (text, probability) => {
+    const maths = async () => [{ ...seen(text, 2), probability }];
+    return textsOf(await readPrint([lineOf(layers)], layers, { maths, ocr: { recognise: maths } }));
+  };
+  expect([await readAs('7', 0.99), await readAs('7', 0.61), await readAs('-', 0.61)]).toEqual([['7'], [], ['-']]);
+});
+
 test("a minus that runs into a fraction's bar is kept", async () => {
   const layers = await typeset('8', (press) => {
     press.line(path(90, AXIS_PX, 150, AXIS_PX));
@@ -159,10 +197,7 @@ test('a tall box in a sum does not make its digits seem small', async () => {
 
 test('a printed digit that the split gave to the pen is taken back, with too much doubt for a cross', async () => {
   const layers = await typeset('784÷26=');
-  const { print, pupil } = layers;
-  for (let at = 0; at < print.data.length; at++) {
-    if (at % print.width < 80) [pupil.data[at], print.data[at]] = [print.data[at], 255];
-  }
+  giveToPen(layers, 0, 80);
   const [{ tokens }] = await read(layers, { left: 80 });
   expect(textOf(tokens)).toBe('784÷26=');
   expect(tokens[0].isReclaimed).toBe(true);
@@ -182,6 +217,33 @@ test('an equals sign gets back the stroke that went with the answer beside it, a
       at % layers.print.width < upper.left + 6 ? layers.print.data[at] : 255,
     ];
   expect(textsOf(await read(layers, { right: upper.right }))).toEqual(['36+27=']);
+});
+
+/** Moves the print between two columns into the pupil's layer. */
+function giveToPen({ print, pupil }, from, to) {
+  for (let at = 0; at < print.data.length; at++) {
+    if (at % print.width >= from && at % print.width < to) [pupil.data[at], print.data[at]] = [print.data[at], 255];
+  }
+}
+
+test("an equals sign that left only a stub is taken back, and a pupil's own is not", async () => {
+  const [stub, own] = [await typeset('12×300='), await typeset('12×300')];
+  const { left, right } = findBlobs(stub.print, 170, 6).sort((a, b) => b.right - a.right)[0];
+  writeOn(stub, '36', [right + 2, 136]);
+  giveToPen(stub, left + 3, right + 2);
+  writeOn(own, '=36', [left, 132]);
+  expect(textsOf([...(await read(stub, { right: left - 2 })), ...(await read(own, {}))])).toEqual([
+    '12×300=',
+    '12×300',
+  ]);
+});
+
+test('print that was taken for an answer is read where its brackets hold other print', async () => {
+  const layers = await typeset('$y=(2x+5)$');
+  const [closing, digit] = findBlobs(layers.print, 170, 6).sort((a, b) => b.right - a.right);
+  giveToPen(layers, digit.left - 1, digit.right + 1);
+  const spaces = [{ shape: 'bracket', left: digit.left - 4, right: closing.right, top: 100, bottom: 140 }];
+  expect(textsOf(await read(layers, { spaces }))).toEqual(['y=(2x+5)']);
 });
 
 test("a pupil's answer is never taken back as print", async () => {
@@ -248,8 +310,9 @@ test('Chinese neighbours tell a letter from a digit, but never one digit from an
   expect([between('1', 'l'), between('7', '1')]).toEqual(['l', '7']);
 });
 
-test('the foot of a colon is no index', () => {
-  expect(textOf(withFormulas([...allSeen('证：'), { ...seen('1', 1.2), track: 'lowered' }]))).toBe('证：');
+test('the foot of a colon or a speck under a digit is no index', () => {
+  const withIndex = (text) => textOf(withFormulas([...allSeen(text), { ...seen('1', 1.2), track: 'lowered' }]));
+  expect(['证：', '-3', '-a'].map(withIndex)).toEqual(['证：', '-3', '-a₁']);
 });
 
 function tokensIn(glyphs, spaces = []) {

@@ -33,7 +33,7 @@ export type MathsTrack = (typeof MATHS_TRACKS)[number];
 
 /** Other ways in which a symbol is printed, besides its full-width form. */
 // biome-ignore format: a table
-export const VARIANTS: Readonly<Record<string, string>> = {
+const VARIANTS: Readonly<Record<string, string>> = {
   '-': '−–—ー', '≤': '⩽', '≥': '⩾', '△': 'Δ', '≌': '≅', '□': '☐', '○': '◯〇', '·': '⋅•', '…': '⋯', '|': '∣', "'": '′’‘', '"': '“”',
   '~': '∼', '√': '✓', ':': '∶', φ: 'ϕ', a: 'ɑ', g: 'ɡ',
 };

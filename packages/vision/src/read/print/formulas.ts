@@ -54,8 +54,8 @@ function withScripts(glyphs: readonly Glyph[]): Glyph[] {
     const on = (track: MathsTrack): Glyph[] => run.filter((glyph) => glyph.track === track);
     const [raised, lowered, base] = [on('raised'), on('lowered'), folded.at(-1)];
     folded.push(...on('line'));
-    // With nothing to belong to, an index is the foot of a colon or a speck.
-    if (lowered.length > 0 && !/^[,.:;，。、：；]$/.test(base?.text ?? '.'))
+    // With nothing to belong to, an index is the foot of a colon or a speck. A digit has none, but a 1 may be an l.
+    if (lowered.length > 0 && !/^[02-9,.:;，。、：；]$/.test(base?.text ?? '.'))
       folded.push(joined(`_{${latexOf(lowered)}}`, lowered));
     if (latexOf(raised) !== '.') folded.push(...(raised.length > 0 ? [joined(`^{${latexOf(raised)}}`, raised)] : []));
     else if (base && /^\d$/.test(base.text))

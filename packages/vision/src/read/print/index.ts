@@ -1,14 +1,18 @@
 import { centredIn, unite, widthOf } from '../../image/rects.ts';
 import { sum, without } from '../../lists.ts';
-import type { Layers, PrintLine } from '../../segment/types.ts';
-import type { TextLine } from '../types.ts';
+import type { Layers, PrintLine, Space } from '../../segment/types.ts';
+import type { TextLine, Token } from '../types.ts';
 import { isCharacter, WRITTEN } from './alphabet.ts';
-import { cutLine, REACH_EMS } from './cut.ts';
+import { cutLine, STACK_EMS } from './cut.ts';
 import { type Glyph, isSeen, isSure } from './maths-reader.ts';
 import { disputed, mend } from './mend.ts';
 import { type PrintReaders, readRibbon } from './read-ribbon.ts';
+import { isBarEnd } from './stacks.ts';
 import { findSystems } from './systems.ts';
 import { isStacked, spelt, tokensOf } from './tokens.ts';
+
+/** A short line needs one of these, or it is most often a piece of a drawing. A column sum's sign stands alone. */
+const isTelling = (token: Token): boolean => isSure(token) || /[-+×]/.test(token.text);
 
 /** Reads each line into tokens. Lines that are no text, or part of another's fraction, are left out. */
 export async function readPrint(
@@ -28,7 +32,8 @@ export async function readPrint(
   const isPart = (line: TextLine): boolean =>
     stacks.some((stack) => widthOf(line) < widthOf(stack) + line.emPx && centredIn(stack, [line]).length > 0);
   const isLegible = ({ tokens }: TextLine): boolean =>
-    tokens.some(({ shape }) => shape) || sum(tokens.filter(isCharacter), (each) => each.probability - 0.5) > 0;
+    tokens.some(({ shape }) => shape) ||
+    sum(tokens.filter(isCharacter), (each) => each.probability - 0.5) > (tokens.some(isTelling) ? 0 : 0.35);
   return texts.filter((line) => isLegible(line) && (line.tokens.some(isStacked) || !isPart(line)));
 }
 
@@ -37,16 +42,28 @@ async function readLine(line: PrintLine, page: Layers, readers: PrintReaders, si
   const { ribbon, recut } = cut;
   let seen = await readers.maths(ribbon);
   if (line.spaces.length === 0 && isScrawl(seen)) seen = [];
-  const disputes = await mend(cut, seen, line.spaces, readers.maths);
+  const spaces = line.spaces.filter((space) => !isAside(space, seen, ribbon.pageLeft));
+  const disputes = await mend(cut, seen, spaces, readers.maths);
   if (disputes.some(({ isReclaimed }) => isReclaimed)) seen = await readers.maths(ribbon);
   signal?.throwIfAborted();
-  const glyphs = await readRibbon(ribbon, seen, readers, (columns) => recut(columns, REACH_EMS.stack, 'print'));
-  const tokens = tokensOf(glyphs, ribbon, line).map((token) => disputed(token, disputes, ribbon));
+  const glyphs = await readRibbon(ribbon, seen, readers, seen.some(isBarEnd) ? recut('print', STACK_EMS) : ribbon);
+  const tokens = tokensOf(glyphs, ribbon, { ...line, spaces }).map((token) => disputed(token, disputes, ribbon));
   return { ...unite([line]), spine: line.spine, emPx: ribbon.emPx, tokens };
+}
+
+/** Brackets that hold words beside the space are no place for an answer: the split took more of them for a pen's. */
+function isAside({ shape, left, right }: Space, seen: readonly Glyph[], pageLeft: number): boolean {
+  const isBeside = (glyph: Glyph): boolean =>
+    isSure(glyph) && (pageLeft + glyph.x < left || pageLeft + glyph.x > right);
+  const print = seen.filter((glyph) => (/[()]/.test(glyph.text) ? glyph.probability > 0.5 : isBeside(glyph)));
+  const at = print.findLastIndex(({ x }) => pageLeft + x < (left + right) / 2) + 1;
+  const [around] = /(\([^()]*)?_([^()]*\))?/.exec(`${spelt(print.slice(0, at))}_${spelt(print.slice(at))}`)!;
+  return shape === 'bracket' && /[\p{L}\d]/u.test(around);
 }
 
 /** Handwriting, drawing and show-through that were taken for a line are not worth the general recogniser's time. */
 function isScrawl(glyphs: readonly Glyph[]): boolean {
   const seen = glyphs.filter(isSeen);
-  return seen.filter((glyph) => glyph.text !== WRITTEN && isSure(glyph)).length < Math.min(3, (seen.length - 1) / 3);
+  const likely = seen.filter(({ text, probability }) => text !== WRITTEN && probability > 0.6);
+  return likely.length === 0 || likely.filter(isSure).length < Math.min(3, (seen.length - 1) / 3);
 }

@@ -1,11 +1,11 @@
-import { centreX } from '../../image/rects.ts';
+import { centreX, widthOf } from '../../image/rects.ts';
 import { sum } from '../../lists.ts';
 import type { Space } from '../../segment/types.ts';
 import type { Token } from '../types.ts';
 import { isCharacter, OTHER, WRITTEN } from './alphabet.ts';
 import type { Cut } from './cut.ts';
 import { type Glyph, isSeen, isSure, type MathsReader } from './maths-reader.ts';
-import { inkedSpans, type Ribbon, readParts, type Span } from './ribbon.ts';
+import { crop, inkedSpans, inkOf, type Ribbon, readParts, regionOf, type Span } from './ribbon.ts';
 
 /** Columns where a printed character is likelier, by `gain`, on the page as photographed than in the print layer. */
 type Dispute = Span & { gain: number; isReclaimed: boolean };
@@ -13,7 +13,7 @@ type Dispute = Span & { gain: number; isReclaimed: boolean };
 /** Neat handwriting often reads as print, though seldom this surely throughout. */
 const isPrintLike = (glyphs: Glyph[]): boolean => sum(glyphs, (each) => each.probability) > 0.8 * glyphs.length;
 const isPrinted = (glyph: Glyph): boolean => isCharacter(glyph) && glyph.text !== WRITTEN;
-const isSign = ({ text }: Glyph): boolean => /[-=≈+÷]/.test(text);
+const isSign = ({ text }: Glyph): boolean => /[-=≈+÷∠]/.test(text);
 /** High enough to show whether the ink keeps to the line, as print does. */
 const LOOK_EMS = 0.8;
 
@@ -22,8 +22,10 @@ export async function mend(cut: Cut, seen: Glyph[], spaces: Space[], maths: Math
   const { width, emPx, pageLeft } = cut.ribbon;
   const [printed, unread] = [seen.filter(isSeen).filter(isPrinted), cut.pen.slice()];
   const reachOf = ({ text }: Glyph): number => (text === OTHER ? 0.55 : 0.35) * emPx;
-  for (const { left, right } of spaces) unread.fill(0, Math.max(0, left - pageLeft), right - pageLeft);
-  for (const glyph of printed.filter((each) => each.text !== '.' && isPrintLike([each])))
+  const hasRoom = (space: Space): boolean => space.shape !== 'rule' || widthOf(space) > 1.2 * emPx;
+  for (const { left, right } of spaces.filter(hasRoom)) unread.fill(0, Math.max(0, left - pageLeft), right - pageLeft);
+  // A point or a colon may be the stub of a sign.
+  for (const glyph of printed.filter((each) => !'.:'.includes(each.text) && isPrintLike([each])))
     unread.fill(0, Math.max(0, glyph.x - reachOf(glyph) + 1), glyph.x + reachOf(glyph) + 1);
   // What follows a closing equals sign is an answer, however neat.
   if (/[=≈]/.test(printed.at(-1)?.text ?? '')) unread.fill(0, printed.at(-1)!.x);
@@ -31,10 +33,12 @@ export async function mend(cut: Cut, seen: Glyph[], spaces: Space[], maths: Math
     .filter(({ from, to }) => to - from >= emPx / 5)
     .map(({ from, to }) => ({ from: from - emPx / 5, to: to + emPx / 5 }));
   if (spans.length === 0 || !isPrintLike(printed)) return [];
-  const asPhotographed = await readParts(cut.recut({ from: 0, to: width }, LOOK_EMS, 'even'), spans, maths);
-  // A sign that lost a stroke to the answer beside it is judged apart from that answer.
+  const asPhotographed = await readParts(cut.recut('even', LOOK_EMS), spans, maths);
+  // A sign that lost all but a stub to the answer beside it is judged apart from that answer.
+  const stubs = inkOf(crop(cut.recut('print', 0), regionOf(cut.ribbon, 0.5))).columns;
   for (const { x } of asPhotographed.filter((glyph) => isSign(glyph) && unread[Math.round(glyph.x)]))
-    if (printed.some((own) => Math.abs(own.x - x) < emPx / 3)) spans.push({ from: x - emPx / 2, to: x + emPx / 2 });
+    if (stubs.subarray(x - emPx / 3, x + emPx / 3).some(Boolean))
+      spans.push({ from: x - emPx / 2, to: Math.min(x + emPx / 2, width - 1) });
   // A bracket or a bar is as likely to be the side of a ring and, in a bare sum, a Chinese character to be a blot.
   const doubtful = `()[]|${printed.some(({ text }) => text === OTHER) ? '' : OTHER}`;
   return spans.flatMap(({ from, to }) => {
@@ -45,7 +49,7 @@ export async function mend(cut: Cut, seen: Glyph[], spaces: Space[], maths: Math
     const gain = Math.max(0, ...missed.map((glyph) => glyph.probability - before(glyph)));
     const isAlone = missed.length === read.length || read.filter(isCharacter).every(isSign);
     const isReclaimed = gain > 0.4 && to < width && isAlone && isPrintLike(missed);
-    if (isReclaimed) Object.assign(cut.ribbon, cut.recut({ from, to }, LOOK_EMS, 'even'));
+    if (isReclaimed) Object.assign(cut.ribbon, cut.recut('even', LOOK_EMS, { from, to }));
     return isReclaimed || missed.some(({ text }) => text !== '=') ? { from, to, gain, isReclaimed } : [];
   });
 }

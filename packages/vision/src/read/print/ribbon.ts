@@ -1,6 +1,7 @@
 import { whitePaper } from '../../image/blobs.ts';
 import type { Raster } from '../../image/raster.ts';
 import type { Rect } from '../../image/rects.ts';
+import { splitWhere } from '../../lists.ts';
 import type { Region } from '../ocr/index.ts';
 
 /** A line of print, or a row of a formula, level and alone on white paper. */
@@ -19,11 +20,8 @@ export type Span = Record<'from' | 'to', number>;
 export const PAPER = 200;
 
 /** The whole numbers from one position up to another. */
-export function range(from: number, to: number): number[] {
-  const numbers: number[] = [];
-  for (let at = Math.round(from); at < Math.round(to); at++) numbers.push(at);
-  return numbers;
-}
+export const range = (from: number, to: number): number[] =>
+  Array.from({ length: Math.round(to) - Math.round(from) }, (_, at) => Math.round(from) + at);
 
 /** Past the ribbon's edge is white. */
 export function crop({ data, width, height, pageLeft, middle, emPx }: Ribbon, rect: Partial<Rect>): Ribbon {
@@ -65,14 +63,9 @@ export function inkOf({ data, width, height }: Raster): Record<'rows' | 'columns
 
 /** The stretches that hold ink, joined over gaps no wider than `gapPx`. */
 export function inkedSpans(ink: Int32Array, gapPx = 0): Span[] {
-  const spans: Span[] = [];
-  for (let at = 0; at < ink.length; at++) {
-    if (!ink[at]) continue;
-    const last = spans.at(-1);
-    if (last && at - last.to <= gapPx) last.to = at + 1;
-    else spans.push({ from: at, to: at + 1 });
-  }
-  return spans;
+  const inked = range(0, ink.length).filter((at) => ink[at]);
+  const runs = splitWhere(inked, (run, next) => next - run.at(-1)! - 1 > gapPx);
+  return runs.map((run) => ({ from: run[0]!, to: run.at(-1)! + 1 }));
 }
 
 /** The whole length of a ribbon, so many characters high. */

@@ -12,20 +12,17 @@ export interface Stack extends Span {
   probability: number;
 }
 
-/** A ribbon with all the print over and under some of its columns, whichever line it was given to. */
-export type Surroundings = (columns: Span) => Ribbon;
-
 /** A mark this faint is still followed up, since the ink then has to bear it out. */
 const WORTH_A_LOOK = 0.25;
-const isBarEnd = ({ text }: Glyph): boolean => text === FRACTION.opening || text === FRACTION.closing;
+export const isBarEnd = ({ text }: Glyph): boolean => text === FRACTION.opening || text === FRACTION.closing;
 
-/** The maths reader says where a stack is, and its ink says where to cut it. */
-export function findStacks(glyphs: readonly Glyph[], ribbon: Ribbon, surroundings: Surroundings): Stack[] {
+/** The maths reader says where a stack is, and its ink where to cut it. `all` has other lines' print near it too. */
+export function findStacks(glyphs: readonly Glyph[], ribbon: Ribbon, all: Ribbon): Stack[] {
   const likely = glyphs.filter(({ probability }) => probability > WORTH_A_LOOK);
   const stacks: Stack[] = [];
   for (const [at, glyph] of likely.entries()) {
     if (glyph.x < (stacks.at(-1)?.to ?? 0) || !(isBarEnd(glyph) || glyph.text === BRACE)) continue;
-    const stack = (isBarEnd(glyph) ? fractionAt : systemAt)(glyph, likely.slice(at + 1), ribbon, surroundings);
+    const stack = (isBarEnd(glyph) ? fractionAt : systemAt)(glyph, likely.slice(at + 1), ribbon, all);
     if (stack.rows.length < 2) continue;
     // One bar may be seen to end twice.
     if (stack.from < (stacks.at(-1)?.to ?? 0) - ribbon.emPx / 2) stacks.pop();
@@ -34,7 +31,7 @@ export function findStacks(glyphs: readonly Glyph[], ribbon: Ribbon, surrounding
   return stacks;
 }
 
-function fractionAt(end: Glyph, rest: readonly Glyph[], ribbon: Ribbon, surroundings: Surroundings): Stack {
+function fractionAt(end: Glyph, rest: readonly Glyph[], ribbon: Ribbon, all: Ribbon): Stack {
   const { emPx, middle, width } = ribbon;
   const opening = end.text === FRACTION.opening ? end : undefined;
   const closing = [end, rest.find(isBarEnd)].find((glyph) => glyph?.text === FRACTION.closing);
@@ -48,7 +45,6 @@ function fractionAt(end: Glyph, rest: readonly Glyph[], ribbon: Ribbon, surround
   while (from > (opening ? first - emPx / 5 : 0) && isOnBar(from - 1)) from--;
   while (to < (closing ? last + emPx / 5 : width) && isOnBar(to)) to++;
 
-  const all = surroundings({ from, to });
   const rows = [-1, 1].flatMap((side) => {
     const clear = bar + side * (cheapest(range(1, 2 + emPx / 5), (step) => ink[bar + side * step]! + step / 2) ?? 1);
     const half = { left: from, right: to, ...(side < 0 ? { bottom: clear + 1 } : { top: clear }) };
