@@ -1,15 +1,5 @@
-import {
-  type HomeworkReading,
-  MAX,
-  MIN_CONFIDENCE,
-  type MistakeReading,
-  type PageJob,
-  type PageReading,
-  PhotoError,
-  type Place,
-  UNCLASSIFIED,
-  WHOLE_FRAME,
-} from '@notebook/domain';
+import type { HomeworkReading, MistakeReading, PageJob, PageReading, Place } from '@notebook/domain';
+import { MAX, PhotoError, WHOLE_FRAME } from '@notebook/domain';
 import sharp from 'sharp';
 import { decodePhoto, quadOfCrop, unflatten } from './flatten/index.ts';
 import { readAllText } from './read/all-text.ts';
@@ -87,10 +77,7 @@ export async function createVision({ models, threads }: { models: OcrModels; thr
     if ([regions.printLines, regions.pupilLines, regions.figures, regions.tables].flat().length === 0)
       throw new PhotoError('nothing-readable', 'There is no print or writing to be seen in the photo.');
     onStage?.('marking');
-    const classify: DraftSource['classify'] = (text) => {
-      const { value, confidence } = classifier(text).difficulty;
-      return { subject, difficulty: confidence >= MIN_CONFIDENCE ? value : UNCLASSIFIED.difficulty };
-    };
+    const classify = (text: string) => ({ subject, difficulty: classifier(text).difficulty });
     const items = marksOf(tree, { flat, textHeightPx: layers.textHeightPx, language, classify });
     return { flat, layers, tree, items, classify };
   }

@@ -31,27 +31,27 @@ async function startHub(files = FILES) {
 
 test('downloads the models once, and again only a file that was damaged', async () => {
   const { settings, downloads } = await startHub();
-  const models = await locateOcrModels(settings, { release });
+  const models = await locateOcrModels(settings, release);
   expect(await readDictionary(models.dictionaryPath)).toEqual(['0', 'n', "'", '题']);
-  expect(await locateOcrModels(settings, { release })).toEqual(models);
+  expect(await locateOcrModels(settings, release)).toEqual(models);
   expect(downloads).toHaveLength(2);
 
   await writeFile(models.recognitionPath, 'recog');
-  await locateOcrModels(settings, { release });
+  await locateOcrModels(settings, release);
   expect(await readFile(models.recognitionPath, 'utf8')).toBe('recogniser');
   expect(downloads).toHaveLength(3);
 });
 
 test('refuses a model whose hash differs', async () => {
   const { settings } = await startHub({ ...FILES, '/maker/small_rec/resolve/4ec/inference.onnx': 'another' });
-  await expect(locateOcrModels(settings, { release })).rejects.toThrow(/small_rec.*not the file.*HF_ENDPOINT/);
+  await expect(locateOcrModels(settings, release)).rejects.toThrow(/small_rec.*not the file.*HF_ENDPOINT/);
 });
 
 test("a copy of the cache serves as an operator's folder, with no download", async () => {
   const { settings, downloads } = await startHub();
   const named = { ...settings, OCR_MODEL_DIR: settings.OCR_CACHE_DIR };
   await expect(locateOcrModels(named)).rejects.toThrow(/OCR_MODEL_DIR.*recognition model/);
-  const models = await locateOcrModels(settings, { release });
+  const models = await locateOcrModels(settings, release);
   expect(await locateOcrModels(named)).toEqual(models);
   expect(downloads).toHaveLength(2);
 });

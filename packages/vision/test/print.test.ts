@@ -376,7 +376,7 @@ test('a mesh that joins every line of a page is shared out among them, each taki
     heightPx: 12,
     spine: [0, page.width].map((x) => ({ x, y: 20 + 40 * row })),
   }));
-  const { lines } = gatherLines(bands, findBlobs(page, 128, 1), page, 12);
+  const { lines } = gatherLines(bands, findBlobs(page, 128, 1), { even: page, textHeightPx: 12 });
   expect(lines.map(({ blobs }) => blobs.length)).toEqual(bands.map(() => 30));
   expect(Math.max(...lines.map(({ top, bottom }) => bottom - top))).toBeLessThan(30);
 });

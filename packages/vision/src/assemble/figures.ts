@@ -5,6 +5,8 @@ import type { TextLine } from '../read/types.ts';
 import type { Block } from './blocks.ts';
 import { isDoubtful, isOption, spell } from './words.ts';
 
+export type Figures = Map<Block, Rect[]>;
+
 const MENTIONS_FIGURE = /[如看下上左右计意面列]图|图[中示\d]|[如下右计]表|表[中格]|figure|diagram|picture|table/i;
 /** Its small print is easily misread. */
 const CAPTION =
@@ -52,14 +54,9 @@ function shareBeside({ room }: Block, figure: Rect): number {
 }
 
 /** Gives each figure, with its lettering, to the question or passage that it belongs to. */
-export function shareFigures(
-  figures: Rect[],
-  lettering: TextLine[],
-  blocks: Block[],
-  widthPx: number,
-): Map<Block, Rect[]> {
+export function shareFigures(figures: Rect[], lettering: TextLine[], blocks: Block[], widthPx: number): Figures {
   const owners = lettering.map((line) => figureOf(line, figures));
-  const shares = new Map<Block, Rect[]>(blocks.map((block) => [block, []]));
+  const shares: Figures = new Map(blocks.map((block) => [block, []]));
   const print = unite(blocks.flatMap(({ rows, opening }) => [...rows, ...(opening?.spelt ?? [])]));
   const wanting = new Set(blocks.filter(mentionsFigure));
   const unnamed: Rect[] = [];

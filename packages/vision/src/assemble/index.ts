@@ -52,12 +52,8 @@ export function assemble(contents: Contents): Page {
   const parts = partsOf(blocks, writing, emPx);
   giveFeedback(shareRemarks(parts, marks, writing, emPx), emPx);
   const drawings = figures.filter((figure) => !isScoreBox(figure, lines));
-  const shares = shareFigures(
-    drawings,
-    lettering,
-    [...blocks, ...outlines.map(({ preamble }) => preamble)],
-    size.width,
-  );
+  const owners = [...blocks, ...outlines.map(({ preamble }) => preamble)];
+  const shares = shareFigures(drawings, lettering, owners, size.width);
   const { left } = unite(body);
   const belongings = { parts, figures: shares, written: written.filter(({ right }) => right > left - emPx) };
   return { ...page, sections: outlines.map((outline) => sectionOf(outline, belongings)) };

@@ -23,14 +23,9 @@ export interface Opening {
 /** What looks like a number, first in its row or not, and may prove to be an opening. */
 export type Numeral = Opening & Pick<Label, 'isSure'> & { isFirst: boolean };
 
-export const unnumbered = (row: Row): Opening => ({
-  row,
-  line: row.lines[0]!,
-  from: 0,
-  value: 0,
-  number: '',
-  spelt: [],
-});
+export function unnumbered(row: Row): Opening {
+  return { row, line: row.lines[0]!, from: 0, value: 0, number: '', spelt: [] };
+}
 
 /** A line that held only an outer number has no tokens left. */
 export const leftOf = ({ line, from }: Opening): number => (line.tokens[from] ?? line).left;

@@ -3,9 +3,8 @@ import { splitWhere, sum } from '../lists.ts';
 import { type Block, divide } from './blocks.ts';
 import { findOpenings } from './numbering.ts';
 import { numeralsIn, type Opening, unnumbered } from './numerals.ts';
-import type { Above } from './prospects.ts';
+import { type Above, startsOf } from './prospects.ts';
 import { textOfRows, wraps } from './rows.ts';
-import { startsOf } from './starts.ts';
 import type { Row, Section } from './types.ts';
 import { asksSomething, isOption, isProse, lettersIn, spell } from './words.ts';
 

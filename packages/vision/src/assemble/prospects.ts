@@ -1,10 +1,10 @@
 import { clamp } from '@notebook/domain';
 import { labelAt } from '@notebook/marking';
-import { cheapest } from '../lists.ts';
+import { cheapest, percentile } from '../lists.ts';
 import { type Level, leftOf, type Numeral, numeralsIn, type Opening, opensDrill, unnumbered } from './numerals.ts';
-import { startsOf } from './starts.ts';
+import { wraps } from './rows.ts';
 import type { Row } from './types.ts';
-import { isDoubtful, isOption, isProse, spell } from './words.ts';
+import { asksSomething, isDoubtful, isOption, isProse, spell } from './words.ts';
 
 /** What stands above the rows: a heading, the top of the page, or the stem of the question whose parts they are. */
 export type Above = 'heading' | 'edge' | 'stem';
@@ -21,6 +21,33 @@ const [UNSURE, VOUCHED] = [6, 8];
 const REMAINS = /^(?:[^\p{Script=Han}(_]?[^(_a-z]?\.|\d{0,2}、|\d{1,2}\)|[②-⑳])(?!\d+[-+×÷=])/u;
 /** A part, a reply, a note, a line to answer on, or a scrap. */
 const GOES_ON = /^(?:\(\d+\)|1\)|[-—【①]|[答例][:：]|[_ ]+$|.{0,3}$)/;
+const ASKS = /[?？]”?(?:\(.*\))?$|_{4}|\( \)(?! ?[里内中])/;
+const STOP = /[。.?？!！]”? ?$|^[_ ]+$/;
+const STOP_AND_BRACKETS = /[。.?？]”? ?\((?: |\d+分)\)$|\( \)[。.]$/;
+
+const asks = (row: Row): boolean => isOption(row) || ASKS.test(spell(row));
+
+/** How much each row is like the first of a question, in points: 5 for prose that asks, after a paragraph that did. */
+export function startsOf(rows: readonly Row[]): number[] {
+  const rightsPx = rows.map(({ right }) => right);
+  const marginPx = percentile(rightsPx, 0.9);
+  const pauses = rows.map((row, at) => {
+    const above = rows[at - 1];
+    if (!above || row.top - above.bottom > 2.5 * row.emPx || STOP_AND_BRACKETS.test(spell(above))) return 1;
+    const isFull = above.lines.length === 1 && above.right > marginPx - 2 * above.emPx;
+    if (STOP.test(spell(above)) || (isOption(above) && !isFull)) return Number(!isFull);
+    return isFull || /[:：,，、]$/.test(spell(above)) ? -3 : -Number(wraps(above, row));
+  });
+  return rows.map((row, at) => {
+    const ahead = rows.slice(at, at + 5);
+    const end = ahead.findIndex(
+      (it, down) => down > 0 && !isOption(it) && (pauses[at + down]! > 0 || labelAt(spell(it))),
+    );
+    const own = Number(isProse(row)) + 2 * Number(ahead.slice(0, end < 0 ? 5 : end).some(asks));
+    const isAfterQuestion = at === 0 || asks(rows[at - 1]!) || (pauses[at - 1]! < 1 && asks(rows[at - 2]!));
+    return (own || (asksSomething(row) ? 0 : -2)) + (pauses[at]! > 0 ? 2 * Number(isAfterQuestion) : pauses[at]!);
+  });
+}
 
 const around = <T>(all: readonly T[], at: number): T[] => all.slice(Math.max(0, at - NEARBY), at + NEARBY);
 

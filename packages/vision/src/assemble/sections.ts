@@ -3,7 +3,7 @@ import { centredIn, type Rect, unite } from '../image/rects.ts';
 import { extentOf } from './answers/answer.ts';
 import type { Block } from './blocks.ts';
 import { feedbackOfAll } from './feedback.ts';
-import { mentionsFigure } from './figures.ts';
+import { type Figures, mentionsFigure } from './figures.ts';
 import { rectOfNumber } from './numerals.ts';
 import { isPassage, type Outline } from './outline.ts';
 import { textOfRows } from './rows.ts';
@@ -13,7 +13,7 @@ import { lettersIn, spell } from './words.ts';
 /** What the rest of the page adds to a block of print. */
 interface Belongings {
   parts: readonly { block: Block; part: Part }[];
-  figures: ReadonlyMap<Block, Rect[]>;
+  figures: Figures;
   written: readonly Rect[];
 }
 

@@ -36,9 +36,8 @@ function draw(library: WrappedPdfiumModule, page: number): { pixels: Uint8Array;
 export async function* renderPdf(pdf: Uint8Array): AsyncGenerator<RenderedPage> {
   const library = await startPdfium();
   const document = library.FPDF_LoadMemDocument(allocate(library, pdf), pdf.length, '');
-  if (!document && LOCKED.includes(library.FPDF_GetLastError())) {
+  if (!document && LOCKED.includes(library.FPDF_GetLastError()))
     throw new DocumentError('locked', 'The PDF is locked with a password');
-  }
   const pageCount = document && library.FPDF_GetPageCount(document);
   if (pageCount < 1) throw damaged();
   if (pageCount > MAX.pages) throw new DocumentError('too-many-pages', `The PDF has more than ${MAX.pages} pages`);

@@ -11,11 +11,11 @@ function regionOf({ spine, heightPx }: Band): Region {
 }
 
 /** All the text on a page, printed or written, row by row and as it was photographed. */
-export async function readAllText({ even, textHeightPx }: Layers, maps: Maps, ocr: Ocr): Promise<string> {
+export async function readAllText(layers: Layers, maps: Maps, ocr: Ocr): Promise<string> {
   const data = maps.printLine.data.map((value, at) => Math.min(255, value + maps.writtenLine.data[at]!));
-  const regions = findBands({ ...maps.printLine, data }, even, textHeightPx).map(regionOf);
+  const regions = findBands({ ...maps.printLine, data }, layers).map(regionOf);
   const readings = regions.map(async (region) => {
-    const characters = await ocr.recognise(even, region, { stretch: 1.2 });
+    const characters = await ocr.recognise(layers.even, region, { stretch: 1.2 });
     const isText = sum(characters, ({ probability }) => probability) > 0.5 * characters.length;
     return isText ? { ...region, text: characters.map(({ text }) => text).join('') } : [];
   });

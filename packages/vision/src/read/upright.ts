@@ -36,11 +36,8 @@ function samplesOf(page: Raster): Rect[] {
     .map((blob) => centredIn(grow(blob, SAMPLES.reachEms * heightOf(blob), -0.2 * heightOf(blob)), characters))
     .sort((a, b) => b.length - a.length);
   const samples: Rect[] = [];
-  for (const row of rows.map(unite)) {
-    if (samples.length < SAMPLES.read && centredIn(row, samples).length === 0)
-      samples.push(grow(row, heightOf(row) / 8));
-  }
-  return samples;
+  for (const row of rows.map(unite)) if (!centredIn(row, samples)[0]) samples.push(grow(row, heightOf(row) / 8));
+  return samples.slice(0, SAMPLES.read);
 }
 
 /** Reads samples of the page each way up, and gives the turn at which they read best. */

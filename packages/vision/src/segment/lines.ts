@@ -3,7 +3,7 @@ import { type Blob, blobOf, forEachPixel, piecesOf } from '../image/blobs.ts';
 import { byLeft, centreY, distanceBetween, heightOf, type Rect, unite, widthOf } from '../image/rects.ts';
 import { cheapest, splitWhere } from '../lists.ts';
 import { type Band, spineAt } from './spines.ts';
-import type { Line } from './types.ts';
+import type { Layers, Line } from './types.ts';
 
 /** Distances from a spine, in characters: ink on the line, any part of a character, and a stacked formula. */
 const CORE = 0.42;
@@ -33,21 +33,14 @@ function territoriesOf(bands: readonly Band[], page: Size, cellPx: number) {
       }
     }
   }
-  return {
-    owners,
-    distances,
-    cellAt: (x: number, y: number): number => ((y / cellPx) | 0) * columns + ((x / cellPx) | 0),
-  };
+  const cellAt = (x: number, y: number): number => ((y / cellPx) | 0) * columns + ((x / cellPx) | 0);
+  return { owners, distances, cellAt };
 }
 
 /** Gives each blob to the band that runs through it. One that joins two lines, or a line and a drawing, is cut. */
-export function gatherLines(
-  bands: readonly Band[],
-  blobs: readonly Blob[],
-  page: Size,
-  textHeightPx: number,
-): { lines: Line[]; strays: Blob[] } {
-  const { cellAt, owners, distances } = territoriesOf(bands, page, Math.max(2, Math.round(textHeightPx / 6)));
+export function gatherLines(bands: Band[], blobs: Blob[], layers: Layers): { lines: Line[]; strays: Blob[] } {
+  const { even, textHeightPx } = layers;
+  const { cellAt, owners, distances } = territoriesOf(bands, even, Math.max(2, Math.round(textHeightPx / 6)));
   const claims = bands.map(() => ({ held: [] as Blob[], loose: new Set<Blob>() }));
   const strays: Blob[] = [];
   for (const blob of blobs) {
@@ -79,7 +72,7 @@ export function gatherLines(
       }
     }
   }
-  const lines = claims.flatMap(({ held, loose }, at) => {
+  const lines = claims.flatMap(({ held, loose }, at): Line[] => {
     const { spine, heightPx } = bands[at]!;
     for (const own of held)
       for (const next of loose) if (distanceBetween(own, next) <= GAP * heightPx && loose.delete(next)) held.push(next);

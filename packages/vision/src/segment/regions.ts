@@ -40,10 +40,10 @@ function fitted(patches: readonly Rect[], drawn: readonly Blob[], textHeightPx: 
 export function findRegions(layers: Layers, maps: Maps): Regions {
   const { even: page, textHeightPx } = layers;
   const fullStop = (textHeightPx / 16) ** 2;
-  const written = findBands(maps.writtenLine, page, textHeightPx);
+  const written = findBands(maps.writtenLine, layers);
   const printInk = findBlobs(layers.print, PRINT_BELOW, fullStop);
-  const print = gatherLines(findBands(maps.printLine, page, textHeightPx), printInk, page, textHeightPx);
-  const pupil = gatherLines(written, findBlobs(layers.pupil, PEN_BELOW, fullStop), page, textHeightPx);
+  const print = gatherLines(findBands(maps.printLine, layers), printInk, layers);
+  const pupil = gatherLines(written, findBlobs(layers.pupil, PEN_BELOW, fullStop), layers);
   const marker = findMarks(findBlobs(layers.marker, PEN_BELOW, fullStop), maps, textHeightPx);
   // A short note is one line, even where the network saw none, as happens among marks.
   const notes = marker.notes.map((blobs) => levelLine(blobs));
@@ -60,7 +60,7 @@ export function findRegions(layers: Layers, maps: Maps): Regions {
     printStrays: without(print.strays, blobsIn(lone)),
     pupilLines: pupil.lines,
     pupilStrays: pupil.strays,
-    markerLines: [...gatherLines(written, blobsIn(long), page, textHeightPx).lines, ...without(notes, long)],
+    markerLines: [...gatherLines(written, blobsIn(long), layers).lines, ...without(notes, long)],
     marks: marker.marks,
     figures,
     tables: fitted(findPatches(maps, ['table'], page), print.strays, textHeightPx),

@@ -1,6 +1,7 @@
-import type { Point, Size } from '@notebook/domain';
+import type { Point } from '@notebook/domain';
 import type { Raster } from '../image/raster.ts';
 import { cheapest, percentile, sum } from '../lists.ts';
+import type { Layers } from './types.ts';
 
 /** The middle of one band of a line map, in the page's pixels. */
 export interface Band {
@@ -45,7 +46,7 @@ function crestsAt({ data, width, height }: Raster, x: number): Crest[] {
 }
 
 /** Follows each band from left to right, over gaps narrower than half a character. */
-export function findBands(map: Raster, page: Size, textHeightPx: number): Band[] {
+export function findBands(map: Raster, { even: page, textHeightPx }: Layers): Band[] {
   const [across, down] = [page.width / map.width, page.height / map.height];
   const em = Math.max(2, Math.round(textHeightPx / down));
   const tracks: Crest[][] = [];

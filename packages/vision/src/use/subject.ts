@@ -1,4 +1,4 @@
-import { MIN_CONFIDENCE, type Subject, UNCLASSIFIED } from '@notebook/domain';
+import type { Subject } from '@notebook/domain';
 import { textOfRows } from '../assemble/rows.ts';
 import type { Page } from '../assemble/types.ts';
 import type { Classifier } from './classifier/index.ts';
@@ -33,9 +33,7 @@ export function subjectOf({ heads, rows, sections }: Page, grade: number | null,
   const head = heads.join('\n').replaceAll(' ', '');
   const copied = sections.flatMap(({ questions }) => questions.flatMap(({ text, isCopied }) => (isCopied ? text : [])));
   const text = [textOfRows(rows), ...copied].join('\n');
-  const { value, confidence } = classifier(text).subject;
-  const subject =
-    NAMES.find(([, name]) => name.test(head))?.[0] ?? (confidence >= MIN_CONFIDENCE ? value : UNCLASSIFIED.subject);
+  const subject = NAMES.find(([, name]) => name.test(head))?.[0] ?? classifier(text).subject;
   const isPrimary = grade === null ? looksPrimary(head, text) : grade <= LAST_PRIMARY_GRADE;
   return isPrimary && SCIENCES.includes(subject) ? 'other' : subject;
 }

@@ -15,11 +15,12 @@ export interface OcrModels {
 export type OcrModelSettings = Partial<Record<'OCR_MODEL_DIR' | 'OCR_CACHE_DIR' | 'HF_ENDPOINT', string>>;
 
 /** A model on the hub. Its revision is a commit, since a branch can move. */
-const PP_OCR_V6_SMALL = {
+export const PP_OCR_V6_SMALL = {
   repository: 'PaddlePaddle/PP-OCRv6_small_rec_onnx',
   revision: 'b8f84f0b80c529de40b4fbb3544b84fa7233a513',
   sha256: '5435fd747c9e0efe15a96d0b378d5bd157e9492ed8fd80edf08f30d02fa24634',
 };
+type Source = typeof PP_OCR_V6_SMALL & { firstReplyMs?: number };
 
 const FIRST_REPLY_MS = 30_000;
 const DOWNLOAD_MS = 10 * 60_000;
@@ -29,13 +30,10 @@ const REMEDY = 'Set HF_ENDPOINT to a mirror, or OCR_MODEL_DIR to a folder with t
 export class HubUnavailableError extends Error {}
 
 /** The operator's folder if one is named, else PP-OCRv6 small from the cache or from its makers' repository. */
-export async function locateOcrModels(
-  settings: OcrModelSettings,
-  { release = PP_OCR_V6_SMALL, firstReplyMs = FIRST_REPLY_MS } = {},
-): Promise<OcrModels> {
+export async function locateOcrModels(settings: OcrModelSettings, model: Source = PP_OCR_V6_SMALL): Promise<OcrModels> {
   if (settings.OCR_MODEL_DIR) return modelsInFolder(settings.OCR_MODEL_DIR);
-  const recognitionPath = await fromHub(release, 'inference.onnx', settings, firstReplyMs);
-  return { recognitionPath, dictionaryPath: await fromHub(release, 'inference.yml', settings, firstReplyMs) };
+  const recognitionPath = await fromHub(model, 'inference.onnx', settings);
+  return { recognitionPath, dictionaryPath: await fromHub(model, 'inference.yml', settings) };
 }
 
 const configSchema = z.object({ PostProcess: z.object({ character_dict: z.array(z.string()) }) });
@@ -63,12 +61,8 @@ async function modelsInFolder(folder: string): Promise<OcrModels> {
 }
 
 /** The path of a model's file in the cache, which is filled from the hub if the file is missing or damaged. */
-export async function fromHub(
-  { repository, revision, sha256 }: typeof PP_OCR_V6_SMALL,
-  file: 'inference.onnx' | 'inference.yml',
-  settings: OcrModelSettings,
-  firstReplyMs = FIRST_REPLY_MS,
-): Promise<string> {
+export async function fromHub(model: Source, file: string, settings: OcrModelSettings): Promise<string> {
+  const { repository, revision, sha256, firstReplyMs = FIRST_REPLY_MS } = model;
   const endpoint = (settings.HF_ENDPOINT || 'https://huggingface.co').replace(/\/+$/, '');
   const url = `${endpoint}/${repository}/resolve/${revision}/${file}`;
   const path = join(settings.OCR_CACHE_DIR || join(homedir(), '.cache', 'mistake-notebook'), repository, file);

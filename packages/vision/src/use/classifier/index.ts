@@ -1,12 +1,13 @@
 import { readFile } from 'node:fs/promises';
-import { DIFFICULTIES, type Difficulty, type Guess, SUBJECTS, type Subject, UNCLASSIFIED } from '@notebook/domain';
+import { type Classification, classify, DIFFICULTIES, type Guess, SUBJECTS } from '@notebook/domain';
 import { featuresOf } from './features.ts';
 import { predict, unpackModel } from './linear-model.ts';
 
 export const SUBJECT_MODEL_URL = new URL('../../../models/subject.bin.gz', import.meta.url);
 export const DIFFICULTY_MODEL_URL = new URL('../../../models/difficulty.bin.gz', import.meta.url);
 
-export type Classifier = (text: string) => { subject: Guess<Subject>; difficulty: Guess<Difficulty> };
+/** A field that the text leaves in doubt has its fallback. */
+export type Classifier = (text: string) => Classification;
 
 export async function loadClassifier(): Promise<Classifier> {
   const subjectModel = unpackModel(await readFile(SUBJECT_MODEL_URL));
@@ -15,8 +16,9 @@ export async function loadClassifier(): Promise<Classifier> {
     const features = featuresOf(text);
     const subject = likeliest(SUBJECTS, predict(subjectModel, features));
     // Only maths questions come with graded difficulties to learn from.
-    if (subject.value !== 'math') return { subject, difficulty: { value: UNCLASSIFIED.difficulty, confidence: 0 } };
-    return { subject, difficulty: likeliest(DIFFICULTIES, predict(difficultyModel, features)) };
+    const chances = subject.value === 'math' ? predict(difficultyModel, features) : DIFFICULTIES.map(() => 0);
+    const errorType = { value: 'unknown', confidence: 0 } as const;
+    return classify({ subject, difficulty: likeliest(DIFFICULTIES, chances), errorType });
   };
 }
 
