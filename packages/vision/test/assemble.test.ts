@@ -453,6 +453,19 @@ describe("the marker's verdict", () => {
     expect(parts.map(({ feedback }) => feedback.verdict)).toEqual(['wrong', null, 'wrong', null]);
   });
 
+  test('a tick or ring on the letter of an option that the pupil did not choose corrects the choice', () => {
+    const tree = treeOf(typed([1, 2, 3, 4].flatMap((number) => [`${number}.最小的质数是`, 'A.1\tB.2\tC.3'])), {
+      pupil: [written('√', at(3, 2)), written('√', at(13, 4)), written('A', at(11, 5)), written('A', at(11, 7))],
+      marks: [mark('tick', at(13, 2)), mark('tick', at(13, 4)), mark('loop', at(13, 6)), mark('tick', at(13, 8))],
+    });
+    expect(questionsOf(tree).map(({ feedback }) => feedback)).toEqual([
+      { verdict: 'wrong', correction: 'B' },
+      { verdict: 'right', correction: '' },
+      { verdict: 'wrong', correction: 'B' },
+      { verdict: 'right', correction: '' },
+    ]);
+  });
+
   test('a sum that the pupil copied can be crossed too', () => {
     const sum = {
       ...written('3+4=8', at(3, 1, 5)),

@@ -40,6 +40,14 @@ function faultsOf(target: Remarked, ticks: readonly Remark[], emPx: number): Rem
   });
 }
 
+/** The options that the marker ringed, or ticked where no answer is written, and that the pupil had not chosen. */
+function optionsGiven({ options = [], spots, remarks }: Remarked, emPx: number): Ink[] {
+  const isWritten = spots.some(({ text, isEmpty }) => isEmpty === false || /^[A-D]$/.test(text));
+  const choices = remarks.filter(({ kind }) => options[1] && (kind === 'loop' || (kind === 'tick' && !isWritten)));
+  const isPupils = (option: Ink): boolean => spots.some((spot) => spot.text === option.text || coincide(spot, option));
+  return options.filter((option) => centredIn(grow(option, emPx), choices)[0] && !isPupils(option));
+}
+
 function feedbackOn(target: Remarked, neighbours: readonly Remarked[], emPx: number): Feedback {
   const ticks = ofKind(target, 'tick');
   const signOf = ({ spots }: Remarked, sign: string): Ink | undefined => spots.find(({ text }) => text === sign);
@@ -47,6 +55,8 @@ function feedbackOn(target: Remarked, neighbours: readonly Remarked[], emPx: num
   const no = neighbours.every((other) => signOf(other, '×') || !ofKind(other, 'tick')[0]) && signOf(target, '×');
   if (no && ticks.some((tick) => distanceBetween(tick, no) < 3 * emPx)) return { verdict: 'wrong', correction: '√' };
   if (signOf(target, '√') && ofKind(target, 'cross')[0]) return { verdict: 'wrong', correction: '×' };
+  const [given, another] = optionsGiven(target, emPx);
+  if (given) return { verdict: 'wrong', correction: another ? '' : given.text };
   const faults = faultsOf(target, ticks, emPx);
   if (faults.length === 0) return { verdict: ticks[0] ? 'right' : null, correction: '' };
   faults.sort((a, b) => (overlapY(a, b) > emPx / 2 ? a.left - b.left : a.top - b.top));

@@ -27,7 +27,13 @@ export function partsOf(blocks: readonly Block[], writing: Writing, emPx: number
   return answerParts(prompts, writing).flatMap((parts, at) => {
     const { block, rows, numberRect } = prompts[at]!;
     const spaces = rows.flat().flatMap(({ tokens }) => tokens.filter((token) => token.shape && widthOf(token) > emPx));
+    const options = rows.flat().flatMap(({ tokens: [first] }) => (/^[A-D]$/.test(first!.text) ? first! : []));
     const own = { block, room: block.room, numbers: [numberRect ?? [], placeOfNumber(block.opening) ?? []].flat() };
-    return parts.map((part) => ({ ...own, part: { ...part, numberRect }, spaces: centredIn(part.rect, spaces) }));
+    return parts.map((part) => ({
+      ...own,
+      options,
+      part: { ...part, numberRect },
+      spaces: centredIn(part.rect, spaces),
+    }));
   });
 }

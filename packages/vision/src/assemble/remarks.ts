@@ -6,8 +6,8 @@ import { isLegible } from './answers/answer.ts';
 import { indexByHeight } from './nearby.ts';
 import type { Part } from './types.ts';
 
-/** A part, with its question's paper, its own places for a short answer, and where its numbers stand. */
-export type Target = { part: Part } & Record<'room' | 'spaces' | 'numbers', readonly Rect[]>;
+/** A part, with its question's paper, its own places for a short answer, and where its numbers and options' letters stand. */
+export type Target = { part: Part; options?: readonly Ink[] } & Record<'room' | 'spaces' | 'numbers', readonly Rect[]>;
 /** Something written, with what it says if that is legible, or a space that was left empty. */
 export type Ink = Rect & { text: string; isEmpty?: boolean };
 /** Anything that the marker put on the page. */
