@@ -70,7 +70,7 @@ def _whiten(random: Generator, light: Image, em_px: float) -> Image:
 def photograph(random: Generator, light: Image, em_px: float, side: int) -> Image:
     """Returns the network's input: RGB darkness, `side` pixels square, with its contrast evened out."""
     size = len(light)
-    light = blur(light, em_px * 0.012 * 4.5 ** (random.random() ** 3))
+    light = blur(light, em_px * 0.012 * 4.5 ** (random.random() ** 4))
     if em_px > 22 and random.random() < 0.05:
         light = _shake(random, light)
     grain = random.uniform(0, 0.025) * noise(random, size, random.uniform(1, 2.2))
@@ -81,14 +81,17 @@ def photograph(random: Generator, light: Image, em_px: float, side: int) -> Imag
     cast = random.normal(1, 0.012, 3) + random.normal(0.008, 0.016) * np.array([-1, 0, 1])
     light = 1 - as_image(cv2.transform(1 - light, np.diag(cast)))
 
-    whitened = random.random() < 0.7
+    whitened = random.random() < 0.65
     if whitened:
         light = _whiten(random, light, em_px)
     else:
-        light = light + random.uniform(0, 1) * (light - blur(light, random.uniform(0.8, 2)))
+        # A phone smooths what was out of focus, and then sharpens it until it has a halo.
+        softness_px = em_px * random.uniform(0.01, 0.05)
+        light = blur(light, softness_px)
+        light = light + random.uniform(0, 1.8) * (light - blur(light, softness_px + random.uniform(0.5, 1.5)))
         light = _saturate(light, random.uniform(0.3, 1.1))
     contrast, exposure = 1.0, 1.0
-    if random.random() < (0.2 if whitened else 0.6):
+    if random.random() < (0.18 if whitened else 0.35):
         contrast, exposure = random.uniform(0.45, 1), random.uniform(0.4, 0.9)
         light = blur(light, em_px * random.uniform(0.01, 0.032))
         light = as_image(
@@ -96,5 +99,7 @@ def photograph(random: Generator, light: Image, em_px: float, side: int) -> Imag
         )
     light = _jpeg(light, int(random.integers(45, 96))) * (random.uniform(0.985, 1.02) / exposure)
     light = resize(light, side, cv2.INTER_CUBIC)
-    gain = random.uniform(0.75, 1.05) / max(_ink_level(light), 0.45 * contrast)
+    # The product takes the paper's usual shade for white.
+    light += float(np.clip(1 - np.quantile(light[::8, ::8].min(2), 0.6), 0, 0.12))
+    gain = random.uniform(0.8, 1.05) / max(_ink_level(light), 0.45 * contrast)
     return as_image(np.clip((1 - light) * max(1.0, gain), 0, 1))

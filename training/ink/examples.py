@@ -16,8 +16,8 @@ Bytes = NDArray[np.uint8]
 
 PAGE_SIDE_PX = 1024
 PAGE_EM_PX = 32
-WORKING_EM_PX = 23
-"""The size that the product scales print to. Examples vary widely round it, since that size is an estimate."""
+WORKING_EM_PX = 22.5
+"""The size that the product scales print to. Examples vary round it, since that size is an estimate."""
 
 HEAVIEST = 6
 
@@ -48,7 +48,7 @@ def _cut(random: Generator, page: Bytes, side: int, em_px: float, map_side: int)
     """A turned, sheared and curled crop of the print's darkness, the pens' coverage and the labels."""
     step = PAGE_EM_PX / em_px
     half = int(min(side * step * 0.48, PAGE_SIDE_PX / 2))
-    centres = random.uniform(half, PAGE_SIDE_PX - half, (random.integers(1, 6), 2)).astype(int)
+    centres = random.uniform(half, PAGE_SIDE_PX - half, (random.integers(2, 7), 2)).astype(int)
     _, pens, labels = np.split(page, 3)
 
     def interest(at: NDArray[np.int64]) -> float:
@@ -58,12 +58,12 @@ def _cut(random: Generator, page: Bytes, side: int, em_px: float, map_side: int)
         return float(written**0.5 + 0.4 * printed**0.5 + 0.3 * drawn**0.5)
 
     x, y = max(centres, key=interest)
-    askew = 0.07 if random.random() < 0.4 else 0.018
+    askew = 0.06 if random.random() < 0.15 else 0.014
     angle = random.normal(0, askew)
     offsets = (np.arange(side, dtype=np.float32) - side / 2) * step
     # Print is narrowed where a page curves into its spine.
-    narrowing = random.uniform(0.9, 1.12 if random.random() < 0.88 else 1.6)
-    across = offsets * narrowing + offsets[:, None] * random.normal(0, 0.01 + askew)
+    narrowing = random.uniform(0.94, 1.08 if random.random() < 0.9 else 1.6)
+    across = offsets * narrowing + offsets[:, None] * random.normal(0, askew)
     down = offsets[:, None] + random.uniform(0, 1.5) ** 2 * noise(random, side, em_px * 6)
     down += offsets**2 * random.normal(0, askew / 500)
     across += random.uniform(0, 1.2) ** 2 * noise(random, side, em_px * 6)
@@ -73,12 +73,16 @@ def _cut(random: Generator, page: Bytes, side: int, em_px: float, map_side: int)
     left, top = max(0, int(columns.min()) - 2), max(0, int(rows.min()) - 2)
     window = np.s_[top : int(rows.max()) + 3, left : int(columns.max()) + 3]
 
-    def sample(layer: Bytes) -> Image:
+    def sample(layer: Bytes, columns: Image, rows: Image) -> Image:
         source = cv2.GaussianBlur(layer, (3, 3), step * 0.35) if step > 1.4 else layer
         return as_image(cv2.remap(source, columns - left, rows - top, cv2.INTER_CUBIC)) * (1 / 255)
 
     maps = _labels(labels, columns, rows, map_side)
-    return sample(~page[:PAGE_SIDE_PX][window]), sample(pens[window]), maps
+    # Moving whole rows and columns a little makes a new typeface of each of our few, and keeps rules straight.
+    in_text = resize(1 - maps[..., MAPS.index("figure")], side) * max(0, random.uniform(-0.7, 0.8))
+    sideways, upwards = noise(random, side, em_px * 0.3)[:: side - 1]
+    printed = sample(~page[:PAGE_SIDE_PX][window], columns + in_text * sideways, rows + in_text * upwards[:, None])
+    return printed, sample(pens[window], columns, rows), maps
 
 
 def _weight(visible: Image, target: Image, other: Image) -> Image:
@@ -96,17 +100,20 @@ def _glyph_weight(written: Image, printed: Image, em_px: float) -> Image:
 
 
 def example(random: Generator, page: Bytes, side: int) -> Example:
-    working_em_px = WORKING_EM_PX * float(np.exp(np.clip(random.normal(0, 0.14), -0.4, 0.4)))
-    photo_side = int(side * max(1.4 - 0.85 * random.random() ** 2.8, 12 / working_em_px))
+    misjudged = random.normal(0, random.choice([0.07, 0.07, 0.18]))
+    working_em_px = WORKING_EM_PX * float(np.exp(np.clip(misjudged, -0.4, 0.35)))
+    photo_side = int(side * max(1.35 - 0.8 * random.random() ** 3.5, 12 / working_em_px))
     em_px = working_em_px * photo_side / side
     darkness, pens, maps = _cut(random, page, photo_side, em_px, side // MAP_STEP_PX)
     pupil, teacher, highlighted = (as_image(channel) for channel in cv2.split(pens))
 
+    if random.random() < 0.4:
+        pupil, teacher = inks.bleed(random, pupil, em_px), inks.bleed(random, teacher, em_px)
     if random.random() < 0.12:
         drawn = blur(as_image(maps[..., MAPS.index("figure")]), 1)
         darkness = inks.second_colour(random, darkness, resize(ramp(drawn, 0, 0.1), photo_side))
-    strength = random.uniform(0.45, 0.8) if random.random() < 0.15 else random.uniform(0.8, 0.98)
-    if random.random() < 0.12:
+    strength = random.uniform(0.45, 0.8) if random.random() < 0.12 else random.uniform(0.8, 0.98)
+    if random.random() < 0.14:
         # A photocopy gives both inks one texture, so that only shape tells them apart.
         printed = strongest_channel(darkness)
         darkness, both = inks.press(random, np.maximum(darkness, to_rgb(pupil)), em_px)
@@ -114,7 +121,7 @@ def example(random: Generator, page: Bytes, side: int) -> Example:
         printed, pupil = (both * ramp(blur(layer, em_px * 0.03), 0.05, 0.25) for layer in (printed, pupil))
     else:
         darkness, printed = inks.press(random, darkness, em_px)
-        light = (1 - darkness * strength) * inks.pen(random, pupil, inks.PUPIL_PEN_SHARES, strength)
+        light = inks.toner(random, darkness * strength) * inks.pen(random, pupil, inks.PUPIL_PEN_SHARES, strength)
     if teacher.any():
         light *= inks.pen(random, teacher, inks.TEACHER_PEN_SHARES, strength)
     if highlighted.any():
@@ -128,10 +135,10 @@ def example(random: Generator, page: Bytes, side: int) -> Example:
     seen, coverage = camera.photograph(random, light, em_px, side), resize(coverage, side)
     if random.random() < 0.15:
         # The product pads a photo with white, so its edge can cut through a character.
-        bottom, right = side - random.integers(0, 32, 2)
-        for image in (seen, coverage):
-            image[bottom:] = image[:, right:] = 0
-        maps[bottom // MAP_STEP_PX :] = maps[:, right // MAP_STEP_PX :] = 0
+        rim = random.integers(0, 40, 4) * random.integers(0, 2, 4)
+        for image, step in ((seen, 1), (coverage, 1), (maps, MAP_STEP_PX)):
+            top, left, bottom, right = rim // step
+            image[:top] = image[:, :left] = image[len(image) - bottom :] = image[:, len(image) - right :] = 0
 
     written, printed = ramp(coverage[..., 0], 0.04, 0.25), ramp(coverage[..., 1], 0.1, 0.32)
     visible = as_image(np.maximum(ramp(strongest_channel(seen), 0.05, 0.35), 0.5 * np.maximum(written, printed)))

@@ -9,40 +9,61 @@ from numpy.random import Generator
 from ink.imaging import Image, as_image, blur, dye, noise, ramp, resize, strongest_channel, to_rgb
 
 PENS = ("black", "pencil", "blue", "red", "other")
-PUPIL_PEN_SHARES = (0.52, 0.24, 0.22, 0.015, 0.005)
-TEACHER_PEN_SHARES = (0.03, 0.015, 0.035, 0.9, 0.02)
+PUPIL_PEN_SHARES = (0.52, 0.24, 0.2, 0.035, 0.005)
+TEACHER_PEN_SHARES = (0.04, 0.02, 0.04, 0.885, 0.015)
 HIGHLIGHTER_HUES = (0.15, 0.16, 0.27, 0.92, 0.98, 0.09, 0.52, 0.72)
 
 
 def second_colour(random: Generator, darkness: Image, where: Image) -> Image:
     """Workbooks print their drawings in a second ink, most often a pink that is close to the marker's."""
-    hue = random.normal(0.91, 0.03) % 1 if random.random() < 0.6 else random.random()
-    colour = colorsys.hsv_to_rgb(hue, random.uniform(0.45, 0.9), random.uniform(0.6, 0.95))
+    hue = random.normal(0.9, 0.02) if random.random() < 0.6 else random.uniform(0.25, 0.8)
+    colour = colorsys.hsv_to_rgb(hue, random.uniform(0.4, 0.8), random.uniform(0.6, 0.95))
     return as_image(darkness * (1 - where[..., None] * as_image(colour)))
+
+
+def _impression(random: Generator, clean: Image, em_px: float) -> Image:
+    side = len(clean)
+    if random.random() < 0.1:
+        # A duplicator's stencil, or a figure pasted in at a low resolution, is coarse, ragged and heavy.
+        dots = min(side, int(side * random.uniform(20, 32) / em_px))
+        stencil = ramp(resize(clean, dots) * (1 + random.uniform(0.1, 0.35) * noise(random, dots)), 0.15, 0.35)
+        return ramp(blur(resize(stencil, side), em_px * 0.028), 0.1, random.uniform(0.5, 0.8))
+    if random.random() < 0.4:
+        return ramp(clean, 0, random.uniform(0.6, 1))
+    # Ink spreads or starves, and copying a copy makes strokes lumpy: such print looks half handwritten.
+    soft = blur(clean, em_px * random.uniform(0.012, 0.04))
+    soft *= 1 + random.uniform(0.02, 0.22) * noise(random, side, em_px * random.uniform(0.06, 0.16))
+    soft *= 1 + random.uniform(0, 0.5) ** 2 * noise(random, side, em_px * random.uniform(0.4, 2.5))
+    if random.random() < 0.18:
+        # A copier loses a face's hairlines and swells its stems.
+        low = random.uniform(0.3, 0.5) * float(np.clip(np.quantile(soft[::3, ::3], 0.97), 0.3, 0.9))
+        return ramp(blur(ramp(soft, low, low + 0.15), em_px * 0.022), 0.1, random.uniform(0.45, 0.8))
+    low = 0.02 + 0.16 * random.random() ** 2
+    return ramp(soft, low, low + random.uniform(0.22, 0.6))
 
 
 def press(random: Generator, darkness: Image, em_px: float) -> tuple[Image, Image]:
     """Returns the RGB darkness of the print as a press or copier leaves it, and its coverage."""
-    side = len(darkness)
-    if random.random() < 0.15:
-        # A duplicator's stencil, or a figure pasted in at a low resolution, is coarse, ragged and heavy.
-        dots = min(side, int(side * random.uniform(20, 32) / em_px))
-        ragged = as_image(1 + random.uniform(0.1, 0.35) * noise(random, dots))
-        stencil = ramp(resize(darkness, dots) * to_rgb(ragged), 0.15, 0.35)
-        darkness = ramp(blur(resize(stencil, side), em_px * 0.028), 0.1, random.uniform(0.5, 0.8))
-    elif random.random() < 0.66:
-        # Ink spreads or starves, and copying a copy makes strokes lumpy: such print looks half handwritten.
-        soft = blur(darkness, em_px * random.uniform(0.012, 0.04))
-        lumps = as_image(1 + random.uniform(0.02, 0.22) * noise(random, side, em_px * random.uniform(0.06, 0.16)))
-        low = 0.02 + 0.16 * random.random() ** 2
-        darkness = ramp(soft * to_rgb(lumps), low, low + random.uniform(0.22, 0.6))
-    else:
-        darkness = ramp(darkness, 0, random.uniform(0.6, 1))
-    coverage = strongest_channel(darkness)
+    side, coverage = len(darkness), _impression(random, strongest_channel(darkness), em_px)
+    # The hue is kept apart, or a heavy impression would turn every pink into the marker's red.
+    hue = blur(darkness, 1) + 0.01
     wear = 1 - random.uniform(0, 0.14) * np.abs(noise(random, side, em_px * random.uniform(1, 5)))
     if random.random() < 0.25:
         wear *= 1 - random.uniform(0.1, 0.6) * ramp(noise(random, side, random.uniform(1, 2.5)), 0, 2)
-    return as_image(darkness * to_rgb(as_image(wear))), coverage
+    return as_image(hue * to_rgb(as_image(coverage * wear / strongest_channel(hue)))), coverage
+
+
+def toner(random: Generator, darkness: Image) -> Image:
+    """The light returned under print. A warm lamp and a scanner app's boost of colour can turn its black to brown."""
+    if random.random() < 0.93:
+        return 1 - darkness
+    warmth = random.uniform(0.06, 0.24)
+    return 1 - as_image(cv2.transform(darkness, np.diag([1 - warmth, 1 - warmth * random.uniform(0.1, 0.55), 1])))
+
+
+def bleed(random: Generator, coverage: Image, em_px: float) -> Image:
+    """Wet ink fills the corners where strokes meet, as a press's does, so that those cannot tell the two apart."""
+    return ramp(blur(coverage, em_px * random.uniform(0.015, 0.028)), 0.18, random.uniform(0.6, 0.85))
 
 
 def pen(random: Generator, coverage: Image, shares: tuple[float, ...], print_strength: float) -> Image:
@@ -51,7 +72,7 @@ def pen(random: Generator, coverage: Image, shares: tuple[float, ...], print_str
     kind = PENS[random.choice(len(PENS), p=shares)]
     grain = random.uniform(0, 0.2) * int(random.integers(2))
     if kind == "black":
-        strength = print_strength if random.random() < 0.6 else random.uniform(0.7, 1)
+        strength = print_strength if random.random() < 0.5 else random.uniform(0.8, 1)
         colour = colorsys.hsv_to_rgb(random.uniform(0.55, 1.1) % 1, random.uniform(0, 0.5) ** 2, 1 - strength)
     elif kind == "pencil":
         lightness = 1 - print_strength * random.uniform(0.35, 0.95)
@@ -63,10 +84,10 @@ def pen(random: Generator, coverage: Image, shares: tuple[float, ...], print_str
         )
     elif kind == "red":
         hue = random.normal(-0.018, 0.03) % 1
-        colour = colorsys.hsv_to_rgb(hue, random.uniform(0.25, 0.98), 1 - 0.65 * random.random() ** 1.5)
+        colour = colorsys.hsv_to_rgb(hue, 1 - 0.75 * random.random() ** 1.4, 1 - 0.65 * random.random() ** 1.5)
     else:
         colour = colorsys.hsv_to_rgb(random.random(), random.uniform(0.5, 0.9), random.uniform(0.4, 0.8))
-    if kind != "pencil" and random.random() < 0.6:
+    if kind != "pencil" and random.random() < 0.7:
         # Gel ink is as dense as print however lightly the pen is pressed.
         coverage = ramp(coverage, 0.15, 0.7)
     flow = 1 + random.uniform(0, 0.2) * noise(random, side, random.uniform(5, 40))
@@ -93,7 +114,11 @@ def paper(random: Generator, reverse: Image, em_px: float) -> Image:
     light = np.ones_like(reverse)
     if random.random() < 0.45:
         cast = np.diag(random.uniform(0.03, 0.25) * random.uniform(0.7, 1.2, 3))
-        light -= as_image(cv2.transform(blur(reverse, em_px * random.uniform(0.02, 0.08)), cast))
+        through = blur(reverse, em_px * random.uniform(0.02, 0.08))
+        if random.random() < 0.3:
+            # Wet ink soaks through in specks.
+            through *= to_rgb(2 * ramp(noise(random, side, random.uniform(1.5, 3)), 0, 2))
+        light -= as_image(cv2.transform(through, cast))
     if random.random() < 0.08:
         tint = np.zeros((side, side), np.float32)
         top, left = np.maximum(0, random.integers(-side // 2, side - 8, 2))

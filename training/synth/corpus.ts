@@ -167,7 +167,7 @@ export class Corpus {
       [0.6, () => random.pick(this.word())],
       [0.5, () => this.sum()],
       [1, () => times(random.integer(1, 2), () => random.pick('①②③④⑤')).join('')],
-      [0.5, () => this.pinyin().normalize('NFD').replace(/\W/g, '')],
+      [0.5, () => this.pinyin()],
       [1.5, () => String(random.integer(1, 9999) * 10 ** random.integer(1, 5))],
     ])();
   }

@@ -36,6 +36,21 @@ export function neatStyle(random: Random, printEmPx: number): HandStyle {
   };
 }
 
+/** Upright, evenly spaced and as large as the print: a fair copy, which only its glyphs tell from print. */
+export function copybookStyle(random: Random, printEmPx: number): HandStyle {
+  return {
+    ...neatStyle(random, printEmPx),
+    sizePx: printEmPx * random.between(0.85, 1.4),
+    penWidthPx: printEmPx * random.between(0.06, 0.105),
+    mess: random.between(0.3, 0.7),
+    joining: random.pick([0, 0, 0.15]),
+    lean: random.jitter(0.03),
+    climb: random.between(-0.01, 0.08),
+    gapEms: random.between(0, 0.15),
+    taper: random.between(0, 0.35),
+  };
+}
+
 /** An older pupil's working and notes, smaller than the print. */
 export function smallStyle(random: Random, printEmPx: number): HandStyle {
   const sizePx = printEmPx * random.between(0.58, 0.95);

@@ -4,6 +4,7 @@ import { parseArgs } from 'node:util';
 import sharp from 'sharp';
 import { loadQuestions } from './corpus.ts';
 import { loadScripts } from './glyphs.ts';
+import { withHabits, withTones } from './habits.ts';
 import { PAGE_SIDE_PX, type PageLayers, type Sources, synthesisePage } from './page.ts';
 import { pupilScript } from './pupil-script.ts';
 import { loadScannedDigits } from './scanned-digits.ts';
@@ -46,7 +47,7 @@ if (!values.data || !values.out || !Number.isInteger(firstSeed) || !Number.isInt
 const [recorded, scanned] = [loadScripts(values.data), loadScannedDigits(values.data, 'training')];
 const sources: Sources = {
   questions: loadQuestions(values.data),
-  newScript: (random) => pupilScript(recorded(random), scanned(random), random),
+  newScript: (random) => withTones(withHabits(pupilScript(recorded(random), scanned(random), random), random)),
 };
 await mkdir(values.out, { recursive: true });
 for (let done = 1; done <= pages; done++) {

@@ -38,6 +38,21 @@ export function tick(hand: Hand, at: Point, sizePx: number): void {
   hand.mark('tick', () => hand.draw(tickShape(hand, at, sizePx), hand.random.between(0.3, 1)));
 }
 
+/** A tick with two steep limbs, the falling one nearly as long as the other. Either alone would be a slash. */
+export function vee(hand: Hand, [x, y]: Point, sizePx: number): void {
+  const { random } = hand;
+  const arm: Point = [x - sizePx * random.between(0.1, 0.55), y - sizePx * random.between(0.55, 1)];
+  const tail: Point = [x + sizePx * random.between(0.45, 1.2), y - sizePx * random.between(0.7, 1.3)];
+  const shape = [...swipe(hand, arm, [x, y]), ...swipe(hand, [x, y], tail)];
+  hand.mark('tick', () => hand.draw(smooth(shape, random.pick([0, 2, 8]))));
+}
+
+/** Ticks for a row of answers, made without lifting the pen. */
+export function tickChain(hand: Hand, [x, y]: Point, sizePx: number): void {
+  const shapes = times(hand.random.integer(2, 3), (i) => tickShape(hand, [x + i * sizePx * 2.2, y], sizePx));
+  hand.mark('tick', () => hand.draw(smooth(resample(shapes.flat(), 4), 6)));
+}
+
 /** A tick with a short stroke across its tail: partly right. Only that stroke tells it from a tick. */
 export function halfTick(hand: Hand, at: Point, sizePx: number): void {
   const shape = tickShape(hand, at, sizePx);
@@ -112,6 +127,22 @@ export function underline(hand: Hand, box: Box): void {
   hand.mark('loop', () => hand.sketch(wavy));
 }
 
+/** A quick underline, which sags and climbs as a tick's tail does. */
+export function underscore(hand: Hand, { x, y, width, height }: Box): void {
+  const { random } = hand;
+  const level = y + height * random.between(0.9, 1.25);
+  const climb = Math.min(height * 0.7, width * random.between(0.025, 0.13));
+  const line = path(
+    x,
+    level + climb / 2,
+    x + width / 2,
+    level + climb / 3 + random.jitter(2),
+    x + width,
+    level - climb / 2,
+  );
+  hand.mark('loop', () => hand.sketch(smooth(resample(line, 8), 30)));
+}
+
 export function boxIn(hand: Hand, { x, y, width, height }: Box): void {
   const corners = outline({ x: x - 4, y: y - 4, width: width + 8, height: height + 8 });
   hand.mark('loop', () => hand.sketch(corners.map(([u, v]) => [u + hand.random.jitter(3), v + hand.random.jitter(3)])));
@@ -147,11 +178,35 @@ export function join(hand: Hand, from: Point, to: Point): void {
   else times(hand.random.pick([1, 1, 1, 2, 4]), () => hand.sketch([near(from), near(to)]));
 }
 
-/** A rough drawing: a few touching squares, a row of counters or a triangle. */
+/** A line in short strokes, as a height or an axis of symmetry is drawn. */
+export function dashes(hand: Hand, from: Point, to: Point): void {
+  const { random } = hand;
+  const [length, stepPx] = [distance(from, to), random.between(11, 26)];
+  const near = (px: number): Point => {
+    const [x, y] = mix(from, to, px / length);
+    return [x + random.jitter(0.7), y + random.jitter(0.7)];
+  };
+  for (let px = 0; px < length; px += stepPx * random.between(0.8, 1.2))
+    hand.draw([near(px), near(px + stepPx * random.between(0.35, 0.7))]);
+}
+
+/** A rough drawing: a few touching squares, a row of counters, a triangle or a divided plot. */
 export function doodle(hand: Hand, [left, top]: Point): void {
   const { random } = hand;
   const side = hand.style.sizePx * random.between(0.35, 0.95);
-  const kind = random.pick(['squares', 'squares', 'counters', 'triangle']);
+  const kind = random.pick(['squares', 'squares', 'counters', 'triangle', 'plot', 'plot']);
+  if (kind === 'plot') {
+    const box = { x: left, y: top, width: side * random.between(2, 4), height: side * random.between(1.5, 3) };
+    const [inset, count] = [random.pick([0, 0, 0.25]), random.integer(2, 6)];
+    const inner = random.pick([
+      [path(inset, 0, 1, 1)],
+      times(count, (i) => path(0, (i + 1) / count, (i + 1) / count, 0)),
+      times(count - 1, (i) => path((i + 1) / count, 0, (i + 1) / count, 1)).concat([path(0, 0.5, 1, 0.5)]),
+    ]);
+    for (const stroke of [path(inset, 0, 0, 1, 1, 1), path(inset, 0, 1 - inset, 0, 1, 1), ...inner])
+      hand.sketch(within(box, stroke).map(([x, y]) => [x + random.jitter(1.5), y + random.jitter(1.5)]));
+    return;
+  }
   if (kind === 'triangle') {
     const box = { x: left, y: top, width: side * 4, height: side * 2.5 };
     hand.sketch(within(box, path(0, 1, random.between(0, 1), 0, 1, 1 + random.jitter(0.06), -0.03, 1)));

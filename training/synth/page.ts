@@ -2,6 +2,7 @@ import { freeWriting, workingSpace } from './blocks/answers.ts';
 import { constructions, squaredPaper } from './blocks/drawings.ts';
 import { figureRow, largeFigures } from './blocks/figures.ts';
 import { characterSquares, grid, table } from './blocks/grids.ts';
+import { readings, spellings } from './blocks/letters.ts';
 import { pictureRow } from './blocks/ornaments.ts';
 import { heading, paragraph, passage, ruledLines, wordChoices, wordDrills } from './blocks/prose.ts';
 import {
@@ -21,9 +22,9 @@ import { crowd } from './crowd.ts';
 import { furnish } from './furniture.ts';
 import { type Point, path } from './geometry.ts';
 import type { Script } from './glyphs.ts';
-import { crampedStyle, Hand, neatStyle, randomStyle, smallStyle } from './hand.ts';
+import { copybookStyle, crampedStyle, Hand, neatStyle, randomStyle, smallStyle } from './hand.ts';
 import { Labels } from './labels.ts';
-import { cross, ring, slash, tick, underline } from './marks.ts';
+import { cross, ring, slash, tick, tickChain, underline, vee } from './marks.ts';
 import { Press } from './press.ts';
 import { Random, times } from './random.ts';
 import type { Block, Column, Sheet } from './sheet.ts';
@@ -60,14 +61,16 @@ const BLOCKS: [number, Block][] = [
   [2.2, passage],
   [1.8, wordChoices],
   [0.6, ({ random, emPx }) => emPx * random.between(1, 5)],
-  [5, choiceQuestion],
-  [2, trueOrFalse],
+  [6, choiceQuestion],
+  [2.5, trueOrFalse],
   [2.5, wordProblem],
   [3, scraps],
   [2.5, equations],
   [5, wordDrills],
-  [1.8, copiedText],
-  [0.2, answerCard],
+  [2.4, copiedText],
+  [1.3, readings],
+  [1.2, spellings],
+  [0.4, answerCard],
   [3, illustrated],
   [2.2, heading],
   [4.5, ruledLines],
@@ -79,37 +82,39 @@ const BLOCKS: [number, Block][] = [
   [0.8, largeDrills],
   [2.4, table],
   [1.6, characterSquares],
-  [5, figureRow],
-  [2.5, largeFigures],
-  [1.5, pictureRow],
+  [6, figureRow],
+  [1.8, largeFigures],
+  [2.2, pictureRow],
   [1.6, squaredPaper],
   [1.2, constructions],
 ];
 const PUPIL_STYLES = [
   [3, randomStyle],
   [4, crampedStyle],
-  [2.5, neatStyle],
-  [2, smallStyle],
+  [1.8, neatStyle],
+  [2.5, copybookStyle],
+  [1.5, smallStyle],
 ] as const;
-const ACCENTS = ['#d6246e', '#e0559a', '#0a8fd0', '#1f4fa8', '#2a9450', '#d8352a', '#e8791c', '#20a5a5'];
+const ACCENTS = ['#d6246e', '#e0559a', '#0a8fd0', '#1f4fa8', '#2a9450', '#d8352a', '#e8791c', '#20a5a5', '#8c3a2a'];
 
 /** Writing that lands anywhere, print or no print. */
 function scrawl(sheet: Sheet): void {
   const { random, pupil, teacher, emPx } = sheet;
   const anywhere = (): Point => [random.between(0, PAGE_SIDE_PX * 0.9), random.between(0, PAGE_SIDE_PX)];
-  times(random.pick([0, 0, 1, 1, 2]), () =>
+  times(random.pick([0, 0, 0, 1, 2]), () =>
     freeWriting(sheet, random.pick([pupil, teacher]), anywhere(), PAGE_SIDE_PX),
   );
   if (!sheet.marked) return;
   times(random.integer(0, 3), () => tick(teacher, anywhere(), emPx * random.between(2.5, 9)));
   times(random.integer(0, 3), () =>
-    random.pick([cross, cross, slash, tick, tick])(teacher, anywhere(), emPx * random.between(1, 5)),
+    random.pick([cross, cross, cross, slash, tick, vee])(teacher, anywhere(), emPx * random.between(1, 5)),
   );
   times(random.integer(0, 2), () => {
     const points = String(random.integer(-6, random.pick([12, 100])));
-    const score = teacher.write(points, anywhere(), emPx * random.between(1.8, 7));
+    const score = teacher.write(points, anywhere(), emPx * random.between(1.8, 5));
     if (random.chance(0.3)) random.pick([underline, ring])(teacher, score);
   });
+  if (random.chance(0.15)) tickChain(teacher, anywhere(), emPx * random.between(1, 2.5));
   if (random.chance(0.15)) {
     teacher.style.penWidthPx = emPx * random.between(0.15, 0.33);
     times(8, () => tick(teacher, anywhere(), emPx * random.between(0.9, 2)));
@@ -130,10 +135,10 @@ function fillColumn(sheet: Sheet, column: Column, newPupil: () => Hand): void {
   const { press, random } = sheet;
   const body = press.face;
   for (let { y } = column; y < PAGE_SIDE_PX - EM_PX; press.face = body) {
-    if (random.chance(0.2)) press.face = pageTypeface(random, EM_PX * random.between(0.8, 1.1));
-    if (random.chance(0.25)) sheet.pupil = newPupil();
+    if (random.chance(0.12)) press.face = pageTypeface(random, EM_PX * random.between(0.85, 1.1));
+    if (random.chance(0.2)) sheet.pupil = newPupil();
     // Pasted-in figures and tables come out paler than the text around them, as pencil does.
-    press.context.globalAlpha = random.chance(0.15) ? random.between(0.5, 0.8) : 1;
+    press.context.globalAlpha = random.chance(0.07) ? random.between(0.5, 0.8) : 1;
     y += random.weighted(BLOCKS)(sheet, { ...column, y });
   }
 }
@@ -146,11 +151,11 @@ export function synthesisePage(seed: number, { questions, newScript }: Sources):
   const newPupil = (): Hand =>
     new Hand(random, pupil, newScript(random), random.weighted(PUPIL_STYLES)(random, EM_PX), labels);
   const markerStyle = {
-    ...random.pick([randomStyle, crampedStyle])(random, EM_PX),
-    penWidthPx: EM_PX * 0.03 * 4.2 ** random.between(0, 1),
+    ...random.pick([randomStyle, crampedStyle, copybookStyle])(random, EM_PX),
+    penWidthPx: EM_PX * 0.033 * 3.6 ** random.between(0, 1),
   };
   const body = pageTypeface(random, EM_PX);
-  const press = new Press(PAGE_SIDE_PX, PAGE_SIDE_PX, body, random.between(1.1, 2.7), labels);
+  const press = new Press(PAGE_SIDE_PX, PAGE_SIDE_PX, body, 0.95 * 2.7 ** random.between(0, 1), labels);
   const sheet: Sheet = {
     random,
     corpus: new Corpus(random, questions),
@@ -191,6 +196,6 @@ export function synthesisePage(seed: number, { questions, newScript }: Sources):
   } else fill(marginPx, PAGE_SIDE_PX - marginPx - EM_PX * random.between(0.5, 2.5));
   furnish(sheet, marginPx);
   if (sheet.answered) scrawl(sheet);
-  if (sheet.answered && random.chance(0.55)) crowd(sheet, pupil, newPupil);
+  if (sheet.answered && random.chance(0.5)) crowd(sheet, pupil, newPupil);
   return layers();
 }

@@ -12,6 +12,8 @@ export interface Typeface {
   colour?: string;
   /** Extra room after each Chinese character, and half as much after others. */
   trackingEms?: number;
+  /** Makes every stroke this much wider, or narrower: printers have many more weights than our fonts do. */
+  swellEms?: number;
 }
 
 export interface Rule {
@@ -20,7 +22,7 @@ export interface Rule {
   colour?: string;
 }
 
-const RUNS = /[A-Za-z]+|[ -@[-~−]+|[^ -~−]+/gu;
+const RUNS = /[A-Za-zα-ω]+|[ -@[-~−]+|[^ -~−α-ω]+/gu;
 
 /** The middle of a line of print, where fraction bars lie, is this far above its baseline. */
 export const AXIS_EMS = 0.34;
@@ -47,12 +49,13 @@ export class Press {
   }
 
   text(text: string, [left, baseline]: Point, face: Partial<Typeface> = {}): Box {
-    const { emPx, colour = 'black' } = { ...this.face, ...face };
+    const { emPx, colour = 'black', swellEms = 0 } = { ...this.face, ...face };
     this.context.fillStyle = colour;
     let x = left;
     for (const run of text.match(RUNS) ?? []) {
       const width = this.load(run, face);
       this.context.fillText(run, x, baseline);
+      if (swellEms) this.edge(run, [x, baseline], Math.abs(swellEms) * emPx, swellEms > 0 ? colour : 'white');
       x += width;
     }
     const box = { x: left, y: baseline - emPx * 0.86, width: x - left, height: emPx };
@@ -71,6 +74,15 @@ export class Press {
     this.context.translate(x, y);
     this.context.rotate(2 * Math.PI * turns);
     this.context.translate(-x, -y);
+    const result = draw();
+    this.context.restore();
+    return result;
+  }
+
+  /** Leans all that `draw` prints forward, about the level `y`. */
+  slanted<T>(y: number, draw: () => T): T {
+    this.context.save();
+    this.context.transform(1, 0, -0.25, 1, 0.25 * y, 0);
     const result = draw();
     this.context.restore();
     return result;
@@ -125,6 +137,13 @@ export class Press {
     return this.context.canvas.data();
   }
 
+  private edge(run: string, [x, baseline]: Point, lineWidth: number, strokeStyle: string): void {
+    this.context.save();
+    Object.assign(this.context, { lineWidth, strokeStyle, lineJoin: 'round' }).setLineDash([]);
+    this.context.strokeText(run, x, baseline);
+    this.context.restore();
+  }
+
   /** Spaces, and the empty half of a full-width stop or bracket, are no part of a line. */
   private label(text: string, [left, baseline]: Point, right: number, face: Partial<Typeface>): void {
     if (!this.labels || !text.trim()) return;
@@ -150,10 +169,10 @@ export class Press {
   /** Selects the font for a run of one script, and returns the run's width. */
   private load(run: string, face: Partial<Typeface>): number {
     const { hanzi, latin, emPx, bold, italic, trackingEms = 0 } = { ...this.face, ...face };
-    const isLatin = /^[ -ɏ−]/.test(run);
+    const isLatin = /^[ -ɏ−α-ω]/.test(run);
     this.context.letterSpacing = `${(trackingEms * emPx * (isLatin ? 0.5 : 1)).toFixed(1)}px`;
     const families = isLatin ? `"${latin}", "${hanzi}"` : `"${hanzi}", "${latin}"`;
-    const slope = italic && /^[a-z]/i.test(run) ? 'italic' : '';
+    const slope = italic && /^[a-zα-ω]/i.test(run) ? 'italic' : '';
     this.context.font = `${slope} ${bold ? 'bold' : ''} ${Math.round(emPx)}px ${families}, "Noto Serif CJK JP"`.trim();
     return this.context.measureText(run).width;
   }

@@ -8,7 +8,6 @@ const HANZI: [number, string][] = [
   [4, 'AR PL SungtiL GB'],
   [1.5, 'AR PL UMing CN'],
   [4, 'AR PL KaitiM GB'],
-  [0.35, 'LXGW WenKai'],
   [1.5, 'Noto Sans CJK JP'],
   [0.7, 'WenQuanYi Micro Hei'],
 ];
@@ -18,9 +17,11 @@ const LATIN: [number, string][] = [
   [2, 'STIX'],
   [3, 'TeX Gyre Schola'],
   [0.5, 'TeX Gyre Pagella'],
+  [0.5, 'TeX Gyre Bonum'],
+  [1.2, 'Latin Modern Roman'],
   [2.5, 'Liberation Sans'],
   [0.5, 'TeX Gyre Adventor'],
-  [0.4, 'Andika'],
+  [0.2, 'Andika'],
   [0.2, 'Liberation Mono'],
 ];
 
@@ -28,15 +29,23 @@ const LATIN: [number, string][] = [
 const MAINLAND = ['FandolSong', 'FandolSong', 'FandolSong', 'FandolKai', 'FandolKai', 'FandolFang', 'FandolHei'];
 
 /** Print that looks most like handwriting. */
-export function brushFace(random: Random): string {
-  return systemFont(random.pick(['AR PL KaitiM GB', 'FandolKai', 'FandolKai', 'FandolFang']));
+export function brushFace(random: Random): Partial<Typeface> {
+  const hanzi = systemFont(random.pick(['AR PL KaitiM GB', 'AR PL KaitiM GB', 'FandolKai', 'FandolKai', 'FandolFang']));
+  return { hanzi, swellEms: random.pick([0, random.between(0, 0.035)]) };
+}
+
+/** Even strokes, as thin as a pen's or as thick as a crayon's. */
+export function sansFace(random: Random): Partial<Typeface> {
+  const hanzi = systemFont(random.pick(['Noto Sans CJK JP', 'WenQuanYi Micro Hei', 'FandolHei']));
+  return { hanzi, latin: hanzi, bold: false, swellEms: random.between(-0.02, 0.03) };
 }
 
 /** A body face as a school's printer sets it, often with its characters spaced out. */
 export function pageTypeface(random: Random, emPx: number): Typeface {
   const face = randomTypeface(random, emPx, 'body');
   const hanzi = random.chance(0.5) ? systemFont(random.pick(MAINLAND)) : face.hanzi;
-  return { ...face, hanzi, trackingEms: random.pick([0, 0, 0.03, 0.06, 0.1, random.between(0, 0.3)]) };
+  const trackingEms = random.pick([0, 0, 0.03, 0.06, 0.1, random.between(0, 0.3)]);
+  return { ...face, hanzi, trackingEms, swellEms: random.chance(0.25) ? random.between(0, 0.025) : 0 };
 }
 
 export function randomTypeface(random: Random, emPx: number, use: 'body' | 'heading'): Typeface {

@@ -1,7 +1,21 @@
 import { type Box, centre, type Point, path } from '../geometry.ts';
 import { isHanzi } from '../glyphs.ts';
 import type { Hand } from '../hand.ts';
-import { arrow, boxIn, cross, doodle, halfTick, ring, scribble, slash, strike, tick, underline } from '../marks.ts';
+import {
+  arrow,
+  boxIn,
+  cross,
+  doodle,
+  halfTick,
+  ring,
+  scribble,
+  slash,
+  strike,
+  tick,
+  underline,
+  underscore,
+  vee,
+} from '../marks.ts';
 import { times } from '../random.ts';
 import type { Block, Sheet } from '../sheet.ts';
 
@@ -16,11 +30,14 @@ export function review({ random, pupil, teacher, corpus, emPx, marked }: Sheet, 
   if (!random.chance(marked)) return;
   const at: Point = [box.x + box.width * random.between(0.3, 1.2), box.y + box.height * random.between(0.6, 1.5)];
   if (random.chance(0.42)) {
-    tick(teacher, at, emPx * random.pick([0.7, 1, 1.4, 2, 2.6, 4]));
+    if (random.chance(0.25)) vee(teacher, at, emPx * random.between(0.7, 2));
+    else tick(teacher, at, emPx * random.pick([0.7, 1, 1.4, 2, 2.6, 4]));
+    // An answer that was ringed and then corrected has both marks.
+    if (random.chance(0.08)) ring(teacher, box);
     return;
   }
   random.weighted<() => void>([
-    [6, () => cross(teacher, random.pick([at, centre(box)]), emPx * random.between(0.7, 2.2))],
+    [6, () => cross(teacher, random.pick([at, centre(box)]), emPx * 0.55 * 6 ** random.between(0, 1))],
     [
       2,
       () =>
@@ -30,9 +47,10 @@ export function review({ random, pupil, teacher, corpus, emPx, marked }: Sheet, 
           emPx * random.between(1.6, 3),
         ),
     ],
-    [2, () => slash(teacher, centre(box), emPx * random.between(1.2, 3))],
+    [2.5, () => slash(teacher, centre(box), emPx * random.between(1, 3))],
+    [0.7, () => teacher.write(random.pick('AABCD48?'), [box.x, box.y + box.height], emPx * random.between(1.2, 2.4))],
     [0.7, () => halfTick(teacher, at, emPx * random.between(1.2, 3))],
-    [3.5, () => random.pick([ring, ring, ring, strike, underline])(teacher, box)],
+    [3.5, () => random.pick([ring, ring, ring, ring, strike, underline, underscore])(teacher, box)],
   ])();
   const beside: Point = [box.x + box.width + emPx * random.between(0.6, 2), at[1] + random.jitter(emPx * 0.6)];
   const stacked: Point = [box.x + random.jitter(emPx), box.y + box.height * random.pick([0, 0.5, 1.9])];
@@ -72,10 +90,10 @@ export function annotate(sheet: Sheet, box: Box): void {
   random.weighted<() => unknown>([
     [4, () => ring(hand, { ...box, width: Math.min(box.width, emPx * 5) })],
     [0.8, () => boxIn(hand, { ...box, width: Math.min(box.width, emPx * 4) })],
-    [box.width > emPx * 2 ? 6 : 1, () => underline(hand, box)],
+    [box.width > emPx * 2 ? 7 : 1.5, () => random.pick([underline, underline, underscore])(hand, box)],
     [1.5, () => strike(hand, { ...box, width: Math.min(box.width, emPx * 4) })],
-    [2, () => tick(hand, [x, y + emPx * 0.5], emPx * random.between(0.7, 1.6))],
-    [1, () => cross(hand, [x, y], emPx * random.between(0.7, 1.4))],
+    [2, () => random.pick([tick, tick, vee])(hand, [x, y + emPx * 0.5], emPx * random.between(0.7, 1.6))],
+    [1.5, () => random.pick([cross, slash])(hand, [x, y], emPx * random.between(0.7, 1.4))],
     [2, () => hand.write(corpus.shortAnswer(), [box.x, box.y + random.jitter(emPx * 0.2)], hand.style.sizePx * 0.75)],
     [
       1.5,
@@ -85,6 +103,7 @@ export function annotate(sheet: Sheet, box: Box): void {
           y + emPx * random.between(0.2, 1.4),
         ]),
     ],
+    [0.4, () => hand.write(random.pick(['正', '正正', '正丅', '正一', '下']), [box.x, box.y + emPx * 1.85], emPx)],
     [0.6, () => doodle(hand, [box.x + box.width, y])],
     [0.5, () => hand.write(random.pick('☆△○□'), [x - emPx / 2, y + emPx / 2], emPx * random.between(1.3, 2))],
     [0.4, () => arrow(hand, [x, y], [x + random.jitter(emPx * 3), y + random.pick([-2, 2]) * emPx])],
@@ -148,13 +167,36 @@ export function fractionLine(hand: Hand, [left, baseline]: Point): void {
   );
 }
 
+/** An older pupil's formula: letters with powers and indices, some of them stacked or cancelled. */
+function formulaLine({ random, corpus }: Sheet, hand: Hand, [left, baseline]: Point): void {
+  const { sizePx } = hand.style;
+  const term = ([x, y]: Point): number => {
+    const base = hand.write(corpus.term() + random.pick(['', '', ...'mgrvRFSah']), [x, y]);
+    if (random.chance(0.1)) strike(hand, base);
+    const index: Point = [x + base.width, y + sizePx * random.pick([-0.45, -0.45, 0.1])];
+    return base.width + (random.chance(0.4) ? hand.write(random.pick('12223'), index, sizePx * 0.55).width : 0);
+  };
+  let x = left;
+  hand.line(baseline, () =>
+    times(random.integer(2, 4), (i) => {
+      if (i) x += hand.write(random.pick([...'==+-', ' = ']), [x, baseline]).width;
+      const isStacked = random.chance(0.35);
+      const rows = isStacked ? [-0.55, 0.5] : [0];
+      const width = Math.max(...rows.map((row) => term([x, baseline + row * sizePx])));
+      const bar = baseline - sizePx * 0.35;
+      if (isStacked) hand.sketch(path(x - 3, bar, x + width + 3, bar + random.jitter(2)));
+      x += width + 4;
+    }),
+  );
+}
+
 /** Handwriting with no printed frame: lines of working, column sums, fractions or a rough drawing. */
 export function freeWriting(sheet: Sheet, hand: Hand, [x, y]: Point, rightPx: number): number {
   const { random, corpus } = sheet;
   const { sizePx } = hand.style;
-  const kind = random.chance(0.55)
+  const kind = random.chance(0.5)
     ? 'lines'
-    : random.pick(['column', 'column', 'fractions', 'fractions', 'framed', 'doodle']);
+    : random.pick(['column', 'column', 'fractions', 'fractions', 'formulas', 'formulas', 'framed', 'doodle']);
   if (kind === 'doodle') {
     doodle(hand, [x, y + 8]);
     hand.write(corpus.hanzi(2), [x, y + sizePx * 2.9]);
@@ -165,14 +207,15 @@ export function freeWriting(sheet: Sheet, hand: Hand, [x, y]: Point, rightPx: nu
     review(sheet, box);
     return box.height;
   }
-  const pitchPx = sizePx * (kind === 'fractions' ? 2.1 : random.between(0.9, 1.5));
+  const pitchPx = sizePx * (kind === 'fractions' || kind === 'formulas' ? 2.1 : random.between(0.9, 1.5));
   const lines = random.integer(1, kind === 'lines' ? 4 : 2);
   for (let line = 0; line < lines; line++) {
     const start: Point = [x + random.jitter(sizePx * 0.4), y + (line + 0.8) * pitchPx];
     if (kind === 'fractions') fractionLine(hand, start);
+    else if (kind === 'formulas') formulaLine(sheet, hand, start);
     else if (kind === 'lines') review(sheet, hand.write(corpus.workingLine(), start, sizePx, rightPx));
     else {
-      const box = hand.write(corpus.shortAnswer(), start);
+      const box = hand.write(random.pick([corpus.shortAnswer(), corpus.hanzi(2)]), start);
       random.pick([ring, boxIn])(hand, box);
     }
   }

@@ -1,12 +1,18 @@
 import { arc, type Box, centre, mix, outline, type Point, path, resample, smooth, within } from '../geometry.ts';
 import { join, scribble } from '../marks.ts';
-import { times } from '../random.ts';
+import type { Rule } from '../press.ts';
+import { type Random, times } from '../random.ts';
 import type { Figure, Sheet } from '../sheet.ts';
-import { brushFace } from '../typefaces.ts';
+import { brushFace, sansFace } from '../typefaces.ts';
 import { answerIn } from './answers.ts';
 import { grid } from './grids.ts';
 import { UNDER_BRACE } from './maths.ts';
 import { cartoon, shade } from './pictures.ts';
+
+export function dashed(random: Random): Rule {
+  const lengthPx = random.between(4, 16);
+  return { dash: [lengthPx, lengthPx * random.between(0.35, 0.9)], widthPx: random.between(1.1, 2.8) };
+}
 
 export function printedArrow({ press, random }: Sheet, from: Point, to: Point): void {
   const [heading, length] = [Math.atan2(to[1] - from[1], to[0] - from[0]), random.between(9, 18)];
@@ -25,18 +31,18 @@ export function label({ press, random, corpus, emPx }: Sheet, at: Point): Box {
     italic: random.chance(0.7),
     bold: random.chance(0.35),
     emPx: emPx * random.between(0.65, 1),
-    ...(random.chance(0.4) && { hanzi: brushFace(random) }),
+    ...random.pick([{}, {}, brushFace(random), brushFace(random), sansFace(random)]),
   };
   const text = random.pick([
     random.pick('ABCDEFGMNOPSabcdlhrxy'),
     random.pick('甲乙丙北东①②③④123?αβθ'),
     corpus.prose(random.integer(1, 3)),
     corpus.hanzi(random.integer(2, 4)) + random.pick(['', '', `/${corpus.prose(1)}`]),
-    corpus.number() + random.pick(['', '°', ' cm', ' m', '米', '元', '人', '%']),
+    corpus.number() + random.pick(['', '°', ' cm', ' m', '米', '分米', '元', '人', '%']),
     random.pick(['S₁', 'S₂', 'R₁', 'L₂', 'F₁', 'l₂', "A'", "B'", '(人)', 't/s', '(1)', '(图2)']),
   ]);
-  if (random.chance(0.93)) return press.centred(text, at, face);
-  return press.turned(at, random.pick([-0.25, random.jitter(0.06)]), () => press.centred(text, at, face));
+  if (random.chance(0.88)) return press.centred(text, at, face);
+  return press.turned(at, random.pick([-0.25, -0.25, 0.25, random.jitter(0.06)]), () => press.centred(text, at, face));
 }
 
 /** The lengths, angles and points that a pupil notes on a figure. */
@@ -192,7 +198,7 @@ export const shapes: Figure = (sheet, box) => {
       path(0, 1, random.between(0, 1), 0, 1, random.between(0.6, 1), 0, 1),
       path(0, 1, 0.3, 0.3, 1.1, 0.3, 0.8, 1, 0, 1),
     ]);
-    press.line(within(cell, shape), { dash: random.pick([[], [], [], [9, 4]]), widthPx: random.between(1.1, 3) });
+    press.line(within(cell, shape), random.chance(0.3) ? dashed(random) : { widthPx: random.between(1.1, 3) });
     if (random.chance(0.3)) label(sheet, centre(cell));
   });
   if (random.chance(0.4)) press.line(within(box, path(0, 0, 0, 1, 1, 1)));
@@ -243,14 +249,15 @@ export const contours: Figure = (sheet, box) => {
 };
 
 /** The ruled bars and braces that a pupil draws to think a word problem through. */
-export const drawnBars: Figure = ({ random, corpus, pupil, emPx }, { x, y, width }) => {
+export const drawnBars: Figure = ({ random, corpus, emPx, ...sheet }, { x, y, width }) => {
+  const hand = random.chance(0.7) ? sheet.pupil : sheet.teacher;
   times(2, (row) => {
     const level = y + (row + 0.8) * emPx * 1.9;
-    const name = pupil.write(`${corpus.hanzi(random.integer(1, 3))}:`, [x, level + 6]);
+    const name = hand.write(`${corpus.hanzi(random.integer(1, 3))}:`, [x, level + 6]);
     const [left, length, parts] = [x + name.width + 6, width * random.between(0.25, 0.6), random.integer(1, 4)];
-    pupil.draw(path(left, level, left + length, level + random.jitter(2)), 0);
+    hand.draw(path(left, level, left + length, level + random.jitter(2)), 0);
     times(parts + 1, (i) =>
-      pupil.sketch(
+      hand.sketch(
         path(
           left + (i * length) / parts + random.jitter(1),
           level - random.between(6, 12),
@@ -260,6 +267,6 @@ export const drawnBars: Figure = ({ random, corpus, pupil, emPx }, { x, y, width
       ),
     );
     if (random.chance(0.5))
-      pupil.sketch(within({ x: left, y: level - 10, width: length, height: -emPx * 0.5 }, UNDER_BRACE));
+      hand.sketch(within({ x: left, y: level - 10, width: length, height: -emPx * 0.5 }, UNDER_BRACE));
   });
 };

@@ -1,8 +1,9 @@
 import { arc, type Box, centre, distance, mix, outline, type Point, path, type Stroke, within } from '../geometry.ts';
 import type { Hand } from '../hand.ts';
-import { join, scribble } from '../marks.ts';
+import { dashes, join, scribble } from '../marks.ts';
 import { times } from '../random.ts';
 import type { Block, Figure } from '../sheet.ts';
+import { brushFace } from '../typefaces.ts';
 import { review } from './answers.ts';
 import { label } from './diagrams.ts';
 import { grid } from './grids.ts';
@@ -25,7 +26,11 @@ export const squared: Figure = (sheet, box) => {
   const { press, random, corpus, emPx } = sheet;
   const side = emPx * random.between(0.8, 1.6);
   const [across, down] = [Math.max(2, Math.floor(box.width / side)), Math.max(2, Math.floor(box.height / side))];
-  const lines = { widthPx: press.ruleWidthPx * random.between(0.6, 1.4), dash: random.pick([[], [], [], [5, 4]]) };
+  const lines = {
+    widthPx: press.ruleWidthPx * random.between(0.6, 1.4),
+    dash: random.pick([[], [], [], [5, 4], [2, 3]]),
+    colour: sheet.accent,
+  };
   grid(press, { ...box, width: across * side, height: down * side }, across, down, lines);
   const node = (): Point => [box.x + random.integer(0, across) * side, box.y + random.integer(0, down) * side];
   const polygon = (): Stroke => {
@@ -33,7 +38,13 @@ export const squared: Figure = (sheet, box) => {
     const corners = times(random.integer(3, 4), (): Point => [left + random.integer(0, room) * side, node()[1]]);
     return [...corners, corners[0]!];
   };
+  const placeFace = { ...brushFace(random), emPx: emPx * 0.9 };
+  const isLying = random.chance(0.3);
   const bar = (): Box => {
+    if (isLying) {
+      const y = box.y + random.integer(0, down - 1) * side;
+      return { x: box.x, y, width: random.integer(1, across) * side, height: side };
+    }
     const height = random.integer(1, random.pick([2, down])) * side;
     return { x: box.x + random.integer(0, across - 1) * side, y: box.y + down * side - height, width: side, height };
   };
@@ -41,18 +52,20 @@ export const squared: Figure = (sheet, box) => {
   times(random.chance(0.6) ? some(5) : 0, () => {
     const [x, y] = node();
     if (random.chance(0.7)) press.fill(arc([x, y], random.between(3, 6)), 'black');
-    label(sheet, [x, y - emPx * 0.7]);
+    if (random.chance(0.15)) press.centred(random.pick('①②③④'), [x + emPx, y]);
+    else if (random.chance(0.5)) label(sheet, [x, y - emPx * 0.7]);
+    else press.centred(corpus.hanzi(random.integer(2, 4)), [x, y - emPx * 0.7], placeFace);
   });
   if (random.chance(0.6)) {
     for (const corners of times(1 + some(1), polygon)) {
-      press.line(corners, { widthPx: lines.widthPx * random.between(1.3, 2.8) });
+      press.line(corners, { widthPx: lines.widthPx * random.between(1.3, 3.4) });
       for (const [x, y] of corners.slice(random.integer(1, 5)))
         press.text(random.pick('ABCDEFGHO①②'), [x + 2, y - 2], { italic: true });
     }
   } else if (random.chance(0.35)) times(3, () => shade(sheet, outline(bar())));
   if (!random.chance(sheet.answered * 0.85)) return;
 
-  const hand = random.chance(0.85) ? sheet.pupil : sheet.teacher;
+  const hand = random.chance(0.75) ? sheet.pupil : sheet.teacher;
   const [barred, ruled] = [random.chance(0.35), random.chance(0.55)];
   times(1 + some(2), () => {
     const drawn = bar();
@@ -103,7 +116,8 @@ export const constructions: Block = (sheet, { x, y, width }) => {
     if (!random.chance(sheet.answered)) continue;
     for (const stroke of strokes) {
       const [u, v] = stroke[1]!;
-      rule(pupil, stroke);
+      if (stroke.length === 2 && random.chance(0.5)) dashes(pupil, stroke[0]!, stroke[1]!);
+      else rule(pupil, stroke);
       if (random.chance(0.6)) pupil.sketch(path(u, v - 13, u + 13, v - 13, u + 13, v));
     }
     times(random.integer(0, 2), () => {

@@ -1,5 +1,5 @@
 import { arc, centre, mix, outline, type Point, path, type Stroke, within } from '../geometry.ts';
-import { join, ring } from '../marks.ts';
+import { dashes, join, ring } from '../marks.ts';
 import { times } from '../random.ts';
 import type { Block, Figure } from '../sheet.ts';
 import {
@@ -7,6 +7,7 @@ import {
   chart,
   circuit,
   contours,
+  dashed,
   flowChart,
   label,
   noteOn,
@@ -20,7 +21,6 @@ import { brackets } from './inlines.ts';
 import { brace, bubble, ornateFrame, scene, vignette } from './ornaments.ts';
 import { cartoon, shade } from './pictures.ts';
 
-const DASHED = { dash: [7, 5] };
 const HAIRLINE = { widthPx: 1.1, colour: '#444' };
 
 const polygon: Figure = (sheet, box) => {
@@ -46,15 +46,26 @@ const polygon: Figure = (sheet, box) => {
   if (inscribed) press.line(circle, { widthPx });
   press.line(random.chance(0.8) ? [...corners, corners[0]!] : corners, { widthPx });
   times(random.integer(0, 3), () =>
-    press.line([random.pick(corners), onEdge()], random.pick([DASHED, { widthPx }, { widthPx }, HAIRLINE])),
+    press.line([random.pick(corners), onEdge()], random.pick([dashed(random), { widthPx }, { widthPx }, HAIRLINE])),
   );
+  const face = { italic: random.chance(0.85), bold: random.chance(0.3), emPx: emPx * random.between(0.7, 1.05) };
+  const names = random.pick(['ABCDE', 'ABCDE', 'OPQMN', 'EFGHO']);
   corners.forEach((corner, i) => {
-    press.centred('ABCDE'[i]!, mix(middle, corner, 1 + (emPx * 1.1) / box.height), { italic: true, emPx: emPx * 0.85 });
+    press.centred(names[i]!, mix(middle, corner, 1 + (emPx * 1.1) / box.height), face);
   });
+  if (!inscribed && random.chance(0.25)) {
+    const [x, y] = [corners[2]![0], corners[0]![1]];
+    press.line([corners[2]!, [x, y]], dashed(random));
+    press.line(path(x, y - 11, x - 11, y - 11, x - 11, y));
+  }
   if (random.chance(0.4)) label(sheet, mix(middle, onEdge(), random.between(0, 0.8)));
   if (!random.chance(sheet.answered * 0.75)) return;
   times(random.integer(0, 1), () => join(pupil, random.pick(corners), onEdge()));
-  if (random.chance(0.5)) pupil.sketch([corners[2]!, [corners[2]![0] + random.jitter(5), corners[0]![1]]]);
+  if (random.chance(0.5)) {
+    const [x, y] = [corners[2]![0] + random.jitter(5), corners[0]![1]];
+    random.pick([join, dashes])(pupil, corners[2]!, [x, y]);
+    if (random.chance(0.6)) pupil.sketch(path(x, y - 13, x + 13, y - 13, x + 13, y));
+  }
   times(random.integer(1, 3), () => {
     const [corner, turn] = [random.pick(corners), random.between(0, 1)];
     if (random.chance(0.5)) pupil.sketch(arc(corner, emPx * 0.6, emPx * 0.6, turn, turn + 0.25));
@@ -98,7 +109,7 @@ const solid: Figure = ({ press, random, corpus, emPx }, box) => {
       box,
       stroke.map(([x, y]) => [(lying ? y : x) * size, (lying ? x : y) * size]),
     );
-  if (random.chance(0.5)) press.line(placed(hidden!), DASHED);
+  if (random.chance(0.5)) press.line(placed(hidden!), dashed(random));
   for (const stroke of seen) press.line(placed(stroke));
   if (size < 1) press.line(arc([box.x + box.width * 0.75, box.y + box.height * 0.8], emPx * random.between(0.5, 1)));
   if (random.chance(0.5)) press.centred(`${corpus.number()}cm`, centre(box), { emPx: emPx * 0.75 });
@@ -195,7 +206,7 @@ export const FIGURES: [number, [Figure, number]][] = [
   [1.2, [bubble, 1.5]],
   [1.2, [labelled(scene), 1.4]],
   [4, [labelled(vignette), 1.6]],
-  [0.5, [ornateFrame, 2]],
+  [0.9, [ornateFrame, 2]],
   [0.7, [brace, 1.4]],
   [1, [labelled(strip), 1]],
   [2.5, [picture, 0.9]],

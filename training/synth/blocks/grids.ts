@@ -1,7 +1,7 @@
 import { type Box, centre, outline, path, within } from '../geometry.ts';
 import type { Press, Rule } from '../press.ts';
 import { times } from '../random.ts';
-import { type Block, printLine } from '../sheet.ts';
+import { type Block, type Figure, printLine } from '../sheet.ts';
 import { annotate, answerIn } from './answers.ts';
 import { cartoon } from './pictures.ts';
 
@@ -17,6 +17,14 @@ export function grid(press: Press, box: Box, across: number, down: number, rule:
     height,
   }));
 }
+
+/** A table's first cell, which names its rows and its columns on either side of a diagonal. */
+const corner: Figure = ({ press, random, corpus, emPx }, cell) => {
+  for (const end of random.pick([path(1, 1), path(1, 1), path(0.6, 1, 1, 0.55)]))
+    press.line(within(cell, [[0, 0], end]));
+  for (const at of within(cell, path(0.25, 0.75, 0.75, 0.25)))
+    press.centred(corpus.hanzi(random.integer(1, 2)), at, { emPx: emPx * 0.7 });
+};
 
 export const table: Block = (sheet, { x, y, width }) => {
   const { press, random, corpus, emPx, accent } = sheet;
@@ -34,7 +42,7 @@ export const table: Block = (sheet, { x, y, width }) => {
     const text = random.chance(header ? 0.7 : 0.15)
       ? corpus.prose(random.integer(1, Math.floor(cellEms - 0.2)))
       : corpus.number().slice(0, 3) + unit;
-    if (i === 0 && random.chance(0.3)) press.line(within(cell, path(0, 0, 1, 1)));
+    if (i === 0 && random.chance(0.4)) corner(sheet, cell);
     else if (header && random.chance(0.08)) cartoon(sheet, { ...cell, x: cell.x + (cell.width - cell.height) / 2 });
     else if (random.chance(header ? emptyShare / 5 : emptyShare)) answerIn({ ...sheet, answered }, cell, text);
     else {

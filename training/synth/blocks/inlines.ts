@@ -150,7 +150,7 @@ export const lookalike: Inline = (sheet, [x, y]) => {
   const box = press.text(
     text,
     [x, y],
-    random.pick([{}, { italic: true }, { hanzi: brushFace(random) }, { bold: true, hanzi: 'Noto Sans CJK JP' }]),
+    random.pick([{}, { italic: true }, brushFace(random), { bold: true, hanzi: 'Noto Sans CJK JP' }]),
   );
   const { width } = box;
   if (random.chance(0.2)) annotate(sheet, box);

@@ -14,7 +14,9 @@ export function fraction(sheet: Sheet, [x, y]: Point, algebraShare = 0.2): numbe
   const { press, random, corpus } = sheet;
   const emPx = sheet.emPx * random.pick([1, 1, 1.1, 0.9, 0.75]);
   const part = (): string =>
-    random.chance(1 - algebraShare) ? String(random.integer(1, random.pick([9, 24]))) : corpus.polynomial();
+    random.chance(1 - algebraShare)
+      ? String(random.integer(1, random.pick([9, 24])))
+      : random.pick([corpus.polynomial(), corpus.polynomial(), 'π', random.pick('abltn')]);
   const [above, below] = [part(), part()];
   const face = { ...ITALIC, emPx };
   const bar = y - sheet.emPx * 0.32;
@@ -56,6 +58,19 @@ const bracketedFraction: Inline = (sheet, [x, y]) => {
   press.line(arc([right - emPx * 0.3, y - emPx * 0.32], emPx * 0.6, emPx * 1.15, -0.16, 0.16), rule);
   return right + emPx * 0.4 - x;
 };
+
+/** Maths in brackets of the text's own size, just where an answer would be. Only a `tall` one holds a fraction. */
+export function aside(sheet: Sheet, [left, y]: Point, tall: boolean): number {
+  const { press, random, corpus } = sheet;
+  const letter = (): string => random.pick('θφφωαβππλltbkmnx');
+  const sign = (): string => corpus.spell(random.pick('<>≤+-=,'));
+  let x = left + press.text(random.pick(['(', '(', '( ', '(−', 'f(', 'sin(']), [left, y], ITALIC).width;
+  const lead = random.pick([letter(), `|${letter()}|`, String(random.integer(0, 9))]) + sign();
+  if (!tall || random.chance(0.4)) x += press.text(lead, [x, y], ITALIC).width;
+  x += tall ? fraction(sheet, [x, y]) : press.text(letter(), [x, y], ITALIC).width;
+  if (random.chance(0.3)) x += press.text(sign() + letter(), [x, y], ITALIC).width;
+  return x - left + press.text(')', [x, y]).width;
+}
 
 /** Two equations or inequalities behind one brace. */
 export const system: Inline = ({ press, random, corpus, emPx }, [x, y]) => {

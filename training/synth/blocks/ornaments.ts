@@ -90,12 +90,12 @@ export const pictureRow: Block = (sheet, { x, y, width }) => {
 /** A word bank in a wavy or zigzag border. */
 export const ornateFrame: Figure = ({ press, random, corpus, emPx, accent }, box) => {
   const frame = { ...box, height: emPx * random.between(1.8, 2.6) };
-  const [pace, swing] = [random.between(0.2, 0.9), random.between(1.5, 5)];
+  const [pace, swing] = [random.between(0.15, 0.8), random.between(1.5, 6)];
   const border = resample(outline(frame), 1).map(([x, y], i): Point => {
     const offset = Math.sin(i * pace) * swing;
     return y > frame.y && y < frame.y + frame.height - 0.01 ? [x + offset, y] : [x, y + offset];
   });
-  press.line(border, { colour: accent, dash: random.pick([[], [8, 3], [3, 3]]) });
+  press.line(border, { colour: accent, dash: random.pick([[], [8, 3], [3, 3], [2, 3]]) });
   press.centred(`A. ${corpus.word()}`, centre(frame));
 };
 

@@ -1,8 +1,8 @@
 import { arc, type Box, centre, type Point, path } from '../geometry.ts';
-import { ring, underline } from '../marks.ts';
+import { ring, underline, underscore } from '../marks.ts';
 import { times } from '../random.ts';
 import { type Block, type Column, printLine, type Sheet } from '../sheet.ts';
-import { brushFace, randomTypeface } from '../typefaces.ts';
+import { brushFace, randomTypeface, sansFace } from '../typefaces.ts';
 import { annotate, highlight, review } from './answers.ts';
 import {
   answerLine,
@@ -15,7 +15,7 @@ import {
   missingLetters,
   sequence,
 } from './inlines.ts';
-import { expression, fraction, system } from './maths.ts';
+import { aside, expression, fraction, system } from './maths.ts';
 import { cartoon } from './pictures.ts';
 
 function emphasise({ press, random, emPx }: Sheet, box: Box): void {
@@ -23,7 +23,7 @@ function emphasise({ press, random, emPx }: Sheet, box: Box): void {
   const wave = (i: number): Point => [box.x + i, y + Math.sin((i * 14) / emPx) * emPx * 0.07];
   random.pick([
     () => press.line(path(box.x, y, box.x + box.width, y)),
-    () => press.line(times(Math.ceil(box.width), wave)),
+    () => press.line(times(Math.ceil(box.width), wave), { dash: random.pick([[], [], [2, 3]]) }),
     () =>
       times(Math.min(4, box.width / emPx), (i) => press.fill(arc([box.x + (i + 0.5) * emPx, y], emPx / 13), 'black')),
   ])();
@@ -42,7 +42,7 @@ function words(sheet: Sheet, at: Point, topic: Topic, roomPx: number): number {
     : corpus.chinese(random.integer(2, topic === 'maths' ? 7 : 14));
   const text = clip(sheet, topic === 'english' ? `${corpus.english(random.integer(8, 40))} ` : chinese, roomPx);
   const box = press.text(text || '.', at, random.chance(0.08) ? { colour: accent, bold: random.chance(0.5) } : {});
-  if (random.chance(0.07)) emphasise(sheet, box);
+  if (random.chance(0.09)) emphasise(sheet, box);
   if (random.chance(0.18)) annotate(sheet, { ...box, width: Math.min(box.width, emPx * random.pick([1, 2, 4, 14])) });
   return box.width;
 }
@@ -106,6 +106,7 @@ export function flow(sheet: Sheet, column: Column, { topic, lines, gaps, opening
       [0.6 * gaps, sequence],
       [maths ? 0 : 2 * gaps, choices],
       [2.5, lookalike],
+      [maths ? 3 : 0, (_, at) => aside(sheet, at, tall)],
       [0.4, counters],
       [tall ? 4 : 0, fraction],
       [tall ? 1 : 0, system],
@@ -144,7 +145,9 @@ export const paragraph: Block = (sheet, column) => {
 export const passage: Block = (sheet, { x, y, width }) => {
   const { press, random, corpus, emPx } = sheet;
   const english = random.chance(0.25);
-  const face = random.chance(0.75) ? { hanzi: brushFace(random), italic: random.chance(0.15) } : {};
+  const face = random.chance(0.75)
+    ? { ...brushFace(random), italic: random.chance(0.15) }
+    : random.pick([{}, sansFace(random)]);
   const pitchPx = emPx * random.between(1.2, 1.7);
   const [lines, ruled] = [random.integer(2, 4), random.chance(0.2)];
   times(lines, (line) => {
@@ -152,7 +155,8 @@ export const passage: Block = (sheet, { x, y, width }) => {
     const box = press.text(clip(sheet, text, width), [x, y + (line + 0.8) * pitchPx], face);
     const part = { ...box, x: x + box.width * random.between(0, 0.4), width: box.width * random.between(0.2, 0.6) };
     if (ruled) emphasise(sheet, box);
-    else if (random.chance(sheet.answered * 0.35)) underline(random.chance(0.75) ? sheet.pupil : sheet.teacher, part);
+    else if (random.chance(sheet.answered * 0.35))
+      random.pick([underline, underscore])(random.chance(0.6) ? sheet.pupil : sheet.teacher, part);
     if (random.chance(sheet.answered * 0.2)) highlight(sheet, part);
   });
   return (lines + 0.15) * pitchPx;
@@ -236,14 +240,13 @@ export const heading: Block = (sheet, { x, y, width }) => {
     if (style === 'framed') context.stroke();
     else context.fill();
   }
-  press.context.save();
-  if (random.chance(0.25)) press.context.transform(1, 0, -0.25, 1, 0.25 * centre(banner)[1], 0);
+  const set = (): Box =>
+    press.centred(text, centre(banner), style === 'reversed' ? { ...face, colour: 'white' } : face);
   printLine({ ...sheet, emPx }, centre(banner)[1] + emPx * 0.36, () => {
-    const box = press.centred(text, centre(banner), style === 'reversed' ? { ...face, colour: 'white' } : face);
+    const box = random.chance(0.25) ? press.slanted(centre(banner)[1], set) : set();
     if (style === 'plain' && random.chance(0.5))
-      press.text(corpus.points(), [box.x + box.width, box.y + emPx * 0.86], { hanzi: brushFace(random) });
+      press.text(corpus.points(), [box.x + box.width, box.y + emPx * 0.86], brushFace(random));
   });
-  press.context.restore();
   if (random.chance(0.25)) cartoon(sheet, { x: left - emPx * 2.4, y, width: emPx * 1.7, height: emPx * 1.7 });
   return emPx * 1.85;
 };
@@ -254,7 +257,7 @@ export const ruledLines: Block = (sheet, column) => {
   const staves = random.chance(0.2);
   const pitchPx = staves ? emPx * 2.4 : Math.max(sheet.linePitchPx, emPx * 1.35);
   const rule = {
-    dash: random.pick([[], [], [], [], [], [6, 4], [2, 3]]),
+    dash: random.pick([[], [], [], [], [], [6, 4], [2, 3], [16, 8]]),
     colour: random.pick([accent, accent, accent, '#666', '#999']),
     widthPx: press.ruleWidthPx * random.between(0.7, 1.5),
   };

@@ -195,7 +195,8 @@ export const copiedText: Block = (sheet, { x, y, width }) => {
   const [lines, pitchPx, english] = [random.integer(2, 4), sizePx * random.between(1.05, 1.9), random.chance(0.2)];
   times(lines, (line) => {
     const text = english ? corpus.english(70) : random.pick([corpus.chinese(30), corpus.prose(30)]);
-    review(sheet, pupil.write(text, [x, y + (line + 0.85) * pitchPx], sizePx, x + width - sizePx));
+    const number = line || random.chance(0.4) ? '' : `${random.integer(1, 12)}.  `;
+    review(sheet, pupil.write(number + text, [x, y + (line + 0.85) * pitchPx], sizePx, x + width - sizePx));
   });
   return (lines + 0.1) * pitchPx;
 };
@@ -211,7 +212,11 @@ export const answerCard: Block = (sheet, { x, y, width }) => {
       press.centred(String(i + 1), [left + emPx / 2, axis], { emPx: emPx * 0.8 });
       times(4, (letter) => {
         const cell = { x: left + (letter + 0.9) * emPx * 1.4, y: axis - emPx * 0.3, width: emPx, height: emPx * 0.6 };
-        press.centred(boxed ? 'ABCD'[letter]! : `[ ${'ABCD'[letter]} ]`, centre(cell), face);
+        press.centred(
+          boxed ? random.pick(['ABCD'[letter]!, String(i % 10)]) : `[ ${'ABCD'[letter]} ]`,
+          centre(cell),
+          face,
+        );
         if (boxed) press.line(outline(cell), { colour: accent });
         if (letter === chosen) scribble(pupil, cell);
       });

@@ -1,5 +1,5 @@
 import { outline, type Point, path } from '../geometry.ts';
-import { join } from '../marks.ts';
+import { join, underscore } from '../marks.ts';
 import { times } from '../random.ts';
 import { type Block, printLine } from '../sheet.ts';
 import { answerIn, columnWork, fractionLine, review, writeFraction } from './answers.ts';
@@ -26,7 +26,7 @@ export const drills: Block = (sheet, column) => {
   const pitchPx = kind === 'fractions' ? emPx * 2.7 : Math.max(sheet.linePitchPx, kind === 'frame' ? emPx * 1.9 : 0);
   const [rows, across] = [random.integer(1, 3), Math.max(1, Math.floor(column.width / emPx / random.between(7, 10)))];
   const sizePx = random.chance(0.4) ? emPx * random.between(0.85, 1.15) : pupil.style.sizePx;
-  const isOpen = kind === 'frame' || (kind === 'plain' && random.chance(0.12));
+  const isOpen = kind === 'frame' || (kind === 'plain' && random.chance(0.18));
   const sum = (left: number, y: number): number => {
     let x = left;
     const print = (text: string): number => press.text(corpus.spell(text), [x, y]).width;
@@ -75,7 +75,9 @@ export const workedSums: Block = (sheet, column) => {
     let x = left;
     printLine(sheet, y, () => {
       if (kind !== 'fractions') {
-        x += press.text(corpus.spell(corpus.sum().slice(0, 10) + (kind === 'column' ? '=' : '')), [x, y]).width;
+        const sum = press.text(corpus.spell(corpus.sum().slice(0, 10) + (kind === 'column' ? '=' : '')), [x, y]);
+        if (random.chance(sheet.answered * 0.25)) underscore(pupil, { ...sum, width: sum.width / 2 });
+        x += sum.width;
         return;
       }
       x += press.text(random.pick(['', '', 'x – ', '2x + ', '3 – ']), [x, y], { italic: true }).width;
