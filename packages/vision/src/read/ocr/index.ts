@@ -2,15 +2,15 @@ import { readFile } from 'node:fs/promises';
 import { heightOf, widthOf } from '../../image/rects.ts';
 import { openModel } from '../../runtime.ts';
 import { decodeLine } from './decode.ts';
-import { forLowStrips } from './low-strips.ts';
 import { type OcrModels, readDictionary } from './models.ts';
+import { quickened } from './quicken.ts';
 import { cutStrip } from './strip.ts';
 import type { Ocr } from './types.ts';
 
 export type * from './types.ts';
 
 export async function createOcr({ recognitionPath, dictionaryPath }: OcrModels, threads: number): Promise<Ocr> {
-  const run = await openModel(forLowStrips(await readFile(recognitionPath)), { copies: threads });
+  const run = await openModel(quickened(await readFile(recognitionPath)), { copies: threads });
   const labels = ['', ...(await readDictionary(dictionaryPath)), ' '];
   const levels = new Float32Array(256).map((_, light) => light / 127.5 - 1);
 
