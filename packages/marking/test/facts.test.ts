@@ -122,6 +122,11 @@ describe('fill-in sentences', () => {
   ])('leaves %s, which it does not wholly understand', (question) => {
     expect(solve(question, 'zh')).toBeNull();
   });
+
+  it('does not explain a number by the sum before it', () => {
+    const { explanation } = mark({ question: '25×4的积是( )位数，3000是( )位数。', answer: '三, 四', language: 'zh' });
+    expect(explanation.match(/25×4.*/g)).toEqual(['25×4 → 100']);
+  });
 });
 
 describe('a choice whose options are calculated', () => {
@@ -164,6 +169,7 @@ describe('a sentence to be called true or false', () => {
     ['等腰三角形的一个底角是45°，它是直角三角形。( )', '对'],
     ['1 1/2比2小。( )', '对'],
     ['17÷5的商是3。( )', undefined],
+    ['6的因数有3。( )', undefined],
     ['三位数乘两位数，积一定是五位数。( )', undefined],
     ['1米的50%是50%米。( )', undefined],
     ['一个正方形的边长是4米，面积是16米。( )', undefined],

@@ -26,7 +26,8 @@ const afterSum = ({ formula, number }: Topic, step: string): string =>
   formula ? `${formula} → ${number}\n${step}` : step;
 
 function subject(named: string | undefined, topic: Topic): string {
-  topic.number = named && /\D/.test(named) ? resultOf(named, topic) : (named ?? topic.number);
+  if (named && /\D/.test(named)) topic.number = resultOf(named, topic);
+  else if (named) [topic.number, topic.formula] = [named, undefined];
   return /^[1-9]\d{0,8}$/.test(topic.number ?? '') ? topic.number! : giveUp('no whole number');
 }
 

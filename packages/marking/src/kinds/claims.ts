@@ -17,8 +17,9 @@ export type Fill = (sentence: string, entry: string) => { problem: Problem; verd
 /** Asks for the last thing that a claim states, and compares. */
 function checkByAsking(claim: string, fill: Fill): Check | null {
   const stated = [...claim.matchAll(STATED)].at(-1);
-  const filled =
-    stated && fill(`${claim.slice(0, stated.index)}□${claim.slice(stated.index + stated[0].length)}`, stated[0]);
+  const asked = stated ? `${claim.slice(0, stated.index)}□${claim.slice(stated.index + stated[0].length)}` : '';
+  // 6的因数有□ asks for them all, but a claim may name just one.
+  const filled = stated && !asked.endsWith('有□') && fill(asked, stated[0]);
   if (!filled || filled.verdict === 'unsure') return null;
   return { isTrue: filled.verdict === 'right', steps: reasonsOf(filled.problem) };
 }
