@@ -147,6 +147,15 @@ describe('finding the answer', () => {
     expect(filled(['一、判断。', '1. ( )\t48-8+2=48-(8+2)'], ['√'])).toEqual([['( )48-8+2=48-(8+2)', '√', false]]);
   });
 
+  it('is sure of a tick after a full stop, though it may be a root in a blank', () => {
+    const isDoubted = (row) => {
+      const [line] = typed([row]);
+      const space = line.tokens.find(({ shape }) => shape);
+      return itemsOf([line], [pen({ '√': 0.85, '√5': 0.15 }, space.left / EM, 1, { space })])[0].mayBeMisread;
+    };
+    expect(['1. 直线没有端点。( )', '1. 斜边的长是( )。'].map(isDoubted)).toEqual([false, true]);
+  });
+
   it('follows close-set working past the next heading', () => {
     const pupil = column(['246', '+379', '625'], 13, 2.6).map((line) => ({ ...line, bottom: line.bottom + EM }));
     expect(marks(['一、计算。', '1+1=\t246+379', '', '', '二、填空。', '3+( )=5'], pupil)[1]).toEqual([

@@ -1,17 +1,19 @@
 import type { Token } from '../../read/types.ts';
 import * as forms from '../../read/writing/forms.ts';
-import type { WrittenLine } from '../../read/writing/index.ts';
+import { seems, type WrittenLine } from '../../read/writing/index.ts';
 import type { Answer } from '../types.ts';
 import { answerOf, joinAnswers, LEGIBLE, wholeOf } from './answer.ts';
 import { shapeOf } from './cells.ts';
 import { type Exercise, HAS_OPTIONS, HAS_RINGED_OPTIONS } from './exercises.ts';
 
 /** What the print around a space asks to have in it. */
-function formOf({ kind, text, tokens }: Exercise, space: Token): forms.Form {
+function formOf({ kind, text, tokens }: Exercise, space: Token, line: WrittenLine): forms.Form {
   if (HAS_OPTIONS.test(text)) return forms.option(text);
   if (HAS_RINGED_OPTIONS.test(text)) return forms.ringedOption;
   const at = tokens.indexOf(space);
   const [before, after] = [shapeOf(tokens.slice(0, at)).trim(), shapeOf(tokens.slice(at + 1)).trim()];
+  // After a full stop, a tick with a tail is no root.
+  if (!after && before.endsWith('。') && seems(line, /^\(?[√×]\)?$/)) return forms.trueOrFalse;
   const isBetweenTerms = /[^-+×÷=≈<>(:….·,、]$/.test(before) && /^[\d(□|]|^-[^=<>]+$/.test(after);
   if (isBetweenTerms && (space.shape === 'ring' || (kind === 'sum' && !/□$/.test(before) && !/^□/.test(after))))
     return kind === 'sum' && /[=<>]/.test(before + after) ? forms.operator : forms.comparison;
@@ -31,7 +33,7 @@ export function answerInSpaces(exercise: Exercise, filled: readonly WrittenLine[
   const spaces = tokens.filter((token) => (hasMeant ? isMeant(token) : token.shape));
   const answers = spaces.flatMap((space) => {
     const line = filled.find((each) => each.space === space);
-    return line ? answerIn(wholeOf(line, text), formOf(exercise, space)) : [];
+    return line ? answerIn(wholeOf(line, text), formOf(exercise, space, line)) : [];
   });
   const answer = joinAnswers(answers, ', ');
   // The other spaces of a choice are filled by the option, and not by the pupil.
