@@ -40,6 +40,11 @@ test.each([
   ['a letter that is taken for a tick', { tick: [path(20, 60, 36, 20, 52, 60), path(18, 50, 54, 50)] }, ['note']],
   ['a correction with a tick through it', { tick: [ARM, TAIL], nothing: [arc([95, 68], 14)] }, ['tick', 'note']],
   ['a cross smaller than a character', { cross: [path(20, 20, 35, 35), path(35, 20, 20, 35)] }, ['cross']],
+  [
+    'a ring that the network sees only most of',
+    { loop: [arc([90, 60], 45, 45, 0.1, 0.75)], nothing: [arc([90, 60], 45)] },
+    ['loop'],
+  ],
   ['a cross', { cross: CROSS }, ['cross']],
   ['a cross with one arm that is taken for a tick', { cross: [CROSS[0]], tick: [CROSS[1]] }, ['cross']],
   ['a cross that runs into a long correction', { cross: CROSS, nothing: WORDS }, ['cross', 'note']],

@@ -24,7 +24,7 @@ function shownBy(maps: readonly Raster[], strokes: readonly Blob[]): Blob[] {
   });
 }
 
-const isMostly = (maps: readonly Raster[], { strokes }: Cluster): boolean =>
+const isMostly = (maps: readonly Raster[], strokes: readonly Blob[]): boolean =>
   massOf(shownBy(maps, strokes)) > massOf(strokes) / 2;
 
 const clippedTo = (rect: Rect, strokes: readonly Blob[]): Blob[] =>
@@ -56,13 +56,14 @@ function doubledPx({ strokes, left, right }: Cluster, emPx: number): number {
   return columns.filter((ys) => Math.max(...ys) - Math.min(...ys) - ys.length > emPx / 8).length;
 }
 
-/** Whether two lines pass through one of its pixels, and go on so far each way. */
+/** Whether a falling and a rising line pass through one of its pixels, and go on so far each way. */
 function hasCrossing({ strokes }: Cluster, reachPx: number): boolean {
   const [{ data, width }, count] = [strokes[0]!.source, Math.ceil(3 * reachPx)];
   const slants = Array.from({ length: count }, (_, at) => (at * Math.PI) / count);
   const steps = slants.map((by) => Math.round(Math.sin(by) * reachPx) * width + Math.round(Math.cos(by) * reachPx));
   const crossesAt = (at: number): boolean => {
     const inked = steps.map((step) => Number(data[at + step]! < PEN_BELOW) + Number(data[at - step]! < PEN_BELOW));
+    if (inked.indexOf(2) > count / 2 || inked.lastIndexOf(2) < count / 2) return false;
     return inked.filter((ends) => ends !== 1).filter((ends, i, all) => ends > all.at(i - 1)!).length > 1;
   };
   return strokes.some(({ pixels }) => pixels.some(crossesAt));
@@ -92,7 +93,9 @@ export function findMarks(all: readonly Blob[], maps: Maps, emPx: number): { mar
   const shapes = find(swept, 0.6).filter((mark) => isFirm(mark) && isSteep(mark) && standsOut(mark));
   // The network sees too little of a large cross to tell it from a tick.
   const large = shapes.filter((mark) => isOver(mark, 2) && !isSweep(mark) && hasCrossing(mark, spanOf(mark) / 5));
-  const ticks = without(shapes, large).filter((one) => !isMostly([cross], one) && (isOver(one, 2) || isSweep(one)));
+  const ticks = without(shapes, large).filter(
+    (one) => !isMostly([cross], one.strokes) && (isOver(one, 2) || isSweep(one)),
+  );
   const isCross = (mark: Cluster): boolean => [0.22, 0.4].some((ems) => hasCrossing(mark, ems * emPx));
   const small = find(shownBy([cross], swept), 0.5).filter((mark) => standsOut(mark) && isCross(mark));
   // A smaller loop may as well be a B or a 6.
@@ -101,17 +104,18 @@ export function findMarks(all: readonly Blob[], maps: Maps, emPx: number): { mar
 
   const drawn = [...ticks, ...small, ...large];
   const taken = new Set([...drawn, ...loops].flatMap(({ strokes }) => strokes).flatMap(({ pixels }) => [...pixels]));
-  // A correction is often joined to the mark on it.
-  const free = ink.flatMap((stroke) => piecesOf(stroke, (_x, _y, at) => !taken.has(at)));
+  // A correction is often joined to the mark on it, but what is left of a ring is more of the ring.
+  const isRinged = (one: Blob): boolean => isMostly([loop], [one]) && one.pixels.some((at) => taken.has(at));
+  const free = ink.flatMap((stroke) => (isRinged(stroke) ? [] : piecesOf(stroke, (_x, _y, at) => !taken.has(at))));
   const isPieceOf = (mark: Rect, stroke: Rect): boolean =>
     distanceBetween(mark, stroke) < spanOf(mark) / 2 && stroke.bottom < mark.bottom + emPx;
   const isLoose = (stroke: Rect): boolean => isOver(stroke, 0.8) && !drawn.some((mark) => isPieceOf(mark, stroke));
   const rest = clustersOf(free, emPx / 2, emPx / 8).filter((mark) => isFirm(mark) && (!isSweep(mark) || isLoose(mark)));
-  const lone = rest.filter((mark) => isSweep(mark) && isMostly([maps.tick, cross, loop], mark));
+  const lone = rest.filter((mark) => isSweep(mark) && isMostly([maps.tick, cross, loop], mark.strokes));
   // Among ticks, a rising stroke is another one. Elsewhere it must first fall.
   const slashes = lone.filter((mark) => {
     const turn = (lowestX(mark) - mark.left) / widthOf(mark);
-    return !isSteep(mark) || isMostly([loop], mark) || turn > 0.7 || (turn < 0.12 && !ticks[0]);
+    return !isSteep(mark) || isMostly([loop], mark.strokes) || turn > 0.7 || (turn < 0.12 && !ticks[0]);
   });
 
   const barbsOf = (tick: Cluster): Cluster[] =>
