@@ -416,11 +416,20 @@ describe('evidence', () => {
     expect(doubts).toEqual([false, true]);
   });
 
-  it('does not cross a 3 that may be a 5 whose cap was lost', () => {
-    expect(marks(['27+25=', '17+15='], column(['32', '52'], 6.2, 1)).map(([, , verdict]) => verdict)).toEqual([
-      'not-recognised',
-      false,
-    ]);
+  it.each([
+    ['a 3 that may be a 5', ['27+25=', '17+15='], ['32', '52']],
+    ['a 1 that may be a 7', ['47+25=', '47-35='], ['12', '72']],
+  ])('does not cross %s whose cap was lost', (_, sums, answers) => {
+    expect(
+      marks(
+        sums,
+        column(
+          answers.map((answer) => ({ [answer]: 1 })),
+          6.2,
+          1,
+        ),
+      ).map(([, , verdict]) => verdict),
+    ).toEqual(['not-recognised', false]);
   });
 
   it('crosses a row of zeros that is one short only if the marker did too', () => {

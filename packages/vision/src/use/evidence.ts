@@ -56,8 +56,8 @@ function chanceOfFault(version: Version): number {
   const digits = texts.map(digitsOf) as [string, string];
   if (!texts[1]) return 2e-4;
   if (!digits[0]) return 2e-3;
-  // Many pupils run the cap of a 5 into what follows, and every reader then sees a 3.
-  if (seen === '3' && meant === '5') return 0.01;
+  // A digit's cap is drawn lightly or runs into what follows. Without it, every reader sees a 3 for a 5 and a 1 for a 7.
+  if (['3/5', '1/7'].includes(`${seen}/${meant}`)) return 0.01;
   // Zeros in a row grow small and run together.
   if (texts[1].endsWith('00') && texts[1] === `${texts[0]}0`) return 0.004;
   if (areAlike([seen, meant])) return SWAPPED.alike;
