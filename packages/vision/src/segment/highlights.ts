@@ -8,10 +8,10 @@ const SUSPECTED = 40;
 /** How far a swipe's soft edge, and the print under it, reach from its colour. */
 const BLEED_PX = 7;
 
-/** The middle of a long swipe looks like a printed tint, so a patch of colour is judged whole. A figure keeps its own. */
+/** The middle of a long swipe looks like a printed tint, so a patch of colour is judged whole, and by its place. */
 export function settleHighlights(look: Look): void {
-  const { page, inked, ink, maps } = look;
-  const { data, width } = page;
+  const { page, inked, ink } = look;
+  const [{ data, width }, { printLine, writtenLine, figure }] = [page, look.maps];
   const coloured = new Uint8Array(width * page.height);
   for (let i = 0; i < inked.length; i++) {
     const at = inked[i]! * 3;
@@ -22,9 +22,9 @@ export function settleHighlights(look: Look): void {
   const settle = (patch: Int32Array): void => {
     const mean = (value: (at: number) => number): number =>
       patch.reduce((total, at) => total + value(at), 0) / patch.length;
+    const onWords = (cell: number): number => printLine.data[cell]! + writtenLine.data[cell]! - figure.data[cell]!;
     const isSwipe =
-      mean((at) => ink.data[at * 3 + HIGHLIGHTER]!) > SUSPECTED &&
-      mean((at) => maps.figure.data[cellOf(look, at)]!) < LIKELY;
+      mean((at) => ink.data[at * 3 + HIGHLIGHTER]!) > SUSPECTED && mean((at) => onWords(cellOf(look, at))) >= 0;
     const reach = isSwipe ? BLEED_PX * width : 0;
     for (const at of patch) {
       for (let near = at - reach; near <= at + reach; near += width)
