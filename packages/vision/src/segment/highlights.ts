@@ -1,5 +1,5 @@
 import { forEachBlob } from '../image/plane.ts';
-import { cellOf, HIGHLIGHTER, LIKELY, type Look } from './network.ts';
+import { cellOf, HIGHLIGHTER, type Look } from './network.ts';
 
 /** A highlighter lets at least this much of one colour through, and at least `LEAST_CHROMA` less of another. */
 const LEAST_LIGHT = 170;

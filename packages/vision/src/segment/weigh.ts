@@ -1,4 +1,4 @@
-import { forEachBlob } from '../image/plane.ts';
+import { forEachBlob, ramp } from '../image/plane.ts';
 import { type Doubts, PENS, RED } from './doubts.ts';
 import { cellOf, LIKELY, type Look } from './network.ts';
 
@@ -10,8 +10,19 @@ const BRACKET_CELLS = 2;
 const VOTE_WEIGHT = 0.8;
 const SHADES = 8;
 const STROKE = { leastDarkness: 80, fewestPixels: 10 };
+/** Fewer pixels than `fluke` have these odds on a page that nobody wrote on, and one written letter has `real`. */
+const CERTAIN = { odds: 100, fluke: 20, real: 50 };
+const FALSE_ALARM_SWAY = 0.005;
 /** In characters. */
 const RUN = { width: 6, height: 1.2 };
+
+/** The network is certain of some of any real writing. In a colour where it never is, its doubts are false alarms. */
+function heedCertainty({ odds, pens }: Doubts): void {
+  const counts = new Float32Array(PENS);
+  for (let i = 0; i < odds.length; i++) if (odds[i]! > CERTAIN.odds) counts[pens[i]!]!++;
+  const sways = counts.map((count) => Math.max(FALSE_ALARM_SWAY, ramp(count, CERTAIN.fluke, CERTAIN.real)));
+  for (let i = 0; i < odds.length; i++) odds[i]! *= sways[pens[i]!]!;
+}
 
 /** Ink on a line of writing or well inside an answer space is likelier to be written, and in a figure to be printed. */
 function heedMaps({ pixels, odds }: Doubts, look: Look): void {
@@ -87,6 +98,6 @@ function voteByRow(doubts: Doubts, { page: { width, height } }: Look, characterP
 
 /** Lets what the network is sure of decide what it is not. It sees a few characters at a time; this sees the page. */
 export function weigh(doubts: Doubts, look: Look, characterPx: number): void {
-  for (const sway of [heedMaps, voteByShade, voteByStroke, voteByRow]) sway(doubts, look, characterPx);
+  for (const sway of [heedCertainty, heedMaps, voteByShade, voteByStroke, voteByRow]) sway(doubts, look, characterPx);
   doubts.settle();
 }
