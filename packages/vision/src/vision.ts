@@ -16,6 +16,7 @@ import { clearFacing } from './use/facing.ts';
 import { findGutter } from './use/gutter.ts';
 import { homeworkIn } from './use/homework.ts';
 import { marksOf } from './use/marks.ts';
+import { emptyOutlines } from './use/outlines.ts';
 import { encodeBlank, encodePictures } from './use/pictures.ts';
 import { subjectOf } from './use/subject.ts';
 import { completeSigns } from './use/twins.ts';
@@ -52,6 +53,7 @@ export async function createVision({ models, threads }: { models: OcrModels; thr
     const [title, subject] = [tree.title.slice(0, MAX.titleLength), subjectOf(tree, grade, classifier)];
     const lines = tree.rows.flatMap((row) => row.lines);
     completeSigns(layers, lines, regions);
+    emptyOutlines(layers, lines, regions);
     return [page, { title, subject, gutter: findGutter(lines, regions, layers.even, layers.textHeightPx) }];
   }
 

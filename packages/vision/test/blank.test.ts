@@ -1,10 +1,11 @@
 import { describe, expect, test } from 'vitest';
 import { findBlobs, whitePaper } from '../src/image/blobs.ts';
 import { fill } from '../src/image/raster.ts';
-import { centredIn } from '../src/image/rects.ts';
+import { centredIn, grow } from '../src/image/rects.ts';
 import { clearSurround } from '../src/segment/surround.ts';
 import { MAP_NAMES } from '../src/segment/types.ts';
 import { inkToKeep } from '../src/use/blank.ts';
+import { emptyOutlines } from '../src/use/outlines.ts';
 import { completeSigns } from '../src/use/twins.ts';
 import { at, EM, questionsOf, treeOf, typed, written } from './support/typed-page.ts';
 
@@ -88,7 +89,45 @@ describe.each([
   });
 });
 
-test("the desk goes even where it reaches between the ends of a skewed page's lines", () => {
+describe('an answer in a small box', () => {
+  /** Whether the last character of a row is emptied, when each is drawn as a box with a bar across it. */
+  function isEmptied(text, probability, widerPx = 0) {
+    const [print, blank] = [whitePaper(400, 80), { ...whitePaper(1200, 80), width: 400, channels: 3 }];
+    const lines = typed([text]);
+    const boxes = lines[0].tokens.filter((token) => token.right - token.left === EM).map((token) => grow(token, -2));
+    boxes.at(-1).right += widerPx;
+    for (const layer of [print, blank]) {
+      for (const box of boxes) {
+        fill(layer, box, 0);
+        fill(layer, grow(box, -2), 255);
+        fill(layer, grow(box, 0, -7), 0);
+      }
+    }
+    lines[0].tokens.at(-1).probability = probability;
+    emptyOutlines({ blank, textHeightPx: EM }, lines, { printLines: [{ blobs: findBlobs(print, 128, 1) }] });
+    const { left, top } = boxes.at(-1);
+    const [side, bar] = [0, 8].map((x) => blank.data[3 * ((top + 8) * blank.width + left + x)]);
+    expect(side).toBe(0);
+    return bar === 255;
+  }
+
+  test.each([
+    ['goes where the box was read', '□+□=□', 1, true],
+    ['goes where it passed for Chinese among sums', '□1□3□5日', 1, true],
+    ['goes where it passed for a doubtful sign', '□1□3□5⊙', 0.5, true],
+    ['is not seen in a word', '在□□□里填上日', 0.5, false],
+    ['is not seen in a circled number', '□1□3□5①', 0.5, false],
+    ['is not seen on a page without such boxes', '12345日', 0.5, false],
+  ])('%s', (_, text, probability, expected) => {
+    expect(isEmptied(text, probability)).toBe(expected);
+  });
+
+  test('is not seen in a box that has run together with the digit after it', () => {
+    expect(isEmptied('□+□=□', 1, 8)).toBe(false);
+  });
+});
+
+test("the desk goes along the border, and even where it reaches between the ends of a skewed page's lines", () => {
   const SIDE = 100;
   const raster = (channels) => ({ data: new Uint8Array(SIDE * SIDE * channels), width: SIDE, height: SIDE, channels });
   const [ground, blank, grey] = [raster(3), raster(3), raster(1)];
@@ -98,6 +137,6 @@ test("the desk goes even where it reaches between the ends of a skewed page's li
   for (const top of [10, 50, 90]) fill(maps.printLine, { left: 10, top, right: edgeAt(top) - 6, bottom: top + 1 }, 255);
   const page = { even: blank, ground, textHeightPx: 2, toPhoto: ({ x, y }) => ({ x: x / SIDE, y: y / SIDE }) };
   clearSurround(page, { blank, print: grey, pupil: grey, marker: grey }, maps);
-  const [margin, desk] = [3, 92].map((x) => blank.data[3 * (30 * SIDE + x)]);
-  expect({ margin, desk }).toEqual({ margin: 0, desk: 255 });
+  const [border, margin, desk] = [0, 3, 92].map((x) => blank.data[3 * (30 * SIDE + x)]);
+  expect({ border, margin, desk }).toEqual({ border: 255, margin: 0, desk: 255 });
 });

@@ -65,11 +65,13 @@ export function clearSurround(page: FlatPage, { blank, print, pupil, marker }: L
   if (widthOf(body) < 0) return;
   const inner = grow(body, -MARGIN);
   const sheet = erode(reach(page.ground, [inner], STEP.faint), 1);
+  // A sliver of desk along the border is too thin to show in the ground.
+  const { data, width, height } = sheet;
+  for (let y = 0; y < height; y++) data[y * width] = data[(y + 1) * width - 1] = 0;
+  data.fill(0, 0, width).fill(0, -width);
   fill(sheet, inner, 1);
-  // A figure's patch covers all of it, and a line's only its middle.
-  for (const thing of own) fill(sheet, grow(thing, isLine(thing) ? MARGIN : 1), 1);
+  for (const thing of own) fill(sheet, grow(thing, MARGIN), 1);
 
-  const { data, width } = sheet;
   for (let first = data.indexOf(0), end = 0; first >= 0; first = data.indexOf(0, end)) {
     end = first + 1;
     while (end % width && !data[end]) end++;
