@@ -80,6 +80,7 @@ describe('fill-in sentences', () => {
     ['等腰三角形的一个底角是35°，顶角是( )°，这是一个( )三角形。', '110, 锐角', false],
     ['在一个直角三角形中，一个锐角是25°，另一个锐角是( )。', '155°', false],
     ['一个三角形的两个内角分别是50°和40°，这个三角形是( )。 A.锐角三角形 B.直角三角形', 'B', true],
+    ['一个三角形的两个角都是30°，第三个角是( )°，按角分它是( )三角形。', '120, 钝角', true],
     ['若a+b=3，则2a+2b-1=( )', '5', true],
     ['已知x²-2x-3=0，则2x²-4x+1=____', '4', false],
     ['如果a×b=40，那么(a×3)×(b÷2)=( )。 A.40 B.60 C.240', 'B', true],
@@ -117,16 +118,25 @@ describe('fill-in sentences', () => {
     '等腰三角形的一个角是40°，顶角是( )°。',
     '一个三角形的一个角是40°，另一个角是( )°。',
     '一个直角三角形的一个角是90°，另一个角是( )°。',
+    '一个三角形的一个角是30°，另一个角是40°，另一个锐角是( )°。',
+    '一个三角形的两个内角分别是40°和70°，这个三角形是( )。 A.锐角三角形 B.等腰三角形',
+    '3456是( )位数，计算125÷5，最高位是( )位。',
+    '计算120÷4×3时，商是( )位数。',
+    '计算25×4，36+5=( )',
     '若a+b=3，则2a+b=( )',
+    '若a+b=3.14，则2a+2b=( )(保留一位小数)',
     '(填序号)比38多15的数是( )。',
   ])('leaves %s, which it does not wholly understand', (question) => {
     expect(solve(question, 'zh')).toBeNull();
   });
 
-  it('does not explain a number by the sum before it', () => {
-    const { explanation } = mark({ question: '25×4的积是( )位数，3000是( )位数。', answer: '三, 四', language: 'zh' });
-    expect(explanation.match(/25×4.*/g)).toEqual(['25×4 → 100']);
-  });
+  it.each(['3000是( )位数。', '最大的四位数是( )，它是( )位数。'])(
+    'does not explain %s by the sum before it',
+    (rest) => {
+      const { explanation } = mark({ question: `25×4的积是( )位数，${rest}`, answer: '三, 四', language: 'zh' });
+      expect(explanation.match(/25×4.*/g)).toEqual(['25×4 → 100']);
+    },
+  );
 });
 
 describe('a choice whose options are calculated', () => {
@@ -169,6 +179,25 @@ describe('a sentence to be called true or false', () => {
     ['等腰三角形的一个底角是45°，它是直角三角形。( )', '对'],
     ['1 1/2比2小。( )', '对'],
     ['17÷5的商是3。( )', undefined],
+    ['17除以5，商是3。( )', undefined],
+    ['计算17÷5的结果是3。( )', undefined],
+    ['45与15的和除以4，商是15。( )', '对'],
+    ['45里面有4个十。( )', undefined],
+    ['350里面有5个十。( )', undefined],
+    ['350里面有35个十。( )', '对'],
+    ['0.35里面有35个0.01。( )', '对'],
+    ['5比4多1/4。( )', undefined],
+    ['1的1/3是0.333…。( )', undefined],
+    ['0.5与0.50相同。( )', undefined],
+    ['24时是0时。( )', undefined],
+    ['a÷a等于1。( )', undefined],
+    ['a⁰等于1。( )', undefined],
+    ['方程2x+1=5的解是2。( )', undefined],
+    ['方程2x+1=5的解是x=2。( )', '对'],
+    ['25×7×4=(25×4)×7运用了乘法结合律。( )', undefined],
+    ['时针走一大格，分针走一大格，是5分钟。( )', undefined],
+    ['分针走1小格，秒针走1圈，是60秒。( )', '对'],
+    ['用3厘米、4厘米、5厘米的小棒中的一根能围成三角形。( )', undefined],
     ['6的因数有3。( )', undefined],
     ['三位数乘两位数，积一定是五位数。( )', undefined],
     ['1米的50%是50%米。( )', undefined],

@@ -27,8 +27,10 @@ export const CLOCK: Fact[] = [
       const pace = PACES[hand!] ?? topic.clock?.pace ?? Number.NaN;
       const marks = from ? marksBetween(Number(from), Number(to)) : span ? amountOf(count) * MARKS[span]! : 0;
       const seconds = marks ? marks * pace : (topic.clock?.seconds ?? Number.NaN);
-      topic.clock = { pace, seconds };
-      if (!unit && !askedSpan) return { entries: [] };
+      // Two moves that are stated together happen in the same time.
+      if (topic.clock?.isAsked === false && topic.clock.seconds > 0 && topic.clock.seconds !== seconds) return null;
+      topic.clock = { pace, seconds, isAsked: Boolean(unit ?? askedSpan) };
+      if (!topic.clock.isAsked) return { entries: [] };
       const entry = seconds / (SECONDS[unit!] ?? pace * MARKS[askedSpan!]!);
       const step = say(
         '一圈有 12 大格，一大格有 5 小格。走一大格，时针用 1 时，分针用 5 分，秒针用 5 秒。',

@@ -18,8 +18,8 @@ export interface Topic {
   sides?: [string, string];
   /** The angles known so far. An isosceles triangle's second is at its base. */
   triangle?: { kind: string | undefined; angles: number[] };
-  /** The seconds that the last hand named takes for one mark, and for which the hands have moved. */
-  clock?: { pace: number; seconds: number };
+  /** The seconds that the last hand named takes for one mark, those of the last move, and whether a blank followed. */
+  clock?: { pace: number; seconds: number; isAsked: boolean };
   times?: [start: Time, end: Time];
   /** The piles named so far, and whether a blank has asked for their worth. */
   money?: { piles: string[]; isCounted: boolean };

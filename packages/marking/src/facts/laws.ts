@@ -24,6 +24,8 @@ function lawBetween(from: string, to: string): [name: string, zh: string, en: st
     /\?\.+\?/.test(own.map((number) => (other.includes(number) ? '.' : '?')).join(''));
   if (isMoved === isRegrouped || isApart(before, after) || isApart(after, before)) return null;
   if (isRegrouped && before[0] !== after[0] && before.at(-1) !== after.at(-1)) return null;
+  // Brackets that come with a move may count as regrouping too.
+  if (isMoved && from.includes('(') !== to.includes('(')) return null;
   return isMoved
     ? [`${operation}交换律`, '数的位置变了。', 'The numbers change places.']
     : [`${operation}结合律`, '顺序没变，先算的两个数变了。', 'The order stays, and another pair is worked out first.'];

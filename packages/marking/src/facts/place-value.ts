@@ -1,4 +1,5 @@
 import { evaluate } from '../maths/evaluate.ts';
+import { isOperation, type Operator } from '../maths/expression.ts';
 import { parseExpression } from '../maths/parse.ts';
 import { giveUp } from '../maths/undecidable.ts';
 import { rationalOf } from '../maths/value.ts';
@@ -12,21 +13,28 @@ const FORMULA = '[\\d()]+(?:[-+×÷][\\d()]+)+';
 const RESULT = '(?:乘?积|[商和差]|得数|结果)';
 /** A number, the result of a sum, or nothing for the one already named. */
 const NAMED = `(\\d+|(?:${FORMULA}|它)?的?${RESULT}|${FORMULA})?`;
+const OPERATORS: Readonly<Record<string, Operator>> = { 和: '+', 差: '-', 积: '×', 商: '÷' };
+/** In 计算135÷4，商是□位数 the first clause only names the sum. */
+export const NAMES_A_SUM = new RegExp(`(?<=^|[,;。])(?:计算|算式)?(${FORMULA})[中时]?,(?:它的)?(?=${RESULT})`, 'g');
 const placeName = (power: number): string => (power === 0 ? '个' : (UNITS[power] ?? giveUp('too large')));
 
 /** The digits of a quotient are those before its remainder. */
 function resultOf(named: string, topic: Topic): string {
   topic.formula = new RegExp(FORMULA).exec(named)?.[0] ?? topic.formula ?? giveUp('no sum');
-  const result = rationalOf(evaluate(parseExpression(topic.formula)));
+  const [sum, operator] = [parseExpression(topic.formula), OPERATORS[named.at(-1)!]];
+  if (operator && !isOperation(sum, operator)) giveUp('the result of another sum');
+  const result = rationalOf(evaluate(sum));
   return (/^\d+÷\d+$/.test(topic.formula) ? result.floor() : result).toString();
 }
 
+const isResult = (named = ''): boolean => /\D/.test(named);
+
 /** A step about the number, after the sum that gave it. */
-const afterSum = ({ formula, number }: Topic, step: string): string =>
-  formula ? `${formula} → ${number}\n${step}` : step;
+const afterSum = (named: string | undefined, { formula, number }: Topic, step: string): string =>
+  isResult(named) ? `${formula} → ${number}\n${step}` : step;
 
 function subject(named: string | undefined, topic: Topic): string {
-  if (named && /\D/.test(named)) topic.number = resultOf(named, topic);
+  if (isResult(named)) topic.number = resultOf(named!, topic);
   else if (named) [topic.number, topic.formula] = [named, undefined];
   return /^[1-9]\d{0,8}$/.test(topic.number ?? '') ? topic.number! : giveUp('no whole number');
 }
@@ -72,7 +80,11 @@ export const PLACE_VALUE: Fact[] = [
       const { length } = subject(named, topic);
       return {
         entries: [length === 2 ? '两' : DIGITS[length]!],
-        step: afterSum(topic, say(`${topic.number} 有 ${length} 个数位。`, `${topic.number} has ${length} digits.`)),
+        step: afterSum(
+          named,
+          topic,
+          say(`${topic.number} 有 ${length} 个数位。`, `${topic.number} has ${length} digits.`),
+        ),
       };
     },
   ],
@@ -83,7 +95,11 @@ export const PLACE_VALUE: Fact[] = [
       const worth = Number(number[0]) * 10 ** (number.length - 1);
       return {
         entries: [placeName(number.length - 1)],
-        step: afterSum(topic, say(`最左边的 ${number[0]} 表示 ${worth}。`, `The first digit stands for ${worth}.`)),
+        step: afterSum(
+          named,
+          topic,
+          say(`最左边的 ${number[0]} 表示 ${worth}。`, `The first digit stands for ${worth}.`),
+        ),
       };
     },
   ],
@@ -96,15 +112,12 @@ export const PLACE_VALUE: Fact[] = [
       const where = place === '末尾' ? 'at its end' : 'within it';
       return {
         entries: [count],
-        step: afterSum(topic, say(`${number} 的${place}有 ${count} 个 0。`, `Zeros of ${number} ${where}: ${count}.`)),
+        step: afterSum(
+          named,
+          topic,
+          say(`${number} 的${place}有 ${count} 个 0。`, `Zeros of ${number} ${where}: ${count}.`),
+        ),
       };
-    },
-  ],
-  [
-    `(?:计算|算式)?(${FORMULA})[中时]?`,
-    ([formula], topic) => {
-      topic.formula = formula!;
-      return { entries: [] };
     },
   ],
   [

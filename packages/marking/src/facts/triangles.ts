@@ -12,7 +12,7 @@ export const LENGTH = `\\d{1,4}(?:\\.\\d{1,2})?${UNIT}?`;
 const DEGREES = '(\\d{1,3}(?:\\.5)?)[°度]';
 const SO = '(?:如果|已知|若|那么|则)?';
 const TRIANGLE = '(?:在?一个|在)?(直角|等腰)?三角形[中的]?';
-const ANGLE = '(?:其中|它的)?(?:另?一个|第三个|[另其]?中?两个|每个)?(顶|底|锐|内)?角(?:的度数)?(?:分别|都)?[是为]';
+const ANGLE = '(?:其中|它的)?(?:另?一个|第三个|[另其]?中?两个|每个)?(顶|底|锐|内)?角(?:的度数)?(?:分别|(都))?[是为]';
 
 const worthOf = (formula: string): Value => evaluate(parseExpression(formula));
 
@@ -65,12 +65,12 @@ export const TRIANGLES: Fact[] = [
   ],
   [
     `${SO}(${TRIANGLE})?(?:${ANGLE}${DEGREES}(?:[和、与]${DEGREES})?)?`,
-    ([opens, kind, role, ...stated], topic) => {
+    ([opens, kind, role, both, ...stated], topic) => {
       if (opens) topic.triangle = { kind, angles: kind === '直角' ? [90] : [] };
       const { triangle } = topic;
       if (!triangle) return null;
       const angles = stated.filter(Boolean).map(Number);
-      if (triangle.kind !== '等腰') triangle.angles.push(...angles);
+      if (triangle.kind !== '等腰') triangle.angles.push(...angles, ...(both ? angles : []));
       else if (angles.length === 1 && role === '底') triangle.angles.push(angles[0]!, angles[0]!);
       else if (angles.length === 1 && role === '顶') triangle.angles.push(angles[0]!, 90 - angles[0]! / 2);
       // Any other angle of an isosceles triangle may be at its apex or at its base.
@@ -79,25 +79,27 @@ export const TRIANGLES: Fact[] = [
     },
   ],
   [
-    `${SO}(?:它的)?(?:(?:一个|每个)?([顶底])|另一个[锐内]?|第三个内?)角(?:的度数)?[是为]□[°度]?`,
-    ([role], topic) => {
+    `${SO}(?:它的)?(?:(?:一个|每个)?([顶底])|另一个(?:(锐)|内)?|第三个内?)角(?:的度数)?[是为]□[°度]?`,
+    ([role, acute], topic) => {
       const angles = anglesOf(topic);
       if (Boolean(role) !== (topic.triangle!.kind === '等腰')) return null;
       const entry = role === '顶' ? 180 - 2 * angles[1]! : angles[role ? 1 : 2]!;
+      if (acute && entry >= 90) return null;
       const judge = (given: string): Verdict =>
         /^[\d.]+[°度]?$/.test(given) ? rightIf(Number.parseFloat(given) === entry) : 'unsure';
       return { entries: [entry], step: sumOf(angles), judge };
     },
   ],
   [
-    `${SO}(?:按角分)?(?:它|这个三角形|这)(?:一定)?是(?:一个)?□(?:三角形)?`,
-    (_, topic) => {
+    `${SO}(按角分)?(?:它|这个三角形|这)(?:一定)?是(?:一个)?□(?:三角形)?`,
+    ([byAngles], topic) => {
       const angles = anglesOf(topic);
+      // Equal angles give a triangle another name, unless it already goes by it.
+      if (!byAngles && new Set(angles).size < (topic.triangle!.kind === '等腰' ? 2 : 3)) return null;
       const kind = ['锐角', '直角', '钝角'][Math.sign(Math.max(...angles) - 90) + 1]!;
       const judge = (given: string): Verdict =>
         /^[锐直钝]角(?:三角形)?$/.test(given) ? rightIf(given.startsWith(kind)) : 'unsure';
-      // A triangle that is also equilateral has a better name.
-      return angles.every((angle) => angle === 60) ? null : { entries: [kind], step: sumOf(angles), judge };
+      return { entries: [kind], step: sumOf(angles), judge };
     },
   ],
 ];

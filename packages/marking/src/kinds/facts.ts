@@ -7,7 +7,7 @@ import { HIDDEN_DIGIT } from '../facts/hidden-digit.ts';
 import { LAWS } from '../facts/laws.ts';
 import { MONEY } from '../facts/money.ts';
 import { NOTATIONS } from '../facts/notations.ts';
-import { PLACE_VALUE } from '../facts/place-value.ts';
+import { NAMES_A_SUM, PLACE_VALUE } from '../facts/place-value.ts';
 import { RECTANGLES } from '../facts/rectangles.ts';
 import { TRIANGLES } from '../facts/triangles.ts';
 import { attempt, giveUp } from '../maths/undecidable.ts';
@@ -74,6 +74,7 @@ export function facts(stem: string, calculate: Calculate, say: Say): Problem | n
     .replace(/([^,])或/g, '$1,或')
     .replace(/(?<=个[十百千万]),(?=.{1,3}个[一十百千万])/g, '、')
     .replace(BEFORE_RESULT, '')
+    .replace(NAMES_A_SUM, '$1的')
     .split(/[,;。]|\.(?!\d)/)
     .filter(Boolean)
     .map((clause) => byFact(clause, topic, say) ?? byCalculation(clause, topic, calculate));

@@ -77,7 +77,8 @@ function workedOut(text: string): string {
 export function checkComparison(claim: string): Check | null {
   const words = closedUp(claim);
   const [pattern, sieve] = CLAIMS.find(([each]) => each.test(words)) ?? [];
-  if (!pattern || /[a-z:]/i.test(words)) return null;
+  // 0.5 and 0.50 are equal, but not the same.
+  if (!pattern || /[a-z:]|[\d)]不?相同/i.test(words)) return null;
   const [formula, ...found] = pattern.exec(words)!.slice(1);
   const sums = words.match(new RegExp(FORMULA, 'g'))!;
   // A quotient may be meant with its remainder or without.

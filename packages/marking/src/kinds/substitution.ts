@@ -64,7 +64,8 @@ const withLetters = (value: Value): Value => value.filter((term) => degreeOf(ter
 
 /** 整体代入: one equation does not give its letters, but gives any multiple of their part, as a+b=3 gives 2a+2b-1. */
 export const wholeSubstitution: Solver = (task) => {
-  const { statements, notation, say } = task;
+  const { statements, demands, notation, say } = task;
+  if (demands.places !== null || demands.form) return null;
   const [[condition, ...others], [given, expression]] = [statements, askedIn(task)];
   if (given || !expression || others.length > 1 || condition!.relations.join() !== '=') return null;
   const [left, right] = condition!.sides.map((side) => evaluate(side));

@@ -6,7 +6,7 @@ import { onlyPassing } from './sifting.ts';
 const SIDES = new RegExp(`(${LENGTH})[,、](${LENGTH})[,、和](${LENGTH})`);
 /** All that stands before the verb is words for "these three lengths". */
 const FORMS =
-  /^(?:下[列面]|长度?|分别|线段|小棒|[用以为是在的各哪这一三几条根组中边,□])*(不)?(?:能够?|可以)[围组构拼摆]成(?:一个)?三角形(?:的(?:一组)?是?)?$/;
+  /^(?:下[列面]|长度?|分别|线段|小棒|一组|[用以为是在的各哪这三几条根组中边,□])*(不)?(?:能够?|可以)[围组构拼摆]成(?:一个)?三角形(?:的(?:一组)?是?)?$/;
 
 const bare = (text: string): string => text.replace(/\s|[□。.;?\s]+$/g, '');
 

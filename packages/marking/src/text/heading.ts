@@ -30,8 +30,10 @@ export function bearsOnAnswer(instruction: string): boolean {
 const EMPTY_BRACKETS = /\( \)(?! ?[里内中上处])/g;
 /** Either bracket may be lost. */
 const ASIDE = /\([^()]{2,60}\)|\([^()\s]{1,60}(?= |$)|(?<=^| )[^()\s]{2,60}\)/g;
-/** What an icon or a heading's number is read as: a picture, or a foreign letter. */
-const DEBRIS = /(?<=^| )(?:\p{Emoji_Presentation}|[^ -~\u4e00-\u9fff]、)/gu;
+const ICON = /(?<=^| )\p{Emoji_Presentation}/gu;
+const SPACED_MARK = / ?([\p{Emoji_Presentation}★☆※△▲]) ?/gu;
+/** A heading's number, read as a foreign letter. */
+const MISREAD_NUMBER = /(?<=^| )(?![a-zA-Z\u4e00-\u9fff])[\p{L}\p{Nl}]、/gu;
 
 /**
  * Recognised headings as one instruction. Their points are set small and are often misread or written over, so the
@@ -40,8 +42,10 @@ const DEBRIS = /(?<=^| )(?:\p{Emoji_Presentation}|[^ -~\u4e00-\u9fff]、)/gu;
 export function instructionFrom(...headings: string[]): string {
   const text = headings.join(' ').trim();
   if (!/[\u4e00-\u9fff]/.test(text)) return text;
-  return text
-    .replace(DEBRIS, '')
+  const { places, form } = demandsIn(text);
+  // Beside a demand, a picture may say which items it is for.
+  return (places === null && !form ? text.replace(ICON, '') : text.replace(SPACED_MARK, '$1'))
+    .replace(MISREAD_NUMBER, '')
     .replace(EMPTY_BRACKETS, '')
     .replace(ASIDE, (aside) =>
       /[\d每共]/.test(aside) && isAboutPoints(aside.replace(/[()]/g, ''), aside.length / 8) ? '' : aside,

@@ -80,6 +80,8 @@ export function phraseToMaths(text: string): string | null {
     .replace(/([个是])一?([十百千万])(?=是|$)/g, (_, before: string, place: string) => before + PLACES[place]);
   // "A fifth more than" is a share of the number, not a difference.
   if (sentence.includes('比') && /[/%]/.test(sentence)) return null;
+  // Said as a fact, a division may have left its remainder out.
+  if (/除以|里面?有/.test(sentence) && !sentence.includes('□')) return null;
   // Things are counted in whole numbers, so 1.12个30 may be question 1.
   if (/^\d+\.\d+ ?[个张枚]/.test(sentence)) return null;
   return reduced(sentence);

@@ -65,7 +65,7 @@ const CLAUSE_END = /[,;] ?(?![ "<>=])| \(?\d{1,2}[.、)](?!\d)/;
 const PINYIN = /(?<![a-zà-ǜ])(?:[zcs]h|[b-df-hj-np-tw-z])[aeiouà-ǜ]{1,3}(?:ng?)?(?![a-zà-ǜ])/g;
 /** Characters of instructions, under what recognition often makes of them. */
 const MEANT_FOR = new Map(
-  [...'坚筒教箅汁而鲜月约末井理武耍桯冉无'].map((seen, at) => [seen, '竖简数算计面解用的未并里式要程再先'[at]!]),
+  [...'坚筒教箅汁而鲜月约末井理武耍桯冉'].map((seen, at) => [seen, '竖简数算计面解用的未并里式要程再'[at]!]),
 );
 const PUNCTUATION = /[\s;:.。!?、"'()[\]~·…★☆●◆|/-]/g;
 
