@@ -1,5 +1,5 @@
 import { MATHS_SYMBOLS, MATHS_TRACKS } from '../../packages/vision/src/read/print/alphabet.ts';
-import { cutSymbolStrip, STEP_PX } from '../../packages/vision/src/read/writing/symbol-strip.ts';
+import { cutSymbolStrip, STEP_PX } from '../../packages/vision/src/read/strip.ts';
 import { placeLabels, readArguments, streamLines, type TrainingLine } from '../reader/stream.ts';
 import { loadQuestions } from '../synth/corpus.ts';
 import { loadScripts } from '../synth/glyphs.ts';

@@ -1,7 +1,7 @@
 import { createCanvas } from '@napi-rs/canvas';
 import type { Raster } from '../../packages/vision/src/image/raster.ts';
-import type { Region } from '../../packages/vision/src/read/ocr/types.ts';
 import { OTHER, WRITTEN } from '../../packages/vision/src/read/print/alphabet.ts';
+import type { Region } from '../../packages/vision/src/read/types.ts';
 import type { Script } from '../synth/glyphs.ts';
 import type { Random } from '../synth/random.ts';
 import { photograph } from './camera.ts';

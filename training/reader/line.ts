@@ -1,11 +1,6 @@
 import type { Raster } from '../../packages/vision/src/image/raster.ts';
-import {
-  cutSymbolStrip,
-  STEP_PX,
-  STRIP_HEIGHT_PX,
-  SYMBOLS,
-  TRACKS,
-} from '../../packages/vision/src/read/writing/symbol-strip.ts';
+import { cutSymbolStrip, STEP_PX, STRIP_HEIGHT_PX } from '../../packages/vision/src/read/strip.ts';
+import { SYMBOLS, TRACKS } from '../../packages/vision/src/read/writing/alphabet.ts';
 import type { Script } from '../synth/glyphs.ts';
 import { Hand, type HandStyle, randomStyle } from '../synth/hand.ts';
 import { Random } from '../synth/random.ts';

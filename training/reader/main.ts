@@ -1,4 +1,4 @@
-import { SYMBOLS, TRACKS } from '../../packages/vision/src/read/writing/symbol-strip.ts';
+import { SYMBOLS, TRACKS } from '../../packages/vision/src/read/writing/alphabet.ts';
 import { loadScripts } from '../synth/glyphs.ts';
 import { pupilScript } from '../synth/pupil-script.ts';
 import { loadScannedDigits } from '../synth/scanned-digits.ts';

@@ -6,7 +6,7 @@ import torch
 from torch import Tensor, nn
 from torch.nn import functional
 
-# These two agree with packages/vision/src/read/writing/symbol-strip.ts.
+# These two agree with packages/vision/src/read/strip.ts.
 HEIGHT_PX = 40
 STEP_PX = 4
 

@@ -1,4 +1,4 @@
-import { STRUCK } from '../../packages/vision/src/read/writing/symbol-strip.ts';
+import { STRUCK } from '../../packages/vision/src/read/writing/alphabet.ts';
 import { arc, outline, type Point, path } from '../synth/geometry.ts';
 import { scribble, strike } from '../synth/marks.ts';
 import { type Random, times } from '../synth/random.ts';

@@ -1,4 +1,4 @@
-import type { Track } from '../../packages/vision/src/read/writing/symbol-strip.ts';
+import type { Track } from '../../packages/vision/src/read/writing/alphabet.ts';
 import { Coverage } from '../synth/coverage.ts';
 import type { Point } from '../synth/geometry.ts';
 

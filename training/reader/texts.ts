@@ -1,4 +1,4 @@
-import { LETTERS, POWERS } from '../../packages/vision/src/read/writing/symbol-strip.ts';
+import { LETTERS, POWERS } from '../../packages/vision/src/read/writing/alphabet.ts';
 import { type Random, times } from '../synth/random.ts';
 
 // Every digit is drawn at random and no sum is true, so the reader cannot learn to expect an answer.

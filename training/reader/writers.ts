@@ -1,5 +1,5 @@
 import { createCanvas } from '@napi-rs/canvas';
-import { FRACTION, POWERS, SYMBOLS, type Track, WORD } from '../../packages/vision/src/read/writing/symbol-strip.ts';
+import { FRACTION, POWERS, SYMBOLS, type Track, WORD } from '../../packages/vision/src/read/writing/alphabet.ts';
 import { systemFont } from '../synth/fonts.ts';
 import { type Box, type Point, path } from '../synth/geometry.ts';
 import type { Hand } from '../synth/hand.ts';

@@ -18,6 +18,21 @@ export function percentile(values: readonly number[], share: number): number {
   return Float64Array.from(values).sort()[Math.round(share * (values.length - 1))] ?? 0;
 }
 
+/** The smallest value with at least `share` of the histogram at or below it. */
+export function quantile(histogram: Float64Array, share: number): number {
+  let [rest, value] = [share * histogram.reduce((total, count) => total + count), 0];
+  while (rest > histogram[value]!) rest -= histogram[value++]!;
+  return value;
+}
+
+/** 0 up to `low`, 1 from `high`, and a straight line between. */
+export const ramp = (value: number, low: number, high: number): number =>
+  Math.max(0, Math.min(1, (value - low) / (high - low)));
+
+/** The whole numbers from one position up to another. */
+export const range = (from: number, to: number): number[] =>
+  Array.from({ length: Math.round(to) - Math.round(from) }, (_, at) => Math.round(from) + at);
+
 /** At most so many of the things, evenly spaced. */
 export function sampleOf<T>(things: readonly T[], most: number): T[] {
   const length = Math.min(things.length, most);

@@ -1,20 +1,17 @@
 import { type Quad, type Stage, turnPlace } from '@notebook/domain';
 import { assemble } from './assemble/index.ts';
 import type { Page } from './assemble/types.ts';
-import { flattenPage } from './flatten/index.ts';
-import type { FlatPage } from './flatten/types.ts';
+import { type FlatPage, flattenPage } from './flatten/index.ts';
 import type { Raster } from './image/raster.ts';
 import { readPrint } from './read/print/index.ts';
-import type { PrintReaders } from './read/print/read-ribbon.ts';
+import type { Readers } from './read/types.ts';
 import { findUprightTurn, readsUpright } from './read/upright.ts';
-import { readWriting, type WritingReaders } from './read/writing/index.ts';
+import { readWriting } from './read/writing/index.ts';
 import { findRegions } from './segment/regions.ts';
 import type { Separator } from './segment/separate.ts';
 import type { Layers, Maps, Regions } from './segment/types.ts';
 
-export interface Models extends PrintReaders, WritingReaders {
-  separate: Separator;
-}
+export type Models = Readers & { separate: Separator };
 
 export interface Shot {
   photo: Raster;
@@ -40,13 +37,13 @@ export interface ReadPage {
  * another way up only if its lines run sideways or its print makes no sense.
  */
 export async function readPage(shot: Shot, models: Models, signal: AbortSignal): Promise<ReadPage> {
-  const { photo, quad, onStage } = shot;
+  const [{ photo, quad, onStage }, readers] = [shot, { ...models, signal }];
   const printOn = async (flat: FlatPage) => {
     onStage?.('erasing');
     const { layers, maps } = await models.separate(shot.isUntrimmed ? { ...flat, ground: null } : flat, signal);
     onStage?.('reading');
     const regions = findRegions(layers, maps);
-    return { flat, layers, maps, regions, lines: await readPrint(regions.printLines, layers, models, signal) };
+    return { flat, layers, maps, regions, lines: await readPrint(regions.printLines, layers, readers) };
   };
 
   const asTaken = await flattenPage(photo, quad);
@@ -62,6 +59,5 @@ export async function readPage(shot: Shot, models: Models, signal: AbortSignal):
     const tree = assemble({ ...contents, writing: { pupil: [], marker: [] } });
     if (tree.isPrinted) return { ...print, tree };
   }
-  const writing = await readWriting(regions, lines, layers, models, signal);
-  return { ...print, tree: assemble({ ...contents, writing }) };
+  return { ...print, tree: assemble({ ...contents, writing: await readWriting(print, readers) }) };
 }

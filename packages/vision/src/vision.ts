@@ -9,17 +9,14 @@ import { openMathsReader } from './read/print/maths-reader.ts';
 import { openSymbolReader } from './read/writing/symbol-reader.ts';
 import { type ReadPage, readPage, type Shot } from './read-page.ts';
 import { openSeparator } from './segment/separate.ts';
-import { inkToKeep, keepInk } from './use/blank.ts';
+import { clearFacing, inkToKeep, keepInk } from './use/blank.ts';
 import { loadClassifier } from './use/classifier/index.ts';
-import { type DraftSource, draftsOf } from './use/drafts.ts';
-import { clearFacing } from './use/facing.ts';
+import { draftsOf, type MarkedPage } from './use/drafts.ts';
 import { findGutter } from './use/gutter.ts';
-import { homeworkIn } from './use/homework.ts';
-import { marksOf } from './use/marks.ts';
-import { emptyOutlines } from './use/outlines.ts';
+import { homeworkIn, marksOf } from './use/marks.ts';
 import { encodeBlank, encodePictures } from './use/pictures.ts';
+import { completeSigns, emptyOutlines } from './use/signs.ts';
 import { subjectOf } from './use/subject.ts';
-import { completeSigns } from './use/twins.ts';
 
 /** A photo that cannot be used rejects with a `PhotoError`. */
 export interface Vision {
@@ -54,11 +51,11 @@ export async function createVision({ models, threads }: { models: OcrModels; thr
     const lines = tree.rows.flatMap((row) => row.lines);
     completeSigns(layers, lines, regions);
     emptyOutlines(layers, lines, regions);
-    return [page, { title, subject, gutter: findGutter(lines, regions, layers.even, layers.textHeightPx) }];
+    return [page, { title, subject, gutter: findGutter(lines, regions, layers) }];
   }
 
   /** What every mode gives, with what `mark` adds. The pictures are encoded on sharp's threads meanwhile. */
-  async function run<Marks>(job: PageJob, signal: AbortSignal, mark?: (source: DraftSource) => Promise<Marks>) {
+  async function run<Marks>(job: PageJob, signal: AbortSignal, mark?: (page: MarkedPage) => Promise<Marks>) {
     const { photo, crop, grade, onStage } = job;
     signal.throwIfAborted();
     onStage?.('flattening');
@@ -74,21 +71,21 @@ export async function createVision({ models, threads }: { models: OcrModels; thr
     return { ...heading, place, pictures, ...(marks as Marks) };
   }
 
-  function marked(page: ReadPage, { subject }: Heading, { language, onStage }: PageJob): DraftSource {
+  function marked(page: ReadPage, { subject }: Heading, { language, onStage }: PageJob): MarkedPage {
     const { flat, layers, regions, tree } = page;
     if ([regions.printLines, regions.pupilLines, regions.figures, regions.tables].flat().length === 0)
       throw new PhotoError('nothing-readable', 'There is no print or writing to be seen in the photo.');
     onStage?.('marking');
     const classify = (text: string) => ({ subject, difficulty: classifier(text).difficulty });
-    const items = marksOf(tree, { flat, textHeightPx: layers.textHeightPx, language, classify });
-    return { flat, layers, tree, items, classify };
+    const options = { flat, textHeightPx: layers.textHeightPx, language, classify };
+    return { ...options, layers, tree, items: marksOf(tree, options) };
   }
 
   return {
     restorePage: (job, signal) => run(job, signal),
     gradeHomework: (job, signal) => run(job, signal, async ({ items }) => ({ items: homeworkIn([...items.values()]) })),
     readMistakes: (job, signal) =>
-      run(job, signal, async (source) => ({ questions: await draftsOf(source, job.crop.boxes, signal) })),
+      run(job, signal, async (page) => ({ questions: await draftsOf(page, job.crop, signal) })),
 
     async restoreInPlace(photo, signal) {
       const { pixels, fullSize } = await decodePhoto(photo);

@@ -1,12 +1,11 @@
 import { describe, expect, test } from 'vitest';
-import { findBlobs, whitePaper } from '../src/image/blobs.ts';
-import { fill } from '../src/image/raster.ts';
+import { findBlobs } from '../src/image/blobs.ts';
+import { fill, whitePaper } from '../src/image/raster.ts';
 import { centredIn, grow } from '../src/image/rects.ts';
 import { clearSurround } from '../src/segment/surround.ts';
 import { MAP_NAMES } from '../src/segment/types.ts';
 import { inkToKeep } from '../src/use/blank.ts';
-import { emptyOutlines } from '../src/use/outlines.ts';
-import { completeSigns } from '../src/use/twins.ts';
+import { completeSigns, emptyOutlines } from '../src/use/signs.ts';
 import { at, EM, questionsOf, treeOf, typed, written } from './support/typed-page.ts';
 
 describe('writing that is no copied question', () => {

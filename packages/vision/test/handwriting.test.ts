@@ -1,13 +1,14 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { blobOf, whitePaper } from '../src/image/blobs.ts';
+import { blobOf } from '../src/image/blobs.ts';
+import { whitePaper } from '../src/image/raster.ts';
+import { SYMBOLS } from '../src/read/writing/alphabet.ts';
 import * as forms from '../src/read/writing/forms.ts';
 import { siftPrint } from '../src/read/writing/leaks.ts';
 import { alone, unsplit } from '../src/read/writing/pictures.ts';
 import { pool } from '../src/read/writing/pool.ts';
 import { readPhrase } from '../src/read/writing/read-phrase.ts';
 import { transcripts } from '../src/read/writing/symbol-reader.ts';
-import { SYMBOLS } from '../src/read/writing/symbol-strip.ts';
 import { EM, typed } from './support/typed-page.ts';
 
 /** One step for each entry: a symbol that is certain, or symbols with their probabilities. */

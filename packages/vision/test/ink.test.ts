@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { flattenPage, unflatten } from '../src/flatten/index.ts';
-import { dilate } from '../src/image/plane.ts';
+import { dilate } from '../src/image/morphology.ts';
 import { toRaster, toSharp } from '../src/image/raster.ts';
 import { openSeparator } from '../src/segment/separate.ts';
 import { keepInk } from '../src/use/blank.ts';

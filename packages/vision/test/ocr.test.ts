@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { BUNDLED_OCR_MODELS } from '../dev/index.ts';
-import { decodeLine } from '../src/read/ocr/decode.ts';
+import { decodeLine } from '../src/read/ctc.ts';
 import { createOcr } from '../src/read/ocr/index.ts';
 import { EM_PX, printed } from './support/printed.ts';
 

@@ -3,9 +3,8 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { flattenPage, quadOfCrop, unflatten } from '../src/flatten/index.ts';
 import { flatSize } from '../src/flatten/perspective.ts';
-import { resize } from '../src/image/plane.ts';
-import { toRaster, toSharp } from '../src/image/raster.ts';
-import { clearFacing } from '../src/use/facing.ts';
+import { resize, toRaster, toSharp } from '../src/image/raster.ts';
+import { clearFacing } from '../src/use/blank.ts';
 import { findGutter } from '../src/use/gutter.ts';
 import { printed } from './support/printed.ts';
 import { EM, treeOf, typed } from './support/typed-page.ts';
@@ -168,7 +167,9 @@ test.each([
   ['four columns of sums', [...sums, columnOf(1100, '班级和姓名', 1)], null],
 ])('a wide sheet with %s is split only if it is a spread', (_, columns, gutter) => {
   const regions = { pupilLines: [], figures: [{ left: 970, top: 0, right: 1030, bottom: 1400 }], tables: [] };
-  expect(findGutter(columns.flat(), regions, { width: 2000, height: 1400 }, 30)).toEqual(gutter);
+  expect(findGutter(columns.flat(), regions, { even: { width: 2000, height: 1400 }, textHeightPx: 30 })).toEqual(
+    gutter,
+  );
 });
 
 test.each([

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { expect, test } from 'vitest';
-import { STRIP_HEIGHT_PX } from '../src/read/writing/symbol-strip.ts';
+import { STRIP_HEIGHT_PX } from '../src/read/strip.ts';
 import { openModel } from '../src/runtime.ts';
 
 const run = await openModel(await readFile(new URL('../models/reader.onnx', import.meta.url)), { copies: 2 });

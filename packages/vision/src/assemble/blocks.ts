@@ -2,9 +2,8 @@ import { unite } from '../image/rects.ts';
 import { splitWhere, without } from '../lists.ts';
 import type { TextLine, Token } from '../read/types.ts';
 import { leftOf, type Opening } from './numerals.ts';
-import { rowOf } from './rows.ts';
 import type { Room, Row } from './types.ts';
-import { withTokens } from './words.ts';
+import { rowOf, withTokens } from './words.ts';
 
 /** A stretch of the page: its print without its own number, and the paper that belongs to it. */
 export interface Block {

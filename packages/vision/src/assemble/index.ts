@@ -6,14 +6,13 @@ import type { Writing } from '../read/writing/index.ts';
 import type { Regions } from '../segment/types.ts';
 import { extentOf } from './answers/answer.ts';
 import { copiedParts, isExerciseBook, isPlainlyPrinted } from './answers/copied.ts';
-import { findColumns } from './columns.ts';
 import { giveFeedback } from './feedback.ts';
 import { isLettering, shareFigures } from './figures.ts';
 import { isScoreBox, isScrap, withoutFurniture } from './furniture.ts';
 import { outlineOf } from './outline.ts';
 import { partsOf } from './parts.ts';
+import { findColumns, findRows } from './reading-order.ts';
 import { shareRemarks } from './remarks.ts';
-import { findRows } from './rows.ts';
 import { copiedSection, sectionOf } from './sections.ts';
 import type { Page } from './types.ts';
 

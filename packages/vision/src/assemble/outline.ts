@@ -4,9 +4,8 @@ import { type Block, divide } from './blocks.ts';
 import { findOpenings } from './numbering.ts';
 import { numeralsIn, type Opening, unnumbered } from './numerals.ts';
 import { type Above, startsOf } from './prospects.ts';
-import { textOfRows, wraps } from './rows.ts';
 import type { Row, Section } from './types.ts';
-import { asksSomething, isOption, isProse, lettersIn, spell } from './words.ts';
+import { asksSomething, isOption, isProse, lettersIn, spell, textOfRows, wraps } from './words.ts';
 
 type Heading = Pick<Section, 'number' | 'instruction'>;
 /** A section's print, cut into its questions and the preamble that stands between them and its heading. */

@@ -5,8 +5,8 @@ import { type Block, divide } from './blocks.ts';
 import { findOpenings } from './numbering.ts';
 import { placeOfNumber, rectOfNumber } from './numerals.ts';
 import type { Target } from './remarks.ts';
-import { textOfRows } from './rows.ts';
 import type { Prompt, Row } from './types.ts';
+import { textOfRows } from './words.ts';
 
 const hasBlank = ({ tokens }: Row): boolean => tokens.some(({ shape }) => shape === 'bracket' || shape === 'rule');
 
@@ -29,11 +29,6 @@ export function partsOf(blocks: readonly Block[], writing: Writing, emPx: number
     const spaces = rows.flat().flatMap(({ tokens }) => tokens.filter((token) => token.shape && widthOf(token) > emPx));
     const options = rows.flat().flatMap(({ tokens: [first] }) => (/^[A-D]$/.test(first!.text) ? first! : []));
     const own = { block, room: block.room, numbers: [numberRect ?? [], placeOfNumber(block.opening) ?? []].flat() };
-    return parts.map((part) => ({
-      ...own,
-      options,
-      part: { ...part, numberRect },
-      spaces: centredIn(part.rect, spaces),
-    }));
+    return parts.map((part) => ({ ...own, options, part, spaces: centredIn(part.rect, spaces) }));
   });
 }

@@ -2,9 +2,8 @@ import { clamp } from '@notebook/domain';
 import { labelAt } from '@notebook/marking';
 import { cheapest, percentile } from '../lists.ts';
 import { type Level, leftOf, type Numeral, numeralsIn, type Opening, opensDrill, unnumbered } from './numerals.ts';
-import { wraps } from './rows.ts';
 import type { Row } from './types.ts';
-import { asksSomething, isDoubtful, isOption, isProse, spell } from './words.ts';
+import { asksSomething, isDoubtful, isOption, isProse, spell, wraps } from './words.ts';
 
 /** What stands above the rows: a heading, the top of the page, or the stem of the question whose parts they are. */
 export type Above = 'heading' | 'edge' | 'stem';

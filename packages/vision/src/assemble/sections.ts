@@ -6,9 +6,8 @@ import { feedbackOfAll } from './feedback.ts';
 import { type Figures, mentionsFigure } from './figures.ts';
 import { rectOfNumber } from './numerals.ts';
 import { isPassage, type Outline } from './outline.ts';
-import { textOfRows } from './rows.ts';
 import type { Part, Question, QuestionRect, Row, Section } from './types.ts';
-import { lettersIn, spell } from './words.ts';
+import { lettersIn, spell, textOfRows } from './words.ts';
 
 /** What the rest of the page adds to a block of print. */
 interface Belongings {

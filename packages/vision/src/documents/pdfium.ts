@@ -21,21 +21,17 @@ export function allocate({ pdfium }: WrappedPdfiumModule, bytes: Uint8Array): nu
 /** Chinese PDFs often only name their fonts, and PDFium would leave their text out. It has Latin fonts of its own. */
 function offerFont(library: WrappedPdfiumModule, font: Uint8Array): void {
   const { pdfium } = library;
+  const mapFont = (_info: number, _weight: number, _italic: number, charset: number): number =>
+    CJK_CHARSETS.includes(charset) ? FONT_HANDLE : 0;
+  const getFontData = (_info: number, _font: number, table: number, buffer: number, room: number): number => {
+    if (table !== 0) return 0;
+    if (room >= font.length) pdfium.HEAPU8.set(font, buffer);
+    return font.length;
+  };
   const info = new Uint32Array(FONT_INFO.members);
   info[FONT_INFO.version] = 1;
-  info[FONT_INFO.mapFont] = pdfium.addFunction(
-    (_info: number, _weight: number, _italic: number, charset: number) =>
-      CJK_CHARSETS.includes(charset) ? FONT_HANDLE : 0,
-    'iiiiiiii',
-  );
-  info[FONT_INFO.getFontData] = pdfium.addFunction(
-    (_info: number, _font: number, table: number, buffer: number, room: number) => {
-      if (table !== 0) return 0;
-      if (room >= font.length) pdfium.HEAPU8.set(font, buffer);
-      return font.length;
-    },
-    'iiiiii',
-  );
+  info[FONT_INFO.mapFont] = pdfium.addFunction(mapFont, 'iiiiiiii');
+  info[FONT_INFO.getFontData] = pdfium.addFunction(getFontData, 'iiiiii');
   library.FPDF_SetSystemFontInfo(allocate(library, new Uint8Array(info.buffer)));
 }
 

@@ -1,11 +1,9 @@
 import { clamp, type Point, type Size } from '@notebook/domain';
 import type { Blob } from '../image/blobs.ts';
 import { sampleOf } from '../lists.ts';
-import { type Drop, fitDrop } from './drop.ts';
-import { sharpnessOf } from './rows.ts';
+import { type Drop, fitDrop, sharpnessOf } from './drop.ts';
+import { INK_BELOW } from './text-height.ts';
 
-/** The grey below which a pixel of an evenly lit page is ink. */
-export const INK_BELOW = 170;
 const MOST_DOTS = { curl: 6_000, tilt: 2_500 };
 const STRIP_CHARACTERS = [3, 5, 12];
 /** How steep a line can be at first, and after a first correction. */
@@ -100,10 +98,8 @@ export function findBend(blobs: readonly Blob[], size: Size, emPx: number): Bend
 
   const slope = (drop(width, height / 2) - drop(0, height / 2)) / width;
   const uprights = edgeDots(blobs, 'left', MOST_DOTS.tilt);
-  const lean = simplest(uprights, LEAST_UPRIGHT_GAIN, [
-    (y) => -slope * (y - height / 2),
-    fitDrop(uprights, { width: height, height: width }, emPx, 1, MOST_SLOPE.first),
-  ]);
+  const fitted = fitDrop(uprights, { width: height, height: width }, emPx, 1, MOST_SLOPE.first);
+  const lean = simplest(uprights, LEAST_UPRIGHT_GAIN, [(y) => -slope * (y - height / 2), fitted]);
   // Where lines draw together with distance, what runs along them is foreshortened twice as much.
   const fanOf = (of: Drop, along: number, across: number): number =>
     (of(along, across) - of(0, across) - of(along, 0) + of(0, 0)) / (along * across);

@@ -1,16 +1,14 @@
-import { boxAround, clamp, fromPhoto, type Quad, type Size, toPhoto } from '@notebook/domain';
+import { boxAround, clamp, fromPhoto, type Point, type Quad, type Size, toPhoto } from '@notebook/domain';
 import { type Blob, findBlobs } from '../image/blobs.ts';
-import { resize, valueAt } from '../image/plane.ts';
-import { channelOf, type Raster } from '../image/raster.ts';
+import { channelOf, type Raster, resize, valueAt } from '../image/raster.ts';
 import { centreX, centreY, type Rect } from '../image/rects.ts';
 import { percentile } from '../lists.ts';
-import { findBend, INK_BELOW, rimOf, unbend } from './bend.ts';
+import { findBend, rimOf, unbend } from './bend.ts';
 import { withoutGrain } from './grain.ts';
 import { DIMMEST_PAPER, findLighting, type Lighting } from './lighting.ts';
 import { flatSize } from './perspective.ts';
 import { resample, resampleCells, type View } from './resample.ts';
-import { characterHeightPx, isLikeCharacter, isSideways } from './text-height.ts';
-import type { FlatPage } from './types.ts';
+import { characterHeightPx, INK_BELOW, isLikeCharacter, isSideways } from './text-height.ts';
 
 export { decodePhoto } from './decode.ts';
 export { quadOfCrop } from './perspective.ts';
@@ -28,13 +26,27 @@ const MOST_SHRINKING = 0.7;
 const MOST_ENLARGEMENT = 2.5;
 const MOST_ENLARGED_PIXELS = 4_000_000;
 
+/** An upright, flat, evenly lit page. Every later step counts in its pixels. */
+export interface FlatPage {
+  /** RGB, with all of the ink still on it. */
+  even: Raster;
+  /** RGB and coarse: the photo's colour under the ink, with shadows, folds and desk. Null if nothing is to be cut. */
+  ground: Raster | null;
+  /** The usual height of a printed character. */
+  textHeightPx: number;
+  /** Its lines seem to run up or down, so it still needs a quarter turn. */
+  isSideways: boolean;
+  /** From shares of the photo to pixels of the page. */
+  fromPhoto(point: Point): Point;
+  toPhoto(point: Point): Point;
+}
+
 /** The marks in a view, without the edges that run out of it or the grain of a darker desk. */
 async function marksOnPaper(photo: Raster, view: View, lighting: Lighting): Promise<Blob[]> {
   const { paper } = lighting;
   const green = await channelOf(resample(photo, view, lighting), 'green');
-  const blobs = findBlobs(green, INK_BELOW, SPECK_PIXELS).filter(
-    ({ left, top, right, bottom }) => left > 0 && top > 0 && right < view.width && bottom < view.height,
-  );
+  const isWithin = (it: Rect): boolean => it.left > 0 && it.top > 0 && it.right < view.width && it.bottom < view.height;
+  const blobs = findBlobs(green, INK_BELOW, SPECK_PIXELS).filter(isWithin);
   const lightOn = (blob: Blob): number => {
     const { x, y } = view.toPhoto({ x: centreX(blob), y: centreY(blob) });
     return valueAt(paper, x * paper.width - 0.5, y * paper.height - 0.5, 1);

@@ -1,6 +1,7 @@
 import { clamp } from '@notebook/domain';
-import { close, erode, quantile } from '../image/plane.ts';
+import { close, erode } from '../image/morphology.ts';
 import type { Raster } from '../image/raster.ts';
+import { quantile } from '../lists.ts';
 
 const CELLS_PER_CHARACTER = 2.5;
 /** Anything dark and narrower than this is ink; it can be wider only where paper surrounds it. */

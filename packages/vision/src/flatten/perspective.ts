@@ -1,16 +1,5 @@
-import {
-  boxAround,
-  type Crop,
-  clamp,
-  cornersOf,
-  fromPhoto,
-  matrixOf,
-  type Quad,
-  type QuestionBox,
-  type Size,
-  turnPlace,
-  WHOLE_FRAME,
-} from '@notebook/domain';
+import type { Crop, Quad, QuestionBox, Size } from '@notebook/domain';
+import { boxAround, clamp, cornersOf, fromPhoto, matrixOf, turnPlace, WHOLE_FRAME } from '@notebook/domain';
 
 /** A phone's main camera, as a multiple of the photo's diagonal. */
 const FOCAL_LENGTH = 0.65;

@@ -1,6 +1,5 @@
 import type { Point, Size } from '@notebook/domain';
-import { valueAt } from '../image/plane.ts';
-import type { Raster } from '../image/raster.ts';
+import { type Raster, valueAt } from '../image/raster.ts';
 import type { Lighting } from './lighting.ts';
 
 /** Small enough that the light is constant and the warp straight across it. */

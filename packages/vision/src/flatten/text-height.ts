@@ -1,8 +1,9 @@
 import type { Blob } from '../image/blobs.ts';
-import { quantile } from '../image/plane.ts';
 import { centredIn, centreY, grow, heightOf, widthOf } from '../image/rects.ts';
-import { sampleOf, sum } from '../lists.ts';
+import { quantile, sampleOf, sum } from '../lists.ts';
 
+/** The grey below which a pixel of an evenly lit page is ink. */
+export const INK_BELOW = 170;
 const SMALLEST_CHARACTER_PX = 6;
 const LARGEST_CHARACTER_PX = 200;
 const FEWEST_CHARACTERS = 4;

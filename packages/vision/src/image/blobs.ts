@@ -1,5 +1,4 @@
-import { forEachBlob, forEachInkedRun } from './plane.ts';
-import type { Raster } from './raster.ts';
+import { forEachInkedRun, type Raster } from './raster.ts';
 import { heightOf, type Rect, widthOf } from './rects.ts';
 
 /** Touching pixels of ink. */
@@ -22,6 +21,30 @@ export function blobOf(pixels: Int32Array, source: Raster): Blob {
   return { left, top, right, bottom, pixels, source };
 }
 
+/** The groups of touching pixels that are 1, without those of fewer than `fewestPixels`. It clears `mask`. */
+export function groupsIn(mask: Uint8Array, width: number, fewestPixels = 1): Int32Array[] {
+  const groups: Int32Array[] = [];
+  // A Buffer searches many times faster than a plain array of bytes.
+  const bytes = Buffer.from(mask.buffer, mask.byteOffset, mask.length);
+  for (let seed = bytes.indexOf(1); seed >= 0; seed = bytes.indexOf(1, seed)) {
+    const [stack, pixels] = [[seed], [] as number[]];
+    while (stack.length > 0) {
+      let first = stack.pop()!;
+      if (!mask[first]) continue;
+      const row = first - (first % width);
+      while (first > row && mask[first - 1]) first--;
+      let end = first;
+      for (; end < row + width && mask[end]; mask[end++] = 0) pixels.push(end);
+      for (let at = Math.max(row, first - 1); at <= end && at < row + width; at++) {
+        if (at >= width && mask[at - width]) stack.push(at - width);
+        if (at + width < mask.length && mask[at + width]) stack.push(at + width);
+      }
+    }
+    if (pixels.length >= fewestPixels) groups.push(new Int32Array(pixels));
+  }
+  return groups;
+}
+
 /** The marks of a grey image that are darker than `inkBelow`, without those of fewer than `fewestPixels`. */
 export function findBlobs(grey: Raster, inkBelow: number, fewestPixels: number): Blob[] {
   const { data, width } = grey;
@@ -29,9 +52,7 @@ export function findBlobs(grey: Raster, inkBelow: number, fewestPixels: number):
   forEachInkedRun(grey, (y, left, right) => {
     for (let at = y * width + left; at < y * width + right; at++) mask[at] = data[at]! < inkBelow ? 1 : 0;
   });
-  const blobs: Blob[] = [];
-  forEachBlob(mask, width, (pixels) => pixels.length >= fewestPixels && blobs.push(blobOf(pixels, grey)));
-  return blobs;
+  return groupsIn(mask, width, fewestPixels).map((pixels) => blobOf(pixels, grey));
 }
 
 type AtPixel<Result> = (x: number, y: number, at: number) => Result;
@@ -45,22 +66,14 @@ export function forEachPixel({ pixels, source: { width } }: Blob, visit: AtPixel
 }
 
 /** The pieces that a blob falls into when only some of its pixels are kept. */
-export function piecesOf(blob: Blob, isKept: AtPixel<boolean>, source = blob.source): Blob[] {
-  const width = widthOf(blob);
+export function piecesOf(blob: Blob, isKept: AtPixel<boolean>): Blob[] {
+  const [{ left, top, source }, width] = [blob, widthOf(blob)];
   const mask = new Uint8Array(width * heightOf(blob));
   forEachPixel(blob, (x, y, at) => {
-    if (isKept(x, y, at)) mask[(y - blob.top) * width + x - blob.left] = 1;
+    if (isKept(x, y, at)) mask[(y - top) * width + x - left] = 1;
   });
-  const pieces: Blob[] = [];
-  forEachBlob(mask, width, (pixels) => {
-    const onPage = pixels.map((at) => (blob.top + ((at / width) | 0)) * source.width + blob.left + (at % width));
-    pieces.push(blobOf(onPage, source));
-  });
-  return pieces;
-}
-
-export function whitePaper(width: number, height: number): Raster {
-  return { data: new Uint8Array(width * height).fill(255), width, height, channels: 1 };
+  const onPage = (at: number): number => (top + ((at / width) | 0)) * source.width + left + (at % width);
+  return groupsIn(mask, width).map((pixels) => blobOf(pixels.map(onPage), source));
 }
 
 /** Copies a blob and its soft edge onto `paper`, moved by whole pixels. */
@@ -83,6 +96,8 @@ export function paint(paper: Raster, blob: Blob, acrossPx: number, downPx: numbe
 export function darknessOf({ pixels, source }: Blob): number {
   return 255 - pixels.reduce((darkest, at) => Math.min(darkest, source.data[at]!), 255);
 }
+
+export const darkestOf = (blobs: readonly Blob[]): number => Math.max(...blobs.map(darknessOf));
 
 /** The number of inked pixels. */
 export const massOf = (blobs: readonly Blob[]): number => blobs.reduce((total, { pixels }) => total + pixels.length, 0);

@@ -1,8 +1,8 @@
 import { byLeft, centreY, grow, heightOf } from '../image/rects.ts';
 import { splitWhere, sum } from '../lists.ts';
-import { type Band, findBands } from '../segment/spines.ts';
+import { type Band, findBands } from '../segment/maps.ts';
 import type { Layers, Maps } from '../segment/types.ts';
-import type { Ocr, Region } from './ocr/index.ts';
+import type { Ocr, Region } from './types.ts';
 
 function regionOf({ spine, heightPx }: Band): Region {
   const [first, last, middle] = [spine[0]!, spine.at(-1)!, sum(spine, ({ y }) => y) / spine.length];

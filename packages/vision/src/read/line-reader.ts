@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import type { Raster } from '../image/raster.ts';
 import { openModel, type Tensor } from '../runtime.ts';
-import type { Steps } from './ocr/types.ts';
+import type { Steps } from './types.ts';
 
 export interface LineSteps extends Steps {
   /** What the ink looks like at each step, as unit vectors. Empty if the model does not say. */

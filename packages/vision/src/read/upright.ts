@@ -1,14 +1,12 @@
 import { addRotation, type Rotation, WHOLE_BOX } from '@notebook/domain';
-import { INK_BELOW } from '../flatten/bend.ts';
-import { isLikeCharacter } from '../flatten/text-height.ts';
-import type { FlatPage } from '../flatten/types.ts';
+import type { FlatPage } from '../flatten/index.ts';
+import { INK_BELOW, isLikeCharacter } from '../flatten/text-height.ts';
 import { findBlobs } from '../image/blobs.ts';
 import { channelOf, type Raster, toRaster, toSharp } from '../image/raster.ts';
 import { centredIn, grow, heightOf, type Rect, toRect, unite } from '../image/rects.ts';
 import { cheapest, sampleOf, sum } from '../lists.ts';
-import type { Ocr } from './ocr/index.ts';
-import { cutStrip } from './ocr/strip.ts';
-import type { Reading } from './types.ts';
+import { cutStrip } from './strip.ts';
+import type { Ocr, Reading } from './types.ts';
 
 const SAMPLES = { tried: 100, read: 6, reachEms: 4 };
 const CONFIDENT = 0.85;

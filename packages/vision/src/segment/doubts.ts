@@ -18,7 +18,7 @@ export class Doubts {
   readonly redness: Float32Array;
   /** Pencil counts as black. */
   readonly pens: Uint8Array;
-  private readonly pageOdds: number;
+  readonly pageOdds: number;
 
   constructor(private readonly look: Look) {
     const { page, ink, inked } = look;
@@ -54,11 +54,6 @@ export class Doubts {
       printed += 1 / (1 + this.odds[i]!);
     }
     this.pageOdds = clamp(count / printed - 1, USUAL_ODDS, 1);
-  }
-
-  /** How many times likelier handwriting is than on the page as a whole, given these votes and `start` imagined ones. */
-  surprise(written: number, printed: number, start: number): number {
-    return (written / this.pageOdds + start) / (printed + start);
   }
 
   /** The chance of print under a pen stroke, which no vote changes. */

@@ -1,4 +1,4 @@
-import { forEachBlob } from '../image/plane.ts';
+import { groupsIn } from '../image/blobs.ts';
 import { cellOf, HIGHLIGHTER, type Look } from './network.ts';
 
 /** A highlighter lets at least this much of one colour through, and at least `LEAST_CHROMA` less of another. */
@@ -19,7 +19,7 @@ export function settleHighlights(look: Look): void {
     const chroma = lightest - Math.min(data[at]!, data[at + 1]!, data[at + 2]!);
     if (lightest > LEAST_LIGHT && chroma > LEAST_CHROMA) coloured[inked[i]!] = 1;
   }
-  const settle = (patch: Int32Array): void => {
+  for (const patch of groupsIn(coloured, width, BLEED_PX ** 2 + 1)) {
     const mean = (value: (at: number) => number): number =>
       patch.reduce((total, at) => total + value(at), 0) / patch.length;
     const onWords = (cell: number): number => printLine.data[cell]! + writtenLine.data[cell]! - figure.data[cell]!;
@@ -30,6 +30,5 @@ export function settleHighlights(look: Look): void {
       for (let near = at - reach; near <= at + reach; near += width)
         ink.data[near * 3 + HIGHLIGHTER] = isSwipe ? 255 : 0;
     }
-  };
-  forEachBlob(coloured, width, (patch) => patch.length > BLEED_PX ** 2 && settle(patch));
+  }
 }

@@ -2,7 +2,7 @@ import { clamp, type Size } from '@notebook/domain';
 import { type Blob, blobOf, forEachPixel, piecesOf } from '../image/blobs.ts';
 import { byLeft, centreY, distanceBetween, heightOf, type Rect, unite, widthOf } from '../image/rects.ts';
 import { cheapest, splitWhere } from '../lists.ts';
-import { type Band, spineAt } from './spines.ts';
+import { type Band, spineAt } from './maps.ts';
 import type { Layers, Line } from './types.ts';
 
 /** Distances from a spine, in characters: ink on the line, any part of a character, and a stacked formula. */

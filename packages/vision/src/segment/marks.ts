@@ -1,5 +1,4 @@
-import { type Blob, forEachPixel, massOf, piecesOf } from '../image/blobs.ts';
-import { forEachBlob } from '../image/plane.ts';
+import { type Blob, forEachPixel, groupsIn, massOf, piecesOf } from '../image/blobs.ts';
 import type { Raster } from '../image/raster.ts';
 import { centreX, contains, distanceBetween, grow, heightOf, type Rect, unite, widthOf } from '../image/rects.ts';
 import { cheapest, without } from '../lists.ts';
@@ -39,12 +38,9 @@ function clustersOf(strokes: readonly Blob[], acrossPx: number, downPx = acrossP
     (((((at / width) | 0) - area.top) / downPx) | 0) * columns + ((((at % width) - area.left) / acrossPx) | 0);
   const inked = new Uint8Array(columns * Math.ceil(heightOf(area) / downPx));
   for (const { pixels } of strokes) for (const at of pixels) inked[cellAt(at)] = 1;
-  const clusterAt = new Int32Array(inked.length);
-  const clusters: Blob[][] = [];
-  forEachBlob(inked, columns, (cells) => {
-    for (const cell of cells) clusterAt[cell] = clusters.length;
-    clusters.push([]);
-  });
+  const [groups, clusterAt] = [groupsIn(inked, columns), new Int32Array(inked.length)];
+  for (const [cluster, cells] of groups.entries()) for (const cell of cells) clusterAt[cell] = cluster;
+  const clusters = groups.map((): Blob[] => []);
   for (const stroke of strokes) clusters[clusterAt[cellAt(stroke.pixels[0]!)]!]!.push(stroke);
   return clusters.map((own) => ({ ...unite(own), strokes: own }));
 }

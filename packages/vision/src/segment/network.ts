@@ -1,5 +1,4 @@
-import { forEachInkedRun } from '../image/plane.ts';
-import { cut, type Raster } from '../image/raster.ts';
+import { cut, forEachInkedRun, type Raster } from '../image/raster.ts';
 import { grow, type Rect, wholeRect, widthOf } from '../image/rects.ts';
 import type { Model } from '../runtime.ts';
 import { MAP_NAMES, type Maps } from './types.ts';

@@ -2,10 +2,9 @@ import { type Blob, darknessOf, findBlobs, massOf } from '../image/blobs.ts';
 import { centredIn, coincide, distanceBetween, grow, heightOf, type Rect, unite, widthOf } from '../image/rects.ts';
 import { percentile, without } from '../lists.ts';
 import { gatherLines, levelLine, loneLines } from './lines.ts';
+import { findBands, findPatches } from './maps.ts';
 import { findMarks, PEN_BELOW } from './marks.ts';
-import { findPatches } from './patches.ts';
 import { findSpaces, withSpaces } from './spaces.ts';
-import { findBands } from './spines.ts';
 import type { Layers, Line, Maps, Regions } from './types.ts';
 
 /** The grey below which a pixel is print. */

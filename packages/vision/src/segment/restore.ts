@@ -1,7 +1,6 @@
 import sharp from 'sharp';
-import { whitePaper } from '../image/blobs.ts';
-import { forEachInkedRun, ramp, valueAt } from '../image/plane.ts';
-import { type Raster, toRaster } from '../image/raster.ts';
+import { forEachInkedRun, type Raster, toRaster, valueAt, whitePaper } from '../image/raster.ts';
+import { ramp } from '../lists.ts';
 import { HANDWRITING, HIGHLIGHTER, LIKELY, type Look, NEARLY_WHITE, PRINT } from './network.ts';
 import type { Layers } from './types.ts';
 

@@ -2,8 +2,7 @@ import type { Blob } from '../image/blobs.ts';
 import { byLeft, centredIn, centreX, centreY, distanceBetween, overlapX, unite, widthOf } from '../image/rects.ts';
 import { cheapest } from '../lists.ts';
 import { levelLine } from './lines.ts';
-import { findPatches } from './patches.ts';
-import { spineAt } from './spines.ts';
+import { findPatches, spineAt } from './maps.ts';
 import { type Layers, type Line, type Maps, type PrintLine, SPACE_SHAPES, type Space } from './types.ts';
 
 /** A space is printed, and has room for a character. */

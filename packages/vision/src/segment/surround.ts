@@ -1,11 +1,10 @@
-import { runsOut } from '../flatten/index.ts';
-import type { FlatPage } from '../flatten/types.ts';
-import { findBlobs } from '../image/blobs.ts';
-import { dilate, erode } from '../image/plane.ts';
+import { type FlatPage, runsOut } from '../flatten/index.ts';
+import { groupsIn } from '../image/blobs.ts';
+import { dilate, erode } from '../image/morphology.ts';
 import { cut, fill, type Raster } from '../image/raster.ts';
 import { centredIn, grow, heightOf, type Rect, toBox, toRect, unite, wholeRect, widthOf } from '../image/rects.ts';
 import { sum, without } from '../lists.ts';
-import { findPatches } from './patches.ts';
+import { findPatches } from './maps.ts';
 import type { Layers, Maps } from './types.ts';
 
 const CONTENT = ['printLine', 'writtenLine', 'figure', 'table'] as const;
@@ -26,8 +25,8 @@ function reach(ground: Raster, seeds: readonly Rect[], mostStep: number): Raster
   const reached: Raster = { ...ground, data: new Uint8Array(lightest.length / 3), channels: 1 };
   for (const seed of seeds) fill(reached, seed, 1);
   const isSmooth = (i: number): boolean => darkest[i]! + 2 > (1 - mostStep) * lightest[i]!;
-  const steps = reached.data.map((_, at) => +!(isSmooth(3 * at) && isSmooth(3 * at + 2)));
-  const areas = findBlobs({ ...reached, data: steps }, 1, 1).map(({ pixels }) => pixels);
+  const smooth = reached.data.map((_, at) => +(isSmooth(3 * at) && isSmooth(3 * at + 2)));
+  const areas = groupsIn(smooth, ground.width);
   const seeded = areas.map((cells) => cells.reduce((count, cell) => count + reached.data[cell]!, 0));
   const least = LEAST_SEEDED * Math.max(...seeded);
   for (const cells of areas.filter((_, i) => seeded[i]! > least)) for (const cell of cells) reached.data[cell] = 1;

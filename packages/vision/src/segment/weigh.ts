@@ -1,4 +1,5 @@
-import { forEachBlob, ramp } from '../image/plane.ts';
+import { groupsIn } from '../image/blobs.ts';
+import { ramp } from '../lists.ts';
 import { type Doubts, PENS, RED } from './doubts.ts';
 import { cellOf, LIKELY, type Look } from './network.ts';
 
@@ -9,6 +10,8 @@ const BRACKET_CELLS = 2;
 /** Votes come from the network's own answers, so they count for less than independent evidence. */
 const VOTE_WEIGHT = 0.8;
 const SHADES = 8;
+/** Each shade starts with this many votes on either side, so that a rare one says little. */
+const IMAGINED_VOTES = 60;
 const STROKE = { leastDarkness: 80, fewestPixels: 10 };
 /** Fewer pixels than `fluke` have these odds on a page that nobody wrote on, and one written letter has `real`. */
 const CERTAIN = { odds: 100, fluke: 20, real: 50 };
@@ -40,18 +43,15 @@ function heedMaps({ pixels, odds }: Doubts, look: Look): void {
 
 /** If nearly all of a page's blue or pale grey is handwriting, so is the rest. */
 function voteByShade(doubts: Doubts, { page: { width } }: Look): void {
-  const { darkness, pixels, pens } = doubts;
+  const { darkness, pixels, pens, pageOdds } = doubts;
   const core = (at: number): number =>
     Math.max(darkness[at]!, darkness[at - 1]!, darkness[at + 1]!, darkness[at - width]!, darkness[at + width]!);
-  doubts.vote(
-    (i) => pens[i]! * SHADES + ((core(pixels[i]!) * SHADES) >> 8),
-    PENS * SHADES,
-    (written, printed) => {
-      const odds = doubts.surprise(written, printed, 60);
-      // A black pen shares its shade with the print, so the shade of print says less.
-      return odds ** (odds > 1 ? VOTE_WEIGHT : VOTE_WEIGHT / 3);
-    },
-  );
+  const shadeOf = (i: number): number => pens[i]! * SHADES + ((core(pixels[i]!) * SHADES) >> 8);
+  doubts.vote(shadeOf, PENS * SHADES, (written, printed) => {
+    const odds = (written / pageOdds + IMAGINED_VOTES) / (printed + IMAGINED_VOTES);
+    // A black pen shares its shade with the print, so the shade of print says less.
+    return odds ** (odds > 1 ? VOTE_WEIGHT : VOTE_WEIGHT / 3);
+  });
 }
 
 /** A connected stroke is usually all of one kind, but not in a figure, which is drawn on. Red crosses everything. */
@@ -64,35 +64,25 @@ function voteByStroke(doubts: Doubts, look: Look): void {
     if (darkness[at]! > STROKE.leastDarkness && pens[i] !== RED)
       solid[at] = +(look.maps.figure.data[cellOf(look, at)]! < LIKELY);
   }
-  let count = 0;
-  const enrol = (stroke: Int32Array): void => {
-    count++;
-    for (let i = 0; i < stroke.length; i++) strokes[stroke[i]!] = count;
-  };
-  forEachBlob(solid, width, (stroke) => stroke.length >= STROKE.fewestPixels && enrol(stroke));
+  const groups = groupsIn(solid, width, STROKE.fewestPixels);
+  for (const [index, stroke] of groups.entries()) for (const at of stroke) strokes[at] = index + 1;
   // A stroke's soft edge goes with it.
   const strokeAt = (at: number): number =>
     strokes[at] || strokes[at - 1] || strokes[at + 1] || strokes[at - width] || strokes[at + width]!;
-  doubts.vote(
-    (i) => strokeAt(pixels[i]!) - 1,
-    count,
-    // Bounded, so that a plain answer stays one where it touches a table, and above all print where it is written on.
-    (written, printed) => Math.sqrt((written + printed / 100) / (printed + written / 10)),
-  );
+  // Bounded, so that a plain answer stays one where it touches a table, and above all print where it is written on.
+  const swayOf = (written: number, printed: number) => Math.sqrt((written + printed / 100) / (printed + written / 10));
+  doubts.vote((i) => strokeAt(pixels[i]!) - 1, groups.length, swayOf);
 }
 
 /** A few characters side by side are usually of one kind. The second grid lies across the seams of the first. */
 function voteByRow(doubts: Doubts, { page: { width, height } }: Look, characterPx: number): void {
   const [across, down] = [RUN.width * characterPx, RUN.height * characterPx];
-  const columns = Math.ceil(width / across) + 1;
+  const [columns, rows] = [Math.ceil(width / across) + 1, Math.ceil(height / down) + 1];
+  const swayOf = (written: number, printed: number): number => ((written + 10) / (printed + 10)) ** (VOTE_WEIGHT / 2);
   for (const shift of [0, 0.5]) {
     const runOf = (at: number): number =>
       ((at / width / down + shift) | 0) * columns + (((at % width) / across + shift) | 0);
-    doubts.vote(
-      (i) => runOf(doubts.pixels[i]!) * PENS + doubts.pens[i]!,
-      columns * (Math.ceil(height / down) + 1) * PENS,
-      (written, printed) => ((written + 10) / (printed + 10)) ** (VOTE_WEIGHT / 2),
-    );
+    doubts.vote((i) => runOf(doubts.pixels[i]!) * PENS + doubts.pens[i]!, columns * rows * PENS, swayOf);
   }
 }
 

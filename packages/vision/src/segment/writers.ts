@@ -1,5 +1,5 @@
 import { clamp } from '@notebook/domain';
-import { forEachBlob } from '../image/plane.ts';
+import { groupsIn } from '../image/blobs.ts';
 import { type Doubts, RED } from './doubts.ts';
 import { HANDWRITING, LIKELY, type Look } from './network.ts';
 
@@ -33,7 +33,7 @@ export function settleWriters({ pixels, pens, redness }: Doubts, { page: { width
       if (isRed === takesRed && ink.data[at * 3 + HANDWRITING]! > LIKELY / 2) mask[at] = 1;
       tinges[at] = 100 * clamp(redness[i]!, -1, 1);
     });
-    forEachBlob(mask, width, measure);
+    for (const stroke of groupsIn(mask, width)) measure(stroke);
   }
   for (const { pixels, look, pen } of strokes) {
     const writer = PEN_WEIGHT * logOdds(pen.votes, pen.count) + look > 0 ? 255 : 0;

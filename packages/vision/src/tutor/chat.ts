@@ -20,17 +20,15 @@ export interface Chat<Reply> {
   maxTokens: number;
 }
 
-const completionSchema = z.object({
-  choices: z.array(
-    z.object({ finish_reason: z.string().nullish(), message: z.object({ content: z.string().nullish() }) }),
-  ),
-});
+const messageSchema = z.object({ content: z.string().nullish() });
+const choiceSchema = z.object({ finish_reason: z.string().nullish(), message: messageSchema });
+const completionSchema = z.object({ choices: z.array(choiceSchema) });
 
 /** One turn of the OpenAI-compatible chat API. A server holds its model to only part of a schema, so all is checked here. */
 export async function ask<Reply>({ url, model }: TutorOptions, chat: Chat<Reply>, signal: AbortSignal): Promise<Reply> {
-  const image = chat.jpeg
-    ? [{ type: 'image_url', image_url: { url: `data:image/jpeg;base64,${chat.jpeg.toString('base64')}` } }]
-    : [];
+  const jpegUrl = chat.jpeg && `data:image/jpeg;base64,${chat.jpeg.toString('base64')}`;
+  const image = jpegUrl ? [{ type: 'image_url', image_url: { url: jpegUrl } }] : [];
+  const format = { name: 'reply', strict: true, schema: z.toJSONSchema(chat.schema) };
   const response = await fetch(`${url.replace(/(\/v1)?\/*$/, '')}/v1/chat/completions`, {
     method: 'POST',
     headers: { 'content-type': 'application/json' },
@@ -42,10 +40,7 @@ export async function ask<Reply>({ url, model }: TutorOptions, chat: Chat<Reply>
         { role: 'system', content: chat.instructions },
         { role: 'user', content: [...image, { type: 'text', text: JSON.stringify(chat.data) }] },
       ],
-      response_format: {
-        type: 'json_schema',
-        json_schema: { name: 'reply', strict: true, schema: z.toJSONSchema(chat.schema) },
-      },
+      response_format: { type: 'json_schema', json_schema: format },
       temperature: 0.2,
       max_tokens: chat.maxTokens,
       chat_template_kwargs: { enable_thinking: false },

@@ -21,6 +21,8 @@ const SWAPPED = { alike: 6e-4, unlike: 5e-5 };
 /** How many times likelier such faults are in an unsure reading. */
 export const shakinessOf = ({ probability }: Candidate): number => 1 + 20 * (1 - probability);
 
+export type MarkAs = (question: string, answer: string) => Marking;
+
 /** One thing that the page may say. */
 interface Version {
   question: Candidate;
@@ -75,26 +77,19 @@ function chanceOfFault(version: Version): number {
 function wasRead({ question, answer }: Version, part: Part): boolean {
   // Many answers pass for an estimate, so one does not confirm that an estimate was asked for.
   if (question.text.includes('≈') && question.probability < 0.9) return false;
-  return (
-    question.isPreferred !== false && (answer === part.answer || !!answer.isPreferred) && answer.probability >= 0.05
-  );
+  const wasChosen = answer === part.answer || !!answer.isPreferred;
+  return question.isPreferred !== false && wasChosen && answer.probability >= 0.05;
 }
 
 /**
  * Weighs all that a part may say: how likely each version is to be seen if the page holds it, and how likely a pupil
  * is to write it. It gives the version that decides the verdict, or null if the odds are too short either way.
  */
-export function decide(
-  part: Part & { answer: Answer },
-  markAs: (question: string, answer: string) => Marking,
-  hand: Hand,
-): Version | null {
+export function decide(part: Part & { answer: Answer }, markAs: MarkAs, hand: Hand): Version | null {
   const { answer, feedback } = part;
-  const versionOf = (question: Candidate, written: Candidate): Version => ({
-    question,
-    answer: written,
-    marking: markAs(question.text, written.text),
-  });
+  function versionOf(question: Candidate, written: Candidate): Version {
+    return { question, answer: written, marking: markAs(question.text, written.text) };
+  }
   const chanceOf = (version: Version): number =>
     (version.question === part ? 1 : version.question.probability) * version.answer.probability;
   const asRead = versionOf(part, answer);
@@ -104,9 +99,8 @@ export function decide(
   const versions = [asRead, ...rivals.map((rival) => versionOf(part, rival))];
   const misprinted = correct === false || !expected ? part.alternatives.map((other) => versionOf(other, answer)) : [];
   // A word problem has no known answer, so there it is enough that the pupil's own sums hold.
-  const rights = [...versions, ...misprinted].filter(
-    ({ marking }) => marking.correct ?? (correct === false && !expected),
-  );
+  const isWordProblem = correct === false && !expected;
+  const rights = [...versions, ...misprinted].filter(({ marking }) => marking.correct ?? isWordProblem);
   const wrongs = versions.filter(({ marking }) => marking.correct === false);
 
   const prior = ODDS_ON_RIGHT * (feedback.verdict ? MARKER[feedback.verdict] : 1);

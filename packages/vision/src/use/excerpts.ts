@@ -1,9 +1,8 @@
 import { clamp, type Point } from '@notebook/domain';
 import { extentOf } from '../assemble/answers/answer.ts';
 import { feedbackOfAll } from '../assemble/feedback.ts';
-import { rowOf, textOfRows } from '../assemble/rows.ts';
 import type { Page, Part, Question, Section } from '../assemble/types.ts';
-import { withTokens } from '../assemble/words.ts';
+import { rowOf, textOfRows, withTokens } from '../assemble/words.ts';
 import { centredIn, centreX, centreY, distanceBetween, grow, type Rect, unite } from '../image/rects.ts';
 import { cheapest, sum, without } from '../lists.ts';
 import type { TextLine } from '../read/types.ts';

@@ -1,9 +1,8 @@
-import type { Size } from '@notebook/domain';
 import { lettersIn } from '../assemble/words.ts';
 import { grow, heightOf, type Rect, unite } from '../image/rects.ts';
 import { cheapest, sum } from '../lists.ts';
 import type { TextLine } from '../read/types.ts';
-import type { Regions } from '../segment/types.ts';
+import type { Layers, Regions } from '../segment/types.ts';
 
 const LEAST_ASPECT = 1.2;
 /** A whole sheet is many characters high; a close-up is not. */
@@ -15,12 +14,8 @@ const MOST_CROSSING_LINES = 2;
 const FEWEST_WORDED_LINES = 3;
 
 /** Where a spread of two pages folds, as a share of its width, or null if it is one page. */
-export function findGutter(
-  lines: readonly TextLine[],
-  { pupilLines, figures, tables }: Regions,
-  { width, height }: Size,
-  textHeightPx: number,
-): number | null {
+export function findGutter(lines: TextLine[], { pupilLines, figures, tables }: Regions, layers: Layers): number | null {
+  const [{ width, height }, { textHeightPx }] = [layers.even, layers];
   if (width < LEAST_ASPECT * height || height < LEAST_HEIGHT_CHARACTERS * textHeightPx) return null;
   const cut = (rects: readonly Rect[], x: number): number => sum(rects, ({ left, right }) => +(left < x && x < right));
   const clearance = (x: number): number =>

@@ -2,11 +2,10 @@ import { type Classification, type Language, type MarkedItem, MIN_CONFIDENCE } f
 import { demandsOf, type Grader, graderOf, instructionFrom, type Marking } from '@notebook/marking';
 import { doubted, extentOf, LEGIBLE } from '../assemble/answers/answer.ts';
 import type { Page, Part } from '../assemble/types.ts';
-import { runsOut } from '../flatten/index.ts';
-import type { FlatPage } from '../flatten/types.ts';
+import { type FlatPage, runsOut } from '../flatten/index.ts';
 import { grow, type Rect, toBox } from '../image/rects.ts';
 import { splitWhere, sum } from '../lists.ts';
-import { decide, mayBeMisread } from './evidence.ts';
+import { decide, type MarkAs, mayBeMisread } from './evidence.ts';
 import { type Hand, handOn } from './own-hand.ts';
 
 export interface MarkOptions {
@@ -18,6 +17,8 @@ export interface MarkOptions {
 
 /** A key that agrees with a blind reading confirms it, so one this likely is offered to it. */
 const WORTH_CHECKING = 0.4;
+/** A question mark, a relation, or a space to fill. */
+const ASKS = /[?？=≈<>≤≥_○□]|\( \)/;
 
 type Outcome = Marking & Pick<MarkedItem, 'question' | 'detected' | 'mayBeMisread'>;
 type Setting = MarkOptions & { hand: Hand };
@@ -34,7 +35,7 @@ function outcomeOf(part: Part, instruction: string, setting: Setting): Outcome {
   const graderFor = (asked: string): Grader => graderOf({ question: asked, instruction, language });
   const grade = graderFor(question);
   const asRead = grade(answer?.text ?? '', answer?.working);
-  const markAs = (asked: string, written: string): Marking =>
+  const markAs: MarkAs = (asked, written) =>
     asked !== question ? graderFor(asked)(written) : written === answer?.text ? asRead : grade(written);
   const decided = answer && decide({ ...part, answer: doubted(answer, isInView(part.rect, setting)) }, markAs, hand);
   if (decided) return { ...decided.marking, question: decided.question.text, detected: decided.answer.text };
@@ -88,3 +89,9 @@ export function marksOf(page: Page, options: MarkOptions): Map<Part, MarkedItem>
   }
   return items;
 }
+
+const isExercise = ({ section, label, instruction, question, expected, answerBox }: MarkedItem): boolean =>
+  Boolean(section || label || instruction || expected || answerBox) || ASKS.test(question);
+
+/** A page of prose that nobody numbered, asked about or answered, such as a notice, has nothing to grade. */
+export const homeworkIn = (items: MarkedItem[]): MarkedItem[] => (items.some(isExercise) ? items : []);

@@ -1,6 +1,6 @@
 import type { Subject } from '@notebook/domain';
-import { textOfRows } from '../assemble/rows.ts';
 import type { Page } from '../assemble/types.ts';
+import { textOfRows } from '../assemble/words.ts';
 import type { Classifier } from './classifier/index.ts';
 
 const NAMES: readonly (readonly [Subject, RegExp])[] = [

@@ -2,14 +2,14 @@ import { loadImage } from '@napi-rs/canvas';
 import { liteAdaptor } from 'mathjax-full/js/adaptors/liteAdaptor.js';
 import { RegisterHTMLHandler } from 'mathjax-full/js/handlers/html.js';
 import { TeX } from 'mathjax-full/js/input/tex.js';
-import 'mathjax-full/js/input/tex/ams/AmsConfiguration.js';
 import { mathjax } from 'mathjax-full/js/mathjax.js';
 import { SVG } from 'mathjax-full/js/output/svg.js';
-import sharp from 'sharp';
-import { findBlobs, whitePaper } from '../../src/image/blobs.ts';
-import { toRaster, toSharp } from '../../src/image/raster.ts';
+import { findBlobs } from '../../src/image/blobs.ts';
+import { toRaster, toSharp, whitePaper } from '../../src/image/raster.ts';
 import { centredIn, unite } from '../../src/image/rects.ts';
 import { EM_PX, printed } from './printed.ts';
+import 'mathjax-full/js/input/tex/ams/AmsConfiguration.js';
+import sharp from 'sharp';
 
 export const AXIS_PX = 120;
 const BASELINE_PX = AXIS_PX + 0.3 * EM_PX;

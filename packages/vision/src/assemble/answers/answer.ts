@@ -3,10 +3,11 @@ import type { Reading } from '../../read/types.ts';
 import type { Form } from '../../read/writing/forms.ts';
 import type { WrittenLine } from '../../read/writing/index.ts';
 import { likeliestFirst, pool } from '../../read/writing/pool.ts';
-import type { Answer, Part } from '../types.ts';
+import type { Answer, Feedback, Part } from '../types.ts';
 
 /** A reading less likely than this is not shown as what the pupil wrote, unless calculation confirms it. */
 export const LEGIBLE = 0.6;
+export const NO_FEEDBACK: Feedback = { verdict: null, correction: '' };
 const UNREAD: Reading = { text: '', probability: 0 };
 
 export const isLegible = ({ probability }: Reading): boolean => probability >= LEGIBLE;

@@ -2,7 +2,7 @@ import { grow, overlapX, type Rect } from '../../image/rects.ts';
 import { cheapest } from '../../lists.ts';
 import { operator } from '../../read/writing/forms.ts';
 import type { WrittenLine } from '../../read/writing/index.ts';
-import { isLevel } from '../../read/writing/phrases.ts';
+import { isLevel } from '../../read/writing/places.ts';
 import { indexByHeight, type Nearby } from '../nearby.ts';
 import { bestOf, isLegible } from './answer.ts';
 import { type Cell, joinCells, shapeOf } from './cells.ts';
@@ -42,10 +42,8 @@ function columnSumFrom(first: Cell, cellsAt: Nearby<Cell>, writtenAt: Nearby<Wri
   if (!sign || (sign !== '+' && !rows.every(signOf))) return [first];
   const terms = rows.map((row) => (signOf(row) ?? sign) + termOf(row).replace(/^[-+×]/, ''));
   const own = [first, ...rows, ...rows.flatMap(signsBefore)].concat(under(rows.at(-1)!, /^.?□.?$/) ?? []);
-  return [
-    joinCells(own, 'columns', `${termOf(first)}${terms.join('')}=`),
-    ...own.concat(under(rows.at(-1)!, ROW) ?? []),
-  ];
+  const whole = joinCells(own, 'columns', `${termOf(first)}${terms.join('')}=`);
+  return [whole, ...own.concat(under(rows.at(-1)!, ROW) ?? [])];
 }
 
 /** Makes one cell of each sum that is printed in columns (竖式). */

@@ -2,15 +2,15 @@ import { labelAt } from '@notebook/marking';
 import { centredIn, centreY, distanceBetween, grow, heightOf, overlapX, type Rect, unite } from '../../image/rects.ts';
 import { cheapest, sum, without } from '../../lists.ts';
 import type { Reading } from '../../read/types.ts';
+import { POWERS } from '../../read/writing/alphabet.ts';
 import { type Form, working } from '../../read/writing/forms.ts';
 import type { Writing, WrittenLine } from '../../read/writing/index.ts';
 import { pool } from '../../read/writing/pool.ts';
-import { POWERS } from '../../read/writing/symbol-strip.ts';
 import { indexByHeight, type Nearby } from '../nearby.ts';
 import { isPassage } from '../outline.ts';
 import type { Answer, Part, Row } from '../types.ts';
 import { spell } from '../words.ts';
-import { bestOf, doubted, isLegible } from './answer.ts';
+import { bestOf, doubted, isLegible, NO_FEEDBACK } from './answer.ts';
 import { copiedProblems } from './problems.ts';
 import { answerBeside, answerOfSteps } from './working.ts';
 
@@ -113,7 +113,7 @@ function copiedSums(pupil: readonly WrittenLine[]): Part[] {
       alternatives: others.map((other) => ({ ...other, text: other.text.replace(/(?<=[=≈]).*/, '') })),
       rect: { ...unite([entry]), right: cut },
       answer: steps.length > 0 ? answerOfSteps(question, steps) : inline,
-      feedback: { verdict: null, correction: '' },
+      feedback: NO_FEEDBACK,
     };
   });
 }

@@ -3,9 +3,8 @@ import { splitWhere } from '../../lists.ts';
 import type { TextLine, Token } from '../../read/types.ts';
 import type { WrittenLine } from '../../read/writing/index.ts';
 import type { Nearby } from '../nearby.ts';
-import { rowOf, textOfRows } from '../rows.ts';
 import type { Prompt } from '../types.ts';
-import { withTokens } from '../words.ts';
+import { rowOf, textOfRows, withTokens } from '../words.ts';
 import { type Cell, cellsOf, joinCells, shapeOf } from './cells.ts';
 import { withColumnSums } from './column-sums.ts';
 

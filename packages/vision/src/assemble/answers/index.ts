@@ -2,7 +2,7 @@ import { unite } from '../../image/rects.ts';
 import type { Writing } from '../../read/writing/index.ts';
 import { indexByHeight } from '../nearby.ts';
 import type { Answer, Part, Prompt } from '../types.ts';
-import { doubted } from './answer.ts';
+import { doubted, NO_FEEDBACK } from './answer.ts';
 import { type Exercise, exercisesOf, HAS_OPTIONS } from './exercises.ts';
 import { answerToChoice, freeAnswer } from './free-answer.ts';
 import { readingOf } from './misprints.ts';
@@ -22,17 +22,11 @@ function answerTo(exercise: Exercise, share: Share): Answer | null {
 }
 
 function partOf(exercise: Exercise, share: Share): Part {
-  const { number, instruction, tail } = exercise;
+  const { number, numberRect = null, instruction, tail } = exercise;
   const answer = answerTo(exercise, share);
   const isPassedOver = tail.some((token) => /\w/.test(token.text) && answer && token.right < answer.rect.left);
-  return {
-    ...readingOf(exercise, share.beside[0]),
-    number,
-    instruction,
-    rect: unite([exercise]),
-    answer: answer && doubted(answer, !isPassedOver),
-    feedback: { verdict: null, correction: '' },
-  };
+  const asked = { ...readingOf(exercise, share.beside[0]), number, numberRect, instruction, rect: unite([exercise]) };
+  return { ...asked, answer: answer && doubted(answer, !isPassedOver), feedback: NO_FEEDBACK };
 }
 
 /** Cuts each of a page's prompts into its parts, and gives each part what the pupil wrote for it. */

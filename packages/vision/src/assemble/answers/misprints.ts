@@ -21,12 +21,11 @@ function misprintsOf(tokens: readonly Token[], isSum: boolean): Reading[] {
       at === tokens.length - 1 && DIGITS.includes(text) ? DIGITS.map((digit) => text + digit) : [],
     ].flat();
     const others = [...(SIGNS[text] ?? ''), ...(isSum ? digits : [])];
-    return others.map((other) => ({
-      text: textOf(tokens.toSpliced(at, 1, ...(other ? [{ ...token, text: other }] : []))),
-      probability:
-        ((1 - probability) ** 2 + (other === '÷' || other.length > 1 ? UNSEEN : 0)) /
-        (/\d/.test(other) ? others.length : 1),
-    }));
+    return others.map((other) => {
+      const chance = (1 - probability) ** 2 + (other === '÷' || other.length > 1 ? UNSEEN : 0);
+      const changed = tokens.toSpliced(at, 1, ...(other ? [{ ...token, text: other }] : []));
+      return { text: textOf(changed), probability: chance / (/\d/.test(other) ? others.length : 1) };
+    });
   });
 }
 
@@ -39,9 +38,6 @@ export function readingOf(exercise: Exercise, beside?: Rect): Reading & Pick<Par
   const tokens = exercise.tokens.map((it) => ({ ...it, probability: Math.min(it.probability, limitOf(it)) }));
   const decisive = tokens.filter((token) => (kind === 'sum' ? /[^=]/ : /[\d×÷+]/).test(token.text));
   const isCutShort = /^\$?[+×÷=]|^-[\d.]+=?$/.test(text) || (!beside && /^[-(]$/.test(tail[0]?.text ?? ''));
-  return {
-    text,
-    probability: Math.min(isCutShort ? 0 : 1, ...decisive.map(({ probability }) => probability)),
-    alternatives: kind !== 'columns' && tokens.length < 100 ? misprintsOf(tokens, kind === 'sum') : [],
-  };
+  const alternatives = kind !== 'columns' && tokens.length < 100 ? misprintsOf(tokens, kind === 'sum') : [];
+  return { text, probability: Math.min(isCutShort ? 0 : 1, ...decisive.map((it) => it.probability)), alternatives };
 }

@@ -3,6 +3,7 @@ import { centreY, heightOf, overlapX, unite } from '../../image/rects.ts';
 import { without } from '../../lists.ts';
 import type { WrittenLine } from '../../read/writing/index.ts';
 import type { Part } from '../types.ts';
+import { NO_FEEDBACK } from './answer.ts';
 import { freeAnswer } from './free-answer.ts';
 
 const wordsOf = ({ words }: WrittenLine): string => words?.text ?? '';
@@ -25,8 +26,7 @@ export function copiedProblems(pupil: readonly WrittenLine[]): { problems: Part[
     rest = without(rest, [...asked, ...answered]);
     // Handwritten prose is never read well enough to mark an answer by.
     const question = { text: asked.map(wordsOf).join(''), probability: 0, alternatives: [], rect: unite(asked) };
-    const feedback = { verdict: null, correction: '' };
-    return { ...question, number: '', instruction: '', answer: freeAnswer(answered), feedback };
+    return { ...question, number: '', instruction: '', answer: freeAnswer(answered), feedback: NO_FEEDBACK };
   });
   return { problems, rest };
 }

@@ -2,7 +2,7 @@ import type { Rect } from '../../image/rects.ts';
 import { byLeft, centredIn, centreX, centreY, grow, heightOf, overlapX, overlapY, unite } from '../../image/rects.ts';
 import { cheapest } from '../../lists.ts';
 import type { WrittenLine } from '../../read/writing/index.ts';
-import { isLevel } from '../../read/writing/phrases.ts';
+import { isLevel } from '../../read/writing/places.ts';
 import { indexByHeight, type Nearby } from '../nearby.ts';
 import type { Exercise } from './exercises.ts';
 
@@ -15,6 +15,7 @@ export interface Share {
   /** The rest, from the top down. Under a sum, it goes on without a break. */
   below: WrittenLine[];
 }
+type Shares = Map<Exercise, Share>;
 
 /** Between two lines of working, in characters. */
 const WIDEST_GAP = 2.5;
@@ -52,12 +53,8 @@ const distanceFromWords = (exercise: Exercise, line: WrittenLine): number =>
   exercise.kind === 'words' && isInRoom(line, exercise) ? Math.abs(line.top - exercise.bottom) : Infinity;
 
 /** Gives each line to one exercise: only its neighbours show where one answer ends and the next begins. */
-export function shareWriting(
-  exercises: readonly Exercise[],
-  lines: readonly WrittenLine[],
-  writtenAt: Nearby<WrittenLine>,
-): Map<Exercise, Share> {
-  const shares = new Map<Exercise, Share>();
+export function shareWriting(exercises: Exercise[], lines: WrittenLine[], writtenAt: Nearby<WrittenLine>): Shares {
+  const shares: Shares = new Map();
   const spaces = new Set(exercises.flatMap(({ tokens }) => tokens.filter(({ shape }) => shape)));
   const free = new Set(lines.filter(({ space }) => !space || !spaces.has(space)));
   const printAt = indexByHeight(exercises, (exercise) => exercise);

@@ -2,7 +2,7 @@ import { byLeft, heightOf, unite } from '../../image/rects.ts';
 import { without } from '../../lists.ts';
 import * as forms from '../../read/writing/forms.ts';
 import { seems, type WrittenLine } from '../../read/writing/index.ts';
-import { isLevel } from '../../read/writing/phrases.ts';
+import { isLevel } from '../../read/writing/places.ts';
 import type { Answer } from '../types.ts';
 import { answerOf, bestOf, doubted, eitherOf, isLegible, joinAnswers, wholeOf } from './answer.ts';
 import type { Share } from './share.ts';

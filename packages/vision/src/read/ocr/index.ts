@@ -1,13 +1,11 @@
 import { readFile } from 'node:fs/promises';
 import { heightOf, widthOf } from '../../image/rects.ts';
 import { openModel } from '../../runtime.ts';
-import { decodeLine } from './decode.ts';
+import { decodeLine } from '../ctc.ts';
+import { cutStrip } from '../strip.ts';
+import type { Ocr } from '../types.ts';
 import { type OcrModels, readDictionary } from './models.ts';
 import { quickened } from './quicken.ts';
-import { cutStrip } from './strip.ts';
-import type { Ocr } from './types.ts';
-
-export type * from './types.ts';
 
 export async function createOcr({ recognitionPath, dictionaryPath }: OcrModels, threads: number): Promise<Ocr> {
   const run = await openModel(quickened(await readFile(recognitionPath)), { copies: threads });

@@ -1,11 +1,9 @@
 import { clamp } from '@notebook/domain';
-import { INK_BELOW } from '../../flatten/bend.ts';
-import { isLikeCharacter } from '../../flatten/text-height.ts';
-import { whitePaper } from '../../image/blobs.ts';
-import type { Raster } from '../../image/raster.ts';
+import { INK_BELOW, isLikeCharacter } from '../../flatten/text-height.ts';
+import { type Raster, whitePaper } from '../../image/raster.ts';
 import { centredIn, heightOf } from '../../image/rects.ts';
 import { percentile, without } from '../../lists.ts';
-import { spineAt } from '../../segment/spines.ts';
+import { spineAt } from '../../segment/maps.ts';
 import type { Layers, PrintLine } from '../../segment/types.ts';
 import { PAPER, type Ribbon, type Span } from './ribbon.ts';
 

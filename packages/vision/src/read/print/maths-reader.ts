@@ -1,9 +1,8 @@
 import { sum } from '../../lists.ts';
+import { decodeLine } from '../ctc.ts';
 import { openLineReader } from '../line-reader.ts';
-import { decodeLine } from '../ocr/decode.ts';
-import type { Character } from '../ocr/index.ts';
-import type { Reading } from '../types.ts';
-import { cutSymbolStrip } from '../writing/symbol-strip.ts';
+import { cutSymbolStrip } from '../strip.ts';
+import type { Character, Reading } from '../types.ts';
 import { MATHS_SYMBOLS, MATHS_TRACKS, type MathsTrack } from './alphabet.ts';
 import { type Ribbon, regionOf } from './ribbon.ts';
 

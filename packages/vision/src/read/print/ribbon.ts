@@ -1,8 +1,8 @@
-import { whitePaper } from '../../image/blobs.ts';
-import type { Raster } from '../../image/raster.ts';
+import { type Raster, whitePaper } from '../../image/raster.ts';
 import type { Rect } from '../../image/rects.ts';
-import { splitWhere } from '../../lists.ts';
-import type { Region } from '../ocr/index.ts';
+import { range, splitWhere } from '../../lists.ts';
+import type { Region } from '../types.ts';
+import type { Glyph, MathsReader } from './maths-reader.ts';
 
 /** A line of print, or a row of a formula, level and alone on white paper. */
 export interface Ribbon extends Raster {
@@ -19,10 +19,6 @@ export type Span = Record<'from' | 'to', number>;
 /** Anything darker is ink. */
 export const PAPER = 200;
 
-/** The whole numbers from one position up to another. */
-export const range = (from: number, to: number): number[] =>
-  Array.from({ length: Math.round(to) - Math.round(from) }, (_, at) => Math.round(from) + at);
-
 /** Past the ribbon's edge is white. */
 export function crop({ data, width, height, pageLeft, middle, emPx }: Ribbon, rect: Partial<Rect>): Ribbon {
   const [left, top] = [Math.round(rect.left ?? 0), Math.round(rect.top ?? 0)];
@@ -36,11 +32,7 @@ export function crop({ data, width, height, pageLeft, middle, emPx }: Ribbon, re
 }
 
 /** Reads some stretches of a ribbon, each with a margin, closed up into one. What was read is given its own place. */
-export async function readParts<Read extends { x: number }>(
-  ribbon: Ribbon,
-  parts: readonly Span[],
-  read: (closedUp: Ribbon) => Promise<Read[]>,
-): Promise<Read[]> {
+export async function readParts(ribbon: Ribbon, parts: readonly Span[], read: MathsReader): Promise<Glyph[]> {
   const [isShown, margin] = [new Int32Array(ribbon.width), 0.9 * ribbon.emPx];
   for (const { from, to } of parts) isShown.fill(1, Math.max(0, from - margin), to + margin);
   const columns = inkedSpans(isShown, margin / 2).flatMap(({ from, to }) => range(from, to));

@@ -1,9 +1,8 @@
 import { clamp } from '@notebook/domain';
-import { quantile } from '../../image/plane.ts';
-import { cheapest } from '../../lists.ts';
+import { cheapest, quantile, range } from '../../lists.ts';
 import { BRACE, FRACTION, OTHER } from './alphabet.ts';
 import type { Glyph } from './maths-reader.ts';
-import { crop, inkedSpans, inkOf, PAPER, type Ribbon, range, regionOf, type Span } from './ribbon.ts';
+import { crop, inkedSpans, inkOf, PAPER, type Ribbon, regionOf, type Span } from './ribbon.ts';
 
 /** A fraction or a system of equations: rows one over another, each of which is read on its own. */
 export interface Stack extends Span {

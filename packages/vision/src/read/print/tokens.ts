@@ -1,10 +1,10 @@
 import { centreX, contains, grow, heightOf, overlapX, unite, widthOf } from '../../image/rects.ts';
-import { cheapest, without } from '../../lists.ts';
-import { spineAt } from '../../segment/spines.ts';
+import { cheapest, range, without } from '../../lists.ts';
+import { spineAt } from '../../segment/maps.ts';
 import type { PrintLine, Space } from '../../segment/types.ts';
 import type { Reading, Token } from '../types.ts';
 import { type Glyph, isSure } from './maths-reader.ts';
-import { inkOf, type Ribbon, range } from './ribbon.ts';
+import { inkOf, type Ribbon } from './ribbon.ts';
 
 export const spelt = (readings: readonly Reading[]): string => readings.map(({ text }) => text).join('');
 export const isStacked = ({ text }: Reading): boolean => /\\(frac|begin)/.test(text);

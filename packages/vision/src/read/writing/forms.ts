@@ -1,4 +1,4 @@
-import { POWERS, STRUCK, WORD } from './symbol-strip.ts';
+import { POWERS, STRUCK, WORD } from './alphabet.ts';
 
 /**
  * What a place on the page asks for. It follows from the print around the place, and never from the answer.
@@ -14,6 +14,7 @@ const NUMBER = new RegExp(
 const POWER = `(?:⁻?[${POWERS}]+)?`;
 const FACTOR = new RegExp(`√?[Na-zπ]${POWER}`, 'g');
 const BRACKETED = new RegExp(`√?[([][-+]?N+(?:[-+×÷/:]N+)*[)\\]]${POWER}`);
+const STACKED = /(\d?)\{([^|]*)\|([^}]*)\}/g;
 const COMMON_LETTERS = `abcmnxy${POWERS}`;
 const UNIT = new RegExp(`(?<=[\\d}])\\([${WORD}a-z]{1,4}[²³]?\\)?$`);
 
@@ -29,10 +30,8 @@ const when = (pattern: RegExp, text: string): string | undefined => (pattern.tes
 /** What stands when the crossed-out part is left out: the correction after it or, failing that, before it. */
 function standing(transcript: string): string {
   const lead = /^\(?[a-z×]?[=≈]?/.exec(transcript)![0];
-  const parts = transcript
-    .slice(lead.length)
-    .split(STRUCK)
-    .filter((part) => /[^()]/.test(part));
+  const pieces = transcript.slice(lead.length).split(STRUCK);
+  const parts = pieces.filter((part) => /[^()]/.test(part));
   return parts.length > 1 || !transcript.includes(STRUCK) ? transcript : lead + (parts[0] ?? STRUCK);
 }
 
@@ -40,10 +39,7 @@ function tidy(transcript: string): string {
   const wrapped = (part: string): string => (/^[\d.]*$|^[a-z]$/.test(part) ? part : `(${part})`);
   return standing(transcript)
     .replace(UNIT, '')
-    .replace(
-      /(\d?)\{([^|]*)\|([^}]*)\}/g,
-      (_, whole, above, below) => `${whole && `${whole} `}${wrapped(above)}/${wrapped(below)}`,
-    )
+    .replace(STACKED, (_, whole, above, below) => `${whole && `${whole} `}${wrapped(above)}/${wrapped(below)}`)
     .replace(/[.…]*…[.…]*|\.{2,}/g, '……')
     .replace(/\.(?=\)?$)/, '');
 }
@@ -70,9 +66,8 @@ function isExpression(text: string): boolean {
 /** By hand, `x` and `×` differ only in where they stand. */
 function algebraic(transcript: string, letters: string): string {
   const text = plain(transcript, letters);
-  return letters.includes('x')
-    ? text.replace(/(?<=[\d)])x(?=[\d(])/g, '×').replace(/(?<![\d)a-z²³])×|×(?![\d(a-z√])/g, 'x')
-    : text;
+  if (!letters.includes('x')) return text;
+  return text.replace(/(?<=[\d)])x(?=[\d(])/g, '×').replace(/(?<![\d)a-z²³])×|×(?![\d(a-z√])/g, 'x');
 }
 
 /** The letters and powers that the answer to a question may hold. */

@@ -2,30 +2,28 @@ import { channelOf } from '../../image/raster.ts';
 import { centredIn, heightOf, unite } from '../../image/rects.ts';
 import { without } from '../../lists.ts';
 import type { Layers, Regions } from '../../segment/types.ts';
-import type { TextLine } from '../types.ts';
+import type { Readers, TextLine } from '../types.ts';
 import { siftPrint } from './leaks.ts';
-import { numeratorOver, type Phrase, phrasesOf } from './phrases.ts';
+import { type Phrase, phrasesOf } from './phrases.ts';
 import { unsplit } from './pictures.ts';
-import { readPhrase, seems, type WritingReaders, type WrittenLine } from './read-phrase.ts';
+import { numeratorOver } from './places.ts';
+import { readPhrase, seems, type WrittenLine } from './read-phrase.ts';
 
-export { seems, type WritingReaders, type WrittenLine };
+export { seems, type WrittenLine };
 
 export interface Writing {
   pupil: WrittenLine[];
   marker: WrittenLine[];
 }
 
+type Printed = { regions: Regions; layers: Layers; lines: readonly TextLine[] };
+
 /** Reads all the handwriting on a page. Nothing here knows what an answer should be. */
-export async function readWriting(
-  regions: Regions,
-  printed: readonly TextLine[],
-  { even, textHeightPx: emPx }: Layers,
-  readers: WritingReaders,
-  signal?: AbortSignal,
-): Promise<Writing> {
+export async function readWriting({ regions, layers, lines }: Printed, readers: Readers): Promise<Writing> {
+  const { even, textHeightPx: emPx } = layers;
   // In red light a marker's ink fades, and all other ink stays.
   const page = await channelOf(even, 'red');
-  const print = siftPrint(printed, [...regions.printLines.flatMap(({ blobs }) => blobs), ...regions.printStrays], emPx);
+  const print = siftPrint(lines, [...regions.printLines.flatMap(({ blobs }) => blobs), ...regions.printStrays], emPx);
   const phrases = phrasesOf(regions.pupilLines, regions.pupilStrays, print, emPx);
   const notes = phrasesOf(regions.markerLines, [], { ...print, leaks: [] }, emPx);
   const readPupils = (phrase: Phrase, pieces = [phrase]): Promise<WrittenLine> => {
@@ -34,24 +32,23 @@ export async function readWriting(
     const under = centredIn({ ...phrase, top: phrase.bottom, bottom: phrase.bottom + 1.5 * heightOf(phrase) }, others);
     return readPhrase(phrase, { emPx, onPage, isFoot: under.length === 0 }, readers);
   };
-  signal?.throwIfAborted();
+  readers.signal?.throwIfAborted();
   const [pupil, marker] = await Promise.all([
     Promise.all(phrases.map((phrase) => readPupils(phrase))),
     Promise.all(notes.map((note) => readPhrase(note, { emPx }, readers))),
   ]);
 
   // A fraction whose denominator sits on the line is easily found as two lines.
-  const joinFraction = async (lower: Phrase): Promise<void> => {
+  for (const [at, lower] of phrases.entries()) {
     const upper = numeratorOver(lower, phrases, emPx);
-    if (!upper) return;
-    const halves = [upper, lower].map((half) => pupil[phrases.indexOf(half)]!);
+    if (!upper) continue;
+    const halves = [pupil[phrases.indexOf(upper)]!, pupil[at]!];
     const place = lower.place ?? upper.place;
     const isOneAnswer = place || halves.filter((half) => seems(half, /=|^-/)).length === 1;
-    if (!isOneAnswer || halves.some(({ symbols }) => symbols.length > 7)) return;
+    if (!isOneAnswer || halves.some(({ symbols }) => symbols.length > 7)) continue;
     const both = { ...unite([upper, lower]), blobs: [...upper.blobs, ...lower.blobs], slope: 0, place };
     const stacked = await readPupils(both, [upper, lower]);
     if (seems(stacked, /\{[^|]+\|.+\}/)) for (const half of halves) half.stacked = stacked;
-  };
-  for (const phrase of phrases) await joinFraction(phrase);
+  }
   return { pupil, marker };
 }

@@ -2,7 +2,8 @@ import { type Blob, piecesOf } from '../../image/blobs.ts';
 import { centredIn, centreX, centreY, distanceBetween, grow, heightOf, overlapX, widthOf } from '../../image/rects.ts';
 import { cheapest, without } from '../../lists.ts';
 import type { TextLine, Token } from '../types.ts';
-import { equalsBefore, type SiftedPrint } from './phrases.ts';
+import type { SiftedPrint } from './phrases.ts';
+import { equalsBefore } from './places.ts';
 
 /** A number after a sum's equals sign is a printed example only if its digits are set just as the sum's are. */
 function handwritingIn(line: TextLine, print: readonly Token[], ink: readonly Blob[]): Token[] {

@@ -1,10 +1,10 @@
 import { WHOLE_BOX } from '@notebook/domain';
-import { darknessOf, paint, whitePaper } from '../../image/blobs.ts';
-import type { Raster } from '../../image/raster.ts';
+import { darkestOf, paint } from '../../image/blobs.ts';
+import { type Raster, whitePaper } from '../../image/raster.ts';
 import { centreY, grow, heightOf, type Rect, toRect, unite, widthOf } from '../../image/rects.ts';
-import type { Region } from '../ocr/index.ts';
-import type { Token } from '../types.ts';
-import { equalsBefore, isLevel, type Phrase } from './phrases.ts';
+import type { Region, Token } from '../types.ts';
+import type { Phrase } from './phrases.ts';
+import { equalsBefore, isLevel } from './places.ts';
 
 /** Some writing, and where it lies in an image. */
 export interface Picture extends Rect {
@@ -24,7 +24,7 @@ export function alone(phrase: Phrase): Picture {
 /** How far ink goes on from one end of a phrase, before paper or one of `others` ends it. */
 function endOfInk(phrase: Phrase, step: 1 | -1, others: readonly Rect[], page: Raster, emPx: number): number {
   const [middle, reach] = [Math.round(centreY(phrase)), Math.round(0.3 * heightOf(phrase))];
-  const inkBelow = Math.min(220, 255 - 0.4 * Math.max(...phrase.blobs.map(darknessOf)));
+  const inkBelow = Math.min(220, 255 - 0.4 * darkestOf(phrase.blobs));
   const from = step > 0 ? phrase.right : phrase.left;
   let end = from;
   for (let x = from; Math.abs(x - end) < 0.6 * emPx && Math.abs(x - from) < 3 * emPx; x += step) {

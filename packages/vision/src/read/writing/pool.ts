@@ -36,20 +36,15 @@ function opinionOf(look: Glance, form: Form): { of: Map<string, number>; fit: nu
 /** The readings of a form, likeliest first: the geometric mean of the looks, so each must be plausible to all. */
 export function pool(looks: readonly Glance[], form: Form): Candidate[] {
   const opinions = looks.map((look) => opinionOf(look, form));
+  const totalWeight = sum(opinions, ({ weight }) => weight);
   const meanOf = (text: string): number =>
-    Math.exp(
-      sum(opinions, ({ of, weight }) => weight * Math.log(FLOOR + (of.get(text) ?? 0))) /
-        sum(opinions, ({ weight }) => weight),
-    );
+    Math.exp(sum(opinions, ({ of, weight }) => weight * Math.log(FLOOR + (of.get(text) ?? 0))) / totalWeight);
   const texts = [...new Set(opinions.flatMap(({ of }) => [...of.keys()]))];
   const firsts = opinions.map(({ of }) => cheapest(of, ([, probability]) => -probability)?.[0]);
   const misfit = (MISFIT_WEIGHT * sum(opinions, ({ fit }) => Math.max(0, 1 - fit))) / opinions.length;
   const sharpness = 1 + SHARPENING * (looks.length - 1);
-  const weighed = texts.map((text) => ({
-    text,
-    probability: Math.max(0, meanOf(text) - FLOOR) ** sharpness,
-    isPreferred: firsts.includes(text),
-  }));
+  const weightOf = (text: string): number => Math.max(0, meanOf(text) - FLOOR) ** sharpness;
+  const weighed = texts.map((text) => ({ text, probability: weightOf(text), isPreferred: firsts.includes(text) }));
   return likeliestFirst(weighed, misfit ** sharpness);
 }
 

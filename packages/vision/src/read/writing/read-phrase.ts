@@ -1,19 +1,12 @@
 import { heightOf, type Rect, unite, widthOf } from '../../image/rects.ts';
-import type { LineReader } from '../line-reader.ts';
-import type { Ocr } from '../ocr/index.ts';
-import type { Reading, Token } from '../types.ts';
+import { cutSymbolStrip } from '../strip.ts';
+import type { Ocr, Readers, Reading, Token } from '../types.ts';
+import { WORD } from './alphabet.ts';
 import { anyMaths, number, short } from './forms.ts';
 import type { Phrase } from './phrases.ts';
 import { alone, framed, type Picture } from './pictures.ts';
 import { type Glance, pool } from './pool.ts';
-import { secondOpinion } from './second-opinion.ts';
-import { shapesOf, transcripts } from './symbol-reader.ts';
-import { cutSymbolStrip, WORD } from './symbol-strip.ts';
-
-export interface WritingReaders {
-  ocr: Ocr;
-  symbols: LineReader;
-}
+import { secondOpinion, shapesOf, transcripts } from './symbol-reader.ts';
 
 export interface WrittenLine extends Rect {
   /** What it says if nothing is known of its place, likeliest first. */
@@ -63,7 +56,7 @@ async function readWords(ocr: Ocr, picture: Picture, emPx: number, stretch: numb
 }
 
 /** Looks at a phrase alone and on the page, and once more if it may be an answer and is in doubt. */
-export async function readPhrase(phrase: Phrase, setting: Setting, readers: WritingReaders): Promise<WrittenLine> {
+export async function readPhrase(phrase: Phrase, setting: Setting, readers: Readers): Promise<WrittenLine> {
   const [{ place }, { emPx, onPage, isFoot }] = [phrase, setting];
   const looks: Glance[] = [];
   const look = async (picture: Picture, room: number, stretch = 1.05) => {

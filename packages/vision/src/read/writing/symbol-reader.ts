@@ -1,11 +1,21 @@
+import type { Raster } from '../../image/raster.ts';
 import { cheapest } from '../../lists.ts';
 import { search, type Transcript } from '../ctc.ts';
 import { type LineReader, type LineSteps, openLineReader } from '../line-reader.ts';
-import type { Steps } from '../ocr/types.ts';
-import { FRACTION, SYMBOLS } from './symbol-strip.ts';
+import type { Ocr, Region, Steps } from '../types.ts';
+import { FRACTION, SYMBOLS, WORD } from './alphabet.ts';
+import type { Glance } from './pool.ts';
 
 const BEAM_WIDTH = 12;
 const FRACTION_BEAM_WIDTH = 4;
+/** What the text recogniser calls each symbol when a pupil writes it. */
+// biome-ignore format: a table
+const LOOKALIKES: Readonly<Record<string, string>> = {
+  '': ' ', '0': 'oO〇。°', '1': 'lI|/丨!', z: 'Z', s: 'S', '+': '十＋', '-': '一—－',
+  '×': '*', x: 'X', '=': '二＝', '<': '＜', '>': '＞', '(': '（', ')': '）', '.': '·,，、', ':': '：', '√': 'V✓',
+};
+/** The text recogniser errs in other ways than the symbol reader, whose looks err together. */
+const SECOND_WEIGHT = 1.7;
 
 /** Our own small model: digits, signs, letters and stacked fractions, handwritten or printed. */
 export function openSymbolReader(threads: number): Promise<LineReader> {
@@ -40,4 +50,18 @@ export function transcripts([line, ...fractionTracks]: readonly Steps[]): Transc
 export function shapesOf({ spikes }: Transcript, { shapes }: LineSteps): Float32Array[] {
   const result = spikes.slice(spikes.findLastIndex(({ text }) => text === '=') + 1);
   return result.filter(({ text }) => /^\d/.test(text)).map(({ step }) => shapes[step]!);
+}
+
+/** The text recogniser's look at a region of the page, in the symbol reader's alphabet. */
+export async function secondOpinion(ocr: Ocr, image: Raster, region: Region): Promise<Glance> {
+  const { count, labels, probabilities } = await ocr.steps(image, region, 1.5);
+  const track = new Float32Array(count * SYMBOLS.length);
+  for (const [index, label] of labels.entries()) {
+    const name = label && (Object.keys(LOOKALIKES).find((symbol) => LOOKALIKES[symbol]!.includes(label)) ?? label);
+    const symbol = SYMBOLS.indexOf(SYMBOLS.includes(name) ? name : WORD);
+    for (let step = 0; step < count; step++)
+      track[step * SYMBOLS.length + symbol]! += probabilities[step * labels.length + index]!;
+  }
+  const seen = transcripts([{ count, labels: SYMBOLS, probabilities: track }]);
+  return { transcripts: seen, weight: SECOND_WEIGHT, isUnsplit: true };
 }

@@ -1,8 +1,12 @@
+import { clamp } from '@notebook/domain';
 import { labelAt } from '@notebook/marking';
-import { centredIn, grow, overlapY, type Rect, unite, widthOf } from '../image/rects.ts';
-import { cheapest } from '../lists.ts';
+import { byLeft, centredIn, centreX, grow, overlapX, overlapY, type Rect, unite, widthOf } from '../image/rects.ts';
+import { cheapest, percentile } from '../lists.ts';
 import type { TextLine } from '../read/types.ts';
-import { asksSomething, isOption, isProse, lettersIn, spell } from './words.ts';
+import { spineAt } from '../segment/maps.ts';
+import { indexByHeight } from './nearby.ts';
+import type { Row } from './types.ts';
+import { asksSomething, isOption, isProse, lettersIn, rowOf, spell } from './words.ts';
 
 /** The width of the narrowest column, in characters. A grid of sums or options has no prose and is read across. */
 const NARROWEST = 12;
@@ -68,12 +72,8 @@ function partAt(x: number, lines: readonly Slug[], area: Rect, emPx: number): { 
   const isWhole = top === area.top && bottom === area.bottom;
   const isSide = isMargin || isOwn(before, after) || isOwn(after, before);
   if (!(isWhole ? isSide : isText(before) && isText(after))) return [];
-  const areas = [
-    { ...area, bottom: top },
-    { ...area, top, bottom, right: x },
-    { ...area, top, bottom, left: x },
-    { ...area, top: bottom },
-  ];
+  const sides = [{ right: x }, { left: x }].map((edge) => ({ ...area, top, bottom, ...edge }));
+  const areas = [{ ...area, bottom: top }, ...sides, { ...area, top: bottom }];
   // Brackets set flush right leave a gap too, but it is the gutter that has words right after it.
   return [{ areas: areas.filter((each) => each.top < each.bottom), cost: crossings - opening.length / lines.length }];
 }
@@ -100,4 +100,25 @@ export function findColumns(lines: readonly TextLine[], page: Rect, emPx: number
       columns.push(rect);
   }
   return { columns, facing };
+}
+
+/** One column's lines, from the top down. */
+export function findRows(lines: readonly TextLine[], column: number): Row[] {
+  const long = lines.filter((line) => widthOf(line) > 8 * line.emPx);
+  const leans = long.map((line) => (line.spine.at(-1)!.y - line.spine[0]!.y) / widthOf(line));
+  const lean = percentile(leans, 0.5);
+  // Beyond its ends, a line goes on as the page leans.
+  const levelAt = ({ spine, left, right }: TextLine, x: number): number =>
+    spineAt(spine, x) + lean * (x - clamp(x, left, right));
+  const [all, linesAt] = [unite(lines), indexByHeight(lines, (it) => it)];
+  const byLast = new Map<TextLine | undefined, TextLine[]>();
+  for (const line of lines.toSorted(byLeft)) {
+    const last = cheapest(linesAt(grow(line, 2 * line.emPx + Math.abs(lean) * widthOf(all))), (it) => {
+      const drop = Math.abs(levelAt(line, line.left) - levelAt(it, line.left)) / Math.max(line.emPx, it.emPx);
+      return byLast.has(it) && overlapX(it, line) < 1.5 * line.emPx && drop < 0.7 ? drop : Infinity;
+    });
+    byLast.set(line, [...(byLast.get(last) ?? []), line]).delete(last);
+  }
+  const levelOf = ([first]: TextLine[]): number => levelAt(first!, centreX(all));
+  return [...byLast.values()].sort((a, b) => levelOf(a) - levelOf(b)).map((group) => rowOf(group, column));
 }
