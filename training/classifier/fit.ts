@@ -1,5 +1,5 @@
 import { FEATURE_ROWS } from '../../packages/vision/src/use/classifier/features.ts';
-import { type LinearModel, predict } from '../../packages/vision/src/use/classifier/linear-model.ts';
+import { type LinearModel, predict } from '../../packages/vision/src/use/classifier/index.ts';
 import { type Random, times } from '../synth/random.ts';
 
 export interface Example {

@@ -2,20 +2,12 @@ import { writeFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 import { DIFFICULTIES, SUBJECTS } from '@notebook/domain';
 import { featuresOf } from '../../packages/vision/src/use/classifier/features.ts';
-import { DIFFICULTY_MODEL_URL, SUBJECT_MODEL_URL } from '../../packages/vision/src/use/classifier/index.ts';
-import { type LinearModel, packModel } from '../../packages/vision/src/use/classifier/linear-model.ts';
+import type { LinearModel } from '../../packages/vision/src/use/classifier/index.ts';
+import { DIFFICULTY_MODEL_URL, packModel, SUBJECT_MODEL_URL } from '../../packages/vision/src/use/classifier/index.ts';
 import { Random } from '../synth/random.ts';
 import { calibrate, fit, type Group, type Recipe } from './fit.ts';
-import {
-  drills,
-  gapFills,
-  type LabelledQuestion,
-  publishedQuestions,
-  type Split,
-  splitOf,
-  syllabusTerms,
-  writtenQuestions,
-} from './questions.ts';
+import type { LabelledQuestion, Split } from './questions.ts';
+import { drills, gapFills, publishedQuestions, splitOf, syllabusTerms, writtenQuestions } from './questions.ts';
 import { difficultyFigures, subjectFigures } from './report.ts';
 
 interface Task {

@@ -1,7 +1,6 @@
 import { DIFFICULTIES, MIN_CONFIDENCE, SUBJECTS, UNCLASSIFIED } from '@notebook/domain';
 import { featuresOf } from '../../packages/vision/src/use/classifier/features.ts';
-import { likeliest } from '../../packages/vision/src/use/classifier/index.ts';
-import { type LinearModel, predict } from '../../packages/vision/src/use/classifier/linear-model.ts';
+import { type LinearModel, likeliest, predict } from '../../packages/vision/src/use/classifier/index.ts';
 import type { LabelledQuestion } from './questions.ts';
 
 type Figures = Record<string, number>;

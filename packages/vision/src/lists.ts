@@ -14,9 +14,8 @@ export function cheapest<T>(things: Iterable<T>, cost: (thing: T) => number): T 
 }
 
 /** 0 for no values. */
-export function percentile(values: readonly number[], share: number): number {
-  return Float64Array.from(values).sort()[Math.round(share * (values.length - 1))] ?? 0;
-}
+export const percentile = (values: readonly number[], share: number): number =>
+  Float64Array.from(values).sort()[Math.round(share * (values.length - 1))] ?? 0;
 
 /** The smallest value with at least `share` of the histogram at or below it. */
 export function quantile(histogram: Float64Array, share: number): number {

@@ -1,7 +1,9 @@
 import type { HomeworkReading, MistakeReading, PageJob, PageReading, Place } from '@notebook/domain';
 import { MAX, PhotoError, WHOLE_FRAME } from '@notebook/domain';
 import sharp from 'sharp';
-import { decodePhoto, quadOfCrop, unflatten } from './flatten/index.ts';
+import { decodePhoto } from './flatten/decode.ts';
+import { unflatten } from './flatten/index.ts';
+import { quadOfCrop } from './flatten/perspective.ts';
 import { readAllText } from './read/all-text.ts';
 import { createOcr } from './read/ocr/index.ts';
 import type { OcrModels } from './read/ocr/models.ts';

@@ -5,7 +5,7 @@ import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 import { path } from '../../../training/synth/geometry.ts';
 import { BUNDLED_OCR_MODELS } from '../dev/index.ts';
-import { decodePhoto } from '../src/flatten/index.ts';
+import { decodePhoto } from '../src/flatten/decode.ts';
 import { createOcr } from '../src/read/ocr/index.ts';
 import { openMathsReader } from '../src/read/print/maths-reader.ts';
 import { openSymbolReader } from '../src/read/writing/symbol-reader.ts';

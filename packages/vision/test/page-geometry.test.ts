@@ -1,8 +1,8 @@
 import { cornersOf, turnPlace, WHOLE_FRAME } from '@notebook/domain';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { flattenPage, quadOfCrop, unflatten } from '../src/flatten/index.ts';
-import { flatSize } from '../src/flatten/perspective.ts';
+import { flattenPage, unflatten } from '../src/flatten/index.ts';
+import { flatSize, quadOfCrop } from '../src/flatten/perspective.ts';
 import { resize, toRaster, toSharp } from '../src/image/raster.ts';
 import { clearFacing } from '../src/use/blank.ts';
 import { findGutter } from '../src/use/gutter.ts';

@@ -39,9 +39,8 @@ export function startsOf(rows: readonly Row[]): number[] {
   });
   return rows.map((row, at) => {
     const ahead = rows.slice(at, at + 5);
-    const end = ahead.findIndex(
-      (it, down) => down > 0 && !isOption(it) && (pauses[at + down]! > 0 || labelAt(spell(it))),
-    );
+    const isFresh = (it: Row, down: number) => !isOption(it) && (pauses[at + down]! > 0 || labelAt(spell(it)));
+    const end = ahead.findIndex((it, down) => down > 0 && isFresh(it, down));
     const own = Number(isProse(row)) + 2 * Number(ahead.slice(0, end < 0 ? 5 : end).some(asks));
     const isAfterQuestion = at === 0 || asks(rows[at - 1]!) || (pauses[at - 1]! < 1 && asks(rows[at - 2]!));
     return (own || (asksSomething(row) ? 0 : -2)) + (pauses[at]! > 0 ? 2 * Number(isAfterQuestion) : pauses[at]!);

@@ -1,7 +1,7 @@
 import type { WrappedPdfiumModule } from '@embedpdf/pdfium';
 import { DocumentError, MAX, PHOTO, type RenderedPage, type Size } from '@notebook/domain';
 import { isLongScreenshot } from '@notebook/domain/page-finder';
-import sharp from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 import { allocate, startPdfium } from './pdfium.ts';
 
 /** `FPDF_ERR_PASSWORD` and `FPDF_ERR_SECURITY`. */
@@ -16,7 +16,7 @@ const LONG_PAGE_PX: Size = { width: 1400, height: 16_000 };
 
 const damaged = (): DocumentError => new DocumentError('damaged', 'The PDF is damaged or incomplete');
 
-function draw(library: WrappedPdfiumModule, page: number): { pixels: Uint8Array; size: Size } {
+function draw(library: WrappedPdfiumModule, page: number): { drawn: Sharp; size: Size } {
   const points = { width: library.FPDF_GetPageWidthF(page), height: library.FPDF_GetPageHeightF(page) };
   const room = isLongScreenshot(points) ? LONG_PAGE_PX : { width: PHOTO.longestSidePx, height: PHOTO.longestSidePx };
   const scale = Math.min(room.width / points.width, room.height / points.height);
@@ -29,7 +29,7 @@ function draw(library: WrappedPdfiumModule, page: number): { pixels: Uint8Array;
   const start = library.FPDFBitmap_GetBuffer(bitmap);
   const pixels = library.pdfium.HEAPU8.slice(start, start + 4 * width * height);
   library.FPDFBitmap_Destroy(bitmap);
-  return { pixels, size: { width, height } };
+  return { drawn: sharp(pixels, { raw: { width, height, channels: 4 } }).removeAlpha(), size: { width, height } };
 }
 
 /** Each page at a photo's size. A PDF that cannot be used rejects with a `DocumentError`. */
@@ -45,9 +45,8 @@ export async function* renderPdf(pdf: Uint8Array): AsyncGenerator<RenderedPage> 
   for (let index = 0; index < pageCount; index++) {
     const page = library.FPDF_LoadPage(document, index);
     if (!page) throw damaged();
-    const { pixels, size } = draw(library, page);
+    const { drawn, size } = draw(library, page);
     library.FPDF_ClosePage(page);
-    const drawn = sharp(pixels, { raw: { ...size, channels: 4 } }).removeAlpha();
     const image = await drawn.clone().jpeg({ quality: JPEG_QUALITY }).toBuffer();
     drawn.resize(PHOTO.thumbnailSidePx, PHOTO.thumbnailSidePx, { fit: 'inside' });
     yield { image, thumbnail: await drawn.jpeg().toBuffer(), size, pageCount };

@@ -33,9 +33,8 @@ export function unbend(bend: Bend, point: Point): Point {
   return guess;
 }
 
-export function rimOf({ width, height }: Size): Point[] {
-  return [0, 0.25, 0.5, 0.75, 1].flatMap((share) => [0, height].map((y) => ({ x: share * width, y })));
-}
+export const rimOf = ({ width, height }: Size): Point[] =>
+  [0, 0.25, 0.5, 0.75, 1].flatMap((share) => [0, height].map((y) => ({ x: share * width, y })));
 
 /** A few marks in one corner can suggest a bend that folds the rest of the page over, or stretches it far. */
 function isGentle(bend: Bend, size: Size): boolean {

@@ -10,9 +10,6 @@ import { flatSize } from './perspective.ts';
 import { resample, resampleCells, type View } from './resample.ts';
 import { characterHeightPx, INK_BELOW, isLikeCharacter, isSideways } from './text-height.ts';
 
-export { decodePhoto } from './decode.ts';
-export { quadOfCrop } from './perspective.ts';
-
 /** Assumed until the text is measured, and for a page with none. */
 const USUAL_TEXT_HEIGHT_PX = 28;
 const SPECK_PIXELS = 6;

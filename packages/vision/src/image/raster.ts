@@ -13,9 +13,8 @@ export function whitePaper(width: number, height: number): Raster {
   return { data: new Uint8Array(width * height).fill(255), width, height, channels: 1 };
 }
 
-export function toSharp({ data, width, height, channels }: Raster): Sharp {
-  return sharp(data, { raw: { width, height, channels } });
-}
+export const toSharp = ({ data, width, height, channels }: Raster): Sharp =>
+  sharp(data, { raw: { width, height, channels } });
 
 export async function toRaster(image: Sharp, channels: 1 | 3): Promise<Raster> {
   const { data, info } = await image

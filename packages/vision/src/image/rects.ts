@@ -34,9 +34,8 @@ export function grow({ left, top, right, bottom }: Rect, acrossPx: number, downP
   return { left: left - acrossPx, top: top - downPx, right: right + acrossPx, bottom: bottom + downPx };
 }
 
-export function contains(rect: Rect, x: number, y: number): boolean {
-  return x >= rect.left && x < rect.right && y >= rect.top && y < rect.bottom;
-}
+export const contains = (rect: Rect, x: number, y: number): boolean =>
+  x >= rect.left && x < rect.right && y >= rect.top && y < rect.bottom;
 
 export function centredIn<T extends Rect>(area: Rect, things: readonly T[]): T[] {
   return things.filter((thing) => contains(area, centreX(thing), centreY(thing)));
@@ -46,9 +45,8 @@ export function centredIn<T extends Rect>(area: Rect, things: readonly T[]): T[]
 export const coincide = (a: Rect, b: Rect): boolean =>
   contains(a, centreX(b), centreY(b)) || contains(b, centreX(a), centreY(a));
 
-export function distanceBetween(a: Rect, b: Rect): number {
-  return Math.sqrt(Math.min(0, overlapX(a, b)) ** 2 + Math.min(0, overlapY(a, b)) ** 2);
-}
+export const distanceBetween = (a: Rect, b: Rect): number =>
+  Math.sqrt(Math.min(0, overlapX(a, b)) ** 2 + Math.min(0, overlapY(a, b)) ** 2);
 
 /** Whole pixels, at least one each way, inside the image. */
 export function wholeRect(rect: Rect, { width, height }: Size): Rect {

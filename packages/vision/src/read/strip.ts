@@ -36,7 +36,7 @@ export function cutStrip(image: Raster, region: Region, stretch: number, heightP
   return { data: new Uint8Array(light), width, height: heightPx, channels: 1 };
 }
 
-/** Cuts a region out as the symbol reader takes it: 0 is paper, and 255 the darkest ink in the region. */
+/** Cuts a region out as our own readers take it: 0 is paper, and 255 the darkest ink in the region. */
 export function cutSymbolStrip(image: Raster, region: Region, stretch = 1): Raster {
   const strip = cutStrip(image, region, stretch, STRIP_HEIGHT_PX);
   const { data } = strip;

@@ -18,14 +18,6 @@ export function settleWriters({ pixels, pens, redness }: Doubts, { page: { width
   const red = { votes: 0, count: 0 };
   const other = { ...red };
   const strokes: { pixels: Int32Array; look: number; pen: typeof red }[] = [];
-  const measure = (stroke: Int32Array): void => {
-    const total = (values: Uint8Array | Int8Array): number => stroke.reduce((sum, at) => sum + values[at]!, 0);
-    const [votes, redder] = [total(byMarker), Math.max(0, total(tinges) / stroke.length / 100 - DULL_RED)];
-    const pen = redder ? red : other;
-    pen.votes += votes;
-    pen.count += stroke.length;
-    strokes.push({ pixels: stroke, look: logOdds(votes, stroke.length) + RED_WEIGHT * redder, pen });
-  };
   // Red is taken apart from the rest first, since marks cross answers.
   for (const takesRed of [true, false]) {
     pixels.forEach((at, i) => {
@@ -33,7 +25,14 @@ export function settleWriters({ pixels, pens, redness }: Doubts, { page: { width
       if (isRed === takesRed && ink.data[at * 3 + HANDWRITING]! > LIKELY / 2) mask[at] = 1;
       tinges[at] = 100 * clamp(redness[i]!, -1, 1);
     });
-    for (const stroke of groupsIn(mask, width)) measure(stroke);
+    for (const stroke of groupsIn(mask, width)) {
+      const total = (values: Uint8Array | Int8Array): number => stroke.reduce((sum, at) => sum + values[at]!, 0);
+      const [votes, redder] = [total(byMarker), Math.max(0, total(tinges) / stroke.length / 100 - DULL_RED)];
+      const pen = redder ? red : other;
+      pen.votes += votes;
+      pen.count += stroke.length;
+      strokes.push({ pixels: stroke, look: logOdds(votes, stroke.length) + RED_WEIGHT * redder, pen });
+    }
   }
   for (const { pixels, look, pen } of strokes) {
     const writer = PEN_WEIGHT * logOdds(pen.votes, pen.count) + look > 0 ? 255 : 0;

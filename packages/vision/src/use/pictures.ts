@@ -6,9 +6,8 @@ import type { Layers } from '../segment/types.ts';
 /** A blank is printed, where the ringing round its letters would show. */
 const BLANK_QUALITY = 88;
 
-export function encodeBlank(blank: Raster): Promise<Buffer> {
-  return toSharp(blank).jpeg({ quality: BLANK_QUALITY }).toBuffer();
-}
+export const encodeBlank = (blank: Raster): Promise<Buffer> =>
+  toSharp(blank).jpeg({ quality: BLANK_QUALITY }).toBuffer();
 
 /** The original has its lighting evened out, so that what the restore brush brings back lies on white paper too. */
 export async function encodePictures({ even, blank: whole, textHeightPx }: Layers, rect?: Rect): Promise<Pictures> {

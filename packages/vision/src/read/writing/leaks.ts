@@ -18,9 +18,8 @@ function handwritingIn(line: TextLine, print: readonly Token[], ink: readonly Bl
   if (!sign) return [];
   const blobOf = (token: Token): Blob[] =>
     /^\w$/.test(token.text) ? [cheapest(centredIn(token, ink), (blob) => -heightOf(blob)) ?? []].flat() : [];
-  const nearest = cheapest(without(print, tail), (token) =>
-    /^\d$/.test(token.text) ? distanceBetween(token, sign) : Infinity,
-  );
+  const digits = without(print, tail).filter(({ text }) => /^\d$/.test(text));
+  const nearest = cheapest(digits, (digit) => distanceBetween(digit, sign));
   const [[printed], written] = [nearest ? blobOf(nearest) : [], tail.flatMap(blobOf)];
   const slackPx = 1 + 0.05 * emPx;
   const isInStep = (blob: Blob): boolean =>
