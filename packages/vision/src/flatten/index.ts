@@ -70,7 +70,7 @@ export async function flattenPage(original: Raster, quad: Quad): Promise<FlatPag
   };
   const roughly = findLighting(photo, samples, USUAL_TEXT_HEIGHT_PX / Math.min(1, scale));
   const marks = await marksOnPaper(photo, survey, roughly);
-  const characterPx = characterHeightPx(marks) ?? USUAL_TEXT_HEIGHT_PX * scale;
+  const characterPx = characterHeightPx(marks.filter(isLikeCharacter)) ?? USUAL_TEXT_HEIGHT_PX * scale;
   const bend = findBend(marks, survey, characterPx);
 
   const asTakenPx = characterPx / scale;

@@ -21,11 +21,10 @@ export function isLikeCharacter(blob: Blob): boolean {
 }
 
 /**
- * The usual height of the characters among some blobs, or undefined if there are too few.
+ * The usual height of some characters, or undefined if there are too few.
  * Chinese characters fall apart into smaller pieces, so an upper quantile is nearer the truth than the median.
  */
-export function characterHeightPx(blobs: readonly Blob[]): number | undefined {
-  const characters = blobs.filter(isLikeCharacter);
+export function characterHeightPx(characters: readonly Blob[]): number | undefined {
   const heights = new Float64Array(LARGEST_CHARACTER_PX);
   for (const blob of characters) heights[heightOf(blob)]! += Math.min(widthOf(blob), heightOf(blob) * 1.5);
   return characters.length < FEWEST_CHARACTERS ? undefined : quantile(heights, 0.68);

@@ -1,7 +1,6 @@
-import type { Size } from '@notebook/domain';
 import type { Page } from '../assemble/types.ts';
 import { type FlatPage, runsOut } from '../flatten/index.ts';
-import { fill } from '../image/raster.ts';
+import { fill, type Raster } from '../image/raster.ts';
 import { centredIn, grow, type Rect, unite, wholeRect, widthOf } from '../image/rects.ts';
 import { without } from '../lists.ts';
 import type { Layers } from '../segment/types.ts';
@@ -25,7 +24,7 @@ export function inkToKeep({ rows, sections }: Page, written: readonly Rect[]): R
   return [...reclaimed, ...asked, ...without(written, understood)];
 }
 
-export function pixelsOf({ left, top, right, bottom }: Rect, { width }: Size): number[] {
+export function pixelsOf({ left, top, right, bottom }: Rect, { width }: Raster): number[] {
   const pixels: number[] = [];
   for (let y = top; y < bottom; y++) for (let x = left; x < right; x++) pixels.push(y * width + x);
   return pixels;
@@ -33,10 +32,9 @@ export function pixelsOf({ left, top, right, bottom }: Rect, { width }: Size): n
 
 /** Puts the pupil's ink back on the blank inside `rects`. The marker's stays off. */
 export function keepInk({ even, blank, pupil }: Layers, rects: readonly Rect[]): void {
-  for (const rect of rects) {
+  for (const rect of rects)
     for (const at of pixelsOf(wholeRect(rect, even), even))
       if (pupil.data[at]! < 255) blank.data.set(even.data.subarray(at * 3, at * 3 + 3), at * 3);
-  }
 }
 
 /** Whitens what the photo shows of a facing page, stopping short of the page's own print. */

@@ -6,7 +6,7 @@ import type { Reading, Token } from '../types.ts';
 import { type Glyph, isSure } from './maths-reader.ts';
 import { inkOf, type Ribbon } from './ribbon.ts';
 
-export const spelt = (readings: readonly Reading[]): string => readings.map(({ text }) => text).join('');
+export const spelt = (readings: readonly { text: string }[]): string => readings.map(({ text }) => text).join('');
 export const isStacked = ({ text }: Reading): boolean => /\\(frac|begin)/.test(text);
 
 const SPACE_TEXTS: Record<Space['shape'], string> = { bracket: '( )', rule: '____', box: '□', ring: '○' };

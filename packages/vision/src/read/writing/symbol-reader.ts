@@ -2,6 +2,7 @@ import type { Raster } from '../../image/raster.ts';
 import { cheapest } from '../../lists.ts';
 import { search, type Transcript } from '../ctc.ts';
 import { type LineReader, type LineSteps, openLineReader } from '../line-reader.ts';
+import { spelt } from '../print/tokens.ts';
 import type { Ocr, Region, Steps } from '../types.ts';
 import { FRACTION, SYMBOLS, WORD } from './alphabet.ts';
 import type { Glance } from './pool.ts';
@@ -22,26 +23,24 @@ export function openSymbolReader(threads: number): Promise<LineReader> {
   return openLineReader(new URL('../../../models/reader.onnx', import.meta.url), SYMBOLS, threads);
 }
 
-const join = (spikes: Transcript['spikes']): string => spikes.map(({ text }) => text).join('');
-
 /** Gives each numerator and denominator symbol to the nearest fraction bar, which is then spelt as in `{3|4}`. */
 function withFractions(line: Transcript, above: Transcript, below: Transcript): Transcript {
   const bars = line.spikes.filter(({ text }) => text === FRACTION);
   const spikes = line.spikes.map((spike) => {
     const shareOf = (half: Transcript): string =>
-      join(half.spikes.filter(({ step }) => cheapest(bars, (bar) => Math.abs(bar.step - step)) === spike));
+      spelt(half.spikes.filter(({ step }) => cheapest(bars, (bar) => Math.abs(bar.step - step)) === spike));
     return spike.text === FRACTION ? { ...spike, text: `{${shareOf(above)}|${shareOf(below)}}` } : spike;
   });
-  return { spikes, text: join(spikes), probability: line.probability * above.probability * below.probability };
+  return { spikes, text: spelt(spikes), probability: line.probability * above.probability * below.probability };
 }
 
 /** The likely transcripts of a strip, likeliest first. A reader without fraction tracks leaves them out. */
 export function transcripts([line, ...fractionTracks]: readonly Steps[]): Transcript[] {
   const [numerators = [], denominators = []] = fractionTracks.map((track) => search(track, FRACTION_BEAM_WIDTH));
-  const spelt = (bare: Transcript): Transcript[] =>
+  const stacked = (bare: Transcript): Transcript[] =>
     numerators.flatMap((above) => denominators.map((below) => withFractions(bare, above, below)));
   return search(line!, BEAM_WIDTH)
-    .flatMap((bare) => (bare.text.includes(FRACTION) ? spelt(bare) : bare))
+    .flatMap((bare) => (bare.text.includes(FRACTION) ? stacked(bare) : bare))
     .sort((a, b) => b.probability - a.probability)
     .slice(0, 2 * BEAM_WIDTH);
 }
