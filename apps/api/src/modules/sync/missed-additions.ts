@@ -1,19 +1,11 @@
-import { createHash } from 'node:crypto';
 import { countedAsKnown, missedPictureOf, moveAttempts, type Question } from '@notebook/domain';
+import { v5 } from 'uuid';
 import type { AccountWrite } from '../../db/account-write.ts';
 import type { Jobs } from '../../jobs/jobs.ts';
 import { pushAttempts } from './attempts.ts';
 import type { Batch } from './batch.ts';
 import { pushEditable } from './push-editable.ts';
 import { questions, questionTable, readAttempts } from './questions.ts';
-
-/** A version 5 UUID, as phones derive it, so that what they and the server keep is kept once. */
-function derivedId(id: string, purpose: string): string {
-  const hash = createHash('sha1').update(id.replaceAll('-', ''), 'hex').update(purpose).digest();
-  hash[6] = (hash[6]! & 0x0f) | 0x50;
-  hash[8] = (hash[8]! & 0x3f) | 0x80;
-  return hash.toString('hex', 0, 16).replace(/(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-');
-}
 
 const asBatch = <Document>(documents: Document[]): Batch<Document> => ({ documents, stamped: true, refused: [] });
 
@@ -34,14 +26,15 @@ export async function keepMissedAdditions(
 
   async function keepPast(tombstone: Question, question: Question): Promise<void> {
     if (!missedPictureOf(tombstone, question)) return;
-    const id = derivedId(tombstone.id, 'again');
+    // Phones derive the same ids, so what they and the server keep is kept once.
+    const id = v5('again', tombstone.id);
     const [held] = await questionTable.load(account, [id]);
     const next = held?.document.deleted ? held.document : tombstones.get(id);
     if (next) return keepPast(next, question);
     // It takes the place of the deleted one.
     await pushEditable(account, jobs, questions, asBatch([{ ...question, id }]), { ignoreLimit: true });
     const attempts = await readAttempts(account.db, account.userId, [question.id]);
-    await pushAttempts(account, asBatch(moveAttempts(attempts, id, (attemptId) => derivedId(id, attemptId))));
+    await pushAttempts(account, asBatch(moveAttempts(attempts, id, (attemptId) => v5(attemptId, id))));
   }
 
   for (const question of live) await keepPast(tombstones.get(question.id)!, question);
