@@ -22,6 +22,10 @@ const TABLES = [
 /** Backs up one account's rows and files, at a moment when it has no job. The result restores them as an operator does. */
 export async function backUp({ core, mediaFolder }: DevApi, userId: string): Promise<() => Promise<void>> {
   const folder = join(mediaFolder, userFolder(userId));
+  const storedPaths = (): string[] =>
+    (existsSync(folder) ? readdirSync(folder, { recursive: true }) : [])
+      .filter((name) => name.endsWith('.jpg'))
+      .map((name) => join(folder, name));
   const locked = (work) =>
     core.db
       .withoutPlugins()
@@ -38,10 +42,7 @@ export async function backUp({ core, mediaFolder }: DevApi, userId: string): Pro
       );
       const [dumped] = (await sql`select ${sql.join(dumps)}`.execute(db)).rows;
       if (dumped.capture_photos?.some(({ job_id }) => job_id)) throw new Error('A capture is being processed');
-      const names = existsSync(folder)
-        ? readdirSync(folder, { recursive: true }).filter((name) => name.endsWith('.jpg'))
-        : [];
-      return { rows: dumped, files: names.map((name) => [join(folder, name), readFileSync(join(folder, name))]) };
+      return { rows: dumped, files: storedPaths().map((path) => [path, readFileSync(path)]) };
     }),
   );
   return () =>
@@ -60,7 +61,8 @@ export async function backUp({ core, mediaFolder }: DevApi, userId: string): Pro
           db,
         );
       }
-      rmSync(folder, { recursive: true, force: true, maxRetries: 3 });
+      // The folders stay, since the server may be writing into one.
+      for (const path of storedPaths()) rmSync(path, { force: true });
       for (const [path, bytes] of files) {
         mkdirSync(dirname(path), { recursive: true });
         writeFileSync(path, bytes);
