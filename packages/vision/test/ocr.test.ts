@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import { BUNDLED_OCR_MODELS } from '../dev/index.ts';
 import { decodeLine } from '../src/read/ctc.ts';
 import { createOcr } from '../src/read/ocr/index.ts';
+import { readsUpright } from '../src/read/upright.ts';
 import { EM_PX, printed } from './support/printed.ts';
 
 const ocr = await createOcr(BUNDLED_OCR_MODELS, 1);
@@ -40,4 +41,12 @@ test('a character shared between two steps is one sure character, and a dip part
   expect(decode(0, 0.625, 0.375, 0)).toEqual([1]);
   expect(decode(1, 0.125, 1, 0)).toEqual([1, 1]);
   expect(decode(0, 0.25, 0, 0)).toEqual([]);
+});
+
+test('a few sure characters do not show that a page is upright, and a sentence does', () => {
+  const sure = (text) => [...text].map((character) => ({ text: character, probability: 0.99 }));
+  expect(['明网国花图在自愿', '学校买来许多本图书平均分给四年级的同学'].map(sure).map(readsUpright)).toEqual([
+    false,
+    true,
+  ]);
 });

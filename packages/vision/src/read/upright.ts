@@ -10,8 +10,8 @@ import type { Ocr, Reading } from './types.ts';
 
 const SAMPLES = { tried: 100, read: 6, reachEms: 4 };
 const CONFIDENT = 0.85;
-/** A legibility that text never reaches the wrong way up. */
-const PLAINLY_LEGIBLE = 5;
+/** Chinese that lies on its side gives a few sure characters, so only this many spare a page the other turns. */
+const PLAINLY_LEGIBLE = 15;
 const TELLING = /^[\p{Letter}\d]$/u;
 /** These are still characters when upside down, or are what a stray stroke is read as. */
 const AMBIGUOUS = /^[015689EHILNOSTXZbdilnopqsuxz一二三十口日田中]$/;
