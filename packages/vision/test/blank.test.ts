@@ -115,6 +115,7 @@ describe('an answer in a small box', () => {
     ['goes where it passed for Chinese among sums', '□1□3□5日', 1, true],
     ['goes where it passed for a doubtful sign', '□1□3□5⊙', 0.5, true],
     ['is not seen in a word', '在□□□里填上日', 0.5, false],
+    ['is not seen in a word among sums', '□1□3□5+6+7如图', 1, false],
     ['is not seen in a circled number', '□1□3□5①', 0.5, false],
     ['is not seen on a page without such boxes', '12345日', 0.5, false],
   ])('%s', (_, text, probability, expected) => {

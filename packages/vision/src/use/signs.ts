@@ -80,10 +80,11 @@ function insideOf(blob: Blob, wallPx: number): number[] {
   return inside.length > LEAST_ENCLOSED * area.length ? inside : [];
 }
 
-/** What is surely no outline. Among sums, one with its answer in it passes for any doubtful sign, or for Chinese. */
+/** What is surely no outline. Among sums, one with its answer in it passes for any doubtful sign, or lone Chinese. */
 function printIn({ tokens }: TextLine): Token[] {
   const words = tokens.filter((token) => isSure(token) && /\p{Script=Han}/u.test(token.text));
-  const signs = without(tokens, words).filter((token) => isSure(token) || /\p{No}/u.test(token.text));
+  const lone = words.filter((word) => [-1, 1].every((way) => !words.includes(tokens[tokens.indexOf(word) + way]!)));
+  const signs = without(tokens, lone).filter((token) => isSure(token) || /\p{No}/u.test(token.text));
   return (words.length > tokens.length / 4 ? tokens : signs).filter((token) => !isOutline(token));
 }
 
