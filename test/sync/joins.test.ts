@@ -39,7 +39,13 @@ const join = (phone: Phone, head: Question, rest: Question) =>
   joinSaved(phone.data.questions, head, rest, asPiece(rest));
 
 const photographAnswer = (phone: Phone, question: Question) =>
-  photographRest(phone, question, (edit) => phone.data.questions.edit(question.id, edit, question), undefined, 'answer');
+  photographRest(
+    phone,
+    question,
+    (edit) => phone.data.questions.edit(question.id, edit, question),
+    undefined,
+    'answer',
+  );
 
 /** Connects the phones in turn, and resolves to the questions that they agree on. */
 async function reunite(...phones: Phone[]) {
