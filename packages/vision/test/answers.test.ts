@@ -438,6 +438,12 @@ describe('evidence', () => {
     expect(marks(['428-56-'], column(['=428-100', '=328'], 3, 2))).toEqual([['428-56', '328', 'not-recognised']]);
   });
 
+  it('never crosses working that runs past its result, into that of a sum which was not found', () => {
+    const verdictOf = (steps) => marks(['6×99+6'], column(steps, 3, 2))[0][2];
+    expect(verdictOf(['=6×100', '=600', '=24×100', '=2400'])).toBe('not-recognised');
+    expect(verdictOf(['=6×400', '=2400'])).toBe(false);
+  });
+
   it('lets no key cross handwritten Chinese, however surely it was read', () => {
     const [line] = typed(['1. 眨一下眼约用1( )。']);
     const space = line.tokens.find(({ shape }) => shape);

@@ -28,8 +28,9 @@ export function answerOfSteps(question: string, written: readonly WrittenLine[])
   const steps = lines.slice(0, -1).map((line) => bestOf(line, forms.working(letters)));
   const named = (text: string): string => (unknown && text && !isOpen ? `${unknown}=${text}` : text);
   const isWhole = steps.every((step) => isLegible(step) && /[=<>≤≥]/.test(step.text));
+  const runsPastResult = steps.slice(0, -1).some(({ text }) => /^=[\d.]+$/.test(text));
   return {
-    ...doubted(last, lines.length === written.length),
+    ...doubted(last, lines.length === written.length && !runsPastResult),
     text: named(last.text),
     alternatives: last.alternatives.map((each) => ({ ...each, text: named(each.text) })),
     rect: unite(written),
