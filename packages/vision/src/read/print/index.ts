@@ -52,7 +52,7 @@ function isAside({ shape, left, right }: Space, seen: readonly Glyph[], pageLeft
     isSure(glyph) && (pageLeft + glyph.x < left || pageLeft + glyph.x > right);
   const print = seen.filter((glyph) => (/[()]/.test(glyph.text) ? glyph.probability > 0.5 : isBeside(glyph)));
   const at = print.findLastIndex(({ x }) => pageLeft + x < (left + right) / 2) + 1;
-  const [around] = /(\([^()]*)?_([^()]*\))?/.exec(`${spelt(print.slice(0, at))}_${spelt(print.slice(at))}`)!;
+  const [around] = /(\([^()\n]*)?\n([^()]*\))?/.exec(`${spelt(print.slice(0, at))}\n${spelt(print.slice(at))}`)!;
   return shape === 'bracket' && /[\p{L}\d]/u.test(around);
 }
 
