@@ -49,9 +49,10 @@ const plain = (width, height) =>
     .jpeg()
     .toBuffer();
 
-test('a large photo is shrunk, but a long screenshot keeps its width', async () => {
+test('a large photo is shrunk, but a long screenshot keeps its width while memory allows', async () => {
   expect((await decodePhoto(await plain(3000, 3000))).pixels.width).toBe(2000);
   expect((await decodePhoto(await plain(1080, 8000))).pixels.width).toBe(1080);
+  expect((await decodePhoto(await plain(1000, 15_625))).pixels.width).toBe(800);
 });
 
 function claimingSize(width, height) {

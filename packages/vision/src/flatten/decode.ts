@@ -11,7 +11,7 @@ const MAX_SIDE_PX = 60_000;
 const WORKING_PIXELS = PHOTO.longestSidePx ** 2;
 /** A long screenshot keeps this width, or its text could not be read, up to a bound on memory. */
 const LEGIBLE_SIDE_PX = 1080;
-const MAX_WORKING_PIXELS = 16_000_000;
+const MAX_WORKING_PIXELS = 10_000_000;
 
 /** The pixels are RGB, the way up that the EXIF says, on white, and no more than reading needs. */
 export async function decodePhoto(bytes: Uint8Array): Promise<{ pixels: Raster; fullSize: Size }> {
