@@ -63,3 +63,5 @@ export function treeOf(lines, { pupil = [], marker = [], ...found } = {}) {
 }
 
 export const questionsOf = ({ sections }) => sections.flatMap(({ questions }) => questions);
+export const textsOf = (tree) => questionsOf(tree).map(({ number, text }) => `${number}|${text}`);
+export const PROSE = '果园里的苹果树比梨树多一些而桃树比梨树少';
