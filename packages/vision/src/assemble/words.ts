@@ -2,13 +2,14 @@ import { labelAt } from '@notebook/marking';
 import { unite, widthOf } from '../image/rects.ts';
 import { cheapest, splitWhere, sum } from '../lists.ts';
 import { textOf } from '../read/print/text.ts';
+import { spelt } from '../read/print/tokens.ts';
 import type { TextLine, Token } from '../read/types.ts';
 import type { Row } from './types.ts';
 
 type Words = { tokens: readonly Token[] };
 
 /** The bare characters, for matching. What is shown comes from `textOf`. */
-export const spell = ({ tokens }: Words): string => tokens.map(({ text }) => text).join('');
+export const spell = ({ tokens }: Words): string => spelt(tokens);
 
 export const lettersIn = ({ tokens }: Words): number => tokens.filter(({ text }) => /^\p{L}$/u.test(text)).length;
 
