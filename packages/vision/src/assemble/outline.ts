@@ -87,9 +87,9 @@ function under(heading: Block, outer: Heading): Outline[] {
   const top = heading.rows[length - 1]?.bottom;
   const body = { rows, room: heading.room.map((rect, at) => (at === 0 && top ? { ...rect, top } : rect)) };
   const { lead, blocks } = divide(body, headingsIn(rows, 'subsection'));
-  const isAsked = words !== '' && !blocks[0] && rows.some(isOption) && !findOpenings(rows, 'question', 'heading')[0];
+  const isAsked = /\( \)\W?$/.test(words) && !blocks[0] && rows.some(isOption);
   // With options under it and no numbers, a heading is the question itself.
-  if (isAsked && /\( \)\W?$/.test(words))
+  if (isAsked && !findOpenings(rows, 'question', 'heading')[0])
     return [{ ...own, instruction: outer.instruction, preamble: NOTHING, questions: [heading] }];
   return [...outlinesOf(lead, own), ...blocks.flatMap((block) => under(block, own))];
 }
