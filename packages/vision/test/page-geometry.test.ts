@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { flattenPage, unflatten } from '../src/flatten/index.ts';
 import { flatSize, quadOfCrop } from '../src/flatten/perspective.ts';
 import { resize, toRaster, toSharp } from '../src/image/raster.ts';
-import { clearFacing } from '../src/use/blank.ts';
+import { clearFacing } from '../src/use/facing.ts';
 import { findGutter } from '../src/use/gutter.ts';
 import { printed } from './support/printed.ts';
 import { EM, treeOf, typed } from './support/typed-page.ts';
