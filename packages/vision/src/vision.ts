@@ -49,7 +49,7 @@ export async function createVision({ models, threads }: { models: OcrModels; thr
   async function read(shot: Shot, grade: number | null, signal: AbortSignal): Promise<[ReadPage, Heading]> {
     const page = await readPage(shot, opened, signal);
     const { layers, regions, tree } = page;
-    keepInk(layers, inkToKeep(tree, regions.pupilLines));
+    keepInk(layers, inkToKeep(tree, regions));
     const [title, subject] = [tree.title.slice(0, MAX.titleLength), subjectOf(tree, grade, classifier)];
     const lines = tree.rows.flatMap((row) => row.lines);
     completeSigns(layers, lines, regions);

@@ -110,6 +110,12 @@ describe('grading a photo', () => {
     ]);
   });
 
+  it('finds the answer in the brackets of a sum or a sentence that was copied by hand', async () => {
+    const [sum, sentence] = await marks(['[25×(4)=100]', '', '[三角形有(3)条边。]'], { rowEms: 1.7 });
+    expect(sum).toEqual(['25×( )=100', '4', true]);
+    expect(sentence[0]).toContain('有( )条');
+  });
+
   it('reads choices, true or false and word problems, and marks those that calculation decides', async () => {
     const items = await grade(
       new Worksheet([

@@ -72,6 +72,8 @@ export interface Part extends Reading {
   instruction: string;
   /** Its print, or the pupil's own copy of it. */
   rect: Rect;
+  /** In a question that was copied by hand, the characters that fill its gaps. */
+  fillings?: Rect[];
   answer: Answer | null;
   feedback: Feedback;
 }

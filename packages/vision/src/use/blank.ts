@@ -1,21 +1,32 @@
-import type { Page } from '../assemble/types.ts';
+import { isLevelStroke } from '../assemble/answers/sentences.ts';
+import type { Page, Part } from '../assemble/types.ts';
+import type { Blob } from '../image/blobs.ts';
 import type { Raster } from '../image/raster.ts';
 import { centredIn, type Rect, wholeRect } from '../image/rects.ts';
 import { without } from '../lists.ts';
-import type { Layers } from '../segment/types.ts';
+import type { Layers, Regions } from '../segment/types.ts';
+
+/** All the ink in a rectangle, or one stroke. */
+type Ink = Rect | Blob;
 
 /**
  * Where a blank has to keep what the network took for the pupil's: what reads as print and, on a page that was copied
  * by hand, the questions. There, writing that could be question or answer stays too, for the user to cover.
  */
-export function inkToKeep({ rows, sections }: Page, written: readonly Rect[]): Rect[] {
+export function inkToKeep({ rows, sections }: Page, { pupilLines: written, pupilStrays }: Regions): Ink[] {
   const reclaimed = rows.flatMap(({ tokens }) => tokens.filter(({ isReclaimed }) => isReclaimed));
   const questions = sections.flatMap((section) => section.questions);
   if (sections.length === 0 || questions.some(({ isCopied }) => !isCopied)) return reclaimed;
   const parts = questions.flatMap((question) => question.parts);
-  const [asked, answered] = [parts.map(({ rect }) => rect), parts.flatMap(({ answer }) => answer?.rect ?? [])];
-  const understood = [...asked, ...answered].flatMap((rect) => centredIn(rect, written));
-  return [...reclaimed, ...asked, ...without(written, understood)];
+  const understood = parts.flatMap(({ rect, answer }) =>
+    [rect, answer?.rect ?? rect].flatMap((it) => centredIn(it, written)),
+  );
+  // Handwriting slants and crowds, so round the answer in a gap it is kept stroke by stroke.
+  const strokes = written.flatMap(({ blobs }) => blobs).concat(pupilStrays);
+  const answerIn = (filling: Rect): Blob[] => centredIn(filling, strokes).filter((stroke) => !isLevelStroke(stroke));
+  const askedIn = ({ rect, fillings }: Part): Ink[] =>
+    fillings ? without(centredIn(rect, strokes), fillings.flatMap(answerIn)) : [rect];
+  return [...reclaimed, ...parts.flatMap(askedIn), ...without(written, understood)];
 }
 
 export function pixelsOf({ left, top, right, bottom }: Rect, { width }: Raster): number[] {
@@ -24,9 +35,10 @@ export function pixelsOf({ left, top, right, bottom }: Rect, { width }: Raster):
   return pixels;
 }
 
-/** Puts the pupil's ink back on the blank inside `rects`. The marker's stays off. */
-export function keepInk({ even, blank, pupil }: Layers, rects: readonly Rect[]): void {
-  for (const rect of rects)
-    for (const at of pixelsOf(wholeRect(rect, even), even))
+/** Puts the pupil's ink back on the blank. The marker's stays off. */
+export function keepInk({ even, blank, pupil }: Layers, kept: readonly Ink[]): void {
+  const withEdge = (at: number): number[] => [at, at - 1, at + 1, at - even.width, at + even.width];
+  for (const ink of kept)
+    for (const at of 'pixels' in ink ? [...ink.pixels].flatMap(withEdge) : pixelsOf(wholeRect(ink, even), even))
       if (pupil.data[at]! < 255) blank.data.set(even.data.subarray(at * 3, at * 3 + 3), at * 3);
 }

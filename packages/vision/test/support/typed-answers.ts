@@ -19,7 +19,16 @@ export function pen(seen, column, row, { onPage = seen, ...more } = {}) {
     x: (column + index / 2 + 0.25) * EM,
   }));
   const readings = more.words ? [more.words] : pool(looks, anyMaths);
-  return { ...at(column, row, symbols.length / 2), looks, symbols, readings, words: null, ...more };
+  return {
+    ...at(column, row, symbols.length / 2),
+    looks,
+    symbols,
+    readings,
+    words: null,
+    characters: [],
+    blobs: [],
+    ...more,
+  };
 }
 
 export const column = (texts, left, top) => texts.map((text, down) => pen(text, left, top + down));

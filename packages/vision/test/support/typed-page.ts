@@ -36,7 +36,15 @@ export const typed = (rows, left = 3, top = 1) =>
 
 export const written = (text, rect) => {
   const readings = [{ text, probability: 0.99 }];
-  return { ...rect, readings, looks: [{ transcripts: readings, weight: 1 }], words: null, symbols: [] };
+  return {
+    ...rect,
+    readings,
+    looks: [{ transcripts: readings, weight: 1 }],
+    words: null,
+    symbols: [],
+    characters: [],
+    blobs: [],
+  };
 };
 
 export const mark = (kind, rect) => ({ ...rect, kind });
@@ -49,11 +57,14 @@ export const flatPage = (paddingPx = 0) => ({
   toPhoto: ({ x, y }) => ({ x: (x - paddingPx) / size.width, y: y / size.height }),
 });
 
+export const regionsOf = (pupilLines) => ({ printLines: [], printStrays: [], pupilLines, pupilStrays: [] });
+
 export function treeOf(lines, { pupil = [], marker = [], ...found } = {}) {
   return assemble({
     size,
     textHeightPx: EM,
     lines,
+    ...regionsOf(pupil),
     figures: [],
     tables: [],
     marks: [],

@@ -12,6 +12,7 @@ import type { Answer, Part, Row } from '../types.ts';
 import { spell } from '../words.ts';
 import { bestOf, doubted, isLegible, NO_FEEDBACK } from './answer.ts';
 import { copiedProblems } from './problems.ts';
+import { copiedSentences, isAbreast } from './sentences.ts';
 import { answerBeside, answerOfSteps } from './working.ts';
 
 /** A line of an exercise book, with its number taken off its text. */
@@ -76,10 +77,7 @@ function answerOnLine(question: string, entry: Entry, left: number, entriesAt: N
 
 /** Sums and equations that the pupil copied out as well as answered. */
 function copiedSums(pupil: readonly WrittenLine[]): Part[] {
-  const isAbreast = (a: Rect, b: Rect): boolean =>
-    Math.abs(centreY(a) - centreY(b)) < Math.min(heightOf(a), heightOf(b)) / 2;
   const read = pupil.map((line): Entry => ({ ...line, ...bestOf(line, entryForm), number: '' }));
-  read.sort((a, b) => (isAbreast(a, b) ? a.left - b.left : a.top - b.top));
   const numbered = read.filter(numberOf);
   const isNumbered = numbered.length > 2 && new Set(numbered.map(numberOf)).size === numbered.length;
   const numberedAt = indexByHeight(numbered, (entry) => entry);
@@ -118,9 +116,12 @@ function copiedSums(pupil: readonly WrittenLine[]): Part[] {
   });
 }
 
-export function copiedParts({ pupil }: Pick<Writing, 'pupil'>): Part[] {
+/** `strokes` is the page's ink, among which are any underlines. */
+export function copiedParts({ pupil }: Pick<Writing, 'pupil'>, strokes: readonly Rect[] = []): Part[] {
   const { problems, rest } = copiedProblems(pupil);
-  return [...copiedSums(rest), ...problems];
+  const inOrder = rest.toSorted((a, b) => (isAbreast(a, b) ? a.left - b.left : a.top - b.top));
+  const { sentences, others } = copiedSentences(inOrder, strokes);
+  return [...copiedSums(others), ...sentences, ...problems];
 }
 
 /** Only a paper gives marks, numbers its pages or says where to answer. */

@@ -6,27 +6,61 @@ import type { Part } from '../types.ts';
 import { NO_FEEDBACK } from './answer.ts';
 import { freeAnswer } from './free-answer.ts';
 
+/** Finds a problem round one of its lines, from those over it and those from it down. */
+type Finder = (above: WrittenLine[], below: WrittenLine[]) => { asked: WrittenLine[]; answered: WrittenLine[] };
+
 const wordsOf = ({ words }: WrittenLine): string => words?.text ?? '';
 const isProse = (line: WrittenLine): boolean => /^[^=解][^=]*$/.test(wordsOf(line));
+/** A child's 答 is often read as 等 or 签. */
+const concludes = (line: WrittenLine): boolean => /^(?:答|[等签][:：])/.test(wordsOf(line));
+const asks = (line: WrittenLine): boolean => /[?？]$/.test(wordsOf(line));
+const numbersIn = (text: string): string[] => text.match(/\d+(?:\.\d+)?/g) ?? [];
 
-/** Word problems that were copied by hand: prose, then working, then a sentence of answer. `rest` is in none of them. */
+/** The prose that ends some lines, back to its number. */
+function proseEnding(lines: readonly WrittenLine[]): WrittenLine[] {
+  const prose = lines.slice(lines.findLastIndex((line) => !isProse(line) || concludes(line)) + 1);
+  const labels = prose.map((line) => labelAt(wordsOf(line)));
+  const first = labels.findLastIndex((label) => label?.isSure && label.level === 'question');
+  return prose.slice(Math.max(0, first));
+}
+
+const byConclusion: Finder = (above, below) => {
+  const working = above.splice(above.findLastIndex(isProse) + 1);
+  const end = below.findIndex((line, at) => at < 3 && wordsOf(line).endsWith('。'));
+  const runsOn = below.slice(1, end + 1);
+  const sentence = [below[0]!, ...(runsOn.some((line) => labelAt(wordsOf(line))?.isSure) ? [] : runsOn)];
+  return { asked: proseEnding(above), answered: [...working, ...sentence] };
+};
+
+/** A sum under a question may be the next question. Working uses the numbers that are given or already found. */
+const byQuestion: Finder = (above, [question, ...below]) => {
+  const [asked, answered] = [proseEnding([...above, question!]), [] as WrittenLine[]];
+  const known = numbersIn(asked.map(wordsOf).join(' '));
+  for (const line of below) {
+    const text = line.readings[0]?.text ?? '';
+    const taken = numbersIn(text.replace(/=[^=]*$/, '')).filter((number) => known.includes(number));
+    const isStep = text.startsWith('=') ? answered.length > 0 : taken.length > 1;
+    if (!isStep || isProse(line) || labelAt(text)?.isSure) break;
+    answered.push(line);
+    known.push(...numbersIn(text));
+  }
+  return { asked, answered };
+};
+
+/** Word problems that were copied by hand: prose, then working or a sentence of answer. `rest` is in none of them. */
 export function copiedProblems(pupil: readonly WrittenLine[]): { problems: Part[]; rest: WrittenLine[] } {
   let rest = pupil.toSorted((a, b) => centreY(a) - centreY(b));
-  // A child's 答 is often read as 等 or 签.
-  const conclusions = rest.filter((line) => /^(?:答|[等签][:：])/.test(wordsOf(line)));
-  const problems = conclusions.flatMap((conclusion): Part | [] => {
-    const below = rest.filter((line) => overlapX(line, conclusion) > heightOf(line) / 2);
-    const above = below.splice(0, below.indexOf(conclusion));
-    const working = above.splice(above.findLastIndex(isProse) + 1);
-    const asked = above.slice(above.findLastIndex((line) => !isProse(line) || conclusions.includes(line)) + 1);
-    const end = below.findIndex((line, at) => at < 3 && wordsOf(line).endsWith('。'));
-    const runsOn = below.slice(1, end + 1);
-    const answered = [...working, conclusion, ...(runsOn.some((line) => labelAt(wordsOf(line))?.isSure) ? [] : runsOn)];
-    if (asked.length === 0) return [];
+  function problemAt(anchor: WrittenLine, find: Finder): Part | [] {
+    if (!rest.includes(anchor)) return [];
+    const column = rest.filter((line) => line === anchor || overlapX(line, anchor) > heightOf(line) / 2);
+    const { asked, answered } = find(column.splice(0, column.indexOf(anchor)), column);
+    if (asked.length === 0 || answered.length === 0) return [];
     rest = without(rest, [...asked, ...answered]);
     // Handwritten prose is never read well enough to mark an answer by.
     const question = { text: asked.map(wordsOf).join(''), probability: 0, alternatives: [], rect: unite(asked) };
     return { ...question, number: '', instruction: '', answer: freeAnswer(answered), feedback: NO_FEEDBACK };
-  });
-  return { problems, rest };
+  }
+  const concluded = rest.filter(concludes).flatMap((line) => problemAt(line, byConclusion));
+  const worked = rest.filter(asks).flatMap((line) => problemAt(line, byQuestion));
+  return { problems: [...concluded, ...worked].sort((a, b) => a.rect.top - b.rect.top), rest };
 }

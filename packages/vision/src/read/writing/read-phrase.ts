@@ -1,6 +1,6 @@
 import { heightOf, type Rect, unite, widthOf } from '../../image/rects.ts';
 import { cutSymbolStrip } from '../strip.ts';
-import type { Ocr, Readers, Reading, Token } from '../types.ts';
+import type { Character, Ocr, Readers, Reading, Token } from '../types.ts';
 import { WORD } from './alphabet.ts';
 import { anyMaths, number, short } from './forms.ts';
 import type { Phrase } from './phrases.ts';
@@ -17,6 +17,8 @@ export interface WrittenLine extends Rect {
   words: Reading | null;
   /** The likeliest transcript, symbol by symbol, with where each stands. */
   symbols: { text: string; x: number }[];
+  /** The same for its words, if it has any. */
+  characters: WrittenLine['symbols'];
   /** What each digit of its result looks like. */
   shapes: Float32Array[];
   /** The printed answer space that it fills. */
@@ -46,13 +48,14 @@ const BAFFLED = 0.3;
 const WORDS = new RegExp(`(?<!\\(${WORD}*)${WORD}(?!:?[^${WORD}]*=)|[a-z]{3}|^\\(?(?:${WORD}+|[a-z]{2})\\)?$`);
 
 /** A line of words is as sure as its least sure letter. Widening parts cramped characters, and takes time. */
-async function readWords(ocr: Ocr, picture: Picture, emPx: number, stretch: number): Promise<Reading> {
+async function readWords(ocr: Ocr, picture: Picture, emPx: number, stretch: number): Promise<[Reading, Character[]]> {
   const characters = await ocr.recognise(picture.image, framed(picture, 1.15, emPx), { stretch });
   const text = characters.map((each) => each.text).join('');
   const letters = characters.filter(({ text }) => /[\p{L}\p{N}]/u.test(text));
   // The recogniser passes over what it cannot read, and is then sure of the little that is left.
   const isWhole = letters.length >= Math.max(1, (0.5 * widthOf(picture)) / heightOf(picture)) || text === '一';
-  return { text: text.trim(), probability: isWhole ? Math.min(...letters.map((each) => each.probability)) : 0 };
+  const probability = isWhole ? Math.min(...letters.map((each) => each.probability)) : 0;
+  return [{ text: text.trim(), probability }, characters];
 }
 
 /** Looks at a phrase alone and on the page, and once more if it may be an answer and is in doubt. */
@@ -73,7 +76,8 @@ export async function readPhrase(phrase: Phrase, setting: Setting, readers: Read
   const symbols = seen.spikes.map(({ text, step }) => ({ text, x: left + (step + 0.5) * stepPx }));
   const hasBar = seems({ looks }, /\{/);
   const mayBeWords = (seems({ looks }, WORDS) && !hasBar) || (place?.shape && seen.probability < BAFFLED);
-  const words = mayBeWords ? await readWords(readers.ocr, strokes, emPx, place ? 1.5 : 1) : null;
+  const [words, spelt] = mayBeWords ? await readWords(readers.ocr, strokes, emPx, place ? 1.5 : 1) : [null, []];
+  const characters = spelt.map(({ text, x }) => ({ text, x: phrase.left - strokes.left + x }));
   if (onPage && (!words || place || /\d=\d|^=?\d+$/.test(words.text))) {
     await look(onPage, hasBar ? 1.1 : 1.3);
     const mayBeAnswer = place || seems({ looks }, RESULT) || (isFoot && seems({ looks }, /^[\d.]+$/));
@@ -89,5 +93,6 @@ export async function readPhrase(phrase: Phrase, setting: Setting, readers: Read
   // Where only a sliver of an answer was split off, the page shows where the answer stands.
   const isPiece = place && heightOf(phrase) < emPx / 2 && seems({ looks: looks.slice(1) }, /\d/);
   const rect = unite([isPiece && onPage ? framed(onPage, 1, emPx) : phrase]);
-  return { ...rect, symbols, shapes: shapesOf(seen, track), readings, looks, words, space: place?.shape && place };
+  const shapes = shapesOf(seen, track);
+  return { ...rect, symbols, characters, shapes, readings, looks, words, space: place?.shape && place };
 }
