@@ -17,8 +17,9 @@ import { draftsOf, type MarkedPage } from './use/drafts.ts';
 import { clearFacing } from './use/facing.ts';
 import { findGutter } from './use/gutter.ts';
 import { homeworkIn, marksOf } from './use/marks.ts';
+import { emptyOutlines } from './use/outlines.ts';
 import { encodeBlank, encodePictures } from './use/pictures.ts';
-import { completeSigns, emptyOutlines } from './use/signs.ts';
+import { completeSigns } from './use/signs.ts';
 import { subjectOf } from './use/subject.ts';
 
 /** A photo that cannot be used rejects with a `PhotoError`. */

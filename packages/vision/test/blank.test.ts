@@ -5,7 +5,8 @@ import { grow } from '../src/image/rects.ts';
 import { clearSurround } from '../src/segment/surround.ts';
 import { MAP_NAMES } from '../src/segment/types.ts';
 import { inkToKeep } from '../src/use/blank.ts';
-import { completeSigns, emptyOutlines } from '../src/use/signs.ts';
+import { emptyOutlines } from '../src/use/outlines.ts';
+import { completeSigns } from '../src/use/signs.ts';
 import { at, EM, regionsOf, treeOf, typed, written } from './support/typed-page.ts';
 
 describe('writing that is no copied question', () => {
@@ -72,8 +73,8 @@ describe.each([
 });
 
 describe('an answer in a small box', () => {
-  /** Whether the last character of a row is emptied, when each is drawn as a box with a bar across it. */
-  function isEmptied(text, probability, widerPx = 0) {
+  /** Whether the last character of a row is emptied, when each is drawn as a box with a pencil bar across it. */
+  function isEmptied(text, probability, { widerPx = 0, barPx = 2, barGrey = 80, topGrey = 0 } = {}) {
     const [print, blank] = [whitePaper(400, 80), { ...whitePaper(1200, 80), width: 400, channels: 3 }];
     const lines = typed([text]);
     const boxes = lines[0].tokens.filter((token) => token.right - token.left === EM).map((token) => grow(token, -2));
@@ -81,8 +82,9 @@ describe('an answer in a small box', () => {
     for (const layer of [print, blank]) {
       for (const box of boxes) {
         fill(layer, box, 0);
+        fill(layer, grow(box, -2, 0), topGrey);
         fill(layer, grow(box, -2), 255);
-        fill(layer, grow(box, 0, -7), 0);
+        fill(layer, grow(box, -2, barPx / 2 - 8), barGrey);
       }
     }
     lines[0].tokens.at(-1).probability = probability;
@@ -96,9 +98,9 @@ describe('an answer in a small box', () => {
   test.each([
     ['goes where the box was read', '□+□=□', 1, true],
     ['goes where it passed for Chinese among sums', '□1□3□5日', 1, true],
+    ['goes where two side by side passed for Chinese', '□1□3□5+6中图', 1, true],
     ['goes where it passed for a doubtful sign', '□1□3□5⊙', 0.5, true],
     ['is not seen in a word', '在□□□里填上日', 0.5, false],
-    ['is not seen in a word among sums', '□1□3□5+6+7如图', 1, false],
     ['is not seen in a circled number', '□1□3□5①', 0.5, false],
     ['is not seen on a page without such boxes', '12345日', 0.5, false],
   ])('%s', (_, text, probability, expected) => {
@@ -106,7 +108,22 @@ describe('an answer in a small box', () => {
   });
 
   test('is not seen in a box that has run together with the digit after it', () => {
-    expect(isEmptied('□+□=□', 1, 8)).toBe(false);
+    expect(isEmptied('□+□=□', 1, { widerPx: 8 })).toBe(false);
+  });
+
+  test.each([1, 0.5])(
+    'is not seen in a lone 田 among sums, which is of one ink, at a probability of %d',
+    (probability) => {
+      expect(isEmptied('□1□3□5田', probability, { barGrey: 10 })).toBe(false);
+    },
+  );
+
+  test('is not seen in a lone 日, whose level strokes are all thin', () => {
+    expect(isEmptied('□1□3□5日', 1, { topGrey: 80 })).toBe(false);
+  });
+
+  test('is not seen in a filled icon', () => {
+    expect(isEmptied('□1□3□5⊙', 0.5, { barPx: 10 })).toBe(false);
   });
 });
 
