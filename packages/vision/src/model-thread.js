@@ -4,9 +4,6 @@ import { on } from 'node:events';
 import { parentPort } from 'node:worker_threads';
 import ort from 'onnxruntime-node';
 
-const MANY_CLASSES = 4096;
-const LEAST_PROBABILITY = 1e-4;
-
 /** @type {Map<number, ort.InferenceSession>} */
 const sessions = new Map();
 
@@ -14,23 +11,9 @@ const sessions = new Map();
 function tensorOf({ data, dims, levels }) {
   if (!levels) return new ort.Tensor(data, dims);
   const floats = new Float32Array(dims.reduce((size, side) => size * side));
-  for (let at = 0; at < floats.length; at++) floats[at] = levels[data[at % data.length] ?? 0] ?? 0;
+  for (let at = 0; at < data.length; at++) floats[at] = levels[data[at] ?? 0] ?? 0;
+  for (let at = data.length; at < floats.length; at += data.length) floats.copyWithin(at, 0, data.length);
   return new ort.Tensor(floats, dims);
-}
-
-/** @type {(output: Tensor) => Tensor} */
-function thinned({ data, dims }) {
-  const [, steps = 0, count = 0] = dims;
-  if (dims.length !== 3 || count < MANY_CLASSES) return { data, dims };
-  const seen = new Set([0]);
-  for (let first = 0; first < data.length; first += count) {
-    for (let at = first, rest = 1; rest > LEAST_PROBABILITY && at < first + count; rest -= data[at++] ?? 0) {
-      if ((data[at] ?? 0) > LEAST_PROBABILITY) seen.add(at - first);
-    }
-  }
-  const classes = [...seen].sort((a, b) => a - b);
-  const rows = Array.from({ length: steps }, (_, step) => classes.map((index) => data[step * count + index] ?? 0));
-  return { data: new Float32Array(rows.flat()), dims, classes };
 }
 
 /** @type {(task: Task) => Promise<Tensor[]>} */
@@ -44,7 +27,9 @@ async function perform(task) {
   }
   const session = /** @type {ort.InferenceSession} */ (sessions.get(task.model));
   const outputs = await session.run({ [`${session.inputNames[0]}`]: tensorOf(task.input) });
-  return session.outputNames.map((name) => thinned(/** @type {Tensor} */ (outputs[name])));
+  return session.outputNames
+    .map((name) => /** @type {Tensor} */ (outputs[name]))
+    .map(({ data, dims }) => ({ data, dims }));
 }
 
 const port = /** @type {NonNullable<typeof parentPort>} */ (parentPort);

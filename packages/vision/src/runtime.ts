@@ -6,8 +6,6 @@ process.env.ORT_DISABLE_TELEMETRY = '1';
 export interface Tensor<Data = Float32Array> {
   data: Data;
   dims: readonly number[];
-  /** Where the last dimension has thousands of classes, `data` holds only these: the first, and those that occur. */
-  classes?: number[];
 }
 
 /** Gives the model's outputs in order. Calls that are made together run side by side, and beside the caller's work. */

@@ -24,6 +24,14 @@ test('places each character on the page', async () => {
   expect(characters.map(({ x }) => Math.floor((x - 40) / EM_PX))).toEqual([0, 1, 2, 3, 4, 5, 6, 7, 8]);
 });
 
+test('steps hold the gap and the few characters that may be there, with next to all of the probability', async () => {
+  const { count, labels, probabilities } = await ocr.steps(page, { left: 30, top: 28, right: 410, bottom: 82 });
+  expect(labels[0]).toBe('');
+  expect(labels).toEqual(expect.arrayContaining([...'长方形的面积是多少']));
+  expect(labels.length).toBeLessThan(500);
+  expect(probabilities.reduce((total, chance) => total + chance) / count).toBeCloseTo(1, 1);
+});
+
 test('an empty region, or one off the page, reads as no text', async () => {
   const regions = [
     { left: 5, top: 5, right: 5, bottom: 40 },

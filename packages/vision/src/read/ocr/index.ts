@@ -5,7 +5,7 @@ import { decodeLine } from '../ctc.ts';
 import { cutStrip } from '../strip.ts';
 import type { Ocr } from '../types.ts';
 import { type OcrModels, readDictionary } from './models.ts';
-import { quickened } from './quicken.ts';
+import { OCR_HEIGHT_PX, quickened } from './quicken.ts';
 
 export async function createOcr({ recognitionPath, dictionaryPath }: OcrModels, threads: number): Promise<Ocr> {
   const run = await openModel(quickened(await readFile(recognitionPath)), { copies: threads });
@@ -13,11 +13,13 @@ export async function createOcr({ recognitionPath, dictionaryPath }: OcrModels, 
   const levels = new Float32Array(256).map((_, light) => light / 127.5 - 1);
 
   const steps: Ocr['steps'] = async (image, region, stretch = 1) => {
-    // This height takes under half the time of the 48 px that the recogniser's file declares.
-    const { data, width, height } = cutStrip(image, region, stretch, 32);
-    const { data: probabilities, dims, classes } = (await run({ data, dims: [1, 3, height, width], levels }))[0]!;
-    if (dims[2] !== labels.length) throw new Error(`${dictionaryPath} is not the dictionary of ${recognitionPath}.`);
-    return { count: dims[1]!, labels: classes?.map((index) => labels[index]!) ?? labels, probabilities };
+    const { data, width, height } = cutStrip(image, region, stretch, OCR_HEIGHT_PX);
+    const [steps, flags] = await run({ data, dims: [1, 3, height, width], levels });
+    const [occurs, occurring] = [flags!.data, ['']];
+    if (occurs.length !== labels.length)
+      throw new Error(`${dictionaryPath} is not the dictionary of ${recognitionPath}.`);
+    for (let at = occurs.indexOf(1, 1); at > 0; at = occurs.indexOf(1, at + 1)) occurring.push(labels[at]!);
+    return { count: steps!.dims[1]!, labels: occurring, probabilities: steps!.data };
   };
 
   const recognise: Ocr['recognise'] = async (image, region, { keepsFaint, stretch } = {}) =>
