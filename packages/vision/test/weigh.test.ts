@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { fill } from '../src/image/raster.ts';
 import { Doubts } from '../src/segment/doubts.ts';
 import { settleHighlights } from '../src/segment/highlights.ts';
@@ -53,4 +53,40 @@ test.each([
   fill(look.maps[map], { left: 0, top: 0, right: WIDTH, bottom: HEIGHT }, 80);
   settleHighlights(look);
   expect(answerAt(look, 100, HIGHLIGHTER)).toBe(highlighted);
+});
+
+describe('colour behind words', () => {
+  const [PALE_BLUE, BLUE, WINE] = [
+    [215, 245, 250],
+    [0, 140, 210],
+    [150, 40, 30],
+  ];
+  const swipes = Array.from({ length: 30 }, (_, at) => [400 + 12 * at, YELLOW, [0, 0, 255]]);
+  function highlighted(squares, x) {
+    const look = lookWith(squares);
+    fill(look.maps.printLine, { left: 0, top: 0, right: WIDTH, bottom: HEIGHT }, 80);
+    settleHighlights(look);
+    return answerAt(look, x, HIGHLIGHTER) === 255;
+  }
+
+  test('that the network missed is highlighter only on a page that has plain swipes', () => {
+    const pale = [100, PALE_BLUE, [0, 0, 0]];
+    expect([highlighted([pale, ...swipes], 100), highlighted([pale], 100)]).toEqual([true, false]);
+  });
+
+  test('is no highlighter where it is print itself, as an icon is', () => {
+    expect(highlighted([[100, BLUE, [0, 200, 80]], ...swipes], 100)).toBe(false);
+  });
+
+  test('takes in the black print beside it, and leaves print of another colour', () => {
+    const beside = (colour) =>
+      highlighted(
+        [
+          [88, PALE_BLUE, [0, 0, 255]],
+          [100, colour, [0, 255, 0]],
+        ],
+        100,
+      );
+    expect([beside(BLACK), beside(WINE)]).toEqual([true, false]);
+  });
 });
