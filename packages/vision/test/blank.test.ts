@@ -46,6 +46,27 @@ describe('writing that is no copied question', () => {
   });
 });
 
+describe('a letter that was erased between brackets', () => {
+  /** Whether it comes back, after a row of labels that are 30 px wide with letters 12 px high. */
+  function isKept(labels, widthPx, heightPx) {
+    const lines = typed(['1.下面哪一个数最大？', labels, '( )']);
+    const letters = lines[1].tokens.filter(({ text }) => /\w/.test(text)).map((token) => grow(token, 0, -4));
+    const brackets = at(3, 3, widthPx / EM);
+    const stroke = grow(brackets, 5 - widthPx / 2, (heightPx - EM) / 2);
+    const regions = { ...regionsOf([]), printLines: [{ blobs: [...letters, brackets] }], pupilStrays: [stroke] };
+    return inkToKeep(treeOf(lines), regions).includes(stroke);
+  }
+
+  test.each([
+    ['comes back if it is set as the other labels are', '(A)甲(B)乙', 30, 12, true],
+    ['is an answer if the brackets leave room to write', '(A)甲(B)乙', 50, 12, false],
+    ['is an answer if it is of another height', '(A)甲(B)乙', 30, 16, false],
+    ['is an answer on a page with no such labels', '(1)甲(2)乙', 30, 12, false],
+  ])('%s', (_, labels, widthPx, heightPx, expected) => {
+    expect(isKept(labels, widthPx, heightPx)).toBe(expected);
+  });
+});
+
 describe.each([
   ['bracket', '是( )', { left: 134, top: 1, right: 137, bottom: 19 }],
   ['equals sign', '3+4=', { left: 93, top: 8, right: 105, bottom: 11 }],
