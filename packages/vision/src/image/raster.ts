@@ -28,14 +28,14 @@ export async function channelOf(rgb: Raster, channel: 'red' | 'green'): Promise<
   return { ...rgb, data: await toSharp(rgb).extractChannel(channel).raw().toBuffer(), channels: 1 };
 }
 
-/** `rect` is in whole pixels, inside the image. */
+/** `rect` is in whole pixels. Past the image's edge is white. */
 export function cut(image: Raster, rect: Rect): Raster {
-  const [width, height, { channels }] = [widthOf(rect), heightOf(rect), image];
-  if (width === image.width && height === image.height) return image;
-  const data = new Uint8Array(width * height * channels);
-  for (let row = 0; row < height; row++) {
-    const from = ((rect.top + row) * image.width + rect.left) * channels;
-    data.set(image.data.subarray(from, from + width * channels), row * width * channels);
+  const [width, height, { channels }] = [Math.max(0, widthOf(rect)), Math.max(0, heightOf(rect)), image];
+  const data = new Uint8Array(width * height * channels).fill(255);
+  const [left, right] = [Math.max(0, rect.left), Math.min(image.width, rect.right)];
+  for (let y = Math.max(0, rect.top); y < Math.min(image.height, rect.bottom) && left < right; y++) {
+    const row = image.data.subarray((y * image.width + left) * channels, (y * image.width + right) * channels);
+    data.set(row, ((y - rect.top) * width + left - rect.left) * channels);
   }
   return { data, width, height, channels };
 }

@@ -1,5 +1,6 @@
 import { cut, forEachInkedRun, type Raster } from '../image/raster.ts';
-import { grow, type Rect, wholeRect, widthOf } from '../image/rects.ts';
+import { contains, grow, heightOf, type Rect, wholeRect, widthOf } from '../image/rects.ts';
+import { range } from '../lists.ts';
 import type { Model } from '../runtime.ts';
 import { MAP_NAMES, type Maps } from './types.ts';
 
@@ -7,13 +8,16 @@ import { MAP_NAMES, type Maps } from './types.ts';
 export const HANDWRITING = 0;
 export const PRINT = 1;
 export const HIGHLIGHTER = 2;
+const BY_MARKER = 3;
 export const LIKELY = 128;
 export const MAP_CELL_PX = 4;
 /** Anything lighter is bare paper, and no work is spent on it. */
 export const NEARLY_WHITE = 243;
 
+/** The network takes sides that are multiples of this. */
+const BLOCK_PX = 32;
 /** Tiles bound the memory that a long page takes. */
-const TILE_PX = 1536;
+const TILE_PIXELS = 3_000_000;
 const CONTEXT_PX = 96;
 
 /** A page and the network's answer, at the network's scale. */
@@ -44,12 +48,42 @@ function inkedOn(page: Raster): Int32Array {
   return inked.subarray(0, count);
 }
 
-/** Copies the `own` part of an answer for the `seen` part of the page. */
-function paste({ data, width, channels }: Raster, answer: Uint8Array, own: Rect, seen: Rect, cellPx: number): void {
-  for (let y = own.top; y < own.bottom; y += cellPx) {
-    const from = ((((y - seen.top) * widthOf(seen)) / cellPx + own.left - seen.left) / cellPx) * channels;
-    const row = answer.subarray(from, from + (widthOf(own) / cellPx) * channels);
-    data.set(row, ((y * width + own.left) / cellPx) * channels);
+const inBlocks = (px: number): number => BLOCK_PX * Math.ceil(px / BLOCK_PX);
+
+/** Equal parts of a page, along its longer side. Each answers for its `own` part, and has `seen` a little more. */
+function tilesOf(page: Raster): Record<'own' | 'seen', Rect>[] {
+  const { width, height } = page;
+  const count = Math.ceil((width * height) / TILE_PIXELS);
+  const [across, down] = width > height ? [inBlocks(width / count), 0] : [0, inBlocks(height / count)];
+  return range(0, count).map((at) => {
+    const [left, top] = [at * across, at * down];
+    const own = wholeRect({ left, top, right: left + (across || width), bottom: top + (down || height) }, page);
+    return { own, seen: wholeRect(grow(own, CONTEXT_PX), { width: inBlocks(width), height: inBlocks(height) }) };
+  });
+}
+
+/** For each square of four pixels, the network gives their handwriting, then their print, and so on. */
+function pasteInks({ inked, ink, byMarker }: Look, answer: Uint8Array, own: Rect, seen: Rect): void {
+  for (let i = 0; i < inked.length; i++) {
+    const at = inked[i]!;
+    const y = (at / ink.width) | 0;
+    const x = at - y * ink.width;
+    if (!contains(own, x, y)) continue;
+    const square = ((y - seen.top) >> 1) * (widthOf(seen) >> 1) + ((x - seen.left) >> 1);
+    const from = 16 * square + 2 * (y & 1) + (x & 1);
+    for (let channel = 0; channel < 3; channel++) ink.data[3 * at + channel] = answer[from + 4 * channel]!;
+    byMarker[at] = answer[from + 4 * BY_MARKER]!;
+  }
+}
+
+/** The network gives the maps one under another. */
+function pasteMaps(maps: Maps, answer: Uint8Array, own: Rect, seen: Rect): void {
+  const [columns, rows] = [widthOf(seen) / MAP_CELL_PX, heightOf(seen) / MAP_CELL_PX];
+  for (const [index, { data, width }] of Object.values(maps).entries()) {
+    for (let y = own.top; y < own.bottom; y += MAP_CELL_PX) {
+      const from = index * rows * columns + ((y - seen.top) * columns + own.left - seen.left) / MAP_CELL_PX;
+      data.set(answer.subarray(from, from + widthOf(own) / MAP_CELL_PX), (y * width + own.left) / MAP_CELL_PX);
+    }
   }
 }
 
@@ -59,19 +93,14 @@ export async function lookAt(network: Model<Uint8Array>, page: Raster, signal: A
     const [width, height] = [page.width / cellPx, page.height / cellPx];
     return { data: new Uint8Array(width * height * channels), width, height, channels };
   };
-  const [ink, byMarker] = [empty(1, 3), empty(1, 1)];
   const maps = Object.fromEntries(MAP_NAMES.map((name) => [name, empty(MAP_CELL_PX, 1)])) as Maps;
-  for (let top = 0; top < page.height; top += TILE_PX) {
-    for (let left = 0; left < page.width; left += TILE_PX) {
-      signal.throwIfAborted();
-      const own = wholeRect({ left, top, right: left + TILE_PX, bottom: top + TILE_PX }, page);
-      const seen = wholeRect(grow(own, CONTEXT_PX), page);
-      const { data, width, height } = cut(page, seen);
-      const answers = await network({ data, dims: [height, width, 3] });
-      for (const [at, whole] of [ink, byMarker, ...Object.values(maps)].entries()) {
-        paste(whole, answers[at]!.data, own, seen, page.width / whole.width);
-      }
-    }
+  const look = { page, inked: inkedOn(page), ink: empty(1, 3), byMarker: empty(1, 1).data, maps };
+  for (const { own, seen } of tilesOf(page)) {
+    signal.throwIfAborted();
+    const { data, width, height } = cut(page, seen);
+    const [inks, planes] = await network({ data, dims: [1, height, width, 3] });
+    pasteInks(look, inks!.data, own, seen);
+    pasteMaps(maps, planes!.data, own, seen);
   }
-  return { page, inked: inkedOn(page), ink, byMarker: byMarker.data, maps };
+  return look;
 }

@@ -1,4 +1,4 @@
-import { type Raster, whitePaper } from '../../image/raster.ts';
+import { cut, type Raster, whitePaper } from '../../image/raster.ts';
 import type { Rect } from '../../image/rects.ts';
 import { range, splitWhere } from '../../lists.ts';
 import type { Region } from '../types.ts';
@@ -20,15 +20,11 @@ export type Span = Record<'from' | 'to', number>;
 export const PAPER = 200;
 
 /** Past the ribbon's edge is white. */
-export function crop({ data, width, height, pageLeft, middle, emPx }: Ribbon, rect: Partial<Rect>): Ribbon {
+export function crop(ribbon: Ribbon, rect: Partial<Rect>): Ribbon {
+  const { width, height, pageLeft, middle, emPx } = ribbon;
   const [left, top] = [Math.round(rect.left ?? 0), Math.round(rect.top ?? 0)];
   const [right, bottom] = [Math.round(rect.right ?? width), Math.round(rect.bottom ?? height)];
-  const paper = whitePaper(Math.max(0, right - left), Math.max(0, bottom - top));
-  const [from, to] = [Math.max(0, left), Math.min(width, right)];
-  for (let y = Math.max(0, top); y < Math.min(height, bottom) && from < to; y++) {
-    paper.data.set(data.subarray(y * width + from, y * width + to), (y - top) * paper.width + from - left);
-  }
-  return { ...paper, pageLeft: pageLeft + left, middle: middle - top, emPx };
+  return { ...cut(ribbon, { left, top, right, bottom }), pageLeft: pageLeft + left, middle: middle - top, emPx };
 }
 
 /** Reads some stretches of a ribbon, each with a margin, closed up into one. What was read is given its own place. */
