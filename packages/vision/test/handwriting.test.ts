@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { blobOf } from '../src/image/blobs.ts';
 import { whitePaper } from '../src/image/raster.ts';
+import { grow } from '../src/image/rects.ts';
 import { SYMBOLS } from '../src/read/writing/alphabet.ts';
 import * as forms from '../src/read/writing/forms.ts';
 import { siftPrint } from '../src/read/writing/leaks.ts';
@@ -158,4 +159,10 @@ describe('the look at the unsplit page', () => {
     const { right } = unsplit(phrase, [], siftPrint([line], [], EM).tokens, page, EM);
     expect(right > first.left).toBe(isTakenIn);
   });
+});
+
+it('leaves a printed example its result, though a frame round it has its centre in a digit', () => {
+  const [line] = typed(['10+6=16']);
+  const frame = grow(line.tokens[3], 3 * EM, EM / 2);
+  expect(siftPrint([line], [frame, ...line.tokens], EM).tokens).toEqual(line.tokens);
 });

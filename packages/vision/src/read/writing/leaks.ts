@@ -16,8 +16,10 @@ function handwritingIn(line: TextLine, print: readonly Token[], ink: readonly Bl
   if (tail.some(({ text }) => (at < 0 ? /^[^\d. ]/ : /^[+×÷，。,\p{Script=Han}]/u).test(text))) return [];
   const sign = tokens[at] ?? equalsBefore(line, print, 1.5 * emPx);
   if (!sign) return [];
+  // A frame round the sum may have its centre in a digit.
+  const tallness = (blob: Blob): number => (widthOf(blob) > 4 * emPx ? Infinity : -heightOf(blob));
   const blobOf = (token: Token): Blob[] =>
-    /^\w$/.test(token.text) ? [cheapest(centredIn(token, ink), (blob) => -heightOf(blob)) ?? []].flat() : [];
+    /^\w$/.test(token.text) ? [cheapest(centredIn(token, ink), tallness) ?? []].flat() : [];
   const digits = without(print, tail).filter(({ text }) => /^\d$/.test(text));
   const nearest = cheapest(digits, (digit) => distanceBetween(digit, sign));
   const [[printed], written] = [nearest ? blobOf(nearest) : [], tail.flatMap(blobOf)];
