@@ -39,8 +39,8 @@ function hasInk({ data, width, height }: Raster, { corner, right, below, gains, 
   return false;
 }
 
-function paint(photo: Raster, source: DataView, page: Raster, target: Uint8ClampedArray, square: Square): void {
-  const { width, height } = photo;
+function paint(photo: Raster, source: DataView, page: Raster, square: Square): void {
+  const [{ width, height }, target] = [photo, page.data];
   const { left, top, corner, right, below, gains, black } = square;
   const acrossX = Math.round(((right.x - corner.x) * width * FINE) / SQUARE_PX) | 0;
   const acrossY = Math.round(((right.y - corner.y) * height * FINE) / SQUARE_PX) | 0;
@@ -48,22 +48,35 @@ function paint(photo: Raster, source: DataView, page: Raster, target: Uint8Clamp
   const downY = Math.round(((below.y - corner.y) * height * FINE) / SQUARE_PX) | 0;
   const firstX = Math.round((corner.x * width - 0.5) * FINE + (acrossX + downX) / 2) | 0;
   const firstY = Math.round((corner.y * height - 0.5) * FINE + (acrossY + downY) / 2) | 0;
-  const columns = Math.min(SQUARE_PX, page.width - left);
+  const [red, green, blue, stride] = [gains[0]!, gains[1]!, gains[2]!, width * 3];
   for (let row = 0; row < SQUARE_PX && top + row < page.height; row++) {
-    for (let column = 0, to = ((top + row) * page.width + left) * 3; column < columns; column++, to += 3) {
-      const x = (firstX + Math.imul(row, downX) + Math.imul(column, acrossX)) >> (FINE_BITS - 8);
-      const y = (firstY + Math.imul(row, downY) + Math.imul(column, acrossY)) >> (FINE_BITS - 8);
-      if (x >= 0 && y >= 0 && x >> 8 < width - 2 && y >> 8 < height - 1) {
-        const at = ((y >> 8) * width + (x >> 8)) * 3;
-        const upper = mix(source.getInt32(at, true), source.getInt32(at + 3, true), x & 255);
-        const lower = mix(source.getInt32(at + width * 3, true), source.getInt32(at + width * 3 + 3, true), x & 255);
+    let fineX = (firstX + Math.imul(row, downX)) | 0;
+    let fineY = (firstY + Math.imul(row, downY)) | 0;
+    let to = (((top + row) * page.width + left) * 3) | 0;
+    for (const end = to + 3 * Math.min(SQUARE_PX, page.width - left); to < end; to = (to + 3) | 0) {
+      const x = fineX >> (FINE_BITS - 8);
+      const y = fineY >> (FINE_BITS - 8);
+      if ((x | y) >= 0 && x >> 8 < width - 2 && y >> 8 < height - 1) {
+        const at = (Math.imul(y >> 8, stride) + Math.imul(x >> 8, 3)) | 0;
+        const upper = mix(source.getInt32(at, true), source.getInt32((at + 3) | 0, true), x & 255);
+        const lower = mix(source.getInt32((at + stride) | 0, true), source.getInt32((at + stride + 3) | 0, true), x & 255);
         const pixel = mix(upper, lower, y & 255);
-        for (let c = 0; c < 3; c++) target[to + c] = (Math.imul((pixel >> (8 * c)) & 255, gains[c]!) >> 8) - black;
+        target[to] = lit(pixel & 255, red, black);
+        target[to + 1] = lit((pixel >> 8) & 255, green, black);
+        target[to + 2] = lit(pixel >> 16, blue, black);
       } else if (x >= -256 && y >= -256 && x >> 8 < width && y >> 8 < height) {
-        for (let c = 0; c < 3; c++) target[to + c] = (valueAt(photo, x / 256, y / 256, c) * gains[c]!) / 256 - black;
+        for (let c = 0; c < 3; c++) target[to + c] = lit(valueAt(photo, x / 256, y / 256, c), gains[c]!, black);
       }
+      fineX = (fineX + acrossX) | 0;
+      fineY = (fineY + acrossY) | 0;
     }
   }
+}
+
+/** Keeps to a byte without a branch, which paper that is about white would send either way at random. */
+function lit(value: number, gain: number, black: number): number {
+  const light = ((Math.imul(value, gain) >> 8) - black) | 0;
+  return (light & ~(light >> 31)) | ((255 - light) >> 31);
 }
 
 /** Takes `share` 256ths of the second pixel. Each holds its channels in one integer, and two share a multiplication. */
@@ -79,7 +92,6 @@ export function resample(photo: Raster, { width, height, toPhoto }: View, lighti
   const page: Raster = { data: new Uint8Array(width * height * 3).fill(255), width, height, channels: 3 };
   const gains = new Int32Array(3);
   const source = new DataView(photo.data.buffer, photo.data.byteOffset, photo.data.length);
-  const target = new Uint8ClampedArray(page.data.buffer);
   const corners: Point[] = [];
   for (let top = -SQUARE_PX; top < height; top += SQUARE_PX) {
     for (let i = 0, left = 0; left < width + SQUARE_PX; i++, left += SQUARE_PX) {
@@ -90,7 +102,7 @@ export function resample(photo: Raster, { width, height, toPhoto }: View, lighti
       const y = ((right.y + below.y) * paper.height - 1) / 2;
       for (let c = 0; c < 3; c++) gains[c] = Math.ceil((256 * gain) / valueAt(paper, x, y, c));
       const square = { left, top, corner, right, below, gains, black };
-      if (hasInk(samples, square)) paint(photo, source, page, target, square);
+      if (hasInk(samples, square)) paint(photo, source, page, square);
     }
   }
   return page;
