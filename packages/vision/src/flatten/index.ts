@@ -8,7 +8,7 @@ import { withoutGrain } from './grain.ts';
 import { DIMMEST_PAPER, findLighting, type Lighting } from './lighting.ts';
 import { flatSize } from './perspective.ts';
 import { resample, resampleCells, type View } from './resample.ts';
-import { characterHeightPx, INK_BELOW, isLikeCharacter, isSideways } from './text-height.ts';
+import { characterHeightPx, INK_BELOW, isLikeCharacter, isSideways, largePrintPx } from './text-height.ts';
 
 /** Assumed until the text is measured, and for a page with none. */
 const USUAL_TEXT_HEIGHT_PX = 28;
@@ -31,6 +31,8 @@ export interface FlatPage {
   ground: Raster | null;
   /** The usual height of a printed character. */
   textHeightPx: number;
+  /** That of any rows of print that are far larger, or else 0. */
+  largePrintPx: number;
   /** Its lines seem to run up or down, so it still needs a quarter turn. */
   isSideways: boolean;
   /** From shares of the photo to pixels of the page. */
@@ -88,6 +90,7 @@ export async function flattenPage(original: Raster, quad: Quad): Promise<FlatPag
     even: resample(photo, page, lighting),
     ground: resampleCells(lighting.ground, page, (zoom * photo.width) / lighting.ground.width),
     textHeightPx: characterPx / step,
+    largePrintPx: largePrintPx(marks.filter(isLikeCharacter), characterPx) / step,
     isSideways: isSideways(marks.filter(isLikeCharacter), characterPx),
     toPhoto: page.toPhoto,
     fromPhoto(point) {

@@ -59,7 +59,11 @@ function paint(photo: Raster, source: DataView, page: Raster, square: Square): v
       if ((x | y) >= 0 && x >> 8 < width - 2 && y >> 8 < height - 1) {
         const at = (Math.imul(y >> 8, stride) + Math.imul(x >> 8, 3)) | 0;
         const upper = mix(source.getInt32(at, true), source.getInt32((at + 3) | 0, true), x & 255);
-        const lower = mix(source.getInt32((at + stride) | 0, true), source.getInt32((at + stride + 3) | 0, true), x & 255);
+        const lower = mix(
+          source.getInt32((at + stride) | 0, true),
+          source.getInt32((at + stride + 3) | 0, true),
+          x & 255,
+        );
         const pixel = mix(upper, lower, y & 255);
         target[to] = lit(pixel & 255, red, black);
         target[to + 1] = lit((pixel >> 8) & 255, green, black);

@@ -1,12 +1,14 @@
 import type { Blob } from '../image/blobs.ts';
 import { centredIn, centreY, grow, heightOf, widthOf } from '../image/rects.ts';
-import { quantile, sampleOf, sum } from '../lists.ts';
+import { quantile, sampleOf, splitWhere, sum } from '../lists.ts';
 
 /** The grey below which a pixel of an evenly lit page is ink. */
 export const INK_BELOW = 170;
 const SMALLEST_CHARACTER_PX = 6;
 const LARGEST_CHARACTER_PX = 200;
 const FEWEST_CHARACTERS = 4;
+/** In heights of the page's usual character. A title takes fewer rows. */
+const LARGE_PRINT = { least: 2.5, most: 5, fewestRows: 3 };
 const SIDEWAYS = { sample: 150, reachEms: 1.5, leastRatio: 1.5 };
 
 /** Rules, frames and ticks are too thin or too empty to be characters, and specks are too solid. */
@@ -28,6 +30,21 @@ export function characterHeightPx(characters: readonly Blob[]): number | undefin
   const heights = new Float64Array(LARGEST_CHARACTER_PX);
   for (const blob of characters) heights[heightOf(blob)]! += Math.min(widthOf(blob), heightOf(blob) * 1.5);
   return characters.length < FEWEST_CHARACTERS ? undefined : quantile(heights, 0.68);
+}
+
+/** Type is set with a neighbour of just its height on just its line, as a hand seldom writes. */
+function areSetAlike(a: Blob, b: Blob): boolean {
+  const offPx = Math.max(Math.abs(heightOf(a) - heightOf(b)), Math.abs(a.bottom - b.bottom) / 2);
+  return a !== b && offPx < 0.06 * heightOf(a) && Math.abs(a.left - b.left) < 3 * heightOf(a);
+}
+
+/** The height of print that is far larger than the page's usual `emPx`, as a young pupil's sums are, or 0 if none is. */
+export function largePrintPx(characters: readonly Blob[], emPx: number): number {
+  const { least, most, fewestRows } = LARGE_PRINT;
+  const large = characters.filter((blob) => heightOf(blob) > least * emPx && heightOf(blob) < most * emPx);
+  const type = large.filter((blob) => large.some((other) => areSetAlike(blob, other))).sort((a, b) => a.top - b.top);
+  const rows = splitWhere(type, (row, next) => next.top > centreY(row.at(-1)!));
+  return rows.length >= fewestRows && type.length > large.length / 2 ? (characterHeightPx(type) ?? 0) : 0;
 }
 
 /** Whether characters have their neighbours above and below them, rather than beside them. */

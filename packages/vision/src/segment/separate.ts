@@ -1,12 +1,11 @@
 import { readFile } from 'node:fs/promises';
 import type { FlatPage } from '../flatten/index.ts';
 import { type Raster, resize } from '../image/raster.ts';
-import { heightOf } from '../image/rects.ts';
 import { percentile } from '../lists.ts';
 import { openModel } from '../runtime.ts';
 import { Doubts } from './doubts.ts';
 import { settleHighlights } from './highlights.ts';
-import { BANDS_PER_CHARACTER, findPatches } from './maps.ts';
+import { BANDS_PER_CHARACTER } from './maps.ts';
 import { type Look, lookAt, MAP_CELL_PX } from './network.ts';
 import { splitLayers } from './restore.ts';
 import { clearSurround } from './surround.ts';
@@ -18,7 +17,6 @@ const MODEL = new URL('../../models/ink.onnx', import.meta.url);
 /** The heights of print that the network knows well. */
 const TRAINED_PX = { least: 16, usual: 21, most: 29 };
 const FEWEST_BAND_CELLS = 30;
-const MANY_FIGURES = 8;
 const MOST_ENLARGEMENT = 2.5;
 /** Small print is enlarged only up to this many pixels, which bounds the time that a page takes. */
 const MOST_ENLARGED_PIXELS = 3_500_000;
@@ -41,19 +39,10 @@ function printHeightPx({ data, width }: Raster): number | undefined {
   return percentile(thicknesses, 0.5) * MAP_CELL_PX * BANDS_PER_CHARACTER;
 }
 
-/** Print far larger than the rest of its page comes out as many small figures, one for each character. */
-function mayHaveLargePrint({ maps, page }: Look): boolean {
-  const heightsPx = findPatches(maps, ['figure'], page).map(heightOf);
-  return heightsPx.filter((px) => px > TRAINED_PX.usual && px < 4 * TRAINED_PX.usual).length >= MANY_FIGURES;
-}
-
-const shareOfLines = ({ maps: { printLine } }: Look): number =>
-  printLine.data.reduce((total, value) => total + value, 0) / printLine.data.length;
-
 export async function openSeparator(threads: number, model: string | URL = MODEL): Promise<Separator> {
   const network = await openModel<Uint8Array>(await readFile(model), { cores: threads });
   return async (page, signal) => {
-    const { even } = page;
+    const { even, largePrintPx } = page;
     const affordable = Math.max(1, Math.sqrt(MOST_ENLARGED_PIXELS / (even.width * even.height)));
     const scaleFor = (heightPx: number): number => Math.min(TRAINED_PX.usual / heightPx, MOST_ENLARGEMENT, affordable);
 
@@ -61,17 +50,16 @@ export async function openSeparator(threads: number, model: string | URL = MODEL
       const scale = scaleFor(heightPx);
       const side = (px: number): number => MAP_CELL_PX * Math.max(1, Math.round((px * scale) / MAP_CELL_PX));
       const look = await lookAt(network, await resize(even, side(even.width), side(even.height), 'cubic'), signal);
-      return [look, (printHeightPx(look.maps.printLine) ?? heightPx * scale) / scale];
+      const measuredPx = largePrintPx ? undefined : printHeightPx(look.maps.printLine);
+      return [look, measuredPx ? measuredPx / scale : heightPx];
     }
 
-    let [look, textHeightPx] = await lookFor(page.textHeightPx);
+    // The network takes very large print for figures, so a page with two sizes is seen from halfway between them.
+    const expectedPx = largePrintPx ? Math.sqrt(largePrintPx * page.textHeightPx) : page.textHeightPx;
+    let [look, textHeightPx] = await lookFor(expectedPx);
     // Rarely, large writing or a textured desk has misled the first measure too far.
-    const seenPx = (TRAINED_PX.usual * scaleFor(page.textHeightPx)) / scaleFor(textHeightPx);
+    const seenPx = (TRAINED_PX.usual * scaleFor(expectedPx)) / scaleFor(textHeightPx);
     if (seenPx < TRAINED_PX.least || seenPx > TRAINED_PX.most) [look, textHeightPx] = await lookFor(textHeightPx);
-    if (mayHaveLargePrint(look)) {
-      const [further] = await lookFor(1.6 * textHeightPx);
-      if (shareOfLines(further) > 1.25 * shareOfLines(look)) [look, textHeightPx] = [further, 1.6 * textHeightPx];
-    }
 
     const doubts = new Doubts(look);
     weigh(doubts, look, (textHeightPx * look.page.width) / even.width);
