@@ -93,8 +93,11 @@ export function paint(paper: Raster, blob: Blob, acrossPx: number, downPx: numbe
 }
 
 /** How dark a blob's darkest pixel is, from 0 to 255. */
-export const darknessOf = ({ pixels, source }: Blob): number =>
-  255 - pixels.reduce((darkest, at) => Math.min(darkest, source.data[at]!), 255);
+export function darknessOf({ pixels, source: { data } }: Blob): number {
+  let darkest = 255;
+  for (let i = 0; i < pixels.length; i++) darkest = Math.min(darkest, data[pixels[i]!]!);
+  return 255 - darkest;
+}
 
 export const darkestOf = (blobs: readonly Blob[]): number => Math.max(...blobs.map(darknessOf));
 

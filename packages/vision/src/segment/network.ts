@@ -1,5 +1,5 @@
 import { cut, forEachInkedRun, type Raster } from '../image/raster.ts';
-import { contains, grow, heightOf, type Rect, wholeRect, widthOf } from '../image/rects.ts';
+import { grow, heightOf, type Rect, wholeRect, widthOf } from '../image/rects.ts';
 import { range } from '../lists.ts';
 import type { Model } from '../runtime.ts';
 import { MAP_NAMES, type Maps } from './types.ts';
@@ -64,12 +64,13 @@ function tilesOf(page: Raster): Record<'own' | 'seen', Rect>[] {
 
 /** For each square of four pixels, the network gives their handwriting, then their print, and so on. */
 function pasteInks({ inked, ink, byMarker }: Look, answer: Uint8Array, own: Rect, seen: Rect): void {
+  const squaresAcross = widthOf(seen) >> 1;
   for (let i = 0; i < inked.length; i++) {
     const at = inked[i]!;
     const y = (at / ink.width) | 0;
     const x = at - y * ink.width;
-    if (!contains(own, x, y)) continue;
-    const square = ((y - seen.top) >> 1) * (widthOf(seen) >> 1) + ((x - seen.left) >> 1);
+    if (x < own.left || x >= own.right || y < own.top || y >= own.bottom) continue;
+    const square = ((y - seen.top) >> 1) * squaresAcross + ((x - seen.left) >> 1);
     const from = 16 * square + 2 * (y & 1) + (x & 1);
     for (let channel = 0; channel < 3; channel++) ink.data[3 * at + channel] = answer[from + 4 * channel]!;
     byMarker[at] = answer[from + 4 * BY_MARKER]!;

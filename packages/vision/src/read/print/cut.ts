@@ -5,7 +5,7 @@ import { centredIn, heightOf } from '../../image/rects.ts';
 import { percentile, without } from '../../lists.ts';
 import { spineAt } from '../../segment/maps.ts';
 import type { Layers, PrintLine } from '../../segment/types.ts';
-import { PAPER, type Ribbon, type Span } from './ribbon.ts';
+import { crop, PAPER, type Ribbon, type Span } from './ribbon.ts';
 
 /** From the spine: where all print is the line's, even strokes too faint to be blobs, and where a fraction ends. */
 export const [CORE_EMS, STACK_EMS] = [0.6, 1.6];
@@ -25,46 +25,70 @@ function emOf({ blobs, spaces }: PrintLine, textHeightPx: number): number {
   return clamp(percentile(heights, 0.8) || textHeightPx, 0.7 * textHeightPx, 1.6 * textHeightPx);
 }
 
-/** A line's own print, with a character's room at each end. Its columns slide up or down to straighten the spine. */
-export function cutLine(line: PrintLine, layers: Layers): Cut {
-  const { pupil, marker, textHeightPx } = layers;
-  const emPx = emOf(line, textHeightPx);
-  const [pageLeft, core] = [Math.floor(line.left - emPx), Math.round(CORE_EMS * emPx)];
-  const width = Math.ceil(line.right + emPx) - pageLeft;
-  const spine = new Float32Array(width).map((_, x) => spineAt(line.spine, pageLeft + x));
+/** Where a line's ribbon lies on the page. */
+interface Course {
+  pageLeft: number;
+  /** The page's row that the spine has in each column, and how far from it the line's own print goes. */
+  spine: Float32Array;
+  depths: Int32Array;
+}
+
+function courseOf(line: PrintLine, emPx: number): Course {
+  const pageLeft = Math.floor(line.left - emPx);
+  const spine = new Float32Array(Math.ceil(line.right + emPx) - pageLeft);
+  for (let x = 0; x < spine.length; x++) spine[x] = spineAt(line.spine, pageLeft + x);
   // It is as deep on both sides, since one part of a fraction is often given to another line.
-  const depths = new Int32Array(width).fill(core);
+  const depths = new Int32Array(spine.length).fill(Math.round(CORE_EMS * emPx));
   for (const { left, top, right, bottom } of line.blobs) {
-    for (let x = left - pageLeft - 1; x <= right - pageLeft; x++)
+    for (let x = Math.max(0, left - pageLeft - 1); x <= right - pageLeft && x < spine.length; x++)
       depths[x] = Math.max(depths[x]!, spine[x]! - top + 2, bottom - spine[x]! + 2);
   }
-  const middle = Math.max(Math.ceil(STACK_EMS * emPx), ...depths);
+  return { pageLeft, spine, depths };
+}
+
+function isInked({ data, width }: Raster, { pageLeft, spine }: Course, x: number, reach: number, below: number) {
+  const onSpine = (Math.round(spine[x]!) * width + pageLeft + x) | 0;
+  const end = Math.min(data.length, onSpine + reach * width);
+  for (let at = onSpine - reach * width; at < end; at += width) if (at >= 0 && data[at]! < below) return true;
+  return false;
+}
+
+function penWithin({ pupil, marker }: Layers, course: Course, reach: number): Int32Array {
+  const pen = new Int32Array(course.spine.length);
+  for (let x = 0; x < pen.length; x++)
+    if (isInked(pupil, course, x, reach, PAPER) || isInked(marker, course, x, reach, PAPER)) pen[x] = 1;
+  return pen;
+}
+
+/** Slides a column of the page, in green, up or down so that the spine comes to the ribbon's middle. */
+function copyColumn(ribbon: Ribbon, { data, width, channels }: Raster, course: Course, x: number, reach: number): void {
+  const depth = Math.max(reach, course.depths[x]!);
+  const share = course.spine[x]! - Math.trunc(course.spine[x]!);
+  const row = width * channels;
+  let at = ((Math.floor(course.spine[x]!) - depth) * row + (course.pageLeft + x) * channels + (channels >> 1)) | 0;
+  for (let y = ribbon.middle - depth; y < ribbon.middle + depth && at + row < data.length; y++, at += row)
+    if (at >= 0) ribbon.data[y * ribbon.width + x] = data[at]! + (data[at + row]! - data[at]!) * share;
+}
+
+/** A line's own print, with a character's room at each end, and its spine straightened. */
+export function cutLine(line: PrintLine, layers: Layers): Cut {
+  const emPx = emOf(line, layers.textHeightPx);
+  const [course, core] = [courseOf(line, emPx), Math.round(CORE_EMS * emPx)];
+  const [{ pageLeft }, width] = [course, course.spine.length];
+  const middle = Math.max(Math.ceil(STACK_EMS * emPx), ...course.depths);
   const ribbon = { ...whitePaper(width, 2 * middle), pageLeft, middle, emPx };
-  const isInked = ({ data }: Raster, x: number, reach: number, below = PAPER): boolean => {
-    const onSpine = Math.round(spine[x]!) * pupil.width + pageLeft + x;
-    for (let at = onSpine - reach * pupil.width; at < onSpine + reach * pupil.width; at += pupil.width)
-      if (data[at]! < below) return true;
-    return false;
-  };
-  const penWithin = (reach: number): Int32Array =>
-    new Int32Array(width).map((_, x) => Number(isInked(pupil, x, reach) || isInked(marker, x, reach)));
-  const pen = penWithin(core);
+  const pen = penWithin(layers, course, core);
 
   const recut: Cut['recut'] = (layer, reachEms, { from, to } = { from: 0, to: width }) => {
-    const [cut, reach] = [ribbon.data.slice(), Math.round(reachEms * emPx)];
-    const near = reach > core ? penWithin(reach) : pen;
-    for (let x = Math.max(0, -pageLeft, Math.round(from)); x < Math.min(width, pupil.width - pageLeft, to); x++) {
-      // The split wears thin strokes away, so where no pen has been the line is read as it was photographed, in green.
-      const { data, channels } = layers[near[x - 2] || near[x] || near[x + 2] ? layer : 'even'];
-      const [depth, row] = [Math.max(reach, depths[x]!), pupil.width * channels];
-      let at = (Math.floor(spine[x]!) - depth) * row + (pageLeft + x) * channels + (channels >> 1);
-      for (let y = middle - depth, share = spine[x]! % 1; y < middle + depth && at + row < data.length; y++, at += row)
-        if (at >= 0) cut[y * width + x] = data[at]! + (data[at + row]! - data[at]!) * share;
-    }
-    return { ...ribbon, data: cut };
+    const [cut, reach] = [crop(ribbon, {}), Math.round(reachEms * emPx)];
+    const [near, { even, [layer]: asked }] = [reach > core ? penWithin(layers, course, reach) : pen, layers];
+    // The split wears thin strokes away, so where no pen has been the line is read as it was photographed.
+    for (let x = Math.max(0, -pageLeft, Math.round(from)); x < Math.min(width, even.width - pageLeft, to); x++)
+      copyColumn(cut, near[x - 2] || near[x] || near[x + 2] ? asked : even, course, x, reach);
+    return cut;
   };
   // A first bracket or a last sign may be too faint to be a blob. What is darker is another line's.
-  const isFree = (x: number): boolean => !pen[x] && !isInked(layers.print, x, core, INK_BELOW);
+  const isFree = (x: number): boolean => !pen[x] && !isInked(layers.print, course, x, core, INK_BELOW);
   let [from, to] = [Math.round(0.8 * emPx), Math.round(width - 0.8 * emPx)];
   while (from > 0 && isFree(from - 1)) from--;
   while (to < width && isFree(to)) to++;

@@ -1,6 +1,6 @@
 import { cut, type Raster, whitePaper } from '../../image/raster.ts';
 import type { Rect } from '../../image/rects.ts';
-import { range, splitWhere } from '../../lists.ts';
+import { range } from '../../lists.ts';
 import type { Region } from '../types.ts';
 import type { Glyph, MathsReader } from './maths-reader.ts';
 
@@ -31,10 +31,15 @@ export function crop(ribbon: Ribbon, rect: Partial<Rect>): Ribbon {
 export async function readParts(ribbon: Ribbon, parts: readonly Span[], read: MathsReader): Promise<Glyph[]> {
   const [isShown, margin] = [new Int32Array(ribbon.width), 0.9 * ribbon.emPx];
   for (const { from, to } of parts) isShown.fill(1, Math.max(0, from - margin), to + margin);
-  const columns = inkedSpans(isShown, margin / 2).flatMap(({ from, to }) => range(from, to));
+  const spans = inkedSpans(isShown, margin / 2);
+  const columns = spans.flatMap(({ from, to }) => range(from, to));
   const paper = whitePaper(columns.length, ribbon.height);
-  for (let row = 0, at = 0; row < ribbon.data.length; row += ribbon.width)
-    for (let x = 0; x < columns.length; x++) paper.data[at++] = ribbon.data[row + columns[x]!]!;
+  for (let row = 0, at = 0; row < ribbon.data.length; row += ribbon.width) {
+    for (const { from, to } of spans) {
+      paper.data.set(ribbon.data.subarray(row + from, row + to), at);
+      at += to - from;
+    }
+  }
   return (await read({ ...ribbon, ...paper })).map((each) => ({ ...each, x: columns[Math.floor(each.x)]! }));
 }
 
@@ -51,9 +56,14 @@ export function inkOf({ data, width, height }: Raster): Record<'rows' | 'columns
 
 /** The stretches that hold ink, joined over gaps no wider than `gapPx`. */
 export function inkedSpans(ink: Int32Array, gapPx = 0): Span[] {
-  const inked = range(0, ink.length).filter((at) => ink[at]);
-  const runs = splitWhere(inked, (run, next) => next - run.at(-1)! - 1 > gapPx);
-  return runs.map((run) => ({ from: run[0]!, to: run.at(-1)! + 1 }));
+  const spans: Span[] = [];
+  for (let at = 0; at < ink.length; at++) {
+    if (!ink[at]) continue;
+    const last = spans.at(-1);
+    if (last && at - last.to <= gapPx) last.to = at + 1;
+    else spans.push({ from: at, to: at + 1 });
+  }
+  return spans;
 }
 
 /** The whole length of a ribbon, so many characters high. */
