@@ -34,5 +34,8 @@ async function perform(task) {
 
 const port = /** @type {NonNullable<typeof parentPort>} */ (parentPort);
 for await (const [{ id, claim, task }] of on(port, 'message')) {
-  if (Atomics.exchange(claim, 0, 1) === 0) port.postMessage({ id, reply: await perform(task).catch((error) => error) });
+  if (Atomics.compareExchange(claim, 0, 0, 1) !== 0) continue;
+  port.postMessage({ id, reply: await perform(task).catch((error) => error) });
+  Atomics.store(claim, 0, 2);
+  Atomics.notify(claim, 0);
 }

@@ -17,11 +17,19 @@ export type Task = { model: number } & ({ file: Uint8Array; cores: number } | { 
 const THREAD = new URL('./model-thread.js', import.meta.url);
 /** A run blocks its thread, so models have threads of their own. Like sharp's, they serve the whole process. */
 const workers: Worker[] = [];
-const waiting = new Map<number, (reply: Tensor<never>[] | Error) => void>();
+/** A task's `claim` is 0 until a worker takes it, 1 while it runs, and then 2. */
+const waiting = new Map<number, { claim: Int32Array; settle(reply: Tensor<never>[] | Error): void }>();
 let lastId = 0;
 
+const LONGEST_RUN_MS = 5_000;
+// ONNX Runtime aborts the process if a thread is stopped during a run, so an exit calls off the rest and waits for those.
+process.on('exit', () => {
+  for (const { claim } of waiting.values()) Atomics.compareExchange(claim, 0, 0, 2);
+  for (const { claim } of waiting.values()) Atomics.wait(claim, 0, 1, LONGEST_RUN_MS);
+});
+
 function onReply({ id, reply }: { id: number; reply: Tensor<never>[] | Error }): void {
-  waiting.get(id)!(reply);
+  waiting.get(id)!.settle(reply);
   waiting.delete(id);
   if (waiting.size === 0) for (const worker of workers) worker.unref();
 }
@@ -32,7 +40,7 @@ function offer(task: Task, to: readonly Worker[]): Promise<Tensor<never>[]> {
   for (const worker of to) worker.postMessage({ id, claim, task });
   to[0]!.ref();
   return new Promise((resolve, reject) => {
-    waiting.set(id, (reply) => (Array.isArray(reply) ? resolve(reply) : reject(reply)));
+    waiting.set(id, { claim, settle: (reply) => (Array.isArray(reply) ? resolve(reply) : reject(reply)) });
   });
 }
 

@@ -1,4 +1,6 @@
+import { spawnSync } from 'node:child_process';
 import { readFile } from 'node:fs/promises';
+import { fileURLToPath } from 'node:url';
 import { expect, test } from 'vitest';
 import { STRIP_HEIGHT_PX } from '../src/read/strip.ts';
 import { openModel } from '../src/runtime.ts';
@@ -21,4 +23,11 @@ test('a model or an input that is refused fails its own call and no other', asyn
   await expect(openModel(Uint8Array.of(1, 2, 3), {})).rejects.toThrow(/protobuf/i);
   await expect(run({ ...stripOf(16), dims: [4] })).rejects.toThrow(/rank/);
   expect(await run(stripOf(16))).toEqual(before);
+});
+
+test('an uncaught error during a run ends the process as any other does, with no abort', () => {
+  const program = fileURLToPath(new URL('./support/failing-mid-run.ts', import.meta.url));
+  const { status, stderr } = spawnSync(process.execPath, ['--import', 'tsx', program], { encoding: 'utf8' });
+  expect(stderr).toContain('Something else went wrong');
+  expect(status).toBe(1);
 });
