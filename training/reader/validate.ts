@@ -43,7 +43,7 @@ async function readLine(page: number, line: number): Promise<Result[]> {
   const seen = transcripts(tracks);
   const written = {
     ...{ left: 0, top: 0, right: strip.width, bottom: strip.height },
-    ...{ readings: [], words: null, symbols: [], space: undefined },
+    ...{ readings: [], words: null, characters: [], symbols: [], space: undefined },
     looks: [{ transcripts: seen, weight: 1, isUnsplit: true }],
     shapes: shapesOf(seen[0]!, tracks[0]!),
   };
