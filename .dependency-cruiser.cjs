@@ -35,7 +35,7 @@ module.exports = {
       'rules-do-no-io',
       'Phone and server run the same domain and marking code.',
       { path: '^packages/(domain|marking)/src/' },
-      { pathNot: ['^packages/(domain|$1)/src/', 'node_modules/(zod|fraction\\.js)/'] },
+      { pathNot: ['^packages/(domain|$1)/src/', 'node_modules/(zod|uuid|fraction\\.js)/'] },
     ),
     forbid(
       'device-libraries-in-adapters',

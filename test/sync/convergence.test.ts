@@ -1,8 +1,7 @@
-import { capturesAwaitedBy, foldProgress, MAX_PULL, mediaKeysOf, pictureIdsIn } from '@notebook/domain';
+import { capturesAwaitedBy, foldProgress, MAX_PULL, mediaKeysOf, nextId, pictureIdsIn } from '@notebook/domain';
 import fc from 'fast-check';
 import { firstValueFrom } from 'rxjs';
 import { expect, onTestFailed, test, vi } from 'vitest';
-import { derivedId } from '../../apps/mobile/src/data/ids.ts';
 import { notebookOf, syncAll } from './support/actions.ts';
 import type { Phone } from './support/phone.ts';
 import { connect, finishCaptures, Ledger, markOf, reviewsOn, STEPS } from './support/schedule.ts';
@@ -107,7 +106,7 @@ async function expectNothingLost(phones: Phone[], ledger: Ledger): Promise<void>
     .where('bytes', 'is not', null)
     .execute();
   // A deleted question comes back with only the pictures that its archive has.
-  const broughtBack = [...deleted].map((id) => derivedId(id, 'again'));
+  const broughtBack = [...deleted].map(nextId);
   const needed = all.flatMap((record) =>
     mediaKeysOf(record).filter((key) => !(broughtBack.includes(record.id) && ledger.unarchived.has(key))),
   );

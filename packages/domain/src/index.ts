@@ -19,6 +19,7 @@ export * from './entities/question.ts';
 export * from './entities/record.ts';
 export * from './formulas.ts';
 export * from './geometry.ts';
+export * from './ids.ts';
 export * from './instruction.ts';
 export * from './limits.ts';
 export { differingFields, mergeFields, type RecordRules } from './merge/fields.ts';

@@ -18,7 +18,7 @@ export * from './hooks/local.ts';
 export * from './hooks/provider.tsx';
 export * from './hooks/questions.ts';
 export * from './hooks/session.ts';
-export { derivedId, newId } from './ids.ts';
+export { newId } from './ids.ts';
 export { openAppData } from './open-app-data.ts';
 export { withoutContradicted } from './questions/corrections.ts';
 export { countBySubject, filterQuestions } from './questions/filter.ts';

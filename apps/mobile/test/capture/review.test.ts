@@ -1,8 +1,8 @@
-import { cornersOf, NO_EXTRAS } from '@notebook/domain';
+import { cornersOf, derivedId, NO_EXTRAS } from '@notebook/domain';
 import { expect, test } from 'vitest';
 import { aPiece, aQuestion } from '../../../api/test/support/records.ts';
 import { mergeReviews, reviewOf, withChange, withoutSaved } from '../../src/data/captures/review.ts';
-import { derivedId, newId } from '../../src/data/ids.ts';
+import { newId } from '../../src/data/ids.ts';
 import { carriedOver } from '../../src/data/questions/repeats.ts';
 
 const pageId = newId();

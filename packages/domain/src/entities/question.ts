@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { MAX } from '../bounds.ts';
 import { boxSchema, sizeSchema } from '../geometry.ts';
+import { derivedId } from '../ids.ts';
 import { placeSchema } from '../places.ts';
 import { daySchema, idSchema, instantSchema, mediaKeySchema, textSchema } from '../primitives.ts';
 import { brushStrokesSchema, type Canvas } from './brush.ts';
@@ -167,7 +168,7 @@ export type Attempt = z.infer<typeof attemptSchema>;
 export function moveAttempts(
   attempts: readonly Attempt[],
   questionId: string,
-  idFor: (id: string) => string,
+  idFor = (id: string): string => derivedId(questionId, id),
 ): Attempt[] {
   return attempts.map(({ id, overrules, ...attempt }) => ({
     ...attempt,

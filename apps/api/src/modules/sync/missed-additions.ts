@@ -1,5 +1,4 @@
-import { countedAsKnown, missedPictureOf, moveAttempts, type Question } from '@notebook/domain';
-import { v5 } from 'uuid';
+import { countedAsKnown, missedPictureOf, moveAttempts, nextId, type Question } from '@notebook/domain';
 import type { AccountWrite } from '../../db/account-write.ts';
 import type { Jobs } from '../../jobs/jobs.ts';
 import { pushAttempts } from './attempts.ts';
@@ -27,14 +26,14 @@ export async function keepMissedAdditions(
   async function keepPast(tombstone: Question, question: Question): Promise<void> {
     if (!missedPictureOf(tombstone, question)) return;
     // Phones derive the same ids, so what they and the server keep is kept once.
-    const id = v5('again', tombstone.id);
+    const id = nextId(tombstone.id);
     const [held] = await questionTable.load(account, [id]);
     const next = held?.document.deleted ? held.document : tombstones.get(id);
     if (next) return keepPast(next, question);
     // It takes the place of the deleted one.
     await pushEditable(account, jobs, questions, asBatch([{ ...question, id }]), { ignoreLimit: true });
     const attempts = await readAttempts(account.db, account.userId, [question.id]);
-    await pushAttempts(account, asBatch(moveAttempts(attempts, id, (attemptId) => v5(attemptId, id))));
+    await pushAttempts(account, asBatch(moveAttempts(attempts, id)));
   }
 
   for (const question of live) await keepPast(tombstones.get(question.id)!, question);

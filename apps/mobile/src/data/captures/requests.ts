@@ -2,6 +2,7 @@ import {
   type CapturePhoto,
   type CaptureRequest,
   captureRequestSchema,
+  derivedId,
   type Instant,
   type Language,
   mediaKey,
@@ -11,7 +12,6 @@ import {
   WHOLE_FRAME,
 } from '@notebook/domain';
 import type { z } from 'zod';
-import { derivedId } from '../ids.ts';
 import { PHOTO_PREFIX } from '../media/uploads.ts';
 import type { NewCapture } from '../services/index.ts';
 import type { Store } from '../store/store.ts';

@@ -1,5 +1,4 @@
-import type { Question, QuestionEdit } from '@notebook/domain';
-import { derivedId } from '../ids.ts';
+import { derivedId, type Question, type QuestionEdit } from '@notebook/domain';
 
 /** In the local state: the ids of questions that were saved unread, and so could not be compared with the notebook. */
 export const UNCOMPARED_KEY = 'uncompared/1';

@@ -1,7 +1,6 @@
-import { ApiError, ERROR_STATUS } from '@notebook/domain';
+import { ApiError, derivedId, ERROR_STATUS } from '@notebook/domain';
 import { hashKey, QueryClient, type QueryKey } from '@tanstack/react-query';
 import type { Context } from '../context.ts';
-import { derivedId } from '../ids.ts';
 import { isRefusal } from './api-client.ts';
 
 const RETRIES = 2;

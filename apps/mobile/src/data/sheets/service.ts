@@ -1,8 +1,7 @@
-import { mediaKey } from '@notebook/domain';
+import { derivedId, mediaKey } from '@notebook/domain';
 import pLimit from 'p-limit';
 import { BehaviorSubject } from 'rxjs';
 import type { Context } from '../context.ts';
-import { derivedId } from '../ids.ts';
 import type { Media } from '../media/media.ts';
 import type { QuestionService, Sheet, SheetService } from '../services/index.ts';
 import { newestFirst } from '../store/newest-first.ts';

@@ -5,6 +5,7 @@ import {
   type CaptureRequest,
   cornersOf,
   type Draft,
+  derivedId,
   MAX,
   mediaKey,
   NO_EXTRAS,
@@ -17,7 +18,6 @@ import {
   UNEXAMINED,
   WHOLE_BOX,
 } from '@notebook/domain';
-import { derivedId } from '../ids.ts';
 
 /** Whether a draft with this id has been saved. */
 export type IsSaved = (draftId: string) => boolean;

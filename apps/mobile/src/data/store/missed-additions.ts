@@ -1,7 +1,6 @@
-import { type Attempt, missedPictureOf, type Question } from '@notebook/domain';
+import { type Attempt, missedPictureOf, nextId, type Question } from '@notebook/domain';
 import { withQuestion } from './question-row.ts';
 import type { Store } from './store.ts';
-import { nextId } from './synced-row.ts';
 
 /** Keeps a question under its next id, if it holds a picture that its delete missed. It is safe to repeat, on any phone. */
 export async function keepPast(

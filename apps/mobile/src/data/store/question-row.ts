@@ -12,7 +12,6 @@ import {
   redosIn,
   textMayTell,
 } from '@notebook/domain';
-import { derivedId } from '../ids.ts';
 import type { QuestionSummary } from '../services/index.ts';
 import { packHistory } from './history.ts';
 import { isShown, type SyncedRow, type SyncedSummary, syncedRow, withRecord } from './synced-row.ts';
@@ -107,7 +106,7 @@ export function withQuestion(
 ): QuestionRow {
   const record = { ...question, id };
   const merged = row && withRecord({ ...row, hidden: false }, questionRules.merge(row.record, record));
-  const moved = id === question.id ? attempts : moveAttempts(attempts, id, (attemptId) => derivedId(id, attemptId));
+  const moved = id === question.id ? attempts : moveAttempts(attempts, id);
   return withNewAttempts(merged ?? questionRow(record, true), moved);
 }
 

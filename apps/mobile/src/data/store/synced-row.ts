@@ -1,5 +1,4 @@
-import { type EditableRecord, type ErrorCode, type Instant, toInstant } from '@notebook/domain';
-import { derivedId } from '../ids.ts';
+import { type EditableRecord, type ErrorCode, type Instant, nextId, toInstant } from '@notebook/domain';
 
 export type SyncedRecord = EditableRecord;
 
@@ -53,11 +52,7 @@ export function automaticStamp(previous: Instant): Instant {
   return toInstant(Date.parse(previous) + 1);
 }
 
-export function nextId(deletedId: string): string {
-  return derivedId(deletedId, 'again');
-}
-
-/** A delete stays a delete, so what is saved or imported again afterwards takes the next id in a fixed chain. */
+/** The id for what is saved or imported, which may have been deleted before. */
 export function usableId(summaries: ReadonlyMap<string, SyncedSummary>, sourceId: string): string {
   let id = sourceId;
   while (summaries.get(id)?.deleted) id = nextId(id);

@@ -1,6 +1,6 @@
-import { type CaptureMode, type Crop, type Limit, MAX, mediaKey, WHOLE_FRAME } from '@notebook/domain';
+import { type CaptureMode, type Crop, derivedId, type Limit, MAX, mediaKey, WHOLE_FRAME } from '@notebook/domain';
 import { useEffect, useRef, useState } from 'react';
-import { derivedId, newId, type Shot, type Undo, useData, usePaper, useStanding } from '../../data/index.ts';
+import { newId, type Shot, type Undo, useData, usePaper, useStanding } from '../../data/index.ts';
 import { useLanguage } from '../../i18n/index.ts';
 import { type ScreenParams, useNavigator } from '../../navigation/routes.ts';
 import { usePorts } from '../../ports/context.ts';
