@@ -22,6 +22,12 @@ function photoOf(lightAt) {
   return { ...page, data };
 }
 
+/** How far some places of a photo lie apart on its flattened page, one way, in characters. */
+function spreadOf(flat, photo, points, way) {
+  const places = points.map(([x, y]) => flat.fromPhoto({ x: x / photo.width, y: y / photo.height })[way]);
+  return (Math.max(...places) - Math.min(...places)) / flat.textHeightPx;
+}
+
 test.each([0, 90, 180, 270])('a flat page turned by %i° has its pixels moved and none blurred', async (rotation) => {
   const { even, isSideways } = await flattenPage(page, turnPlace(WHOLE_FRAME, rotation));
   const turned = await toRaster(toSharp((await flattenPage(page, WHOLE_FRAME)).even).rotate(rotation), 3);
@@ -40,11 +46,45 @@ test.each([
     WHOLE_FRAME,
   );
   for (const y of BASELINES) {
-    const heights = [100, 250, 450, 600, 780].map(
-      (x) => flat.fromPhoto({ x: x / page.width, y: (y + drop(x, y + drop(x, y))) / page.height }).y,
-    );
-    expect(Math.max(...heights) - Math.min(...heights)).toBeLessThan(0.2 * flat.textHeightPx);
+    const line = [100, 250, 450, 600, 780].map((x) => [x, y + drop(x, y + drop(x, y))]);
+    expect(spreadOf(flat, page, line, 'y')).toBeLessThan(0.2);
   }
+});
+
+test('a pale, dotted grid under the words comes out square, though its corner lifts', async () => {
+  const warp = (x, y) => [x + 0.0002 * (x - 450) * (y - 450), y + 40 * (x / 900) ** 2 * (y / 900) ** 3];
+  const steps = Array.from({ length: 101 }, (_, i) => i / 100);
+  const rows = [400, 500, 600, 700, 800].map((y) => steps.map((share) => warp(100 + 700 * share, y)));
+  const columns = [100, 275, 450, 625, 800].map((x) => steps.map((share) => warp(x, 400 + 400 * share)));
+  const photo = await printed(900, 900, (press) => {
+    for (const y of [100, 180, 260]) press.text(SENTENCE, [warp(100, y)[0], y]);
+    press.context.fillStyle = '#aaa';
+    for (const [x, y] of [...rows, ...columns].flat()) press.context.fillRect(x - 2, y - 2, 4, 4);
+  });
+  const flat = await flattenPage(photo, WHOLE_FRAME);
+  for (const row of rows) expect(spreadOf(flat, photo, row, 'y')).toBeLessThan(0.2);
+  for (const column of columns) expect(spreadOf(flat, photo, column, 'x')).toBeLessThan(0.2);
+});
+
+test('the margin of a page that was shot from below comes out plumb', async () => {
+  const starts = Array.from({ length: 14 }, (_, row) => [160 - 6 * row, 70 + 55 * row]);
+  const photo = await printed(900, 900, (press) => {
+    for (const [row, start] of starts.entries()) press.text(SENTENCE.slice(row % 5, 12 + (row % 7)), start);
+  });
+  expect(spreadOf(await flattenPage(photo, WHOLE_FRAME), photo, starts, 'x')).toBeLessThan(0.4);
+});
+
+test('writing that slants down the margin leaves the print above it level', async () => {
+  const photo = await printed(900, 900, (press) => {
+    for (const y of [80, 150]) press.text(SENTENCE, [80, y]);
+    for (let y = 300; y < 860; y += 70) {
+      press.text(SENTENCE.slice(0, 8), [80, y]);
+      for (const [i, digit] of [...'2537+1968=45'].entries())
+        press.text(digit, [520 + 26 * i, y - 3 * i + 8 * Math.sin(2.4 * i + y)]);
+    }
+  });
+  const line = [80, 400, 760].map((x) => [x, 80]);
+  expect(spreadOf(await flattenPage(photo, WHOLE_FRAME), photo, line, 'y')).toBeLessThan(0.2);
 });
 
 test('a flat page stays as it is, though a tilt would line up its few words', async () => {

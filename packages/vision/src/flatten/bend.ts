@@ -1,23 +1,25 @@
-import { clamp, type Point, type Size } from '@notebook/domain';
-import type { Blob } from '../image/blobs.ts';
-import { sampleOf } from '../lists.ts';
-import { type Drop, fitDrop, sharpnessOf } from './drop.ts';
-import { INK_BELOW } from './text-height.ts';
+import type { Point, Size } from '@notebook/domain';
+import type { Raster } from '../image/raster.ts';
+import { sum } from '../lists.ts';
+import { type Drop, fitDrop, type Sheet, type Slope, type Stiffness } from './drop.ts';
+import { type Slice, slicesOf, uprightsIn } from './slices.ts';
+import { slopesOf } from './trails.ts';
 
-const MOST_DOTS = { curl: 6_000, tilt: 2_500 };
-const STRIP_CHARACTERS = [3, 5, 12];
-/** How steep a line can be at first, and after a first correction. */
-const MOST_SLOPE = { first: 0.3, later: 0.1 };
-const MOST_STRIPS = 16;
-/** A correction must make the rows this much sharper, and move something this many characters, to be worth its blur. */
-const LEAST_GAIN = 1.07;
-const LEAST_SHIFT = 0.15;
-/** Some bend always lines a few marks up by chance: this many need twice the gain. */
-const FEW_MARKS = 20;
+/** Lengths are in characters. Paper bends round straight uprights, so its lines curl while its uprights only fan. */
+const LINES: Stiffness = { cell: { width: 2.5, height: 10 }, tilt: 0.05, curl: 2, fan: 3, twist: 10, buckle: 10 };
+const UPRIGHTS: Stiffness = { cell: { width: 1e3, height: 10 }, tilt: 0.7, curl: 1e4, fan: 6, twist: 1e5, buckle: 1e3 };
+/** The better that the lines' course is known, the wider the gaps they are followed over, and the less may stray. */
+const ROUNDS = [
+  { reach: 2, slack: 0.35, tolerances: [0.4, 0.15, 0.06] },
+  { reach: 3, slack: 0.25, tolerances: [0.05, 0.03] },
+  { reach: 12, slack: 0.2, tolerances: [0.03, 0.03] },
+];
+/** A correction must move the usual place on a line, or on an upright, this far to be worth its blur. */
+const LEAST_SHIFT = { lines: 0.03, uprights: 0.12 };
+/** Some bend always lines a few marks up by chance: this far for one slope, and less far the more there are. */
+const CHANCE_SHIFT = 0.35;
 /** As a share of the page's longer side. */
-const MOST_SHIFT = 0.22;
-/** Uprights are few, and often line up by chance. */
-const LEAST_UPRIGHT_GAIN = 1.6;
+const MOST_SHIFT = 0.28;
 
 /** From a place on the straightened page to where it lay before. */
 export type Bend = (point: Point) => Point;
@@ -45,69 +47,50 @@ function isGentle(bend: Bend, size: Size): boolean {
   });
 }
 
-/**
- * An even sample of the lower edges of the ink, or of its left edges with x and y swapped.
- * Each dot is moved within its pixel, so that the pixels' own rows count for nothing.
- */
-function edgeDots(blobs: readonly Blob[], edge: 'lower' | 'left', most: number): Point[] {
-  const found: number[] = [];
-  const width = blobs[0]?.source.width ?? 1;
-  const step = edge === 'lower' ? width : -1;
-  for (const { pixels, source } of blobs) {
-    for (let i = 0; i < pixels.length; i++) if (source.data[pixels[i]! + step]! >= INK_BELOW) found.push(pixels[i]!);
+/** The drop of the lines that some slices lie on, and how far beyond chance it moves them from those expected. */
+function follow(slices: readonly Slice[], sheet: Sheet): { drop: Drop; expected: Drop; shift: number } {
+  const expected: Drop = (x) => sheet.expected * (x - sheet.width / 2);
+  let [drop, slopes] = [expected, [] as Slope[]];
+  for (const { tolerances, ...search } of ROUNDS) {
+    slopes = slopesOf(slices, drop, search);
+    for (const tolerance of tolerances) drop = fitDrop(slopes, sheet, drop, tolerance);
   }
-  return sampleOf(found, most).map((at, i) => {
-    const x = (at % width) + ((i * Math.SQRT2) % 1);
-    const y = Math.floor(at / width) + (x % 1);
-    return edge === 'lower' ? { x, y } : { x: y, y: x };
-  });
+  const moved = sum(slopes, ({ x, y, weight }) => weight * (drop(x, y) - expected(x, y)) ** 2);
+  return {
+    drop,
+    expected,
+    shift: (Math.sqrt(moved) - CHANCE_SHIFT) / Math.sqrt(1 + sum(slopes, ({ weight }) => weight)),
+  };
 }
 
-/** The simplest bend that straightens a page's lines: none, a tilt, or the curl of an open book. */
-export function findBend(blobs: readonly Blob[], size: Size, emPx: number): Bend {
-  const { width, height } = size;
-  const lifted = (dots: readonly Point[], drop: Drop): Point[] =>
-    dots.map(({ x, y }) => ({ x, y: y - drop(x, y - drop(x, y)) }));
-
-  /** Each drop has to beat those before it clearly. */
-  function simplest(dots: readonly Point[], leastGain: number, drops: Drop[]): Drop {
-    const tried = drops.map((drop) => {
-      const level = lifted(dots, drop);
-      return { drop, level, sharpness: sharpnessOf(level, emPx, [0])[0]! };
-    });
-    const beyondChance = (leastGain + FEW_MARKS / blobs.length) * tried[0]!.sharpness;
-    return tried.reduce((best, next) => {
-      const isNoticeable = next.level.some(({ y }, i) => Math.abs(y - best.level[i]!.y) > LEAST_SHIFT * emPx);
-      return isNoticeable && next.sharpness > Math.max(leastGain * best.sharpness, beyondChance) ? next : best;
-    }).drop;
-  }
-
-  if (blobs.length === 0) return (point) => point;
-  const dots = edgeDots(blobs, 'lower', MOST_DOTS.curl);
-  const level: Drop = () => 0;
-  // Each width of strip fits what the narrower ones left: they follow a tight curl, but single strokes mislead them.
-  const curl = STRIP_CHARACTERS.reduce<Drop>((soFar, strip) => {
-    const count = clamp(Math.round(width / emPx / strip), 1, MOST_STRIPS);
-    const rest = fitDrop(lifted(dots, soFar), size, emPx, count, soFar === level ? MOST_SLOPE.first : MOST_SLOPE.later);
-    return (x, y) => soFar(x, y) + rest(x, y);
-  }, level);
-  const tilt = fitDrop(sampleOf(dots, MOST_DOTS.tilt), size, emPx, 1, MOST_SLOPE.first);
-  const drop = simplest(dots, LEAST_GAIN, [level, tilt, curl]);
-  if (drop === level) return (point) => point;
-
-  const slope = (drop(width, height / 2) - drop(0, height / 2)) / width;
-  const uprights = edgeDots(blobs, 'left', MOST_DOTS.tilt);
-  const fitted = fitDrop(uprights, { width: height, height: width }, emPx, 1, MOST_SLOPE.first);
-  const lean = simplest(uprights, LEAST_UPRIGHT_GAIN, [(y) => -slope * (y - height / 2), fitted]);
+function bendOf(drop: Drop, lean: Drop, { width, height }: Size, emPx: number): Bend {
   // Where lines draw together with distance, what runs along them is foreshortened twice as much.
   const fanOf = (of: Drop, along: number, across: number): number =>
     (of(along, across) - of(0, across) - of(along, 0) + of(0, 0)) / (along * across);
   const [fanX, fanY] = [fanOf(drop, width, height), fanOf(lean, height, width)];
-  const bend: Bend = (point) => {
-    const y = point.y + fanY * (point.y - height / 2) ** 2;
-    const x = point.x + fanX * (point.x - width / 2) ** 2 + lean(y, point.x);
-    return { x, y: y + drop(x, y) };
+  return (point) => {
+    const column = point.x / emPx + fanX * (point.x / emPx - width / 2) ** 2;
+    const row = point.y / emPx + fanY * (point.y / emPx - height / 2) ** 2;
+    const x = column + lean(row + drop(column + lean(row, column), row), column);
+    return { x: x * emPx, y: (row + drop(x, row)) * emPx };
   };
-  if (isGentle(bend, size)) return bend;
-  return ({ x, y }) => ({ x: x - slope * (y - height / 2), y: y + slope * (x - width / 2) });
+}
+
+/** The bend that makes a page's lines level and its uprights plumb. */
+export function findBend(grey: Raster, characterPx: number): Bend {
+  const emPx = Math.round(characterPx);
+  const size = { width: grey.width / emPx, height: grey.height / emPx };
+  const { drop, shift } = follow(slicesOf(grey, emPx, 'across'), { ...size, ...LINES, expected: 0 });
+  const slope = (drop(size.width, size.height / 2) - drop(0, size.height / 2)) / size.width;
+  const uprights = uprightsIn(slicesOf(grey, emPx, 'down'));
+  const lean = follow(uprights, { width: size.height, height: size.width, ...UPRIGHTS, expected: -slope });
+  const none: Bend = (point) => point;
+  if (shift < LEAST_SHIFT.lines && lean.shift < LEAST_SHIFT.uprights) return none;
+  const tilt: Drop = (x) => slope * (x - size.width / 2);
+  const bends = [
+    [drop, lean.drop],
+    [drop, lean.expected],
+    [tilt, lean.expected],
+  ] as const;
+  return bends.map((each) => bendOf(...each, size, emPx)).find((bend) => isGentle(bend, grey)) ?? none;
 }

@@ -1,116 +1,101 @@
-import { boxAround, clamp, type Point, type Size } from '@notebook/domain';
-import { sum } from '../lists.ts';
+import { clamp, type Point, type Size } from '@notebook/domain';
 
-const WINDOW_CHARACTERS = 4;
-const ROWS_PER_CHARACTER = 10;
-/** A window whose slope is further than this from the fitted one shows a drawing or handwriting. */
-const STRAY_SLOPE = 0.025;
-/** How much a strip follows its neighbours, beside the weight of a usual strip's own windows. */
-const STIFFNESS = { slope: 0.04, fan: 0.15 };
-const TERMS = ['slope', 'fan'] as const;
+const MOST_CELLS = { across: 20, down: 6 };
 
-/** A few lines of a strip. `down` runs from -1 at the head of an upright page to 1 at its foot. */
-interface Window {
-  slope: number;
-  trust: number;
-  down: number;
-}
-
-/** How far the line through a place has dropped since the middle of the page. */
+/** How far the line through a place has dropped since the middle of the page. Lengths are in characters. */
 export type Drop = (x: number, y: number) => number;
 
-/** How sharply some dots of ink fall into rows, along each of some slopes. */
-export function sharpnessOf(dots: readonly Point[], emPx: number, slopes: readonly number[]): number[] {
-  const [box, scale] = [boxAround(dots), ROWS_PER_CHARACTER / emPx];
-  const swing = box.width * Math.max(...slopes.map(Math.abs)) + emPx / 2;
-  const counts = new Float32Array(Math.ceil((box.height + 2 * swing) * scale));
-  return slopes.map((slope) => {
-    counts.fill(0);
-    for (const { x, y } of dots) {
-      const row = (y - box.y + swing - slope * (x - box.x)) * scale;
-      counts[row | 0]! += (row | 0) + 1 - row;
-      counts[(row | 0) + 1]! += row - (row | 0);
-    }
-    let total = 0;
-    for (let y = 3; y < counts.length; y++) {
-      const step = counts[y]! + counts[y - 1]! - counts[y - 2]! - counts[y - 3]!;
-      total += step * step;
-    }
-    return total;
-  });
+/** How steep a line was seen to be at a place. */
+export interface Slope extends Point {
+  slope: number;
+  weight: number;
 }
 
-/** The slope along which the rows are sharpest, and how many times sharper they are there than on average. */
-function sharpest(dots: readonly Point[], emPx: number, mostSlope: number) {
-  const steps = Math.max(4, Math.ceil((mostSlope * boxAround(dots).width * ROWS_PER_CHARACTER) / emPx / 3));
-  const slopes = Array.from({ length: 2 * steps + 1 }, (_, i) => mostSlope * (i / steps - 1));
-  const found = sharpnessOf(dots, emPx, slopes);
-  const best = found.indexOf(Math.max(...found));
-  const [before, peak, after] = [found[best - 1], found[best]!, found[best + 1]];
-  if (before === undefined || after === undefined) return { slope: 0, prominence: 1 };
-  const between = ((mostSlope / steps) * (after - before)) / (2 * (2 * peak - before - after));
-  return { slope: slopes[best]! + between, prominence: (peak * found.length) / sum(found, Number) };
+/** The size of the cells that slopes are fitted on, and what each kind of change in slope costs, in slopes' weights. */
+export interface Stiffness {
+  cell: Size;
+  /** Any departure from the slope that is expected. */
+  tilt: number;
+  /** Along a line. */
+  curl: number;
+  /** From line to line, as in perspective. */
+  fan: number;
+  /** A curl that changes from line to line, as it does round a book's spine. */
+  twist: number;
+  /** A fan that is not steady, as where a corner lifts. */
+  buckle: number;
 }
 
-/**
- * The slope of each strip's lines at the middle of the page, and how much more it is at the foot.
- * Least squares, one term at a time, with less and less say for the windows that stray.
- */
-function fitStrips(strips: readonly Window[][], mostSlope: number): { slope: number; fan: number }[] {
-  const fits = strips.map(() => ({ slope: 0, fan: 0 }));
-  const usualTrust = (1 + sum(strips.flat(), ({ trust }) => trust)) / strips.length;
-  for (let tolerance = 10 * STRAY_SLOPE; tolerance > STRAY_SLOPE; tolerance *= 0.93) {
-    for (const [index, fit] of fits.entries()) {
-      for (const term of TERMS) {
-        const stiffness = STIFFNESS[term] * usualTrust;
-        let pull = stiffness * ((fits[index - 1] ?? fit)[term] + (fits[index + 1] ?? fit)[term] - 2.05 * fit[term]);
-        let mass = 2.05 * stiffness;
-        for (const { slope, trust, down } of strips[index]!) {
-          const miss = slope - fit.slope - fit.fan * down;
-          const lever = term === 'fan' ? down : 1;
-          const weight = trust / (1 + (miss * miss) / (tolerance * tolerance));
-          pull += weight * lever * miss;
-          mass += weight * lever * lever;
-        }
-        fit[term] = clamp(fit[term] + pull / mass, -mostSlope, mostSlope);
-      }
+/** Solves equations in which no unknown meets one more than `band` away. It uses up both arrays. */
+function solve(matrix: Float64Array, values: Float64Array, band: number): Float64Array {
+  const count = values.length;
+  for (let i = 0; i < count; i++) {
+    const end = Math.min(count, i + band + 1);
+    for (let row = i + 1; row < end; row++) {
+      const share = matrix[row * count + i]! / matrix[i * count + i]!;
+      for (let k = i; k < end; k++) matrix[row * count + k]! -= share * matrix[i * count + k]!;
+      values[row]! -= share * values[i]!;
     }
   }
-  return fits;
+  for (let i = count - 1; i >= 0; i--) {
+    for (let k = i + 1; k < count; k++) values[i]! -= matrix[i * count + k]! * values[k]!;
+    values[i]! /= matrix[i * count + i]!;
+  }
+  return values;
 }
 
-/** Paper bends round straight uprights, so down each of `count` strips of a photo the lines' slope changes steadily. */
-export function fitDrop(dots: readonly Point[], size: Size, emPx: number, count: number, mostSlope: number): Drop {
-  const { width, height } = size;
-  const downAt = (y: number): number => (2 * y - height) / Math.max(width, height);
-  const groups = Array.from({ length: count }, (): Point[][] => []);
-  for (let i = 0; i < dots.length; i++) {
-    const strip = groups[Math.floor((dots[i]!.x * count) / width)]!;
-    // A window's edge is ragged, or it would look like a level line.
-    const row = Math.floor(Math.max(0, dots[i]!.y / emPx + ((i * Math.LN2) % 1)) / WINDOW_CHARACTERS);
-    strip[row] ??= [];
-    strip[row].push(dots[i]!);
-  }
-  const windowOf = (group: Point[]): Window => {
-    const { slope, prominence } = sharpest(group, emPx, mostSlope);
-    const down = downAt(sum(group, ({ y }) => y) / group.length);
-    return { slope, trust: Math.min(1, prominence - 1) ** 2 * group.length, down };
+/** Sums a grid of slopes along its rows. Past the page, lines run straight on. */
+function dropOf(grid: Float64Array, across: number, down: number, { width, height }: Size): Drop {
+  const rows = down + 1;
+  const totals = new Float64Array(grid.length);
+  for (let at = rows; at < grid.length; at++) totals[at] = totals[at - rows]! + (grid[at - rows]! + grid[at]!) / 2;
+  const fromLeft = (x: number, row: number): number => {
+    const column = clamp(Math.floor((x * across) / width), 0, across - 1);
+    const [at, past] = [column * rows + row, (x * across) / width - column];
+    const curve = (grid[at + rows]! - grid[at]!) * clamp(past) * (past - clamp(past) / 2);
+    return ((totals[at]! + grid[at]! * past + curve) * width) / across;
   };
-  const strips = groups.map((strip) => Object.values(strip).map(windowOf));
-  const fits = fitStrips(strips, mostSlope);
-  // Summed along the page, and as far again past each side.
-  const [drops, fans] = TERMS.map((term) => {
-    const totals = new Float64Array(3 * width);
-    for (let i = 1; i < totals.length; i++) {
-      const place = clamp((i / width - 1) * count - 0.5, 0, count - 1);
-      const before = fits[Math.floor(place)]![term];
-      totals[i] = totals[i - 1]! + before + (fits[Math.ceil(place)]![term] - before) * (place - Math.floor(place));
-    }
-    for (let i = 0, middle = totals[totals.length >> 1]!; i < totals.length; i++) totals[i]! -= middle;
-    return totals;
-  });
+  const middles = Array.from({ length: rows }, (_, row) => fromLeft(width / 2, row));
   return (x, y) => {
-    const i = clamp(Math.round(x + width), 0, 3 * width - 1);
-    return drops![i]! + fans![i]! * downAt(y);
+    const row = clamp(Math.floor((y * down) / height), 0, down - 1);
+    const past = (y * down) / height - row;
+    return (fromLeft(x, row) - middles[row]!) * (1 - past) + (fromLeft(x, row + 1) - middles[row + 1]!) * past;
   };
+}
+
+/** The sheet that a drop is fitted to, and its slope where nothing says otherwise. */
+export type Sheet = Size & Stiffness & { expected: number };
+
+/** Least squares, in which a slope that strays from the drop `soFar` by more than `tolerance` has little say. */
+export function fitDrop(slopes: readonly Slope[], sheet: Sheet, soFar: Drop, tolerance: number): Drop {
+  const across = clamp(Math.round(sheet.width / sheet.cell.width), 1, MOST_CELLS.across);
+  const down = clamp(Math.round(sheet.height / sheet.cell.height), 1, MOST_CELLS.down);
+  const [wide, high, rows] = [sheet.width / across, sheet.height / down, down + 1];
+  const count = (across + 1) * rows;
+  const [matrix, values, corners] = [new Float64Array(count * count), new Float64Array(count), [0, 1, rows, rows + 1]];
+  /** Asks that some slopes of the grid, each times its share, add up to `total`. */
+  const ask = (weight: number, first: number, steps: number[], shares: number[], total = 0): void => {
+    for (let a = 0; a < steps.length; a++) {
+      const at = first + steps[a]!;
+      values[at]! += weight * shares[a]! * total;
+      for (let b = 0; b < steps.length; b++)
+        matrix[at * count + first + steps[b]!]! += weight * shares[a]! * shares[b]!;
+    }
+  };
+  for (let at = 0; at < count; at++) {
+    const [hasRight, below] = [at + rows < count, down - (at % rows)];
+    ask(sheet.tilt / count, at, [0], [1], sheet.expected);
+    if (hasRight) ask(sheet.curl / wide / rows, at, [0, rows], [1, -1]);
+    if (below > 0) ask(sheet.fan / high / (across + 1), at, [0, 1], [1, -1]);
+    if (below > 0 && hasRight) ask(sheet.twist / wide / high, at, corners, [1, -1, -1, 1]);
+    if (below > 1) ask((sheet.buckle * wide) / high ** 3, at, [0, 1, 2], [1, -2, 1]);
+  }
+  for (const { x, y, slope, weight } of slopes) {
+    const [column, row] = [clamp(Math.floor(x / wide), 0, across - 1), clamp(Math.floor(y / high), 0, down - 1)];
+    const [a, b] = [x / wide - column, y / high - row];
+    const stray = (slope - soFar(x + 0.5, y) + soFar(x - 0.5, y)) / tolerance;
+    const shares = [(1 - a) * (1 - b), (1 - a) * b, a * (1 - b), a * b];
+    ask(weight / (1 + stray * stray), column * rows + row, corners, shares, slope);
+  }
+  return dropOf(solve(matrix, values, rows + 1), across, down, sheet);
 }

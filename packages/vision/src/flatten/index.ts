@@ -41,9 +41,7 @@ export interface FlatPage {
 }
 
 /** The marks in a view, without the edges that run out of it or the grain of a darker desk. */
-async function marksOnPaper(photo: Raster, view: View, lighting: Lighting): Promise<Blob[]> {
-  const { paper } = lighting;
-  const green = await channelOf(resample(photo, view, lighting), 'green');
+function marksOnPaper(green: Raster, view: View, { paper }: Lighting): Blob[] {
   const isWithin = (it: Rect): boolean => it.left > 0 && it.top > 0 && it.right < view.width && it.bottom < view.height;
   const blobs = findBlobs(green, INK_BELOW, SPECK_PIXELS).filter(isWithin);
   const lightOn = (blob: Blob): number => {
@@ -71,9 +69,10 @@ export async function flattenPage(original: Raster, quad: Quad): Promise<FlatPag
     toPhoto: ({ x, y }) => perspective({ x: x / small.width, y: y / small.height }),
   };
   const roughly = findLighting(photo, samples, USUAL_TEXT_HEIGHT_PX / Math.min(1, scale));
-  const marks = await marksOnPaper(photo, survey, roughly);
+  const green = await channelOf(resample(photo, survey, roughly), 'green');
+  const marks = marksOnPaper(green, survey, roughly);
   const characterPx = characterHeightPx(marks.filter(isLikeCharacter)) ?? USUAL_TEXT_HEIGHT_PX * scale;
-  const bend = findBend(marks, survey, characterPx);
+  const bend = findBend(green, characterPx);
 
   const asTakenPx = characterPx / scale;
   const wanted = clamp(asTakenPx, LEAST_TEXT_HEIGHT_PX, AMPLE_TEXT_HEIGHT_PX) / asTakenPx;
