@@ -66,6 +66,14 @@ describe('findPage', () => {
         cover: (x, y, light) => (Math.abs(x - 0.5) < 0.35 && Math.abs(y - 0.4) < 0.2 ? 0.7 * light : light),
       },
     ],
+    ['a close-up with a dark border', { page: FILLING_THE_FRAME, cover: (_, y, light) => (y > 0.99 ? 120 : light) }],
+    [
+      'a close-up with a patch of glare',
+      {
+        page: FILLING_THE_FRAME,
+        cover: (x, y, light) => (Math.abs(x - 0.5) < 0.3 && Math.abs(y - 0.4) < 0.2 ? 1.12 * light : light),
+      },
+    ],
   ])('keeps the whole frame for %s', (_, scene) => {
     expect(findPage(frame(scene))).toBeNull();
   });

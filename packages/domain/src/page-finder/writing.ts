@@ -9,7 +9,8 @@ const LEAST_INK_STEP = 12;
 const WRITTEN_SHARE = 0.06;
 const STRIP_CELLS = 8;
 const STRIP_DEPTHS = [2, 10, 18, 26];
-const DEEPEST_SHADOW = 0.4;
+/** With more of the page's light than this, what lies beyond a side may be the page too. */
+const DEEPEST_SHADOW = { usual: 0.4, pastCorners: 0.8 };
 const MAX_OVERRUN = 0.9;
 
 interface Strip {
@@ -26,11 +27,11 @@ export function cutsOffWriting({ corners, sides }: Outline, grid: GreyGrid, surf
   const isInView = ({ x, y }: Point): boolean => Math.min(x, y, grid.width - x, grid.height - y) > 4;
   return sides.some((side, index) => {
     const [from, to] = [corners[index]!, corners[(index + 1) % 4]!];
-    // Where a pale sheet is seen to end at both corners, the marks beyond it are the desk's or another sheet's.
+    // Where a pale sheet is seen to end at both corners, marks on darker ground are the desk's or another sheet's.
     const ends = isInView(from) && isInView(to) && from.arrivingOverrun + to.leavingOverrun < MAX_OVERRUN;
-    if (side.beyond === 'frame' || (isPaleSheet && ends)) return false;
+    if (side.beyond === 'frame') return false;
     const strip = (depth: number): Strip => measureStrip(from, to, [depth, depth + STRIP_CELLS], grid, surface);
-    const darkest = DEEPEST_SHADOW * strip(-2 - STRIP_CELLS).brightness;
+    const darkest = DEEPEST_SHADOW[isPaleSheet && ends ? 'pastCorners' : 'usual'] * strip(-2 - STRIP_CELLS).brightness;
     return STRIP_DEPTHS.map(strip).some(({ brightness, inked }) => brightness > darkest && inked > WRITTEN_SHARE);
   });
 }
