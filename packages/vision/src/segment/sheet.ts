@@ -1,0 +1,119 @@
+import { type FlatPage, runsOut } from '../flatten/index.ts';
+import { type Blob, blobOf, groupsIn } from '../image/blobs.ts';
+import { dilate, erode } from '../image/morphology.ts';
+import { fill, type Raster } from '../image/raster.ts';
+import { centredIn, grow, heightOf, overlapX, type Rect, toBox, toRect, unite, widthOf } from '../image/rects.ts';
+import { sum, without } from '../lists.ts';
+import type { Maps } from './types.ts';
+
+const CONTENT = ['printLine', 'writtenLine', 'figure', 'table'] as const;
+/** Lengths are in cells of the ground, of which two or three make a character. */
+export const MARGIN = 2;
+/** Smaller things are too often specks to show how far the page goes. */
+export const SMALLEST = 5;
+/** A facing page shows as stubs that run out of the photo: each this short beside the page, and this few in all. */
+const STUBS = { longest: 0.12, most: 0.1 };
+/** By what share the light changes across any edge or fold, and across one that is too sharp for a shadow's. */
+const STEP = { faint: 0.09, plain: 0.3 };
+/** Smooth ground with fewer seeds than this, beside the ground with most, is desk that a few strayed onto. */
+const LEAST_SEEDED = 0.15;
+/**
+ * A pen, a desk's grain and a facing page pass for figures too. The page's own have this share on its smooth paper,
+ * or else beyond no more than a fold or a shadow: all but wholly, if they stand aside from its lines.
+ */
+const ON_PAPER = { smooth: 0.5, folded: 0.75, aside: 0.95 };
+/** A line with this share amid such clutter is part of it. */
+const AMID_CLUTTER = 0.75;
+/** With less of the page than this for their paper, the lines were no lines. */
+const LEAST_PAPER = 0.1;
+
+/** Something that the network saw, in cells of the ground. */
+export type Thing = Blob & { kind: (typeof CONTENT)[number] };
+
+/** Where a page lies on its ground. */
+export interface Sheet {
+  /** Its own lines and figures, as against a facing page's or a desk's clutter. */
+  own: Thing[];
+  /** Round the larger of them. */
+  body: Rect;
+  /** A mask of the smooth paper round the body. */
+  paper: Raster;
+}
+
+export function maskOver({ width, height }: Raster): Raster {
+  return { data: new Uint8Array(width * height), width, height, channels: 1 };
+}
+
+export function shareIn({ data }: Raster, { pixels }: Blob): number {
+  let count = 0;
+  for (let i = 0; i < pixels.length; i++) count += data[pixels[i]!]!;
+  return count / pixels.length;
+}
+
+/** Gives masks of the ground that can be reached from `seeds` without crossing a step in its light. */
+function reacherOf(ground: Raster): (seeds: readonly Rect[], mostStep: number) => Raster {
+  const [lightest, darkest] = [dilate(ground, 1).data, erode(ground, 1).data];
+  return (seeds, mostStep) => {
+    const [reached, smooth] = [maskOver(ground), maskOver(ground).data];
+    for (const seed of seeds) fill(reached, seed, 1);
+    const isSmooth = (i: number): boolean => darkest[i]! + 2 > (1 - mostStep) * lightest[i]!;
+    for (let at = 0; at < smooth.length; at++) smooth[at] = +(isSmooth(3 * at) && isSmooth(3 * at + 2));
+    const areas = groupsIn(smooth, ground.width).map((cells) => blobOf(cells, reached));
+    const seeded = areas.map((area) => shareIn(reached, area) * area.pixels.length);
+    const least = LEAST_SEEDED * Math.max(...seeded);
+    for (const area of areas.filter((_, i) => seeded[i]! > least)) mark(reached, area);
+    return reached;
+  };
+}
+
+export function mark({ data }: Raster, { pixels }: Blob): void {
+  for (let i = 0; i < pixels.length; i++) data[pixels[i]!] = 1;
+}
+
+function thingsOn(ground: Raster, maps: Maps): Thing[] {
+  const { width, height } = ground;
+  return CONTENT.flatMap((kind) => {
+    const [map, mask] = [maps[kind], maskOver(ground)];
+    for (let y = 0.5, at = 0; y < height; y++) {
+      const row = Math.floor((y * map.height) / height) * map.width;
+      for (let x = 0.5; x < width; x++) mask.data[at++] = map.data[row + (((x * map.width) / width) | 0)]! >> 7;
+    }
+    return groupsIn(mask.data, width).map((cells) => ({ ...blobOf(cells, mask), kind }));
+  });
+}
+
+export const isLine = ({ kind }: Thing): boolean => kind.endsWith('Line');
+const isLarge = (thing: Thing): boolean => widthOf(thing) > SMALLEST && (isLine(thing) || heightOf(thing) > SMALLEST);
+
+/** Null if the page has no lines to show where it lies. */
+export function findSheet(page: FlatPage, ground: Raster, maps: Maps): Sheet | null {
+  const [things, reach] = [thingsOn(ground, maps), reacherOf(ground)];
+  const isCut = (thing: Rect): boolean =>
+    runsOut(page, grow(toRect(toBox(thing, ground), page.even), page.textHeightPx));
+  const stubs = things.filter((thing) => widthOf(thing) < STUBS.longest * ground.width && isCut(thing));
+  const whole = sum(stubs, widthOf) < STUBS.most * sum(things, widthOf) ? without(things, stubs) : things;
+  const lines = whole.filter((thing) => isLine(thing) && isLarge(thing));
+  if (lines.length === 0) return null;
+  const printed = lines.filter(({ kind }) => kind === 'printLine');
+  const seeds = printed.length > 0 ? printed : lines;
+  const [smooth, folded, column] = [reach(seeds, STEP.faint), reach(seeds, STEP.plain), unite(seeds)];
+  const isOnPaper = (thing: Thing): boolean => {
+    if (shareIn(smooth, thing) > ON_PAPER.smooth) return true;
+    const isAside = overlapX(thing, column) < 0 || thing.bottom < column.top;
+    return isAside
+      ? !isCut(thing) && shareIn(folded, thing) > ON_PAPER.aside
+      : shareIn(folded, thing) > ON_PAPER.folded;
+  };
+  const clutter = maskOver(ground);
+  for (const thing of things) if (!isLine(thing) && isLarge(thing) && !isOnPaper(thing)) mark(clutter, thing);
+  const amid = dilate(clutter, SMALLEST);
+  const isClear = (thing: Thing): boolean => shareIn(isLine(thing) ? amid : clutter, thing) < AMID_CLUTTER;
+  const sure = whole.filter((thing) => isOnPaper(thing) && isClear(thing));
+  const body = unite(sure.filter(isLarge));
+  const labels = sure.filter(({ kind }) => kind === 'printLine');
+  const near = centredIn(grow(body, SMALLEST, MARGIN), things).filter(isClear);
+  if (widthOf(body) < 0) return null;
+  const paper = reach([grow(body, -MARGIN)], STEP.faint);
+  const paperCells = paper.data.reduce((count, cell) => count + cell, 0);
+  return paperCells > LEAST_PAPER * paper.data.length ? { own: [...labels, ...near], body, paper } : null;
+}
