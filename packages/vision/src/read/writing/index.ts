@@ -39,16 +39,17 @@ export async function readWriting({ regions, layers, lines }: Printed, readers: 
   ]);
 
   // A fraction whose denominator sits on the line is easily found as two lines.
-  for (const [at, lower] of phrases.entries()) {
+  const fractions = phrases.flatMap((lower, at) => {
     const upper = numeratorOver(lower, phrases, emPx);
-    if (!upper) continue;
+    if (!upper) return [];
     const halves = [pupil[phrases.indexOf(upper)]!, pupil[at]!];
     const place = lower.place ?? upper.place;
     const isOneAnswer = place || halves.filter((half) => seems(half, /=|^-/)).length === 1;
-    if (!isOneAnswer || halves.some(({ symbols }) => symbols.length > 7)) continue;
+    if (!isOneAnswer || halves.some(({ symbols }) => symbols.length > 7)) return [];
     const both = { ...unite([upper, lower]), blobs: [...upper.blobs, ...lower.blobs], slope: 0, place };
-    const stacked = await readPupils(both, [upper, lower]);
+    return readPupils(both, [upper, lower]).then((stacked) => ({ halves, stacked }));
+  });
+  for (const { halves, stacked } of await Promise.all(fractions))
     if (seems(stacked, /\{[^|]+\|.+\}/)) for (const half of halves) half.stacked = stacked;
-  }
   return { pupil, marker };
 }
