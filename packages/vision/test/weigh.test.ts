@@ -78,6 +78,18 @@ describe('colour behind words', () => {
     expect(highlighted([[100, BLUE, [0, 200, 80]], ...swipes], 100)).toBe(false);
   });
 
+  test.each([
+    ['a cross in red pen', [230, 150, 150], [185, 40, 0]],
+    ['a thin red word', [220, 183, 179], [0, 100, 0]],
+  ])('is no highlighter where it is %s', (_, colour, answer) => {
+    expect(highlighted([[100, colour, answer], ...swipes], 100)).toBe(false);
+  });
+
+  test('is not highlighter on the word of a fill that the network only suspects', () => {
+    const fills = swipes.map(([left]) => [left, YELLOW, [0, 0, 60]]);
+    expect(highlighted([[100, PALE_BLUE, [0, 0, 0]], ...fills], 100)).toBe(false);
+  });
+
   test('takes in the black print beside it, and leaves print of another colour', () => {
     const beside = (colour) =>
       highlighted(

@@ -1,12 +1,14 @@
 import { groupsIn } from '../image/blobs.ts';
 import { sum, without } from '../lists.ts';
-import { cellOf, HIGHLIGHTER, LIKELY, type Look, PRINT } from './network.ts';
+import { cellOf, HANDWRITING, HIGHLIGHTER, LIKELY, type Look, PRINT } from './network.ts';
 
 /** A highlighter lets at least this much of one colour through, and at least `LEAST_CHROMA` less of another. */
 const LEAST_LIGHT = 170;
 const LEAST_CHROMA = 18;
 const OWN_CHROMA = 50;
 const SUSPECTED = 40;
+/** Thin coloured strokes are mostly pale edge, so colour that is not suspected is ink if a third of it seems so. */
+const MOST_INKED = 85;
 /** How far a swipe's soft edge, and the print under it, reach from its colour. */
 const BLEED_PX = 7;
 /** Swipes over about ten characters show that the pupil had a highlighter in hand. */
@@ -34,22 +36,22 @@ function markSwipe({ page: { data, width }, ink }: Look, patch: Int32Array, swip
   }
 }
 
-/** What the network made of a patch of colour. A wash is colour that is not print itself, as an icon or a red word is. */
+/** What the network made of a patch of colour. A wash is no ink itself, as an icon, a red word or a cross is. */
 function judge(look: Look, pixels: Int32Array) {
   const [{ data }, { printLine, writtenLine, figure, table }] = [look.ink, look.maps];
-  let [print, highlighter, printed, written, drawn, tabled] = [0, 0, 0, 0, 0, 0];
+  let [inked, highlighter, printed, written, drawn, tabled] = [0, 0, 0, 0, 0, 0];
   for (const at of pixels) {
     const cell = cellOf(look, at);
-    print += data[at * 3 + PRINT]!;
+    inked += data[at * 3 + PRINT]! + data[at * 3 + HANDWRITING]!;
     highlighter += data[at * 3 + HIGHLIGHTER]!;
     printed += printLine.data[cell]!;
     written += writtenLine.data[cell]!;
     drawn += figure.data[cell]!;
     tabled += table.data[cell]!;
   }
-  const isWash = print < LIKELY * pixels.length && drawn <= printed + written;
-  const isBehindWords = printed - drawn - tabled > ON_A_LINE * pixels.length;
-  return { pixels, isWash, isSuspected: highlighter > SUSPECTED * pixels.length, isBehindWords };
+  const [isSuspected, isPlain] = [highlighter > SUSPECTED * pixels.length, highlighter > LIKELY * pixels.length];
+  const isWash = inked < (isSuspected ? LIKELY : MOST_INKED) * pixels.length && drawn <= printed + written;
+  return { pixels, isWash, isSuspected, isPlain, isBehindWords: printed - drawn - tabled > ON_A_LINE * pixels.length };
 }
 
 /**
@@ -67,10 +69,10 @@ export function settleHighlights(look: Look): void {
   const patches = groupsIn(coloured, width, BLEED_PX ** 2 + 1).map((pixels) => judge(look, pixels));
   for (const { pixels } of patches) for (const at of pixels) ink.data[at * 3 + HIGHLIGHTER] = 0;
   const washes = patches.filter(({ isWash }) => isWash);
-  const plain = washes.filter(({ isSuspected }) => isSuspected);
-  for (const { pixels } of plain) markSwipe(look, pixels, swiped);
-  if (sum(plain, ({ pixels }) => pixels.length) < IN_USE_PIXELS) return;
-  for (const { pixels, isBehindWords } of without(washes, plain)) {
+  const suspected = washes.filter(({ isSuspected }) => isSuspected);
+  for (const { pixels } of suspected) markSwipe(look, pixels, swiped);
+  if (sum(suspected, ({ isPlain, pixels }) => (isPlain ? pixels.length : 0)) < IN_USE_PIXELS) return;
+  for (const { pixels, isBehindWords } of without(washes, suspected)) {
     if (isBehindWords || pixels.some((at) => ink.data[at * 3 + HIGHLIGHTER])) markSwipe(look, pixels, swiped);
   }
 }
