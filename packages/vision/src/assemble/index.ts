@@ -17,7 +17,7 @@ import { copiedSection, sectionOf } from './sections.ts';
 import type { Page } from './types.ts';
 
 /** All that was found and read on a page. */
-interface Contents extends Omit<Regions, 'markerLines'> {
+interface Contents extends Pick<Regions, 'figures' | 'tables' | 'marks'> {
   size: Size;
   textHeightPx: number;
   lines: TextLine[];
@@ -43,9 +43,7 @@ export function assemble(contents: Contents): Page {
   const page = { ...furniture, facing, isPrinted, rows: rows.flat(), figures };
 
   if (!isPrinted && isExerciseBook(body, writing)) {
-    const { printLines, printStrays, pupilLines, pupilStrays } = contents;
-    const strokes = [...printLines, ...pupilLines].flatMap(({ blobs }) => blobs).concat(printStrays, pupilStrays);
-    const copied = copiedParts(writing, strokes);
+    const copied = copiedParts(writing);
     const targets = copied.map((part) => ({ part, room: [extentOf(part)], spaces: [], numbers: [] }));
     giveFeedback(shareRemarks(targets, marks, writing, textHeightPx), textHeightPx);
     return { ...page, sections: [copiedSection(copied)] };

@@ -1,4 +1,3 @@
-import { isLevelStroke } from '../assemble/answers/sentences.ts';
 import type { Page, Part } from '../assemble/types.ts';
 import type { Blob } from '../image/blobs.ts';
 import type { Raster } from '../image/raster.ts';
@@ -50,9 +49,9 @@ export function inkToKeep(page: Page, regions: Regions): Ink[] {
     [rect, answer?.rect ?? rect].flatMap((it) => centredIn(it, written)),
   );
   // Handwriting slants and crowds, so round the answer in a gap it is kept stroke by stroke.
-  const answerIn = (filling: Rect): Blob[] => centredIn(filling, strokes).filter((stroke) => !isLevelStroke(stroke));
+  const strokesIn = (rect: Rect): Blob[] => centredIn(rect, strokes);
   const askedIn = ({ rect, fillings }: Part): Ink[] =>
-    fillings ? without(centredIn(rect, strokes), fillings.flatMap(answerIn)) : [rect];
+    fillings ? without(strokesIn(rect), fillings.flatMap(strokesIn)) : [rect];
   return [...reclaimed, ...parts.flatMap(askedIn), ...without(written, understood)];
 }
 

@@ -57,14 +57,13 @@ export const flatPage = (paddingPx = 0) => ({
   toPhoto: ({ x, y }) => ({ x: (x - paddingPx) / size.width, y: y / size.height }),
 });
 
-export const regionsOf = (pupilLines) => ({ printLines: [], printStrays: [], pupilLines, pupilStrays: [] });
+export const regionsOf = (pupilLines) => ({ printLines: [], pupilLines, pupilStrays: [] });
 
 export function treeOf(lines, { pupil = [], marker = [], ...found } = {}) {
   return assemble({
     size,
     textHeightPx: EM,
     lines,
-    ...regionsOf(pupil),
     figures: [],
     tables: [],
     marks: [],

@@ -12,7 +12,7 @@ import type { Answer, Part, Row } from '../types.ts';
 import { spell } from '../words.ts';
 import { bestOf, doubted, isLegible, NO_FEEDBACK } from './answer.ts';
 import { copiedProblems } from './problems.ts';
-import { copiedSentences, isAbreast } from './sentences.ts';
+import { copiedSentences } from './sentences.ts';
 import { answerBeside, answerOfSteps } from './working.ts';
 
 /** A line of an exercise book, with its number taken off its text. */
@@ -116,11 +116,9 @@ function copiedSums(pupil: readonly WrittenLine[]): Part[] {
   });
 }
 
-/** `strokes` is the page's ink, among which are any underlines. */
-export function copiedParts({ pupil }: Pick<Writing, 'pupil'>, strokes: readonly Rect[] = []): Part[] {
+export function copiedParts({ pupil }: Pick<Writing, 'pupil'>): Part[] {
   const { problems, rest } = copiedProblems(pupil);
-  const inOrder = rest.toSorted((a, b) => (isAbreast(a, b) ? a.left - b.left : a.top - b.top));
-  const { sentences, others } = copiedSentences(inOrder, strokes);
+  const { sentences, others } = copiedSentences(rest);
   return [...copiedSums(others), ...sentences, ...problems];
 }
 

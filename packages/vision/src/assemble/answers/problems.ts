@@ -1,5 +1,5 @@
 import { labelAt } from '@notebook/marking';
-import { centreY, heightOf, overlapX, unite } from '../../image/rects.ts';
+import { centreY, distanceBetween, heightOf, overlapX, unite } from '../../image/rects.ts';
 import { without } from '../../lists.ts';
 import type { WrittenLine } from '../../read/writing/index.ts';
 import type { Part } from '../types.ts';
@@ -10,10 +10,12 @@ import { freeAnswer } from './free-answer.ts';
 type Finder = (above: WrittenLine[], below: WrittenLine[]) => { asked: WrittenLine[]; answered: WrittenLine[] };
 
 const wordsOf = ({ words }: WrittenLine): string => words?.text ?? '';
-const isProse = (line: WrittenLine): boolean => /^[^=解][^=]*$/.test(wordsOf(line));
-/** A child's 答 is often read as 等 or 签. */
-const concludes = (line: WrittenLine): boolean => /^(?:答|[等签][:：])/.test(wordsOf(line));
-const asks = (line: WrittenLine): boolean => /[?？]$/.test(wordsOf(line));
+const mathsOf = (line?: WrittenLine): string => line?.readings[0]?.text ?? '';
+/** An equals sign makes a line working, unless the line gives or asks something. */
+const isProse = (line: WrittenLine): boolean => /^(?!解)(?:[^=]+$|.*(?:已知|[求?？]))/.test(wordsOf(line));
+/** A child's 答 is often read as 等 or 签. A question may itself speak of answering. */
+const concludes = (line: WrittenLine): boolean => /^(?:答(?![对错题]|.*[?？])|[等签][:：])/.test(wordsOf(line));
+const asksHowMuch = (line: WrittenLine): boolean => /[多几][^吗]*[?？]$/.test(wordsOf(line));
 const numbersIn = (text: string): string[] => text.match(/\d+(?:\.\d+)?/g) ?? [];
 
 /** The prose that ends some lines, back to its number. */
@@ -32,17 +34,25 @@ const byConclusion: Finder = (above, below) => {
   return { asked: proseEnding(above), answered: [...working, ...sentence] };
 };
 
-/** A sum under a question may be the next question. Working uses the numbers that are given or already found. */
+/**
+ * A sum under a question may be the next question, or an option. Working follows closely and comes to a result. Each
+ * step takes two numbers that are given or already found, and one of them for the first time.
+ */
 const byQuestion: Finder = (above, [question, ...below]) => {
   const [asked, answered] = [proseEnding([...above, question!]), [] as WrittenLine[]];
-  const known = numbersIn(asked.map(wordsOf).join(' '));
-  for (const line of below) {
-    const text = line.readings[0]?.text ?? '';
+  const words = asked.map(wordsOf).join(' ');
+  const label = labelAt(words);
+  const [known, spent] = [numbersIn(words.slice(label?.isSure ? label.length : 0)), [] as string[]];
+  for (const [at, line] of below.entries()) {
+    const text = mathsOf(line);
     const taken = numbersIn(text.replace(/=[^=]*$/, '')).filter((number) => known.includes(number));
-    const isStep = text.startsWith('=') ? answered.length > 0 : taken.length > 1;
-    if (!isStep || isProse(line) || labelAt(text)?.isSure) break;
+    const hasResult = /=./.test(text) || mathsOf(below[at + 1]).startsWith('=');
+    const isStep = text.startsWith('=') ? at > 0 : hasResult && taken.length > 1 && without(taken, spent).length > 0;
+    const isClose = distanceBetween(line, below[at - 1] ?? question!) < 2 * heightOf(line);
+    if (!isStep || !isClose || isProse(line) || labelAt(text)?.isSure) break;
     answered.push(line);
     known.push(...numbersIn(text));
+    spent.push(...taken);
   }
   return { asked, answered };
 };
@@ -61,6 +71,6 @@ export function copiedProblems(pupil: readonly WrittenLine[]): { problems: Part[
     return { ...question, number: '', instruction: '', answer: freeAnswer(answered), feedback: NO_FEEDBACK };
   }
   const concluded = rest.filter(concludes).flatMap((line) => problemAt(line, byConclusion));
-  const worked = rest.filter(asks).flatMap((line) => problemAt(line, byQuestion));
+  const worked = rest.filter(asksHowMuch).flatMap((line) => problemAt(line, byQuestion));
   return { problems: [...concluded, ...worked].sort((a, b) => a.rect.top - b.rect.top), rest };
 }
