@@ -1,7 +1,7 @@
 import type { Point, Size } from '@notebook/domain';
 import type { Raster } from '../image/raster.ts';
-import { sum } from '../lists.ts';
-import { type Drop, fitDrop, type Sheet, type Slope, type Stiffness } from './drop.ts';
+import { range, sum } from '../lists.ts';
+import { type Drop, fitDrop, type Slope, type Stiffness, type Surface } from './drop.ts';
 import { type Slice, slicesOf, uprightsIn } from './slices.ts';
 import { slopesOf } from './trails.ts';
 
@@ -15,11 +15,12 @@ const ROUNDS = [
   { reach: 12, slack: 0.2, tolerances: [0.03, 0.03] },
 ];
 /** A correction must move the usual place on a line, or on an upright, this far to be worth its blur. */
-const LEAST_SHIFT = { lines: 0.03, uprights: 0.12 };
+const LEAST_SHIFT = { lines: 0.04, uprights: 0.12 };
 /** Some bend always lines a few marks up by chance: this far for one slope, and less far the more there are. */
 const CHANCE_SHIFT = 0.35;
 /** As a share of the page's longer side. */
 const MOST_SHIFT = 0.28;
+const RIM_STEPS = 16;
 
 /** From a place on the straightened page to where it lay before. */
 export type Bend = (point: Point) => Point;
@@ -36,7 +37,7 @@ export function unbend(bend: Bend, point: Point): Point {
 }
 
 export const rimOf = ({ width, height }: Size): Point[] =>
-  [0, 0.25, 0.5, 0.75, 1].flatMap((share) => [0, height].map((y) => ({ x: share * width, y })));
+  range(0, RIM_STEPS + 1).flatMap((step) => [0, height].map((y) => ({ x: (step * width) / RIM_STEPS, y })));
 
 /** A few marks in one corner can suggest a bend that folds the rest of the page over, or stretches it far. */
 function isGentle(bend: Bend, size: Size): boolean {
@@ -48,12 +49,12 @@ function isGentle(bend: Bend, size: Size): boolean {
 }
 
 /** The drop of the lines that some slices lie on, and how far beyond chance it moves them from those expected. */
-function follow(slices: readonly Slice[], sheet: Sheet): { drop: Drop; expected: Drop; shift: number } {
-  const expected: Drop = (x) => sheet.expected * (x - sheet.width / 2);
+function follow(slices: readonly Slice[], surface: Surface): { drop: Drop; expected: Drop; shift: number } {
+  const expected: Drop = (x) => surface.expected * (x - surface.width / 2);
   let [drop, slopes] = [expected, [] as Slope[]];
   for (const { tolerances, ...search } of ROUNDS) {
     slopes = slopesOf(slices, drop, search);
-    for (const tolerance of tolerances) drop = fitDrop(slopes, sheet, drop, tolerance);
+    for (const tolerance of tolerances) drop = fitDrop(slopes, surface, drop, tolerance);
   }
   const moved = sum(slopes, ({ x, y, weight }) => weight * (drop(x, y) - expected(x, y)) ** 2);
   return {

@@ -44,33 +44,36 @@ function solve(matrix: Float64Array, values: Float64Array, band: number): Float6
   return values;
 }
 
-/** Sums a grid of slopes along its rows. Past the page, lines run straight on. */
+/** Sums a grid of slopes along its rows, a character at a time. Past the page, lines run straight on. */
 function dropOf(grid: Float64Array, across: number, down: number, { width, height }: Size): Drop {
-  const rows = down + 1;
-  const totals = new Float64Array(grid.length);
-  for (let at = rows; at < grid.length; at++) totals[at] = totals[at - rows]! + (grid[at - rows]! + grid[at]!) / 2;
-  const fromLeft = (x: number, row: number): number => {
-    const column = clamp(Math.floor((x * across) / width), 0, across - 1);
-    const [at, past] = [column * rows + row, (x * across) / width - column];
-    const curve = (grid[at + rows]! - grid[at]!) * clamp(past) * (past - clamp(past) / 2);
-    return ((totals[at]! + grid[at]! * past + curve) * width) / across;
-  };
-  const middles = Array.from({ length: rows }, (_, row) => fromLeft(width / 2, row));
+  const [rows, steps] = [down + 1, 2 * Math.ceil(width / 2)];
+  const totals = new Float64Array((steps + 1) * rows);
+  for (let at = 0; at < steps * rows; at++) {
+    const place = ((Math.floor(at / rows) + 0.5) * across) / steps;
+    const [cell, past] = [Math.floor(place) * rows + (at % rows), place % 1];
+    totals[at + rows] = totals[at]! + ((grid[cell]! * (1 - past) + grid[cell + rows]! * past) * width) / steps;
+  }
+  const middles = totals.slice((steps / 2) * rows);
+  const drops = totals.map((total, at) => total - middles[at % rows]!);
   return (x, y) => {
-    const row = clamp(Math.floor((y * down) / height), 0, down - 1);
-    const past = (y * down) / height - row;
-    return (fromLeft(x, row) - middles[row]!) * (1 - past) + (fromLeft(x, row + 1) - middles[row + 1]!) * past;
+    const step = Math.max(0, Math.min(steps - 1, ((x * steps) / width) | 0));
+    const row = Math.max(0, Math.min(down - 1, ((y * down) / height) | 0));
+    const at = step * rows + row;
+    const past = (x * steps) / width - step;
+    const above = drops[at]! + (drops[at + rows]! - drops[at]!) * past;
+    const below = drops[at + 1]! + (drops[at + 1 + rows]! - drops[at + 1]!) * past;
+    return above + (below - above) * ((y * down) / height - row);
   };
 }
 
-/** The sheet that a drop is fitted to, and its slope where nothing says otherwise. */
-export type Sheet = Size & Stiffness & { expected: number };
+/** The surface that a drop is fitted to, and its slope where nothing says otherwise. */
+export type Surface = Size & Stiffness & { expected: number };
 
 /** Least squares, in which a slope that strays from the drop `soFar` by more than `tolerance` has little say. */
-export function fitDrop(slopes: readonly Slope[], sheet: Sheet, soFar: Drop, tolerance: number): Drop {
-  const across = clamp(Math.round(sheet.width / sheet.cell.width), 1, MOST_CELLS.across);
-  const down = clamp(Math.round(sheet.height / sheet.cell.height), 1, MOST_CELLS.down);
-  const [wide, high, rows] = [sheet.width / across, sheet.height / down, down + 1];
+export function fitDrop(slopes: readonly Slope[], surface: Surface, soFar: Drop, tolerance: number): Drop {
+  const across = clamp(Math.round(surface.width / surface.cell.width), 1, MOST_CELLS.across);
+  const down = clamp(Math.round(surface.height / surface.cell.height), 1, MOST_CELLS.down);
+  const [wide, high, rows] = [surface.width / across, surface.height / down, down + 1];
   const count = (across + 1) * rows;
   const [matrix, values, corners] = [new Float64Array(count * count), new Float64Array(count), [0, 1, rows, rows + 1]];
   /** Asks that some slopes of the grid, each times its share, add up to `total`. */
@@ -84,11 +87,11 @@ export function fitDrop(slopes: readonly Slope[], sheet: Sheet, soFar: Drop, tol
   };
   for (let at = 0; at < count; at++) {
     const [hasRight, below] = [at + rows < count, down - (at % rows)];
-    ask(sheet.tilt / count, at, [0], [1], sheet.expected);
-    if (hasRight) ask(sheet.curl / wide / rows, at, [0, rows], [1, -1]);
-    if (below > 0) ask(sheet.fan / high / (across + 1), at, [0, 1], [1, -1]);
-    if (below > 0 && hasRight) ask(sheet.twist / wide / high, at, corners, [1, -1, -1, 1]);
-    if (below > 1) ask((sheet.buckle * wide) / high ** 3, at, [0, 1, 2], [1, -2, 1]);
+    ask(surface.tilt / count, at, [0], [1], surface.expected);
+    if (hasRight) ask(surface.curl / wide / rows, at, [0, rows], [1, -1]);
+    if (below > 0) ask(surface.fan / high / (across + 1), at, [0, 1], [1, -1]);
+    if (below > 0 && hasRight) ask(surface.twist / wide / high, at, corners, [1, -1, -1, 1]);
+    if (below > 1) ask((surface.buckle * wide) / high ** 3, at, [0, 1, 2], [1, -2, 1]);
   }
   for (const { x, y, slope, weight } of slopes) {
     const [column, row] = [clamp(Math.floor(x / wide), 0, across - 1), clamp(Math.floor(y / high), 0, down - 1)];
@@ -97,5 +100,5 @@ export function fitDrop(slopes: readonly Slope[], sheet: Sheet, soFar: Drop, tol
     const shares = [(1 - a) * (1 - b), (1 - a) * b, a * (1 - b), a * b];
     ask(weight / (1 + stray * stray), column * rows + row, corners, shares, slope);
   }
-  return dropOf(solve(matrix, values, rows + 1), across, down, sheet);
+  return dropOf(solve(matrix, values, rows + 1), across, down, surface);
 }

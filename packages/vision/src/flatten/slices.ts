@@ -1,10 +1,9 @@
 import type { Point } from '@notebook/domain';
-import { close, dilate } from '../image/morphology.ts';
 import type { Raster } from '../image/raster.ts';
 
 const SAMPLES_PER_STRIP = 10;
 /** A row is inked if it is this many greys darker than the paper, and this dark beside the darkest row near it. */
-const INKED = { greys: 12, share: 0.2, within: 0.7 };
+const INKED = { greys: 12, share: 0.2 };
 /** Lengths are in characters. The strokes of one character lie no further apart than this. */
 const WIDEST_GAP = 0.15;
 const THICKEST_RULE = 0.35;
@@ -19,7 +18,7 @@ export interface Slice extends Point {
 type Way = 'across' | 'down';
 
 /** The mean light of each row of a strip, in which even a pale, dotted rule shows. */
-function profileOf({ data, width, height }: Raster, strip: number, emPx: number, way: Way): Raster {
+function profileOf({ data, width, height }: Raster, strip: number, emPx: number, way: Way): Uint8Array {
   const [depth, along, across] = way === 'across' ? [height, 1, width] : [width, width, 1];
   const [light, step] = [new Uint8Array(depth), Math.ceil(emPx / SAMPLES_PER_STRIP)];
   const samples = Math.ceil(emPx / step);
@@ -28,19 +27,41 @@ function profileOf({ data, width, height }: Raster, strip: number, emPx: number,
     for (let i = 0; i < samples; i++) total += data[first + i * step * along]!;
     light[y] = total / samples;
   }
-  return { data: light, width: depth, height: 1, channels: 1 };
+  return light;
 }
 
-/** Strip by strip, from the top down. Fills and upright rules darken many rows alike, and so count as paper. */
+/**
+ * For each block of rows, the light below which a row is inked. Paper has to show on both sides of it, so a fill or
+ * an upright rule, which darkens many rows alike, counts as paper.
+ */
+function thresholdsOf(light: Uint8Array, blockPx: number): Float32Array {
+  const blocks = Math.ceil(light.length / blockPx);
+  // Two spare blocks at each end.
+  const [most, least] = [new Uint8Array(blocks + 4), new Uint8Array(blocks + 4).fill(255)];
+  for (let y = 0; y < light.length; y++) {
+    const at = 2 + ((y / blockPx) | 0);
+    most[at] = Math.max(most[at]!, light[y]!);
+    least[at] = Math.min(least[at]!, light[y]!);
+  }
+  return new Float32Array(blocks).map((_, at) => {
+    const paper = Math.max(
+      most[at + 2]!,
+      Math.min(Math.max(most[at]!, most[at + 1]!), Math.max(most[at + 3]!, most[at + 4]!)),
+    );
+    const darkest = Math.min(least[at + 1]!, least[at + 2]!, least[at + 3]!);
+    return paper - Math.max(INKED.greys, INKED.share * (paper - darkest));
+  });
+}
+
+/** Strip by strip, from the top down. */
 export function slicesOf(grey: Raster, emPx: number, way: Way): Slice[] {
   const slices: Slice[] = [];
+  const blockPx = Math.ceil(emPx / 2);
   for (let strip = 0; (strip + 1) * emPx <= (way === 'across' ? grey.width : grey.height); strip++) {
-    const profile = profileOf(grey, strip, emPx, way);
-    const ink = close(profile, emPx).data;
-    for (let y = 0; y < ink.length; y++) ink[y]! -= profile.data[y]!;
-    const darkest = dilate({ ...profile, data: ink }, Math.ceil(INKED.within * emPx)).data;
-    for (let y = 0, top = -1, bottom = 0; y < ink.length; y++) {
-      if (ink[y]! > Math.max(INKED.greys, INKED.share * darkest[y]!)) {
+    const light = profileOf(grey, strip, emPx, way);
+    const thresholds = thresholdsOf(light, blockPx);
+    for (let y = 0, top = -1, bottom = 0; y < light.length; y++) {
+      if (light[y]! < thresholds[(y / blockPx) | 0]!) {
         if (top < 0) top = y;
         bottom = y + 1;
       } else if (top >= 0 && y - bottom >= WIDEST_GAP * emPx) {
@@ -52,11 +73,10 @@ export function slicesOf(grey: Raster, emPx: number, way: Way): Slice[] {
   return slices;
 }
 
-/** Of the slices down a page, those that stand upright in print: rules, columns of signs, and where lines begin. */
+/** Of the slices down a page, the left edges that stand upright in print: of rules, of signs, and where lines begin. */
 export const uprightsIn = (slices: readonly Slice[]): Slice[] =>
-  slices.flatMap((slice, at) => {
-    if (slice.height < THICKEST_RULE) return slice;
-    const [{ x }, before, edge] = [slice, slices[at - 1], slice.y - slice.height / 2];
+  slices.flatMap(({ x, y, height }, at) => {
+    const [before, edge] = [slices[at - 1], y - height / 2];
     const margin = before?.x === x ? edge - before.y - before.height / 2 : edge;
-    return margin > NARROWEST_MARGIN ? { x, y: edge, height: 1 } : [];
+    return height < THICKEST_RULE || margin > NARROWEST_MARGIN ? { x, y: edge, height: 0 } : [];
   });

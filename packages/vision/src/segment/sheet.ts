@@ -2,7 +2,18 @@ import { type FlatPage, runsOut } from '../flatten/index.ts';
 import { type Blob, blobOf, groupsIn } from '../image/blobs.ts';
 import { dilate, erode } from '../image/morphology.ts';
 import { fill, type Raster } from '../image/raster.ts';
-import { centredIn, grow, heightOf, overlapX, type Rect, toBox, toRect, unite, widthOf } from '../image/rects.ts';
+import {
+  centredIn,
+  centreY,
+  grow,
+  heightOf,
+  overlapX,
+  type Rect,
+  toBox,
+  toRect,
+  unite,
+  widthOf,
+} from '../image/rects.ts';
 import { sum, without } from '../lists.ts';
 import type { Maps } from './types.ts';
 
@@ -21,14 +32,14 @@ const LEAST_SEEDED = 0.15;
  * A pen, a desk's grain and a facing page pass for figures too. The page's own have this share on its smooth paper,
  * or else beyond no more than a fold or a shadow: all but wholly, if they stand aside from its lines.
  */
-const ON_PAPER = { smooth: 0.5, folded: 0.75, aside: 0.95 };
+const ON_PAPER = { smooth: 0.7, folded: 0.75, aside: 0.95 };
 /** A line with this share amid such clutter is part of it. */
 const AMID_CLUTTER = 0.75;
 /** With less of the page than this for their paper, the lines were no lines. */
 const LEAST_PAPER = 0.1;
 
 /** Something that the network saw, in cells of the ground. */
-export type Thing = Blob & { kind: (typeof CONTENT)[number] };
+type Thing = Blob & { kind: (typeof CONTENT)[number] };
 
 /** Where a page lies on its ground. */
 export interface Sheet {
@@ -50,24 +61,33 @@ export function shareIn({ data }: Raster, { pixels }: Blob): number {
   return count / pixels.length;
 }
 
-/** Gives masks of the ground that can be reached from `seeds` without crossing a step in its light. */
-function reacherOf(ground: Raster): (seeds: readonly Rect[], mostStep: number) => Raster {
-  const [lightest, darkest] = [dilate(ground, 1).data, erode(ground, 1).data];
-  return (seeds, mostStep) => {
-    const [reached, smooth] = [maskOver(ground), maskOver(ground).data];
-    for (const seed of seeds) fill(reached, seed, 1);
-    const isSmooth = (i: number): boolean => darkest[i]! + 2 > (1 - mostStep) * lightest[i]!;
-    for (let at = 0; at < smooth.length; at++) smooth[at] = +(isSmooth(3 * at) && isSmooth(3 * at + 2));
-    const areas = groupsIn(smooth, ground.width).map((cells) => blobOf(cells, reached));
-    const seeded = areas.map((area) => shareIn(reached, area) * area.pixels.length);
-    const least = LEAST_SEEDED * Math.max(...seeded);
-    for (const area of areas.filter((_, i) => seeded[i]! > least)) mark(reached, area);
-    return reached;
-  };
+export function addTo({ data }: Raster, { pixels }: Blob): void {
+  for (let i = 0; i < pixels.length; i++) data[pixels[i]!] = 1;
 }
 
-export function mark({ data }: Raster, { pixels }: Blob): void {
-  for (let i = 0; i < pixels.length; i++) data[pixels[i]!] = 1;
+/** It clears `mask`. */
+export const areasOf = (mask: Raster): Blob[] => groupsIn(mask.data, mask.width).map((cells) => blobOf(cells, mask));
+
+/** The areas of the ground that no faint step in its light divides, and those that no plain one does. */
+function smoothIn(ground: Raster): Record<keyof typeof STEP, Blob[]> {
+  const [lightest, darkest] = [dilate(ground, 1).data, erode(ground, 1).data];
+  const [faint, plain] = [maskOver(ground), maskOver(ground)];
+  for (let at = 0, red = 0; red < darkest.length; at++, red += 3) {
+    const step = 1 - Math.min((darkest[red]! + 2) / lightest[red]!, (darkest[red + 2]! + 2) / lightest[red + 2]!);
+    faint.data[at] = +(step < STEP.faint);
+    plain.data[at] = +(step < STEP.plain);
+  }
+  return { faint: areasOf(faint), plain: areasOf(plain) };
+}
+
+/** A mask of `seeds` and of the areas that they lie on. */
+function reach(ground: Raster, areas: readonly Blob[], seeds: readonly Rect[]): Raster {
+  const reached = maskOver(ground);
+  for (const seed of seeds) fill(reached, seed, 1);
+  const seeded = areas.map((area) => shareIn(reached, area) * area.pixels.length);
+  const least = LEAST_SEEDED * Math.max(...seeded);
+  for (const area of areas.filter((_, i) => seeded[i]! > least)) addTo(reached, area);
+  return reached;
 }
 
 function thingsOn(ground: Raster, maps: Maps): Thing[] {
@@ -78,16 +98,16 @@ function thingsOn(ground: Raster, maps: Maps): Thing[] {
       const row = Math.floor((y * map.height) / height) * map.width;
       for (let x = 0.5; x < width; x++) mask.data[at++] = map.data[row + (((x * map.width) / width) | 0)]! >> 7;
     }
-    return groupsIn(mask.data, width).map((cells) => ({ ...blobOf(cells, mask), kind }));
+    return areasOf(mask).map((area) => ({ ...area, kind }));
   });
 }
 
-export const isLine = ({ kind }: Thing): boolean => kind.endsWith('Line');
+const isLine = ({ kind }: Thing): boolean => kind.endsWith('Line');
 const isLarge = (thing: Thing): boolean => widthOf(thing) > SMALLEST && (isLine(thing) || heightOf(thing) > SMALLEST);
 
 /** Null if the page has no lines to show where it lies. */
 export function findSheet(page: FlatPage, ground: Raster, maps: Maps): Sheet | null {
-  const [things, reach] = [thingsOn(ground, maps), reacherOf(ground)];
+  const [things, { faint, plain }] = [thingsOn(ground, maps), smoothIn(ground)];
   const isCut = (thing: Rect): boolean =>
     runsOut(page, grow(toRect(toBox(thing, ground), page.even), page.textHeightPx));
   const stubs = things.filter((thing) => widthOf(thing) < STUBS.longest * ground.width && isCut(thing));
@@ -96,24 +116,24 @@ export function findSheet(page: FlatPage, ground: Raster, maps: Maps): Sheet | n
   if (lines.length === 0) return null;
   const printed = lines.filter(({ kind }) => kind === 'printLine');
   const seeds = printed.length > 0 ? printed : lines;
-  const [smooth, folded, column] = [reach(seeds, STEP.faint), reach(seeds, STEP.plain), unite(seeds)];
+  const [smooth, folded, column] = [reach(ground, faint, seeds), reach(ground, plain, seeds), unite(seeds)];
   const isOnPaper = (thing: Thing): boolean => {
     if (shareIn(smooth, thing) > ON_PAPER.smooth) return true;
-    const isAside = overlapX(thing, column) < 0 || thing.bottom < column.top;
+    const isAside = overlapX(thing, column) < 0 || centreY(thing) < column.top;
     return isAside
       ? !isCut(thing) && shareIn(folded, thing) > ON_PAPER.aside
       : shareIn(folded, thing) > ON_PAPER.folded;
   };
   const clutter = maskOver(ground);
-  for (const thing of things) if (!isLine(thing) && isLarge(thing) && !isOnPaper(thing)) mark(clutter, thing);
-  const amid = dilate(clutter, SMALLEST);
+  for (const thing of things) if (!isLine(thing) && isLarge(thing) && !isOnPaper(thing)) addTo(clutter, thing);
+  const amid = clutter.data.includes(1) ? dilate(clutter, SMALLEST) : clutter;
   const isClear = (thing: Thing): boolean => shareIn(isLine(thing) ? amid : clutter, thing) < AMID_CLUTTER;
   const sure = whole.filter((thing) => isOnPaper(thing) && isClear(thing));
   const body = unite(sure.filter(isLarge));
+  if (widthOf(body) < 0) return null;
   const labels = sure.filter(({ kind }) => kind === 'printLine');
   const near = centredIn(grow(body, SMALLEST, MARGIN), things).filter(isClear);
-  if (widthOf(body) < 0) return null;
-  const paper = reach([grow(body, -MARGIN)], STEP.faint);
-  const paperCells = paper.data.reduce((count, cell) => count + cell, 0);
+  const paper = reach(ground, faint, [grow(body, -MARGIN)]);
+  const paperCells = sum(faint, (area) => shareIn(paper, area) * area.pixels.length);
   return paperCells > LEAST_PAPER * paper.data.length ? { own: [...labels, ...near], body, paper } : null;
 }

@@ -1,10 +1,10 @@
 import type { FlatPage } from '../flatten/index.ts';
-import { type Blob, blobOf, groupsIn } from '../image/blobs.ts';
+import type { Blob } from '../image/blobs.ts';
 import { dilate, erode } from '../image/morphology.ts';
 import { fill, forEachInkedRun, type Raster } from '../image/raster.ts';
 import { grow, overlapX, toBox, toRect, widthOf } from '../image/rects.ts';
 import { NEARLY_WHITE } from './network.ts';
-import { findSheet, isLine, MARGIN, mark, maskOver, type Sheet, SMALLEST, shareIn, type Thing } from './sheet.ts';
+import { addTo, areasOf, findSheet, MARGIN, maskOver, type Sheet, SMALLEST, shareIn } from './sheet.ts';
 import type { Layers, Maps } from './types.ts';
 
 /** In cells of the ground. A sheet's edge, a sliver of desk and a facing page's stubs keep this near the desk. */
@@ -47,7 +47,7 @@ function inkOn(ground: Raster, print: Raster): { pieces: Blob[]; solid: Raster }
     inked.data[at] = +(counts[at]! * across * down > COVERED.inked);
     solid.data[at] = +(counts[at]! * across * down > COVERED.solid);
   }
-  return { pieces: groupsIn(inked.data, ground.width).map((cells) => blobOf(cells, inked)), solid };
+  return { pieces: areasOf(inked), solid };
 }
 
 /** A mask of the ink that comes from the desk: what reaches in from it, or lies by it beside the page. */
@@ -61,18 +61,10 @@ function clutterOn(print: Raster, desk: Raster, kept: Raster, { body }: Sheet): 
     const isOuter = overlapX(piece, body) < (isJoined ? widthOf(piece) : -SMALLEST);
     const isEdge = isOuter && shareIn(rim, piece) > SHARE.rim;
     const isObject = isJoined && shareIn(solid, piece) > SHARE.solid;
-    if ((isEdge || isObject) && shareIn(own, piece) < SHARE.own) mark(clutter, piece);
+    if ((isEdge || isObject) && shareIn(own, piece) < SHARE.own) addTo(clutter, piece);
   }
   fill(clutter, grow(body, -MARGIN), 0);
   return dilate(clutter, 1);
-}
-
-function maskRound(things: readonly Thing[], ground: Raster): Raster {
-  const mask = maskOver(ground);
-  for (const thing of things)
-    if (isLine(thing)) mark(mask, thing);
-    else fill(mask, thing, 1);
-  return dilate(mask, MARGIN);
 }
 
 function fillUnder({ data, ...grid }: Raster, rasters: readonly Raster[], value: number): void {
@@ -89,10 +81,8 @@ function fillUnder({ data, ...grid }: Raster, rasters: readonly Raster[], value:
 export function clearSurround(page: FlatPage, { blank, print, pupil, marker }: Layers, maps: Maps): void {
   const sheet = page.ground && findSheet(page, page.ground, maps);
   if (!sheet) return;
-  const printed = maskRound(
-    sheet.own.filter(({ kind }) => kind !== 'writtenLine'),
-    sheet.paper,
-  );
+  const printed = maskOver(sheet.paper);
+  for (const thing of sheet.own) if (thing.kind !== 'writtenLine') fill(printed, grow(thing, MARGIN), 1);
   const cleared = deskRound(sheet, page);
   const clutter = clutterOn(print, cleared, printed, sheet);
   const { data } = cleared;
