@@ -5,12 +5,20 @@ import pLimit from 'p-limit';
 import type { VisionService } from '../ports/vision-service.ts';
 import type { PageMethod, VisionReply, VisionRequest } from './vision-messages.ts';
 
+/** Left to itself, glibc keeps what each thread has freed and what the largest page has needed: some 400 MB in all. */
+const ALLOCATOR = {
+  MALLOC_ARENA_MAX: '2',
+  MALLOC_MMAP_THRESHOLD_: '4000000',
+  MALLOC_TRIM_THRESHOLD_: '32000000',
+  // Memory that was handed back is then cheap to fetch again.
+  GLIBC_TUNABLES: 'glibc.malloc.hugetlb=1',
+};
+
 export function visionForkOptions(execArgv: readonly string[]): ForkOptions {
   return {
     // Pixels count towards V8's heap limit. From a small one it collects in full, and compiles again, many times a page.
     execArgv: ['--initial-old-space-size=128', ...execArgv],
-    // Otherwise glibc keeps each thread's freed memory apart, some 200 MB in all.
-    env: { MALLOC_ARENA_MAX: '2', ...process.env },
+    env: { ...ALLOCATOR, ...process.env },
     serialization: 'advanced',
   };
 }
