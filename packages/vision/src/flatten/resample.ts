@@ -48,22 +48,16 @@ function paint(photo: Raster, source: DataView, page: Raster, square: Square): v
   const downY = Math.round(((below.y - corner.y) * height * FINE) / SQUARE_PX) | 0;
   const firstX = Math.round((corner.x * width - 0.5) * FINE + (acrossX + downX) / 2) | 0;
   const firstY = Math.round((corner.y * height - 0.5) * FINE + (acrossY + downY) / 2) | 0;
-  const [red, green, blue, stride] = [gains[0]!, gains[1]!, gains[2]!, width * 3];
+  const [red, green, blue] = [gains[0]!, gains[1]!, gains[2]!];
+  const columns = Math.min(SQUARE_PX, page.width - left);
   for (let row = 0; row < SQUARE_PX && top + row < page.height; row++) {
-    let fineX = (firstX + Math.imul(row, downX)) | 0;
-    let fineY = (firstY + Math.imul(row, downY)) | 0;
-    let to = (((top + row) * page.width + left) * 3) | 0;
-    for (const end = to + 3 * Math.min(SQUARE_PX, page.width - left); to < end; to = (to + 3) | 0) {
-      const x = fineX >> (FINE_BITS - 8);
-      const y = fineY >> (FINE_BITS - 8);
-      if ((x | y) >= 0 && x >> 8 < width - 2 && y >> 8 < height - 1) {
-        const at = (Math.imul(y >> 8, stride) + Math.imul(x >> 8, 3)) | 0;
-        const upper = mix(source.getInt32(at, true), source.getInt32((at + 3) | 0, true), x & 255);
-        const lower = mix(
-          source.getInt32((at + stride) | 0, true),
-          source.getInt32((at + stride + 3) | 0, true),
-          x & 255,
-        );
+    for (let column = 0, to = ((top + row) * page.width + left) * 3; column < columns; column++, to += 3) {
+      const x = (firstX + Math.imul(row, downX) + Math.imul(column, acrossX)) >> (FINE_BITS - 8);
+      const y = (firstY + Math.imul(row, downY) + Math.imul(column, acrossY)) >> (FINE_BITS - 8);
+      if (x >= 0 && y >= 0 && x >> 8 < width - 2 && y >> 8 < height - 1) {
+        const at = ((y >> 8) * width + (x >> 8)) * 3;
+        const upper = mix(source.getInt32(at, true), source.getInt32(at + 3, true), x & 255);
+        const lower = mix(source.getInt32(at + width * 3, true), source.getInt32(at + width * 3 + 3, true), x & 255);
         const pixel = mix(upper, lower, y & 255);
         target[to] = lit(pixel & 255, red, black);
         target[to + 1] = lit((pixel >> 8) & 255, green, black);
@@ -71,8 +65,6 @@ function paint(photo: Raster, source: DataView, page: Raster, square: Square): v
       } else if (x >= -256 && y >= -256 && x >> 8 < width && y >> 8 < height) {
         for (let c = 0; c < 3; c++) target[to + c] = lit(valueAt(photo, x / 256, y / 256, c), gains[c]!, black);
       }
-      fineX = (fineX + acrossX) | 0;
-      fineY = (fineY + acrossY) | 0;
     }
   }
 }
