@@ -71,10 +71,9 @@ const PUNCTUATION = /[\s;:.。!?、"'()[\]~·…★☆●◆|/-]/g;
 
 /** A clause with a semicolon for each character that some pattern matches. The matches may overlap. */
 function masked(clause: string, ...patterns: RegExp[]): string {
-  const characters = clause.split('');
-  for (const pattern of patterns)
-    for (const { 0: known, index } of clause.matchAll(pattern)) characters.fill(';', index, index + known.length);
-  return characters.join('');
+  // `matchAll` would copy these long patterns, and a copy often has to be compiled again.
+  const masks = patterns.map((pattern) => clause.replace(pattern, (known) => ';'.repeat(known.length)));
+  return clause.replace(/./gs, (character, at: number) => (masks.some((mask) => mask[at] === ';') ? ';' : character));
 }
 
 const isTitle = (clause: string): boolean =>

@@ -63,17 +63,17 @@ export class Doubts {
   }
 
   /** Sways each pixel by its group, unless that is -1. `swayOf` is given how much of it is surely written and printed. */
-  vote(groupOf: (index: number) => number, count: number, swayOf: (written: number, printed: number) => number): void {
+  vote(groups: Int32Array, count: number, swayOf: (written: number, printed: number) => number): void {
     const { odds } = this;
-    const [groups, written, printed] = [new Int32Array(odds.length), new Float32Array(count), new Float32Array(count)];
+    const [written, printed] = [new Float32Array(count), new Float32Array(count)];
     for (let i = 0; i < odds.length; i++) {
+      if (groups[i]! < 0) continue;
       const print = 1 / (1 + odds[i]!);
-      groups[i] = groupOf(i);
       written[groups[i]!]! += (1 - print) * (1 - print);
       printed[groups[i]!]! += print * print;
     }
     const sways = written.map((votes, group) => swayOf(votes, printed[group]!));
-    for (let i = 0; i < odds.length; i++) odds[i]! *= sways[groups[i]!] ?? 1;
+    for (let i = 0; i < odds.length; i++) if (groups[i]! >= 0) odds[i]! *= sways[groups[i]!]!;
   }
 
   settle(): void {

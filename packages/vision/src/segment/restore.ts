@@ -33,11 +33,8 @@ function withHalo({ ink, inked }: Look): Raster {
   return { ...ink, data: widened };
 }
 
-/** The RGB darkness of the paper, coarsely. Ink is made transparent, so blurring fills it in from around it. */
-function tintOf({ data, width, height }: Raster, ink: Uint8Array): Promise<Raster> {
-  const gridOf = (px: number) => ({ width: Math.ceil(width / px), height: Math.ceil(height / px) });
-  const raw = { ...gridOf(TINT.samplePx), channels: 4 as const };
-  const samples = new Uint8Array(raw.width * raw.height * 4);
+/** Fills `samples` with the RGBA darkness of every few pixels. Ink stays transparent. */
+function samplePaper(samples: Uint8Array, { data, width, height }: Raster, ink: Uint8Array): void {
   const [across, down] = [HALO_PX * 3, HALO_PX * width * 3];
   for (let y = 0, to = 0; y < height; y += TINT.samplePx) {
     for (let at = y * width * 3; at < (y + 1) * width * 3; at += TINT.samplePx * 3, to += 4) {
@@ -49,6 +46,14 @@ function tintOf({ data, width, height }: Raster, ink: Uint8Array): Promise<Raste
       samples[to + 3] = 255;
     }
   }
+}
+
+/** The RGB darkness of the paper, coarsely. Blurring fills it in where ink lay. */
+function tintOf(page: Raster, ink: Uint8Array): Promise<Raster> {
+  const gridOf = (px: number) => ({ width: Math.ceil(page.width / px), height: Math.ceil(page.height / px) });
+  const raw = { ...gridOf(TINT.samplePx), channels: 4 as const };
+  const samples = new Uint8Array(raw.width * raw.height * 4);
+  samplePaper(samples, page, ink);
   const cells = sharp(samples, { raw }).resize({ ...gridOf(TINT.cellPx), fit: 'fill', kernel: 'linear' });
   return toRaster(cells.blur(TINT.blurCells).removeAlpha(), 3);
 }

@@ -44,10 +44,19 @@ function heedMaps({ pixels, odds }: Doubts, look: Look): void {
 /** If nearly all of a page's blue or pale grey is handwriting, so is the rest. */
 function voteByShade(doubts: Doubts, { page: { width } }: Look): void {
   const { darkness, pixels, pens, pageOdds } = doubts;
-  const core = (at: number): number =>
-    Math.max(darkness[at]!, darkness[at - 1]!, darkness[at + 1]!, darkness[at - width]!, darkness[at + width]!);
-  const shadeOf = (i: number): number => pens[i]! * SHADES + ((core(pixels[i]!) * SHADES) >> 8);
-  doubts.vote(shadeOf, PENS * SHADES, (written, printed) => {
+  const shades = new Int32Array(pixels.length);
+  for (let i = 0; i < pixels.length; i++) {
+    const at = pixels[i]!;
+    const core = Math.max(
+      darkness[at]!,
+      darkness[at - 1]!,
+      darkness[at + 1]!,
+      darkness[at - width]!,
+      darkness[at + width]!,
+    );
+    shades[i] = pens[i]! * SHADES + ((core * SHADES) >> 8);
+  }
+  doubts.vote(shades, PENS * SHADES, (written, printed) => {
     const odds = (written / pageOdds + IMAGINED_VOTES) / (printed + IMAGINED_VOTES);
     // A black pen shares its shade with the print, so the shade of print says less.
     return odds ** (odds > 1 ? VOTE_WEIGHT : VOTE_WEIGHT / 3);
@@ -67,11 +76,14 @@ function voteByStroke(doubts: Doubts, look: Look): void {
   const groups = groupsIn(solid, width, STROKE.fewestPixels);
   for (const [index, stroke] of groups.entries()) for (const at of stroke) strokes[at] = index + 1;
   // A stroke's soft edge goes with it.
-  const strokeAt = (at: number): number =>
-    strokes[at] || strokes[at - 1] || strokes[at + 1] || strokes[at - width] || strokes[at + width]!;
+  const owners = new Int32Array(pixels.length);
+  for (let i = 0; i < pixels.length; i++) {
+    const at = pixels[i]!;
+    owners[i] = (strokes[at] || strokes[at - 1] || strokes[at + 1] || strokes[at - width] || strokes[at + width]!) - 1;
+  }
   // Bounded, so that a plain answer stays one where it touches a table, and above all print where it is written on.
   const swayOf = (written: number, printed: number) => Math.sqrt((written + printed / 100) / (printed + written / 10));
-  doubts.vote((i) => strokeAt(pixels[i]!) - 1, groups.length, swayOf);
+  doubts.vote(owners, groups.length, swayOf);
 }
 
 /** A few characters side by side are usually of one kind. The second grid lies across the seams of the first. */
@@ -79,10 +91,14 @@ function voteByRow(doubts: Doubts, { page: { width, height } }: Look, characterP
   const [across, down] = [RUN.width * characterPx, RUN.height * characterPx];
   const [columns, rows] = [Math.ceil(width / across) + 1, Math.ceil(height / down) + 1];
   const swayOf = (written: number, printed: number): number => ((written + 10) / (printed + 10)) ** (VOTE_WEIGHT / 2);
+  const [{ pixels, pens }, runs] = [doubts, new Int32Array(doubts.pixels.length)];
   for (const shift of [0, 0.5]) {
-    const runOf = (at: number): number =>
-      ((at / width / down + shift) | 0) * columns + (((at % width) / across + shift) | 0);
-    doubts.vote((i) => runOf(doubts.pixels[i]!) * PENS + doubts.pens[i]!, columns * rows * PENS, swayOf);
+    for (let i = 0; i < pixels.length; i++) {
+      const y = pixels[i]! / width;
+      const x = pixels[i]! - (y | 0) * width;
+      runs[i] = (((y / down + shift) | 0) * columns + ((x / across + shift) | 0)) * PENS + pens[i]!;
+    }
+    doubts.vote(runs, columns * rows * PENS, swayOf);
   }
 }
 

@@ -18,13 +18,14 @@ export function settleWriters({ pixels, pens, redness }: Doubts, { page: { width
   const red = { votes: 0, count: 0 };
   const other = { ...red };
   const strokes: { pixels: Int32Array; look: number; pen: typeof red }[] = [];
+  for (let i = 0; i < pixels.length; i++) tinges[pixels[i]!] = 100 * clamp(redness[i]!, -1, 1);
   // Red is taken apart from the rest first, since marks cross answers.
   for (const takesRed of [true, false]) {
-    pixels.forEach((at, i) => {
+    for (let i = 0; i < pixels.length; i++) {
+      const at = pixels[i]!;
       const isRed = pens[i] === RED || (redness[i]! > DULL_RED && byMarker[at]! > LIKELY);
       if (isRed === takesRed && ink.data[at * 3 + HANDWRITING]! > LIKELY / 2) mask[at] = 1;
-      tinges[at] = 100 * clamp(redness[i]!, -1, 1);
-    });
+    }
     for (const stroke of groupsIn(mask, width)) {
       const total = (values: Uint8Array | Int8Array): number => stroke.reduce((sum, at) => sum + values[at]!, 0);
       const [votes, redder] = [total(byMarker), Math.max(0, total(tinges) / stroke.length / 100 - DULL_RED)];
