@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { flattenPage, unflatten } from '../src/flatten/index.ts';
-import { dilate } from '../src/image/morphology.ts';
+import { dilate, erode } from '../src/image/morphology.ts';
 import { toRaster, toSharp } from '../src/image/raster.ts';
 import { openSeparator } from '../src/segment/separate.ts';
 import { keepInk } from '../src/use/blank.ts';
@@ -216,20 +216,22 @@ test('an empty page of any shape and shade gives white layers of its own size', 
   );
 });
 
-test('dilation gives each pixel the largest value in its square', () => {
+test('dilation gives each pixel the largest value in its square, and erosion the smallest', () => {
   const small = fc.integer({ min: 1, max: 12 });
   fc.assert(
     fc.property(
       small,
       small,
-      small,
+      fc.integer({ min: 1, max: 6 }),
       fc.uint8Array({ minLength: 144, maxLength: 144 }),
       (width, height, radius, bytes) => {
         const data = bytes.subarray(0, width * height);
         const apart = (a, b) =>
           Math.max(Math.abs((a % width) - (b % width)), Math.abs(Math.floor(a / width) - Math.floor(b / width)));
-        const expected = data.map((_, at) => Math.max(...data.filter((_, other) => apart(at, other) <= radius)));
-        expect(dilate({ data, width, height, channels: 1 }, radius).data).toEqual(expected);
+        const around = (at) => data.filter((_, other) => apart(at, other) <= radius);
+        const raster = { data, width, height, channels: 1 };
+        expect(dilate(raster, radius).data).toEqual(data.map((_, at) => Math.max(...around(at))));
+        expect(erode(raster, radius).data).toEqual(data.map((_, at) => Math.min(...around(at))));
       },
     ),
     { seed: 1, numRuns: 50 },

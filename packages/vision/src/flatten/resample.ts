@@ -82,24 +82,39 @@ function mix(first: number, second: number, share: number): number {
   return ((redAndBlue >> 8) & 0xff00ff) | ((green >> 8) & 0xff00);
 }
 
+const midway = (a: Point, b: Point): Point => ({ x: (a.x + b.x) / 2, y: (a.y + b.y) / 2 });
+
+/** The corners of the squares on the photo, row by row. A bend is slow to work out and gentle, so only every other is. */
+function* cornersOf({ width, toPhoto }: View): Generator<Point[], never> {
+  for (let y = 0, above: Point[] | undefined; ; y += 2 * SQUARE_PX) {
+    const row = [toPhoto({ x: 0, y })];
+    for (let x = 0; x < width; x += 2 * SQUARE_PX) {
+      const next = toPhoto({ x: x + 2 * SQUARE_PX, y });
+      row.push(midway(row.at(-1)!, next), next);
+    }
+    if (above) yield above.map((corner, at) => midway(corner, row[at]!));
+    yield row;
+    above = row;
+  }
+}
+
 /** A view of an RGB photo, evenly lit, on white paper. sharp has no warp but an affine one. */
-export function resample(photo: Raster, { width, height, toPhoto }: View, lighting: Omit<Lighting, 'ground'>): Raster {
-  const { samples, paper, gain, black } = lighting;
+export function resample(photo: Raster, view: View, lighting: Omit<Lighting, 'ground'>): Raster {
+  const [{ width, height }, { samples, paper, gain, black }] = [view, lighting];
   const page: Raster = { data: new Uint8Array(width * height * 3).fill(255), width, height, channels: 3 };
   const gains = new Int32Array(3);
   const source = new DataView(photo.data.buffer, photo.data.byteOffset, photo.data.length);
-  const corners: Point[] = [];
-  for (let top = -SQUARE_PX; top < height; top += SQUARE_PX) {
-    for (let i = 0, left = 0; left < width + SQUARE_PX; i++, left += SQUARE_PX) {
-      const [corner, right, below] = [corners[i], corners[i + 1], toPhoto({ x: left, y: top + SQUARE_PX })];
-      corners[i] = below;
-      if (!corner || !right) continue;
-      const x = ((right.x + below.x) * paper.width - 1) / 2;
-      const y = ((right.y + below.y) * paper.height - 1) / 2;
+  const rows = cornersOf(view);
+  for (let top = 0, upper = rows.next().value; top < height; top += SQUARE_PX) {
+    const lower = rows.next().value;
+    for (let i = 0, left = 0; left < width; i++, left += SQUARE_PX) {
+      const square = { left, top, corner: upper[i]!, right: upper[i + 1]!, below: lower[i]!, gains, black };
+      const x = ((square.right.x + square.below.x) * paper.width - 1) / 2;
+      const y = ((square.right.y + square.below.y) * paper.height - 1) / 2;
       for (let c = 0; c < 3; c++) gains[c] = Math.ceil((256 * gain) / valueAt(paper, x, y, c));
-      const square = { left, top, corner, right, below, gains, black };
       if (hasInk(samples, square)) paint(photo, source, page, square);
     }
+    upper = lower;
   }
   return page;
 }
