@@ -30,7 +30,8 @@ function along(data: Uint8Array, stride: number, length: number, radius: number,
 /** Each pixel becomes the largest within `radius`, channel by channel, or the smallest if `flip` is -1. */
 function spread({ data, width, height, channels }: Raster, radius: number, flip: 0 | -1): Raster {
   const across = along(data, channels, width * channels, radius, flip);
-  return { data: along(across, width * channels, data.length, radius, flip), width, height, channels };
+  const down = height > 1 ? along(across, width * channels, data.length, radius, flip) : across;
+  return { data: down, width, height, channels };
 }
 
 export const dilate = (raster: Raster, radius: number): Raster => spread(raster, radius, 0);
