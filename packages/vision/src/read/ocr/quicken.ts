@@ -6,7 +6,8 @@ export const OCR_HEIGHT_PX = 32;
 /** The few fields of `onnx.proto` that are changed. All others pass through unread. */
 const MODEL = protobuf
   .parse(`
-    message Model { optional Graph graph = 7; }
+    message Model { optional Graph graph = 7; repeated Opset opsets = 8; }
+    message Opset { optional string domain = 1; optional int32 version = 2; }
     message Graph { repeated Node nodes = 1; repeated Weights weights = 5; repeated Value inputs = 11;
                     repeated Value outputs = 12; repeated bytes innerShapes = 13; }
     message Node { repeated string inputs = 1; repeated string outputs = 2; optional string operator = 4;
@@ -26,12 +27,15 @@ const FEWEST_WEIGHTS = 96 * 128;
 /** With all eight bits in the weights, sums overflow on processors that lack VNNI. */
 const LARGEST_WEIGHT = 63;
 const LEAST_PROBABILITY = 1e-4;
+/** The versions of ONNX's operators that have `NonZero`, and give `ReduceMax` its axes as an attribute. */
+const THINNING_OPSETS = { least: 9, most: 17 };
 
 type Attribute = { name: string; number?: number; numbers: number[]; type: number };
 type Node = { operator: string; inputs: string[]; outputs: string[]; attributes: Attribute[]; domain?: string };
 type Weights = { name: string; dims: number[]; type: number; raw: Uint8Array };
 type Value = { name: string; type: { tensor: { type: number; shape?: { sides: { length?: number }[] } } } };
 type Graph = { nodes: Node[]; weights: Weights[]; inputs: Value[]; outputs: Value[]; innerShapes: [] };
+type Model = { graph: Graph; opsets: { domain: string; version: number }[] };
 
 function weightsOf(name: string, { length, buffer }: Float32Array): Weights {
   return { name, dims: [length], type: TYPES.float, raw: new Uint8Array(buffer) };
@@ -67,7 +71,7 @@ function takeBias({ operator, outputs: [output = ''] }: Node, columns: number, {
   const [next, ...others] = nodes.filter(({ inputs }) => inputs.includes(output));
   const shape = operator === 'Conv' ? `1,${columns},1,1` : `${columns}`;
   const bias = weights.find(({ name, dims }) => name === next?.inputs[1] && `${dims}` === shape);
-  if (!bias || next?.operator !== 'Add' || others.length > 0) return '';
+  if (!bias?.raw.length || next?.operator !== 'Add' || others.length > 0) return '';
   Object.assign(next, { operator: 'Identity', inputs: [output] });
   weights.push({ ...bias, name: `${output}/bias`, dims: [columns] });
   return `${output}/bias`;
@@ -92,10 +96,16 @@ function quantised(node: Node, graph: Graph): Node[] {
   return [channelsLast, product, nodeOf('Transpose', [to], output, { perm: [0, 3, 1, 2] })];
 }
 
-/** Few of the thousands of classes occur in a strip. The model then gives only the first and those, and a flag for each. */
-function thin(graph: Graph): void {
+/**
+ * Few of the thousands of classes occur in a strip. The model then gives only the first and those, and a flag for each.
+ * One that has other operators, or does not declare how many classes it has, keeps its single output.
+ */
+function thin({ graph, opsets }: Model): void {
   const { name, type } = graph.outputs[0]!;
-  const floors = new Float32Array(type.tensor.shape!.sides[2]!.length!).fill(LEAST_PROBABILITY).fill(-1, 0, 1);
+  const classes = type.tensor.shape?.sides[2]?.length;
+  const version = opsets.find(({ domain }) => !domain)?.version ?? 0;
+  if (!classes || version < THINNING_OPSETS.least || version > THINNING_OPSETS.most) return;
+  const floors = new Float32Array(classes).fill(LEAST_PROBABILITY).fill(-1, 0, 1);
   graph.weights.push(weightsOf('floors', floors));
   graph.nodes.push(
     nodeOf('ReduceMax', [name], 'peaks', { axes: [0, 1], keepdims: 0 }),
@@ -115,7 +125,7 @@ function thin(graph: Graph): void {
  */
 export function quickened(file: Uint8Array): Uint8Array {
   const model = MODEL.decode(Object.assign(protobuf.Reader.create(file), { discardUnknown: false }));
-  const { graph } = model as unknown as { graph: Graph };
+  const { graph, opsets } = model as unknown as Model;
   graph.innerShapes = [];
   // Where it knows the shapes, the runtime cancels the transpositions between two products.
   graph.inputs[0]!.type.tensor.shape = { sides: [{ length: 1 }, { length: 3 }, { length: OCR_HEIGHT_PX }, {}] };
@@ -124,6 +134,6 @@ export function quickened(file: Uint8Array): Uint8Array {
   if (kernel) kernel.numbers[0] = 2;
   graph.nodes = graph.nodes.flatMap((node) => quantised(node, graph));
   graph.weights = graph.weights.filter(({ name }) => graph.nodes.some(({ inputs }) => inputs.includes(name)));
-  thin(graph);
+  thin({ graph, opsets });
   return MODEL.encode(model).finish();
 }
