@@ -27,7 +27,9 @@ test('a model or an input that is refused fails its own call and no other', asyn
 
 test('an uncaught error during a run ends the process as any other does, with no abort', () => {
   const program = fileURLToPath(new URL('./support/failing-mid-run.ts', import.meta.url));
-  const { status, stderr } = spawnSync(process.execPath, ['--import', 'tsx', program], { encoding: 'utf8' });
+  // The test runner cannot end a synchronous call that hangs.
+  const options = { encoding: 'utf8', timeout: 60_000 };
+  const { status, stderr } = spawnSync(process.execPath, ['--import', 'tsx', program], options);
   expect(stderr).toContain('Something else went wrong');
   expect(status).toBe(1);
 });
