@@ -1,11 +1,10 @@
 import { describe, expect, test } from 'vitest';
-import { fill } from '../src/image/raster.ts';
+import { fill, pixelsOf } from '../src/image/raster.ts';
 import { Doubts } from '../src/segment/doubts.ts';
 import { settleHighlights } from '../src/segment/highlights.ts';
 import { HANDWRITING, HIGHLIGHTER, MAP_CELL_PX, PRINT } from '../src/segment/network.ts';
 import { MAP_NAMES } from '../src/segment/types.ts';
 import { weigh } from '../src/segment/weigh.ts';
-import { pixelsOf } from '../src/use/blank.ts';
 
 const [WIDTH, HEIGHT, EM] = [800, 40, 20];
 const [BLACK, RED, YELLOW] = [

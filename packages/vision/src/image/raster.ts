@@ -40,6 +40,13 @@ export function cut(image: Raster, rect: Rect): Raster {
   return { data, width, height, channels };
 }
 
+/** Where each pixel of `rect`, which is in whole pixels, comes in the image. */
+export function pixelsOf({ left, top, right, bottom }: Rect, { width }: Raster): number[] {
+  const pixels: number[] = [];
+  for (let y = top; y < bottom; y++) for (let x = left; x < right; x++) pixels.push(y * width + x);
+  return pixels;
+}
+
 export function fill(image: Raster, rect: Rect, value: number): void {
   const { data, width, channels } = image;
   const { left, top, right, bottom } = wholeRect(rect, image);

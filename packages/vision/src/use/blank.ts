@@ -1,6 +1,6 @@
 import type { Page, Part } from '../assemble/types.ts';
 import type { Blob } from '../image/blobs.ts';
-import type { Raster } from '../image/raster.ts';
+import { pixelsOf } from '../image/raster.ts';
 import { centredIn, heightOf, type Rect, unite, wholeRect, widthOf } from '../image/rects.ts';
 import { without } from '../lists.ts';
 import { spelt } from '../read/print/tokens.ts';
@@ -53,12 +53,6 @@ export function inkToKeep(page: Page, regions: Regions): Ink[] {
   const askedIn = ({ rect, fillings }: Part): Ink[] =>
     fillings ? without(strokesIn(rect), fillings.flatMap(strokesIn)) : [rect];
   return [...reclaimed, ...parts.flatMap(askedIn), ...without(written, understood)];
-}
-
-export function pixelsOf({ left, top, right, bottom }: Rect, { width }: Raster): number[] {
-  const pixels: number[] = [];
-  for (let y = top; y < bottom; y++) for (let x = left; x < right; x++) pixels.push(y * width + x);
-  return pixels;
 }
 
 /** Puts the pupil's ink back on the blank. The marker's stays off. */

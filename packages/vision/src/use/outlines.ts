@@ -1,10 +1,10 @@
 import type { Blob } from '../image/blobs.ts';
+import { pixelsOf } from '../image/raster.ts';
 import { centredIn, grow, heightOf, widthOf } from '../image/rects.ts';
 import { percentile, without } from '../lists.ts';
 import { isSure } from '../read/print/maths-reader.ts';
 import type { TextLine, Token } from '../read/types.ts';
 import type { Layers, Regions } from '../segment/types.ts';
-import { pixelsOf } from './blank.ts';
 
 /** In characters: the size of a box or ring that is set as type, how much two may differ, and their thickness. */
 const OUTLINE = { least: 0.6, most: 1.4, spread: 0.25, wall: 0.1 };

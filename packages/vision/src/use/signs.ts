@@ -1,9 +1,8 @@
-import { cut, type Raster } from '../image/raster.ts';
+import { cut, pixelsOf, type Raster } from '../image/raster.ts';
 import { centredIn, distanceBetween, grow, heightOf, type Rect, unite, wholeRect, widthOf } from '../image/rects.ts';
 import { cheapest, percentile, sum } from '../lists.ts';
 import type { TextLine } from '../read/types.ts';
 import type { Layers, Regions } from '../segment/types.ts';
-import { pixelsOf } from './blank.ts';
 
 /** No two prints of a sign are quite alike, so one need be only this dark beside its twin, and may lack this share. */
 const MATCH = { darkness: 0.7, mostLacking: 0.08 };

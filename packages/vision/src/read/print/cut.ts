@@ -63,9 +63,10 @@ function penWithin({ pupil, marker }: Layers, course: Course, reach: number): In
 /** Slides a column of the page, in green, up or down so that the spine comes to the ribbon's middle. */
 function copyColumn(ribbon: Ribbon, { data, width, channels }: Raster, course: Course, x: number, reach: number): void {
   const depth = Math.max(reach, course.depths[x]!);
-  const share = course.spine[x]! - Math.trunc(course.spine[x]!);
+  const above = Math.floor(course.spine[x]!);
+  const share = course.spine[x]! - above;
   const row = width * channels;
-  let at = ((Math.floor(course.spine[x]!) - depth) * row + (course.pageLeft + x) * channels + (channels >> 1)) | 0;
+  let at = ((above - depth) * row + (course.pageLeft + x) * channels + (channels >> 1)) | 0;
   for (let y = ribbon.middle - depth; y < ribbon.middle + depth && at + row < data.length; y++, at += row)
     if (at >= 0) ribbon.data[y * ribbon.width + x] = data[at]! + (data[at + row]! - data[at]!) * share;
 }
@@ -81,7 +82,8 @@ export function cutLine(line: PrintLine, layers: Layers): Cut {
 
   const recut: Cut['recut'] = (layer, reachEms, { from, to } = { from: 0, to: width }) => {
     const [cut, reach] = [crop(ribbon, {}), Math.round(reachEms * emPx)];
-    const [near, { even, [layer]: asked }] = [reach > core ? penWithin(layers, course, reach) : pen, layers];
+    const near = reach > core ? penWithin(layers, course, reach) : pen;
+    const { even, [layer]: asked } = layers;
     // The split wears thin strokes away, so where no pen has been the line is read as it was photographed.
     for (let x = Math.max(0, -pageLeft, Math.round(from)); x < Math.min(width, even.width - pageLeft, to); x++)
       copyColumn(cut, near[x - 2] || near[x] || near[x + 2] ? asked : even, course, x, reach);
