@@ -98,6 +98,32 @@ test('a flat page stays as it is, though a tilt would line up its few words', as
   }
 });
 
+test.each([
+  ['parallelogram', [300, 600, 700, 600, 770, 260, 370, 260]],
+  ['small parallelogram', [400, 420, 620, 420, 655, 240, 435, 240]],
+  ['trapezoid', [300, 600, 700, 600, 630, 260, 370, 260]],
+  ['triangle', [200, 600, 700, 540, 400, 300]],
+])('a %s keeps its shape, on a page that is flat or tilted', async (_, places) => {
+  const corners = places.flatMap((x, at) => (at % 2 ? [] : { x, y: places[at + 1] }));
+  const sidesOf = (points) => points.flatMap((a) => points.map((b) => Math.hypot(a.x - b.x, a.y - b.y)));
+  const shapeOf = (points) => sidesOf(points).map((side, _at, sides) => side / sides[1]);
+  for (const tilt of [0, 0.07]) {
+    const [cos, sin] = [Math.cos(tilt), Math.sin(tilt)];
+    const photo = await printed(900, 700, (press) => {
+      press.context.setTransform(cos, sin, -sin, cos, 0, 0);
+      for (const row of [0, 1]) press.text(SENTENCE.slice(row), [80, 80 + 70 * row]);
+      press.context.lineWidth = 3;
+      press.context.beginPath();
+      for (const { x, y } of [...corners, corners[0]]) press.context.lineTo(x, y);
+      press.context.stroke();
+    });
+    const { fromPhoto } = await flattenPage(photo, WHOLE_FRAME);
+    const found = corners.map(({ x, y }) => fromPhoto({ x: (x * cos - y * sin) / 900, y: (x * sin + y * cos) / 700 }));
+    const misses = shapeOf(found).map((side, at) => Math.abs(side - shapeOf(corners)[at]));
+    expect(Math.max(...misses)).toBeLessThan(0.02);
+  }
+});
+
 test('a straightened page can be bent back onto its photo', async () => {
   const photo = photoOf((x, y, own) => own(x, y - 40 * (1 - x / 900) ** 3));
   const flat = await flattenPage(photo, WHOLE_FRAME);

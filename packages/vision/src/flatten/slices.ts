@@ -8,10 +8,13 @@ const INKED = { greys: 12, share: 0.2 };
 const WIDEST_GAP = 0.15;
 const THICKEST_RULE = 0.35;
 const NARROWEST_MARGIN = 1.5;
+const THINNEST_WORDS = 0.5;
 
 /** The middle of a line of words or a rule, where it crosses a strip that is one character wide. In characters. */
 export interface Slice extends Point {
   height: number;
+  /** Too thin for words, even if it is a rule that slants. */
+  isRule: boolean;
 }
 
 /** `down` looks at the page with x and y swapped. */
@@ -65,7 +68,8 @@ export function slicesOf(grey: Raster, emPx: number, way: Way): Slice[] {
         if (top < 0) top = y;
         bottom = y + 1;
       } else if (top >= 0 && y - bottom >= WIDEST_GAP * emPx) {
-        if (top > 0) slices.push({ x: strip + 0.5, y: (top + bottom) / 2 / emPx, height: (bottom - top) / emPx });
+        const [middle, height] = [(top + bottom) / 2 / emPx, (bottom - top) / emPx];
+        if (top > 0) slices.push({ x: strip + 0.5, y: middle, height, isRule: height < THINNEST_WORDS });
         top = -1;
       }
     }
@@ -75,8 +79,8 @@ export function slicesOf(grey: Raster, emPx: number, way: Way): Slice[] {
 
 /** Of the slices down a page, the left edges that stand upright in print: of rules, of signs, and where lines begin. */
 export const uprightsIn = (slices: readonly Slice[]): Slice[] =>
-  slices.flatMap(({ x, y, height }, at) => {
+  slices.flatMap(({ x, y, height, isRule }, at) => {
     const [before, edge] = [slices[at - 1], y - height / 2];
     const margin = before?.x === x ? edge - before.y - before.height / 2 : edge;
-    return height < THICKEST_RULE || margin > NARROWEST_MARGIN ? { x, y: edge, height: 0 } : [];
+    return height < THICKEST_RULE || margin > NARROWEST_MARGIN ? { x, y: edge, height: 0, isRule } : [];
   });
