@@ -254,15 +254,19 @@ test.each([
 });
 
 test.each([
-  ['on rows of their own go', 0.6, [], false],
-  ["on the page's rows stay", 0, [], true],
-  ['that are brackets for answers stay', 0.6, [{ shape: 'bracket' }], true],
-])('stubs at the edge of the photo %s', (_, offRow, spaces, isKept) => {
+  ['on rows of their own go', { isKept: false }],
+  ["on the page's rows stay", { offRow: 0 }],
+  ['that are brackets for answers stay', { spaces: [{ shape: 'bracket' }] }],
+  [
+    'that are mostly the cells of a table stay',
+    { figures: [{ left: 27 * EM, right: 30 * EM, top: 0, bottom: 3 * EM }] },
+  ],
+])('stubs at the edge of the photo %s', (_, { offRow = 0.6, spaces = [], figures = [], isKept = true }) => {
   const lineAt = (left, right, row) => ({ left: left * EM, right: right * EM, top: row * EM, bottom: (row + 1) * EM });
   const own = [0, 2, 4, 6].map((row) => ({ ...lineAt(2, 25, row), spaces: [] }));
   const stubs = [0, 2, 4].map((row) => ({ ...lineAt(28, 30, row + offRow), spaces }));
   const blank = { data: new Uint8Array(30 * EM), width: 30 * EM, height: 1, channels: 1 };
   const flat = { even: { ...blank, height: 8 * EM }, toPhoto: ({ x }) => ({ x: x / blank.width, y: 0.5 }) };
-  clearFacing(flat, { blank, textHeightPx: EM }, [...own, ...stubs], { facing: [], figures: [] });
+  clearFacing(flat, { blank, textHeightPx: EM }, [...own, ...stubs], { facing: [], figures });
   expect([blank.data[25 * EM], blank.data.at(-1)]).toEqual([0, isKept ? 0 : 255]);
 });

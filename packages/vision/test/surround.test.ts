@@ -41,7 +41,7 @@ test.each([
   ['a sliver of desk along the border', at(0, 0, 1, SIDE)],
   ["a sheet's edge on a desk as pale as the sheet", at(0, 2, SIDE, 2.25)],
   ['a thumb on the margin', at(80, 60, SIDE, 75)],
-  ["a facing page's stub", at(2, 50, 3.5, 52)],
+  ["a facing page's stub that is too short to be seen as print", at(2, 50, 3.5, 52)],
 ])('%s goes', (_, rect) => {
   const isKept = trimmed([{ rect }]);
   expect(isKept(rect)).toBe(false);
@@ -53,6 +53,8 @@ test.each([
   ['a drawing that the network missed', at(30, 70, 50, 90)],
   ['a last rule at the foot of the photo', at(20, 98.75, 70, 99.25)],
   ['a page number in a corner', at(92, 96, 95, 98), 'printLine'],
+  ['a hanging number at the edge of the photo', at(1, 20, 3, 21), 'printLine'],
+  ['a narrow table that the photo cuts', at(97, 20, SIDE, 30), 'table'],
   ['a shaded figure that the photo cuts', at(75, 50, SIDE, 80), 'figure'],
 ])('%s stays', (_, rect, kind) => {
   const start = { ...rect, right: rect.left + 1, bottom: rect.top + 1 };
@@ -89,7 +91,7 @@ test("the desk goes even where it reaches between the ends of a skewed page's li
   expect(trimmed([{ rect: corner }], [[at(68, 23, SIDE, 28), 60]])(corner)).toBe(false);
 });
 
-test('a photo with no lines to show where its page lies is left whole', () => {
+test('a photo with no smooth paper to show where its page lies is left whole', () => {
   const desk = at(0, 0, 1, SIDE);
   const things = [{ rect: desk }, { rect: at(10, 10, 80, 50), kind: 'figure' }];
   const stripes = Array.from({ length: SIDE / 2 }, (_, row) => [at(0, 2 * row, SIDE, 2 * row + 1), 60]);

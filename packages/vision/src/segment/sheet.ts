@@ -111,8 +111,8 @@ export function findSheet(page: FlatPage, ground: Raster, maps: Maps): Sheet | n
   const isCut = (thing: Rect): boolean =>
     runsOut(page, grow(toRect(toBox(thing, ground), page.even), page.textHeightPx));
   const stubs = things.filter((thing) => widthOf(thing) < STUBS.longest * ground.width && isCut(thing));
-  const whole = sum(stubs, widthOf) < STUBS.most * sum(things, widthOf) ? without(things, stubs) : things;
-  const lines = whole.filter((thing) => isLine(thing) && isLarge(thing));
+  const facing = sum(stubs, widthOf) < STUBS.most * sum(things, widthOf) ? stubs : [];
+  const lines = without(things, facing).filter((thing) => isLine(thing) && isLarge(thing));
   if (lines.length === 0) return null;
   const printed = lines.filter(({ kind }) => kind === 'printLine');
   const seeds = printed.length > 0 ? printed : lines;
@@ -128,10 +128,11 @@ export function findSheet(page: FlatPage, ground: Raster, maps: Maps): Sheet | n
   for (const thing of things) if (!isLine(thing) && isLarge(thing) && !isOnPaper(thing)) addTo(clutter, thing);
   const amid = clutter.data.includes(1) ? dilate(clutter, SMALLEST) : clutter;
   const isClear = (thing: Thing): boolean => shareIn(isLine(thing) ? amid : clutter, thing) < AMID_CLUTTER;
-  const sure = whole.filter((thing) => isOnPaper(thing) && isClear(thing));
-  const body = unite(sure.filter(isLarge));
+  const sure = things.filter((thing) => isOnPaper(thing) && isClear(thing));
+  const body = unite(without(sure, facing).filter(isLarge));
   if (widthOf(body) < 0) return null;
-  const labels = sure.filter(({ kind }) => kind === 'printLine');
+  // A stub may be a hanging number or a table's last column. Only its row can tell, once the page has been read.
+  const labels = sure.filter(({ kind }) => kind === 'printLine' || kind === 'table');
   const near = centredIn(grow(body, SMALLEST, MARGIN), things).filter(isClear);
   const paper = reach(ground, faint, [grow(body, -MARGIN)]);
   const paperCells = sum(faint, (area) => shareIn(paper, area) * area.pixels.length);

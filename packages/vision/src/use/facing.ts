@@ -28,8 +28,7 @@ function stubMargins(flat: FlatPage, lines: readonly PrintLine[], figures: reado
     { ...page, left: right },
   ].filter((margin) => {
     const stubs = centredIn(margin, lines);
-    const isLabel = figures.some((figure) => centredIn(figure, stubs).length === stubs.length);
-    return !isLabel && stubs.filter(isOnRow).length <= (2 / 3) * stubs.length;
+    return stubs.filter(isOnRow).length <= (2 / 3) * stubs.length;
   });
 }
 
@@ -40,7 +39,9 @@ export function clearFacing(
   lines: readonly PrintLine[],
   page: Page,
 ): void {
-  const cutLines = lines.filter((line) => runsOut(flat, grow(line, CUT_WITHIN * textHeightPx)));
+  // The page's own figures and tables may reach the photo's edge, so what is written in them shows no cut.
+  const lettering = page.figures.flatMap((figure) => centredIn(grow(figure, textHeightPx), lines));
+  const cutLines = without(lines, lettering).filter((line) => runsOut(flat, grow(line, CUT_WITHIN * textHeightPx)));
   const isFacing = (rect: Rect): boolean =>
     widthOf(rect) <= WIDEST * blank.width && centredIn(rect, cutLines).length > 1;
   for (const rect of page.facing.filter(isFacing)) {
