@@ -133,14 +133,22 @@ export class Corpus {
 
   algebra(): string {
     const { random } = this;
-    const points = (count: number): string => times(count, () => random.pick('ABCDABCDEFOPMN')).join('');
+    if (random.chance(0.55)) return this.geometry();
     const term = (): string => this.term();
     return random.pick([
       `${term()}${random.pick('+-')}${this.number()}${random.pick('===><≥≤')}${this.number()}`,
       `(${term()}+${term()})(${term()}-${random.integer(1, 9)})`,
-      `${random.pick('∵∴ ')}∠${points(3)}=${random.integer(2, 36) * 5}°`,
-      `${random.pick('∵∴ ')}${points(2)}${random.pick('==⊥∥')}${points(2)}`,
       `${random.pick(['', '–'])}${term()}${random.pick('><＞＜')}${term()}`,
+    ]);
+  }
+
+  geometry(): string {
+    const { random } = this;
+    const points = (count: number): string => times(count, () => random.pick('ABCDABCDEFOPMN')).join('');
+    return random.pick([
+      `${random.pick('∵∴ ')}∠${points(3)}=${random.integer(2, 36) * 5}°`,
+      `${random.pick('∵∴ ')}∠${random.pick([points(1), points(3), '1'])}=∠${random.pick([points(3), '2'])}`,
+      `${random.pick('∵∴ ')}${points(2)}${random.pick('==⊥∥')}${points(2)}`,
       `${points(1)}(${random.integer(-6, 9)},${random.integer(-6, 9)})`,
       `△${points(3)}≌△${points(3)}`,
     ]);
@@ -159,7 +167,7 @@ export class Corpus {
     return random.weighted<() => string>([
       [5, () => this.number()],
       [0.7, () => random.pick(['1', '11', '10', '1人', '100', '正', '7', '0', '三', '十'])],
-      [4, () => random.pick('ABCDABCDABCDEFT')],
+      [4, () => random.pick('ABCDABCDABCDEFT') + random.pick(['', '', '', '', '.'])],
       [2, () => random.pick('√√√××><=○△1一二')],
       [3.5, () => this.hanzi(random.integer(1, 4))],
       [1.5, () => this.prose(random.integer(1, 3))],
@@ -176,7 +184,11 @@ export class Corpus {
   workingLine(): string {
     const { random } = this;
     return random.weighted<() => string>([
-      [4, () => `${this.sum()}=${this.number()}${random.chance(0.5) ? `(${random.pick('元米个人克天本')})` : ''}`],
+      [
+        4,
+        () =>
+          `${this.sum()}=${this.number()}${random.chance(0.5) ? `(${random.pick([...'元米个人克天本', 'cm', 'm', 'cm2'])})` : ''}`,
+      ],
       [2, () => `=${random.chance(0.5) ? this.sum() : this.number()}`],
       [3, () => `${random.pick('答答解')}:${this.chinese(random.integer(5, 14))}。`],
       [3, () => this.chinese(random.integer(4, 22))],

@@ -171,6 +171,15 @@ export function scribble(hand: Hand, box: Box): void {
   hand.sketch(within(box, zigzag));
 }
 
+/** Shades an area in with separate slanting strokes. */
+export function hatch(hand: Hand, box: Box): void {
+  const count = Math.ceil((box.width + box.height) / hand.random.between(10, 35));
+  times(count - 1, (i) => {
+    const along = (2 * (i + 1 + hand.random.jitter(0.15))) / count;
+    hand.sketch(within(box, along < 1 ? path(along, 0, 0, along) : path(1, along - 1, along - 1, 1)));
+  });
+}
+
 /** A line between two items, ruled or freehand. */
 export function join(hand: Hand, from: Point, to: Point): void {
   const near = ([x, y]: Point): Point => [x + hand.random.jitter(3), y + hand.random.jitter(3)];

@@ -4,6 +4,7 @@ import { figureRow, largeFigures } from './blocks/figures.ts';
 import { characterSquares, grid, table } from './blocks/grids.ts';
 import { readings, spellings } from './blocks/letters.ts';
 import { pictureRow } from './blocks/ornaments.ts';
+import { proof } from './blocks/proofs.ts';
 import { heading, paragraph, passage, ruledLines, wordChoices, wordDrills } from './blocks/prose.ts';
 import {
   answerCard,
@@ -71,7 +72,7 @@ const BLOCKS: [number, Block][] = [
   [1.3, readings],
   [1.2, spellings],
   [0.4, answerCard],
-  [3, illustrated],
+  [3.5, illustrated],
   [2.2, heading],
   [4.5, ruledLines],
   [2, workingSpace],
@@ -82,8 +83,9 @@ const BLOCKS: [number, Block][] = [
   [0.8, largeDrills],
   [2.4, table],
   [1.6, characterSquares],
-  [6, figureRow],
+  [7, figureRow],
   [1.8, largeFigures],
+  [5, proof],
   [2.2, pictureRow],
   [1.6, squaredPaper],
   [1.2, constructions],

@@ -1,6 +1,18 @@
-import { arc, type Box, centre, distance, mix, outline, type Point, path, type Stroke, within } from '../geometry.ts';
+import {
+  arc,
+  type Box,
+  bounds,
+  centre,
+  distance,
+  mix,
+  outline,
+  type Point,
+  path,
+  type Stroke,
+  within,
+} from '../geometry.ts';
 import type { Hand } from '../hand.ts';
-import { dashes, join, scribble } from '../marks.ts';
+import { dashes, hatch, join, scribble } from '../marks.ts';
 import { times } from '../random.ts';
 import type { Block, Figure } from '../sheet.ts';
 import { brushFace } from '../typefaces.ts';
@@ -29,7 +41,7 @@ export const squared: Figure = (sheet, box) => {
   const lines = {
     widthPx: press.ruleWidthPx * random.between(0.6, 1.4),
     dash: random.pick([[], [], [], [5, 4], [2, 3]]),
-    colour: sheet.accent,
+    colour: random.chance(0.15) ? random.pick(['#5b9bd0', '#3a7cc0', '#d870a0', '#888']) : sheet.accent,
   };
   grid(press, { ...box, width: across * side, height: down * side }, across, down, lines);
   const node = (): Point => [box.x + random.integer(0, across) * side, box.y + random.integer(0, down) * side];
@@ -68,11 +80,11 @@ export const squared: Figure = (sheet, box) => {
   const hand = random.chance(0.75) ? sheet.pupil : sheet.teacher;
   const [barred, ruled] = [random.chance(0.35), random.chance(0.55)];
   times(1 + some(2), () => {
-    const drawn = bar();
+    const drawn = random.chance(0.6) ? bar() : bounds([polygon()]);
     const corners = barred ? outline(drawn) : polygon();
     if (ruled) rule(hand, corners);
     else for (let i = 1; i < corners.length; i++) join(hand, corners[i - 1]!, corners[i]!);
-    if (barred && random.chance(0.4)) scribble(hand, drawn);
+    if (barred && random.chance(0.5)) random.pick([scribble, hatch])(hand, drawn);
   });
   times(some(5), () => {
     const [x, y] = node();

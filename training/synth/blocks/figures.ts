@@ -18,8 +18,10 @@ import {
 import { squared } from './drawings.ts';
 import { grid } from './grids.ts';
 import { brackets } from './inlines.ts';
+import { measured, plane } from './measures.ts';
 import { brace, bubble, ornateFrame, scene, vignette } from './ornaments.ts';
 import { cartoon, shade } from './pictures.ts';
+import { proofFigure } from './proofs.ts';
 
 const HAIRLINE = { widthPx: 1.1, colour: '#444' };
 
@@ -48,10 +50,10 @@ const polygon: Figure = (sheet, box) => {
   times(random.integer(0, 3), () =>
     press.line([random.pick(corners), onEdge()], random.pick([dashed(random), { widthPx }, { widthPx }, HAIRLINE])),
   );
-  const face = { italic: random.chance(0.85), bold: random.chance(0.3), emPx: emPx * random.between(0.7, 1.05) };
+  const face = { italic: random.chance(0.85), bold: random.chance(0.3), emPx: emPx * random.between(0.65, 1.4) };
   const names = random.pick(['ABCDE', 'ABCDE', 'OPQMN', 'EFGHO']);
   corners.forEach((corner, i) => {
-    press.centred(names[i]!, mix(middle, corner, 1 + (emPx * 1.1) / box.height), face);
+    press.centred(names[i]!, mix(middle, corner, 1 + (face.emPx * random.between(0.8, 1.3)) / box.height), face);
   });
   if (!inscribed && random.chance(0.25)) {
     const [x, y] = [corners[2]![0], corners[0]![1]];
@@ -189,7 +191,8 @@ function labelled(draw: Figure): Figure {
 
 /** Each figure with its frequency and its width as a multiple of its height. */
 export const FIGURES: [number, [Figure, number]][] = [
-  [7, [labelled(polygon), 1.3]],
+  [5, [labelled(polygon), 1.3]],
+  [4, [labelled(proofFigure), 1.3]],
   [2.5, [labelled(chart), 1.5]],
   [2, [labelled(flowChart), 2]],
   [3, [labelled(angles), 1.4]],
@@ -200,6 +203,8 @@ export const FIGURES: [number, [Figure, number]][] = [
   [2, [labelled(cubes), 1.1]],
   [2.5, [labelled(solid), 0.9]],
   [2, [labelled(graph), 1.3]],
+  [3.5, [labelled(plane), 1.1]],
+  [7, [labelled(measured), 1.8]],
   [1, [labelled(dial), 1]],
   [3, [labelled(squared), 1.7]],
   [1, [labelled(scale), 2]],
@@ -218,7 +223,7 @@ export const largeFigures: Block = (sheet, { x, y, width }) => {
   const height = Math.min(width / 2, emPx * random.between(9, 14));
   times(2, (i) => {
     const box = { x: x + (i * width) / 2, y, width: width / 2, height };
-    labelled(polygon)(sheet, box);
+    labelled(random.pick([polygon, polygon, plane]))(sheet, box);
     times(random.chance(sheet.answered * 0.7) ? random.integer(1, 2) : 0, () => {
       const at = random.between(0.25, 0.75);
       const upright = path(at, 0.15, at + random.jitter(0.015), 0.5, at + random.jitter(0.012), 0.87);

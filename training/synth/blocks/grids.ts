@@ -1,8 +1,9 @@
-import { type Box, centre, outline, path, within } from '../geometry.ts';
+import { type Box, centre, outline, type Point, path, within } from '../geometry.ts';
 import type { Press, Rule } from '../press.ts';
 import { times } from '../random.ts';
 import { type Block, type Figure, printLine } from '../sheet.ts';
 import { annotate, answerIn } from './answers.ts';
+import { brackets } from './inlines.ts';
 import { cartoon } from './pictures.ts';
 
 /** Rules a grid, and returns its cells row by row. */
@@ -34,6 +35,7 @@ export const table: Block = (sheet, { x, y, width }) => {
   const emptyShare = random.pick([0, 0, 0.5, 1]);
   const [answered, tallied] = [random.pick([0, sheet.answered, sheet.answered]), random.pick([0, 0.3, 0.7])];
   const unit = random.chance(0.3) ? random.pick('个人月号元') : '';
+  const isBracketed = cellEms > 3.8 && random.chance(0.35);
   const cells = grid(press, box, across, down, { colour: accent });
   sheet.labels.area('table', box);
   if (random.chance(0.3)) press.line(outline(box), { widthPx: press.ruleWidthPx * 2, colour: accent });
@@ -43,8 +45,11 @@ export const table: Block = (sheet, { x, y, width }) => {
       ? corpus.prose(random.integer(1, Math.floor(cellEms - 0.2)))
       : corpus.number().slice(0, 3) + unit;
     if (i === 0 && random.chance(0.4)) corner(sheet, cell);
-    else if (header && random.chance(0.08)) cartoon(sheet, { ...cell, x: cell.x + (cell.width - cell.height) / 2 });
-    else if (random.chance(header ? emptyShare / 5 : emptyShare)) answerIn({ ...sheet, answered }, cell, text);
+    else if (header && random.chance(0.12)) cartoon(sheet, { ...cell, x: cell.x + (cell.width - cell.height) / 2 });
+    else if (!header && isBracketed && random.chance(0.6)) {
+      const at: Point = [cell.x + emPx * 0.2, centre(cell)[1] + emPx * 0.36];
+      brackets({ ...sheet, answered }, at, random.pick('123456789'), unit);
+    } else if (random.chance(header ? emptyShare / 5 : emptyShare)) answerIn({ ...sheet, answered }, cell, text);
     else {
       const printed = press.centred(text, centre(cell));
       if (random.chance(tallied)) annotate(sheet, printed);
