@@ -70,8 +70,8 @@ def _whiten(random: Generator, light: Image, em_px: float) -> Image:
 def photograph(random: Generator, light: Image, em_px: float, side: int) -> Image:
     """Returns the network's input: RGB darkness, `side` pixels square, with its contrast evened out."""
     size = len(light)
-    light = blur(light, em_px * 0.012 * 4.5 ** (random.random() ** 4))
-    if em_px > 22 and random.random() < 0.05:
+    light = blur(light, em_px * 0.012 * 5.5 ** (random.random() ** 3.5))
+    if em_px > 22 and random.random() < 0.08:
         light = _shake(random, light)
     grain = random.uniform(0, 0.025) * noise(random, size, random.uniform(1, 2.2))
     light = light * to_rgb(1 + grain + random.uniform(0, 0.025) * noise(random, size, 70))

@@ -109,18 +109,18 @@ def example(random: Generator, page: Bytes, side: int) -> Example:
 
     if random.random() < 0.4:
         pupil, teacher = inks.bleed(random, pupil, em_px), inks.bleed(random, teacher, em_px)
+    figures = resize(ramp(blur(as_image(maps[..., MAPS.index("figure")]), 1), 0, 0.1), photo_side)
     if random.random() < 0.12:
-        drawn = blur(as_image(maps[..., MAPS.index("figure")]), 1)
-        darkness = inks.second_colour(random, darkness, resize(ramp(drawn, 0, 0.1), photo_side))
+        darkness = inks.second_colour(random, darkness, figures)
     strength = random.uniform(0.45, 0.8) if random.random() < 0.12 else random.uniform(0.8, 0.98)
     if random.random() < 0.14:
         # A photocopy gives both inks one texture, so that only shape tells them apart.
         printed = strongest_channel(darkness)
-        darkness, both = inks.press(random, np.maximum(darkness, to_rgb(pupil)), em_px)
+        darkness, both = inks.press(random, np.maximum(darkness, to_rgb(pupil)), figures, em_px)
         light = 1 - darkness * strength
         printed, pupil = (both * ramp(blur(layer, em_px * 0.03), 0.05, 0.25) for layer in (printed, pupil))
     else:
-        darkness, printed = inks.press(random, darkness, em_px)
+        darkness, printed = inks.press(random, darkness, figures, em_px)
         light = inks.toner(random, darkness * strength) * inks.pen(random, pupil, inks.PUPIL_PEN_SHARES, strength)
     if teacher.any():
         light *= inks.pen(random, teacher, inks.TEACHER_PEN_SHARES, strength)

@@ -21,13 +21,18 @@ def second_colour(random: Generator, darkness: Image, where: Image) -> Image:
     return as_image(darkness * (1 - where[..., None] * as_image(colour)))
 
 
+def _stencil(random: Generator, clean: Image, em_px: float) -> Image:
+    """A duplicator's print is coarse, ragged and heavy."""
+    side = len(clean)
+    dots = min(side, int(side * random.uniform(20, 32) / em_px))
+    stencil = ramp(resize(clean, dots) * (1 + random.uniform(0.1, 0.35) * noise(random, dots)), 0.15, 0.35)
+    return ramp(blur(resize(stencil, side), em_px * 0.028), 0.1, random.uniform(0.5, 0.8))
+
+
 def _impression(random: Generator, clean: Image, em_px: float) -> Image:
     side = len(clean)
     if random.random() < 0.1:
-        # A duplicator's stencil, or a figure pasted in at a low resolution, is coarse, ragged and heavy.
-        dots = min(side, int(side * random.uniform(20, 32) / em_px))
-        stencil = ramp(resize(clean, dots) * (1 + random.uniform(0.1, 0.35) * noise(random, dots)), 0.15, 0.35)
-        return ramp(blur(resize(stencil, side), em_px * 0.028), 0.1, random.uniform(0.5, 0.8))
+        return _stencil(random, clean, em_px)
     if random.random() < 0.4:
         return ramp(clean, 0, random.uniform(0.6, 1))
     # Ink spreads or starves, and copying a copy makes strokes lumpy: such print looks half handwritten.
@@ -42,14 +47,21 @@ def _impression(random: Generator, clean: Image, em_px: float) -> Image:
     return ramp(soft, low, low + random.uniform(0.22, 0.6))
 
 
-def press(random: Generator, darkness: Image, em_px: float) -> tuple[Image, Image]:
+def press(random: Generator, darkness: Image, figures: Image, em_px: float) -> tuple[Image, Image]:
     """Returns the RGB darkness of the print as a press or copier leaves it, and its coverage."""
-    side, coverage = len(darkness), _impression(random, strongest_channel(darkness), em_px)
+    side, clean = len(darkness), strongest_channel(darkness)
+    coverage = _impression(random, clean, em_px)
     # The hue is kept apart, or a heavy impression would turn every pink into the marker's red.
     hue = blur(darkness, 1) + 0.01
     wear = 1 - random.uniform(0, 0.14) * np.abs(noise(random, side, em_px * random.uniform(1, 5)))
     if random.random() < 0.25:
         wear *= 1 - random.uniform(0.1, 0.6) * ramp(noise(random, side, random.uniform(1, 2.5)), 0, 2)
+    if figures.any() and random.random() < 0.4:
+        # Figures are pasted in from other books, and differ from the text as much as a pen does.
+        coarse = _stencil(random, clean, em_px * random.uniform(1, 1.3))
+        pasted = coarse if random.random() < 0.35 else _impression(random, clean, em_px)
+        coverage = coverage + figures * (blur(pasted, em_px * random.uniform(0.005, 0.035)) - coverage)
+        wear *= 1 - figures * max(0, random.uniform(-0.5, 0.5))
     return as_image(hue * to_rgb(as_image(coverage * wear / strongest_channel(hue)))), coverage
 
 

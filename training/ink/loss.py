@@ -8,11 +8,11 @@ from ink.examples import HEAVIEST, Example
 from ink.network import MAPS, InkNetwork
 
 INK_WEIGHTS = (4.0, 8.0, 2.4, 1.5)
-MAP_WEIGHTS = (1.0, 0.6, 0.15, 0.1, 0.6, 0.5, 0.5, 0.7, 0.8, 1.2, 0.8)
+MAP_WEIGHTS = (0.5, 0.3, 0.075, 0.05, 0.3, 0.25, 0.25, 0.35, 0.4, 0.6, 0.4)
 MISSED_COSTS = (1.2, 1.4, 1.0, 1.0, 1.3, 1.4, 1.3, 1.3, 1.8, 2.5, 2.5)
 LOST_PRINT_COST = 2.0
 """How much worse it is to lose print than to leave ink."""
-OVERLAP_WEIGHT = 0.02
+OVERLAP_WEIGHT = 0.01
 """Rare kinds cover too few pixels to be learnt from cross entropy alone, so each map's overlap counts too."""
 
 
