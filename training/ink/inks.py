@@ -117,7 +117,7 @@ def pen(random: Generator, coverage: Image, shares: tuple[float, ...], print_str
 def highlighter(random: Generator, coverage: Image) -> Image:
     hue = random.normal(random.choice(HIGHLIGHTER_HUES), 0.015) % 1
     streaks = 1 + random.uniform(0, 0.15) * noise(random, len(coverage), random.uniform(1, 12))
-    return dye(coverage * streaks, colorsys.hsv_to_rgb(hue, random.uniform(0.15, 0.7), random.uniform(0.9, 1)))
+    return dye(coverage * streaks, colorsys.hsv_to_rgb(hue, 0.1 * 7 ** random.random(), random.uniform(0.9, 1)))
 
 
 def paper(random: Generator, reverse: Image, em_px: float) -> Image:
