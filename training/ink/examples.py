@@ -79,7 +79,8 @@ def _cut(random: Generator, page: Bytes, side: int, em_px: float, map_side: int)
 
     maps = _labels(labels, columns, rows, map_side)
     # Moving whole rows and columns a little makes a new typeface of each of our few, and keeps rules straight.
-    in_text = resize(1 - maps[..., MAPS.index("figure")], side) * max(0, random.uniform(-0.7, 0.8))
+    spared = maps[..., MAPS.index("figure")] * (random.random() < 0.7)
+    in_text = resize(1 - spared, side) * max(0, random.uniform(-0.7, 0.8))
     sideways, upwards = noise(random, side, em_px * 0.3)[:: side - 1]
     printed = sample(~page[:PAGE_SIDE_PX][window], columns + in_text * sideways, rows + in_text * upwards[:, None])
     return printed, sample(pens[window], columns, rows), maps

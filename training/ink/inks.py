@@ -54,6 +54,9 @@ def press(random: Generator, darkness: Image, figures: Image, em_px: float) -> t
     # The hue is kept apart, or a heavy impression would turn every pink into the marker's red.
     hue = blur(darkness, 1) + 0.01
     wear = 1 - random.uniform(0, 0.14) * np.abs(noise(random, side, em_px * random.uniform(1, 5)))
+    if random.random() < 0.15:
+        # Glare, or a corner out of focus, leaves some print as pale as pencil.
+        wear *= 1 - random.uniform(0.2, 0.6) * ramp(noise(random, side, em_px * random.uniform(3, 8)), 0, 1.5)
     if random.random() < 0.25:
         wear *= 1 - random.uniform(0.1, 0.6) * ramp(noise(random, side, random.uniform(1, 2.5)), 0, 2)
     if figures.any() and random.random() < 0.4:

@@ -42,7 +42,7 @@ const polygon: Figure = (sheet, box) => {
       ? times(count, (i) => circle[(start + Math.floor((i * 40) / count) + random.integer(0, 4)) % 40]!)
       : within(box, path(0.1, 0.85, 0.9, 0.85, ...upper));
   const onEdge = (): Point => mix(corners[0]!, random.pick([corners[1]!, corners.at(-1)!]), random.between(0.3, 1));
-  const widthPx = press.ruleWidthPx * random.between(0.6, 1.7);
+  const widthPx = press.ruleWidthPx * random.between(0.6, 2);
   if (random.chance(0.2)) for (const corner of corners) press.fill(arc(corner, widthPx + 2), 'black');
   if (random.chance(0.25)) shade(sheet, [corners[1]!, corners[2]!, onEdge()]);
   if (inscribed) press.line(circle, { widthPx });
@@ -223,7 +223,7 @@ export const largeFigures: Block = (sheet, { x, y, width }) => {
   const height = Math.min(width / 2, emPx * random.between(9, 14));
   times(2, (i) => {
     const box = { x: x + (i * width) / 2, y, width: width / 2, height };
-    labelled(random.pick([polygon, polygon, plane]))(sheet, box);
+    labelled(random.pick([polygon, proofFigure, plane]))(sheet, box);
     times(random.chance(sheet.answered * 0.7) ? random.integer(1, 2) : 0, () => {
       const at = random.between(0.25, 0.75);
       const upright = path(at, 0.15, at + random.jitter(0.015), 0.5, at + random.jitter(0.012), 0.87);

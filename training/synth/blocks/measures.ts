@@ -35,7 +35,12 @@ export const measured: Figure = (sheet, box) => {
   const height = box.height * random.between(0.6, 0.8);
   const body = { x: box.x + emPx, y: box.y + emPx / 2, width: height * random.pick([1, 1, 1.4, 1.8]), height };
   const strokes = random.pick(OUTLINES).map((stroke) => within(body, stroke));
+  const isSunk = random.chance(0.5);
   const rule = { widthPx: random.between(0.9, 3), colour: random.pick(['black', 'black', '#444', '#666']) };
+  // Some stand on a floor or in water.
+  times(random.pick([0, 0, 0, 0, 1, 3]), (i) =>
+    press.line(within(body, path(-0.15, 1 + i / 8, 1.15, 1 + i / 8)), { dash: isSunk ? [6, 5] : [] }),
+  );
   if (random.chance(0.2)) shade(sheet, strokes[0]!);
   for (const stroke of strokes) press.line(stroke, rule);
   if (random.chance(0.25)) press.line([random.pick(strokes[0]!), random.pick(strokes[0]!)], dashed(random));
@@ -67,14 +72,14 @@ export const plane: Figure = (sheet, box) => {
     const lines = { widthPx: random.between(0.9, 2.4), dash: random.pick([[], [], [4, 3]]) };
     grid(press, { x, y, width: side, height: side }, 2 * reach, 2 * reach, lines);
   }
-  const italic = { italic: true, bold: random.chance(0.3), emPx: emPx * random.between(0.7, 1.1) };
+  const italic = { italic: true, bold: random.chance(0.4), emPx: emPx * random.between(0.7, 1.1) };
   printedArrow(sheet, at(-reach - 0.5, 0), at(reach + 1, 0));
   printedArrow(sheet, at(0, -reach - 0.5), at(0, reach + 1));
   press.centred('x', at(reach + 0.8, -0.6), italic);
   press.centred('y', at(-0.6, reach + 0.8), italic);
   press.centred('O', at(-0.45, -0.5), italic);
   const [numbers, isBeside] = [
-    { ...italic, emPx: stepPx * random.between(0.65, 0.95) },
+    { ...italic, emPx: stepPx * random.between(0.65, 1.1) },
     random.pick([-0.55, -0.55, 0.5]),
   ];
   times(random.chance(isSquared ? 0.85 : 0.4) ? 2 * reach + 1 : 0, (i) => {

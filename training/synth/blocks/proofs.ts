@@ -19,7 +19,7 @@ const OUTLINES = [
 export const proofFigure: Figure = (sheet, box) => {
   const { press, random, pupil, emPx } = sheet;
   const body = { x: box.x + emPx / 2, y: box.y + emPx / 2, width: box.width - emPx, height: box.height - emPx };
-  const [middle, rule] = [centre(body), { widthPx: random.between(1, 2.8) }];
+  const [middle, rule] = [centre(body), { widthPx: 4.2 ** random.between(0, 1) }];
   const circle = random.chance(0.3) && arc(middle, body.height / 2);
   const corners = circle
     ? times(3, (i) => circle[i * 13 + random.integer(0, 8)]!)
