@@ -48,7 +48,7 @@ export const table: Block = (sheet, { x, y, width }) => {
     else if (header && random.chance(0.12)) cartoon(sheet, { ...cell, x: cell.x + (cell.width - cell.height) / 2 });
     else if (!header && isBracketed && random.chance(0.6)) {
       const at: Point = [cell.x + emPx * 0.2, centre(cell)[1] + emPx * 0.36];
-      brackets({ ...sheet, answered }, at, random.pick('123456789'), unit);
+      brackets({ ...sheet, answered }, at, random.pick('123456789'), unit, cellEms - 2.7);
     } else if (random.chance(header ? emptyShare / 5 : emptyShare)) answerIn({ ...sheet, answered }, cell, text);
     else {
       const printed = press.centred(text, centre(cell));

@@ -35,12 +35,21 @@ function bracketPair({ press, labels, random, emPx }: Sheet): [Inline, Inline] {
   return [bracket(0), bracket(1)];
 }
 
-export function brackets(sheet: Sheet, [x, y]: Point, answer = sheet.corpus.shortAnswer(), after = ''): number {
+export function brackets(
+  sheet: Sheet,
+  [x, y]: Point,
+  answer = sheet.corpus.shortAnswer(),
+  after = '',
+  mostEms = Infinity,
+): number {
   const { press, labels, random, emPx } = sheet;
   const [open, close] = bracketPair(sheet);
   const width =
     emPx *
-    Math.max(1.1, writtenEms(answer) * random.between(0.7, 1.25) + random.between(0, random.pick([1.6, 1.6, 4])));
+    Math.min(
+      mostEms,
+      Math.max(1.1, writtenEms(answer) * random.between(0.7, 1.25) + random.between(0, random.pick([1.6, 1.6, 4]))),
+    );
   return printLine(sheet, y, () => {
     const first = open(sheet, [x, y]);
     const space = { x: x + first, y: y - emPx * 1.1, width, height: emPx * 1.5 };

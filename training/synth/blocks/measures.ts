@@ -1,4 +1,4 @@
-import { arc, centre, distance, mix, type Point, path, type Stroke, within } from '../geometry.ts';
+import { arc, centre, mix, type Point, path, type Stroke, within } from '../geometry.ts';
 import { join } from '../marks.ts';
 import { times } from '../random.ts';
 import type { Figure } from '../sheet.ts';
@@ -8,10 +8,10 @@ import { grid } from './grids.ts';
 import { shade } from './pictures.ts';
 
 const CUBOID = [
-  path(0.75, 1, 0, 1, 0, 0.35, 0.25, 0, 1, 0, 1, 0.65, 0.75, 1),
+  path(0, 1, 0.75, 1, 1, 0.65, 1, 0, 0.25, 0, 0, 0.35, 0, 1),
   path(0, 0.35, 0.75, 0.35, 1, 0, 0.75, 0.35, 0.75, 1),
 ];
-/** The first stroke of each has the sides that are measured. */
+/** The first stroke of each runs anticlockwise along the sides that are measured. */
 const OUTLINES: Stroke[][] = [
   [path(0, 1, 1, 1, 1, 0, 0, 0, 0, 1)],
   [path(0, 1, 1, 1, 1, 0, 0, 0, 0, 1)],
@@ -25,7 +25,7 @@ const OUTLINES: Stroke[][] = [
   CUBOID,
   [path(0, 1, 1, 1), arc([0.5, 1], 0.5, 0.9, 0.5, 1)],
   [path(0, 1, 1, 1, 1, 0, 0, 0, 0, 1), arc([0, 1], 1, 1, 0.75, 1), arc([0.5, 1], 0.5, 0.5, 0.5, 1)],
-  [path(0.15, 0.3, 0.85, 0.3), arc([0.15, 1], 0.15, 0.7, 0.5, 0.75), arc([0.85, 1], 0.15, 0.7, 0.5, 1)],
+  [path(0.85, 0.3, 0.15, 0.3), arc([0.15, 1], 0.15, 0.7, 0.5, 0.75), arc([0.85, 1], 0.15, 0.7, 0.5, 1)],
   [path(0.5, 0.5, 1, 0.5), arc([0.5, 0.5], 0.5), arc([0.5, 0.5], 0.28)],
 ];
 
@@ -50,9 +50,10 @@ export const measured: Figure = (sheet, box) => {
   strokes[0]!.slice(1).forEach((to, side) => {
     if (!random.chance(side < 2 ? 0.9 : 0.35)) return;
     const [from, text] = [strokes[0]![side]!, corpus.number().slice(0, 2) + unit];
-    const [middle, slope] = [mix(from, to, 0.5), Math.atan((to[1] - from[1]) / (to[0] - from[0] - 0.001))];
+    const [middle, heading] = [mix(from, to, 0.5), Math.atan2(to[1] - from[1], to[0] - from[0])];
+    const slope = Math.atan(Math.tan(heading));
     const clearPx = (face.emPx + (isTurned ? 0 : press.measure(text, face) * Math.abs(Math.sin(slope)))) * 0.55;
-    const at = mix(centre(body), middle, 1 + clearPx / (distance(centre(body), middle) + 1));
+    const at = arc(middle, clearPx, clearPx, heading / 2 / Math.PI + 0.25)[0]!;
     if (isGiven) press.turned(at, isTurned ? slope / 2 / Math.PI : 0, () => press.centred(text, at, face));
     else if (random.chance(sheet.answered)) pupil.write(text, [at[0] - emPx / 2, at[1] + emPx / 3], emPx * 0.9);
   });
@@ -78,14 +79,11 @@ export const plane: Figure = (sheet, box) => {
   press.centred('x', at(reach + 0.8, -0.6), italic);
   press.centred('y', at(-0.6, reach + 0.8), italic);
   press.centred('O', at(-0.45, -0.5), italic);
-  const [numbers, isBeside] = [
-    { ...italic, emPx: stepPx * random.between(0.65, 1.1) },
-    random.pick([-0.55, -0.55, 0.5]),
-  ];
-  times(random.chance(isSquared ? 0.85 : 0.4) ? 2 * reach + 1 : 0, (i) => {
+  const [numbers, beside] = [{ ...italic, emPx: stepPx * random.between(0.65, 1.1) }, random.pick([-0.55, -0.55, 0.5])];
+  times(numbers.emPx > emPx / 2 && random.chance(isSquared ? 0.85 : 0.4) ? 2 * reach + 1 : 0, (i) => {
     if (i === reach) return;
     press.centred(String(i - reach), at(i - reach - 0.1, -0.5), numbers);
-    press.centred(String(i - reach), at(isBeside, i - reach), numbers);
+    press.centred(String(i - reach), at(beside, i - reach), numbers);
   });
   const point = (): Point => at(random.integer(-reach, reach), random.integer(-reach, reach));
   const [rule, bend, flip] = [{ widthPx: random.between(1, 2.6) }, random.between(0.05, 0.2), random.pick([-1, 1])];

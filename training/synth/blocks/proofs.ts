@@ -28,13 +28,13 @@ export const proofFigure: Figure = (sheet, box) => {
   const points = [...corners, ...(circle ? [middle] : [])];
   times(random.integer(1, 4), () => {
     const point = mix(...random.pick(lines), random.pick([0.5, random.between(0.25, 0.75), 1.25]));
-    if (points.some((other) => distance(point, other) < emPx * 0.8)) return;
+    if (point[1] < box.y || points.some((other) => distance(point, other) < emPx * 0.8)) return;
     for (const other of times(random.integer(1, 2), () => random.pick(points))) lines.push([point, other]);
     points.push(point);
   });
   if (circle) press.line(circle, rule);
   for (const [from, to] of lines) {
-    const overrun = random.chance(0.12) ? 0.2 : 0;
+    const overrun = random.chance(0.12) ? (emPx * 0.6) / distance(from, to) : 0;
     press.line([mix(from, to, -overrun), mix(from, to, 1 + overrun)], random.chance(0.08) ? dashed(random) : rule);
   }
   const face = { italic: random.chance(0.85), bold: random.chance(0.25), emPx: emPx * random.between(0.6, 1.05) };
@@ -68,12 +68,13 @@ export const proofFigure: Figure = (sheet, box) => {
 };
 
 /** A statement about a figure. Mainland printers' angle sign is wider and thinner than our fonts' is. */
-export const statement: Inline = ({ press, random, corpus, emPx }, [x, y]) => {
+const statement: Inline = ({ press, labels, random, corpus, emPx }, [x, y]) => {
   let right = x;
   for (const part of corpus.spell(corpus.geometry().replace(/^[∵∴ ]/, '')).split(/(∠)/)) {
     if (part === '∠' && random.chance(0.7)) {
       const sign = { x: right + 2, y: y - emPx * random.between(0.65, 0.85), width: emPx * 0.85, height: emPx * 0.85 };
       press.line(within(sign, path(0.85, 0, 0, 1, 1, 1)), { widthPx: random.between(1, 2.2) });
+      labels.text('printLine', [right, y], [right + emPx, y], emPx);
       right += emPx;
     } else right += press.text(part, [right, y], { italic: true }).width;
   }
