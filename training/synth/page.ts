@@ -84,7 +84,7 @@ const BLOCKS: [number, Block][] = [
   [2.4, table],
   [1.6, characterSquares],
   [7, figureRow],
-  [1.8, largeFigures],
+  [6, largeFigures],
   [5, proof],
   [2.2, pictureRow],
   [1.6, squaredPaper],

@@ -63,14 +63,15 @@ const polygon: Figure = (sheet, box) => {
   if (random.chance(0.4)) label(sheet, mix(middle, onEdge(), random.between(0, 0.8)));
   if (!random.chance(sheet.answered * 0.75)) return;
   times(random.integer(0, 1), () => join(pupil, random.pick(corners), onEdge()));
-  if (random.chance(0.5)) {
+  if (random.chance(0.7)) {
     const [x, y] = [corners[2]![0] + random.jitter(5), corners[0]![1]];
-    random.pick([join, dashes])(pupil, corners[2]!, [x, y]);
+    random.pick([join, join, dashes])(pupil, corners[2]!, [x, y]);
     if (random.chance(0.6)) pupil.sketch(path(x, y - 13, x + 13, y - 13, x + 13, y));
   }
   times(random.integer(1, 3), () => {
     const [corner, turn] = [random.pick(corners), random.between(0, 1)];
-    if (random.chance(0.5)) pupil.sketch(arc(corner, emPx * 0.6, emPx * 0.6, turn, turn + 0.25));
+    const radiusPx = emPx * random.between(0.4, 1.8);
+    if (random.chance(0.6)) pupil.sketch(arc(corner, radiusPx, radiusPx, turn, turn + 0.2));
     pupil.write(corpus.number().slice(0, 2) + random.pick(' °'), mix(corner, onEdge(), 0.4), emPx * 0.9);
   });
 };

@@ -45,10 +45,10 @@ export const proofFigure: Figure = (sheet, box) => {
     press.centred(names[i]!, arc(point, clearPx, clearPx, outwards)[0]!, face);
   });
 
-  times(random.chance(sheet.answered * 0.6) ? random.integer(1, 5) : 0, () => {
+  times(random.chance(sheet.answered * 0.8) ? random.integer(2, 6) : 0, () => {
     const [from, to] = random.pick(lines);
     const [[x, y], turn] = [mix(from, to, random.between(0.35, 0.65)), random.between(0, 1)];
-    const inside = mix(from, middle, 0.3);
+    const [inside, radiusPx] = [mix(from, middle, 0.3), emPx * random.between(0.4, 1.6)];
     const write = (text: string, at: Point) => pupil.write(text, at, emPx * random.between(0.6, 1.2));
     random.weighted<() => unknown>([
       [
@@ -60,9 +60,9 @@ export const proofFigure: Figure = (sheet, box) => {
           ]),
       ],
       [2, () => write(random.pick(['1', '2', `${random.integer(2, 18) * 5}°`]), inside)],
-      [2, () => pupil.sketch(arc(from, emPx * 0.5, emPx * 0.5, turn, turn + 0.2))],
+      [3, () => pupil.sketch(arc(from, radiusPx, radiusPx, turn, turn + 0.2))],
       [1.5, () => times(random.integer(1, 2), (i) => pupil.sketch(path(x + 5 * i - 3, y + 7, x + 5 * i + 3, y - 7)))],
-      [1.5, () => random.pick([join, dashes])(pupil, random.pick(points), [x, y])],
+      [5, () => random.pick([join, join, dashes])(pupil, random.pick(points), [x, y])],
     ])();
   });
 };
