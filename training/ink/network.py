@@ -46,13 +46,13 @@ class InkNetwork(nn.Module):
 
     def __init__(self) -> None:
         super().__init__()
-        half, quarter, eighth, sixteenth, deepest = WIDTHS
+        half, quarter, eighth, *_ = WIDTHS
         self.stem = _convolution(3, half, kernel=4, stride=2)
         self.down = nn.ModuleList(
             nn.Sequential(_convolution(narrow, wide, stride=2), nn.ReLU(True), Residual(wide))
             for narrow, wide in pairwise(WIDTHS)
         )
-        self.context = nn.ModuleList([Residual(deepest), Residual(sixteenth), nn.Identity(), nn.Identity()])
+        self.context = nn.ModuleList(Residual(width) for width in reversed(WIDTHS[1:]))
         self.up = nn.ModuleList(Up(wide, narrow) for wide, narrow in pairwise(reversed(WIDTHS)))
         self.ink_head = _convolution(half, len(INKS) * 4)
         self.map_skip = _convolution(quarter, quarter, kernel=1)

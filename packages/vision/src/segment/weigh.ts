@@ -4,7 +4,7 @@ import { type Doubts, PENS, RED } from './doubts.ts';
 import { cellOf, LIKELY, type Look } from './network.ts';
 
 /** What each map adds to the logarithm of the odds on handwriting. */
-const MAP_WEIGHTS = { writtenLine: 2, space: 2, figure: -1 };
+const MAP_WEIGHTS = { writtenLine: 2, space: 4 };
 /** The bracket map takes in the brackets themselves, this many cells at each end. */
 const BRACKET_CELLS = 2;
 /** Votes come from the network's own answers, so they count for less than independent evidence. */
@@ -27,16 +27,14 @@ function heedCertainty({ odds, pens }: Doubts): void {
   for (let i = 0; i < odds.length; i++) odds[i]! *= sways[pens[i]!]!;
 }
 
-/** Ink on a line of writing or well inside an answer space is likelier to be written, and in a figure to be printed. */
+/** Ink on a line of writing or well inside an answer space is likelier to be written. */
 function heedMaps({ pixels, odds }: Doubts, look: Look): void {
-  const { writtenLine, figure, bracket, ring } = look.maps;
+  const { writtenLine, bracket, ring } = look.maps;
   for (let i = 0; i < pixels.length; i++) {
     const cell = cellOf(look, pixels[i]!);
     const inside = Math.min(bracket.data[cell - BRACKET_CELLS] ?? 0, bracket.data[cell + BRACKET_CELLS] ?? 0);
     const sway =
-      MAP_WEIGHTS.writtenLine * writtenLine.data[cell]! +
-      MAP_WEIGHTS.figure * figure.data[cell]! +
-      MAP_WEIGHTS.space * Math.max(inside, ring.data[cell]!);
+      MAP_WEIGHTS.writtenLine * writtenLine.data[cell]! + MAP_WEIGHTS.space * Math.max(inside, ring.data[cell]!);
     if (sway) odds[i]! *= Math.exp(sway / 255);
   }
 }
