@@ -4,7 +4,7 @@ import { type Doubts, PENS, RED } from './doubts.ts';
 import { cellOf, LIKELY, type Look } from './network.ts';
 
 /** What each map adds to the logarithm of the odds on handwriting. */
-const MAP_WEIGHTS = { writtenLine: 2, space: 4 };
+const MAP_WEIGHTS = { writtenLine: 2, space: 2 };
 /** The bracket map takes in the brackets themselves, this many cells at each end. */
 const BRACKET_CELLS = 2;
 /** Votes come from the network's own answers, so they count for less than independent evidence. */
