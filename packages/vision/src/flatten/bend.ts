@@ -15,9 +15,9 @@ const ROUNDS = [
   { reach: 12, slack: 0.2, tolerances: [0.03, 0.03] },
 ];
 /** A correction must move the usual place on a line, or on an upright, this far to be worth its blur. */
-const LEAST_SHIFT = { lines: 0.04, uprights: 0.12 };
-/** Some bend always lines a few marks up by chance: this far for one slope, and less far the more there are. */
-const CHANCE_SHIFT = 0.35;
+const LEAST_SHIFT = 0.09;
+/** Some bend always lines up indents or columns by chance: this far for one slope, and less the more there are. */
+const CHANCE_SHIFT = 0.8;
 /** As a share of the page's longer side. */
 const MOST_SHIFT = 0.28;
 const RIM_STEPS = 16;
@@ -86,7 +86,7 @@ export function findBend(grey: Raster, characterPx: number): Bend {
   const uprights = uprightsIn(slicesOf(grey, emPx, 'down'));
   const lean = follow(uprights, { width: size.height, height: size.width, ...UPRIGHTS, expected: -slope });
   const none: Bend = (point) => point;
-  if (shift < LEAST_SHIFT.lines && lean.shift < LEAST_SHIFT.uprights) return none;
+  if (Math.max(shift, lean.shift) < LEAST_SHIFT) return none;
   const tilt: Drop = (x) => slope * (x - size.width / 2);
   const bends = [
     [drop, lean.drop],
