@@ -70,8 +70,8 @@ export async function flattenPage(original: Raster, quad: Quad): Promise<FlatPag
   };
   const roughly = findLighting(photo, samples, USUAL_TEXT_HEIGHT_PX / Math.min(1, scale));
   const green = await channelOf(resample(photo, survey, roughly), 'green');
-  const marks = marksOnPaper(green, survey, roughly);
-  const characterPx = characterHeightPx(marks.filter(isLikeCharacter)) ?? USUAL_TEXT_HEIGHT_PX * scale;
+  const characters = marksOnPaper(green, survey, roughly).filter(isLikeCharacter);
+  const characterPx = characterHeightPx(characters) ?? USUAL_TEXT_HEIGHT_PX * scale;
   const bend = findBend(green, characterPx);
 
   const asTakenPx = characterPx / scale;
@@ -89,8 +89,8 @@ export async function flattenPage(original: Raster, quad: Quad): Promise<FlatPag
     even: resample(photo, page, lighting),
     ground: resampleCells(lighting.ground, page, (zoom * photo.width) / lighting.ground.width),
     textHeightPx: characterPx / step,
-    largePrintPx: largePrintPx(marks.filter(isLikeCharacter), characterPx) / step,
-    isSideways: isSideways(marks.filter(isLikeCharacter), characterPx),
+    largePrintPx: largePrintPx(characters, characterPx) / step,
+    isSideways: isSideways(characters, characterPx),
     toPhoto: page.toPhoto,
     fromPhoto(point) {
       const share = toSurvey(point);
